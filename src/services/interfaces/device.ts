@@ -1,0 +1,94 @@
+import type { ComponentType } from 'react';
+
+export type Unsubscribe = () => void;
+
+/** A write rejects when the storage is full. `setItems` is not atomic across keys. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  /** Resolves with one value for each key, in the order of `keys`. */
+  getItems(keys: readonly string[]): Promise<(string | null)[]>;
+  setItem(key: string, value: string): Promise<void>;
+  setItems(entries: readonly (readonly [key: string, value: string])[]): Promise<void>;
+  removeItems(keys: readonly string[]): Promise<void>;
+  listKeys(): Promise<readonly string[]>;
+}
+
+export interface NetworkService {
+  /** Calls `listener` with the current state, then on every change. */
+  watchConnection(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface Clock {
+  getNowMs(): number;
+}
+
+export type PhotoSource = 'camera' | 'gallery';
+
+export type PickPhotoResult =
+  { status: 'picked'; photoPath: string } | { status: 'cancelled' } | { status: 'denied' };
+
+/** A `photoPath` is `photos/<uuid>.jpg`, relative to the app's document directory. */
+export interface PhotoService {
+  /** Stores a square 512 px JPEG. */
+  pickPhoto(source: PhotoSource): Promise<PickPhotoResult>;
+  /** Stores the photo of a pick that Android interrupted by killing the app, if there is one. */
+  recoverPendingPhoto(): Promise<string | null>;
+  /** Returns `null` when the file is not on this device. */
+  getPhotoUri(photoPath: string): string | null;
+  listPhotoPaths(): Promise<string[]>;
+  deletePhoto(photoPath: string): Promise<void>;
+}
+
+export interface PickDateOptions {
+  title: string;
+  initialDate: string;
+  minimumDate?: string;
+  maximumDate?: string;
+}
+
+/** Dates are `YYYY-MM-DD` and times `HH:mm`. A dismissed picker resolves with `null`. */
+export interface DatePickerService {
+  pickDate(options: PickDateOptions): Promise<string | null>;
+  pickTime(options: { title: string; initialTime: string }): Promise<string | null>;
+  /** Mounted once at the root, for platforms whose picker is a view and not a system dialog. */
+  Host: ComponentType;
+}
+
+export interface PdfService {
+  /** Renders `html` on A4 pages and resolves with the PDF in base64. */
+  renderPdf(html: string): Promise<string>;
+}
+
+export interface SharedFile {
+  fileName: string;
+  fileType: 'pdf' | 'xlsx' | 'csv';
+  /** Bytes, or the bytes in base64. */
+  content: Uint8Array | string;
+}
+
+/** Both methods resolve when the share sheet closes, whether or not the user sent anything. */
+export interface SharingService {
+  shareFile(file: SharedFile): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
+
+export interface PickedFile {
+  fileName: string;
+  byteCount: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface FilePickerService {
+  /** Resolves with `null` when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}
+
+export interface LinkService {
+  /** Resolves with `false` when no installed app handles `url`. */
+  openUrl(url: string): Promise<boolean>;
+  openSettings(): Promise<void>;
+}
+
+export interface HapticService {
+  playSaveFeedback(): void;
+}

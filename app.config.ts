@@ -1,0 +1,59 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.baithak';
+const INDIGO = '#182A47';
+
+const config: ExpoConfig = {
+  name: 'Baithak',
+  slug: 'baithak',
+  version: '1.0.0',
+  scheme: 'baithak',
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  android: {
+    package: APPLICATION_ID,
+    // A restored backup would bring back tokens, student data and an old mutation queue.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: INDIGO,
+    },
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera requires it before Android 10.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: INDIGO },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Baithak uses the camera to take a photo of a student.',
+        photosPermission: 'Baithak uses the photo you choose as the photo of a student.',
+        microphonePermission: false,
+      },
+    ],
+    ['./plugins/withAsyncStorageSize', { sizeMegabytes: 200 }],
+  ],
+  extra: {
+    firebase: {
+      apiKey: process.env.FIREBASE_API_KEY,
+      projectId: process.env.FIREBASE_PROJECT_ID,
+      appId: process.env.FIREBASE_APP_ID,
+    },
+  },
+};
+
+export default config;

@@ -1,0 +1,3 @@
+import { setEmulatorEnvironment } from '../../dev/localServers';
+
+setEmulatorEnvironment();

@@ -1,0 +1,29 @@
+import { type DeviceServices, runtimeServices } from '../../src/services/device';
+import { createHostedDatePicker } from '../../src/services/device/hostedDatePicker';
+import { createFakeHaptics } from '../fakes/fakeDevice';
+import { createFakeDeviceState } from './fakeDeviceState';
+import { fakeFilePicker } from './fakeFilePicker';
+import { fakeLinks } from './fakeLinks';
+import { fakeNetwork } from './fakeNetwork';
+import { fakePdf } from './fakePdf';
+import { fakePhotos } from './fakePhotos';
+import { FakePickerView } from './FakePickerView';
+import { fakeSharing } from './fakeSharing';
+import { fakeStorage } from './fakeStorage';
+
+/** Stand-ins for the phone modules that a browser lacks. */
+export function createFakeBrowserServices(): DeviceServices {
+  window.fakeDevice = createFakeDeviceState();
+  return {
+    ...runtimeServices,
+    storage: fakeStorage,
+    network: fakeNetwork,
+    photos: fakePhotos,
+    datePicker: createHostedDatePicker(FakePickerView),
+    pdf: fakePdf,
+    sharing: fakeSharing,
+    filePicker: fakeFilePicker,
+    links: fakeLinks,
+    haptics: createFakeHaptics(),
+  };
+}

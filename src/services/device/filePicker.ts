@@ -1,0 +1,25 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import type { FilePickerService } from '../interfaces';
+
+export const filePicker: FilePickerService = {
+  async pickFile() {
+    const result = await getDocumentAsync({
+      // Apps label CSV files inconsistently, so a type filter would disable valid files.
+      type: '*/*',
+      // Android reads the content URI in place, so a file that is too large is never copied.
+      copyToCacheDirectory: Platform.OS === 'ios',
+    });
+    const asset = result.assets?.[0];
+    if (!asset) return null;
+
+    const file = new File(asset.uri);
+    return {
+      fileName: asset.name,
+      byteCount: asset.size ?? file.size,
+      readBytes: () => file.bytes(),
+    };
+  },
+};

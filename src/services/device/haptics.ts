@@ -1,0 +1,10 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+import type { HapticService } from '../interfaces';
+import { reportError } from './reportError';
+
+export const haptics: HapticService = {
+  playSaveFeedback() {
+    impactAsync(ImpactFeedbackStyle.Light).catch((error) => reportError('playSaveFeedback', error));
+  },
+};

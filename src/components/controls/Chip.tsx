@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+
+import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { Icon, type IconComponent } from '../primitives/Icon';
+import { Pressable } from '../primitives/Pressable';
+import { Text } from '../primitives/Text';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  icon?: IconComponent;
+  trailingIcon?: IconComponent;
+  disabled?: boolean;
+  /** Only `radio` and `checkbox` announce `isSelected`. */
+  role?: 'button' | 'radio' | 'checkbox';
+  'aria-label'?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  icon,
+  trailingIcon,
+  disabled = false,
+  role = 'button',
+  'aria-label': ariaLabel,
+}: ChipProps) {
+  const styles = useStyles();
+  const tone = isSelected ? 'onPrimary' : 'default';
+  return (
+    <Pressable
+      role={role}
+      aria-label={ariaLabel ?? label}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.target, disabled && styles.disabled]}
+    >
+      <View style={[styles.box, isSelected && styles.selected]}>
+        {icon && <Icon icon={icon} tone={tone} size={15} />}
+        <Text variant="secondaryStrong" tone={tone} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon icon={trailingIcon} tone={tone} size={15} />}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+  box: {
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.outlineStrong,
+  },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  label: { flexShrink: 1 },
+  disabled: { opacity: 0.45 },
+}));

@@ -1,0 +1,81 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { TextInput, View } from 'react-native';
+
+import {
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  spacing,
+  textVariants,
+  useColors,
+} from '../../theme';
+import { Icon } from '../primitives/Icon';
+import { IconButton } from './IconButton';
+
+interface SearchFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  placeholder: string;
+  /** Read by screen readers. */
+  label?: string;
+  /** `surface` is for a search outside the header, such as in a sheet. */
+  variant?: 'header' | 'surface';
+}
+
+export function SearchField({
+  value,
+  onChangeText,
+  placeholder,
+  label = 'Search',
+  variant = 'header',
+}: SearchFieldProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const isOnHeader = variant === 'header';
+  const iconTone = isOnHeader ? 'onHeaderSecondary' : 'secondary';
+  return (
+    <View style={[styles.box, styles[variant]]}>
+      <Icon icon={Search} tone={iconTone} size={18} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        value={value}
+        onChangeText={onChangeText}
+        placeholder={placeholder}
+        placeholderTextColor={isOnHeader ? colors.onHeaderSecondary : colors.textSecondary}
+        selectionColor={colors.selection}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.input, { color: isOnHeader ? colors.onHeader : colors.text }]}
+      />
+      {value !== '' && (
+        <IconButton
+          icon={X}
+          label="Clear search"
+          tone={iconTone}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  box: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14 },
+  header: { backgroundColor: colors.headerField },
+  surface: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outlineStrong },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 0,
+    fontFamily: textVariants.body.fontFamily,
+    fontSize: textVariants.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

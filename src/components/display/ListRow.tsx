@@ -1,0 +1,110 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, useColors } from '../../theme';
+import { Icon, type IconComponent } from '../primitives/Icon';
+import { Pressable } from '../primitives/Pressable';
+import { Text } from '../primitives/Text';
+import { statusColors, type StatusTone } from './statusColors';
+
+export function IconTile({ icon, tone = 'neutral' }: { icon: IconComponent; tone?: StatusTone }) {
+  const colors = useColors();
+  const { background, text } = statusColors[tone];
+  return (
+    <View style={[styles.tile, { backgroundColor: colors[background] }]}>
+      <Icon icon={icon} size={18} tone={tone === 'neutral' ? 'default' : text} />
+    </View>
+  );
+}
+
+interface ListRowProps {
+  title: string;
+  /** `rowTitle` is for the name of a person or a library. */
+  titleVariant?: 'bodyStrong' | 'rowTitle';
+  subtitle?: string;
+  /** Shown on an `IconTile`. */
+  icon?: IconComponent;
+  /** Shown in place of `icon`, such as an `Avatar`. */
+  leading?: ReactNode;
+  /** A wrapping third line for badges and short text. */
+  children?: ReactNode;
+  /** An amount as text, or elements that are not controls. */
+  trailing?: ReactNode;
+  /** Buttons, rendered beside the pressable area and not inside it. */
+  actions?: ReactNode;
+  onPress?: () => void;
+  'aria-label'?: string;
+  testID?: string;
+}
+
+export function ListRow({
+  title,
+  titleVariant = 'bodyStrong',
+  subtitle,
+  icon,
+  leading,
+  children,
+  trailing,
+  actions,
+  onPress,
+  'aria-label': ariaLabel,
+  testID,
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} />)}
+      <View style={styles.texts}>
+        <Text variant={titleVariant} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children ? <View style={styles.thirdLine}>{children}</View> : null}
+      </View>
+      {trailing ? (
+        <View style={styles.trailing}>
+          {typeof trailing === 'string' ? <Text variant="rowTitle">{trailing}</Text> : trailing}
+        </View>
+      ) : null}
+    </>
+  );
+  return (
+    <View testID={testID} style={styles.row}>
+      {onPress ? (
+        <Pressable aria-label={ariaLabel} onPress={() => onPress()} style={styles.main}>
+          {content}
+        </Pressable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  main: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, gap: 1 },
+  thirdLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: spacing.xs,
+    marginTop: 2,
+  },
+  trailing: { alignItems: 'flex-end', gap: 2 },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  tile: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,60 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { View } from 'react-native';
+
+import { useExclusivePress } from '../controls/useExclusivePress';
+import { Icon, type IconComponent } from '../primitives/Icon';
+import { Pressable } from '../primitives/Pressable';
+import { Text } from '../primitives/Text';
+import { FieldMessage } from './FieldMessage';
+import { useFieldStyles } from './useFieldStyles';
+
+export interface SelectFieldProps {
+  label: string;
+  /** The chosen value as the user reads it. */
+  value: string | null | undefined;
+  placeholder?: string;
+  icon?: IconComponent;
+  error?: string;
+  hint?: string;
+  disabled?: boolean;
+  onPress: () => unknown;
+}
+
+export function SelectField({
+  label,
+  value,
+  placeholder = 'Choose',
+  icon = ChevronDown,
+  error,
+  hint,
+  disabled = false,
+  onPress,
+}: SelectFieldProps) {
+  const styles = useFieldStyles();
+  const { handlePress } = useExclusivePress(onPress);
+  const valueText = value || placeholder;
+  return (
+    <View>
+      <Pressable
+        aria-label={`${label}: ${valueText}`}
+        disabled={disabled}
+        onPress={handlePress}
+        style={[styles.box, disabled && styles.disabled]}
+      >
+        <View style={[styles.texts, { paddingRight: 2 }]}>
+          <Text variant="caption" tone={error ? 'error' : 'secondary'}>
+            {label}
+          </Text>
+          <Text variant="input" tone={value ? 'default' : 'secondary'} numberOfLines={2}>
+            {valueText}
+          </Text>
+        </View>
+        <View style={styles.icon}>
+          <Icon icon={icon} size={18} />
+        </View>
+        {error ? <View style={[styles.ring, styles.errorRing]} /> : null}
+      </Pressable>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}

@@ -1,0 +1,151 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { createThemedStyles, MAX_FONT_SCALE, spacing, textVariants, useColors } from '../../theme';
+import { IconButton } from '../controls/IconButton';
+import { Icon, type IconComponent } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { FieldMessage } from './FieldMessage';
+import { useFieldStyles } from './useFieldStyles';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTextEntry'> {
+  label: string;
+  error?: string;
+  hint?: string;
+  /** Fixed text before the value, such as "₹" or "+91". */
+  prefix?: string;
+  trailingIcon?: IconComponent;
+  isPassword?: boolean;
+  /** `large` is for the one amount that a sheet or form is about. */
+  size?: 'regular' | 'large';
+  ref?: Ref<TextInput | null>;
+}
+
+/** Return moves to the next field, unless `onSubmitEditing` or `returnKeyType` is given. */
+export function TextField({
+  label,
+  error,
+  hint,
+  prefix,
+  trailingIcon,
+  isPassword = false,
+  size = 'regular',
+  ref,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const fieldStyles = useFieldStyles();
+  const styles = useStyles();
+  const colors = useColors();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+
+  const { multiline, onSubmitEditing, returnKeyType, editable } = inputProps;
+  const hasNextField = !multiline && !onSubmitEditing && !returnKeyType;
+  const isLarge = size === 'large';
+
+  return (
+    <View>
+      <View style={[fieldStyles.box, editable === false && fieldStyles.disabled]}>
+        {/* Extends the touch target only: the input is the control that screen readers announce. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => inputRef.current?.focus()}
+          style={[fieldStyles.texts, styles.noOutline]}
+        >
+          <Text aria-hidden variant="caption" tone={error ? 'error' : 'secondary'}>
+            {label}
+          </Text>
+          <View style={styles.inputRow}>
+            {prefix ? (
+              <Text
+                aria-hidden
+                variant={isLarge ? 'mainFigure' : 'input'}
+                style={prefix.length > 1 && styles.spacedPrefix}
+              >
+                {prefix}
+              </Text>
+            ) : null}
+            <TextInput
+              ref={inputRef}
+              aria-label={label}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              placeholderTextColor={colors.textSecondary}
+              selectionColor={colors.selection}
+              cursorColor={colors.text}
+              secureTextEntry={isPassword && !isPasswordVisible}
+              {...(isPassword && passwordInputProps)}
+              {...(hasNextField && nextFieldInputProps)}
+              {...inputProps}
+              onFocus={(event) => {
+                setIsFocused(true);
+                onFocus?.(event);
+              }}
+              onBlur={(event) => {
+                setIsFocused(false);
+                onBlur?.(event);
+              }}
+              style={[
+                styles.input,
+                styles.noOutline,
+                isLarge && styles.large,
+                multiline && styles.multiline,
+              ]}
+            />
+          </View>
+        </Pressable>
+        {isPassword && (
+          <IconButton
+            icon={isPasswordVisible ? EyeOff : Eye}
+            label={isPasswordVisible ? 'Hide password' : 'Show password'}
+            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+          />
+        )}
+        {trailingIcon && (
+          <View style={fieldStyles.icon}>
+            <Icon icon={trailingIcon} size={18} />
+          </View>
+        )}
+        {isFocused || error ? (
+          <View style={[fieldStyles.ring, error ? fieldStyles.errorRing : null]} />
+        ) : null}
+      </View>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+const passwordInputProps: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
+
+const nextFieldInputProps: TextInputProps = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  inputRow: { flexDirection: 'row', alignItems: 'center' },
+  spacedPrefix: { marginRight: spacing.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 24,
+    padding: 0,
+    color: colors.text,
+    fontFamily: textVariants.input.fontFamily,
+    fontSize: textVariants.input.fontSize,
+  },
+  noOutline: { outlineStyle: 'solid', outlineWidth: 0 },
+  large: {
+    fontFamily: textVariants.mainFigure.fontFamily,
+    fontSize: textVariants.mainFigure.fontSize,
+  },
+  multiline: { minHeight: 88, paddingTop: 2, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,72 @@
+export { Button, type ButtonAction, type ButtonProps, type ButtonVariant } from './controls/Button';
+export { Chip } from './controls/Chip';
+export { ChipGroup, ChipRow } from './controls/ChipGroup';
+export { FilterChip } from './controls/FilterChip';
+export { IconButton } from './controls/IconButton';
+export type { Option } from './controls/option';
+export { PeriodStepper } from './controls/PeriodStepper';
+export { SearchField } from './controls/SearchField';
+export { SwitchRow } from './controls/SwitchRow';
+export { TabStrip } from './controls/TabStrip';
+
+export { AppMark } from './display/AppMark';
+export { Avatar } from './display/Avatar';
+export { Badge, PendingSyncBadge } from './display/Badge';
+export { Banner } from './display/Banner';
+export { Bar, BarRow } from './display/BarRow';
+export { DetailRow } from './display/DetailRow';
+export { Figure, StatTile } from './display/Figure';
+export { IconTile, ListRow } from './display/ListRow';
+export { MenuRow } from './display/MenuRow';
+export { Panel } from './display/Panel';
+export { ProgressBar } from './display/ProgressBar';
+export { RowGroup } from './display/RowGroup';
+export { SectionLabel } from './display/SectionLabel';
+export type { StatusTone } from './display/statusColors';
+
+export { DateField, TimeField } from './forms/DateField';
+export { FieldMessage } from './forms/FieldMessage';
+export { FormChipGroup, FormDateField, FormSwitchRow, FormTimeField } from './forms/formControls';
+export { FormField } from './forms/FormField';
+export { FormAmountField, FormTextField } from './forms/FormTextField';
+export { SelectField } from './forms/SelectField';
+export { TextField, type TextFieldProps } from './forms/TextField';
+
+export { Footer } from './layout/Footer';
+export { FormScreen } from './layout/FormScreen';
+export { Header } from './layout/Header';
+export { navigateBack } from './layout/navigateBack';
+export { Screen, screenListProps } from './layout/Screen';
+export { TabBar, type TabBarItem } from './layout/TabBar';
+
+export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
+export { BottomSheet } from './overlays/BottomSheet';
+export { Dialog } from './overlays/Dialog';
+export {
+  useConfirm,
+  useSnackbar,
+  type ConfirmOptions,
+  type SnackbarAction,
+  type SnackbarOptions,
+} from './overlays/feedbackContext';
+export { FeedbackProvider } from './overlays/FeedbackProvider';
+export { OptionList, OptionSheet } from './overlays/OptionSheet';
+export { SheetContent } from './overlays/SheetContent';
+export { useAndroidBack } from './overlays/useAndroidBack';
+
+export { Columns } from './primitives/Columns';
+export { Divider } from './primitives/Divider';
+export { Icon, type IconComponent } from './primitives/Icon';
+export { Pressable, type PressableProps } from './primitives/Pressable';
+export { Text, type TextProps } from './primitives/Text';
+
+export { EmptyState } from './states/EmptyState';
+export { Illustration } from './states/Illustration';
+export type { IllustrationName } from './states/illustrations';
+export { Skeleton } from './states/Skeleton';
+export {
+  ErrorState,
+  NoMatchesState,
+  NotFoundState,
+  NotPermittedState,
+} from './states/stateMessages';

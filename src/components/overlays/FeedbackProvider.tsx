@@ -1,0 +1,84 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { Button } from '../controls/Button';
+import { Dialog } from './Dialog';
+import {
+  FeedbackContext,
+  type ConfirmOptions,
+  type Feedback,
+  type SnackbarOptions,
+} from './feedbackContext';
+import { Snackbar } from './Snackbar';
+
+interface Confirmation extends ConfirmOptions {
+  resolve: (isConfirmed: boolean) => void;
+}
+
+/**
+ * Hosts sheets, the confirmation dialog and the snackbar. Sheet content renders here, so it can
+ * read only the contexts that are provided above this component.
+ */
+export function FeedbackProvider({ children }: { children: ReactNode }) {
+  const [confirmations, setConfirmations] = useState<Confirmation[]>([]);
+  const [snackbar, setSnackbar] = useState<{ key: number; options: SnackbarOptions } | null>(null);
+  const [confirmation] = confirmations;
+
+  const feedback = useMemo<Feedback>(
+    () => ({
+      requestConfirmation(options) {
+        Keyboard.dismiss();
+        return new Promise((resolve) => {
+          setConfirmations((queue) => [...queue, { ...options, resolve }]);
+        });
+      },
+      showSnackbar(messageOrOptions) {
+        const options =
+          typeof messageOrOptions === 'string' ? { message: messageOrOptions } : messageOrOptions;
+        // A new key restarts the dismissal timeout.
+        setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, options }));
+      },
+    }),
+    [],
+  );
+
+  function resolveConfirmation(isConfirmed: boolean) {
+    confirmation?.resolve(isConfirmed);
+    setConfirmations((queue) => queue.filter((queued) => queued !== confirmation));
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      <View aria-hidden={confirmation !== undefined} style={styles.fill}>
+        <Portal.Host>{children}</Portal.Host>
+        {snackbar && (
+          <Snackbar key={snackbar.key} {...snackbar.options} onDismiss={() => setSnackbar(null)} />
+        )}
+      </View>
+      {confirmation && (
+        <Dialog
+          isOpen
+          title={confirmation.title}
+          message={confirmation.message}
+          onClose={() => resolveConfirmation(false)}
+        >
+          <Button
+            label={confirmation.confirmLabel}
+            variant={confirmation.destructive ? 'danger' : 'primary'}
+            onPress={() => resolveConfirmation(true)}
+          />
+          {confirmation.cancelLabel !== null && (
+            <Button
+              label={confirmation.cancelLabel ?? 'Cancel'}
+              variant="outline"
+              onPress={() => resolveConfirmation(false)}
+            />
+          )}
+        </Dialog>
+      )}
+    </FeedbackContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,23 @@
+import { Animated, Pressable, StyleSheet } from 'react-native';
+
+import { useColors } from '../../theme';
+
+interface ScrimProps {
+  opacity: Animated.Value;
+  label: string;
+  onPress: () => unknown;
+}
+
+export function Scrim({ opacity, label, onPress }: ScrimProps) {
+  const colors = useColors();
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, { opacity, backgroundColor: colors.scrim }]}>
+      <Pressable
+        role="button"
+        aria-label={label}
+        onPress={() => onPress()}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+}

@@ -1,0 +1,51 @@
+import { createContext, useContext } from 'react';
+
+export interface ConfirmOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Defaults to "Cancel"; `null` leaves only the confirm button, for a plain notice. */
+  cancelLabel?: string | null;
+  destructive?: boolean;
+}
+
+export interface SnackbarAction {
+  label: string;
+  onPress: () => unknown;
+}
+
+export interface SnackbarOptions {
+  message: string;
+  /** At most two. */
+  actions?: readonly SnackbarAction[];
+}
+
+export interface Feedback {
+  requestConfirmation(options: ConfirmOptions): Promise<boolean>;
+  showSnackbar(messageOrOptions: string | SnackbarOptions): void;
+}
+
+export const FeedbackContext = createContext<Feedback | null>(null);
+
+export const DISCARD_CONFIRMATION: ConfirmOptions = {
+  title: 'Discard changes?',
+  message: 'What you entered here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+};
+
+function useFeedback(): Feedback {
+  const feedback = useContext(FeedbackContext);
+  if (!feedback) throw new Error('useConfirm and useSnackbar require a FeedbackProvider');
+  return feedback;
+}
+
+/** The returned function resolves with `true` only when the user presses the confirm button. */
+export function useConfirm(): Feedback['requestConfirmation'] {
+  return useFeedback().requestConfirmation;
+}
+
+export function useSnackbar(): Feedback['showSnackbar'] {
+  return useFeedback().showSnackbar;
+}

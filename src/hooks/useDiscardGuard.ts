@@ -1,0 +1,27 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+
+import { navigateBack } from '../components/layout/navigateBack';
+import { DISCARD_CONFIRMATION, useConfirm } from '../components/overlays/feedbackContext';
+
+/**
+ * Asks before the route is left while `isDirty`. Returns `leaveScreen`, which leaves without the
+ * question after a save: back by default, or through the given `navigate`.
+ */
+export function useDiscardGuard(isDirty: boolean): (navigate?: () => void) => void {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirm();
+  const isLeaveAllowedRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isLeaveAllowedRef.current || (await requestConfirmation(DISCARD_CONFIRMATION))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return function leaveScreen(navigate = navigateBack) {
+    isLeaveAllowedRef.current = true;
+    navigate();
+  };
+}

@@ -1,0 +1,3 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
+
+export const MIN_TOUCH_SIZE = 48;

@@ -1,0 +1,75 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
+
+/** A calendar date as `YYYY-MM-DD`, which sorts and compares as text. */
+export type LocalDate = string;
+
+/** Both dates are inclusive. */
+export interface Period {
+  startDate: LocalDate;
+  endDate: LocalDate;
+}
+
+export interface Duration {
+  unitCount: number;
+  durationUnit: 'day' | 'month';
+}
+
+export function toLocalDate(instant: Date | number): LocalDate {
+  const date = new Date(instant);
+  const month = String(date.getMonth() + 1).padStart(2, '0');
+  const day = String(date.getDate()).padStart(2, '0');
+  return `${date.getFullYear()}-${month}-${day}`;
+}
+
+/** Returns local noon, which exists on every date, including daylight-saving transitions. */
+export function toDate(date: LocalDate): Date {
+  return new Date(
+    Number(date.slice(0, 4)),
+    Number(date.slice(5, 7)) - 1,
+    Number(date.slice(8)),
+    12,
+  );
+}
+
+export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(addDays(toDate(date), dayCount));
+}
+
+export function countDaysBetween(fromDate: LocalDate, untilDate: LocalDate): number {
+  return differenceInCalendarDays(toDate(untilDate), toDate(fromDate));
+}
+
+export function countPeriodDays(period: Period): number {
+  return countDaysBetween(period.startDate, period.endDate) + 1;
+}
+
+export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
+  return first > second ? first : second;
+}
+
+export function calculateEndDate(startDate: LocalDate, duration: Duration): LocalDate {
+  if (duration.durationUnit === 'day') return addDaysToDate(startDate, duration.unitCount - 1);
+  const start = toDate(startDate);
+  const nextStart = addMonths(start, duration.unitCount);
+  const isStartDayMissing = nextStart.getDate() !== start.getDate();
+  return toLocalDate(isStartDayMissing ? nextStart : addDays(nextStart, -1));
+}
+
+/** Returns the calendar month that is `monthOffset` months after the month of `date`. */
+export function getMonthPeriod(date: LocalDate, monthOffset = 0): Period {
+  const firstDay = addMonths(toDate(`${date.slice(0, 7)}-01`), monthOffset);
+  return { startDate: toLocalDate(firstDay), endDate: toLocalDate(endOfMonth(firstDay)) };
+}
+
+export function isDateInPeriod(date: LocalDate, period: Period): boolean {
+  return period.startDate <= date && date <= period.endDate;
+}
+
+/** A period that ends before it starts is empty and overlaps nothing. */
+export function hasPeriodOverlap(first: Period, second: Period): boolean {
+  const latestStart = getLaterDate(first.startDate, second.startDate);
+  return latestStart <= first.endDate && latestStart <= second.endDate;
+}

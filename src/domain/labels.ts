@@ -1,0 +1,45 @@
+import type { InvoiceStatus } from './invoices';
+import type { StudentStatus } from './memberships';
+import type { ExpenseCategory, PaymentMode } from './recordSchemas';
+
+export const FULL_DAY_LABEL = 'Full day';
+
+export const PAYMENT_MODE_LABELS: Record<PaymentMode, string> = {
+  cash: 'Cash',
+  upi: 'UPI',
+  card: 'Card',
+  bank: 'Bank',
+  other: 'Other',
+};
+
+/** Follows an amount in a sentence: ₹500 by UPI. */
+export const PAYMENT_MODE_PHRASES: Record<PaymentMode, string> = {
+  cash: 'in cash',
+  upi: 'by UPI',
+  card: 'by card',
+  bank: 'by bank transfer',
+  other: 'by another mode',
+};
+
+export const EXPENSE_CATEGORY_LABELS: Record<ExpenseCategory, string> = {
+  rent: 'Rent',
+  electricity: 'Electricity',
+  internet: 'Internet',
+  salary: 'Salary',
+  maintenance: 'Maintenance',
+  supplies: 'Supplies',
+  other: 'Other',
+};
+
+export const STUDENT_STATUS_LABELS: Record<StudentStatus, string> = {
+  active: 'Active',
+  expiring: 'Expiring soon',
+  expired: 'Expired',
+  left: 'Left',
+};
+
+export const INVOICE_STATUS_LABELS: Record<InvoiceStatus, string> = {
+  due: 'Due',
+  partial: 'Partial',
+  paid: 'Paid',
+};

@@ -1,0 +1,87 @@
+import type { z } from 'zod';
+
+import type { LocalDate } from '../dates';
+import type { AccessRequirement, Library, Member } from '../library';
+import type { ExpenseCategory, LibraryProfile, PaymentMode } from '../recordSchemas';
+import type { CollectionName, RecordChange, RecordTypes } from '../records';
+import type { Rejected } from '../rejections';
+import type { RecordReader } from './recordReader';
+
+export interface MutationContext {
+  member: Member;
+  /** The device's date and time when the user saved, which can be days before the sync. */
+  today: LocalDate;
+  createdAtMs: number;
+}
+
+/** What the activity log keeps of a mutation: ids and amounts, and no personal data. */
+export interface ActivityDetails {
+  studentId?: string;
+  otherStudentId?: string;
+  invoiceId?: string;
+  /** The shift, seat, plan, template or expense that changed. */
+  recordId?: string;
+  recordCount?: number;
+  amountPaise?: number;
+  previousAmountPaise?: number;
+  discountPaise?: number;
+  paidPaise?: number;
+  mode?: PaymentMode;
+  category?: ExpenseCategory;
+}
+
+export type LibraryChanges = Partial<LibraryProfile & Pick<Library, 'nextReceiptNo'>>;
+
+export interface Accepted {
+  isAccepted: true;
+  changes: RecordChange[];
+  libraryChanges: LibraryChanges;
+  details: ActivityDetails;
+}
+
+export type MutationOutcome = Accepted | Rejected;
+
+export interface MutationDefinition<Input> {
+  inputSchema: z.ZodType<Input>;
+  permission: AccessRequirement;
+  applyMutation(
+    recordReader: RecordReader,
+    input: Input,
+    mutationContext: MutationContext,
+  ): Promise<MutationOutcome>;
+}
+
+export function defineMutation<Input>(definition: MutationDefinition<Input>) {
+  return definition;
+}
+
+export function acceptChanges(
+  changes: RecordChange[],
+  details: ActivityDetails,
+  libraryChanges: LibraryChanges = {},
+): Accepted {
+  return { isAccepted: true, changes, libraryChanges, details };
+}
+
+export function createRecord<Name extends CollectionName>(
+  collectionName: Name,
+  fields: Omit<RecordTypes[Name], 'sequenceNumber'>,
+): RecordChange<Name> {
+  const record = { ...fields, sequenceNumber: null } as RecordTypes[Name];
+  return { collectionName, record, isNew: true };
+}
+
+export function updateRecord<Name extends CollectionName>(
+  collectionName: Name,
+  record: RecordTypes[Name],
+  changes: Partial<RecordTypes[Name]> = {},
+): RecordChange<Name> {
+  return { collectionName, record: { ...record, ...changes, sequenceNumber: null } };
+}
+
+export function deleteRecord<Name extends CollectionName>(
+  collectionName: Name,
+  id: string,
+): RecordChange<Name> {
+  return { collectionName, record: { id, sequenceNumber: null, isDeleted: true } };
+}

@@ -1,0 +1,51 @@
+import { hasAccess } from '../library';
+import type { RecordChange } from '../records';
+import { rejectAsInvalid, rejectWith, type Rejected } from '../rejections';
+import type { MutationContext, MutationDefinition, MutationOutcome } from './definition';
+import { createRecordReader, type RecordSource } from './recordReader';
+import { isMutationType, MUTATIONS } from './registry';
+
+/** One change for each record, and no new record with an id that was ever used. */
+async function checkRecordIds(
+  source: RecordSource,
+  changes: readonly RecordChange[],
+): Promise<Rejected | null> {
+  const paths = new Set(
+    changes.map(({ collectionName, record }) => `${collectionName}/${record.id}`),
+  );
+  if (paths.size < changes.length) {
+    return rejectWith({ code: 'invalidInput', path: '', message: 'An entry is listed twice.' });
+  }
+  const storedRecords = await Promise.all(
+    changes
+      .filter((change) => change.isNew)
+      .map(({ collectionName, record }) => source.readRecord(collectionName, record.id)),
+  );
+  return storedRecords.some((record) => record !== null)
+    ? rejectWith({ code: 'alreadyExists' })
+    : null;
+}
+
+/** Checks the permission and the input, and runs the mutator. It writes nothing. */
+export async function executeMutation(
+  source: RecordSource,
+  mutation: { type: string; input?: unknown },
+  mutationContext: MutationContext,
+): Promise<MutationOutcome> {
+  if (mutationContext.member.status !== 'active') return rejectWith({ code: 'notMember' });
+  if (!isMutationType(mutation.type)) return rejectWith({ code: 'unknownMutationType' });
+  const definition: MutationDefinition<unknown> = MUTATIONS[mutation.type];
+  if (!hasAccess(mutationContext.member, definition.permission)) {
+    return rejectWith({ code: 'permissionDenied', requirement: definition.permission });
+  }
+  const parsed = definition.inputSchema.safeParse(mutation.input);
+  if (!parsed.success) return rejectAsInvalid(parsed.error);
+
+  const outcome = await definition.applyMutation(
+    createRecordReader(source),
+    parsed.data,
+    mutationContext,
+  );
+  if (!outcome.isAccepted) return outcome;
+  return (await checkRecordIds(source, outcome.changes)) ?? outcome;
+}

@@ -1,0 +1,75 @@
+import { countPeriodDays, hasPeriodOverlap } from '../dates';
+import { LIMITS } from '../limits';
+import { isUnreleased } from '../memberships';
+import type { Membership, Plan, Seat, Shift } from '../records';
+import { rejectAsNotFound, rejectWith, type Rejected } from '../rejections';
+import { findSeatConflict, getSeatHoldPeriod } from '../seats';
+import type { RecordReader } from './recordReader';
+
+export interface CheckedMembership {
+  isAccepted: true;
+  plan: Plan;
+  seat: Seat;
+  shift: Shift | null;
+}
+
+/**
+ * Checks a new or edited membership against its plan, shift and seat, and against the student's
+ * other memberships. `previous` is the stored membership: an edit may keep a plan, shift or seat
+ * that has since been archived or changed.
+ */
+export async function checkMembership(
+  recordReader: RecordReader,
+  membership: Membership,
+  previous: Membership | null,
+): Promise<CheckedMembership | Rejected> {
+  const dayCount = countPeriodDays(membership);
+  if (dayCount < 1 || dayCount > LIMITS.membershipDays)
+    return rejectWith({ code: 'invalidPeriod' });
+
+  const [plan, seat, shifts, seatMemberships, studentMemberships] = await Promise.all([
+    recordReader.getRecord('plans', membership.planId),
+    recordReader.getRecord('seats', membership.seatId),
+    recordReader.listAll('shifts'),
+    recordReader.listSeatMemberships(membership.seatId, getSeatHoldPeriod(membership).startDate),
+    recordReader.listStudentRecords('memberships', membership.studentId),
+  ]);
+  const shift = shifts.find(({ id }) => id === membership.shiftId) ?? null;
+  if (!plan) return rejectAsNotFound('plans');
+  if (!seat) return rejectAsNotFound('seats');
+  if (membership.shiftId !== null && !shift) return rejectAsNotFound('shifts');
+
+  const isNewPlan = membership.planId !== previous?.planId;
+  const isNewShift = membership.shiftId !== previous?.shiftId;
+  if (isNewPlan && plan.isArchived) return rejectWith({ code: 'planArchived' });
+  if (isNewShift && shift?.isArchived) return rejectWith({ code: 'shiftArchived' });
+  if ((isNewPlan || isNewShift) && (plan.type === 'shift') !== (shift !== null)) {
+    return rejectWith({ code: 'planShiftMismatch' });
+  }
+
+  if (isUnreleased(membership)) {
+    if (!seat.isActive) return rejectWith({ code: 'seatInactive', seatId: seat.id });
+    const overlap = studentMemberships.find(
+      (other) =>
+        other.id !== membership.id && isUnreleased(other) && hasPeriodOverlap(other, membership),
+    );
+    if (overlap) {
+      const { id: membershipId, startDate, endDate } = overlap;
+      return rejectWith({ code: 'membershipOverlap', membershipId, startDate, endDate });
+    }
+    const conflict = findSeatConflict(membership, seatMemberships, shifts);
+    if (conflict) return rejectWith({ code: 'seatConflict', ...conflict });
+  }
+  return { isAccepted: true, plan, seat, shift };
+}
+
+/** A mobile number is unique among the students who have not left. */
+export async function checkMobile(
+  recordReader: RecordReader,
+  studentId: string,
+  mobile: string,
+): Promise<Rejected | null> {
+  const students = await recordReader.listStudentsByMobile(mobile);
+  const holder = students.find((student) => student.id !== studentId && student.leftAt === null);
+  return holder ? rejectWith({ code: 'duplicateMobile', studentId: holder.id }) : null;
+}

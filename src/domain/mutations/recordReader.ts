@@ -1,0 +1,96 @@
+import type { LocalDate } from '../dates';
+import type { Library } from '../library';
+import { isUnreleased } from '../memberships';
+import { isTombstone, type CollectionName, type RecordTypes, type StoredRecord } from '../records';
+
+export interface RecordFilter {
+  field: 'studentId' | 'seatId' | 'shiftId' | 'planId' | 'mobile';
+  value: string;
+  /** Keeps only records whose `endDate` is on or after this date. */
+  minEndDate?: LocalDate;
+  /** A source may return more than this many records. */
+  limit?: number;
+}
+
+/** Where a mutator's reads go: the phone's view, or a server transaction. */
+export interface RecordSource {
+  readonly library: Library;
+  readRecord<Name extends CollectionName>(
+    collectionName: Name,
+    id: string,
+  ): Promise<StoredRecord<Name> | null>;
+  /** Without a `filter`, resolves with the whole collection. */
+  queryRecords<Name extends CollectionName>(
+    collectionName: Name,
+    filter?: RecordFilter,
+  ): Promise<readonly StoredRecord<Name>[]>;
+}
+
+export function matchesFilter(record: object, filter: RecordFilter): boolean {
+  if (Reflect.get(record, filter.field) !== filter.value) return false;
+  return !filter.minEndDate || Reflect.get(record, 'endDate') >= filter.minEndDate;
+}
+
+/**
+ * The lookups that a mutator may use. None of them grows with the library's history, and each
+ * combination of filters needs an entry in `firestore.indexes.json`.
+ */
+export function createRecordReader(source: RecordSource) {
+  async function listRecords<Name extends CollectionName>(
+    collectionName: Name,
+    filter?: RecordFilter,
+  ) {
+    const records = await source.queryRecords(collectionName, filter);
+    return records.filter((record): record is RecordTypes[Name] => !isTombstone(record));
+  }
+
+  async function listHolds(field: 'seatId' | 'shiftId', value: string, minEndDate: LocalDate) {
+    const memberships = await listRecords('memberships', { field, value, minEndDate });
+    return memberships.filter(isUnreleased);
+  }
+
+  return {
+    library: source.library,
+
+    async getRecord<Name extends CollectionName>(
+      collectionName: Name,
+      id: string,
+    ): Promise<RecordTypes[Name] | null> {
+      const record = await source.readRecord(collectionName, id);
+      return record && !isTombstone(record) ? record : null;
+    },
+
+    /** For the collections whose size has a limit. */
+    listAll<Name extends 'shifts' | 'seats' | 'plans' | 'templates'>(collectionName: Name) {
+      return listRecords(collectionName);
+    },
+
+    listStudentRecords<Name extends 'memberships' | 'invoices' | 'payments'>(
+      collectionName: Name,
+      studentId: string,
+    ) {
+      return listRecords(collectionName, { field: 'studentId', value: studentId });
+    },
+
+    listStudentsByMobile(mobile: string) {
+      return listRecords('students', { field: 'mobile', value: mobile });
+    },
+
+    /** Unreleased memberships that end on or after `fromDate`. */
+    listSeatMemberships(seatId: string, fromDate: LocalDate) {
+      return listHolds('seatId', seatId, fromDate);
+    },
+
+    /** Unreleased memberships that end on or after `fromDate`. */
+    listShiftMemberships(shiftId: string, fromDate: LocalDate) {
+      return listHolds('shiftId', shiftId, fromDate);
+    },
+
+    async hasMembershipWith(field: 'planId' | 'shiftId', value: string) {
+      const memberships = await listRecords('memberships', { field, value, limit: 1 });
+      return memberships.length > 0;
+    },
+  };
+}
+
+export type RecordReader = ReturnType<typeof createRecordReader>;

@@ -1,0 +1,23 @@
+import { getMonthPeriod, type LocalDate } from '../dates';
+import type { LibraryView } from '../view/LibraryView';
+import { calculateProfit, type ProfitSummary } from './ledger';
+import { getSeatMap, type SeatMap } from './seatMap';
+import { getStudentRoster, type StudentRoster } from './studentRoster';
+
+export interface HomeFigures {
+  seatMap: SeatMap;
+  roster: StudentRoster;
+  month: ProfitSummary;
+}
+
+/**
+ * Home opens before the history has loaded. These figures need only the students, the unreleased
+ * memberships, the open invoices, and this month's payments and expenses.
+ */
+export function getHomeFigures(view: LibraryView, today: LocalDate): HomeFigures {
+  return {
+    seatMap: getSeatMap(view, today),
+    roster: getStudentRoster(view, today),
+    month: calculateProfit(view, getMonthPeriod(today)),
+  };
+}

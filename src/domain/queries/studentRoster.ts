@@ -1,0 +1,192 @@
+import type { LocalDate, Period } from '../dates';
+import { sumInvoiceDues } from '../invoices';
+import {
+  findCurrentMembership,
+  findLatestMembership,
+  getExpiringPeriod,
+  getStudentStatus,
+  isUnreleased,
+  STUDENT_STATUSES,
+  type StudentStatus,
+} from '../memberships';
+import { isPendingSync, type Membership, type Student } from '../records';
+import { compareText } from '../text';
+import { createIncrementalQuery, replaceSortedRow } from '../view/incrementalQuery';
+import type { AppliedChange, LibraryView } from '../view/LibraryView';
+
+/** What lists show of a student. The object is replaced only when one of their records changes. */
+export interface StudentSummary {
+  student: Student;
+  status: StudentStatus;
+  /** For a left student, both are the last membership that they had. */
+  currentMembership: Membership | null;
+  latestMembership: Membership | null;
+  seatLabel: string;
+  planName: string;
+  duePaise: number;
+  isPendingSync: boolean;
+  /** The name in lower case, for search and sorting. */
+  nameKey: string;
+  /** The latest end date, or for a left student the date of leaving. */
+  dateKey: string;
+}
+
+export interface StudentRoster {
+  summariesById: ReadonlyMap<string, StudentSummary>;
+  /** Active and expiring students by the earliest date first; the others by the latest first. */
+  summariesByStatus: Record<StudentStatus, readonly StudentSummary[]>;
+  /** Students of any status who owe money, the largest due first. */
+  debtors: readonly StudentSummary[];
+  totalDuePaise: number;
+}
+
+function summarizeStudent(
+  view: LibraryView,
+  student: Student,
+  expiringPeriod: Period,
+): StudentSummary {
+  const { tables } = view;
+  const allMemberships = tables.memberships.listBy('studentId', student.id);
+  const invoices = tables.invoices.listBy('studentId', student.id);
+  const hasLeft = student.leftAt !== null;
+  const memberships = hasLeft ? allMemberships : allMemberships.filter(isUnreleased);
+  const latestMembership = findLatestMembership(memberships);
+  const currentMembership = hasLeft
+    ? latestMembership
+    : findCurrentMembership(memberships, expiringPeriod.startDate);
+  return {
+    student,
+    status: getStudentStatus(student, latestMembership?.endDate ?? null, expiringPeriod),
+    currentMembership,
+    latestMembership,
+    seatLabel: tables.seats.getRecord(currentMembership?.seatId)?.label ?? '',
+    planName: tables.plans.getRecord(currentMembership?.planId)?.name ?? '',
+    duePaise: sumInvoiceDues(invoices),
+    isPendingSync:
+      isPendingSync(student) || allMemberships.some(isPendingSync) || invoices.some(isPendingSync),
+    nameKey: student.name.toLowerCase(),
+    dateKey: student.leftAt ?? latestMembership?.endDate ?? '',
+  };
+}
+
+export function compareStudentNames(first: StudentSummary, second: StudentSummary): number {
+  return (
+    compareText(first.nameKey, second.nameKey) || compareText(first.student.id, second.student.id)
+  );
+}
+
+function compareEarliestFirst(first: StudentSummary, second: StudentSummary): number {
+  return compareText(first.dateKey, second.dateKey) || compareStudentNames(first, second);
+}
+
+function compareLatestFirst(first: StudentSummary, second: StudentSummary): number {
+  return compareText(second.dateKey, first.dateKey) || compareStudentNames(first, second);
+}
+
+export function compareStudentDues(first: StudentSummary, second: StudentSummary): number {
+  return second.duePaise - first.duePaise || compareStudentNames(first, second);
+}
+
+const STATUS_ORDERS = {
+  active: compareEarliestFirst,
+  expiring: compareEarliestFirst,
+  expired: compareLatestFirst,
+  left: compareLatestFirst,
+};
+
+/** Returns `null` when a change can affect every student's summary. */
+function listChangedStudentIds(changes: readonly AppliedChange[]): Set<string> | null {
+  const studentIds = new Set<string>();
+  for (const { collectionName, previous, next } of changes) {
+    if (collectionName === 'seats' && previous && previous.label !== next?.label) return null;
+    if (collectionName === 'plans' && previous && previous.name !== next?.name) return null;
+    if (collectionName === 'students') {
+      const student = next ?? previous;
+      if (student) studentIds.add(student.id);
+    } else if (collectionName === 'memberships' || collectionName === 'invoices') {
+      const record = next ?? previous;
+      if (record) studentIds.add(record.studentId);
+    }
+  }
+  return studentIds;
+}
+
+type MutableRoster = StudentRoster & { summariesById: Map<string, StudentSummary> };
+
+function replaceSummary(
+  roster: MutableRoster,
+  studentId: string,
+  next: StudentSummary | undefined,
+): void {
+  const { summariesById, summariesByStatus } = roster;
+  const previous = summariesById.get(studentId);
+  if (next) summariesById.set(studentId, next);
+  else summariesById.delete(studentId);
+
+  for (const status of STUDENT_STATUSES) {
+    summariesByStatus[status] = replaceSortedRow(
+      summariesByStatus[status],
+      previous?.status === status ? previous : undefined,
+      next?.status === status ? next : undefined,
+      STATUS_ORDERS[status],
+    );
+  }
+  roster.debtors = replaceSortedRow(
+    roster.debtors,
+    previous?.duePaise ? previous : undefined,
+    next?.duePaise ? next : undefined,
+    compareStudentDues,
+  );
+  roster.totalDuePaise += (next?.duePaise ?? 0) - (previous?.duePaise ?? 0);
+}
+
+export const getStudentRoster: (view: LibraryView, today: LocalDate) => StudentRoster =
+  createIncrementalQuery<MutableRoster>({
+    computeResult(view, today) {
+      const expiringPeriod = getExpiringPeriod(today, view.library.expiringDays);
+      const summariesById = new Map<string, StudentSummary>();
+      const summariesByStatus: Record<StudentStatus, StudentSummary[]> = {
+        active: [],
+        expiring: [],
+        expired: [],
+        left: [],
+      };
+      const debtors: StudentSummary[] = [];
+      let totalDuePaise = 0;
+      for (const student of view.tables.students.listAll()) {
+        const summary = summarizeStudent(view, student, expiringPeriod);
+        summariesById.set(student.id, summary);
+        summariesByStatus[summary.status].push(summary);
+        if (summary.duePaise > 0) debtors.push(summary);
+        totalDuePaise += summary.duePaise;
+      }
+      for (const status of STUDENT_STATUSES) summariesByStatus[status].sort(STATUS_ORDERS[status]);
+      debtors.sort(compareStudentDues);
+      return { summariesById, summariesByStatus, debtors, totalDuePaise };
+    },
+
+    updateResult(previous, changes, view, today) {
+      const studentIds = listChangedStudentIds(changes);
+      if (!studentIds) return null;
+      if (studentIds.size === 0) return previous;
+      const expiringPeriod = getExpiringPeriod(today, view.library.expiringDays);
+      const roster = { ...previous, summariesByStatus: { ...previous.summariesByStatus } };
+      for (const studentId of studentIds) {
+        const student = view.tables.students.getRecord(studentId);
+        replaceSummary(
+          roster,
+          studentId,
+          student && summarizeStudent(view, student, expiringPeriod),
+        );
+      }
+      return roster;
+    },
+  });
+
+export function getStudentSummary(
+  view: LibraryView,
+  today: LocalDate,
+  studentId: string,
+): StudentSummary | undefined {
+  return getStudentRoster(view, today).summariesById.get(studentId);
+}

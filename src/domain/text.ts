@@ -1,0 +1,31 @@
+const DEVANAGARI_ZERO = 0x0966;
+
+/** Zero-width spaces and direction marks, which Contacts and spreadsheets add around values. */
+const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+export function normalizeSpaces(text: string): string {
+  return text.replace(INVISIBLE_MARKS, '').replace(/\s+/g, ' ').trim();
+}
+
+export function normalizeDigits(text: string): string {
+  return text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+}
+
+export function normalizeSearchText(text: string): string {
+  return normalizeDigits(normalizeSpaces(text)).toLowerCase();
+}
+
+/** Orders by code unit. `localeCompare` is too slow on Android for a sort. */
+export function compareText(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+/** Formats a whole number with Indian digit grouping: 1,23,456. */
+export function formatInteger(value: number): string {
+  return String(value).replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}

@@ -1,0 +1,90 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { LibraryView, LocalDate, Member, Mutation, Rejected, Rejection } from '../domain';
+
+export type QueueEntry = Mutation & {
+  mutationId: string;
+  protocolVersion: number;
+  localDate: LocalDate;
+  createdAtMs: number;
+};
+
+/** An entry that the server rejected. The Sync screen lists it under "Not saved". */
+export interface RejectedEntry {
+  entry: QueueEntry;
+  rejection: Rejection;
+}
+
+export interface QueueState {
+  /** In send order. An accepted entry stays here until the cache holds its records. */
+  pendingEntries: readonly QueueEntry[];
+  /** In the order in which they were saved. */
+  rejectedEntries: readonly RejectedEntry[];
+  /** `failing` follows repeated failures while online; the sender keeps retrying. */
+  sendStatus: 'idle' | 'sending' | 'failing' | 'updateRequired';
+}
+
+export interface OpenLibraryState {
+  libraryId: string;
+  /**
+   * - `loading`: reading the cache.
+   * - `downloading`: no usable cache; `view` stays `null` until the download is whole.
+   * - `partial`: `view` holds only the records that `getHomeFigures` needs.
+   * - `ready`: `view` is the whole cache with the queue replayed over it.
+   * - `closed`: the member was revoked or the library deleted, and the cache is purged.
+   */
+  status: 'loading' | 'downloading' | 'partial' | 'ready' | 'closed';
+  member: Member | null;
+  view: LibraryView | null;
+  /** Changes whenever `view` is updated in place or replaced. */
+  revision: number;
+  downloadProgress: { loadedCount: number; totalCount: number } | null;
+  /** The last fetch failed; the fetcher keeps retrying. */
+  isFetchFailing: boolean;
+  /** The cache could not be stored, so the next start needs a connection. The queue is intact. */
+  isStorageFull: boolean;
+  lastSyncedAtMs: number | null;
+}
+
+export interface SyncState {
+  isOnline: boolean;
+  /** Whether `queues` reflects storage. */
+  areQueuesLoaded: boolean;
+  /** The user's queues by library id, including libraries that are not open. */
+  queues: Readonly<Record<string, QueueState>>;
+  openLibrary: OpenLibraryState | null;
+}
+
+export interface EnqueueOptions {
+  /** A "Not saved" entry that the new mutation corrects. It is removed once that is stored. */
+  replacedMutationId?: string;
+}
+
+/** When the queue cannot be stored, nothing has changed and the promise rejects. */
+export type EnqueueResult = { isAccepted: true } | Rejected;
+
+/** The cache, the queues and their network traffic for one signed-in user. */
+export interface SyncClient {
+  store: StoreApi<SyncState>;
+  /** Closes the open library, if there is one, and starts to load `libraryId`. */
+  openLibrary(libraryId: string): void;
+  closeLibrary(): void;
+  /** Runs the mutator on the open library's view, stores the entry, and then updates the view. */
+  enqueueMutation(mutation: Mutation, options?: EnqueueOptions): Promise<EnqueueResult>;
+  /** Enqueues in order and stores once. A rejected mutation does not stop the later ones. */
+  enqueueMutations(
+    mutations: readonly Mutation[],
+    onProgress?: (checkedCount: number) => void,
+  ): Promise<EnqueueResult[]>;
+  /** Sends "Not saved" entries again in their order, with new mutation ids and the same input. */
+  resendRejectedEntries(libraryId: string, mutationIds: readonly string[]): Promise<void>;
+  discardRejectedEntries(libraryId: string, mutationIds: readonly string[]): Promise<void>;
+  /** Retries every send and fetch without waiting for its backoff. */
+  syncNow(): Promise<void>;
+  /** Removes the caches of every library that is not in `keptLibraryIds`. Queues stay. */
+  purgeCaches(keptLibraryIds: readonly string[]): Promise<void>;
+  /** Removes every queue of the user, for account deletion. */
+  purgeQueues(): Promise<void>;
+  /** Stops all listeners, timers and traffic. Stored data stays. */
+  stopSync(): Promise<void>;
+}

@@ -9,6 +9,13 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// expo-router's testing library replaces Reanimated with this mock, which lacks much of its API.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
 // The test renderer has no layout, and FlashList renders no rows into a zero-sized viewport.
 // Its own jestSetup file does the same but replaces FlashList with an export that 2.0 lacks.

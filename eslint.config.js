@@ -1,0 +1,131 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const PHONE_FILES = ['index.ts', 'app/**', 'src/**'];
+const DEV_ONLY_DIRECTORIES = ['dev', 'test', 'bench'];
+
+/** Each directory, and the directories of app/ and src/ that it may import. */
+const ALLOWED_IMPORTS = {
+  'src/features': [
+    'src/components',
+    'src/hooks',
+    'src/sync',
+    'src/services',
+    'src/domain',
+    'src/theme',
+  ],
+  'src/components': ['src/hooks', 'src/sync', 'src/services', 'src/domain', 'src/theme'],
+  'src/hooks': ['src/components', 'src/sync', 'src/services', 'src/domain', 'src/theme'],
+  'src/sync': ['src/services', 'src/domain'],
+  'src/services': ['src/domain'],
+  'src/domain': [],
+  'src/theme': [],
+  'functions/src': ['src/domain'],
+};
+const LAYER_DIRECTORIES = ['app', ...Object.keys(ALLOWED_IMPORTS)];
+
+const importZones = [
+  ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) => ({
+    target: directory,
+    from: LAYER_DIRECTORIES.filter(
+      (other) => other !== directory && !allowedDirectories.includes(other),
+    ),
+    message: 'Imports run app → features → components, hooks → sync, services → domain.',
+  })),
+  {
+    target: ['index.ts', 'app', 'src', 'functions/src', 'scripts'],
+    from: DEV_ONLY_DIRECTORIES,
+    message: 'Production code must work with dev/, test/ and bench/ deleted.',
+  },
+];
+
+const HERMES_MESSAGE = 'Hermes lacks this.';
+const LOCALE_MESSAGE = 'Locale APIs are slow on Android and vary with the OS version.';
+
+const LARGE_INDEX_IMPORTS = [
+  {
+    name: 'lucide-react-native',
+    allowTypeImports: true,
+    message: 'Import lucide-react-native/icons/<name>: the index adds 2 MB.',
+  },
+  { name: '@expo-google-fonts/fraunces', message: 'Import one weight by its path.' },
+  { name: '@expo-google-fonts/work-sans', message: 'Import one weight by its path.' },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['build', 'functions/lib', 'android', 'ios', '**/.expo']),
+  expoConfig,
+  {
+    rules: {
+      'no-empty': 'error',
+      // tsc reports these, and the rules are slow because they parse every dependency.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: TEST_FILES,
+    languageOptions: { globals: globals.jest },
+  },
+  {
+    // A Playwright fixture declares its dependencies by destructuring, even when it has none.
+    files: ['test/**'],
+    rules: { 'no-empty-pattern': 'off' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
+    },
+  },
+  {
+    files: PHONE_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': ['error', { paths: LARGE_INDEX_IMPORTS }],
+      'no-restricted-globals': [
+        'error',
+        { name: 'crypto', message: `${HERMES_MESSAGE} Use services.generateId.` },
+        { name: 'Intl', message: LOCALE_MESSAGE },
+        { name: '__DEV__', message: 'Development behaviour belongs in dev/.' },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: HERMES_MESSAGE },
+        { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
+        { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
+        ...['localeCompare', 'toLocaleString', 'toLocaleDateString', 'toLocaleTimeString'].map(
+          (property) => ({ property, message: LOCALE_MESSAGE }),
+        ),
+        { object: 'Alert', property: 'alert', message: 'Use the themed dialog.' },
+      ],
+    },
+  },
+  {
+    files: ['src/domain/**', 'src/sync/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(@?react|@?expo|@?firebase|node:)',
+              message: 'src/domain and src/sync are plain TypeScript, with no platform imports.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+]);

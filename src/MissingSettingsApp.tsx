@@ -1,0 +1,37 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { EmptyState, Header, Screen, Text } from './components';
+import { fontAssets, ThemeProvider } from './theme';
+
+/** Mounted in place of the app when the build has no Firebase settings. */
+export function MissingSettingsApp({ variableNames }: { variableNames: string[] }) {
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+
+  useEffect(() => hideSplashScreen(), []);
+
+  if (!areFontsLoaded && !fontError) return null;
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider colorScheme={colorScheme}>
+        <Screen header={<Header title="Baithak" />}>
+          <EmptyState
+            illustration="cloud"
+            title="This build is not set up"
+            message="It cannot reach its server. Set these values in .env and build the app again."
+          >
+            {variableNames.map((variableName) => (
+              <Text key={variableName} variant="bodyStrong" align="center">
+                {variableName}
+              </Text>
+            ))}
+          </EmptyState>
+        </Screen>
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}

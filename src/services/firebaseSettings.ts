@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+/** Each setting in `extra.firebase` of the app config, and the variable that it is read from. */
+const VARIABLE_NAMES = {
+  apiKey: 'FIREBASE_API_KEY',
+  projectId: 'FIREBASE_PROJECT_ID',
+  appId: 'FIREBASE_APP_ID',
+};
+
+const settingSchema = z.string().trim().min(1);
+const settingsSchema = z.object({
+  apiKey: settingSchema,
+  projectId: settingSchema,
+  appId: settingSchema,
+});
+
+export type FirebaseSettingsResult =
+  | { isComplete: true; settings: z.infer<typeof settingsSchema> }
+  | { isComplete: false; missingVariableNames: string[] };
+
+export function parseFirebaseSettings(configValue: unknown): FirebaseSettingsResult {
+  const result = settingsSchema.safeParse(configValue ?? {});
+  if (result.success) return { isComplete: true, settings: result.data };
+
+  const missingKeys = result.error.issues.map((issue) => issue.path[0]);
+  const missingVariableNames = Object.entries(VARIABLE_NAMES)
+    .filter(([key]) => missingKeys.includes(key))
+    .map(([, variableName]) => variableName);
+  return { isComplete: false, missingVariableNames };
+}

@@ -1,0 +1,75 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+
+import { BUILD_DIRECTORY } from '../../../dev/scripts/processes';
+
+const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+const SETTLE_INTERVAL_MS = 150;
+const MAX_SETTLE_ATTEMPT_COUNT = 6;
+
+/** Rules about HTML documents and the Tab key, which have no counterpart on a phone. */
+const BROWSER_ONLY_RULES = [
+  'document-title',
+  'html-has-lang',
+  'scrollable-region-focusable',
+  'aria-hidden-focus',
+];
+
+/** Saves the first frame that equals the one before it, or the last one if the screen never rests. */
+async function saveSettledScreenshot(page: Page, fileName: string): Promise<void> {
+  let previousImage = Buffer.alloc(0);
+  for (let attemptCount = 0; attemptCount < MAX_SETTLE_ATTEMPT_COUNT; attemptCount += 1) {
+    await page.waitForTimeout(SETTLE_INTERVAL_MS);
+    const image = await page.screenshot();
+    if (image.equals(previousImage)) break;
+    previousImage = image;
+  }
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), previousImage);
+}
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const options: axe.RunOptions = {
+    runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+    resultTypes: ['violations'],
+    rules: Object.fromEntries(BROWSER_ONLY_RULES.map((ruleId) => [ruleId, { enabled: false }])),
+  };
+  const violations = await page.evaluate<axe.Result[]>(
+    `axe.run(${JSON.stringify(options)}).then((results) => results.violations)`,
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.slice(0, 3).map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
+    );
+}
+
+/**
+ * Writes `<name>.light.png` and `<name>.dark.png` of the current screen, and with `includeNarrow`
+ * also `<name>.320.png`. A serious accessibility finding fails the test once it has run to its end.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { includeNarrow = false } = {},
+): Promise<void> {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await saveSettledScreenshot(page, `${name}.${colorScheme}.png`);
+    expect
+      .soft(await findSeriousViolations(page), `accessibility of ${name}, ${colorScheme}`)
+      .toEqual([]);
+  }
+
+  if (includeNarrow) {
+    const viewport = page.viewportSize()!;
+    await page.setViewportSize(NARROW_VIEWPORT);
+    await saveSettledScreenshot(page, `${name}.320.png`);
+    await page.setViewportSize(viewport);
+  }
+}

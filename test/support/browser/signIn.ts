@@ -1,0 +1,27 @@
+import { expect, type Page } from '@playwright/test';
+
+export interface Login {
+  email: string;
+  password: string;
+}
+
+/** Opens the app and signs in, which leads to the Library Picker. */
+export async function signIn(page: Page, { email, password }: Login): Promise<void> {
+  await page.goto('/');
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  const signInButton = page.getByRole('button', { name: 'Sign in', exact: true });
+  await signInButton.click();
+  await expect(signInButton).toBeHidden();
+}
+
+/** Signs in and opens `libraryName` on Home. */
+export async function signInToLibrary(
+  page: Page,
+  login: Login,
+  libraryName: string,
+): Promise<void> {
+  await signIn(page, login);
+  await page.getByRole('button', { name: libraryName }).click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+}

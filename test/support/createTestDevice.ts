@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  createFakeDatePicker,
+  createFakeFilePicker,
+  createFakeHaptics,
+  createFakeLinks,
+  createFakePdf,
+  createFakePhotos,
+  createFakeSharing,
+} from '../../dev/fakes/fakeDevice';
+import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
+import { createFakeStorage } from '../../dev/fakes/fakeStorage';
+import type { Clock } from '../../src/services/interfaces';
+
+/** The in-memory device services of one phone. */
+export function createTestDevice<DeviceClock extends Clock>(clock: DeviceClock) {
+  const reportedErrors: { operationName: string; error: unknown }[] = [];
+  return {
+    appVersion: '1.0.0',
+    clock,
+    generateId: (): string => randomUUID(),
+    reportedErrors,
+    reportError(operationName: string, error: unknown) {
+      reportedErrors.push({ operationName, error });
+    },
+    storage: createFakeStorage(),
+    network: createFakeNetwork(),
+    photos: createFakePhotos(randomUUID),
+    datePicker: createFakeDatePicker(),
+    pdf: createFakePdf(),
+    sharing: createFakeSharing(),
+    filePicker: createFakeFilePicker(),
+    links: createFakeLinks(),
+    haptics: createFakeHaptics(),
+  };
+}

@@ -23,6 +23,7 @@ export { ProgressBar } from './display/ProgressBar';
 export { RowGroup } from './display/RowGroup';
 export { SectionLabel } from './display/SectionLabel';
 export type { StatusTone } from './display/statusColors';
+export { StudentAvatar } from './display/StudentAvatar';
 
 export { DateField, TimeField } from './forms/DateField';
 export { FieldMessage } from './forms/FieldMessage';
@@ -70,3 +71,5 @@ export {
   NotFoundState,
   NotPermittedState,
 } from './states/stateMessages';
+export { LibraryGate, LibraryLoadingState } from './states/LibraryGate';
+export { SyncBanner } from './states/SyncBanner';

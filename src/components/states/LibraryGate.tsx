@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+
+import type { AccessRequirement } from '../../domain';
+import { useAccess } from '../../hooks/useLibrary';
+import { useAccount, useSyncState } from '../../hooks/useSession';
+import { ProgressBar } from '../display/ProgressBar';
+import { Header } from '../layout/Header';
+import { Screen } from '../layout/Screen';
+import { Skeleton } from './Skeleton';
+import { ErrorState, NotPermittedState } from './stateMessages';
+
+/** The body of a screen whose library has not loaded yet. */
+export function LibraryLoadingState({ shape }: { shape?: 'list' | 'panel' }) {
+  const { sync } = useAccount();
+  const isDownloading = useSyncState((state) => state.openLibrary?.status === 'downloading');
+  const isUnreachable = useSyncState(
+    (state) => !state.isOnline || state.openLibrary?.isFetchFailing,
+  );
+  const progress = useSyncState((state) => state.openLibrary?.downloadProgress);
+
+  if (isDownloading && isUnreachable) {
+    return (
+      <ErrorState
+        title="Connect to open this library"
+        message="It needs the internet once, to download. After that it works offline."
+        onRetry={() => sync.syncNow()}
+      />
+    );
+  }
+  return (
+    <>
+      {isDownloading && (
+        <ProgressBar
+          label="Downloading your library"
+          completedCount={progress?.loadedCount}
+          totalCount={progress?.totalCount}
+        />
+      )}
+      <Skeleton shape={shape} />
+    </>
+  );
+}
+
+interface LibraryGateProps {
+  title: string;
+  requirement: AccessRequirement;
+  /** A tab has no back button. */
+  isTab?: boolean;
+  skeletonShape?: 'list' | 'panel';
+  children: ReactNode;
+}
+
+/** Renders a screen once the whole library has loaded, and only for a member who may use it. */
+export function LibraryGate({
+  title,
+  requirement,
+  isTab = false,
+  skeletonShape,
+  children,
+}: LibraryGateProps) {
+  const isPermitted = useAccess(requirement);
+  const isReady = useSyncState((state) => state.openLibrary?.status === 'ready');
+  if (isPermitted && isReady) return children;
+  return (
+    <Screen header={<Header title={title} hasBackButton={!isTab} />}>
+      {isPermitted ? <LibraryLoadingState shape={skeletonShape} /> : <NotPermittedState />}
+    </Screen>
+  );
+}

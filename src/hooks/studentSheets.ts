@@ -1,0 +1,44 @@
+import { create } from 'zustand';
+
+import type { TemplatePurpose } from '../domain';
+
+export interface CollectRequest {
+  studentId: string;
+  /** Without an invoice, the payment is spread over the student's open invoices. */
+  invoiceId?: string;
+  /** A "Not saved" entry whose payment prefills the sheet, and which the new payment replaces. */
+  correctedMutationId?: string;
+}
+
+export interface ContactRequest {
+  studentId: string;
+  channel: 'call' | 'whatsapp';
+  /** The template to list first. The default follows from the student's status and due. */
+  purpose?: TemplatePurpose;
+}
+
+interface StudentSheetsState {
+  collectRequest: CollectRequest | null;
+  contactRequest: ContactRequest | null;
+}
+
+/**
+ * The sheets that any screen, row or snackbar can open. The library's layout renders them, so they
+ * outlive the screen that asked.
+ */
+export const useStudentSheets = create<StudentSheetsState>(() => ({
+  collectRequest: null,
+  contactRequest: null,
+}));
+
+export function openCollectSheet(collectRequest: CollectRequest): void {
+  useStudentSheets.setState({ collectRequest, contactRequest: null });
+}
+
+export function openContactSheet(contactRequest: ContactRequest): void {
+  useStudentSheets.setState({ collectRequest: null, contactRequest });
+}
+
+export function closeStudentSheets(): void {
+  useStudentSheets.setState({ collectRequest: null, contactRequest: null });
+}

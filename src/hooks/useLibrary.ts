@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+
+import {
+  hasAccess,
+  type AccessRequirement,
+  type Library,
+  type LibraryView,
+  type LocalDate,
+  type Member,
+} from '../domain';
+import { useRetainedValue } from './useRetainedValue';
+import { useAccountState, useSyncState } from './useSession';
+import { useToday } from './useToday';
+
+/** The user's member record in the open library. It is known before the library has loaded. */
+export function useMember(): Member {
+  const member = useAccountState(
+    ({ members, libraryId }) =>
+      members?.find((candidate) => candidate.libraryId === libraryId) ?? null,
+  );
+  return useRetainedValue(member, 'member');
+}
+
+export function useAccess(requirement: AccessRequirement): boolean {
+  return hasAccess(useMember(), requirement);
+}
+
+/** `view` is updated in place, so memoize on the whole snapshot and never on `view` alone. */
+export interface LibrarySnapshot {
+  view: LibraryView;
+  library: Library;
+  today: LocalDate;
+  revision: number;
+}
+
+/** The open library, for components inside a `LibraryGate`. It re-renders on every change. */
+export function useLibrary(): LibrarySnapshot {
+  const view = useRetainedValue(
+    useSyncState((state) => state.openLibrary?.view ?? null),
+    'view',
+  );
+  const revision = useSyncState((state) => state.openLibrary?.revision ?? 0);
+  const today = useToday();
+  return useMemo(() => ({ view, library: view.library, today, revision }), [view, today, revision]);
+}
+
+/** Runs a domain query when the library, the date or the identity of `parameter` changes. */
+export function useLibraryQuery<Result>(
+  query: (view: LibraryView, today: LocalDate) => Result,
+): Result;
+export function useLibraryQuery<Result, Parameter>(
+  query: (view: LibraryView, today: LocalDate, parameter: Parameter) => Result,
+  parameter: Parameter,
+): Result;
+export function useLibraryQuery<Result>(
+  query: (view: LibraryView, today: LocalDate, parameter: unknown) => Result,
+  parameter?: unknown,
+): Result {
+  const snapshot = useLibrary();
+  return useMemo(
+    () => query(snapshot.view, snapshot.today, parameter),
+    [query, snapshot, parameter],
+  );
+}

@@ -1,0 +1,80 @@
+import { useCallback } from 'react';
+
+import {
+  describeRejection,
+  type CallableName,
+  type CallableRequest,
+  type CallableResponse,
+  type Mutation,
+  type Rejection,
+} from '../domain';
+import type { EnqueueOptions } from '../sync';
+import { useServices } from './useServices';
+import { useAccount } from './useSession';
+import { useToday } from './useToday';
+
+export interface SaveFailure {
+  isAccepted: false;
+  /** In the user's words. */
+  message: string;
+  /** `null` when storage or the network failed. */
+  rejection: Rejection | null;
+}
+
+export type SaveResult = { isAccepted: true } | SaveFailure;
+
+export const STORAGE_FAILURE_MESSAGE =
+  'This could not be saved on the phone. Free up some space and try again.';
+const NETWORK_FAILURE_MESSAGE =
+  'Could not reach the server. Check your internet connection and try again.';
+
+/** Saves a change to the open library through the queue, online or offline. */
+export function useSaveMutation() {
+  const { haptics, reportError } = useServices();
+  const { sync } = useAccount();
+  const today = useToday();
+
+  return useCallback(
+    async (mutation: Mutation, options?: EnqueueOptions): Promise<SaveResult> => {
+      try {
+        const result = await sync.enqueueMutation(mutation, options);
+        if (!result.isAccepted) {
+          const view = sync.store.getState().openLibrary?.view ?? null;
+          return { ...result, message: describeRejection(result.rejection, view, today) };
+        }
+      } catch (error) {
+        reportError(`enqueue ${mutation.type}`, error);
+        return { isAccepted: false, message: STORAGE_FAILURE_MESSAGE, rejection: null };
+      }
+      haptics.playSaveFeedback();
+      return { isAccepted: true };
+    },
+    [haptics, reportError, sync, today],
+  );
+}
+
+type CallResult<Name extends CallableName> =
+  Extract<CallableResponse<Name>, { isAccepted: true }> | SaveFailure;
+
+/** Calls one of the functions that need a connection. */
+export function useCallFunction() {
+  const { backend, reportError } = useServices();
+  const today = useToday();
+
+  return useCallback(
+    async <Name extends CallableName>(
+      name: Name,
+      request: CallableRequest<Name>,
+    ): Promise<CallResult<Name>> => {
+      try {
+        const response: CallableResponse<CallableName> = await backend.callFunction(name, request);
+        if (response.isAccepted) return response as CallResult<Name>;
+        return { ...response, message: describeRejection(response.rejection, null, today) };
+      } catch (error) {
+        reportError(`call ${name}`, error);
+        return { isAccepted: false, message: NETWORK_FAILURE_MESSAGE, rejection: null };
+      }
+    },
+    [backend, reportError, today],
+  );
+}

@@ -1,0 +1,156 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import { PERMISSIONS, type Member } from '../domain';
+import type { Services } from '../services/interfaces';
+import { createSyncClient, type SyncState } from '../sync';
+import { loadPreferences } from './preferences';
+import { createStoredValue } from './storedValue';
+
+const storedAccountSchema = z.object({
+  libraryId: z.string().nullable(),
+  members: z
+    .array(
+      z.object({
+        libraryId: z.string(),
+        libraryName: z.string(),
+        userId: z.string(),
+        displayName: z.string(),
+        email: z.string(),
+        role: z.enum(['owner', 'manager']),
+        permissions: z.array(z.enum(PERMISSIONS)),
+        status: z.enum(['active', 'revoked']),
+      }),
+    )
+    .nullable(),
+});
+
+export interface AccountState {
+  /** The open library. */
+  libraryId: string | null;
+  /** The user's member records, revoked ones included; `null` until they have been fetched once. */
+  members: Member[] | null;
+  /** Set when the server closes the open library, until the user opens another. */
+  closedLibraryName: string | null;
+}
+
+/** Everything that belongs to one signed-in user: their libraries, preferences and sync client. */
+export async function openAccount(services: Services, userId: string) {
+  const storedValue = createStoredValue(services, `account/v1/${userId}`, storedAccountSchema);
+  const [stored, preferences] = await Promise.all([
+    storedValue.readValue(),
+    loadPreferences(services, userId),
+  ]);
+  const store = createStore<AccountState>(() => ({
+    libraryId: null,
+    members: stored?.members ?? null,
+    closedLibraryName: null,
+  }));
+  const sync = createSyncClient({ ...services, userId });
+
+  function findMember(libraryId: string): Member | undefined {
+    return store.getState().members?.find((member) => member.libraryId === libraryId);
+  }
+
+  function listOtherMembers(libraryId: string): Member[] {
+    return store.getState().members?.filter((member) => member.libraryId !== libraryId) ?? [];
+  }
+
+  function saveMember(member: Member): void {
+    store.setState({ members: [...listOtherMembers(member.libraryId), member] });
+  }
+
+  function openLibrary(libraryId: string): void {
+    if (store.getState().libraryId === libraryId) return;
+    sync.openLibrary(libraryId);
+    store.setState({ libraryId, closedLibraryName: null });
+    preferences.syncDashboard(libraryId);
+  }
+
+  /** Leaves a library that the user can no longer read. Its queue stays. */
+  function leaveLibrary(libraryId: string, closedLibraryName: string | null): void {
+    const member = findMember(libraryId);
+    if (member) saveMember({ ...member, status: 'revoked' });
+    if (store.getState().libraryId !== libraryId) return;
+    store.setState({ libraryId: null, closedLibraryName });
+    sync.closeLibrary();
+  }
+
+  function handleSyncChange({ openLibrary: current }: SyncState, previous: SyncState): void {
+    if (!current || current.libraryId !== store.getState().libraryId) return;
+    if (current.status === 'closed') {
+      leaveLibrary(current.libraryId, findMember(current.libraryId)?.libraryName ?? 'this library');
+    } else if (current.member && current.member !== previous.openLibrary?.member) {
+      saveMember(current.member);
+    }
+  }
+
+  function purgeInaccessibleCaches(): Promise<void> {
+    const { members, libraryId } = store.getState();
+    const keptMembers = members?.filter(
+      (member) => member.status === 'active' || member.libraryId === libraryId,
+    );
+    return sync.purgeCaches(keptMembers?.map((member) => member.libraryId) ?? []);
+  }
+
+  const stopWatchingSync = sync.store.subscribe(handleSyncChange);
+  if (stored?.libraryId) openLibrary(stored.libraryId);
+  const stopStoring = store.subscribe(({ libraryId, members }) =>
+    storedValue.writeValue({ libraryId, members }),
+  );
+  preferences.syncProfile();
+
+  async function closeAccount(): Promise<void> {
+    stopWatchingSync();
+    stopStoring();
+    await sync.stopSync();
+  }
+
+  return {
+    userId,
+    store,
+    sync,
+    preferences,
+    openLibrary,
+    closeAccount,
+
+    /** Adds a library that the user has just created, and opens it. */
+    openNewLibrary(member: Member): void {
+      saveMember(member);
+      openLibrary(member.libraryId);
+    },
+
+    /** Drops a library that the user has just deleted. */
+    async removeLibrary(libraryId: string): Promise<void> {
+      leaveLibrary(libraryId, null);
+      store.setState({ members: listOtherMembers(libraryId), closedLibraryName: null });
+      await purgeInaccessibleCaches();
+    },
+
+    /** Fetches the user's libraries. It rejects when the server cannot be reached. */
+    async refreshMembers(): Promise<void> {
+      const previousMembers = store.getState().members ?? [];
+      const members = await services.backend.fetchUserMembers(userId);
+      // A member record that was saved during the fetch is newer than the fetched one.
+      const savedMembers =
+        store.getState().members?.filter((member) => !previousMembers.includes(member)) ?? [];
+      const fetchedMembers = members.filter(
+        (member) => !savedMembers.some((saved) => saved.libraryId === member.libraryId),
+      );
+      store.setState({ members: [...fetchedMembers, ...savedMembers] });
+      await purgeInaccessibleCaches();
+    },
+
+    /** Removes the user's data from the phone, except for the queues. */
+    async purgeAccount(): Promise<void> {
+      await closeAccount();
+      await Promise.all([
+        sync.purgeCaches([]),
+        storedValue.writeValue(null),
+        preferences.removePreferences(),
+      ]);
+    },
+  };
+}
+
+export type Account = Awaited<ReturnType<typeof openAccount>>;

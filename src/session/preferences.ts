@@ -1,0 +1,131 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import { DASHBOARD_CARD_KEYS, type DashboardPrefs, type UserProfile } from '../domain';
+import type { Services } from '../services/interfaces';
+import { createStoredValue } from './storedValue';
+
+const preferencesSchema = z.object({
+  profile: z.object({
+    signUpIntent: z.enum(['owner', 'manager']),
+    theme: z.enum(['light', 'dark', 'system']),
+    noticesReadAtMs: z.number(),
+  }),
+  dashboardsByLibraryId: z.record(
+    z.string(),
+    z.object({
+      cards: z.array(z.object({ key: z.enum(DASHBOARD_CARD_KEYS), isVisible: z.boolean() })),
+    }),
+  ),
+  seatLayout: z.enum(['grid', 'list']),
+  /** Changes that the server has not confirmed. They win over what the server holds. */
+  unsentProfileFields: z.array(z.enum(['signUpIntent', 'theme', 'noticesReadAtMs'])),
+  unsentLibraryIds: z.array(z.string()),
+});
+
+export type PreferencesState = z.infer<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES: PreferencesState = {
+  profile: { signUpIntent: 'owner', theme: 'system', noticesReadAtMs: 0 },
+  dashboardsByLibraryId: {},
+  seatLayout: 'grid',
+  unsentProfileFields: [],
+  unsentLibraryIds: [],
+};
+
+/** A user's preferences: saved on the phone first, and uploaded in the background. */
+export async function loadPreferences(services: Services, userId: string) {
+  const { backend, reportError } = services;
+  const storedValue = createStoredValue(services, `preferences/v1/${userId}`, preferencesSchema);
+  const initialState = (await storedValue.readValue()) ?? DEFAULT_PREFERENCES;
+  const store = createStore<PreferencesState>(() => initialState);
+  const stopStoring = store.subscribe(storedValue.writeValue);
+
+  function getUnsentProfile(): Partial<UserProfile> {
+    const { profile, unsentProfileFields } = store.getState();
+    return Object.fromEntries(unsentProfileFields.map((field) => [field, profile[field]]));
+  }
+
+  async function uploadProfile(): Promise<void> {
+    const { profile, unsentProfileFields } = store.getState();
+    if (unsentProfileFields.length === 0) return;
+    await backend.saveUserProfile(userId, getUnsentProfile());
+    store.setState((state) => ({
+      unsentProfileFields: state.unsentProfileFields.filter(
+        (field) => !unsentProfileFields.includes(field) || state.profile[field] !== profile[field],
+      ),
+    }));
+  }
+
+  async function uploadDashboard(libraryId: string): Promise<void> {
+    const prefs = store.getState().dashboardsByLibraryId[libraryId];
+    if (!prefs) return;
+    await backend.saveDashboardPrefs(userId, libraryId, prefs);
+    if (store.getState().dashboardsByLibraryId[libraryId] !== prefs) return;
+    store.setState((state) => ({
+      unsentLibraryIds: state.unsentLibraryIds.filter((id) => id !== libraryId),
+    }));
+  }
+
+  async function downloadProfile(): Promise<void> {
+    const previous = store.getState().profile;
+    const downloaded = await backend.fetchUserProfile(userId);
+    if (store.getState().profile !== previous) return;
+    store.setState({ profile: { ...previous, ...downloaded, ...getUnsentProfile() } });
+  }
+
+  async function downloadDashboard(libraryId: string): Promise<void> {
+    const previous = store.getState().dashboardsByLibraryId;
+    const downloaded = await backend.fetchDashboardPrefs(userId, libraryId);
+    if (!downloaded || store.getState().dashboardsByLibraryId !== previous) return;
+    store.setState({ dashboardsByLibraryId: { ...previous, [libraryId]: downloaded } });
+  }
+
+  function runInBackground(operation: Promise<void>): void {
+    operation.catch((error) => reportError('sync preferences', error));
+  }
+
+  return {
+    store,
+
+    updateProfile(fields: Partial<UserProfile>): void {
+      const changedFields = Object.keys(fields) as (keyof UserProfile)[];
+      store.setState((state) => ({
+        profile: { ...state.profile, ...fields },
+        unsentProfileFields: [...new Set([...state.unsentProfileFields, ...changedFields])],
+      }));
+      runInBackground(uploadProfile());
+    },
+
+    updateDashboard(libraryId: string, prefs: DashboardPrefs): void {
+      store.setState((state) => ({
+        dashboardsByLibraryId: { ...state.dashboardsByLibraryId, [libraryId]: prefs },
+        unsentLibraryIds: [...new Set([...state.unsentLibraryIds, libraryId])],
+      }));
+      runInBackground(uploadDashboard(libraryId));
+    },
+
+    setSeatLayout(seatLayout: PreferencesState['seatLayout']): void {
+      store.setState({ seatLayout });
+    },
+
+    /** Uploads what an earlier run could not, and downloads the profile. */
+    syncProfile(): void {
+      runInBackground(uploadProfile().then(downloadProfile));
+      for (const libraryId of store.getState().unsentLibraryIds)
+        runInBackground(uploadDashboard(libraryId));
+    },
+
+    syncDashboard(libraryId: string): void {
+      if (!store.getState().unsentLibraryIds.includes(libraryId))
+        runInBackground(downloadDashboard(libraryId));
+    },
+
+    async removePreferences(): Promise<void> {
+      stopStoring();
+      await storedValue.writeValue(null);
+    },
+  };
+}
+
+export type Preferences = Awaited<ReturnType<typeof loadPreferences>>;

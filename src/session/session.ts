@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AuthUser, Services, Unsubscribe } from '../services/interfaces';
+import { openAccount, type Account } from './account';
+import { createStoredValue } from './storedValue';
+
+const authUserSchema = z.object({
+  userId: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  isEmailVerified: z.boolean(),
+});
+
+export interface SessionState {
+  /** Whether the stored user, if there is one, has been read. */
+  isLoaded: boolean;
+  user: AuthUser | null;
+  account: Account | null;
+}
+
+export interface Session {
+  store: StoreApi<SessionState>;
+  startSession(): Unsubscribe;
+}
+
+/**
+ * Follows the signed-in user. The app starts from its own stored copy of the user, because Auth can
+ * take a minute to report one on a stalled network.
+ */
+export function createSession(services: Services): Session {
+  const storedUser = createStoredValue(services, 'user/v1', authUserSchema);
+  const store = createStore<SessionState>(() => ({ isLoaded: false, user: null, account: null }));
+  let lastStep = Promise.resolve();
+
+  /** Runs the steps one at a time, so that two accounts are never open at once. */
+  function scheduleStep(runStep: () => Promise<void>): void {
+    lastStep = lastStep
+      .then(runStep)
+      .catch((error) => services.reportError('update session', error));
+  }
+
+  async function applyUser(user: AuthUser | null): Promise<void> {
+    let { account } = store.getState();
+    if (account && account.userId !== user?.userId) {
+      store.setState({ user: null, account: null });
+      await storedUser.writeValue(null);
+      await account.purgeAccount();
+      account = null;
+    }
+    if (user) account ??= await openAccount(services, user.userId);
+    store.setState({ isLoaded: true, user, account });
+    await storedUser.writeValue(user);
+  }
+
+  async function closeSession(): Promise<void> {
+    const { account } = store.getState();
+    store.setState({ isLoaded: false, user: null, account: null });
+    await account?.closeAccount();
+  }
+
+  return {
+    store,
+    startSession() {
+      scheduleStep(async () => applyUser(await storedUser.readValue()));
+      const stopWatchingUser = services.auth.watchUser((user) =>
+        scheduleStep(() => applyUser(user)),
+      );
+      return () => {
+        stopWatchingUser();
+        scheduleStep(closeSession);
+      };
+    },
+  };
+}

@@ -36,3 +36,5 @@ export * from './view/incrementalQuery';
 export * from './view/LibraryDraft';
 export * from './view/LibraryView';
 export * from './view/RecordTable';
+export * from './documents';
+export * from './queries/seatAvailability';

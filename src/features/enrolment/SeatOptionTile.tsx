@@ -1,0 +1,103 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Pressable, Text } from '../../components';
+import { formatDate, type LibraryView, type LocalDate, type SeatOption } from '../../domain';
+import { createThemedStyles, spacing } from '../../theme';
+import { describeFreeSeat, getHolderName } from './seatText';
+
+interface SeatOptionTileProps {
+  option: SeatOption;
+  view: LibraryView;
+  today: LocalDate;
+  /** The first date of the request, which tells a later booking from a present occupant. */
+  startDate: LocalDate;
+  isSelected: boolean;
+  onPress: (option: SeatOption) => void;
+}
+
+export const SEAT_TILE_GAP = spacing.sm;
+
+const LONG_LABEL_LENGTH = 5;
+
+function getFirstName(name: string): string {
+  return name.split(' ')[0] ?? name;
+}
+
+function getCaption({ option, view, today, startDate }: SeatOptionTileProps): string {
+  const { conflict, recentHolder, laterBooking } = option;
+  if (conflict) {
+    const isLater = conflict.startDate > startDate;
+    if (isLater) return `Booked ${formatDate(conflict.startDate, today)}`;
+    return getFirstName(getHolderName(view, conflict));
+  }
+  if (recentHolder) return `Was ${getFirstName(getHolderName(view, recentHolder))}’s`;
+  return laterBooking ? `Booked ${formatDate(laterBooking.startDate, today)}` : 'Free';
+}
+
+function getSpokenLabel({ option, view, today }: SeatOptionTileProps): string {
+  const { seat, conflict } = option;
+  if (conflict) return `${seat.label}, taken by ${getHolderName(view, conflict)}`;
+  const note = describeFreeSeat(view, today, option);
+  return note ? `${seat.label}, free. ${note}` : `${seat.label}, free`;
+}
+
+const textTones = {
+  free: 'default',
+  held: 'warning',
+  taken: 'onHeader',
+  selected: 'onAccent',
+} as const;
+
+function getAppearance({ option, isSelected }: SeatOptionTileProps): keyof typeof textTones {
+  if (option.conflict) return 'taken';
+  if (isSelected) return 'selected';
+  return option.recentHolder ? 'held' : 'free';
+}
+
+export const SeatOptionTile = memo(function SeatOptionTile(props: SeatOptionTileProps) {
+  const { option, isSelected, onPress } = props;
+  const styles = useStyles();
+  const appearance = getAppearance(props);
+  const tone = textTones[appearance];
+  const { label } = option.seat;
+  return (
+    <View style={styles.cell}>
+      <Pressable
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={getSpokenLabel(props)}
+        onPress={() => onPress(option)}
+        style={[styles.tile, styles[appearance]]}
+      >
+        <Text
+          variant={label.length > LONG_LABEL_LENGTH ? 'secondaryStrong' : 'rowTitle'}
+          tone={tone}
+          numberOfLines={2}
+        >
+          {label}
+        </Text>
+        <Text variant="caption" tone={tone} numberOfLines={2}>
+          {getCaption(props)}
+        </Text>
+      </Pressable>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: { flex: 1, padding: SEAT_TILE_GAP / 2 },
+  tile: { flexGrow: 1, minHeight: 64, gap: 2, padding: spacing.sm, borderWidth: 1 },
+  free: {
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineStrong,
+    borderStyle: 'dashed',
+  },
+  held: {
+    backgroundColor: colors.warningContainer,
+    borderColor: colors.warning,
+    borderStyle: 'dashed',
+  },
+  taken: { backgroundColor: colors.seatOccupied, borderColor: colors.seatOccupied },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+}));

@@ -1,0 +1,163 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import {
+  BottomSheet,
+  ChipGroup,
+  EmptyState,
+  NoMatchesState,
+  screenListProps,
+  SearchField,
+  SheetContent,
+} from '../../components';
+import {
+  formatPeriod,
+  getSeatAvailability,
+  getShiftName,
+  searchSeatOptions,
+  type SeatOption,
+  type SeatRequest,
+} from '../../domain';
+import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { spacing } from '../../theme';
+import { SEAT_TILE_GAP, SeatOptionTile } from './SeatOptionTile';
+import { describeSeatConflict } from './seatText';
+
+const MIN_CELL_WIDTH = 84;
+
+/** A stable request object, so that the query runs only when one of its values changes. */
+export function useSeatAvailability({ studentId, shiftId, startDate, endDate }: SeatRequest) {
+  const request = useMemo(
+    () => ({ studentId, shiftId, startDate, endDate }),
+    [studentId, shiftId, startDate, endDate],
+  );
+  return useLibraryQuery(getSeatAvailability, request);
+}
+
+interface SeatPickerProps {
+  title?: string;
+  request: SeatRequest;
+  selectedSeatId: string | null;
+  /** Called only with a seat that is free for the whole request. */
+  onSelect: (seatId: string) => void;
+}
+
+/** The content of a `BottomSheet`. */
+export function SeatPicker({
+  title = 'Choose a seat',
+  request,
+  selectedSeatId,
+  onSelect,
+}: SeatPickerProps) {
+  const { view, today } = useLibrary();
+  const { options, freeCount } = useSeatAvailability(request);
+  const { width, fontScale } = useWindowDimensions();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<'all' | 'free'>('all');
+  const [conflictMessage, setConflictMessage] = useState<string>();
+
+  const matches = useMemo(() => {
+    const listed = filter === 'free' ? options.filter((option) => !option.conflict) : options;
+    return searchSeatOptions(listed, searchText);
+  }, [options, filter, searchText]);
+
+  const handleSeatPress = useCallback(
+    (option: SeatOption) => {
+      setConflictMessage(describeSeatConflict(view, today, option));
+      if (!option.conflict) onSelect(option.seat.id);
+    },
+    [view, today, onSelect],
+  );
+
+  function clearFilters() {
+    setSearchText('');
+    setFilter('all');
+  }
+
+  const cellWidth = MIN_CELL_WIDTH * Math.max(1, fontScale);
+  const columnCount = Math.max(3, Math.floor((width - 2 * spacing.gutter) / cellWidth));
+
+  return (
+    <SheetContent
+      title={title}
+      subtitle={`${getShiftName(view, request.shiftId)} · ${formatPeriod(request, today)}`}
+      error={conflictMessage}
+      scrollable={false}
+    >
+      <View style={styles.controls}>
+        <SearchField
+          variant="surface"
+          label="Search seats"
+          placeholder="Seat label"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        <ChipGroup
+          label="Seats to show"
+          options={[
+            { value: 'all', label: `All ${options.length}` },
+            { value: 'free', label: `Free ${freeCount}` },
+          ]}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      <View role="radiogroup" aria-label="Seats" style={styles.list}>
+        <FlashList
+          {...screenListProps}
+          contentContainerStyle={styles.listContent}
+          data={matches}
+          numColumns={columnCount}
+          keyExtractor={(option) => option.seat.id}
+          renderItem={({ item }) => (
+            <SeatOptionTile
+              option={item}
+              view={view}
+              today={today}
+              startDate={request.startDate}
+              isSelected={item.seat.id === selectedSeatId}
+              onPress={handleSeatPress}
+            />
+          )}
+          ListEmptyComponent={
+            searchText.trim() === '' ? (
+              <EmptyState
+                illustration="seats"
+                title="No free seats"
+                message="Try another shift or other dates, or add seats in the Seats tab."
+              />
+            ) : (
+              <NoMatchesState query={searchText} onClear={clearFilters} />
+            )
+          }
+        />
+      </View>
+    </SheetContent>
+  );
+}
+
+/** Closes itself when a free seat is chosen. */
+export function SeatPickerSheet({
+  isOpen,
+  onClose,
+  onSelect,
+  ...pickerProps
+}: SeatPickerProps & { isOpen: boolean; onClose: () => void }) {
+  function handleSelect(seatId: string) {
+    onClose();
+    onSelect(seatId);
+  }
+
+  return (
+    <BottomSheet isOpen={isOpen} onClose={onClose}>
+      <SeatPicker {...pickerProps} onSelect={handleSelect} />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  list: { flex: 1 },
+  listContent: { paddingHorizontal: spacing.gutter - SEAT_TILE_GAP / 2, paddingBottom: spacing.md },
+});

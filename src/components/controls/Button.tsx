@@ -68,7 +68,9 @@ export function Button({
       onPress={handlePress}
       style={[styles.target, disabled && styles.disabled, style]}
     >
-      <View style={[styles.box, compact && styles.compact, styles[variant]]}>
+      <View
+        style={[styles.box, icon && styles.withIcon, compact && styles.compact, styles[variant]]}
+      >
         {isBusy && <ActivityIndicator aria-hidden size={16} color={colors[toneTokens[tone]]} />}
         {!isBusy && icon && <Icon icon={icon} tone={tone} size={compact ? 16 : 18} />}
         <Text
@@ -95,7 +97,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
-  compact: { minHeight: 40 },
+  withIcon: { paddingHorizontal: spacing.sm },
+  compact: { minHeight: 40, paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.45 },
   accent: { backgroundColor: colors.accent },

@@ -17,7 +17,7 @@ interface FigureProps {
 
 /** `characterCount` fits at full size on a 320 dp screen: in half a row, or in a whole one. */
 const sizes = {
-  regular: { variant: 'heading', characterCount: 7.5 },
+  regular: { variant: 'heading', characterCount: 7.2 },
   large: { variant: 'mainFigure', characterCount: 10 },
 } as const;
 

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useExclusivePress } from '../controls/useExclusivePress';
 import { Icon, type IconComponent } from '../primitives/Icon';
@@ -20,6 +20,9 @@ export interface SelectFieldProps {
   onPress: () => unknown;
 }
 
+// Below this window width, a date in half a row leaves no room for the icon beside it.
+const NARROW_WINDOW_WIDTH = 360;
+
 export function SelectField({
   label,
   value,
@@ -32,6 +35,7 @@ export function SelectField({
 }: SelectFieldProps) {
   const styles = useFieldStyles();
   const { handlePress } = useExclusivePress(onPress);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const valueText = value || placeholder;
   return (
     <View>
@@ -49,8 +53,8 @@ export function SelectField({
             {valueText}
           </Text>
         </View>
-        <View style={styles.icon}>
-          <Icon icon={icon} size={18} />
+        <View style={isNarrow ? styles.cornerIcon : styles.icon}>
+          <Icon icon={icon} size={isNarrow ? 16 : 18} />
         </View>
         {error ? <View style={[styles.ring, styles.errorRing]} /> : null}
       </Pressable>

@@ -24,5 +24,6 @@ export const useFieldStyles = createThemedStyles((colors) => ({
   },
   errorRing: { borderColor: colors.error },
   texts: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: 7 },
+  cornerIcon: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   icon: { paddingRight: spacing.md },
 }));

@@ -33,6 +33,7 @@ export function SheetHandle({ dragOffset, onDismiss }: SheetHandleProps) {
       testID="sheet-handle"
       hitSlop={{ bottom: 20 }}
       onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
       onResponderGrant={(event) => {
         startYRef.current = event.nativeEvent.pageY;
       }}
@@ -47,6 +48,12 @@ export function SheetHandle({ dragOffset, onDismiss }: SheetHandleProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  area: { zIndex: 1, height: 28, alignItems: 'center', justifyContent: 'center' },
+  area: {
+    zIndex: 1,
+    height: 28,
+    userSelect: 'none',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   handle: { width: 36, height: 4, backgroundColor: colors.outlineStrong },
 }));

@@ -1,0 +1,57 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router, Stack } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { Button, FeedbackProvider, Header } from '../components';
+import { ThemeProvider } from '../theme';
+import { useDiscardGuard } from './useDiscardGuard';
+
+function RootLayout() {
+  return (
+    <ThemeProvider colorScheme="light">
+      <FeedbackProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </FeedbackProvider>
+    </ThemeProvider>
+  );
+}
+
+function DirtyForm() {
+  const leaveScreen = useDiscardGuard(true);
+  return (
+    <Header title="Form" hasBackButton>
+      <Button label="Save" onPress={() => leaveScreen()} />
+    </Header>
+  );
+}
+
+function openDirtyForm() {
+  renderRouter({ _layout: RootLayout, index: () => <Header title="List" />, form: DirtyForm });
+  act(() => router.push('/form'));
+}
+
+async function pressButton(name) {
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name }));
+  });
+}
+
+test('"Keep editing" stays on the form', async () => {
+  openDirtyForm();
+  await pressButton('Back');
+  await pressButton('Keep editing');
+  expect(screen.getByText('Form')).toBeOnTheScreen();
+});
+
+test('"Discard" leaves the form', async () => {
+  openDirtyForm();
+  await pressButton('Back');
+  await pressButton('Discard');
+  expect(screen.getByText('List')).toBeOnTheScreen();
+});
+
+test('leaveScreen leaves the form with no question', async () => {
+  openDirtyForm();
+  await pressButton('Save');
+  expect(screen.getByText('List')).toBeOnTheScreen();
+});

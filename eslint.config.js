@@ -5,19 +5,14 @@ const globals = require('globals');
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const PHONE_FILES = ['index.ts', 'app/**', 'src/**'];
 const DEV_ONLY_DIRECTORIES = ['dev', 'test', 'bench'];
+const STATE_DIRECTORIES = ['src/session', 'src/sync', 'src/services', 'src/domain'];
 
 /** Each directory, and the directories of app/ and src/ that it may import. */
 const ALLOWED_IMPORTS = {
-  'src/features': [
-    'src/components',
-    'src/hooks',
-    'src/sync',
-    'src/services',
-    'src/domain',
-    'src/theme',
-  ],
-  'src/components': ['src/hooks', 'src/sync', 'src/services', 'src/domain', 'src/theme'],
-  'src/hooks': ['src/components', 'src/sync', 'src/services', 'src/domain', 'src/theme'],
+  'src/features': ['src/components', 'src/hooks', 'src/theme', ...STATE_DIRECTORIES],
+  'src/components': ['src/hooks', 'src/theme', ...STATE_DIRECTORIES],
+  'src/hooks': ['src/components', 'src/theme', ...STATE_DIRECTORIES],
+  'src/session': ['src/sync', 'src/services', 'src/domain'],
   'src/sync': ['src/services', 'src/domain'],
   'src/services': ['src/domain'],
   'src/domain': [],
@@ -32,7 +27,7 @@ const importZones = [
     from: LAYER_DIRECTORIES.filter(
       (other) => other !== directory && !allowedDirectories.includes(other),
     ),
-    message: 'Imports run app → features → components, hooks → sync, services → domain.',
+    message: 'Imports run app → features → components, hooks → session → sync, services → domain.',
   })),
   {
     target: ['index.ts', 'app', 'src', 'functions/src', 'scripts'],

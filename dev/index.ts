@@ -1,0 +1,35 @@
+// This import must come first: it sets up the runtime that Expo Router and Fast Refresh need.
+import '@expo/metro-runtime';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { RootApp } from '../src/RootApp';
+import { createDeviceServices } from '../src/services/device';
+import { createFirebaseServices } from '../src/services/firebase';
+import type { Services } from '../src/services/interfaces';
+import { createFakeBrowserServices } from './browser';
+import { createEmulatorClients } from './emulatorClients';
+import { getPortsForWebPort } from './localServers';
+
+const isBrowser = Platform.OS === 'web';
+
+// The emulators run on the machine that served this bundle.
+const devServerUrl = new URL(isBrowser ? location.href : `http://${Constants.expoConfig?.hostUri}`);
+
+const clients = createEmulatorClients({
+  host: devServerUrl.hostname,
+  ports: getPortsForWebPort(Number(devServerUrl.port)),
+  persistence: isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
+});
+
+const services: Services = {
+  ...(isBrowser ? createFakeBrowserServices() : createDeviceServices()),
+  ...createFirebaseServices(clients),
+};
+
+registerRootComponent(() => createElement(RootApp, { services }));

@@ -38,3 +38,6 @@ export * from './view/LibraryView';
 export * from './view/RecordTable';
 export * from './documents';
 export * from './queries/seatAvailability';
+export * from './contactLinks';
+export * from './queries/followUps';
+export * from './queries/messageChoices';

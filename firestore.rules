@@ -1,0 +1,110 @@
+rules_version = '2';
+
+// A client writes only its own user documents. Every other write goes through a Cloud Function.
+// The read table is the one in src/domain/library.ts.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function isUser(userId) {
+      return isSignedIn() && request.auth.uid == userId;
+    }
+
+    match /users/{userId} {
+      function isValidProfile(profile) {
+        return profile.keys().hasOnly(['signUpIntent', 'theme', 'noticesReadAtMs'])
+          && profile.get('signUpIntent', 'owner') in ['owner', 'manager']
+          && profile.get('theme', 'system') in ['light', 'dark', 'system']
+          && profile.get('noticesReadAtMs', 0) is int;
+      }
+
+      allow get: if isUser(userId);
+      allow create, update: if isUser(userId) && isValidProfile(request.resource.data);
+
+      match /dashboardPrefs/{libraryId} {
+        function isValidCard(card) {
+          return card.keys().hasOnly(['key', 'isVisible'])
+            && card.key in ['seats', 'students', 'fees', 'profit', 'followUp']
+            && card.isVisible is bool;
+        }
+
+        function isValidCardAt(cards, index) {
+          return cards.size() <= index || isValidCard(cards[index]);
+        }
+
+        // Rules have no loop, so each index is listed.
+        function isValidPrefs(prefs) {
+          return prefs.keys().hasOnly(['cards'])
+            && prefs.cards is list
+            && prefs.cards.size() <= 5
+            && isValidCardAt(prefs.cards, 0)
+            && isValidCardAt(prefs.cards, 1)
+            && isValidCardAt(prefs.cards, 2)
+            && isValidCardAt(prefs.cards, 3)
+            && isValidCardAt(prefs.cards, 4);
+        }
+
+        allow get: if isUser(userId);
+        allow create, update: if isUser(userId) && isValidPrefs(request.resource.data);
+      }
+    }
+
+    match /entitlements/{userId} {
+      allow get: if isUser(userId);
+    }
+
+    match /notices/{noticeId} {
+      allow read: if isSignedIn();
+    }
+
+    match /subscriptionPlans/{planId} {
+      allow read: if isSignedIn();
+    }
+
+    // The Library Picker's collection-group query.
+    match /{parentPath=**}/members/{memberId} {
+      allow list: if isUser(resource.data.userId);
+    }
+
+    match /libraries/{libraryId} {
+      // Access depends on the member document alone, because the library changes on every write.
+      function getMember() {
+        return get(/databases/$(database)/documents/libraries/$(libraryId)/members/$(request.auth.uid)).data;
+      }
+
+      function isActiveMember() {
+        return isSignedIn() && getMember().status == 'active';
+      }
+
+      function isOwner() {
+        return isActiveMember() && getMember().role == 'owner';
+      }
+
+      function hasAnyPermission(permissions) {
+        return isOwner() || (isActiveMember() && getMember().permissions.hasAny(permissions));
+      }
+
+      allow get: if isActiveMember();
+
+      // A phone learns of a revocation or a deleted library by reading its own member document,
+      // so that read does not depend on the document's content or existence.
+      match /members/{userId} {
+        allow get: if isUser(userId);
+      }
+
+      match /{collectionName}/{documentId} {
+        allow read: if collectionName in ['members', 'invites', 'mutations'] && isOwner();
+        allow read: if collectionName in ['shifts', 'seats', 'plans', 'templates']
+          && isActiveMember();
+        allow read: if collectionName in ['students', 'memberships']
+          && hasAnyPermission(['students', 'fees', 'seats', 'reports', 'finance_view']);
+        allow read: if collectionName in ['invoices', 'payments']
+          && hasAnyPermission(['fees', 'finance_view']);
+        allow read: if collectionName == 'expenses'
+          && hasAnyPermission(['expenses', 'finance_view']);
+      }
+    }
+  }
+}

@@ -1,0 +1,75 @@
+import {
+  createEqualityFilter,
+  getLibraryDocumentPath,
+  getLibraryPath,
+  getMemberPath,
+  normalizeSearchText,
+  rejectWith,
+  type CallableRequest,
+  type CallableResponse,
+  type Library,
+} from '../../../src/domain';
+import type { Transaction } from '../database/database';
+import type { Caller, ServerContext } from '../serverContext';
+import { runAsOwner } from './ownerAccess';
+import { readTeam } from './team';
+
+// A library is too large to delete in one transaction. One transaction removes all access and
+// leaves a `LibraryDeletion`, which stays until the last record is gone.
+
+const DELETIONS_PATH = 'libraryDeletions';
+
+interface LibraryDeletion {
+  libraryId: string;
+  ownerId: string;
+}
+
+export function getDeletionPath(libraryId: string): string {
+  return `${DELETIONS_PATH}/${libraryId}`;
+}
+
+export async function removeLibraryAccess(
+  transaction: Transaction,
+  { id: libraryId, ownerId }: Library,
+): Promise<void> {
+  const { members, invites } = await readTeam(transaction, libraryId);
+  for (const { userId } of members) transaction.deleteDocument(getMemberPath(libraryId, userId));
+  for (const { id } of invites) {
+    transaction.deleteDocument(getLibraryDocumentPath(libraryId, 'invites', id));
+  }
+  transaction.deleteDocument(getLibraryPath(libraryId));
+  const deletion: LibraryDeletion = { libraryId, ownerId };
+  transaction.setDocument(getDeletionPath(libraryId), deletion);
+}
+
+/** Deletes the records of one owner's deleted libraries, or of everyone's without an `ownerId`. */
+export async function purgeDeletedLibraries(
+  { database }: ServerContext,
+  ownerId?: string,
+): Promise<void> {
+  const deletions = await database.queryDocuments<LibraryDeletion>({
+    collectionPath: DELETIONS_PATH,
+    filters: ownerId ? [createEqualityFilter('ownerId', ownerId)] : [],
+  });
+  for (const { libraryId } of deletions) {
+    await database.deleteRecursively(getLibraryPath(libraryId));
+    await database.deleteRecursively(getDeletionPath(libraryId));
+  }
+}
+
+export async function deleteLibrary(
+  server: ServerContext,
+  caller: Caller,
+  { libraryId, confirmedName }: CallableRequest<'deleteLibrary'>,
+): Promise<CallableResponse<'deleteLibrary'>> {
+  const response = await runAsOwner(server, caller, libraryId, async (transaction, library) => {
+    if (normalizeSearchText(confirmedName) !== normalizeSearchText(library.name)) {
+      return rejectWith({ code: 'libraryNameMismatch' });
+    }
+    return removeLibraryAccess(transaction, library);
+  });
+  const isDeleted = response.isAccepted || response.rejection.code === 'libraryDeleted';
+  if (!isDeleted) return response;
+  await purgeDeletedLibraries(server, caller.userId);
+  return { isAccepted: true };
+}

@@ -1,0 +1,20 @@
+import type { DocumentQuery } from '../../../src/domain';
+
+/** The caller states the document type: only the server writes the documents that it reads. */
+export interface DocumentReader {
+  getDocument<Document>(path: string): Promise<Document | null>;
+  queryDocuments<Document>(query: DocumentQuery): Promise<Document[]>;
+}
+
+/** As in Firestore, every read must come before the first write. */
+export interface Transaction extends DocumentReader {
+  setDocument(path: string, document: object): void;
+  deleteDocument(path: string): void;
+}
+
+export interface Database extends DocumentReader {
+  /** Commits all of the writes or none. Under contention, `operation` runs more than once. */
+  runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Deletes a document and its subcollections. It is not atomic, and is safe to repeat. */
+  deleteRecursively(path: string): Promise<void>;
+}

@@ -14,6 +14,8 @@ import { createFirebaseServices } from '../src/services/firebase';
 import type { Services } from '../src/services/interfaces';
 import { createFakeBrowserServices } from './browser';
 import { createEmulatorClients } from './emulatorClients';
+import { createFakePushService } from './fakes/fakePushService';
+import { createFakeSubscriptionService } from './fakes/fakeSubscriptionService';
 import { getPortsForWebPort } from './localServers';
 
 const isBrowser = Platform.OS === 'web';
@@ -27,9 +29,17 @@ const clients = createEmulatorClients({
   persistence: isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
 });
 
+const subscriptions = createFakeSubscriptionService();
+const push = createFakePushService();
+
+// From the debugger console: `fakeSubscriptions.mode = 'fail'`, or `fakePush.emitNotice(…)`.
+Object.assign(globalThis, { fakeSubscriptions: subscriptions, fakePush: push });
+
 const services: Services = {
   ...(isBrowser ? createFakeBrowserServices() : createDeviceServices()),
   ...createFirebaseServices(clients),
+  subscriptions,
+  push,
 };
 
 registerRootComponent(() => createElement(RootApp, { services }));

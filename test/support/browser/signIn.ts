@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { SeededLibrary } from '../seedLibrary';
+
 export interface Login {
   email: string;
   password: string;
@@ -24,4 +26,14 @@ export async function signInToLibrary(
   await signIn(page, login);
   await page.getByRole('button', { name: libraryName }).click();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+}
+
+/** Signs in, as the owner unless `login` is given, and opens `library` on Home. */
+export async function openLibrary(
+  page: Page,
+  library: SeededLibrary,
+  login: Login = library.owner,
+): Promise<void> {
+  const { name } = (await library.fetchLibrary())!;
+  await signInToLibrary(page, login, name);
 }

@@ -1,5 +1,2 @@
-import { Stack } from 'expo-router';
-
-export default function RootLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
-}
+export { CrashScreen as ErrorBoundary } from '../src/features/shell/CrashScreen';
+export { RootLayout as default } from '../src/features/shell/RootLayout';

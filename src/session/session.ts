@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { UserProfile } from '../domain';
 import type { AuthUser, Services, Unsubscribe } from '../services/interfaces';
 import { openAccount, type Account } from './account';
 import { createStoredValue } from './storedValue';
@@ -22,6 +23,8 @@ export interface SessionState {
 export interface Session {
   store: StoreApi<SessionState>;
   startSession(): Unsubscribe;
+  /** Waits for the account of a user who has just signed up. */
+  saveSignUpIntent(signUpIntent: UserProfile['signUpIntent']): void;
 }
 
 /**
@@ -61,6 +64,11 @@ export function createSession(services: Services): Session {
 
   return {
     store,
+    saveSignUpIntent(signUpIntent) {
+      scheduleStep(async () =>
+        store.getState().account?.preferences.updateProfile({ signUpIntent }),
+      );
+    },
     startSession() {
       scheduleStep(async () => applyUser(await storedUser.readValue()));
       const stopWatchingUser = services.auth.watchUser((user) =>

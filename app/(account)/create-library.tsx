@@ -1,0 +1,1 @@
+export { CreateLibraryScreen as default } from '../../src/features/libraries/CreateLibraryScreen';

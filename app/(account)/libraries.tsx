@@ -1,0 +1,1 @@
+export { LibraryPickerScreen as default } from '../../src/features/libraries/LibraryPickerScreen';

@@ -1,0 +1,1 @@
+export { LibraryLayout as default } from '../../src/features/shell/LibraryLayout';

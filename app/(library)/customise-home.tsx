@@ -1,0 +1,1 @@
+export { CustomiseHomeScreen as default } from '../../src/features/home/CustomiseHomeScreen';

@@ -1,0 +1,13 @@
+import type { AuthFailure } from '../../services/interfaces';
+
+export const MIN_PASSWORD_LENGTH = 8;
+
+export const AUTH_FAILURE_MESSAGES: Record<AuthFailure, string> = {
+  invalidCredentials: 'That email and password do not match. Try again or reset your password.',
+  invalidEmail: 'That email address is not valid. Check it and try again.',
+  emailInUse: 'This email already has an account. Sign in, or reset your password.',
+  weakPassword: `Choose a stronger password, of at least ${MIN_PASSWORD_LENGTH} characters.`,
+  tooManyRequests: 'Too many tries. Wait a few minutes and try again.',
+  unreachable: 'Could not reach the server. Check your internet connection and try again.',
+  refused: 'That did not work. Try again in a little while.',
+};

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+
+import { Button, Columns, Header, IconButton } from '../../components';
+import { formatWeekdayDate } from '../../domain';
+import { useAccess, useMember } from '../../hooks/useLibrary';
+import { useSyncState } from '../../hooks/useSession';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useToday } from '../../hooks/useToday';
+import { describeSyncStatus } from '../syncStatus/describeSyncStatus';
+
+export function HomeHeader() {
+  const member = useMember();
+  const libraryName =
+    useSyncState((state) => state.openLibrary?.view?.library.name) ?? member.libraryName;
+  const today = useToday();
+  const syncStatus = useSyncStatus();
+  const canAdmit = useAccess('students');
+  const canCollect = useAccess('fees');
+
+  return (
+    <Header
+      title={libraryName}
+      titlePressLabel={`${libraryName}, switch library`}
+      onTitlePress={() => router.push('/libraries')}
+      subtitle={`${formatWeekdayDate(today)} · ${describeSyncStatus(syncStatus)}`}
+      actions={
+        <>
+          <IconButton
+            variant="header"
+            icon={Bell}
+            label="Notices"
+            onPress={() => router.push('/notices')}
+          />
+          <IconButton
+            variant="header"
+            icon={SlidersHorizontal}
+            label="Customise"
+            onPress={() => router.push('/customise-home')}
+          />
+        </>
+      }
+    >
+      {(canAdmit || canCollect) && (
+        <Columns>
+          {canAdmit && (
+            <Button
+              variant="accent"
+              icon={UserPlus}
+              label="Add Student"
+              onPress={() => router.push('/student/new')}
+            />
+          )}
+          {canCollect && (
+            <Button
+              variant={canAdmit ? 'onHeader' : 'accent'}
+              icon={IndianRupee}
+              label="Collect Fee"
+              onPress={() => router.navigate('/fees')}
+            />
+          )}
+        </Columns>
+      )}
+    </Header>
+  );
+}

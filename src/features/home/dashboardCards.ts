@@ -1,0 +1,47 @@
+import {
+  canReadCollection,
+  DASHBOARD_CARD_KEYS,
+  hasAccess,
+  type DashboardCardKey,
+  type DashboardPrefs,
+  type Member,
+} from '../../domain';
+
+export type CardPreference = DashboardPrefs['cards'][number];
+
+export const DEFAULT_CARDS: CardPreference[] = DASHBOARD_CARD_KEYS.map((key) => ({
+  key,
+  isVisible: true,
+}));
+
+export const CARD_TEXTS: Record<DashboardCardKey, { title: string; description: string }> = {
+  seats: { title: 'Seats', description: 'Taken and free in each shift' },
+  students: { title: 'Students', description: 'Active, expiring, expired and left' },
+  fees: { title: 'Fees', description: 'Collected this month, and dues' },
+  profit: { title: 'Expenses and profit', description: 'This month so far' },
+  followUp: { title: 'Follow up today', description: 'Who to renew or remind' },
+};
+
+export function canSeeCard(member: Member, key: DashboardCardKey): boolean {
+  switch (key) {
+    case 'seats':
+    case 'students':
+      return canReadCollection(member, 'memberships');
+    case 'fees':
+      return canReadCollection(member, 'invoices');
+    case 'profit':
+      return hasAccess(member, 'finance_view');
+    case 'followUp':
+      return hasAccess(member, ['students', 'fees']);
+  }
+}
+
+/** The member's cards in their saved order. A card that `prefs` lacks is shown last. */
+export function listMemberCards(
+  member: Member,
+  prefs: DashboardPrefs | undefined,
+): CardPreference[] {
+  const savedCards = prefs?.cards.filter(({ key }) => DASHBOARD_CARD_KEYS.includes(key)) ?? [];
+  const newCards = DEFAULT_CARDS.filter(({ key }) => !savedCards.some((card) => card.key === key));
+  return [...savedCards, ...newCards].filter(({ key }) => canSeeCard(member, key));
+}

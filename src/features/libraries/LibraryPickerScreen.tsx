@@ -1,0 +1,150 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Settings from 'lucide-react-native/icons/settings';
+
+import {
+  Avatar,
+  Badge,
+  Banner,
+  Button,
+  EmptyState,
+  ErrorState,
+  Footer,
+  Header,
+  Icon,
+  IconButton,
+  ListRow,
+  RowGroup,
+  Screen,
+  Skeleton,
+} from '../../components';
+import { compareText, type Member } from '../../domain';
+import { useAccount, useAccountState, usePreferences, useUser } from '../../hooks/useSession';
+import { UnsyncedLibraryRows } from './UnsyncedLibraryRows';
+import { useLibraryRefresh } from './useLibraryRefresh';
+import { VerifyEmailPanel } from './VerifyEmailPanel';
+
+const createAction = {
+  label: 'Create library',
+  icon: Plus,
+  onPress: () => router.push('/create-library'),
+};
+
+function LibraryRow({ member }: { member: Member }) {
+  const account = useAccount();
+  const isOpen = useAccountState((state) => state.libraryId === member.libraryId);
+  return (
+    <ListRow
+      aria-label={member.libraryName}
+      leading={<Avatar id={member.libraryId} name={member.libraryName} />}
+      title={member.libraryName}
+      titleVariant="rowTitle"
+      subtitle={member.role === 'owner' ? 'Owner' : 'Manager'}
+      trailing={
+        isOpen ? (
+          <Badge tone="success" label="Open" />
+        ) : (
+          <Icon icon={ChevronRight} tone="secondary" size={18} />
+        )
+      }
+      onPress={() => (isOpen ? router.dismissTo('/') : account.openLibrary(member.libraryId))}
+    />
+  );
+}
+
+function NoLibraryState({
+  isManager,
+  onRefresh,
+}: {
+  isManager: boolean;
+  onRefresh: () => Promise<void>;
+}) {
+  const { email } = useUser();
+  if (!isManager) {
+    return (
+      <EmptyState
+        illustration="desk"
+        title="No library yet"
+        message="Give it a name and a number of seats, and the desk is ready."
+        action={createAction}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration="people"
+      title="Ask your owner for an invite"
+      message={`They can invite ${email} from Managers in their Baithak app.`}
+      secondaryAction={{ label: 'Check again', icon: RefreshCw, onPress: onRefresh }}
+    >
+      <Button variant="text" label="Create my own library" onPress={createAction.onPress} />
+    </EmptyState>
+  );
+}
+
+export function LibraryPickerScreen() {
+  const { email } = useUser();
+  const { members, libraryId, closedLibraryName } = useAccountState((state) => state);
+  const isManagerIntent = usePreferences((state) => state.profile.signUpIntent === 'manager');
+  const { refreshLibraries, isUnreachable } = useLibraryRefresh();
+  const activeMembers = (members ?? [])
+    .filter((member) => member.status === 'active')
+    .sort((first, second) =>
+      compareText(first.libraryName.toLowerCase(), second.libraryName.toLowerCase()),
+    );
+  const hasLibraries = activeMembers.length > 0;
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Your libraries"
+          subtitle={email}
+          hasBackButton={libraryId !== null}
+          actions={
+            <IconButton
+              variant="header"
+              icon={Settings}
+              label="Settings"
+              onPress={() => router.push('/settings')}
+            />
+          }
+        />
+      }
+      footer={
+        hasLibraries && (
+          <Footer>
+            <Button variant="outline" {...createAction} />
+          </Footer>
+        )
+      }
+    >
+      {closedLibraryName && (
+        <Banner tone="warning" message={`You no longer have access to ${closedLibraryName}.`} />
+      )}
+      {members && isUnreachable && (
+        <Banner tone="offline" message="Offline · showing what this phone has" />
+      )}
+      <UnsyncedLibraryRows />
+      {!members &&
+        (isUnreachable ? (
+          <ErrorState title="Could not load your libraries" onRetry={refreshLibraries} />
+        ) : (
+          <Skeleton count={2} />
+        ))}
+      {members && !hasLibraries && (
+        <NoLibraryState isManager={isManagerIntent} onRefresh={refreshLibraries} />
+      )}
+      {hasLibraries && (
+        <RowGroup>
+          {activeMembers.map((member) => (
+            <LibraryRow key={member.libraryId} member={member} />
+          ))}
+        </RowGroup>
+      )}
+      {members && <VerifyEmailPanel />}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import { FeedbackProvider } from '../../components';
+import { useServices } from '../../hooks/useServices';
+import { SessionContext } from '../../hooks/useSession';
+import { TodayContext, useClockDate } from '../../hooks/useToday';
+import { createSession } from '../../session';
+import { fontAssets, ThemeProvider } from '../../theme';
+import { RootNavigator } from './RootNavigator';
+import { usePreferredColorScheme } from './usePreferredColorScheme';
+
+// The splash screen stays until the stored theme is known, so the wrong theme never flashes.
+SplashScreen.preventAutoHideAsync();
+
+export function RootLayout() {
+  const services = useServices();
+  const [session] = useState(() => createSession(services));
+  useEffect(() => session.startSession(), [session]);
+
+  const today = useClockDate(services.clock);
+  const colorScheme = usePreferredColorScheme(session);
+  const isSessionLoaded = useStore(session.store, (state) => state.isLoaded);
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isReady = isSessionLoaded && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <KeyboardProvider>
+        <SessionContext value={session}>
+          <TodayContext value={today}>
+            <ThemeProvider colorScheme={colorScheme}>
+              <FeedbackProvider>
+                <RootNavigator />
+              </FeedbackProvider>
+              <services.datePicker.Host />
+            </ThemeProvider>
+          </TodayContext>
+        </SessionContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

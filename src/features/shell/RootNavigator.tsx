@@ -1,0 +1,39 @@
+import { router, Stack } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { createStore, useStore } from 'zustand';
+
+import { useSession } from '../../hooks/useSession';
+import type { AccountState } from '../../session';
+import { useStackOptions } from './useStackOptions';
+
+const signedOutAccount = createStore<AccountState>(() => ({
+  libraryId: null,
+  members: null,
+  closedLibraryName: null,
+}));
+
+/** When a guard turns false, its routes leave the history and the first allowed group opens. */
+export function RootNavigator() {
+  const account = useStore(useSession().store, (state) => state.account);
+  const libraryId = useStore(account?.store ?? signedOutAccount, (state) => state.libraryId);
+  const previousLibraryIdRef = useRef(libraryId);
+
+  useEffect(() => {
+    if (libraryId !== null && libraryId !== previousLibraryIdRef.current) router.dismissTo('/');
+    previousLibraryIdRef.current = libraryId;
+  }, [libraryId]);
+
+  return (
+    <Stack screenOptions={useStackOptions()}>
+      <Stack.Protected guard={libraryId !== null}>
+        <Stack.Screen name="(library)" />
+      </Stack.Protected>
+      <Stack.Protected guard={account !== null}>
+        <Stack.Screen name="(account)" />
+      </Stack.Protected>
+      <Stack.Protected guard={account === null}>
+        <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+
+import {
+  Avatar,
+  Banner,
+  Button,
+  Columns,
+  ListRow,
+  Panel,
+  Text,
+  useConfirm,
+} from '../../components';
+import { describeRejection, type LibraryView, type Member } from '../../domain';
+import { openCollectSheet } from '../../hooks/studentSheets';
+import { useToday } from '../../hooks/useToday';
+import type { RejectedEntry } from '../../sync';
+import { listCorrections, type Correction } from './corrections';
+import { describeQueueEntry } from './describeQueueEntry';
+import { getMutationIcon } from './entryIcons';
+
+interface RejectedEntryCardProps {
+  rejectedEntry: RejectedEntry;
+  /** `null` when the entry's library is not the open one. */
+  library: { view: LibraryView; member: Member } | null;
+  onResend: () => Promise<void>;
+  onDiscard: () => Promise<void>;
+}
+
+function openCorrection(correction: Correction): void {
+  if ('href' in correction) router.push(correction.href);
+  else openCollectSheet(correction.collectRequest);
+}
+
+export function RejectedEntryCard({
+  rejectedEntry,
+  library,
+  onResend,
+  onDiscard,
+}: RejectedEntryCardProps) {
+  const today = useToday();
+  const requestConfirmation = useConfirm();
+  const { entry, rejection } = rejectedEntry;
+  const view = library?.view ?? null;
+  const { title, details } = describeQueueEntry(entry, view, today);
+  const corrections = library ? listCorrections(rejectedEntry, library.view, library.member) : [];
+
+  async function confirmDiscard() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Discard this change?',
+      message: `“${title}” will be removed from this phone and will not be in your records. If money changed hands, enter it again or return it.`,
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep',
+      destructive: true,
+    });
+    if (isConfirmed) await onDiscard();
+  }
+
+  return (
+    <Panel tone="error">
+      <ListRow
+        title={title}
+        titleVariant="rowTitle"
+        icon={getMutationIcon(entry.type)}
+        leading={
+          entry.studentName ? <Avatar id={entry.studentName} name={entry.studentName} /> : undefined
+        }
+      >
+        {details ? <Text variant="secondary">{details}</Text> : null}
+      </ListRow>
+      <Banner tone="error" message={describeRejection(rejection, view, today)} />
+      {corrections.map((correction, index) => (
+        <Button
+          key={correction.label}
+          variant={index === 0 ? 'primary' : 'outline'}
+          label={correction.label}
+          onPress={() => openCorrection(correction)}
+        />
+      ))}
+      <Columns>
+        <Button
+          variant={corrections.length > 0 ? 'outline' : 'primary'}
+          label="Send again"
+          onPress={onResend}
+        />
+        <Button variant="outline" label="Discard" onPress={confirmDiscard} />
+      </Columns>
+    </Panel>
+  );
+}

@@ -1,0 +1,180 @@
+import { FlashList } from '@shopify/flash-list';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  Divider,
+  EmptyState,
+  Footer,
+  Header,
+  ListRow,
+  Screen,
+  screenListProps,
+  SectionLabel,
+} from '../../components';
+import { formatInstant, formatInteger } from '../../domain';
+import { STORAGE_FAILURE_MESSAGE } from '../../hooks/useSave';
+import { useServices } from '../../hooks/useServices';
+import { useAccount, useAccountState, useSyncState } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import type { QueueEntry, QueueState, RejectedEntry } from '../../sync';
+import { spacing } from '../../theme';
+import { describeQueueEntry } from './describeQueueEntry';
+import { getMutationIcon } from './entryIcons';
+import { RejectedEntryCard } from './RejectedEntryCard';
+import { SyncProblemBanner } from './SyncProblemBanner';
+
+type SyncRow =
+  | { kind: 'rejectedLabel' | 'pendingLabel'; key: string; entryCount: number }
+  | { kind: 'rejected'; key: string; rejectedEntry: RejectedEntry }
+  | { kind: 'pending'; key: string; entry: QueueEntry };
+
+function listSyncRows({ rejectedEntries, pendingEntries }: QueueState): SyncRow[] {
+  const rows: SyncRow[] = [];
+  if (rejectedEntries.length > 0)
+    rows.push({ kind: 'rejectedLabel', key: 'rejected', entryCount: rejectedEntries.length });
+  for (const rejectedEntry of rejectedEntries)
+    rows.push({ kind: 'rejected', key: rejectedEntry.entry.mutationId, rejectedEntry });
+  if (pendingEntries.length > 0)
+    rows.push({ kind: 'pendingLabel', key: 'pending', entryCount: pendingEntries.length });
+  for (const entry of pendingEntries) rows.push({ kind: 'pending', key: entry.mutationId, entry });
+  return rows;
+}
+
+/** Shows the queue of `requestedLibraryId`, or else of the open library. */
+export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string }) {
+  const { reportError } = useServices();
+  const { sync } = useAccount();
+  const today = useToday();
+  const state = useSyncState((syncState) => syncState);
+  const libraryId = requestedLibraryId ?? state.openLibrary?.libraryId ?? '';
+  const member = useAccountState(({ members }) =>
+    members?.find((candidate) => candidate.libraryId === libraryId),
+  );
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+
+  const queue = state.queues[libraryId];
+  const openLibrary = state.openLibrary?.libraryId === libraryId ? state.openLibrary : null;
+  const view = openLibrary?.status === 'ready' ? openLibrary.view : null;
+  const lastSyncedAtMs = openLibrary?.lastSyncedAtMs;
+  const rejectedIds = queue?.rejectedEntries.map(({ entry }) => entry.mutationId) ?? [];
+
+  async function updateEntries(
+    operation: 'resendRejectedEntries' | 'discardRejectedEntries',
+    mutationIds: string[],
+  ) {
+    setFailureMessage(null);
+    try {
+      await sync[operation](libraryId, mutationIds);
+    } catch (error) {
+      reportError(operation, error);
+      setFailureMessage(STORAGE_FAILURE_MESSAGE);
+    }
+  }
+
+  function renderRow({ item: row }: { item: SyncRow }) {
+    switch (row.kind) {
+      case 'rejectedLabel': {
+        const resendButton = (
+          <Button
+            compact
+            variant="text"
+            label="Send all again"
+            onPress={() => updateEntries('resendRejectedEntries', rejectedIds)}
+          />
+        );
+        return (
+          <View style={styles.block}>
+            <SectionLabel tone="error" trailing={row.entryCount > 1 && resendButton}>
+              Not saved · {formatInteger(row.entryCount)}
+            </SectionLabel>
+          </View>
+        );
+      }
+      case 'rejected':
+        return (
+          <View style={styles.block}>
+            <RejectedEntryCard
+              rejectedEntry={row.rejectedEntry}
+              library={view && member ? { view, member } : null}
+              onResend={() => updateEntries('resendRejectedEntries', [row.key])}
+              onDiscard={() => updateEntries('discardRejectedEntries', [row.key])}
+            />
+          </View>
+        );
+      case 'pendingLabel':
+        return <SectionLabel>Waiting · {formatInteger(row.entryCount)}</SectionLabel>;
+      case 'pending': {
+        const { title } = describeQueueEntry(row.entry, view, today);
+        return (
+          <>
+            <ListRow
+              icon={getMutationIcon(row.entry.type)}
+              title={title}
+              subtitle={formatInstant(row.entry.createdAtMs, today)}
+            />
+            <Divider />
+          </>
+        );
+      }
+    }
+  }
+
+  return (
+    <Screen
+      scrollable={false}
+      header={
+        <Header
+          title="Sync"
+          subtitle={
+            lastSyncedAtMs
+              ? `Last synced: ${formatInstant(lastSyncedAtMs, today)}`
+              : member?.libraryName
+          }
+          hasBackButton
+        />
+      }
+      footer={
+        <Footer error={failureMessage}>
+          <Button
+            variant="outline"
+            icon={RefreshCw}
+            label="Sync now"
+            onPress={() => sync.syncNow()}
+          />
+        </Footer>
+      }
+    >
+      <FlashList
+        {...screenListProps}
+        data={queue ? listSyncRows(queue) : []}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <SyncProblemBanner
+              isOnline={state.isOnline}
+              sendStatus={queue?.sendStatus}
+              openLibrary={openLibrary}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration="check"
+            title="Everything is saved"
+            message="No change is waiting on this phone."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.gutter, paddingBottom: spacing.xs },
+  block: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,9 @@
+import { formatInteger } from '../../domain';
+import type { SyncStatus } from '../../hooks/useSyncStatus';
+
+export function describeSyncStatus(status: SyncStatus): string {
+  if (status.rejectedCount > 0) return `${formatInteger(status.rejectedCount)} not saved`;
+  if (status.pendingCount > 0) return `${formatInteger(status.pendingCount)} waiting to sync`;
+  if (!status.isOnline) return 'Offline';
+  return status.isFailing ? 'Not connected' : 'All changes synced';
+}

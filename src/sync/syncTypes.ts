@@ -1,12 +1,23 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { LibraryView, LocalDate, Member, Mutation, Rejected, Rejection } from '../domain';
+import type { Services, SyncBackend } from '../services/interfaces';
+
+export interface SyncClientOptions extends Pick<
+  Services,
+  'storage' | 'network' | 'clock' | 'generateId' | 'reportError'
+> {
+  userId: string;
+  backend: SyncBackend;
+}
 
 export type QueueEntry = Mutation & {
   mutationId: string;
   protocolVersion: number;
   localDate: LocalDate;
   createdAtMs: number;
+  /** Names the entry after the library's records are gone from the phone. It is never sent. */
+  studentName: string | null;
 };
 
 /** An entry that the server rejected. The Sync screen lists it under "Not saved". */
@@ -22,6 +33,10 @@ export interface QueueState {
   rejectedEntries: readonly RejectedEntry[];
   /** `failing` follows repeated failures while online; the sender keeps retrying. */
   sendStatus: 'idle' | 'sending' | 'failing' | 'updateRequired';
+  /** How many of `pendingEntries` the server has accepted; absent when there are none. */
+  acceptedCount?: number;
+  /** Stored values that are damaged or in a newer format; absent when there are none. */
+  unreadableValueCount?: number;
 }
 
 export interface OpenLibraryState {
@@ -69,7 +84,10 @@ export interface SyncClient {
   /** Closes the open library, if there is one, and starts to load `libraryId`. */
   openLibrary(libraryId: string): void;
   closeLibrary(): void;
-  /** Runs the mutator on the open library's view, stores the entry, and then updates the view. */
+  /**
+   * Runs the mutator on the open library's view, stores the entry, and then updates the view. It
+   * waits for `ready`, and rejects when no library is open or its download cannot proceed.
+   */
   enqueueMutation(mutation: Mutation, options?: EnqueueOptions): Promise<EnqueueResult>;
   /** Enqueues in order and stores once. A rejected mutation does not stop the later ones. */
   enqueueMutations(

@@ -1,0 +1,168 @@
+import { createLock } from '../scheduling/lock';
+import type { SyncClientOptions } from '../syncTypes';
+import {
+  CACHE_KEY_PREFIX,
+  getLibraryCachePrefix,
+  getManifestKey,
+  getUserCachePrefix,
+  MANIFEST_KEY_SUFFIX,
+  parseManifest,
+  type Manifest,
+} from './cacheFormat';
+import { LibraryCache } from './LibraryCache';
+
+/** Opens, commits and removes caches, one operation at a time, and makes room when storage is full. */
+export class CacheStore {
+  private readonly lock = createLock();
+  /** Only the cache that was opened last for a library may commit. */
+  private readonly openCaches = new Map<string, LibraryCache>();
+
+  constructor(private readonly options: SyncClientOptions) {}
+
+  /** The result has no manifest when no readable one is stored. */
+  openCache(libraryId: string): Promise<LibraryCache> {
+    return this.lock.runExclusive(async () => {
+      const cache = new LibraryCache(this.options, libraryId, await this.readManifest(libraryId));
+      this.openCaches.set(libraryId, cache);
+      return cache;
+    });
+  }
+
+  /** Returns an empty cache, and removes the stored one before the first commit. */
+  resetCache(libraryId: string): LibraryCache {
+    const cache = new LibraryCache(this.options, libraryId, null);
+    this.lock
+      .runExclusive(() => {
+        this.openCaches.set(libraryId, cache);
+        return this.removeKeys((key) => this.isLibraryKey(key, libraryId));
+      })
+      .catch((error: unknown) => this.options.reportError('removeCache', error));
+    return cache;
+  }
+
+  closeCache(cache: LibraryCache): void {
+    void this.lock.runExclusive(async () => {
+      if (this.isOpen(cache)) this.openCaches.delete(cache.libraryId);
+    });
+  }
+
+  /**
+   * Stores the staged changes, or removes the cache when they do not fit. Resolves with a cursor
+   * that no stored cache of the library is older than, or with `null` when nothing was done.
+   */
+  commitCache(cache: LibraryCache): Promise<number | null> {
+    return this.lock.runExclusive(async () => {
+      const cursor = cache.stagedCursor;
+      if (!this.isOpen(cache) || cursor === null) return null;
+      if (!cache.suspension) await this.commitOrSuspend(cache);
+      if (cache.suspension) {
+        await this.removeKeys((key) => this.isLibraryKey(key, cache.libraryId));
+        cache.restageChunks();
+      } else {
+        await cache.removeUnusedChunks();
+      }
+      return cursor;
+    });
+  }
+
+  /** Lets the next commit try again to store a cache that did not fit. */
+  resumeCache(cache: LibraryCache): Promise<void> {
+    return this.lock.runExclusive(async () => {
+      if (cache.suspension !== 'storageFull') return;
+      cache.restageChunks();
+      cache.suspension = null;
+    });
+  }
+
+  /** Runs a write of the queue. If it fails, caches are given up for it, the open ones last. */
+  async writeWithEviction(writeValue: () => Promise<void>): Promise<void> {
+    try {
+      await writeValue();
+    } catch {
+      await this.lock.runExclusive(async () => {
+        try {
+          await this.removeKeys((key) => !this.isOpenCacheKey(key));
+          await writeValue();
+        } catch {
+          for (const cache of this.openCaches.values()) {
+            cache.setSuspension(cache.suspension ?? 'storageFull');
+          }
+          await this.removeKeys(() => true);
+          await writeValue();
+        }
+      });
+    }
+  }
+
+  removeCache(libraryId: string): Promise<void> {
+    return this.purgeKeys((key) => this.isLibraryKey(key, libraryId));
+  }
+
+  removeCachesExcept(keptLibraryIds: readonly string[]): Promise<void> {
+    return this.purgeKeys(
+      (key) =>
+        key.startsWith(getUserCachePrefix(this.options.userId)) &&
+        !keptLibraryIds.some((libraryId) => this.isLibraryKey(key, libraryId)),
+    );
+  }
+
+  waitUntilIdle(): Promise<unknown> {
+    return this.lock.waitUntilIdle();
+  }
+
+  private isOpen(cache: LibraryCache): boolean {
+    return this.openCaches.get(cache.libraryId) === cache;
+  }
+
+  private isLibraryKey(key: string, libraryId: string): boolean {
+    return key.startsWith(getLibraryCachePrefix(this.options.userId, libraryId));
+  }
+
+  private isOpenCacheKey(key: string): boolean {
+    return [...this.openCaches.keys()].some((libraryId) => this.isLibraryKey(key, libraryId));
+  }
+
+  private async readManifest(libraryId: string): Promise<Manifest | null> {
+    const { storage, userId, reportError } = this.options;
+    try {
+      const value = await storage.getItem(getManifestKey(userId, libraryId));
+      return value === null ? null : parseManifest(value);
+    } catch (error) {
+      reportError('readCache', error);
+      return null;
+    }
+  }
+
+  private async commitOrSuspend(cache: LibraryCache): Promise<void> {
+    try {
+      await cache.commitChanges().catch(async () => {
+        await cache.removeUnusedChunks();
+        await this.removeKeys((key) => !this.isOpenCacheKey(key));
+        await cache.commitChanges();
+      });
+      cache.setSuspension(null);
+    } catch (error) {
+      this.options.reportError('writeCache', error);
+      cache.setSuspension('storageFull');
+    }
+  }
+
+  private purgeKeys(isPurged: (key: string) => boolean): Promise<void> {
+    return this.lock.runExclusive(() => {
+      for (const [libraryId, cache] of this.openCaches) {
+        if (isPurged(getManifestKey(this.options.userId, libraryId))) cache.setSuspension('purged');
+      }
+      return this.removeKeys(isPurged);
+    });
+  }
+
+  /** Removes manifests first, so that an interruption leaves only unused chunks. */
+  private async removeKeys(isRemoved: (key: string) => boolean): Promise<void> {
+    const { storage } = this.options;
+    const allKeys = await storage.listKeys();
+    const keys = allKeys.filter((key) => key.startsWith(CACHE_KEY_PREFIX) && isRemoved(key));
+    if (keys.length === 0) return;
+    await storage.removeItems(keys.filter((key) => key.endsWith(MANIFEST_KEY_SUFFIX)));
+    await storage.removeItems(keys.filter((key) => !key.endsWith(MANIFEST_KEY_SUFFIX)));
+  }
+}

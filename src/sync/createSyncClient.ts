@@ -1,0 +1,189 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Mutation } from '../domain';
+import { CacheStore } from './cache/CacheStore';
+import { LibrarySession } from './library/LibrarySession';
+import { getQueueKeyPrefix } from './queue/queueFormat';
+import { readQueueValues } from './queue/QueueStore';
+import { createQueueWorker, type QueueWorker } from './queue/queueWorker';
+import { createConnection } from './scheduling/connection';
+import { createRetryTask } from './scheduling/retryTask';
+import { createTimers } from './scheduling/timers';
+import type { SyncContext } from './syncContext';
+import type { SyncClient, SyncClientOptions, SyncState } from './syncTypes';
+
+/** Starts to load and send the user's queues at once. `docs/sync.md` lists the guarantees. */
+export function createSyncClient(options: SyncClientOptions): SyncClient {
+  const { storage, network, userId, reportError } = options;
+  const store = createStore<SyncState>(() => ({
+    isOnline: false,
+    areQueuesLoaded: false,
+    queues: {},
+    openLibrary: null,
+  }));
+  const timers = createTimers();
+  const connection = createConnection(timers, handleConnectionChange);
+  const caches = new CacheStore(options);
+  const context: SyncContext = { ...options, timers, connection, caches };
+  const workers = new Map<string, QueueWorker>();
+  let session: LibrarySession | null = null;
+  let revision = 0;
+  let isStopped = false;
+
+  const loadTask = createRetryTask({
+    timers,
+    runAttempt: loadQueues,
+    onFailure: (error) => reportError('readQueue', error),
+  });
+
+  async function loadQueues() {
+    if (store.getState().areQueuesLoaded) return;
+    const valuesByLibraryId = await readQueueValues(context);
+    if (isStopped) return;
+    for (const [libraryId, valuesByKey] of valuesByLibraryId) {
+      const worker = getWorker(libraryId);
+      worker.queue.loadValues(valuesByKey);
+      worker.handleNewEntries();
+    }
+    void session?.startSession();
+    store.setState({ areQueuesLoaded: true });
+  }
+
+  async function requireQueues() {
+    if (!store.getState().areQueuesLoaded) await loadTask.runNow();
+    if (!store.getState().areQueuesLoaded) throw new Error('The stored queues cannot be read');
+  }
+
+  function getWorker(libraryId: string): QueueWorker {
+    const worker =
+      workers.get(libraryId) ??
+      createQueueWorker(context, {
+        libraryId,
+        getSession: () =>
+          session?.state.libraryId === libraryId && session.state.status !== 'closed'
+            ? session
+            : null,
+        onStateChange: (state) =>
+          store.setState(({ queues }) => ({ queues: { ...queues, [libraryId]: state } })),
+      });
+    workers.set(libraryId, worker);
+    return worker;
+  }
+
+  function handleConnectionChange() {
+    store.setState({ isOnline: connection.isOnline() });
+    session?.notifyWaiters();
+  }
+
+  function handleNetworkReport(isOnline: boolean) {
+    connection.setReportedOnline(isOnline);
+    if (isOnline && store.getState().areQueuesLoaded) void retryTraffic();
+  }
+
+  async function retryTraffic() {
+    await Promise.all(
+      [...workers].map(async ([libraryId, worker]) => {
+        const openSession = session?.state.libraryId === libraryId ? session : null;
+        await Promise.all([worker.retryNow(), openSession?.retryNow()]);
+        // The first fetch can end before the server has accepted the queue.
+        await openSession?.replica?.fetchIfBehind();
+      }),
+    );
+  }
+
+  function replaceSession(nextSession: LibrarySession | null) {
+    const previousSession = session;
+    previousSession?.stopSession();
+    session = nextSession;
+    if (previousSession) getWorker(previousSession.state.libraryId).handleSessionChange();
+    store.setState({ openLibrary: nextSession?.state ?? null });
+  }
+
+  function openLibrary(libraryId: string) {
+    if (isStopped) return;
+    const worker = getWorker(libraryId);
+    const nextSession = new LibrarySession(context, {
+      queue: worker.queue,
+      isFetchDeferred: worker.isDraining,
+      getNextRevision: () => ++revision,
+      onStateChange(state) {
+        if (state.status === 'closed') worker.handleSessionChange();
+        store.setState({ openLibrary: state });
+      },
+    });
+    replaceSession(nextSession);
+    worker.handleSessionChange();
+    if (store.getState().areQueuesLoaded) void nextSession.startSession();
+  }
+
+  async function enqueueMutations(
+    mutations: readonly Mutation[],
+    replacedMutationId?: string,
+    onProgress?: (checkedCount: number) => void,
+  ) {
+    if (!session) throw new Error('A mutation needs an open library');
+    const worker = getWorker(session.state.libraryId);
+    const results = await session.enqueueMutations(mutations, replacedMutationId, onProgress);
+    if (results.some((result) => result.isAccepted)) worker.handleNewEntries();
+    return results;
+  }
+
+  const unwatchConnection = network.watchConnection(handleNetworkReport);
+  loadTask.requestRun();
+
+  return {
+    store,
+    openLibrary,
+    closeLibrary: () => replaceSession(null),
+
+    async enqueueMutation(mutation, { replacedMutationId } = {}) {
+      const [result] = await enqueueMutations([mutation], replacedMutationId);
+      if (!result) throw new Error(`Mutation ${mutation.type} produced no result`);
+      return result;
+    },
+
+    enqueueMutations: (mutations, onProgress) => enqueueMutations(mutations, undefined, onProgress),
+
+    async resendRejectedEntries(libraryId, mutationIds) {
+      await requireQueues();
+      const worker = getWorker(libraryId);
+      await worker.queue.resendRejectedEntries(mutationIds);
+      worker.handleNewEntries();
+    },
+
+    async discardRejectedEntries(libraryId, mutationIds) {
+      await requireQueues();
+      await getWorker(libraryId).queue.discardRejectedEntries(mutationIds);
+    },
+
+    async syncNow() {
+      await loadTask.runNow();
+      await retryTraffic();
+      await session?.replica?.storeCacheNow();
+    },
+
+    purgeCaches: (keptLibraryIds) => caches.removeCachesExcept(keptLibraryIds),
+
+    async purgeQueues() {
+      await loadTask.runNow();
+      await Promise.all([...workers.values()].map(({ queue }) => queue.clearEntries()));
+      const keys = await storage.listKeys();
+      await storage.removeItems(keys.filter((key) => key.startsWith(getQueueKeyPrefix(userId))));
+      session?.replica?.replayQueue();
+    },
+
+    async stopSync() {
+      isStopped = true;
+      unwatchConnection();
+      connection.closeConnection();
+      loadTask.stopTask();
+      const stoppedWorkers = [...workers.values()].map((worker) => worker.stopWorker());
+      replaceSession(null);
+      timers.stopTimers();
+      await Promise.all(stoppedWorkers);
+      await caches.waitUntilIdle();
+      // A write that failed meanwhile has scheduled its retry.
+      timers.stopTimers();
+    },
+  };
+}

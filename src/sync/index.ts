@@ -1,0 +1,2 @@
+export { createSyncClient } from './createSyncClient';
+export type * from './syncTypes';

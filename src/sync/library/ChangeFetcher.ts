@@ -1,0 +1,154 @@
+import {
+  listReadableCollections,
+  type CollectionName,
+  type Library,
+  type Member,
+  type RecordChange,
+  type RecordPosition,
+} from '../../domain';
+import type { SyncContext } from '../syncContext';
+import type { OpenLibraryState } from '../syncTypes';
+
+export const RECORD_PAGE_SIZE = 1000;
+
+export type FetchResult =
+  /** `changes` bring the records to exactly `library.sequenceNumber`. */
+  | { status: 'fetched'; library: Library; changes: RecordChange[] }
+  | { status: 'libraryDeleted' }
+  /** The server is behind the cursor, as after a restore from a backup. */
+  | { status: 'cursorInvalid' };
+
+interface CollectionProgress {
+  collectionName: CollectionName;
+  /** Has a `recordId` only while more pages follow. */
+  position: RecordPosition;
+  changesById: Map<string, RecordChange>;
+}
+
+interface ChangeFetcherOptions {
+  libraryId: string;
+  member: Member;
+  cursor: number;
+  /** Receives the progress of a download from cursor 0. */
+  onProgress?(progress: OpenLibraryState['downloadProgress']): void;
+}
+
+/** Reads the records past a cursor. After a failure it resumes at the last page that arrived. */
+export class ChangeFetcher {
+  private readonly collections: CollectionProgress[];
+  private cursor: number;
+  private totalCount: number | null = null;
+  private isStopped = false;
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly options: ChangeFetcherOptions,
+  ) {
+    this.cursor = options.cursor;
+    this.collections = listReadableCollections(options.member).map((collectionName) => ({
+      collectionName,
+      position: { sequenceNumber: options.cursor },
+      changesById: new Map(),
+    }));
+  }
+
+  /** A `knownLibrary` that is past the cursor saves the first read of the library. */
+  async fetchChanges(knownLibrary: Library | null = null): Promise<FetchResult> {
+    let library = knownLibrary;
+    if (library && library.sequenceNumber > this.cursor) await this.fetchCollections(library);
+    // Collections are read at different times. They agree once the library shows none behind.
+    for (;;) {
+      library = await this.fetchLibrary();
+      if (!library) return { status: 'libraryDeleted' };
+      if (library.sequenceNumber < this.cursor) return { status: 'cursorInvalid' };
+      if (this.listOutdatedCollections(library).length === 0) return this.takeChanges(library);
+      await this.fetchCollections(library);
+    }
+  }
+
+  stopFetching(): void {
+    this.isStopped = true;
+  }
+
+  private sendRequest<Response>(startRequest: () => Promise<Response>): Promise<Response> {
+    if (this.isStopped) return Promise.reject(new Error('The fetcher has stopped'));
+    return this.context.connection.sendRequest(startRequest);
+  }
+
+  private fetchLibrary(): Promise<Library | null> {
+    return this.sendRequest(() => this.context.backend.fetchLibrary(this.options.libraryId));
+  }
+
+  private listOutdatedCollections(library: Library): CollectionProgress[] {
+    return this.collections.filter(
+      ({ collectionName, position }) =>
+        position.recordId !== undefined ||
+        library.collectionSequenceNumbers[collectionName] > position.sequenceNumber,
+    );
+  }
+
+  private async fetchCollections(library: Library): Promise<void> {
+    const collections = this.listOutdatedCollections(library);
+    // Every request settles before a retry, or two loops would page through one collection.
+    const outcomes = await Promise.allSettled([
+      ...collections.map((collection) => this.fetchPages(collection, library)),
+      this.countRecords(library),
+    ]);
+    for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
+  }
+
+  private async fetchPages(collection: CollectionProgress, library: Library): Promise<void> {
+    const { collectionName, changesById } = collection;
+    do {
+      const query = { after: collection.position, pageSize: RECORD_PAGE_SIZE };
+      const records = await this.sendRequest(() =>
+        this.context.backend.fetchRecordPage(this.options.libraryId, collectionName, query),
+      );
+      for (const record of records) {
+        changesById.set(record.id, { collectionName, record } as RecordChange);
+      }
+      const lastRecord = records[records.length - 1];
+      const sequenceNumber = lastRecord?.sequenceNumber ?? query.after.sequenceNumber;
+      collection.position =
+        lastRecord && records.length === RECORD_PAGE_SIZE
+          ? { sequenceNumber, recordId: lastRecord.id }
+          : { sequenceNumber: Math.max(sequenceNumber, library.sequenceNumber) };
+      this.reportProgress();
+    } while (collection.position.recordId !== undefined);
+  }
+
+  private async countRecords(library: Library): Promise<void> {
+    if (this.cursor > 0 || this.totalCount !== null || !this.options.onProgress) return;
+    const { backend } = this.context;
+    const counts = await Promise.all(
+      this.collections
+        .filter(({ collectionName }) => library.collectionSequenceNumbers[collectionName] > 0)
+        .map(({ collectionName }) =>
+          this.sendRequest(() => backend.countRecords(this.options.libraryId, collectionName)),
+        ),
+    );
+    this.totalCount = counts.reduce((sum, count) => sum + count, 0);
+    this.reportProgress();
+  }
+
+  private reportProgress(): void {
+    if (this.totalCount === null) return;
+    const loadedCount = this.collections.reduce(
+      (sum, { changesById }) => sum + changesById.size,
+      0,
+    );
+    this.options.onProgress?.({ loadedCount, totalCount: Math.max(loadedCount, this.totalCount) });
+  }
+
+  private takeChanges(library: Library): FetchResult {
+    const { sequenceNumber } = library;
+    if (this.collections.some(({ position }) => position.sequenceNumber > sequenceNumber)) {
+      throw new Error(`Fetched records are newer than library sequenceNumber ${sequenceNumber}`);
+    }
+    const changes = this.collections.flatMap(({ changesById }) => [...changesById.values()]);
+    for (const { changesById } of this.collections) changesById.clear();
+    this.cursor = sequenceNumber;
+    this.totalCount = null;
+    return { status: 'fetched', library, changes };
+  }
+}

@@ -1,0 +1,182 @@
+import { rejectWith, type Library, type Member, type Mutation } from '../../domain';
+import { hasSameReadableCollections } from '../cache/cacheFormat';
+import type { LibraryCache } from '../cache/LibraryCache';
+import { createQueueEntry } from '../queue/createQueueEntry';
+import type { MutationQueue } from '../queue/MutationQueue';
+import type { SyncContext } from '../syncContext';
+import type { EnqueueResult, OpenLibraryState } from '../syncTypes';
+import { isJsonEqual } from './OptimisticView';
+import { Replica } from './Replica';
+import { watchDocument, type DocumentWatch } from './watchDocument';
+
+const STATE_WITHOUT_CACHE = {
+  view: null,
+  downloadProgress: null,
+  isFetchFailing: false,
+  isStorageFull: false,
+  lastSyncedAtMs: null,
+};
+
+interface LibrarySessionOptions {
+  queue: MutationQueue;
+  isFetchDeferred(): boolean;
+  onStateChange(state: OpenLibraryState): void;
+  getNextRevision(): number;
+}
+
+/** The open library: it follows the member and the library document, and owns the replica. */
+export class LibrarySession {
+  state: OpenLibraryState;
+  replica: Replica | null = null;
+
+  private watches: DocumentWatch[] = [];
+  private stateWaiters: (() => void)[] = [];
+  private isStopped = false;
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly options: LibrarySessionOptions,
+  ) {
+    this.state = {
+      ...STATE_WITHOUT_CACHE,
+      libraryId: options.queue.libraryId,
+      status: 'loading',
+      member: null,
+      revision: options.getNextRevision(),
+    };
+  }
+
+  /** Call it once the queue has loaded. */
+  async startSession(): Promise<void> {
+    if (this.isStopped) return;
+    const { caches } = this.context;
+    const cache = await caches.openCache(this.state.libraryId);
+    if (this.isStopped || !cache.manifest) caches.closeCache(cache);
+    if (this.isStopped) return;
+    if (cache.manifest) {
+      const { member, lastSyncedAtMs } = cache.manifest;
+      this.startReplica(cache, member, { member, lastSyncedAtMs });
+    } else {
+      this.updateState({ status: 'downloading' });
+    }
+    this.startWatches();
+  }
+
+  stopSession(): void {
+    this.isStopped = true;
+    this.replica?.stopReplica();
+    this.replica = null;
+    for (const watch of this.watches) watch.stopWatch();
+    this.notifyWaiters();
+  }
+
+  async enqueueMutations(
+    mutations: readonly Mutation[],
+    replacedMutationId?: string,
+    onProgress?: (checkedCount: number) => void,
+  ): Promise<EnqueueResult[]> {
+    const entries = mutations.map((mutation) => createQueueEntry(this.context, mutation));
+    for (;;) {
+      const { libraryId, status, isFetchFailing } = this.state;
+      if (status === 'closed') return entries.map(() => rejectWith({ code: 'notMember' }));
+      if (status === 'ready' && this.replica) {
+        return this.replica.addEntries(entries, replacedMutationId, onProgress);
+      }
+      const canDownload = this.context.connection.isOnline() && !isFetchFailing;
+      if (this.isStopped || (status === 'downloading' && !canDownload)) {
+        throw new Error(`Library ${libraryId} cannot take a mutation in status ${status}`);
+      }
+      await new Promise<void>((resolve) => this.stateWaiters.push(resolve));
+    }
+  }
+
+  async retryNow(): Promise<void> {
+    for (const watch of this.watches) watch.retryNow();
+    await this.replica?.fetchNow();
+  }
+
+  /** Lets the saves that wait for `ready` check the state again. */
+  notifyWaiters(): void {
+    for (const resolve of this.stateWaiters.splice(0)) resolve();
+  }
+
+  private updateState(changes: Partial<OpenLibraryState>): void {
+    const hasView = 'view' in changes;
+    const keys = Object.keys(changes) as (keyof OpenLibraryState)[];
+    if (!hasView && keys.every((key) => changes[key] === this.state[key])) return;
+    const revision = hasView ? this.options.getNextRevision() : this.state.revision;
+    this.state = { ...this.state, ...changes, revision };
+    this.options.onStateChange(this.state);
+    this.notifyWaiters();
+  }
+
+  private startWatches(): void {
+    if (this.isStopped) return;
+    const { backend, timers, userId } = this.context;
+    const { libraryId } = this.state;
+    this.watches = [
+      watchDocument<Member>(
+        timers,
+        (listener) => backend.watchMember(libraryId, userId, listener),
+        {
+          onChange: (member) => this.handleMember(member),
+          onError: () => this.handleWatchError(),
+        },
+      ),
+      watchDocument<Library>(timers, (listener) => backend.watchLibrary(libraryId, listener), {
+        onChange: (library) => this.handleLibrary(library),
+        onError: () => this.handleWatchError(),
+      }),
+    ];
+  }
+
+  private handleMember(member: Member | null): void {
+    if (member?.status !== 'active') return this.closeLibrary();
+    if (!this.replica || !hasSameReadableCollections(member, this.replica.member)) {
+      return this.startDownload(member);
+    }
+    if (isJsonEqual(member, this.replica.member)) return;
+    this.replica.setMember(member);
+    this.updateState({ member });
+  }
+
+  private handleLibrary(library: Library | null): void {
+    if (library) this.replica?.setWatchedLibrary(library);
+    else this.closeLibrary();
+  }
+
+  /** With a replica, its own fetch tells whether the server can be read. */
+  private handleWatchError(): void {
+    if (!this.replica) this.updateState({ isFetchFailing: true });
+  }
+
+  private startDownload(member: Member): void {
+    this.replica?.stopReplica();
+    const cache = this.context.caches.resetCache(this.state.libraryId);
+    this.startReplica(cache, member, { ...STATE_WITHOUT_CACHE, status: 'downloading', member });
+  }
+
+  private startReplica(cache: LibraryCache, member: Member, state: Partial<OpenLibraryState>) {
+    const replica: Replica = new Replica(this.context, {
+      queue: this.options.queue,
+      isFetchDeferred: this.options.isFetchDeferred,
+      cache,
+      member,
+      onStateChange: (changes) => this.updateState(changes),
+      onCacheInvalid: () => this.startDownload(replica.member),
+      onLibraryDeleted: () => this.closeLibrary(),
+    });
+    this.replica = replica;
+    this.updateState(state);
+    void replica.startReplica();
+  }
+
+  private closeLibrary(): void {
+    const { caches, reportError } = this.context;
+    this.stopSession();
+    caches
+      .removeCache(this.state.libraryId)
+      .catch((error: unknown) => reportError('removeCache', error));
+    this.updateState({ ...STATE_WITHOUT_CACHE, status: 'closed', member: null });
+  }
+}

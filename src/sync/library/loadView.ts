@@ -1,0 +1,90 @@
+import {
+  COLLECTION_NAMES,
+  getMonthPeriod,
+  isTombstone,
+  LibraryView,
+  type CollectionName,
+  type Library,
+  type LocalDate,
+  type RecordChange,
+} from '../../domain';
+import type { Manifest } from '../cache/cacheFormat';
+import type { CachedRecord } from '../cache/chunks';
+import type { LibraryCache } from '../cache/LibraryCache';
+import { yieldToEventLoop } from '../scheduling/timers';
+
+type RecordGroup = { collectionName: CollectionName; records: readonly CachedRecord[] };
+
+/** Below this many records, building an index takes less time than a turn of the event loop. */
+const LARGE_TABLE_RECORD_COUNT = 1000;
+
+function loadGroups(view: LibraryView, groups: readonly RecordGroup[]): LibraryView {
+  for (const { collectionName, records } of groups) view.loadRecords(collectionName, records);
+  return view;
+}
+
+/** Builds the indexes that most screens and mutators use, so that no tap has to. */
+async function buildCommonIndexes({ tables }: LibraryView): Promise<void> {
+  const { students, memberships, invoices, payments } = tables;
+  const steps = [
+    { table: students, buildIndex: () => students.getIndex('mobile') },
+    { table: memberships, buildIndex: () => memberships.getIndex('studentId') },
+    { table: memberships, buildIndex: () => memberships.getIndex('seatId') },
+    { table: invoices, buildIndex: () => invoices.getIndex('studentId') },
+    { table: payments, buildIndex: () => payments.getIndex('studentId') },
+    { table: payments, buildIndex: () => payments.getIndex('paidOn') },
+  ];
+  for (const { table, buildIndex } of steps) {
+    if (table.recordCount >= LARGE_TABLE_RECORD_COUNT) await yieldToEventLoop();
+    buildIndex();
+  }
+}
+
+interface CachedViewOptions {
+  today: LocalDate;
+  isCancelled(): boolean;
+  /** Receives a function that builds a view of only the records that `getHomeFigures` needs. */
+  onHomeRecords(buildPartialView: () => LibraryView): void;
+}
+
+/** Resolves with `null` when cancelled, and rejects when a chunk is missing or damaged. */
+export async function loadCachedView(
+  cache: LibraryCache,
+  { library, chunks }: Manifest,
+  { today, isCancelled, onHomeRecords }: CachedViewOptions,
+): Promise<LibraryView | null> {
+  const { startDate } = getMonthPeriod(today);
+  const homeChunks = chunks.filter((chunk) => chunk.homeExpiryDate >= startDate);
+  const historyChunks = chunks.filter((chunk) => chunk.homeExpiryDate < startDate);
+
+  const homeGroups = await cache.readChunks(homeChunks);
+  if (historyChunks.length > 0) {
+    onHomeRecords(() => loadGroups(new LibraryView(library), homeGroups));
+  }
+
+  const view = new LibraryView(library);
+  for (const chunk of historyChunks) {
+    await yieldToEventLoop();
+    if (isCancelled()) return null;
+    loadGroups(view, await cache.readChunks([chunk]));
+  }
+  await buildCommonIndexes(loadGroups(view, homeGroups));
+  return view;
+}
+
+export async function buildDownloadedView(
+  library: Library,
+  changes: readonly RecordChange[],
+): Promise<LibraryView> {
+  const groups = COLLECTION_NAMES.map((collectionName) => ({
+    collectionName,
+    records: [] as CachedRecord[],
+  }));
+  const recordsByCollection = new Map(groups.map((group) => [group.collectionName, group.records]));
+  for (const { collectionName, record } of changes) {
+    if (!isTombstone(record)) recordsByCollection.get(collectionName)?.push(record);
+  }
+  const view = loadGroups(new LibraryView(library), groups);
+  await buildCommonIndexes(view);
+  return view;
+}

@@ -1,0 +1,21 @@
+import { mutationEnvelopeSchema, PROTOCOL_VERSION, toLocalDate, type Mutation } from '../../domain';
+import type { QueueEntry, SyncClientOptions } from '../syncTypes';
+
+/** The input is copied through JSON, so that the phone and the server run the same value. */
+export function createQueueEntry(
+  { clock, generateId }: Pick<SyncClientOptions, 'clock' | 'generateId'>,
+  { type, input }: Mutation,
+  studentName: string | null = null,
+): QueueEntry {
+  const createdAtMs = Math.floor(clock.getNowMs());
+  // The server refuses a whole request for one malformed envelope, which would block the queue.
+  const envelope = mutationEnvelopeSchema.parse({
+    mutationId: generateId(),
+    protocolVersion: PROTOCOL_VERSION,
+    type,
+    input: JSON.parse(JSON.stringify(input)),
+    localDate: toLocalDate(createdAtMs),
+    createdAtMs,
+  });
+  return { ...envelope, studentName } as QueueEntry;
+}

@@ -1,0 +1,105 @@
+import type { LibrarySession } from '../library/LibrarySession';
+import { refreshStoredCache } from '../library/refreshStoredCache';
+import { createRetryTask, PERSISTENT_FAILURE_COUNT } from '../scheduling/retryTask';
+import type { SyncContext } from '../syncContext';
+import type { QueueState } from '../syncTypes';
+import { MutationQueue } from './MutationQueue';
+import { createSender } from './sender';
+
+interface QueueWorkerOptions {
+  libraryId: string;
+  /** Returns the session of this library while it is open and has not lost access. */
+  getSession(): LibrarySession | null;
+  onStateChange(state: QueueState): void;
+}
+
+export type QueueWorker = ReturnType<typeof createQueueWorker>;
+
+/** One library's queue with the tasks that empty it, whether or not the library is open. */
+export function createQueueWorker(context: SyncContext, options: QueueWorkerOptions) {
+  const { libraryId, getSession } = options;
+  const queue = new MutationQueue(context, libraryId, publishState);
+  /** Rises whenever the library opens or closes. */
+  let sessionVersion = 0;
+
+  const sender = createSender(context, queue, {
+    onStatusChange: publishState,
+    async onCheckpoint() {
+      await getSession()?.replica?.fetchNow();
+    },
+    onPause: handleResults,
+  });
+
+  const cleanupTask = createRetryTask({
+    timers: context.timers,
+    connection: context.connection,
+    runAttempt: removeAcceptedEntries,
+    onFailure(error, failureCount) {
+      if (context.connection.isOnline() && failureCount === PERSISTENT_FAILURE_COUNT) {
+        context.reportError('refreshStoredCache', error);
+      }
+    },
+  });
+
+  function publishState(): void {
+    const { pendingEntries, rejectedEntries, acceptedCount } = queue;
+    const { unreadableValueCount } = queue.store;
+    options.onStateChange({
+      pendingEntries,
+      rejectedEntries,
+      sendStatus: sender.getStatus(),
+      ...(acceptedCount > 0 && { acceptedCount }),
+      ...(unreadableValueCount > 0 && { unreadableValueCount }),
+    });
+  }
+
+  function handleResults(): void {
+    getSession()?.replica?.handleResults();
+    if (!getSession() && queue.acceptedCount > 0) cleanupTask.requestRun();
+  }
+
+  /** A stored cache without an accepted entry's records would hide it on a later, offline start. */
+  async function removeAcceptedEntries(): Promise<void> {
+    if (getSession() || queue.acceptedCount === 0) return;
+    const versionAtStart = sessionVersion;
+    const lastAcceptedNumber = queue.getLastAcceptedNumber();
+    const cursor = await refreshStoredCache(context, libraryId, isCancelled);
+    if (cursor === null || isCancelled()) return;
+    queue.removeAcceptedEntries(Math.min(cursor, lastAcceptedNumber));
+    if (cursor < lastAcceptedNumber) {
+      throw new Error(`Cursor ${cursor} is behind accepted sequenceNumber ${lastAcceptedNumber}`);
+    }
+
+    function isCancelled() {
+      return sessionVersion !== versionAtStart;
+    }
+  }
+
+  return {
+    queue,
+    isDraining: sender.isDraining,
+
+    /** Call it after entries were loaded or added. */
+    handleNewEntries(): void {
+      if (queue.unsentCount > 0) sender.requestRun();
+      getSession()?.replica?.replayQueue();
+    },
+
+    handleSessionChange(): void {
+      sessionVersion += 1;
+      handleResults();
+    },
+
+    async retryNow(): Promise<void> {
+      await sender.runNow();
+      await cleanupTask.runNow();
+    },
+
+    stopWorker(): Promise<void> {
+      sessionVersion += 1;
+      sender.stopTask();
+      cleanupTask.stopTask();
+      return queue.stopQueue();
+    },
+  };
+}

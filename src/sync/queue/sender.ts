@@ -1,0 +1,107 @@
+import { LIMITS } from '../../domain';
+import { createRetryTask, PERSISTENT_FAILURE_COUNT, type RetryTask } from '../scheduling/retryTask';
+import type { SyncContext } from '../syncContext';
+import type { QueueState } from '../syncTypes';
+import type { MutationQueue } from './MutationQueue';
+
+const BATCH_SIZE = LIMITS.mutationsPerRequest;
+
+/**
+ * Each fetch replays the rest of the queue. A long queue therefore pauses for one only when this
+ * share of it has been answered, which keeps the total replay work linear in its length.
+ */
+const CHECKPOINT_SHARE = 0.25;
+const CHECKPOINT_TIMEOUT_MS = 15_000;
+
+interface SenderCallbacks {
+  onStatusChange(): void;
+  /** Fetches the library's changes, between two batches of a long queue. */
+  onCheckpoint(): Promise<void>;
+  /** The sender has emptied the queue or failed. */
+  onPause(): void;
+}
+
+export interface Sender extends RetryTask {
+  getStatus(): QueueState['sendStatus'];
+  /** True while more than one batch is being sent. */
+  isDraining(): boolean;
+}
+
+/** Sends one queue in order. Only a result from the server settles an entry. */
+export function createSender(
+  context: SyncContext,
+  queue: MutationQueue,
+  callbacks: SenderCallbacks,
+): Sender {
+  const { backend, connection, timers, userId, reportError } = context;
+  let status: QueueState['sendStatus'] = 'idle';
+  let isDraining = false;
+
+  function setStatus(nextStatus: typeof status) {
+    if (status === nextStatus) return;
+    status = nextStatus;
+    callbacks.onStatusChange();
+  }
+
+  async function sendBatch() {
+    const mutations = queue
+      .listUnsentEntries()
+      .slice(0, BATCH_SIZE)
+      .map(({ studentName, ...envelope }) => envelope);
+    const { results, stopReason } = await connection.sendRequest(() =>
+      backend.sendMutations({ libraryId: queue.libraryId, userId, mutations }),
+    );
+    const resultCount = queue.recordResults(results);
+    const isUpdateRequired = stopReason === 'unsupportedProtocol';
+    if (resultCount === 0 && !isUpdateRequired) {
+      throw new Error(`sendMutations returned no result, with stopReason ${stopReason}`);
+    }
+    return { resultCount, isUpdateRequired };
+  }
+
+  async function waitForCheckpoint() {
+    isDraining = false;
+    await Promise.allSettled([
+      timers.applyTimeout(callbacks.onCheckpoint(), CHECKPOINT_TIMEOUT_MS),
+    ]);
+  }
+
+  async function sendQueue() {
+    // Entries behind a value in a newer format may depend on it.
+    if (queue.store.hasNewerFormat) return;
+    if (queue.unsentCount === 0) return setStatus('idle');
+    let answeredCount = 0;
+    try {
+      if (status === 'idle' && connection.isOnline()) setStatus('sending');
+      while (queue.unsentCount > 0) {
+        isDraining = queue.unsentCount > BATCH_SIZE;
+        const { resultCount, isUpdateRequired } = await sendBatch();
+        if (isUpdateRequired) return setStatus('updateRequired');
+        setStatus('sending');
+        answeredCount += resultCount;
+        const { unsentCount } = queue;
+        if (unsentCount > BATCH_SIZE && answeredCount >= unsentCount * CHECKPOINT_SHARE) {
+          answeredCount = 0;
+          await waitForCheckpoint();
+        }
+      }
+      setStatus('idle');
+    } finally {
+      isDraining = false;
+      callbacks.onPause();
+    }
+  }
+
+  function handleFailure(error: unknown, failureCount: number) {
+    if (status === 'updateRequired') return;
+    const isPersistent = connection.isOnline() && failureCount >= PERSISTENT_FAILURE_COUNT;
+    if (isPersistent && status !== 'failing') reportError('sendMutations', error);
+    setStatus(isPersistent ? 'failing' : 'idle');
+  }
+
+  return {
+    ...createRetryTask({ timers, connection, runAttempt: sendQueue, onFailure: handleFailure }),
+    getStatus: () => (queue.store.hasNewerFormat ? 'updateRequired' : status),
+    isDraining: () => isDraining,
+  };
+}

@@ -1,0 +1,51 @@
+import type { Timers } from './timers';
+
+/** Longer than the 70 s after which the Functions SDK ends a call by itself. */
+export const REQUEST_TIMEOUT_MS = 75_000;
+
+export interface Connection {
+  isOnline(): boolean;
+  setReportedOnline(isOnline: boolean): void;
+  /** Sends one request with a timeout. */
+  sendRequest<Response>(startRequest: () => Promise<Response>): Promise<Response>;
+  closeConnection(): void;
+}
+
+/** The system can report no connection when there is one, so a response also counts as online. */
+export function createConnection(timers: Timers, onChange: () => void): Connection {
+  let report = { isOnline: false };
+  let hasResponse = false;
+  let isClosed = false;
+
+  function isOnline() {
+    return report.isOnline || hasResponse;
+  }
+
+  function updateState(nextReport: typeof report, nextHasResponse: boolean) {
+    const wasOnline = isOnline();
+    report = nextReport;
+    hasResponse = nextHasResponse;
+    if (isOnline() !== wasOnline) onChange();
+  }
+
+  return {
+    isOnline,
+    setReportedOnline: (isReportedOnline) => updateState({ isOnline: isReportedOnline }, false),
+    async sendRequest(startRequest) {
+      if (isClosed) throw new Error('The sync client has stopped');
+      const reportAtStart = report;
+      let isSuccessful = false;
+      try {
+        const response = await timers.applyTimeout(startRequest(), REQUEST_TIMEOUT_MS);
+        isSuccessful = true;
+        return response;
+      } finally {
+        // A request that began before the latest report says nothing about the present.
+        if (report === reportAtStart && !isClosed) updateState(report, isSuccessful);
+      }
+    },
+    closeConnection() {
+      isClosed = true;
+    },
+  };
+}

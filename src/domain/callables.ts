@@ -11,7 +11,8 @@ import { PERMISSIONS, type Member } from './library';
 import { LIMITS } from './limits';
 import type { Rejected } from './rejections';
 
-const userIdSchema = z.string().regex(/^[\w-]{1,128}$/);
+/** Firestore reserves document ids that start and end with two underscores. */
+const userIdSchema = z.string().regex(/^(?!__)[\w-]{1,128}$/);
 const permissionsSchema = z.array(z.enum(PERMISSIONS)).max(PERMISSIONS.length);
 
 /** The requests of the functions that need a connection. Each is safe to repeat. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from './limits';
 import { parseMobile } from './mobile';
 import { formatRupees, parseAmountPaise } from './money';
-import { formatInteger, normalizeDigits, normalizeSpaces } from './text';
+import { formatInteger, normalizeDigits, normalizeSpaces, removeLoneSurrogates } from './text';
 
 // Forms show these messages under the field, so they are in the user's words.
 
@@ -16,13 +16,18 @@ function getLengthMessage(maxLength: number): string {
 export function createLineSchema(maxLength: number, requiredMessage: string) {
   return z
     .string()
+    .overwrite(removeLoneSurrogates)
     .overwrite(normalizeSpaces)
     .min(1, requiredMessage)
     .max(maxLength, getLengthMessage(maxLength));
 }
 
 export function createParagraphSchema(maxLength: number) {
-  return z.string().trim().max(maxLength, getLengthMessage(maxLength));
+  return z
+    .string()
+    .overwrite(removeLoneSurrogates)
+    .trim()
+    .max(maxLength, getLengthMessage(maxLength));
 }
 
 export const idSchema = z.guid();
@@ -41,17 +46,17 @@ export const emailSchema = z
   .max(254, getLengthMessage(254))
   .pipe(z.email('Enter an email address, such as name@example.com.'));
 
-export const mobileSchema = z
-  .string()
-  .max(100, 'Enter a 10-digit mobile number.')
-  .overwrite((text) => parseMobile(text) ?? text.trim())
-  .regex(/^[1-9]\d{9}$/, 'Enter a 10-digit mobile number.');
+const mobileTextSchema = z.string().overwrite((text) => parseMobile(text) ?? normalizeSpaces(text));
 
-export const optionalMobileSchema = z
-  .string()
-  .max(100, 'Enter a 10-digit mobile number.')
-  .overwrite((text) => parseMobile(text) ?? text.trim())
-  .regex(/^([1-9]\d{9})?$/, 'Enter a 10-digit mobile number, or leave this empty.');
+export const mobileSchema = mobileTextSchema.regex(
+  /^[1-9]\d{9}$/,
+  'Enter a 10-digit mobile number.',
+);
+
+export const optionalMobileSchema = mobileTextSchema.regex(
+  /^([1-9]\d{9})?$/,
+  'Enter a 10-digit mobile number, or leave this empty.',
+);
 
 export const amountPaiseSchema = z
   .int()
@@ -84,4 +89,14 @@ export function createCountTextSchema(countSchema: z.ZodType<number, number>) {
       return /^\d+$/.test(digits) ? Number(digits) : NaN;
     })
     .pipe(countSchema);
+}
+
+/** The `changes` of an edit. A key whose value is `undefined` is dropped, as JSON drops it. */
+export function createChangesSchema<Shape extends z.ZodRawShape>(
+  fieldsSchema: z.ZodObject<Shape, z.core.$strict>,
+) {
+  return fieldsSchema.partial().overwrite((changes) => {
+    const definedEntries = Object.entries(changes).filter(([, value]) => value !== undefined);
+    return Object.fromEntries(definedEntries) as typeof changes;
+  });
 }

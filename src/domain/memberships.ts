@@ -1,7 +1,7 @@
 import { addDaysToDate, getLaterDate, type LocalDate, type Period } from './dates';
 import { calculateInvoiceTotal } from './invoices';
 import type { MembershipFields } from './recordSchemas';
-import type { Invoice, Membership, Student } from './records';
+import type { Invoice, Membership, Payment, Student } from './records';
 import { compareText } from './text';
 
 export const STUDENT_STATUSES = ['active', 'expiring', 'expired', 'left'] as const;
@@ -11,10 +11,19 @@ export function isUnreleased(membership: Membership): boolean {
   return membership.releasedOn === null;
 }
 
+/** Released memberships can end on the same date, and the order must not depend on storage. */
+function compareMemberships(first: Membership, second: Membership): number {
+  return (
+    compareText(first.endDate, second.endDate) ||
+    compareText(first.startDate, second.startDate) ||
+    compareText(first.id, second.id)
+  );
+}
+
 export function findLatestMembership(memberships: readonly Membership[]): Membership | null {
   let latest: Membership | null = null;
   for (const membership of memberships) {
-    if (!latest || membership.endDate > latest.endDate) latest = membership;
+    if (!latest || compareMemberships(membership, latest) > 0) latest = membership;
   }
   return latest;
 }
@@ -53,15 +62,21 @@ export function getRenewalStartDate(latestEndDate: LocalDate, today: LocalDate):
 
 /**
  * Returns the days from `today` on that a left student has already been billed for, without a gap,
- * or `null`. An invoice that was waived or refunded in full buys no days.
+ * or `null`. An invoice that was waived in full, or lowered by a refund, buys no days.
  */
 export function findResumablePeriod(
   memberships: readonly Membership[],
   invoices: readonly Invoice[],
+  payments: readonly Payment[],
   today: LocalDate,
 ): Period | null {
+  const refundedInvoiceIds = payments
+    .filter((payment) => payment.invoiceReductionPaise > 0 && payment.voidReason === null)
+    .map((payment) => payment.invoiceId);
   const cancelledIds = invoices
-    .filter((invoice) => calculateInvoiceTotal(invoice) === 0)
+    .filter(
+      (invoice) => calculateInvoiceTotal(invoice) === 0 || refundedInvoiceIds.includes(invoice.id),
+    )
     .map((invoice) => invoice.membershipId);
   const billedMemberships = memberships
     .filter((membership) => membership.endDate >= today && !cancelledIds.includes(membership.id))

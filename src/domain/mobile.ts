@@ -1,6 +1,6 @@
 import { normalizeSearchText } from './text';
 
-const SEPARATORS = /[\s().\u2010-\u2015\u2212-]/g;
+const SEPARATORS = /[\s()[\].\u2010-\u2015\u2212-]/g;
 
 /** Text pasted from Contacts can start with a label such as `tel:` or `Mobile:`. */
 const LABEL_PREFIX = /^[^\d+]*:/;

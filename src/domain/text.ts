@@ -7,6 +7,11 @@ export function normalizeSpaces(text: string): string {
   return text.replace(INVISIBLE_MARKS, '').replace(/\s+/g, ' ').trim();
 }
 
+/** A cut through an emoji leaves half a surrogate pair, on which `encodeURIComponent` throws. */
+export function removeLoneSurrogates(text: string): string {
+  return text.replace(/[\ud800-\udfff]/gu, '');
+}
+
 export function normalizeDigits(text: string): string {
   return text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
 }

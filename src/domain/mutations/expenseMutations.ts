@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from '../fieldSchemas';
+import { createChangesSchema, idSchema } from '../fieldSchemas';
 import { expenseFieldsSchema, type ExpenseFields } from '../recordSchemas';
 import { rejectAsNotFound, rejectWith } from '../rejections';
 import {
@@ -33,7 +33,10 @@ export const addExpense = defineMutation({
 
 export const editExpense = defineMutation({
   permission: 'expenses',
-  inputSchema: z.strictObject({ expenseId: idSchema, changes: expenseFieldsSchema.partial() }),
+  inputSchema: z.strictObject({
+    expenseId: idSchema,
+    changes: createChangesSchema(expenseFieldsSchema),
+  }),
   async applyMutation(recordReader, { expenseId, changes }, { today }) {
     if (changes.date !== undefined && changes.date > today)
       return rejectWith({ code: 'futureDate' });

@@ -1,9 +1,9 @@
 import { dateSchema } from '../fieldSchemas';
 import { rejectWith } from '../rejections';
-import { acceptChanges, createRecord, defineMutation } from './definition';
+import { acceptChanges, defineMutation } from './definition';
 import { enrolmentSchema, enrolStudent } from './enrolment';
 import { checkMobile } from './membershipChecks';
-import { newStudentSchema } from './membershipMutations';
+import { createStudent, newStudentSchema } from './membershipMutations';
 
 /** One row of a register: an admission with the dates that the register gives. */
 export const importStudent = defineMutation({
@@ -31,13 +31,7 @@ export const importStudent = defineMutation({
       releasedOn: leftAt,
     });
     if (!enrolled.isAccepted) return enrolled;
-    const studentChange = createRecord('students', {
-      ...student,
-      joinedOn: membership.startDate,
-      leftAt,
-      isErased: false,
-      lastReminder: null,
-    });
+    const studentChange = createStudent(student, { joinedOn: membership.startDate, leftAt });
     return acceptChanges([studentChange, ...enrolled.changes], enrolled.details);
   },
 });

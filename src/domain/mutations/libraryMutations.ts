@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createCountSchema } from '../fieldSchemas';
+import { createChangesSchema, createCountSchema } from '../fieldSchemas';
 import type { Library } from '../library';
 import { LIMITS } from '../limits';
 import { libraryProfileSchema } from '../recordSchemas';
@@ -16,7 +16,7 @@ export function hasIssuedReceipts(library: Library): boolean {
 
 export const editLibrary = defineMutation({
   permission: 'owner',
-  inputSchema: z.strictObject({ changes: libraryProfileSchema.partial() }),
+  inputSchema: z.strictObject({ changes: createChangesSchema(libraryProfileSchema) }),
   async applyMutation(_recordReader, { changes }) {
     return acceptChanges([], {}, changes);
   },

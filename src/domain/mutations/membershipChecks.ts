@@ -1,9 +1,9 @@
-import { countPeriodDays, hasPeriodOverlap } from '../dates';
+import { addDaysToDate, countPeriodDays, getLaterDate, hasPeriodOverlap } from '../dates';
 import { LIMITS } from '../limits';
 import { isUnreleased } from '../memberships';
 import type { Membership, Plan, Seat, Shift } from '../records';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../rejections';
-import { findSeatConflict, getSeatHoldPeriod } from '../seats';
+import { findSeatConflict, getSeatHoldPeriod, type SeatClaim } from '../seats';
 import type { RecordReader } from './recordReader';
 
 export interface CheckedMembership {
@@ -11,6 +11,18 @@ export interface CheckedMembership {
   plan: Plan;
   seat: Seat;
   shift: Shift | null;
+}
+
+/**
+ * Leaves out the days that the membership held before an edit. Since then its seat may have been
+ * deactivated, or a change of shift hours may have made it overlap a past occupant.
+ */
+function getNewSeatClaim(membership: Membership, previous: Membership | null): SeatClaim {
+  if (previous?.id !== membership.id) return membership;
+  const { startDate } = getSeatHoldPeriod(membership);
+  const hasMoved = membership.seatId !== previous.seatId || membership.shiftId !== previous.shiftId;
+  if (hasMoved || startDate < getSeatHoldPeriod(previous).startDate) return membership;
+  return { ...membership, startDate: getLaterDate(startDate, addDaysToDate(previous.endDate, 1)) };
 }
 
 /**
@@ -27,11 +39,12 @@ export async function checkMembership(
   if (dayCount < 1 || dayCount > LIMITS.membershipDays)
     return rejectWith({ code: 'invalidPeriod' });
 
+  const claim = getNewSeatClaim(membership, previous);
   const [plan, seat, shifts, seatMemberships, studentMemberships] = await Promise.all([
     recordReader.getRecord('plans', membership.planId),
     recordReader.getRecord('seats', membership.seatId),
     recordReader.listAll('shifts'),
-    recordReader.listSeatMemberships(membership.seatId, getSeatHoldPeriod(membership).startDate),
+    recordReader.listSeatMemberships(membership.seatId, getSeatHoldPeriod(claim).startDate),
     recordReader.listStudentRecords('memberships', membership.studentId),
   ]);
   const shift = shifts.find(({ id }) => id === membership.shiftId) ?? null;
@@ -48,7 +61,8 @@ export async function checkMembership(
   }
 
   if (isUnreleased(membership)) {
-    if (!seat.isActive) return rejectWith({ code: 'seatInactive', seatId: seat.id });
+    const hasNewDays = claim.startDate <= claim.endDate;
+    if (hasNewDays && !seat.isActive) return rejectWith({ code: 'seatInactive', seatId: seat.id });
     const overlap = studentMemberships.find(
       (other) =>
         other.id !== membership.id && isUnreleased(other) && hasPeriodOverlap(other, membership),
@@ -57,7 +71,7 @@ export async function checkMembership(
       const { id: membershipId, startDate, endDate } = overlap;
       return rejectWith({ code: 'membershipOverlap', membershipId, startDate, endDate });
     }
-    const conflict = findSeatConflict(membership, seatMemberships, shifts);
+    const conflict = findSeatConflict(claim, seatMemberships, shifts);
     if (conflict) return rejectWith({ code: 'seatConflict', ...conflict });
   }
   return { isAccepted: true, plan, seat, shift };

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { amountPaiseSchema, idSchema, mobileSchema } from '../fieldSchemas';
+import { amountPaiseSchema, createChangesSchema, idSchema, mobileSchema } from '../fieldSchemas';
 import { calculateInvoiceTotal } from '../invoices';
 import { hasAccess } from '../library';
 import { applyMembershipEdit, findResumablePeriod, isUnreleased } from '../memberships';
 import { membershipFieldsSchema, studentFieldsSchema } from '../recordSchemas';
-import type { Invoice, RecordChange } from '../records';
+import type { Invoice, RecordChange, Student } from '../records';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../rejections';
 import {
   acceptChanges,
@@ -19,6 +19,13 @@ import { checkMembership, checkMobile } from './membershipChecks';
 import type { RecordReader } from './recordReader';
 
 export const newStudentSchema = studentFieldsSchema.extend({ id: idSchema });
+
+export function createStudent(
+  fields: z.infer<typeof newStudentSchema>,
+  dates: Pick<Student, 'joinedOn' | 'leftAt'>,
+): RecordChange {
+  return createRecord('students', { ...fields, ...dates, isErased: false, lastReminder: null });
+}
 
 export const admitStudent = defineMutation({
   permission: 'students',
@@ -34,13 +41,7 @@ export const admitStudent = defineMutation({
     ]);
     if (mobileRejection) return mobileRejection;
     if (!enrolled.isAccepted) return enrolled;
-    const studentChange = createRecord('students', {
-      ...student,
-      joinedOn: membership.startDate,
-      leftAt: null,
-      isErased: false,
-      lastReminder: null,
-    });
+    const studentChange = createStudent(student, { joinedOn: membership.startDate, leftAt: null });
     return acceptChanges([studentChange, ...enrolled.changes], enrolled.details);
   },
 });
@@ -99,12 +100,13 @@ export const resumeMembership = defineMutation({
     const reinstated = await reinstateStudent(recordReader, input);
     if (!reinstated.isAccepted) return reinstated;
 
-    const [memberships, invoices] = await Promise.all([
+    const [memberships, invoices, payments] = await Promise.all([
       recordReader.listStudentRecords('memberships', studentId),
       recordReader.listStudentRecords('invoices', studentId),
+      recordReader.listStudentRecords('payments', studentId),
     ]);
     const membership = buildMembership(input.membership, studentId);
-    const paidPeriod = findResumablePeriod(memberships, invoices, today);
+    const paidPeriod = findResumablePeriod(memberships, invoices, payments, today);
     if (
       !paidPeriod ||
       membership.startDate < paidPeriod.startDate ||
@@ -112,6 +114,7 @@ export const resumeMembership = defineMutation({
     ) {
       return rejectWith({ code: 'noPaidDays' });
     }
+    // The days were sold on this plan, so they can be resumed after it is archived.
     const samePlanMembership = memberships.find(({ planId }) => planId === membership.planId);
     const checked = await checkMembership(recordReader, membership, samePlanMembership ?? null);
     if (!checked.isAccepted) return checked;
@@ -125,7 +128,7 @@ export const editMembership = defineMutation({
   permission: 'students',
   inputSchema: z.strictObject({
     membershipId: idSchema,
-    changes: membershipFieldsSchema.partial(),
+    changes: createChangesSchema(membershipFieldsSchema),
     /** The invoice's amount before discount, present only when the user changed it. */
     invoiceAmountPaise: amountPaiseSchema.optional(),
   }),

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { amountPaiseSchema, idSchema, positiveAmountPaiseSchema } from '../fieldSchemas';
+import {
+  amountPaiseSchema,
+  createChangesSchema,
+  idSchema,
+  positiveAmountPaiseSchema,
+} from '../fieldSchemas';
 import {
   calculateInvoiceDue,
   calculateInvoiceOverpayment,
@@ -73,9 +78,9 @@ export const editInvoice = defineMutation({
   permission: 'fees',
   inputSchema: z.strictObject({
     invoiceId: idSchema,
-    changes: z
-      .strictObject({ amountPaise: amountPaiseSchema, discountPaise: amountPaiseSchema })
-      .partial(),
+    changes: createChangesSchema(
+      z.strictObject({ amountPaise: amountPaiseSchema, discountPaise: amountPaiseSchema }),
+    ),
   }),
   async applyMutation(recordReader, { invoiceId, changes }) {
     const invoice = await recordReader.getRecord('invoices', invoiceId);

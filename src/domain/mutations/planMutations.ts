@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from '../fieldSchemas';
+import { createChangesSchema, idSchema } from '../fieldSchemas';
 import { LIMITS } from '../limits';
 import { planFieldsSchema } from '../recordSchemas';
 import type { Plan } from '../records';
@@ -41,7 +41,7 @@ export const editPlan = defineMutation({
   permission: 'plans',
   inputSchema: z.strictObject({
     planId: idSchema,
-    changes: planFieldsSchema.extend({ isArchived: z.boolean() }).partial(),
+    changes: createChangesSchema(planFieldsSchema.extend({ isArchived: z.boolean() })),
   }),
   async applyMutation(recordReader, { planId, changes }) {
     const plans = await recordReader.listAll('plans');

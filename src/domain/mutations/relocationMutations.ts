@@ -58,6 +58,9 @@ async function acceptRelocation(
   const shifts = await recordReader.listAll('shifts');
   const relocatedIds = new Set(relocated.map(({ id }) => id));
   for (const seatId of new Set(relocated.map((membership) => membership.seatId))) {
+    const seat = await recordReader.getRecord('seats', seatId);
+    if (!seat) return rejectAsNotFound('seats');
+    if (!seat.isActive) return rejectWith({ code: 'seatInactive', seatId });
     const stored = await recordReader.listSeatMemberships(seatId, today);
     const arriving = relocated.filter((membership) => membership.seatId === seatId);
     const seatMemberships = [...stored.filter(({ id }) => !relocatedIds.has(id)), ...arriving];
@@ -78,9 +81,6 @@ export const moveStudent = defineMutation({
   async applyMutation(recordReader, { occupant, target }, { today }) {
     if ((occupant.shiftId === null) !== (target.shiftId === null))
       return rejectWith({ code: 'planShiftMismatch' });
-    const seat = await recordReader.getRecord('seats', target.seatId);
-    if (!seat) return rejectAsNotFound('seats');
-    if (!seat.isActive) return rejectWith({ code: 'seatInactive', seatId: seat.id });
     if (target.shiftId !== null && target.shiftId !== occupant.shiftId) {
       const shift = await recordReader.getRecord('shifts', target.shiftId);
       if (!shift) return rejectAsNotFound('shifts');
@@ -89,7 +89,7 @@ export const moveStudent = defineMutation({
     const { studentId } = occupant;
     const relocated = await relocateOccupant(recordReader, occupant, target, today);
     if (!relocated) return rejectWith({ code: 'studentMoved', studentId });
-    return acceptRelocation(recordReader, relocated, today, { studentId, recordId: seat.id });
+    return acceptRelocation(recordReader, relocated, today, { studentId, recordId: target.seatId });
   },
 });
 

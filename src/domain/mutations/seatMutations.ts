@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from '../fieldSchemas';
+import { createChangesSchema, idSchema } from '../fieldSchemas';
 import { LIMITS } from '../limits';
 import { seatLabelSchema } from '../recordSchemas';
 import type { Seat } from '../records';
@@ -45,7 +45,7 @@ export const editSeat = defineMutation({
   permission: 'seats',
   inputSchema: z.strictObject({
     seatId: idSchema,
-    changes: z.strictObject({ label: seatLabelSchema, isActive: z.boolean() }).partial(),
+    changes: createChangesSchema(z.strictObject({ label: seatLabelSchema, isActive: z.boolean() })),
   }),
   async applyMutation(recordReader, { seatId, changes }, { today }) {
     const seats = await recordReader.listAll('seats');

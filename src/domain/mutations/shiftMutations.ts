@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { LocalDate } from '../dates';
-import { idSchema } from '../fieldSchemas';
+import { createChangesSchema, idSchema } from '../fieldSchemas';
 import { LIMITS } from '../limits';
 import { shiftFieldsSchema } from '../recordSchemas';
 import type { Shift } from '../records';
@@ -71,7 +71,7 @@ export const editShift = defineMutation({
   permission: 'plans',
   inputSchema: z.strictObject({
     shiftId: idSchema,
-    changes: shiftFieldsSchema.extend({ isArchived: z.boolean() }).partial(),
+    changes: createChangesSchema(shiftFieldsSchema.extend({ isArchived: z.boolean() })),
   }),
   async applyMutation(recordReader, { shiftId, changes }, { today }) {
     const shifts = await recordReader.listAll('shifts');

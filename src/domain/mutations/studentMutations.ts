@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, positiveAmountPaiseSchema } from '../fieldSchemas';
+import { createChangesSchema, idSchema, positiveAmountPaiseSchema } from '../fieldSchemas';
 import { calculateInvoiceDue, sumInvoiceDues } from '../invoices';
 import { hasAccess } from '../library';
 import { LIMITS } from '../limits';
@@ -15,7 +15,7 @@ const studentReferenceSchema = z.strictObject({ studentId: idSchema });
 
 export const editStudent = defineMutation({
   permission: 'students',
-  inputSchema: studentReferenceSchema.extend({ changes: studentFieldsSchema.partial() }),
+  inputSchema: studentReferenceSchema.extend({ changes: createChangesSchema(studentFieldsSchema) }),
   async applyMutation(recordReader, { studentId, changes }) {
     const student = await recordReader.getRecord('students', studentId);
     if (!student) return rejectAsNotFound('students');
@@ -115,7 +115,7 @@ export const eraseStudent = defineMutation({
         .map((payment) =>
           updateRecord('payments', payment, {
             note: '',
-            voidReason: payment.voidReason === null ? null : '',
+            voidReason: payment.voidReason === null ? null : 'Reason erased',
           }),
         ),
     ];
@@ -130,7 +130,7 @@ export const recordReminder = defineMutation({
     const student = await recordReader.getRecord('students', studentId);
     if (!student) return rejectAsNotFound('students');
     // A reminder that syncs late must not replace a later one from another phone.
-    if (student.lastReminder && student.lastReminder.openedOn > today)
+    if (student.lastReminder && student.lastReminder.openedAtMs > createdAtMs)
       return acceptChanges([], { studentId });
     const lastReminder = { openedOn: today, openedAtMs: createdAtMs, openedBy: member.userId };
     return acceptChanges([updateRecord('students', student, { lastReminder })], { studentId });

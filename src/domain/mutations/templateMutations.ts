@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from '../fieldSchemas';
+import { createChangesSchema, idSchema } from '../fieldSchemas';
 import { LIMITS } from '../limits';
 import { templateFieldsSchema } from '../recordSchemas';
 import { rejectAsNotFound, rejectWith } from '../rejections';
@@ -25,7 +25,10 @@ export const addTemplate = defineMutation({
 
 export const editTemplate = defineMutation({
   permission: 'templates',
-  inputSchema: z.strictObject({ templateId: idSchema, changes: templateFieldsSchema.partial() }),
+  inputSchema: z.strictObject({
+    templateId: idSchema,
+    changes: createChangesSchema(templateFieldsSchema),
+  }),
   async applyMutation(recordReader, { templateId, changes }) {
     const template = await recordReader.getRecord('templates', templateId);
     if (!template) return rejectAsNotFound('templates');

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../dates';
 import { FULL_DAY_LABEL } from '../labels';
-import type { Membership, Seat, Shift } from '../records';
+import type { Membership, Seat } from '../records';
 import { getSeatHoldPeriod, getSeatSortKey } from '../seats';
 import { hasShiftIdOverlap } from '../shifts';
 import { compareText } from '../text';
@@ -12,7 +12,7 @@ import { listActiveShifts } from './catalogue';
 export interface SeatSummary {
   seat: Seat;
   sortKey: string;
-  /** The memberships that hold the seat today. */
+  /** The memberships that hold the seat today, the earliest shift first. */
   occupants: readonly Membership[];
   /** The memberships that start after today, the earliest first. */
   laterBookings: readonly Membership[];
@@ -36,13 +36,22 @@ export interface SeatMap {
   freeAllDayCount: number;
 }
 
+/** Orders by the start of the shift, the full day first. */
+function compareHours(view: LibraryView, first: Membership, second: Membership): number {
+  const { shifts } = view.tables;
+  return compareText(
+    shifts.getRecord(first.shiftId)?.startTime ?? '',
+    shifts.getRecord(second.shiftId)?.startTime ?? '',
+  );
+}
+
 function summarizeSeat(
   view: LibraryView,
   seat: Seat,
   shiftCounts: readonly ShiftSeatCount[],
   today: LocalDate,
 ): SeatSummary {
-  const shifts: readonly Shift[] = view.tables.shifts.listAll();
+  const shifts = view.tables.shifts.listAll();
   const occupants: Membership[] = [];
   const laterBookings: Membership[] = [];
   for (const membership of view.tables.memberships.listBy('seatId', seat.id)) {
@@ -53,9 +62,10 @@ function summarizeSeat(
   return {
     seat,
     sortKey: getSeatSortKey(seat.label),
-    occupants,
-    laterBookings: laterBookings.sort((first, second) =>
-      compareText(first.startDate, second.startDate),
+    occupants: occupants.sort((first, second) => compareHours(view, first, second)),
+    laterBookings: laterBookings.sort(
+      (first, second) =>
+        compareText(first.startDate, second.startDate) || compareHours(view, first, second),
     ),
     takenShifts: shiftCounts.map(({ shiftId }) =>
       occupants.some((occupant) => hasShiftIdOverlap(shifts, occupant.shiftId, shiftId)),

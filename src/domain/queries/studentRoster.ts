@@ -5,7 +5,6 @@ import {
   findLatestMembership,
   getExpiringPeriod,
   getStudentStatus,
-  isUnreleased,
   STUDENT_STATUSES,
   type StudentStatus,
 } from '../memberships';
@@ -32,6 +31,7 @@ export interface StudentSummary {
 }
 
 export interface StudentRoster {
+  /** Updated in place: a memo must depend on the roster, not on this map. */
   summariesById: ReadonlyMap<string, StudentSummary>;
   /** Active and expiring students by the earliest date first; the others by the latest first. */
   summariesByStatus: Record<StudentStatus, readonly StudentSummary[]>;
@@ -49,7 +49,8 @@ function summarizeStudent(
   const allMemberships = tables.memberships.listBy('studentId', student.id);
   const invoices = tables.invoices.listBy('studentId', student.id);
   const hasLeft = student.leftAt !== null;
-  const memberships = hasLeft ? allMemberships : allMemberships.filter(isUnreleased);
+  // The unreleased memberships, or for a left student those released at the latest departure.
+  const memberships = allMemberships.filter(({ releasedOn }) => releasedOn === student.leftAt);
   const latestMembership = findLatestMembership(memberships);
   const currentMembership = hasLeft
     ? latestMembership
@@ -98,8 +99,8 @@ const STATUS_ORDERS = {
 function listChangedStudentIds(changes: readonly AppliedChange[]): Set<string> | null {
   const studentIds = new Set<string>();
   for (const { collectionName, previous, next } of changes) {
-    if (collectionName === 'seats' && previous && previous.label !== next?.label) return null;
-    if (collectionName === 'plans' && previous && previous.name !== next?.name) return null;
+    if (collectionName === 'seats' && previous?.label !== next?.label) return null;
+    if (collectionName === 'plans' && previous?.name !== next?.name) return null;
     if (collectionName === 'students') {
       const student = next ?? previous;
       if (student) studentIds.add(student.id);

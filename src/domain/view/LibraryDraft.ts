@@ -52,7 +52,11 @@ export class LibraryDraft implements RecordSource {
   }
 
   async queryRecords<Name extends CollectionName>(collectionName: Name, filter?: RecordFilter) {
-    const baseRecords = await this.base.queryRecords(collectionName, filter);
+    // Any change can hide one of the base's records, so a limit must leave room for all of them.
+    const baseFilter = filter?.limit
+      ? { ...filter, limit: filter.limit + this.changesByPath.size }
+      : filter;
+    const baseRecords = await this.base.queryRecords(collectionName, baseFilter);
     const unchanged = baseRecords.filter(
       ({ id }) => !this.changesByPath.has(`${collectionName}/${id}`),
     );

@@ -1,0 +1,166 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  buildManager,
+  buildMember,
+  buildExpense,
+  buildTemplate,
+  createLibraryFixture,
+  type LibraryFixture,
+} from '../../../test/support/libraryFixture';
+import { PERMISSIONS } from '../library';
+import { MUTATIONS } from './registry';
+
+let library: LibraryFixture;
+
+beforeEach(async () => {
+  library = await createLibraryFixture();
+});
+
+const TYPES_BY_PERMISSION = {
+  students: [
+    'admitStudent',
+    'renewMembership',
+    'rejoinStudent',
+    'resumeMembership',
+    'editMembership',
+    'editStudent',
+    'markStudentLeft',
+    'deleteStudent',
+    'eraseStudent',
+    'recordReminder',
+  ],
+  fees: ['recordReminder', 'collectPayment', 'editInvoice', 'voidPayment', 'refundPayment'],
+  expenses: ['addExpense', 'editExpense', 'deleteExpense'],
+  seats: ['addSeats', 'editSeat', 'moveStudent', 'exchangeSeats'],
+  plans: ['addShift', 'editShift', 'deleteShift', 'addPlan', 'editPlan', 'deletePlan'],
+  templates: ['addTemplate', 'editTemplate', 'deleteTemplate'],
+  finance_view: [],
+  reports: [],
+};
+
+const ALL_TYPES = Object.keys(MUTATIONS);
+
+/** The permission is checked before the input, so a permitted type fails on its missing input. */
+async function listPermittedTypes(member) {
+  const permittedTypes = [];
+  for (const type of ALL_TYPES) {
+    const rejection = await library.getRejection({ type }, { member });
+    if (rejection.code === 'invalidInput') permittedTypes.push(type);
+  }
+  return permittedTypes;
+}
+
+describe('permissions', () => {
+  it.each(PERMISSIONS)('%s allows only its own mutation types', async (permission) => {
+    expect(await listPermittedTypes(buildManager([permission]))).toEqual(
+      TYPES_BY_PERMISSION[permission],
+    );
+  });
+
+  it('keeps three types for the owner alone', async () => {
+    const managerTypes = await listPermittedTypes(buildManager([...PERMISSIONS]));
+    expect(ALL_TYPES.filter((type) => !managerTypes.includes(type))).toEqual([
+      'importStudent',
+      'editLibrary',
+      'setFirstReceiptNo',
+    ]);
+  });
+
+  it('allows the owner every type', async () => {
+    expect(await listPermittedTypes(buildMember())).toEqual(ALL_TYPES);
+  });
+
+  it('names the missing permission', async () => {
+    const rejection = await library.getRejection(buildExpense(), {
+      member: buildManager(['fees']),
+    });
+    expect(rejection).toEqual({ code: 'permissionDenied', requirement: 'expenses' });
+  });
+
+  it('rejects a revoked manager', async () => {
+    const member = buildManager(['expenses'], { status: 'revoked' });
+    expect(await library.getRejection(buildExpense(), { member })).toEqual({ code: 'notMember' });
+  });
+});
+
+describe('malformed mutations', () => {
+  it.each(['sellLibrary', '__proto__', 'constructor'])('rejects the type %s', async (type) => {
+    expect(await library.getRejection({ type, input: {} })).toEqual({
+      code: 'unknownMutationType',
+    });
+  });
+
+  it.each([[null], [7], ['text'], [[]], [{}]])(
+    'rejects the input %j for every type',
+    async (input) => {
+      for (const type of ALL_TYPES) {
+        expect(await library.getRejection({ type, input })).toMatchObject({ code: 'invalidInput' });
+      }
+    },
+  );
+
+  it('names the invalid field', async () => {
+    expect(await library.getRejection(library.buildAdmission({ name: ' ' }))).toEqual({
+      code: 'invalidInput',
+      path: 'student.name',
+      message: 'Enter a name.',
+    });
+  });
+
+  it('rejects an input that sets recordedBy', async () => {
+    const mutation = buildExpense({ recordedBy: 'manager' });
+    expect(await library.getRejection(mutation)).toMatchObject({ code: 'invalidInput' });
+  });
+
+  it('rejects a new record whose id exists', async () => {
+    const mutation = buildExpense();
+    await library.acceptMutation(mutation);
+    expect(await library.getRejection(mutation)).toEqual({ code: 'alreadyExists' });
+  });
+});
+
+describe.each([
+  ['editStudent', 'students', 'studentId', 'name'],
+  ['editMembership', 'memberships', 'membershipId', 'endDate'],
+  ['editInvoice', 'invoices', 'invoiceId', 'amountPaise'],
+  ['editExpense', 'expenses', 'expenseId', 'amountPaise'],
+  ['editSeat', 'seats', 'seatId', 'label'],
+  ['editShift', 'shifts', 'shiftId', 'startTime'],
+  ['editPlan', 'plans', 'planId', 'shiftPricesPaise'],
+  ['editTemplate', 'templates', 'templateId', 'body'],
+] as const)('%s', (type, collectionName, idField, field) => {
+  let record;
+
+  function buildEdit(changes, id = record.id) {
+    return { type, input: { [idField]: id, changes } };
+  }
+
+  beforeEach(async () => {
+    await library.admitStudent();
+    await library.addShift();
+    await library.acceptMutation(buildExpense());
+    await library.acceptMutation(buildTemplate());
+    [record] = library.view.tables[collectionName].listAll();
+  });
+
+  it('keeps a field whose change is undefined', async () => {
+    await library.acceptMutation(buildEdit({ [field]: undefined }));
+    expect(library.getRecord(collectionName, record.id)[field]).toEqual(record[field]);
+  });
+
+  it.each([`{"${field}":null}`, '{"id":"other"}', '{"__proto__":{"isDeleted":true}}'])(
+    'rejects the changes %s',
+    async (changesJson) => {
+      const rejection = await library.getRejection(buildEdit(JSON.parse(changesJson)));
+      expect(rejection).toMatchObject({ code: 'invalidInput' });
+    },
+  );
+
+  it('rejects an unknown id', async () => {
+    expect(await library.getRejection(buildEdit({}, randomUUID()))).toEqual({
+      code: 'notFound',
+      collectionName,
+    });
+  });
+});

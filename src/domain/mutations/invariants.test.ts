@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+
+import type { LibraryFixture } from '../../../test/support/libraryFixture';
+import {
+  applyOperation,
+  createContendedLibrary,
+  createOperationsArbitrary,
+  MONEY_OPERATION_TYPES,
+  SEAT_OPERATION_TYPES,
+} from '../../../test/support/randomOperations';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const MIN_ACCEPTED_COUNT = 10;
+
+/** Runs `assertInvariant` after every accepted mutation, and fails when a type is seldom accepted. */
+async function checkInvariant(types, numRuns: number, assertInvariant) {
+  const acceptedCounts = Object.fromEntries(types.map((type) => [type, 0]));
+  const property = fc.asyncProperty(createOperationsArbitrary(types), async (operations) => {
+    const library = await createContendedLibrary();
+    for (const operation of operations) {
+      const outcome = await applyOperation(library, operation);
+      if (!outcome?.isAccepted) continue;
+      acceptedCounts[operation.type] += 1;
+      assertInvariant(library, operation, outcome);
+    }
+  });
+  await fc.assert(property, { seed: 20270110, numRuns });
+  expect(types.filter((type) => acceptedCounts[type] < MIN_ACCEPTED_COUNT)).toEqual([]);
+}
+
+// The seat oracle enumerates every hour of every day, and uses none of the domain's overlap rules.
+
+function listShiftHours(library: LibraryFixture, shiftId: string | null): number[] {
+  if (shiftId === null) return Array.from({ length: 24 }, (_, hour) => hour);
+  const { startTime, endTime } = library.getRecord('shifts', shiftId);
+  const hours = [];
+  for (let hour = parseInt(startTime); hour !== parseInt(endTime); hour = (hour + 1) % 24) {
+    hours.push(hour);
+  }
+  return hours;
+}
+
+function listRemainingDays(library: LibraryFixture, { startDate, endDate }): number[] {
+  const firstDay = Math.max(Date.parse(startDate), Date.parse(library.today)) / DAY_MS;
+  const dayCount = Date.parse(endDate) / DAY_MS - firstDay + 1;
+  return Array.from({ length: dayCount }, (_, index) => firstDay + index);
+}
+
+function listUnreleasedMemberships(library: LibraryFixture) {
+  return library.view.tables.memberships.listAll().filter(({ releasedOn }) => releasedOn === null);
+}
+
+function countDuplicates(keys: string[]): number {
+  return keys.length - new Set(keys).size;
+}
+
+it('never puts two students on one seat at one time', async () => {
+  await checkInvariant(SEAT_OPERATION_TYPES, 200, (library) => {
+    const seatHours = listUnreleasedMemberships(library).flatMap((membership) => {
+      const hours = listShiftHours(library, membership.shiftId);
+      const { label } = library.getRecord('seats', membership.seatId);
+      return listRemainingDays(library, membership).flatMap((day) =>
+        hours.map((hour) => `${label}/${day}/${hour}`),
+      );
+    });
+    expect(countDuplicates(seatHours)).toBe(0);
+  });
+});
+
+it('never gives one student two memberships on one day', async () => {
+  await checkInvariant(SEAT_OPERATION_TYPES, 100, (library) => {
+    const studentDays = listUnreleasedMemberships(library).flatMap((membership) =>
+      listRemainingDays(library, membership).map((day) => `${membership.studentId}/${day}`),
+    );
+    expect(countDuplicates(studentDays)).toBe(0);
+  });
+});
+
+it("keeps each invoice's paidPaise equal to its payments less its refunds", async () => {
+  await checkInvariant(MONEY_OPERATION_TYPES, 50, (library) => {
+    const { invoices, payments } = library.view.tables;
+    const expectedPaise = new Map(invoices.listAll().map(({ id }) => [id, 0]));
+    for (const { invoiceId, kind, amountPaise, voidReason } of payments.listAll()) {
+      if (voidReason !== null) continue;
+      const signedPaise = kind === 'refund' ? -amountPaise : amountPaise;
+      expectedPaise.set(invoiceId, expectedPaise.get(invoiceId) + signedPaise);
+    }
+    expect(invoices.listAll().map(({ paidPaise }) => paidPaise)).toEqual([
+      ...expectedPaise.values(),
+    ]);
+  });
+});
+
+it('never makes an invoice total or a net paid amount negative', async () => {
+  await checkInvariant(MONEY_OPERATION_TYPES, 50, (library) => {
+    const negativeInvoices = library.view.tables.invoices
+      .listAll()
+      .filter((invoice) => invoice.paidPaise < 0 || invoice.discountPaise > invoice.amountPaise);
+    expect(negativeInvoices).toEqual([]);
+  });
+});

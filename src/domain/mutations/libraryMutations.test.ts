@@ -1,0 +1,41 @@
+import { createLibraryFixture, type LibraryFixture } from '../../../test/support/libraryFixture';
+
+let library: LibraryFixture;
+
+beforeEach(async () => {
+  library = await createLibraryFixture();
+});
+
+describe('editLibrary', () => {
+  it('changes only the fields that have a value', async () => {
+    await library.acceptMutation({
+      type: 'editLibrary',
+      input: { changes: { expiringDays: 7, name: undefined } },
+    });
+    expect(library.view.library).toMatchObject({ expiringDays: 7, name: 'North Hall' });
+  });
+
+  it.each([{ ownerId: 'manager' }, { nextReceiptNo: 1 }])(
+    'rejects the changes %j',
+    async (changes) => {
+      expect(await library.getRejection({ type: 'editLibrary', input: { changes } })).toMatchObject(
+        { code: 'invalidInput' },
+      );
+    },
+  );
+});
+
+describe('setFirstReceiptNo', () => {
+  const mutation = { type: 'setFirstReceiptNo', input: { receiptNo: 1201 } };
+
+  it('sets the next receipt number', async () => {
+    await library.acceptMutation(mutation);
+    expect(library.view.library.nextReceiptNo).toBe(1201);
+  });
+
+  it('is rejected once a receipt was issued, even a deleted one', async () => {
+    const { studentId } = await library.admitStudent();
+    await library.acceptMutation({ type: 'deleteStudent', input: { studentId } });
+    expect(await library.getRejection(mutation)).toEqual({ code: 'receiptsAlreadyIssued' });
+  });
+});

@@ -1,0 +1,170 @@
+import { createLibraryFixture, type LibraryFixture } from '../../../test/support/libraryFixture';
+
+let library: LibraryFixture;
+
+beforeEach(async () => {
+  library = await createLibraryFixture();
+});
+
+function getOccupant({ membershipId }) {
+  const { studentId, seatId, shiftId } = library.getRecord('memberships', membershipId);
+  return { studentId, seatId, shiftId };
+}
+
+function getSeatLabel({ membershipId }) {
+  return library.getRecord('seats', getOccupant({ membershipId }).seatId).label;
+}
+
+function buildMove(admission, seatLabel: string, shiftId: string | null = null) {
+  const target = { seatId: library.getSeatId(seatLabel), shiftId };
+  return { type: 'moveStudent', input: { occupant: getOccupant(admission), target } };
+}
+
+function buildExchange(first, second) {
+  return {
+    type: 'exchangeSeats',
+    input: { first: getOccupant(first), second: getOccupant(second) },
+  };
+}
+
+function deactivateSeat(seatLabel: string) {
+  const seatId = library.getSeatId(seatLabel);
+  return library.acceptMutation({
+    type: 'editSeat',
+    input: { seatId, changes: { isActive: false } },
+  });
+}
+
+describe('moveStudent', () => {
+  it('moves the current membership and later renewals on the same seat only', async () => {
+    const past = await library.admitStudent({ startDate: '2026-12-11' });
+    const current = await library.renewMembership(past.studentId, { startDate: '2027-01-10' });
+    const next = await library.renewMembership(past.studentId);
+    const elsewhere = await library.renewMembership(past.studentId, {
+      seatLabel: 'S3',
+      startDate: '2027-03-11',
+    });
+    await library.acceptMutation(buildMove(current, 'S2'));
+    expect([past, current, next, elsewhere].map(getSeatLabel)).toEqual(['S1', 'S2', 'S2', 'S3']);
+  });
+
+  it("ignores the seat's past occupant", async () => {
+    const admission = await library.admitStudent();
+    await library.admitStudent({ seatLabel: 'S2', endDate: '2027-01-19' });
+    expect(
+      await library.getRejection(buildMove(admission, 'S2'), { today: '2027-01-20' }),
+    ).toBeNull();
+  });
+
+  it('names the student whose booking overlaps a later renewal', async () => {
+    const admission = await library.admitStudent();
+    await library.renewMembership(admission.studentId);
+    const { studentId } = await library.admitStudent({ seatLabel: 'S2', startDate: '2027-03-01' });
+    expect(await library.getRejection(buildMove(admission, 'S2'))).toMatchObject({
+      code: 'seatConflict',
+      studentId,
+    });
+  });
+
+  it('changes the shift on the same seat', async () => {
+    const { planId, morningId, eveningId } = await library.addShiftPlan();
+    const admission = await library.admitStudent({ planId, shiftId: morningId });
+    await library.acceptMutation(buildMove(admission, 'S1', eveningId));
+    expect(getOccupant(admission).shiftId).toBe(eveningId);
+  });
+
+  it('does not turn a shift membership into a full day', async () => {
+    const { planId, morningId } = await library.addShiftPlan();
+    const admission = await library.admitStudent({ planId, shiftId: morningId });
+    expect(await library.getRejection(buildMove(admission, 'S2', null))).toEqual({
+      code: 'planShiftMismatch',
+    });
+  });
+
+  it('rejects an inactive seat', async () => {
+    const admission = await library.admitStudent();
+    await deactivateSeat('S2');
+    expect(await library.getRejection(buildMove(admission, 'S2'))).toMatchObject({
+      code: 'seatInactive',
+    });
+  });
+});
+
+describe('exchangeSeats', () => {
+  it('swaps S1 and S2', async () => {
+    const first = await library.admitStudent();
+    const second = await library.admitStudent({ seatLabel: 'S2' });
+    await library.acceptMutation(buildExchange(first, second));
+    expect([first, second].map(getSeatLabel)).toEqual(['S2', 'S1']);
+  });
+
+  it('changes no invoice', async () => {
+    const first = await library.admitStudent();
+    const second = await library.admitStudent({ seatLabel: 'S2' });
+    const { changes } = await library.acceptMutation(buildExchange(first, second));
+    expect(changes.map((change) => change.collectionName)).toEqual(['memberships', 'memberships']);
+  });
+
+  it('swaps the shifts of two shift memberships', async () => {
+    const { planId, morningId, eveningId } = await library.addShiftPlan();
+    const first = await library.admitStudent({ planId, shiftId: morningId });
+    const second = await library.admitStudent({ planId, shiftId: eveningId });
+    await library.acceptMutation(buildExchange(first, second));
+    expect([getOccupant(first).shiftId, getOccupant(second).shiftId]).toEqual([
+      eveningId,
+      morningId,
+    ]);
+  });
+
+  it('swaps only the seats of a full-day and a shift membership', async () => {
+    const { planId, morningId } = await library.addShiftPlan();
+    const first = await library.admitStudent({ seatLabel: 'S2' });
+    const second = await library.admitStudent({ planId, shiftId: morningId });
+    await library.acceptMutation(buildExchange(first, second));
+    expect(getOccupant(first)).toMatchObject({ seatId: library.getSeatId('S1'), shiftId: null });
+    expect(getOccupant(second)).toMatchObject({
+      seatId: library.getSeatId('S2'),
+      shiftId: morningId,
+    });
+  });
+
+  it('rejects a full day on a seat whose other shift is taken', async () => {
+    const { planId, morningId, eveningId } = await library.addShiftPlan();
+    const first = await library.admitStudent({ seatLabel: 'S2' });
+    const second = await library.admitStudent({ planId, shiftId: morningId });
+    const { studentId } = await library.admitStudent({ planId, shiftId: eveningId });
+    expect(await library.getRejection(buildExchange(first, second))).toMatchObject({
+      code: 'seatConflict',
+      studentId,
+    });
+  });
+
+  it('rejects an exchange after either student has moved', async () => {
+    const first = await library.admitStudent();
+    const second = await library.admitStudent({ seatLabel: 'S2' });
+    const exchange = buildExchange(first, second);
+    await library.acceptMutation(buildMove(second, 'S3'));
+    expect(await library.getRejection(exchange)).toEqual({
+      code: 'studentMoved',
+      studentId: second.studentId,
+    });
+  });
+
+  it('rejects an exchange that syncs after one seat was deactivated', async () => {
+    const first = await library.admitStudent();
+    const second = await library.admitStudent({ seatLabel: 'S2', endDate: '2027-01-11' });
+    library.today = '2027-01-12';
+    await deactivateSeat('S2');
+    const rejection = await library.getRejection(buildExchange(first, second), {
+      today: '2027-01-11',
+    });
+    expect(rejection).toMatchObject({ code: 'seatInactive' });
+  });
+
+  it('needs two different students', async () => {
+    const admission = await library.admitStudent();
+    expect(await library.getRejection(buildExchange(admission, admission))).toMatchObject({
+      message: 'Choose two different students.',
+    });
+  });
+});

@@ -1,0 +1,69 @@
+import {
+  buildSeats,
+  createLibraryFixture,
+  type LibraryFixture,
+} from '../../../test/support/libraryFixture';
+
+let library: LibraryFixture;
+
+beforeEach(async () => {
+  library = await createLibraryFixture();
+});
+
+function buildSeatEdit(label: string, changes) {
+  return { type: 'editSeat', input: { seatId: library.getSeatId(label), changes } };
+}
+
+it.each([
+  [['s1'], 's1'],
+  [['A1', ' a1 '], 'a1'],
+])('addSeats rejects %j as a duplicate', async (labels, label) => {
+  expect(await library.getRejection(buildSeats(labels))).toEqual({
+    code: 'duplicateSeatLabel',
+    label,
+  });
+});
+
+it("editSeat rejects another seat's label", async () => {
+  expect(await library.getRejection(buildSeatEdit('S1', { label: 's2' }))).toEqual({
+    code: 'duplicateSeatLabel',
+    label: 's2',
+  });
+});
+
+it('a rename leaves the label on an issued invoice', async () => {
+  const { invoiceId } = await library.admitStudent();
+  await library.acceptMutation(buildSeatEdit('S1', { label: 'Window 1' }));
+  expect(library.getRecord('invoices', invoiceId).seatLabel).toBe('S1');
+});
+
+it.each(['2027-01-10', '2027-03-01'])(
+  'a seat booked from %s cannot be deactivated',
+  async (startDate) => {
+    const { studentId } = await library.admitStudent({ startDate });
+    expect(await library.getRejection(buildSeatEdit('S1', { isActive: false }))).toMatchObject({
+      code: 'seatOccupied',
+      studentId,
+    });
+  },
+);
+
+describe('with 500 active seats', () => {
+  const expectedRejection = { code: 'limitReached', limitName: 'activeSeatCount' };
+
+  beforeEach(async () => {
+    library = await createLibraryFixture({ seatCount: 500 });
+  });
+
+  it('rejects another seat', async () => {
+    expect(await library.getRejection(buildSeats(['A1']))).toEqual(expectedRejection);
+  });
+
+  it('rejects the reactivation of a replaced seat', async () => {
+    await library.acceptMutation(buildSeatEdit('S1', { isActive: false }));
+    await library.acceptMutation(buildSeats(['A1']));
+    expect(await library.getRejection(buildSeatEdit('S1', { isActive: true }))).toEqual(
+      expectedRejection,
+    );
+  });
+});

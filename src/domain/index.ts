@@ -41,3 +41,7 @@ export * from './queries/seatAvailability';
 export * from './contactLinks';
 export * from './queries/followUps';
 export * from './queries/messageChoices';
+export * from './queries/billingDraft';
+export * from './queries/enrolmentDefaults';
+export * from './queries/membershipDraft';
+export * from './queries/photoPaths';

@@ -9,6 +9,8 @@ import type { ServerContext } from '../functions/src/serverContext';
 import { FAKE_PASSWORD, type FakeAccount } from './fakes/fakeServer';
 import { DEMO_PROJECT_ID, setEmulatorEnvironment } from './localServers';
 
+const WRITE_BATCH_SIZE = 500;
+
 /** The production functions in this process, with the Admin SDK on the emulators. */
 export interface EmulatorServer extends ServerContext {
   firestore: Firestore;
@@ -17,6 +19,8 @@ export interface EmulatorServer extends ServerContext {
   findUserId(email: string): Promise<string | null>;
   /** Does what the link in a verification email does. */
   verifyEmail(email: string): Promise<void>;
+  /** Stores documents in bulk, as they are. */
+  writeDocuments(documents: readonly (readonly [path: string, document: object])[]): Promise<void>;
   closeConnection(): Promise<void>;
 }
 
@@ -24,10 +28,11 @@ export function connectEmulatorServer(): EmulatorServer {
   setEmulatorEnvironment();
   const app = initializeApp({ projectId: DEMO_PROJECT_ID }, randomUUID());
   const auth = getAuth(app);
+  const firestore = getFirestore(app);
 
   return {
     ...createFirebaseServerContext(app, console.error),
-    firestore: getFirestore(app),
+    firestore,
     async createAccount({
       userId = randomUUID(),
       email = `${userId}@example.com`,
@@ -46,6 +51,15 @@ export function connectEmulatorServer(): EmulatorServer {
     async verifyEmail(email) {
       const { uid } = await auth.getUserByEmail(email);
       await auth.updateUser(uid, { emailVerified: true });
+    },
+    async writeDocuments(documents) {
+      for (let startIndex = 0; startIndex < documents.length; startIndex += WRITE_BATCH_SIZE) {
+        const batch = firestore.batch();
+        for (const [path, document] of documents.slice(startIndex, startIndex + WRITE_BATCH_SIZE)) {
+          batch.set(firestore.doc(path), document);
+        }
+        await batch.commit();
+      }
     },
     closeConnection: () => deleteApp(app),
   };

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import { useServices } from '../../hooks/useServices';
+
+export interface PdfDocument {
+  /** Without the extension. */
+  fileName: string;
+  html: string;
+}
+
+const FAILURE_MESSAGE = 'The PDF could not be made. Free up some space on the phone and try again.';
+
+function waitForNextFrame(): Promise<unknown> {
+  return new Promise((resolve) => requestAnimationFrame(resolve));
+}
+
+/** `isPreparing` lasts until the share sheet opens; `error` is in the user's words. */
+export function useSharePdf() {
+  const { pdf, sharing, reportError } = useServices();
+  const [isPreparing, setIsPreparing] = useState(false);
+  const [error, setError] = useState<string | null>(null);
+
+  async function sharePdf(buildDocument: () => PdfDocument): Promise<void> {
+    setError(null);
+    setIsPreparing(true);
+    try {
+      // A long document blocks the thread while it is built, so the progress state is drawn first.
+      await waitForNextFrame();
+      const { fileName, html } = buildDocument();
+      const content = await pdf.renderPdf(html);
+      setIsPreparing(false);
+      await sharing.shareFile({ fileName, fileType: 'pdf', content });
+    } catch (cause) {
+      reportError('share PDF', cause);
+      setIsPreparing(false);
+      setError(FAILURE_MESSAGE);
+    }
+  }
+
+  return { sharePdf, isPreparing, error };
+}

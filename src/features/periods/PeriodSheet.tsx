@@ -1,0 +1,86 @@
+import { useState } from 'react';
+
+import {
+  BottomSheet,
+  Button,
+  Columns,
+  DateField,
+  SectionLabel,
+  SheetContent,
+} from '../../components';
+import { getLaterDate, getMonthPeriod, type Period } from '../../domain';
+import { useToday } from '../../hooks/useToday';
+import { MonthGrid } from './MonthGrid';
+import { formatPeriodLabel } from './periodLabel';
+
+interface PeriodSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  period: Period | null;
+  onChange: (period: Period) => void;
+  /** Adds an "All dates" button. */
+  onClear?: () => void;
+}
+
+/** Chooses a month or a custom range, and then closes itself. */
+export function PeriodSheet({ isOpen, ...formProps }: PeriodSheetProps) {
+  return (
+    <BottomSheet isOpen={isOpen} onClose={formProps.onClose}>
+      <PeriodForm {...formProps} />
+    </BottomSheet>
+  );
+}
+
+function PeriodForm({ period, onChange, onClear, onClose }: Omit<PeriodSheetProps, 'isOpen'>) {
+  const today = useToday();
+  const [range, setRange] = useState<Period>(() => {
+    const { startDate, endDate } = period ?? getMonthPeriod(today);
+    return { startDate, endDate: endDate < today ? endDate : getLaterDate(startDate, today) };
+  });
+
+  function selectPeriod(selectedPeriod: Period) {
+    onClose();
+    onChange(selectedPeriod);
+  }
+
+  function clearPeriod() {
+    onClose();
+    onClear?.();
+  }
+
+  // Either date moves the other one with it, so the range is never reversed.
+  function changeStartDate(startDate: string) {
+    setRange({ startDate, endDate: getLaterDate(startDate, range.endDate) });
+  }
+
+  function changeEndDate(endDate: string) {
+    setRange({ startDate: range.startDate < endDate ? range.startDate : endDate, endDate });
+  }
+
+  return (
+    <SheetContent
+      title="Choose a period"
+      footer={
+        <>
+          <Button
+            label={`Show ${formatPeriodLabel(range, today)}`}
+            onPress={() => selectPeriod(range)}
+          />
+          {onClear && <Button variant="outline" label="All dates" onPress={clearPeriod} />}
+        </>
+      }
+    >
+      <MonthGrid period={period} onChange={selectPeriod} />
+      <SectionLabel>Or a custom range</SectionLabel>
+      <Columns>
+        <DateField
+          label="From"
+          value={range.startDate}
+          maximumDate={today}
+          onChange={changeStartDate}
+        />
+        <DateField label="To" value={range.endDate} maximumDate={today} onChange={changeEndDate} />
+      </Columns>
+    </SheetContent>
+  );
+}

@@ -1,0 +1,15 @@
+import {
+  formatDate,
+  formatMonth,
+  formatPeriod,
+  isWholeMonth,
+  type LocalDate,
+  type Period,
+} from '../../domain';
+
+/** January 2027, 5 Jan – 9 Jan, or 5 Jan */
+export function formatPeriodLabel(period: Period, today: LocalDate): string {
+  if (isWholeMonth(period)) return formatMonth(period.startDate);
+  if (period.startDate === period.endDate) return formatDate(period.startDate, today);
+  return formatPeriod(period, today);
+}

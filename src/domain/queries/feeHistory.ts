@@ -1,0 +1,215 @@
+import { isDateInPeriod, type LocalDate, type Period } from '../dates';
+import {
+  calculateInvoiceDue,
+  compareInvoices,
+  comparePayments,
+  getInvoiceStatus,
+  type InvoiceStatus,
+} from '../invoices';
+import { getMobileSearchDigits } from '../mobile';
+import type { PaymentMode } from '../recordSchemas';
+import type { Invoice, Payment, Student } from '../records';
+import { compareText, normalizeSearchText } from '../text';
+import { createIncrementalQuery, replaceSortedRow } from '../view/incrementalQuery';
+import type { AppliedChange, LibraryView } from '../view/LibraryView';
+import { sumPayments } from './ledger';
+import { getStudentRoster } from './studentRoster';
+
+/** What Fee History shows of an invoice. It is replaced only when one of its records changes. */
+export interface InvoiceSummary {
+  invoice: Invoice;
+  student: Student;
+  /** In no particular order, voided entries included. */
+  payments: readonly Payment[];
+  status: InvoiceStatus;
+  duePaise: number;
+}
+
+/** `null` does not filter. */
+export interface PaymentFilter {
+  mode: PaymentMode | null;
+  period: Period | null;
+}
+
+export interface FeeFilter extends PaymentFilter {
+  searchText: string;
+  /** `open` is due or partial. */
+  status: InvoiceStatus | 'open' | null;
+}
+
+export const EMPTY_FEE_FILTER: FeeFilter = {
+  searchText: '',
+  status: null,
+  mode: null,
+  period: null,
+};
+
+export interface FeeHistory {
+  /** The invoice with the searched number, then open invoices, then the others; newest first. */
+  summaries: readonly InvoiceSummary[];
+  /** Under a mode or period, only the matching payments count. */
+  totalPaidPaise: number;
+  totalDuePaise: number;
+}
+
+export function summarizeInvoice(
+  view: LibraryView,
+  invoice: Invoice | undefined,
+): InvoiceSummary | undefined {
+  const student = view.tables.students.getRecord(invoice?.studentId);
+  if (!invoice || !student) return undefined;
+  return {
+    invoice,
+    student,
+    payments: view.tables.payments.listBy('invoiceId', invoice.id),
+    status: getInvoiceStatus(invoice),
+    duePaise: calculateInvoiceDue(invoice),
+  };
+}
+
+export function getInvoiceSummary(
+  view: LibraryView,
+  _today: LocalDate,
+  invoiceId: string,
+): InvoiceSummary | undefined {
+  return summarizeInvoice(view, view.tables.invoices.getRecord(invoiceId));
+}
+
+function compareSummaries(first: InvoiceSummary, second: InvoiceSummary): number {
+  return (
+    Number(second.duePaise > 0) - Number(first.duePaise > 0) ||
+    compareInvoices(second.invoice, first.invoice)
+  );
+}
+
+function listChangedInvoiceIds(view: LibraryView, changes: readonly AppliedChange[]): Set<string> {
+  const invoiceIds = new Set<string>();
+  for (const { collectionName, previous, next } of changes) {
+    if (collectionName === 'invoices') {
+      const invoice = next ?? previous;
+      if (invoice) invoiceIds.add(invoice.id);
+    } else if (collectionName === 'payments') {
+      const payment = next ?? previous;
+      if (payment) invoiceIds.add(payment.invoiceId);
+    } else if (collectionName === 'students' && next) {
+      for (const { id } of view.tables.invoices.listBy('studentId', next.id)) invoiceIds.add(id);
+    }
+  }
+  return invoiceIds;
+}
+
+interface InvoiceList {
+  summariesById: Map<string, InvoiceSummary>;
+  summaries: readonly InvoiceSummary[];
+}
+
+/** Each replacement copies the list, so past this count it is faster to build the list again. */
+const MAX_REPLACED_INVOICE_COUNT = 200;
+
+const getInvoiceList = createIncrementalQuery<InvoiceList>({
+  computeResult(view) {
+    const summariesById = new Map<string, InvoiceSummary>();
+    const openSummaries: InvoiceSummary[] = [];
+    const paidSummaries: InvoiceSummary[] = [];
+    // Sorting one day at a time takes a third of the comparisons of one sort over all history.
+    const days = Array.from(view.tables.invoices.getIndex('issuedOn'));
+    days.sort(([firstDate], [secondDate]) => compareText(secondDate, firstDate));
+    for (const [, dayInvoices] of days) {
+      for (const invoice of dayInvoices.slice().sort(compareInvoices).reverse()) {
+        const summary = summarizeInvoice(view, invoice);
+        if (!summary) continue;
+        summariesById.set(invoice.id, summary);
+        (summary.duePaise > 0 ? openSummaries : paidSummaries).push(summary);
+      }
+    }
+    return { summariesById, summaries: openSummaries.concat(paidSummaries) };
+  },
+
+  updateResult({ summariesById, summaries }, changes, view, today) {
+    const invoiceIds = listChangedInvoiceIds(view, changes);
+    if (invoiceIds.size > MAX_REPLACED_INVOICE_COUNT) return null;
+    for (const invoiceId of invoiceIds) {
+      const next = getInvoiceSummary(view, today, invoiceId);
+      summaries = replaceSortedRow(summaries, summariesById.get(invoiceId), next, compareSummaries);
+      if (next) summariesById.set(invoiceId, next);
+      else summariesById.delete(invoiceId);
+    }
+    return { summariesById, summaries };
+  },
+});
+
+/** A bare number can also be part of a mobile; with a prefix, such as `No. 12`, it cannot. */
+const RECEIPT_NUMBER_PATTERN = /^(?:receipt)? ?(?:no\.?|#)? ?(\d{1,8})$/;
+
+function searchSummaries(
+  view: LibraryView,
+  today: LocalDate,
+  searchText: string,
+): readonly InvoiceSummary[] {
+  const { summaries } = getInvoiceList(view, today);
+  const searchKey = normalizeSearchText(searchText);
+  if (searchKey === '') return summaries;
+
+  const digits = getMobileSearchDigits(searchKey);
+  const students = new Set<Student>();
+  getStudentRoster(view, today).summariesById.forEach(({ student, nameKey }) => {
+    if (nameKey.includes(searchKey) || (digits !== null && student.mobile.includes(digits))) {
+      students.add(student);
+    }
+  });
+
+  const receiptNo = Number(RECEIPT_NUMBER_PATTERN.exec(searchKey)?.[1] ?? -1);
+  const matches: InvoiceSummary[] = [];
+  for (const summary of summaries) {
+    if (summary.invoice.receiptNo === receiptNo) matches.unshift(summary);
+    else if (students.has(summary.student)) matches.push(summary);
+  }
+  return matches;
+}
+
+function isMatchingPayment(payment: Payment, { mode, period }: PaymentFilter): boolean {
+  return (
+    (mode === null || payment.mode === mode) &&
+    (period === null || isDateInPeriod(payment.paidOn, period))
+  );
+}
+
+/** Oldest first, voided entries included. */
+export function listMatchingPayments(
+  payments: readonly Payment[],
+  filter: PaymentFilter = EMPTY_FEE_FILTER,
+): Payment[] {
+  return payments.filter((payment) => isMatchingPayment(payment, filter)).sort(comparePayments);
+}
+
+/**
+ * A mode or period lists the invoices that have a matching payment which is not voided. A period
+ * alone also lists the invoices that were issued in it, so that its unpaid ones appear.
+ */
+export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFilter): FeeHistory {
+  const { status, mode, period } = filter;
+  const summaries: InvoiceSummary[] = [];
+  const matchingPayments: Payment[] = [];
+  let invoicePaidPaise = 0;
+  let totalDuePaise = 0;
+
+  for (const summary of searchSummaries(view, today, filter.searchText)) {
+    if (status === 'open' ? summary.duePaise === 0 : status && summary.status !== status) continue;
+    if (mode || period) {
+      let isListed = !mode && period !== null && isDateInPeriod(summary.invoice.issuedOn, period);
+      for (const payment of summary.payments) {
+        if (payment.voidReason !== null || !isMatchingPayment(payment, filter)) continue;
+        matchingPayments.push(payment);
+        isListed = true;
+      }
+      if (!isListed) continue;
+    }
+    summaries.push(summary);
+    invoicePaidPaise += summary.invoice.paidPaise;
+    totalDuePaise += summary.duePaise;
+  }
+
+  const totalPaidPaise =
+    mode || period ? sumPayments(matchingPayments).totalPaise : invoicePaidPaise;
+  return { summaries, totalPaidPaise, totalDuePaise };
+}

@@ -1,0 +1,163 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import {
+  Banner,
+  Button,
+  Columns,
+  Footer,
+  FormAmountField,
+  FormScreen,
+  Header,
+  ListRow,
+  Panel,
+  PendingSyncBadge,
+  StudentAvatar,
+  SyncBanner,
+  useSnackbar,
+} from '../../components';
+import {
+  calculateInvoiceDue,
+  calculateInvoiceOverpayment,
+  formatAmountText,
+  formatPeriod,
+  formatReceiptNumber,
+  formatRupees,
+  getInvoiceStatus,
+  getInvoiceSummary,
+  isPendingSync,
+  pickChangedFields,
+  type InvoiceAmounts,
+  type InvoiceSummary,
+} from '../../domain';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useLibraryQuery } from '../../hooks/useLibrary';
+import { useSaveMutation } from '../../hooks/useSave';
+import { useToday } from '../../hooks/useToday';
+import { invoiceFormSchema } from './feeFormSchemas';
+import { InvoiceFigures } from './InvoiceFigures';
+import { openReceipt } from './invoiceNavigation';
+import { InvoiceNotFoundScreen } from './InvoiceNotFoundScreen';
+import { InvoicePayments } from './InvoicePayments';
+import { InvoiceStatusBadge } from './InvoiceStatusBadge';
+import { RefundSheet } from './RefundSheet';
+
+export function EditInvoiceScreen({ invoiceId }: { invoiceId: string }) {
+  const summary = useLibraryQuery(getInvoiceSummary, invoiceId);
+  if (!summary) return <InvoiceNotFoundScreen title="Edit invoice" />;
+  return <EditInvoiceForm summary={summary} />;
+}
+
+function formatFormValues({ amountPaise, discountPaise }: Omit<InvoiceAmounts, 'paidPaise'>) {
+  return {
+    amountPaise: formatAmountText(amountPaise),
+    discountPaise: discountPaise > 0 ? formatAmountText(discountPaise) : '',
+  };
+}
+
+function EditInvoiceForm({ summary }: { summary: InvoiceSummary }) {
+  const { invoice, student } = summary;
+  const today = useToday();
+  const saveMutation = useSaveMutation();
+  const showSnackbar = useSnackbar();
+  const [saveError, setSaveError] = useState<string | null>(null);
+  const [refundedSummary, setRefundedSummary] = useState<InvoiceSummary | null>(null);
+
+  // A refund, a void or another phone can change the fee. Fields that are not edited follow it.
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: zodResolver(invoiceFormSchema),
+    values: formatFormValues(invoice),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const hasUnsavedEdit = Object.values(formState.dirtyFields).some(Boolean);
+  const leaveScreen = useDiscardGuard(hasUnsavedEdit);
+  const editedAmounts = invoiceFormSchema.safeParse(useWatch({ control })).data;
+  const preview = { ...invoice, ...editedAmounts };
+  const overpaidPaise = calculateInvoiceOverpayment(preview);
+
+  const handleSave = handleSubmit(async (amounts) => {
+    const changes = pickChangedFields(invoice, amounts);
+    if (Object.keys(changes).length === 0) return leaveScreen();
+    const result = await saveMutation({
+      type: 'editInvoice',
+      input: { invoiceId: invoice.id, changes },
+    });
+    setSaveError(result.isAccepted ? null : result.message);
+    if (!result.isAccepted) return;
+
+    const saved = { ...invoice, ...amounts };
+    if (calculateInvoiceOverpayment(saved) > 0) {
+      // The screen stays open, because its banner offers the refund.
+      reset(formatFormValues(amounts), { keepDirtyValues: false });
+      return showSnackbar('Invoice saved');
+    }
+    leaveScreen();
+    showSnackbar({
+      message: `Invoice saved · ${formatRupees(calculateInvoiceDue(saved))} due`,
+      actions: [{ label: 'Receipt', onPress: () => openReceipt(invoice.id) }],
+    });
+  });
+
+  function openRefundSheet() {
+    setRefundedSummary(summary);
+  }
+
+  return (
+    <FormScreen
+      header={<Header title="Edit invoice" hasBackButton />}
+      footer={
+        <Footer error={saveError}>
+          <Button variant="accent" label="Save invoice" onPress={handleSave} />
+        </Footer>
+      }
+    >
+      <SyncBanner />
+      <ListRow
+        leading={<StudentAvatar student={student} />}
+        title={student.name}
+        titleVariant="rowTitle"
+        subtitle={`${formatReceiptNumber(invoice)} · ${formatPeriod(invoice, today)}\n${invoice.planName} · ${invoice.seatLabel}`}
+      >
+        {isPendingSync(invoice) && <PendingSyncBadge />}
+      </ListRow>
+      <Columns>
+        <FormAmountField control={control} name="amountPaise" label="Fee" />
+        <FormAmountField
+          control={control}
+          name="discountPaise"
+          label="Discount"
+          returnKeyType="done"
+        />
+      </Columns>
+      {editedAmounts ? (
+        <Panel
+          testID="invoice-preview"
+          label={hasUnsavedEdit ? 'After saving' : 'Status'}
+          trailing={<InvoiceStatusBadge status={getInvoiceStatus(preview)} />}
+        >
+          <InvoiceFigures amounts={preview} />
+        </Panel>
+      ) : (
+        <Banner message="Enter the fee, and a discount no larger than it, to see the status." />
+      )}
+      {overpaidPaise > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatRupees(overpaidPaise)} overpaid${hasUnsavedEdit ? '. The payments stay, and you can refund it after saving.' : ''}`}
+          action={
+            hasUnsavedEdit
+              ? undefined
+              : { label: `Refund ${formatRupees(overpaidPaise)}`, onPress: openRefundSheet }
+          }
+        />
+      )}
+      <InvoicePayments
+        summary={summary}
+        hasUnsavedEdit={hasUnsavedEdit}
+        onRefund={openRefundSheet}
+      />
+      <RefundSheet summary={refundedSummary} onClose={() => setRefundedSummary(null)} />
+    </FormScreen>
+  );
+}

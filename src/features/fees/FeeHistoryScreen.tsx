@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Columns,
+  EmptyState,
+  Figure,
+  Header,
+  NoMatchesState,
+  Screen,
+  SearchField,
+  SyncBanner,
+} from '../../components';
+import { EMPTY_FEE_FILTER, formatRupees, getFeeHistory, type FeeFilter } from '../../domain';
+import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { spacing } from '../../theme';
+import { FeeFilterBar } from './FeeFilterBar';
+import { InvoiceList } from './InvoiceList';
+import { useFeeFilter, type FeeLink } from './useFeeFilter';
+
+const addStudentAction = {
+  label: 'Add Student',
+  icon: UserPlus,
+  onPress: () => router.push('/student/new'),
+};
+
+export function FeeHistoryScreen({ link }: { link: FeeLink }) {
+  const { filter, updateFilter } = useFeeFilter(link);
+  const listFilter = useDeferredValue(filter);
+  const { summaries, totalPaidPaise, totalDuePaise } = useLibraryQuery(getFeeHistory, listFilter);
+  const hasInvoices = useLibrary().view.tables.invoices.recordCount > 0;
+  const canAddStudent = useAccess('students');
+
+  if (!hasInvoices) {
+    return (
+      <Screen header={<Header title="Fee history" />}>
+        <SyncBanner />
+        <EmptyState
+          illustration="receipt"
+          title="No fees yet"
+          message="Each admission and renewal gets an invoice here, with its payments and receipt."
+          action={canAddStudent ? addStudentAction : undefined}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      scrollable={false}
+      header={
+        <Header title="Fee history">
+          <Columns>
+            <Figure tone="onHeader" label="Total paid" value={formatRupees(totalPaidPaise)} />
+            <Figure tone="onHeaderAccent" label="Total due" value={formatRupees(totalDuePaise)} />
+          </Columns>
+          <SearchField
+            value={filter.searchText}
+            onChangeText={(searchText) => updateFilter({ searchText })}
+            placeholder="Name, mobile or receipt no."
+          />
+        </Header>
+      }
+    >
+      <FeeFilterBar filter={filter} onChange={updateFilter} />
+      <View style={styles.banner}>
+        <SyncBanner />
+      </View>
+      <InvoiceList
+        summaries={summaries}
+        filter={listFilter}
+        emptyState={<NoInvoicesMatchState filter={listFilter} onChange={updateFilter} />}
+      />
+    </Screen>
+  );
+}
+
+interface NoInvoicesMatchStateProps {
+  filter: FeeFilter;
+  onChange: (changes: Partial<FeeFilter>) => void;
+}
+
+function NoInvoicesMatchState({ filter, onChange }: NoInvoicesMatchStateProps) {
+  const { searchText, status, mode, period } = filter;
+  const isSearching = searchText.trim() !== '';
+
+  if (status === 'open' && !isSearching && !mode && !period) {
+    return (
+      <EmptyState
+        illustration="check"
+        title="Nothing to collect"
+        message="Every invoice is paid in full."
+        secondaryAction={{ label: 'Show all invoices', onPress: () => onChange(EMPTY_FEE_FILTER) }}
+      />
+    );
+  }
+  if (isSearching && (status || mode || period)) {
+    return (
+      <NoMatchesState
+        message={`Nothing matches “${searchText.trim()}” with these filters.`}
+        clearLabel="Search all invoices"
+        onClear={() => onChange({ ...EMPTY_FEE_FILTER, searchText })}
+      />
+    );
+  }
+  return <NoMatchesState query={searchText} onClear={() => onChange(EMPTY_FEE_FILTER)} />;
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,109 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Button, Columns, Divider, Panel, PendingSyncBadge, Text } from '../../components';
+import {
+  calculateInvoiceOverpayment,
+  formatDate,
+  formatPaymentAmount,
+  formatPaymentMode,
+  formatPeriod,
+  formatReceiptNumber,
+  formatRupees,
+  isPendingSync,
+  listMatchingPayments,
+  PAYMENT_MODE_LABELS,
+  sumPayments,
+  type InvoiceSummary,
+  type LocalDate,
+  type PaymentFilter,
+} from '../../domain';
+import { openCollectSheet } from '../../hooks/studentSheets';
+import { spacing } from '../../theme';
+import { InvoiceFigures } from './InvoiceFigures';
+import { openInvoiceEditor, openReceipt } from './invoiceNavigation';
+import { InvoiceStatusBadge } from './InvoiceStatusBadge';
+import { PaymentLine } from './PaymentLine';
+
+interface InvoiceCardProps extends PaymentFilter {
+  summary: InvoiceSummary;
+  today: LocalDate;
+  onRefund: (summary: InvoiceSummary) => void;
+}
+
+/** Under a mode or period, the card lists and sums only the matching payments. */
+export const InvoiceCard = memo(function InvoiceCard({
+  summary,
+  mode,
+  period,
+  today,
+  onRefund,
+}: InvoiceCardProps) {
+  const { invoice, student, status } = summary;
+  const overpaidPaise = calculateInvoiceOverpayment(invoice);
+  const isFiltered = mode !== null || period !== null;
+  const payments = isFiltered ? listMatchingPayments(summary.payments, { mode, period }) : [];
+  const matchingPaid = {
+    label: mode ? `Paid, ${PAYMENT_MODE_LABELS[mode]}` : 'Paid in period',
+    paise: sumPayments(payments).totalPaise,
+  };
+  const invoiceText = `${formatReceiptNumber(invoice)} · ${formatPeriod(invoice, today)}`;
+
+  function renderAction(label: string, onPress: () => void, variant: 'primary' | 'outline') {
+    const ariaLabel = `${label}, ${student.name}, ${invoiceText}`;
+    return (
+      <Button compact label={label} aria-label={ariaLabel} variant={variant} onPress={onPress} />
+    );
+  }
+
+  return (
+    <Panel testID="invoice-card" style={styles.card}>
+      <View style={styles.titleRow}>
+        <View style={styles.titles}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {student.name}
+          </Text>
+          <Text variant="secondary">{invoiceText}</Text>
+        </View>
+        <InvoiceStatusBadge status={status} />
+      </View>
+      <InvoiceFigures amounts={invoice} paid={isFiltered ? matchingPaid : undefined} />
+      {payments.length > 0 && <Divider dashed />}
+      {payments.map((payment) => (
+        <PaymentLine
+          key={payment.id}
+          isCompact
+          label={`${formatDate(payment.paidOn, today)} · ${formatPaymentMode(payment)}`}
+          amountText={formatPaymentAmount(payment)}
+          isVoided={payment.voidReason !== null}
+        />
+      ))}
+      {(overpaidPaise > 0 || isPendingSync(invoice)) && (
+        <View style={styles.badges}>
+          {overpaidPaise > 0 && (
+            <Badge tone="warning" label={`${formatRupees(overpaidPaise)} overpaid`} />
+          )}
+          {isPendingSync(invoice) && <PendingSyncBadge />}
+        </View>
+      )}
+      <Columns gap={6}>
+        {status !== 'paid' &&
+          renderAction(
+            'Collect',
+            () => openCollectSheet({ studentId: student.id, invoiceId: invoice.id }),
+            'primary',
+          )}
+        {overpaidPaise > 0 && renderAction('Refund', () => onRefund(summary), 'primary')}
+        {renderAction('Edit', () => openInvoiceEditor(invoice.id), 'outline')}
+        {renderAction('Receipt', () => openReceipt(invoice.id), 'outline')}
+      </Columns>
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.md, paddingBottom: 10 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  titles: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components';
+import {
+  calculateInvoiceDue,
+  calculateInvoiceTotal,
+  formatRupees,
+  type InvoiceAmounts,
+} from '../../domain';
+import { spacing } from '../../theme';
+
+interface InvoiceFiguresProps {
+  amounts: InvoiceAmounts;
+  /** Replaces the Paid column with a part of what was paid. */
+  paid?: { label: string; paise: number };
+}
+
+/** Amount after discount, paid and due, in three columns. */
+export function InvoiceFigures({
+  amounts,
+  paid = { label: 'Paid', paise: amounts.paidPaise },
+}: InvoiceFiguresProps) {
+  const duePaise = calculateInvoiceDue(amounts);
+  const figures = [
+    { label: 'Amount', paise: calculateInvoiceTotal(amounts), isOwed: false },
+    { ...paid, isOwed: false },
+    { label: 'Due', paise: duePaise, isOwed: duePaise > 0 },
+  ];
+  return (
+    <View style={styles.row}>
+      {figures.map(({ label, paise, isOwed }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${formatRupees(paise)}`}
+          style={styles.figure}
+        >
+          <Text variant="secondary">{label}</Text>
+          <Text variant="bodyStrong" tone={isOwed ? 'error' : 'default'}>
+            {formatRupees(paise)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // An amount too wide for its column wraps the row, and is never cut short.
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
+  figure: { flexGrow: 1, minWidth: '30%' },
+});

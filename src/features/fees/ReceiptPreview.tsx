@@ -1,0 +1,93 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { View } from 'react-native';
+
+import { DetailRow, Divider, Figure, Icon, Panel, PendingSyncBadge, Text } from '../../components';
+import type { Receipt, ReceiptLine } from '../../domain';
+import { createThemedStyles, spacing } from '../../theme';
+import { PaymentLine } from './PaymentLine';
+
+function renderLine({ label, value }: ReceiptLine) {
+  return <DetailRow key={label} label={label} value={value} />;
+}
+
+export function ReceiptPreview({ receipt }: { receipt: Receipt }) {
+  const styles = useStyles();
+  const { library, paid, balance } = receipt;
+  const isPaid = receipt.status === 'paid';
+  const [highlightedLine, footerLine] = isPaid ? [paid, balance] : [balance, paid];
+  const tone = isPaid ? 'success' : 'warning';
+
+  return (
+    <View style={styles.paper}>
+      <Panel style={styles.panel}>
+        <View style={styles.letterhead}>
+          <View style={styles.fill}>
+            <Text variant={library.name.length > 18 ? 'subheading' : 'heading'}>
+              {library.name}
+            </Text>
+            {library.address !== '' && <Text variant="secondary">{library.address}</Text>}
+          </View>
+          <View style={styles.number}>
+            <Text variant="label" align="right">
+              Receipt
+            </Text>
+            <Text variant="rowTitle" align="right">
+              {receipt.numberText}
+            </Text>
+          </View>
+        </View>
+        <Divider dashed />
+        {receipt.details.map(renderLine)}
+        <Divider dashed />
+        {receipt.charges.map(renderLine)}
+        {receipt.payments.length > 0 && <Divider dashed />}
+        {receipt.payments.map(({ id, dateText, modeText, amountText, isVoided }) => (
+          <PaymentLine
+            key={id}
+            label={`${dateText} · ${modeText}`}
+            amountText={amountText}
+            isVoided={isVoided}
+          />
+        ))}
+        <View style={[styles.highlight, styles[tone]]}>
+          <View style={styles.fill}>
+            <Text variant="secondaryStrong" tone={tone}>
+              {highlightedLine.label}
+            </Text>
+            <Figure value={highlightedLine.value} />
+          </View>
+          <Icon icon={isPaid ? BadgeCheck : Hourglass} tone={tone} size={36} />
+        </View>
+        <View style={styles.footer}>
+          <Text variant="secondary">{`${footerLine.label} ${footerLine.value}`}</Text>
+          <Text variant="secondary">{receipt.issuedText}</Text>
+        </View>
+        {receipt.isPendingSync && <PendingSyncBadge />}
+      </Panel>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  paper: { borderTopWidth: 4, borderColor: colors.primary },
+  panel: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.gutter },
+  letterhead: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.xs },
+  fill: { flex: 1 },
+  number: { maxWidth: '40%', paddingTop: spacing.xs },
+  highlight: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginVertical: spacing.xs,
+    padding: 14,
+  },
+  success: { backgroundColor: colors.successContainer },
+  warning: { backgroundColor: colors.warningContainer },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+}));

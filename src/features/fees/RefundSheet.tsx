@@ -1,0 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { BottomSheet, Button, SheetContent, StudentAvatar, useSnackbar } from '../../components';
+import {
+  calculateInvoiceOverpayment,
+  formatAmountText,
+  formatPaymentPhrase,
+  formatReceiptNumber,
+  formatRupees,
+  parseAmountPaise,
+  type InvoiceSummary,
+  type PaymentFields,
+} from '../../domain';
+import { useSaveMutation } from '../../hooks/useSave';
+import { useServices } from '../../hooks/useServices';
+import { useToday } from '../../hooks/useToday';
+import { createPaymentFormSchema, type PaymentFormValues } from './feeFormSchemas';
+import { openReceipt } from './invoiceNavigation';
+import { PaymentFormFields } from './PaymentFormFields';
+
+interface RefundSheetProps {
+  /** `null` closes the sheet. */
+  summary: InvoiceSummary | null;
+  onClose: () => void;
+}
+
+export function RefundSheet({ summary, onClose }: RefundSheetProps) {
+  return (
+    <BottomSheet isOpen={summary !== null} onClose={onClose}>
+      {summary && <RefundForm summary={summary} onSaved={onClose} />}
+    </BottomSheet>
+  );
+}
+
+function RefundForm({ summary, onSaved }: { summary: InvoiceSummary; onSaved: () => void }) {
+  const { invoice, student } = summary;
+  const { generateId } = useServices();
+  const today = useToday();
+  const saveMutation = useSaveMutation();
+  const showSnackbar = useSnackbar();
+  const [refundId] = useState(() => generateId());
+  const [saveError, setSaveError] = useState<string | null>(null);
+  const overpaidPaise = calculateInvoiceOverpayment(invoice);
+
+  const { control, handleSubmit, formState } = useForm<PaymentFormValues, unknown, PaymentFields>({
+    resolver: zodResolver(createPaymentFormSchema(invoice.paidPaise, 'paid')),
+    mode: 'onChange',
+    defaultValues: {
+      amountPaise: overpaidPaise > 0 ? formatAmountText(overpaidPaise) : '',
+      mode: 'cash',
+      paidOn: today,
+      note: '',
+    },
+  });
+  const [amountText, mode] = useWatch({ control, name: ['amountPaise', 'mode'] });
+  const amountPaise = parseAmountPaise(amountText) ?? 0;
+  const isAmountValid = amountPaise > 0 && amountPaise <= invoice.paidPaise;
+  const { dirtyFields } = formState;
+
+  async function saveRefund(refund: PaymentFields) {
+    const result = await saveMutation({
+      type: 'refundPayment',
+      input: { ...refund, id: refundId, invoiceId: invoice.id },
+    });
+    if (!result.isAccepted) return setSaveError(result.message);
+    onSaved();
+    showSnackbar({
+      message: `${formatPaymentPhrase(refund)} refunded to ${student.name}`,
+      actions: [{ label: 'Receipt', onPress: () => openReceipt(invoice.id) }],
+    });
+  }
+
+  const overpaidText = overpaidPaise > 0 ? ` · ${formatRupees(overpaidPaise)} overpaid` : '';
+  return (
+    <SheetContent
+      title={`Refund ${student.name}`}
+      subtitle={`${formatReceiptNumber(invoice)} · ${formatRupees(invoice.paidPaise)} paid${overpaidText}`}
+      leading={<StudentAvatar student={student} />}
+      isDirty={Boolean(dirtyFields.amountPaise || dirtyFields.note)}
+      error={saveError}
+      footer={
+        <Button
+          variant="accent"
+          label={isAmountValid ? `Refund ${formatPaymentPhrase({ amountPaise, mode })}` : 'Refund'}
+          onPress={handleSubmit(saveRefund)}
+        />
+      }
+    >
+      <PaymentFormFields
+        control={control}
+        dateLabel="Refunded on"
+        amountHint={
+          isAmountValid && amountPaise > overpaidPaise
+            ? `The fee falls by ${formatRupees(amountPaise - overpaidPaise)}, so the due stays the same.`
+            : undefined
+        }
+      />
+    </SheetContent>
+  );
+}

@@ -1,0 +1,68 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { Banner, Icon, ListRow, Panel, Text } from '../../components';
+import { buildUpiUrl, formatRupees } from '../../domain';
+import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { qrCodeColors, spacing } from '../../theme';
+
+const QR_CODE_SIZE = 216;
+const QUIET_ZONE_SIZE = 20;
+
+interface UpiQrPanelProps {
+  amountPaise: number;
+  studentName: string;
+}
+
+export function UpiQrPanel({ amountPaise, studentName }: UpiQrPanelProps) {
+  const { upiId, name: payeeName } = useLibrary().library;
+  const isOwner = useAccess('owner');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const amountText = formatRupees(amountPaise);
+
+  function toggleQrCode() {
+    Keyboard.dismiss();
+    setIsExpanded(!isExpanded);
+  }
+
+  if (upiId === '') {
+    if (!isOwner) return null;
+    return <Banner message="Add your UPI id in Library profile to show a QR code here." />;
+  }
+  return (
+    <Panel style={styles.panel}>
+      <ListRow
+        title={`${isExpanded ? 'Hide' : 'Show'} QR for ${amountText}`}
+        subtitle={`Pays ${upiId} directly`}
+        leading={<Icon icon={QrCodeIcon} size={32} />}
+        trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} />}
+        onPress={toggleQrCode}
+      />
+      {isExpanded && (
+        <View style={styles.code}>
+          <View accessible role="img" aria-label={`UPI QR code for ${amountText}`}>
+            <QRCode
+              value={buildUpiUrl({ upiId, payeeName, amountPaise, note: `Fee ${studentName}` })}
+              size={QR_CODE_SIZE}
+              quietZone={QUIET_ZONE_SIZE}
+              color={qrCodeColors.foreground}
+              backgroundColor={qrCodeColors.background}
+            />
+          </View>
+          <Text variant="secondary" align="center">
+            Check that the money has reached you, then record it.
+          </Text>
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 0, paddingVertical: 0 },
+  code: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.md },
+});

@@ -52,3 +52,4 @@ export * from './upi';
 export * from './queries/collectTarget';
 export * from './queries/feeHistory';
 export * from './queries/receipt';
+export * from './queries/planCatalogue';

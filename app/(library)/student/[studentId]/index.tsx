@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { LibraryGate } from '../../../../src/components';
+import { StudentDetailScreen } from '../../../../src/features/students/StudentDetailScreen';
+
+export default function StudentDetailRoute() {
+  const { studentId } = useLocalSearchParams<{ studentId: string }>();
+  return (
+    <LibraryGate title="Student" requirement={['students', 'fees', 'seats']} skeletonShape="panel">
+      <StudentDetailScreen studentId={studentId} />
+    </LibraryGate>
+  );
+}

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Columns,
+  Icon,
+  ListRow,
+  Panel,
+  PendingSyncBadge,
+  StudentAvatar,
+  Text,
+} from '../../components';
+import { FOLLOW_UP_PURPOSES, type FollowUp, type LocalDate } from '../../domain';
+import { spacing } from '../../theme';
+import { ContactButtons } from '../messages/ContactButtons';
+import { DueBadge } from '../students/DueBadge';
+import { describeTimeLeft, joinDetails, STATUS_TEXT_TONES } from '../students/studentStatusText';
+import { CollectButton, RenewButton } from './followUpButtons';
+
+interface FollowUpRowProps extends FollowUp {
+  today: LocalDate;
+  reminderText: string | null;
+  canRenew: boolean;
+  canSeeDues: boolean;
+}
+
+export const FollowUpRow = memo(function FollowUpRow({
+  reason,
+  summary,
+  today,
+  reminderText,
+  canRenew,
+  canSeeDues,
+}: FollowUpRowProps) {
+  const { student, status, seatLabel, planName, duePaise, isPendingSync } = summary;
+  return (
+    <Panel style={styles.panel}>
+      <ListRow
+        title={student.name}
+        titleVariant="rowTitle"
+        subtitle={joinDetails([seatLabel, planName])}
+        leading={<StudentAvatar student={student} />}
+        onPress={() => router.push(`/student/${student.id}`)}
+      >
+        <Text variant="secondaryStrong" tone={STATUS_TEXT_TONES[status]}>
+          {describeTimeLeft(summary, today)}
+        </Text>
+        {canSeeDues && <DueBadge duePaise={duePaise} />}
+        {isPendingSync && <PendingSyncBadge />}
+      </ListRow>
+      {reminderText !== null && (
+        <View style={styles.reminder}>
+          <Icon icon={BellRing} tone="secondary" size={14} />
+          <Text variant="caption" style={styles.fill}>
+            {reminderText}
+          </Text>
+        </View>
+      )}
+      <View style={styles.actions}>
+        <View style={styles.fill}>
+          <Columns>
+            {canRenew && status !== 'left' && <RenewButton student={student} />}
+            {canSeeDues && duePaise > 0 && <CollectButton student={student} />}
+          </Columns>
+        </View>
+        <ContactButtons student={student} purpose={FOLLOW_UP_PURPOSES[reason]} />
+      </View>
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: 0,
+    marginTop: spacing.sm,
+    paddingTop: 0,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  reminder: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: -spacing.xs,
+    marginRight: -spacing.xs,
+  },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import {
+  Banner,
+  Button,
+  Columns,
+  DetailRow,
+  Footer,
+  Header,
+  NotFoundState,
+  Panel,
+  Screen,
+  StatTile,
+  SyncBanner,
+  Text,
+} from '../../components';
+import { formatMobile, formatRupees, getStudentDetail, type Student } from '../../domain';
+import { openCollectSheet } from '../../hooks/studentSheets';
+import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { describeReminder } from '../messages/describeReminder';
+import { MembershipPanel } from './MembershipPanel';
+import { StudentHeader } from './StudentHeader';
+import { StudentHistory } from './StudentHistory';
+import { StudentMenu } from './StudentMenu';
+
+export function StudentDetailScreen({ studentId }: { studentId: string }) {
+  const { today } = useLibrary();
+  const detail = useLibraryQuery(getStudentDetail, studentId);
+  const canEdit = useAccess('students');
+  const canSeeFees = useAccess('fees');
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  if (!detail) {
+    return (
+      <Screen header={<Header title="Student" hasBackButton />}>
+        <NotFoundState title="Student not found" />
+      </Screen>
+    );
+  }
+
+  const { student, status, duePaise } = detail.summary;
+  const canCollect = canSeeFees && duePaise > 0;
+  const canEnrol = canEdit && !student.isErased;
+  const footer = (canCollect || canEnrol) && (
+    <Footer>
+      {canCollect && (
+        <Button
+          variant={canEnrol ? 'outline' : 'accent'}
+          label={`Collect ${formatRupees(duePaise)}`}
+          onPress={() => openCollectSheet({ studentId })}
+        />
+      )}
+      {canEnrol && status === 'left' && (
+        <Button
+          variant="accent"
+          label="Rejoin"
+          onPress={() => router.push(`/student/${studentId}/rejoin`)}
+        />
+      )}
+      {canEnrol && status !== 'left' && (
+        <Button
+          variant="accent"
+          label="Renew"
+          onPress={() => router.push(`/student/${studentId}/renew`)}
+        />
+      )}
+    </Footer>
+  );
+
+  return (
+    <Screen
+      header={
+        <StudentHeader
+          student={student}
+          canEdit={canEdit}
+          onMenuPress={() => setIsMenuOpen(true)}
+        />
+      }
+      footer={footer}
+    >
+      <SyncBanner />
+      {student.isErased && <Banner message="This student’s personal details were erased." />}
+      <MembershipPanel detail={detail} today={today} />
+      {canSeeFees && (
+        <Columns>
+          <StatTile label="Paid" value={formatRupees(detail.paidPaise)} />
+          <StatTile
+            label="Due"
+            value={formatRupees(duePaise)}
+            tone={duePaise > 0 ? 'error' : 'default'}
+          />
+        </Columns>
+      )}
+      <ContactPanel student={student} />
+      <StudentHistory history={detail.history} today={today} canSeeFees={canSeeFees} />
+      {canEdit && (
+        <StudentMenu detail={detail} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+      )}
+    </Screen>
+  );
+}
+
+function ContactPanel({ student: { altMobile, address, lastReminder } }: { student: Student }) {
+  const { library, today } = useLibrary();
+  if (!altMobile && !address && !lastReminder) return null;
+  return (
+    <Panel label="Contact">
+      {altMobile !== '' && <DetailRow label="Alternate mobile" value={formatMobile(altMobile)} />}
+      {address !== '' && <DetailRow label="Address" value={address} />}
+      {lastReminder && (
+        <Text variant="secondary">{describeReminder(lastReminder, library, today)}</Text>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Columns, Header, IconButton, StudentAvatar, Text } from '../../components';
+import { formatFullDate, formatMobile, type Student } from '../../domain';
+import { openContactSheet } from '../../hooks/studentSheets';
+import { spacing } from '../../theme';
+import { joinDetails } from './studentStatusText';
+
+const LONG_NAME_LENGTH = 22;
+
+interface StudentHeaderProps {
+  student: Student;
+  canEdit: boolean;
+  onMenuPress: () => void;
+}
+
+export function StudentHeader({ student, canEdit, onMenuPress }: StudentHeaderProps) {
+  const { id: studentId, name, mobile, joinedOn, isErased } = student;
+  const actions = (
+    <>
+      <IconButton
+        variant="header"
+        icon={Pencil}
+        label="Edit student"
+        onPress={() => router.push(`/student/${studentId}/edit`)}
+      />
+      <IconButton
+        variant="header"
+        icon={EllipsisVertical}
+        label="More actions"
+        onPress={onMenuPress}
+      />
+    </>
+  );
+  return (
+    <Header hasBackButton actions={canEdit && !isErased && actions}>
+      <View style={styles.profile}>
+        <StudentAvatar student={student} size={64} />
+        <View style={styles.texts}>
+          <Text
+            role="heading"
+            variant={name.length > LONG_NAME_LENGTH ? 'subheading' : 'heading'}
+            tone="onHeader"
+            numberOfLines={3}
+          >
+            {name}
+          </Text>
+          <Text variant="secondary" tone="onHeaderSecondary" selectable>
+            {joinDetails([formatMobile(mobile), `Joined ${formatFullDate(joinedOn)}`])}
+          </Text>
+        </View>
+      </View>
+      {!isErased && (
+        <Columns>
+          <Button
+            variant="onHeader"
+            icon={Phone}
+            label="Call"
+            onPress={() => openContactSheet({ studentId, channel: 'call' })}
+          />
+          <Button
+            variant="onHeader"
+            icon={MessageCircle}
+            label="WhatsApp"
+            onPress={() => openContactSheet({ studentId, channel: 'whatsapp' })}
+          />
+        </Columns>
+      )}
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginTop: -spacing.sm },
+  texts: { flex: 1, gap: 2 },
+});

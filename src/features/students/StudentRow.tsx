@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+
+import { ListRow, PendingSyncBadge, StudentAvatar, Text } from '../../components';
+import type { LocalDate, StudentSummary } from '../../domain';
+import { ContactButtons } from '../messages/ContactButtons';
+import { DueBadge } from './DueBadge';
+import { describeEndDate, joinDetails, STATUS_TEXT_TONES } from './studentStatusText';
+
+interface StudentRowProps {
+  summary: StudentSummary;
+  today: LocalDate;
+  canSeeDues: boolean;
+}
+
+export const StudentRow = memo(function StudentRow({
+  summary,
+  today,
+  canSeeDues,
+}: StudentRowProps) {
+  const { student, status, seatLabel, planName, duePaise, isPendingSync } = summary;
+  return (
+    <ListRow
+      title={student.name}
+      titleVariant="rowTitle"
+      subtitle={joinDetails([seatLabel, planName])}
+      leading={<StudentAvatar student={student} />}
+      actions={<ContactButtons student={student} />}
+      onPress={() => router.push(`/student/${student.id}`)}
+    >
+      <Text variant="secondaryStrong" tone={STATUS_TEXT_TONES[status]}>
+        {describeEndDate(summary, today)}
+      </Text>
+      {canSeeDues && <DueBadge duePaise={duePaise} />}
+      {isPendingSync && <PendingSyncBadge />}
+    </ListRow>
+  );
+});

@@ -1,0 +1,194 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Chip,
+  ChipRow,
+  Divider,
+  Header,
+  IconButton,
+  NoMatchesState,
+  Screen,
+  screenListProps,
+  SearchField,
+  SyncBanner,
+  TabStrip,
+} from '../../components';
+import {
+  searchStudents,
+  STUDENT_STATUS_LABELS,
+  STUDENT_STATUSES,
+  type StudentSearch,
+  type StudentStatus,
+  type StudentSummary,
+} from '../../domain';
+import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { spacing } from '../../theme';
+import { EmptyTabState, NoStudentsState, OtherTabMatches } from './studentListStates';
+import { StudentRow } from './StudentRow';
+import { SORT_LABELS, StudentSortSheet } from './StudentSortSheet';
+import { useStudentSearch } from './useStudentSearch';
+
+interface StudentsScreenProps {
+  /** The tab and the filter that a link, such as a figure on Home, asks for. */
+  linkedStatus?: StudentStatus;
+  isDuesFilterLinked: boolean;
+}
+
+export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScreenProps) {
+  const { view, today } = useLibrary();
+  const canSeeDues = useAccess('fees');
+  const { search, updateSearch } = useStudentSearch(linkedStatus, isDuesFilterLinked);
+  const { searchText, status, sort, hasDuesOnly } = search;
+  const { summaries, matchCounts } = useLibraryQuery(searchStudents, search);
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  const listRef = useRef<FlashListRef<StudentSummary>>(null);
+  const hasStudents = view.tables.students.recordCount > 0;
+  const isFiltered = searchText.trim() !== '' || hasDuesOnly;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [search]);
+
+  const renderRow = useCallback(
+    ({ item }: { item: StudentSummary }) => (
+      <StudentRow summary={item} today={today} canSeeDues={canSeeDues} />
+    ),
+    [today, canSeeDues],
+  );
+
+  const otherTabMatches = (
+    <OtherTabMatches
+      currentStatus={status}
+      matchCounts={matchCounts}
+      onSelect={(selectedStatus) => updateSearch({ status: selectedStatus })}
+    />
+  );
+
+  function renderEmptyState() {
+    if (!hasStudents) return <NoStudentsState />;
+    if (!isFiltered) return <EmptyTabState status={status} />;
+    return (
+      <NoMatchesState
+        query={searchText}
+        clearLabel={hasDuesOnly ? 'Clear filters' : 'Clear search'}
+        onClear={() => updateSearch({ searchText: '', hasDuesOnly: false })}
+      >
+        {otherTabMatches}
+      </NoMatchesState>
+    );
+  }
+
+  const headerActions = (
+    <>
+      {hasStudents && (
+        <IconButton
+          variant="header"
+          icon={ArrowDownUp}
+          label="Sort and filter"
+          onPress={() => setIsSortSheetOpen(true)}
+        />
+      )}
+      <IconButton
+        variant="header"
+        icon={UserPlus}
+        label="Add Student"
+        onPress={() => router.push('/student/new')}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      scrollable={false}
+      header={
+        <Header title="Students" actions={headerActions}>
+          <SearchField
+            value={searchText}
+            onChangeText={(text) => updateSearch({ searchText: text })}
+            placeholder="Name, mobile or seat"
+          />
+        </Header>
+      }
+    >
+      <TabStrip
+        tabs={STUDENT_STATUSES.map((value) => ({
+          value,
+          label: STUDENT_STATUS_LABELS[value],
+          count: matchCounts[value],
+        }))}
+        value={status}
+        onChange={(selectedStatus) => updateSearch({ status: selectedStatus })}
+      />
+      <SyncBanner />
+      <FilterChips search={search} onChange={updateSearch} />
+      <FlashList
+        {...screenListProps}
+        ref={listRef}
+        data={summaries}
+        keyExtractor={getStudentKey}
+        renderItem={renderRow}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={isFiltered && summaries.length > 0 ? otherTabMatches : null}
+        ListFooterComponentStyle={styles.listFooter}
+      />
+      <StudentSortSheet
+        isOpen={isSortSheetOpen}
+        onClose={() => setIsSortSheetOpen(false)}
+        canSeeDues={canSeeDues}
+        sort={sort}
+        onSortChange={(selectedSort) => updateSearch({ sort: selectedSort })}
+        hasDuesOnly={hasDuesOnly}
+        onHasDuesOnlyChange={(isOn) => updateSearch({ hasDuesOnly: isOn })}
+      />
+    </Screen>
+  );
+}
+
+function getStudentKey({ student }: StudentSummary): string {
+  return student.id;
+}
+
+interface FilterChipsProps {
+  search: StudentSearch;
+  onChange: (changes: Partial<StudentSearch>) => void;
+}
+
+/** Shows each setting that differs from its default, and removes it on a tap. */
+function FilterChips({ search: { sort, hasDuesOnly }, onChange }: FilterChipsProps) {
+  if (sort === 'endDate' && !hasDuesOnly) return null;
+  return (
+    <View style={styles.chips}>
+      <ChipRow>
+        {hasDuesOnly && (
+          <Chip
+            isSelected
+            label="Has dues"
+            aria-label="Remove the Has dues filter"
+            trailingIcon={X}
+            onPress={() => onChange({ hasDuesOnly: false })}
+          />
+        )}
+        {sort !== 'endDate' && (
+          <Chip
+            label={`Sorted by ${SORT_LABELS[sort].toLowerCase()}`}
+            aria-label={`Stop sorting by ${SORT_LABELS[sort].toLowerCase()}`}
+            trailingIcon={X}
+            onPress={() => onChange({ sort: 'endDate' })}
+          />
+        )}
+      </ChipRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  listFooter: { paddingTop: spacing.sm },
+});

@@ -1,0 +1,91 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Badge,
+  DetailRow,
+  Divider,
+  IconButton,
+  ListRow,
+  Panel,
+  PendingSyncBadge,
+} from '../../components';
+import {
+  formatCount,
+  formatDuration,
+  formatRupees,
+  FULL_DAY_LABEL,
+  getPlanPricePaise,
+  isPendingSync,
+  type Plan,
+  type Shift,
+} from '../../domain';
+import { spacing } from '../../theme';
+import { joinDetails } from '../students/studentStatusText';
+
+interface PlanCardProps {
+  plan: Plan;
+  activeShifts: readonly Shift[];
+  studentCount: number;
+  onEdit: () => void;
+  onOpenMenu: () => void;
+}
+
+export function PlanCard({ plan, activeShifts, studentCount, onEdit, onOpenMenu }: PlanCardProps) {
+  const isShiftPlan = plan.type === 'shift';
+  const shiftPrices = (isShiftPlan ? activeShifts : []).flatMap((shift) => {
+    const pricePaise = getPlanPricePaise(plan, shift.id);
+    return pricePaise === null ? [] : [{ shift, pricePaise }];
+  });
+  const needsShiftPrice = isShiftPlan && shiftPrices.length === 0;
+  const hasRegistrationFee = plan.registrationFeePaise > 0;
+
+  return (
+    <Panel style={styles.panel}>
+      <View style={styles.titleRow}>
+        <ListRow
+          title={plan.name}
+          titleVariant="rowTitle"
+          subtitle={joinDetails([
+            isShiftPlan ? 'By shift' : FULL_DAY_LABEL,
+            formatDuration(plan),
+            studentCount > 0 && formatCount(studentCount, 'student'),
+          ])}
+          trailing={isShiftPlan ? undefined : formatRupees(plan.pricePaise)}
+          actions={
+            <IconButton
+              icon={EllipsisVertical}
+              label={`Options for ${plan.name}`}
+              onPress={onOpenMenu}
+            />
+          }
+          onPress={onEdit}
+        >
+          {(needsShiftPrice || isPendingSync(plan)) && (
+            <>
+              {needsShiftPrice && <Badge tone="warning" label="Needs a shift and its fee" />}
+              {isPendingSync(plan) && <PendingSyncBadge />}
+            </>
+          )}
+        </ListRow>
+      </View>
+      {(shiftPrices.length > 0 || hasRegistrationFee) && (
+        <View style={styles.prices}>
+          <Divider dashed />
+          {shiftPrices.map(({ shift, pricePaise }) => (
+            <DetailRow key={shift.id} label={shift.name} value={formatRupees(pricePaise)} />
+          ))}
+          {hasRegistrationFee && (
+            <DetailRow label="Registration, once" value={formatRupees(plan.registrationFeePaise)} />
+          )}
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 0, paddingVertical: 2 },
+  titleRow: { marginRight: -spacing.lg },
+  prices: { gap: spacing.sm, paddingBottom: spacing.md },
+});

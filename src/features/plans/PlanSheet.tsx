@@ -1,0 +1,186 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  BottomSheet,
+  Button,
+  FormAmountField,
+  FormChipGroup,
+  FormTextField,
+  SheetContent,
+  Text,
+} from '../../components';
+import {
+  listActivePlans,
+  listActiveShifts,
+  pickChangedFields,
+  type LibraryView,
+  type Plan,
+  type PlanFields,
+} from '../../domain';
+import { useLibrary } from '../../hooks/useLibrary';
+import { useSaveMutation } from '../../hooks/useSave';
+import { useServices } from '../../hooks/useServices';
+import { spacing } from '../../theme';
+import {
+  convertUnitCount,
+  createPlanFormSchema,
+  getEditedPlanValues,
+  getNewPlanValues,
+  suggestPlanName,
+  type PlanFormValues,
+} from './planFormSchema';
+import { ShiftPriceFields } from './ShiftPriceFields';
+
+interface PlanSheetProps {
+  isOpen: boolean;
+  /** Also called after a save, before `onSaved`. */
+  onClose: () => void;
+  onSaved: (planId: string) => void;
+  /** The plan to edit. Without it the sheet creates one. */
+  plan?: Plan;
+}
+
+export function PlanSheet({ isOpen, ...formProps }: PlanSheetProps) {
+  return (
+    <BottomSheet isOpen={isOpen} onClose={formProps.onClose}>
+      <PlanForm {...formProps} />
+    </BottomSheet>
+  );
+}
+
+const TYPE_OPTIONS = [
+  { value: 'full_day', label: 'Full day' },
+  { value: 'shift', label: 'By shift' },
+] as const;
+
+const UNIT_OPTIONS = [
+  { value: 'day', label: 'Days' },
+  { value: 'month', label: 'Months' },
+] as const;
+
+function getInitialValues(view: LibraryView, plan: Plan | undefined): PlanFormValues {
+  if (!plan) return getNewPlanValues(listActivePlans(view), listActiveShifts(view).length > 0);
+  return getEditedPlanValues(
+    plan,
+    view.tables.shifts.listAll().map(({ id }) => id),
+  );
+}
+
+function PlanForm({ plan, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
+  const { view } = useLibrary();
+  const { generateId } = useServices();
+  const saveMutation = useSaveMutation();
+  const [planId] = useState(() => plan?.id ?? generateId());
+  const [initialValues] = useState(() => getInitialValues(view, plan));
+  const [isNameSuggested, setIsNameSuggested] = useState(!plan);
+  const [saveError, setSaveError] = useState<string | null>(null);
+  const { control, handleSubmit, formState, getValues, setValue } = useForm<
+    PlanFormValues,
+    unknown,
+    PlanFields
+  >({
+    defaultValues: initialValues,
+    resolver(values, context, options) {
+      const otherPlans = listActivePlans(view).filter(({ id }) => id !== planId);
+      return zodResolver(createPlanFormSchema(values, otherPlans))(values, context, options);
+    },
+  });
+  const [type, durationUnit] = useWatch({ control, name: ['type', 'durationUnit'] });
+
+  function updateSuggestedName() {
+    if (!isNameSuggested) return;
+    setValue('name', suggestPlanName(getValues()), { shouldValidate: formState.isSubmitted });
+  }
+
+  function handleUnitChange(nextUnit: PlanFields['durationUnit']) {
+    const unitCount = convertUnitCount(getValues('unitCount'), nextUnit);
+    setValue('unitCount', unitCount, { shouldValidate: formState.isSubmitted });
+    updateSuggestedName();
+  }
+
+  const handleSave = handleSubmit(async (fields) => {
+    const changes = plan ? pickChangedFields(plan, fields) : fields;
+    if (Object.keys(changes).length === 0) return onClose();
+    const result = await saveMutation(
+      plan
+        ? { type: 'editPlan', input: { planId, changes } }
+        : { type: 'addPlan', input: { id: planId, ...fields } },
+    );
+    if (!result.isAccepted) return setSaveError(result.message);
+    onClose();
+    onSaved(planId);
+  });
+
+  return (
+    <SheetContent
+      title={plan ? 'Edit plan' : 'New plan'}
+      subtitle={plan && 'Existing memberships and invoices stay as they are.'}
+      isDirty={formState.isDirty}
+      error={saveError}
+      footer={<Button variant="accent" label="Save plan" onPress={handleSave} />}
+    >
+      <FormChipGroup
+        control={control}
+        name="type"
+        label="Plan type"
+        options={TYPE_OPTIONS}
+        onChange={updateSuggestedName}
+      />
+      <View style={styles.durationRow}>
+        <View style={styles.unitCount}>
+          <FormTextField
+            control={control}
+            name="unitCount"
+            label="Duration"
+            inputMode="numeric"
+            selectTextOnFocus
+            onChangeText={updateSuggestedName}
+          />
+        </View>
+        <View style={styles.units}>
+          <FormChipGroup
+            control={control}
+            name="durationUnit"
+            label="Duration unit"
+            options={UNIT_OPTIONS}
+            onChange={handleUnitChange}
+          />
+        </View>
+      </View>
+      {durationUnit === 'month' && (
+        <Text variant="secondary">Renews on the same date: a month from 5 Jan ends on 4 Feb.</Text>
+      )}
+      {type === 'full_day' ? (
+        <FormAmountField control={control} name="price" label="Fee" placeholder="" />
+      ) : (
+        <ShiftPriceFields
+          control={control}
+          pricedShiftIds={Object.keys(plan?.shiftPricesPaise ?? {})}
+        />
+      )}
+      <FormAmountField
+        control={control}
+        name="registrationFee"
+        label="Registration fee (optional)"
+        hint="Charged once, when a student first joins."
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Plan name"
+        autoCapitalize="sentences"
+        returnKeyType="done"
+        onChangeText={() => setIsNameSuggested(false)}
+      />
+    </SheetContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  durationRow: { flexDirection: 'row', gap: spacing.sm },
+  unitCount: { flex: 1 },
+  units: { paddingTop: spacing.sm },
+});

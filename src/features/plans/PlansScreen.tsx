@@ -1,0 +1,157 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import {
+  Button,
+  EmptyState,
+  Footer,
+  Header,
+  ListRow,
+  PendingSyncBadge,
+  RowGroup,
+  Screen,
+  SectionLabel,
+  SyncBanner,
+  Text,
+  useSnackbar,
+} from '../../components';
+import {
+  formatDuration,
+  getPlanCatalogue,
+  isPendingSync,
+  type Plan,
+  type Shift,
+} from '../../domain';
+import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { CatalogueMenu, type CatalogueItem } from './CatalogueMenu';
+import { PlanCard } from './PlanCard';
+import { PlanSheet } from './PlanSheet';
+import { formatShiftHours } from './shiftHours';
+import { ShiftList } from './ShiftList';
+import { ShiftPresetButtons } from './ShiftPresetButtons';
+import { ShiftSheet } from './ShiftSheet';
+
+/** The open form. It has no `record` when it creates one. */
+type OpenForm = { kind: 'plan'; record?: Plan } | { kind: 'shift'; record?: Shift };
+
+const addStudentAction = { label: 'Add student', onPress: () => router.push('/student/new') };
+
+export function PlansScreen() {
+  const { view } = useLibrary();
+  const { plans, shifts, studentCounts } = useLibraryQuery(getPlanCatalogue);
+  const canAddStudents = useAccess('students');
+  const showSnackbar = useSnackbar();
+  const [form, setForm] = useState<OpenForm | null>(null);
+  const [menuItem, setMenuItem] = useState<CatalogueItem | null>(null);
+
+  const activePlans = plans.filter((plan) => !plan.isArchived);
+  const activeShifts = shifts.filter((shift) => !shift.isArchived);
+  const archivedItems = [
+    ...plans.map((record): CatalogueItem => ({ kind: 'plan', record })),
+    ...shifts.map((record): CatalogueItem => ({ kind: 'shift', record })),
+  ].filter(({ record }) => record.isArchived);
+
+  function handlePlanSaved(planId: string) {
+    showSnackbar({
+      message: `Plan saved: ${view.tables.plans.getRecord(planId)?.name ?? ''}`,
+      actions: canAddStudents && !form?.record ? [addStudentAction] : [],
+    });
+  }
+
+  return (
+    <Screen
+      header={<Header title="Plans & shifts" hasBackButton />}
+      footer={
+        <Footer>
+          <Button
+            variant="outline"
+            icon={Plus}
+            label="Add shift"
+            onPress={() => setForm({ kind: 'shift' })}
+          />
+          <Button
+            variant="accent"
+            icon={Plus}
+            label="Add plan"
+            onPress={() => setForm({ kind: 'plan' })}
+          />
+        </Footer>
+      }
+    >
+      <SyncBanner />
+      {activePlans.length === 0 ? (
+        <EmptyState
+          illustration="clock"
+          title="No plans yet"
+          message="A plan is a length and a fee, such as 30 days for ₹800. Add one to start admitting students."
+        />
+      ) : (
+        <SectionLabel>Plans</SectionLabel>
+      )}
+      {activePlans.map((plan) => (
+        <PlanCard
+          key={plan.id}
+          plan={plan}
+          activeShifts={activeShifts}
+          studentCount={studentCounts.get(plan.id) ?? 0}
+          onEdit={() => setForm({ kind: 'plan', record: plan })}
+          onOpenMenu={() => setMenuItem({ kind: 'plan', record: plan })}
+        />
+      ))}
+
+      <SectionLabel>Shifts</SectionLabel>
+      {activeShifts.length === 0 ? (
+        <Text variant="secondary">
+          Shifts let students share a seat at different hours. You need none if everyone comes for
+          the full day.
+        </Text>
+      ) : (
+        <ShiftList
+          shifts={activeShifts}
+          studentCounts={studentCounts}
+          onEdit={(record) => setForm({ kind: 'shift', record })}
+          onOpenMenu={(record) => setMenuItem({ kind: 'shift', record })}
+        />
+      )}
+      <ShiftPresetButtons />
+
+      {archivedItems.length > 0 && (
+        <>
+          <SectionLabel>Archived</SectionLabel>
+          <RowGroup>
+            {archivedItems.map((item) => (
+              <ListRow
+                key={item.record.id}
+                icon={Archive}
+                title={item.record.name}
+                subtitle={
+                  item.kind === 'plan'
+                    ? `Plan · ${formatDuration(item.record)}`
+                    : `Shift · ${formatShiftHours(item.record)}`
+                }
+                onPress={() => setMenuItem(item)}
+              >
+                {isPendingSync(item.record) && <PendingSyncBadge />}
+              </ListRow>
+            ))}
+          </RowGroup>
+        </>
+      )}
+
+      <PlanSheet
+        isOpen={form?.kind === 'plan'}
+        plan={form?.kind === 'plan' ? form.record : undefined}
+        onClose={() => setForm(null)}
+        onSaved={handlePlanSaved}
+      />
+      <ShiftSheet
+        isOpen={form?.kind === 'shift'}
+        shift={form?.kind === 'shift' ? form.record : undefined}
+        onClose={() => setForm(null)}
+      />
+      <CatalogueMenu item={menuItem} onClose={() => setMenuItem(null)} onEdit={setForm} />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import { Button, ChipRow, FieldMessage } from '../../components';
+import { hasShiftOverlap, LIMITS, listActiveShifts, type ShiftFields } from '../../domain';
+import { useLibraryQuery } from '../../hooks/useLibrary';
+import { useSaveMutation } from '../../hooks/useSave';
+import { useServices } from '../../hooks/useServices';
+import { formatShiftHours, listUnusedPresets } from './shiftHours';
+
+/** Adds a usual shift in one tap. Only presets whose hours are still uncovered are offered. */
+export function ShiftPresetButtons({ onAddOther }: { onAddOther?: () => void }) {
+  const { generateId } = useServices();
+  const saveMutation = useSaveMutation();
+  const shifts = useLibraryQuery(listActiveShifts);
+  const [saveError, setSaveError] = useState<string>();
+  const presets = listUnusedPresets(shifts).filter(
+    (preset) => !shifts.some((shift) => hasShiftOverlap(shift, preset)),
+  );
+
+  async function addPreset(preset: ShiftFields) {
+    const result = await saveMutation({ type: 'addShift', input: { id: generateId(), ...preset } });
+    setSaveError(result.isAccepted ? undefined : result.message);
+  }
+
+  if (shifts.length >= LIMITS.shiftCount || (presets.length === 0 && !onAddOther)) return null;
+  return (
+    <>
+      <ChipRow>
+        {presets.map((preset) => (
+          <Button
+            key={preset.name}
+            variant="outline"
+            compact
+            icon={Plus}
+            label={preset.name}
+            aria-label={`Add ${preset.name} shift, ${formatShiftHours(preset)}`}
+            onPress={() => addPreset(preset)}
+          />
+        ))}
+        {onAddOther && (
+          <Button variant="outline" compact icon={Plus} label="Other shift" onPress={onAddOther} />
+        )}
+      </ChipRow>
+      <FieldMessage error={saveError} />
+    </>
+  );
+}

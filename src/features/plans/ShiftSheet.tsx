@@ -1,0 +1,133 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  ChipGroup,
+  Columns,
+  FormTextField,
+  FormTimeField,
+  SheetContent,
+  useSnackbar,
+} from '../../components';
+import {
+  hasShiftOverlap,
+  listActiveShifts,
+  pickChangedFields,
+  shiftFieldsSchema,
+  type Shift,
+  type ShiftFields,
+} from '../../domain';
+import { useLibraryQuery } from '../../hooks/useLibrary';
+import { useSaveMutation } from '../../hooks/useSave';
+import { useServices } from '../../hooks/useServices';
+import { spacing } from '../../theme';
+import { listUnusedPresets } from './shiftHours';
+import { ShiftTimeline, TimelineAxis } from './ShiftTimeline';
+import { createUniqueNameSchema } from './uniqueNameSchema';
+
+interface ShiftSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  /** The shift to edit. Without it the sheet creates one. */
+  shift?: Shift;
+}
+
+export function ShiftSheet({ isOpen, onClose, shift }: ShiftSheetProps) {
+  return (
+    <BottomSheet isOpen={isOpen} onClose={onClose}>
+      <ShiftForm shift={shift} onClose={onClose} />
+    </BottomSheet>
+  );
+}
+
+const BLANK_SHIFT: ShiftFields = { name: '', startTime: '06:00', endTime: '14:00' };
+
+function createShiftFormSchema(otherShifts: readonly Shift[]) {
+  return shiftFieldsSchema
+    .extend({ name: createUniqueNameSchema('shift', otherShifts) })
+    .refine(({ startTime, endTime }) => startTime !== endTime, {
+      path: ['endTime'],
+      message: 'Choose a time other than the start.',
+    });
+}
+
+function ShiftForm({ shift, onClose }: Omit<ShiftSheetProps, 'isOpen'>) {
+  const { generateId } = useServices();
+  const saveMutation = useSaveMutation();
+  const showSnackbar = useSnackbar();
+  const [shiftId] = useState(() => shift?.id ?? generateId());
+  const [saveError, setSaveError] = useState<string | null>(null);
+  const otherShifts = useLibraryQuery(listActiveShifts).filter(({ id }) => id !== shiftId);
+  const presets = shift ? [] : listUnusedPresets(otherShifts);
+  const initial = shift ?? presets[0] ?? BLANK_SHIFT;
+  const { control, handleSubmit, formState, reset } = useForm({
+    resolver: zodResolver(createShiftFormSchema(otherShifts)),
+    defaultValues: { name: initial.name, startTime: initial.startTime, endTime: initial.endTime },
+  });
+  const [name, startTime, endTime] = useWatch({ control, name: ['name', 'startTime', 'endTime'] });
+  const hours = { startTime, endTime };
+  const overlappingNames = otherShifts
+    .filter((other) => startTime !== endTime && hasShiftOverlap(hours, other))
+    .map((other) => other.name);
+
+  const handleSave = handleSubmit(async (fields) => {
+    const changes = shift ? pickChangedFields(shift, fields) : fields;
+    if (Object.keys(changes).length === 0) return onClose();
+    const result = await saveMutation(
+      shift
+        ? { type: 'editShift', input: { shiftId, changes } }
+        : { type: 'addShift', input: { id: shiftId, ...fields } },
+    );
+    if (!result.isAccepted) return setSaveError(result.message);
+    onClose();
+    showSnackbar(`Shift saved: ${fields.name}`);
+  });
+
+  return (
+    <SheetContent
+      title={shift ? 'Edit shift' : 'New shift'}
+      isDirty={formState.isDirty}
+      error={saveError}
+      footer={<Button variant="accent" label="Save shift" onPress={handleSave} />}
+    >
+      {presets.length > 0 && (
+        <ChipGroup
+          label="Usual shifts"
+          options={presets.map((preset) => ({ value: preset.name, label: preset.name }))}
+          value={name}
+          onChange={(presetName) => reset(presets.find((preset) => preset.name === presetName))}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="name"
+        label="Shift name"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <Columns>
+        <FormTimeField control={control} name="startTime" label="Starts" />
+        <FormTimeField
+          control={control}
+          name="endTime"
+          label="Ends"
+          hint={endTime < startTime ? 'The next day' : undefined}
+        />
+      </Columns>
+      <View style={{ gap: spacing.xs }}>
+        <ShiftTimeline hours={hours} />
+        <TimelineAxis />
+      </View>
+      {overlappingNames.length > 0 && (
+        <Banner
+          message={`Overlaps ${overlappingNames.join(', ')}. Students in overlapping shifts cannot share a seat.`}
+        />
+      )}
+    </SheetContent>
+  );
+}

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import { Text } from '../../components';
+import type { ShiftHours } from '../../domain';
+import { createThemedStyles } from '../../theme';
+import { listDaySegments } from './shiftHours';
+
+const AXIS_LABELS = ['12 am', '6 am', '12 pm', '6 pm', '12 am'];
+
+/** A bar from midnight to midnight with the shift's hours filled. */
+export function ShiftTimeline({ hours }: { hours: ShiftHours }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.track}>
+      {listDaySegments(hours).map(({ start, end }, index) => (
+        <View
+          key={index}
+          style={[styles.segment, { left: `${start * 100}%`, width: `${(end - start) * 100}%` }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function TimelineAxis() {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.axis}>
+      {AXIS_LABELS.map((label, index) => (
+        <Text key={index} variant="caption">
+          {label}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { width: '100%', height: 8, marginTop: 4, backgroundColor: colors.surfaceVariant },
+  segment: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.primary },
+  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+}));

@@ -1,0 +1,147 @@
+import { z } from 'zod';
+
+import {
+  amountTextSchema,
+  createCountSchema,
+  createCountTextSchema,
+  formatAmountText,
+  formatDuration,
+  LIMITS,
+  planFieldsSchema,
+  type Duration,
+  type PlanFields,
+} from '../../domain';
+import { createUniqueNameSchema, type NamedRecord } from './uniqueNameSchema';
+
+export interface PlanFormValues {
+  name: string;
+  type: PlanFields['type'];
+  unitCount: string;
+  durationUnit: PlanFields['durationUnit'];
+  price: string;
+  /** By shift id. A shift whose text is empty is not part of the plan. */
+  shiftPrices: Record<string, string | undefined>;
+  registrationFee: string;
+}
+
+const DAYS_PER_MONTH = 30;
+
+const unitCountSchemas = {
+  day: createCountTextSchema(createCountSchema(1, LIMITS.durationDays)),
+  month: createCountTextSchema(createCountSchema(1, LIMITS.durationMonths)),
+};
+
+// An empty fee is refused rather than read as 0, which would issue invoices for nothing.
+const priceSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter the fee, or 0 for a free plan.')
+  .pipe(amountTextSchema);
+
+const shiftPricesSchema = z
+  .record(z.string(), z.string().optional())
+  .transform((texts) =>
+    Object.fromEntries(Object.entries(texts).filter(([, text]) => text?.trim())),
+  )
+  .pipe(z.record(z.string(), z.string().optional().pipe(amountTextSchema)))
+  .refine((prices) => Object.keys(prices).length > 0, 'Enter a fee for at least one shift.');
+
+/** Validates only the fields that the form shows for `type`. */
+export function createPlanFormSchema(
+  { type, durationUnit }: Pick<PlanFormValues, 'type' | 'durationUnit'>,
+  otherPlans: readonly NamedRecord[],
+) {
+  return z
+    .object({
+      type: planFieldsSchema.shape.type,
+      unitCount: unitCountSchemas[durationUnit],
+      durationUnit: planFieldsSchema.shape.durationUnit,
+      price: type === 'full_day' ? priceSchema : z.string().transform(() => 0),
+      shiftPrices:
+        type === 'shift'
+          ? shiftPricesSchema
+          : z.record(z.string(), z.string().optional()).transform(() => ({})),
+      registrationFee: amountTextSchema,
+      name: createUniqueNameSchema('plan', otherPlans),
+    })
+    .transform(({ price, shiftPrices, registrationFee, ...fields }): PlanFields => ({
+      ...fields,
+      pricePaise: price,
+      shiftPricesPaise: shiftPrices,
+      registrationFeePaise: registrationFee,
+    }));
+}
+
+const DURATION_ADJECTIVES: Record<string, string | undefined> = {
+  '1 day': 'pass',
+  '7 days': 'weekly',
+  '30 days': 'monthly',
+  '1 month': 'monthly',
+  '90 days': 'quarterly',
+  '3 months': 'quarterly',
+  '180 days': 'half-yearly',
+  '6 months': 'half-yearly',
+  '365 days': 'yearly',
+  '12 months': 'yearly',
+};
+
+type DurationValues = Pick<PlanFormValues, 'unitCount' | 'durationUnit'>;
+
+function parseDuration({ unitCount, durationUnit }: DurationValues): Duration | null {
+  const result = unitCountSchemas[durationUnit].safeParse(unitCount);
+  return result.success ? { unitCount: result.data, durationUnit } : null;
+}
+
+/** Full day monthly, or Shift 45 days */
+export function suggestPlanName(values: DurationValues & Pick<PlanFormValues, 'type'>): string {
+  const typeText = values.type === 'shift' ? 'Shift' : 'Full day';
+  const duration = parseDuration(values);
+  if (!duration) return typeText;
+  const durationText = formatDuration(duration);
+  return `${typeText} ${DURATION_ADJECTIVES[durationText] ?? durationText}`;
+}
+
+/** Keeps 30 days from becoming 30 months. A count such as 3 was typed for the new unit and stays. */
+export function convertUnitCount(unitCount: string, nextUnit: Duration['durationUnit']): string {
+  const dayCount = parseDuration({ unitCount, durationUnit: 'day' })?.unitCount;
+  if (nextUnit === 'day' || !dayCount || dayCount < DAYS_PER_MONTH) return unitCount;
+  return String(Math.round(dayCount / DAYS_PER_MONTH));
+}
+
+/** The first plan is for the full day, and the second is for shifts if the library has any. */
+export function getNewPlanValues(
+  activePlans: readonly PlanFields[],
+  hasShifts: boolean,
+): PlanFormValues {
+  const needsShiftPlan =
+    hasShifts && activePlans.length > 0 && activePlans.every((plan) => plan.type === 'full_day');
+  const values = {
+    type: needsShiftPlan ? 'shift' : 'full_day',
+    unitCount: String(DAYS_PER_MONTH),
+    durationUnit: 'day',
+  } as const;
+  return {
+    ...values,
+    name: suggestPlanName(values),
+    price: '',
+    shiftPrices: {},
+    registrationFee: '',
+  };
+}
+
+/** `shiftIds` are the shifts that exist: a price outlives the deletion of its shift. */
+export function getEditedPlanValues(plan: PlanFields, shiftIds: readonly string[]): PlanFormValues {
+  const shiftPrices = Object.entries(plan.shiftPricesPaise)
+    .filter(([shiftId]) => shiftIds.includes(shiftId))
+    .map(([shiftId, pricePaise]) => [shiftId, formatAmountText(pricePaise)] as const);
+  return {
+    name: plan.name,
+    type: plan.type,
+    unitCount: String(plan.unitCount),
+    durationUnit: plan.durationUnit,
+    price: plan.type === 'full_day' ? formatAmountText(plan.pricePaise) : '',
+    shiftPrices: Object.fromEntries(shiftPrices),
+    registrationFee:
+      plan.registrationFeePaise > 0 ? formatAmountText(plan.registrationFeePaise) : '',
+  };
+}

@@ -1,0 +1,39 @@
+import { formatTime, type ShiftFields, type ShiftHours } from '../../domain';
+import { isNameTaken, type NamedRecord } from './uniqueNameSchema';
+
+const MINUTES_PER_DAY = 24 * 60;
+
+/** They do not overlap, so one seat can be sold in each of them. */
+const SHIFT_PRESETS: readonly ShiftFields[] = [
+  { name: 'Morning', startTime: '06:00', endTime: '12:00' },
+  { name: 'Afternoon', startTime: '12:00', endTime: '17:00' },
+  { name: 'Evening', startTime: '17:00', endTime: '22:00' },
+  { name: 'Night', startTime: '22:00', endTime: '06:00' },
+];
+
+export function listUnusedPresets(shifts: readonly NamedRecord[]): ShiftFields[] {
+  return SHIFT_PRESETS.filter((preset) => !isNameTaken(preset.name, shifts));
+}
+
+/** 6:00 am – 12:00 pm */
+export function formatShiftHours({ startTime, endTime }: ShiftHours): string {
+  return `${formatTime(startTime)} – ${formatTime(endTime)}`;
+}
+
+function getDayFraction(time: string): number {
+  return (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) / MINUTES_PER_DAY;
+}
+
+/** The parts of a day from 0 to 1 that a shift covers: two if it crosses midnight. */
+export function listDaySegments({
+  startTime,
+  endTime,
+}: ShiftHours): { start: number; end: number }[] {
+  const start = getDayFraction(startTime);
+  const end = getDayFraction(endTime);
+  if (start <= end) return [{ start, end }];
+  return [
+    { start: 0, end },
+    { start, end: 1 },
+  ];
+}

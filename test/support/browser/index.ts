@@ -32,7 +32,9 @@ interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   async seedLibrary({}, provideFixture) {
-    await provideFixture((options) => seedLibrary(connectEmulatorServer(), options));
+    const server = connectEmulatorServer();
+    await provideFixture((options) => seedLibrary(server, options));
+    await server.closeConnection();
   },
 
   async library({ seedLibrary }, provideFixture) {

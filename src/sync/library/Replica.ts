@@ -209,7 +209,7 @@ export class Replica {
     if (!library || this.isFetchRequired) return true;
     if (this.options.queue.getLastAcceptedNumber() > library.sequenceNumber) return true;
     const { watchedLibrary } = this;
-    // `staffNames` changes without a new `sequenceNumber`.
+    // The whole document is compared, so that a field without a new `sequenceNumber` also arrives.
     return watchedLibrary !== null && !isJsonEqual(watchedLibrary, library);
   }
 

@@ -90,8 +90,10 @@ export class MutationQueue {
 
   async discardRejectedEntries(mutationIds: readonly string[]): Promise<void> {
     const selectedIds = new Set(mutationIds);
-    this.updateItems((item) =>
-      item.rejection && selectedIds.has(item.entry.mutationId) ? null : item,
+    await this.appendLock.runExclusive(async () =>
+      this.updateItems((item) =>
+        item.rejection && selectedIds.has(item.entry.mutationId) ? null : item,
+      ),
     );
     await this.store.flushUpdates();
   }
@@ -141,7 +143,10 @@ export class MutationQueue {
 
   private async appendItems(items: readonly QueueItem[]): Promise<void> {
     if (items.length === 0) return;
-    await this.store.appendItems(items);
+    await this.store.appendItems(items).catch(async (error: unknown) => {
+      await this.flushTask.runNow();
+      throw error;
+    });
     if (items.some((item) => item.replacedMutationId)) {
       this.removeReplacedItems(items);
     } else {

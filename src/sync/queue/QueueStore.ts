@@ -73,7 +73,7 @@ export class QueueStore {
     return this.segments.flatMap((segment) => segment.items);
   }
 
-  /** Resolves once `items` are stored. When it rejects, none of them is. */
+  /** Resolves once `items` are stored. When it rejects, the caller must flush. */
   async appendItems(items: readonly QueueItem[]): Promise<void> {
     const { storage, caches, userId, generateId } = this.context;
     const segments = splitIntoSegments(items).map((segmentItems) => {
@@ -84,7 +84,8 @@ export class QueueStore {
     try {
       await caches.writeWithEviction(() => storage.setItems(values));
     } catch (error) {
-      await storage.removeItems(segments.map(({ key }) => key));
+      // `setItems` can fail after some of its keys, so the next flush removes them all.
+      this.segments.push(...segments.map((segment) => ({ ...segment, items: [], isDirty: true })));
       throw error;
     }
     this.segments.push(...segments);

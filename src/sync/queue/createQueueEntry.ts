@@ -8,7 +8,7 @@ export function createQueueEntry(
   studentName: string | null = null,
 ): QueueEntry {
   const createdAtMs = Math.floor(clock.getNowMs());
-  // The server refuses a whole request for one malformed envelope, which would block the queue.
+  // A clock that gives no valid date fails the save here, while the form is still open.
   const envelope = mutationEnvelopeSchema.parse({
     mutationId: generateId(),
     protocolVersion: PROTOCOL_VERSION,

@@ -1,0 +1,62 @@
+import type { Mutation } from '../../src/domain';
+
+export interface Save {
+  mutation: Mutation;
+  phoneIndex: number;
+  /** The app told the user that it was saved. */
+  isConfirmed: boolean;
+  /** The phone's own mutator refused it, so it must never reach the server. */
+  isRefused: boolean;
+  wasRejected: boolean;
+  discardState: 'none' | 'requested' | 'confirmed';
+  corrections: Save[];
+  commitCount: number;
+}
+
+function getSaveKey({ type, input }: { type: string; input?: unknown }): string {
+  return JSON.stringify([type, input]);
+}
+
+/** What the users did and what the server committed. Each save has a distinct input. */
+export class SaveLedger {
+  readonly savesByKey = new Map<string, Save>();
+  readonly receiptNumbersByInvoiceId = new Map<string, number>();
+
+  private readonly savesByMutationId = new Map<string, Save>();
+
+  /** Returns `null` for an input that was used before. */
+  addSave(mutation: Mutation, phoneIndex: number): Save | null {
+    const key = getSaveKey(mutation);
+    if (this.savesByKey.has(key)) return null;
+    const save: Save = {
+      mutation,
+      phoneIndex,
+      isConfirmed: false,
+      isRefused: false,
+      wasRejected: false,
+      discardState: 'none',
+      corrections: [],
+      commitCount: 0,
+    };
+    this.savesByKey.set(key, save);
+    return save;
+  }
+
+  getSave(mutation: { type: string; input?: unknown }): Save {
+    const save = this.savesByKey.get(getSaveKey(mutation));
+    if (!save) throw new Error(`No user saved ${getSaveKey(mutation)}`);
+    return save;
+  }
+
+  recordSend(envelope: { mutationId: string; type: string; input?: unknown }): void {
+    this.savesByMutationId.set(envelope.mutationId, this.getSave(envelope));
+  }
+
+  recordWrite(path: string, document): void {
+    if (path.includes('/invoices/') && document.receiptNo) {
+      this.receiptNumbersByInvoiceId.set(document.id, document.receiptNo);
+    }
+    const save = path.includes('/mutations/') && this.savesByMutationId.get(document.mutationId);
+    if (save && document.isAccepted) save.commitCount += 1;
+  }
+}

@@ -1,0 +1,101 @@
+import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
+import type { FakeAccount, FakePhone, FakeServer } from '../../dev/fakes/fakeServer';
+import { createFakeStorage } from '../../dev/fakes/fakeStorage';
+import { createSyncClient, type SyncClient } from '../../src/sync';
+import { getManifestKey } from '../../src/sync/cache/cacheFormat';
+import {
+  createFaultyBackend,
+  createFaultyStorage,
+  type AppProcess,
+  type FaultContext,
+} from './faults';
+import type { SaveLedger } from './SaveLedger';
+
+export interface PhoneOptions {
+  context: FaultContext;
+  server: FakeServer;
+  ledger: SaveLedger;
+  libraryId: string;
+  user: FakeAccount;
+  phoneIndex: number;
+  storesCursorFirst: boolean;
+  onStateChange(phone: SimulatedPhone): void;
+}
+
+/** The storage, clock and connection of one phone, which outlive each run of the app. */
+export class SimulatedPhone {
+  readonly disk = createFakeStorage();
+  /** What the system reports, which can differ from `connection.network`. */
+  readonly reportedNetwork = createFakeNetwork();
+  readonly connection: FakePhone;
+  client: SyncClient;
+  clockSkewMs = 0;
+  tokenExpiredUntilMs = 0;
+
+  private appProcess: AppProcess;
+
+  constructor(readonly options: PhoneOptions) {
+    this.connection = options.server.createPhone({ user: options.user });
+    this.startApp();
+  }
+
+  get state() {
+    return this.client.store.getState();
+  }
+
+  get queue() {
+    return this.state.queues[this.options.libraryId] ?? { pendingEntries: [], rejectedEntries: [] };
+  }
+
+  getNowMs(): number {
+    return this.options.context.time.getNowMs() + this.clockSkewMs;
+  }
+
+  setOnline(isOnline: boolean, isReportedOnline = isOnline): void {
+    this.connection.network.setOnline(isOnline);
+    this.reportedNetwork.setOnline(isReportedOnline);
+  }
+
+  killApp(): void {
+    this.appProcess.isAlive = false;
+    // The dead process can reach neither storage nor the server, so this only ends its timers.
+    void this.client.stopSync();
+  }
+
+  restartApp(): void {
+    this.killApp();
+    this.startApp();
+  }
+
+  private startApp(): void {
+    const { context, ledger, libraryId, user, onStateChange } = this.options;
+    const appProcess: AppProcess = {
+      isAlive: true,
+      isTokenExpired: () => context.time.getNowMs() < this.tokenExpiredUntilMs,
+      killProcess: () => this.restartApp(),
+      onBeforeWrite: (key) => this.options.storesCursorFirst && this.storeCursorEarly(key),
+      onSend: (mutations) => mutations.forEach((mutation) => ledger.recordSend(mutation)),
+    };
+    this.appProcess = appProcess;
+    this.client = createSyncClient({
+      userId: user.userId,
+      backend: createFaultyBackend(context, this.connection.backend, appProcess),
+      storage: createFaultyStorage(context, this.disk, appProcess),
+      network: this.reportedNetwork,
+      clock: this,
+      generateId: context.random.generateId,
+      reportError: (operationName) => context.countEvent(`reported:${operationName}`),
+    });
+    this.client.store.subscribe(() => appProcess.isAlive && onStateChange(this));
+    this.client.openLibrary(libraryId);
+  }
+
+  /** The defect of a cache that stores its cursor before the records. */
+  private storeCursorEarly(key: string): void {
+    const manifestKey = getManifestKey(this.options.user.userId, this.options.libraryId);
+    const value = this.disk.values.get(manifestKey);
+    const library = this.state.openLibrary?.view?.library;
+    if (!key.startsWith('cache/') || !value || !library) return;
+    this.disk.values.set(manifestKey, JSON.stringify({ ...JSON.parse(value), library }));
+  }
+}

@@ -1,0 +1,133 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import {
+  canReadCollection,
+  COLLECTION_NAMES,
+  type Invoice,
+  type Membership,
+  type Payment,
+} from '../../src/domain';
+import type { SeededLibrary } from '../support/seedLibrary';
+import type { Save, SaveLedger } from './SaveLedger';
+import type { SimulatedPhone } from './SimulatedPhone';
+
+// Each function returns its violations. The rules are restated here, apart from the domain's code.
+
+function findSaveViolation(save: Save, notSavedCount: number, isReplaced: boolean): string | null {
+  const outcomeCount = save.commitCount + notSavedCount + Number(isReplaced);
+  const counts = `committed ${save.commitCount}, not saved ${notSavedCount}, replaced ${isReplaced}`;
+  if (outcomeCount > 1) return `duplicatedSave: ${save.mutation.type} ${counts}`;
+  if (outcomeCount === 0 && save.isConfirmed && save.discardState === 'none') {
+    return `lostSave: ${save.mutation.type}`;
+  }
+  if (outcomeCount === 1 && (save.isRefused || save.discardState === 'confirmed')) {
+    return `resurrectedSave: ${save.mutation.type} ${counts}`;
+  }
+  return null;
+}
+
+/** Every confirmed save is on the server exactly once, in "Not saved", corrected or discarded. */
+export function checkSaves(ledger: SaveLedger, phones: SimulatedPhone[]): string[] {
+  const notSavedSaves = phones.flatMap((phone) =>
+    phone.queue.rejectedEntries.map(({ entry }) => ledger.getSave(entry)),
+  );
+
+  function wasStored(save: Save): boolean {
+    return save.isConfirmed || save.wasRejected || save.commitCount > 0;
+  }
+
+  return [...ledger.savesByKey.values()].flatMap((save) => {
+    const notSavedCount = notSavedSaves.filter((other) => other === save).length;
+    return findSaveViolation(save, notSavedCount, save.corrections.some(wasStored)) ?? [];
+  });
+}
+
+function getHoldStart({ startDate, seatAssignedOn }: Membership): string {
+  return seatAssignedOn && seatAssignedOn > startDate ? seatAssignedOn : startDate;
+}
+
+function checkSeats(memberships: readonly Membership[]): string[] {
+  const holds = memberships.filter(({ releasedOn }) => releasedOn === null);
+  return holds.flatMap((first, index) =>
+    holds
+      .slice(index + 1)
+      .filter(
+        (second) =>
+          first.seatId === second.seatId &&
+          (!first.shiftId || !second.shiftId || first.shiftId === second.shiftId) &&
+          getHoldStart(first) <= second.endDate &&
+          getHoldStart(second) <= first.endDate,
+      )
+      .map((second) => `doubleBookedSeat: memberships ${first.id} and ${second.id}`),
+  );
+}
+
+function checkMoney(invoices: readonly Invoice[], payments: readonly Payment[]): string[] {
+  const violations = payments
+    .filter((payment) => !invoices.some(({ id }) => id === payment.invoiceId))
+    .map((payment) => `paymentWithoutInvoice: ${payment.id}`);
+  for (const invoice of invoices) {
+    const paidPaise = payments
+      .filter(({ invoiceId, voidReason }) => invoiceId === invoice.id && voidReason === null)
+      .reduce((sum, { kind, amountPaise }) => sum + (kind === 'refund' ? -1 : 1) * amountPaise, 0);
+    if (paidPaise !== invoice.paidPaise) {
+      violations.push(`wrongBalance: paidPaise ${invoice.paidPaise}, payments ${paidPaise}`);
+    }
+    if (paidPaise > invoice.amountPaise - invoice.discountPaise) {
+      violations.push(`overpaidInvoice: ${invoice.id}`);
+    }
+  }
+  return violations;
+}
+
+export async function checkServer(library: SeededLibrary, ledger: SaveLedger): Promise<string[]> {
+  const receiptNumbers = [...ledger.receiptNumbersByInvoiceId.values()];
+  const isInSequence = receiptNumbers.every((receiptNo, index) => receiptNo === index + 1);
+  return [
+    ...checkSeats(await library.listRecords('memberships')),
+    ...checkMoney(await library.listRecords('invoices'), await library.listRecords('payments')),
+    ...(isInSequence ? [] : [`receiptsOutOfSequence: ${receiptNumbers}`]),
+  ];
+}
+
+/** Holds for every view that a screen can see, also in the middle of a run. */
+export function checkView(phone: SimulatedPhone, ledger: SaveLedger): string[] {
+  const { status, view, member } = phone.state.openLibrary ?? {};
+  if (status !== 'ready' || !view) return [];
+  const { invoices, payments, expenses } = view.tables;
+  const violations = checkMoney(invoices.listAll(), payments.listAll());
+  if (member?.role !== 'owner') return violations;
+  // An owner's expense conflicts with nothing, so it must show from its save onwards.
+  for (const { mutation, phoneIndex, isConfirmed, wasRejected } of ledger.savesByKey.values()) {
+    if (mutation.type !== 'addExpense' || phoneIndex !== phone.options.phoneIndex) continue;
+    if (isConfirmed && !wasRejected && !expenses.getRecord(mutation.input.id)) {
+      violations.push(`hiddenSave: expense ${mutation.input.id}`);
+    }
+  }
+  return violations;
+}
+
+function toSortedJson(records: readonly { id: string }[]): string {
+  return JSON.stringify([...records].sort((first, second) => (first.id < second.id ? -1 : 1)));
+}
+
+export async function checkConvergence(phone: SimulatedPhone, library: SeededLibrary) {
+  const { status, view, member } = phone.state.openLibrary ?? {};
+  const phoneName = `phone ${phone.options.phoneIndex}`;
+  const pendingCount = phone.queue.pendingEntries.length;
+  if (status !== 'ready' || !view || !member || pendingCount > 0) {
+    return [`stalledPhone: ${phoneName} is ${status} with ${pendingCount} pending entries`];
+  }
+  const differences = [];
+  if (!isDeepStrictEqual(view.library, await library.fetchLibrary())) differences.push('library');
+  if (!isDeepStrictEqual(member, await library.fetchMember(phone.options.user))) {
+    differences.push('member');
+  }
+  for (const name of COLLECTION_NAMES) {
+    const expectedRecords = canReadCollection(member, name) ? await library.listRecords(name) : [];
+    if (toSortedJson(view.tables[name].listAll()) !== toSortedJson(expectedRecords)) {
+      differences.push(name);
+    }
+  }
+  return differences.map((name) => `divergedPhone: ${phoneName} differs in ${name}`);
+}

@@ -7,6 +7,11 @@ export interface Login {
   password: string;
 }
 
+/** Waits until the rendered screen shows no skeleton and no download progress. */
+export async function waitUntilLoaded(page: Page): Promise<void> {
+  await expect(page.getByRole('progressbar', { name: /^(Loading|Downloading)/ })).toHaveCount(0);
+}
+
 /** Opens the app and signs in, which leads to the Library Picker. */
 export async function signIn(page: Page, { email, password }: Login): Promise<void> {
   await page.goto('/');
@@ -26,6 +31,7 @@ export async function signInToLibrary(
   await signIn(page, login);
   await page.getByRole('button', { name: libraryName }).click();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await waitUntilLoaded(page);
 }
 
 /** Signs in, as the owner unless `login` is given, and opens `library` on Home. */

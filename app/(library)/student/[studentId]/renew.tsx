@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { LibraryGate } from '../../../../src/components';
+import { RenewScreen } from '../../../../src/features/enrolment/RenewScreen';
+
+export default function RenewRoute() {
+  const parameters = useLocalSearchParams<{
+    studentId: string;
+    seatId?: string;
+    shiftId?: string;
+    correct?: string;
+  }>();
+  return (
+    <LibraryGate title="Renew" requirement="students" skeletonShape="panel">
+      <RenewScreen {...parameters} />
+    </LibraryGate>
+  );
+}

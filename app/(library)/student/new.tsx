@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { LibraryGate } from '../../../src/components';
+import { AddStudentScreen } from '../../../src/features/enrolment/AddStudentScreen';
+
+export default function AddStudentRoute() {
+  const parameters = useLocalSearchParams<{
+    seatId?: string;
+    shiftId?: string;
+    correct?: string;
+  }>();
+  return (
+    <LibraryGate title="Add student" requirement="students" skeletonShape="panel">
+      <AddStudentScreen {...parameters} />
+    </LibraryGate>
+  );
+}

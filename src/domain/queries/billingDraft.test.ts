@@ -1,0 +1,44 @@
+import { calculateBillingDraft, DEFAULT_BILLING_ENTRIES } from './billingDraft';
+
+function calculateDraft(entries = {}) {
+  const planPrices = { feePaise: 500_00, registrationFeePaise: 100_00 };
+  return calculateBillingDraft({ ...DEFAULT_BILLING_ENTRIES, ...entries }, planPrices);
+}
+
+describe('calculateBillingDraft', () => {
+  it('bills the plan and its registration fee, and assumes no payment', () => {
+    expect(calculateDraft()).toMatchObject({
+      totalPaise: 600_00,
+      paidPaise: 0,
+      duePaise: 600_00,
+      isValid: true,
+    });
+  });
+
+  it('drops a registration fee that is switched off', () => {
+    expect(calculateDraft({ hasRegistrationFee: false }).totalPaise).toBe(500_00);
+  });
+
+  it('subtracts the discount and the payment from a typed fee', () => {
+    const draft = calculateDraft({
+      feeText: '1,200.5',
+      discountText: 'Rs. 50/-',
+      paidText: '₹ 400',
+    });
+
+    expect(draft).toMatchObject({ totalPaise: 1_250_50, duePaise: 850_50 });
+  });
+
+  it.each([
+    ['paidText', '600.01', 'That is more than the ₹600 total.'],
+    ['paidText', '-5', 'Enter an amount up to ₹10,00,000, such as 800 or 1,200.50.'],
+    ['discountText', '601', 'The discount cannot be more than the fee.'],
+    ['feeText', '', 'Enter the fee, or 0 if there is none.'],
+    ['feeText', '10,00,000', 'An invoice cannot be above ₹10,00,000.'],
+  ])('refuses %s "%s"', (fieldName, text, expectedMessage) => {
+    expect(calculateDraft({ [fieldName]: text })).toMatchObject({
+      isValid: false,
+      errors: { [fieldName]: expectedMessage },
+    });
+  });
+});

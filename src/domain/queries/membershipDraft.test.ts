@@ -1,0 +1,195 @@
+import {
+  buildDeparture,
+  createLibraryFixture,
+  type LibraryFixture,
+} from '../../../test/support/libraryFixture';
+import { calculateBillingDraft } from './billingDraft';
+import {
+  findMobileHolder,
+  findResumeOffer,
+  getAdmissionChoices,
+  getRepeatChoices,
+  restoreBillingEntries,
+} from './enrolmentDefaults';
+import { getMembershipDraft } from './membershipDraft';
+
+function getAdmissionDraft({ view, today }: LibraryFixture, overrides = {}, preset = {}) {
+  const choices = { ...getAdmissionChoices(view, today, preset), ...overrides };
+  return getMembershipDraft(view, today, { studentId: 'new', choices });
+}
+
+function getRenewalDraft(library: LibraryFixture, membershipId: string) {
+  const { view, today } = library;
+  const membership = library.getRecord('memberships', membershipId);
+  const choices = getRepeatChoices(view, today, membership, {});
+  return getMembershipDraft(view, today, { studentId: membership.studentId, choices });
+}
+
+function editPlan(library: LibraryFixture, changes: object) {
+  return library.acceptMutation({ type: 'editPlan', input: { planId: library.planId, changes } });
+}
+
+describe('an admission', () => {
+  it('is complete without any choice', async () => {
+    const library = await createLibraryFixture();
+
+    expect(getAdmissionDraft(library).fields).toEqual({
+      planId: library.planId,
+      seatId: library.getSeatId('S1'),
+      shiftId: null,
+      startDate: '2027-01-10',
+      endDate: '2027-02-08',
+    });
+  });
+
+  it('starts on the most used plan', async () => {
+    const library = await createLibraryFixture();
+    await library.addPlan({ name: 'Day pass', unitCount: 1 });
+    await library.admitStudent();
+
+    expect(getAdmissionDraft(library).plan?.name).toBe('Monthly');
+  });
+
+  it('takes a shift plan when it is opened for a shift', async () => {
+    const library = await createLibraryFixture();
+    const { planId, eveningId } = await library.addShiftPlan();
+    await library.admitStudent();
+    const preset = { seatId: library.getSeatId('S4'), shiftId: eveningId };
+
+    expect(getAdmissionDraft(library, {}, preset).fields).toMatchObject({ planId, ...preset });
+  });
+
+  it('moves the end date with the start date', async () => {
+    const library = await createLibraryFixture();
+
+    expect(getAdmissionDraft(library, { startDate: '2027-01-01' }).endDate).toBe('2027-01-30');
+  });
+
+  it('keeps an end date that the user chose', async () => {
+    const library = await createLibraryFixture();
+    const choices = { startDate: '2027-01-01', endDate: '2027-01-13' };
+
+    expect(getAdmissionDraft(library, choices).endDate).toBe('2027-01-13');
+  });
+
+  it('refuses an end date before the start date', async () => {
+    const library = await createLibraryFixture();
+
+    const draft = getAdmissionDraft(library, { endDate: '2027-01-09' });
+
+    expect(draft.fields).toBeNull();
+    expect(draft.errors.endDate).toMatch('on or after the start date');
+  });
+
+  it('says when no seat is free', async () => {
+    const library = await createLibraryFixture({ seatCount: 1 });
+    await library.admitStudent();
+
+    expect(getAdmissionDraft(library).errors).toEqual({
+      seatId: 'No seat is free for this shift and dates.',
+    });
+  });
+});
+
+describe('a renewal', () => {
+  it('starts the day after the end date, on the same seat', async () => {
+    const library = await createLibraryFixture();
+    const { membershipId } = await library.admitStudent({
+      seatLabel: 'S3',
+      startDate: '2027-03-01',
+    });
+    library.today = '2027-03-26';
+
+    expect(getRenewalDraft(library, membershipId).fields).toMatchObject({
+      seatId: library.getSeatId('S3'),
+      startDate: '2027-03-31',
+      endDate: '2027-04-29',
+    });
+  });
+
+  it('starts today for an expired student', async () => {
+    const library = await createLibraryFixture();
+    const { membershipId } = await library.admitStudent({ startDate: '2026-12-01' });
+
+    expect(getRenewalDraft(library, membershipId).startDate).toBe('2027-01-10');
+  });
+
+  it('names the student who has taken the seat since', async () => {
+    const library = await createLibraryFixture();
+    const { membershipId } = await library.admitStudent({ startDate: '2026-12-01' });
+    await library.admitStudent({ name: 'Meera' });
+
+    expect(getRenewalDraft(library, membershipId).errors.seatId).toBe(
+      'S1 is taken by Meera for Full day, 10 Jan – 8 Feb.',
+    );
+  });
+
+  it('replaces an archived plan with another of its kind', async () => {
+    const library = await createLibraryFixture();
+    const { membershipId } = await library.admitStudent();
+    await library.addShiftPlan();
+    await library.addPlan({ name: 'New monthly' });
+    await editPlan(library, { isArchived: true });
+
+    expect(getRenewalDraft(library, membershipId).plan?.name).toBe('New monthly');
+  });
+});
+
+describe('an edit', () => {
+  it('keeps its archived plan and its own end date', async () => {
+    const library = await createLibraryFixture();
+    const { studentId, membershipId } = await library.admitStudent({ endDate: '2027-01-20' });
+    await editPlan(library, { isArchived: true });
+    const previous = library.getRecord('memberships', membershipId);
+    const choices = { ...previous, endDate: null };
+
+    const draft = getMembershipDraft(library.view, library.today, { studentId, choices, previous });
+
+    expect(draft.fields).toMatchObject({ planId: library.planId, endDate: '2027-01-20' });
+  });
+});
+
+describe('a correction', () => {
+  it('restores the agreed amounts after the plan has changed', async () => {
+    const library = await createLibraryFixture();
+    const { input } = library.buildAdmission({
+      registrationFeePaise: 100_00,
+      discountPaise: 50_50,
+      paidPaise: 300_00,
+      mode: 'upi',
+    });
+    await editPlan(library, { pricePaise: 900_00 });
+
+    const entries = restoreBillingEntries(library.view, input);
+
+    expect(
+      calculateBillingDraft(entries, { feePaise: 900_00, registrationFeePaise: 0 }),
+    ).toMatchObject({
+      totalPaise: 849_50,
+      paidPaise: 300_00,
+      mode: 'upi',
+    });
+  });
+});
+
+describe('a returning student', () => {
+  it('is offered the remaining days of the last membership', async () => {
+    const library = await createLibraryFixture();
+    const { studentId } = await library.admitStudent({ paidPaise: 800_00 });
+    await library.acceptMutation(buildDeparture(studentId));
+
+    expect(findResumeOffer(library.view, '2027-01-20', studentId)?.period).toEqual({
+      startDate: '2027-01-20',
+      endDate: '2027-02-08',
+    });
+  });
+
+  it('yields a shared mobile number to the student who has not left', async () => {
+    const library = await createLibraryFixture();
+    const { studentId } = await library.admitStudent({ mobile: '9123400001' });
+    await library.acceptMutation(buildDeparture(studentId));
+    await library.admitStudent({ name: 'Meera', mobile: '9123400001' });
+
+    expect(findMobileHolder(library.view, '9123400001', 'new')?.name).toBe('Meera');
+  });
+});

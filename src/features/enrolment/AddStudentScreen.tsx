@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Banner } from '../../components';
+import {
+  findMobileHolder,
+  formatDate,
+  getAdmissionChoices,
+  parseMobile,
+  type Mutation,
+} from '../../domain';
+import { useLibrary } from '../../hooks/useLibrary';
+import { useServices } from '../../hooks/useServices';
+import { useCorrectedEntry } from '../../hooks/useSyncStatus';
+import { usePhotoForm } from '../photos/photoForms';
+import { EnrolmentFormScreen, EnrolmentSections } from './EnrolmentFormScreen';
+import { buildFormHref, type FormParameters } from './formRoutes';
+import { enrolmentValuesSchema, getStudentEntries, type EnrolmentValues } from './formSchemas';
+import { StudentSection } from './StudentSection';
+import { getEnrolmentValues, useEnrolmentForm } from './useEnrolmentForm';
+import { useEnrolmentSnackbar } from './useEnrolmentSnackbar';
+
+const EMPTY_STUDENT = { name: '', mobile: '', altMobile: '', address: '', photoPath: null };
+
+function RejoinOffer({
+  studentId,
+  onRejoin,
+}: {
+  studentId: string;
+  onRejoin: (id: string) => void;
+}) {
+  const { view, today } = useLibrary();
+  const mobile = parseMobile(
+    useWatch<EnrolmentValues, 'student.mobile'>({ name: 'student.mobile' }) ?? '',
+  );
+  const holder = mobile ? findMobileHolder(view, mobile, studentId) : null;
+  if (!holder?.leftAt) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={`${holder.name} had this number and left on ${formatDate(holder.leftAt, today)}. Rejoin keeps their history.`}
+      action={{ label: 'Rejoin', onPress: () => onRejoin(holder.id) }}
+    />
+  );
+}
+
+export function AddStudentScreen(parameters: FormParameters) {
+  const { view, today } = useLibrary();
+  const { generateId } = useServices();
+  const showEnrolmentSnackbar = useEnrolmentSnackbar();
+  const href = buildFormHref('/student/new', parameters);
+  const recoveredValues = usePhotoForm(href, enrolmentValuesSchema);
+
+  const rejectedEntry = useCorrectedEntry(parameters.correct);
+  const entry = rejectedEntry?.entry;
+  const importedRow = entry?.type === 'importStudent' ? entry.input : undefined;
+  const correctedStudent = (entry?.type === 'admitStudent' ? entry.input : importedRow)?.student;
+  const correctedEntry = correctedStudent && rejectedEntry;
+  const [studentId] = useState(() => correctedStudent?.id ?? generateId());
+
+  const state = useEnrolmentForm({
+    studentId,
+    correctedEntry,
+    isFirstAdmission: true,
+    seatAssignedOn: importedRow?.seatAssignedOn,
+    isReleased: Boolean(importedRow?.leftAt),
+    hasUnsavedValues: recoveredValues !== null,
+    getInitialValues: () =>
+      recoveredValues ?? {
+        ...getEnrolmentValues(view, correctedEntry, getAdmissionChoices(view, today, parameters)),
+        student: getStudentEntries(correctedStudent ?? EMPTY_STUDENT),
+      },
+  });
+
+  function handleSave() {
+    return state.submitForm(async (fields, { student = EMPTY_STUDENT }) => {
+      const input = { student: { id: studentId, ...student }, ...state.buildEnrolment(fields) };
+      const mutation: Mutation = importedRow
+        ? { type: 'importStudent', input: { ...importedRow, ...input } }
+        : { type: 'admitStudent', input };
+      if (!(await state.saveForm(mutation))) return;
+      const seatLabel = view.tables.seats.getRecord(fields.seatId)?.label;
+      showEnrolmentSnackbar(`${student.name} added on ${seatLabel}`, studentId, input, {
+        isNewStudent: true,
+      });
+      if (correctedEntry) state.leaveScreen();
+      else state.leaveScreen(() => router.replace(`/student/${studentId}`));
+    });
+  }
+
+  function openRejoin(leftStudentId: string) {
+    const rejoinHref = buildFormHref(`/student/${leftStudentId}/rejoin`, parameters);
+    state.leaveScreen(() => router.replace(rejoinHref));
+  }
+
+  return (
+    <EnrolmentFormScreen
+      title="Add student"
+      saveLabel="Save student"
+      state={state}
+      correctedEntry={correctedEntry}
+      onSave={handleSave}
+    >
+      <StudentSection href={href} isNewStudent>
+        <RejoinOffer studentId={studentId} onRejoin={openRejoin} />
+      </StudentSection>
+      <EnrolmentSections state={state} />
+    </EnrolmentFormScreen>
+  );
+}

@@ -1,0 +1,200 @@
+import { useState } from 'react';
+
+import {
+  Banner,
+  DetailRow,
+  NotFoundState,
+  Panel,
+  SectionLabel,
+  useSnackbar,
+} from '../../components';
+import {
+  calculateInvoiceDue,
+  calculateInvoiceOverpayment,
+  DEFAULT_BILLING_ENTRIES,
+  describeRejection,
+  formatAmountText,
+  formatRupees,
+  isUnreleased,
+  pickChangedFields,
+  type Invoice,
+  type Membership,
+  type StudentSummary,
+} from '../../domain';
+import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { useCorrectedEntry } from '../../hooks/useSyncStatus';
+import { BillingAmountField } from './BillingAmountField';
+import { EnrolmentFormScreen } from './EnrolmentFormScreen';
+import { UnavailableForm } from './formStates';
+import { MembershipSection } from './MembershipSection';
+import { StudentPanel } from './StudentPanel';
+import { useEnrolmentForm, type EnrolmentFormState } from './useEnrolmentForm';
+import { useOpeningSummary } from './useOpeningSummary';
+
+const TITLE = 'Edit membership';
+
+interface InvoiceSectionProps {
+  state: EnrolmentFormState;
+  membership: Membership;
+  invoice: Invoice;
+  amountPaise: number;
+}
+
+function InvoiceSection({ state, membership, invoice, amountPaise }: InvoiceSectionProps) {
+  const { plan, shiftId, pricePaise } = state.membership;
+  const isNewOffer = plan?.id !== membership.planId || shiftId !== membership.shiftId;
+  const edited = { ...invoice, amountPaise };
+  const overpaidPaise = calculateInvoiceOverpayment(edited);
+
+  return (
+    <>
+      <SectionLabel>Invoice</SectionLabel>
+      <BillingAmountField
+        name="feeText"
+        label="Amount"
+        billing={state.billing}
+        defaultText={formatAmountText(invoice.amountPaise)}
+        hint="The amount changes only if you change it."
+        returnKeyType="done"
+      />
+      {isNewOffer && pricePaise !== null && pricePaise !== amountPaise && (
+        <Banner
+          message={`The plan’s price is ${formatRupees(pricePaise)}.`}
+          action={{
+            label: 'Use this price',
+            onPress: () =>
+              state.form.setValue('billing.feeText', formatAmountText(pricePaise), {
+                shouldDirty: true,
+              }),
+          }}
+        />
+      )}
+      {state.billing.isValid && (
+        <Panel>
+          {invoice.discountPaise > 0 && (
+            <DetailRow label="Discount" value={formatRupees(invoice.discountPaise)} />
+          )}
+          <DetailRow label="Paid" value={formatRupees(invoice.paidPaise)} />
+          <DetailRow
+            isTotal
+            label={overpaidPaise > 0 ? 'Overpaid' : 'Due'}
+            value={formatRupees(overpaidPaise || calculateInvoiceDue(edited))}
+          />
+        </Panel>
+      )}
+    </>
+  );
+}
+
+interface EditMembershipFormProps {
+  membership: Membership;
+  summary: StudentSummary;
+  correct?: string;
+}
+
+function EditMembershipForm({ membership, summary, correct }: EditMembershipFormProps) {
+  const { view } = useLibrary();
+  const showSnackbar = useSnackbar();
+  const hasFeeAccess = useAccess('fees');
+  const { id: membershipId, studentId } = membership;
+  const invoice = view.tables.invoices
+    .listBy('studentId', studentId)
+    .find((other) => other.membershipId === membershipId);
+
+  const rejectedEntry = useCorrectedEntry(correct);
+  const correctedEdit =
+    rejectedEntry?.entry.type === 'editMembership' ? rejectedEntry.entry.input : undefined;
+  const correctedEntry = correctedEdit && rejectedEntry;
+
+  const state = useEnrolmentForm({
+    studentId,
+    correctedEntry,
+    previous: membership,
+    seatAssignedOn: membership.seatAssignedOn,
+    getInitialValues() {
+      const { planId, shiftId, seatId, startDate, endDate } = {
+        ...membership,
+        ...correctedEdit?.changes,
+      };
+      const amountPaise = correctedEdit?.invoiceAmountPaise;
+      return {
+        membership: { planId, shiftId, seatId, startDate, endDate: correctedEdit ? endDate : null },
+        billing: {
+          ...DEFAULT_BILLING_ENTRIES,
+          feeText: amountPaise === undefined ? null : formatAmountText(amountPaise),
+        },
+      };
+    },
+  });
+  const typedAmountPaise =
+    hasFeeAccess && state.form.getValues('billing.feeText') !== null
+      ? state.billing.feePaise
+      : undefined;
+
+  function handleSave() {
+    return state.submitForm(async (fields) => {
+      const changes = pickChangedFields(membership, fields);
+      const isAmountChanged =
+        invoice && typedAmountPaise !== undefined && typedAmountPaise !== invoice.amountPaise;
+      if (Object.keys(changes).length > 0 || isAmountChanged || correctedEntry) {
+        const input = {
+          membershipId,
+          changes,
+          ...(isAmountChanged && { invoiceAmountPaise: typedAmountPaise }),
+        };
+        if (!(await state.saveForm({ type: 'editMembership', input }))) return;
+        showSnackbar(`Membership of ${summary.student.name} saved`);
+      }
+      state.leaveScreen();
+    });
+  }
+
+  return (
+    <EnrolmentFormScreen
+      title={TITLE}
+      saveLabel="Save changes"
+      state={state}
+      correctedEntry={correctedEntry}
+      issuesInvoice={false}
+      onSave={handleSave}
+    >
+      <StudentPanel summary={summary} />
+      <MembershipSection draft={state.membership} />
+      {hasFeeAccess && invoice && (
+        <InvoiceSection
+          state={state}
+          membership={membership}
+          invoice={invoice}
+          amountPaise={typedAmountPaise ?? invoice.amountPaise}
+        />
+      )}
+    </EnrolmentFormScreen>
+  );
+}
+
+export function EditMembershipScreen({
+  membershipId,
+  correct,
+}: {
+  membershipId: string;
+  correct?: string;
+}) {
+  const { view, today } = useLibrary();
+  const [membership] = useState(() => view.tables.memberships.getRecord(membershipId));
+  const summary = useOpeningSummary(membership?.studentId ?? '');
+  if (membership && summary && isUnreleased(membership)) {
+    return <EditMembershipForm membership={membership} summary={summary} correct={correct} />;
+  }
+  return (
+    <UnavailableForm title={TITLE}>
+      {membership ? (
+        <NotFoundState
+          title="This membership is closed"
+          message={describeRejection({ code: 'membershipReleased' }, view, today)}
+        />
+      ) : (
+        <NotFoundState title="Membership not found" />
+      )}
+    </UnavailableForm>
+  );
+}

@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button, Footer, FormScreen, Header, useSnackbar } from '../../components';
+import { pickChangedFields, type Student } from '../../domain';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useLibrary } from '../../hooks/useLibrary';
+import { useCorrectedEntry } from '../../hooks/useSyncStatus';
+import { usePhotoForm } from '../photos/photoForms';
+import { buildFormHref } from './formRoutes';
+import {
+  createStudentSchema,
+  getStudentEntries,
+  studentValuesSchema,
+  type StudentValues,
+} from './formSchemas';
+import { CorrectionBanner, StudentNotFound } from './formStates';
+import { StudentSection } from './StudentSection';
+import { useFormSave } from './useFormSave';
+import { useOpeningSummary } from './useOpeningSummary';
+
+const TITLE = 'Edit student';
+
+function EditStudentForm({ student, correct }: { student: Student; correct?: string }) {
+  const { view, today } = useLibrary();
+  const showSnackbar = useSnackbar();
+  const href = buildFormHref(`/student/${student.id}/edit`, { correct });
+  const recoveredValues = usePhotoForm(href, studentValuesSchema);
+
+  const rejectedEntry = useCorrectedEntry(correct);
+  const entry = rejectedEntry?.entry;
+  const correctedChanges = entry?.type === 'editStudent' ? entry.input.changes : undefined;
+  const correctedEntry = correctedChanges && rejectedEntry;
+  const { saveForm, saveError } = useFormSave(correctedEntry);
+
+  const studentSchema = createStudentSchema(view, today, {
+    studentId: student.id,
+    isLeft: student.leftAt !== null,
+  });
+  const form = useForm<StudentValues>({
+    resolver: zodResolver(z.object({ student: studentSchema })),
+    defaultValues: recoveredValues ?? {
+      student: getStudentEntries({ ...student, ...correctedChanges }),
+    },
+  });
+  const leaveScreen = useDiscardGuard(form.formState.isDirty || recoveredValues !== null);
+
+  const handleSave = form.handleSubmit(async (values) => {
+    const changes = pickChangedFields(student, values.student);
+    if (Object.keys(changes).length > 0 || correctedEntry) {
+      const input = { studentId: student.id, changes };
+      if (!(await saveForm({ type: 'editStudent', input }))) return;
+      showSnackbar(`Details of ${values.student.name} saved`);
+    }
+    leaveScreen();
+  });
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        header={<Header title={TITLE} hasBackButton />}
+        footer={
+          <Footer error={saveError}>
+            <Button variant="accent" label="Save changes" onPress={handleSave} />
+          </Footer>
+        }
+      >
+        <CorrectionBanner correctedEntry={correctedEntry} />
+        <StudentSection href={href} />
+      </FormScreen>
+    </FormProvider>
+  );
+}
+
+export function EditStudentScreen({ studentId, correct }: { studentId: string; correct?: string }) {
+  const student = useOpeningSummary(studentId)?.student;
+  if (!student || student.isErased) return <StudentNotFound title={TITLE} />;
+  return <EditStudentForm student={student} correct={correct} />;
+}

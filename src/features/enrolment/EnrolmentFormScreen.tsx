@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { Banner, FormScreen, Header } from '../../components';
+import { useAccess } from '../../hooks/useLibrary';
+import type { RejectedEntry } from '../../sync';
+import { EnrolmentFooter } from './EnrolmentFooter';
+import { CorrectionBanner } from './formStates';
+import { MembershipSection } from './MembershipSection';
+import { PaymentSection } from './PaymentSection';
+import type { EnrolmentFormState } from './useEnrolmentForm';
+
+interface EnrolmentFormScreenProps {
+  title: string;
+  saveLabel: string;
+  state: EnrolmentFormState;
+  correctedEntry: RejectedEntry | undefined;
+  /** `false` for a form that issues no invoice. */
+  issuesInvoice?: boolean;
+  onSave: () => Promise<void>;
+  children: ReactNode;
+}
+
+export function EnrolmentFormScreen(props: EnrolmentFormScreenProps) {
+  const { title, saveLabel, state, correctedEntry, issuesInvoice = true, onSave, children } = props;
+  const hasFeeAccess = useAccess('fees');
+  const isBillingShown = issuesInvoice && hasFeeAccess && state.membership.plan !== null;
+  return (
+    <FormProvider {...state.form}>
+      <FormScreen
+        header={<Header title={title} hasBackButton />}
+        footer={
+          <EnrolmentFooter
+            label={saveLabel}
+            billing={isBillingShown ? state.billing : null}
+            error={state.saveError}
+            onSave={onSave}
+          />
+        }
+      >
+        <CorrectionBanner correctedEntry={correctedEntry} />
+        {children}
+      </FormScreen>
+    </FormProvider>
+  );
+}
+
+/** The membership and its payment. `children` go under the dates. */
+export function EnrolmentSections({
+  state,
+  children,
+}: {
+  state: EnrolmentFormState;
+  children?: ReactNode;
+}) {
+  const hasFeeAccess = useAccess('fees');
+  const { form, membership, billing, paidOn } = state;
+
+  function resetCharges() {
+    form.setValue('billing.feeText', null);
+    form.setValue('billing.registrationFeePaise', null);
+  }
+
+  const payment = hasFeeAccess ? (
+    <PaymentSection billing={billing} paidOn={paidOn} />
+  ) : (
+    <Banner message="The invoice will be issued unpaid, at the plan’s price. Someone who handles fees can collect it." />
+  );
+  return (
+    <>
+      <MembershipSection draft={membership} onPriceChange={resetCharges}>
+        {children}
+      </MembershipSection>
+      {membership.plan && payment}
+    </>
+  );
+}

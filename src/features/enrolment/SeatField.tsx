@@ -1,0 +1,53 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+
+import { Chip, ChipRow, FormField, SelectField } from '../../components';
+import { getShiftName, type MembershipDraft } from '../../domain';
+import { useLibrary } from '../../hooks/useLibrary';
+import type { EnrolmentValues } from './formSchemas';
+import { SeatPickerSheet } from './SeatPicker';
+import { describeFreeSeat } from './seatText';
+
+export function SeatField({ draft }: { draft: MembershipDraft }) {
+  const { view, today } = useLibrary();
+  const { control } = useFormContext<EnrolmentValues>();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { availability, seatId, seatOption, shiftId, errors } = draft;
+  const shiftText = shiftId === null ? '' : ` in ${getShiftName(view, shiftId)}`;
+  const suggestedSeat = view.tables.seats.getRecord(availability.suggestedSeatId);
+
+  return (
+    <FormField
+      control={control}
+      name="membership.seatId"
+      render={({ onChange }) => (
+        <>
+          <SelectField
+            label={`Seat · ${availability.freeCount} free${shiftText}`}
+            value={view.tables.seats.getRecord(seatId)?.label}
+            icon={LayoutGrid}
+            error={errors.seatId}
+            hint={seatOption ? describeFreeSeat(view, today, seatOption) : undefined}
+            onPress={() => setIsPickerOpen(true)}
+          />
+          {errors.seatId && suggestedSeat ? (
+            <ChipRow>
+              <Chip
+                label={`Use ${suggestedSeat.label} instead`}
+                onPress={() => onChange(suggestedSeat.id)}
+              />
+            </ChipRow>
+          ) : null}
+          <SeatPickerSheet
+            isOpen={isPickerOpen}
+            onClose={() => setIsPickerOpen(false)}
+            request={draft.seatRequest}
+            selectedSeatId={seatId}
+            onSelect={onChange}
+          />
+        </>
+      )}
+    />
+  );
+}

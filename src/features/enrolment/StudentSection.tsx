@@ -1,0 +1,115 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, FormField, FormTextField, type TextFieldProps } from '../../components';
+import { parseMobile } from '../../domain';
+import { spacing } from '../../theme';
+import { PhotoButton } from '../photos/PhotoButton';
+import type { StudentValues } from './formSchemas';
+
+// Autofill would offer the details of the phone's owner, not the student's.
+const mobileInputProps = { inputMode: 'tel', autoComplete: 'off' } as const;
+
+/** Reports a duplicate as soon as the number is whole. */
+export function MobileField({ returnKeyType }: Pick<TextFieldProps, 'returnKeyType'>) {
+  const { control, trigger, getFieldState } = useFormContext<StudentValues>();
+
+  function validateMobile(text: string) {
+    if (parseMobile(text) || getFieldState('student.mobile').invalid) trigger('student.mobile');
+  }
+
+  return (
+    <FormTextField
+      {...mobileInputProps}
+      control={control}
+      name="student.mobile"
+      label="Mobile"
+      returnKeyType={returnKeyType}
+      onChangeText={validateMobile}
+    />
+  );
+}
+
+interface StudentSectionProps {
+  /** The form's own route, which is reopened after an interrupted photo pick. */
+  href: string;
+  isNewStudent?: boolean;
+  /** Shown under the mobile number. */
+  children?: ReactNode;
+}
+
+export function StudentSection({ href, isNewStudent = false, children }: StudentSectionProps) {
+  const { control, getValues } = useFormContext<StudentValues>();
+  const [initialStudent] = useState(() => ({ ...getValues('student') }));
+  const [areDetailsOpen, setAreDetailsOpen] = useState(
+    !isNewStudent || initialStudent.altMobile !== '' || initialStudent.address !== '',
+  );
+
+  return (
+    <>
+      <View style={styles.identityRow}>
+        <View style={styles.photo}>
+          <FormField
+            control={control}
+            name="student.photoPath"
+            render={({ value, onChange }) => (
+              <PhotoButton
+                photoPath={value}
+                onChange={onChange}
+                getForm={() => ({ href, values: getValues() })}
+              />
+            )}
+          />
+        </View>
+        <View style={styles.identityFields}>
+          <FormTextField
+            control={control}
+            name="student.name"
+            label="Name"
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            autoFocus={initialStudent.name === ''}
+          />
+          <MobileField returnKeyType={areDetailsOpen ? undefined : 'done'} />
+        </View>
+      </View>
+      {children}
+      {areDetailsOpen ? (
+        <>
+          <FormTextField
+            {...mobileInputProps}
+            control={control}
+            name="student.altMobile"
+            label="Alternate mobile (optional)"
+          />
+          <FormTextField
+            control={control}
+            name="student.address"
+            label="Address (optional)"
+            autoComplete="off"
+            multiline
+          />
+        </>
+      ) : (
+        <Button
+          variant="text"
+          compact
+          icon={Plus}
+          label="Alternate mobile and address"
+          onPress={() => setAreDetailsOpen(true)}
+          style={styles.detailsButton}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  identityRow: { flexDirection: 'row', gap: spacing.md },
+  photo: { paddingTop: spacing.xl },
+  identityFields: { flex: 1, gap: spacing.sm },
+  detailsButton: { alignSelf: 'flex-start', marginVertical: -spacing.md },
+});

@@ -1,0 +1,157 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import {
+  calculateBillingDraft,
+  DEFAULT_BILLING_ENTRIES,
+  getMembershipDraft,
+  restoreBillingEntries,
+  restoreMembershipChoices,
+  type Enrolment,
+  type LibraryView,
+  type MembershipChoices,
+  type MembershipDraftRequest,
+  type MembershipFields,
+} from '../../domain';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { useServices } from '../../hooks/useServices';
+import type { RejectedEntry } from '../../sync';
+import { createStudentSchema, enrolmentValuesSchema, type EnrolmentValues } from './formSchemas';
+import { useFormSave } from './useFormSave';
+
+interface EnrolmentFormOptions extends Omit<MembershipDraftRequest, 'choices'> {
+  /** Called once, when the form opens. */
+  getInitialValues: () => EnrolmentValues;
+  correctedEntry: RejectedEntry | undefined;
+  /** Only a first admission has a registration fee. */
+  isFirstAdmission?: boolean;
+  /** `false` when the form bills nothing, so that its amounts cannot block the save. */
+  hasBilling?: boolean;
+  /** The initial values hold input that is stored nowhere else. */
+  hasUnsavedValues?: boolean;
+}
+
+const MEMBERSHIP_FIELD_NAMES = ['planId', 'shiftId', 'seatId', 'endDate'] as const;
+const BILLING_FIELD_NAMES = ['feeText', 'discountText', 'paidText'] as const;
+
+export function getCorrectedEnrolment(correctedEntry?: RejectedEntry): Enrolment | undefined {
+  const input = correctedEntry?.entry.input;
+  return input && 'invoice' in input ? input : undefined;
+}
+
+/** The values of `correctedEntry`, or else `defaultChoices` at the plan's price. */
+export function getEnrolmentValues(
+  view: LibraryView,
+  correctedEntry: RejectedEntry | undefined,
+  defaultChoices: MembershipChoices,
+): EnrolmentValues {
+  const enrolment = getCorrectedEnrolment(correctedEntry);
+  if (!enrolment) return { membership: defaultChoices, billing: DEFAULT_BILLING_ENTRIES };
+  return {
+    membership: restoreMembershipChoices(view, enrolment.membership),
+    billing: restoreBillingEntries(view, enrolment),
+  };
+}
+
+/** A correction keeps the ids of its entry, so that no record can be saved twice. */
+function useRecordIds(correctedEntry: RejectedEntry | undefined) {
+  const { generateId } = useServices();
+  const [recordIds] = useState(() => {
+    const input = correctedEntry?.entry.input;
+    const enrolment = getCorrectedEnrolment(correctedEntry);
+    return {
+      membershipId: input && 'membership' in input ? input.membership.id : generateId(),
+      invoiceId: enrolment?.invoice.id ?? generateId(),
+      paymentId: enrolment?.payment?.id ?? generateId(),
+    };
+  });
+  return recordIds;
+}
+
+/** The state that admission, renewal, rejoin and the membership editor share. */
+export function useEnrolmentForm(options: EnrolmentFormOptions) {
+  const { studentId, previous, seatAssignedOn, isReleased, correctedEntry } = options;
+  const { isFirstAdmission = false, hasBilling = true, hasUnsavedValues = false } = options;
+  const { view, today } = useLibrary();
+  const hasFeeAccess = useAccess('fees');
+  const recordIds = useRecordIds(correctedEntry);
+  const [defaultValues] = useState(options.getInitialValues);
+
+  const resolver = useMemo(() => {
+    const student = createStudentSchema(view, today, { studentId, isLeft: isReleased }).optional();
+    return zodResolver(enrolmentValuesSchema.extend({ student }));
+  }, [view, today, studentId, isReleased]);
+  const form = useForm<EnrolmentValues>({ resolver, defaultValues });
+  const leaveScreen = useDiscardGuard(form.formState.isDirty || hasUnsavedValues);
+  const { saveForm, saveError } = useFormSave(correctedEntry);
+
+  const choices = useWatch({ control: form.control, name: 'membership' });
+  const draftRequest = useMemo(
+    () => ({ studentId, choices, previous, seatAssignedOn, isReleased }),
+    [studentId, choices, previous, seatAssignedOn, isReleased],
+  );
+  const membership = useLibraryQuery(getMembershipDraft, draftRequest);
+
+  const entries = useWatch({ control: form.control, name: 'billing' });
+  const billing = calculateBillingDraft(hasFeeAccess ? entries : DEFAULT_BILLING_ENTRIES, {
+    feePaise: membership.pricePaise ?? 0,
+    registrationFeePaise: isFirstAdmission ? (membership.plan?.registrationFeePaise ?? 0) : 0,
+  });
+
+  const correctedPayment = getCorrectedEnrolment(correctedEntry)?.payment ?? null;
+  // Only a phone whose clock was ahead has a date after today.
+  const paidOn =
+    correctedPayment && correctedPayment.paidOn < today ? correctedPayment.paidOn : today;
+
+  function buildPayment(): Enrolment['payment'] {
+    // A member who has lost `fees` gets a refusal, and the entry keeps its money.
+    if (!hasFeeAccess) return correctedPayment;
+    if (billing.paidPaise === 0) return null;
+    const { paidPaise: amountPaise, mode } = billing;
+    return {
+      id: recordIds.paymentId,
+      amountPaise,
+      mode,
+      paidOn,
+      note: correctedPayment?.note ?? '',
+    };
+  }
+
+  function buildEnrolment(fields: MembershipFields): Enrolment {
+    const { feePaise, registrationFeePaise, discountPaise } = billing;
+    return {
+      membership: { id: recordIds.membershipId, ...fields },
+      invoice: { id: recordIds.invoiceId, feePaise, registrationFeePaise, discountPaise },
+      payment: buildPayment(),
+    };
+  }
+
+  /** Calls `onValid`, or scrolls to the first field with an error. */
+  function submitForm(
+    onValid: (fields: MembershipFields, values: EnrolmentValues) => Promise<void>,
+  ) {
+    return form.handleSubmit(async (values) => {
+      const membershipFieldName = MEMBERSHIP_FIELD_NAMES.find((name) => membership.errors[name]);
+      const billingFieldName = BILLING_FIELD_NAMES.find((name) => billing.errors[name]);
+      if (membershipFieldName) form.setFocus(`membership.${membershipFieldName}`);
+      else if (billingFieldName && hasBilling) form.setFocus(`billing.${billingFieldName}`);
+      else if (membership.fields) await onValid(membership.fields, values);
+    })();
+  }
+
+  return {
+    form,
+    membership,
+    billing,
+    paidOn,
+    saveError,
+    buildEnrolment,
+    submitForm,
+    saveForm,
+    leaveScreen,
+  };
+}
+
+export type EnrolmentFormState = ReturnType<typeof useEnrolmentForm>;

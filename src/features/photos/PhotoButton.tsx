@@ -1,0 +1,112 @@
+import { Image } from 'expo-image';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { ActionSheet, Icon, Pressable } from '../../components';
+import { useServices } from '../../hooks/useServices';
+import type { PhotoSource } from '../../services/interfaces';
+import { createThemedStyles } from '../../theme';
+import type { SuspendedForm } from './photoForms';
+import { usePhotoPicker } from './usePhotoPicker';
+
+interface PhotoButtonProps {
+  photoPath: string | null;
+  onChange: (photoPath: string | null) => void;
+  /** The form to reopen if the app is ended during the pick. That form calls `usePhotoForm`. */
+  getForm: () => SuspendedForm;
+}
+
+const PHOTO_SIZE = 72;
+const BADGE_SIZE = 26;
+
+export function PhotoButton({ photoPath, onChange, getForm }: PhotoButtonProps) {
+  const styles = useStyles();
+  const { photos } = useServices();
+  const pickPhoto = usePhotoPicker();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
+  const photoUri = useMemo(() => photoPath && photos.getPhotoUri(photoPath), [photos, photoPath]);
+
+  async function replacePhoto(source: PhotoSource) {
+    setIsPicking(true);
+    const pickedPath = await pickPhoto(source, getForm());
+    setIsPicking(false);
+    if (pickedPath) onChange(pickedPath);
+  }
+
+  const isOnAnotherPhone = photoPath !== null && !photoUri;
+  return (
+    <>
+      <Pressable
+        aria-label={photoPath ? 'Change photo' : 'Add photo'}
+        disabled={isPicking}
+        onPress={() => setIsSheetOpen(true)}
+      >
+        <View style={styles.circle}>
+          {isPicking ? (
+            <ActivityIndicator aria-hidden />
+          ) : (
+            <Icon icon={Camera} tone="secondary" size={24} />
+          )}
+          {photoUri && !isPicking ? (
+            <Image source={{ uri: photoUri }} alt="" style={StyleSheet.absoluteFill} />
+          ) : null}
+        </View>
+        {photoUri ? (
+          <View style={styles.badge}>
+            <Icon icon={Camera} tone="onPrimary" size={14} />
+          </View>
+        ) : null}
+      </Pressable>
+      <ActionSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title="Student photo"
+        subtitle={
+          isOnAnotherPhone
+            ? 'The photo is on another phone. A new one replaces it.'
+            : 'The photo stays on this phone.'
+        }
+        actions={[
+          { label: 'Take a photo', icon: Camera, onPress: () => replacePhoto('camera') },
+          { label: 'Choose from gallery', icon: Images, onPress: () => replacePhoto('gallery') },
+          photoPath !== null && {
+            label: 'Remove photo',
+            icon: Trash,
+            destructive: true,
+            onPress: () => onChange(null),
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  circle: {
+    width: PHOTO_SIZE,
+    height: PHOTO_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: PHOTO_SIZE / 2,
+    backgroundColor: colors.surfaceVariant,
+  },
+  badge: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: BADGE_SIZE / 2,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.primary,
+  },
+}));

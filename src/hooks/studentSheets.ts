@@ -23,7 +23,7 @@ interface StudentSheetsState {
 }
 
 /**
- * The sheets that any screen, row or snackbar can open. The library's layout renders them, so they
+ * The sheets that any screen, row or snackbar can open. The root navigator renders them, so they
  * outlive the screen that asked.
  */
 export const useStudentSheets = create<StudentSheetsState>(() => ({

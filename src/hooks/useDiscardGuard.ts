@@ -16,7 +16,8 @@ export function useDiscardGuard(isDirty: boolean): (navigate?: () => void) => vo
 
   usePreventRemove(isDirty, async ({ data }) => {
     if (isLeaveAllowedRef.current || (await requestConfirmation(DISCARD_CONFIRMATION))) {
-      navigation.dispatch(data.action);
+      // `dispatch` would name this route as the source, which a parent navigator cannot find.
+      navigation.dispatch({ source: undefined, ...data.action });
     }
   });
 

@@ -10,6 +10,7 @@ function getOpenQueue({ queues, openLibrary }: SyncState): QueueState | undefine
 
 export interface SyncStatus {
   isOnline: boolean;
+  isLoaded: boolean;
   pendingCount: number;
   rejectedCount: number;
   isFailing: boolean;
@@ -24,6 +25,7 @@ export function useSyncStatus(): SyncStatus {
       const queue = getOpenQueue(state);
       return {
         isOnline: state.isOnline,
+        isLoaded: Boolean(state.openLibrary?.view),
         pendingCount: queue?.pendingEntries.length ?? 0,
         rejectedCount: queue?.rejectedEntries.length ?? 0,
         isFailing: queue?.sendStatus === 'failing' || state.openLibrary?.isFetchFailing === true,

@@ -60,11 +60,7 @@ export function Figure({
     );
   }
   return (
-    <Pressable
-      aria-label={ariaLabel}
-      onPress={() => onPress()}
-      style={[styles.figure, styles.target, style]}
-    >
+    <Pressable onPress={() => onPress()} style={[styles.figure, styles.target, style]}>
       {content}
     </Pressable>
   );

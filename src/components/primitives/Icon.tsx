@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { toneTokens, useColors, type Tone } from '../../theme';
 
@@ -8,6 +9,7 @@ export type IconComponent = ComponentType<{
   color?: string;
   strokeWidth?: number;
   'aria-hidden'?: boolean;
+  style?: StyleProp<ViewStyle>;
 }>;
 
 interface IconProps {
@@ -18,5 +20,15 @@ interface IconProps {
 
 export function Icon({ icon: Glyph, tone = 'default', size = 20 }: IconProps) {
   const colors = useColors();
-  return <Glyph aria-hidden size={size} color={colors[toneTokens[tone]]} strokeWidth={1.9} />;
+  return (
+    <Glyph
+      aria-hidden
+      size={size}
+      color={colors[toneTokens[tone]]}
+      strokeWidth={1.9}
+      style={styles.icon}
+    />
+  );
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

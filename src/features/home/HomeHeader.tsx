@@ -59,7 +59,7 @@ export function HomeHeader() {
               variant={canAdmit ? 'onHeader' : 'accent'}
               icon={IndianRupee}
               label="Collect Fee"
-              onPress={() => router.navigate('/fees')}
+              onPress={() => router.navigate('/fees?status=all')}
             />
           )}
         </Columns>

@@ -37,7 +37,6 @@ function LibraryRow({ member }: { member: Member }) {
   const isOpen = useAccountState((state) => state.libraryId === member.libraryId);
   return (
     <ListRow
-      aria-label={member.libraryName}
       leading={<Avatar id={member.libraryId} name={member.libraryName} />}
       title={member.libraryName}
       titleVariant="rowTitle"

@@ -4,6 +4,7 @@ import { createStore, useStore } from 'zustand';
 
 import { useSession } from '../../hooks/useSession';
 import type { AccountState } from '../../session';
+import { OpenLibraryHost } from './OpenLibraryHost';
 import { useStackOptions } from './useStackOptions';
 
 const signedOutAccount = createStore<AccountState>(() => ({
@@ -24,16 +25,19 @@ export function RootNavigator() {
   }, [libraryId]);
 
   return (
-    <Stack screenOptions={useStackOptions()}>
-      <Stack.Protected guard={libraryId !== null}>
-        <Stack.Screen name="(library)" />
-      </Stack.Protected>
-      <Stack.Protected guard={account !== null}>
-        <Stack.Screen name="(account)" />
-      </Stack.Protected>
-      <Stack.Protected guard={account === null}>
-        <Stack.Screen name="(auth)" />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <Stack screenOptions={useStackOptions()}>
+        <Stack.Protected guard={libraryId !== null}>
+          <Stack.Screen name="(library)" />
+        </Stack.Protected>
+        <Stack.Protected guard={account !== null}>
+          <Stack.Screen name="(account)" />
+        </Stack.Protected>
+        <Stack.Protected guard={account === null}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+      {libraryId !== null && <OpenLibraryHost key={libraryId} />}
+    </>
   );
 }

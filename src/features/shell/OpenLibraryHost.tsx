@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { closeStudentSheets } from '../../hooks/studentSheets';
+import { useAccount, useSyncState } from '../../hooks/useSession';
+import { CollectSheet } from '../fees/CollectSheet';
+import { ContactSheet } from '../messages/ContactSheet';
+import { PhotoCleanup } from '../photos/PhotoCleanup';
+
+/** The sheets and background work of the open library, whichever screen is showing. */
+export function OpenLibraryHost() {
+  const { sync } = useAccount();
+  const isReady = useSyncState((state) => state.openLibrary?.status === 'ready');
+
+  useEffect(() => closeStudentSheets, []);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') sync.syncNow();
+    });
+    return () => subscription.remove();
+  }, [sync]);
+
+  return (
+    <>
+      {isReady && <CollectSheet />}
+      {isReady && <ContactSheet />}
+      <PhotoCleanup />
+    </>
+  );
+}

@@ -117,14 +117,7 @@ export function PlanChoice({ draft, onChange }: PlanChoiceProps) {
         value={draft.plan?.id}
         onChange={onChange}
       />
-      <PlanSheet
-        isOpen={openSheet === 'create'}
-        onClose={closeSheet}
-        onSaved={(planId) => {
-          closeSheet();
-          onChange(planId);
-        }}
-      />
+      <PlanSheet isOpen={openSheet === 'create'} onClose={closeSheet} onSaved={onChange} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Pressable, Text } from '../../components';
 import { formatDate, type LibraryView, type LocalDate, type SeatOption } from '../../domain';
 import { createThemedStyles, spacing } from '../../theme';
-import { describeFreeSeat, getHolderName } from './seatText';
+import { getHolderName } from './seatText';
 
 interface SeatOptionTileProps {
   option: SeatOption;
@@ -19,6 +19,7 @@ interface SeatOptionTileProps {
 export const SEAT_TILE_GAP = spacing.sm;
 
 const LONG_LABEL_LENGTH = 5;
+const FREE_CAPTION = 'Free';
 
 function getFirstName(name: string): string {
   return name.split(' ')[0] ?? name;
@@ -32,14 +33,14 @@ function getCaption({ option, view, today, startDate }: SeatOptionTileProps): st
     return getFirstName(getHolderName(view, conflict));
   }
   if (recentHolder) return `Was ${getFirstName(getHolderName(view, recentHolder))}’s`;
-  return laterBooking ? `Booked ${formatDate(laterBooking.startDate, today)}` : 'Free';
+  return laterBooking ? `Booked ${formatDate(laterBooking.startDate, today)}` : FREE_CAPTION;
 }
 
-function getSpokenLabel({ option, view, today }: SeatOptionTileProps): string {
-  const { seat, conflict } = option;
-  if (conflict) return `${seat.label}, taken by ${getHolderName(view, conflict)}`;
-  const note = describeFreeSeat(view, today, option);
-  return note ? `${seat.label}, free. ${note}` : `${seat.label}, free`;
+/** Starts with the visible text, which voice control matches. */
+function getSpokenLabel({ seat, conflict }: SeatOption, caption: string): string {
+  const statusText = conflict ? 'taken' : 'free';
+  if (caption === FREE_CAPTION) return `${seat.label}, ${statusText}`;
+  return `${seat.label}, ${caption}, ${statusText}`;
 }
 
 const textTones = {
@@ -61,12 +62,13 @@ export const SeatOptionTile = memo(function SeatOptionTile(props: SeatOptionTile
   const appearance = getAppearance(props);
   const tone = textTones[appearance];
   const { label } = option.seat;
+  const caption = getCaption(props);
   return (
     <View style={styles.cell}>
       <Pressable
         role="radio"
         aria-checked={isSelected}
-        aria-label={getSpokenLabel(props)}
+        aria-label={getSpokenLabel(option, caption)}
         onPress={() => onPress(option)}
         style={[styles.tile, styles[appearance]]}
       >
@@ -78,7 +80,7 @@ export const SeatOptionTile = memo(function SeatOptionTile(props: SeatOptionTile
           {label}
         </Text>
         <Text variant="caption" tone={tone} numberOfLines={2}>
-          {getCaption(props)}
+          {caption}
         </Text>
       </Pressable>
     </View>

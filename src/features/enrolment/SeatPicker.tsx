@@ -27,7 +27,7 @@ import { describeSeatConflict } from './seatText';
 const MIN_CELL_WIDTH = 84;
 
 /** A stable request object, so that the query runs only when one of its values changes. */
-export function useSeatAvailability({ studentId, shiftId, startDate, endDate }: SeatRequest) {
+function useSeatAvailability({ studentId, shiftId, startDate, endDate }: SeatRequest) {
   const request = useMemo(
     () => ({ studentId, shiftId, startDate, endDate }),
     [studentId, shiftId, startDate, endDate],

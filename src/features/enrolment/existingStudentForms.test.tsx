@@ -1,0 +1,135 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildDeparture, buildPlan } from '../../../test/support/mutationBuilders';
+import { renderApp, seedTestLibrary, type TestLibrary } from '../../../test/support/renderApp';
+import { fillField, pressControl } from '../../../test/support/screenActions';
+
+function waitForRecord(
+  library: TestLibrary,
+  collectionName: 'students' | 'memberships' | 'invoices',
+  expectedFields: object,
+) {
+  return waitFor(async () =>
+    expect(await library.listRecords(collectionName)).toContainEqual(
+      expect.objectContaining(expectedFields),
+    ),
+  );
+}
+
+describe('Renew', () => {
+  it('bills the next period in full, without a registration fee', async () => {
+    const library = await seedTestLibrary({ plan: { registrationFeePaise: 100_00 } });
+    const { studentId } = await library.admitStudent({ seatLabel: 'S3', startDate: '2026-12-15' });
+    await renderApp(`/student/${studentId}/renew`, { library });
+
+    await pressControl('Full ₹800');
+    await pressControl('Save renewal');
+
+    await waitForRecord(library, 'invoices', {
+      seatLabel: 'S3',
+      startDate: '2027-01-14',
+      endDate: '2027-02-12',
+      amountPaise: 800_00,
+      paidPaise: 800_00,
+    });
+  });
+
+  it('continues an expired membership from its end date in one tap', async () => {
+    const library = await seedTestLibrary();
+    const { studentId } = await library.admitStudent({ startDate: '2026-12-05' });
+    await renderApp(`/student/${studentId}/renew`, { library });
+
+    await pressControl('Continue from 4 Jan', 'radio');
+    await pressControl('Save renewal');
+
+    await waitForRecord(library, 'memberships', { startDate: '2027-01-04', endDate: '2027-02-02' });
+  });
+});
+
+describe('Rejoin', () => {
+  async function seedLeftStudent() {
+    const library = await seedTestLibrary();
+    const { studentId } = await library.admitStudent({
+      mobile: '9123400001',
+      startDate: '2027-01-01',
+      paidPaise: 800_00,
+    });
+    await library.runMutations([buildDeparture(studentId)]);
+    return { library, studentId };
+  }
+
+  it('resumes the paid days without an invoice', async () => {
+    const { library, studentId } = await seedLeftStudent();
+    await renderApp(`/student/${studentId}/rejoin`, { library });
+
+    await pressControl('Resume membership');
+
+    await waitForRecord(library, 'memberships', {
+      startDate: '2027-01-10',
+      endDate: '2027-01-30',
+      releasedOn: null,
+    });
+    expect(await library.listRecords('invoices')).toHaveLength(1);
+  });
+
+  it('asks for another mobile number and seat when both have been taken', async () => {
+    const { library, studentId } = await seedLeftStudent();
+    await library.admitStudent({ name: 'Meera', mobile: '9123400001' });
+    await renderApp(`/student/${studentId}/rejoin`, { library });
+    expect(await screen.findByText('This mobile number belongs to Meera.')).toBeOnTheScreen();
+
+    await fillField('Mobile', '9123400002');
+    await pressControl('New membership', 'radio');
+    await pressControl('Use S2 instead');
+    await pressControl('Save rejoin');
+
+    await waitForRecord(library, 'students', { id: studentId, mobile: '9123400002', leftAt: null });
+    await waitForRecord(library, 'invoices', { studentId, seatLabel: 'S2', endDate: '2027-02-08' });
+  });
+});
+
+describe('Edit membership', () => {
+  async function renderPlanChange() {
+    const quarterlyPlan = buildPlan({ name: 'Quarterly', unitCount: 90, pricePaise: 2_100_00 });
+    const library = await seedTestLibrary({ mutations: [quarterlyPlan] });
+    const { membershipId } = await library.admitStudent();
+    await renderApp(`/membership/${membershipId}`, { library });
+    await pressControl('Quarterly · ₹2,100', 'radio');
+    return library;
+  }
+
+  it('moves the period with the plan and keeps the amount', async () => {
+    const library = await renderPlanChange();
+
+    await pressControl('Save changes');
+
+    await waitForRecord(library, 'invoices', { endDate: '2027-04-09', amountPaise: 800_00 });
+  });
+
+  it("takes the new plan's price when the user asks", async () => {
+    const library = await renderPlanChange();
+
+    await pressControl('Use this price');
+    await pressControl('Save changes');
+
+    await waitForRecord(library, 'invoices', { planName: 'Quarterly', amountPaise: 2_100_00 });
+  });
+});
+
+describe('Edit student', () => {
+  it('keeps a field that another phone changed meanwhile', async () => {
+    const library = await seedTestLibrary();
+    const { studentId } = await library.admitStudent();
+    await renderApp(`/student/${studentId}/edit`, { library });
+    await fillField('Name', 'Anjali Mishra');
+    await act(() =>
+      library.runMutations([
+        { type: 'editStudent', input: { studentId, changes: { address: '4 Mall Road' } } },
+      ]),
+    );
+
+    await pressControl('Save changes');
+
+    await waitForRecord(library, 'students', { name: 'Anjali Mishra', address: '4 Mall Road' });
+  });
+});

@@ -53,3 +53,6 @@ export * from './queries/collectTarget';
 export * from './queries/feeHistory';
 export * from './queries/receipt';
 export * from './queries/planCatalogue';
+export * from './seatRange';
+export * from './queries/seatRows';
+export * from './queries/seatDetail';

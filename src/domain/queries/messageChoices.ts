@@ -27,7 +27,8 @@ export interface FilledMessage {
   text: string;
 }
 
-export type UnavailableReason = TemplatePlaceholder | 'nothingDue' | 'unknownPlaceholder';
+export type UnavailableReason =
+  TemplatePlaceholder | 'nothingDue' | 'notEnded' | 'alreadyEnded' | 'unknownPlaceholder';
 
 export interface MessageChoices {
   /** The best fit first. */
@@ -87,10 +88,13 @@ function getTemplateValues(
 function findUnavailableReason(
   { body, purpose }: Template,
   values: TemplateValues,
-  duePaise: number,
+  { status, duePaise }: StudentSummary,
 ): UnavailableReason | undefined {
   if (purpose === 'feeDue' && values.due === undefined) return 'due';
   if (purpose === 'feeDue' && duePaise === 0) return 'nothingDue';
+  const hasEnded = status === 'expired' || status === 'left';
+  if (purpose === 'expiring' && hasEnded) return 'alreadyEnded';
+  if (purpose === 'expired' && !hasEnded) return 'notEnded';
   if (listUnknownPlaceholders(body).length > 0) return 'unknownPlaceholder';
   return TEMPLATE_PLACEHOLDERS.find(
     (placeholder) => values[placeholder] === undefined && hasPlaceholder(body, placeholder),
@@ -107,7 +111,7 @@ export function getMessageChoices(
   if (!summary) return choices;
   const values = getTemplateValues(summary, view.library, request.canSeeDues);
   for (const template of sortTemplates(view, rankPurposes(summary, today, request))) {
-    const reason = findUnavailableReason(template, values, summary.duePaise);
+    const reason = findUnavailableReason(template, values, summary);
     if (reason) choices.unavailableTemplates.push({ template, reason });
     else choices.messages.push({ template, text: renderTemplate(template.body, values) });
   }

@@ -34,6 +34,8 @@ const UNAVAILABLE_REASON_TEXTS: Record<UnavailableReason, string> = {
   library: 'Needs the library’s name',
   upi: 'Needs the library’s UPI id',
   nothingDue: 'Nothing is due',
+  notEnded: 'Has not ended',
+  alreadyEnded: 'Has already ended',
   unknownPlaceholder: 'Has an unknown placeholder',
 };
 

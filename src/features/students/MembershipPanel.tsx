@@ -50,7 +50,7 @@ export function MembershipPanel({ detail: { summary, shiftName }, today }: Membe
       <View style={styles.seatRow}>
         <Text variant="heading">{seatLabel}</Text>
         <Text variant="rowTitle" style={styles.plan}>
-          {joinDetails([planName, shiftName])}
+          {joinDetails([shiftName, planName])}
         </Text>
       </View>
       <Bar

@@ -8,10 +8,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Columns, Header, IconButton, StudentAvatar, Text } from '../../components';
 import { formatFullDate, formatMobile, type Student } from '../../domain';
 import { openContactSheet } from '../../hooks/studentSheets';
-import { spacing } from '../../theme';
+import { spacing, type TextVariant } from '../../theme';
 import { joinDetails } from './studentStatusText';
 
-const LONG_NAME_LENGTH = 22;
+function getNameVariant(name: string): TextVariant {
+  if (name.length > 40) return 'rowTitle';
+  return name.length > 20 ? 'subheading' : 'heading';
+}
 
 interface StudentHeaderProps {
   student: Student;
@@ -42,12 +45,7 @@ export function StudentHeader({ student, canEdit, onMenuPress }: StudentHeaderPr
       <View style={styles.profile}>
         <StudentAvatar student={student} size={64} />
         <View style={styles.texts}>
-          <Text
-            role="heading"
-            variant={name.length > LONG_NAME_LENGTH ? 'subheading' : 'heading'}
-            tone="onHeader"
-            numberOfLines={3}
-          >
+          <Text role="heading" variant={getNameVariant(name)} tone="onHeader">
             {name}
           </Text>
           <Text variant="secondary" tone="onHeaderSecondary" selectable>

@@ -9,12 +9,14 @@ import { describeEndDate, joinDetails, STATUS_TEXT_TONES } from './studentStatus
 
 interface StudentRowProps {
   summary: StudentSummary;
+  shiftName?: string;
   today: LocalDate;
   canSeeDues: boolean;
 }
 
 export const StudentRow = memo(function StudentRow({
   summary,
+  shiftName,
   today,
   canSeeDues,
 }: StudentRowProps) {
@@ -23,7 +25,7 @@ export const StudentRow = memo(function StudentRow({
     <ListRow
       title={student.name}
       titleVariant="rowTitle"
-      subtitle={joinDetails([seatLabel, planName])}
+      subtitle={joinDetails([seatLabel, shiftName, planName])}
       leading={<StudentAvatar student={student} />}
       actions={<ContactButtons student={student} />}
       onPress={() => router.push(`/student/${student.id}`)}

@@ -48,6 +48,7 @@ export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScr
   const { summaries, matchCounts } = useLibraryQuery(searchStudents, search);
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const listRef = useRef<FlashListRef<StudentSummary>>(null);
+  const shifts = view.tables.shifts.listAll();
   const hasStudents = view.tables.students.recordCount > 0;
   const isFiltered = searchText.trim() !== '' || hasDuesOnly;
 
@@ -57,9 +58,14 @@ export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScr
 
   const renderRow = useCallback(
     ({ item }: { item: StudentSummary }) => (
-      <StudentRow summary={item} today={today} canSeeDues={canSeeDues} />
+      <StudentRow
+        summary={item}
+        shiftName={shifts.find(({ id }) => id === item.currentMembership?.shiftId)?.name}
+        today={today}
+        canSeeDues={canSeeDues}
+      />
     ),
-    [today, canSeeDues],
+    [shifts, today, canSeeDues],
   );
 
   const otherTabMatches = (
@@ -163,6 +169,7 @@ interface FilterChipsProps {
 /** Shows each setting that differs from its default, and removes it on a tap. */
 function FilterChips({ search: { sort, hasDuesOnly }, onChange }: FilterChipsProps) {
   if (sort === 'endDate' && !hasDuesOnly) return null;
+  const sortLabel = `Sorted by ${SORT_LABELS[sort].toLowerCase()}`;
   return (
     <View style={styles.chips}>
       <ChipRow>
@@ -170,15 +177,15 @@ function FilterChips({ search: { sort, hasDuesOnly }, onChange }: FilterChipsPro
           <Chip
             isSelected
             label="Has dues"
-            aria-label="Remove the Has dues filter"
+            aria-label="Has dues, remove"
             trailingIcon={X}
             onPress={() => onChange({ hasDuesOnly: false })}
           />
         )}
         {sort !== 'endDate' && (
           <Chip
-            label={`Sorted by ${SORT_LABELS[sort].toLowerCase()}`}
-            aria-label={`Stop sorting by ${SORT_LABELS[sort].toLowerCase()}`}
+            label={sortLabel}
+            aria-label={`${sortLabel}, remove`}
             trailingIcon={X}
             onPress={() => onChange({ sort: 'endDate' })}
           />

@@ -1,0 +1,129 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Asha's membership ends today and Bala's in three days. */
+async function seedExpiringStudents() {
+  const library = await seedTestLibrary();
+  const admission = { startDate: '2026-12-12', paidPaise: 800_00, paidOn: '2026-12-12' };
+  const asha = await library.admitStudent({ ...admission, name: 'Asha', mobile: '9123400001' });
+  const bala = await library.admitStudent({
+    ...admission,
+    name: 'Bala',
+    mobile: '9123400002',
+    seatLabel: 'S2',
+    endDate: '2027-01-13',
+  });
+  return { library, ashaId: asha.studentId, balaId: bala.studentId };
+}
+
+const appStateListeners = new Set<(appState: 'active') => void>();
+
+beforeEach(() => {
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_eventName, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+function returnToApp() {
+  return act(async () => [...appStateListeners].forEach((listener) => listener('active')));
+}
+
+test('a renewal with full payment takes three taps from Home', async () => {
+  const { library, ashaId } = await seedExpiringStudents();
+  await renderApp('/', { library });
+
+  const tappedLabels = ['Renew Asha', 'Full ₹800', 'Save renewal'];
+  for (const label of tappedLabels) await pressButton(label);
+
+  await waitFor(async () =>
+    expect(await library.listRecords('invoices')).toContainEqual(
+      expect.objectContaining({
+        studentId: ashaId,
+        startDate: '2027-01-11',
+        amountPaise: 800_00,
+        paidPaise: 800_00,
+      }),
+    ),
+  );
+});
+
+test('Remind all moves to the next student on return, with the chosen template', async () => {
+  const { library } = await seedExpiringStudents();
+  const { services } = await renderApp('/follow-up', { library });
+  await pressButton('Remind all (2)');
+  await pressButton('Start with 2');
+  await userEvent.press(await screen.findByRole('radio', { name: 'Expiring soon (Hindi)' }));
+  await pressButton('Open WhatsApp');
+  expect(screen.getByText('1 of 2 · Ending today')).toBeOnTheScreen();
+
+  await returnToApp();
+  await pressButton('Open WhatsApp');
+  await returnToApp();
+
+  expect(services.links.openedUrls.map(decodeURIComponent)).toEqual([
+    expect.stringContaining('whatsapp://send?phone=919123400001&text=नमस्ते Asha'),
+    expect.stringContaining('whatsapp://send?phone=919123400002&text=नमस्ते Bala'),
+  ]);
+  expect(screen.getByText(/^WhatsApp was opened for 2 students/)).toBeOnTheScreen();
+});
+
+test('an opened reminder is recorded with its date and member, and a skipped one is not', async () => {
+  const { library } = await seedExpiringStudents();
+  await renderApp('/follow-up', { library });
+  await pressButton('Remind all (2)');
+  await pressButton('Start with 2');
+  await pressButton('Skip');
+  await pressButton('Open WhatsApp');
+
+  await waitFor(async () => {
+    const students = await library.listRecords('students');
+    expect(
+      Object.fromEntries(students.map(({ name, lastReminder }) => [name, lastReminder])),
+    ).toMatchObject({
+      Asha: null,
+      Bala: { openedOn: '2027-01-10', openedBy: library.owner.userId },
+    });
+  });
+});
+
+test('a student whom another member reminded today shows who did and is left out', async () => {
+  const { library, ashaId } = await seedExpiringStudents();
+  const user = await library.addManager(['students'], { displayName: 'Desk' });
+  await library.runMutations([{ type: 'recordReminder', input: { studentId: ashaId } }], { user });
+  await renderApp('/follow-up', { library });
+  expect(await screen.findByText('Reminder opened by Desk · Today, 10:00 am')).toBeOnTheScreen();
+  await pressButton('Remind all (1)');
+  await pressButton('Start with 1');
+  expect(await screen.findByText(/^Hello Bala/)).toBeOnTheScreen();
+});
+
+test('a student who is reminded from another phone during the run drops out', async () => {
+  const { library, balaId } = await seedExpiringStudents();
+  await renderApp('/follow-up', { library });
+  await pressButton('Remind all (2)');
+  await pressButton('Start with 2');
+  await library.runMutations([{ type: 'recordReminder', input: { studentId: balaId } }]);
+  await pressButton('Skip');
+  expect(await screen.findByText('WhatsApp was not opened for anyone.')).toBeOnTheScreen();
+});
+
+test('nothing is recorded when WhatsApp is not installed', async () => {
+  const { library } = await seedExpiringStudents();
+  const { services } = await renderApp('/follow-up', { library });
+  services.links.unhandledSchemes = ['whatsapp'];
+  await pressButton('Remind all (2)');
+  await pressButton('Start with 2');
+  await pressButton('Open WhatsApp');
+  await pressButton('Cancel');
+  await pressButton('Skip');
+  await pressButton('Skip');
+  await pressButton('Done');
+  expect(await screen.findByRole('button', { name: 'Remind all (2)' })).toBeOnTheScreen();
+});

@@ -1,0 +1,182 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildDeparture, buildPayment } from '../../../test/support/mutationBuilders';
+import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
+import * as contactButtons from '../messages/ContactButtons';
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function seedStudent(admission = {}) {
+  const library = await seedTestLibrary();
+  const ids = await library.admitStudent({
+    name: 'Asha',
+    mobile: '9123400001',
+    paidPaise: 500_00,
+    ...admission,
+  });
+  return { library, ...ids, detailUrl: `/student/${ids.studentId}` };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('Students', () => {
+  test('a search offers its matches in another tab', async () => {
+    const { library } = await seedStudent({ startDate: '2026-12-01' });
+    await renderApp('/students', { library });
+    await userEvent.paste(await screen.findByLabelText('Search'), '+91 91234');
+    await pressButton('1 match in Expired');
+    expect(screen.getByText('Ended 30 Dec 2026')).toBeOnTheScreen();
+  });
+
+  test('a figure on Home opens its tab each time', async () => {
+    const { library } = await seedStudent({ startDate: '2026-12-01' });
+    await renderApp('/', { library });
+    await pressButton(/Expired/);
+    await userEvent.press(await screen.findByRole('tab', { name: 'Left 0' }));
+    await userEvent.press(screen.getByRole('tab', { name: 'Home' }));
+    await pressButton(/Expired/);
+    expect(await screen.findByRole('tab', { name: 'Expired 1' })).toBeSelected();
+  });
+
+  test('a payment renders its own row again and no other', async () => {
+    const { library, studentId, invoiceId } = await seedStudent();
+    await library.admitStudent({ name: 'Bala', seatLabel: 'S2' });
+    // Each render of a row renders its contact buttons.
+    const renderSpy = jest.spyOn(contactButtons, 'ContactButtons');
+    await renderApp('/students', { library });
+    await screen.findByText('₹300 due');
+    renderSpy.mockClear();
+
+    await library.runMutations([buildPayment({ studentId, invoiceId, amountPaise: 100_00 })]);
+    await screen.findByText('₹200 due');
+    expect(renderSpy.mock.calls.map(([{ student }]) => student.name)).toEqual(['Asha']);
+  });
+});
+
+describe('Student Detail', () => {
+  test('Mark left can waive the dues', async () => {
+    const { library, detailUrl } = await seedStudent();
+    await renderApp(detailUrl, { library });
+    await pressButton('More actions');
+    await pressButton(/^Mark left/);
+    await userEvent.press(await screen.findByRole('radio', { name: /^Waive ₹300/ }));
+    await pressButton('Mark left and waive ₹300');
+    expect(await screen.findByRole('button', { name: 'Rejoin' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Due: ₹0')).toBeOnTheScreen();
+  });
+
+  test('deleting a student with payments offers Mark left, which keeps the dues', async () => {
+    const { library, detailUrl } = await seedStudent();
+    await renderApp(detailUrl, { library });
+    await pressButton('More actions');
+    await pressButton(/^Delete student/);
+    await pressButton('Mark left');
+    await screen.findByText('Mark Asha as left?');
+    await pressButton('Mark left');
+    expect(await screen.findByRole('button', { name: 'Rejoin' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Due: ₹300')).toBeOnTheScreen();
+  });
+
+  test('a student without payments is deleted after a confirmation', async () => {
+    const { library, detailUrl } = await seedStudent({ paidPaise: 0 });
+    await renderApp(detailUrl, { library });
+    await pressButton('More actions');
+    await pressButton(/^Delete student/);
+    await pressButton('Delete');
+    await waitFor(async () => expect(await library.listRecords('students')).toEqual([]));
+  });
+
+  test('erasing a left student keeps the amounts', async () => {
+    const { library, studentId, detailUrl } = await seedStudent();
+    await library.runMutations([buildDeparture(studentId)]);
+    await renderApp(detailUrl, { library });
+    await pressButton('More actions');
+    await pressButton(/^Erase personal details/);
+    await pressButton('Erase');
+    expect(await screen.findByText('Former student')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Paid: ₹500')).toBeOnTheScreen();
+  });
+
+  test('a member with only seats sees no amount and no edit action', async () => {
+    const { library, detailUrl } = await seedStudent();
+    await renderApp(detailUrl, { library, permissions: ['seats'] });
+    await screen.findByText('Asha');
+    expect(screen.queryByText(/₹/)).toBeNull();
+    expect(screen.queryByRole('button', { name: /Edit|More actions|Renew|Collect/ })).toBeNull();
+  });
+});
+
+describe('calls and messages', () => {
+  test('Call dials the only number at once', async () => {
+    const { library } = await seedStudent();
+    const { services } = await renderApp('/students', { library });
+    await pressButton('Call Asha');
+    expect(services.links.openedUrls).toEqual(['tel:+919123400001']);
+  });
+
+  test('Call offers the alternate number', async () => {
+    const { library } = await seedStudent({ altMobile: '9123400002' });
+    const { services } = await renderApp('/students', { library });
+    await pressButton('Call Asha');
+    await pressButton(/91234 00002/);
+    expect(services.links.openedUrls).toEqual(['tel:+919123400002']);
+  });
+
+  test('a single reminder opens WhatsApp and is recorded', async () => {
+    const { library, detailUrl } = await seedStudent();
+    const { services } = await renderApp(detailUrl, { library });
+    await pressButton('WhatsApp');
+    await pressButton(/Hello Asha, ₹300 of your fee/);
+    expect(services.links.openedUrls).toEqual([
+      expect.stringContaining(
+        'whatsapp://send?phone=919123400001&text=Hello%20Asha%2C%20%E2%82%B9300',
+      ),
+    ]);
+    expect(await screen.findAllByText(/^Reminder opened by .+ · Today, 10:00 am$/)).not.toEqual([]);
+  });
+
+  test('without WhatsApp, the chat can open in the browser', async () => {
+    const { library, detailUrl } = await seedStudent();
+    const { services } = await renderApp(detailUrl, { library });
+    services.links.unhandledSchemes = ['whatsapp'];
+    await pressButton('WhatsApp');
+    await pressButton('Write my own message');
+    await screen.findByText('WhatsApp not installed');
+    await pressButton('Open in browser');
+    expect(services.links.openedUrls).toEqual(['https://wa.me/919123400001']);
+  });
+});
+
+describe('Templates', () => {
+  test('a template written with a placeholder chip is previewed and saved', async () => {
+    await renderApp('/templates', { library: await seedTestLibrary() });
+    await pressButton('Add template');
+    await userEvent.paste(await screen.findByLabelText('Title'), 'Holiday');
+    await userEvent.paste(screen.getByLabelText('Message'), 'Closed today: ');
+    await pressButton('Insert Library');
+    expect(screen.getByText('Closed today: North Hall')).toBeOnTheScreen();
+    await pressButton('Save template');
+    expect(
+      await screen.findByRole('button', { name: 'Closed today: {library}' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('an unknown placeholder is flagged and not saved', async () => {
+    await renderApp('/template', { library: await seedTestLibrary() });
+    await userEvent.paste(await screen.findByLabelText('Title'), 'Holiday');
+    await userEvent.paste(screen.getByLabelText('Message'), 'Hello {nme}');
+    await pressButton('Save template');
+    expect(screen.getByText(/cannot fill in \{nme\}/)).toBeOnTheScreen();
+    expect(screen).toHavePathname('/template');
+  });
+
+  test('a template is deleted after a confirmation', async () => {
+    await renderApp('/templates', { library: await seedTestLibrary() });
+    await pressButton(/^Welcome/);
+    await pressButton('Delete template');
+    await pressButton('Delete');
+    expect(await screen.findByText('7 messages ready for WhatsApp')).toBeOnTheScreen();
+  });
+});

@@ -27,7 +27,7 @@ export function formatMonth(date: LocalDate): string {
   return `${formatMonthName(date)} ${date.slice(0, 4)}`;
 }
 
-function formatDayAndMonth(date: LocalDate): string {
+export function formatDayAndMonth(date: LocalDate): string {
   return `${Number(date.slice(8))} ${formatMonthName(date).slice(0, 3)}`;
 }
 

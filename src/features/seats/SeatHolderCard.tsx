@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import MoveRight from 'lucide-react-native/icons/move-right';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  ChipRow,
+  ListRow,
+  Panel,
+  PendingSyncBadge,
+  StudentAvatar,
+  Text,
+} from '../../components';
+import { formatPeriod, getShiftName, type Membership, type SeatHolder } from '../../domain';
+import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { spacing } from '../../theme';
+import { ContactButtons } from '../messages/ContactButtons';
+import { formatShiftHours } from '../plans/shiftHours';
+import { DueBadge } from '../students/DueBadge';
+import { describeTimeLeft, STATUS_TEXT_TONES } from '../students/studentStatusText';
+
+interface SeatHolderCardProps {
+  holder: SeatHolder;
+  onClose: () => void;
+  onMove: (membership: Membership) => void;
+  onExchange: (membership: Membership) => void;
+}
+
+export function SeatHolderCard({
+  holder: { membership, studentSummary },
+  onClose,
+  onMove,
+  onExchange,
+}: SeatHolderCardProps) {
+  const { view, today } = useLibrary();
+  const canOpenStudent = useAccess('students');
+  const canSeeDues = useAccess('fees');
+  const { student, status } = studentSummary;
+  const shift = view.tables.shifts.getRecord(membership.shiftId);
+  // A later renewal on another seat is not the student's current membership, which is what moves.
+  const canRelocate =
+    status !== 'expired' && studentSummary.currentMembership?.id === membership.id;
+  const canRenew = canOpenStudent && status !== 'active';
+
+  function openRoute(href: string) {
+    onClose();
+    router.push(href);
+  }
+
+  return (
+    <Panel
+      label={getShiftName(view, membership.shiftId)}
+      trailing={shift && formatShiftHours(shift)}
+      style={styles.panel}
+    >
+      <View style={styles.student}>
+        <ListRow
+          title={student.name}
+          titleVariant="rowTitle"
+          subtitle={formatPeriod(membership, today)}
+          leading={<StudentAvatar student={student} />}
+          actions={<ContactButtons student={student} />}
+          onPress={canOpenStudent ? () => openRoute(`/student/${student.id}`) : undefined}
+        >
+          {status !== 'active' && (
+            <Text variant="secondaryStrong" tone={STATUS_TEXT_TONES[status]}>
+              {describeTimeLeft(studentSummary, today)}
+            </Text>
+          )}
+          {canSeeDues && <DueBadge duePaise={studentSummary.duePaise} />}
+          {studentSummary.isPendingSync && <PendingSyncBadge />}
+        </ListRow>
+      </View>
+      <ChipRow>
+        {canRenew && (
+          <Button
+            compact
+            label="Renew"
+            aria-label={`Renew ${student.name}`}
+            onPress={() => openRoute(`/student/${student.id}/renew`)}
+          />
+        )}
+        {canRelocate && (
+          <>
+            <Button
+              variant="outline"
+              compact
+              icon={MoveRight}
+              label="Move"
+              aria-label={`Move ${student.name}`}
+              onPress={() => onMove(membership)}
+            />
+            <Button
+              variant="outline"
+              compact
+              icon={ArrowLeftRight}
+              label="Exchange"
+              aria-label={`Exchange ${student.name}`}
+              onPress={() => onExchange(membership)}
+            />
+          </>
+        )}
+      </ChipRow>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 0, paddingBottom: spacing.sm },
+  student: { marginRight: -spacing.xs, marginVertical: -spacing.xs },
+});

@@ -1,0 +1,55 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import List from 'lucide-react-native/icons/list';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { Dispatch, ReactNode } from 'react';
+
+import { Header, IconButton } from '../../components';
+import { useAccount, usePreferences } from '../../hooks/useSession';
+import type { SeatsAction } from './seatsState';
+
+interface SeatsHeaderProps {
+  isExchanging: boolean;
+  dispatch: Dispatch<SeatsAction>;
+  children: ReactNode;
+}
+
+export function SeatsHeader({ isExchanging, dispatch, children }: SeatsHeaderProps) {
+  const { preferences } = useAccount();
+  const isGrid = usePreferences((state) => state.seatLayout === 'grid');
+  const actions = isExchanging ? (
+    <IconButton
+      variant="header"
+      icon={X}
+      label="Leave exchange"
+      onPress={() => dispatch({ type: 'endExchange' })}
+    />
+  ) : (
+    <>
+      <IconButton
+        variant="header"
+        icon={Plus}
+        label="Add seats"
+        onPress={() => dispatch({ type: 'openSheet', sheet: { kind: 'addSeats' } })}
+      />
+      <IconButton
+        variant="header"
+        icon={ArrowLeftRight}
+        label="Exchange seats"
+        onPress={() => dispatch({ type: 'startExchange', first: null })}
+      />
+      <IconButton
+        variant="header"
+        icon={isGrid ? List : LayoutGrid}
+        label={isGrid ? 'Show as list' : 'Show as grid'}
+        onPress={() => preferences.setSeatLayout(isGrid ? 'list' : 'grid')}
+      />
+    </>
+  );
+  return (
+    <Header title={isExchanging ? 'Exchange' : 'Seats'} actions={actions}>
+      {children}
+    </Header>
+  );
+}

@@ -9,7 +9,8 @@ import {
 import type { SyncContext } from '../syncContext';
 import type { OpenLibraryState } from '../syncTypes';
 
-export const RECORD_PAGE_SIZE = 1000;
+/** A page of each collection must arrive within the request timeout on a slow connection. */
+export const RECORD_PAGE_SIZE = 500;
 
 export type FetchResult =
   /** `changes` bring the records to exactly `library.sequenceNumber`. */

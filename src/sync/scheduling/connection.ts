@@ -1,7 +1,7 @@
 import type { Timers } from './timers';
 
-/** Longer than the 70 s after which the Functions SDK ends a call by itself. */
-export const REQUEST_TIMEOUT_MS = 75_000;
+/** Ends a call that outlives the backend's own timeout, so that nothing can stall the queue. */
+const REQUEST_TIMEOUT_MS = 75_000;
 
 export interface Connection {
   isOnline(): boolean;

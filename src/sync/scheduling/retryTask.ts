@@ -2,7 +2,7 @@ import type { Connection } from './connection';
 import type { CancelTimer, Timers } from './timers';
 
 const INITIAL_RETRY_DELAY_MS = 1000;
-export const MAX_RETRY_DELAY_MS = 30_000;
+const MAX_RETRY_DELAY_MS = 30_000;
 
 /** Fewer failures in a row are usual on a mobile network, and are not reported. */
 export const PERSISTENT_FAILURE_COUNT = 3;

@@ -1,0 +1,168 @@
+import { addLeftStudents } from '../../../test/support/addLeftStudents';
+import { buildExpense, buildPayment, buildVoid } from '../../../test/support/mutationBuilders';
+import { seedLibrary } from '../../../test/support/seedLibrary';
+import {
+  advanceTime,
+  seedSyncLibrary,
+  startOfflinePhone,
+  startPhone,
+  SyncPhone,
+} from '../../../test/support/SyncPhone';
+import { getManifestKey } from './cacheFormat';
+
+async function seedLibraryWithHistory(studentCount: number) {
+  const library = await seedSyncLibrary();
+  await addLeftStudents(library, studentCount);
+  return library;
+}
+
+function readManifest({ storage, user, library }: SyncPhone) {
+  return JSON.parse(storage.values.get(getManifestKey(user.userId, library.libraryId)));
+}
+
+test('a change rewrites only the chunks of its records, and leaves no unused chunk', async () => {
+  const library = await seedLibraryWithHistory(2500);
+  const phone = await startPhone(library);
+  const previousKeys = phone.listKeys('cache/');
+  const [payment] = phone.view.tables.payments.listAll();
+
+  await library.runMutations([buildVoid(payment.id)]);
+  await advanceTime();
+
+  // For payments and for invoices: the record's chunk and the last one, and a chunk of open invoices.
+  const newKeys = phone.listKeys('cache/').filter((key) => !previousKeys.includes(key));
+  expect(previousKeys.length).toBeGreaterThan(15);
+  expect(newKeys.length).toBeLessThanOrEqual(5);
+  expect(phone.listKeys('cache/')).toHaveLength(readManifest(phone).chunks.length + 1);
+});
+
+test('many small changes do not fragment the cache', async () => {
+  const library = await seedSyncLibrary();
+  const phone = await startPhone(library);
+  await library.runMutations([buildExpense()]);
+  await advanceTime();
+  const chunkCount = readManifest(phone).chunks.length;
+
+  for (let index = 0; index < 10; index += 1) {
+    await library.runMutations([buildExpense()]);
+    await advanceTime();
+  }
+
+  expect(readManifest(phone).chunks).toHaveLength(chunkCount);
+});
+
+test('a cache of many chunks holds the same records as the server after edits', async () => {
+  const library = await seedLibraryWithHistory(1500);
+  const phone = await startPhone(library);
+  const [payment, otherPayment] = phone.view.tables.payments.listAll();
+  await library.runMutations([buildVoid(payment.id), buildVoid(otherPayment.id)]);
+  await advanceTime();
+  await library.runMutations([buildPayment({ ...payment, id: undefined })]);
+  await advanceTime();
+
+  await phone.setOnline(false);
+  await phone.restartApp();
+
+  for (const name of ['students', 'memberships', 'invoices', 'payments']) {
+    const records = await library.listRecords(name);
+    const table = phone.view.tables[name];
+    expect(table.recordCount).toBe(records.length);
+    expect(JSON.stringify(records.map(({ id }) => table.getRecord(id)))).toBe(
+      JSON.stringify(records),
+    );
+  }
+});
+
+test.each([
+  ['a missing chunk', (values, [chunkKey]) => values.delete(chunkKey)],
+  ['a chunk with other JSON', (values, [chunkKey]) => values.set(chunkKey, '[]')],
+  ['a damaged manifest', (values, keys) => values.set(keys.at(-1), '{"formatVersion":1')],
+  [
+    'a manifest in another format',
+    (values, keys) => values.set(keys.at(-1), '{"formatVersion":2}'),
+  ],
+])('%s leads to a new download, and the queue stays', async (_description, damageCache) => {
+  const library = await seedSyncLibrary();
+  const phone = await startOfflinePhone(library);
+  await phone.client.enqueueMutation(buildExpense());
+  damageCache(phone.storage.values, phone.listKeys('cache/'));
+
+  await phone.restartApp();
+  expect(phone.state.openLibrary).toMatchObject({ status: 'downloading', view: null });
+  await phone.setOnline(true);
+
+  expect(phone.view.tables.seats.recordCount).toBe(5);
+  expect(phone.view.tables.expenses.recordCount).toBe(1);
+});
+
+describe('full storage', () => {
+  test('capped at 6 MB leaves a larger library working, with its queue intact', async () => {
+    const library = await seedLibraryWithHistory(5000);
+    const phone = new SyncPhone(library);
+    phone.storage.maxByteCount = 6 * 1024 * 1024;
+    await phone.restartApp();
+    expect(phone.state.openLibrary).toMatchObject({ status: 'ready', isStorageFull: true });
+    expect(phone.listKeys('cache/')).toEqual([]);
+
+    await phone.setOnline(false);
+    await phone.client.enqueueMutation(library.buildAdmission({ paidPaise: 800_00 }));
+    await phone.restartApp();
+    expect(phone.queue.pendingEntries).toHaveLength(1);
+    await phone.setOnline(true);
+
+    expect(phone.view.tables.payments.recordCount).toBe(5001);
+    expect(phone.listKeys('queue/')).toEqual([]);
+  });
+
+  test("gives up another library's cache before the open one", async () => {
+    const otherLibrary = await seedSyncLibrary();
+    const library = await seedLibrary(otherLibrary.server, { owner: otherLibrary.owner });
+    const phone = await startPhone(otherLibrary);
+    phone.client.openLibrary(library.libraryId);
+    await advanceTime();
+    await phone.setOnline(false);
+    phone.storage.maxByteCount = phone.storage.getByteCount();
+
+    await phone.client.enqueueMutation(buildExpense());
+
+    const cachedLibraryIds = new Set(phone.listKeys('cache/').map((key) => key.split('/')[2]));
+    expect([...cachedLibraryIds]).toEqual([library.libraryId]);
+    expect(phone.state.openLibrary?.isStorageFull).toBe(false);
+  });
+
+  test('gives up the open cache for a save', async () => {
+    const phone = await startOfflinePhone(await seedSyncLibrary());
+    phone.storage.maxByteCount = phone.storage.getByteCount();
+
+    expect(await phone.client.enqueueMutation(buildExpense())).toEqual({ isAccepted: true });
+
+    expect(phone.state.openLibrary).toMatchObject({ status: 'ready', isStorageFull: true });
+  });
+
+  test('keeps an accepted entry stored while a stale cache cannot be removed', async () => {
+    const phone = await startPhone(await seedSyncLibrary());
+    jest.spyOn(phone.storage, 'setItem').mockRejectedValue(new Error('disk is full'));
+    jest.spyOn(phone.storage, 'removeItems').mockRejectedValue(new Error('disk is full'));
+    await phone.client.enqueueMutation(buildExpense());
+    await advanceTime();
+
+    expect(phone.queue).toMatchObject({ acceptedCount: 1, pendingEntries: [{}] });
+  });
+
+  test('that has room again gets the whole cache on syncNow', async () => {
+    const library = await seedSyncLibrary();
+    const phone = await startPhone(library);
+    phone.storage.maxByteCount = phone.storage.getByteCount();
+    await library.admitStudent();
+    await advanceTime();
+    phone.storage.maxByteCount = Infinity;
+
+    await phone.client.syncNow();
+    expect(phone.state.openLibrary?.isStorageFull).toBe(false);
+    await phone.setOnline(false);
+    await phone.restartApp();
+
+    expect(phone.view.tables.seats.recordCount).toBe(5);
+    expect(phone.view.tables.students.recordCount).toBe(1);
+  });
+});

@@ -1,0 +1,108 @@
+import { addLeftStudents } from '../../../test/support/addLeftStudents';
+import { buildPayment } from '../../../test/support/mutationBuilders';
+import {
+  advanceTime,
+  seedSyncLibrary,
+  startOfflinePhone,
+  startPhone,
+  SyncPhone,
+} from '../../../test/support/SyncPhone';
+import { getLibraryPath } from '../../domain';
+
+test('a start with no changes reads 3 documents', async () => {
+  const library = await seedSyncLibrary();
+  await library.admitStudent();
+  const phone = await startPhone(library);
+  phone.connection.transport.readCount = 0;
+
+  await phone.restartApp();
+
+  expect(phone.connection.transport.readCount).toBe(3);
+});
+
+test('a download pages through records of one sequenceNumber, with progress and no early view', async () => {
+  const library = await seedSyncLibrary();
+  await addLeftStudents(library, 1200);
+  const phone = new SyncPhone(library);
+  phone.createClient().openLibrary(library.libraryId);
+  const progress = phone.recordValues((state) => state.openLibrary?.downloadProgress);
+  const paymentCounts = phone.recordValues(
+    (state) => state.openLibrary?.view?.tables.payments.recordCount,
+  );
+
+  await advanceTime();
+
+  const totalCount = 4800 + 5 + 1 + (await library.listRecords('templates')).length;
+  expect(progress.slice(-2)).toEqual([{ loadedCount: totalCount, totalCount }, null]);
+  expect(paymentCounts).toEqual([undefined, 1200]);
+});
+
+test('a download that fails resumes at its last page', async () => {
+  const library = await seedSyncLibrary();
+  await addLeftStudents(library, 1200);
+  const phone = new SyncPhone(library);
+  const { fetchRecordPage } = phone.backend;
+  const pageSpy = jest.spyOn(phone.backend, 'fetchRecordPage');
+  pageSpy.mockImplementation((libraryId, name, query) =>
+    query.after.recordId
+      ? Promise.reject(new Error('unavailable'))
+      : fetchRecordPage(libraryId, name, query),
+  );
+  await phone.restartApp();
+  expect(phone.state.openLibrary).toMatchObject({ status: 'downloading', isFetchFailing: true });
+  pageSpy.mockRestore();
+
+  await advanceTime(2000);
+
+  expect(phone.state.openLibrary).toMatchObject({ status: 'ready', isFetchFailing: false });
+  expect(phone.connection.transport.readCount).toBeLessThan(4850);
+});
+
+test('a payment that commits during a fetch never shows without its invoice', async () => {
+  const library = await seedSyncLibrary();
+  const student = await library.admitStudent();
+  const phone = await startOfflinePhone(library);
+  await library.runMutations([buildPayment({ ...student, amountPaise: 100_00 })]);
+  const { fetchRecordPage } = phone.backend;
+  const pageSpy = jest.spyOn(phone.backend, 'fetchRecordPage');
+  pageSpy.mockImplementationOnce(fetchRecordPage).mockImplementationOnce(async (...parameters) => {
+    await library.admitStudent({ seatLabel: 'S2', paidPaise: 800_00 });
+    return fetchRecordPage(...parameters);
+  });
+  const counts = phone.recordValues(() => {
+    const { invoices, payments } = phone.view.tables;
+    return `${invoices.recordCount} invoices, ${payments.recordCount} payments`;
+  });
+
+  await phone.setOnline(true);
+
+  expect(counts).toEqual(['1 invoices, 0 payments', '2 invoices, 2 payments']);
+});
+
+test("another phone's deletion removes the records from the view and the cache", async () => {
+  const library = await seedSyncLibrary();
+  const { studentId } = await library.admitStudent();
+  const phone = await startPhone(library);
+
+  await library.runMutations([{ type: 'deleteStudent', input: { studentId } }]);
+  await advanceTime();
+
+  expect(phone.view.tables.students.recordCount).toBe(0);
+  expect([...phone.storage.values.values()].join()).not.toContain(studentId);
+});
+
+test('a server that was restored to an earlier state is downloaded again', async () => {
+  const library = await seedSyncLibrary();
+  const backup = await library.fetchLibrary();
+  const { studentId } = await library.admitStudent();
+  const phone = await startPhone(library);
+
+  const libraryPath = getLibraryPath(library.libraryId);
+  library.server.database.writeDocuments([
+    [libraryPath, backup],
+    [`${libraryPath}/students/${studentId}`, null],
+  ]);
+  await advanceTime();
+
+  expect(phone.view.tables.students.recordCount).toBe(0);
+});

@@ -1,0 +1,71 @@
+import { addLeftStudents } from '../../../test/support/addLeftStudents';
+import { buildExpense, TEST_DATE } from '../../../test/support/mutationBuilders';
+import { advanceTime, seedSyncLibrary, startOfflinePhone } from '../../../test/support/SyncPhone';
+import { getHomeFigures, STUDENT_STATUSES, type LibraryView } from '../../domain';
+
+async function startPhoneWithHistory() {
+  const library = await seedSyncLibrary();
+  await addLeftStudents(library, 1000);
+  await library.admitStudent({ seatLabel: 'S1', paidPaise: 800_00 });
+  await library.admitStudent({ seatLabel: 'S2', paidPaise: 300_00, startDate: '2026-12-14' });
+  await library.admitStudent({ seatLabel: 'S3', startDate: '2026-10-01' });
+  await library.runMutations([buildExpense(), buildExpense({ date: '2026-12-31' })]);
+  return startOfflinePhone(library);
+}
+
+function summarizeHome(view: LibraryView) {
+  const { seatMap, roster, month } = getHomeFigures(view, TEST_DATE);
+  return {
+    freeSeatCount: seatMap.freeAllDayCount,
+    studentCounts: STUDENT_STATUSES.map((status) => roster.summariesByStatus[status].length),
+    totalDuePaise: roster.totalDuePaise,
+    netProfitPaise: month.netProfitPaise,
+  };
+}
+
+test("the partial view lacks the history, and gives the ready view's Home figures", async () => {
+  const phone = await startPhoneWithHistory();
+  phone.createClient();
+  const views = phone.recordValues((state) => state.openLibrary?.view ?? null);
+
+  phone.client.openLibrary(phone.library.libraryId);
+  await advanceTime();
+
+  const [, partialView, readyView] = views;
+  const expectedFigures = {
+    freeSeatCount: 3,
+    studentCounts: [1, 1, 1, 1000],
+    totalDuePaise: 1_300_00,
+    netProfitPaise: 100_00,
+  };
+  expect([partialView, readyView].map(summarizeHome)).toEqual([expectedFigures, expectedFigures]);
+  expect(partialView.tables.invoices.recordCount).toBe(2);
+  expect(readyView.tables.invoices.recordCount).toBe(1003);
+});
+
+test('no partial view is published while entries are pending', async () => {
+  const phone = await startPhoneWithHistory();
+  await phone.client.enqueueMutation(buildExpense());
+  phone.createClient().openLibrary(phone.library.libraryId);
+  const statuses = phone.recordValues((state) => state.openLibrary?.status);
+
+  await advanceTime();
+
+  expect(statuses).toEqual(['loading', 'ready']);
+});
+
+test('a save during the partial view waits for the history', async () => {
+  const phone = await startPhoneWithHistory();
+  const [{ studentId }] = phone.view.tables.payments.listBy('paidOn', '2026-01-10');
+  phone.createClient().openLibrary(phone.library.libraryId);
+  await new Promise((resolve) =>
+    phone.client.store.subscribe(
+      (state) => state.openLibrary?.status === 'partial' && resolve(null),
+    ),
+  );
+
+  const result = phone.client.enqueueMutation({ type: 'deleteStudent', input: { studentId } });
+  await advanceTime();
+
+  expect(await result).toEqual({ isAccepted: false, rejection: { code: 'studentHasPayments' } });
+});

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+
+import type { FakeServer } from '../../dev/fakes/fakeServer';
+import { writeLibraryChanges } from '../../functions/src/mutations/writeChanges';
+import { addDaysToDate, executeMutation, LibraryView, type RecordChange } from '../../src/domain';
+import type { SeededLibrary } from './seedLibrary';
+
+/**
+ * Adds students who paid ₹800 and left in earlier months, at about 1.5 KB each. One transaction
+ * writes them all, because a mutation for each is slow.
+ */
+export async function addLeftStudents(library: SeededLibrary, studentCount: number) {
+  const [libraryDocument, member] = [await library.fetchLibrary(), await library.fetchMember()];
+  const view = new LibraryView(libraryDocument);
+  view.loadRecords('plans', await library.listRecords('plans'));
+  view.loadRecords('seats', await library.listRecords('seats'));
+  const changes: RecordChange[] = [];
+  for (let index = 0; index < studentCount; index += 1) {
+    const date = addDaysToDate(library.today, -70 - (index % 600));
+    const fixture = { name: randomUUID(), startDate: date, paidOn: date, paidPaise: 800_00 };
+    const { input } = library.buildAdmission(fixture);
+    const outcome = await executeMutation(
+      view,
+      {
+        type: 'importStudent',
+        input: { ...input, issuedOn: date, seatAssignedOn: null, leftAt: date },
+      },
+      { member, today: library.today, createdAtMs: 0 },
+    );
+    if (!outcome.isAccepted) throw new Error(`importStudent gave ${outcome.rejection.code}`);
+    changes.push(...outcome.changes);
+  }
+  await (library.server as FakeServer).database.runTransaction(async (transaction) =>
+    writeLibraryChanges(transaction, libraryDocument, changes),
+  );
+}

@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+
+import { runCallable } from '../../dev/serverCalls';
+import { seedLibrary } from '../support/seedLibrary';
+import { connectPhone, server } from './support/emulators';
+import { waitUntil } from './support/waitUntil';
+
+function generateEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+async function watchUsers({ auth }) {
+  const users = [];
+  auth.watchUser((user) => users.push(user));
+  await waitUntil(() => users.length > 0);
+  return users;
+}
+
+describe('signUp', () => {
+  it('never reports the new user without their name', async () => {
+    const phone = await connectPhone();
+    const users = await watchUsers(phone);
+
+    await phone.auth.signUp('मीरा', generateEmail(), 'password');
+
+    expect(new Set(users.map((user) => user && user.displayName))).toEqual(new Set([null, 'मीरा']));
+  });
+
+  it('puts the name in the token that createLibrary reads', async () => {
+    const { auth, backend } = await connectPhone();
+    await auth.signUp('मीरा', generateEmail(), 'password');
+
+    const request = { libraryId: randomUUID(), name: 'Hall', address: '', seatCount: 1 };
+    const { member } = await backend.callFunction('createLibrary', request);
+
+    expect(member.displayName).toBe('मीरा');
+  });
+
+  it('names the cause of a refusal', async () => {
+    const { auth } = await connectPhone();
+    const { email } = await server.createAccount({});
+
+    expect((await auth.signUp('A', email, 'password')).failure).toBe('emailInUse');
+    expect((await auth.signUp('A', generateEmail(), '123')).failure).toBe('weakPassword');
+    expect((await auth.signUp('A', 'name', 'password')).failure).toBe('invalidEmail');
+  });
+});
+
+it('a wrong password and an unknown address fail alike', async () => {
+  const { auth } = await connectPhone();
+  const { email } = await server.createAccount({});
+
+  expect((await auth.signIn(email, 'wrong-password')).failure).toBe('invalidCredentials');
+  expect((await auth.signIn(generateEmail(), 'password')).failure).toBe('invalidCredentials');
+});
+
+it('a password reset does not reveal whether an account exists', async () => {
+  const { auth } = await connectPhone();
+  const { email } = await server.createAccount({});
+
+  expect(await auth.sendPasswordReset(email)).toEqual({ isSuccess: true });
+  expect(await auth.sendPasswordReset(generateEmail())).toEqual({ isSuccess: true });
+});
+
+it('reports a sign-out', async () => {
+  const phone = await connectPhone(await server.createAccount({}));
+  const users = await watchUsers(phone);
+
+  await phone.auth.signOut();
+
+  await waitUntil(() => users.length === 2);
+  expect(users[1]).toBeNull();
+});
+
+it('reauthentication checks the password', async () => {
+  const account = await server.createAccount({});
+  const { auth } = await connectPhone(account);
+
+  expect((await auth.reauthenticateUser('wrong-password')).failure).toBe('invalidCredentials');
+  expect(await auth.reauthenticateUser(account.password)).toEqual({ isSuccess: true });
+});
+
+it('an account can be deleted after reauthentication', async () => {
+  const account = await server.createAccount({});
+  const { auth, backend } = await connectPhone(account);
+  await auth.reauthenticateUser(account.password);
+
+  expect(await backend.callFunction('deleteAccount', {})).toEqual({ isAccepted: true });
+  expect(await server.findUserId(account.email)).toBeNull();
+});
+
+describe('an invitee who has opened the verification link', () => {
+  let phone;
+  let libraryId;
+
+  beforeEach(async () => {
+    const library = await seedLibrary(server);
+    const account = await server.createAccount({ isEmailVerified: false });
+    const { email } = account;
+    libraryId = library.libraryId;
+    await runCallable(server, library.owner, 'inviteManager', {
+      libraryId,
+      email,
+      permissions: [],
+    });
+    phone = await connectPhone(account);
+    expect(await phone.auth.sendVerificationEmail()).toEqual({ isSuccess: true });
+    await server.verifyEmail(email);
+  });
+
+  it('is reported as verified after refreshUser', async () => {
+    const users = await watchUsers(phone);
+
+    await phone.auth.refreshUser();
+
+    expect(users.map((user) => user.isEmailVerified)).toEqual([false, true]);
+  });
+
+  it('joins after a restart, when Auth reloads the user and keeps the old token', async () => {
+    await phone.clients.auth.currentUser.reload();
+
+    expect(await phone.backend.callFunction('acceptInvites', {})).toEqual({
+      isAccepted: true,
+      libraryIds: [libraryId],
+    });
+  });
+});

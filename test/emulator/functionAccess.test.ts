@@ -1,0 +1,145 @@
+import { createEnvelope } from '../../dev/serverCalls';
+import { HANDLERS } from '../../functions/src/handlers';
+import { MUTATIONS } from '../../src/domain';
+import { getOutcome } from '../support/functionCalls';
+import { buildPlan } from '../support/mutationBuilders';
+import { connectPhone, fetchLibraryDocuments, server } from './support/emulators';
+import { MANAGER_ROLES, OUTSIDER_ROLES, seedRoles } from './support/roles';
+
+const ALL_TYPES = Object.keys(MUTATIONS);
+
+const PERMITTED_TYPES = {
+  noPermission: [],
+  finance_view: [],
+  reports: [],
+  students: [
+    'admitStudent',
+    'renewMembership',
+    'rejoinStudent',
+    'resumeMembership',
+    'editMembership',
+    'editStudent',
+    'markStudentLeft',
+    'deleteStudent',
+    'eraseStudent',
+    'recordReminder',
+  ],
+  fees: ['recordReminder', 'collectPayment', 'editInvoice', 'voidPayment', 'refundPayment'],
+  expenses: ['addExpense', 'editExpense', 'deleteExpense'],
+  seats: ['addSeats', 'editSeat', 'moveStudent', 'exchangeSeats'],
+  plans: ['addShift', 'editShift', 'deleteShift', 'addPlan', 'editPlan', 'deletePlan'],
+  templates: ['addTemplate', 'editTemplate', 'deleteTemplate'],
+  owner: ALL_TYPES,
+};
+
+let library;
+let accounts;
+const phones = {};
+
+beforeAll(async () => {
+  ({ library, accounts } = await seedRoles(server));
+  for (const role of ['signedOut', ...Object.keys(accounts)]) {
+    phones[role] = await connectPhone(accounts[role]);
+  }
+});
+
+/** The permission is checked before the input, so a permitted type fails as `invalidInput`. */
+async function sendWithoutInput(role, functionName, types) {
+  const { results } = await phones[role].callUnchecked(functionName, {
+    libraryId: library.libraryId,
+    userId: accounts[role].userId,
+    mutations: types.map((type) => createEnvelope(server, { type, input: null })),
+  });
+  return results.map(getOutcome);
+}
+
+async function callOwnerFunctions(role) {
+  const { libraryId } = library;
+  const { userId } = accounts.noPermission;
+  const requests = {
+    inviteManager: { libraryId, email: 'new@example.com', permissions: ['fees'] },
+    cancelInvite: { libraryId, email: accounts.unverifiedInvitee.email },
+    updateManagerPermissions: { libraryId, userId, permissions: ['fees'] },
+    revokeManager: { libraryId, userId },
+    deleteLibrary: { libraryId, confirmedName: 'North Hall' },
+  };
+  const outcomes = [];
+  for (const [name, request] of Object.entries(requests)) {
+    outcomes.push(getOutcome(await phones[role].backend.callFunction(name, request)));
+  }
+  return outcomes;
+}
+
+it.each(Object.keys(HANDLERS))('%s refuses a signed-out caller', async (name) => {
+  await expect(phones.signedOut.callUnchecked(name, {})).rejects.toMatchObject({
+    code: 'functions/unauthenticated',
+  });
+});
+
+it("syncMutations fails for another user's queue, so that the queue is kept", async () => {
+  const request = {
+    libraryId: library.libraryId,
+    userId: accounts.plans.userId,
+    mutations: [createEnvelope(server, buildPlan())],
+  };
+
+  await expect(phones.owner.backend.sendMutations(request)).rejects.toMatchObject({
+    code: 'functions/permission-denied',
+  });
+});
+
+describe.each(Object.entries(PERMITTED_TYPES))('%s', (role, permittedTypes) => {
+  function getExpectedOutcome(type) {
+    return permittedTypes.includes(type) ? 'invalidInput' : 'permissionDenied';
+  }
+
+  it('passes the permission check for exactly the listed mutation types', async () => {
+    const outcomes = await sendWithoutInput(role, 'syncMutations', ALL_TYPES);
+
+    expect(ALL_TYPES.map((type, index) => [type, outcomes[index]])).toEqual(
+      ALL_TYPES.map((type) => [type, getExpectedOutcome(type)]),
+    );
+  });
+
+  it('meets the same check in exchangeSeats', async () => {
+    expect(await sendWithoutInput(role, 'exchangeSeats', ['exchangeSeats'])).toEqual([
+      getExpectedOutcome('exchangeSeats'),
+    ]);
+  });
+});
+
+it.each(OUTSIDER_ROLES)('%s is refused everything, and nothing is stored', async (role) => {
+  const documents = await fetchLibraryDocuments(library.libraryId);
+
+  const outcomes = [
+    ...(await sendWithoutInput(role, 'syncMutations', ALL_TYPES)),
+    ...(await sendWithoutInput(role, 'exchangeSeats', ['exchangeSeats'])),
+    ...(await callOwnerFunctions(role)),
+  ];
+
+  expect(outcomes).toEqual(Array(ALL_TYPES.length + 6).fill('notMember'));
+  expect(await fetchLibraryDocuments(library.libraryId)).toEqual(documents);
+});
+
+it.each(MANAGER_ROLES)("%s is refused the owner's functions", async (role) => {
+  expect(await callOwnerFunctions(role)).toEqual(Array(5).fill('permissionDenied'));
+});
+
+it.each([...OUTSIDER_ROLES, ...MANAGER_ROLES])(
+  "%s cannot take over the library's id",
+  async (role) => {
+    const request = { libraryId: library.libraryId, name: 'Mine', address: '', seatCount: 1 };
+
+    const response = await phones[role].backend.callFunction('createLibrary', request);
+
+    expect(getOutcome(response)).toBe('alreadyExists');
+  },
+);
+
+it.each([
+  ['unverifiedInvitee', { isAccepted: false, rejection: { code: 'emailNotVerified' } }],
+  ['nonMember', { isAccepted: true, libraryIds: [] }],
+  ['revoked', { isAccepted: true, libraryIds: [] }],
+])('acceptInvites admits %s to no library', async (role, expectedResponse) => {
+  expect(await phones[role].backend.callFunction('acceptInvites', {})).toEqual(expectedResponse);
+});

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+
+import { callFunction, getOutcome, sendMutation } from '../support/functionCalls';
+import { buildPlan } from '../support/mutationBuilders';
+import { seedLibrary } from '../support/seedLibrary';
+import { server } from './support/emulators';
+
+let library;
+
+beforeEach(async () => {
+  library = await seedLibrary(server);
+});
+
+async function callAsOwner(name, request) {
+  const { owner, libraryId } = library;
+  return getOutcome(await callFunction(server, owner, name, { libraryId, ...request }));
+}
+
+async function acceptInvites(account) {
+  return (await callFunction(server, account, 'acceptInvites')).libraryIds;
+}
+
+it('an invite waits for an account, whatever the case and spacing of the address', async () => {
+  const email = `${randomUUID()}@example.com`;
+  await callAsOwner('inviteManager', { email: ` ${email.toUpperCase()} `, permissions: ['fees'] });
+  const account = await server.createAccount({ email });
+
+  expect(await acceptInvites(account)).toEqual([library.libraryId]);
+  expect(await library.fetchMember(account)).toMatchObject({
+    role: 'manager',
+    status: 'active',
+    permissions: ['fees'],
+    libraryName: 'North Hall',
+  });
+});
+
+it("a new manager's name reaches phones under a new sequenceNumber", async () => {
+  const { userId } = await library.addManager([], { displayName: 'Deepak' });
+
+  expect(await library.fetchLibrary()).toMatchObject({
+    sequenceNumber: 3,
+    staffNames: { [userId]: 'Deepak' },
+  });
+});
+
+it('a second invite to one address replaces the first', async () => {
+  const account = await server.createAccount({});
+  await callAsOwner('inviteManager', { email: account.email, permissions: ['fees'] });
+  await callAsOwner('inviteManager', { email: account.email, permissions: ['seats', 'seats'] });
+
+  await acceptInvites(account);
+
+  expect((await library.fetchMember(account)).permissions).toEqual(['seats']);
+});
+
+it('a cancelled invite cannot be accepted', async () => {
+  const account = await server.createAccount({});
+  await callAsOwner('inviteManager', { email: account.email, permissions: [] });
+
+  await callAsOwner('cancelInvite', { email: account.email });
+
+  expect(await acceptInvites(account)).toEqual([]);
+});
+
+it('cancelling an accepted invite says that the person has joined', async () => {
+  const { email } = await library.addManager([]);
+
+  expect(await callAsOwner('cancelInvite', { email })).toBe('alreadyMember');
+});
+
+it('an active member cannot be invited', async () => {
+  const request = { email: library.owner.email, permissions: [] };
+
+  expect(await callAsOwner('inviteManager', request)).toBe('alreadyMember');
+});
+
+it('an owner who accepts an invite under a new address stays the owner', async () => {
+  const email = `${randomUUID()}@example.com`;
+  await callAsOwner('inviteManager', { email, permissions: [] });
+
+  await acceptInvites({ ...library.owner, email });
+
+  expect((await library.fetchMember()).role).toBe('owner');
+});
+
+it('the owner cannot be revoked or limited', async () => {
+  const { userId } = library.owner;
+
+  expect(await callAsOwner('revokeManager', { userId })).toBe('managerNotFound');
+  expect(await callAsOwner('updateManagerPermissions', { userId, permissions: [] })).toBe(
+    'managerNotFound',
+  );
+});
+
+it('a permission change applies to the next mutation', async () => {
+  const manager = await library.addManager(['plans']);
+
+  await library.updatePermissions(manager, ['fees']);
+
+  expect(await sendMutation(library, buildPlan(), manager)).toBe('permissionDenied');
+});
+
+describe('a revoked manager', () => {
+  let manager;
+
+  beforeEach(async () => {
+    manager = await library.addManager(['plans']);
+    await library.revokeManager(manager);
+  });
+
+  it('can be revoked again', async () => {
+    expect(await callAsOwner('revokeManager', { userId: manager.userId })).toBe('accepted');
+  });
+
+  it('is not restored by a permission change', async () => {
+    const request = { userId: manager.userId, permissions: ['plans'] };
+
+    expect(await callAsOwner('updateManagerPermissions', request)).toBe('managerNotFound');
+  });
+
+  it('returns with the permissions of a new invite', async () => {
+    await callAsOwner('inviteManager', { email: manager.email, permissions: ['fees'] });
+
+    await acceptInvites(manager);
+
+    expect(await library.fetchMember(manager)).toMatchObject({
+      status: 'active',
+      permissions: ['fees'],
+    });
+  });
+
+  it('needs a verified address to return', async () => {
+    await callAsOwner('inviteManager', { email: manager.email, permissions: ['fees'] });
+
+    await acceptInvites({ ...manager, isEmailVerified: false });
+
+    expect((await library.fetchMember(manager)).status).toBe('revoked');
+  });
+});

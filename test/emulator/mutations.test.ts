@@ -1,0 +1,179 @@
+import { createEnvelope } from '../../dev/serverCalls';
+import { MUTATIONS } from '../../src/domain';
+import { listEveryMutation } from '../support/everyMutation';
+import { getOutcome, sendEnvelopes, sendMutation } from '../support/functionCalls';
+import { buildExpense, buildPayment, buildPlan } from '../support/mutationBuilders';
+import { seedLibrary } from '../support/seedLibrary';
+import { fetchLibraryDocuments, server } from './support/emulators';
+
+async function listReceiptNumbers(library) {
+  return (await library.listRecords('invoices')).map((invoice) => invoice.receiptNo).sort();
+}
+
+describe('one mutation of every type', () => {
+  let library;
+  let mutations;
+  let response;
+
+  beforeAll(async () => {
+    library = await seedLibrary(server);
+    mutations = listEveryMutation(library);
+    response = await sendEnvelopes(
+      library,
+      mutations.map((mutation) => createEnvelope(server, mutation)),
+    );
+  });
+
+  it('is accepted', () => {
+    const acceptedTypes = mutations
+      .filter((_, index) => response.results[index]?.isAccepted)
+      .map(({ type }) => type);
+
+    expect(new Set(acceptedTypes)).toEqual(new Set(Object.keys(MUTATIONS)));
+  });
+
+  it('numbers receipts from the first number, without reusing a deleted one', async () => {
+    expect(await listReceiptNumbers(library)).toEqual([101, 102, 104, 105, 106]);
+  });
+
+  it("leaves no student's name, number or note in the activity log", async () => {
+    const { docs } = await server.firestore
+      .collection(`libraries/${library.libraryId}/mutations`)
+      .get();
+
+    expect(docs).toHaveLength(mutations.length + 1);
+    expect(JSON.stringify(docs.map((entry) => entry.data()))).not.toMatch(
+      /Asha|Bela|Chand|Dhruv|91234000|Private/,
+    );
+  });
+
+  it('leaves no trace of a deleted or an erased student', async () => {
+    const documents = await fetchLibraryDocuments(library.libraryId);
+
+    expect(JSON.stringify(documents)).not.toMatch(/Chand|9123400003|Dhruv|9123400004/);
+  });
+});
+
+it("stamps one sequenceNumber on a mutation's records and collections", async () => {
+  const library = await seedLibrary(server);
+
+  await library.admitStudent({ paidPaise: 500_00 });
+
+  expect(await library.listRecords('payments')).toMatchObject([
+    { sequenceNumber: 3, recordedBy: library.owner.userId },
+  ]);
+  expect(await library.fetchLibrary()).toMatchObject({
+    sequenceNumber: 3,
+    collectionSequenceNumbers: {
+      seats: 1,
+      plans: 2,
+      students: 3,
+      memberships: 3,
+      invoices: 3,
+      payments: 3,
+      expenses: 0,
+    },
+  });
+});
+
+describe('a resent payment', () => {
+  let library;
+  let manager;
+  let envelope;
+  let firstResponse;
+
+  beforeEach(async () => {
+    library = await seedLibrary(server);
+    manager = await library.addManager(['fees']);
+    const ids = await library.admitStudent();
+    envelope = createEnvelope(
+      server,
+      buildPayment({ ...ids, amountPaise: 300_00, paidOn: library.today }),
+    );
+    firstResponse = await sendEnvelopes(library, [envelope], manager);
+  });
+
+  it('is recorded once', async () => {
+    expect(await sendEnvelopes(library, [envelope], manager)).toEqual(firstResponse);
+    expect(await library.listRecords('invoices')).toMatchObject([{ paidPaise: 300_00 }]);
+  });
+
+  it('is still reported as saved after a revocation', async () => {
+    await library.revokeManager(manager);
+
+    const { results } = await sendEnvelopes(library, [envelope], manager);
+
+    expect(results).toEqual([
+      { mutationId: envelope.mutationId, isAccepted: true, sequenceNumber: 5 },
+    ]);
+    expect(await library.listRecords('payments')).toHaveLength(1);
+  });
+
+  it("does not give another user the first user's result", async () => {
+    const { results } = await sendEnvelopes(library, [envelope], await server.createAccount({}));
+
+    expect(results.map(getOutcome)).toEqual(['notMember']);
+  });
+});
+
+describe('a rejection', () => {
+  it('uses no sequenceNumber and no receipt number', async () => {
+    const library = await seedLibrary(server);
+    await library.admitStudent();
+
+    expect(await sendMutation(library, library.buildAdmission())).toBe('seatConflict');
+    expect(await library.fetchLibrary()).toMatchObject({ sequenceNumber: 3, nextReceiptNo: 2 });
+  });
+
+  it('is final for its mutationId, even once its cause is gone', async () => {
+    const library = await seedLibrary(server);
+    const manager = await library.addManager([]);
+    const envelope = createEnvelope(server, buildPlan());
+    await sendEnvelopes(library, [envelope], manager);
+    await library.updatePermissions(manager, ['plans']);
+
+    const { results } = await sendEnvelopes(library, [envelope], manager);
+
+    expect(results.map(getOutcome)).toEqual(['permissionDenied']);
+  });
+});
+
+it('a malformed mutation rejects only itself', async () => {
+  const library = await seedLibrary(server);
+  function buildEnvelope(input = {}, fields = {}) {
+    return {
+      ...createEnvelope(server, buildExpense({ date: library.today, ...input })),
+      ...fields,
+    };
+  }
+
+  const { results, stopReason } = await sendEnvelopes(library, [
+    buildEnvelope({}, { localDate: 'Sunday' }),
+    buildEnvelope({}, { type: 'x'.repeat(1_100_000) }),
+    buildEnvelope({}, { type: 'constructor' }),
+    buildEnvelope({ note: 'x'.repeat(1_100_000) }),
+    buildEnvelope({ amountPaise: 10_00_000_01 }),
+    buildEnvelope(),
+  ]);
+
+  expect([...results.map(getOutcome), stopReason]).toEqual([
+    'invalidInput',
+    'invalidInput',
+    'unknownMutationType',
+    'invalidInput',
+    'invalidInput',
+    'accepted',
+    null,
+  ]);
+  expect(await library.listRecords('expenses')).toHaveLength(1);
+});
+
+it("a new library name reaches its members' documents", async () => {
+  const library = await seedLibrary(server);
+  const manager = await library.addManager([]);
+
+  await library.runMutations([{ type: 'editLibrary', input: { changes: { name: 'South Hall' } } }]);
+
+  expect((await library.fetchMember()).libraryName).toBe('South Hall');
+  expect((await library.fetchMember(manager)).libraryName).toBe('South Hall');
+});

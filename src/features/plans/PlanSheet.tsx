@@ -96,6 +96,7 @@ function PlanForm({ plan, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
   }
 
   function handleUnitChange(nextUnit: PlanFields['durationUnit']) {
+    if (nextUnit === durationUnit) return;
     const unitCount = convertUnitCount(getValues('unitCount'), nextUnit);
     setValue('unitCount', unitCount, { shouldValidate: formState.isSubmitted });
     updateSuggestedName();

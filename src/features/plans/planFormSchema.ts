@@ -25,6 +25,7 @@ export interface PlanFormValues {
 }
 
 const DAYS_PER_MONTH = 30;
+const MAX_CONVERTED_MONTH_COUNT = 6;
 
 const unitCountSchemas = {
   day: createCountTextSchema(createCountSchema(1, LIMITS.durationDays)),
@@ -101,11 +102,16 @@ export function suggestPlanName(values: DurationValues & Pick<PlanFormValues, 't
   return `${typeText} ${DURATION_ADJECTIVES[durationText] ?? durationText}`;
 }
 
-/** Keeps 30 days from becoming 30 months. A count such as 3 was typed for the new unit and stays. */
+/**
+ * Keeps 30 days from becoming 30 months, and 1 month from becoming 1 day. A count that already
+ * suits `nextUnit` was typed for it, and stays.
+ */
 export function convertUnitCount(unitCount: string, nextUnit: Duration['durationUnit']): string {
-  const dayCount = parseDuration({ unitCount, durationUnit: 'day' })?.unitCount;
-  if (nextUnit === 'day' || !dayCount || dayCount < DAYS_PER_MONTH) return unitCount;
-  return String(Math.round(dayCount / DAYS_PER_MONTH));
+  const count = parseDuration({ unitCount, durationUnit: 'day' })?.unitCount;
+  if (!count) return unitCount;
+  if (nextUnit === 'day')
+    return count <= MAX_CONVERTED_MONTH_COUNT ? String(count * DAYS_PER_MONTH) : unitCount;
+  return count >= DAYS_PER_MONTH ? String(Math.round(count / DAYS_PER_MONTH)) : unitCount;
 }
 
 /** The first plan is for the full day, and the second is for shifts if the library has any. */

@@ -1,0 +1,187 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { buildDeparture, buildPlan, buildShift } from '../../../test/support/mutationBuilders';
+import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
+import * as shiftMarks from './ShiftMarks';
+
+function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await findButton(name));
+}
+
+/** Asha has S1 in the morning, Bala has S1 in the evening, and Chitra has S2 all day. */
+async function seedShiftLibrary() {
+  const morning = buildShift();
+  const evening = buildShift({ name: 'Evening', startTime: '14:00', endTime: '22:00' });
+  const [morningId, eveningId] = [morning.input.id, evening.input.id];
+  const plan = buildPlan({
+    name: 'Half day',
+    type: 'shift',
+    shiftPricesPaise: { [morningId]: 500_00, [eveningId]: 500_00 },
+  });
+  const library = await seedTestLibrary({ mutations: [morning, evening, plan] });
+  const planId = plan.input.id;
+  await library.admitStudent({ name: 'Asha', planId, shiftId: morningId });
+  await library.admitStudent({ name: 'Bala', planId, shiftId: eveningId });
+  const chitra = await library.admitStudent({ name: 'Chitra', seatLabel: 'S2', paidPaise: 500_00 });
+  return { library, eveningId, chitra };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('the seat map', () => {
+  test('a tile says in a word that its holder is expiring', async () => {
+    const library = await seedTestLibrary();
+    await library.admitStudent({ name: 'Asha Rao', endDate: '2027-01-13' });
+    await renderApp('/seats', { library });
+    expect(await findButton('S1, Asha, Expiring')).toBeOnTheScreen();
+  });
+
+  test('the list layout is remembered after a restart', async () => {
+    const app = await renderApp('/seats', { library: await seedTestLibrary() });
+    await pressButton('Show as list');
+    await app.restartApp();
+    expect(await findButton('Show as grid')).toBeOnTheScreen();
+  });
+
+  test('an admission renders its own tile again and no other', async () => {
+    const library = await seedTestLibrary();
+    // Each render of a tile renders its shift marks.
+    const renderSpy = jest.spyOn(shiftMarks, 'ShiftMarks');
+    await renderApp('/seats', { library });
+    await findButton('S5, Free');
+    renderSpy.mockClear();
+    await library.admitStudent({ name: 'Asha' });
+    await findButton('S1, Asha');
+    expect(renderSpy).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the seat sheet', () => {
+  test('it shows the due to a member with the fees permission', async () => {
+    const { library } = await seedShiftLibrary();
+    await renderApp('/seats', { library, permissions: ['seats', 'fees'] });
+    await pressButton('S2, Chitra');
+    expect(await screen.findByText('₹300 due')).toBeOnTheScreen();
+  });
+
+  test('without the students permission it does not offer a new student', async () => {
+    await renderApp('/seats', { library: await seedTestLibrary(), permissions: ['seats'] });
+    await pressButton('S1, Free');
+    await pressButton('Assign student');
+    await findButton(/Existing student/);
+    expect(screen.queryByText('New student')).toBeNull();
+  });
+
+  test('a new student gets the seat and the filtered shift', async () => {
+    const { library, eveningId } = await seedShiftLibrary();
+    await renderApp(`/seats?shiftId=${eveningId}`, { library });
+    await pressButton('S3, Free');
+    await pressButton('Assign student');
+    await pressButton(/New student/);
+    expect(screen).toHavePathnameWithParams(
+      `/student/new?seatId=${library.getSeatId('S3')}&shiftId=${eveningId}`,
+    );
+  });
+
+  test('a left student is assigned through Rejoin', async () => {
+    const { library, chitra } = await seedShiftLibrary();
+    await library.runMutations([buildDeparture(chitra.studentId)]);
+    await renderApp('/seats', { library });
+    await pressButton('S3, Free');
+    await pressButton('Assign student');
+    await pressButton(/Existing student/);
+    await pressButton(/Chitra/);
+    expect(screen).toHavePathname(`/student/${chitra.studentId}/rejoin`);
+  });
+
+  test('a move made offline shows as pending on the new seat', async () => {
+    const { library } = await seedShiftLibrary();
+    const app = await renderApp('/seats', { library });
+    await pressButton('S2, Chitra');
+    await app.goOffline();
+    await pressButton('Move Chitra');
+    await userEvent.press(await screen.findByRole('radio', { name: 'S4, free' }));
+    await pressButton('Move student');
+    expect(await findButton('S4, Chitra, Pending sync')).toBeOnTheScreen();
+  });
+
+  test('deactivating an occupied seat names its holder', async () => {
+    const { library } = await seedShiftLibrary();
+    await renderApp('/seats', { library });
+    await pressButton('S2, Chitra');
+    await pressButton('Deactivate');
+    expect(await screen.findByText('S2 is booked by Chitra. Move them first.')).toBeOnTheScreen();
+  });
+
+  test('an inactive seat can be reactivated from its filter', async () => {
+    const library = await seedTestLibrary();
+    await library.runMutations([
+      {
+        type: 'editSeat',
+        input: { seatId: library.getSeatId('S1'), changes: { isActive: false } },
+      },
+    ]);
+    await renderApp('/seats', { library });
+    await userEvent.press(await screen.findByRole('radio', { name: 'Not in use 1' }));
+    await pressButton('S1, Inactive');
+    await pressButton('Reactivate');
+    expect(await screen.findByRole('radio', { name: 'All 5' })).toBeOnTheScreen();
+  });
+
+  test('a rename to the label of another seat is refused', async () => {
+    await renderApp('/seats', { library: await seedTestLibrary() });
+    await pressButton('S1, Free');
+    await pressButton('Rename');
+    await userEvent.paste(await screen.findByLabelText('Seat label'), 'S2');
+    await pressButton('Save label');
+    expect(await screen.findByText('There is already a seat called S2.')).toBeOnTheScreen();
+  });
+});
+
+describe('Exchange mode', () => {
+  test('a refusal names the student who is in the way', async () => {
+    const { library } = await seedShiftLibrary();
+    await renderApp('/seats', { library });
+    await pressButton('Exchange seats');
+    await pressButton('S2, Chitra');
+    await pressButton(/^S1, Asha/);
+    await pressButton(/Bala/);
+    await pressButton('Confirm exchange');
+    expect(
+      await screen.findByText('S1 is taken by Asha for Morning, 10 Jan – 8 Feb.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('tapping the selected seat again deselects it', async () => {
+    const { library } = await seedShiftLibrary();
+    await renderApp('/seats', { library });
+    await pressButton('Exchange seats');
+    await pressButton('S2, Chitra');
+    await pressButton('S2, Chitra, Selected');
+    expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
+  });
+
+  if (Platform.OS === 'android') {
+    test('the back button leaves the mode', async () => {
+      await renderApp('/seats', { library: await seedTestLibrary() });
+      const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+      await pressButton('Exchange seats');
+      act(() => void listenerSpy.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+      expect(screen.queryByText('Step 1 of 2')).toBeNull();
+    });
+  }
+});
+
+test('a typed range adds its seats', async () => {
+  const library = await seedTestLibrary();
+  await renderApp('/seats', { library });
+  await pressButton('Add seats');
+  await userEvent.paste(await screen.findByLabelText('Label or range'), 'A1 to 20');
+  await pressButton('Add 20 seats');
+  await waitFor(async () => expect(await library.listRecords('seats')).toHaveLength(25));
+});

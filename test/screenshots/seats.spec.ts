@@ -1,0 +1,133 @@
+import type { Page } from '@playwright/test';
+
+import { addDaysToDate } from '../../src/domain';
+import {
+  expect,
+  goOffline,
+  openLibrary,
+  signInToLibrary,
+  test,
+  TEST_LOGINS,
+} from '../support/browser';
+import { buildPlan, buildShift } from '../support/mutationBuilders';
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function getSeatTile(page: Page, label: string) {
+  return getButton(page, new RegExp(`^${label},`));
+}
+
+async function closeSheet(page: Page) {
+  await getButton(page, 'Close sheet').click({ position: { x: 10, y: 10 } });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+test('seat map', async ({ demoPage: page, captureScreen }) => {
+  await page.getByRole('tab', { name: 'Seats' }).click();
+  await expect(getSeatTile(page, 'S1')).toBeVisible();
+  await captureScreen(page, 'seats-grid', { includeNarrow: true });
+
+  await getButton(page, 'Show as list').click();
+  await captureScreen(page, 'seats-list');
+
+  await page.getByLabel('Search seats').fill('Z9');
+  await captureScreen(page, 'seats-no-matches');
+});
+
+test('seat sheets', async ({ page, seedLibrary, captureScreen }) => {
+  const morning = buildShift({ name: 'Morning', startTime: '06:00', endTime: '12:00' });
+  const afternoon = buildShift({ name: 'Afternoon', startTime: '12:00', endTime: '17:00' });
+  const evening = buildShift({ name: 'Evening', startTime: '17:00', endTime: '22:00' });
+  const shiftPlan = buildPlan({
+    name: 'Shift monthly',
+    type: 'shift',
+    shiftPricesPaise: { [morning.input.id]: 500_00, [evening.input.id]: 500_00 },
+  });
+  const library = await seedLibrary({
+    seatCount: 14,
+    mutations: [morning, afternoon, evening, shiftPlan],
+  });
+  const planId = shiftPlan.input.id;
+  await library.admitStudent({
+    name: 'Sana Ansari',
+    planId,
+    shiftId: morning.input.id,
+    endDate: addDaysToDate(library.today, 3),
+    paidPaise: 500_00,
+  });
+  await library.admitStudent({
+    name: 'Rohit Yadav',
+    planId,
+    shiftId: evening.input.id,
+    paidPaise: 800_00,
+  });
+  await library.admitStudent({ name: 'Priya Sharma', seatLabel: 'S2' });
+  await library.admitStudent({
+    name: 'Kabir Das',
+    seatLabel: 'S3',
+    startDate: addDaysToDate(library.today, 10),
+  });
+  await openLibrary(page, library);
+  await page.getByRole('tab', { name: 'Seats' }).click();
+
+  await getSeatTile(page, 'S1').click();
+  await captureScreen(page, 'seats-sheet', { includeNarrow: true });
+  await getButton(page, 'Move Sana Ansari').click();
+  await captureScreen(page, 'seats-move-shift');
+  await getButton(page, /^Afternoon/).click();
+  await page.getByRole('radio', { name: /^S4,/ }).click();
+  await captureScreen(page, 'seats-move-confirm');
+  await getButton(page, 'Cancel').click();
+  await closeSheet(page);
+
+  await getSeatTile(page, 'S3').click();
+  await captureScreen(page, 'seats-sheet-booked');
+  await getButton(page, 'Assign student').click();
+  await captureScreen(page, 'seats-assign');
+  await getButton(page, /^Existing student/).click();
+  await captureScreen(page, 'seats-assign-existing');
+  await closeSheet(page);
+
+  await getButton(page, 'Exchange seats').click();
+  await getSeatTile(page, 'S2').click();
+  await captureScreen(page, 'seats-exchange-mode');
+  await getSeatTile(page, 'S1').click();
+  await captureScreen(page, 'seats-exchange-choice');
+  await getButton(page, /^Rohit Yadav/).click();
+  await getButton(page, 'Confirm exchange').click();
+  await expect(page.getByRole('alert')).toContainText('Sana Ansari');
+  await captureScreen(page, 'seats-exchange-refused');
+  await closeSheet(page);
+  await getButton(page, 'Leave exchange').click();
+
+  await getSeatTile(page, 'S4').click();
+  await getButton(page, 'Rename').click();
+  await captureScreen(page, 'seats-rename');
+  await closeSheet(page);
+
+  await goOffline(page);
+  await getSeatTile(page, 'S5').click();
+  await getButton(page, 'Deactivate').click();
+  await getButton(page, 'Add seats').click();
+  await page.getByLabel('Label or range').fill('S13 to S20');
+  await captureScreen(page, 'seats-add');
+  await getButton(page, 'Add 6 seats').click();
+  await captureScreen(page, 'seats-offline');
+});
+
+test('crowded seats and plans', async ({ page, captureScreen }) => {
+  await signInToLibrary(page, TEST_LOGINS.crowded, 'Saraswati');
+  await page.getByRole('tab', { name: 'Seats' }).click();
+  await expect(getButton(page, 'Show as list')).toBeVisible();
+  await captureScreen(page, 'seats-crowded', { includeNarrow: true });
+  await getButton(page, /^\S+, (?!Free)/)
+    .first()
+    .click();
+  await captureScreen(page, 'seats-crowded-sheet', { includeNarrow: true });
+
+  await page.goto('/plans');
+  await expect(getButton(page, 'Add plan')).toBeVisible();
+  await captureScreen(page, 'plans-crowded', { includeNarrow: true });
+});

@@ -24,6 +24,9 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTe
   ref?: Ref<TextInput | null>;
 }
 
+/** The longest text that a `large` field fits at full size on a 320 dp screen. */
+const LARGE_TEXT_LENGTH = 7;
+
 /** Return moves to the next field, unless `onSubmitEditing` or `returnKeyType` is given. */
 export function TextField({
   label,
@@ -49,6 +52,8 @@ export function TextField({
   const { multiline, onSubmitEditing, returnKeyType, editable } = inputProps;
   const hasNextField = !multiline && !onSubmitEditing && !returnKeyType;
   const isLarge = size === 'large';
+  const isLongAmount = isLarge && (inputProps.value?.length ?? 0) > LARGE_TEXT_LENGTH;
+  const largeVariant = isLongAmount ? 'heading' : 'mainFigure';
 
   return (
     <View>
@@ -67,7 +72,7 @@ export function TextField({
             {prefix ? (
               <Text
                 aria-hidden
-                variant={isLarge ? 'mainFigure' : 'input'}
+                variant={isLarge ? largeVariant : 'input'}
                 style={prefix.length > 1 && styles.spacedPrefix}
               >
                 {prefix}
@@ -96,6 +101,7 @@ export function TextField({
                 styles.input,
                 styles.noOutline,
                 isLarge && styles.large,
+                isLongAmount && styles.longAmount,
                 multiline && styles.multiline,
               ]}
             />
@@ -147,5 +153,6 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: textVariants.mainFigure.fontFamily,
     fontSize: textVariants.mainFigure.fontSize,
   },
+  longAmount: { fontSize: textVariants.heading.fontSize },
   multiline: { minHeight: 88, paddingTop: 2, textAlignVertical: 'top' },
 }));

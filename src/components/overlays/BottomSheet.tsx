@@ -97,12 +97,12 @@ function SheetFrame({
       onAccessibilityEscape={requestClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
-      <Scrim opacity={progress} label="Close sheet" onPress={requestClose} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.frame, { paddingTop: insets.top + spacing.xxl }]}
       >
+        <Scrim opacity={progress} label="Close sheet" onPress={requestClose} />
         <Animated.View
           style={[
             styles.sheet,
@@ -123,7 +123,7 @@ function SheetFrame({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     backgroundColor: colors.background,

@@ -1,7 +1,7 @@
 import type { DocumentQuery } from '../../../src/domain';
 
 /** The caller states the document type: only the server writes the documents that it reads. */
-export interface DocumentReader {
+interface DocumentReader {
   getDocument<Document>(path: string): Promise<Document | null>;
   queryDocuments<Document>(query: DocumentQuery): Promise<Document[]>;
 }

@@ -77,7 +77,7 @@ export function commitMutation(
 
     const serverTimeMs = server.getNowMs();
     const serverDate = toUtcDate(serverTimeMs);
-    const source = createTransactionSource(transaction, library);
+    const source = createTransactionSource(server.database, transaction, library);
     const outcome = await evaluateMutation(source, member, envelope, serverDate);
 
     const type = envelope.data?.type ?? '';

@@ -7,7 +7,7 @@ import {
   type RecordFilter,
   type RecordSource,
 } from '../../../src/domain';
-import type { DocumentReader } from '../database/database';
+import type { Database, Transaction } from '../database/database';
 
 function toQueryFilters({ field, value, minEndDate }: RecordFilter): QueryFilter[] {
   const filters = [createEqualityFilter(field, value)];
@@ -15,13 +15,22 @@ function toQueryFilters({ field, value, minEndDate }: RecordFilter): QueryFilter
   return filters;
 }
 
-export function createTransactionSource(reader: DocumentReader, library: Library): RecordSource {
+/**
+ * `transaction` must have read `library`. Every change to a record also writes the library, so the
+ * transaction commits only if no record has changed since that read. Queries therefore take no
+ * locks of their own, which the emulator would hold on that collection in every library.
+ */
+export function createTransactionSource(
+  database: Database,
+  transaction: Transaction,
+  library: Library,
+): RecordSource {
   return {
     library,
     readRecord: (collectionName, id) =>
-      reader.getDocument(getLibraryDocumentPath(library.id, collectionName, id)),
+      transaction.getDocument(getLibraryDocumentPath(library.id, collectionName, id)),
     queryRecords: (collectionName, filter) =>
-      reader.queryDocuments({
+      database.queryDocuments({
         collectionPath: getLibraryCollectionPath(library.id, collectionName),
         filters: filter ? toQueryFilters(filter) : [],
         limit: filter?.limit,

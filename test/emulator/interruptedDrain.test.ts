@@ -8,11 +8,10 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import { getConfiguredPorts, LOOPBACK_HOST } from '../../dev/localServers';
-import { createSyncClient } from '../../src/sync';
+import { createSyncClient, type QueueState } from '../../src/sync';
 import { buildPayment } from '../support/mutationBuilders';
 import { seedLibrary } from '../support/seedLibrary';
 import { connectPhone, server } from './support/emulators';
-import { waitUntil } from './support/waitUntil';
 
 /** Forwards to the functions, and stops after they have run call `lastCallNumber`, unanswered. */
 async function startFunctionsProxy(lastCallNumber: number) {
@@ -69,6 +68,12 @@ test('every mutation lands once when the functions become unreachable in the mid
     return client.store.getState().queues[libraryId];
   }
 
+  function waitForQueue(isExpected: (queue: QueueState) => boolean) {
+    return new Promise((resolve) =>
+      client.store.subscribe(() => isExpected(getQueue()) && resolve(null)),
+    );
+  }
+
   try {
     client.openLibrary(libraryId);
     await client.enqueueMutations(
@@ -76,12 +81,12 @@ test('every mutation lands once when the functions become unreachable in the mid
         buildPayment({ ...student, amountPaise: 5_00, paidOn: today }),
       ),
     );
-    await waitUntil(() => getQueue().sendStatus === 'failing', 120_000);
+    await waitForQueue(({ sendStatus }) => sendStatus === 'failing');
     expect(await library.listRecords('payments')).toHaveLength(100);
     expect(getQueue().pendingEntries).toHaveLength(55);
 
     proxy.restartProxy();
-    await waitUntil(() => getQueue().pendingEntries.length === 0, 50_000);
+    await waitForQueue(({ pendingEntries }) => pendingEntries.length === 0);
 
     expect(getQueue().rejectedEntries).toEqual([]);
     expect(await library.listRecords('payments')).toHaveLength(105);

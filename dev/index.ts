@@ -13,6 +13,7 @@ import { createDeviceServices } from '../src/services/device';
 import { createFirebaseServices } from '../src/services/firebase';
 import type { Services } from '../src/services/interfaces';
 import { createFakeBrowserServices } from './browser';
+import { addDevMenuControls } from './devControls';
 import { createEmulatorClients } from './emulatorClients';
 import { createFakePushService } from './fakes/fakePushService';
 import { createFakeSubscriptionService } from './fakes/fakeSubscriptionService';
@@ -34,6 +35,7 @@ const push = createFakePushService();
 
 // From the debugger console: `fakeSubscriptions.mode = 'fail'`, or `fakePush.emitNotice(…)`.
 Object.assign(globalThis, { fakeSubscriptions: subscriptions, fakePush: push });
+if (!isBrowser) addDevMenuControls(subscriptions, push);
 
 const services: Services = {
   ...(isBrowser ? createFakeBrowserServices() : createDeviceServices()),

@@ -46,3 +46,13 @@ export function useCorrectedEntry(mutationId: string | undefined): RejectedEntry
   );
   return rejectedEntry;
 }
+
+/** The waiting and "Not saved" entries of all the user's libraries. */
+export function useUnsyncedCount(): number {
+  return useSyncState(({ queues }) =>
+    Object.values(queues).reduce(
+      (count, queue) => count + queue.pendingEntries.length + queue.rejectedEntries.length,
+      0,
+    ),
+  );
+}

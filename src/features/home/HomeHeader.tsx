@@ -10,6 +10,7 @@ import { useAccess, useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
+import { useUnreadNoticeCount } from '../notices/useNotices';
 import { describeSyncStatus } from '../syncStatus/describeSyncStatus';
 
 export function HomeHeader() {
@@ -18,6 +19,7 @@ export function HomeHeader() {
     useSyncState((state) => state.openLibrary?.view?.library.name) ?? member.libraryName;
   const today = useToday();
   const syncStatus = useSyncStatus();
+  const unreadCount = useUnreadNoticeCount();
   const canAdmit = useAccess('students');
   const canCollect = useAccess('fees');
 
@@ -32,7 +34,8 @@ export function HomeHeader() {
           <IconButton
             variant="header"
             icon={Bell}
-            label="Notices"
+            label={unreadCount > 0 ? `Notices, ${unreadCount} new` : 'Notices'}
+            hasUnreadDot={unreadCount > 0}
             onPress={() => router.push('/notices')}
           />
           <IconButton

@@ -36,6 +36,7 @@ import {
 import { useLibrary, useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useUnreadNoticeCount } from '../notices/useNotices';
 import { describeSyncStatus } from '../syncStatus/describeSyncStatus';
 
 interface MenuItem {
@@ -137,6 +138,7 @@ export function MoreScreen() {
   const member = useMember();
   const libraryName = useSyncState((state) => state.openLibrary?.view?.library.name);
   const syncStatus = useSyncStatus();
+  const unreadCount = useUnreadNoticeCount();
   const syncText = describeSyncStatus(syncStatus);
   const syncValue =
     syncStatus.rejectedCount > 0 ? <Badge tone="error" label={syncText} /> : syncText;
@@ -152,7 +154,13 @@ export function MoreScreen() {
       <MenuSection
         label="App"
         items={[
-          { label: 'Notices & offers', icon: Bell, href: '/notices', requirement: 'member' },
+          {
+            label: 'Notices & offers',
+            icon: Bell,
+            href: '/notices',
+            requirement: 'member',
+            value: unreadCount > 0 && <Badge tone="warning" label={`${unreadCount} new`} />,
+          },
           {
             label: 'Sync',
             icon: RefreshCw,

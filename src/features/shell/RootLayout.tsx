@@ -13,6 +13,7 @@ import { TodayContext, useClockDate } from '../../hooks/useToday';
 import { createSession } from '../../session';
 import { fontAssets, ThemeProvider } from '../../theme';
 import { RootNavigator } from './RootNavigator';
+import { ServerQueryProvider } from './ServerQueryProvider';
 import { usePreferredColorScheme } from './usePreferredColorScheme';
 
 // The splash screen stays until the stored theme is known, so the wrong theme never flashes.
@@ -40,9 +41,11 @@ export function RootLayout() {
         <SessionContext value={session}>
           <TodayContext value={today}>
             <ThemeProvider colorScheme={colorScheme}>
-              <FeedbackProvider>
-                <RootNavigator />
-              </FeedbackProvider>
+              <ServerQueryProvider>
+                <FeedbackProvider>
+                  <RootNavigator />
+                </FeedbackProvider>
+              </ServerQueryProvider>
               <services.datePicker.Host />
             </ThemeProvider>
           </TodayContext>

@@ -4,6 +4,7 @@ import { createStore, useStore } from 'zustand';
 
 import { useSession } from '../../hooks/useSession';
 import type { AccountState } from '../../session';
+import { NoticeListener } from '../notices/NoticeListener';
 import { OpenLibraryHost } from './OpenLibraryHost';
 import { useStackOptions } from './useStackOptions';
 
@@ -37,6 +38,7 @@ export function RootNavigator() {
           <Stack.Screen name="(auth)" />
         </Stack.Protected>
       </Stack>
+      {account !== null && <NoticeListener />}
       {libraryId !== null && <OpenLibraryHost key={libraryId} />}
     </>
   );

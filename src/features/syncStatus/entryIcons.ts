@@ -5,11 +5,11 @@ import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { IconComponent } from '../../components';
-import { MUTATIONS, type MutationType } from '../../domain';
+import { isMutationType, MUTATIONS } from '../../domain';
 
 /** The icon of the part of the app that a mutation belongs to. */
-export function getMutationIcon(type: MutationType): IconComponent {
-  switch (MUTATIONS[type].permission) {
+export function getMutationIcon(type: string): IconComponent {
+  switch (isMutationType(type) && MUTATIONS[type].permission) {
     case 'students':
       return User;
     case 'fees':

@@ -63,7 +63,8 @@ export interface AccountBackend {
   fetchUserMembers(userId: string): Promise<Member[]>;
   fetchTeam(libraryId: string): Promise<{ members: Member[]; invites: Invite[] }>;
   fetchActivityPage(libraryId: string, query: ActivityPageQuery): Promise<ActivityEntry[]>;
-  fetchNotices(): Promise<Notice[]>;
+  /** The newest notices first; with `publishedAfterMs`, only those published after it. */
+  fetchNotices(publishedAfterMs?: number): Promise<Notice[]>;
   fetchUserProfile(userId: string): Promise<Partial<UserProfile> | null>;
   /** Merges `fields`. Offline, the promise stays pending until the connection returns. */
   saveUserProfile(userId: string, fields: Partial<UserProfile>): Promise<void>;

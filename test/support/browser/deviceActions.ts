@@ -10,6 +10,9 @@ function isAppFileUrl(url: URL): boolean {
 
 /** Cuts the page off from Firebase. Like an installed app, it can still be reloaded. */
 export async function goOffline(page: Page): Promise<void> {
+  // A document that is served from a route has no address, so Chromium asks before letting it call
+  // the emulators on loopback.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().route(isAppFileUrl, async (route) => {
     await route.fulfill({ response: await route.fetch({ timeout: 0 }) });
   });

@@ -1,0 +1,121 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import {
+  BottomSheet,
+  Button,
+  Divider,
+  Footer,
+  FormScreen,
+  FormTextField,
+  Header,
+  MenuRow,
+  SectionLabel,
+  SyncBanner,
+  useSnackbar,
+} from '../../components';
+import { createCountTextSchema, libraryProfileSchema, pickChangedFields } from '../../domain';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useLibrary } from '../../hooks/useLibrary';
+import { useSaveMutation } from '../../hooks/useSave';
+import { DeleteLibraryForm } from './DeleteLibraryForm';
+
+const formSchema = libraryProfileSchema.extend({
+  expiringDays: createCountTextSchema(libraryProfileSchema.shape.expiringDays),
+});
+
+export function LibraryProfileScreen() {
+  const [original] = useState(useLibrary().library);
+  const saveMutation = useSaveMutation();
+  const showSnackbar = useSnackbar();
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const [isDeleteOpen, setIsDeleteOpen] = useState(false);
+  const { name, address, countryCode, upiId } = original;
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      name,
+      address,
+      countryCode,
+      upiId,
+      expiringDays: String(original.expiringDays),
+    },
+  });
+  const leaveScreen = useDiscardGuard(formState.isDirty);
+
+  const handleSave = handleSubmit(async (profile) => {
+    const changes = pickChangedFields(original, profile);
+    if (Object.keys(changes).length > 0) {
+      const result = await saveMutation({ type: 'editLibrary', input: { changes } });
+      if (!result.isAccepted) return setFailureMessage(result.message);
+      showSnackbar('Library profile saved');
+    }
+    leaveScreen();
+  });
+
+  function openExport() {
+    setIsDeleteOpen(false);
+    router.push('/import-export');
+  }
+
+  return (
+    <FormScreen
+      header={<Header title="Library profile" hasBackButton />}
+      footer={
+        <Footer error={failureMessage}>
+          <Button variant="accent" label="Save" onPress={handleSave} />
+        </Footer>
+      }
+    >
+      <SyncBanner />
+      <FormTextField control={control} name="name" label="Library name" autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="address"
+        label="Address"
+        hint="Printed on receipts and reports."
+        autoCapitalize="words"
+      />
+      <SectionLabel>Fees and reminders</SectionLabel>
+      <FormTextField
+        control={control}
+        name="upiId"
+        label="UPI id"
+        placeholder="name@bank"
+        hint="Collect then shows a QR code for the exact amount."
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="expiringDays"
+        label="Expiring soon, in days"
+        hint="Students count as expiring this many days before their end date."
+        inputMode="numeric"
+      />
+      <FormTextField
+        control={control}
+        name="countryCode"
+        label="Country code"
+        hint="Added to mobile numbers for calls and WhatsApp."
+        inputMode="tel"
+        returnKeyType="done"
+      />
+      <Divider />
+      <MenuRow
+        icon={Trash}
+        label="Delete this library"
+        tone="error"
+        hasChevron={false}
+        onPress={() => setIsDeleteOpen(true)}
+      />
+      <BottomSheet isOpen={isDeleteOpen} onClose={() => setIsDeleteOpen(false)}>
+        <DeleteLibraryForm onExport={openExport} />
+      </BottomSheet>
+    </FormScreen>
+  );
+}

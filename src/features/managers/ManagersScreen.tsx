@@ -1,0 +1,102 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  EmptyState,
+  ErrorState,
+  Footer,
+  Header,
+  IconButton,
+  Screen,
+  Skeleton,
+} from '../../components';
+import { compareText, type Member } from '../../domain';
+import { useMember } from '../../hooks/useLibrary';
+import { useSyncState } from '../../hooks/useSession';
+import { InviteForm, NEW_INVITE_DRAFT, type InviteDraft } from './InviteForm';
+import { ManagerForm } from './ManagerForm';
+import { TeamList } from './TeamList';
+import { useTeam } from './useTeam';
+
+export function ManagersScreen() {
+  const { libraryName } = useMember();
+  const isOnline = useSyncState((state) => state.isOnline);
+  const { data: team, isError, refetch } = useTeam();
+  const [inviteDraft, setInviteDraft] = useState<InviteDraft | null>(null);
+  const [editedManager, setEditedManager] = useState<Member | null>(null);
+
+  const managers = (team?.members ?? [])
+    .filter((member) => member.role === 'manager')
+    .sort((first, second) => compareText(first.displayName, second.displayName));
+  const invites = team?.invites ?? [];
+  const hasRows = managers.length + invites.length > 0;
+  const isUnreachable = isError || !isOnline;
+  const inviteAction = {
+    label: 'Invite a manager',
+    icon: UserPlus,
+    onPress: () => setInviteDraft(NEW_INVITE_DRAFT),
+  };
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Managers"
+          subtitle={libraryName}
+          hasBackButton
+          actions={
+            <IconButton
+              variant="header"
+              icon={RefreshCw}
+              label="Refresh"
+              onPress={() => refetch()}
+            />
+          }
+        />
+      }
+      footer={
+        hasRows && (
+          <Footer>
+            <Button variant="accent" {...inviteAction} />
+          </Footer>
+        )
+      }
+    >
+      {!team &&
+        (isUnreachable ? (
+          <ErrorState title="Managers needs the internet" onRetry={() => refetch()} />
+        ) : (
+          <Skeleton count={3} />
+        ))}
+      {team && isUnreachable && (
+        <Banner tone="offline" message="Offline · connect to change your managers" />
+      )}
+      {team && !hasRows && (
+        <EmptyState
+          illustration="people"
+          title="No managers yet"
+          message="Let someone run the desk from their own phone. You choose what they can see and do."
+          action={inviteAction}
+        />
+      )}
+      <TeamList
+        managers={managers}
+        invites={invites}
+        onEdit={setEditedManager}
+        onInviteAgain={({ email }) => setInviteDraft({ ...NEW_INVITE_DRAFT, email })}
+      />
+      <BottomSheet isOpen={inviteDraft !== null} onClose={() => setInviteDraft(null)}>
+        {inviteDraft && <InviteForm draft={inviteDraft} onClose={() => setInviteDraft(null)} />}
+      </BottomSheet>
+      <BottomSheet isOpen={editedManager !== null} onClose={() => setEditedManager(null)}>
+        {editedManager && (
+          <ManagerForm manager={editedManager} onClose={() => setEditedManager(null)} />
+        )}
+      </BottomSheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,144 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Mail from 'lucide-react-native/icons/mail';
+import Share2 from 'lucide-react-native/icons/share-2';
+import X from 'lucide-react-native/icons/x';
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import {
+  Avatar,
+  Badge,
+  Button,
+  Icon,
+  IconButton,
+  ListRow,
+  RowGroup,
+  SectionLabel,
+  Text,
+  useConfirm,
+  useSnackbar,
+} from '../../components';
+import type { Invite, Member } from '../../domain';
+import { describePermissions } from './permissionTexts';
+import { useChangeTeam, useShareInvitation } from './useTeam';
+
+function TeamSection({ label, children }: { label: string; children: ReactNode }) {
+  const rowCount = Children.count(children);
+  if (rowCount === 0) return null;
+  return (
+    <View>
+      <SectionLabel>{`${label} · ${rowCount}`}</SectionLabel>
+      <RowGroup>{children}</RowGroup>
+    </View>
+  );
+}
+
+function InviteRow({ invite: { libraryId, email, permissions } }: { invite: Invite }) {
+  const changeTeam = useChangeTeam();
+  const shareInvitation = useShareInvitation();
+  const requestConfirmation = useConfirm();
+  const showSnackbar = useSnackbar();
+
+  async function cancelInvite() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Cancel this invitation?',
+      message: `${email} will not be able to join.`,
+      confirmLabel: 'Cancel invitation',
+      cancelLabel: 'Keep',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    const result = await changeTeam('cancelInvite', { libraryId, email });
+    showSnackbar(result.isAccepted ? 'Invitation cancelled' : result.message);
+  }
+
+  return (
+    <ListRow
+      icon={Mail}
+      title={email}
+      subtitle={describePermissions(permissions)}
+      actions={
+        <>
+          <IconButton
+            variant="tinted"
+            icon={Share2}
+            label={`Share the invitation for ${email}`}
+            onPress={() => shareInvitation(email)}
+          />
+          <IconButton
+            variant="tinted"
+            icon={X}
+            label={`Cancel the invitation for ${email}`}
+            onPress={cancelInvite}
+          />
+        </>
+      }
+    >
+      <Badge tone="warning" label="Not joined yet" />
+    </ListRow>
+  );
+}
+
+interface TeamListProps {
+  managers: Member[];
+  invites: Invite[];
+  onEdit: (manager: Member) => void;
+  onInviteAgain: (manager: Member) => void;
+}
+
+export function TeamList({ managers, invites, onEdit, onInviteAgain }: TeamListProps) {
+  const activeManagers = managers.filter((manager) => manager.status === 'active');
+  const revokedManagers = managers.filter(
+    (manager) =>
+      manager.status === 'revoked' && !invites.some((invite) => invite.email === manager.email),
+  );
+
+  function getRowProps({ userId, displayName, email }: Member) {
+    return {
+      leading: <Avatar id={userId} name={displayName} />,
+      title: displayName,
+      titleVariant: 'rowTitle',
+      subtitle: email,
+    } as const;
+  }
+
+  return (
+    <>
+      <TeamSection label="Working here">
+        {activeManagers.map((manager) => (
+          <ListRow
+            key={manager.userId}
+            {...getRowProps(manager)}
+            trailing={<Icon icon={ChevronRight} tone="secondary" size={18} />}
+            onPress={() => onEdit(manager)}
+          >
+            <Text variant="secondaryStrong" tone="accent">
+              {describePermissions(manager.permissions)}
+            </Text>
+          </ListRow>
+        ))}
+      </TeamSection>
+      <TeamSection label="Invited">
+        {invites.map((invite) => (
+          <InviteRow key={invite.id} invite={invite} />
+        ))}
+      </TeamSection>
+      <TeamSection label="Revoked">
+        {revokedManagers.map((manager) => (
+          <ListRow
+            key={manager.userId}
+            {...getRowProps(manager)}
+            actions={
+              <Button
+                compact
+                variant="outline"
+                label="Invite again"
+                onPress={() => onInviteAgain(manager)}
+              />
+            }
+          />
+        ))}
+      </TeamSection>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useSnackbar } from '../../components';
+import type { CallableRequest } from '../../domain';
+import { useMember } from '../../hooks/useLibrary';
+import { useCallFunction, type SaveResult } from '../../hooks/useSave';
+import { useServices } from '../../hooks/useServices';
+
+type TeamFunctionName =
+  'inviteManager' | 'cancelInvite' | 'updateManagerPermissions' | 'revokeManager';
+
+export function useTeam() {
+  const { backend } = useServices();
+  const { libraryId } = useMember();
+  return useQuery({ queryKey: ['team', libraryId], queryFn: () => backend.fetchTeam(libraryId) });
+}
+
+/** Calls a function that changes the team, and then fetches the team again. */
+export function useChangeTeam() {
+  const queryClient = useQueryClient();
+  const callFunction = useCallFunction();
+
+  return async function changeTeam<Name extends TeamFunctionName>(
+    name: Name,
+    request: CallableRequest<Name>,
+  ): Promise<SaveResult> {
+    const result = await callFunction(name, request);
+    if (result.isAccepted) await queryClient.invalidateQueries({ queryKey: ['team'] });
+    return result;
+  };
+}
+
+export function useShareInvitation() {
+  const { sharing, reportError } = useServices();
+  const { libraryName, displayName } = useMember();
+  const showSnackbar = useSnackbar();
+
+  return async function shareInvitation(email: string): Promise<void> {
+    try {
+      await sharing.shareText(
+        `${displayName} has invited you to help run ${libraryName} on Baithak. Install the Baithak app, create an account with ${email}, and verify that email. The library will then appear.`,
+      );
+    } catch (error) {
+      reportError('share invitation', error);
+      showSnackbar('Could not open the share sheet. Try again.');
+    }
+  };
+}

@@ -3,6 +3,7 @@ import {
   calculateInvoiceDue,
   compareInvoices,
   comparePayments,
+  getCollectedPaise,
   getInvoiceStatus,
   type InvoiceStatus,
 } from '../invoices';
@@ -12,7 +13,6 @@ import type { Invoice, Payment, Student } from '../records';
 import { compareText, normalizeSearchText } from '../text';
 import { createIncrementalQuery, replaceSortedRow } from '../view/incrementalQuery';
 import type { AppliedChange, LibraryView } from '../view/LibraryView';
-import { sumPayments } from './ledger';
 import { getStudentRoster } from './studentRoster';
 
 /** What Fee History shows of an invoice. It is replaced only when one of its records changes. */
@@ -158,13 +158,13 @@ function searchSummaries(
     }
   });
 
-  const receiptNo = Number(RECEIPT_NUMBER_PATTERN.exec(searchKey)?.[1] ?? -1);
-  const matches: InvoiceSummary[] = [];
-  for (const summary of summaries) {
-    if (summary.invoice.receiptNo === receiptNo) matches.unshift(summary);
-    else if (students.has(summary.student)) matches.push(summary);
-  }
-  return matches;
+  const receiptNo = Number(RECEIPT_NUMBER_PATTERN.exec(searchKey)?.[1] ?? 0);
+  const numberedSummary =
+    receiptNo > 0 && summaries.find((summary) => summary.invoice.receiptNo === receiptNo);
+  const matches = summaries.filter(
+    (summary) => summary !== numberedSummary && students.has(summary.student),
+  );
+  return numberedSummary ? [numberedSummary].concat(matches) : matches;
 }
 
 function isMatchingPayment(payment: Payment, { mode, period }: PaymentFilter): boolean {
@@ -188,28 +188,31 @@ export function listMatchingPayments(
  */
 export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFilter): FeeHistory {
   const { status, mode, period } = filter;
+  const candidates = searchSummaries(view, today, filter.searchText);
   const summaries: InvoiceSummary[] = [];
-  const matchingPayments: Payment[] = [];
-  let invoicePaidPaise = 0;
+  let totalPaidPaise = 0;
   let totalDuePaise = 0;
 
-  for (const summary of searchSummaries(view, today, filter.searchText)) {
+  // Without a JIT, the iterators of `for…of` cost more than the bodies of these loops.
+  for (let index = 0; index < candidates.length; index += 1) {
+    const summary = candidates[index] as InvoiceSummary;
     if (status === 'open' ? summary.duePaise === 0 : status && summary.status !== status) continue;
     if (mode || period) {
-      let isListed = !mode && period !== null && isDateInPeriod(summary.invoice.issuedOn, period);
-      for (const payment of summary.payments) {
+      const { payments } = summary;
+      let isListed = false;
+      for (let paymentIndex = 0; paymentIndex < payments.length; paymentIndex += 1) {
+        const payment = payments[paymentIndex] as Payment;
         if (payment.voidReason !== null || !isMatchingPayment(payment, filter)) continue;
-        matchingPayments.push(payment);
+        totalPaidPaise += getCollectedPaise(payment);
         isListed = true;
       }
+      isListed ||= !mode && period !== null && isDateInPeriod(summary.invoice.issuedOn, period);
       if (!isListed) continue;
+    } else {
+      totalPaidPaise += summary.invoice.paidPaise;
     }
     summaries.push(summary);
-    invoicePaidPaise += summary.invoice.paidPaise;
     totalDuePaise += summary.duePaise;
   }
-
-  const totalPaidPaise =
-    mode || period ? sumPayments(matchingPayments).totalPaise : invoicePaidPaise;
   return { summaries, totalPaidPaise, totalDuePaise };
 }

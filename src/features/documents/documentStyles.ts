@@ -34,7 +34,7 @@ header h2 { margin: 3pt 0 0; color: ${colors.accent}; }
 .facts { display: flex; flex-wrap: wrap; row-gap: 10pt; }
 .facts div { width: 50%; padding-right: 12pt; }
 .facts dd { font-size: 11pt; font-weight: 600; }
-.figures { display: flex; gap: 8pt; margin: 14pt 0; break-inside: avoid; }
+.figures { display: flex; flex-wrap: wrap; gap: 8pt; margin: 14pt 0; break-inside: avoid; }
 .figures div { flex: 1; padding: 10pt 12pt; background: ${colors.background}; }
 .figures dd { font: bold 16pt/1.3 ${printFonts.display}; white-space: nowrap; }
 dt { font-size: 9pt; color: ${colors.textSecondary}; }

@@ -52,11 +52,6 @@ export function FeeFilterBar({ filter, onChange }: FeeFilterBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: {
-    gap: 6,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: 14,
-    paddingBottom: 6,
-  },
+  bar: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  chips: { gap: 6, paddingHorizontal: spacing.gutter },
 });

@@ -64,9 +64,9 @@ export function FeeHistoryScreen({ link }: { link: FeeLink }) {
         </Header>
       }
     >
-      <FeeFilterBar filter={filter} onChange={updateFilter} />
-      <View style={styles.banner}>
+      <View style={styles.controls}>
         <SyncBanner />
+        <FeeFilterBar filter={filter} onChange={updateFilter} />
       </View>
       <InvoiceList
         summaries={summaries}
@@ -109,5 +109,5 @@ function NoInvoicesMatchState({ filter, onChange }: NoInvoicesMatchStateProps) {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.gutter },
+  controls: { gap: 6, paddingHorizontal: spacing.gutter, paddingTop: 14, paddingBottom: 6 },
 });

@@ -2,10 +2,12 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { View } from 'react-native';
 
-import { DetailRow, Divider, Figure, Icon, Panel, PendingSyncBadge, Text } from '../../components';
+import { DetailRow, Divider, Icon, Panel, PendingSyncBadge, Text } from '../../components';
 import type { Receipt, ReceiptLine } from '../../domain';
 import { createThemedStyles, spacing } from '../../theme';
 import { PaymentLine } from './PaymentLine';
+
+const LONG_NAME_LENGTH = 18;
 
 function renderLine({ label, value }: ReceiptLine) {
   return <DetailRow key={label} label={label} value={value} />;
@@ -23,7 +25,7 @@ export function ReceiptPreview({ receipt }: { receipt: Receipt }) {
       <Panel style={styles.panel}>
         <View style={styles.letterhead}>
           <View style={styles.fill}>
-            <Text variant={library.name.length > 18 ? 'subheading' : 'heading'}>
+            <Text variant={library.name.length > LONG_NAME_LENGTH ? 'subheading' : 'heading'}>
               {library.name}
             </Text>
             {library.address !== '' && <Text variant="secondary">{library.address}</Text>}
@@ -55,7 +57,9 @@ export function ReceiptPreview({ receipt }: { receipt: Receipt }) {
             <Text variant="secondaryStrong" tone={tone}>
               {highlightedLine.label}
             </Text>
-            <Figure value={highlightedLine.value} />
+            <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+              {highlightedLine.value}
+            </Text>
           </View>
           <Icon icon={isPaid ? BadgeCheck : Hourglass} tone={tone} size={36} />
         </View>

@@ -1,11 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
-import { useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Banner, Icon, ListRow, Panel, Text } from '../../components';
+import { ScrollToFieldContext } from '../../components/forms/scrollToField';
 import { buildUpiUrl, formatRupees } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
 import { qrCodeColors, spacing } from '../../theme';
@@ -22,6 +23,8 @@ export function UpiQrPanel({ amountPaise, studentName }: UpiQrPanelProps) {
   const { upiId, name: payeeName } = useLibrary().library;
   const isOwner = useAccess('owner');
   const [isExpanded, setIsExpanded] = useState(false);
+  const scrollToField = useContext(ScrollToFieldContext);
+  const codeRef = useRef<View>(null);
   const amountText = formatRupees(amountPaise);
 
   function toggleQrCode() {
@@ -43,7 +46,7 @@ export function UpiQrPanel({ amountPaise, studentName }: UpiQrPanelProps) {
         onPress={toggleQrCode}
       />
       {isExpanded && (
-        <View style={styles.code}>
+        <View ref={codeRef} onLayout={() => scrollToField?.(codeRef.current)} style={styles.code}>
           <View accessible role="img" aria-label={`UPI QR code for ${amountText}`}>
             <QRCode
               value={buildUpiUrl({ upiId, payeeName, amountPaise, note: `Fee ${studentName}` })}
@@ -54,7 +57,7 @@ export function UpiQrPanel({ amountPaise, studentName }: UpiQrPanelProps) {
             />
           </View>
           <Text variant="secondary" align="center">
-            Check that the money has reached you, then record it.
+            Record it once the money has arrived.
           </Text>
         </View>
       )}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import {
   EMPTY_FEE_FILTER,
@@ -10,7 +10,7 @@ import {
 } from '../../domain';
 import { useToday } from '../../hooks/useToday';
 
-/** The route parameters through which other screens open Fee History already filtered. */
+/** The route parameters that open Fee History already filtered. `status=all` clears the filter. */
 export interface FeeLink {
   status?: string;
   period?: string;
@@ -38,13 +38,10 @@ export function useFeeFilter(link: FeeLink) {
     if (linkKey !== null) setFilter(parseFeeLink(link, today));
   }
 
-  // Clearing the parameters lets the same link apply a second time.
-  useEffect(() => {
-    if (linkKey !== null) router.setParams({ status: undefined, period: undefined });
-  }, [linkKey]);
-
   function updateFilter(changes: Partial<FeeFilter>) {
     setFilter((current) => ({ ...current, ...changes }));
+    // The link no longer describes the filter, and must apply again when it is next opened.
+    if (linkKey !== null) router.setParams({ status: undefined, period: undefined });
   }
 
   return { filter, updateFilter };

@@ -7,10 +7,13 @@ import { Chip, Columns, IconButton, Text } from '../../components';
 import { formatMonth, formatMonthName, getMonthPeriod, type Period } from '../../domain';
 import { useToday } from '../../hooks/useToday';
 
+const PAGE_MONTH_COUNT = 12;
+
+/** Offsets from the last month of a page. */
 const MONTH_OFFSET_ROWS = [
-  [0, 1, 2, 3],
-  [4, 5, 6, 7],
-  [8, 9, 10, 11],
+  [-11, -10, -9, -8],
+  [-7, -6, -5, -4],
+  [-3, -2, -1, 0],
 ];
 
 interface MonthGridProps {
@@ -18,13 +21,17 @@ interface MonthGridProps {
   onChange: (month: Period) => void;
 }
 
-/** The months of one year. Those after the current month are disabled. */
+/** Twelve months at a time. The first page ends with the current month. */
 export function MonthGrid({ period, onChange }: MonthGridProps) {
   const today = useToday();
-  const [year, setYear] = useState(Number((period?.endDate ?? today).slice(0, 4)));
+  const [pageIndex, setPageIndex] = useState(0);
+
+  function getMonth(monthOffset: number): Period {
+    return getMonthPeriod(today, monthOffset - pageIndex * PAGE_MONTH_COUNT);
+  }
 
   function renderMonth(monthOffset: number) {
-    const month = getMonthPeriod(`${year}-01-01`, monthOffset);
+    const month = getMonth(monthOffset);
     return (
       <Chip
         key={monthOffset}
@@ -32,7 +39,6 @@ export function MonthGrid({ period, onChange }: MonthGridProps) {
         label={formatMonthName(month.startDate).slice(0, 3)}
         aria-label={formatMonth(month.startDate)}
         isSelected={period?.startDate === month.startDate && period.endDate === month.endDate}
-        disabled={month.startDate > today}
         onPress={() => onChange(month)}
       />
     );
@@ -40,16 +46,20 @@ export function MonthGrid({ period, onChange }: MonthGridProps) {
 
   return (
     <View>
-      <View style={styles.yearRow}>
-        <IconButton icon={ChevronLeft} label="Previous year" onPress={() => setYear(year - 1)} />
-        <Text variant="rowTitle" aria-live="polite">
-          {year}
+      <View style={styles.pageRow}>
+        <IconButton
+          icon={ChevronLeft}
+          label="Earlier months"
+          onPress={() => setPageIndex(pageIndex + 1)}
+        />
+        <Text variant="secondaryStrong" align="center" aria-live="polite" style={styles.pageTitle}>
+          {`${formatMonth(getMonth(1 - PAGE_MONTH_COUNT).startDate)} – ${formatMonth(getMonth(0).startDate)}`}
         </Text>
         <IconButton
           icon={ChevronRight}
-          label="Next year"
-          disabled={`${year + 1}-01-01` > today}
-          onPress={() => setYear(year + 1)}
+          label="Later months"
+          disabled={pageIndex === 0}
+          onPress={() => setPageIndex(pageIndex - 1)}
         />
       </View>
       <View role="radiogroup" aria-label="Month">
@@ -62,5 +72,6 @@ export function MonthGrid({ period, onChange }: MonthGridProps) {
 }
 
 const styles = StyleSheet.create({
-  yearRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  pageRow: { flexDirection: 'row', alignItems: 'center' },
+  pageTitle: { flex: 1 },
 });

@@ -1,0 +1,84 @@
+import {
+  buildPayment,
+  buildRefund,
+  buildVoid,
+  createLibraryFixture,
+  type LibraryFixture,
+} from '../../../test/support/libraryFixture';
+import { formatReceiptMessage, getReceipt } from './receipt';
+
+function queryReceipt({ view, today }: LibraryFixture, invoiceId: string) {
+  return getReceipt(view, today, invoiceId)!;
+}
+
+test('states the charges, each payment that is not voided, and the due', async () => {
+  const library = await createLibraryFixture();
+  const asha = await library.admitStudent({
+    name: 'Asha',
+    mobile: '9123400001',
+    feePaise: 900_00,
+    discountPaise: 100_00,
+    paidPaise: 50_00,
+  });
+  await library.acceptMutation(buildVoid(asha.paymentId));
+  await library.acceptMutation(buildPayment({ ...asha, amountPaise: 500_00, mode: 'upi' }));
+
+  expect(formatReceiptMessage(queryReceipt(library, asha.invoiceId)).split('\n')).toEqual([
+    'North Hall',
+    'Receipt · No. 1',
+    '',
+    'Student: Asha',
+    'Mobile: 91234 00001',
+    'Plan and seat: Monthly · S1',
+    'Period: 10 Jan 2027 – 8 Feb 2027',
+    '',
+    'Fee: ₹900',
+    'Discount: −₹100',
+    'Total: ₹800',
+    '10 Jan 2027 · UPI: ₹500',
+    '',
+    'Paid so far: ₹500',
+    'Due: ₹300',
+  ]);
+});
+
+test('names the file after the number and the student', async () => {
+  const library = await createLibraryFixture();
+  const { invoiceId } = await library.admitStudent({ name: 'Asha' });
+
+  expect(queryReceipt(library, invoiceId).fileName).toBe('Receipt 1 - Asha');
+});
+
+test('has no number until the invoice has synced', async () => {
+  const library = await createLibraryFixture();
+  const { invoiceId } = await library.admitStudent({ name: 'Asha' }, { isPending: true });
+
+  expect(queryReceipt(library, invoiceId)).toMatchObject({
+    numberText: 'Number pending',
+    fileName: 'Receipt 10 Jan 2027 - Asha',
+    isPendingSync: true,
+  });
+});
+
+test('shows a refund as a negative entry that lowered the fee', async () => {
+  const library = await createLibraryFixture();
+  const { invoiceId } = await library.admitStudent({ paidPaise: 800_00 });
+  await library.acceptMutation(buildRefund({ invoiceId, amountPaise: 300_00 }));
+
+  expect(queryReceipt(library, invoiceId)).toMatchObject({
+    charges: [{ label: 'Fee after refund', value: '₹500' }],
+    payments: [{ amountText: '₹800' }, { modeText: 'Cash refund', amountText: '−₹300' }],
+    paid: { label: 'Paid in full', value: '₹500' },
+  });
+});
+
+test('states an overpayment in place of the due', async () => {
+  const library = await createLibraryFixture();
+  const { invoiceId } = await library.admitStudent({ paidPaise: 800_00 });
+  await library.acceptMutation({
+    type: 'editInvoice',
+    input: { invoiceId, changes: { amountPaise: 700_00 } },
+  });
+
+  expect(queryReceipt(library, invoiceId).balance).toEqual({ label: 'Overpaid', value: '₹100' });
+});

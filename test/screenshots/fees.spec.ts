@@ -1,0 +1,135 @@
+import type { Page } from '@playwright/test';
+
+import { expect, goOffline, goOnline, openLibrary, test } from '../support/browser';
+import { buildPayment, buildRenewal, buildVoid } from '../support/mutationBuilders';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+function closeSheet(page: Page) {
+  return page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 10, y: 10 } });
+}
+
+test('Fee History and Collect', async ({ demoPage: page, captureScreen }) => {
+  await pressButton(page, 'Collect Fee');
+  await expect(page.getByTestId('invoice-card').first()).toBeVisible();
+  await captureScreen(page, 'fees-history');
+
+  await pressButton(page, /^Collect, /);
+  await page.getByRole('radio', { name: 'UPI' }).click();
+  await captureScreen(page, 'fees-collect');
+  await pressButton(page, 'Show QR');
+  await captureScreen(page, 'fees-collect-qr', { includeNarrow: true });
+  await closeSheet(page);
+
+  await pressButton(page, 'Period: All dates');
+  await captureScreen(page, 'fees-period', { includeNarrow: true });
+  await pressButton(page, /^Show /);
+  await pressButton(page, 'Payment mode: All modes');
+  await page.getByRole('radio', { name: 'UPI' }).click();
+  await captureScreen(page, 'fees-filtered');
+
+  await page.getByPlaceholder('Name, mobile or receipt no.').fill('Zzz');
+  await captureScreen(page, 'fees-no-matches');
+});
+
+test('invoice corrections and the receipt', async ({ page, library, captureScreen }) => {
+  const priya = await library.admitStudent({
+    name: 'Priya Sharma',
+    feePaise: 900_00,
+    discountPaise: 100_00,
+    paidPaise: 500_00,
+  });
+  const payment = { ...priya, amountPaise: 300_00, paidOn: library.today };
+  const wrongPayment = buildPayment(payment);
+  await library.runMutations([
+    wrongPayment,
+    buildVoid(wrongPayment.input.allocations[0]!.paymentId, 'Wrong mode'),
+    buildPayment({ ...payment, mode: 'upi', note: 'Paid by her father' }),
+  ]);
+  await openLibrary(page, library);
+  await pressButton(page, 'Collect Fee');
+
+  await pressButton(page, 'Receipt, Priya');
+  await captureScreen(page, 'fees-receipt');
+  await pressButton(page, 'Back');
+
+  await goOffline(page);
+  await pressButton(page, 'Edit, Priya');
+  await page.getByRole('textbox', { name: 'Fee' }).fill('800');
+  await captureScreen(page, 'fees-edit');
+  await pressButton(page, 'Save invoice');
+  await pressButton(page, 'Refund ₹100');
+  await captureScreen(page, 'fees-refund');
+  await closeSheet(page);
+  await pressButton(page, 'Void ₹500');
+  await captureScreen(page, 'fees-void');
+  await closeSheet(page);
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'fees-offline-overpaid');
+});
+
+test('crowded invoices', async ({ page, seedLibrary, captureScreen }) => {
+  const library = await seedLibrary({ name: 'Shri Saraswati Vidya Mandir Self Study Centre' });
+  const { studentId } = await library.admitStudent({
+    name: 'Venkata Lakshminarasimha Subrahmanyam Chakravarthy मीरा देवी',
+    feePaise: 10_00_000_00,
+    paidPaise: 4_99_999_50,
+  });
+  const { planId } = library;
+  const seatId = library.getSeatId('S1');
+  await library.runMutations([
+    buildRenewal({ studentId, planId, seatId, startDate: '2099-01-01' }),
+  ]);
+  await openLibrary(page, library);
+
+  await page.goto(`/student/${studentId}`);
+  await pressButton(page, /^Collect/);
+  await captureScreen(page, 'fees-crowded-split', { includeNarrow: true });
+
+  await page.goto('/fees?status=partial');
+  await expect(page.getByTestId('invoice-card')).toBeVisible();
+  await captureScreen(page, 'fees-crowded-history', { includeNarrow: true });
+  await pressButton(page, /^Edit, /);
+  await captureScreen(page, 'fees-crowded-edit', { includeNarrow: true });
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Receipt, /);
+  await captureScreen(page, 'fees-crowded-receipt', { includeNarrow: true });
+});
+
+test('correcting a payment that was not saved', async ({ page, library, captureScreen }) => {
+  const priya = await library.admitStudent({ name: 'Priya Sharma' });
+  await openLibrary(page, library);
+  await pressButton(page, 'Collect Fee');
+  await pressButton(page, 'Collect, Priya');
+  await goOffline(page);
+  await pressButton(page, 'Record ₹800');
+  await library.runMutations([
+    buildPayment({ ...priya, amountPaise: 300_00, paidOn: library.today }),
+  ]);
+  await goOnline(page);
+
+  await pressButton(page, 'Review');
+  await pressButton(page, 'Correct payment');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('500');
+  await captureScreen(page, 'fees-correction');
+
+  await library.runMutations([
+    buildPayment({ ...priya, amountPaise: 500_00, paidOn: library.today }),
+  ]);
+  await expect(page.getByText('Correct payment')).toHaveCount(0);
+  await pressButton(page, 'Record ₹500');
+  await expect(page.getByText('Nothing to collect')).toBeVisible();
+  await captureScreen(page, 'fees-nothing-due');
+});
+
+test('empty and not found', async ({ ownerPage: page, captureScreen }) => {
+  await page.getByRole('tab', { name: 'Fees' }).click();
+  await expect(page.getByText('No fees yet')).toBeVisible();
+  await captureScreen(page, 'fees-empty');
+
+  await page.goto('/invoice/missing/receipt');
+  await expect(page.getByText('Invoice not found')).toBeVisible();
+  await captureScreen(page, 'fees-not-found');
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 
 import {
   Banner,
@@ -82,22 +82,29 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
       <SyncBanner />
       {student.isErased && <Banner message="This student’s personal details were erased." />}
       <MembershipPanel detail={detail} today={today} />
-      {canSeeFees && (
-        <Columns>
-          <StatTile label="Paid" value={formatRupees(detail.paidPaise)} />
-          <StatTile
-            label="Due"
-            value={formatRupees(duePaise)}
-            tone={duePaise > 0 ? 'error' : 'default'}
-          />
-        </Columns>
-      )}
+      {canSeeFees && <AmountTiles paidPaise={detail.paidPaise} duePaise={duePaise} />}
       <ContactPanel student={student} />
       <StudentHistory history={detail.history} today={today} canSeeFees={canSeeFees} />
       {canEdit && (
         <StudentMenu detail={detail} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
       )}
     </Screen>
+  );
+}
+
+/** A longer amount does not fit in half the width of a 320 dp screen. */
+const MAX_COLUMN_AMOUNT_LENGTH = 8;
+
+function AmountTiles({ paidPaise, duePaise }: { paidPaise: number; duePaise: number }) {
+  const paidText = formatRupees(paidPaise);
+  const dueText = formatRupees(duePaise);
+  const Layout =
+    Math.max(paidText.length, dueText.length) > MAX_COLUMN_AMOUNT_LENGTH ? Fragment : Columns;
+  return (
+    <Layout>
+      <StatTile label="Paid" value={paidText} />
+      <StatTile label="Due" value={dueText} tone={duePaise > 0 ? 'error' : 'default'} />
+    </Layout>
   );
 }
 

@@ -79,14 +79,14 @@ export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScr
   function renderEmptyState() {
     if (!hasStudents) return <NoStudentsState />;
     if (!isFiltered) return <EmptyTabState status={status} />;
+    if (STUDENT_STATUSES.some((otherStatus) => matchCounts[otherStatus] > 0))
+      return otherTabMatches;
     return (
       <NoMatchesState
         query={searchText}
         clearLabel={hasDuesOnly ? 'Clear filters' : 'Clear search'}
         onClear={() => updateSearch({ searchText: '', hasDuesOnly: false })}
-      >
-        {otherTabMatches}
-      </NoMatchesState>
+      />
     );
   }
 
@@ -142,7 +142,6 @@ export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScr
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={renderEmptyState()}
         ListFooterComponent={isFiltered && summaries.length > 0 ? otherTabMatches : null}
-        ListFooterComponentStyle={styles.listFooter}
       />
       <StudentSortSheet
         isOpen={isSortSheetOpen}
@@ -197,5 +196,4 @@ function FilterChips({ search: { sort, hasDuesOnly }, onChange }: FilterChipsPro
 
 const styles = StyleSheet.create({
   chips: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
-  listFooter: { paddingTop: spacing.sm },
 });

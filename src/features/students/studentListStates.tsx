@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState } from '../../components';
+import { Button, EmptyState, Text } from '../../components';
 import {
   formatCount,
   STUDENT_STATUS_LABELS,
@@ -65,18 +65,25 @@ interface OtherTabMatchesProps {
   onSelect: (status: StudentStatus) => void;
 }
 
+/** It has no illustration, so that its buttons stay above the keyboard. */
 export function OtherTabMatches({ currentStatus, matchCounts, onSelect }: OtherTabMatchesProps) {
   const statuses = STUDENT_STATUSES.filter(
     (status) => status !== currentStatus && matchCounts[status] > 0,
   );
   if (statuses.length === 0) return null;
+  const isCurrentTabEmpty = matchCounts[currentStatus] === 0;
   return (
     <View style={styles.otherTabs}>
+      {isCurrentTabEmpty && (
+        <Text role="heading" variant="subheading" align="center">
+          No matches in {STUDENT_STATUS_LABELS[currentStatus]}
+        </Text>
+      )}
       {statuses.map((status) => (
         <Button
           key={status}
           label={`${formatCount(matchCounts[status], 'match', 'matches')} in ${STUDENT_STATUS_LABELS[status]}`}
-          variant={matchCounts[currentStatus] === 0 ? 'primary' : 'outline'}
+          variant={isCurrentTabEmpty ? 'primary' : 'outline'}
           onPress={() => onSelect(status)}
         />
       ))}
@@ -85,5 +92,5 @@ export function OtherTabMatches({ currentStatus, matchCounts, onSelect }: OtherT
 }
 
 const styles = StyleSheet.create({
-  otherTabs: { gap: spacing.md },
+  otherTabs: { gap: spacing.md, paddingTop: spacing.xl },
 });

@@ -1,4 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { CollectionName } from '../../src/domain';
+import type { SeededLibrary } from './seedLibrary';
 
 /** Waits for the control, presses it, and lets its handler settle. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
@@ -14,4 +17,17 @@ export async function fillField(label: string, text: string): Promise<void> {
   await act(async () => {
     fireEvent.changeText(field, text);
   });
+}
+
+/** Waits until the server holds a record with `expectedFields`. */
+export function waitForRecord(
+  library: SeededLibrary,
+  collectionName: CollectionName,
+  expectedFields: object,
+): Promise<void> {
+  return waitFor(async () =>
+    expect(await library.listRecords(collectionName)).toContainEqual(
+      expect.objectContaining(expectedFields),
+    ),
+  );
 }

@@ -64,7 +64,7 @@ export function EnrolmentSections({
   const payment = hasFeeAccess ? (
     <PaymentSection billing={billing} paidOn={paidOn} />
   ) : (
-    <Banner message="The invoice will be issued unpaid, at the plan’s price. Someone who handles fees can collect it." />
+    <Banner message="The invoice will be issued unpaid, at the plan’s price." />
   );
   return (
     <>

@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 
@@ -100,7 +101,7 @@ export function MembershipSection({ draft, onPriceChange, children }: Membership
           render={() => (
             <ChipGroup
               label="Shift"
-              options={shifts.map(({ id, name }) => ({ value: id, label: name }))}
+              options={shifts.map(({ id, name }) => ({ value: id, label: name, icon: Clock }))}
               value={draft.shiftId}
               error={errors.shiftId}
               onChange={selectShift}

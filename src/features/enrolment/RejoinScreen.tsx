@@ -154,7 +154,7 @@ function RejoinForm({
           options={[
             {
               value: 'resume',
-              label: `Resume ${formatCount(countPeriodDays(resumeOffer.period), 'day')} left`,
+              label: `Resume ${formatCount(countPeriodDays(resumeOffer.period), 'unused day')}`,
             },
             { value: 'new', label: 'New membership' },
           ]}

@@ -9,12 +9,17 @@ import type { EnrolmentValues } from './formSchemas';
 import { SeatPickerSheet } from './SeatPicker';
 import { describeFreeSeat } from './seatText';
 
+/** A longer name does not fit in the field's label at 320 dp. */
+const MAX_SHIFT_NAME_LENGTH = 10;
+
 export function SeatField({ draft }: { draft: MembershipDraft }) {
   const { view, today } = useLibrary();
   const { control } = useFormContext<EnrolmentValues>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { availability, seatId, seatOption, shiftId, errors } = draft;
-  const shiftText = shiftId === null ? '' : ` in ${getShiftName(view, shiftId)}`;
+  const shiftName = getShiftName(view, shiftId);
+  const isShiftNamed = shiftId !== null && shiftName.length <= MAX_SHIFT_NAME_LENGTH;
+  const shiftText = isShiftNamed ? ` in ${shiftName}` : '';
   const suggestedSeat = view.tables.seats.getRecord(availability.suggestedSeatId);
 
   return (

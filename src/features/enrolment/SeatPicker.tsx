@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
+  Banner,
   BottomSheet,
   ChipGroup,
   EmptyState,
@@ -82,7 +83,6 @@ export function SeatPicker({
     <SheetContent
       title={title}
       subtitle={`${getShiftName(view, request.shiftId)} · ${formatPeriod(request, today)}`}
-      error={conflictMessage}
       scrollable={false}
     >
       <View style={styles.controls}>
@@ -133,6 +133,12 @@ export function SeatPicker({
           }
         />
       </View>
+      {/* Inside the fixed-height body, so that the seats do not move when it appears. */}
+      {conflictMessage ? (
+        <View style={styles.conflict}>
+          <Banner tone="error" message={conflictMessage} />
+        </View>
+      ) : null}
     </SheetContent>
   );
 }
@@ -159,5 +165,6 @@ export function SeatPickerSheet({
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   list: { flex: 1 },
+  conflict: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   listContent: { paddingHorizontal: spacing.gutter - SEAT_TILE_GAP / 2, paddingBottom: spacing.md },
 });

@@ -1,20 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildDeparture, buildPlan } from '../../../test/support/mutationBuilders';
-import { renderApp, seedTestLibrary, type TestLibrary } from '../../../test/support/renderApp';
-import { fillField, pressControl } from '../../../test/support/screenActions';
-
-function waitForRecord(
-  library: TestLibrary,
-  collectionName: 'students' | 'memberships' | 'invoices',
-  expectedFields: object,
-) {
-  return waitFor(async () =>
-    expect(await library.listRecords(collectionName)).toContainEqual(
-      expect.objectContaining(expectedFields),
-    ),
-  );
-}
+import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
+import { fillField, pressControl, waitForRecord } from '../../../test/support/screenActions';
 
 describe('Renew', () => {
   it('bills the next period in full, without a registration fee', async () => {

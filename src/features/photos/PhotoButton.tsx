@@ -53,7 +53,11 @@ export function PhotoButton({ photoPath, onChange, getForm }: PhotoButtonProps) 
             <Icon icon={Camera} tone="secondary" size={24} />
           )}
           {photoUri && !isPicking ? (
-            <Image source={{ uri: photoUri }} alt="" style={StyleSheet.absoluteFill} />
+            <Image
+              source={{ uri: photoUri }}
+              accessibilityLabel="Student photo"
+              style={StyleSheet.absoluteFill}
+            />
           ) : null}
         </View>
         {photoUri ? (

@@ -2,8 +2,12 @@ import { addLibraryManager } from '../../dev/serverCalls';
 import { PERMISSIONS, toLocalDate, type Mutation } from '../../src/domain';
 import type { SeededLibrary } from '../support/seedLibrary';
 import { MAX_REQUEST_DELAY_MS } from './faults';
-import { generateAdmission, generateExpense, generateMutation } from './generateMutation';
-import type { UserContext } from './generateMutation';
+import {
+  generateAdmission,
+  generateExpense,
+  generateMutation,
+  type UserContext,
+} from './generateMutation';
 import type { Save } from './SaveLedger';
 import type { SimulatedPhone } from './SimulatedPhone';
 

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   canReadCollection,
   COLLECTION_NAMES,
+  getHomeFigures,
   type Invoice,
   type Membership,
   type Payment,
@@ -105,6 +106,32 @@ export function checkView(phone: SimulatedPhone, ledger: SaveLedger): string[] {
     }
   }
   return violations;
+}
+
+/** Returns a check that the partial view gave the Home figures of the ready view that follows it. */
+export function createHomeCheck(today: string) {
+  const partialFigures = new Map<SimulatedPhone, string>();
+
+  return function checkHomeFigures(phone: SimulatedPhone): string[] {
+    const { status, view } = phone.state.openLibrary ?? {};
+    const expectedFigures = partialFigures.get(phone);
+    partialFigures.delete(phone);
+    if (!view || phone.queue.pendingEntries.length > 0) return [];
+    if (status === 'ready' && !expectedFigures) return [];
+    const { seatMap, roster, month } = getHomeFigures(view, today);
+    const { active, expiring, expired, left } = roster.summariesByStatus;
+    const studentCounts = [active, expiring, expired, left].map(({ length }) => length);
+    const figures = JSON.stringify([
+      seatMap.shiftCounts,
+      studentCounts,
+      roster.totalDuePaise,
+      month,
+    ]);
+    if (status === 'partial') partialFigures.set(phone, figures);
+    return status === 'ready' && figures !== expectedFigures
+      ? [`wrongPartialView: ${figures}`]
+      : [];
+  };
 }
 
 function toSortedJson(records: readonly { id: string }[]): string {

@@ -6,7 +6,13 @@ import { buildPlan, buildShift } from '../support/mutationBuilders';
 import { seedLibrary } from '../support/seedLibrary';
 import { createAccessChanger, PHONE_EVENTS, USER_ACTIONS } from './actions';
 import { MAX_REQUEST_DELAY_MS, type FaultContext } from './faults';
-import { checkConvergence, checkSaves, checkServer, checkView } from './invariants';
+import {
+  checkConvergence,
+  checkSaves,
+  checkServer,
+  checkView,
+  createHomeCheck,
+} from './invariants';
 import { createRandom } from './random';
 import { SaveLedger } from './SaveLedger';
 import { SimulatedPhone } from './SimulatedPhone';
@@ -101,6 +107,7 @@ async function simulateLibrary(context: FaultContext, { defect }: SimulationOpti
   const ledger = new SaveLedger();
   instrumentDatabase(server, context, ledger, defect === 'noIdempotencyCheck');
   const violations = new Set<string>();
+  const checkHomeFigures = createHomeCheck(library.today);
 
   function checkPhoneState(phone: SimulatedPhone) {
     for (const { entry, rejection } of phone.queue.rejectedEntries) {
@@ -108,7 +115,8 @@ async function simulateLibrary(context: FaultContext, { defect }: SimulationOpti
       if (!save.wasRejected) context.countEvent(`rejected:${rejection.code}`);
       save.wasRejected = true;
     }
-    for (const violation of checkView(phone, ledger)) violations.add(violation);
+    for (const violation of [...checkView(phone, ledger), ...checkHomeFigures(phone)])
+      violations.add(violation);
   }
 
   async function checkFinalState() {

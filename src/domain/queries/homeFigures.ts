@@ -12,7 +12,8 @@ export interface HomeFigures {
 
 /**
  * Home opens before the history has loaded. These figures need only the students, the unreleased
- * memberships, the open invoices, and this month's payments and expenses.
+ * memberships that are a student's latest or have not ended, the open invoices, and this month's
+ * payments and expenses.
  */
 export function getHomeFigures(view: LibraryView, today: LocalDate): HomeFigures {
   return {

@@ -4,11 +4,13 @@ import {
   getLibraryCachePrefix,
   getManifestKey,
   serializeManifest,
+  type CachedRecord,
   type CacheSnapshot,
+  type Chunk,
   type ChunkDescriptor,
   type Manifest,
 } from './cacheFormat';
-import { indexRecordsById, packRows, planRewrite, type CachedRecord, type Chunk } from './chunks';
+import { indexRecordsById, packRows, planRewrite } from './chunks';
 
 type ChangesByCollection = Map<CollectionName, Map<string, StoredRecord>>;
 

@@ -6,6 +6,7 @@ import {
   type CollectionName,
   type Library,
   type Member,
+  type RecordTypes,
 } from '../../domain';
 
 /** Raise it when a cached record changes shape: the cache is then downloaded again. */
@@ -36,10 +37,16 @@ export interface CacheSnapshot {
 export interface ChunkDescriptor {
   id: string;
   collectionName: CollectionName;
-  /** The latest `getHomeExpiryDate` of its records. */
+  /** Home needs this chunk until the end of the month of this date. */
   homeExpiryDate: string;
   /** The length of the stored JSON, which also reveals a damaged value. */
   length: number;
+}
+
+export type CachedRecord = RecordTypes[CollectionName];
+
+export interface Chunk extends ChunkDescriptor {
+  recordsById: ReadonlyMap<string, CachedRecord>;
 }
 
 export interface Manifest extends CacheSnapshot {

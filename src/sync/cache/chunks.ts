@@ -1,40 +1,14 @@
+import { compareText, type CollectionName, type StoredRecord } from '../../domain';
+import type { CachedRecord, Chunk } from './cacheFormat';
 import {
-  calculateInvoiceDue,
-  compareText,
-  isTombstone,
-  isUnreleased,
-  type CollectionName,
-  type RecordTypes,
-  type StoredRecord,
-} from '../../domain';
-import type { ChunkDescriptor } from './cacheFormat';
+  dateChangedRecords,
+  getHomeExpiryDate,
+  NEVER_EXPIRES,
+  type DatedRecord,
+} from './homeExpiry';
 
 /** In UTF-16 code units. At 3 bytes for each, a chunk still stays well under 1 MB. */
 const FULL_CHUNK_LENGTH = 200_000;
-
-const NEVER_EXPIRES = '9999-12-31';
-const ALREADY_EXPIRED = '';
-
-export type CachedRecord = RecordTypes[CollectionName];
-
-export interface Chunk extends ChunkDescriptor {
-  recordsById: ReadonlyMap<string, CachedRecord>;
-}
-
-const HOME_EXPIRY_RULES: { [Name in CollectionName]?: (record: RecordTypes[Name]) => string } = {
-  memberships: (membership) => (isUnreleased(membership) ? NEVER_EXPIRES : ALREADY_EXPIRED),
-  invoices: (invoice) => (calculateInvoiceDue(invoice) > 0 ? NEVER_EXPIRES : ALREADY_EXPIRED),
-  payments: (payment) => payment.paidOn,
-  expenses: (expense) => expense.date,
-};
-
-/** `getHomeFigures` needs a record until the end of the month of this date. */
-function getHomeExpiryDate<Name extends CollectionName>(
-  collectionName: Name,
-  record: RecordTypes[Name],
-): string {
-  return HOME_EXPIRY_RULES[collectionName]?.(record) ?? NEVER_EXPIRES;
-}
 
 export function indexRecordsById(records: readonly CachedRecord[]): Map<string, CachedRecord> {
   const recordsById = new Map<string, CachedRecord>();
@@ -45,7 +19,7 @@ export function indexRecordsById(records: readonly CachedRecord[]): Map<string, 
 /** Records that Home always needs never share a chunk with history. */
 interface Partition {
   replacedChunks: Chunk[];
-  rows: { record: CachedRecord; homeExpiryDate: string }[];
+  rows: DatedRecord[];
 }
 
 /**
@@ -59,29 +33,32 @@ export function planRewrite(
 ): Partition[] {
   const current: Partition = { replacedChunks: [], rows: [] };
   const history: Partition = { replacedChunks: [], rows: [] };
+  const changedIds = new Set(changesById.keys());
 
   function getPartition(homeExpiryDate: string) {
     return homeExpiryDate === NEVER_EXPIRES ? current : history;
   }
 
-  function addRecord(record: CachedRecord) {
-    const homeExpiryDate = getHomeExpiryDate(collectionName, record);
-    getPartition(homeExpiryDate).rows.push({ record, homeExpiryDate });
-  }
-
   function replaceChunk(chunk: Chunk) {
-    getPartition(chunk.homeExpiryDate).replacedChunks.push(chunk);
+    const partition = getPartition(chunk.homeExpiryDate);
+    partition.replacedChunks.push(chunk);
     for (const record of chunk.recordsById.values()) {
-      if (!changesById.has(record.id)) addRecord(record);
+      if (changedIds.has(record.id)) continue;
+      const homeExpiryDate =
+        partition === current ? NEVER_EXPIRES : getHomeExpiryDate(collectionName, record);
+      partition.rows.push({ record, homeExpiryDate });
     }
   }
 
-  for (const record of changesById.values()) if (!isTombstone(record)) addRecord(record);
+  for (const row of dateChangedRecords(collectionName, chunks, changesById)) {
+    getPartition(row.homeExpiryDate).rows.push(row);
+    changedIds.add(row.record.id);
+  }
 
-  const changedIds = [...changesById.keys()];
+  const changedIdList = [...changedIds];
   const unchangedChunks: Chunk[] = [];
   for (const chunk of chunks) {
-    if (changedIds.some((id) => chunk.recordsById.has(id))) replaceChunk(chunk);
+    if (changedIdList.some((id) => chunk.recordsById.has(id))) replaceChunk(chunk);
     else unchangedChunks.push(chunk);
   }
   for (const chunk of unchangedChunks) {
@@ -94,7 +71,7 @@ export function planRewrite(
 }
 
 /** Serialises one chunk at a time, so that a whole library is never held as text. */
-export function* packRows(rows: Partition['rows']) {
+export function* packRows(rows: readonly DatedRecord[]) {
   let records: CachedRecord[] = [];
   let texts: string[] = [];
   let length = 0;

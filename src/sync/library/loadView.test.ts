@@ -1,6 +1,12 @@
 import { addLeftStudents } from '../../../test/support/addLeftStudents';
-import { buildExpense, TEST_DATE } from '../../../test/support/mutationBuilders';
-import { advanceTime, seedSyncLibrary, startOfflinePhone } from '../../../test/support/SyncPhone';
+import { buildExpense, buildRenewal, TEST_DATE } from '../../../test/support/mutationBuilders';
+import {
+  advanceTime,
+  seedSyncLibrary,
+  startOfflinePhone,
+  startPhone,
+  type SyncPhone,
+} from '../../../test/support/SyncPhone';
 import { getHomeFigures, STUDENT_STATUSES, type LibraryView } from '../../domain';
 
 async function startPhoneWithHistory() {
@@ -11,6 +17,14 @@ async function startPhoneWithHistory() {
   await library.admitStudent({ seatLabel: 'S3', startDate: '2026-10-01' });
   await library.runMutations([buildExpense(), buildExpense({ date: '2026-12-31' })]);
   return startOfflinePhone(library);
+}
+
+async function loadViews(phone: SyncPhone) {
+  phone.createClient().openLibrary(phone.library.libraryId);
+  const views = phone.recordValues((state) => state.openLibrary?.view);
+  await advanceTime();
+  const [, partialView, readyView] = views;
+  return { partialView, readyView };
 }
 
 function summarizeHome(view: LibraryView) {
@@ -25,13 +39,9 @@ function summarizeHome(view: LibraryView) {
 
 test("the partial view lacks the history, and gives the ready view's Home figures", async () => {
   const phone = await startPhoneWithHistory();
-  phone.createClient();
-  const views = phone.recordValues((state) => state.openLibrary?.view ?? null);
 
-  phone.client.openLibrary(phone.library.libraryId);
-  await advanceTime();
+  const { partialView, readyView } = await loadViews(phone);
 
-  const [, partialView, readyView] = views;
   const expectedFigures = {
     freeSeatCount: 3,
     studentCounts: [1, 1, 1, 1000],
@@ -41,6 +51,42 @@ test("the partial view lacks the history, and gives the ready view's Home figure
   expect([partialView, readyView].map(summarizeHome)).toEqual([expectedFigures, expectedFigures]);
   expect(partialView.tables.invoices.recordCount).toBe(2);
   expect(readyView.tables.invoices.recordCount).toBe(1003);
+});
+
+describe('the partial view of a student who has renewed', () => {
+  async function startPhoneWithRenewal() {
+    const library = await seedSyncLibrary();
+    const { studentId } = await library.admitStudent({ startDate: '2026-08-01' });
+    const phone = await startPhone(library);
+    const { planId } = library;
+    const seatId = library.getSeatId('S1');
+    const renewal = buildRenewal({ studentId, planId, seatId, startDate: '2026-10-01' });
+    await library.runMutations([renewal]);
+    await advanceTime();
+    return { phone, membershipId: renewal.input.membership.id };
+  }
+
+  test('holds only the latest of their ended memberships', async () => {
+    const { phone } = await startPhoneWithRenewal();
+
+    const { partialView } = await loadViews(phone);
+
+    expect(partialView.tables.memberships.listAll()).toMatchObject([{ startDate: '2026-10-01' }]);
+  });
+
+  test('holds the older membership again after an edit makes it the latest', async () => {
+    const { phone, membershipId } = await startPhoneWithRenewal();
+    const changes = { startDate: '2026-06-01', endDate: '2026-06-30' };
+    await phone.library.runMutations([
+      { type: 'editMembership', input: { membershipId, changes } },
+    ]);
+    await advanceTime();
+
+    const { partialView, readyView } = await loadViews(phone);
+
+    expect(partialView.tables.memberships.listAll()).toMatchObject([{ startDate: '2026-08-01' }]);
+    expect(readyView.tables.memberships.recordCount).toBe(2);
+  });
 });
 
 test('no partial view is published while entries are pending', async () => {

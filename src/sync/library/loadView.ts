@@ -8,8 +8,7 @@ import {
   type LocalDate,
   type RecordChange,
 } from '../../domain';
-import type { Manifest } from '../cache/cacheFormat';
-import type { CachedRecord } from '../cache/chunks';
+import type { CachedRecord, Manifest } from '../cache/cacheFormat';
 import type { LibraryCache } from '../cache/LibraryCache';
 import { yieldToEventLoop } from '../scheduling/timers';
 

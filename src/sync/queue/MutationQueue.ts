@@ -138,7 +138,8 @@ export class MutationQueue {
   }
 
   private isAcceptedBy({ mutationId }: QueueEntry, cursor: number): boolean {
-    return (this.acceptedNumbers.get(mutationId) ?? Infinity) <= cursor;
+    const sequenceNumber = this.acceptedNumbers.get(mutationId);
+    return sequenceNumber !== undefined && sequenceNumber <= cursor;
   }
 
   private async appendItems(items: readonly QueueItem[]): Promise<void> {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { StudentSearch, StudentStatus } from '../../domain';
 import { useAccess } from '../../hooks/useLibrary';
@@ -24,23 +24,21 @@ export function useStudentSearch(
 
   function updateSearch(changes: Partial<StudentSearch>) {
     setStoredSearch((previous) => ({ ...previous, ...changes }));
+    // The tab stays mounted, so the same link would not apply again while its parameters remained.
+    if (linkKey) router.setParams({ status: undefined, hasDues: undefined });
   }
 
   if (linkKey !== appliedLinkKey) {
     setAppliedLinkKey(linkKey);
     if (linkKey) {
-      updateSearch({
+      setStoredSearch({
+        sort: storedSearch.sort,
         searchText: '',
         status: linkedStatus ?? 'active',
         hasDuesOnly: isDuesFilterLinked,
       });
     }
   }
-
-  // The tab stays mounted, so the same link would not apply again while its parameters remained.
-  useEffect(() => {
-    if (linkKey) router.setParams({ status: undefined, hasDues: undefined });
-  }, [linkKey]);
 
   const search = useMemo((): StudentSearch => {
     if (canSeeDues) return storedSearch;

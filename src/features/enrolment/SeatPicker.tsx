@@ -71,6 +71,11 @@ export function SeatPicker({
     [view, today, onSelect],
   );
 
+  function handleSearchChange(text: string) {
+    setSearchText(text);
+    setConflictMessage(undefined);
+  }
+
   function clearFilters() {
     setSearchText('');
     setFilter('all');
@@ -91,7 +96,7 @@ export function SeatPicker({
           label="Search seats"
           placeholder="Seat label"
           value={searchText}
-          onChangeText={setSearchText}
+          onChangeText={handleSearchChange}
         />
         <ChipGroup
           label="Seats to show"

@@ -9,7 +9,7 @@ import {
   test,
   TEST_LOGINS,
 } from '../support/browser';
-import { buildPlan, buildShift } from '../support/mutationBuilders';
+import { buildPlan, buildRenewal, buildShift } from '../support/mutationBuilders';
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -63,7 +63,15 @@ test('seat sheets', async ({ page, seedLibrary, captureScreen }) => {
     shiftId: evening.input.id,
     paidPaise: 800_00,
   });
-  await library.admitStudent({ name: 'Priya Sharma', seatLabel: 'S2' });
+  const { studentId } = await library.admitStudent({ name: 'Priya Sharma', seatLabel: 'S2' });
+  await library.runMutations([
+    buildRenewal({
+      studentId,
+      planId: library.planId,
+      seatId: library.getSeatId('S2'),
+      startDate: addDaysToDate(library.today, 30),
+    }),
+  ]);
   await library.admitStudent({
     name: 'Kabir Das',
     seatLabel: 'S3',
@@ -80,6 +88,10 @@ test('seat sheets', async ({ page, seedLibrary, captureScreen }) => {
   await page.getByRole('radio', { name: /^S4,/ }).click();
   await captureScreen(page, 'seats-move-confirm');
   await getButton(page, 'Cancel').click();
+  await closeSheet(page);
+
+  await getSeatTile(page, 'S2').click();
+  await captureScreen(page, 'seats-sheet-renewed');
   await closeSheet(page);
 
   await getSeatTile(page, 'S3').click();
@@ -115,6 +127,29 @@ test('seat sheets', async ({ page, seedLibrary, captureScreen }) => {
   await captureScreen(page, 'seats-add');
   await getButton(page, 'Add 6 seats').click();
   await captureScreen(page, 'seats-offline');
+});
+
+test('twelve shifts', async ({ page, seedLibrary, captureScreen }) => {
+  const shifts = Array.from({ length: 12 }, (_, index) => {
+    const hourText = String(index + 8).padStart(2, '0');
+    return buildShift({
+      name: `Batch ${index + 1}`,
+      startTime: `${hourText}:00`,
+      endTime: `${hourText}:55`,
+    });
+  });
+  const plan = buildPlan({
+    type: 'shift',
+    shiftPricesPaise: Object.fromEntries(shifts.map(({ input }) => [input.id, 200_00])),
+  });
+  const library = await seedLibrary({ seatCount: 40, plan: null, mutations: [...shifts, plan] });
+  for (const { input } of shifts.filter((_, index) => index % 3 !== 1)) {
+    await library.admitStudent({ name: 'Meera Nair', planId: plan.input.id, shiftId: input.id });
+  }
+  await openLibrary(page, library);
+  await page.getByRole('tab', { name: 'Seats' }).click();
+  await expect(getSeatTile(page, 'S1')).toBeVisible();
+  await captureScreen(page, 'seats-twelve-shifts', { includeNarrow: true });
 });
 
 test('crowded seats and plans', async ({ page, captureScreen }) => {

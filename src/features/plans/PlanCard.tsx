@@ -23,6 +23,9 @@ import {
 import { spacing } from '../../theme';
 import { joinDetails } from '../students/studentStatusText';
 
+/** A price longer than ₹99,999 would leave the name no room, so it gets a row of its own. */
+const MAX_TITLE_PRICE_LENGTH = 7;
+
 interface PlanCardProps {
   plan: Plan;
   activeShifts: readonly Shift[];
@@ -38,6 +41,7 @@ export function PlanCard({ plan, activeShifts, studentCount, onEdit, onOpenMenu 
     return pricePaise === null ? [] : [{ shift, pricePaise }];
   });
   const needsShiftPrice = isShiftPlan && shiftPrices.length === 0;
+  const hasPriceRow = !isShiftPlan && formatRupees(plan.pricePaise).length > MAX_TITLE_PRICE_LENGTH;
   const hasRegistrationFee = plan.registrationFeePaise > 0;
 
   return (
@@ -51,7 +55,7 @@ export function PlanCard({ plan, activeShifts, studentCount, onEdit, onOpenMenu 
             formatDuration(plan),
             studentCount > 0 && formatCount(studentCount, 'student'),
           ])}
-          trailing={isShiftPlan ? undefined : formatRupees(plan.pricePaise)}
+          trailing={isShiftPlan || hasPriceRow ? undefined : formatRupees(plan.pricePaise)}
           actions={
             <IconButton
               icon={EllipsisVertical}
@@ -69,9 +73,10 @@ export function PlanCard({ plan, activeShifts, studentCount, onEdit, onOpenMenu 
           )}
         </ListRow>
       </View>
-      {(shiftPrices.length > 0 || hasRegistrationFee) && (
+      {(shiftPrices.length > 0 || hasPriceRow || hasRegistrationFee) && (
         <View style={styles.prices}>
           <Divider dashed />
+          {hasPriceRow && <DetailRow label="Fee" value={formatRupees(plan.pricePaise)} />}
           {shiftPrices.map(({ shift, pricePaise }) => (
             <DetailRow key={shift.id} label={shift.name} value={formatRupees(pricePaise)} />
           ))}

@@ -62,11 +62,13 @@ const UNIT_OPTIONS = [
 ] as const;
 
 function getInitialValues(view: LibraryView, plan: Plan | undefined): PlanFormValues {
-  if (!plan) return getNewPlanValues(listActivePlans(view), listActiveShifts(view).length > 0);
-  return getEditedPlanValues(
-    plan,
-    view.tables.shifts.listAll().map(({ id }) => id),
-  );
+  const shiftIds = view.tables.shifts.listAll().map(({ id }) => id);
+  const values = plan
+    ? getEditedPlanValues(plan, shiftIds)
+    : getNewPlanValues(listActivePlans(view), listActiveShifts(view).length > 0);
+  // A field without a default value would make the untouched form dirty.
+  const emptyPrices = Object.fromEntries(shiftIds.map((shiftId) => [shiftId, '']));
+  return { ...values, shiftPrices: { ...emptyPrices, ...values.shiftPrices } };
 }
 
 function PlanForm({ plan, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
@@ -77,7 +79,7 @@ function PlanForm({ plan, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
   const [initialValues] = useState(() => getInitialValues(view, plan));
   const [isNameSuggested, setIsNameSuggested] = useState(!plan);
   const [saveError, setSaveError] = useState<string | null>(null);
-  const { control, handleSubmit, formState, getValues, setValue } = useForm<
+  const { control, handleSubmit, formState, getValues, setValue, trigger } = useForm<
     PlanFormValues,
     unknown,
     PlanFields
@@ -89,6 +91,14 @@ function PlanForm({ plan, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
     },
   });
   const [type, durationUnit] = useWatch({ control, name: ['type', 'durationUnit'] });
+
+  // The resolver moves an error of the whole record under `root` once it has registered fields.
+  const { shiftPrices: priceErrors } = formState.errors;
+  const missingPriceError = priceErrors?.root?.message ?? priceErrors?.message;
+
+  function revalidateShiftPrices() {
+    if (formState.isSubmitted) void trigger('shiftPrices');
+  }
 
   function updateSuggestedName() {
     if (!isNameSuggested) return;
@@ -120,7 +130,9 @@ function PlanForm({ plan, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
       title={plan ? 'Edit plan' : 'New plan'}
       subtitle={plan && 'Existing memberships and invoices stay as they are.'}
       isDirty={formState.isDirty}
-      error={saveError}
+      error={
+        type === 'shift' && typeof missingPriceError === 'string' ? missingPriceError : saveError
+      }
       footer={<Button variant="accent" label="Save plan" onPress={handleSave} />}
     >
       <FormChipGroup
@@ -160,6 +172,7 @@ function PlanForm({ plan, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
         <ShiftPriceFields
           control={control}
           pricedShiftIds={Object.keys(plan?.shiftPricesPaise ?? {})}
+          onPriceChange={revalidateShiftPrices}
         />
       )}
       <FormAmountField

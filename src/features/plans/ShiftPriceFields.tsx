@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useFormState, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 
-import { FieldMessage, FormAmountField, SectionLabel, Text } from '../../components';
+import { FormAmountField, SectionLabel, Text } from '../../components';
 import { compareShifts, type PlanFields } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import type { PlanFormValues } from './planFormSchema';
@@ -13,18 +13,20 @@ interface ShiftPriceFieldsProps {
   control: Control<PlanFormValues, unknown, PlanFields>;
   /** An archived shift keeps its field while the plan has a price for it. */
   pricedShiftIds: readonly string[];
+  onPriceChange: () => void;
 }
 
-export function ShiftPriceFields({ control, pricedShiftIds }: ShiftPriceFieldsProps) {
+export function ShiftPriceFields({
+  control,
+  pricedShiftIds,
+  onPriceChange,
+}: ShiftPriceFieldsProps) {
   const { view } = useLibrary();
-  const { errors } = useFormState({ control, name: 'shiftPrices' });
   const [isShiftSheetOpen, setIsShiftSheetOpen] = useState(false);
   const shifts = view.tables.shifts
     .listAll()
     .filter((shift) => !shift.isArchived || pricedShiftIds.includes(shift.id))
     .sort(compareShifts);
-  // The resolver moves an error of the whole record under `root` once it has registered fields.
-  const error = errors.shiftPrices?.root?.message ?? errors.shiftPrices?.message;
 
   return (
     <>
@@ -34,7 +36,6 @@ export function ShiftPriceFields({ control, pricedShiftIds }: ShiftPriceFieldsPr
           ? 'Add the shifts that you run. You can change their hours later.'
           : 'Leave a fee empty if this plan does not cover that shift.'}
       </Text>
-      <FieldMessage error={typeof error === 'string' ? error : undefined} />
       {shifts.map((shift) => (
         <FormAmountField
           key={shift.id}
@@ -42,6 +43,7 @@ export function ShiftPriceFields({ control, pricedShiftIds }: ShiftPriceFieldsPr
           name={`shiftPrices.${shift.id}`}
           label={`${shift.name} · ${shift.isArchived ? 'archived' : formatShiftHours(shift)}`}
           placeholder=""
+          onChangeText={onPriceChange}
         />
       ))}
       <ShiftPresetButtons onAddOther={() => setIsShiftSheetOpen(true)} />

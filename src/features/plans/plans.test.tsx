@@ -2,21 +2,18 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildPlan, buildShift } from '../../../test/support/mutationBuilders';
 import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressControl } from '../../../test/support/screenActions';
 
 test('a shift is created from the plan form, which keeps what was typed', async () => {
   const library = await seedTestLibrary({ plan: null });
   await renderApp('/plans', { library });
-  await pressButton('Add plan');
+  await pressControl('Add plan');
   await userEvent.press(await screen.findByRole('radio', { name: 'By shift' }));
   await userEvent.paste(screen.getByLabelText('Registration fee (optional)'), '100');
-  await pressButton('Other shift');
-  await pressButton('Save shift');
+  await pressControl('Other shift');
+  await pressControl('Save shift');
   await userEvent.paste(await screen.findByLabelText('Morning · 6:00 am – 12:00 pm'), '500');
-  await pressButton('Save plan');
+  await pressControl('Save plan');
 
   await waitFor(async () => expect(await library.listRecords('plans')).toHaveLength(1));
   const [shift] = await library.listRecords('shifts');
@@ -29,15 +26,32 @@ test('a shift is created from the plan form, which keeps what was typed', async 
   ]);
 });
 
+test('the error about missing shift fees goes once a fee is typed', async () => {
+  await renderApp('/plans', { library: await seedTestLibrary({ mutations: [buildShift()] }) });
+  await pressControl('Add plan');
+  await pressControl('Save plan');
+  await screen.findByText('Enter a fee for at least one shift.');
+  await userEvent.paste(screen.getByLabelText(/^Morning ·/), '500');
+  await waitFor(() => expect(screen.queryByText('Enter a fee for at least one shift.')).toBeNull());
+});
+
+test('an untouched shift plan form closes without a question', async () => {
+  await renderApp('/plans', { library: await seedTestLibrary({ mutations: [buildShift()] }) });
+  await pressControl('Add plan');
+  await screen.findByLabelText(/^Morning ·/);
+  await pressControl('Close sheet');
+  expect(screen.queryByText('Discard changes?')).toBeNull();
+});
+
 test('an edit keeps a change that another phone made to another field', async () => {
   const library = await seedTestLibrary();
   await renderApp('/plans', { library });
-  await pressButton(/^Monthly/);
+  await pressControl(/^Monthly/);
   await userEvent.paste(await screen.findByLabelText('Fee'), '900');
   await library.runMutations([
     { type: 'editPlan', input: { planId: library.planId, changes: { name: 'Regular' } } },
   ]);
-  await pressButton('Save plan');
+  await pressControl('Save plan');
   await waitFor(async () =>
     expect(await library.listRecords('plans')).toMatchObject([
       { name: 'Regular', pricePaise: 900_00 },
@@ -49,16 +63,16 @@ test('a plan that was used can be archived and not deleted', async () => {
   const library = await seedTestLibrary();
   await library.admitStudent();
   await renderApp('/plans', { library });
-  await pressButton('Options for Monthly');
+  await pressControl('Options for Monthly');
   expect(await screen.findByText('Archive')).toBeOnTheScreen();
   expect(screen.queryByText('Delete')).toBeNull();
 });
 
 test('a plan that was never used can be deleted', async () => {
   await renderApp('/plans', { library: await seedTestLibrary() });
-  await pressButton('Options for Monthly');
-  await pressButton('Delete');
-  await pressButton('Delete plan');
+  await pressControl('Options for Monthly');
+  await pressControl('Delete');
+  await pressControl('Delete plan');
   expect(await screen.findByText('No plans yet')).toBeOnTheScreen();
 });
 
@@ -68,8 +82,8 @@ test('an archived plan can be restored', async () => {
     { type: 'editPlan', input: { planId: library.planId, changes: { isArchived: true } } },
   ]);
   await renderApp('/plans', { library });
-  await pressButton(/^Monthly/);
-  await pressButton(/^Restore/);
+  await pressControl(/^Monthly/);
+  await pressControl(/^Restore/);
   expect(await screen.findByText('₹800')).toBeOnTheScreen();
 });
 
@@ -85,10 +99,10 @@ test('a change of hours that would share a seat names the seat and both students
   await library.admitStudent({ name: 'Bala', planId: plan.input.id, shiftId: evening.input.id });
   const app = await renderApp('/plans', { library });
 
-  await pressButton(/^Morning/);
+  await pressControl(/^Morning/);
   app.services.datePicker.nextTime = '15:00';
-  await pressButton(/^Ends/);
-  await pressButton('Save shift');
+  await pressControl(/^Ends/);
+  await pressControl('Save shift');
   expect(
     await screen.findByText(
       'S1 would be shared by Asha and Bala at the same time. Move one of them first.',

@@ -1,18 +1,28 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 
 import {
   Button,
   Columns,
+  ListRow,
   PendingSyncBadge,
   SectionLabel,
   SheetContent,
   Text,
   useSnackbar,
 } from '../../components';
-import { isPendingSync, type Membership, type SeatDetail, type SeatHolder } from '../../domain';
+import {
+  formatPeriod,
+  getShiftName,
+  isPendingSync,
+  type Membership,
+  type SeatDetail,
+  type SeatHolder,
+} from '../../domain';
+import { useLibrary } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
 import { SeatHolderCard } from './SeatHolderCard';
 import { describeFreeShifts } from './seatText';
@@ -32,6 +42,7 @@ export function SeatDetailContent({
   onRename,
   ...cardProps
 }: SeatDetailContentProps) {
+  const { view, today } = useLibrary();
   const saveMutation = useSaveMutation();
   const showSnackbar = useSnackbar();
   const [saveError, setSaveError] = useState<string | null>(null);
@@ -64,6 +75,21 @@ export function SeatDetailContent({
     return <SeatHolderCard key={holder.membership.id} holder={holder} {...cardProps} />;
   }
 
+  /** An occupant's renewal is one line, since their card is above it. */
+  function renderBooking(booking: SeatHolder) {
+    const { membership, studentSummary } = booking;
+    const isRenewal = occupants.some((occupant) => occupant.studentSummary === studentSummary);
+    if (!isRenewal) return renderHolder(booking);
+    return (
+      <ListRow
+        key={membership.id}
+        icon={RefreshCw}
+        title={studentSummary.student.name}
+        subtitle={`Renewed · ${getShiftName(view, membership.shiftId)} · ${formatPeriod(membership, today)}`}
+      />
+    );
+  }
+
   function renderMainButton() {
     if (!seat.isActive)
       return <Button variant="accent" label="Reactivate" onPress={toggleActive} />;
@@ -87,7 +113,7 @@ export function SeatDetailContent({
       )}
       {occupants.map(renderHolder)}
       {laterBookings.length > 0 && <SectionLabel>Booked for later</SectionLabel>}
-      {laterBookings.map(renderHolder)}
+      {laterBookings.map(renderBooking)}
       {recentHolders.length > 0 && <SectionLabel>Recently expired here</SectionLabel>}
       {recentHolders.map(renderHolder)}
       <Columns>

@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import MoveRight from 'lucide-react-native/icons/move-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   Button,
@@ -20,6 +18,9 @@ import { formatShiftHours } from '../plans/shiftHours';
 import { DueBadge } from '../students/DueBadge';
 import { describeTimeLeft, STATUS_TEXT_TONES } from '../students/studentStatusText';
 
+/** In a narrower window the name needs the avatar's space. */
+const MIN_AVATAR_LAYOUT_WIDTH = 360;
+
 interface SeatHolderCardProps {
   holder: SeatHolder;
   onClose: () => void;
@@ -36,6 +37,8 @@ export function SeatHolderCard({
   const { view, today } = useLibrary();
   const canOpenStudent = useAccess('students');
   const canSeeDues = useAccess('fees');
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = width / fontScale >= MIN_AVATAR_LAYOUT_WIDTH;
   const { student, status } = studentSummary;
   const shift = view.tables.shifts.getRecord(membership.shiftId);
   // A later renewal on another seat is not the student's current membership, which is what moves.
@@ -59,7 +62,7 @@ export function SeatHolderCard({
           title={student.name}
           titleVariant="rowTitle"
           subtitle={formatPeriod(membership, today)}
-          leading={<StudentAvatar student={student} />}
+          leading={hasAvatar ? <StudentAvatar student={student} /> : undefined}
           actions={<ContactButtons student={student} />}
           onPress={canOpenStudent ? () => openRoute(`/student/${student.id}`) : undefined}
         >
@@ -76,30 +79,31 @@ export function SeatHolderCard({
         {canRenew && (
           <Button
             compact
+            style={styles.button}
             label="Renew"
             aria-label={`Renew ${student.name}`}
             onPress={() => openRoute(`/student/${student.id}/renew`)}
           />
         )}
         {canRelocate && (
-          <>
-            <Button
-              variant="outline"
-              compact
-              icon={MoveRight}
-              label="Move"
-              aria-label={`Move ${student.name}`}
-              onPress={() => onMove(membership)}
-            />
-            <Button
-              variant="outline"
-              compact
-              icon={ArrowLeftRight}
-              label="Exchange"
-              aria-label={`Exchange ${student.name}`}
-              onPress={() => onExchange(membership)}
-            />
-          </>
+          <Button
+            variant="outline"
+            compact
+            style={styles.button}
+            label="Move"
+            aria-label={`Move ${student.name}`}
+            onPress={() => onMove(membership)}
+          />
+        )}
+        {canRelocate && (
+          <Button
+            variant="outline"
+            compact
+            style={styles.button}
+            label="Exchange"
+            aria-label={`Exchange ${student.name}`}
+            onPress={() => onExchange(membership)}
+          />
         )}
       </ChipRow>
     </Panel>
@@ -108,5 +112,6 @@ export function SeatHolderCard({
 
 const styles = StyleSheet.create({
   panel: { gap: 0, paddingBottom: spacing.sm },
+  button: { flexGrow: 1 },
   student: { marginRight: -spacing.xs, marginVertical: -spacing.xs },
 });

@@ -68,7 +68,6 @@ export const SeatTile = memo(function SeatTile({
         <Text
           variant={label.length > SHORT_LABEL_LENGTH ? 'captionStrong' : 'rowTitle'}
           tone={tone}
-          numberOfLines={2}
         >
           {label}
         </Text>

@@ -49,9 +49,14 @@ export function describeAvailability(row: SeatRow, today: LocalDate): string {
   return nextBooking ? `Free, booked from ${formatDate(nextBooking.startDate, today)}` : 'Free';
 }
 
-export function describeFreeShifts({ seat, occupants, freeShifts }: SeatDetail): string {
+export function describeFreeShifts({
+  seat,
+  occupants,
+  laterBookings,
+  freeShifts,
+}: SeatDetail): string {
   if (!seat.isActive) return 'Not in use';
-  if (occupants.length === 0) return 'Free all day';
+  if (occupants.length === 0) return laterBookings.length > 0 ? 'Free today' : 'Free all day';
   if (freeShifts.length === 0) return 'Taken all day';
   return `Free in ${freeShifts.map(({ name }) => name).join(', ')}`;
 }

@@ -3,14 +3,11 @@ import { BackHandler, Platform } from 'react-native';
 
 import { buildDeparture, buildPlan, buildShift } from '../../../test/support/mutationBuilders';
 import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
+import { pressControl } from '../../../test/support/screenActions';
 import * as shiftMarks from './ShiftMarks';
 
 function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await findButton(name));
 }
 
 /** Asha has S1 in the morning, Bala has S1 in the evening, and Chitra has S2 all day. */
@@ -43,7 +40,7 @@ describe('the seat map', () => {
 
   test('the list layout is remembered after a restart', async () => {
     const app = await renderApp('/seats', { library: await seedTestLibrary() });
-    await pressButton('Show as list');
+    await pressControl('Show as list');
     await app.restartApp();
     expect(await findButton('Show as grid')).toBeOnTheScreen();
   });
@@ -65,14 +62,14 @@ describe('the seat sheet', () => {
   test('it shows the due to a member with the fees permission', async () => {
     const { library } = await seedShiftLibrary();
     await renderApp('/seats', { library, permissions: ['seats', 'fees'] });
-    await pressButton('S2, Chitra');
+    await pressControl('S2, Chitra');
     expect(await screen.findByText('₹300 due')).toBeOnTheScreen();
   });
 
   test('without the students permission it does not offer a new student', async () => {
     await renderApp('/seats', { library: await seedTestLibrary(), permissions: ['seats'] });
-    await pressButton('S1, Free');
-    await pressButton('Assign student');
+    await pressControl('S1, Free');
+    await pressControl('Assign student');
     await findButton(/Existing student/);
     expect(screen.queryByText('New student')).toBeNull();
   });
@@ -80,9 +77,9 @@ describe('the seat sheet', () => {
   test('a new student gets the seat and the filtered shift', async () => {
     const { library, eveningId } = await seedShiftLibrary();
     await renderApp(`/seats?shiftId=${eveningId}`, { library });
-    await pressButton('S3, Free');
-    await pressButton('Assign student');
-    await pressButton(/New student/);
+    await pressControl('S3, Free');
+    await pressControl('Assign student');
+    await pressControl(/New student/);
     expect(screen).toHavePathnameWithParams(
       `/student/new?seatId=${library.getSeatId('S3')}&shiftId=${eveningId}`,
     );
@@ -92,29 +89,29 @@ describe('the seat sheet', () => {
     const { library, chitra } = await seedShiftLibrary();
     await library.runMutations([buildDeparture(chitra.studentId)]);
     await renderApp('/seats', { library });
-    await pressButton('S3, Free');
-    await pressButton('Assign student');
-    await pressButton(/Existing student/);
-    await pressButton(/Chitra/);
+    await pressControl('S3, Free');
+    await pressControl('Assign student');
+    await pressControl(/Existing student/);
+    await pressControl(/Chitra/);
     expect(screen).toHavePathname(`/student/${chitra.studentId}/rejoin`);
   });
 
   test('a move made offline shows as pending on the new seat', async () => {
     const { library } = await seedShiftLibrary();
     const app = await renderApp('/seats', { library });
-    await pressButton('S2, Chitra');
+    await pressControl('S2, Chitra');
     await app.goOffline();
-    await pressButton('Move Chitra');
+    await pressControl('Move Chitra');
     await userEvent.press(await screen.findByRole('radio', { name: 'S4, free' }));
-    await pressButton('Move student');
+    await pressControl('Move student');
     expect(await findButton('S4, Chitra, Pending sync')).toBeOnTheScreen();
   });
 
   test('deactivating an occupied seat names its holder', async () => {
     const { library } = await seedShiftLibrary();
     await renderApp('/seats', { library });
-    await pressButton('S2, Chitra');
-    await pressButton('Deactivate');
+    await pressControl('S2, Chitra');
+    await pressControl('Deactivate');
     expect(await screen.findByText('S2 is booked by Chitra. Move them first.')).toBeOnTheScreen();
   });
 
@@ -128,17 +125,17 @@ describe('the seat sheet', () => {
     ]);
     await renderApp('/seats', { library });
     await userEvent.press(await screen.findByRole('radio', { name: 'Not in use 1' }));
-    await pressButton('S1, Inactive');
-    await pressButton('Reactivate');
+    await pressControl('S1, Inactive');
+    await pressControl('Reactivate');
     expect(await screen.findByRole('radio', { name: 'All 5' })).toBeOnTheScreen();
   });
 
   test('a rename to the label of another seat is refused', async () => {
     await renderApp('/seats', { library: await seedTestLibrary() });
-    await pressButton('S1, Free');
-    await pressButton('Rename');
+    await pressControl('S1, Free');
+    await pressControl('Rename');
     await userEvent.paste(await screen.findByLabelText('Seat label'), 'S2');
-    await pressButton('Save label');
+    await pressControl('Save label');
     expect(await screen.findByText('There is already a seat called S2.')).toBeOnTheScreen();
   });
 });
@@ -147,11 +144,11 @@ describe('Exchange mode', () => {
   test('a refusal names the student who is in the way', async () => {
     const { library } = await seedShiftLibrary();
     await renderApp('/seats', { library });
-    await pressButton('Exchange seats');
-    await pressButton('S2, Chitra');
-    await pressButton(/^S1, Asha/);
-    await pressButton(/Bala/);
-    await pressButton('Confirm exchange');
+    await pressControl('Exchange seats');
+    await pressControl('S2, Chitra');
+    await pressControl(/^S1, Asha/);
+    await pressControl(/Bala/);
+    await pressControl('Confirm exchange');
     expect(
       await screen.findByText('S1 is taken by Asha for Morning, 10 Jan – 8 Feb.'),
     ).toBeOnTheScreen();
@@ -160,9 +157,9 @@ describe('Exchange mode', () => {
   test('tapping the selected seat again deselects it', async () => {
     const { library } = await seedShiftLibrary();
     await renderApp('/seats', { library });
-    await pressButton('Exchange seats');
-    await pressButton('S2, Chitra');
-    await pressButton('S2, Chitra, Selected');
+    await pressControl('Exchange seats');
+    await pressControl('S2, Chitra');
+    await pressControl('S2, Chitra, Selected');
     expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
   });
 
@@ -170,7 +167,7 @@ describe('Exchange mode', () => {
     test('the back button leaves the mode', async () => {
       await renderApp('/seats', { library: await seedTestLibrary() });
       const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
-      await pressButton('Exchange seats');
+      await pressControl('Exchange seats');
       act(() => void listenerSpy.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
       expect(screen.queryByText('Step 1 of 2')).toBeNull();
     });
@@ -180,8 +177,8 @@ describe('Exchange mode', () => {
 test('a typed range adds its seats', async () => {
   const library = await seedTestLibrary();
   await renderApp('/seats', { library });
-  await pressButton('Add seats');
+  await pressControl('Add seats');
   await userEvent.paste(await screen.findByLabelText('Label or range'), 'A1 to 20');
-  await pressButton('Add 20 seats');
+  await pressControl('Add 20 seats');
   await waitFor(async () => expect(await library.listRecords('seats')).toHaveLength(25));
 });

@@ -34,7 +34,7 @@ test('an invoice edit shows the amount before and after', async () => {
 test('a void shows the payment that was voided', async () => {
   const { library, paymentId } = await createPaidAdmission();
 
-  const description = await describeMutation(library, buildVoid({ paymentId }));
+  const description = await describeMutation(library, buildVoid(paymentId));
 
   expect(description).toEqual({
     title: 'Voided an entry of Priya Sharma',

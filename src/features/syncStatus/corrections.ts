@@ -22,6 +22,10 @@ function getFormHref(entry: QueueEntry): string | null {
       return `/student/${entry.input.studentId}/edit${query}`;
     case 'editMembership':
       return `/membership/${entry.input.membershipId}${query}`;
+    case 'addTemplate':
+      return `/template${query}`;
+    case 'editTemplate':
+      return `/template${query}&templateId=${entry.input.templateId}`;
     case 'addExpense':
       return `/expense${query}`;
     case 'editExpense':

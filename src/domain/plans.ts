@@ -1,7 +1,7 @@
-import type { Plan } from './records';
+import type { PlanFields } from './recordSchemas';
 
 /** Returns `null` when a shift plan has no price for `shiftId`. */
-export function getPlanPricePaise(plan: Plan, shiftId: string | null): number | null {
+export function getPlanPricePaise(plan: PlanFields, shiftId: string | null): number | null {
   if (plan.type === 'full_day') return plan.pricePaise;
   return shiftId === null ? null : (plan.shiftPricesPaise[shiftId] ?? null);
 }

@@ -1,37 +1,72 @@
-import { dateSchema } from '../fieldSchemas';
-import { rejectWith } from '../rejections';
+import type { LocalDate } from '../dates';
+import { dateSchema, optionalMobileSchema } from '../fieldSchemas';
+import type { Student } from '../records';
+import { rejectWith, type Rejected } from '../rejections';
+import { normalizeSearchText } from '../text';
 import { acceptChanges, defineMutation } from './definition';
 import { enrolmentSchema, enrolStudent } from './enrolment';
 import { checkMobile } from './membershipChecks';
 import { createStudent, newStudentSchema } from './membershipMutations';
+import type { RecordReader } from './recordReader';
+
+/** Left students can share a mobile number, so `checkMobile` would let one be imported twice. */
+async function checkLeftStudent(
+  recordReader: RecordReader,
+  { name, mobile }: Pick<Student, 'name' | 'mobile'>,
+  joinedOn: LocalDate,
+): Promise<Rejected | null> {
+  if (mobile === '') return null;
+  const students = await recordReader.listStudentsByMobile(mobile);
+  const isDuplicate = students.some(
+    (other) =>
+      other.leftAt !== null &&
+      other.joinedOn === joinedOn &&
+      normalizeSearchText(other.name) === normalizeSearchText(name),
+  );
+  return isDuplicate ? rejectWith({ code: 'alreadyExists' }) : null;
+}
 
 /** One row of a register: an admission with the dates that the register gives. */
 export const importStudent = defineMutation({
   permission: 'owner',
-  inputSchema: enrolmentSchema.extend({
-    student: newStudentSchema,
-    issuedOn: dateSchema,
-    seatAssignedOn: dateSchema.nullable(),
-    leftAt: dateSchema.nullable(),
-  }),
+  inputSchema: enrolmentSchema
+    .extend({
+      /** An empty `mobile` marks a left student whose details were erased. */
+      student: newStudentSchema.extend({ mobile: optionalMobileSchema }),
+      /** Defaults to the membership's `startDate`. */
+      joinedOn: dateSchema.optional(),
+      issuedOn: dateSchema,
+      seatAssignedOn: dateSchema.nullable(),
+      leftAt: dateSchema.nullable(),
+    })
+    .refine(({ student, leftAt }) => student.mobile !== '' || leftAt !== null, {
+      path: ['student', 'mobile'],
+      message: 'Enter a 10-digit mobile number.',
+    }),
   async applyMutation(recordReader, input, mutationContext) {
     const { student, membership, issuedOn, seatAssignedOn, leftAt } = input;
     const pastDates = [issuedOn, seatAssignedOn, leftAt];
     if (pastDates.some((date) => date !== null && date > mutationContext.today))
       return rejectWith({ code: 'futureDate' });
-    if (leftAt === null) {
-      const mobileRejection = await checkMobile(recordReader, student.id, student.mobile);
-      if (mobileRejection) return mobileRejection;
-    }
-    const enrolled = await enrolStudent(recordReader, input, mutationContext, {
-      studentId: student.id,
-      isFirstAdmission: true,
-      issuedOn,
-      seatAssignedOn,
-      releasedOn: leftAt,
-    });
+
+    const joinedOn = input.joinedOn ?? membership.startDate;
+    const [studentRejection, enrolled] = await Promise.all([
+      leftAt === null
+        ? checkMobile(recordReader, student.id, student.mobile)
+        : checkLeftStudent(recordReader, student, joinedOn),
+      enrolStudent(recordReader, input, mutationContext, {
+        studentId: student.id,
+        isFirstAdmission: true,
+        issuedOn,
+        seatAssignedOn,
+        releasedOn: leftAt,
+      }),
+    ]);
+    if (studentRejection) return studentRejection;
     if (!enrolled.isAccepted) return enrolled;
-    const studentChange = createStudent(student, { joinedOn: membership.startDate, leftAt });
+
+    const isErased = student.mobile === '';
+    const studentChange = createStudent(student, { joinedOn, leftAt }, isErased);
     return acceptChanges([studentChange, ...enrolled.changes], enrolled.details);
   },
 });

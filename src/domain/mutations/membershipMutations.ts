@@ -23,8 +23,9 @@ export const newStudentSchema = studentFieldsSchema.extend({ id: idSchema });
 export function createStudent(
   fields: z.infer<typeof newStudentSchema>,
   dates: Pick<Student, 'joinedOn' | 'leftAt'>,
+  isErased = false,
 ): RecordChange {
-  return createRecord('students', { ...fields, ...dates, isErased: false, lastReminder: null });
+  return createRecord('students', { ...fields, ...dates, isErased, lastReminder: null });
 }
 
 export const admitStudent = defineMutation({

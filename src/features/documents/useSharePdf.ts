@@ -10,7 +10,7 @@ export interface PdfDocument {
 
 const FAILURE_MESSAGE = 'The PDF could not be made. Free up some space on the phone and try again.';
 
-function waitForNextFrame(): Promise<unknown> {
+export function waitForNextFrame(): Promise<unknown> {
   return new Promise((resolve) => requestAnimationFrame(resolve));
 }
 

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { View } from 'react-native';
+
+import {
+  Banner,
+  Button,
+  DetailRow,
+  Header,
+  Panel,
+  Screen,
+  SyncBanner,
+  Text,
+} from '../../components';
+import { formatInteger, hasAccess } from '../../domain';
+import { useLibrary, useMember } from '../../hooks/useLibrary';
+import { buildLibraryWorkbook, listReadableSheets } from './exporting/workbook';
+import { ImportProgress } from './ImportProgress';
+import { useShareWorkbook } from './useShareWorkbook';
+
+function ImportPanel({ isMainAction }: { isMainAction: boolean }) {
+  return (
+    <Panel label="Import">
+      <Text variant="subheading">Bring in your register</Text>
+      <Text tone="secondary">
+        Add students from an Excel or CSV file. You see every row before anything is saved.
+      </Text>
+      <Button
+        variant={isMainAction ? 'accent' : 'outline'}
+        icon={FileUp}
+        label="Import students"
+        onPress={() => router.push('/import')}
+      />
+    </Panel>
+  );
+}
+
+export function ImportExportScreen() {
+  const { view, library, today } = useLibrary();
+  const member = useMember();
+  const { shareWorkbook, error } = useShareWorkbook();
+  const isOwner = hasAccess(member, 'owner');
+  const sheets = listReadableSheets(member).map(({ name, collectionName }) => ({
+    name,
+    recordCount: view.tables[collectionName].recordCount,
+  }));
+  const hasRecords = sheets.some((sheet) => sheet.recordCount > 0);
+
+  function handleExport() {
+    return shareWorkbook(`${library.name} ${today}`, () =>
+      buildLibraryWorkbook(view, today, member),
+    );
+  }
+
+  return (
+    <Screen header={<Header title={isOwner ? 'Import & export' : 'Export'} hasBackButton />}>
+      <SyncBanner />
+      {isOwner && <ImportProgress />}
+      {isOwner && <ImportPanel isMainAction={!hasRecords} />}
+      <Panel label="Export">
+        <Text variant="subheading">Your records in one workbook</Text>
+        <Text tone="secondary">
+          {hasRecords
+            ? 'An Excel file to keep as a copy, or to send to your accountant.'
+            : 'Once you have students, you can save all your records as an Excel file here.'}
+        </Text>
+        {hasRecords && (
+          <>
+            <View>
+              {sheets.map(({ name, recordCount }) => (
+                <DetailRow key={name} label={name} value={formatInteger(recordCount)} />
+              ))}
+            </View>
+            {error && <Banner tone="error" message={error} />}
+            <Button variant="accent" icon={Share2} label="Export workbook" onPress={handleExport} />
+          </>
+        )}
+      </Panel>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import {
+  listActiveShifts,
+  type LibraryView,
+  type MutationInput,
+  type Shift,
+  type ShiftHours,
+} from '../../../domain';
+import { listUnusedPresets } from '../../plans/shiftHours';
+import type { RegisterRow } from '../reading/readRow';
+import { parseShiftHours } from '../reading/valueCells';
+import { getNameKey, groupItems } from './grouping';
+import type { ImportChoices } from './importChoices';
+
+export type ShiftTarget =
+  | { kind: 'fullDay' }
+  | { kind: 'existing' | 'new'; shift: MutationInput<'addShift'> }
+  /** The name gives no hours, so the user must choose. */
+  | { kind: 'undecided' };
+
+/** The rows that name one shift. */
+export interface ShiftGroup {
+  key: string;
+  /** As the register spells it; empty for the rows that name none. */
+  text: string;
+  rowCount: number;
+  /** Whether the text alone says which of the library's shifts it is. */
+  isKnown: boolean;
+  target: ShiftTarget;
+}
+
+const FULL_DAY_KEY = /^(full|fullday|fulltime|allday|wholeday|24(hours?|hrs?|x7)|पूरादिन)$/;
+
+function getShiftKey(name: string): string {
+  return getNameKey(name).replace(/(.)shift$/, '$1');
+}
+
+function getRowKey({ shift, shiftHours }: RegisterRow): string {
+  return [getShiftKey(shift), shiftHours?.startTime, shiftHours?.endTime].join(' ');
+}
+
+function hasSameHours(first: ShiftHours, second: ShiftHours | null): boolean {
+  return first.startTime === second?.startTime && first.endTime === second.endTime;
+}
+
+function findKnownTarget(row: RegisterRow, shifts: readonly Shift[]): ShiftTarget | null {
+  const nameKey = getShiftKey(row.shift);
+  const namedShifts = shifts.filter(({ name }) => getShiftKey(name) === nameKey);
+  const hours = row.shiftHours ?? parseShiftHours(row.shift);
+  const shift =
+    namedShifts.find((candidate) => hasSameHours(candidate, hours)) ??
+    namedShifts[0] ??
+    shifts.find((candidate) => !row.shiftHours && hasSameHours(candidate, hours));
+  if (shift) return { kind: 'existing', shift };
+  const isFullDay = nameKey === '' ? shifts.length === 0 : FULL_DAY_KEY.test(nameKey);
+  return isFullDay && !row.shiftHours ? { kind: 'fullDay' } : null;
+}
+
+export function groupRowsByShift(
+  view: LibraryView,
+  rows: readonly RegisterRow[],
+  choices: ImportChoices,
+  generateId: () => string,
+): Map<RegisterRow, ShiftGroup> {
+  const shifts = listActiveShifts(view);
+
+  function chooseTarget(row: RegisterRow, key: string): ShiftTarget {
+    const choice = choices.shiftsByKey.get(key);
+    if (choice && 'shiftId' in choice) {
+      const shift = view.tables.shifts.getRecord(choice.shiftId);
+      if (shift) return { kind: 'existing', shift };
+      return { kind: choice.shiftId === null ? 'fullDay' : 'undecided' };
+    }
+    if (row.shift === '') return { kind: 'fullDay' };
+    const preset = listUnusedPresets([]).find(
+      ({ name }) => getShiftKey(name) === getShiftKey(row.shift),
+    );
+    const hours = choice?.hours ?? row.shiftHours ?? parseShiftHours(row.shift) ?? preset;
+    if (!hours) return { kind: 'undecided' };
+    const { startTime, endTime } = hours;
+    return { kind: 'new', shift: { id: generateId(), name: row.shift, startTime, endTime } };
+  }
+
+  const groupsByRow = new Map<RegisterRow, ShiftGroup>();
+  for (const [key, groupRows] of groupItems(rows, getRowKey)) {
+    const [firstRow] = groupRows;
+    const knownTarget = findKnownTarget(firstRow, shifts);
+    const group: ShiftGroup = {
+      key,
+      text: firstRow.shift,
+      rowCount: groupRows.length,
+      isKnown: knownTarget !== null,
+      target: knownTarget ?? chooseTarget(firstRow, key),
+    };
+    for (const row of groupRows) groupsByRow.set(row, group);
+  }
+  return groupsByRow;
+}
+
+/** `null` is the full day. */
+export function getTargetShift(group: ShiftGroup | undefined): MutationInput<'addShift'> | null {
+  return group && 'shift' in group.target ? group.target.shift : null;
+}

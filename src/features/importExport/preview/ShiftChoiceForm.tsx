@@ -1,0 +1,73 @@
+import { useState } from 'react';
+
+import {
+  Button,
+  Columns,
+  OptionList,
+  SheetContent,
+  TimeField,
+  type Option,
+} from '../../../components';
+import { describeRejection, formatCount, FULL_DAY_LABEL, listActiveShifts } from '../../../domain';
+import { useLibrary } from '../../../hooks/useLibrary';
+import { formatShiftHours } from '../../plans/shiftHours';
+import type { ShiftChoice } from '../planning/importChoices';
+import type { ShiftGroup } from '../planning/shiftGroups';
+import { getShiftGroupTitle } from './groupText';
+
+const NEW_SHIFT = 'new';
+const FULL_DAY = 'fullDay';
+
+function getInitialValue({ target }: ShiftGroup): string {
+  if (target.kind === 'existing') return target.shift.id;
+  return target.kind === 'fullDay' ? FULL_DAY : NEW_SHIFT;
+}
+
+interface ShiftChoiceFormProps {
+  group: ShiftGroup;
+  onChoose: (choice: ShiftChoice) => void;
+}
+
+export function ShiftChoiceForm({ group, onChoose }: ShiftChoiceFormProps) {
+  const { view, today } = useLibrary();
+  const newShift = group.target.kind === 'new' ? group.target.shift : null;
+  const [value, setValue] = useState(getInitialValue(group));
+  const [startTime, setStartTime] = useState(newShift?.startTime);
+  const [endTime, setEndTime] = useState(newShift?.endTime);
+  const [error, setError] = useState<string | null>(null);
+
+  const options: Option[] = [
+    { value: FULL_DAY, label: FULL_DAY_LABEL },
+    ...listActiveShifts(view).map((shift) => ({
+      value: shift.id,
+      label: shift.name,
+      description: formatShiftHours(shift),
+    })),
+    ...(group.text === '' ? [] : [{ value: NEW_SHIFT, label: `Create “${group.text}”` }]),
+  ];
+
+  function handleSave() {
+    if (value !== NEW_SHIFT) return onChoose({ shiftId: value === FULL_DAY ? null : value });
+    if (!startTime || !endTime) return setError('Choose when the shift starts and ends.');
+    if (startTime === endTime)
+      return setError(describeRejection({ code: 'equalShiftTimes' }, view, today));
+    onChoose({ hours: { startTime, endTime } });
+  }
+
+  return (
+    <SheetContent
+      title={getShiftGroupTitle(group)}
+      subtitle={`The shift for ${formatCount(group.rowCount, 'row')}`}
+      error={error}
+      footer={<Button variant="accent" label="Use this shift" onPress={handleSave} />}
+    >
+      <OptionList label="Shift" options={options} value={value} onChange={setValue} />
+      {value === NEW_SHIFT && (
+        <Columns>
+          <TimeField label="Starts" value={startTime} onChange={setStartTime} />
+          <TimeField label="Ends" value={endTime} onChange={setEndTime} />
+        </Columns>
+      )}
+    </SheetContent>
+  );
+}

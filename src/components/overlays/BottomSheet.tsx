@@ -5,7 +5,7 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing } from '../../theme';
-import { DISCARD_CONFIRMATION, useConfirm } from './feedbackContext';
+import { DISCARD_CONFIRMATION, useConfirm, useFeedback } from './feedbackContext';
 import { Scrim } from './Scrim';
 import { SheetHandle } from './SheetHandle';
 import { useAndroidBack } from './useAndroidBack';
@@ -28,6 +28,7 @@ export const SheetContext = createContext<
 >(null);
 
 export function BottomSheet({ isOpen, onClose, children }: BottomSheetProps) {
+  const { dismissSnackbar } = useFeedback();
   const [wasOpen, setWasOpen] = useState(isOpen);
   const [isMounted, setIsMounted] = useState(isOpen);
   const [openCount, setOpenCount] = useState(0);
@@ -46,6 +47,11 @@ export function BottomSheet({ isOpen, onClose, children }: BottomSheetProps) {
     Keyboard.dismiss();
     return () => Keyboard.dismiss();
   }, [isOpen]);
+
+  // An earlier snackbar would cover the fields, and its action would navigate behind the sheet.
+  useLayoutEffect(() => {
+    if (isOpen) dismissSnackbar();
+  }, [isOpen, dismissSnackbar]);
 
   if (!isMounted && !isOpen) return null;
   return (

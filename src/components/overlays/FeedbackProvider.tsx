@@ -39,6 +39,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
         // A new key restarts the dismissal timeout.
         setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, options }));
       },
+      dismissSnackbar: () => setSnackbar(null),
     }),
     [],
   );

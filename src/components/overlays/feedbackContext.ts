@@ -23,6 +23,7 @@ export interface SnackbarOptions {
 export interface Feedback {
   requestConfirmation(options: ConfirmOptions): Promise<boolean>;
   showSnackbar(messageOrOptions: string | SnackbarOptions): void;
+  dismissSnackbar(): void;
 }
 
 export const FeedbackContext = createContext<Feedback | null>(null);
@@ -35,7 +36,7 @@ export const DISCARD_CONFIRMATION: ConfirmOptions = {
   destructive: true,
 };
 
-function useFeedback(): Feedback {
+export function useFeedback(): Feedback {
   const feedback = useContext(FeedbackContext);
   if (!feedback) throw new Error('useConfirm and useSnackbar require a FeedbackProvider');
   return feedback;

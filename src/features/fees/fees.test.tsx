@@ -84,6 +84,19 @@ describe('Collect', () => {
     await waitForPayments(library, [100_00, 500_00]);
   });
 
+  test('dismisses the last confirmation when the next collection opens', async () => {
+    const { library } = await seedInvoice(500_00);
+    await library.admitStudent({ name: 'Bimal', seatLabel: 'S2' });
+    await renderApp('/fees', { library });
+    await pressControl(/^Collect, Asha/);
+    await pressControl('Record ₹300 in cash');
+    await screen.findByText('₹300 in cash recorded for Asha');
+
+    await pressControl(/^Collect, Bimal/);
+
+    expect(screen.queryByText(/recorded for Asha/, { includeHiddenElements: true })).toBeNull();
+  });
+
   test('keeps the form after a failed save, and records the retry once', async () => {
     const { library } = await seedInvoice(500_00);
     const { services } = await renderApp('/fees', { library });

@@ -93,6 +93,7 @@ export class FakeDatabase implements Database {
   private async commitTransaction<Result>(
     operation: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
+    const reads = new Map<string, Promise<unknown>>();
     const writes = new Map<string, object | null>();
 
     function requireNoWrites(): void {
@@ -100,9 +101,11 @@ export class FakeDatabase implements Database {
     }
 
     const result = await operation({
-      getDocument: (path) => {
+      getDocument: <Document>(path: string) => {
         requireNoWrites();
-        return this.getDocument(path);
+        const document = reads.get(path) ?? this.getDocument(path);
+        reads.set(path, document);
+        return document as Promise<Document | null>;
       },
       queryDocuments: (query) => {
         requireNoWrites();

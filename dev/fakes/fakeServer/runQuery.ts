@@ -18,8 +18,10 @@ function compareValues(first: FieldValue, second: FieldValue): number {
 
 function isFilterMatch(entry: StoredEntry, { field, operator, value }: QueryFilter): boolean {
   const fieldValue = getFieldValue(entry, field);
-  if (typeof fieldValue !== 'string') return false;
-  return operator === '==' ? fieldValue === value : fieldValue >= value;
+  if (typeof fieldValue !== typeof value) return false;
+  const order = compareValues(fieldValue, value);
+  if (operator === '==') return order === 0;
+  return operator === '>' ? order > 0 : order >= 0;
 }
 
 export function runQuery(entries: readonly StoredEntry[], query: DocumentQuery): object[] {

@@ -14,7 +14,7 @@ import {
   type Member,
   type RecordChange,
 } from '../../../src/domain';
-import { writeLibraryChanges } from '../mutations/writeChanges';
+import { stampChanges, writeChanges } from '../mutations/libraryChanges';
 import { getCallerName, type Caller, type ServerContext } from '../serverContext';
 import { getDeletionPath } from './deleteLibrary';
 
@@ -85,7 +85,8 @@ export function createLibrary(
     const owner = buildOwner(caller, request);
     const library = buildLibrary(owner, request.address, server.getNowMs());
     transaction.setDocument(getMemberPath(libraryId, owner.userId), owner);
-    writeLibraryChanges(transaction, library, buildStarterRecords(server, request.seatCount));
+    const starterRecords = buildStarterRecords(server, request.seatCount);
+    writeChanges(transaction, stampChanges(library, starterRecords));
     return { isAccepted: true, member: owner };
   });
 }

@@ -5,7 +5,7 @@ import {
   type Member,
 } from '../../../src/domain';
 import type { Transaction } from '../database/database';
-import { writeLibraryChanges } from '../mutations/writeChanges';
+import { stampChanges, writeChanges } from '../mutations/libraryChanges';
 
 export async function readTeam(transaction: Transaction, libraryId: string) {
   const [members, invites] = await Promise.all([
@@ -21,5 +21,5 @@ export function writeStaffNames(
   library: Library,
   staffNames: Library['staffNames'],
 ): void {
-  writeLibraryChanges(transaction, { ...library, staffNames }, []);
+  writeChanges(transaction, stampChanges({ ...library, staffNames }, []));
 }

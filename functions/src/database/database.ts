@@ -6,7 +6,7 @@ interface DocumentReader {
   queryDocuments<Document>(query: DocumentQuery): Promise<Document[]>;
 }
 
-/** As in Firestore, every read must come before the first write. */
+/** Every read must come before the first write. A document is read once, then served from memory. */
 export interface Transaction extends DocumentReader {
   setDocument(path: string, document: object): void;
   deleteDocument(path: string): void;

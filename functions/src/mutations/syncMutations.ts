@@ -5,11 +5,11 @@ import {
   LIMITS,
   mutationEnvelopeSchema,
   PROTOCOL_VERSION,
-  type MutationResult,
   type SendMutationsResponse,
 } from '../../../src/domain';
 import { CallerMismatchError, type Caller, type ServerContext } from '../serverContext';
-import { commitMutation } from './commitMutation';
+import { commitMutations } from './commitMutations';
+import type { ReceivedMutation } from './MutationBatch';
 
 /** Each envelope is parsed on its own, so that a malformed one does not block the others. */
 const syncRequestSchema = z.object({
@@ -32,37 +32,50 @@ function hasUnsupportedProtocol(mutation: unknown): boolean {
   return version.success && version.data.protocolVersion !== PROTOCOL_VERSION;
 }
 
-async function commitBatch(
+/** Parses envelopes up to the first one that no result can answer. */
+function receiveMutations(
+  userId: string,
+  envelopes: readonly unknown[],
+): { mutations: ReceivedMutation[]; stopReason: SendMutationsResponse['stopReason'] } {
+  const mutations: ReceivedMutation[] = [];
+  for (const envelope of envelopes) {
+    if (hasUnsupportedProtocol(envelope)) return { mutations, stopReason: 'unsupportedProtocol' };
+    const identity = identitySchema.safeParse(envelope);
+    if (!identity.success) return { mutations, stopReason: 'invalidRequest' };
+    const { mutationId } = identity.data;
+    mutations.push({
+      mutationId,
+      entryId: `${userId}_${mutationId}`,
+      envelope: mutationEnvelopeSchema.safeParse(envelope),
+    });
+  }
+  return { mutations, stopReason: null };
+}
+
+async function handleRequest(
   server: ServerContext,
   caller: Caller,
   request: z.ZodSafeParseResult<z.infer<typeof syncRequestSchema>>,
 ): Promise<SendMutationsResponse> {
   if (!request.success) return { results: [], stopReason: 'invalidRequest' };
-  const { libraryId, userId, mutations } = request.data;
+  const { libraryId, userId } = request.data;
   // A rejection would be final, and this queue is valid once its own user signs in again.
   if (userId !== caller.userId) throw new CallerMismatchError();
 
-  const results: MutationResult[] = [];
-  for (const mutation of mutations) {
-    if (hasUnsupportedProtocol(mutation)) return { results, stopReason: 'unsupportedProtocol' };
-    const identity = identitySchema.safeParse(mutation);
-    if (!identity.success) return { results, stopReason: 'invalidRequest' };
-    const { mutationId } = identity.data;
-    const envelope = mutationEnvelopeSchema.safeParse(mutation);
-    try {
-      results.push(await commitMutation(server, { libraryId, userId, mutationId, envelope }));
-    } catch (error) {
-      server.reportError(`commitMutation libraryId=${libraryId} mutationId=${mutationId}`, error);
-      return { results, stopReason: 'serverError' };
-    }
+  const { mutations, stopReason } = receiveMutations(userId, request.data.mutations);
+  try {
+    const results = await commitMutations(server, libraryId, userId, mutations);
+    return { results, stopReason: results.length < mutations.length ? 'serverError' : stopReason };
+  } catch (error) {
+    server.reportError(`commitMutations libraryId=${libraryId}`, error);
+    return { results: [], stopReason: 'serverError' };
   }
-  return { results, stopReason: null };
 }
 
 export function syncMutations(server: ServerContext, caller: Caller, request: unknown) {
-  return commitBatch(server, caller, syncRequestSchema.safeParse(request));
+  return handleRequest(server, caller, syncRequestSchema.safeParse(request));
 }
 
 export function exchangeSeats(server: ServerContext, caller: Caller, request: unknown) {
-  return commitBatch(server, caller, exchangeRequestSchema.safeParse(request));
+  return handleRequest(server, caller, exchangeRequestSchema.safeParse(request));
 }

@@ -2,10 +2,13 @@ import {
   createEqualityFilter,
   getLibraryCollectionPath,
   getLibraryDocumentPath,
+  type CollectionName,
+  type DocumentQuery,
   type Library,
   type QueryFilter,
   type RecordFilter,
   type RecordSource,
+  type StoredRecord,
 } from '../../../src/domain';
 import type { Database, Transaction } from '../database/database';
 
@@ -16,24 +19,33 @@ function toQueryFilters({ field, value, minEndDate }: RecordFilter): QueryFilter
 }
 
 /**
- * `transaction` must have read `library`. Every change to a record also writes the library, so the
- * transaction commits only if no record has changed since that read. Queries therefore take no
- * locks of their own, which the emulator would hold on that collection in every library.
+ * The library's records as they were when `transaction` read `library`. Nothing is read twice.
+ *
+ * Every change to a record also writes the library, so the transaction commits only if no record
+ * has changed since that read. Queries therefore take no locks of their own, which the emulator
+ * would hold on that collection in every library.
  */
 export function createTransactionSource(
   database: Database,
   transaction: Transaction,
   library: Library,
 ): RecordSource {
+  const resultsByQuery = new Map<string, Promise<unknown[]>>();
+
   return {
     library,
     readRecord: (collectionName, id) =>
       transaction.getDocument(getLibraryDocumentPath(library.id, collectionName, id)),
-    queryRecords: (collectionName, filter) =>
-      database.queryDocuments({
+    queryRecords<Name extends CollectionName>(collectionName: Name, filter?: RecordFilter) {
+      const query: DocumentQuery = {
         collectionPath: getLibraryCollectionPath(library.id, collectionName),
         filters: filter ? toQueryFilters(filter) : [],
         limit: filter?.limit,
-      }),
+      };
+      const queryKey = JSON.stringify(query);
+      const result = resultsByQuery.get(queryKey) ?? database.queryDocuments(query);
+      resultsByQuery.set(queryKey, result);
+      return result as Promise<StoredRecord<Name>[]>;
+    },
   };
 }

@@ -1,0 +1,119 @@
+import type { ZodSafeParseResult } from 'zod';
+
+import {
+  addDaysToDate,
+  createLibraryCollectionQuery,
+  executeMutation,
+  getLibraryDocumentPath,
+  getMemberPath,
+  isMutationType,
+  LibraryDraft,
+  rejectAsInvalid,
+  rejectWith,
+  type Accepted,
+  type ActivityEntry,
+  type LocalDate,
+  type Member,
+  type MutationEnvelope,
+  type MutationOutcome,
+  type RecordSource,
+} from '../../../src/domain';
+import type { Transaction } from '../database/database';
+import { stampChanges, writeChanges } from './libraryChanges';
+
+export interface ReceivedMutation {
+  mutationId: string;
+  /** The id of the mutation's `ActivityEntry`, which is unique to the user and the `mutationId`. */
+  entryId: string;
+  envelope: ZodSafeParseResult<MutationEnvelope>;
+}
+
+/** One member's mutations, run in order on a draft and then written together. */
+export class MutationBatch {
+  private readonly draft: LibraryDraft;
+  private readonly entriesById = new Map<string, ActivityEntry>();
+  private readonly serverDate: LocalDate;
+
+  constructor(
+    private readonly source: RecordSource,
+    private readonly member: Member,
+    private readonly serverTimeMs: number,
+  ) {
+    this.draft = new LibraryDraft(source);
+    this.serverDate = new Date(serverTimeMs).toISOString().slice(0, 10);
+  }
+
+  /**
+   * Runs the mutations side by side and drops the outcomes. That fills the source's cache in a few
+   * round trips, where running them in order would take a few for each.
+   */
+  async prefetchRecords(mutations: readonly ReceivedMutation[]): Promise<void> {
+    await Promise.allSettled(mutations.map((mutation) => this.evaluateMutation(mutation)));
+  }
+
+  /** When it throws, the batch is as it was before the call. */
+  async addMutation(mutation: ReceivedMutation): Promise<ActivityEntry> {
+    const { mutationId, entryId, envelope } = mutation;
+    const earlierEntry = this.entriesById.get(entryId);
+    if (earlierEntry) return earlierEntry;
+
+    const outcome = await this.evaluateMutation(mutation);
+    const type = envelope.data?.type ?? '';
+    const entry: ActivityEntry = {
+      id: entryId,
+      mutationId,
+      type: isMutationType(type) ? type : 'unknown',
+      userId: this.member.userId,
+      localDate: envelope.data?.localDate ?? this.serverDate,
+      serverTimeMs: this.serverTimeMs,
+      isAccepted: outcome.isAccepted,
+      sequenceNumber: outcome.isAccepted ? this.applyOutcome(outcome) : null,
+      rejection: outcome.isAccepted ? null : outcome.rejection,
+      details: outcome.isAccepted ? outcome.details : {},
+    };
+    this.entriesById.set(entryId, entry);
+    return entry;
+  }
+
+  async writeBatch(transaction: Transaction): Promise<void> {
+    const { library } = this.draft;
+    const previous = this.source.library;
+    if (library.name !== previous.name) await this.copyNameToMembers(transaction);
+    if (library.sequenceNumber > previous.sequenceNumber) {
+      writeChanges(transaction, { library, changes: this.draft.listChanges() });
+    }
+    for (const entry of this.entriesById.values()) {
+      transaction.setDocument(getLibraryDocumentPath(library.id, 'mutations', entry.id), entry);
+    }
+  }
+
+  private async evaluateMutation({ envelope }: ReceivedMutation): Promise<MutationOutcome> {
+    if (!envelope.success) return rejectAsInvalid(envelope.error);
+    const { localDate, createdAtMs } = envelope.data;
+    // `serverDate` is in UTC, and no time zone is more than one calendar day ahead of that.
+    if (localDate > addDaysToDate(this.serverDate, 1)) {
+      return rejectWith({ code: 'clockAhead', deviceDate: localDate });
+    }
+    const mutationContext = { member: this.member, today: localDate, createdAtMs };
+    return executeMutation(this.draft, envelope.data, mutationContext);
+  }
+
+  /** Returns the changes' `sequenceNumber`. */
+  private applyOutcome(outcome: Accepted): number {
+    const changedLibrary = { ...this.draft.library, ...outcome.libraryChanges };
+    const { library, changes } = stampChanges(changedLibrary, outcome.changes);
+    this.draft.applyChanges(changes);
+    this.draft.library = library;
+    return library.sequenceNumber;
+  }
+
+  private async copyNameToMembers(transaction: Transaction): Promise<void> {
+    const { id: libraryId, name: libraryName } = this.draft.library;
+    const members = await transaction.queryDocuments<Member>(
+      createLibraryCollectionQuery(libraryId, 'members'),
+    );
+    for (const member of members.filter(({ status }) => status === 'active')) {
+      transaction.setDocument(getMemberPath(libraryId, member.userId), { ...member, libraryName });
+    }
+  }
+}

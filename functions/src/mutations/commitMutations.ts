@@ -1,0 +1,69 @@
+import {
+  getLibraryDocumentPath,
+  getLibraryPath,
+  getMemberPath,
+  rejectWith,
+  type ActivityEntry,
+  type Library,
+  type Member,
+  type MutationResult,
+} from '../../../src/domain';
+import type { ServerContext } from '../serverContext';
+import { MutationBatch, type ReceivedMutation } from './MutationBatch';
+import { createTransactionSource } from './transactionSource';
+
+function toResult({ mutationId, sequenceNumber, rejection }: ActivityEntry): MutationResult {
+  if (rejection) return { mutationId, ...rejectWith(rejection) };
+  if (sequenceNumber === null) {
+    throw new Error(`The entry of mutationId ${mutationId} has no rejection or sequenceNumber`);
+  }
+  return { mutationId, isAccepted: true, sequenceNumber };
+}
+
+/**
+ * Runs each mutation at most once, in one transaction. When one throws, those before it are still
+ * committed, and the results end there.
+ */
+export function commitMutations(
+  server: ServerContext,
+  libraryId: string,
+  userId: string,
+  mutations: readonly ReceivedMutation[],
+): Promise<MutationResult[]> {
+  return server.database.runTransaction(async (transaction) => {
+    const [library, member, ...storedEntries] = await Promise.all([
+      transaction.getDocument<Library>(getLibraryPath(libraryId)),
+      transaction.getDocument<Member>(getMemberPath(libraryId, userId)),
+      ...mutations.map(({ entryId }) =>
+        transaction.getDocument<ActivityEntry>(
+          getLibraryDocumentPath(libraryId, 'mutations', entryId),
+        ),
+      ),
+    ]);
+
+    if (!library || member?.status !== 'active') {
+      const rejected = rejectWith({ code: library ? 'notMember' : 'libraryDeleted' });
+      // A payment whose response was lost is still reported as saved after a revocation.
+      return mutations.map(({ mutationId }, index) => {
+        const storedEntry = storedEntries[index];
+        return storedEntry ? toResult(storedEntry) : { mutationId, ...rejected };
+      });
+    }
+
+    const source = createTransactionSource(server.database, transaction, library);
+    const batch = new MutationBatch(source, member, server.getNowMs());
+    await batch.prefetchRecords(mutations.filter((_, index) => !storedEntries[index]));
+
+    const results: MutationResult[] = [];
+    for (const [index, mutation] of mutations.entries()) {
+      try {
+        results.push(toResult(storedEntries[index] ?? (await batch.addMutation(mutation))));
+      } catch (error) {
+        server.reportError(`addMutation libraryId=${libraryId} id=${mutation.entryId}`, error);
+        break;
+      }
+    }
+    await batch.writeBatch(transaction);
+    return results;
+  });
+}

@@ -47,8 +47,8 @@ export const DOCUMENT_ID_FIELD = '__name__';
 
 export interface QueryFilter {
   field: string;
-  operator: '==' | '>=';
-  value: string;
+  operator: '==' | '>=' | '>';
+  value: string | number;
 }
 
 /** A query as plain data, so that it can be checked against `firestore.indexes.json`. */

@@ -42,6 +42,16 @@ describe('notices', () => {
     ]);
   });
 
+  it('can be fetched from a given time on', async () => {
+    await runCommand('publish-notice', { title: 'Seen', body: 'Text' });
+    const [seenNotice] = await phone.backend.fetchNotices();
+    await runCommand('publish-notice', { title: 'New', body: 'Text' });
+
+    expect(await phone.backend.fetchNotices(seenNotice.publishedAtMs)).toMatchObject([
+      { title: 'New' },
+    ]);
+  });
+
   it('are pushed only when they are published after the registration', async () => {
     const titles = [];
     await runCommand('publish-notice', { title: 'Before', body: 'Text' });

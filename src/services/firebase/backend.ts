@@ -85,7 +85,11 @@ function createAccountBackend(transport: Transport): AccountBackend {
         startAfter: after ? [after.serverTimeMs, after.sequenceNumber, after.id] : undefined,
         limit: pageSize,
       }),
-    fetchNotices: () => transport.queryDocuments(createNewestNoticesQuery(NOTICE_LIST_LENGTH)),
+    fetchNotices: (publishedAfterMs = 0) =>
+      transport.queryDocuments({
+        ...createNewestNoticesQuery(NOTICE_LIST_LENGTH),
+        filters: [{ field: 'publishedAtMs', operator: '>', value: publishedAfterMs }],
+      }),
     fetchUserProfile: (userId) => transport.getDocument(getUserPath(userId)),
     saveUserProfile: (userId, fields) => transport.mergeDocument(getUserPath(userId), fields),
     fetchDashboardPrefs: (userId, libraryId) =>

@@ -11,6 +11,8 @@ export interface Save {
   discardState: 'none' | 'requested' | 'confirmed';
   corrections: Save[];
   commitCount: number;
+  /** The server's number for the last commit, or 0. */
+  sequenceNumber: number;
 }
 
 function getSaveKey({ type, input }: { type: string; input?: unknown }): string {
@@ -37,6 +39,7 @@ export class SaveLedger {
       discardState: 'none',
       corrections: [],
       commitCount: 0,
+      sequenceNumber: 0,
     };
     this.savesByKey.set(key, save);
     return save;
@@ -57,6 +60,8 @@ export class SaveLedger {
       this.receiptNumbersByInvoiceId.set(document.id, document.receiptNo);
     }
     const save = path.includes('/mutations/') && this.savesByMutationId.get(document.mutationId);
-    if (save && document.isAccepted) save.commitCount += 1;
+    if (!save || !document.isAccepted) return;
+    save.commitCount += 1;
+    save.sequenceNumber = document.sequenceNumber;
   }
 }

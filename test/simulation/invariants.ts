@@ -81,13 +81,25 @@ function checkMoney(invoices: readonly Invoice[], payments: readonly Payment[]):
   return violations;
 }
 
+/** An invoice that one request both creates and deletes takes a number, and is never stored. */
+function checkReceiptNumbers(ledger: SaveLedger, nextReceiptNo: number): string[] {
+  const receiptNumbers = [...ledger.savesByKey.values()]
+    .filter(({ mutation, commitCount }) => commitCount > 0 && 'invoice' in mutation.input)
+    .sort((first, second) => first.sequenceNumber - second.sequenceNumber)
+    .map(({ mutation }) => ledger.receiptNumbersByInvoiceId.get(mutation.input.invoice.id));
+  const isInSequence = [...receiptNumbers, nextReceiptNo].every(
+    (receiptNo, index) => receiptNo === undefined || receiptNo === index + 1,
+  );
+  return isInSequence ? [] : [`receiptsOutOfSequence: ${receiptNumbers}, next ${nextReceiptNo}`];
+}
+
 export async function checkServer(library: SeededLibrary, ledger: SaveLedger): Promise<string[]> {
-  const receiptNumbers = [...ledger.receiptNumbersByInvoiceId.values()];
-  const isInSequence = receiptNumbers.every((receiptNo, index) => receiptNo === index + 1);
+  const invoices = await library.listRecords('invoices');
   return [
     ...checkSeats(await library.listRecords('memberships')),
-    ...checkMoney(await library.listRecords('invoices'), await library.listRecords('payments')),
-    ...(isInSequence ? [] : [`receiptsOutOfSequence: ${receiptNumbers}`]),
+    ...checkMoney(invoices, await library.listRecords('payments')),
+    ...checkReceiptNumbers(ledger, (await library.fetchLibrary()).nextReceiptNo),
+    ...invoices.filter(({ receiptNo }) => !receiptNo).map(({ id }) => `missingReceiptNo: ${id}`),
   ];
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { FakeServer } from '../../dev/fakes/fakeServer';
-import { writeLibraryChanges } from '../../functions/src/mutations/writeChanges';
+import { stampChanges, writeChanges } from '../../functions/src/mutations/libraryChanges';
 import { addDaysToDate, executeMutation, LibraryView, type RecordChange } from '../../src/domain';
 import type { SeededLibrary } from './seedLibrary';
 
@@ -31,6 +31,6 @@ export async function addLeftStudents(library: SeededLibrary, studentCount: numb
     changes.push(...outcome.changes);
   }
   await (library.server as FakeServer).database.runTransaction(async (transaction) =>
-    writeLibraryChanges(transaction, libraryDocument, changes),
+    writeChanges(transaction, stampChanges(libraryDocument, changes)),
   );
 }

@@ -3,16 +3,25 @@ import type { OpenLibraryState, QueueState } from '../../sync';
 
 interface SyncProblemBannerProps {
   isOnline: boolean;
-  sendStatus: QueueState['sendStatus'] | undefined;
+  queue: QueueState | undefined;
   openLibrary: OpenLibraryState | null;
 }
 
-export function SyncProblemBanner({ isOnline, sendStatus, openLibrary }: SyncProblemBannerProps) {
+export function SyncProblemBanner({ isOnline, queue, openLibrary }: SyncProblemBannerProps) {
+  const sendStatus = queue?.sendStatus;
   if (sendStatus === 'updateRequired') {
     return (
       <Banner
         tone="warning"
         message="Update Baithak to send these changes. They stay on this phone until then."
+      />
+    );
+  }
+  if (queue?.unreadableValueCount) {
+    return (
+      <Banner
+        tone="error"
+        message="Some changes on this phone are damaged and cannot be sent. Check your latest entries, and enter again any that are missing."
       />
     );
   }

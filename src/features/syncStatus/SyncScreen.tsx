@@ -155,11 +155,7 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
         renderItem={renderRow}
         ListHeaderComponent={
           <View style={styles.header}>
-            <SyncProblemBanner
-              isOnline={state.isOnline}
-              sendStatus={queue?.sendStatus}
-              openLibrary={openLibrary}
-            />
+            <SyncProblemBanner isOnline={state.isOnline} queue={queue} openLibrary={openLibrary} />
           </View>
         }
         ListEmptyComponent={

@@ -56,3 +56,8 @@ export * from './queries/planCatalogue';
 export * from './seatRange';
 export * from './queries/seatRows';
 export * from './queries/seatDetail';
+export * from './queries/breakdown';
+export * from './queries/expenseList';
+export * from './queries/profitOverview';
+export * from './queries/reports';
+export * from './queries/cashSummary';

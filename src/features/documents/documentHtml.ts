@@ -53,18 +53,20 @@ interface DocumentContent {
   notice?: string | null;
   body: Html;
   footnote: string;
+  /** CSS that follows the shared styles. It is not escaped, so it must hold no user's text. */
+  styles?: string;
 }
 
 /** A complete A4 document with the library's letterhead and page numbers. */
 export function buildDocumentHtml(content: DocumentContent): string {
-  const { library, title, subtitle, notice, body, footnote } = content;
+  const { library, title, subtitle, notice, body, footnote, styles = '' } = content;
   return buildHtml`<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title} · ${subtitle}</title>
-<style>${{ markup: DOCUMENT_STYLES }}</style>
+<style>${{ markup: DOCUMENT_STYLES + styles }}</style>
 </head>
 <body>
 <header>

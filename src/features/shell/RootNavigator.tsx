@@ -5,6 +5,7 @@ import { createStore, useStore } from 'zustand';
 import { useSession } from '../../hooks/useSession';
 import type { AccountState } from '../../session';
 import { NoticeListener } from '../notices/NoticeListener';
+import { takeLandingHref } from './landingRoute';
 import { OpenLibraryHost } from './OpenLibraryHost';
 import { useStackOptions } from './useStackOptions';
 
@@ -21,7 +22,11 @@ export function RootNavigator() {
   const previousLibraryIdRef = useRef(libraryId);
 
   useEffect(() => {
-    if (libraryId !== null && libraryId !== previousLibraryIdRef.current) router.dismissTo('/');
+    if (libraryId !== null && libraryId !== previousLibraryIdRef.current) {
+      router.dismissTo('/');
+      const landingHref = takeLandingHref();
+      if (landingHref) router.push(landingHref);
+    }
     previousLibraryIdRef.current = libraryId;
   }, [libraryId]);
 

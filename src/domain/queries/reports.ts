@@ -1,0 +1,78 @@
+import { hasPeriodOverlap, isDateInPeriod, type LocalDate, type Period } from '../dates';
+import { comparePayments } from '../invoices';
+import type { StudentStatus } from '../memberships';
+import type { Membership, Payment } from '../records';
+import type { LibraryView } from '../view/LibraryView';
+import { calculateCollections, listPeriodPayments, type CollectionTotals } from './ledger';
+import { compareStudentNames, getStudentRoster, type StudentSummary } from './studentRoster';
+
+/** Covers every date that `dateSchema` accepts. */
+export const ALL_DATES: Period = { startDate: '2000-01-01', endDate: '2099-12-31' };
+
+export interface StudentReport {
+  /** By name. Status, seat and dues are today's, whichever period is chosen. */
+  summaries: StudentSummary[];
+  countsByStatus: Record<StudentStatus, number>;
+  totalDuePaise: number;
+}
+
+function isMembershipInPeriod(membership: Membership, period: Period): boolean {
+  const { startDate, endDate, releasedOn } = membership;
+  const lastDate = releasedOn !== null && releasedOn < endDate ? releasedOn : endDate;
+  return hasPeriodOverlap({ startDate, endDate: lastDate }, period);
+}
+
+/** The students who joined in `period`, or had a membership on one of its days. */
+export function getStudentReport(
+  view: LibraryView,
+  today: LocalDate,
+  period: Period,
+): StudentReport {
+  const summaries: StudentSummary[] = [];
+  const countsByStatus = { active: 0, expiring: 0, expired: 0, left: 0 };
+  let totalDuePaise = 0;
+  getStudentRoster(view, today).summariesById.forEach((summary, studentId) => {
+    const isListed =
+      isDateInPeriod(summary.student.joinedOn, period) ||
+      view.tables.memberships
+        .listBy('studentId', studentId)
+        .some((membership) => isMembershipInPeriod(membership, period));
+    if (!isListed) return;
+    summaries.push(summary);
+    countsByStatus[summary.status] += 1;
+    totalDuePaise += summary.duePaise;
+  });
+  return { summaries: summaries.sort(compareStudentNames), countsByStatus, totalDuePaise };
+}
+
+export interface PaymentRow {
+  payment: Payment;
+  studentName: string;
+  receiptNo: number | null;
+}
+
+export function createPaymentRow(view: LibraryView, payment: Payment): PaymentRow {
+  return {
+    payment,
+    studentName: view.tables.students.getRecord(payment.studentId)?.name ?? '',
+    receiptNo: view.tables.invoices.getRecord(payment.invoiceId)?.receiptNo ?? null,
+  };
+}
+
+export interface CollectionReport {
+  /** Oldest first. Voided entries are listed, and count in no total. */
+  paymentRows: PaymentRow[];
+  collections: CollectionTotals;
+}
+
+export function getCollectionReport(
+  view: LibraryView,
+  _today: LocalDate,
+  period: Period,
+): CollectionReport {
+  const payments = listPeriodPayments(view, period).sort(comparePayments);
+  return {
+    paymentRows: payments.map((payment) => createPaymentRow(view, payment)),
+    collections: calculateCollections(view, period),
+  };
+}

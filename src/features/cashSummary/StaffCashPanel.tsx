@@ -1,0 +1,109 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import {
+  Avatar,
+  Button,
+  DetailRow,
+  Divider,
+  ListRow,
+  Panel,
+  PendingSyncBadge,
+  RowGroup,
+} from '../../components';
+import {
+  EXPENSE_CATEGORY_LABELS,
+  formatCount,
+  formatPaymentAmount,
+  formatPaymentMode,
+  formatReceiptNumber,
+  formatRupees,
+  PAYMENT_MODE_LABELS,
+  PAYMENT_MODES,
+  type StaffCashSummary,
+} from '../../domain';
+import { spacing } from '../../theme';
+
+const CASHLESS_MODES = PAYMENT_MODES.filter((mode) => mode !== 'cash');
+
+export function StaffCashPanel({ summary }: { summary: StaffCashSummary }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { userId, staffName, collections, cashRefundPaise, cashExpensePaise, cashBalancePaise } =
+    summary;
+  const entryCount = summary.paymentRows.length + summary.cashExpenses.length;
+  const toggleLabel = `${isExpanded ? 'Hide' : 'Show'} ${formatCount(entryCount, 'entry', 'entries')}`;
+  const cashlessModes = CASHLESS_MODES.filter((mode) => collections.paiseByMode[mode] !== 0);
+
+  return (
+    <Panel testID="staff-cash" style={styles.panel}>
+      <ListRow
+        title={staffName}
+        titleVariant="rowTitle"
+        subtitle={`${formatRupees(collections.totalPaise)} in fees, all modes`}
+        leading={<Avatar id={userId} name={staffName} />}
+      >
+        {summary.isPendingSync && <PendingSyncBadge />}
+      </ListRow>
+      <DetailRow label="Cash collected" value={formatRupees(summary.cashReceivedPaise)} />
+      {cashRefundPaise > 0 && (
+        <DetailRow label="Cash refunds" value={formatRupees(-cashRefundPaise)} />
+      )}
+      {cashExpensePaise > 0 && (
+        <DetailRow label="Cash expenses" value={formatRupees(-cashExpensePaise)} />
+      )}
+      <DetailRow
+        isTotal
+        label={cashBalancePaise < 0 ? 'Cash paid out' : 'Cash to expect'}
+        tone={cashBalancePaise < 0 ? 'error' : 'success'}
+        value={formatRupees(Math.abs(cashBalancePaise))}
+      />
+      {cashlessModes.length > 0 && <Divider dashed />}
+      {cashlessModes.map((mode) => (
+        <DetailRow
+          key={mode}
+          label={PAYMENT_MODE_LABELS[mode]}
+          value={formatRupees(collections.paiseByMode[mode])}
+        />
+      ))}
+      <Divider />
+      {isExpanded && <EntryList summary={summary} />}
+      <Button
+        variant="text"
+        compact
+        icon={isExpanded ? ChevronUp : ChevronDown}
+        label={toggleLabel}
+        aria-label={`${toggleLabel}, ${staffName}`}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+    </Panel>
+  );
+}
+
+function EntryList({ summary }: { summary: StaffCashSummary }) {
+  return (
+    <RowGroup>
+      {summary.paymentRows.map((row) => (
+        <ListRow
+          key={row.payment.id}
+          title={row.studentName}
+          subtitle={`${formatPaymentMode(row.payment)} · ${formatReceiptNumber(row)}`}
+          trailing={formatPaymentAmount(row.payment)}
+        />
+      ))}
+      {summary.cashExpenses.map(({ id, category, note, amountPaise }) => (
+        <ListRow
+          key={id}
+          title={EXPENSE_CATEGORY_LABELS[category]}
+          subtitle={note ? `Cash expense · ${note}` : 'Cash expense'}
+          trailing={formatRupees(-amountPaise)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 6, paddingTop: spacing.xs, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,194 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import {
+  Banner,
+  Button,
+  Footer,
+  FormAmountField,
+  FormChipGroup,
+  FormDateField,
+  FormScreen,
+  FormTextField,
+  Header,
+  IconButton,
+  NotFoundState,
+  Screen,
+  SectionLabel,
+  Text,
+  useConfirm,
+  useSnackbar,
+} from '../../components';
+import {
+  describeRejection,
+  EXPENSE_CATEGORIES,
+  EXPENSE_CATEGORY_LABELS,
+  formatDate,
+  formatInstant,
+  getStaffName,
+  pickChangedFields,
+  type Expense,
+  type ExpenseFields,
+  type Mutation,
+} from '../../domain';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useLibrary } from '../../hooks/useLibrary';
+import { useSaveMutation } from '../../hooks/useSave';
+import { useServices } from '../../hooks/useServices';
+import { useCorrectedEntry } from '../../hooks/useSyncStatus';
+import type { RejectedEntry } from '../../sync';
+import { MODE_OPTIONS } from '../fees/PaymentFormFields';
+import { describeExpense, expenseFormSchema, getExpenseFormDefaults } from './expenseForm';
+import { CATEGORY_ICONS } from './ExpenseRow';
+import { revealExpenseDate } from './useExpensePeriod';
+
+const CATEGORY_OPTIONS = EXPENSE_CATEGORIES.map((category) => ({
+  value: category,
+  label: EXPENSE_CATEGORY_LABELS[category],
+  icon: CATEGORY_ICONS[category],
+}));
+
+const addAnotherAction = { label: 'Add another', onPress: () => router.push('/expense') };
+
+interface ExpenseFormScreenProps {
+  expenseId?: string;
+  correctedMutationId?: string;
+}
+
+export function ExpenseFormScreen({ expenseId, correctedMutationId }: ExpenseFormScreenProps) {
+  const { view } = useLibrary();
+  const rejectedEntry = useCorrectedEntry(correctedMutationId);
+  const entry = rejectedEntry?.entry;
+  const editedId = entry?.type === 'editExpense' ? entry.input.expenseId : expenseId;
+  // Kept from the opening, so that a deletion on another phone does not discard what was typed.
+  const [expense] = useState(() => view.tables.expenses.getRecord(editedId));
+
+  if ((editedId || correctedMutationId) && !expense && !rejectedEntry) {
+    return (
+      <Screen header={<Header title="Edit expense" hasBackButton />}>
+        <NotFoundState title="Expense not found" />
+      </Screen>
+    );
+  }
+  return <ExpenseForm expense={expense} rejectedEntry={rejectedEntry} />;
+}
+
+interface ExpenseFormProps {
+  expense?: Expense;
+  rejectedEntry?: RejectedEntry;
+}
+
+function ExpenseForm({ expense, rejectedEntry }: ExpenseFormProps) {
+  const { view, library, today } = useLibrary();
+  const { generateId } = useServices();
+  const saveMutation = useSaveMutation();
+  const requestConfirmation = useConfirm();
+  const showSnackbar = useSnackbar();
+  const entry = rejectedEntry?.entry;
+  const [newId] = useState(() => (entry?.type === 'addExpense' ? entry.input.id : generateId()));
+  const [saveError, setSaveError] = useState<string | null>(null);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(expenseFormSchema),
+    defaultValues: getExpenseFormDefaults(today, expense, entry),
+  });
+  const leaveScreen = useDiscardGuard(formState.isDirty);
+
+  /** Resolves with whether the mutation was accepted. */
+  async function submitMutation(mutation: Mutation): Promise<boolean> {
+    const result = await saveMutation(mutation, { replacedMutationId: entry?.mutationId });
+    setSaveError(result.isAccepted ? null : result.message);
+    return result.isAccepted;
+  }
+
+  async function saveExpense(fields: ExpenseFields) {
+    const mutation: Mutation = expense
+      ? {
+          type: 'editExpense',
+          input: { expenseId: expense.id, changes: pickChangedFields(expense, fields) },
+        }
+      : { type: 'addExpense', input: { id: newId, ...fields } };
+    if (!(await submitMutation(mutation))) return;
+    revealExpenseDate(fields.date);
+    showSnackbar({
+      message: `${describeExpense(fields)} saved`,
+      actions: expense || entry ? [] : [addAnotherAction],
+    });
+    leaveScreen();
+  }
+
+  async function deleteExpense(stored: Expense) {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this expense?',
+      message: `${describeExpense(stored)} on ${formatDate(stored.date, today)} is removed from your totals and reports. This cannot be undone.`,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    if (!(await submitMutation({ type: 'deleteExpense', input: { expenseId: stored.id } }))) return;
+    showSnackbar(`${describeExpense(stored)} deleted`);
+    leaveScreen();
+  }
+
+  return (
+    <FormScreen
+      header={
+        <Header
+          title={expense ? 'Edit expense' : 'Add expense'}
+          hasBackButton
+          actions={
+            expense && (
+              <IconButton
+                variant="header"
+                icon={Trash2}
+                label="Delete expense"
+                onPress={() => deleteExpense(expense)}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <Footer error={saveError}>
+          <Button variant="accent" label="Save expense" onPress={handleSubmit(saveExpense)} />
+        </Footer>
+      }
+    >
+      {rejectedEntry && (
+        <Banner tone="error" message={describeRejection(rejectedEntry.rejection, view, today)} />
+      )}
+      <FormAmountField
+        control={control}
+        name="amountPaise"
+        label="Amount"
+        size="large"
+        autoFocus={!expense && !entry}
+        returnKeyType="done"
+      />
+      <SectionLabel>Category</SectionLabel>
+      <FormChipGroup
+        control={control}
+        name="category"
+        label="Category"
+        options={CATEGORY_OPTIONS}
+      />
+      <SectionLabel>Paid by</SectionLabel>
+      <FormChipGroup control={control} name="mode" label="Payment mode" options={MODE_OPTIONS} />
+      <FormDateField control={control} name="date" label="Date" maximumDate={today} />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="Optional, such as December bill"
+        returnKeyType="done"
+      />
+      {expense && (
+        <Text variant="secondary">
+          {`Recorded by ${getStaffName(library, expense.recordedBy)} · ${formatInstant(expense.recordedAtMs, today)}`}
+        </Text>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  Divider,
+  EmptyState,
+  Figure,
+  Footer,
+  Header,
+  Panel,
+  Screen,
+  screenListProps,
+  SyncBanner,
+} from '../../components';
+import { formatRupees, getExpenseList, listCategoryBreakdown, type Expense } from '../../domain';
+import { useLibraryQuery } from '../../hooks/useLibrary';
+import { useToday } from '../../hooks/useToday';
+import { spacing } from '../../theme';
+import { formatPeriodLabel } from '../periods/periodLabel';
+import { PeriodPicker } from '../periods/PeriodPicker';
+import { BreakdownBars } from './BreakdownBars';
+import { ExpenseRow } from './ExpenseRow';
+import { useExpensePeriod } from './useExpensePeriod';
+
+function renderExpense({ item }: { item: Expense }) {
+  return <ExpenseRow expense={item} />;
+}
+
+export function ExpensesScreen() {
+  const { period, setPeriod } = useExpensePeriod();
+  const { expenses, totals } = useLibraryQuery(getExpenseList, period);
+  const periodLabel = formatPeriodLabel(period, useToday());
+
+  return (
+    <Screen
+      scrollable={false}
+      header={
+        <Header title="Expenses" hasBackButton>
+          <PeriodPicker period={period} onChange={setPeriod} />
+        </Header>
+      }
+      footer={
+        <Footer>
+          <Button
+            variant="accent"
+            icon={Plus}
+            label="Add Expense"
+            onPress={() => router.push('/expense')}
+          />
+        </Footer>
+      }
+    >
+      <FlashList
+        // The key resets the scroll position when the period changes.
+        key={periodLabel}
+        {...screenListProps}
+        data={expenses}
+        keyExtractor={({ id }) => id}
+        renderItem={renderExpense}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={
+          <View style={styles.summary}>
+            <SyncBanner />
+            {expenses.length > 0 && (
+              <Panel>
+                <Figure value={formatRupees(totals.totalPaise)} label={`Spent in ${periodLabel}`} />
+                <BreakdownBars items={listCategoryBreakdown(totals)} color="accent" />
+              </Panel>
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration="wallet"
+            title="No expenses"
+            message={`Nothing is recorded for ${periodLabel}. Add rent, bills and salaries to see your real profit.`}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, paddingTop: spacing.gutter, paddingBottom: spacing.sm },
+});

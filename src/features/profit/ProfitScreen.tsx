@@ -1,0 +1,111 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Badge,
+  Figure,
+  Header,
+  IconButton,
+  Panel,
+  Screen,
+  SyncBanner,
+  Text,
+} from '../../components';
+import {
+  formatRupees,
+  getMonthPeriod,
+  getProfitOverview,
+  listCategoryBreakdown,
+  listModeBreakdown,
+} from '../../domain';
+import { useLibraryQuery } from '../../hooks/useLibrary';
+import { useToday } from '../../hooks/useToday';
+import { spacing } from '../../theme';
+import { BreakdownBars } from '../expenses/BreakdownBars';
+import { formatPeriodLabel } from '../periods/periodLabel';
+import { PeriodSheet } from '../periods/PeriodSheet';
+import { TrendPanel } from './TrendPanel';
+
+function ResultBadge({ netProfitPaise }: { netProfitPaise: number }) {
+  if (netProfitPaise < 0) return <Badge tone="error" icon={TrendingDown} label="Loss" />;
+  if (netProfitPaise > 0) return <Badge tone="success" icon={TrendingUp} label="Profit" />;
+  return <Badge label="No profit or loss" />;
+}
+
+export function ProfitScreen() {
+  const today = useToday();
+  const [period, setPeriod] = useState(() => getMonthPeriod(today));
+  const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
+  const { collections, expenses, netProfitPaise, trend } = useLibraryQuery(
+    getProfitOverview,
+    period,
+  );
+  const modeItems = listModeBreakdown(collections);
+  const categoryItems = listCategoryBreakdown(expenses);
+  const scaleItems = [...modeItems, ...categoryItems];
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Net profit"
+          hasBackButton
+          actions={
+            <IconButton
+              variant="header"
+              icon={CalendarRange}
+              label="Change period"
+              onPress={() => setIsPeriodSheetOpen(true)}
+            />
+          }
+        >
+          <View style={styles.result}>
+            <Text variant="secondary" tone="onHeaderSecondary">
+              {formatPeriodLabel(period, today)}
+            </Text>
+            <View testID="net-profit" style={styles.resultRow}>
+              <Figure size="large" tone="onHeader" value={formatRupees(Math.abs(netProfitPaise))} />
+              <ResultBadge netProfitPaise={netProfitPaise} />
+            </View>
+          </View>
+        </Header>
+      }
+    >
+      <SyncBanner />
+      <Panel
+        label="Collections"
+        trailing={<Text variant="rowTitle">{formatRupees(collections.totalPaise)}</Text>}
+      >
+        <BreakdownBars items={modeItems} scaleItems={scaleItems} color="primary" />
+        {modeItems.length === 0 && <Text variant="secondary">No fees in this period.</Text>}
+      </Panel>
+      <Panel
+        label="Expenses"
+        trailing={<Text variant="rowTitle">{formatRupees(expenses.totalPaise)}</Text>}
+      >
+        <BreakdownBars items={categoryItems} scaleItems={scaleItems} color="accent" />
+        {categoryItems.length === 0 && <Text variant="secondary">No expenses in this period.</Text>}
+      </Panel>
+      <TrendPanel months={trend} />
+      <PeriodSheet
+        isOpen={isPeriodSheetOpen}
+        onClose={() => setIsPeriodSheetOpen(false)}
+        period={period}
+        onChange={setPeriod}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: { marginVertical: -spacing.xs },
+  resultRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,143 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Line, Rect } from 'react-native-svg';
+
+import { Pressable, Text } from '../../components';
+import { formatMonthName, type TrendMonth } from '../../domain';
+import { createThemedStyles, spacing, textVariants, useColors } from '../../theme';
+import { calculateChartAxis, formatAxisAmount } from './chartAxis';
+import { describeTrendMonth, listTrendValues } from './trendSeries';
+
+const SVG_HEIGHT = 164;
+const PLOT_INSET = 8;
+const AXIS_WIDTH = 44;
+const BAR_GAP = 1;
+/** The three bars of a month take three of its four slots. */
+const MONTH_SLOT_COUNT = 4;
+/** Keeps an amount visible that is small beside the largest one. */
+const MINIMUM_BAR_HEIGHT = 1.5;
+
+interface TrendChartProps {
+  months: readonly TrendMonth[];
+  selectedIndex: number;
+  onSelect: (index: number) => void;
+}
+
+/** Screen readers skip the drawing, and read each month's values from its touch target. */
+export function TrendChart({ months, selectedIndex, onSelect }: TrendChartProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const [plotWidth, setPlotWidth] = useState(0);
+  const { minimumPaise, maximumPaise, ticksPaise } = calculateChartAxis(
+    months.flatMap(listTrendValues).map(({ amountPaise }) => amountPaise),
+  );
+  const monthWidth = plotWidth / months.length;
+  const slotWidth = monthWidth / MONTH_SLOT_COUNT;
+
+  function calculateY(amountPaise: number): number {
+    const fraction = (maximumPaise - amountPaise) / (maximumPaise - minimumPaise);
+    return PLOT_INSET + fraction * (SVG_HEIGHT - 2 * PLOT_INSET);
+  }
+
+  function renderBars(month: TrendMonth, monthIndex: number) {
+    return listTrendValues(month).map(({ label, color, amountPaise }, barIndex) => {
+      if (amountPaise === 0) return null;
+      const zeroY = calculateY(0);
+      const height = Math.max(MINIMUM_BAR_HEIGHT, Math.abs(calculateY(amountPaise) - zeroY));
+      return (
+        <Rect
+          key={`${monthIndex}/${label}`}
+          x={monthIndex * monthWidth + (barIndex + 0.5) * slotWidth + BAR_GAP / 2}
+          y={amountPaise > 0 ? zeroY - height : zeroY}
+          width={slotWidth - BAR_GAP}
+          height={height}
+          fill={colors[color]}
+        />
+      );
+    });
+  }
+
+  return (
+    <View style={styles.chart}>
+      <View aria-hidden style={styles.axis}>
+        {ticksPaise.map((tickPaise) => (
+          <Text
+            key={tickPaise}
+            variant="caption"
+            align="right"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={[styles.tick, { top: calculateY(tickPaise) }]}
+          >
+            {formatAxisAmount(tickPaise)}
+          </Text>
+        ))}
+      </View>
+      <View
+        style={styles.plot}
+        onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
+      >
+        {plotWidth > 0 && (
+          <View aria-hidden style={styles.drawing}>
+            <Svg width={plotWidth} height={SVG_HEIGHT}>
+              <Rect
+                x={selectedIndex * monthWidth}
+                width={monthWidth}
+                height={SVG_HEIGHT}
+                fill={colors.background}
+              />
+              {ticksPaise.map((tickPaise) => (
+                <Line
+                  key={tickPaise}
+                  x2={plotWidth}
+                  y1={calculateY(tickPaise)}
+                  y2={calculateY(tickPaise)}
+                  stroke={tickPaise === 0 ? colors.outlineStrong : colors.outline}
+                />
+              ))}
+              {months.flatMap(renderBars)}
+            </Svg>
+          </View>
+        )}
+        <View role="radiogroup" aria-label="Month" style={styles.months}>
+          {months.map((month, index) => (
+            <Pressable
+              key={month.period.startDate}
+              role="radio"
+              aria-checked={index === selectedIndex}
+              aria-label={describeTrendMonth(month)}
+              onPress={() => onSelect(index)}
+              style={styles.month}
+            >
+              <Text
+                variant={index === selectedIndex ? 'captionStrong' : 'caption'}
+                align="center"
+                numberOfLines={1}
+                style={[styles.monthName, index === selectedIndex && styles.selectedMonthName]}
+              >
+                {formatMonthName(month.period.startDate).slice(0, 3)}
+              </Text>
+            </Pressable>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chart: { flexDirection: 'row', gap: spacing.xs, marginLeft: -spacing.sm },
+  axis: { width: AXIS_WIDTH },
+  tick: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    marginTop: -textVariants.caption.lineHeight / 2,
+  },
+  plot: { flex: 1 },
+  drawing: { position: 'absolute' },
+  months: { flexDirection: 'row' },
+  month: { flex: 1, paddingTop: SVG_HEIGHT },
+  monthName: { paddingVertical: spacing.xs },
+  selectedMonthName: { backgroundColor: colors.background },
+}));

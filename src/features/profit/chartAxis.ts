@@ -1,0 +1,50 @@
+const TARGET_INTERVAL_COUNT = 4;
+const MINIMUM_STEP_PAISE = 1_00;
+const STEP_MULTIPLIERS = [1, 2, 2.5, 5];
+
+export interface ChartAxis {
+  /** At most 0. */
+  minimumPaise: number;
+  /** At least 0, and above `minimumPaise`. */
+  maximumPaise: number;
+  /** Ascending round amounts within the range, 0 included. */
+  ticksPaise: number[];
+}
+
+function calculateStepPaise(rangePaise: number): number {
+  const rawStepPaise = Math.max(MINIMUM_STEP_PAISE, rangePaise / TARGET_INTERVAL_COUNT);
+  const magnitude = 10 ** Math.floor(Math.log10(rawStepPaise));
+  const multiplier = STEP_MULTIPLIERS.find((factor) => factor * magnitude >= rawStepPaise) ?? 10;
+  return multiplier * magnitude;
+}
+
+export function calculateChartAxis(amountsPaise: readonly number[]): ChartAxis {
+  const lowestPaise = Math.min(0, ...amountsPaise);
+  const highestPaise = Math.max(0, ...amountsPaise);
+  const stepPaise = calculateStepPaise(highestPaise - lowestPaise);
+  const lowestIndex = Math.floor(lowestPaise / stepPaise);
+  const highestIndex = Math.max(lowestIndex + 1, Math.ceil(highestPaise / stepPaise));
+  return {
+    minimumPaise: lowestIndex * stepPaise,
+    maximumPaise: highestIndex * stepPaise,
+    ticksPaise: Array.from(
+      { length: highestIndex - lowestIndex + 1 },
+      (_, index) => (lowestIndex + index) * stepPaise,
+    ),
+  };
+}
+
+const AXIS_UNITS = [
+  { suffix: 'Cr', unitPaise: 1_00_00_000_00 },
+  { suffix: 'L', unitPaise: 1_00_000_00 },
+  { suffix: 'k', unitPaise: 1_000_00 },
+];
+
+/** ₹500, ₹50k, ₹1.5L or −₹2Cr */
+export function formatAxisAmount(amountPaise: number): string {
+  if (amountPaise === 0) return '0';
+  const absolutePaise = Math.abs(amountPaise);
+  const unit = AXIS_UNITS.find(({ unitPaise }) => absolutePaise >= unitPaise);
+  const { suffix, unitPaise } = unit ?? { suffix: '', unitPaise: 1_00 };
+  return `${amountPaise < 0 ? '−' : ''}₹${absolutePaise / unitPaise}${suffix}`;
+}

@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Columns,
+  DetailRow,
+  Divider,
+  Figure,
+  ListRow,
+  Panel,
+  RowGroup,
+  SectionLabel,
+  Text,
+} from '../../components';
+import { formatCount, formatInteger } from '../../domain';
+import type { Report, ReportRow } from './report';
+
+const PREVIEW_ROW_COUNT = 10;
+
+function renderRow({ title, subtitle, amountText, appearance }: ReportRow, index: number) {
+  const isVoided = appearance === 'voided';
+  return (
+    <ListRow
+      key={index}
+      testID="report-row"
+      title={title}
+      subtitle={subtitle}
+      trailing={
+        amountText && (
+          <Text
+            variant="rowTitle"
+            tone={isVoided ? 'secondary' : 'default'}
+            style={isVoided && styles.voided}
+          >
+            {amountText}
+          </Text>
+        )
+      }
+    />
+  );
+}
+
+export function ReportPreview({ report }: { report: Report }) {
+  const { title, figures, breakdown, rowFormatters, note } = report;
+  const rows = rowFormatters.slice(0, PREVIEW_ROW_COUNT).map((formatRow) => formatRow());
+  const hiddenCount = rowFormatters.length - rows.length;
+  return (
+    <>
+      <Panel label={title}>
+        <Columns>
+          {figures.map(({ label, value }) => (
+            <Figure key={label} label={label} value={value} />
+          ))}
+        </Columns>
+        <Divider dashed />
+        <View>
+          {breakdown.map(({ label, value }) => (
+            <DetailRow key={label} label={label} value={value} />
+          ))}
+        </View>
+        <Text variant="caption">{note}</Text>
+      </Panel>
+      <View>
+        <SectionLabel trailing={`${rows.length} of ${formatInteger(rowFormatters.length)}`}>
+          Preview
+        </SectionLabel>
+        <RowGroup>{rows.map(renderRow)}</RowGroup>
+      </View>
+      {hiddenCount > 0 && (
+        <Text variant="secondary" align="center">
+          {`The PDF has ${formatCount(hiddenCount, 'more row')}.`}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  voided: { textDecorationLine: 'line-through' },
+});

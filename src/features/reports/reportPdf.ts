@@ -1,0 +1,100 @@
+import {
+  formatFullDate,
+  formatFullPeriod,
+  formatMonth,
+  isWholeMonth,
+  type Library,
+  type LocalDate,
+  type Period,
+} from '../../domain';
+import { palettes } from '../../theme/colors';
+import { buildDocumentHtml, buildTableHtml, buildValueListHtml } from '../documents/documentHtml';
+import { buildHtml } from '../documents/html';
+import type { PdfDocument } from '../documents/useSharePdf';
+import { mapInBatches, type BatchOptions } from '../importExport/mapInBatches';
+import {
+  CELL_PADDING,
+  estimateSummaryHeight,
+  listColumnFractions,
+  measureRow,
+  paginateRows,
+  TABLE_FONT_SIZE,
+  TABLE_LINE_HEIGHT,
+} from './pageLayout';
+import type { Report, ReportColumn } from './report';
+
+/** Bounds the memory of the print view: about 320 pages. */
+export const MAX_PDF_ROW_COUNT = 10_000;
+
+const REPORT_STYLES = `
+@page { @bottom-right { content: none; } }
+section + section { break-before: page; page-break-before: always; }
+.breakdown { display: flex; flex-wrap: wrap; gap: 2pt 16pt; margin: 0 0 16pt; font-size: 9pt; }
+.caption { display: flex; gap: 12pt; padding-bottom: 6pt; font-size: 8pt; line-height: 12pt; white-space: nowrap; color: ${palettes.light.textSecondary}; }
+.caption span:first-child { flex: 1; overflow: hidden; text-overflow: ellipsis; }
+table { table-layout: fixed; }
+th, td { padding: ${CELL_PADDING}pt; font-size: ${TABLE_FONT_SIZE}pt; line-height: ${TABLE_LINE_HEIGHT}pt; }
+`;
+
+function buildStyles(columns: readonly ReportColumn[]): string {
+  const widthRules = listColumnFractions(columns).map(
+    (fraction, index) => `th:nth-child(${index + 1}) { width: ${(fraction * 100).toFixed(2)}%; }`,
+  );
+  return REPORT_STYLES + widthRules.join('\n');
+}
+
+/** Always has the year, because a PDF is read later. */
+function formatReportPeriod(period: Period | null): string {
+  if (!period) return 'All dates';
+  if (isWholeMonth(period)) return formatMonth(period.startDate);
+  if (period.startDate === period.endDate) return formatFullDate(period.startDate);
+  return formatFullPeriod(period);
+}
+
+export interface ReportContext {
+  library: Pick<Library, 'name' | 'address'>;
+  period: Period | null;
+  today: LocalDate;
+  notice: string | null;
+}
+
+export async function buildReportPdf(
+  report: Report,
+  { library, period, today, notice }: ReportContext,
+  batchOptions?: BatchOptions,
+): Promise<PdfDocument> {
+  const { title, figures, breakdown, columns, rowFormatters, totalCells, note } = report;
+  const periodText = formatReportPeriod(period);
+  const rows = await mapInBatches(
+    rowFormatters,
+    (formatRow) => measureRow(formatRow(), columns),
+    batchOptions,
+  );
+  if (totalCells) rows.push(measureRow({ cells: totalCells, appearance: 'total' }, columns));
+
+  const pages = paginateRows(rows, estimateSummaryHeight(library, notice !== null));
+  const pageSections = pages.map(
+    (pageRows, index) => buildHtml`<section>
+<p class="caption"><span>${title} · ${periodText} · ${library.name}</span><span>Page ${index + 1} of ${pages.length}</span></p>
+${buildTableHtml(columns, pageRows)}
+</section>`,
+  );
+  const breakdownItems = breakdown.map(
+    ({ label, value }) => buildHtml`<span>${label} <strong>${value}</strong></span>`,
+  );
+
+  return {
+    fileName: `${title} - ${periodText} - ${library.name}`,
+    html: buildDocumentHtml({
+      library,
+      title,
+      subtitle: periodText,
+      notice,
+      styles: buildStyles(columns),
+      body: buildHtml`${buildValueListHtml('figures', figures)}
+<p class="breakdown">${breakdownItems}</p>
+${pageSections}`,
+      footnote: `${note} Made on ${formatFullDate(today)} with Baithak.`,
+    }),
+  };
+}

@@ -19,6 +19,8 @@ import { buildLibraryWorkbook, listReadableSheets } from './exporting/workbook';
 import { ImportProgress } from './ImportProgress';
 import { useShareWorkbook } from './useShareWorkbook';
 
+const SLOW_EXPORT_RECORD_COUNT = 15_000;
+
 function ImportPanel({ isMainAction }: { isMainAction: boolean }) {
   return (
     <Panel label="Import">
@@ -45,7 +47,8 @@ export function ImportExportScreen() {
     name,
     recordCount: view.tables[collectionName].recordCount,
   }));
-  const hasRecords = sheets.some((sheet) => sheet.recordCount > 0);
+  const totalRecordCount = sheets.reduce((count, sheet) => count + sheet.recordCount, 0);
+  const hasRecords = totalRecordCount > 0;
 
   function handleExport() {
     return shareWorkbook(`${library.name} ${today}`, () =>
@@ -72,6 +75,9 @@ export function ImportExportScreen() {
                 <DetailRow key={name} label={name} value={formatInteger(recordCount)} />
               ))}
             </View>
+            {totalRecordCount > SLOW_EXPORT_RECORD_COUNT && (
+              <Banner message="With this much history it can take a few minutes. Keep Baithak open." />
+            )}
             {error && <Banner tone="error" message={error} />}
             <Button variant="accent" icon={Share2} label="Export workbook" onPress={handleExport} />
           </>

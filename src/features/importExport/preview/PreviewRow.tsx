@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Avatar, Badge, IconTile, ListRow, Text } from '../../../components';
 import { formatMobile, formatPeriod, formatRupees, type LocalDate } from '../../../domain';
@@ -28,10 +29,13 @@ function ReadyRowItem({ row, today, onPress }: PreviewRowProps<ReadyRow>) {
       leading={<Avatar id={entry.row.mobile} name={entry.row.name} />}
       title={entry.row.name}
       titleVariant="rowTitle"
-      subtitle={`${mobileText} · ${seatLabel} · ${shiftName}\n${formatPeriod(membership, today)} · ${planName}`}
+      subtitle={`${mobileText} · ${seatLabel} · ${shiftName}`}
       trailing={<Text variant="caption" tone="secondary">{`Row ${entry.rowNumber}`}</Text>}
       onPress={() => onPress(row)}
     >
+      <Text variant="secondary" style={styles.fullLine}>
+        {formatPeriod(membership, today)} · {planName}
+      </Text>
       {payment && <Badge tone="success" label={`${formatRupees(payment.amountPaise)} paid`} />}
       {duePaise > 0 && <Badge tone="error" label={`${formatRupees(duePaise)} due`} />}
       {!payment && duePaise === 0 && <Badge label="No fee" />}
@@ -75,9 +79,11 @@ export const PreviewRow = memo(function PreviewRow({ row, today, onPress }: Prev
       leading={<IconTile icon={CircleAlert} tone="error" />}
       onPress={() => onPress(row)}
     >
-      <Text variant="secondary" tone="error" style={{ flexShrink: 1 }}>
+      <Text variant="secondary" tone="error" style={styles.fullLine}>
         {describeProblems(row.problems)}
       </Text>
     </ListRow>
   );
 });
+
+const styles = StyleSheet.create({ fullLine: { width: '100%' } });

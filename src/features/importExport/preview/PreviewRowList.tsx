@@ -18,7 +18,7 @@ const EMPTY_STATES = {
   },
   excluded: {
     illustration: 'spreadsheet',
-    title: 'Nothing is skipped',
+    title: 'No other rows',
     message: 'Rows that you skip, and students who are already in your library, appear here.',
   },
 } as const;

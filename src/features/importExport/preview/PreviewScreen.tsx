@@ -9,6 +9,7 @@ import {
   Figure,
   Footer,
   Header,
+  navigateBack,
   ProgressBar,
   Screen,
   Skeleton,
@@ -24,7 +25,7 @@ import type { ImportPreview, RowProgress } from './useImportPreview';
 
 export type PreviewTab = 'summary' | RowTab;
 
-const TITLE = 'Check and import';
+const TITLE = 'Preview';
 
 interface PreviewScreenProps {
   sourceName: string;
@@ -80,6 +81,26 @@ export function PreviewScreen(props: PreviewScreenProps) {
   const existingCount = rowsByTab.excluded.filter(({ state }) => state === 'existing').length;
   const progress = saveProgress ?? checkProgress;
 
+  function renderFooterContent(shownPreview: ImportPreview) {
+    if (progress)
+      return (
+        <ProgressBar
+          label={saveProgress ? 'Saving on this phone' : 'Checking rows'}
+          {...progress}
+        />
+      );
+    if (studentCount === 0)
+      return <Button variant="outline" label="Close" onPress={navigateBack} />;
+    return (
+      <Button
+        variant="accent"
+        label={`Import ${formatCount(studentCount, 'student')}`}
+        disabled={isChecking}
+        onPress={() => props.onImport(shownPreview)}
+      />
+    );
+  }
+
   return (
     <Screen
       scrollable={false}
@@ -91,34 +112,14 @@ export function PreviewScreen(props: PreviewScreenProps) {
           </Columns>
         </Header>
       }
-      footer={
-        <Footer error={props.error}>
-          {progress ? (
-            <ProgressBar
-              label={saveProgress ? 'Saving on this phone' : 'Checking rows'}
-              {...progress}
-            />
-          ) : (
-            <Button
-              variant="accent"
-              label={
-                studentCount > 0
-                  ? `Import ${formatCount(studentCount, 'student')}`
-                  : 'Nothing to import'
-              }
-              disabled={isChecking || studentCount === 0}
-              onPress={() => props.onImport(preview)}
-            />
-          )}
-        </Footer>
-      }
+      footer={<Footer error={props.error}>{renderFooterContent(preview)}</Footer>}
     >
       <TabStrip<PreviewTab>
         tabs={[
           { value: 'summary', label: 'Summary' },
           { value: 'problem', label: 'To fix', count: problemCount },
           { value: 'ready', label: 'Ready', count: rowsByTab.ready.length },
-          { value: 'excluded', label: 'Skipped', count: rowsByTab.excluded.length },
+          { value: 'excluded', label: 'Others', count: rowsByTab.excluded.length },
         ]}
         value={tab}
         onChange={onTabChange}

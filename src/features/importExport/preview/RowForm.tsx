@@ -39,6 +39,7 @@ const INPUT_PROPS: Partial<Record<RegisterField, Partial<TextFieldProps>>> = {
   mobile: { inputMode: 'tel' },
   altMobile: { inputMode: 'tel' },
   seat: { autoCapitalize: 'characters', placeholder: 'First free seat' },
+  address: { multiline: true },
   fee: { ...AMOUNT_PROPS, placeholder: 'The plan’s price' },
   discount: AMOUNT_PROPS,
   paid: AMOUNT_PROPS,
@@ -50,7 +51,7 @@ const INPUT_PROPS: Partial<Record<RegisterField, Partial<TextFieldProps>>> = {
 function pickEdits(original: RowCells, values: RowCells): RowCells {
   const edits: RowCells = {};
   for (const field of REGISTER_FIELDS) {
-    const text = cleanCell(values[field] ?? '');
+    const text = cleanCell(values[field] ?? '', field);
     if (text !== (original[field] ?? '')) edits[field] = text;
   }
   return edits;

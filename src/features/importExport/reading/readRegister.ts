@@ -4,7 +4,7 @@ import { REGISTER_FIELDS, type ColumnMapping, type RegisterField } from './colum
 import { getNumericDateOrder, type DateOrder } from './dateCells';
 import { readRow, type RegisterRow, type RowCells, type RowProblem } from './readRow';
 import { isBlankRow, type RegisterTable, type TableRow } from './registerTable';
-import { cleanCell } from './valueCells';
+import { cleanCell, parseMobileCell } from './valueCells';
 
 /** What the user has corrected in the preview. */
 export interface ReadingChoices {
@@ -49,6 +49,12 @@ const EXTRA_CELLS_PROBLEM: RowProblem = {
     'This row has more values than there are headings, so some may be in the wrong column. Look for a comma inside a name or an amount.',
 };
 
+/** The label can be in any column. A row with a person's name or a valid mobile is a student. */
+function isTotalRow({ name = '', mobile = '' }: RowCells, texts: readonly string[]): boolean {
+  const labels = /^[\d ]*$/.test(name) ? texts : [name];
+  return labels.some((text) => TOTAL_LABEL.test(text.trim())) && !parseMobileCell(mobile);
+}
+
 /** Returns `null` for a row that is no student: a total, a repeated header, or a serial number. */
 function mapRow(
   table: RegisterTable,
@@ -58,15 +64,11 @@ function mapRow(
   const cells: RowCells = {};
   for (const field of REGISTER_FIELDS) {
     const columnIndex = mapping[field];
-    if (columnIndex !== undefined) cells[field] = cleanCell(texts[columnIndex] ?? '');
+    if (columnIndex !== undefined) cells[field] = cleanCell(texts[columnIndex] ?? '', field);
   }
-  const hasMobile = /\d{5}/.test(cells.mobile ?? '');
-  if (!hasMobile) {
-    const isTotal = texts.some((text) => TOTAL_LABEL.test(text.trim()));
-    const isHeader = Boolean(cells.mobile) && cells.mobile === table.headings[mapping.mobile ?? -1];
-    const isUnused = Object.values(cells).every((text) => text === '' || text === '0');
-    if (isTotal || isHeader || isUnused) return null;
-  }
+  const isHeader = Boolean(cells.mobile) && cells.mobile === table.headings[mapping.mobile ?? -1];
+  const isUnused = Object.values(cells).every((text) => text === '' || text === '0');
+  if (isHeader || isUnused || isTotalRow(cells, texts)) return null;
   return { rowNumber, cells, hasExtraCells: !isBlankRow(texts.slice(table.headings.length)) };
 }
 

@@ -6,13 +6,16 @@ import {
   type PaymentMode,
   type ShiftHours,
 } from '../../../domain';
+import type { RegisterField } from './columns';
 
 const EMPTY_MARK = /^([-–—]+|n\/?a|null|none)$/i;
 
 /** Removes what spreadsheets put around a value to keep it as text, and marks that mean "empty". */
-export function cleanCell(text: string): string {
+export function cleanCell(text: string, field: RegisterField): string {
   const value = normalizeSpaces(text).replace(/^="(.*)"$|^'(?=[\d+])/, '$1');
-  return EMPTY_MARK.test(value) ? '' : value;
+  if (EMPTY_MARK.test(value)) return '';
+  // An address keeps its line breaks.
+  return field === 'address' ? text.trim() : value;
 }
 
 /** Some exports write every number with a fraction: 12.0. */
@@ -27,7 +30,8 @@ export function isRoundedNumber(text: string): boolean {
 
 /** Reads one mobile number, or two in one cell. Returns `null` when any of them is invalid. */
 export function parseMobileCell(text: string): string[] | null {
-  const mobile = parseMobile(removeZeroFraction(text));
+  // A column that is formatted as money groups the digits: 9,00,00,40,001.00.
+  const mobile = parseMobile(removeZeroFraction(text.replace(/,/g, '')));
   if (mobile) return [mobile];
   const mobiles = text.split(/[/,;&]| or /).map(parseMobile);
   return mobiles.length === 2 && mobiles.every((other) => other !== null) ? mobiles : null;

@@ -1,0 +1,126 @@
+import { TEST_LOGINS } from '../../dev/demo/testLogins';
+import { addDaysToDate } from '../../src/domain';
+import {
+  expect,
+  goOffline,
+  openLibrary,
+  pickFile,
+  signInToLibrary,
+  test,
+} from '../support/browser';
+
+function buildRegister(today) {
+  const formatDay = (dayOffset) => addDaysToDate(today, dayOffset).split('-').reverse().join('/');
+  const formatPeriod = (dayOffset) => `${formatDay(dayOffset)},${formatDay(dayOffset + 29)}`;
+  return [
+    'Sr,Student name,Mob. No.,Seat,Shift,Joining date,Valid till,Fees,Paid,Remarks',
+    `1,Kavya Rao,9000010001,1,Full day,${formatPeriod(-6)},900,900,`,
+    `2,सुनीता देवी,9000010002,2,Morning,${formatPeriod(-20)},500,200,Pays on Monday`,
+    `3,Harpreet Singh,9000010003,2,Evening,${formatPeriod(-45)},500,0,`,
+    `4,Venkata Satya Lakshmi Narasimha Subrahmanyam Chakravarthy Rao,9000010004,12,Full day,${formatPeriod(-2)},"10,00,000","9,00,000.50",`,
+    `5,Joseph Mathew,9.00001E+09,3,Full day,${formatPeriod(-3)},900,900,`,
+    `6,Farah Sheikh,9000010006,1,Full day,${formatPeriod(-1)},900,900,`,
+    `7,Dev Patel,9000010007,14,Batch B,${formatPeriod(-1)},500,500,`,
+  ].join('\n');
+}
+
+async function chooseRegister(page, text, name = 'Register 2027.csv') {
+  const file = { name, mimeType: 'text/csv', buffer: Buffer.from(text) };
+  await pickFile(page.getByRole('button', { name: 'Choose a file' }), file);
+}
+
+async function closeSheet(page) {
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Close/ })
+    .first()
+    .click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('import and export', async ({ page, captureScreen }) => {
+  await signInToLibrary(page, TEST_LOGINS.owner, 'North Hall');
+  await page.goto('/import-export');
+  await expect(page.getByRole('button', { name: 'Export workbook' })).toBeVisible();
+  await captureScreen(page, 'import-export', { includeNarrow: true });
+});
+
+test('choosing a register', async ({ ownerPage: page, captureScreen }) => {
+  await page.goto('/import-export');
+  await expect(page.getByText('Once you have students')).toBeVisible();
+  await captureScreen(page, 'import-export-empty');
+
+  await page.getByRole('button', { name: 'Import students' }).click();
+  await expect(page.getByText('What it needs')).toBeVisible();
+  await captureScreen(page, 'import-source', { includeNarrow: true });
+
+  await chooseRegister(page, '%PDF', 'Register.pdf');
+  await expect(page.getByText('This is not a spreadsheet')).toBeVisible();
+  await captureScreen(page, 'import-refused');
+
+  await page.getByRole('button', { name: 'Paste rows instead' }).click();
+  await page
+    .getByRole('textbox', { name: 'Rows' })
+    .fill('Kavya Rao\t9000010001\nDev Patel\t9000010007');
+  await captureScreen(page, 'import-paste');
+
+  await page.getByRole('button', { name: 'Check rows' }).click();
+  await page.getByRole('button', { name: /^Column A/ }).click();
+  await page.getByRole('radio', { name: 'Name', exact: true }).click();
+  await page.getByRole('button', { name: 'Use these columns' }).click();
+  await captureScreen(page, 'import-columns');
+
+  await page.getByRole('button', { name: /^Column B/ }).click();
+  await page.getByRole('radio', { name: 'Mobile', exact: true }).click();
+  await page.getByRole('button', { name: 'Use these columns' }).click();
+  await expect(page.getByRole('button', { name: 'Import 2 students' })).toBeEnabled();
+  await captureScreen(page, 'import-defaults', { includeNarrow: true });
+
+  await goOffline(page);
+  await page.getByRole('button', { name: 'Import 2 students' }).click();
+  await captureScreen(page, 'import-confirm');
+  await page.getByRole('button', { name: 'Import', exact: true }).click();
+  await expect(page.getByText('2 students added')).toBeVisible();
+  await captureScreen(page, 'import-done', { includeNarrow: true });
+});
+
+test('checking a register', async ({ page, library, captureScreen }) => {
+  await openLibrary(page, library);
+  await page.goto('/import');
+  await chooseRegister(page, buildRegister(library.today));
+  await expect(page.getByRole('button', { name: 'Import 4 students' })).toBeEnabled();
+  await captureScreen(page, 'import-summary', { includeNarrow: true });
+
+  await page.getByRole('button', { name: /^2 seats not in/ }).click();
+  await captureScreen(page, 'import-seats');
+  await page.getByRole('dialog').getByRole('button', { name: /^12/ }).click();
+  await captureScreen(page, 'import-seat');
+  await closeSheet(page);
+
+  await page.getByRole('button', { name: /^Batch B/ }).click();
+  await captureScreen(page, 'import-shift');
+  await closeSheet(page);
+
+  await page.getByRole('button', { name: /^Plan for shift students/ }).click();
+  await captureScreen(page, 'import-plan');
+  await closeSheet(page);
+
+  await page.getByRole('button', { name: 'Choose another file' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-summary-end');
+  await page.getByRole('button', { name: /^First receipt number/ }).click();
+  await captureScreen(page, 'import-receipt');
+  await closeSheet(page);
+
+  await page.getByRole('tab', { name: /^Ready/ }).click();
+  await captureScreen(page, 'import-ready', { includeNarrow: true });
+  await page.getByRole('tab', { name: /^To fix/ }).click();
+  await captureScreen(page, 'import-problems', { includeNarrow: true });
+  await page.getByRole('button', { name: /^Joseph Mathew/ }).click();
+  await captureScreen(page, 'import-row', { includeNarrow: true });
+
+  await page.getByRole('button', { name: 'Skip row' }).click();
+  await page.getByRole('button', { name: 'Import 4 students' }).click();
+  await page.getByRole('button', { name: 'Import', exact: true }).click();
+  await page.getByRole('tab', { name: 'Others 5' }).click();
+  await captureScreen(page, 'import-skipped');
+});

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import { getShiftName, getStudentRoster, LibraryView } from '../../src/domain';
+import { createImportChoices } from '../../src/features/importExport/planning/importChoices';
+import { planImport } from '../../src/features/importExport/planning/planImport';
+import { readRegister } from '../../src/features/importExport/reading/readRegister';
+import { readRegisterFile } from '../../src/features/importExport/reading/readRegisterFile';
+import { buildLibrary, buildMember, LibraryFixture } from './libraryFixture';
+
+/** A CSV file from lines of text, or a workbook from bytes. */
+export function buildRegisterFile(content: string[] | Uint8Array, fileName?: string) {
+  const isText = Array.isArray(content);
+  const bytes = isText ? new TextEncoder().encode(content.join('\n')) : content;
+  return {
+    fileName: fileName ?? (isText ? 'register.csv' : 'register.xlsx'),
+    byteCount: bytes.length,
+    readBytes: async () => bytes,
+  };
+}
+
+/** A library with no seat, shift or plan. */
+export function createEmptyLibrary(): LibraryFixture {
+  return new LibraryFixture(new LibraryView(buildLibrary()));
+}
+
+export async function planRegister(
+  library: LibraryFixture,
+  content: string[] | Uint8Array,
+  { choices = {}, readingChoices = {} } = {},
+) {
+  const result = await readRegisterFile(buildRegisterFile(content));
+  if (!result.isRead) throw new Error(`The register was refused: ${result.reason}`);
+  const mapping = result.table.recognisedMapping;
+  const { entries } = await readRegister(result.table, { mapping, ...readingChoices });
+  return planImport(library.view, entries, {
+    today: library.today,
+    choices: { ...createImportChoices(library.today), ...choices },
+    member: buildMember(),
+    createdAtMs: 0,
+    generateId: randomUUID,
+  });
+}
+
+/** Throws when the library rejects a mutation that the plan holds. */
+export async function importRegister(
+  library: LibraryFixture,
+  content: string[] | Uint8Array,
+  {
+    isPending = false,
+    ...options
+  }: Parameters<typeof planRegister>[2] & { isPending?: boolean } = {},
+) {
+  const plan = await planRegister(library, content, options);
+  for (const mutation of plan.mutations) await library.acceptMutation(mutation, { isPending });
+  return plan;
+}
+
+/** What the Students tab shows of each student, without ids and in a fixed order. */
+export function listStudentFacts({ view, today }: LibraryFixture) {
+  return [...getStudentRoster(view, today).summariesById.values()]
+    .map(({ student, status, seatLabel, currentMembership, latestMembership, duePaise }) => ({
+      name: student.name,
+      mobile: student.mobile,
+      status,
+      seatLabel,
+      shiftName: getShiftName(view, currentMembership?.shiftId ?? null),
+      startDate: currentMembership?.startDate,
+      endDate: latestMembership?.endDate,
+      duePaise,
+      joinedOn: student.joinedOn,
+      leftAt: student.leftAt,
+      isErased: student.isErased,
+      altMobile: student.altMobile,
+      address: student.address,
+    }))
+    .sort((first, second) => (JSON.stringify(first) < JSON.stringify(second) ? -1 : 1));
+}

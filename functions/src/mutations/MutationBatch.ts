@@ -20,6 +20,13 @@ import {
 } from '../../../src/domain';
 import type { Transaction } from '../database/database';
 import { stampChanges, writeChanges } from './libraryChanges';
+import { getRejectedDetails } from './rejectedDetails';
+
+/**
+ * Firestore refuses a commit above 10 MiB, index entries included, and the phone would repeat such
+ * a request for ever. A record with the longest note takes about 12 KB.
+ */
+const FULL_BATCH_RECORD_COUNT = 400;
 
 export interface ReceivedMutation {
   mutationId: string;
@@ -51,6 +58,10 @@ export class MutationBatch {
     await Promise.allSettled(mutations.map((mutation) => this.evaluateMutation(mutation)));
   }
 
+  isFull(): boolean {
+    return this.draft.listChanges().length >= FULL_BATCH_RECORD_COUNT;
+  }
+
   /** When it throws, the batch is as it was before the call. */
   async addMutation(mutation: ReceivedMutation): Promise<ActivityEntry> {
     const { mutationId, entryId, envelope } = mutation;
@@ -69,7 +80,7 @@ export class MutationBatch {
       isAccepted: outcome.isAccepted,
       sequenceNumber: outcome.isAccepted ? this.applyOutcome(outcome) : null,
       rejection: outcome.isAccepted ? null : outcome.rejection,
-      details: outcome.isAccepted ? outcome.details : {},
+      details: outcome.isAccepted ? outcome.details : getRejectedDetails(envelope.data),
     };
     this.entriesById.set(entryId, entry);
     return entry;

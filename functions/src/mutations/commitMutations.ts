@@ -7,6 +7,7 @@ import {
   type Library,
   type Member,
   type MutationResult,
+  type SendMutationsResponse,
 } from '../../../src/domain';
 import type { ServerContext } from '../serverContext';
 import { MutationBatch, type ReceivedMutation } from './MutationBatch';
@@ -21,15 +22,15 @@ function toResult({ mutationId, sequenceNumber, rejection }: ActivityEntry): Mut
 }
 
 /**
- * Runs each mutation at most once, in one transaction. When one throws, those before it are still
- * committed, and the results end there.
+ * Runs each mutation at most once, in one transaction. When one throws or the batch is full, those
+ * before it are still committed, and the results end there.
  */
 export function commitMutations(
   server: ServerContext,
   libraryId: string,
   userId: string,
   mutations: readonly ReceivedMutation[],
-): Promise<MutationResult[]> {
+): Promise<SendMutationsResponse> {
   return server.database.runTransaction(async (transaction) => {
     const [library, member, ...storedEntries] = await Promise.all([
       transaction.getDocument<Library>(getLibraryPath(libraryId)),
@@ -44,10 +45,11 @@ export function commitMutations(
     if (!library || member?.status !== 'active') {
       const rejected = rejectWith({ code: library ? 'notMember' : 'libraryDeleted' });
       // A payment whose response was lost is still reported as saved after a revocation.
-      return mutations.map(({ mutationId }, index) => {
+      const results = mutations.map(({ mutationId }, index) => {
         const storedEntry = storedEntries[index];
         return storedEntry ? toResult(storedEntry) : { mutationId, ...rejected };
       });
+      return { results, stopReason: null };
     }
 
     const source = createTransactionSource(server.database, transaction, library);
@@ -55,15 +57,18 @@ export function commitMutations(
     await batch.prefetchRecords(mutations.filter((_, index) => !storedEntries[index]));
 
     const results: MutationResult[] = [];
+    let stopReason: SendMutationsResponse['stopReason'] = null;
     for (const [index, mutation] of mutations.entries()) {
+      if (batch.isFull()) break;
       try {
         results.push(toResult(storedEntries[index] ?? (await batch.addMutation(mutation))));
       } catch (error) {
         server.reportError(`addMutation libraryId=${libraryId} id=${mutation.entryId}`, error);
+        stopReason = 'serverError';
         break;
       }
     }
     await batch.writeBatch(transaction);
-    return results;
+    return { results, stopReason };
   });
 }

@@ -4,7 +4,13 @@ import { requireIndex } from '../../../dev/fakes/fakeServer/queryIndexes';
 import { createEnvelope } from '../../../dev/serverCalls';
 import { listEveryMutation } from '../../../test/support/everyMutation';
 import { getOutcome, sendEnvelopes } from '../../../test/support/functionCalls';
-import { buildExpense, buildPlan } from '../../../test/support/mutationBuilders';
+import {
+  buildExpense,
+  buildPayment,
+  buildPlan,
+  buildRefund,
+  buildSeats,
+} from '../../../test/support/mutationBuilders';
 import { SeededLibrary, seedLibrary } from '../../../test/support/seedLibrary';
 
 let server;
@@ -41,6 +47,56 @@ it('returns no result when the transaction fails', async () => {
   jest.spyOn(server.database, 'runTransaction').mockRejectedValueOnce(new Error('aborted'));
 
   expect(await sendBatch([buildEnvelope()])).toEqual({ outcomes: [], stopReason: 'serverError' });
+});
+
+it('leaves the rest of a request unanswered once a transaction is large', async () => {
+  const labels = Array.from({ length: 400 }, (_, index) => `A${index}`);
+
+  const batch = await sendBatch([createEnvelope(server, buildSeats(labels)), buildEnvelope()]);
+
+  expect(batch).toEqual({ outcomes: ['accepted'], stopReason: null });
+});
+
+describe('the activity entry of a rejected', () => {
+  async function fetchRejectedDetails(mutation) {
+    await sendBatch([createEnvelope(server, mutation)]);
+    const entries = await server.database.queryDocuments({
+      collectionPath: `libraries/${library.libraryId}/mutations`,
+    });
+    return entries.find((entry) => !entry.isAccepted).details;
+  }
+
+  it('payment holds its student, amount and mode, and not its note', async () => {
+    const { studentId, invoiceId } = await library.admitStudent({ paidPaise: 800_00 });
+    const payment = buildPayment({ studentId, invoiceId, amountPaise: 300_00, note: 'From Asha' });
+
+    expect(await fetchRejectedDetails(payment)).toEqual({
+      studentId,
+      paidPaise: 300_00,
+      mode: 'cash',
+    });
+  });
+
+  it('admission holds its payment, and no name or number', async () => {
+    await library.admitStudent();
+    const admission = library.buildAdmission({ paidPaise: 500_00, mode: 'upi' });
+
+    expect(await fetchRejectedDetails(admission)).toEqual({
+      studentId: admission.input.student.id,
+      paidPaise: 500_00,
+      mode: 'upi',
+    });
+  });
+
+  it('refund holds its invoice, amount and mode', async () => {
+    const { invoiceId } = await library.admitStudent();
+
+    expect(await fetchRejectedDetails(buildRefund({ invoiceId, amountPaise: 100_00 }))).toEqual({
+      invoiceId,
+      amountPaise: 100_00,
+      mode: 'cash',
+    });
+  });
 });
 
 it('runs a mutation once when one request lists it twice', async () => {

@@ -64,8 +64,8 @@ async function handleRequest(
 
   const { mutations, stopReason } = receiveMutations(userId, request.data.mutations);
   try {
-    const results = await commitMutations(server, libraryId, userId, mutations);
-    return { results, stopReason: results.length < mutations.length ? 'serverError' : stopReason };
+    const response = await commitMutations(server, libraryId, userId, mutations);
+    return response.results.length < mutations.length ? response : { ...response, stopReason };
   } catch (error) {
     server.reportError(`commitMutations libraryId=${libraryId}`, error);
     return { results: [], stopReason: 'serverError' };

@@ -18,6 +18,10 @@ import type { FunctionName, Transport } from './transport';
 /** A call that times out may still commit, which is why every function is safe to repeat. */
 const REQUEST_TIMEOUT_MS = 45_000;
 
+/** These delete every record of a library before they answer, which can take minutes. */
+const DELETION_FUNCTION_NAMES: readonly FunctionName[] = ['deleteLibrary', 'deleteAccount'];
+const DELETION_TIMEOUT_MS = 600_000;
+
 function toDocument<Document>(snapshot: DocumentSnapshot): Document | null {
   return snapshot.exists() ? (snapshot.data() as Document) : null;
 }
@@ -34,11 +38,15 @@ export function createFirebaseTransport(clients: FirebaseClients): Transport {
   const { auth, firestore, functions } = clients;
 
   /** A request that is sent before Auth restores the session would carry no token. */
-  function sendRequest<Response>(target: string, operation: () => Promise<Response>) {
+  function sendRequest<Response>(
+    target: string,
+    operation: () => Promise<Response>,
+    timeoutMs = REQUEST_TIMEOUT_MS,
+  ) {
     return new Promise<Response>((resolve, reject) => {
       const timer = setTimeout(
-        () => reject(new Error(`Request to ${target} timed out after ${REQUEST_TIMEOUT_MS} ms`)),
-        REQUEST_TIMEOUT_MS,
+        () => reject(new Error(`Request to ${target} timed out after ${timeoutMs} ms`)),
+        timeoutMs,
       );
       auth
         .authStateReady()
@@ -49,16 +57,19 @@ export function createFirebaseTransport(clients: FirebaseClients): Transport {
   }
 
   return {
-    callFunction: <Response>(name: FunctionName, request: object) =>
-      sendRequest(name, async () => {
+    callFunction<Response>(name: FunctionName, request: object) {
+      const timeout = DELETION_FUNCTION_NAMES.includes(name)
+        ? DELETION_TIMEOUT_MS
+        : REQUEST_TIMEOUT_MS;
+      async function sendAuthorizedCall() {
         if (auth.currentUser) await refreshStaleToken(auth.currentUser);
-        const sendCall = httpsCallable<unknown, Response>(functions, name, {
-          timeout: REQUEST_TIMEOUT_MS,
-        });
+        const sendCall = httpsCallable<unknown, Response>(functions, name, { timeout });
         // The SDK sends an `undefined` field as `null`, which an optional field does not accept.
         const response = await sendCall(JSON.parse(JSON.stringify(request)));
         return response.data;
-      }),
+      }
+      return sendRequest(name, sendAuthorizedCall, timeout);
+    },
 
     getDocument: (path) =>
       sendRequest(path, async () => toDocument(await getDocFromServer(doc(firestore, path)))),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import { PERMISSIONS, type Member } from '../domain';
+import { canReadCollection, listReadableCollections, PERMISSIONS, type Member } from '../domain';
 import type { Services } from '../services/interfaces';
 import { createSyncClient, type SyncState } from '../sync';
 import { loadPreferences } from './preferences';
@@ -32,6 +32,14 @@ export interface AccountState {
   members: Member[] | null;
   /** Set when the server closes the open library, until the user opens another. */
   closedLibraryName: string | null;
+}
+
+function hasLostReadAccess(previous: Member | undefined, member: Member): boolean {
+  if (member.status !== 'active') return true;
+  return (
+    previous !== undefined &&
+    listReadableCollections(previous).some((name) => !canReadCollection(member, name))
+  );
 }
 
 /** Everything that belongs to one signed-in user: their libraries, preferences and sync client. */
@@ -85,16 +93,18 @@ export async function openAccount(services: Services, userId: string) {
     }
   }
 
-  function purgeInaccessibleCaches(): Promise<void> {
+  /** A cache opens offline with the permissions that it was stored with. */
+  function purgeInaccessibleCaches(previousMembers: readonly Member[] = []): Promise<void> {
     const { members, libraryId } = store.getState();
-    const keptMembers = members?.filter(
-      (member) => member.status === 'active' || member.libraryId === libraryId,
-    );
+    const keptMembers = members?.filter((member) => {
+      const previous = previousMembers.find((other) => other.libraryId === member.libraryId);
+      return member.libraryId === libraryId || !hasLostReadAccess(previous, member);
+    });
     return sync.purgeCaches(keptMembers?.map((member) => member.libraryId) ?? []);
   }
 
   const stopWatchingSync = sync.store.subscribe(handleSyncChange);
-  if (stored?.libraryId) openLibrary(stored.libraryId);
+  if (stored?.libraryId && findMember(stored.libraryId)) openLibrary(stored.libraryId);
   const stopStoring = store.subscribe(({ libraryId, members }) =>
     storedValue.writeValue({ libraryId, members }),
   );
@@ -103,6 +113,7 @@ export async function openAccount(services: Services, userId: string) {
   async function closeAccount(): Promise<void> {
     stopWatchingSync();
     stopStoring();
+    preferences.stopStoring();
     await sync.stopSync();
   }
 
@@ -131,14 +142,17 @@ export async function openAccount(services: Services, userId: string) {
     async refreshMembers(): Promise<void> {
       const previousMembers = store.getState().members ?? [];
       const members = await services.backend.fetchUserMembers(userId);
-      // A member record that was saved during the fetch is newer than the fetched one.
-      const savedMembers =
-        store.getState().members?.filter((member) => !previousMembers.includes(member)) ?? [];
+      // A member record that was saved during the fetch is newer than the fetched one. The open
+      // library's record must match its view, so only the sync client changes it.
+      const { libraryId, members: currentMembers } = store.getState();
+      const savedMembers = (currentMembers ?? []).filter(
+        (member) => member.libraryId === libraryId || !previousMembers.includes(member),
+      );
       const fetchedMembers = members.filter(
         (member) => !savedMembers.some((saved) => saved.libraryId === member.libraryId),
       );
       store.setState({ members: [...fetchedMembers, ...savedMembers] });
-      await purgeInaccessibleCaches();
+      await purgeInaccessibleCaches(previousMembers);
     },
 
     /** Removes the user's data from the phone, except for the queues. */

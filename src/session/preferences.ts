@@ -121,10 +121,10 @@ export async function loadPreferences(services: Services, userId: string) {
         runInBackground(downloadDashboard(libraryId));
     },
 
-    async removePreferences(): Promise<void> {
-      stopStoring();
-      await storedValue.writeValue(null);
-    },
+    /** A request can still settle after this, and must not write over a newer store's value. */
+    stopStoring,
+
+    removePreferences: () => storedValue.writeValue(null),
   };
 }
 

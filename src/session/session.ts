@@ -47,8 +47,9 @@ export function createSession(services: Services): Session {
     let { account } = store.getState();
     if (account && account.userId !== user?.userId) {
       store.setState({ user: null, account: null });
+      // The stored user outlives the purge, so that the next start repeats an interrupted one.
+      await account.purgeAccount().catch((error) => services.reportError('purge account', error));
       await storedUser.writeValue(null);
-      await account.purgeAccount();
       account = null;
     }
     if (user) account ??= await openAccount(services, user.userId);

@@ -1,0 +1,197 @@
+import { runCallable } from '../../dev/serverCalls';
+import { createTestDevice } from '../../test/support/createTestDevice';
+import { buildExpense } from '../../test/support/mutationBuilders';
+import { seedLibrary } from '../../test/support/seedLibrary';
+import { advanceTime, seedSyncLibrary, waitForever } from '../../test/support/SyncPhone';
+import { createSession } from './session';
+
+let library;
+let services;
+let session;
+let stopSession;
+
+beforeEach(async () => {
+  library = await seedSyncLibrary();
+  await library.admitStudent({ name: 'Asha', paidPaise: 500_00 });
+  const device = createTestDevice(library.server);
+  services = { ...device, ...library.server.createPhone({ network: device.network }) };
+  await startApp();
+});
+
+afterEach(() => stopSession());
+
+async function startApp() {
+  session = createSession(services);
+  stopSession = session.startSession();
+  await advanceTime();
+}
+
+async function restartApp() {
+  stopSession();
+  await advanceTime();
+  await startApp();
+}
+
+function getAccount() {
+  return session.store.getState().account;
+}
+
+async function setUser(user) {
+  services.auth.setSession(user);
+  await advanceTime();
+}
+
+async function openLibrary(user = library.owner, { libraryId } = library) {
+  await setUser(user);
+  await getAccount().refreshMembers();
+  getAccount().openLibrary(libraryId);
+  await advanceTime();
+}
+
+async function queueExpenseOffline() {
+  services.network.setOnline(false);
+  await getAccount().sync.enqueueMutation(buildExpense());
+}
+
+function listKeys(prefix) {
+  return [...services.storage.values.keys()].filter((key) => key.startsWith(prefix));
+}
+
+describe('a sign-out', () => {
+  it('leaves only the queue on the phone', async () => {
+    await openLibrary();
+    await queueExpenseOffline();
+
+    await setUser(null);
+
+    expect(listKeys('')).toEqual([expect.stringMatching(/^queue\//)]);
+  });
+
+  it('keeps a queue from the next user, and sends it when its own user returns', async () => {
+    const manager = await library.addManager(['expenses']);
+    await openLibrary();
+    await queueExpenseOffline();
+    await setUser(manager);
+    services.network.setOnline(true);
+    await advanceTime();
+    expect(await library.listRecords('expenses')).toEqual([]);
+
+    await setUser(library.owner);
+
+    expect(await library.listRecords('expenses')).toMatchObject([
+      { recordedBy: library.owner.userId },
+    ]);
+  });
+
+  it('that the end of the process interrupts is finished at the next start', async () => {
+    await openLibrary();
+    const listKeysSpy = jest.spyOn(services.storage, 'listKeys').mockImplementation(waitForever);
+    await setUser(null);
+    listKeysSpy.mockRestore();
+
+    await restartApp();
+
+    expect(listKeys('')).toEqual([]);
+  });
+
+  it('whose purge fails does not lock out the next user', async () => {
+    const manager = await library.addManager([]);
+    await openLibrary();
+    jest.spyOn(services.storage, 'listKeys').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+
+    await setUser(manager);
+
+    expect(getAccount()?.userId).toBe(manager.userId);
+  });
+});
+
+describe('the open library', () => {
+  it('keeps its member record when the fetched list no longer has one', async () => {
+    await openLibrary();
+    jest.spyOn(services.backend, 'fetchUserMembers').mockResolvedValue([]);
+
+    await getAccount().refreshMembers();
+
+    expect(getAccount().store.getState().members).toMatchObject([{ role: 'owner' }]);
+  });
+
+  it('takes no permission from the fetched list before its records have arrived', async () => {
+    const manager = await library.addManager(['students']);
+    await openLibrary(manager);
+    const member = { ...(await library.fetchMember(manager)), permissions: ['finance_view'] };
+    jest.spyOn(services.backend, 'fetchUserMembers').mockResolvedValue([member]);
+
+    await getAccount().refreshMembers();
+
+    expect(getAccount().store.getState().members).toMatchObject([{ permissions: ['students'] }]);
+  });
+
+  it('is not reopened without a member record', async () => {
+    const { libraryId, owner } = library;
+    const stored = JSON.stringify({ libraryId, members: [] });
+    await services.storage.setItem(`account/v1/${owner.userId}`, stored);
+    services.network.setOnline(false);
+
+    await setUser(owner);
+
+    expect(getAccount().store.getState().libraryId).toBeNull();
+  });
+
+  it('takes the queue of a revoked manager after a new invitation', async () => {
+    const manager = await library.addManager(['expenses']);
+    await openLibrary(manager);
+    await queueExpenseOffline();
+    await library.revokeManager(manager);
+    services.network.setOnline(true);
+    await advanceTime();
+    const { libraryId, server, owner } = library;
+    const invite = { libraryId, email: manager.email, permissions: ['expenses'] };
+    await runCallable(server, owner, 'inviteManager', invite);
+    await runCallable(server, manager, 'acceptInvites', {});
+    await openLibrary(manager);
+    const { sync } = getAccount();
+    const [{ entry }] = sync.store.getState().queues[libraryId].rejectedEntries;
+
+    await sync.resendRejectedEntries(libraryId, [entry.mutationId]);
+    await advanceTime();
+
+    expect(await library.listRecords('expenses')).toHaveLength(1);
+  });
+});
+
+it.each([
+  [['students', 'fees', 'plans'], true],
+  [['students'], false],
+])('after a change to %j, a closed library is still cached: %s', async (permissions, isCached) => {
+  const manager = await library.addManager(['students', 'fees']);
+  await openLibrary(manager);
+  await openLibrary(manager, await seedLibrary(library.server, { owner: manager }));
+  await library.updatePermissions(manager, permissions);
+
+  await getAccount().refreshMembers();
+
+  expect(listKeys(`cache/${manager.userId}/${library.libraryId}/`).length > 0).toBe(isCached);
+});
+
+it('a closed account does not overwrite the preferences of its successor', async () => {
+  await setUser(library.owner);
+  const closedAccount = getAccount();
+  await restartApp();
+  getAccount().preferences.setSeatLayout('list');
+
+  closedAccount.preferences.setSeatLayout('grid');
+  await restartApp();
+
+  expect(getAccount().preferences.store.getState().seatLayout).toBe('list');
+});
+
+it('opens a library when storage is full', async () => {
+  services.storage.maxByteCount = 0;
+
+  await openLibrary();
+
+  expect(getAccount().sync.store.getState().openLibrary).toMatchObject({
+    status: 'ready',
+    isStorageFull: true,
+  });
+});

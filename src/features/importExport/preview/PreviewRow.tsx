@@ -29,8 +29,7 @@ function ReadyRowItem({ row, today, onPress }: PreviewRowProps<ReadyRow>) {
       leading={<Avatar id={entry.row.mobile} name={entry.row.name} />}
       title={entry.row.name}
       titleVariant="rowTitle"
-      subtitle={`${mobileText} · ${seatLabel} · ${shiftName}`}
-      trailing={<Text variant="caption" tone="secondary">{`Row ${entry.rowNumber}`}</Text>}
+      subtitle={`Row ${entry.rowNumber} · ${mobileText} · ${seatLabel} · ${shiftName}`}
       onPress={() => onPress(row)}
     >
       <Text variant="secondary" style={styles.fullLine}>
@@ -54,16 +53,15 @@ export const PreviewRow = memo(function PreviewRow({ row, today, onPress }: Prev
   const sharedProps = {
     title: cells.name || 'No name',
     titleVariant: 'rowTitle' as const,
-    trailing: <Text variant="caption" tone="secondary">{`Row ${rowNumber}`}</Text>,
   };
   if (row.state === 'existing') {
     const { name, leftAt } = row.student;
     const nameText = name === row.entry.row.name ? '' : ` as ${name}`;
-    const subtitle = `Already in your library${nameText}${leftAt ? ', marked as left' : ''}`;
+    const subtitle = `Row ${rowNumber} · Already in your library${nameText}${leftAt ? ', marked as left' : ''}`;
     return <ListRow {...sharedProps} icon={UserCheck} subtitle={subtitle} />;
   }
   if (row.state === 'skipped') {
-    const subtitle = 'You skipped this row. Tap to include it.';
+    const subtitle = `Row ${rowNumber} · Skipped. Tap to include it.`;
     return (
       <ListRow
         {...sharedProps}
@@ -76,6 +74,7 @@ export const PreviewRow = memo(function PreviewRow({ row, today, onPress }: Prev
   return (
     <ListRow
       {...sharedProps}
+      subtitle={`Row ${rowNumber}`}
       leading={<IconTile icon={CircleAlert} tone="error" />}
       onPress={() => onPress(row)}
     >

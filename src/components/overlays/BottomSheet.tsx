@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing } from '../../theme';
 import { DISCARD_CONFIRMATION, useConfirm, useFeedback } from './feedbackContext';
+import { useIsOverlayHidden } from './overlayStack';
 import { Scrim } from './Scrim';
 import { SheetHandle } from './SheetHandle';
 import { useAndroidBack } from './useAndroidBack';
@@ -82,6 +83,7 @@ function SheetFrame({
   const { height: windowHeight } = useWindowDimensions();
   const requestConfirmation = useConfirm();
   const progress = useOverlayProgress(isOpen, onClosed);
+  const isHidden = useIsOverlayHidden(isOpen);
   const [dragOffset] = useState(() => new Animated.Value(0));
   const [{ title, isDirty }, setContent] = useState({ title: '', isDirty: false });
   const slideOffset = progress.interpolate({ inputRange: [0, 1], outputRange: [windowHeight, 0] });
@@ -98,8 +100,9 @@ function SheetFrame({
     <View
       role="dialog"
       aria-label={title}
-      aria-modal={isOpen}
-      aria-hidden={!isOpen}
+      aria-modal={!isHidden}
+      aria-hidden={isHidden}
+      collapsable={false}
       onAccessibilityEscape={requestClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >

@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 
 import { createThemedStyles, spacing } from '../../theme';
 import { Text } from '../primitives/Text';
+import { useIsOverlayHidden } from './overlayStack';
 import { Scrim } from './Scrim';
 import { useAndroidBack } from './useAndroidBack';
 import { useOverlayProgress } from './useOverlayProgress';
@@ -30,11 +31,14 @@ export function Dialog({ isOpen, ...frameProps }: DialogProps) {
 function DialogFrame({ onClose, title, message, children }: Omit<DialogProps, 'isOpen'>) {
   const styles = useStyles();
   const progress = useOverlayProgress(true);
+  const isHidden = useIsOverlayHidden(true);
   useAndroidBack(true, onClose);
   return (
     <View
       role="alertdialog"
-      aria-modal
+      aria-modal={!isHidden}
+      aria-hidden={isHidden}
+      collapsable={false}
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}

@@ -10,6 +10,7 @@ import {
   type Feedback,
   type SnackbarOptions,
 } from './feedbackContext';
+import { useHasOpenOverlay } from './overlayStack';
 import { Snackbar } from './Snackbar';
 
 interface Confirmation extends ConfirmOptions {
@@ -24,6 +25,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   const [confirmations, setConfirmations] = useState<Confirmation[]>([]);
   const [snackbar, setSnackbar] = useState<{ key: number; options: SnackbarOptions } | null>(null);
   const [confirmation] = confirmations;
+  const hasOpenOverlay = useHasOpenOverlay();
 
   const feedback = useMemo<Feedback>(
     () => ({
@@ -51,12 +53,15 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <View aria-hidden={confirmation !== undefined} style={styles.fill}>
-        <Portal.Host>{children}</Portal.Host>
-        {snackbar && (
-          <Snackbar key={snackbar.key} {...snackbar.options} onDismiss={() => setSnackbar(null)} />
-        )}
-      </View>
+      <Portal.Host>
+        {/* A collapsable view would be recreated natively, with its children moved, on each change. */}
+        <View aria-hidden={hasOpenOverlay} collapsable={false} style={styles.fill}>
+          {children}
+        </View>
+      </Portal.Host>
+      {snackbar && (
+        <Snackbar key={snackbar.key} {...snackbar.options} onDismiss={() => setSnackbar(null)} />
+      )}
       {confirmation && (
         <Dialog
           isOpen

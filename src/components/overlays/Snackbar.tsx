@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
 
@@ -18,6 +19,12 @@ export function Snackbar({
   onDismiss,
 }: SnackbarOptions & { onDismiss: () => void }) {
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <PaperSnackbar
       visible

@@ -1,5 +1,6 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { createFirebaseClients, type FirebaseClients } from '../src/services/firebase';
@@ -23,6 +24,7 @@ export function createEmulatorClients({
   const clients = createFirebaseClients(DEMO_SETTINGS, persistence, appName);
   connectAuthEmulator(clients.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(clients.firestore, host, ports.firestore);
+  connectLiteEmulator(clients.liteFirestore, host, ports.firestore);
   connectFunctionsEmulator(clients.functions, host, ports.functions);
   return clients;
 }

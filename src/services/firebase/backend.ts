@@ -8,7 +8,6 @@ import {
   getMemberPath,
   getUserPath,
   NOTICES_PATH,
-  type DocumentQuery,
   type Invite,
   type Member,
   type SendMutationsRequest,
@@ -18,14 +17,6 @@ import type { AccountBackend, Backend, SyncBackend } from '../interfaces';
 import type { Transport } from './transport';
 
 const NOTICE_LIST_LENGTH = 50;
-
-export function createNewestNoticesQuery(limit: number): DocumentQuery {
-  return {
-    collectionPath: NOTICES_PATH,
-    orderBy: { fields: ['publishedAtMs'], direction: 'desc' },
-    limit,
-  };
-}
 
 /** An exchange has a function of its own, so a call carries one, or the mutations before it. */
 function sendMutations(
@@ -87,7 +78,9 @@ function createAccountBackend(transport: Transport): AccountBackend {
       }),
     fetchNotices: (publishedAfterMs = 0) =>
       transport.queryDocuments({
-        ...createNewestNoticesQuery(NOTICE_LIST_LENGTH),
+        collectionPath: NOTICES_PATH,
+        orderBy: { fields: ['publishedAtMs'], direction: 'desc' },
+        limit: NOTICE_LIST_LENGTH,
         filters: [{ field: 'publishedAtMs', operator: '>', value: publishedAfterMs }],
       }),
     fetchUserProfile: (userId) => transport.getDocument(getUserPath(userId)),

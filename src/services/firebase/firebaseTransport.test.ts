@@ -1,6 +1,7 @@
 import { createFirebaseTransport } from './firebaseTransport';
 
 jest.mock('firebase/firestore', () => ({}));
+jest.mock('firebase/firestore/lite', () => ({}));
 // Every function answers after five minutes.
 jest.mock('firebase/functions', () => ({
   httpsCallable: () => () =>

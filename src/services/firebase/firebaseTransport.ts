@@ -1,13 +1,6 @@
 import type { User } from 'firebase/auth';
-import {
-  doc,
-  getCountFromServer,
-  getDocFromServer,
-  getDocsFromServer,
-  onSnapshot,
-  setDoc,
-  type DocumentSnapshot,
-} from 'firebase/firestore';
+import { doc, onSnapshot, setDoc, type DocumentSnapshot } from 'firebase/firestore';
+import { doc as liteDoc, getCount, getDoc, getDocs } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 
 import type { DocumentQuery } from '../../domain';
@@ -35,7 +28,7 @@ async function refreshStaleToken(user: User): Promise<void> {
 }
 
 export function createFirebaseTransport(clients: FirebaseClients): Transport {
-  const { auth, firestore, functions } = clients;
+  const { auth, firestore, liteFirestore, functions } = clients;
 
   /** A request that is sent before Auth restores the session would carry no token. */
   function sendRequest<Response>(
@@ -71,18 +64,22 @@ export function createFirebaseTransport(clients: FirebaseClients): Transport {
       return sendRequest(name, sendAuthorizedCall, timeout);
     },
 
-    getDocument: (path) =>
-      sendRequest(path, async () => toDocument(await getDocFromServer(doc(firestore, path)))),
+    // The full SDK answers from an attached listener, which can be behind the results of a query.
+    getDocument: <Document>(path: string) =>
+      sendRequest(path, async () => {
+        const snapshot = await getDoc(liteDoc(liteFirestore, path));
+        return snapshot.exists() ? (snapshot.data() as Document) : null;
+      }),
 
     queryDocuments: <Document>(query: DocumentQuery) =>
       sendRequest(query.collectionPath, async () => {
-        const snapshot = await getDocsFromServer(buildQuery(firestore, query));
+        const snapshot = await getDocs(buildQuery(liteFirestore, query));
         return snapshot.docs.map((document) => document.data() as Document);
       }),
 
     countDocuments: (query) =>
       sendRequest(query.collectionPath, async () => {
-        const snapshot = await getCountFromServer(buildQuery(firestore, query));
+        const snapshot = await getCount(buildQuery(liteFirestore, query));
         return snapshot.data().count;
       }),
 

@@ -9,7 +9,7 @@ import {
   type Firestore,
   type Query,
   type QueryConstraint,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 
 import type { DocumentQuery } from '../../domain';
 

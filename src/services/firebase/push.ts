@@ -1,10 +1,15 @@
-import { onSnapshot, type QuerySnapshot } from 'firebase/firestore';
+import {
+  collection,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  type QuerySnapshot,
+} from 'firebase/firestore';
 
-import type { Notice } from '../../domain';
+import { NOTICES_PATH, type Notice } from '../../domain';
 import type { PushService, Unsubscribe } from '../interfaces';
-import { createNewestNoticesQuery } from './backend';
 import type { FirebaseClients } from './clients';
-import { buildQuery } from './firestoreQuery';
 
 const REATTACH_DELAY_MS = 60_000;
 
@@ -32,7 +37,7 @@ export function createPushService({ auth, firestore }: FirebaseClients): PushSer
     return new Promise((resolve) => {
       detachListener?.();
       detachListener = onSnapshot(
-        buildQuery(firestore, createNewestNoticesQuery(1)),
+        query(collection(firestore, NOTICES_PATH), orderBy('publishedAtMs', 'desc'), limit(1)),
         { includeMetadataChanges: true },
         (snapshot) => {
           handleSnapshot(snapshot);

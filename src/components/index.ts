@@ -39,6 +39,7 @@ export { Header } from './layout/Header';
 export { navigateBack } from './layout/navigateBack';
 export { Screen, screenListProps } from './layout/Screen';
 export { TabBar, type TabBarItem } from './layout/TabBar';
+export { useIsNarrowWindow } from './layout/useIsNarrowWindow';
 
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export { BottomSheet } from './overlays/BottomSheet';

@@ -11,17 +11,18 @@ export const fontFamilies = {
   semiBold: 'WorkSans_600SemiBold',
 } as const;
 
+/** Phones clip Devanagari vowel signs under a line height of 4/3. `mainFigure` holds only digits. */
 export const textVariants = {
   screenTitle: {
     fontFamily: fontFamilies.displayBlack,
     fontSize: 28,
-    lineHeight: 36,
+    lineHeight: 38,
     letterSpacing: -0.5,
   },
   mainFigure: { fontFamily: fontFamilies.display, fontSize: 42, lineHeight: 48, letterSpacing: -1 },
-  heading: { fontFamily: fontFamilies.display, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
-  subheading: { fontFamily: fontFamilies.display, fontSize: 20, lineHeight: 26 },
-  rowTitle: { fontFamily: fontFamilies.display, fontSize: 17, lineHeight: 22 },
+  heading: { fontFamily: fontFamilies.display, fontSize: 26, lineHeight: 35, letterSpacing: -0.5 },
+  subheading: { fontFamily: fontFamilies.display, fontSize: 20, lineHeight: 27 },
+  rowTitle: { fontFamily: fontFamilies.display, fontSize: 17, lineHeight: 23 },
   input: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 21 },
   bodyMedium: { fontFamily: fontFamilies.medium, fontSize: 15, lineHeight: 21 },

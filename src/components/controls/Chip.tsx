@@ -40,7 +40,7 @@ export function Chip({
     >
       <View style={[styles.box, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} tone={tone} size={15} />}
-        <Text variant="secondaryStrong" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text variant="secondaryStrong" tone={tone} numberOfLines={3} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} tone={tone} size={15} />}
@@ -54,6 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
+    paddingVertical: spacing.xs,
     justifyContent: 'center',
   },
   box: {
@@ -63,6 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.outlineStrong,
   },

@@ -1,17 +1,13 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
-import { spacing, useColors } from '../../theme';
+import { spacing } from '../../theme';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { Switch, type SwitchProps } from './Switch';
 
-export interface SwitchRowProps {
-  label: string;
+export interface SwitchRowProps extends SwitchProps {
   description?: string;
   icon?: IconComponent;
-  value: boolean;
-  onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 export function SwitchRow({
@@ -22,7 +18,6 @@ export function SwitchRow({
   onChange,
   disabled = false,
 }: SwitchRowProps) {
-  const colors = useColors();
   return (
     <View style={styles.row}>
       {/* Extends the touch target only: the switch is the control that screen readers announce. */}
@@ -41,13 +36,7 @@ export function SwitchRow({
           {description ? <Text variant="secondary">{description}</Text> : null}
         </View>
       </Pressable>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-        color={colors.accent}
-      />
+      <Switch label={label} value={value} onChange={onChange} disabled={disabled} />
     </View>
   );
 }

@@ -22,7 +22,11 @@ function getAvatarColor(id: string) {
 export function Avatar({ id, name, photoUri, size = 44 }: AvatarProps) {
   const shape = { width: size, height: size, borderRadius: size / 2 };
   return (
-    <View aria-hidden style={[styles.circle, shape, { backgroundColor: getAvatarColor(id) }]}>
+    <View
+      testID="avatar"
+      aria-hidden
+      style={[styles.circle, shape, { backgroundColor: getAvatarColor(id) }]}
+    >
       <Text
         variant="rowTitle"
         tone="onHeader"

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing, useColors } from '../../theme';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
 
@@ -29,20 +30,33 @@ interface BarRowProps extends BarProps {
   onPress?: () => void;
 }
 
+/** In a narrow window the bar moves under its label and value, where it has the whole width. */
 export function BarRow({ label, value, fraction, color, valueWidth = 72, onPress }: BarRowProps) {
   const styles = useStyles();
+  const isStacked = useIsNarrowWindow();
   const ariaLabel = `${label}: ${value}`;
+  const bar = <Bar fraction={fraction} color={color} />;
   const content = (
     <>
-      <Text variant="secondary" tone="default" numberOfLines={2} style={styles.label}>
-        {label}
-      </Text>
-      <View style={styles.barColumn}>
-        <Bar fraction={fraction} color={color} />
+      <View style={styles.line}>
+        <Text
+          variant="secondary"
+          tone="default"
+          numberOfLines={2}
+          style={isStacked ? styles.stretched : styles.label}
+        >
+          {label}
+        </Text>
+        {!isStacked && <View style={styles.stretched}>{bar}</View>}
+        <Text
+          variant="secondaryStrong"
+          align="right"
+          style={!isStacked && { minWidth: valueWidth }}
+        >
+          {value}
+        </Text>
       </View>
-      <Text variant="secondaryStrong" align="right" style={{ minWidth: valueWidth }}>
-        {value}
-      </Text>
+      {isStacked && bar}
     </>
   );
   if (!onPress)
@@ -59,10 +73,11 @@ export function BarRow({ label, value, fraction, color, valueWidth = 72, onPress
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  target: { minHeight: MIN_TOUCH_SIZE, marginVertical: -spacing.xs },
+  row: { justifyContent: 'center', gap: spacing.xs },
+  target: { minHeight: MIN_TOUCH_SIZE, marginVertical: -spacing.xs, paddingVertical: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { width: 88 },
-  barColumn: { flex: 1 },
+  stretched: { flex: 1 },
   track: { height: 8, backgroundColor: colors.surfaceVariant },
   fill: { height: 8 },
 }));

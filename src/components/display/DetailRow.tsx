@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '../../theme';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { Text } from '../primitives/Text';
 
 interface DetailRowProps {
@@ -10,13 +11,15 @@ interface DetailRowProps {
   isTotal?: boolean;
 }
 
+/** In a narrow window a value that does not fit beside its label moves under it. */
 export function DetailRow({ label, value, tone, isTotal = false }: DetailRowProps) {
+  const isNarrow = useIsNarrowWindow();
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={[styles.row, isNarrow && styles.wrappingRow]}>
       <Text
         variant={isTotal ? 'bodyStrong' : 'body'}
         tone={isTotal ? 'default' : 'secondary'}
-        style={styles.label}
+        style={isNarrow ? styles.wrappingText : styles.label}
       >
         {label}
       </Text>
@@ -24,7 +27,7 @@ export function DetailRow({ label, value, tone, isTotal = false }: DetailRowProp
         variant={isTotal ? 'rowTitle' : 'bodyMedium'}
         tone={tone}
         align="right"
-        style={styles.value}
+        style={isNarrow ? styles.wrappingText : styles.value}
       >
         {value}
       </Text>
@@ -33,7 +36,9 @@ export function DetailRow({ label, value, tone, isTotal = false }: DetailRowProp
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.lg, paddingVertical: 2 },
+  row: { flexDirection: 'row', columnGap: spacing.lg, paddingVertical: 2 },
   label: { maxWidth: '55%' },
   value: { flex: 1 },
+  wrappingRow: { flexWrap: 'wrap' },
+  wrappingText: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,8 +1,15 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
-import { MIN_TOUCH_SIZE, textVariants, type Tone } from '../../theme';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing, textVariants, type Tone } from '../../theme';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
+import { getFigureScale } from './getFigureScale';
 import { Panel } from './Panel';
 
 interface FigureProps {
@@ -15,11 +22,16 @@ interface FigureProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** `characterCount` fits at full size on a 320 dp screen: in half a row, or in a whole one. */
+/** A figure is sized to fit one of `columnCount` columns of the screen. */
 const sizes = {
-  regular: { variant: 'heading', characterCount: 7.2 },
-  large: { variant: 'mainFigure', characterCount: 10 },
+  regular: { variant: 'heading', columnCount: 2 },
+  large: { variant: 'mainFigure', columnCount: 1 },
 } as const;
+
+function getColumnWidth(windowWidth: number, columnCount: number): number {
+  const rowWidth = windowWidth - 2 * spacing.gutter - (columnCount - 1) * spacing.md;
+  return rowWidth / columnCount;
+}
 
 export function Figure({
   value,
@@ -29,18 +41,23 @@ export function Figure({
   onPress,
   style,
 }: FigureProps) {
-  const { variant, characterCount } = sizes[size];
-  const fontSize =
-    textVariants[variant].fontSize * Math.min(1, characterCount / String(value).length);
-  const labelTone = tone.startsWith('onHeader') ? 'onHeaderSecondary' : 'secondary';
+  const { variant, columnCount } = sizes[size];
+  const { fontSize } = textVariants[variant];
+  const isOnHeader = tone.startsWith('onHeader');
+  const panelPadding = isOnHeader ? 0 : 2 * spacing.lg;
+  const availableWidth = getColumnWidth(useWindowDimensions().width, columnCount) - panelPadding;
+  const fittingScale = getFigureScale(String(value), fontSize, availableWidth);
+  const labelTone = isOnHeader ? 'onHeaderSecondary' : 'secondary';
   const content = (
     <>
       <Text
+        testID="figure-value"
         variant={variant}
         tone={tone}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={{ fontSize }}
+        maxFontSizeMultiplier={Math.max(1, Math.min(MAX_FONT_SCALE, fittingScale))}
+        style={{ fontSize: fontSize * Math.min(1, fittingScale) }}
       >
         {value}
       </Text>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, useColors } from '../../theme';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
@@ -37,6 +38,9 @@ interface ListRowProps {
   testID?: string;
 }
 
+/** The longest amount that leaves room for a title beside it in a narrow window. */
+const SHORT_AMOUNT_LENGTH = 7;
+
 export function ListRow({
   title,
   titleVariant = 'bodyStrong',
@@ -50,6 +54,10 @@ export function ListRow({
   'aria-label': ariaLabel,
   testID,
 }: ListRowProps) {
+  const isAmount = typeof trailing === 'string';
+  const isTrailingStacked =
+    useIsNarrowWindow() && isAmount && trailing.length > SHORT_AMOUNT_LENGTH;
+  const trailingElement = isAmount ? <Text variant="rowTitle">{trailing}</Text> : trailing;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} />)}
@@ -62,12 +70,11 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isTrailingStacked && trailingElement}
         {children ? <View style={styles.thirdLine}>{children}</View> : null}
       </View>
-      {trailing ? (
-        <View style={styles.trailing}>
-          {typeof trailing === 'string' ? <Text variant="rowTitle">{trailing}</Text> : trailing}
-        </View>
+      {trailing && !isTrailingStacked ? (
+        <View style={styles.trailing}>{trailingElement}</View>
       ) : null}
     </>
   );

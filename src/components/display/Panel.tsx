@@ -65,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
   },
   error: { borderColor: colors.error },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   label: { flexGrow: 1, flexShrink: 1 },
   trailingText: { flexShrink: 1 },
 }));

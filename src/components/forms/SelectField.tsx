@@ -1,7 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useExclusivePress } from '../controls/useExclusivePress';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
@@ -20,9 +21,6 @@ export interface SelectFieldProps {
   onPress: () => unknown;
 }
 
-// Below this window width, a date in half a row leaves no room for the icon beside it.
-const NARROW_WINDOW_WIDTH = 360;
-
 export function SelectField({
   label,
   value,
@@ -35,7 +33,8 @@ export function SelectField({
 }: SelectFieldProps) {
   const styles = useFieldStyles();
   const { handlePress } = useExclusivePress(onPress);
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  // A date in half of a narrow row leaves no room for the icon beside it.
+  const isNarrow = useIsNarrowWindow();
   const valueText = value || placeholder;
   return (
     <View>

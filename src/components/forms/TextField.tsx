@@ -60,6 +60,7 @@ export function TextField({
       <View style={[fieldStyles.box, editable === false && fieldStyles.disabled]}>
         {/* Extends the touch target only: the input is the control that screen readers announce. */}
         <Pressable
+          testID="text-field-box"
           accessible={false}
           tabIndex={-1}
           onPress={() => inputRef.current?.focus()}

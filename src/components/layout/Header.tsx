@@ -12,6 +12,7 @@ import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
 import { HeaderPattern } from './HeaderPattern';
 import { navigateBack } from './navigateBack';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface HeaderProps {
   title?: string;
@@ -46,13 +47,14 @@ export function Header({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isBackVisible = hasBackButton || onBack !== undefined;
+  const isTitleCompact = useIsNarrowWindow() || title.length > LONG_TITLE_LENGTH;
   const titleText = title !== '' && (
     <Text
       role="heading"
       variant="screenTitle"
       tone="onHeader"
       numberOfLines={2}
-      style={[styles.title, title.length > LONG_TITLE_LENGTH && styles.longTitle]}
+      style={[styles.title, isTitleCompact && styles.compactTitle]}
     >
       {title}
     </Text>
@@ -123,7 +125,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
   },
   title: { flexShrink: 1 },
-  longTitle: { fontSize: 22, lineHeight: 28 },
+  compactTitle: { fontSize: 22, lineHeight: 30 },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -ICON_BUTTON_INSET },
   subtitle: { marginTop: -2, marginBottom: 6 },
   content: { gap: spacing.md, marginTop: 6, marginBottom: 6 },

@@ -1,3 +1,5 @@
+import { BottomTabBarHeightCallbackContext } from 'expo-router/js-tabs';
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,8 +18,15 @@ export interface TabBarItem {
 export function TabBar({ items }: { items: readonly TabBarItem[] }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The navigator otherwise reports its own bar's height, and a footer misses the keyboard's edge.
+  const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      testID="tab-bar"
+      role="tablist"
+      onLayout={({ nativeEvent }) => setTabBarHeight?.(nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {items.map(({ icon, label, isActive, onPress }) => {
         const tone = isActive ? 'onHeaderAccent' : 'onHeaderSecondary';
         return (

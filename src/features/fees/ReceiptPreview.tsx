@@ -2,7 +2,15 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { View } from 'react-native';
 
-import { DetailRow, Divider, Icon, Panel, PendingSyncBadge, Text } from '../../components';
+import {
+  DetailRow,
+  Divider,
+  Icon,
+  Panel,
+  PendingSyncBadge,
+  Text,
+  useIsNarrowWindow,
+} from '../../components';
 import type { Receipt, ReceiptLine } from '../../domain';
 import { createThemedStyles, spacing } from '../../theme';
 import { PaymentLine } from './PaymentLine';
@@ -15,6 +23,7 @@ function renderLine({ label, value }: ReceiptLine) {
 
 export function ReceiptPreview({ receipt }: { receipt: Receipt }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const { library, paid, balance } = receipt;
   const isPaid = receipt.status === 'paid';
   const [highlightedLine, footerLine] = isPaid ? [paid, balance] : [balance, paid];
@@ -57,11 +66,15 @@ export function ReceiptPreview({ receipt }: { receipt: Receipt }) {
             <Text variant="secondaryStrong" tone={tone}>
               {highlightedLine.label}
             </Text>
-            <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant={isNarrow ? 'subheading' : 'heading'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {highlightedLine.value}
             </Text>
           </View>
-          <Icon icon={isPaid ? BadgeCheck : Hourglass} tone={tone} size={36} />
+          {!isNarrow && <Icon icon={isPaid ? BadgeCheck : Hourglass} tone={tone} size={36} />}
         </View>
         <View style={styles.footer}>
           <Text variant="secondary">{`${footerLine.label} ${footerLine.value}`}</Text>

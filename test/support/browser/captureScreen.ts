@@ -5,9 +5,12 @@ import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
 import { BUILD_DIRECTORY } from '../../../dev/scripts/processes';
+import { findSmallTouchTargets, findTruncatedAmounts } from './layoutProblems';
+import { scaleText } from './scaleText';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
+const NARROW_FONT_SCALE = 1.3;
 const SETTLE_INTERVAL_MS = 150;
 const MAX_SETTLE_ATTEMPT_COUNT = 6;
 
@@ -49,9 +52,27 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
+async function checkLayout(page: Page, name: string): Promise<void> {
+  expect.soft(await findSmallTouchTargets(page), `touch targets of ${name}`).toEqual([]);
+  expect.soft(await findTruncatedAmounts(page), `truncated amounts of ${name}`).toEqual([]);
+}
+
+async function captureNarrowScreen(page: Page, name: string): Promise<void> {
+  const viewport = page.viewportSize()!;
+  await page.setViewportSize(NARROW_VIEWPORT);
+  // Lists mount rows for the new size, and only mounted text is scaled.
+  await page.waitForTimeout(2 * SETTLE_INTERVAL_MS);
+  const restoreText = await scaleText(page, NARROW_FONT_SCALE);
+  await saveSettledScreenshot(page, `${name}.320.png`);
+  await checkLayout(page, `${name} at 320 dp`);
+  await restoreText();
+  await page.setViewportSize(viewport);
+}
+
 /**
  * Writes `<name>.light.png` and `<name>.dark.png` of the current screen, and with `includeNarrow`
- * also `<name>.320.png`. A serious accessibility finding fails the test once it has run to its end.
+ * also `<name>.320.png`, with text at 1.3. A serious accessibility finding, a touch target under
+ * 48 dp or a truncated amount fails the test once it has run to its end.
  */
 export async function captureScreen(
   page: Page,
@@ -65,11 +86,6 @@ export async function captureScreen(
       .soft(await findSeriousViolations(page), `accessibility of ${name}, ${colorScheme}`)
       .toEqual([]);
   }
-
-  if (includeNarrow) {
-    const viewport = page.viewportSize()!;
-    await page.setViewportSize(NARROW_VIEWPORT);
-    await saveSettledScreenshot(page, `${name}.320.png`);
-    await page.setViewportSize(viewport);
-  }
+  await checkLayout(page, name);
+  if (includeNarrow) await captureNarrowScreen(page, name);
 }

@@ -1,0 +1,9 @@
+import { getFigureScale } from './getFigureScale';
+
+test('a lakh amount shrinks to fit half of a 320 dp screen', () => {
+  expect(getFigureScale('₹4,99,900', 26, 102)).toBeCloseTo(0.71);
+});
+
+test('a short count has room to grow', () => {
+  expect(getFigureScale('113', 26, 102)).toBeCloseTo(1.87);
+});

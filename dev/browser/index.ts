@@ -1,6 +1,6 @@
 import { type DeviceServices, runtimeServices } from '../../src/services/device';
 import { createHostedDatePicker } from '../../src/services/device/hostedDatePicker';
-import { createFakeHaptics } from '../fakes/fakeDevice';
+import { createFakeAppearance, createFakeHaptics } from '../fakes/fakeDevice';
 import { createFakeDeviceState } from './fakeDeviceState';
 import { fakeFilePicker } from './fakeFilePicker';
 import { fakeLinks } from './fakeLinks';
@@ -25,5 +25,6 @@ export function createFakeBrowserServices(): DeviceServices {
     filePicker: fakeFilePicker,
     links: fakeLinks,
     haptics: createFakeHaptics(),
+    appearance: createFakeAppearance(),
   };
 }

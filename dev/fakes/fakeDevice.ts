@@ -1,6 +1,8 @@
 // In-memory device services. A test sets `next…` to choose the user's answer, and reads the
 // arrays for what the app handed over.
+import type { ThemePreference } from '../../src/domain';
 import type {
+  AppearanceService,
   DatePickerService,
   FilePickerService,
   HapticService,
@@ -156,4 +158,23 @@ export function createFakeHaptics(): FakeHaptics {
     },
   };
   return haptics;
+}
+
+export interface FakeAppearance extends AppearanceService {
+  theme: ThemePreference;
+  windowColor: string | null;
+}
+
+export function createFakeAppearance(): FakeAppearance {
+  const appearance: FakeAppearance = {
+    theme: 'system',
+    windowColor: null,
+    setTheme(theme) {
+      appearance.theme = theme;
+    },
+    setWindowColor(color) {
+      appearance.windowColor = color;
+    },
+  };
+  return appearance;
 }

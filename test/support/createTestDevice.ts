@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  createFakeAppearance,
   createFakeDatePicker,
   createFakeFilePicker,
   createFakeHaptics,
@@ -33,5 +34,6 @@ export function createTestDevice<DeviceClock extends Clock>(clock: DeviceClock) 
     filePicker: createFakeFilePicker(),
     links: createFakeLinks(),
     haptics: createFakeHaptics(),
+    appearance: createFakeAppearance(),
   };
 }

@@ -1,10 +1,10 @@
 import { Stack } from 'expo-router';
 
-import { useStackOptions } from './useStackOptions';
+import { STACK_OPTIONS } from './navigationOptions';
 
 export function GroupLayout({ firstRouteName }: { firstRouteName: string }) {
   return (
-    <Stack screenOptions={useStackOptions()}>
+    <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Screen name={firstRouteName} />
     </Stack>
   );

@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,9 +13,10 @@ import { SessionContext } from '../../hooks/useSession';
 import { TodayContext, useClockDate } from '../../hooks/useToday';
 import { createSession } from '../../session';
 import { fontAssets, ThemeProvider } from '../../theme';
+import { NAVIGATION_THEMES } from './navigationOptions';
 import { RootNavigator } from './RootNavigator';
 import { ServerQueryProvider } from './ServerQueryProvider';
-import { usePreferredColorScheme } from './usePreferredColorScheme';
+import { useAppColorScheme } from './useAppColorScheme';
 
 // The splash screen stays until the stored theme is known, so the wrong theme never flashes.
 SplashScreen.preventAutoHideAsync();
@@ -25,7 +27,7 @@ export function RootLayout() {
   useEffect(() => session.startSession(), [session]);
 
   const today = useClockDate(services.clock);
-  const colorScheme = usePreferredColorScheme(session);
+  const colorScheme = useAppColorScheme(session);
   const isSessionLoaded = useStore(session.store, (state) => state.isLoaded);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isReady = isSessionLoaded && (areFontsLoaded || fontError !== null);
@@ -43,7 +45,9 @@ export function RootLayout() {
             <ThemeProvider colorScheme={colorScheme}>
               <ServerQueryProvider>
                 <FeedbackProvider>
-                  <RootNavigator />
+                  <NavigationThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
+                    <RootNavigator />
+                  </NavigationThemeProvider>
                 </FeedbackProvider>
               </ServerQueryProvider>
               <services.datePicker.Host />

@@ -6,8 +6,8 @@ import { useSession } from '../../hooks/useSession';
 import type { AccountState } from '../../session';
 import { NoticeListener } from '../notices/NoticeListener';
 import { takeLandingHref } from './landingRoute';
+import { STACK_OPTIONS } from './navigationOptions';
 import { OpenLibraryHost } from './OpenLibraryHost';
-import { useStackOptions } from './useStackOptions';
 
 const signedOutAccount = createStore<AccountState>(() => ({
   libraryId: null,
@@ -32,7 +32,7 @@ export function RootNavigator() {
 
   return (
     <>
-      <Stack screenOptions={useStackOptions()}>
+      <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Protected guard={libraryId !== null}>
           <Stack.Screen name="(library)" />
         </Stack.Protected>

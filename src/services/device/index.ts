@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../interfaces';
+import { appearance } from './appearance';
 import { createDatePickerService } from './datePicker';
 import { filePicker } from './filePicker';
 import { haptics } from './haptics';
@@ -35,5 +36,6 @@ export function createDeviceServices(): DeviceServices {
     filePicker,
     links,
     haptics,
+    appearance,
   };
 }

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { ThemePreference } from '../../domain';
+
 export type Unsubscribe = () => void;
 
 /** A write rejects when the storage is full. `setItems` is not atomic across keys. */
@@ -91,4 +93,12 @@ export interface LinkService {
 
 export interface HapticService {
   playSaveFeedback(): void;
+}
+
+/** The parts that the phone draws itself. */
+export interface AppearanceService {
+  /** Themes the keyboard, the pickers and the system bars, and overrides `useColorScheme`. */
+  setTheme(theme: ThemePreference): void;
+  /** The window shows behind screen transitions and the keyboard. */
+  setWindowColor(color: string): void;
 }

@@ -1,6 +1,7 @@
 import type { AuthService } from './auth';
 import type { Backend } from './backend';
 import type {
+  AppearanceService,
   Clock,
   DatePickerService,
   FilePickerService,
@@ -37,6 +38,7 @@ export interface Services {
   filePicker: FilePickerService;
   links: LinkService;
   haptics: HapticService;
+  appearance: AppearanceService;
   subscriptions: SubscriptionService;
   push: PushService;
 }

@@ -7,9 +7,9 @@ import { BUILD_DIRECTORY, ROOT_DIRECTORY, runRequiredCommand } from './processes
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'web');
 
-export function exportWebBuild(): Promise<void> {
+export function exportWebBuild(outputDirectory = OUTPUT_DIRECTORY): Promise<void> {
   return runRequiredCommand(
-    ['expo', 'export', '--platform=web', `--output-dir=${OUTPUT_DIRECTORY}`],
+    ['expo', 'export', '--platform=web', `--output-dir=${outputDirectory}`],
     {
       cwd: path.join(ROOT_DIRECTORY, 'dev'),
     },
@@ -17,12 +17,12 @@ export function exportWebBuild(): Promise<void> {
 }
 
 /** Serves the export until this process exits, with `index.html` for every route. */
-export async function serveWebBuild(): Promise<void> {
+export async function serveWebBuild(outputDirectory = OUTPUT_DIRECTORY): Promise<void> {
   const staticServer = await context({});
   await staticServer.serve({
     host: LOOPBACK_HOST,
     port: getConfiguredPorts().web,
-    servedir: OUTPUT_DIRECTORY,
-    fallback: path.join(OUTPUT_DIRECTORY, 'index.html'),
+    servedir: outputDirectory,
+    fallback: path.join(outputDirectory, 'index.html'),
   });
 }

@@ -50,6 +50,20 @@ test('"Discard" leaves the form', async () => {
   expect(screen.getByText('List')).toBeOnTheScreen();
 });
 
+test('a second leaveScreen does not also leave the screen below', async () => {
+  openDirtyForm();
+  act(() => router.push('/form'));
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+
+  expect(screen).toHavePathname('/form');
+  expect(screen.queryByText('Keep editing')).toBeNull();
+});
+
 test('leaveScreen leaves the form with no question', async () => {
   openDirtyForm();
   await pressButton('Save');

@@ -22,6 +22,8 @@ export function useDiscardGuard(isDirty: boolean): (navigate?: () => void) => vo
   });
 
   return function leaveScreen(navigate = navigateBack) {
+    // A second tap on Save during the transition would also leave the screen below.
+    if (isLeaveAllowedRef.current) return;
     isLeaveAllowedRef.current = true;
     navigate();
   };

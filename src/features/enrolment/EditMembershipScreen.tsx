@@ -109,6 +109,7 @@ function EditMembershipForm({ membership, summary, correct }: EditMembershipForm
   const state = useEnrolmentForm({
     studentId,
     correctedEntry,
+    isEdit: true,
     previous: membership,
     seatAssignedOn: membership.seatAssignedOn,
     getInitialValues() {

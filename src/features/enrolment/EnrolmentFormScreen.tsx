@@ -4,6 +4,7 @@ import { FormProvider } from 'react-hook-form';
 import { Banner, FormScreen, Header } from '../../components';
 import { useAccess } from '../../hooks/useLibrary';
 import type { RejectedEntry } from '../../sync';
+import { UnrecordedAmountBanner } from '../fees/UnrecordedAmountBanner';
 import { EnrolmentFooter } from './EnrolmentFooter';
 import { CorrectionBanner } from './formStates';
 import { MembershipSection } from './MembershipSection';
@@ -54,7 +55,7 @@ export function EnrolmentSections({
   children?: ReactNode;
 }) {
   const hasFeeAccess = useAccess('fees');
-  const { form, membership, billing, paidOn } = state;
+  const { form, membership, billing, paidOn, correctedPayment } = state;
 
   function resetCharges() {
     form.setValue('billing.feeText', null);
@@ -62,7 +63,15 @@ export function EnrolmentSections({
   }
 
   const payment = hasFeeAccess ? (
-    <PaymentSection billing={billing} paidOn={paidOn} />
+    <>
+      <PaymentSection billing={billing} paidOn={paidOn} />
+      {correctedPayment && billing.isValid && (
+        <UnrecordedAmountBanner
+          receivedPaise={correctedPayment.amountPaise}
+          recordedPaise={billing.paidPaise}
+        />
+      )}
+    </>
   ) : (
     <Banner message="The invoice will be issued unpaid, at the plan’s price." />
   );

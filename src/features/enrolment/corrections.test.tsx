@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildDeparture,
@@ -6,26 +6,16 @@ import {
   buildRejoin,
   buildRenewal,
 } from '../../../test/support/mutationBuilders';
-import { renderApp, seedTestLibrary, type TestLibrary } from '../../../test/support/renderApp';
+import { seedTestLibrary, type TestLibrary } from '../../../test/support/renderApp';
+import { renderQueuedMutations } from '../../../test/support/renderQueuedMutations';
 import { fillField, pressControl, waitForRecord } from '../../../test/support/screenActions';
 import type { Mutation } from '../../domain';
-import { createSyncClient } from '../../sync';
 
 /** Queues `mutation` offline while another phone admits Meera on S2, and opens the Sync screen. */
 async function renderRejection(library: TestLibrary, mutation: Mutation) {
-  await renderApp('/sync', {
-    library,
-    async prepareServices(services) {
-      const sync = createSyncClient({ ...services, userId: library.owner.userId });
-      sync.openLibrary(library.libraryId);
-      await waitFor(() => expect(sync.store.getState().openLibrary?.status).toBe('ready'));
-      services.network.setOnline(false);
-      expect(await sync.enqueueMutation(mutation)).toEqual({ isAccepted: true });
-      await sync.stopSync();
-      await library.admitStudent({ name: 'Meera', mobile: '9123400002', seatLabel: 'S2' });
-      services.network.setOnline(true);
-    },
-  });
+  await renderQueuedMutations(library, [mutation], () =>
+    library.admitStudent({ name: 'Meera', mobile: '9123400002', seatLabel: 'S2' }),
+  );
   await pressControl(/^(Pick another seat|Correct)$/);
   expect(await screen.findByText(/^This was not saved.*Meera/)).toBeOnTheScreen();
 }

@@ -14,6 +14,7 @@ import {
   type MembershipDraftRequest,
   type MembershipFields,
 } from '../../domain';
+import { useDateRollover } from '../../hooks/useDateRollover';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
@@ -31,6 +32,8 @@ interface EnrolmentFormOptions extends Omit<MembershipDraftRequest, 'choices'> {
   hasBilling?: boolean;
   /** The initial values hold input that is stored nowhere else. */
   hasUnsavedValues?: boolean;
+  /** The form edits a stored membership. */
+  isEdit?: boolean;
 }
 
 const MEMBERSHIP_FIELD_NAMES = ['planId', 'shiftId', 'seatId', 'endDate'] as const;
@@ -84,6 +87,7 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
     return zodResolver(enrolmentValuesSchema.extend({ student }));
   }, [view, today, studentId, isReleased]);
   const form = useForm<EnrolmentValues>({ resolver, defaultValues });
+  useDateRollover(form, 'membership.startDate', !options.isEdit && !correctedEntry);
   const leaveScreen = useDiscardGuard(form.formState.isDirty || hasUnsavedValues);
   const { saveForm, saveError } = useFormSave(correctedEntry);
 
@@ -146,6 +150,7 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
     membership,
     billing,
     paidOn,
+    correctedPayment,
     saveError,
     buildEnrolment,
     submitForm,

@@ -18,6 +18,7 @@ import {
   type ReceivedPayment,
 } from '../../domain';
 import { closeStudentSheets, openContactSheet } from '../../hooks/studentSheets';
+import { useDateRollover } from '../../hooks/useDateRollover';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
@@ -25,6 +26,7 @@ import { AllocationPreview } from './AllocationPreview';
 import { createPaymentFormSchema } from './feeFormSchemas';
 import { openReceipt } from './invoiceNavigation';
 import { PaymentFormFields } from './PaymentFormFields';
+import { UnrecordedAmountBanner } from './UnrecordedAmountBanner';
 import { UpiQrPanel } from './UpiQrPanel';
 
 /** The payment of a "Not saved" entry, which the new payment replaces. */
@@ -67,16 +69,19 @@ export function CollectForm({ target, correction, onRejected }: CollectFormProps
     paidOn: today,
     note: '',
   };
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(createPaymentFormSchema(duePaise, 'due')),
     mode: 'onChange',
     defaultValues: {
       amountPaise: formatAmountText(initialPayment.amountPaise),
       mode: initialPayment.mode,
-      paidOn: initialPayment.paidOn,
+      // Only a phone whose clock was ahead has a date after today.
+      paidOn: initialPayment.paidOn < today ? initialPayment.paidOn : today,
       note: initialPayment.note,
     },
   });
+  const { control, handleSubmit, formState } = form;
+  useDateRollover(form, 'paidOn', !correction);
   const [amountText, mode] = useWatch({ control, name: ['amountPaise', 'mode'] });
   const amountPaise = parseAmountPaise(amountText) ?? 0;
   const previewAllocations = allocatePayment(invoices, amountPaise) ?? [];
@@ -144,10 +149,10 @@ export function CollectForm({ target, correction, onRejected }: CollectFormProps
             : undefined
         }
       >
-        {correction && isAmountValid && amountPaise < correction.payment.amountPaise && (
-          <Banner
-            tone="warning"
-            message={`The other ${formatRupees(correction.payment.amountPaise - amountPaise)} will not be recorded. If you took it, give it back.`}
+        {correction && isAmountValid && (
+          <UnrecordedAmountBanner
+            receivedPaise={correction.payment.amountPaise}
+            recordedPaise={amountPaise}
           />
         )}
         {mode === 'upi' && isAmountValid && !correction && (

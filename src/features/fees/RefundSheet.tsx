@@ -13,6 +13,7 @@ import {
   type InvoiceSummary,
   type PaymentFields,
 } from '../../domain';
+import { useDateRollover } from '../../hooks/useDateRollover';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
@@ -44,7 +45,7 @@ function RefundForm({ summary, onSaved }: { summary: InvoiceSummary; onSaved: ()
   const [saveError, setSaveError] = useState<string | null>(null);
   const overpaidPaise = calculateInvoiceOverpayment(invoice);
 
-  const { control, handleSubmit, formState } = useForm<PaymentFormValues, unknown, PaymentFields>({
+  const form = useForm<PaymentFormValues, unknown, PaymentFields>({
     resolver: zodResolver(createPaymentFormSchema(invoice.paidPaise, 'paid')),
     mode: 'onChange',
     defaultValues: {
@@ -54,6 +55,8 @@ function RefundForm({ summary, onSaved }: { summary: InvoiceSummary; onSaved: ()
       note: '',
     },
   });
+  const { control, handleSubmit, formState } = form;
+  useDateRollover(form, 'paidOn');
   const [amountText, mode] = useWatch({ control, name: ['amountPaise', 'mode'] });
   const amountPaise = parseAmountPaise(amountText) ?? 0;
   const isAmountValid = amountPaise > 0 && amountPaise <= invoice.paidPaise;

@@ -1,6 +1,3 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
-
 import {
   EMPTY_FEE_FILTER,
   getMonthPeriod,
@@ -8,6 +5,7 @@ import {
   type FeeFilter,
   type LocalDate,
 } from '../../domain';
+import { useLinkedState } from '../../hooks/useLinkedState';
 import { useToday } from '../../hooks/useToday';
 
 /** The route parameters that open Fee History already filtered. `status=all` clears the filter. */
@@ -26,23 +24,11 @@ function parseFeeLink({ status, period }: FeeLink, today: LocalDate): FeeFilter 
   };
 }
 
-/** The tab stays mounted, so each link replaces the filter that the user last chose. */
-export function useFeeFilter(link: FeeLink) {
+/** Each link replaces the filter that the user last chose. */
+export function useFeeFilter({ status, period }: FeeLink) {
   const today = useToday();
-  const linkKey = link.status || link.period ? `${link.status}/${link.period}` : null;
-  const [appliedLinkKey, setAppliedLinkKey] = useState(linkKey);
-  const [filter, setFilter] = useState(() => parseFeeLink(link, today));
-
-  if (linkKey !== appliedLinkKey) {
-    setAppliedLinkKey(linkKey);
-    if (linkKey !== null) setFilter(parseFeeLink(link, today));
-  }
-
-  function updateFilter(changes: Partial<FeeFilter>) {
-    setFilter((current) => ({ ...current, ...changes }));
-    // The link no longer describes the filter, and must apply again when it is next opened.
-    if (linkKey !== null) router.setParams({ status: undefined, period: undefined });
-  }
-
+  const [filter, updateFilter] = useLinkedState({ status, period }, EMPTY_FEE_FILTER, () =>
+    parseFeeLink({ status, period }, today),
+  );
   return { filter, updateFilter };
 }

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import type { StudentSearch, StudentStatus } from '../../domain';
 import { useAccess } from '../../hooks/useLibrary';
+import { useLinkedState } from '../../hooks/useLinkedState';
 
 const DEFAULT_SEARCH: StudentSearch = {
   searchText: '',
@@ -17,28 +17,13 @@ export function useStudentSearch(
   isDuesFilterLinked: boolean,
 ) {
   const canSeeDues = useAccess('fees');
-  const [storedSearch, setStoredSearch] = useState(DEFAULT_SEARCH);
-  const linkKey =
-    linkedStatus || isDuesFilterLinked ? `${linkedStatus}/${isDuesFilterLinked}` : null;
-  const [appliedLinkKey, setAppliedLinkKey] = useState<string | null>(null);
-
-  function updateSearch(changes: Partial<StudentSearch>) {
-    setStoredSearch((previous) => ({ ...previous, ...changes }));
-    // The tab stays mounted, so the same link would not apply again while its parameters remained.
-    if (linkKey) router.setParams({ status: undefined, hasDues: undefined });
-  }
-
-  if (linkKey !== appliedLinkKey) {
-    setAppliedLinkKey(linkKey);
-    if (linkKey) {
-      setStoredSearch({
-        sort: storedSearch.sort,
-        searchText: '',
-        status: linkedStatus ?? 'active',
-        hasDuesOnly: isDuesFilterLinked,
-      });
-    }
-  }
+  const link = { status: linkedStatus, hasDues: isDuesFilterLinked ? '1' : undefined };
+  const [storedSearch, updateSearch] = useLinkedState(link, DEFAULT_SEARCH, ({ sort }) => ({
+    sort,
+    searchText: '',
+    status: linkedStatus ?? 'active',
+    hasDuesOnly: isDuesFilterLinked,
+  }));
 
   const search = useMemo((): StudentSearch => {
     if (canSeeDues) return storedSearch;

@@ -14,7 +14,7 @@ import { describeRejection, type LibraryView, type Member } from '../../domain';
 import { openCollectSheet } from '../../hooks/studentSheets';
 import { useToday } from '../../hooks/useToday';
 import type { RejectedEntry } from '../../sync';
-import { listCorrections, type Correction } from './corrections';
+import { isEntrySaved, listCorrections, type Correction } from './corrections';
 import { describeQueueEntry } from './describeQueueEntry';
 import { getMutationIcon } from './entryIcons';
 
@@ -55,18 +55,32 @@ export function RejectedEntryCard({
     if (isConfirmed) await onDiscard();
   }
 
+  const summaryRow = (
+    <ListRow
+      title={title}
+      titleVariant="rowTitle"
+      icon={getMutationIcon(entry.type)}
+      leading={
+        entry.studentName ? <Avatar id={entry.studentName} name={entry.studentName} /> : undefined
+      }
+    >
+      {details ? <Text variant="secondary">{details}</Text> : null}
+    </ListRow>
+  );
+
+  if (isEntrySaved(rejectedEntry, view)) {
+    return (
+      <Panel>
+        {summaryRow}
+        <Banner message="This is already in your records. Do not enter it again." />
+        <Button variant="outline" label="Remove this copy" onPress={onDiscard} />
+      </Panel>
+    );
+  }
+
   return (
     <Panel tone="error">
-      <ListRow
-        title={title}
-        titleVariant="rowTitle"
-        icon={getMutationIcon(entry.type)}
-        leading={
-          entry.studentName ? <Avatar id={entry.studentName} name={entry.studentName} /> : undefined
-        }
-      >
-        {details ? <Text variant="secondary">{details}</Text> : null}
-      </ListRow>
+      {summaryRow}
       <Banner tone="error" message={describeRejection(rejection, view, today)} />
       {corrections.map((correction, index) => (
         <Button

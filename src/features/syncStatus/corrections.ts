@@ -1,4 +1,11 @@
-import { hasAccess, MUTATIONS, sumInvoiceDues, type LibraryView, type Member } from '../../domain';
+import {
+  getReceivedPayment,
+  hasAccess,
+  MUTATIONS,
+  sumInvoiceDues,
+  type LibraryView,
+  type Member,
+} from '../../domain';
 import type { CollectRequest } from '../../hooks/studentSheets';
 import type { QueueEntry, RejectedEntry } from '../../sync';
 
@@ -45,33 +52,61 @@ function getPayerId({ entry, rejection }: RejectedEntry): string | null {
   return null;
 }
 
+/** The same period was sold on another phone, which issued an invoice for it. */
+function isDuplicateEnrolment({ entry, rejection: { code } }: RejectedEntry): boolean {
+  if (entry.type === 'admitStudent') return code === 'duplicateMobile';
+  return code === 'membershipOverlap' || code === 'studentNotLeft';
+}
+
+/** A copy of a saved payment can be rejected for its amount before its id is checked. */
+export function isEntrySaved(
+  { entry, rejection }: RejectedEntry,
+  view: LibraryView | null,
+): boolean {
+  if (rejection.code === 'alreadyExists') return true;
+  const paymentId =
+    entry.type === 'refundPayment' ? entry.input.id : getReceivedPayment(entry)?.paymentIds[0];
+  return view?.tables.payments.getRecord(paymentId) !== undefined;
+}
+
+function findFormCorrection(
+  { entry, rejection }: RejectedEntry,
+  view: LibraryView,
+  member: Member,
+): Correction | null {
+  const href = getFormHref(entry);
+  if (!href || !hasAccess(member, MUTATIONS[entry.type].permission)) return null;
+  if ('studentId' in entry.input) {
+    const student = view.tables.students.getRecord(entry.input.studentId);
+    if (!student || student.isErased) return null;
+  }
+  const isSeatTaken = rejection.code === 'seatConflict' || rejection.code === 'seatInactive';
+  return { label: isSeatTaken ? 'Pick another seat' : 'Correct', href };
+}
+
+function findPaymentCorrection(
+  rejectedEntry: RejectedEntry,
+  view: LibraryView,
+  member: Member,
+): Correction | null {
+  const { type, mutationId } = rejectedEntry.entry;
+  const studentId = getPayerId(rejectedEntry);
+  if (!studentId || !hasAccess(member, 'fees')) return null;
+  if (sumInvoiceDues(view.tables.invoices.listBy('studentId', studentId)) === 0) return null;
+  return {
+    label: type === 'collectPayment' ? 'Correct payment' : 'Put payment on the existing invoice',
+    collectRequest: { studentId, correctedMutationId: mutationId },
+  };
+}
+
 export function listCorrections(
   rejectedEntry: RejectedEntry,
   view: LibraryView,
   member: Member,
 ): Correction[] {
-  const { entry, rejection } = rejectedEntry;
-  const corrections: Correction[] = [];
-
-  const studentId = getPayerId(rejectedEntry);
-  if (
-    studentId &&
-    hasAccess(member, 'fees') &&
-    sumInvoiceDues(view.tables.invoices.listBy('studentId', studentId)) > 0
-  ) {
-    corrections.push({
-      label:
-        entry.type === 'collectPayment' ? 'Correct payment' : 'Put payment on the existing invoice',
-      collectRequest: { studentId, correctedMutationId: entry.mutationId },
-    });
-  }
-
-  const href = getFormHref(entry);
-  const isStudentMissing =
-    'studentId' in entry.input && !view.tables.students.getRecord(entry.input.studentId);
-  if (href && !isStudentMissing && hasAccess(member, MUTATIONS[entry.type].permission)) {
-    const isSeatTaken = rejection.code === 'seatConflict' || rejection.code === 'seatInactive';
-    corrections.push({ label: isSeatTaken ? 'Pick another seat' : 'Correct', href });
-  }
-  return corrections;
+  const formCorrection = findFormCorrection(rejectedEntry, view, member);
+  // Moving the payment drops the rest of the entry, so the student would not be renewed.
+  if (formCorrection && !isDuplicateEnrolment(rejectedEntry)) return [formCorrection];
+  const paymentCorrection = findPaymentCorrection(rejectedEntry, view, member);
+  return [paymentCorrection, formCorrection].filter((correction) => correction !== null);
 }

@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.baithak';
 const INDIGO = '#182A47';
+const OCHRE = '#E5A44F';
 
 const config: ExpoConfig = {
   name: 'Baithak',
@@ -11,6 +12,7 @@ const config: ExpoConfig = {
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: INDIGO,
   icon: './assets/icon.png',
   android: {
     package: APPLICATION_ID,
@@ -46,6 +48,8 @@ const config: ExpoConfig = {
       },
     ],
     ['./plugins/withAsyncStorageSize', { sizeMegabytes: 200 }],
+    ['./plugins/withAccentColor', { light: INDIGO, dark: OCHRE }],
+    './plugins/withoutRightToLeft',
   ],
   extra: {
     firebase: {

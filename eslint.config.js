@@ -38,6 +38,7 @@ const importZones = [
 
 const HERMES_MESSAGE = 'Hermes lacks this.';
 const LOCALE_MESSAGE = 'Locale APIs are slow on Android and vary with the OS version.';
+const NUMBER_NAME_PATTERN = '/^(length|size|count)$|(Count|Paise|Ms|Days)$/';
 
 const LARGE_INDEX_IMPORTS = [
   {
@@ -103,6 +104,13 @@ module.exports = defineConfig([
           (property) => ({ property, message: LOCALE_MESSAGE }),
         ),
         { object: 'Alert', property: 'alert', message: 'Use the themed dialog.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `JSXExpressionContainer > LogicalExpression[operator='&&']:matches([left.name=${NUMBER_NAME_PATTERN}], [left.property.name=${NUMBER_NAME_PATTERN}])`,
+          message: 'This renders 0 outside <Text>, which fails on a phone. Compare with 0.',
+        },
       ],
     },
   },

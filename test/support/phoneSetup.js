@@ -29,4 +29,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// The library's own cleanup first yields to the event loop, where a pending animation or timer
+// would update the mounted app outside `act`. This hook is registered first, and unmounts at once.
+afterEach(() => require('@testing-library/react-native').cleanupAsync());
+
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+require('./failOnConsoleProblems');

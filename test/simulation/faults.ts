@@ -163,7 +163,11 @@ export function createFaultyBackend(
       return sendRequest(() => backend.sendMutations(request));
     },
     fetchLibrary: (...parameters) => sendRequest(() => backend.fetchLibrary(...parameters)),
-    fetchRecordPage: (...parameters) => sendRequest(() => backend.fetchRecordPage(...parameters)),
+    async fetchRecordPage(...parameters) {
+      const records = await sendRequest(() => backend.fetchRecordPage(...parameters));
+      const isTruncated = records.length > 1 && injectNetworkFault('truncatedPage');
+      return isTruncated ? records.slice(0, random.nextInteger(1, records.length - 1)) : records;
+    },
     countRecords: (...parameters) => sendRequest(() => backend.countRecords(...parameters)),
     watchLibrary: (libraryId, listener) =>
       watchWithFaults((inner) => backend.watchLibrary(libraryId, inner), listener),

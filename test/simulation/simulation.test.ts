@@ -45,6 +45,7 @@ test('the runs contain every fault, and conflicts between phones', async () => {
       'duplicatedRequest',
       'delayedMessage',
       'hangingCall',
+      'truncatedPage',
       'failedListener',
       'failedTransaction',
       'killBetweenWrites',

@@ -1,5 +1,5 @@
 import { addLeftStudents } from '../../../test/support/addLeftStudents';
-import { buildPayment } from '../../../test/support/mutationBuilders';
+import { buildPayment, buildSeats } from '../../../test/support/mutationBuilders';
 import {
   advanceTime,
   seedSyncLibrary,
@@ -56,6 +56,23 @@ test('a download that fails resumes at its last page', async () => {
 
   expect(phone.state.openLibrary).toMatchObject({ status: 'ready', isFetchFailing: false });
   expect(phone.connection.transport.readCount).toBeLessThan(4850);
+});
+
+test.each([0, 1])('a page that is cut short to %i records loses none', async (recordCount) => {
+  const library = await seedSyncLibrary();
+  const phone = await startOfflinePhone(library);
+  await library.runMutations([buildSeats(['A1', 'A2', 'A3'])]);
+  const { fetchRecordPage } = phone.backend;
+  jest
+    .spyOn(phone.backend, 'fetchRecordPage')
+    .mockImplementationOnce(async (...parameters) =>
+      (await fetchRecordPage(...parameters)).slice(0, recordCount),
+    );
+
+  await phone.setOnline(true);
+  await advanceTime(2000);
+
+  expect(phone.view.tables.seats.recordCount).toBe(8);
 });
 
 test('a payment that commits during a fetch never shows without its invoice', async () => {

@@ -21,7 +21,7 @@ export type FetchResult =
 
 interface CollectionProgress {
   collectionName: CollectionName;
-  /** Has a `recordId` only while more pages follow. */
+  /** Has a `recordId` only until an empty page has arrived. */
   position: RecordPosition;
   changesById: Map<string, RecordChange>;
 }
@@ -98,24 +98,33 @@ export class ChangeFetcher {
     for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
   }
 
+  /** An error in the middle of a response can cut a page short, so only an empty page is the end. */
   private async fetchPages(collection: CollectionProgress, library: Library): Promise<void> {
     const { collectionName, changesById } = collection;
-    do {
+    for (;;) {
       const query = { after: collection.position, pageSize: RECORD_PAGE_SIZE };
       const records = await this.sendRequest(() =>
         this.context.backend.fetchRecordPage(this.options.libraryId, collectionName, query),
       );
+      const lastRecord = records[records.length - 1];
+      if (!lastRecord) break;
       for (const record of records) {
         changesById.set(record.id, { collectionName, record } as RecordChange);
       }
-      const lastRecord = records[records.length - 1];
-      const sequenceNumber = lastRecord?.sequenceNumber ?? query.after.sequenceNumber;
-      collection.position =
-        lastRecord && records.length === RECORD_PAGE_SIZE
-          ? { sequenceNumber, recordId: lastRecord.id }
-          : { sequenceNumber: Math.max(sequenceNumber, library.sequenceNumber) };
+      collection.position = {
+        sequenceNumber: lastRecord.sequenceNumber ?? 0,
+        recordId: lastRecord.id,
+      };
       this.reportProgress();
-    } while (collection.position.recordId !== undefined);
+    }
+    const { sequenceNumber } = collection.position;
+    const expectedNumber = library.collectionSequenceNumbers[collectionName];
+    if (sequenceNumber < expectedNumber) {
+      throw new Error(
+        `Pages of ${collectionName} end at sequenceNumber ${sequenceNumber}, expected ${expectedNumber}`,
+      );
+    }
+    collection.position = { sequenceNumber: Math.max(sequenceNumber, library.sequenceNumber) };
   }
 
   private async countRecords(library: Library): Promise<void> {

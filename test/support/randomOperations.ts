@@ -83,7 +83,7 @@ export async function createContendedLibrary(): Promise<LibraryFixture> {
 }
 
 /** Returns `null` when the library has no record for the operation to act on. */
-function buildMutation(library: LibraryFixture, operation: Operation, today: string) {
+export function buildMutation(library: LibraryFixture, operation: Operation, today: string) {
   const { type, recordIndex, otherIndex, amountPaise } = operation;
   const { tables } = library.view;
 

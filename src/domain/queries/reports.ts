@@ -2,8 +2,9 @@ import { hasPeriodOverlap, isDateInPeriod, type LocalDate, type Period } from '.
 import { comparePayments } from '../invoices';
 import type { StudentStatus } from '../memberships';
 import type { Membership, Payment } from '../records';
+import { compareText } from '../text';
 import type { LibraryView } from '../view/LibraryView';
-import { calculateCollections, listPeriodPayments, type CollectionTotals } from './ledger';
+import { calculateCollections, type CollectionTotals } from './ledger';
 import { compareStudentNames, getStudentRoster, type StudentSummary } from './studentRoster';
 
 /** Covers every date that `dateSchema` accepts. */
@@ -61,8 +62,17 @@ export function createPaymentRow(view: LibraryView, payment: Payment): PaymentRo
 
 export interface CollectionReport {
   /** Oldest first. Voided entries are listed, and count in no total. */
-  paymentRows: PaymentRow[];
+  payments: Payment[];
   collections: CollectionTotals;
+}
+
+/** Keyed by an index group, so that a save sorts only the day that it changed. */
+const sortedDayCache = new WeakMap<readonly Payment[], readonly Payment[]>();
+
+function sortDayPayments(payments: readonly Payment[]): readonly Payment[] {
+  const sortedPayments = sortedDayCache.get(payments) ?? payments.slice().sort(comparePayments);
+  sortedDayCache.set(payments, sortedPayments);
+  return sortedPayments;
 }
 
 export function getCollectionReport(
@@ -70,9 +80,9 @@ export function getCollectionReport(
   _today: LocalDate,
   period: Period,
 ): CollectionReport {
-  const payments = listPeriodPayments(view, period).sort(comparePayments);
-  return {
-    paymentRows: payments.map((payment) => createPaymentRow(view, payment)),
-    collections: calculateCollections(view, period),
-  };
+  const payments = Array.from(view.tables.payments.getIndex('paidOn'))
+    .filter(([date]) => isDateInPeriod(date, period))
+    .sort(([firstDate], [secondDate]) => compareText(firstDate, secondDate))
+    .flatMap(([, dayPayments]) => sortDayPayments(dayPayments));
+  return { payments, collections: calculateCollections(view, period) };
 }

@@ -34,6 +34,7 @@ import {
   type ExpenseFields,
   type Mutation,
 } from '../../domain';
+import { useDateRollover } from '../../hooks/useDateRollover';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
@@ -41,7 +42,12 @@ import { useServices } from '../../hooks/useServices';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import type { RejectedEntry } from '../../sync';
 import { MODE_OPTIONS } from '../fees/PaymentFormFields';
-import { describeExpense, expenseFormSchema, getExpenseFormDefaults } from './expenseForm';
+import {
+  describeExpense,
+  expenseFormSchema,
+  getExpenseFormDefaults,
+  type ExpenseFormValues,
+} from './expenseForm';
 import { CATEGORY_ICONS } from './ExpenseRow';
 import { revealExpenseDate } from './useExpensePeriod';
 
@@ -90,10 +96,12 @@ function ExpenseForm({ expense, rejectedEntry }: ExpenseFormProps) {
   const entry = rejectedEntry?.entry;
   const [newId] = useState(() => (entry?.type === 'addExpense' ? entry.input.id : generateId()));
   const [saveError, setSaveError] = useState<string | null>(null);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm<ExpenseFormValues, unknown, ExpenseFields>({
     resolver: zodResolver(expenseFormSchema),
     defaultValues: getExpenseFormDefaults(today, expense, entry),
   });
+  const { control, handleSubmit, formState } = form;
+  useDateRollover(form, 'date', !expense && !entry);
   const leaveScreen = useDiscardGuard(formState.isDirty);
 
   /** Resolves with whether the mutation was accepted. */
@@ -104,11 +112,10 @@ function ExpenseForm({ expense, rejectedEntry }: ExpenseFormProps) {
   }
 
   async function saveExpense(fields: ExpenseFields) {
+    const changes = expense ? pickChangedFields(expense, fields) : fields;
+    if (!entry && Object.keys(changes).length === 0) return leaveScreen();
     const mutation: Mutation = expense
-      ? {
-          type: 'editExpense',
-          input: { expenseId: expense.id, changes: pickChangedFields(expense, fields) },
-        }
+      ? { type: 'editExpense', input: { expenseId: expense.id, changes } }
       : { type: 'addExpense', input: { id: newId, ...fields } };
     if (!(await submitMutation(mutation))) return;
     revealExpenseDate(fields.date);

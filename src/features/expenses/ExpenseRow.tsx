@@ -8,7 +8,13 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import Zap from 'lucide-react-native/icons/zap';
 import { memo } from 'react';
 
-import { ListRow, PendingSyncBadge, Text, type IconComponent } from '../../components';
+import {
+  ListRow,
+  PendingSyncBadge,
+  Text,
+  useIsNarrowWindow,
+  type IconComponent,
+} from '../../components';
 import {
   EXPENSE_CATEGORY_LABELS,
   formatDate,
@@ -33,21 +39,25 @@ export const CATEGORY_ICONS: Record<ExpenseCategory, IconComponent> = {
 
 export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expense }) {
   const today = useToday();
+  const isNarrow = useIsNarrowWindow();
   const { id, date, category, amountPaise, mode, note } = expense;
   const details = [formatDate(date, today), PAYMENT_MODE_LABELS[mode], normalizeSpaces(note)];
+  const amount = (
+    <>
+      <Text variant="rowTitle">{formatRupees(amountPaise)}</Text>
+      {isPendingSync(expense) && <PendingSyncBadge />}
+    </>
+  );
   return (
     <ListRow
       testID="expense-row"
       icon={CATEGORY_ICONS[category]}
       title={EXPENSE_CATEGORY_LABELS[category]}
       subtitle={details.filter(Boolean).join(' · ')}
-      trailing={
-        <>
-          <Text variant="rowTitle">{formatRupees(amountPaise)}</Text>
-          {isPendingSync(expense) && <PendingSyncBadge />}
-        </>
-      }
+      trailing={!isNarrow && amount}
       onPress={() => router.push(`/expense?expenseId=${id}`)}
-    />
+    >
+      {isNarrow && amount}
+    </ListRow>
   );
 });

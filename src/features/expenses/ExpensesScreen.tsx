@@ -7,13 +7,13 @@ import {
   Button,
   Divider,
   EmptyState,
-  Figure,
   Footer,
   Header,
   Panel,
   Screen,
   screenListProps,
   SyncBanner,
+  Text,
 } from '../../components';
 import { formatRupees, getExpenseList, listCategoryBreakdown, type Expense } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
@@ -33,6 +33,7 @@ export function ExpensesScreen() {
   const { period, setPeriod } = useExpensePeriod();
   const { expenses, totals } = useLibraryQuery(getExpenseList, period);
   const periodLabel = formatPeriodLabel(period, useToday());
+  const totalText = formatRupees(totals.totalPaise);
 
   return (
     <Screen
@@ -66,7 +67,10 @@ export function ExpensesScreen() {
             <SyncBanner />
             {expenses.length > 0 && (
               <Panel>
-                <Figure value={formatRupees(totals.totalPaise)} label={`Spent in ${periodLabel}`} />
+                <View accessible role="group" aria-label={`Spent in ${periodLabel}: ${totalText}`}>
+                  <Text variant="heading">{totalText}</Text>
+                  <Text variant="secondary">{`Spent in ${periodLabel}`}</Text>
+                </View>
                 <BreakdownBars items={listCategoryBreakdown(totals)} color="accent" />
               </Panel>
             )}

@@ -16,12 +16,14 @@ export const expenseFormSchema = expenseFieldsSchema.extend({
   amountPaise: positiveAmountTextSchema,
 });
 
+export type ExpenseFormValues = z.input<typeof expenseFormSchema>;
+
 /** What was typed in the corrected `entry` takes precedence over the stored `expense`. */
 export function getExpenseFormDefaults(
   today: LocalDate,
   expense?: Expense,
   entry?: QueueEntry,
-): Partial<z.input<typeof expenseFormSchema>> {
+): Partial<ExpenseFormValues> {
   const fields: Partial<ExpenseFields> = {
     ...expense,
     ...(entry?.type === 'addExpense' && entry.input),

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
-import { Pressable, Text } from '../../components';
+import { Text } from '../../components';
 import { formatMonthName, type TrendMonth } from '../../domain';
 import { createThemedStyles, spacing, textVariants, useColors } from '../../theme';
 import { calculateChartAxis, formatAxisAmount } from './chartAxis';
@@ -23,7 +23,7 @@ interface TrendChartProps {
   onSelect: (index: number) => void;
 }
 
-/** Screen readers skip the drawing, and read each month's values from its touch target. */
+/** The plot is one touch target, because six of 48 dp do not fit beside the axis on a phone. */
 export function TrendChart({ months, selectedIndex, onSelect }: TrendChartProps) {
   const styles = useStyles();
   const colors = useColors();
@@ -37,6 +37,11 @@ export function TrendChart({ months, selectedIndex, onSelect }: TrendChartProps)
   function calculateY(amountPaise: number): number {
     const fraction = (maximumPaise - amountPaise) / (maximumPaise - minimumPaise);
     return PLOT_INSET + fraction * (SVG_HEIGHT - 2 * PLOT_INSET);
+  }
+
+  function selectTouchedMonth({ nativeEvent }: GestureResponderEvent) {
+    const index = Math.floor(nativeEvent.locationX / monthWidth);
+    if (months[index]) onSelect(index);
   }
 
   function renderBars(month: TrendMonth, monthIndex: number) {
@@ -74,11 +79,16 @@ export function TrendChart({ months, selectedIndex, onSelect }: TrendChartProps)
         ))}
       </View>
       <View
+        accessible
+        role="img"
+        aria-label={months.map(describeTrendMonth).join('. ')}
         style={styles.plot}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={selectTouchedMonth}
         onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
       >
         {plotWidth > 0 && (
-          <View aria-hidden style={styles.drawing}>
+          <View style={styles.drawing}>
             <Svg width={plotWidth} height={SVG_HEIGHT}>
               <Rect
                 x={selectedIndex * monthWidth}
@@ -99,25 +109,17 @@ export function TrendChart({ months, selectedIndex, onSelect }: TrendChartProps)
             </Svg>
           </View>
         )}
-        <View role="radiogroup" aria-label="Month" style={styles.months}>
-          {months.map((month, index) => (
-            <Pressable
-              key={month.period.startDate}
-              role="radio"
-              aria-checked={index === selectedIndex}
-              aria-label={describeTrendMonth(month)}
-              onPress={() => onSelect(index)}
-              style={styles.month}
+        <View style={styles.months}>
+          {months.map(({ period }, index) => (
+            <Text
+              key={period.startDate}
+              variant={index === selectedIndex ? 'captionStrong' : 'caption'}
+              align="center"
+              numberOfLines={1}
+              style={[styles.monthName, index === selectedIndex && styles.selectedMonthName]}
             >
-              <Text
-                variant={index === selectedIndex ? 'captionStrong' : 'caption'}
-                align="center"
-                numberOfLines={1}
-                style={[styles.monthName, index === selectedIndex && styles.selectedMonthName]}
-              >
-                {formatMonthName(month.period.startDate).slice(0, 3)}
-              </Text>
-            </Pressable>
+              {formatMonthName(period.startDate).slice(0, 3)}
+            </Text>
           ))}
         </View>
       </View>
@@ -135,9 +137,9 @@ const useStyles = createThemedStyles((colors) => ({
     marginTop: -textVariants.caption.lineHeight / 2,
   },
   plot: { flex: 1 },
-  drawing: { position: 'absolute' },
-  months: { flexDirection: 'row' },
-  month: { flex: 1, paddingTop: SVG_HEIGHT },
-  monthName: { paddingVertical: spacing.xs },
+  // `locationX` is relative to the touched view, so the plot's children take no touches.
+  drawing: { position: 'absolute', pointerEvents: 'none' },
+  months: { flexDirection: 'row', paddingTop: SVG_HEIGHT, pointerEvents: 'none' },
+  monthName: { flex: 1, paddingVertical: spacing.xs },
   selectedMonthName: { backgroundColor: colors.background },
 }));

@@ -1,7 +1,9 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider, Panel, Text } from '../../components';
+import { Divider, EmptyState, IconButton, Panel, Text } from '../../components';
 import { formatMonth, type TrendMonth } from '../../domain';
 import { spacing, useColors } from '../../theme';
 import { TrendChart } from './TrendChart';
@@ -12,18 +14,37 @@ export function TrendPanel({ months }: { months: readonly TrendMonth[] }) {
   const selectedMonth = months[selectedIndex];
   const hasAmounts = months.some((month) => month.incomePaise !== 0 || month.expensePaise !== 0);
 
-  if (!hasAmounts) {
+  if (!hasAmounts || !selectedMonth) {
     return (
-      <Panel label="Last six months">
-        <Text variant="secondary">The chart appears once you collect a fee or add an expense.</Text>
-      </Panel>
+      <EmptyState
+        illustration="chart"
+        title="No trend yet"
+        message="Collect a fee or add an expense, and the last six months appear here as a chart."
+      />
     );
   }
   return (
     <Panel label="Last six months" trailing="Tap a month">
       <TrendChart months={months} selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
       <Divider />
-      {selectedMonth && <MonthValues month={selectedMonth} />}
+      <View style={styles.stepper}>
+        <Text variant="bodyStrong" aria-live="polite" style={styles.monthName}>
+          {formatMonth(selectedMonth.period.startDate)}
+        </Text>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous month in the chart"
+          disabled={selectedIndex === 0}
+          onPress={() => setSelectedIndex(selectedIndex - 1)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label="Next month in the chart"
+          disabled={selectedIndex === months.length - 1}
+          onPress={() => setSelectedIndex(selectedIndex + 1)}
+        />
+      </View>
+      <MonthValues month={selectedMonth} />
     </Panel>
   );
 }
@@ -32,25 +53,28 @@ export function TrendPanel({ months }: { months: readonly TrendMonth[] }) {
 function MonthValues({ month }: { month: TrendMonth }) {
   const colors = useColors();
   return (
-    <View testID="trend-values" style={styles.monthValues}>
-      <Text variant="secondaryStrong">{formatMonth(month.period.startDate)}</Text>
-      <View style={styles.values}>
-        {listTrendValues(month).map(({ label, color, amountText }) => (
-          <View key={label} accessible>
-            <View style={styles.legend}>
-              <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-              <Text variant="secondary">{label}</Text>
-            </View>
-            <Text variant="rowTitle">{amountText}</Text>
+    <View testID="trend-values" style={styles.values}>
+      {listTrendValues(month).map(({ label, color, amountText }) => (
+        <View key={label} accessible>
+          <View style={styles.legend}>
+            <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+            <Text variant="secondary">{label}</Text>
           </View>
-        ))}
-      </View>
+          <Text variant="rowTitle">{amountText}</Text>
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  monthValues: { gap: spacing.xs },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -spacing.sm,
+    marginRight: -spacing.md,
+  },
+  monthName: { flex: 1 },
   values: {
     flexDirection: 'row',
     flexWrap: 'wrap',

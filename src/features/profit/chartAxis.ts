@@ -1,32 +1,32 @@
-const TARGET_INTERVAL_COUNT = 4;
+const MAXIMUM_INTERVAL_COUNT = 5;
 const MINIMUM_STEP_PAISE = 1_00;
 const STEP_MULTIPLIERS = [1, 2, 2.5, 5];
 
 export interface ChartAxis {
   /** At most 0. */
   minimumPaise: number;
-  /** At least 0, and above `minimumPaise`. */
+  /** Above 0. */
   maximumPaise: number;
   /** Ascending round amounts within the range, 0 included. */
   ticksPaise: number[];
 }
 
 function calculateStepPaise(rangePaise: number): number {
-  const rawStepPaise = Math.max(MINIMUM_STEP_PAISE, rangePaise / TARGET_INTERVAL_COUNT);
+  const rawStepPaise = Math.max(MINIMUM_STEP_PAISE, rangePaise / MAXIMUM_INTERVAL_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(rawStepPaise));
   const multiplier = STEP_MULTIPLIERS.find((factor) => factor * magnitude >= rawStepPaise) ?? 10;
   return multiplier * magnitude;
 }
 
 export function calculateChartAxis(amountsPaise: readonly number[]): ChartAxis {
-  const lowestPaise = Math.min(0, ...amountsPaise);
-  const highestPaise = Math.max(0, ...amountsPaise);
-  const stepPaise = calculateStepPaise(highestPaise - lowestPaise);
-  const lowestIndex = Math.floor(lowestPaise / stepPaise);
-  const highestIndex = Math.max(lowestIndex + 1, Math.ceil(highestPaise / stepPaise));
+  const minimumPaise = Math.min(0, ...amountsPaise);
+  const maximumPaise = Math.max(MINIMUM_STEP_PAISE, ...amountsPaise);
+  const stepPaise = calculateStepPaise(maximumPaise - minimumPaise);
+  const lowestIndex = Math.ceil(minimumPaise / stepPaise);
+  const highestIndex = Math.floor(maximumPaise / stepPaise);
   return {
-    minimumPaise: lowestIndex * stepPaise,
-    maximumPaise: highestIndex * stepPaise,
+    minimumPaise,
+    maximumPaise,
     ticksPaise: Array.from(
       { length: highestIndex - lowestIndex + 1 },
       (_, index) => (lowestIndex + index) * stepPaise,

@@ -1,5 +1,6 @@
 import {
   ALL_DATES,
+  createPaymentRow,
   EXPENSE_CATEGORY_LABELS,
   formatFullDate,
   formatInteger,
@@ -23,7 +24,7 @@ import {
   type Library,
   type LibraryView,
   type LocalDate,
-  type PaymentRow,
+  type Payment,
   type Period,
   type StudentSummary,
 } from '../../domain';
@@ -44,6 +45,10 @@ function joinDetails(details: readonly string[]): string {
 
 function formatBreakdown(items: readonly BreakdownItem[]): LabelledValue[] {
   return items.map(({ label, amountPaise }) => ({ label, value: formatRupees(amountPaise) }));
+}
+
+function createEntryCountFigure(entryCount: number): LabelledValue {
+  return { label: entryCount === 1 ? 'Entry' : 'Entries', value: formatInteger(entryCount) };
 }
 
 const STUDENT_COLUMNS: ReportColumn[] = [
@@ -83,7 +88,10 @@ function buildStudentReport(
     today,
     period ?? ALL_DATES,
   );
-  const countFigure = { label: 'Students', value: formatInteger(summaries.length) };
+  const countFigure = {
+    label: summaries.length === 1 ? 'Student' : 'Students',
+    value: formatInteger(summaries.length),
+  };
   const dueFigure = { label: 'Total due', value: formatRupees(totalDuePaise) };
   const scopeText = period
     ? 'Students who joined or had a membership in this period'
@@ -111,18 +119,18 @@ const COLLECTION_COLUMNS: ReportColumn[] = [
   { title: 'Amount', widthWeight: 16, format: 'number' },
 ];
 
-function formatCollectionRow(library: Library, row: PaymentRow): ReportRow {
-  const { payment, studentName, receiptNo } = row;
+function formatCollectionRow(view: LibraryView, payment: Payment): ReportRow {
+  const { studentName, receiptNo } = createPaymentRow(view, payment);
   const isVoided = payment.voidReason !== null;
   const dateText = formatFullDate(payment.paidOn);
   const modeText = `${formatPaymentMode(payment)}${isVoided ? ' (voided)' : ''}`;
-  const staffName = getStaffName(library, payment.recordedBy);
+  const staffName = getStaffName(view.library, payment.recordedBy);
   const amountText = formatPaymentAmount(payment);
   return {
     cells: [dateText, String(receiptNo ?? 'Pending'), studentName, modeText, staffName, amountText],
     appearance: isVoided ? 'voided' : undefined,
     title: studentName,
-    subtitle: joinDetails([dateText, modeText, formatReceiptNumber(row)]),
+    subtitle: joinDetails([dateText, modeText, formatReceiptNumber({ receiptNo })]),
     amountText,
   };
 }
@@ -132,18 +140,14 @@ function buildCollectionReport(
   today: LocalDate,
   { period }: ReportRequest,
 ): Report {
-  const { library } = view;
-  const { paymentRows, collections } = getCollectionReport(view, today, period ?? ALL_DATES);
+  const { payments, collections } = getCollectionReport(view, today, period ?? ALL_DATES);
   const totalText = formatRupees(collections.totalPaise);
   return {
     title: 'Fee collection',
-    figures: [
-      { label: 'Collected', value: totalText },
-      { label: 'Entries', value: formatInteger(paymentRows.length) },
-    ],
+    figures: [{ label: 'Collected', value: totalText }, createEntryCountFigure(payments.length)],
     breakdown: formatBreakdown(listModeBreakdown(collections)),
     columns: COLLECTION_COLUMNS,
-    rowFormatters: paymentRows.map((row) => () => formatCollectionRow(library, row)),
+    rowFormatters: payments.map((payment) => () => formatCollectionRow(view, payment)),
     totalCells: ['Total', '', '', '', '', totalText],
     note: 'Refunds are subtracted. Voided entries are struck through and not counted.',
   };
@@ -183,10 +187,7 @@ function buildExpenseReport(
   const totalText = formatRupees(totals.totalPaise);
   return {
     title: 'Expenses',
-    figures: [
-      { label: 'Spent', value: totalText },
-      { label: 'Entries', value: formatInteger(expenses.length) },
-    ],
+    figures: [{ label: 'Spent', value: totalText }, createEntryCountFigure(expenses.length)],
     breakdown: formatBreakdown(listCategoryBreakdown(totals)),
     columns: EXPENSE_COLUMNS,
     rowFormatters: expenses.map((expense) => () => formatExpenseRow(library, expense)).reverse(),

@@ -26,8 +26,11 @@ const LETTERHEAD_TEXT_WIDTH = 220;
 const NARROW_GLYPH_WIDTH = 0.56;
 const WIDE_GLYPH_WIDTH = 0.78;
 
+/** Digits, lower-case Latin letters other than m and w, and the Devanagari block. */
+const NARROW_GLYPHS = /[a-ln-vx-z\d.,\u0900-\u097f]/g;
+
 function estimateWordWidth(word: string, fontSize: number): number {
-  const wideCount = word.replace(/[a-ln-vx-z\d.,]/g, '').length;
+  const wideCount = word.replace(NARROW_GLYPHS, '').length;
   return (wideCount * WIDE_GLYPH_WIDTH + (word.length - wideCount) * NARROW_GLYPH_WIDTH) * fontSize;
 }
 

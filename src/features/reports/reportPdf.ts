@@ -23,7 +23,7 @@ import {
 } from './pageLayout';
 import type { Report, ReportColumn } from './report';
 
-/** Bounds the memory of the print view: about 320 pages. */
+/** Bounds the memory of the print view: over 300 pages. */
 export const MAX_PDF_ROW_COUNT = 10_000;
 
 const REPORT_STYLES = `

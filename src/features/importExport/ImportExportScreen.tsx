@@ -9,6 +9,7 @@ import {
   DetailRow,
   Header,
   Panel,
+  ProgressBar,
   Screen,
   SyncBanner,
   Text,
@@ -18,8 +19,6 @@ import { useLibrary, useMember } from '../../hooks/useLibrary';
 import { buildLibraryWorkbook, listReadableSheets } from './exporting/workbook';
 import { ImportProgress } from './ImportProgress';
 import { useShareWorkbook } from './useShareWorkbook';
-
-const SLOW_EXPORT_RECORD_COUNT = 15_000;
 
 function ImportPanel({ isMainAction }: { isMainAction: boolean }) {
   return (
@@ -41,18 +40,17 @@ function ImportPanel({ isMainAction }: { isMainAction: boolean }) {
 export function ImportExportScreen() {
   const { view, library, today } = useLibrary();
   const member = useMember();
-  const { shareWorkbook, error } = useShareWorkbook();
+  const { shareWorkbook, progress, error } = useShareWorkbook();
   const isOwner = hasAccess(member, 'owner');
   const sheets = listReadableSheets(member).map(({ name, collectionName }) => ({
     name,
     recordCount: view.tables[collectionName].recordCount,
   }));
-  const totalRecordCount = sheets.reduce((count, sheet) => count + sheet.recordCount, 0);
-  const hasRecords = totalRecordCount > 0;
+  const hasRecords = sheets.some((sheet) => sheet.recordCount > 0);
 
   function handleExport() {
-    return shareWorkbook(`${library.name} ${today}`, () =>
-      buildLibraryWorkbook(view, today, member),
+    return shareWorkbook(`${library.name} ${today}`, (onProgress) =>
+      buildLibraryWorkbook(view, today, member, onProgress),
     );
   }
 
@@ -75,9 +73,7 @@ export function ImportExportScreen() {
                 <DetailRow key={name} label={name} value={formatInteger(recordCount)} />
               ))}
             </View>
-            {totalRecordCount > SLOW_EXPORT_RECORD_COUNT && (
-              <Banner message="With this much history it can take a few minutes. Keep Baithak open." />
-            )}
+            {progress && <ProgressBar label="Writing the workbook" {...progress} />}
             {error && <Banner tone="error" message={error} />}
             <Button variant="accent" icon={Share2} label="Export workbook" onPress={handleExport} />
           </>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from '../../hooks/useServices';
 import { waitForNextFrame } from '../documents/useSharePdf';
+import type { BatchOptions } from './mapInBatches';
 
 const FAILURE_MESSAGE =
   'The file could not be made. Free up some space on the phone and try again.';
@@ -10,18 +11,29 @@ const FAILURE_MESSAGE =
 export function useShareWorkbook() {
   const { sharing, reportError } = useServices();
   const [error, setError] = useState<string | null>(null);
+  const [progress, setProgress] = useState<{ completedCount: number; totalCount: number } | null>(
+    null,
+  );
 
-  async function shareWorkbook(fileName: string, buildWorkbook: () => Promise<Uint8Array>) {
+  async function shareWorkbook(
+    fileName: string,
+    buildWorkbook: (onProgress: BatchOptions['onProgress']) => Promise<Uint8Array>,
+  ) {
     setError(null);
     try {
-      // A long history blocks the thread while it is written, so the spinner is drawn first.
+      // Sorting a long history blocks the thread, so the spinner is drawn first.
       await waitForNextFrame();
-      await sharing.shareFile({ fileName, fileType: 'xlsx', content: await buildWorkbook() });
+      const content = await buildWorkbook((completedCount, totalCount) =>
+        setProgress({ completedCount, totalCount }),
+      );
+      await sharing.shareFile({ fileName, fileType: 'xlsx', content });
     } catch (cause) {
       reportError('share workbook', cause);
       setError(FAILURE_MESSAGE);
+    } finally {
+      setProgress(null);
     }
   }
 
-  return { shareWorkbook, error };
+  return { shareWorkbook, progress, error };
 }

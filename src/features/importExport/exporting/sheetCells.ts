@@ -1,17 +1,14 @@
-import type { Cell, SheetData } from 'write-excel-file/universal-single-thread';
-
 import type { LocalDate } from '../../../domain';
+import type { ColumnType, SheetContent } from './xlsx/sheetXml';
+
+export type { SheetContent };
 
 export interface SheetColumn<Row> {
   heading: string;
+  type: ColumnType;
   /** In characters. */
   width: number;
-  buildCell: (row: Row) => Cell;
-}
-
-export interface SheetContent {
-  data: SheetData;
-  columns: { width: number }[];
+  getValue: (row: Row) => string | number | null | undefined;
 }
 
 type DefineColumn<Value> = <Row>(
@@ -20,48 +17,43 @@ type DefineColumn<Value> = <Row>(
   width?: number,
 ) => SheetColumn<Row>;
 
-/** The `@` format keeps a mobile's digits, and keeps `=…` as text even after the cell is edited. */
-export const defineTextColumn: DefineColumn<string> = (heading, getText, width = 14) => ({
+export const defineTextColumn: DefineColumn<string> = (heading, getValue, width = 14) => ({
   heading,
+  type: 'text',
   width,
-  buildCell(row) {
-    const value = getText(row);
-    return value ? { type: String, value, format: '@' } : null;
-  },
+  getValue,
 });
 
-export const defineNumberColumn: DefineColumn<number> = (heading, getNumber, width = 12) => ({
+export const defineNumberColumn: DefineColumn<number> = (heading, getValue, width = 12) => ({
   heading,
+  type: 'number',
   width,
-  buildCell: (row) => getNumber(row) ?? null,
+  getValue,
+});
+
+export const defineDateColumn: DefineColumn<LocalDate> = (heading, getValue, width = 13) => ({
+  heading,
+  type: 'date',
+  width,
+  getValue,
 });
 
 /** `getPaise` returns paise, and the cell holds rupees. */
 export const defineAmountColumn: DefineColumn<number> = (heading, getPaise, width = 13) => ({
   heading,
+  type: 'amount',
   width,
-  buildCell: (row) => ({ type: Number, value: (getPaise(row) ?? 0) / 100, format: '#,##0.00' }),
-});
-
-/** A date cell has no time zone, and write-excel-file reads a `Date` in UTC. */
-export const defineDateColumn: DefineColumn<LocalDate> = (heading, getDate, width = 13) => ({
-  heading,
-  width,
-  buildCell(row) {
-    const date = getDate(row);
-    return date
-      ? { type: Date, value: new Date(`${date}T00:00:00Z`), format: 'dd mmm yyyy' }
-      : null;
-  },
+  getValue: (row) => (getPaise(row) ?? 0) / 100,
 });
 
 export function buildSheetContent<Row>(
   rows: readonly Row[],
   columns: readonly SheetColumn<Row>[],
 ): SheetContent {
-  const header = columns.map(({ heading }): Cell => ({ value: heading, fontWeight: 'bold' }));
   return {
-    data: [header, ...rows.map((row) => columns.map((column) => column.buildCell(row)))],
-    columns: columns.map(({ width }) => ({ width })),
+    columns,
+    rowCount: rows.length,
+    readRows: (startIndex, endIndex) =>
+      rows.slice(startIndex, endIndex).map((row) => columns.map((column) => column.getValue(row))),
   };
 }

@@ -1,5 +1,3 @@
-import writeXlsxFile from 'write-excel-file/universal-single-thread';
-
 import {
   addDaysToDate,
   calculateEndDate,
@@ -10,6 +8,7 @@ import {
   type LocalDate,
   type Member,
 } from '../../../domain';
+import type { BatchOptions } from '../mapInBatches';
 import { FIELD_LABELS } from '../reading/columns';
 import {
   buildExpensesSheet,
@@ -25,6 +24,7 @@ import {
   type SheetContent,
 } from './sheetCells';
 import { buildStudentsSheet } from './studentsSheet';
+import { writeWorkbook } from './xlsx/writeWorkbook';
 
 interface SheetDefinition {
   name: string;
@@ -44,24 +44,20 @@ export function listReadableSheets(member: Member): SheetDefinition[] {
   return SHEETS.filter((sheet) => canReadCollection(member, sheet.collectionName));
 }
 
-/** The other entry points of write-excel-file compress in a Web Worker, which Hermes lacks. */
-async function writeWorkbook(sheets: (SheetContent & { sheet: string })[]): Promise<Uint8Array> {
-  const file = writeXlsxFile(sheets.map((sheet) => ({ ...sheet, stickyRowsCount: 1 })));
-  return new Uint8Array(await file.toArrayBuffer());
-}
-
-/** Reads `view` in one synchronous step, so that the sheets agree with one another. */
+/** Lists every sheet's records in one synchronous step, so that the sheets agree with one another. */
 export function buildLibraryWorkbook(
   view: LibraryView,
   today: LocalDate,
   member: Member,
+  onProgress?: BatchOptions['onProgress'],
 ): Promise<Uint8Array> {
   const canReadMoney = canReadCollection(member, 'invoices');
   return writeWorkbook(
     listReadableSheets(member).map(({ name, buildSheet }) => ({
-      sheet: name,
+      name,
       ...buildSheet(view, today, canReadMoney),
     })),
+    onProgress,
   );
 }
 
@@ -88,5 +84,5 @@ export function buildSampleWorkbook(today: LocalDate): Promise<Uint8Array> {
     defineAmountColumn(FIELD_LABELS.fee, (row) => row.feePaise),
     defineAmountColumn(FIELD_LABELS.paid, (row) => row.paidPaise),
   ]);
-  return writeWorkbook([{ sheet: 'Students', ...content }]);
+  return writeWorkbook([{ name: 'Students', ...content }]);
 }

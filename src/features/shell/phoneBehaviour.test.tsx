@@ -47,57 +47,59 @@ describe('screen readers', () => {
   });
 });
 
-(Platform.OS === 'android' ? describe : describe.skip)('the back button', () => {
-  let backHandlers = [];
+if (Platform.OS === 'android') {
+  describe('the back button', () => {
+    let backHandlers = [];
 
-  beforeEach(() => {
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
-      backHandlers.push(handler);
-      return { remove: () => (backHandlers = backHandlers.filter((other) => other !== handler)) };
+    beforeEach(() => {
+      jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
+        backHandlers.push(handler);
+        return { remove: () => (backHandlers = backHandlers.filter((other) => other !== handler)) };
+      });
+    });
+
+    /** Android offers the press to the newest handler first. */
+    async function pressBack() {
+      await act(async () => backHandlers.findLast((handler) => handler()));
+    }
+
+    test('closes a sheet and stays on its tab', async () => {
+      await openCollectSheet();
+
+      await pressBack();
+
+      expect(screen.queryByLabelText('Amount')).toBeNull();
+      expect(screen).toHavePathname('/fees');
+    });
+
+    test('closes the question over a sheet and keeps the typed amount', async () => {
+      await openCollectSheet();
+      await fillField('Amount', '300');
+
+      await pressBack();
+      await screen.findByText('Discard changes?');
+      await pressBack();
+
+      expect(screen.getByLabelText('Amount')).toHaveDisplayValue('300');
+    });
+
+    test('asks before it leaves a form with typed text', async () => {
+      await renderApp('/', { library: await seedTestLibrary() });
+      await pressControl('Add Student');
+      await fillField('Name', 'Asha');
+
+      await pressBack();
+
+      expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+    });
+
+    test('leads from another tab to Home', async () => {
+      await renderApp('/', { library: await seedTestLibrary() });
+      await pressControl('Seats', 'tab');
+
+      await pressBack();
+
+      expect(screen).toHavePathname('/');
     });
   });
-
-  /** Android offers the press to the newest handler first. */
-  async function pressBack() {
-    await act(async () => backHandlers.findLast((handler) => handler()));
-  }
-
-  test('closes a sheet and stays on its tab', async () => {
-    await openCollectSheet();
-
-    await pressBack();
-
-    expect(screen.queryByLabelText('Amount')).toBeNull();
-    expect(screen).toHavePathname('/fees');
-  });
-
-  test('closes the question over a sheet and keeps the typed amount', async () => {
-    await openCollectSheet();
-    await fillField('Amount', '300');
-
-    await pressBack();
-    await screen.findByText('Discard changes?');
-    await pressBack();
-
-    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('300');
-  });
-
-  test('asks before it leaves a form with typed text', async () => {
-    await renderApp('/', { library: await seedTestLibrary() });
-    await pressControl('Add Student');
-    await fillField('Name', 'Asha');
-
-    await pressBack();
-
-    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
-  });
-
-  test('leads from another tab to Home', async () => {
-    await renderApp('/', { library: await seedTestLibrary() });
-    await pressControl('Seats', 'tab');
-
-    await pressBack();
-
-    expect(screen).toHavePathname('/');
-  });
-});
+}

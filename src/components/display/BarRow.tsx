@@ -38,16 +38,16 @@ export function BarRow({ label, value, fraction, color, valueWidth = 72, onPress
   const bar = <Bar fraction={fraction} color={color} />;
   const content = (
     <>
-      <View style={styles.line}>
+      <View style={[styles.line, isStacked && styles.wrappingLine]}>
         <Text
           variant="secondary"
           tone="default"
           numberOfLines={2}
-          style={isStacked ? styles.stretched : styles.label}
+          style={isStacked ? styles.wrappingLabel : styles.label}
         >
           {label}
         </Text>
-        {!isStacked && <View style={styles.stretched}>{bar}</View>}
+        {!isStacked && <View style={styles.barColumn}>{bar}</View>}
         <Text
           variant="secondaryStrong"
           align="right"
@@ -75,9 +75,11 @@ export function BarRow({ label, value, fraction, color, valueWidth = 72, onPress
 const useStyles = createThemedStyles((colors) => ({
   row: { justifyContent: 'center', gap: spacing.xs },
   target: { minHeight: MIN_TOUCH_SIZE, marginVertical: -spacing.xs, paddingVertical: spacing.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  wrappingLine: { flexWrap: 'wrap' },
   label: { width: 88 },
-  stretched: { flex: 1 },
+  wrappingLabel: { flexGrow: 1, maxWidth: '100%' },
+  barColumn: { flex: 1 },
   track: { height: 8, backgroundColor: colors.surfaceVariant },
   fill: { height: 8 },
 }));

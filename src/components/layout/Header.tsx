@@ -124,7 +124,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   compactTitle: { fontSize: 22, lineHeight: 30 },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -ICON_BUTTON_INSET },
   subtitle: { marginTop: -2, marginBottom: 6 },

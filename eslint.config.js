@@ -9,13 +9,20 @@ const STATE_DIRECTORIES = ['src/session', 'src/sync', 'src/services', 'src/domai
 
 /** Each directory, and the directories of app/ and src/ that it may import. */
 const ALLOWED_IMPORTS = {
-  'src/features': ['src/components', 'src/hooks', 'src/theme', ...STATE_DIRECTORIES],
+  'src/features': [
+    'src/components',
+    'src/hooks',
+    'src/theme',
+    'src/eventLoop',
+    ...STATE_DIRECTORIES,
+  ],
   'src/components': ['src/hooks', 'src/theme', ...STATE_DIRECTORIES],
   'src/hooks': ['src/components', 'src/theme', ...STATE_DIRECTORIES],
   'src/session': ['src/sync', 'src/services', 'src/domain'],
-  'src/sync': ['src/services', 'src/domain'],
+  'src/sync': ['src/services', 'src/domain', 'src/eventLoop'],
   'src/services': ['src/domain'],
   'src/domain': [],
+  'src/eventLoop': [],
   'src/theme': [],
   'functions/src': ['src/domain'],
 };

@@ -7,6 +7,7 @@ import {
   type LocalDate,
   type Period,
 } from './dates';
+import type { ShiftHours } from './shifts';
 import { formatCount } from './text';
 
 // prettier-ignore
@@ -22,13 +23,19 @@ export function formatMonthName(date: LocalDate): string {
   return MONTH_NAMES[Number(date.slice(5, 7)) - 1] ?? '';
 }
 
+/** Jan */
+export function formatShortMonthName(date: LocalDate): string {
+  return formatMonthName(date).slice(0, 3);
+}
+
 /** January 2027 */
 export function formatMonth(date: LocalDate): string {
   return `${formatMonthName(date)} ${date.slice(0, 4)}`;
 }
 
+/** 13 Jan */
 export function formatDayAndMonth(date: LocalDate): string {
-  return `${Number(date.slice(8))} ${formatMonthName(date).slice(0, 3)}`;
+  return `${Number(date.slice(8))} ${formatShortMonthName(date)}`;
 }
 
 /** 13 Jan 2027 */
@@ -74,6 +81,11 @@ export function isWholeMonth(period: Period): boolean {
 export function formatTime(time: string): string {
   const hour = Number(time.slice(0, 2));
   return `${hour % 12 || 12}:${time.slice(3)} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
+/** 6:00 am – 12:00 pm */
+export function formatShiftHours({ startTime, endTime }: ShiftHours): string {
+  return `${formatTime(startTime)} – ${formatTime(endTime)}`;
 }
 
 /** Today, 4:20 pm */

@@ -46,6 +46,10 @@ export function countPeriodDays(period: Period): number {
   return countDaysBetween(period.startDate, period.endDate) + 1;
 }
 
+export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
+  return first < second ? first : second;
+}
+
 export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
   return first > second ? first : second;
 }

@@ -1,8 +1,21 @@
 import type { InvoiceStatus } from './invoices';
+import type { Member } from './library';
 import type { StudentStatus } from './memberships';
-import type { ExpenseCategory, PaymentMode } from './recordSchemas';
+import {
+  PAYMENT_MODES,
+  type ExpenseCategory,
+  type PaymentMode,
+  type PlanFields,
+} from './recordSchemas';
 
 export const FULL_DAY_LABEL = 'Full day';
+
+export const PLAN_TYPE_LABELS: Record<PlanFields['type'], string> = {
+  full_day: FULL_DAY_LABEL,
+  shift: 'By shift',
+};
+
+export const ROLE_LABELS: Record<Member['role'], string> = { owner: 'Owner', manager: 'Manager' };
 
 export const PAYMENT_MODE_LABELS: Record<PaymentMode, string> = {
   cash: 'Cash',
@@ -11,6 +24,11 @@ export const PAYMENT_MODE_LABELS: Record<PaymentMode, string> = {
   bank: 'Bank',
   other: 'Other',
 };
+
+export const PAYMENT_MODE_OPTIONS = PAYMENT_MODES.map((mode) => ({
+  value: mode,
+  label: PAYMENT_MODE_LABELS[mode],
+}));
 
 /** Follows an amount in a sentence: ₹500 by UPI. */
 export const PAYMENT_MODE_PHRASES: Record<PaymentMode, string> = {

@@ -5,3 +5,7 @@ export function getPlanPricePaise(plan: PlanFields, shiftId: string | null): num
   if (plan.type === 'full_day') return plan.pricePaise;
   return shiftId === null ? null : (plan.shiftPricesPaise[shiftId] ?? null);
 }
+
+export function listPlanPricesPaise(plan: PlanFields): number[] {
+  return plan.type === 'shift' ? Object.values(plan.shiftPricesPaise) : [plan.pricePaise];
+}

@@ -34,3 +34,16 @@ export function formatInteger(value: number): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Joins the parts that are present: S6 · Monthly */
+export function joinDetails(parts: readonly (string | 0 | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function compareTextIgnoringCase(first: string, second: string): number {
+  return compareText(first.toLowerCase(), second.toLowerCase());
+}
+
+export function getFirstName(name: string): string {
+  return name.split(' ')[0] ?? name;
+}

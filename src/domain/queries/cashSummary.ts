@@ -2,7 +2,7 @@ import type { LocalDate } from '../dates';
 import { comparePayments } from '../invoices';
 import { getStaffName } from '../library';
 import { isPendingSync, type Expense } from '../records';
-import { compareText } from '../text';
+import { compareTextIgnoringCase } from '../text';
 import type { LibraryView } from '../view/LibraryView';
 import { sumExpenses, sumPayments, type CollectionTotals } from './ledger';
 import { createPaymentRow, type PaymentRow } from './reports';
@@ -62,9 +62,7 @@ export function getCashSummary(view: LibraryView, _today: LocalDate, date: Local
   const userIds = new Set(records.map(({ recordedBy }) => recordedBy));
   const staff = Array.from(userIds, (userId) => summarizeStaff(view, date, userId))
     .filter(({ paymentRows, cashExpenses }) => paymentRows.length + cashExpenses.length > 0)
-    .sort((first, second) =>
-      compareText(first.staffName.toLowerCase(), second.staffName.toLowerCase()),
-    );
+    .sort((first, second) => compareTextIgnoringCase(first.staffName, second.staffName));
   return {
     staff,
     collectedPaise: staff.reduce((sum, { collections }) => sum + collections.totalPaise, 0),

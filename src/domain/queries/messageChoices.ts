@@ -11,7 +11,7 @@ import {
   type TemplatePlaceholder,
   type TemplateValues,
 } from '../templates';
-import { compareText } from '../text';
+import { compareTextIgnoringCase } from '../text';
 import type { LibraryView } from '../view/LibraryView';
 import { getStudentSummary, type StudentSummary } from './studentRoster';
 
@@ -50,7 +50,7 @@ function sortTemplates(view: LibraryView, purposes: readonly TemplatePurpose[]):
   return [...view.tables.templates.listAll()].sort(
     (first, second) =>
       purposes.indexOf(first.purpose) - purposes.indexOf(second.purpose) ||
-      compareText(first.title.toLowerCase(), second.title.toLowerCase()),
+      compareTextIgnoringCase(first.title, second.title),
   );
 }
 

@@ -1,4 +1,10 @@
-import { hasPeriodOverlap, isDateInPeriod, type LocalDate, type Period } from '../dates';
+import {
+  getEarlierDate,
+  hasPeriodOverlap,
+  isDateInPeriod,
+  type LocalDate,
+  type Period,
+} from '../dates';
 import { comparePayments } from '../invoices';
 import type { StudentStatus } from '../memberships';
 import type { Membership, Payment } from '../records';
@@ -19,7 +25,7 @@ export interface StudentReport {
 
 function isMembershipInPeriod(membership: Membership, period: Period): boolean {
   const { startDate, endDate, releasedOn } = membership;
-  const lastDate = releasedOn !== null && releasedOn < endDate ? releasedOn : endDate;
+  const lastDate = getEarlierDate(releasedOn ?? endDate, endDate);
   return hasPeriodOverlap({ startDate, endDate: lastDate }, period);
 }
 

@@ -2,6 +2,7 @@ import {
   EXPENSE_CATEGORY_LABELS,
   formatCount,
   formatRupees,
+  joinDetails,
   PAYMENT_MODE_PHRASES,
   type ActivityDetails,
   type ActivityEntry,
@@ -110,5 +111,5 @@ export function describeActivity(
       `${formatRupees(discountPaise)} ${entry.type === 'markStudentLeft' ? 'waived' : 'discount'}`,
     describePaid(entry.details),
   ];
-  return { title: describeTitle(entry, view), details: details.filter(Boolean).join(' · ') };
+  return { title: describeTitle(entry, view), details: joinDetails(details) };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { waitForNextFrame } from '../../eventLoop/yielding';
 import { useServices } from '../../hooks/useServices';
 
 export interface PdfDocument {
@@ -9,10 +10,6 @@ export interface PdfDocument {
 }
 
 const FAILURE_MESSAGE = 'The PDF could not be made. Free up some space on the phone and try again.';
-
-export function waitForNextFrame(): Promise<unknown> {
-  return new Promise((resolve) => requestAnimationFrame(resolve));
-}
 
 /** `isPreparing` lasts until the share sheet opens; `error` is in the user's words. */
 export function useSharePdf() {

@@ -15,12 +15,12 @@ import {
   formatAmountText,
   formatDate,
   formatRupees,
+  PAYMENT_MODE_OPTIONS,
   type BillingDraft,
   type LocalDate,
 } from '../../domain';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
-import { MODE_OPTIONS } from '../fees/PaymentFormFields';
 import { BillingAmountField } from './BillingAmountField';
 import type { EnrolmentValues } from './formSchemas';
 
@@ -112,7 +112,7 @@ export function PaymentSection({ billing, paidOn }: PaymentSectionProps) {
         control={control}
         name="billing.mode"
         label="Payment mode"
-        options={MODE_OPTIONS}
+        options={PAYMENT_MODE_OPTIONS}
       />
     </>
   );

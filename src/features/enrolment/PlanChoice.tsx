@@ -9,15 +9,15 @@ import {
   comparePlans,
   formatDuration,
   formatRupees,
-  FULL_DAY_LABEL,
   getPlanPricePaise,
+  joinDetails,
+  PLAN_TYPE_LABELS,
   type MembershipDraft,
   type Plan,
 } from '../../domain';
 import { useAccess } from '../../hooks/useLibrary';
 import { spacing } from '../../theme';
 import { PlanSheet } from '../plans/PlanSheet';
-import { joinDetails } from '../students/studentStatusText';
 
 interface PlanChoiceProps {
   draft: MembershipDraft;
@@ -109,7 +109,7 @@ export function PlanChoice({ draft, onChange }: PlanChoiceProps) {
           value: plan.id,
           label: plan.name,
           description: joinDetails([
-            plan.type === 'shift' ? 'By shift' : FULL_DAY_LABEL,
+            PLAN_TYPE_LABELS[plan.type],
             formatDuration(plan),
             getPriceText(plan),
           ]),

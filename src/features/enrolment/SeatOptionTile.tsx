@@ -2,7 +2,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Pressable, Text } from '../../components';
-import { formatDate, type LibraryView, type LocalDate, type SeatOption } from '../../domain';
+import {
+  formatDate,
+  getFirstName,
+  type LibraryView,
+  type LocalDate,
+  type SeatOption,
+} from '../../domain';
 import { createThemedStyles, spacing } from '../../theme';
 import { getHolderName } from './seatText';
 
@@ -20,10 +26,6 @@ export const SEAT_TILE_GAP = spacing.sm;
 
 const LONG_LABEL_LENGTH = 5;
 const FREE_CAPTION = 'Free';
-
-function getFirstName(name: string): string {
-  return name.split(' ')[0] ?? name;
-}
 
 function getCaption({ option, view, today, startDate }: SeatOptionTileProps): string {
   const { conflict, recentHolder, laterBooking } = option;

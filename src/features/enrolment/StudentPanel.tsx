@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { Badge, Banner, ListRow, Panel, StudentAvatar, Text } from '../../components';
-import { formatRupees, type StudentSummary } from '../../domain';
+import { formatRupees, joinDetails, type StudentSummary } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
-import { describeEndDate, joinDetails, STATUS_TEXT_TONES } from '../students/studentStatusText';
+import { describeEndDate, STATUS_TEXT_TONES } from '../students/studentStatusText';
 
 /** Names the student whom a form is about. */
 export function StudentPanel({ summary }: { summary: StudentSummary }) {

@@ -7,7 +7,7 @@ export interface FormParameters extends SeatPreset {
 
 export function buildFormHref(
   pathname: string,
-  { seatId, shiftId, correct }: FormParameters,
+  { seatId, shiftId, correct }: Partial<Record<keyof FormParameters, string | null>>,
 ): string {
   const query = Object.entries({ seatId, shiftId, correct })
     .flatMap(([name, value]) => (value ? [`${name}=${encodeURIComponent(value)}`] : []))

@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import {
   calculateBillingDraft,
   DEFAULT_BILLING_ENTRIES,
+  getEarlierDate,
   getMembershipDraft,
   restoreBillingEntries,
   restoreMembershipChoices,
@@ -106,8 +107,7 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
 
   const correctedPayment = getCorrectedEnrolment(correctedEntry)?.payment ?? null;
   // Only a phone whose clock was ahead has a date after today.
-  const paidOn =
-    correctedPayment && correctedPayment.paidOn < today ? correctedPayment.paidOn : today;
+  const paidOn = getEarlierDate(correctedPayment?.paidOn ?? today, today);
 
   function buildPayment(): Enrolment['payment'] {
     // A member who has lost `fees` gets a refusal, and the entry keeps its money.

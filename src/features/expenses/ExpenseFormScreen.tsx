@@ -29,6 +29,7 @@ import {
   formatDate,
   formatInstant,
   getStaffName,
+  PAYMENT_MODE_OPTIONS,
   pickChangedFields,
   type Expense,
   type ExpenseFields,
@@ -41,7 +42,6 @@ import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import type { RejectedEntry } from '../../sync';
-import { MODE_OPTIONS } from '../fees/PaymentFormFields';
 import {
   describeExpense,
   expenseFormSchema,
@@ -182,7 +182,12 @@ function ExpenseForm({ expense, rejectedEntry }: ExpenseFormProps) {
         options={CATEGORY_OPTIONS}
       />
       <SectionLabel>Paid by</SectionLabel>
-      <FormChipGroup control={control} name="mode" label="Payment mode" options={MODE_OPTIONS} />
+      <FormChipGroup
+        control={control}
+        name="mode"
+        label="Payment mode"
+        options={PAYMENT_MODE_OPTIONS}
+      />
       <FormDateField control={control} name="date" label="Date" maximumDate={today} />
       <FormTextField
         control={control}

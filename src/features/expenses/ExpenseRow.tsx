@@ -20,6 +20,7 @@ import {
   formatDate,
   formatRupees,
   isPendingSync,
+  joinDetails,
   normalizeSpaces,
   PAYMENT_MODE_LABELS,
   type Expense,
@@ -53,7 +54,7 @@ export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expen
       testID="expense-row"
       icon={CATEGORY_ICONS[category]}
       title={EXPENSE_CATEGORY_LABELS[category]}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={!isNarrow && amount}
       onPress={() => router.push(`/expense?expenseId=${id}`)}
     >

@@ -11,6 +11,7 @@ import {
   formatPaymentPhrase,
   formatReceiptNumber,
   formatRupees,
+  getEarlierDate,
   LIMITS,
   parseAmountPaise,
   type CollectTarget,
@@ -76,7 +77,7 @@ export function CollectForm({ target, correction, onRejected }: CollectFormProps
       amountPaise: formatAmountText(initialPayment.amountPaise),
       mode: initialPayment.mode,
       // Only a phone whose clock was ahead has a date after today.
-      paidOn: initialPayment.paidOn < today ? initialPayment.paidOn : today,
+      paidOn: getEarlierDate(initialPayment.paidOn, today),
       note: initialPayment.note,
     },
   });

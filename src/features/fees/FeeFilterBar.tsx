@@ -1,12 +1,14 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { FilterChip, type Option } from '../../components';
-import { INVOICE_STATUS_LABELS, type FeeFilter } from '../../domain';
+import { INVOICE_STATUS_LABELS, PAYMENT_MODE_OPTIONS, type FeeFilter } from '../../domain';
 import { spacing } from '../../theme';
 import { PeriodFilterChip } from '../periods/PeriodFilterChip';
-import { MODE_OPTIONS } from './PaymentFormFields';
 
-const MODE_FILTER_OPTIONS = [{ value: 'all', label: 'All modes' } as const, ...MODE_OPTIONS];
+const MODE_FILTER_OPTIONS = [
+  { value: 'all', label: 'All modes' } as const,
+  ...PAYMENT_MODE_OPTIONS,
+];
 
 const STATUS_FILTER_OPTIONS: Option<NonNullable<FeeFilter['status']> | 'all'>[] = [
   { value: 'all', label: 'Any status' },

@@ -8,14 +8,9 @@ import {
   FormDateField,
   FormTextField,
 } from '../../components';
-import { PAYMENT_MODE_LABELS, PAYMENT_MODES, type PaymentFields } from '../../domain';
+import { PAYMENT_MODE_OPTIONS, type PaymentFields } from '../../domain';
 import { useToday } from '../../hooks/useToday';
 import type { PaymentFormValues } from './feeFormSchemas';
-
-export const MODE_OPTIONS = PAYMENT_MODES.map((mode) => ({
-  value: mode,
-  label: PAYMENT_MODE_LABELS[mode],
-}));
 
 interface PaymentFormFieldsProps {
   control: Control<PaymentFormValues, unknown, PaymentFields>;
@@ -43,7 +38,12 @@ export function PaymentFormFields({
         hint={amountHint}
         returnKeyType="done"
       />
-      <FormChipGroup control={control} name="mode" label="Payment mode" options={MODE_OPTIONS} />
+      <FormChipGroup
+        control={control}
+        name="mode"
+        label="Payment mode"
+        options={PAYMENT_MODE_OPTIONS}
+      />
       {children}
       <Columns>
         <FormDateField control={control} name="paidOn" label={dateLabel} maximumDate={today} />

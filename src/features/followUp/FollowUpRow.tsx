@@ -12,11 +12,11 @@ import {
   StudentAvatar,
   Text,
 } from '../../components';
-import { FOLLOW_UP_PURPOSES, type FollowUp, type LocalDate } from '../../domain';
+import { FOLLOW_UP_PURPOSES, joinDetails, type FollowUp, type LocalDate } from '../../domain';
 import { spacing } from '../../theme';
 import { ContactButtons } from '../messages/ContactButtons';
 import { DueBadge } from '../students/DueBadge';
-import { describeTimeLeft, joinDetails, STATUS_TEXT_TONES } from '../students/studentStatusText';
+import { describeTimeLeft, STATUS_TEXT_TONES } from '../students/studentStatusText';
 import { CollectButton, RenewButton } from './followUpButtons';
 
 interface FollowUpRowProps extends FollowUp {

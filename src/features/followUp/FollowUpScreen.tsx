@@ -18,6 +18,7 @@ import {
   formatCount,
   isRemindedOn,
   isReminderPending,
+  joinDetails,
   listFollowUps,
   type FollowUp,
 } from '../../domain';
@@ -27,7 +28,6 @@ import { describeReminder } from '../messages/describeReminder';
 import { FOLLOW_UP_REASON_LABELS } from './followUpLabels';
 import { FollowUpRow } from './FollowUpRow';
 import { ReminderRun } from './ReminderRun';
-import { joinDetails } from '../students/studentStatusText';
 
 export function FollowUpScreen() {
   const { library, today } = useLibrary();

@@ -12,11 +12,10 @@ import {
   StudentAvatar,
   Text,
 } from '../../components';
-import { FOLLOW_UP_PURPOSES, getMessageChoices, type FollowUp } from '../../domain';
+import { FOLLOW_UP_PURPOSES, getMessageChoices, joinDetails, type FollowUp } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
 import { MobileChoice, type MobileField } from '../messages/MobileChoice';
 import { useOpenWhatsApp } from '../messages/useContactActions';
-import { joinDetails } from '../students/studentStatusText';
 import { FOLLOW_UP_REASON_LABELS } from './followUpLabels';
 
 interface ReminderStepProps {

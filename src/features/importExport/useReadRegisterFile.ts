@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import { waitForNextFrame } from '../../eventLoop/yielding';
 import { useServices } from '../../hooks/useServices';
 import type { PickedFile } from '../../services/interfaces';
-import { waitForNextFrame } from '../documents/useSharePdf';
 import { readRegisterFile } from './reading/readRegisterFile';
 import type { RegisterSource } from './registerSource';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import type { BatchOptions } from '../../eventLoop/mapInBatches';
+import { waitForNextFrame } from '../../eventLoop/yielding';
 import { useServices } from '../../hooks/useServices';
-import { waitForNextFrame } from '../documents/useSharePdf';
-import type { BatchOptions } from './mapInBatches';
 
 const FAILURE_MESSAGE =
   'The file could not be made. Free up some space on the phone and try again.';

@@ -20,7 +20,7 @@ import {
   Screen,
   Skeleton,
 } from '../../components';
-import { compareText, type Member } from '../../domain';
+import { compareTextIgnoringCase, ROLE_LABELS, type Member } from '../../domain';
 import { useAccount, useAccountState, usePreferences, useUser } from '../../hooks/useSession';
 import { UnsyncedLibraryRows } from './UnsyncedLibraryRows';
 import { useLibraryRefresh } from './useLibraryRefresh';
@@ -40,7 +40,7 @@ function LibraryRow({ member }: { member: Member }) {
       leading={<Avatar id={member.libraryId} name={member.libraryName} />}
       title={member.libraryName}
       titleVariant="rowTitle"
-      subtitle={member.role === 'owner' ? 'Owner' : 'Manager'}
+      subtitle={ROLE_LABELS[member.role]}
       trailing={
         isOpen ? (
           <Badge tone="success" label="Open" />
@@ -90,9 +90,7 @@ export function LibraryPickerScreen() {
   const { refreshLibraries, isUnreachable } = useLibraryRefresh();
   const activeMembers = (members ?? [])
     .filter((member) => member.status === 'active')
-    .sort((first, second) =>
-      compareText(first.libraryName.toLowerCase(), second.libraryName.toLowerCase()),
-    );
+    .sort((first, second) => compareTextIgnoringCase(first.libraryName, second.libraryName));
   const hasLibraries = activeMembers.length > 0;
 
   return (

@@ -31,6 +31,7 @@ import {
   getMonthPeriod,
   hasAccess,
   listActivePlans,
+  ROLE_LABELS,
   type AccessRequirement,
 } from '../../domain';
 import { useLibrary, useMember } from '../../hooks/useLibrary';
@@ -142,7 +143,7 @@ export function MoreScreen() {
   const syncText = describeSyncStatus(syncStatus);
   const syncValue =
     syncStatus.rejectedCount > 0 ? <Badge tone="error" label={syncText} /> : syncText;
-  const roleText = member.role === 'owner' ? 'Owner' : 'Manager';
+  const roleText = ROLE_LABELS[member.role];
 
   return (
     <Screen

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, Columns, IconButton, Text } from '../../components';
-import { formatMonth, formatMonthName, getMonthPeriod, type Period } from '../../domain';
+import { formatMonth, formatShortMonthName, getMonthPeriod, type Period } from '../../domain';
 import { useToday } from '../../hooks/useToday';
 
 const PAGE_MONTH_COUNT = 12;
@@ -36,7 +36,7 @@ export function MonthGrid({ period, onChange }: MonthGridProps) {
       <Chip
         key={monthOffset}
         role="radio"
-        label={formatMonthName(month.startDate).slice(0, 3)}
+        label={formatShortMonthName(month.startDate)}
         aria-label={formatMonth(month.startDate)}
         isSelected={period?.startDate === month.startDate && period.endDate === month.endDate}
         onPress={() => onChange(month)}

@@ -8,7 +8,7 @@ import {
   SectionLabel,
   SheetContent,
 } from '../../components';
-import { getLaterDate, getMonthPeriod, type Period } from '../../domain';
+import { getEarlierDate, getLaterDate, getMonthPeriod, type Period } from '../../domain';
 import { useToday } from '../../hooks/useToday';
 import { MonthGrid } from './MonthGrid';
 import { formatPeriodLabel } from './periodLabel';
@@ -54,7 +54,7 @@ function PeriodForm({ period, onChange, onClear, onClose }: Omit<PeriodSheetProp
   }
 
   function changeEndDate(endDate: string) {
-    setRange({ startDate: range.startDate < endDate ? range.startDate : endDate, endDate });
+    setRange({ startDate: getEarlierDate(range.startDate, endDate), endDate });
   }
 
   return (

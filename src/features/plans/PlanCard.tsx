@@ -14,14 +14,14 @@ import {
   formatCount,
   formatDuration,
   formatRupees,
-  FULL_DAY_LABEL,
   getPlanPricePaise,
   isPendingSync,
+  joinDetails,
+  PLAN_TYPE_LABELS,
   type Plan,
   type Shift,
 } from '../../domain';
 import { spacing } from '../../theme';
-import { joinDetails } from '../students/studentStatusText';
 
 /** A price longer than ₹99,999 would leave the name no room, so it gets a row of its own. */
 const MAX_TITLE_PRICE_LENGTH = 7;
@@ -51,7 +51,7 @@ export function PlanCard({ plan, activeShifts, studentCount, onEdit, onOpenMenu 
           title={plan.name}
           titleVariant="rowTitle"
           subtitle={joinDetails([
-            isShiftPlan ? 'By shift' : FULL_DAY_LABEL,
+            PLAN_TYPE_LABELS[plan.type],
             formatDuration(plan),
             studentCount > 0 && formatCount(studentCount, 'student'),
           ])}

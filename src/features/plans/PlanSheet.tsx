@@ -16,6 +16,7 @@ import {
   listActivePlans,
   listActiveShifts,
   pickChangedFields,
+  PLAN_TYPE_LABELS,
   type LibraryView,
   type Plan,
   type PlanFields,
@@ -52,8 +53,8 @@ export function PlanSheet({ isOpen, ...formProps }: PlanSheetProps) {
 }
 
 const TYPE_OPTIONS = [
-  { value: 'full_day', label: 'Full day' },
-  { value: 'shift', label: 'By shift' },
+  { value: 'full_day', label: PLAN_TYPE_LABELS.full_day },
+  { value: 'shift', label: PLAN_TYPE_LABELS.shift },
 ] as const;
 
 const UNIT_OPTIONS = [

@@ -19,6 +19,7 @@ import {
 } from '../../components';
 import {
   formatDuration,
+  formatShiftHours,
   getPlanCatalogue,
   isPendingSync,
   type Plan,
@@ -28,7 +29,6 @@ import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { CatalogueMenu, type CatalogueItem } from './CatalogueMenu';
 import { PlanCard } from './PlanCard';
 import { PlanSheet } from './PlanSheet';
-import { formatShiftHours } from './shiftHours';
 import { ShiftList } from './ShiftList';
 import { ShiftPresetButtons } from './ShiftPresetButtons';
 import { ShiftSheet } from './ShiftSheet';

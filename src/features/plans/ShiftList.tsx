@@ -2,10 +2,14 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, ListRow, Panel, PendingSyncBadge, RowGroup } from '../../components';
-import { formatCount, isPendingSync, type Shift } from '../../domain';
+import {
+  formatCount,
+  formatShiftHours,
+  isPendingSync,
+  joinDetails,
+  type Shift,
+} from '../../domain';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { joinDetails } from '../students/studentStatusText';
-import { formatShiftHours } from './shiftHours';
 import { ShiftTimeline, TimelineAxis } from './ShiftTimeline';
 
 interface ShiftListProps {

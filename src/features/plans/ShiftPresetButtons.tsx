@@ -2,11 +2,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { Button, ChipRow, FieldMessage } from '../../components';
-import { hasShiftOverlap, LIMITS, listActiveShifts, type ShiftFields } from '../../domain';
+import {
+  formatShiftHours,
+  hasShiftOverlap,
+  LIMITS,
+  listActiveShifts,
+  type ShiftFields,
+} from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
-import { formatShiftHours, listUnusedPresets } from './shiftHours';
+import { listUnusedPresets } from './shiftHours';
 
 /** Adds a usual shift in one tap. Only presets whose hours are still uncovered are offered. */
 export function ShiftPresetButtons({ onAddOther }: { onAddOther?: () => void }) {

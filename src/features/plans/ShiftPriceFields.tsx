@@ -2,10 +2,9 @@ import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { FormAmountField, SectionLabel, Text } from '../../components';
-import { compareShifts, type PlanFields } from '../../domain';
+import { compareShifts, formatShiftHours, type PlanFields } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import type { PlanFormValues } from './planFormSchema';
-import { formatShiftHours } from './shiftHours';
 import { ShiftPresetButtons } from './ShiftPresetButtons';
 import { ShiftSheet } from './ShiftSheet';
 

@@ -1,4 +1,4 @@
-import { formatTime, type ShiftFields, type ShiftHours } from '../../domain';
+import type { ShiftFields, ShiftHours } from '../../domain';
 import { isNameTaken, type NamedRecord } from './uniqueNameSchema';
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -13,11 +13,6 @@ const SHIFT_PRESETS: readonly ShiftFields[] = [
 
 export function listUnusedPresets(shifts: readonly NamedRecord[]): ShiftFields[] {
   return SHIFT_PRESETS.filter((preset) => !isNameTaken(preset.name, shifts));
-}
-
-/** 6:00 am – 12:00 pm */
-export function formatShiftHours({ startTime, endTime }: ShiftHours): string {
-  return `${formatTime(startTime)} – ${formatTime(endTime)}`;
 }
 
 function getDayFraction(time: string): number {

@@ -3,7 +3,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
 import { Text } from '../../components';
-import { formatMonthName, type TrendMonth } from '../../domain';
+import { formatShortMonthName, type TrendMonth } from '../../domain';
 import { createThemedStyles, spacing, textVariants, useColors } from '../../theme';
 import { calculateChartAxis, formatAxisAmount } from './chartAxis';
 import { describeTrendMonth, listTrendValues } from './trendSeries';
@@ -118,7 +118,7 @@ export function TrendChart({ months, selectedIndex, onSelect }: TrendChartProps)
               numberOfLines={1}
               style={[styles.monthName, index === selectedIndex && styles.selectedMonthName]}
             >
-              {formatMonthName(period.startDate).slice(0, 3)}
+              {formatShortMonthName(period.startDate)}
             </Text>
           ))}
         </View>

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 
 import { Chip, OptionSheet } from '../../components';
-import { compareText, hasAccess } from '../../domain';
+import { compareTextIgnoringCase, hasAccess } from '../../domain';
 import { useMember } from '../../hooks/useLibrary';
 import { useAccount, useAccountState } from '../../hooks/useSession';
 import { setLandingHref } from '../shell/landingRoute';
@@ -16,7 +16,7 @@ export function LibraryChip({ href }: { href: string }) {
   const options = (members ?? [])
     .filter((member) => hasAccess(member, 'reports'))
     .map((member) => ({ value: member.libraryId, label: member.libraryName }))
-    .sort((first, second) => compareText(first.label.toLowerCase(), second.label.toLowerCase()));
+    .sort((first, second) => compareTextIgnoringCase(first.label, second.label));
   if (options.length < 2) return null;
 
   function switchLibrary(selectedId: string) {

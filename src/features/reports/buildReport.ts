@@ -13,6 +13,7 @@ import {
   getExpenseList,
   getStaffName,
   getStudentReport,
+  joinDetails,
   listCategoryBreakdown,
   listModeBreakdown,
   normalizeSpaces,
@@ -37,10 +38,6 @@ export interface ReportRequest {
   period: Period | null;
   /** Without it, the student list has no amounts. */
   canReadDues: boolean;
-}
-
-function joinDetails(details: readonly string[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 function formatBreakdown(items: readonly BreakdownItem[]): LabelledValue[] {

@@ -7,11 +7,11 @@ import {
   type LocalDate,
   type Period,
 } from '../../domain';
+import { mapInBatches, type BatchOptions } from '../../eventLoop/mapInBatches';
 import { palettes } from '../../theme/colors';
 import { buildDocumentHtml, buildTableHtml, buildValueListHtml } from '../documents/documentHtml';
 import { buildHtml } from '../documents/html';
 import type { PdfDocument } from '../documents/useSharePdf';
-import { mapInBatches, type BatchOptions } from '../importExport/mapInBatches';
 import {
   CELL_PADDING,
   estimateSummaryHeight,

@@ -16,13 +16,14 @@ import {
 import {
   ASSIGNMENT_ACTIONS,
   getMoveTarget,
+  joinDetails,
   listAssignableStudents,
   type SeatPosition,
   type StudentSummary,
 } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { spacing } from '../../theme';
-import { describeEndDate, joinDetails } from '../students/studentStatusText';
+import { describeEndDate } from '../students/studentStatusText';
 import { openMembershipForm } from './seatNavigation';
 import { describePosition } from './seatText';
 import { useMoveStudent } from './useMoveStudent';

@@ -3,10 +3,10 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Divider, screenListProps } from '../../components';
-import { getShiftName, isPendingSync, type SeatRow } from '../../domain';
+import { getShiftName, isPendingSync, joinDetails, type SeatRow } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
-import { describeEndDate, joinDetails } from '../students/studentStatusText';
+import { describeEndDate } from '../students/studentStatusText';
 import { SeatListRow } from './SeatListRow';
 import {
   describeAvailability,

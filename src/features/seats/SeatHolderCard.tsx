@@ -10,11 +10,16 @@ import {
   StudentAvatar,
   Text,
 } from '../../components';
-import { formatPeriod, getShiftName, type Membership, type SeatHolder } from '../../domain';
+import {
+  formatPeriod,
+  formatShiftHours,
+  getShiftName,
+  type Membership,
+  type SeatHolder,
+} from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
 import { spacing } from '../../theme';
 import { ContactButtons } from '../messages/ContactButtons';
-import { formatShiftHours } from '../plans/shiftHours';
 import { DueBadge } from '../students/DueBadge';
 import { describeTimeLeft, STATUS_TEXT_TONES } from '../students/studentStatusText';
 

@@ -1,13 +1,10 @@
 import { router } from 'expo-router';
 
 import type { SeatPosition } from '../../domain';
-
-function formatPositionQuery({ seatId, shiftId }: SeatPosition): string {
-  return shiftId === null ? `?seatId=${seatId}` : `?seatId=${seatId}&shiftId=${shiftId}`;
-}
+import { buildFormHref } from '../enrolment/formRoutes';
 
 export function openAdmissionForm(position: SeatPosition): void {
-  router.push(`/student/new${formatPositionQuery(position)}`);
+  router.push(buildFormHref('/student/new', position));
 }
 
 export function openMembershipForm(
@@ -15,5 +12,5 @@ export function openMembershipForm(
   studentId: string,
   position: SeatPosition,
 ): void {
-  router.push(`/student/${studentId}/${action}${formatPositionQuery(position)}`);
+  router.push(buildFormHref(`/student/${studentId}/${action}`, position));
 }

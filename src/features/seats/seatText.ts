@@ -2,6 +2,7 @@ import {
   formatCount,
   formatDate,
   formatDayAndMonth,
+  getFirstName,
   getShiftName,
   type LibraryView,
   type LocalDate,
@@ -30,7 +31,7 @@ export function getTileCaptions(row: SeatRow): [string, string] {
   const holder = expiringHolder ?? holders[0];
   if (!holder)
     return nextBooking ? ['Booked', formatDayAndMonth(nextBooking.startDate)] : ['Free', ''];
-  const [firstName = ''] = holder.studentSummary.student.name.split(' ');
+  const firstName = getFirstName(holder.studentSummary.student.name);
   if (expiringHolder) return [firstName, 'Expiring'];
   if (occupancy === 'partial') return [firstName, `${countFreeShifts(row)} free`];
   return [firstName, holders.length > 1 ? `+${holders.length - 1} more` : ''];

@@ -6,17 +6,13 @@ import {
   countPeriodDays,
   formatDate,
   formatPeriod,
+  joinDetails,
   STUDENT_STATUS_LABELS,
   type LocalDate,
   type StudentDetail,
 } from '../../domain';
 import { spacing } from '../../theme';
-import {
-  describeTimeLeft,
-  joinDetails,
-  STATUS_BADGE_TONES,
-  STATUS_TEXT_TONES,
-} from './studentStatusText';
+import { describeTimeLeft, STATUS_BADGE_TONES, STATUS_TEXT_TONES } from './studentStatusText';
 
 const BAR_COLORS = {
   active: 'primary',

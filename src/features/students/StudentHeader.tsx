@@ -6,10 +6,9 @@ import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Columns, Header, IconButton, StudentAvatar, Text } from '../../components';
-import { formatFullDate, formatMobile, type Student } from '../../domain';
+import { formatFullDate, formatMobile, joinDetails, type Student } from '../../domain';
 import { openContactSheet } from '../../hooks/studentSheets';
 import { spacing, type TextVariant } from '../../theme';
-import { joinDetails } from './studentStatusText';
 
 function getNameVariant(name: string): TextVariant {
   if (name.length > 40) return 'rowTitle';

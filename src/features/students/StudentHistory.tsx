@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import { Button, ListRow, PendingSyncBadge, RowGroup, SectionLabel, Text } from '../../components';
 import {
   calculateInvoiceTotal,
+  formatPaymentPhrase,
   formatPeriod,
+  formatReceiptNumber,
   formatRupees,
   getInvoiceStatus,
   isPendingSync,
-  formatPaymentPhrase,
-  formatReceiptNumber,
+  joinDetails,
   type Invoice,
   type LocalDate,
   type PaymentMode,
@@ -17,7 +18,6 @@ import {
 } from '../../domain';
 import { openReceipt } from '../fees/invoiceNavigation';
 import { InvoiceStatusBadge } from '../fees/InvoiceStatusBadge';
-import { joinDetails } from './studentStatusText';
 
 const INITIAL_ROW_COUNT = 6;
 

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 
 import { ListRow, PendingSyncBadge, StudentAvatar, Text } from '../../components';
-import type { LocalDate, StudentSummary } from '../../domain';
+import { joinDetails, type LocalDate, type StudentSummary } from '../../domain';
 import { ContactButtons } from '../messages/ContactButtons';
 import { DueBadge } from './DueBadge';
-import { describeEndDate, joinDetails, STATUS_TEXT_TONES } from './studentStatusText';
+import { describeEndDate, STATUS_TEXT_TONES } from './studentStatusText';
 
 interface StudentRowProps {
   summary: StudentSummary;

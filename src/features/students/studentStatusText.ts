@@ -43,8 +43,3 @@ export function describeTimeLeft(summary: StudentSummary, today: LocalDate): str
   const dayText = formatCount(Math.abs(dayCount), 'day');
   return dayCount > 0 ? `Ends in ${dayText}` : `Ended ${dayText} ago`;
 }
-
-/** Joins the parts that are present: S6 · Monthly */
-export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

@@ -4,10 +4,14 @@ import {
   formatDate,
   formatDuration,
   formatMobile,
+  formatPaymentPhrase,
   formatPeriod,
   formatRupees,
+  formatShiftHours,
   formatTime,
   getShiftName,
+  joinDetails,
+  listPlanPricesPaise,
   PAYMENT_MODE_PHRASES,
   type Enrolment,
   type LibraryView,
@@ -26,7 +30,7 @@ export interface EntryDescription {
 type Detail = string | false | null | undefined;
 
 function buildDescription(title: string, ...details: Detail[]): EntryDescription {
-  return { title, details: details.filter(Boolean).join(' · ') };
+  return { title, details: joinDetails(details) };
 }
 
 function formatOptionalRupees(label: string, amountPaise: number | undefined): Detail {
@@ -49,10 +53,10 @@ export function describeQueueEntry(
     ];
   }
 
-  function describePayment({ amountPaise, mode, paidOn, note }: PaymentFields): Detail[] {
+  function describePayment(payment: PaymentFields): Detail[] {
     return [
-      `${formatRupees(amountPaise)} ${PAYMENT_MODE_PHRASES[mode]} on ${formatDate(paidOn, today)}`,
-      note,
+      `${formatPaymentPhrase(payment)} on ${formatDate(payment.paidOn, today)}`,
+      payment.note,
     ];
   }
 
@@ -176,10 +180,7 @@ export function describeQueueEntry(
     case 'exchangeSeats':
       return buildDescription(`Exchange the seat of ${name}`, ...describeSeat(entry.input.second));
     case 'addShift':
-      return buildDescription(
-        `Add shift ${entry.input.name}`,
-        `${formatTime(entry.input.startTime)} – ${formatTime(entry.input.endTime)}`,
-      );
+      return buildDescription(`Add shift ${entry.input.name}`, formatShiftHours(entry.input));
     case 'editShift': {
       const { changes, shiftId } = entry.input;
       return buildDescription(
@@ -194,15 +195,12 @@ export function describeQueueEntry(
         'Delete a shift',
         tables?.shifts.getRecord(entry.input.shiftId)?.name,
       );
-    case 'addPlan': {
-      const { type, pricePaise, shiftPricesPaise } = entry.input;
-      const prices = type === 'shift' ? Object.values(shiftPricesPaise) : [pricePaise];
+    case 'addPlan':
       return buildDescription(
         `Add plan ${entry.input.name}`,
         formatDuration(entry.input),
-        ...prices.map(formatRupees),
+        ...listPlanPricesPaise(entry.input).map(formatRupees),
       );
-    }
     case 'editPlan': {
       const { changes, planId } = entry.input;
       return buildDescription(

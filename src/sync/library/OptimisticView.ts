@@ -12,7 +12,7 @@ import {
   type RecordChange,
   type RecordSource,
 } from '../../domain';
-import { yieldToEventLoop } from '../scheduling/timers';
+import { yieldToEventLoop } from '../../eventLoop/yielding';
 import type { EnqueueResult, QueueEntry, SyncClientOptions } from '../syncTypes';
 
 const ENTRIES_PER_YIELD = 50;

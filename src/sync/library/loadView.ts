@@ -8,9 +8,9 @@ import {
   type LocalDate,
   type RecordChange,
 } from '../../domain';
+import { yieldToEventLoop } from '../../eventLoop/yielding';
 import type { CachedRecord, Manifest } from '../cache/cacheFormat';
 import type { LibraryCache } from '../cache/LibraryCache';
-import { yieldToEventLoop } from '../scheduling/timers';
 
 type RecordGroup = { collectionName: CollectionName; records: readonly CachedRecord[] };
 

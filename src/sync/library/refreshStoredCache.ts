@@ -1,7 +1,7 @@
 import type { Member } from '../../domain';
+import { yieldToEventLoop } from '../../eventLoop/yielding';
 import { hasSameReadableCollections } from '../cache/cacheFormat';
 import type { LibraryCache } from '../cache/LibraryCache';
-import { yieldToEventLoop } from '../scheduling/timers';
 import type { SyncContext } from '../syncContext';
 import { ChangeFetcher } from './ChangeFetcher';
 

@@ -7,11 +7,6 @@ export interface Timers {
   stopTimers(): void;
 }
 
-/** Lets rendering and touches run between two steps of a long computation. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 export function createTimers(): Timers {
   const stopCallbacks = new Set<() => void>();
 

@@ -8,7 +8,7 @@ import {
   type LocalDate,
   type Member,
 } from '../../../domain';
-import type { BatchOptions } from '../mapInBatches';
+import type { BatchOptions } from '../../../eventLoop/mapInBatches';
 import { FIELD_LABELS } from '../reading/columns';
 import {
   buildExpensesSheet,

@@ -1,5 +1,5 @@
 import { hasIssuedReceipts, type LibraryView, type Mutation, type Student } from '../../../domain';
-import { mapInBatches, type BatchOptions } from '../mapInBatches';
+import { mapInBatches, type BatchOptions } from '../../../eventLoop/mapInBatches';
 import type { RegisterEntry } from '../reading/readRegister';
 import { createStudentFinder } from './existingStudents';
 import { RowPlanner, type PlanningContext, type ProblemRow, type ReadyRow } from './RowPlanner';

@@ -3,6 +3,7 @@ import { addMonths } from 'date-fns/addMonths';
 import {
   addDaysToDate,
   calculateEndDate,
+  getEarlierDate,
   getPlanPricePaise,
   toDate,
   toLocalDate,
@@ -29,10 +30,6 @@ const PAYMENT_NOTE = 'Paid before the register was imported';
 
 export function isLeftRow({ status }: RegisterRow): boolean {
   return status === 'left' || status === 'erased';
-}
-
-function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
-  return first < second ? first : second;
 }
 
 function calculateStartDate(endDate: LocalDate, { unitCount, durationUnit }: Duration): LocalDate {

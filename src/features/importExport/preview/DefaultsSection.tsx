@@ -18,9 +18,13 @@ import {
   SheetContent,
   Text,
 } from '../../../components';
-import { createCountTextSchema, formatCount, receiptNoSchema } from '../../../domain';
+import {
+  createCountTextSchema,
+  formatCount,
+  PAYMENT_MODE_OPTIONS,
+  receiptNoSchema,
+} from '../../../domain';
 import { useLibrary } from '../../../hooks/useLibrary';
-import { MODE_OPTIONS } from '../../fees/PaymentFormFields';
 import type { ImportChoices } from '../planning/importChoices';
 import type { ImportPreview } from './useImportPreview';
 
@@ -107,7 +111,7 @@ export function DefaultsSection({ preview, choices, onChange }: DefaultsSectionP
               <Text tone="secondary">Record {formatCount(counts.mode, 'payment')} as</Text>
               <ChipGroup
                 label="Payment mode"
-                options={MODE_OPTIONS}
+                options={PAYMENT_MODE_OPTIONS}
                 value={choices.defaultMode}
                 onChange={(defaultMode) => onChange({ ...choices, defaultMode })}
               />

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar, Badge, IconTile, ListRow, Text } from '../../../components';
 import { formatMobile, formatPeriod, formatRupees, type LocalDate } from '../../../domain';
+import { DueBadge } from '../../students/DueBadge';
 import { calculateEnrolmentDue } from '../planning/importSummary';
 import type { PlannedRow } from '../planning/planImport';
 import { isLeftRow } from '../planning/rowMutation';
@@ -36,7 +37,7 @@ function ReadyRowItem({ row, today, onPress }: PreviewRowProps<ReadyRow>) {
         {formatPeriod(membership, today)} · {planName}
       </Text>
       {payment && <Badge tone="success" label={`${formatRupees(payment.amountPaise)} paid`} />}
-      {duePaise > 0 && <Badge tone="error" label={`${formatRupees(duePaise)} due`} />}
+      <DueBadge duePaise={duePaise} />
       {!payment && duePaise === 0 && <Badge label="No fee" />}
       {isLeft && <Badge label="Left" />}
       {!isLeft && membership.endDate < today && <Badge tone="warning" label="Expired" />}

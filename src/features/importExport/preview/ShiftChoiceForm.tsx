@@ -8,9 +8,14 @@ import {
   TimeField,
   type Option,
 } from '../../../components';
-import { describeRejection, formatCount, FULL_DAY_LABEL, listActiveShifts } from '../../../domain';
+import {
+  describeRejection,
+  formatCount,
+  formatShiftHours,
+  FULL_DAY_LABEL,
+  listActiveShifts,
+} from '../../../domain';
 import { useLibrary } from '../../../hooks/useLibrary';
-import { formatShiftHours } from '../../plans/shiftHours';
 import type { ShiftChoice } from '../planning/importChoices';
 import type { ShiftGroup } from '../planning/shiftGroups';
 import { getShiftGroupTitle } from './groupText';

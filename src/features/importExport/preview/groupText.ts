@@ -1,5 +1,11 @@
-import { formatDuration, formatRupees, FULL_DAY_LABEL, type PlanFields } from '../../../domain';
-import { formatShiftHours } from '../../plans/shiftHours';
+import {
+  formatDuration,
+  formatRupees,
+  formatShiftHours,
+  FULL_DAY_LABEL,
+  listPlanPricesPaise,
+  type PlanFields,
+} from '../../../domain';
 import type { PlanGroup } from '../planning/planGroups';
 import type { SeatGroup } from '../planning/seatGroups';
 import type { ShiftGroup } from '../planning/shiftGroups';
@@ -37,7 +43,7 @@ export function getPlanGroupTitle({ text, type }: PlanGroup): string {
 
 /** 1 month at ₹500 to ₹600 */
 export function describePlanTerms(plan: PlanFields): string {
-  const prices = plan.type === 'shift' ? Object.values(plan.shiftPricesPaise) : [plan.pricePaise];
+  const prices = listPlanPricesPaise(plan);
   const priceTexts = new Set([Math.min(...prices), Math.max(...prices)].map(formatRupees));
   return `${formatDuration(plan)} at ${[...priceTexts].join(' to ')}`;
 }

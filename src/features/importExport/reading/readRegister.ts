@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../../../domain';
-import { mapInBatches, type BatchOptions } from '../mapInBatches';
+import { mapInBatches, type BatchOptions } from '../../../eventLoop/mapInBatches';
 import { REGISTER_FIELDS, type ColumnMapping, type RegisterField } from './columns';
 import { getNumericDateOrder, type DateOrder } from './dateCells';
 import { readRow, type RegisterRow, type RowCells, type RowProblem } from './readRow';

@@ -1,7 +1,7 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
-import { yieldToEventLoop } from '../../../../sync/scheduling/timers';
-import type { BatchOptions } from '../../mapInBatches';
+import type { BatchOptions } from '../../../../eventLoop/mapInBatches';
+import { yieldToEventLoop } from '../../../../eventLoop/yielding';
 import { buildPackageParts, getSheetPath, XML_DECLARATION } from './packageParts';
 import { createSheetSerializer, SHEET_END_XML, type SheetContent } from './sheetXml';
 

@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '../../sync/scheduling/timers';
+import { yieldToEventLoop } from './yielding';
 
 const BATCH_SIZE = 50;
 

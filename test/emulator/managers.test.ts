@@ -57,8 +57,9 @@ it('a cancelled invite cannot be accepted', async () => {
   const account = await server.createAccount({});
   await callAsOwner('inviteManager', { email: account.email, permissions: [] });
 
-  await callAsOwner('cancelInvite', { email: account.email });
+  const outcome = await callAsOwner('cancelInvite', { email: account.email });
 
+  expect(outcome).toBe('accepted');
   expect(await acceptInvites(account)).toEqual([]);
 });
 

@@ -41,8 +41,13 @@ function createTransaction(firestore: Firestore, transaction: FirestoreTransacti
     getDocument: async (path) => toDocument(await snapshotLoader.load(path)),
     queryDocuments: async (query) =>
       toDocuments(await transaction.get(buildQuery(firestore, query))),
-    setDocument: (path, document) => transaction.set(firestore.doc(path), document),
-    deleteDocument: (path) => transaction.delete(firestore.doc(path)),
+    // Firestore's methods return the transaction, which must never become a function's response.
+    setDocument(path, document) {
+      transaction.set(firestore.doc(path), document);
+    },
+    deleteDocument(path) {
+      transaction.delete(firestore.doc(path));
+    },
   };
 }
 

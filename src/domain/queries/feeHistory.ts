@@ -98,9 +98,9 @@ function listChangedInvoiceIds(view: LibraryView, changes: readonly AppliedChang
   return invoiceIds;
 }
 
-interface InvoiceList {
+/** The history without a filter. */
+interface InvoiceList extends FeeHistory {
   summariesById: Map<string, InvoiceSummary>;
-  summaries: readonly InvoiceSummary[];
 }
 
 /** Each replacement copies the list, so past this count it is faster to build the list again. */
@@ -111,6 +111,8 @@ const getInvoiceList = createIncrementalQuery<InvoiceList>({
     const summariesById = new Map<string, InvoiceSummary>();
     const openSummaries: InvoiceSummary[] = [];
     const paidSummaries: InvoiceSummary[] = [];
+    let totalPaidPaise = 0;
+    let totalDuePaise = 0;
     // Sorting one day at a time takes a third of the comparisons of one sort over all history.
     const days = Array.from(view.tables.invoices.getIndex('issuedOn'));
     days.sort(([firstDate], [secondDate]) => compareText(secondDate, firstDate));
@@ -120,21 +122,27 @@ const getInvoiceList = createIncrementalQuery<InvoiceList>({
         if (!summary) continue;
         summariesById.set(invoice.id, summary);
         (summary.duePaise > 0 ? openSummaries : paidSummaries).push(summary);
+        totalPaidPaise += invoice.paidPaise;
+        totalDuePaise += summary.duePaise;
       }
     }
-    return { summariesById, summaries: openSummaries.concat(paidSummaries) };
+    const summaries = openSummaries.concat(paidSummaries);
+    return { summariesById, summaries, totalPaidPaise, totalDuePaise };
   },
 
-  updateResult({ summariesById, summaries }, changes, view, today) {
+  updateResult({ summariesById, summaries, totalPaidPaise, totalDuePaise }, changes, view, today) {
     const invoiceIds = listChangedInvoiceIds(view, changes);
     if (invoiceIds.size > MAX_REPLACED_INVOICE_COUNT) return null;
     for (const invoiceId of invoiceIds) {
+      const previous = summariesById.get(invoiceId);
       const next = getInvoiceSummary(view, today, invoiceId);
-      summaries = replaceSortedRow(summaries, summariesById.get(invoiceId), next, compareSummaries);
+      summaries = replaceSortedRow(summaries, previous, next, compareSummaries);
+      totalPaidPaise += (next?.invoice.paidPaise ?? 0) - (previous?.invoice.paidPaise ?? 0);
+      totalDuePaise += (next?.duePaise ?? 0) - (previous?.duePaise ?? 0);
       if (next) summariesById.set(invoiceId, next);
       else summariesById.delete(invoiceId);
     }
-    return { summariesById, summaries };
+    return { summariesById, summaries, totalPaidPaise, totalDuePaise };
   },
 });
 
@@ -188,7 +196,10 @@ export function listMatchingPayments(
  */
 export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFilter): FeeHistory {
   const { status, mode, period } = filter;
+  const invoiceList = getInvoiceList(view, today);
   const candidates = searchSummaries(view, today, filter.searchText);
+  if (candidates === invoiceList.summaries && !status && !mode && !period) return invoiceList;
+
   const summaries: InvoiceSummary[] = [];
   let totalPaidPaise = 0;
   let totalDuePaise = 0;

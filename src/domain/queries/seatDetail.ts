@@ -8,7 +8,7 @@ import type { SeatRequest } from './seatAvailability';
 import { getSeatMap } from './seatMap';
 import { listSeatHolders, type SeatHolder } from './seatRows';
 import { getStudentRoster, type StudentSummary } from './studentRoster';
-import { searchStudents } from './studentSearch';
+import { createStudentFilter } from './studentSearch';
 
 export interface SeatDetail {
   seat: Seat;
@@ -96,11 +96,9 @@ export function listAssignableStudents(
   const statuses: StudentStatus[] = canEnrol
     ? ['expired', 'expiring', 'active', 'left']
     : ['expiring', 'active'];
+  const { summariesByStatus } = getStudentRoster(view, today);
+  const filterStudents = createStudentFilter(view, searchText);
   return statuses
-    .flatMap(
-      (status) =>
-        searchStudents(view, today, { searchText, status, sort: 'endDate', hasDuesOnly: false })
-          .summaries,
-    )
+    .flatMap((status) => filterStudents(summariesByStatus[status]))
     .filter(({ student }) => !student.isErased);
 }

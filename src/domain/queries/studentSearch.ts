@@ -105,36 +105,45 @@ function createMatcher(text: string, seatLabels: ReadonlySet<string>) {
 /** The start of a country code, typed before any digit of the number. */
 const COUNTRY_CODE_PREFIX = /^\+(91?)?$/;
 
+/** Returns a filter that keeps the order of its matches, except that an exact seat comes first. */
+export function createStudentFilter(view: LibraryView, searchText: string) {
+  const text = normalizeSearchText(searchText).replace(COUNTRY_CODE_PREFIX, '');
+  const { exactLabels, matchingLabels } = findSeatLabels(view, text);
+  const isMatch = createMatcher(text, matchingLabels);
+
+  return function filterStudents(summaries: Summaries): Summaries {
+    const matches = text === '' ? summaries : summaries.filter(isMatch);
+    if (exactLabels.size === 0) return matches;
+    return [
+      ...matches.filter(({ seatLabel }) => exactLabels.has(seatLabel)),
+      ...matches.filter(({ seatLabel }) => !exactLabels.has(seatLabel)),
+    ];
+  };
+}
+
 export function searchStudents(
   view: LibraryView,
   today: LocalDate,
   { searchText, status, sort, hasDuesOnly }: StudentSearch,
 ): StudentSearchResult {
   const { summariesByStatus } = getStudentRoster(view, today);
-  const text = normalizeSearchText(searchText).replace(COUNTRY_CODE_PREFIX, '');
-  const { exactLabels, matchingLabels } = findSeatLabels(view, text);
-  const isMatch = createMatcher(text, matchingLabels);
+  const filterStudents = createStudentFilter(view, searchText);
 
-  function filterSummaries(summaries: Summaries): Summaries {
-    const candidates = hasDuesOnly ? summaries.filter(({ duePaise }) => duePaise > 0) : summaries;
-    return text === '' ? candidates : candidates.filter(isMatch);
+  function listMatches(summaries: Summaries): Summaries {
+    return filterStudents(
+      hasDuesOnly ? summaries.filter(({ duePaise }) => duePaise > 0) : summaries,
+    );
   }
 
-  const matches = filterSummaries(SORT_FUNCTIONS[sort](summariesByStatus[status]));
+  const matches = listMatches(SORT_FUNCTIONS[sort](summariesByStatus[status]));
 
   function countMatches(countedStatus: StudentStatus): number {
     if (countedStatus === status) return matches.length;
-    return filterSummaries(summariesByStatus[countedStatus]).length;
+    return listMatches(summariesByStatus[countedStatus]).length;
   }
 
   return {
-    summaries:
-      exactLabels.size === 0
-        ? matches
-        : [
-            ...matches.filter(({ seatLabel }) => exactLabels.has(seatLabel)),
-            ...matches.filter(({ seatLabel }) => !exactLabels.has(seatLabel)),
-          ],
+    summaries: matches,
     matchCounts: {
       active: countMatches('active'),
       expiring: countMatches('expiring'),

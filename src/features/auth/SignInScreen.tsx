@@ -12,10 +12,11 @@ import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
 import { AUTH_FAILURE_MESSAGES } from './authMessages';
 import { emailFieldProps } from './emailFieldProps';
+import { currentPasswordSchema } from './passwordSchemas';
 
 const signInSchema = z.object({
   email: emailSchema,
-  password: z.string().min(1, 'Enter your password.'),
+  password: currentPasswordSchema,
 });
 
 const TALL_WINDOW_HEIGHT = 700;

@@ -16,13 +16,14 @@ import {
 import { emailSchema, nameSchema, type UserProfile } from '../../domain';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import { AUTH_FAILURE_MESSAGES, MIN_PASSWORD_LENGTH } from './authMessages';
+import { AUTH_FAILURE_MESSAGES } from './authMessages';
 import { emailFieldProps } from './emailFieldProps';
+import { MIN_PASSWORD_LENGTH, newPasswordSchema } from './passwordSchemas';
 
 const signUpSchema = z.object({
   name: nameSchema,
   email: emailSchema,
-  password: z.string().min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
+  password: newPasswordSchema,
   signUpIntent: z.enum(['owner', 'manager']),
 });
 

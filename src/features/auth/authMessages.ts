@@ -1,6 +1,5 @@
 import type { AuthFailure } from '../../services/interfaces';
-
-export const MIN_PASSWORD_LENGTH = 8;
+import { MIN_PASSWORD_LENGTH } from './passwordSchemas';
 
 export const AUTH_FAILURE_MESSAGES: Record<AuthFailure, string> = {
   invalidCredentials: 'That email and password do not match. Try again or reset your password.',

@@ -3,11 +3,14 @@ import { useState } from 'react';
 import {
   Banner,
   DetailRow,
+  Header,
   NotFoundState,
   Panel,
+  Screen,
   SectionLabel,
   useSnackbar,
 } from '../../components';
+import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import {
   calculateInvoiceDue,
   calculateInvoiceOverpayment,
@@ -25,7 +28,6 @@ import { useAccess, useLibrary } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import { BillingAmountField } from './BillingAmountField';
 import { EnrolmentFormScreen } from './EnrolmentFormScreen';
-import { UnavailableForm } from './formStates';
 import { MembershipSection } from './MembershipSection';
 import { StudentPanel } from './StudentPanel';
 import { useEnrolmentForm, type EnrolmentFormState } from './useEnrolmentForm';
@@ -183,19 +185,16 @@ export function EditMembershipScreen({
   const { view, today } = useLibrary();
   const [membership] = useState(() => view.tables.memberships.getRecord(membershipId));
   const summary = useOpeningSummary(membership?.studentId ?? '');
-  if (membership && summary && isUnreleased(membership)) {
+  if (!membership) return <RecordNotFoundScreen title={TITLE} recordName="Membership" />;
+  if (summary && isUnreleased(membership)) {
     return <EditMembershipForm membership={membership} summary={summary} correct={correct} />;
   }
   return (
-    <UnavailableForm title={TITLE}>
-      {membership ? (
-        <NotFoundState
-          title="This membership is closed"
-          message={describeRejection({ code: 'membershipReleased' }, view, today)}
-        />
-      ) : (
-        <NotFoundState title="Membership not found" />
-      )}
-    </UnavailableForm>
+    <Screen header={<Header title={TITLE} hasBackButton />}>
+      <NotFoundState
+        title="This membership is closed"
+        message={describeRejection({ code: 'membershipReleased' }, view, today)}
+      />
+    </Screen>
   );
 }

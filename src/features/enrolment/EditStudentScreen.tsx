@@ -3,8 +3,11 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, Footer, FormScreen, Header, useSnackbar } from '../../components';
+import { CorrectionBanner } from '../../components/states/CorrectionBanner';
+import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import { pickChangedFields, type Student } from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import { usePhotoForm } from '../photos/photoForms';
@@ -15,9 +18,7 @@ import {
   studentValuesSchema,
   type StudentValues,
 } from './formSchemas';
-import { CorrectionBanner, StudentNotFound } from './formStates';
 import { StudentSection } from './StudentSection';
-import { useFormSave } from './useFormSave';
 import { useOpeningSummary } from './useOpeningSummary';
 
 const TITLE = 'Edit student';
@@ -75,6 +76,7 @@ function EditStudentForm({ student, correct }: { student: Student; correct?: str
 
 export function EditStudentScreen({ studentId, correct }: { studentId: string; correct?: string }) {
   const student = useOpeningSummary(studentId)?.student;
-  if (!student || student.isErased) return <StudentNotFound title={TITLE} />;
+  if (!student || student.isErased)
+    return <RecordNotFoundScreen title={TITLE} recordName="Student" />;
   return <EditStudentForm student={student} correct={correct} />;
 }

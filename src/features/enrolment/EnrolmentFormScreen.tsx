@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { Banner, FormScreen, Header } from '../../components';
+import { CorrectionBanner } from '../../components/states/CorrectionBanner';
 import { useAccess } from '../../hooks/useLibrary';
 import type { RejectedEntry } from '../../sync';
 import { UnrecordedAmountBanner } from '../fees/UnrecordedAmountBanner';
 import { EnrolmentFooter } from './EnrolmentFooter';
-import { CorrectionBanner } from './formStates';
 import { MembershipSection } from './MembershipSection';
 import { PaymentSection } from './PaymentSection';
 import type { EnrolmentFormState } from './useEnrolmentForm';

@@ -5,10 +5,13 @@ import {
   ChipGroup,
   DetailRow,
   EmptyState,
+  Header,
   Panel,
+  Screen,
   SectionLabel,
   useSnackbar,
 } from '../../components';
+import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import {
   countPeriodDays,
   findResumeOffer,
@@ -27,7 +30,6 @@ import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import { EnrolmentFormScreen, EnrolmentSections } from './EnrolmentFormScreen';
 import { buildFormHref, type FormParameters } from './formRoutes';
 import { getStudentEntries } from './formSchemas';
-import { StudentNotFound, UnavailableForm } from './formStates';
 import { SeatField } from './SeatField';
 import { ArchivedPlanBanner, StudentPanel } from './StudentPanel';
 import { MobileField } from './StudentSection';
@@ -174,18 +176,19 @@ function RejoinForm({
 
 export function RejoinScreen({ studentId, ...parameters }: FormParameters & { studentId: string }) {
   const summary = useOpeningSummary(studentId);
-  if (!summary || summary.student.isErased) return <StudentNotFound title={TITLE} />;
+  if (!summary || summary.student.isErased)
+    return <RecordNotFoundScreen title={TITLE} recordName="Student" />;
   if (summary.status === 'left') return <RejoinForm summary={summary} parameters={parameters} />;
 
   const renewHref = buildFormHref(`/student/${studentId}/renew`, parameters);
   return (
-    <UnavailableForm title={TITLE}>
+    <Screen header={<Header title={TITLE} hasBackButton />}>
       <EmptyState
         illustration="people"
         title="This student has not left"
         message={`To give ${summary.student.name} more days, renew the membership.`}
         action={{ label: 'Renew', onPress: () => router.replace(renewHref) }}
       />
-    </UnavailableForm>
+    </Screen>
   );
 }

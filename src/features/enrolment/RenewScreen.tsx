@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
-import { EmptyState, FormChipGroup } from '../../components';
+import { EmptyState, FormChipGroup, Header, Screen } from '../../components';
+import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import { addDaysToDate, formatDate, getRepeatChoices, type StudentSummary } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import { EnrolmentFormScreen, EnrolmentSections } from './EnrolmentFormScreen';
 import { buildFormHref, type FormParameters } from './formRoutes';
-import { StudentNotFound, UnavailableForm } from './formStates';
 import { ArchivedPlanBanner, StudentPanel } from './StudentPanel';
 import { getCorrectedEnrolment, getEnrolmentValues, useEnrolmentForm } from './useEnrolmentForm';
 import { useEnrolmentSnackbar } from './useEnrolmentSnackbar';
@@ -84,18 +84,19 @@ function RenewForm({
 
 export function RenewScreen({ studentId, ...parameters }: FormParameters & { studentId: string }) {
   const summary = useOpeningSummary(studentId);
-  if (!summary || summary.student.isErased) return <StudentNotFound title={TITLE} />;
+  if (!summary || summary.student.isErased)
+    return <RecordNotFoundScreen title={TITLE} recordName="Student" />;
   if (summary.status !== 'left') return <RenewForm summary={summary} parameters={parameters} />;
 
   const rejoinHref = buildFormHref(`/student/${studentId}/rejoin`, parameters);
   return (
-    <UnavailableForm title={TITLE}>
+    <Screen header={<Header title={TITLE} hasBackButton />}>
       <EmptyState
         illustration="people"
         title="This student has left"
         message={`Rejoin gives ${summary.student.name} a seat and a new membership.`}
         action={{ label: 'Rejoin', onPress: () => router.replace(rejoinHref) }}
       />
-    </UnavailableForm>
+    </Screen>
   );
 }

@@ -17,11 +17,11 @@ import {
 } from '../../domain';
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import type { RejectedEntry } from '../../sync';
 import { createStudentSchema, enrolmentValuesSchema, type EnrolmentValues } from './formSchemas';
-import { useFormSave } from './useFormSave';
 
 interface EnrolmentFormOptions extends Omit<MembershipDraftRequest, 'choices'> {
   /** Called once, when the form opens. */

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import {
-  Banner,
   Button,
   Footer,
   FormAmountField,
@@ -15,15 +14,14 @@ import {
   FormTextField,
   Header,
   IconButton,
-  NotFoundState,
-  Screen,
   SectionLabel,
   Text,
   useConfirm,
   useSnackbar,
 } from '../../components';
+import { CorrectionBanner } from '../../components/states/CorrectionBanner';
+import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import {
-  describeRejection,
   EXPENSE_CATEGORIES,
   EXPENSE_CATEGORY_LABELS,
   formatDate,
@@ -37,8 +35,8 @@ import {
 } from '../../domain';
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
-import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import type { RejectedEntry } from '../../sync';
@@ -73,11 +71,7 @@ export function ExpenseFormScreen({ expenseId, correctedMutationId }: ExpenseFor
   const [expense] = useState(() => view.tables.expenses.getRecord(editedId));
 
   if ((editedId || correctedMutationId) && !expense && !rejectedEntry) {
-    return (
-      <Screen header={<Header title="Edit expense" hasBackButton />}>
-        <NotFoundState title="Expense not found" />
-      </Screen>
-    );
+    return <RecordNotFoundScreen title="Edit expense" recordName="Expense" />;
   }
   return <ExpenseForm expense={expense} rejectedEntry={rejectedEntry} />;
 }
@@ -88,14 +82,13 @@ interface ExpenseFormProps {
 }
 
 function ExpenseForm({ expense, rejectedEntry }: ExpenseFormProps) {
-  const { view, library, today } = useLibrary();
+  const { library, today } = useLibrary();
   const { generateId } = useServices();
-  const saveMutation = useSaveMutation();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
   const entry = rejectedEntry?.entry;
   const [newId] = useState(() => (entry?.type === 'addExpense' ? entry.input.id : generateId()));
-  const [saveError, setSaveError] = useState<string | null>(null);
+  const { saveForm, saveError } = useFormSave(rejectedEntry);
   const form = useForm<ExpenseFormValues, unknown, ExpenseFields>({
     resolver: zodResolver(expenseFormSchema),
     defaultValues: getExpenseFormDefaults(today, expense, entry),
@@ -104,20 +97,13 @@ function ExpenseForm({ expense, rejectedEntry }: ExpenseFormProps) {
   useDateRollover(form, 'date', !expense && !entry);
   const leaveScreen = useDiscardGuard(formState.isDirty);
 
-  /** Resolves with whether the mutation was accepted. */
-  async function submitMutation(mutation: Mutation): Promise<boolean> {
-    const result = await saveMutation(mutation, { replacedMutationId: entry?.mutationId });
-    setSaveError(result.isAccepted ? null : result.message);
-    return result.isAccepted;
-  }
-
   async function saveExpense(fields: ExpenseFields) {
     const changes = expense ? pickChangedFields(expense, fields) : fields;
     if (!entry && Object.keys(changes).length === 0) return leaveScreen();
     const mutation: Mutation = expense
       ? { type: 'editExpense', input: { expenseId: expense.id, changes } }
       : { type: 'addExpense', input: { id: newId, ...fields } };
-    if (!(await submitMutation(mutation))) return;
+    if (!(await saveForm(mutation))) return;
     revealExpenseDate(fields.date);
     showSnackbar({
       message: `${describeExpense(fields)} saved`,
@@ -134,7 +120,7 @@ function ExpenseForm({ expense, rejectedEntry }: ExpenseFormProps) {
       destructive: true,
     });
     if (!isConfirmed) return;
-    if (!(await submitMutation({ type: 'deleteExpense', input: { expenseId: stored.id } }))) return;
+    if (!(await saveForm({ type: 'deleteExpense', input: { expenseId: stored.id } }))) return;
     showSnackbar(`${describeExpense(stored)} deleted`);
     leaveScreen();
   }
@@ -163,9 +149,7 @@ function ExpenseForm({ expense, rejectedEntry }: ExpenseFormProps) {
         </Footer>
       }
     >
-      {rejectedEntry && (
-        <Banner tone="error" message={describeRejection(rejectedEntry.rejection, view, today)} />
-      )}
+      <CorrectionBanner correctedEntry={rejectedEntry} />
       <FormAmountField
         control={control}
         name="amountPaise"

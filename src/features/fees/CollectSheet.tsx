@@ -1,13 +1,6 @@
 import { useState } from 'react';
 
-import {
-  Banner,
-  BottomSheet,
-  Button,
-  LibraryLoadingState,
-  SheetContent,
-  Text,
-} from '../../components';
+import { Banner, BottomSheet, Button, SheetContent, Text } from '../../components';
 import {
   describeRejection,
   formatDate,
@@ -21,25 +14,17 @@ import {
   type CollectRequest,
 } from '../../hooks/studentSheets';
 import { useAccess, useLibrary, type LibrarySnapshot } from '../../hooks/useLibrary';
-import { useSyncState } from '../../hooks/useSession';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import type { RejectedEntry } from '../../sync';
 import { CollectForm, type PaymentCorrection } from './CollectForm';
 
-/** Rendered once for the library, and opened with `openCollectSheet`. */
+/** Mounted once the library has loaded, and opened with `openCollectSheet`. */
 export function CollectSheet() {
   const request = useStudentSheets((state) => state.collectRequest);
   const isPermitted = useAccess('fees');
-  const isReady = useSyncState((state) => state.openLibrary?.status === 'ready');
   return (
     <BottomSheet isOpen={request !== null && isPermitted} onClose={closeStudentSheets}>
-      {request && isReady ? (
-        <CollectContent key={request.invoiceId ?? request.studentId} request={request} />
-      ) : (
-        <SheetContent title="Collect fee">
-          <LibraryLoadingState shape="panel" />
-        </SheetContent>
-      )}
+      {request && <CollectContent key={request.invoiceId ?? request.studentId} request={request} />}
     </BottomSheet>
   );
 }

@@ -17,6 +17,7 @@ import {
   SyncBanner,
   useSnackbar,
 } from '../../components';
+import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import {
   calculateInvoiceDue,
   calculateInvoiceOverpayment,
@@ -32,20 +33,19 @@ import {
   type InvoiceSummary,
 } from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
-import { useSaveMutation } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { invoiceFormSchema } from './feeFormSchemas';
 import { InvoiceFigures } from './InvoiceFigures';
 import { openReceipt } from './invoiceNavigation';
-import { InvoiceNotFoundScreen } from './InvoiceNotFoundScreen';
 import { InvoicePayments } from './InvoicePayments';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 import { RefundSheet } from './RefundSheet';
 
 export function EditInvoiceScreen({ invoiceId }: { invoiceId: string }) {
   const summary = useLibraryQuery(getInvoiceSummary, invoiceId);
-  if (!summary) return <InvoiceNotFoundScreen title="Edit invoice" />;
+  if (!summary) return <RecordNotFoundScreen title="Edit invoice" recordName="Invoice" />;
   return <EditInvoiceForm summary={summary} />;
 }
 
@@ -59,9 +59,8 @@ function formatFormValues({ amountPaise, discountPaise }: Omit<InvoiceAmounts, '
 function EditInvoiceForm({ summary }: { summary: InvoiceSummary }) {
   const { invoice, student } = summary;
   const today = useToday();
-  const saveMutation = useSaveMutation();
   const showSnackbar = useSnackbar();
-  const [saveError, setSaveError] = useState<string | null>(null);
+  const { saveForm, saveError } = useFormSave();
   const [refundedSummary, setRefundedSummary] = useState<InvoiceSummary | null>(null);
 
   // A refund, a void or another phone can change the fee. Fields that are not edited follow it.
@@ -79,12 +78,11 @@ function EditInvoiceForm({ summary }: { summary: InvoiceSummary }) {
   const handleSave = handleSubmit(async (amounts) => {
     const changes = pickChangedFields(invoice, amounts);
     if (Object.keys(changes).length === 0) return leaveScreen();
-    const result = await saveMutation({
+    const isSaved = await saveForm({
       type: 'editInvoice',
       input: { invoiceId: invoice.id, changes },
     });
-    setSaveError(result.isAccepted ? null : result.message);
-    if (!result.isAccepted) return;
+    if (!isSaved) return;
 
     const saved = { ...invoice, ...amounts };
     if (calculateInvoiceOverpayment(saved) > 0) {

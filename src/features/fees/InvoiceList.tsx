@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
 
 import { screenListProps } from '../../components';
 import type { FeeFilter, InvoiceSummary } from '../../domain';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { useToday } from '../../hooks/useToday';
 import { InvoiceCard } from './InvoiceCard';
 import { RefundSheet } from './RefundSheet';
@@ -18,14 +19,10 @@ interface InvoiceListProps {
 
 export function InvoiceList({ summaries, filter, emptyState }: InvoiceListProps) {
   const today = useToday();
-  const listRef = useRef<FlashListRef<InvoiceSummary>>(null);
+  const listRef = useScrollReset<InvoiceSummary>(filter);
   const [paging, setPaging] = useState({ filter, pageCount: 1 });
   const [refundedSummary, setRefundedSummary] = useState<InvoiceSummary | null>(null);
   const pageCount = paging.filter === filter ? paging.pageCount : 1;
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
 
   function showNextPage() {
     if (pageCount * PAGE_SIZE < summaries.length) setPaging({ filter, pageCount: pageCount + 1 });

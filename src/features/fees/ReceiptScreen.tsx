@@ -2,11 +2,11 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share2 from 'lucide-react-native/icons/share-2';
 
 import { Button, Footer, Header, Screen, SyncBanner } from '../../components';
+import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import { formatReceiptMessage, getReceipt } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useSharePdf } from '../documents/useSharePdf';
 import { useOpenWhatsApp } from '../messages/useContactActions';
-import { InvoiceNotFoundScreen } from './InvoiceNotFoundScreen';
 import { buildReceiptHtml } from './receiptPdf';
 import { ReceiptPreview } from './ReceiptPreview';
 
@@ -14,7 +14,7 @@ export function ReceiptScreen({ invoiceId }: { invoiceId: string }) {
   const receipt = useLibraryQuery(getReceipt, invoiceId);
   const { sharePdf, error } = useSharePdf();
   const openWhatsApp = useOpenWhatsApp();
-  if (!receipt) return <InvoiceNotFoundScreen title="Receipt" />;
+  if (!receipt) return <RecordNotFoundScreen title="Receipt" recordName="Invoice" />;
 
   const { student, fileName } = receipt;
   return (

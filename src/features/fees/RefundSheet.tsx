@@ -14,7 +14,7 @@ import {
   type PaymentFields,
 } from '../../domain';
 import { useDateRollover } from '../../hooks/useDateRollover';
-import { useSaveMutation } from '../../hooks/useSave';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import { createPaymentFormSchema, type PaymentFormValues } from './feeFormSchemas';
@@ -39,10 +39,9 @@ function RefundForm({ summary, onSaved }: { summary: InvoiceSummary; onSaved: ()
   const { invoice, student } = summary;
   const { generateId } = useServices();
   const today = useToday();
-  const saveMutation = useSaveMutation();
   const showSnackbar = useSnackbar();
   const [refundId] = useState(() => generateId());
-  const [saveError, setSaveError] = useState<string | null>(null);
+  const { saveForm, saveError } = useFormSave();
   const overpaidPaise = calculateInvoiceOverpayment(invoice);
 
   const form = useForm<PaymentFormValues, unknown, PaymentFields>({
@@ -63,11 +62,11 @@ function RefundForm({ summary, onSaved }: { summary: InvoiceSummary; onSaved: ()
   const { dirtyFields } = formState;
 
   async function saveRefund(refund: PaymentFields) {
-    const result = await saveMutation({
+    const isSaved = await saveForm({
       type: 'refundPayment',
       input: { ...refund, id: refundId, invoiceId: invoice.id },
     });
-    if (!result.isAccepted) return setSaveError(result.message);
+    if (!isSaved) return;
     onSaved();
     showSnackbar({
       message: `${formatPaymentPhrase(refund)} refunded to ${student.name}`,

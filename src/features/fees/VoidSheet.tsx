@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import {
@@ -12,7 +11,7 @@ import {
   useSnackbar,
 } from '../../components';
 import { formatDate, formatPaymentPhrase, formatRupees, type Payment } from '../../domain';
-import { useSaveMutation } from '../../hooks/useSave';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useToday } from '../../hooks/useToday';
 import { voidFormSchema } from './feeFormSchemas';
 
@@ -36,9 +35,8 @@ export function VoidSheet({ payment, onClose }: VoidSheetProps) {
 
 function VoidForm({ payment, onSaved }: { payment: Payment; onSaved: () => void }) {
   const today = useToday();
-  const saveMutation = useSaveMutation();
   const showSnackbar = useSnackbar();
-  const [saveError, setSaveError] = useState<string | null>(null);
+  const { saveForm, saveError } = useFormSave();
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(voidFormSchema),
     defaultValues: { reason: '' },
@@ -47,11 +45,11 @@ function VoidForm({ payment, onSaved }: { payment: Payment; onSaved: () => void 
   const entryText = `${formatRupees(payment.amountPaise)} ${payment.kind}`;
 
   const handleVoid = handleSubmit(async (values) => {
-    const result = await saveMutation({
+    const isSaved = await saveForm({
       type: 'voidPayment',
       input: { paymentId: payment.id, reason: values.reason },
     });
-    if (!result.isAccepted) return setSaveError(result.message);
+    if (!isSaved) return;
     onSaved();
     showSnackbar(`${entryText} voided`);
   });

@@ -19,8 +19,8 @@ import {
 } from '../../components';
 import { createCountTextSchema, libraryProfileSchema, pickChangedFields } from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
-import { useSaveMutation } from '../../hooks/useSave';
 import { DeleteLibraryForm } from './DeleteLibraryForm';
 
 const formSchema = libraryProfileSchema.extend({
@@ -29,9 +29,8 @@ const formSchema = libraryProfileSchema.extend({
 
 export function LibraryProfileScreen() {
   const [original] = useState(useLibrary().library);
-  const saveMutation = useSaveMutation();
   const showSnackbar = useSnackbar();
-  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const { saveForm, saveError } = useFormSave();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
   const { name, address, countryCode, upiId } = original;
   const { control, handleSubmit, formState } = useForm({
@@ -49,8 +48,8 @@ export function LibraryProfileScreen() {
   const handleSave = handleSubmit(async (profile) => {
     const changes = pickChangedFields(original, profile);
     if (Object.keys(changes).length > 0) {
-      const result = await saveMutation({ type: 'editLibrary', input: { changes } });
-      if (!result.isAccepted) return setFailureMessage(result.message);
+      const isSaved = await saveForm({ type: 'editLibrary', input: { changes } });
+      if (!isSaved) return;
       showSnackbar('Library profile saved');
     }
     leaveScreen();
@@ -65,7 +64,7 @@ export function LibraryProfileScreen() {
     <FormScreen
       header={<Header title="Library profile" hasBackButton />}
       footer={
-        <Footer error={failureMessage}>
+        <Footer error={saveError}>
           <Button variant="accent" label="Save" onPress={handleSave} />
         </Footer>
       }

@@ -9,17 +9,14 @@ import { emailFieldProps } from '../auth/emailFieldProps';
 import { PermissionSwitches } from './PermissionSwitches';
 import { useChangeTeam, useShareInvitation } from './useTeam';
 
-export interface InviteDraft {
-  email: string;
-  permissions: Permission[];
+const DEFAULT_PERMISSIONS: Permission[] = ['students', 'fees', 'seats'];
+
+interface InviteFormProps {
+  initialEmail: string;
+  onClose: () => void;
 }
 
-export const NEW_INVITE_DRAFT: InviteDraft = {
-  email: '',
-  permissions: ['students', 'fees', 'seats'],
-};
-
-export function InviteForm({ draft, onClose }: { draft: InviteDraft; onClose: () => void }) {
+export function InviteForm({ initialEmail, onClose }: InviteFormProps) {
   const { libraryId } = useMember();
   const changeTeam = useChangeTeam();
   const shareInvitation = useShareInvitation();
@@ -27,7 +24,7 @@ export function InviteForm({ draft, onClose }: { draft: InviteDraft; onClose: ()
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(CALLABLE_SCHEMAS.inviteManager),
-    defaultValues: { libraryId, email: draft.email, permissions: draft.permissions },
+    defaultValues: { libraryId, email: initialEmail, permissions: DEFAULT_PERMISSIONS },
   });
 
   const handleInvite = handleSubmit(async (request) => {

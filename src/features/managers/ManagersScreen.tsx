@@ -17,7 +17,7 @@ import {
 import { compareText, type Member } from '../../domain';
 import { useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
-import { InviteForm, NEW_INVITE_DRAFT, type InviteDraft } from './InviteForm';
+import { InviteForm } from './InviteForm';
 import { ManagerForm } from './ManagerForm';
 import { TeamList } from './TeamList';
 import { useTeam } from './useTeam';
@@ -26,7 +26,7 @@ export function ManagersScreen() {
   const { libraryName } = useMember();
   const isOnline = useSyncState((state) => state.isOnline);
   const { data: team, isError, refetch } = useTeam();
-  const [inviteDraft, setInviteDraft] = useState<InviteDraft | null>(null);
+  const [inviteEmail, setInviteEmail] = useState<string | null>(null);
   const [editedManager, setEditedManager] = useState<Member | null>(null);
 
   const managers = (team?.members ?? [])
@@ -38,7 +38,7 @@ export function ManagersScreen() {
   const inviteAction = {
     label: 'Invite a manager',
     icon: UserPlus,
-    onPress: () => setInviteDraft(NEW_INVITE_DRAFT),
+    onPress: () => setInviteEmail(''),
   };
 
   return (
@@ -87,10 +87,12 @@ export function ManagersScreen() {
         managers={managers}
         invites={invites}
         onEdit={setEditedManager}
-        onInviteAgain={({ email }) => setInviteDraft({ ...NEW_INVITE_DRAFT, email })}
+        onInviteAgain={({ email }) => setInviteEmail(email)}
       />
-      <BottomSheet isOpen={inviteDraft !== null} onClose={() => setInviteDraft(null)}>
-        {inviteDraft && <InviteForm draft={inviteDraft} onClose={() => setInviteDraft(null)} />}
+      <BottomSheet isOpen={inviteEmail !== null} onClose={() => setInviteEmail(null)}>
+        {inviteEmail !== null && (
+          <InviteForm initialEmail={inviteEmail} onClose={() => setInviteEmail(null)} />
+        )}
       </BottomSheet>
       <BottomSheet isOpen={editedManager !== null} onClose={() => setEditedManager(null)}>
         {editedManager && (

@@ -5,17 +5,11 @@ import { BottomSheet, ListRow, RowGroup, SheetContent, StudentAvatar } from '../
 import { formatMobile, type Student } from '../../domain';
 import { closeStudentSheets, useStudentSheets } from '../../hooks/studentSheets';
 import { useLibrary } from '../../hooks/useLibrary';
-import { useSyncState } from '../../hooks/useSession';
 import { useOpenDialer } from './useContactActions';
 import { WhatsAppChooser } from './WhatsAppChooser';
 
-/** Handles `openContactSheet`. A request made while the library loads waits for it. */
+/** Mounted once the library has loaded, and opened with `openContactSheet`. */
 export function ContactSheet() {
-  const isReady = useSyncState((state) => state.openLibrary?.status === 'ready');
-  return isReady ? <LoadedContactSheet /> : null;
-}
-
-function LoadedContactSheet() {
   const request = useStudentSheets((state) => state.contactRequest);
   const student = useLibrary().view.tables.students.getRecord(request?.studentId);
   const openDialer = useOpenDialer();

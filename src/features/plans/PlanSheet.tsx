@@ -21,8 +21,8 @@ import {
   type Plan,
   type PlanFields,
 } from '../../domain';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
-import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
 import {
@@ -75,11 +75,10 @@ function getInitialValues(view: LibraryView, plan: Plan | undefined): PlanFormVa
 function PlanForm({ plan, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
   const { view } = useLibrary();
   const { generateId } = useServices();
-  const saveMutation = useSaveMutation();
   const [planId] = useState(() => plan?.id ?? generateId());
   const [initialValues] = useState(() => getInitialValues(view, plan));
   const [isNameSuggested, setIsNameSuggested] = useState(!plan);
-  const [saveError, setSaveError] = useState<string | null>(null);
+  const { saveForm, saveError } = useFormSave();
   const { control, handleSubmit, formState, getValues, setValue, trigger } = useForm<
     PlanFormValues,
     unknown,
@@ -116,12 +115,12 @@ function PlanForm({ plan, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
   const handleSave = handleSubmit(async (fields) => {
     const changes = plan ? pickChangedFields(plan, fields) : fields;
     if (Object.keys(changes).length === 0) return onClose();
-    const result = await saveMutation(
+    const isSaved = await saveForm(
       plan
         ? { type: 'editPlan', input: { planId, changes } }
         : { type: 'addPlan', input: { id: planId, ...fields } },
     );
-    if (!result.isAccepted) return setSaveError(result.message);
+    if (!isSaved) return;
     onClose();
     onSaved(planId);
   });

@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 
 import { Button, ChipRow, FieldMessage } from '../../components';
 import {
@@ -9,24 +8,22 @@ import {
   listActiveShifts,
   type ShiftFields,
 } from '../../domain';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
-import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { listUnusedPresets } from './shiftHours';
 
 /** Adds a usual shift in one tap. Only presets whose hours are still uncovered are offered. */
 export function ShiftPresetButtons({ onAddOther }: { onAddOther?: () => void }) {
   const { generateId } = useServices();
-  const saveMutation = useSaveMutation();
   const shifts = useLibraryQuery(listActiveShifts);
-  const [saveError, setSaveError] = useState<string>();
+  const { saveForm, saveError } = useFormSave();
   const presets = listUnusedPresets(shifts).filter(
     (preset) => !shifts.some((shift) => hasShiftOverlap(shift, preset)),
   );
 
-  async function addPreset(preset: ShiftFields) {
-    const result = await saveMutation({ type: 'addShift', input: { id: generateId(), ...preset } });
-    setSaveError(result.isAccepted ? undefined : result.message);
+  function addPreset(preset: ShiftFields) {
+    return saveForm({ type: 'addShift', input: { id: generateId(), ...preset } });
   }
 
   if (shifts.length >= LIMITS.shiftCount || (presets.length === 0 && !onAddOther)) return null;
@@ -48,7 +45,7 @@ export function ShiftPresetButtons({ onAddOther }: { onAddOther?: () => void }) 
           <Button variant="outline" compact icon={Plus} label="Other shift" onPress={onAddOther} />
         )}
       </ChipRow>
-      <FieldMessage error={saveError} />
+      <FieldMessage error={saveError ?? undefined} />
     </>
   );
 }

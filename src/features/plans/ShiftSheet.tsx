@@ -22,8 +22,8 @@ import {
   type Shift,
   type ShiftFields,
 } from '../../domain';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
-import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
 import { listUnusedPresets } from './shiftHours';
@@ -58,10 +58,9 @@ function createShiftFormSchema(otherShifts: readonly Shift[]) {
 
 function ShiftForm({ shift, onClose }: Omit<ShiftSheetProps, 'isOpen'>) {
   const { generateId } = useServices();
-  const saveMutation = useSaveMutation();
   const showSnackbar = useSnackbar();
   const [shiftId] = useState(() => shift?.id ?? generateId());
-  const [saveError, setSaveError] = useState<string | null>(null);
+  const { saveForm, saveError } = useFormSave();
   const otherShifts = useLibraryQuery(listActiveShifts).filter(({ id }) => id !== shiftId);
   const presets = shift ? [] : listUnusedPresets(otherShifts);
   const initial = shift ?? presets[0] ?? BLANK_SHIFT;
@@ -78,12 +77,12 @@ function ShiftForm({ shift, onClose }: Omit<ShiftSheetProps, 'isOpen'>) {
   const handleSave = handleSubmit(async (fields) => {
     const changes = shift ? pickChangedFields(shift, fields) : fields;
     if (Object.keys(changes).length === 0) return onClose();
-    const result = await saveMutation(
+    const isSaved = await saveForm(
       shift
         ? { type: 'editShift', input: { shiftId, changes } }
         : { type: 'addShift', input: { id: shiftId, ...fields } },
     );
-    if (!result.isAccepted) return setSaveError(result.message);
+    if (!isSaved) return;
     onClose();
     showSnackbar(`Shift saved: ${fields.name}`);
   });

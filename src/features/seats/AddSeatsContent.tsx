@@ -5,17 +5,16 @@ import { z } from 'zod';
 
 import { Button, FormTextField, Panel, SheetContent, Text, useSnackbar } from '../../components';
 import { formatCount, getSeatMap, suggestNextSeatLabel } from '../../domain';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
-import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { abbreviateLabels, createNewSeatsSchema, describeExistingSeats } from './newSeatsSchema';
 
 export function AddSeatsContent({ onClose }: { onClose: () => void }) {
   const { generateId } = useServices();
-  const saveMutation = useSaveMutation();
   const showSnackbar = useSnackbar();
   const { summaries } = useLibraryQuery(getSeatMap);
-  const [saveError, setSaveError] = useState<string | null>(null);
+  const { saveForm, saveError } = useFormSave();
   const newSeatsSchema = useMemo(
     () => createNewSeatsSchema(summaries.map(({ seat }) => seat)),
     [summaries],
@@ -29,8 +28,8 @@ export function AddSeatsContent({ onClose }: { onClose: () => void }) {
 
   const handleSave = handleSubmit(async ({ labels: { newLabels } }) => {
     const seats = newLabels.map((label) => ({ id: generateId(), label }));
-    const result = await saveMutation({ type: 'addSeats', input: { seats } });
-    if (!result.isAccepted) return setSaveError(result.message);
+    const isSaved = await saveForm({ type: 'addSeats', input: { seats } });
+    if (!isSaved) return;
     onClose();
     showSnackbar(`${formatCount(seats.length, 'seat')} added: ${abbreviateLabels(newLabels)}`);
   });

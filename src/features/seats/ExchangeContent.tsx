@@ -1,5 +1,4 @@
 import MoveRight from 'lucide-react-native/icons/move-right';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -21,8 +20,8 @@ import {
   type SeatHolder,
   type SeatPosition,
 } from '../../domain';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
-import { useSaveMutation } from '../../hooks/useSave';
 import { spacing } from '../../theme';
 import { getHolderName } from '../enrolment/seatText';
 import { describePosition, getSeatLabel } from './seatText';
@@ -99,16 +98,15 @@ interface ExchangeContentProps {
 
 export function ExchangeContent({ first, second, onExchanged }: ExchangeContentProps) {
   const { view } = useLibrary();
-  const saveMutation = useSaveMutation();
   const showSnackbar = useSnackbar();
-  const [saveError, setSaveError] = useState<string | null>(null);
+  const { saveForm, saveError } = useFormSave();
 
   async function saveExchange() {
-    const result = await saveMutation({
+    const isSaved = await saveForm({
       type: 'exchangeSeats',
       input: { first: toSeatOccupant(first), second: toSeatOccupant(second) },
     });
-    if (!result.isAccepted) return setSaveError(result.message);
+    if (!isSaved) return;
     onExchanged();
     showSnackbar(
       `${getHolderName(view, first)} and ${getHolderName(view, second)} exchanged seats`,

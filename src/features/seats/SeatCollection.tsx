@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Divider, screenListProps } from '../../components';
 import { getShiftName, isPendingSync, joinDetails, type SeatRow } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
 import { describeEndDate } from '../students/studentStatusText';
 import { SeatListRow } from './SeatListRow';
@@ -42,14 +43,10 @@ export function SeatCollection({
 }: SeatCollectionProps) {
   const { view, today } = useLibrary();
   const { width, fontScale } = useWindowDimensions();
-  const listRef = useRef<FlashListRef<SeatRow>>(null);
+  const listRef = useScrollReset<SeatRow>(filterKey);
   const isGrid = layout === 'grid';
   const cellWidth = MIN_CELL_WIDTH * Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
   const columnCount = isGrid ? Math.floor((width - 2 * spacing.gutter + TILE_GAP) / cellWidth) : 1;
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filterKey]);
 
   function getItemProps(row: SeatRow): SeatItemProps {
     const { summary, holders } = row;

@@ -21,9 +21,10 @@ import { useServices } from '../../hooks/useServices';
 import { useAccount, useAccountState } from '../../hooks/useSession';
 import { useUnsyncedCount } from '../../hooks/useSyncStatus';
 import { AUTH_FAILURE_MESSAGES } from '../auth/authMessages';
+import { currentPasswordSchema } from '../auth/passwordSchemas';
 import { deleteUserPhotos } from '../photos/photoFiles';
 
-const formSchema = z.object({ password: z.string().min(1, 'Enter your password.') });
+const formSchema = z.object({ password: currentPasswordSchema });
 
 function OwnedLibraryWarning({
   ownedMembers,

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { Button, OptionList, SheetContent, Text, useSnackbar } from '../../components';
 import { formatRupees, type StudentDetail } from '../../domain';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useAccess } from '../../hooks/useLibrary';
-import { useSaveMutation } from '../../hooks/useSave';
 
 interface MarkLeftFormProps {
   detail: StudentDetail;
@@ -13,20 +13,19 @@ interface MarkLeftFormProps {
 export function MarkLeftForm({ detail: { summary, dues }, onSaved }: MarkLeftFormProps) {
   const { student, seatLabel, duePaise, status } = summary;
   const canWaive = useAccess('fees') && duePaise > 0;
-  const saveMutation = useSaveMutation();
   const showSnackbar = useSnackbar();
   const [dueChoice, setDueChoice] = useState<'keep' | 'waive'>('keep');
-  const [saveError, setSaveError] = useState<string | null>(null);
+  const { saveForm, saveError } = useFormSave();
   const dueText = formatRupees(duePaise);
   const isWaiving = canWaive && dueChoice === 'waive';
   const seatText = status === 'expired' ? '' : `Seat ${seatLabel} becomes free today. `;
 
   async function handleSave() {
-    const result = await saveMutation({
+    const isSaved = await saveForm({
       type: 'markStudentLeft',
       input: { studentId: student.id, waivers: isWaiving ? dues : [] },
     });
-    if (!result.isAccepted) return setSaveError(result.message);
+    if (!isSaved) return;
     onSaved();
     showSnackbar(`${student.name} marked as left${isWaiving ? `, ${dueText} waived` : ''}`);
   }

@@ -7,14 +7,13 @@ import {
   Columns,
   DetailRow,
   Footer,
-  Header,
-  NotFoundState,
   Panel,
   Screen,
   StatTile,
   SyncBanner,
   Text,
 } from '../../components';
+import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import { formatMobile, formatRupees, getStudentDetail, type Student } from '../../domain';
 import { openCollectSheet } from '../../hooks/studentSheets';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
@@ -32,11 +31,7 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   if (!detail) {
-    return (
-      <Screen header={<Header title="Student" hasBackButton />}>
-        <NotFoundState title="Student not found" />
-      </Screen>
-    );
+    return <RecordNotFoundScreen title="Student" recordName="Student" />;
   }
 
   const { student, status, duePaise } = detail.summary;

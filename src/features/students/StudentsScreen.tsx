@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -28,6 +28,7 @@ import {
   type StudentSummary,
 } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { spacing } from '../../theme';
 import { EmptyTabState, NoStudentsState, OtherTabMatches } from './studentListStates';
 import { StudentRow } from './StudentRow';
@@ -47,14 +48,10 @@ export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScr
   const { searchText, status, sort, hasDuesOnly } = search;
   const { summaries, matchCounts } = useLibraryQuery(searchStudents, search);
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
-  const listRef = useRef<FlashListRef<StudentSummary>>(null);
+  const listRef = useScrollReset<StudentSummary>(search);
   const shifts = view.tables.shifts.listAll();
   const hasStudents = view.tables.students.recordCount > 0;
   const isFiltered = searchText.trim() !== '' || hasDuesOnly;
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [search]);
 
   const renderRow = useCallback(
     ({ item }: { item: StudentSummary }) => (

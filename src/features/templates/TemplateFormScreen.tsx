@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import {
-  Banner,
   Button,
   Footer,
   FormChipGroup,
@@ -12,14 +11,13 @@ import {
   FormTextField,
   Header,
   IconButton,
-  NotFoundState,
-  Screen,
   SectionLabel,
   useConfirm,
   useSnackbar,
 } from '../../components';
+import { CorrectionBanner } from '../../components/states/CorrectionBanner';
+import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import {
-  describeRejection,
   pickChangedFields,
   TEMPLATE_PURPOSES,
   templateFieldsSchema,
@@ -28,8 +26,8 @@ import {
   type TemplateFields,
 } from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
-import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import type { QueueEntry, RejectedEntry } from '../../sync';
@@ -60,11 +58,7 @@ export function TemplateFormScreen({ templateId, correctedMutationId }: Template
   const [template] = useState(() => view.tables.templates.getRecord(editedId));
 
   if (editedId && !template && !rejectedEntry) {
-    return (
-      <Screen header={<Header title="Edit template" hasBackButton />}>
-        <NotFoundState title="Template not found" />
-      </Screen>
-    );
+    return <RecordNotFoundScreen title="Edit template" recordName="Template" />;
   }
   return <TemplateForm template={template} rejectedEntry={rejectedEntry} />;
 }
@@ -88,14 +82,12 @@ interface TemplateFormProps {
 }
 
 function TemplateForm({ template, rejectedEntry }: TemplateFormProps) {
-  const { view, today } = useLibrary();
   const { generateId } = useServices();
-  const saveMutation = useSaveMutation();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
   const entry = rejectedEntry?.entry;
   const [newId] = useState(() => (entry?.type === 'addTemplate' ? entry.input.id : generateId()));
-  const [saveError, setSaveError] = useState<string | null>(null);
+  const { saveForm, saveError } = useFormSave(rejectedEntry);
   const form = useForm({
     resolver: zodResolver(templateFormSchema),
     defaultValues: getDefaultValues(template, entry),
@@ -103,8 +95,7 @@ function TemplateForm({ template, rejectedEntry }: TemplateFormProps) {
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
 
   async function saveAndLeave(mutation: Mutation, successMessage: string) {
-    const result = await saveMutation(mutation, { replacedMutationId: entry?.mutationId });
-    if (!result.isAccepted) return setSaveError(result.message);
+    if (!(await saveForm(mutation))) return;
     showSnackbar(successMessage);
     leaveScreen();
   }
@@ -159,9 +150,7 @@ function TemplateForm({ template, rejectedEntry }: TemplateFormProps) {
         </Footer>
       }
     >
-      {rejectedEntry && (
-        <Banner tone="error" message={describeRejection(rejectedEntry.rejection, view, today)} />
-      )}
+      <CorrectionBanner correctedEntry={rejectedEntry} />
       <FormTextField control={form.control} name="title" label="Title" />
       <TemplateBodyEditor form={form} />
       <SectionLabel>Suggest it for</SectionLabel>

@@ -1,11 +1,14 @@
 import { useState } from 'react';
 
-import type { Mutation } from '../../domain';
-import { useSaveMutation } from '../../hooks/useSave';
-import type { RejectedEntry } from '../../sync';
+import type { Mutation } from '../domain';
+import type { RejectedEntry } from '../sync';
+import { useSaveMutation } from './useSave';
 
-/** Saves a form's mutation in place of `correctedEntry`, and keeps the message of a failure. */
-export function useFormSave(correctedEntry: RejectedEntry | undefined) {
+/**
+ * `saveForm` resolves with whether the mutation was accepted, and `saveError` holds the message of
+ * the last failure. The mutation replaces `correctedEntry` in the queue.
+ */
+export function useFormSave(correctedEntry?: RejectedEntry) {
   const saveMutation = useSaveMutation();
   const [saveError, setSaveError] = useState<string | null>(null);
 

@@ -14,5 +14,3 @@ export const TEST_LOGINS = {
     password: PASSWORD,
   },
 };
-
-export type TestLoginName = keyof typeof TEST_LOGINS;

@@ -9,7 +9,7 @@ import type { Clock, SubscriptionService } from '../../src/services/interfaces';
 export const FAKE_STORE_MODES = ['succeed', 'cancel', 'slow', 'fail'] as const;
 export type FakeStoreMode = (typeof FAKE_STORE_MODES)[number];
 
-export const SLOW_MODE_DELAY_MS = 3000;
+const SLOW_MODE_DELAY_MS = 3000;
 
 export const FAKE_SUBSCRIPTION_PLANS: readonly SubscriptionPlan[] = [
   {
@@ -38,7 +38,7 @@ export interface FakeSubscriptionService extends SubscriptionService {
 export function createFakeSubscriptionService(
   clock: Clock = { getNowMs: () => Date.now() },
 ): FakeSubscriptionService {
-  async function contactStore(): Promise<void> {
+  async function simulateStoreRequest(): Promise<void> {
     if (service.mode === 'fail') throw new Error('The fake store is in mode "fail"');
     if (service.mode === 'slow') {
       await new Promise((resolve) => setTimeout(resolve, SLOW_MODE_DELAY_MS));
@@ -50,11 +50,11 @@ export function createFakeSubscriptionService(
     plans: FAKE_SUBSCRIPTION_PLANS,
     entitlement: null,
     async listPlans() {
-      await contactStore();
+      await simulateStoreRequest();
       return [...service.plans];
     },
     async purchase(planId) {
-      await contactStore();
+      await simulateStoreRequest();
       if (service.mode === 'cancel') return { outcome: 'cancelled' };
       const plan = service.plans.find(({ id }) => id === planId);
       if (!plan) throw new RangeError(`No plan has planId ${planId}`);
@@ -66,12 +66,12 @@ export function createFakeSubscriptionService(
       return { outcome: 'purchased', entitlement: service.entitlement };
     },
     async restore() {
-      await contactStore();
+      await simulateStoreRequest();
       const { entitlement } = service;
       return entitlement ? { outcome: 'restored', entitlement } : { outcome: 'nothingToRestore' };
     },
     async status() {
-      await contactStore();
+      await simulateStoreRequest();
       return service.entitlement;
     },
   };

@@ -20,7 +20,7 @@ const RECORD_NOUNS: Record<CollectionName, string> = {
   expenses: 'expense',
 };
 
-const LIMIT_TEXTS: Record<CountLimitName, string> = {
+export const LIMIT_TEXTS: Record<CountLimitName, string> = {
   activeSeatCount: `A library can have up to ${LIMITS.activeSeatCount} seats in use.`,
   shiftCount: `A library can have up to ${LIMITS.shiftCount} shifts. Archive one first.`,
   planCount: `A library can have up to ${LIMITS.planCount} plans. Archive one first.`,

@@ -18,7 +18,6 @@ function splitPath(path: string): [parentPath: string, id: string] {
 export class FakeDatabase implements Database {
   /** Documents that the functions have read and written, as Firestore bills them. */
   readCount = 0;
-  writeCount = 0;
 
   private readonly collections = new Map<string, Map<string, object>>();
   private readonly changeListeners = new Set<() => void>();
@@ -114,7 +113,6 @@ export class FakeDatabase implements Database {
       setDocument: (path, document) => writes.set(path, document),
       deleteDocument: (path) => writes.set(path, null),
     });
-    this.writeCount += writes.size;
     this.writeDocuments(writes);
     return result;
   }

@@ -62,11 +62,6 @@ function listDayGroups<Row>(
   return groups;
 }
 
-/** In no particular order, voided entries included. */
-export function listPeriodPayments(view: LibraryView, period: Period): Payment[] {
-  return listDayGroups(view.tables.payments.getIndex('paidOn'), period).flat();
-}
-
 /** In no particular order. */
 export function listPeriodExpenses(view: LibraryView, period: Period): Expense[] {
   return listDayGroups(view.tables.expenses.getIndex('date'), period).flat();

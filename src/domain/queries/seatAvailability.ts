@@ -12,7 +12,7 @@ import { getSeatMap } from './seatMap';
 export interface SeatRequest extends Period {
   /** `null` is the full day. */
   shiftId: string | null;
-  /** The student's own memberships are never in the way. */
+  /** The student's own memberships never conflict. */
   studentId: string;
 }
 

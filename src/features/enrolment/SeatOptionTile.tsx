@@ -39,7 +39,7 @@ function getCaption({ option, view, today, startDate }: SeatOptionTileProps): st
 }
 
 /** Starts with the visible text, which voice control matches. */
-function getSpokenLabel({ seat, conflict }: SeatOption, caption: string): string {
+function getAriaLabel({ seat, conflict }: SeatOption, caption: string): string {
   const statusText = conflict ? 'taken' : 'free';
   if (caption === FREE_CAPTION) return `${seat.label}, ${statusText}`;
   return `${seat.label}, ${caption}, ${statusText}`;
@@ -70,7 +70,7 @@ export const SeatOptionTile = memo(function SeatOptionTile(props: SeatOptionTile
       <Pressable
         role="radio"
         aria-checked={isSelected}
-        aria-label={getSpokenLabel(option, caption)}
+        aria-label={getAriaLabel(option, caption)}
         onPress={() => onPress(option)}
         style={[styles.tile, styles[appearance]]}
       >

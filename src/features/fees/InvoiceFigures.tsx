@@ -22,13 +22,13 @@ export function InvoiceFigures({
 }: InvoiceFiguresProps) {
   const duePaise = calculateInvoiceDue(amounts);
   const figures = [
-    { label: 'Amount', paise: calculateInvoiceTotal(amounts), isOwed: false },
-    { ...paid, isOwed: false },
-    { label: 'Due', paise: duePaise, isOwed: duePaise > 0 },
+    { label: 'Amount', paise: calculateInvoiceTotal(amounts), isDue: false },
+    { ...paid, isDue: false },
+    { label: 'Due', paise: duePaise, isDue: duePaise > 0 },
   ];
   return (
     <View style={styles.row}>
-      {figures.map(({ label, paise, isOwed }) => (
+      {figures.map(({ label, paise, isDue }) => (
         <View
           key={label}
           accessible
@@ -37,7 +37,7 @@ export function InvoiceFigures({
           style={styles.figure}
         >
           <Text variant="secondary">{label}</Text>
-          <Text variant="bodyStrong" tone={isOwed ? 'error' : 'default'}>
+          <Text variant="bodyStrong" tone={isDue ? 'error' : 'default'}>
             {formatRupees(paise)}
           </Text>
         </View>

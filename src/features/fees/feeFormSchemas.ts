@@ -22,7 +22,7 @@ export type PaymentFormValues = z.input<ReturnType<typeof createPaymentFormSchem
 
 export const invoiceFormSchema = z
   .object({
-    // An empty fee is a slip; read as 0, it would erase the due.
+    // An empty fee is rejected: read as 0, it would erase the due.
     amountPaise: z.string().trim().min(1, 'Enter the fee.').pipe(amountTextSchema),
     discountPaise: amountTextSchema,
   })

@@ -22,7 +22,7 @@ export const CARD_TEXTS: Record<DashboardCardKey, { title: string; description: 
   followUp: { title: 'Follow up today', description: 'Who to renew or remind' },
 };
 
-export function canSeeCard(member: Member, key: DashboardCardKey): boolean {
+function canSeeCard(member: Member, key: DashboardCardKey): boolean {
   switch (key) {
     case 'seats':
     case 'students':

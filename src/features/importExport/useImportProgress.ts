@@ -13,7 +13,7 @@ export function countUnsentStudents(queue: QueueState | undefined): number {
   return unsentEntries.filter(({ type }) => type === 'importStudent').length;
 }
 
-/** The queue forgets an entry once it has synced, so the size of the import is stored beside it. */
+/** The queue removes an entry once it has synced, so the size of the import is stored beside it. */
 export function useStoredImportSize() {
   const services = useServices();
   const { userId, libraryId } = useMember();

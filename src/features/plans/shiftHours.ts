@@ -4,7 +4,7 @@ import { isNameTaken, type NamedRecord } from './uniqueNameSchema';
 const MINUTES_PER_DAY = 24 * 60;
 
 /** They do not overlap, so one seat can be sold in each of them. */
-const SHIFT_PRESETS: readonly ShiftFields[] = [
+export const SHIFT_PRESETS: readonly ShiftFields[] = [
   { name: 'Morning', startTime: '06:00', endTime: '12:00' },
   { name: 'Afternoon', startTime: '12:00', endTime: '17:00' },
   { name: 'Evening', startTime: '17:00', endTime: '22:00' },

@@ -30,7 +30,7 @@ export function LibraryChip({ href }: { href: string }) {
       <Chip
         label="Change library"
         trailingIcon={ChevronDown}
-        isSelected={false}
+
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet

@@ -48,7 +48,7 @@ export const SeatTile = memo(function SeatTile({
   const seatStyles = useSeatStyles();
   const { id, label } = summary.seat;
   const tone = SEAT_TONES[appearance];
-  const spokenLabel = [
+  const ariaLabel = [
     label,
     caption,
     note,
@@ -60,7 +60,7 @@ export const SeatTile = memo(function SeatTile({
   return (
     <View style={styles.cell}>
       <Pressable
-        aria-label={spokenLabel}
+        aria-label={ariaLabel}
         disabled={isDisabled}
         onPress={() => onPress(id)}
         style={[styles.tile, seatStyles[appearance], isDisabled && styles.disabled]}

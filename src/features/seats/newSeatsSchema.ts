@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   formatCount,
+  LIMIT_TEXTS,
   LIMITS,
   parseSeatLabels,
   separateNewLabels,
@@ -30,7 +31,7 @@ function describeLabelProblem(problem: SeatLabelProblem): string {
     case 'empty':
       return 'Enter a label such as A1, or a range such as A1–A20.';
     case 'tooManySeats':
-      return `A library can have up to ${LIMITS.activeSeatCount} seats in use.`;
+      return LIMIT_TEXTS.activeSeatCount;
     case 'mismatchedRange':
       return `Both ends of “${problem.text}” must begin the same way. Write each row as its own range: A1–A10, B1–B10.`;
     case 'labelTooLong':

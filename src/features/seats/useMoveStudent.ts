@@ -12,7 +12,7 @@ export function useMoveStudent() {
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
 
-  async function showRefusal(title: string, message: string): Promise<false> {
+  async function showRejection(title: string, message: string): Promise<false> {
     await requestConfirmation({ title, message, confirmLabel: 'OK', cancelLabel: null });
     return false;
   }
@@ -24,7 +24,7 @@ export function useMoveStudent() {
     const name = getHolderName(view, membership);
     const targetText = describePosition(view, target);
     if (target.seatId === membership.seatId && target.shiftId === membership.shiftId) {
-      return showRefusal('Nothing to change', `${name} already has ${targetText}.`);
+      return showRejection('Nothing to change', `${name} already has ${targetText}.`);
     }
 
     const isConfirmed = await requestConfirmation({
@@ -38,7 +38,7 @@ export function useMoveStudent() {
       type: 'moveStudent',
       input: { occupant: toSeatOccupant(membership), target },
     });
-    if (!result.isAccepted) return showRefusal(`Could not move ${name}`, result.message);
+    if (!result.isAccepted) return showRejection(`Could not move ${name}`, result.message);
     showSnackbar(`${name} moved to ${targetText}`);
     return true;
   };

@@ -27,7 +27,7 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
   const { today } = useLibrary();
   const detail = useLibraryQuery(getStudentDetail, studentId);
   const canEdit = useAccess('students');
-  const canSeeFees = useAccess('fees');
+  const hasFeeAccess = useAccess('fees');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   if (!detail) {
@@ -35,7 +35,7 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
   }
 
   const { student, status, duePaise } = detail.summary;
-  const canCollect = canSeeFees && duePaise > 0;
+  const canCollect = hasFeeAccess && duePaise > 0;
   const canEnrol = canEdit && !student.isErased;
   const footer = (canCollect || canEnrol) && (
     <Footer>
@@ -77,9 +77,9 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
       <SyncBanner />
       {student.isErased && <Banner message="This student’s personal details were erased." />}
       <MembershipPanel detail={detail} today={today} />
-      {canSeeFees && <AmountTiles paidPaise={detail.paidPaise} duePaise={duePaise} />}
+      {hasFeeAccess && <AmountTiles paidPaise={detail.paidPaise} duePaise={duePaise} />}
       <ContactPanel student={student} />
-      <StudentHistory history={detail.history} today={today} canSeeFees={canSeeFees} />
+      <StudentHistory history={detail.history} today={today} hasFeeAccess={hasFeeAccess} />
       {canEdit && (
         <StudentMenu detail={detail} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
       )}

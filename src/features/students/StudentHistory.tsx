@@ -24,10 +24,10 @@ const INITIAL_ROW_COUNT = 6;
 interface StudentHistoryProps {
   history: readonly StudentHistoryEntry[];
   today: LocalDate;
-  canSeeFees: boolean;
+  hasFeeAccess: boolean;
 }
 
-export function StudentHistory({ history, today, canSeeFees }: StudentHistoryProps) {
+export function StudentHistory({ history, today, hasFeeAccess }: StudentHistoryProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleEntries = isExpanded ? history : history.slice(0, INITIAL_ROW_COUNT);
   return (
@@ -39,7 +39,7 @@ export function StudentHistory({ history, today, canSeeFees }: StudentHistoryPro
             key={entry.membership.id}
             entry={entry}
             today={today}
-            canSeeFees={canSeeFees}
+            hasFeeAccess={hasFeeAccess}
           />
         ))}
       </RowGroup>
@@ -64,10 +64,10 @@ interface HistoryRowProps extends Omit<StudentHistoryProps, 'history'> {
   entry: StudentHistoryEntry;
 }
 
-function HistoryRow({ entry, today, canSeeFees }: HistoryRowProps) {
+function HistoryRow({ entry, today, hasFeeAccess }: HistoryRowProps) {
   const { membership, invoice, seatLabel, planName, paidModes } = entry;
   const title = formatPeriod(membership, today);
-  if (!invoice || !canSeeFees) {
+  if (!invoice || !hasFeeAccess) {
     return (
       <ListRow title={title} subtitle={joinDetails([seatLabel, planName])}>
         {isPendingSync(membership) && <PendingSyncBadge />}

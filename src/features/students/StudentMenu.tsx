@@ -28,7 +28,7 @@ interface StudentMenuProps {
 export function StudentMenu({ detail, isOpen, onClose }: StudentMenuProps) {
   const { student, status, duePaise, currentMembership, latestMembership } = detail.summary;
   const today = useToday();
-  const hasFeesAccess = useAccess('fees');
+  const hasFeeAccess = useAccess('fees');
   const saveMutation = useSaveMutation();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
@@ -37,13 +37,13 @@ export function StudentMenu({ detail, isOpen, onClose }: StudentMenuProps) {
   const input = { studentId: student.id };
 
   async function offerMarkLeft() {
-    const isAccepted = await requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: `${student.name} cannot be deleted`,
       message:
         'Their payments are part of your accounts. Mark them as left to take them off your list.',
       confirmLabel: 'Mark left',
     });
-    if (isAccepted) setIsMarkLeftOpen(true);
+    if (isConfirmed) setIsMarkLeftOpen(true);
   }
 
   async function deleteStudent() {
@@ -67,7 +67,7 @@ export function StudentMenu({ detail, isOpen, onClose }: StudentMenuProps) {
 
   async function eraseStudent() {
     const dueText =
-      hasFeesAccess && duePaise > 0 ? ` The ${formatRupees(duePaise)} due stays too.` : '';
+      hasFeeAccess && duePaise > 0 ? ` The ${formatRupees(duePaise)} due stays too.` : '';
     const isConfirmed = await requestConfirmation({
       title: `Erase the details of ${student.name}?`,
       message: `Their name, numbers, address, photo and payment notes are removed for good. Amounts stay in your accounts under “Former student”.${dueText}`,
@@ -105,7 +105,7 @@ export function StudentMenu({ detail, isOpen, onClose }: StudentMenuProps) {
       destructive: true,
       onPress: eraseStudent,
     },
-    hasFeesAccess &&
+    hasFeeAccess &&
       !(hasLeft && detail.hasPayments) && {
         label: 'Delete student',
         description: 'For a student who was added by mistake',

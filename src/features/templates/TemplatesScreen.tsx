@@ -13,7 +13,14 @@ import {
   SyncBanner,
   Text,
 } from '../../components';
-import { formatCount, isPendingSync, LIMITS, listTemplates, type Template } from '../../domain';
+import {
+  formatCount,
+  isPendingSync,
+  LIMIT_TEXTS,
+  LIMITS,
+  listTemplates,
+  type Template,
+} from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { TEMPLATE_PURPOSE_LABELS } from './templatePurposeLabels';
 
@@ -46,11 +53,7 @@ export function TemplatesScreen() {
       }
     >
       <SyncBanner />
-      {isFull && (
-        <Banner
-          message={`A library can keep ${LIMITS.templateCount} templates. Delete one to add another.`}
-        />
-      )}
+      {isFull && <Banner message={LIMIT_TEXTS.templateCount} />}
       {isEmpty && (
         <EmptyState
           illustration="message"

@@ -77,7 +77,8 @@ export class LibraryCache {
       await storage.setItem(getManifestKey(userId, this.libraryId), manifest);
       this.chunks = chunks;
     } catch (error) {
-      for (const [collectionName, records] of stagedChanges) this.restage(collectionName, records);
+      for (const [collectionName, records] of stagedChanges)
+        this.restageRecords(collectionName, records);
       throw error;
     }
   }
@@ -100,7 +101,7 @@ export class LibraryCache {
 
   /** Stages every record, for a commit after the stored chunks were removed. */
   restageChunks(): void {
-    for (const chunk of this.chunks) this.restage(chunk.collectionName, chunk.recordsById);
+    for (const chunk of this.chunks) this.restageRecords(chunk.collectionName, chunk.recordsById);
     this.chunks = [];
   }
 
@@ -115,7 +116,10 @@ export class LibraryCache {
   }
 
   /** A version that is already staged is newer, and stays. */
-  private restage(collectionName: CollectionName, records: ReadonlyMap<string, StoredRecord>) {
+  private restageRecords(
+    collectionName: CollectionName,
+    records: ReadonlyMap<string, StoredRecord>,
+  ) {
     const stagedRecords = this.getStagedRecords(collectionName);
     for (const [id, record] of records) if (!stagedRecords.has(id)) stagedRecords.set(id, record);
   }

@@ -1,7 +1,7 @@
 import { compareText, type CollectionName, type StoredRecord } from '../../domain';
 import type { CachedRecord, Chunk } from './cacheFormat';
 import {
-  dateChangedRecords,
+  assignExpiryDates,
   getHomeExpiryDate,
   NEVER_EXPIRES,
   type DatedRecord,
@@ -50,7 +50,7 @@ export function planRewrite(
     }
   }
 
-  for (const row of dateChangedRecords(collectionName, chunks, changesById)) {
+  for (const row of assignExpiryDates(collectionName, chunks, changesById)) {
     getPartition(row.homeExpiryDate).rows.push(row);
     changedIds.add(row.record.id);
   }

@@ -35,10 +35,10 @@ export function getHomeExpiryDate<Name extends CollectionName>(
 }
 
 /**
- * Dates `changed`, and adds each unchanged membership that becomes, or stops being, the latest of
- * its student. Memberships are deleted only with their student, so a deletion promotes none.
+ * Covers `changed` and each unchanged membership that becomes, or stops being, the latest of its
+ * student. Memberships are deleted only with their student, so a deletion promotes none.
  */
-function dateMemberships(
+function assignMembershipExpiryDates(
   changed: readonly Membership[],
   chunks: readonly Chunk[],
   changesById: ReadonlyMap<string, StoredRecord>,
@@ -72,7 +72,7 @@ function dateMemberships(
 }
 
 /** Lists the records that `changesById` writes or moves, without the deleted ones. */
-export function dateChangedRecords(
+export function assignExpiryDates(
   collectionName: CollectionName,
   chunks: readonly Chunk[],
   changesById: ReadonlyMap<string, StoredRecord>,
@@ -81,7 +81,7 @@ export function dateChangedRecords(
     (record): record is CachedRecord => !isTombstone(record),
   );
   if (collectionName === 'memberships') {
-    return dateMemberships(records as Membership[], chunks, changesById);
+    return assignMembershipExpiryDates(records as Membership[], chunks, changesById);
   }
   return records.map((record) => ({
     record,

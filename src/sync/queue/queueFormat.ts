@@ -54,7 +54,7 @@ export function splitIntoSegments(items: readonly QueueItem[]): QueueItem[][] {
   return segments;
 }
 
-// The server judges an entry's type and input, so a stored entry opens whatever they hold.
+// The server validates an entry's type and input, so a stored entry opens whatever they hold.
 const segmentSchema = z.object({
   formatVersion: z.literal(QUEUE_FORMAT_VERSION),
   items: z.array(

@@ -8,9 +8,9 @@ const BATCH_SIZE = LIMITS.mutationsPerRequest;
 
 /**
  * Each fetch replays the rest of the queue. A long queue therefore pauses for one only when this
- * share of it has been answered, which keeps the total replay work linear in its length.
+ * fraction of it has been answered, which keeps the total replay work linear in its length.
  */
-const CHECKPOINT_SHARE = 0.25;
+const CHECKPOINT_FRACTION = 0.25;
 const CHECKPOINT_TIMEOUT_MS = 15_000;
 
 interface SenderCallbacks {
@@ -80,7 +80,7 @@ export function createSender(
         setStatus('sending');
         answeredCount += resultCount;
         const { unsentCount } = queue;
-        if (unsentCount > BATCH_SIZE && answeredCount >= unsentCount * CHECKPOINT_SHARE) {
+        if (unsentCount > BATCH_SIZE && answeredCount >= unsentCount * CHECKPOINT_FRACTION) {
           answeredCount = 0;
           await waitForCheckpoint();
         }

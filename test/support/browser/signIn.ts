@@ -8,7 +8,7 @@ export interface Login {
 }
 
 /** Waits until the rendered screen shows no skeleton and no download progress. */
-export async function waitUntilLoaded(page: Page): Promise<void> {
+async function waitUntilLoaded(page: Page): Promise<void> {
   await expect(page.getByRole('progressbar', { name: /^(Loading|Downloading)/ })).toHaveCount(0);
 }
 

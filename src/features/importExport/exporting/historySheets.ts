@@ -20,8 +20,8 @@ import {
   defineNumberColumn,
   defineTextColumn,
   type SheetColumn,
-  type SheetContent,
 } from './sheetCells';
+import type { SheetContent } from './xlsx/sheetXml';
 
 function defineStudentColumns({ tables }: LibraryView): SheetColumn<{ studentId: string }>[] {
   return [

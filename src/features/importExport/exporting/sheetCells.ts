@@ -1,8 +1,6 @@
 import type { LocalDate } from '../../../domain';
 import type { ColumnType, SheetContent } from './xlsx/sheetXml';
 
-export type { SheetContent };
-
 export interface SheetColumn<Row> {
   heading: string;
   type: ColumnType;

@@ -23,8 +23,8 @@ import {
   defineDateColumn,
   defineTextColumn,
   type SheetColumn,
-  type SheetContent,
 } from './sheetCells';
+import type { SheetContent } from './xlsx/sheetXml';
 
 /** Memberships that follow one another without a gap, on one seat and in one shift. */
 interface MembershipRun {

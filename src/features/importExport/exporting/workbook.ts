@@ -21,9 +21,9 @@ import {
   defineAmountColumn,
   defineDateColumn,
   defineTextColumn,
-  type SheetContent,
 } from './sheetCells';
 import { buildStudentsSheet } from './studentsSheet';
+import type { SheetContent } from './xlsx/sheetXml';
 import { writeWorkbook } from './xlsx/writeWorkbook';
 
 interface SheetDefinition {

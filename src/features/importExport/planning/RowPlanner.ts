@@ -56,7 +56,7 @@ function buildProblemRow(
   return { state: 'problem', entry, problems: [{ field, reason }] };
 }
 
-/** Turns rows into mutations, and runs each on a draft so that the library's own rules judge it. */
+/** Turns rows into mutations, and runs each on a draft so that the mutators validate it. */
 export class RowPlanner {
   readonly unknownGroups: UnknownGroups;
   readonly setupMutations: SetupMutation[];

@@ -7,7 +7,7 @@ export interface ImportSummary {
   duePaise: number;
   /** The latest month first. `month` is its first day. */
   monthlyPayments: { month: LocalDate; paidPaise: number }[];
-  /** How many ready rows take each value from a default, for want of their own. */
+  /** How many ready rows lack each value, and so take its default. */
   defaultedCounts: Record<'seat' | 'dates' | 'fee' | 'paid' | 'mode', number>;
 }
 

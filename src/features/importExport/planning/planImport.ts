@@ -20,7 +20,7 @@ export interface ImportPlan {
   mutations: Mutation[];
 }
 
-/** A named seat goes to its row before a free one is handed out; a renewal needs its student. */
+/** A named seat goes to its row before a free one is assigned; a renewal needs its student. */
 function getPlanningPriority({ row }: RegisterEntry): number {
   if (row.seat === '') return row.status === 'renewal' ? 3 : 2;
   return row.status === 'renewal' ? 1 : 0;
@@ -30,7 +30,7 @@ function compareRowNumbers(first: PlannedRow, second: PlannedRow): number {
   return first.entry.rowNumber - second.entry.rowNumber;
 }
 
-/** Works out what importing `entries` would save. It changes nothing. */
+/** Computes what importing `entries` would save. It changes nothing. */
 export async function planImport(
   view: LibraryView,
   entries: readonly RegisterEntry[],

@@ -5,7 +5,7 @@ import {
   type Shift,
   type ShiftHours,
 } from '../../../domain';
-import { listUnusedPresets } from '../../plans/shiftHours';
+import { SHIFT_PRESETS } from '../../plans/shiftHours';
 import type { RegisterRow } from '../reading/readRow';
 import { parseShiftHours } from '../reading/valueCells';
 import { getNameKey, groupItems } from './grouping';
@@ -71,9 +71,7 @@ export function groupRowsByShift(
       return { kind: choice.shiftId === null ? 'fullDay' : 'undecided' };
     }
     if (row.shift === '') return { kind: 'fullDay' };
-    const preset = listUnusedPresets([]).find(
-      ({ name }) => getShiftKey(name) === getShiftKey(row.shift),
-    );
+    const preset = SHIFT_PRESETS.find(({ name }) => getShiftKey(name) === getShiftKey(row.shift));
     const hours = choice?.hours ?? row.shiftHours ?? parseShiftHours(row.shift) ?? preset;
     if (!hours) return { kind: 'undecided' };
     const { startTime, endTime } = hours;

@@ -1,4 +1,4 @@
-import { recogniseColumns } from './columns';
+import { recognizeColumns } from './columns';
 import { parseDateCell } from './dateCells';
 import { parseAmountCell, parseMobileCell, parseShiftHours } from './valueCells';
 
@@ -61,7 +61,7 @@ test.each([
 
 test('headings are recognised in any case, order and language', () => {
   expect(
-    recogniseColumns(['S.No', "Father's Name", 'फीस', 'CONTACT NO.', "Student's Name"]),
+    recognizeColumns(['S.No', "Father's Name", 'फीस', 'CONTACT NO.', "Student's Name"]),
   ).toEqual({
     fee: 2,
     mobile: 3,
@@ -70,6 +70,6 @@ test('headings are recognised in any case, order and language', () => {
 });
 
 test('a joining date starts the period only when there is no start date', () => {
-  expect(recogniseColumns(['Joining date'])).toEqual({ startDate: 0 });
-  expect(recogniseColumns(['Joining date', 'From'])).toEqual({ joinedOn: 0, startDate: 1 });
+  expect(recognizeColumns(['Joining date'])).toEqual({ startDate: 0 });
+  expect(recognizeColumns(['Joining date', 'From'])).toEqual({ joinedOn: 0, startDate: 1 });
 });

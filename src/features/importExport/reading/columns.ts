@@ -70,7 +70,7 @@ const HEADING_KEYS = REGISTER_FIELDS.map((field) => {
   return { field, keys: headings.map(getHeadingKey) };
 });
 
-export function recogniseColumns(headings: readonly string[]): ColumnMapping {
+export function recognizeColumns(headings: readonly string[]): ColumnMapping {
   const columnKeys = headings.map(getHeadingKey);
   const mapping: ColumnMapping = {};
   for (const { field, keys } of HEADING_KEYS) {
@@ -124,7 +124,7 @@ export function findHeader(rows: readonly (readonly string[])[]): HeaderMatch {
   const leadingRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   let best: HeaderMatch = { rowIndex: -1, mapping: {}, fieldCount: 0 };
   leadingRows.forEach((cells, rowIndex) => {
-    const mapping = recogniseColumns(cells);
+    const mapping = recognizeColumns(cells);
     const fieldCount = Object.keys(mapping).length;
     if (fieldCount > best.fieldCount) best = { rowIndex, mapping, fieldCount };
   });
@@ -134,7 +134,7 @@ export function findHeader(rows: readonly (readonly string[])[]): HeaderMatch {
     (cells) => countFilledCells(cells) >= 2 && cells.some((cell) => parseMobile(cell) !== null),
   );
   const rowIndex = firstStudentIndex < 0 ? 0 : firstStudentIndex - 1;
-  const mapping = recogniseColumns(leadingRows[rowIndex] ?? []);
+  const mapping = recognizeColumns(leadingRows[rowIndex] ?? []);
   return { rowIndex, mapping, fieldCount: Object.keys(mapping).length };
 }
 

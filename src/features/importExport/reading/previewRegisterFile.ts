@@ -16,14 +16,21 @@ function selectPrintedFields(row: RegisterRow): Partial<RegisterRow> {
   const { name, mobile, seat, shift, startDate, endDate, feePaise, paidPaise, ...others } = row;
   const { balancePaise, status, ...optionalFields } = others;
   return {
-    ...{ name, mobile, seat, shift, startDate, endDate, feePaise, paidPaise },
+    name,
+    mobile,
+    seat,
+    shift,
+    startDate,
+    endDate,
+    feePaise,
+    paidPaise,
     ...Object.fromEntries(Object.entries(optionalFields).filter(([, value]) => value)),
     ...(paidPaise === null && balancePaise !== null && { balancePaise }),
     ...(status !== 'enrolled' && { status }),
   };
 }
 
-/** What the reader makes of `file` with no corrections, and without a library. */
+/** Reads `file` with no corrections, and without any check against a library. */
 export async function previewRegisterFile(file: PickedFile): Promise<FilePreview> {
   const result = await readRegisterFile(file);
   if (!result.isRead) return { rows: [], errors: [{ rowNumber: null, reason: result.reason }] };

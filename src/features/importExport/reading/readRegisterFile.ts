@@ -5,7 +5,7 @@ import { readRegisterWorkbook } from './readRegisterWorkbook';
 import {
   BYTE_LIMIT_TEXT,
   NOT_SPREADSHEET_REASON,
-  refuseWith,
+  createReadFailure,
   type TableResult,
 } from './registerTable';
 
@@ -37,25 +37,25 @@ export async function readRegisterFile(
 ): Promise<TableResult> {
   const extension = /\.([a-z]\w*)$/.exec(file.fileName.toLowerCase())?.[1] ?? '';
   if (OTHER_SPREADSHEET_EXTENSIONS.includes(extension)) {
-    return refuseWith(
+    return createReadFailure(
       `Baithak cannot read .${extension} files. Open it, save it as .xlsx or CSV, and choose that.`,
     );
   }
   const isWorkbookName = WORKBOOK_EXTENSIONS.includes(extension);
   if (!isWorkbookName && !TEXT_EXTENSIONS.includes(extension))
-    return refuseWith(NOT_SPREADSHEET_REASON);
-  if (file.byteCount > LIMITS.importByteCount) return refuseWith(TOO_LARGE_REASON);
+    return createReadFailure(NOT_SPREADSHEET_REASON);
+  if (file.byteCount > LIMITS.importByteCount) return createReadFailure(TOO_LARGE_REASON);
 
   const bytes = await file.readBytes();
   // Some Android file providers report no size.
-  if (bytes.length > LIMITS.importByteCount) return refuseWith(TOO_LARGE_REASON);
+  if (bytes.length > LIMITS.importByteCount) return createReadFailure(TOO_LARGE_REASON);
   if (isZipArchive(bytes)) return readRegisterWorkbook(bytes, sheetNumber);
   if (isWorkbookName) {
-    return refuseWith(
+    return createReadFailure(
       'This file has a password, or is not really an .xlsx file. Open it, save it again as .xlsx without a password, and choose that.',
     );
   }
   const text = decodeText(bytes);
-  if (text === null || text.includes('\0')) return refuseWith(NOT_UTF8_REASON);
+  if (text === null || text.includes('\0')) return createReadFailure(NOT_UTF8_REASON);
   return readRegisterText(text);
 }

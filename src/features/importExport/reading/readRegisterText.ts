@@ -7,7 +7,7 @@ import {
   BYTE_LIMIT_TEXT,
   isBlankRow,
   MAX_TABLE_ROW_COUNT,
-  refuseWith,
+  createReadFailure,
   type TableResult,
   type TableRow,
 } from './registerTable';
@@ -33,7 +33,9 @@ function findHeaderDelimiter(text: string): string {
 /** Reads a CSV file's text, or rows pasted from a spreadsheet. */
 export function readRegisterText(sourceText: string): TableResult {
   if (sourceText.length > LIMITS.importByteCount) {
-    return refuseWith(`This is more than ${BYTE_LIMIT_TEXT} of text. Paste one part at a time.`);
+    return createReadFailure(
+      `This is more than ${BYTE_LIMIT_TEXT} of text. Paste one part at a time.`,
+    );
   }
   const text = sourceText.replace(/\r\n?/g, '\n').trimEnd();
   const rows: TableRow[] = [];
@@ -50,7 +52,7 @@ export function readRegisterText(sourceText: string): TableResult {
     },
   });
   if (hasQuoteError) {
-    return refuseWith(
+    return createReadFailure(
       `Row ${rowNumber} has a quotation mark (") that is not closed. Remove it and try again.`,
     );
   }

@@ -5,7 +5,7 @@ import {
   buildTable,
   isBlankRow,
   NOT_SPREADSHEET_REASON,
-  refuseWith,
+  createReadFailure,
   ROW_LIMIT_TEXT,
   type TableResult,
 } from './registerTable';
@@ -47,7 +47,9 @@ async function readFirstRegister(workbook: UnpackedWorkbook): Promise<TableResul
     results.push(result);
   }
   return (
-    results.find((result) => result.isRead) ?? results[0] ?? refuseWith(NOT_SPREADSHEET_REASON)
+    results.find((result) => result.isRead) ??
+    results[0] ??
+    createReadFailure(NOT_SPREADSHEET_REASON)
   );
 }
 
@@ -59,9 +61,9 @@ export async function readRegisterWorkbook(
   let workbook: UnpackedWorkbook | null = null;
   try {
     workbook = unpackWorkbook(bytes);
-    if (!workbook) return refuseWith(TOO_LARGE_REASON);
+    if (!workbook) return createReadFailure(TOO_LARGE_REASON);
     return await (sheetNumber ? readTable(workbook, sheetNumber) : readFirstRegister(workbook));
   } catch {
-    return refuseWith(workbook?.hasOmittedSheet ? TOO_LARGE_REASON : DAMAGED_REASON);
+    return createReadFailure(workbook?.hasOmittedSheet ? TOO_LARGE_REASON : DAMAGED_REASON);
   }
 }

@@ -26,7 +26,7 @@ export interface RegisterTable {
 export type TableResult =
   { isRead: true; table: RegisterTable } | { isRead: false; reason: string; isOverLimit?: boolean };
 
-export function refuseWith(reason: string): TableResult {
+export function createReadFailure(reason: string): TableResult {
   return { isRead: false, reason };
 }
 
@@ -53,11 +53,15 @@ export function buildTable(allRows: TableRow[], sheet: RegisterTable['sheet']): 
   }
   const [firstRow] = rows;
   if (!firstRow)
-    return refuseWith('There are no students here. Put one in each row, under the headings.');
+    return createReadFailure(
+      'There are no students here. Put one in each row, under the headings.',
+    );
 
   const headings = allRows[header.rowIndex]?.cells ?? firstRow.cells.map(() => '');
   if (headings.length < 2) {
-    return refuseWith('There is only one column here. Put names and mobiles in separate columns.');
+    return createReadFailure(
+      'There is only one column here. Put names and mobiles in separate columns.',
+    );
   }
   return {
     isRead: true,
@@ -70,7 +74,7 @@ export function buildTable(allRows: TableRow[], sheet: RegisterTable['sheet']): 
   };
 }
 
-export function getColumnName(table: RegisterTable, columnIndex: number): string {
+function getColumnName(table: RegisterTable, columnIndex: number): string {
   return table.headings[columnIndex] || `Column ${getColumnLetter(columnIndex)}`;
 }
 

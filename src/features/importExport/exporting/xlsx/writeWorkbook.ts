@@ -35,10 +35,10 @@ export async function writeWorkbook(
     chunks.push(chunk);
   });
 
-  function startPart(path: string, xml: string, isWhole: boolean): ZipDeflate {
+  function startPart(path: string, xml: string, isFinalChunk: boolean): ZipDeflate {
     const part = new ZipDeflate(path, { level: COMPRESSION_LEVEL });
     archive.add(part);
-    part.push(strToU8(XML_DECLARATION + xml), isWhole);
+    part.push(strToU8(XML_DECLARATION + xml), isFinalChunk);
     return part;
   }
 

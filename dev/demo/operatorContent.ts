@@ -23,7 +23,7 @@ function listNotices(nowMs: number): Notice[] {
       id: 'upi-codes',
       kind: 'update',
       title: 'UPI QR codes for dues',
-      body: 'Add your UPI id to the library profile, and students can scan a code for the exact amount due.',
+      body: 'Add your UPI ID to the library profile, and students can scan a code for the exact amount due.',
       publishedAtMs: nowMs - 34 * DAY_MS,
     },
   ];

@@ -3,7 +3,7 @@ import type { AuthUser } from '../../src/services/interfaces';
 import { DemoLibrary } from './DemoLibrary';
 import { listSeatLabels, scheduleMonthlyExpenses, scheduleSeatHistory } from './routineHistory';
 
-/** A library with no shifts, no managers and no UPI id. */
+/** A library with no shifts, no managers and no UPI ID. */
 export async function seedSmallLibrary(server: ServerContext, owner: AuthUser): Promise<string> {
   const library = new DemoLibrary(server, owner, 4_111_974);
   await library.createLibrary(

@@ -56,7 +56,7 @@ it.each([
   ['a payment of 0', positiveAmountTextSchema, '0', 'Enter an amount above ₹0.'],
   ['501 seats', seatCountTextSchema, '501', 'Enter a number from 1 to 500.'],
   ['a fractional count', seatCountTextSchema, '2.5', 'Enter a number from 1 to 500.'],
-  ['a UPI id without a bank', upiIdSchema, 'northhall', 'Enter a UPI id, such as name@bank.'],
+  ['a UPI ID without a bank', upiIdSchema, 'northhall', 'Enter a UPI ID, such as name@bank.'],
 ])('explains %s', (_description, schema, text, expectedMessage) => {
   expect(getErrorMessage(schema, text)).toBe(expectedMessage);
 });

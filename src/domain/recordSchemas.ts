@@ -54,7 +54,7 @@ export const libraryProfileSchema = z.strictObject({
   upiId: z
     .string()
     .trim()
-    .regex(/^([\w.-]{2,64}@[a-z][a-z\d.]{1,32})?$/i, 'Enter a UPI id, such as name@bank.'),
+    .regex(/^([\w.-]{2,64}@[a-z][a-z\d.]{1,32})?$/i, 'Enter a UPI ID, such as name@bank.'),
 });
 
 export const shiftFieldsSchema = z.strictObject({

@@ -17,7 +17,7 @@ it.each([
   ['invalidDuration', 'A plan can last up to 1,095 days or 36 months.'],
   ['studentLeft', 'This student has been marked as left.'],
   ['studentNotLeft', 'This student is not marked as left.'],
-  ['studentErased', "This student's details have been erased. Add them as a new student."],
+  ['studentErased', 'This student’s details have been erased. Add them as a new student.'],
   ['studentHasPayments', 'A student with payments cannot be deleted. Mark them as left instead.'],
   ['membershipReleased', 'This membership ended when the student left, so it cannot be changed.'],
   ['noPaidDays', 'These dates have not been paid for. Start a new membership instead.'],
@@ -25,7 +25,7 @@ it.each([
   ['planInUse', 'Students have used this plan, so it can only be archived.'],
   ['planShiftMismatch', 'A shift plan needs a shift, and a full-day plan cannot have one.'],
   ['planPriceMissing', 'This plan needs a price for the shift.'],
-  ['priceMismatch', "The plan's price has changed. Save again to use the new price."],
+  ['priceMismatch', 'The plan’s price has changed. Save again to use the new price.'],
   ['shiftArchived', 'This shift has been archived. Choose another shift.'],
   ['shiftInUse', 'Students have used this shift, so it can only be archived.'],
   ['equalShiftTimes', 'A shift cannot start and end at the same time.'],
@@ -37,7 +37,7 @@ it.each([
   ['alreadyMember', 'This person already works in this library.'],
   ['managerNotFound', 'This manager is no longer in the library.'],
   ['emailNotVerified', 'Verify your email address first.'],
-  ['libraryNameMismatch', "That is not this library's name."],
+  ['libraryNameMismatch', 'That is not this library’s name.'],
   ['recentSignInRequired', 'Enter your password again to continue.'],
   ['codeOfNewerServer', 'The server did not accept this change.'],
 ])('describes %s', (code, expectedText) => {
@@ -64,7 +64,7 @@ it.each([
   ],
   [
     { code: 'clockAhead', deviceDate: '2027-03-01' },
-    "This phone's date was set to 1 Mar 2027, which is in the future. Correct the phone's clock and send this again.",
+    'This phone’s date was set to 1 Mar 2027, which is in the future. Correct the phone’s clock and send this again.',
   ],
   [
     { code: 'notFound', collectionName: 'invoices' },

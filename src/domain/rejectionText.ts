@@ -41,7 +41,7 @@ const FIXED_TEXTS = {
   invalidDuration: `A plan can last up to ${formatInteger(LIMITS.durationDays)} days or ${LIMITS.durationMonths} months.`,
   studentLeft: 'This student has been marked as left.',
   studentNotLeft: 'This student is not marked as left.',
-  studentErased: "This student's details have been erased. Add them as a new student.",
+  studentErased: 'This student’s details have been erased. Add them as a new student.',
   studentHasPayments: 'A student with payments cannot be deleted. Mark them as left instead.',
   membershipReleased: 'This membership ended when the student left, so it cannot be changed.',
   noPaidDays: 'These dates have not been paid for. Start a new membership instead.',
@@ -49,7 +49,7 @@ const FIXED_TEXTS = {
   planInUse: 'Students have used this plan, so it can only be archived.',
   planShiftMismatch: 'A shift plan needs a shift, and a full-day plan cannot have one.',
   planPriceMissing: 'This plan needs a price for the shift.',
-  priceMismatch: "The plan's price has changed. Save again to use the new price.",
+  priceMismatch: 'The plan’s price has changed. Save again to use the new price.',
   shiftArchived: 'This shift has been archived. Choose another shift.',
   shiftInUse: 'Students have used this shift, so it can only be archived.',
   equalShiftTimes: 'A shift cannot start and end at the same time.',
@@ -61,7 +61,7 @@ const FIXED_TEXTS = {
   alreadyMember: 'This person already works in this library.',
   managerNotFound: 'This manager is no longer in the library.',
   emailNotVerified: 'Verify your email address first.',
-  libraryNameMismatch: "That is not this library's name.",
+  libraryNameMismatch: 'That is not this library’s name.',
   recentSignInRequired: 'Enter your password again to continue.',
 } satisfies Partial<Record<Rejection['code'], string>>;
 
@@ -83,7 +83,7 @@ export function describeRejection(
     case 'invalidInput':
       return `Some details are not valid. ${rejection.message}`;
     case 'clockAhead':
-      return `This phone's date was set to ${formatFullDate(rejection.deviceDate)}, which is in the future. Correct the phone's clock and send this again.`;
+      return `This phone’s date was set to ${formatFullDate(rejection.deviceDate)}, which is in the future. Correct the phone’s clock and send this again.`;
     case 'notFound':
       return `This ${RECORD_NOUNS[rejection.collectionName]} was deleted, or has not been saved.`;
     case 'limitReached':

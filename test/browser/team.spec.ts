@@ -24,10 +24,10 @@ test('a manager is invited, verifies, works, gets a permission and is revoked', 
 
   await test.step('verify', async () => {
     await signIn(managerPage, manager);
-    await managerPage.getByRole('button', { name: "I've verified" }).click();
+    await managerPage.getByRole('button', { name: 'I’ve verified' }).click();
     await expect(managerPage.getByText('Not verified yet')).toBeVisible();
     await library.server.verifyEmail(manager.email);
-    await managerPage.getByRole('button', { name: "I've verified" }).click();
+    await managerPage.getByRole('button', { name: 'I’ve verified' }).click();
     await managerPage.getByRole('button', { name: 'North Hall' }).click();
   });
 

@@ -24,7 +24,7 @@ test('the first plan', async ({ page, seedLibrary, captureScreen }) => {
   await page.getByRole('button', { name: 'Add plan' }).click();
   await captureScreen(page, 'plans-form', { includeNarrow: true });
 
-  const planSheet = page.getByRole('dialog', { name: 'New plan' });
+  const planSheet = page.getByRole('dialog', { name: 'Add plan' });
   await planSheet.getByRole('radio', { name: 'By shift' }).click();
   await planSheet.getByRole('button', { name: /^Add Morning/ }).click();
   await planSheet.getByRole('button', { name: 'Save plan' }).click();

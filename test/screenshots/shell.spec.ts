@@ -57,7 +57,7 @@ test('new owner', async ({ page, captureScreen }) => {
 
 test('new manager', async ({ page, captureScreen }) => {
   await signUp(page, 'I manage one');
-  await expect(page.getByText('Ask your owner for an invite')).toBeVisible();
+  await expect(page.getByText('Ask the owner for an invitation')).toBeVisible();
   await page.getByRole('button', { name: 'Send link' }).click();
   await expect(page.getByRole('button', { name: 'Resend link' })).toBeVisible();
   await captureScreen(page, 'libraries-empty-manager', { includeNarrow: true });

@@ -93,7 +93,7 @@ test('empty states and templates', async ({ ownerPage: page, captureScreen }) =>
   await pressButton(page, /^Fee due \(Hindi\)/);
   await captureScreen(page, 'templates-edit', { includeNarrow: true });
   await page.getByRole('textbox', { name: 'Message' }).fill('Hello {nme}, please pay {due} to ');
-  await pressButton(page, 'Insert UPI id');
+  await pressButton(page, 'Insert UPI ID');
   await captureScreen(page, 'templates-warnings');
 });
 

@@ -70,6 +70,6 @@ test('notices and offers', async ({ ownerPage: page, captureScreen }) => {
 test('activity while offline', async ({ ownerPage: page, captureScreen }) => {
   await goOffline(page);
   await openFromMore(page, 'Activity');
-  await expect(page.getByText('Activity needs the internet')).toBeVisible();
+  await expect(page.getByText('This needs the internet')).toBeVisible();
   await captureScreen(page, 'activity-offline');
 });

@@ -77,7 +77,7 @@ test.each([
       admission: { startDate: '2026-12-01' },
     },
   ],
-  ['upi', 'the library has no UPI id', { templates: [createTemplate('Pay to {upi}')] }],
+  ['upi', 'the library has no UPI ID', { templates: [createTemplate('Pay to {upi}')] }],
   [
     'unknownPlaceholder',
     'a placeholder is misspelt',

@@ -78,7 +78,7 @@ export function ActivityScreen() {
   function renderEmptyState() {
     if (!query.data) {
       return query.isError || !isOnline ? (
-        <ErrorState title="Activity needs the internet" onRetry={() => query.refetch()} />
+        <ErrorState title="This needs the internet" onRetry={() => query.refetch()} />
       ) : (
         <Skeleton />
       );

@@ -34,7 +34,7 @@ export function UpiQrPanel({ amountPaise, studentName }: UpiQrPanelProps) {
 
   if (upiId === '') {
     if (!isOwner) return null;
-    return <Banner message="Add your UPI id in Library profile to show a QR code here." />;
+    return <Banner message="Add your UPI ID in Library profile to show a QR code here." />;
   }
   return (
     <Panel style={styles.panel}>

@@ -68,7 +68,7 @@ export function ReminderSelection({ candidates, onStart }: ReminderSelectionProp
 
   return (
     <SheetContent
-      title="Whom to remind"
+      title="Who to remind"
       subtitle="WhatsApp opens for one student at a time. Anyone reminded today is left out."
       scrollable={false}
       footer={

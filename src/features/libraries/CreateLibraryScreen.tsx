@@ -36,7 +36,7 @@ export function CreateLibraryScreen() {
 
   return (
     <FormScreen
-      header={<Header title="New library" hasBackButton />}
+      header={<Header title="Create library" hasBackButton />}
       footer={
         <Footer error={failureMessage}>
           <Button variant="accent" label="Create library" onPress={handleCreate} />

@@ -34,7 +34,7 @@ export function DeleteLibraryForm({ onExport }: { onExport: () => void }) {
       title={`Delete ${libraryName}`}
       subtitle="This cannot be undone. It needs the internet."
       error={failureMessage}
-      footer={<Button variant="danger" label="Delete for ever" onPress={handleDelete} />}
+      footer={<Button variant="danger" label="Delete permanently" onPress={handleDelete} />}
     >
       <Banner
         tone="error"
@@ -44,7 +44,7 @@ export function DeleteLibraryForm({ onExport }: { onExport: () => void }) {
       <FormTextField
         control={control}
         name="confirmedName"
-        label="Type the library's name"
+        label="Type the library’s name"
         placeholder={libraryName}
         autoCorrect={false}
         returnKeyType="done"

@@ -82,7 +82,7 @@ export function LibraryProfileScreen() {
       <FormTextField
         control={control}
         name="upiId"
-        label="UPI id"
+        label="UPI ID"
         placeholder="name@bank"
         hint="Collect then shows a QR code for the exact amount."
         inputMode="email"

@@ -48,7 +48,7 @@ export function VerifyEmailPanel() {
         <Button
           compact
           variant={hasSentLink ? 'primary' : 'outline'}
-          label="I've verified"
+          label="I’ve verified"
           onPress={checkVerification}
         />
       </Columns>

@@ -68,7 +68,7 @@ export function ManagersScreen() {
     >
       {!team &&
         (isUnreachable ? (
-          <ErrorState title="Managers needs the internet" onRetry={() => refetch()} />
+          <ErrorState title="This needs the internet" onRetry={() => refetch()} />
         ) : (
           <Skeleton count={3} />
         ))}

@@ -32,7 +32,7 @@ const UNAVAILABLE_REASON_TEXTS: Record<UnavailableReason, string> = {
   due: 'Needs access to fees',
   end_date: 'Needs a membership',
   library: 'Needs the library’s name',
-  upi: 'Needs the library’s UPI id',
+  upi: 'Needs the library’s UPI ID',
   nothingDue: 'Nothing is due',
   notEnded: 'Has not ended',
   alreadyEnded: 'Has already ended',

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -80,7 +80,7 @@ export function PhotoButton({ photoPath, onChange, getForm }: PhotoButtonProps) 
           { label: 'Choose from gallery', icon: Images, onPress: () => replacePhoto('gallery') },
           photoPath !== null && {
             label: 'Remove photo',
-            icon: Trash,
+            icon: Trash2,
             destructive: true,
             onPress: () => onChange(null),
           },

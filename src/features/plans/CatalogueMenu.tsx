@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { ActionSheet, useConfirm, useSnackbar, type SheetAction } from '../../components';
 import {
@@ -86,7 +86,7 @@ export function CatalogueMenu({ item, onClose, onEdit }: CatalogueMenuProps) {
           },
       canDelete && {
         label: 'Delete',
-        icon: Trash,
+        icon: Trash2,
         destructive: true,
         onPress: () => deleteItem(target),
       },

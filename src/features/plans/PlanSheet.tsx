@@ -127,7 +127,7 @@ function PlanForm({ plan, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
 
   return (
     <SheetContent
-      title={plan ? 'Edit plan' : 'New plan'}
+      title={plan ? 'Edit plan' : 'Add plan'}
       subtitle={plan && 'Existing memberships and invoices stay as they are.'}
       isDirty={formState.isDirty}
       error={

@@ -36,7 +36,7 @@ import { ShiftSheet } from './ShiftSheet';
 /** The open form. It has no `record` when it creates one. */
 type OpenForm = { kind: 'plan'; record?: Plan } | { kind: 'shift'; record?: Shift };
 
-const addStudentAction = { label: 'Add student', onPress: () => router.push('/student/new') };
+const addStudentAction = { label: 'Add Student', onPress: () => router.push('/student/new') };
 
 export function PlansScreen() {
   const { view } = useLibrary();
@@ -55,7 +55,7 @@ export function PlansScreen() {
 
   function handlePlanSaved(planId: string) {
     showSnackbar({
-      message: `Plan saved: ${view.tables.plans.getRecord(planId)?.name ?? ''}`,
+      message: `Plan “${view.tables.plans.getRecord(planId)?.name ?? ''}” saved`,
       actions: canAddStudents && !form?.record ? [addStudentAction] : [],
     });
   }

@@ -84,12 +84,12 @@ function ShiftForm({ shift, onClose }: Omit<ShiftSheetProps, 'isOpen'>) {
     );
     if (!isSaved) return;
     onClose();
-    showSnackbar(`Shift saved: ${fields.name}`);
+    showSnackbar(`Shift “${fields.name}” saved`);
   });
 
   return (
     <SheetContent
-      title={shift ? 'Edit shift' : 'New shift'}
+      title={shift ? 'Edit shift' : 'Add shift'}
       isDirty={formState.isDirty}
       error={saveError}
       footer={<Button variant="accent" label="Save shift" onPress={handleSave} />}

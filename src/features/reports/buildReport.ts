@@ -53,7 +53,7 @@ const STUDENT_COLUMNS: ReportColumn[] = [
   { title: 'Mobile', widthWeight: 13, format: 'nowrap' },
   { title: 'Seat', widthWeight: 7 },
   { title: 'Plan', widthWeight: 20 },
-  { title: 'Valid till', widthWeight: 13, format: 'nowrap' },
+  { title: 'End date', widthWeight: 13, format: 'nowrap' },
   { title: 'Status', widthWeight: 13, format: 'nowrap' },
 ];
 

@@ -92,7 +92,7 @@ export function SettingsScreen() {
               <MenuRow
                 icon={Building}
                 label="Library profile"
-                description="Name, address, expiring days and UPI id"
+                description="Name, address, expiring days and UPI ID"
                 onPress={() => router.push('/library-profile')}
               />
             )}

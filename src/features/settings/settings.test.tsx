@@ -44,7 +44,7 @@ describe('Settings', () => {
 
   test('signing out warns about unsynced changes', async () => {
     const app = await renderOwnerApp('/library-profile');
-    await fillField('UPI id', 'northhall@upi');
+    await fillField('UPI ID', 'northhall@upi');
     await app.goOffline();
     await pressControl('Save');
     await app.restartApp('/settings');
@@ -94,18 +94,18 @@ describe('Library profile', () => {
     await renderOwnerApp('/library-profile');
     await pressControl('Delete this library');
 
-    await fillField("Type the library's name", 'South Hall');
-    await pressControl('Delete for ever');
+    await fillField('Type the library’s name', 'South Hall');
+    await pressControl('Delete permanently');
 
-    expect(await screen.findByText("That is not this library's name.")).toBeVisible();
+    expect(await screen.findByText('That is not this library’s name.')).toBeVisible();
   });
 
   test('deleting the library leads to an empty Library Picker', async () => {
     await renderOwnerApp('/library-profile');
     await pressControl('Delete this library');
 
-    await fillField("Type the library's name", 'North Hall');
-    await pressControl('Delete for ever');
+    await fillField('Type the library’s name', 'North Hall');
+    await pressControl('Delete permanently');
 
     expect(await screen.findByText('No library yet')).toBeVisible();
   });

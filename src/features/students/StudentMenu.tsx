@@ -70,7 +70,7 @@ export function StudentMenu({ detail, isOpen, onClose }: StudentMenuProps) {
       hasFeeAccess && duePaise > 0 ? ` The ${formatRupees(duePaise)} due stays too.` : '';
     const isConfirmed = await requestConfirmation({
       title: `Erase the details of ${student.name}?`,
-      message: `Their name, numbers, address, photo and payment notes are removed for good. Amounts stay in your accounts under “Former student”.${dueText}`,
+      message: `Their name, numbers, address, photo and payment notes are removed permanently. Amounts stay in your accounts under “Former student”.${dueText}`,
       confirmLabel: 'Erase',
       destructive: true,
     });

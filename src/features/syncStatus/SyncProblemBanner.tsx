@@ -45,7 +45,7 @@ export function SyncProblemBanner({ isOnline, queue, openLibrary }: SyncProblemB
     return (
       <Banner
         tone="warning"
-        message="This phone's storage is full. Your changes are safe, but the library will need the internet to open until you free up space."
+        message="This phone’s storage is full. Your changes are safe, but the library will need the internet to open until you free up space."
       />
     );
   }

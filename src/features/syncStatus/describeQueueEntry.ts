@@ -115,7 +115,7 @@ export function describeQueueEntry(
     case 'deleteStudent':
       return buildDescription(`Delete ${name}`);
     case 'eraseStudent':
-      return buildDescription("Erase a student's details");
+      return buildDescription('Erase a student’s details');
     case 'recordReminder':
       return buildDescription(`Reminder opened for ${name}`);
     case 'collectPayment': {
@@ -206,7 +206,7 @@ export function describeQueueEntry(
       return buildDescription(
         'Edit a plan',
         changes.name ?? tables?.plans.getRecord(planId)?.name,
-        formatOptionalRupees('Price', changes.pricePaise),
+        formatOptionalRupees('Fee', changes.pricePaise),
       );
     }
     case 'deletePlan':

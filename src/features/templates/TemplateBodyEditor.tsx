@@ -21,7 +21,7 @@ const PLACEHOLDER_LABELS: Record<TemplatePlaceholder, string> = {
   due: 'Due',
   end_date: 'End date',
   library: 'Library',
-  upi: 'UPI id',
+  upi: 'UPI ID',
 };
 
 /** Returns `undefined` when every placeholder in `body` is known. */
@@ -89,7 +89,7 @@ export function TemplateBodyEditor({ form }: { form: UseFormReturn<TemplateField
       {library.upiId === '' && hasPlaceholder(body, 'upi') && (
         <Banner
           tone="warning"
-          message="This template can be used once the owner adds a UPI id to the library profile."
+          message="This template can be used once the owner adds a UPI ID to the library profile."
         />
       )}
     </>

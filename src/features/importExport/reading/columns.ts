@@ -18,7 +18,7 @@ export const FIELD_LABELS = {
   status: 'Status',
   joinedOn: 'Joined on',
   leftOn: 'Left on',
-  altMobile: 'Other mobile',
+  altMobile: 'Alternate mobile',
   address: 'Address',
   shiftHours: 'Shift hours',
 } as const;
@@ -51,7 +51,7 @@ const HEADING_SYNONYMS: Record<RegisterField, string> = {
   joinedOn:
     'joining date|date of joining|join date|doj|joined|joining|admission date|date of admission',
   leftOn: 'left date|leaving date|date of leaving',
-  altMobile: 'alternate mobile|alt mobile|alternate phone|parent mobile|guardian mobile|mobile 2',
+  altMobile: 'other mobile|alt mobile|alternate phone|parent mobile|guardian mobile|mobile 2',
   address: 'पता',
   shiftHours: 'hours',
 };

@@ -30,7 +30,9 @@ async function buildCommonIndexes({ tables }: LibraryView): Promise<void> {
     { table: memberships, buildIndex: () => memberships.getIndex('studentId') },
     { table: memberships, buildIndex: () => memberships.getIndex('seatId') },
     { table: invoices, buildIndex: () => invoices.getIndex('studentId') },
+    { table: invoices, buildIndex: () => invoices.getIndex('issuedOn') },
     { table: payments, buildIndex: () => payments.getIndex('studentId') },
+    { table: payments, buildIndex: () => payments.getIndex('invoiceId') },
     { table: payments, buildIndex: () => payments.getIndex('paidOn') },
   ];
   for (const { table, buildIndex } of steps) {

@@ -29,7 +29,9 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
-const LONG_TITLE_LENGTH = 18;
+/** The longest titles that fit one line at full size: alone, and beside a chevron and actions. */
+const FULL_SIZE_TITLE_LENGTH = 18;
+const FULL_SIZE_BUTTON_TITLE_LENGTH = 13;
 
 // Aligns the glyph of an icon button, not its touch target, with the gutter.
 const ICON_BUTTON_INSET = 13;
@@ -47,7 +49,8 @@ export function Header({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isBackVisible = hasBackButton || onBack !== undefined;
-  const isTitleCompact = useIsNarrowWindow() || title.length > LONG_TITLE_LENGTH;
+  const fullSizeLength = onTitlePress ? FULL_SIZE_BUTTON_TITLE_LENGTH : FULL_SIZE_TITLE_LENGTH;
+  const isTitleCompact = useIsNarrowWindow() || title.length > fullSizeLength;
   const titleText = title !== '' && (
     <Text
       role="heading"

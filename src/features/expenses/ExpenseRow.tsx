@@ -8,13 +8,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import Zap from 'lucide-react-native/icons/zap';
 import { memo } from 'react';
 
-import {
-  ListRow,
-  PendingSyncBadge,
-  Text,
-  useIsNarrowWindow,
-  type IconComponent,
-} from '../../components';
+import { ListRow, PendingSyncBadge, type IconComponent } from '../../components';
 import {
   EXPENSE_CATEGORY_LABELS,
   formatDate,
@@ -40,25 +34,18 @@ export const CATEGORY_ICONS: Record<ExpenseCategory, IconComponent> = {
 
 export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expense }) {
   const today = useToday();
-  const isNarrow = useIsNarrowWindow();
   const { id, date, category, amountPaise, mode, note } = expense;
   const details = [formatDate(date, today), PAYMENT_MODE_LABELS[mode], normalizeSpaces(note)];
-  const amount = (
-    <>
-      <Text variant="rowTitle">{formatRupees(amountPaise)}</Text>
-      {isPendingSync(expense) && <PendingSyncBadge />}
-    </>
-  );
   return (
     <ListRow
       testID="expense-row"
       icon={CATEGORY_ICONS[category]}
       title={EXPENSE_CATEGORY_LABELS[category]}
       subtitle={joinDetails(details)}
-      trailing={!isNarrow && amount}
+      trailing={formatRupees(amountPaise)}
       onPress={() => router.push(`/expense?expenseId=${id}`)}
     >
-      {isNarrow && amount}
+      {isPendingSync(expense) && <PendingSyncBadge />}
     </ListRow>
   );
 });

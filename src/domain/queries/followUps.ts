@@ -55,8 +55,11 @@ export function listFollowUps(
       ({ dateKey, duePaise }) => dateKey < cutoffDate && !(canSeeDues && duePaise > 0),
     ),
   };
-  return FOLLOW_UP_REASONS.flatMap((reason) =>
-    summariesByReason[reason].map((summary) => ({ reason, summary })),
+  // Without a JIT, `concat` copies several times faster than `flatMap`.
+  return ([] as FollowUp[]).concat(
+    ...FOLLOW_UP_REASONS.map((reason) =>
+      summariesByReason[reason].map((summary) => ({ reason, summary })),
+    ),
   );
 }
 

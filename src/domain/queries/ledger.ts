@@ -1,4 +1,4 @@
-import { isDateInPeriod, type LocalDate, type Period } from '../dates';
+import type { LocalDate, Period } from '../dates';
 import { getCollectedPaise } from '../invoices';
 import { PAYMENT_MODES, type ExpenseCategory, type PaymentMode } from '../recordSchemas';
 import type { Expense, Payment } from '../records';
@@ -53,11 +53,12 @@ export function sumExpenses(expenses: readonly Expense[]): ExpenseTotals {
 
 function listDayGroups<Row>(
   index: ReadonlyMap<LocalDate, readonly Row[]>,
-  period: Period,
+  { startDate, endDate }: Period,
 ): (readonly Row[])[] {
   const groups: (readonly Row[])[] = [];
+  // This runs for every day of history on every save, where a call to `isDateInPeriod` doubles it.
   index.forEach((group, date) => {
-    if (isDateInPeriod(date, period)) groups.push(group);
+    if (date >= startDate && date <= endDate) groups.push(group);
   });
   return groups;
 }

@@ -108,11 +108,12 @@ const COUNTRY_CODE_PREFIX = /^\+(91?)?$/;
 /** Returns a filter that keeps the order of its matches, except that an exact seat comes first. */
 export function createStudentFilter(view: LibraryView, searchText: string) {
   const text = normalizeSearchText(searchText).replace(COUNTRY_CODE_PREFIX, '');
+  if (text === '') return (summaries: Summaries) => summaries;
   const { exactLabels, matchingLabels } = findSeatLabels(view, text);
   const isMatch = createMatcher(text, matchingLabels);
 
   return function filterStudents(summaries: Summaries): Summaries {
-    const matches = text === '' ? summaries : summaries.filter(isMatch);
+    const matches = summaries.filter(isMatch);
     if (exactLabels.size === 0) return matches;
     return [
       ...matches.filter(({ seatLabel }) => exactLabels.has(seatLabel)),

@@ -43,6 +43,10 @@ export function replaceSortedRow<Row>(
 ): readonly Row[] {
   if (!previous && !next) return rows;
   const result = rows.slice();
+  if (previous && next && compareRows(previous, next) === 0) {
+    result[result.indexOf(previous)] = next;
+    return result;
+  }
   if (previous) result.splice(result.indexOf(previous), 1);
   if (!next) return result;
   let lowIndex = 0;

@@ -18,10 +18,13 @@ beforeEach(() => shareAsync.mockReset());
 test('a PDF is shared under its name, with a MIME type and a UTI', async () => {
   await createSharingService().shareFile(RECEIPT);
 
-  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/cache\/Receipt-12\.pdf$/), {
-    mimeType: 'application/pdf',
-    UTI: 'com.adobe.pdf',
-  });
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/\/cache\/shared\/Receipt-12\.pdf$/),
+    {
+      mimeType: 'application/pdf',
+      UTI: 'com.adobe.pdf',
+    },
+  );
 });
 
 test('base64 content is decoded into the file', async () => {
@@ -38,6 +41,14 @@ test('byte content replaces an earlier file of the same name', async () => {
   await sharing.shareFile({ ...report, content: Uint8Array.of(4) });
 
   expect([...(await getLastSharedFile().bytes())]).toEqual([4]);
+});
+
+test('a shared file is removed at the next start', async () => {
+  await createSharingService().shareFile(RECEIPT);
+
+  createSharingService();
+
+  expect(getLastSharedFile().exists).toBe(false);
 });
 
 test('a second request while the share sheet is open is ignored', async () => {

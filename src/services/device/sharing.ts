@@ -1,12 +1,32 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { SharedFile, SharingService } from '../interfaces';
 import { FILE_TYPES, getSafeFileName } from './fileTypes';
+import { reportError } from './reportError';
+
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
+/**
+ * Shared files hold students' details. The receiving app can read one after the share sheet has
+ * closed, so they are removed at the next start.
+ */
+function removeSharedFiles(): void {
+  try {
+    const directory = getSharedDirectory();
+    if (directory.exists) directory.delete();
+  } catch (error) {
+    reportError('remove shared files', error);
+  }
+}
 
 function writeCacheFile(sharedFile: SharedFile): File {
-  const file = new File(Paths.cache, getSafeFileName(sharedFile));
+  const directory = getSharedDirectory();
+  directory.create({ idempotent: true });
+  const file = new File(directory, getSafeFileName(sharedFile));
   file.create({ overwrite: true });
   if (typeof sharedFile.content === 'string')
     file.write(sharedFile.content, { encoding: 'base64' });
@@ -16,6 +36,7 @@ function writeCacheFile(sharedFile: SharedFile): File {
 
 export function createSharingService(): SharingService {
   let isShareSheetOpen = false;
+  removeSharedFiles();
 
   return {
     async shareFile(sharedFile) {

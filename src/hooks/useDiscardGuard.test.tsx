@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 
+import { pressControl } from '../../test/support/screenActions';
 import { Button, FeedbackProvider, Header } from '../components';
 import { ThemeProvider } from '../theme';
 import { useDiscardGuard } from './useDiscardGuard';
@@ -30,23 +31,17 @@ function openDirtyForm() {
   act(() => router.push('/form'));
 }
 
-async function pressButton(name) {
-  await act(async () => {
-    fireEvent.press(screen.getByRole('button', { name }));
-  });
-}
-
 test('"Keep editing" stays on the form', async () => {
   openDirtyForm();
-  await pressButton('Back');
-  await pressButton('Keep editing');
+  await pressControl('Back');
+  await pressControl('Keep editing');
   expect(screen.getByText('Form')).toBeOnTheScreen();
 });
 
 test('"Discard" leaves the form', async () => {
   openDirtyForm();
-  await pressButton('Back');
-  await pressButton('Discard');
+  await pressControl('Back');
+  await pressControl('Discard');
   expect(screen.getByText('List')).toBeOnTheScreen();
 });
 
@@ -66,6 +61,6 @@ test('a second leaveScreen does not also leave the screen below', async () => {
 
 test('leaveScreen leaves the form with no question', async () => {
   openDirtyForm();
-  await pressButton('Save');
+  await pressControl('Save');
   expect(screen.getByText('List')).toBeOnTheScreen();
 });

@@ -127,5 +127,3 @@ export async function loadPreferences(services: Services, userId: string) {
     removePreferences: () => storedValue.writeValue(null),
   };
 }
-
-export type Preferences = Awaited<ReturnType<typeof loadPreferences>>;

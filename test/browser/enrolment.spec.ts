@@ -1,23 +1,12 @@
-import type { Page } from '@playwright/test';
-
 import { addDaysToDate } from '../../src/domain';
-import { expect, pickDateOrTime, test } from '../support/browser';
-
-async function startAdmission(page: Page, name: string, mobile: string) {
-  await page.getByRole('button', { name: 'Add Student' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await page.getByRole('textbox', { name: 'Mobile' }).fill(mobile);
-}
-
-/** Returns a function that reads how many taps the page has received since this call. */
-async function startTapCounter(page: Page) {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    document.addEventListener('pointerdown', () => (state.tapCount += 1), { capture: true });
-    return state;
-  });
-  return () => counter.evaluate(({ tapCount }) => tapCount);
-}
+import {
+  expect,
+  fillStudent,
+  pickDateOrTime,
+  startAdmission,
+  startTapCounter,
+  test,
+} from '../support/browser';
 
 test('acceptance 2: a part payment at admission leaves a partial invoice', async ({
   ownerPage: page,
@@ -53,8 +42,7 @@ test('acceptance 3: a taken seat shows a conflict and is not saved', async ({
   await expect(page.getByRole('radio', { name: 'S2, free' })).toBeChecked();
 
   await page.goto(`/student/new?seatId=${library.getSeatId('S1')}`);
-  await page.getByRole('textbox', { name: 'Name' }).fill('Student B');
-  await page.getByRole('textbox', { name: 'Mobile' }).fill('9123400002');
+  await fillStudent(page, 'Student B', '9123400002');
   await page.getByRole('button', { name: 'Save student' }).click();
 
   await expect(conflictError).toBeVisible();

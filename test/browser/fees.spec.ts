@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import jsQR from 'jsqr';
 
-import { expect, openLibrary, test, waitForSharedFile } from '../support/browser';
+import { expect, openLibrary, startTapCounter, test, waitForSharedFile } from '../support/browser';
 import { buildPayment } from '../support/mutationBuilders';
 
 async function openFeeHistory(page: Page) {
@@ -73,7 +73,7 @@ test('collecting a due takes 3 taps from Home', async ({ page, library }) => {
   const { invoiceId } = await library.admitStudent({ name: 'Asha', paidPaise: 500_00 });
   await library.admitStudent({ name: 'Bimal', seatLabel: 'S2', paidPaise: 800_00 });
   await openLibrary(page, library);
-  await page.evaluate('window.tapCount = 0; addEventListener("pointerup", () => tapCount++, true)');
+  const getTapCount = await startTapCounter(page);
 
   await page.getByRole('button', { name: 'Collect Fee' }).click();
   await page.getByRole('button', { name: 'Collect, Asha' }).click();
@@ -82,7 +82,7 @@ test('collecting a due takes 3 taps from Home', async ({ page, library }) => {
   await expect
     .poll(() => library.listRecords('invoices'))
     .toContainEqual(expect.objectContaining({ id: invoiceId, paidPaise: 800_00 }));
-  expect(await page.evaluate('tapCount')).toBe(3);
+  expect(await getTapCount()).toBe(3);
 });
 
 test('the UPI QR code decodes to the typed amount', async ({ page, library }) => {

@@ -1,4 +1,4 @@
-import { expect, signIn, test } from '../support/browser';
+import { expect, signIn, startAdmission, test } from '../support/browser';
 
 test('a manager is invited, verifies, works, gets a permission and is revoked', async ({
   ownerPage,
@@ -32,9 +32,7 @@ test('a manager is invited, verifies, works, gets a permission and is revoked', 
   });
 
   await test.step('work', async () => {
-    await managerPage.getByRole('button', { name: 'Add Student' }).click();
-    await managerPage.getByRole('textbox', { name: 'Name' }).fill('Anjali Mishra');
-    await managerPage.getByRole('textbox', { name: 'Mobile', exact: true }).fill('9812340567');
+    await startAdmission(managerPage, 'Anjali Mishra', '9812340567');
     await managerPage.getByRole('button', { name: 'Save student' }).click();
     await expect.poll(() => library.listRecords('students')).toHaveLength(1);
     await expect(managerPage.getByText('₹')).toHaveCount(0);

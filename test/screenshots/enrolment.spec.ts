@@ -1,6 +1,8 @@
 import { addDaysToDate } from '../../src/domain';
 import {
+  closeSheet,
   expect,
+  fillStudent,
   goOffline,
   goOnline,
   openLibrary,
@@ -18,8 +20,7 @@ test('Add student', async ({ demoPage: page, captureScreen }) => {
   await expect(page.getByText('Enter a name.')).toBeVisible();
   await captureScreen(page, 'enrolment-add-errors');
 
-  await page.getByLabel('Name', { exact: true }).fill('Anjali Mishra');
-  await page.getByLabel('Mobile', { exact: true }).fill('+91 98123 40567');
+  await fillStudent(page, 'Anjali Mishra', '+91 98123 40567');
   await page.getByLabel('Paid now').fill('400');
   await page.getByRole('radio', { name: 'UPI' }).click();
   await captureScreen(page, 'enrolment-add', { includeNarrow: true });
@@ -32,7 +33,7 @@ test('Add student', async ({ demoPage: page, captureScreen }) => {
   await captureScreen(page, 'enrolment-seat-picker', { includeNarrow: true });
   await page.getByLabel('Search seats').fill('Z9');
   await captureScreen(page, 'enrolment-seat-picker-no-matches');
-  await page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 20, y: 20 } });
+  await closeSheet(page);
 
   await page.getByRole('button', { name: 'Fee or discount' }).click();
   await page.getByLabel('Discount').fill('50');
@@ -76,8 +77,7 @@ test('Add student without the fees permission', async ({ page, library, captureS
 test('Correct an admission', async ({ ownerPage: page, library, captureScreen }) => {
   await page.getByRole('button', { name: 'Add Student' }).click();
   await goOffline(page);
-  await page.getByLabel('Name', { exact: true }).fill('Anjali Mishra');
-  await page.getByLabel('Mobile', { exact: true }).fill('9812340567');
+  await fillStudent(page, 'Anjali Mishra', '9812340567');
   await page.getByLabel('Paid now').fill('500');
   await page.getByRole('button', { name: 'Save student' }).click();
   await expect(page.getByText(/added on S1/)).toBeVisible();

@@ -1,15 +1,13 @@
-import type { Page } from '@playwright/test';
-
-import { expect, goOffline, goOnline, openLibrary, test } from '../support/browser';
+import {
+  closeSheet,
+  expect,
+  goOffline,
+  goOnline,
+  openLibrary,
+  pressButton,
+  test,
+} from '../support/browser';
 import { buildPayment, buildRenewal, buildVoid } from '../support/mutationBuilders';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
-
-function closeSheet(page: Page) {
-  return page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 10, y: 10 } });
-}
 
 test('Fee History and Collect', async ({ demoPage: page, captureScreen }) => {
   await pressButton(page, 'Collect Fee');
@@ -19,7 +17,7 @@ test('Fee History and Collect', async ({ demoPage: page, captureScreen }) => {
   await pressButton(page, /^Collect, /);
   await page.getByRole('radio', { name: 'UPI' }).click();
   await captureScreen(page, 'fees-collect');
-  await pressButton(page, 'Show QR');
+  await pressButton(page, /^Show QR/);
   await captureScreen(page, 'fees-collect-qr', { includeNarrow: true });
   await closeSheet(page);
 
@@ -51,19 +49,19 @@ test('invoice corrections and the receipt', async ({ page, library, captureScree
   await openLibrary(page, library);
   await pressButton(page, 'Collect Fee');
 
-  await pressButton(page, 'Receipt, Priya');
+  await pressButton(page, /^Receipt, Priya/);
   await captureScreen(page, 'fees-receipt');
   await pressButton(page, 'Back');
 
   await goOffline(page);
-  await pressButton(page, 'Edit, Priya');
+  await pressButton(page, /^Edit, Priya/);
   await page.getByRole('textbox', { name: 'Fee' }).fill('800');
   await captureScreen(page, 'fees-edit');
   await pressButton(page, 'Save invoice');
   await pressButton(page, 'Refund ₹100');
   await captureScreen(page, 'fees-refund');
   await closeSheet(page);
-  await pressButton(page, 'Void ₹500');
+  await pressButton(page, /^Void ₹500/);
   await captureScreen(page, 'fees-void');
   await closeSheet(page);
   await pressButton(page, 'Back');
@@ -102,9 +100,9 @@ test('correcting a payment that was not saved', async ({ page, library, captureS
   const priya = await library.admitStudent({ name: 'Priya Sharma' });
   await openLibrary(page, library);
   await pressButton(page, 'Collect Fee');
-  await pressButton(page, 'Collect, Priya');
+  await pressButton(page, /^Collect, Priya/);
   await goOffline(page);
-  await pressButton(page, 'Record ₹800');
+  await pressButton(page, /^Record ₹800/);
   await library.runMutations([
     buildPayment({ ...priya, amountPaise: 300_00, paidOn: library.today }),
   ]);
@@ -119,7 +117,7 @@ test('correcting a payment that was not saved', async ({ page, library, captureS
     buildPayment({ ...priya, amountPaise: 500_00, paidOn: library.today }),
   ]);
   await expect(page.getByText('Correct payment')).toHaveCount(0);
-  await pressButton(page, 'Record ₹500');
+  await pressButton(page, /^Record ₹500/);
   await expect(page.getByText('Nothing to collect')).toBeVisible();
   await captureScreen(page, 'fees-nothing-due');
 });

@@ -1,6 +1,7 @@
 import { TEST_LOGINS } from '../../dev/demo/testLogins';
 import { addDaysToDate } from '../../src/domain';
 import {
+  closeSheet,
   expect,
   goOffline,
   openLibrary,
@@ -27,15 +28,6 @@ function buildRegister(today) {
 async function chooseRegister(page, text, name = 'Register 2027.csv') {
   const file = { name, mimeType: 'text/csv', buffer: Buffer.from(text) };
   await pickFile(page.getByRole('button', { name: 'Choose a file' }), file);
-}
-
-async function closeSheet(page) {
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Close/ })
-    .first()
-    .click();
-  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 test('import and export', async ({ page, captureScreen }) => {

@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { addDaysToDate, getMonthPeriod } from '../../src/domain';
-import { expect, goOffline, openLibrary, test } from '../support/browser';
+import { expect, goOffline, openLibrary, pressButton, test } from '../support/browser';
 import { buildExpense, buildRefund } from '../support/mutationBuilders';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 async function openRoute(page: Page, href: string, expectedText: string | RegExp) {
   await page.goto(href);
@@ -100,7 +96,7 @@ test('crowded money screens', async ({ page, seedLibrary, captureScreen }) => {
   await openRoute(page, '/profit', 'Last six months');
   await captureScreen(page, 'money-crowded-profit', { includeNarrow: true });
   await openRoute(page, '/cash-summary', 'Cash refunds');
-  await pressButton(page, 'Show 3 entries');
+  await pressButton(page, /^Show 3 entries/);
   await captureScreen(page, 'money-crowded-cash', { includeNarrow: true });
   await openRoute(page, '/reports', 'Student list');
   await captureScreen(page, 'money-crowded-report', { includeNarrow: true });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { addDaysToDate } from '../../src/domain';
 import {
+  closeSheet,
   expect,
   goOffline,
   openLibrary,
@@ -17,11 +18,6 @@ function getButton(page: Page, name: string | RegExp) {
 
 function getSeatTile(page: Page, label: string) {
   return getButton(page, new RegExp(`^${label},`));
-}
-
-async function closeSheet(page: Page) {
-  await getButton(page, 'Close sheet').click({ position: { x: 10, y: 10 } });
-  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 test('seat map', async ({ demoPage: page, captureScreen }) => {

@@ -1,19 +1,14 @@
-import type { Page } from '@playwright/test';
-
 import { addDaysToDate } from '../../src/domain';
 import {
   expect,
   goOffline,
   openLibrary,
+  pressButton,
   setDeviceState,
   signInToLibrary,
   test,
   TEST_LOGINS,
 } from '../support/browser';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 test('the student list', async ({ demoPage: page, captureScreen }) => {
   await page.getByRole('tab', { name: 'Students' }).click();

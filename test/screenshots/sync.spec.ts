@@ -1,14 +1,9 @@
-import { expect, goOffline, goOnline, test } from '../support/browser';
+import { admitFromHome, expect, goOffline, goOnline, test } from '../support/browser';
 
 test('waiting and not saved changes', async ({ ownerPage: page, library, captureScreen }) => {
   await expect(page.getByText('Seats today')).toBeVisible();
   await goOffline(page);
-  await page.getByRole('button', { name: 'Add Student' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Anjali Mishra');
-  await page.getByRole('textbox', { name: 'Mobile', exact: true }).fill('9812340567');
-  await page.getByRole('textbox', { name: 'Paid now' }).fill('400');
-  await page.getByRole('button', { name: 'Save student' }).click();
-  await expect(page.getByRole('button', { name: 'Save student' })).toBeHidden();
+  await admitFromHome(page, 'Anjali Mishra', '9812340567');
 
   await page.goto('/');
   await expect(page.getByText('Offline · 1 change')).toBeVisible();

@@ -1,4 +1,4 @@
-import { expect, goOffline, test } from '../support/browser';
+import { closeSheet, expect, goOffline, test } from '../support/browser';
 
 async function openFromMore(page, name) {
   await page.getByRole('tab', { name: 'More' }).click();
@@ -37,7 +37,7 @@ test('activity and settings', async ({ demoPage: page, captureScreen }) => {
   await page.getByRole('button', { name: 'Delete account' }).click();
   await expect(page.getByText(/^This also deletes/)).toBeVisible();
   await captureScreen(page, 'settings-delete-account');
-  await page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 10, y: 10 } });
+  await closeSheet(page);
 
   await page.getByRole('button', { name: 'Library profile' }).click();
   await captureScreen(page, 'library-profile');

@@ -3,16 +3,16 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { CollectionName } from '../../src/domain';
 import type { SeededLibrary } from './seedLibrary';
 
-/** Waits for the control, presses it, and lets its handler settle. */
+/** Waits until the control is enabled, presses it, and lets its handler settle. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  const control = await screen.findByRole(role, { name });
+  const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => {
     fireEvent.press(control);
   });
 }
 
 /** Waits for the field and replaces its text. */
-export async function fillField(label: string, text: string): Promise<void> {
+export async function fillField(label: string | RegExp, text: string): Promise<void> {
   const field = await screen.findByLabelText(label);
   await act(async () => {
     fireEvent.changeText(field, text);

@@ -1,11 +1,8 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import { fillField, pressControl } from '../../../test/support/screenActions';
 
 /** Asha's membership ends today and Bala's in three days. */
 async function seedExpiringStudents() {
@@ -35,12 +32,12 @@ function returnToApp() {
   return act(async () => [...appStateListeners].forEach((listener) => listener('active')));
 }
 
-test('a renewal with full payment takes three taps from Home', async () => {
+test('a renewal with full payment takes three taps from Home, through the whole list', async () => {
   const { library, ashaId } = await seedExpiringStudents();
   await renderApp('/', { library });
 
-  const tappedLabels = ['Renew Asha', 'Full ₹800', 'Save renewal'];
-  for (const label of tappedLabels) await pressButton(label);
+  const tappedLabels = ['See all and remind', 'Renew Asha', 'Record ₹800 in cash'];
+  for (const label of tappedLabels) await pressControl(label);
 
   await waitFor(async () =>
     expect(await library.listRecords('invoices')).toContainEqual(
@@ -54,17 +51,27 @@ test('a renewal with full payment takes three taps from Home', async () => {
   );
 });
 
+test('a search narrows the list to its matches', async () => {
+  const { library } = await seedExpiringStudents();
+  await renderApp('/follow-up', { library });
+
+  await fillField('Search', 's2');
+
+  expect(screen.getByText('Bala')).toBeOnTheScreen();
+  expect(screen.queryByText('Asha')).not.toBeOnTheScreen();
+});
+
 test('Remind all moves to the next student on return, with the chosen template', async () => {
   const { library } = await seedExpiringStudents();
   const { services } = await renderApp('/follow-up', { library });
-  await pressButton('Remind all (2)');
-  await pressButton('Start with 2');
-  await userEvent.press(await screen.findByRole('radio', { name: 'Expiring soon (Hindi)' }));
-  await pressButton('Open WhatsApp');
+  await pressControl('Remind all (2)');
+  await pressControl('Start with 2');
+  await pressControl('Expiring soon (Hindi)', 'radio');
+  await pressControl('Open WhatsApp');
   expect(screen.getByText('1 of 2 · Ending today')).toBeOnTheScreen();
 
   await returnToApp();
-  await pressButton('Open WhatsApp');
+  await pressControl('Open WhatsApp');
   await returnToApp();
 
   expect(services.links.openedUrls.map(decodeURIComponent)).toEqual([
@@ -77,10 +84,10 @@ test('Remind all moves to the next student on return, with the chosen template',
 test('an opened reminder is recorded with its date and member, and a skipped one is not', async () => {
   const { library } = await seedExpiringStudents();
   await renderApp('/follow-up', { library });
-  await pressButton('Remind all (2)');
-  await pressButton('Start with 2');
-  await pressButton('Skip');
-  await pressButton('Open WhatsApp');
+  await pressControl('Remind all (2)');
+  await pressControl('Start with 2');
+  await pressControl('Skip');
+  await pressControl('Open WhatsApp');
 
   await waitFor(async () => {
     const students = await library.listRecords('students');
@@ -99,18 +106,18 @@ test('a student whom another member reminded today shows who did and is left out
   await library.runMutations([{ type: 'recordReminder', input: { studentId: ashaId } }], { user });
   await renderApp('/follow-up', { library });
   expect(await screen.findByText('Reminder opened by Desk · Today, 10:00 am')).toBeOnTheScreen();
-  await pressButton('Remind all (1)');
-  await pressButton('Start with 1');
+  await pressControl('Remind all (1)');
+  await pressControl('Start with 1');
   expect(await screen.findByText(/^Hello Bala/)).toBeOnTheScreen();
 });
 
 test('a student who is reminded from another phone during the run drops out', async () => {
   const { library, balaId } = await seedExpiringStudents();
   await renderApp('/follow-up', { library });
-  await pressButton('Remind all (2)');
-  await pressButton('Start with 2');
+  await pressControl('Remind all (2)');
+  await pressControl('Start with 2');
   await library.runMutations([{ type: 'recordReminder', input: { studentId: balaId } }]);
-  await pressButton('Skip');
+  await pressControl('Skip');
   expect(await screen.findByText('WhatsApp was not opened for anyone.')).toBeOnTheScreen();
 });
 
@@ -118,12 +125,12 @@ test('nothing is recorded when WhatsApp is not installed', async () => {
   const { library } = await seedExpiringStudents();
   const { services } = await renderApp('/follow-up', { library });
   services.links.unhandledSchemes = ['whatsapp'];
-  await pressButton('Remind all (2)');
-  await pressButton('Start with 2');
-  await pressButton('Open WhatsApp');
-  await pressButton('Cancel');
-  await pressButton('Skip');
-  await pressButton('Skip');
-  await pressButton('Done');
+  await pressControl('Remind all (2)');
+  await pressControl('Start with 2');
+  await pressControl('Open WhatsApp');
+  await pressControl('Cancel');
+  await pressControl('Skip');
+  await pressControl('Skip');
+  await pressControl('Done');
   expect(await screen.findByRole('button', { name: 'Remind all (2)' })).toBeOnTheScreen();
 });

@@ -1,15 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
+import { fillField, pressControl } from '../../../test/support/screenActions';
 
 const HEADER = 'Name,Mobile,Seat,From,To,Fee,Paid';
 const KAVYA = 'Kavya Rao,9000070001,1,01/01/2027,30/01/2027,800,500';
 const DEV = 'Dev Patel,9000070002,2,20/12/2026,18/01/2027,800,800';
-
-/** Waits for the control to be enabled, as it is once the preview is up to date. */
-async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
 
 async function chooseRegister(app, lines, fileName = 'register.csv') {
   app.services.filePicker.nextFile = {
@@ -37,7 +33,7 @@ test('good rows are imported first, and a row that is fixed in place follows', a
 
   await confirmImport('Import 1 student');
   await pressControl(/rounded by the spreadsheet/);
-  await userEvent.paste(await screen.findByLabelText('Mobile'), '9000070002');
+  await fillField('Mobile', '9000070002');
   await pressControl('Save row');
   await confirmImport('Import 1 student');
 

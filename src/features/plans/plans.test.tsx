@@ -1,18 +1,18 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPlan, buildShift } from '../../../test/support/mutationBuilders';
 import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
-import { pressControl } from '../../../test/support/screenActions';
+import { fillField, pressControl } from '../../../test/support/screenActions';
 
 test('a shift is created from the plan form, which keeps what was typed', async () => {
   const library = await seedTestLibrary({ plan: null });
   await renderApp('/plans', { library });
   await pressControl('Add plan');
-  await userEvent.press(await screen.findByRole('radio', { name: 'By shift' }));
-  await userEvent.paste(screen.getByLabelText('Registration fee (optional)'), '100');
+  await pressControl('By shift', 'radio');
+  await fillField('Registration fee (optional)', '100');
   await pressControl('Other shift');
   await pressControl('Save shift');
-  await userEvent.paste(await screen.findByLabelText('Morning · 6:00 am – 12:00 pm'), '500');
+  await fillField('Morning · 6:00 am – 12:00 pm', '500');
   await pressControl('Save plan');
 
   await waitFor(async () => expect(await library.listRecords('plans')).toHaveLength(1));
@@ -31,7 +31,7 @@ test('the error about missing shift fees goes once a fee is typed', async () => 
   await pressControl('Add plan');
   await pressControl('Save plan');
   await screen.findByText('Enter a fee for at least one shift.');
-  await userEvent.paste(screen.getByLabelText(/^Morning ·/), '500');
+  await fillField(/^Morning ·/, '500');
   await waitFor(() => expect(screen.queryByText('Enter a fee for at least one shift.')).toBeNull());
 });
 
@@ -47,7 +47,7 @@ test('an edit keeps a change that another phone made to another field', async ()
   const library = await seedTestLibrary();
   await renderApp('/plans', { library });
   await pressControl(/^Monthly/);
-  await userEvent.paste(await screen.findByLabelText('Fee'), '900');
+  await fillField('Fee', '900');
   await library.runMutations([
     { type: 'editPlan', input: { planId: library.planId, changes: { name: 'Regular' } } },
   ]);

@@ -1,9 +1,9 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { buildDeparture, buildPlan, buildShift } from '../../../test/support/mutationBuilders';
 import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
-import { pressControl } from '../../../test/support/screenActions';
+import { fillField, pressControl } from '../../../test/support/screenActions';
 import * as shiftMarks from './ShiftMarks';
 
 function findButton(name: string | RegExp) {
@@ -102,7 +102,7 @@ describe('the seat sheet', () => {
     await pressControl('S2, Chitra');
     await app.goOffline();
     await pressControl('Move Chitra');
-    await userEvent.press(await screen.findByRole('radio', { name: 'S4, free' }));
+    await pressControl('S4, free', 'radio');
     await pressControl('Move student');
     expect(await findButton('S4, Chitra, Pending sync')).toBeOnTheScreen();
   });
@@ -124,7 +124,7 @@ describe('the seat sheet', () => {
       },
     ]);
     await renderApp('/seats', { library });
-    await userEvent.press(await screen.findByRole('radio', { name: 'Not in use 1' }));
+    await pressControl('Not in use 1', 'radio');
     await pressControl('S1, Inactive');
     await pressControl('Reactivate');
     expect(await screen.findByRole('radio', { name: 'All 5' })).toBeOnTheScreen();
@@ -134,7 +134,7 @@ describe('the seat sheet', () => {
     await renderApp('/seats', { library: await seedTestLibrary() });
     await pressControl('S1, Free');
     await pressControl('Rename');
-    await userEvent.paste(await screen.findByLabelText('Seat label'), 'S2');
+    await fillField('Seat label', 'S2');
     await pressControl('Save label');
     expect(await screen.findByText('There is already a seat called S2.')).toBeOnTheScreen();
   });
@@ -178,7 +178,7 @@ test('a typed range adds its seats', async () => {
   const library = await seedTestLibrary();
   await renderApp('/seats', { library });
   await pressControl('Add seats');
-  await userEvent.paste(await screen.findByLabelText('Label or range'), 'A1 to 20');
+  await fillField('Label or range', 'A1 to 20');
   await pressControl('Add 20 seats');
   await waitFor(async () => expect(await library.listRecords('seats')).toHaveLength(25));
 });

@@ -2,11 +2,8 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildDeparture, buildPayment } from '../../../test/support/mutationBuilders';
 import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
+import { fillField, pressControl } from '../../../test/support/screenActions';
 import * as contactButtons from '../messages/ContactButtons';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function seedStudent(admission = {}) {
   const library = await seedTestLibrary();
@@ -22,20 +19,28 @@ async function seedStudent(admission = {}) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('Students', () => {
-  test('a search offers its matches in another tab', async () => {
+  test('a search opens the tab that has its only match', async () => {
     const { library } = await seedStudent({ startDate: '2026-12-01' });
     await renderApp('/students', { library });
-    await userEvent.paste(await screen.findByLabelText('Search'), '+91 91234');
-    await pressButton('1 match in Expired');
+    await fillField('Search', '+91 91234');
+    expect(await screen.findByText('Ended 30 Dec 2026')).toBeOnTheScreen();
+  });
+
+  test('a tab that the user chooses during a search offers the matches in another', async () => {
+    const { library } = await seedStudent({ startDate: '2026-12-01' });
+    await renderApp('/students', { library });
+    await userEvent.paste(await screen.findByLabelText('Search'), 'asha');
+    await pressControl('Active 0', 'tab');
+    await pressControl('1 match in Expired');
     expect(screen.getByText('Ended 30 Dec 2026')).toBeOnTheScreen();
   });
 
   test('a link to a tab applies again after the user has changed tabs', async () => {
     const { library } = await seedStudent({ startDate: '2026-12-01' });
     await renderApp('/students?status=expired', { library });
-    await userEvent.press(await screen.findByRole('tab', { name: 'Left 0' }));
-    await userEvent.press(screen.getByRole('tab', { name: 'Home' }));
-    await pressButton(/Expired/);
+    await pressControl('Left 0', 'tab');
+    await pressControl('Home', 'tab');
+    await pressControl(/Expired/);
     expect(await screen.findByRole('tab', { name: 'Expired 1' })).toBeSelected();
   });
 
@@ -58,10 +63,10 @@ describe('Student Detail', () => {
   test('Mark left can waive the dues', async () => {
     const { library, detailUrl } = await seedStudent();
     await renderApp(detailUrl, { library });
-    await pressButton('More actions');
-    await pressButton(/^Mark left/);
-    await userEvent.press(await screen.findByRole('radio', { name: /^Waive ₹300/ }));
-    await pressButton('Mark left and waive ₹300');
+    await pressControl('More actions');
+    await pressControl(/^Mark left/);
+    await pressControl(/^Waive ₹300/, 'radio');
+    await pressControl('Mark left and waive ₹300');
     expect(await screen.findByRole('button', { name: 'Rejoin' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Due: ₹0')).toBeOnTheScreen();
   });
@@ -69,11 +74,11 @@ describe('Student Detail', () => {
   test('deleting a student with payments offers Mark left, which keeps the dues', async () => {
     const { library, detailUrl } = await seedStudent();
     await renderApp(detailUrl, { library });
-    await pressButton('More actions');
-    await pressButton(/^Delete student/);
-    await pressButton('Mark left');
+    await pressControl('More actions');
+    await pressControl(/^Delete student/);
+    await pressControl('Mark left');
     await screen.findByText('Mark Asha as left?');
-    await pressButton('Mark left');
+    await pressControl('Mark left');
     expect(await screen.findByRole('button', { name: 'Rejoin' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Due: ₹300')).toBeOnTheScreen();
   });
@@ -81,9 +86,9 @@ describe('Student Detail', () => {
   test('a student without payments is deleted after a confirmation', async () => {
     const { library, detailUrl } = await seedStudent({ paidPaise: 0 });
     await renderApp(detailUrl, { library });
-    await pressButton('More actions');
-    await pressButton(/^Delete student/);
-    await pressButton('Delete');
+    await pressControl('More actions');
+    await pressControl(/^Delete student/);
+    await pressControl('Delete');
     await waitFor(async () => expect(await library.listRecords('students')).toEqual([]));
   });
 
@@ -91,9 +96,9 @@ describe('Student Detail', () => {
     const { library, studentId, detailUrl } = await seedStudent();
     await library.runMutations([buildDeparture(studentId)]);
     await renderApp(detailUrl, { library });
-    await pressButton('More actions');
-    await pressButton(/^Erase personal details/);
-    await pressButton('Erase');
+    await pressControl('More actions');
+    await pressControl(/^Erase personal details/);
+    await pressControl('Erase');
     expect(await screen.findByText('Former student')).toBeOnTheScreen();
     expect(screen.getByLabelText('Paid: ₹500')).toBeOnTheScreen();
   });
@@ -111,23 +116,23 @@ describe('calls and messages', () => {
   test('Call dials the only number at once', async () => {
     const { library } = await seedStudent();
     const { services } = await renderApp('/students', { library });
-    await pressButton('Call Asha');
+    await pressControl('Call Asha');
     expect(services.links.openedUrls).toEqual(['tel:+919123400001']);
   });
 
   test('Call offers the alternate number', async () => {
     const { library } = await seedStudent({ altMobile: '9123400002' });
     const { services } = await renderApp('/students', { library });
-    await pressButton('Call Asha');
-    await pressButton(/91234 00002/);
+    await pressControl('Call Asha');
+    await pressControl(/91234 00002/);
     expect(services.links.openedUrls).toEqual(['tel:+919123400002']);
   });
 
   test('a single reminder opens WhatsApp and is recorded', async () => {
     const { library, detailUrl } = await seedStudent();
     const { services } = await renderApp(detailUrl, { library });
-    await pressButton('WhatsApp');
-    await pressButton(/Hello Asha, ₹300 of your fee/);
+    await pressControl('WhatsApp');
+    await pressControl(/Hello Asha, ₹300 of your fee/);
     expect(services.links.openedUrls).toEqual([
       expect.stringContaining(
         'whatsapp://send?phone=919123400001&text=Hello%20Asha%2C%20%E2%82%B9300',
@@ -140,10 +145,10 @@ describe('calls and messages', () => {
     const { library, detailUrl } = await seedStudent();
     const { services } = await renderApp(detailUrl, { library });
     services.links.unhandledSchemes = ['whatsapp'];
-    await pressButton('WhatsApp');
-    await pressButton('Write my own message');
+    await pressControl('WhatsApp');
+    await pressControl('Write my own message');
     await screen.findByText('WhatsApp not installed');
-    await pressButton('Open in browser');
+    await pressControl('Open in browser');
     expect(services.links.openedUrls).toEqual(['https://wa.me/919123400001']);
   });
 });
@@ -151,12 +156,12 @@ describe('calls and messages', () => {
 describe('Templates', () => {
   test('a template written with a placeholder chip is previewed and saved', async () => {
     await renderApp('/templates', { library: await seedTestLibrary() });
-    await pressButton('Add template');
-    await userEvent.paste(await screen.findByLabelText('Title'), 'Holiday');
+    await pressControl('Add template');
+    await fillField('Title', 'Holiday');
     await userEvent.paste(screen.getByLabelText('Message'), 'Closed today: ');
-    await pressButton('Insert Library');
+    await pressControl('Insert Library');
     expect(screen.getByText('Closed today: North Hall')).toBeOnTheScreen();
-    await pressButton('Save template');
+    await pressControl('Save template');
     expect(
       await screen.findByRole('button', { name: 'Closed today: {library}' }),
     ).toBeOnTheScreen();
@@ -164,18 +169,18 @@ describe('Templates', () => {
 
   test('an unknown placeholder is flagged and not saved', async () => {
     await renderApp('/template', { library: await seedTestLibrary() });
-    await userEvent.paste(await screen.findByLabelText('Title'), 'Holiday');
+    await fillField('Title', 'Holiday');
     await userEvent.paste(screen.getByLabelText('Message'), 'Hello {nme}');
-    await pressButton('Save template');
+    await pressControl('Save template');
     expect(screen.getByText(/cannot fill in \{nme\}/)).toBeOnTheScreen();
     expect(screen).toHavePathname('/template');
   });
 
   test('a template is deleted after a confirmation', async () => {
     await renderApp('/templates', { library: await seedTestLibrary() });
-    await pressButton(/^Welcome/);
-    await pressButton('Delete template');
-    await pressButton('Delete');
+    await pressControl(/^Welcome/);
+    await pressControl('Delete template');
+    await pressControl('Delete');
     expect(await screen.findByText('7 messages ready for WhatsApp')).toBeOnTheScreen();
   });
 });

@@ -60,9 +60,3 @@ export async function waitForSharedFile(page: Page) {
   const { fileName, fileType, base64 } = (await fileHandle.jsonValue())!;
   return { fileName, fileType, bytes: Buffer.from(base64, 'base64') };
 }
-
-/** Resolves with the oldest opened URL that no earlier call has returned. */
-export async function waitForOpenedUrl(page: Page): Promise<string> {
-  const urlHandle = await page.waitForFunction(() => window.fakeDevice.openedUrls.shift());
-  return (await urlHandle.jsonValue())!;
-}

@@ -10,6 +10,7 @@ import { openLibrary, signInToLibrary } from './signIn';
 
 export { expect, TEST_LOGINS };
 export * from './deviceActions';
+export * from './screenActions';
 export * from './signIn';
 
 const DEMO_LIBRARY_NAME = 'North Hall';

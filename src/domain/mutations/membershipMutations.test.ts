@@ -185,6 +185,11 @@ describe('editMembership', () => {
     });
   });
 
+  it("corrects the invoice's seat", async () => {
+    await library.acceptMutation(buildEdit({ seatId: library.getSeatId('S2') }));
+    expect(library.getRecord('invoices', invoiceId)).toMatchObject({ seatLabel: 'S2' });
+  });
+
   it('needs the fees permission to change the amount', async () => {
     const rejection = await library.getRejection(buildEdit({}, 0), {
       member: buildManager(['students']),

@@ -18,6 +18,7 @@ import {
   describeRejection,
   formatAmountText,
   formatRupees,
+  getPlanPricePaise,
   isUnreleased,
   pickChangedFields,
   type Invoice,
@@ -42,9 +43,20 @@ interface InvoiceSectionProps {
   amountPaise: number;
 }
 
+function describeNewPrice(pricePaise: number, extraPaise: number): string {
+  const priceText = `The plan’s price is ${formatRupees(pricePaise)}`;
+  if (extraPaise === 0) return `${priceText}.`;
+  return `${priceText}, or ${formatRupees(pricePaise + extraPaise)} with this invoice’s ${formatRupees(extraPaise)} of other charges.`;
+}
+
 function InvoiceSection({ state, membership, invoice, amountPaise }: InvoiceSectionProps) {
   const { plan, shiftId, pricePaise } = state.membership;
   const isNewOffer = plan?.id !== membership.planId || shiftId !== membership.shiftId;
+  const { view } = useLibrary();
+  const previousPlan = view.tables.plans.getRecord(membership.planId);
+  const previousPricePaise = previousPlan && getPlanPricePaise(previousPlan, membership.shiftId);
+  // A registration fee or imported dues are part of `invoice.amountPaise`, and are still owed.
+  const extraPaise = Math.max(0, invoice.amountPaise - (previousPricePaise ?? invoice.amountPaise));
   const edited = { ...invoice, amountPaise };
   const overpaidPaise = calculateInvoiceOverpayment(edited);
 
@@ -59,13 +71,13 @@ function InvoiceSection({ state, membership, invoice, amountPaise }: InvoiceSect
         hint="The amount changes only if you change it."
         returnKeyType="done"
       />
-      {isNewOffer && pricePaise !== null && pricePaise !== amountPaise && (
+      {isNewOffer && pricePaise !== null && pricePaise + extraPaise !== amountPaise && (
         <Banner
-          message={`The plan’s price is ${formatRupees(pricePaise)}.`}
+          message={describeNewPrice(pricePaise, extraPaise)}
           action={{
             label: 'Use this price',
             onPress: () =>
-              state.form.setValue('billing.feeText', formatAmountText(pricePaise), {
+              state.form.setValue('billing.feeText', formatAmountText(pricePaise + extraPaise), {
                 shouldDirty: true,
               }),
           }}

@@ -1,7 +1,13 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Footer, Text } from '../../components';
-import { formatRupees, PAYMENT_MODE_PHRASES, type BillingDraft } from '../../domain';
+import {
+  formatPaymentPhrase,
+  formatRupees,
+  PAYMENT_MODE_PHRASES,
+  type BillingDraft,
+} from '../../domain';
+import { spacing } from '../../theme';
 
 interface EnrolmentFooterProps {
   label: string;
@@ -9,6 +15,8 @@ interface EnrolmentFooterProps {
   billing: BillingDraft | null;
   error: string | null;
   onSave: () => Promise<void>;
+  /** Offered beside `onSave` while `billing` has a total and no paid amount. */
+  onSavePaidInFull?: () => Promise<void>;
 }
 
 /** States what a save will record. */
@@ -36,7 +44,24 @@ function BillingSummary({ billing }: { billing: BillingDraft }) {
   );
 }
 
-export function EnrolmentFooter({ label, billing, error, onSave }: EnrolmentFooterProps) {
+export function EnrolmentFooter(props: EnrolmentFooterProps) {
+  const { label, billing, error, onSave, onSavePaidInFull } = props;
+  if (onSavePaidInFull && billing?.isValid && billing.paidPaise === 0 && billing.totalPaise > 0) {
+    const fullPayment = { amountPaise: billing.totalPaise, mode: billing.mode };
+    return (
+      <Footer error={error}>
+        <View style={styles.row}>
+          <Button variant="outline" label="Save unpaid" onPress={onSave} />
+          <Button
+            variant="accent"
+            label={`Record ${formatPaymentPhrase(fullPayment)}`}
+            onPress={onSavePaidInFull}
+            style={styles.fill}
+          />
+        </View>
+      </Footer>
+    );
+  }
   return (
     <Footer error={error}>
       {billing && <BillingSummary billing={billing} />}
@@ -44,3 +69,8 @@ export function EnrolmentFooter({ label, billing, error, onSave }: EnrolmentFoot
     </Footer>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  fill: { flex: 1 },
+});

@@ -19,11 +19,13 @@ interface EnrolmentFormScreenProps {
   /** `false` for a form that issues no invoice. */
   issuesInvoice?: boolean;
   onSave: () => Promise<void>;
+  onSavePaidInFull?: () => Promise<void>;
   children: ReactNode;
 }
 
 export function EnrolmentFormScreen(props: EnrolmentFormScreenProps) {
-  const { title, saveLabel, state, correctedEntry, issuesInvoice = true, onSave, children } = props;
+  const { title, saveLabel, state, correctedEntry, issuesInvoice = true, children } = props;
+  const { onSave, onSavePaidInFull } = props;
   const hasFeeAccess = useAccess('fees');
   const isBillingShown = issuesInvoice && hasFeeAccess && state.membership.plan !== null;
   return (
@@ -36,6 +38,7 @@ export function EnrolmentFormScreen(props: EnrolmentFormScreenProps) {
             billing={isBillingShown ? state.billing : null}
             error={state.saveError}
             onSave={onSave}
+            onSavePaidInFull={onSavePaidInFull}
           />
         }
       >

@@ -38,9 +38,9 @@ function RenewForm({
       ),
   });
 
-  function handleSave() {
+  function saveRenewal(paidPaise: number) {
     return state.submitForm(async (fields) => {
-      const input = { studentId: student.id, ...state.buildEnrolment(fields) };
+      const input = { studentId: student.id, ...state.buildEnrolment(fields, paidPaise) };
       if (!(await state.saveForm({ type: 'renewMembership', input }))) return;
       showEnrolmentSnackbar(
         `${student.name} renewed until ${formatDate(fields.endDate, today)}`,
@@ -58,7 +58,8 @@ function RenewForm({
       saveLabel="Save renewal"
       state={state}
       correctedEntry={correctedEntry}
-      onSave={handleSave}
+      onSave={() => saveRenewal(state.billing.paidPaise)}
+      onSavePaidInFull={correctedEntry ? undefined : () => saveRenewal(state.billing.totalPaise)}
     >
       <StudentPanel summary={summary} />
       <ArchivedPlanBanner summary={summary} />

@@ -22,13 +22,34 @@ describe('Renew', () => {
     });
   });
 
+  it('records no payment for "Save unpaid"', async () => {
+    const library = await seedTestLibrary();
+    const { studentId } = await library.admitStudent({ startDate: '2026-12-15' });
+    await renderApp(`/student/${studentId}/renew`, { library });
+
+    await pressControl('Save unpaid');
+
+    await waitForRecord(library, 'invoices', { startDate: '2027-01-14', paidPaise: 0 });
+  });
+
+  it('records the full fee in the chosen mode', async () => {
+    const library = await seedTestLibrary();
+    const { studentId } = await library.admitStudent();
+    await renderApp(`/student/${studentId}/renew`, { library });
+
+    await pressControl('UPI', 'radio');
+    await pressControl('Record ₹800 by UPI');
+
+    await waitForRecord(library, 'payments', { amountPaise: 800_00, mode: 'upi' });
+  });
+
   it('continues an expired membership from its end date in one tap', async () => {
     const library = await seedTestLibrary();
     const { studentId } = await library.admitStudent({ startDate: '2026-12-05' });
     await renderApp(`/student/${studentId}/renew`, { library });
 
     await pressControl('Continue from 4 Jan', 'radio');
-    await pressControl('Save renewal');
+    await pressControl('Save unpaid');
 
     await waitForRecord(library, 'memberships', { startDate: '2027-01-04', endDate: '2027-02-02' });
   });
@@ -77,10 +98,10 @@ describe('Rejoin', () => {
 });
 
 describe('Edit membership', () => {
-  async function renderPlanChange() {
+  async function renderPlanChange(admission = {}) {
     const quarterlyPlan = buildPlan({ name: 'Quarterly', unitCount: 90, pricePaise: 2_100_00 });
     const library = await seedTestLibrary({ mutations: [quarterlyPlan] });
-    const { membershipId } = await library.admitStudent();
+    const { membershipId } = await library.admitStudent(admission);
     await renderApp(`/membership/${membershipId}`, { library });
     await pressControl('Quarterly · ₹2,100', 'radio');
     return library;
@@ -101,6 +122,15 @@ describe('Edit membership', () => {
     await pressControl('Save changes');
 
     await waitForRecord(library, 'invoices', { planName: 'Quarterly', amountPaise: 2_100_00 });
+  });
+
+  it("keeps the registration fee on top of the new plan's price", async () => {
+    const library = await renderPlanChange({ registrationFeePaise: 100_00 });
+
+    await pressControl('Use this price');
+    await pressControl('Save changes');
+
+    await waitForRecord(library, 'invoices', { planName: 'Quarterly', amountPaise: 2_200_00 });
   });
 });
 

@@ -109,26 +109,25 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
   // Only a phone whose clock was ahead has a date after today.
   const paidOn = getEarlierDate(correctedPayment?.paidOn ?? today, today);
 
-  function buildPayment(): Enrolment['payment'] {
+  function buildPayment(amountPaise: number): Enrolment['payment'] {
     // A member who has lost `fees` gets a refusal, and the entry keeps its money.
     if (!hasFeeAccess) return correctedPayment;
-    if (billing.paidPaise === 0) return null;
-    const { paidPaise: amountPaise, mode } = billing;
+    if (amountPaise === 0) return null;
     return {
       id: recordIds.paymentId,
       amountPaise,
-      mode,
+      mode: billing.mode,
       paidOn,
       note: correctedPayment?.note ?? '',
     };
   }
 
-  function buildEnrolment(fields: MembershipFields): Enrolment {
+  function buildEnrolment(fields: MembershipFields, paidPaise = billing.paidPaise): Enrolment {
     const { feePaise, registrationFeePaise, discountPaise } = billing;
     return {
       membership: { id: recordIds.membershipId, ...fields },
       invoice: { id: recordIds.invoiceId, feePaise, registrationFeePaise, discountPaise },
-      payment: buildPayment(),
+      payment: buildPayment(paidPaise),
     };
   }
 

@@ -37,7 +37,7 @@ export { Footer } from './layout/Footer';
 export { FormScreen } from './layout/FormScreen';
 export { Header } from './layout/Header';
 export { navigateBack } from './layout/navigateBack';
-export { Screen, screenListProps } from './layout/Screen';
+export { Screen, getListKey, screenListProps } from './layout/Screen';
 export { TabBar, type TabBarItem } from './layout/TabBar';
 export { useIsNarrowWindow } from './layout/useIsNarrowWindow';
 

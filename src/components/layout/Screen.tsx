@@ -60,3 +60,12 @@ export const screenListProps = {
   // FlashList anchors the first visible row by default, which hides rows inserted above it.
   maintainVisibleContentPosition: { disabled: true },
 } as const;
+
+/**
+ * The `key` of a `FlashList` that can become empty while its screen is hidden. FlashList measures
+ * hidden rows as 0 high, and its height estimate can round below 0, after which a list that was
+ * empty never renders a row. Remounting discards the estimate.
+ */
+export function getListKey(rows: readonly unknown[]): string {
+  return rows.length === 0 ? 'empty' : 'filled';
+}

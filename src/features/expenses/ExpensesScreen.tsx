@@ -8,6 +8,7 @@ import {
   Divider,
   EmptyState,
   Footer,
+  getListKey,
   Header,
   Panel,
   Screen,
@@ -56,7 +57,7 @@ export function ExpensesScreen() {
     >
       <FlashList
         // The key resets the scroll position when the period changes.
-        key={periodLabel}
+        key={`${periodLabel} ${getListKey(expenses)}`}
         {...screenListProps}
         data={expenses}
         keyExtractor={({ id }) => id}

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 
-import { screenListProps } from '../../components';
+import { getListKey, screenListProps } from '../../components';
 import type { FeeFilter, InvoiceSummary } from '../../domain';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { useToday } from '../../hooks/useToday';
@@ -32,6 +32,7 @@ export function InvoiceList({ summaries, filter, emptyState }: InvoiceListProps)
     <>
       <FlashList
         {...screenListProps}
+        key={getListKey(summaries)}
         ref={listRef}
         data={summaries.slice(0, pageCount * PAGE_SIZE)}
         keyExtractor={({ invoice }) => invoice.id}

@@ -20,6 +20,7 @@ import { describeTimeLeft, STATUS_TEXT_TONES } from '../students/studentStatusTe
 import { CollectButton, RenewButton } from './followUpButtons';
 
 interface FollowUpRowProps extends FollowUp {
+  shiftName?: string;
   today: LocalDate;
   reminderText: string | null;
   canRenew: boolean;
@@ -29,6 +30,7 @@ interface FollowUpRowProps extends FollowUp {
 export const FollowUpRow = memo(function FollowUpRow({
   reason,
   summary,
+  shiftName,
   today,
   reminderText,
   canRenew,
@@ -40,7 +42,7 @@ export const FollowUpRow = memo(function FollowUpRow({
       <ListRow
         title={student.name}
         titleVariant="rowTitle"
-        subtitle={joinDetails([seatLabel, planName])}
+        subtitle={joinDetails([seatLabel, shiftName, planName])}
         leading={<StudentAvatar student={student} />}
         onPress={() => router.push(`/student/${student.id}`)}
       >

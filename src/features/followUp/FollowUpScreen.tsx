@@ -8,13 +8,17 @@ import {
   Button,
   EmptyState,
   Footer,
+  getListKey,
   Header,
+  NoMatchesState,
   Screen,
   screenListProps,
+  SearchField,
   SectionLabel,
   SyncBanner,
 } from '../../components';
 import {
+  createStudentFilter,
   formatCount,
   isRemindedOn,
   isReminderPending,
@@ -23,6 +27,7 @@ import {
   type FollowUp,
 } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { spacing } from '../../theme';
 import { describeReminder } from '../messages/describeReminder';
 import { FOLLOW_UP_REASON_LABELS } from './followUpLabels';
@@ -30,11 +35,16 @@ import { FollowUpRow } from './FollowUpRow';
 import { ReminderRun } from './ReminderRun';
 
 export function FollowUpScreen() {
-  const { library, today } = useLibrary();
+  const { library, view, today } = useLibrary();
   const canRenew = useAccess('students');
   const canSeeDues = useAccess('fees');
   const followUps = useLibraryQuery(listFollowUps, canSeeDues);
   const [isReminding, setIsReminding] = useState(false);
+  const [searchText, setSearchText] = useState('');
+  const listRef = useScrollReset<FollowUp>(searchText);
+  const filterStudents = createStudentFilter(view, searchText);
+  const matchingSummaries = new Set(filterStudents(followUps.map(({ summary }) => summary)));
+  const matches = followUps.filter(({ summary }) => matchingSummaries.has(summary));
   const pendingCount = followUps.filter(({ summary }) =>
     isReminderPending(summary.student, today),
   ).length;
@@ -50,7 +60,7 @@ export function FollowUpScreen() {
     const { lastReminder } = summary.student;
     return (
       <>
-        {followUps[index - 1]?.reason !== reason && (
+        {matches[index - 1]?.reason !== reason && (
           <View style={styles.section}>
             <SectionLabel>{FOLLOW_UP_REASON_LABELS[reason]}</SectionLabel>
           </View>
@@ -58,6 +68,7 @@ export function FollowUpScreen() {
         <FollowUpRow
           reason={reason}
           summary={summary}
+          shiftName={view.tables.shifts.getRecord(summary.currentMembership?.shiftId)?.name}
           today={today}
           reminderText={lastReminder && describeReminder(lastReminder, library, today)}
           canRenew={canRenew}
@@ -70,9 +81,20 @@ export function FollowUpScreen() {
   return (
     <Screen
       scrollable={false}
-      header={<Header title="Follow up today" subtitle={subtitle} hasBackButton />}
+      header={
+        <Header title="Follow up today" subtitle={subtitle} hasBackButton>
+          {followUps.length > 0 && (
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder="Name, mobile or seat"
+            />
+          )}
+        </Header>
+      }
       footer={
-        pendingCount > 0 && (
+        pendingCount > 0 &&
+        searchText === '' && (
           <Footer>
             <Button
               variant="accent"
@@ -87,15 +109,25 @@ export function FollowUpScreen() {
       <SyncBanner />
       <FlashList
         {...screenListProps}
-        data={followUps}
+        key={getListKey(matches)}
+        ref={listRef}
+        data={matches}
         keyExtractor={({ summary }) => summary.student.id}
         renderItem={renderRow}
         ListEmptyComponent={
-          <EmptyState
-            illustration="check"
-            title="All caught up"
-            message={`Students appear here when their membership is ending${canSeeDues ? ' or a fee is due' : ''}.`}
-          />
+          followUps.length > 0 ? (
+            <NoMatchesState
+              query={searchText}
+              clearLabel="Clear search"
+              onClear={() => setSearchText('')}
+            />
+          ) : (
+            <EmptyState
+              illustration="check"
+              title="All caught up"
+              message={`Students appear here when their membership is ending${canSeeDues ? ' or a fee is due' : ''}.`}
+            />
+          )
         }
       />
       <BottomSheet isOpen={isReminding} onClose={() => setIsReminding(false)}>

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Divider, screenListProps } from '../../components';
+import { Divider, getListKey, screenListProps } from '../../components';
 import { getShiftName, isPendingSync, joinDetails, type SeatRow } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useScrollReset } from '../../hooks/useScrollReset';
@@ -82,7 +82,7 @@ export function SeatCollection({
   return (
     <FlashList
       {...screenListProps}
-      key={columnCount}
+      key={`${columnCount} ${getListKey(rows)}`}
       ref={listRef}
       contentContainerStyle={isGrid ? styles.gridContent : screenListProps.contentContainerStyle}
       data={rows}

@@ -10,6 +10,7 @@ import {
   Chip,
   ChipRow,
   Divider,
+  getListKey,
   Header,
   IconButton,
   NoMatchesState,
@@ -20,19 +21,19 @@ import {
   TabStrip,
 } from '../../components';
 import {
-  searchStudents,
   STUDENT_STATUS_LABELS,
   STUDENT_STATUSES,
   type StudentSearch,
   type StudentStatus,
   type StudentSummary,
 } from '../../domain';
-import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { useAccess, useLibrary } from '../../hooks/useLibrary';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { spacing } from '../../theme';
 import { EmptyTabState, NoStudentsState, OtherTabMatches } from './studentListStates';
 import { StudentRow } from './StudentRow';
 import { SORT_LABELS, StudentSortSheet } from './StudentSortSheet';
+import { useStudentMatches } from './useStudentMatches';
 import { useStudentSearch } from './useStudentSearch';
 
 interface StudentsScreenProps {
@@ -45,8 +46,8 @@ export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScr
   const { view, today } = useLibrary();
   const canSeeDues = useAccess('fees');
   const { search, updateSearch } = useStudentSearch(linkedStatus, isDuesFilterLinked);
-  const { searchText, status, sort, hasDuesOnly } = search;
-  const { summaries, matchCounts } = useLibraryQuery(searchStudents, search);
+  const { searchText, sort, hasDuesOnly } = search;
+  const { summaries, matchCounts, status, pinTab } = useStudentMatches(search);
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const listRef = useScrollReset<StudentSummary>(search);
   const shifts = view.tables.shifts.listAll();
@@ -65,12 +66,13 @@ export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScr
     [shifts, today, canSeeDues],
   );
 
+  function selectTab(selectedStatus: StudentStatus) {
+    pinTab();
+    updateSearch({ status: selectedStatus });
+  }
+
   const otherTabMatches = (
-    <OtherTabMatches
-      currentStatus={status}
-      matchCounts={matchCounts}
-      onSelect={(selectedStatus) => updateSearch({ status: selectedStatus })}
-    />
+    <OtherTabMatches currentStatus={status} matchCounts={matchCounts} onSelect={selectTab} />
   );
 
   function renderEmptyState() {
@@ -126,12 +128,13 @@ export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScr
           count: matchCounts[value],
         }))}
         value={status}
-        onChange={(selectedStatus) => updateSearch({ status: selectedStatus })}
+        onChange={selectTab}
       />
       <SyncBanner />
       <FilterChips search={search} onChange={updateSearch} />
       <FlashList
         {...screenListProps}
+        key={getListKey(summaries)}
         ref={listRef}
         data={summaries}
         keyExtractor={getStudentKey}

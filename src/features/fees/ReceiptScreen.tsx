@@ -1,12 +1,14 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 
-import { Button, Footer, Header, Screen, SyncBanner } from '../../components';
+import { Button, Footer, Header, IconButton, Screen, SyncBanner } from '../../components';
 import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import { formatReceiptMessage, getReceipt } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useSharePdf } from '../documents/useSharePdf';
 import { useOpenWhatsApp } from '../messages/useContactActions';
+import { openInvoiceEditor } from './invoiceNavigation';
 import { buildReceiptHtml } from './receiptPdf';
 import { ReceiptPreview } from './ReceiptPreview';
 
@@ -19,7 +21,20 @@ export function ReceiptScreen({ invoiceId }: { invoiceId: string }) {
   const { student, fileName } = receipt;
   return (
     <Screen
-      header={<Header title="Receipt" hasBackButton />}
+      header={
+        <Header
+          title="Receipt"
+          hasBackButton
+          actions={
+            <IconButton
+              variant="header"
+              icon={Pencil}
+              label="Edit invoice"
+              onPress={() => openInvoiceEditor(invoiceId)}
+            />
+          }
+        />
+      }
       footer={
         <Footer error={error}>
           {!student.isErased && (

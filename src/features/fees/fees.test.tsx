@@ -139,6 +139,15 @@ describe('Collect', () => {
     expect(screen.queryByRole('button', { name: /^Correct payment/ })).toBeNull();
   });
 
+  test("opens an invoice's editor from its receipt", async () => {
+    const { library, invoiceId } = await seedInvoice(800_00);
+    await renderApp(`/invoice/${invoiceId}/receipt`, { library });
+
+    await pressControl('Edit invoice');
+
+    expect(screen).toHavePathname(`/invoice/${invoiceId}/edit`);
+  });
+
   test('puts the payment of a rejected renewal on the invoice that another phone issued', async () => {
     const { library, studentId } = await seedInvoice(800_00);
     const app = await renderApp(`/student/${studentId}/renew`, { library });

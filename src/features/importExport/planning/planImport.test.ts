@@ -128,6 +128,15 @@ describe('shifts and plans', () => {
     expect(secondPlan.rows).toMatchObject([{ shiftName: 'Evening', planName: 'Half day' }]);
   });
 
+  test('an abbreviation finds the only shift that starts with it', async () => {
+    const library = await createLibraryFixture();
+    await library.addShiftPlan();
+
+    const plan = await planRegister(library, [HEADER, KAVYA.replace('S1,', 'S1,Eve')]);
+
+    expect(plan.rows).toMatchObject([{ shiftName: 'Evening' }]);
+  });
+
   test('nothing is created for a row that is not imported', async () => {
     const overpaid = 'Dev,9000050002,S9,Night,2027-01-01,2027-01-30,800,900';
 

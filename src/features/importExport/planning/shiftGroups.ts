@@ -30,6 +30,8 @@ export interface ShiftGroup {
 
 const FULL_DAY_KEY = /^(full|fullday|fulltime|allday|wholeday|24(hours?|hrs?|x7)|पूरादिन)$/;
 
+const MIN_ABBREVIATION_LENGTH = 3;
+
 function getShiftKey(name: string): string {
   return getNameKey(name).replace(/(.)shift$/, '$1');
 }
@@ -42,6 +44,13 @@ function hasSameHours(first: ShiftHours, second: ShiftHours | null): boolean {
   return first.startTime === second?.startTime && first.endTime === second.endTime;
 }
 
+/** The only shift whose name starts with `nameKey`: "Eve" for Evening. */
+function findAbbreviatedShift(nameKey: string, shifts: readonly Shift[]): Shift | undefined {
+  if (nameKey.length < MIN_ABBREVIATION_LENGTH || FULL_DAY_KEY.test(nameKey)) return undefined;
+  const matches = shifts.filter(({ name }) => getShiftKey(name).startsWith(nameKey));
+  return matches.length === 1 ? matches[0] : undefined;
+}
+
 function findKnownTarget(row: RegisterRow, shifts: readonly Shift[]): ShiftTarget | null {
   const nameKey = getShiftKey(row.shift);
   const namedShifts = shifts.filter(({ name }) => getShiftKey(name) === nameKey);
@@ -49,7 +58,8 @@ function findKnownTarget(row: RegisterRow, shifts: readonly Shift[]): ShiftTarge
   const shift =
     namedShifts.find((candidate) => hasSameHours(candidate, hours)) ??
     namedShifts[0] ??
-    shifts.find((candidate) => !row.shiftHours && hasSameHours(candidate, hours));
+    shifts.find((candidate) => !row.shiftHours && hasSameHours(candidate, hours)) ??
+    (hours ? undefined : findAbbreviatedShift(nameKey, shifts));
   if (shift) return { kind: 'existing', shift };
   const isFullDay = nameKey === '' ? shifts.length === 0 : FULL_DAY_KEY.test(nameKey);
   return isFullDay && !row.shiftHours ? { kind: 'fullDay' } : null;

@@ -15,7 +15,6 @@ export interface SyncStatus {
   rejectedCount: number;
   isFailing: boolean;
   isUpdateRequired: boolean;
-  isStorageFull: boolean;
 }
 
 /** The state of the open library's queue and cache. */
@@ -30,7 +29,6 @@ export function useSyncStatus(): SyncStatus {
         rejectedCount: queue?.rejectedEntries.length ?? 0,
         isFailing: queue?.sendStatus === 'failing' || state.openLibrary?.isFetchFailing === true,
         isUpdateRequired: queue?.sendStatus === 'updateRequired',
-        isStorageFull: state.openLibrary?.isStorageFull ?? false,
       };
     }),
   );

@@ -11,7 +11,6 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: IconComponent;
   trailingIcon?: IconComponent;
-  disabled?: boolean;
   /** Only `radio` and `checkbox` announce `isSelected`. */
   role?: 'button' | 'radio' | 'checkbox';
   'aria-label'?: string;
@@ -23,7 +22,6 @@ export function Chip({
   isSelected = false,
   icon,
   trailingIcon,
-  disabled = false,
   role = 'button',
   'aria-label': ariaLabel,
 }: ChipProps) {
@@ -34,9 +32,8 @@ export function Chip({
       role={role}
       aria-label={ariaLabel ?? label}
       aria-checked={role === 'button' ? undefined : isSelected}
-      disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.target, disabled && styles.disabled]}
+      style={styles.target}
     >
       <View style={[styles.box, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} tone={tone} size={15} />}
@@ -70,5 +67,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flexShrink: 1 },
-  disabled: { opacity: 0.45 },
 }));

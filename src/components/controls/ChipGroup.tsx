@@ -36,7 +36,6 @@ export function ChipGroup<Value extends string>({
             role="radio"
             label={option.label}
             icon={option.icon}
-            disabled={option.disabled}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
           />

@@ -9,19 +9,17 @@ export interface SwitchProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function Switch({ label, value, onChange, disabled = false }: SwitchProps) {
+export function Switch({ label, value, onChange }: SwitchProps) {
   const styles = useStyles();
   return (
     <Pressable
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.target, disabled && styles.disabled]}
+      style={styles.target}
     >
       <View style={[styles.track, value && styles.checkedTrack]}>
         <View style={[styles.thumb, value && styles.checkedThumb]}>
@@ -48,5 +46,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.outlineStrong,
   },
   checkedThumb: { backgroundColor: colors.surface },
-  disabled: { opacity: 0.45 },
 }));

@@ -6,5 +6,4 @@ export interface Option<Value extends string = string> {
   /** A second line, shown in sheets only. */
   description?: string;
   icon?: IconComponent;
-  disabled?: boolean;
 }

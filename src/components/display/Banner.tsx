@@ -7,33 +7,32 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, useColors } from '../../theme';
 import { Button, type ButtonAction } from '../controls/Button';
-import { Icon, type IconComponent } from '../primitives/Icon';
+import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { statusColors } from './statusColors';
 
 const appearances = {
-  info: { defaultIcon: Info, status: 'neutral' },
-  offline: { defaultIcon: WifiOff, status: 'neutral' },
-  success: { defaultIcon: CircleCheck, status: 'success' },
-  warning: { defaultIcon: TriangleAlert, status: 'warning' },
-  error: { defaultIcon: CircleAlert, status: 'error' },
+  info: { icon: Info, status: 'neutral' },
+  offline: { icon: WifiOff, status: 'neutral' },
+  success: { icon: CircleCheck, status: 'success' },
+  warning: { icon: TriangleAlert, status: 'warning' },
+  error: { icon: CircleAlert, status: 'error' },
 } as const;
 
 interface BannerProps {
   message: string;
   tone?: keyof typeof appearances;
-  icon?: IconComponent;
   action?: ButtonAction;
 }
 
-export function Banner({ message, tone = 'info', icon, action }: BannerProps) {
+export function Banner({ message, tone = 'info', action }: BannerProps) {
   const colors = useColors();
-  const { defaultIcon, status } = appearances[tone];
+  const { icon, status } = appearances[tone];
   const { background, text } = statusColors[status];
   const textTone = status === 'neutral' ? 'default' : text;
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Icon icon={icon ?? defaultIcon} tone={textTone} size={18} />
+      <Icon icon={icon} tone={textTone} size={18} />
       <Text
         role={tone === 'error' ? 'alert' : undefined}
         aria-live="polite"

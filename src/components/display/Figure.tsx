@@ -1,10 +1,4 @@
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing, textVariants, type Tone } from '../../theme';
 import { Pressable } from '../primitives/Pressable';
@@ -19,7 +13,6 @@ interface FigureProps {
   tone?: Tone;
   size?: 'regular' | 'large';
   onPress?: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A figure is sized to fit one of `columnCount` columns of the screen. */
@@ -33,14 +26,7 @@ function getColumnWidth(windowWidth: number, columnCount: number): number {
   return rowWidth / columnCount;
 }
 
-export function Figure({
-  value,
-  label,
-  tone = 'default',
-  size = 'regular',
-  onPress,
-  style,
-}: FigureProps) {
+export function Figure({ value, label, tone = 'default', size = 'regular', onPress }: FigureProps) {
   const { variant, columnCount } = sizes[size];
   const { fontSize } = textVariants[variant];
   const isOnHeader = tone.startsWith('onHeader');
@@ -71,13 +57,13 @@ export function Figure({
   const ariaLabel = label ? `${label}: ${value}` : String(value);
   if (!onPress) {
     return (
-      <View accessible role="group" aria-label={ariaLabel} style={[styles.figure, style]}>
+      <View accessible role="group" aria-label={ariaLabel} style={styles.figure}>
         {content}
       </View>
     );
   }
   return (
-    <Pressable onPress={() => onPress()} style={[styles.figure, styles.target, style]}>
+    <Pressable onPress={() => onPress()} style={[styles.figure, styles.target]}>
       {content}
     </Pressable>
   );

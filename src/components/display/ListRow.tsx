@@ -34,7 +34,6 @@ interface ListRowProps {
   /** Buttons, rendered beside the pressable area and not inside it. */
   actions?: ReactNode;
   onPress?: () => void;
-  'aria-label'?: string;
   testID?: string;
 }
 
@@ -51,7 +50,6 @@ export function ListRow({
   trailing,
   actions,
   onPress,
-  'aria-label': ariaLabel,
   testID,
 }: ListRowProps) {
   const isAmount = typeof trailing === 'string';
@@ -81,7 +79,7 @@ export function ListRow({
   return (
     <View testID={testID} style={styles.row}>
       {onPress ? (
-        <Pressable aria-label={ariaLabel} onPress={() => onPress()} style={styles.main}>
+        <Pressable onPress={() => onPress()} style={styles.main}>
           {content}
         </Pressable>
       ) : (

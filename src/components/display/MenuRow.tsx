@@ -15,7 +15,6 @@ interface MenuRowProps {
   value?: ReactNode;
   tone?: 'default' | 'error';
   hasChevron?: boolean;
-  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -26,16 +25,11 @@ export function MenuRow({
   value,
   tone = 'default',
   hasChevron = true,
-  disabled = false,
   onPress,
 }: MenuRowProps) {
   const isTextValue = typeof value === 'string' || typeof value === 'number';
   return (
-    <Pressable
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.row, disabled && styles.disabled]}
-    >
+    <Pressable onPress={() => onPress()} style={styles.row}>
       {icon && <Icon icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <Text variant="bodyMedium" tone={tone}>
@@ -65,5 +59,4 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   value: { maxWidth: '45%' },
-  disabled: { opacity: 0.45 },
 });

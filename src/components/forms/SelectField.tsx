@@ -17,7 +17,6 @@ export interface SelectFieldProps {
   icon?: IconComponent;
   error?: string;
   hint?: string;
-  disabled?: boolean;
   onPress: () => unknown;
 }
 
@@ -28,7 +27,6 @@ export function SelectField({
   icon = ChevronDown,
   error,
   hint,
-  disabled = false,
   onPress,
 }: SelectFieldProps) {
   const styles = useFieldStyles();
@@ -40,9 +38,9 @@ export function SelectField({
     <View>
       <Pressable
         aria-label={`${label}: ${valueText}`}
-        disabled={disabled}
+
         onPress={handlePress}
-        style={[styles.box, disabled && styles.disabled]}
+        style={styles.box}
       >
         <View style={[styles.texts, { paddingRight: 2 }]}>
           <Text variant="caption" tone={error ? 'error' : 'secondary'}>

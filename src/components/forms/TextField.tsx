@@ -6,7 +6,6 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { createThemedStyles, MAX_FONT_SCALE, spacing, textVariants, useColors } from '../../theme';
 import { IconButton } from '../controls/IconButton';
-import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { FieldMessage } from './FieldMessage';
 import { useFieldStyles } from './useFieldStyles';
@@ -17,7 +16,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTe
   hint?: string;
   /** Fixed text before the value, such as "₹" or "+91". */
   prefix?: string;
-  trailingIcon?: IconComponent;
   isPassword?: boolean;
   /** `large` is for the one amount that a sheet or form is about. */
   size?: 'regular' | 'large';
@@ -33,7 +31,6 @@ export function TextField({
   error,
   hint,
   prefix,
-  trailingIcon,
   isPassword = false,
   size = 'regular',
   ref,
@@ -49,7 +46,7 @@ export function TextField({
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
 
-  const { multiline, onSubmitEditing, returnKeyType, editable } = inputProps;
+  const { multiline, onSubmitEditing, returnKeyType } = inputProps;
   const hasNextField = !multiline && !onSubmitEditing && !returnKeyType;
   const isLarge = size === 'large';
   const isLongAmount = isLarge && (inputProps.value?.length ?? 0) > LARGE_TEXT_LENGTH;
@@ -57,7 +54,7 @@ export function TextField({
 
   return (
     <View>
-      <View style={[fieldStyles.box, editable === false && fieldStyles.disabled]}>
+      <View style={fieldStyles.box}>
         {/* Extends the touch target only: the input is the control that screen readers announce. */}
         <Pressable
           testID="text-field-box"
@@ -115,11 +112,7 @@ export function TextField({
             onPress={() => setIsPasswordVisible(!isPasswordVisible)}
           />
         )}
-        {trailingIcon && (
-          <View style={fieldStyles.icon}>
-            <Icon icon={trailingIcon} size={18} />
-          </View>
-        )}
+
         {isFocused || error ? (
           <View style={[fieldStyles.ring, error ? fieldStyles.errorRing : null]} />
         ) : null}

@@ -10,7 +10,6 @@ export const useFieldStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.outlineStrong,
   },
-  disabled: { backgroundColor: colors.surfaceVariant, borderColor: colors.outline },
   // Drawn over the border, so that its greater width does not move the content.
   ring: {
     position: 'absolute',

@@ -9,7 +9,6 @@ export interface SheetAction {
   description?: string;
   icon?: IconComponent;
   destructive?: boolean;
-  disabled?: boolean;
   onPress: () => unknown;
 }
 

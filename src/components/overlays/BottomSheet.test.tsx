@@ -1,7 +1,8 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { pressControl } from '../../../test/support/screenActions';
 import { BottomSheet, Button, FeedbackProvider, SheetContent, TextField } from '..';
 import { ThemeProvider } from '../../theme';
 
@@ -43,31 +44,25 @@ function renderOpenSheet() {
   );
 }
 
-async function pressButton(name) {
-  await act(async () => {
-    fireEvent.press(screen.getByRole('button', { name }));
-  });
-}
-
 test('a sheet without input closes with no question', async () => {
   renderOpenSheet();
-  await pressButton('Close sheet');
+  await pressControl('Close sheet');
   await waitFor(() => expect(screen.queryByLabelText('Note')).toBeNull());
 });
 
 test('"Keep editing" keeps the typed text', async () => {
   renderOpenSheet();
   fireEvent.changeText(screen.getByLabelText('Note'), 'Water cans');
-  await pressButton('Close sheet');
-  await pressButton('Keep editing');
+  await pressControl('Close sheet');
+  await pressControl('Keep editing');
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Water cans');
 });
 
 test('a discarded sheet reopens empty', async () => {
   renderOpenSheet();
   fireEvent.changeText(screen.getByLabelText('Note'), 'Water cans');
-  await pressButton('Close sheet');
-  await pressButton('Discard');
-  await pressButton('Open');
+  await pressControl('Close sheet');
+  await pressControl('Discard');
+  await pressControl('Open');
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('');
 });

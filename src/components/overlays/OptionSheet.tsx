@@ -34,9 +34,8 @@ export function OptionList<Value extends string>({
               key={option.value}
               role="radio"
               aria-checked={isSelected}
-              disabled={option.disabled}
               onPress={() => onChange(option.value)}
-              style={[styles.row, option.disabled && styles.disabled]}
+              style={styles.row}
             >
               {option.icon && <Icon icon={option.icon} />}
               <View style={styles.texts}>
@@ -92,5 +91,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
-  disabled: { opacity: 0.45 },
 });

@@ -61,9 +61,13 @@ export function NotFoundState({
   return <EmptyState illustration="search" title={title} message={message} action={backAction} />;
 }
 
-export function NotPermittedState({
-  title = 'You do not have access',
-  message = 'Ask the owner of this library to give you permission.',
-}: StateTextProps) {
-  return <EmptyState illustration="lock" title={title} message={message} action={backAction} />;
+export function NotPermittedState() {
+  return (
+    <EmptyState
+      illustration="lock"
+      title="You do not have access"
+      message="Ask the owner of this library to give you permission."
+      action={backAction}
+    />
+  );
 }

@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
 import { fillField, pressControl } from '../../../test/support/screenActions';
 
-async function openCollectSheet() {
+async function renderCollectSheet() {
   const library = await seedTestLibrary();
   await library.admitStudent({ name: 'Asha', paidPaise: 0 });
   await renderApp('/fees', { library });
@@ -24,13 +24,13 @@ describe('the chosen theme', () => {
 
 describe('screen readers', () => {
   test('skip the screen behind a sheet', async () => {
-    await openCollectSheet();
+    await renderCollectSheet();
 
     expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
   });
 
   test('reach the screen again once the sheet closes', async () => {
-    await openCollectSheet();
+    await renderCollectSheet();
 
     await pressControl('Close sheet');
 
@@ -38,7 +38,7 @@ describe('screen readers', () => {
   });
 
   test('skip a sheet behind a dialog', async () => {
-    await openCollectSheet();
+    await renderCollectSheet();
     await fillField('Amount', '300');
 
     await pressControl('Close sheet');
@@ -64,7 +64,7 @@ if (Platform.OS === 'android') {
     }
 
     test('closes a sheet and stays on its tab', async () => {
-      await openCollectSheet();
+      await renderCollectSheet();
 
       await pressBack();
 
@@ -73,7 +73,7 @@ if (Platform.OS === 'android') {
     });
 
     test('closes the question over a sheet and keeps the typed amount', async () => {
-      await openCollectSheet();
+      await renderCollectSheet();
       await fillField('Amount', '300');
 
       await pressBack();

@@ -3,7 +3,6 @@ import type { SharedFile } from '../interfaces';
 /** Android picks the receiving apps by `mimeType`, and iOS by `UTI`. */
 export const FILE_TYPES: Record<SharedFile['fileType'], { mimeType: string; UTI: string }> = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
-  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
   xlsx: {
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     UTI: 'org.openxmlformats.spreadsheetml.sheet',

@@ -35,7 +35,7 @@ test('base64 content is decoded into the file', async () => {
 
 test('byte content replaces an earlier file of the same name', async () => {
   const sharing = createSharingService();
-  const report = { fileName: 'Students.csv', fileType: 'csv' };
+  const report = { fileName: 'Students.xlsx', fileType: 'xlsx' };
 
   await sharing.shareFile({ ...report, content: Uint8Array.of(1, 2, 3) });
   await sharing.shareFile({ ...report, content: Uint8Array.of(4) });

@@ -63,7 +63,7 @@ export interface PdfService {
 
 export interface SharedFile {
   fileName: string;
-  fileType: 'pdf' | 'xlsx' | 'csv';
+  fileType: 'pdf' | 'xlsx';
   /** Bytes, or the bytes in base64. */
   content: Uint8Array | string;
 }

@@ -26,7 +26,7 @@ describe.each([
     libraryId = (await loadDemo(server)).libraryIds.northHall;
   });
 
-  it('has students in every status', () => {
+  test('has students in every status', () => {
     const memberships = listRecords('memberships').filter(isUnreleased);
     const statuses = listRecords('students').map((student) => {
       const latest = findLatestMembership(memberships.filter((m) => m.studentId === student.id));
@@ -36,13 +36,13 @@ describe.each([
     expect(new Set(statuses)).toEqual(new Set(['active', 'expiring', 'expired', 'left']));
   });
 
-  it('has payments today by two staff members', () => {
+  test('has payments today by two staff members', () => {
     const payments = listRecords('payments').filter((payment) => payment.paidOn === today);
 
     expect(new Set(payments.map((payment) => payment.recordedBy)).size).toBe(2);
   });
 
-  it('has one loss among its five complete months', () => {
+  test('has one loss among its five complete months', () => {
     const profitByMonth = new Map();
     function addProfit(date, amountPaise) {
       const month = date.slice(0, 7);
@@ -56,7 +56,7 @@ describe.each([
     expect([...profitByMonth.values()].map(Math.sign).sort()).toEqual([-1, 1, 1, 1, 1]);
   });
 
-  it('has no activity after the present', () => {
+  test('has no activity after the present', () => {
     expect(listRecords('mutations').filter((entry) => entry.serverTimeMs > nowMs)).toEqual([]);
   });
 });

@@ -9,7 +9,7 @@ function createService(mode) {
 
 afterEach(() => jest.useRealTimers());
 
-it('grants the plan in mode succeed', async () => {
+test('grants the plan in mode succeed', async () => {
   const service = createService('succeed');
 
   await service.purchase('supporter-yearly');
@@ -20,14 +20,14 @@ it('grants the plan in mode succeed', async () => {
   });
 });
 
-it('grants nothing in mode cancel', async () => {
+test('grants nothing in mode cancel', async () => {
   const service = createService('cancel');
 
   expect(await service.purchase('supporter-yearly')).toEqual({ outcome: 'cancelled' });
   expect(await service.restore()).toEqual({ outcome: 'nothingToRestore' });
 });
 
-it('answers after 3 s in mode slow', async () => {
+test('answers after 3 s in mode slow', async () => {
   jest.useFakeTimers();
   const handlePlans = jest.fn();
   void createService('slow').listPlans().then(handlePlans);
@@ -38,6 +38,6 @@ it('answers after 3 s in mode slow', async () => {
   expect(handlePlans).toHaveBeenCalled();
 });
 
-it('rejects in mode fail', async () => {
+test('rejects in mode fail', async () => {
   await expect(createService('fail').listPlans()).rejects.toThrow('mode "fail"');
 });

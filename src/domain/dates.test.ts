@@ -7,7 +7,7 @@ import {
 } from './dates';
 
 describe('calculateEndDate', () => {
-  it.each([
+  test.each([
     ['2027-01-01', 30, 'day', '2027-01-30'],
     ['2027-01-01', 1, 'day', '2027-01-01'],
     ['2027-03-31', 30, 'day', '2027-04-29'],
@@ -29,20 +29,20 @@ describe('calculateEndDate', () => {
 });
 
 describe('toLocalDate', () => {
-  it('gives the local date just after midnight', () => {
+  test('gives the local date just after midnight', () => {
     expect(toLocalDate(new Date(2027, 3, 1, 0, 20))).toBe('2027-04-01');
   });
 });
 
 describe('getMonthPeriod', () => {
-  it('covers the whole month of a date', () => {
+  test('covers the whole month of a date', () => {
     expect(getMonthPeriod('2027-02-14')).toEqual({
       startDate: '2027-02-01',
       endDate: '2027-02-28',
     });
   });
 
-  it('steps back from the 31st into a shorter month of the previous year', () => {
+  test('steps back from the 31st into a shorter month of the previous year', () => {
     expect(getMonthPeriod('2027-03-31', -4)).toEqual({
       startDate: '2026-11-01',
       endDate: '2026-11-30',
@@ -51,7 +51,7 @@ describe('getMonthPeriod', () => {
 });
 
 describe('countPeriodDays', () => {
-  it('counts both ends', () => {
+  test('counts both ends', () => {
     expect(countPeriodDays({ startDate: '2027-01-01', endDate: '2027-01-30' })).toBe(30);
   });
 });
@@ -59,7 +59,7 @@ describe('countPeriodDays', () => {
 describe('hasPeriodOverlap', () => {
   const january = { startDate: '2027-01-01', endDate: '2027-01-31' };
 
-  it.each([
+  test.each([
     ['shares the last day', '2027-01-31', '2027-02-10', true],
     ['starts the next day', '2027-02-01', '2027-02-10', false],
     ['is empty', '2027-01-20', '2027-01-10', false],

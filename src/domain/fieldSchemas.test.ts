@@ -22,7 +22,7 @@ function getErrorMessage(schema: ZodType, value: unknown) {
   return schema.safeParse(value).error?.issues[0].message;
 }
 
-it.each([
+test.each([
   ['a name with stray spaces', nameSchema, ' Student \u00a0A\n', 'Student A'],
   ['a name cut inside an emoji', nameSchema, 'A 🙂\ud83d', 'A 🙂'],
   ['a note cut inside an emoji', noteSchema, 'Paid\nlate \ud83d', 'Paid\nlate'],
@@ -36,7 +36,7 @@ it.each([
   expect(schema.parse(text)).toBe(expectedValue);
 });
 
-it.each([
+test.each([
   ['a blank name', nameSchema, '  ', 'Enter a name.'],
   ['a short mobile', mobileSchema, '91234', 'Enter a 10-digit mobile number.'],
   [
@@ -61,7 +61,7 @@ it.each([
   expect(getErrorMessage(schema, text)).toBe(expectedMessage);
 });
 
-it.each([
+test.each([
   ['name', 80, nameSchema, 'Use 80 characters or fewer.'],
   ['address', 300, addressSchema, 'Use 300 characters or fewer.'],
   ['note', 500, noteSchema, 'Use 500 characters or fewer.'],
@@ -71,6 +71,6 @@ it.each([
   expect(getErrorMessage(schema, 'a'.repeat(maxLength + 1))).toBe(expectedMessage);
 });
 
-it.each(['__proto__', 'a/b', ''])('refuses the user id %j', (userId) => {
+test.each(['__proto__', 'a/b', ''])('refuses the user id %j', (userId) => {
   expect(CALLABLE_SCHEMAS.revokeManager.shape.userId.safeParse(userId).success).toBe(false);
 });

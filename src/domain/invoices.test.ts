@@ -1,7 +1,7 @@
 import { createLibraryFixture } from '../../test/support/libraryFixture';
 import { allocatePayment, calculateInvoiceDue, getInvoiceStatus } from './invoices';
 
-it.each([
+test.each([
   [800_00, 0, 0, 800_00, 'due'],
   [800_00, 0, 500_00, 300_00, 'partial'],
   [800_00, 100_00, 700_00, 0, 'paid'],
@@ -28,20 +28,20 @@ describe('allocatePayment over dues of ₹300 and ₹800', () => {
     newer = library.getRecord('invoices', renewal.invoiceId);
   });
 
-  it('pays the oldest invoice first', () => {
+  test('pays the oldest invoice first', () => {
     expect(allocatePayment([newer, older], 1_000_00)).toEqual([
       { invoiceId: older.id, amountPaise: 300_00 },
       { invoiceId: newer.id, amountPaise: 700_00 },
     ]);
   });
 
-  it('leaves out an invoice that the amount does not reach', () => {
+  test('leaves out an invoice that the amount does not reach', () => {
     expect(allocatePayment([newer, older], 300_00)).toEqual([
       { invoiceId: older.id, amountPaise: 300_00 },
     ]);
   });
 
-  it('refuses ₹1,200', () => {
+  test('refuses ₹1,200', () => {
     expect(allocatePayment([newer, older], 1_200_00)).toBeNull();
   });
 });

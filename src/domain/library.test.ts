@@ -3,7 +3,7 @@ import { listReadableCollections } from './library';
 
 const CATALOGUE = ['shifts', 'seats', 'plans', 'templates'];
 
-it.each([
+test.each([
   ['students', ['students', 'memberships']],
   ['seats', ['students', 'memberships']],
   ['reports', ['students', 'memberships']],
@@ -19,10 +19,10 @@ it.each([
   ]);
 });
 
-it('the owner reads all nine collections', () => {
+test('the owner reads all nine collections', () => {
   expect(listReadableCollections(buildMember())).toHaveLength(9);
 });
 
-it('a revoked manager reads nothing', () => {
+test('a revoked manager reads nothing', () => {
   expect(listReadableCollections(buildManager(['fees'], { status: 'revoked' }))).toEqual([]);
 });

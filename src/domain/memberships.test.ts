@@ -3,7 +3,7 @@ import { getExpiringPeriod, getRenewalStartDate, getStudentStatus } from './memb
 describe('getStudentStatus on 10 Jan with expiringDays 5', () => {
   const expiringPeriod = getExpiringPeriod('2027-01-10', 5);
 
-  it.each([
+  test.each([
     ['2027-01-09', 'expired'],
     ['2027-01-10', 'expiring'],
     ['2027-01-13', 'expiring'],
@@ -13,12 +13,12 @@ describe('getStudentStatus on 10 Jan with expiringDays 5', () => {
     expect(getStudentStatus({ leftAt: null }, endDate, expiringPeriod)).toBe(expectedStatus);
   });
 
-  it('is left for any end date once leftAt is set', () => {
+  test('is left for any end date once leftAt is set', () => {
     expect(getStudentStatus({ leftAt: '2027-01-05' }, '2027-06-30', expiringPeriod)).toBe('left');
   });
 });
 
-it.each([
+test.each([
   ['2027-03-26', '2027-03-31'],
   ['2027-03-30', '2027-03-31'],
   ['2027-04-05', '2027-04-05'],

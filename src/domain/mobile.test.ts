@@ -1,7 +1,7 @@
 import { formatMobile, getMobileSearchDigits, parseMobile } from './mobile';
 
 describe('parseMobile', () => {
-  it.each([
+  test.each([
     '9123400001',
     '+91 91234 00001',
     '09123400001',
@@ -21,7 +21,7 @@ describe('parseMobile', () => {
     expect(parseMobile(mobileText)).toBe('9123400001');
   });
 
-  it.each([
+  test.each([
     '',
     '912340000',
     '91234000012',
@@ -36,11 +36,11 @@ describe('parseMobile', () => {
   });
 });
 
-it('formatMobile groups the digits in fives', () => {
+test('formatMobile groups the digits in fives', () => {
   expect(formatMobile('9123400001')).toBe('91234 00001');
 });
 
-it.each([
+test.each([
   ['+91 91234', '91234'],
   ['09123400001', '9123400001'],
   ['००१', '001'],

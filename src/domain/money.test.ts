@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { formatRupees, parseAmountPaise } from './money';
 
 describe('parseAmountPaise', () => {
-  it.each([
+  test.each([
     ['800', 800_00],
     ['1,200.5', 1_200_50],
     ['₹ 1,00,000', 1_00_000_00],
@@ -21,7 +21,7 @@ describe('parseAmountPaise', () => {
     expect(parseAmountPaise(amountText)).toBe(expectedPaise);
   });
 
-  it.each([
+  test.each([
     '',
     '.',
     '₹',
@@ -39,7 +39,7 @@ describe('parseAmountPaise', () => {
     expect(parseAmountPaise(amountText)).toBeNull();
   });
 
-  it('reads back every amount that formatRupees shows', () => {
+  test('reads back every amount that formatRupees shows', () => {
     const property = fc.property(fc.nat(10_00_000_00), (amountPaise) => {
       expect(parseAmountPaise(formatRupees(amountPaise))).toBe(amountPaise);
     });
@@ -48,7 +48,7 @@ describe('parseAmountPaise', () => {
 });
 
 describe('formatRupees', () => {
-  it.each([
+  test.each([
     [0, '₹0'],
     [5, '₹0.05'],
     [800_00, '₹800'],
@@ -59,7 +59,7 @@ describe('formatRupees', () => {
     expect(formatRupees(amountPaise)).toBe(expectedText);
   });
 
-  it('throws on a fraction of a paisa', () => {
+  test('throws on a fraction of a paisa', () => {
     expect(() => formatRupees(0.5)).toThrow('amountPaise must be an integer, received 0.5');
   });
 });

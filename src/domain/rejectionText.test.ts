@@ -3,7 +3,7 @@ import { describeRejection } from './rejectionText';
 
 const period = { startDate: '2027-01-10', endDate: '2027-02-08' };
 
-it.each([
+test.each([
   [
     'unknownMutationType',
     'The server does not know this kind of change. Update Baithak and try again.',
@@ -44,7 +44,7 @@ it.each([
   expect(describeRejection({ code }, null, TEST_DATE)).toBe(expectedText);
 });
 
-it.each([
+test.each([
   ['activeSeatCount', 'A library can have up to 500 seats in use.'],
   ['shiftCount', 'A library can have up to 12 shifts. Archive one first.'],
   ['planCount', 'A library can have up to 100 plans. Archive one first.'],
@@ -57,7 +57,7 @@ it.each([
   );
 });
 
-it.each([
+test.each([
   [
     { code: 'invalidInput', path: 'name', message: 'Enter a name.' },
     'Some details are not valid. Enter a name.',
@@ -100,7 +100,7 @@ describe('a rejection that carries ids', () => {
     };
   });
 
-  it.each([
+  test.each([
     ['seatConflict', 'S1 is taken by Student A for Morning, 10 Jan – 8 Feb.'],
     ['duplicateMobile', 'This mobile number belongs to Student A.'],
     [
@@ -116,7 +116,7 @@ describe('a rejection that carries ids', () => {
     );
   });
 
-  it('reads as a sentence when the library cannot be read', () => {
+  test('reads as a sentence when the library cannot be read', () => {
     const text = describeRejection({ code: 'seatConflict', ...ids, ...period }, null, TEST_DATE);
     expect(text).toBe('The seat is taken by another student, 10 Jan – 8 Feb.');
   });

@@ -5,7 +5,7 @@ function parseHours(hoursText: string) {
   return { startTime, endTime };
 }
 
-it.each([
+test.each([
   ['06:00–14:00', '14:00–22:00', false],
   ['10:00–16:00', '06:00–14:00', true],
   ['10:00–16:00', '14:00–22:00', true],

@@ -4,29 +4,29 @@ import { listUnknownPlaceholders, renderTemplate, STARTER_TEMPLATES } from './te
 const values = { name: 'मीरा', seat: 'S1', due: '₹300', end_date: '8 Feb', library: 'Read & Rise' };
 
 describe('renderTemplate', () => {
-  it('fills every placeholder and keeps line breaks', () => {
+  test('fills every placeholder and keeps line breaks', () => {
     const message = renderTemplate('{name}, {seat}\n{due} by {end_date}\n{library}', values);
     expect(message).toBe('मीरा, S1\n₹300 by 8 Feb\nRead & Rise');
   });
 
-  it.each(['{due}', '$& $1'])('keeps the value %s literal', (name) => {
+  test.each(['{due}', '$& $1'])('keeps the value %s literal', (name) => {
     expect(renderTemplate('{name}', { ...values, name })).toBe(name);
   });
 
-  it('accepts a placeholder that the keyboard capitalised or spaced', () => {
+  test('accepts a placeholder that the keyboard capitalised or spaced', () => {
     expect(renderTemplate('{Name} { seat }', values)).toBe('मीरा S1');
   });
 
-  it('leaves an unknown placeholder as typed', () => {
+  test('leaves an unknown placeholder as typed', () => {
     expect(renderTemplate('{fee} {constructor}', values)).toBe('{fee} {constructor}');
   });
 });
 
-it('listUnknownPlaceholders lists each unknown placeholder once', () => {
+test('listUnknownPlaceholders lists each unknown placeholder once', () => {
   expect(listUnknownPlaceholders('{name} {fee} {enddate} {fee}')).toEqual(['{fee}', '{enddate}']);
 });
 
-it.each(STARTER_TEMPLATES)('the starter template $title is valid', (template) => {
+test.each(STARTER_TEMPLATES)('the starter template $title is valid', (template) => {
   expect(templateFieldsSchema.parse(template)).toEqual(template);
   expect(listUnknownPlaceholders(template.body)).toEqual([]);
 });

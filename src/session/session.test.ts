@@ -58,7 +58,7 @@ function listKeys(prefix) {
 }
 
 describe('a sign-out', () => {
-  it('leaves only the queue on the phone', async () => {
+  test('leaves only the queue on the phone', async () => {
     await openLibrary();
     await queueExpenseOffline();
 
@@ -67,7 +67,7 @@ describe('a sign-out', () => {
     expect(listKeys('')).toEqual([expect.stringMatching(/^queue\//)]);
   });
 
-  it('keeps a queue from the next user, and sends it when its own user returns', async () => {
+  test('keeps a queue from the next user, and sends it when its own user returns', async () => {
     const manager = await library.addManager(['expenses']);
     await openLibrary();
     await queueExpenseOffline();
@@ -83,7 +83,7 @@ describe('a sign-out', () => {
     ]);
   });
 
-  it('that the end of the process interrupts is finished at the next start', async () => {
+  test('that the end of the process interrupts is finished at the next start', async () => {
     await openLibrary();
     const listKeysSpy = jest.spyOn(services.storage, 'listKeys').mockImplementation(waitForever);
     await setUser(null);
@@ -94,7 +94,7 @@ describe('a sign-out', () => {
     expect(listKeys('')).toEqual([]);
   });
 
-  it('whose purge fails does not lock out the next user', async () => {
+  test('whose purge fails does not lock out the next user', async () => {
     const manager = await library.addManager([]);
     await openLibrary();
     jest.spyOn(services.storage, 'listKeys').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
@@ -106,7 +106,7 @@ describe('a sign-out', () => {
 });
 
 describe('the open library', () => {
-  it('keeps its member record when the fetched list no longer has one', async () => {
+  test('keeps its member record when the fetched list no longer has one', async () => {
     await openLibrary();
     jest.spyOn(services.backend, 'fetchUserMembers').mockResolvedValue([]);
 
@@ -115,7 +115,7 @@ describe('the open library', () => {
     expect(getAccount().store.getState().members).toMatchObject([{ role: 'owner' }]);
   });
 
-  it('takes no permission from the fetched list before its records have arrived', async () => {
+  test('takes no permission from the fetched list before its records have arrived', async () => {
     const manager = await library.addManager(['students']);
     await openLibrary(manager);
     const member = { ...(await library.fetchMember(manager)), permissions: ['finance_view'] };
@@ -126,7 +126,7 @@ describe('the open library', () => {
     expect(getAccount().store.getState().members).toMatchObject([{ permissions: ['students'] }]);
   });
 
-  it('is not reopened without a member record', async () => {
+  test('is not reopened without a member record', async () => {
     const { libraryId, owner } = library;
     const stored = JSON.stringify({ libraryId, members: [] });
     await services.storage.setItem(`account/v1/${owner.userId}`, stored);
@@ -137,7 +137,7 @@ describe('the open library', () => {
     expect(getAccount().store.getState().libraryId).toBeNull();
   });
 
-  it('takes the queue of a revoked manager after a new invitation', async () => {
+  test('takes the queue of a revoked manager after a new invitation', async () => {
     const manager = await library.addManager(['expenses']);
     await openLibrary(manager);
     await queueExpenseOffline();
@@ -159,7 +159,7 @@ describe('the open library', () => {
   });
 });
 
-it.each([
+test.each([
   [['students', 'fees', 'plans'], true],
   [['students'], false],
 ])('after a change to %j, a closed library is still cached: %s', async (permissions, isCached) => {
@@ -173,7 +173,7 @@ it.each([
   expect(listKeys(`cache/${manager.userId}/${library.libraryId}/`).length > 0).toBe(isCached);
 });
 
-it('a closed account does not overwrite the preferences of its successor', async () => {
+test('a closed account does not overwrite the preferences of its successor', async () => {
   await setUser(library.owner);
   const closedAccount = getAccount();
   await restartApp();
@@ -185,7 +185,7 @@ it('a closed account does not overwrite the preferences of its successor', async
   expect(getAccount().preferences.store.getState().seatLayout).toBe('list');
 });
 
-it('opens a library when storage is full', async () => {
+test('opens a library when storage is full', async () => {
   services.storage.maxByteCount = 0;
 
   await openLibrary();

@@ -17,7 +17,7 @@ async function watchUsers({ auth }) {
 }
 
 describe('signUp', () => {
-  it('never reports the new user without their name', async () => {
+  test('never reports the new user without their name', async () => {
     const phone = await connectPhone();
     const users = await watchUsers(phone);
 
@@ -26,7 +26,7 @@ describe('signUp', () => {
     expect(new Set(users.map((user) => user && user.displayName))).toEqual(new Set([null, 'मीरा']));
   });
 
-  it('puts the name in the token that createLibrary reads', async () => {
+  test('puts the name in the token that createLibrary reads', async () => {
     const { auth, backend } = await connectPhone();
     await auth.signUp('मीरा', generateEmail(), 'password');
 
@@ -36,7 +36,7 @@ describe('signUp', () => {
     expect(member.displayName).toBe('मीरा');
   });
 
-  it('names the cause of a refusal', async () => {
+  test('names the cause of a refusal', async () => {
     const { auth } = await connectPhone();
     const { email } = await server.createAccount({});
 
@@ -46,7 +46,7 @@ describe('signUp', () => {
   });
 });
 
-it('a wrong password and an unknown address fail alike', async () => {
+test('a wrong password and an unknown address fail alike', async () => {
   const { auth } = await connectPhone();
   const { email } = await server.createAccount({});
 
@@ -54,7 +54,7 @@ it('a wrong password and an unknown address fail alike', async () => {
   expect((await auth.signIn(generateEmail(), 'password')).failure).toBe('invalidCredentials');
 });
 
-it('a password reset does not reveal whether an account exists', async () => {
+test('a password reset does not reveal whether an account exists', async () => {
   const { auth } = await connectPhone();
   const { email } = await server.createAccount({});
 
@@ -62,7 +62,7 @@ it('a password reset does not reveal whether an account exists', async () => {
   expect(await auth.sendPasswordReset(generateEmail())).toEqual({ isSuccess: true });
 });
 
-it('reports a sign-out', async () => {
+test('reports a sign-out', async () => {
   const phone = await connectPhone(await server.createAccount({}));
   const users = await watchUsers(phone);
 
@@ -72,7 +72,7 @@ it('reports a sign-out', async () => {
   expect(users[1]).toBeNull();
 });
 
-it('reauthentication checks the password', async () => {
+test('reauthentication checks the password', async () => {
   const account = await server.createAccount({});
   const { auth } = await connectPhone(account);
 
@@ -80,7 +80,7 @@ it('reauthentication checks the password', async () => {
   expect(await auth.reauthenticateUser(account.password)).toEqual({ isSuccess: true });
 });
 
-it('an account can be deleted after reauthentication', async () => {
+test('an account can be deleted after reauthentication', async () => {
   const account = await server.createAccount({});
   const { auth, backend } = await connectPhone(account);
   await auth.reauthenticateUser(account.password);
@@ -108,7 +108,7 @@ describe('an invitee who has opened the verification link', () => {
     await server.verifyEmail(email);
   });
 
-  it('is reported as verified after refreshUser', async () => {
+  test('is reported as verified after refreshUser', async () => {
     const users = await watchUsers(phone);
 
     await phone.auth.refreshUser();
@@ -116,7 +116,7 @@ describe('an invitee who has opened the verification link', () => {
     expect(users.map((user) => user.isEmailVerified)).toEqual([false, true]);
   });
 
-  it('joins after a restart, when Auth reloads the user and keeps the old token', async () => {
+  test('joins after a restart, when Auth reloads the user and keeps the old token', async () => {
     await phone.clients.auth.currentUser.reload();
 
     expect(await phone.backend.callFunction('acceptInvites', {})).toEqual({

@@ -40,7 +40,7 @@ describe.each([
     return results.map(getOutcome);
   }
 
-  it('pages through records that share a sequenceNumber', async () => {
+  test('pages through records that share a sequenceNumber', async () => {
     const seatIds = (await library.listRecords('seats')).map((seat) => seat.id).sort();
 
     const firstPage = await backend.fetchRecordPage(libraryId, 'seats', {
@@ -53,7 +53,7 @@ describe.each([
     expect([...firstPage, ...secondPage].map((seat) => seat.id)).toEqual(seatIds);
   });
 
-  it('fetches only changes past the cursor, tombstones included', async () => {
+  test('fetches only changes past the cursor, tombstones included', async () => {
     const [{ id }] = await library.listRecords('templates');
     await library.runMutations([{ type: 'deleteTemplate', input: { templateId: id } }]);
 
@@ -65,11 +65,11 @@ describe.each([
     expect(page).toEqual([{ id, sequenceNumber: 3, isDeleted: true }]);
   });
 
-  it('counts records', async () => {
+  test('counts records', async () => {
     expect(await backend.countRecords(libraryId, 'seats')).toBe(5);
   });
 
-  it('sends an exchange on its own, after the mutations before it', async () => {
+  test('sends an exchange on its own, after the mutations before it', async () => {
     const occupants = [];
     for (const seatLabel of ['S1', 'S2']) {
       const { studentId } = await library.admitStudent({ seatLabel });
@@ -87,7 +87,7 @@ describe.each([
     expect(await sendMutations([exchange, buildPlan()])).toEqual(['accepted']);
   });
 
-  it('omits an undefined field from a request', async () => {
+  test('omits an undefined field from a request', async () => {
     const input = { changes: { name: undefined, expiringDays: 7 } };
 
     await sendMutations([{ type: 'editLibrary', input }]);
@@ -98,7 +98,7 @@ describe.each([
     });
   });
 
-  it("pages through one staff member's activity, newest first", async () => {
+  test("pages through one staff member's activity, newest first", async () => {
     const manager = await library.addManager(['students']);
     await sendMutation(library, buildPlan(), manager);
     await library.admitStudent({}, { user: manager });
@@ -111,7 +111,7 @@ describe.each([
     expect(await backend.fetchActivityPage(libraryId, { ...query, after: oldest })).toEqual([]);
   });
 
-  it("lists every staff member's activity", async () => {
+  test("lists every staff member's activity", async () => {
     await library.admitStudent({}, { user: await library.addManager(['students']) });
 
     const entries = await backend.fetchActivityPage(libraryId, {
@@ -123,7 +123,7 @@ describe.each([
     expect(entries.map((entry) => entry.type)).toEqual(['admitStudent', 'addPlan']);
   });
 
-  it('fetches the team with its invites', async () => {
+  test('fetches the team with its invites', async () => {
     await backend.callFunction('inviteManager', {
       libraryId,
       email: 'a@example.com',
@@ -136,7 +136,7 @@ describe.each([
     });
   });
 
-  it("lists the user's libraries", async () => {
+  test("lists the user's libraries", async () => {
     await seedLibrary(target, { name: 'Annexe', owner: library.owner });
 
     const members = await backend.fetchUserMembers(userId);
@@ -144,14 +144,14 @@ describe.each([
     expect(members.map((member) => member.libraryName).sort()).toEqual(['Annexe', 'North Hall']);
   });
 
-  it('merges profile fields', async () => {
+  test('merges profile fields', async () => {
     await backend.saveUserProfile(userId, { theme: 'dark' });
     await backend.saveUserProfile(userId, { noticesReadAtMs: 5 });
 
     expect(await backend.fetchUserProfile(userId)).toEqual({ theme: 'dark', noticesReadAtMs: 5 });
   });
 
-  it('replaces the dashboard cards', async () => {
+  test('replaces the dashboard cards', async () => {
     const cards = [{ key: 'fees', isVisible: false }];
     await backend.saveDashboardPrefs(userId, libraryId, {
       cards: [{ key: 'seats', isVisible: true }],
@@ -161,7 +161,7 @@ describe.each([
     expect(await backend.fetchDashboardPrefs(userId, libraryId)).toEqual({ cards });
   });
 
-  it('reports a change to the library', async () => {
+  test('reports a change to the library', async () => {
     const events = recordEvents((listener) => backend.watchLibrary(libraryId, listener));
     await waitUntil(() => events.length === 1);
 
@@ -171,7 +171,7 @@ describe.each([
     expect(events.map((event) => event.sequenceNumber)).toEqual([2, 3]);
   });
 
-  it('reports a revocation to the manager', async () => {
+  test('reports a revocation to the manager', async () => {
     const manager = await library.addManager([]);
     const phone = await createPhone(manager);
     const events = recordEvents((listener) =>
@@ -185,7 +185,7 @@ describe.each([
     expect(events.map((event) => event.status)).toEqual(['active', 'revoked']);
   });
 
-  it('reports a deleted library as a missing member', async () => {
+  test('reports a deleted library as a missing member', async () => {
     const events = recordEvents((listener) => backend.watchMember(libraryId, userId, listener));
     await waitUntil(() => events.length === 1);
 
@@ -198,7 +198,7 @@ describe.each([
     expect(events[1]).toBeNull();
   });
 
-  it("reports an error for a non-member's listener", async () => {
+  test("reports an error for a non-member's listener", async () => {
     const phone = await createPhone(await target.createAccount({}));
 
     const events = recordEvents((listener) => phone.backend.watchLibrary(libraryId, listener));
@@ -208,7 +208,7 @@ describe.each([
   });
 });
 
-it('offline, a query fails and does not resolve as empty', async () => {
+test('offline, a query fails and does not resolve as empty', async () => {
   const { owner } = await seedLibrary(server);
   const { backend } = await connectPhone(owner);
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('offline'));

@@ -70,13 +70,13 @@ async function callOwnerFunctions(role) {
   return outcomes;
 }
 
-it.each(Object.keys(HANDLERS))('%s refuses a signed-out caller', async (name) => {
+test.each(Object.keys(HANDLERS))('%s refuses a signed-out caller', async (name) => {
   await expect(phones.signedOut.callUnchecked(name, {})).rejects.toMatchObject({
     code: 'functions/unauthenticated',
   });
 });
 
-it("syncMutations fails for another user's queue, so that the queue is kept", async () => {
+test("syncMutations fails for another user's queue, so that the queue is kept", async () => {
   const request = {
     libraryId: library.libraryId,
     userId: accounts.plans.userId,
@@ -93,7 +93,7 @@ describe.each(Object.entries(PERMITTED_TYPES))('%s', (role, permittedTypes) => {
     return permittedTypes.includes(type) ? 'invalidInput' : 'permissionDenied';
   }
 
-  it('passes the permission check for exactly the listed mutation types', async () => {
+  test('passes the permission check for exactly the listed mutation types', async () => {
     const outcomes = await sendWithoutInput(role, 'syncMutations', ALL_TYPES);
 
     expect(ALL_TYPES.map((type, index) => [type, outcomes[index]])).toEqual(
@@ -101,14 +101,14 @@ describe.each(Object.entries(PERMITTED_TYPES))('%s', (role, permittedTypes) => {
     );
   });
 
-  it('meets the same check in exchangeSeats', async () => {
+  test('meets the same check in exchangeSeats', async () => {
     expect(await sendWithoutInput(role, 'exchangeSeats', ['exchangeSeats'])).toEqual([
       getExpectedOutcome('exchangeSeats'),
     ]);
   });
 });
 
-it.each(OUTSIDER_ROLES)('%s is refused everything, and nothing is stored', async (role) => {
+test.each(OUTSIDER_ROLES)('%s is refused everything, and nothing is stored', async (role) => {
   const documents = await fetchLibraryDocuments(library.libraryId);
 
   const outcomes = [
@@ -121,11 +121,11 @@ it.each(OUTSIDER_ROLES)('%s is refused everything, and nothing is stored', async
   expect(await fetchLibraryDocuments(library.libraryId)).toEqual(documents);
 });
 
-it.each(MANAGER_ROLES)("%s is refused the owner's functions", async (role) => {
+test.each(MANAGER_ROLES)("%s is refused the owner's functions", async (role) => {
   expect(await callOwnerFunctions(role)).toEqual(Array(5).fill('permissionDenied'));
 });
 
-it.each([...OUTSIDER_ROLES, ...MANAGER_ROLES])(
+test.each([...OUTSIDER_ROLES, ...MANAGER_ROLES])(
   "%s cannot take over the library's id",
   async (role) => {
     const request = { libraryId: library.libraryId, name: 'Mine', address: '', seatCount: 1 };
@@ -136,7 +136,7 @@ it.each([...OUTSIDER_ROLES, ...MANAGER_ROLES])(
   },
 );
 
-it.each([
+test.each([
   ['unverifiedInvitee', { isAccepted: false, rejection: { code: 'emailNotVerified' } }],
   ['nonMember', { isAccepted: true, libraryIds: [] }],
   ['revoked', { isAccepted: true, libraryIds: [] }],

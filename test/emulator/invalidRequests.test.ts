@@ -41,16 +41,19 @@ function buildEnvelope() {
   return createEnvelope(server, buildExpense({ date: library.today }));
 }
 
-it.each(Object.keys(CALLABLE_SCHEMAS))('%s rejects a request of the wrong shape', async (name) => {
-  for (const request of [null, 'text', [], { ...validRequests[name], [OVERSIZED_TEXT]: 1 }]) {
-    const { rejection } = await phone.callUnchecked(name, request);
+test.each(Object.keys(CALLABLE_SCHEMAS))(
+  '%s rejects a request of the wrong shape',
+  async (name) => {
+    for (const request of [null, 'text', [], { ...validRequests[name], [OVERSIZED_TEXT]: 1 }]) {
+      const { rejection } = await phone.callUnchecked(name, request);
 
-    expect(rejection.code).toBe('invalidInput');
-    expect(rejection.message.length).toBeLessThanOrEqual(200);
-  }
-});
+      expect(rejection.code).toBe('invalidInput');
+      expect(rejection.message.length).toBeLessThanOrEqual(200);
+    }
+  },
+);
 
-it.each([
+test.each([
   ['createLibrary', 'seatCount', [0, 501, 1.5, '20', 1e21]],
   ['createLibrary', 'name', [' ', 'x'.repeat(81), OVERSIZED_TEXT, null]],
   ['createLibrary', 'address', ['x'.repeat(301)]],
@@ -75,7 +78,7 @@ it.each([
 });
 
 describe.each(['syncMutations', 'exchangeSeats'])('%s', (name) => {
-  it.each([
+  test.each([
     ['no libraryId', () => ({ libraryId: null })],
     ['a path for libraryId', () => ({ libraryId: 'a/members/b' })],
     ['text for mutations', () => ({ mutations: OVERSIZED_TEXT })],
@@ -88,7 +91,7 @@ describe.each(['syncMutations', 'exchangeSeats'])('%s', (name) => {
   });
 });
 
-it('exchangeSeats takes no other mutation type', async () => {
+test('exchangeSeats takes no other mutation type', async () => {
   const request = { ...validRequests.exchangeSeats, mutations: [buildEnvelope()] };
 
   expect(await phone.callUnchecked('exchangeSeats', request)).toEqual({

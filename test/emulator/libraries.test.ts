@@ -10,7 +10,7 @@ function deleteLibrary({ owner, libraryId }, confirmedName = 'North Hall') {
 }
 
 describe('createLibrary', () => {
-  it('creates the largest library with its seats, templates and defaults', async () => {
+  test('creates the largest library with its seats, templates and defaults', async () => {
     const library = await seedLibrary(server, { seatCount: 500, plan: null });
 
     const labels = (await library.listRecords('seats')).map((seat) => seat.label);
@@ -25,7 +25,7 @@ describe('createLibrary', () => {
     });
   });
 
-  it('changes nothing when it is repeated', async () => {
+  test('changes nothing when it is repeated', async () => {
     const owner = await server.createAccount({});
     const request = { libraryId: randomUUID(), name: 'Hall', address: '', seatCount: 2 };
     const firstResponse = await callFunction(server, owner, 'createLibrary', request);
@@ -37,14 +37,14 @@ describe('createLibrary', () => {
 });
 
 describe('deleteLibrary', () => {
-  it("needs the library's name", async () => {
+  test("needs the library's name", async () => {
     const library = await seedLibrary(server);
 
     expect(getOutcome(await deleteLibrary(library, 'North'))).toBe('libraryNameMismatch');
     expect(await library.fetchLibrary()).not.toBeNull();
   });
 
-  it('removes every document, whatever the case and spacing of the name', async () => {
+  test('removes every document, whatever the case and spacing of the name', async () => {
     const library = await seedLibrary(server);
     await library.addManager(['fees']);
     await library.admitStudent({ paidPaise: 100_00 });
@@ -53,14 +53,14 @@ describe('deleteLibrary', () => {
     expect(await fetchLibraryDocuments(library.libraryId)).toEqual({});
   });
 
-  it('can be repeated', async () => {
+  test('can be repeated', async () => {
     const library = await seedLibrary(server);
     await deleteLibrary(library);
 
     expect(await deleteLibrary(library)).toEqual({ isAccepted: true });
   });
 
-  it('makes a queued mutation fail as libraryDeleted, with nothing stored', async () => {
+  test('makes a queued mutation fail as libraryDeleted, with nothing stored', async () => {
     const library = await seedLibrary(server);
     await deleteLibrary(library);
 
@@ -70,7 +70,7 @@ describe('deleteLibrary', () => {
 });
 
 describe('deleteAccount', () => {
-  it('needs a sign-in within the last five minutes', async () => {
+  test('needs a sign-in within the last five minutes', async () => {
     const library = await seedLibrary(server);
     const caller = { ...library.owner, signedInAtMs: Date.now() - 301_000 };
 
@@ -80,7 +80,7 @@ describe('deleteAccount', () => {
     expect(await library.fetchLibrary()).not.toBeNull();
   });
 
-  it("deletes the user's libraries, documents and Auth account", async () => {
+  test("deletes the user's libraries, documents and Auth account", async () => {
     const { libraryId, owner } = await seedLibrary(server);
     const userPath = `users/${owner.userId}`;
     const paths = [
@@ -97,7 +97,7 @@ describe('deleteAccount', () => {
     expect(await server.findUserId(owner.email)).toBeNull();
   });
 
-  it("keeps a manager's payments in another's library, without the manager's name", async () => {
+  test("keeps a manager's payments in another's library, without the manager's name", async () => {
     const library = await seedLibrary(server);
     const manager = await library.addManager(['students', 'fees'], { displayName: 'Deepak' });
     await library.admitStudent({ paidPaise: 100_00 }, { user: manager });
@@ -108,7 +108,7 @@ describe('deleteAccount', () => {
     expect(JSON.stringify(await fetchLibraryDocuments(library.libraryId))).not.toContain('Deepak');
   });
 
-  it('can be repeated', async () => {
+  test('can be repeated', async () => {
     const account = await server.createAccount({});
     await callFunction(server, account, 'deleteAccount');
 

@@ -20,7 +20,7 @@ async function acceptInvites(account) {
   return (await callFunction(server, account, 'acceptInvites')).libraryIds;
 }
 
-it('an invite waits for an account, whatever the case and spacing of the address', async () => {
+test('an invite waits for an account, whatever the case and spacing of the address', async () => {
   const email = `${randomUUID()}@example.com`;
   await callAsOwner('inviteManager', { email: ` ${email.toUpperCase()} `, permissions: ['fees'] });
   const account = await server.createAccount({ email });
@@ -34,7 +34,7 @@ it('an invite waits for an account, whatever the case and spacing of the address
   });
 });
 
-it("a new manager's name reaches phones under a new sequenceNumber", async () => {
+test("a new manager's name reaches phones under a new sequenceNumber", async () => {
   const { userId } = await library.addManager([], { displayName: 'Deepak' });
 
   expect(await library.fetchLibrary()).toMatchObject({
@@ -43,7 +43,7 @@ it("a new manager's name reaches phones under a new sequenceNumber", async () =>
   });
 });
 
-it('a second invite to one address replaces the first', async () => {
+test('a second invite to one address replaces the first', async () => {
   const account = await server.createAccount({});
   await callAsOwner('inviteManager', { email: account.email, permissions: ['fees'] });
   await callAsOwner('inviteManager', { email: account.email, permissions: ['seats', 'seats'] });
@@ -53,7 +53,7 @@ it('a second invite to one address replaces the first', async () => {
   expect((await library.fetchMember(account)).permissions).toEqual(['seats']);
 });
 
-it('a cancelled invite cannot be accepted', async () => {
+test('a cancelled invite cannot be accepted', async () => {
   const account = await server.createAccount({});
   await callAsOwner('inviteManager', { email: account.email, permissions: [] });
 
@@ -63,19 +63,19 @@ it('a cancelled invite cannot be accepted', async () => {
   expect(await acceptInvites(account)).toEqual([]);
 });
 
-it('cancelling an accepted invite says that the person has joined', async () => {
+test('cancelling an accepted invite says that the person has joined', async () => {
   const { email } = await library.addManager([]);
 
   expect(await callAsOwner('cancelInvite', { email })).toBe('alreadyMember');
 });
 
-it('an active member cannot be invited', async () => {
+test('an active member cannot be invited', async () => {
   const request = { email: library.owner.email, permissions: [] };
 
   expect(await callAsOwner('inviteManager', request)).toBe('alreadyMember');
 });
 
-it('an owner who accepts an invite under a new address stays the owner', async () => {
+test('an owner who accepts an invite under a new address stays the owner', async () => {
   const email = `${randomUUID()}@example.com`;
   await callAsOwner('inviteManager', { email, permissions: [] });
 
@@ -84,7 +84,7 @@ it('an owner who accepts an invite under a new address stays the owner', async (
   expect((await library.fetchMember()).role).toBe('owner');
 });
 
-it('the owner cannot be revoked or limited', async () => {
+test('the owner cannot be revoked or limited', async () => {
   const { userId } = library.owner;
 
   expect(await callAsOwner('revokeManager', { userId })).toBe('managerNotFound');
@@ -93,7 +93,7 @@ it('the owner cannot be revoked or limited', async () => {
   );
 });
 
-it('a permission change applies to the next mutation', async () => {
+test('a permission change applies to the next mutation', async () => {
   const manager = await library.addManager(['plans']);
 
   await library.updatePermissions(manager, ['fees']);
@@ -109,17 +109,17 @@ describe('a revoked manager', () => {
     await library.revokeManager(manager);
   });
 
-  it('can be revoked again', async () => {
+  test('can be revoked again', async () => {
     expect(await callAsOwner('revokeManager', { userId: manager.userId })).toBe('accepted');
   });
 
-  it('is not restored by a permission change', async () => {
+  test('is not restored by a permission change', async () => {
     const request = { userId: manager.userId, permissions: ['plans'] };
 
     expect(await callAsOwner('updateManagerPermissions', request)).toBe('managerNotFound');
   });
 
-  it('returns with the permissions of a new invite', async () => {
+  test('returns with the permissions of a new invite', async () => {
     await callAsOwner('inviteManager', { email: manager.email, permissions: ['fees'] });
 
     await acceptInvites(manager);
@@ -130,7 +130,7 @@ describe('a revoked manager', () => {
     });
   });
 
-  it('needs a verified address to return', async () => {
+  test('needs a verified address to return', async () => {
     await callAsOwner('inviteManager', { email: manager.email, permissions: ['fees'] });
 
     await acceptInvites({ ...manager, isEmailVerified: false });

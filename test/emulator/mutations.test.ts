@@ -24,7 +24,7 @@ describe('one mutation of every type', () => {
     );
   });
 
-  it('is accepted', () => {
+  test('is accepted', () => {
     const acceptedTypes = mutations
       .filter((_, index) => response.results[index]?.isAccepted)
       .map(({ type }) => type);
@@ -32,11 +32,11 @@ describe('one mutation of every type', () => {
     expect(new Set(acceptedTypes)).toEqual(new Set(Object.keys(MUTATIONS)));
   });
 
-  it('numbers receipts from the first number, without reusing a deleted one', async () => {
+  test('numbers receipts from the first number, without reusing a deleted one', async () => {
     expect(await listReceiptNumbers(library)).toEqual([101, 102, 104, 105, 106]);
   });
 
-  it("leaves no student's name, number or note in the activity log", async () => {
+  test("leaves no student's name, number or note in the activity log", async () => {
     const { docs } = await server.firestore
       .collection(`libraries/${library.libraryId}/mutations`)
       .get();
@@ -47,14 +47,14 @@ describe('one mutation of every type', () => {
     );
   });
 
-  it('leaves no trace of a deleted or an erased student', async () => {
+  test('leaves no trace of a deleted or an erased student', async () => {
     const documents = await fetchLibraryDocuments(library.libraryId);
 
     expect(JSON.stringify(documents)).not.toMatch(/Chand|9123400003|Dhruv|9123400004/);
   });
 });
 
-it("stamps one sequenceNumber on a mutation's records and collections", async () => {
+test("stamps one sequenceNumber on a mutation's records and collections", async () => {
   const library = await seedLibrary(server);
 
   await library.admitStudent({ paidPaise: 500_00 });
@@ -93,12 +93,12 @@ describe('a resent payment', () => {
     firstResponse = await sendEnvelopes(library, [envelope], manager);
   });
 
-  it('is recorded once', async () => {
+  test('is recorded once', async () => {
     expect(await sendEnvelopes(library, [envelope], manager)).toEqual(firstResponse);
     expect(await library.listRecords('invoices')).toMatchObject([{ paidPaise: 300_00 }]);
   });
 
-  it('is still reported as saved after a revocation', async () => {
+  test('is still reported as saved after a revocation', async () => {
     await library.revokeManager(manager);
 
     const { results } = await sendEnvelopes(library, [envelope], manager);
@@ -109,7 +109,7 @@ describe('a resent payment', () => {
     expect(await library.listRecords('payments')).toHaveLength(1);
   });
 
-  it("does not give another user the first user's result", async () => {
+  test("does not give another user the first user's result", async () => {
     const { results } = await sendEnvelopes(library, [envelope], await server.createAccount({}));
 
     expect(results.map(getOutcome)).toEqual(['notMember']);
@@ -117,7 +117,7 @@ describe('a resent payment', () => {
 });
 
 describe('a rejection', () => {
-  it('uses no sequenceNumber and no receipt number', async () => {
+  test('uses no sequenceNumber and no receipt number', async () => {
     const library = await seedLibrary(server);
     await library.admitStudent();
 
@@ -125,7 +125,7 @@ describe('a rejection', () => {
     expect(await library.fetchLibrary()).toMatchObject({ sequenceNumber: 3, nextReceiptNo: 2 });
   });
 
-  it('is final for its mutationId, even once its cause is gone', async () => {
+  test('is final for its mutationId, even once its cause is gone', async () => {
     const library = await seedLibrary(server);
     const manager = await library.addManager([]);
     const envelope = createEnvelope(server, buildPlan());
@@ -138,7 +138,7 @@ describe('a rejection', () => {
   });
 });
 
-it('a malformed mutation rejects only itself', async () => {
+test('a malformed mutation rejects only itself', async () => {
   const library = await seedLibrary(server);
   function buildEnvelope(input = {}, fields = {}) {
     return {
@@ -168,7 +168,7 @@ it('a malformed mutation rejects only itself', async () => {
   expect(await library.listRecords('expenses')).toHaveLength(1);
 });
 
-it("a new library name reaches its members' documents", async () => {
+test("a new library name reaches its members' documents", async () => {
   const library = await seedLibrary(server);
   const manager = await library.addManager([]);
 

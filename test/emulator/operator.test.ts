@@ -32,7 +32,7 @@ afterEach(() => Promise.all(publishedPaths.splice(0).map(server.database.deleteR
 afterAll(() => deleteApp(app));
 
 describe('notices', () => {
-  it('are listed newest first', async () => {
+  test('are listed newest first', async () => {
     await runCommand('publish-notice', { title: 'First', body: 'Text' });
     await runCommand('publish-notice', { title: 'Second', body: 'Text', kind: 'update' });
 
@@ -42,7 +42,7 @@ describe('notices', () => {
     ]);
   });
 
-  it('can be fetched from a given time on', async () => {
+  test('can be fetched from a given time on', async () => {
     await runCommand('publish-notice', { title: 'Seen', body: 'Text' });
     const [seenNotice] = await phone.backend.fetchNotices();
     await runCommand('publish-notice', { title: 'New', body: 'Text' });
@@ -52,7 +52,7 @@ describe('notices', () => {
     ]);
   });
 
-  it('are pushed only when they are published after the registration', async () => {
+  test('are pushed only when they are published after the registration', async () => {
     const titles = [];
     await runCommand('publish-notice', { title: 'Before', body: 'Text' });
     phone.push.onMessage((notice) => titles.push(notice.title));
@@ -65,7 +65,7 @@ describe('notices', () => {
     expect(titles).toEqual(['After']);
   });
 
-  it('are not pushed to a signed-out phone', async () => {
+  test('are not pushed to a signed-out phone', async () => {
     await phone.auth.signOut();
 
     expect(await phone.push.register()).toBe('refused');
@@ -73,7 +73,7 @@ describe('notices', () => {
 });
 
 describe('subscriptions', () => {
-  it('lists a plan that the script publishes', async () => {
+  test('lists a plan that the script publishes', async () => {
     const args = [
       'publish-plan',
       '--project',
@@ -97,7 +97,7 @@ describe('subscriptions', () => {
     });
   });
 
-  it('reports the entitlement that the operator sets', async () => {
+  test('reports the entitlement that the operator sets', async () => {
     await runCommand('publish-plan', planOptions);
 
     await runCommand('set-entitlement', {
@@ -113,14 +113,14 @@ describe('subscriptions', () => {
     });
   });
 
-  it('grants nothing for a purchase or a restore', async () => {
+  test('grants nothing for a purchase or a restore', async () => {
     expect(await phone.subscriptions.purchase(planId)).toEqual({ outcome: 'unavailable' });
     expect(await phone.subscriptions.restore()).toEqual({ outcome: 'unavailable' });
     expect(await phone.subscriptions.status()).toBeNull();
   });
 });
 
-it.each([
+test.each([
   ['publish-notice', { title: 'Title' }, '--body is required.'],
   ['publish-notice', { title: 'Title', body: 'Text', kind: 'offer' }, '--kind: '],
   ['publish-plan', { ...planOptions, price: '-5' }, '--price: Enter an amount'],

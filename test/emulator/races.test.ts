@@ -88,7 +88,7 @@ it.concurrent('three invites for the last manager slot give one invite', async (
   expectOneWinner(responses.map(getOutcome), 'limitReached');
 });
 
-it("three requests for an owner's last library create one", async () => {
+test("three requests for an owner's last library create one", async () => {
   const owner = await server.createAccount({});
   function buildRequest() {
     return { libraryId: randomUUID(), name: 'Hall', address: '', seatCount: 1 };
@@ -104,7 +104,7 @@ it("three requests for an owner's last library create one", async () => {
   expectOneWinner(responses.map(getOutcome), 'limitReached');
 });
 
-it('20 libraries written at once each number their own receipts', async () => {
+test('20 libraries written at once each number their own receipts', async () => {
   const libraries = [];
   while (libraries.length < 20) libraries.push(await seedLibrary(server));
 

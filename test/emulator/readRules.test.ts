@@ -72,20 +72,20 @@ async function filterCollections(isReadable) {
 }
 
 describe.each([['signedOut', []], ...READABLE_COLLECTIONS])('%s', (role, expectedNames) => {
-  it('lists exactly the collections of the access table', async () => {
+  test('lists exactly the collections of the access table', async () => {
     const names = await filterCollections((name) => canList(role, `${libraryPath}/${name}`));
 
     expect(names).toEqual(expectedNames);
   });
 
-  it('gets documents of exactly those collections', async () => {
+  test('gets documents of exactly those collections', async () => {
     const names = await filterCollections((name) => canGet(role, `${libraryPath}/${name}/any-id`));
 
     expect(names).toEqual(expectedNames);
   });
 });
 
-it.each(READABLE_COLLECTIONS)(
+test.each(READABLE_COLLECTIONS)(
   'the fake server gives %s the same access',
   async (role, expectedNames) => {
     const fakeServer = createFakeServer();
@@ -104,51 +104,51 @@ it.each(READABLE_COLLECTIONS)(
 );
 
 describe('the library document', () => {
-  it.each(['owner', ...MANAGER_ROLES])('is readable by %s', async (role) => {
+  test.each(['owner', ...MANAGER_ROLES])('is readable by %s', async (role) => {
     expect(await canGet(role, libraryPath)).toBe(true);
   });
 
-  it.each(['signedOut', ...OUTSIDER_ROLES])('is hidden from %s', async (role) => {
+  test.each(['signedOut', ...OUTSIDER_ROLES])('is hidden from %s', async (role) => {
     expect(await canGet(role, libraryPath)).toBe(false);
   });
 });
 
 describe('member documents', () => {
-  it.each(['fees', 'revoked', 'nonMember'])(
+  test.each(['fees', 'revoked', 'nonMember'])(
     'let %s read their own, present or not',
     async (role) => {
       expect(await canGet(role, `${libraryPath}/members/${accounts[role].userId}`)).toBe(true);
     },
   );
 
-  it("hide a colleague's from a manager", async () => {
+  test("hide a colleague's from a manager", async () => {
     expect(await canGet('fees', `${libraryPath}/members/${accounts.seats.userId}`)).toBe(false);
   });
 
-  it('let a user list their own across libraries', async () => {
+  test('let a user list their own across libraries', async () => {
     const filter = where('userId', '==', accounts.revoked.userId);
 
     expect(await canQueryGroup('revoked', 'members', filter)).toBe(true);
   });
 
-  it.each(['signedOut', 'fees', 'owner'])("hide another user's list from %s", async (role) => {
+  test.each(['signedOut', 'fees', 'owner'])("hide another user's list from %s", async (role) => {
     const filter = where('userId', '==', accounts.seats.userId);
 
     expect(await canQueryGroup(role, 'members', filter)).toBe(false);
   });
 });
 
-it.each(ALL_COLLECTIONS)('an owner cannot list %s across libraries', async (collectionId) => {
+test.each(ALL_COLLECTIONS)('an owner cannot list %s across libraries', async (collectionId) => {
   expect(await canQueryGroup('owner', collectionId)).toBe(false);
 });
 
-it('an invitee cannot look up invites by address', async () => {
+test('an invitee cannot look up invites by address', async () => {
   const filter = where('email', '==', accounts.unverifiedInvitee.email);
 
   expect(await canQueryGroup('unverifiedInvitee', 'invites', filter)).toBe(false);
 });
 
-it.each(['libraries', 'users', 'entitlements', 'libraryDeletions'])(
+test.each(['libraries', 'users', 'entitlements', 'libraryDeletions'])(
   'an owner cannot list %s',
   async (path) => {
     expect(await canList('owner', path)).toBe(false);
@@ -158,7 +158,7 @@ it.each(['libraries', 'users', 'entitlements', 'libraryDeletions'])(
 describe.each(['users/USER', 'users/USER/dashboardPrefs/any-id', 'entitlements/USER'])(
   '%s',
   (pattern) => {
-    it.each([
+    test.each([
       ['fees', true],
       ['owner', false],
       ['signedOut', false],
@@ -168,7 +168,7 @@ describe.each(['users/USER', 'users/USER/dashboardPrefs/any-id', 'entitlements/U
   },
 );
 
-it.each(['notices', 'subscriptionPlans'])('%s need a signed-in user', async (path) => {
+test.each(['notices', 'subscriptionPlans'])('%s need a signed-in user', async (path) => {
   expect([await canList('nonMember', path), await canList('signedOut', path)]).toEqual([
     true,
     false,

@@ -41,7 +41,7 @@ async function downloadView() {
   }
 }
 
-it('a phone downloads every record', async () => {
+test('a phone downloads every record', async () => {
   const { tables } = await downloadView();
 
   expect(
@@ -59,7 +59,7 @@ it('a phone downloads every record', async () => {
   });
 });
 
-it("a phone shows the month's figures", async () => {
+test("a phone shows the month's figures", async () => {
   const { month } = getHomeFigures(await downloadView(), FIXTURE_DATE);
 
   expect(month).toMatchObject({
@@ -69,7 +69,7 @@ it("a phone shows the month's figures", async () => {
   });
 });
 
-it('the server continues the receipt numbers', async () => {
+test('the server continues the receipt numbers', async () => {
   await library.loadSeats();
   library.planId = (await library.listRecords('plans'))[0].id;
 
@@ -80,7 +80,7 @@ it('the server continues the receipt numbers', async () => {
   );
 });
 
-it('the server recognises a payment that it has already recorded', async () => {
+test('the server recognises a payment that it has already recorded', async () => {
   const { mutationId } = Object.values(storedDocuments).find(
     ({ type }) => type === 'collectPayment',
   );
@@ -95,7 +95,7 @@ it('the server recognises a payment that it has already recorded', async () => {
   expect(await library.listRecords('payments')).toHaveLength(3);
 });
 
-it('the rules accept a change to a stored profile', async () => {
+test('the rules accept a change to a stored profile', async () => {
   const { backend } = await connectPhone(library.owner);
 
   await backend.saveUserProfile(library.owner.userId, { theme: 'light' });

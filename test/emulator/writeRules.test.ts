@@ -20,7 +20,7 @@ function canWrite(role, path, fields) {
   return isAllowed(setDoc(doc(getFirestoreAs(accounts[role]), path), fields, { merge: true }));
 }
 
-it.each(['signedOut', ...OUTSIDER_ROLES, ...MANAGER_ROLES, 'owner'])(
+test.each(['signedOut', ...OUTSIDER_ROLES, ...MANAGER_ROLES, 'owner'])(
   '%s can write no role, permission, entitlement, receipt number or record',
   async (role) => {
     const userId = accounts[role]?.userId ?? 'any-id';
@@ -48,7 +48,7 @@ it.each(['signedOut', ...OUTSIDER_ROLES, ...MANAGER_ROLES, 'owner'])(
   },
 );
 
-it('an owner cannot delete a library, a member or an invoice directly', async () => {
+test('an owner cannot delete a library, a member or an invoice directly', async () => {
   const firestore = getFirestoreAs(accounts.owner);
 
   for (const path of [libraryPath, `${libraryPath}/members/${accounts.fees.userId}`, invoicePath]) {
@@ -57,7 +57,7 @@ it('an owner cannot delete a library, a member or an invoice directly', async ()
 });
 
 describe('a user profile', () => {
-  it.each([
+  test.each([
     [{ theme: 'dark' }, true],
     [{ signUpIntent: 'manager', theme: 'system', noticesReadAtMs: 1_799_000_000_000 }, true],
     [{ role: 'owner' }, false],
@@ -69,7 +69,7 @@ describe('a user profile', () => {
     expect(await canWrite('fees', `users/${accounts.fees.userId}`, fields)).toBe(isExpected);
   });
 
-  it.each(['owner', 'signedOut'])('of another user cannot be written by %s', async (role) => {
+  test.each(['owner', 'signedOut'])('of another user cannot be written by %s', async (role) => {
     expect(await canWrite(role, `users/${accounts.fees.userId}`, { theme: 'dark' })).toBe(false);
   });
 });
@@ -81,7 +81,7 @@ describe('dashboard preferences', () => {
     return `users/${accounts.fees.userId}/dashboardPrefs/any-id`;
   }
 
-  it.each([
+  test.each([
     ['every card of the app', { cards: allCards }, true],
     ['no card', { cards: [] }, true],
     ['one card too many', { cards: [...allCards, allCards[0]] }, false],
@@ -98,7 +98,7 @@ describe('dashboard preferences', () => {
     expect(await canWrite('fees', getPrefsPath(), fields)).toBe(isExpected);
   });
 
-  it.each(['owner', 'signedOut'])('of another user cannot be written by %s', async (role) => {
+  test.each(['owner', 'signedOut'])('of another user cannot be written by %s', async (role) => {
     expect(await canWrite(role, getPrefsPath(), { cards: [] })).toBe(false);
   });
 });

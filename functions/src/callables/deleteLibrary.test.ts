@@ -24,7 +24,7 @@ describe.each(['deleteLibrary', 'deleteAccount'])(
       await expect(callDeletion()).rejects.toThrow('deadline');
     });
 
-    it('a manager can no longer read them', async () => {
+    test('a manager can no longer read them', async () => {
       const { backend } = server.createPhone({ user: manager });
 
       await expect(backend.countRecords(library.libraryId, 'students')).rejects.toThrow(
@@ -32,7 +32,7 @@ describe.each(['deleteLibrary', 'deleteAccount'])(
       );
     });
 
-    it('no user can claim them by creating a library with that id', async () => {
+    test('no user can claim them by creating a library with that id', async () => {
       const request = { libraryId: library.libraryId, name: 'Mine', address: '', seatCount: 1 };
 
       expect(getOutcome(await callFunction(server, manager, 'createLibrary', request))).toBe(
@@ -40,12 +40,12 @@ describe.each(['deleteLibrary', 'deleteAccount'])(
       );
     });
 
-    it('a repeated call deletes them', async () => {
+    test('a repeated call deletes them', async () => {
       expect(await callDeletion()).toEqual({ isAccepted: true });
       expect(server.database.listAllDocuments()).toEqual([]);
     });
 
-    it('the daily purge deletes them', async () => {
+    test('the daily purge deletes them', async () => {
       await purgeDeletedLibraries(server);
 
       expect(server.database.listAllDocuments()).toEqual([]);

@@ -30,7 +30,7 @@ async function sendBatch(envelopes) {
   return { outcomes: results.map(getOutcome), stopReason };
 }
 
-it('stops at the first exception, and commits the mutations before it', async () => {
+test('stops at the first exception, and commits the mutations before it', async () => {
   jest.spyOn(server.database, 'queryDocuments').mockRejectedValue(new Error('unavailable'));
   // Of these, only addPlan runs a query.
   const mutations = [buildExpense(), buildPlan(), buildExpense()];
@@ -43,13 +43,13 @@ it('stops at the first exception, and commits the mutations before it', async ()
   expect(server.reportedErrors).toHaveLength(1);
 });
 
-it('returns no result when the transaction fails', async () => {
+test('returns no result when the transaction fails', async () => {
   jest.spyOn(server.database, 'runTransaction').mockRejectedValueOnce(new Error('aborted'));
 
   expect(await sendBatch([buildEnvelope()])).toEqual({ outcomes: [], stopReason: 'serverError' });
 });
 
-it('leaves the rest of a request unanswered once a transaction is large', async () => {
+test('leaves the rest of a request unanswered once a transaction is large', async () => {
   const labels = Array.from({ length: 400 }, (_, index) => `A${index}`);
 
   const batch = await sendBatch([createEnvelope(server, buildSeats(labels)), buildEnvelope()]);
@@ -66,7 +66,7 @@ describe('the activity entry of a rejected', () => {
     return entries.find((entry) => !entry.isAccepted).details;
   }
 
-  it('payment holds its student, amount and mode, and not its note', async () => {
+  test('payment holds its student, amount and mode, and not its note', async () => {
     const { studentId, invoiceId } = await library.admitStudent({ paidPaise: 800_00 });
     const payment = buildPayment({ studentId, invoiceId, amountPaise: 300_00, note: 'From Asha' });
 
@@ -77,7 +77,7 @@ describe('the activity entry of a rejected', () => {
     });
   });
 
-  it('admission holds its payment, and no name or number', async () => {
+  test('admission holds its payment, and no name or number', async () => {
     await library.admitStudent();
     const admission = library.buildAdmission({ paidPaise: 500_00, mode: 'upi' });
 
@@ -88,7 +88,7 @@ describe('the activity entry of a rejected', () => {
     });
   });
 
-  it('refund holds its invoice, amount and mode', async () => {
+  test('refund holds its invoice, amount and mode', async () => {
     const { invoiceId } = await library.admitStudent();
 
     expect(await fetchRejectedDetails(buildRefund({ invoiceId, amountPaise: 100_00 }))).toEqual({
@@ -99,7 +99,7 @@ describe('the activity entry of a rejected', () => {
   });
 });
 
-it('runs a mutation once when one request lists it twice', async () => {
+test('runs a mutation once when one request lists it twice', async () => {
   const envelope = buildEnvelope();
 
   const { results } = await sendEnvelopes(library, [envelope, envelope]);
@@ -107,7 +107,7 @@ it('runs a mutation once when one request lists it twice', async () => {
   expect(results.map((result) => result.sequenceNumber)).toEqual([3, 3]);
 });
 
-it('runs only the new mutations of a request that was partly sent before', async () => {
+test('runs only the new mutations of a request that was partly sent before', async () => {
   const sentEnvelope = buildEnvelope();
   await sendBatch([sentEnvelope]);
 
@@ -116,7 +116,7 @@ it('runs only the new mutations of a request that was partly sent before', async
   expect(results.map((result) => result.sequenceNumber)).toEqual([3, 4]);
 });
 
-it('checks a mutation against those before it in the same request', async () => {
+test('checks a mutation against those before it in the same request', async () => {
   const admissions = ['S1', 'S1', 'S2'].map((seatLabel) => library.buildAdmission({ seatLabel }));
 
   const { outcomes } = await sendBatch(
@@ -127,7 +127,7 @@ it('checks a mutation against those before it in the same request', async () => 
   expect(await library.fetchLibrary()).toMatchObject({ sequenceNumber: 4, nextReceiptNo: 3 });
 });
 
-it('stores the same documents for one request as for one request a mutation', async () => {
+test('stores the same documents for one request as for one request a mutation', async () => {
   const envelopes = listEveryMutation(library).map((mutation) => createEnvelope(server, mutation));
   const otherServer = createFakeServer({ clock: server });
   otherServer.database.writeDocuments(server.database.listAllDocuments());
@@ -141,13 +141,13 @@ it('stores the same documents for one request as for one request a mutation', as
   );
 });
 
-it('stops at an unsupported protocolVersion, whatever the rest of its envelope', async () => {
+test('stops at an unsupported protocolVersion, whatever the rest of its envelope', async () => {
   const batch = await sendBatch([buildEnvelope(), { protocolVersion: 2 }, buildEnvelope()]);
 
   expect(batch).toEqual({ outcomes: ['accepted'], stopReason: 'unsupportedProtocol' });
 });
 
-it.each([
+test.each([
   ['2026-12-01', 'accepted'],
   ['2027-01-11', 'accepted'],
   ['2027-01-12', 'clockAhead'],
@@ -155,7 +155,7 @@ it.each([
   expect((await sendBatch([buildEnvelope({ localDate })])).outcomes).toEqual([expectedOutcome]);
 });
 
-it('reads the same number of documents for an admission, whatever the history', async () => {
+test('reads the same number of documents for an admission, whatever the history', async () => {
   async function countAdmissionReads(seatLabel) {
     const readCount = server.database.readCount;
     await library.admitStudent({ seatLabel, paidPaise: 100_00 });
@@ -171,7 +171,7 @@ it('reads the same number of documents for an admission, whatever the history', 
 
 describe('firestore.indexes.json', () => {
   // The fake database throws for a query that production would refuse.
-  it('covers the queries of every mutation type', async () => {
+  test('covers the queries of every mutation type', async () => {
     const envelopes = listEveryMutation(library).map((mutation) =>
       createEnvelope(server, mutation),
     );
@@ -182,7 +182,7 @@ describe('firestore.indexes.json', () => {
     expect(batch.outcomes).toEqual(envelopes.map(() => 'accepted'));
   });
 
-  it.each([
+  test.each([
     { collectionPath: 'students', isCollectionGroup: true },
     { collectionPath: 'libraries/a/students', orderBy: { fields: ['name'], direction: 'asc' } },
   ])('is found to lack an index for %j with a filter', (query) => {

@@ -16,7 +16,7 @@ function getAdmissionRejection(fixture?, options?) {
 }
 
 describe('an admission', () => {
-  it('creates the student, membership, invoice and payment in one mutation', async () => {
+  test('creates the student, membership, invoice and payment in one mutation', async () => {
     const { changes } = await library.acceptMutation(library.buildAdmission({ paidPaise: 500_00 }));
     expect(changes.map((change) => change.collectionName)).toEqual([
       'students',
@@ -26,12 +26,12 @@ describe('an admission', () => {
     ]);
   });
 
-  it('creates no payment when nothing is paid', async () => {
+  test('creates no payment when nothing is paid', async () => {
     await library.admitStudent();
     expect(library.view.tables.payments.recordCount).toBe(0);
   });
 
-  it('issues an invoice for the fee and the registration fee', async () => {
+  test('issues an invoice for the fee and the registration fee', async () => {
     const { invoiceId } = await library.admitStudent({
       registrationFeePaise: 200_00,
       discountPaise: 50_00,
@@ -50,31 +50,31 @@ describe('an admission', () => {
     });
   });
 
-  it('leaves the receipt number to the server', async () => {
+  test('leaves the receipt number to the server', async () => {
     const { invoiceId } = await library.admitStudent({}, { isPending: true });
     expect(library.getRecord('invoices', invoiceId).receiptNo).toBeNull();
   });
 
-  it('keeps personal details out of the activity log', async () => {
+  test('keeps personal details out of the activity log', async () => {
     const { details } = await library.acceptMutation(
       library.buildAdmission({ mobile: '9123400001' }),
     );
     expect(JSON.stringify(details)).not.toMatch(/Student A|9123400001/);
   });
 
-  it('is not saved twice', async () => {
+  test('is not saved twice', async () => {
     const mutation = library.buildAdmission({ paidPaise: 500_00 });
     await library.acceptMutation(mutation);
     expect(await library.getRejection(mutation)).toEqual({ code: 'alreadyExists' });
   });
 
-  it('accepts 36 months that include a leap day', async () => {
+  test('accepts 36 months that include a leap day', async () => {
     expect(
       await getAdmissionRejection({ startDate: '2027-03-01', endDate: '2030-02-28' }),
     ).toBeNull();
   });
 
-  it.each([
+  test.each([
     [{ endDate: '2027-01-09' }, { code: 'invalidPeriod' }],
     [{ endDate: '2030-01-10' }, { code: 'invalidPeriod' }],
     [{ discountPaise: 800_01 }, { code: 'discountAboveAmount' }],
@@ -90,13 +90,13 @@ describe('an admission', () => {
 });
 
 describe('the mobile number', () => {
-  it('is a duplicate however it is typed', async () => {
+  test('is a duplicate however it is typed', async () => {
     const { studentId } = await library.admitStudent({ mobile: '+91 91234 00001' });
     const rejection = await getAdmissionRejection({ mobile: '09123400001', seatLabel: 'S2' });
     expect(rejection).toEqual({ code: 'duplicateMobile', studentId });
   });
 
-  it('is free once its student has left', async () => {
+  test('is free once its student has left', async () => {
     const { studentId } = await library.admitStudent({ mobile: '9123400001' });
     await library.acceptMutation(buildDeparture(studentId));
     expect(await getAdmissionRejection({ mobile: '9123400001' })).toBeNull();
@@ -104,7 +104,7 @@ describe('the mobile number', () => {
 });
 
 describe('the seat', () => {
-  it('is refused with its occupant, shift and dates', async () => {
+  test('is refused with its occupant, shift and dates', async () => {
     const { studentId } = await library.admitStudent();
     expect(await getAdmissionRejection()).toEqual({
       code: 'seatConflict',
@@ -116,30 +116,30 @@ describe('the seat', () => {
     });
   });
 
-  it("is taken on the occupant's last day", async () => {
+  test("is taken on the occupant's last day", async () => {
     await library.admitStudent();
     expect(await getAdmissionRejection({ startDate: '2027-02-08' })).toMatchObject({
       code: 'seatConflict',
     });
   });
 
-  it('is free on the next day', async () => {
+  test('is free on the next day', async () => {
     await library.admitStudent();
     expect(await getAdmissionRejection({ startDate: '2027-02-09' })).toBeNull();
   });
 
-  it('is refused when a later booking starts inside the period', async () => {
+  test('is refused when a later booking starts inside the period', async () => {
     await library.admitStudent({ startDate: '2027-02-01' });
     expect(await getAdmissionRejection()).toMatchObject({ code: 'seatConflict' });
   });
 
-  it('is shared by shifts that do not overlap', async () => {
+  test('is shared by shifts that do not overlap', async () => {
     const { planId, morningId, eveningId } = await library.addShiftPlan();
     await library.admitStudent({ planId, shiftId: morningId });
     expect(await getAdmissionRejection({ planId, shiftId: eveningId })).toBeNull();
   });
 
-  it('is refused for another shift with overlapping hours', async () => {
+  test('is refused for another shift with overlapping hours', async () => {
     const { planId, morningId } = await library.addShiftPlan();
     const shiftId = await library.addShift({ startTime: '10:00', endTime: '16:00' });
     await library.admitStudent({ planId, shiftId: morningId });
@@ -148,13 +148,13 @@ describe('the seat', () => {
     });
   });
 
-  it('is refused for a full day when one shift is taken', async () => {
+  test('is refused for a full day when one shift is taken', async () => {
     const { planId, eveningId } = await library.addShiftPlan();
     await library.admitStudent({ planId, shiftId: eveningId });
     expect(await getAdmissionRejection()).toMatchObject({ code: 'seatConflict' });
   });
 
-  it('is refused for a shift when the full day is taken', async () => {
+  test('is refused for a shift when the full day is taken', async () => {
     const { planId, eveningId } = await library.addShiftPlan();
     await library.admitStudent();
     expect(await getAdmissionRejection({ planId, shiftId: eveningId })).toMatchObject({
@@ -162,7 +162,7 @@ describe('the seat', () => {
     });
   });
 
-  it('is refused when it is inactive', async () => {
+  test('is refused when it is inactive', async () => {
     const seatId = library.getSeatId('S1');
     await library.acceptMutation({
       type: 'editSeat',
@@ -173,17 +173,17 @@ describe('the seat', () => {
 });
 
 describe('the plan and shift', () => {
-  it('refuses a shift plan without a shift', async () => {
+  test('refuses a shift plan without a shift', async () => {
     const { planId } = await library.addShiftPlan();
     expect(await getAdmissionRejection({ planId })).toEqual({ code: 'planShiftMismatch' });
   });
 
-  it('refuses a full-day plan with a shift', async () => {
+  test('refuses a full-day plan with a shift', async () => {
     const shiftId = await library.addShift();
     expect(await getAdmissionRejection({ shiftId })).toEqual({ code: 'planShiftMismatch' });
   });
 
-  it('refuses an archived plan', async () => {
+  test('refuses an archived plan', async () => {
     await library.acceptMutation({
       type: 'editPlan',
       input: { planId: library.planId, changes: { isArchived: true } },
@@ -191,7 +191,7 @@ describe('the plan and shift', () => {
     expect(await getAdmissionRejection()).toEqual({ code: 'planArchived' });
   });
 
-  it('refuses an archived shift', async () => {
+  test('refuses an archived shift', async () => {
     const { planId, morningId: shiftId } = await library.addShiftPlan();
     await library.acceptMutation({
       type: 'editShift',
@@ -204,14 +204,14 @@ describe('the plan and shift', () => {
 describe('a manager without the fees permission', () => {
   const options = { member: buildManager(['students']) };
 
-  it("admits at the plan's price and registration fee", async () => {
+  test("admits at the plan's price and registration fee", async () => {
     const planId = await library.addPlan({ registrationFeePaise: 200_00 });
     expect(
       await getAdmissionRejection({ planId, registrationFeePaise: 200_00 }, options),
     ).toBeNull();
   });
 
-  it('renews without the registration fee', async () => {
+  test('renews without the registration fee', async () => {
     const planId = await library.addPlan({ registrationFeePaise: 200_00 });
     const { studentId } = await library.admitStudent({ planId });
     expect(
@@ -219,12 +219,12 @@ describe('a manager without the fees permission', () => {
     ).toBeNull();
   });
 
-  it("admits to a shift at that shift's price", async () => {
+  test("admits to a shift at that shift's price", async () => {
     const { planId, morningId: shiftId } = await library.addShiftPlan();
     expect(await getAdmissionRejection({ planId, shiftId, feePaise: 500_00 }, options)).toBeNull();
   });
 
-  it('cannot admit to a shift that the plan does not price', async () => {
+  test('cannot admit to a shift that the plan does not price', async () => {
     const { planId } = await library.addShiftPlan();
     const shiftId = await library.addShift();
     expect(await getAdmissionRejection({ planId, shiftId }, options)).toEqual({
@@ -232,7 +232,7 @@ describe('a manager without the fees permission', () => {
     });
   });
 
-  it.each([
+  test.each([
     [{ paidPaise: 100_00 }, 'permissionDenied'],
     [{ discountPaise: 100_00 }, 'permissionDenied'],
     [{ feePaise: 700_00 }, 'priceMismatch'],

@@ -52,13 +52,13 @@ async function listPermittedTypes(member) {
 }
 
 describe('permissions', () => {
-  it.each(PERMISSIONS)('%s allows only its own mutation types', async (permission) => {
+  test.each(PERMISSIONS)('%s allows only its own mutation types', async (permission) => {
     expect(await listPermittedTypes(buildManager([permission]))).toEqual(
       TYPES_BY_PERMISSION[permission],
     );
   });
 
-  it('keeps three types for the owner alone', async () => {
+  test('keeps three types for the owner alone', async () => {
     const managerTypes = await listPermittedTypes(buildManager([...PERMISSIONS]));
     expect(ALL_TYPES.filter((type) => !managerTypes.includes(type))).toEqual([
       'importStudent',
@@ -67,31 +67,31 @@ describe('permissions', () => {
     ]);
   });
 
-  it('allows the owner every type', async () => {
+  test('allows the owner every type', async () => {
     expect(await listPermittedTypes(buildMember())).toEqual(ALL_TYPES);
   });
 
-  it('names the missing permission', async () => {
+  test('names the missing permission', async () => {
     const rejection = await library.getRejection(buildExpense(), {
       member: buildManager(['fees']),
     });
     expect(rejection).toEqual({ code: 'permissionDenied', requirement: 'expenses' });
   });
 
-  it('rejects a revoked manager', async () => {
+  test('rejects a revoked manager', async () => {
     const member = buildManager(['expenses'], { status: 'revoked' });
     expect(await library.getRejection(buildExpense(), { member })).toEqual({ code: 'notMember' });
   });
 });
 
 describe('malformed mutations', () => {
-  it.each(['sellLibrary', '__proto__', 'constructor'])('rejects the type %s', async (type) => {
+  test.each(['sellLibrary', '__proto__', 'constructor'])('rejects the type %s', async (type) => {
     expect(await library.getRejection({ type, input: {} })).toEqual({
       code: 'unknownMutationType',
     });
   });
 
-  it.each([[null], [7], ['text'], [[]], [{}]])(
+  test.each([[null], [7], ['text'], [[]], [{}]])(
     'rejects the input %j for every type',
     async (input) => {
       for (const type of ALL_TYPES) {
@@ -100,7 +100,7 @@ describe('malformed mutations', () => {
     },
   );
 
-  it('names the invalid field', async () => {
+  test('names the invalid field', async () => {
     expect(await library.getRejection(library.buildAdmission({ name: ' ' }))).toEqual({
       code: 'invalidInput',
       path: 'student.name',
@@ -108,12 +108,12 @@ describe('malformed mutations', () => {
     });
   });
 
-  it('rejects an input that sets recordedBy', async () => {
+  test('rejects an input that sets recordedBy', async () => {
     const mutation = buildExpense({ recordedBy: 'manager' });
     expect(await library.getRejection(mutation)).toMatchObject({ code: 'invalidInput' });
   });
 
-  it('rejects a new record whose id exists', async () => {
+  test('rejects a new record whose id exists', async () => {
     const mutation = buildExpense();
     await library.acceptMutation(mutation);
     expect(await library.getRejection(mutation)).toEqual({ code: 'alreadyExists' });
@@ -144,12 +144,12 @@ describe.each([
     [record] = library.view.tables[collectionName].listAll();
   });
 
-  it('keeps a field whose change is undefined', async () => {
+  test('keeps a field whose change is undefined', async () => {
     await library.acceptMutation(buildEdit({ [field]: undefined }));
     expect(library.getRecord(collectionName, record.id)[field]).toEqual(record[field]);
   });
 
-  it.each([`{"${field}":null}`, '{"id":"other"}', '{"__proto__":{"isDeleted":true}}'])(
+  test.each([`{"${field}":null}`, '{"id":"other"}', '{"__proto__":{"isDeleted":true}}'])(
     'rejects the changes %s',
     async (changesJson) => {
       const rejection = await library.getRejection(buildEdit(JSON.parse(changesJson)));
@@ -157,7 +157,7 @@ describe.each([
     },
   );
 
-  it('rejects an unknown id', async () => {
+  test('rejects an unknown id', async () => {
     expect(await library.getRejection(buildEdit({}, randomUUID()))).toEqual({
       code: 'notFound',
       collectionName,

@@ -16,19 +16,19 @@ beforeEach(async () => {
   expenseId = mutation.input.id;
 });
 
-it('rejects an expense dated after today', async () => {
+test('rejects an expense dated after today', async () => {
   expect(await library.getRejection(buildExpense({ date: '2027-01-11' }))).toEqual({
     code: 'futureDate',
   });
 });
 
-it('rejects an expense of 0', async () => {
+test('rejects an expense of 0', async () => {
   expect(await library.getRejection(buildExpense({ amountPaise: 0 }))).toMatchObject({
     message: 'Enter an amount above ₹0.',
   });
 });
 
-it('keeps who recorded an expense when the owner edits it', async () => {
+test('keeps who recorded an expense when the owner edits it', async () => {
   await library.acceptMutation({
     type: 'editExpense',
     input: { expenseId, changes: { amountPaise: 900_00 } },
@@ -39,14 +39,14 @@ it('keeps who recorded an expense when the owner edits it', async () => {
   });
 });
 
-it('rejects an edit to a date after today', async () => {
+test('rejects an edit to a date after today', async () => {
   const input = { expenseId, changes: { date: '2027-01-11' } };
   expect(await library.getRejection({ type: 'editExpense', input })).toEqual({
     code: 'futureDate',
   });
 });
 
-it('deletes an expense', async () => {
+test('deletes an expense', async () => {
   await library.acceptMutation({ type: 'deleteExpense', input: { expenseId } });
   expect(library.view.tables.expenses.recordCount).toBe(0);
 });

@@ -54,7 +54,7 @@ function countDuplicates(keys: string[]): number {
   return keys.length - new Set(keys).size;
 }
 
-it('never puts two students on one seat at one time', async () => {
+test('never puts two students on one seat at one time', async () => {
   await checkInvariant(SEAT_OPERATION_TYPES, 200, (library) => {
     const seatHours = listUnreleasedMemberships(library).flatMap((membership) => {
       const hours = listShiftHours(library, membership.shiftId);
@@ -67,7 +67,7 @@ it('never puts two students on one seat at one time', async () => {
   });
 });
 
-it('never gives one student two memberships on one day', async () => {
+test('never gives one student two memberships on one day', async () => {
   await checkInvariant(SEAT_OPERATION_TYPES, 100, (library) => {
     const studentDays = listUnreleasedMemberships(library).flatMap((membership) =>
       listRemainingDays(library, membership).map((day) => `${membership.studentId}/${day}`),
@@ -76,7 +76,7 @@ it('never gives one student two memberships on one day', async () => {
   });
 });
 
-it("keeps each invoice's paidPaise equal to its payments less its refunds", async () => {
+test("keeps each invoice's paidPaise equal to its payments less its refunds", async () => {
   await checkInvariant(MONEY_OPERATION_TYPES, 50, (library) => {
     const { invoices, payments } = library.view.tables;
     const expectedPaise = new Map(invoices.listAll().map(({ id }) => [id, 0]));
@@ -91,7 +91,7 @@ it("keeps each invoice's paidPaise equal to its payments less its refunds", asyn
   });
 });
 
-it('never makes an invoice total or a net paid amount negative', async () => {
+test('never makes an invoice total or a net paid amount negative', async () => {
   await checkInvariant(MONEY_OPERATION_TYPES, 50, (library) => {
     const negativeInvoices = library.view.tables.invoices
       .listAll()

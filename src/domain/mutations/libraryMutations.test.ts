@@ -7,7 +7,7 @@ beforeEach(async () => {
 });
 
 describe('editLibrary', () => {
-  it('changes only the fields that have a value', async () => {
+  test('changes only the fields that have a value', async () => {
     await library.acceptMutation({
       type: 'editLibrary',
       input: { changes: { expiringDays: 7, name: undefined } },
@@ -15,7 +15,7 @@ describe('editLibrary', () => {
     expect(library.view.library).toMatchObject({ expiringDays: 7, name: 'North Hall' });
   });
 
-  it.each([{ ownerId: 'manager' }, { nextReceiptNo: 1 }])(
+  test.each([{ ownerId: 'manager' }, { nextReceiptNo: 1 }])(
     'rejects the changes %j',
     async (changes) => {
       expect(await library.getRejection({ type: 'editLibrary', input: { changes } })).toMatchObject(
@@ -28,12 +28,12 @@ describe('editLibrary', () => {
 describe('setFirstReceiptNo', () => {
   const mutation = { type: 'setFirstReceiptNo', input: { receiptNo: 1201 } };
 
-  it('sets the next receipt number', async () => {
+  test('sets the next receipt number', async () => {
     await library.acceptMutation(mutation);
     expect(library.view.library.nextReceiptNo).toBe(1201);
   });
 
-  it('is rejected once a receipt was issued, even a deleted one', async () => {
+  test('is rejected once a receipt was issued, even a deleted one', async () => {
     const { studentId } = await library.admitStudent();
     await library.acceptMutation({ type: 'deleteStudent', input: { studentId } });
     expect(await library.getRejection(mutation)).toEqual({ code: 'receiptsAlreadyIssued' });

@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 describe('renewMembership', () => {
-  it("rejects dates that overlap the student's own membership, on any seat", async () => {
+  test("rejects dates that overlap the student's own membership, on any seat", async () => {
     const mutation = library.buildRenewal(studentId, { seatLabel: 'S2', startDate: '2027-02-08' });
     expect(await library.getRejection(mutation)).toEqual({
       code: 'membershipOverlap',
@@ -33,14 +33,14 @@ describe('renewMembership', () => {
     });
   });
 
-  it('rejects a seat that another student has booked', async () => {
+  test('rejects a seat that another student has booked', async () => {
     await library.admitStudent({ startDate: '2027-03-01' });
     expect(await library.getRejection(library.buildRenewal(studentId))).toMatchObject({
       code: 'seatConflict',
     });
   });
 
-  it('rejects a left student', async () => {
+  test('rejects a left student', async () => {
     await library.acceptMutation(buildDeparture(studentId));
     expect(await library.getRejection(library.buildRenewal(studentId))).toEqual({
       code: 'studentLeft',
@@ -62,7 +62,7 @@ describe('rejoinStudent', () => {
 
   beforeEach(() => library.acceptMutation(buildDeparture(studentId)));
 
-  it('clears leftAt and stores the confirmed mobile', async () => {
+  test('clears leftAt and stores the confirmed mobile', async () => {
     await library.acceptMutation(buildRejoinOn('S2'));
     expect(library.getRecord('students', studentId)).toMatchObject({
       leftAt: null,
@@ -70,29 +70,29 @@ describe('rejoinStudent', () => {
     });
   });
 
-  it('does not revive the released seat', async () => {
+  test('does not revive the released seat', async () => {
     await library.acceptMutation(buildRejoinOn('S2'));
     expect(await library.getRejection(library.buildAdmission({ seatLabel: 'S1' }))).toBeNull();
   });
 
-  it('checks the seat again', async () => {
+  test('checks the seat again', async () => {
     await library.admitStudent();
     expect(await library.getRejection(buildRejoinOn('S1'))).toMatchObject({ code: 'seatConflict' });
   });
 
-  it('checks the mobile again', async () => {
+  test('checks the mobile again', async () => {
     await library.admitStudent({ mobile: '9123400001' });
     expect(await library.getRejection(buildRejoinOn('S2'))).toMatchObject({
       code: 'duplicateMobile',
     });
   });
 
-  it('rejects a second rejoin', async () => {
+  test('rejects a second rejoin', async () => {
     await library.acceptMutation(buildRejoinOn('S1'));
     expect(await library.getRejection(buildRejoinOn('S2'))).toEqual({ code: 'studentNotLeft' });
   });
 
-  it('rejects an erased student', async () => {
+  test('rejects an erased student', async () => {
     await library.acceptMutation({ type: 'eraseStudent', input: { studentId } });
     expect(await library.getRejection(buildRejoinOn('S1'))).toEqual({ code: 'studentErased' });
   });
@@ -116,44 +116,44 @@ describe('resumeMembership', () => {
     });
   }
 
-  it('adds a membership and no invoice', async () => {
+  test('adds a membership and no invoice', async () => {
     await leaveAndResume();
     expect(library.view.tables.memberships.recordCount).toBe(2);
     expect(library.view.tables.invoices.recordCount).toBe(1);
   });
 
-  it('rejects a day past the paid period', async () => {
+  test('rejects a day past the paid period', async () => {
     expect(await leaveAndResume('2027-02-09')).toEqual({ code: 'noPaidDays' });
   });
 
-  it('includes the days of an early renewal', async () => {
+  test('includes the days of an early renewal', async () => {
     await library.renewMembership(studentId, { paidPaise: 800_00 });
     expect(await leaveAndResume('2027-03-10')).toBeNull();
   });
 
-  it('rejects the gap before a later booking', async () => {
+  test('rejects the gap before a later booking', async () => {
     await library.renewMembership(studentId, { startDate: '2027-02-15', paidPaise: 800_00 });
     expect(await leaveAndResume('2027-02-20')).toEqual({ code: 'noPaidDays' });
   });
 
-  it('rejects days that were waived', async () => {
+  test('rejects days that were waived', async () => {
     await library.renewMembership(studentId, { discountPaise: 800_00 });
     expect(await leaveAndResume('2027-03-10')).toEqual({ code: 'noPaidDays' });
   });
 
-  it('rejects days that were refunded', async () => {
+  test('rejects days that were refunded', async () => {
     await library.acceptMutation(buildRefund({ invoiceId, amountPaise: 500_00 }));
     expect(await leaveAndResume()).toEqual({ code: 'noPaidDays' });
   });
 
-  it('ignores a voided refund', async () => {
+  test('ignores a voided refund', async () => {
     const refund = buildRefund({ invoiceId, amountPaise: 500_00 });
     await library.acceptMutation(refund);
     await library.acceptMutation(buildVoid(refund.input.id));
     expect(await leaveAndResume()).toBeNull();
   });
 
-  it('keeps a plan that has since been archived', async () => {
+  test('keeps a plan that has since been archived', async () => {
     await library.acceptMutation({
       type: 'editPlan',
       input: { planId: library.planId, changes: { isArchived: true } },
@@ -167,7 +167,7 @@ describe('editMembership', () => {
     return { type: 'editMembership', input: { membershipId, changes, invoiceAmountPaise } };
   }
 
-  it("updates the invoice's period and keeps its amount", async () => {
+  test("updates the invoice's period and keeps its amount", async () => {
     await library.acceptMutation(buildEdit({ endDate: '2027-02-15' }));
     expect(library.getRecord('invoices', invoiceId)).toMatchObject({
       endDate: '2027-02-15',
@@ -175,7 +175,7 @@ describe('editMembership', () => {
     });
   });
 
-  it("corrects the invoice's plan, and its amount when one is given", async () => {
+  test("corrects the invoice's plan, and its amount when one is given", async () => {
     const planId = await library.addPlan({ name: 'Quarterly' });
     await library.acceptMutation(buildEdit({ planId }, 2_200_00));
     expect(library.getRecord('invoices', invoiceId)).toMatchObject({
@@ -185,38 +185,38 @@ describe('editMembership', () => {
     });
   });
 
-  it("corrects the invoice's seat", async () => {
+  test("corrects the invoice's seat", async () => {
     await library.acceptMutation(buildEdit({ seatId: library.getSeatId('S2') }));
     expect(library.getRecord('invoices', invoiceId)).toMatchObject({ seatLabel: 'S2' });
   });
 
-  it('needs the fees permission to change the amount', async () => {
+  test('needs the fees permission to change the amount', async () => {
     const rejection = await library.getRejection(buildEdit({}, 0), {
       member: buildManager(['students']),
     });
     expect(rejection).toEqual({ code: 'permissionDenied', requirement: 'fees' });
   });
 
-  it('rejects an extension into a later booking', async () => {
+  test('rejects an extension into a later booking', async () => {
     await library.admitStudent({ startDate: '2027-02-09' });
     expect(await library.getRejection(buildEdit({ endDate: '2027-02-09' }))).toMatchObject({
       code: 'seatConflict',
     });
   });
 
-  it('rejects an earlier start inside a past booking', async () => {
+  test('rejects an earlier start inside a past booking', async () => {
     await library.admitStudent({ startDate: '2026-12-11', endDate: '2027-01-09' });
     expect(await library.getRejection(buildEdit({ startDate: '2027-01-09' }))).toMatchObject({
       code: 'seatConflict',
     });
   });
 
-  it('takes a new seat from today, after its past occupant', async () => {
+  test('takes a new seat from today, after its past occupant', async () => {
     await library.admitStudent({ seatLabel: 'S2', startDate: '2027-01-01', endDate: '2027-01-19' });
     expect(await library.getRejection(buildEdit({ seatId: library.getSeatId('S2') }))).toBeNull();
   });
 
-  it('extends a membership whose shift has come to overlap a past occupant', async () => {
+  test('extends a membership whose shift has come to overlap a past occupant', async () => {
     const { planId, morningId, eveningId } = await library.addShiftPlan();
     const booking = { planId, seatLabel: 'S2', startDate: '2027-01-10' };
     ({ membershipId } = await library.admitStudent({ ...booking, shiftId: morningId }));
@@ -228,7 +228,7 @@ describe('editMembership', () => {
     expect(await library.getRejection(buildEdit({ endDate: '2027-02-15' }))).toBeNull();
   });
 
-  it('rejects a released membership', async () => {
+  test('rejects a released membership', async () => {
     await library.acceptMutation(buildDeparture(studentId));
     expect(await library.getRejection(buildEdit({ endDate: '2027-02-15' }))).toEqual({
       code: 'membershipReleased',
@@ -244,11 +244,11 @@ describe('editMembership', () => {
       });
     });
 
-    it('accepts a correction that adds no days', async () => {
+    test('accepts a correction that adds no days', async () => {
       expect(await library.getRejection(buildEdit({ endDate: '2027-02-01' }))).toBeNull();
     });
 
-    it('rejects an extension', async () => {
+    test('rejects an extension', async () => {
       expect(await library.getRejection(buildEdit({ endDate: '2027-02-20' }))).toMatchObject({
         code: 'seatInactive',
       });

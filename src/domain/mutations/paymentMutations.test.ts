@@ -42,7 +42,7 @@ describe('collectPayment', () => {
     };
   }
 
-  it('leaves 0 and ₹100 when ₹1,000 is spread over dues of ₹300 and ₹800', async () => {
+  test('leaves 0 and ₹100 when ₹1,000 is spread over dues of ₹300 and ₹800', async () => {
     const renewal = await library.renewMembership(studentId);
     await library.acceptMutation(
       buildSplitPayment([invoiceId, 300_00], [renewal.invoiceId, 700_00]),
@@ -51,7 +51,7 @@ describe('collectPayment', () => {
     expect(calculateInvoiceDue(library.getRecord('invoices', renewal.invoiceId))).toBe(100_00);
   });
 
-  it('records who took the payment', async () => {
+  test('records who took the payment', async () => {
     const id = randomUUID();
     await library.acceptMutation(buildPayment({ id, studentId, invoiceId, amountPaise: 300_00 }), {
       member: buildManager(['fees']),
@@ -59,31 +59,31 @@ describe('collectPayment', () => {
     expect(library.getRecord('payments', id).recordedBy).toBe('manager');
   });
 
-  it('rejects one paisa above the due', async () => {
+  test('rejects one paisa above the due', async () => {
     const rejection = await library.getRejection(buildSplitPayment([invoiceId, 300_01]));
     expect(rejection).toEqual({ code: 'paymentAboveDue', duePaise: 300_00 });
   });
 
-  it('rejects two allocations to one invoice', async () => {
+  test('rejects two allocations to one invoice', async () => {
     const rejection = await library.getRejection(
       buildSplitPayment([invoiceId, 300_00], [invoiceId, 300_00]),
     );
     expect(rejection).toMatchObject({ code: 'invalidInput' });
   });
 
-  it('rejects a payment that is already saved', async () => {
+  test('rejects a payment that is already saved', async () => {
     const mutation = buildPayment({ studentId, invoiceId, amountPaise: 100_00 });
     await library.acceptMutation(mutation);
     expect(await library.getRejection(mutation)).toEqual({ code: 'alreadyExists' });
   });
 
-  it("rejects another student's invoice", async () => {
+  test("rejects another student's invoice", async () => {
     const other = await library.admitStudent({ seatLabel: 'S2' });
     const rejection = await library.getRejection(buildSplitPayment([other.invoiceId, 100_00]));
     expect(rejection).toEqual({ code: 'notFound', collectionName: 'invoices' });
   });
 
-  it('rejects a date after today', async () => {
+  test('rejects a date after today', async () => {
     const mutation = buildPayment({
       studentId,
       invoiceId,
@@ -93,7 +93,7 @@ describe('collectPayment', () => {
     expect(await library.getRejection(mutation)).toEqual({ code: 'futureDate' });
   });
 
-  it.each([0, -100, 0.5, NaN])('rejects amountPaise %d', async (amountPaise) => {
+  test.each([0, -100, 0.5, NaN])('rejects amountPaise %d', async (amountPaise) => {
     expect(await library.getRejection(buildSplitPayment([invoiceId, amountPaise]))).toMatchObject({
       code: 'invalidInput',
     });
@@ -101,20 +101,20 @@ describe('collectPayment', () => {
 });
 
 describe('editInvoice', () => {
-  it('makes a paid invoice partial when it is raised from ₹800 to ₹900', async () => {
+  test('makes a paid invoice partial when it is raised from ₹800 to ₹900', async () => {
     await library.acceptMutation(buildPayment({ studentId, invoiceId, amountPaise: 300_00 }));
     await library.acceptMutation(buildInvoiceEdit({ amountPaise: 900_00 }));
     expect(getInvoiceStatus(getInvoice())).toBe('partial');
     expect(calculateInvoiceDue(getInvoice())).toBe(100_00);
   });
 
-  it('keeps the payments of an invoice that is lowered below them', async () => {
+  test('keeps the payments of an invoice that is lowered below them', async () => {
     await library.acceptMutation(buildInvoiceEdit({ amountPaise: 400_00 }));
     expect(library.getRecord('payments', paymentId).amountPaise).toBe(500_00);
     expect(calculateInvoiceOverpayment(getInvoice())).toBe(100_00);
   });
 
-  it('rejects an amount below the stored discount', async () => {
+  test('rejects an amount below the stored discount', async () => {
     await library.acceptMutation(buildInvoiceEdit({ discountPaise: 200_00 }));
     expect(await library.getRejection(buildInvoiceEdit({ amountPaise: 100_00 }))).toEqual({
       code: 'discountAboveAmount',
@@ -123,7 +123,7 @@ describe('editInvoice', () => {
 });
 
 describe('voidPayment', () => {
-  it('keeps the payment with its reason', async () => {
+  test('keeps the payment with its reason', async () => {
     await library.acceptMutation(buildVoid(paymentId, 'Wrong student'));
     expect(library.getRecord('payments', paymentId)).toMatchObject({
       amountPaise: 500_00,
@@ -131,28 +131,28 @@ describe('voidPayment', () => {
     });
   });
 
-  it('restores the due', async () => {
+  test('restores the due', async () => {
     await library.acceptMutation(buildVoid(paymentId));
     expect(calculateInvoiceDue(getInvoice())).toBe(800_00);
   });
 
-  it('needs a reason', async () => {
+  test('needs a reason', async () => {
     expect(await library.getRejection(buildVoid(paymentId, ' '))).toMatchObject({
       message: 'Say why this entry is wrong.',
     });
   });
 
-  it('rejects a second void', async () => {
+  test('rejects a second void', async () => {
     await library.acceptMutation(buildVoid(paymentId));
     expect(await library.getRejection(buildVoid(paymentId))).toEqual({ code: 'alreadyVoided' });
   });
 
-  it('rejects a void that would make the net paid negative', async () => {
+  test('rejects a void that would make the net paid negative', async () => {
     await library.acceptMutation(buildRefund({ invoiceId, amountPaise: 100_00 }));
     expect(await library.getRejection(buildVoid(paymentId))).toEqual({ code: 'voidBelowRefunds' });
   });
 
-  it('undoes a refund', async () => {
+  test('undoes a refund', async () => {
     const refund = buildRefund({ invoiceId, amountPaise: 200_00 });
     await library.acceptMutation(refund);
     await library.acceptMutation(buildVoid(refund.input.id));
@@ -161,24 +161,24 @@ describe('voidPayment', () => {
 });
 
 describe('refundPayment', () => {
-  it('lowers the amount and leaves the due', async () => {
+  test('lowers the amount and leaves the due', async () => {
     await library.acceptMutation(buildRefund({ invoiceId, amountPaise: 200_00 }));
     expect(getInvoice()).toMatchObject({ amountPaise: 600_00, paidPaise: 300_00 });
   });
 
-  it('returns an overpayment before it lowers the amount', async () => {
+  test('returns an overpayment before it lowers the amount', async () => {
     await library.acceptMutation(buildInvoiceEdit({ amountPaise: 400_00 }));
     await library.acceptMutation(buildRefund({ invoiceId, amountPaise: 150_00 }));
     expect(getInvoice()).toMatchObject({ amountPaise: 350_00, paidPaise: 350_00 });
   });
 
-  it('rejects more than the net amount paid', async () => {
+  test('rejects more than the net amount paid', async () => {
     await library.acceptMutation(buildRefund({ invoiceId, amountPaise: 200_00 }));
     const rejection = await library.getRejection(buildRefund({ invoiceId, amountPaise: 300_01 }));
     expect(rejection).toEqual({ code: 'refundAbovePaid', paidPaise: 300_00 });
   });
 
-  it('rejects a date after today', async () => {
+  test('rejects a date after today', async () => {
     const refund = buildRefund({ invoiceId, amountPaise: 100_00, paidOn: '2027-01-11' });
     expect(await library.getRejection(refund)).toEqual({ code: 'futureDate' });
   });

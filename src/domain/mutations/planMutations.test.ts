@@ -10,7 +10,7 @@ beforeEach(async () => {
   library = await createLibraryFixture();
 });
 
-it.each([
+test.each([
   [1095, 'day', undefined],
   [1096, 'day', 'invalidInput'],
   [0, 'day', 'invalidInput'],
@@ -24,18 +24,18 @@ it.each([
   },
 );
 
-it('rejects a shift plan without a price', async () => {
+test('rejects a shift plan without a price', async () => {
   expect(await library.getRejection(buildPlan({ type: 'shift' }))).toEqual({
     code: 'planPriceMissing',
   });
 });
 
-it('rejects a price whose key is not a shift id', async () => {
+test('rejects a price whose key is not a shift id', async () => {
   const mutation = buildPlan({ type: 'shift', shiftPricesPaise: JSON.parse('{"__proto__":100}') });
   expect(await library.getRejection(mutation)).toMatchObject({ code: 'invalidInput' });
 });
 
-it('rejects the 101st plan', async () => {
+test('rejects the 101st plan', async () => {
   for (let index = 1; index < 100; index++) await library.addPlan();
   expect(await library.getRejection(buildPlan())).toEqual({
     code: 'limitReached',
@@ -43,7 +43,7 @@ it('rejects the 101st plan', async () => {
   });
 });
 
-it('changes no membership or invoice when a plan is edited and archived', async () => {
+test('changes no membership or invoice when a plan is edited and archived', async () => {
   await library.admitStudent();
   const input = {
     planId: library.planId,
@@ -53,14 +53,14 @@ it('changes no membership or invoice when a plan is edited and archived', async 
   expect(changes.map((change) => change.collectionName)).toEqual(['plans']);
 });
 
-it('does not delete a used plan', async () => {
+test('does not delete a used plan', async () => {
   await library.admitStudent();
   expect(
     await library.getRejection({ type: 'deletePlan', input: { planId: library.planId } }),
   ).toEqual({ code: 'planInUse' });
 });
 
-it('deletes an unused plan', async () => {
+test('deletes an unused plan', async () => {
   await library.acceptMutation({ type: 'deletePlan', input: { planId: library.planId } });
   expect(library.view.tables.plans.recordCount).toBe(0);
 });

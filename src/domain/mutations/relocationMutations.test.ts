@@ -36,7 +36,7 @@ function deactivateSeat(seatLabel: string) {
 }
 
 describe('moveStudent', () => {
-  it('moves the current membership and later renewals on the same seat only', async () => {
+  test('moves the current membership and later renewals on the same seat only', async () => {
     const past = await library.admitStudent({ startDate: '2026-12-11' });
     const current = await library.renewMembership(past.studentId, { startDate: '2027-01-10' });
     const next = await library.renewMembership(past.studentId);
@@ -48,7 +48,7 @@ describe('moveStudent', () => {
     expect([past, current, next, elsewhere].map(getSeatLabel)).toEqual(['S1', 'S2', 'S2', 'S3']);
   });
 
-  it("ignores the seat's past occupant", async () => {
+  test("ignores the seat's past occupant", async () => {
     const admission = await library.admitStudent();
     await library.admitStudent({ seatLabel: 'S2', endDate: '2027-01-19' });
     expect(
@@ -56,7 +56,7 @@ describe('moveStudent', () => {
     ).toBeNull();
   });
 
-  it('names the student whose booking overlaps a later renewal', async () => {
+  test('names the student whose booking overlaps a later renewal', async () => {
     const admission = await library.admitStudent();
     await library.renewMembership(admission.studentId);
     const { studentId } = await library.admitStudent({ seatLabel: 'S2', startDate: '2027-03-01' });
@@ -66,14 +66,14 @@ describe('moveStudent', () => {
     });
   });
 
-  it('changes the shift on the same seat', async () => {
+  test('changes the shift on the same seat', async () => {
     const { planId, morningId, eveningId } = await library.addShiftPlan();
     const admission = await library.admitStudent({ planId, shiftId: morningId });
     await library.acceptMutation(buildMove(admission, 'S1', eveningId));
     expect(getOccupant(admission).shiftId).toBe(eveningId);
   });
 
-  it('does not turn a shift membership into a full day', async () => {
+  test('does not turn a shift membership into a full day', async () => {
     const { planId, morningId } = await library.addShiftPlan();
     const admission = await library.admitStudent({ planId, shiftId: morningId });
     expect(await library.getRejection(buildMove(admission, 'S2', null))).toEqual({
@@ -81,7 +81,7 @@ describe('moveStudent', () => {
     });
   });
 
-  it('rejects an inactive seat', async () => {
+  test('rejects an inactive seat', async () => {
     const admission = await library.admitStudent();
     await deactivateSeat('S2');
     expect(await library.getRejection(buildMove(admission, 'S2'))).toMatchObject({
@@ -91,21 +91,21 @@ describe('moveStudent', () => {
 });
 
 describe('exchangeSeats', () => {
-  it('swaps S1 and S2', async () => {
+  test('swaps S1 and S2', async () => {
     const first = await library.admitStudent();
     const second = await library.admitStudent({ seatLabel: 'S2' });
     await library.acceptMutation(buildExchange(first, second));
     expect([first, second].map(getSeatLabel)).toEqual(['S2', 'S1']);
   });
 
-  it('changes no invoice', async () => {
+  test('changes no invoice', async () => {
     const first = await library.admitStudent();
     const second = await library.admitStudent({ seatLabel: 'S2' });
     const { changes } = await library.acceptMutation(buildExchange(first, second));
     expect(changes.map((change) => change.collectionName)).toEqual(['memberships', 'memberships']);
   });
 
-  it('swaps the shifts of two shift memberships', async () => {
+  test('swaps the shifts of two shift memberships', async () => {
     const { planId, morningId, eveningId } = await library.addShiftPlan();
     const first = await library.admitStudent({ planId, shiftId: morningId });
     const second = await library.admitStudent({ planId, shiftId: eveningId });
@@ -116,7 +116,7 @@ describe('exchangeSeats', () => {
     ]);
   });
 
-  it('swaps only the seats of a full-day and a shift membership', async () => {
+  test('swaps only the seats of a full-day and a shift membership', async () => {
     const { planId, morningId } = await library.addShiftPlan();
     const first = await library.admitStudent({ seatLabel: 'S2' });
     const second = await library.admitStudent({ planId, shiftId: morningId });
@@ -128,7 +128,7 @@ describe('exchangeSeats', () => {
     });
   });
 
-  it('rejects a full day on a seat whose other shift is taken', async () => {
+  test('rejects a full day on a seat whose other shift is taken', async () => {
     const { planId, morningId, eveningId } = await library.addShiftPlan();
     const first = await library.admitStudent({ seatLabel: 'S2' });
     const second = await library.admitStudent({ planId, shiftId: morningId });
@@ -139,7 +139,7 @@ describe('exchangeSeats', () => {
     });
   });
 
-  it('rejects an exchange after either student has moved', async () => {
+  test('rejects an exchange after either student has moved', async () => {
     const first = await library.admitStudent();
     const second = await library.admitStudent({ seatLabel: 'S2' });
     const exchange = buildExchange(first, second);
@@ -150,7 +150,7 @@ describe('exchangeSeats', () => {
     });
   });
 
-  it('rejects an exchange that syncs after one seat was deactivated', async () => {
+  test('rejects an exchange that syncs after one seat was deactivated', async () => {
     const first = await library.admitStudent();
     const second = await library.admitStudent({ seatLabel: 'S2', endDate: '2027-01-11' });
     library.today = '2027-01-12';
@@ -161,7 +161,7 @@ describe('exchangeSeats', () => {
     expect(rejection).toMatchObject({ code: 'seatInactive' });
   });
 
-  it('needs two different students', async () => {
+  test('needs two different students', async () => {
     const admission = await library.admitStudent();
     expect(await library.getRejection(buildExchange(admission, admission))).toMatchObject({
       message: 'Choose two different students.',

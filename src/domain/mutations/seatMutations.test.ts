@@ -14,7 +14,7 @@ function buildSeatEdit(label: string, changes) {
   return { type: 'editSeat', input: { seatId: library.getSeatId(label), changes } };
 }
 
-it.each([
+test.each([
   [['s1'], 's1'],
   [['A1', ' a1 '], 'a1'],
 ])('addSeats rejects %j as a duplicate', async (labels, label) => {
@@ -24,20 +24,20 @@ it.each([
   });
 });
 
-it("editSeat rejects another seat's label", async () => {
+test("editSeat rejects another seat's label", async () => {
   expect(await library.getRejection(buildSeatEdit('S1', { label: 's2' }))).toEqual({
     code: 'duplicateSeatLabel',
     label: 's2',
   });
 });
 
-it('a rename leaves the label on an issued invoice', async () => {
+test('a rename leaves the label on an issued invoice', async () => {
   const { invoiceId } = await library.admitStudent();
   await library.acceptMutation(buildSeatEdit('S1', { label: 'Window 1' }));
   expect(library.getRecord('invoices', invoiceId).seatLabel).toBe('S1');
 });
 
-it.each(['2027-01-10', '2027-03-01'])(
+test.each(['2027-01-10', '2027-03-01'])(
   'a seat booked from %s cannot be deactivated',
   async (startDate) => {
     const { studentId } = await library.admitStudent({ startDate });
@@ -55,11 +55,11 @@ describe('with 500 active seats', () => {
     library = await createLibraryFixture({ seatCount: 500 });
   });
 
-  it('rejects another seat', async () => {
+  test('rejects another seat', async () => {
     expect(await library.getRejection(buildSeats(['A1']))).toEqual(expectedRejection);
   });
 
-  it('rejects the reactivation of a replaced seat', async () => {
+  test('rejects the reactivation of a replaced seat', async () => {
     await library.acceptMutation(buildSeatEdit('S1', { isActive: false }));
     await library.acceptMutation(buildSeats(['A1']));
     expect(await library.getRejection(buildSeatEdit('S1', { isActive: true }))).toEqual(

@@ -11,13 +11,13 @@ beforeEach(async () => {
 });
 
 describe('addShift', () => {
-  it('rejects equal start and end times', async () => {
+  test('rejects equal start and end times', async () => {
     expect(
       await library.getRejection(buildShift({ startTime: '06:00', endTime: '06:00' })),
     ).toEqual({ code: 'equalShiftTimes' });
   });
 
-  it('rejects the 13th shift', async () => {
+  test('rejects the 13th shift', async () => {
     for (let index = 0; index < 12; index++) await library.addShift();
     expect(await library.getRejection(buildShift())).toEqual({
       code: 'limitReached',
@@ -46,7 +46,7 @@ describe('with Morning and Evening students on one seat', () => {
     studentIds = [morning.studentId, evening.studentId];
   });
 
-  it('rejects overlapping hours, naming the seat and both students', async () => {
+  test('rejects overlapping hours, naming the seat and both students', async () => {
     expect(await library.getRejection(buildShiftEdit({ endTime: '14:01' }))).toEqual({
       code: 'shiftHoursConflict',
       seatId: library.getSeatId('S1'),
@@ -54,24 +54,24 @@ describe('with Morning and Evening students on one seat', () => {
     });
   });
 
-  it('accepts overlapping hours once one membership has ended', async () => {
+  test('accepts overlapping hours once one membership has ended', async () => {
     expect(
       await library.getRejection(buildShiftEdit({ endTime: '14:01' }), { today: '2027-01-21' }),
     ).toBeNull();
   });
 
-  it('accepts hours that overlap no other shift', async () => {
+  test('accepts hours that overlap no other shift', async () => {
     expect(await library.getRejection(buildShiftEdit({ startTime: '22:00' }))).toBeNull();
   });
 
-  it('does not delete a used shift', async () => {
+  test('does not delete a used shift', async () => {
     expect(await library.getRejection({ type: 'deleteShift', input: { shiftId } })).toEqual({
       code: 'shiftInUse',
     });
   });
 });
 
-it('deletes an unused shift', async () => {
+test('deletes an unused shift', async () => {
   const shiftId = await library.addShift();
   await library.acceptMutation({ type: 'deleteShift', input: { shiftId } });
   expect(library.view.tables.shifts.recordCount).toBe(0);

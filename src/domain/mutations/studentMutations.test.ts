@@ -33,7 +33,7 @@ async function collectPayment(amountPaise: number, note = '') {
 }
 
 describe('editStudent', () => {
-  it('keeps two edits of different fields', async () => {
+  test('keeps two edits of different fields', async () => {
     await library.acceptMutation(
       buildStudentMutation('editStudent', { changes: { name: 'Student Z' } }),
     );
@@ -46,7 +46,7 @@ describe('editStudent', () => {
     });
   });
 
-  it("rejects another student's mobile", async () => {
+  test("rejects another student's mobile", async () => {
     const other = await library.admitStudent({ seatLabel: 'S2', mobile: '9123400002' });
     const mutation = buildStudentMutation('editStudent', { changes: { mobile: '91234 00002' } });
     expect(await library.getRejection(mutation)).toEqual({
@@ -61,19 +61,19 @@ describe('markStudentLeft', () => {
     return buildStudentMutation('markStudentLeft', { waivers: [{ invoiceId, amountPaise }] });
   }
 
-  it('releases the current membership and later renewals', async () => {
+  test('releases the current membership and later renewals', async () => {
     const renewal = await library.renewMembership(studentId);
     await library.acceptMutation(buildDeparture(studentId), { today: '2027-01-20' });
     expect(library.getRecord('memberships', membershipId).releasedOn).toBe('2027-01-20');
     expect(library.getRecord('memberships', renewal.membershipId).releasedOn).toBe('2027-01-20');
   });
 
-  it('keeps the dues', async () => {
+  test('keeps the dues', async () => {
     await library.acceptMutation(buildDeparture(studentId));
     expect(calculateInvoiceDue(library.getRecord('invoices', invoiceId))).toBe(800_00);
   });
 
-  it('records a waived due as a discount', async () => {
+  test('records a waived due as a discount', async () => {
     await collectPayment(500_00);
     await library.acceptMutation(buildWaiver(300_00));
     expect(library.getRecord('invoices', invoiceId)).toMatchObject({
@@ -82,7 +82,7 @@ describe('markStudentLeft', () => {
     });
   });
 
-  it('rejects a waiver when part of the due has since been paid', async () => {
+  test('rejects a waiver when part of the due has since been paid', async () => {
     await collectPayment(500_00);
     expect(await library.getRejection(buildWaiver(800_00))).toEqual({
       code: 'dueChanged',
@@ -90,7 +90,7 @@ describe('markStudentLeft', () => {
     });
   });
 
-  it("rejects a waiver of another student's invoice", async () => {
+  test("rejects a waiver of another student's invoice", async () => {
     ({ invoiceId } = await library.admitStudent({ seatLabel: 'S2' }));
     expect(await library.getRejection(buildWaiver(800_00))).toEqual({
       code: 'notFound',
@@ -98,7 +98,7 @@ describe('markStudentLeft', () => {
     });
   });
 
-  it('needs the fees permission for a waiver', async () => {
+  test('needs the fees permission for a waiver', async () => {
     const rejection = await library.getRejection(buildWaiver(800_00), {
       member: buildManager(['students']),
     });
@@ -107,7 +107,7 @@ describe('markStudentLeft', () => {
 });
 
 describe('deleteStudent', () => {
-  it('leaves tombstones without personal data for the student, memberships and invoices', async () => {
+  test('leaves tombstones without personal data for the student, memberships and invoices', async () => {
     const { changes } = await library.acceptMutation(buildStudentMutation('deleteStudent'));
     expect(changes.map((change) => change.record)).toEqual([
       { id: studentId, sequenceNumber: null, isDeleted: true },
@@ -116,14 +116,14 @@ describe('deleteStudent', () => {
     ]);
   });
 
-  it('rejects a student with a payment, even a voided one', async () => {
+  test('rejects a student with a payment, even a voided one', async () => {
     await library.acceptMutation(buildVoid(await collectPayment(500_00)));
     expect(await library.getRejection(buildStudentMutation('deleteStudent'))).toEqual({
       code: 'studentHasPayments',
     });
   });
 
-  it('needs the fees permission too', async () => {
+  test('needs the fees permission too', async () => {
     const rejection = await library.getRejection(buildStudentMutation('deleteStudent'), {
       member: buildManager(['students']),
     });
@@ -137,7 +137,7 @@ describe('eraseStudent', () => {
     await library.acceptMutation(buildStudentMutation('eraseStudent'));
   }
 
-  it('removes the personal details', async () => {
+  test('removes the personal details', async () => {
     await leaveAndErase();
     expect(library.getRecord('students', studentId)).toMatchObject({
       name: 'Former student',
@@ -147,7 +147,7 @@ describe('eraseStudent', () => {
     });
   });
 
-  it("removes a payment's note and keeps its amount", async () => {
+  test("removes a payment's note and keeps its amount", async () => {
     const paymentId = await collectPayment(500_00, 'Paid by father');
     await leaveAndErase();
     expect(library.getRecord('payments', paymentId)).toMatchObject({
@@ -157,20 +157,20 @@ describe('eraseStudent', () => {
     });
   });
 
-  it('keeps a voided payment voided without its reason', async () => {
+  test('keeps a voided payment voided without its reason', async () => {
     const paymentId = await collectPayment(500_00);
     await library.acceptMutation(buildVoid(paymentId, 'Cheque of Student A bounced'));
     await leaveAndErase();
     expect(library.getRecord('payments', paymentId).voidReason).toBe('Reason erased');
   });
 
-  it('blocks a late edit from restoring the details', async () => {
+  test('blocks a late edit from restoring the details', async () => {
     await leaveAndErase();
     const mutation = buildStudentMutation('editStudent', { changes: { name: 'Student A' } });
     expect(await library.getRejection(mutation)).toEqual({ code: 'studentErased' });
   });
 
-  it('rejects a student who has not left', async () => {
+  test('rejects a student who has not left', async () => {
     expect(await library.getRejection(buildStudentMutation('eraseStudent'))).toEqual({
       code: 'studentNotLeft',
     });
@@ -178,7 +178,7 @@ describe('eraseStudent', () => {
 });
 
 describe('recordReminder', () => {
-  it('keeps the later reminder when an earlier one syncs after it', async () => {
+  test('keeps the later reminder when an earlier one syncs after it', async () => {
     await library.acceptMutation(buildStudentMutation('recordReminder'), { today: '2027-01-12' });
     await library.acceptMutation(buildStudentMutation('recordReminder'), { today: '2027-01-11' });
     expect(library.getRecord('students', studentId).lastReminder).toMatchObject({

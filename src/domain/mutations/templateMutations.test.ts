@@ -10,7 +10,7 @@ beforeEach(async () => {
   library = await createLibraryFixture();
 });
 
-it('rejects the 51st template', async () => {
+test('rejects the 51st template', async () => {
   for (let index = 0; index < 50; index++) await library.acceptMutation(buildTemplate());
   expect(await library.getRejection(buildTemplate())).toEqual({
     code: 'limitReached',
@@ -18,7 +18,7 @@ it('rejects the 51st template', async () => {
   });
 });
 
-it('deletes a template', async () => {
+test('deletes a template', async () => {
   const mutation = buildTemplate();
   await library.acceptMutation(mutation);
   await library.acceptMutation({

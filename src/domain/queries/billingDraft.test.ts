@@ -6,7 +6,7 @@ function calculateDraft(entries = {}) {
 }
 
 describe('calculateBillingDraft', () => {
-  it('bills the plan and its registration fee, and assumes no payment', () => {
+  test('bills the plan and its registration fee, and assumes no payment', () => {
     expect(calculateDraft()).toMatchObject({
       totalPaise: 600_00,
       paidPaise: 0,
@@ -15,11 +15,11 @@ describe('calculateBillingDraft', () => {
     });
   });
 
-  it('drops a registration fee that is switched off', () => {
+  test('drops a registration fee that is switched off', () => {
     expect(calculateDraft({ hasRegistrationFee: false }).totalPaise).toBe(500_00);
   });
 
-  it('subtracts the discount and the payment from a typed fee', () => {
+  test('subtracts the discount and the payment from a typed fee', () => {
     const draft = calculateDraft({
       feeText: '1,200.5',
       discountText: 'Rs. 50/-',
@@ -29,7 +29,7 @@ describe('calculateBillingDraft', () => {
     expect(draft).toMatchObject({ totalPaise: 1_250_50, duePaise: 850_50 });
   });
 
-  it.each([
+  test.each([
     ['paidText', '600.01', 'That is more than the ₹600 total.'],
     ['paidText', '-5', 'Enter an amount up to ₹10,00,000, such as 800 or 1,200.50.'],
     ['discountText', '601', 'The discount cannot be more than the fee.'],

@@ -30,7 +30,7 @@ function editPlan(library: LibraryFixture, changes: object) {
 }
 
 describe('an admission', () => {
-  it('is complete without any choice', async () => {
+  test('is complete without any choice', async () => {
     const library = await createLibraryFixture();
 
     expect(getAdmissionDraft(library).fields).toEqual({
@@ -42,7 +42,7 @@ describe('an admission', () => {
     });
   });
 
-  it('starts on the most used plan', async () => {
+  test('starts on the most used plan', async () => {
     const library = await createLibraryFixture();
     await library.addPlan({ name: 'Day pass', unitCount: 1 });
     await library.admitStudent();
@@ -50,7 +50,7 @@ describe('an admission', () => {
     expect(getAdmissionDraft(library).plan?.name).toBe('Monthly');
   });
 
-  it('takes a shift plan when it is opened for a shift', async () => {
+  test('takes a shift plan when it is opened for a shift', async () => {
     const library = await createLibraryFixture();
     const { planId, eveningId } = await library.addShiftPlan();
     await library.admitStudent();
@@ -59,20 +59,20 @@ describe('an admission', () => {
     expect(getAdmissionDraft(library, {}, preset).fields).toMatchObject({ planId, ...preset });
   });
 
-  it('moves the end date with the start date', async () => {
+  test('moves the end date with the start date', async () => {
     const library = await createLibraryFixture();
 
     expect(getAdmissionDraft(library, { startDate: '2027-01-01' }).endDate).toBe('2027-01-30');
   });
 
-  it('keeps an end date that the user chose', async () => {
+  test('keeps an end date that the user chose', async () => {
     const library = await createLibraryFixture();
     const choices = { startDate: '2027-01-01', endDate: '2027-01-13' };
 
     expect(getAdmissionDraft(library, choices).endDate).toBe('2027-01-13');
   });
 
-  it('refuses an end date before the start date', async () => {
+  test('refuses an end date before the start date', async () => {
     const library = await createLibraryFixture();
 
     const draft = getAdmissionDraft(library, { endDate: '2027-01-09' });
@@ -81,7 +81,7 @@ describe('an admission', () => {
     expect(draft.errors.endDate).toMatch('on or after the start date');
   });
 
-  it('says when no seat is free', async () => {
+  test('says when no seat is free', async () => {
     const library = await createLibraryFixture({ seatCount: 1 });
     await library.admitStudent();
 
@@ -92,7 +92,7 @@ describe('an admission', () => {
 });
 
 describe('a renewal', () => {
-  it('starts the day after the end date, on the same seat', async () => {
+  test('starts the day after the end date, on the same seat', async () => {
     const library = await createLibraryFixture();
     const { membershipId } = await library.admitStudent({
       seatLabel: 'S3',
@@ -107,14 +107,14 @@ describe('a renewal', () => {
     });
   });
 
-  it('starts today for an expired student', async () => {
+  test('starts today for an expired student', async () => {
     const library = await createLibraryFixture();
     const { membershipId } = await library.admitStudent({ startDate: '2026-12-01' });
 
     expect(getRenewalDraft(library, membershipId).startDate).toBe('2027-01-10');
   });
 
-  it('names the student who has taken the seat since', async () => {
+  test('names the student who has taken the seat since', async () => {
     const library = await createLibraryFixture();
     const { membershipId } = await library.admitStudent({ startDate: '2026-12-01' });
     await library.admitStudent({ name: 'Meera' });
@@ -124,7 +124,7 @@ describe('a renewal', () => {
     );
   });
 
-  it('replaces an archived plan with another of its kind', async () => {
+  test('replaces an archived plan with another of its kind', async () => {
     const library = await createLibraryFixture();
     const { membershipId } = await library.admitStudent();
     await library.addShiftPlan();
@@ -136,7 +136,7 @@ describe('a renewal', () => {
 });
 
 describe('an edit', () => {
-  it('keeps its archived plan and its own end date', async () => {
+  test('keeps its archived plan and its own end date', async () => {
     const library = await createLibraryFixture();
     const { studentId, membershipId } = await library.admitStudent({ endDate: '2027-01-20' });
     await editPlan(library, { isArchived: true });
@@ -150,7 +150,7 @@ describe('an edit', () => {
 });
 
 describe('a correction', () => {
-  it('restores the agreed amounts after the plan has changed', async () => {
+  test('restores the agreed amounts after the plan has changed', async () => {
     const library = await createLibraryFixture();
     const { input } = library.buildAdmission({
       registrationFeePaise: 100_00,
@@ -173,7 +173,7 @@ describe('a correction', () => {
 });
 
 describe('a returning student', () => {
-  it('is offered the remaining days of the last membership', async () => {
+  test('is offered the remaining days of the last membership', async () => {
     const library = await createLibraryFixture();
     const { studentId } = await library.admitStudent({ paidPaise: 800_00 });
     await library.acceptMutation(buildDeparture(studentId));
@@ -184,7 +184,7 @@ describe('a returning student', () => {
     });
   });
 
-  it('yields a shared mobile number to the student who has not left', async () => {
+  test('yields a shared mobile number to the student who has not left', async () => {
     const library = await createLibraryFixture();
     const { studentId } = await library.admitStudent({ mobile: '9123400001' });
     await library.acceptMutation(buildDeparture(studentId));

@@ -16,7 +16,7 @@ async function createSeatFixture(seatCount = 3) {
 }
 
 describe('getSeatAvailability', () => {
-  it('suggests the first free seat and names the occupant of a taken one', async () => {
+  test('suggests the first free seat and names the occupant of a taken one', async () => {
     const { library, getAvailability } = await createSeatFixture();
     const { studentId } = await library.admitStudent({ seatLabel: 'S1' });
 
@@ -27,7 +27,7 @@ describe('getSeatAvailability', () => {
     expect(availability.options[0]?.conflict).toMatchObject({ studentId, endDate: '2027-02-08' });
   });
 
-  it('shares a seat between shifts that do not overlap, but not with a full day', async () => {
+  test('shares a seat between shifts that do not overlap, but not with a full day', async () => {
     const { library, getAvailability } = await createSeatFixture(1);
     const { planId, morningId, eveningId } = await library.addShiftPlan();
     await library.admitStudent({ planId, shiftId: morningId });
@@ -39,7 +39,7 @@ describe('getSeatAvailability', () => {
     expect(freeCounts).toEqual([0, 1, 0]);
   });
 
-  it.each([
+  test.each([
     ['2027-01-05', 'S2'],
     ['2027-01-04', 'S1'],
   ])(
@@ -52,7 +52,7 @@ describe('getSeatAvailability', () => {
     },
   );
 
-  it('keeps the seat of a recently expired holder free, and names the holder', async () => {
+  test('keeps the seat of a recently expired holder free, and names the holder', async () => {
     const { library, getAvailability } = await createSeatFixture();
     const { studentId } = await library.admitStudent({ startDate: '2026-12-10' });
 
@@ -62,7 +62,7 @@ describe('getSeatAvailability', () => {
     });
   });
 
-  it('suggests the old seat of a student who renewed on another', async () => {
+  test('suggests the old seat of a student who renewed on another', async () => {
     const { library, getAvailability } = await createSeatFixture();
     const { studentId } = await library.admitStudent({ startDate: '2026-12-10' });
     await library.renewMembership(studentId, { seatLabel: 'S3', startDate: '2027-01-10' });
@@ -70,7 +70,7 @@ describe('getSeatAvailability', () => {
     expect(getAvailability().suggestedSeatId).toBe(library.getSeatId('S1'));
   });
 
-  it('suggests the seat of a student who left', async () => {
+  test('suggests the seat of a student who left', async () => {
     const { library, getAvailability } = await createSeatFixture();
     const { studentId } = await library.admitStudent();
     await library.acceptMutation(buildDeparture(studentId));
@@ -78,14 +78,14 @@ describe('getSeatAvailability', () => {
     expect(getAvailability().suggestedSeatId).toBe(library.getSeatId('S1'));
   });
 
-  it('counts a booking that starts on the last day as a conflict', async () => {
+  test('counts a booking that starts on the last day as a conflict', async () => {
     const { library, getAvailability } = await createSeatFixture();
     await library.admitStudent({ startDate: '2027-02-08' });
 
     expect(getAvailability().options[0]?.conflict).toMatchObject({ startDate: '2027-02-08' });
   });
 
-  it('reports a booking that starts after the last day on a free seat', async () => {
+  test('reports a booking that starts after the last day on a free seat', async () => {
     const { library, getAvailability } = await createSeatFixture();
     await library.admitStudent({ startDate: '2027-02-09' });
 
@@ -95,14 +95,14 @@ describe('getSeatAvailability', () => {
     });
   });
 
-  it("ignores the student's own memberships", async () => {
+  test("ignores the student's own memberships", async () => {
     const { library, getAvailability } = await createSeatFixture();
     const { studentId } = await library.admitStudent();
 
     expect(getAvailability({ studentId }).freeCount).toBe(3);
   });
 
-  it('omits an inactive seat', async () => {
+  test('omits an inactive seat', async () => {
     const { library, getAvailability } = await createSeatFixture();
     const input = { seatId: library.getSeatId('S1'), changes: { isActive: false } };
     await library.acceptMutation({ type: 'editSeat', input });
@@ -112,7 +112,7 @@ describe('getSeatAvailability', () => {
 });
 
 describe('searchSeatOptions', () => {
-  it('matches part of a label in natural order, whatever the case and spaces', async () => {
+  test('matches part of a label in natural order, whatever the case and spaces', async () => {
     const { getAvailability } = await createSeatFixture(11);
 
     const matches = searchSeatOptions(getAvailability().options, ' s1 ');

@@ -19,16 +19,16 @@ function listFreeCounts() {
   return getCurrentSeatMap().shiftCounts.map(({ name, freeCount }) => [name, freeCount]);
 }
 
-it('has one Full day row in a library without shifts', () => {
+test('has one Full day row in a library without shifts', () => {
   expect(listFreeCounts()).toEqual([['Full day', 20]]);
 });
 
-it('sorts S2 before S10', () => {
+test('sorts S2 before S10', () => {
   const labels = getCurrentSeatMap().summaries.map(({ seat }) => seat.label);
   expect(labels.slice(0, 3)).toEqual(['S1', 'S2', 'S3']);
 });
 
-it('counts a full-day membership in every shift', async () => {
+test('counts a full-day membership in every shift', async () => {
   await library.addShiftPlan();
   await library.admitStudent();
   expect(listFreeCounts()).toEqual([
@@ -37,7 +37,7 @@ it('counts a full-day membership in every shift', async () => {
   ]);
 });
 
-it('counts a shift membership in each shift that its hours overlap', async () => {
+test('counts a shift membership in each shift that its hours overlap', async () => {
   const { planId, morningId } = await library.addShiftPlan();
   await library.addShift({ name: 'Midday', startTime: '10:00', endTime: '16:00' });
   await library.admitStudent({ planId, shiftId: morningId });
@@ -48,7 +48,7 @@ it('counts a shift membership in each shift that its hours overlap', async () =>
   ]);
 });
 
-it('lists the occupants of a seat by shift', async () => {
+test('lists the occupants of a seat by shift', async () => {
   const { planId, morningId, eveningId } = await library.addShiftPlan();
   await library.admitStudent({ planId, shiftId: eveningId });
   await library.admitStudent({ planId, shiftId: morningId });
@@ -56,7 +56,7 @@ it('lists the occupants of a seat by shift', async () => {
   expect(occupants.map((occupant) => occupant.shiftId)).toEqual([morningId, eveningId]);
 });
 
-it('shows a later booking on a seat that is free today', async () => {
+test('shows a later booking on a seat that is free today', async () => {
   await library.admitStudent({ startDate: '2027-01-11' });
   expect(getCurrentSeatMap().summaries[0]).toMatchObject({
     occupants: [],
@@ -64,7 +64,7 @@ it('shows a later booking on a seat that is free today', async () => {
   });
 });
 
-it.each([
+test.each([
   ['2027-02-08', 19],
   ['2027-02-09', 20],
 ])('on %s has %i free seats when a membership ends on 8 Feb', async (today, expectedCount) => {
@@ -72,13 +72,13 @@ it.each([
   expect(getSeatMap(library.view, today).freeAllDayCount).toBe(expectedCount);
 });
 
-it('frees the seat of a student who left', async () => {
+test('frees the seat of a student who left', async () => {
   const { studentId } = await library.admitStudent();
   await library.acceptMutation(buildDeparture(studentId));
   expect(getCurrentSeatMap().freeAllDayCount).toBe(20);
 });
 
-it('leaves an inactive seat out of the counts', async () => {
+test('leaves an inactive seat out of the counts', async () => {
   await library.acceptMutation({
     type: 'editSeat',
     input: { seatId: library.getSeatId('S1'), changes: { isActive: false } },

@@ -16,27 +16,27 @@ function getSummary(studentId: string, today = library.today) {
   return getStudentSummary(library.view, today, studentId);
 }
 
-it('lists expiring students by the earliest end date', async () => {
+test('lists expiring students by the earliest end date', async () => {
   await library.admitStudent({ name: 'Student A', endDate: '2027-01-13' });
   await library.admitStudent({ name: 'Student B', seatLabel: 'S2', endDate: '2027-01-11' });
   const { expiring } = getStudentRoster(library.view, library.today).summariesByStatus;
   expect(expiring.map(({ student }) => student.name)).toEqual(['Student B', 'Student A']);
 });
 
-it('makes a student active at once on an early renewal', async () => {
+test('makes a student active at once on an early renewal', async () => {
   const { studentId } = await library.admitStudent({ endDate: '2027-01-13' });
   await library.renewMembership(studentId, { startDate: '2027-01-14' });
   expect(getSummary(studentId).status).toBe('active');
 });
 
-it('follows a change of expiringDays', async () => {
+test('follows a change of expiringDays', async () => {
   const { studentId } = await library.admitStudent({ endDate: '2027-01-17' });
   expect(getSummary(studentId).status).toBe('active');
   await library.acceptMutation({ type: 'editLibrary', input: { changes: { expiringDays: 7 } } });
   expect(getSummary(studentId).status).toBe('expiring');
 });
 
-it.each([
+test.each([
   ['the one covering today', '2027-02-08', 'S1'],
   ['the next one in a gap', '2027-02-15', 'S2'],
   ['the last one after all have ended', '2027-06-01', 'S2'],
@@ -46,19 +46,19 @@ it.each([
   expect(getSummary(studentId, today).seatLabel).toBe(expectedLabel);
 });
 
-it('keeps the dues of a left student in the total', async () => {
+test('keeps the dues of a left student in the total', async () => {
   const { studentId } = await library.admitStudent({ paidPaise: 500_00 });
   await library.acceptMutation(buildDeparture(studentId));
   expect(getStudentRoster(library.view, library.today).totalDuePaise).toBe(300_00);
 });
 
-it('marks a student whose renewal has not synced', async () => {
+test('marks a student whose renewal has not synced', async () => {
   const { studentId } = await library.admitStudent();
   await library.renewMembership(studentId, {}, { isPending: true });
   expect(getSummary(studentId).isPendingSync).toBe(true);
 });
 
-it('keeps the summary object of a student whose records did not change', async () => {
+test('keeps the summary object of a student whose records did not change', async () => {
   const { studentId } = await library.admitStudent();
   const summary = getSummary(studentId);
   await library.admitStudent({ seatLabel: 'S2' });
@@ -77,11 +77,11 @@ describe('after leaving a yearly membership on S1 and rejoining on S2 until 12 J
     );
   });
 
-  it('takes the status from the new membership', () => {
+  test('takes the status from the new membership', () => {
     expect(getSummary(studentId).status).toBe('expiring');
   });
 
-  it('shows S2 once the student has left again', async () => {
+  test('shows S2 once the student has left again', async () => {
     await library.acceptMutation(buildDeparture(studentId), { today: '2027-01-12' });
     expect(getSummary(studentId).seatLabel).toBe('S2');
   });

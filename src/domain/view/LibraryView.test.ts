@@ -34,7 +34,7 @@ function copyView(view: LibraryView): LibraryView {
 }
 
 describe('incremental queries', () => {
-  it('equal freshly computed ones after every mutation', async () => {
+  test('equal freshly computed ones after every mutation', async () => {
     const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
       const library = await createContendedLibrary();
       for (const operation of operations) {
@@ -47,7 +47,7 @@ describe('incremental queries', () => {
     await fc.assert(property, propertyOptions);
   });
 
-  it('catch up after more changes than the log holds', async () => {
+  test('catch up after more changes than the log holds', async () => {
     const library = await createLibraryFixture();
     getHomeFigures(library.view, library.today);
     await library.admitStudent();
@@ -86,7 +86,7 @@ describe('LibraryDraft', () => {
     };
   }
 
-  it('answers as a view with the same changes does', async () => {
+  test('answers as a view with the same changes does', async () => {
     const property = fc.asyncProperty(
       operationsArbitrary,
       operationsArbitrary,
@@ -110,7 +110,7 @@ describe('LibraryDraft', () => {
     await fc.assert(property, propertyOptions);
   });
 
-  it('leaves its base untouched', async () => {
+  test('leaves its base untouched', async () => {
     const { view, today } = await createLibraryFixture();
     const draft = new LibraryDraft(view);
     await draft.applyMutation(buildExpense(), { member: buildMember(), today, createdAtMs: 0 });

@@ -15,7 +15,7 @@ async function takePhoto() {
 }
 
 describe('Add student', () => {
-  it('admits a student from Home with a part payment', async () => {
+  test('admits a student from Home with a part payment', async () => {
     const library = await seedTestLibrary();
     await renderApp('/', { library });
 
@@ -34,7 +34,7 @@ describe('Add student', () => {
     expect(await library.listRecords('students')).toMatchObject([{ mobile: '9812340567' }]);
   });
 
-  it('shows no amount without the fees permission, and bills the plan unpaid', async () => {
+  test('shows no amount without the fees permission, and bills the plan unpaid', async () => {
     const library = await seedTestLibrary({ plan: { registrationFeePaise: 100_00 } });
     await renderApp('/student/new', { library, permissions: ['students'] });
 
@@ -49,7 +49,7 @@ describe('Add student', () => {
     );
   });
 
-  it('creates the first plan without losing the form', async () => {
+  test('creates the first plan without losing the form', async () => {
     const library = await seedTestLibrary({ plan: null });
     await renderApp('/student/new', { library });
     await fillStudent();
@@ -62,7 +62,7 @@ describe('Add student', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Anjali Mishra');
   });
 
-  it('names the student who has the mobile number', async () => {
+  test('names the student who has the mobile number', async () => {
     const library = await seedTestLibrary();
     await library.admitStudent({ name: 'Meera', mobile: '9812340567' });
     await renderApp('/student/new', { library });
@@ -72,7 +72,7 @@ describe('Add student', () => {
     expect(await screen.findByText('This mobile number belongs to Meera.')).toBeOnTheScreen();
   });
 
-  it('offers Rejoin for the number of a student who left', async () => {
+  test('offers Rejoin for the number of a student who left', async () => {
     const library = await seedTestLibrary();
     const { studentId } = await library.admitStudent({ mobile: '9812340567' });
     await library.runMutations([buildDeparture(studentId)]);
@@ -84,7 +84,7 @@ describe('Add student', () => {
     await waitFor(() => expect(screen).toHavePathname(`/student/${studentId}/rejoin`));
   });
 
-  it('corrects a refused admission on a later day, and keeps the date of its payment', async () => {
+  test('corrects a refused admission on a later day, and keeps the date of its payment', async () => {
     const library = await seedTestLibrary();
     const app = await renderApp('/student/new', { library });
     await fillStudent();
@@ -112,7 +112,7 @@ describe('Add student', () => {
 });
 
 describe('a student photo', () => {
-  it('is left out after a denied permission, which offers Settings', async () => {
+  test('is left out after a denied permission, which offers Settings', async () => {
     const library = await seedTestLibrary();
     const { services } = await renderApp('/student/new', { library });
     services.photos.nextStatus = 'denied';
@@ -128,7 +128,7 @@ describe('a student photo', () => {
     expect(services.links.settingsOpenCount).toBe(1);
   });
 
-  it('is deleted once another has replaced it', async () => {
+  test('is deleted once another has replaced it', async () => {
     const library = await seedTestLibrary();
     const { services } = await renderApp('/student/new', { library });
     await fillStudent();
@@ -143,7 +143,7 @@ describe('a student photo', () => {
     expect(await library.listRecords('students')).toMatchObject([{ photoPath: secondPath }]);
   });
 
-  it('is recovered with the form after the app was ended during the pick', async () => {
+  test('is recovered with the form after the app was ended during the pick', async () => {
     const photoPath = 'photos/00000000-0000-4000-8000-00000000000a.jpg';
     const library = await seedTestLibrary();
     const app = await renderApp('/student/new', { library });

@@ -39,7 +39,7 @@ const AGREED_AMOUNTS = {
 };
 
 describe('a correction', () => {
-  it.each([
+  test.each([
     ['renewal', buildRenewal, 'Save renewal'],
     ['rejoin', buildRejoin, 'Save rejoin'],
   ])('of a %s keeps its amounts, ids and payment date', async (kind, buildMutation, saveLabel) => {
@@ -59,7 +59,7 @@ describe('a correction', () => {
     });
   });
 
-  it('of an imported row keeps its invoice date', async () => {
+  test('of an imported row keeps its invoice date', async () => {
     const library = await seedTestLibrary();
     const { input } = library.buildAdmission({ seatLabel: 'S2', startDate: '2027-01-02' });
     const registerDates = { issuedOn: '2027-01-02', seatAssignedOn: null, leftAt: null };
@@ -74,7 +74,7 @@ describe('a correction', () => {
     await waitForRecord(library, 'invoices', { id: input.invoice.id, issuedOn: '2027-01-02' });
   });
 
-  it('of a resumed membership still issues no invoice', async () => {
+  test('of a resumed membership still issues no invoice', async () => {
     const { library, studentId, onSecondSeat } = await seedStudent();
     await library.runMutations([buildDeparture(studentId)]);
     const { membership } = buildEnrolment({ ...onSecondSeat, endDate: '2027-01-13' });
@@ -91,7 +91,7 @@ describe('a correction', () => {
     expect(await library.listRecords('invoices')).toHaveLength(2);
   });
 
-  it('of a membership edit keeps its end date and amount', async () => {
+  test('of a membership edit keeps its end date and amount', async () => {
     const { library, membershipId, onSecondSeat } = await seedStudent();
     const changes = { seatId: onSecondSeat.seatId, endDate: '2027-01-20' };
     await renderRejection(library, {
@@ -109,7 +109,7 @@ describe('a correction', () => {
     });
   });
 
-  it('of a student edit keeps its other changes', async () => {
+  test('of a student edit keeps its other changes', async () => {
     const { library, studentId } = await seedStudent();
     const changes = { name: 'Anjali Mishra', mobile: '9123400002' };
     await renderRejection(library, { type: 'editStudent', input: { studentId, changes } });

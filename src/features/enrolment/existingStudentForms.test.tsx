@@ -5,7 +5,7 @@ import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
 import { fillField, pressControl, waitForRecord } from '../../../test/support/screenActions';
 
 describe('Renew', () => {
-  it('bills the next period in full, without a registration fee', async () => {
+  test('bills the next period in full, without a registration fee', async () => {
     const library = await seedTestLibrary({ plan: { registrationFeePaise: 100_00 } });
     const { studentId } = await library.admitStudent({ seatLabel: 'S3', startDate: '2026-12-15' });
     await renderApp(`/student/${studentId}/renew`, { library });
@@ -22,7 +22,7 @@ describe('Renew', () => {
     });
   });
 
-  it('records no payment for "Save unpaid"', async () => {
+  test('records no payment for "Save unpaid"', async () => {
     const library = await seedTestLibrary();
     const { studentId } = await library.admitStudent({ startDate: '2026-12-15' });
     await renderApp(`/student/${studentId}/renew`, { library });
@@ -32,7 +32,7 @@ describe('Renew', () => {
     await waitForRecord(library, 'invoices', { startDate: '2027-01-14', paidPaise: 0 });
   });
 
-  it('records the full fee in the chosen mode', async () => {
+  test('records the full fee in the chosen mode', async () => {
     const library = await seedTestLibrary();
     const { studentId } = await library.admitStudent();
     await renderApp(`/student/${studentId}/renew`, { library });
@@ -43,7 +43,7 @@ describe('Renew', () => {
     await waitForRecord(library, 'payments', { amountPaise: 800_00, mode: 'upi' });
   });
 
-  it('continues an expired membership from its end date in one tap', async () => {
+  test('continues an expired membership from its end date in one tap', async () => {
     const library = await seedTestLibrary();
     const { studentId } = await library.admitStudent({ startDate: '2026-12-05' });
     await renderApp(`/student/${studentId}/renew`, { library });
@@ -67,7 +67,7 @@ describe('Rejoin', () => {
     return { library, studentId };
   }
 
-  it('resumes the paid days without an invoice', async () => {
+  test('resumes the paid days without an invoice', async () => {
     const { library, studentId } = await seedLeftStudent();
     await renderApp(`/student/${studentId}/rejoin`, { library });
 
@@ -81,7 +81,7 @@ describe('Rejoin', () => {
     expect(await library.listRecords('invoices')).toHaveLength(1);
   });
 
-  it('asks for another mobile number and seat when both have been taken', async () => {
+  test('asks for another mobile number and seat when both have been taken', async () => {
     const { library, studentId } = await seedLeftStudent();
     await library.admitStudent({ name: 'Meera', mobile: '9123400001' });
     await renderApp(`/student/${studentId}/rejoin`, { library });
@@ -107,7 +107,7 @@ describe('Edit membership', () => {
     return library;
   }
 
-  it('moves the period with the plan and keeps the amount', async () => {
+  test('moves the period with the plan and keeps the amount', async () => {
     const library = await renderPlanChange();
 
     await pressControl('Save changes');
@@ -115,7 +115,7 @@ describe('Edit membership', () => {
     await waitForRecord(library, 'invoices', { endDate: '2027-04-09', amountPaise: 800_00 });
   });
 
-  it("takes the new plan's price when the user asks", async () => {
+  test("takes the new plan's price when the user asks", async () => {
     const library = await renderPlanChange();
 
     await pressControl('Use this price');
@@ -124,7 +124,7 @@ describe('Edit membership', () => {
     await waitForRecord(library, 'invoices', { planName: 'Quarterly', amountPaise: 2_100_00 });
   });
 
-  it("keeps the registration fee on top of the new plan's price", async () => {
+  test("keeps the registration fee on top of the new plan's price", async () => {
     const library = await renderPlanChange({ registrationFeePaise: 100_00 });
 
     await pressControl('Use this price');
@@ -135,7 +135,7 @@ describe('Edit membership', () => {
 });
 
 describe('Edit student', () => {
-  it('keeps a field that another phone changed meanwhile', async () => {
+  test('keeps a field that another phone changed meanwhile', async () => {
     const library = await seedTestLibrary();
     const { studentId } = await library.admitStudent();
     await renderApp(`/student/${studentId}/edit`, { library });

@@ -31,7 +31,7 @@ async function createPhotoFixture() {
 }
 
 describe('isPhotoUnused', () => {
-  it.each([
+  test.each([
     ['that no student of the open library uses', {}],
     ['without an owner', { owner: null }],
     ['of a deleted library', { owner: { userId, libraryId: 'deleted' } }],
@@ -41,7 +41,7 @@ describe('isPhotoUnused', () => {
     expect(checkIsUnused(overrides)).toBe(true);
   });
 
-  it.each([
+  test.each([
     [
       'of another library',
       {
@@ -62,7 +62,7 @@ describe('isPhotoUnused', () => {
     expect(checkIsUnused(overrides)).toBe(false);
   });
 
-  it('refuses a photo that a student has been given since the last check', async () => {
+  test('refuses a photo that a student has been given since the last check', async () => {
     const { library, checkIsUnused } = await createPhotoFixture();
     checkIsUnused();
     await library.admitStudent({ photoPath: PHOTO_PATH });
@@ -70,7 +70,7 @@ describe('isPhotoUnused', () => {
     expect(checkIsUnused()).toBe(false);
   });
 
-  it('refuses the photo of a rejected admission', async () => {
+  test('refuses the photo of a rejected admission', async () => {
     const { library, checkIsUnused } = await createPhotoFixture();
     const entry = library.buildAdmission({ photoPath: PHOTO_PATH });
 

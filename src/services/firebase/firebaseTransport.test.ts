@@ -11,7 +11,7 @@ jest.mock('firebase/functions', () => ({
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it.each([
+test.each([
   ['syncMutations', 'Request to syncMutations timed out after 45000 ms'],
   ['deleteLibrary', 'answered'],
   ['deleteAccount', 'answered'],

@@ -89,7 +89,7 @@ export function ProfitScreen() {
         <BreakdownBars items={categoryItems} scaleItems={scaleItems} color="accent" />
         {categoryItems.length === 0 && <Text variant="secondary">No expenses in this period.</Text>}
       </Panel>
-      <TrendPanel months={trend} />
+      <TrendPanel key={period.endDate} months={trend} initialDate={period.endDate} />
       <PeriodSheet
         isOpen={isPeriodSheetOpen}
         onClose={() => setIsPeriodSheetOpen(false)}

@@ -4,13 +4,24 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider, EmptyState, IconButton, Panel, Text } from '../../components';
-import { formatMonth, type TrendMonth } from '../../domain';
+import { formatMonth, type LocalDate, type TrendMonth } from '../../domain';
 import { spacing, useColors } from '../../theme';
 import { TrendChart } from './TrendChart';
 import { listTrendValues } from './trendSeries';
 
-export function TrendPanel({ months }: { months: readonly TrendMonth[] }) {
-  const [selectedIndex, setSelectedIndex] = useState(months.length - 1);
+interface TrendPanelProps {
+  months: readonly TrendMonth[];
+  /** Its month is selected at first, or the last month if `months` lacks it. */
+  initialDate: LocalDate;
+}
+
+export function TrendPanel({ months, initialDate }: TrendPanelProps) {
+  const [selectedIndex, setSelectedIndex] = useState(() => {
+    const index = months.findIndex(
+      ({ period }) => period.startDate <= initialDate && initialDate <= period.endDate,
+    );
+    return index === -1 ? months.length - 1 : index;
+  });
   const selectedMonth = months[selectedIndex];
   const hasAmounts = months.some((month) => month.incomePaise !== 0 || month.expensePaise !== 0);
 

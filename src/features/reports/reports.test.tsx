@@ -68,6 +68,21 @@ describe('Reports', () => {
 });
 
 describe('Net profit', () => {
+  test('the chart selects the chosen month', async () => {
+    const library = await seedTestLibrary();
+    await library.admitStudent({
+      startDate: '2026-12-12',
+      paidPaise: 800_00,
+      paidOn: '2026-12-12',
+    });
+    await renderApp('/profit', { library });
+
+    await pressControl('Change period');
+    await pressControl('December 2026', 'radio');
+
+    expect(await screen.findByTestId('trend-values')).toHaveTextContent(/Income₹800/);
+  });
+
   async function renderChart() {
     const library = await seedTestLibrary({ mutations: [buildExpense({ date: '2026-11-05' })] });
     await renderApp('/profit', { library });

@@ -30,6 +30,7 @@ export { FieldMessage } from './forms/FieldMessage';
 export { FormChipGroup, FormDateField, FormSwitchRow, FormTimeField } from './forms/formControls';
 export { FormField } from './forms/FormField';
 export { FormAmountField, FormTextField } from './forms/FormTextField';
+export { ScrollToFieldContext } from './forms/scrollToField';
 export { SelectField } from './forms/SelectField';
 export { TextField, type TextFieldProps } from './forms/TextField';
 
@@ -37,7 +38,7 @@ export { Footer } from './layout/Footer';
 export { FormScreen } from './layout/FormScreen';
 export { Header } from './layout/Header';
 export { navigateBack } from './layout/navigateBack';
-export { Screen, getListKey, screenListProps } from './layout/Screen';
+export { Screen, bodyContentStyle, getListKey, screenListProps } from './layout/Screen';
 export { TabBar, type TabBarItem } from './layout/TabBar';
 export { useIsNarrowWindow } from './layout/useIsNarrowWindow';
 
@@ -45,6 +46,7 @@ export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export { BottomSheet } from './overlays/BottomSheet';
 export { Dialog } from './overlays/Dialog';
 export {
+  DISCARD_CONFIRMATION,
   useConfirm,
   useSnackbar,
   type ConfirmOptions,
@@ -62,9 +64,11 @@ export { Icon, type IconComponent } from './primitives/Icon';
 export { Pressable, type PressableProps } from './primitives/Pressable';
 export { Text, type TextProps } from './primitives/Text';
 
+export { CorrectionBanner } from './states/CorrectionBanner';
 export { EmptyState } from './states/EmptyState';
 export { Illustration } from './states/Illustration';
 export type { IllustrationName } from './states/illustrations';
+export { RecordNotFoundScreen } from './states/RecordNotFoundScreen';
 export { Skeleton } from './states/Skeleton';
 export {
   ErrorState,

@@ -19,7 +19,7 @@ function expectOneWinner(outcomes, rejectionCode) {
   ]);
 }
 
-it.concurrent('five admissions to one seat give one membership', async () => {
+test.concurrent('five admissions to one seat give one membership', async () => {
   const library = await seedLibrary(server);
 
   const outcomes = await runAtOnce(5, () => sendMutation(library, library.buildAdmission()));
@@ -28,7 +28,7 @@ it.concurrent('five admissions to one seat give one membership', async () => {
   expect(await library.listRecords('memberships')).toHaveLength(1);
 });
 
-it.concurrent('five payments of one due pay it once', async () => {
+test.concurrent('five payments of one due pay it once', async () => {
   const library = await seedLibrary(server);
   const payment = { ...(await library.admitStudent()), amountPaise: 800_00, paidOn: library.today };
 
@@ -38,7 +38,7 @@ it.concurrent('five payments of one due pay it once', async () => {
   expect(await library.listRecords('invoices')).toMatchObject([{ paidPaise: 800_00 }]);
 });
 
-it.concurrent('five admissions with one mobile number give one student', async () => {
+test.concurrent('five admissions with one mobile number give one student', async () => {
   const library = await seedLibrary(server);
 
   const outcomes = await runAtOnce(5, (index) =>
@@ -52,7 +52,7 @@ it.concurrent('five admissions with one mobile number give one student', async (
   expect(await library.listRecords('students')).toHaveLength(1);
 });
 
-it.concurrent('five admissions to five seats get receipt numbers 1 to 5', async () => {
+test.concurrent('five admissions to five seats get receipt numbers 1 to 5', async () => {
   const library = await seedLibrary(server);
 
   await runAtOnce(5, (index) => library.admitStudent({ seatLabel: `S${index + 1}` }));
@@ -61,7 +61,7 @@ it.concurrent('five admissions to five seats get receipt numbers 1 to 5', async 
   expect(invoices.map((invoice) => invoice.receiptNo).sort()).toEqual([1, 2, 3, 4, 5]);
 });
 
-it.concurrent('five copies of one request record one payment', async () => {
+test.concurrent('five copies of one request record one payment', async () => {
   const library = await seedLibrary(server);
   const payment = { ...(await library.admitStudent()), amountPaise: 100_00, paidOn: library.today };
   const envelope = createEnvelope(server, buildPayment(payment));
@@ -72,7 +72,7 @@ it.concurrent('five copies of one request record one payment', async () => {
   expect(await library.listRecords('invoices')).toMatchObject([{ paidPaise: 100_00 }]);
 });
 
-it.concurrent('three invites for the last manager slot give one invite', async () => {
+test.concurrent('three invites for the last manager slot give one invite', async () => {
   const { libraryId, owner } = await seedLibrary(server);
   function buildInvite() {
     return { libraryId, email: `${randomUUID()}@example.com`, permissions: [] };

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type RefreshControlProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing, useColors } from '../../theme';
 import { useBottomInset } from './useBottomInset';
@@ -10,17 +10,10 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** Pass `false` for a body that holds its own list; the body then has no padding. */
   scrollable?: boolean;
-  refreshControl?: ReactElement<RefreshControlProps>;
   children: ReactNode;
 }
 
-export function Screen({
-  header,
-  footer,
-  scrollable = true,
-  refreshControl,
-  children,
-}: ScreenProps) {
+export function Screen({ header, footer, scrollable = true, children }: ScreenProps) {
   const colors = useColors();
   const bottomInset = useBottomInset();
   return (
@@ -31,7 +24,6 @@ export function Screen({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            refreshControl={refreshControl}
             contentContainerStyle={bodyContentStyle}
           >
             {children}

@@ -6,11 +6,11 @@ import {
   Header,
   NotFoundState,
   Panel,
+  RecordNotFoundScreen,
   Screen,
   SectionLabel,
   useSnackbar,
 } from '../../components';
-import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import {
   calculateInvoiceDue,
   calculateInvoiceOverpayment,

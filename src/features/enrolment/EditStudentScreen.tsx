@@ -2,9 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, Footer, FormScreen, Header, useSnackbar } from '../../components';
-import { CorrectionBanner } from '../../components/states/CorrectionBanner';
-import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
+import {
+  Button,
+  CorrectionBanner,
+  Footer,
+  FormScreen,
+  Header,
+  RecordNotFoundScreen,
+  useSnackbar,
+} from '../../components';
 import { pickChangedFields, type Student } from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';

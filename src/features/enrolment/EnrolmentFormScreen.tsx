@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { Banner, FormScreen, Header } from '../../components';
-import { CorrectionBanner } from '../../components/states/CorrectionBanner';
+import { Banner, CorrectionBanner, FormScreen, Header } from '../../components';
 import { useAccess } from '../../hooks/useLibrary';
 import type { RejectedEntry } from '../../sync';
 import { UnrecordedAmountBanner } from '../fees/UnrecordedAmountBanner';

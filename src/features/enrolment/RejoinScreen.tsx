@@ -7,11 +7,11 @@ import {
   EmptyState,
   Header,
   Panel,
+  RecordNotFoundScreen,
   Screen,
   SectionLabel,
   useSnackbar,
 } from '../../components';
-import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import {
   countPeriodDays,
   findResumeOffer,

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
-import { EmptyState, FormChipGroup, Header, Screen } from '../../components';
-import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
+import { EmptyState, FormChipGroup, Header, RecordNotFoundScreen, Screen } from '../../components';
 import { addDaysToDate, formatDate, getRepeatChoices, type StudentSummary } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 
 import {
   Button,
+  CorrectionBanner,
   Footer,
   FormAmountField,
   FormChipGroup,
@@ -14,13 +15,12 @@ import {
   FormTextField,
   Header,
   IconButton,
+  RecordNotFoundScreen,
   SectionLabel,
   Text,
   useConfirm,
   useSnackbar,
 } from '../../components';
-import { CorrectionBanner } from '../../components/states/CorrectionBanner';
-import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import {
   EXPENSE_CATEGORIES,
   EXPENSE_CATEGORY_LABELS,

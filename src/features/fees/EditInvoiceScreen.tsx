@@ -13,11 +13,11 @@ import {
   ListRow,
   Panel,
   PendingSyncBadge,
+  RecordNotFoundScreen,
   StudentAvatar,
   SyncBanner,
   useSnackbar,
 } from '../../components';
-import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import {
   calculateInvoiceDue,
   calculateInvoiceOverpayment,

@@ -2,8 +2,15 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 
-import { Button, Footer, Header, IconButton, Screen, SyncBanner } from '../../components';
-import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
+import {
+  Button,
+  Footer,
+  Header,
+  IconButton,
+  RecordNotFoundScreen,
+  Screen,
+  SyncBanner,
+} from '../../components';
 import { formatReceiptMessage, getReceipt } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useSharePdf } from '../documents/useSharePdf';

@@ -5,8 +5,7 @@ import { useContext, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { Banner, Icon, ListRow, Panel, Text } from '../../components';
-import { ScrollToFieldContext } from '../../components/forms/scrollToField';
+import { Banner, Icon, ListRow, Panel, ScrollToFieldContext, Text } from '../../components';
 import { buildUpiUrl, formatRupees } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
 import { qrCodeColors, spacing } from '../../theme';

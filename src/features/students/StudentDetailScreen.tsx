@@ -8,12 +8,12 @@ import {
   DetailRow,
   Footer,
   Panel,
+  RecordNotFoundScreen,
   Screen,
   StatTile,
   SyncBanner,
   Text,
 } from '../../components';
-import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import { formatMobile, formatRupees, getStudentDetail, type Student } from '../../domain';
 import { openCollectSheet } from '../../hooks/studentSheets';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';

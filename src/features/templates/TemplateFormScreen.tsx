@@ -5,18 +5,18 @@ import { useForm } from 'react-hook-form';
 
 import {
   Button,
+  CorrectionBanner,
   Footer,
   FormChipGroup,
   FormScreen,
   FormTextField,
   Header,
   IconButton,
+  RecordNotFoundScreen,
   SectionLabel,
   useConfirm,
   useSnackbar,
 } from '../../components';
-import { CorrectionBanner } from '../../components/states/CorrectionBanner';
-import { RecordNotFoundScreen } from '../../components/states/RecordNotFoundScreen';
 import {
   pickChangedFields,
   TEMPLATE_PURPOSES,

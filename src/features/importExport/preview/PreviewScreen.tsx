@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import {
   Banner,
+  bodyContentStyle,
   Button,
   Columns,
   ErrorState,
@@ -15,7 +16,6 @@ import {
   Skeleton,
   TabStrip,
 } from '../../../components';
-import { bodyContentStyle } from '../../../components/layout/Screen';
 import { formatCount, formatInteger, formatRupees } from '../../../domain';
 import { ImportProgress } from '../ImportProgress';
 import type { PlannedRow } from '../planning/planImport';

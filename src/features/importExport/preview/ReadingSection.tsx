@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import {
   Banner,
+  DISCARD_CONFIRMATION,
   MenuRow,
   OptionSheet,
   ProgressBar,
@@ -15,7 +16,6 @@ import {
   useConfirm,
   type Option,
 } from '../../../components';
-import { DISCARD_CONFIRMATION } from '../../../components/overlays/feedbackContext';
 import { findMappedField, type ColumnMapping } from '../reading/columns';
 import type { DateOrder } from '../reading/dateCells';
 import type { RegisterReading } from '../reading/readRegister';

@@ -162,15 +162,6 @@ export const editMembership = defineMutation({
       amountPaise: invoiceAmountPaise ?? invoice.amountPaise,
     };
     if (calculateInvoiceTotal(edited) < 0) return rejectWith({ code: 'discountAboveAmount' });
-    const isOfferChanged =
-      membership.planId !== previous.planId ||
-      membership.shiftId !== previous.shiftId ||
-      membership.seatId !== previous.seatId;
-    if (isOfferChanged) {
-      edited.planName = checked.plan.name;
-      edited.seatLabel = checked.seat.label;
-      edited.shiftName = checked.shift?.name ?? null;
-    }
     const details: ActivityDetails = {
       studentId,
       invoiceId: invoice.id,

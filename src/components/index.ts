@@ -24,6 +24,7 @@ export { RowGroup } from './display/RowGroup';
 export { SectionLabel } from './display/SectionLabel';
 export type { StatusTone } from './display/statusColors';
 export { StudentAvatar } from './display/StudentAvatar';
+export { StudentListRow } from './display/StudentListRow';
 
 export { DateField, TimeField } from './forms/DateField';
 export { FieldMessage } from './forms/FieldMessage';

@@ -18,7 +18,7 @@ export function IconTile({ icon, tone = 'neutral' }: { icon: IconComponent; tone
   );
 }
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   /** `rowTitle` is for the name of a person or a library. */
   titleVariant?: 'bodyStrong' | 'rowTitle';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Badge, Banner, ListRow, Panel, StudentAvatar, Text } from '../../components';
+import { Badge, Banner, Panel, StudentListRow, Text } from '../../components';
 import { formatRupees, joinDetails, type StudentSummary } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
@@ -13,19 +13,14 @@ export function StudentPanel({ summary }: { summary: StudentSummary }) {
   const { student, status, seatLabel, planName, duePaise } = summary;
   return (
     <Panel style={styles.panel}>
-      <ListRow
-        title={student.name}
-        titleVariant="rowTitle"
-        subtitle={joinDetails([seatLabel, planName])}
-        leading={<StudentAvatar student={student} />}
-      >
+      <StudentListRow student={student} subtitle={joinDetails([seatLabel, planName])}>
         <Text variant="secondaryStrong" tone={STATUS_TEXT_TONES[status]}>
           {describeEndDate(summary, today)}
         </Text>
         {hasFeeAccess && duePaise > 0 && (
           <Badge tone="error" label={`${formatRupees(duePaise)} already due`} />
         )}
-      </ListRow>
+      </StudentListRow>
     </Panel>
   );
 }

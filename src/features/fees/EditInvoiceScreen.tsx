@@ -10,11 +10,10 @@ import {
   FormAmountField,
   FormScreen,
   Header,
-  ListRow,
   Panel,
   PendingSyncBadge,
   RecordNotFoundScreen,
-  StudentAvatar,
+  StudentListRow,
   SyncBanner,
   useSnackbar,
 } from '../../components';
@@ -111,14 +110,12 @@ function EditInvoiceForm({ summary }: { summary: InvoiceSummary }) {
       }
     >
       <SyncBanner />
-      <ListRow
-        leading={<StudentAvatar student={student} />}
-        title={student.name}
-        titleVariant="rowTitle"
+      <StudentListRow
+        student={student}
         subtitle={`${formatReceiptNumber(invoice)} · ${formatPeriod(invoice, today)}\n${invoice.planName} · ${invoice.seatLabel}`}
       >
         {isPendingSync(invoice) && <PendingSyncBadge />}
-      </ListRow>
+      </StudentListRow>
       <Columns>
         <FormAmountField control={control} name="amountPaise" label="Fee" />
         <FormAmountField

@@ -3,15 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Columns,
-  Icon,
-  ListRow,
-  Panel,
-  PendingSyncBadge,
-  StudentAvatar,
-  Text,
-} from '../../components';
+import { Columns, Icon, Panel, PendingSyncBadge, StudentListRow, Text } from '../../components';
 import { FOLLOW_UP_PURPOSES, joinDetails, type FollowUp, type LocalDate } from '../../domain';
 import { spacing } from '../../theme';
 import { ContactButtons } from '../messages/ContactButtons';
@@ -39,11 +31,9 @@ export const FollowUpRow = memo(function FollowUpRow({
   const { student, status, seatLabel, planName, duePaise, isPendingSync } = summary;
   return (
     <Panel style={styles.panel}>
-      <ListRow
-        title={student.name}
-        titleVariant="rowTitle"
+      <StudentListRow
+        student={student}
         subtitle={joinDetails([seatLabel, shiftName, planName])}
-        leading={<StudentAvatar student={student} />}
         onPress={() => router.push(`/student/${student.id}`)}
       >
         <Text variant="secondaryStrong" tone={STATUS_TEXT_TONES[status]}>
@@ -51,7 +41,7 @@ export const FollowUpRow = memo(function FollowUpRow({
         </Text>
         {canSeeDues && <DueBadge duePaise={duePaise} />}
         {isPendingSync && <PendingSyncBadge />}
-      </ListRow>
+      </StudentListRow>
       {reminderText !== null && (
         <View style={styles.reminder}>
           <Icon icon={BellRing} tone="secondary" size={14} />

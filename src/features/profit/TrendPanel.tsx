@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider, EmptyState, IconButton, Panel, Text } from '../../components';
-import { formatMonth, type LocalDate, type TrendMonth } from '../../domain';
+import { formatMonth, isDateInPeriod, type LocalDate, type TrendMonth } from '../../domain';
 import { spacing, useColors } from '../../theme';
 import { TrendChart } from './TrendChart';
 import { listTrendValues } from './trendSeries';
@@ -17,9 +17,7 @@ interface TrendPanelProps {
 
 export function TrendPanel({ months, initialDate }: TrendPanelProps) {
   const [selectedIndex, setSelectedIndex] = useState(() => {
-    const index = months.findIndex(
-      ({ period }) => period.startDate <= initialDate && initialDate <= period.endDate,
-    );
+    const index = months.findIndex(({ period }) => isDateInPeriod(initialDate, period));
     return index === -1 ? months.length - 1 : index;
   });
   const selectedMonth = months[selectedIndex];

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Icon,
-  ListRow,
   Panel,
   RowGroup,
   SheetContent,
   StudentAvatar,
+  StudentListRow,
   Text,
   useSnackbar,
 } from '../../components';
@@ -38,12 +38,10 @@ export function HolderChoiceContent({ seatId, holders, onChoose }: HolderChoiceC
     <SheetContent title={`Which student on ${getSeatLabel(view, seatId)}?`}>
       <RowGroup>
         {holders.map(({ membership, studentSummary: { student } }) => (
-          <ListRow
+          <StudentListRow
             key={membership.id}
-            title={student.name}
-            titleVariant="rowTitle"
+            student={student}
             subtitle={getShiftName(view, membership.shiftId)}
-            leading={<StudentAvatar student={student} />}
             onPress={() => onChoose(membership)}
           />
         ))}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 
-import { ListRow, PendingSyncBadge, StudentAvatar, Text } from '../../components';
+import { PendingSyncBadge, StudentListRow, Text } from '../../components';
 import { joinDetails, type LocalDate, type StudentSummary } from '../../domain';
 import { ContactButtons } from '../messages/ContactButtons';
 import { DueBadge } from './DueBadge';
@@ -22,11 +22,9 @@ export const StudentRow = memo(function StudentRow({
 }: StudentRowProps) {
   const { student, status, seatLabel, planName, duePaise, isPendingSync } = summary;
   return (
-    <ListRow
-      title={student.name}
-      titleVariant="rowTitle"
+    <StudentListRow
+      student={student}
       subtitle={joinDetails([seatLabel, shiftName, planName])}
-      leading={<StudentAvatar student={student} />}
       actions={<ContactButtons student={student} />}
       onPress={() => router.push(`/student/${student.id}`)}
     >
@@ -35,6 +33,6 @@ export const StudentRow = memo(function StudentRow({
       </Text>
       {canSeeDues && <DueBadge duePaise={duePaise} />}
       {isPendingSync && <PendingSyncBadge />}
-    </ListRow>
+    </StudentListRow>
   );
 });

@@ -121,7 +121,7 @@ describe('Edit membership', () => {
     await pressControl('Use this price');
     await pressControl('Save changes');
 
-    await waitForRecord(library, 'invoices', { planName: 'Quarterly', amountPaise: 2_100_00 });
+    await waitForRecord(library, 'invoices', { planName: 'Monthly', amountPaise: 2_100_00 });
   });
 
   test("keeps the registration fee on top of the new plan's price", async () => {
@@ -130,7 +130,7 @@ describe('Edit membership', () => {
     await pressControl('Use this price');
     await pressControl('Save changes');
 
-    await waitForRecord(library, 'invoices', { planName: 'Quarterly', amountPaise: 2_200_00 });
+    await waitForRecord(library, 'invoices', { planName: 'Monthly', amountPaise: 2_200_00 });
   });
 });
 

@@ -23,6 +23,15 @@ export interface InvoiceSummary {
   payments: readonly Payment[];
   status: InvoiceStatus;
   duePaise: number;
+  // Without a JIT, reading 50,000 invoices and their payments takes longer than a filter may. The
+  // fields below let it decide most invoices from the summary alone.
+  receiptNo: number | null;
+  paidPaise: number;
+  /** The mode of every payment that is not voided; `null` when there are none or several. */
+  soleMode: PaymentMode | null;
+  /** The earliest and latest of the date of issue and the payments' dates. */
+  firstDate: LocalDate;
+  lastDate: LocalDate;
 }
 
 /** `null` does not filter. */
@@ -58,10 +67,26 @@ export function summarizeInvoice(
 ): InvoiceSummary | undefined {
   const student = view.tables.students.getRecord(invoice?.studentId);
   if (!invoice || !student) return undefined;
+  const payments = view.tables.payments.listBy('invoiceId', invoice.id);
+  let soleMode: PaymentMode | null | undefined;
+  let firstDate = invoice.issuedOn;
+  let lastDate = invoice.issuedOn;
+  for (let index = 0; index < payments.length; index += 1) {
+    const { mode, paidOn, voidReason } = payments[index] as Payment;
+    if (voidReason !== null) continue;
+    soleMode = soleMode === undefined || soleMode === mode ? mode : null;
+    if (paidOn < firstDate) firstDate = paidOn;
+    if (paidOn > lastDate) lastDate = paidOn;
+  }
   return {
     invoice,
     student,
-    payments: view.tables.payments.listBy('invoiceId', invoice.id),
+    payments,
+    receiptNo: invoice.receiptNo,
+    paidPaise: invoice.paidPaise,
+    soleMode: soleMode ?? null,
+    firstDate,
+    lastDate,
     status: getInvoiceStatus(invoice),
     duePaise: calculateInvoiceDue(invoice),
   };
@@ -167,12 +192,13 @@ function searchSummaries(
   });
 
   const receiptNo = Number(RECEIPT_NUMBER_PATTERN.exec(searchKey)?.[1] ?? 0);
-  const numberedSummary =
-    receiptNo > 0 && summaries.find((summary) => summary.invoice.receiptNo === receiptNo);
-  const matches = summaries.filter(
-    (summary) => summary !== numberedSummary && students.has(summary.student),
-  );
-  return numberedSummary ? [numberedSummary].concat(matches) : matches;
+  const matches: InvoiceSummary[] = [];
+  for (let index = 0; index < summaries.length; index += 1) {
+    const summary = summaries[index] as InvoiceSummary;
+    if (summary.receiptNo === receiptNo) matches.unshift(summary);
+    else if (students.has(summary.student)) matches.push(summary);
+  }
+  return matches;
 }
 
 function isMatchingPayment(payment: Payment, { mode, period }: PaymentFilter): boolean {
@@ -208,7 +234,10 @@ export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFi
   for (let index = 0; index < candidates.length; index += 1) {
     const summary = candidates[index] as InvoiceSummary;
     if (status === 'open' ? summary.duePaise === 0 : status && summary.status !== status) continue;
-    if (mode || period) {
+    if (period && (summary.lastDate < period.startDate || summary.firstDate > period.endDate))
+      continue;
+    if (mode && summary.soleMode && summary.soleMode !== mode) continue;
+    if (period || (mode && !summary.soleMode)) {
       const { payments } = summary;
       let isListed = false;
       for (let paymentIndex = 0; paymentIndex < payments.length; paymentIndex += 1) {
@@ -220,7 +249,7 @@ export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFi
       isListed ||= !mode && period !== null && isDateInPeriod(summary.invoice.issuedOn, period);
       if (!isListed) continue;
     } else {
-      totalPaidPaise += summary.invoice.paidPaise;
+      totalPaidPaise += summary.paidPaise;
     }
     summaries.push(summary);
     totalDuePaise += summary.duePaise;

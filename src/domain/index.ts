@@ -53,6 +53,7 @@ export * from './rejections';
 export * from './rejectionText';
 export * from './seatRange';
 export * from './seats';
+export * from './seatSearch';
 export * from './shifts';
 export * from './templates';
 export * from './text';

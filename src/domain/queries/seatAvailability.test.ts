@@ -1,5 +1,6 @@
 import { buildDeparture, createLibraryFixture } from '../../../test/support/libraryFixture';
-import { getSeatAvailability, searchSeatOptions } from './seatAvailability';
+import { searchSeats } from '../seatSearch';
+import { getSeatAvailability } from './seatAvailability';
 
 async function createSeatFixture(seatCount = 3) {
   const library = await createLibraryFixture({ seatCount });
@@ -111,11 +112,11 @@ describe('getSeatAvailability', () => {
   });
 });
 
-describe('searchSeatOptions', () => {
+describe('searchSeats', () => {
   test('matches part of a label in natural order, whatever the case and spaces', async () => {
     const { getAvailability } = await createSeatFixture(11);
 
-    const matches = searchSeatOptions(getAvailability().options, ' s1 ');
+    const matches = searchSeats(getAvailability().options, ' s1 ');
 
     expect(matches.map(({ seat }) => seat.label)).toEqual(['S1', 'S10', 'S11']);
   });

@@ -2,7 +2,8 @@ import { addDaysToDate, type LocalDate, type Period } from '../dates';
 import { findLatestMembership, isUnreleased } from '../memberships';
 import type { Membership, Seat } from '../records';
 import type { SeatConflict } from '../rejections';
-import { findSeatConflict, getSeatHoldPeriod, getSeatLabelKey } from '../seats';
+import { findSeatConflict, getSeatHoldPeriod } from '../seats';
+import { getSeatSearchKey } from '../seatSearch';
 import { hasShiftIdOverlap } from '../shifts';
 import { compareText } from '../text';
 import type { LibraryView } from '../view/LibraryView';
@@ -18,7 +19,7 @@ export interface SeatRequest extends Period {
 
 export interface SeatOption {
   seat: Seat;
-  labelKey: string;
+  searchKey: string;
   /** `null` when the seat is free for the whole request. */
   conflict: SeatConflict | null;
   /** Ends before the request, at most `expiringDays` ago, and its student may still renew. */
@@ -70,7 +71,7 @@ function buildSeatOption(
   holders.sort((first, second) => compareText(first.startDate, second.startDate));
   const claim = { id: '', shiftId, startDate, endDate, seatAssignedOn: null };
   const conflict = findSeatConflict(claim, holders, shifts);
-  return { seat, labelKey: getSeatLabelKey(seat.label), conflict, recentHolder, laterBooking };
+  return { seat, searchKey: getSeatSearchKey(seat), conflict, recentHolder, laterBooking };
 }
 
 export function getSeatAvailability(
@@ -88,17 +89,4 @@ export function getSeatAvailability(
     freeCount: freeOptions.length,
     suggestedSeatId: freeOptions.find((option) => !option.recentHolder)?.seat.id ?? null,
   };
-}
-
-/** Matches any part of a label, and ranks an exact label first. */
-export function searchSeatOptions(
-  options: readonly SeatOption[],
-  searchText: string,
-): readonly SeatOption[] {
-  const searchKey = getSeatLabelKey(searchText);
-  if (searchKey === '') return options;
-  return [
-    ...options.filter(({ labelKey }) => labelKey === searchKey),
-    ...options.filter(({ labelKey }) => labelKey !== searchKey && labelKey.includes(searchKey)),
-  ];
 }

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../dates';
 import type { Membership, Seat } from '../records';
-import { getSeatLabelKey } from '../seats';
+import { getSeatSearchKey, searchSeats } from '../seatSearch';
 import { hasShiftIdOverlap } from '../shifts';
 import type { LibraryView } from '../view/LibraryView';
 import { getSeatMap, type SeatSummary } from './seatMap';
@@ -38,21 +38,6 @@ export function listSeatHolders(
   return holders;
 }
 
-/** Ignores case, spaces, dashes and leading zeros, so that "s 7" finds S-07. */
-function toSearchKey(text: string): string {
-  return getSeatLabelKey(text)
-    .replace(/[ -]/g, '')
-    .replace(/(^|\D)0+(?=\d)/g, '$1');
-}
-
-const searchKeysBySeat = new WeakMap<Seat, string>();
-
-function getSearchKey(seat: Seat): string {
-  const searchKey = searchKeysBySeat.get(seat) ?? toSearchKey(seat.label);
-  searchKeysBySeat.set(seat, searchKey);
-  return searchKey;
-}
-
 function getOccupancy(
   summary: SeatSummary,
   occupantCount: number,
@@ -86,26 +71,9 @@ export function listSeatRows(
       occupancy: getOccupancy(summary, occupants.length, shiftId),
       holders: listSeatHolders(roster, occupants),
       nextBooking: summary.laterBookings.find(isInShift),
-      searchKey: getSearchKey(summary.seat),
+      searchKey: getSeatSearchKey(summary.seat),
     };
   });
-}
-
-/** S12 is an exact match for "s12" and for "12", and S112 is not. */
-function isExactMatch(labelKey: string, searchKey: string): boolean {
-  if (!labelKey.endsWith(searchKey)) return false;
-  const precedingCharacter = labelKey.charAt(labelKey.length - searchKey.length - 1);
-  return precedingCharacter < '0' || precedingCharacter > '9';
-}
-
-function searchSeatRows(rows: readonly SeatRow[], searchText: string): readonly SeatRow[] {
-  const searchKey = toSearchKey(searchText);
-  if (searchKey === '') return rows;
-  const matches = rows.filter((row) => row.searchKey.includes(searchKey));
-  return [
-    ...matches.filter((row) => isExactMatch(row.searchKey, searchKey)),
-    ...matches.filter((row) => !isExactMatch(row.searchKey, searchKey)),
-  ];
 }
 
 /** The matches of each filter, exact ones first. A partly taken seat is available and occupied. */
@@ -113,7 +81,7 @@ export function filterSeatRows(
   rows: readonly SeatRow[],
   searchText: string,
 ): Record<SeatStatusFilter, SeatRow[]> {
-  const matches = searchSeatRows(rows, searchText);
+  const matches = searchSeats(rows, searchText);
   const activeRows = matches.filter(({ occupancy }) => occupancy !== 'inactive');
   return {
     all: activeRows,

@@ -16,7 +16,7 @@ import {
   formatPeriod,
   getSeatAvailability,
   getShiftName,
-  searchSeatOptions,
+  searchSeats,
   type SeatOption,
   type SeatRequest,
 } from '../../domain';
@@ -60,7 +60,7 @@ export function SeatPicker({
 
   const matches = useMemo(() => {
     const listed = filter === 'free' ? options.filter((option) => !option.conflict) : options;
-    return searchSeatOptions(listed, searchText);
+    return searchSeats(listed, searchText);
   }, [options, filter, searchText]);
 
   const handleSeatPress = useCallback(

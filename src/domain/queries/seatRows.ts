@@ -1,5 +1,5 @@
 import type { LocalDate } from '../dates';
-import type { Membership, Seat } from '../records';
+import type { Membership } from '../records';
 import { getSeatSearchKey, searchSeats } from '../seatSearch';
 import { hasShiftIdOverlap } from '../shifts';
 import type { LibraryView } from '../view/LibraryView';

@@ -4,6 +4,7 @@ import {
   expect,
   goOffline,
   openLibrary,
+  signIn,
   signInToLibrary,
   test,
   TEST_LOGINS,
@@ -57,7 +58,7 @@ test('new owner', async ({ page, captureScreen }) => {
 
 test('new manager', async ({ page, captureScreen }) => {
   await signUp(page, 'I manage one');
-  await expect(page.getByText('Ask the owner for an invitation')).toBeVisible();
+  await expect(page.getByText('Ask your owner for an invite')).toBeVisible();
   await page.getByRole('button', { name: 'Send link' }).click();
   await expect(page.getByRole('button', { name: 'Resend link' })).toBeVisible();
   await captureScreen(page, 'libraries-empty-manager', { includeNarrow: true });
@@ -114,4 +115,12 @@ test('library that has not been downloaded, offline', async ({
   await page.getByRole('button', { name: 'South Hall' }).click();
   await expect(page.getByText('Connect to open this library')).toBeVisible();
   await captureScreen(page, 'home-not-downloaded');
+});
+
+test('library that is downloading', async ({ page, library, captureScreen }) => {
+  await page.route(`**/libraries/${library.libraryId}:runQuery*`, () => {});
+  await signIn(page, library.owner);
+  await page.getByRole('button', { name: 'North Hall' }).click();
+  await expect(page.getByText('Downloading your library')).toBeVisible();
+  await captureScreen(page, 'home-downloading');
 });

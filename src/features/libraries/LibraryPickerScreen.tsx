@@ -74,7 +74,7 @@ function NoLibraryState({
   return (
     <EmptyState
       illustration="people"
-      title="Ask the owner for an invitation"
+      title="Ask your owner for an invite"
       message={`They can invite ${email} from Managers in their Baithak app.`}
       secondaryAction={{ label: 'Check again', icon: RefreshCw, onPress: onRefresh }}
     >

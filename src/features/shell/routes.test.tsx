@@ -36,7 +36,7 @@ const RESTRICTED_ROUTES = [
   ['/student/new', 'Save student', ['students']],
   ['/student/[studentId]', 'History', ['students', 'fees', 'seats']],
   ['/student/[studentId]/edit', 'Save changes', ['students']],
-  ['/student/[studentId]/renew', 'Save renewal', ['students']],
+  ['/student/[studentId]/renew', 'Save unpaid', ['students']],
   ['/student/[studentId]/rejoin', /^Save rejoin|has not left$/, ['students']],
   ['/membership/[membershipId]', 'Save changes', ['students']],
   ['/invoice/[invoiceId]/receipt', 'Plan and seat', ['fees']],

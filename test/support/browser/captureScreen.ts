@@ -5,6 +5,7 @@ import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
 import { BUILD_DIRECTORY } from '../../../dev/scripts/processes';
+import { applyColorScheme } from './applyColorScheme';
 import { findSmallTouchTargets, findTruncatedAmounts } from './layoutProblems';
 import { scaleText } from './scaleText';
 
@@ -80,7 +81,7 @@ export async function captureScreen(
   { includeNarrow = false } = {},
 ): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await applyColorScheme(page, colorScheme);
     await saveSettledScreenshot(page, `${name}.${colorScheme}.png`);
     expect
       .soft(await findSeriousViolations(page), `accessibility of ${name}, ${colorScheme}`)

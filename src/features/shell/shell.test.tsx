@@ -167,3 +167,25 @@ test('the payment of a rejected renewal can be put on the existing invoice', asy
     { paidPaise: 800_00 },
   ]);
 });
+
+test('a render error shows a way to retry, and Retry reopens the library', async () => {
+  // React logs every error that a boundary catches.
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  let isBroken = true;
+  await renderApp('/', {
+    library: await seedTestLibrary(),
+    prepareServices(services) {
+      services.datePicker.Host = function BrokenHost() {
+        if (isBroken) throw new Error('render failed');
+        return null;
+      };
+    },
+  });
+  await screen.findByText('Something went wrong');
+  consoleSpy.mockRestore();
+  isBroken = false;
+
+  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('5 of 5 free all day')).toBeVisible();
+});

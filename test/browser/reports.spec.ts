@@ -38,7 +38,8 @@ test('acceptance 10: an expense recorded offline shows Pending sync and syncs wh
   await page.getByRole('button', { name: 'Save expense' }).click();
 
   const expenseRow = page.getByTestId('expense-row');
-  await expect(expenseRow).toContainText('₹850Pending sync');
+  await expect(expenseRow).toContainText('₹850');
+  await expect(expenseRow).toContainText('Pending sync');
   expect(await library.listRecords('expenses')).toEqual([]);
 
   await goOnline(page);

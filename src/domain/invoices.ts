@@ -6,6 +6,25 @@ export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 
 export type InvoiceAmounts = Pick<Invoice, 'amountPaise' | 'discountPaise' | 'paidPaise'>;
 
+export interface InvoiceCharges {
+  feePaise: number;
+  registrationFeePaise: number;
+  earlierDuePaise: number;
+}
+
+/**
+ * The charges add up to `amountPaise`. A refund or a lower amount reduces the fee first, then the
+ * registration fee, then the earlier dues.
+ */
+export function splitInvoiceAmount(
+  invoice: Pick<Invoice, 'amountPaise' | 'registrationFeePaise' | 'earlierDuePaise'>,
+): InvoiceCharges {
+  const earlierDuePaise = Math.min(invoice.earlierDuePaise ?? 0, invoice.amountPaise);
+  const remainingPaise = invoice.amountPaise - earlierDuePaise;
+  const registrationFeePaise = Math.min(invoice.registrationFeePaise ?? 0, remainingPaise);
+  return { feePaise: remainingPaise - registrationFeePaise, registrationFeePaise, earlierDuePaise };
+}
+
 /** The amount after discount. */
 export function calculateInvoiceTotal(invoice: InvoiceAmounts): number {
   return invoice.amountPaise - invoice.discountPaise;

@@ -58,7 +58,12 @@ export interface Invoice extends BaseRecord, Period {
   membershipId: string;
   /** `null` until the server assigns it. */
   receiptNo: number | null;
+  /** All charges, before discount. `splitInvoiceAmount` itemises it. */
   amountPaise: number;
+  /** A part of `amountPaise`, absent from most invoices. */
+  registrationFeePaise?: number;
+  /** The part of `amountPaise` that an imported student owed for earlier periods. */
+  earlierDuePaise?: number;
   discountPaise: number;
   /** Payments less refunds, without voided entries. */
   paidPaise: number;

@@ -27,6 +27,8 @@ export const enrolmentSchema = z.strictObject({
   invoice: z.strictObject({
     id: idSchema,
     feePaise: amountPaiseSchema,
+    /** The part of `feePaise` that an imported student owed for earlier periods. */
+    earlierDuePaise: amountPaiseSchema.optional(),
     registrationFeePaise: amountPaiseSchema,
     discountPaise: amountPaiseSchema,
   }),
@@ -54,7 +56,7 @@ function checkPlanPrice(
   plan: Plan,
   isFirstAdmission: boolean,
 ): Rejected | null {
-  if (payment || invoice.discountPaise > 0)
+  if (payment || invoice.discountPaise > 0 || invoice.earlierDuePaise)
     return rejectWith({ code: 'permissionDenied', requirement: 'fees' });
   const pricePaise = getPlanPricePaise(plan, membership.shiftId);
   if (pricePaise === null) return rejectWith({ code: 'planPriceMissing' });
@@ -97,6 +99,7 @@ export async function enrolStudent(
     return rejectWith({ code: 'paymentAboveDue', duePaise: totalPaise });
   if (payment && payment.paidOn > mutationContext.today) return rejectWith({ code: 'futureDate' });
 
+  const { registrationFeePaise, earlierDuePaise = 0 } = invoice;
   const changes: RecordChange[] = [
     createRecord('memberships', membership),
     createRecord('invoices', {
@@ -105,6 +108,8 @@ export async function enrolStudent(
       membershipId: membership.id,
       receiptNo: null,
       ...amounts,
+      ...(registrationFeePaise > 0 && { registrationFeePaise }),
+      ...(earlierDuePaise > 0 && { earlierDuePaise }),
       issuedOn: options.issuedOn ?? mutationContext.today,
       planName: checked.plan.name,
       shiftName: checked.shift?.name ?? null,

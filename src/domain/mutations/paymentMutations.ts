@@ -79,7 +79,12 @@ export const editInvoice = defineMutation({
   inputSchema: z.strictObject({
     invoiceId: idSchema,
     changes: createChangesSchema(
-      z.strictObject({ amountPaise: amountPaiseSchema, discountPaise: amountPaiseSchema }),
+      z.strictObject({
+        amountPaise: amountPaiseSchema,
+        registrationFeePaise: amountPaiseSchema,
+        earlierDuePaise: amountPaiseSchema,
+        discountPaise: amountPaiseSchema,
+      }),
     ),
   }),
   async applyMutation(recordReader, { invoiceId, changes }) {

@@ -82,3 +82,72 @@ test('states an overpayment in place of the due', async () => {
 
   expect(queryReceipt(library, invoiceId).balance).toEqual({ label: 'Overpaid', value: '₹100' });
 });
+
+describe('an admission with a registration fee', () => {
+  let library;
+  let admission;
+
+  beforeEach(async () => {
+    library = await createLibraryFixture();
+    admission = await library.admitStudent({ registrationFeePaise: 100_00, paidPaise: 900_00 });
+  });
+
+  function listChargeTexts() {
+    const { charges } = queryReceipt(library, admission.invoiceId);
+    return charges.map(({ label, value }) => `${label} ${value}`);
+  }
+
+  function editInvoice(changes) {
+    const input = { invoiceId: admission.invoiceId, changes };
+    return library.acceptMutation({ type: 'editInvoice', input });
+  }
+
+  async function refundAmount(amountPaise) {
+    const refund = buildRefund({ invoiceId: admission.invoiceId, amountPaise });
+    await library.acceptMutation(refund);
+    return refund.input.id;
+  }
+
+  test('lists it apart from the fee', () => {
+    expect(listChargeTexts()).toEqual(['Fee ₹800', 'Registration fee ₹100', 'Total ₹900']);
+  });
+
+  test('takes a discount off the total', async () => {
+    await editInvoice({ discountPaise: 850_00 });
+
+    expect(listChargeTexts()).toEqual([
+      'Fee ₹800',
+      'Registration fee ₹100',
+      'Discount −₹850',
+      'Total ₹50',
+    ]);
+  });
+
+  test('keeps it when the amount is edited', async () => {
+    await editInvoice({ amountPaise: 1_000_00 });
+
+    expect(listChargeTexts()).toEqual(['Fee ₹900', 'Registration fee ₹100', 'Total ₹1,000']);
+  });
+
+  test('omits it once an edit removes it', async () => {
+    await editInvoice({ amountPaise: 800_00, registrationFeePaise: 0 });
+
+    expect(listChargeTexts()).toEqual(['Fee ₹800']);
+  });
+
+  test.each([
+    [300_00, ['Fee after refund ₹500', 'Registration fee ₹100', 'Total ₹600']],
+    [860_00, ['Fee after refund ₹0', 'Registration fee ₹40', 'Total ₹40']],
+    [900_00, ['Fee after refund ₹0']],
+  ])('takes a refund of %d paise off the fee first', async (amountPaise, expectedTexts) => {
+    await refundAmount(amountPaise);
+
+    expect(listChargeTexts()).toEqual(expectedTexts);
+  });
+
+  test('restores it when a full refund is voided', async () => {
+    await library.acceptMutation(buildVoid(await refundAmount(900_00)));
+
+    expect(listChargeTexts()).toEqual(['Fee ₹800', 'Registration fee ₹100', 'Total ₹900']);
+  });
+});

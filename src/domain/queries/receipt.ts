@@ -4,6 +4,7 @@ import { formatPaymentAmount, formatPaymentMode, formatReceiptNumber } from '../
 import {
   calculateInvoiceOverpayment,
   calculateInvoiceTotal,
+  splitInvoiceAmount,
   type InvoiceStatus,
 } from '../invoices';
 import type { Library } from '../library';
@@ -65,14 +66,17 @@ function listCharges({ invoice, payments }: InvoiceSummary): ReceiptLine[] {
   const isReduced = payments.some(
     (payment) => payment.invoiceReductionPaise > 0 && payment.voidReason === null,
   );
-  const fee = {
-    label: isReduced ? 'Fee after refund' : 'Fee',
-    value: formatRupees(invoice.amountPaise),
-  };
-  if (invoice.discountPaise === 0) return [fee];
+  const { feePaise, registrationFeePaise, earlierDuePaise } = splitInvoiceAmount(invoice);
+  const fee = { label: isReduced ? 'Fee after refund' : 'Fee', value: formatRupees(feePaise) };
+  const adjustments = [
+    { label: 'Registration fee', amountPaise: registrationFeePaise },
+    { label: 'Earlier dues', amountPaise: earlierDuePaise },
+    { label: 'Discount', amountPaise: -invoice.discountPaise },
+  ].filter(({ amountPaise }) => amountPaise !== 0);
+  if (adjustments.length === 0) return [fee];
   return [
     fee,
-    { label: 'Discount', value: formatRupees(-invoice.discountPaise) },
+    ...adjustments.map(({ label, amountPaise }) => ({ label, value: formatRupees(amountPaise) })),
     { label: 'Total', value: formatRupees(calculateInvoiceTotal(invoice)) },
   ];
 }

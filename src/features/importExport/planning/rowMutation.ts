@@ -76,6 +76,7 @@ export function buildRowEnrolment(
   const invoice = {
     id: generateId(),
     feePaise: feePaise + row.earlierDuePaise,
+    ...(row.earlierDuePaise > 0 && { earlierDuePaise: row.earlierDuePaise }),
     registrationFeePaise: 0,
     discountPaise: row.discountPaise,
   };

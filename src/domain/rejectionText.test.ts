@@ -8,6 +8,7 @@ test.each([
     'unknownMutationType',
     'The server does not know this kind of change. Update Baithak and try again.',
   ],
+  ['serverDefect', 'A fault in Baithak kept this change out of your records. Send it again later.'],
   ['libraryDeleted', 'This library has been deleted.'],
   ['notMember', 'You no longer have access to this library.'],
   ['permissionDenied', 'You do not have permission for this. Ask the owner.'],

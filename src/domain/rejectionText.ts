@@ -32,6 +32,7 @@ export const LIMIT_TEXTS: Record<CountLimitName, string> = {
 const FIXED_TEXTS = {
   unknownMutationType:
     'The server does not know this kind of change. Update Baithak and try again.',
+  serverDefect: 'A fault in Baithak kept this change out of your records. Send it again later.',
   libraryDeleted: 'This library has been deleted.',
   notMember: 'You no longer have access to this library.',
   permissionDenied: 'You do not have permission for this. Ask the owner.',

@@ -26,6 +26,7 @@ export interface SeatConflict extends Period {
 export type Rejection =
   | { code: 'invalidInput'; path: string; message: string }
   | { code: 'unknownMutationType' }
+  | { code: 'serverDefect' }
   | { code: 'libraryDeleted' }
   | { code: 'notMember' }
   | { code: 'permissionDenied'; requirement: AccessRequirement }

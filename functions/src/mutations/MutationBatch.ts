@@ -18,9 +18,10 @@ import {
   type MutationOutcome,
   type RecordSource,
 } from '../../../src/domain';
-import type { Transaction } from '../database/database';
+import type { Database, Transaction } from '../database/database';
 import { stampChanges, writeChanges } from './libraryChanges';
 import { getRejectedDetails } from './rejectedDetails';
+import { RecordReadError } from './transactionSource';
 
 /**
  * Firestore refuses a commit above 10 MiB, index entries included, and the phone would repeat such
@@ -45,6 +46,7 @@ export class MutationBatch {
     private readonly source: RecordSource,
     private readonly member: Member,
     private readonly serverTimeMs: number,
+    private readonly reportDefect: (entryId: string, error: unknown) => void,
   ) {
     this.draft = new LibraryDraft(source);
     this.serverDate = new Date(serverTimeMs).toISOString().slice(0, 10);
@@ -62,13 +64,18 @@ export class MutationBatch {
     return this.draft.listChanges().length >= FULL_BATCH_RECORD_COUNT;
   }
 
-  /** When it throws, the batch is as it was before the call. */
+  /** Throws when a read fails, and leaves the batch as it was before the call. */
   async addMutation(mutation: ReceivedMutation): Promise<ActivityEntry> {
     const { mutationId, entryId, envelope } = mutation;
     const earlierEntry = this.entriesById.get(entryId);
     if (earlierEntry) return earlierEntry;
 
-    const outcome = await this.evaluateMutation(mutation);
+    const outcome = await this.evaluateMutation(mutation).catch((error: unknown) => {
+      if (error instanceof RecordReadError) throw error;
+      // A mutator is deterministic, so each retry would throw too and block the rest of the queue.
+      this.reportDefect(entryId, error);
+      return rejectWith({ code: 'serverDefect' });
+    });
     const type = envelope.data?.type ?? '';
     const entry: ActivityEntry = {
       id: entryId,
@@ -86,10 +93,10 @@ export class MutationBatch {
     return entry;
   }
 
-  async writeBatch(transaction: Transaction): Promise<void> {
+  async writeBatch(database: Database, transaction: Transaction): Promise<void> {
     const { library } = this.draft;
     const previous = this.source.library;
-    if (library.name !== previous.name) await this.copyNameToMembers(transaction);
+    if (library.name !== previous.name) await this.copyNameToMembers(database, transaction);
     if (library.sequenceNumber > previous.sequenceNumber) {
       writeChanges(transaction, { library, changes: this.draft.listChanges() });
     }
@@ -118,12 +125,20 @@ export class MutationBatch {
     return library.sequenceNumber;
   }
 
-  private async copyNameToMembers(transaction: Transaction): Promise<void> {
+  private async copyNameToMembers(database: Database, transaction: Transaction): Promise<void> {
     const { id: libraryId, name: libraryName } = this.draft.library;
-    const members = await transaction.queryDocuments<Member>(
+    const listedMembers = await database.queryDocuments<Member>(
       createLibraryCollectionQuery(libraryId, 'members'),
     );
-    for (const member of members.filter(({ status }) => status === 'active')) {
+    // A new member writes the library, but a revocation or a permission change does not. Reading
+    // each member in the transaction keeps this write from undoing one.
+    const members = await Promise.all(
+      listedMembers.map(({ userId }) =>
+        transaction.getDocument<Member>(getMemberPath(libraryId, userId)),
+      ),
+    );
+    for (const member of members) {
+      if (member?.status !== 'active') continue;
       transaction.setDocument(getMemberPath(libraryId, member.userId), { ...member, libraryName });
     }
   }

@@ -22,7 +22,7 @@ function toResult({ mutationId, sequenceNumber, rejection }: ActivityEntry): Mut
 }
 
 /**
- * Runs each mutation at most once, in one transaction. When one throws or the batch is full, those
+ * Runs each mutation at most once, in one transaction. When a read fails or the batch is full, those
  * before it are still committed, and the results end there.
  */
 export function commitMutations(
@@ -31,6 +31,10 @@ export function commitMutations(
   userId: string,
   mutations: readonly ReceivedMutation[],
 ): Promise<SendMutationsResponse> {
+  function reportMutationError(entryId: string, error: unknown): void {
+    server.reportError(`addMutation libraryId=${libraryId} id=${entryId}`, error);
+  }
+
   return server.database.runTransaction(async (transaction) => {
     const [library, member, ...storedEntries] = await Promise.all([
       transaction.getDocument<Library>(getLibraryPath(libraryId)),
@@ -53,7 +57,7 @@ export function commitMutations(
     }
 
     const source = createTransactionSource(server.database, transaction, library);
-    const batch = new MutationBatch(source, member, server.getNowMs());
+    const batch = new MutationBatch(source, member, server.getNowMs(), reportMutationError);
     await batch.prefetchRecords(mutations.filter((_, index) => !storedEntries[index]));
 
     const results: MutationResult[] = [];
@@ -63,12 +67,12 @@ export function commitMutations(
       try {
         results.push(toResult(storedEntries[index] ?? (await batch.addMutation(mutation))));
       } catch (error) {
-        server.reportError(`addMutation libraryId=${libraryId} id=${mutation.entryId}`, error);
+        reportMutationError(mutation.entryId, error);
         stopReason = 'serverError';
         break;
       }
     }
-    await batch.writeBatch(transaction);
+    await batch.writeBatch(server.database, transaction);
     return { results, stopReason };
   });
 }

@@ -9,8 +9,12 @@ import {
 
 function parseMutation({ type, input }: MutationEnvelope): Mutation | null {
   if (!isMutationType(type)) return null;
-  const parsed = MUTATIONS[type].inputSchema.safeParse(input);
-  return parsed.success ? ({ type, input: parsed.data } as Mutation) : null;
+  try {
+    return { type, input: MUTATIONS[type].inputSchema.parse(input) } as Mutation;
+  } catch {
+    // The input is invalid, or the schema itself throws. The rejection already says which.
+    return null;
+  }
 }
 
 function findStudentId({ input }: Mutation): string | undefined {

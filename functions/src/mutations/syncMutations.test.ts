@@ -2,6 +2,7 @@ import { createFakeClock } from '../../../dev/fakes/fakeClock';
 import { createFakeServer } from '../../../dev/fakes/fakeServer';
 import { requireIndex } from '../../../dev/fakes/fakeServer/queryIndexes';
 import { createEnvelope } from '../../../dev/serverCalls';
+import { MUTATIONS } from '../../../src/domain';
 import { listEveryMutation } from '../../../test/support/everyMutation';
 import { getOutcome, sendEnvelopes } from '../../../test/support/functionCalls';
 import {
@@ -30,7 +31,7 @@ async function sendBatch(envelopes) {
   return { outcomes: results.map(getOutcome), stopReason };
 }
 
-test('stops at the first exception, and commits the mutations before it', async () => {
+test('stops at the first failed query, and commits the mutations before it', async () => {
   jest.spyOn(server.database, 'queryDocuments').mockRejectedValue(new Error('unavailable'));
   // Of these, only addPlan runs a query.
   const mutations = [buildExpense(), buildPlan(), buildExpense()];
@@ -41,6 +42,59 @@ test('stops at the first exception, and commits the mutations before it', async 
   expect(batch).toEqual({ outcomes: ['accepted'], stopReason: 'serverError' });
   expect(await library.listRecords('expenses')).toHaveLength(1);
   expect(server.reportedErrors).toHaveLength(1);
+});
+
+test('stores no result for a mutation whose record cannot be read, so a retry saves it', async () => {
+  const envelope = createEnvelope(server, buildExpense());
+  const getDocument = server.database.getDocument.bind(server.database);
+  jest
+    .spyOn(server.database, 'getDocument')
+    .mockImplementation((path) =>
+      path.includes('/expenses/') ? Promise.reject(new Error('unavailable')) : getDocument(path),
+    );
+
+  const failedBatch = await sendBatch([envelope]);
+  jest.restoreAllMocks();
+
+  expect(failedBatch).toEqual({ outcomes: [], stopReason: 'serverError' });
+  expect((await sendBatch([envelope])).outcomes).toEqual(['accepted']);
+});
+
+describe('a mutator that throws', () => {
+  beforeEach(() => {
+    jest.spyOn(MUTATIONS.addExpense, 'applyMutation').mockRejectedValue(new TypeError('defect'));
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('is rejected and reported, and the mutations after it are saved', async () => {
+    const batch = await sendBatch([createEnvelope(server, buildExpense()), buildEnvelope()]);
+
+    expect(batch).toEqual({ outcomes: ['serverDefect', 'accepted'], stopReason: null });
+    expect(server.reportedErrors).toHaveLength(1);
+  });
+
+  test('stays rejected when a delayed copy arrives after the defect is fixed', async () => {
+    const envelope = createEnvelope(server, buildExpense());
+    await sendBatch([envelope]);
+    jest.restoreAllMocks();
+
+    const batch = await sendBatch([envelope, { ...envelope, mutationId: server.generateId() }]);
+
+    expect(batch.outcomes).toEqual(['serverDefect', 'accepted']);
+    expect(await library.listRecords('expenses')).toHaveLength(1);
+  });
+
+  test('is also rejected when its input schema is what throws', async () => {
+    const throwingSchema = MUTATIONS.addExpense.inputSchema.refine(() => {
+      throw new TypeError('defect');
+    });
+    jest.replaceProperty(MUTATIONS.addExpense, 'inputSchema', throwingSchema);
+
+    const batch = await sendBatch([createEnvelope(server, buildExpense())]);
+
+    expect(batch.outcomes).toEqual(['serverDefect']);
+  });
 });
 
 test('returns no result when the transaction fails', async () => {

@@ -12,6 +12,13 @@ import {
 } from '../../../src/domain';
 import type { Database, Transaction } from '../database/database';
 
+/** The database failed, as opposed to the mutator that read it. A retry can succeed. */
+export class RecordReadError extends Error {}
+
+function throwReadError(cause: unknown): never {
+  throw new RecordReadError(`A record read failed: ${String(cause)}`, { cause });
+}
+
 function toQueryFilters({ field, value, minEndDate }: RecordFilter): QueryFilter[] {
   const filters = [createEqualityFilter(field, value)];
   if (minEndDate) filters.push({ field: 'endDate', operator: '>=', value: minEndDate });
@@ -22,8 +29,7 @@ function toQueryFilters({ field, value, minEndDate }: RecordFilter): QueryFilter
  * The library's records as they were when `transaction` read `library`. Nothing is read twice.
  *
  * Every change to a record also writes the library, so the transaction commits only if no record
- * has changed since that read. Queries therefore take no locks of their own, which the emulator
- * would hold on that collection in every library.
+ * has changed since that read. Queries therefore need no locks of their own.
  */
 export function createTransactionSource(
   database: Database,
@@ -34,8 +40,10 @@ export function createTransactionSource(
 
   return {
     library,
-    readRecord: (collectionName, id) =>
-      transaction.getDocument(getLibraryDocumentPath(library.id, collectionName, id)),
+    readRecord<Name extends CollectionName>(collectionName: Name, id: string) {
+      const path = getLibraryDocumentPath(library.id, collectionName, id);
+      return transaction.getDocument<StoredRecord<Name>>(path).catch(throwReadError);
+    },
     queryRecords<Name extends CollectionName>(collectionName: Name, filter?: RecordFilter) {
       const query: DocumentQuery = {
         collectionPath: getLibraryCollectionPath(library.id, collectionName),
@@ -43,7 +51,8 @@ export function createTransactionSource(
         limit: filter?.limit,
       };
       const queryKey = JSON.stringify(query);
-      const result = resultsByQuery.get(queryKey) ?? database.queryDocuments(query);
+      const result =
+        resultsByQuery.get(queryKey) ?? database.queryDocuments(query).catch(throwReadError);
       resultsByQuery.set(queryKey, result);
       return result as Promise<StoredRecord<Name>[]>;
     },

@@ -109,6 +109,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
       onStateChange(state) {
         if (state.status === 'closed') worker.handleSessionChange();
         store.setState({ openLibrary: state });
+        worker.eraseStudentDetails();
       },
     });
     replaceSession(nextSession);

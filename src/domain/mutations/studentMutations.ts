@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ERASED_STUDENT_FIELDS, ERASED_VOID_REASON } from '../erasure';
 import { createChangesSchema, idSchema, positiveAmountPaiseSchema } from '../fieldSchemas';
 import { calculateInvoiceDue, sumInvoiceDues } from '../invoices';
 import { hasAccess } from '../library';
@@ -102,11 +103,7 @@ export const eraseStudent = defineMutation({
     const payments = await recordReader.listStudentRecords('payments', studentId);
     const changes = [
       updateRecord('students', student, {
-        name: 'Former student',
-        mobile: '',
-        altMobile: '',
-        address: '',
-        photoPath: null,
+        ...ERASED_STUDENT_FIELDS,
         lastReminder: null,
         isErased: true,
       }),
@@ -115,7 +112,7 @@ export const eraseStudent = defineMutation({
         .map((payment) =>
           updateRecord('payments', payment, {
             note: '',
-            voidReason: payment.voidReason === null ? null : 'Reason erased',
+            voidReason: payment.voidReason === null ? null : ERASED_VOID_REASON,
           }),
         ),
     ];

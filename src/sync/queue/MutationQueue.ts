@@ -1,9 +1,11 @@
-import type { MutationResult } from '../../domain';
+import { isPendingSync, type LibraryView, type MutationResult } from '../../domain';
+import { isJsonEqual } from '../library/OptimisticView';
 import { createLock } from '../scheduling/lock';
 import { createRetryTask, type RetryTask } from '../scheduling/retryTask';
 import type { SyncContext } from '../syncContext';
 import type { QueueEntry, RejectedEntry } from '../syncTypes';
 import { createQueueEntry } from './createQueueEntry';
+import { eraseEntryDetails, findErasedStudent } from './erasedEntries';
 import type { QueueItem } from './queueFormat';
 import { QueueStore } from './QueueStore';
 
@@ -96,6 +98,24 @@ export class MutationQueue {
       ),
     );
     await this.store.flushUpdates();
+  }
+
+  /** Removes from the "Not saved" entries the details of the students who are erased in `view`. */
+  eraseStudentDetails(view: LibraryView): void {
+    const erasedEntries = new Map<QueueEntry, QueueEntry>();
+    for (const rejectedEntry of this.rejectedEntries) {
+      const student = findErasedStudent(view, rejectedEntry);
+      // The server can still reject a pending erasure, and the details cannot be restored.
+      if (!student || isPendingSync(student)) continue;
+      const { entry } = rejectedEntry;
+      const erasedEntry = eraseEntryDetails(entry);
+      if (!isJsonEqual(erasedEntry, entry)) erasedEntries.set(entry, erasedEntry);
+    }
+    if (erasedEntries.size === 0) return;
+    this.updateItems((item) => {
+      const entry = erasedEntries.get(item.entry);
+      return entry ? { ...item, entry } : item;
+    });
   }
 
   /** Returns how many of `results` belong to an unsent entry. */

@@ -1,3 +1,4 @@
+import type { KeyValueStorage } from '../../services/interfaces';
 import { createLock } from '../scheduling/lock';
 import type { SyncContext } from '../syncContext';
 import {
@@ -5,6 +6,7 @@ import {
   getQueueKeyPrefix,
   parseSegment,
   parseSegmentKey,
+  QUEUE_KEY_PREFIX,
   serializeSegment,
   splitIntoSegments,
   type QueueItem,
@@ -21,6 +23,11 @@ interface Segment {
 function createSegment(key: string, items: QueueItem[]): Segment {
   const hasReplacement = items.some((item) => item.replacedMutationId !== undefined);
   return { key, items, hasReplacement, isDirty: false };
+}
+
+/** Whether any user has a waiting or "Not saved" entry on this phone. */
+export async function hasStoredQueue(storage: KeyValueStorage): Promise<boolean> {
+  return (await storage.listKeys()).some((key) => key.startsWith(QUEUE_KEY_PREFIX));
 }
 
 /** Reads the user's stored queue values, grouped by library id and in queue order. */

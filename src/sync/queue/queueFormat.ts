@@ -3,6 +3,8 @@ import { z } from 'zod';
 import type { Rejection } from '../../domain';
 import type { QueueEntry } from '../syncTypes';
 
+export const QUEUE_KEY_PREFIX = 'queue/';
+
 const QUEUE_FORMAT_VERSION = 1;
 const MAX_SEGMENT_ITEM_COUNT = 50;
 const MAX_SEGMENT_LENGTH = 100_000;
@@ -15,7 +17,7 @@ export interface QueueItem {
 }
 
 export function getQueueKeyPrefix(userId: string): string {
-  return `queue/${userId}/`;
+  return `${QUEUE_KEY_PREFIX}${userId}/`;
 }
 
 export interface SegmentLocation {

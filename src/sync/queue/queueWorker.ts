@@ -53,7 +53,13 @@ export function createQueueWorker(context: SyncContext, options: QueueWorkerOpti
     });
   }
 
+  function eraseStudentDetails(): void {
+    const state = getSession()?.state;
+    if (state?.status === 'ready' && state.view) queue.eraseStudentDetails(state.view);
+  }
+
   function handleResults(): void {
+    eraseStudentDetails();
     getSession()?.replica?.handleResults();
     if (!getSession() && queue.acceptedCount > 0) cleanupTask.requestRun();
   }
@@ -78,6 +84,8 @@ export function createQueueWorker(context: SyncContext, options: QueueWorkerOpti
   return {
     queue,
     isDraining: sender.isDraining,
+    /** Call it after the view has changed. */
+    eraseStudentDetails,
 
     /** Call it after entries were loaded or added. */
     handleNewEntries(): void {

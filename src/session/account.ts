@@ -6,6 +6,7 @@ import type { Services } from '../services/interfaces';
 import { createSyncClient, type SyncState } from '../sync';
 import { loadPreferences } from './preferences';
 import { createStoredValue } from './storedValue';
+import { watchClosedLibraries } from './watchClosedLibraries';
 
 const storedAccountSchema = z.object({
   libraryId: z.string().nullable(),
@@ -103,15 +104,31 @@ export async function openAccount(services: Services, userId: string) {
     return sync.purgeCaches(keptMembers?.map((member) => member.libraryId) ?? []);
   }
 
+  /** The cache goes first, so that the next start repeats a purge that failed or was interrupted. */
+  async function updateClosedLibrary(libraryId: string, member: Member | null): Promise<void> {
+    if (!member || hasLostReadAccess(findMember(libraryId), member)) {
+      await sync.purgeCaches(listOtherMembers(libraryId).map((other) => other.libraryId));
+    }
+    if (store.getState().libraryId === libraryId) return;
+    if (member) saveMember(member);
+    else store.setState({ members: listOtherMembers(libraryId) });
+  }
+
   const stopWatchingSync = sync.store.subscribe(handleSyncChange);
   if (stored?.libraryId && findMember(stored.libraryId)) openLibrary(stored.libraryId);
   const stopStoring = store.subscribe(({ libraryId, members }) =>
     storedValue.writeValue({ libraryId, members }),
   );
+  const stopWatchingLibraries = watchClosedLibraries(services.backend, store, (libraryId, member) =>
+    updateClosedLibrary(libraryId, member).catch((error) =>
+      services.reportError('update closed library', error),
+    ),
+  );
   preferences.syncProfile();
 
   async function closeAccount(): Promise<void> {
     stopWatchingSync();
+    stopWatchingLibraries();
     stopStoring();
     preferences.stopStoring();
     await sync.stopSync();

@@ -159,18 +159,75 @@ describe('the open library', () => {
   });
 });
 
-test.each([
-  [['students', 'fees', 'plans'], true],
-  [['students'], false],
-])('after a change to %j, a closed library is still cached: %s', async (permissions, isCached) => {
-  const manager = await library.addManager(['students', 'fees']);
-  await openLibrary(manager);
-  await openLibrary(manager, await seedLibrary(library.server, { owner: manager }));
-  await library.updatePermissions(manager, permissions);
+describe('a library that is not open', () => {
+  let manager;
 
-  await getAccount().refreshMembers();
+  beforeEach(async () => {
+    manager = await library.addManager(['students', 'fees']);
+    await openLibrary(manager);
+    await openLibrary(manager, await seedLibrary(library.server, { owner: manager }));
+  });
 
-  expect(listKeys(`cache/${manager.userId}/${library.libraryId}/`).length > 0).toBe(isCached);
+  function isCached() {
+    return listKeys(`cache/${manager.userId}/${library.libraryId}/`).length > 0;
+  }
+
+  function findMember() {
+    const { members } = getAccount().store.getState();
+    return members.find(({ libraryId }) => libraryId === library.libraryId);
+  }
+
+  test.each([
+    [['students', 'fees', 'plans'], true],
+    [['students'], false],
+  ])('is still cached after a change to %j: %s', async (permissions, expectedIsCached) => {
+    await library.updatePermissions(manager, permissions);
+    await advanceTime();
+
+    expect(isCached()).toBe(expectedIsCached);
+  });
+
+  test('leaves the phone when the user is revoked, and the open one stays', async () => {
+    await library.revokeManager(manager);
+    await advanceTime();
+
+    expect(isCached()).toBe(false);
+    expect(findMember().status).toBe('revoked');
+    expect(listKeys('cache/')).not.toEqual([]);
+  });
+
+  test('leaves the phone on reconnecting after a revocation', async () => {
+    services.network.setOnline(false);
+    await library.revokeManager(manager);
+    await restartApp();
+    expect(isCached()).toBe(true);
+
+    services.network.setOnline(true);
+    await advanceTime();
+
+    expect(isCached()).toBe(false);
+  });
+
+  test('leaves the phone at the next start when its purge fails', async () => {
+    jest.spyOn(services.storage, 'listKeys').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+    await library.revokeManager(manager);
+    await advanceTime();
+    expect(isCached()).toBe(true);
+
+    await restartApp();
+
+    expect(isCached()).toBe(false);
+  });
+
+  test('leaves the phone and the list when its owner deletes it', async () => {
+    const { libraryId, server, owner } = library;
+
+    await runCallable(server, owner, 'deleteLibrary', { libraryId, confirmedName: 'North Hall' });
+    await advanceTime();
+
+    expect(isCached()).toBe(false);
+    expect(findMember()).toBeUndefined();
+  });
 });
 
 test('a closed account does not overwrite the preferences of its successor', async () => {

@@ -45,14 +45,23 @@ export class SaveLedger {
     return save;
   }
 
-  getSave(mutation: { type: string; input?: unknown }): Save {
-    const save = this.savesByKey.get(getSaveKey(mutation));
-    if (!save) throw new Error(`No user saved ${getSaveKey(mutation)}`);
+  /** For an entry that has been sent. */
+  getSave({ mutationId }: { mutationId: string }): Save {
+    const save = this.savesByMutationId.get(mutationId);
+    if (!save) throw new Error(`No phone sent mutationId ${mutationId}`);
     return save;
   }
 
-  recordSend(envelope: { mutationId: string; type: string; input?: unknown }): void {
-    this.savesByMutationId.set(envelope.mutationId, this.getSave(envelope));
+  /** An erasure changes an entry's input, so its resend is known only by the entry that it replaces. */
+  recordSend(
+    envelope: { mutationId: string; type: string; input?: unknown },
+    findReplacedMutationId: () => string,
+  ): void {
+    if (this.savesByMutationId.has(envelope.mutationId)) return;
+    const save =
+      this.savesByKey.get(getSaveKey(envelope)) ??
+      this.getSave({ mutationId: findReplacedMutationId() });
+    this.savesByMutationId.set(envelope.mutationId, save);
   }
 
   recordWrite(path: string, document): void {

@@ -3,6 +3,7 @@ import type { FakeAccount, FakePhone, FakeServer } from '../../dev/fakes/fakeSer
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import { createSyncClient, type SyncClient } from '../../src/sync';
 import { getManifestKey } from '../../src/sync/cache/cacheFormat';
+import type { QueueItem } from '../../src/sync/queue/queueFormat';
 import {
   createFaultyBackend,
   createFaultyStorage,
@@ -47,6 +48,12 @@ export class SimulatedPhone {
     return this.state.queues[this.options.libraryId] ?? { pendingEntries: [], rejectedEntries: [] };
   }
 
+  listStoredItems(): QueueItem[] {
+    return [...this.disk.values]
+      .filter(([key]) => key.startsWith('queue/'))
+      .flatMap(([, value]) => JSON.parse(value).items);
+  }
+
   getNowMs(): number {
     return this.options.context.time.getNowMs() + this.clockSkewMs;
   }
@@ -74,7 +81,10 @@ export class SimulatedPhone {
       isTokenExpired: () => context.time.getNowMs() < this.tokenExpiredUntilMs,
       killProcess: () => this.restartApp(),
       onBeforeWrite: (key) => this.options.storesCursorFirst && this.storeCursorEarly(key),
-      onSend: (mutations) => mutations.forEach((mutation) => ledger.recordSend(mutation)),
+      onSend: (mutations) => {
+        for (const mutation of mutations)
+          ledger.recordSend(mutation, () => this.findReplacedMutationId(mutation));
+      },
     };
     this.appProcess = appProcess;
     this.client = createSyncClient({
@@ -88,6 +98,11 @@ export class SimulatedPhone {
     });
     this.client.store.subscribe(() => appProcess.isAlive && onStateChange(this));
     this.client.openLibrary(libraryId);
+  }
+
+  private findReplacedMutationId({ mutationId }: { mutationId: string }): string {
+    return this.listStoredItems().find(({ entry }) => entry.mutationId === mutationId)
+      .replacedMutationId;
   }
 
   /** The defect of a cache that stores its cursor before the records. */

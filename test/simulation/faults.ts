@@ -6,6 +6,9 @@ import type { VirtualTime } from './virtualTime';
 /** Longer than the client's timeout, so that a request can arrive after its own retry. */
 export const MAX_REQUEST_DELAY_MS = 100_000;
 
+/** The server's mutator throws for every admission with this number, also after the faults end. */
+export const DEFECT_MOBILE = '9000000013';
+
 /** Shared by every phone of a run. */
 export interface FaultContext {
   random: Random;

@@ -31,6 +31,7 @@ export function generateAdmission({ random, view, member, today }: UserContext):
   const plan = random.pickItem(view.tables.plans.listAll());
   const shiftId = plan.type === 'shift' ? random.pickItem(view.tables.shifts.listAll()).id : null;
   return buildAdmission({
+    name: `Student ${random.generateId()}`,
     mobile: String(9_000_000_000 + random.nextInteger(0, 25)),
     planId: plan.id,
     seatId: random.pickItem(view.tables.seats.listAll()).id,
@@ -92,6 +93,13 @@ function generateStudentChange({ random, view }: UserContext) {
   ]);
 }
 
+function generateErasure({ random, view }: UserContext) {
+  const students = view.tables.students.listAll().filter(({ isErased }) => !isErased);
+  const leftStudent = random.pickItem(students.filter(({ leftAt }) => leftAt !== null));
+  if (leftStudent) return { type: 'eraseStudent', input: { studentId: leftStudent.id } };
+  return students.length > 0 ? buildDeparture(random.pickItem(students).id) : undefined;
+}
+
 function generateRelocation(context: UserContext) {
   const { random, view } = context;
   const [first, second] = [pickOccupant(context), pickOccupant(context)];
@@ -114,6 +122,7 @@ const GENERATORS = [
   ...Array(2).fill(generateExpense),
   ...Array(2).fill(generateStudentChange),
   ...Array(2).fill(generateRelocation),
+  ...Array(3).fill(generateErasure),
   generateRenewal,
   generateReversal,
   generateLibraryEdit,

@@ -146,6 +146,21 @@ export function createHomeCheck(today: string) {
   };
 }
 
+/** No stored entry holds a name or an address that was saved for a student who is now erased. */
+export function checkErasures(phone: SimulatedPhone, ledger: SaveLedger): string[] {
+  const { view, member } = phone.state.openLibrary ?? {};
+  // Without the invoices, a phone cannot tell whose refund or void an entry is.
+  if (!view || !canReadCollection(member, 'invoices')) return [];
+  const storedJson = JSON.stringify(phone.listStoredItems());
+  return [...ledger.savesByKey.values()].flatMap(({ mutation: { type, input } }) => {
+    const detail = type === 'editStudent' ? input.changes.address : input.student?.name;
+    const student = view.tables.students.getRecord(input.student?.id ?? input.studentId);
+    return detail && student?.isErased && storedJson.includes(detail)
+      ? [`retainedDetails: ${type} of student ${student.id}`]
+      : [];
+  });
+}
+
 function toSortedJson(records: readonly { id: string }[]): string {
   return JSON.stringify([...records].sort((first, second) => (first.id < second.id ? -1 : 1)));
 }

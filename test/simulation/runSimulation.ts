@@ -5,9 +5,10 @@ import { PERMISSIONS } from '../../src/domain';
 import { buildPlan, buildShift } from '../support/mutationBuilders';
 import { seedLibrary } from '../support/seedLibrary';
 import { createAccessChanger, PHONE_EVENTS, USER_ACTIONS } from './actions';
-import { MAX_REQUEST_DELAY_MS, type FaultContext } from './faults';
+import { DEFECT_MOBILE, MAX_REQUEST_DELAY_MS, type FaultContext } from './faults';
 import {
   checkConvergence,
+  checkErasures,
   checkSaves,
   checkServer,
   checkView,
@@ -37,6 +38,17 @@ function instrumentDatabase(
 ) {
   const writeDocuments = database.writeDocuments.bind(database);
   const getDocument = database.getDocument.bind(database);
+  const queryDocuments = database.queryDocuments.bind(database);
+  database.queryDocuments = async (query) => {
+    // No mutator expects `null` among its records.
+    if (query.filters?.some(({ value }) => value === DEFECT_MOBILE)) return [null];
+    const isMutatorQuery = query.collectionPath.endsWith('/memberships');
+    if (isMutatorQuery && context.random.nextBoolean(context.networkFaultRate)) {
+      context.countEvent('failedQuery');
+      throw new Error('unavailable');
+    }
+    return queryDocuments(query);
+  };
   database.writeDocuments = (writes) => {
     for (const [path, document] of writes) if (document) ledger.recordWrite(path, document);
     writeDocuments(writes);
@@ -114,6 +126,13 @@ async function simulateLibrary(context: FaultContext, { defect }: SimulationOpti
       const save = ledger.getSave(entry);
       if (!save.wasRejected) context.countEvent(`rejected:${rejection.code}`);
       save.wasRejected = true;
+      if (
+        rejection.code === 'serverDefect' &&
+        save.mutation.input.student?.mobile !== DEFECT_MOBILE
+      )
+        violations.add(`rejectedTransientFailure: ${entry.type}`);
+      if (entry.studentName === 'Former student' && entry.type !== 'eraseStudent')
+        context.countEvent('erasedEntry');
     }
     for (const violation of [...checkView(phone, ledger), ...checkHomeFigures(phone)])
       violations.add(violation);
@@ -121,7 +140,8 @@ async function simulateLibrary(context: FaultContext, { defect }: SimulationOpti
 
   async function checkFinalState() {
     const results = [checkSaves(ledger, phones), await checkServer(library, ledger)];
-    for (const phone of phones) results.push(await checkConvergence(phone, library));
+    for (const phone of phones)
+      results.push(await checkConvergence(phone, library), checkErasures(phone, ledger));
     for (const violation of results.flat()) violations.add(violation);
   }
 

@@ -88,6 +88,15 @@ test.concurrent('three invites for the last manager slot give one invite', async
   expectOneWinner(responses.map(getOutcome), 'limitReached');
 });
 
+test.concurrent('three invites to one address give one invite', async () => {
+  const { libraryId, owner } = await seedLibrary(server);
+  const request = { libraryId, email: `${randomUUID()}@example.com`, permissions: [] };
+
+  await runAtOnce(3, () => runCallable(server, owner, 'inviteManager', request));
+
+  expect((await server.firestore.collection(`libraries/${libraryId}/invites`).get()).size).toBe(1);
+});
+
 test("three requests for an owner's last library create one", async () => {
   const owner = await server.createAccount({});
   function buildRequest() {
@@ -117,4 +126,13 @@ test('20 libraries written at once each number their own receipts', async () => 
   });
 
   expect(receiptNumbers).toEqual(Array(20).fill([1, 2, 3]));
+});
+
+test('20 owners each create a library and add a manager at once', async () => {
+  const statuses = await runAtOnce(20, async () => {
+    const library = await seedLibrary(server);
+    return (await library.fetchMember(await library.addManager([]))).status;
+  });
+
+  expect(statuses).toEqual(Array(20).fill('active'));
 });

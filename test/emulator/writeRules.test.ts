@@ -28,12 +28,13 @@ test.each(['signedOut', ...OUTSIDER_ROLES, ...MANAGER_ROLES, 'owner'])(
       [`${libraryPath}/members/${userId}`, { userId, role: 'owner', status: 'active' }],
       [`${libraryPath}/members/${accounts.seats.userId}`, { permissions: ['fees'] }],
       [`users/${userId}/members/any-id`, { userId, role: 'owner' }],
+      [`users/${userId}/locks/ownedLibraries`, { revision: 0 }],
       [`entitlements/${userId}`, { planId: 'yearly' }],
       [invoicePath, { receiptNo: 7 }],
       [libraryPath, { nextReceiptNo: 7 }],
       ['libraries/any-id', { ownerId: userId }],
       ...['notices', 'subscriptionPlans', 'libraryDeletions'].map((name) => [`${name}/any-id`, {}]),
-      ...[...COLLECTION_NAMES, 'invites', 'mutations'].map((name) => [
+      ...[...COLLECTION_NAMES, 'invites', 'locks', 'mutations'].map((name) => [
         `${libraryPath}/${name}/any-id`,
         {},
       ]),

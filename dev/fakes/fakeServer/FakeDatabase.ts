@@ -106,10 +106,6 @@ export class FakeDatabase implements Database {
         reads.set(path, document);
         return document as Promise<Document | null>;
       },
-      queryDocuments: (query) => {
-        requireNoWrites();
-        return this.queryDocuments(query);
-      },
       setDocument: (path, document) => writes.set(path, document),
       deleteDocument: (path) => writes.set(path, null),
     });

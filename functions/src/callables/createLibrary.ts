@@ -4,6 +4,7 @@ import {
   createUserMembersQuery,
   getLibraryPath,
   getMemberPath,
+  getUserPath,
   LIMITS,
   PERMISSIONS,
   rejectWith,
@@ -14,6 +15,7 @@ import {
   type Member,
   type RecordChange,
 } from '../../../src/domain';
+import { acquireLock } from '../database/acquireLock';
 import { stampChanges, writeChanges } from '../mutations/libraryChanges';
 import { getCallerName, type Caller, type ServerContext } from '../serverContext';
 import { getDeletionPath } from './deleteLibrary';
@@ -67,12 +69,16 @@ export function createLibrary(
   request: CreateLibraryRequest,
 ): Promise<CallableResponse<'createLibrary'>> {
   const { libraryId } = request;
-  return server.database.runTransaction(async (transaction) => {
-    const [storedLibrary, pendingDeletion, userMembers] = await Promise.all([
+  const { database } = server;
+  return database.runTransaction(async (transaction) => {
+    const [storedLibrary, pendingDeletion] = await Promise.all([
       transaction.getDocument(getLibraryPath(libraryId)),
       transaction.getDocument(getDeletionPath(libraryId)),
-      transaction.queryDocuments<Member>(createUserMembersQuery(caller.userId)),
     ]);
+    await acquireLock(transaction, `${getUserPath(caller.userId)}/locks/ownedLibraries`);
+    const userMembers = await database.queryDocuments<Member>(
+      createUserMembersQuery(caller.userId),
+    );
     const ownerMembers = userMembers.filter((member) => member.role === 'owner');
     const storedOwner = ownerMembers.find((member) => member.libraryId === libraryId);
     if (storedOwner) return { isAccepted: true, member: storedOwner };

@@ -9,18 +9,22 @@ import {
   type Library,
   type Member,
 } from '../../../src/domain';
-import type { Transaction } from '../database/database';
+import type { Database, Transaction } from '../database/database';
 import type { Caller, ServerContext } from '../serverContext';
 import { purgeDeletedLibraries, removeLibraryAccess } from './deleteLibrary';
 import { writeStaffNames } from './team';
 
 const MAX_SIGN_IN_AGE_MS = 5 * 60 * 1000;
 
-async function leaveLibrary(transaction: Transaction, member: Member): Promise<void> {
+async function leaveLibrary(
+  database: Database,
+  transaction: Transaction,
+  member: Member,
+): Promise<void> {
   const { libraryId, userId } = member;
   const library = await transaction.getDocument<Library>(getLibraryPath(libraryId));
   if (!library) return;
-  if (member.role === 'owner') return removeLibraryAccess(transaction, library);
+  if (member.role === 'owner') return removeLibraryAccess(database, transaction, library);
 
   const staffNames = { ...library.staffNames };
   delete staffNames[userId];
@@ -38,7 +42,7 @@ export async function deleteAccount(
   }
   const { database } = server;
   for (const member of await database.queryDocuments<Member>(createUserMembersQuery(userId))) {
-    await database.runTransaction((transaction) => leaveLibrary(transaction, member));
+    await database.runTransaction((transaction) => leaveLibrary(database, transaction, member));
   }
   await purgeDeletedLibraries(server, userId);
   await database.deleteRecursively(getUserPath(userId));

@@ -9,10 +9,10 @@ import {
   type CallableResponse,
   type Library,
 } from '../../../src/domain';
-import type { Transaction } from '../database/database';
+import type { Database, Transaction } from '../database/database';
 import type { Caller, ServerContext } from '../serverContext';
 import { runAsOwner } from './ownerAccess';
-import { readTeam } from './team';
+import { lockTeam } from './team';
 
 // A library is too large to delete in one transaction. One transaction removes all access and
 // leaves a `LibraryDeletion`, which stays until the last record is gone.
@@ -29,10 +29,11 @@ export function getDeletionPath(libraryId: string): string {
 }
 
 export async function removeLibraryAccess(
+  database: Database,
   transaction: Transaction,
   { id: libraryId, ownerId }: Library,
 ): Promise<void> {
-  const { members, invites } = await readTeam(transaction, libraryId);
+  const { members, invites } = await lockTeam(database, transaction, libraryId);
   for (const { userId } of members) transaction.deleteDocument(getMemberPath(libraryId, userId));
   for (const { id } of invites) {
     transaction.deleteDocument(getLibraryDocumentPath(libraryId, 'invites', id));
@@ -66,7 +67,7 @@ export async function deleteLibrary(
     if (normalizeSearchText(confirmedName) !== normalizeSearchText(library.name)) {
       return rejectWith({ code: 'libraryNameMismatch' });
     }
-    return removeLibraryAccess(transaction, library);
+    return removeLibraryAccess(server.database, transaction, library);
   });
   const isDeleted = response.isAccepted || response.rejection.code === 'libraryDeleted';
   if (!isDeleted) return response;

@@ -16,7 +16,7 @@ import {
 import type { Transaction } from '../database/database';
 import { getCallerName, type Caller, type ServerContext } from '../serverContext';
 import { runAsOwner } from './ownerAccess';
-import { readTeam, writeStaffNames } from './team';
+import { lockTeam, writeStaffNames } from './team';
 
 /** Removes duplicates and fixes the order. */
 function normalizePermissions(permissions: readonly Permission[]): Permission[] {
@@ -34,7 +34,7 @@ export function inviteManager(
   { libraryId, email, permissions }: CallableRequest<'inviteManager'>,
 ) {
   return runAsOwner(server, caller, libraryId, async (transaction) => {
-    const { members, invites } = await readTeam(transaction, libraryId);
+    const { members, invites } = await lockTeam(server.database, transaction, libraryId);
     const activeMembers = members.filter((member) => member.status === 'active');
     if (activeMembers.some((member) => member.email === email)) {
       return rejectWith({ code: 'alreadyMember' });
@@ -61,7 +61,7 @@ export function cancelInvite(
   { libraryId, email }: CallableRequest<'cancelInvite'>,
 ) {
   return runAsOwner(server, caller, libraryId, async (transaction) => {
-    const { members, invites } = await readTeam(transaction, libraryId);
+    const { members, invites } = await lockTeam(server.database, transaction, libraryId);
     const invite = invites.find((candidate) => candidate.email === email);
     if (invite) return transaction.deleteDocument(getInvitePath(invite));
     // The owner must learn that the invitee got in first.

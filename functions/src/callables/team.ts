@@ -1,16 +1,23 @@
 import {
   createLibraryCollectionQuery,
+  getLibraryPath,
   type Invite,
   type Library,
   type Member,
 } from '../../../src/domain';
-import type { Transaction } from '../database/database';
+import { acquireLock } from '../database/acquireLock';
+import type { Database, Transaction } from '../database/database';
 import { stampChanges, writeChanges } from '../mutations/libraryChanges';
 
-export async function readTeam(transaction: Transaction, libraryId: string) {
+/**
+ * `transaction` must have read the library. Nobody can then be added before it commits: a new
+ * invite takes the same lock, and a new member writes the library.
+ */
+export async function lockTeam(database: Database, transaction: Transaction, libraryId: string) {
+  await acquireLock(transaction, `${getLibraryPath(libraryId)}/locks/team`);
   const [members, invites] = await Promise.all([
-    transaction.queryDocuments<Member>(createLibraryCollectionQuery(libraryId, 'members')),
-    transaction.queryDocuments<Invite>(createLibraryCollectionQuery(libraryId, 'invites')),
+    database.queryDocuments<Member>(createLibraryCollectionQuery(libraryId, 'members')),
+    database.queryDocuments<Invite>(createLibraryCollectionQuery(libraryId, 'invites')),
   ]);
   return { members, invites };
 }

@@ -39,8 +39,6 @@ function createTransaction(firestore: Firestore, transaction: FirestoreTransacti
   );
   return {
     getDocument: async (path) => toDocument(await snapshotLoader.load(path)),
-    queryDocuments: async (query) =>
-      toDocuments(await transaction.get(buildQuery(firestore, query))),
     // Firestore's methods return the transaction, which must never become a function's response.
     setDocument(path, document) {
       transaction.set(firestore.doc(path), document);

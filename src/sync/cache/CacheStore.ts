@@ -65,6 +65,13 @@ export class CacheStore {
     });
   }
 
+  /** Evicts nothing: without its replay, a cache only takes longer to show Home. */
+  storeReplay(cache: LibraryCache, serializeValue: () => string | null): Promise<void> {
+    return this.lock.runExclusive(async () => {
+      if (this.isOpen(cache) && !cache.suspension) await cache.writeReplay(serializeValue());
+    });
+  }
+
   /** Lets the next commit try again to store a cache that did not fit. */
   resumeCache(cache: LibraryCache): Promise<void> {
     return this.lock.runExclusive(async () => {

@@ -11,6 +11,7 @@ import {
   type Manifest,
 } from './cacheFormat';
 import { indexRecordsById, packRows, planRewrite } from './chunks';
+import type { StoredReplay } from './storedReplay';
 
 type ChangesByCollection = Map<CollectionName, Map<string, StoredRecord>>;
 
@@ -57,6 +58,24 @@ export class LibraryCache {
     });
   }
 
+  /** Resolves with `null` when none is stored or it cannot be read. */
+  async readReplay(): Promise<StoredReplay | null> {
+    try {
+      const value = await this.options.storage.getItem(this.getReplayKey());
+      return value === null ? null : (JSON.parse(value) as StoredReplay);
+    } catch (error) {
+      this.options.reportError('readCache', error);
+      return null;
+    }
+  }
+
+  /** `null` removes the stored replay. */
+  writeReplay(value: string | null): Promise<void> {
+    const { storage } = this.options;
+    const key = this.getReplayKey();
+    return value === null ? storage.removeItems([key]) : storage.setItem(key, value);
+  }
+
   stageChanges(snapshot: CacheSnapshot, changes: readonly RecordChange[] = []): void {
     this.stagedSnapshot = snapshot;
     for (const { collectionName, record } of changes) {
@@ -88,7 +107,7 @@ export class LibraryCache {
     const { storage, userId } = this.options;
     const prefix = getLibraryCachePrefix(userId, this.libraryId);
     const usedKeys = new Set(this.chunks.map(({ id }) => this.getChunkKey(id)));
-    usedKeys.add(getManifestKey(userId, this.libraryId));
+    usedKeys.add(getManifestKey(userId, this.libraryId)).add(this.getReplayKey());
     const keys = await storage.listKeys();
     const unusedKeys = keys.filter((key) => key.startsWith(prefix) && !usedKeys.has(key));
     if (unusedKeys.length > 0) await storage.removeItems(unusedKeys);
@@ -107,6 +126,10 @@ export class LibraryCache {
 
   private getChunkKey(chunkId: string): string {
     return getLibraryCachePrefix(this.options.userId, this.libraryId) + chunkId;
+  }
+
+  private getReplayKey(): string {
+    return `${getLibraryCachePrefix(this.options.userId, this.libraryId)}replay`;
   }
 
   private getStagedRecords(collectionName: CollectionName): Map<string, StoredRecord> {

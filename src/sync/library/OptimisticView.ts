@@ -5,14 +5,17 @@ import {
   isPendingSync,
   isTombstone,
   LibraryDraft,
+  type CollectionName,
   type Library,
   type LibraryView,
   type Member,
   type MutationOutcome,
   type RecordChange,
   type RecordSource,
+  type StoredRecord,
 } from '../../domain';
 import { yieldToEventLoop } from '../../eventLoop/yielding';
+import { serializeReplay } from '../cache/storedReplay';
 import type { EnqueueResult, QueueEntry, SyncClientOptions } from '../syncTypes';
 
 const ENTRIES_PER_YIELD = 50;
@@ -57,16 +60,16 @@ async function findStudentName(source: RecordSource, studentId?: string): Promis
   return student && !isTombstone(student) ? student.name : null;
 }
 
+function toChange(collectionName: CollectionName, id: string, record?: StoredRecord | null) {
+  return record ? ({ collectionName, record } as RecordChange) : deleteRecord(collectionName, id);
+}
+
 /** The present version in `source` of each record that `draft` changes. */
 async function readOriginals(source: RecordSource, draft: LibraryDraft): Promise<RecordChange[]> {
   const originals: RecordChange[] = [];
   for (const { collectionName, record } of draft.listChanges()) {
     const original = await source.readRecord(collectionName, record.id);
-    originals.push(
-      original
-        ? ({ collectionName, record: original } as RecordChange)
-        : deleteRecord(collectionName, record.id),
-    );
+    originals.push(toChange(collectionName, record.id, original));
   }
   return originals;
 }
@@ -81,6 +84,7 @@ export class OptimisticView {
   /** By path, the confirmed version of each record that a pending entry has changed in `view`. */
   private confirmedRecords = new Map<string, RecordChange>();
   private appliedEntries: readonly QueueEntry[] = [];
+  /** `null` when `appliedEntries` did not all run for the same member. */
   private appliedMember: Member | null = null;
 
   constructor(
@@ -123,6 +127,7 @@ export class OptimisticView {
       if (!this.confirmedRecords.has(path)) this.confirmedRecords.set(path, original);
     }
     this.appliedEntries = this.appliedEntries.concat(acceptedEntries);
+    if (member !== this.appliedMember) this.appliedMember = null;
     this.view.applyChanges(draft.listChanges(), draft.library);
     return results;
   }
@@ -161,6 +166,23 @@ export class OptimisticView {
       .concat(pendingDraft.listChanges())
       .filter((change) => !this.isAlreadyShown(change));
     this.view.applyChanges(changes, pendingDraft.library);
+  }
+
+  /** What the pending entries have changed in `view`, or `null` when there is nothing to store. */
+  serializeReplay(): string | null {
+    const {
+      view,
+      confirmedLibrary: library,
+      appliedMember: member,
+      appliedEntries: entries,
+    } = this;
+    if (!member) return null;
+    const changes = Array.from(
+      this.confirmedRecords.values(),
+      ({ collectionName, record: { id } }) =>
+        toChange(collectionName, id, view.tables[collectionName].getRecord(id)),
+    );
+    return serializeReplay({ library, member, entries }, view, changes);
   }
 
   private hasApplied(entries: readonly QueueEntry[], member: Member): boolean {

@@ -10,11 +10,13 @@ import type { LibraryCache } from '../cache/LibraryCache';
 import type { MutationQueue } from '../queue/MutationQueue';
 import { createLock } from '../scheduling/lock';
 import { createRetryTask, PERSISTENT_FAILURE_COUNT, type RetryTask } from '../scheduling/retryTask';
+import type { CancelTimer } from '../scheduling/timers';
 import type { SyncContext } from '../syncContext';
 import type { EnqueueResult, OpenLibraryState, QueueEntry } from '../syncTypes';
 import { ChangeFetcher } from './ChangeFetcher';
 import { buildDownloadedView, loadCachedView } from './loadView';
 import { isJsonEqual, OptimisticView } from './OptimisticView';
+import { PartialViewPublisher } from './PartialViewPublisher';
 
 export interface ReplicaOptions {
   queue: MutationQueue;
@@ -36,7 +38,15 @@ export class Replica {
   private readonly fetcher: ChangeFetcher;
   private readonly fetchTask: RetryTask;
   private readonly commitTask: RetryTask;
+  private readonly partialView = new PartialViewPublisher({
+    getReplayInput: (library) => {
+      const entries = this.options.queue.listEntriesAfter(library.sequenceNumber);
+      return { library, member: this.member, entries };
+    },
+    publishState: (changes) => this.publishState(changes),
+  });
   private optimisticView: OptimisticView | null = null;
+  private cancelReplayTimer: CancelTimer | null = null;
   private watchedLibrary: Library | null = null;
   /** No stored cache is older than this cursor. */
   private durableCursor = 0;
@@ -88,6 +98,7 @@ export class Replica {
     this.fetcher.stopFetching();
     this.fetchTask.stopTask();
     this.commitTask.stopTask();
+    this.cancelReplayTimer?.();
     this.context.caches.closeCache(this.options.cache);
   }
 
@@ -120,7 +131,8 @@ export class Replica {
 
   /** Brings the view up to date with the queue. It costs little when nothing has changed. */
   replayQueue(): void {
-    if (!this.optimisticView || this.isStopped) return;
+    if (this.isStopped) return;
+    if (!this.optimisticView) return this.partialView.withdrawOutdatedView();
     this.updateView((optimisticView) => this.replayEntries(optimisticView)).catch(
       (error: unknown) => this.context.reportError('replayQueue', error),
     );
@@ -159,8 +171,22 @@ export class Replica {
       const { view } = optimisticView;
       const previousVersion = view.version;
       const result = await update(optimisticView);
-      if (view.version !== previousVersion) this.publishState({ view });
+      if (view.version !== previousVersion) {
+        this.publishState({ view });
+        this.storeReplay(optimisticView);
+      }
       return result;
+    });
+  }
+
+  /** The timer lets the screen render first, and a save does not wait for the write. */
+  private storeReplay(optimisticView: OptimisticView): void {
+    const { timers, caches, reportError } = this.context;
+    this.cancelReplayTimer ??= timers.startTimer(0, () => {
+      this.cancelReplayTimer = null;
+      caches
+        .storeReplay(this.options.cache, () => optimisticView.serializeReplay())
+        .catch((error: unknown) => reportError('writeCache', error));
     });
   }
 
@@ -178,21 +204,20 @@ export class Replica {
     await this.replayEntries(optimisticView);
     this.optimisticView = optimisticView;
     this.publishState({ status: 'ready', view, downloadProgress: null });
+    this.storeReplay(optimisticView);
     // The queue can change while the first replay runs.
     this.replayQueue();
   }
 
   private async loadCache(manifest: Manifest): Promise<void> {
-    const { cache, queue } = this.options;
+    const { cache } = this.options;
     try {
+      const replay = await cache.readReplay();
       const view = await loadCachedView(cache, manifest, {
         today: toLocalDate(this.context.clock.getNowMs()),
         isCancelled: () => this.isStopped,
-        onHomeRecords: (buildPartialView) => {
-          // A pending entry can depend on history, and figures without it would be wrong.
-          if (queue.pendingEntries.length > 0) return;
-          this.publishState({ status: 'partial', view: buildPartialView() });
-        },
+        onHomeRecords: (buildView) =>
+          this.partialView.publishView(manifest.library, replay, buildView),
       });
       if (!view || this.isStopped) return;
       this.durableCursor = manifest.library.sequenceNumber;

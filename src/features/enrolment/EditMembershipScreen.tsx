@@ -18,9 +18,9 @@ import {
   describeRejection,
   formatAmountText,
   formatRupees,
-  getPlanPricePaise,
   isUnreleased,
   pickChangedFields,
+  splitInvoiceAmount,
   type Invoice,
   type Membership,
   type StudentSummary,
@@ -52,11 +52,8 @@ function describeNewPrice(pricePaise: number, extraPaise: number): string {
 function InvoiceSection({ state, membership, invoice, amountPaise }: InvoiceSectionProps) {
   const { plan, shiftId, pricePaise } = state.membership;
   const isNewOffer = plan?.id !== membership.planId || shiftId !== membership.shiftId;
-  const { view } = useLibrary();
-  const previousPlan = view.tables.plans.getRecord(membership.planId);
-  const previousPricePaise = previousPlan && getPlanPricePaise(previousPlan, membership.shiftId);
   // A registration fee or imported dues are part of `invoice.amountPaise`, and are still owed.
-  const extraPaise = Math.max(0, invoice.amountPaise - (previousPricePaise ?? invoice.amountPaise));
+  const extraPaise = invoice.amountPaise - splitInvoiceAmount(invoice).feePaise;
   const edited = { ...invoice, amountPaise };
   const overpaidPaise = calculateInvoiceOverpayment(edited);
 
@@ -68,7 +65,7 @@ function InvoiceSection({ state, membership, invoice, amountPaise }: InvoiceSect
         label="Amount"
         billing={state.billing}
         defaultText={formatAmountText(invoice.amountPaise)}
-        hint="The amount changes only if you change it."
+        hint={`${extraPaise > 0 ? `Includes ${formatRupees(extraPaise)} of other charges. ` : ''}The amount changes only if you change it.`}
         returnKeyType="done"
       />
       {isNewOffer && pricePaise !== null && pricePaise + extraPaise !== amountPaise && (
@@ -174,7 +171,7 @@ function EditMembershipForm({ membership, summary, correct }: EditMembershipForm
       onSave={handleSave}
     >
       <StudentPanel summary={summary} />
-      <MembershipSection draft={state.membership} />
+      <MembershipSection form={state.form} draft={state.membership} />
       {hasFeeAccess && invoice && (
         <InvoiceSection
           state={state}

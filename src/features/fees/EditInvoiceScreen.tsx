@@ -20,22 +20,19 @@ import {
 import {
   calculateInvoiceDue,
   calculateInvoiceOverpayment,
-  formatAmountText,
   formatPeriod,
   formatReceiptNumber,
   formatRupees,
   getInvoiceStatus,
   getInvoiceSummary,
   isPendingSync,
-  pickChangedFields,
-  type InvoiceAmounts,
   type InvoiceSummary,
 } from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
-import { invoiceFormSchema } from './feeFormSchemas';
+import { formatInvoiceFormValues, invoiceFormSchema, pickInvoiceChanges } from './feeFormSchemas';
 import { InvoiceFigures } from './InvoiceFigures';
 import { openReceipt } from './invoiceNavigation';
 import { InvoicePayments } from './InvoicePayments';
@@ -48,13 +45,6 @@ export function EditInvoiceScreen({ invoiceId }: { invoiceId: string }) {
   return <EditInvoiceForm summary={summary} />;
 }
 
-function formatFormValues({ amountPaise, discountPaise }: Omit<InvoiceAmounts, 'paidPaise'>) {
-  return {
-    amountPaise: formatAmountText(amountPaise),
-    discountPaise: discountPaise > 0 ? formatAmountText(discountPaise) : '',
-  };
-}
-
 function EditInvoiceForm({ summary }: { summary: InvoiceSummary }) {
   const { invoice, student } = summary;
   const today = useToday();
@@ -65,7 +55,7 @@ function EditInvoiceForm({ summary }: { summary: InvoiceSummary }) {
   // A refund, a void or another phone can change the fee. Fields that are not edited follow it.
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(invoiceFormSchema),
-    values: formatFormValues(invoice),
+    values: formatInvoiceFormValues(invoice),
     resetOptions: { keepDirtyValues: true },
   });
   const hasUnsavedEdit = Object.values(formState.dirtyFields).some(Boolean);
@@ -75,7 +65,7 @@ function EditInvoiceForm({ summary }: { summary: InvoiceSummary }) {
   const overpaidPaise = calculateInvoiceOverpayment(preview);
 
   const handleSave = handleSubmit(async (amounts) => {
-    const changes = pickChangedFields(invoice, amounts);
+    const changes = pickInvoiceChanges(invoice, amounts);
     if (Object.keys(changes).length === 0) return leaveScreen();
     const isSaved = await saveForm({
       type: 'editInvoice',
@@ -86,7 +76,7 @@ function EditInvoiceForm({ summary }: { summary: InvoiceSummary }) {
     const saved = { ...invoice, ...amounts };
     if (calculateInvoiceOverpayment(saved) > 0) {
       // The screen stays open, because its banner offers the refund.
-      reset(formatFormValues(amounts), { keepDirtyValues: false });
+      reset(formatInvoiceFormValues(saved), { keepDirtyValues: false });
       return showSnackbar('Invoice saved');
     }
     leaveScreen();
@@ -117,7 +107,13 @@ function EditInvoiceForm({ summary }: { summary: InvoiceSummary }) {
         {isPendingSync(invoice) && <PendingSyncBadge />}
       </StudentListRow>
       <Columns>
-        <FormAmountField control={control} name="amountPaise" label="Fee" />
+        <FormAmountField control={control} name="feePaise" label="Fee" />
+        <FormAmountField control={control} name="registrationFeePaise" label="Registration" />
+      </Columns>
+      <Columns>
+        {Boolean(invoice.earlierDuePaise) && (
+          <FormAmountField control={control} name="earlierDuePaise" label="Earlier dues" />
+        )}
         <FormAmountField
           control={control}
           name="discountPaise"

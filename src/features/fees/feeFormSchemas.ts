@@ -2,10 +2,14 @@ import { z } from 'zod';
 
 import {
   amountTextSchema,
+  formatAmountText,
   formatRupees,
+  LIMITS,
   paymentFieldsSchema,
   positiveAmountTextSchema,
+  splitInvoiceAmount,
   voidReasonSchema,
+  type Invoice,
 } from '../../domain';
 
 /** A payment is limited by what is `due`, and a refund by what was `paid`. */
@@ -23,12 +27,52 @@ export type PaymentFormValues = z.input<ReturnType<typeof createPaymentFormSchem
 export const invoiceFormSchema = z
   .object({
     // An empty fee is rejected: read as 0, it would erase the due.
-    amountPaise: z.string().trim().min(1, 'Enter the fee.').pipe(amountTextSchema),
+    feePaise: z.string().trim().min(1, 'Enter the fee.').pipe(amountTextSchema),
+    registrationFeePaise: amountTextSchema,
+    earlierDuePaise: amountTextSchema,
     discountPaise: amountTextSchema,
+  })
+  .transform(({ feePaise, ...amounts }) => ({
+    ...amounts,
+    amountPaise: feePaise + amounts.registrationFeePaise + amounts.earlierDuePaise,
+  }))
+  .refine(({ amountPaise }) => amountPaise <= LIMITS.amountPaise, {
+    path: ['feePaise'],
+    message: `An invoice cannot be above ${formatRupees(LIMITS.amountPaise)}.`,
   })
   .refine(({ amountPaise, discountPaise }) => discountPaise <= amountPaise, {
     path: ['discountPaise'],
     message: 'The discount cannot be more than the fee.',
   });
+
+function formatOptionalAmountText(amountPaise: number): string {
+  return amountPaise > 0 ? formatAmountText(amountPaise) : '';
+}
+
+export function formatInvoiceFormValues(invoice: Invoice): z.input<typeof invoiceFormSchema> {
+  const { feePaise, registrationFeePaise, earlierDuePaise } = splitInvoiceAmount(invoice);
+  return {
+    feePaise: formatAmountText(feePaise),
+    registrationFeePaise: formatOptionalAmountText(registrationFeePaise),
+    earlierDuePaise: formatOptionalAmountText(earlierDuePaise),
+    discountPaise: formatOptionalAmountText(invoice.discountPaise),
+  };
+}
+
+/** The amount and its parts are sent together, so that edits from two phones cannot mix them. */
+export function pickInvoiceChanges(
+  invoice: Invoice,
+  { discountPaise, ...charges }: z.output<typeof invoiceFormSchema>,
+) {
+  const { registrationFeePaise, earlierDuePaise } = splitInvoiceAmount(invoice);
+  const hasChangedCharges =
+    charges.amountPaise !== invoice.amountPaise ||
+    charges.registrationFeePaise !== registrationFeePaise ||
+    charges.earlierDuePaise !== earlierDuePaise;
+  return {
+    ...(hasChangedCharges && charges),
+    ...(discountPaise !== invoice.discountPaise && { discountPaise }),
+  };
+}
 
 export const voidFormSchema = z.object({ reason: voidReasonSchema });

@@ -1,7 +1,6 @@
-import { readSheet } from 'read-excel-file/node';
-
 import { addDaysToDate } from '../../src/domain';
 import { expect, pickFile, test, waitForSharedFile } from '../support/browser';
+import { readWorkbook } from '../support/readWorkbook';
 
 function buildRegisterFile(today) {
   const formatDay = (dayOffset) => addDaysToDate(today, dayOffset).split('-').reverse().join('/');
@@ -38,7 +37,7 @@ test('an imported register gives Home its counts and dues, and exports again', a
 
   await page.goto('/import-export');
   await page.getByRole('button', { name: 'Export workbook' }).click();
-  const rows = await readSheet((await waitForSharedFile(page)).bytes, 'Students');
+  const [{ data: rows }] = await readWorkbook((await waitForSharedFile(page)).bytes);
   expect(rows.map(([name]) => name)).toEqual([
     'Name',
     'Dev Patel',

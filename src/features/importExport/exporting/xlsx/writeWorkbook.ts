@@ -7,7 +7,10 @@ import { createSheetSerializer, SHEET_END_XML, type SheetContent } from './sheet
 
 const BATCH_ROW_COUNT = 250;
 
-/** The fastest level. Without a JIT, compression is most of an export's time. */
+/**
+ * The fastest level. Without a JIT, compression is most of an export's time, but without it a usual
+ * library's file would be ten times larger, and too large to import.
+ */
 const COMPRESSION_LEVEL = 1;
 
 function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {

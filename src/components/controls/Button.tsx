@@ -1,5 +1,4 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import {
   createThemedStyles,

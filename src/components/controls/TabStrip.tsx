@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
@@ -16,12 +16,21 @@ const PREVIOUS_TAB_VISIBLE_WIDTH = 64;
 export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStripProps<Value>) {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
-  const [tabOffsets, setTabOffsets] = useState<Record<string, number>>({});
-  const selectedOffset = tabOffsets[value] ?? 0;
+  // A tab moves whenever a count changes width, which needs no render.
+  const tabOffsetsRef = useRef(new Map<Value, number>());
 
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - PREVIOUS_TAB_VISIBLE_WIDTH) });
-  }, [selectedOffset]);
+  const scrollToSelectedTab = useCallback(() => {
+    const offset = tabOffsetsRef.current.get(value) ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(0, offset - PREVIOUS_TAB_VISIBLE_WIDTH) });
+  }, [value]);
+
+  useEffect(scrollToSelectedTab, [scrollToSelectedTab]);
+
+  function handleTabLayout(tabValue: Value, offset: number) {
+    if (tabOffsetsRef.current.get(tabValue) === offset) return;
+    tabOffsetsRef.current.set(tabValue, offset);
+    if (tabValue === value) scrollToSelectedTab();
+  }
 
   return (
     <View style={styles.strip}>
@@ -41,9 +50,7 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setTabOffsets((offsets) => ({ ...offsets, [tab.value]: layout.x }))
-              }
+              onLayout={({ nativeEvent }) => handleTabLayout(tab.value, nativeEvent.layout.x)}
               style={styles.tab}
             >
               <Text variant="secondaryStrong" tone={isSelected ? 'default' : 'secondary'}>

@@ -1,4 +1,5 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, useColors } from '../../theme';
@@ -12,7 +13,7 @@ interface BadgeProps {
   icon?: IconComponent;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const colors = useColors();
   const { background, text } = statusColors[tone];
   return (
@@ -26,7 +27,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
       </View>
     </View>
   );
-}
+});
 
 export function PendingSyncBadge() {
   return <Badge label="Pending sync" icon={CloudUpload} />;

@@ -3,6 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 
 import type { FieldBinding } from './FormField';
+import { memoizeField } from './memoizeField';
 import { ScrollToFieldContext } from './scrollToField';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -10,12 +11,10 @@ type FormTextFieldProps<Values extends FieldValues, Output> = FieldBinding<Value
   Omit<TextFieldProps, 'value' | 'error' | 'ref' | 'onBlur'>;
 
 /** `onChangeText` is called after the form has taken the text. */
-export function FormTextField<Values extends FieldValues, Output>({
-  control,
-  name,
-  onChangeText,
-  ...fieldProps
-}: FormTextFieldProps<Values, Output>) {
+export const FormTextField = memoizeField(function FormTextField<
+  Values extends FieldValues,
+  Output,
+>({ control, name, onChangeText, ...fieldProps }: FormTextFieldProps<Values, Output>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -44,7 +43,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       }}
     />
   );
-}
+});
 
 /** The form value is the text as typed; the form's schema converts it to paise. */
 export function FormAmountField<Values extends FieldValues, Output>(

@@ -4,6 +4,7 @@ import { ChipGroup, type ChipGroupProps } from '../controls/ChipGroup';
 import { SwitchRow, type SwitchRowProps } from '../controls/SwitchRow';
 import { DateField, TimeField, type DateFieldProps, type TimeFieldProps } from './DateField';
 import { FormField, type FieldBinding } from './FormField';
+import { memoizeField } from './memoizeField';
 
 type BoundProps<Values extends FieldValues, Output, ControlProps, Value> = FieldBinding<
   Values,
@@ -24,12 +25,10 @@ function chainHandlers<Value>(
   };
 }
 
-export function FormDateField<Values extends FieldValues, Output>({
-  control,
-  name,
-  onChange,
-  ...fieldProps
-}: BoundProps<Values, Output, DateFieldProps, string>) {
+export const FormDateField = memoizeField(function FormDateField<
+  Values extends FieldValues,
+  Output,
+>({ control, name, onChange, ...fieldProps }: BoundProps<Values, Output, DateFieldProps, string>) {
   return (
     <FormField
       control={control}
@@ -39,14 +38,12 @@ export function FormDateField<Values extends FieldValues, Output>({
       )}
     />
   );
-}
+});
 
-export function FormTimeField<Values extends FieldValues, Output>({
-  control,
-  name,
-  onChange,
-  ...fieldProps
-}: BoundProps<Values, Output, TimeFieldProps, string>) {
+export const FormTimeField = memoizeField(function FormTimeField<
+  Values extends FieldValues,
+  Output,
+>({ control, name, onChange, ...fieldProps }: BoundProps<Values, Output, TimeFieldProps, string>) {
   return (
     <FormField
       control={control}
@@ -56,9 +53,13 @@ export function FormTimeField<Values extends FieldValues, Output>({
       )}
     />
   );
-}
+});
 
-export function FormChipGroup<Values extends FieldValues, Output, Value extends string>({
+export const FormChipGroup = memoizeField(function FormChipGroup<
+  Values extends FieldValues,
+  Output,
+  Value extends string,
+>({
   control,
   name,
   onChange,
@@ -77,14 +78,12 @@ export function FormChipGroup<Values extends FieldValues, Output, Value extends 
       )}
     />
   );
-}
+});
 
-export function FormSwitchRow<Values extends FieldValues, Output>({
-  control,
-  name,
-  onChange,
-  ...rowProps
-}: BoundProps<Values, Output, SwitchRowProps, boolean>) {
+export const FormSwitchRow = memoizeField(function FormSwitchRow<
+  Values extends FieldValues,
+  Output,
+>({ control, name, onChange, ...rowProps }: BoundProps<Values, Output, SwitchRowProps, boolean>) {
   return (
     <FormField
       control={control}
@@ -98,4 +97,4 @@ export function FormSwitchRow<Values extends FieldValues, Output>({
       )}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { memo, useId, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
 import { useColors } from '../../theme';
@@ -11,37 +11,40 @@ const LINE_HEIGHT = 2;
 const TRIANGLE_WIDTH = 10;
 const TRIANGLE_HEIGHT = 5;
 
-/** Fills its parent with the lattice, and hangs the row of triangles below the parent's edge. */
-export const HeaderPattern = memo(function HeaderPattern() {
+const Lattice = memo(function Lattice({ width, height }: { width: number; height: number }) {
   const colors = useColors();
   // Screens in a stack stay mounted, and a pattern id must be unique among them.
   const patternId = `lattice${useId().replace(/\W/g, '')}`;
-  // On phones react-native-svg resolves a percentage size only once, so the size is measured.
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const edgeY = Math.max(0, height - TRIANGLE_HEIGHT);
   const triangle = `l${TRIANGLE_WIDTH / 2} ${TRIANGLE_HEIGHT}l${TRIANGLE_WIDTH / 2} ${-TRIANGLE_HEIGHT}`;
   const triangles = triangle.repeat(Math.ceil(width / TRIANGLE_WIDTH));
 
   return (
-    <View
-      aria-hidden
-      style={styles.overlay}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-    >
-      <Svg width={width} height={height}>
-        <Defs>
-          <Pattern
-            id={patternId}
-            width={TILE_SIZE}
-            height={TILE_SIZE}
-            patternUnits="userSpaceOnUse"
-          >
-            <Path d={LATTICE_PATH} fill="none" stroke={colors.accent} strokeOpacity={0.15} />
-          </Pattern>
-        </Defs>
-        <Rect width={width} height={edgeY} fill={`url(#${patternId})`} />
-        <Path d={`M0 ${edgeY}${triangles}v${-LINE_HEIGHT}H0Z`} fill={colors.accent} />
-      </Svg>
+    <Svg width={width} height={height}>
+      <Defs>
+        <Pattern id={patternId} width={TILE_SIZE} height={TILE_SIZE} patternUnits="userSpaceOnUse">
+          <Path d={LATTICE_PATH} fill="none" stroke={colors.accent} strokeOpacity={0.15} />
+        </Pattern>
+      </Defs>
+      <Rect width={width} height={edgeY} fill={`url(#${patternId})`} />
+      <Path d={`M0 ${edgeY}${triangles}v${-LINE_HEIGHT}H0Z`} fill={colors.accent} />
+    </Svg>
+  );
+});
+
+/** Fills its parent with the lattice, and hangs the row of triangles below the parent's edge. */
+export const HeaderPattern = memo(function HeaderPattern() {
+  // On phones react-native-svg resolves a percentage size only once, so the size is measured.
+  const [size, setSize] = useState<{ width: number; height: number } | null>(null);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A hidden screen measures 0, and keeps its drawing for when it shows again.
+    if (layout.width > 0) setSize(layout);
+  }
+
+  return (
+    <View aria-hidden style={styles.overlay} onLayout={handleLayout}>
+      {size && <Lattice width={size.width} height={size.height} />}
     </View>
   );
 });

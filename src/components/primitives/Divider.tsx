@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
@@ -6,7 +7,7 @@ import { useColors } from '../../theme';
 // Longer than any screen and clipped by the view: iOS cannot dash a single border.
 const DASHED_LINE_LENGTH = 2000;
 
-export function Divider({ dashed = false }: { dashed?: boolean }) {
+export const Divider = memo(function Divider({ dashed = false }: { dashed?: boolean }) {
   const colors = useColors();
   if (!dashed) return <View style={{ height: 1, backgroundColor: colors.outline }} />;
   return (
@@ -23,4 +24,4 @@ export function Divider({ dashed = false }: { dashed?: boolean }) {
       </Svg>
     </View>
   );
-}
+});

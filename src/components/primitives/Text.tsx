@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import {
@@ -24,7 +25,14 @@ const defaultTones: Partial<Record<TextVariant, Tone>> = {
 
 const variantStyles = StyleSheet.create(textVariants);
 
-export function Text({ variant = 'body', tone, align, style, ...textProps }: TextProps) {
+/** Memoised, which takes effect when the child is one string and `style` is a constant. */
+export const Text = memo(function Text({
+  variant = 'body',
+  tone,
+  align,
+  style,
+  ...textProps
+}: TextProps) {
   const color = useColors()[toneTokens[tone ?? defaultTones[variant] ?? 'default']];
   return (
     <NativeText
@@ -33,4 +41,4 @@ export function Text({ variant = 'body', tone, align, style, ...textProps }: Tex
       {...textProps}
     />
   );
-}
+});

@@ -4,6 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import Menu from 'lucide-react-native/icons/menu';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
 
 import { TabBar } from '../../components';
 import { hasAccess } from '../../domain';
@@ -19,9 +20,16 @@ const TABS = [
 
 const TAB_OPTIONS = { headerShown: false, freezeOnBlur: true };
 
-function PermittedTabBar({ state, navigation }: BottomTabBarProps) {
+interface PermittedTabBarProps extends Pick<BottomTabBarProps, 'navigation'> {
+  activeRouteName: string | undefined;
+}
+
+/** The navigator renders on every navigation, also in the stack above it. */
+const PermittedTabBar = memo(function PermittedTabBar({
+  activeRouteName,
+  navigation,
+}: PermittedTabBarProps) {
   const member = useMember();
-  const activeRouteName = state.routes[state.index]?.name;
   const items = TABS.filter((tab) => hasAccess(member, tab.requirement)).map(
     ({ routeName, label, icon }) => ({
       label,
@@ -31,11 +39,17 @@ function PermittedTabBar({ state, navigation }: BottomTabBarProps) {
     }),
   );
   return <TabBar items={items} />;
+});
+
+function renderTabBar({ state, navigation }: BottomTabBarProps) {
+  return (
+    <PermittedTabBar activeRouteName={state.routes[state.index]?.name} navigation={navigation} />
+  );
 }
 
 export function TabsLayout() {
   return (
-    <Tabs screenOptions={TAB_OPTIONS} tabBar={(props) => <PermittedTabBar {...props} />}>
+    <Tabs screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>
       <Tabs.Screen name="index" />
     </Tabs>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { FilterChip, type Option } from '../../components';
@@ -22,12 +23,11 @@ const STATUS_FILTER_OPTIONS: Option<NonNullable<FeeFilter['status']> | 'all'>[] 
   { value: 'paid', label: INVOICE_STATUS_LABELS.paid, description: 'Nothing is due' },
 ];
 
-interface FeeFilterBarProps {
-  filter: FeeFilter;
+interface FeeFilterBarProps extends Pick<FeeFilter, 'period' | 'mode' | 'status'> {
   onChange: (changes: Partial<FeeFilter>) => void;
 }
 
-export function FeeFilterBar({ filter, onChange }: FeeFilterBarProps) {
+export const FeeFilterBar = memo(function FeeFilterBar({ onChange, ...filter }: FeeFilterBarProps) {
   return (
     <ScrollView
       horizontal
@@ -51,7 +51,7 @@ export function FeeFilterBar({ filter, onChange }: FeeFilterBarProps) {
       />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, marginHorizontal: -spacing.gutter },

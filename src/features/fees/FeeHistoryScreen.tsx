@@ -8,12 +8,11 @@ import {
   EmptyState,
   Figure,
   Header,
-  NoMatchesState,
   Screen,
   SearchField,
   SyncBanner,
 } from '../../components';
-import { EMPTY_FEE_FILTER, formatRupees, getFeeHistory, type FeeFilter } from '../../domain';
+import { formatRupees, getFeeHistory } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { spacing } from '../../theme';
 import { FeeFilterBar } from './FeeFilterBar';
@@ -66,46 +65,16 @@ export function FeeHistoryScreen({ link }: { link: FeeLink }) {
     >
       <View style={styles.controls}>
         <SyncBanner />
-        <FeeFilterBar filter={filter} onChange={updateFilter} />
+        <FeeFilterBar
+          period={filter.period}
+          mode={filter.mode}
+          status={filter.status}
+          onChange={updateFilter}
+        />
       </View>
-      <InvoiceList
-        summaries={summaries}
-        filter={listFilter}
-        emptyState={<NoInvoicesMatchState filter={listFilter} onChange={updateFilter} />}
-      />
+      <InvoiceList summaries={summaries} filter={listFilter} onFilterChange={updateFilter} />
     </Screen>
   );
-}
-
-interface NoInvoicesMatchStateProps {
-  filter: FeeFilter;
-  onChange: (changes: Partial<FeeFilter>) => void;
-}
-
-function NoInvoicesMatchState({ filter, onChange }: NoInvoicesMatchStateProps) {
-  const { searchText, status, mode, period } = filter;
-  const isSearching = searchText.trim() !== '';
-
-  if (status === 'open' && !isSearching && !mode && !period) {
-    return (
-      <EmptyState
-        illustration="check"
-        title="Nothing to collect"
-        message="Every invoice is paid in full."
-        secondaryAction={{ label: 'Show all invoices', onPress: () => onChange(EMPTY_FEE_FILTER) }}
-      />
-    );
-  }
-  if (isSearching && (status || mode || period)) {
-    return (
-      <NoMatchesState
-        message={`Nothing matches “${searchText.trim()}” with these filters.`}
-        clearLabel="Search all invoices"
-        onClear={() => onChange({ ...EMPTY_FEE_FILTER, searchText })}
-      />
-    );
-  }
-  return <NoMatchesState query={searchText} onClear={() => onChange(EMPTY_FEE_FILTER)} />;
 }
 
 const styles = StyleSheet.create({

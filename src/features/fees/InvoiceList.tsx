@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { memo, useCallback, useState } from 'react';
 
 import { getListKey, screenListProps } from '../../components';
 import type { FeeFilter, InvoiceSummary } from '../../domain';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { useToday } from '../../hooks/useToday';
 import { InvoiceCard } from './InvoiceCard';
+import { NoInvoicesMatchState } from './NoInvoicesMatchState';
 import { RefundSheet } from './RefundSheet';
 
 /** FlashList lays out every item that it is given, so it gets one more page at a time. */
@@ -14,15 +15,33 @@ const PAGE_SIZE = 100;
 interface InvoiceListProps {
   summaries: readonly InvoiceSummary[];
   filter: FeeFilter;
-  emptyState: ReactElement;
+  onFilterChange: (changes: Partial<FeeFilter>) => void;
 }
 
-export function InvoiceList({ summaries, filter, emptyState }: InvoiceListProps) {
+export const InvoiceList = memo(function InvoiceList({
+  summaries,
+  filter,
+  onFilterChange,
+}: InvoiceListProps) {
   const today = useToday();
   const listRef = useScrollReset<InvoiceSummary>(filter);
   const [paging, setPaging] = useState({ filter, pageCount: 1 });
   const [refundedSummary, setRefundedSummary] = useState<InvoiceSummary | null>(null);
   const pageCount = paging.filter === filter ? paging.pageCount : 1;
+
+  const { mode, period } = filter;
+  const renderCard = useCallback(
+    ({ item }: { item: InvoiceSummary }) => (
+      <InvoiceCard
+        summary={item}
+        mode={mode}
+        period={period}
+        today={today}
+        onRefund={setRefundedSummary}
+      />
+    ),
+    [mode, period, today],
+  );
 
   function showNextPage() {
     if (pageCount * PAGE_SIZE < summaries.length) setPaging({ filter, pageCount: pageCount + 1 });
@@ -36,20 +55,12 @@ export function InvoiceList({ summaries, filter, emptyState }: InvoiceListProps)
         ref={listRef}
         data={summaries.slice(0, pageCount * PAGE_SIZE)}
         keyExtractor={({ invoice }) => invoice.id}
-        renderItem={({ item }) => (
-          <InvoiceCard
-            summary={item}
-            mode={filter.mode}
-            period={filter.period}
-            today={today}
-            onRefund={setRefundedSummary}
-          />
-        )}
+        renderItem={renderCard}
         onEndReached={showNextPage}
         onEndReachedThreshold={3}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={<NoInvoicesMatchState filter={filter} onChange={onFilterChange} />}
       />
       <RefundSheet summary={refundedSummary} onClose={() => setRefundedSummary(null)} />
     </>
   );
-}
+});

@@ -1,0 +1,76 @@
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, type Dispatch } from 'react';
+
+import { filterSeatRows, listSeatRows, type Shift } from '../../domain';
+import { useLibraryQuery } from '../../hooks/useLibrary';
+import { usePreferences } from '../../hooks/useSession';
+import { SeatCollection } from './SeatCollection';
+import { SeatFilters, type SeatFilter } from './SeatFilters';
+import { SeatsEmptyState } from './SeatsEmptyState';
+import type { SeatsAction, SeatsState } from './seatsState';
+
+interface SeatResultsProps extends SeatFilter, Pick<SeatsState, 'exchange'> {
+  shifts: readonly Shift[];
+  searchText: string;
+  dispatch: Dispatch<SeatsAction>;
+  onFilterChange: (filter: SeatFilter) => void;
+  onSearchTextChange: (searchText: string) => void;
+}
+
+/** The filters and the seats that match them. */
+export const SeatResults = memo(function SeatResults({
+  shifts,
+  shiftId,
+  status,
+  searchText,
+  exchange,
+  dispatch,
+  onFilterChange,
+  onSearchTextChange,
+}: SeatResultsProps) {
+  const layout = usePreferences((state) => state.seatLayout);
+  const rows = useLibraryQuery(listSeatRows, shiftId);
+  const rowsByStatus = useMemo(() => filterSeatRows(rows, searchText), [rows, searchText]);
+
+  // The ref keeps the handler stable, so that a save does not re-render every tile.
+  const rowsRef = useRef(rows);
+  useLayoutEffect(() => {
+    rowsRef.current = rows;
+  }, [rows]);
+  const handleSeatPress = useCallback(
+    (seatId: string) => {
+      const row = rowsRef.current.find(({ summary }) => summary.seat.id === seatId);
+      dispatch({ type: 'pressSeat', seatId, holders: row?.holders ?? [] });
+    },
+    [dispatch],
+  );
+
+  return (
+    <>
+      <SeatFilters
+        filter={{ shiftId, status }}
+        shifts={shifts}
+        rowsByStatus={rowsByStatus}
+        hasLegend={layout === 'grid'}
+        onChange={onFilterChange}
+      />
+      <SeatCollection
+        rows={rowsByStatus[status]}
+        layout={layout}
+        isExchanging={exchange !== null}
+        selectedSeatId={exchange?.first?.seatId}
+        filterKey={`${shiftId}/${status}/${searchText}`}
+        onPressSeat={handleSeatPress}
+        emptyState={
+          <SeatsEmptyState
+            status={status}
+            searchText={searchText}
+            rowsByStatus={rowsByStatus}
+            onClearSearch={() => onSearchTextChange('')}
+            onChangeStatus={(nextStatus) => onFilterChange({ shiftId, status: nextStatus })}
+            onAddSeats={() => dispatch({ type: 'openSheet', sheet: { kind: 'addSeats' } })}
+          />
+        }
+      />
+    </>
+  );
+});

@@ -1,0 +1,146 @@
+import { FlashList } from '@shopify/flash-list';
+import X from 'lucide-react-native/icons/x';
+import { memo, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Chip,
+  ChipRow,
+  Divider,
+  getListKey,
+  NoMatchesState,
+  screenListProps,
+  SyncBanner,
+  TabStrip,
+} from '../../components';
+import {
+  STUDENT_STATUS_LABELS,
+  STUDENT_STATUSES,
+  type StudentSearch,
+  type StudentStatus,
+  type StudentSummary,
+} from '../../domain';
+import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { useScrollReset } from '../../hooks/useScrollReset';
+import { spacing } from '../../theme';
+import { EmptyTabState, NoStudentsState, OtherTabMatches } from './studentListStates';
+import { StudentRow } from './StudentRow';
+import { SORT_LABELS } from './StudentSortSheet';
+import { useStudentMatches } from './useStudentMatches';
+
+interface SearchProps {
+  search: StudentSearch;
+  onChange: (changes: Partial<StudentSearch>) => void;
+}
+
+/** The status tabs and the list of the students that match `search`. */
+export const StudentResults = memo(function StudentResults({ search, onChange }: SearchProps) {
+  const { view, today } = useLibrary();
+  const canSeeDues = useAccess('fees');
+  const { searchText, hasDuesOnly } = search;
+  const { summaries, matchCounts, status, pinTab } = useStudentMatches(search);
+  const listRef = useScrollReset<StudentSummary>(search);
+
+  const shifts = view.tables.shifts.listAll();
+  const hasStudents = view.tables.students.recordCount > 0;
+  const isFiltered = searchText.trim() !== '' || hasDuesOnly;
+
+  const renderRow = useCallback(
+    ({ item }: { item: StudentSummary }) => (
+      <StudentRow
+        summary={item}
+        shiftName={shifts.find(({ id }) => id === item.currentMembership?.shiftId)?.name}
+        today={today}
+        canSeeDues={canSeeDues}
+      />
+    ),
+    [shifts, today, canSeeDues],
+  );
+
+  function selectTab(selectedStatus: StudentStatus) {
+    pinTab();
+    onChange({ status: selectedStatus });
+  }
+
+  const otherTabMatches = (
+    <OtherTabMatches currentStatus={status} matchCounts={matchCounts} onSelect={selectTab} />
+  );
+
+  function renderEmptyState() {
+    if (!hasStudents) return <NoStudentsState />;
+    if (!isFiltered) return <EmptyTabState status={status} />;
+    if (STUDENT_STATUSES.some((otherStatus) => matchCounts[otherStatus] > 0))
+      return otherTabMatches;
+    return (
+      <NoMatchesState
+        query={searchText}
+        clearLabel={hasDuesOnly ? 'Clear filters' : 'Clear search'}
+        onClear={() => onChange({ searchText: '', hasDuesOnly: false })}
+      />
+    );
+  }
+
+  return (
+    <>
+      <TabStrip
+        tabs={STUDENT_STATUSES.map((value) => ({
+          value,
+          label: STUDENT_STATUS_LABELS[value],
+          count: matchCounts[value],
+        }))}
+        value={status}
+        onChange={selectTab}
+      />
+      <SyncBanner />
+      <FilterChips search={search} onChange={onChange} />
+      <FlashList
+        {...screenListProps}
+        key={getListKey(summaries)}
+        ref={listRef}
+        data={summaries}
+        keyExtractor={getStudentKey}
+        renderItem={renderRow}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={isFiltered && summaries.length > 0 ? otherTabMatches : null}
+      />
+    </>
+  );
+});
+
+function getStudentKey({ student }: StudentSummary): string {
+  return student.id;
+}
+
+/** Shows each setting that differs from its default, and removes it on a tap. */
+function FilterChips({ search: { sort, hasDuesOnly }, onChange }: SearchProps) {
+  if (sort === 'endDate' && !hasDuesOnly) return null;
+  const sortLabel = `Sorted by ${SORT_LABELS[sort].toLowerCase()}`;
+  return (
+    <View style={styles.chips}>
+      <ChipRow>
+        {hasDuesOnly && (
+          <Chip
+            isSelected
+            label="Has dues"
+            aria-label="Has dues, remove"
+            trailingIcon={X}
+            onPress={() => onChange({ hasDuesOnly: false })}
+          />
+        )}
+        {sort !== 'endDate' && (
+          <Chip
+            label={sortLabel}
+            aria-label={`${sortLabel}, remove`}
+            trailingIcon={X}
+            onPress={() => onChange({ sort: 'endDate' })}
+          />
+        )}
+      </ChipRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+});

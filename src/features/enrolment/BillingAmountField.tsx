@@ -1,10 +1,9 @@
-import { useFormContext } from 'react-hook-form';
-
 import { FormField, TextField, type TextFieldProps } from '../../components';
 import type { BillingDraft } from '../../domain';
-import type { EnrolmentValues } from './formSchemas';
+import type { EnrolmentForm } from './useEnrolmentForm';
 
 interface BillingAmountFieldProps extends Pick<TextFieldProps, 'label' | 'hint' | 'returnKeyType'> {
+  form: EnrolmentForm;
   name: keyof BillingDraft['errors'];
   billing: BillingDraft;
   /** Shown while the form's value is `null`. */
@@ -12,15 +11,15 @@ interface BillingAmountFieldProps extends Pick<TextFieldProps, 'label' | 'hint' 
 }
 
 export function BillingAmountField({
+  form,
   name,
   billing,
   defaultText,
   ...fieldProps
 }: BillingAmountFieldProps) {
-  const { control } = useFormContext<EnrolmentValues>();
   return (
     <FormField
-      control={control}
+      control={form.control}
       name={`billing.${name}`}
       render={({ value, onChange }) => (
         <TextField

@@ -61,6 +61,7 @@ function InvoiceSection({ state, membership, invoice, amountPaise }: InvoiceSect
     <>
       <SectionLabel>Invoice</SectionLabel>
       <BillingAmountField
+        form={state.form}
         name="feeText"
         label="Amount"
         billing={state.billing}

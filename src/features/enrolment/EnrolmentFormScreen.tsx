@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { Banner, CorrectionBanner, FormScreen, Header } from '../../components';
@@ -59,14 +59,14 @@ export function EnrolmentSections({
   const hasFeeAccess = useAccess('fees');
   const { form, membership, billing, paidOn, correctedPayment } = state;
 
-  function resetCharges() {
+  const resetCharges = useCallback(() => {
     form.setValue('billing.feeText', null);
     form.setValue('billing.registrationFeePaise', null);
-  }
+  }, [form]);
 
   const payment = hasFeeAccess ? (
     <>
-      <PaymentSection billing={billing} paidOn={paidOn} />
+      <PaymentSection form={form} billing={billing} paidOn={paidOn} />
       {correctedPayment && billing.isValid && (
         <UnrecordedAmountBanner
           receivedPaise={correctedPayment.amountPaise}
@@ -79,9 +79,8 @@ export function EnrolmentSections({
   );
   return (
     <>
-      <MembershipSection draft={membership} onPriceChange={resetCharges}>
-        {children}
-      </MembershipSection>
+      <MembershipSection form={form} draft={membership} onPriceChange={resetCharges} />
+      {membership.plan && children}
       {membership.plan && payment}
     </>
   );

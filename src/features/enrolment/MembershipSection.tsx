@@ -1,6 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { memo } from 'react';
 
 import {
   Banner,
@@ -22,20 +21,19 @@ import {
   type MembershipDraft,
 } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
-import type { EnrolmentValues } from './formSchemas';
 import { PlanChoice } from './PlanChoice';
 import { SeatField } from './SeatField';
+import type { EnrolmentForm } from './useEnrolmentForm';
 
 interface MembershipSectionProps {
+  form: EnrolmentForm;
   draft: MembershipDraft;
   /** Called when the user chooses a plan or shift that has another price. */
   onPriceChange?: () => void;
-  /** Shown under the dates. */
-  children?: ReactNode;
 }
 
-function DateFields({ draft }: { draft: MembershipDraft }) {
-  const { control } = useFormContext<EnrolmentValues>();
+function DateFields({ form, draft }: MembershipSectionProps) {
+  const { control } = form;
   const { startDate, endDate, defaultEndDate, errors } = draft;
   return (
     <FormField
@@ -65,9 +63,13 @@ function describeLength(draft: MembershipDraft): string | undefined {
   return isPlanLength ? formatDuration(draft.plan) : formatCount(countPeriodDays(draft), 'day');
 }
 
-export function MembershipSection({ draft, onPriceChange, children }: MembershipSectionProps) {
+export const MembershipSection = memo(function MembershipSection({
+  form,
+  draft,
+  onPriceChange,
+}: MembershipSectionProps) {
   const { view, today } = useLibrary();
-  const { control, getValues, setValue } = useFormContext<EnrolmentValues>();
+  const { control, getValues, setValue } = form;
   const { plan, shifts, errors } = draft;
 
   function selectPlan(planId: string) {
@@ -109,8 +111,8 @@ export function MembershipSection({ draft, onPriceChange, children }: Membership
           )}
         />
       )}
-      {plan && <SeatField draft={draft} />}
-      {plan && <DateFields draft={draft} />}
+      {plan && <SeatField form={form} draft={draft} />}
+      {plan && <DateFields form={form} draft={draft} />}
       {plan && draft.endDate !== draft.defaultEndDate && (
         <Banner
           message={`You changed the end date from ${formatDate(draft.defaultEndDate, today)}.`}
@@ -120,7 +122,6 @@ export function MembershipSection({ draft, onPriceChange, children }: Membership
           }}
         />
       )}
-      {plan && children}
     </>
   );
-}
+});

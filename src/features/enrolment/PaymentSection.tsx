@@ -1,6 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -22,9 +21,10 @@ import {
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
 import { BillingAmountField } from './BillingAmountField';
-import type { EnrolmentValues } from './formSchemas';
+import type { EnrolmentForm } from './useEnrolmentForm';
 
 interface PaymentSectionProps {
+  form: EnrolmentForm;
   billing: BillingDraft;
   paidOn: LocalDate;
 }
@@ -35,23 +35,23 @@ function describeCharges({ feePaise, registrationFeePaise }: BillingDraft): stri
   return `${feeText} + ${formatRupees(registrationFeePaise)} registration`;
 }
 
-function ChargeFields({ billing }: { billing: BillingDraft }) {
-  const { control } = useFormContext<EnrolmentValues>();
+function ChargeFields({ form, billing }: Omit<PaymentSectionProps, 'paidOn'>) {
   return (
     <>
       <Columns>
         <BillingAmountField
+          form={form}
           name="feeText"
           label="Fee"
           billing={billing}
           defaultText={formatAmountText(billing.feePaise)}
         />
-        <BillingAmountField name="discountText" label="Discount" billing={billing} />
+        <BillingAmountField form={form} name="discountText" label="Discount" billing={billing} />
       </Columns>
       {billing.offeredRegistrationFeePaise > 0 && (
         <View style={styles.tightRow}>
           <FormSwitchRow
-            control={control}
+            control={form.control}
             name="billing.hasRegistrationFee"
             label={`Registration fee ${formatRupees(billing.offeredRegistrationFeePaise)}`}
           />
@@ -61,9 +61,13 @@ function ChargeFields({ billing }: { billing: BillingDraft }) {
   );
 }
 
-export function PaymentSection({ billing, paidOn }: PaymentSectionProps) {
+export const PaymentSection = memo(function PaymentSection({
+  form,
+  billing,
+  paidOn,
+}: PaymentSectionProps) {
   const today = useToday();
-  const { control, getValues, setValue } = useFormContext<EnrolmentValues>();
+  const { control, getValues, setValue } = form;
   const [areChargesOpen, setAreChargesOpen] = useState(() => {
     const { feeText, discountText } = getValues('billing');
     return feeText !== null || discountText !== '';
@@ -77,7 +81,7 @@ export function PaymentSection({ billing, paidOn }: PaymentSectionProps) {
     <>
       <SectionLabel>Payment</SectionLabel>
       {areChargesOpen ? (
-        <ChargeFields billing={billing} />
+        <ChargeFields form={form} billing={billing} />
       ) : (
         <View style={[styles.row, styles.summaryRow]}>
           <Text variant="secondary" style={styles.fill}>
@@ -95,6 +99,7 @@ export function PaymentSection({ billing, paidOn }: PaymentSectionProps) {
       <View style={styles.row}>
         <View style={styles.fill}>
           <BillingAmountField
+            form={form}
             name="paidText"
             label={paidOn === today ? 'Paid now' : `Paid on ${formatDate(paidOn, today)}`}
             billing={billing}
@@ -116,7 +121,7 @@ export function PaymentSection({ billing, paidOn }: PaymentSectionProps) {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },

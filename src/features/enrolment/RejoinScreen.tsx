@@ -33,7 +33,12 @@ import { getStudentEntries } from './formSchemas';
 import { SeatField } from './SeatField';
 import { ArchivedPlanBanner, StudentPanel } from './StudentPanel';
 import { MobileField } from './StudentSection';
-import { getCorrectedEnrolment, getEnrolmentValues, useEnrolmentForm } from './useEnrolmentForm';
+import {
+  getCorrectedEnrolment,
+  getEnrolmentValues,
+  useEnrolmentForm,
+  type EnrolmentForm,
+} from './useEnrolmentForm';
 import { useEnrolmentSnackbar } from './useEnrolmentSnackbar';
 import { useOpeningSummary } from './useOpeningSummary';
 
@@ -46,7 +51,7 @@ function getResumeChoices(
   return { planId: membership.planId, shiftId: membership.shiftId, seatId, ...period };
 }
 
-function ResumeSection({ draft }: { draft: MembershipDraft }) {
+function ResumeSection({ form, draft }: { form: EnrolmentForm; draft: MembershipDraft }) {
   const { view, today } = useLibrary();
   return (
     <>
@@ -56,7 +61,7 @@ function ResumeSection({ draft }: { draft: MembershipDraft }) {
         <DetailRow label="Shift" value={getShiftName(view, draft.shiftId)} />
         <DetailRow label="Dates" value={formatPeriod(draft, today)} />
       </Panel>
-      <SeatField draft={draft} />
+      <SeatField form={form} draft={draft} />
     </>
   );
 }
@@ -166,7 +171,7 @@ function RejoinForm({
       )}
       {!activeOffer && <ArchivedPlanBanner summary={summary} />}
       {activeOffer ? (
-        <ResumeSection draft={state.membership} />
+        <ResumeSection form={state.form} draft={state.membership} />
       ) : (
         <EnrolmentSections state={state} />
       )}

@@ -1,20 +1,18 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
-import { useFormContext } from 'react-hook-form';
 
 import { Chip, ChipRow, FormField, SelectField } from '../../components';
 import { getShiftName, type MembershipDraft } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
-import type { EnrolmentValues } from './formSchemas';
 import { SeatPickerSheet } from './SeatPicker';
 import { describeFreeSeat } from './seatText';
+import type { EnrolmentForm } from './useEnrolmentForm';
 
 /** A longer name does not fit in the field's label at 320 dp. */
 const MAX_SHIFT_NAME_LENGTH = 10;
 
-export function SeatField({ draft }: { draft: MembershipDraft }) {
+export function SeatField({ form, draft }: { form: EnrolmentForm; draft: MembershipDraft }) {
   const { view, today } = useLibrary();
-  const { control } = useFormContext<EnrolmentValues>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { availability, seatId, seatOption, shiftId, errors } = draft;
   const shiftName = getShiftName(view, shiftId);
@@ -24,7 +22,7 @@ export function SeatField({ draft }: { draft: MembershipDraft }) {
 
   return (
     <FormField
-      control={control}
+      control={form.control}
       name="membership.seatId"
       render={({ onChange }) => (
         <>

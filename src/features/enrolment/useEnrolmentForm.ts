@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import {
   calculateBillingDraft,
@@ -100,10 +100,14 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
   const membership = useLibraryQuery(getMembershipDraft, draftRequest);
 
   const entries = useWatch({ control: form.control, name: 'billing' });
-  const billing = calculateBillingDraft(hasFeeAccess ? entries : DEFAULT_BILLING_ENTRIES, {
-    feePaise: membership.pricePaise ?? 0,
-    registrationFeePaise: isFirstAdmission ? (membership.plan?.registrationFeePaise ?? 0) : 0,
-  });
+  const billing = useMemo(
+    () =>
+      calculateBillingDraft(hasFeeAccess ? entries : DEFAULT_BILLING_ENTRIES, {
+        feePaise: membership.pricePaise ?? 0,
+        registrationFeePaise: isFirstAdmission ? (membership.plan?.registrationFeePaise ?? 0) : 0,
+      }),
+    [hasFeeAccess, entries, membership, isFirstAdmission],
+  );
 
   const correctedPayment = getCorrectedEnrolment(correctedEntry)?.payment ?? null;
   // Only a phone whose clock was ahead has a date after today.
@@ -157,5 +161,11 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
     leaveScreen,
   };
 }
+
+/**
+ * Memoised sections take the form as a prop. This object is stable, while the value of
+ * `useFormContext` changes with every change of `formState`.
+ */
+export type EnrolmentForm = UseFormReturn<EnrolmentValues>;
 
 export type EnrolmentFormState = ReturnType<typeof useEnrolmentForm>;

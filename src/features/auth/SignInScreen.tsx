@@ -13,6 +13,7 @@ import { spacing } from '../../theme';
 import { AUTH_FAILURE_MESSAGES } from './authMessages';
 import { emailFieldProps } from './emailFieldProps';
 import { currentPasswordSchema } from './passwordSchemas';
+import { UnsyncedChangesBanner } from './UnsyncedChangesBanner';
 
 const signInSchema = z.object({
   email: emailSchema,
@@ -63,6 +64,7 @@ export function SignInScreen() {
       <Text role="heading" variant="heading" style={styles.heading}>
         Sign in
       </Text>
+      <UnsyncedChangesBanner />
       <FormTextField control={control} name="email" {...emailFieldProps} />
       <FormTextField
         control={control}

@@ -128,7 +128,7 @@ export function createHomeCheck(today: string) {
     const { status, view } = phone.state.openLibrary ?? {};
     const expectedFigures = partialFigures.get(phone);
     partialFigures.delete(phone);
-    if (!view || phone.queue.pendingEntries.length > 0) return [];
+    if (!view) return [];
     if (status === 'ready' && !expectedFigures) return [];
     const { seatMap, roster, month } = getHomeFigures(view, today);
     const { active, expiring, expired, left } = roster.summariesByStatus;

@@ -6,6 +6,7 @@ import {
   Banner,
   Button,
   Columns,
+  CorrectionBanner,
   Footer,
   FormAmountField,
   FormScreen,
@@ -31,7 +32,9 @@ import {
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
+import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
+import type { RejectedEntry } from '../../sync';
 import { formatInvoiceFormValues, invoiceFormSchema, pickInvoiceChanges } from './feeFormSchemas';
 import { InvoiceFigures } from './InvoiceFigures';
 import { openReceipt } from './invoiceNavigation';
@@ -39,39 +42,56 @@ import { InvoicePayments } from './InvoicePayments';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 import { RefundSheet } from './RefundSheet';
 
-export function EditInvoiceScreen({ invoiceId }: { invoiceId: string }) {
-  const summary = useLibraryQuery(getInvoiceSummary, invoiceId);
-  if (!summary) return <RecordNotFoundScreen title="Edit invoice" recordName="Invoice" />;
-  return <EditInvoiceForm summary={summary} />;
+interface EditInvoiceScreenProps {
+  invoiceId: string;
+  correctedMutationId?: string;
 }
 
-function EditInvoiceForm({ summary }: { summary: InvoiceSummary }) {
+export function EditInvoiceScreen({ invoiceId, correctedMutationId }: EditInvoiceScreenProps) {
+  const rejectedEntry = useCorrectedEntry(correctedMutationId);
+  const summary = useLibraryQuery(getInvoiceSummary, invoiceId);
+  if (!summary) return <RecordNotFoundScreen title="Edit invoice" recordName="Invoice" />;
+  return <EditInvoiceForm summary={summary} rejectedEntry={rejectedEntry} />;
+}
+
+interface EditInvoiceFormProps {
+  summary: InvoiceSummary;
+  rejectedEntry?: RejectedEntry;
+}
+
+function EditInvoiceForm({ summary, rejectedEntry }: EditInvoiceFormProps) {
   const { invoice, student } = summary;
   const today = useToday();
   const showSnackbar = useSnackbar();
-  const { saveForm, saveError } = useFormSave();
+  // Cleared by the save that replaces it, after which the screen can stay open.
+  const [correctedEntry, setCorrectedEntry] = useState(rejectedEntry);
+  const entry = correctedEntry?.entry;
+  const rejectedChanges = entry?.type === 'editInvoice' ? entry.input.changes : undefined;
+  const { saveForm, saveError } = useFormSave(correctedEntry);
   const [refundedSummary, setRefundedSummary] = useState<InvoiceSummary | null>(null);
 
   // A refund, a void or another phone can change the fee. Fields that are not edited follow it.
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(invoiceFormSchema),
-    values: formatInvoiceFormValues(invoice),
+    values: formatInvoiceFormValues({ ...invoice, ...rejectedChanges }),
     resetOptions: { keepDirtyValues: true },
   });
-  const hasUnsavedEdit = Object.values(formState.dirtyFields).some(Boolean);
-  const leaveScreen = useDiscardGuard(hasUnsavedEdit);
+  const isDirty = Object.values(formState.dirtyFields).some(Boolean);
+  const hasUnsavedEdit = isDirty || rejectedChanges !== undefined;
+  const leaveScreen = useDiscardGuard(isDirty);
   const editedAmounts = invoiceFormSchema.safeParse(useWatch({ control })).data;
   const preview = { ...invoice, ...editedAmounts };
   const overpaidPaise = calculateInvoiceOverpayment(preview);
 
   const handleSave = handleSubmit(async (amounts) => {
     const changes = pickInvoiceChanges(invoice, amounts);
-    if (Object.keys(changes).length === 0) return leaveScreen();
+    if (!entry && Object.keys(changes).length === 0) return leaveScreen();
     const isSaved = await saveForm({
       type: 'editInvoice',
       input: { invoiceId: invoice.id, changes },
     });
     if (!isSaved) return;
+    setCorrectedEntry(undefined);
 
     const saved = { ...invoice, ...amounts };
     if (calculateInvoiceOverpayment(saved) > 0) {
@@ -100,6 +120,7 @@ function EditInvoiceForm({ summary }: { summary: InvoiceSummary }) {
       }
     >
       <SyncBanner />
+      <CorrectionBanner correctedEntry={correctedEntry} />
       <StudentListRow
         student={student}
         subtitle={`${formatReceiptNumber(invoice)} · ${formatPeriod(invoice, today)}\n${invoice.planName} · ${invoice.seatLabel}`}

@@ -2,13 +2,22 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { BottomSheet, Button, SheetContent, StudentAvatar, useSnackbar } from '../../components';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  CorrectionBanner,
+  SheetContent,
+  StudentAvatar,
+  useSnackbar,
+} from '../../components';
 import {
   calculateInvoiceOverpayment,
   formatAmountText,
   formatPaymentPhrase,
   formatReceiptNumber,
   formatRupees,
+  getEarlierDate,
   parseAmountPaise,
   type InvoiceSummary,
   type PaymentFields,
@@ -17,6 +26,7 @@ import { useDateRollover } from '../../hooks/useDateRollover';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
+import type { RejectedEntry } from '../../sync';
 import { createPaymentFormSchema, type PaymentFormValues } from './feeFormSchemas';
 import { openReceipt } from './invoiceNavigation';
 import { PaymentFormFields } from './PaymentFormFields';
@@ -24,41 +34,62 @@ import { PaymentFormFields } from './PaymentFormFields';
 interface RefundSheetProps {
   /** `null` closes the sheet. */
   summary: InvoiceSummary | null;
+  /** A "Not saved" refund that prefills the form, and which the new refund replaces. */
+  correctedEntry?: RejectedEntry;
   onClose: () => void;
 }
 
-export function RefundSheet({ summary, onClose }: RefundSheetProps) {
+export function RefundSheet({ summary, correctedEntry, onClose }: RefundSheetProps) {
   return (
     <BottomSheet isOpen={summary !== null} onClose={onClose}>
-      {summary && <RefundForm summary={summary} onSaved={onClose} />}
+      {summary && (
+        <RefundForm summary={summary} correctedEntry={correctedEntry} onSaved={onClose} />
+      )}
     </BottomSheet>
   );
 }
 
-function RefundForm({ summary, onSaved }: { summary: InvoiceSummary; onSaved: () => void }) {
+interface RefundFormProps {
+  summary: InvoiceSummary;
+  correctedEntry?: RejectedEntry;
+  onSaved: () => void;
+}
+
+function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
   const { invoice, student } = summary;
   const { generateId } = useServices();
   const today = useToday();
   const showSnackbar = useSnackbar();
-  const [refundId] = useState(() => generateId());
-  const { saveForm, saveError } = useFormSave();
+  const entry = correctedEntry?.entry;
+  const rejectedRefund = entry?.type === 'refundPayment' ? entry.input : undefined;
+  // A correction keeps the id, so that the server can never hold both refunds.
+  const [refundId] = useState(() => rejectedRefund?.id ?? generateId());
+  const { saveForm, saveError } = useFormSave(correctedEntry);
   const overpaidPaise = calculateInvoiceOverpayment(invoice);
+  const initialRefund: PaymentFields = rejectedRefund ?? {
+    amountPaise: overpaidPaise,
+    mode: 'cash',
+    paidOn: today,
+    note: '',
+  };
 
   const form = useForm<PaymentFormValues, unknown, PaymentFields>({
     resolver: zodResolver(createPaymentFormSchema(invoice.paidPaise, 'paid')),
     mode: 'onChange',
     defaultValues: {
-      amountPaise: overpaidPaise > 0 ? formatAmountText(overpaidPaise) : '',
-      mode: 'cash',
-      paidOn: today,
-      note: '',
+      amountPaise: initialRefund.amountPaise > 0 ? formatAmountText(initialRefund.amountPaise) : '',
+      mode: initialRefund.mode,
+      // Only a phone whose clock was ahead has a date after today.
+      paidOn: getEarlierDate(initialRefund.paidOn, today),
+      note: initialRefund.note,
     },
   });
   const { control, handleSubmit, formState } = form;
-  useDateRollover(form, 'paidOn');
+  useDateRollover(form, 'paidOn', !rejectedRefund);
   const [amountText, mode] = useWatch({ control, name: ['amountPaise', 'mode'] });
   const amountPaise = parseAmountPaise(amountText) ?? 0;
   const isAmountValid = amountPaise > 0 && amountPaise <= invoice.paidPaise;
+  const unrecordedPaise = (rejectedRefund?.amountPaise ?? 0) - amountPaise;
   const { dirtyFields } = formState;
 
   async function saveRefund(refund: PaymentFields) {
@@ -90,6 +121,7 @@ function RefundForm({ summary, onSaved }: { summary: InvoiceSummary; onSaved: ()
         />
       }
     >
+      <CorrectionBanner correctedEntry={correctedEntry} />
       <PaymentFormFields
         control={control}
         dateLabel="Refunded on"
@@ -98,7 +130,14 @@ function RefundForm({ summary, onSaved }: { summary: InvoiceSummary; onSaved: ()
             ? `The fee falls by ${formatRupees(amountPaise - overpaidPaise)}, so the due stays the same.`
             : undefined
         }
-      />
+      >
+        {isAmountValid && unrecordedPaise > 0 && (
+          <Banner
+            tone="warning"
+            message={`The other ${formatRupees(unrecordedPaise)} will not be recorded. If you gave it, take it back.`}
+          />
+        )}
+      </PaymentFormFields>
     </SheetContent>
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   BottomSheet,
   Button,
+  CorrectionBanner,
   FormAmountField,
   FormChipGroup,
   FormTextField,
@@ -24,6 +25,7 @@ import {
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
+import type { QueueEntry, RejectedEntry } from '../../sync';
 import { spacing } from '../../theme';
 import {
   convertUnitCount,
@@ -42,6 +44,8 @@ interface PlanSheetProps {
   onSaved: (planId: string) => void;
   /** The plan to edit. Without it the sheet creates one. */
   plan?: Plan;
+  /** A "Not saved" `addPlan`, or an `editPlan` of `plan`. It prefills the form, which replaces it. */
+  correctedEntry?: RejectedEntry;
 }
 
 export function PlanSheet({ isOpen, ...formProps }: PlanSheetProps) {
@@ -62,23 +66,33 @@ const UNIT_OPTIONS = [
   { value: 'month', label: 'Months' },
 ] as const;
 
-function getInitialValues(view: LibraryView, plan: Plan | undefined): PlanFormValues {
+function getInitialFields(plan: Plan | undefined, entry?: QueueEntry): PlanFields | undefined {
+  if (entry?.type === 'addPlan') return entry.input;
+  return plan && entry?.type === 'editPlan' ? { ...plan, ...entry.input.changes } : plan;
+}
+
+function getInitialValues(view: LibraryView, fields: PlanFields | undefined): PlanFormValues {
   const shiftIds = view.tables.shifts.listAll().map(({ id }) => id);
-  const values = plan
-    ? getEditedPlanValues(plan, shiftIds)
+  const values = fields
+    ? getEditedPlanValues(fields, shiftIds)
     : getNewPlanValues(listActivePlans(view), listActiveShifts(view).length > 0);
   // A field without a default value would make the untouched form dirty.
   const emptyPrices = Object.fromEntries(shiftIds.map((shiftId) => [shiftId, '']));
   return { ...values, shiftPrices: { ...emptyPrices, ...values.shiftPrices } };
 }
 
-function PlanForm({ plan, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
+function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
   const { view } = useLibrary();
   const { generateId } = useServices();
-  const [planId] = useState(() => plan?.id ?? generateId());
-  const [initialValues] = useState(() => getInitialValues(view, plan));
-  const [isNameSuggested, setIsNameSuggested] = useState(!plan);
-  const { saveForm, saveError } = useFormSave();
+  const entry = correctedEntry?.entry;
+  const initialFields = getInitialFields(plan, entry);
+  // Later "Not saved" entries can refer to the corrected plan's id.
+  const [planId] = useState(() =>
+    entry?.type === 'addPlan' ? entry.input.id : (plan?.id ?? generateId()),
+  );
+  const [initialValues] = useState(() => getInitialValues(view, initialFields));
+  const [isNameSuggested, setIsNameSuggested] = useState(!initialFields);
+  const { saveForm, saveError } = useFormSave(correctedEntry);
   const { control, handleSubmit, formState, getValues, setValue, trigger } = useForm<
     PlanFormValues,
     unknown,
@@ -114,7 +128,7 @@ function PlanForm({ plan, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
 
   const handleSave = handleSubmit(async (fields) => {
     const changes = plan ? pickChangedFields(plan, fields) : fields;
-    if (Object.keys(changes).length === 0) return onClose();
+    if (!entry && Object.keys(changes).length === 0) return onClose();
     const isSaved = await saveForm(
       plan
         ? { type: 'editPlan', input: { planId, changes } }
@@ -135,6 +149,7 @@ function PlanForm({ plan, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
       }
       footer={<Button variant="accent" label="Save plan" onPress={handleSave} />}
     >
+      <CorrectionBanner correctedEntry={correctedEntry} />
       <FormChipGroup
         control={control}
         name="type"
@@ -171,7 +186,7 @@ function PlanForm({ plan, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
       ) : (
         <ShiftPriceFields
           control={control}
-          pricedShiftIds={Object.keys(plan?.shiftPricesPaise ?? {})}
+          pricedShiftIds={Object.keys(initialFields?.shiftPricesPaise ?? {})}
           onPriceChange={revalidateShiftPrices}
         />
       )}

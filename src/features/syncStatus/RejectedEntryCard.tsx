@@ -13,7 +13,7 @@ import {
 import { describeRejection, type LibraryView, type Member } from '../../domain';
 import { openCollectSheet } from '../../hooks/studentSheets';
 import { useToday } from '../../hooks/useToday';
-import type { RejectedEntry } from '../../sync';
+import { eraseEntryDetails, findErasedStudent, type RejectedEntry } from '../../sync';
 import { isEntrySaved, listCorrections, type Correction } from './corrections';
 import { describeQueueEntry } from './describeQueueEntry';
 import { getMutationIcon } from './entryIcons';
@@ -22,27 +22,33 @@ interface RejectedEntryCardProps {
   rejectedEntry: RejectedEntry;
   /** `null` when the entry's library is not the open one. */
   library: { view: LibraryView; member: Member } | null;
+  onOpenSheet: () => void;
   onResend: () => Promise<void>;
   onDiscard: () => Promise<void>;
-}
-
-function openCorrection(correction: Correction): void {
-  if ('href' in correction) router.push(correction.href);
-  else openCollectSheet(correction.collectRequest);
 }
 
 export function RejectedEntryCard({
   rejectedEntry,
   library,
+  onOpenSheet,
   onResend,
   onDiscard,
 }: RejectedEntryCardProps) {
   const today = useToday();
   const requestConfirmation = useConfirm();
-  const { entry, rejection } = rejectedEntry;
   const view = library?.view ?? null;
+  const { rejection } = rejectedEntry;
+  // The stored entry keeps the details until the server has confirmed the erasure.
+  const isErased = view && findErasedStudent(view, rejectedEntry);
+  const entry = isErased ? eraseEntryDetails(rejectedEntry.entry) : rejectedEntry.entry;
   const { title, details } = describeQueueEntry(entry, view, today);
   const corrections = library ? listCorrections(rejectedEntry, library.view, library.member) : [];
+
+  function openCorrection(correction: Correction): void {
+    if ('href' in correction) router.push(correction.href);
+    else if ('collectRequest' in correction) openCollectSheet(correction.collectRequest);
+    else onOpenSheet();
+  }
 
   async function confirmDiscard() {
     const isConfirmed = await requestConfirmation({

@@ -21,6 +21,7 @@ import { useAccount, useAccountState, useSyncState } from '../../hooks/useSessio
 import { useToday } from '../../hooks/useToday';
 import type { QueueEntry, QueueState, RejectedEntry } from '../../sync';
 import { spacing } from '../../theme';
+import { CorrectionSheets } from './CorrectionSheets';
 import { describeQueueEntry } from './describeQueueEntry';
 import { getMutationIcon } from './entryIcons';
 import { RejectedEntryCard } from './RejectedEntryCard';
@@ -54,6 +55,7 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
     members?.find((candidate) => candidate.libraryId === libraryId),
   );
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const [correctedEntry, setCorrectedEntry] = useState<RejectedEntry | null>(null);
 
   const queue = state.queues[libraryId];
   const openLibrary = state.openLibrary?.libraryId === libraryId ? state.openLibrary : null;
@@ -99,6 +101,7 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
             <RejectedEntryCard
               rejectedEntry={row.rejectedEntry}
               library={view && member ? { view, member } : null}
+              onOpenSheet={() => setCorrectedEntry(row.rejectedEntry)}
               onResend={() => updateEntries('resendRejectedEntries', [row.key])}
               onDiscard={() => updateEntries('discardRejectedEntries', [row.key])}
             />
@@ -166,6 +169,13 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
           />
         }
       />
+      {view && (
+        <CorrectionSheets
+          view={view}
+          correctedEntry={correctedEntry}
+          onClose={() => setCorrectedEntry(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -8,13 +8,14 @@ import {
 } from '../../domain';
 import type { CollectRequest } from '../../hooks/studentSheets';
 import type { QueueEntry, RejectedEntry } from '../../sync';
+import { findScreenLink } from './screenLinks';
 
-/** A form or sheet in which the user can change a rejected entry and save it again. */
+/** Where the user can change a rejected entry and save it again, or remove its cause. */
 export type Correction = { label: string } & (
-  { href: string } | { collectRequest: CollectRequest }
+  { href: string } | { collectRequest: CollectRequest } | { isSheet: true }
 );
 
-function getFormHref(entry: QueueEntry): string | null {
+function getFormHref(entry: QueueEntry, { tables }: LibraryView): string | null {
   const query = `?correct=${entry.mutationId}`;
   switch (entry.type) {
     case 'admitStudent':
@@ -29,6 +30,10 @@ function getFormHref(entry: QueueEntry): string | null {
       return `/student/${entry.input.studentId}/edit${query}`;
     case 'editMembership':
       return `/membership/${entry.input.membershipId}${query}`;
+    case 'editInvoice': {
+      const invoice = tables.invoices.getRecord(entry.input.invoiceId);
+      return invoice ? `/invoice/${invoice.id}/edit${query}` : null;
+    }
     case 'addTemplate':
       return `/template${query}`;
     case 'editTemplate':
@@ -39,6 +44,22 @@ function getFormHref(entry: QueueEntry): string | null {
       return `/expense${query}&expenseId=${entry.input.expenseId}`;
     default:
       return null;
+  }
+}
+
+/** Whether `CorrectionSheets` has a form that could save the entry. */
+function hasCorrectionSheet(entry: QueueEntry, { tables }: LibraryView): boolean {
+  switch (entry.type) {
+    case 'refundPayment':
+      return (tables.invoices.getRecord(entry.input.invoiceId)?.paidPaise ?? 0) > 0;
+    case 'addPlan':
+      return true;
+    case 'editPlan': {
+      const { planId, changes } = entry.input;
+      return changes.isArchived === undefined && tables.plans.getRecord(planId) !== undefined;
+    }
+    default:
+      return false;
   }
 }
 
@@ -74,8 +95,10 @@ function findFormCorrection(
   view: LibraryView,
   member: Member,
 ): Correction | null {
-  const href = getFormHref(entry);
-  if (!href || !hasAccess(member, MUTATIONS[entry.type].permission)) return null;
+  if (!hasAccess(member, MUTATIONS[entry.type].permission)) return null;
+  if (hasCorrectionSheet(entry, view)) return { label: 'Correct', isSheet: true };
+  const href = getFormHref(entry, view);
+  if (!href) return findScreenLink(entry, view);
   if ('studentId' in entry.input) {
     const student = view.tables.students.getRecord(entry.input.studentId);
     if (!student || student.isErased) return null;

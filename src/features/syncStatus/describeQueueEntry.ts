@@ -1,17 +1,17 @@
 import {
   EXPENSE_CATEGORY_LABELS,
+  findMutationInvoice,
   formatCount,
   formatDate,
-  formatDuration,
   formatMobile,
   formatPaymentPhrase,
   formatPeriod,
+  formatReceiptNumber,
   formatRupees,
   formatShiftHours,
   formatTime,
   getShiftName,
   joinDetails,
-  listPlanPricesPaise,
   PAYMENT_MODE_PHRASES,
   type Enrolment,
   type LibraryView,
@@ -20,6 +20,7 @@ import {
   type PaymentFields,
 } from '../../domain';
 import type { QueueEntry } from '../../sync';
+import { describePlanFields } from './describePlanFields';
 
 export interface EntryDescription {
   title: string;
@@ -37,6 +38,22 @@ function formatOptionalRupees(label: string, amountPaise: number | undefined): D
   return amountPaise !== undefined && `${label} ${formatRupees(amountPaise)}`;
 }
 
+function formatIncludedCharge(chargeName: string, amountPaise = 0): Detail {
+  return amountPaise > 0 && `Includes ${formatRupees(amountPaise)} ${chargeName}`;
+}
+
+function describeArchiving(isArchived: boolean | undefined): Detail {
+  return isArchived !== undefined && (isArchived ? 'Archive' : 'Restore');
+}
+
+function describeRenaming(storedName: string | undefined, newName: string | undefined): Detail[] {
+  return [storedName, newName && `Rename to ${newName}`];
+}
+
+function sumAmounts(items: readonly { amountPaise: number }[]): number {
+  return items.reduce((sum, { amountPaise }) => sum + amountPaise, 0);
+}
+
 /** `view` is `null` for a library that is not open. */
 export function describeQueueEntry(
   entry: QueueEntry,
@@ -45,6 +62,8 @@ export function describeQueueEntry(
 ): EntryDescription {
   const name = entry.studentName ?? 'a student';
   const tables = view?.tables;
+  const invoice = view && findMutationInvoice(view, entry);
+  const receiptText = invoice && formatReceiptNumber(invoice);
 
   function describeSeat({ seatId, shiftId }: Partial<MembershipFields>): Detail[] {
     return [
@@ -110,7 +129,7 @@ export function describeQueueEntry(
     case 'markStudentLeft':
       return buildDescription(
         `Mark ${name} as left`,
-        entry.input.waivers.length > 0 && 'Dues waived',
+        entry.input.waivers.length > 0 && `${formatRupees(sumAmounts(entry.input.waivers))} waived`,
       );
     case 'deleteStudent':
       return buildDescription(`Delete ${name}`);
@@ -119,27 +138,35 @@ export function describeQueueEntry(
     case 'recordReminder':
       return buildDescription(`Reminder opened for ${name}`);
     case 'collectPayment': {
-      const amountPaise = entry.input.allocations.reduce(
-        (sum, allocation) => sum + allocation.amountPaise,
-        0,
-      );
+      const amountPaise = sumAmounts(entry.input.allocations);
       return buildDescription(
         `Collect ${formatRupees(amountPaise)} from ${name}`,
         ...describePayment({ ...entry.input, amountPaise }),
       );
     }
     case 'editInvoice': {
-      const { amountPaise, discountPaise } = entry.input.changes;
+      const { amountPaise, registrationFeePaise, earlierDuePaise, discountPaise } =
+        entry.input.changes;
       return buildDescription(
         `Edit an invoice of ${name}`,
-        formatOptionalRupees('Fee', amountPaise),
+        receiptText,
+        formatOptionalRupees('Amount', amountPaise),
+        formatIncludedCharge('registration fee', registrationFeePaise),
+        formatIncludedCharge('earlier dues', earlierDuePaise),
         formatOptionalRupees('Discount', discountPaise),
       );
     }
-    case 'voidPayment':
-      return buildDescription(`Void a payment of ${name}`, entry.input.reason);
+    case 'voidPayment': {
+      const payment = tables?.payments.getRecord(entry.input.paymentId);
+      return buildDescription(
+        `Void a ${payment?.kind ?? 'payment'} of ${name}`,
+        receiptText,
+        ...(payment ? describePayment({ ...payment, note: '' }) : []),
+        entry.input.reason,
+      );
+    }
     case 'refundPayment':
-      return buildDescription(`Refund ${name}`, ...describePayment(entry.input));
+      return buildDescription(`Refund ${name}`, receiptText, ...describePayment(entry.input));
     case 'addExpense': {
       const { amountPaise, category, date } = entry.input;
       return buildDescription(
@@ -171,23 +198,31 @@ export function describeQueueEntry(
       const { label, isActive } = entry.input.changes;
       return buildDescription(
         'Edit a seat',
-        label ?? tables?.seats.getRecord(entry.input.seatId)?.label,
-        isActive === false && 'Deactivate',
+        ...describeRenaming(tables?.seats.getRecord(entry.input.seatId)?.label, label),
+        isActive !== undefined && (isActive ? 'Reactivate' : 'Deactivate'),
       );
     }
     case 'moveStudent':
       return buildDescription(`Move ${name}`, ...describeSeat(entry.input.target));
-    case 'exchangeSeats':
-      return buildDescription(`Exchange the seat of ${name}`, ...describeSeat(entry.input.second));
+    case 'exchangeSeats': {
+      const { second } = entry.input;
+      const otherName = tables?.students.getRecord(second.studentId)?.name;
+      return buildDescription(
+        `Exchange the seat of ${name}`,
+        otherName && `With ${otherName}`,
+        ...describeSeat(second),
+      );
+    }
     case 'addShift':
       return buildDescription(`Add shift ${entry.input.name}`, formatShiftHours(entry.input));
     case 'editShift': {
       const { changes, shiftId } = entry.input;
       return buildDescription(
         'Edit a shift',
-        changes.name ?? tables?.shifts.getRecord(shiftId)?.name,
+        ...describeRenaming(tables?.shifts.getRecord(shiftId)?.name, changes.name),
         changes.startTime && `Starts ${formatTime(changes.startTime)}`,
         changes.endTime && `Ends ${formatTime(changes.endTime)}`,
+        describeArchiving(changes.isArchived),
       );
     }
     case 'deleteShift':
@@ -195,18 +230,22 @@ export function describeQueueEntry(
         'Delete a shift',
         tables?.shifts.getRecord(entry.input.shiftId)?.name,
       );
-    case 'addPlan':
+    case 'addPlan': {
+      const { registrationFeePaise, ...otherFields } = entry.input;
+      const fields = registrationFeePaise > 0 ? entry.input : otherFields;
       return buildDescription(
         `Add plan ${entry.input.name}`,
-        formatDuration(entry.input),
-        ...listPlanPricesPaise(entry.input).map(formatRupees),
+        ...describePlanFields(fields, undefined, view),
       );
+    }
     case 'editPlan': {
       const { changes, planId } = entry.input;
+      const plan = tables?.plans.getRecord(planId);
       return buildDescription(
         'Edit a plan',
-        changes.name ?? tables?.plans.getRecord(planId)?.name,
-        formatOptionalRupees('Fee', changes.pricePaise),
+        ...describeRenaming(plan?.name, changes.name),
+        ...describePlanFields(changes, plan, view),
+        describeArchiving(changes.isArchived),
       );
     }
     case 'deletePlan':

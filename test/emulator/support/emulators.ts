@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
+import { setLogLevel as setLiteLogLevel } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 
 import { createEmulatorClients } from '../../../dev/emulatorClients';
@@ -15,6 +16,7 @@ import { createFirebaseServices, type FirebaseClients } from '../../../src/servi
 
 // The SDK logs each denied request, and these tests make hundreds on purpose.
 setLogLevel('silent');
+setLiteLogLevel('silent');
 
 export const server = connectEmulatorServer();
 

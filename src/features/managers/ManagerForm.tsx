@@ -45,7 +45,7 @@ export function ManagerForm({ manager, onClose }: { manager: Member; onClose: ()
       title={displayName}
       subtitle={manager.email}
       leading={<Avatar id={userId} name={displayName} />}
-      isDirty={permissions !== manager.permissions}
+      isDirty={permissions.join() !== manager.permissions.join()}
       error={failureMessage}
       footer={
         <Columns>

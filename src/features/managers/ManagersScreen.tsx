@@ -17,7 +17,7 @@ import {
 import { compareText, type Member } from '../../domain';
 import { useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
-import { InviteForm } from './InviteForm';
+import { InviteForm, NEW_INVITEE, type Invitee } from './InviteForm';
 import { ManagerForm } from './ManagerForm';
 import { TeamList } from './TeamList';
 import { useTeam } from './useTeam';
@@ -26,7 +26,7 @@ export function ManagersScreen() {
   const { libraryName } = useMember();
   const isOnline = useSyncState((state) => state.isOnline);
   const { data: team, isError, refetch } = useTeam();
-  const [inviteEmail, setInviteEmail] = useState<string | null>(null);
+  const [invitee, setInvitee] = useState<Invitee | null>(null);
   const [editedManager, setEditedManager] = useState<Member | null>(null);
 
   const managers = (team?.members ?? [])
@@ -38,7 +38,7 @@ export function ManagersScreen() {
   const inviteAction = {
     label: 'Invite a manager',
     icon: UserPlus,
-    onPress: () => setInviteEmail(''),
+    onPress: () => setInvitee(NEW_INVITEE),
   };
 
   return (
@@ -87,11 +87,11 @@ export function ManagersScreen() {
         managers={managers}
         invites={invites}
         onEdit={setEditedManager}
-        onInviteAgain={({ email }) => setInviteEmail(email)}
+        onOpenInvite={setInvitee}
       />
-      <BottomSheet isOpen={inviteEmail !== null} onClose={() => setInviteEmail(null)}>
-        {inviteEmail !== null && (
-          <InviteForm initialEmail={inviteEmail} onClose={() => setInviteEmail(null)} />
+      <BottomSheet isOpen={invitee !== null} onClose={() => setInvitee(null)}>
+        {invitee && (
+          <InviteForm invitee={invitee} invites={invites} onClose={() => setInvitee(null)} />
         )}
       </BottomSheet>
       <BottomSheet isOpen={editedManager !== null} onClose={() => setEditedManager(null)}>

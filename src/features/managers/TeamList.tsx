@@ -19,6 +19,7 @@ import {
   useSnackbar,
 } from '../../components';
 import type { Invite, Member } from '../../domain';
+import type { Invitee } from './InviteForm';
 import { describePermissions } from './permissionTexts';
 import { useChangeTeam, useShareInvitation } from './useTeam';
 
@@ -33,7 +34,8 @@ function TeamSection({ label, children }: { label: string; children: ReactNode }
   );
 }
 
-function InviteRow({ invite: { libraryId, email, permissions } }: { invite: Invite }) {
+function InviteRow({ invite, onPress }: { invite: Invite; onPress: () => void }) {
+  const { libraryId, email, permissions } = invite;
   const changeTeam = useChangeTeam();
   const shareInvitation = useShareInvitation();
   const requestConfirmation = useConfirm();
@@ -57,6 +59,7 @@ function InviteRow({ invite: { libraryId, email, permissions } }: { invite: Invi
       icon={Mail}
       title={email}
       subtitle={describePermissions(permissions)}
+      onPress={onPress}
       actions={
         <>
           <IconButton
@@ -83,10 +86,10 @@ interface TeamListProps {
   managers: Member[];
   invites: Invite[];
   onEdit: (manager: Member) => void;
-  onInviteAgain: (manager: Member) => void;
+  onOpenInvite: (invitee: Invitee) => void;
 }
 
-export function TeamList({ managers, invites, onEdit, onInviteAgain }: TeamListProps) {
+export function TeamList({ managers, invites, onEdit, onOpenInvite }: TeamListProps) {
   const activeManagers = managers.filter((manager) => manager.status === 'active');
   const revokedManagers = managers.filter(
     (manager) =>
@@ -120,7 +123,7 @@ export function TeamList({ managers, invites, onEdit, onInviteAgain }: TeamListP
       </TeamSection>
       <TeamSection label="Invited">
         {invites.map((invite) => (
-          <InviteRow key={invite.id} invite={invite} />
+          <InviteRow key={invite.id} invite={invite} onPress={() => onOpenInvite(invite)} />
         ))}
       </TeamSection>
       <TeamSection label="Revoked">
@@ -133,7 +136,7 @@ export function TeamList({ managers, invites, onEdit, onInviteAgain }: TeamListP
                 compact
                 variant="outline"
                 label="Invite again"
-                onPress={() => onInviteAgain(manager)}
+                onPress={() => onOpenInvite(manager)}
               />
             }
           />

@@ -21,6 +21,7 @@ import {
   Skeleton,
 } from '../../components';
 import { compareTextIgnoringCase, ROLE_LABELS, type Member } from '../../domain';
+import { useServices } from '../../hooks/useServices';
 import { useAccount, useAccountState, usePreferences, useUser } from '../../hooks/useSession';
 import { UnsyncedLibraryRows } from './UnsyncedLibraryRows';
 import { useLibraryRefresh } from './useLibraryRefresh';
@@ -60,7 +61,15 @@ function NoLibraryState({
   isManager: boolean;
   onRefresh: () => Promise<void>;
 }) {
-  const { email } = useUser();
+  const { auth } = useServices();
+  const { email, isEmailVerified } = useUser();
+
+  async function checkInvitations() {
+    // A newly verified email makes `useLibraryRefresh` run by itself.
+    if (!isEmailVerified) await auth.refreshUser();
+    await onRefresh();
+  }
+
   if (!isManager) {
     return (
       <EmptyState
@@ -75,8 +84,8 @@ function NoLibraryState({
     <EmptyState
       illustration="people"
       title="Ask your owner for an invite"
-      message={`They can invite ${email} from Managers in their Baithak app.`}
-      secondaryAction={{ label: 'Check again', icon: RefreshCw, onPress: onRefresh }}
+      message={`They can invite ${email} from Managers in their Baithak app.${isEmailVerified ? '' : ' Already invited? Verify your email below.'}`}
+      secondaryAction={{ label: 'Check again', icon: RefreshCw, onPress: checkInvitations }}
     >
       <Button variant="text" label="Create my own library" onPress={createAction.onPress} />
     </EmptyState>
@@ -92,6 +101,7 @@ export function LibraryPickerScreen() {
     .filter((member) => member.status === 'active')
     .sort((first, second) => compareTextIgnoringCase(first.libraryName, second.libraryName));
   const hasLibraries = activeMembers.length > 0;
+  const hasRejoined = activeMembers.some(({ libraryName }) => libraryName === closedLibraryName);
 
   return (
     <Screen
@@ -118,7 +128,7 @@ export function LibraryPickerScreen() {
         )
       }
     >
-      {closedLibraryName && (
+      {closedLibraryName && !hasRejoined && (
         <Banner tone="warning" message={`You no longer have access to ${closedLibraryName}.`} />
       )}
       {members && isUnreachable && (

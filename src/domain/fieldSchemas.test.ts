@@ -29,6 +29,7 @@ test.each([
   ['a mobile with a country code', mobileSchema, '+91 91234 00001', '9123400001'],
   ['a blank alternate mobile', optionalMobileSchema, ' \u200e', ''],
   ['an email from autocomplete', emailSchema, ' Desk@Example. com ', 'desk@example.com'],
+  ['a pasted UPI ID', upiIdSchema, '\u202anorth. hall @upi ', 'north.hall@upi'],
   ['a blank amount', amountTextSchema, ' ', 0],
   ['a count in Devanagari digits', seatCountTextSchema, ' २० ', 20],
   ['a country code without a plus', countryCodeSchema, '977', '+977'],

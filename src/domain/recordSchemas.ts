@@ -16,6 +16,7 @@ import {
   timeSchema,
 } from './fieldSchemas';
 import { LIMITS } from './limits';
+import { normalizeSpaces } from './text';
 
 // The fields of each record that a user enters. Forms, the queue and the server share them.
 
@@ -53,7 +54,7 @@ export const libraryProfileSchema = z.strictObject({
     .regex(/^\+[1-9]\d{0,2}$/, 'Enter a country code, such as +91.'),
   upiId: z
     .string()
-    .trim()
+    .overwrite((text) => normalizeSpaces(text).replaceAll(' ', ''))
     .regex(/^([\w.-]{2,64}@[a-z][a-z\d.]{1,32})?$/i, 'Enter a UPI ID, such as name@bank.'),
 });
 

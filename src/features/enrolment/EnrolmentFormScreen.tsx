@@ -6,6 +6,7 @@ import { useAccess } from '../../hooks/useLibrary';
 import type { RejectedEntry } from '../../sync';
 import { UnrecordedAmountBanner } from '../fees/UnrecordedAmountBanner';
 import { EnrolmentFooter } from './EnrolmentFooter';
+import { EnrolmentQrPanel } from './EnrolmentQrPanel';
 import { MembershipSection } from './MembershipSection';
 import { PaymentSection } from './PaymentSection';
 import type { EnrolmentFormState } from './useEnrolmentForm';
@@ -48,14 +49,17 @@ export function EnrolmentFormScreen(props: EnrolmentFormScreenProps) {
   );
 }
 
-/** The membership and its payment. `children` go under the dates. */
-export function EnrolmentSections({
-  state,
-  children,
-}: {
+interface EnrolmentSectionsProps {
   state: EnrolmentFormState;
+  studentName?: string;
+  /** The main button records the total while no paid amount is typed. */
+  isPaidInFullByDefault?: boolean;
   children?: ReactNode;
-}) {
+}
+
+/** The membership and its payment. `children` go under the dates. */
+export function EnrolmentSections(props: EnrolmentSectionsProps) {
+  const { state, studentName, isPaidInFullByDefault = false, children } = props;
   const hasFeeAccess = useAccess('fees');
   const { form, membership, billing, paidOn, correctedPayment } = state;
 
@@ -64,9 +68,16 @@ export function EnrolmentSections({
     form.setValue('billing.registrationFeePaise', null);
   }, [form]);
 
+  const recordedPaise = billing.paidPaise || (isPaidInFullByDefault ? billing.totalPaise : 0);
+  // The money of a corrected payment has already arrived.
+  const hasQrCode =
+    billing.mode === 'upi' && billing.isValid && recordedPaise > 0 && !correctedPayment;
   const payment = hasFeeAccess ? (
     <>
       <PaymentSection form={form} billing={billing} paidOn={paidOn} />
+      {hasQrCode && (
+        <EnrolmentQrPanel form={form} amountPaise={recordedPaise} studentName={studentName} />
+      )}
       {correctedPayment && billing.isValid && (
         <UnrecordedAmountBanner
           receivedPaise={correctedPayment.amountPaise}

@@ -62,7 +62,11 @@ function RenewForm({
     >
       <StudentPanel summary={summary} />
       <ArchivedPlanBanner summary={summary} />
-      <EnrolmentSections state={state}>
+      <EnrolmentSections
+        state={state}
+        studentName={student.name}
+        isPaidInFullByDefault={!correctedEntry}
+      >
         {continuationDate < today && (
           <FormChipGroup
             control={state.form.control}

@@ -38,6 +38,7 @@ function useSeatAvailability({ studentId, shiftId, startDate, endDate }: SeatReq
 
 interface SeatPickerProps {
   title?: string;
+  initialFilter?: 'all' | 'free';
   request: SeatRequest;
   selectedSeatId: string | null;
   /** Called only with a seat that is free for the whole request. */
@@ -47,6 +48,7 @@ interface SeatPickerProps {
 /** The content of a `BottomSheet`. */
 export function SeatPicker({
   title = 'Choose a seat',
+  initialFilter = 'all',
   request,
   selectedSeatId,
   onSelect,
@@ -55,7 +57,7 @@ export function SeatPicker({
   const { options, freeCount } = useSeatAvailability(request);
   const { width, fontScale } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
-  const [filter, setFilter] = useState<'all' | 'free'>('all');
+  const [filter, setFilter] = useState(initialFilter);
   const [conflictMessage, setConflictMessage] = useState<string>();
 
   const matches = useMemo(() => {
@@ -73,6 +75,8 @@ export function SeatPicker({
 
   function handleSearchChange(text: string) {
     setSearchText(text);
+    // A search for a taken seat must show who holds it.
+    if (searchText === '') setFilter('all');
     setConflictMessage(undefined);
   }
 

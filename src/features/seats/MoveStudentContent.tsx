@@ -43,6 +43,7 @@ export function MoveStudentContent({ membership, onClose }: MoveStudentContentPr
     return (
       <SeatPicker
         title={title}
+        initialFilter="free"
         request={getMoveRequest(view, today, membership, targetShiftId)}
         selectedSeatId={membership.seatId}
         onSelect={chooseSeat}

@@ -107,6 +107,15 @@ describe('the seat sheet', () => {
     expect(await findButton('S4, Chitra, Pending sync')).toBeOnTheScreen();
   });
 
+  test('a move lists only the free seats at first', async () => {
+    const { library } = await seedShiftLibrary();
+    await renderApp('/seats', { library });
+    await pressControl('S2, Chitra');
+    await pressControl('Move Chitra');
+    await screen.findByRole('radio', { name: 'S4, free' });
+    expect(screen.queryByRole('radio', { name: /^S1,/ })).not.toBeOnTheScreen();
+  });
+
   test('deactivating an occupied seat names its holder', async () => {
     const { library } = await seedShiftLibrary();
     await renderApp('/seats', { library });

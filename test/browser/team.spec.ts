@@ -1,4 +1,5 @@
-import { expect, signIn, startAdmission, test } from '../support/browser';
+import { runCallable } from '../../dev/serverCalls';
+import { expect, openLibrary, signIn, startAdmission, test } from '../support/browser';
 
 test('a manager is invited, verifies, works, gets a permission and is revoked', async ({
   ownerPage,
@@ -57,4 +58,14 @@ test('a manager is invited, verifies, works, gets a permission and is revoked', 
     await expect(managerPage.getByText('You no longer have access to North Hall.')).toBeVisible();
     await expect(managerPage.getByText('Anjali Mishra')).toHaveCount(0);
   });
+});
+
+test("a deleted library closes on a manager's phone", async ({ page, library }) => {
+  await openLibrary(page, library, await library.addManager(['students']));
+  await expect(page.getByText('All changes synced')).toBeVisible();
+
+  const request = { libraryId: library.libraryId, confirmedName: 'North Hall' };
+  await runCallable(library.server, library.owner, 'deleteLibrary', request);
+
+  await expect(page.getByText('You no longer have access to North Hall.')).toBeVisible();
 });

@@ -114,18 +114,23 @@ export class LibrarySession {
     if (this.isStopped) return;
     const { backend, timers, userId } = this.context;
     const { libraryId } = this.state;
+    const memberWatch = watchDocument<Member>(
+      timers,
+      (listener) => backend.watchMember(libraryId, userId, listener),
+      {
+        onChange: (member) => this.handleMember(member),
+        onError: () => this.handleWatchError(),
+      },
+    );
     this.watches = [
-      watchDocument<Member>(
-        timers,
-        (listener) => backend.watchMember(libraryId, userId, listener),
-        {
-          onChange: (member) => this.handleMember(member),
-          onError: () => this.handleWatchError(),
-        },
-      ),
+      memberWatch,
       watchDocument<Library>(timers, (listener) => backend.watchLibrary(libraryId, listener), {
         onChange: (library) => this.handleLibrary(library),
-        onError: () => this.handleWatchError(),
+        onError: () => {
+          this.handleWatchError();
+          // Deleting a library denies this listener, and the member listener can miss the deletion.
+          memberWatch.restartWatch();
+        },
       }),
     ];
   }

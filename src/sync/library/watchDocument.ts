@@ -5,6 +5,8 @@ import type { CancelTimer, Timers } from '../scheduling/timers';
 export interface DocumentWatch {
   /** Attaches a failed listener again without waiting for its backoff. */
   retryNow(): void;
+  /** Replaces the listener, which then reads the document afresh. */
+  restartWatch(): void;
   stopWatch(): void;
 }
 
@@ -47,6 +49,7 @@ export function watchDocument<Document>(
     retryNow() {
       if (cancelRetry) startListening();
     },
+    restartWatch: startListening,
     stopWatch() {
       isStopped = true;
       detachListener();

@@ -11,8 +11,9 @@ import { getMobileSearchDigits } from '../mobile';
 import type { PaymentMode } from '../recordSchemas';
 import type { Invoice, Payment, Student } from '../records';
 import { compareText, normalizeSearchText } from '../text';
-import { createIncrementalQuery, replaceSortedRow } from '../view/incrementalQuery';
+import { createSteppedQuery } from '../view/incrementalQuery';
 import type { AppliedChange, LibraryView } from '../view/LibraryView';
+import { spliceSortedRow } from '../view/sortedRows';
 import { getStudentRoster } from './studentRoster';
 
 /** What Fee History shows of an invoice. It is replaced only when one of its records changes. */
@@ -54,8 +55,12 @@ export const EMPTY_FEE_FILTER: FeeFilter = {
 };
 
 export interface FeeHistory {
-  /** The invoice with the searched number, then open invoices, then the others; newest first. */
-  summaries: readonly InvoiceSummary[];
+  invoiceCount: number;
+  /**
+   * Lists the first `count`: the invoice with the searched number, then open invoices, then the
+   * others, newest first. Call it only on the latest history, since a save updates their shared list.
+   */
+  listSummaries(count?: number): InvoiceSummary[];
   /** Under a mode or period, only the matching payments count. */
   totalPaidPaise: number;
   totalDuePaise: number;
@@ -100,10 +105,11 @@ export function getInvoiceSummary(
   return summarizeInvoice(view, view.tables.invoices.getRecord(invoiceId));
 }
 
+/** The reverse of the screen's order, so that a save moves only the few rows at a list's end. */
 function compareSummaries(first: InvoiceSummary, second: InvoiceSummary): number {
   return (
-    Number(second.duePaise > 0) - Number(first.duePaise > 0) ||
-    compareInvoices(second.invoice, first.invoice)
+    Number(first.duePaise > 0) - Number(second.duePaise > 0) ||
+    compareInvoices(first.invoice, second.invoice)
   );
 }
 
@@ -124,15 +130,31 @@ function listChangedInvoiceIds(view: LibraryView, changes: readonly AppliedChang
 }
 
 /** The history without a filter. */
-interface InvoiceList extends FeeHistory {
+interface InvoiceList {
+  /** Both are updated in place: a copy of 50,000 rows would take longer than the rest of a save. */
+  summaries: InvoiceSummary[];
   summariesById: Map<string, InvoiceSummary>;
+  history: FeeHistory;
 }
 
-/** Each replacement copies the list, so past this count it is faster to build the list again. */
-const MAX_REPLACED_INVOICE_COUNT = 200;
+function buildHistory(
+  summaries: readonly InvoiceSummary[],
+  totalPaidPaise: number,
+  totalDuePaise: number,
+): FeeHistory {
+  return {
+    invoiceCount: summaries.length,
+    listSummaries: (count = Infinity) =>
+      summaries.slice(Math.max(0, summaries.length - count)).reverse(),
+    totalPaidPaise,
+    totalDuePaise,
+  };
+}
 
-const getInvoiceList = createIncrementalQuery<InvoiceList>({
-  computeResult(view) {
+const INVOICES_PER_STEP = 4000;
+
+const invoiceListQuery = createSteppedQuery<InvoiceList>({
+  *computeInSteps(view) {
     const summariesById = new Map<string, InvoiceSummary>();
     const openSummaries: InvoiceSummary[] = [];
     const paidSummaries: InvoiceSummary[] = [];
@@ -140,36 +162,43 @@ const getInvoiceList = createIncrementalQuery<InvoiceList>({
     let totalDuePaise = 0;
     // Sorting one day at a time takes a third of the comparisons of one sort over all history.
     const days = Array.from(view.tables.invoices.getIndex('issuedOn'));
-    days.sort(([firstDate], [secondDate]) => compareText(secondDate, firstDate));
+    days.sort(([firstDate], [secondDate]) => compareText(firstDate, secondDate));
     for (const [, dayInvoices] of days) {
-      for (const invoice of dayInvoices.slice().sort(compareInvoices).reverse()) {
+      for (const invoice of dayInvoices.slice().sort(compareInvoices)) {
         const summary = summarizeInvoice(view, invoice);
         if (!summary) continue;
         summariesById.set(invoice.id, summary);
         (summary.duePaise > 0 ? openSummaries : paidSummaries).push(summary);
         totalPaidPaise += invoice.paidPaise;
         totalDuePaise += summary.duePaise;
+        if (summariesById.size % INVOICES_PER_STEP === 0) yield;
       }
     }
-    const summaries = openSummaries.concat(paidSummaries);
-    return { summariesById, summaries, totalPaidPaise, totalDuePaise };
+    const summaries = paidSummaries.concat(openSummaries);
+    const history = buildHistory(summaries, totalPaidPaise, totalDuePaise);
+    return { summariesById, summaries, history };
   },
 
-  updateResult({ summariesById, summaries, totalPaidPaise, totalDuePaise }, changes, view, today) {
+  updateResult(previousList, changes, view, today) {
     const invoiceIds = listChangedInvoiceIds(view, changes);
-    if (invoiceIds.size > MAX_REPLACED_INVOICE_COUNT) return null;
+    if (invoiceIds.size === 0) return previousList;
+    const { summariesById, summaries } = previousList;
+    let { totalPaidPaise, totalDuePaise } = previousList.history;
     for (const invoiceId of invoiceIds) {
       const previous = summariesById.get(invoiceId);
       const next = getInvoiceSummary(view, today, invoiceId);
-      summaries = replaceSortedRow(summaries, previous, next, compareSummaries);
+      spliceSortedRow(summaries, previous, next, compareSummaries);
       totalPaidPaise += (next?.invoice.paidPaise ?? 0) - (previous?.invoice.paidPaise ?? 0);
       totalDuePaise += (next?.duePaise ?? 0) - (previous?.duePaise ?? 0);
       if (next) summariesById.set(invoiceId, next);
       else summariesById.delete(invoiceId);
     }
-    return { summariesById, summaries, totalPaidPaise, totalDuePaise };
+    const history = buildHistory(summaries, totalPaidPaise, totalDuePaise);
+    return { summariesById, summaries, history };
   },
 });
+
+export const prepareFeeHistory = invoiceListQuery.prepareResult;
 
 /** A bare number can also be part of a mobile; with a prefix, such as `No. 12`, it cannot. */
 const RECEIPT_NUMBER_PATTERN = /^(?:receipt)? ?(?:no\.?|#)? ?(\d{1,8})$/;
@@ -179,7 +208,7 @@ function searchSummaries(
   today: LocalDate,
   searchText: string,
 ): readonly InvoiceSummary[] {
-  const { summaries } = getInvoiceList(view, today);
+  const { summaries } = invoiceListQuery.getResult(view, today);
   const searchKey = normalizeSearchText(searchText);
   if (searchKey === '') return summaries;
 
@@ -193,11 +222,13 @@ function searchSummaries(
 
   const receiptNo = Number(RECEIPT_NUMBER_PATTERN.exec(searchKey)?.[1] ?? 0);
   const matches: InvoiceSummary[] = [];
+  let numberMatch: InvoiceSummary | undefined;
   for (let index = 0; index < summaries.length; index += 1) {
     const summary = summaries[index] as InvoiceSummary;
-    if (summary.receiptNo === receiptNo) matches.unshift(summary);
+    if (summary.receiptNo === receiptNo) numberMatch = summary;
     else if (students.has(summary.student)) matches.push(summary);
   }
+  if (numberMatch) matches.push(numberMatch);
   return matches;
 }
 
@@ -222,9 +253,10 @@ export function listMatchingPayments(
  */
 export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFilter): FeeHistory {
   const { status, mode, period } = filter;
-  const invoiceList = getInvoiceList(view, today);
+  const invoiceList = invoiceListQuery.getResult(view, today);
   const candidates = searchSummaries(view, today, filter.searchText);
-  if (candidates === invoiceList.summaries && !status && !mode && !period) return invoiceList;
+  if (candidates === invoiceList.summaries && !status && !mode && !period)
+    return invoiceList.history;
 
   const summaries: InvoiceSummary[] = [];
   let totalPaidPaise = 0;
@@ -254,5 +286,5 @@ export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFi
     summaries.push(summary);
     totalDuePaise += summary.duePaise;
   }
-  return { summaries, totalPaidPaise, totalDuePaise };
+  return buildHistory(summaries, totalPaidPaise, totalDuePaise);
 }

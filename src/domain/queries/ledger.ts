@@ -1,4 +1,4 @@
-import type { LocalDate, Period } from '../dates';
+import { isDateInPeriod, type LocalDate, type Period } from '../dates';
 import { getCollectedPaise } from '../invoices';
 import { PAYMENT_MODES, type ExpenseCategory, type PaymentMode } from '../recordSchemas';
 import type { Expense, Payment } from '../records';
@@ -51,15 +51,26 @@ export function sumExpenses(expenses: readonly Expense[]): ExpenseTotals {
   return { totalPaise, paiseByCategory };
 }
 
+const DAYS_OF_MONTH = Array.from({ length: 31 }, (_, index) => String(index + 1).padStart(2, '0'));
+
+/**
+ * The possible dates of a period within one month, or `null` for a longer one. Home sums its month
+ * after every save, which must not pass over every date of the history.
+ */
+function listMonthDates({ startDate, endDate }: Period): LocalDate[] | null {
+  const monthPrefix = startDate.slice(0, 8);
+  return endDate.startsWith(monthPrefix) ? DAYS_OF_MONTH.map((day) => monthPrefix + day) : null;
+}
+
 function listDayGroups<Row>(
   index: ReadonlyMap<LocalDate, readonly Row[]>,
-  { startDate, endDate }: Period,
+  period: Period,
 ): (readonly Row[])[] {
   const groups: (readonly Row[])[] = [];
-  // This runs for every day of history on every save, where a call to `isDateInPeriod` doubles it.
-  index.forEach((group, date) => {
-    if (date >= startDate && date <= endDate) groups.push(group);
-  });
+  for (const date of listMonthDates(period) ?? index.keys()) {
+    const group = isDateInPeriod(date, period) && index.get(date);
+    if (group) groups.push(group);
+  }
   return groups;
 }
 

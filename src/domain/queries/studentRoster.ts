@@ -10,8 +10,9 @@ import {
 } from '../memberships';
 import { isPendingSync, type Membership, type Student } from '../records';
 import { compareText } from '../text';
-import { createIncrementalQuery, replaceSortedRow } from '../view/incrementalQuery';
+import { createSteppedQuery } from '../view/incrementalQuery';
 import type { AppliedChange, LibraryView } from '../view/LibraryView';
+import { replaceSortedRow } from '../view/sortedRows';
 
 /** What lists show of a student. The object is replaced only when one of their records changes. */
 export interface StudentSummary {
@@ -88,7 +89,7 @@ export function compareStudentDues(first: StudentSummary, second: StudentSummary
   return second.duePaise - first.duePaise || compareStudentNames(first, second);
 }
 
-const STATUS_ORDERS = {
+export const STATUS_ORDERS = {
   active: compareEarliestFirst,
   expiring: compareEarliestFirst,
   expired: compareLatestFirst,
@@ -96,7 +97,7 @@ const STATUS_ORDERS = {
 };
 
 /** Returns `null` when a change can affect every student's summary. */
-function listChangedStudentIds(changes: readonly AppliedChange[]): Set<string> | null {
+export function listChangedStudentIds(changes: readonly AppliedChange[]): Set<string> | null {
   const studentIds = new Set<string>();
   for (const { collectionName, previous, next } of changes) {
     if (collectionName === 'seats' && previous?.label !== next?.label) return null;
@@ -141,48 +142,50 @@ function replaceSummary(
   roster.totalDuePaise += (next?.duePaise ?? 0) - (previous?.duePaise ?? 0);
 }
 
-export const getStudentRoster: (view: LibraryView, today: LocalDate) => StudentRoster =
-  createIncrementalQuery<MutableRoster>({
-    computeResult(view, today) {
-      const expiringPeriod = getExpiringPeriod(today, view.library.expiringDays);
-      const summariesById = new Map<string, StudentSummary>();
-      const summariesByStatus: Record<StudentStatus, StudentSummary[]> = {
-        active: [],
-        expiring: [],
-        expired: [],
-        left: [],
-      };
-      const debtors: StudentSummary[] = [];
-      let totalDuePaise = 0;
-      for (const student of view.tables.students.listAll()) {
-        const summary = summarizeStudent(view, student, expiringPeriod);
-        summariesById.set(student.id, summary);
-        summariesByStatus[summary.status].push(summary);
-        if (summary.duePaise > 0) debtors.push(summary);
-        totalDuePaise += summary.duePaise;
-      }
-      for (const status of STUDENT_STATUSES) summariesByStatus[status].sort(STATUS_ORDERS[status]);
-      debtors.sort(compareStudentDues);
-      return { summariesById, summariesByStatus, debtors, totalDuePaise };
-    },
+const STUDENTS_PER_STEP = 1000;
 
-    updateResult(previous, changes, view, today) {
-      const studentIds = listChangedStudentIds(changes);
-      if (!studentIds) return null;
-      if (studentIds.size === 0) return previous;
-      const expiringPeriod = getExpiringPeriod(today, view.library.expiringDays);
-      const roster = { ...previous, summariesByStatus: { ...previous.summariesByStatus } };
-      for (const studentId of studentIds) {
-        const student = view.tables.students.getRecord(studentId);
-        replaceSummary(
-          roster,
-          studentId,
-          student && summarizeStudent(view, student, expiringPeriod),
-        );
-      }
-      return roster;
-    },
-  });
+const rosterQuery = createSteppedQuery<MutableRoster>({
+  *computeInSteps(view, today) {
+    const expiringPeriod = getExpiringPeriod(today, view.library.expiringDays);
+    const summariesById = new Map<string, StudentSummary>();
+    const summariesByStatus: Record<StudentStatus, StudentSummary[]> = {
+      active: [],
+      expiring: [],
+      expired: [],
+      left: [],
+    };
+    const debtors: StudentSummary[] = [];
+    let totalDuePaise = 0;
+    for (const student of view.tables.students.listAll()) {
+      const summary = summarizeStudent(view, student, expiringPeriod);
+      summariesById.set(student.id, summary);
+      summariesByStatus[summary.status].push(summary);
+      if (summary.duePaise > 0) debtors.push(summary);
+      totalDuePaise += summary.duePaise;
+      if (summariesById.size % STUDENTS_PER_STEP === 0) yield;
+    }
+    for (const status of STUDENT_STATUSES) summariesByStatus[status].sort(STATUS_ORDERS[status]);
+    debtors.sort(compareStudentDues);
+    return { summariesById, summariesByStatus, debtors, totalDuePaise };
+  },
+
+  updateResult(previous, changes, view, today) {
+    const studentIds = listChangedStudentIds(changes);
+    if (!studentIds) return null;
+    if (studentIds.size === 0) return previous;
+    const expiringPeriod = getExpiringPeriod(today, view.library.expiringDays);
+    const roster = { ...previous, summariesByStatus: { ...previous.summariesByStatus } };
+    for (const studentId of studentIds) {
+      const student = view.tables.students.getRecord(studentId);
+      replaceSummary(roster, studentId, student && summarizeStudent(view, student, expiringPeriod));
+    }
+    return roster;
+  },
+});
+
+export const getStudentRoster: (view: LibraryView, today: LocalDate) => StudentRoster =
+  rosterQuery.getResult;
+export const prepareStudentRoster = rosterQuery.prepareResult;
 
 export function getStudentSummary(
   view: LibraryView,

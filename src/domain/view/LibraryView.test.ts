@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { copyView } from '../../../test/support/copyView';
 import {
   buildExpense,
   buildMember,
@@ -13,11 +14,11 @@ import {
   SEAT_OPERATION_TYPES,
 } from '../../../test/support/randomOperations';
 import { createRecordReader } from '../mutations/recordReader';
+import { listFollowUps } from '../queries/followUps';
 import { getHomeFigures } from '../queries/homeFigures';
-import { COLLECTION_NAMES } from '../records';
 import { compareText } from '../text';
 import { LibraryDraft } from './LibraryDraft';
-import { LibraryView } from './LibraryView';
+import type { LibraryView } from './LibraryView';
 
 const operationsArbitrary = createOperationsArbitrary([
   ...SEAT_OPERATION_TYPES,
@@ -25,12 +26,11 @@ const operationsArbitrary = createOperationsArbitrary([
 ]);
 const propertyOptions = { seed: 20270110, numRuns: 25 };
 
-/** Loads the records in reverse, since no result may depend on their order. */
-function copyView(view: LibraryView): LibraryView {
-  const copy = new LibraryView(view.library);
-  for (const name of COLLECTION_NAMES)
-    copy.loadRecords(name, [...view.tables[name].listAll()].reverse());
-  return copy;
+function runQueries(view: LibraryView, today: string) {
+  return {
+    homeFigures: getHomeFigures(view, today),
+    followUps: [true, false].map((canSeeDues) => listFollowUps(view, today, canSeeDues)),
+  };
 }
 
 describe('incremental queries', () => {
@@ -41,7 +41,7 @@ describe('incremental queries', () => {
         const outcome = await applyOperation(library, operation);
         if (!outcome?.isAccepted) continue;
         const { view, today } = library;
-        expect(getHomeFigures(view, today)).toEqual(getHomeFigures(copyView(view), today));
+        expect(runQueries(view, today)).toEqual(runQueries(copyView(view), today));
       }
     });
     await fc.assert(property, propertyOptions);

@@ -12,50 +12,64 @@ interface IncrementalQuery<Result> {
   ): Result | null;
 }
 
-/**
- * Caches a query for each view and updates it from the view's change log, so that a save costs the
- * same in a library of any size. A new date or `expiringDays` setting computes it again.
- */
-export function createIncrementalQuery<Result>(query: IncrementalQuery<Result>) {
+/** Yields between the parts of a long computation, where the caller may let other tasks run. */
+export type Steps<Result = void> = Generator<void, Result, void>;
+
+interface SteppedQuery<Result> extends Pick<IncrementalQuery<Result>, 'updateResult'> {
+  computeInSteps(view: LibraryView, today: LocalDate): Steps<Result>;
+}
+
+function getResultKey(view: LibraryView, today: LocalDate): string {
+  return `${today}/${view.library.expiringDays}`;
+}
+
+function createResultCache<Result>(query: IncrementalQuery<Result>) {
   const entries = new WeakMap<LibraryView, { key: string; version: number; result: Result }>();
 
-  return function getResult(view: LibraryView, today: LocalDate): Result {
-    const key = `${today}/${view.library.expiringDays}`;
+  function storeResult(view: LibraryView, today: LocalDate, result: Result): void {
+    entries.set(view, { key: getResultKey(view, today), version: view.version, result });
+  }
+
+  function getResult(view: LibraryView, today: LocalDate): Result {
     const entry = entries.get(view);
     let result: Result | null = null;
-    if (entry?.key === key) {
+    if (entry?.key === getResultKey(view, today)) {
       if (entry.version === view.version) return entry.result;
       const changes = view.listChangesSince(entry.version);
       result = changes && query.updateResult(entry.result, changes, view, today);
     }
     result ??= query.computeResult(view, today);
-    entries.set(view, { key, version: view.version, result });
+    storeResult(view, today, result);
     return result;
-  };
+  }
+
+  return { getResult, storeResult };
 }
 
-/** Returns a copy of sorted `rows` without `previous` and with `next` in its sorted position. */
-export function replaceSortedRow<Row>(
-  rows: readonly Row[],
-  previous: Row | undefined,
-  next: Row | undefined,
-  compareRows: (first: Row, second: Row) => number,
-): readonly Row[] {
-  if (!previous && !next) return rows;
-  const result = rows.slice();
-  if (previous && next && compareRows(previous, next) === 0) {
-    result[result.indexOf(previous)] = next;
-    return result;
+/**
+ * Caches a query for each view and updates it from the view's change log, so that a save costs the
+ * same in a library of any size. A new date or `expiringDays` setting computes it again.
+ */
+export function createIncrementalQuery<Result>(query: IncrementalQuery<Result>) {
+  return createResultCache(query).getResult;
+}
+
+/** An incremental query whose first result takes too long for one task in a large library. */
+export function createSteppedQuery<Result>({ computeInSteps, updateResult }: SteppedQuery<Result>) {
+  const { getResult, storeResult } = createResultCache<Result>({
+    computeResult(view, today) {
+      const steps = computeInSteps(view, today);
+      let step = steps.next();
+      while (!step.done) step = steps.next();
+      return step.value;
+    },
+    updateResult,
+  });
+
+  /** Computes the result ahead of its first use. `view` must not change until the last step. */
+  function* prepareResult(view: LibraryView, today: LocalDate): Steps {
+    storeResult(view, today, yield* computeInSteps(view, today));
   }
-  if (previous) result.splice(result.indexOf(previous), 1);
-  if (!next) return result;
-  let lowIndex = 0;
-  let highIndex = result.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = (lowIndex + highIndex) >>> 1;
-    if (compareRows(result[middleIndex] as Row, next) < 0) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  result.splice(lowIndex, 0, next);
-  return result;
+
+  return { getResult, prepareResult };
 }

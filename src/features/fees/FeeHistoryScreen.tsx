@@ -28,7 +28,8 @@ const addStudentAction = {
 export function FeeHistoryScreen({ link }: { link: FeeLink }) {
   const { filter, updateFilter } = useFeeFilter(link);
   const listFilter = useDeferredValue(filter);
-  const { summaries, totalPaidPaise, totalDuePaise } = useLibraryQuery(getFeeHistory, listFilter);
+  const history = useLibraryQuery(getFeeHistory, listFilter);
+  const { totalPaidPaise, totalDuePaise } = history;
   const hasInvoices = useLibrary().view.tables.invoices.recordCount > 0;
   const canAddStudent = useAccess('students');
 
@@ -72,7 +73,7 @@ export function FeeHistoryScreen({ link }: { link: FeeLink }) {
           onChange={updateFilter}
         />
       </View>
-      <InvoiceList summaries={summaries} filter={listFilter} onFilterChange={updateFilter} />
+      <InvoiceList history={history} filter={listFilter} onFilterChange={updateFilter} />
     </Screen>
   );
 }

@@ -2,32 +2,30 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useState } from 'react';
 
 import { getListKey, screenListProps } from '../../components';
-import type { FeeFilter, InvoiceSummary } from '../../domain';
+import type { FeeFilter, FeeHistory, InvoiceSummary } from '../../domain';
+import { useListPaging } from '../../hooks/useListPaging';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { useToday } from '../../hooks/useToday';
 import { InvoiceCard } from './InvoiceCard';
 import { NoInvoicesMatchState } from './NoInvoicesMatchState';
 import { RefundSheet } from './RefundSheet';
 
-/** FlashList lays out every item that it is given, so it gets one more page at a time. */
-const PAGE_SIZE = 100;
-
 interface InvoiceListProps {
-  summaries: readonly InvoiceSummary[];
+  history: FeeHistory;
   filter: FeeFilter;
   onFilterChange: (changes: Partial<FeeFilter>) => void;
 }
 
 export const InvoiceList = memo(function InvoiceList({
-  summaries,
+  history,
   filter,
   onFilterChange,
 }: InvoiceListProps) {
   const today = useToday();
   const listRef = useScrollReset<InvoiceSummary>(filter);
-  const [paging, setPaging] = useState({ filter, pageCount: 1 });
+  const { rowLimit, pagingProps } = useListPaging(history.invoiceCount, filter);
   const [refundedSummary, setRefundedSummary] = useState<InvoiceSummary | null>(null);
-  const pageCount = paging.filter === filter ? paging.pageCount : 1;
+  const summaries = history.listSummaries(rowLimit);
 
   const { mode, period } = filter;
   const renderCard = useCallback(
@@ -43,21 +41,16 @@ export const InvoiceList = memo(function InvoiceList({
     [mode, period, today],
   );
 
-  function showNextPage() {
-    if (pageCount * PAGE_SIZE < summaries.length) setPaging({ filter, pageCount: pageCount + 1 });
-  }
-
   return (
     <>
       <FlashList
         {...screenListProps}
+        {...pagingProps}
         key={getListKey(summaries)}
         ref={listRef}
-        data={summaries.slice(0, pageCount * PAGE_SIZE)}
+        data={summaries}
         keyExtractor={({ invoice }) => invoice.id}
         renderItem={renderCard}
-        onEndReached={showNextPage}
-        onEndReachedThreshold={3}
         ListEmptyComponent={<NoInvoicesMatchState filter={filter} onChange={onFilterChange} />}
       />
       <RefundSheet summary={refundedSummary} onClose={() => setRefundedSummary(null)} />

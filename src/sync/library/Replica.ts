@@ -261,7 +261,7 @@ export class Replica {
         this.stageChanges(changes);
       });
     } else {
-      const view = await buildDownloadedView(library, changes);
+      const view = await buildDownloadedView(library, changes, toLocalDate(this.lastSyncedAtMs));
       await this.viewLock.runExclusive(async () => {
         await this.publishWholeView(view);
         this.stageChanges(changes);

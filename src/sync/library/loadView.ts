@@ -3,6 +3,8 @@ import {
   getMonthPeriod,
   isTombstone,
   LibraryView,
+  prepareFeeHistory,
+  prepareStudentRoster,
   type CollectionName,
   type Library,
   type LocalDate,
@@ -16,6 +18,9 @@ type RecordGroup = { collectionName: CollectionName; records: readonly CachedRec
 
 /** Below this many records, building an index takes less time than a turn of the event loop. */
 const LARGE_TABLE_RECORD_COUNT = 1000;
+
+/** Parsing this many takes less than a frame. */
+const CHUNKS_PER_READ = 3;
 
 function loadGroups(view: LibraryView, groups: readonly RecordGroup[]): LibraryView {
   for (const { collectionName, records } of groups) view.loadRecords(collectionName, records);
@@ -41,6 +46,15 @@ async function buildCommonIndexes({ tables }: LibraryView): Promise<void> {
   }
 }
 
+/** Does in short tasks what would otherwise block Home's next render, or a screen's first opening. */
+async function prepareView(view: LibraryView, today: LocalDate): Promise<LibraryView> {
+  await buildCommonIndexes(view);
+  for (const steps of [prepareStudentRoster(view, today), prepareFeeHistory(view, today)]) {
+    while (!steps.next().done) await yieldToEventLoop();
+  }
+  return view;
+}
+
 interface CachedViewOptions {
   today: LocalDate;
   isCancelled(): boolean;
@@ -64,18 +78,18 @@ export async function loadCachedView(
   }
 
   const view = new LibraryView(library);
-  for (const chunk of historyChunks) {
+  for (let index = 0; index < historyChunks.length; index += CHUNKS_PER_READ) {
     await yieldToEventLoop();
     if (isCancelled()) return null;
-    loadGroups(view, await cache.readChunks([chunk]));
+    loadGroups(view, await cache.readChunks(historyChunks.slice(index, index + CHUNKS_PER_READ)));
   }
-  await buildCommonIndexes(loadGroups(view, homeGroups));
-  return view;
+  return prepareView(loadGroups(view, homeGroups), today);
 }
 
-export async function buildDownloadedView(
+export function buildDownloadedView(
   library: Library,
   changes: readonly RecordChange[],
+  today: LocalDate,
 ): Promise<LibraryView> {
   const groups = COLLECTION_NAMES.map((collectionName) => ({
     collectionName,
@@ -85,7 +99,5 @@ export async function buildDownloadedView(
   for (const { collectionName, record } of changes) {
     if (!isTombstone(record)) recordsByCollection.get(collectionName)?.push(record);
   }
-  const view = loadGroups(new LibraryView(library), groups);
-  await buildCommonIndexes(view);
-  return view;
+  return prepareView(loadGroups(new LibraryView(library), groups), today);
 }

@@ -60,6 +60,8 @@ function quoteCell(text: string): string {
   return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
 }
 
+const AMOUNT_EXPLANATION = `is not an amount from ₹0 to ${formatRupees(LIMITS.amountPaise)}. Write it like 800 or 1,200.50.`;
+
 /** Reads one row's cells, and collects a problem for each that is invalid. */
 class CellReader {
   readonly problems: RowProblem[] = [];
@@ -108,8 +110,7 @@ class CellReader {
   }
 
   readAmount(field: RegisterField): number | null {
-    const explanation = `is not an amount from ₹0 to ${formatRupees(LIMITS.amountPaise)}. Write it like 800 or 1,200.50.`;
-    return this.readValue(field, parseAmountCell, explanation);
+    return this.readValue(field, parseAmountCell, AMOUNT_EXPLANATION);
   }
 }
 

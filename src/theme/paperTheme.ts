@@ -1,17 +1,18 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { palettes, type ColorScheme } from './colors';
 import { fontFamilies } from './typography';
 
+/** Paper's Babel plugin cannot map `MD3DarkTheme`, so importing it would bundle all of Paper. */
 export function createPaperTheme(colorScheme: ColorScheme): MD3Theme {
-  const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = palettes[colorScheme];
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
     roundness: 0,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: '400' } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.surfaceVariant,

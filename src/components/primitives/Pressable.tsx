@@ -26,10 +26,13 @@ export function Pressable({ style, ...pressableProps }: PressableProps) {
   const isMotionReduced = useReducedMotion();
   const [scale] = useState(() => new Animated.Value(1));
   const [isPressed, setIsPressed] = useState(false);
+  // An animated style builds several nodes on mount, and most controls are never pressed.
+  const [isAnimated, setIsAnimated] = useState(false);
 
   function updatePressedState(isNowPressed: boolean) {
     setIsPressed(isNowPressed);
     if (isMotionReduced) return;
+    setIsAnimated(true);
     const toValue = isNowPressed ? PRESSED_SCALE : 1;
     Animated.spring(scale, { toValue, speed: 40, bounciness: 4, useNativeDriver: true }).start();
   }
@@ -40,7 +43,7 @@ export function Pressable({ style, ...pressableProps }: PressableProps) {
       {...pressableProps}
       onPressIn={() => updatePressedState(true)}
       onPressOut={() => updatePressedState(false)}
-      style={[style, isPressed && pressedStyle, { transform: [{ scale }] }]}
+      style={[style, isPressed && pressedStyle, isAnimated && { transform: [{ scale }] }]}
     />
   );
 }

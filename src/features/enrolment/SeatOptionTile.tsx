@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import { Pressable, Text } from '../../components';
 import {
@@ -66,32 +65,36 @@ export const SeatOptionTile = memo(function SeatOptionTile(props: SeatOptionTile
   const { label } = option.seat;
   const caption = getCaption(props);
   return (
-    <View style={styles.cell}>
-      <Pressable
-        role="radio"
-        aria-checked={isSelected}
-        aria-label={getAriaLabel(option, caption)}
-        onPress={() => onPress(option)}
-        style={[styles.tile, styles[appearance]]}
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={getAriaLabel(option, caption)}
+      onPress={() => onPress(option)}
+      style={[styles.tile, styles[appearance]]}
+    >
+      <Text
+        variant={label.length > LONG_LABEL_LENGTH ? 'secondaryStrong' : 'rowTitle'}
+        tone={tone}
+        numberOfLines={2}
       >
-        <Text
-          variant={label.length > LONG_LABEL_LENGTH ? 'secondaryStrong' : 'rowTitle'}
-          tone={tone}
-          numberOfLines={2}
-        >
-          {label}
-        </Text>
-        <Text variant="caption" tone={tone} numberOfLines={2}>
-          {caption}
-        </Text>
-      </Pressable>
-    </View>
+        {label}
+      </Text>
+      <Text variant="caption" tone={tone} numberOfLines={2}>
+        {caption}
+      </Text>
+    </Pressable>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { flex: 1, padding: SEAT_TILE_GAP / 2 },
-  tile: { flexGrow: 1, minHeight: 64, gap: 2, padding: spacing.sm, borderWidth: 1 },
+  tile: {
+    flexGrow: 1,
+    minHeight: 64,
+    margin: SEAT_TILE_GAP / 2,
+    gap: 2,
+    padding: spacing.sm,
+    borderWidth: 1,
+  },
   free: {
     backgroundColor: colors.surface,
     borderColor: colors.outlineStrong,

@@ -58,46 +58,41 @@ export const SeatTile = memo(function SeatTile({
     .filter(Boolean)
     .join(', ');
   return (
-    <View style={styles.cell}>
-      <Pressable
-        aria-label={ariaLabel}
-        disabled={isDisabled}
-        onPress={() => onPress(id)}
-        style={[styles.tile, seatStyles[appearance], isDisabled && styles.disabled]}
-      >
-        <Text
-          variant={label.length > SHORT_LABEL_LENGTH ? 'captionStrong' : 'rowTitle'}
-          tone={tone}
-        >
-          {label}
+    <Pressable
+      aria-label={ariaLabel}
+      disabled={isDisabled}
+      onPress={() => onPress(id)}
+      style={[styles.tile, seatStyles[appearance], isDisabled && styles.disabled]}
+    >
+      <Text variant={label.length > SHORT_LABEL_LENGTH ? 'captionStrong' : 'rowTitle'} tone={tone}>
+        {label}
+      </Text>
+      <View style={styles.captions}>
+        <Text variant="caption" tone={tone} numberOfLines={1}>
+          {caption}
         </Text>
-        <View style={styles.captions}>
-          <Text variant="caption" tone={tone} numberOfLines={1}>
-            {caption}
+        {note !== '' && (
+          <Text variant="captionStrong" tone={tone} numberOfLines={1}>
+            {note}
           </Text>
-          {note !== '' && (
-            <Text variant="captionStrong" tone={tone} numberOfLines={1}>
-              {note}
-            </Text>
-          )}
-        </View>
-        {appearance !== 'inactive' && <ShiftMarks takenShifts={summary.takenShifts} tone={tone} />}
-        {isPendingSync && !isSelected && (
-          <View style={styles.pending}>
-            <Icon icon={CloudUpload} tone={tone} size={12} />
-          </View>
         )}
-        {isSelected && <SelectionMark />}
-      </Pressable>
-    </View>
+      </View>
+      {appearance !== 'inactive' && <ShiftMarks takenShifts={summary.takenShifts} tone={tone} />}
+      {isPendingSync && !isSelected && (
+        <View style={styles.pending}>
+          <Icon icon={CloudUpload} tone={tone} size={12} />
+        </View>
+      )}
+      {isSelected && <SelectionMark />}
+    </Pressable>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { flex: 1, padding: TILE_GAP / 2 },
   tile: {
     flexGrow: 1,
     minHeight: 74,
+    margin: TILE_GAP / 2,
     paddingHorizontal: 5,
     paddingTop: spacing.xs,
     paddingBottom: 6,

@@ -21,6 +21,7 @@ import {
   type StudentSummary,
 } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { useListPaging } from '../../hooks/useListPaging';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { spacing } from '../../theme';
 import { EmptyTabState, NoStudentsState, OtherTabMatches } from './studentListStates';
@@ -40,6 +41,7 @@ export const StudentResults = memo(function StudentResults({ search, onChange }:
   const { searchText, hasDuesOnly } = search;
   const { summaries, matchCounts, status, pinTab } = useStudentMatches(search);
   const listRef = useScrollReset<StudentSummary>(search);
+  const { rowLimit, pagingProps } = useListPaging(summaries.length, search);
 
   const shifts = view.tables.shifts.listAll();
   const hasStudents = view.tables.students.recordCount > 0;
@@ -95,9 +97,10 @@ export const StudentResults = memo(function StudentResults({ search, onChange }:
       <FilterChips search={search} onChange={onChange} />
       <FlashList
         {...screenListProps}
+        {...pagingProps}
         key={getListKey(summaries)}
         ref={listRef}
-        data={summaries}
+        data={summaries.slice(0, rowLimit)}
         keyExtractor={getStudentKey}
         renderItem={renderRow}
         ItemSeparatorComponent={Divider}

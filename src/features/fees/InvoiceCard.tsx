@@ -20,6 +20,7 @@ import {
 } from '../../domain';
 import { openCollectSheet } from '../../hooks/studentSheets';
 import { spacing } from '../../theme';
+import { ContactButtons } from '../messages/ContactButtons';
 import { InvoiceFigures } from './InvoiceFigures';
 import { openInvoiceEditor, openReceipt } from './invoiceNavigation';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
@@ -44,7 +45,7 @@ export const InvoiceCard = memo(function InvoiceCard({
   const isFiltered = mode !== null || period !== null;
   const payments = isFiltered ? listMatchingPayments(summary.payments, { mode, period }) : [];
   const matchingPaid = {
-    label: mode ? `Paid, ${PAYMENT_MODE_LABELS[mode]}` : 'Paid in period',
+    label: mode ? `Paid, ${PAYMENT_MODE_LABELS[mode]}` : 'In period',
     paise: sumPayments(payments).totalPaise,
   };
   const invoiceText = `${formatReceiptNumber(invoice)} · ${formatPeriod(invoice, today)}`;
@@ -67,7 +68,12 @@ export const InvoiceCard = memo(function InvoiceCard({
         </View>
         <InvoiceStatusBadge status={status} />
       </View>
-      <InvoiceFigures amounts={invoice} paid={isFiltered ? matchingPaid : undefined} />
+      <View style={styles.figureRow}>
+        <View style={styles.figures}>
+          <InvoiceFigures amounts={invoice} paid={isFiltered ? matchingPaid : undefined} />
+        </View>
+        {status !== 'paid' && <ContactButtons student={student} purpose="feeDue" />}
+      </View>
       {payments.length > 0 && <Divider dashed />}
       {payments.map((payment) => (
         <PaymentLine
@@ -105,5 +111,7 @@ const styles = StyleSheet.create({
   card: { marginBottom: spacing.md, paddingBottom: 10 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   titles: { flex: 1 },
+  figureRow: { flexDirection: 'row', alignItems: 'center' },
+  figures: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

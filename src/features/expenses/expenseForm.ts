@@ -5,6 +5,7 @@ import {
   expenseFieldsSchema,
   formatAmountText,
   formatRupees,
+  getEarlierDate,
   positiveAmountTextSchema,
   type Expense,
   type ExpenseFields,
@@ -31,7 +32,14 @@ export function getExpenseFormDefaults(
   };
   const { amountPaise, category, mode = 'cash', date = today, note = '' } = fields;
   const amountText = amountPaise === undefined ? '' : formatAmountText(amountPaise);
-  return { amountPaise: amountText, category, mode, date, note };
+  // An entry from a phone whose clock was ahead has a date that cannot be saved.
+  return {
+    amountPaise: amountText,
+    category,
+    mode,
+    date: entry ? getEarlierDate(date, today) : date,
+    note,
+  };
 }
 
 /** Rent expense of ₹30,000 */

@@ -101,6 +101,7 @@ export function LibraryPickerScreen() {
     .filter((member) => member.status === 'active')
     .sort((first, second) => compareTextIgnoringCase(first.libraryName, second.libraryName));
   const hasLibraries = activeMembers.length > 0;
+  const isManager = isManagerIntent || (members ?? []).some(({ role }) => role === 'manager');
   const hasRejoined = activeMembers.some(({ libraryName }) => libraryName === closedLibraryName);
 
   return (
@@ -142,7 +143,7 @@ export function LibraryPickerScreen() {
           <Skeleton count={2} />
         ))}
       {members && !hasLibraries && (
-        <NoLibraryState isManager={isManagerIntent} onRefresh={refreshLibraries} />
+        <NoLibraryState isManager={isManager} onRefresh={refreshLibraries} />
       )}
       {hasLibraries && (
         <RowGroup>

@@ -110,6 +110,12 @@ describe('a manager', () => {
     expect(await screen.findByRole('button', { name: /North Hall/ })).toBeOnTheScreen();
   });
 
+  test('is told to ask for an invite after a revocation', async () => {
+    await renderRevokedManager();
+
+    expect(screen.getByText('Ask your owner for an invite')).toBeOnTheScreen();
+  });
+
   test('no longer reads that access was lost after joining again', async () => {
     const { library, app } = await renderRevokedManager();
     await inviteManager(library, app.user.email);

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 
+import { formatInteger } from '../../domain';
 import { spacing, useColors } from '../../theme';
 import { Text } from '../primitives/Text';
 
@@ -15,16 +16,15 @@ const BAR_HEIGHT = 8;
 
 export function ProgressBar({ label, completedCount = 0, totalCount }: ProgressBarProps) {
   const colors = useColors();
-  const countText = totalCount
-    ? `${completedCount} of ${totalCount}`
-    : String(completedCount || '');
+  const completedText = formatInteger(completedCount);
+  const countText = totalCount ? `${completedText} of ${formatInteger(totalCount)}` : completedText;
   return (
     <View style={styles.container}>
       <View style={styles.labelRow}>
         <Text variant="bodyMedium" style={styles.label}>
           {label}
         </Text>
-        <Text variant="secondary">{countText}</Text>
+        {Boolean(totalCount || completedCount) && <Text variant="secondary">{countText}</Text>}
       </View>
       <View style={styles.bar}>
         <PaperProgressBar

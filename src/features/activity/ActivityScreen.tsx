@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Badge,
   Banner,
+  ChipRow,
   Divider,
   EmptyState,
   ErrorState,
@@ -123,12 +124,14 @@ export function ActivityScreen() {
         onEndReached={loadNextPage}
         ListHeaderComponent={
           <View style={styles.filter}>
-            <FilterChip
-              label="Staff member"
-              options={staffOptions}
-              value={staffId}
-              onChange={setStaffId}
-            />
+            <ChipRow>
+              <FilterChip
+                label="Staff member"
+                options={staffOptions}
+                value={staffId}
+                onChange={setStaffId}
+              />
+            </ChipRow>
             {entries.length > 0 && (query.isRefetchError || !isOnline) && (
               <Banner tone="offline" message="Offline · newer activity may be missing" />
             )}

@@ -8,9 +8,11 @@ import { browserLocalPersistence, getReactNativePersistence } from 'firebase/aut
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
+import { MissingSettingsApp } from '../src/MissingSettingsApp';
 import { RootApp } from '../src/RootApp';
 import { createDeviceServices } from '../src/services/device';
 import { createFirebaseServices } from '../src/services/firebase';
+import { parseFirebaseSettings } from '../src/services/firebaseSettings';
 import type { Services } from '../src/services/interfaces';
 import { createFakeBrowserServices } from './browser';
 import { addDevMenuControls } from './devControls';
@@ -44,4 +46,11 @@ const services: Services = {
   push,
 };
 
-registerRootComponent(() => createElement(RootApp, { services }));
+// The dev entry needs no settings, so this path shows the screen of a release that lacks them.
+const emptySettings = parseFirebaseSettings({});
+if (devServerUrl.pathname === '/missing-settings' && !emptySettings.isComplete) {
+  const variableNames = emptySettings.missingVariableNames;
+  registerRootComponent(() => createElement(MissingSettingsApp, { variableNames }));
+} else {
+  registerRootComponent(() => createElement(RootApp, { services }));
+}

@@ -1,14 +1,19 @@
 import { TEST_LOGINS } from '../../dev/demo/testLogins';
 import { addDaysToDate } from '../../src/domain';
+import { FILE_TYPES } from '../../src/services/device/fileTypes';
 import {
   closeSheet,
   expect,
   goOffline,
   openLibrary,
   pickFile,
+  pressButton,
   signInToLibrary,
   test,
+  waitForSharedFile,
 } from '../support/browser';
+
+const SUSPEND_DELAY_MS = 1000;
 
 function buildRegister(today) {
   const formatDay = (dayOffset) => addDaysToDate(today, dayOffset).split('-').reverse().join('/');
@@ -30,11 +35,55 @@ async function chooseRegister(page, text, name = 'Register 2027.csv') {
   await pickFile(page.getByRole('button', { name: 'Choose a file' }), file);
 }
 
+/** Long work yields with `setTimeout(resolve, 0)`. Dropping that timer holds it at its progress bar. */
+async function suspendAtProgressBar(page, startWork, progressLabel) {
+  const timers = await page.evaluateHandle((label) => {
+    const { setTimeout } = window;
+    const hasProgressBar = () =>
+      document.querySelector(`[role=progressbar][aria-label^="${label}"]`);
+    const isResolver = (callback) => String(callback).includes('[native code]');
+    Object.assign(window, {
+      setTimeout: (callback, delayMs) =>
+        delayMs === 0 && isResolver(callback) && hasProgressBar()
+          ? 0
+          : setTimeout(callback, delayMs),
+    });
+    return { setTimeout };
+  }, progressLabel);
+  await startWork();
+  await expect(page.getByRole('progressbar', { name: progressLabel })).toBeVisible();
+  await page.waitForTimeout(SUSPEND_DELAY_MS);
+  await timers.evaluate((originals) => void Object.assign(window, originals));
+}
+
 test('import and export', async ({ page, captureScreen }) => {
   await signInToLibrary(page, TEST_LOGINS.owner, 'North Hall');
   await page.goto('/import-export');
   await expect(page.getByRole('button', { name: 'Export workbook' })).toBeVisible();
   await captureScreen(page, 'import-export', { includeNarrow: true });
+
+  await pressButton(page, 'Export workbook');
+  const { bytes } = await waitForSharedFile(page);
+  await suspendAtProgressBar(
+    page,
+    () => pressButton(page, 'Export workbook'),
+    'Writing the workbook',
+  );
+  await captureScreen(page, 'export-progress', { includeNarrow: true });
+
+  await pressButton(page, 'Import students');
+  const file = { name: 'North Hall.xlsx', mimeType: FILE_TYPES.xlsx.mimeType, buffer: bytes };
+  await pickFile(page.getByRole('button', { name: 'Choose a file' }), file);
+  await pressButton(page, /^Sheet /);
+  await captureScreen(page, 'import-sheet');
+});
+
+test('a long register', async ({ ownerPage: page, captureScreen }) => {
+  const rows = Array.from({ length: 2000 }, (_, index) => `Student ${index},${9000010000 + index}`);
+  await page.goto('/import');
+  const register = ['Name,Mobile', ...rows].join('\n');
+  await suspendAtProgressBar(page, () => chooseRegister(page, register), 'Checking rows');
+  await captureScreen(page, 'import-checking');
 });
 
 test('choosing a register', async ({ ownerPage: page, captureScreen }) => {
@@ -58,6 +107,7 @@ test('choosing a register', async ({ ownerPage: page, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Check rows' }).click();
   await page.getByRole('button', { name: /^Column A/ }).click();
+  await captureScreen(page, 'import-column');
   await page.getByRole('radio', { name: 'Name', exact: true }).click();
   await page.getByRole('button', { name: 'Use these columns' }).click();
   await captureScreen(page, 'import-columns');
@@ -99,6 +149,9 @@ test('checking a register', async ({ page, library, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Choose another file' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-summary-end');
+  await pressButton(page, /^Dates/);
+  await captureScreen(page, 'import-date-order');
+  await closeSheet(page);
   await page.getByRole('button', { name: /^First receipt number/ }).click();
   await captureScreen(page, 'import-receipt');
   await closeSheet(page);

@@ -1,4 +1,5 @@
-import { expect, openLibrary, test } from '../support/browser';
+import { closeSheet, expect, openLibrary, pressButton, test } from '../support/browser';
+import { buildShift } from '../support/mutationBuilders';
 
 test('plans and shifts', async ({ demoPage: page, captureScreen }) => {
   await page.goto('/plans');
@@ -33,4 +34,26 @@ test('the first plan', async ({ page, seedLibrary, captureScreen }) => {
 
   await planSheet.getByRole('button', { name: 'Other shift' }).click();
   await captureScreen(page, 'plans-shift-form', { includeNarrow: true });
+});
+
+test('editing and deleting', async ({ page, seedLibrary, captureScreen }) => {
+  await openLibrary(page, await seedLibrary({ mutations: [buildShift({ name: 'Morning' })] }));
+  await page.goto('/plans');
+
+  await pressButton(page, 'Options for Morning');
+  await pressButton(page, 'Edit shift');
+  await captureScreen(page, 'plans-shift-edit');
+  await closeSheet(page);
+
+  await pressButton(page, 'Options for Monthly');
+  await pressButton(page, 'Edit plan');
+  await page.getByRole('textbox', { name: 'Fee', exact: true }).fill('950');
+  await captureScreen(page, 'plans-edit');
+  await page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 10, y: 10 } });
+  await captureScreen(page, 'discard-changes', { includeNarrow: true });
+  await pressButton(page, 'Discard');
+
+  await pressButton(page, 'Options for Monthly');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'plans-delete');
 });

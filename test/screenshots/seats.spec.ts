@@ -81,6 +81,7 @@ test('seat sheets', async ({ page, seedLibrary, captureScreen }) => {
   await getButton(page, 'Move Sana Ansari').click();
   await captureScreen(page, 'seats-move-shift');
   await getButton(page, /^Afternoon/).click();
+  await captureScreen(page, 'seats-move-seat');
   await page.getByRole('radio', { name: /^S4,/ }).click();
   await captureScreen(page, 'seats-move-confirm');
   await getButton(page, 'Cancel').click();
@@ -88,6 +89,10 @@ test('seat sheets', async ({ page, seedLibrary, captureScreen }) => {
 
   await getSeatTile(page, 'S2').click();
   await captureScreen(page, 'seats-sheet-renewed');
+  await getButton(page, 'Move Priya Sharma').click();
+  await page.getByRole('radio', { name: /^S2,/ }).click();
+  await captureScreen(page, 'seats-move-unchanged');
+  await getButton(page, 'OK').click();
   await closeSheet(page);
 
   await getSeatTile(page, 'S3').click();
@@ -104,6 +109,7 @@ test('seat sheets', async ({ page, seedLibrary, captureScreen }) => {
   await getSeatTile(page, 'S1').click();
   await captureScreen(page, 'seats-exchange-choice');
   await getButton(page, /^Rohit Yadav/).click();
+  await captureScreen(page, 'seats-exchange-confirm', { includeNarrow: true });
   await getButton(page, 'Confirm exchange').click();
   await expect(page.getByRole('alert')).toContainText('Sana Ansari');
   await captureScreen(page, 'seats-exchange-refused');

@@ -72,6 +72,15 @@ test('student detail and its sheets', async ({ page, library, captureScreen }) =
   await captureScreen(page, 'students-detail-erased');
 });
 
+test('deleting a student', async ({ page, library, captureScreen }) => {
+  const { studentId } = await library.admitStudent({ name: 'Priya Sharma' });
+  await openLibrary(page, library);
+  await page.goto(`/student/${studentId}`);
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Delete student/);
+  await captureScreen(page, 'students-delete');
+});
+
 test('empty states and templates', async ({ ownerPage: page, captureScreen }) => {
   await page.getByRole('tab', { name: 'Students' }).click();
   await captureScreen(page, 'students-empty');
@@ -90,6 +99,8 @@ test('empty states and templates', async ({ ownerPage: page, captureScreen }) =>
   await page.getByRole('textbox', { name: 'Message' }).fill('Hello {nme}, please pay {due} to ');
   await pressButton(page, 'Insert UPI ID');
   await captureScreen(page, 'templates-warnings');
+  await pressButton(page, 'Delete template');
+  await captureScreen(page, 'templates-delete');
 });
 
 test('follow-ups and Remind all', async ({ page, library, captureScreen }) => {

@@ -1,4 +1,4 @@
-import { closeSheet, expect, goOffline, test } from '../support/browser';
+import { closeSheet, expect, goOffline, pressButton, test } from '../support/browser';
 
 async function openFromMore(page, name) {
   await page.getByRole('tab', { name: 'More' }).click();
@@ -20,6 +20,13 @@ test('managers', async ({ ownerPage: page, library, captureScreen }) => {
   await expect(page.getByText('Not joined yet')).toBeVisible();
   await captureScreen(page, 'managers', { includeNarrow: true });
 
+  await pressButton(page, /^neha.verma/);
+  await captureScreen(page, 'managers-invite-edit');
+  await closeSheet(page);
+  await pressButton(page, /^Cancel the invitation/);
+  await captureScreen(page, 'managers-invite-cancel');
+  await pressButton(page, 'Keep');
+
   await page.getByRole('button', { name: 'Deepak Yadav' }).click();
   await captureScreen(page, 'managers-permissions');
   await page.getByRole('button', { name: 'Revoke', exact: true }).click();
@@ -30,10 +37,16 @@ test('activity and settings', async ({ demoPage: page, captureScreen }) => {
   await openFromMore(page, 'Activity');
   await expect(page.getByText(/^(Admitted|Renewed|Collected from) /).first()).toBeVisible();
   await captureScreen(page, 'activity', { includeNarrow: true });
+  await pressButton(page, /^Staff member/);
+  await captureScreen(page, 'activity-staff');
+  await closeSheet(page);
   await page.getByRole('button', { name: 'Back' }).click();
 
   await openFromMore(page, 'Settings');
   await captureScreen(page, 'settings', { includeNarrow: true });
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'settings-sign-out');
+  await pressButton(page, 'Cancel');
   await page.getByRole('button', { name: 'Delete account' }).click();
   await expect(page.getByText(/^This also deletes/)).toBeVisible();
   await captureScreen(page, 'settings-delete-account');
@@ -72,4 +85,12 @@ test('activity while offline', async ({ ownerPage: page, captureScreen }) => {
   await openFromMore(page, 'Activity');
   await expect(page.getByText('This needs the internet')).toBeVisible();
   await captureScreen(page, 'activity-offline');
+});
+
+test('offers that are loading', async ({ ownerPage: page, captureScreen }) => {
+  await openFromMore(page, 'Notices & offers');
+  await page.evaluate('void (fakeSubscriptions.listPlans = () => new Promise(() => {}))');
+  await page.getByRole('tab', { name: 'Offers' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'offers-loading');
 });

@@ -44,7 +44,7 @@ export const HeaderPattern = memo(function HeaderPattern() {
 
   return (
     <View aria-hidden style={styles.overlay} onLayout={handleLayout}>
-      {size && <Lattice width={size.width} height={size.height} />}
+      {size !== null && <Lattice width={size.width} height={size.height} />}
     </View>
   );
 });

@@ -1,6 +1,7 @@
+import { readSheet } from 'read-excel-file/node';
+
 import { addDaysToDate } from '../../src/domain';
 import { expect, pickFile, test, waitForSharedFile } from '../support/browser';
-import { readWorkbook } from '../support/readWorkbook';
 
 function buildRegisterFile(today) {
   const formatDay = (dayOffset) => addDaysToDate(today, dayOffset).split('-').reverse().join('/');
@@ -37,7 +38,7 @@ test('an imported register gives Home its counts and dues, and exports again', a
 
   await page.goto('/import-export');
   await page.getByRole('button', { name: 'Export workbook' }).click();
-  const [{ data: rows }] = await readWorkbook((await waitForSharedFile(page)).bytes);
+  const rows = await readSheet((await waitForSharedFile(page)).bytes, 'Students');
   expect(rows.map(([name]) => name)).toEqual([
     'Name',
     'Dev Patel',

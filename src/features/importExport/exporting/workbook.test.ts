@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
 
 import {
   buildDeparture,
@@ -17,7 +18,6 @@ import {
   MONEY_OPERATION_TYPES,
   SEAT_OPERATION_TYPES,
 } from '../../../../test/support/randomOperations';
-import { readWorkbook } from '../../../../test/support/readWorkbook';
 import {
   createEmptyLibrary,
   importRegister,
@@ -32,7 +32,7 @@ function exportLibrary(library, member = buildMember()) {
 
 /** Each sheet's rows as objects, keyed by heading. */
 async function readExportedSheets(library, member?) {
-  const sheets = await readWorkbook(await exportLibrary(library, member));
+  const sheets = await readXlsxFile(await exportLibrary(library, member));
   return Object.fromEntries(
     sheets.map(({ sheet, data: [headings, ...rows] }) => [
       sheet,

@@ -1,7 +1,5 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { addCellReferences } from './cellReferences';
-
 /** A sheet of 5,000 rows and 40 columns inflates to about 8 MB. */
 const MAX_PART_BYTE_COUNT = 10 * 1024 * 1024;
 const MAX_TOTAL_BYTE_COUNT = 40 * 1024 * 1024;
@@ -59,15 +57,14 @@ export function unpackWorkbook(bytes: Uint8Array): UnpackedWorkbook | null {
   let keptSheetCount = 0;
   for (const [path, content] of Object.entries(parts)) {
     if (!WORKSHEET_PATH.test(path)) continue;
-    const storedXml = strFromU8(content);
-    // read-excel-file reads an error such as #VALUE! as an empty cell, which would count as ₹0.
-    const xml = addCellReferences(storedXml).replace(/ t="e"/g, ' t="str"');
-    if (xml.length > MAX_PART_BYTE_COUNT || DISTANT_CELL.test(xml)) {
+    const xml = strFromU8(content);
+    if (DISTANT_CELL.test(xml)) {
       delete parts[path];
       continue;
     }
     keptSheetCount += 1;
-    if (xml !== storedXml) parts[path] = strToU8(xml);
+    // read-excel-file reads an error such as #VALUE! as an empty cell, which would count as ₹0.
+    if (xml.includes(' t="e"')) parts[path] = strToU8(xml.replace(/ t="e"/g, ' t="str"'));
   }
   return {
     archive: zipSync(parts, { level: 0 }),

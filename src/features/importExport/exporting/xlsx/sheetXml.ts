@@ -7,11 +7,13 @@ export type ColumnType = 'text' | 'number' | 'amount' | 'date';
 type CellValue = string | number | null | undefined;
 
 export interface SheetContent {
+  /** At most 26, since a column is named by one letter. */
   columns: readonly { heading: string; type: ColumnType; width: number }[];
   rowCount: number;
   readRows(startIndex: number, endIndex: number): CellValue[][];
 }
 
+const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The date serial number of 1 January 1970. */
@@ -32,13 +34,12 @@ export function createSheetSerializer() {
     return index;
   }
 
-  /**
-   * A cell has no reference such as `B7`, and so follows the previous one. References would
-   * double the file's size, and nearly double the time of its compression.
-   */
-  function serializeCell(type: ColumnType | 'heading', value: CellValue): string {
-    if (value === null || value === undefined || value === '') return '<c/>';
-    const start = `<c s="${STYLE_INDEXES[type]}"`;
+  function serializeCell(
+    reference: string,
+    type: ColumnType | 'heading',
+    value: string | number,
+  ): string {
+    const start = `<c r="${reference}" s="${STYLE_INDEXES[type]}"`;
     if (typeof value === 'number') return `${start}><v>${value}</v></c>`;
     if (type === 'date')
       return `${start}><v>${Date.parse(value) / DAY_MS + UNIX_EPOCH_SERIAL}</v></c>`;
@@ -50,13 +51,18 @@ export function createSheetSerializer() {
     types: readonly (ColumnType | 'heading')[],
     values: readonly CellValue[],
   ): string {
-    const cells = types.map((type, index) => serializeCell(type, values[index]));
+    const cells = types.map((type, index) => {
+      const value = values[index] ?? '';
+      return value === '' ? '' : serializeCell(`${COLUMN_LETTERS[index]}${rowNumber}`, type, value);
+    });
     return `<row r="${rowNumber}">${cells.join('')}</row>`;
   }
 
   return {
     /** Everything up to and including the heading row, which stays in view. */
     serializeSheetStart({ columns }: SheetContent): string {
+      if (columns.length > COLUMN_LETTERS.length)
+        throw new RangeError(`columns.length must be at most 26, received ${columns.length}`);
       const widths = columns.map(
         ({ width }, index) =>
           `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,

@@ -9,7 +9,7 @@ const BATCH_ROW_COUNT = 250;
 
 /**
  * The fastest level. Without a JIT, compression is most of an export's time, but without it a usual
- * library's file would be ten times larger, and too large to import.
+ * library's file would be seven times larger, and too large to import.
  */
 const COMPRESSION_LEVEL = 1;
 

@@ -18,6 +18,8 @@ export type QueueEntry = Mutation & {
   createdAtMs: number;
   /** Names the entry after the library's records are gone from the phone. It is never sent. */
   studentName: string | null;
+  /** Whose name that is, so that an erasure finds the entry. It is never sent. */
+  studentId?: string;
 };
 
 /** An entry that the server rejected. The Sync screen lists it under "Not saved". */

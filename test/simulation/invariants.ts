@@ -148,9 +148,8 @@ export function createHomeCheck(today: string) {
 
 /** No stored entry holds a name or an address that was saved for a student who is now erased. */
 export function checkErasures(phone: SimulatedPhone, ledger: SaveLedger): string[] {
-  const { view, member } = phone.state.openLibrary ?? {};
-  // Without the invoices, a phone cannot tell whose refund or void an entry is.
-  if (!view || !canReadCollection(member, 'invoices')) return [];
+  const view = phone.state.openLibrary?.view;
+  if (!view) return [];
   const storedJson = JSON.stringify(phone.listStoredItems());
   return [...ledger.savesByKey.values()].flatMap(({ mutation: { type, input } }) => {
     const detail = type === 'editStudent' ? input.changes.address : input.student?.name;

@@ -13,7 +13,7 @@ import {
 import { describeRejection, type LibraryView, type Member } from '../../domain';
 import { openCollectSheet } from '../../hooks/studentSheets';
 import { useToday } from '../../hooks/useToday';
-import { eraseEntryDetails, findErasedStudent, type RejectedEntry } from '../../sync';
+import type { RejectedEntry } from '../../sync';
 import { isEntrySaved, listCorrections, type Correction } from './corrections';
 import { describeQueueEntry } from './describeQueueEntry';
 import { getMutationIcon } from './entryIcons';
@@ -36,11 +36,8 @@ export function RejectedEntryCard({
 }: RejectedEntryCardProps) {
   const today = useToday();
   const requestConfirmation = useConfirm();
+  const { entry, rejection } = rejectedEntry;
   const view = library?.view ?? null;
-  const { rejection } = rejectedEntry;
-  // The stored entry keeps the details until the server has confirmed the erasure.
-  const isErased = view && findErasedStudent(view, rejectedEntry);
-  const entry = isErased ? eraseEntryDetails(rejectedEntry.entry) : rejectedEntry.entry;
   const { title, details } = describeQueueEntry(entry, view, today);
   const corrections = library ? listCorrections(rejectedEntry, library.view, library.member) : [];
 

@@ -14,12 +14,18 @@ import {
   screenListProps,
   SectionLabel,
 } from '../../components';
-import { formatInstant, formatInteger } from '../../domain';
+import { formatInstant, formatInteger, type LibraryView } from '../../domain';
 import { STORAGE_FAILURE_MESSAGE } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAccount, useAccountState, useSyncState } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import type { QueueEntry, QueueState, RejectedEntry } from '../../sync';
+import {
+  eraseEntryDetails,
+  findErasedStudents,
+  type QueueEntry,
+  type QueueState,
+  type RejectedEntry,
+} from '../../sync';
 import { spacing } from '../../theme';
 import { CorrectionSheets } from './CorrectionSheets';
 import { describeQueueEntry } from './describeQueueEntry';
@@ -32,12 +38,19 @@ type SyncRow =
   | { kind: 'rejected'; key: string; rejectedEntry: RejectedEntry }
   | { kind: 'pending'; key: string; entry: QueueEntry };
 
-function listSyncRows({ rejectedEntries, pendingEntries }: QueueState): SyncRow[] {
+function listSyncRows(
+  { rejectedEntries, pendingEntries }: QueueState,
+  view: LibraryView | null,
+): SyncRow[] {
+  // A stored entry keeps its details until the server has confirmed the erasure.
+  const erasedStudents = view && findErasedStudents(view, rejectedEntries);
   const rows: SyncRow[] = [];
   if (rejectedEntries.length > 0)
     rows.push({ kind: 'rejectedLabel', key: 'rejected', entryCount: rejectedEntries.length });
-  for (const rejectedEntry of rejectedEntries)
-    rows.push({ kind: 'rejected', key: rejectedEntry.entry.mutationId, rejectedEntry });
+  for (const { entry: storedEntry, rejection } of rejectedEntries) {
+    const entry = erasedStudents?.has(storedEntry) ? eraseEntryDetails(storedEntry) : storedEntry;
+    rows.push({ kind: 'rejected', key: entry.mutationId, rejectedEntry: { entry, rejection } });
+  }
   if (pendingEntries.length > 0)
     rows.push({ kind: 'pendingLabel', key: 'pending', entryCount: pendingEntries.length });
   for (const entry of pendingEntries) rows.push({ kind: 'pending', key: entry.mutationId, entry });
@@ -152,7 +165,7 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
     >
       <FlashList
         {...screenListProps}
-        data={queue ? listSyncRows(queue) : []}
+        data={queue ? listSyncRows(queue, view) : []}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         renderItem={renderRow}

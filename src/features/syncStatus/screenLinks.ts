@@ -1,4 +1,4 @@
-import { findMutationInvoice, findMutationStudent, type LibraryView } from '../../domain';
+import { findMutationInvoice, type LibraryView } from '../../domain';
 import type { QueueEntry } from '../../sync';
 
 export interface ScreenLink {
@@ -17,7 +17,7 @@ export function findScreenLink(entry: QueueEntry, view: LibraryView): ScreenLink
     case 'markStudentLeft':
     case 'deleteStudent':
     case 'eraseStudent': {
-      const student = findMutationStudent(view, entry);
+      const student = view.tables.students.getRecord(entry.input.studentId);
       return student ? { label: 'Open student', href: `/student/${student.id}` } : null;
     }
     case 'addSeats':

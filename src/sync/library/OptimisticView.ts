@@ -111,7 +111,7 @@ export class OptimisticView {
         const studentName =
           (await findStudentName(draft, studentId)) ??
           (await findStudentName(this.view, studentId));
-        acceptedEntries.push({ ...entry, studentName });
+        acceptedEntries.push({ ...entry, studentName, ...(studentId && { studentId }) });
       }
       results.push(outcome.isAccepted ? { isAccepted: true } : outcome);
       if (results.length % ENTRIES_PER_YIELD !== 0 && results.length < entries.length) continue;

@@ -5,7 +5,7 @@ import { createRetryTask, type RetryTask } from '../scheduling/retryTask';
 import type { SyncContext } from '../syncContext';
 import type { QueueEntry, RejectedEntry } from '../syncTypes';
 import { createQueueEntry } from './createQueueEntry';
-import { eraseEntryDetails, findErasedStudent } from './erasedEntries';
+import { eraseEntryDetails, findErasedStudents } from './erasedEntries';
 import type { QueueItem } from './queueFormat';
 import { QueueStore } from './QueueStore';
 
@@ -83,7 +83,11 @@ export class MutationQueue {
         this.rejectedEntries
           .filter(({ entry }) => selectedIds.has(entry.mutationId))
           .map(({ entry }) => ({
-            entry: createQueueEntry(this.context, entry, entry.studentName),
+            entry: {
+              ...createQueueEntry(this.context, entry),
+              studentName: entry.studentName,
+              studentId: entry.studentId,
+            },
             replacedMutationId: entry.mutationId,
           })),
       ),
@@ -103,11 +107,9 @@ export class MutationQueue {
   /** Removes from the "Not saved" entries the details of the students who are erased in `view`. */
   eraseStudentDetails(view: LibraryView): void {
     const erasedEntries = new Map<QueueEntry, QueueEntry>();
-    for (const rejectedEntry of this.rejectedEntries) {
-      const student = findErasedStudent(view, rejectedEntry);
+    for (const [entry, student] of findErasedStudents(view, this.rejectedEntries)) {
       // The server can still reject a pending erasure, and the details cannot be restored.
-      if (!student || isPendingSync(student)) continue;
-      const { entry } = rejectedEntry;
+      if (isPendingSync(student)) continue;
       const erasedEntry = eraseEntryDetails(entry);
       if (!isJsonEqual(erasedEntry, entry)) erasedEntries.set(entry, erasedEntry);
     }

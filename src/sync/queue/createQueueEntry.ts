@@ -5,7 +5,6 @@ import type { QueueEntry, SyncClientOptions } from '../syncTypes';
 export function createQueueEntry(
   { clock, generateId }: Pick<SyncClientOptions, 'clock' | 'generateId'>,
   { type, input }: Mutation,
-  studentName: string | null = null,
 ): QueueEntry {
   const createdAtMs = Math.floor(clock.getNowMs());
   // A clock that gives no valid date fails the save here, while the form is still open.
@@ -17,5 +16,5 @@ export function createQueueEntry(
     localDate: toLocalDate(createdAtMs),
     createdAtMs,
   });
-  return { ...envelope, studentName } as QueueEntry;
+  return { ...envelope, studentName: null } as QueueEntry;
 }

@@ -98,9 +98,11 @@ test('a payment keeps its amount through an erasure, and is saved once when sent
   expect(await library.listRecords('payments')).toMatchObject([{ amountPaise: 300_00, note: '' }]);
 });
 
-test('a second admission of the erased student loses its name and number', async () => {
+test('a second admission of the erased student, and its payment, lose the name and number', async () => {
   const admission = library.buildAdmission({ name: 'Asha', mobile: MOBILE, paidPaise: 500_00 });
-  await phone.client.enqueueMutation(admission);
+  const { student, invoice } = admission.input;
+  const payment = buildPayment({ studentId: student.id, invoiceId: invoice.id, amountPaise: 100 });
+  await phone.client.enqueueMutations([admission, payment]);
   await admitAsha({ seatLabel: 'S2' });
   await phone.setOnline(true);
 
@@ -126,6 +128,24 @@ test('an entry that is rejected after the erasure has arrived loses its details 
   await advanceTime(80_000);
 
   expect(phone.queue.rejectedEntries).toHaveLength(1);
+  expect(readStoredQueue()).not.toMatch(/Private|Asha/);
+});
+
+test('a void of a payment that was never saved loses its details, also after a resend', async () => {
+  await admitAsha();
+  await downloadChanges();
+  const payment = buildPayment({ ...ids, amountPaise: 800_00 });
+  const [{ paymentId }] = payment.input.allocations;
+  await phone.client.enqueueMutations([payment, buildVoid(paymentId, 'Private')]);
+  await library.runMutations([buildPayment({ ...ids, amountPaise: 800_00 })]);
+  await phone.setOnline(true);
+  const mutationIds = phone.queue.rejectedEntries.map(({ entry }) => entry.mutationId);
+  await phone.client.resendRejectedEntries(library.libraryId, mutationIds);
+  await advanceTime();
+
+  await eraseOnServer();
+
+  expect(phone.queue.rejectedEntries).toHaveLength(2);
   expect(readStoredQueue()).not.toMatch(/Private|Asha/);
 });
 

@@ -1,23 +1,31 @@
 import {
   ERASED_STUDENT_FIELDS,
   eraseInputDetails,
-  findMutationStudent,
   type LibraryView,
   type Student,
 } from '../../domain';
 import type { QueueEntry, RejectedEntry } from '../syncTypes';
 
-/** The erased student whose details a "Not saved" entry can hold. */
-export function findErasedStudent(
+/** Each entry that is about an erased student, with that student. */
+export function findErasedStudents(
   view: LibraryView,
-  { entry, rejection }: RejectedEntry,
-): Student | undefined {
-  // A second admission of one person has its own student id, and only the rejection links the two.
-  const isSecondAdmission = 'student' in entry.input && rejection.code === 'duplicateMobile';
-  const student = isSecondAdmission
-    ? view.tables.students.getRecord(rejection.studentId)
-    : findMutationStudent(view, entry);
-  return student?.isErased ? student : undefined;
+  rejectedEntries: readonly RejectedEntry[],
+): Map<QueueEntry, Student> {
+  // A second admission of one person has its own student id, and only its rejection links the two.
+  const savedIdsByDuplicateId = new Map<string, string>();
+  for (const { entry, rejection } of rejectedEntries) {
+    if ('student' in entry.input && rejection.code === 'duplicateMobile') {
+      savedIdsByDuplicateId.set(entry.input.student.id, rejection.studentId);
+    }
+  }
+  const studentsByEntry = new Map<QueueEntry, Student>();
+  for (const { entry } of rejectedEntries) {
+    if (!entry.studentId) continue;
+    const studentId = savedIdsByDuplicateId.get(entry.studentId) ?? entry.studentId;
+    const student = view.tables.students.getRecord(studentId);
+    if (student?.isErased) studentsByEntry.set(entry, student);
+  }
+  return studentsByEntry;
 }
 
 export function eraseEntryDetails(entry: QueueEntry): QueueEntry {

@@ -80,7 +80,7 @@ test('an unsupported protocol pauses the queue and keeps its entries', async () 
   expect(sendSpy).toHaveBeenCalledTimes(1);
 });
 
-test('studentName stays on the phone', async () => {
+test('studentName and studentId stay on the phone', async () => {
   const library = await seedSyncLibrary();
   const { studentId } = await library.admitStudent({ name: 'Asha' });
   const phone = await startOfflinePhone(library);
@@ -91,6 +91,7 @@ test('studentName stays on the phone', async () => {
   await phone.setOnline(true);
 
   expect(sendSpy.mock.calls[0][0].mutations[0]).not.toHaveProperty('studentName');
+  expect(sendSpy.mock.calls[0][0].mutations[0]).not.toHaveProperty('studentId');
 });
 
 test('draining 1,000 entries replays each only a few times', async () => {

@@ -47,7 +47,7 @@ export function createSender(
     const mutations = queue
       .listUnsentEntries()
       .slice(0, BATCH_SIZE)
-      .map(({ studentName, ...envelope }) => envelope);
+      .map(({ studentName, studentId, ...envelope }) => envelope);
     const { results, stopReason } = await connection.sendRequest(() =>
       backend.sendMutations({ libraryId: queue.libraryId, userId, mutations }),
     );

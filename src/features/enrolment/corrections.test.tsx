@@ -74,6 +74,22 @@ describe('a correction', () => {
     await waitForRecord(library, 'invoices', { id: input.invoice.id, issuedOn: '2027-01-02' });
   });
 
+  test('of an imported row keeps its earlier dues', async () => {
+    const library = await seedTestLibrary();
+    const { input } = library.buildAdmission({ seatLabel: 'S2', feePaise: 1_100_00 });
+    const invoice = { ...input.invoice, earlierDuePaise: 300_00 };
+    const registerDates = { issuedOn: '2027-01-10', seatAssignedOn: null, leftAt: null };
+    await renderRejection(library, {
+      type: 'importStudent',
+      input: { ...input, ...registerDates, invoice },
+    });
+
+    await pressControl('Use S1 instead');
+    await pressControl('Save student');
+
+    await waitForRecord(library, 'invoices', { amountPaise: 1_100_00, earlierDuePaise: 300_00 });
+  });
+
   test('of a resumed membership still issues no invoice', async () => {
     const { library, studentId, onSecondSeat } = await seedStudent();
     await library.runMutations([buildDeparture(studentId)]);

@@ -109,7 +109,8 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
     [hasFeeAccess, entries, membership, isFirstAdmission],
   );
 
-  const correctedPayment = getCorrectedEnrolment(correctedEntry)?.payment ?? null;
+  const correctedEnrolment = getCorrectedEnrolment(correctedEntry);
+  const correctedPayment = correctedEnrolment?.payment ?? null;
   // Only a phone whose clock was ahead has a date after today.
   const paidOn = getEarlierDate(correctedPayment?.paidOn ?? today, today);
 
@@ -128,9 +129,16 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
 
   function buildEnrolment(fields: MembershipFields, paidPaise = billing.paidPaise): Enrolment {
     const { feePaise, registrationFeePaise, discountPaise } = billing;
+    const earlierDuePaise = Math.min(correctedEnrolment?.invoice.earlierDuePaise ?? 0, feePaise);
     return {
       membership: { id: recordIds.membershipId, ...fields },
-      invoice: { id: recordIds.invoiceId, feePaise, registrationFeePaise, discountPaise },
+      invoice: {
+        id: recordIds.invoiceId,
+        feePaise,
+        registrationFeePaise,
+        discountPaise,
+        ...(earlierDuePaise > 0 && { earlierDuePaise }),
+      },
       payment: buildPayment(paidPaise),
     };
   }

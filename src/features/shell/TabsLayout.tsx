@@ -24,7 +24,7 @@ interface PermittedTabBarProps extends Pick<BottomTabBarProps, 'navigation'> {
   activeRouteName: string | undefined;
 }
 
-/** The navigator renders on every navigation, also in the stack above it. */
+/** The navigator also renders when only a tab's route parameters change. */
 const PermittedTabBar = memo(function PermittedTabBar({
   activeRouteName,
   navigation,

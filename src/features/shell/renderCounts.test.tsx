@@ -104,12 +104,12 @@ test('opening a seat renders nothing in the seat map', async () => {
   expect(listSpy).not.toHaveBeenCalled();
 });
 
-test('opening a screen does not render the tab bar', async () => {
-  await renderLibrary('/more');
+test('choosing a seat filter does not render the tab bar', async () => {
+  await renderLibrary('/seats');
   const countRenders = trackRenders(await screen.findByTestId('tab-bar'));
 
-  await pressControl(/^Expenses/);
-  await screen.findByText('No expenses');
+  await pressControl('Occupied 1', 'radio');
+  await screen.findByRole('radio', { name: 'Occupied 1', checked: true });
 
   expect(countRenders()).toBe(0);
 });

@@ -87,6 +87,11 @@ function findSeatLabels(view: LibraryView, text: string) {
   return { exactLabels, matchingLabels };
 }
 
+/** Inside `isMatch`, this closure would allocate a scope for every student on every keystroke. */
+function includesAllWords(text: string, words: readonly string[]): boolean {
+  return words.every((word) => text.includes(word));
+}
+
 function createMatcher(text: string, seatLabels: ReadonlySet<string>) {
   const [firstWord = '', ...otherWords] = text.split(' ');
   // No stored number starts with the 0 that people dial before it.
@@ -94,7 +99,7 @@ function createMatcher(text: string, seatLabels: ReadonlySet<string>) {
 
   return function isMatch({ nameKey, seatLabel, student }: StudentSummary): boolean {
     return (
-      (nameKey.includes(firstWord) && otherWords.every((word) => nameKey.includes(word))) ||
+      (nameKey.includes(firstWord) && includesAllWords(nameKey, otherWords)) ||
       seatLabels.has(seatLabel) ||
       (digits !== undefined &&
         (student.mobile.includes(digits) || student.altMobile.includes(digits)))

@@ -107,3 +107,31 @@ test('draining 1,000 entries replays each only a few times', async () => {
   expect(phone.queue.pendingEntries).toEqual([]);
   mutatorSpy.mockRestore();
 });
+
+test('a queue drains when every large request times out', async () => {
+  const phone = await startOfflinePhone(await seedSyncLibrary());
+  void phone.client.enqueueMutations(Array.from({ length: 60 }, () => buildExpense()));
+  await advanceTime();
+  const { sendMutations } = phone.backend;
+  jest
+    .spyOn(phone.backend, 'sendMutations')
+    .mockImplementation((request) =>
+      request.mutations.length > 10 ? waitForever() : sendMutations(request),
+    );
+
+  await phone.setOnline(true);
+  await advanceTime(600_000);
+
+  expect(await phone.library.listRecords('expenses')).toHaveLength(60);
+});
+
+test('attempts made offline do not shrink the next request', async () => {
+  const phone = await startOfflinePhone(await seedSyncLibrary());
+  void phone.client.enqueueMutations(Array.from({ length: 60 }, () => buildExpense()));
+  await advanceTime(600_000);
+  const sendSpy = jest.spyOn(phone.backend, 'sendMutations');
+
+  await phone.setOnline(true);
+
+  expect(sendSpy.mock.calls.map(([{ mutations }]) => mutations.length)).toEqual([50, 10]);
+});

@@ -4,7 +4,7 @@ import type { SyncContext } from '../syncContext';
 import type { QueueState } from '../syncTypes';
 import type { MutationQueue } from './MutationQueue';
 
-const BATCH_SIZE = LIMITS.mutationsPerRequest;
+const MAX_BATCH_SIZE = LIMITS.mutationsPerRequest;
 
 /**
  * Each fetch replays the rest of the queue. A long queue therefore pauses for one only when this
@@ -23,7 +23,7 @@ interface SenderCallbacks {
 
 export interface Sender extends RetryTask {
   getStatus(): QueueState['sendStatus'];
-  /** True while more than one batch is being sent. */
+  /** True while more than one full batch remains to be sent. */
   isDraining(): boolean;
 }
 
@@ -36,6 +36,9 @@ export function createSender(
   const { backend, connection, timers, userId, reportError } = context;
   let status: QueueState['sendStatus'] = 'idle';
   let isDraining = false;
+  // A slow network or server can time out on every full batch. A failure therefore halves the
+  // size, and each answered request adds one entry back.
+  let batchSize: number = MAX_BATCH_SIZE;
 
   function setStatus(nextStatus: typeof status) {
     if (status === nextStatus) return;
@@ -46,7 +49,7 @@ export function createSender(
   async function sendBatch() {
     const mutations = queue
       .listUnsentEntries()
-      .slice(0, BATCH_SIZE)
+      .slice(0, batchSize)
       .map(({ studentName, studentId, ...envelope }) => envelope);
     const { results, stopReason } = await connection.sendRequest(() =>
       backend.sendMutations({ libraryId: queue.libraryId, userId, mutations }),
@@ -56,6 +59,7 @@ export function createSender(
     if (resultCount === 0 && !isUpdateRequired) {
       throw new Error(`sendMutations returned no result, with stopReason ${stopReason}`);
     }
+    batchSize = Math.min(batchSize + 1, MAX_BATCH_SIZE);
     return { resultCount, isUpdateRequired };
   }
 
@@ -74,13 +78,13 @@ export function createSender(
     try {
       if (status === 'idle' && connection.isOnline()) setStatus('sending');
       while (queue.unsentCount > 0) {
-        isDraining = queue.unsentCount > BATCH_SIZE;
+        isDraining = queue.unsentCount > MAX_BATCH_SIZE;
         const { resultCount, isUpdateRequired } = await sendBatch();
         if (isUpdateRequired) return setStatus('updateRequired');
         setStatus('sending');
         answeredCount += resultCount;
         const { unsentCount } = queue;
-        if (unsentCount > BATCH_SIZE && answeredCount >= unsentCount * CHECKPOINT_FRACTION) {
+        if (unsentCount > MAX_BATCH_SIZE && answeredCount >= unsentCount * CHECKPOINT_FRACTION) {
           answeredCount = 0;
           await waitForCheckpoint();
         }
@@ -94,6 +98,7 @@ export function createSender(
 
   function handleFailure(error: unknown, failureCount: number) {
     if (status === 'updateRequired') return;
+    if (connection.isOnline()) batchSize = Math.ceil(batchSize / 2);
     const isPersistent = connection.isOnline() && failureCount >= PERSISTENT_FAILURE_COUNT;
     if (isPersistent && status !== 'failing') reportError('sendMutations', error);
     setStatus(isPersistent ? 'failing' : 'idle');

@@ -4,7 +4,6 @@ import {
   createUserMembersQuery,
   getLibraryPath,
   getMemberPath,
-  getUserPath,
   LIMITS,
   PERMISSIONS,
   rejectWith,
@@ -19,6 +18,7 @@ import { acquireLock } from '../database/acquireLock';
 import { stampChanges, writeChanges } from '../mutations/libraryChanges';
 import { getCallerName, type Caller, type ServerContext } from '../serverContext';
 import { getDeletionPath } from './deleteLibrary';
+import { getOwnedLibrariesLockPath } from './ownerAccess';
 
 type CreateLibraryRequest = CallableRequest<'createLibrary'>;
 
@@ -75,7 +75,7 @@ export function createLibrary(
       transaction.getDocument(getLibraryPath(libraryId)),
       transaction.getDocument(getDeletionPath(libraryId)),
     ]);
-    await acquireLock(transaction, `${getUserPath(caller.userId)}/locks/ownedLibraries`);
+    await acquireLock(transaction, getOwnedLibrariesLockPath(caller.userId));
     const userMembers = await database.queryDocuments<Member>(
       createUserMembersQuery(caller.userId),
     );

@@ -11,7 +11,7 @@ import {
 } from '../../../src/domain';
 import type { Database, Transaction } from '../database/database';
 import type { Caller, ServerContext } from '../serverContext';
-import { runAsOwner } from './ownerAccess';
+import { getOwnedLibrariesLockPath, runAsOwner } from './ownerAccess';
 import { lockTeam } from './team';
 
 // A library is too large to delete in one transaction. One transaction removes all access and
@@ -39,6 +39,7 @@ export async function removeLibraryAccess(
     transaction.deleteDocument(getLibraryDocumentPath(libraryId, 'invites', id));
   }
   transaction.deleteDocument(getLibraryPath(libraryId));
+  transaction.deleteDocument(getOwnedLibrariesLockPath(ownerId));
   const deletion: LibraryDeletion = { libraryId, ownerId };
   transaction.setDocument(getDeletionPath(libraryId), deletion);
 }

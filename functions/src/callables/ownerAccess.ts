@@ -1,6 +1,7 @@
 import {
   getLibraryPath,
   getMemberPath,
+  getUserPath,
   hasAccess,
   rejectWith,
   type Library,
@@ -9,6 +10,11 @@ import {
 } from '../../../src/domain';
 import type { Transaction } from '../database/database';
 import type { Caller, ServerContext } from '../serverContext';
+
+/** Creating a library writes this document, and deleting one removes it. */
+export function getOwnedLibrariesLockPath(ownerId: string): string {
+  return `${getUserPath(ownerId)}/locks/ownedLibraries`;
+}
 
 /** Runs `operation` in the transaction that finds the caller to be the library's owner. */
 export function runAsOwner(

@@ -23,6 +23,11 @@ export function formatAmountText(amountPaise: number): string {
   return paise === 0 ? rupeeText : `${rupeeText}.${String(paise).padStart(2, '0')}`;
 }
 
+/** For a field that is left empty to mean 0. */
+export function formatOptionalAmountText(amountPaise: number): string {
+  return amountPaise > 0 ? formatAmountText(amountPaise) : '';
+}
+
 export function formatRupees(amountPaise: number): string {
   if (!Number.isInteger(amountPaise)) {
     throw new RangeError(`amountPaise must be an integer, received ${amountPaise}`);

@@ -1,6 +1,6 @@
 import { calculateEndDate, type LocalDate, type Period } from '../dates';
 import { findCurrentMembership, findResumablePeriod, getRenewalStartDate } from '../memberships';
-import { formatAmountText } from '../money';
+import { formatAmountText, formatOptionalAmountText } from '../money';
 import type { Enrolment } from '../mutations/enrolment';
 import { getPlanPricePaise } from '../plans';
 import type { Membership, Student } from '../records';
@@ -74,7 +74,7 @@ export function restoreBillingEntries(
     feeText: isPlanPrice ? null : formatAmountText(invoice.feePaise),
     registrationFeePaise: invoice.registrationFeePaise || null,
     hasRegistrationFee: invoice.registrationFeePaise > 0,
-    discountText: invoice.discountPaise > 0 ? formatAmountText(invoice.discountPaise) : '',
+    discountText: formatOptionalAmountText(invoice.discountPaise),
     paidText: payment ? formatAmountText(payment.amountPaise) : '',
     mode: payment?.mode ?? 'cash',
   };

@@ -13,7 +13,7 @@ import {
 } from '../../components';
 import {
   calculateInvoiceOverpayment,
-  formatAmountText,
+  formatOptionalAmountText,
   formatPaymentPhrase,
   formatReceiptNumber,
   formatRupees,
@@ -77,7 +77,7 @@ function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
     resolver: zodResolver(createPaymentFormSchema(invoice.paidPaise, 'paid')),
     mode: 'onChange',
     defaultValues: {
-      amountPaise: initialRefund.amountPaise > 0 ? formatAmountText(initialRefund.amountPaise) : '',
+      amountPaise: formatOptionalAmountText(initialRefund.amountPaise),
       mode: initialRefund.mode,
       // Only a phone whose clock was ahead has a date after today.
       paidOn: getEarlierDate(initialRefund.paidOn, today),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   amountTextSchema,
   formatAmountText,
+  formatOptionalAmountText,
   formatRupees,
   LIMITS,
   paymentFieldsSchema,
@@ -44,10 +45,6 @@ export const invoiceFormSchema = z
     path: ['discountPaise'],
     message: 'The discount cannot be more than the fee.',
   });
-
-function formatOptionalAmountText(amountPaise: number): string {
-  return amountPaise > 0 ? formatAmountText(amountPaise) : '';
-}
 
 export function formatInvoiceFormValues(invoice: Invoice): z.input<typeof invoiceFormSchema> {
   const { feePaise, registrationFeePaise, earlierDuePaise } = splitInvoiceAmount(invoice);

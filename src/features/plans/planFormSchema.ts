@@ -5,6 +5,7 @@ import {
   createCountSchema,
   createCountTextSchema,
   formatAmountText,
+  formatOptionalAmountText,
   formatDuration,
   LIMITS,
   planFieldsSchema,
@@ -147,7 +148,6 @@ export function getEditedPlanValues(plan: PlanFields, shiftIds: readonly string[
     durationUnit: plan.durationUnit,
     price: plan.type === 'full_day' ? formatAmountText(plan.pricePaise) : '',
     shiftPrices: Object.fromEntries(shiftPrices),
-    registrationFee:
-      plan.registrationFeePaise > 0 ? formatAmountText(plan.registrationFeePaise) : '',
+    registrationFee: formatOptionalAmountText(plan.registrationFeePaise),
   };
 }

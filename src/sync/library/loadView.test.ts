@@ -147,7 +147,7 @@ describe('with pending entries', () => {
     const { partialView, readyView } = await loadViews(phone);
 
     const [summary] = getHomeFigures(partialView, TEST_DATE).roster.summariesByStatus.expired;
-    expect(readyView).toBeDefined();
+    expect(summarizeHome(partialView)).toEqual(summarizeHome(readyView));
     expect(summary.latestMembership).toMatchObject({ startDate: '2026-08-01' });
   });
 

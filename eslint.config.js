@@ -5,7 +5,7 @@ const globals = require('globals');
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const PHONE_FILES = ['index.ts', 'app/**', 'src/**'];
 const DEV_ONLY_DIRECTORIES = ['dev', 'test', 'bench'];
-const STATE_DIRECTORIES = ['src/session', 'src/sync', 'src/services', 'src/domain'];
+const STATE_DIRECTORIES = ['src/session', 'src/sync', 'src/services', 'src/i18n', 'src/domain'];
 
 /** Each directory, and the directories of app/ and src/ that it may import. */
 const ALLOWED_IMPORTS = {
@@ -18,9 +18,10 @@ const ALLOWED_IMPORTS = {
   ],
   'src/components': ['src/hooks', 'src/theme', ...STATE_DIRECTORIES],
   'src/hooks': ['src/components', 'src/theme', ...STATE_DIRECTORIES],
-  'src/session': ['src/sync', 'src/services', 'src/domain'],
+  'src/session': ['src/sync', 'src/services', 'src/i18n', 'src/domain'],
   'src/sync': ['src/services', 'src/domain', 'src/eventLoop'],
-  'src/services': ['src/domain'],
+  'src/services': ['src/i18n', 'src/domain'],
+  'src/i18n': ['src/domain'],
   'src/domain': [],
   'src/eventLoop': [],
   'src/theme': [],

@@ -6,9 +6,9 @@ import {
   type Duration,
   type LocalDate,
   type Period,
-} from './dates';
-import type { ShiftHours } from './shifts';
-import { formatCount } from './text';
+} from './common/dates';
+import { formatCount } from './common/text';
+import type { ShiftHours } from './plans/shifts';
 
 // prettier-ignore
 export const MONTH_NAMES = [

@@ -1,6 +1,6 @@
+import type { Invoice, Payment } from './billing/records';
+import { formatRupees } from './common/money';
 import { PAYMENT_MODE_LABELS, PAYMENT_MODE_PHRASES } from './labels';
-import { formatRupees } from './money';
-import type { Invoice, Payment } from './records';
 
 export function formatReceiptNumber({ receiptNo }: Pick<Invoice, 'receiptNo'>): string {
   return receiptNo === null ? 'Number pending' : `No. ${receiptNo}`;

@@ -1,12 +1,9 @@
-import type { InvoiceStatus } from './invoices';
-import type { Member } from './library';
-import type { StudentStatus } from './memberships';
-import {
-  PAYMENT_MODES,
-  type ExpenseCategory,
-  type PaymentMode,
-  type PlanFields,
-} from './recordSchemas';
+import type { InvoiceStatus } from './billing/invoices';
+import { PAYMENT_MODES, type PaymentMode } from './billing/records';
+import type { ExpenseCategory } from './finance/records';
+import type { Member } from './library/library';
+import type { StudentStatus } from './memberships/memberships';
+import type { PlanFields } from './plans/records';
 
 export const FULL_DAY_LABEL = 'Full day';
 

@@ -1,11 +1,11 @@
+import type { LocalDate } from './common/dates';
+import { LIMITS } from './common/limits';
+import { formatRupees } from './common/money';
+import { formatInteger } from './common/text';
 import { formatFullDate, formatPeriod } from './dateFormat';
-import type { LocalDate } from './dates';
-import { LIMITS } from './limits';
-import { formatRupees } from './money';
-import { getShiftName } from './queries/catalogue';
+import type { CountLimitName, Rejection } from './mutations/rejections';
+import { getShiftName } from './plans/catalogue';
 import type { CollectionName } from './records';
-import type { CountLimitName, Rejection } from './rejections';
-import { formatInteger } from './text';
 import type { LibraryView } from './view/LibraryView';
 
 const RECORD_NOUNS: Record<CollectionName, string> = {
@@ -73,11 +73,11 @@ export function describeRejection(
   today: LocalDate,
 ): string {
   function getStudentName(studentId: string): string {
-    return view?.tables.students.getRecord(studentId)?.name ?? 'another student';
+    return view?.getRecord('students', studentId)?.name ?? 'another student';
   }
 
   function getSeatLabel(seatId: string): string {
-    return view?.tables.seats.getRecord(seatId)?.label ?? 'The seat';
+    return view?.getRecord('seats', seatId)?.label ?? 'The seat';
   }
 
   switch (rejection.code) {

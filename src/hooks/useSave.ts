@@ -1,13 +1,13 @@
 import { useCallback } from 'react';
 
-import {
-  describeRejection,
-  type CallableName,
-  type CallableRequest,
-  type CallableResponse,
-  type Mutation,
-  type Rejection,
+import type {
+  CallableName,
+  CallableRequest,
+  CallableResponse,
+  Mutation,
+  Rejection,
 } from '../domain';
+import { describeRejection } from '../i18n';
 import type { EnqueueOptions } from '../sync';
 import { useServices } from './useServices';
 import { useAccount } from './useSession';

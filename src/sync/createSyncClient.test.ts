@@ -13,12 +13,12 @@ test('an offline admission, a restart and a reconnection give one student, payme
 
   await phone.client.enqueueMutation(library.buildAdmission({ name: 'Asha', paidPaise: 500_00 }));
   await phone.restartApp();
-  expect(phone.view.tables.invoices.listAll()).toMatchObject([{ receiptNo: null }]);
+  expect(phone.view.listRecords('invoices')).toMatchObject([{ receiptNo: null }]);
   await phone.setOnline(true);
 
   expect(await library.listRecords('students')).toMatchObject([{ name: 'Asha' }]);
   expect(await library.listRecords('payments')).toMatchObject([{ amountPaise: 500_00 }]);
-  expect(phone.view.tables.invoices.listAll()).toMatchObject([{ receiptNo: 1, paidPaise: 500_00 }]);
+  expect(phone.view.listRecords('invoices')).toMatchObject([{ receiptNo: 1, paidPaise: 500_00 }]);
   expect(phone.listKeys('queue/')).toEqual([]);
 });
 
@@ -32,7 +32,7 @@ test('a payment whose response was lost is sent again and recorded once', async 
     await sendMutations(request);
     throw new Error('internal');
   });
-  const paidAmounts = phone.recordValues(() => phone.view.tables.invoices.listAll()[0].paidPaise);
+  const paidAmounts = phone.recordValues(() => phone.view.listRecords('invoices')[0].paidPaise);
 
   await phone.client.enqueueMutation(buildPayment({ ...student, amountPaise: 300_00 }));
   await advanceTime(2000);
@@ -47,7 +47,7 @@ test('a saved student stays in the view at every step of the sync', async () => 
   const library = await seedSyncLibrary();
   const phone = await startPhone(library);
   const sequenceNumbers = phone.recordValues(
-    () => phone.view.tables.students.listAll()[0]?.sequenceNumber,
+    () => phone.view.listRecords('students')[0]?.sequenceNumber,
   );
 
   await phone.client.enqueueMutation(library.buildAdmission());
@@ -82,7 +82,7 @@ describe('two phones that take one seat', () => {
     await phone.restartApp();
 
     expect(await library.listRecords('memberships')).toHaveLength(1);
-    expect(phone.view.tables.students.listAll()).toMatchObject([{ name: 'Asha' }]);
+    expect(phone.view.listRecords('students')).toMatchObject([{ name: 'Asha' }]);
     expect(phone.queue.rejectedEntries).toMatchObject([
       { entry: { ...admission, studentName: 'Ravi' }, rejection: { code: 'seatConflict' } },
     ]);
@@ -179,7 +179,7 @@ describe('a library that is not open', () => {
     await phone.setOnline(false);
     await phone.restartApp();
 
-    expect(phone.view.tables.expenses.listAll()).toMatchObject([{ sequenceNumber: 3 }]);
+    expect(phone.view.listRecords('expenses')).toMatchObject([{ sequenceNumber: 3 }]);
   });
 });
 

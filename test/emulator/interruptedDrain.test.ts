@@ -92,7 +92,7 @@ test('every mutation lands once when the functions become unreachable in the mid
     expect(await library.listRecords('payments')).toHaveLength(105);
     const invoices = await library.listRecords('invoices');
     expect(invoices).toMatchObject([{ paidPaise: 525_00 }]);
-    expect(client.store.getState().openLibrary?.view?.tables.invoices.listAll()).toEqual(invoices);
+    expect(client.store.getState().openLibrary?.view?.listRecords('invoices')).toEqual(invoices);
   } finally {
     await client.stopSync();
     proxy.stopProxy();

@@ -42,10 +42,10 @@ async function downloadView() {
 }
 
 test('a phone downloads every record', async () => {
-  const { tables } = await downloadView();
+  const view = await downloadView();
 
   expect(
-    Object.fromEntries(COLLECTION_NAMES.map((name) => [name, tables[name].listAll().length])),
+    Object.fromEntries(COLLECTION_NAMES.map((name) => [name, view.listRecords(name).length])),
   ).toEqual({
     shifts: 1,
     seats: 6,

@@ -28,13 +28,13 @@ export interface UserContext {
 
 /** Few seats and few mobile numbers, so that the phones often conflict. */
 export function generateAdmission({ random, view, member, today }: UserContext): Mutation {
-  const plan = random.pickItem(view.tables.plans.listAll());
-  const shiftId = plan.type === 'shift' ? random.pickItem(view.tables.shifts.listAll()).id : null;
+  const plan = random.pickItem(view.listRecords('plans'));
+  const shiftId = plan.type === 'shift' ? random.pickItem(view.listRecords('shifts')).id : null;
   return buildAdmission({
     name: `Student ${random.generateId()}`,
     mobile: String(9_000_000_000 + random.nextInteger(0, 25)),
     planId: plan.id,
-    seatId: random.pickItem(view.tables.seats.listAll()).id,
+    seatId: random.pickItem(view.listRecords('seats')).id,
     shiftId,
     startDate: today,
     paidOn: today,
@@ -47,7 +47,7 @@ export function generateExpense({ random, today }: UserContext): Mutation {
 }
 
 function pickMembership({ random, view }: UserContext) {
-  return random.pickItem(view.tables.memberships.listAll().filter(isUnreleased));
+  return random.pickItem(view.listRecords('memberships').filter(isUnreleased));
 }
 
 function pickOccupant(context: UserContext) {
@@ -61,7 +61,7 @@ function pickOccupant(context: UserContext) {
 }
 
 function generatePayment({ random, view, today }: UserContext) {
-  const invoice = random.pickItem(view.tables.invoices.listAll().filter(calculateInvoiceDue));
+  const invoice = random.pickItem(view.listRecords('invoices').filter(calculateInvoiceDue));
   if (!invoice) return undefined;
   const amountPaise = Math.min(calculateInvoiceDue(invoice), random.pickItem([100_00, 800_00]));
   const { studentId, id: invoiceId } = invoice;
@@ -76,7 +76,7 @@ function generateRenewal(context: UserContext) {
 }
 
 function generateReversal({ random, view, today }: UserContext) {
-  const payment = random.pickItem(view.tables.payments.listAll());
+  const payment = random.pickItem(view.listRecords('payments'));
   if (!payment) return undefined;
   return random.nextBoolean()
     ? buildVoid(payment.id)
@@ -84,7 +84,7 @@ function generateReversal({ random, view, today }: UserContext) {
 }
 
 function generateStudentChange({ random, view }: UserContext) {
-  const studentId = random.pickItem(view.tables.students.listAll())?.id;
+  const studentId = random.pickItem(view.listRecords('students'))?.id;
   if (!studentId) return undefined;
   return random.pickItem([
     { type: 'editStudent', input: { studentId, changes: { address: random.generateId() } } },
@@ -94,7 +94,7 @@ function generateStudentChange({ random, view }: UserContext) {
 }
 
 function generateErasure({ random, view }: UserContext) {
-  const students = view.tables.students.listAll().filter(({ isErased }) => !isErased);
+  const students = view.listRecords('students').filter(({ isErased }) => !isErased);
   const leftStudent = random.pickItem(students.filter(({ leftAt }) => leftAt !== null));
   if (leftStudent) return { type: 'eraseStudent', input: { studentId: leftStudent.id } };
   return students.length > 0 ? buildDeparture(random.pickItem(students).id) : undefined;
@@ -105,7 +105,7 @@ function generateRelocation(context: UserContext) {
   const [first, second] = [pickOccupant(context), pickOccupant(context)];
   if (!first) return undefined;
   if (random.nextBoolean()) return { type: 'exchangeSeats', input: { first, second } };
-  const seatId = random.pickItem(view.tables.seats.listAll()).id;
+  const seatId = random.pickItem(view.listRecords('seats')).id;
   return {
     type: 'moveStudent',
     input: { occupant: first, target: { seatId, shiftId: first.shiftId } },

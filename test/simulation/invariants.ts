@@ -153,7 +153,7 @@ export function checkErasures(phone: SimulatedPhone, ledger: SaveLedger): string
   const storedJson = JSON.stringify(phone.listStoredItems());
   return [...ledger.savesByKey.values()].flatMap(({ mutation: { type, input } }) => {
     const detail = type === 'editStudent' ? input.changes.address : input.student?.name;
-    const student = view.tables.students.getRecord(input.student?.id ?? input.studentId);
+    const student = view.getRecord('students', input.student?.id ?? input.studentId);
     return detail && student?.isErased && storedJson.includes(detail)
       ? [`retainedDetails: ${type} of student ${student.id}`]
       : [];
@@ -178,7 +178,7 @@ export async function checkConvergence(phone: SimulatedPhone, library: SeededLib
   }
   for (const name of COLLECTION_NAMES) {
     const expectedRecords = canReadCollection(member, name) ? await library.listRecords(name) : [];
-    if (toSortedJson(view.tables[name].listAll()) !== toSortedJson(expectedRecords)) {
+    if (toSortedJson(view.listRecords(name)) !== toSortedJson(expectedRecords)) {
       differences.push(name);
     }
   }

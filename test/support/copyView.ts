@@ -4,6 +4,6 @@ import { COLLECTION_NAMES, LibraryView } from '../../src/domain';
 export function copyView(view: LibraryView): LibraryView {
   const copy = new LibraryView(view.library);
   for (const name of COLLECTION_NAMES)
-    copy.loadRecords(name, [...view.tables[name].listAll()].reverse());
+    copy.loadRecords(name, [...view.listRecords(name)].reverse());
   return copy;
 }

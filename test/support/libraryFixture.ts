@@ -107,7 +107,7 @@ export class LibraryFixture {
 
   /** Throws when there is no such record. */
   getRecord<Name extends CollectionName>(collectionName: Name, id: string): RecordTypes[Name] {
-    const record = this.view.tables[collectionName].getRecord(id);
+    const record = this.view.getRecord(collectionName, id);
     if (!record) throw new Error(`${collectionName} has no record with id ${id}`);
     return record;
   }

@@ -85,19 +85,19 @@ export async function createContendedLibrary(): Promise<LibraryFixture> {
 /** Returns `null` when the library has no record for the operation to act on. */
 export function buildMutation(library: LibraryFixture, operation: Operation, today: string) {
   const { type, recordIndex, otherIndex, amountPaise } = operation;
-  const { tables } = library.view;
+  const { view } = library;
 
   /** Chooses among the newest records, which are the most likely to be current. */
   function pickRecord<Name extends CollectionName>(
     collectionName: Name,
     index: number,
   ): RecordTypes[Name] {
-    const records = tables[collectionName].listAll().slice(-6);
+    const records = view.listRecords(collectionName).slice(-6);
     return records[index % records.length];
   }
 
   const seatId = pickRecord('seats', operation.seatIndex).id;
-  const shiftId = tables.shifts.listAll()[operation.shiftIndex]?.id ?? null;
+  const shiftId = view.listRecords('shifts')[operation.shiftIndex]?.id ?? null;
   const planId = pickRecord('plans', shiftId === null ? 0 : 1).id;
   const startDate = addDaysToDate(today, operation.startOffset);
   const endDate = addDaysToDate(startDate, operation.dayCount - 1);
@@ -111,8 +111,8 @@ export function buildMutation(library: LibraryFixture, operation: Operation, tod
     return buildAdmission({ ...enrolment, name: `Student ${recordIndex}` });
 
   const isReturning = type === 'rejoinStudent' || type === 'resumeMembership';
-  const lastReleased = tables.memberships
-    .listAll()
+  const lastReleased = view
+    .listRecords('memberships')
     .findLast(({ releasedOn }) => releasedOn !== null);
   const membership = isReturning ? lastReleased : pickRecord('memberships', recordIndex);
   if (!membership) return null;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { getShiftName, getStudentRoster, LibraryView } from '../../src/domain';
+import { getStudentRoster, LibraryView } from '../../src/domain';
+import { getShiftName } from '../../src/i18n';
 import { createImportChoices } from '../../src/features/importExport/planning/importChoices';
 import { planImport } from '../../src/features/importExport/planning/planImport';
 import { readRegister } from '../../src/features/importExport/reading/readRegister';

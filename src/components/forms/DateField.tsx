@@ -2,9 +2,9 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { Keyboard } from 'react-native';
 
-import { formatFullDate, formatTime } from '../../domain';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
+import { formatFullDate, formatTime } from '../../i18n';
 import { SelectField, type SelectFieldProps } from './SelectField';
 
 export interface TimeFieldProps extends Omit<SelectFieldProps, 'icon' | 'onPress'> {

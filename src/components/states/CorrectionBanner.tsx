@@ -1,5 +1,5 @@
-import { describeRejection } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
+import { describeRejection } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import { Banner } from '../display/Banner';
 

@@ -1,11 +1,13 @@
 import type { z } from 'zod';
 
-import type { LocalDate } from '../dates';
-import type { AccessRequirement, Library, Member } from '../library';
-import type { ExpenseCategory, LibraryProfile, PaymentMode } from '../recordSchemas';
+import type { PaymentMode } from '../billing/records';
+import type { LocalDate } from '../common/dates';
+import type { ExpenseCategory } from '../finance/records';
+import type { AccessRequirement, Library, Member } from '../library/library';
+import type { LibraryProfile } from '../library/profile';
 import type { CollectionName, RecordChange, RecordTypes } from '../records';
-import type { Rejected } from '../rejections';
 import type { RecordReader } from './recordReader';
+import type { Rejected } from './rejections';
 
 export interface MutationContext {
   member: Member;

@@ -8,7 +8,7 @@ import {
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
-import { PERMISSIONS } from '../library';
+import { PERMISSIONS } from '../library/library';
 import { MUTATIONS } from './registry';
 
 let library: LibraryFixture;
@@ -141,7 +141,7 @@ describe.each([
     await library.addShift();
     await library.acceptMutation(buildExpense());
     await library.acceptMutation(buildTemplate());
-    [record] = library.view.tables[collectionName].listAll();
+    [record] = library.view.listRecords(collectionName);
   });
 
   test('keeps a field whose change is undefined', async () => {

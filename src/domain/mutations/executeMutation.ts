@@ -1,9 +1,9 @@
-import { hasAccess } from '../library';
+import { hasAccess } from '../library/library';
 import type { RecordChange } from '../records';
-import { rejectAsInvalid, rejectWith, type Rejected } from '../rejections';
 import type { MutationContext, MutationDefinition, MutationOutcome } from './definition';
 import { createRecordReader, type RecordSource } from './recordReader';
 import { isMutationType, MUTATIONS } from './registry';
+import { rejectAsInvalid, rejectWith, type Rejected } from './rejections';
 
 /** One change for each record, and no new record with an id that was ever used. */
 async function checkRecordIds(

@@ -47,7 +47,7 @@ function listRemainingDays(library: LibraryFixture, { startDate, endDate }): num
 }
 
 function listUnreleasedMemberships(library: LibraryFixture) {
-  return library.view.tables.memberships.listAll().filter(({ releasedOn }) => releasedOn === null);
+  return library.view.listRecords('memberships').filter(({ releasedOn }) => releasedOn === null);
 }
 
 function countDuplicates(keys: string[]): number {
@@ -93,8 +93,8 @@ test("keeps each invoice's paidPaise equal to its payments less its refunds", as
 
 test('never makes an invoice total or a net paid amount negative', async () => {
   await checkInvariant(MONEY_OPERATION_TYPES, 50, (library) => {
-    const negativeInvoices = library.view.tables.invoices
-      .listAll()
+    const negativeInvoices = library.view
+      .listRecords('invoices')
       .filter((invoice) => invoice.paidPaise < 0 || invoice.discountPaise > invoice.amountPaise);
     expect(negativeInvoices).toEqual([]);
   });

@@ -1,6 +1,6 @@
-import type { LocalDate } from '../dates';
-import type { Library } from '../library';
-import { isUnreleased } from '../memberships';
+import type { LocalDate } from '../common/dates';
+import type { Library } from '../library/library';
+import { isUnreleased } from '../memberships/memberships';
 import { isTombstone, type CollectionName, type RecordTypes, type StoredRecord } from '../records';
 
 export interface RecordFilter {

@@ -1,63 +1,25 @@
+import { BILLING_MUTATIONS } from '../billing/mutations';
+import { FINANCE_MUTATIONS } from '../finance/mutations';
+import { LIBRARY_MUTATIONS } from '../library/mutations';
+import { MEMBERSHIP_MUTATIONS } from '../memberships/mutations';
+import { MESSAGE_MUTATIONS } from '../messages/mutations';
+import { PLAN_MUTATIONS } from '../plans/mutations';
+import { REGISTER_MUTATIONS } from '../registers/mutations';
+import { SEAT_MUTATIONS } from '../seats/mutations';
+import { STUDENT_MUTATIONS } from '../students/mutations';
 import type { MutationDefinition } from './definition';
-import { addExpense, deleteExpense, editExpense } from './expenseMutations';
-import { importStudent } from './importMutations';
-import { editLibrary, setFirstReceiptNo } from './libraryMutations';
-import {
-  admitStudent,
-  editMembership,
-  rejoinStudent,
-  renewMembership,
-  resumeMembership,
-} from './membershipMutations';
-import { collectPayment, editInvoice, refundPayment, voidPayment } from './paymentMutations';
-import { addPlan, deletePlan, editPlan } from './planMutations';
-import { exchangeSeats, moveStudent } from './relocationMutations';
-import { addSeats, editSeat } from './seatMutations';
-import { addShift, deleteShift, editShift } from './shiftMutations';
-import {
-  deleteStudent,
-  editStudent,
-  eraseStudent,
-  markStudentLeft,
-  recordReminder,
-} from './studentMutations';
-import { addTemplate, deleteTemplate, editTemplate } from './templateMutations';
 
 /** The keys are stored in queues and in the activity log, so a released key never changes. */
 export const MUTATIONS = {
-  admitStudent,
-  renewMembership,
-  rejoinStudent,
-  resumeMembership,
-  editMembership,
-  importStudent,
-  editStudent,
-  markStudentLeft,
-  deleteStudent,
-  eraseStudent,
-  recordReminder,
-  collectPayment,
-  editInvoice,
-  voidPayment,
-  refundPayment,
-  addExpense,
-  editExpense,
-  deleteExpense,
-  addSeats,
-  editSeat,
-  moveStudent,
-  exchangeSeats,
-  addShift,
-  editShift,
-  deleteShift,
-  addPlan,
-  editPlan,
-  deletePlan,
-  addTemplate,
-  editTemplate,
-  deleteTemplate,
-  editLibrary,
-  setFirstReceiptNo,
+  ...BILLING_MUTATIONS,
+  ...FINANCE_MUTATIONS,
+  ...MEMBERSHIP_MUTATIONS,
+  ...MESSAGE_MUTATIONS,
+  ...PLAN_MUTATIONS,
+  ...REGISTER_MUTATIONS,
+  ...SEAT_MUTATIONS,
+  ...STUDENT_MUTATIONS,
+  ...LIBRARY_MUTATIONS,
 } satisfies Record<string, MutationDefinition<unknown>>;
 
 export type MutationType = keyof typeof MUTATIONS;

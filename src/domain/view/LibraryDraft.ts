@@ -1,4 +1,4 @@
-import type { Library } from '../library';
+import type { Library } from '../library/library';
 import type { LibraryChanges, MutationContext, MutationOutcome } from '../mutations/definition';
 import { executeMutation } from '../mutations/executeMutation';
 import type { RecordFilter, RecordSource } from '../mutations/recordReader';

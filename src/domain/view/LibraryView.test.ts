@@ -13,10 +13,10 @@ import {
   MONEY_OPERATION_TYPES,
   SEAT_OPERATION_TYPES,
 } from '../../../test/support/randomOperations';
+import { compareText } from '../common/text';
+import { getHomeFigures } from '../finance/homeFigures';
+import { listFollowUps } from '../messages/followUps';
 import { createRecordReader } from '../mutations/recordReader';
-import { listFollowUps } from '../queries/followUps';
-import { getHomeFigures } from '../queries/homeFigures';
-import { compareText } from '../text';
 import { LibraryDraft } from './LibraryDraft';
 import type { LibraryView } from './LibraryView';
 

@@ -1,4 +1,4 @@
-import type { Library } from '../library';
+import type { Library } from '../library/library';
 import { matchesFilter, type RecordFilter, type RecordSource } from '../mutations/recordReader';
 import { isTombstone, type CollectionName, type RecordChange, type RecordTypes } from '../records';
 import { RecordTable, type IndexedField } from './RecordTable';
@@ -37,6 +37,27 @@ export class LibraryView implements RecordSource {
   private loggedChangeCount = 0;
 
   constructor(public library: Library) {}
+
+  getRecord<Name extends CollectionName>(
+    collectionName: Name,
+    id: string | null | undefined,
+  ): RecordTypes[Name] | undefined {
+    return this.tables[collectionName].getRecord(id);
+  }
+
+  /** In no particular order. */
+  listRecords<Name extends CollectionName>(collectionName: Name): readonly RecordTypes[Name][] {
+    return this.tables[collectionName].listAll();
+  }
+
+  /** In no particular order. */
+  listStudentRecords<Name extends 'memberships' | 'invoices' | 'payments'>(
+    collectionName: Name,
+    studentId: string,
+  ): readonly RecordTypes[Name][] {
+    const field = 'studentId' as IndexedField<RecordTypes[Name]>;
+    return this.tables[collectionName].listBy(field, studentId);
+  }
 
   /** Fills a table in bulk. Queries that were computed earlier are computed again. */
   loadRecords<Name extends CollectionName>(

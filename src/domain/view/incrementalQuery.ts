@@ -1,4 +1,4 @@
-import type { LocalDate } from '../dates';
+import type { LocalDate } from '../common/dates';
 import type { AppliedChange, LibraryView } from './LibraryView';
 
 interface IncrementalQuery<Result> {

@@ -20,10 +20,11 @@ import {
   Skeleton,
   Text,
 } from '../../components';
-import { formatInstant, getStaffName, type ActivityEntry } from '../../domain';
+import type { ActivityEntry } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { useSyncState } from '../../hooks/useSession';
+import { formatInstant, getStaffName } from '../../i18n';
 import { spacing } from '../../theme';
 import { getMutationIcon } from '../syncStatus/entryIcons';
 import { describeActivity } from './describeActivity';
@@ -45,7 +46,7 @@ function useActivityPages(libraryId: string, userId: string | null) {
 function ActivityRow({ entry }: { entry: ActivityEntry }) {
   const { view, library, today } = useLibrary();
   const { title, details } = describeActivity(entry, view);
-  const student = view.tables.students.getRecord(entry.details.studentId);
+  const student = view.getRecord('students', entry.details.studentId);
   return (
     <ListRow
       icon={getMutationIcon(entry.type)}

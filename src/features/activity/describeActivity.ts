@@ -47,22 +47,20 @@ const TITLES: Record<ActivityEntry['type'], string> = {
   unknown: 'Made a change',
 };
 
-function describeTitle(
-  { type, details, isAccepted }: ActivityEntry,
-  { tables }: LibraryView,
-): string {
+function describeTitle({ type, details, isAccepted }: ActivityEntry, view: LibraryView): string {
   function getStudentName(studentId: string | undefined): string {
     return (
-      tables.students.getRecord(studentId)?.name ?? (isAccepted ? 'a deleted student' : 'a student')
+      view.getRecord('students', studentId)?.name ??
+      (isAccepted ? 'a deleted student' : 'a student')
     );
   }
 
   const { recordId } = details;
   const recordName =
-    tables.seats.getRecord(recordId)?.label ??
-    tables.shifts.getRecord(recordId)?.name ??
-    tables.plans.getRecord(recordId)?.name ??
-    tables.templates.getRecord(recordId)?.title ??
+    view.getRecord('seats', recordId)?.label ??
+    view.getRecord('shifts', recordId)?.name ??
+    view.getRecord('plans', recordId)?.name ??
+    view.getRecord('templates', recordId)?.title ??
     '';
   const values: Record<string, string> = {
     name: getStudentName(details.studentId),
@@ -101,7 +99,7 @@ export function describeActivity(
   view: LibraryView,
 ): { title: string; details: string } {
   const { category, discountPaise, invoiceId, recordCount } = entry.details;
-  const receiptNo = view.tables.invoices.getRecord(invoiceId)?.receiptNo;
+  const receiptNo = view.getRecord('invoices', invoiceId)?.receiptNo;
   const details = [
     receiptNo && `No. ${receiptNo}`,
     category && EXPENSE_CATEGORY_LABELS[category],

@@ -9,10 +9,11 @@ import {
   Screen,
   SyncBanner,
 } from '../../components';
-import { addDaysToDate, formatRelativeDate, formatRupees, getCashSummary } from '../../domain';
+import { addDaysToDate, formatRupees, getCashSummary } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
+import { formatRelativeDate } from '../../i18n';
 import { StaffCashPanel } from './StaffCashPanel';
 
 export function CashSummaryScreen() {

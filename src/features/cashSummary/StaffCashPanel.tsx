@@ -16,14 +16,12 @@ import {
 import {
   EXPENSE_CATEGORY_LABELS,
   formatCount,
-  formatPaymentAmount,
-  formatPaymentMode,
-  formatReceiptNumber,
   formatRupees,
   PAYMENT_MODE_LABELS,
   PAYMENT_MODES,
   type StaffCashSummary,
 } from '../../domain';
+import { formatPaymentAmount, formatPaymentMode, formatReceiptNumber } from '../../i18n';
 import { spacing } from '../../theme';
 
 const CASHLESS_MODES = PAYMENT_MODES.filter((mode) => mode !== 'cash');

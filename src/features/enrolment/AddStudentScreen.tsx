@@ -3,16 +3,11 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Banner } from '../../components';
-import {
-  findMobileHolder,
-  formatDate,
-  getAdmissionChoices,
-  parseMobile,
-  type Mutation,
-} from '../../domain';
+import { findMobileHolder, getAdmissionChoices, parseMobile, type Mutation } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
+import { formatDate } from '../../i18n';
 import { usePhotoForm } from '../photos/photoForms';
 import { EnrolmentFormScreen, EnrolmentSections } from './EnrolmentFormScreen';
 import { buildFormHref, type FormParameters } from './formRoutes';
@@ -80,7 +75,7 @@ export function AddStudentScreen(parameters: FormParameters) {
         ? { type: 'importStudent', input: { ...importedRow, ...input } }
         : { type: 'admitStudent', input };
       if (!(await state.saveForm(mutation))) return;
-      const seatLabel = view.tables.seats.getRecord(fields.seatId)?.label;
+      const seatLabel = view.getRecord('seats', fields.seatId)?.label;
       showEnrolmentSnackbar(`${student.name} added on ${seatLabel}`, studentId, input, {
         isNewStudent: true,
       });

@@ -15,7 +15,6 @@ import {
   calculateInvoiceDue,
   calculateInvoiceOverpayment,
   DEFAULT_BILLING_ENTRIES,
-  describeRejection,
   formatAmountText,
   formatRupees,
   isUnreleased,
@@ -27,6 +26,7 @@ import {
 } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
+import { describeRejection } from '../../i18n';
 import { BillingAmountField } from './BillingAmountField';
 import { EnrolmentFormScreen } from './EnrolmentFormScreen';
 import { MembershipSection } from './MembershipSection';
@@ -109,8 +109,8 @@ function EditMembershipForm({ membership, summary, correct }: EditMembershipForm
   const showSnackbar = useSnackbar();
   const hasFeeAccess = useAccess('fees');
   const { id: membershipId, studentId } = membership;
-  const invoice = view.tables.invoices
-    .listBy('studentId', studentId)
+  const invoice = view
+    .listStudentRecords('invoices', studentId)
     .find((other) => other.membershipId === membershipId);
 
   const rejectedEntry = useCorrectedEntry(correct);
@@ -193,7 +193,7 @@ export function EditMembershipScreen({
   correct?: string;
 }) {
   const { view, today } = useLibrary();
-  const [membership] = useState(() => view.tables.memberships.getRecord(membershipId));
+  const [membership] = useState(() => view.getRecord('memberships', membershipId));
   const summary = useOpeningSummary(membership?.studentId ?? '');
   if (!membership) return <RecordNotFoundScreen title={TITLE} recordName="Membership" />;
   if (summary && isUnreleased(membership)) {

@@ -1,12 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Footer, Text } from '../../components';
-import {
-  formatPaymentPhrase,
-  formatRupees,
-  PAYMENT_MODE_PHRASES,
-  type BillingDraft,
-} from '../../domain';
+import { formatRupees, PAYMENT_MODE_PHRASES, type BillingDraft } from '../../domain';
+import { formatPaymentPhrase } from '../../i18n';
 import { spacing } from '../../theme';
 
 interface EnrolmentFooterProps {

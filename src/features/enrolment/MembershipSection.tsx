@@ -15,12 +15,11 @@ import {
   calculateEndDate,
   countPeriodDays,
   formatCount,
-  formatDate,
-  formatDuration,
   getPlanPricePaise,
   type MembershipDraft,
 } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
+import { formatDate, formatDuration } from '../../i18n';
 import { PlanChoice } from './PlanChoice';
 import { SeatField } from './SeatField';
 import type { EnrolmentForm } from './useEnrolmentForm';
@@ -74,7 +73,7 @@ export const MembershipSection = memo(function MembershipSection({
 
   function selectPlan(planId: string) {
     if (planId === plan?.id) return;
-    const nextPlan = view.tables.plans.getRecord(planId);
+    const nextPlan = view.getRecord('plans', planId);
     const shiftId = getValues('membership.shiftId');
     setValue('membership.planId', planId, { shouldDirty: true });
     if (nextPlan && getPlanPricePaise(nextPlan, shiftId) === null)

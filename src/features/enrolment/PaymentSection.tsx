@@ -12,13 +12,13 @@ import {
 } from '../../components';
 import {
   formatAmountText,
-  formatDate,
   formatRupees,
   PAYMENT_MODE_OPTIONS,
   type BillingDraft,
   type LocalDate,
 } from '../../domain';
 import { useToday } from '../../hooks/useToday';
+import { formatDate } from '../../i18n';
 import { spacing } from '../../theme';
 import { BillingAmountField } from './BillingAmountField';
 import type { EnrolmentForm } from './useEnrolmentForm';

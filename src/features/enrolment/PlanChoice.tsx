@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Chip, ChipRow, FieldMessage, OptionSheet, Panel, Text } from '../../components';
 import {
   comparePlans,
-  formatDuration,
   formatRupees,
   getPlanPricePaise,
   joinDetails,
@@ -16,6 +15,7 @@ import {
   type Plan,
 } from '../../domain';
 import { useAccess } from '../../hooks/useLibrary';
+import { formatDuration } from '../../i18n';
 import { spacing } from '../../theme';
 import { PlanSheet } from '../plans/PlanSheet';
 

@@ -16,10 +16,7 @@ import {
   countPeriodDays,
   findResumeOffer,
   formatCount,
-  formatDate,
-  formatPeriod,
   getRepeatChoices,
-  getShiftName,
   type MembershipChoices,
   type MembershipDraft,
   type ResumeOffer,
@@ -27,6 +24,7 @@ import {
 } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
+import { formatDate, formatPeriod, getShiftName } from '../../i18n';
 import { EnrolmentFormScreen, EnrolmentSections } from './EnrolmentFormScreen';
 import { buildFormHref, type FormParameters } from './formRoutes';
 import { getStudentEntries } from './formSchemas';

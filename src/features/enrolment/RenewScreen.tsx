@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 
 import { EmptyState, FormChipGroup, Header, RecordNotFoundScreen, Screen } from '../../components';
-import { addDaysToDate, formatDate, getRepeatChoices, type StudentSummary } from '../../domain';
+import { addDaysToDate, getRepeatChoices, type StudentSummary } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
+import { formatDate } from '../../i18n';
 import { EnrolmentFormScreen, EnrolmentSections } from './EnrolmentFormScreen';
 import { buildFormHref, type FormParameters } from './formRoutes';
 import { ArchivedPlanBanner, StudentPanel } from './StudentPanel';

@@ -2,8 +2,9 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
 
 import { Chip, ChipRow, FormField, SelectField } from '../../components';
-import { getShiftName, type MembershipDraft } from '../../domain';
+import type { MembershipDraft } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
+import { getShiftName } from '../../i18n';
 import { SeatPickerSheet } from './SeatPicker';
 import { describeFreeSeat } from './seatText';
 import type { EnrolmentForm } from './useEnrolmentForm';
@@ -18,7 +19,7 @@ export function SeatField({ form, draft }: { form: EnrolmentForm; draft: Members
   const shiftName = getShiftName(view, shiftId);
   const isShiftNamed = shiftId !== null && shiftName.length <= MAX_SHIFT_NAME_LENGTH;
   const shiftText = isShiftNamed ? ` in ${shiftName}` : '';
-  const suggestedSeat = view.tables.seats.getRecord(availability.suggestedSeatId);
+  const suggestedSeat = view.getRecord('seats', availability.suggestedSeatId);
 
   return (
     <FormField
@@ -28,7 +29,7 @@ export function SeatField({ form, draft }: { form: EnrolmentForm; draft: Members
         <>
           <SelectField
             label={`Seat · ${availability.freeCount} free${shiftText}`}
-            value={view.tables.seats.getRecord(seatId)?.label}
+            value={view.getRecord('seats', seatId)?.label}
             icon={LayoutGrid}
             error={errors.seatId}
             hint={seatOption ? describeFreeSeat(view, today, seatOption) : undefined}

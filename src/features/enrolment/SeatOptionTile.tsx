@@ -1,13 +1,8 @@
 import { memo } from 'react';
 
 import { Pressable, Text } from '../../components';
-import {
-  formatDate,
-  getFirstName,
-  type LibraryView,
-  type LocalDate,
-  type SeatOption,
-} from '../../domain';
+import { getFirstName, type LibraryView, type LocalDate, type SeatOption } from '../../domain';
+import { formatDate } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
 import { getHolderName } from './seatText';
 

@@ -12,15 +12,9 @@ import {
   SearchField,
   SheetContent,
 } from '../../components';
-import {
-  formatPeriod,
-  getSeatAvailability,
-  getShiftName,
-  searchSeats,
-  type SeatOption,
-  type SeatRequest,
-} from '../../domain';
+import { getSeatAvailability, searchSeats, type SeatOption, type SeatRequest } from '../../domain';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { formatPeriod, getShiftName } from '../../i18n';
 import { spacing } from '../../theme';
 import { SEAT_TILE_GAP, SeatOptionTile } from './SeatOptionTile';
 import { describeSeatConflict } from './seatText';

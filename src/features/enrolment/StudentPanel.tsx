@@ -28,7 +28,7 @@ export function StudentPanel({ summary }: { summary: StudentSummary }) {
 /** Says that the student's last plan is no longer sold, when the form offers another. */
 export function ArchivedPlanBanner({ summary }: { summary: StudentSummary }) {
   const { view } = useLibrary();
-  const plan = view.tables.plans.getRecord(summary.latestMembership?.planId);
+  const plan = view.getRecord('plans', summary.latestMembership?.planId);
   if (!plan?.isArchived) return null;
   return (
     <Banner

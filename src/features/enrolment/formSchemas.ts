@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import {
   billingEntriesSchema,
-  describeRejection,
   findMobileHolder,
   membershipChoicesSchema,
   studentFieldsSchema,
   type LibraryView,
   type LocalDate,
 } from '../../domain';
+import { describeRejection } from '../../i18n';
 
 /** A student's fields as typed, before validation. */
 const studentEntriesSchema = z.object({

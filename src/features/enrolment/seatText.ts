@@ -1,13 +1,8 @@
-import {
-  describeRejection,
-  formatDate,
-  type LibraryView,
-  type LocalDate,
-  type SeatOption,
-} from '../../domain';
+import type { LibraryView, LocalDate, SeatOption } from '../../domain';
+import { describeRejection, formatDate } from '../../i18n';
 
 export function getHolderName(view: LibraryView, holder: { studentId: string }): string {
-  return view.tables.students.getRecord(holder.studentId)?.name ?? 'another student';
+  return view.getRecord('students', holder.studentId)?.name ?? 'another student';
 }
 
 export function describeSeatConflict(

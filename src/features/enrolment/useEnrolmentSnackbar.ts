@@ -1,6 +1,7 @@
 import { useSnackbar, type SnackbarAction } from '../../components';
-import { formatPaymentPhrase, type Enrolment } from '../../domain';
+import type { Enrolment } from '../../domain';
 import { openContactSheet } from '../../hooks/studentSheets';
+import { formatPaymentPhrase } from '../../i18n';
 import { openReceipt } from '../fees/invoiceNavigation';
 
 /** Confirms an admission, renewal or rejoin, names its payment, and offers the next steps. */

@@ -24,9 +24,6 @@ import {
 import {
   EXPENSE_CATEGORIES,
   EXPENSE_CATEGORY_LABELS,
-  formatDate,
-  formatInstant,
-  getStaffName,
   PAYMENT_MODE_OPTIONS,
   pickChangedFields,
   type Expense,
@@ -39,6 +36,7 @@ import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
+import { formatDate, formatInstant, getStaffName } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import {
   describeExpense,
@@ -68,7 +66,7 @@ export function ExpenseFormScreen({ expenseId, correctedMutationId }: ExpenseFor
   const entry = rejectedEntry?.entry;
   const editedId = entry?.type === 'editExpense' ? entry.input.expenseId : expenseId;
   // Kept from the opening, so that a deletion on another phone does not discard what was typed.
-  const [expense] = useState(() => view.tables.expenses.getRecord(editedId));
+  const [expense] = useState(() => view.getRecord('expenses', editedId));
 
   if ((editedId || correctedMutationId) && !expense && !rejectedEntry) {
     return <RecordNotFoundScreen title="Edit expense" recordName="Expense" />;

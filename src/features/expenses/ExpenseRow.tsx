@@ -11,7 +11,6 @@ import { memo } from 'react';
 import { ListRow, PendingSyncBadge, type IconComponent } from '../../components';
 import {
   EXPENSE_CATEGORY_LABELS,
-  formatDate,
   formatRupees,
   isPendingSync,
   joinDetails,
@@ -21,6 +20,7 @@ import {
   type ExpenseCategory,
 } from '../../domain';
 import { useToday } from '../../hooks/useToday';
+import { formatDate } from '../../i18n';
 
 export const CATEGORY_ICONS: Record<ExpenseCategory, IconComponent> = {
   rent: Building,

@@ -1,15 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Panel, Text } from '../../components';
-import {
-  calculateInvoiceDue,
-  formatPeriod,
-  formatReceiptNumber,
-  formatRupees,
-  type Allocation,
-  type Invoice,
-} from '../../domain';
+import { calculateInvoiceDue, formatRupees, type Allocation, type Invoice } from '../../domain';
 import { useToday } from '../../hooks/useToday';
+import { formatPeriod, formatReceiptNumber } from '../../i18n';
 import { spacing } from '../../theme';
 
 interface AllocationPreviewProps {

@@ -8,8 +8,6 @@ import {
   calculateInvoiceTotal,
   formatAmountText,
   formatCount,
-  formatPaymentPhrase,
-  formatReceiptNumber,
   formatRupees,
   getEarlierDate,
   LIMITS,
@@ -23,6 +21,7 @@ import { useDateRollover } from '../../hooks/useDateRollover';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
+import { formatPaymentPhrase, formatReceiptNumber } from '../../i18n';
 import { AllocationPreview } from './AllocationPreview';
 import { createPaymentFormSchema } from './feeFormSchemas';
 import { openReceipt } from './invoiceNavigation';

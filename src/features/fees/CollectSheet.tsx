@@ -1,13 +1,7 @@
 import { useState } from 'react';
 
 import { Banner, BottomSheet, Button, SheetContent, Text } from '../../components';
-import {
-  describeRejection,
-  formatDate,
-  formatPaymentPhrase,
-  getCollectTarget,
-  getReceivedPayment,
-} from '../../domain';
+import { getCollectTarget, getReceivedPayment } from '../../domain';
 import {
   closeStudentSheets,
   useStudentSheets,
@@ -15,6 +9,7 @@ import {
 } from '../../hooks/studentSheets';
 import { useAccess, useLibrary, type LibrarySnapshot } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
+import { describeRejection, formatDate, formatPaymentPhrase } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import { CollectForm, type PaymentCorrection } from './CollectForm';
 

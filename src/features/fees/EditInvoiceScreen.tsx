@@ -21,8 +21,6 @@ import {
 import {
   calculateInvoiceDue,
   calculateInvoiceOverpayment,
-  formatPeriod,
-  formatReceiptNumber,
   formatRupees,
   getInvoiceStatus,
   getInvoiceSummary,
@@ -34,6 +32,7 @@ import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
+import { formatPeriod, formatReceiptNumber } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import { formatInvoiceFormValues, invoiceFormSchema, pickInvoiceChanges } from './feeFormSchemas';
 import { InvoiceFigures } from './InvoiceFigures';

@@ -30,7 +30,7 @@ export function FeeHistoryScreen({ link }: { link: FeeLink }) {
   const listFilter = useDeferredValue(filter);
   const history = useLibraryQuery(getFeeHistory, listFilter);
   const { totalPaidPaise, totalDuePaise } = history;
-  const hasInvoices = useLibrary().view.tables.invoices.recordCount > 0;
+  const hasInvoices = useLibrary().view.listRecords('invoices').length > 0;
   const canAddStudent = useAccess('students');
 
   if (!hasInvoices) {

@@ -4,11 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Button, Columns, Divider, Panel, PendingSyncBadge, Text } from '../../components';
 import {
   calculateInvoiceOverpayment,
-  formatDate,
-  formatPaymentAmount,
-  formatPaymentMode,
-  formatPeriod,
-  formatReceiptNumber,
   formatRupees,
   isPendingSync,
   listMatchingPayments,
@@ -19,6 +14,13 @@ import {
   type PaymentFilter,
 } from '../../domain';
 import { openCollectSheet } from '../../hooks/studentSheets';
+import {
+  formatDate,
+  formatPaymentAmount,
+  formatPaymentMode,
+  formatPeriod,
+  formatReceiptNumber,
+} from '../../i18n';
 import { spacing } from '../../theme';
 import { ContactButtons } from '../messages/ContactButtons';
 import { InvoiceFigures } from './InvoiceFigures';

@@ -5,10 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Columns, Panel, PendingSyncBadge, RowGroup, Text } from '../../components';
 import {
-  formatDate,
-  formatPaymentAmount,
-  formatPaymentMode,
-  getStaffName,
   isPendingSync,
   listMatchingPayments,
   type InvoiceSummary,
@@ -16,6 +12,7 @@ import {
 } from '../../domain';
 import { openCollectSheet } from '../../hooks/studentSheets';
 import { useLibrary } from '../../hooks/useLibrary';
+import { formatDate, formatPaymentAmount, formatPaymentMode, getStaffName } from '../../i18n';
 import { spacing } from '../../theme';
 import { VoidSheet } from './VoidSheet';
 

@@ -14,8 +14,6 @@ import {
 import {
   calculateInvoiceOverpayment,
   formatOptionalAmountText,
-  formatPaymentPhrase,
-  formatReceiptNumber,
   formatRupees,
   getEarlierDate,
   parseAmountPaise,
@@ -26,6 +24,7 @@ import { useDateRollover } from '../../hooks/useDateRollover';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
+import { formatPaymentPhrase, formatReceiptNumber } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import { createPaymentFormSchema, type PaymentFormValues } from './feeFormSchemas';
 import { openReceipt } from './invoiceNavigation';

@@ -10,9 +10,10 @@ import {
   Text,
   useSnackbar,
 } from '../../components';
-import { formatDate, formatPaymentPhrase, formatRupees, type Payment } from '../../domain';
+import { formatRupees, type Payment } from '../../domain';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useToday } from '../../hooks/useToday';
+import { formatDate, formatPaymentPhrase } from '../../i18n';
 import { voidFormSchema } from './feeFormSchemas';
 
 const REASON_OPTIONS = ['Entered twice', 'Wrong amount', 'Wrong mode', 'Wrong student'].map(

@@ -68,7 +68,7 @@ export function FollowUpScreen() {
         <FollowUpRow
           reason={reason}
           summary={summary}
-          shiftName={view.tables.shifts.getRecord(summary.currentMembership?.shiftId)?.name}
+          shiftName={view.getRecord('shifts', summary.currentMembership?.shiftId)?.name}
           today={today}
           reminderText={lastReminder && describeReminder(lastReminder, library, today)}
           canRenew={canRenew}

@@ -5,11 +5,11 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import { Button, Columns, Header, IconButton } from '../../components';
-import { formatWeekdayDate } from '../../domain';
 import { useAccess, useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
+import { formatWeekdayDate } from '../../i18n';
 import { useUnreadNoticeCount } from '../notices/useNotices';
 import { describeSyncStatus } from '../syncStatus/describeSyncStatus';
 

@@ -13,7 +13,7 @@ import { useAccess, useLibrary } from '../../hooks/useLibrary';
 export function SetupGuide() {
   const { view } = useLibrary();
   const isOwner = useAccess('owner');
-  if (!isOwner || view.tables.students.recordCount > 0) return null;
+  if (!isOwner || view.listRecords('students').length > 0) return null;
 
   const hasPlan = listActivePlans(view).length > 0;
   const chevron = <Icon icon={ChevronRight} tone="secondary" size={18} />;

@@ -5,7 +5,6 @@ import { BarRow, Columns, Figure, Panel } from '../../components';
 import {
   formatCount,
   formatInteger,
-  formatMonthName,
   formatRupees,
   getHomeFigures,
   STUDENT_STATUS_LABELS,
@@ -15,6 +14,7 @@ import {
 } from '../../domain';
 import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
+import { formatMonthName } from '../../i18n';
 import { spacing, type Tone } from '../../theme';
 
 /** Returns a press handler for each link, or `undefined` when the member cannot open the screen. */

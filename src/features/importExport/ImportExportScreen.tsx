@@ -44,7 +44,7 @@ export function ImportExportScreen() {
   const isOwner = hasAccess(member, 'owner');
   const sheets = listReadableSheets(member).map(({ name, collectionName }) => ({
     name,
-    recordCount: view.tables[collectionName].recordCount,
+    recordCount: view.listRecords(collectionName).length,
   }));
   const hasRecords = sheets.some((sheet) => sheet.recordCount > 0);
 

@@ -11,7 +11,7 @@ import { WhatsAppChooser } from './WhatsAppChooser';
 /** Mounted once the library has loaded, and opened with `openContactSheet`. */
 export function ContactSheet() {
   const request = useStudentSheets((state) => state.contactRequest);
-  const student = useLibrary().view.tables.students.getRecord(request?.studentId);
+  const student = useLibrary().view.getRecord('students', request?.studentId);
   const openDialer = useOpenDialer();
   const mobile = student?.mobile ?? '';
   const isDirectCall = request?.channel === 'call' && student?.altMobile === '';

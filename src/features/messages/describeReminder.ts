@@ -1,10 +1,5 @@
-import {
-  formatInstant,
-  getStaffName,
-  type Library,
-  type LocalDate,
-  type Reminder,
-} from '../../domain';
+import type { Library, LocalDate, Reminder } from '../../domain';
+import { formatInstant, getStaffName } from '../../i18n';
 
 /** The app cannot see whether a message was sent, so the text says only that it was opened. */
 export function describeReminder(reminder: Reminder, library: Library, today: LocalDate): string {

@@ -124,7 +124,7 @@ function LibrarySections() {
             icon: MessageSquareText,
             href: '/templates',
             requirement: 'templates',
-            value: view.tables.templates.recordCount,
+            value: view.listRecords('templates').length,
           },
           { label: 'Activity', icon: History, href: '/activity', requirement: 'owner' },
           { label: 'Import & export', icon: Table, href: '/import-export', requirement: 'reports' },

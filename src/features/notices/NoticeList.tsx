@@ -3,9 +3,10 @@ import { useEffect, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
 import { Badge, Banner, EmptyState, ErrorState, Panel, Skeleton, Text } from '../../components';
-import { formatRelativeDate, toLocalDate } from '../../domain';
+import { toLocalDate } from '../../domain';
 import { useAccount, usePreferences, useSyncState } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { formatRelativeDate } from '../../i18n';
 import { spacing, useColors } from '../../theme';
 import { useNoticeCache, useNotices } from './useNotices';
 

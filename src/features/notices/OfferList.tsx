@@ -14,9 +14,10 @@ import {
   Skeleton,
   Text,
 } from '../../components';
-import { formatCount, formatFullDate, formatRupees, type SubscriptionPlan } from '../../domain';
+import { formatCount, formatRupees, type SubscriptionPlan } from '../../domain';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
+import { formatFullDate } from '../../i18n';
 import { spacing } from '../../theme';
 import { OFFERS_QUERY_KEY, useStoreRequest, type StoreOutcome } from './useStoreRequest';
 

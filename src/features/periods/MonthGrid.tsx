@@ -4,8 +4,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, Columns, IconButton, Text } from '../../components';
-import { formatMonth, formatShortMonthName, getMonthPeriod, type Period } from '../../domain';
+import { getMonthPeriod, type Period } from '../../domain';
 import { useToday } from '../../hooks/useToday';
+import { formatMonth, formatShortMonthName } from '../../i18n';
 
 const PAGE_MONTH_COUNT = 12;
 

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { PeriodStepper } from '../../components';
-import { getMonthPeriod, isWholeMonth, type Period } from '../../domain';
+import { getMonthPeriod, type Period } from '../../domain';
 import { useToday } from '../../hooks/useToday';
+import { isWholeMonth } from '../../i18n';
 import { formatPeriodLabel } from './periodLabel';
 import { PeriodSheet } from './PeriodSheet';
 

@@ -1,11 +1,5 @@
-import {
-  formatDate,
-  formatMonth,
-  formatPeriod,
-  isWholeMonth,
-  type LocalDate,
-  type Period,
-} from '../../domain';
+import type { LocalDate, Period } from '../../domain';
+import { formatDate, formatMonth, formatPeriod, isWholeMonth } from '../../i18n';
 
 /** January 2027, 5 Jan – 9 Jan, or 5 Jan */
 export function formatPeriodLabel(period: Period, today: LocalDate): string {

@@ -43,6 +43,6 @@ export function isPhotoUnused(
 
   // The server can still reject a pending change, which restores the photo that it replaced.
   const hasPendingEntries = (queues[libraryId]?.pendingEntries.length ?? 0) > 0;
-  const canReadStudents = member?.role === 'owner' || view.tables.students.recordCount > 0;
+  const canReadStudents = member?.role === 'owner' || view.listRecords('students').length > 0;
   return canReadStudents && !hasPendingEntries;
 }

@@ -12,7 +12,6 @@ import {
 } from '../../components';
 import {
   formatCount,
-  formatDuration,
   formatRupees,
   getPlanPricePaise,
   isPendingSync,
@@ -21,6 +20,7 @@ import {
   type Plan,
   type Shift,
 } from '../../domain';
+import { formatDuration } from '../../i18n';
 import { spacing } from '../../theme';
 
 /** A price longer than ₹99,999 would leave the name no room, so it gets a row of its own. */

@@ -72,7 +72,7 @@ function getInitialFields(plan: Plan | undefined, entry?: QueueEntry): PlanField
 }
 
 function getInitialValues(view: LibraryView, fields: PlanFields | undefined): PlanFormValues {
-  const shiftIds = view.tables.shifts.listAll().map(({ id }) => id);
+  const shiftIds = view.listRecords('shifts').map(({ id }) => id);
   const values = fields
     ? getEditedPlanValues(fields, shiftIds)
     : getNewPlanValues(listActivePlans(view), listActiveShifts(view).length > 0);

@@ -17,15 +17,9 @@ import {
   Text,
   useSnackbar,
 } from '../../components';
-import {
-  formatDuration,
-  formatShiftHours,
-  getPlanCatalogue,
-  isPendingSync,
-  type Plan,
-  type Shift,
-} from '../../domain';
+import { getPlanCatalogue, isPendingSync, type Plan, type Shift } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { formatDuration, formatShiftHours } from '../../i18n';
 import { CatalogueMenu, type CatalogueItem } from './CatalogueMenu';
 import { PlanCard } from './PlanCard';
 import { PlanSheet } from './PlanSheet';
@@ -55,7 +49,7 @@ export function PlansScreen() {
 
   function handlePlanSaved(planId: string) {
     showSnackbar({
-      message: `Plan “${view.tables.plans.getRecord(planId)?.name ?? ''}” saved`,
+      message: `Plan “${view.getRecord('plans', planId)?.name ?? ''}” saved`,
       actions: canAddStudents && !form?.record ? [addStudentAction] : [],
     });
   }

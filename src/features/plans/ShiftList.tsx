@@ -2,13 +2,8 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, ListRow, Panel, PendingSyncBadge, RowGroup } from '../../components';
-import {
-  formatCount,
-  formatShiftHours,
-  isPendingSync,
-  joinDetails,
-  type Shift,
-} from '../../domain';
+import { formatCount, isPendingSync, joinDetails, type Shift } from '../../domain';
+import { formatShiftHours } from '../../i18n';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { ShiftTimeline, TimelineAxis } from './ShiftTimeline';
 

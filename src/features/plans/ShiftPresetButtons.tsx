@@ -1,16 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 
 import { Button, ChipRow, FieldMessage } from '../../components';
-import {
-  formatShiftHours,
-  hasShiftOverlap,
-  LIMITS,
-  listActiveShifts,
-  type ShiftFields,
-} from '../../domain';
+import { hasShiftOverlap, LIMITS, listActiveShifts, type ShiftFields } from '../../domain';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
+import { formatShiftHours } from '../../i18n';
 import { listUnusedPresets } from './shiftHours';
 
 /** Adds a usual shift in one tap. Only presets whose hours are still uncovered are offered. */

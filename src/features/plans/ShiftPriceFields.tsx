@@ -2,8 +2,9 @@ import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { FormAmountField, SectionLabel, Text } from '../../components';
-import { compareShifts, formatShiftHours, type PlanFields } from '../../domain';
+import { compareShifts, type PlanFields } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
+import { formatShiftHours } from '../../i18n';
 import type { PlanFormValues } from './planFormSchema';
 import { ShiftPresetButtons } from './ShiftPresetButtons';
 import { ShiftSheet } from './ShiftSheet';
@@ -22,8 +23,8 @@ export function ShiftPriceFields({
 }: ShiftPriceFieldsProps) {
   const { view } = useLibrary();
   const [isShiftSheetOpen, setIsShiftSheetOpen] = useState(false);
-  const shifts = view.tables.shifts
-    .listAll()
+  const shifts = view
+    .listRecords('shifts')
     .filter((shift) => !shift.isArchived || pricedShiftIds.includes(shift.id))
     .sort(compareShifts);
 

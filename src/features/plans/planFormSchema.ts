@@ -6,12 +6,12 @@ import {
   createCountTextSchema,
   formatAmountText,
   formatOptionalAmountText,
-  formatDuration,
   LIMITS,
   planFieldsSchema,
   type Duration,
   type PlanFields,
 } from '../../domain';
+import { formatDuration } from '../../i18n';
 import { createUniqueNameSchema, type NamedRecord } from './uniqueNameSchema';
 
 export interface PlanFormValues {

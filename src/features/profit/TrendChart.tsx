@@ -3,7 +3,8 @@ import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
 import { Text } from '../../components';
-import { formatShortMonthName, type TrendMonth } from '../../domain';
+import type { TrendMonth } from '../../domain';
+import { formatShortMonthName } from '../../i18n';
 import { createThemedStyles, spacing, textVariants, useColors } from '../../theme';
 import { calculateChartAxis, formatAxisAmount } from './chartAxis';
 import { describeTrendMonth, listTrendValues } from './trendSeries';

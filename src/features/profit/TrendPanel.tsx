@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider, EmptyState, IconButton, Panel, Text } from '../../components';
-import { formatMonth, isDateInPeriod, type LocalDate, type TrendMonth } from '../../domain';
+import { isDateInPeriod, type LocalDate, type TrendMonth } from '../../domain';
+import { formatMonth } from '../../i18n';
 import { spacing, useColors } from '../../theme';
 import { TrendChart } from './TrendChart';
 import { listTrendValues } from './trendSeries';

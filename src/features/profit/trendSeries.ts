@@ -1,4 +1,5 @@
-import { formatMonth, formatRupees, type TrendMonth } from '../../domain';
+import { formatRupees, type TrendMonth } from '../../domain';
+import { formatMonth } from '../../i18n';
 import type { Colors } from '../../theme';
 
 export interface TrendValue {

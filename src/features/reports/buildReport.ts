@@ -2,16 +2,11 @@ import {
   ALL_DATES,
   createPaymentRow,
   EXPENSE_CATEGORY_LABELS,
-  formatFullDate,
   formatInteger,
   formatMobile,
-  formatPaymentAmount,
-  formatPaymentMode,
-  formatReceiptNumber,
   formatRupees,
   getCollectionReport,
   getExpenseList,
-  getStaffName,
   getStudentReport,
   joinDetails,
   listCategoryBreakdown,
@@ -29,6 +24,13 @@ import {
   type Period,
   type StudentSummary,
 } from '../../domain';
+import {
+  formatFullDate,
+  formatPaymentAmount,
+  formatPaymentMode,
+  formatReceiptNumber,
+  getStaffName,
+} from '../../i18n';
 import type { LabelledValue } from '../documents/documentHtml';
 import type { Report, ReportColumn, ReportKind, ReportRow } from './report';
 

@@ -1,13 +1,6 @@
-import {
-  formatFullDate,
-  formatFullPeriod,
-  formatMonth,
-  isWholeMonth,
-  type Library,
-  type LocalDate,
-  type Period,
-} from '../../domain';
+import type { Library, LocalDate, Period } from '../../domain';
 import { mapInBatches, type BatchOptions } from '../../eventLoop/mapInBatches';
+import { formatFullDate, formatFullPeriod, formatMonth, isWholeMonth } from '../../i18n';
 import { palettes } from '../../theme/colors';
 import { buildDocumentHtml, buildTableHtml, buildValueListHtml } from '../documents/documentHtml';
 import { buildHtml } from '../documents/html';

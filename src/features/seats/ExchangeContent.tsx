@@ -14,7 +14,6 @@ import {
 } from '../../components';
 import {
   getExchangeTarget,
-  getShiftName,
   toSeatOccupant,
   type Membership,
   type SeatHolder,
@@ -22,6 +21,7 @@ import {
 } from '../../domain';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
+import { getShiftName } from '../../i18n';
 import { spacing } from '../../theme';
 import { getHolderName } from '../enrolment/seatText';
 import { describePosition, getSeatLabel } from './seatText';
@@ -63,7 +63,7 @@ function PositionColumn({ label, position }: { label: string; position: SeatPosi
 
 function ExchangePreview({ membership, other }: { membership: Membership; other: Membership }) {
   const { view } = useLibrary();
-  const student = view.tables.students.getRecord(membership.studentId);
+  const student = view.getRecord('students', membership.studentId);
   const name = getHolderName(view, membership);
   const target = getExchangeTarget(membership, other);
   return (

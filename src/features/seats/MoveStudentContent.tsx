@@ -1,14 +1,9 @@
 import { useState } from 'react';
 
 import { MenuRow, RowGroup, SheetContent } from '../../components';
-import {
-  formatCount,
-  getMoveRequest,
-  getSeatMap,
-  getShiftName,
-  type Membership,
-} from '../../domain';
+import { formatCount, getMoveRequest, getSeatMap, type Membership } from '../../domain';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { getShiftName } from '../../i18n';
 import { SeatPicker } from '../enrolment/SeatPicker';
 import { getHolderName } from '../enrolment/seatText';
 import { useMoveStudent } from './useMoveStudent';

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Divider, getListKey, screenListProps } from '../../components';
-import { getShiftName, isPendingSync, joinDetails, type SeatRow } from '../../domain';
+import { isPendingSync, joinDetails, type SeatRow } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useScrollReset } from '../../hooks/useScrollReset';
+import { getShiftName } from '../../i18n';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
 import { describeEndDate } from '../students/studentStatusText';
 import { SeatListRow } from './SeatListRow';

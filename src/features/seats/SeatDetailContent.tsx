@@ -14,16 +14,10 @@ import {
   Text,
   useSnackbar,
 } from '../../components';
-import {
-  formatPeriod,
-  getShiftName,
-  isPendingSync,
-  type Membership,
-  type SeatDetail,
-  type SeatHolder,
-} from '../../domain';
+import { isPendingSync, type Membership, type SeatDetail, type SeatHolder } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
+import { formatPeriod, getShiftName } from '../../i18n';
 import { SeatHolderCard } from './SeatHolderCard';
 import { describeFreeShifts } from './seatText';
 

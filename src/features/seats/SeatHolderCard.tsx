@@ -10,14 +10,9 @@ import {
   StudentAvatar,
   Text,
 } from '../../components';
-import {
-  formatPeriod,
-  formatShiftHours,
-  getShiftName,
-  type Membership,
-  type SeatHolder,
-} from '../../domain';
+import type { Membership, SeatHolder } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { formatPeriod, formatShiftHours, getShiftName } from '../../i18n';
 import { spacing } from '../../theme';
 import { ContactButtons } from '../messages/ContactButtons';
 import { DueBadge } from '../students/DueBadge';
@@ -45,7 +40,7 @@ export function SeatHolderCard({
   const { width, fontScale } = useWindowDimensions();
   const hasAvatar = width / fontScale >= MIN_AVATAR_LAYOUT_WIDTH;
   const { student, status } = studentSummary;
-  const shift = view.tables.shifts.getRecord(membership.shiftId);
+  const shift = view.getRecord('shifts', membership.shiftId);
   // A later renewal on another seat is not the student's current membership, which is what moves.
   const canRelocate =
     status !== 'expired' && studentSummary.currentMembership?.id === membership.id;

@@ -1,15 +1,13 @@
 import {
   formatCount,
-  formatDate,
-  formatDayAndMonth,
   getFirstName,
-  getShiftName,
   type LibraryView,
   type LocalDate,
   type SeatDetail,
   type SeatPosition,
   type SeatRow,
 } from '../../domain';
+import { formatDate, formatDayAndMonth, getShiftName } from '../../i18n';
 
 export type SeatAppearance = SeatRow['occupancy'] | 'expiring';
 
@@ -63,7 +61,7 @@ export function describeFreeShifts({
 }
 
 export function getSeatLabel(view: LibraryView, seatId: string): string {
-  return view.tables.seats.getRecord(seatId)?.label ?? 'a seat';
+  return view.getRecord('seats', seatId)?.label ?? 'a seat';
 }
 
 /** S4, or S4 (Morning) */

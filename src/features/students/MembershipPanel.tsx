@@ -4,13 +4,12 @@ import { Badge, Bar, DetailRow, Divider, Panel, PendingSyncBadge, Text } from '.
 import {
   countDaysBetween,
   countPeriodDays,
-  formatDate,
-  formatPeriod,
   joinDetails,
   STUDENT_STATUS_LABELS,
   type LocalDate,
   type StudentDetail,
 } from '../../domain';
+import { formatDate, formatPeriod } from '../../i18n';
 import { spacing } from '../../theme';
 import { describeTimeLeft, STATUS_BADGE_TONES, STATUS_TEXT_TONES } from './studentStatusText';
 

@@ -6,8 +6,9 @@ import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Columns, Header, IconButton, StudentAvatar, Text } from '../../components';
-import { formatFullDate, formatMobile, joinDetails, type Student } from '../../domain';
+import { formatMobile, joinDetails, type Student } from '../../domain';
 import { openContactSheet } from '../../hooks/studentSheets';
+import { formatFullDate } from '../../i18n';
 import { spacing, type TextVariant } from '../../theme';
 
 function getNameVariant(name: string): TextVariant {

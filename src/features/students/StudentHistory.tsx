@@ -4,9 +4,6 @@ import { View } from 'react-native';
 import { Button, ListRow, PendingSyncBadge, RowGroup, SectionLabel, Text } from '../../components';
 import {
   calculateInvoiceTotal,
-  formatPaymentPhrase,
-  formatPeriod,
-  formatReceiptNumber,
   formatRupees,
   getInvoiceStatus,
   isPendingSync,
@@ -16,6 +13,7 @@ import {
   type PaymentMode,
   type StudentHistoryEntry,
 } from '../../domain';
+import { formatPaymentPhrase, formatPeriod, formatReceiptNumber } from '../../i18n';
 import { openReceipt } from '../fees/invoiceNavigation';
 import { InvoiceStatusBadge } from '../fees/InvoiceStatusBadge';
 

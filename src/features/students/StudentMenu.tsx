@@ -13,10 +13,11 @@ import {
   useSnackbar,
   type SheetAction,
 } from '../../components';
-import { formatPeriod, formatRupees, type Membership, type StudentDetail } from '../../domain';
+import { formatRupees, type Membership, type StudentDetail } from '../../domain';
 import { useAccess } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
+import { formatPeriod } from '../../i18n';
 import { MarkLeftForm } from './MarkLeftForm';
 
 interface StudentMenuProps {

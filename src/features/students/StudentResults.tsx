@@ -43,8 +43,8 @@ export const StudentResults = memo(function StudentResults({ search, onChange }:
   const listRef = useScrollReset<StudentSummary>(search);
   const { rowLimit, pagingProps } = useListPaging(summaries.length, search);
 
-  const shifts = view.tables.shifts.listAll();
-  const hasStudents = view.tables.students.recordCount > 0;
+  const shifts = view.listRecords('shifts');
+  const hasStudents = view.listRecords('students').length > 0;
   const isFiltered = searchText.trim() !== '' || hasDuesOnly;
 
   const renderRow = useCallback(

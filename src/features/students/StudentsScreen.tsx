@@ -17,7 +17,7 @@ interface StudentsScreenProps {
 }
 
 export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScreenProps) {
-  const hasStudents = useLibrary().view.tables.students.recordCount > 0;
+  const hasStudents = useLibrary().view.listRecords('students').length > 0;
   const canSeeDues = useAccess('fees');
   const { search, updateSearch } = useStudentSearch(linkedStatus, isDuesFilterLinked);
   const { searchText, sort, hasDuesOnly } = search;

@@ -14,7 +14,7 @@ import { spacing } from '../../theme';
 export function NoStudentsState() {
   const { view } = useLibrary();
   const canImport = useAccess('owner');
-  const seatCount = view.tables.seats.listAll().filter(({ isActive }) => isActive).length;
+  const seatCount = view.listRecords('seats').filter(({ isActive }) => isActive).length;
   const seatText = seatCount > 1 ? `All ${seatCount} seats are free. ` : '';
   const importText = canImport ? ', or bring in the list you already keep' : '';
   return (

@@ -2,11 +2,11 @@ import type { StatusTone } from '../../components';
 import {
   countDaysBetween,
   formatCount,
-  formatDate,
   type LocalDate,
   type StudentStatus,
   type StudentSummary,
 } from '../../domain';
+import { formatDate } from '../../i18n';
 import type { Tone } from '../../theme';
 
 export const STATUS_TEXT_TONES: Record<StudentStatus, Tone> = {

@@ -18,7 +18,7 @@ export function CorrectionSheets({ view, correctedEntry, onClose }: CorrectionSh
   const today = useToday();
   const entry = correctedEntry?.entry;
   const planId = entry?.type === 'editPlan' ? entry.input.planId : undefined;
-  const plan = view.tables.plans.getRecord(planId);
+  const plan = view.getRecord('plans', planId);
   const refundedSummary =
     entry?.type === 'refundPayment' ? getInvoiceSummary(view, today, entry.input.invoiceId) : null;
 

@@ -10,9 +10,10 @@ import {
   Text,
   useConfirm,
 } from '../../components';
-import { describeRejection, type LibraryView, type Member } from '../../domain';
+import type { LibraryView, Member } from '../../domain';
 import { openCollectSheet } from '../../hooks/studentSheets';
 import { useToday } from '../../hooks/useToday';
+import { describeRejection } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import { isEntrySaved, listCorrections, type Correction } from './corrections';
 import { describeQueueEntry } from './describeQueueEntry';

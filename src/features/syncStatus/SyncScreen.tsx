@@ -14,11 +14,12 @@ import {
   screenListProps,
   SectionLabel,
 } from '../../components';
-import { formatInstant, formatInteger, type LibraryView } from '../../domain';
+import { formatInteger, type LibraryView } from '../../domain';
 import { STORAGE_FAILURE_MESSAGE } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAccount, useAccountState, useSyncState } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { formatInstant } from '../../i18n';
 import {
   eraseEntryDetails,
   findErasedStudents,

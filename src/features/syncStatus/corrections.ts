@@ -15,7 +15,7 @@ export type Correction = { label: string } & (
   { href: string } | { collectRequest: CollectRequest } | { isSheet: true }
 );
 
-function getFormHref(entry: QueueEntry, { tables }: LibraryView): string | null {
+function getFormHref(entry: QueueEntry, view: LibraryView): string | null {
   const query = `?correct=${entry.mutationId}`;
   switch (entry.type) {
     case 'admitStudent':
@@ -31,7 +31,7 @@ function getFormHref(entry: QueueEntry, { tables }: LibraryView): string | null 
     case 'editMembership':
       return `/membership/${entry.input.membershipId}${query}`;
     case 'editInvoice': {
-      const invoice = tables.invoices.getRecord(entry.input.invoiceId);
+      const invoice = view.getRecord('invoices', entry.input.invoiceId);
       return invoice ? `/invoice/${invoice.id}/edit${query}` : null;
     }
     case 'addTemplate':
@@ -48,15 +48,15 @@ function getFormHref(entry: QueueEntry, { tables }: LibraryView): string | null 
 }
 
 /** Whether `CorrectionSheets` has a form that could save the entry. */
-function hasCorrectionSheet(entry: QueueEntry, { tables }: LibraryView): boolean {
+function hasCorrectionSheet(entry: QueueEntry, view: LibraryView): boolean {
   switch (entry.type) {
     case 'refundPayment':
-      return (tables.invoices.getRecord(entry.input.invoiceId)?.paidPaise ?? 0) > 0;
+      return (view.getRecord('invoices', entry.input.invoiceId)?.paidPaise ?? 0) > 0;
     case 'addPlan':
       return true;
     case 'editPlan': {
       const { planId, changes } = entry.input;
-      return changes.isArchived === undefined && tables.plans.getRecord(planId) !== undefined;
+      return changes.isArchived === undefined && view.getRecord('plans', planId) !== undefined;
     }
     default:
       return false;
@@ -87,7 +87,7 @@ export function isEntrySaved(
   if (rejection.code === 'alreadyExists') return true;
   const paymentId =
     entry.type === 'refundPayment' ? entry.input.id : getReceivedPayment(entry)?.paymentIds[0];
-  return view?.tables.payments.getRecord(paymentId) !== undefined;
+  return view?.getRecord('payments', paymentId) !== undefined;
 }
 
 function findFormCorrection(
@@ -100,7 +100,7 @@ function findFormCorrection(
   const href = getFormHref(entry, view);
   if (!href) return findScreenLink(entry, view);
   if ('studentId' in entry.input) {
-    const student = view.tables.students.getRecord(entry.input.studentId);
+    const student = view.getRecord('students', entry.input.studentId);
     if (!student || student.isErased) return null;
   }
   const isSeatTaken = rejection.code === 'seatConflict' || rejection.code === 'seatInactive';
@@ -115,7 +115,7 @@ function findPaymentCorrection(
   const { type, mutationId } = rejectedEntry.entry;
   const studentId = getPayerId(rejectedEntry);
   if (!studentId || !hasAccess(member, 'fees')) return null;
-  if (sumInvoiceDues(view.tables.invoices.listBy('studentId', studentId)) === 0) return null;
+  if (sumInvoiceDues(view.listStudentRecords('invoices', studentId)) === 0) return null;
   return {
     label: type === 'collectPayment' ? 'Correct payment' : 'Put payment on the existing invoice',
     collectRequest: { studentId, correctedMutationId: mutationId },

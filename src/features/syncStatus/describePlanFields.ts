@@ -1,11 +1,5 @@
-import {
-  formatDuration,
-  formatRupees,
-  getShiftName,
-  PLAN_TYPE_LABELS,
-  type LibraryView,
-  type PlanFields,
-} from '../../domain';
+import { formatRupees, PLAN_TYPE_LABELS, type LibraryView, type PlanFields } from '../../domain';
+import { formatDuration, getShiftName } from '../../i18n';
 
 /** One detail for each of `fields`. `storedPlan` completes a duration of which one half changed. */
 export function describePlanFields(

@@ -16,8 +16,8 @@ beforeAll(async () => {
     studentId,
     invoiceId,
     otherStudentId: other.studentId,
-    paymentId: view.tables.payments.listAll()[0].id,
-    planId: view.tables.plans.listAll()[0].id,
+    paymentId: view.listRecords('payments')[0].id,
+    planId: view.listRecords('plans')[0].id,
     seatId: library.getSeatId('S2'),
   };
 });

@@ -2,15 +2,8 @@ import {
   EXPENSE_CATEGORY_LABELS,
   findMutationInvoice,
   formatCount,
-  formatDate,
   formatMobile,
-  formatPaymentPhrase,
-  formatPeriod,
-  formatReceiptNumber,
   formatRupees,
-  formatShiftHours,
-  formatTime,
-  getShiftName,
   joinDetails,
   PAYMENT_MODE_PHRASES,
   type Enrolment,
@@ -19,6 +12,15 @@ import {
   type MembershipFields,
   type PaymentFields,
 } from '../../domain';
+import {
+  formatDate,
+  formatPaymentPhrase,
+  formatPeriod,
+  formatReceiptNumber,
+  formatShiftHours,
+  formatTime,
+  getShiftName,
+} from '../../i18n';
 import type { QueueEntry } from '../../sync';
 import { describePlanFields } from './describePlanFields';
 
@@ -61,13 +63,12 @@ export function describeQueueEntry(
   today: LocalDate,
 ): EntryDescription {
   const name = entry.studentName ?? 'a student';
-  const tables = view?.tables;
   const invoice = view && findMutationInvoice(view, entry);
   const receiptText = invoice && formatReceiptNumber(invoice);
 
   function describeSeat({ seatId, shiftId }: Partial<MembershipFields>): Detail[] {
     return [
-      tables?.seats.getRecord(seatId)?.label,
+      view?.getRecord('seats', seatId)?.label,
       view && shiftId !== undefined && getShiftName(view, shiftId),
     ];
   }
@@ -109,7 +110,7 @@ export function describeQueueEntry(
       const { changes, invoiceAmountPaise } = entry.input;
       return buildDescription(
         `Edit the membership of ${name}`,
-        tables?.plans.getRecord(changes.planId)?.name,
+        view?.getRecord('plans', changes.planId)?.name,
         ...describeSeat(changes),
         changes.startDate && `Starts ${formatDate(changes.startDate, today)}`,
         changes.endDate && `Ends ${formatDate(changes.endDate, today)}`,
@@ -157,7 +158,7 @@ export function describeQueueEntry(
       );
     }
     case 'voidPayment': {
-      const payment = tables?.payments.getRecord(entry.input.paymentId);
+      const payment = view?.getRecord('payments', entry.input.paymentId);
       return buildDescription(
         `Void a ${payment?.kind ?? 'payment'} of ${name}`,
         receiptText,
@@ -198,7 +199,7 @@ export function describeQueueEntry(
       const { label, isActive } = entry.input.changes;
       return buildDescription(
         'Edit a seat',
-        ...describeRenaming(tables?.seats.getRecord(entry.input.seatId)?.label, label),
+        ...describeRenaming(view?.getRecord('seats', entry.input.seatId)?.label, label),
         isActive !== undefined && (isActive ? 'Reactivate' : 'Deactivate'),
       );
     }
@@ -206,7 +207,7 @@ export function describeQueueEntry(
       return buildDescription(`Move ${name}`, ...describeSeat(entry.input.target));
     case 'exchangeSeats': {
       const { second } = entry.input;
-      const otherName = tables?.students.getRecord(second.studentId)?.name;
+      const otherName = view?.getRecord('students', second.studentId)?.name;
       return buildDescription(
         `Exchange the seat of ${name}`,
         otherName && `With ${otherName}`,
@@ -219,7 +220,7 @@ export function describeQueueEntry(
       const { changes, shiftId } = entry.input;
       return buildDescription(
         'Edit a shift',
-        ...describeRenaming(tables?.shifts.getRecord(shiftId)?.name, changes.name),
+        ...describeRenaming(view?.getRecord('shifts', shiftId)?.name, changes.name),
         changes.startTime && `Starts ${formatTime(changes.startTime)}`,
         changes.endTime && `Ends ${formatTime(changes.endTime)}`,
         describeArchiving(changes.isArchived),
@@ -228,7 +229,7 @@ export function describeQueueEntry(
     case 'deleteShift':
       return buildDescription(
         'Delete a shift',
-        tables?.shifts.getRecord(entry.input.shiftId)?.name,
+        view?.getRecord('shifts', entry.input.shiftId)?.name,
       );
     case 'addPlan': {
       const { registrationFeePaise, ...otherFields } = entry.input;
@@ -240,7 +241,7 @@ export function describeQueueEntry(
     }
     case 'editPlan': {
       const { changes, planId } = entry.input;
-      const plan = tables?.plans.getRecord(planId);
+      const plan = view?.getRecord('plans', planId);
       return buildDescription(
         'Edit a plan',
         ...describeRenaming(plan?.name, changes.name),
@@ -249,7 +250,7 @@ export function describeQueueEntry(
       );
     }
     case 'deletePlan':
-      return buildDescription('Delete a plan', tables?.plans.getRecord(entry.input.planId)?.name);
+      return buildDescription('Delete a plan', view?.getRecord('plans', entry.input.planId)?.name);
     case 'addTemplate':
       return buildDescription(`Add template ${entry.input.title}`, entry.input.body);
     case 'editTemplate':

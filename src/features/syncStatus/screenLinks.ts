@@ -17,7 +17,7 @@ export function findScreenLink(entry: QueueEntry, view: LibraryView): ScreenLink
     case 'markStudentLeft':
     case 'deleteStudent':
     case 'eraseStudent': {
-      const student = view.tables.students.getRecord(entry.input.studentId);
+      const student = view.getRecord('students', entry.input.studentId);
       return student ? { label: 'Open student', href: `/student/${student.id}` } : null;
     }
     case 'addSeats':

@@ -5,7 +5,6 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { Banner, Chip, ChipRow, FormTextField, Panel, Text } from '../../components';
 import {
   addDaysToDate,
-  formatFullDate,
   hasPlaceholder,
   listUnknownPlaceholders,
   renderTemplate,
@@ -14,6 +13,7 @@ import {
   type TemplatePlaceholder,
 } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
+import { formatFullDate } from '../../i18n';
 
 const PLACEHOLDER_LABELS: Record<TemplatePlaceholder, string> = {
   name: 'Name',

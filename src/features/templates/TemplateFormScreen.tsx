@@ -55,7 +55,7 @@ export function TemplateFormScreen({ templateId, correctedMutationId }: Template
   const entry = rejectedEntry?.entry;
   const editedId = entry?.type === 'editTemplate' ? entry.input.templateId : templateId;
   // Kept from the opening, so that a deletion on another phone does not discard what was typed.
-  const [template] = useState(() => view.tables.templates.getRecord(editedId));
+  const [template] = useState(() => view.getRecord('templates', editedId));
 
   if (editedId && !template && !rejectedEntry) {
     return <RecordNotFoundScreen title="Edit template" recordName="Template" />;

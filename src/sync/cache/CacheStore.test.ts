@@ -24,7 +24,7 @@ test('a change rewrites only the chunks of its records, and leaves no unused chu
   const library = await seedLibraryWithHistory(2500);
   const phone = await startPhone(library);
   const previousKeys = phone.listKeys('cache/');
-  const [payment] = phone.view.tables.payments.listAll();
+  const [payment] = phone.view.listRecords('payments');
 
   await library.runMutations([buildVoid(payment.id)]);
   await advanceTime();
@@ -54,7 +54,7 @@ test('many small changes do not fragment the cache', async () => {
 test('a cache of many chunks holds the same records as the server after edits', async () => {
   const library = await seedLibraryWithHistory(1500);
   const phone = await startPhone(library);
-  const [payment, otherPayment] = phone.view.tables.payments.listAll();
+  const [payment, otherPayment] = phone.view.listRecords('payments');
   await library.runMutations([buildVoid(payment.id), buildVoid(otherPayment.id)]);
   await advanceTime();
   await library.runMutations([buildPayment({ ...payment, id: undefined })]);
@@ -91,8 +91,8 @@ test.each([
   expect(phone.state.openLibrary).toMatchObject({ status: 'downloading', view: null });
   await phone.setOnline(true);
 
-  expect(phone.view.tables.seats.recordCount).toBe(5);
-  expect(phone.view.tables.expenses.recordCount).toBe(1);
+  expect(phone.view.listRecords('seats').length).toBe(5);
+  expect(phone.view.listRecords('expenses').length).toBe(1);
 });
 
 describe('full storage', () => {
@@ -110,7 +110,7 @@ describe('full storage', () => {
     expect(phone.queue.pendingEntries).toHaveLength(1);
     await phone.setOnline(true);
 
-    expect(phone.view.tables.payments.recordCount).toBe(5001);
+    expect(phone.view.listRecords('payments').length).toBe(5001);
     expect(phone.listKeys('queue/')).toEqual([]);
   });
 
@@ -162,7 +162,7 @@ describe('full storage', () => {
     await phone.setOnline(false);
     await phone.restartApp();
 
-    expect(phone.view.tables.seats.recordCount).toBe(5);
-    expect(phone.view.tables.students.recordCount).toBe(1);
+    expect(phone.view.listRecords('seats').length).toBe(5);
+    expect(phone.view.listRecords('students').length).toBe(1);
   });
 });

@@ -48,7 +48,7 @@ function listPromotedMemberships(view: LibraryView, changes: readonly RecordChan
     studentIds.add(record.studentId);
   }
   return [...studentIds].flatMap((studentId): RecordChange[] => {
-    const memberships = view.tables.memberships.listBy('studentId', studentId);
+    const memberships = view.listStudentRecords('memberships', studentId);
     const record = findLatestMembership(memberships.filter(isUnreleased));
     return record && !membershipIds.has(record.id)
       ? [{ collectionName: 'memberships', record }]

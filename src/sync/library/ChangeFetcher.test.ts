@@ -27,7 +27,7 @@ test('a download pages through records of one sequenceNumber, with progress and 
   phone.createClient().openLibrary(library.libraryId);
   const progress = phone.recordValues((state) => state.openLibrary?.downloadProgress);
   const paymentCounts = phone.recordValues(
-    (state) => state.openLibrary?.view?.tables.payments.recordCount,
+    (state) => state.openLibrary?.view?.listRecords('payments').length,
   );
 
   await advanceTime();
@@ -72,7 +72,7 @@ test.each([0, 1])('a page that is cut short to %i records loses none', async (re
   await phone.setOnline(true);
   await advanceTime(2000);
 
-  expect(phone.view.tables.seats.recordCount).toBe(8);
+  expect(phone.view.listRecords('seats').length).toBe(8);
 });
 
 test('a payment that commits during a fetch never shows without its invoice', async () => {
@@ -104,7 +104,7 @@ test("another phone's deletion removes the records from the view and the cache",
   await library.runMutations([{ type: 'deleteStudent', input: { studentId } }]);
   await advanceTime();
 
-  expect(phone.view.tables.students.recordCount).toBe(0);
+  expect(phone.view.listRecords('students').length).toBe(0);
   expect([...phone.storage.values.values()].join()).not.toContain(studentId);
 });
 
@@ -121,5 +121,5 @@ test('a server that was restored to an earlier state is downloaded again', async
   ]);
   await advanceTime();
 
-  expect(phone.view.tables.students.recordCount).toBe(0);
+  expect(phone.view.listRecords('students').length).toBe(0);
 });

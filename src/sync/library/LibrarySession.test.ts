@@ -33,7 +33,7 @@ test('a lost permission removes its collections from the view and from storage',
   await library.updatePermissions(manager, ['students']);
   await advanceTime();
 
-  expect(phone.view.tables.payments.recordCount).toBe(0);
+  expect(phone.view.listRecords('payments').length).toBe(0);
   expect([...phone.storage.values.values()].join()).not.toContain('paidPaise');
 });
 
@@ -43,7 +43,7 @@ test('a gained permission brings the older records of its collections', async ()
   await library.updatePermissions(manager, ['students', 'fees']);
   await advanceTime();
 
-  expect(phone.view.tables.payments.recordCount).toBe(1);
+  expect(phone.view.listRecords('payments').length).toBe(1);
 });
 
 test("a manager's own save adds nothing to a collection that they cannot read", async () => {
@@ -52,8 +52,8 @@ test("a manager's own save adds nothing to a collection that they cannot read", 
 
   await phone.client.enqueueMutation(library.buildAdmission({ seatLabel: 'S2' }));
 
-  expect(phone.view.tables.students.recordCount).toBe(2);
-  expect(phone.view.tables.invoices.recordCount).toBe(0);
+  expect(phone.view.listRecords('students').length).toBe(2);
+  expect(phone.view.listRecords('invoices').length).toBe(0);
 });
 
 test('a revocation closes the library, purges its cache and rejects its queue', async () => {
@@ -106,7 +106,7 @@ test('a failed listener is attached again', async () => {
   await library.admitStudent();
   await advanceTime(1000);
 
-  expect(phone.view.tables.students.recordCount).toBe(1);
+  expect(phone.view.listRecords('students').length).toBe(1);
 });
 
 test('a save fails at once when the library cannot be downloaded', async () => {
@@ -132,7 +132,7 @@ test("a pending edit is replayed over another phone's edit of the same record", 
   ]);
   await phone.setOnline(true);
 
-  expect(phone.view.tables.students.listAll()).toMatchObject([
+  expect(phone.view.listRecords('students')).toMatchObject([
     { name: 'Asha', address: 'Ward 4', sequenceNumber: null },
   ]);
 });
@@ -146,7 +146,7 @@ test('an entry that rejects during a replay is hidden but stays pending', async 
   await library.admitStudent({ name: 'Asha' });
   await phone.setOnline(true);
 
-  expect(phone.view.tables.students.listAll()).toMatchObject([{ name: 'Asha' }]);
+  expect(phone.view.listRecords('students')).toMatchObject([{ name: 'Asha' }]);
   expect(phone.queue.pendingEntries).toHaveLength(1);
 });
 
@@ -155,11 +155,11 @@ test('a replay keeps the identity of a pending record that did not change', asyn
   const phone = await startOfflinePhone(library);
   jest.spyOn(phone.backend, 'sendMutations').mockRejectedValue(new Error('internal'));
   await phone.client.enqueueMutation(buildExpense());
-  const [expense] = phone.view.tables.expenses.listAll();
+  const [expense] = phone.view.listRecords('expenses');
 
   await library.admitStudent();
   await phone.setOnline(true);
 
-  expect(phone.view.tables.students.recordCount).toBe(1);
-  expect(phone.view.tables.expenses.getRecord(expense.id)).toBe(expense);
+  expect(phone.view.listRecords('students').length).toBe(1);
+  expect(phone.view.getRecord('expenses', expense.id)).toBe(expense);
 });

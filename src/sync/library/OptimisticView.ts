@@ -180,7 +180,7 @@ export class OptimisticView {
     const changes = Array.from(
       this.confirmedRecords.values(),
       ({ collectionName, record: { id } }) =>
-        toChange(collectionName, id, view.tables[collectionName].getRecord(id)),
+        toChange(collectionName, id, view.getRecord(collectionName, id)),
     );
     return serializeReplay({ library, member, entries }, view, changes);
   }
@@ -195,7 +195,7 @@ export class OptimisticView {
 
   /** An unchanged record keeps its identity, so that its row does not render again. */
   private isAlreadyShown({ collectionName, record }: RecordChange): boolean {
-    const shownRecord = this.view.tables[collectionName].getRecord(record.id);
+    const shownRecord = this.view.getRecord(collectionName, record.id);
     if (isTombstone(record)) return shownRecord === undefined;
     return isPendingSync(record) && isJsonEqual(shownRecord, record);
   }

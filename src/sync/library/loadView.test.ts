@@ -69,8 +69,8 @@ test("the partial view lacks the history, and gives the ready view's Home figure
     netProfitPaise: 100_00,
   };
   expect([partialView, readyView].map(summarizeHome)).toEqual([expectedFigures, expectedFigures]);
-  expect(partialView.tables.invoices.recordCount).toBe(2);
-  expect(readyView.tables.invoices.recordCount).toBe(1003);
+  expect(partialView.listRecords('invoices').length).toBe(2);
+  expect(readyView.listRecords('invoices').length).toBe(1003);
 });
 
 describe('the partial view of a student who has renewed', () => {
@@ -79,7 +79,7 @@ describe('the partial view of a student who has renewed', () => {
 
     const { partialView } = await loadViews(phone);
 
-    expect(partialView.tables.memberships.listAll()).toMatchObject([{ startDate: '2026-10-01' }]);
+    expect(partialView.listRecords('memberships')).toMatchObject([{ startDate: '2026-10-01' }]);
   });
 
   test('holds the older membership again after an edit makes it the latest', async () => {
@@ -92,8 +92,8 @@ describe('the partial view of a student who has renewed', () => {
 
     const { partialView, readyView } = await loadViews(phone);
 
-    expect(partialView.tables.memberships.listAll()).toMatchObject([{ startDate: '2026-08-01' }]);
-    expect(readyView.tables.memberships.recordCount).toBe(2);
+    expect(partialView.listRecords('memberships')).toMatchObject([{ startDate: '2026-08-01' }]);
+    expect(readyView.listRecords('memberships').length).toBe(2);
   });
 });
 
@@ -122,7 +122,7 @@ describe('with pending entries', () => {
 
     const { partialView, readyView } = await loadViews(phone);
 
-    expect(partialView.tables.invoices.recordCount).toBe(3);
+    expect(partialView.listRecords('invoices').length).toBe(3);
     expect(summarizeHome(partialView).totalDuePaise).toBe(2_100_00);
     expect(summarizeHome(partialView)).toEqual(summarizeHome(readyView));
   });
@@ -134,7 +134,7 @@ describe('with pending entries', () => {
 
     const { partialView } = await loadViews(phone);
 
-    expect(partialView.tables.invoices.recordCount).toBe(2);
+    expect(partialView.listRecords('invoices').length).toBe(2);
     expect(summarizeHome(partialView).netProfitPaise).toBe(1_100_00);
   });
 

@@ -28,8 +28,8 @@ function loadGroups(view: LibraryView, groups: readonly RecordGroup[]): LibraryV
 }
 
 /** Builds the indexes that most screens and mutators use, so that no tap has to. */
-async function buildCommonIndexes({ tables }: LibraryView): Promise<void> {
-  const { students, memberships, invoices, payments } = tables;
+async function buildCommonIndexes(view: LibraryView): Promise<void> {
+  const { students, memberships, invoices, payments } = view.tables;
   const steps = [
     { table: students, buildIndex: () => students.getIndex('mobile') },
     { table: memberships, buildIndex: () => memberships.getIndex('studentId') },

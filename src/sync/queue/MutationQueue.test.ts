@@ -30,7 +30,7 @@ test('a save that cannot be stored fails and changes nothing', async () => {
   await expect(phone.client.enqueueMutation(buildExpense())).rejects.toThrow('disk is full');
 
   expect(phone.queue.pendingEntries).toEqual([]);
-  expect(phone.view.tables.expenses.recordCount).toBe(0);
+  expect(phone.view.listRecords('expenses').length).toBe(0);
 });
 
 test('an import that fits only in part leaves none of its entries', async () => {
@@ -83,7 +83,7 @@ test('an undefined field does not reach the mutator', async () => {
   const changes = { name: undefined, address: 'Ward 4' };
   await phone.client.enqueueMutation({ type: 'editStudent', input: { studentId, changes } });
 
-  expect(phone.view.tables.students.listAll()).toMatchObject([{ name: 'Asha', address: 'Ward 4' }]);
+  expect(phone.view.listRecords('students')).toMatchObject([{ name: 'Asha', address: 'Ward 4' }]);
 });
 
 test('a save behind 5,000 entries writes only its own entry, and no value is large', async () => {
@@ -157,5 +157,5 @@ test('a failed read of the queues is retried before the library opens', async ()
   expect(phone.state).toMatchObject({ areQueuesLoaded: false, openLibrary: { status: 'loading' } });
   await advanceTime(1000);
 
-  expect(phone.view.tables.expenses.recordCount).toBe(1);
+  expect(phone.view.listRecords('expenses').length).toBe(1);
 });

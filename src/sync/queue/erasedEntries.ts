@@ -22,7 +22,7 @@ export function findErasedStudents(
   for (const { entry } of rejectedEntries) {
     if (!entry.studentId) continue;
     const studentId = savedIdsByDuplicateId.get(entry.studentId) ?? entry.studentId;
-    const student = view.tables.students.getRecord(studentId);
+    const student = view.getRecord('students', studentId);
     if (student?.isErased) studentsByEntry.set(entry, student);
   }
   return studentsByEntry;

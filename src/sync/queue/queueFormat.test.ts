@@ -28,7 +28,7 @@ test('a queue in format 1 opens whole, and its changes show offline', async () =
   expect(pendingEntries).toHaveLength(36);
   expect(new Set(pendingEntries.map(({ type }) => type)).size).toBe(33);
   expect(rejectedEntries).toMatchObject([{ rejection: { code: 'receiptsAlreadyIssued' } }]);
-  expect(sumPayments(phone.view.tables.payments.listAll()).totalPaise).toBe(950_00);
+  expect(sumPayments(phone.view.listRecords('payments')).totalPaise).toBe(950_00);
 });
 
 test('the server accepts every pending entry of a queue in format 1', async () => {

@@ -7,12 +7,11 @@ import {
   FULL_DAY_LABEL,
   getCollectedPaise,
   getInvoiceStatus,
-  getShiftName,
-  getStaffName,
   INVOICE_STATUS_LABELS,
   PAYMENT_MODE_LABELS,
   type LibraryView,
 } from '../../../domain';
+import { getShiftName, getStaffName } from '../../../i18n';
 import {
   buildSheetContent,
   defineAmountColumn,
@@ -23,10 +22,10 @@ import {
 } from './sheetCells';
 import type { SheetContent } from './xlsx/sheetXml';
 
-function defineStudentColumns({ tables }: LibraryView): SheetColumn<{ studentId: string }>[] {
+function defineStudentColumns(view: LibraryView): SheetColumn<{ studentId: string }>[] {
   return [
-    defineTextColumn('Student', (row) => tables.students.getRecord(row.studentId)?.name, 26),
-    defineTextColumn('Mobile', (row) => tables.students.getRecord(row.studentId)?.mobile),
+    defineTextColumn('Student', (row) => view.getRecord('students', row.studentId)?.name, 26),
+    defineTextColumn('Mobile', (row) => view.getRecord('students', row.studentId)?.mobile),
   ];
 }
 
@@ -47,7 +46,7 @@ export function buildMembershipsSheet(view: LibraryView): SheetContent {
 }
 
 export function buildInvoicesSheet(view: LibraryView): SheetContent {
-  const rows = [...view.tables.invoices.listAll()].sort(compareInvoices);
+  const rows = [...view.listRecords('invoices')].sort(compareInvoices);
   return buildSheetContent(rows, [
     defineNumberColumn('Receipt no.', (row) => row.receiptNo),
     defineDateColumn('Issued on', (row) => row.issuedOn),
@@ -84,7 +83,7 @@ export function buildPaymentsSheet(view: LibraryView): SheetContent {
 }
 
 export function buildExpensesSheet(view: LibraryView): SheetContent {
-  const rows = [...view.tables.expenses.listAll()].sort(
+  const rows = [...view.listRecords('expenses')].sort(
     (first, second) =>
       compareText(first.date, second.date) || first.recordedAtMs - second.recordedAtMs,
   );

@@ -5,7 +5,6 @@ import {
   compareStudentNames,
   compareText,
   countPeriodDays,
-  getShiftName,
   getStudentRoster,
   isUnreleased,
   LIMITS,
@@ -16,6 +15,7 @@ import {
   type Student,
   type StudentSummary,
 } from '../../../domain';
+import { getShiftName } from '../../../i18n';
 import { FIELD_LABELS } from '../reading/columns';
 import {
   buildSheetContent,
@@ -52,8 +52,8 @@ function continuesRun({ first, endDate }: MembershipRun, next: Membership): bool
 
 /** The current membership and the renewals after it. */
 function listRuns(view: LibraryView, current: Membership): MembershipRun[] {
-  const renewals = view.tables.memberships
-    .listBy('studentId', current.studentId)
+  const renewals = view
+    .listStudentRecords('memberships', current.studentId)
     .filter((other) => isUnreleased(other) && other.startDate > current.endDate)
     .sort((first, second) => compareText(first.startDate, second.startDate));
   const runs: MembershipRun[] = [];
@@ -73,7 +73,7 @@ function listRuns(view: LibraryView, current: Membership): MembershipRun[] {
 function buildStudentRows(view: LibraryView, summary: StudentSummary): StudentRow[] {
   const { student, currentMembership } = summary;
   if (!currentMembership) return [];
-  const invoices = view.tables.invoices.listBy('studentId', student.id);
+  const invoices = view.listStudentRecords('invoices', student.id);
   const rows = listRuns(view, currentMembership).map((run): StudentRow => {
     const row = {
       ...run,

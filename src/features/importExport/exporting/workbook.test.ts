@@ -119,7 +119,7 @@ test('the round trip holds after any history', async () => {
     async (operations) => {
       const library = await createContendedLibrary();
       for (const operation of operations) await applyOperation(library, operation);
-      fc.pre(library.view.tables.students.recordCount > 0);
+      fc.pre(library.view.listRecords('students').length > 0);
 
       expect(listStudentFacts(await copyLibrary(library))).toEqual(listStudentFacts(library));
     },

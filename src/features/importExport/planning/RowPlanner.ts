@@ -1,6 +1,5 @@
 import {
   addDaysToDate,
-  describeRejection,
   FULL_DAY_LABEL,
   LibraryDraft,
   LibraryView,
@@ -8,6 +7,7 @@ import {
   type MutationContext,
   type Rejection,
 } from '../../../domain';
+import { describeRejection } from '../../../i18n';
 import type { RegisterEntry } from '../reading/readRegister';
 import type { RegisterRow, RowProblem } from '../reading/readRow';
 import { createFreeSeatFinder } from './freeSeats';
@@ -79,9 +79,9 @@ export class RowPlanner {
     const { choices, generateId } = context;
     this.draft = new LibraryDraft(view);
     this.mergedView = new LibraryView(view.library);
-    this.mergedView.loadRecords('seats', view.tables.seats.listAll());
-    this.mergedView.loadRecords('shifts', view.tables.shifts.listAll());
-    this.mergedView.loadRecords('students', view.tables.students.listAll());
+    this.mergedView.loadRecords('seats', view.listRecords('seats'));
+    this.mergedView.loadRecords('shifts', view.listRecords('shifts'));
+    this.mergedView.loadRecords('students', view.listRecords('students'));
 
     this.seatGroups = groupRowsBySeat(view, rows, choices, generateId);
     this.shiftGroups = groupRowsByShift(view, rows, choices, generateId);

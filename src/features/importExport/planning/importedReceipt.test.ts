@@ -6,7 +6,7 @@ async function listImportedCharges(lines: string[], planFields = {}) {
   const library = await createLibraryFixture();
   await library.addPlan({ name: 'Regular', ...planFields });
   await importRegister(library, lines);
-  const [{ id }] = library.view.tables.invoices.listAll();
+  const [{ id }] = library.view.listRecords('invoices');
   return getReceipt(library.view, library.today, id)?.charges;
 }
 

@@ -1,7 +1,6 @@
 import {
   calculateEndDate,
   countPeriodDays,
-  formatDuration,
   LIMITS,
   listActivePlans,
   type Duration,
@@ -9,6 +8,7 @@ import {
   type MutationInput,
   type PlanFields,
 } from '../../../domain';
+import { formatDuration } from '../../../i18n';
 import type { RegisterRow } from '../reading/readRow';
 import { findMostFrequent, getNameKey, groupItems } from './grouping';
 import type { ImportChoices } from './importChoices';

@@ -45,7 +45,7 @@ describe('seats', () => {
     await importRegister(library, [HEADER, DEV.replace('S2', 'Window')], { choices });
 
     expect(listStudentFacts(library)).toMatchObject([{ seatLabel: 'S4' }]);
-    expect(library.view.tables.seats.recordCount).toBe(5);
+    expect(library.view.listRecords('seats').length).toBe(5);
   });
 
   test('a conflict names the holder and their row', async () => {
@@ -107,9 +107,9 @@ describe('shifts and plans', () => {
       'Dev,9000050002,A2,7 am - 1 pm,Monthly,2027-01-05,2027-02-04,500',
     ]);
 
-    const [shift] = library.view.tables.shifts.listAll();
+    const [shift] = library.view.listRecords('shifts');
     expect(shift).toMatchObject({ startTime: '07:00', endTime: '13:00' });
-    expect(library.view.tables.plans.listAll()).toMatchObject([
+    expect(library.view.listRecords('plans')).toMatchObject([
       { name: 'Monthly', unitCount: 1, durationUnit: 'month', pricePaise: 900_00 },
       { name: 'Monthly (shift)', shiftPricesPaise: { [shift.id]: 500_00 } },
     ]);
@@ -193,7 +193,7 @@ describe('money', () => {
 
     await importRegister(library, [HEADER, KAVYA, DEV], { choices: { firstReceiptNo: 501 } });
 
-    expect(library.view.tables.invoices.listAll()).toMatchObject([
+    expect(library.view.listRecords('invoices')).toMatchObject([
       { seatLabel: 'S1', receiptNo: 501 },
       { seatLabel: 'S2', receiptNo: 502 },
     ]);
@@ -241,7 +241,7 @@ describe('importing again', () => {
   ])('adds nothing when the student has %s', async (_change, buildMutations) => {
     const library = await createLibraryFixture();
     await importRegister(library, [HEADER, KAVYA]);
-    const [student] = library.view.tables.students.listAll();
+    const [student] = library.view.listRecords('students');
     for (const mutation of buildMutations(student.id)) await library.acceptMutation(mutation);
 
     expect((await planRegister(library, [HEADER, KAVYA])).mutations).toEqual([]);

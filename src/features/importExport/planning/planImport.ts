@@ -71,7 +71,7 @@ export async function planImport(
   ];
 
   const canSetReceiptNo =
-    !hasIssuedReceipts(view.library) && view.tables.invoices.recordCount === 0;
+    !hasIssuedReceipts(view.library) && view.listRecords('invoices').length === 0;
   const { firstReceiptNo } = context.choices;
   if (canSetReceiptNo && firstReceiptNo !== null && mutations.length > 0)
     mutations.unshift({ type: 'setFirstReceiptNo', input: { receiptNo: firstReceiptNo } });

@@ -25,7 +25,7 @@ function getLooseSeatKey(label: string): string {
 
 /** Returns a lookup that prefers the exact label, then a seat that is in use. */
 export function createSeatFinder(view: LibraryView): (label: string) => Seat | undefined {
-  const seats = view.tables.seats.listAll();
+  const seats = view.listRecords('seats');
   const seatsByLabelKey = groupItems(seats, (seat) => getSeatLabelKey(seat.label));
   const seatsByLooseKey = groupItems(seats, (seat) => getLooseSeatKey(seat.label));
   return function findSeat(label) {
@@ -43,7 +43,7 @@ export function groupRowsBySeat(
   generateId: () => string,
 ): Map<RegisterRow, SeatGroup> {
   const findSeat = createSeatFinder(view);
-  const hasNumberedSeats = view.tables.seats.listAll().some((seat) => /^S\d+$/.test(seat.label));
+  const hasNumberedSeats = view.listRecords('seats').some((seat) => /^S\d+$/.test(seat.label));
   const seatedRows = rows.filter((row) => row.seat !== '');
   const rowsByKey = groupItems(
     seatedRows,
@@ -54,7 +54,7 @@ export function groupRowsBySeat(
   for (const [key, groupRows] of rowsByKey) {
     const text = groupRows[0].seat;
     const knownSeat = findSeat(text);
-    const seat = knownSeat ?? view.tables.seats.getRecord(choices.seatIdsByKey.get(key));
+    const seat = knownSeat ?? view.getRecord('seats', choices.seatIdsByKey.get(key));
     const newLabel = hasNumberedSeats && /^s\d{1,4}$/.test(key) ? key.toUpperCase() : text;
     const group: SeatGroup = {
       key,

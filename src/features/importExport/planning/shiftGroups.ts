@@ -76,7 +76,7 @@ export function groupRowsByShift(
   function chooseTarget(row: RegisterRow, key: string): ShiftTarget {
     const choice = choices.shiftsByKey.get(key);
     if (choice && 'shiftId' in choice) {
-      const shift = view.tables.shifts.getRecord(choice.shiftId);
+      const shift = view.getRecord('shifts', choice.shiftId);
       if (shift) return { kind: 'existing', shift };
       return { kind: choice.shiftId === null ? 'fullDay' : 'undecided' };
     }

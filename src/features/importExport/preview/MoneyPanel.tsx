@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
 import { DetailRow, Divider, Panel, Text } from '../../../components';
-import { formatMonth, formatRupees } from '../../../domain';
+import { formatRupees } from '../../../domain';
+import { formatMonth } from '../../../i18n';
 import type { ImportSummary } from '../planning/importSummary';
 
 export function MoneyPanel({ summary }: { summary: ImportSummary }) {

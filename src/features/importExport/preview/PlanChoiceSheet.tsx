@@ -40,7 +40,7 @@ export function PlanChoiceSheet({ group, onClose, onChoose }: PlanChoiceSheetPro
 
   function handlePlanSaved(planId: string) {
     if (!customGroup) return;
-    if (view.tables.plans.getRecord(planId)?.type === customGroup.type)
+    if (view.getRecord('plans', planId)?.type === customGroup.type)
       return onChoose(customGroup.key, planId);
     showSnackbar(
       `Plan saved, but these rows need a ${customGroup.type === 'shift' ? 'shift' : 'full-day'} plan`,

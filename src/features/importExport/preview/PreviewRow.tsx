@@ -5,7 +5,8 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, Badge, IconTile, ListRow, Text } from '../../../components';
-import { formatMobile, formatPeriod, formatRupees, type LocalDate } from '../../../domain';
+import { formatMobile, formatRupees, type LocalDate } from '../../../domain';
+import { formatPeriod } from '../../../i18n';
 import { DueBadge } from '../../students/DueBadge';
 import { calculateEnrolmentDue } from '../planning/importSummary';
 import type { PlannedRow } from '../planning/planImport';

@@ -8,14 +8,9 @@ import {
   TimeField,
   type Option,
 } from '../../../components';
-import {
-  describeRejection,
-  formatCount,
-  formatShiftHours,
-  FULL_DAY_LABEL,
-  listActiveShifts,
-} from '../../../domain';
+import { formatCount, FULL_DAY_LABEL, listActiveShifts } from '../../../domain';
 import { useLibrary } from '../../../hooks/useLibrary';
+import { describeRejection, formatShiftHours } from '../../../i18n';
 import type { ShiftChoice } from '../planning/importChoices';
 import type { ShiftGroup } from '../planning/shiftGroups';
 import { getShiftGroupTitle } from './groupText';

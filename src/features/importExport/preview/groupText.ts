@@ -1,11 +1,10 @@
 import {
-  formatDuration,
   formatRupees,
-  formatShiftHours,
   FULL_DAY_LABEL,
   listPlanPricesPaise,
   type PlanFields,
 } from '../../../domain';
+import { formatDuration, formatShiftHours } from '../../../i18n';
 import type { PlanGroup } from '../planning/planGroups';
 import type { SeatGroup } from '../planning/seatGroups';
 import type { ShiftGroup } from '../planning/shiftGroups';

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
-import { describeRejection, type Mutation } from '../../../domain';
+import type { Mutation } from '../../../domain';
 import { useLibrary } from '../../../hooks/useLibrary';
 import { STORAGE_FAILURE_MESSAGE } from '../../../hooks/useSave';
 import { useServices } from '../../../hooks/useServices';
 import { useAccount } from '../../../hooks/useSession';
+import { describeRejection } from '../../../i18n';
 import { countUnsentStudents, useStoredImportSize } from '../useImportProgress';
 import type { RowProgress } from './useImportPreview';
 

@@ -2,7 +2,6 @@ import type { z } from 'zod';
 
 import {
   addressSchema,
-  formatFullDate,
   formatRupees,
   LIMITS,
   nameSchema,
@@ -11,6 +10,7 @@ import {
   type PaymentMode,
   type ShiftHours,
 } from '../../../domain';
+import { formatFullDate } from '../../../i18n';
 import { FIELD_LABELS, type RegisterField } from './columns';
 import { parseDateCell, type DateOrder } from './dateCells';
 import { completeAmounts, describeBalanceMismatch, type RowAmounts } from './rowAmounts';

@@ -1,0 +1,98 @@
+import { compareText } from '../common/text';
+import type { Invoice, Payment } from './records';
+
+export const INVOICE_STATUSES = ['due', 'partial', 'paid'] as const;
+export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
+
+export type InvoiceAmounts = Pick<Invoice, 'amountPaise' | 'discountPaise' | 'paidPaise'>;
+
+export interface InvoiceCharges {
+  feePaise: number;
+  registrationFeePaise: number;
+  earlierDuePaise: number;
+}
+
+/**
+ * The charges add up to `amountPaise`. A refund or a lower amount reduces the fee first, then the
+ * registration fee, then the earlier dues.
+ */
+export function splitInvoiceAmount(
+  invoice: Pick<Invoice, 'amountPaise' | 'registrationFeePaise' | 'earlierDuePaise'>,
+): InvoiceCharges {
+  const earlierDuePaise = Math.min(invoice.earlierDuePaise ?? 0, invoice.amountPaise);
+  const remainingPaise = invoice.amountPaise - earlierDuePaise;
+  const registrationFeePaise = Math.min(invoice.registrationFeePaise ?? 0, remainingPaise);
+  return { feePaise: remainingPaise - registrationFeePaise, registrationFeePaise, earlierDuePaise };
+}
+
+/** The amount after discount. */
+export function calculateInvoiceTotal(invoice: InvoiceAmounts): number {
+  return invoice.amountPaise - invoice.discountPaise;
+}
+
+export function calculateInvoiceDue(invoice: InvoiceAmounts): number {
+  const balancePaise = calculateInvoiceTotal(invoice) - invoice.paidPaise;
+  return balancePaise > 0 ? balancePaise : 0;
+}
+
+export function calculateInvoiceOverpayment(invoice: InvoiceAmounts): number {
+  return Math.max(0, invoice.paidPaise - calculateInvoiceTotal(invoice));
+}
+
+export function getInvoiceStatus(invoice: InvoiceAmounts): InvoiceStatus {
+  if (calculateInvoiceDue(invoice) === 0) return 'paid';
+  return invoice.paidPaise > 0 ? 'partial' : 'due';
+}
+
+export function sumInvoiceDues(invoices: readonly InvoiceAmounts[]): number {
+  let duePaise = 0;
+  for (const invoice of invoices) duePaise += calculateInvoiceDue(invoice);
+  return duePaise;
+}
+
+/** What an entry adds to collections: negative for a refund, and 0 once voided. */
+export function getCollectedPaise(payment: Payment): number {
+  if (payment.voidReason !== null) return 0;
+  return payment.kind === 'refund' ? -payment.amountPaise : payment.amountPaise;
+}
+
+/** Orders invoices oldest first. On one date, an invoice without a number is the newest. */
+export function compareInvoices(first: Invoice, second: Invoice): number {
+  return (
+    compareText(first.issuedOn, second.issuedOn) ||
+    (first.receiptNo ?? Number.MAX_SAFE_INTEGER) - (second.receiptNo ?? Number.MAX_SAFE_INTEGER) ||
+    compareText(first.startDate, second.startDate) ||
+    compareText(first.id, second.id)
+  );
+}
+
+/** Orders payments oldest first. */
+export function comparePayments(first: Payment, second: Payment): number {
+  return compareText(first.paidOn, second.paidOn) || first.recordedAtMs - second.recordedAtMs;
+}
+
+/** Oldest first. */
+export function listOpenInvoices(invoices: readonly Invoice[]): Invoice[] {
+  return invoices.filter((invoice) => calculateInvoiceDue(invoice) > 0).sort(compareInvoices);
+}
+
+export interface Allocation {
+  invoiceId: string;
+  amountPaise: number;
+}
+
+/** Spreads `amountPaise` over the open invoices, oldest first; `null` when it exceeds their dues. */
+export function allocatePayment(
+  invoices: readonly Invoice[],
+  amountPaise: number,
+): Allocation[] | null {
+  const allocations: Allocation[] = [];
+  let remainingPaise = amountPaise;
+  for (const invoice of listOpenInvoices(invoices)) {
+    if (remainingPaise === 0) break;
+    const allocatedPaise = Math.min(remainingPaise, calculateInvoiceDue(invoice));
+    allocations.push({ invoiceId: invoice.id, amountPaise: allocatedPaise });
+    remainingPaise -= allocatedPaise;
+  }
+  return remainingPaise === 0 ? allocations : null;
+}

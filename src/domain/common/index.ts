@@ -1,0 +1,7 @@
+export * from './dates';
+export * from './fieldSchemas';
+export * from './languages';
+export * from './limits';
+export * from './mobile';
+export * from './money';
+export * from './text';

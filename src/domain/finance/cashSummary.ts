@@ -1,0 +1,72 @@
+import { comparePayments } from '../billing/invoices';
+import type { LocalDate } from '../common/dates';
+import { compareTextIgnoringCase } from '../common/text';
+import { getStaffName } from '../library/library';
+import { isPendingSync } from '../records';
+import type { LibraryView } from '../view/LibraryView';
+import type { Expense } from './records';
+import { createPaymentRow, type PaymentRow } from './reports';
+import { sumExpenses, sumPayments, type CollectionTotals } from './totals';
+
+export interface StaffCashSummary {
+  userId: string;
+  staffName: string;
+  /** Oldest first, without voided entries. */
+  paymentRows: PaymentRow[];
+  cashExpenses: Expense[];
+  /** Payments less refunds, in every mode. */
+  collections: CollectionTotals;
+  cashReceivedPaise: number;
+  cashRefundPaise: number;
+  cashExpensePaise: number;
+  /** Negative when more cash was paid out than received. */
+  cashBalancePaise: number;
+  isPendingSync: boolean;
+}
+
+export interface CashSummary {
+  /** Everyone who recorded a payment, a refund or a cash expense on the date, by name. */
+  staff: StaffCashSummary[];
+  collectedPaise: number;
+  cashBalancePaise: number;
+}
+
+function summarizeStaff(view: LibraryView, date: LocalDate, userId: string): StaffCashSummary {
+  const payments = view.tables.payments
+    .listBy('paidOn', date)
+    .filter(({ recordedBy, voidReason }) => recordedBy === userId && voidReason === null)
+    .sort(comparePayments);
+  const cashExpenses = view.tables.expenses
+    .listBy('date', date)
+    .filter(({ recordedBy, mode }) => recordedBy === userId && mode === 'cash')
+    .sort((first, second) => first.recordedAtMs - second.recordedAtMs);
+  const collections = sumPayments(payments);
+  const received = sumPayments(payments.filter(({ kind }) => kind === 'payment'));
+  const cashExpensePaise = sumExpenses(cashExpenses).totalPaise;
+  return {
+    userId,
+    staffName: getStaffName(view.library, userId),
+    paymentRows: payments.map((payment) => createPaymentRow(view, payment)),
+    cashExpenses,
+    collections,
+    cashReceivedPaise: received.paiseByMode.cash,
+    cashRefundPaise: received.paiseByMode.cash - collections.paiseByMode.cash,
+    cashExpensePaise,
+    cashBalancePaise: collections.paiseByMode.cash - cashExpensePaise,
+    isPendingSync: payments.some(isPendingSync) || cashExpenses.some(isPendingSync),
+  };
+}
+
+export function getCashSummary(view: LibraryView, _today: LocalDate, date: LocalDate): CashSummary {
+  const { payments, expenses } = view.tables;
+  const records = [...payments.listBy('paidOn', date), ...expenses.listBy('date', date)];
+  const userIds = new Set(records.map(({ recordedBy }) => recordedBy));
+  const staff = Array.from(userIds, (userId) => summarizeStaff(view, date, userId))
+    .filter(({ paymentRows, cashExpenses }) => paymentRows.length + cashExpenses.length > 0)
+    .sort((first, second) => compareTextIgnoringCase(first.staffName, second.staffName));
+  return {
+    staff,
+    collectedPaise: staff.reduce((sum, { collections }) => sum + collections.totalPaise, 0),
+    cashBalancePaise: staff.reduce((sum, { cashBalancePaise }) => sum + cashBalancePaise, 0),
+  };
+}

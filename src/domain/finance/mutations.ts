@@ -1,0 +1,3 @@
+import { addExpense, deleteExpense, editExpense } from './expenseMutations';
+
+export const FINANCE_MUTATIONS = { addExpense, editExpense, deleteExpense };

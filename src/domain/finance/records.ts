@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { PAYMENT_MODES } from '../billing/records';
+import { dateSchema, noteSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
+import type { BaseRecord } from '../records';
+
+export const EXPENSE_CATEGORIES = [
+  'rent',
+  'electricity',
+  'internet',
+  'salary',
+  'maintenance',
+  'supplies',
+  'other',
+] as const;
+
+export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
+
+export const expenseFieldsSchema = z.strictObject({
+  date: dateSchema,
+  category: z.enum(EXPENSE_CATEGORIES, 'Choose a category.'),
+  amountPaise: positiveAmountPaiseSchema,
+  mode: z.enum(PAYMENT_MODES),
+  note: noteSchema,
+});
+
+export type ExpenseFields = z.infer<typeof expenseFieldsSchema>;
+
+export interface Expense extends BaseRecord, ExpenseFields {
+  recordedBy: string;
+  recordedAtMs: number;
+}

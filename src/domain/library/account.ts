@@ -1,0 +1,42 @@
+import type { LocalDate } from '../common/dates';
+
+export type ThemePreference = 'light' | 'dark' | 'system';
+
+/** The document `users/{userId}`, which only that user writes. */
+export interface UserProfile {
+  /** Chooses the Library Picker's empty state, and grants nothing. */
+  signUpIntent: 'owner' | 'manager';
+  theme: ThemePreference;
+  noticesReadAtMs: number;
+}
+
+export const DASHBOARD_CARD_KEYS = ['seats', 'students', 'fees', 'profit', 'followUp'] as const;
+export type DashboardCardKey = (typeof DASHBOARD_CARD_KEYS)[number];
+
+/** The document `users/{userId}/dashboardPrefs/{libraryId}`. `cards` is in display order. */
+export interface DashboardPrefs {
+  cards: { key: DashboardCardKey; isVisible: boolean }[];
+}
+
+export interface Notice {
+  id: string;
+  title: string;
+  body: string;
+  kind: 'notice' | 'update';
+  publishedAtMs: number;
+}
+
+export interface SubscriptionPlan {
+  id: string;
+  name: string;
+  pricePaise: number;
+  durationMonths: number;
+  benefits: string[];
+}
+
+/** The document `entitlements/{userId}`, which only the server writes. */
+export interface Entitlement {
+  planId: string;
+  planName: string;
+  endDate: LocalDate;
+}

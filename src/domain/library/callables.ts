@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import {
+  addressSchema,
+  createCountSchema,
+  emailSchema,
+  idSchema,
+  nameSchema,
+} from '../common/fieldSchemas';
+import { LIMITS } from '../common/limits';
+import type { Rejected } from '../mutations/rejections';
+import { PERMISSIONS, type Member } from './library';
+
+/** Firestore reserves document ids that start and end with two underscores. */
+const userIdSchema = z.string().regex(/^(?!__)[\w-]{1,128}$/);
+const permissionsSchema = z.array(z.enum(PERMISSIONS)).max(PERMISSIONS.length);
+
+/** The requests of the functions that need a connection. Each is safe to repeat. */
+export const CALLABLE_SCHEMAS = {
+  createLibrary: z.strictObject({
+    libraryId: idSchema,
+    name: nameSchema,
+    address: addressSchema,
+    seatCount: createCountSchema(1, LIMITS.activeSeatCount),
+  }),
+  deleteLibrary: z.strictObject({ libraryId: idSchema, confirmedName: nameSchema }),
+  inviteManager: z.strictObject({
+    libraryId: idSchema,
+    email: emailSchema,
+    permissions: permissionsSchema,
+  }),
+  cancelInvite: z.strictObject({ libraryId: idSchema, email: emailSchema }),
+  acceptInvites: z.strictObject({}),
+  updateManagerPermissions: z.strictObject({
+    libraryId: idSchema,
+    userId: userIdSchema,
+    permissions: permissionsSchema,
+  }),
+  revokeManager: z.strictObject({ libraryId: idSchema, userId: userIdSchema }),
+  deleteAccount: z.strictObject({}),
+};
+
+interface CallablePayloads {
+  createLibrary: { member: Member };
+  acceptInvites: { libraryIds: string[] };
+}
+
+export type CallableName = keyof typeof CALLABLE_SCHEMAS;
+
+export type CallableRequest<Name extends CallableName> = z.infer<(typeof CALLABLE_SCHEMAS)[Name]>;
+
+export type CallableResponse<Name extends CallableName> =
+  | ({ isAccepted: true } & (Name extends keyof CallablePayloads
+      ? CallablePayloads[Name]
+      : unknown))
+  | Rejected;

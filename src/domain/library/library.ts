@@ -1,0 +1,85 @@
+import { COLLECTION_NAMES, type CollectionName } from '../records';
+import type { LibraryProfile } from './profile';
+
+export interface Library extends LibraryProfile {
+  id: string;
+  ownerId: string;
+  createdAtMs: number;
+  /** Counts the library's accepted changes, and orders them. */
+  sequenceNumber: number;
+  /** The `sequenceNumber` of each collection's last change, or 0. */
+  collectionSequenceNumbers: Record<CollectionName, number>;
+  nextReceiptNo: number;
+  /** Names of past and present staff by user id, for members who cannot read `members`. */
+  staffNames: Record<string, string>;
+}
+
+export const PERMISSIONS = [
+  'students',
+  'fees',
+  'expenses',
+  'finance_view',
+  'seats',
+  'plans',
+  'reports',
+  'templates',
+] as const;
+export type Permission = (typeof PERMISSIONS)[number];
+
+export interface Member {
+  libraryId: string;
+  /** A copy, so that the Library Picker needs one query. */
+  libraryName: string;
+  userId: string;
+  displayName: string;
+  email: string;
+  role: 'owner' | 'manager';
+  permissions: Permission[];
+  status: 'active' | 'revoked';
+}
+
+export interface Invite {
+  id: string;
+  libraryId: string;
+  email: string;
+  permissions: Permission[];
+  invitedAtMs: number;
+}
+
+/** One permission, a list of which any one suffices, the owner, or any active member. */
+export type AccessRequirement = Permission | readonly Permission[] | 'owner' | 'member';
+
+export function hasAccess(member: Member, requirement: AccessRequirement): boolean {
+  if (member.status !== 'active') return false;
+  if (member.role === 'owner' || requirement === 'member') return true;
+  if (requirement === 'owner') return false;
+  if (typeof requirement === 'string') return member.permissions.includes(requirement);
+  return requirement.some((permission) => member.permissions.includes(permission));
+}
+
+const STUDENT_READERS: Permission[] = ['students', 'fees', 'seats', 'reports', 'finance_view'];
+
+/** `firestore.rules` enforces the same table. */
+const READ_REQUIREMENTS: Record<CollectionName, AccessRequirement> = {
+  shifts: 'member',
+  seats: 'member',
+  plans: 'member',
+  templates: 'member',
+  students: STUDENT_READERS,
+  memberships: STUDENT_READERS,
+  invoices: ['fees', 'finance_view'],
+  payments: ['fees', 'finance_view'],
+  expenses: ['expenses', 'finance_view'],
+};
+
+export function canReadCollection(member: Member, collectionName: CollectionName): boolean {
+  return hasAccess(member, READ_REQUIREMENTS[collectionName]);
+}
+
+export function listReadableCollections(member: Member): CollectionName[] {
+  return COLLECTION_NAMES.filter((collectionName) => canReadCollection(member, collectionName));
+}
+
+export function getStaffName(library: Library, userId: string): string {
+  return library.staffNames[userId] ?? 'Former staff';
+}

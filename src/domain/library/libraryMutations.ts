@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { createChangesSchema, createCountSchema } from '../common/fieldSchemas';
+import { LIMITS } from '../common/limits';
+import { acceptChanges, defineMutation } from '../mutations/definition';
+import { rejectWith } from '../mutations/rejections';
+import type { Library } from './library';
+import { libraryProfileSchema } from './profile';
+
+export const receiptNoSchema = createCountSchema(1, LIMITS.receiptNo);
+
+/** Stays true after the invoices are deleted, because receipt numbers are never reused. */
+export function hasIssuedReceipts(library: Library): boolean {
+  return library.collectionSequenceNumbers.invoices > 0;
+}
+
+export const editLibrary = defineMutation({
+  permission: 'owner',
+  inputSchema: z.strictObject({ changes: createChangesSchema(libraryProfileSchema) }),
+  async applyMutation(_recordReader, { changes }) {
+    return acceptChanges([], {}, changes);
+  },
+});
+
+export const setFirstReceiptNo = defineMutation({
+  permission: 'owner',
+  inputSchema: z.strictObject({ receiptNo: receiptNoSchema }),
+  async applyMutation(recordReader, { receiptNo }) {
+    if (hasIssuedReceipts(recordReader.library))
+      return rejectWith({ code: 'receiptsAlreadyIssued' });
+    return acceptChanges([], {}, { nextReceiptNo: receiptNo });
+  },
+});

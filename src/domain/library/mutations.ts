@@ -1,0 +1,3 @@
+import { editLibrary, setFirstReceiptNo } from './libraryMutations';
+
+export const LIBRARY_MUTATIONS = { editLibrary, setFirstReceiptNo };

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { addressSchema, createCountSchema, nameSchema } from '../common/fieldSchemas';
+import { LIMITS } from '../common/limits';
+import { normalizeSpaces } from '../common/text';
+
+export const libraryProfileSchema = z.strictObject({
+  name: nameSchema,
+  address: addressSchema,
+  expiringDays: createCountSchema(0, LIMITS.expiringDays),
+  countryCode: z
+    .string()
+    .overwrite((text) => `+${text.replace(/\s/g, '').replace(/^(\+|00)/, '')}`)
+    .regex(/^\+[1-9]\d{0,2}$/, 'Enter a country code, such as +91.'),
+  upiId: z
+    .string()
+    .overwrite((text) => normalizeSpaces(text).replaceAll(' ', ''))
+    .regex(/^([\w.-]{2,64}@[a-z][a-z\d.]{1,32})?$/i, 'Enter a UPI ID, such as name@bank.'),
+});
+
+export type LibraryProfile = z.infer<typeof libraryProfileSchema>;

@@ -1,0 +1,132 @@
+import { z } from 'zod';
+
+import { calculateInvoiceTotal } from '../billing/invoices';
+import { createPayment } from '../billing/paymentMutations';
+import { paymentFieldsSchema } from '../billing/records';
+import type { LocalDate } from '../common/dates';
+import { amountPaiseSchema, idSchema } from '../common/fieldSchemas';
+import { LIMITS } from '../common/limits';
+import { hasAccess } from '../library/library';
+import {
+  acceptChanges,
+  createRecord,
+  type MutationContext,
+  type MutationOutcome,
+} from '../mutations/definition';
+import type { RecordReader } from '../mutations/recordReader';
+import { rejectWith, type Rejected } from '../mutations/rejections';
+import { getPlanPricePaise } from '../plans/plans';
+import type { Plan } from '../plans/records';
+import type { RecordChange } from '../records';
+import { checkMembership } from './membershipChecks';
+import { membershipFieldsSchema, type Membership } from './records';
+
+export const newMembershipSchema = membershipFieldsSchema.extend({ id: idSchema });
+
+/** A membership with its invoice and first payment: the body of an admission, renewal or rejoin. */
+export const enrolmentSchema = z.strictObject({
+  membership: newMembershipSchema,
+  invoice: z.strictObject({
+    id: idSchema,
+    feePaise: amountPaiseSchema,
+    /** The part of `feePaise` that an imported student owed for earlier periods. */
+    earlierDuePaise: amountPaiseSchema.optional(),
+    registrationFeePaise: amountPaiseSchema,
+    discountPaise: amountPaiseSchema,
+  }),
+  payment: paymentFieldsSchema.extend({ id: idSchema }).nullable(),
+});
+
+export type Enrolment = z.infer<typeof enrolmentSchema>;
+
+interface EnrolmentOptions {
+  studentId: string;
+  isFirstAdmission: boolean;
+  /** For a membership that predates the app. The defaults describe one sold today. */
+  issuedOn?: LocalDate;
+  seatAssignedOn?: LocalDate | null;
+  releasedOn?: LocalDate | null;
+}
+
+export function buildMembership(fields: Enrolment['membership'], studentId: string): Membership {
+  return { ...fields, studentId, sequenceNumber: null, seatAssignedOn: null, releasedOn: null };
+}
+
+/** Without the `fees` permission, the invoice is issued unpaid at the plan's price. */
+function checkPlanPrice(
+  { membership, invoice, payment }: Enrolment,
+  plan: Plan,
+  isFirstAdmission: boolean,
+): Rejected | null {
+  if (payment || invoice.discountPaise > 0 || invoice.earlierDuePaise)
+    return rejectWith({ code: 'permissionDenied', requirement: 'fees' });
+  const pricePaise = getPlanPricePaise(plan, membership.shiftId);
+  if (pricePaise === null) return rejectWith({ code: 'planPriceMissing' });
+  const registrationFeePaise = isFirstAdmission ? plan.registrationFeePaise : 0;
+  const isPlanPrice =
+    invoice.feePaise === pricePaise && invoice.registrationFeePaise === registrationFeePaise;
+  return isPlanPrice ? null : rejectWith({ code: 'priceMismatch' });
+}
+
+export async function enrolStudent(
+  recordReader: RecordReader,
+  enrolment: Enrolment,
+  mutationContext: MutationContext,
+  options: EnrolmentOptions,
+): Promise<MutationOutcome> {
+  const { invoice, payment } = enrolment;
+  const { studentId, seatAssignedOn = null, releasedOn = null } = options;
+  const membership = {
+    ...buildMembership(enrolment.membership, studentId),
+    seatAssignedOn,
+    releasedOn,
+  };
+  const checked = await checkMembership(recordReader, membership, null);
+  if (!checked.isAccepted) return checked;
+
+  if (!hasAccess(mutationContext.member, 'fees')) {
+    const priceRejection = checkPlanPrice(enrolment, checked.plan, options.isFirstAdmission);
+    if (priceRejection) return priceRejection;
+  }
+
+  const amounts = {
+    amountPaise: invoice.feePaise + invoice.registrationFeePaise,
+    discountPaise: invoice.discountPaise,
+    paidPaise: payment?.amountPaise ?? 0,
+  };
+  const totalPaise = calculateInvoiceTotal(amounts);
+  if (amounts.amountPaise > LIMITS.amountPaise) return rejectWith({ code: 'amountAboveLimit' });
+  if (totalPaise < 0) return rejectWith({ code: 'discountAboveAmount' });
+  if (amounts.paidPaise > totalPaise)
+    return rejectWith({ code: 'paymentAboveDue', duePaise: totalPaise });
+  if (payment && payment.paidOn > mutationContext.today) return rejectWith({ code: 'futureDate' });
+
+  const { registrationFeePaise, earlierDuePaise = 0 } = invoice;
+  const changes: RecordChange[] = [
+    createRecord('memberships', membership),
+    createRecord('invoices', {
+      id: invoice.id,
+      studentId,
+      membershipId: membership.id,
+      receiptNo: null,
+      ...amounts,
+      ...(registrationFeePaise > 0 && { registrationFeePaise }),
+      ...(earlierDuePaise > 0 && { earlierDuePaise }),
+      issuedOn: options.issuedOn ?? mutationContext.today,
+      planName: checked.plan.name,
+      shiftName: checked.shift?.name ?? null,
+      seatLabel: checked.seat.label,
+      startDate: membership.startDate,
+      endDate: membership.endDate,
+    }),
+  ];
+  if (payment)
+    changes.push(createPayment({ ...payment, invoiceId: invoice.id, studentId }, mutationContext));
+  return acceptChanges(changes, {
+    studentId,
+    invoiceId: invoice.id,
+    ...amounts,
+    amountPaise: totalPaise,
+    ...(payment && { mode: payment.mode }),
+  });
+}

@@ -1,0 +1,115 @@
+import { calculateEndDate, type LocalDate, type Period } from '../common/dates';
+import { formatAmountText, formatOptionalAmountText } from '../common/money';
+import { getPlanPricePaise } from '../plans/plans';
+import type { Student } from '../students/records';
+import type { LibraryView } from '../view/LibraryView';
+import type { BillingEntries } from './billingDraft';
+import type { Enrolment } from './enrolment';
+import { findPlanForShift, listPlansByUse, type MembershipChoices } from './membershipDraft';
+import { findCurrentMembership, findResumablePeriod, getRenewalStartDate } from './memberships';
+import type { Membership, MembershipFields } from './records';
+
+/** The seat and shift that a form was opened for, from the seat map. */
+export interface SeatPreset {
+  seatId?: string;
+  shiftId?: string;
+}
+
+export function getAdmissionChoices(
+  view: LibraryView,
+  today: LocalDate,
+  { seatId, shiftId }: SeatPreset,
+): MembershipChoices {
+  const plans = listPlansByUse(view, today);
+  const plan = (shiftId ? findPlanForShift(plans, shiftId) : undefined) ?? plans[0];
+  return {
+    planId: plan?.id ?? null,
+    shiftId: shiftId || null,
+    seatId: seatId || null,
+    startDate: today,
+    endDate: null,
+  };
+}
+
+/** Repeats `previous` for a renewal or a rejoin, on a similar plan when its own is not on offer. */
+export function getRepeatChoices(
+  view: LibraryView,
+  today: LocalDate,
+  previous: Membership | null,
+  preset: SeatPreset,
+): MembershipChoices {
+  if (!previous) return getAdmissionChoices(view, today, preset);
+  const shiftId = preset.shiftId || previous.shiftId;
+  const plans = listPlansByUse(view, today);
+  const samePlans = plans.filter(({ id }) => id === previous.planId);
+  const plan = findPlanForShift([...samePlans, ...plans], shiftId) ?? samePlans[0] ?? plans[0];
+  return {
+    planId: plan?.id ?? null,
+    shiftId,
+    seatId: preset.seatId || previous.seatId,
+    startDate: previous.releasedOn === null ? getRenewalStartDate(previous.endDate, today) : today,
+    endDate: null,
+  };
+}
+
+/** The choices that give `fields` again. An end date that equals the plan's keeps following it. */
+export function restoreMembershipChoices(
+  view: LibraryView,
+  { planId, shiftId, seatId, startDate, endDate }: MembershipFields,
+): MembershipChoices {
+  const plan = view.getRecord('plans', planId);
+  const isPlanEndDate = plan && calculateEndDate(startDate, plan) === endDate;
+  return { planId, shiftId, seatId, startDate, endDate: isPlanEndDate ? null : endDate };
+}
+
+/** The entries that give the amounts of `enrolment` again, whatever its plan costs now. */
+export function restoreBillingEntries(
+  view: LibraryView,
+  { membership, invoice, payment }: Enrolment,
+): BillingEntries {
+  const plan = view.getRecord('plans', membership.planId);
+  const isPlanPrice =
+    plan?.isArchived === false && getPlanPricePaise(plan, membership.shiftId) === invoice.feePaise;
+  return {
+    feeText: isPlanPrice ? null : formatAmountText(invoice.feePaise),
+    registrationFeePaise: invoice.registrationFeePaise || null,
+    hasRegistrationFee: invoice.registrationFeePaise > 0,
+    discountText: formatOptionalAmountText(invoice.discountPaise),
+    paidText: payment ? formatAmountText(payment.amountPaise) : '',
+    mode: payment?.mode ?? 'cash',
+  };
+}
+
+export interface ResumeOffer {
+  period: Period;
+  /** The released membership in which `period` starts. */
+  membership: Membership;
+}
+
+export function findResumeOffer(
+  view: LibraryView,
+  today: LocalDate,
+  studentId: string,
+): ResumeOffer | null {
+  const memberships = view.listStudentRecords('memberships', studentId);
+  const invoices = view.listStudentRecords('invoices', studentId);
+  const payments = view.listStudentRecords('payments', studentId);
+  const period = findResumablePeriod(memberships, invoices, payments, today);
+  const membership = period && findCurrentMembership(memberships, period.startDate);
+  return period && membership ? { period, membership } : null;
+}
+
+/** Another student with `mobile`: the one who has not left, else the one who left last. */
+export function findMobileHolder(
+  view: LibraryView,
+  mobile: string,
+  studentId: string,
+): Student | null {
+  let holder: Student | null = null;
+  for (const student of view.tables.students.listBy('mobile', mobile)) {
+    if (student.id === studentId) continue;
+    if (student.leftAt === null) return student;
+    if (student.leftAt > (holder?.leftAt ?? '')) holder = student;
+  }
+  return holder;
+}

@@ -1,0 +1,6 @@
+export * from './contactLinks';
+export * from './followUps';
+export * from './messageChoices';
+export * from './mutations';
+export * from './records';
+export * from './templates';

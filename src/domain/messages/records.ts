@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import type { LocalDate } from '../common/dates';
+import { createLineSchema, createParagraphSchema } from '../common/fieldSchemas';
+import { LIMITS } from '../common/limits';
+import type { BaseRecord } from '../records';
+
+export const TEMPLATE_PURPOSES = [
+  'welcome',
+  'feeDue',
+  'expiring',
+  'expired',
+  'paymentReceived',
+  'other',
+] as const;
+
+export type TemplatePurpose = (typeof TEMPLATE_PURPOSES)[number];
+
+export const templateFieldsSchema = z.strictObject({
+  title: createLineSchema(LIMITS.nameLength, 'Enter a title.'),
+  body: createParagraphSchema(LIMITS.templateLength).min(1, 'Write the message.'),
+  purpose: z.enum(TEMPLATE_PURPOSES),
+});
+
+export type TemplateFields = z.infer<typeof templateFieldsSchema>;
+
+export interface Template extends BaseRecord, TemplateFields {}
+
+/** Records that WhatsApp was opened with a reminder, not that a message was sent. */
+export interface Reminder {
+  openedOn: LocalDate;
+  openedAtMs: number;
+  openedBy: string;
+}

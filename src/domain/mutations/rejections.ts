@@ -1,0 +1,69 @@
+import type { ZodError } from 'zod';
+
+import type { BillingRejection } from '../billing/rejections';
+import type { LocalDate } from '../common/dates';
+import type { AccessRequirement } from '../library/library';
+import type { LibraryRejection } from '../library/rejections';
+import type { MembershipRejection } from '../memberships/rejections';
+import type { PlanRejection } from '../plans/rejections';
+import type { CollectionName } from '../records';
+import type { SeatRejection } from '../seats/rejections';
+import type { StudentRejection } from '../students/rejections';
+
+export type CountLimitName =
+  | 'activeSeatCount'
+  | 'shiftCount'
+  | 'planCount'
+  | 'templateCount'
+  | 'managerCount'
+  | 'ownedLibraryCount';
+
+/** The refusals that any mutation can get. */
+export type GeneralRejection =
+  | { code: 'invalidInput'; path: string; message: string }
+  | { code: 'unknownMutationType' }
+  | { code: 'serverDefect' }
+  | { code: 'libraryDeleted' }
+  | { code: 'notMember' }
+  | { code: 'permissionDenied'; requirement: AccessRequirement }
+  | { code: 'clockAhead'; deviceDate: LocalDate }
+  | { code: 'notFound'; collectionName: CollectionName }
+  | { code: 'alreadyExists' }
+  | { code: 'limitReached'; limitName: CountLimitName }
+  | { code: 'futureDate' };
+
+/**
+ * An expected refusal. The server stores it in the activity log, so it carries ids, dates and
+ * amounts, and never a student's name or number.
+ */
+export type Rejection =
+  | GeneralRejection
+  | StudentRejection
+  | MembershipRejection
+  | PlanRejection
+  | SeatRejection
+  | BillingRejection
+  | LibraryRejection;
+
+export interface Rejected {
+  isAccepted: false;
+  rejection: Rejection;
+}
+
+export function rejectWith(rejection: Rejection): Rejected {
+  return { isAccepted: false, rejection };
+}
+
+export function rejectAsNotFound(collectionName: CollectionName): Rejected {
+  return rejectWith({ code: 'notFound', collectionName });
+}
+
+export function rejectAsInvalid(error: ZodError): Rejected {
+  const [issue] = error.issues;
+  // An `unrecognized_keys` message repeats the keys, whose length the caller controls.
+  return rejectWith({
+    code: 'invalidInput',
+    path: (issue?.path.map(String).join('.') ?? '').slice(0, 200),
+    message: (issue?.message ?? '').slice(0, 200),
+  });
+}

@@ -1,0 +1,33 @@
+import { compareText } from '../common/text';
+import { FULL_DAY_LABEL } from '../labels';
+import type { LibraryView } from '../view/LibraryView';
+import type { Plan, Shift } from './records';
+import { compareShifts } from './shifts';
+
+/** The shifts that are not archived, the earliest first. */
+export function listActiveShifts(view: LibraryView): Shift[] {
+  return view
+    .listRecords('shifts')
+    .filter((shift) => !shift.isArchived)
+    .sort(compareShifts);
+}
+
+function estimatePlanDays(plan: Plan): number {
+  return plan.durationUnit === 'month' ? plan.unitCount * 30 : plan.unitCount;
+}
+
+export function comparePlans(first: Plan, second: Plan): number {
+  return estimatePlanDays(first) - estimatePlanDays(second) || compareText(first.name, second.name);
+}
+
+/** The plans that are not archived, the shortest first. */
+export function listActivePlans(view: LibraryView): Plan[] {
+  return view
+    .listRecords('plans')
+    .filter((plan) => !plan.isArchived)
+    .sort(comparePlans);
+}
+
+export function getShiftName(view: LibraryView, shiftId: string | null): string {
+  return shiftId === null ? FULL_DAY_LABEL : (view.getRecord('shifts', shiftId)?.name ?? 'a shift');
+}

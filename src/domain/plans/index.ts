@@ -1,0 +1,7 @@
+export * from './catalogue';
+export * from './mutations';
+export * from './planCatalogue';
+export * from './plans';
+export * from './records';
+export * from './rejections';
+export * from './shifts';

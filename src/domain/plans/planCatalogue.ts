@@ -1,0 +1,36 @@
+import type { LocalDate } from '../common/dates';
+import { getSeatMap } from '../seats/seatMap';
+import type { LibraryView } from '../view/LibraryView';
+import { comparePlans } from './catalogue';
+import type { Plan, Shift } from './records';
+import { compareShifts } from './shifts';
+
+export interface PlanCatalogue {
+  /** Archived plans and shifts are included. */
+  plans: readonly Plan[];
+  shifts: readonly Shift[];
+  /** The number of students who hold a seat today, by plan id and by shift id. */
+  studentCounts: ReadonlyMap<string, number>;
+}
+
+export function getPlanCatalogue(view: LibraryView, today: LocalDate): PlanCatalogue {
+  const studentCounts = new Map<string, number>();
+  for (const { occupants } of getSeatMap(view, today).summaries) {
+    for (const { planId, shiftId } of occupants) {
+      studentCounts.set(planId, (studentCounts.get(planId) ?? 0) + 1);
+      if (shiftId !== null) studentCounts.set(shiftId, (studentCounts.get(shiftId) ?? 0) + 1);
+    }
+  }
+  return {
+    plans: view.listRecords('plans').slice().sort(comparePlans),
+    shifts: view.listRecords('shifts').slice().sort(compareShifts),
+    studentCounts,
+  };
+}
+
+/** `recordId` is a plan id or a shift id. A scan avoids an index that every save would update. */
+export function isUsedByMembership(view: LibraryView, recordId: string): boolean {
+  return view
+    .listRecords('memberships')
+    .some(({ planId, shiftId }) => planId === recordId || shiftId === recordId);
+}

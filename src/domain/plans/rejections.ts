@@ -1,0 +1,9 @@
+export type PlanRejection =
+  | { code: 'invalidDuration' }
+  | { code: 'planArchived' }
+  | { code: 'planInUse' }
+  | { code: 'planPriceMissing' }
+  | { code: 'shiftArchived' }
+  | { code: 'shiftInUse' }
+  | { code: 'equalShiftTimes' }
+  | { code: 'shiftHoursConflict'; seatId: string; studentIds: [string, string] };

@@ -1,0 +1,72 @@
+import type { LocalDate } from '../common/dates';
+import { dateSchema, optionalMobileSchema } from '../common/fieldSchemas';
+import { normalizeSearchText } from '../common/text';
+import { enrolmentSchema, enrolStudent } from '../memberships/enrolment';
+import { checkMobile } from '../memberships/membershipChecks';
+import { createStudent, newStudentSchema } from '../memberships/membershipMutations';
+import { acceptChanges, defineMutation } from '../mutations/definition';
+import type { RecordReader } from '../mutations/recordReader';
+import { rejectWith, type Rejected } from '../mutations/rejections';
+import type { Student } from '../students/records';
+
+/** Left students can share a mobile number, so `checkMobile` would let one be imported twice. */
+async function checkLeftStudent(
+  recordReader: RecordReader,
+  { name, mobile }: Pick<Student, 'name' | 'mobile'>,
+  joinedOn: LocalDate,
+): Promise<Rejected | null> {
+  if (mobile === '') return null;
+  const students = await recordReader.listStudentsByMobile(mobile);
+  const isDuplicate = students.some(
+    (other) =>
+      other.leftAt !== null &&
+      other.joinedOn === joinedOn &&
+      normalizeSearchText(other.name) === normalizeSearchText(name),
+  );
+  return isDuplicate ? rejectWith({ code: 'alreadyExists' }) : null;
+}
+
+/** One row of a register: an admission with the dates that the register gives. */
+export const importStudent = defineMutation({
+  permission: 'owner',
+  inputSchema: enrolmentSchema
+    .extend({
+      /** An empty `mobile` marks a left student whose details were erased. */
+      student: newStudentSchema.extend({ mobile: optionalMobileSchema }),
+      /** Defaults to the membership's `startDate`. */
+      joinedOn: dateSchema.optional(),
+      issuedOn: dateSchema,
+      seatAssignedOn: dateSchema.nullable(),
+      leftAt: dateSchema.nullable(),
+    })
+    .refine(({ student, leftAt }) => student.mobile !== '' || leftAt !== null, {
+      path: ['student', 'mobile'],
+      message: 'Enter a 10-digit mobile number.',
+    }),
+  async applyMutation(recordReader, input, mutationContext) {
+    const { student, membership, issuedOn, seatAssignedOn, leftAt } = input;
+    const pastDates = [issuedOn, seatAssignedOn, leftAt];
+    if (pastDates.some((date) => date !== null && date > mutationContext.today))
+      return rejectWith({ code: 'futureDate' });
+
+    const joinedOn = input.joinedOn ?? membership.startDate;
+    const [studentRejection, enrolled] = await Promise.all([
+      leftAt === null
+        ? checkMobile(recordReader, student.id, student.mobile)
+        : checkLeftStudent(recordReader, student, joinedOn),
+      enrolStudent(recordReader, input, mutationContext, {
+        studentId: student.id,
+        isFirstAdmission: true,
+        issuedOn,
+        seatAssignedOn,
+        releasedOn: leftAt,
+      }),
+    ]);
+    if (studentRejection) return studentRejection;
+    if (!enrolled.isAccepted) return enrolled;
+
+    const isErased = student.mobile === '';
+    const studentChange = createStudent(student, { joinedOn, leftAt }, isErased);
+    return acceptChanges([studentChange, ...enrolled.changes], enrolled.details);
+  },
+});

@@ -1,0 +1,3 @@
+import { importStudent } from './importMutations';
+
+export const REGISTER_MUTATIONS = { importStudent };

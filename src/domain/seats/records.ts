@@ -1,0 +1,10 @@
+import { createLineSchema } from '../common/fieldSchemas';
+import { LIMITS } from '../common/limits';
+import type { BaseRecord } from '../records';
+
+export const seatLabelSchema = createLineSchema(LIMITS.seatLabelLength, 'Enter a seat label.');
+
+export interface Seat extends BaseRecord {
+  label: string;
+  isActive: boolean;
+}

@@ -1,0 +1,17 @@
+import type { ZodError } from 'zod';
+
+import type { Period } from '../common/dates';
+
+/** The membership that holds a seat, and the dates on which it holds it. */
+export interface SeatConflict extends Period {
+  seatId: string;
+  studentId: string;
+  shiftId: string | null;
+}
+
+export type SeatRejection =
+  | ({ code: 'seatConflict' } & SeatConflict)
+  | { code: 'seatInactive'; seatId: string }
+  | { code: 'seatOccupied'; seatId: string; studentId: string }
+  | { code: 'duplicateSeatLabel'; label: string }
+  | { code: 'studentMoved'; studentId: string };

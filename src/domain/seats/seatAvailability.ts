@@ -1,0 +1,93 @@
+import { addDaysToDate, type LocalDate, type Period } from '../common/dates';
+import { compareText } from '../common/text';
+import { findLatestMembership, isUnreleased } from '../memberships/memberships';
+import type { Membership } from '../memberships/records';
+import { hasShiftIdOverlap } from '../plans/shifts';
+import type { LibraryView } from '../view/LibraryView';
+import type { Seat } from './records';
+import type { SeatConflict } from './rejections';
+import { getSeatMap } from './seatMap';
+import { findSeatConflict, getSeatHoldPeriod } from './seats';
+import { getSeatSearchKey } from './seatSearch';
+
+/** The dates and shift for which a student needs a seat. */
+export interface SeatRequest extends Period {
+  /** `null` is the full day. */
+  shiftId: string | null;
+  /** The student's own memberships never conflict. */
+  studentId: string;
+}
+
+export interface SeatOption {
+  seat: Seat;
+  searchKey: string;
+  /** `null` when the seat is free for the whole request. */
+  conflict: SeatConflict | null;
+  /** Ends before the request, at most `expiringDays` ago, and its student may still renew. */
+  recentHolder: Membership | null;
+  /** The first booking that starts after the request ends. */
+  laterBooking: Membership | null;
+}
+
+export interface SeatAvailability {
+  /** The active seats in natural order. */
+  options: readonly SeatOption[];
+  freeCount: number;
+  /** The first free seat without a recent holder. */
+  suggestedSeatId: string | null;
+}
+
+function isLatestMembership(view: LibraryView, membership: Membership): boolean {
+  const memberships = view.listStudentRecords('memberships', membership.studentId);
+  return findLatestMembership(memberships.filter(isUnreleased)) === membership;
+}
+
+function buildSeatOption(
+  view: LibraryView,
+  seat: Seat,
+  request: SeatRequest,
+  earliestRecentDate: LocalDate,
+): SeatOption {
+  const { startDate, endDate, shiftId, studentId } = request;
+  const shifts = view.listRecords('shifts');
+  const earliestDate = startDate < earliestRecentDate ? startDate : earliestRecentDate;
+  const holders: Membership[] = [];
+  let recentHolder: Membership | null = null;
+  let laterBooking: Membership | null = null;
+
+  for (const membership of view.tables.memberships.listBy('seatId', seat.id)) {
+    if (membership.endDate < earliestDate || !isUnreleased(membership)) continue;
+    if (membership.studentId === studentId) continue;
+    if (!hasShiftIdOverlap(shifts, shiftId, membership.shiftId)) continue;
+    if (membership.endDate < startDate) {
+      const isMoreRecent = !recentHolder || membership.endDate > recentHolder.endDate;
+      if (isMoreRecent && isLatestMembership(view, membership)) recentHolder = membership;
+    } else if (getSeatHoldPeriod(membership).startDate <= endDate) {
+      holders.push(membership);
+    } else if (!laterBooking || membership.startDate < laterBooking.startDate) {
+      laterBooking = membership;
+    }
+  }
+
+  holders.sort((first, second) => compareText(first.startDate, second.startDate));
+  const claim = { id: '', shiftId, startDate, endDate, seatAssignedOn: null };
+  const conflict = findSeatConflict(claim, holders, shifts);
+  return { seat, searchKey: getSeatSearchKey(seat), conflict, recentHolder, laterBooking };
+}
+
+export function getSeatAvailability(
+  view: LibraryView,
+  today: LocalDate,
+  request: SeatRequest,
+): SeatAvailability {
+  const earliestRecentDate = addDaysToDate(today, -view.library.expiringDays);
+  const options = getSeatMap(view, today)
+    .summaries.filter(({ seat }) => seat.isActive)
+    .map(({ seat }) => buildSeatOption(view, seat, request, earliestRecentDate));
+  const freeOptions = options.filter((option) => !option.conflict);
+  return {
+    options,
+    freeCount: freeOptions.length,
+    suggestedSeatId: freeOptions.find((option) => !option.recentHolder)?.seat.id ?? null,
+  };
+}

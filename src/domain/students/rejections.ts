@@ -1,0 +1,6 @@
+export type StudentRejection =
+  | { code: 'duplicateMobile'; studentId: string }
+  | { code: 'studentLeft' }
+  | { code: 'studentNotLeft' }
+  | { code: 'studentErased' }
+  | { code: 'studentHasPayments' };

@@ -1,0 +1,4 @@
+export * from './LibraryDraft';
+export * from './LibraryView';
+export * from './RecordTable';
+export * from './incrementalQuery';

@@ -1,0 +1,16 @@
+export const dates = {
+  months: 'January February March April May June July August September October November December',
+  shortMonths: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+  weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  'time.earlyMorning': '{{time}} am',
+  'time.morning': '{{time}} am',
+  'time.afternoon': '{{time}} pm',
+  'time.evening': '{{time}} pm',
+  'time.night': '{{time}} pm',
+  'duration.day_one': '{{count}} day',
+  'duration.day_other': '{{count}} days',
+  'duration.month_one': '{{count}} month',
+  'duration.month_other': '{{count}} months',
+} as const;

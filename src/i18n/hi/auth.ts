@@ -1,0 +1,3 @@
+import type { Translation } from '../catalogueTypes';
+
+export const auth: Translation<'auth'> = {};

@@ -1,0 +1,6 @@
+export type { PlainKey, TranslationKey } from './catalogueTypes';
+export * from './dateFormat';
+export * from './feeText';
+export * from './names';
+export * from './rejections';
+export * from './translate';

@@ -1,0 +1,22 @@
+import { formatInteger, LIMITS, type CountLimitName, type GeneralRejection } from '../../domain';
+import { formatFullDate } from '../dateFormat';
+import { t } from '../translate';
+import type { RejectionDescribers } from './describers';
+
+export function describeLimit(limitName: CountLimitName): string {
+  return t(`rejections:limit.${limitName}`, { limit: formatInteger(LIMITS[limitName]) });
+}
+
+export const GENERAL_DESCRIBERS: RejectionDescribers<GeneralRejection> = {
+  unknownMutationType: () => t('rejections:unknownMutationType'),
+  serverDefect: () => t('rejections:serverDefect'),
+  libraryDeleted: () => t('rejections:libraryDeleted'),
+  notMember: () => t('rejections:notMember'),
+  permissionDenied: () => t('rejections:permissionDenied'),
+  alreadyExists: () => t('rejections:alreadyExists'),
+  futureDate: () => t('rejections:futureDate'),
+  invalidInput: ({ message }) => t('rejections:invalidInput', { message }),
+  clockAhead: ({ deviceDate }) => t('rejections:clockAhead', { date: formatFullDate(deviceDate) }),
+  notFound: ({ collectionName }) => t(`rejections:notFound.${collectionName}`),
+  limitReached: ({ limitName }) => describeLimit(limitName),
+};

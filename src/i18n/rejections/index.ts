@@ -1,0 +1,35 @@
+import type { LibraryView, LocalDate, Rejection } from '../../domain';
+import { t } from '../translate';
+import type { RejectionContext, RejectionDescribers } from './describers';
+import { BILLING_DESCRIBERS } from './billing';
+import { GENERAL_DESCRIBERS } from './general';
+import { LIBRARY_DESCRIBERS } from './library';
+import { MEMBERSHIP_DESCRIBERS } from './memberships';
+import { PLAN_DESCRIBERS } from './plans';
+import { SEAT_DESCRIBERS } from './seats';
+import { STUDENT_DESCRIBERS } from './students';
+
+export { describeLimit } from './general';
+
+const DESCRIBERS: RejectionDescribers<Rejection> = {
+  ...BILLING_DESCRIBERS,
+  ...GENERAL_DESCRIBERS,
+  ...LIBRARY_DESCRIBERS,
+  ...MEMBERSHIP_DESCRIBERS,
+  ...PLAN_DESCRIBERS,
+  ...SEAT_DESCRIBERS,
+  ...STUDENT_DESCRIBERS,
+};
+
+type Describer = (rejection: Rejection, context: RejectionContext) => string;
+
+/** Turns a rejection into the user's words. */
+export function describeRejection(
+  rejection: Rejection,
+  view: LibraryView | null,
+  today: LocalDate,
+): string {
+  // A newer server can send a code that this release does not know.
+  const describer = DESCRIBERS[rejection.code] as Describer | undefined;
+  return describer ? describer(rejection, { view, today }) : t('rejections:unknown');
+}

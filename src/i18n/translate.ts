@@ -1,0 +1,66 @@
+// Hermes may lack Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+
+import { formatInteger, type Language } from '../domain';
+import type { PlaceholdersByKey, TranslatedCatalogue, TranslationKey } from './catalogueTypes';
+import * as en from './en';
+import * as hi from './hi';
+
+const resources: Record<Language, TranslatedCatalogue> = { en, hi };
+
+export const i18n = createInstance();
+
+void i18n.init({
+  resources,
+  lng: 'en',
+  fallbackLng: false,
+  initAsync: false,
+  keySeparator: false,
+  // React escapes text, and so does the `html` template of documents.
+  interpolation: { escapeValue: false },
+});
+
+type Values<Name extends string> = {
+  [Key in Name]: Key extends 'count' ? number : string | number;
+};
+
+type ValuesArgument<Key extends TranslationKey> = [PlaceholdersByKey[Key]] extends [never]
+  ? []
+  : [values: Values<PlaceholdersByKey[Key]>];
+
+export type Translate = <Key extends TranslationKey>(
+  key: Key,
+  ...values: ValuesArgument<Key>
+) => string;
+
+/**
+ * Returns the text of `key` in the current language. `count` selects the plural form. A call at
+ * module level would keep the language of the app's start.
+ */
+export const t: Translate = (key: string, values?: { count?: number }) => {
+  const count = values?.count;
+  const replace = count === undefined ? values : { ...values, count: formatInteger(count) };
+  return i18n.t(key, { count, replace, lng: getLanguage() });
+};
+
+let scopedLanguage: Language | null = null;
+
+export function getLanguage(): Language {
+  return scopedLanguage ?? (i18n.language as Language);
+}
+
+/**
+ * Runs the synchronous `buildText` with `t` and every format in `language`, for what a student
+ * receives. The screens keep their language.
+ */
+export function runInLanguage<Result>(language: Language, buildText: () => Result): Result {
+  const outerLanguage = scopedLanguage;
+  scopedLanguage = language;
+  try {
+    return buildText();
+  } finally {
+    scopedLanguage = outerLanguage;
+  }
+}

@@ -10,12 +10,14 @@ const STATE_DIRECTORIES = ['src/session', 'src/sync', 'src/services', 'src/i18n'
 /** Each directory, and the directories of app/ and src/ that it may import. */
 const ALLOWED_IMPORTS = {
   'src/features': [
+    'src/shared',
     'src/components',
     'src/hooks',
     'src/theme',
     'src/eventLoop',
     ...STATE_DIRECTORIES,
   ],
+  'src/shared': ['src/components', 'src/hooks', 'src/theme', ...STATE_DIRECTORIES],
   'src/components': ['src/hooks', 'src/theme', ...STATE_DIRECTORIES],
   'src/hooks': ['src/components', 'src/theme', ...STATE_DIRECTORIES],
   'src/session': ['src/sync', 'src/services', 'src/i18n', 'src/domain'],

@@ -1,4 +1,5 @@
 export type { PlainKey, TranslationKey } from './catalogueTypes';
+export * from './breakdownText';
 export * from './dateFormat';
 export * from './feeText';
 export * from './names';

@@ -8,7 +8,7 @@ import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import { formatDate } from '../../i18n';
-import { usePhotoForm } from '../photos/photoForms';
+import { usePhotoForm } from '../../shared/photos/photoForms';
 import { EnrolmentFormScreen, EnrolmentSections } from './EnrolmentFormScreen';
 import { buildFormHref, type FormParameters } from './formRoutes';
 import { enrolmentValuesSchema, getStudentEntries, type EnrolmentValues } from './formSchemas';

@@ -16,7 +16,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
-import { usePhotoForm } from '../photos/photoForms';
+import { usePhotoForm } from '../../shared/photos/photoForms';
 import { buildFormHref } from './formRoutes';
 import {
   createStudentSchema,

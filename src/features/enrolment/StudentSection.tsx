@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, FormField, FormTextField, type TextFieldProps } from '../../components';
 import { parseMobile } from '../../domain';
+import { PhotoButton } from '../../shared/photos/PhotoButton';
 import { spacing } from '../../theme';
-import { PhotoButton } from '../photos/PhotoButton';
 import type { StudentValues } from './formSchemas';
 
 // Autofill would offer the details of the phone's owner, not the student's.

@@ -1,13 +1,14 @@
 import { BarRow } from '../../components';
-import { formatRupees, type BreakdownItem } from '../../domain';
+import { formatRupees } from '../../domain';
+import { type LabelledAmount } from '../../i18n';
 
 const VALUE_CHARACTER_WIDTH = 8.5;
 
 interface BreakdownBarsProps {
-  items: readonly BreakdownItem[];
+  items: readonly LabelledAmount[];
   color: 'primary' | 'accent';
   /** The items that set the scale, for bars that are compared across panels. */
-  scaleItems?: readonly BreakdownItem[];
+  scaleItems?: readonly LabelledAmount[];
 }
 
 export function BreakdownBars({ items, color, scaleItems = items }: BreakdownBarsProps) {

@@ -16,12 +16,13 @@ import {
   SyncBanner,
   Text,
 } from '../../components';
-import { formatRupees, getExpenseList, listCategoryBreakdown, type Expense } from '../../domain';
+import { formatRupees, getExpenseList, type Expense } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
+import { listCategoryBreakdown } from '../../i18n';
+import { formatPeriodLabel } from '../../shared/periods/periodLabel';
+import { PeriodPicker } from '../../shared/periods/PeriodPicker';
 import { spacing } from '../../theme';
-import { formatPeriodLabel } from '../periods/periodLabel';
-import { PeriodPicker } from '../periods/PeriodPicker';
 import { BreakdownBars } from './BreakdownBars';
 import { ExpenseRow } from './ExpenseRow';
 import { useExpensePeriod } from './useExpensePeriod';

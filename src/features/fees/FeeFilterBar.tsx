@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { FilterChip, type Option } from '../../components';
 import { INVOICE_STATUS_LABELS, PAYMENT_MODE_OPTIONS, type FeeFilter } from '../../domain';
+import { PeriodFilterChip } from '../../shared/periods/PeriodFilterChip';
 import { spacing } from '../../theme';
-import { PeriodFilterChip } from '../periods/PeriodFilterChip';
 
 const MODE_FILTER_OPTIONS = [
   { value: 'all', label: 'All modes' } as const,

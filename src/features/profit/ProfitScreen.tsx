@@ -14,19 +14,14 @@ import {
   SyncBanner,
   Text,
 } from '../../components';
-import {
-  formatRupees,
-  getMonthPeriod,
-  getProfitOverview,
-  listCategoryBreakdown,
-  listModeBreakdown,
-} from '../../domain';
+import { formatRupees, getMonthPeriod, getProfitOverview } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
+import { listCategoryBreakdown, listModeBreakdown } from '../../i18n';
+import { formatPeriodLabel } from '../../shared/periods/periodLabel';
+import { PeriodSheet } from '../../shared/periods/PeriodSheet';
 import { spacing } from '../../theme';
 import { BreakdownBars } from '../expenses/BreakdownBars';
-import { formatPeriodLabel } from '../periods/periodLabel';
-import { PeriodSheet } from '../periods/PeriodSheet';
 import { TrendPanel } from './TrendPanel';
 
 function ResultBadge({ netProfitPaise }: { netProfitPaise: number }) {

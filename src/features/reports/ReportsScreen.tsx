@@ -16,9 +16,9 @@ import {
 } from '../../components';
 import { canReadCollection, formatInteger } from '../../domain';
 import { useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
+import { PeriodFilterChip } from '../../shared/periods/PeriodFilterChip';
+import { formatPeriodLabel } from '../../shared/periods/periodLabel';
 import { spacing } from '../../theme';
-import { PeriodFilterChip } from '../periods/PeriodFilterChip';
-import { formatPeriodLabel } from '../periods/periodLabel';
 import { buildReport } from './buildReport';
 import { LibraryChip } from './LibraryChip';
 import { REPORT_COLLECTIONS, REPORT_KINDS } from './report';

@@ -9,13 +9,10 @@ import {
   getExpenseList,
   getStudentReport,
   joinDetails,
-  listCategoryBreakdown,
-  listModeBreakdown,
   normalizeSpaces,
   PAYMENT_MODE_LABELS,
   STUDENT_STATUS_LABELS,
   STUDENT_STATUSES,
-  type BreakdownItem,
   type Expense,
   type Library,
   type LibraryView,
@@ -30,6 +27,9 @@ import {
   formatPaymentMode,
   formatReceiptNumber,
   getStaffName,
+  listCategoryBreakdown,
+  listModeBreakdown,
+  type LabelledAmount,
 } from '../../i18n';
 import type { LabelledValue } from '../documents/documentHtml';
 import type { Report, ReportColumn, ReportKind, ReportRow } from './report';
@@ -42,7 +42,7 @@ export interface ReportRequest {
   canReadDues: boolean;
 }
 
-function formatBreakdown(items: readonly BreakdownItem[]): LabelledValue[] {
+function formatBreakdown(items: readonly LabelledAmount[]): LabelledValue[] {
   return items.map(({ label, amountPaise }) => ({ label, value: formatRupees(amountPaise) }));
 }
 

@@ -20,9 +20,9 @@ import { useCallFunction } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAccount, useAccountState } from '../../hooks/useSession';
 import { useUnsyncedCount } from '../../hooks/useSyncStatus';
+import { deleteUserPhotos } from '../../shared/photos/photoFiles';
 import { AUTH_FAILURE_MESSAGES } from '../auth/authMessages';
 import { currentPasswordSchema } from '../auth/passwordSchemas';
-import { deleteUserPhotos } from '../photos/photoFiles';
 
 const formSchema = z.object({ password: currentPasswordSchema });
 

@@ -3,9 +3,9 @@ import { AppState } from 'react-native';
 
 import { closeStudentSheets } from '../../hooks/studentSheets';
 import { useAccount, useSyncState } from '../../hooks/useSession';
+import { PhotoCleanup } from '../../shared/photos/PhotoCleanup';
 import { CollectSheet } from '../fees/CollectSheet';
 import { ContactSheet } from '../messages/ContactSheet';
-import { PhotoCleanup } from '../photos/PhotoCleanup';
 
 /** The sheets and background work of the open library, whichever screen is showing. */
 export function OpenLibraryHost() {

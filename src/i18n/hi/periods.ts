@@ -1,3 +1,14 @@
 import type { Translation } from '../catalogueTypes';
 
-export const periods: Translation<'periods'> = {};
+export const periods: Translation<'periods'> = {
+  earlierMonths: 'पहले के महीने',
+  laterMonths: 'बाद के महीने',
+  month: 'महीना',
+  chipLabel: 'तारीखें: {{period}}',
+  show: '{{period}} दिखाएँ',
+  allDates: 'सभी तारीखें',
+  title: 'तारीखें चुनें',
+  customRange: 'या अपनी तारीखें चुनें',
+  from: 'कब से',
+  to: 'कब तक',
+};

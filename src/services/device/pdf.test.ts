@@ -13,6 +13,14 @@ test('renders A4 pages and resolves with the base64 content', async () => {
   );
 });
 
+test("ignores the phone's font size", async () => {
+  printToFileAsync.mockResolvedValue({ uri: 'file:///print.pdf', base64: 'JVBERi0=' });
+
+  await pdf.renderPdf('<p>Report</p>');
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+});
+
 test('rejects when the result has no content', async () => {
   printToFileAsync.mockResolvedValue({ uri: 'file:///print.pdf' });
 

@@ -14,6 +14,8 @@ export const pdf: PdfService = {
       ...A4_SIZE_POINTS,
       margins: IOS_MARGINS_POINTS,
       base64: true,
+      // Android would otherwise print at the phone's font size, which breaks a report's pages.
+      textZoom: 100,
     });
     if (!base64) throw new Error('printToFileAsync returned no base64 content');
     return base64;

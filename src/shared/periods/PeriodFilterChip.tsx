@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Chip } from '../../components';
 import type { Period } from '../../domain';
 import { useToday } from '../../hooks/useToday';
+import { t } from '../../i18n';
 import { formatPeriodLabel } from './periodLabel';
 import { PeriodSheet } from './PeriodSheet';
 
@@ -16,12 +17,12 @@ interface PeriodFilterChipProps {
 export function PeriodFilterChip({ period, onChange }: PeriodFilterChipProps) {
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
-  const label = period ? formatPeriodLabel(period, today) : 'All dates';
+  const label = period ? formatPeriodLabel(period, today) : t('periods:allDates');
   return (
     <>
       <Chip
         label={label}
-        aria-label={`Period: ${label}`}
+        aria-label={t('periods:chipLabel', { period: label })}
         trailingIcon={ChevronDown}
         isSelected={period !== null}
         onPress={() => setIsOpen(true)}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, Columns, IconButton, Text } from '../../components';
 import { getMonthPeriod, type Period } from '../../domain';
 import { useToday } from '../../hooks/useToday';
-import { formatMonth, formatShortMonthName } from '../../i18n';
+import { formatMonth, formatShortMonthName, t } from '../../i18n';
 
 const PAGE_MONTH_COUNT = 12;
 
@@ -50,7 +50,7 @@ export function MonthGrid({ period, onChange }: MonthGridProps) {
       <View style={styles.pageRow}>
         <IconButton
           icon={ChevronLeft}
-          label="Earlier months"
+          label={t('periods:earlierMonths')}
           onPress={() => setPageIndex(pageIndex + 1)}
         />
         <Text variant="secondaryStrong" align="center" aria-live="polite" style={styles.pageTitle}>
@@ -58,12 +58,12 @@ export function MonthGrid({ period, onChange }: MonthGridProps) {
         </Text>
         <IconButton
           icon={ChevronRight}
-          label="Later months"
+          label={t('periods:laterMonths')}
           disabled={pageIndex === 0}
           onPress={() => setPageIndex(pageIndex - 1)}
         />
       </View>
-      <View role="radiogroup" aria-label="Month">
+      <View role="radiogroup" aria-label={t('periods:month')}>
         {MONTH_OFFSET_ROWS.map((monthOffsets, rowIndex) => (
           <Columns key={rowIndex}>{monthOffsets.map(renderMonth)}</Columns>
         ))}

@@ -3,17 +3,10 @@ import { useEffect, useRef } from 'react';
 import { useConfirm, useSnackbar } from '../../components';
 import { useMember } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import type { PhotoSource } from '../../services/interfaces';
 import { storePhotoOwner } from './photoFiles';
 import { useSuspendedFormStorage, type SuspendedForm } from './photoForms';
-
-const SETTINGS_CONFIRMATION = {
-  title: 'Camera access is off',
-  message:
-    'To take a photo, allow the camera for Baithak in Settings. You can save the student without a photo.',
-  confirmLabel: 'Open Settings',
-  cancelLabel: 'Not now',
-};
 
 /** The returned function resolves with the new `photoPath`, or with `null` when there is none. */
 export function usePhotoPicker() {
@@ -32,7 +25,13 @@ export function usePhotoPicker() {
   );
 
   async function offerSettings(form: SuspendedForm): Promise<void> {
-    if (!(await requestConfirmation(SETTINGS_CONFIRMATION))) return;
+    const isConfirmed = await requestConfirmation({
+      title: t('photos:denied.title'),
+      message: t('photos:denied.message'),
+      confirmLabel: t('photos:denied.openSettings'),
+      cancelLabel: t('photos:denied.notNow'),
+    });
+    if (!isConfirmed) return;
     // iOS ends the app when one of its permissions changes.
     hasOpenedSettingsRef.current = true;
     await suspendedFormStorage.writeValue(form);
@@ -51,7 +50,7 @@ export function usePhotoPicker() {
       return result.photoPath;
     } catch (error) {
       services.reportError(`pick photo from ${source}`, error);
-      showSnackbar('The photo could not be added. Try again, or save without one.');
+      showSnackbar(t('photos:failed'));
       return null;
     }
   };

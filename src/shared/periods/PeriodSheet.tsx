@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import { getEarlierDate, getLaterDate, getMonthPeriod, type Period } from '../../domain';
 import { useToday } from '../../hooks/useToday';
+import { t } from '../../i18n';
 import { MonthGrid } from './MonthGrid';
 import { formatPeriodLabel } from './periodLabel';
 
@@ -59,27 +60,34 @@ function PeriodForm({ period, onChange, onClear, onClose }: Omit<PeriodSheetProp
 
   return (
     <SheetContent
-      title="Choose a period"
+      title={t('periods:title')}
       footer={
         <>
           <Button
-            label={`Show ${formatPeriodLabel(range, today)}`}
+            label={t('periods:show', { period: formatPeriodLabel(range, today) })}
             onPress={() => selectPeriod(range)}
           />
-          {onClear && <Button variant="outline" label="All dates" onPress={clearPeriod} />}
+          {onClear && (
+            <Button variant="outline" label={t('periods:allDates')} onPress={clearPeriod} />
+          )}
         </>
       }
     >
       <MonthGrid period={period} onChange={selectPeriod} />
-      <SectionLabel>Or a custom range</SectionLabel>
+      <SectionLabel>{t('periods:customRange')}</SectionLabel>
       <Columns>
         <DateField
-          label="From"
+          label={t('periods:from')}
           value={range.startDate}
           maximumDate={today}
           onChange={changeStartDate}
         />
-        <DateField label="To" value={range.endDate} maximumDate={today} onChange={changeEndDate} />
+        <DateField
+          label={t('periods:to')}
+          value={range.endDate}
+          maximumDate={today}
+          onChange={changeEndDate}
+        />
       </Columns>
     </SheetContent>
   );

@@ -8,6 +8,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { ActionSheet, Icon, Pressable } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import type { PhotoSource } from '../../services/interfaces';
 import { createThemedStyles } from '../../theme';
 import type { SuspendedForm } from './photoForms';
@@ -42,7 +43,7 @@ export function PhotoButton({ photoPath, onChange, getForm }: PhotoButtonProps) 
   return (
     <>
       <Pressable
-        aria-label={photoPath ? 'Change photo' : 'Add photo'}
+        aria-label={photoPath ? t('photos:change') : t('photos:add')}
         disabled={isPicking}
         onPress={() => setIsSheetOpen(true)}
       >
@@ -55,7 +56,7 @@ export function PhotoButton({ photoPath, onChange, getForm }: PhotoButtonProps) 
           {photoUri && !isPicking ? (
             <Image
               source={{ uri: photoUri }}
-              accessibilityLabel="Student photo"
+              accessibilityLabel={t('photos:title')}
               style={StyleSheet.absoluteFill}
             />
           ) : null}
@@ -69,17 +70,13 @@ export function PhotoButton({ photoPath, onChange, getForm }: PhotoButtonProps) 
       <ActionSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        title="Student photo"
-        subtitle={
-          isOnAnotherPhone
-            ? 'The photo is on another phone. A new one replaces it.'
-            : 'The photo stays on this phone.'
-        }
+        title={t('photos:title')}
+        subtitle={isOnAnotherPhone ? t('photos:onAnotherPhone') : t('photos:onThisPhone')}
         actions={[
-          { label: 'Take a photo', icon: Camera, onPress: () => replacePhoto('camera') },
-          { label: 'Choose from gallery', icon: Images, onPress: () => replacePhoto('gallery') },
+          { label: t('photos:camera'), icon: Camera, onPress: () => replacePhoto('camera') },
+          { label: t('photos:gallery'), icon: Images, onPress: () => replacePhoto('gallery') },
           photoPath !== null && {
-            label: 'Remove photo',
+            label: t('photos:remove'),
             icon: Trash2,
             destructive: true,
             onPress: () => onChange(null),

@@ -4,4 +4,5 @@ export * from './languages';
 export * from './limits';
 export * from './mobile';
 export * from './money';
+export * from './nameSearch';
 export * from './text';

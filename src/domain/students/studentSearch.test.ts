@@ -76,6 +76,11 @@ test('a Devanagari name is found', () => {
   expect(listNames({ searchText: 'मीर' })).toEqual(['मीरा']);
 });
 
+test('a name in the other script comes after a name as typed', async () => {
+  await library.admitStudent({ name: 'Meera Rao', mobile: '9333333333', seatLabel: 'S5' });
+  expect(listNames({ searchText: 'meera' })).toEqual(['Meera Rao', 'मीरा']);
+});
+
 test('an exact seat label comes before a partial one', () => {
   expect(listNames({ searchText: 's1' })).toEqual(['मीरा', 'rohit Verma']);
 });

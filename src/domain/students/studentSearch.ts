@@ -1,10 +1,12 @@
 import type { LocalDate } from '../common/dates';
 import { getMobileSearchDigits } from '../common/mobile';
+import { createNameMatcher } from '../common/nameSearch';
 import { compareText, normalizeSearchText } from '../common/text';
 import type { StudentStatus } from '../memberships/memberships';
 import type { Seat } from '../seats/records';
 import { getSeatLabelKey, getSeatSortKey } from '../seats/seats';
 import type { LibraryView } from '../view/LibraryView';
+import type { Student } from './records';
 import {
   compareStudentDues,
   compareStudentNames,
@@ -87,43 +89,43 @@ function findSeatLabels(view: LibraryView, text: string) {
   return { exactLabels, matchingLabels };
 }
 
-/** Inside `isMatch`, this closure would allocate a scope for every student on every keystroke. */
-function includesAllWords(text: string, words: readonly string[]): boolean {
-  return words.every((word) => text.includes(word));
-}
-
-function createMatcher(text: string, seatLabels: ReadonlySet<string>) {
-  const [firstWord = '', ...otherWords] = text.split(' ');
-  // No stored number starts with the 0 that people dial before it.
-  const digits = getMobileSearchDigits(text)?.replace(/^0(?=[6-9]\d{4})/, '');
-
-  return function isMatch({ nameKey, seatLabel, student }: StudentSummary): boolean {
-    return (
-      (nameKey.includes(firstWord) && includesAllWords(nameKey, otherWords)) ||
-      seatLabels.has(seatLabel) ||
-      (digits !== undefined &&
-        (student.mobile.includes(digits) || student.altMobile.includes(digits)))
-    );
-  };
-}
-
 /** The start of a country code, typed before any digit of the number. */
 const COUNTRY_CODE_PREFIX = /^\+(91?)?$/;
 
-/** Returns a filter that keeps the order of its matches, except that an exact seat comes first. */
+interface SearchedRow {
+  student: Student;
+  seatLabel: string;
+}
+
+/**
+ * The search of every list of students, by name, mobile or seat. The returned filter lists an exact
+ * seat first and a similar name last, and otherwise keeps the order of its rows.
+ */
 export function createStudentFilter(view: LibraryView, searchText: string) {
   const text = normalizeSearchText(searchText).replace(COUNTRY_CODE_PREFIX, '');
-  if (text === '') return (summaries: Summaries) => summaries;
   const { exactLabels, matchingLabels } = findSeatLabels(view, text);
-  const isMatch = createMatcher(text, matchingLabels);
+  const matchName = createNameMatcher(text);
+  // No stored number starts with the 0 that people dial before it.
+  const digits = getMobileSearchDigits(text)?.replace(/^0(?=[6-9]\d{4})/, '');
 
-  return function filterStudents(summaries: Summaries): Summaries {
-    const matches = summaries.filter(isMatch);
-    if (exactLabels.size === 0) return matches;
-    return [
-      ...matches.filter(({ seatLabel }) => exactLabels.has(seatLabel)),
-      ...matches.filter(({ seatLabel }) => !exactLabels.has(seatLabel)),
-    ];
+  function hasMobileMatch({ mobile, altMobile }: Student): boolean {
+    return digits !== undefined && (mobile.includes(digits) || altMobile.includes(digits));
+  }
+
+  return function filterStudents<Row extends SearchedRow>(rows: readonly Row[]): readonly Row[] {
+    if (text === '') return rows;
+    const seatMatches: Row[] = [];
+    const exactMatches: Row[] = [];
+    const similarMatches: Row[] = [];
+    rows.forEach((row) => {
+      if (matchingLabels.has(row.seatLabel)) {
+        (exactLabels.has(row.seatLabel) ? seatMatches : exactMatches).push(row);
+        return;
+      }
+      const match = hasMobileMatch(row.student) ? 'exact' : matchName(row.student);
+      if (match) (match === 'exact' ? exactMatches : similarMatches).push(row);
+    });
+    return seatMatches.concat(exactMatches, similarMatches);
   };
 }
 

@@ -2,12 +2,10 @@ import { addLibraryManager } from '../../dev/serverCalls';
 import { PERMISSIONS, toLocalDate, type Mutation } from '../../src/domain';
 import type { SeededLibrary } from '../support/seedLibrary';
 import { MAX_REQUEST_DELAY_MS } from './faults';
-import {
-  generateAdmission,
-  generateExpense,
-  generateMutation,
-  type UserContext,
-} from './generateMutation';
+import { generateMutation } from './generators';
+import { generateExpense } from './generators/finance';
+import { generateAdmission } from './generators/students';
+import type { UserContext } from './generators/userContext';
 import type { Save } from './SaveLedger';
 import type { SimulatedPhone } from './SimulatedPhone';
 

@@ -6,7 +6,11 @@ import type { ActivityDetails } from './definition';
 import type { MutationType } from './registry';
 import type { Rejected, Rejection } from './rejections';
 
-export const PROTOCOL_VERSION = 1;
+/**
+ * The version of the mutations' inputs and of the records that they write. The server speaks only
+ * this one. Raising it needs a step in `src/sync/queue/migrations`.
+ */
+export const PROTOCOL_VERSION = 2;
 
 export const FUNCTIONS_REGION = 'asia-south1';
 

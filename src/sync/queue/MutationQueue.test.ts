@@ -138,13 +138,13 @@ test('a damaged queue value is shown and kept, and later saves are sent', async 
 
 test('a queue value in a newer format is kept, and pauses the queue until an update', async () => {
   const phone = await startPhone(await seedSyncLibrary());
-  const key = storeQueueValue(phone, '{"formatVersion":2}');
+  const key = storeQueueValue(phone, '{"formatVersion":99}');
   await phone.restartApp();
 
   await enqueueExpenses(phone, 1);
 
   expect(phone.queue.sendStatus).toBe('updateRequired');
-  expect(phone.storage.values.get(key)).toBe('{"formatVersion":2}');
+  expect(phone.storage.values.get(key)).toBe('{"formatVersion":99}');
   expect(await phone.library.listRecords('expenses')).toEqual([]);
 });
 

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
-import type { Rejection } from '../../domain';
+import { PROTOCOL_VERSION, type Rejection } from '../../domain';
 import type { QueueEntry } from '../syncTypes';
+import { migrateItem } from './migrations/migrateItem';
+import type { StoredItem } from './migrations/migrationTypes';
 
 export const QUEUE_KEY_PREFIX = 'queue/';
 
-const QUEUE_FORMAT_VERSION = 1;
+/** A stored entry is a request to the server, so the two formats change together. */
+const QUEUE_FORMAT_VERSION = PROTOCOL_VERSION;
 const MAX_SEGMENT_ITEM_COUNT = 50;
 const MAX_SEGMENT_LENGTH = 100_000;
 
@@ -58,7 +61,7 @@ export function splitIntoSegments(items: readonly QueueItem[]): QueueItem[][] {
 
 // The server validates an entry's type and input, so a stored entry opens whatever they hold.
 const segmentSchema = z.object({
-  formatVersion: z.literal(QUEUE_FORMAT_VERSION),
+  formatVersion: z.int().min(1).max(QUEUE_FORMAT_VERSION),
   items: z.array(
     z.object({
       entry: z.object({ mutationId: z.string(), type: z.string() }),
@@ -73,12 +76,15 @@ export type ParsedSegment =
   | { isReadable: true; items: QueueItem[] }
   | { isReadable: false; isNewerFormat: boolean; error: unknown };
 
+/** A value of an earlier release is migrated in memory, and stored anew when an item changes. */
 export function parseSegment(value: string): ParsedSegment {
   let json: unknown;
   try {
     json = JSON.parse(value);
-    segmentSchema.parse(json);
-    return { isReadable: true, items: (json as { items: QueueItem[] }).items };
+    const { formatVersion } = segmentSchema.parse(json);
+    const storedItems = (json as { items: StoredItem[] }).items;
+    const items = storedItems.map((item) => migrateItem(item, formatVersion));
+    return { isReadable: true, items: items as QueueItem[] };
   } catch (error) {
     return { isReadable: false, isNewerFormat: newerSegmentSchema.safeParse(json).success, error };
   }

@@ -1,0 +1,3 @@
+import type { AreaMigrations } from '../migrationTypes';
+
+export const LIBRARY_MIGRATIONS: AreaMigrations = {};

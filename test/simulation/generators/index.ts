@@ -1,0 +1,22 @@
+import type { Mutation } from '../../../src/domain';
+import { BILLING_GENERATORS } from './billing';
+import { FINANCE_GENERATORS } from './finance';
+import { LIBRARY_GENERATORS } from './library';
+import { MEMBERSHIP_GENERATORS } from './memberships';
+import { SEAT_GENERATORS } from './seats';
+import { generateAdmission, STUDENT_GENERATORS } from './students';
+import type { UserContext } from './userContext';
+
+const GENERATORS = [
+  ...BILLING_GENERATORS,
+  ...FINANCE_GENERATORS,
+  ...LIBRARY_GENERATORS,
+  ...MEMBERSHIP_GENERATORS,
+  ...SEAT_GENERATORS,
+  ...STUDENT_GENERATORS,
+].flatMap(([weight, generator]) => Array(weight).fill(generator));
+
+/** A mutation that a user could make from what the phone shows. */
+export function generateMutation(context: UserContext): Mutation {
+  return context.random.pickItem(GENERATORS)(context) ?? generateAdmission(context);
+}

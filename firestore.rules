@@ -14,9 +14,10 @@ service cloud.firestore {
 
     match /users/{userId} {
       function isValidProfile(profile) {
-        return profile.keys().hasOnly(['signUpIntent', 'theme', 'noticesReadAtMs'])
+        return profile.keys().hasOnly(['signUpIntent', 'theme', 'language', 'noticesReadAtMs'])
           && profile.get('signUpIntent', 'owner') in ['owner', 'manager']
           && profile.get('theme', 'system') in ['light', 'dark', 'system']
+          && profile.get('language', 'system') in ['en', 'hi', 'system']
           && profile.get('noticesReadAtMs', 0) is int;
       }
 

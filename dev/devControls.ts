@@ -1,7 +1,23 @@
 import { DevSettings } from 'react-native';
 
+import type { Language } from '../src/domain';
+import type { FakeLocale } from './fakes/fakeLocale';
 import type { FakePushService } from './fakes/fakePushService';
 import { FAKE_STORE_MODES, type FakeSubscriptionService } from './fakes/fakeSubscriptionService';
+
+declare global {
+  interface Window {
+    devControls: {
+      /** Changes the phone's language, which the app follows unless its user has chosen one. */
+      setLanguage(language: Language): void;
+    };
+  }
+}
+
+/** Adds the controls that browser tests and the browser's console use. */
+export function addBrowserControls(locale: FakeLocale): void {
+  window.devControls = { setLanguage: (language) => locale.setLanguageCodes([language]) };
+}
 
 /** Adds the controls of both fakes to the developer menu of a phone. */
 export function addDevMenuControls(

@@ -1,6 +1,8 @@
 import { type DeviceServices, runtimeServices } from '../../src/services/device';
 import { createHostedDatePicker } from '../../src/services/device/hostedDatePicker';
+import { addBrowserControls } from '../devControls';
 import { createFakeAppearance, createFakeHaptics } from '../fakes/fakeDevice';
+import { createFakeLocale } from '../fakes/fakeLocale';
 import { createFakeDeviceState } from './fakeDeviceState';
 import { fakeFilePicker } from './fakeFilePicker';
 import { fakeLinks } from './fakeLinks';
@@ -14,6 +16,8 @@ import { fakeStorage } from './fakeStorage';
 /** Stand-ins for the phone modules that a browser lacks. */
 export function createFakeBrowserServices(): DeviceServices {
   window.fakeDevice = createFakeDeviceState();
+  const locale = createFakeLocale(navigator.languages.map((tag) => new Intl.Locale(tag).language));
+  addBrowserControls(locale);
   return {
     ...runtimeServices,
     storage: fakeStorage,
@@ -26,5 +30,6 @@ export function createFakeBrowserServices(): DeviceServices {
     links: fakeLinks,
     haptics: createFakeHaptics(),
     appearance: createFakeAppearance(),
+    locale,
   };
 }

@@ -1,37 +1,15 @@
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import { DASHBOARD_CARD_KEYS, type DashboardPrefs, type UserProfile } from '../domain';
+import type { DashboardPrefs, UserProfile } from '../domain';
 import type { Services } from '../services/interfaces';
+import {
+  dashboardPrefsSchema,
+  DEFAULT_PREFERENCES,
+  preferencesSchema,
+  profileSchema,
+  type PreferencesState,
+} from './preferencesFormat';
 import { createStoredValue } from './storedValue';
-
-const preferencesSchema = z.object({
-  profile: z.object({
-    signUpIntent: z.enum(['owner', 'manager']),
-    theme: z.enum(['light', 'dark', 'system']),
-    noticesReadAtMs: z.number(),
-  }),
-  dashboardsByLibraryId: z.record(
-    z.string(),
-    z.object({
-      cards: z.array(z.object({ key: z.enum(DASHBOARD_CARD_KEYS), isVisible: z.boolean() })),
-    }),
-  ),
-  seatLayout: z.enum(['grid', 'list']),
-  /** Changes that the server has not confirmed. They win over what the server holds. */
-  unsentProfileFields: z.array(z.enum(['signUpIntent', 'theme', 'noticesReadAtMs'])),
-  unsentLibraryIds: z.array(z.string()),
-});
-
-export type PreferencesState = z.infer<typeof preferencesSchema>;
-
-export const DEFAULT_PREFERENCES: PreferencesState = {
-  profile: { signUpIntent: 'owner', theme: 'system', noticesReadAtMs: 0 },
-  dashboardsByLibraryId: {},
-  seatLayout: 'grid',
-  unsentProfileFields: [],
-  unsentLibraryIds: [],
-};
 
 /** A user's preferences: saved on the phone first, and uploaded in the background. */
 export async function loadPreferences(services: Services, userId: string) {
@@ -71,14 +49,16 @@ export async function loadPreferences(services: Services, userId: string) {
     const previous = store.getState().profile;
     const downloaded = await backend.fetchUserProfile(userId);
     if (store.getState().profile !== previous) return;
-    store.setState({ profile: { ...previous, ...downloaded, ...getUnsentProfile() } });
+    const profile = profileSchema.parse({ ...previous, ...downloaded, ...getUnsentProfile() });
+    store.setState({ profile });
   }
 
   async function downloadDashboard(libraryId: string): Promise<void> {
     const previous = store.getState().dashboardsByLibraryId;
     const downloaded = await backend.fetchDashboardPrefs(userId, libraryId);
     if (!downloaded || store.getState().dashboardsByLibraryId !== previous) return;
-    store.setState({ dashboardsByLibraryId: { ...previous, [libraryId]: downloaded } });
+    const prefs = dashboardPrefsSchema.parse(downloaded);
+    store.setState({ dashboardsByLibraryId: { ...previous, [libraryId]: prefs } });
   }
 
   function runInBackground(operation: Promise<void>): void {
@@ -127,3 +107,5 @@ export async function loadPreferences(services: Services, userId: string) {
     removePreferences: () => storedValue.writeValue(null),
   };
 }
+
+export type Preferences = Awaited<ReturnType<typeof loadPreferences>>;

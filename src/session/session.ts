@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { UserProfile } from '../domain';
+import type { Language, UserProfile } from '../domain';
 import type { AuthUser, Services, Unsubscribe } from '../services/interfaces';
 import { openAccount, type Account } from './account';
+import { createLanguageController } from './language';
 import { createStoredValue } from './storedValue';
 
 const authUserSchema = z.object({
@@ -25,6 +26,8 @@ export interface Session {
   startSession(): Unsubscribe;
   /** Waits for the account of a user who has just signed up. */
   saveSignUpIntent(signUpIntent: UserProfile['signUpIntent']): void;
+  /** Changes the language while nobody is signed in. */
+  setSignedOutLanguage(language: Language): void;
 }
 
 /**
@@ -34,6 +37,7 @@ export interface Session {
 export function createSession(services: Services): Session {
   const storedUser = createStoredValue(services, 'user/v1', authUserSchema);
   const store = createStore<SessionState>(() => ({ isLoaded: false, user: null, account: null }));
+  const language = createLanguageController(services);
   let lastStep = Promise.resolve();
 
   /** Runs the steps one at a time, so that two accounts are never open at once. */
@@ -53,6 +57,7 @@ export function createSession(services: Services): Session {
       account = null;
     }
     if (user) account ??= await openAccount(services, user.userId);
+    language.setUserPreferences(account?.preferences ?? null);
     store.setState({ isLoaded: true, user, account });
     await storedUser.writeValue(user);
   }
@@ -65,18 +70,24 @@ export function createSession(services: Services): Session {
 
   return {
     store,
+    setSignedOutLanguage: language.setSignedOutChoice,
     saveSignUpIntent(signUpIntent) {
       scheduleStep(async () =>
         store.getState().account?.preferences.updateProfile({ signUpIntent }),
       );
     },
     startSession() {
-      scheduleStep(async () => applyUser(await storedUser.readValue()));
+      const stopWatchingLanguage = language.watchPhoneLanguage();
+      scheduleStep(async () => {
+        const [user] = await Promise.all([storedUser.readValue(), language.loadSignedOutChoice()]);
+        await applyUser(user);
+      });
       const stopWatchingUser = services.auth.watchUser((user) =>
         scheduleStep(() => applyUser(user)),
       );
       return () => {
         stopWatchingUser();
+        stopWatchingLanguage();
         scheduleStep(closeSession);
       };
     },

@@ -1,8 +1,16 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { Services } from '../services/interfaces';
 
 export type StorageServices = Pick<Services, 'storage' | 'reportError'>;
+
+/** A list without the items that fail `itemSchema`, which a later release may have written. */
+export function createKnownItemsSchema<Item>(itemSchema: z.ZodType<Item>) {
+  return z
+    .array(itemSchema.nullable().catch(null))
+    .transform((items) => items.filter((item) => item !== null))
+    .catch([]);
+}
 
 /** One JSON value in storage that the app can do without: a failure is reported, not thrown. */
 export function createStoredValue<Value>(

@@ -61,6 +61,9 @@ describe('a user profile', () => {
   test.each([
     [{ theme: 'dark' }, true],
     [{ signUpIntent: 'manager', theme: 'system', noticesReadAtMs: 1_799_000_000_000 }, true],
+    [{ language: 'hi' }, true],
+    [{ language: 'system' }, true],
+    [{ language: 'fr' }, false],
     [{ role: 'owner' }, false],
     [{ entitlement: { planId: 'yearly' } }, false],
     [{ theme: 'sepia' }, false],
@@ -72,6 +75,12 @@ describe('a user profile', () => {
 
   test.each(['owner', 'signedOut'])('of another user cannot be written by %s', async (role) => {
     expect(await canWrite(role, `users/${accounts.fees.userId}`, { theme: 'dark' })).toBe(false);
+  });
+
+  test('of a manager cannot be given a language by their owner', async () => {
+    expect(await canWrite('owner', `users/${accounts.fees.userId}`, { language: 'hi' })).toBe(
+      false,
+    );
   });
 });
 

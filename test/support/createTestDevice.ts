@@ -10,6 +10,7 @@ import {
   createFakePhotos,
   createFakeSharing,
 } from '../../dev/fakes/fakeDevice';
+import { createFakeLocale } from '../../dev/fakes/fakeLocale';
 import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import type { Clock } from '../../src/services/interfaces';
@@ -35,5 +36,6 @@ export function createTestDevice<DeviceClock extends Clock>(clock: DeviceClock) 
     links: createFakeLinks(),
     haptics: createFakeHaptics(),
     appearance: createFakeAppearance(),
+    locale: createFakeLocale(),
   };
 }

@@ -38,6 +38,7 @@ export function buildLibrary(overrides: Partial<Library> = {}): Library {
     name: owner.libraryName,
     address: '12 Station Road',
     expiringDays: 5,
+    studentLanguage: 'en',
     countryCode: '+91',
     upiId: '',
     createdAtMs: toDate('2027-01-01').getTime(),

@@ -35,7 +35,11 @@ function buildOwner(caller: Caller, { libraryId, name }: CreateLibraryRequest): 
   };
 }
 
-function buildLibrary(owner: Member, address: string, createdAtMs: number): Library {
+function buildLibrary(
+  owner: Member,
+  { address, studentLanguage = 'en' }: CreateLibraryRequest,
+  createdAtMs: number,
+): Library {
   const zeroEntries = COLLECTION_NAMES.map((collectionName) => [collectionName, 0]);
   return {
     id: owner.libraryId,
@@ -44,6 +48,7 @@ function buildLibrary(owner: Member, address: string, createdAtMs: number): Libr
     expiringDays: 5,
     countryCode: '+91',
     upiId: '',
+    studentLanguage,
     ownerId: owner.userId,
     createdAtMs,
     sequenceNumber: 0,
@@ -89,7 +94,7 @@ export function createLibrary(
     }
 
     const owner = buildOwner(caller, request);
-    const library = buildLibrary(owner, request.address, server.getNowMs());
+    const library = buildLibrary(owner, request, server.getNowMs());
     transaction.setDocument(getMemberPath(libraryId, owner.userId), owner);
     const starterRecords = buildStarterRecords(server, request.seatCount);
     writeChanges(transaction, stampChanges(library, starterRecords));

@@ -1,12 +1,25 @@
 import type { LocalDate } from '../common/dates';
+import { LANGUAGES, type Language } from '../common/languages';
 
 export type ThemePreference = 'light' | 'dark' | 'system';
+export type LanguagePreference = Language | 'system';
+
+/** `phoneLanguageCodes` is in the user's order of preference. */
+export function resolveLanguage(
+  preference: LanguagePreference,
+  phoneLanguageCodes: readonly string[],
+): Language {
+  if (preference !== 'system') return preference;
+  const isLanguage = (code: string): code is Language => LANGUAGES.includes(code as Language);
+  return phoneLanguageCodes.find(isLanguage) ?? 'en';
+}
 
 /** The document `users/{userId}`, which only that user writes. */
 export interface UserProfile {
   /** Chooses the Library Picker's empty state, and grants nothing. */
   signUpIntent: 'owner' | 'manager';
   theme: ThemePreference;
+  language: LanguagePreference;
   noticesReadAtMs: number;
 }
 

@@ -7,6 +7,7 @@ import {
   idSchema,
   nameSchema,
 } from '../common/fieldSchemas';
+import { LANGUAGES } from '../common/languages';
 import { LIMITS } from '../common/limits';
 import type { Rejected } from '../mutations/rejections';
 import { PERMISSIONS, type Member } from './library';
@@ -22,6 +23,8 @@ export const CALLABLE_SCHEMAS = {
     name: nameSchema,
     address: addressSchema,
     seatCount: createCountSchema(1, LIMITS.activeSeatCount),
+    /** English when absent. */
+    studentLanguage: z.enum(LANGUAGES).optional(),
   }),
   deleteLibrary: z.strictObject({ libraryId: idSchema, confirmedName: nameSchema }),
   inviteManager: z.strictObject({

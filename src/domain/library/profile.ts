@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { addressSchema, createCountSchema, nameSchema } from '../common/fieldSchemas';
+import { LANGUAGES } from '../common/languages';
 import { LIMITS } from '../common/limits';
 import { normalizeSpaces } from '../common/text';
 
@@ -16,6 +17,8 @@ export const libraryProfileSchema = z.strictObject({
     .string()
     .overwrite((text) => normalizeSpaces(text).replaceAll(' ', ''))
     .regex(/^([\w.-]{2,64}@[a-z][a-z\d.]{1,32})?$/i, 'Enter a UPI ID, such as name@bank.'),
+  /** The language of receipts, ID cards and the default template. */
+  studentLanguage: z.enum(LANGUAGES),
 });
 
 export type LibraryProfile = z.infer<typeof libraryProfileSchema>;

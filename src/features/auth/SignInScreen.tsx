@@ -1,15 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
 
-import { AppMark, Banner, Button, FormScreen, FormTextField, Header, Text } from '../../components';
-import { emailSchema } from '../../domain';
+import {
+  AppMark,
+  Banner,
+  Button,
+  ChipGroup,
+  FormScreen,
+  FormTextField,
+  Header,
+  Text,
+} from '../../components';
+import { emailSchema, type Language } from '../../domain';
 import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
+import { getLanguage, t } from '../../i18n';
 import { spacing } from '../../theme';
+import { listLanguageOptions } from '../settings/languageOptions';
 import { AUTH_FAILURE_MESSAGES } from './authMessages';
 import { emailFieldProps } from './emailFieldProps';
 import { currentPasswordSchema } from './passwordSchemas';
@@ -21,6 +34,9 @@ const signInSchema = z.object({
 });
 
 const TALL_WINDOW_HEIGHT = 700;
+
+/** A change of language remounts the screen. This holds the typed values across that one remount. */
+const draftStore = createStore(() => ({ email: '', password: '' }));
 
 /** The large mark gives way to the fields on a short screen, and while the keyboard is open. */
 function WelcomeHeader() {
@@ -43,11 +59,19 @@ function WelcomeHeader() {
 
 export function SignInScreen() {
   const { auth } = useServices();
+  const session = useSession();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const { control, handleSubmit, getValues, formState } = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: draftStore.getState(),
   });
+  useEffect(() => draftStore.setState(draftStore.getInitialState()), []);
+
+  function changeLanguage(language: Language) {
+    if (language === getLanguage()) return;
+    draftStore.setState(getValues());
+    session.setSignedOutLanguage(language);
+  }
 
   const handleSignIn = handleSubmit(async ({ email, password }) => {
     setFailureMessage(null);
@@ -61,9 +85,17 @@ export function SignInScreen() {
 
   return (
     <FormScreen header={<WelcomeHeader />}>
-      <Text role="heading" variant="heading" style={styles.heading}>
-        Sign in
-      </Text>
+      <View style={styles.heading}>
+        <Text role="heading" variant="heading">
+          Sign in
+        </Text>
+        <ChipGroup
+          label={t('settings:language')}
+          options={listLanguageOptions()}
+          value={getLanguage()}
+          onChange={changeLanguage}
+        />
+      </View>
       <UnsyncedChangesBanner />
       <FormTextField control={control} name="email" {...emailFieldProps} />
       <FormTextField
@@ -97,6 +129,12 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
   welcome: { gap: spacing.xs, paddingTop: spacing.xl, paddingBottom: spacing.lg },
   appName: { marginTop: spacing.md },
-  heading: { marginTop: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   signUp: { flexGrow: 1, justifyContent: 'flex-end' },
 });

@@ -8,6 +8,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useCallFunction } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAccount, useSyncState } from '../../hooks/useSession';
+import { getLanguage } from '../../i18n';
 
 const requestSchema = CALLABLE_SCHEMAS.createLibrary;
 const formSchema = requestSchema.extend({
@@ -29,7 +30,10 @@ export function CreateLibraryScreen() {
 
   const handleCreate = handleSubmit(async (request) => {
     setFailureMessage(null);
-    const result = await callFunction('createLibrary', request);
+    const result = await callFunction('createLibrary', {
+      ...request,
+      studentLanguage: getLanguage(),
+    });
     if (result.isAccepted) leaveScreen(() => account.openNewLibrary(result.member));
     else setFailureMessage(result.message);
   });

@@ -9,18 +9,22 @@ import {
   Button,
   Divider,
   Footer,
+  FormChipGroup,
   FormScreen,
   FormTextField,
   Header,
   MenuRow,
   SectionLabel,
   SyncBanner,
+  Text,
   useSnackbar,
 } from '../../components';
 import { createCountTextSchema, libraryProfileSchema, pickChangedFields } from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
+import { listLanguageOptions } from '../settings/languageOptions';
 import { DeleteLibraryForm } from './DeleteLibraryForm';
 
 const formSchema = libraryProfileSchema.extend({
@@ -32,7 +36,7 @@ export function LibraryProfileScreen() {
   const showSnackbar = useSnackbar();
   const { saveForm, saveError } = useFormSave();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
-  const { name, address, countryCode, upiId } = original;
+  const { name, address, countryCode, upiId, studentLanguage } = original;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
@@ -40,6 +44,7 @@ export function LibraryProfileScreen() {
       address,
       countryCode,
       upiId,
+      studentLanguage,
       expiringDays: String(original.expiringDays),
     },
   });
@@ -78,6 +83,14 @@ export function LibraryProfileScreen() {
         hint="Printed on receipts and reports."
         autoCapitalize="words"
       />
+      <SectionLabel>{t('libraries:profile.studentLanguage')}</SectionLabel>
+      <FormChipGroup
+        control={control}
+        name="studentLanguage"
+        label={t('libraries:profile.studentLanguage')}
+        options={listLanguageOptions()}
+      />
+      <Text variant="secondary">{t('libraries:profile.studentLanguageHint')}</Text>
       <SectionLabel>Fees and reminders</SectionLabel>
       <FormTextField
         control={control}

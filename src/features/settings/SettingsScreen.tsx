@@ -26,8 +26,10 @@ import { formatCount, type ThemePreference } from '../../domain';
 import { useServices } from '../../hooks/useServices';
 import { useAccount, useAccountState, usePreferences, useUser } from '../../hooks/useSession';
 import { useUnsyncedCount } from '../../hooks/useSyncStatus';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { DeleteAccountForm } from './DeleteAccountForm';
+import { listLanguageOptions } from './languageOptions';
 
 const THEME_OPTIONS: Option<ThemePreference>[] = [
   { value: 'light', label: 'Light' },
@@ -58,7 +60,7 @@ export function SettingsScreen() {
   const { appVersion } = useServices();
   const { preferences } = useAccount();
   const { userId, displayName, email } = useUser();
-  const theme = usePreferences((state) => state.profile.theme);
+  const { theme, language } = usePreferences((state) => state.profile);
   const member = useAccountState(({ members, libraryId }) =>
     members?.find((candidate) => candidate.libraryId === libraryId),
   );
@@ -75,6 +77,14 @@ export function SettingsScreen() {
           subtitle={email}
         />
       </Panel>
+
+      <SectionLabel>{t('settings:language')}</SectionLabel>
+      <ChipGroup
+        label={t('settings:language')}
+        options={[...listLanguageOptions(), { value: 'system', label: t('settings:sameAsPhone') }]}
+        value={language}
+        onChange={(value) => preferences.updateProfile({ language: value })}
+      />
 
       <SectionLabel>Theme</SectionLabel>
       <ChipGroup

@@ -6,4 +6,7 @@ export const libraries = {
   'rejection.emailNotVerified': 'Verify your email address first.',
   'rejection.libraryNameMismatch': 'That is not this library’s name.',
   'rejection.recentSignInRequired': 'Enter your password again to continue.',
+  'profile.studentLanguage': 'Language for students',
+  'profile.studentLanguageHint':
+    'Receipts, ID cards and the first message offered are in this language.',
 } as const;

@@ -1,1 +1,5 @@
-export const settings = {} as const;
+export const settings = {
+  languageName: 'English',
+  language: 'Language',
+  sameAsPhone: 'Same as phone',
+} as const;

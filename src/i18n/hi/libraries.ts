@@ -7,4 +7,6 @@ export const libraries: Translation<'libraries'> = {
   'rejection.emailNotVerified': 'पहले अपना ईमेल वेरिफ़ाई करें।',
   'rejection.libraryNameMismatch': 'यह इस लाइब्रेरी का नाम नहीं है।',
   'rejection.recentSignInRequired': 'आगे बढ़ने के लिए अपना पासवर्ड फिर डालें।',
+  'profile.studentLanguage': 'विद्यार्थियों के लिए भाषा',
+  'profile.studentLanguageHint': 'रसीद, आईडी कार्ड और पहला सुझाया मैसेज इसी भाषा में होंगे।',
 };

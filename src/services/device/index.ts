@@ -7,6 +7,7 @@ import { createDatePickerService } from './datePicker';
 import { filePicker } from './filePicker';
 import { haptics } from './haptics';
 import { links } from './links';
+import { locale } from './locale';
 import { createNetworkService } from './network';
 import { pdf } from './pdf';
 import { photos } from './photos';
@@ -37,5 +38,6 @@ export function createDeviceServices(): DeviceServices {
     links,
     haptics,
     appearance,
+    locale,
   };
 }

@@ -102,3 +102,11 @@ export interface AppearanceService {
   /** The window shows behind screen transitions and the keyboard. */
   setWindowColor(color: string): void;
 }
+
+export interface LocaleService {
+  /**
+   * Calls `listener` at once with the phone's language codes, such as `hi`, most preferred first,
+   * and again whenever they may have changed.
+   */
+  watchLanguageCodes(listener: (languageCodes: readonly string[]) => void): Unsubscribe;
+}

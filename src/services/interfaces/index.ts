@@ -8,6 +8,7 @@ import type {
   HapticService,
   KeyValueStorage,
   LinkService,
+  LocaleService,
   NetworkService,
   PdfService,
   PhotoService,
@@ -39,6 +40,7 @@ export interface Services {
   links: LinkService;
   haptics: HapticService;
   appearance: AppearanceService;
+  locale: LocaleService;
   subscriptions: SubscriptionService;
   push: PushService;
 }

@@ -61,6 +61,7 @@ export { useAndroidBack } from './overlays/useAndroidBack';
 
 export { Columns } from './primitives/Columns';
 export { Divider } from './primitives/Divider';
+export { DoubleTapShield } from './primitives/DoubleTapShield';
 export { Icon, type IconComponent } from './primitives/Icon';
 export { Pressable, type PressableProps } from './primitives/Pressable';
 export { Text, type TextProps } from './primitives/Text';

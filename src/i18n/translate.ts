@@ -51,6 +51,11 @@ export function getLanguage(): Language {
   return scopedLanguage ?? (i18n.language as Language);
 }
 
+/** Changes the language of the screens, which then remount. The navigation history stays. */
+export function setLanguage(language: Language): void {
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+}
+
 /**
  * Runs the synchronous `buildText` with `t` and every format in `language`, for what a student
  * receives. The screens keep their language.

@@ -29,6 +29,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Screen tests would wait 500 ms before each save. Button's test and the browser tests keep the delay.
+jest.mock('../../src/components/controls/useTapDelay', () => ({ useTapDelay: () => false }));
+
 // The library's own cleanup first yields to the event loop, where a pending animation or timer
 // would update the mounted app outside `act`. This hook is registered first, and unmounts at once.
 afterEach(() => require('@testing-library/react-native').cleanupAsync());

@@ -2,6 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Button } from './Button';
 
+jest.unmock('./useTapDelay');
+
 async function pressSave() {
   await act(async () => {
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
@@ -23,3 +25,18 @@ test('a press is accepted again after onPress has settled', async () => {
   await pressSave();
   expect(handleSave).toHaveBeenCalledTimes(2);
 });
+
+test.each([
+  [499, 0],
+  [500, 1],
+])(
+  '%d ms after a delayed button appears, a press counts %d times',
+  async (elapsedMs, expectedCount) => {
+    jest.useFakeTimers();
+    const handleSave = jest.fn();
+    render(<Button label="Save" hasTapDelay onPress={handleSave} />);
+    act(() => jest.advanceTimersByTime(elapsedMs));
+    await pressSave();
+    expect(handleSave).toHaveBeenCalledTimes(expectedCount);
+  },
+);

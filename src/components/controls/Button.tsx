@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import {
@@ -12,6 +13,10 @@ import { Icon, type IconComponent } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
 import { useExclusivePress } from './useExclusivePress';
+import { useTapDelay } from './useTapDelay';
+
+/** True in footers and dialogs, whose buttons record, confirm or advance. */
+export const TapDelayContext = createContext(false);
 
 const labelTones = {
   accent: 'onAccent',
@@ -34,6 +39,8 @@ export interface ButtonProps {
   compact?: boolean;
   loading?: boolean;
   disabled?: boolean;
+  /** Ignores taps for the first 500 ms on screen. The default is true in footers and dialogs. */
+  hasTapDelay?: boolean;
   /** Replaces `label` for screen readers, where several buttons share one label. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -50,12 +57,15 @@ export function Button({
   compact = false,
   loading = false,
   disabled = false,
+  hasTapDelay,
   'aria-label': ariaLabel,
   style,
 }: ButtonProps) {
   const styles = useStyles();
   const colors = useColors();
   const { isPending, handlePress } = useExclusivePress(onPress);
+  const hasTapDelayByDefault = useContext(TapDelayContext);
+  const isDelayed = useTapDelay(hasTapDelay ?? hasTapDelayByDefault);
   const isBusy = loading || isPending;
   const tone = labelTones[variant];
 
@@ -63,7 +73,7 @@ export function Button({
     <Pressable
       aria-label={ariaLabel ?? label}
       aria-busy={isBusy}
-      disabled={disabled || loading}
+      disabled={disabled || loading || isDelayed}
       onPress={handlePress}
       style={[styles.target, disabled && styles.disabled, style]}
     >

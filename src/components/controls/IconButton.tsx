@@ -14,6 +14,7 @@ interface IconButtonProps {
   tone?: Tone;
   hasUnreadDot?: boolean;
   disabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -24,6 +25,7 @@ export function IconButton({
   tone = variant === 'header' ? 'onHeaderAccent' : 'default',
   hasUnreadDot = false,
   disabled = false,
+  isRepeatable,
 }: IconButtonProps) {
   const styles = useStyles();
   const { handlePress } = useExclusivePress(onPress);
@@ -31,6 +33,7 @@ export function IconButton({
     <Pressable
       aria-label={label}
       disabled={disabled}
+      isRepeatable={isRepeatable}
       onPress={handlePress}
       style={[styles.target, disabled && styles.disabled]}
     >

@@ -28,6 +28,7 @@ export function PeriodStepper({
   return (
     <View style={styles.box}>
       <IconButton
+        isRepeatable
         icon={ChevronLeft}
         label={`Previous ${unitName}`}
         tone="onHeader"
@@ -44,6 +45,7 @@ export function PeriodStepper({
         </Text>
       </Pressable>
       <IconButton
+        isRepeatable
         icon={ChevronRight}
         label={`Next ${unitName}`}
         tone="onHeader"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { createThemedStyles, spacing } from '../../theme';
+import { TapDelayContext } from '../controls/Button';
 import { Banner } from '../display/Banner';
 import { Columns } from '../primitives/Columns';
 import { useBottomInset } from './useBottomInset';
@@ -30,7 +31,9 @@ export function Footer({ children, error }: FooterProps) {
         style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
       >
         {error ? <Banner tone="error" message={error} /> : null}
-        <Columns align="center">{children}</Columns>
+        <TapDelayContext value>
+          <Columns align="center">{children}</Columns>
+        </TapDelayContext>
       </View>
     </KeyboardStickyView>
   );

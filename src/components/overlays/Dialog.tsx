@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 
 import { createThemedStyles, spacing } from '../../theme';
+import { TapDelayContext } from '../controls/Button';
 import { Text } from '../primitives/Text';
 import { useIsOverlayHidden } from './overlayStack';
 import { Scrim } from './Scrim';
@@ -51,7 +52,9 @@ function DialogFrame({ onClose, title, message, children }: Omit<DialogProps, 'i
               {title}
             </Text>
             {message ? <Text tone="secondary">{message}</Text> : null}
-            <View style={styles.actions}>{children}</View>
+            <View style={styles.actions}>
+              <TapDelayContext value>{children}</TapDelayContext>
+            </View>
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>

@@ -14,6 +14,7 @@ import { useHasOpenOverlay } from './overlayStack';
 import { Snackbar } from './Snackbar';
 
 interface Confirmation extends ConfirmOptions {
+  key: number;
   resolve: (isConfirmed: boolean) => void;
 }
 
@@ -32,7 +33,10 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
       requestConfirmation(options) {
         Keyboard.dismiss();
         return new Promise((resolve) => {
-          setConfirmations((queue) => [...queue, { ...options, resolve }]);
+          setConfirmations((queue) => [
+            ...queue,
+            { ...options, key: (queue.at(-1)?.key ?? 0) + 1, resolve },
+          ]);
         });
       },
       showSnackbar(messageOrOptions) {
@@ -64,6 +68,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
       )}
       {confirmation && (
         <Dialog
+          key={confirmation.key}
           isOpen
           title={confirmation.title}
           message={confirmation.message}

@@ -1,6 +1,7 @@
 import { Animated, Pressable, StyleSheet } from 'react-native';
 
 import { useColors } from '../../theme';
+import { registerTap } from '../primitives/DoubleTapShield';
 
 interface ScrimProps {
   opacity: Animated.Value;
@@ -15,7 +16,7 @@ export function Scrim({ opacity, label, onPress }: ScrimProps) {
       <Pressable
         role="button"
         aria-label={label}
-        onPress={() => onPress()}
+        onPress={(event) => registerTap(event) && onPress()}
         style={StyleSheet.absoluteFill}
       />
     </Animated.View>

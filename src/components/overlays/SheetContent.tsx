@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, TextInput, useWindowDimensions, View } from 're
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { spacing } from '../../theme';
+import { TapDelayContext } from '../controls/Button';
 import { Banner } from '../display/Banner';
 import { ScrollToFieldContext, useScrollToField } from '../forms/scrollToField';
 import { Text } from '../primitives/Text';
@@ -79,7 +80,7 @@ export function SheetContent({
       {footer || error ? (
         <View style={styles.footer}>
           {error ? <Banner tone="error" message={error} /> : null}
-          {footer}
+          <TapDelayContext value>{footer}</TapDelayContext>
         </View>
       ) : null}
     </>

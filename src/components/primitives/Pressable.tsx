@@ -1,49 +1,42 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
-  Animated,
   Pressable as NativePressable,
+  StyleSheet,
+  type GestureResponderEvent,
   type PressableProps as NativePressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-export interface PressableProps extends Omit<
-  NativePressableProps,
-  'style' | 'children' | 'onPressIn' | 'onPressOut'
-> {
+import { registerTap } from './DoubleTapShield';
+
+export interface PressableProps extends Omit<NativePressableProps, 'style' | 'children'> {
+  /** Accepts quick taps in a row, for a control that stays where it is, such as a stepper. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
+/** Has the `button` role unless `role` says otherwise. A double tap presses it once. */
+export function Pressable({ isRepeatable, onPress, style, ...pressableProps }: PressableProps) {
+  const pressedStyle = useReducedMotion() ? styles.dimmed : styles.dimmedAndScaled;
 
-const PRESSED_SCALE = 0.97;
-const pressedStyle = { opacity: 0.8 };
-
-/** Has the `button` role unless `role` says otherwise. */
-export function Pressable({ style, ...pressableProps }: PressableProps) {
-  const isMotionReduced = useReducedMotion();
-  const [scale] = useState(() => new Animated.Value(1));
-  const [isPressed, setIsPressed] = useState(false);
-  // An animated style builds several nodes on mount, and most controls are never pressed.
-  const [isAnimated, setIsAnimated] = useState(false);
-
-  function updatePressedState(isNowPressed: boolean) {
-    setIsPressed(isNowPressed);
-    if (isMotionReduced) return;
-    setIsAnimated(true);
-    const toValue = isNowPressed ? PRESSED_SCALE : 1;
-    Animated.spring(scale, { toValue, speed: 40, bounciness: 4, useNativeDriver: true }).start();
+  function handlePress(event: GestureResponderEvent) {
+    if (isRepeatable || registerTap(event)) onPress?.(event);
   }
 
   return (
-    <AnimatedPressable
+    <NativePressable
       role="button"
       {...pressableProps}
-      onPressIn={() => updatePressedState(true)}
-      onPressOut={() => updatePressedState(false)}
-      style={[style, isPressed && pressedStyle, isAnimated && { transform: [{ scale }] }]}
+      onPress={handlePress}
+      style={({ pressed }) => (pressed ? [style, pressedStyle] : style)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.7 },
+  dimmedAndScaled: { opacity: 0.7, transform: [{ scale: 0.97 }] },
+});

@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
-import { FeedbackProvider } from '../../components';
+import { DoubleTapShield, FeedbackProvider } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { SessionContext } from '../../hooks/useSession';
 import { TodayContext, useClockDate } from '../../hooks/useToday';
@@ -55,6 +55,7 @@ export function RootLayout() {
           </TodayContext>
         </SessionContext>
       </KeyboardProvider>
+      <DoubleTapShield />
     </GestureHandlerRootView>
   );
 }

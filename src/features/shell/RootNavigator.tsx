@@ -6,6 +6,7 @@ import { useSession } from '../../hooks/useSession';
 import type { AccountState } from '../../session';
 import { NoticeListener } from '../notices/NoticeListener';
 import { takeLandingHref } from './landingRoute';
+import { LanguageBoundary, renderScreenLayout } from './LanguageBoundary';
 import { STACK_OPTIONS } from './navigationOptions';
 import { OpenLibraryHost } from './OpenLibraryHost';
 
@@ -32,7 +33,7 @@ export function RootNavigator() {
 
   return (
     <>
-      <Stack screenOptions={STACK_OPTIONS}>
+      <Stack screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
         <Stack.Protected guard={libraryId !== null}>
           <Stack.Screen name="(library)" />
         </Stack.Protected>
@@ -44,7 +45,9 @@ export function RootNavigator() {
         </Stack.Protected>
       </Stack>
       {account !== null && <NoticeListener />}
-      {libraryId !== null && <OpenLibraryHost key={libraryId} />}
+      <LanguageBoundary>
+        {libraryId !== null && <OpenLibraryHost key={libraryId} />}
+      </LanguageBoundary>
     </>
   );
 }

@@ -9,6 +9,7 @@ import { memo } from 'react';
 import { TabBar } from '../../components';
 import { hasAccess } from '../../domain';
 import { useMember } from '../../hooks/useLibrary';
+import { LanguageBoundary, renderScreenLayout } from './LanguageBoundary';
 
 const TABS = [
   { routeName: 'index', label: 'Home', icon: House, requirement: 'member' },
@@ -43,13 +44,15 @@ const PermittedTabBar = memo(function PermittedTabBar({
 
 function renderTabBar({ state, navigation }: BottomTabBarProps) {
   return (
-    <PermittedTabBar activeRouteName={state.routes[state.index]?.name} navigation={navigation} />
+    <LanguageBoundary>
+      <PermittedTabBar activeRouteName={state.routes[state.index]?.name} navigation={navigation} />
+    </LanguageBoundary>
   );
 }
 
 export function TabsLayout() {
   return (
-    <Tabs screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>
+    <Tabs screenOptions={TAB_OPTIONS} screenLayout={renderScreenLayout} tabBar={renderTabBar}>
       <Tabs.Screen name="index" />
     </Tabs>
   );

@@ -1,35 +1,20 @@
 import type { z } from 'zod';
 
-import type { PaymentMode } from '../billing/records';
 import type { LocalDate } from '../common/dates';
-import type { ExpenseCategory } from '../finance/records';
 import type { AccessRequirement, Library, Member } from '../library/library';
 import type { LibraryProfile } from '../library/profile';
 import type { CollectionName, RecordChange, RecordTypes } from '../records';
+import type { ActivityDetails } from './activityDetails';
 import type { RecordReader } from './recordReader';
 import type { Rejected } from './rejections';
+
+export type { ActivityDetails };
 
 export interface MutationContext {
   member: Member;
   /** The device's date and time when the user saved, which can be days before the sync. */
   today: LocalDate;
   createdAtMs: number;
-}
-
-/** What the activity log keeps of a mutation: ids and amounts, and no personal data. */
-export interface ActivityDetails {
-  studentId?: string;
-  otherStudentId?: string;
-  invoiceId?: string;
-  /** The shift, seat, plan, template or expense that changed. */
-  recordId?: string;
-  recordCount?: number;
-  amountPaise?: number;
-  previousAmountPaise?: number;
-  discountPaise?: number;
-  paidPaise?: number;
-  mode?: PaymentMode;
-  category?: ExpenseCategory;
 }
 
 export type LibraryChanges = Partial<LibraryProfile & Pick<Library, 'nextReceiptNo'>>;

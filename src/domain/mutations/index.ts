@@ -1,3 +1,4 @@
+export * from './activityDetails';
 export * from './definition';
 export * from './executeMutation';
 export * from './mutationRecords';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { LocalDate } from '../common/dates';
 import { dateSchema, idSchema } from '../common/fieldSchemas';
-import type { ActivityDetails } from './definition';
+import type { ActivityDetails } from './activityDetails';
 import type { MutationType } from './registry';
 import type { Rejected, Rejection } from './rejections';
 

@@ -15,9 +15,10 @@ import { openCollectSheet } from '../../hooks/studentSheets';
 import { useToday } from '../../hooks/useToday';
 import { describeRejection } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
-import { isEntrySaved, listCorrections, type Correction } from './corrections';
+import { isEntrySaved, listCorrections } from './corrections';
 import { describeQueueEntry } from './describeQueueEntry';
 import { getMutationIcon } from './entryIcons';
+import type { Correction } from './presenterTypes';
 
 interface RejectedEntryCardProps {
   rejectedEntry: RejectedEntry;

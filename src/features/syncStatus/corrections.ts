@@ -6,62 +6,10 @@ import {
   type LibraryView,
   type Member,
 } from '../../domain';
-import type { CollectRequest } from '../../hooks/studentSheets';
-import type { QueueEntry, RejectedEntry } from '../../sync';
-import { findScreenLink } from './screenLinks';
-
-/** Where the user can change a rejected entry and save it again, or remove its cause. */
-export type Correction = { label: string } & (
-  { href: string } | { collectRequest: CollectRequest } | { isSheet: true }
-);
-
-function getFormHref(entry: QueueEntry, view: LibraryView): string | null {
-  const query = `?correct=${entry.mutationId}`;
-  switch (entry.type) {
-    case 'admitStudent':
-    case 'importStudent':
-      return `/student/new${query}`;
-    case 'renewMembership':
-      return `/student/${entry.input.studentId}/renew${query}`;
-    case 'rejoinStudent':
-    case 'resumeMembership':
-      return `/student/${entry.input.studentId}/rejoin${query}`;
-    case 'editStudent':
-      return `/student/${entry.input.studentId}/edit${query}`;
-    case 'editMembership':
-      return `/membership/${entry.input.membershipId}${query}`;
-    case 'editInvoice': {
-      const invoice = view.getRecord('invoices', entry.input.invoiceId);
-      return invoice ? `/invoice/${invoice.id}/edit${query}` : null;
-    }
-    case 'addTemplate':
-      return `/template${query}`;
-    case 'editTemplate':
-      return `/template${query}&templateId=${entry.input.templateId}`;
-    case 'addExpense':
-      return `/expense${query}`;
-    case 'editExpense':
-      return `/expense${query}&expenseId=${entry.input.expenseId}`;
-    default:
-      return null;
-  }
-}
-
-/** Whether `CorrectionSheets` has a form that could save the entry. */
-function hasCorrectionSheet(entry: QueueEntry, view: LibraryView): boolean {
-  switch (entry.type) {
-    case 'refundPayment':
-      return (view.getRecord('invoices', entry.input.invoiceId)?.paidPaise ?? 0) > 0;
-    case 'addPlan':
-      return true;
-    case 'editPlan': {
-      const { planId, changes } = entry.input;
-      return changes.isArchived === undefined && view.getRecord('plans', planId) !== undefined;
-    }
-    default:
-      return false;
-  }
-}
+import { t } from '../../i18n';
+import type { RejectedEntry } from '../../sync';
+import type { Correction } from './presenterTypes';
+import { getPresenter } from './presenters';
 
 /** The saved student to whom the entry's money could go instead. */
 function getPayerId({ entry, rejection }: RejectedEntry): string | null {
@@ -96,15 +44,7 @@ function findFormCorrection(
   member: Member,
 ): Correction | null {
   if (!hasAccess(member, MUTATIONS[entry.type].permission)) return null;
-  if (hasCorrectionSheet(entry, view)) return { label: 'Correct', isSheet: true };
-  const href = getFormHref(entry, view);
-  if (!href) return findScreenLink(entry, view);
-  if ('studentId' in entry.input) {
-    const student = view.getRecord('students', entry.input.studentId);
-    if (!student || student.isErased) return null;
-  }
-  const isSeatTaken = rejection.code === 'seatConflict' || rejection.code === 'seatInactive';
-  return { label: isSeatTaken ? 'Pick another seat' : 'Correct', href };
+  return getPresenter(entry.type).findCorrection(entry.input, { entry, rejection, view });
 }
 
 function findPaymentCorrection(
@@ -117,7 +57,11 @@ function findPaymentCorrection(
   if (!studentId || !hasAccess(member, 'fees')) return null;
   if (sumInvoiceDues(view.listStudentRecords('invoices', studentId)) === 0) return null;
   return {
-    label: type === 'collectPayment' ? 'Correct payment' : 'Put payment on the existing invoice',
+    label: t(
+      type === 'collectPayment'
+        ? 'syncStatus:correction.payment'
+        : 'syncStatus:correction.movePayment',
+    ),
     collectRequest: { studentId, correctedMutationId: mutationId },
   };
 }

@@ -5,20 +5,18 @@ import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { IconComponent } from '../../components';
-import { isMutationType, MUTATIONS } from '../../domain';
+import { isMutationType } from '../../domain';
+import { getPresenter } from './presenters';
+import type { EntryIconName } from './presenterTypes';
 
-/** The icon of the part of the app that a mutation belongs to. */
+const ENTRY_ICONS: Record<EntryIconName, IconComponent> = {
+  student: User,
+  fee: IndianRupee,
+  expense: Wallet,
+  seat: Armchair,
+  setup: Pencil,
+};
+
 export function getMutationIcon(type: string): IconComponent {
-  switch (isMutationType(type) && MUTATIONS[type].permission) {
-    case 'students':
-      return User;
-    case 'fees':
-      return IndianRupee;
-    case 'expenses':
-      return Wallet;
-    case 'seats':
-      return Armchair;
-    default:
-      return Pencil;
-  }
+  return ENTRY_ICONS[isMutationType(type) ? getPresenter(type).icon : 'setup'];
 }

@@ -1,0 +1,94 @@
+import {
+  formatMobile,
+  formatRupees,
+  type Enrolment,
+  type MEMBERSHIP_MUTATIONS,
+  type MutationInput,
+} from '../../domain';
+import { formatDate, formatPeriod, t } from '../../i18n';
+import { createFormCorrection, describePayment, describeSeat } from '../syncStatus/presenterParts';
+import type { Detail, EntryContext, Presenters } from '../syncStatus/presenterTypes';
+
+type EnrolmentParts = Pick<Enrolment, 'membership'> & Partial<Pick<Enrolment, 'payment'>>;
+
+function describeEnrolment(
+  { membership, payment }: EnrolmentParts,
+  context: EntryContext,
+): Detail[] {
+  return [
+    ...describeSeat(membership, context),
+    formatPeriod(membership, context.today),
+    ...(payment ? describePayment(payment, context) : []),
+  ];
+}
+
+export function describeAdmission(
+  input: EnrolmentParts & Pick<MutationInput<'admitStudent'>, 'student'>,
+  context: EntryContext,
+) {
+  return {
+    title: t('membershipMutations:admitStudent.entry', { name: input.student.name }),
+    details: [formatMobile(input.student.mobile), ...describeEnrolment(input, context)],
+  };
+}
+
+function describeRejoining(input: EnrolmentParts, context: EntryContext) {
+  return {
+    title: t('membershipMutations:rejoinStudent.entry', { name: context.name }),
+    details: describeEnrolment(input, context),
+  };
+}
+
+export const MEMBERSHIP_PRESENTERS: Presenters<typeof MEMBERSHIP_MUTATIONS> = {
+  admitStudent: {
+    icon: 'student',
+    describeEntry: describeAdmission,
+    getActivityTitle: ({ name }) => t('membershipMutations:admitStudent.activity', { name }),
+    findCorrection: (_input, context) => createFormCorrection('/student/new', context),
+  },
+  renewMembership: {
+    icon: 'student',
+    describeEntry: (input, context) => ({
+      title: t('membershipMutations:renewMembership.entry', { name: context.name }),
+      details: describeEnrolment(input, context),
+    }),
+    getActivityTitle: ({ name }) => t('membershipMutations:renewMembership.activity', { name }),
+    findCorrection: ({ studentId }, context) =>
+      createFormCorrection(`/student/${studentId}/renew`, context),
+  },
+  rejoinStudent: {
+    icon: 'student',
+    describeEntry: describeRejoining,
+    getActivityTitle: ({ name }) => t('membershipMutations:rejoinStudent.activity', { name }),
+    findCorrection: ({ studentId }, context) =>
+      createFormCorrection(`/student/${studentId}/rejoin`, context),
+  },
+  resumeMembership: {
+    icon: 'student',
+    describeEntry: describeRejoining,
+    getActivityTitle: ({ name }) => t('membershipMutations:resumeMembership.activity', { name }),
+    findCorrection: ({ studentId }, context) =>
+      createFormCorrection(`/student/${studentId}/rejoin`, context),
+  },
+  editMembership: {
+    icon: 'student',
+    describeEntry({ changes, invoiceAmountPaise }, context) {
+      const { name, view, today } = context;
+      const { planId, startDate, endDate } = changes;
+      return {
+        title: t('membershipMutations:editMembership.entry', { name }),
+        details: [
+          view?.getRecord('plans', planId)?.name,
+          ...describeSeat(changes, context),
+          startDate && t('membershipMutations:starts', { date: formatDate(startDate, today) }),
+          endDate && t('membershipMutations:ends', { date: formatDate(endDate, today) }),
+          invoiceAmountPaise !== undefined &&
+            t('membershipMutations:fee', { amount: formatRupees(invoiceAmountPaise) }),
+        ],
+      };
+    },
+    getActivityTitle: ({ name }) => t('membershipMutations:editMembership.activity', { name }),
+    findCorrection: ({ membershipId }, context) =>
+      createFormCorrection(`/membership/${membershipId}`, context),
+  },
+};

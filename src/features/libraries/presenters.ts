@@ -1,0 +1,23 @@
+import type { LIBRARY_MUTATIONS } from '../../domain';
+import { t } from '../../i18n';
+import type { Presenters } from '../syncStatus/presenterTypes';
+
+export const LIBRARY_PRESENTERS: Presenters<typeof LIBRARY_MUTATIONS> = {
+  editLibrary: {
+    icon: 'setup',
+    describeEntry: ({ changes }) => ({
+      title: t('libraryMutations:editLibrary.entry'),
+      details: Object.values(changes).map(String),
+    }),
+    getActivityTitle: () => t('libraryMutations:editLibrary.activity'),
+    findCorrection: () => ({ label: t('libraryMutations:openProfile'), href: '/library-profile' }),
+  },
+  setFirstReceiptNo: {
+    icon: 'setup',
+    describeEntry: ({ receiptNo }) => ({
+      title: t('libraryMutations:setFirstReceiptNo.entry', { receiptNo }),
+    }),
+    getActivityTitle: () => t('libraryMutations:setFirstReceiptNo.activity'),
+    findCorrection: () => null,
+  },
+};

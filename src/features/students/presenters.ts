@@ -1,0 +1,61 @@
+import { formatRupees, type STUDENT_MUTATIONS } from '../../domain';
+import { t } from '../../i18n';
+import { createFormCorrection, sumAmounts } from '../syncStatus/presenterParts';
+import type {
+  Correction,
+  CorrectionContext,
+  Detail,
+  Presenters,
+} from '../syncStatus/presenterTypes';
+
+function describeWaiver(waivedPaise: number | undefined): Detail {
+  return waivedPaise && t('studentMutations:waived', { amount: formatRupees(waivedPaise) });
+}
+
+function findStudentLink(
+  { studentId }: { studentId: string },
+  { view }: CorrectionContext,
+): Correction | null {
+  if (!view.getRecord('students', studentId)) return null;
+  return { label: t('studentMutations:openStudent'), href: `/student/${studentId}` };
+}
+
+export const STUDENT_PRESENTERS: Presenters<typeof STUDENT_MUTATIONS> = {
+  editStudent: {
+    icon: 'student',
+    describeEntry: ({ changes }, { name }) => ({
+      title: t('studentMutations:editStudent.entry', { name }),
+      details: [changes.name, changes.mobile, changes.altMobile, changes.address],
+    }),
+    getActivityTitle: ({ name }) => t('studentMutations:editStudent.activity', { name }),
+    findCorrection: ({ studentId }, context) =>
+      createFormCorrection(`/student/${studentId}/edit`, context),
+  },
+  markStudentLeft: {
+    icon: 'student',
+    describeEntry: ({ waivers }, { name }) => ({
+      title: t('studentMutations:markStudentLeft.entry', { name }),
+      details: [describeWaiver(sumAmounts(waivers))],
+    }),
+    getActivityTitle: ({ name }) => t('studentMutations:markStudentLeft.activity', { name }),
+    listActivityDetails: ({ details }) => [describeWaiver(details.discountPaise)],
+    findCorrection: findStudentLink,
+  },
+  deleteStudent: {
+    icon: 'student',
+    describeEntry: (_input, { name }) => ({
+      title: t('studentMutations:deleteStudent.entry', { name }),
+    }),
+    getActivityTitle: () => t('studentMutations:deleteStudent.activity'),
+    listActivityDetails: ({ details: { amountPaise } }) => [
+      amountPaise && t('studentMutations:wasDue', { amount: formatRupees(amountPaise) }),
+    ],
+    findCorrection: findStudentLink,
+  },
+  eraseStudent: {
+    icon: 'student',
+    describeEntry: () => ({ title: t('studentMutations:eraseStudent.entry') }),
+    getActivityTitle: () => t('studentMutations:eraseStudent.activity'),
+    findCorrection: findStudentLink,
+  },
+};

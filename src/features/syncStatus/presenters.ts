@@ -1,0 +1,27 @@
+import type { MUTATIONS, MutationType } from '../../domain';
+import { MEMBERSHIP_PRESENTERS } from '../enrolment/presenters';
+import { FINANCE_PRESENTERS } from '../expenses/presenters';
+import { BILLING_PRESENTERS } from '../fees/presenters';
+import { REGISTER_PRESENTERS } from '../importExport/presenters';
+import { LIBRARY_PRESENTERS } from '../libraries/presenters';
+import { MESSAGE_PRESENTERS } from '../messages/presenters';
+import { PLAN_PRESENTERS } from '../plans/presenters';
+import { SEAT_PRESENTERS } from '../seats/presenters';
+import { STUDENT_PRESENTERS } from '../students/presenters';
+import type { MutationPresenter, Presenters } from './presenterTypes';
+
+const PRESENTERS: Presenters<typeof MUTATIONS> = {
+  ...BILLING_PRESENTERS,
+  ...FINANCE_PRESENTERS,
+  ...LIBRARY_PRESENTERS,
+  ...MEMBERSHIP_PRESENTERS,
+  ...MESSAGE_PRESENTERS,
+  ...PLAN_PRESENTERS,
+  ...REGISTER_PRESENTERS,
+  ...SEAT_PRESENTERS,
+  ...STUDENT_PRESENTERS,
+};
+
+export function getPresenter(type: MutationType): MutationPresenter<unknown> {
+  return PRESENTERS[type];
+}

@@ -1,0 +1,15 @@
+export const billingMutations = {
+  'collectPayment.entry': 'Collect {{amount}} from {{name}}',
+  'collectPayment.activity': 'Collected from {{name}}',
+  'editInvoice.entry': 'Edit an invoice of {{name}}',
+  'editInvoice.activity': 'Edited an invoice of {{name}}',
+  'voidPayment.entry.payment': 'Void a payment of {{name}}',
+  'voidPayment.entry.refund': 'Void a refund of {{name}}',
+  'voidPayment.activity': 'Voided an entry of {{name}}',
+  'refundPayment.entry': 'Refund {{name}}',
+  'refundPayment.activity': 'Refunded {{name}}',
+  includesRegistrationFee: 'Includes {{amount}} registration fee',
+  includesEarlierDues: 'Includes {{amount}} earlier dues',
+  discount: 'Discount {{amount}}',
+  openInvoice: 'Open invoice',
+} as const;

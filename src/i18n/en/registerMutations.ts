@@ -1,0 +1,3 @@
+export const registerMutations = {
+  'importStudent.activity': 'Imported {{name}}',
+} as const;

@@ -1,0 +1,16 @@
+export const seatMutations = {
+  'addSeats.entry_one': 'Add {{count}} seat',
+  'addSeats.entry_other': 'Add {{count}} seats',
+  'addSeats.activity': 'Added seats',
+  'editSeat.entry': 'Edit a seat',
+  'editSeat.activity': 'Edited seat {{seat}}',
+  'moveStudent.entry': 'Move {{name}}',
+  'moveStudent.activity': 'Moved {{name}} to {{seat}}',
+  'exchangeSeats.entry': 'Exchange the seat of {{name}}',
+  'exchangeSeats.activity': 'Exchanged the seats of {{name}} and {{otherName}}',
+  labelRange: '{{firstLabel}} to {{lastLabel}}',
+  reactivate: 'Reactivate',
+  deactivate: 'Deactivate',
+  withStudent: 'With {{name}}',
+  openSeats: 'Open Seats',
+} as const;

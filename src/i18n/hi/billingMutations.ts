@@ -1,0 +1,17 @@
+import type { Translation } from '../catalogueTypes';
+
+export const billingMutations: Translation<'billingMutations'> = {
+  'collectPayment.entry': '{{name}} से {{amount}} लेना',
+  'collectPayment.activity': '{{name}} से फ़ीस ली',
+  'editInvoice.entry': '{{name}} का बिल बदलना',
+  'editInvoice.activity': '{{name}} का बिल बदला',
+  'voidPayment.entry.payment': '{{name}} का भुगतान रद्द करना',
+  'voidPayment.entry.refund': '{{name}} की वापसी रद्द करना',
+  'voidPayment.activity': '{{name}} की एंट्री रद्द की',
+  'refundPayment.entry': '{{name}} को पैसे लौटाना',
+  'refundPayment.activity': '{{name}} को पैसे लौटाए',
+  includesRegistrationFee: '{{amount}} रजिस्ट्रेशन फ़ीस सहित',
+  includesEarlierDues: '{{amount}} पिछला बकाया सहित',
+  discount: 'छूट {{amount}}',
+  openInvoice: 'बिल खोलें',
+};

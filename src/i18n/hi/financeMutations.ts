@@ -1,0 +1,10 @@
+import type { Translation } from '../catalogueTypes';
+
+export const financeMutations: Translation<'financeMutations'> = {
+  'addExpense.entry': 'खर्च {{amount}} · {{category}}',
+  'addExpense.activity': 'खर्च जोड़ा',
+  'editExpense.entry': 'खर्च बदलना',
+  'editExpense.activity': 'खर्च बदला',
+  'deleteExpense.entry': 'खर्च हटाना',
+  'deleteExpense.activity': 'खर्च हटाया',
+};

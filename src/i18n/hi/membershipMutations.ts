@@ -1,0 +1,16 @@
+import type { Translation } from '../catalogueTypes';
+
+export const membershipMutations: Translation<'membershipMutations'> = {
+  'admitStudent.entry': '{{name}} का दाखिला',
+  'admitStudent.activity': '{{name}} का दाखिला किया',
+  'renewMembership.entry': '{{name}} को रिन्यू करना',
+  'renewMembership.activity': '{{name}} को रिन्यू किया',
+  'rejoinStudent.entry': '{{name}} का दोबारा दाखिला',
+  'rejoinStudent.activity': '{{name}} का दोबारा दाखिला किया',
+  'resumeMembership.activity': '{{name}} की मेंबरशिप फिर चालू की',
+  'editMembership.entry': '{{name}} की मेंबरशिप बदलना',
+  'editMembership.activity': '{{name}} की मेंबरशिप बदली',
+  starts: '{{date}} से',
+  ends: '{{date}} तक',
+  fee: 'फ़ीस {{amount}}',
+};

@@ -1,0 +1,27 @@
+import type { Translation } from '../catalogueTypes';
+
+export const planMutations: Translation<'planMutations'> = {
+  'addShift.entry': 'शिफ़्ट {{name}} जोड़ना',
+  'addShift.activity': 'शिफ़्ट {{name}} जोड़ी',
+  'editShift.entry': 'शिफ़्ट बदलना',
+  'editShift.activity': 'शिफ़्ट {{name}} बदली',
+  'deleteShift.entry': 'शिफ़्ट हटाना',
+  'deleteShift.activity': 'शिफ़्ट हटाई',
+  'addPlan.entry': 'प्लान {{name}} जोड़ना',
+  'addPlan.activity': 'प्लान {{name}} जोड़ा',
+  'editPlan.entry': 'प्लान बदलना',
+  'editPlan.activity': 'प्लान {{name}} बदला',
+  'deletePlan.entry': 'प्लान हटाना',
+  'deletePlan.activity': 'प्लान हटाया',
+  starts: '{{time}} से',
+  ends: '{{time}} तक',
+  archive: 'बंद करना',
+  restore: 'फिर चालू करना',
+  duration: 'अवधि {{unitCount}}',
+  'durationUnit.day': 'अवधि दिनों में',
+  'durationUnit.month': 'अवधि महीनों में',
+  fee: 'फ़ीस {{amount}}',
+  shift: 'शिफ़्ट',
+  registrationFee: 'रजिस्ट्रेशन फ़ीस {{amount}}',
+  openPlans: 'प्लान और शिफ़्ट खोलें',
+};

@@ -1,4 +1,4 @@
-import type { Library, LibraryView } from '../domain';
+import type { Library, LibraryView, Student } from '../domain';
 import { t } from './translate';
 
 export function getShiftName(view: LibraryView, shiftId: string | null): string {
@@ -10,8 +10,14 @@ export function getStaffName(library: Library, userId: string): string {
   return library.staffNames[userId] ?? t('common:formerStaff');
 }
 
+/** An erased student's stored name is not shown: release 1.0 stored English text there. */
+export function getStudentName({ name, isErased }: Pick<Student, 'name' | 'isErased'>): string {
+  return isErased ? t('common:formerStudent') : name;
+}
+
 export function getOtherStudentName(view: LibraryView | null, studentId: string): string {
-  return view?.getRecord('students', studentId)?.name ?? t('rejections:anotherStudent');
+  const student = view?.getRecord('students', studentId);
+  return student ? getStudentName(student) : t('rejections:anotherStudent');
 }
 
 export function getSeatLabel(view: LibraryView | null, seatId: string): string {

@@ -26,6 +26,16 @@ describe('calculateEndDate', () => {
       expect(calculateEndDate(startDate, { unitCount, durationUnit })).toBe(expectedDate);
     },
   );
+
+  test.each([
+    ['2027-01-30', 30, '2027-02-28'],
+    ['2027-03-01', 30, '2027-03-29'],
+    ['2027-03-30', 30, '2027-04-29'],
+    ['2027-05-01', 31, '2027-05-30'],
+  ])('for one month from %s with billingDay %i ends on %s', (startDate, billingDay, expected) => {
+    const oneMonth = { unitCount: 1, durationUnit: 'month' } as const;
+    expect(calculateEndDate(startDate, oneMonth, billingDay)).toBe(expected);
+  });
 });
 
 describe('toLocalDate', () => {

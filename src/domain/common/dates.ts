@@ -54,12 +54,24 @@ export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
   return first > second ? first : second;
 }
 
-export function calculateEndDate(startDate: LocalDate, duration: Duration): LocalDate {
-  if (duration.durationUnit === 'day') return addDaysToDate(startDate, duration.unitCount - 1);
-  const start = toDate(startDate);
-  const nextStart = addMonths(start, duration.unitCount);
-  const isStartDayMissing = nextStart.getDate() !== start.getDate();
-  return toLocalDate(isStartDayMissing ? nextStart : addDays(nextStart, -1));
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8));
+}
+
+/**
+ * Returns the inclusive end date. Months end the day before `billingDay`, or on the last day of a
+ * month that lacks it. A start before `billingDay` belongs to the month that began a month earlier:
+ * with `billingDay` 30, one month from 1 Mar ends on 29 Mar.
+ */
+export function calculateEndDate(
+  startDate: LocalDate,
+  { unitCount, durationUnit }: Duration,
+  billingDay = getDayOfMonth(startDate),
+): LocalDate {
+  if (durationUnit === 'day') return addDaysToDate(startDate, unitCount - 1);
+  const monthOffset = getDayOfMonth(startDate) < billingDay ? unitCount - 1 : unitCount;
+  const lastMonth = getMonthPeriod(startDate, monthOffset);
+  return getEarlierDate(addDaysToDate(lastMonth.startDate, billingDay - 2), lastMonth.endDate);
 }
 
 /** Returns the calendar month that is `monthOffset` months after the month of `date`. */

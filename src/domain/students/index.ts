@@ -4,5 +4,6 @@ export * from './photoPaths';
 export * from './records';
 export * from './rejections';
 export * from './studentDetail';
+export * from './studentList';
 export * from './studentRoster';
 export * from './studentSearch';

@@ -1,6 +1,6 @@
 import { Badge } from '../../components';
-import { formatRupees } from '../../domain';
+import { describeDue } from './studentStatusText';
 
 export function DueBadge({ duePaise }: { duePaise: number }) {
-  return duePaise > 0 ? <Badge tone="error" label={`${formatRupees(duePaise)} due`} /> : null;
+  return duePaise > 0 ? <Badge tone="error" label={describeDue(duePaise)} /> : null;
 }

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Columns, Header, IconButton, StudentAvatar, Text } from '../../components';
 import { formatMobile, joinDetails, type Student } from '../../domain';
 import { openContactSheet } from '../../hooks/studentSheets';
-import { formatFullDate } from '../../i18n';
+import { formatFullDate, getStudentName, t } from '../../i18n';
 import { spacing, type TextVariant } from '../../theme';
 
 function getNameVariant(name: string): TextVariant {
@@ -23,19 +23,20 @@ interface StudentHeaderProps {
 }
 
 export function StudentHeader({ student, canEdit, onMenuPress }: StudentHeaderProps) {
-  const { id: studentId, name, mobile, joinedOn, isErased } = student;
+  const { id: studentId, mobile, joinedOn, isErased } = student;
+  const name = getStudentName(student);
   const actions = (
     <>
       <IconButton
         variant="header"
         icon={Pencil}
-        label="Edit student"
+        label={t('students:detail.edit')}
         onPress={() => router.push(`/student/${studentId}/edit`)}
       />
       <IconButton
         variant="header"
         icon={EllipsisVertical}
-        label="More actions"
+        label={t('students:detail.moreActions')}
         onPress={onMenuPress}
       />
     </>
@@ -49,7 +50,10 @@ export function StudentHeader({ student, canEdit, onMenuPress }: StudentHeaderPr
             {name}
           </Text>
           <Text variant="secondary" tone="onHeaderSecondary" selectable>
-            {joinDetails([formatMobile(mobile), `Joined ${formatFullDate(joinedOn)}`])}
+            {joinDetails([
+              formatMobile(mobile),
+              t('students:detail.joined', { date: formatFullDate(joinedOn) }),
+            ])}
           </Text>
         </View>
       </View>
@@ -58,13 +62,13 @@ export function StudentHeader({ student, canEdit, onMenuPress }: StudentHeaderPr
           <Button
             variant="onHeader"
             icon={Phone}
-            label="Call"
+            label={t('common:call')}
             onPress={() => openContactSheet({ studentId, channel: 'call' })}
           />
           <Button
             variant="onHeader"
             icon={MessageCircle}
-            label="WhatsApp"
+            label={t('common:whatsApp')}
             onPress={() => openContactSheet({ studentId, channel: 'whatsapp' })}
           />
         </Columns>

@@ -14,19 +14,20 @@ import {
   TabStrip,
 } from '../../components';
 import {
-  STUDENT_STATUS_LABELS,
+  listShifts,
   STUDENT_STATUSES,
   type StudentSearch,
   type StudentStatus,
   type StudentSummary,
 } from '../../domain';
-import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { useListPaging } from '../../hooks/useListPaging';
 import { useScrollReset } from '../../hooks/useScrollReset';
+import { useToday } from '../../hooks/useToday';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { EmptyTabState, NoStudentsState, OtherTabMatches } from './studentListStates';
 import { StudentRow } from './StudentRow';
-import { SORT_LABELS } from './StudentSortSheet';
 import { useStudentMatches } from './useStudentMatches';
 
 interface SearchProps {
@@ -35,16 +36,19 @@ interface SearchProps {
 }
 
 /** The status tabs and the list of the students that match `search`. */
-export const StudentResults = memo(function StudentResults({ search, onChange }: SearchProps) {
-  const { view, today } = useLibrary();
+export const StudentResults = memo(function StudentResults({
+  search,
+  hasStudents,
+  onChange,
+}: SearchProps & { hasStudents: boolean }) {
+  const today = useToday();
   const canSeeDues = useAccess('fees');
   const { searchText, hasDuesOnly } = search;
   const { summaries, matchCounts, status, pinTab } = useStudentMatches(search);
   const listRef = useScrollReset<StudentSummary>(search);
   const { rowLimit, pagingProps } = useListPaging(summaries.length, search);
 
-  const shifts = view.listRecords('shifts');
-  const hasStudents = view.listRecords('students').length > 0;
+  const shifts = useLibraryQuery(listShifts);
   const isFiltered = searchText.trim() !== '' || hasDuesOnly;
 
   const renderRow = useCallback(
@@ -76,7 +80,7 @@ export const StudentResults = memo(function StudentResults({ search, onChange }:
     return (
       <NoMatchesState
         query={searchText}
-        clearLabel={hasDuesOnly ? 'Clear filters' : 'Clear search'}
+        clearLabel={hasDuesOnly ? t('students:list.clearFilters') : t('students:list.clearSearch')}
         onClear={() => onChange({ searchText: '', hasDuesOnly: false })}
       />
     );
@@ -87,7 +91,7 @@ export const StudentResults = memo(function StudentResults({ search, onChange }:
       <TabStrip
         tabs={STUDENT_STATUSES.map((value) => ({
           value,
-          label: STUDENT_STATUS_LABELS[value],
+          label: t(`common:studentStatus.${value}`),
           count: matchCounts[value],
         }))}
         value={status}
@@ -118,15 +122,16 @@ function getStudentKey({ student }: StudentSummary): string {
 /** Shows each setting that differs from its default, and removes it on a tap. */
 function FilterChips({ search: { sort, hasDuesOnly }, onChange }: SearchProps) {
   if (sort === 'endDate' && !hasDuesOnly) return null;
-  const sortLabel = `Sorted by ${SORT_LABELS[sort].toLowerCase()}`;
+  const sortLabel = t(`students:sort.${sort}.chip`);
+  const duesLabel = t('students:list.hasDues');
   return (
     <View style={styles.chips}>
       <ChipRow>
         {hasDuesOnly && (
           <Chip
             isSelected
-            label="Has dues"
-            aria-label="Has dues, remove"
+            label={duesLabel}
+            aria-label={t('students:list.removeChip', { label: duesLabel })}
             trailingIcon={X}
             onPress={() => onChange({ hasDuesOnly: false })}
           />
@@ -134,7 +139,7 @@ function FilterChips({ search: { sort, hasDuesOnly }, onChange }: SearchProps) {
         {sort !== 'endDate' && (
           <Chip
             label={sortLabel}
-            aria-label={`${sortLabel}, remove`}
+            aria-label={t('students:list.removeChip', { label: sortLabel })}
             trailingIcon={X}
             onPress={() => onChange({ sort: 'endDate' })}
           />

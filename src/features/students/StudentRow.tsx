@@ -4,8 +4,7 @@ import { memo } from 'react';
 import { PendingSyncBadge, StudentListRow, Text } from '../../components';
 import { joinDetails, type LocalDate, type StudentSummary } from '../../domain';
 import { ContactButtons } from '../messages/ContactButtons';
-import { DueBadge } from './DueBadge';
-import { describeEndDate, STATUS_TEXT_TONES } from './studentStatusText';
+import { describeDue, describeEndDate, STATUS_TEXT_TONES } from './studentStatusText';
 
 interface StudentRowProps {
   summary: StudentSummary;
@@ -31,7 +30,11 @@ export const StudentRow = memo(function StudentRow({
       <Text variant="secondaryStrong" tone={STATUS_TEXT_TONES[status]}>
         {describeEndDate(summary, today)}
       </Text>
-      {canSeeDues && <DueBadge duePaise={duePaise} />}
+      {canSeeDues && duePaise > 0 && (
+        <Text variant="secondaryStrong" tone="error">
+          {describeDue(duePaise)}
+        </Text>
+      )}
       {isPendingSync && <PendingSyncBadge />}
     </StudentListRow>
   );

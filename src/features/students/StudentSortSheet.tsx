@@ -1,26 +1,8 @@
-import {
-  BottomSheet,
-  Divider,
-  OptionList,
-  SheetContent,
-  SwitchRow,
-  type Option,
-} from '../../components';
+import { BottomSheet, Divider, OptionList, SheetContent, SwitchRow } from '../../components';
 import type { StudentSort } from '../../domain';
+import { t } from '../../i18n';
 
-export const SORT_LABELS: Record<StudentSort, string> = {
-  endDate: 'End date',
-  name: 'Name',
-  seat: 'Seat',
-  due: 'Due',
-};
-
-const SORT_OPTIONS: Option<StudentSort>[] = [
-  { value: 'endDate', label: SORT_LABELS.endDate, description: 'Nearest to today first' },
-  { value: 'name', label: SORT_LABELS.name, description: 'A to Z' },
-  { value: 'seat', label: SORT_LABELS.seat, description: 'In the order of the seat map' },
-  { value: 'due', label: SORT_LABELS.due, description: 'Largest first' },
-];
+const SORTS: readonly StudentSort[] = ['endDate', 'name', 'seat', 'due'];
 
 interface StudentSortSheetProps {
   isOpen: boolean;
@@ -41,12 +23,17 @@ export function StudentSortSheet({
   hasDuesOnly,
   onHasDuesOnlyChange,
 }: StudentSortSheetProps) {
+  const options = SORTS.filter((value) => canSeeDues || value !== 'due').map((value) => ({
+    value,
+    label: t(`students:sort.${value}`),
+    description: t(`students:sort.${value}.description`),
+  }));
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose}>
-      <SheetContent title="Sort by">
+      <SheetContent title={t('students:sort.title')}>
         <OptionList
-          label="Sort by"
-          options={SORT_OPTIONS.filter(({ value }) => canSeeDues || value !== 'due')}
+          label={t('students:sort.title')}
+          options={options}
           value={sort}
           onChange={(selectedSort) => {
             onClose();
@@ -57,7 +44,7 @@ export function StudentSortSheet({
           <>
             <Divider />
             <SwitchRow
-              label="Only students with dues"
+              label={t('students:sort.duesOnly')}
               value={hasDuesOnly}
               onChange={onHasDuesOnlyChange}
             />

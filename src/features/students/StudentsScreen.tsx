@@ -4,8 +4,9 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useDeferredValue, useState } from 'react';
 
 import { Header, IconButton, Screen, SearchField } from '../../components';
-import type { StudentStatus } from '../../domain';
-import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { hasAnyStudent, type StudentStatus } from '../../domain';
+import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
 import { StudentResults } from './StudentResults';
 import { StudentSortSheet } from './StudentSortSheet';
 import { useStudentSearch } from './useStudentSearch';
@@ -17,7 +18,7 @@ interface StudentsScreenProps {
 }
 
 export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScreenProps) {
-  const hasStudents = useLibrary().view.listRecords('students').length > 0;
+  const hasStudents = useLibraryQuery(hasAnyStudent);
   const canSeeDues = useAccess('fees');
   const { search, updateSearch } = useStudentSearch(linkedStatus, isDuesFilterLinked);
   const { searchText, sort, hasDuesOnly } = search;
@@ -31,14 +32,14 @@ export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScr
         <IconButton
           variant="header"
           icon={ArrowDownUp}
-          label="Sort and filter"
+          label={t('students:list.sortAndFilter')}
           onPress={() => setIsSortSheetOpen(true)}
         />
       )}
       <IconButton
         variant="header"
         icon={UserPlus}
-        label="Add Student"
+        label={t('students:list.addStudent')}
         onPress={() => router.push('/student/new')}
       />
     </>
@@ -48,16 +49,16 @@ export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScr
     <Screen
       scrollable={false}
       header={
-        <Header title="Students" actions={headerActions}>
+        <Header title={t('students:list.title')} actions={headerActions}>
           <SearchField
             value={searchText}
             onChangeText={(text) => updateSearch({ searchText: text })}
-            placeholder="Name, mobile or seat"
+            placeholder={t('students:list.searchPlaceholder')}
           />
         </Header>
       }
     >
-      <StudentResults search={listSearch} onChange={updateSearch} />
+      <StudentResults search={listSearch} hasStudents={hasStudents} onChange={updateSearch} />
       <StudentSortSheet
         isOpen={isSortSheetOpen}
         onClose={() => setIsSortSheetOpen(false)}

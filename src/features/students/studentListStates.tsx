@@ -2,61 +2,45 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, Text } from '../../components';
-import {
-  formatCount,
-  STUDENT_STATUS_LABELS,
-  STUDENT_STATUSES,
-  type StudentStatus,
-} from '../../domain';
-import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { countActiveSeats, STUDENT_STATUSES, type StudentStatus } from '../../domain';
+import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 export function NoStudentsState() {
-  const { view } = useLibrary();
   const canImport = useAccess('owner');
-  const seatCount = view.listRecords('seats').filter(({ isActive }) => isActive).length;
-  const seatText = seatCount > 1 ? `All ${seatCount} seats are free. ` : '';
-  const importText = canImport ? ', or bring in the list you already keep' : '';
+  const seatCount = useLibraryQuery(countActiveSeats);
+  const advice = t(canImport ? 'students:empty.addOrImport' : 'students:empty.add');
   return (
     <EmptyState
       illustration="desk"
-      title="No students yet"
-      message={`${seatText}Add your first student${importText}.`}
-      action={{ label: 'Add Student', onPress: () => router.push('/student/new') }}
+      title={t('students:empty.title')}
+      message={seatCount > 1 ? `${t('students:empty.seatsFree', { seatCount })} ${advice}` : advice}
+      action={{ label: t('students:list.addStudent'), onPress: () => router.push('/student/new') }}
       secondaryAction={
         canImport
-          ? { label: 'Import from a spreadsheet', onPress: () => router.push('/import') }
+          ? { label: t('students:empty.import'), onPress: () => router.push('/import') }
           : undefined
       }
     />
   );
 }
 
-const EMPTY_TAB_STATES = {
-  active: {
-    illustration: 'desk',
-    title: 'No active students',
-    message: 'Students appear here when you add or renew them.',
-  },
-  expiring: {
-    illustration: 'clock',
-    title: 'Nobody is expiring soon',
-    message: 'Students appear here in the last days of their membership.',
-  },
-  expired: {
-    illustration: 'check',
-    title: 'Nobody has expired',
-    message: 'Students appear here when their membership ends without a renewal.',
-  },
-  left: {
-    illustration: 'people',
-    title: 'Nobody has left',
-    message: 'Students whom you mark as left stay here, so that they can rejoin.',
-  },
+const EMPTY_TAB_ILLUSTRATIONS = {
+  active: 'desk',
+  expiring: 'clock',
+  expired: 'check',
+  left: 'people',
 } as const;
 
 export function EmptyTabState({ status }: { status: StudentStatus }) {
-  return <EmptyState {...EMPTY_TAB_STATES[status]} />;
+  return (
+    <EmptyState
+      illustration={EMPTY_TAB_ILLUSTRATIONS[status]}
+      title={t(`students:empty.${status}.title`)}
+      message={t(`students:empty.${status}.message`)}
+    />
+  );
 }
 
 interface OtherTabMatchesProps {
@@ -76,13 +60,16 @@ export function OtherTabMatches({ currentStatus, matchCounts, onSelect }: OtherT
     <View style={styles.otherTabs}>
       {isCurrentTabEmpty && (
         <Text role="heading" variant="subheading" align="center">
-          No matches in {STUDENT_STATUS_LABELS[currentStatus]}
+          {t('students:list.noMatchesInTab', { tab: t(`common:studentStatus.${currentStatus}`) })}
         </Text>
       )}
       {statuses.map((status) => (
         <Button
           key={status}
-          label={`${formatCount(matchCounts[status], 'match', 'matches')} in ${STUDENT_STATUS_LABELS[status]}`}
+          label={t('students:list.matchesInTab', {
+            count: matchCounts[status],
+            tab: t(`common:studentStatus.${status}`),
+          })}
           variant={isCurrentTabEmpty ? 'primary' : 'outline'}
           onPress={() => onSelect(status)}
         />

@@ -1,12 +1,12 @@
 import type { StatusTone } from '../../components';
 import {
   countDaysBetween,
-  formatCount,
+  formatRupees,
   type LocalDate,
   type StudentStatus,
   type StudentSummary,
 } from '../../domain';
-import { formatDate } from '../../i18n';
+import { formatDate, t } from '../../i18n';
 import type { Tone } from '../../theme';
 
 export const STATUS_TEXT_TONES: Record<StudentStatus, Tone> = {
@@ -25,10 +25,13 @@ export const STATUS_BADGE_TONES: Record<StudentStatus, StatusTone> = {
 
 /** Ends 13 Jan, Ends today, Ended 5 Jan or Left 5 Jan */
 export function describeEndDate({ status, dateKey }: StudentSummary, today: LocalDate): string {
-  if (dateKey === '') return 'No membership';
-  const dateText = dateKey === today ? 'today' : formatDate(dateKey, today);
-  if (status === 'left') return `Left ${dateText}`;
-  return `${status === 'expired' ? 'Ended' : 'Ends'} ${dateText}`;
+  if (dateKey === '') return t('students:status.noMembership');
+  if (dateKey === today) {
+    return t(status === 'left' ? 'students:status.leftToday' : 'students:status.endsToday');
+  }
+  const date = formatDate(dateKey, today);
+  if (status === 'left') return t('students:status.left', { date });
+  return t(status === 'expired' ? 'students:status.ended' : 'students:status.ends', { date });
 }
 
 const MAX_PAST_DAY_COUNT = 30;
@@ -38,8 +41,13 @@ export function describeTimeLeft(summary: StudentSummary, today: LocalDate): str
   if (summary.status === 'left' || summary.dateKey === '') return describeEndDate(summary, today);
   const dayCount = countDaysBetween(today, summary.dateKey);
   if (dayCount === 0 || dayCount < -MAX_PAST_DAY_COUNT) return describeEndDate(summary, today);
-  if (dayCount === 1) return 'Ends tomorrow';
-  if (dayCount === -1) return 'Ended yesterday';
-  const dayText = formatCount(Math.abs(dayCount), 'day');
-  return dayCount > 0 ? `Ends in ${dayText}` : `Ended ${dayText} ago`;
+  if (dayCount === 1) return t('students:status.endsTomorrow');
+  if (dayCount === -1) return t('students:status.endedYesterday');
+  return dayCount > 0
+    ? t('students:status.endsIn', { count: dayCount })
+    : t('students:status.endedAgo', { count: -dayCount });
+}
+
+export function describeDue(duePaise: number): string {
+  return t('students:status.due', { amount: formatRupees(duePaise) });
 }

@@ -1,4 +1,5 @@
 export * from './billing';
+export * from './collections';
 export * from './common';
 export { MONTH_NAMES } from './dateFormat';
 export * from './finance';
@@ -12,5 +13,6 @@ export * from './records';
 export * from './registers';
 export { LIMIT_TEXTS } from './rejectionText';
 export * from './seats';
+export * from './storedDefaults';
 export * from './students';
 export * from './view';

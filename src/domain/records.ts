@@ -1,42 +1,12 @@
-import type { Invoice, Payment } from './billing/records';
-import type { Expense } from './finance/records';
-import type { Membership } from './memberships/records';
-import type { Template } from './messages/records';
-import type { Plan, Shift } from './plans/records';
-import type { Seat } from './seats/records';
-import type { Student } from './students/records';
+import type { CollectionName, RecordTypes } from './collections';
+
+export type { CollectionName, RecordTypes };
 
 export interface BaseRecord {
   id: string;
   /** The library's counter at the record's last change; `null` until the server accepts it. */
   sequenceNumber: number | null;
 }
-
-export interface RecordTypes {
-  shifts: Shift;
-  seats: Seat;
-  plans: Plan;
-  templates: Template;
-  students: Student;
-  memberships: Membership;
-  invoices: Invoice;
-  payments: Payment;
-  expenses: Expense;
-}
-
-export type CollectionName = keyof RecordTypes;
-
-export const COLLECTION_NAMES: readonly CollectionName[] = [
-  'shifts',
-  'seats',
-  'plans',
-  'templates',
-  'students',
-  'memberships',
-  'invoices',
-  'payments',
-  'expenses',
-];
 
 /** Replaces a deleted record on the server, so that delta sync carries the deletion. */
 export interface Tombstone extends BaseRecord {

@@ -1,5 +1,5 @@
 import type { Database, Transaction } from '../../../functions/src/database/database';
-import type { DocumentQuery } from '../../../src/domain';
+import { addStoredDefaults, type DocumentQuery } from '../../../src/domain';
 import type { Unsubscribe } from '../../../src/services/interfaces';
 import { requireIndex } from './queryIndexes';
 import { runQuery } from './runQuery';
@@ -67,13 +67,15 @@ export class FakeDatabase implements Database {
 
   async getDocument<Document>(path: string): Promise<Document | null> {
     this.readCount += 1;
-    return this.peekDocument(path);
+    const [collectionPath] = splitPath(path);
+    return addStoredDefaults(splitPath(collectionPath)[1], this.peekDocument<Document>(path));
   }
 
   async queryDocuments<Document>(query: DocumentQuery): Promise<Document[]> {
     const documents = this.peekDocuments<Document>(query);
     this.readCount += Math.max(1, documents.length);
-    return documents;
+    const [, collectionId] = splitPath(query.collectionPath);
+    return documents.map((document) => addStoredDefaults(collectionId, document));
   }
 
   runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>) {

@@ -7,7 +7,7 @@ import type {
   QuerySnapshot,
 } from 'firebase-admin/firestore';
 
-import type { DocumentQuery } from '../../../src/domain';
+import { addStoredDefaults, type DocumentQuery } from '../../../src/domain';
 import type { Database, Transaction } from './database';
 
 /** Every mutation of a library writes its one counter, so several phones at once contend. */
@@ -24,12 +24,16 @@ function buildQuery(firestore: Firestore, documentQuery: DocumentQuery): Query {
   return limit === undefined ? query : query.limit(limit);
 }
 
+function readData<Document>(snapshot: DocumentSnapshot): Document {
+  return addStoredDefaults(snapshot.ref.parent.id, snapshot.data() as Document);
+}
+
 function toDocument<Document>(snapshot: DocumentSnapshot): Document | null {
-  return snapshot.exists ? (snapshot.data() as Document) : null;
+  return snapshot.exists ? readData<Document>(snapshot) : null;
 }
 
 function toDocuments<Document>(snapshot: QuerySnapshot): Document[] {
-  return snapshot.docs.map((document) => document.data() as Document);
+  return snapshot.docs.map((document) => readData<Document>(document));
 }
 
 function createTransaction(firestore: Firestore, transaction: FirestoreTransaction): Transaction {

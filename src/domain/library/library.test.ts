@@ -1,5 +1,5 @@
 import { buildManager, buildMember } from '../../../test/support/libraryFixture';
-import { listReadableCollections } from './library';
+import { listReadableCollections } from '../collections';
 
 const CATALOGUE = ['shifts', 'seats', 'plans', 'templates'];
 

@@ -1,4 +1,4 @@
-import { COLLECTION_NAMES, type CollectionName } from '../records';
+import type { CollectionName } from '../records';
 import type { LibraryProfile } from './profile';
 
 export interface Library extends LibraryProfile {
@@ -55,29 +55,6 @@ export function hasAccess(member: Member, requirement: AccessRequirement): boole
   if (requirement === 'owner') return false;
   if (typeof requirement === 'string') return member.permissions.includes(requirement);
   return requirement.some((permission) => member.permissions.includes(permission));
-}
-
-const STUDENT_READERS: Permission[] = ['students', 'fees', 'seats', 'reports', 'finance_view'];
-
-/** `firestore.rules` enforces the same table. */
-const READ_REQUIREMENTS: Record<CollectionName, AccessRequirement> = {
-  shifts: 'member',
-  seats: 'member',
-  plans: 'member',
-  templates: 'member',
-  students: STUDENT_READERS,
-  memberships: STUDENT_READERS,
-  invoices: ['fees', 'finance_view'],
-  payments: ['fees', 'finance_view'],
-  expenses: ['expenses', 'finance_view'],
-};
-
-export function canReadCollection(member: Member, collectionName: CollectionName): boolean {
-  return hasAccess(member, READ_REQUIREMENTS[collectionName]);
-}
-
-export function listReadableCollections(member: Member): CollectionName[] {
-  return COLLECTION_NAMES.filter((collectionName) => canReadCollection(member, collectionName));
 }
 
 export function getStaffName(library: Library, userId: string): string {

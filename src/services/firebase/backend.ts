@@ -14,6 +14,7 @@ import {
   type SendMutationsResponse,
 } from '../../domain';
 import type { AccountBackend, Backend, SyncBackend } from '../interfaces';
+import { wrapWithDefaults } from './defaultingTransport';
 import type { Transport } from './transport';
 
 const NOTICE_LIST_LENGTH = 50;
@@ -92,6 +93,7 @@ function createAccountBackend(transport: Transport): AccountBackend {
   };
 }
 
-export function createBackend(transport: Transport): Backend {
+export function createBackend(rawTransport: Transport): Backend {
+  const transport = wrapWithDefaults(rawTransport);
   return { ...createSyncBackend(transport), ...createAccountBackend(transport) };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  addStoredDefaults,
   COLLECTION_NAMES,
   listReadableCollections,
   type CollectionName,
@@ -77,7 +78,7 @@ export function parseManifest(value: string): Manifest {
   if (readableCollections.join() !== listReadableCollections(member).join()) {
     throw new Error(`readableCollections [${readableCollections}] do not match the cached member`);
   }
-  return { library, member, lastSyncedAtMs, chunks };
+  return { library: addStoredDefaults('libraries', library), member, lastSyncedAtMs, chunks };
 }
 
 export function hasSameReadableCollections(first: Member, second: Member): boolean {

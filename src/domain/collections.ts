@@ -1,0 +1,128 @@
+import type { Invoice, Payment } from './billing/records';
+import type { LocalDate } from './common/dates';
+import type { Expense } from './finance/records';
+import { hasAccess, type AccessRequirement, type Member } from './library/library';
+import type { Membership } from './memberships/records';
+import type { Template } from './messages/records';
+import type { Plan, Shift } from './plans/records';
+import type { Seat } from './seats/records';
+import type { Student } from './students/records';
+import { ALWAYS, findLastDate, getMonthEndBound, isInvoiceSettled, NEVER } from './view/deskDates';
+
+/** The record of each collection under a library. Its row in `COLLECTIONS` declares the rest. */
+export interface RecordTypes {
+  shifts: Shift;
+  seats: Seat;
+  plans: Plan;
+  templates: Template;
+  students: Student;
+  memberships: Membership;
+  invoices: Invoice;
+  payments: Payment;
+  expenses: Expense;
+}
+
+export type CollectionName = keyof RecordTypes;
+
+/** `getLastDeskDate` returns the last date on which the phone loads the records at start-up. */
+type CacheTier<Row> =
+  /** Always loaded at start-up. */
+  | { tier: 'desk' }
+  /** Each record joins the archive after its own date. */
+  | { tier: 'dated'; getLastDeskDate(record: Row): LocalDate }
+  /** Part of the ledger of the record's `studentId`, which joins the archive as a whole. */
+  | { tier: 'ledger'; getLastDeskDate(studentRecords: readonly Row[]): LocalDate };
+
+export type CollectionDefinition<Row> = CacheTier<Row> & {
+  /** `firestore.rules` enforces the same. */
+  readers: AccessRequirement;
+  /** Holds the id of one more reader. A record that has an author is never deleted. */
+  authorField?: keyof Row & string;
+  /** What erasing a student writes over each of these fields, unless it is empty already. */
+  personalFields: Partial<Row>;
+};
+
+const STUDENT_READERS = ['students', 'fees', 'seats', 'reports', 'finance_view'] as const;
+const MONEY_READERS = ['fees', 'finance_view'] as const;
+
+export const COLLECTIONS = {
+  shifts: { readers: 'member', tier: 'desk', personalFields: {} },
+  seats: { readers: 'member', tier: 'desk', personalFields: {} },
+  plans: { readers: 'member', tier: 'desk', personalFields: {} },
+  templates: { readers: 'member', tier: 'desk', personalFields: {} },
+  students: {
+    readers: STUDENT_READERS,
+    tier: 'desk',
+    personalFields: {
+      name: 'Former student',
+      mobile: '',
+      altMobile: '',
+      address: '',
+      photoPath: null,
+      lastReminder: null,
+    },
+  },
+  memberships: {
+    readers: STUDENT_READERS,
+    tier: 'ledger',
+    getLastDeskDate: (memberships) =>
+      memberships.some(({ releasedOn }) => releasedOn === null) ? ALWAYS : NEVER,
+    personalFields: {},
+  },
+  invoices: {
+    readers: MONEY_READERS,
+    tier: 'ledger',
+    getLastDeskDate: (invoices) => (invoices.every(isInvoiceSettled) ? NEVER : ALWAYS),
+    personalFields: {},
+  },
+  payments: {
+    readers: MONEY_READERS,
+    tier: 'ledger',
+    getLastDeskDate: (payments) =>
+      getMonthEndBound(findLastDate(payments.map(({ paidOn }) => paidOn))),
+    personalFields: { note: '', voidReason: 'Reason erased' },
+  },
+  expenses: {
+    readers: ['expenses', 'finance_view'],
+    tier: 'dated',
+    getLastDeskDate: (expense) => getMonthEndBound(expense.date),
+    personalFields: {},
+  },
+} satisfies { [Name in CollectionName]: CollectionDefinition<RecordTypes[Name]> };
+
+export type LedgerCollectionName = {
+  [Name in CollectionName]: (typeof COLLECTIONS)[Name]['tier'] extends 'ledger' ? Name : never;
+}[CollectionName];
+
+/** The collections that are no part of a student's ledger. */
+export type TableName = Exclude<CollectionName, LedgerCollectionName>;
+
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as readonly CollectionName[];
+
+export function getCollection<Name extends CollectionName>(collectionName: Name) {
+  return COLLECTIONS[collectionName] as CollectionDefinition<RecordTypes[Name]>;
+}
+
+export function isLedgerCollection(name: CollectionName): name is LedgerCollectionName {
+  return COLLECTIONS[name].tier === 'ledger';
+}
+
+export const LEDGER_COLLECTION_NAMES = COLLECTION_NAMES.filter(isLedgerCollection);
+
+export const TABLE_NAMES = COLLECTION_NAMES.filter(
+  (name): name is TableName => !isLedgerCollection(name),
+);
+
+/** Whether `member` reads every record of the collection. */
+export function canReadCollection(member: Member, collectionName: CollectionName): boolean {
+  return hasAccess(member, COLLECTIONS[collectionName].readers);
+}
+
+/** The collections of which `member` reads every record, or the ones that they wrote. */
+export function listReadableCollections(member: Member): CollectionName[] {
+  return COLLECTION_NAMES.filter(
+    (name) =>
+      canReadCollection(member, name) ||
+      (getCollection(name).authorField !== undefined && hasAccess(member, 'member')),
+  );
+}

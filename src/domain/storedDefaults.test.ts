@@ -1,0 +1,21 @@
+import { buildLibrary } from '../../test/support/libraryFixture';
+import { addStoredDefaults } from './storedDefaults';
+
+it('reads a missing sequence number of a collection as 0', () => {
+  const stored = { id: 'library', collectionSequenceNumbers: { seats: 4 } };
+
+  expect(addStoredDefaults('libraries', stored).collectionSequenceNumbers).toMatchObject({
+    seats: 4,
+    expenses: 0,
+  });
+});
+
+it('leaves a library of the present release unchanged', () => {
+  const library = buildLibrary({ studentLanguage: 'hi' });
+
+  expect(addStoredDefaults('libraries', library)).toEqual(library);
+});
+
+it('adds nothing to a missing document', () => {
+  expect(addStoredDefaults('libraries', null)).toBeNull();
+});

@@ -1,0 +1,35 @@
+import { COLLECTION_NAMES, type RecordTypes } from './collections';
+import type { Library, Member } from './library/library';
+
+interface DocumentTypes extends RecordTypes {
+  libraries: Library;
+  members: Member;
+}
+
+type AddDefaults<Document> = (stored: Document) => Document;
+
+/** A default applies only where `stored` lacks the field. */
+function fillFields<Document>(stored: Document, defaults: Partial<Document>): Document {
+  return { ...defaults, ...stored };
+}
+
+const EMPTY_SEQUENCE_NUMBERS = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, 0]));
+
+/**
+ * Documents of an earlier release stay in Firestore as they are. The server, the phone's fetches
+ * and the migration of its cache read them through this table. Each function must leave a document
+ * of the present release unchanged.
+ */
+const DEFAULTS: { [Name in keyof DocumentTypes]?: AddDefaults<DocumentTypes[Name]> } = {
+  libraries: (library) => ({
+    ...fillFields(library, { studentLanguage: 'en' }),
+    collectionSequenceNumbers: { ...EMPTY_SEQUENCE_NUMBERS, ...library.collectionSequenceNumbers },
+  }),
+};
+
+/** `collectionId` is the last segment of the path of the document's collection. */
+export function addStoredDefaults<Document>(collectionId: string, stored: Document): Document {
+  const addDefaults = Reflect.get(DEFAULTS, collectionId) as AddDefaults<Document> | undefined;
+  if (!addDefaults || !stored || 'isDeleted' in (stored as object)) return stored;
+  return addDefaults(stored);
+}

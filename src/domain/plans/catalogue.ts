@@ -4,12 +4,14 @@ import type { LibraryView } from '../view/LibraryView';
 import type { Plan, Shift } from './records';
 import { compareShifts } from './shifts';
 
+/** Archived shifts are included. The earliest is first. */
+export function listAllShifts(view: LibraryView): Shift[] {
+  return view.listRecords('shifts').slice().sort(compareShifts);
+}
+
 /** The shifts that are not archived, the earliest first. */
 export function listActiveShifts(view: LibraryView): Shift[] {
-  return view
-    .listRecords('shifts')
-    .filter((shift) => !shift.isArchived)
-    .sort(compareShifts);
+  return listAllShifts(view).filter((shift) => !shift.isArchived);
 }
 
 function estimatePlanDays(plan: Plan): number {

@@ -1,5 +1,6 @@
 export * from './catalogue';
 export * from './mutations';
+export * from './names';
 export * from './planCatalogue';
 export * from './plans';
 export * from './records';

@@ -1,9 +1,8 @@
 import type { LocalDate } from '../common/dates';
 import { getSeatMap } from '../seats/seatMap';
 import type { LibraryView } from '../view/LibraryView';
-import { comparePlans } from './catalogue';
+import { comparePlans, listAllShifts } from './catalogue';
 import type { Plan, Shift } from './records';
-import { compareShifts } from './shifts';
 
 export interface PlanCatalogue {
   /** Archived plans and shifts are included. */
@@ -23,14 +22,22 @@ export function getPlanCatalogue(view: LibraryView, today: LocalDate): PlanCatal
   }
   return {
     plans: view.listRecords('plans').slice().sort(comparePlans),
-    shifts: view.listRecords('shifts').slice().sort(compareShifts),
+    shifts: listAllShifts(view),
     studentCounts,
   };
 }
 
-/** `recordId` is a plan id or a shift id. A scan avoids an index that every save would update. */
-export function isUsedByMembership(view: LibraryView, recordId: string): boolean {
+/** `recordId` is the id of a plan, shift or seat. A scan avoids an index of the whole history. */
+export function isUsedByMembership(
+  view: LibraryView,
+  _today: LocalDate,
+  recordId: string | null,
+): boolean {
+  if (recordId === null) return false;
   return view
     .listRecords('memberships')
-    .some(({ planId, shiftId }) => planId === recordId || shiftId === recordId);
+    .some(
+      ({ planId, shiftId, seatId }) =>
+        planId === recordId || shiftId === recordId || seatId === recordId,
+    );
 }

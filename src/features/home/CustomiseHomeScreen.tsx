@@ -16,8 +16,9 @@ import {
   SwitchRow,
   useSnackbar,
 } from '../../components';
+import { t } from '../../i18n';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { CARD_TEXTS, DEFAULT_CARDS, type CardPreference } from './dashboardCards';
+import { DEFAULT_CARDS, type CardPreference } from './dashboardCards';
 import { useDashboardCards } from './useDashboardCards';
 
 interface CardRowProps {
@@ -31,7 +32,7 @@ interface CardRowProps {
 function CardRow({ card, isFirst, isLast, onToggle, onMove }: CardRowProps) {
   const styles = useStyles();
   const startDrag = useReorderableDrag();
-  const { title, description } = CARD_TEXTS[card.key];
+  const title = t(`home:card.${card.key}.title`);
   return (
     <View style={styles.row}>
       {/* Screen readers cannot drag, so they use the two arrow buttons. */}
@@ -47,7 +48,7 @@ function CardRow({ card, isFirst, isLast, onToggle, onMove }: CardRowProps) {
       <View style={styles.switchArea}>
         <SwitchRow
           label={title}
-          description={description}
+          description={t(`home:card.${card.key}.description`)}
           value={card.isVisible}
           onChange={onToggle}
         />
@@ -55,13 +56,13 @@ function CardRow({ card, isFirst, isLast, onToggle, onMove }: CardRowProps) {
       <View>
         <IconButton
           icon={ChevronUp}
-          label={`Move ${title} up`}
+          label={t('home:customise.moveUp', { card: title })}
           disabled={isFirst}
           onPress={() => onMove(-1)}
         />
         <IconButton
           icon={ChevronDown}
-          label={`Move ${title} down`}
+          label={t('home:customise.moveDown', { card: title })}
           disabled={isLast}
           onPress={() => onMove(1)}
         />
@@ -78,8 +79,8 @@ export function CustomiseHomeScreen() {
   function resetCards() {
     saveCards(DEFAULT_CARDS);
     showSnackbar({
-      message: 'Home is back to its default layout',
-      actions: [{ label: 'Undo', onPress: () => saveCards(cards) }],
+      message: t('home:customise.wasReset'),
+      actions: [{ label: t('home:customise.undo'), onPress: () => saveCards(cards) }],
     });
   }
 
@@ -88,15 +89,20 @@ export function CustomiseHomeScreen() {
       scrollable={false}
       header={
         <Header
-          title="Customise Home"
-          subtitle="Switch cards on or off, and drag them into order."
+          title={t('home:customise.title')}
+          subtitle={t('home:customise.subtitle')}
           hasBackButton
         />
       }
       footer={
         <Footer>
-          <Button variant="outline" icon={RotateCcw} label="Reset" onPress={resetCards} />
-          <Button variant="accent" label="Done" onPress={navigateBack} />
+          <Button
+            variant="outline"
+            icon={RotateCcw}
+            label={t('home:customise.reset')}
+            onPress={resetCards}
+          />
+          <Button variant="accent" label={t('common:done')} onPress={navigateBack} />
         </Footer>
       }
     >

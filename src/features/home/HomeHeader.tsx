@@ -9,7 +9,7 @@ import { useAccess, useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
-import { formatWeekdayDate } from '../../i18n';
+import { formatWeekdayDate, t } from '../../i18n';
 import { useUnreadNoticeCount } from '../notices/useNotices';
 import { describeSyncStatus } from '../syncStatus/describeSyncStatus';
 
@@ -26,7 +26,7 @@ export function HomeHeader() {
   return (
     <Header
       title={libraryName}
-      titlePressLabel={`${libraryName}, switch library`}
+      titlePressLabel={t('home:switchLibrary', { library: libraryName })}
       onTitlePress={() => router.push('/libraries')}
       subtitle={`${formatWeekdayDate(today)} · ${describeSyncStatus(syncStatus)}`}
       actions={
@@ -34,14 +34,16 @@ export function HomeHeader() {
           <IconButton
             variant="header"
             icon={Bell}
-            label={unreadCount > 0 ? `Notices, ${unreadCount} new` : 'Notices'}
+            label={
+              unreadCount > 0 ? t('home:unreadNotices', { count: unreadCount }) : t('home:notices')
+            }
             hasUnreadDot={unreadCount > 0}
             onPress={() => router.push('/notices')}
           />
           <IconButton
             variant="header"
             icon={SlidersHorizontal}
-            label="Customise"
+            label={t('home:customise')}
             onPress={() => router.push('/customise-home')}
           />
         </>
@@ -53,7 +55,7 @@ export function HomeHeader() {
             <Button
               variant="accent"
               icon={UserPlus}
-              label="Add Student"
+              label={t('home:addStudent')}
               onPress={() => router.push('/student/new')}
             />
           )}
@@ -61,7 +63,7 @@ export function HomeHeader() {
             <Button
               variant={canAdmit ? 'onHeader' : 'accent'}
               icon={IndianRupee}
-              label="Collect Fee"
+              label={t('home:collectFee')}
               onPress={() => router.navigate('/fees?status=all')}
             />
           )}

@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import { EmptyState, LibraryLoadingState, Screen, SyncBanner } from '../../components';
 import type { DashboardCardKey } from '../../domain';
 import { useSyncState } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { FollowUpCard } from '../followUp/FollowUpCard';
 import { FeesCard, ProfitCard, SeatsCard, StudentsCard } from './figureCards';
 import { HomeHeader } from './HomeHeader';
@@ -26,9 +27,12 @@ function DashboardCards() {
     return (
       <EmptyState
         illustration="desk"
-        title="Your work is under More"
-        message="The owner chooses what each manager can see and do."
-        secondaryAction={{ label: 'Open More', onPress: () => router.navigate('/more') }}
+        title={t('home:noCards.title')}
+        message={t('home:noCards.message')}
+        secondaryAction={{
+          label: t('home:noCards.action'),
+          onPress: () => router.navigate('/more'),
+        }}
       />
     );
   }
@@ -36,9 +40,12 @@ function DashboardCards() {
     return (
       <EmptyState
         illustration="chart"
-        title="Every card is hidden"
-        message="Choose the figures that you want to see here."
-        secondaryAction={{ label: 'Choose cards', onPress: () => router.push('/customise-home') }}
+        title={t('home:allHidden.title')}
+        message={t('home:allHidden.message')}
+        secondaryAction={{
+          label: t('home:allHidden.action'),
+          onPress: () => router.push('/customise-home'),
+        }}
       />
     );
   }

@@ -8,6 +8,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { Icon, IconTile, ListRow, Panel, RowGroup } from '../../components';
 import { listActivePlans } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
 
 /** Leads the owner of a library without students to a first plan and a first student. */
 export function SetupGuide() {
@@ -18,7 +19,7 @@ export function SetupGuide() {
   const hasPlan = listActivePlans(view).length > 0;
   const chevron = <Icon icon={ChevronRight} tone="secondary" size={18} />;
   return (
-    <Panel label="Get started" trailing={`Step ${hasPlan ? 2 : 1} of 2`}>
+    <Panel label={t('home:setup.title')} trailing={t('home:setup.step', { step: hasPlan ? 2 : 1 })}>
       <RowGroup>
         <ListRow
           leading={
@@ -28,24 +29,22 @@ export function SetupGuide() {
               <IconTile icon={Clock} tone="warning" />
             )
           }
-          title={hasPlan ? 'Your first plan is ready' : 'Create your first plan'}
-          subtitle={
-            hasPlan ? 'Add more plans or shifts any time' : 'What you charge, and for how long'
-          }
+          title={hasPlan ? t('home:setup.planReady') : t('home:setup.createPlan')}
+          subtitle={hasPlan ? t('home:setup.planReadyHint') : t('home:setup.createPlanHint')}
           trailing={chevron}
           onPress={() => router.push('/plans')}
         />
         <ListRow
           leading={<IconTile icon={UserPlus} tone={hasPlan ? 'warning' : 'neutral'} />}
-          title="Admit your first student"
-          subtitle="A name and a mobile number are enough"
+          title={t('home:setup.admit')}
+          subtitle={t('home:setup.admitHint')}
           trailing={chevron}
           onPress={() => router.push('/student/new')}
         />
         <ListRow
           icon={Table}
-          title="Or bring in your register"
-          subtitle="From an Excel or CSV file"
+          title={t('home:setup.import')}
+          subtitle={t('home:setup.importHint')}
           trailing={chevron}
           onPress={() => router.push('/import')}
         />

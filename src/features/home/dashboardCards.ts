@@ -14,14 +14,6 @@ export const DEFAULT_CARDS: CardPreference[] = DASHBOARD_CARD_KEYS.map((key) => 
   isVisible: true,
 }));
 
-export const CARD_TEXTS: Record<DashboardCardKey, { title: string; description: string }> = {
-  seats: { title: 'Seats', description: 'Taken and free in each shift' },
-  students: { title: 'Students', description: 'Active, expiring, expired and left' },
-  fees: { title: 'Fees', description: 'Collected this month, and dues' },
-  profit: { title: 'Expenses and profit', description: 'This month so far' },
-  followUp: { title: 'Follow up today', description: 'Who to renew or remind' },
-};
-
 function canSeeCard(member: Member, key: DashboardCardKey): boolean {
   switch (key) {
     case 'seats':

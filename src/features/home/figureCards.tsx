@@ -3,18 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { BarRow, Columns, Figure, Panel } from '../../components';
 import {
-  formatCount,
   formatInteger,
   formatRupees,
   getHomeFigures,
-  STUDENT_STATUS_LABELS,
   STUDENT_STATUSES,
   type AccessRequirement,
   type StudentStatus,
 } from '../../domain';
-import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
+import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
-import { formatMonthName } from '../../i18n';
+import { formatMonthName, getShiftName, t } from '../../i18n';
 import { spacing, type Tone } from '../../theme';
 
 /** Returns a press handler for each link, or `undefined` when the member cannot open the screen. */
@@ -24,15 +22,22 @@ function useLinkHandler(requirement: AccessRequirement) {
 }
 
 export function SeatsCard() {
+  const { view } = useLibrary();
   const { shiftCounts, activeSeatCount, freeAllDayCount } = useLibraryQuery(getHomeFigures).seatMap;
   const getLinkHandler = useLinkHandler('seats');
   return (
-    <Panel label="Seats today" trailing={`${freeAllDayCount} of ${activeSeatCount} free all day`}>
-      {shiftCounts.map(({ shiftId, name, takenCount, freeCount }) => (
+    <Panel
+      label={t('home:seats.title')}
+      trailing={t('home:seats.freeAllDay', {
+        freeCount: freeAllDayCount,
+        seatCount: activeSeatCount,
+      })}
+    >
+      {shiftCounts.map(({ shiftId, takenCount, freeCount }) => (
         <BarRow
-          key={shiftId ?? name}
-          label={name}
-          value={`${takenCount} taken · ${freeCount} free`}
+          key={shiftId ?? 'fullDay'}
+          label={getShiftName(view, shiftId)}
+          value={t('home:seats.shiftCounts', { takenCount, freeCount })}
           valueWidth={124}
           fraction={takenCount / activeSeatCount}
           onPress={getLinkHandler(shiftId ? `/seats?shiftId=${shiftId}` : '/seats')}
@@ -53,7 +58,7 @@ export function StudentsCard() {
   const { summariesByStatus } = useLibraryQuery(getHomeFigures).roster;
   const getLinkHandler = useLinkHandler('students');
   return (
-    <Panel label="Students">
+    <Panel label={t('home:card.students.title')}>
       <View style={styles.statusFigures}>
         {STUDENT_STATUSES.map((status) => {
           const studentCount = summariesByStatus[status].length;
@@ -61,7 +66,7 @@ export function StudentsCard() {
             <Figure
               key={status}
               value={formatInteger(studentCount)}
-              label={STUDENT_STATUS_LABELS[status]}
+              label={t(`common:studentStatus.${status}`)}
               tone={studentCount > 0 ? STATUS_TONES[status] : 'secondary'}
               onPress={getLinkHandler(`/students?status=${status}`)}
             />
@@ -80,19 +85,21 @@ export function FeesCard() {
   const collectionsHref = canSeeDues ? '/fees?period=thisMonth' : '/profit';
   const debtorCount = roster.debtors.length;
   return (
-    <Panel label="Fees">
+    <Panel label={t('home:card.fees.title')}>
       <Columns>
         {canSeeCollections && (
           <Figure
             value={formatRupees(month.collections.totalPaise)}
-            label={`Collected in ${formatMonthName(today)}`}
+            label={t('home:fees.collectedIn', { month: formatMonthName(today) })}
             onPress={() => router.navigate(collectionsHref)}
           />
         )}
         {canSeeDues && (
           <Figure
             value={formatRupees(roster.totalDuePaise)}
-            label={debtorCount > 0 ? `Due from ${formatCount(debtorCount, 'student')}` : 'Due'}
+            label={
+              debtorCount > 0 ? t('home:fees.dueFrom', { count: debtorCount }) : t('home:fees.due')
+            }
             tone={debtorCount > 0 ? 'error' : 'default'}
             onPress={() => router.navigate('/fees?status=open')}
           />
@@ -108,16 +115,16 @@ export function ProfitCard() {
   const expensesHref = useAccess('expenses') ? '/expenses' : '/profit';
   const isLoss = netProfitPaise < 0;
   return (
-    <Panel label={`${formatMonthName(today)} so far`}>
+    <Panel label={t('home:profit.monthSoFar', { month: formatMonthName(today) })}>
       <Columns>
         <Figure
           value={formatRupees(expenses.totalPaise)}
-          label="Expenses"
+          label={t('home:profit.expenses')}
           onPress={() => router.navigate(expensesHref)}
         />
         <Figure
           value={formatRupees(Math.abs(netProfitPaise))}
-          label={isLoss ? 'Loss' : 'Net profit'}
+          label={isLoss ? t('home:profit.loss') : t('home:profit.netProfit')}
           tone={isLoss ? 'error' : 'success'}
           onPress={() => router.navigate('/profit')}
         />

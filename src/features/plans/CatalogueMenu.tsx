@@ -11,8 +11,9 @@ import {
   type Plan,
   type Shift,
 } from '../../domain';
-import { useLibrary, useMember } from '../../hooks/useLibrary';
+import { useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
+import { t } from '../../i18n';
 
 export type CatalogueItem = { kind: 'plan'; record: Plan } | { kind: 'shift'; record: Shift };
 
@@ -37,7 +38,7 @@ interface CatalogueMenuProps {
 
 /** The actions on one plan or shift. */
 export function CatalogueMenu({ item, onClose, onEdit }: CatalogueMenuProps) {
-  const { view } = useLibrary();
+  const isUsed = useLibraryQuery(isUsedByMembership, item?.record.id ?? null);
   const member = useMember();
   const saveMutation = useSaveMutation();
   const requestConfirmation = useConfirm();
@@ -47,45 +48,49 @@ export function CatalogueMenu({ item, onClose, onEdit }: CatalogueMenuProps) {
     const result = await saveMutation(buildArchiveMutation(target, isArchived));
     if (!result.isAccepted) return showSnackbar(result.message);
     showSnackbar({
-      message: `${target.record.name} ${isArchived ? 'archived' : 'restored'}`,
-      actions: isArchived ? [{ label: 'Undo', onPress: () => saveArchived(target, false) }] : [],
+      message: t(`plans:${target.kind}.${isArchived ? 'archived' : 'restored'}`, {
+        name: target.record.name,
+      }),
+      actions: isArchived
+        ? [{ label: t('plans:undo'), onPress: () => saveArchived(target, false) }]
+        : [],
     });
   }
 
   async function deleteItem(target: CatalogueItem) {
+    const { name } = target.record;
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${target.record.name}?`,
-      message: `No student has used this ${target.kind}. Deleting it cannot be undone.`,
-      confirmLabel: `Delete ${target.kind}`,
+      title: t('plans:deleteTitle', { name }),
+      message: t(`plans:${target.kind}.deleteMessage`),
+      confirmLabel: t(`plans:${target.kind}.delete`),
       destructive: true,
     });
     if (!isConfirmed) return;
     const result = await saveMutation(buildDeleteMutation(target));
-    showSnackbar(result.isAccepted ? `${target.record.name} deleted` : result.message);
+    showSnackbar(result.isAccepted ? t(`plans:${target.kind}.deleted`, { name }) : result.message);
   }
 
   function listActions(target: CatalogueItem): (SheetAction | false)[] {
     const { kind, record } = target;
     // Without the memberships, the phone cannot tell whether the record was ever used.
-    const canDelete =
-      canReadCollection(member, 'memberships') && !isUsedByMembership(view, record.id);
+    const canDelete = canReadCollection(member, 'memberships') && !isUsed;
     return [
-      { label: `Edit ${kind}`, icon: Pencil, onPress: () => onEdit(target) },
+      { label: t(`plans:${kind}.edit`), icon: Pencil, onPress: () => onEdit(target) },
       record.isArchived
         ? {
-            label: 'Restore',
-            description: 'Offer it to students again.',
+            label: t('plans:restore'),
+            description: t('plans:restoreHint'),
             icon: ArchiveRestore,
             onPress: () => saveArchived(target, false),
           }
         : {
-            label: 'Archive',
-            description: 'Stop offering it. Current students keep it until their membership ends.',
+            label: t('plans:archive'),
+            description: t('plans:archiveHint'),
             icon: Archive,
             onPress: () => saveArchived(target, true),
           },
       canDelete && {
-        label: 'Delete',
+        label: t('common:delete'),
         icon: Trash2,
         destructive: true,
         onPress: () => deleteItem(target),

@@ -11,19 +11,17 @@ import {
   PendingSyncBadge,
 } from '../../components';
 import {
-  formatCount,
   formatRupees,
   getPlanPricePaise,
   isPendingSync,
   joinDetails,
-  PLAN_TYPE_LABELS,
   type Plan,
   type Shift,
 } from '../../domain';
-import { formatDuration } from '../../i18n';
+import { formatDuration, t } from '../../i18n';
 import { spacing } from '../../theme';
 
-/** A price longer than ₹99,999 would leave the name no room, so it gets a row of its own. */
+/** A price longer than ₹99,999 would truncate the name, so it gets a row of its own. */
 const MAX_TITLE_PRICE_LENGTH = 7;
 
 interface PlanCardProps {
@@ -51,15 +49,15 @@ export function PlanCard({ plan, activeShifts, studentCount, onEdit, onOpenMenu 
           title={plan.name}
           titleVariant="rowTitle"
           subtitle={joinDetails([
-            PLAN_TYPE_LABELS[plan.type],
+            t(`common:planType.${plan.type}`),
             formatDuration(plan),
-            studentCount > 0 && formatCount(studentCount, 'student'),
+            studentCount > 0 && t('common:studentCount', { count: studentCount }),
           ])}
           trailing={isShiftPlan || hasPriceRow ? undefined : formatRupees(plan.pricePaise)}
           actions={
             <IconButton
               icon={EllipsisVertical}
-              label={`Options for ${plan.name}`}
+              label={t('plans:options', { name: plan.name })}
               onPress={onOpenMenu}
             />
           }
@@ -67,7 +65,7 @@ export function PlanCard({ plan, activeShifts, studentCount, onEdit, onOpenMenu 
         >
           {(needsShiftPrice || isPendingSync(plan)) && (
             <>
-              {needsShiftPrice && <Badge tone="warning" label="Needs a shift and its fee" />}
+              {needsShiftPrice && <Badge tone="warning" label={t('plans:plan.needsShiftPrice')} />}
               {isPendingSync(plan) && <PendingSyncBadge />}
             </>
           )}
@@ -76,12 +74,17 @@ export function PlanCard({ plan, activeShifts, studentCount, onEdit, onOpenMenu 
       {(shiftPrices.length > 0 || hasPriceRow || hasRegistrationFee) && (
         <View style={styles.prices}>
           <Divider dashed />
-          {hasPriceRow && <DetailRow label="Fee" value={formatRupees(plan.pricePaise)} />}
+          {hasPriceRow && (
+            <DetailRow label={t('plans:plan.fee')} value={formatRupees(plan.pricePaise)} />
+          )}
           {shiftPrices.map(({ shift, pricePaise }) => (
             <DetailRow key={shift.id} label={shift.name} value={formatRupees(pricePaise)} />
           ))}
           {hasRegistrationFee && (
-            <DetailRow label="Registration, once" value={formatRupees(plan.registrationFeePaise)} />
+            <DetailRow
+              label={t('plans:plan.registrationOnce')}
+              value={formatRupees(plan.registrationFeePaise)}
+            />
           )}
         </View>
       )}

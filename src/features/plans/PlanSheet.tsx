@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -15,16 +15,17 @@ import {
 } from '../../components';
 import {
   listActivePlans,
-  listActiveShifts,
+  listAllShifts,
   pickChangedFields,
-  PLAN_TYPE_LABELS,
-  type LibraryView,
+  planFieldsSchema,
   type Plan,
   type PlanFields,
+  type Shift,
 } from '../../domain';
 import { useFormSave } from '../../hooks/useFormSave';
-import { useLibrary } from '../../hooks/useLibrary';
+import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import type { QueueEntry, RejectedEntry } from '../../sync';
 import { spacing } from '../../theme';
 import {
@@ -41,7 +42,7 @@ interface PlanSheetProps {
   isOpen: boolean;
   /** Also called after a save, before `onSaved`. */
   onClose: () => void;
-  onSaved: (planId: string) => void;
+  onSaved: (planId: string, name: string) => void;
   /** The plan to edit. Without it the sheet creates one. */
   plan?: Plan;
   /** A "Not saved" `addPlan`, or an `editPlan` of `plan`. It prefills the form, which replaces it. */
@@ -56,33 +57,43 @@ export function PlanSheet({ isOpen, ...formProps }: PlanSheetProps) {
   );
 }
 
-const TYPE_OPTIONS = [
-  { value: 'full_day', label: PLAN_TYPE_LABELS.full_day },
-  { value: 'shift', label: PLAN_TYPE_LABELS.shift },
-] as const;
+function listTypeOptions() {
+  return planFieldsSchema.shape.type.options.map((value) => ({
+    value,
+    label: t(`common:planType.${value}`),
+  }));
+}
 
-const UNIT_OPTIONS = [
-  { value: 'day', label: 'Days' },
-  { value: 'month', label: 'Months' },
-] as const;
+function listUnitOptions() {
+  return planFieldsSchema.shape.durationUnit.options.map((value) => ({
+    value,
+    label: t(`plans:unit.${value}`),
+  }));
+}
 
 function getInitialFields(plan: Plan | undefined, entry?: QueueEntry): PlanFields | undefined {
   if (entry?.type === 'addPlan') return entry.input;
   return plan && entry?.type === 'editPlan' ? { ...plan, ...entry.input.changes } : plan;
 }
 
-function getInitialValues(view: LibraryView, fields: PlanFields | undefined): PlanFormValues {
-  const shiftIds = view.listRecords('shifts').map(({ id }) => id);
+function getInitialValues(
+  activePlans: readonly Plan[],
+  shifts: readonly Shift[],
+  fields: PlanFields | undefined,
+): PlanFormValues {
+  const shiftIds = shifts.map(({ id }) => id);
+  const hasShifts = shifts.some((shift) => !shift.isArchived);
   const values = fields
     ? getEditedPlanValues(fields, shiftIds)
-    : getNewPlanValues(listActivePlans(view), listActiveShifts(view).length > 0);
+    : getNewPlanValues(activePlans, hasShifts);
   // A field without a default value would make the untouched form dirty.
   const emptyPrices = Object.fromEntries(shiftIds.map((shiftId) => [shiftId, '']));
   return { ...values, shiftPrices: { ...emptyPrices, ...values.shiftPrices } };
 }
 
 function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
-  const { view } = useLibrary();
+  const activePlans = useLibraryQuery(listActivePlans);
+  const shifts = useLibraryQuery(listAllShifts);
   const { generateId } = useServices();
   const entry = correctedEntry?.entry;
   const initialFields = getInitialFields(plan, entry);
@@ -90,39 +101,40 @@ function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProp
   const [planId] = useState(() =>
     entry?.type === 'addPlan' ? entry.input.id : (plan?.id ?? generateId()),
   );
-  const [initialValues] = useState(() => getInitialValues(view, initialFields));
+  const [initialValues] = useState(() => getInitialValues(activePlans, shifts, initialFields));
   const [isNameSuggested, setIsNameSuggested] = useState(!initialFields);
   const { saveForm, saveError } = useFormSave(correctedEntry);
-  const { control, handleSubmit, formState, getValues, setValue, trigger } = useForm<
+  const { control, handleSubmit, getValues, setValue, trigger } = useForm<
     PlanFormValues,
     unknown,
     PlanFields
   >({
     defaultValues: initialValues,
     resolver(values, context, options) {
-      const otherPlans = listActivePlans(view).filter(({ id }) => id !== planId);
+      const otherPlans = activePlans.filter(({ id }) => id !== planId);
       return zodResolver(createPlanFormSchema(values, otherPlans))(values, context, options);
     },
   });
+  const { errors, isDirty, isSubmitted } = useFormState({ control });
   const [type, durationUnit] = useWatch({ control, name: ['type', 'durationUnit'] });
 
   // The resolver moves an error of the whole record under `root` once it has registered fields.
-  const { shiftPrices: priceErrors } = formState.errors;
+  const { shiftPrices: priceErrors } = errors;
   const missingPriceError = priceErrors?.root?.message ?? priceErrors?.message;
 
   function revalidateShiftPrices() {
-    if (formState.isSubmitted) void trigger('shiftPrices');
+    if (isSubmitted) void trigger('shiftPrices');
   }
 
   function updateSuggestedName() {
     if (!isNameSuggested) return;
-    setValue('name', suggestPlanName(getValues()), { shouldValidate: formState.isSubmitted });
+    setValue('name', suggestPlanName(getValues()), { shouldValidate: isSubmitted });
   }
 
   function handleUnitChange(nextUnit: PlanFields['durationUnit']) {
     if (nextUnit === durationUnit) return;
     const unitCount = convertUnitCount(getValues('unitCount'), nextUnit);
-    setValue('unitCount', unitCount, { shouldValidate: formState.isSubmitted });
+    setValue('unitCount', unitCount, { shouldValidate: isSubmitted });
     updateSuggestedName();
   }
 
@@ -136,25 +148,25 @@ function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProp
     );
     if (!isSaved) return;
     onClose();
-    onSaved(planId);
+    onSaved(planId, fields.name);
   });
 
   return (
     <SheetContent
-      title={plan ? 'Edit plan' : 'Add plan'}
-      subtitle={plan && 'Existing memberships and invoices stay as they are.'}
-      isDirty={formState.isDirty}
+      title={plan ? t('plans:plan.edit') : t('plans:plan.add')}
+      subtitle={plan && t('plans:plan.editNote')}
+      isDirty={isDirty}
       error={
         type === 'shift' && typeof missingPriceError === 'string' ? missingPriceError : saveError
       }
-      footer={<Button variant="accent" label="Save plan" onPress={handleSave} />}
+      footer={<Button variant="accent" label={t('plans:plan.save')} onPress={handleSave} />}
     >
       <CorrectionBanner correctedEntry={correctedEntry} />
       <FormChipGroup
         control={control}
         name="type"
-        label="Plan type"
-        options={TYPE_OPTIONS}
+        label={t('plans:plan.type')}
+        options={listTypeOptions()}
         onChange={updateSuggestedName}
       />
       <View style={styles.durationRow}>
@@ -162,7 +174,7 @@ function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProp
           <FormTextField
             control={control}
             name="unitCount"
-            label="Duration"
+            label={t('plans:plan.duration')}
             inputMode="numeric"
             selectTextOnFocus
             onChangeText={updateSuggestedName}
@@ -172,17 +184,20 @@ function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProp
           <FormChipGroup
             control={control}
             name="durationUnit"
-            label="Duration unit"
-            options={UNIT_OPTIONS}
+            label={t('plans:plan.durationUnit')}
+            options={listUnitOptions()}
             onChange={handleUnitChange}
           />
         </View>
       </View>
-      {durationUnit === 'month' && (
-        <Text variant="secondary">Renews on the same date: a month from 5 Jan ends on 4 Feb.</Text>
-      )}
+      {durationUnit === 'month' && <Text variant="secondary">{t('plans:plan.monthHint')}</Text>}
       {type === 'full_day' ? (
-        <FormAmountField control={control} name="price" label="Fee" placeholder="" />
+        <FormAmountField
+          control={control}
+          name="price"
+          label={t('plans:plan.fee')}
+          placeholder=""
+        />
       ) : (
         <ShiftPriceFields
           control={control}
@@ -193,13 +208,13 @@ function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProp
       <FormAmountField
         control={control}
         name="registrationFee"
-        label="Registration fee (optional)"
-        hint="Charged once, when a student first joins."
+        label={t('plans:plan.registrationFee')}
+        hint={t('plans:plan.registrationHint')}
       />
       <FormTextField
         control={control}
         name="name"
-        label="Plan name"
+        label={t('plans:plan.name')}
         autoCapitalize="sentences"
         returnKeyType="done"
         onChangeText={() => setIsNameSuggested(false)}

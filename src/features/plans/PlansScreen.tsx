@@ -18,8 +18,8 @@ import {
   useSnackbar,
 } from '../../components';
 import { getPlanCatalogue, isPendingSync, type Plan, type Shift } from '../../domain';
-import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
-import { formatDuration, formatShiftHours } from '../../i18n';
+import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
+import { formatDuration, formatShiftHours, t } from '../../i18n';
 import { CatalogueMenu, type CatalogueItem } from './CatalogueMenu';
 import { PlanCard } from './PlanCard';
 import { PlanSheet } from './PlanSheet';
@@ -30,10 +30,7 @@ import { ShiftSheet } from './ShiftSheet';
 /** The open form. It has no `record` when it creates one. */
 type OpenForm = { kind: 'plan'; record?: Plan } | { kind: 'shift'; record?: Shift };
 
-const addStudentAction = { label: 'Add Student', onPress: () => router.push('/student/new') };
-
 export function PlansScreen() {
-  const { view } = useLibrary();
   const { plans, shifts, studentCounts } = useLibraryQuery(getPlanCatalogue);
   const canAddStudents = useAccess('students');
   const showSnackbar = useSnackbar();
@@ -47,28 +44,32 @@ export function PlansScreen() {
     ...shifts.map((record): CatalogueItem => ({ kind: 'shift', record })),
   ].filter(({ record }) => record.isArchived);
 
-  function handlePlanSaved(planId: string) {
+  function handlePlanSaved(_planId: string, name: string) {
+    const addStudentAction = {
+      label: t('home:addStudent'),
+      onPress: () => router.push('/student/new'),
+    };
     showSnackbar({
-      message: `Plan “${view.getRecord('plans', planId)?.name ?? ''}” saved`,
+      message: t('plans:plan.saved', { name }),
       actions: canAddStudents && !form?.record ? [addStudentAction] : [],
     });
   }
 
   return (
     <Screen
-      header={<Header title="Plans & shifts" hasBackButton />}
+      header={<Header title={t('plans:title')} hasBackButton />}
       footer={
         <Footer>
           <Button
             variant="outline"
             icon={Plus}
-            label="Add shift"
+            label={t('plans:shift.add')}
             onPress={() => setForm({ kind: 'shift' })}
           />
           <Button
             variant="accent"
             icon={Plus}
-            label="Add plan"
+            label={t('plans:plan.add')}
             onPress={() => setForm({ kind: 'plan' })}
           />
         </Footer>
@@ -78,11 +79,11 @@ export function PlansScreen() {
       {activePlans.length === 0 ? (
         <EmptyState
           illustration="clock"
-          title="No plans yet"
-          message="A plan is a length and a fee, such as 30 days for ₹800. Add one to start admitting students."
+          title={t('plans:empty.title')}
+          message={t('plans:empty.message')}
         />
       ) : (
-        <SectionLabel>Plans</SectionLabel>
+        <SectionLabel>{t('plans:section.plans')}</SectionLabel>
       )}
       {activePlans.map((plan) => (
         <PlanCard
@@ -95,12 +96,9 @@ export function PlansScreen() {
         />
       ))}
 
-      <SectionLabel>Shifts</SectionLabel>
+      <SectionLabel>{t('plans:section.shifts')}</SectionLabel>
       {activeShifts.length === 0 ? (
-        <Text variant="secondary">
-          Shifts let students share a seat at different hours. You need none if everyone comes for
-          the full day.
-        </Text>
+        <Text variant="secondary">{t('plans:noShifts')}</Text>
       ) : (
         <ShiftList
           shifts={activeShifts}
@@ -113,7 +111,7 @@ export function PlansScreen() {
 
       {archivedItems.length > 0 && (
         <>
-          <SectionLabel>Archived</SectionLabel>
+          <SectionLabel>{t('plans:section.archived')}</SectionLabel>
           <RowGroup>
             {archivedItems.map((item) => (
               <ListRow
@@ -122,8 +120,8 @@ export function PlansScreen() {
                 title={item.record.name}
                 subtitle={
                   item.kind === 'plan'
-                    ? `Plan · ${formatDuration(item.record)}`
-                    : `Shift · ${formatShiftHours(item.record)}`
+                    ? t('plans:plan.summary', { duration: formatDuration(item.record) })
+                    : t('plans:shift.summary', { hours: formatShiftHours(item.record) })
                 }
                 onPress={() => setMenuItem(item)}
               >

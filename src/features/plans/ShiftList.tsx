@@ -2,8 +2,8 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, ListRow, Panel, PendingSyncBadge, RowGroup } from '../../components';
-import { formatCount, isPendingSync, joinDetails, type Shift } from '../../domain';
-import { formatShiftHours } from '../../i18n';
+import { isPendingSync, joinDetails, type Shift } from '../../domain';
+import { formatShiftHours, t } from '../../i18n';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { ShiftTimeline, TimelineAxis } from './ShiftTimeline';
 
@@ -27,12 +27,12 @@ export function ShiftList({ shifts, studentCounts, onEdit, onOpenMenu }: ShiftLi
               titleVariant="rowTitle"
               subtitle={joinDetails([
                 formatShiftHours(shift),
-                studentCount > 0 && formatCount(studentCount, 'student'),
+                studentCount > 0 && t('common:studentCount', { count: studentCount }),
               ])}
               actions={
                 <IconButton
                   icon={EllipsisVertical}
-                  label={`Options for ${shift.name}`}
+                  label={t('plans:options', { name: shift.name })}
                   onPress={() => onOpenMenu(shift)}
                 />
               }

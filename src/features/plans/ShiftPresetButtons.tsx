@@ -5,7 +5,7 @@ import { hasShiftOverlap, LIMITS, listActiveShifts, type ShiftFields } from '../
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
-import { formatShiftHours } from '../../i18n';
+import { formatShiftHours, t } from '../../i18n';
 import { listUnusedPresets } from './shiftHours';
 
 /** Adds a usual shift in one tap. Only presets whose hours are still uncovered are offered. */
@@ -32,12 +32,21 @@ export function ShiftPresetButtons({ onAddOther }: { onAddOther?: () => void }) 
             compact
             icon={Plus}
             label={preset.name}
-            aria-label={`Add ${preset.name} shift, ${formatShiftHours(preset)}`}
+            aria-label={t('plans:shift.addPreset', {
+              name: preset.name,
+              hours: formatShiftHours(preset),
+            })}
             onPress={() => addPreset(preset)}
           />
         ))}
         {onAddOther && (
-          <Button variant="outline" compact icon={Plus} label="Other shift" onPress={onAddOther} />
+          <Button
+            variant="outline"
+            compact
+            icon={Plus}
+            label={t('plans:shift.other')}
+            onPress={onAddOther}
+          />
         )}
       </ChipRow>
       <FieldMessage error={saveError ?? undefined} />

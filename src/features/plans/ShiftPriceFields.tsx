@@ -2,9 +2,9 @@ import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { FormAmountField, SectionLabel, Text } from '../../components';
-import { compareShifts, type PlanFields } from '../../domain';
-import { useLibrary } from '../../hooks/useLibrary';
-import { formatShiftHours } from '../../i18n';
+import { listAllShifts, type PlanFields } from '../../domain';
+import { useLibraryQuery } from '../../hooks/useLibrary';
+import { formatShiftHours, t } from '../../i18n';
 import type { PlanFormValues } from './planFormSchema';
 import { ShiftPresetButtons } from './ShiftPresetButtons';
 import { ShiftSheet } from './ShiftSheet';
@@ -21,27 +21,23 @@ export function ShiftPriceFields({
   pricedShiftIds,
   onPriceChange,
 }: ShiftPriceFieldsProps) {
-  const { view } = useLibrary();
   const [isShiftSheetOpen, setIsShiftSheetOpen] = useState(false);
-  const shifts = view
-    .listRecords('shifts')
-    .filter((shift) => !shift.isArchived || pricedShiftIds.includes(shift.id))
-    .sort(compareShifts);
+  const shifts = useLibraryQuery(listAllShifts).filter(
+    (shift) => !shift.isArchived || pricedShiftIds.includes(shift.id),
+  );
 
   return (
     <>
-      <SectionLabel>Fee for each shift</SectionLabel>
+      <SectionLabel>{t('plans:prices.title')}</SectionLabel>
       <Text variant="secondary">
-        {shifts.length === 0
-          ? 'Add the shifts that you run. You can change their hours later.'
-          : 'Leave a fee empty if this plan does not cover that shift.'}
+        {shifts.length === 0 ? t('plans:prices.noShifts') : t('plans:prices.hint')}
       </Text>
       {shifts.map((shift) => (
         <FormAmountField
           key={shift.id}
           control={control}
           name={`shiftPrices.${shift.id}`}
-          label={`${shift.name} · ${shift.isArchived ? 'archived' : formatShiftHours(shift)}`}
+          label={`${shift.name} · ${shift.isArchived ? t('plans:prices.archived') : formatShiftHours(shift)}`}
           placeholder=""
           onChangeText={onPriceChange}
         />

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import {
@@ -25,6 +25,7 @@ import {
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { listUnusedPresets } from './shiftHours';
 import { ShiftTimeline, TimelineAxis } from './ShiftTimeline';
@@ -52,7 +53,7 @@ function createShiftFormSchema(otherShifts: readonly Shift[]) {
     .extend({ name: createUniqueNameSchema('shift', otherShifts) })
     .refine(({ startTime, endTime }) => startTime !== endTime, {
       path: ['endTime'],
-      message: 'Choose a time other than the start.',
+      message: t('plans:shift.equalTimes'),
     });
 }
 
@@ -64,10 +65,11 @@ function ShiftForm({ shift, onClose }: Omit<ShiftSheetProps, 'isOpen'>) {
   const otherShifts = useLibraryQuery(listActiveShifts).filter(({ id }) => id !== shiftId);
   const presets = shift ? [] : listUnusedPresets(otherShifts);
   const initial = shift ?? presets[0] ?? BLANK_SHIFT;
-  const { control, handleSubmit, formState, reset } = useForm({
+  const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(createShiftFormSchema(otherShifts)),
     defaultValues: { name: initial.name, startTime: initial.startTime, endTime: initial.endTime },
   });
+  const { isDirty } = useFormState({ control });
   const [name, startTime, endTime] = useWatch({ control, name: ['name', 'startTime', 'endTime'] });
   const hours = { startTime, endTime };
   const overlappingNames = otherShifts
@@ -84,19 +86,19 @@ function ShiftForm({ shift, onClose }: Omit<ShiftSheetProps, 'isOpen'>) {
     );
     if (!isSaved) return;
     onClose();
-    showSnackbar(`Shift “${fields.name}” saved`);
+    showSnackbar(t('plans:shift.saved', { name: fields.name }));
   });
 
   return (
     <SheetContent
-      title={shift ? 'Edit shift' : 'Add shift'}
-      isDirty={formState.isDirty}
+      title={shift ? t('plans:shift.edit') : t('plans:shift.add')}
+      isDirty={isDirty}
       error={saveError}
-      footer={<Button variant="accent" label="Save shift" onPress={handleSave} />}
+      footer={<Button variant="accent" label={t('plans:shift.save')} onPress={handleSave} />}
     >
       {presets.length > 0 && (
         <ChipGroup
-          label="Usual shifts"
+          label={t('plans:shift.presets')}
           options={presets.map((preset) => ({ value: preset.name, label: preset.name }))}
           value={name}
           onChange={(presetName) => reset(presets.find((preset) => preset.name === presetName))}
@@ -105,17 +107,17 @@ function ShiftForm({ shift, onClose }: Omit<ShiftSheetProps, 'isOpen'>) {
       <FormTextField
         control={control}
         name="name"
-        label="Shift name"
+        label={t('plans:shift.name')}
         autoCapitalize="words"
         returnKeyType="done"
       />
       <Columns>
-        <FormTimeField control={control} name="startTime" label="Starts" />
+        <FormTimeField control={control} name="startTime" label={t('plans:shift.starts')} />
         <FormTimeField
           control={control}
           name="endTime"
-          label="Ends"
-          hint={endTime < startTime ? 'The next day' : undefined}
+          label={t('plans:shift.ends')}
+          hint={endTime < startTime ? t('plans:shift.nextDay') : undefined}
         />
       </Columns>
       <View style={{ gap: spacing.xs }}>
@@ -123,9 +125,7 @@ function ShiftForm({ shift, onClose }: Omit<ShiftSheetProps, 'isOpen'>) {
         <TimelineAxis />
       </View>
       {overlappingNames.length > 0 && (
-        <Banner
-          message={`Overlaps ${overlappingNames.join(', ')}. Students in overlapping shifts cannot share a seat.`}
-        />
+        <Banner message={t('plans:shift.overlap', { names: overlappingNames.join(', ') })} />
       )}
     </SheetContent>
   );

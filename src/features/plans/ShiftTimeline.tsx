@@ -2,10 +2,11 @@ import { View } from 'react-native';
 
 import { Text } from '../../components';
 import type { ShiftHours } from '../../domain';
+import { t } from '../../i18n';
 import { createThemedStyles } from '../../theme';
 import { listDaySegments } from './shiftHours';
 
-const AXIS_LABELS = ['12 am', '6 am', '12 pm', '6 pm', '12 am'];
+const AXIS_TICKS = ['midnight', 'morning', 'noon', 'evening', 'midnight'] as const;
 
 /** A bar from midnight to midnight with the shift's hours filled. */
 export function ShiftTimeline({ hours }: { hours: ShiftHours }) {
@@ -26,9 +27,9 @@ export function TimelineAxis() {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.axis}>
-      {AXIS_LABELS.map((label, index) => (
+      {AXIS_TICKS.map((tick, index) => (
         <Text key={index} variant="caption">
-          {label}
+          {t(`plans:axis.${tick}`)}
         </Text>
       ))}
     </View>

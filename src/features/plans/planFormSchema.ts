@@ -9,10 +9,11 @@ import {
   LIMITS,
   planFieldsSchema,
   type Duration,
+  type NamedRecord,
   type PlanFields,
 } from '../../domain';
-import { formatDuration } from '../../i18n';
-import { createUniqueNameSchema, type NamedRecord } from './uniqueNameSchema';
+import { formatDuration, t } from '../../i18n';
+import { createUniqueNameSchema } from './uniqueNameSchema';
 
 export interface PlanFormValues {
   name: string;
@@ -37,7 +38,7 @@ const unitCountSchemas = {
 const priceSchema = z
   .string()
   .trim()
-  .min(1, 'Enter the fee, or 0 for a free plan.')
+  .min(1, { error: () => t('plans:plan.priceRequired') })
   .pipe(amountTextSchema);
 
 const shiftPricesSchema = z
@@ -46,7 +47,9 @@ const shiftPricesSchema = z
     Object.fromEntries(Object.entries(texts).filter(([, text]) => text?.trim())),
   )
   .pipe(z.record(z.string(), z.string().optional().pipe(amountTextSchema)))
-  .refine((prices) => Object.keys(prices).length > 0, 'Enter a fee for at least one shift.');
+  .refine((prices) => Object.keys(prices).length > 0, {
+    error: () => t('plans:plan.shiftPriceRequired'),
+  });
 
 /** Validates only the fields that the form shows for `type`. */
 export function createPlanFormSchema(
@@ -74,18 +77,21 @@ export function createPlanFormSchema(
     }));
 }
 
-const DURATION_ADJECTIVES: Record<string, string | undefined> = {
-  '1 day': 'pass',
-  '7 days': 'weekly',
-  '30 days': 'monthly',
-  '1 month': 'monthly',
-  '90 days': 'quarterly',
-  '3 months': 'quarterly',
-  '180 days': 'half-yearly',
-  '6 months': 'half-yearly',
-  '365 days': 'yearly',
-  '12 months': 'yearly',
-};
+type DurationName = 'pass' | 'weekly' | 'monthly' | 'quarterly' | 'halfYearly' | 'yearly';
+
+/** Keyed by `unitCount` and `durationUnit`. */
+const DURATION_NAMES = new Map<string, DurationName>([
+  ['1 day', 'pass'],
+  ['7 day', 'weekly'],
+  ['30 day', 'monthly'],
+  ['1 month', 'monthly'],
+  ['90 day', 'quarterly'],
+  ['3 month', 'quarterly'],
+  ['180 day', 'halfYearly'],
+  ['6 month', 'halfYearly'],
+  ['365 day', 'yearly'],
+  ['12 month', 'yearly'],
+]);
 
 type DurationValues = Pick<PlanFormValues, 'unitCount' | 'durationUnit'>;
 
@@ -96,11 +102,13 @@ function parseDuration({ unitCount, durationUnit }: DurationValues): Duration | 
 
 /** Full day monthly, or Shift 45 days */
 export function suggestPlanName(values: DurationValues & Pick<PlanFormValues, 'type'>): string {
-  const typeText = values.type === 'shift' ? 'Shift' : 'Full day';
+  const type = t(`plans:name.${values.type}`);
   const duration = parseDuration(values);
-  if (!duration) return typeText;
-  const durationText = formatDuration(duration);
-  return `${typeText} ${DURATION_ADJECTIVES[durationText] ?? durationText}`;
+  if (!duration) return type;
+  const durationName = DURATION_NAMES.get(`${duration.unitCount} ${duration.durationUnit}`);
+  return durationName
+    ? t(`plans:name.${durationName}`, { type })
+    : t('plans:name.other', { type, duration: formatDuration(duration) });
 }
 
 /**

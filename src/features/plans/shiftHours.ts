@@ -1,18 +1,21 @@
-import type { ShiftFields, ShiftHours } from '../../domain';
-import { isNameTaken, type NamedRecord } from './uniqueNameSchema';
+import { isNameTaken, type NamedRecord, type ShiftFields, type ShiftHours } from '../../domain';
+import { t } from '../../i18n';
 
 const MINUTES_PER_DAY = 24 * 60;
 
 /** They do not overlap, so one seat can be sold in each of them. */
-export const SHIFT_PRESETS: readonly ShiftFields[] = [
-  { name: 'Morning', startTime: '06:00', endTime: '12:00' },
-  { name: 'Afternoon', startTime: '12:00', endTime: '17:00' },
-  { name: 'Evening', startTime: '17:00', endTime: '22:00' },
-  { name: 'Night', startTime: '22:00', endTime: '06:00' },
-];
+export const SHIFT_PRESETS = [
+  { code: 'morning', startTime: '06:00', endTime: '12:00' },
+  { code: 'afternoon', startTime: '12:00', endTime: '17:00' },
+  { code: 'evening', startTime: '17:00', endTime: '22:00' },
+  { code: 'night', startTime: '22:00', endTime: '06:00' },
+] as const;
 
 export function listUnusedPresets(shifts: readonly NamedRecord[]): ShiftFields[] {
-  return SHIFT_PRESETS.filter((preset) => !isNameTaken(preset.name, shifts));
+  return SHIFT_PRESETS.map(({ code, ...hours }) => ({
+    name: t(`plans:preset.${code}`),
+    ...hours,
+  })).filter((preset) => !isNameTaken(preset.name, shifts));
 }
 
 function getDayFraction(time: string): number {

@@ -17,7 +17,7 @@ import {
 import { formatRupees, getMonthPeriod, getProfitOverview } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
-import { listCategoryBreakdown, listModeBreakdown } from '../../i18n';
+import { listCategoryBreakdown, listModeBreakdown, t } from '../../i18n';
 import { formatPeriodLabel } from '../../shared/periods/periodLabel';
 import { PeriodSheet } from '../../shared/periods/PeriodSheet';
 import { spacing } from '../../theme';
@@ -25,9 +25,11 @@ import { BreakdownBars } from '../expenses/BreakdownBars';
 import { TrendPanel } from './TrendPanel';
 
 function ResultBadge({ netProfitPaise }: { netProfitPaise: number }) {
-  if (netProfitPaise < 0) return <Badge tone="error" icon={TrendingDown} label="Loss" />;
-  if (netProfitPaise > 0) return <Badge tone="success" icon={TrendingUp} label="Profit" />;
-  return <Badge label="No profit or loss" />;
+  if (netProfitPaise < 0)
+    return <Badge tone="error" icon={TrendingDown} label={t('profit:loss')} />;
+  if (netProfitPaise > 0)
+    return <Badge tone="success" icon={TrendingUp} label={t('profit:profit')} />;
+  return <Badge label={t('profit:breakEven')} />;
 }
 
 export function ProfitScreen() {
@@ -46,13 +48,13 @@ export function ProfitScreen() {
     <Screen
       header={
         <Header
-          title="Net profit"
+          title={t('profit:title')}
           hasBackButton
           actions={
             <IconButton
               variant="header"
               icon={CalendarRange}
-              label="Change period"
+              label={t('profit:changePeriod')}
               onPress={() => setIsPeriodSheetOpen(true)}
             />
           }
@@ -71,18 +73,18 @@ export function ProfitScreen() {
     >
       <SyncBanner />
       <Panel
-        label="Collections"
+        label={t('profit:collections')}
         trailing={<Text variant="rowTitle">{formatRupees(collections.totalPaise)}</Text>}
       >
         <BreakdownBars items={modeItems} scaleItems={scaleItems} color="primary" />
-        {modeItems.length === 0 && <Text variant="secondary">No fees in this period.</Text>}
+        {modeItems.length === 0 && <Text variant="secondary">{t('profit:noCollections')}</Text>}
       </Panel>
       <Panel
-        label="Expenses"
+        label={t('profit:expenses')}
         trailing={<Text variant="rowTitle">{formatRupees(expenses.totalPaise)}</Text>}
       >
         <BreakdownBars items={categoryItems} scaleItems={scaleItems} color="accent" />
-        {categoryItems.length === 0 && <Text variant="secondary">No expenses in this period.</Text>}
+        {categoryItems.length === 0 && <Text variant="secondary">{t('profit:noExpenses')}</Text>}
       </Panel>
       <TrendPanel key={period.endDate} months={trend} initialDate={period.endDate} />
       <PeriodSheet

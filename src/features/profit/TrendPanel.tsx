@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Divider, EmptyState, IconButton, Panel, Text } from '../../components';
 import { isDateInPeriod, type LocalDate, type TrendMonth } from '../../domain';
-import { formatMonth } from '../../i18n';
+import { formatMonth, t } from '../../i18n';
 import { spacing, useColors } from '../../theme';
 import { TrendChart } from './TrendChart';
 import { listTrendValues } from './trendSeries';
@@ -28,13 +28,13 @@ export function TrendPanel({ months, initialDate }: TrendPanelProps) {
     return (
       <EmptyState
         illustration="chart"
-        title="No trend yet"
-        message="Collect a fee or add an expense, and the last six months appear here as a chart."
+        title={t('profit:trend.emptyTitle')}
+        message={t('profit:trend.emptyMessage')}
       />
     );
   }
   return (
-    <Panel label="Last six months" trailing="Tap a month">
+    <Panel label={t('profit:trend.title')} trailing={t('profit:trend.hint')}>
       <TrendChart months={months} selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
       <Divider />
       <View style={styles.stepper}>
@@ -43,13 +43,13 @@ export function TrendPanel({ months, initialDate }: TrendPanelProps) {
         </Text>
         <IconButton
           icon={ChevronLeft}
-          label="Previous month in the chart"
+          label={t('profit:trend.previous')}
           disabled={selectedIndex === 0}
           onPress={() => setSelectedIndex(selectedIndex - 1)}
         />
         <IconButton
           icon={ChevronRight}
-          label="Next month in the chart"
+          label={t('profit:trend.next')}
           disabled={selectedIndex === months.length - 1}
           onPress={() => setSelectedIndex(selectedIndex + 1)}
         />

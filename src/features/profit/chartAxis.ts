@@ -1,3 +1,5 @@
+import { t } from '../../i18n';
+
 const MAXIMUM_INTERVAL_COUNT = 5;
 const MINIMUM_STEP_PAISE = 1_00;
 const STEP_MULTIPLIERS = [1, 2, 2.5, 5];
@@ -35,16 +37,16 @@ export function calculateChartAxis(amountsPaise: readonly number[]): ChartAxis {
 }
 
 const AXIS_UNITS = [
-  { suffix: 'Cr', unitPaise: 1_00_00_000_00 },
-  { suffix: 'L', unitPaise: 1_00_000_00 },
-  { suffix: 'k', unitPaise: 1_000_00 },
-];
+  { name: 'crore', unitPaise: 1_00_00_000_00 },
+  { name: 'lakh', unitPaise: 1_00_000_00 },
+  { name: 'thousand', unitPaise: 1_000_00 },
+] as const;
 
 /** ₹500, ₹50k, ₹1.5L or −₹2Cr */
 export function formatAxisAmount(amountPaise: number): string {
   if (amountPaise === 0) return '0';
   const absolutePaise = Math.abs(amountPaise);
   const unit = AXIS_UNITS.find(({ unitPaise }) => absolutePaise >= unitPaise);
-  const { suffix, unitPaise } = unit ?? { suffix: '', unitPaise: 1_00 };
-  return `${amountPaise < 0 ? '−' : ''}₹${absolutePaise / unitPaise}${suffix}`;
+  const amount = `${amountPaise < 0 ? '−' : ''}₹${absolutePaise / (unit?.unitPaise ?? 1_00)}`;
+  return unit ? t(`profit:axis.${unit.name}`, { amount }) : amount;
 }

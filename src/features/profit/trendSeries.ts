@@ -1,5 +1,5 @@
 import { formatRupees, type TrendMonth } from '../../domain';
-import { formatMonth } from '../../i18n';
+import { formatMonth, t } from '../../i18n';
 import type { Colors } from '../../theme';
 
 export interface TrendValue {
@@ -16,19 +16,19 @@ export function listTrendValues(month: TrendMonth): TrendValue[] {
   const isLoss = netProfitPaise < 0;
   return [
     {
-      label: 'Income',
+      label: t('profit:trend.income'),
       color: 'primary',
       amountPaise: incomePaise,
       amountText: formatRupees(incomePaise),
     },
     {
-      label: 'Expense',
+      label: t('profit:trend.expense'),
       color: 'accent',
       amountPaise: expensePaise,
       amountText: formatRupees(expensePaise),
     },
     {
-      label: isLoss ? 'Loss' : 'Profit',
+      label: isLoss ? t('profit:loss') : t('profit:profit'),
       color: isLoss ? 'error' : 'success',
       amountPaise: netProfitPaise,
       amountText: formatRupees(Math.abs(netProfitPaise)),

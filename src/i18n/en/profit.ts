@@ -1,1 +1,23 @@
-export const profit = {} as const;
+export const profit = {
+  loss: 'Loss',
+  profit: 'Profit',
+  breakEven: 'No profit or loss',
+  title: 'Net profit',
+  changePeriod: 'Change period',
+  collections: 'Collections',
+  noCollections: 'No fees in this period.',
+  expenses: 'Expenses',
+  noExpenses: 'No expenses in this period.',
+  'trend.emptyTitle': 'No trend yet',
+  'trend.emptyMessage':
+    'Collect a fee or add an expense, and the last six months appear here as a chart.',
+  'trend.title': 'Last six months',
+  'trend.hint': 'Tap a month',
+  'trend.previous': 'Previous month in the chart',
+  'trend.next': 'Next month in the chart',
+  'trend.income': 'Income',
+  'trend.expense': 'Expense',
+  'axis.crore': '{{amount}}Cr',
+  'axis.lakh': '{{amount}}L',
+  'axis.thousand': '{{amount}}k',
+} as const;

@@ -81,7 +81,7 @@ export function groupRowsByShift(
       return { kind: choice.shiftId === null ? 'fullDay' : 'undecided' };
     }
     if (row.shift === '') return { kind: 'fullDay' };
-    const preset = SHIFT_PRESETS.find(({ name }) => getShiftKey(name) === getShiftKey(row.shift));
+    const preset = SHIFT_PRESETS.find(({ code }) => code === getShiftKey(row.shift));
     const hours = choice?.hours ?? row.shiftHours ?? parseShiftHours(row.shift) ?? preset;
     if (!hours) return { kind: 'undecided' };
     const { startTime, endTime } = hours;

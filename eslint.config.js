@@ -19,7 +19,7 @@ const ALLOWED_IMPORTS = {
   ],
   'src/shared': ['src/components', 'src/hooks', 'src/theme', ...STATE_DIRECTORIES],
   'src/components': ['src/hooks', 'src/theme', ...STATE_DIRECTORIES],
-  'src/hooks': ['src/components', 'src/theme', ...STATE_DIRECTORIES],
+  'src/hooks': ['src/theme', ...STATE_DIRECTORIES],
   'src/session': ['src/sync', 'src/services', 'src/i18n', 'src/domain'],
   'src/sync': ['src/services', 'src/domain', 'src/eventLoop'],
   'src/services': ['src/i18n', 'src/domain'],
@@ -37,7 +37,7 @@ const importZones = [
     from: LAYER_DIRECTORIES.filter(
       (other) => other !== directory && !allowedDirectories.includes(other),
     ),
-    message: 'Imports run app → features → components, hooks → session → sync, services → domain.',
+    message: 'Imports run app → features → components → hooks → session → sync, services → domain.',
   })),
   {
     target: ['index.ts', 'app', 'src', 'functions/src', 'scripts'],

@@ -23,6 +23,7 @@ import {
   type Notice,
   type SubscriptionPlan,
 } from '../src/domain';
+import { describeFieldError } from '../src/i18n';
 
 const NOTICE_BODY_LENGTH = 2000;
 const MAX_BENEFIT_COUNT = 10;
@@ -35,7 +36,7 @@ const planIdSchema = z
   .regex(/^[a-z\d][a-z\d-]{0,63}$/, 'Use lower-case letters, digits and hyphens.');
 
 const noticeOptionsSchema = z.strictObject({
-  title: createLineSchema(LIMITS.nameLength, 'Enter a title.'),
+  title: createLineSchema(LIMITS.nameLength, 'titleRequired'),
   body: createParagraphSchema(NOTICE_BODY_LENGTH).min(1, 'Enter the text.'),
   kind: z.enum(['notice', 'update']).default('notice'),
 });
@@ -46,7 +47,7 @@ const planOptionsSchema = z.strictObject({
   price: positiveAmountTextSchema,
   months: createCountTextSchema(createCountSchema(1, LIMITS.durationMonths)),
   benefit: z
-    .array(createLineSchema(LIMITS.nameLength, 'Enter a benefit.'))
+    .array(createLineSchema(LIMITS.nameLength, 'titleRequired'))
     .max(MAX_BENEFIT_COUNT)
     .default([]),
 });
@@ -61,11 +62,12 @@ const entitlementOptionsSchema = z.strictObject({
 });
 
 function parseOptions<Options>(schema: z.ZodType<Options>, options: object): Options {
-  const parsed = schema.safeParse(options);
+  // An operator is better served by zod's exact default messages than by the app's general one.
+  const parsed = schema.safeParse(options, { error: z.locales.en().localeError });
   if (parsed.success) return parsed.data;
   const problems = parsed.error.issues.map(({ path: [name], message }) => {
     if (typeof name !== 'string') return message;
-    return name in options ? `--${name}: ${message}` : `--${name} is required.`;
+    return name in options ? `--${name}: ${describeFieldError(message)}` : `--${name} is required.`;
   });
   throw new UsageError(problems.join('\n'));
 }

@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { EmptyState, Header, Screen, Text } from './components';
+import { t } from './i18n';
 import { fontAssets, ThemeProvider } from './theme';
 
 /** Mounted in place of the app when the build has no Firebase settings. */
@@ -18,11 +19,11 @@ export function MissingSettingsApp({ variableNames }: { variableNames: string[] 
   return (
     <SafeAreaProvider>
       <ThemeProvider colorScheme={colorScheme}>
-        <Screen header={<Header title="Baithak" />}>
+        <Screen header={<Header title={t('shell:appName')} />}>
           <EmptyState
             illustration="cloud"
-            title="This build is not set up"
-            message="It cannot reach its server. Set these values in .env and build the app again."
+            title={t('shell:missingSettings.title')}
+            message={t('shell:missingSettings.message')}
           >
             {variableNames.map((variableName) => (
               <Text key={variableName} variant="bodyStrong" align="center">

@@ -38,7 +38,7 @@ export { TextField, type TextFieldProps } from './forms/TextField';
 export { Footer } from './layout/Footer';
 export { FormScreen } from './layout/FormScreen';
 export { Header } from './layout/Header';
-export { navigateBack } from './layout/navigateBack';
+export { navigateBack } from '../hooks/navigateBack';
 export { Screen, bodyContentStyle, getListKey, screenListProps } from './layout/Screen';
 export { TabBar, type TabBarItem } from './layout/TabBar';
 export { useIsNarrowWindow } from './layout/useIsNarrowWindow';
@@ -47,13 +47,13 @@ export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export { BottomSheet } from './overlays/BottomSheet';
 export { Dialog } from './overlays/Dialog';
 export {
-  DISCARD_CONFIRMATION,
+  getDiscardConfirmation,
   useConfirm,
   useSnackbar,
   type ConfirmOptions,
   type SnackbarAction,
   type SnackbarOptions,
-} from './overlays/feedbackContext';
+} from '../hooks/useFeedback';
 export { FeedbackProvider } from './overlays/FeedbackProvider';
 export { OptionList, OptionSheet } from './overlays/OptionSheet';
 export { SheetContent } from './overlays/SheetContent';

@@ -82,7 +82,7 @@ export function describeRejection(
 
   switch (rejection.code) {
     case 'invalidInput':
-      return `Some details are not valid. ${rejection.message}`;
+      return 'Some details are not valid.';
     case 'clockAhead':
       return `This phone’s date was set to ${formatFullDate(rejection.deviceDate)}, which is in the future. Correct the phone’s clock and send this again.`;
     case 'notFound':

@@ -2,8 +2,8 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
-import { navigateBack } from '../components/layout/navigateBack';
-import { DISCARD_CONFIRMATION, useConfirm } from '../components/overlays/feedbackContext';
+import { navigateBack } from './navigateBack';
+import { getDiscardConfirmation, useConfirm } from './useFeedback';
 
 /**
  * Asks before the route is left while `isDirty`. Returns `leaveScreen`, which leaves without the
@@ -15,7 +15,7 @@ export function useDiscardGuard(isDirty: boolean): (navigate?: () => void) => vo
   const isLeaveAllowedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeaveAllowedRef.current || (await requestConfirmation(DISCARD_CONFIRMATION))) {
+    if (isLeaveAllowedRef.current || (await requestConfirmation(getDiscardConfirmation()))) {
       // `dispatch` would name this route as the source, which a parent navigator cannot find.
       navigation.dispatch({ source: undefined, ...data.action });
     }

@@ -7,7 +7,7 @@ import type {
   Mutation,
   Rejection,
 } from '../domain';
-import { describeRejection } from '../i18n';
+import { describeRejection, t } from '../i18n';
 import type { EnqueueOptions } from '../sync';
 import { useServices } from './useServices';
 import { useAccount } from './useSession';
@@ -44,7 +44,7 @@ export function useSaveMutation() {
         }
       } catch (error) {
         reportError(`enqueue ${mutation.type}`, error);
-        return { isAccepted: false, message: STORAGE_FAILURE_MESSAGE, rejection: null };
+        return { isAccepted: false, message: t('shell:storageFailure'), rejection: null };
       }
       haptics.playSaveFeedback();
       return { isAccepted: true };
@@ -72,7 +72,7 @@ export function useCallFunction() {
         return { ...response, message: describeRejection(response.rejection, null, today) };
       } catch (error) {
         reportError(`call ${name}`, error);
-        return { isAccepted: false, message: NETWORK_FAILURE_MESSAGE, rejection: null };
+        return { isAccepted: false, message: t('shell:networkFailure'), rejection: null };
       }
     },
     [backend, reportError, today],

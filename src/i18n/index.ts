@@ -5,3 +5,4 @@ export * from './feeText';
 export * from './names';
 export * from './rejections';
 export * from './translate';
+export * from './validationText';

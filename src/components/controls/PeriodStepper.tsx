@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
+import { t } from '../../i18n';
 import { createThemedStyles, MIN_TOUCH_SIZE } from '../../theme';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
@@ -13,8 +14,8 @@ interface PeriodStepperProps {
   /** An arrow without a handler is disabled. */
   onPrevious?: () => void;
   onNext?: () => void;
-  /** Completes the arrows' screen reader labels: "Previous month". */
-  unitName?: string;
+  /** Selects the arrows' screen reader labels: "Previous month". */
+  unitName?: 'day' | 'month';
 }
 
 export function PeriodStepper({
@@ -30,13 +31,13 @@ export function PeriodStepper({
       <IconButton
         isRepeatable
         icon={ChevronLeft}
-        label={`Previous ${unitName}`}
+        label={t(`components:previous.${unitName}`)}
         tone="onHeader"
         disabled={!onPrevious}
         onPress={() => onPrevious?.()}
       />
       <Pressable
-        aria-label={`${label}, change period`}
+        aria-label={t('components:changePeriod', { period: label })}
         onPress={() => onPressLabel()}
         style={styles.label}
       >
@@ -47,7 +48,7 @@ export function PeriodStepper({
       <IconButton
         isRepeatable
         icon={ChevronRight}
-        label={`Next ${unitName}`}
+        label={t(`components:next.${unitName}`)}
         tone="onHeader"
         disabled={!onNext}
         onPress={() => onNext?.()}

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { TextInput, View } from 'react-native';
 
+import { t } from '../../i18n';
 import {
   createThemedStyles,
   MAX_FONT_SCALE,
@@ -27,7 +28,7 @@ export function SearchField({
   value,
   onChangeText,
   placeholder,
-  label = 'Search',
+  label,
   variant = 'header',
 }: SearchFieldProps) {
   const styles = useStyles();
@@ -39,7 +40,7 @@ export function SearchField({
       <Icon icon={Search} tone={iconTone} size={18} />
       <TextInput
         role="searchbox"
-        aria-label={label}
+        aria-label={label ?? t('components:search')}
         value={value}
         onChangeText={onChangeText}
         placeholder={placeholder}
@@ -54,7 +55,7 @@ export function SearchField({
       {value !== '' && (
         <IconButton
           icon={X}
-          label="Clear search"
+          label={t('components:clearSearch')}
           tone={iconTone}
           onPress={() => onChangeText('')}
         />

@@ -2,6 +2,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { t } from '../../i18n';
 import { spacing, useColors } from '../../theme';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -30,7 +31,7 @@ export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: Badg
 });
 
 export function PendingSyncBadge() {
-  return <Badge label="Pending sync" icon={CloudUpload} />;
+  return <Badge label={t('common:pendingSync')} icon={CloudUpload} />;
 }
 
 const styles = StyleSheet.create({

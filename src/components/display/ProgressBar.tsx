@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 
 import { formatInteger } from '../../domain';
+import { t } from '../../i18n';
 import { spacing, useColors } from '../../theme';
 import { Text } from '../primitives/Text';
 
@@ -17,7 +18,9 @@ const BAR_HEIGHT = 8;
 export function ProgressBar({ label, completedCount = 0, totalCount }: ProgressBarProps) {
   const colors = useColors();
   const completedText = formatInteger(completedCount);
-  const countText = totalCount ? `${completedText} of ${formatInteger(totalCount)}` : completedText;
+  const countText = totalCount
+    ? t('components:progress', { completed: completedText, total: formatInteger(totalCount) })
+    : completedText;
   return (
     <View style={styles.container}>
       <View style={styles.labelRow}>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { describeFieldError } from '../../i18n';
 import { spacing } from '../../theme';
 import { Text } from '../primitives/Text';
 
@@ -8,7 +9,7 @@ export function FieldMessage({ error, hint }: { error?: string; hint?: string })
   if (error) {
     return (
       <Text role="alert" aria-live="polite" variant="secondary" tone="error" style={styles.message}>
-        {error}
+        {describeFieldError(error)}
       </Text>
     );
   }

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { View } from 'react-native';
 
+import { t } from '../../i18n';
 import { useExclusivePress } from '../controls/useExclusivePress';
 import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { Icon, type IconComponent } from '../primitives/Icon';
@@ -23,7 +24,7 @@ export interface SelectFieldProps {
 export function SelectField({
   label,
   value,
-  placeholder = 'Choose',
+  placeholder,
   icon = ChevronDown,
   error,
   hint,
@@ -31,9 +32,9 @@ export function SelectField({
 }: SelectFieldProps) {
   const styles = useFieldStyles();
   const { handlePress } = useExclusivePress(onPress);
-  // A date in half of a narrow row leaves no room for the icon beside it.
+  // A date in half of a narrow row leaves no width for the icon beside it.
   const isNarrow = useIsNarrowWindow();
-  const valueText = value || placeholder;
+  const valueText = value || (placeholder ?? t('components:choose'));
   return (
     <View>
       <Pressable

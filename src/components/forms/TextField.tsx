@@ -4,6 +4,7 @@ import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
+import { t } from '../../i18n';
 import { createThemedStyles, MAX_FONT_SCALE, spacing, textVariants, useColors } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
@@ -108,7 +109,7 @@ export function TextField({
         {isPassword && (
           <IconButton
             icon={isPasswordVisible ? EyeOff : Eye}
-            label={isPasswordVisible ? 'Hide password' : 'Show password'}
+            label={isPasswordVisible ? t('components:hidePassword') : t('components:showPassword')}
             onPress={() => setIsPasswordVisible(!isPasswordVisible)}
           />
         )}

@@ -5,13 +5,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { navigateBack } from '../../hooks/navigateBack';
+import { t } from '../../i18n';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
 import { HeaderPattern } from './HeaderPattern';
-import { navigateBack } from './navigateBack';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface HeaderProps {
@@ -72,7 +73,7 @@ export function Header({
           <View style={styles.back}>
             <IconButton
               icon={ChevronLeft}
-              label="Back"
+              label={t('components:back')}
               variant="header"
               tone="onHeader"
               onPress={onBack ?? navigateBack}

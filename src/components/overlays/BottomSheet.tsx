@@ -4,8 +4,9 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getDiscardConfirmation, useConfirm, useFeedback } from '../../hooks/useFeedback';
+import { t } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
-import { DISCARD_CONFIRMATION, useConfirm, useFeedback } from './feedbackContext';
 import { useIsOverlayHidden } from './overlayStack';
 import { Scrim } from './Scrim';
 import { SheetHandle } from './SheetHandle';
@@ -89,7 +90,7 @@ function SheetFrame({
   const slideOffset = progress.interpolate({ inputRange: [0, 1], outputRange: [windowHeight, 0] });
 
   async function requestClose() {
-    if (isDirty && !(await requestConfirmation(DISCARD_CONFIRMATION))) return false;
+    if (isDirty && !(await requestConfirmation(getDiscardConfirmation()))) return false;
     onClose();
     return true;
   }
@@ -111,7 +112,7 @@ function SheetFrame({
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.frame, { paddingTop: insets.top + spacing.xxl }]}
       >
-        <Scrim opacity={progress} label="Close sheet" onPress={requestClose} />
+        <Scrim opacity={progress} label={t('components:closeSheet')} onPress={requestClose} />
         <Animated.View
           style={[
             styles.sheet,

@@ -3,6 +3,7 @@ import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 
+import { t } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
 import { TapDelayContext } from '../controls/Button';
 import { Text } from '../primitives/Text';
@@ -44,7 +45,7 @@ function DialogFrame({ onClose, title, message, children }: Omit<DialogProps, 'i
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
-      <Scrim opacity={progress} label="Close dialog" onPress={onClose} />
+      <Scrim opacity={progress} label={t('components:closeDialog')} onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <Animated.View style={[styles.dialog, { opacity: progress }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -2,14 +2,15 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { Button } from '../controls/Button';
-import { Dialog } from './Dialog';
 import {
   FeedbackContext,
   type ConfirmOptions,
   type Feedback,
   type SnackbarOptions,
-} from './feedbackContext';
+} from '../../hooks/useFeedback';
+import { t } from '../../i18n';
+import { Button } from '../controls/Button';
+import { Dialog } from './Dialog';
 import { useHasOpenOverlay } from './overlayStack';
 import { Snackbar } from './Snackbar';
 
@@ -81,7 +82,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
           />
           {confirmation.cancelLabel !== null && (
             <Button
-              label={confirmation.cancelLabel ?? 'Cancel'}
+              label={confirmation.cancelLabel ?? t('common:cancel')}
               variant="outline"
               onPress={() => resolveConfirmation(false)}
             />

@@ -3,10 +3,10 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
 
+import { type SnackbarOptions } from '../../hooks/useFeedback';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
-import type { SnackbarOptions } from './feedbackContext';
 
 // The height of a footer, which is taller than the tab bar.
 const BOTTOM_BAR_CLEARANCE = 74;

@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
 import { NotFoundState } from './stateMessages';
@@ -11,7 +12,7 @@ interface RecordNotFoundScreenProps {
 export function RecordNotFoundScreen({ title, recordName }: RecordNotFoundScreenProps) {
   return (
     <Screen header={<Header title={title} hasBackButton />}>
-      <NotFoundState title={`${recordName} not found`} />
+      <NotFoundState title={t(`components:notFound.${recordName}`)} />
     </Screen>
   );
 }

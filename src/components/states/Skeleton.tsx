@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { t } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
 import { Panel } from '../display/Panel';
 
@@ -32,7 +33,7 @@ export function Skeleton({ shape = 'list', count = shape === 'list' ? 6 : 3 }: S
     <Animated.View
       accessible
       role="progressbar"
-      aria-label="Loading"
+      aria-label={t('components:loading')}
       style={[styles.container, { opacity }]}
     >
       {Array.from({ length: count }, (_, index) =>

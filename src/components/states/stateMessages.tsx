@@ -1,10 +1,13 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
-import { navigateBack } from '../layout/navigateBack';
+import { navigateBack } from '../../hooks/navigateBack';
+import { t } from '../../i18n';
 import { EmptyState } from './EmptyState';
 
-const backAction = { label: 'Go back', onPress: navigateBack, variant: 'primary' } as const;
+function getBackAction() {
+  return { label: t('components:goBack'), onPress: navigateBack, variant: 'primary' } as const;
+}
 
 interface NoMatchesStateProps {
   /** The search text, when there is one. */
@@ -25,13 +28,14 @@ export function NoMatchesState({
 }: NoMatchesStateProps) {
   const searchText = query?.trim();
   const defaultMessage = searchText
-    ? `Nothing here matches “${searchText}”.`
-    : 'Nothing here matches these filters.';
-  const label = clearLabel ?? (searchText ? 'Clear search' : 'Clear filters');
+    ? t('components:noMatches.search', { query: searchText })
+    : t('components:noMatches.filters');
+  const label =
+    clearLabel ?? (searchText ? t('components:clearSearch') : t('components:clearFilters'));
   return (
     <EmptyState
       illustration="search"
-      title="No matches"
+      title={t('components:noMatches.title')}
       message={message ?? defaultMessage}
       secondaryAction={{ label, onPress: onClear }}
     >
@@ -46,28 +50,44 @@ interface StateTextProps {
 }
 
 export function ErrorState({
-  title = 'Could not load this',
-  message = 'Check your internet connection and try again.',
+  title,
+  message,
   onRetry,
 }: StateTextProps & { onRetry: () => unknown }) {
-  const action = { label: 'Retry', icon: RefreshCw, onPress: onRetry, variant: 'primary' } as const;
-  return <EmptyState illustration="cloud" title={title} message={message} action={action} />;
+  const action = {
+    label: t('common:retry'),
+    icon: RefreshCw,
+    onPress: onRetry,
+    variant: 'primary',
+  } as const;
+  return (
+    <EmptyState
+      illustration="cloud"
+      title={title ?? t('components:error.title')}
+      message={message ?? t('components:error.message')}
+      action={action}
+    />
+  );
 }
 
-export function NotFoundState({
-  title = 'Not found',
-  message = 'It may have been deleted on another phone, or the link is out of date.',
-}: StateTextProps) {
-  return <EmptyState illustration="search" title={title} message={message} action={backAction} />;
+export function NotFoundState({ title, message }: StateTextProps) {
+  return (
+    <EmptyState
+      illustration="search"
+      title={title ?? t('components:notFound.title')}
+      message={message ?? t('components:notFound.message')}
+      action={getBackAction()}
+    />
+  );
 }
 
 export function NotPermittedState() {
   return (
     <EmptyState
       illustration="lock"
-      title="You do not have access"
-      message="Ask the owner of this library to give you permission."
-      action={backAction}
+      title={t('components:notPermitted.title')}
+      message={t('components:notPermitted.message')}
+      action={getBackAction()}
     />
   );
 }

@@ -138,7 +138,7 @@ describe('voidPayment', () => {
 
   test('needs a reason', async () => {
     expect(await library.getRejection(buildVoid(paymentId, ' '))).toMatchObject({
-      message: 'Say why this entry is wrong.',
+      issue: { code: 'reasonRequired' },
     });
   });
 

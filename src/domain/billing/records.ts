@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { LocalDate, Period } from '../common/dates';
 import { dateSchema, noteSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
+import { encodeIssue } from '../common/validationIssues';
 import type { BaseRecord } from '../records';
 
 export const PAYMENT_MODES = ['cash', 'upi', 'card', 'bank', 'other'] as const;
@@ -15,7 +16,7 @@ export const paymentFieldsSchema = z.strictObject({
   note: noteSchema,
 });
 
-export const voidReasonSchema = noteSchema.min(1, 'Say why this entry is wrong.');
+export const voidReasonSchema = noteSchema.min(1, encodeIssue('reasonRequired'));
 
 export type PaymentFields = z.infer<typeof paymentFieldsSchema>;
 

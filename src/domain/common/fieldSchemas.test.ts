@@ -1,5 +1,6 @@
 import type { ZodType } from 'zod';
 
+import { describeFieldError } from '../../i18n';
 import { CALLABLE_SCHEMAS } from '../library/callables';
 import { libraryProfileSchema } from '../library/profile';
 import { templateFieldsSchema } from '../messages/records';
@@ -20,7 +21,8 @@ const seatCountTextSchema = createCountTextSchema(CALLABLE_SCHEMAS.createLibrary
 const { countryCode: countryCodeSchema, upiId: upiIdSchema } = libraryProfileSchema.shape;
 
 function getErrorMessage(schema: ZodType, value: unknown) {
-  return schema.safeParse(value).error?.issues[0].message;
+  const message = schema.safeParse(value).error?.issues[0].message;
+  return message && describeFieldError(message);
 }
 
 test.each([

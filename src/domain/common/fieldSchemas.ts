@@ -2,24 +2,19 @@ import { z } from 'zod';
 
 import { LIMITS } from './limits';
 import { parseMobile } from './mobile';
-import { formatRupees, parseAmountPaise } from './money';
-import { formatInteger, normalizeDigits, normalizeSpaces, removeLoneSurrogates } from './text';
+import { parseAmountPaise } from './money';
+import { normalizeDigits, normalizeSpaces, removeLoneSurrogates } from './text';
+import { encodeIssue, type ValidationCode } from './validationIssues';
 
-// Forms show these messages under the field, so they are in the user's words.
+const AMOUNT_LIMIT = { maximumPaise: LIMITS.amountPaise };
 
-const AMOUNT_LIMIT_TEXT = formatRupees(LIMITS.amountPaise);
-
-function getLengthMessage(maxLength: number): string {
-  return `Use ${formatInteger(maxLength)} characters or fewer.`;
-}
-
-export function createLineSchema(maxLength: number, requiredMessage: string) {
+export function createLineSchema(maxLength: number, requiredCode: ValidationCode) {
   return z
     .string()
     .overwrite(removeLoneSurrogates)
     .overwrite(normalizeSpaces)
-    .min(1, requiredMessage)
-    .max(maxLength, getLengthMessage(maxLength));
+    .min(1, encodeIssue(requiredCode))
+    .max(maxLength, encodeIssue('tooLong', { maximum: maxLength }));
 }
 
 export function createParagraphSchema(maxLength: number) {
@@ -27,56 +22,55 @@ export function createParagraphSchema(maxLength: number) {
     .string()
     .overwrite(removeLoneSurrogates)
     .trim()
-    .max(maxLength, getLengthMessage(maxLength));
+    .max(maxLength, encodeIssue('tooLong', { maximum: maxLength }));
 }
 
 export const idSchema = z.guid();
-export const nameSchema = createLineSchema(LIMITS.nameLength, 'Enter a name.');
+export const nameSchema = createLineSchema(LIMITS.nameLength, 'nameRequired');
 export const addressSchema = createParagraphSchema(LIMITS.addressLength);
 export const noteSchema = createParagraphSchema(LIMITS.noteLength);
-export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.');
+export const timeSchema = z
+  .string()
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, encodeIssue('timeRequired'));
 
 export const dateSchema = z.iso
-  .date('Choose a date.')
-  .refine((date) => date.startsWith('20'), 'Choose a date from 2000 to 2099.');
+  .date(encodeIssue('dateRequired'))
+  .refine((date) => date.startsWith('20'), encodeIssue('dateOutOfRange'));
 
 export const emailSchema = z
   .string()
   .overwrite((text) => normalizeSpaces(text).replace(/ /g, '').toLowerCase())
-  .max(254, getLengthMessage(254))
-  .pipe(z.email('Enter an email address, such as name@example.com.'));
+  .max(254, encodeIssue('tooLong', { maximum: 254 }))
+  .pipe(z.email(encodeIssue('email')));
 
 const mobileTextSchema = z.string().overwrite((text) => parseMobile(text) ?? normalizeSpaces(text));
 
-export const mobileSchema = mobileTextSchema.regex(
-  /^[1-9]\d{9}$/,
-  'Enter a 10-digit mobile number.',
-);
+export const mobileSchema = mobileTextSchema.regex(/^[1-9]\d{9}$/, encodeIssue('mobile'));
 
 export const optionalMobileSchema = mobileTextSchema.regex(
   /^([1-9]\d{9})?$/,
-  'Enter a 10-digit mobile number, or leave this empty.',
+  encodeIssue('optionalMobile'),
 );
 
 export const amountPaiseSchema = z
   .int()
-  .min(0, 'An amount cannot be below ₹0.')
-  .max(LIMITS.amountPaise, `An amount cannot be above ${AMOUNT_LIMIT_TEXT}.`);
+  .min(0, encodeIssue('amountNegative'))
+  .max(LIMITS.amountPaise, encodeIssue('amountTooLarge', AMOUNT_LIMIT));
 
-export const positiveAmountPaiseSchema = amountPaiseSchema.min(1, 'Enter an amount above ₹0.');
+export const positiveAmountPaiseSchema = amountPaiseSchema.min(1, encodeIssue('amountZero'));
 
 /** Reads an amount field as paise, and an empty field as 0. */
 export const amountTextSchema = z.string().transform((text, context) => {
   const amountPaise = text.trim() === '' ? 0 : parseAmountPaise(text);
   if (amountPaise !== null) return amountPaise;
-  context.addIssue(`Enter an amount up to ${AMOUNT_LIMIT_TEXT}, such as 800 or 1,200.50.`);
+  context.addIssue(encodeIssue('amountFormat', AMOUNT_LIMIT));
   return z.NEVER;
 });
 
 export const positiveAmountTextSchema = amountTextSchema.pipe(positiveAmountPaiseSchema);
 
 export function createCountSchema(minimum: number, maximum: number) {
-  const message = `Enter a number from ${minimum} to ${formatInteger(maximum)}.`;
+  const message = encodeIssue('outOfRange', { minimum, maximum });
   return z.int(message).min(minimum, message).max(maximum, message);
 }
 

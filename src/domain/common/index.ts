@@ -6,3 +6,4 @@ export * from './mobile';
 export * from './money';
 export * from './nameSearch';
 export * from './text';
+export * from './validationIssues';

@@ -24,7 +24,7 @@ test('rejects an expense dated after today', async () => {
 
 test('rejects an expense of 0', async () => {
   expect(await library.getRejection(buildExpense({ amountPaise: 0 }))).toMatchObject({
-    message: 'Enter an amount above ₹0.',
+    issue: { code: 'amountZero' },
   });
 });
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { PAYMENT_MODES } from '../billing/records';
 import { dateSchema, noteSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
+import { encodeIssue } from '../common/validationIssues';
 import type { BaseRecord } from '../records';
 
 export const EXPENSE_CATEGORIES = [
@@ -18,7 +19,7 @@ export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
 export const expenseFieldsSchema = z.strictObject({
   date: dateSchema,
-  category: z.enum(EXPENSE_CATEGORIES, 'Choose a category.'),
+  category: z.enum(EXPENSE_CATEGORIES, encodeIssue('categoryRequired')),
   amountPaise: positiveAmountPaiseSchema,
   mode: z.enum(PAYMENT_MODES),
   note: noteSchema,

@@ -4,6 +4,7 @@ import { addressSchema, createCountSchema, nameSchema } from '../common/fieldSch
 import { LANGUAGES } from '../common/languages';
 import { LIMITS } from '../common/limits';
 import { normalizeSpaces } from '../common/text';
+import { encodeIssue } from '../common/validationIssues';
 
 export const libraryProfileSchema = z.strictObject({
   name: nameSchema,
@@ -12,11 +13,11 @@ export const libraryProfileSchema = z.strictObject({
   countryCode: z
     .string()
     .overwrite((text) => `+${text.replace(/\s/g, '').replace(/^(\+|00)/, '')}`)
-    .regex(/^\+[1-9]\d{0,2}$/, 'Enter a country code, such as +91.'),
+    .regex(/^\+[1-9]\d{0,2}$/, encodeIssue('countryCode')),
   upiId: z
     .string()
     .overwrite((text) => normalizeSpaces(text).replaceAll(' ', ''))
-    .regex(/^([\w.-]{2,64}@[a-z][a-z\d.]{1,32})?$/i, 'Enter a UPI ID, such as name@bank.'),
+    .regex(/^([\w.-]{2,64}@[a-z][a-z\d.]{1,32})?$/i, encodeIssue('upiId')),
   /** The language of receipts, ID cards and the default template. */
   studentLanguage: z.enum(LANGUAGES),
 });

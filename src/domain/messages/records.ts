@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { LocalDate } from '../common/dates';
 import { createLineSchema, createParagraphSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import { encodeIssue } from '../common/validationIssues';
 import type { BaseRecord } from '../records';
 
 export const TEMPLATE_PURPOSES = [
@@ -17,8 +18,8 @@ export const TEMPLATE_PURPOSES = [
 export type TemplatePurpose = (typeof TEMPLATE_PURPOSES)[number];
 
 export const templateFieldsSchema = z.strictObject({
-  title: createLineSchema(LIMITS.nameLength, 'Enter a title.'),
-  body: createParagraphSchema(LIMITS.templateLength).min(1, 'Write the message.'),
+  title: createLineSchema(LIMITS.nameLength, 'titleRequired'),
+  body: createParagraphSchema(LIMITS.templateLength).min(1, encodeIssue('messageRequired')),
   purpose: z.enum(TEMPLATE_PURPOSES),
 });
 

@@ -103,7 +103,7 @@ describe('malformed mutations', () => {
     expect(await library.getRejection(library.buildAdmission({ name: ' ' }))).toEqual({
       code: 'invalidInput',
       path: 'student.name',
-      message: 'Enter a name.',
+      issue: { code: 'nameRequired' },
     });
   });
 

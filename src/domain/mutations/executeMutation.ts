@@ -14,7 +14,7 @@ async function checkRecordIds(
     changes.map(({ collectionName, record }) => `${collectionName}/${record.id}`),
   );
   if (paths.size < changes.length) {
-    return rejectWith({ code: 'invalidInput', path: '', message: 'An entry is listed twice.' });
+    return rejectWith({ code: 'invalidInput', path: '', issue: { code: 'listedTwice' } });
   }
   const storedRecords = await Promise.all(
     changes

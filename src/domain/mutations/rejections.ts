@@ -2,6 +2,7 @@ import type { ZodError } from 'zod';
 
 import type { BillingRejection } from '../billing/rejections';
 import type { LocalDate } from '../common/dates';
+import { decodeIssue, type ValidationIssue } from '../common/validationIssues';
 import type { AccessRequirement } from '../library/library';
 import type { LibraryRejection } from '../library/rejections';
 import type { MembershipRejection } from '../memberships/rejections';
@@ -20,7 +21,8 @@ export type CountLimitName =
 
 /** The refusals that any mutation can get. */
 export type GeneralRejection =
-  | { code: 'invalidInput'; path: string; message: string }
+  // Release 1.0 stored an English `message` in place of `issue`.
+  | { code: 'invalidInput'; path: string; issue?: ValidationIssue; message?: string }
   | { code: 'unknownMutationType' }
   | { code: 'serverDefect' }
   | { code: 'libraryDeleted' }
@@ -60,10 +62,10 @@ export function rejectAsNotFound(collectionName: CollectionName): Rejected {
 
 export function rejectAsInvalid(error: ZodError): Rejected {
   const [issue] = error.issues;
-  // An `unrecognized_keys` message repeats the keys, whose length the caller controls.
+  // The caller controls the length of a path's keys.
   return rejectWith({
     code: 'invalidInput',
     path: (issue?.path.map(String).join('.') ?? '').slice(0, 200),
-    message: (issue?.message ?? '').slice(0, 200),
+    issue: decodeIssue(issue?.message ?? '') ?? { code: 'invalid' },
   });
 }

@@ -1,6 +1,7 @@
 import type { LocalDate } from '../common/dates';
 import { dateSchema, optionalMobileSchema } from '../common/fieldSchemas';
 import { normalizeSearchText } from '../common/text';
+import { encodeIssue } from '../common/validationIssues';
 import { enrolmentSchema, enrolStudent } from '../memberships/enrolment';
 import { checkMobile } from '../memberships/membershipChecks';
 import { createStudent, newStudentSchema } from '../memberships/membershipMutations';
@@ -41,7 +42,7 @@ export const importStudent = defineMutation({
     })
     .refine(({ student, leftAt }) => student.mobile !== '' || leftAt !== null, {
       path: ['student', 'mobile'],
-      message: 'Enter a 10-digit mobile number.',
+      message: encodeIssue('mobile'),
     }),
   async applyMutation(recordReader, input, mutationContext) {
     const { student, membership, issuedOn, seatAssignedOn, leftAt } = input;

@@ -2,7 +2,7 @@ import { createLineSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import type { BaseRecord } from '../records';
 
-export const seatLabelSchema = createLineSchema(LIMITS.seatLabelLength, 'Enter a seat label.');
+export const seatLabelSchema = createLineSchema(LIMITS.seatLabelLength, 'seatLabelRequired');
 
 export interface Seat extends BaseRecord {
   label: string;

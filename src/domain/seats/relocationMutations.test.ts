@@ -164,7 +164,7 @@ describe('exchangeSeats', () => {
   test('needs two different students', async () => {
     const admission = await library.admitStudent();
     expect(await library.getRejection(buildExchange(admission, admission))).toMatchObject({
-      message: 'Choose two different students.',
+      issue: { code: 'sameStudent' },
     });
   });
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { LocalDate } from '../common/dates';
 import { idSchema } from '../common/fieldSchemas';
+import { encodeIssue } from '../common/validationIssues';
 import { findCurrentMembership, isUnreleased } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
 import {
@@ -105,7 +106,7 @@ export const exchangeSeats = defineMutation({
     .strictObject({ first: seatOccupantSchema, second: seatOccupantSchema })
     .refine(
       ({ first, second }) => first.studentId !== second.studentId,
-      'Choose two different students.',
+      encodeIssue('sameStudent'),
     ),
   async applyMutation(recordReader, { first, second }, { today }) {
     const [firstRelocated, secondRelocated] = await Promise.all([

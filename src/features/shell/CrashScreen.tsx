@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 
 import { ErrorState, Header, Screen } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { ThemeProvider } from '../../theme';
 
 /** Replaces the root layout, and with it every provider, after an uncaught render error. */
@@ -19,10 +20,10 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
 
   return (
     <ThemeProvider colorScheme={colorScheme}>
-      <Screen header={<Header title="Baithak" />}>
+      <Screen header={<Header title={t('shell:appName')} />}>
         <ErrorState
-          title="Something went wrong"
-          message="Everything that you saved is safe on this phone. Try again, and restart the app if this comes back."
+          title={t('shell:crash.title')}
+          message={t('shell:crash.message')}
           onRetry={retry}
         />
       </Screen>

@@ -9,14 +9,15 @@ import { memo } from 'react';
 import { TabBar } from '../../components';
 import { hasAccess } from '../../domain';
 import { useMember } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
 import { LanguageBoundary, renderScreenLayout } from './LanguageBoundary';
 
 const TABS = [
-  { routeName: 'index', label: 'Home', icon: House, requirement: 'member' },
-  { routeName: 'students', label: 'Students', icon: Users, requirement: 'students' },
-  { routeName: 'seats', label: 'Seats', icon: Armchair, requirement: 'seats' },
-  { routeName: 'fees', label: 'Fees', icon: ReceiptIndianRupee, requirement: 'fees' },
-  { routeName: 'more', label: 'More', icon: Menu, requirement: 'member' },
+  { routeName: 'index', labelKey: 'shell:tab.home', icon: House, requirement: 'member' },
+  { routeName: 'students', labelKey: 'shell:tab.students', icon: Users, requirement: 'students' },
+  { routeName: 'seats', labelKey: 'shell:tab.seats', icon: Armchair, requirement: 'seats' },
+  { routeName: 'fees', labelKey: 'shell:tab.fees', icon: ReceiptIndianRupee, requirement: 'fees' },
+  { routeName: 'more', labelKey: 'shell:tab.more', icon: Menu, requirement: 'member' },
 ] as const;
 
 const TAB_OPTIONS = { headerShown: false, freezeOnBlur: true };
@@ -32,8 +33,8 @@ const PermittedTabBar = memo(function PermittedTabBar({
 }: PermittedTabBarProps) {
   const member = useMember();
   const items = TABS.filter((tab) => hasAccess(member, tab.requirement)).map(
-    ({ routeName, label, icon }) => ({
-      label,
+    ({ routeName, labelKey, icon }) => ({
+      label: t(labelKey),
       icon,
       isActive: routeName === activeRouteName,
       onPress: () => navigation.navigate(routeName),

@@ -1,3 +1,27 @@
 import type { Translation } from '../catalogueTypes';
 
-export const validation: Translation<'validation'> = {};
+export const validation: Translation<'validation'> = {
+  invalid: 'इसे जाँचकर फिर से भरें।',
+  tooLong: '{{maximum}} या उससे कम अक्षर लिखें।',
+  outOfRange: '{{minimum}} से {{maximum}} तक की संख्या लिखें।',
+  listedTwice: 'एक एंट्री दो बार लिखी है।',
+  nameRequired: 'नाम लिखें।',
+  titleRequired: 'शीर्षक लिखें।',
+  messageRequired: 'मैसेज लिखें।',
+  seatLabelRequired: 'सीट का नंबर लिखें।',
+  categoryRequired: 'खर्च का प्रकार चुनें।',
+  reasonRequired: 'लिखें कि यह एंट्री गलत क्यों है।',
+  timeRequired: 'समय चुनें।',
+  dateRequired: 'तारीख चुनें।',
+  dateOutOfRange: '2000 से 2099 के बीच की तारीख चुनें।',
+  email: 'ईमेल पता लिखें, जैसे name@example.com',
+  mobile: '10 अंकों का मोबाइल नंबर लिखें।',
+  optionalMobile: '10 अंकों का मोबाइल नंबर लिखें, या इसे खाली छोड़ दें।',
+  countryCode: 'देश का कोड लिखें, जैसे +91',
+  upiId: 'UPI ID लिखें, जैसे name@bank',
+  amountFormat: '{{amount}} तक की रकम लिखें, जैसे 800 या 1,200.50।',
+  amountNegative: 'रकम ₹0 से कम नहीं हो सकती।',
+  amountZero: '₹0 से ज़्यादा रकम लिखें।',
+  amountTooLarge: 'रकम {{amount}} से ज़्यादा नहीं हो सकती।',
+  sameStudent: 'दो अलग विद्यार्थी चुनें।',
+};

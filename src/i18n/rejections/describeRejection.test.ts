@@ -60,7 +60,7 @@ test.each([
 
 test.each([
   [
-    { code: 'invalidInput', path: 'name', message: 'Enter a name.' },
+    { code: 'invalidInput', path: 'name', issue: { code: 'nameRequired' } },
     'Some details are not valid. Enter a name.',
   ],
   [

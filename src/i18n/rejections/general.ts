@@ -1,6 +1,7 @@
 import { formatInteger, LIMITS, type CountLimitName, type GeneralRejection } from '../../domain';
 import { formatFullDate } from '../dateFormat';
 import { t } from '../translate';
+import { describeIssue, findIssueByEnglishText } from '../validationText';
 import type { RejectionDescribers } from './describers';
 
 export function describeLimit(limitName: CountLimitName): string {
@@ -15,7 +16,10 @@ export const GENERAL_DESCRIBERS: RejectionDescribers<GeneralRejection> = {
   permissionDenied: () => t('rejections:permissionDenied'),
   alreadyExists: () => t('rejections:alreadyExists'),
   futureDate: () => t('rejections:futureDate'),
-  invalidInput: ({ message }) => t('rejections:invalidInput', { message }),
+  invalidInput: ({ issue, message }) =>
+    t('rejections:invalidInput', {
+      message: describeIssue(issue ?? findIssueByEnglishText(message)),
+    }),
   clockAhead: ({ deviceDate }) => t('rejections:clockAhead', { date: formatFullDate(deviceDate) }),
   notFound: ({ collectionName }) => t(`rejections:notFound.${collectionName}`),
   limitReached: ({ limitName }) => describeLimit(limitName),

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Dialog, useTheme } from 'react-native-paper';
 
+import { t } from '../../i18n';
+
 interface PickerDialogProps {
   title: string;
   children: ReactNode;
@@ -21,10 +23,10 @@ export function PickerDialog({ title, children, onCancel, onConfirm }: PickerDia
       <View style={styles.picker}>{children}</View>
       <Dialog.Actions>
         <Button contentStyle={styles.button} onPress={onCancel}>
-          Cancel
+          {t('common:cancel')}
         </Button>
         <Button contentStyle={styles.button} mode="contained" onPress={onConfirm}>
-          Done
+          {t('common:done')}
         </Button>
       </Dialog.Actions>
     </Dialog>

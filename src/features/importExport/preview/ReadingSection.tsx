@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import {
   Banner,
-  DISCARD_CONFIRMATION,
+  getDiscardConfirmation,
   MenuRow,
   OptionSheet,
   ProgressBar,
@@ -53,7 +53,7 @@ export function ReadingSection(props: ReadingSectionProps) {
   const { sheetNumber = 1, sheetCount = 1 } = table.sheet ?? {};
 
   async function replaceSource(replace: () => unknown) {
-    if (!props.hasUnsavedEdits || (await requestConfirmation(DISCARD_CONFIRMATION))) replace();
+    if (!props.hasUnsavedEdits || (await requestConfirmation(getDiscardConfirmation()))) replace();
   }
 
   return (

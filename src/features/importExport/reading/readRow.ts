@@ -10,7 +10,7 @@ import {
   type PaymentMode,
   type ShiftHours,
 } from '../../../domain';
-import { formatFullDate } from '../../../i18n';
+import { describeFieldError, formatFullDate } from '../../../i18n';
 import { FIELD_LABELS, type RegisterField } from './columns';
 import { parseDateCell, type DateOrder } from './dateCells';
 import { completeAmounts, describeBalanceMismatch, type RowAmounts } from './rowAmounts';
@@ -93,7 +93,11 @@ class CellReader {
     const text = this.cells[field];
     if (!text) return '';
     const { data, error } = schema.safeParse(text);
-    if (error) this.addProblem(field, `${FIELD_LABELS[field]}: ${error.issues[0]?.message}`);
+    if (error)
+      this.addProblem(
+        field,
+        `${FIELD_LABELS[field]}: ${describeFieldError(error.issues[0]?.message ?? '')}`,
+      );
     return data ?? '';
   }
 

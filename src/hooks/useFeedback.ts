@@ -1,5 +1,7 @@
 import { createContext, useContext } from 'react';
 
+import { t } from '../i18n';
+
 export interface ConfirmOptions {
   title: string;
   message: string;
@@ -28,13 +30,15 @@ export interface Feedback {
 
 export const FeedbackContext = createContext<Feedback | null>(null);
 
-export const DISCARD_CONFIRMATION: ConfirmOptions = {
-  title: 'Discard changes?',
-  message: 'What you entered here has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  destructive: true,
-};
+export function getDiscardConfirmation(): ConfirmOptions {
+  return {
+    title: t('components:discard.title'),
+    message: t('components:discard.message'),
+    confirmLabel: t('components:discard.confirm'),
+    cancelLabel: t('components:discard.cancel'),
+    destructive: true,
+  };
+}
 
 export function useFeedback(): Feedback {
   const feedback = useContext(FeedbackContext);

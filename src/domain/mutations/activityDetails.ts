@@ -1,5 +1,24 @@
 import type { PaymentMode } from '../billing/records';
 import type { ExpenseCategory } from '../finance/records';
+import type { Permission } from '../library/library';
+
+/** The changes of the team, which callable functions log beside the mutations. */
+export const TEAM_ACTIVITY_TYPES = [
+  'inviteManager',
+  'cancelInvite',
+  'acceptInvite',
+  'declineInvite',
+  'updateManagerPermissions',
+  'renameManager',
+  'revokeManager',
+  'leaveLibrary',
+] as const;
+
+export type TeamActivityType = (typeof TEAM_ACTIVITY_TYPES)[number];
+
+export function isTeamActivityType(type: string): type is TeamActivityType {
+  return TEAM_ACTIVITY_TYPES.some((teamType) => teamType === type);
+}
 
 /** What the activity log keeps of a mutation: ids and amounts, and no personal data. */
 export interface ActivityDetails {
@@ -15,4 +34,9 @@ export interface ActivityDetails {
   paidPaise?: number;
   mode?: PaymentMode;
   category?: ExpenseCategory;
+  managerId?: string;
+  /** The owner's name for an invitee, or a renamed manager's previous name. Never an address. */
+  managerName?: string;
+  permissions?: Permission[];
+  previousPermissions?: Permission[];
 }

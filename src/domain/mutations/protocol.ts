@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { LocalDate } from '../common/dates';
 import { dateSchema, idSchema } from '../common/fieldSchemas';
-import type { ActivityDetails } from './activityDetails';
+import type { ActivityDetails, TeamActivityType } from './activityDetails';
 import type { MutationType } from './registry';
 import type { Rejected, Rejection } from './rejections';
 
@@ -48,7 +48,7 @@ export interface SendMutationsResponse {
 export interface ActivityEntry {
   id: string;
   mutationId: string;
-  type: MutationType | 'unknown';
+  type: MutationType | TeamActivityType | 'unknown';
   userId: string;
   localDate: LocalDate;
   serverTimeMs: number;

@@ -117,6 +117,6 @@ export function describeRejection(
       return `A refund cannot be more than the ${formatRupees(rejection.paidPaise)} paid.`;
     default:
       // A newer server can send a code that this release does not know.
-      return FIXED_TEXTS[rejection.code] ?? 'The server did not accept this change.';
+      return Reflect.get(FIXED_TEXTS, rejection.code) ?? 'The server did not accept this change.';
   }
 }

@@ -1,7 +1,9 @@
 import {
   formatRupees,
+  getVoidReasonCode,
   PAYMENT_MODES,
   type Invoice,
+  type InvoiceState,
   type Payment,
   type PaymentMode,
 } from '../domain';
@@ -42,4 +44,14 @@ export function formatPaymentPhrase(payment: Pick<Payment, 'amountPaise' | 'mode
   return t(`common:amountByMode.${getKnownMode(payment.mode)}`, {
     amount: formatRupees(payment.amountPaise),
   });
+}
+
+export function getInvoiceStateLabel(state: InvoiceState): string {
+  const isStatus = state === 'due' || state === 'partial' || state === 'paid';
+  return isStatus ? t(`common:invoiceStatus.${state}`) : t(`fees:state.${state}`);
+}
+
+export function formatVoidReason(voidReason: string): string {
+  const code = getVoidReasonCode(voidReason);
+  return code ? t(`fees:voidReason.${code}`) : voidReason;
 }

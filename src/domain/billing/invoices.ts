@@ -4,7 +4,7 @@ import type { Invoice, Payment } from './records';
 export const INVOICE_STATUSES = ['due', 'partial', 'paid'] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 
-export type InvoiceAmounts = Pick<Invoice, 'amountPaise' | 'discountPaise' | 'paidPaise'>;
+export type InvoiceAmounts = Pick<Invoice, 'amountPaise' | 'discountPaise' | 'paidPaise' | 'cancelledOn'>;
 
 export interface InvoiceCharges {
   feePaise: number;
@@ -25,9 +25,13 @@ export function splitInvoiceAmount(
   return { feePaise: remainingPaise - registrationFeePaise, registrationFeePaise, earlierDuePaise };
 }
 
-/** The amount after discount. */
+export function isInvoiceCancelled(invoice: Pick<Invoice, 'cancelledOn'>): boolean {
+  return invoice.cancelledOn !== undefined;
+}
+
+/** The amount after discount, and 0 for a cancelled invoice. */
 export function calculateInvoiceTotal(invoice: InvoiceAmounts): number {
-  return invoice.amountPaise - invoice.discountPaise;
+  return isInvoiceCancelled(invoice) ? 0 : invoice.amountPaise - invoice.discountPaise;
 }
 
 export function calculateInvoiceDue(invoice: InvoiceAmounts): number {
@@ -42,6 +46,18 @@ export function calculateInvoiceOverpayment(invoice: InvoiceAmounts): number {
 export function getInvoiceStatus(invoice: InvoiceAmounts): InvoiceStatus {
   if (calculateInvoiceDue(invoice) === 0) return 'paid';
   return invoice.paidPaise > 0 ? 'partial' : 'due';
+}
+
+/** The status that a user reads. Filters count the last four as `paid`. */
+export type InvoiceState = InvoiceStatus | 'waived' | 'refunded' | 'cancelled' | 'noCharge';
+
+/** `payments` are the entries of `invoice`. */
+export function getInvoiceState(invoice: InvoiceAmounts, payments: readonly Payment[]): InvoiceState {
+  if (isInvoiceCancelled(invoice)) return 'cancelled';
+  const status = getInvoiceStatus(invoice);
+  if (status !== 'paid' || invoice.paidPaise > 0) return status;
+  if (payments.some((payment) => getCollectedPaise(payment) < 0)) return 'refunded';
+  return invoice.discountPaise > 0 ? 'waived' : 'noCharge';
 }
 
 export function sumInvoiceDues(invoices: readonly InvoiceAmounts[]): number {

@@ -1,3 +1,4 @@
-import { collectPayment, editInvoice, refundPayment, voidPayment } from './paymentMutations';
+import { editInvoice } from './invoiceMutations';
+import { collectPayment, refundPayment, voidPayment } from './paymentMutations';
 
 export const BILLING_MUTATIONS = { collectPayment, editInvoice, voidPayment, refundPayment };

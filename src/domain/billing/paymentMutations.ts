@@ -1,160 +1,157 @@
 import { z } from 'zod';
 
-import {
-  amountPaiseSchema,
-  createChangesSchema,
-  idSchema,
-  positiveAmountPaiseSchema,
-} from '../common/fieldSchemas';
+import { idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
-import {
-  acceptChanges,
-  createRecord,
-  defineMutation,
-  updateRecord,
-  type MutationContext,
-} from '../mutations/definition';
-import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
+import { acceptChanges, defineMutation, updateRecord, type MutationContext } from '../mutations/definition';
+import type { RecordReader } from '../mutations/recordReader';
+import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
 import type { RecordChange } from '../records';
+import { changeInvoice, checkExpectedInvoice, rejectAsInvoiceChanged } from './invoiceChanges';
+import { calculateInvoiceDue, getCollectedPaise } from './invoices';
+import { checkPaymentDate } from './paymentDates';
+import { createPayment, listPaymentGroup, sumAmounts } from './payments';
 import {
-  calculateInvoiceDue,
-  calculateInvoiceOverpayment,
-  calculateInvoiceTotal,
-  getCollectedPaise,
-} from './invoices';
-import { paymentFieldsSchema, voidReasonSchema, type Payment, type PaymentFields } from './records';
+  expectedInvoiceSchema,
+  paymentFieldsSchema,
+  voidReasonSchema,
+  type Invoice,
+  type Payment,
+} from './records';
+import { checkRefundedPayments, refundInvoice, refundSchema } from './refunds';
+import { voidEntries } from './voids';
 
-type NewPayment = PaymentFields &
-  Pick<Payment, 'id' | 'invoiceId' | 'studentId'> &
-  Partial<Pick<Payment, 'kind' | 'invoiceReductionPaise'>>;
+/** One act of paying, spread over invoices. */
+const collectionSchema = paymentFieldsSchema.omit({ amountPaise: true }).extend({
+  studentId: idSchema,
+  allocations: z
+    .array(
+      z.strictObject({
+        paymentId: idSchema,
+        invoiceId: idSchema,
+        amountPaise: positiveAmountPaiseSchema,
+      }),
+    )
+    .min(1)
+    .max(LIMITS.invoicesPerMutation),
+});
 
-export function createPayment(payment: NewPayment, mutationContext: MutationContext): RecordChange {
-  return createRecord('payments', {
-    kind: 'payment',
-    invoiceReductionPaise: 0,
-    ...payment,
-    recordedBy: mutationContext.member.userId,
-    recordedAtMs: mutationContext.createdAtMs,
-    voidReason: null,
-  });
+function checkDue(invoice: Invoice, amountPaise: number): Rejected | null {
+  const duePaise = calculateInvoiceDue(invoice);
+  if (amountPaise <= duePaise) return null;
+  const { lastChange } = invoice;
+  // The Sync screen names a competing payment from the records.
+  const isChangeReported = lastChange && lastChange.action !== 'payment';
+  return rejectWith({ code: 'paymentAboveDue', duePaise, ...(isChangeReported && { change: lastChange }) });
 }
 
 export const collectPayment = defineMutation({
   permission: 'fees',
-  inputSchema: paymentFieldsSchema.omit({ amountPaise: true }).extend({
-    studentId: idSchema,
-    allocations: z
-      .array(
-        z.strictObject({
-          paymentId: idSchema,
-          invoiceId: idSchema,
-          amountPaise: positiveAmountPaiseSchema,
-        }),
-      )
-      .min(1)
-      .max(LIMITS.invoicesPerMutation),
-  }),
+  inputSchema: collectionSchema,
   async applyMutation(recordReader, { allocations, ...fields }, mutationContext) {
-    if (fields.paidOn > mutationContext.today) return rejectWith({ code: 'futureDate' });
     const { studentId, mode } = fields;
+    const groupId = allocations[0]?.paymentId;
     const changes: RecordChange[] = [];
-    let paidPaise = 0;
     for (const { paymentId, invoiceId, amountPaise } of allocations) {
       const invoice = await recordReader.getRecord('invoices', invoiceId);
       if (invoice?.studentId !== studentId) return rejectAsNotFound('invoices');
-      const duePaise = calculateInvoiceDue(invoice);
-      if (amountPaise > duePaise) return rejectWith({ code: 'paymentAboveDue', duePaise });
+      const rejected =
+        checkPaymentDate(fields.paidOn, mutationContext, invoice.issuedOn) ?? checkDue(invoice, amountPaise);
+      if (rejected) return rejected;
+      const paidPaise = invoice.paidPaise + amountPaise;
       changes.push(
-        createPayment({ ...fields, id: paymentId, invoiceId, amountPaise }, mutationContext),
-        updateRecord('invoices', invoice, { paidPaise: invoice.paidPaise + amountPaise }),
+        createPayment({ ...fields, id: paymentId, groupId, invoiceId, amountPaise }, mutationContext),
+        updateRecord('invoices', changeInvoice(invoice, { paidPaise }, 'payment', mutationContext)),
       );
-      paidPaise += amountPaise;
     }
-    return acceptChanges(changes, { studentId, paidPaise, mode });
+    return acceptChanges(changes, { studentId, paidPaise: sumAmounts(allocations), mode });
   },
 });
 
-export const editInvoice = defineMutation({
-  permission: 'fees',
-  inputSchema: z.strictObject({
-    invoiceId: idSchema,
-    changes: createChangesSchema(
-      z.strictObject({
-        amountPaise: amountPaiseSchema,
-        registrationFeePaise: amountPaiseSchema,
-        earlierDuePaise: amountPaiseSchema,
-        discountPaise: amountPaiseSchema,
-      }),
-    ),
-  }),
-  async applyMutation(recordReader, { invoiceId, changes }) {
+interface VoidedGroup {
+  isAccepted: true;
+  /** The changed invoices by id. */
+  invoices: Map<string, Invoice>;
+  paymentChanges: RecordChange[];
+}
+
+/** Voids `entries` on each of their invoices. */
+async function voidGroup(
+  recordReader: RecordReader,
+  studentPayments: readonly Payment[],
+  { entries, voidReason }: { entries: readonly Payment[]; voidReason: string },
+  mutationContext: MutationContext,
+): Promise<VoidedGroup | Rejected> {
+  const group: VoidedGroup = { isAccepted: true, invoices: new Map(), paymentChanges: [] };
+  for (const invoiceId of new Set(entries.map((entry) => entry.invoiceId))) {
     const invoice = await recordReader.getRecord('invoices', invoiceId);
     if (!invoice) return rejectAsNotFound('invoices');
-    const amountPaise = calculateInvoiceTotal({ ...invoice, ...changes });
-    if (amountPaise < 0) return rejectWith({ code: 'discountAboveAmount' });
-    return acceptChanges([updateRecord('invoices', invoice, changes)], {
-      studentId: invoice.studentId,
-      invoiceId,
-      previousAmountPaise: calculateInvoiceTotal(invoice),
-      amountPaise,
-    });
-  },
-});
+    const invoiceEntries = entries.filter((entry) => entry.invoiceId === invoiceId);
+    const voided = voidEntries(invoice, studentPayments, { entries: invoiceEntries, voidReason }, mutationContext);
+    if (!voided.isAccepted) return voided;
+    group.invoices.set(invoiceId, voided.invoice);
+    group.paymentChanges.push(...voided.paymentChanges);
+  }
+  return group;
+}
+
+function listInvoiceChanges(invoices: Map<string, Invoice>): RecordChange[] {
+  return [...invoices.values()].map((invoice) => updateRecord('invoices', invoice));
+}
 
 export const voidPayment = defineMutation({
   permission: 'fees',
-  inputSchema: z.strictObject({ paymentId: idSchema, reason: voidReasonSchema }),
-  async applyMutation(recordReader, { paymentId, reason }) {
-    const payment = await recordReader.getRecord('payments', paymentId);
+  inputSchema: z.strictObject({
+    paymentId: idSchema,
+    reason: voidReasonSchema,
+    /** The whole act of paying, as the user saw it. An entry of release 1.0 voids one part. */
+    expectedAmountPaise: z.int().positive().optional(),
+    /** For a refund, whose void can raise the invoice's amount. */
+    expectedInvoice: expectedInvoiceSchema.optional(),
+  }),
+  async applyMutation(recordReader, input, mutationContext) {
+    const payment = await recordReader.getRecord('payments', input.paymentId);
     if (!payment) return rejectAsNotFound('payments');
-    if (payment.voidReason !== null) return rejectWith({ code: 'alreadyVoided' });
-    const invoice = await recordReader.getRecord('invoices', payment.invoiceId);
+    const { studentId, invoiceId, mode } = payment;
+    const [invoice, studentPayments] = await Promise.all([
+      recordReader.getRecord('invoices', invoiceId),
+      recordReader.listStudentRecords('payments', studentId),
+    ]);
     if (!invoice) return rejectAsNotFound('invoices');
 
-    const paidPaise = invoice.paidPaise - getCollectedPaise(payment);
-    const amountPaise = invoice.amountPaise + payment.invoiceReductionPaise;
-    if (paidPaise < 0) return rejectWith({ code: 'voidBelowRefunds' });
-    if (amountPaise > LIMITS.amountPaise) return rejectWith({ code: 'amountAboveLimit' });
-    const changes = [
-      updateRecord('payments', payment, { voidReason: reason }),
-      updateRecord('invoices', invoice, { paidPaise, amountPaise }),
-    ];
-    const { studentId, invoiceId, mode } = payment;
-    return acceptChanges(changes, {
-      studentId,
-      invoiceId,
-      mode,
-      paidPaise: getCollectedPaise(payment),
-    });
+    const { expectedAmountPaise, reason: voidReason } = input;
+    const entries = expectedAmountPaise ? listPaymentGroup(studentPayments, payment) : [payment];
+    const voided = await voidGroup(recordReader, studentPayments, { entries, voidReason }, mutationContext);
+    if (!voided.isAccepted) return voided;
+    if (expectedAmountPaise && sumAmounts(entries) !== expectedAmountPaise) {
+      return rejectAsInvoiceChanged(invoice);
+    }
+    const conflict = checkExpectedInvoice(invoice, input.expectedInvoice);
+    if (conflict) return conflict;
+
+    const paidPaise = entries.reduce((sumPaise, entry) => sumPaise + getCollectedPaise(entry), 0);
+    const changes = [...voided.paymentChanges, ...listInvoiceChanges(voided.invoices)];
+    return acceptChanges(changes, { studentId, invoiceId, mode, paidPaise });
   },
 });
 
-/** A refund never changes the due: the invoice's amount falls by the part that was not overpaid. */
 export const refundPayment = defineMutation({
   permission: 'fees',
-  inputSchema: paymentFieldsSchema.extend({ id: idSchema, invoiceId: idSchema }),
-  async applyMutation(recordReader, refund, mutationContext) {
-    if (refund.paidOn > mutationContext.today) return rejectWith({ code: 'futureDate' });
-    const invoice = await recordReader.getRecord('invoices', refund.invoiceId);
+  inputSchema: refundSchema.extend({
+    invoiceId: idSchema,
+    expectedInvoice: expectedInvoiceSchema.optional(),
+  }),
+  async applyMutation(recordReader, { invoiceId, expectedInvoice, ...refund }, mutationContext) {
+    const invoice = await recordReader.getRecord('invoices', invoiceId);
     if (!invoice) return rejectAsNotFound('invoices');
-    const { studentId, paidPaise } = invoice;
-    if (refund.amountPaise > paidPaise) return rejectWith({ code: 'refundAbovePaid', paidPaise });
-
-    const invoiceReductionPaise = Math.max(
-      0,
-      refund.amountPaise - calculateInvoiceOverpayment(invoice),
-    );
-    const changes = [
-      createPayment(
-        { ...refund, studentId, kind: 'refund', invoiceReductionPaise },
-        mutationContext,
-      ),
-      updateRecord('invoices', invoice, {
-        paidPaise: paidPaise - refund.amountPaise,
-        amountPaise: invoice.amountPaise - invoiceReductionPaise,
-      }),
-    ];
-    const { invoiceId, amountPaise, mode } = refund;
+    const { studentId } = invoice;
+    const studentPayments = await recordReader.listStudentRecords('payments', studentId);
+    const refunded =
+      checkRefundedPayments(studentPayments, refund) ??
+      checkExpectedInvoice(invoice, expectedInvoice) ??
+      refundInvoice(invoice, studentPayments, refund, mutationContext);
+    if (!refunded.isAccepted) return refunded;
+    const changes = [refunded.refundChange, updateRecord('invoices', refunded.invoice)];
+    const { amountPaise, mode } = refund;
     return acceptChanges(changes, { studentId, invoiceId, amountPaise, mode });
   },
 });

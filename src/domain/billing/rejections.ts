@@ -1,8 +1,18 @@
+import type { LocalDate } from '../common/dates';
+import type { Attribution, InvoiceChange } from './records';
+
 export type BillingRejection =
   | { code: 'amountAboveLimit' }
   | { code: 'discountAboveAmount' }
-  | { code: 'paymentAboveDue'; duePaise: number }
-  | { code: 'dueChanged'; duePaise: number }
+  | { code: 'paymentAboveDue'; duePaise: number; change?: InvoiceChange }
+  | { code: 'dueChanged'; duePaise: number; change?: InvoiceChange }
+  | { code: 'invoiceChanged'; totalPaise: number; paidPaise: number; change?: InvoiceChange }
+  | { code: 'invoiceCancelled'; change?: InvoiceChange }
+  | { code: 'invoiceHasPayments'; paidPaise: number; change?: InvoiceChange }
+  | { code: 'paymentDateTooEarly'; earliestDate: LocalDate }
+  | { code: 'paymentShared' }
   | { code: 'refundAbovePaid'; paidPaise: number }
-  | { code: 'alreadyVoided' }
-  | { code: 'voidBelowRefunds' };
+  | { code: 'refundBeforePayment'; paidOn: LocalDate }
+  | { code: 'refundedPaymentMissing' }
+  | { code: 'alreadyVoided'; voided?: Attribution }
+  | { code: 'voidBelowRefunds'; refunded?: Attribution };

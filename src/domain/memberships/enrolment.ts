@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { calculateInvoiceTotal } from '../billing/invoices';
-import { createPayment } from '../billing/paymentMutations';
+import { createPayment } from '../billing/payments';
 import { paymentFieldsSchema } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import { amountPaiseSchema, idSchema } from '../common/fieldSchemas';

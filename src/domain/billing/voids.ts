@@ -1,0 +1,60 @@
+import { LIMITS } from '../common/limits';
+import { updateRecord, type MutationContext } from '../mutations/definition';
+import { rejectWith, type Rejected } from '../mutations/rejections';
+import type { RecordChange } from '../records';
+import { changeInvoice, getAttribution } from './invoiceChanges';
+import { getCollectedPaise } from './invoices';
+import { isVoided } from './payments';
+import type { Invoice, Payment } from './records';
+import { listRefundsOf } from './refunds';
+
+/** What voiding `entry` adds back to the invoice's amount. A later edit of the amount stands. */
+export function calculateRestoredPaise(invoice: Invoice, entry: Payment): number {
+  const isSuperseded = (invoice.amountEditCount ?? 0) > (entry.invoiceEditCount ?? 0);
+  return isSuperseded ? 0 : entry.invoiceReductionPaise;
+}
+
+/** Checks that `entry`, a payment or a refund of `invoice`, can be voided. */
+export function checkVoid(
+  invoice: Invoice,
+  studentPayments: readonly Payment[],
+  entry: Payment,
+): Rejected | null {
+  if (isVoided(entry)) {
+    return rejectWith({ code: 'alreadyVoided', ...(entry.voided && { voided: entry.voided }) });
+  }
+  const [refund] = listRefundsOf(studentPayments, entry.id);
+  if (refund) {
+    const refunded = { userId: refund.recordedBy, date: refund.paidOn };
+    return rejectWith({ code: 'voidBelowRefunds', refunded });
+  }
+  if (getCollectedPaise(entry) > invoice.paidPaise) return rejectWith({ code: 'voidBelowRefunds' });
+  const paidPaise = invoice.paidPaise - getCollectedPaise(entry);
+  const amountPaise = invoice.amountPaise + calculateRestoredPaise(invoice, entry);
+  if (Math.max(paidPaise, amountPaise) > LIMITS.amountPaise) {
+    return rejectWith({ code: 'amountAboveLimit' });
+  }
+  return null;
+}
+
+/** Voids `entries`, which all belong to `invoice`. */
+export function voidEntries(
+  invoice: Invoice,
+  studentPayments: readonly Payment[],
+  { entries, voidReason }: { entries: readonly Payment[]; voidReason: string },
+  mutationContext: MutationContext,
+): { isAccepted: true; invoice: Invoice; paymentChanges: RecordChange[] } | Rejected {
+  let changedInvoice = invoice;
+  for (const entry of entries) {
+    const rejected = checkVoid(changedInvoice, studentPayments, entry);
+    if (rejected) return rejected;
+    const changes = {
+      paidPaise: changedInvoice.paidPaise - getCollectedPaise(entry),
+      amountPaise: changedInvoice.amountPaise + calculateRestoredPaise(invoice, entry),
+    };
+    changedInvoice = changeInvoice(changedInvoice, changes, 'void', mutationContext);
+  }
+  const voided = getAttribution(mutationContext);
+  const paymentChanges = entries.map((entry) => updateRecord('payments', entry, { voidReason, voided }));
+  return { isAccepted: true, invoice: changedInvoice, paymentChanges };
+}

@@ -45,15 +45,17 @@ export const invoiceCancellationSchema = z.strictObject({
 export type InvoiceCancellation = z.infer<typeof invoiceCancellationSchema>;
 
 export type SettlementChoice =
-  | { kind: 'void' }
-  | ({ kind: 'refund'; id: string } & Pick<PaymentFields, 'mode' | 'paidOn'>);
+  { kind: 'void' } | ({ kind: 'refund'; id: string } & Pick<PaymentFields, 'mode' | 'paidOn'>);
 
 function listLiveEntries(studentPayments: readonly Payment[], invoice: Invoice): Payment[] {
   return studentPayments.filter((entry) => entry.invoiceId === invoice.id && !isVoided(entry));
 }
 
 /** `false` when the invoice has a refund, or a payment that also paid another invoice. */
-export function canVoidInvoicePayments(invoice: Invoice, studentPayments: readonly Payment[]): boolean {
+export function canVoidInvoicePayments(
+  invoice: Invoice,
+  studentPayments: readonly Payment[],
+): boolean {
   return listLiveEntries(studentPayments, invoice).every(
     (entry) =>
       entry.kind === 'payment' &&
@@ -74,7 +76,10 @@ export function buildInvoiceCancellation(
     const paymentIds = listLiveEntries(studentPayments, invoice).map(({ id }) => id);
     return { expectedInvoice, settlement: { kind: 'void', paymentIds } };
   }
-  const refundParts = allocateRefund(listRefundablePayments(studentPayments, invoice.id), amountPaise);
+  const refundParts = allocateRefund(
+    listRefundablePayments(studentPayments, invoice.id),
+    amountPaise,
+  );
   return { expectedInvoice, settlement: { ...choice, amountPaise, note: '', refundParts } };
 }
 
@@ -95,7 +100,8 @@ function settlePayments(
     if (!refunded.isAccepted) return refunded;
     return { isAccepted: true, invoice: refunded.invoice, paymentChanges: [refunded.refundChange] };
   }
-  if (!canVoidInvoicePayments(invoice, studentPayments)) return rejectWith({ code: 'paymentShared' });
+  if (!canVoidInvoicePayments(invoice, studentPayments))
+    return rejectWith({ code: 'paymentShared' });
   const entries = listLiveEntries(studentPayments, invoice);
   if (entries.some(({ id }) => !settlement.paymentIds.includes(id))) {
     return rejectAsInvoiceChanged(invoice);

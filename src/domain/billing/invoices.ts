@@ -4,7 +4,10 @@ import type { Invoice, Payment } from './records';
 export const INVOICE_STATUSES = ['due', 'partial', 'paid'] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 
-export type InvoiceAmounts = Pick<Invoice, 'amountPaise' | 'discountPaise' | 'paidPaise' | 'cancelledOn'>;
+export type InvoiceAmounts = Pick<
+  Invoice,
+  'amountPaise' | 'discountPaise' | 'paidPaise' | 'cancelledOn'
+>;
 
 export interface InvoiceCharges {
   feePaise: number;
@@ -52,7 +55,10 @@ export function getInvoiceStatus(invoice: InvoiceAmounts): InvoiceStatus {
 export type InvoiceState = InvoiceStatus | 'waived' | 'refunded' | 'cancelled' | 'noCharge';
 
 /** `payments` are the entries of `invoice`. */
-export function getInvoiceState(invoice: InvoiceAmounts, payments: readonly Payment[]): InvoiceState {
+export function getInvoiceState(
+  invoice: InvoiceAmounts,
+  payments: readonly Payment[],
+): InvoiceState {
   if (isInvoiceCancelled(invoice)) return 'cancelled';
   const status = getInvoiceStatus(invoice);
   if (status !== 'paid' || invoice.paidPaise > 0) return status;

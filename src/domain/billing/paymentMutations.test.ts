@@ -144,12 +144,18 @@ describe('voidPayment', () => {
 
   test('rejects a second void', async () => {
     await library.acceptMutation(buildVoid(paymentId));
-    expect(await library.getRejection(buildVoid(paymentId))).toEqual({ code: 'alreadyVoided', voided: { userId: 'owner', date: '2027-01-10' } });
+    expect(await library.getRejection(buildVoid(paymentId))).toEqual({
+      code: 'alreadyVoided',
+      voided: { userId: 'owner', date: '2027-01-10' },
+    });
   });
 
   test('rejects a void that would make the net paid negative', async () => {
     await library.acceptMutation(buildRefund({ invoiceId, amountPaise: 100_00 }));
-    expect(await library.getRejection(buildVoid(paymentId))).toEqual({ code: 'voidBelowRefunds', refunded: { userId: 'owner', date: '2027-01-10' } });
+    expect(await library.getRejection(buildVoid(paymentId))).toEqual({
+      code: 'voidBelowRefunds',
+      refunded: { userId: 'owner', date: '2027-01-10' },
+    });
   });
 
   test('undoes a refund', async () => {

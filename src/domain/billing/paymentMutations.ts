@@ -2,7 +2,12 @@ import { z } from 'zod';
 
 import { idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
-import { acceptChanges, defineMutation, updateRecord, type MutationContext } from '../mutations/definition';
+import {
+  acceptChanges,
+  defineMutation,
+  updateRecord,
+  type MutationContext,
+} from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
 import type { RecordChange } from '../records';
@@ -41,7 +46,11 @@ function checkDue(invoice: Invoice, amountPaise: number): Rejected | null {
   const { lastChange } = invoice;
   // The Sync screen names a competing payment from the records.
   const isChangeReported = lastChange && lastChange.action !== 'payment';
-  return rejectWith({ code: 'paymentAboveDue', duePaise, ...(isChangeReported && { change: lastChange }) });
+  return rejectWith({
+    code: 'paymentAboveDue',
+    duePaise,
+    ...(isChangeReported && { change: lastChange }),
+  });
 }
 
 export const collectPayment = defineMutation({
@@ -55,11 +64,15 @@ export const collectPayment = defineMutation({
       const invoice = await recordReader.getRecord('invoices', invoiceId);
       if (invoice?.studentId !== studentId) return rejectAsNotFound('invoices');
       const rejected =
-        checkPaymentDate(fields.paidOn, mutationContext, invoice.issuedOn) ?? checkDue(invoice, amountPaise);
+        checkPaymentDate(fields.paidOn, mutationContext, invoice.issuedOn) ??
+        checkDue(invoice, amountPaise);
       if (rejected) return rejected;
       const paidPaise = invoice.paidPaise + amountPaise;
       changes.push(
-        createPayment({ ...fields, id: paymentId, groupId, invoiceId, amountPaise }, mutationContext),
+        createPayment(
+          { ...fields, id: paymentId, groupId, invoiceId, amountPaise },
+          mutationContext,
+        ),
         updateRecord('invoices', changeInvoice(invoice, { paidPaise }, 'payment', mutationContext)),
       );
     }
@@ -86,7 +99,12 @@ async function voidGroup(
     const invoice = await recordReader.getRecord('invoices', invoiceId);
     if (!invoice) return rejectAsNotFound('invoices');
     const invoiceEntries = entries.filter((entry) => entry.invoiceId === invoiceId);
-    const voided = voidEntries(invoice, studentPayments, { entries: invoiceEntries, voidReason }, mutationContext);
+    const voided = voidEntries(
+      invoice,
+      studentPayments,
+      { entries: invoiceEntries, voidReason },
+      mutationContext,
+    );
     if (!voided.isAccepted) return voided;
     group.invoices.set(invoiceId, voided.invoice);
     group.paymentChanges.push(...voided.paymentChanges);
@@ -120,7 +138,12 @@ export const voidPayment = defineMutation({
 
     const { expectedAmountPaise, reason: voidReason } = input;
     const entries = expectedAmountPaise ? listPaymentGroup(studentPayments, payment) : [payment];
-    const voided = await voidGroup(recordReader, studentPayments, { entries, voidReason }, mutationContext);
+    const voided = await voidGroup(
+      recordReader,
+      studentPayments,
+      { entries, voidReason },
+      mutationContext,
+    );
     if (!voided.isAccepted) return voided;
     if (expectedAmountPaise && sumAmounts(entries) !== expectedAmountPaise) {
       return rejectAsInvoiceChanged(invoice);

@@ -3,7 +3,9 @@ import { createRecord, type MutationContext } from '../mutations/definition';
 import type { RecordChange } from '../records';
 import type { Payment, PaymentFields } from './records';
 
-type NewPayment = PaymentFields & Pick<Payment, 'id' | 'invoiceId' | 'studentId'> & Partial<Payment>;
+type NewPayment = PaymentFields &
+  Pick<Payment, 'id' | 'invoiceId' | 'studentId'> &
+  Partial<Payment>;
 
 /** Without a `groupId`, the payment is an act of paying by itself. */
 export function createPayment(payment: NewPayment, mutationContext: MutationContext): RecordChange {

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import type { LocalDate, Period } from '../common/dates';
-import { amountPaiseSchema, dateSchema, idSchema, noteSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
+import {
+  amountPaiseSchema,
+  dateSchema,
+  idSchema,
+  noteSchema,
+  positiveAmountPaiseSchema,
+} from '../common/fieldSchemas';
 import { encodeIssue } from '../common/validationIssues';
 import type { BaseRecord } from '../records';
 

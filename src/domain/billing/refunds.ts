@@ -9,7 +9,13 @@ import { changeInvoice } from './invoiceChanges';
 import { calculateInvoiceOverpayment, comparePayments } from './invoices';
 import { checkPaymentDate } from './paymentDates';
 import { createPayment, isVoided, sumAmounts } from './payments';
-import { paymentFieldsSchema, refundPartSchema, type Invoice, type Payment, type RefundPart } from './records';
+import {
+  paymentFieldsSchema,
+  refundPartSchema,
+  type Invoice,
+  type Payment,
+  type RefundPart,
+} from './records';
 
 export const refundSchema = paymentFieldsSchema.extend({
   id: idSchema,
@@ -37,7 +43,9 @@ export function listRefundablePayments(
   studentPayments: readonly Payment[],
   invoiceId: string,
 ): RefundablePayment[] {
-  const entries = studentPayments.filter((entry) => entry.invoiceId === invoiceId && !isVoided(entry));
+  const entries = studentPayments.filter(
+    (entry) => entry.invoiceId === invoiceId && !isVoided(entry),
+  );
   const refunds = entries.filter(({ kind }) => kind === 'refund');
   const refundParts = refunds.flatMap((refund) => refund.refundParts ?? []);
   const payments = entries.filter(({ kind }) => kind === 'payment');

@@ -55,6 +55,8 @@ export function voidEntries(
     changedInvoice = changeInvoice(changedInvoice, changes, 'void', mutationContext);
   }
   const voided = getAttribution(mutationContext);
-  const paymentChanges = entries.map((entry) => updateRecord('payments', entry, { voidReason, voided }));
+  const paymentChanges = entries.map((entry) =>
+    updateRecord('payments', entry, { voidReason, voided }),
+  );
   return { isAccepted: true, invoice: changedInvoice, paymentChanges };
 }

@@ -9,11 +9,14 @@ export const fees = {
   'rejection.refundAbovePaid': 'A refund cannot be more than the {{amount}} paid.',
   'rejection.invoiceChanged': 'This invoice has changed. It is now {{total}}, with {{paid}} paid.',
   'rejection.invoiceCancelled': 'This invoice has been cancelled.',
-  'rejection.invoiceHasPayments': '{{amount}} was paid on this invoice. It must be voided or refunded too.',
+  'rejection.invoiceHasPayments':
+    '{{amount}} was paid on this invoice. It must be voided or refunded too.',
   'rejection.paymentDateTooEarly': 'Only the owner can use a date before {{date}}.',
-  'rejection.paymentShared': 'This payment also paid another invoice, or was partly refunded. Refund it instead.',
+  'rejection.paymentShared':
+    'This payment also paid another invoice, or was partly refunded. Refund it instead.',
   'rejection.refundBeforePayment': 'A refund cannot be dated before its payment of {{date}}.',
-  'rejection.refundedPaymentMissing': 'The payment that this refund returns was not saved, so there is nothing to refund.',
+  'rejection.refundedPaymentMissing':
+    'The payment that this refund returns was not saved, so there is nothing to refund.',
   'change.payment': '{{name}} recorded a payment on {{date}}.',
   'change.refund': '{{name}} recorded a refund on {{date}}.',
   'change.void': '{{name}} voided an entry on {{date}}.',
@@ -22,8 +25,10 @@ export const fees = {
   'change.waiver': '{{name}} waived the due on {{date}}.',
   'change.cancellation': '{{name}} cancelled the invoice on {{date}}.',
   'backdating.title': 'Use {{date}}?',
-  'backdating.message_one': 'That was {{count}} day ago. The money will count on that day, not today.',
-  'backdating.message_other': 'That was {{count}} days ago. The money will count on that day, not today.',
+  'backdating.message_one':
+    'That was {{count}} day ago. The money will count on that day, not today.',
+  'backdating.message_other':
+    'That was {{count}} days ago. The money will count on that day, not today.',
   'backdating.confirm': 'Use this date',
   'state.waived': 'Waived',
   'state.refunded': 'Refunded',

@@ -13,9 +13,11 @@ export const fees: Translation<'fees'> = {
   'rejection.invoiceCancelled': 'यह बिल रद्द हो चुका है।',
   'rejection.invoiceHasPayments': 'इस बिल पर {{amount}} जमा है। उसे भी रद्द या वापस करना होगा।',
   'rejection.paymentDateTooEarly': '{{date}} से पहले की तारीख सिर्फ़ मालिक डाल सकते हैं।',
-  'rejection.paymentShared': 'इस भुगतान से दूसरा बिल भी भरा गया है, या इसका कुछ हिस्सा लौटाया गया है। इसकी वापसी करें।',
+  'rejection.paymentShared':
+    'इस भुगतान से दूसरा बिल भी भरा गया है, या इसका कुछ हिस्सा लौटाया गया है। इसकी वापसी करें।',
   'rejection.refundBeforePayment': 'वापसी की तारीख {{date}} के भुगतान से पहले की नहीं हो सकती।',
-  'rejection.refundedPaymentMissing': 'जिस भुगतान की यह वापसी है वह सेव नहीं हुआ, इसलिए लौटाने को कुछ नहीं है।',
+  'rejection.refundedPaymentMissing':
+    'जिस भुगतान की यह वापसी है वह सेव नहीं हुआ, इसलिए लौटाने को कुछ नहीं है।',
   'change.payment': '{{name}} ने {{date}} को भुगतान दर्ज किया।',
   'change.refund': '{{name}} ने {{date}} को वापसी दर्ज की।',
   'change.void': '{{name}} ने {{date}} को एंट्री रद्द की।',
@@ -24,8 +26,10 @@ export const fees: Translation<'fees'> = {
   'change.waiver': '{{name}} ने {{date}} को बकाया माफ़ किया।',
   'change.cancellation': '{{name}} ने {{date}} को बिल रद्द किया।',
   'backdating.title': '{{date}} की तारीख रखें?',
-  'backdating.message_one': 'यह {{count}} दिन पहले की तारीख है। रकम आज के नहीं, उस दिन के हिसाब में गिनी जाएगी।',
-  'backdating.message_other': 'यह {{count}} दिन पहले की तारीख है। रकम आज के नहीं, उस दिन के हिसाब में गिनी जाएगी।',
+  'backdating.message_one':
+    'यह {{count}} दिन पहले की तारीख है। रकम आज के नहीं, उस दिन के हिसाब में गिनी जाएगी।',
+  'backdating.message_other':
+    'यह {{count}} दिन पहले की तारीख है। रकम आज के नहीं, उस दिन के हिसाब में गिनी जाएगी।',
   'backdating.confirm': 'यही तारीख रखें',
   'state.waived': 'माफ़',
   'state.refunded': 'वापस किया',

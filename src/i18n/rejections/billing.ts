@@ -1,17 +1,30 @@
-import { formatRupees, LIMITS, type Attribution, type BillingRejection, type InvoiceChange } from '../../domain';
+import {
+  formatRupees,
+  LIMITS,
+  type Attribution,
+  type BillingRejection,
+  type InvoiceChange,
+} from '../../domain';
 import { formatDate } from '../dateFormat';
 import { getStaffName } from '../names';
 import { t } from '../translate';
 import type { RejectionContext, RejectionDescribers } from './describers';
 
 /** The values of a sentence that says who made a change, and when. */
-export function formatAttribution({ userId, date }: Attribution, { view, today }: RejectionContext) {
+export function formatAttribution(
+  { userId, date }: Attribution,
+  { view, today }: RejectionContext,
+) {
   const name = view ? getStaffName(view.library, userId) : t('fees:change.someone');
   return { name, date: formatDate(date, today) };
 }
 
 /** Follows `message` with the sentence that names `change`. */
-function appendChange(message: string, change: InvoiceChange | undefined, context: RejectionContext) {
+function appendChange(
+  message: string,
+  change: InvoiceChange | undefined,
+  context: RejectionContext,
+) {
   if (!change) return message;
   return `${message} ${t(`fees:change.${change.action}`, formatAttribution(change, context))}`;
 }
@@ -21,9 +34,17 @@ export const BILLING_DESCRIBERS: RejectionDescribers<BillingRejection> = {
   paymentShared: () => t('fees:rejection.paymentShared'),
   refundedPaymentMissing: () => t('fees:rejection.refundedPaymentMissing'),
   alreadyVoided: ({ voided }, context) =>
-    appendChange(t('fees:rejection.alreadyVoided'), voided && { ...voided, action: 'void' }, context),
+    appendChange(
+      t('fees:rejection.alreadyVoided'),
+      voided && { ...voided, action: 'void' },
+      context,
+    ),
   voidBelowRefunds: ({ refunded }, context) =>
-    appendChange(t('fees:rejection.voidBelowRefunds'), refunded && { ...refunded, action: 'refund' }, context),
+    appendChange(
+      t('fees:rejection.voidBelowRefunds'),
+      refunded && { ...refunded, action: 'refund' },
+      context,
+    ),
   amountAboveLimit: () =>
     t('fees:rejection.amountAboveLimit', { amount: formatRupees(LIMITS.amountPaise) }),
   paymentAboveDue: ({ duePaise, change }, context) => {
@@ -34,14 +55,23 @@ export const BILLING_DESCRIBERS: RejectionDescribers<BillingRejection> = {
     return appendChange(message, change, context);
   },
   dueChanged: ({ duePaise, change }, context) =>
-    appendChange(t('fees:rejection.dueChanged', { amount: formatRupees(duePaise) }), change, context),
+    appendChange(
+      t('fees:rejection.dueChanged', { amount: formatRupees(duePaise) }),
+      change,
+      context,
+    ),
   invoiceChanged: ({ totalPaise, paidPaise, change }, context) => {
     const amounts = { total: formatRupees(totalPaise), paid: formatRupees(paidPaise) };
     return appendChange(t('fees:rejection.invoiceChanged', amounts), change, context);
   },
-  invoiceCancelled: ({ change }, context) => appendChange(t('fees:rejection.invoiceCancelled'), change, context),
+  invoiceCancelled: ({ change }, context) =>
+    appendChange(t('fees:rejection.invoiceCancelled'), change, context),
   invoiceHasPayments: ({ paidPaise, change }, context) =>
-    appendChange(t('fees:rejection.invoiceHasPayments', { amount: formatRupees(paidPaise) }), change, context),
+    appendChange(
+      t('fees:rejection.invoiceHasPayments', { amount: formatRupees(paidPaise) }),
+      change,
+      context,
+    ),
   paymentDateTooEarly: ({ earliestDate }, { today }) =>
     t('fees:rejection.paymentDateTooEarly', { date: formatDate(earliestDate, today) }),
   refundAbovePaid: ({ paidPaise }) =>

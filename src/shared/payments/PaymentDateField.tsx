@@ -33,7 +33,9 @@ export function PaymentDateField({ minimumDate, onChange, ...fieldProps }: Payme
   return (
     <DateField
       {...fieldProps}
-      minimumDate={isOwner ? minimumDate : getLaterDate(backdatingLimit, minimumDate ?? backdatingLimit)}
+      minimumDate={
+        isOwner ? minimumDate : getLaterDate(backdatingLimit, minimumDate ?? backdatingLimit)
+      }
       maximumDate={today}
       onChange={changeDate}
     />

@@ -42,6 +42,10 @@ function addValidation<Name extends CallableName>(
 export const HANDLERS = {
   syncMutations,
   exchangeSeats,
+  getServerTime: addValidation('getServerTime', async (server) => ({
+    isAccepted: true,
+    serverTimeMs: server.getNowMs(),
+  })),
   createLibrary: addValidation('createLibrary', createLibrary),
   deleteLibrary: addValidation('deleteLibrary', deleteLibrary),
   inviteManager: addValidation('inviteManager', inviteManager),

@@ -42,6 +42,7 @@ function defineCallable(name: HandlerName, timeoutSeconds = DEFAULT_TIMEOUT_SECO
 
 export const syncMutations = defineCallable('syncMutations');
 export const exchangeSeats = defineCallable('exchangeSeats');
+export const getServerTime = defineCallable('getServerTime');
 export const createLibrary = defineCallable('createLibrary');
 export const deleteLibrary = defineCallable('deleteLibrary', DELETION_TIMEOUT_SECONDS);
 export const inviteManager = defineCallable('inviteManager');

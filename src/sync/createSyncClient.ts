@@ -1,8 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Mutation } from '../domain';
+import { toLocalDate, type Mutation } from '../domain';
 import { CacheStore } from './cache/CacheStore';
+import { createClockGuard } from './clock/clockGuard';
 import { LibrarySession } from './library/LibrarySession';
+import { canResendEntry } from './queue/canResendEntry';
 import { getQueueKeyPrefix } from './queue/queueFormat';
 import { readQueueValues } from './queue/QueueStore';
 import { createQueueWorker, type QueueWorker } from './queue/queueWorker';
@@ -25,6 +27,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
   const connection = createConnection(timers, handleConnectionChange);
   const caches = new CacheStore(options);
   const context: SyncContext = { ...options, timers, connection, caches };
+  const clockGuard = createClockGuard(context);
   const workers = new Map<string, QueueWorker>();
   let session: LibrarySession | null = null;
   let revision = 0;
@@ -72,15 +75,17 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
 
   function handleConnectionChange() {
     store.setState({ isOnline: connection.isOnline() });
+    clockGuard.refreshReading();
     session?.notifyWaiters();
   }
 
   function handleNetworkReport(isOnline: boolean) {
     connection.setReportedOnline(isOnline);
-    if (isOnline && store.getState().areQueuesLoaded) void retryTraffic();
+    if (isOnline && store.getState().areQueuesLoaded) void retryRequests();
   }
 
-  async function retryTraffic() {
+  async function retryRequests() {
+    clockGuard.refreshReading();
     await Promise.all(
       [...workers].map(async ([libraryId, worker]) => {
         const openSession = session?.state.libraryId === libraryId ? session : null;
@@ -122,9 +127,12 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     replacedMutationId?: string,
     onProgress?: (checkedCount: number) => void,
   ) {
-    if (!session) throw new Error('A mutation needs an open library');
-    const worker = getWorker(session.state.libraryId);
-    const results = await session.enqueueMutations(mutations, replacedMutationId, onProgress);
+    const openSession = session;
+    if (!openSession) throw new Error('A mutation needs an open library');
+    const worker = getWorker(openSession.state.libraryId);
+    const clockRejected = await clockGuard.checkNow();
+    if (clockRejected) return mutations.map(() => clockRejected);
+    const results = await openSession.enqueueMutations(mutations, replacedMutationId, onProgress);
     if (results.some((result) => result.isAccepted)) worker.handleNewEntries();
     return results;
   }
@@ -147,9 +155,23 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
 
     async resendRejectedEntries(libraryId, mutationIds) {
       await requireQueues();
+      const clockRejected = await clockGuard.checkNow();
+      if (clockRejected) return clockRejected;
       const worker = getWorker(libraryId);
-      await worker.queue.resendRejectedEntries(mutationIds);
+      const today = toLocalDate(options.clock.getNowMs());
+      const selectedIds = new Set(mutationIds);
+      await worker.queue.resendRejectedEntries(
+        (rejected) => selectedIds.has(rejected.entry.mutationId) && canResendEntry(rejected, today),
+      );
       worker.handleNewEntries();
+      return { isAccepted: true };
+    },
+
+    listDamagedValues: (libraryId) => workers.get(libraryId)?.queue.store.listDamagedValues() ?? [],
+
+    async removeDamagedValues(libraryId) {
+      await requireQueues();
+      await getWorker(libraryId).queue.removeDamagedValues();
     },
 
     async discardRejectedEntries(libraryId, mutationIds) {
@@ -159,7 +181,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
 
     async syncNow() {
       await loadTask.runNow();
-      await retryTraffic();
+      await retryRequests();
       await session?.replica?.storeCacheNow();
     },
 
@@ -178,6 +200,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
       unwatchConnection();
       connection.closeConnection();
       loadTask.stopTask();
+      clockGuard.stopGuard();
       const stoppedWorkers = [...workers.values()].map((worker) => worker.stopWorker());
       replaceSession(null);
       timers.stopTimers();

@@ -37,7 +37,7 @@ export interface QueueState {
   sendStatus: 'idle' | 'sending' | 'failing' | 'updateRequired';
   /** How many of `pendingEntries` the server has accepted; absent when there are none. */
   acceptedCount?: number;
-  /** Stored values that are damaged or in a newer format; absent when there are none. */
+  /** Stored values that are damaged; absent when there are none. */
   unreadableValueCount?: number;
 }
 
@@ -96,9 +96,15 @@ export interface SyncClient {
     mutations: readonly Mutation[],
     onProgress?: (checkedCount: number) => void,
   ): Promise<EnqueueResult[]>;
-  /** Sends "Not saved" entries again in their order, with new mutation ids and the same input. */
-  resendRejectedEntries(libraryId: string, mutationIds: readonly string[]): Promise<void>;
+  /**
+   * Sends "Not saved" entries again in their order, with new mutation ids and the same input. It
+   * skips those that fail `canResendEntry`, and is refused with `clockWrong` as a save is.
+   */
+  resendRejectedEntries(libraryId: string, mutationIds: readonly string[]): Promise<EnqueueResult>;
   discardRejectedEntries(libraryId: string, mutationIds: readonly string[]): Promise<void>;
+  /** The text of each value that `unreadableValueCount` counts. It can hold personal data. */
+  listDamagedValues(libraryId: string): string[];
+  removeDamagedValues(libraryId: string): Promise<void>;
   /** Retries every send and fetch without waiting for its backoff. */
   syncNow(): Promise<void>;
   /** Removes the caches of every library that is not in `keptLibraryIds`. Queues stay. */

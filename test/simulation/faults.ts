@@ -165,6 +165,7 @@ export function createFaultyBackend(
       appProcess.onSend(request.mutations);
       return sendRequest(() => backend.sendMutations(request));
     },
+    fetchServerTime: () => sendRequest(() => backend.fetchServerTime()),
     fetchLibrary: (...parameters) => sendRequest(() => backend.fetchLibrary(...parameters)),
     async fetchRecordPage(...parameters) {
       const records = await sendRequest(() => backend.fetchRecordPage(...parameters));

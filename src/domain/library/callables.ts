@@ -18,6 +18,7 @@ const permissionsSchema = z.array(z.enum(PERMISSIONS)).max(PERMISSIONS.length);
 
 /** The requests of the functions that need a connection. Each is safe to repeat. */
 export const CALLABLE_SCHEMAS = {
+  getServerTime: z.strictObject({}),
   createLibrary: z.strictObject({
     libraryId: idSchema,
     name: nameSchema,
@@ -44,6 +45,7 @@ export const CALLABLE_SCHEMAS = {
 };
 
 interface CallablePayloads {
+  getServerTime: { serverTimeMs: number };
   createLibrary: { member: Member };
   acceptInvites: { libraryIds: string[] };
 }

@@ -29,6 +29,8 @@ export type GeneralRejection =
   | { code: 'notMember' }
   | { code: 'permissionDenied'; requirement: AccessRequirement }
   | { code: 'clockAhead'; deviceDate: LocalDate }
+  /** From the phone itself, before anything is queued. */
+  | { code: 'clockWrong'; deviceDate: LocalDate }
   | { code: 'notFound'; collectionName: CollectionName }
   | { code: 'alreadyExists' }
   | { code: 'limitReached'; limitName: CountLimitName }

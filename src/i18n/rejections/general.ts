@@ -21,6 +21,7 @@ export const GENERAL_DESCRIBERS: RejectionDescribers<GeneralRejection> = {
       message: describeIssue(issue ?? findIssueByEnglishText(message)),
     }),
   clockAhead: ({ deviceDate }) => t('rejections:clockAhead', { date: formatFullDate(deviceDate) }),
+  clockWrong: ({ deviceDate }) => t('rejections:clockWrong', { date: formatFullDate(deviceDate) }),
   notFound: ({ collectionName }) => t(`rejections:notFound.${collectionName}`),
   limitReached: ({ limitName }) => describeLimit(limitName),
 };

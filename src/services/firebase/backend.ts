@@ -36,6 +36,10 @@ function sendMutations(
 function createSyncBackend(transport: Transport): SyncBackend {
   return {
     sendMutations: (request) => sendMutations(transport, request),
+    async fetchServerTime() {
+      const response = await transport.callFunction<{ serverTimeMs: number }>('getServerTime', {});
+      return response.serverTimeMs;
+    },
     fetchLibrary: (libraryId) => transport.getDocument(getLibraryPath(libraryId)),
     fetchRecordPage(libraryId, collectionName, { after, pageSize }) {
       const { sequenceNumber, recordId } = after;

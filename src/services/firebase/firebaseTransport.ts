@@ -6,14 +6,8 @@ import { httpsCallable } from 'firebase/functions';
 import type { DocumentQuery } from '../../domain';
 import type { FirebaseClients } from './clients';
 import { buildQuery } from './firestoreQuery';
+import { getFunctionTimeoutMs, REQUEST_TIMEOUT_MS } from './requestTimeouts';
 import type { FunctionName, Transport } from './transport';
-
-/** A call that times out may still commit, which is why every function is safe to repeat. */
-const REQUEST_TIMEOUT_MS = 45_000;
-
-/** These delete every record of a library before they answer, which can take minutes. */
-const DELETION_FUNCTION_NAMES: readonly FunctionName[] = ['deleteLibrary', 'deleteAccount'];
-const DELETION_TIMEOUT_MS = 600_000;
 
 function toDocument<Document>(snapshot: DocumentSnapshot): Document | null {
   return snapshot.exists() ? (snapshot.data() as Document) : null;
@@ -51,9 +45,7 @@ export function createFirebaseTransport(clients: FirebaseClients): Transport {
 
   return {
     callFunction<Response>(name: FunctionName, request: object) {
-      const timeout = DELETION_FUNCTION_NAMES.includes(name)
-        ? DELETION_TIMEOUT_MS
-        : REQUEST_TIMEOUT_MS;
+      const timeout = getFunctionTimeoutMs(name);
       async function sendAuthorizedCall() {
         if (auth.currentUser) await refreshStaleToken(auth.currentUser);
         const sendCall = httpsCallable<unknown, Response>(functions, name, { timeout });

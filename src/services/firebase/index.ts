@@ -7,6 +7,7 @@ import { createPushService } from './push';
 import { createSubscriptionService } from './subscriptions';
 
 export { createFirebaseClients, type FirebaseClients, type FirebaseSettings } from './clients';
+export { addAbortTimeout } from './requestTimeouts';
 
 export function createFirebaseServices(
   clients: FirebaseClients,

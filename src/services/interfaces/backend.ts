@@ -33,6 +33,7 @@ export interface RecordPageQuery {
 /** Every read goes to the server, and every method rejects on a transport or access failure. */
 export interface SyncBackend {
   sendMutations(request: SendMutationsRequest): Promise<SendMutationsResponse>;
+  fetchServerTime(): Promise<number>;
   fetchLibrary(libraryId: string): Promise<Library | null>;
   /** Resolves with records and tombstones in `(sequenceNumber, id)` order. */
   fetchRecordPage<Name extends CollectionName>(

@@ -136,6 +136,29 @@ test('a damaged queue value is shown and kept, and later saves are sent', async 
   expect(await phone.library.listRecords('expenses')).toHaveLength(1);
 });
 
+test('a damaged queue value can be read out and then removed', async () => {
+  const phone = await startPhone(await seedSyncLibrary());
+  const { libraryId } = phone.library;
+  storeQueueValue(phone, '{"formatVersion":1,"ite');
+  await phone.restartApp();
+  expect(phone.client.listDamagedValues(libraryId)).toEqual(['{"formatVersion":1,"ite']);
+
+  await phone.client.removeDamagedValues(libraryId);
+
+  expect(phone.queue.unreadableValueCount).toBeUndefined();
+  expect(phone.listKeys('queue/')).toEqual([]);
+});
+
+test('removing the damaged values keeps a value in a newer format', async () => {
+  const phone = await startPhone(await seedSyncLibrary());
+  const key = storeQueueValue(phone, '{"formatVersion":99}');
+  await phone.restartApp();
+
+  await phone.client.removeDamagedValues(phone.library.libraryId);
+
+  expect(phone.listKeys('queue/')).toEqual([key]);
+});
+
 test('a queue value in a newer format is kept, and pauses the queue until an update', async () => {
   const phone = await startPhone(await seedSyncLibrary());
   const key = storeQueueValue(phone, '{"formatVersion":99}');

@@ -76,12 +76,11 @@ export class MutationQueue {
     });
   }
 
-  resendRejectedEntries(mutationIds: readonly string[]): Promise<void> {
-    const selectedIds = new Set(mutationIds);
+  resendRejectedEntries(isSelected: (rejected: RejectedEntry) => boolean): Promise<void> {
     return this.appendLock.runExclusive(() =>
       this.appendItems(
         this.rejectedEntries
-          .filter(({ entry }) => selectedIds.has(entry.mutationId))
+          .filter(isSelected)
           .map(({ entry }) => ({
             entry: {
               ...createQueueEntry(this.context, entry),
@@ -102,6 +101,11 @@ export class MutationQueue {
       ),
     );
     await this.store.flushUpdates();
+  }
+
+  async removeDamagedValues(): Promise<void> {
+    await this.store.removeDamagedValues();
+    this.onChange();
   }
 
   /** Removes from the "Not saved" entries the details of the students who are erased in `view`. */

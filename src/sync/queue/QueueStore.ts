@@ -49,11 +49,11 @@ export async function readQueueValues({ storage, userId }: SyncContext) {
 
 /** The stored items of one queue. Each save adds its own segment and touches no other. */
 export class QueueStore {
-  unreadableValueCount = 0;
   hasNewerFormat = false;
 
   private segments: Segment[] = [];
   private nextPosition = 0;
+  private readonly damagedValuesByKey = new Map<string, string>();
   private readonly flushLock = createLock();
 
   constructor(
@@ -61,7 +61,7 @@ export class QueueStore {
     private readonly libraryId: string,
   ) {}
 
-  /** An unreadable value is counted and reported, and stays in storage as it is. */
+  /** An unreadable value is reported, and stays in storage as it is. */
   loadValues(valuesByKey: ReadonlyMap<string, string>): void {
     for (const [key, value] of valuesByKey) {
       this.nextPosition = parseSegmentKey(key).position + 1;
@@ -69,11 +69,21 @@ export class QueueStore {
       if (parsed.isReadable) {
         this.segments.push(createSegment(key, parsed.items));
       } else {
-        this.unreadableValueCount += 1;
-        this.hasNewerFormat ||= parsed.isNewerFormat;
+        if (parsed.isNewerFormat) this.hasNewerFormat = true;
+        else this.damagedValuesByKey.set(key, value);
         this.context.reportError('readQueue', parsed.error);
       }
     }
+  }
+
+  listDamagedValues(): string[] {
+    return [...this.damagedValuesByKey.values()];
+  }
+
+  /** A value in a newer format is not damaged, and stays. */
+  async removeDamagedValues(): Promise<void> {
+    await this.context.storage.removeItems([...this.damagedValuesByKey.keys()]);
+    this.damagedValuesByKey.clear();
   }
 
   listItems(): QueueItem[] {
@@ -125,7 +135,7 @@ export class QueueStore {
   clearItems(): Promise<void> {
     return this.flushLock.runExclusive(async () => {
       this.segments = [];
-      this.unreadableValueCount = 0;
+      this.damagedValuesByKey.clear();
       this.hasNewerFormat = false;
     });
   }

@@ -7,7 +7,6 @@ export function createQueueEntry(
   { type, input }: Mutation,
 ): QueueEntry {
   const createdAtMs = Math.floor(clock.getNowMs());
-  // A clock that gives no valid date fails the save here, while the form is still open.
   const envelope = mutationEnvelopeSchema.parse({
     mutationId: generateId(),
     protocolVersion: PROTOCOL_VERSION,

@@ -19,7 +19,7 @@ export type QueueWorker = ReturnType<typeof createQueueWorker>;
 export function createQueueWorker(context: SyncContext, options: QueueWorkerOptions) {
   const { libraryId, getSession } = options;
   const queue = new MutationQueue(context, libraryId, publishState);
-  /** Rises whenever the library opens or closes. */
+  /** Increments whenever the library opens or closes. */
   let sessionVersion = 0;
 
   const sender = createSender(context, queue, {
@@ -43,7 +43,7 @@ export function createQueueWorker(context: SyncContext, options: QueueWorkerOpti
 
   function publishState(): void {
     const { pendingEntries, rejectedEntries, acceptedCount } = queue;
-    const { unreadableValueCount } = queue.store;
+    const unreadableValueCount = queue.store.listDamagedValues().length;
     options.onStateChange({
       pendingEntries,
       rejectedEntries,

@@ -27,7 +27,7 @@ export interface Sender extends RetryTask {
   isDraining(): boolean;
 }
 
-/** Sends one queue in order. Only a result from the server settles an entry. */
+/** Sends one queue in order. An entry stays unsent until the server returns its result. */
 export function createSender(
   context: SyncContext,
   queue: MutationQueue,

@@ -40,7 +40,7 @@ export function createConnection(timers: Timers, onChange: () => void): Connecti
         isSuccessful = true;
         return response;
       } finally {
-        // A request that began before the latest report says nothing about the present.
+        // A request that began before the latest report does not change the status.
         if (report === reportAtStart && !isClosed) updateState(report, isSuccessful);
       }
     },

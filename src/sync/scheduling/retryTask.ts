@@ -16,7 +16,7 @@ interface RetryTaskOptions {
   /** With a connection, the task runs only once in `MAX_RETRY_DELAY_MS` while it is offline. */
   connection?: Connection;
   runAttempt(): Promise<void>;
-  onFailure(error: unknown, failureCount: number): void;
+  onFailure?(error: unknown, failureCount: number): void;
 }
 
 export interface RetryTask {
@@ -64,7 +64,7 @@ export function createRetryTask(options: RetryTaskOptions): RetryTask {
         cancelRetry = timers.startTimer(INITIAL_RETRY_DELAY_MS, runNow);
       }
       scheduleRetry();
-      onFailure(error, failureCount);
+      onFailure?.(error, failureCount);
     } finally {
       currentRun = null;
     }

@@ -10,7 +10,11 @@ import { createElement } from 'react';
 import { MissingSettingsApp } from './src/MissingSettingsApp';
 import { RootApp } from './src/RootApp';
 import { createDeviceServices } from './src/services/device';
-import { addAbortTimeout, createFirebaseClients, createFirebaseServices } from './src/services/firebase';
+import {
+  addAbortTimeout,
+  createFirebaseClients,
+  createFirebaseServices,
+} from './src/services/firebase';
 import { parseFirebaseSettings } from './src/services/firebaseSettings';
 
 const settingsResult = parseFirebaseSettings(Constants.expoConfig?.extra?.firebase);

@@ -58,13 +58,13 @@ function listKeys(prefix) {
 }
 
 describe('a sign-out', () => {
-  test('leaves only the queue on the phone', async () => {
+  test('leaves only the queue and the clock reading on the phone', async () => {
     await openLibrary();
     await queueExpenseOffline();
 
     await setUser(null);
 
-    expect(listKeys('')).toEqual([expect.stringMatching(/^queue\//)]);
+    expect(listKeys('').sort()).toEqual(['clockReading', expect.stringMatching(/^queue\//)]);
   });
 
   test('keeps a queue from the next user, and sends it when its own user returns', async () => {
@@ -91,7 +91,7 @@ describe('a sign-out', () => {
 
     await restartApp();
 
-    expect(listKeys('')).toEqual([]);
+    expect(listKeys('')).toEqual(['clockReading']);
   });
 
   test('whose purge fails does not lock out the next user', async () => {

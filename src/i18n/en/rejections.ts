@@ -26,7 +26,8 @@ export const rejections = {
   alreadyExists: 'This has already been saved.',
   futureDate: 'The date cannot be after today.',
   invalidInput: 'Some details are not valid. {{message}}',
-  clockWrong: 'This phone’s date, {{date}}, looks wrong. Turn on automatic date and time in the phone’s settings and try again. If the date is right, connect to the internet once.',
+  clockWrong:
+    'This phone’s date, {{date}}, looks wrong. Turn on automatic date and time in the phone’s settings and try again. If the date is right, connect to the internet once.',
   clockAhead:
     'This phone’s date was set to {{date}}, which is in the future. Correct the phone’s clock and send this again.',
 } as const;

@@ -7,7 +7,8 @@ const DELETION_TIMEOUT_MS = 600_000;
 
 const FUNCTION_URL_PATTERN = /^https:\/\/[\w-]+\.cloudfunctions\.net\/(\w+)/;
 /** Firestore's listeners use another path, and must stay open. */
-const REST_URL_PATTERN = /^https:\/\/(firestore|securetoken|identitytoolkit)\.googleapis\.com\/v1\//;
+const REST_URL_PATTERN =
+  /^https:\/\/(firestore|securetoken|identitytoolkit)\.googleapis\.com\/v1\//;
 
 export function getFunctionTimeoutMs(functionName: string): number {
   return DELETION_FUNCTION_NAMES.includes(functionName) ? DELETION_TIMEOUT_MS : REQUEST_TIMEOUT_MS;

@@ -79,16 +79,14 @@ export class MutationQueue {
   resendRejectedEntries(isSelected: (rejected: RejectedEntry) => boolean): Promise<void> {
     return this.appendLock.runExclusive(() =>
       this.appendItems(
-        this.rejectedEntries
-          .filter(isSelected)
-          .map(({ entry }) => ({
-            entry: {
-              ...createQueueEntry(this.context, entry),
-              studentName: entry.studentName,
-              studentId: entry.studentId,
-            },
-            replacedMutationId: entry.mutationId,
-          })),
+        this.rejectedEntries.filter(isSelected).map(({ entry }) => ({
+          entry: {
+            ...createQueueEntry(this.context, entry),
+            studentName: entry.studentName,
+            studentId: entry.studentId,
+          },
+          replacedMutationId: entry.mutationId,
+        })),
       ),
     );
   }

@@ -56,8 +56,10 @@ const LARGE_INDEX_IMPORTS = [
     allowTypeImports: true,
     message: 'Import lucide-react-native/icons/<name>: the index adds 2 MB.',
   },
-  { name: '@expo-google-fonts/fraunces', message: 'Import one weight by its path.' },
-  { name: '@expo-google-fonts/work-sans', message: 'Import one weight by its path.' },
+  ...['fraunces', 'work-sans', 'mukta', 'noto-serif-devanagari'].map((fontName) => ({
+    name: `@expo-google-fonts/${fontName}`,
+    message: 'Import one weight by its path.',
+  })),
 ];
 
 module.exports = defineConfig([

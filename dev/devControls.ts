@@ -1,6 +1,8 @@
 import { DevSettings } from 'react-native';
 
 import type { Language } from '../src/domain';
+import { getLanguage } from '../src/i18n';
+import { createLanguagePreview } from './browser/languagePreview';
 import type { FakeLocale } from './fakes/fakeLocale';
 import type { FakePushService } from './fakes/fakePushService';
 import { FAKE_STORE_MODES, type FakeSubscriptionService } from './fakes/fakeSubscriptionService';
@@ -10,13 +12,19 @@ declare global {
     devControls: {
       /** Changes the phone's language, which the app follows unless its user has chosen one. */
       setLanguage(language: Language): void;
+      getLanguage(): Language;
+      previewLanguage: ReturnType<typeof createLanguagePreview>;
     };
   }
 }
 
 /** Adds the controls that browser tests and the browser's console use. */
 export function addBrowserControls(locale: FakeLocale): void {
-  window.devControls = { setLanguage: (language) => locale.setLanguageCodes([language]) };
+  window.devControls = {
+    setLanguage: (language) => locale.setLanguageCodes([language]),
+    getLanguage,
+    previewLanguage: createLanguagePreview(),
+  };
 }
 
 /** Adds the controls of both fakes to the developer menu of a phone. */

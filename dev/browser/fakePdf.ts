@@ -1,3 +1,5 @@
+import { Asset } from 'expo-asset';
+
 import type { PdfService } from '../../src/services/interfaces';
 
 async function openPrintDialog(html: string): Promise<void> {
@@ -23,5 +25,11 @@ export const fakePdf: PdfService = {
     if (window.printHtmlToPdf) return window.printHtmlToPdf(html);
     await openPrintDialog(html);
     return '';
+  },
+
+  async readFontBase64(fontAsset) {
+    const response = await fetch(Asset.fromModule(fontAsset).uri);
+    const bytes = new Uint8Array(await response.arrayBuffer());
+    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
   },
 };

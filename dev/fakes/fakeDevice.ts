@@ -78,6 +78,7 @@ export function createFakePdf(): FakePdf {
   const renderedHtml: string[] = [];
   return {
     renderedHtml,
+    readFontBase64: async () => '',
     async renderPdf(html) {
       renderedHtml.push(html);
       return btoa('%PDF-1.4\n%%EOF\n');

@@ -11,7 +11,14 @@ export const fontFamilies = {
   semiBold: 'WorkSans_600SemiBold',
 } as const;
 
-/** Phones clip Devanagari vowel signs under a line height of 4/3. `mainFigure` holds only digits. */
+export const devanagariFamilies = {
+  display: 'NotoSerifDevanagari_700Bold',
+  regular: 'Mukta_400Regular',
+  medium: 'Mukta_500Medium',
+  semiBold: 'Mukta_600SemiBold',
+} as const;
+
+/** For Latin text. `getDevanagariStyle` derives the others. */
 export const textVariants = {
   screenTitle: {
     fontFamily: fontFamilies.displayBlack,
@@ -23,6 +30,13 @@ export const textVariants = {
   heading: { fontFamily: fontFamilies.display, fontSize: 26, lineHeight: 35, letterSpacing: -0.5 },
   subheading: { fontFamily: fontFamilies.display, fontSize: 20, lineHeight: 27 },
   rowTitle: { fontFamily: fontFamilies.display, fontSize: 17, lineHeight: 23 },
+  // In Fraunces a small 3 reads as 5.
+  amount: {
+    fontFamily: fontFamilies.semiBold,
+    fontSize: 16,
+    lineHeight: 22,
+    fontVariant: ['tabular-nums'] as TextStyle['fontVariant'],
+  },
   input: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 21 },
   bodyMedium: { fontFamily: fontFamilies.medium, fontSize: 15, lineHeight: 21 },

@@ -8,10 +8,10 @@ import {
   MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   spacing,
-  textVariants,
   useColors,
 } from '../../theme';
 import { Icon } from '../primitives/Icon';
+import { useInputFont } from '../primitives/useInputFont';
 import { IconButton } from './IconButton';
 
 interface SearchFieldProps {
@@ -33,6 +33,7 @@ export function SearchField({
 }: SearchFieldProps) {
   const styles = useStyles();
   const colors = useColors();
+  const inputFont = useInputFont('body', value || placeholder);
   const isOnHeader = variant === 'header';
   const iconTone = isOnHeader ? 'onHeaderSecondary' : 'secondary';
   return (
@@ -50,7 +51,7 @@ export function SearchField({
         autoCorrect={false}
         returnKeyType="search"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.input, { color: isOnHeader ? colors.onHeader : colors.text }]}
+        style={[styles.input, inputFont, { color: isOnHeader ? colors.onHeader : colors.text }]}
       />
       {value !== '' && (
         <IconButton
@@ -74,8 +75,6 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,
     paddingVertical: 0,
-    fontFamily: textVariants.body.fontFamily,
-    fontSize: textVariants.body.fontSize,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -24,7 +24,7 @@ export function DetailRow({ label, value, tone, isTotal = false }: DetailRowProp
         {label}
       </Text>
       <Text
-        variant={isTotal ? 'rowTitle' : 'bodyMedium'}
+        variant={isTotal ? 'amount' : 'bodyMedium'}
         tone={tone}
         align="right"
         style={isNarrow ? styles.wrappingText : styles.value}

@@ -37,7 +37,7 @@ export interface ListRowProps {
   testID?: string;
 }
 
-/** The longest amount that leaves room for a title beside it in a narrow window. */
+/** The longest amount that leaves enough width for a title beside it in a narrow window. */
 const SHORT_AMOUNT_LENGTH = 7;
 
 export function ListRow({
@@ -55,7 +55,7 @@ export function ListRow({
   const isAmount = typeof trailing === 'string';
   const isTrailingStacked =
     useIsNarrowWindow() && isAmount && trailing.length > SHORT_AMOUNT_LENGTH;
-  const trailingElement = isAmount ? <Text variant="rowTitle">{trailing}</Text> : trailing;
+  const trailingElement = isAmount ? <Text variant="amount">{trailing}</Text> : trailing;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} />)}

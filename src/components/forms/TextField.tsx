@@ -5,9 +5,10 @@ import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { t } from '../../i18n';
-import { createThemedStyles, MAX_FONT_SCALE, spacing, textVariants, useColors } from '../../theme';
+import { createThemedStyles, MAX_FONT_SCALE, spacing, useColors } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
+import { useInputFont } from '../primitives/useInputFont';
 import { FieldMessage } from './FieldMessage';
 import { useFieldStyles } from './useFieldStyles';
 
@@ -52,6 +53,8 @@ export function TextField({
   const isLarge = size === 'large';
   const isLongAmount = isLarge && (inputProps.value?.length ?? 0) > LARGE_TEXT_LENGTH;
   const largeVariant = isLongAmount ? 'heading' : 'mainFigure';
+  const variant = isLarge ? largeVariant : 'input';
+  const inputFont = useInputFont(variant, inputProps.value || inputProps.placeholder);
 
   return (
     <View>
@@ -69,11 +72,7 @@ export function TextField({
           </Text>
           <View style={styles.inputRow}>
             {prefix ? (
-              <Text
-                aria-hidden
-                variant={isLarge ? largeVariant : 'input'}
-                style={prefix.length > 1 && styles.spacedPrefix}
-              >
+              <Text aria-hidden variant={variant} style={prefix.length > 1 && styles.spacedPrefix}>
                 {prefix}
               </Text>
             ) : null}
@@ -96,13 +95,7 @@ export function TextField({
                 setIsFocused(false);
                 onBlur?.(event);
               }}
-              style={[
-                styles.input,
-                styles.noOutline,
-                isLarge && styles.large,
-                isLongAmount && styles.longAmount,
-                multiline && styles.multiline,
-              ]}
+              style={[styles.input, styles.noOutline, inputFont, multiline && styles.multiline]}
             />
           </View>
         </Pressable>
@@ -140,14 +133,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 24,
     padding: 0,
     color: colors.text,
-    fontFamily: textVariants.input.fontFamily,
-    fontSize: textVariants.input.fontSize,
   },
   noOutline: { outlineStyle: 'solid', outlineWidth: 0 },
-  large: {
-    fontFamily: textVariants.mainFigure.fontFamily,
-    fontSize: textVariants.mainFigure.fontSize,
-  },
-  longAmount: { fontSize: textVariants.heading.fontSize },
   multiline: { minHeight: 88, paddingTop: 2, textAlignVertical: 'top' },
 }));

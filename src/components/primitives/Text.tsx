@@ -1,7 +1,10 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { useDevanagariFonts } from '../../hooks/useDevanagariFonts';
 import {
+  getDevanagariStyle,
+  hasDevanagari,
   MAX_FONT_SCALE,
   textVariants,
   toneTokens,
@@ -34,11 +37,24 @@ export const Text = memo(function Text({
   ...textProps
 }: TextProps) {
   const color = useColors()[toneTokens[tone ?? defaultTones[variant] ?? 'default']];
+  const TextComponent = hasDevanagariChild(textProps.children) ? DevanagariText : NativeText;
   return (
-    <NativeText
+    <TextComponent
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[variantStyles[variant], { color, textAlign: align }, style]}
       {...textProps}
     />
   );
 });
+
+function hasDevanagariChild(children: ReactNode): boolean {
+  if (typeof children === 'string') return hasDevanagari(children);
+  return Array.isArray(children) && children.some(hasDevanagariChild);
+}
+
+/** A run of text takes one font family, so the script of the text selects it. */
+function DevanagariText({ style, ...textProps }: NativeTextProps) {
+  const isLoaded = useDevanagariFonts(true) === 'loaded';
+  const { fontFamily, ...metrics } = getDevanagariStyle(StyleSheet.flatten(style));
+  return <NativeText {...textProps} style={[style, metrics, isLoaded && { fontFamily }]} />;
+}

@@ -1,4 +1,5 @@
 import type { Library } from '../../domain';
+import { getLanguage, t } from '../../i18n';
 import { DOCUMENT_STYLES } from './documentStyles';
 import { buildHtml, type Html } from './html';
 
@@ -57,16 +58,25 @@ interface DocumentContent {
   styles?: string;
 }
 
+/** The counters interrupt the CSS string at the placeholders of the text. */
+function buildPageNumberStyle(): string {
+  const text = t('documents:pageNumber', {
+    page: '" counter(page) "',
+    total: '" counter(pages) "',
+  });
+  return `@page { @bottom-right { content: "${text}"; } }`;
+}
+
 /** A complete A4 document with the library's letterhead and page numbers. */
 export function buildDocumentHtml(content: DocumentContent): string {
   const { library, title, subtitle, notice, body, footnote, styles = '' } = content;
   return buildHtml`<!doctype html>
-<html lang="en">
+<html lang="${getLanguage()}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title} · ${subtitle}</title>
-<style>${{ markup: DOCUMENT_STYLES + styles }}</style>
+<style>${{ markup: DOCUMENT_STYLES + buildPageNumberStyle() + styles }}</style>
 </head>
 <body>
 <header>

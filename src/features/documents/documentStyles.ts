@@ -9,7 +9,6 @@ export const DOCUMENT_STYLES = `
   size: A4;
   margin: 36pt;
   @bottom-right {
-    content: 'Page ' counter(page) ' of ' counter(pages);
     font: 8pt ${printFonts.body};
     color: ${colors.textSecondary};
   }
@@ -30,6 +29,7 @@ h2 {
   margin: 18pt 0 4pt; font-size: 8pt; letter-spacing: 1pt; text-transform: uppercase;
   color: ${colors.accentText}; break-after: avoid;
 }
+h2:lang(hi) { font-size: 10pt; line-height: 11.2pt; letter-spacing: 0; text-transform: none; }
 header h2 { margin: 3pt 0 0; color: ${colors.accent}; }
 .facts { display: flex; flex-wrap: wrap; row-gap: 10pt; }
 .facts div { width: 50%; padding-right: 12pt; }

@@ -2,14 +2,14 @@ import { useState } from 'react';
 
 import { waitForNextFrame } from '../../eventLoop/yielding';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
+import { embedFonts } from './embedFonts';
 
 export interface PdfDocument {
   /** Without the extension. */
   fileName: string;
   html: string;
 }
-
-const FAILURE_MESSAGE = 'The PDF could not be made. Free up some space on the phone and try again.';
 
 /** `isPreparing` lasts until the share sheet opens; `error` is in the user's words. */
 export function useSharePdf() {
@@ -24,13 +24,13 @@ export function useSharePdf() {
       // A long document blocks the thread while it is built, so the progress state is drawn first.
       await waitForNextFrame();
       const { fileName, html } = buildDocument();
-      const content = await pdf.renderPdf(html);
+      const content = await pdf.renderPdf(await embedFonts(html, pdf));
       setIsPreparing(false);
       await sharing.shareFile({ fileName, fileType: 'pdf', content });
     } catch (cause) {
       reportError('share PDF', cause);
       setIsPreparing(false);
-      setError(FAILURE_MESSAGE);
+      setError(t('documents:failure'));
     }
   }
 

@@ -8,6 +8,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { DoubleTapShield, FeedbackProvider } from '../../components';
+import { useDevanagariFonts } from '../../hooks/useDevanagariFonts';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
 import { SessionContext } from '../../hooks/useSession';
 import { TodayContext, useClockDate } from '../../hooks/useToday';
@@ -30,7 +32,13 @@ export function RootLayout() {
   const colorScheme = useAppColorScheme(session);
   const isSessionLoaded = useStore(session.store, (state) => state.isLoaded);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const isReady = isSessionLoaded && (areFontsLoaded || fontError !== null);
+  const isHindi = useLanguage() === 'hi';
+  const isHindiFontPending = useDevanagariFonts(isHindi) === 'pending' && isHindi;
+  // A later change of language must not unmount the navigator while its fonts load.
+  const [isReady, setIsReady] = useState(false);
+  if (!isReady && isSessionLoaded && (areFontsLoaded || fontError) && !isHindiFontPending) {
+    setIsReady(true);
+  }
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

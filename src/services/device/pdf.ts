@@ -1,3 +1,5 @@
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
 import type { PdfService } from '../interfaces';
@@ -19,5 +21,12 @@ export const pdf: PdfService = {
     });
     if (!base64) throw new Error('printToFileAsync returned no base64 content');
     return base64;
+  },
+
+  async readFontBase64(fontAsset) {
+    // For a bundled asset this is a local copy, and needs no connection.
+    const { localUri } = await Asset.fromModule(fontAsset).downloadAsync();
+    if (!localUri) throw new Error(`Font asset ${fontAsset} has no localUri`);
+    return new File(localUri).base64();
   },
 };

@@ -59,6 +59,8 @@ export interface DatePickerService {
 export interface PdfService {
   /** Renders `html` on A4 pages and resolves with the PDF in base64. */
   renderPdf(html: string): Promise<string>;
+  /** Reads a bundled font, for a document to embed. `fontAsset` is the font's imported module. */
+  readFontBase64(fontAsset: number): Promise<string>;
 }
 
 export interface SharedFile {

@@ -5,11 +5,15 @@ import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
 import { BUILD_DIRECTORY } from '../../../dev/scripts/processes';
+import type { ColorScheme } from '../../../src/theme/colors';
 import { applyColorScheme } from './applyColorScheme';
 import { findSmallTouchTargets, findTruncatedAmounts } from './layoutProblems';
 import { scaleText } from './scaleText';
+import { showInLanguage } from './showInLanguage';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
+/** Set `BAITHAK_QUICK_CAPTURE=1` for English light, Hindi dark and Hindi narrow only, without axe. */
+const IS_QUICK_CAPTURE = process.env.BAITHAK_QUICK_CAPTURE === '1';
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 const NARROW_FONT_SCALE = 1.3;
 const SETTLE_INTERVAL_MS = 150;
@@ -70,23 +74,59 @@ async function captureNarrowScreen(page: Page, name: string): Promise<void> {
   await page.setViewportSize(viewport);
 }
 
+async function captureVariant(page: Page, name: string, colorScheme: ColorScheme): Promise<void> {
+  await applyColorScheme(page, colorScheme);
+  await saveSettledScreenshot(page, `${name}.${colorScheme}.png`);
+}
+
+async function checkAccessibility(page: Page, name: string): Promise<void> {
+  expect.soft(await findSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
+}
+
+async function waitForDevanagariFonts(page: Page): Promise<void> {
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[dir="auto"]')].some((text) =>
+      /Mukta|Devanagari/.test(getComputedStyle(text).fontFamily),
+    ),
+  );
+}
+
+async function captureInHindi(page: Page, name: string, includeNarrow: boolean): Promise<void> {
+  await applyColorScheme(page, 'light');
+  // The change of language needs a screen whose content has arrived.
+  await page.waitForTimeout(SETTLE_INTERVAL_MS);
+  await showInLanguage(page, 'hi');
+  await applyColorScheme(page, 'dark');
+  await waitForDevanagariFonts(page);
+  await saveSettledScreenshot(page, `${name}.dark.png`);
+  await checkLayout(page, name);
+  if (!IS_QUICK_CAPTURE) await captureVariant(page, name, 'light');
+  if (includeNarrow) await captureNarrowScreen(page, name);
+
+  await showInLanguage(page, 'en');
+}
+
 /**
  * Writes `<name>.light.png` and `<name>.dark.png` of the current screen, and with `includeNarrow`
- * also `<name>.320.png`, with text at 1.3. A serious accessibility finding, a touch target under
- * 48 dp or a truncated amount fails the test once it has run to its end.
+ * also `<name>.320.png`, with text at 1.3. An English screen is also written in Hindi, as
+ * `<name>.hi.*.png`. A serious accessibility finding, a touch target under 48 dp or a truncated
+ * amount fails the test once it has run to its end.
  */
 export async function captureScreen(
   page: Page,
   name: string,
   { includeNarrow = false } = {},
 ): Promise<void> {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await applyColorScheme(page, colorScheme);
-    await saveSettledScreenshot(page, `${name}.${colorScheme}.png`);
-    expect
-      .soft(await findSeriousViolations(page), `accessibility of ${name}, ${colorScheme}`)
-      .toEqual([]);
+  if ((await page.evaluate(() => window.devControls.getLanguage())) === 'en') {
+    await captureInHindi(page, `${name}.hi`, includeNarrow);
   }
+  if (!IS_QUICK_CAPTURE) {
+    await captureVariant(page, name, 'dark');
+    await checkAccessibility(page, `${name}, dark`);
+  }
+  await captureVariant(page, name, 'light');
   await checkLayout(page, name);
+  if (IS_QUICK_CAPTURE) return;
+  await checkAccessibility(page, `${name}, light`);
   if (includeNarrow) await captureNarrowScreen(page, name);
 }

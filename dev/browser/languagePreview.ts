@@ -1,0 +1,40 @@
+import type { TOptions } from 'i18next';
+
+import type { Language } from '../../src/domain';
+import { i18n } from '../../src/i18n';
+
+const MAX_RECORDED_TEXT_COUNT = 20_000;
+
+/**
+ * Lets screenshot specs show another language without a remount. The returned function sets the
+ * language, and returns a function that translates a text which `t` produced earlier.
+ */
+export function createLanguagePreview() {
+  const callsByText = new Map<string, { key: string; options: TOptions }>();
+  const translateKey = i18n.t.bind(i18n) as (key: string, options: TOptions) => string;
+
+  function translateAndRecord(key: string, options: TOptions): string {
+    const text = translateKey(key, options);
+    if (callsByText.size >= MAX_RECORDED_TEXT_COUNT) callsByText.clear();
+    callsByText.set(text, { key, options });
+    return text;
+  }
+  i18n.t = translateAndRecord as typeof i18n.t;
+
+  function translateText(text: string): string {
+    const call = callsByText.get(text);
+    if (!call || call.options.lng === i18n.language) return text;
+    const values = Object.entries(call.options.replace ?? {}).map(([name, value]) => [
+      name,
+      typeof value === 'string' && value !== text ? translateText(value) : value,
+    ]);
+    const replace = Object.fromEntries(values);
+    return translateAndRecord(call.key, { ...call.options, replace, lng: i18n.language });
+  }
+
+  return function previewLanguage(language: Language) {
+    // `changeLanguage` would emit the event that remounts the screens.
+    i18n.language = language;
+    return translateText;
+  };
+}

@@ -1,5 +1,3 @@
-import type { ZodError } from 'zod';
-
 import type { Period } from '../common/dates';
 
 /** The membership that holds a seat, and the dates on which it holds it. */
@@ -14,4 +12,7 @@ export type SeatRejection =
   | { code: 'seatInactive'; seatId: string }
   | { code: 'seatOccupied'; seatId: string; studentId: string }
   | { code: 'duplicateSeatLabel'; label: string }
+  | ({ code: 'seatRenewed'; studentId: string; seatId: string } & Period)
+  | { code: 'renewalWithdrawn'; studentId: string; seatId: string }
+  | { code: 'dearerShiftMove'; studentId: string; shiftId: string | null }
   | { code: 'studentMoved'; studentId: string };

@@ -1,4 +1,9 @@
-import { createLibraryFixture, type LibraryFixture } from '../../../test/support/libraryFixture';
+import {
+  buildManager,
+  createLibraryFixture,
+  type LibraryFixture,
+} from '../../../test/support/libraryFixture';
+import { getSeatOccupant } from './moveOptions';
 
 let library: LibraryFixture;
 
@@ -7,8 +12,11 @@ beforeEach(async () => {
 });
 
 function getOccupant({ membershipId }) {
-  const { studentId, seatId, shiftId } = library.getRecord('memberships', membershipId);
-  return { studentId, seatId, shiftId };
+  return getSeatOccupant(
+    library.view,
+    library.today,
+    library.getRecord('memberships', membershipId),
+  );
 }
 
 function getSeatLabel({ membershipId }) {
@@ -153,9 +161,10 @@ describe('exchangeSeats', () => {
   test('rejects an exchange that syncs after one seat was deactivated', async () => {
     const first = await library.admitStudent();
     const second = await library.admitStudent({ seatLabel: 'S2', endDate: '2027-01-11' });
+    const exchange = buildExchange(first, second);
     library.today = '2027-01-12';
     await deactivateSeat('S2');
-    const rejection = await library.getRejection(buildExchange(first, second), {
+    const rejection = await library.getRejection(exchange, {
       today: '2027-01-11',
     });
     expect(rejection).toMatchObject({ code: 'seatInactive' });
@@ -165,6 +174,100 @@ describe('exchangeSeats', () => {
     const admission = await library.admitStudent();
     expect(await library.getRejection(buildExchange(admission, admission))).toMatchObject({
       issue: { code: 'sameStudent' },
+    });
+  });
+});
+
+describe('an entry that arrives late', () => {
+  test('a move does not take along a renewal that was sold since', async () => {
+    const admission = await library.admitStudent();
+    const move = buildMove(admission, 'S2');
+    await library.renewMembership(admission.studentId);
+    expect(await library.getRejection(move)).toMatchObject({
+      code: 'seatRenewed',
+      startDate: '2027-02-09',
+      endDate: '2027-03-10',
+    });
+  });
+
+  test('an exchange does not take along a renewal that was sold since', async () => {
+    const first = await library.admitStudent();
+    const second = await library.admitStudent({ seatLabel: 'S2' });
+    const exchange = buildExchange(first, second);
+    await library.renewMembership(second.studentId, { seatLabel: 'S2' });
+    expect(await library.getRejection(exchange)).toMatchObject({
+      code: 'seatRenewed',
+      studentId: second.studentId,
+    });
+  });
+
+  test('a move is refused after its renewal was given another seat', async () => {
+    const admission = await library.admitStudent();
+    const { membershipId } = await library.renewMembership(admission.studentId);
+    const move = buildMove(admission, 'S2');
+    await library.acceptMutation({
+      type: 'editMembership',
+      input: { membershipId, changes: { seatId: library.getSeatId('S3') } },
+    });
+    expect(await library.getRejection(move)).toMatchObject({ code: 'renewalWithdrawn' });
+  });
+
+  test('a move of release 1.0, which names no membership, is accepted', async () => {
+    const move = buildMove(await library.admitStudent(), 'S2');
+    delete move.input.occupant.membershipIds;
+    expect(await library.getRejection(move)).toBeNull();
+  });
+});
+
+describe('with Morning at ₹500 and Evening at ₹600', () => {
+  const withoutFees = { member: buildManager(['seats']) };
+  let morning, evening;
+
+  beforeEach(async () => {
+    const { planId, morningId, eveningId } = await library.addShiftPlan();
+    const shiftPricesPaise = { [morningId]: 500_00, [eveningId]: 600_00 };
+    await library.acceptMutation({
+      type: 'editPlan',
+      input: { planId, changes: { shiftPricesPaise } },
+    });
+    morning = { planId, shiftId: morningId };
+    evening = { planId, shiftId: eveningId };
+  });
+
+  test('a member without fees cannot move a student to Evening', async () => {
+    const move = buildMove(await library.admitStudent(morning), 'S1', evening.shiftId);
+    expect(await library.getRejection(move, withoutFees)).toMatchObject({
+      code: 'dearerShiftMove',
+    });
+  });
+
+  test('a member with fees can move a student to Evening', async () => {
+    const move = buildMove(await library.admitStudent(morning), 'S1', evening.shiftId);
+    expect(
+      await library.getRejection(move, { member: buildManager(['seats', 'fees']) }),
+    ).toBeNull();
+  });
+
+  test('a member without fees can move a student to Morning', async () => {
+    const move = buildMove(await library.admitStudent(evening), 'S1', morning.shiftId);
+    expect(await library.getRejection(move, withoutFees)).toBeNull();
+  });
+
+  test('a member without fees can exchange two current memberships', async () => {
+    const exchange = buildExchange(
+      await library.admitStudent(morning),
+      await library.admitStudent(evening),
+    );
+    expect(await library.getRejection(exchange, withoutFees)).toBeNull();
+  });
+
+  test('a member without fees cannot exchange a Morning renewal into Evening', async () => {
+    const first = await library.admitStudent(morning);
+    await library.renewMembership(first.studentId, morning);
+    const exchange = buildExchange(first, await library.admitStudent(evening));
+    expect(await library.getRejection(exchange, withoutFees)).toMatchObject({
+      code: 'dearerShiftMove',
+      studentId: first.studentId,
     });
   });
 });

@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import type { LocalDate } from '../common/dates';
 import { idSchema } from '../common/fieldSchemas';
+import { LIMITS } from '../common/limits';
 import { encodeIssue } from '../common/validationIssues';
+import { hasAccess, type Member } from '../library/library';
 import { findCurrentMembership, isUnreleased } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
 import {
@@ -13,41 +15,87 @@ import {
   type MutationOutcome,
 } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
-import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
+import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
+import {
+  getExchangeTarget,
+  isDearerShift,
+  listMovableMemberships,
+  relocateMembership,
+  type SeatPosition,
+} from './relocation';
 import { findSeatConflict } from './seats';
+
+/** Bounds the input: three years of one-day memberships. */
+const MAX_MEMBERSHIP_COUNT = LIMITS.membershipDays;
 
 const seatPositionSchema = z.strictObject({ seatId: idSchema, shiftId: idSchema.nullable() });
 
 /** A student, with the seat and shift on which the user saw them. */
-const seatOccupantSchema = seatPositionSchema.extend({ studentId: idSchema });
+const seatOccupantSchema = seatPositionSchema.extend({
+  studentId: idSchema,
+  /** The memberships that the user saw on the seat: the current one and its renewals. */
+  membershipIds: z.array(idSchema).max(MAX_MEMBERSHIP_COUNT).optional(),
+});
 
-export type SeatPosition = z.infer<typeof seatPositionSchema>;
 export type SeatOccupant = z.infer<typeof seatOccupantSchema>;
 
-/**
- * Returns the occupant's current membership and later renewals on the same seat, moved to `target`,
- * or `null` when the student no longer has the expected seat and shift.
- */
+interface Relocation {
+  isAccepted: true;
+  /** The current membership is first. */
+  previous: Membership[];
+  relocated: Membership[];
+}
+
+/** Moves the occupant's memberships to `target`, unless they differ from those that the user saw. */
 async function relocateOccupant(
   recordReader: RecordReader,
   occupant: SeatOccupant,
   target: SeatPosition,
   today: LocalDate,
-): Promise<Membership[] | null> {
-  const memberships = await recordReader.listStudentRecords('memberships', occupant.studentId);
-  const remaining = memberships.filter(
-    (membership) => isUnreleased(membership) && membership.endDate >= today,
+): Promise<Relocation | Rejected> {
+  const { studentId, seatId, shiftId, membershipIds } = occupant;
+  const memberships = await recordReader.listStudentRecords('memberships', studentId);
+  const current = findCurrentMembership(
+    memberships.filter((membership) => isUnreleased(membership) && membership.endDate >= today),
+    today,
   );
-  const current = findCurrentMembership(remaining, today);
-  if (current?.seatId !== occupant.seatId || current.shiftId !== occupant.shiftId) return null;
-  return remaining
-    .filter((membership) => membership.seatId === occupant.seatId)
-    .map((membership) => ({
-      ...membership,
-      seatId: target.seatId,
-      shiftId: membership.shiftId === occupant.shiftId ? target.shiftId : membership.shiftId,
-      seatAssignedOn: today,
-    }));
+  if (current?.seatId !== seatId || current.shiftId !== shiftId)
+    return rejectWith({ code: 'studentMoved', studentId });
+
+  const previous = listMovableMemberships(memberships, seatId, today);
+  const unseen = previous.find(({ id }) => membershipIds && !membershipIds.includes(id));
+  if (unseen) {
+    const { startDate, endDate } = unseen;
+    return rejectWith({ code: 'seatRenewed', studentId, seatId, startDate, endDate });
+  }
+  if (membershipIds && membershipIds.length !== previous.length)
+    return rejectWith({ code: 'renewalWithdrawn', studentId, seatId });
+
+  const relocated = previous.map((membership) =>
+    relocateMembership(membership, occupant, target, today),
+  );
+  return { isAccepted: true, previous, relocated };
+}
+
+/** No invoice changes, so only a member with `fees` may give `memberships` a dearer shift. */
+async function checkShiftPrices(
+  recordReader: RecordReader,
+  member: Member,
+  memberships: readonly Membership[],
+  occupant: SeatOccupant,
+  target: SeatPosition,
+): Promise<Rejected | null> {
+  if (hasAccess(member, 'fees') || target.shiftId === occupant.shiftId) return null;
+  for (const { planId, shiftId } of memberships) {
+    if (shiftId !== occupant.shiftId) continue;
+    if (isDearerShift(await recordReader.getRecord('plans', planId), shiftId, target.shiftId))
+      return rejectWith({
+        code: 'dearerShiftMove',
+        studentId: occupant.studentId,
+        shiftId: target.shiftId,
+      });
+  }
+  return null;
 }
 
 async function acceptRelocation(
@@ -79,7 +127,7 @@ async function acceptRelocation(
 export const moveStudent = defineMutation({
   permission: 'seats',
   inputSchema: z.strictObject({ occupant: seatOccupantSchema, target: seatPositionSchema }),
-  async applyMutation(recordReader, { occupant, target }, { today }) {
+  async applyMutation(recordReader, { occupant, target }, { member, today }) {
     if ((occupant.shiftId === null) !== (target.shiftId === null))
       return rejectWith({ code: 'planShiftMismatch' });
     if (target.shiftId !== null && target.shiftId !== occupant.shiftId) {
@@ -87,18 +135,15 @@ export const moveStudent = defineMutation({
       if (!shift) return rejectAsNotFound('shifts');
       if (shift.isArchived) return rejectWith({ code: 'shiftArchived' });
     }
-    const { studentId } = occupant;
-    const relocated = await relocateOccupant(recordReader, occupant, target, today);
-    if (!relocated) return rejectWith({ code: 'studentMoved', studentId });
-    return acceptRelocation(recordReader, relocated, today, { studentId, recordId: target.seatId });
+    const relocation = await relocateOccupant(recordReader, occupant, target, today);
+    if (!relocation.isAccepted) return relocation;
+    const details = { studentId: occupant.studentId, recordId: target.seatId };
+    return (
+      (await checkShiftPrices(recordReader, member, relocation.previous, occupant, target)) ??
+      acceptRelocation(recordReader, relocation.relocated, today, details)
+    );
   },
 });
-
-/** Where `occupant` sits after an exchange. Shifts are swapped only between two shift memberships. */
-export function getExchangeTarget(occupant: SeatPosition, other: SeatPosition): SeatPosition {
-  const isShiftSwapped = occupant.shiftId !== null && other.shiftId !== null;
-  return { seatId: other.seatId, shiftId: isShiftSwapped ? other.shiftId : occupant.shiftId };
-}
 
 export const exchangeSeats = defineMutation({
   permission: 'seats',
@@ -108,14 +153,22 @@ export const exchangeSeats = defineMutation({
       ({ first, second }) => first.studentId !== second.studentId,
       encodeIssue('sameStudent'),
     ),
-  async applyMutation(recordReader, { first, second }, { today }) {
-    const [firstRelocated, secondRelocated] = await Promise.all([
-      relocateOccupant(recordReader, first, getExchangeTarget(first, second), today),
-      relocateOccupant(recordReader, second, getExchangeTarget(second, first), today),
-    ]);
-    if (!firstRelocated) return rejectWith({ code: 'studentMoved', studentId: first.studentId });
-    if (!secondRelocated) return rejectWith({ code: 'studentMoved', studentId: second.studentId });
+  async applyMutation(recordReader, { first, second }, { member, today }) {
+    const relocated: Membership[] = [];
+    for (const [occupant, other] of [
+      [first, second],
+      [second, first],
+    ] as const) {
+      const target = getExchangeTarget(occupant, other);
+      const relocation = await relocateOccupant(recordReader, occupant, target, today);
+      if (!relocation.isAccepted) return relocation;
+      // Two current memberships swap shifts at any price, since each takes the other's hours.
+      const renewals = relocation.previous.slice(1);
+      const rejection = await checkShiftPrices(recordReader, member, renewals, occupant, target);
+      if (rejection) return rejection;
+      relocated.push(...relocation.relocated);
+    }
     const details = { studentId: first.studentId, otherStudentId: second.studentId };
-    return acceptRelocation(recordReader, [...firstRelocated, ...secondRelocated], today, details);
+    return acceptRelocation(recordReader, relocated, today, details);
   },
 });

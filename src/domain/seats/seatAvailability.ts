@@ -7,7 +7,7 @@ import type { LibraryView } from '../view/LibraryView';
 import type { Seat } from './records';
 import type { SeatConflict } from './rejections';
 import { getSeatMap } from './seatMap';
-import { findSeatConflict, getSeatHoldPeriod } from './seats';
+import { findSeatConflict, getSeatHoldPeriod, type SeatClaim } from './seats';
 import { getSeatSearchKey } from './seatSearch';
 
 /** The dates and shift for which a student needs a seat. */
@@ -16,6 +16,8 @@ export interface SeatRequest extends Period {
   shiftId: string | null;
   /** The student's own memberships never conflict. */
   studentId: string;
+  /** The parts of the request, where it has gaps or several shifts. By default it is one part. */
+  claims?: readonly SeatClaim[];
 }
 
 export interface SeatOption {
@@ -51,6 +53,7 @@ function buildSeatOption(
   const { startDate, endDate, shiftId, studentId } = request;
   const shifts = view.listRecords('shifts');
   const earliestDate = startDate < earliestRecentDate ? startDate : earliestRecentDate;
+  const claims = request.claims ?? [{ id: '', shiftId, startDate, endDate, seatAssignedOn: null }];
   const holders: Membership[] = [];
   let recentHolder: Membership | null = null;
   let laterBooking: Membership | null = null;
@@ -58,7 +61,8 @@ function buildSeatOption(
   for (const membership of view.tables.memberships.listBy('seatId', seat.id)) {
     if (membership.endDate < earliestDate || !isUnreleased(membership)) continue;
     if (membership.studentId === studentId) continue;
-    if (!hasShiftIdOverlap(shifts, shiftId, membership.shiftId)) continue;
+    if (!claims.some((claim) => hasShiftIdOverlap(shifts, claim.shiftId, membership.shiftId)))
+      continue;
     if (membership.endDate < startDate) {
       const isMoreRecent = !recentHolder || membership.endDate > recentHolder.endDate;
       if (isMoreRecent && isLatestMembership(view, membership)) recentHolder = membership;
@@ -70,8 +74,8 @@ function buildSeatOption(
   }
 
   holders.sort((first, second) => compareText(first.startDate, second.startDate));
-  const claim = { id: '', shiftId, startDate, endDate, seatAssignedOn: null };
-  const conflict = findSeatConflict(claim, holders, shifts);
+  const conflict =
+    claims.map((claim) => findSeatConflict(claim, holders, shifts)).find(Boolean) ?? null;
   return { seat, searchKey: getSeatSearchKey(seat), conflict, recentHolder, laterBooking };
 }
 

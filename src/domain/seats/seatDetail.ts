@@ -1,13 +1,9 @@
-import { addDaysToDate, getLaterDate, type LocalDate } from '../common/dates';
-import { FULL_DAY_LABEL } from '../labels';
-import { findLatestMembership, isUnreleased, type StudentStatus } from '../memberships/memberships';
-import type { Membership } from '../memberships/records';
+import { addDaysToDate, type LocalDate } from '../common/dates';
+import { type StudentStatus } from '../memberships/memberships';
 import { getStudentRoster, type StudentSummary } from '../students/studentRoster';
 import { createStudentFilter } from '../students/studentSearch';
 import type { LibraryView } from '../view/LibraryView';
 import type { Seat } from './records';
-import type { SeatOccupant, SeatPosition } from './relocationMutations';
-import type { SeatRequest } from './seatAvailability';
 import { getSeatMap } from './seatMap';
 import { listSeatHolders, type SeatHolder } from './seatRows';
 
@@ -17,8 +13,8 @@ export interface SeatDetail {
   laterBookings: readonly SeatHolder[];
   /** Students whose last membership ended here at most `expiringDays` ago, and who may renew. */
   recentHolders: readonly SeatHolder[];
-  /** What can be assigned today. A `null` `shiftId` is the full day, and comes first. */
-  freeShifts: readonly { shiftId: string | null; name: string }[];
+  /** What can be assigned today. `null` is the full day, and comes first. */
+  freeShiftIds: readonly (string | null)[];
 }
 
 export function getSeatDetail(
@@ -37,42 +33,17 @@ export function getSeatDetail(
     .flatMap(({ latestMembership }) =>
       latestMembership?.seatId === seatId ? [latestMembership] : [],
     );
-  const fullDay = summary.occupants.length === 0 ? [{ shiftId: null, name: FULL_DAY_LABEL }] : [];
-  const freeShifts = shiftCounts
+  const fullDay = summary.occupants.length === 0 ? [null] : [];
+  const freeShiftIds = shiftCounts
     .filter(({ shiftId }, index) => shiftId !== null && !summary.takenShifts[index])
-    .map(({ shiftId, name }) => ({ shiftId, name }));
+    .map(({ shiftId }) => shiftId);
   return {
     seat: summary.seat,
-    occupants: listSeatHolders(roster, summary.occupants),
-    laterBookings: listSeatHolders(roster, summary.laterBookings),
-    recentHolders: listSeatHolders(roster, recentMemberships),
-    freeShifts: summary.seat.isActive ? [...fullDay, ...freeShifts] : [],
+    occupants: listSeatHolders(view, roster, summary.occupants),
+    laterBookings: listSeatHolders(view, roster, summary.laterBookings),
+    recentHolders: listSeatHolders(view, roster, recentMemberships),
+    freeShiftIds: summary.seat.isActive ? [...fullDay, ...freeShiftIds] : [],
   };
-}
-
-export function toSeatOccupant({ studentId, seatId, shiftId }: Membership): SeatOccupant {
-  return { studentId, seatId, shiftId };
-}
-
-/** A move covers the days left of `membership` and of the student's renewals on the same seat. */
-export function getMoveRequest(
-  view: LibraryView,
-  today: LocalDate,
-  membership: Membership,
-  shiftId: string | null,
-): SeatRequest {
-  const { studentId, seatId } = membership;
-  const moved = view
-    .listStudentRecords('memberships', studentId)
-    .filter((other) => isUnreleased(other) && other.seatId === seatId);
-  const { endDate } = findLatestMembership(moved) ?? membership;
-  return { studentId, shiftId, startDate: getLaterDate(membership.startDate, today), endDate };
-}
-
-/** A move cannot turn a full-day membership into a shift one or the reverse: the fees differ. */
-export function getMoveTarget(occupant: SeatPosition, requested: SeatPosition): SeatPosition {
-  const isSameKind = (occupant.shiftId === null) === (requested.shiftId === null);
-  return { seatId: requested.seatId, shiftId: isSameKind ? requested.shiftId : occupant.shiftId };
 }
 
 export const ASSIGNMENT_ACTIONS = {

@@ -15,11 +15,28 @@ describe('parseSeatLabels', () => {
     'A1, A2,A3,',
     'A1 A2 A3',
     'A1-A2 and A2-A3',
+    'A1--A3',
+    'from A1 to A3.',
+    'A1 से A3 तक',
+    'A1 se A3 tak',
+    'A1 upto A3',
   ])('reads %j as A1, A2 and A3', (text) => {
     expect(parseSeatLabels(text)).toEqual({ labels: ['A1', 'A2', 'A3'] });
   });
 
+  test.each(['1A-3A', '1A – 3a', '1A to 3A', '1-3A', '1A-3', '1A 2A 3A'])(
+    'reads %j as 1A, 2A and 3A',
+    (text) => {
+      expect(parseSeatLabels(text)).toEqual({ labels: ['1A', '2A', '3A'] });
+    },
+  );
+
   test.each([
+    ['1-A to 2-A', ['1-A', '2-A']],
+    ['1A-2A 1B-2B', ['1A', '2A', '1B', '2B']],
+    ['S 1 - S 2', ['S 1', 'S 2']],
+    ['Seat 1 to Seat 2', ['Seat 1', 'Seat 2']],
+    ['R2-1', ['R2-1']],
     ['A-1', ['A-1']],
     ['Cabin 1', ['Cabin 1']],
     ['Window', ['Window']],
@@ -36,6 +53,7 @@ describe('parseSeatLabels', () => {
   test.each([
     [' , ', { code: 'empty' }],
     ['A1-B5', { code: 'mismatchedRange', text: 'A1-B5' }],
+    ['1A-5B', { code: 'mismatchedRange', text: '1A-5B' }],
     ['A1-A501', { code: 'tooManySeats' }],
     ['A1-A99999999999', { code: 'tooManySeats' }],
     ['A1-A300, B1-B300', { code: 'tooManySeats' }],
@@ -48,6 +66,7 @@ describe('parseSeatLabels', () => {
 test.each([
   ['S20', 'S21'],
   ['A09', 'A10'],
+  ['20A', '21A'],
   ['Window', ''],
 ])('suggestNextSeatLabel(%j) is %j', (label, expectedLabel) => {
   expect(suggestNextSeatLabel(label)).toBe(expectedLabel);

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../common/dates';
 import type { Membership } from '../memberships/records';
+import type { Shift } from '../plans/records';
 import { hasShiftIdOverlap } from '../plans/shifts';
 import {
   getStudentRoster,
@@ -16,6 +17,8 @@ export type SeatStatusFilter = (typeof SEAT_STATUS_FILTERS)[number];
 export interface SeatHolder {
   membership: Membership;
   studentSummary: StudentSummary;
+  /** `undefined` for the full day. */
+  shift: Shift | undefined;
 }
 
 /** A seat today, in one shift or across all of them. */
@@ -31,13 +34,19 @@ export interface SeatRow {
 }
 
 export function listSeatHolders(
+  view: LibraryView,
   roster: StudentRoster,
   memberships: readonly Membership[],
 ): SeatHolder[] {
   const holders: SeatHolder[] = [];
   for (const membership of memberships) {
     const studentSummary = roster.summariesById.get(membership.studentId);
-    if (studentSummary) holders.push({ membership, studentSummary });
+    if (studentSummary)
+      holders.push({
+        membership,
+        studentSummary,
+        shift: view.getRecord('shifts', membership.shiftId),
+      });
   }
   return holders;
 }
@@ -73,7 +82,7 @@ export function listSeatRows(
     return {
       summary,
       occupancy: getOccupancy(summary, occupants.length, shiftId),
-      holders: listSeatHolders(roster, occupants),
+      holders: listSeatHolders(view, roster, occupants),
       nextBooking: summary.laterBookings.find(isInShift),
       searchKey: getSeatSearchKey(summary.seat),
     };

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Chip, ChipRow, FormField, SelectField } from '../../components';
 import type { MembershipDraft } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
-import { getShiftName } from '../../i18n';
+import { getSeatLabel, getShiftName, t } from '../../i18n';
 import { SeatPickerSheet } from './SeatPicker';
 import { describeFreeSeat } from './seatText';
 import type { EnrolmentForm } from './useEnrolmentForm';
@@ -18,8 +18,8 @@ export function SeatField({ form, draft }: { form: EnrolmentForm; draft: Members
   const { availability, seatId, seatOption, shiftId, errors } = draft;
   const shiftName = getShiftName(view, shiftId);
   const isShiftNamed = shiftId !== null && shiftName.length <= MAX_SHIFT_NAME_LENGTH;
-  const shiftText = isShiftNamed ? ` in ${shiftName}` : '';
-  const suggestedSeat = view.getRecord('seats', availability.suggestedSeatId);
+  const { freeCount, options, suggestedSeatId } = availability;
+  const suggestedSeat = options.find(({ seat }) => seat.id === suggestedSeatId)?.seat;
 
   return (
     <FormField
@@ -28,8 +28,12 @@ export function SeatField({ form, draft }: { form: EnrolmentForm; draft: Members
       render={({ onChange }) => (
         <>
           <SelectField
-            label={`Seat · ${availability.freeCount} free${shiftText}`}
-            value={view.getRecord('seats', seatId)?.label}
+            label={
+              isShiftNamed
+                ? t('seats:field.labelInShift', { freeCount, shift: shiftName })
+                : t('seats:field.label', { freeCount })
+            }
+            value={seatId ? getSeatLabel(view, seatId) : undefined}
             icon={LayoutGrid}
             error={errors.seatId}
             hint={seatOption ? describeFreeSeat(view, today, seatOption) : undefined}
@@ -38,7 +42,7 @@ export function SeatField({ form, draft }: { form: EnrolmentForm; draft: Members
           {errors.seatId && suggestedSeat ? (
             <ChipRow>
               <Chip
-                label={`Use ${suggestedSeat.label} instead`}
+                label={t('seats:field.useInstead', { seat: suggestedSeat.label })}
                 onPress={() => onChange(suggestedSeat.id)}
               />
             </ChipRow>

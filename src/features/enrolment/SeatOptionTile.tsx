@@ -1,17 +1,12 @@
-import { memo } from 'react';
-
 import { Pressable, Text } from '../../components';
-import { getFirstName, type LibraryView, type LocalDate, type SeatOption } from '../../domain';
-import { formatDate } from '../../i18n';
+import { type SeatOption } from '../../domain';
+import { t } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
-import { getHolderName } from './seatText';
 
 interface SeatOptionTileProps {
   option: SeatOption;
-  view: LibraryView;
-  today: LocalDate;
-  /** The first date of the request, which tells a later booking from a present occupant. */
-  startDate: LocalDate;
+  /** `null` for a free seat with no recent holder or later booking. */
+  caption: string | null;
   isSelected: boolean;
   onPress: (option: SeatOption) => void;
 }
@@ -19,24 +14,11 @@ interface SeatOptionTileProps {
 export const SEAT_TILE_GAP = spacing.sm;
 
 const LONG_LABEL_LENGTH = 5;
-const FREE_CAPTION = 'Free';
-
-function getCaption({ option, view, today, startDate }: SeatOptionTileProps): string {
-  const { conflict, recentHolder, laterBooking } = option;
-  if (conflict) {
-    const isLater = conflict.startDate > startDate;
-    if (isLater) return `Booked ${formatDate(conflict.startDate, today)}`;
-    return getFirstName(getHolderName(view, conflict));
-  }
-  if (recentHolder) return `Was ${getFirstName(getHolderName(view, recentHolder))}’s`;
-  return laterBooking ? `Booked ${formatDate(laterBooking.startDate, today)}` : FREE_CAPTION;
-}
 
 /** Starts with the visible text, which voice control matches. */
-function getAriaLabel({ seat, conflict }: SeatOption, caption: string): string {
-  const statusText = conflict ? 'taken' : 'free';
-  if (caption === FREE_CAPTION) return `${seat.label}, ${statusText}`;
-  return `${seat.label}, ${caption}, ${statusText}`;
+function getAriaLabel({ seat, conflict }: SeatOption, caption: string | null): string {
+  const statusText = t(conflict ? 'seats:picker.taken' : 'seats:picker.notTaken');
+  return [seat.label, caption, statusText].filter(Boolean).join(', ');
 }
 
 const textTones = {
@@ -52,13 +34,12 @@ function getAppearance({ option, isSelected }: SeatOptionTileProps): keyof typeo
   return option.recentHolder ? 'held' : 'free';
 }
 
-export const SeatOptionTile = memo(function SeatOptionTile(props: SeatOptionTileProps) {
-  const { option, isSelected, onPress } = props;
+export function SeatOptionTile(props: SeatOptionTileProps) {
+  const { option, caption, isSelected, onPress } = props;
   const styles = useStyles();
   const appearance = getAppearance(props);
   const tone = textTones[appearance];
   const { label } = option.seat;
-  const caption = getCaption(props);
   return (
     <Pressable
       role="radio"
@@ -75,11 +56,11 @@ export const SeatOptionTile = memo(function SeatOptionTile(props: SeatOptionTile
         {label}
       </Text>
       <Text variant="caption" tone={tone} numberOfLines={2}>
-        {caption}
+        {caption ?? t('seats:free')}
       </Text>
     </Pressable>
   );
-});
+}
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
@@ -14,21 +14,12 @@ import {
 } from '../../components';
 import { getSeatAvailability, searchSeats, type SeatOption, type SeatRequest } from '../../domain';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
-import { formatPeriod, getShiftName } from '../../i18n';
+import { formatPeriod, getShiftName, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { SEAT_TILE_GAP, SeatOptionTile } from './SeatOptionTile';
-import { describeSeatConflict } from './seatText';
+import { describeSeatConflict, getSeatCaption } from './seatText';
 
 const MIN_CELL_WIDTH = 84;
-
-/** A stable request object, so that the query runs only when one of its values changes. */
-function useSeatAvailability({ studentId, shiftId, startDate, endDate }: SeatRequest) {
-  const request = useMemo(
-    () => ({ studentId, shiftId, startDate, endDate }),
-    [studentId, shiftId, startDate, endDate],
-  );
-  return useLibraryQuery(getSeatAvailability, request);
-}
 
 interface SeatPickerProps {
   title?: string;
@@ -41,31 +32,26 @@ interface SeatPickerProps {
 
 /** The content of a `BottomSheet`. */
 export function SeatPicker({
-  title = 'Choose a seat',
+  title,
   initialFilter = 'all',
   request,
   selectedSeatId,
   onSelect,
 }: SeatPickerProps) {
   const { view, today } = useLibrary();
-  const { options, freeCount } = useSeatAvailability(request);
+  const { options, freeCount } = useLibraryQuery(getSeatAvailability, request);
   const { width, fontScale } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState(initialFilter);
   const [conflictMessage, setConflictMessage] = useState<string>();
 
-  const matches = useMemo(() => {
-    const listed = filter === 'free' ? options.filter((option) => !option.conflict) : options;
-    return searchSeats(listed, searchText);
-  }, [options, filter, searchText]);
+  const listedOptions = filter === 'free' ? options.filter((option) => !option.conflict) : options;
+  const matches = searchSeats(listedOptions, searchText);
 
-  const handleSeatPress = useCallback(
-    (option: SeatOption) => {
-      setConflictMessage(describeSeatConflict(view, today, option));
-      if (!option.conflict) onSelect(option.seat.id);
-    },
-    [view, today, onSelect],
-  );
+  function handleSeatPress(option: SeatOption) {
+    setConflictMessage(describeSeatConflict(view, today, option));
+    if (!option.conflict) onSelect(option.seat.id);
+  }
 
   function handleSearchChange(text: string) {
     setSearchText(text);
@@ -84,29 +70,29 @@ export function SeatPicker({
 
   return (
     <SheetContent
-      title={title}
+      title={title ?? t('seats:picker.title')}
       subtitle={`${getShiftName(view, request.shiftId)} · ${formatPeriod(request, today)}`}
       scrollable={false}
     >
       <View style={styles.controls}>
         <SearchField
           variant="surface"
-          label="Search seats"
-          placeholder="Seat label"
+          label={t('seats:search')}
+          placeholder={t('seats:label')}
           value={searchText}
           onChangeText={handleSearchChange}
         />
         <ChipGroup
-          label="Seats to show"
+          label={t('seats:picker.filter')}
           options={[
-            { value: 'all', label: `All ${options.length}` },
-            { value: 'free', label: `Free ${freeCount}` },
+            { value: 'all', label: t('seats:picker.all', { seatCount: options.length }) },
+            { value: 'free', label: t('seats:picker.free', { seatCount: freeCount }) },
           ]}
           value={filter}
           onChange={setFilter}
         />
       </View>
-      <View role="radiogroup" aria-label="Seats" style={styles.list}>
+      <View role="radiogroup" aria-label={t('seats:title')} style={styles.list}>
         <FlashList
           {...screenListProps}
           contentContainerStyle={styles.listContent}
@@ -116,9 +102,7 @@ export function SeatPicker({
           renderItem={({ item }) => (
             <SeatOptionTile
               option={item}
-              view={view}
-              today={today}
-              startDate={request.startDate}
+              caption={getSeatCaption(view, today, item, request.startDate)}
               isSelected={item.seat.id === selectedSeatId}
               onPress={handleSeatPress}
             />
@@ -127,8 +111,8 @@ export function SeatPicker({
             searchText.trim() === '' ? (
               <EmptyState
                 illustration="seats"
-                title="No free seats"
-                message="Try another shift or other dates, or add seats in the Seats tab."
+                title={t('seats:picker.emptyTitle')}
+                message={t('seats:picker.emptyMessage')}
               />
             ) : (
               <NoMatchesState query={searchText} onClear={clearFilters} />

@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useState } from 'react';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, FormTextField, Panel, SheetContent, Text, useSnackbar } from '../../components';
-import { formatCount, getSeatMap, suggestNextSeatLabel } from '../../domain';
+import { getSeatMap, suggestNextSeatLabel } from '../../domain';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { abbreviateLabels, createNewSeatsSchema, describeExistingSeats } from './newSeatsSchema';
 
 export function AddSeatsContent({ onClose }: { onClose: () => void }) {
@@ -15,15 +16,13 @@ export function AddSeatsContent({ onClose }: { onClose: () => void }) {
   const showSnackbar = useSnackbar();
   const { summaries } = useLibraryQuery(getSeatMap);
   const { saveForm, saveError } = useFormSave();
-  const newSeatsSchema = useMemo(
-    () => createNewSeatsSchema(summaries.map(({ seat }) => seat)),
-    [summaries],
-  );
+  const newSeatsSchema = createNewSeatsSchema(summaries.map(({ seat }) => seat));
   const [suggestedLabel] = useState(() => suggestNextSeatLabel(summaries.at(-1)?.seat.label ?? ''));
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ labels: newSeatsSchema })),
     defaultValues: { labels: suggestedLabel },
   });
+  const { isDirty } = useFormState({ control });
   const preview = newSeatsSchema.safeParse(useWatch({ control, name: 'labels' })).data;
 
   const handleSave = handleSubmit(async ({ labels: { newLabels } }) => {
@@ -31,18 +30,24 @@ export function AddSeatsContent({ onClose }: { onClose: () => void }) {
     const isSaved = await saveForm({ type: 'addSeats', input: { seats } });
     if (!isSaved) return;
     onClose();
-    showSnackbar(`${formatCount(seats.length, 'seat')} added: ${abbreviateLabels(newLabels)}`);
+    showSnackbar(
+      t('seats:add.added', { count: seats.length, labels: abbreviateLabels(newLabels) }),
+    );
   });
 
   return (
     <SheetContent
-      title="Add seats"
-      isDirty={formState.isDirty}
+      title={t('seats:add.title')}
+      isDirty={isDirty}
       error={saveError}
       footer={
         <Button
           variant="accent"
-          label={preview ? `Add ${formatCount(preview.newLabels.length, 'seat')}` : 'Add seats'}
+          label={
+            preview
+              ? t('seats:add.save', { count: preview.newLabels.length })
+              : t('seats:add.title')
+          }
           onPress={handleSave}
         />
       }
@@ -50,15 +55,15 @@ export function AddSeatsContent({ onClose }: { onClose: () => void }) {
       <FormTextField
         control={control}
         name="labels"
-        label="Label or range"
-        hint="One seat, a range such as A1–A20, or several with commas."
+        label={t('seats:add.field')}
+        hint={t('seats:add.hint')}
         autoCapitalize="characters"
         autoCorrect={false}
         selectTextOnFocus
         returnKeyType="done"
       />
       {preview && (
-        <Panel label="Will be added">
+        <Panel label={t('seats:add.preview')}>
           <Text variant="rowTitle">{abbreviateLabels(preview.newLabels)}</Text>
           {preview.existingSeats.length > 0 && (
             <Text variant="secondary">{describeExistingSeats(preview.existingSeats)}</Text>

@@ -4,7 +4,8 @@ import { useState } from 'react';
 
 import { ChipGroup, MenuRow, RowGroup, SheetContent } from '../../components';
 import type { SeatDetail } from '../../domain';
-import { useAccess } from '../../hooks/useLibrary';
+import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { getShiftName, t } from '../../i18n';
 import { ExistingStudentContent } from './ExistingStudentContent';
 import { openAdmissionForm } from './seatNavigation';
 
@@ -18,15 +19,16 @@ interface AssignSeatContentProps {
 const FULL_DAY = 'fullDay';
 
 export function AssignSeatContent({
-  detail: { seat, freeShifts },
+  detail: { seat, freeShiftIds },
   preferredShiftId,
   onClose,
 }: AssignSeatContentProps) {
+  const { view } = useLibrary();
   const canEnrol = useAccess('students');
   const [chosenShiftId, setChosenShiftId] = useState(preferredShiftId);
   const [isSearching, setIsSearching] = useState(false);
-  const shift = freeShifts.find(({ shiftId }) => shiftId === chosenShiftId) ?? freeShifts[0];
-  const position = { seatId: seat.id, shiftId: shift?.shiftId ?? null };
+  const shiftId = freeShiftIds.includes(chosenShiftId) ? chosenShiftId : (freeShiftIds[0] ?? null);
+  const position = { seatId: seat.id, shiftId };
 
   function admitNewStudent() {
     onClose();
@@ -36,17 +38,17 @@ export function AssignSeatContent({
   if (isSearching) return <ExistingStudentContent position={position} onClose={onClose} />;
   return (
     <SheetContent
-      title={`Assign ${seat.label}`}
-      subtitle={freeShifts.length === 1 ? shift?.name : undefined}
+      title={t('seats:assign.title', { seat: seat.label })}
+      subtitle={freeShiftIds.length === 1 ? getShiftName(view, shiftId) : undefined}
     >
-      {freeShifts.length > 1 && (
+      {freeShiftIds.length > 1 && (
         <ChipGroup
-          label="Shift"
-          options={freeShifts.map(({ shiftId, name }) => ({
-            value: shiftId ?? FULL_DAY,
-            label: name,
+          label={t('seats:assign.shift')}
+          options={freeShiftIds.map((freeShiftId) => ({
+            value: freeShiftId ?? FULL_DAY,
+            label: getShiftName(view, freeShiftId),
           }))}
-          value={position.shiftId ?? FULL_DAY}
+          value={shiftId ?? FULL_DAY}
           onChange={(value) => setChosenShiftId(value === FULL_DAY ? null : value)}
         />
       )}
@@ -54,15 +56,17 @@ export function AssignSeatContent({
         {canEnrol && (
           <MenuRow
             icon={UserPlus}
-            label="New student"
-            description="Admit them with this seat filled in"
+            label={t('seats:assign.newStudent')}
+            description={t('seats:assign.newStudentHint')}
             onPress={admitNewStudent}
           />
         )}
         <MenuRow
           icon={Search}
-          label="Existing student"
-          description={canEnrol ? 'Move, renew or rejoin them here' : 'Move them here'}
+          label={t('seats:assign.existingStudent')}
+          description={
+            canEnrol ? t('seats:assign.existingStudentHint') : t('seats:assign.moveOnlyHint')
+          }
           onPress={() => setIsSearching(true)}
         />
       </RowGroup>

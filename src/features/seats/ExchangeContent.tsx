@@ -14,17 +14,18 @@ import {
 } from '../../components';
 import {
   getExchangeTarget,
-  toSeatOccupant,
+  getMembershipStudent,
+  getSeatOccupant,
   type Membership,
   type SeatHolder,
   type SeatPosition,
 } from '../../domain';
 import { useFormSave } from '../../hooks/useFormSave';
-import { useLibrary } from '../../hooks/useLibrary';
-import { getShiftName } from '../../i18n';
+import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { getSeatLabel, getShiftName, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { getHolderName } from '../enrolment/seatText';
-import { describePosition, getSeatLabel } from './seatText';
+import { describePosition } from './seatText';
 
 interface HolderChoiceContentProps {
   seatId: string;
@@ -35,7 +36,7 @@ interface HolderChoiceContentProps {
 export function HolderChoiceContent({ seatId, holders, onChoose }: HolderChoiceContentProps) {
   const { view } = useLibrary();
   return (
-    <SheetContent title={`Which student on ${getSeatLabel(view, seatId)}?`}>
+    <SheetContent title={t('seats:exchange.whichStudent', { seat: getSeatLabel(view, seatId) })}>
       <RowGroup>
         {holders.map(({ membership, studentSummary: { student } }) => (
           <StudentListRow
@@ -63,7 +64,7 @@ function PositionColumn({ label, position }: { label: string; position: SeatPosi
 
 function ExchangePreview({ membership, other }: { membership: Membership; other: Membership }) {
   const { view } = useLibrary();
-  const student = view.getRecord('students', membership.studentId);
+  const student = useLibraryQuery(getMembershipStudent, membership);
   const name = getHolderName(view, membership);
   const target = getExchangeTarget(membership, other);
   return (
@@ -77,12 +78,16 @@ function ExchangePreview({ membership, other }: { membership: Membership; other:
       <View
         accessible
         role="img"
-        aria-label={`${name} moves from ${describePosition(view, membership)} to ${describePosition(view, target)}`}
+        aria-label={t('seats:exchange.preview', {
+          name,
+          from: describePosition(view, membership),
+          to: describePosition(view, target),
+        })}
         style={styles.row}
       >
-        <PositionColumn label="Before" position={membership} />
+        <PositionColumn label={t('seats:exchange.before')} position={membership} />
         <Icon icon={MoveRight} tone="secondary" />
-        <PositionColumn label="After" position={target} />
+        <PositionColumn label={t('seats:exchange.after')} position={target} />
       </View>
     </Panel>
   );
@@ -95,28 +100,36 @@ interface ExchangeContentProps {
 }
 
 export function ExchangeContent({ first, second, onExchanged }: ExchangeContentProps) {
-  const { view } = useLibrary();
+  const { view, today } = useLibrary();
   const showSnackbar = useSnackbar();
   const { saveForm, saveError } = useFormSave();
 
   async function saveExchange() {
     const isSaved = await saveForm({
       type: 'exchangeSeats',
-      input: { first: toSeatOccupant(first), second: toSeatOccupant(second) },
+      input: {
+        first: getSeatOccupant(view, today, first),
+        second: getSeatOccupant(view, today, second),
+      },
     });
     if (!isSaved) return;
     onExchanged();
     showSnackbar(
-      `${getHolderName(view, first)} and ${getHolderName(view, second)} exchanged seats`,
+      t('seats:exchange.saved', {
+        firstName: getHolderName(view, first),
+        secondName: getHolderName(view, second),
+      }),
     );
   }
 
   return (
     <SheetContent
-      title="Exchange seats?"
-      subtitle="From today, renewals included. Dates and fees stay the same."
+      title={t('seats:exchange.confirmTitle')}
+      subtitle={t('seats:exchange.note')}
       error={saveError}
-      footer={<Button variant="accent" label="Confirm exchange" onPress={saveExchange} />}
+      footer={
+        <Button variant="accent" label={t('seats:exchange.confirm')} onPress={saveExchange} />
+      }
     >
       <ExchangePreview membership={first} other={second} />
       <ExchangePreview membership={second} other={first} />

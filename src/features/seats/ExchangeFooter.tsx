@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Footer, Text } from '../../components';
 import type { Membership } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
 import { getHolderName } from '../enrolment/seatText';
 import { describePosition } from './seatText';
 
@@ -12,14 +13,17 @@ export function ExchangeFooter({ first }: { first: Membership | null }) {
   return (
     <Footer>
       <View aria-live="polite">
-        <Text variant="label">{first ? 'Step 2 of 2' : 'Step 1 of 2'}</Text>
+        <Text variant="label">{t('seats:exchange.step', { step: first ? 2 : 1 })}</Text>
         <Text variant="rowTitle">
-          {first ? 'Tap the other student’s seat' : 'Tap the first student’s seat'}
+          {first ? t('seats:exchange.tapSecond') : t('seats:exchange.tapFirst')}
         </Text>
         <Text variant="secondary" numberOfLines={2}>
           {first
-            ? `To exchange with ${getHolderName(view, first)} on ${describePosition(view, first)}`
-            : 'Only occupied seats can be exchanged.'}
+            ? t('seats:exchange.with', {
+                name: getHolderName(view, first),
+                position: describePosition(view, first),
+              })
+            : t('seats:exchange.onlyOccupied')}
         </Text>
       </View>
     </Footer>

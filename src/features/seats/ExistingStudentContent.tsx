@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -22,13 +22,12 @@ import {
   type StudentSummary,
 } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { describeEndDate } from '../students/studentStatusText';
 import { openMembershipForm } from './seatNavigation';
 import { describePosition } from './seatText';
 import { useMoveStudent } from './useMoveStudent';
-
-const ACTION_LABELS = { move: 'Move', renew: 'Renew', rejoin: 'Rejoin' };
 
 interface ExistingStudentContentProps {
   position: SeatPosition;
@@ -40,8 +39,7 @@ export function ExistingStudentContent({ position, onClose }: ExistingStudentCon
   const canEnrol = useAccess('students');
   const moveStudent = useMoveStudent();
   const [searchText, setSearchText] = useState('');
-  const search = useMemo(() => ({ searchText, canEnrol }), [searchText, canEnrol]);
-  const summaries = useLibraryQuery(listAssignableStudents, search);
+  const summaries = useLibraryQuery(listAssignableStudents, { searchText, canEnrol });
 
   async function assignStudent({ student, status, currentMembership }: StudentSummary) {
     const action = ASSIGNMENT_ACTIONS[status];
@@ -71,7 +69,7 @@ export function ExistingStudentContent({ position, onClose }: ExistingStudentCon
         leading={<StudentAvatar student={summary.student} size={40} />}
         trailing={
           <Text variant="secondaryStrong" tone="accent">
-            {ACTION_LABELS[action]}
+            {t(`seats:assign.action.${action}`)}
           </Text>
         }
         onPress={() => assignStudent(summary)}
@@ -80,12 +78,15 @@ export function ExistingStudentContent({ position, onClose }: ExistingStudentCon
   }
 
   return (
-    <SheetContent title={`Who gets ${describePosition(view, position)}?`} scrollable={false}>
+    <SheetContent
+      title={t('seats:assign.whoGets', { position: describePosition(view, position) })}
+      scrollable={false}
+    >
       <View style={styles.search}>
         <SearchField
           variant="surface"
-          label="Search students"
-          placeholder="Name, mobile or seat"
+          label={t('seats:assign.search')}
+          placeholder={t('seats:assign.searchPlaceholder')}
           value={searchText}
           onChangeText={setSearchText}
         />
@@ -100,8 +101,8 @@ export function ExistingStudentContent({ position, onClose }: ExistingStudentCon
           searchText.trim() === '' ? (
             <EmptyState
               illustration="people"
-              title="No students yet"
-              message="Admit a new student to fill this seat."
+              title={t('seats:assign.emptyTitle')}
+              message={t('seats:assign.emptyMessage')}
             />
           ) : (
             <NoMatchesState query={searchText} onClear={() => setSearchText('')} />

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { MenuRow, RowGroup, SheetContent } from '../../components';
-import { formatCount, getMoveRequest, getSeatMap, type Membership } from '../../domain';
-import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
-import { getShiftName } from '../../i18n';
+import { MenuRow, RowGroup, SheetContent, Text } from '../../components';
+import { getMoveRequest, joinDetails, listMoveShifts, type Membership } from '../../domain';
+import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { getShiftName, t } from '../../i18n';
 import { SeatPicker } from '../enrolment/SeatPicker';
 import { getHolderName } from '../enrolment/seatText';
 import { useMoveStudent } from './useMoveStudent';
@@ -16,14 +16,14 @@ interface MoveStudentContentProps {
 /** Asks for the shift where there is a choice, and then for the seat. */
 export function MoveStudentContent({ membership, onClose }: MoveStudentContentProps) {
   const { view, today } = useLibrary();
-  const { shiftCounts } = useLibraryQuery(getSeatMap);
+  const canBill = useAccess('fees');
   const moveStudent = useMoveStudent();
-  const hasShiftChoice =
-    membership.shiftId !== null &&
-    shiftCounts.some(({ shiftId }) => shiftId !== null && shiftId !== membership.shiftId);
-  const [isChoosingShift, setIsChoosingShift] = useState(hasShiftChoice);
+  const otherShifts = useLibraryQuery(listMoveShifts, membership);
+  const offeredShifts = otherShifts.filter(({ isDearer }) => canBill || !isDearer);
+  const withheldShifts = otherShifts.filter((shift) => !offeredShifts.includes(shift));
+  const [isChoosingShift, setIsChoosingShift] = useState(otherShifts.length > 0);
   const [targetShiftId, setTargetShiftId] = useState(membership.shiftId);
-  const title = `Move ${getHolderName(view, membership)}`;
+  const title = t('seats:move.student', { name: getHolderName(view, membership) });
 
   function chooseShift(shiftId: string | null) {
     setTargetShiftId(shiftId);
@@ -46,24 +46,32 @@ export function MoveStudentContent({ membership, onClose }: MoveStudentContentPr
     );
   }
   return (
-    <SheetContent title={title} subtitle="Choose the shift, then the seat.">
+    <SheetContent title={title} subtitle={t('seats:move.chooseShift')}>
       <RowGroup>
         <MenuRow
           label={getShiftName(view, membership.shiftId)}
-          description="Same shift, another seat"
+          description={t('seats:move.sameShift')}
           onPress={() => chooseShift(membership.shiftId)}
         />
-        {shiftCounts
-          .filter(({ shiftId }) => shiftId !== membership.shiftId)
-          .map(({ shiftId, name, freeCount }) => (
-            <MenuRow
-              key={shiftId}
-              label={name}
-              description={`${formatCount(freeCount, 'seat')} free today`}
-              onPress={() => chooseShift(shiftId)}
-            />
-          ))}
+        {offeredShifts.map(({ shiftId, freeCount, isDearer }) => (
+          <MenuRow
+            key={shiftId}
+            label={getShiftName(view, shiftId)}
+            description={joinDetails([
+              t('seats:move.freeToday', { count: freeCount }),
+              isDearer && t('seats:move.dearerShift'),
+            ])}
+            onPress={() => chooseShift(shiftId)}
+          />
+        ))}
       </RowGroup>
+      {withheldShifts.length > 0 && (
+        <Text variant="secondary">
+          {t('seats:move.dearerShiftsHidden', {
+            shifts: withheldShifts.map(({ shiftId }) => getShiftName(view, shiftId)).join(', '),
+          })}
+        </Text>
+      )}
     </SheetContent>
   );
 }

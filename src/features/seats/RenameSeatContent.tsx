@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, FormTextField, SheetContent, useSnackbar } from '../../components';
 import { seatLabelSchema, type Seat } from '../../domain';
 import { useSaveMutation } from '../../hooks/useSave';
+import { t } from '../../i18n';
 
 const renameFormSchema = z.object({ label: seatLabelSchema });
 
@@ -13,10 +14,11 @@ export function RenameSeatContent({ seat, onClose }: { seat: Seat; onClose: () =
   const saveMutation = useSaveMutation();
   const showSnackbar = useSnackbar();
   const [previousLabel] = useState(seat.label);
-  const { control, handleSubmit, formState, setError } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(renameFormSchema),
     defaultValues: { label: previousLabel },
   });
+  const { isDirty } = useFormState({ control });
 
   const handleSave = handleSubmit(async ({ label }) => {
     if (label === previousLabel) return onClose();
@@ -26,20 +28,20 @@ export function RenameSeatContent({ seat, onClose }: { seat: Seat; onClose: () =
     });
     if (!result.isAccepted) return setError('label', { message: result.message });
     onClose();
-    showSnackbar(`${previousLabel} is now ${label}`);
+    showSnackbar(t('seats:rename.saved', { previousLabel, label }));
   });
 
   return (
     <SheetContent
-      title={`Rename ${previousLabel}`}
-      isDirty={formState.isDirty}
-      footer={<Button variant="accent" label="Save label" onPress={handleSave} />}
+      title={t('seats:rename.title', { seat: previousLabel })}
+      isDirty={isDirty}
+      footer={<Button variant="accent" label={t('seats:rename.save')} onPress={handleSave} />}
     >
       <FormTextField
         control={control}
         name="label"
-        label="Seat label"
-        hint="Receipts that were already issued keep the old label."
+        label={t('seats:label')}
+        hint={t('seats:rename.hint')}
         autoCapitalize="characters"
         autoCorrect={false}
         autoFocus

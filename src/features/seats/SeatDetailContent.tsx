@@ -17,7 +17,7 @@ import {
 import { isPendingSync, type Membership, type SeatDetail, type SeatHolder } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
-import { formatPeriod, getShiftName } from '../../i18n';
+import { formatPeriod, getShiftName, t } from '../../i18n';
 import { SeatHolderCard } from './SeatHolderCard';
 import { describeFreeShifts } from './seatText';
 
@@ -40,7 +40,7 @@ export function SeatDetailContent({
   const saveMutation = useSaveMutation();
   const showSnackbar = useSnackbar();
   const [saveError, setSaveError] = useState<string | null>(null);
-  const { seat, occupants, laterBookings, recentHolders, freeShifts } = detail;
+  const { seat, occupants, laterBookings, recentHolders, freeShiftIds } = detail;
 
   function saveActive(isActive: boolean) {
     return saveMutation({ type: 'editSeat', input: { seatId: seat.id, changes: { isActive } } });
@@ -48,7 +48,9 @@ export function SeatDetailContent({
 
   async function undoDeactivation() {
     const result = await saveActive(true);
-    showSnackbar(result.isAccepted ? `${seat.label} is back in use` : result.message);
+    showSnackbar(
+      result.isAccepted ? t('seats:detail.reactivated', { seat: seat.label }) : result.message,
+    );
   }
 
   async function toggleActive() {
@@ -58,10 +60,10 @@ export function SeatDetailContent({
     showSnackbar(
       seat.isActive
         ? {
-            message: `${seat.label} deactivated`,
-            actions: [{ label: 'Undo', onPress: undoDeactivation }],
+            message: t('seats:detail.deactivated', { seat: seat.label }),
+            actions: [{ label: t('seats:detail.undo'), onPress: undoDeactivation }],
           }
-        : `${seat.label} is back in use`,
+        : t('seats:detail.reactivated', { seat: seat.label }),
     );
   }
 
@@ -79,41 +81,61 @@ export function SeatDetailContent({
         key={membership.id}
         icon={RefreshCw}
         title={studentSummary.student.name}
-        subtitle={`Renewed · ${getShiftName(view, membership.shiftId)} · ${formatPeriod(membership, today)}`}
+        subtitle={t('seats:detail.renewed', {
+          shift: getShiftName(view, membership.shiftId),
+          period: formatPeriod(membership, today),
+        })}
       />
     );
   }
 
   function renderMainButton() {
     if (!seat.isActive)
-      return <Button variant="accent" label="Reactivate" onPress={toggleActive} />;
+      return (
+        <Button variant="accent" label={t('seats:detail.reactivate')} onPress={toggleActive} />
+      );
     return (
-      freeShifts.length > 0 && (
-        <Button variant="accent" icon={UserPlus} label="Assign student" onPress={onAssign} />
+      freeShiftIds.length > 0 && (
+        <Button
+          variant="accent"
+          icon={UserPlus}
+          label={t('seats:detail.assign')}
+          onPress={onAssign}
+        />
       )
     );
   }
 
   return (
     <SheetContent
-      title={`Seat ${seat.label}`}
-      subtitle={describeFreeShifts(detail)}
+      title={t('seats:detail.title', { seat: seat.label })}
+      subtitle={describeFreeShifts(view, detail)}
       error={saveError}
       footer={renderMainButton()}
     >
       {isPendingSync(seat) && <PendingSyncBadge />}
-      {!seat.isActive && (
-        <Text tone="secondary">It cannot be assigned and is left out of your seat counts.</Text>
-      )}
+      {!seat.isActive && <Text tone="secondary">{t('seats:detail.inactiveNote')}</Text>}
       {occupants.map(renderHolder)}
-      {laterBookings.length > 0 && <SectionLabel>Booked for later</SectionLabel>}
+      {laterBookings.length > 0 && <SectionLabel>{t('seats:detail.laterBookings')}</SectionLabel>}
       {laterBookings.map(renderBooking)}
-      {recentHolders.length > 0 && <SectionLabel>Recently expired here</SectionLabel>}
+      {recentHolders.length > 0 && <SectionLabel>{t('seats:detail.recentHolders')}</SectionLabel>}
       {recentHolders.map(renderHolder)}
       <Columns>
-        <Button variant="outline" compact icon={Pencil} label="Rename" onPress={onRename} />
+        <Button
+          variant="outline"
+          compact
+          icon={Pencil}
+          label={t('seats:detail.rename')}
+          onPress={onRename}
+        />
         {seat.isActive && (
-          <Button variant="outline" compact icon={Ban} label="Deactivate" onPress={toggleActive} />
+          <Button
+            variant="outline"
+            compact
+            icon={Ban}
+            label={t('seats:detail.deactivate')}
+            onPress={toggleActive}
+          />
         )}
       </Columns>
     </SheetContent>

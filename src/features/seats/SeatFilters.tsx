@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChipGroup, SyncBanner, TabStrip, Text } from '../../components';
 import { SEAT_STATUS_FILTERS, type SeatRow, type SeatStatusFilter, type Shift } from '../../domain';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { useSeatStyles } from './seatColors';
 
@@ -11,22 +12,18 @@ export interface SeatFilter {
   status: SeatStatusFilter;
 }
 
-export const STATUS_FILTER_LABELS: Record<SeatStatusFilter, string> = {
-  all: 'All',
-  available: 'Available',
-  occupied: 'Occupied',
-  inactive: 'Not in use',
-};
-
 const ALL_SHIFTS = 'all';
 
 function SeatLegend({ hasPartialSeats }: { hasPartialSeats: boolean }) {
   const seatStyles = useSeatStyles();
   const entries = [
-    { label: hasPartialSeats ? 'Full' : 'Taken', style: seatStyles.full },
-    ...(hasPartialSeats ? [{ label: 'Some shifts', style: seatStyles.partial }] : []),
-    { label: 'Expiring', style: seatStyles.expiring },
-    { label: 'Free', style: seatStyles.free },
+    {
+      label: hasPartialSeats ? t('seats:legend.full') : t('seats:legend.taken'),
+      style: seatStyles.full,
+    },
+    ...(hasPartialSeats ? [{ label: t('seats:legend.partial'), style: seatStyles.partial }] : []),
+    { label: t('seats:expiring'), style: seatStyles.expiring },
+    { label: t('seats:free'), style: seatStyles.free },
   ];
   return (
     <View aria-hidden style={styles.legend}>
@@ -60,14 +57,14 @@ export function SeatFilters({
       status !== 'inactive' || rowsByStatus.inactive.length > 0 || filter.status === status,
   ).map((status) => ({
     value: status,
-    label: `${STATUS_FILTER_LABELS[status]} ${rowsByStatus[status].length}`,
+    label: `${t(`seats:filter.${status}`)} ${rowsByStatus[status].length}`,
   }));
   return (
     <View>
       {shifts.length > 0 && (
         <TabStrip
           tabs={[
-            { value: ALL_SHIFTS, label: 'All shifts' },
+            { value: ALL_SHIFTS, label: t('seats:filter.allShifts') },
             ...shifts.map(({ id, name }) => ({ value: id, label: name })),
           ]}
           value={filter.shiftId ?? ALL_SHIFTS}
@@ -84,7 +81,7 @@ export function SeatFilters({
         contentContainerStyle={styles.chips}
       >
         <ChipGroup
-          label="Seat status"
+          label={t('seats:filter.label')}
           options={statusOptions}
           value={filter.status}
           onChange={(status) => onChange({ ...filter, status })}

@@ -12,7 +12,7 @@ import {
 } from '../../components';
 import type { Membership, SeatHolder } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
-import { formatPeriod, formatShiftHours, getShiftName } from '../../i18n';
+import { formatPeriod, formatShiftHours, getShiftName, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { ContactButtons } from '../messages/ContactButtons';
 import { DueBadge } from '../students/DueBadge';
@@ -29,7 +29,7 @@ interface SeatHolderCardProps {
 }
 
 export function SeatHolderCard({
-  holder: { membership, studentSummary },
+  holder: { membership, studentSummary, shift },
   onClose,
   onMove,
   onExchange,
@@ -40,7 +40,6 @@ export function SeatHolderCard({
   const { width, fontScale } = useWindowDimensions();
   const hasAvatar = width / fontScale >= MIN_AVATAR_LAYOUT_WIDTH;
   const { student, status } = studentSummary;
-  const shift = view.getRecord('shifts', membership.shiftId);
   // A later renewal on another seat is not the student's current membership, which is what moves.
   const canRelocate =
     status !== 'expired' && studentSummary.currentMembership?.id === membership.id;
@@ -80,8 +79,8 @@ export function SeatHolderCard({
           <Button
             compact
             style={styles.button}
-            label="Renew"
-            aria-label={`Renew ${student.name}`}
+            label={t('common:renew')}
+            aria-label={t('seats:renewStudent', { name: student.name })}
             onPress={() => openRoute(`/student/${student.id}/renew`)}
           />
         )}
@@ -90,8 +89,8 @@ export function SeatHolderCard({
             variant="outline"
             compact
             style={styles.button}
-            label="Move"
-            aria-label={`Move ${student.name}`}
+            label={t('seats:assign.action.move')}
+            aria-label={t('seats:move.student', { name: student.name })}
             onPress={() => onMove(membership)}
           />
         )}
@@ -100,8 +99,8 @@ export function SeatHolderCard({
             variant="outline"
             compact
             style={styles.button}
-            label="Exchange"
-            aria-label={`Exchange ${student.name}`}
+            label={t('seats:exchange.title')}
+            aria-label={t('seats:exchange.student', { name: student.name })}
             onPress={() => onExchange(membership)}
           />
         )}

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, PendingSyncBadge, Pressable, Text } from '../../components';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { SEAT_TONES, useSeatStyles } from './seatColors';
 import { SelectionMark, SHORT_LABEL_LENGTH, type SeatItemProps } from './SeatTile';
@@ -49,8 +50,8 @@ export const SeatListRow = memo(function SeatListRow({
         )}
         {(isSelected || isExpiring || isPendingSync) && (
           <View style={styles.badges}>
-            {isSelected && <Badge tone="success" label="Selected" />}
-            {isExpiring && <Badge tone="warning" label="Expiring soon" />}
+            {isSelected && <Badge tone="success" label={t('seats:selected')} />}
+            {isExpiring && <Badge tone="warning" label={t('common:studentStatus.expiring')} />}
             {isPendingSync && <PendingSyncBadge />}
           </View>
         )}

@@ -3,6 +3,7 @@ import type { Dispatch } from 'react';
 import { BottomSheet, SheetContent, Text } from '../../components';
 import { getSeatDetail } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
 import { AddSeatsContent } from './AddSeatsContent';
 import { AssignSeatContent } from './AssignSeatContent';
 import { ExchangeContent, HolderChoiceContent } from './ExchangeContent';
@@ -28,8 +29,8 @@ function SingleSeatContent({ kind, seatId, shiftId, dispatch, onClose }: SingleS
   const detail = useLibraryQuery(getSeatDetail, seatId);
   if (!detail) {
     return (
-      <SheetContent title="Seat not found">
-        <Text tone="secondary">This seat could not be saved. The Sync screen says why.</Text>
+      <SheetContent title={t('seats:notFound.title')}>
+        <Text tone="secondary">{t('seats:notFound.message')}</Text>
       </SheetContent>
     );
   }

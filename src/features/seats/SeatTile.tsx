@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Icon, Pressable, Text } from '../../components';
 import type { SeatSummary } from '../../domain';
+import { t } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
 import { SEAT_TONES, useSeatStyles } from './seatColors';
 import type { SeatAppearance } from './seatText';
@@ -52,8 +53,8 @@ export const SeatTile = memo(function SeatTile({
     label,
     caption,
     note,
-    isPendingSync && 'Pending sync',
-    isSelected && 'Selected',
+    isPendingSync && t('common:pendingSync'),
+    isSelected && t('seats:selected'),
   ]
     .filter(Boolean)
     .join(', ');

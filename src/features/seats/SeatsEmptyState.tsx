@@ -2,13 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import { Button, EmptyState, NoMatchesState } from '../../components';
 import type { SeatRow, SeatStatusFilter } from '../../domain';
-import { STATUS_FILTER_LABELS } from './SeatFilters';
-
-const EMPTY_FILTER_MESSAGES = {
-  available: 'Every seat is taken. Try another shift, or add seats.',
-  occupied: 'No seat is occupied today. Tap a free seat to assign a student.',
-  inactive: 'Every seat is in use.',
-};
+import { t } from '../../i18n';
 
 interface SeatsEmptyStateProps {
   status: SeatStatusFilter;
@@ -36,7 +30,10 @@ export function SeatsEmptyState({
         {otherStatuses.map((other) => (
           <Button
             key={other}
-            label={`Show ${rowsByStatus[other].length} in ${STATUS_FILTER_LABELS[other]}`}
+            label={t('seats:showInFilter', {
+              matchCount: rowsByStatus[other].length,
+              filter: t(`seats:filter.${other}`),
+            })}
             onPress={() => onChangeStatus(other)}
           />
         ))}
@@ -46,8 +43,8 @@ export function SeatsEmptyState({
   if (status !== 'all') {
     return (
       <NoMatchesState
-        message={EMPTY_FILTER_MESSAGES[status]}
-        clearLabel="Show all seats"
+        message={t(`seats:emptyFilter.${status}`)}
+        clearLabel={t('seats:showAll')}
         onClear={() => onChangeStatus('all')}
       />
     );
@@ -55,9 +52,9 @@ export function SeatsEmptyState({
   return (
     <EmptyState
       illustration="seats"
-      title="No seats in use"
-      message="Add seats, or reactivate one, to start admitting students."
-      action={{ label: 'Add seats', icon: Plus, onPress: onAddSeats }}
+      title={t('seats:empty.title')}
+      message={t('seats:empty.message')}
+      action={{ label: t('seats:add.title'), icon: Plus, onPress: onAddSeats }}
     />
   );
 }

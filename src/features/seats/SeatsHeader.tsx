@@ -7,6 +7,7 @@ import type { Dispatch, ReactNode } from 'react';
 
 import { Header, IconButton } from '../../components';
 import { useAccount, usePreferences } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import type { SeatsAction } from './seatsState';
 
 interface SeatsHeaderProps {
@@ -22,7 +23,7 @@ export function SeatsHeader({ isExchanging, dispatch, children }: SeatsHeaderPro
     <IconButton
       variant="header"
       icon={X}
-      label="Leave exchange"
+      label={t('seats:exchange.leave')}
       onPress={() => dispatch({ type: 'endExchange' })}
     />
   ) : (
@@ -30,25 +31,25 @@ export function SeatsHeader({ isExchanging, dispatch, children }: SeatsHeaderPro
       <IconButton
         variant="header"
         icon={Plus}
-        label="Add seats"
+        label={t('seats:add.title')}
         onPress={() => dispatch({ type: 'openSheet', sheet: { kind: 'addSeats' } })}
       />
       <IconButton
         variant="header"
         icon={ArrowLeftRight}
-        label="Exchange seats"
+        label={t('seats:exchange.start')}
         onPress={() => dispatch({ type: 'startExchange', first: null })}
       />
       <IconButton
         variant="header"
         icon={isGrid ? List : LayoutGrid}
-        label={isGrid ? 'Show as list' : 'Show as grid'}
+        label={isGrid ? t('seats:showList') : t('seats:showGrid')}
         onPress={() => preferences.setSeatLayout(isGrid ? 'list' : 'grid')}
       />
     </>
   );
   return (
-    <Header title={isExchanging ? 'Exchange' : 'Seats'} actions={actions}>
+    <Header title={isExchanging ? t('seats:exchange.title') : t('seats:title')} actions={actions}>
       {children}
     </Header>
   );

@@ -4,6 +4,7 @@ import { useDeferredValue, useReducer, useState } from 'react';
 import { Screen, SearchField, useAndroidBack } from '../../components';
 import { listActiveShifts, SEAT_STATUS_FILTERS } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
 import { ExchangeFooter } from './ExchangeFooter';
 import type { SeatFilter } from './SeatFilters';
 import { SeatResults } from './SeatResults';
@@ -35,8 +36,8 @@ export function SeatsScreen({ requestedFilter, onFilterChange }: SeatsScreenProp
       header={
         <SeatsHeader isExchanging={exchange !== null} dispatch={dispatch}>
           <SearchField
-            label="Search seats"
-            placeholder="Seat label"
+            label={t('seats:search')}
+            placeholder={t('seats:label')}
             value={searchText}
             onChangeText={setSearchText}
           />

@@ -1,14 +1,13 @@
 import { z } from 'zod';
 
 import {
-  formatCount,
-  LIMIT_TEXTS,
   LIMITS,
   parseSeatLabels,
   separateNewLabels,
   type Seat,
   type SeatLabelProblem,
 } from '../../domain';
+import { describeLimit, t } from '../../i18n';
 
 const MAX_LISTED_LABEL_COUNT = 4;
 
@@ -20,22 +19,22 @@ export function abbreviateLabels(labels: readonly string[]): string {
 
 export function describeExistingSeats(seats: readonly Seat[]): string {
   const labelText = abbreviateLabels(seats.map(({ label }) => label));
-  const sentence = `${labelText} already ${seats.length === 1 ? 'exists' : 'exist'}.`;
+  const sentence = t('seats:add.existing', { count: seats.length, labels: labelText });
   return seats.some((seat) => !seat.isActive)
-    ? `${sentence} Look under “Not in use” to reactivate a seat.`
+    ? `${sentence} ${t('seats:add.reactivateHint')}`
     : sentence;
 }
 
 function describeLabelProblem(problem: SeatLabelProblem): string {
   switch (problem.code) {
     case 'empty':
-      return 'Enter a label such as A1, or a range such as A1–A20.';
+      return t('seats:add.empty');
     case 'tooManySeats':
-      return LIMIT_TEXTS.activeSeatCount;
+      return describeLimit('activeSeatCount');
     case 'mismatchedRange':
-      return `Both ends of “${problem.text}” must begin the same way. Write each row as its own range: A1–A10, B1–B10.`;
+      return t('seats:add.mismatchedRange', { text: problem.text });
     case 'labelTooLong':
-      return `“${problem.text}” is too long. A label can have up to ${LIMITS.seatLabelLength} characters.`;
+      return t('seats:add.labelTooLong', { text: problem.text, limit: LIMITS.seatLabelLength });
   }
 }
 
@@ -56,8 +55,8 @@ export function createNewSeatsSchema(seats: readonly Seat[]) {
     if (result.newLabels.length > remainingCount) {
       const advice =
         remainingCount > 0
-          ? `You can add ${formatCount(remainingCount, 'more seat')}.`
-          : 'Deactivate one first.';
+          ? t('seats:add.remaining', { count: remainingCount })
+          : t('seats:add.deactivateFirst');
       return rejectText(`${describeLabelProblem({ code: 'tooManySeats' })} ${advice}`);
     }
     return result;

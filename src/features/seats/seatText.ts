@@ -1,5 +1,4 @@
 import {
-  formatCount,
   getFirstName,
   type LibraryView,
   type LocalDate,
@@ -7,7 +6,7 @@ import {
   type SeatPosition,
   type SeatRow,
 } from '../../domain';
-import { formatDate, formatDayAndMonth, getShiftName } from '../../i18n';
+import { formatDate, formatDayAndMonth, getSeatLabel, getShiftName, t } from '../../i18n';
 
 export type SeatAppearance = SeatRow['occupancy'] | 'expiring';
 
@@ -24,15 +23,21 @@ function countFreeShifts({ summary }: SeatRow): number {
 /** The two short lines of a tile. An expiring holder is named before any other. */
 export function getTileCaptions(row: SeatRow): [string, string] {
   const { occupancy, holders, nextBooking } = row;
-  if (occupancy === 'inactive') return ['Inactive', ''];
+  if (occupancy === 'inactive') return [t('seats:tile.inactive'), ''];
   const expiringHolder = holders.find(({ studentSummary }) => studentSummary.status === 'expiring');
   const holder = expiringHolder ?? holders[0];
   if (!holder)
-    return nextBooking ? ['Booked', formatDayAndMonth(nextBooking.startDate)] : ['Free', ''];
+    return nextBooking
+      ? [t('seats:tile.booked'), formatDayAndMonth(nextBooking.startDate)]
+      : [t('seats:free'), ''];
   const firstName = getFirstName(holder.studentSummary.student.name);
-  if (expiringHolder) return [firstName, 'Expiring'];
-  if (occupancy === 'partial') return [firstName, `${countFreeShifts(row)} free`];
-  return [firstName, holders.length > 1 ? `+${holders.length - 1} more` : ''];
+  if (expiringHolder) return [firstName, t('seats:expiring')];
+  if (occupancy === 'partial')
+    return [firstName, t('seats:tile.freeShifts', { freeCount: countFreeShifts(row) })];
+  return [
+    firstName,
+    holders.length > 1 ? t('seats:tile.moreHolders', { otherCount: holders.length - 1 }) : '',
+  ];
 }
 
 export function joinHolderNames({ holders }: SeatRow): string {
@@ -42,26 +47,25 @@ export function joinHolderNames({ holders }: SeatRow): string {
 /** Says what is free, or nothing for a seat that is fully taken. */
 export function describeAvailability(row: SeatRow, today: LocalDate): string {
   const { occupancy, nextBooking } = row;
-  if (occupancy === 'inactive') return 'Not in use';
-  if (occupancy === 'partial') return `${formatCount(countFreeShifts(row), 'shift')} free`;
+  if (occupancy === 'inactive') return t('seats:filter.inactive');
+  if (occupancy === 'partial') return t('seats:freeShiftCount', { count: countFreeShifts(row) });
   if (occupancy === 'full') return '';
-  return nextBooking ? `Free, booked from ${formatDate(nextBooking.startDate, today)}` : 'Free';
+  return nextBooking
+    ? t('seats:freeUntilBooking', { date: formatDate(nextBooking.startDate, today) })
+    : t('seats:free');
 }
 
-export function describeFreeShifts({
-  seat,
-  occupants,
-  laterBookings,
-  freeShifts,
-}: SeatDetail): string {
-  if (!seat.isActive) return 'Not in use';
-  if (occupants.length === 0) return laterBookings.length > 0 ? 'Free today' : 'Free all day';
-  if (freeShifts.length === 0) return 'Taken all day';
-  return `Free in ${freeShifts.map(({ name }) => name).join(', ')}`;
-}
-
-export function getSeatLabel(view: LibraryView, seatId: string): string {
-  return view.getRecord('seats', seatId)?.label ?? 'a seat';
+export function describeFreeShifts(
+  view: LibraryView,
+  { seat, occupants, laterBookings, freeShiftIds }: SeatDetail,
+): string {
+  if (!seat.isActive) return t('seats:filter.inactive');
+  if (occupants.length === 0)
+    return laterBookings.length > 0 ? t('seats:detail.freeToday') : t('seats:detail.freeAllDay');
+  if (freeShiftIds.length === 0) return t('seats:detail.takenAllDay');
+  return t('seats:detail.freeIn', {
+    shifts: freeShiftIds.map((shiftId) => getShiftName(view, shiftId)).join(', '),
+  });
 }
 
 /** S4, or S4 (Morning) */

@@ -1,19 +1,25 @@
 import { useConfirm, useSnackbar } from '../../components';
-import { toSeatOccupant, type Membership, type SeatPosition } from '../../domain';
+import { getSeatOccupant, isDearerMove, type Membership, type SeatPosition } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
+import { t } from '../../i18n';
 import { getHolderName } from '../enrolment/seatText';
 import { describePosition } from './seatText';
 
 /** The returned function confirms and saves a move, or says why not, and tells if it was saved. */
 export function useMoveStudent() {
-  const { view } = useLibrary();
+  const { view, today } = useLibrary();
   const saveMutation = useSaveMutation();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
 
   async function showRejection(title: string, message: string): Promise<false> {
-    await requestConfirmation({ title, message, confirmLabel: 'OK', cancelLabel: null });
+    await requestConfirmation({
+      title,
+      message,
+      confirmLabel: t('seats:move.acknowledge'),
+      cancelLabel: null,
+    });
     return false;
   }
 
@@ -22,24 +28,33 @@ export function useMoveStudent() {
     target: SeatPosition,
   ): Promise<boolean> {
     const name = getHolderName(view, membership);
-    const targetText = describePosition(view, target);
+    const position = describePosition(view, target);
     if (target.seatId === membership.seatId && target.shiftId === membership.shiftId) {
-      return showRejection('Nothing to change', `${name} already has ${targetText}.`);
+      return showRejection(
+        t('seats:move.unchangedTitle'),
+        t('seats:move.unchanged', { name, position }),
+      );
     }
 
+    const occupant = getSeatOccupant(view, today, membership);
+    const sentences = [
+      t('seats:move.confirmMessage', { position: describePosition(view, membership) }),
+    ];
+    if (isDearerMove(view, today, membership, target.shiftId))
+      sentences.push(t('seats:move.dearerNote'));
     const isConfirmed = await requestConfirmation({
-      title: `Move ${name} to ${targetText}?`,
-      message: `${describePosition(view, membership)} is freed from today. Their dates and fees stay the same.`,
-      confirmLabel: 'Move student',
+      title: t('seats:move.confirmTitle', { name, position }),
+      message: sentences.join(' '),
+      confirmLabel: t('seats:move.confirm'),
     });
     if (!isConfirmed) return false;
 
     const result = await saveMutation({
       type: 'moveStudent',
-      input: { occupant: toSeatOccupant(membership), target },
+      input: { occupant, target },
     });
-    if (!result.isAccepted) return showRejection(`Could not move ${name}`, result.message);
-    showSnackbar(`${name} moved to ${targetText}`);
+    if (!result.isAccepted) return showRejection(t('seats:move.failed', { name }), result.message);
+    showSnackbar(t('seats:move.saved', { name, position }));
     return true;
   };
 }

@@ -25,6 +25,22 @@ export const SEAT_DESCRIBERS: RejectionDescribers<SeatRejection> = {
       name: getOtherStudentName(view, studentId),
     }),
   duplicateSeatLabel: ({ label }) => t('seats:rejection.duplicateSeatLabel', { label }),
+  seatRenewed: (renewal, { view, today }) =>
+    t('seats:rejection.seatRenewed', {
+      name: getOtherStudentName(view, renewal.studentId),
+      seat: getSeatLabel(view, renewal.seatId),
+      period: formatPeriod(renewal, today),
+    }),
+  renewalWithdrawn: ({ studentId, seatId }, { view }) =>
+    t('seats:rejection.renewalWithdrawn', {
+      name: getOtherStudentName(view, studentId),
+      seat: getSeatLabel(view, seatId),
+    }),
+  dearerShiftMove: ({ studentId, shiftId }, { view }) =>
+    t('seats:rejection.dearerShiftMove', {
+      name: getOtherStudentName(view, studentId),
+      shift: view ? getShiftName(view, shiftId) : t('common:unknownShift'),
+    }),
   studentMoved: ({ studentId }, { view }) =>
     t('seats:rejection.studentMoved', { name: getOtherStudentName(view, studentId) }),
 };

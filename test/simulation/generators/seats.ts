@@ -1,14 +1,10 @@
+import { getSeatOccupant } from '../../../src/domain';
 import { pickMembership } from './memberships';
 import type { UserContext, WeightedGenerator } from './userContext';
 
 function pickOccupant(context: UserContext) {
   const membership = pickMembership(context);
-  if (!membership) return undefined;
-  return {
-    studentId: membership.studentId,
-    seatId: membership.seatId,
-    shiftId: membership.shiftId,
-  };
+  return membership && getSeatOccupant(context.view, context.today, membership);
 }
 
 function generateRelocation(context: UserContext) {

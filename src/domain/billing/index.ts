@@ -1,3 +1,4 @@
+export * from './billingInputs';
 export * from './collectTarget';
 export * from './feeHistory';
 export * from './invoiceCancellation';
@@ -5,6 +6,7 @@ export * from './invoiceChanges';
 export * from './invoices';
 export * from './mutations';
 export * from './paymentDates';
+export * from './paymentGroups';
 export * from './payments';
 export * from './receipt';
 export * from './records';

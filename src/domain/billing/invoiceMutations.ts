@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
-import { amountPaiseSchema, createChangesSchema, idSchema } from '../common/fieldSchemas';
+import { amountPaiseSchema, createChangesSchema, idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
+import { LIMITS } from '../common/limits';
 import { acceptChanges, defineMutation, updateRecord } from '../mutations/definition';
 import { rejectAsNotFound } from '../mutations/rejections';
-import { editInvoiceAmounts } from './invoiceChanges';
+import type { RecordChange } from '../records';
+import { editInvoiceAmounts, waiveInvoiceDue } from './invoiceChanges';
 import { calculateInvoiceTotal } from './invoices';
+import { sumAmounts } from './payments';
 import { expectedInvoiceSchema } from './records';
 
 export const editInvoice = defineMutation({
@@ -32,5 +35,33 @@ export const editInvoice = defineMutation({
       previousAmountPaise: calculateInvoiceTotal(invoice),
       amountPaise: calculateInvoiceTotal(edited.invoice),
     });
+  },
+});
+
+export const waiveDues = defineMutation({
+  permission: 'fees',
+  inputSchema: z.strictObject({
+    studentId: idSchema,
+    waivers: z
+      .array(
+        z.strictObject({
+          invoiceId: idSchema,
+          amountPaise: positiveAmountPaiseSchema,
+          expectedInvoice: expectedInvoiceSchema,
+        }),
+      )
+      .min(1)
+      .max(LIMITS.invoicesPerMutation),
+  }),
+  async applyMutation(recordReader, { studentId, waivers }, mutationContext) {
+    const changes: RecordChange[] = [];
+    for (const waiver of waivers) {
+      const invoice = await recordReader.getRecord('invoices', waiver.invoiceId);
+      if (invoice?.studentId !== studentId) return rejectAsNotFound('invoices');
+      const waived = waiveInvoiceDue(invoice, waiver, mutationContext);
+      if (!waived.isAccepted) return waived;
+      changes.push(updateRecord('invoices', waived.invoice));
+    }
+    return acceptChanges(changes, { studentId, discountPaise: sumAmounts(waivers) });
   },
 });

@@ -103,18 +103,27 @@ export interface Allocation {
   amountPaise: number;
 }
 
-/** Spreads `amountPaise` over the open invoices, oldest first; `null` when it exceeds their dues. */
-export function allocatePayment(
-  invoices: readonly Invoice[],
+/** Fills `capacities` in their order, as far as they reach. Each result holds its share. */
+export function distributeAmount<Share extends { amountPaise: number }>(
+  capacities: readonly Share[],
   amountPaise: number,
-): Allocation[] | null {
-  const allocations: Allocation[] = [];
+): Share[] {
+  const shares: Share[] = [];
   let remainingPaise = amountPaise;
-  for (const invoice of listOpenInvoices(invoices)) {
-    if (remainingPaise === 0) break;
-    const allocatedPaise = Math.min(remainingPaise, calculateInvoiceDue(invoice));
-    allocations.push({ invoiceId: invoice.id, amountPaise: allocatedPaise });
-    remainingPaise -= allocatedPaise;
+  for (const capacity of capacities) {
+    const sharePaise = Math.min(remainingPaise, capacity.amountPaise);
+    if (sharePaise > 0) shares.push({ ...capacity, amountPaise: sharePaise });
+    remainingPaise -= sharePaise;
   }
-  return remainingPaise === 0 ? allocations : null;
+  return shares;
+}
+
+/** Spreads `amountPaise` over the open invoices, oldest first; `null` when it exceeds their dues. */
+export function allocatePayment(invoices: readonly Invoice[], amountPaise: number): Allocation[] | null {
+  if (amountPaise > sumInvoiceDues(invoices)) return null;
+  const dues = listOpenInvoices(invoices).map((invoice) => ({
+    invoiceId: invoice.id,
+    amountPaise: calculateInvoiceDue(invoice),
+  }));
+  return distributeAmount(dues, amountPaise);
 }

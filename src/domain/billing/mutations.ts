@@ -1,4 +1,5 @@
-import { editInvoice } from './invoiceMutations';
+import { correctPayment } from './correctPayment';
+import { editInvoice, waiveDues } from './invoiceMutations';
 import { collectPayment, refundPayment, voidPayment } from './paymentMutations';
 
-export const BILLING_MUTATIONS = { collectPayment, editInvoice, voidPayment, refundPayment };
+export const BILLING_MUTATIONS = { collectPayment, correctPayment, editInvoice, voidPayment, refundPayment, waiveDues };

@@ -1,4 +1,4 @@
-import { addDaysToDate, getLaterDate, type LocalDate } from '../common/dates';
+import { addDaysToDate, getLaterDate, toLocalDate, type LocalDate } from '../common/dates';
 import type { MutationContext } from '../mutations/definition';
 import { rejectWith, type Rejected } from '../mutations/rejections';
 
@@ -12,16 +12,28 @@ export function getBackdatingLimit(today: LocalDate): LocalDate {
 /**
  * Checks the date of a payment, a refund or any other money that changes hands.
  *
- * The limit counts from the day of the entry and not of its sync, which can be weeks later. A
- * device date that was set back does not move it: the entry cannot predate `invoiceIssuedOn`.
+ * The limit counts from the day of the entry and not of its sync, which can be weeks later. That
+ * day cannot precede `invoiceIssuedOn` or the library's creation, whatever the device's date was.
  */
 export function checkPaymentDate(
   paidOn: LocalDate,
-  { member, today }: MutationContext,
+  { member, today, server }: MutationContext,
   invoiceIssuedOn: LocalDate = today,
 ): Rejected | null {
   if (paidOn > today) return rejectWith({ code: 'futureDate' });
   if (member.role === 'owner') return null;
-  const earliestDate = getBackdatingLimit(getLaterDate(today, invoiceIssuedOn));
+  const libraryCreatedOn = server ? toLocalDate(server.libraryCreatedAtMs) : today;
+  const entryDate = [today, invoiceIssuedOn, libraryCreatedOn].reduce(getLaterDate);
+  const earliestDate = getBackdatingLimit(entryDate);
   return paidOn < earliestDate ? rejectWith({ code: 'paymentDateTooEarly', earliestDate }) : null;
+}
+
+const LATE_ARRIVAL_MS = 86_400_000;
+
+/**
+ * The server cannot tell a phone that was offline from one whose clock was set back. It marks the
+ * money of both, and Daily cash lists it on the day on which it arrived.
+ */
+export function pickLateArrival({ createdAtMs, server }: MutationContext): { arrivedAtMs?: number } {
+  return server && server.nowMs - createdAtMs > LATE_ARRIVAL_MS ? { arrivedAtMs: server.nowMs } : {};
 }

@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import { encodeIssue } from '../common/validationIssues';
 import {
   acceptChanges,
   defineMutation,
   updateRecord,
   type MutationContext,
 } from '../mutations/definition';
-import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
 import type { RecordChange } from '../records';
 import { changeInvoice, checkExpectedInvoice, rejectAsInvoiceChanged } from './invoiceChanges';
@@ -20,13 +20,12 @@ import {
   paymentFieldsSchema,
   voidReasonSchema,
   type Invoice,
-  type Payment,
 } from './records';
 import { checkRefundedPayments, refundInvoice, refundSchema } from './refunds';
-import { voidEntries } from './voids';
+import { listInvoiceChanges, voidGroup } from './voids';
 
 /** One act of paying, spread over invoices. */
-const collectionSchema = paymentFieldsSchema.omit({ amountPaise: true }).extend({
+export const collectionSchema = paymentFieldsSchema.omit({ amountPaise: true }).extend({
   studentId: idSchema,
   allocations: z
     .array(
@@ -37,10 +36,14 @@ const collectionSchema = paymentFieldsSchema.omit({ amountPaise: true }).extend(
       }),
     )
     .min(1)
-    .max(LIMITS.invoicesPerMutation),
+    .max(LIMITS.invoicesPerMutation)
+    .refine(
+      (allocations) => new Set(allocations.map(({ invoiceId }) => invoiceId)).size === allocations.length,
+      encodeIssue('listedTwice'),
+    ),
 });
 
-function checkDue(invoice: Invoice, amountPaise: number): Rejected | null {
+export function checkDue(invoice: Invoice, amountPaise: number): Rejected | null {
   const duePaise = calculateInvoiceDue(invoice);
   if (amountPaise <= duePaise) return null;
   const { lastChange } = invoice;
@@ -79,42 +82,6 @@ export const collectPayment = defineMutation({
     return acceptChanges(changes, { studentId, paidPaise: sumAmounts(allocations), mode });
   },
 });
-
-interface VoidedGroup {
-  isAccepted: true;
-  /** The changed invoices by id. */
-  invoices: Map<string, Invoice>;
-  paymentChanges: RecordChange[];
-}
-
-/** Voids `entries` on each of their invoices. */
-async function voidGroup(
-  recordReader: RecordReader,
-  studentPayments: readonly Payment[],
-  { entries, voidReason }: { entries: readonly Payment[]; voidReason: string },
-  mutationContext: MutationContext,
-): Promise<VoidedGroup | Rejected> {
-  const group: VoidedGroup = { isAccepted: true, invoices: new Map(), paymentChanges: [] };
-  for (const invoiceId of new Set(entries.map((entry) => entry.invoiceId))) {
-    const invoice = await recordReader.getRecord('invoices', invoiceId);
-    if (!invoice) return rejectAsNotFound('invoices');
-    const invoiceEntries = entries.filter((entry) => entry.invoiceId === invoiceId);
-    const voided = voidEntries(
-      invoice,
-      studentPayments,
-      { entries: invoiceEntries, voidReason },
-      mutationContext,
-    );
-    if (!voided.isAccepted) return voided;
-    group.invoices.set(invoiceId, voided.invoice);
-    group.paymentChanges.push(...voided.paymentChanges);
-  }
-  return group;
-}
-
-function listInvoiceChanges(invoices: Map<string, Invoice>): RecordChange[] {
-  return [...invoices.values()].map((invoice) => updateRecord('invoices', invoice));
-}
 
 export const voidPayment = defineMutation({
   permission: 'fees',

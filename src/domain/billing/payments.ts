@@ -1,6 +1,6 @@
-import { toLocalDate, type LocalDate } from '../common/dates';
 import { createRecord, type MutationContext } from '../mutations/definition';
 import type { RecordChange } from '../records';
+import { pickLateArrival } from './paymentDates';
 import type { Payment, PaymentFields } from './records';
 
 type NewPayment = PaymentFields &
@@ -16,17 +16,13 @@ export function createPayment(payment: NewPayment, mutationContext: MutationCont
     recordedBy: mutationContext.member.userId,
     recordedAtMs: mutationContext.createdAtMs,
     voidReason: null,
+    ...pickLateArrival(mutationContext),
     ...payment,
   });
 }
 
 export function isVoided(payment: Payment): boolean {
   return payment.voidReason !== null;
-}
-
-/** The day on which the entry was made, in this device's time zone. `paidOn` can be earlier. */
-export function getEntryDate(payment: Payment): LocalDate {
-  return toLocalDate(payment.recordedAtMs);
 }
 
 /** In release 1.0, the parts of one act of paying shared only their collector and instant. */

@@ -89,6 +89,8 @@ export interface Payment extends BaseRecord, PaymentFields {
   /** Who took or returned the money. A correction keeps it. */
   recordedBy: string;
   recordedAtMs: number;
+  /** The server's time, for an entry that reached it more than a day after `recordedAtMs`. */
+  arrivedAtMs?: number;
   /** Shared by the parts of one act of paying. Read it with `getPaymentGroupId`. */
   groupId?: string;
   /** Who entered this payment in place of a wrong one. */

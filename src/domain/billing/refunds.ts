@@ -6,7 +6,7 @@ import type { MutationContext } from '../mutations/definition';
 import { rejectWith, type Rejected } from '../mutations/rejections';
 import type { RecordChange } from '../records';
 import { changeInvoice } from './invoiceChanges';
-import { calculateInvoiceOverpayment, comparePayments } from './invoices';
+import { calculateInvoiceOverpayment, comparePayments, distributeAmount } from './invoices';
 import { checkPaymentDate } from './paymentDates';
 import { createPayment, isVoided, sumAmounts } from './payments';
 import {
@@ -69,15 +69,10 @@ export function allocateRefund(
   refundablePayments: readonly RefundablePayment[],
   amountPaise: number,
 ): RefundPart[] {
-  const refundParts: RefundPart[] = [];
-  let remainingPaise = amountPaise;
-  for (const refundable of refundablePayments) {
-    if (remainingPaise === 0) break;
-    const partPaise = Math.min(remainingPaise, refundable.amountPaise);
-    refundParts.push({ paymentId: refundable.payment.id, amountPaise: partPaise });
-    remainingPaise -= partPaise;
-  }
-  return refundParts;
+  return distributeAmount(refundablePayments, amountPaise).map((share) => ({
+    paymentId: share.payment.id,
+    amountPaise: share.amountPaise,
+  }));
 }
 
 /** Rejects a refund that names a payment which the server never accepted, or has since voided. */
@@ -100,8 +95,7 @@ function checkRefundParts(
 ): Rejected | null {
   const paymentIds = new Set(refundParts.map(({ paymentId }) => paymentId));
   if (paymentIds.size < refundParts.length || sumAmounts(refundParts) !== refund.amountPaise) {
-    const message = 'refundParts must name each payment once and add up to amountPaise.';
-    return rejectWith({ code: 'invalidInput', path: 'refundParts', message });
+    return rejectWith({ code: 'invalidInput', path: 'refundParts', issue: { code: 'invalid' } });
   }
   for (const { paymentId, amountPaise } of refundParts) {
     const refundable = refundablePayments.find(({ payment }) => payment.id === paymentId);

@@ -1,6 +1,7 @@
 import { LIMITS } from '../common/limits';
 import { updateRecord, type MutationContext } from '../mutations/definition';
-import { rejectWith, type Rejected } from '../mutations/rejections';
+import type { RecordReader } from '../mutations/recordReader';
+import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
 import type { RecordChange } from '../records';
 import { changeInvoice, getAttribution } from './invoiceChanges';
 import { getCollectedPaise } from './invoices';
@@ -60,3 +61,40 @@ export function voidEntries(
   );
   return { isAccepted: true, invoice: changedInvoice, paymentChanges };
 }
+
+interface VoidedGroup {
+  isAccepted: true;
+  /** The changed invoices by id. */
+  invoices: Map<string, Invoice>;
+  paymentChanges: RecordChange[];
+}
+
+/** Voids `entries` on each of their invoices. */
+export async function voidGroup(
+  recordReader: RecordReader,
+  studentPayments: readonly Payment[],
+  { entries, voidReason }: { entries: readonly Payment[]; voidReason: string },
+  mutationContext: MutationContext,
+): Promise<VoidedGroup | Rejected> {
+  const group: VoidedGroup = { isAccepted: true, invoices: new Map(), paymentChanges: [] };
+  for (const invoiceId of new Set(entries.map((entry) => entry.invoiceId))) {
+    const invoice = await recordReader.getRecord('invoices', invoiceId);
+    if (!invoice) return rejectAsNotFound('invoices');
+    const invoiceEntries = entries.filter((entry) => entry.invoiceId === invoiceId);
+    const voided = voidEntries(
+      invoice,
+      studentPayments,
+      { entries: invoiceEntries, voidReason },
+      mutationContext,
+    );
+    if (!voided.isAccepted) return voided;
+    group.invoices.set(invoiceId, voided.invoice);
+    group.paymentChanges.push(...voided.paymentChanges);
+  }
+  return group;
+}
+
+export function listInvoiceChanges(invoices: Map<string, Invoice>): RecordChange[] {
+  return [...invoices.values()].map((invoice) => updateRecord('invoices', invoice));
+}
+

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getAttribution } from '../billing/invoiceChanges';
 import { createChangesSchema, idSchema } from '../common/fieldSchemas';
 import {
   acceptChanges,
@@ -9,12 +10,22 @@ import {
   updateRecord,
   type ActivityDetails,
 } from '../mutations/definition';
-import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
-import { expenseFieldsSchema, type ExpenseFields } from './records';
+import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
+import { pickChangedFields } from '../records';
+import { expectedExpenseSchema, expenseFieldsSchema, type ExpectedExpense, type Expense, type ExpenseFields } from './records';
 
 function getExpenseDetails(expense: ExpenseFields & { id: string }): ActivityDetails {
   const { id: recordId, amountPaise, category, mode } = expense;
   return { recordId, amountPaise, category, mode };
+}
+
+/** An entry of release 1.0 has no `expectedExpense`, and is not checked. */
+function checkExpectedExpense(expense: Expense, expectedExpense: ExpectedExpense | undefined): Rejected | null {
+  if (!expectedExpense) return null;
+  const differences = pickChangedFields<ExpectedExpense>(expense, expectedExpense);
+  if (Object.keys(differences).length === 0) return null;
+  const { amountPaise, mode, date, edited } = expense;
+  return rejectWith({ code: 'expenseChanged', amountPaise, mode, date, ...(edited && { edited }) });
 }
 
 export const addExpense = defineMutation({
@@ -35,14 +46,18 @@ export const editExpense = defineMutation({
   permission: 'expenses',
   inputSchema: z.strictObject({
     expenseId: idSchema,
+    expectedExpense: expectedExpenseSchema.optional(),
     changes: createChangesSchema(expenseFieldsSchema),
   }),
-  async applyMutation(recordReader, { expenseId, changes }, { today }) {
-    if (changes.date !== undefined && changes.date > today)
+  async applyMutation(recordReader, { expenseId, expectedExpense, changes }, mutationContext) {
+    if (changes.date !== undefined && changes.date > mutationContext.today)
       return rejectWith({ code: 'futureDate' });
     const expense = await recordReader.getRecord('expenses', expenseId);
     if (!expense) return rejectAsNotFound('expenses');
-    return acceptChanges([updateRecord('expenses', expense, changes)], {
+    const conflict = checkExpectedExpense(expense, expectedExpense);
+    if (conflict) return conflict;
+    const edited = getAttribution(mutationContext);
+    return acceptChanges([updateRecord('expenses', expense, { ...changes, edited })], {
       ...getExpenseDetails({ ...expense, ...changes }),
       previousAmountPaise: expense.amountPaise,
     });
@@ -51,10 +66,12 @@ export const editExpense = defineMutation({
 
 export const deleteExpense = defineMutation({
   permission: 'expenses',
-  inputSchema: z.strictObject({ expenseId: idSchema }),
-  async applyMutation(recordReader, { expenseId }) {
+  inputSchema: z.strictObject({ expenseId: idSchema, expectedExpense: expectedExpenseSchema.optional() }),
+  async applyMutation(recordReader, { expenseId, expectedExpense }) {
     const expense = await recordReader.getRecord('expenses', expenseId);
     if (!expense) return rejectAsNotFound('expenses');
+    const conflict = checkExpectedExpense(expense, expectedExpense);
+    if (conflict) return conflict;
     return acceptChanges([deleteRecord('expenses', expenseId)], getExpenseDetails(expense));
   },
 });

@@ -5,5 +5,6 @@ export * from './homeFigures';
 export * from './mutations';
 export * from './profitOverview';
 export * from './records';
+export * from './rejections';
 export * from './reports';
 export * from './totals';

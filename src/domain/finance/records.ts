@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PAYMENT_MODES } from '../billing/records';
+import { PAYMENT_MODES, type Attribution } from '../billing/records';
 import { dateSchema, noteSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
 import { encodeIssue } from '../common/validationIssues';
 import type { BaseRecord } from '../records';
@@ -27,7 +27,18 @@ export const expenseFieldsSchema = z.strictObject({
 
 export type ExpenseFields = z.infer<typeof expenseFieldsSchema>;
 
+/** An expense as the user saw it: the precondition of an edit or a deletion. */
+export const expectedExpenseSchema = expenseFieldsSchema.omit({ note: true });
+
+export type ExpectedExpense = z.infer<typeof expectedExpenseSchema>;
+
+export function getExpectedExpense({ date, category, amountPaise, mode }: ExpenseFields): ExpectedExpense {
+  return { date, category, amountPaise, mode };
+}
+
 export interface Expense extends BaseRecord, ExpenseFields {
   recordedBy: string;
   recordedAtMs: number;
+  /** The last edit, which a conflict reports. */
+  edited?: Attribution;
 }

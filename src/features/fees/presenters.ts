@@ -1,5 +1,5 @@
 import { formatRupees, type BILLING_MUTATIONS, type LibraryView } from '../../domain';
-import { formatPaymentPhrase, formatReceiptNumber, t } from '../../i18n';
+import { formatPaymentPhrase, formatReceiptNumber, formatVoidReason, t } from '../../i18n';
 import {
   createFormCorrection,
   createSheetCorrection,
@@ -35,6 +35,27 @@ export const BILLING_PRESENTERS: Presenters<typeof BILLING_MUTATIONS> = {
     getActivityTitle: ({ name }) => t('billingMutations:collectPayment.activity', { name }),
     // `listCorrections` offers the Collect sheet for every entry that holds a payment.
     findCorrection: () => null,
+  },
+  correctPayment: {
+    icon: 'fee',
+    describeEntry: (input, context) => ({
+      title: t('billingMutations:correctPayment.entry', { name: context.name }),
+      details: [
+        ...describePayment({ ...input, amountPaise: sumAmounts(input.allocations) }, context),
+        t('billingMutations:correctPayment.previousAmount', { amount: formatRupees(input.expectedAmountPaise) }),
+      ],
+    }),
+    getActivityTitle: ({ name }) => t('billingMutations:correctPayment.activity', { name }),
+    findCorrection: ({ allocations }, { view }) => findInvoiceLink(view, allocations[0]?.invoiceId),
+  },
+  waiveDues: {
+    icon: 'fee',
+    describeEntry: ({ waivers }, { name, view }) => ({
+      title: t('billingMutations:waiveDues.entry', { name, amount: formatRupees(sumAmounts(waivers)) }),
+      details: waivers.map(({ invoiceId }) => describeInvoice(view, invoiceId)),
+    }),
+    getActivityTitle: ({ name }) => t('billingMutations:waiveDues.activity', { name }),
+    findCorrection: ({ waivers }, { view }) => findInvoiceLink(view, waivers[0]?.invoiceId),
   },
   editInvoice: {
     icon: 'fee',
@@ -72,7 +93,7 @@ export const BILLING_PRESENTERS: Presenters<typeof BILLING_MUTATIONS> = {
         details: [
           describeInvoice(view, payment?.invoiceId),
           ...(payment ? describePayment({ ...payment, note: '' }, context) : []),
-          reason,
+          formatVoidReason(reason),
         ],
       };
     },

@@ -12,4 +12,9 @@ export const billingMutations = {
   includesEarlierDues: 'Includes {{amount}} earlier dues',
   discount: 'Discount {{amount}}',
   openInvoice: 'Open invoice',
+  'correctPayment.entry': 'Correct a payment of {{name}}',
+  'correctPayment.activity': 'Corrected a payment of {{name}}',
+  'correctPayment.previousAmount': 'Was {{amount}}',
+  'waiveDues.entry': 'Waive {{amount}} for {{name}}',
+  'waiveDues.activity': 'Waived a due of {{name}}',
 } as const;

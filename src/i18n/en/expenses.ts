@@ -1,1 +1,4 @@
-export const expenses = {} as const;
+export const expenses = {
+  'rejection.expenseChanged': 'This expense has changed. It is now {{payment}}, on {{date}}.',
+  'rejection.editedBy': '{{name}} edited it on {{date}}.',
+} as const;

@@ -14,4 +14,9 @@ export const billingMutations: Translation<'billingMutations'> = {
   includesEarlierDues: '{{amount}} पिछला बकाया सहित',
   discount: 'छूट {{amount}}',
   openInvoice: 'बिल खोलें',
+  'correctPayment.entry': '{{name}} का भुगतान सुधारें',
+  'correctPayment.activity': '{{name}} का भुगतान सुधारा',
+  'correctPayment.previousAmount': 'पहले {{amount}} था',
+  'waiveDues.entry': '{{name}} के {{amount}} माफ़ करें',
+  'waiveDues.activity': '{{name}} का बकाया माफ़ किया',
 };

@@ -78,6 +78,27 @@ function listStudentMutations(library: SeededLibrary): Mutation[] {
     { type: 'recordReminder', input: { studentId: ashaId } },
     buildPayment({ ...payment, studentId: ashaId, id: paymentId, amountPaise: 300_00 }),
     buildVoid(paymentId, 'Private note'),
+    {
+      type: 'correctPayment',
+      input: {
+        ...buildPayment({ ...payment, studentId: ashaId, amountPaise: 500_00, mode: 'upi' }).input,
+        paymentId: asha.input.payment.id,
+        expectedAmountPaise: 500_00,
+      },
+    },
+    {
+      type: 'waiveDues',
+      input: {
+        studentId: ashaId,
+        waivers: [
+          {
+            invoiceId,
+            amountPaise: 20_00,
+            expectedInvoice: { amountPaise: 800_00, discountPaise: 0, paidPaise: 500_00 },
+          },
+        ],
+      },
+    },
     buildRefund({ ...payment, amountPaise: 100_00 }),
     { type: 'editInvoice', input: { invoiceId, changes: { discountPaise: 50_00 } } },
     buildRenewal({ studentId: ashaId, planId, seatId: s1, startDate: renewalStart }),

@@ -112,7 +112,8 @@ export class MutationBatch {
     if (localDate > addDaysToDate(this.serverDate, 1)) {
       return rejectWith({ code: 'clockAhead', deviceDate: localDate });
     }
-    const mutationContext = { member: this.member, today: localDate, createdAtMs };
+    const server = { nowMs: this.serverTimeMs, libraryCreatedAtMs: this.draft.library.createdAtMs };
+    const mutationContext = { member: this.member, today: localDate, createdAtMs, server };
     return executeMutation(this.draft, envelope.data, mutationContext);
   }
 

@@ -1,13 +1,22 @@
 import type { Mutation } from '../mutations/registry';
 import { getExpectedInvoice } from './invoiceChanges';
-import { calculateInvoiceDue, distributeAmount, listOpenInvoices, type Allocation } from './invoices';
+import {
+  calculateInvoiceDue,
+  distributeAmount,
+  listOpenInvoices,
+  type Allocation,
+} from './invoices';
 import type { PaymentGroup } from './paymentGroups';
 import type { Invoice, PaymentFields } from './records';
 import { allocateRefund, type RefundablePayment } from './refunds';
 
 // Each function puts what the user sees into the input, as the mutation's precondition.
 
-export function createWaiver(studentId: string, invoices: readonly Invoice[], amountPaise: number): Mutation<'waiveDues'> {
+export function createWaiver(
+  studentId: string,
+  invoices: readonly Invoice[],
+  amountPaise: number,
+): Mutation<'waiveDues'> {
   const dues = listOpenInvoices(invoices).map((invoice) => ({
     invoiceId: invoice.id,
     amountPaise: calculateInvoiceDue(invoice),
@@ -16,7 +25,10 @@ export function createWaiver(studentId: string, invoices: readonly Invoice[], am
   return { type: 'waiveDues', input: { studentId, waivers: distributeAmount(dues, amountPaise) } };
 }
 
-export function createVoid({ payment, parts, amountPaise }: PaymentGroup, reason: string): Mutation<'voidPayment'> {
+export function createVoid(
+  { payment, parts, amountPaise }: PaymentGroup,
+  reason: string,
+): Mutation<'voidPayment'> {
   const refundedInvoice = payment.kind === 'refund' ? parts[0]?.invoice : undefined;
   return {
     type: 'voidPayment',

@@ -29,7 +29,12 @@ export const correctPayment = defineMutation({
 
     const entries = listPaymentGroup(studentPayments, original);
     const voidReason = VOID_REASON_CODES.corrected;
-    const voided = await voidGroup(recordReader, studentPayments, { entries, voidReason }, mutationContext);
+    const voided = await voidGroup(
+      recordReader,
+      studentPayments,
+      { entries, voidReason },
+      mutationContext,
+    );
     if (!voided.isAccepted) return voided;
     if (sumAmounts(entries) !== expectedAmountPaise) return rejectWith({ code: 'alreadyVoided' });
 
@@ -46,13 +51,16 @@ export const correctPayment = defineMutation({
     const changes: RecordChange[] = [...voided.paymentChanges];
     for (const { paymentId: id, ...allocation } of allocations) {
       const { invoiceId } = allocation;
-      const invoice = invoices.get(invoiceId) ?? (await recordReader.getRecord('invoices', invoiceId));
+      const invoice =
+        invoices.get(invoiceId) ?? (await recordReader.getRecord('invoices', invoiceId));
       if (invoice?.studentId !== studentId) return rejectAsNotFound('invoices');
-      const dateRejection = isDateChecked && checkPaymentDate(paidOn, mutationContext, invoice.issuedOn);
+      const dateRejection =
+        isDateChecked && checkPaymentDate(paidOn, mutationContext, invoice.issuedOn);
       if (dateRejection) return dateRejection;
       // A payment that overpays a lowered invoice can keep its amount.
       const previousPaise = sumAmounts(entries.filter((entry) => entry.invoiceId === invoiceId));
-      const dueRejection = allocation.amountPaise > previousPaise && checkDue(invoice, allocation.amountPaise);
+      const dueRejection =
+        allocation.amountPaise > previousPaise && checkDue(invoice, allocation.amountPaise);
       if (dueRejection) return dueRejection;
 
       const paidPaise = invoice.paidPaise + allocation.amountPaise;

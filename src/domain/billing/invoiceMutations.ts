@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { amountPaiseSchema, createChangesSchema, idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
+import {
+  amountPaiseSchema,
+  createChangesSchema,
+  idSchema,
+  positiveAmountPaiseSchema,
+} from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import { acceptChanges, defineMutation, updateRecord } from '../mutations/definition';
 import { rejectAsNotFound } from '../mutations/rejections';

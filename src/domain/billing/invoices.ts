@@ -119,7 +119,10 @@ export function distributeAmount<Share extends { amountPaise: number }>(
 }
 
 /** Spreads `amountPaise` over the open invoices, oldest first; `null` when it exceeds their dues. */
-export function allocatePayment(invoices: readonly Invoice[], amountPaise: number): Allocation[] | null {
+export function allocatePayment(
+  invoices: readonly Invoice[],
+  amountPaise: number,
+): Allocation[] | null {
   if (amountPaise > sumInvoiceDues(invoices)) return null;
   const dues = listOpenInvoices(invoices).map((invoice) => ({
     invoiceId: invoice.id,

@@ -2,4 +2,11 @@ import { correctPayment } from './correctPayment';
 import { editInvoice, waiveDues } from './invoiceMutations';
 import { collectPayment, refundPayment, voidPayment } from './paymentMutations';
 
-export const BILLING_MUTATIONS = { collectPayment, correctPayment, editInvoice, voidPayment, refundPayment, waiveDues };
+export const BILLING_MUTATIONS = {
+  collectPayment,
+  correctPayment,
+  editInvoice,
+  voidPayment,
+  refundPayment,
+  waiveDues,
+};

@@ -34,6 +34,10 @@ const LATE_ARRIVAL_MS = 86_400_000;
  * The server cannot tell a phone that was offline from one whose clock was set back. It marks the
  * money of both, and Daily cash lists it on the day on which it arrived.
  */
-export function pickLateArrival({ createdAtMs, server }: MutationContext): { arrivedAtMs?: number } {
-  return server && server.nowMs - createdAtMs > LATE_ARRIVAL_MS ? { arrivedAtMs: server.nowMs } : {};
+export function pickLateArrival({ createdAtMs, server }: MutationContext): {
+  arrivedAtMs?: number;
+} {
+  return server && server.nowMs - createdAtMs > LATE_ARRIVAL_MS
+    ? { arrivedAtMs: server.nowMs }
+    : {};
 }

@@ -1,7 +1,13 @@
 import type { LocalDate } from '../common/dates';
 import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
-import { calculateInvoiceDue, compareInvoices, distributeAmount, listOpenInvoices, type Allocation } from './invoices';
+import {
+  calculateInvoiceDue,
+  compareInvoices,
+  distributeAmount,
+  listOpenInvoices,
+  type Allocation,
+} from './invoices';
 import { listPaymentGroup, sumAmounts } from './payments';
 import type { Invoice, Payment } from './records';
 
@@ -20,7 +26,11 @@ export interface PaymentGroup {
   amountPaise: number;
 }
 
-export function getPaymentGroup(view: LibraryView, _today: LocalDate, paymentId: string): PaymentGroup | null {
+export function getPaymentGroup(
+  view: LibraryView,
+  _today: LocalDate,
+  paymentId: string,
+): PaymentGroup | null {
   const payment = view.getRecord('payments', paymentId);
   const student = view.getRecord('students', payment?.studentId);
   if (!payment || !student) return null;
@@ -44,10 +54,15 @@ export interface CorrectionTarget {
   maximumPaise: number;
 }
 
-export function getCorrectionTarget(view: LibraryView, today: LocalDate, paymentId: string): CorrectionTarget | null {
+export function getCorrectionTarget(
+  view: LibraryView,
+  today: LocalDate,
+  paymentId: string,
+): CorrectionTarget | null {
   const group = getPaymentGroup(view, today, paymentId);
   if (!group) return null;
-  const findPart = (invoiceId: string) => group.parts.find(({ invoice }) => invoice.id === invoiceId);
+  const findPart = (invoiceId: string) =>
+    group.parts.find(({ invoice }) => invoice.id === invoiceId);
   const openInvoices = listOpenInvoices(view.listStudentRecords('invoices', group.student.id));
   const invoices = [
     ...group.parts.map(({ invoice, payment }) => ({
@@ -58,13 +73,22 @@ export function getCorrectionTarget(view: LibraryView, today: LocalDate, payment
   ];
   const capacities = invoices.map((invoice) => ({
     invoiceId: invoice.id,
-    amountPaise: Math.max(calculateInvoiceDue(invoice), findPart(invoice.id)?.payment.amountPaise ?? 0),
+    amountPaise: Math.max(
+      calculateInvoiceDue(invoice),
+      findPart(invoice.id)?.payment.amountPaise ?? 0,
+    ),
   }));
   return { group, invoices, capacities, maximumPaise: sumAmounts(capacities) };
 }
 
 /** An unchanged amount keeps its split. */
-export function allocateCorrection({ group, capacities }: CorrectionTarget, amountPaise: number): Allocation[] {
+export function allocateCorrection(
+  { group, capacities }: CorrectionTarget,
+  amountPaise: number,
+): Allocation[] {
   if (amountPaise !== group.amountPaise) return distributeAmount(capacities, amountPaise);
-  return group.parts.map(({ payment }) => ({ invoiceId: payment.invoiceId, amountPaise: payment.amountPaise }));
+  return group.parts.map(({ payment }) => ({
+    invoiceId: payment.invoiceId,
+    amountPaise: payment.amountPaise,
+  }));
 }

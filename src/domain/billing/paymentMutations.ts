@@ -38,7 +38,8 @@ export const collectionSchema = paymentFieldsSchema.omit({ amountPaise: true }).
     .min(1)
     .max(LIMITS.invoicesPerMutation)
     .refine(
-      (allocations) => new Set(allocations.map(({ invoiceId }) => invoiceId)).size === allocations.length,
+      (allocations) =>
+        new Set(allocations.map(({ invoiceId }) => invoiceId)).size === allocations.length,
       encodeIssue('listedTwice'),
     ),
 });

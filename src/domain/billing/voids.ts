@@ -97,4 +97,3 @@ export async function voidGroup(
 export function listInvoiceChanges(invoices: Map<string, Invoice>): RecordChange[] {
   return [...invoices.values()].map((invoice) => updateRecord('invoices', invoice));
 }
-

@@ -12,7 +12,13 @@ import {
 } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
 import { pickChangedFields } from '../records';
-import { expectedExpenseSchema, expenseFieldsSchema, type ExpectedExpense, type Expense, type ExpenseFields } from './records';
+import {
+  expectedExpenseSchema,
+  expenseFieldsSchema,
+  type ExpectedExpense,
+  type Expense,
+  type ExpenseFields,
+} from './records';
 
 function getExpenseDetails(expense: ExpenseFields & { id: string }): ActivityDetails {
   const { id: recordId, amountPaise, category, mode } = expense;
@@ -20,7 +26,10 @@ function getExpenseDetails(expense: ExpenseFields & { id: string }): ActivityDet
 }
 
 /** An entry of release 1.0 has no `expectedExpense`, and is not checked. */
-function checkExpectedExpense(expense: Expense, expectedExpense: ExpectedExpense | undefined): Rejected | null {
+function checkExpectedExpense(
+  expense: Expense,
+  expectedExpense: ExpectedExpense | undefined,
+): Rejected | null {
   if (!expectedExpense) return null;
   const differences = pickChangedFields<ExpectedExpense>(expense, expectedExpense);
   if (Object.keys(differences).length === 0) return null;
@@ -66,7 +75,10 @@ export const editExpense = defineMutation({
 
 export const deleteExpense = defineMutation({
   permission: 'expenses',
-  inputSchema: z.strictObject({ expenseId: idSchema, expectedExpense: expectedExpenseSchema.optional() }),
+  inputSchema: z.strictObject({
+    expenseId: idSchema,
+    expectedExpense: expectedExpenseSchema.optional(),
+  }),
   async applyMutation(recordReader, { expenseId, expectedExpense }) {
     const expense = await recordReader.getRecord('expenses', expenseId);
     if (!expense) return rejectAsNotFound('expenses');

@@ -32,7 +32,12 @@ export const expectedExpenseSchema = expenseFieldsSchema.omit({ note: true });
 
 export type ExpectedExpense = z.infer<typeof expectedExpenseSchema>;
 
-export function getExpectedExpense({ date, category, amountPaise, mode }: ExpenseFields): ExpectedExpense {
+export function getExpectedExpense({
+  date,
+  category,
+  amountPaise,
+  mode,
+}: ExpenseFields): ExpectedExpense {
   return { date, category, amountPaise, mode };
 }
 

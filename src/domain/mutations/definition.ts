@@ -15,6 +15,8 @@ export interface MutationContext {
   /** The device's date and time when the user saved, which can be days before the sync. */
   today: LocalDate;
   createdAtMs: number;
+  /** Absent on the phone. */
+  server?: { nowMs: number; libraryCreatedAtMs: number };
 }
 
 export type LibraryChanges = Partial<LibraryProfile & Pick<Library, 'nextReceiptNo'>>;

@@ -3,6 +3,7 @@ import type { ZodError } from 'zod';
 import type { BillingRejection } from '../billing/rejections';
 import type { LocalDate } from '../common/dates';
 import { decodeIssue, type ValidationIssue } from '../common/validationIssues';
+import type { FinanceRejection } from '../finance/rejections';
 import type { AccessRequirement } from '../library/library';
 import type { LibraryRejection } from '../library/rejections';
 import type { MembershipRejection } from '../memberships/rejections';
@@ -47,6 +48,7 @@ export type Rejection =
   | PlanRejection
   | SeatRejection
   | BillingRejection
+  | FinanceRejection
   | LibraryRejection;
 
 export interface Rejected {

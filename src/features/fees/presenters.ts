@@ -42,7 +42,9 @@ export const BILLING_PRESENTERS: Presenters<typeof BILLING_MUTATIONS> = {
       title: t('billingMutations:correctPayment.entry', { name: context.name }),
       details: [
         ...describePayment({ ...input, amountPaise: sumAmounts(input.allocations) }, context),
-        t('billingMutations:correctPayment.previousAmount', { amount: formatRupees(input.expectedAmountPaise) }),
+        t('billingMutations:correctPayment.previousAmount', {
+          amount: formatRupees(input.expectedAmountPaise),
+        }),
       ],
     }),
     getActivityTitle: ({ name }) => t('billingMutations:correctPayment.activity', { name }),
@@ -51,7 +53,10 @@ export const BILLING_PRESENTERS: Presenters<typeof BILLING_MUTATIONS> = {
   waiveDues: {
     icon: 'fee',
     describeEntry: ({ waivers }, { name, view }) => ({
-      title: t('billingMutations:waiveDues.entry', { name, amount: formatRupees(sumAmounts(waivers)) }),
+      title: t('billingMutations:waiveDues.entry', {
+        name,
+        amount: formatRupees(sumAmounts(waivers)),
+      }),
       details: waivers.map(({ invoiceId }) => describeInvoice(view, invoiceId)),
     }),
     getActivityTitle: ({ name }) => t('billingMutations:waiveDues.activity', { name }),

@@ -51,7 +51,9 @@ function generateVoid({ random, view, today }: UserContext) {
 }
 
 function generateRefund({ random, view, today }: UserContext) {
-  const invoice = random.pickItem(view.listRecords('invoices').filter(({ paidPaise }) => paidPaise));
+  const invoice = random.pickItem(
+    view.listRecords('invoices').filter(({ paidPaise }) => paidPaise),
+  );
   if (!invoice) return undefined;
   const payments = view.listStudentRecords('payments', invoice.studentId);
   const amountPaise = Math.min(invoice.paidPaise, random.pickItem([100_00, 800_00]));

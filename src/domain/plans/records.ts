@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Attribution } from '../billing/records';
 import {
   amountPaiseSchema,
   createCountSchema,
@@ -28,6 +29,22 @@ export const planFieldsSchema = z.strictObject({
   registrationFeePaise: amountPaiseSchema,
 });
 
+export const planPricesSchema = planFieldsSchema.pick({
+  pricePaise: true,
+  shiftPricesPaise: true,
+  registrationFeePaise: true,
+});
+
+export type PlanPrices = z.infer<typeof planPricesSchema>;
+
+export function getPlanPrices({
+  pricePaise,
+  shiftPricesPaise,
+  registrationFeePaise,
+}: PlanPrices): PlanPrices {
+  return { pricePaise, shiftPricesPaise, registrationFeePaise };
+}
+
 export type ShiftFields = z.infer<typeof shiftFieldsSchema>;
 
 export type PlanFields = z.infer<typeof planFieldsSchema>;
@@ -38,4 +55,6 @@ export interface Shift extends BaseRecord, ShiftFields {
 
 export interface Plan extends BaseRecord, PlanFields {
   isArchived: boolean;
+  /** The last edit of a price. A conflict reports it. */
+  repriced?: Attribution;
 }

@@ -1,8 +1,11 @@
+import type { Attribution } from '../billing/records';
+
 export type PlanRejection =
   | { code: 'invalidDuration' }
   | { code: 'planArchived' }
   | { code: 'planInUse' }
   | { code: 'planPriceMissing' }
+  | { code: 'planRepriced'; repriced?: Attribution }
   | { code: 'shiftArchived' }
   | { code: 'shiftInUse' }
   | { code: 'equalShiftTimes' }

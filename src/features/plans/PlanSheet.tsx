@@ -14,6 +14,7 @@ import {
   Text,
 } from '../../components';
 import {
+  getPlanPrices,
   listActivePlans,
   listAllShifts,
   pickChangedFields,
@@ -101,6 +102,8 @@ function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProp
   const [planId] = useState(() =>
     entry?.type === 'addPlan' ? entry.input.id : (plan?.id ?? generateId()),
   );
+  // `plan` follows the view, while the form shows the values that it opened with.
+  const [openedPlan] = useState(plan);
   const [initialValues] = useState(() => getInitialValues(activePlans, shifts, initialFields));
   const [isNameSuggested, setIsNameSuggested] = useState(!initialFields);
   const { saveForm, saveError } = useFormSave(correctedEntry);
@@ -139,11 +142,14 @@ function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProp
   }
 
   const handleSave = handleSubmit(async (fields) => {
-    const changes = plan ? pickChangedFields(plan, fields) : fields;
+    const changes = openedPlan ? pickChangedFields(openedPlan, fields) : fields;
     if (!entry && Object.keys(changes).length === 0) return onClose();
     const isSaved = await saveForm(
-      plan
-        ? { type: 'editPlan', input: { planId, changes } }
+      openedPlan
+        ? {
+            type: 'editPlan',
+            input: { planId, changes, expectedPrices: getPlanPrices(openedPlan) },
+          }
         : { type: 'addPlan', input: { id: planId, ...fields } },
     );
     if (!isSaved) return;

@@ -2,6 +2,9 @@ export const plans = {
   'rejection.planArchived': 'This plan has been archived. Choose another plan.',
   'rejection.planInUse': 'Students have used this plan, so it can only be archived.',
   'rejection.planPriceMissing': 'This plan needs a price for the shift.',
+  'rejection.planRepriced': 'This plan’s price has changed. Check it and save again.',
+  'rejection.planRepricedBy':
+    '{{name}} changed this plan’s price on {{date}}. Check it and save again.',
   'rejection.shiftArchived': 'This shift has been archived. Choose another shift.',
   'rejection.shiftInUse': 'Students have used this shift, so it can only be archived.',
   'rejection.equalShiftTimes': 'A shift cannot start and end at the same time.',

@@ -14,7 +14,10 @@ service cloud.firestore {
 
     match /users/{userId} {
       function isValidProfile(profile) {
-        return profile.keys().hasOnly(['signUpIntent', 'theme', 'language', 'noticesReadAtMs'])
+        return profile.keys().hasOnly(
+            ['displayName', 'signUpIntent', 'theme', 'language', 'noticesReadAtMs'])
+          && profile.get('displayName', '') is string
+          && profile.get('displayName', '').size() <= 80
           && profile.get('signUpIntent', 'owner') in ['owner', 'manager']
           && profile.get('theme', 'system') in ['light', 'dark', 'system']
           && profile.get('language', 'system') in ['en', 'hi', 'system']

@@ -76,7 +76,7 @@ export async function addLibraryManager(
   manager: AuthUser,
   permissions: Permission[],
 ): Promise<void> {
-  const invite = { libraryId, email: manager.email, permissions };
+  const invite = { libraryId, email: manager.email, displayName: manager.displayName, permissions };
   await runCallable(server, owner, 'inviteManager', invite);
-  await runCallable(server, manager, 'acceptInvites', {});
+  await runCallable(server, manager, 'acceptInvite', { libraryId });
 }

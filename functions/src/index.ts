@@ -1,18 +1,25 @@
 import { initializeApp } from 'firebase-admin/app';
 import type { DecodedIdToken } from 'firebase-admin/auth';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
+import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { FUNCTIONS_REGION } from '../../src/domain';
-import { purgeDeletedLibraries } from './callables/deleteLibrary';
+import { purgeAccountDeletions } from './callables/accountDeletions';
+import { finishLibraryDeletion, finishLibraryDeletions } from './callables/deleteLibrary';
 import { createFirebaseServerContext } from './firebaseServerContext';
 import { HANDLERS, type HandlerName } from './handlers';
 import { CallerMismatchError, type Caller } from './serverContext';
 
-const DEFAULT_TIMEOUT_SECONDS = 60;
-/** A large library has over 100,000 documents to delete. */
-const DELETION_TIMEOUT_SECONDS = 1800;
+/** Bounds the cost of each function under abuse. One instance serves 80 requests at once. */
+const MAX_INSTANCE_COUNT = 10;
+// A large library has over 100,000 documents to delete. These are the platform's maximums.
+const TRIGGER_TIMEOUT_SECONDS = 540;
+const SCHEDULE_TIMEOUT_SECONDS = 1800;
+
+setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: MAX_INSTANCE_COUNT });
 
 const server = createFirebaseServerContext(initializeApp(), logger.error);
 
@@ -26,8 +33,8 @@ function toCaller(token: DecodedIdToken): Caller {
   };
 }
 
-function defineCallable(name: HandlerName, timeoutSeconds = DEFAULT_TIMEOUT_SECONDS) {
-  return onCall<unknown>({ region: FUNCTIONS_REGION, timeoutSeconds }, async ({ auth, data }) => {
+function defineCallable(name: HandlerName) {
+  return onCall<unknown>(async ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', `${name} requires an ID token`);
     try {
       return await HANDLERS[name](server, toCaller(auth.token), data);
@@ -44,20 +51,32 @@ export const syncMutations = defineCallable('syncMutations');
 export const exchangeSeats = defineCallable('exchangeSeats');
 export const getServerTime = defineCallable('getServerTime');
 export const createLibrary = defineCallable('createLibrary');
-export const deleteLibrary = defineCallable('deleteLibrary', DELETION_TIMEOUT_SECONDS);
+export const deleteLibrary = defineCallable('deleteLibrary');
 export const inviteManager = defineCallable('inviteManager');
 export const cancelInvite = defineCallable('cancelInvite');
-export const acceptInvites = defineCallable('acceptInvites');
-export const updateManagerPermissions = defineCallable('updateManagerPermissions');
+export const listInvites = defineCallable('listInvites');
+export const acceptInvite = defineCallable('acceptInvite');
+export const declineInvite = defineCallable('declineInvite');
+export const updateManager = defineCallable('updateManager');
 export const revokeManager = defineCallable('revokeManager');
-export const deleteAccount = defineCallable('deleteAccount', DELETION_TIMEOUT_SECONDS);
+export const leaveLibrary = defineCallable('leaveLibrary');
+export const renameOwner = defineCallable('renameOwner');
+export const deleteAccount = defineCallable('deleteAccount');
 
-/** A deleted library leaves its owner's phone at once, so they may never repeat a failed call. */
-export const finishLibraryDeletions = onSchedule(
+export const purgeDeletedLibrary = onDocumentCreated(
   {
-    region: FUNCTIONS_REGION,
-    schedule: 'every 24 hours',
-    timeoutSeconds: DELETION_TIMEOUT_SECONDS,
+    document: 'libraryDeletions/{libraryId}',
+    timeoutSeconds: TRIGGER_TIMEOUT_SECONDS,
+    retry: true,
   },
-  () => purgeDeletedLibraries(server),
+  ({ params }) => finishLibraryDeletion(server, params.libraryId),
+);
+
+/** Also finishes a library deletion whose trigger has used up its retries. */
+export const finishDeletions = onSchedule(
+  { schedule: 'every 24 hours', timeoutSeconds: SCHEDULE_TIMEOUT_SECONDS },
+  async () => {
+    await purgeAccountDeletions(server);
+    await finishLibraryDeletions(server);
+  },
 );

@@ -1,39 +1,28 @@
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import { canReadCollection, listReadableCollections, PERMISSIONS, type Member } from '../domain';
+import { canReadCollection, listReadableCollections, type Member } from '../domain';
 import type { Services } from '../services/interfaces';
 import { createSyncClient, type SyncState } from '../sync';
+import { updateAccessLosses } from './accessLosses';
+import { storedAccountSchema, type AccessLoss } from './accountFormat';
 import { loadPreferences } from './preferences';
 import { createStoredValue } from './storedValue';
 import { watchClosedLibraries } from './watchClosedLibraries';
-
-const storedAccountSchema = z.object({
-  libraryId: z.string().nullable(),
-  members: z
-    .array(
-      z.object({
-        libraryId: z.string(),
-        libraryName: z.string(),
-        userId: z.string(),
-        displayName: z.string(),
-        email: z.string(),
-        role: z.enum(['owner', 'manager']),
-        permissions: z.array(z.enum(PERMISSIONS)),
-        status: z.enum(['active', 'revoked']),
-      }),
-    )
-    .nullable(),
-});
 
 export interface AccountState {
   /** The open library. */
   libraryId: string | null;
   /** The user's member records, revoked ones included; `null` until they have been fetched once. */
   members: Member[] | null;
-  /** Set when the server closes the open library, until the user opens another. */
-  closedLibraryName: string | null;
+  /** Kept until the user dismisses them. */
+  accessLosses: AccessLoss[];
 }
+
+export const EMPTY_ACCOUNT_STATE: AccountState = {
+  libraryId: null,
+  members: null,
+  accessLosses: [],
+};
 
 function hasLostReadAccess(previous: Member | undefined, member: Member): boolean {
   if (member.status !== 'active') return true;
@@ -53,7 +42,7 @@ export async function openAccount(services: Services, userId: string) {
   const store = createStore<AccountState>(() => ({
     libraryId: null,
     members: stored?.members ?? null,
-    closedLibraryName: null,
+    accessLosses: stored?.accessLosses ?? [],
   }));
   const sync = createSyncClient({ ...services, userId });
 
@@ -65,30 +54,43 @@ export async function openAccount(services: Services, userId: string) {
     return store.getState().members?.filter((member) => member.libraryId !== libraryId) ?? [];
   }
 
+  function setMembers(members: Member[]): void {
+    store.setState((state) => ({
+      members,
+      accessLosses: updateAccessLosses(state.accessLosses, state.members ?? [], members),
+    }));
+  }
+
   function saveMember(member: Member): void {
-    store.setState({ members: [...listOtherMembers(member.libraryId), member] });
+    setMembers([...listOtherMembers(member.libraryId), member]);
+  }
+
+  function dismissAccessLoss(libraryId: string): void {
+    store.setState((state) => ({
+      accessLosses: state.accessLosses.filter((loss) => loss.libraryId !== libraryId),
+    }));
   }
 
   function openLibrary(libraryId: string): void {
     if (store.getState().libraryId === libraryId) return;
     sync.openLibrary(libraryId);
-    store.setState({ libraryId, closedLibraryName: null });
+    store.setState({ libraryId });
     preferences.syncDashboard(libraryId);
   }
 
-  /** Leaves a library that the user can no longer read. Its queue stays. */
-  function leaveLibrary(libraryId: string, closedLibraryName: string | null): void {
+  /** Closes a library that the user can no longer read. Its queue stays. */
+  function closeLostLibrary(libraryId: string): void {
+    const isOpen = store.getState().libraryId === libraryId;
+    if (isOpen) store.setState({ libraryId: null });
     const member = findMember(libraryId);
     if (member) saveMember({ ...member, status: 'revoked' });
-    if (store.getState().libraryId !== libraryId) return;
-    store.setState({ libraryId: null, closedLibraryName });
-    sync.closeLibrary();
+    if (isOpen) sync.closeLibrary();
   }
 
   function handleSyncChange({ openLibrary: current }: SyncState, previous: SyncState): void {
     if (!current || current.libraryId !== store.getState().libraryId) return;
     if (current.status === 'closed') {
-      leaveLibrary(current.libraryId, findMember(current.libraryId)?.libraryName ?? 'this library');
+      closeLostLibrary(current.libraryId);
     } else if (current.member && current.member !== previous.openLibrary?.member) {
       saveMember(current.member);
     }
@@ -104,21 +106,19 @@ export async function openAccount(services: Services, userId: string) {
     return sync.purgeCaches(keptMembers?.map((member) => member.libraryId) ?? []);
   }
 
-  /** The cache goes first, so that the next start repeats a purge that failed or was interrupted. */
+  /** The cache is purged first, so that the next start repeats a purge that failed or was interrupted. */
   async function updateClosedLibrary(libraryId: string, member: Member | null): Promise<void> {
     if (!member || hasLostReadAccess(findMember(libraryId), member)) {
       await sync.purgeCaches(listOtherMembers(libraryId).map((other) => other.libraryId));
     }
     if (store.getState().libraryId === libraryId) return;
     if (member) saveMember(member);
-    else store.setState({ members: listOtherMembers(libraryId) });
+    else setMembers(listOtherMembers(libraryId));
   }
 
   const stopWatchingSync = sync.store.subscribe(handleSyncChange);
   if (stored?.libraryId && findMember(stored.libraryId)) openLibrary(stored.libraryId);
-  const stopStoring = store.subscribe(({ libraryId, members }) =>
-    storedValue.writeValue({ libraryId, members }),
-  );
+  const stopStoring = store.subscribe(storedValue.writeValue);
   const stopWatchingLibraries = watchClosedLibraries(services.backend, store, (libraryId, member) =>
     updateClosedLibrary(libraryId, member).catch((error) =>
       services.reportError('update closed library', error),
@@ -141,17 +141,19 @@ export async function openAccount(services: Services, userId: string) {
     preferences,
     openLibrary,
     closeAccount,
+    dismissAccessLoss,
 
-    /** Adds a library that the user has just created, and opens it. */
+    /** Adds a library that the user has just created or joined, and opens it. */
     openNewLibrary(member: Member): void {
       saveMember(member);
       openLibrary(member.libraryId);
     },
 
-    /** Drops a library that the user has just deleted. */
+    /** Drops a library that the user has just deleted or left. */
     async removeLibrary(libraryId: string): Promise<void> {
-      leaveLibrary(libraryId, null);
-      store.setState({ members: listOtherMembers(libraryId), closedLibraryName: null });
+      closeLostLibrary(libraryId);
+      setMembers(listOtherMembers(libraryId));
+      dismissAccessLoss(libraryId);
       await purgeInaccessibleCaches();
     },
 
@@ -168,7 +170,7 @@ export async function openAccount(services: Services, userId: string) {
       const fetchedMembers = members.filter(
         (member) => !savedMembers.some((saved) => saved.libraryId === member.libraryId),
       );
-      store.setState({ members: [...fetchedMembers, ...savedMembers] });
+      setMembers([...fetchedMembers, ...savedMembers]);
       await purgeInaccessibleCaches(previousMembers);
     },
 

@@ -7,6 +7,7 @@ import { createKnownItemsSchema } from './storedValue';
 // unknown value becomes its default, and the other values stay.
 
 export const profileSchema = z.object({
+  displayName: z.string().catch(''),
   signUpIntent: z.enum(['owner', 'manager']).catch('owner'),
   theme: z.enum(['light', 'dark', 'system']).catch('system'),
   language: z.enum([...LANGUAGES, 'system']).catch('system'),

@@ -1,4 +1,4 @@
-import { runCallable } from '../../dev/serverCalls';
+import { addLibraryManager, runCallable } from '../../dev/serverCalls';
 import { createTestDevice } from '../../test/support/createTestDevice';
 import { buildExpense } from '../../test/support/mutationBuilders';
 import { seedLibrary } from '../../test/support/seedLibrary';
@@ -145,9 +145,14 @@ describe('the open library', () => {
     services.network.setOnline(true);
     await advanceTime();
     const { libraryId, server, owner } = library;
-    const invite = { libraryId, email: manager.email, permissions: ['expenses'] };
+    const invite = {
+      libraryId,
+      email: manager.email,
+      displayName: 'Manager',
+      permissions: ['expenses'],
+    };
     await runCallable(server, owner, 'inviteManager', invite);
-    await runCallable(server, manager, 'acceptInvites', {});
+    await runCallable(server, manager, 'acceptInvite', { libraryId });
     await openLibrary(manager);
     const { sync } = getAccount();
     const [{ entry }] = sync.store.getState().queues[libraryId].rejectedEntries;
@@ -227,6 +232,28 @@ describe('a library that is not open', () => {
 
     expect(isCached()).toBe(false);
     expect(findMember()).toBeUndefined();
+  });
+
+  test('is reported as deleted, also after a restart', async () => {
+    const { libraryId, server, owner } = library;
+    await runCallable(server, owner, 'deleteLibrary', { libraryId, confirmedName: 'North Hall' });
+    await advanceTime();
+
+    await restartApp();
+
+    expect(getAccount().store.getState().accessLosses).toEqual([
+      { libraryId, libraryName: 'North Hall', reason: 'deleted' },
+    ]);
+  });
+
+  test('is no longer reported as lost after the user joins again', async () => {
+    await library.revokeManager(manager);
+    await advanceTime();
+    await addLibraryManager(library.server, library.owner, library.libraryId, manager, []);
+
+    await getAccount().refreshMembers();
+
+    expect(getAccount().store.getState().accessLosses).toEqual([]);
   });
 });
 

@@ -25,7 +25,9 @@ export interface Session {
   store: StoreApi<SessionState>;
   startSession(): Unsubscribe;
   /** Waits for the account of a user who has just signed up. */
-  saveSignUpIntent(signUpIntent: UserProfile['signUpIntent']): void;
+  saveSignUpProfile(profile: Pick<UserProfile, 'displayName' | 'signUpIntent'>): void;
+  /** Resolves when the account is closed and its data is off the phone. */
+  signOut(): Promise<void>;
   /** Changes the language while nobody is signed in. */
   setSignedOutLanguage(language: Language): void;
 }
@@ -71,10 +73,13 @@ export function createSession(services: Services): Session {
   return {
     store,
     setSignedOutLanguage: language.setSignedOutChoice,
-    saveSignUpIntent(signUpIntent) {
-      scheduleStep(async () =>
-        store.getState().account?.preferences.updateProfile({ signUpIntent }),
-      );
+    saveSignUpProfile(profile) {
+      scheduleStep(async () => store.getState().account?.preferences.updateProfile(profile));
+    },
+    async signOut() {
+      await services.auth.signOut();
+      scheduleStep(() => applyUser(null));
+      await lastStep;
     },
     startSession() {
       const stopWatchingLanguage = language.watchPhoneLanguage();

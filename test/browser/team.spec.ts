@@ -18,7 +18,8 @@ test('a manager is invited, verifies, works, gets a permission and is revoked', 
     await ownerPage
       .getByRole('textbox', { name: 'Email' })
       .fill(` ${manager.email.toUpperCase()} `);
-    await ownerPage.getByRole('switch', { name: 'Fees' }).click();
+    await ownerPage.getByRole('textbox', { name: 'Name' }).fill('Imran Khan');
+    await ownerPage.getByRole('switch', { name: /^Fees/ }).click();
     await ownerPage.getByRole('button', { name: 'Invite', exact: true }).click();
     await expect(ownerPage.getByText('Not joined yet')).toBeVisible();
   });
@@ -29,7 +30,7 @@ test('a manager is invited, verifies, works, gets a permission and is revoked', 
     await expect(managerPage.getByText('Not verified yet')).toBeVisible();
     await library.server.verifyEmail(manager.email);
     await managerPage.getByRole('button', { name: 'I’ve verified' }).click();
-    await managerPage.getByRole('button', { name: 'North Hall' }).click();
+    await managerPage.getByRole('button', { name: 'Accept the invitation to North Hall' }).click();
   });
 
   await test.step('work', async () => {
@@ -46,7 +47,7 @@ test('a manager is invited, verifies, works, gets a permission and is revoked', 
   await test.step('change a permission', async () => {
     await ownerPage.goto('/managers');
     await ownerPage.getByRole('button', { name: 'Imran Khan' }).click();
-    await ownerPage.getByRole('switch', { name: 'Fees' }).click();
+    await ownerPage.getByRole('switch', { name: /^Fees/ }).click();
     await ownerPage.getByRole('button', { name: 'Save' }).click();
     await expect(managerPage.getByRole('button', { name: 'Collect ₹800' })).toBeVisible();
   });
@@ -67,5 +68,5 @@ test("a deleted library closes on a manager's phone", async ({ page, library }) 
   const request = { libraryId: library.libraryId, confirmedName: 'North Hall' };
   await runCallable(library.server, library.owner, 'deleteLibrary', request);
 
-  await expect(page.getByText('You no longer have access to North Hall.')).toBeVisible();
+  await expect(page.getByText('North Hall was deleted by its owner.')).toBeVisible();
 });

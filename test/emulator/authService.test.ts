@@ -58,8 +58,8 @@ test('a password reset does not reveal whether an account exists', async () => {
   const { auth } = await connectPhone();
   const { email } = await server.createAccount({});
 
-  expect(await auth.sendPasswordReset(email)).toEqual({ isSuccess: true });
-  expect(await auth.sendPasswordReset(generateEmail())).toEqual({ isSuccess: true });
+  expect(await auth.sendPasswordReset(email, 'en')).toEqual({ isSuccess: true });
+  expect(await auth.sendPasswordReset(generateEmail(), 'en')).toEqual({ isSuccess: true });
 });
 
 test('reports a sign-out', async () => {
@@ -89,6 +89,17 @@ test('an account can be deleted after reauthentication', async () => {
   expect(await server.findUserId(account.email)).toBeNull();
 });
 
+test("a deleted account's second phone cannot create a library", async () => {
+  const account = await server.createAccount({});
+  const secondPhone = await connectPhone(account);
+  await runCallable(server, account, 'deleteAccount', {});
+
+  const request = { libraryId: randomUUID(), name: 'Hall', address: '', seatCount: 1 };
+  const { rejection } = await secondPhone.backend.callFunction('createLibrary', request);
+
+  expect(rejection).toEqual({ code: 'accountDeleted' });
+});
+
 describe('an invitee who has opened the verification link', () => {
   let phone;
   let libraryId;
@@ -101,10 +112,11 @@ describe('an invitee who has opened the verification link', () => {
     await runCallable(server, library.owner, 'inviteManager', {
       libraryId,
       email,
+      displayName: 'Deepak',
       permissions: [],
     });
     phone = await connectPhone(account);
-    expect(await phone.auth.sendVerificationEmail()).toEqual({ isSuccess: true });
+    expect(await phone.auth.sendVerificationEmail('hi')).toEqual({ isSuccess: true });
     await server.verifyEmail(email);
   });
 
@@ -119,9 +131,8 @@ describe('an invitee who has opened the verification link', () => {
   test('joins after a restart, when Auth reloads the user and keeps the old token', async () => {
     await phone.clients.auth.currentUser.reload();
 
-    expect(await phone.backend.callFunction('acceptInvites', {})).toEqual({
+    expect(await phone.backend.callFunction('acceptInvite', { libraryId })).toMatchObject({
       isAccepted: true,
-      libraryIds: [libraryId],
     });
   });
 });

@@ -127,6 +127,7 @@ describe.each([
     await backend.callFunction('inviteManager', {
       libraryId,
       email: 'a@example.com',
+      displayName: 'Asha',
       permissions: [],
     });
 

@@ -57,9 +57,14 @@ async function callOwnerFunctions(role) {
   const { libraryId } = library;
   const { userId } = accounts.noPermission;
   const requests = {
-    inviteManager: { libraryId, email: 'new@example.com', permissions: ['fees'] },
+    inviteManager: {
+      libraryId,
+      email: 'new@example.com',
+      displayName: 'Asha',
+      permissions: ['fees'],
+    },
     cancelInvite: { libraryId, email: accounts.unverifiedInvitee.email },
-    updateManagerPermissions: { libraryId, userId, permissions: ['fees'] },
+    updateManager: { libraryId, userId, permissions: ['fees'] },
     revokeManager: { libraryId, userId },
     deleteLibrary: { libraryId, confirmedName: 'North Hall' },
   };
@@ -137,9 +142,13 @@ test.each([...OUTSIDER_ROLES, ...MANAGER_ROLES])(
 );
 
 test.each([
-  ['unverifiedInvitee', { isAccepted: false, rejection: { code: 'emailNotVerified' } }],
-  ['nonMember', { isAccepted: true, libraryIds: [] }],
-  ['revoked', { isAccepted: true, libraryIds: [] }],
-])('acceptInvites admits %s to no library', async (role, expectedResponse) => {
-  expect(await phones[role].backend.callFunction('acceptInvites', {})).toEqual(expectedResponse);
+  ['unverifiedInvitee', 'emailNotVerified'],
+  ['nonMember', 'inviteNotFound'],
+  ['revoked', 'inviteNotFound'],
+])('acceptInvite refuses %s as %s', async (role, expectedOutcome) => {
+  const request = { libraryId: library.libraryId };
+
+  expect(getOutcome(await phones[role].backend.callFunction('acceptInvite', request))).toBe(
+    expectedOutcome,
+  );
 });

@@ -22,9 +22,9 @@ beforeAll(async () => {
   validRequests = {
     createLibrary: { libraryId: randomUUID(), name: 'Annexe', address: '', seatCount: 5 },
     deleteLibrary: { libraryId, confirmedName: 'North Hall' },
-    inviteManager: { libraryId, email, permissions: [] },
+    inviteManager: { libraryId, email, displayName: 'Asha', permissions: [] },
     cancelInvite: { libraryId, email },
-    updateManagerPermissions: { libraryId, userId, permissions: [] },
+    updateManager: { libraryId, userId, permissions: [] },
     revokeManager: { libraryId, userId },
     syncMutations: { libraryId, userId: owner.userId, mutations: [] },
     exchangeSeats: { libraryId, userId: owner.userId, mutations: [] },
@@ -62,9 +62,10 @@ test.each([
   ['deleteLibrary', 'confirmedName', ['', OVERSIZED_TEXT]],
   ['inviteManager', 'email', ['', 'name', `${OVERSIZED_TEXT}@example.com`]],
   ['inviteManager', 'permissions', ['fees', ['owner'], Array(9).fill('fees')]],
+  ['inviteManager', 'displayName', [' ', undefined, OVERSIZED_TEXT]],
   ['cancelInvite', 'email', ['name', OVERSIZED_TEXT]],
-  ['updateManagerPermissions', 'permissions', [null, ['owner'], Array(10_000).fill('fees')]],
-  ['updateManagerPermissions', 'userId', ['', 'a/b', '__reserved__']],
+  ['updateManager', 'permissions', [null, ['owner'], Array(10_000).fill('fees')]],
+  ['updateManager', 'userId', ['', 'a/b', '__reserved__']],
   ['revokeManager', 'userId', ['..', 'x'.repeat(129), '__reserved__']],
 ])('%s names %s when it is out of range', async (name, field, values) => {
   for (const value of values) {

@@ -16,16 +16,22 @@ async function callAsOwner(name, request) {
   return getOutcome(await callFunction(server, owner, name, { libraryId, ...request }));
 }
 
-async function acceptInvites(account) {
-  return (await callFunction(server, account, 'acceptInvites')).libraryIds;
+function inviteManager(request) {
+  return callAsOwner('inviteManager', { displayName: 'Deepak', ...request });
+}
+
+async function acceptInvite(account) {
+  return getOutcome(
+    await callFunction(server, account, 'acceptInvite', { libraryId: library.libraryId }),
+  );
 }
 
 test('an invite waits for an account, whatever the case and spacing of the address', async () => {
   const email = `${randomUUID()}@example.com`;
-  await callAsOwner('inviteManager', { email: ` ${email.toUpperCase()} `, permissions: ['fees'] });
+  await inviteManager({ email: ` ${email.toUpperCase()} `, permissions: ['fees'] });
   const account = await server.createAccount({ email });
 
-  expect(await acceptInvites(account)).toEqual([library.libraryId]);
+  expect(await acceptInvite(account)).toBe('accepted');
   expect(await library.fetchMember(account)).toMatchObject({
     role: 'manager',
     status: 'active',
@@ -45,22 +51,22 @@ test("a new manager's name reaches phones under a new sequenceNumber", async () 
 
 test('a second invite to one address replaces the first', async () => {
   const account = await server.createAccount({});
-  await callAsOwner('inviteManager', { email: account.email, permissions: ['fees'] });
-  await callAsOwner('inviteManager', { email: account.email, permissions: ['seats', 'seats'] });
+  await inviteManager({ email: account.email, permissions: ['fees'] });
+  await inviteManager({ email: account.email, permissions: ['seats', 'seats'] });
 
-  await acceptInvites(account);
+  await acceptInvite(account);
 
   expect((await library.fetchMember(account)).permissions).toEqual(['seats']);
 });
 
 test('a cancelled invite cannot be accepted', async () => {
   const account = await server.createAccount({});
-  await callAsOwner('inviteManager', { email: account.email, permissions: [] });
+  await inviteManager({ email: account.email, permissions: [] });
 
   const outcome = await callAsOwner('cancelInvite', { email: account.email });
 
   expect(outcome).toBe('accepted');
-  expect(await acceptInvites(account)).toEqual([]);
+  expect(await acceptInvite(account)).toBe('inviteNotFound');
 });
 
 test('cancelling an accepted invite says that the person has joined', async () => {
@@ -72,14 +78,14 @@ test('cancelling an accepted invite says that the person has joined', async () =
 test('an active member cannot be invited', async () => {
   const request = { email: library.owner.email, permissions: [] };
 
-  expect(await callAsOwner('inviteManager', request)).toBe('alreadyMember');
+  expect(await inviteManager(request)).toBe('alreadyMember');
 });
 
 test('an owner who accepts an invite under a new address stays the owner', async () => {
   const email = `${randomUUID()}@example.com`;
-  await callAsOwner('inviteManager', { email, permissions: [] });
+  await inviteManager({ email, permissions: [] });
 
-  await acceptInvites({ ...library.owner, email });
+  await acceptInvite({ ...library.owner, email });
 
   expect((await library.fetchMember()).role).toBe('owner');
 });
@@ -88,9 +94,7 @@ test('the owner cannot be revoked or limited', async () => {
   const { userId } = library.owner;
 
   expect(await callAsOwner('revokeManager', { userId })).toBe('managerNotFound');
-  expect(await callAsOwner('updateManagerPermissions', { userId, permissions: [] })).toBe(
-    'managerNotFound',
-  );
+  expect(await callAsOwner('updateManager', { userId, permissions: [] })).toBe('managerNotFound');
 });
 
 test('a permission change applies to the next mutation', async () => {
@@ -116,13 +120,13 @@ describe('a revoked manager', () => {
   test('is not restored by a permission change', async () => {
     const request = { userId: manager.userId, permissions: ['plans'] };
 
-    expect(await callAsOwner('updateManagerPermissions', request)).toBe('managerNotFound');
+    expect(await callAsOwner('updateManager', request)).toBe('managerNotFound');
   });
 
   test('returns with the permissions of a new invite', async () => {
-    await callAsOwner('inviteManager', { email: manager.email, permissions: ['fees'] });
+    await inviteManager({ email: manager.email, permissions: ['fees'] });
 
-    await acceptInvites(manager);
+    await acceptInvite(manager);
 
     expect(await library.fetchMember(manager)).toMatchObject({
       status: 'active',
@@ -131,9 +135,9 @@ describe('a revoked manager', () => {
   });
 
   test('needs a verified address to return', async () => {
-    await callAsOwner('inviteManager', { email: manager.email, permissions: ['fees'] });
+    await inviteManager({ email: manager.email, permissions: ['fees'] });
 
-    await acceptInvites({ ...manager, isEmailVerified: false });
+    await acceptInvite({ ...manager, isEmailVerified: false });
 
     expect((await library.fetchMember(manager)).status).toBe('revoked');
   });

@@ -75,7 +75,8 @@ test.concurrent('five copies of one request record one payment', async () => {
 test.concurrent('three invites for the last manager slot give one invite', async () => {
   const { libraryId, owner } = await seedLibrary(server);
   function buildInvite() {
-    return { libraryId, email: `${randomUUID()}@example.com`, permissions: [] };
+    const displayName = randomUUID();
+    return { libraryId, email: `${displayName}@example.com`, displayName, permissions: [] };
   }
   for (let count = 0; count < 19; count += 1) {
     await runCallable(server, owner, 'inviteManager', buildInvite());
@@ -90,11 +91,31 @@ test.concurrent('three invites for the last manager slot give one invite', async
 
 test.concurrent('three invites to one address give one invite', async () => {
   const { libraryId, owner } = await seedLibrary(server);
-  const request = { libraryId, email: `${randomUUID()}@example.com`, permissions: [] };
+  const request = {
+    libraryId,
+    email: `${randomUUID()}@example.com`,
+    displayName: 'Asha',
+    permissions: [],
+  };
 
   await runAtOnce(3, () => runCallable(server, owner, 'inviteManager', request));
 
   expect((await server.firestore.collection(`libraries/${libraryId}/invites`).get()).size).toBe(1);
+});
+
+test.concurrent('three invites under one name give one invite', async () => {
+  const { libraryId, owner } = await seedLibrary(server);
+
+  const responses = await runAtOnce(3, (index) =>
+    callFunction(server, owner, 'inviteManager', {
+      libraryId,
+      email: `${index}@example.com`,
+      displayName: 'Asha',
+      permissions: [],
+    }),
+  );
+
+  expectOneWinner(responses.map(getOutcome), 'staffNameTaken');
 });
 
 test("three requests for an owner's last library create one", async () => {

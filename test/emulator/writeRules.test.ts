@@ -29,6 +29,8 @@ test.each(['signedOut', ...OUTSIDER_ROLES, ...MANAGER_ROLES, 'owner'])(
       [`${libraryPath}/members/${accounts.seats.userId}`, { permissions: ['fees'] }],
       [`users/${userId}/members/any-id`, { userId, role: 'owner' }],
       [`users/${userId}/locks/ownedLibraries`, { revision: 0 }],
+      [`dailyUsage/${userId}`, { counts: {} }],
+      [`accountDeletions/${userId}`, { deletedAtMs: 0 }],
       [`entitlements/${userId}`, { planId: 'yearly' }],
       [invoicePath, { receiptNo: 7 }],
       [libraryPath, { nextReceiptNo: 7 }],
@@ -61,6 +63,8 @@ describe('a user profile', () => {
   test.each([
     [{ theme: 'dark' }, true],
     [{ signUpIntent: 'manager', theme: 'system', noticesReadAtMs: 1_799_000_000_000 }, true],
+    [{ displayName: 'मीरा' }, true],
+    [{ displayName: 'x'.repeat(81) }, false],
     [{ language: 'hi' }, true],
     [{ language: 'system' }, true],
     [{ language: 'fr' }, false],

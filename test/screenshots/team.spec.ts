@@ -14,13 +14,14 @@ test('managers', async ({ ownerPage: page, library, captureScreen }) => {
   await library.revokeManager(await library.addManager([], { displayName: 'Rohit Meena' }));
   await page.getByRole('button', { name: 'Invite a manager' }).click();
   await page.getByRole('textbox', { name: 'Email' }).fill('neha.verma@example.com');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Neha Verma');
   await captureScreen(page, 'managers-invite');
 
   await page.getByRole('button', { name: 'Invite', exact: true }).click();
   await expect(page.getByText('Not joined yet')).toBeVisible();
   await captureScreen(page, 'managers', { includeNarrow: true });
 
-  await pressButton(page, /^neha.verma/);
+  await pressButton(page, /^Neha Verma/);
   await captureScreen(page, 'managers-invite-edit');
   await closeSheet(page);
   await pressButton(page, /^Cancel the invitation/);

@@ -45,6 +45,7 @@ type SeededAdmission = Partial<AdmissionFixture> & { seatLabel?: string };
 export class SeededLibrary {
   planId = '';
 
+  private managerCount = 0;
   private seatIdsByLabel = new Map<string, string>();
 
   constructor(
@@ -98,14 +99,16 @@ export class SeededLibrary {
 
   /** Creates an account, invites it and accepts the invite. */
   async addManager(permissions: Permission[], fields: Partial<FakeAccount> = {}) {
-    const manager = await this.server.createAccount({ displayName: 'Manager', ...fields });
+    this.managerCount += 1;
+    const displayName = this.managerCount === 1 ? 'Manager' : `Manager ${this.managerCount}`;
+    const manager = await this.server.createAccount({ displayName, ...fields });
     await addLibraryManager(this.server, this.owner, this.libraryId, manager, permissions);
     return manager;
   }
 
   updatePermissions({ userId }: FakeAccount, permissions: Permission[]) {
     const request = { libraryId: this.libraryId, userId, permissions };
-    return runCallable(this.server, this.owner, 'updateManagerPermissions', request);
+    return runCallable(this.server, this.owner, 'updateManager', request);
   }
 
   revokeManager({ userId }: FakeAccount) {

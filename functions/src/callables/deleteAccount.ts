@@ -9,27 +9,32 @@ import {
   type Library,
   type Member,
 } from '../../../src/domain';
-import type { Database, Transaction } from '../database/database';
+import type { Transaction } from '../database/database';
+import { writeTeamActivity } from '../mutations/teamActivity';
 import type { Caller, ServerContext } from '../serverContext';
-import { purgeDeletedLibraries, removeLibraryAccess } from './deleteLibrary';
-import { writeStaffNames } from './team';
+import { writeAccountDeletion } from './accountDeletions';
+import { startLibraryDeletion } from './deleteLibrary';
 
 const MAX_SIGN_IN_AGE_MS = 5 * 60 * 1000;
 
-async function leaveLibrary(
-  database: Database,
+/** Deletes an owner's library. A manager's name stays in `staffNames`, for what they recorded. */
+async function removeMember(
+  server: ServerContext,
   transaction: Transaction,
   member: Member,
 ): Promise<void> {
   const { libraryId, userId } = member;
   const library = await transaction.getDocument<Library>(getLibraryPath(libraryId));
   if (!library) return;
-  if (member.role === 'owner') return removeLibraryAccess(database, transaction, library);
-
-  const staffNames = { ...library.staffNames };
-  delete staffNames[userId];
-  writeStaffNames(transaction, library, staffNames);
+  if (member.role === 'owner') return startLibraryDeletion(server.database, transaction, library);
   transaction.deleteDocument(getMemberPath(libraryId, userId));
+  if (member.status !== 'active') return;
+  writeTeamActivity(server, transaction, {
+    libraryId,
+    userId,
+    type: 'leaveLibrary',
+    details: { managerId: userId },
+  });
 }
 
 /** The Auth user goes last, so that after a failure the user can sign in and repeat the call. */
@@ -41,10 +46,12 @@ export async function deleteAccount(
     return rejectWith({ code: 'recentSignInRequired' });
   }
   const { database } = server;
+  await database.runTransaction(async (transaction) =>
+    writeAccountDeletion(transaction, { userId, deletedAtMs: server.getNowMs() }),
+  );
   for (const member of await database.queryDocuments<Member>(createUserMembersQuery(userId))) {
-    await database.runTransaction((transaction) => leaveLibrary(database, transaction, member));
+    await database.runTransaction((transaction) => removeMember(server, transaction, member));
   }
-  await purgeDeletedLibraries(server, userId);
   await database.deleteRecursively(getUserPath(userId));
   await database.deleteRecursively(getEntitlementPath(userId));
   await server.deleteAuthUser(userId);

@@ -1,5 +1,4 @@
 import {
-  createEqualityFilter,
   getLibraryDocumentPath,
   getLibraryPath,
   getMemberPath,
@@ -15,7 +14,7 @@ import { getOwnedLibrariesLockPath, runAsOwner } from './ownerAccess';
 import { lockTeam } from './team';
 
 // A library is too large to delete in one transaction. One transaction removes all access and
-// leaves a `LibraryDeletion`, which stays until the last record is gone.
+// leaves a `LibraryDeletion`, whose trigger deletes the records in the background, and then it.
 
 const DELETIONS_PATH = 'libraryDeletions';
 
@@ -28,7 +27,7 @@ export function getDeletionPath(libraryId: string): string {
   return `${DELETIONS_PATH}/${libraryId}`;
 }
 
-export async function removeLibraryAccess(
+export async function startLibraryDeletion(
   database: Database,
   transaction: Transaction,
   { id: libraryId, ownerId }: Library,
@@ -44,19 +43,22 @@ export async function removeLibraryAccess(
   transaction.setDocument(getDeletionPath(libraryId), deletion);
 }
 
-/** Deletes the records of one owner's deleted libraries, or of everyone's without an `ownerId`. */
-export async function purgeDeletedLibraries(
+/** Deletes the records of a deleted library. It is safe to repeat. */
+export async function finishLibraryDeletion(
   { database }: ServerContext,
-  ownerId?: string,
+  libraryId: string,
 ): Promise<void> {
-  const deletions = await database.queryDocuments<LibraryDeletion>({
+  // A trigger can be delivered again after the deletion has finished and the id is free.
+  if (!(await database.getDocument(getDeletionPath(libraryId)))) return;
+  await database.deleteRecursively(getLibraryPath(libraryId));
+  await database.deleteRecursively(getDeletionPath(libraryId));
+}
+
+export async function finishLibraryDeletions(server: ServerContext): Promise<void> {
+  const deletions = await server.database.queryDocuments<LibraryDeletion>({
     collectionPath: DELETIONS_PATH,
-    filters: ownerId ? [createEqualityFilter('ownerId', ownerId)] : [],
   });
-  for (const { libraryId } of deletions) {
-    await database.deleteRecursively(getLibraryPath(libraryId));
-    await database.deleteRecursively(getDeletionPath(libraryId));
-  }
+  for (const { libraryId } of deletions) await finishLibraryDeletion(server, libraryId);
 }
 
 export async function deleteLibrary(
@@ -68,10 +70,8 @@ export async function deleteLibrary(
     if (normalizeSearchText(confirmedName) !== normalizeSearchText(library.name)) {
       return rejectWith({ code: 'libraryNameMismatch' });
     }
-    return removeLibraryAccess(server.database, transaction, library);
+    return startLibraryDeletion(server.database, transaction, library);
   });
   const isDeleted = response.isAccepted || response.rejection.code === 'libraryDeleted';
-  if (!isDeleted) return response;
-  await purgeDeletedLibraries(server, caller.userId);
-  return { isAccepted: true };
+  return isDeleted ? { isAccepted: true } : response;
 }

@@ -1,146 +1,58 @@
 import {
-  createEqualityFilter,
-  getLibraryDocumentPath,
-  getLibraryPath,
   getMemberPath,
-  LIMITS,
-  PERMISSIONS,
+  isStaffNameTaken,
+  normalizePermissions,
   rejectWith,
   type CallableRequest,
   type CallableResponse,
-  type Invite,
-  type Library,
   type Member,
-  type Permission,
 } from '../../../src/domain';
-import type { Transaction } from '../database/database';
-import { getCallerName, type Caller, type ServerContext } from '../serverContext';
-import { runAsOwner } from './ownerAccess';
-import { lockTeam, writeStaffNames } from './team';
+import { writeTeamActivity } from '../mutations/teamActivity';
+import type { Caller, ServerContext } from '../serverContext';
+import { listOwnerMembers, runAsOwner } from './ownerAccess';
+import { lockTeam, writeMember } from './team';
 
-/** Removes duplicates and fixes the order. */
-function normalizePermissions(permissions: readonly Permission[]): Permission[] {
-  return PERMISSIONS.filter((permission) => permissions.includes(permission));
-}
-
-function getInvitePath({ libraryId, id }: Invite): string {
-  return getLibraryDocumentPath(libraryId, 'invites', id);
-}
-
-/** Inviting an address again replaces its invite. */
-export function inviteManager(
+export function updateManager(
   server: ServerContext,
   caller: Caller,
-  { libraryId, email, permissions }: CallableRequest<'inviteManager'>,
-) {
-  return runAsOwner(server, caller, libraryId, async (transaction) => {
-    const { members, invites } = await lockTeam(server.database, transaction, libraryId);
-    const activeMembers = members.filter((member) => member.status === 'active');
-    if (activeMembers.some((member) => member.email === email)) {
-      return rejectWith({ code: 'alreadyMember' });
-    }
-    const storedInvite = invites.find((invite) => invite.email === email);
-    const managerCount = activeMembers.filter((member) => member.role === 'manager').length;
-    if (!storedInvite && managerCount + invites.length >= LIMITS.managerCount) {
-      return rejectWith({ code: 'limitReached', limitName: 'managerCount' });
-    }
-    const invite: Invite = {
-      id: storedInvite?.id ?? server.generateId(),
-      libraryId,
-      email,
-      permissions: normalizePermissions(permissions),
-      invitedAtMs: server.getNowMs(),
-    };
-    transaction.setDocument(getInvitePath(invite), invite);
-  });
-}
-
-export function cancelInvite(
-  server: ServerContext,
-  caller: Caller,
-  { libraryId, email }: CallableRequest<'cancelInvite'>,
-) {
-  return runAsOwner(server, caller, libraryId, async (transaction) => {
-    const { members, invites } = await lockTeam(server.database, transaction, libraryId);
-    const invite = invites.find((candidate) => candidate.email === email);
-    if (invite) return transaction.deleteDocument(getInvitePath(invite));
-    // The owner must learn that the invitee got in first.
-    if (members.some((member) => member.email === email && member.status === 'active')) {
-      return rejectWith({ code: 'alreadyMember' });
-    }
-  });
-}
-
-/** Resolves with `false` when the invite has been cancelled or the caller is already a member. */
-async function acceptInvite(
-  transaction: Transaction,
-  caller: Caller,
-  listedInvite: Invite,
-): Promise<boolean> {
-  const { libraryId } = listedInvite;
-  const memberPath = getMemberPath(libraryId, caller.userId);
-  const [invite, library, storedMember] = await Promise.all([
-    transaction.getDocument<Invite>(getInvitePath(listedInvite)),
-    transaction.getDocument<Library>(getLibraryPath(libraryId)),
-    transaction.getDocument<Member>(memberPath),
-  ]);
-  if (!invite || !library) return false;
-  transaction.deleteDocument(getInvitePath(invite));
-  if (storedMember?.status === 'active') return false;
-
-  const member: Member = {
-    libraryId,
-    libraryName: library.name,
-    userId: caller.userId,
-    displayName: getCallerName(caller),
-    email: caller.email,
-    role: 'manager',
-    permissions: invite.permissions,
-    status: 'active',
-  };
-  transaction.setDocument(memberPath, member);
-  writeStaffNames(transaction, library, {
-    ...library.staffNames,
-    [member.userId]: member.displayName,
-  });
-  return true;
-}
-
-export async function acceptInvites(
-  { database }: ServerContext,
-  caller: Caller,
-): Promise<CallableResponse<'acceptInvites'>> {
-  // Anyone can register an address. Only its holder can verify it.
-  if (!caller.isEmailVerified) return rejectWith({ code: 'emailNotVerified' });
-  const invites = await database.queryDocuments<Invite>({
-    collectionPath: 'invites',
-    isCollectionGroup: true,
-    filters: [createEqualityFilter('email', caller.email)],
-  });
-  const libraryIds: string[] = [];
-  for (const invite of invites) {
-    const hasJoined = await database.runTransaction((transaction) =>
-      acceptInvite(transaction, caller, invite),
-    );
-    if (hasJoined) libraryIds.push(invite.libraryId);
-  }
-  return { isAccepted: true, libraryIds };
-}
-
-export function updateManagerPermissions(
-  server: ServerContext,
-  caller: Caller,
-  { libraryId, userId, permissions }: CallableRequest<'updateManagerPermissions'>,
+  { libraryId, userId, ...changes }: CallableRequest<'updateManager'>,
 ) {
   const memberPath = getMemberPath(libraryId, userId);
-  return runAsOwner(server, caller, libraryId, async (transaction) => {
-    const member = await transaction.getDocument<Member>(memberPath);
-    if (member?.role !== 'manager' || member.status !== 'active') {
+  return runAsOwner(server, caller, libraryId, async (transaction, library) => {
+    const previous = await transaction.getDocument<Member>(memberPath);
+    if (previous?.role !== 'manager' || previous.status !== 'active') {
       return rejectWith({ code: 'managerNotFound' });
     }
-    transaction.setDocument(memberPath, {
-      ...member,
-      permissions: normalizePermissions(permissions),
+    const member: Member = {
+      ...previous,
+      displayName: changes.displayName ?? previous.displayName,
+      permissions: changes.permissions
+        ? normalizePermissions(changes.permissions)
+        : previous.permissions,
+    };
+    if (member.displayName === previous.displayName) {
+      transaction.setDocument(memberPath, member);
+    } else {
+      const { invites } = await lockTeam(server.database, transaction, libraryId);
+      if (isStaffNameTaken(library, invites, member)) return rejectWith({ code: 'staffNameTaken' });
+      writeMember(transaction, library, member);
+      writeTeamActivity(server, transaction, {
+        libraryId,
+        userId: caller.userId,
+        type: 'renameManager',
+        details: { managerId: userId, managerName: previous.displayName },
+      });
+    }
+    if (member.permissions.join() === previous.permissions.join()) return;
+    writeTeamActivity(server, transaction, {
+      libraryId,
+      userId: caller.userId,
+      type: 'updateManagerPermissions',
+      details: {
+        managerId: userId,
+        previousPermissions: previous.permissions,
+        permissions: member.permissions,
+      },
     });
   });
 }
@@ -154,6 +66,58 @@ export function revokeManager(
   return runAsOwner(server, caller, libraryId, async (transaction) => {
     const member = await transaction.getDocument<Member>(memberPath);
     if (member?.role !== 'manager') return rejectWith({ code: 'managerNotFound' });
+    if (member.status !== 'active') return;
     transaction.setDocument(memberPath, { ...member, status: 'revoked' });
+    writeTeamActivity(server, transaction, {
+      libraryId,
+      userId: caller.userId,
+      type: 'revokeManager',
+      details: { managerId: userId },
+    });
   });
+}
+
+/** A manager ends their own access. What they recorded stays, under their name. */
+export function leaveLibrary(
+  server: ServerContext,
+  { userId }: Caller,
+  { libraryId }: CallableRequest<'leaveLibrary'>,
+): Promise<CallableResponse<'leaveLibrary'>> {
+  const memberPath = getMemberPath(libraryId, userId);
+  return server.database.runTransaction(async (transaction) => {
+    const member = await transaction.getDocument<Member>(memberPath);
+    if (member?.status !== 'active') return { isAccepted: true };
+    if (member.role === 'owner') return rejectWith({ code: 'ownerCannotLeave' });
+    const formerMember: Member = { ...member, status: 'revoked', hasLeft: true };
+    transaction.setDocument(memberPath, formerMember);
+    writeTeamActivity(server, transaction, {
+      libraryId,
+      userId,
+      type: 'leaveLibrary',
+      details: { managerId: userId },
+    });
+    return { isAccepted: true };
+  });
+}
+
+/** Changes the caller's name in each library that they own, up to the first where it is taken. */
+export async function renameOwner(
+  server: ServerContext,
+  caller: Caller,
+  { displayName }: CallableRequest<'renameOwner'>,
+): Promise<CallableResponse<'renameOwner'>> {
+  for (const { libraryId } of await listOwnerMembers(server.database, caller.userId)) {
+    const response = await runAsOwner(server, caller, libraryId, async (transaction, library) => {
+      const previous = await transaction.getDocument<Member>(
+        getMemberPath(libraryId, caller.userId),
+      );
+      if (!previous || previous.displayName === displayName) return;
+      const owner = { ...previous, displayName };
+      const { invites } = await lockTeam(server.database, transaction, libraryId);
+      if (isStaffNameTaken(library, invites, owner)) return rejectWith({ code: 'staffNameTaken' });
+      writeMember(transaction, library, owner);
+    });
+    if (!response.isAccepted) return response;
+  }
+  return { isAccepted: true };
 }

@@ -1,4 +1,5 @@
 import {
+  createUserMembersQuery,
   getLibraryPath,
   getMemberPath,
   getUserPath,
@@ -8,12 +9,17 @@ import {
   type Member,
   type Rejected,
 } from '../../../src/domain';
-import type { Transaction } from '../database/database';
+import type { Database, Transaction } from '../database/database';
 import type { Caller, ServerContext } from '../serverContext';
 
 /** Creating a library writes this document, and deleting one removes it. */
 export function getOwnedLibrariesLockPath(ownerId: string): string {
   return `${getUserPath(ownerId)}/locks/ownedLibraries`;
+}
+
+export async function listOwnerMembers(database: Database, userId: string): Promise<Member[]> {
+  const members = await database.queryDocuments<Member>(createUserMembersQuery(userId));
+  return members.filter((member) => member.role === 'owner');
 }
 
 /** Runs `operation` in the transaction that finds the caller to be the library's owner. */

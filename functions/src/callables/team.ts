@@ -1,6 +1,7 @@
 import {
   createLibraryCollectionQuery,
   getLibraryPath,
+  getMemberPath,
   type Invite,
   type Library,
   type Member,
@@ -15,6 +16,10 @@ import { stampChanges, writeChanges } from '../mutations/libraryChanges';
  */
 export async function lockTeam(database: Database, transaction: Transaction, libraryId: string) {
   await acquireLock(transaction, `${getLibraryPath(libraryId)}/locks/team`);
+  return readTeam(database, libraryId);
+}
+
+export async function readTeam(database: Database, libraryId: string) {
   const [members, invites] = await Promise.all([
     database.queryDocuments<Member>(createLibraryCollectionQuery(libraryId, 'members')),
     database.queryDocuments<Invite>(createLibraryCollectionQuery(libraryId, 'invites')),
@@ -22,11 +27,10 @@ export async function lockTeam(database: Database, transaction: Transaction, lib
   return { members, invites };
 }
 
-/** Raises the `sequenceNumber` too, because a phone stores the library only when that moves. */
-export function writeStaffNames(
-  transaction: Transaction,
-  library: Library,
-  staffNames: Library['staffNames'],
-): void {
+/** Stores `member`, and their name in the library's `staffNames`. */
+export function writeMember(transaction: Transaction, library: Library, member: Member): void {
+  transaction.setDocument(getMemberPath(library.id, member.userId), member);
+  const staffNames = { ...library.staffNames, [member.userId]: member.displayName };
+  // This raises the `sequenceNumber`, because a phone stores the library only when that changes.
   writeChanges(transaction, stampChanges({ ...library, staffNames }, []));
 }

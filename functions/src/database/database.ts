@@ -1,7 +1,7 @@
 import type { DocumentQuery } from '../../../src/domain';
 
 /** The caller states the document type: only the server writes the documents that it reads. */
-interface DocumentReader {
+export interface DocumentReader {
   getDocument<Document>(path: string): Promise<Document | null>;
 }
 

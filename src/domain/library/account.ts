@@ -16,6 +16,8 @@ export function resolveLanguage(
 
 /** The document `users/{userId}`, which only that user writes. */
 export interface UserProfile {
+  /** Empty for an account of release 1.0, whose name is only in Auth. */
+  displayName: string;
   /** Chooses the Library Picker's empty state, and grants nothing. */
   signUpIntent: 'owner' | 'manager';
   theme: ThemePreference;

@@ -10,7 +10,7 @@ import {
 import { LANGUAGES } from '../common/languages';
 import { LIMITS } from '../common/limits';
 import type { Rejected } from '../mutations/rejections';
-import { PERMISSIONS, type Member } from './library';
+import { PERMISSIONS, type Member, type ReceivedInvite } from './library';
 
 /** Firestore reserves document ids that start and end with two underscores. */
 const userIdSchema = z.string().regex(/^(?!__)[\w-]{1,128}$/);
@@ -24,6 +24,8 @@ export const CALLABLE_SCHEMAS = {
     name: nameSchema,
     address: addressSchema,
     seatCount: createCountSchema(1, LIMITS.activeSeatCount),
+    /** The name in the caller's ID token when absent. */
+    ownerName: nameSchema.optional(),
     /** English when absent. */
     studentLanguage: z.enum(LANGUAGES).optional(),
   }),
@@ -31,15 +33,22 @@ export const CALLABLE_SCHEMAS = {
   inviteManager: z.strictObject({
     libraryId: idSchema,
     email: emailSchema,
+    displayName: nameSchema,
     permissions: permissionsSchema,
   }),
   cancelInvite: z.strictObject({ libraryId: idSchema, email: emailSchema }),
-  acceptInvites: z.strictObject({}),
-  updateManagerPermissions: z.strictObject({
+  listInvites: z.strictObject({}),
+  acceptInvite: z.strictObject({ libraryId: idSchema }),
+  declineInvite: z.strictObject({ libraryId: idSchema }),
+  /** An absent field stays as it is. */
+  updateManager: z.strictObject({
     libraryId: idSchema,
     userId: userIdSchema,
-    permissions: permissionsSchema,
+    displayName: nameSchema.optional(),
+    permissions: permissionsSchema.optional(),
   }),
+  leaveLibrary: z.strictObject({ libraryId: idSchema }),
+  renameOwner: z.strictObject({ displayName: nameSchema }),
   revokeManager: z.strictObject({ libraryId: idSchema, userId: userIdSchema }),
   deleteAccount: z.strictObject({}),
 };
@@ -47,7 +56,8 @@ export const CALLABLE_SCHEMAS = {
 interface CallablePayloads {
   getServerTime: { serverTimeMs: number };
   createLibrary: { member: Member };
-  acceptInvites: { libraryIds: string[] };
+  listInvites: { invites: ReceivedInvite[] };
+  acceptInvite: { member: Member };
 }
 
 export type CallableName = keyof typeof CALLABLE_SCHEMAS;

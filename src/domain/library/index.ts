@@ -5,4 +5,6 @@ export * from './library';
 export * from './libraryMutations';
 export * from './mutations';
 export * from './profile';
+export * from './recordCounts';
 export * from './rejections';
+export * from './staffNames';

@@ -26,6 +26,11 @@ export const PERMISSIONS = [
 ] as const;
 export type Permission = (typeof PERMISSIONS)[number];
 
+/** Removes duplicates and unknown values, and fixes the order. */
+export function normalizePermissions(permissions: readonly Permission[]): Permission[] {
+  return PERMISSIONS.filter((permission) => permissions.includes(permission));
+}
+
 export interface Member {
   libraryId: string;
   /** A copy, so that the Library Picker needs one query. */
@@ -36,14 +41,26 @@ export interface Member {
   role: 'owner' | 'manager';
   permissions: Permission[];
   status: 'active' | 'revoked';
+  /** The manager ended their own access. */
+  hasLeft?: boolean;
 }
 
 export interface Invite {
   id: string;
   libraryId: string;
   email: string;
+  /** The name that the owner gave. An invite of release 1.0 has none. */
+  displayName?: string;
   permissions: Permission[];
   invitedAtMs: number;
+}
+
+/** What an invitee sees before they answer. */
+export interface ReceivedInvite {
+  libraryId: string;
+  libraryName: string;
+  ownerName: string;
+  permissions: Permission[];
 }
 
 /** One permission, a list of which any one suffices, the owner, or any active member. */

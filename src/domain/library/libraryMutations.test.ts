@@ -15,6 +15,26 @@ describe('editLibrary', () => {
     expect(library.view.library).toMatchObject({ expiringDays: 7, name: 'North Hall' });
   });
 
+  describe('after another phone has set the UPI ID', () => {
+    function buildEdit(changes, previousValues) {
+      return { type: 'editLibrary', input: { changes, previousValues } };
+    }
+
+    beforeEach(() => library.acceptMutation(buildEdit({ upiId: 'new@upi' }, { upiId: '' })));
+
+    test('rejects a late edit of that field', async () => {
+      expect(await library.getRejection(buildEdit({ upiId: 'old@upi' }, { upiId: '' }))).toEqual({
+        code: 'profileChanged',
+        fieldName: 'upiId',
+      });
+    });
+
+    test('accepts a late edit of another field', async () => {
+      await library.acceptMutation(buildEdit({ expiringDays: 7 }, { expiringDays: 5 }));
+      expect(library.view.library).toMatchObject({ expiringDays: 7, upiId: 'new@upi' });
+    });
+  });
+
   test.each([{ ownerId: 'manager' }, { nextReceiptNo: 1 }])(
     'rejects the changes %j',
     async (changes) => {

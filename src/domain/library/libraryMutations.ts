@@ -16,8 +16,21 @@ export function hasIssuedReceipts(library: Library): boolean {
 
 export const editLibrary = defineMutation({
   permission: 'owner',
-  inputSchema: z.strictObject({ changes: createChangesSchema(libraryProfileSchema) }),
-  async applyMutation(_recordReader, { changes }) {
+  inputSchema: z.strictObject({
+    changes: createChangesSchema(libraryProfileSchema),
+    /** The values that the user saw in the changed fields. */
+    previousValues: createChangesSchema(libraryProfileSchema).optional(),
+  }),
+  async applyMutation({ library }, { changes, previousValues = {} }) {
+    const fieldName = libraryProfileSchema
+      .keyof()
+      .options.find(
+        (name) =>
+          name in previousValues &&
+          library[name] !== previousValues[name] &&
+          library[name] !== changes[name],
+      );
+    if (fieldName) return rejectWith({ code: 'profileChanged', fieldName });
     return acceptChanges([], {}, changes);
   },
 });

@@ -23,3 +23,9 @@ export const libraryProfileSchema = z.strictObject({
 });
 
 export type LibraryProfile = z.infer<typeof libraryProfileSchema>;
+
+/** Returns the profile's fields without the library's others. */
+export function getLibraryProfile(library: LibraryProfile): LibraryProfile {
+  const fieldNames = libraryProfileSchema.keyof().options;
+  return Object.fromEntries(fieldNames.map((name) => [name, library[name]])) as LibraryProfile;
+}

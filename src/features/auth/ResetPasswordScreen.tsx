@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
@@ -16,8 +16,9 @@ import {
 } from '../../components';
 import { emailSchema } from '../../domain';
 import { useServices } from '../../hooks/useServices';
-import { AUTH_FAILURE_MESSAGES } from './authMessages';
-import { emailFieldProps } from './emailFieldProps';
+import { getLanguage, t } from '../../i18n';
+import { describeAuthFailure } from './authMessages';
+import { getEmailFieldProps } from './emailFieldProps';
 
 const resetSchema = z.object({ email: emailSchema });
 
@@ -25,27 +26,28 @@ export function ResetPasswordScreen({ initialEmail = '' }: { initialEmail?: stri
   const { auth } = useServices();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const [requestedEmail, setRequestedEmail] = useState<string | null>(null);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(resetSchema),
     defaultValues: { email: initialEmail },
   });
+  const { isSubmitting } = useFormState({ control });
 
   const handleReset = handleSubmit(async ({ email }) => {
     setFailureMessage(null);
-    const result = await auth.sendPasswordReset(email);
+    const result = await auth.sendPasswordReset(email, getLanguage());
     if (result.isSuccess) setRequestedEmail(email);
-    else setFailureMessage(AUTH_FAILURE_MESSAGES[result.failure]);
+    else setFailureMessage(describeAuthFailure(result.failure));
   });
 
-  const header = <Header title="Reset password" hasBackButton />;
+  const header = <Header title={t('auth:reset.title')} hasBackButton />;
   if (requestedEmail) {
     return (
       <Screen header={header}>
         <EmptyState
           illustration="message"
-          title="Check your email"
-          message={`If ${requestedEmail} has an account, a link to choose a new password is on its way. Look in spam too.`}
-          action={{ label: 'Back to sign in', onPress: navigateBack }}
+          title={t('auth:reset.sentTitle')}
+          message={t('auth:reset.sentMessage', { email: requestedEmail })}
+          action={{ label: t('auth:reset.back'), onPress: navigateBack }}
         />
       </Screen>
     );
@@ -57,20 +59,18 @@ export function ResetPasswordScreen({ initialEmail = '' }: { initialEmail?: stri
         <Footer error={failureMessage}>
           <Button
             variant="accent"
-            label="Send reset link"
-            loading={formState.isSubmitting}
+            label={t('auth:reset.send')}
+            loading={isSubmitting}
             onPress={handleReset}
           />
         </Footer>
       }
     >
-      <Text tone="secondary">
-        Enter the email that you sign in with. You will get a link to choose a new password.
-      </Text>
+      <Text tone="secondary">{t('auth:reset.intro')}</Text>
       <FormTextField
         control={control}
         name="email"
-        {...emailFieldProps}
+        {...getEmailFieldProps()}
         returnKeyType="send"
         onSubmitEditing={() => handleReset()}
       />

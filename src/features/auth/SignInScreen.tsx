@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
@@ -23,8 +23,8 @@ import { useSession } from '../../hooks/useSession';
 import { getLanguage, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { listLanguageOptions } from '../settings/languageOptions';
-import { AUTH_FAILURE_MESSAGES } from './authMessages';
-import { emailFieldProps } from './emailFieldProps';
+import { describeAuthFailure } from './authMessages';
+import { getEmailFieldProps } from './emailFieldProps';
 import { currentPasswordSchema } from './passwordSchemas';
 import { UnsyncedChangesBanner } from './UnsyncedChangesBanner';
 
@@ -42,14 +42,14 @@ const draftStore = createStore(() => ({ email: '', password: '' }));
 function WelcomeHeader() {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
-  const tagline = 'Seats, fees and students of your study library, in your pocket.';
-  if (isKeyboardVisible || !isTall) return <Header title="Baithak" subtitle={tagline} />;
+  const tagline = t('auth:tagline');
+  if (isKeyboardVisible || !isTall) return <Header title={t('auth:appName')} subtitle={tagline} />;
   return (
     <Header>
       <View style={styles.welcome}>
         <AppMark size={60} />
         <Text role="heading" variant="mainFigure" tone="onHeader" style={styles.appName}>
-          Baithak
+          {t('auth:appName')}
         </Text>
         <Text tone="onHeaderSecondary">{tagline}</Text>
       </View>
@@ -61,10 +61,11 @@ export function SignInScreen() {
   const { auth } = useServices();
   const session = useSession();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
-  const { control, handleSubmit, getValues, formState } = useForm({
+  const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: draftStore.getState(),
   });
+  const { isSubmitting } = useFormState({ control });
   useEffect(() => draftStore.setState(draftStore.getInitialState()), []);
 
   function changeLanguage(language: Language) {
@@ -76,7 +77,7 @@ export function SignInScreen() {
   const handleSignIn = handleSubmit(async ({ email, password }) => {
     setFailureMessage(null);
     const result = await auth.signIn(email, password);
-    if (!result.isSuccess) setFailureMessage(AUTH_FAILURE_MESSAGES[result.failure]);
+    if (!result.isSuccess) setFailureMessage(describeAuthFailure(result.failure));
   });
 
   function openPasswordReset() {
@@ -87,7 +88,7 @@ export function SignInScreen() {
     <FormScreen header={<WelcomeHeader />}>
       <View style={styles.heading}>
         <Text role="heading" variant="heading">
-          Sign in
+          {t('auth:signIn')}
         </Text>
         <ChipGroup
           label={t('settings:language')}
@@ -97,11 +98,11 @@ export function SignInScreen() {
         />
       </View>
       <UnsyncedChangesBanner />
-      <FormTextField control={control} name="email" {...emailFieldProps} />
+      <FormTextField control={control} name="email" {...getEmailFieldProps()} />
       <FormTextField
         control={control}
         name="password"
-        label="Password"
+        label={t('auth:password')}
         isPassword
         autoComplete="current-password"
         returnKeyType="go"
@@ -110,15 +111,15 @@ export function SignInScreen() {
       {failureMessage && <Banner tone="error" message={failureMessage} />}
       <Button
         variant="accent"
-        label="Sign in"
-        loading={formState.isSubmitting}
+        label={t('auth:signIn')}
+        loading={isSubmitting}
         onPress={handleSignIn}
       />
-      <Button variant="text" label="Forgot password?" onPress={openPasswordReset} />
+      <Button variant="text" label={t('auth:forgotPassword')} onPress={openPasswordReset} />
       <View style={styles.signUp}>
         <Button
           variant="outline"
-          label="Create an account"
+          label={t('auth:signUp.title')}
           onPress={() => router.push('/sign-up')}
         />
       </View>

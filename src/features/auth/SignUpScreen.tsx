@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
@@ -16,8 +16,9 @@ import {
 import { emailSchema, nameSchema, type UserProfile } from '../../domain';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import { AUTH_FAILURE_MESSAGES } from './authMessages';
-import { emailFieldProps } from './emailFieldProps';
+import { t } from '../../i18n';
+import { describeAuthFailure } from './authMessages';
+import { getEmailFieldProps } from './emailFieldProps';
 import { MIN_PASSWORD_LENGTH, newPasswordSchema } from './passwordSchemas';
 
 const signUpSchema = z.object({
@@ -27,36 +28,39 @@ const signUpSchema = z.object({
   signUpIntent: z.enum(['owner', 'manager']),
 });
 
-const INTENT_OPTIONS: Option<UserProfile['signUpIntent']>[] = [
-  { value: 'owner', label: 'I own a library' },
-  { value: 'manager', label: 'I manage one' },
-];
+function listIntentOptions(): Option<UserProfile['signUpIntent']>[] {
+  return [
+    { value: 'owner', label: t('auth:signUp.owner') },
+    { value: 'manager', label: t('auth:signUp.manager') },
+  ];
+}
 
 export function SignUpScreen() {
   const { auth } = useServices();
   const session = useSession();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: { name: '', email: '', password: '', signUpIntent: 'owner' as const },
   });
+  const { isSubmitting } = useFormState({ control });
 
   const handleSignUp = handleSubmit(async ({ name, email, password, signUpIntent }) => {
     setFailureMessage(null);
     const result = await auth.signUp(name, email, password);
-    if (result.isSuccess) session.saveSignUpIntent(signUpIntent);
-    else setFailureMessage(AUTH_FAILURE_MESSAGES[result.failure]);
+    if (result.isSuccess) session.saveSignUpProfile({ displayName: name, signUpIntent });
+    else setFailureMessage(describeAuthFailure(result.failure));
   });
 
   return (
     <FormScreen
-      header={<Header title="Create an account" hasBackButton />}
+      header={<Header title={t('auth:signUp.title')} hasBackButton />}
       footer={
         <Footer error={failureMessage}>
           <Button
             variant="accent"
-            label="Create account"
-            loading={formState.isSubmitting}
+            label={t('auth:signUp.submit')}
+            loading={isSubmitting}
             onPress={handleSignUp}
           />
         </Footer>
@@ -65,26 +69,26 @@ export function SignUpScreen() {
       <FormTextField
         control={control}
         name="name"
-        label="Your name"
+        label={t('auth:yourName')}
         autoComplete="name"
         autoCapitalize="words"
       />
-      <FormTextField control={control} name="email" {...emailFieldProps} />
+      <FormTextField control={control} name="email" {...getEmailFieldProps()} />
       <FormTextField
         control={control}
         name="password"
-        label="Password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+        label={t('auth:password')}
+        hint={t('auth:signUp.passwordHint', { minimum: MIN_PASSWORD_LENGTH })}
         isPassword
         autoComplete="new-password"
         returnKeyType="done"
       />
-      <SectionLabel>Your work</SectionLabel>
+      <SectionLabel>{t('auth:signUp.work')}</SectionLabel>
       <FormChipGroup
         control={control}
         name="signUpIntent"
-        label="Your work"
-        options={INTENT_OPTIONS}
+        label={t('auth:signUp.work')}
+        options={listIntentOptions()}
       />
     </FormScreen>
   );

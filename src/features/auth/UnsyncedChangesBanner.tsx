@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { Banner } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { hasStoredQueue } from '../../sync';
 
 /** Anyone can see the sign-in screen, so this names no account, library, student or amount. */
@@ -14,10 +15,5 @@ export function UnsyncedChangesBanner() {
   }, [storage, reportError]);
 
   if (!hasChanges) return null;
-  return (
-    <Banner
-      tone="warning"
-      message="Some changes are only on this phone. Sign in with the account that made them, and keep Baithak installed until they are synced."
-    />
-  );
+  return <Banner tone="warning" message={t('auth:unsyncedChanges')} />;
 }

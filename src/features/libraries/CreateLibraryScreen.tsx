@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
 import { Banner, Button, Footer, FormScreen, FormTextField, Header } from '../../components';
 import { CALLABLE_SCHEMAS, createCountTextSchema, LIMITS } from '../../domain';
@@ -8,7 +8,9 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useCallFunction } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAccount, useSyncState } from '../../hooks/useSession';
-import { getLanguage } from '../../i18n';
+import { getLanguage, t } from '../../i18n';
+import { useDeletedAccountSignOut } from '../auth/useDeletedAccountSignOut';
+import { useDisplayName } from '../auth/useDisplayName';
 
 const requestSchema = CALLABLE_SCHEMAS.createLibrary;
 const formSchema = requestSchema.extend({
@@ -19,57 +21,63 @@ export function CreateLibraryScreen() {
   const { generateId } = useServices();
   const account = useAccount();
   const callFunction = useCallFunction();
+  const displayName = useDisplayName();
+  const signOutDeletedAccount = useDeletedAccountSignOut();
   const isOnline = useSyncState((state) => state.isOnline);
   const [libraryId] = useState(generateId);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { libraryId, name: '', address: '', seatCount: '' },
   });
-  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const { isDirty } = useFormState({ control });
+  const leaveScreen = useDiscardGuard(isDirty);
 
   const handleCreate = handleSubmit(async (request) => {
     setFailureMessage(null);
     const result = await callFunction('createLibrary', {
       ...request,
+      ownerName: displayName || undefined,
       studentLanguage: getLanguage(),
     });
     if (result.isAccepted) leaveScreen(() => account.openNewLibrary(result.member));
+    else if (result.rejection?.code === 'accountDeleted') leaveScreen(signOutDeletedAccount);
     else setFailureMessage(result.message);
   });
 
   return (
     <FormScreen
-      header={<Header title="Create library" hasBackButton />}
+      header={<Header title={t('libraries:create.title')} hasBackButton />}
       footer={
         <Footer error={failureMessage}>
-          <Button variant="accent" label="Create library" onPress={handleCreate} />
+          <Button variant="accent" label={t('libraries:create.title')} onPress={handleCreate} />
         </Footer>
       }
     >
-      <FormTextField control={control} name="name" label="Library name" autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('libraries:profile.name')}
+        autoCapitalize="words"
+      />
       <FormTextField
         control={control}
         name="address"
-        label="Address"
-        hint="Optional. It is printed on receipts."
+        label={t('libraries:profile.address')}
+        hint={t('libraries:create.addressHint')}
         autoCapitalize="words"
       />
       <FormTextField
         control={control}
         name="seatCount"
-        label="Number of seats"
-        hint={`1 to ${LIMITS.activeSeatCount}. They are named S1, S2 and so on; you can rename or add seats later.`}
+        label={t('libraries:create.seatCount')}
+        hint={t('libraries:create.seatCountHint', { maximum: LIMITS.activeSeatCount })}
         inputMode="numeric"
         returnKeyType="done"
       />
       <Banner
         tone={isOnline ? 'info' : 'offline'}
-        message={
-          isOnline
-            ? 'Creating a library needs the internet. After that it works offline.'
-            : 'You are offline. Connect to create a library.'
-        }
+        message={isOnline ? t('libraries:create.online') : t('libraries:create.offline')}
       />
     </FormScreen>
   );

@@ -3,14 +3,15 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Banner, Button, FormTextField, SheetContent, useSnackbar } from '../../components';
-import { CALLABLE_SCHEMAS, formatCount } from '../../domain';
-import { useLibrary, useMember } from '../../hooks/useLibrary';
+import { CALLABLE_SCHEMAS, countLibraryRecords } from '../../domain';
+import { useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { useCallFunction } from '../../hooks/useSave';
 import { useAccount } from '../../hooks/useSession';
+import { t } from '../../i18n';
 
 export function DeleteLibraryForm({ onExport }: { onExport: () => void }) {
   const account = useAccount();
-  const { view } = useLibrary();
+  const { studentCount, invoiceCount, expenseCount } = useLibraryQuery(countLibraryRecords);
   // The server compares with its own name, which a rename that is still queued has not changed.
   const { libraryId, libraryName } = useMember();
   const callFunction = useCallFunction();
@@ -24,27 +25,32 @@ export function DeleteLibraryForm({ onExport }: { onExport: () => void }) {
   const handleDelete = handleSubmit(async (request) => {
     const result = await callFunction('deleteLibrary', request);
     if (!result.isAccepted) return setFailureMessage(result.message);
-    showSnackbar(`${libraryName} has been deleted`);
     await account.removeLibrary(libraryId);
+    showSnackbar(t('libraries:delete.done', { libraryName }));
   });
 
-  const { students, invoices, expenses } = view.tables;
   return (
     <SheetContent
-      title={`Delete ${libraryName}`}
-      subtitle="This cannot be undone. It needs the internet."
+      title={t('libraries:delete.title', { libraryName })}
+      subtitle={t('libraries:delete.subtitle')}
       error={failureMessage}
-      footer={<Button variant="danger" label="Delete permanently" onPress={handleDelete} />}
+      footer={
+        <Button variant="danger" label={t('libraries:delete.submit')} onPress={handleDelete} />
+      }
     >
       <Banner
         tone="error"
-        message={`${formatCount(students.recordCount, 'student')}, ${formatCount(invoices.recordCount, 'receipt')} and ${formatCount(expenses.recordCount, 'expense')} will be deleted, for your managers too.`}
+        message={t('libraries:delete.warning', {
+          students: t('common:studentCount', { count: studentCount }),
+          receipts: t('libraries:delete.receiptCount', { count: invoiceCount }),
+          expenses: t('libraries:delete.expenseCount', { count: expenseCount }),
+        })}
       />
-      <Button variant="outline" label="Export everything first" onPress={onExport} />
+      <Button variant="outline" label={t('libraries:delete.export')} onPress={onExport} />
       <FormTextField
         control={control}
         name="confirmedName"
-        label="Type the library’s name"
+        label={t('libraries:delete.typeName')}
         placeholder={libraryName}
         autoCorrect={false}
         returnKeyType="done"

@@ -20,18 +20,24 @@ import {
   Screen,
   Skeleton,
 } from '../../components';
-import { compareTextIgnoringCase, ROLE_LABELS, type Member } from '../../domain';
+import { compareTextIgnoringCase, type Member } from '../../domain';
 import { useServices } from '../../hooks/useServices';
 import { useAccount, useAccountState, usePreferences, useUser } from '../../hooks/useSession';
+import { t } from '../../i18n';
+import { getRoleLabel } from '../managers/permissionTexts';
+import { AccessLossBanners } from './AccessLossBanners';
+import { InvitePanel } from './InvitePanel';
 import { UnsyncedLibraryRows } from './UnsyncedLibraryRows';
 import { useLibraryRefresh } from './useLibraryRefresh';
 import { VerifyEmailPanel } from './VerifyEmailPanel';
 
-const createAction = {
-  label: 'Create library',
-  icon: Plus,
-  onPress: () => router.push('/create-library'),
-};
+function getCreateAction() {
+  return {
+    label: t('libraries:create.title'),
+    icon: Plus,
+    onPress: () => router.push('/create-library'),
+  };
+}
 
 function LibraryRow({ member }: { member: Member }) {
   const account = useAccount();
@@ -41,10 +47,10 @@ function LibraryRow({ member }: { member: Member }) {
       leading={<Avatar id={member.libraryId} name={member.libraryName} />}
       title={member.libraryName}
       titleVariant="rowTitle"
-      subtitle={ROLE_LABELS[member.role]}
+      subtitle={getRoleLabel(member)}
       trailing={
         isOpen ? (
-          <Badge tone="success" label="Open" />
+          <Badge tone="success" label={t('libraries:picker.open')} />
         ) : (
           <Icon icon={ChevronRight} tone="secondary" size={18} />
         )
@@ -65,7 +71,6 @@ function NoLibraryState({
   const { email, isEmailVerified } = useUser();
 
   async function checkInvitations() {
-    // A newly verified email makes `useLibraryRefresh` run by itself.
     if (!isEmailVerified) await auth.refreshUser();
     await onRefresh();
   }
@@ -74,75 +79,89 @@ function NoLibraryState({
     return (
       <EmptyState
         illustration="desk"
-        title="No library yet"
-        message="Give it a name and a number of seats, and the desk is ready."
-        action={createAction}
+        title={t('libraries:picker.emptyTitle')}
+        message={t('libraries:picker.emptyMessage')}
+        action={getCreateAction()}
       />
     );
   }
   return (
     <EmptyState
       illustration="people"
-      title="Ask your owner for an invite"
-      message={`They can invite ${email} from Managers in their Baithak app.${isEmailVerified ? '' : ' Already invited? Verify your email below.'}`}
-      secondaryAction={{ label: 'Check again', icon: RefreshCw, onPress: checkInvitations }}
+      title={t('libraries:picker.askTitle')}
+      message={t(
+        isEmailVerified ? 'libraries:picker.askMessage' : 'libraries:picker.askUnverifiedMessage',
+        { email },
+      )}
+      secondaryAction={{
+        label: t('libraries:picker.checkAgain'),
+        icon: RefreshCw,
+        onPress: checkInvitations,
+      }}
     >
-      <Button variant="text" label="Create my own library" onPress={createAction.onPress} />
+      <Button
+        variant="text"
+        label={t('libraries:picker.createOwn')}
+        onPress={getCreateAction().onPress}
+      />
     </EmptyState>
   );
 }
 
 export function LibraryPickerScreen() {
   const { email } = useUser();
-  const { members, libraryId, closedLibraryName } = useAccountState((state) => state);
+  const { members, libraryId } = useAccountState((state) => state);
   const isManagerIntent = usePreferences((state) => state.profile.signUpIntent === 'manager');
-  const { refreshLibraries, isUnreachable } = useLibraryRefresh();
+  const { invites, refreshLibraries, isUnreachable } = useLibraryRefresh();
   const activeMembers = (members ?? [])
     .filter((member) => member.status === 'active')
     .sort((first, second) => compareTextIgnoringCase(first.libraryName, second.libraryName));
   const hasLibraries = activeMembers.length > 0;
   const isManager = isManagerIntent || (members ?? []).some(({ role }) => role === 'manager');
-  const hasRejoined = activeMembers.some(({ libraryName }) => libraryName === closedLibraryName);
+  const openInvites = invites.filter(
+    (invite) => !activeMembers.some((member) => member.libraryId === invite.libraryId),
+  );
 
   return (
     <Screen
       header={
         <Header
-          title="Your libraries"
+          title={t('libraries:picker.title')}
           subtitle={email}
           hasBackButton={libraryId !== null}
           actions={
             <IconButton
               variant="header"
               icon={Settings}
-              label="Settings"
+              label={t('settings:title')}
               onPress={() => router.push('/settings')}
             />
           }
         />
       }
       footer={
-        hasLibraries && (
+        (hasLibraries || openInvites.length > 0) && (
           <Footer>
-            <Button variant="outline" {...createAction} />
+            <Button variant="outline" {...getCreateAction()} />
           </Footer>
         )
       }
     >
-      {closedLibraryName && !hasRejoined && (
-        <Banner tone="warning" message={`You no longer have access to ${closedLibraryName}.`} />
-      )}
+      <AccessLossBanners />
       {members && isUnreachable && (
-        <Banner tone="offline" message="Offline · showing what this phone has" />
+        <Banner tone="offline" message={t('libraries:picker.offline')} />
       )}
       <UnsyncedLibraryRows />
+      {openInvites.map((invite) => (
+        <InvitePanel key={invite.libraryId} invite={invite} />
+      ))}
       {!members &&
         (isUnreachable ? (
-          <ErrorState title="Could not load your libraries" onRetry={refreshLibraries} />
+          <ErrorState title={t('libraries:picker.loadFailed')} onRetry={refreshLibraries} />
         ) : (
           <Skeleton count={2} />
         ))}
-      {members && !hasLibraries && (
+      {members && !hasLibraries && openInvites.length === 0 && (
         <NoLibraryState isManager={isManager} onRefresh={refreshLibraries} />
       )}
       {hasLibraries && (

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
 import {
   BottomSheet,
@@ -19,7 +19,12 @@ import {
   Text,
   useSnackbar,
 } from '../../components';
-import { createCountTextSchema, libraryProfileSchema, pickChangedFields } from '../../domain';
+import {
+  createCountTextSchema,
+  getLibraryProfile,
+  libraryProfileSchema,
+  pickChangedFields,
+} from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
@@ -32,30 +37,25 @@ const formSchema = libraryProfileSchema.extend({
 });
 
 export function LibraryProfileScreen() {
-  const [original] = useState(useLibrary().library);
+  const { library } = useLibrary();
+  const [original] = useState(() => getLibraryProfile(library));
   const showSnackbar = useSnackbar();
   const { saveForm, saveError } = useFormSave();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
-  const { name, address, countryCode, upiId, studentLanguage } = original;
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: {
-      name,
-      address,
-      countryCode,
-      upiId,
-      studentLanguage,
-      expiringDays: String(original.expiringDays),
-    },
+    defaultValues: { ...original, expiringDays: String(original.expiringDays) },
   });
-  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const { isDirty } = useFormState({ control });
+  const leaveScreen = useDiscardGuard(isDirty);
 
   const handleSave = handleSubmit(async (profile) => {
     const changes = pickChangedFields(original, profile);
     if (Object.keys(changes).length > 0) {
-      const isSaved = await saveForm({ type: 'editLibrary', input: { changes } });
+      const previousValues = pickChangedFields(profile, original);
+      const isSaved = await saveForm({ type: 'editLibrary', input: { changes, previousValues } });
       if (!isSaved) return;
-      showSnackbar('Library profile saved');
+      showSnackbar(t('libraries:profile.saved'));
     }
     leaveScreen();
   });
@@ -67,20 +67,25 @@ export function LibraryProfileScreen() {
 
   return (
     <FormScreen
-      header={<Header title="Library profile" hasBackButton />}
+      header={<Header title={t('libraries:profile.title')} hasBackButton />}
       footer={
         <Footer error={saveError}>
-          <Button variant="accent" label="Save" onPress={handleSave} />
+          <Button variant="accent" label={t('common:save')} onPress={handleSave} />
         </Footer>
       }
     >
       <SyncBanner />
-      <FormTextField control={control} name="name" label="Library name" autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('libraries:profile.name')}
+        autoCapitalize="words"
+      />
       <FormTextField
         control={control}
         name="address"
-        label="Address"
-        hint="Printed on receipts and reports."
+        label={t('libraries:profile.address')}
+        hint={t('libraries:profile.addressHint')}
         autoCapitalize="words"
       />
       <SectionLabel>{t('libraries:profile.studentLanguage')}</SectionLabel>
@@ -91,13 +96,13 @@ export function LibraryProfileScreen() {
         options={listLanguageOptions()}
       />
       <Text variant="secondary">{t('libraries:profile.studentLanguageHint')}</Text>
-      <SectionLabel>Fees and reminders</SectionLabel>
+      <SectionLabel>{t('libraries:profile.fees')}</SectionLabel>
       <FormTextField
         control={control}
         name="upiId"
-        label="UPI ID"
-        placeholder="name@bank"
-        hint="Collect then shows a QR code for the exact amount."
+        label={t('libraries:profile.upiId')}
+        placeholder={t('libraries:profile.upiIdPlaceholder')}
+        hint={t('libraries:profile.upiIdHint')}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
@@ -105,22 +110,22 @@ export function LibraryProfileScreen() {
       <FormTextField
         control={control}
         name="expiringDays"
-        label="Expiring soon, in days"
-        hint="Students count as expiring this many days before their end date."
+        label={t('libraries:profile.expiringDays')}
+        hint={t('libraries:profile.expiringDaysHint')}
         inputMode="numeric"
       />
       <FormTextField
         control={control}
         name="countryCode"
-        label="Country code"
-        hint="Added to mobile numbers for calls and WhatsApp."
+        label={t('libraries:profile.countryCode')}
+        hint={t('libraries:profile.countryCodeHint')}
         inputMode="tel"
         returnKeyType="done"
       />
       <Divider />
       <MenuRow
         icon={Trash}
-        label="Delete this library"
+        label={t('libraries:profile.delete')}
         tone="error"
         hasChevron={false}
         onPress={() => setIsDeleteOpen(true)}

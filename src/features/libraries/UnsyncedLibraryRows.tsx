@@ -3,6 +3,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 
 import { Badge, MenuRow, RowGroup, SectionLabel } from '../../components';
 import { useAccountState, useSyncState } from '../../hooks/useSession';
+import { t } from '../../i18n';
 
 /** Leads to the queue of every library that has one, also where the user has lost access. */
 export function UnsyncedLibraryRows() {
@@ -13,20 +14,30 @@ export function UnsyncedLibraryRows() {
   );
   if (unsyncedQueues.length === 0) return null;
 
+  function getRowLabel(libraryId: string): string {
+    const member = members?.find((candidate) => candidate.libraryId === libraryId);
+    return member
+      ? t('libraries:unsynced.library', { libraryName: member.libraryName })
+      : t('libraries:unsynced.deletedLibrary');
+  }
+
   return (
     <>
-      <SectionLabel>Only on this phone</SectionLabel>
+      <SectionLabel>{t('libraries:unsynced.title')}</SectionLabel>
       <RowGroup>
         {unsyncedQueues.map(([libraryId, { pendingEntries, rejectedEntries }]) => (
           <MenuRow
             key={libraryId}
             icon={CloudAlert}
-            label={`Changes in ${members?.find((member) => member.libraryId === libraryId)?.libraryName ?? 'a deleted library'}`}
+            label={getRowLabel(libraryId)}
             value={
               rejectedEntries.length > 0 ? (
-                <Badge tone="error" label={`${rejectedEntries.length} not saved`} />
+                <Badge
+                  tone="error"
+                  label={t('libraries:unsynced.rejected', { count: rejectedEntries.length })}
+                />
               ) : (
-                `${pendingEntries.length} waiting`
+                t('libraries:unsynced.pending', { count: pendingEntries.length })
               )
             }
             onPress={() => router.push({ pathname: '/sync', params: { libraryId } })}

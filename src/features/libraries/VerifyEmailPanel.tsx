@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { Banner, Button, Columns, Panel, Text } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { useUser } from '../../hooks/useSession';
-import { AUTH_FAILURE_MESSAGES } from '../auth/authMessages';
+import { getLanguage, t } from '../../i18n';
+import { describeAuthFailure } from '../auth/authMessages';
 
 /** Only a verified address can accept an invitation. The panel is absent once it is verified. */
 export function VerifyEmailPanel() {
@@ -16,39 +17,39 @@ export function VerifyEmailPanel() {
   } | null>(null);
 
   async function sendLink() {
-    const result = await auth.sendVerificationEmail();
+    const result = await auth.sendVerificationEmail(getLanguage());
     if (!result.isSuccess)
-      return setFeedback({ tone: 'error', message: AUTH_FAILURE_MESSAGES[result.failure] });
+      return setFeedback({ tone: 'error', message: describeAuthFailure(result.failure) });
     setHasSentLink(true);
-    setFeedback({ tone: 'success', message: 'Link sent. Open it, then come back here.' });
+    setFeedback({ tone: 'success', message: t('libraries:verify.sent') });
   }
 
   async function checkVerification() {
     const result = await auth.refreshUser();
     if (!result.isSuccess)
-      return setFeedback({ tone: 'error', message: AUTH_FAILURE_MESSAGES[result.failure] });
+      return setFeedback({ tone: 'error', message: describeAuthFailure(result.failure) });
     setFeedback({
       tone: 'warning',
-      message: 'Not verified yet. Open the link in the email first.',
+      message: t('libraries:verify.notYet'),
     });
   }
 
   if (isEmailVerified) return null;
   return (
-    <Panel label="Invited to a library?">
-      <Text>Verify {email} and the library will appear here.</Text>
+    <Panel label={t('libraries:verify.title')}>
+      <Text>{t('libraries:verify.intro', { email })}</Text>
       {feedback && <Banner {...feedback} />}
       <Columns>
         <Button
           compact
           variant={hasSentLink ? 'outline' : 'primary'}
-          label={hasSentLink ? 'Resend link' : 'Send link'}
+          label={hasSentLink ? t('libraries:verify.resend') : t('libraries:verify.send')}
           onPress={sendLink}
         />
         <Button
           compact
           variant={hasSentLink ? 'primary' : 'outline'}
-          label="I’ve verified"
+          label={t('libraries:verify.check')}
           onPress={checkVerification}
         />
       </Columns>

@@ -1,13 +1,17 @@
 import type { LIBRARY_MUTATIONS } from '../../domain';
 import { t } from '../../i18n';
+import { getLanguageName } from '../settings/languageOptions';
 import type { Presenters } from '../syncStatus/presenterTypes';
 
 export const LIBRARY_PRESENTERS: Presenters<typeof LIBRARY_MUTATIONS> = {
   editLibrary: {
     icon: 'setup',
-    describeEntry: ({ changes }) => ({
+    describeEntry: ({ changes: { studentLanguage, ...changes } }) => ({
       title: t('libraryMutations:editLibrary.entry'),
-      details: Object.values(changes).map(String),
+      details: [
+        ...Object.values(changes).map(String),
+        ...(studentLanguage ? [getLanguageName(studentLanguage)] : []),
+      ],
     }),
     getActivityTitle: () => t('libraryMutations:editLibrary.activity'),
     findCorrection: () => ({ label: t('libraryMutations:openProfile'), href: '/library-profile' }),

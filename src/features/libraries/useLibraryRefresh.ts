@@ -1,39 +1,42 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../../hooks/useServices';
 import { useAccount, useSyncState, useUser } from '../../hooks/useSession';
+import { useDeletedAccountSignOut } from '../auth/useDeletedAccountSignOut';
 
-/** Fetches the user's libraries and accepts their invitations, again whenever the phone reconnects. */
+export const INVITES_QUERY_NAME = 'invites';
+
+/** Fetches the user's libraries and invitations, again whenever the phone reconnects. */
 export function useLibraryRefresh() {
-  const { backend, reportError } = useServices();
+  const { backend } = useServices();
   const account = useAccount();
-  const { isEmailVerified } = useUser();
+  const { userId, isEmailVerified } = useUser();
   const isOnline = useSyncState((state) => state.isOnline);
-  const [hasFailed, setHasFailed] = useState(false);
+  const signOutDeletedAccount = useDeletedAccountSignOut();
 
-  const refreshLibraries = useCallback(() => {
-    async function acceptInvites() {
-      if (!isEmailVerified) return;
-      const response = await backend.callFunction('acceptInvites', {});
-      if (response.isAccepted && response.libraryIds.length > 0) await account.refreshMembers();
-    }
+  const membersQuery = useQuery({
+    queryKey: ['memberRefresh', userId],
+    queryFn: () => account.refreshMembers().then(() => null),
+    enabled: isOnline,
+  });
 
-    // The list does not wait for the function, whose cold start can take seconds.
-    return account
-      .refreshMembers()
-      .then(acceptInvites)
-      .then(
-        () => setHasFailed(false),
-        (error) => {
-          reportError('refresh libraries', error);
-          setHasFailed(true);
-        },
-      );
-  }, [account, backend, isEmailVerified, reportError]);
+  // The libraries do not wait for this function, whose cold start can take seconds.
+  const invitesQuery = useQuery({
+    queryKey: [INVITES_QUERY_NAME, userId, isEmailVerified],
+    async queryFn() {
+      const response = await backend.callFunction('listInvites', {});
+      if (response.isAccepted) return response.invites;
+      if (response.rejection.code === 'accountDeleted') await signOutDeletedAccount();
+      return [];
+    },
+    enabled: isOnline,
+  });
 
-  useEffect(() => {
-    if (isOnline) refreshLibraries();
-  }, [isOnline, refreshLibraries]);
-
-  return { refreshLibraries, isUnreachable: hasFailed || !isOnline };
+  return {
+    invites: invitesQuery.data ?? [],
+    isUnreachable: membersQuery.isError || invitesQuery.isError || !isOnline,
+    async refreshLibraries(): Promise<void> {
+      await Promise.all([membersQuery.refetch(), invitesQuery.refetch()]);
+    },
+  };
 }

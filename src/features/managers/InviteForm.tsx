@@ -1,17 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useFormState } from 'react-hook-form';
 
 import { Button, FormTextField, SheetContent, useSnackbar } from '../../components';
-import { CALLABLE_SCHEMAS, type CallableRequest, type Invite, type Permission } from '../../domain';
+import {
+  CALLABLE_SCHEMAS,
+  normalizePermissions,
+  type CallableRequest,
+  type Invite,
+  type Permission,
+} from '../../domain';
 import { useMember } from '../../hooks/useLibrary';
-import { emailFieldProps } from '../auth/emailFieldProps';
+import { t } from '../../i18n';
+import { getEmailFieldProps } from '../auth/emailFieldProps';
 import { PermissionSwitches } from './PermissionSwitches';
 import { useChangeTeam, useShareInvitation } from './useTeam';
 
 /** The form's initial values. */
 export interface Invitee {
   email: string;
+  displayName?: string;
   permissions: Permission[];
 }
 
@@ -27,12 +35,13 @@ interface InviteFormProps {
 function createInviteSchema(invitedEmails: string[]) {
   return CALLABLE_SCHEMAS.inviteManager.refine(({ email }) => !invitedEmails.includes(email), {
     path: ['email'],
-    message: 'Already invited. Tap their invitation to change what they can do.',
+    error: () => t('managers:invite.alreadyInvited'),
   });
 }
 
 /** Invites someone, or edits the open invite of `invitee`. */
-export function InviteForm({ invitee: { email, permissions }, invites, onClose }: InviteFormProps) {
+export function InviteForm({ invitee, invites, onClose }: InviteFormProps) {
+  const { email, displayName = '' } = invitee;
   const invitedEmails = invites.map((invite) => invite.email);
   const [isEdit] = useState(invitedEmails.includes(email));
   const { libraryId } = useMember();
@@ -40,19 +49,25 @@ export function InviteForm({ invitee: { email, permissions }, invites, onClose }
   const shareInvitation = useShareInvitation();
   const showSnackbar = useSnackbar();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(createInviteSchema(isEdit ? [] : invitedEmails)),
-    defaultValues: { libraryId, email, permissions },
+    defaultValues: {
+      libraryId,
+      email,
+      displayName,
+      permissions: normalizePermissions(invitee.permissions),
+    },
   });
+  const { isDirty } = useFormState({ control });
 
   async function saveInvite(request: CallableRequest<'inviteManager'>) {
     const result = await changeTeam('inviteManager', request);
     if (!result.isAccepted) return setFailureMessage(result.message);
     onClose();
-    if (isEdit) return showSnackbar('Invitation saved');
+    if (isEdit) return showSnackbar(t('managers:invite.saved'));
     showSnackbar({
-      message: `Invited ${request.email}. Let them know.`,
-      actions: [{ label: 'Share', onPress: () => shareInvitation(request.email) }],
+      message: t('managers:invite.sent', { email: request.email }),
+      actions: [{ label: t('common:share'), onPress: () => shareInvitation(request.email) }],
     });
   }
 
@@ -60,21 +75,35 @@ export function InviteForm({ invitee: { email, permissions }, invites, onClose }
 
   return (
     <SheetContent
-      title={isEdit ? 'Edit invitation' : 'Invite a manager'}
-      subtitle={isEdit ? email : 'They join by verifying this email. Needs the internet.'}
-      isDirty={formState.isDirty}
+      title={isEdit ? t('managers:invite.editTitle') : t('managers:invite.title')}
+      subtitle={isEdit ? email : t('managers:invite.subtitle')}
+      isDirty={isDirty}
       error={failureMessage}
-      footer={<Button variant="accent" label={isEdit ? 'Save' : 'Invite'} onPress={handleInvite} />}
+      footer={
+        <Button
+          variant="accent"
+          label={isEdit ? t('common:save') : t('managers:invite.submit')}
+          onPress={handleInvite}
+        />
+      }
     >
       {!isEdit && (
         <FormTextField
           control={control}
           name="email"
-          {...emailFieldProps}
+          {...getEmailFieldProps()}
           autoComplete="off"
-          returnKeyType="done"
         />
       )}
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('managers:name')}
+        hint={t('managers:nameHint')}
+        autoCapitalize="words"
+        autoComplete="off"
+        returnKeyType="done"
+      />
       <Controller
         control={control}
         name="permissions"

@@ -1,18 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
+import { Controller, useForm, useFormState } from 'react-hook-form';
 
-import { Avatar, Button, Columns, SheetContent, useConfirm, useSnackbar } from '../../components';
-import type { Member } from '../../domain';
+import {
+  Avatar,
+  Button,
+  Columns,
+  FormTextField,
+  SheetContent,
+  useConfirm,
+  useSnackbar,
+} from '../../components';
+import {
+  CALLABLE_SCHEMAS,
+  normalizePermissions,
+  pickChangedFields,
+  type Member,
+} from '../../domain';
 import type { SaveResult } from '../../hooks/useSave';
+import { t } from '../../i18n';
 import { PermissionSwitches } from './PermissionSwitches';
 import { useChangeTeam } from './useTeam';
 
+const formSchema = CALLABLE_SCHEMAS.inviteManager.pick({ displayName: true, permissions: true });
+
 export function ManagerForm({ manager, onClose }: { manager: Member; onClose: () => void }) {
-  const { libraryId, userId, displayName } = manager;
+  const { libraryId, userId, displayName: name } = manager;
   const changeTeam = useChangeTeam();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
-  const [permissions, setPermissions] = useState(manager.permissions);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const original = { displayName: name, permissions: normalizePermissions(manager.permissions) };
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: original,
+  });
+  const { isDirty } = useFormState({ control });
 
   function showResult(result: SaveResult, successMessage: string) {
     if (!result.isAccepted) return setFailureMessage(result.message);
@@ -20,41 +43,56 @@ export function ManagerForm({ manager, onClose }: { manager: Member; onClose: ()
     showSnackbar(successMessage);
   }
 
-  async function savePermissions() {
-    const result = await changeTeam('updateManagerPermissions', { libraryId, userId, permissions });
-    showResult(result, `Saved what ${displayName} can do`);
-  }
+  const handleSave = handleSubmit(async (values) => {
+    const changes = pickChangedFields(original, values);
+    const result = await changeTeam('updateManager', { libraryId, userId, ...changes });
+    showResult(result, t('managers:edit.saved', { name: values.displayName }));
+  });
 
   async function revokeAccess() {
     const isConfirmed = await requestConfirmation({
-      title: `Revoke ${displayName}?`,
-      message:
-        'They lose access at once, and anything they have not synced will not be saved. What they recorded stays. You can invite them again.',
-      confirmLabel: 'Revoke access',
+      title: t('managers:revoke.title', { name }),
+      message: t('managers:revoke.message'),
+      confirmLabel: t('managers:revoke.confirm'),
       destructive: true,
     });
     if (!isConfirmed) return;
-    showResult(
-      await changeTeam('revokeManager', { libraryId, userId }),
-      `${displayName} no longer has access`,
-    );
+    const result = await changeTeam('revokeManager', { libraryId, userId });
+    showResult(result, t('managers:revoke.done', { name }));
   }
 
   return (
     <SheetContent
-      title={displayName}
+      title={name}
       subtitle={manager.email}
-      leading={<Avatar id={userId} name={displayName} />}
-      isDirty={permissions.join() !== manager.permissions.join()}
+      leading={<Avatar id={userId} name={name} />}
+      isDirty={isDirty}
       error={failureMessage}
       footer={
         <Columns>
-          <Button variant="dangerOutline" label="Revoke" onPress={revokeAccess} />
-          <Button variant="accent" label="Save" onPress={savePermissions} />
+          <Button
+            variant="dangerOutline"
+            label={t('managers:revoke.action')}
+            onPress={revokeAccess}
+          />
+          <Button variant="accent" label={t('common:save')} onPress={handleSave} />
         </Columns>
       }
     >
-      <PermissionSwitches value={permissions} onChange={setPermissions} />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('managers:name')}
+        hint={t('managers:nameHint')}
+        autoCapitalize="words"
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <Controller
+        control={control}
+        name="permissions"
+        render={({ field }) => <PermissionSwitches value={field.value} onChange={field.onChange} />}
+      />
     </SheetContent>
   );
 }

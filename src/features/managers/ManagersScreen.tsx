@@ -17,6 +17,7 @@ import {
 import { compareText, type Member } from '../../domain';
 import { useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { InviteForm, NEW_INVITEE, type Invitee } from './InviteForm';
 import { ManagerForm } from './ManagerForm';
 import { TeamList } from './TeamList';
@@ -36,7 +37,7 @@ export function ManagersScreen() {
   const hasRows = managers.length + invites.length > 0;
   const isUnreachable = isError || !isOnline;
   const inviteAction = {
-    label: 'Invite a manager',
+    label: t('managers:invite.title'),
     icon: UserPlus,
     onPress: () => setInvitee(NEW_INVITEE),
   };
@@ -45,14 +46,14 @@ export function ManagersScreen() {
     <Screen
       header={
         <Header
-          title="Managers"
+          title={t('managers:title')}
           subtitle={libraryName}
           hasBackButton
           actions={
             <IconButton
               variant="header"
               icon={RefreshCw}
-              label="Refresh"
+              label={t('managers:refresh')}
               onPress={() => refetch()}
             />
           }
@@ -68,18 +69,16 @@ export function ManagersScreen() {
     >
       {!team &&
         (isUnreachable ? (
-          <ErrorState title="This needs the internet" onRetry={() => refetch()} />
+          <ErrorState title={t('managers:needsInternet')} onRetry={() => refetch()} />
         ) : (
           <Skeleton count={3} />
         ))}
-      {team && isUnreachable && (
-        <Banner tone="offline" message="Offline · connect to change your managers" />
-      )}
+      {team && isUnreachable && <Banner tone="offline" message={t('managers:offline')} />}
       {team && !hasRows && (
         <EmptyState
           illustration="people"
-          title="No managers yet"
-          message="Let someone run the desk from their own phone. You choose what they can see and do."
+          title={t('managers:emptyTitle')}
+          message={t('managers:emptyMessage')}
           action={inviteAction}
         />
       )}

@@ -1,6 +1,7 @@
 import { RowGroup, SectionLabel, SwitchRow } from '../../components';
 import { PERMISSIONS, type Permission } from '../../domain';
-import { PERMISSION_TEXTS } from './permissionTexts';
+import { t } from '../../i18n';
+import { getPermissionTexts } from './permissionTexts';
 
 interface PermissionSwitchesProps {
   value: readonly Permission[];
@@ -18,12 +19,12 @@ export function PermissionSwitches({ value, onChange }: PermissionSwitchesProps)
 
   return (
     <>
-      <SectionLabel>What they can do</SectionLabel>
+      <SectionLabel>{t('managers:permissionsTitle')}</SectionLabel>
       <RowGroup>
         {PERMISSIONS.map((permission) => (
           <SwitchRow
             key={permission}
-            {...PERMISSION_TEXTS[permission]}
+            {...getPermissionTexts(permission)}
             value={value.includes(permission)}
             onChange={(isGranted) => setPermission(permission, isGranted)}
           />

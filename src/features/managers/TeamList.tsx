@@ -19,6 +19,7 @@ import {
   useSnackbar,
 } from '../../components';
 import type { Invite, Member } from '../../domain';
+import { t } from '../../i18n';
 import type { Invitee } from './InviteForm';
 import { describePermissions } from './permissionTexts';
 import { useChangeTeam, useShareInvitation } from './useTeam';
@@ -35,7 +36,7 @@ function TeamSection({ label, children }: { label: string; children: ReactNode }
 }
 
 function InviteRow({ invite, onPress }: { invite: Invite; onPress: () => void }) {
-  const { libraryId, email, permissions } = invite;
+  const { libraryId, email, displayName, permissions } = invite;
   const changeTeam = useChangeTeam();
   const shareInvitation = useShareInvitation();
   const requestConfirmation = useConfirm();
@@ -43,41 +44,42 @@ function InviteRow({ invite, onPress }: { invite: Invite; onPress: () => void })
 
   async function cancelInvite() {
     const isConfirmed = await requestConfirmation({
-      title: 'Cancel this invitation?',
-      message: `${email} will not be able to join.`,
-      confirmLabel: 'Cancel invitation',
-      cancelLabel: 'Keep',
+      title: t('managers:cancelInvite.title'),
+      message: t('managers:cancelInvite.message', { email }),
+      confirmLabel: t('managers:cancelInvite.confirm'),
+      cancelLabel: t('managers:cancelInvite.keep'),
       destructive: true,
     });
     if (!isConfirmed) return;
     const result = await changeTeam('cancelInvite', { libraryId, email });
-    showSnackbar(result.isAccepted ? 'Invitation cancelled' : result.message);
+    showSnackbar(result.isAccepted ? t('managers:cancelInvite.done') : result.message);
   }
 
   return (
     <ListRow
       icon={Mail}
-      title={email}
-      subtitle={describePermissions(permissions)}
+      title={displayName ?? email}
+      subtitle={displayName && email}
       onPress={onPress}
       actions={
         <>
           <IconButton
             variant="tinted"
             icon={Share2}
-            label={`Share the invitation for ${email}`}
+            label={t('managers:invite.shareLabel', { email })}
             onPress={() => shareInvitation(email)}
           />
           <IconButton
             variant="tinted"
             icon={X}
-            label={`Cancel the invitation for ${email}`}
+            label={t('managers:cancelInvite.label', { email })}
             onPress={cancelInvite}
           />
         </>
       }
     >
-      <Badge tone="warning" label="Not joined yet" />
+      <Badge tone="warning" label={t('managers:notJoined')} />
+      <Text variant="secondary">{describePermissions(permissions)}</Text>
     </ListRow>
   );
 }
@@ -107,7 +109,7 @@ export function TeamList({ managers, invites, onEdit, onOpenInvite }: TeamListPr
 
   return (
     <>
-      <TeamSection label="Working here">
+      <TeamSection label={t('managers:section.active')}>
         {activeManagers.map((manager) => (
           <ListRow
             key={manager.userId}
@@ -121,12 +123,12 @@ export function TeamList({ managers, invites, onEdit, onOpenInvite }: TeamListPr
           </ListRow>
         ))}
       </TeamSection>
-      <TeamSection label="Invited">
+      <TeamSection label={t('managers:section.invited')}>
         {invites.map((invite) => (
           <InviteRow key={invite.id} invite={invite} onPress={() => onOpenInvite(invite)} />
         ))}
       </TeamSection>
-      <TeamSection label="Revoked">
+      <TeamSection label={t('managers:section.former')}>
         {revokedManagers.map((manager) => (
           <ListRow
             key={manager.userId}
@@ -135,11 +137,13 @@ export function TeamList({ managers, invites, onEdit, onOpenInvite }: TeamListPr
               <Button
                 compact
                 variant="outline"
-                label="Invite again"
+                label={t('managers:inviteAgain')}
                 onPress={() => onOpenInvite(manager)}
               />
             }
-          />
+          >
+            {manager.hasLeft && <Text variant="secondary">{t('managers:hasLeft')}</Text>}
+          </ListRow>
         ))}
       </TeamSection>
     </>

@@ -7,7 +7,7 @@ import { fillField, pressControl } from '../../../test/support/screenActions';
 const EMAIL = 'desk@example.com';
 
 function inviteManager({ server, owner, libraryId }, email = EMAIL) {
-  const request = { libraryId, email, permissions: ['expenses' as const] };
+  const request = { libraryId, email, displayName: 'Deepak', permissions: ['expenses' as const] };
   return runCallable(server, owner, 'inviteManager', request);
 }
 
@@ -24,6 +24,7 @@ describe('the owner', () => {
 
     await pressControl('Invite a manager');
     await fillField('Email', ' Desk@Example.com');
+    await fillField('Name', 'Rohit');
     await pressControl('Invite');
 
     expect(await screen.findByText(/^Already invited/)).toBeOnTheScreen();
@@ -34,7 +35,7 @@ describe('the owner', () => {
     await inviteManager(library);
     await renderApp('/managers', { library });
 
-    await pressControl(/^desk@example.com/);
+    await pressControl(/^Deepak/);
     await toggleSwitch('Fees');
     await pressControl('Save');
 
@@ -57,6 +58,7 @@ describe('the owner', () => {
     await renderApp('/managers', { library });
     await pressControl('Invite a manager');
     await fillField('Email', library.owner.email);
+    await fillField('Name', 'Rohit');
     await pressControl('Invite');
     await screen.findByText(/already works/);
 
@@ -84,14 +86,13 @@ describe('a manager', () => {
   async function renderRevokedManager() {
     const library = await seedTestLibrary();
     const user = await library.addManager(['students']);
-    const app = await renderApp('/', { library, user });
+    await renderApp('/', { library, user });
     await screen.findByText('Seats today');
     await act(() => library.revokeManager(user));
     await screen.findByText('You no longer have access to North Hall.');
-    return { library, app };
   }
 
-  test('finds the library with Check again after opening the verification link', async () => {
+  test('finds the invitation with Check again after opening the verification link, and accepts it', async () => {
     const library = await seedTestLibrary();
     const { server } = library;
     const user = server.createAccount({ email: EMAIL, isEmailVerified: false });
@@ -106,8 +107,9 @@ describe('a manager', () => {
     server.verifyEmail(EMAIL);
 
     await pressControl('Check again');
+    await pressControl('Accept the invitation to North Hall');
 
-    expect(await screen.findByRole('button', { name: /North Hall/ })).toBeOnTheScreen();
+    expect(await screen.findByText('Your work is under More')).toBeOnTheScreen();
   });
 
   test('is told to ask for an invite after a revocation', async () => {
@@ -116,14 +118,15 @@ describe('a manager', () => {
     expect(screen.getByText('Ask your owner for an invite')).toBeOnTheScreen();
   });
 
-  test('no longer reads that access was lost after joining again', async () => {
-    const { library, app } = await renderRevokedManager();
-    await inviteManager(library, app.user.email);
+  test('leaves the library from Settings, and is not told that access was lost', async () => {
+    const library = await seedTestLibrary();
+    const { user } = await renderApp('/settings', { library, permissions: ['students'] });
 
-    await app.goOffline();
-    await app.goOnline();
+    await pressControl('Leave this library');
+    await pressControl('Leave library');
 
-    await screen.findByRole('button', { name: /North Hall/ });
+    expect(await screen.findByText('You have left North Hall')).toBeOnTheScreen();
     expect(screen.queryByText(/no longer have access/)).not.toBeOnTheScreen();
+    expect(await library.fetchMember(user)).toMatchObject({ status: 'revoked', hasLeft: true });
   });
 });

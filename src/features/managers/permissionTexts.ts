@@ -1,25 +1,21 @@
-import { PERMISSIONS, type Permission } from '../../domain';
+import { normalizePermissions, PERMISSIONS, type Member, type Permission } from '../../domain';
+import { t } from '../../i18n';
 
-export const PERMISSION_TEXTS: Record<Permission, { label: string; description: string }> = {
-  students: {
-    label: 'Students',
-    description: 'Add, edit and renew students, and mark them as left',
-  },
-  fees: {
-    label: 'Fees',
-    description: 'See dues and totals, collect, give discounts, void and refund',
-  },
-  expenses: { label: 'Expenses', description: 'See, add, edit and delete expenses' },
-  finance_view: { label: 'Profit', description: 'See collections, net profit and the daily cash' },
-  seats: { label: 'Seats', description: 'See the seat map, move students, add and rename seats' },
-  plans: { label: 'Plans & shifts', description: 'Change prices, durations and shift hours' },
-  reports: { label: 'Reports', description: 'Share PDFs and export what they can see' },
-  templates: { label: 'Templates', description: 'Change the WhatsApp messages' },
-};
+export function getRoleLabel({ role }: Member): string {
+  return role === 'owner' ? t('common:role.owner') : t('common:role.manager');
+}
 
+export function getPermissionTexts(permission: Permission) {
+  return {
+    label: t(`managers:permission.${permission}`),
+    description: t(`managers:permissionDescription.${permission}`),
+  };
+}
+
+/** It omits a permission that only a later release knows. */
 export function describePermissions(permissions: readonly Permission[]): string {
-  if (permissions.length === 0) return 'No permissions';
-  if (permissions.length === PERMISSIONS.length) return 'All permissions';
-  const ordered = PERMISSIONS.filter((permission) => permissions.includes(permission));
-  return ordered.map((permission) => PERMISSION_TEXTS[permission].label).join(', ');
+  const knownPermissions = normalizePermissions(permissions);
+  if (knownPermissions.length === 0) return t('managers:noPermissions');
+  if (knownPermissions.length === PERMISSIONS.length) return t('managers:allPermissions');
+  return knownPermissions.map((permission) => getPermissionTexts(permission).label).join(', ');
 }

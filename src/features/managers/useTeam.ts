@@ -5,9 +5,9 @@ import type { CallableRequest } from '../../domain';
 import { useMember } from '../../hooks/useLibrary';
 import { useCallFunction, type SaveResult } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 
-type TeamFunctionName =
-  'inviteManager' | 'cancelInvite' | 'updateManagerPermissions' | 'revokeManager';
+type TeamFunctionName = 'inviteManager' | 'cancelInvite' | 'updateManager' | 'revokeManager';
 
 export function useTeam() {
   const { backend } = useServices();
@@ -38,11 +38,11 @@ export function useShareInvitation() {
   return async function shareInvitation(email: string): Promise<void> {
     try {
       await sharing.shareText(
-        `${displayName} has invited you to help run ${libraryName} on Baithak. Install the Baithak app, create an account with ${email}, and verify that email. The library will then appear.`,
+        t('managers:invite.shareText', { ownerName: displayName, libraryName, email }),
       );
     } catch (error) {
       reportError('share invitation', error);
-      showSnackbar('Could not open the share sheet. Try again.');
+      showSnackbar(t('managers:invite.shareFailed'));
     }
   };
 }

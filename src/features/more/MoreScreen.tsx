@@ -26,17 +26,19 @@ import {
 } from '../../components';
 import {
   calculateProfit,
-  formatCount,
+  countCatalogueRecords,
   formatRupees,
   getMonthPeriod,
   hasAccess,
-  listActivePlans,
-  ROLE_LABELS,
   type AccessRequirement,
+  type LibraryView,
+  type LocalDate,
 } from '../../domain';
-import { useLibrary, useMember } from '../../hooks/useLibrary';
+import { useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { t } from '../../i18n';
+import { getRoleLabel } from '../managers/permissionTexts';
 import { useUnreadNoticeCount } from '../notices/useNotices';
 import { describeSyncStatus } from '../syncStatus/describeSyncStatus';
 
@@ -70,64 +72,79 @@ function MenuSection({ label, items }: { label: string; items: MenuItem[] }) {
   );
 }
 
+function calculateMonthProfit(view: LibraryView, today: LocalDate) {
+  return calculateProfit(view, getMonthPeriod(today));
+}
+
 function LibrarySections() {
-  const { view, today } = useLibrary();
-  const { expenses, netProfitPaise } = calculateProfit(view, getMonthPeriod(today));
-  const profitText = `${formatRupees(Math.abs(netProfitPaise))}${netProfitPaise < 0 ? ' loss' : ''}`;
+  const { expenses, netProfitPaise } = useLibraryQuery(calculateMonthProfit);
+  const { planCount, templateCount } = useLibraryQuery(countCatalogueRecords);
+  const amount = formatRupees(Math.abs(netProfitPaise));
+  const profitText = netProfitPaise < 0 ? t('more:loss', { amount }) : amount;
   return (
     <>
       <MenuSection
-        label="Money"
+        label={t('more:section.money')}
         items={[
           {
-            label: 'Expenses',
+            label: t('more:expenses'),
             icon: Wallet,
             href: '/expenses',
             requirement: 'expenses',
             value: formatRupees(expenses.totalPaise),
           },
           {
-            label: 'Net profit',
+            label: t('more:profit'),
             icon: ChartColumn,
             href: '/profit',
             requirement: 'finance_view',
             value: profitText,
           },
           {
-            label: 'Daily cash',
+            label: t('more:dailyCash'),
             icon: Banknote,
             href: '/cash-summary',
             requirement: 'finance_view',
           },
-          { label: 'Reports', icon: FileText, href: '/reports', requirement: 'reports' },
+          { label: t('more:reports'), icon: FileText, href: '/reports', requirement: 'reports' },
         ]}
       />
       <MenuSection
-        label="Library"
+        label={t('more:section.library')}
         items={[
           {
-            label: 'Follow up today',
+            label: t('more:followUp'),
             icon: ListChecks,
             href: '/follow-up',
             requirement: ['students', 'fees'],
           },
           {
-            label: 'Plans & shifts',
+            label: t('more:plans'),
             icon: Clock,
             href: '/plans',
             requirement: 'plans',
-            value: formatCount(listActivePlans(view).length, 'plan'),
+            value: t('more:planCount', { count: planCount }),
           },
-          { label: 'Managers', icon: ShieldCheck, href: '/managers', requirement: 'owner' },
           {
-            label: 'Templates',
+            label: t('managers:title'),
+            icon: ShieldCheck,
+            href: '/managers',
+            requirement: 'owner',
+          },
+          {
+            label: t('more:templates'),
             icon: MessageSquareText,
             href: '/templates',
             requirement: 'templates',
-            value: view.listRecords('templates').length,
+            value: templateCount,
           },
-          { label: 'Activity', icon: History, href: '/activity', requirement: 'owner' },
-          { label: 'Import & export', icon: Table, href: '/import-export', requirement: 'reports' },
+          { label: t('more:activity'), icon: History, href: '/activity', requirement: 'owner' },
+          {
+            label: t('more:importExport'),
+            icon: Table,
+            href: '/import-export',
+            requirement: 'reports',
+          },
         ]}
       />
     </>
@@ -143,33 +160,38 @@ export function MoreScreen() {
   const syncText = describeSyncStatus(syncStatus);
   const syncValue =
     syncStatus.rejectedCount > 0 ? <Badge tone="error" label={syncText} /> : syncText;
-  const roleText = ROLE_LABELS[member.role];
+  const roleText = getRoleLabel(member);
 
   return (
     <Screen
       header={
-        <Header title="More" subtitle={`${libraryName ?? member.libraryName} · ${roleText}`} />
+        <Header
+          title={t('more:title')}
+          subtitle={`${libraryName ?? member.libraryName} · ${roleText}`}
+        />
       }
     >
       {libraryName !== undefined && <LibrarySections />}
       <MenuSection
-        label="App"
+        label={t('more:section.app')}
         items={[
           {
-            label: 'Notices & offers',
+            label: t('notices:title'),
             icon: Bell,
             href: '/notices',
             requirement: 'member',
-            value: unreadCount > 0 && <Badge tone="warning" label={`${unreadCount} new`} />,
+            value: unreadCount > 0 && (
+              <Badge tone="warning" label={t('more:newCount', { count: unreadCount })} />
+            ),
           },
           {
-            label: 'Sync',
+            label: t('more:sync'),
             icon: RefreshCw,
             href: '/sync',
             requirement: 'member',
             value: syncValue,
           },
-          { label: 'Settings', icon: Settings, href: '/settings', requirement: 'member' },
+          { label: t('settings:title'), icon: Settings, href: '/settings', requirement: 'member' },
         ]}
       />
     </Screen>

@@ -6,7 +6,7 @@ import { Badge, Banner, EmptyState, ErrorState, Panel, Skeleton, Text } from '..
 import { toLocalDate } from '../../domain';
 import { useAccount, usePreferences, useSyncState } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { formatRelativeDate } from '../../i18n';
+import { formatRelativeDate, t } from '../../i18n';
 import { spacing, useColors } from '../../theme';
 import { useNoticeCache, useNotices } from './useNotices';
 
@@ -32,13 +32,13 @@ export function NoticeList() {
 
   function renderEmptyState() {
     if (isUnreachable)
-      return <ErrorState title="Could not load notices" onRetry={() => refetch()} />;
+      return <ErrorState title={t('notices:loadFailed')} onRetry={() => refetch()} />;
     if (!isSuccess) return <Skeleton shape="panel" />;
     return (
       <EmptyState
         illustration="bell"
-        title="No notices yet"
-        message="News and updates from Baithak will appear here."
+        title={t('notices:emptyTitle')}
+        message={t('notices:emptyMessage')}
       />
     );
   }
@@ -58,13 +58,17 @@ export function NoticeList() {
     >
       {notices.length === 0 && renderEmptyState()}
       {notices.length > 0 && isUnreachable && (
-        <Banner tone="offline" message="Offline · newer notices may be missing" />
+        <Banner tone="offline" message={t('notices:offline')} />
       )}
       {notices.map((notice) => (
         <Panel
           key={notice.id}
-          label={notice.kind === 'update' ? 'App update' : 'Notice'}
-          trailing={notice.publishedAtMs > initialReadAtMs && <Badge tone="warning" label="New" />}
+          label={notice.kind === 'update' ? t('notices:kind.update') : t('notices:kind.notice')}
+          trailing={
+            notice.publishedAtMs > initialReadAtMs && (
+              <Badge tone="warning" label={t('notices:new')} />
+            )
+          }
         >
           <Text variant="rowTitle">{notice.title}</Text>
           <Text>{notice.body}</Text>

@@ -14,30 +14,20 @@ import {
   Skeleton,
   Text,
 } from '../../components';
-import { formatCount, formatRupees, type SubscriptionPlan } from '../../domain';
+import { formatRupees, type SubscriptionPlan } from '../../domain';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
-import { formatFullDate } from '../../i18n';
+import { formatFullDate, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { OFFERS_QUERY_KEY, useStoreRequest, type StoreOutcome } from './useStoreRequest';
 
-const OUTCOME_BANNERS: Record<
-  StoreOutcome,
-  { tone: 'success' | 'info' | 'error'; message: string }
-> = {
-  purchased: { tone: 'success', message: 'Thank you. Your subscription is active.' },
-  restored: { tone: 'success', message: 'Your subscription has been restored.' },
-  cancelled: { tone: 'info', message: 'Checkout cancelled. You have not been charged.' },
-  nothingToRestore: { tone: 'info', message: 'No earlier purchase was found.' },
-  unavailable: {
-    tone: 'info',
-    message:
-      'Purchases are not available in this version. Every feature of Baithak works without one.',
-  },
-  failed: {
-    tone: 'error',
-    message: 'The store did not answer. Try again, or use Restore if you were charged.',
-  },
+const OUTCOME_TONES: Record<StoreOutcome, 'success' | 'info' | 'error'> = {
+  purchased: 'success',
+  restored: 'success',
+  cancelled: 'info',
+  nothingToRestore: 'info',
+  unavailable: 'info',
+  failed: 'error',
 };
 
 interface OfferCardProps {
@@ -50,8 +40,14 @@ interface OfferCardProps {
 function OfferCard({ plan, isCurrent, disabled, onPurchase }: OfferCardProps) {
   const priceText = formatRupees(plan.pricePaise);
   return (
-    <Panel label={plan.name} trailing={isCurrent && <Badge tone="success" label="Your plan" />}>
-      <Figure value={priceText} label={`for ${formatCount(plan.durationMonths, 'month')}`} />
+    <Panel
+      label={plan.name}
+      trailing={isCurrent && <Badge tone="success" label={t('notices:offers.current')} />}
+    >
+      <Figure
+        value={priceText}
+        label={t('notices:offers.duration', { count: plan.durationMonths })}
+      />
       {plan.benefits.map((benefit) => (
         <View key={benefit} style={styles.benefit}>
           <Icon icon={Check} tone="success" size={18} />
@@ -59,7 +55,11 @@ function OfferCard({ plan, isCurrent, disabled, onPurchase }: OfferCardProps) {
         </View>
       ))}
       {!isCurrent && (
-        <Button label={`Subscribe for ${priceText}`} disabled={disabled} onPress={onPurchase} />
+        <Button
+          label={t('notices:offers.subscribe', { price: priceText })}
+          disabled={disabled}
+          onPress={onPurchase}
+        />
       )}
     </Panel>
   );
@@ -90,7 +90,7 @@ export function OfferList() {
         {isFetching ? (
           <Skeleton shape="panel" count={2} />
         ) : (
-          <ErrorState title="Could not load offers" onRetry={() => refetch()} />
+          <ErrorState title={t('notices:offers.loadFailed')} onRetry={() => refetch()} />
         )}
       </ScrollView>
     );
@@ -104,14 +104,17 @@ export function OfferList() {
         {entitlement && (
           <Banner
             tone={isActive ? 'success' : 'info'}
-            message={`${entitlement.planName} ${isActive ? 'runs until' : 'ended on'} ${formatFullDate(entitlement.endDate)}.`}
+            message={t(isActive ? 'notices:offers.runsUntil' : 'notices:offers.endedOn', {
+              planName: entitlement.planName,
+              date: formatFullDate(entitlement.endDate),
+            })}
           />
         )}
         {plans.length === 0 && (
           <EmptyState
             illustration="receipt"
-            title="No offers right now"
-            message="Every feature of Baithak works without a subscription."
+            title={t('notices:offers.emptyTitle')}
+            message={t('notices:offers.emptyMessage')}
           />
         )}
         {plans.map((plan) => (
@@ -125,11 +128,13 @@ export function OfferList() {
         ))}
       </ScrollView>
       <View style={styles.footer}>
-        {isPending && <Banner message="Waiting for the store…" />}
-        {outcome && <Banner {...OUTCOME_BANNERS[outcome]} />}
+        {isPending && <Banner message={t('notices:offers.waiting')} />}
+        {outcome && (
+          <Banner tone={OUTCOME_TONES[outcome]} message={t(`notices:outcome.${outcome}`)} />
+        )}
         <Button
           variant="text"
-          label="Restore a purchase"
+          label={t('notices:offers.restore')}
           disabled={isPending}
           onPress={() => runStoreRequest(() => subscriptions.restore())}
         />

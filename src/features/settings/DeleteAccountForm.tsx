@@ -13,18 +13,23 @@ import {
   SheetContent,
   Skeleton,
   Text,
-  useSnackbar,
 } from '../../components';
-import { formatCount, type Member } from '../../domain';
+import type { Member } from '../../domain';
 import { useCallFunction } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useAccount, useAccountState } from '../../hooks/useSession';
 import { useUnsyncedCount } from '../../hooks/useSyncStatus';
+import { t } from '../../i18n';
 import { deleteUserPhotos } from '../../shared/photos/photoFiles';
-import { AUTH_FAILURE_MESSAGES } from '../auth/authMessages';
+import { describeAuthFailure } from '../auth/authMessages';
 import { currentPasswordSchema } from '../auth/passwordSchemas';
+import { useDeletedAccountSignOut } from '../auth/useDeletedAccountSignOut';
 
 const formSchema = z.object({ password: currentPasswordSchema });
+
+function joinLibraryNames(members: readonly Member[]): string {
+  return members.map((member) => member.libraryName).join(', ');
+}
 
 function OwnedLibraryWarning({
   ownedMembers,
@@ -35,24 +40,23 @@ function OwnedLibraryWarning({
 }) {
   const openLibraryId = useAccountState((state) => state.libraryId);
   const openMember = ownedMembers.find((member) => member.libraryId === openLibraryId);
-  const names = ownedMembers.map((member) => member.libraryName).join(', ');
   return (
     <>
       <Banner
         tone="error"
-        message={`This also deletes ${names}, with every student, receipt and expense, for your managers too.`}
+        message={t('settings:delete.ownedWarning', {
+          libraryNames: joinLibraryNames(ownedMembers),
+        })}
       />
       {openMember && (
         <Button
           variant="outline"
-          label={`Export ${openMember.libraryName} first`}
+          label={t('settings:delete.export', { libraryName: openMember.libraryName })}
           onPress={onExport}
         />
       )}
       {ownedMembers.some((member) => member !== openMember) && (
-        <Text variant="secondary">
-          To keep a copy of a library, open it and use More › Import & export.
-        </Text>
+        <Text variant="secondary">{t('settings:delete.exportHint')}</Text>
       )}
     </>
   );
@@ -62,7 +66,7 @@ export function DeleteAccountForm({ onClose }: { onClose: () => void }) {
   const services = useServices();
   const { userId, sync } = useAccount();
   const callFunction = useCallFunction();
-  const showSnackbar = useSnackbar();
+  const signOutDeletedAccount = useDeletedAccountSignOut();
   const unsyncedCount = useUnsyncedCount();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({
@@ -76,14 +80,15 @@ export function DeleteAccountForm({ onClose }: { onClose: () => void }) {
     queryFn: () => services.backend.fetchUserMembers(userId),
   });
   const ownedMembers = membersQuery.data?.filter((member) => member.role === 'owner') ?? [];
+  const managerMembers = membersQuery.data?.filter((member) => member.role !== 'owner') ?? [];
 
   const handleDelete = handleSubmit(async ({ password }) => {
     const signedIn = await services.auth.reauthenticateUser(password);
     if (!signedIn.isSuccess) {
       return setFailureMessage(
         signedIn.failure === 'invalidCredentials'
-          ? 'That password is not right.'
-          : AUTH_FAILURE_MESSAGES[signedIn.failure],
+          ? t('settings:delete.wrongPassword')
+          : describeAuthFailure(signedIn.failure),
       );
     }
     const result = await callFunction('deleteAccount', {});
@@ -91,8 +96,7 @@ export function DeleteAccountForm({ onClose }: { onClose: () => void }) {
     await Promise.all([sync.purgeQueues(), deleteUserPhotos(services, userId)]).catch((error) =>
       services.reportError('purge deleted account', error),
     );
-    await services.auth.signOut();
-    showSnackbar('Your account has been deleted');
+    await signOutDeletedAccount();
   });
 
   function openExport() {
@@ -100,14 +104,14 @@ export function DeleteAccountForm({ onClose }: { onClose: () => void }) {
     router.push('/import-export');
   }
 
-  const title = 'Delete your account';
+  const title = t('settings:delete.title');
   if (membersQuery.isFetching || !membersQuery.isSuccess) {
     return (
       <SheetContent title={title}>
         {membersQuery.isFetching ? (
           <Skeleton count={2} />
         ) : (
-          <ErrorState title="This needs the internet" onRetry={() => membersQuery.refetch()} />
+          <ErrorState title={t('managers:needsInternet')} onRetry={() => membersQuery.refetch()} />
         )}
       </SheetContent>
     );
@@ -115,23 +119,29 @@ export function DeleteAccountForm({ onClose }: { onClose: () => void }) {
   return (
     <SheetContent
       title={title}
-      subtitle="This cannot be undone."
+      subtitle={t('settings:delete.subtitle')}
       error={failureMessage}
-      footer={<Button variant="danger" label="Delete my account" onPress={handleDelete} />}
+      footer={
+        <Button variant="danger" label={t('settings:delete.submit')} onPress={handleDelete} />
+      }
     >
       {ownedMembers.length > 0 && (
         <OwnedLibraryWarning ownedMembers={ownedMembers} onExport={openExport} />
       )}
-      {unsyncedCount > 0 && (
+      {managerMembers.length > 0 && (
         <Banner
-          tone="warning"
-          message={`${formatCount(unsyncedCount, 'unsynced change')} on this phone will be lost.`}
+          message={t('settings:delete.nameStays', {
+            libraryNames: joinLibraryNames(managerMembers),
+          })}
         />
+      )}
+      {unsyncedCount > 0 && (
+        <Banner tone="warning" message={t('settings:delete.unsynced', { count: unsyncedCount })} />
       )}
       <FormTextField
         control={control}
         name="password"
-        label="Password"
+        label={t('auth:password')}
         isPassword
         autoComplete="current-password"
         returnKeyType="done"

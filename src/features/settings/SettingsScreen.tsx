@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Building from 'lucide-react-native/icons/building-2';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ import {
   BottomSheet,
   ChipGroup,
   Header,
+  IconButton,
   ListRow,
   MenuRow,
   Panel,
@@ -22,20 +24,25 @@ import {
   useConfirm,
   type Option,
 } from '../../components';
-import { formatCount, type ThemePreference } from '../../domain';
+import type { ThemePreference } from '../../domain';
 import { useServices } from '../../hooks/useServices';
 import { useAccount, useAccountState, usePreferences, useUser } from '../../hooks/useSession';
 import { useUnsyncedCount } from '../../hooks/useSyncStatus';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
+import { useDisplayName } from '../auth/useDisplayName';
 import { DeleteAccountForm } from './DeleteAccountForm';
+import { LeaveLibraryRow } from './LeaveLibraryRow';
+import { NameForm } from './NameForm';
 import { listLanguageOptions } from './languageOptions';
 
-const THEME_OPTIONS: Option<ThemePreference>[] = [
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-  { value: 'system', label: 'Same as phone' },
-];
+function listThemeOptions(): Option<ThemePreference>[] {
+  return [
+    { value: 'light', label: t('settings:theme.light') },
+    { value: 'dark', label: t('settings:theme.dark') },
+    { value: 'system', label: t('settings:sameAsPhone') },
+  ];
+}
 
 function useSignOut() {
   const { auth } = useServices();
@@ -44,12 +51,13 @@ function useSignOut() {
 
   return async function signOut() {
     const isConfirmed = await requestConfirmation({
-      title: unsyncedCount > 0 ? `${formatCount(unsyncedCount, 'change')} not synced` : 'Sign out?',
-      message:
+      title:
         unsyncedCount > 0
-          ? 'If you sign out now, no one else will see what is waiting. It stays on this phone, and is sent only when you sign in here again.'
-          : 'Your libraries are removed from this phone. They download again when you sign in.',
-      confirmLabel: unsyncedCount > 0 ? 'Sign out anyway' : 'Sign out',
+          ? t('settings:unsyncedCount', { count: unsyncedCount })
+          : t('settings:signOut.title'),
+      message:
+        unsyncedCount > 0 ? t('settings:signOut.unsyncedMessage') : t('settings:signOut.message'),
+      confirmLabel: unsyncedCount > 0 ? t('settings:signOut.anyway') : t('settings:signOut'),
       destructive: unsyncedCount > 0,
     });
     if (isConfirmed) await auth.signOut();
@@ -59,22 +67,32 @@ function useSignOut() {
 export function SettingsScreen() {
   const { appVersion } = useServices();
   const { preferences } = useAccount();
-  const { userId, displayName, email } = useUser();
+  const { userId, email } = useUser();
+  const displayName = useDisplayName();
   const { theme, language } = usePreferences((state) => state.profile);
   const member = useAccountState(({ members, libraryId }) =>
     members?.find((candidate) => candidate.libraryId === libraryId),
   );
   const signOut = useSignOut();
+  const [isNameOpen, setIsNameOpen] = useState(false);
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
 
   return (
-    <Screen header={<Header title="Settings" hasBackButton />}>
+    <Screen header={<Header title={t('settings:title')} hasBackButton />}>
       <Panel style={styles.account}>
         <ListRow
           leading={<Avatar id={userId} name={displayName || email} size={52} />}
-          title={displayName}
+          title={displayName || email}
           titleVariant="rowTitle"
-          subtitle={email}
+          subtitle={displayName ? email : undefined}
+          actions={
+            <IconButton
+              variant="tinted"
+              icon={Pencil}
+              label={t('settings:name.title')}
+              onPress={() => setIsNameOpen(true)}
+            />
+          }
         />
       </Panel>
 
@@ -86,43 +104,49 @@ export function SettingsScreen() {
         onChange={(value) => preferences.updateProfile({ language: value })}
       />
 
-      <SectionLabel>Theme</SectionLabel>
+      <SectionLabel>{t('settings:theme')}</SectionLabel>
       <ChipGroup
-        label="Theme"
-        options={THEME_OPTIONS}
+        label={t('settings:theme')}
+        options={listThemeOptions()}
         value={theme}
         onChange={(value) => preferences.updateProfile({ theme: value })}
       />
 
       {member && (
         <View>
-          <SectionLabel>Library</SectionLabel>
+          <SectionLabel>{t('settings:library')}</SectionLabel>
           <RowGroup>
             {member.role === 'owner' && (
               <MenuRow
                 icon={Building}
-                label="Library profile"
-                description="Name, address, expiring days and UPI ID"
+                label={t('libraries:profile.title')}
+                description={t('settings:profileDescription')}
                 onPress={() => router.push('/library-profile')}
               />
             )}
             <MenuRow
               icon={ArrowLeftRight}
-              label="Switch library"
+              label={t('settings:switchLibrary')}
               value={member.libraryName}
               onPress={() => router.push('/libraries')}
             />
+            {member.role !== 'owner' && <LeaveLibraryRow member={member} />}
           </RowGroup>
         </View>
       )}
 
       <View>
-        <SectionLabel>Account</SectionLabel>
+        <SectionLabel>{t('settings:account')}</SectionLabel>
         <RowGroup>
-          <MenuRow icon={LogOut} label="Sign out" hasChevron={false} onPress={signOut} />
+          <MenuRow
+            icon={LogOut}
+            label={t('settings:signOut')}
+            hasChevron={false}
+            onPress={signOut}
+          />
           <MenuRow
             icon={Trash}
-            label="Delete account"
+            label={t('settings:delete.action')}
             tone="error"
             hasChevron={false}
             onPress={() => setIsDeleteOpen(true)}
@@ -132,9 +156,12 @@ export function SettingsScreen() {
 
       <View style={styles.version}>
         <AppMark size={32} />
-        <Text variant="secondary">Baithak {appVersion}</Text>
+        <Text variant="secondary">{t('settings:version', { appVersion })}</Text>
       </View>
 
+      <BottomSheet isOpen={isNameOpen} onClose={() => setIsNameOpen(false)}>
+        <NameForm onClose={() => setIsNameOpen(false)} />
+      </BottomSheet>
       <BottomSheet isOpen={isDeleteOpen} onClose={() => setIsDeleteOpen(false)}>
         <DeleteAccountForm onClose={() => setIsDeleteOpen(false)} />
       </BottomSheet>

@@ -3,9 +3,10 @@ import { LANGUAGES, type Language } from '../../domain';
 import { runInLanguage, t } from '../../i18n';
 
 /** Each language is named in itself, so that its readers find it on any screen. */
+export function getLanguageName(language: Language): string {
+  return runInLanguage(language, () => t('settings:languageName'));
+}
+
 export function listLanguageOptions(): Option<Language>[] {
-  return LANGUAGES.map((language) => ({
-    value: language,
-    label: runInLanguage(language, () => t('settings:languageName')),
-  }));
+  return LANGUAGES.map((language) => ({ value: language, label: getLanguageName(language) }));
 }

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { runCallable } from '../../../dev/serverCalls';
 import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
 import { fillField, pressControl } from '../../../test/support/screenActions';
 
@@ -74,8 +75,39 @@ describe('Settings', () => {
     await pressControl('Delete my account');
 
     await screen.findByRole('button', { name: 'Sign in' });
-    expect(await library.listRecords('students')).toEqual([]);
+    expect(await library.fetchLibrary()).toBeNull();
   });
+
+  test('an account that is deleted on another phone is signed out', async () => {
+    const { library } = await renderOwnerApp('/');
+    await screen.findByText('Seats today');
+
+    await act(() => runCallable(library.server, library.owner, 'deleteAccount', {}));
+
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  test('a snackbar does not outlast a sign-out', async () => {
+    const app = await renderOwnerApp('/library-profile');
+    await fillField('UPI ID', 'northhall@upi');
+    await pressControl('Save');
+    await screen.findByText('Library profile saved');
+
+    await act(() => app.services.auth.signOut());
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(screen.queryByText('Library profile saved')).not.toBeOnTheScreen();
+  });
+});
+
+test('a change of language on Sign in keeps what was typed', async () => {
+  await renderApp('/');
+  await fillField('Email', 'asha@example.com');
+
+  await pressControl('हिन्दी', 'radio');
+
+  expect(await screen.findByLabelText('ईमेल')).toHaveDisplayValue('asha@example.com');
 });
 
 describe('Library profile', () => {

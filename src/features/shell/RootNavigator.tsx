@@ -3,24 +3,22 @@ import { useEffect, useRef } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { useSession } from '../../hooks/useSession';
-import type { AccountState } from '../../session';
+import { EMPTY_ACCOUNT_STATE } from '../../session';
+import { useAccountSnackbars } from '../libraries/useAccountSnackbars';
 import { NoticeListener } from '../notices/NoticeListener';
 import { takeLandingHref } from './landingRoute';
 import { LanguageBoundary, renderScreenLayout } from './LanguageBoundary';
 import { STACK_OPTIONS } from './navigationOptions';
 import { OpenLibraryHost } from './OpenLibraryHost';
 
-const signedOutAccount = createStore<AccountState>(() => ({
-  libraryId: null,
-  members: null,
-  closedLibraryName: null,
-}));
+const signedOutAccount = createStore(() => EMPTY_ACCOUNT_STATE);
 
 /** When a guard turns false, its routes leave the history and the first allowed group opens. */
 export function RootNavigator() {
   const account = useStore(useSession().store, (state) => state.account);
   const libraryId = useStore(account?.store ?? signedOutAccount, (state) => state.libraryId);
   const previousLibraryIdRef = useRef(libraryId);
+  useAccountSnackbars();
 
   useEffect(() => {
     if (libraryId !== null && libraryId !== previousLibraryIdRef.current) {

@@ -1,1 +1,35 @@
-export const auth = {} as const;
+export const auth = {
+  email: 'Email',
+  passwordRequired: 'Enter your password.',
+  passwordTooShort: 'Use at least {{minimum}} characters.',
+  'failure.invalidCredentials':
+    'That email and password do not match. Try again or reset your password.',
+  'failure.invalidEmail': 'That email address is not valid. Check it and try again.',
+  'failure.emailInUse': 'This email already has an account. Sign in, or reset your password.',
+  'failure.weakPassword': 'Choose a stronger password, of at least {{minimum}} characters.',
+  'failure.tooManyRequests': 'Too many tries. Wait a few minutes and try again.',
+  'failure.refused': 'That did not work. Try again in a little while.',
+  'reset.sentMessage':
+    'If {{email}} has an account, a link to choose a new password is on its way. Look in spam too.',
+  'signUp.passwordHint': 'At least {{minimum}} characters',
+  'reset.title': 'Reset password',
+  'reset.sentTitle': 'Check your email',
+  'reset.back': 'Back to sign in',
+  'reset.send': 'Send reset link',
+  'reset.intro':
+    'Enter the email that you sign in with. You will get a link to choose a new password.',
+  appName: 'Baithak',
+  tagline: 'Seats, fees and students of your study library, in your pocket.',
+  signIn: 'Sign in',
+  password: 'Password',
+  forgotPassword: 'Forgot password?',
+  'signUp.title': 'Create an account',
+  'signUp.submit': 'Create account',
+  yourName: 'Your name',
+  'signUp.work': 'Your work',
+  'signUp.owner': 'I own a library',
+  'signUp.manager': 'I manage one',
+  unsyncedChanges:
+    'Some changes are only on this phone. Sign in with the account that made them, and keep Baithak installed until they are synced.',
+  accountDeleted: 'Your account has been deleted',
+} as const;

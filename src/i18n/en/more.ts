@@ -1,1 +1,21 @@
-export const more = {} as const;
+export const more = {
+  title: 'More',
+  'section.money': 'Money',
+  'section.library': 'Library',
+  'section.app': 'App',
+  expenses: 'Expenses',
+  profit: 'Net profit',
+  dailyCash: 'Daily cash',
+  reports: 'Reports',
+  followUp: 'Follow up today',
+  plans: 'Plans & shifts',
+  templates: 'Templates',
+  activity: 'Activity',
+  importExport: 'Import & export',
+  sync: 'Sync',
+  loss: '{{amount}} loss',
+  planCount_one: '{{count}} plan',
+  planCount_other: '{{count}} plans',
+  newCount_one: '{{count}} new',
+  newCount_other: '{{count}} new',
+} as const;

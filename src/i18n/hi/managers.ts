@@ -1,3 +1,66 @@
 import type { Translation } from '../catalogueTypes';
 
-export const managers: Translation<'managers'> = {};
+export const managers: Translation<'managers'> = {
+  permissionsTitle: 'ये क्या कर सकते हैं',
+  'invite.saved': 'न्योता सेव हो गया',
+  'invite.editTitle': 'न्योता बदलें',
+  'invite.title': 'मैनेजर को न्योता दें',
+  'invite.subtitle': 'वे यह ईमेल वेरिफ़ाई करके जुड़ेंगे। इंटरनेट चाहिए।',
+  'invite.submit': 'न्योता दें',
+  title: 'मैनेजर',
+  refresh: 'रिफ़्रेश करें',
+  needsInternet: 'इसके लिए इंटरनेट चाहिए',
+  offline: 'ऑफ़लाइन · मैनेजर बदलने के लिए इंटरनेट चालू करें',
+  emptyTitle: 'अभी कोई मैनेजर नहीं',
+  emptyMessage: 'कोई और अपने फ़ोन से काउंटर सँभाल सकता है। वह क्या देखे और क्या करे, यह आप तय करें।',
+  'cancelInvite.title': 'यह न्योता रद्द करें?',
+  'cancelInvite.confirm': 'न्योता रद्द करें',
+  'cancelInvite.keep': 'रहने दें',
+  'cancelInvite.done': 'न्योता रद्द हो गया',
+  notJoined: 'अभी जुड़े नहीं',
+  'section.active': 'यहाँ काम कर रहे',
+  'section.invited': 'न्योता भेजा',
+  'section.former': 'पुराना स्टाफ़',
+  inviteAgain: 'फिर बुलाएँ',
+  'invite.shareFailed': 'शेयर नहीं खुल पाया। फिर कोशिश करें।',
+  name: 'नाम',
+  nameHint: 'इनकी हर एंट्री पर यही नाम दिखेगा। इसे सिर्फ़ आप बदल सकते हैं।',
+  hasLeft: 'खुद छोड़ दिया',
+  'invite.alreadyInvited': 'न्योता पहले से है। अनुमति बदलने के लिए उनके न्योते पर टैप करें।',
+  'invite.sent': '{{email}} को न्योता दिया। उन्हें बता दें।',
+  'invite.shareLabel': '{{email}} का न्योता शेयर करें',
+  'invite.shareText':
+    '{{ownerName}} ने आपको Baithak पर {{libraryName}} सँभालने का न्योता दिया है। Baithak ऐप इंस्टॉल करें, {{email}} से अकाउंट बनाएँ, ईमेल वेरिफ़ाई करें और “जुड़ें” दबाएँ।',
+  'cancelInvite.label': '{{email}} का न्योता रद्द करें',
+  'cancelInvite.message': '{{email}} अब नहीं जुड़ पाएँगे।',
+  'edit.saved': '{{name}} के बदलाव सेव हो गए',
+  'revoke.action': 'हटाएँ',
+  'revoke.title': '{{name}} को हटाएँ?',
+  'revoke.message':
+    'ये तुरंत लाइब्रेरी नहीं खोल पाएँगे। इनकी एंट्री इनके नाम से रहेंगी। जो बदलाव सिंक नहीं हुए, वे सेव नहीं होंगे, पर उनमें लिया पैसा आपको दिखेगा। आप इन्हें फिर बुला सकते हैं।',
+  'revoke.confirm': 'हाँ, हटाएँ',
+  'revoke.done': '{{name}} अब लाइब्रेरी नहीं खोल सकते',
+  noPermissions: 'कोई अनुमति नहीं',
+  allPermissions: 'सभी अनुमतियाँ',
+  'permission.students': 'विद्यार्थी',
+  'permission.fees': 'फ़ीस',
+  'permission.expenses': 'खर्च',
+  'permission.finance_view': 'मुनाफ़ा',
+  'permission.seats': 'सीटें',
+  'permission.plans': 'प्लान और शिफ़्ट',
+  'permission.reports': 'रिपोर्ट',
+  'permission.templates': 'टेम्पलेट',
+  'permissionDescription.students':
+    'हर विद्यार्थी की जानकारी देखें। दाखिला, बदलाव, रिन्यू, छोड़ना और हटाना',
+  'permissionDescription.fees':
+    'हर विद्यार्थी, बकाया, भुगतान और हर महीने की कुल फ़ीस देखें। फ़ीस लेना, छूट, माफ़, रद्द और वापसी',
+  'permissionDescription.expenses': 'तनख्वाह समेत हर खर्च देखें, जोड़ें, बदलें और हटाएँ',
+  'permissionDescription.finance_view':
+    'कुल फ़ीस, खर्च, मुनाफ़ा और रोज़ किसने दिया, यह देखें। रिपोर्ट के साथ हर विद्यार्थी का बकाया भी',
+  'permissionDescription.seats':
+    'विद्यार्थियों के नाम और नंबर के साथ सीटें देखें। विद्यार्थी की सीट और सीटों की सूची बदलें',
+  'permissionDescription.plans': 'दाम, अवधि और शिफ़्ट का समय बदलें',
+  'permissionDescription.reports':
+    'हर विद्यार्थी की जानकारी शेयर और एक्सपोर्ट करें। फ़ीस या मुनाफ़ा के साथ सारा बकाया और भुगतान भी',
+  'permissionDescription.templates': 'WhatsApp के मैसेज बदलें',
+};

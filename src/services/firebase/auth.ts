@@ -88,21 +88,28 @@ export function createAuthService(auth: Auth): AuthService {
         isSigningUp = true;
         try {
           const { user } = await createUserWithEmailAndPassword(auth, email, password);
-          await updateProfile(user, { displayName });
-          await user.getIdToken(true);
+          // The account exists even if this fails. The user's own document also holds the name.
+          await runAuthRequest(async () => {
+            await updateProfile(user, { displayName });
+            await user.getIdToken(true);
+          });
         } finally {
           isSigningUp = false;
           notifyProfileListeners();
         }
       }),
 
-    async sendPasswordReset(email) {
+    async sendPasswordReset(email, language) {
+      auth.languageCode = language;
       const result = await runAuthRequest(() => sendPasswordResetEmail(auth, email));
       const isUnknownEmail = !result.isSuccess && result.failure === 'invalidCredentials';
       return isUnknownEmail ? { isSuccess: true } : result;
     },
 
-    sendVerificationEmail: () => runUserRequest((user) => sendEmailVerification(user)),
+    sendVerificationEmail(language) {
+      auth.languageCode = language;
+      return runUserRequest((user) => sendEmailVerification(user));
+    },
 
     refreshUser: () =>
       runUserRequest(async (user) => {

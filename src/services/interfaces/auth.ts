@@ -1,3 +1,4 @@
+import type { Language } from '../../domain';
 import type { Unsubscribe } from './device';
 
 export interface AuthUser {
@@ -25,10 +26,11 @@ export interface AuthService {
    */
   watchUser(listener: (user: AuthUser | null) => void): Unsubscribe;
   signIn(email: string, password: string): Promise<AuthResult>;
+  /** Succeeds once the account exists, even if Auth could not store `displayName`. */
   signUp(displayName: string, email: string, password: string): Promise<AuthResult>;
   /** Succeeds whether or not an account exists for `email`. */
-  sendPasswordReset(email: string): Promise<AuthResult>;
-  sendVerificationEmail(): Promise<AuthResult>;
+  sendPasswordReset(email: string, language: Language): Promise<AuthResult>;
+  sendVerificationEmail(language: Language): Promise<AuthResult>;
   /** Reloads the user and the ID token, then notifies the `watchUser` listeners. */
   refreshUser(): Promise<AuthResult>;
   reauthenticateUser(password: string): Promise<AuthResult>;

@@ -27,6 +27,7 @@ export async function seedRoles(server: SeedServer) {
   await runCallable(server, owner, 'inviteManager', {
     libraryId,
     email: accounts.unverifiedInvitee.email,
+    displayName: 'Invitee',
     permissions: [...PERMISSIONS],
   });
   return { library, accounts };

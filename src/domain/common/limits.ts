@@ -18,6 +18,7 @@ export const LIMITS = {
   membershipDays: 1096,
   expiringDays: 60,
   invoicesPerMutation: 100,
+  membershipsPerMutation: 2000,
   mutationsPerRequest: 50,
   importRowCount: 5000,
   importByteCount: 5 * 1024 * 1024,

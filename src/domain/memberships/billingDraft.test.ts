@@ -30,15 +30,15 @@ describe('calculateBillingDraft', () => {
   });
 
   test.each([
-    ['paidText', '600.01', 'That is more than the ₹600 total.'],
-    ['paidText', '-5', 'Enter an amount up to ₹10,00,000, such as 800 or 1,200.50.'],
-    ['discountText', '601', 'The discount cannot be more than the fee.'],
-    ['feeText', '', 'Enter the fee, or 0 if there is none.'],
-    ['feeText', '10,00,000', 'An invoice cannot be above ₹10,00,000.'],
-  ])('refuses %s "%s"', (fieldName, text, expectedMessage) => {
+    ['paidText', '600.01', 'paidAboveTotal'],
+    ['paidText', '-5', 'invalidAmount'],
+    ['discountText', '601', 'discountAboveFee'],
+    ['feeText', '', 'feeRequired'],
+    ['feeText', '10,00,000', 'feeAboveLimit'],
+  ])('refuses %s "%s"', (fieldName, text, expectedError) => {
     expect(calculateDraft({ [fieldName]: text })).toMatchObject({
       isValid: false,
-      errors: { [fieldName]: expectedMessage },
+      errors: { [fieldName]: expectedError },
     });
   });
 });

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import { PAYMENT_MODES, type PaymentMode } from '../billing/records';
-import { amountTextSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
-import { formatRupees } from '../common/money';
+import { parseAmountPaise } from '../common/money';
 
 /** What the user has entered about money in a form. A `null` field follows the plan. */
 export const billingEntriesSchema = z.object({
@@ -13,6 +12,8 @@ export const billingEntriesSchema = z.object({
   discountText: z.string(),
   paidText: z.string(),
   mode: z.enum(PAYMENT_MODES),
+  /** `null` is the day of the save. */
+  paidOn: z.string().nullable(),
 });
 
 export type BillingEntries = z.infer<typeof billingEntriesSchema>;
@@ -25,9 +26,13 @@ export const DEFAULT_BILLING_ENTRIES: BillingEntries = {
   discountText: '',
   paidText: '',
   mode: 'cash',
+  paidOn: null,
 };
 
 type AmountFieldName = 'feeText' | 'discountText' | 'paidText';
+
+export type AmountError =
+  'invalidAmount' | 'feeRequired' | 'feeAboveLimit' | 'discountAboveFee' | 'paidAboveTotal';
 
 /** An amount with an error counts as 0. */
 export interface BillingDraft {
@@ -38,10 +43,11 @@ export interface BillingDraft {
   discountPaise: number;
   totalPaise: number;
   paidPaise: number;
+  /** A typed 0 is a choice to pay nothing; an empty field is no choice yet. */
+  isPaidAmountTyped: boolean;
   duePaise: number;
   mode: PaymentMode;
-  /** In the user's words. */
-  errors: Partial<Record<AmountFieldName, string>>;
+  errors: Partial<Record<AmountFieldName, AmountError>>;
   isValid: boolean;
 }
 
@@ -51,10 +57,11 @@ export function calculateBillingDraft(
 ): BillingDraft {
   const errors: BillingDraft['errors'] = {};
 
-  function readAmount(fieldName: AmountFieldName, maximumPaise: number, limitMessage: string) {
-    const result = amountTextSchema.safeParse(entries[fieldName]);
-    if (result.success && result.data <= maximumPaise) return result.data;
-    errors[fieldName] = result.error?.issues[0]?.message ?? limitMessage;
+  function readAmount(fieldName: AmountFieldName, maximumPaise: number, limitError: AmountError) {
+    const text = entries[fieldName]?.trim();
+    const amountPaise = text ? parseAmountPaise(text) : 0;
+    if (amountPaise !== null && amountPaise <= maximumPaise) return amountPaise;
+    errors[fieldName] = amountPaise === null ? 'invalidAmount' : limitError;
     return 0;
   }
 
@@ -67,21 +74,21 @@ export function calculateBillingDraft(
       : readAmount(
           'feeText',
           LIMITS.amountPaise - registrationFeePaise,
-          `An invoice cannot be above ${formatRupees(LIMITS.amountPaise)}.`,
+          'feeAboveLimit',
         );
-  if (entries.feeText?.trim() === '') errors.feeText = 'Enter the fee, or 0 if there is none.';
+  if (entries.feeText?.trim() === '') errors.feeText = 'feeRequired';
 
   const amountPaise = feePaise + registrationFeePaise;
   const discountPaise = readAmount(
     'discountText',
     amountPaise,
-    'The discount cannot be more than the fee.',
+    'discountAboveFee',
   );
   const totalPaise = amountPaise - discountPaise;
   const paidPaise = readAmount(
     'paidText',
     totalPaise,
-    `That is more than the ${formatRupees(totalPaise)} total.`,
+    'paidAboveTotal',
   );
 
   return {
@@ -91,6 +98,7 @@ export function calculateBillingDraft(
     discountPaise,
     totalPaise,
     paidPaise,
+    isPaidAmountTyped: entries.paidText.trim() !== '',
     duePaise: totalPaise - paidPaise,
     mode: entries.mode,
     errors,

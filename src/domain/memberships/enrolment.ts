@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { calculateInvoiceTotal } from '../billing/invoices';
+import { checkPaymentDate } from '../billing/paymentDates';
 import { createPayment } from '../billing/payments';
 import { paymentFieldsSchema } from '../billing/records';
 import type { LocalDate } from '../common/dates';
@@ -18,6 +19,8 @@ import { rejectWith, type Rejected } from '../mutations/rejections';
 import { getPlanPricePaise } from '../plans/plans';
 import type { Plan } from '../plans/records';
 import type { RecordChange } from '../records';
+import { findUnbilledChange } from './billedPeriod';
+import { changeMembership } from './membershipChanges';
 import { checkMembership } from './membershipChecks';
 import { membershipFieldsSchema, type Membership } from './records';
 
@@ -76,17 +79,21 @@ export async function enrolStudent(
 ): Promise<MutationOutcome> {
   const { invoice, payment } = enrolment;
   const { studentId, seatAssignedOn = null, releasedOn = null } = options;
-  const membership = {
-    ...buildMembership(enrolment.membership, studentId),
-    seatAssignedOn,
-    releasedOn,
-  };
+  const membership = changeMembership(
+    buildMembership(enrolment.membership, studentId),
+    { seatAssignedOn, releasedOn },
+    'sale',
+    mutationContext,
+  );
   const checked = await checkMembership(recordReader, membership, null);
   if (!checked.isAccepted) return checked;
 
   if (!hasAccess(mutationContext.member, 'fees')) {
     const priceRejection = checkPlanPrice(enrolment, checked.plan, options.isFirstAdmission);
     if (priceRejection) return priceRejection;
+    const booking = { ...membership, plan: checked.plan };
+    const unbilledChange = findUnbilledChange(booking, null, mutationContext.today);
+    if (unbilledChange) return rejectWith(unbilledChange);
   }
 
   const amounts = {
@@ -99,7 +106,8 @@ export async function enrolStudent(
   if (totalPaise < 0) return rejectWith({ code: 'discountAboveAmount' });
   if (amounts.paidPaise > totalPaise)
     return rejectWith({ code: 'paymentAboveDue', duePaise: totalPaise });
-  if (payment && payment.paidOn > mutationContext.today) return rejectWith({ code: 'futureDate' });
+  const dateRejection = payment && checkPaymentDate(payment.paidOn, mutationContext);
+  if (dateRejection) return dateRejection;
 
   const { registrationFeePaise, earlierDuePaise = 0 } = invoice;
   const changes: RecordChange[] = [

@@ -1,18 +1,20 @@
-import { calculateEndDate, type LocalDate, type Period } from '../common/dates';
+import { calculateEndDate, type LocalDate } from '../common/dates';
 import { formatAmountText, formatOptionalAmountText } from '../common/money';
 import { getPlanPricePaise } from '../plans/plans';
+import type { Plan } from '../plans/records';
 import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
 import type { BillingEntries } from './billingDraft';
 import type { Enrolment } from './enrolment';
 import { findPlanForShift, listPlansByUse, type MembershipChoices } from './membershipDraft';
-import { findCurrentMembership, findResumablePeriod, getRenewalStartDate } from './memberships';
+import { getRenewalStartDate } from './memberships';
 import type { Membership, MembershipFields } from './records';
 
 /** The seat and shift that a form was opened for, from the seat map. */
 export interface SeatPreset {
   seatId?: string;
-  shiftId?: string;
+  /** `null` is the full day. */
+  shiftId?: string | null;
 }
 
 export function getAdmissionChoices(
@@ -21,10 +23,10 @@ export function getAdmissionChoices(
   { seatId, shiftId }: SeatPreset,
 ): MembershipChoices {
   const plans = listPlansByUse(view, today);
-  const plan = (shiftId ? findPlanForShift(plans, shiftId) : undefined) ?? plans[0];
+  const plan = (shiftId === undefined ? undefined : findPlanForShift(plans, shiftId)) ?? plans[0];
   return {
     planId: plan?.id ?? null,
-    shiftId: shiftId || null,
+    shiftId: shiftId ?? null,
     seatId: seatId || null,
     startDate: today,
     endDate: null,
@@ -39,7 +41,7 @@ export function getRepeatChoices(
   preset: SeatPreset,
 ): MembershipChoices {
   if (!previous) return getAdmissionChoices(view, today, preset);
-  const shiftId = preset.shiftId || previous.shiftId;
+  const shiftId = preset.shiftId === undefined ? previous.shiftId : preset.shiftId;
   const plans = listPlansByUse(view, today);
   const samePlans = plans.filter(({ id }) => id === previous.planId);
   const plan = findPlanForShift([...samePlans, ...plans], shiftId) ?? samePlans[0] ?? plans[0];
@@ -77,26 +79,8 @@ export function restoreBillingEntries(
     discountText: formatOptionalAmountText(invoice.discountPaise),
     paidText: payment ? formatAmountText(payment.amountPaise) : '',
     mode: payment?.mode ?? 'cash',
+    paidOn: payment?.paidOn ?? null,
   };
-}
-
-export interface ResumeOffer {
-  period: Period;
-  /** The released membership in which `period` starts. */
-  membership: Membership;
-}
-
-export function findResumeOffer(
-  view: LibraryView,
-  today: LocalDate,
-  studentId: string,
-): ResumeOffer | null {
-  const memberships = view.listStudentRecords('memberships', studentId);
-  const invoices = view.listStudentRecords('invoices', studentId);
-  const payments = view.listStudentRecords('payments', studentId);
-  const period = findResumablePeriod(memberships, invoices, payments, today);
-  const membership = period && findCurrentMembership(memberships, period.startDate);
-  return period && membership ? { period, membership } : null;
 }
 
 /** Another student with `mobile`: the one who has not left, else the one who left last. */
@@ -112,4 +96,14 @@ export function findMobileHolder(
     if (student.leftAt > (holder?.leftAt ?? '')) holder = student;
   }
   return holder;
+}
+
+/** The plan of `membership`, when it is no longer sold. */
+export function findArchivedPlan(
+  view: LibraryView,
+  _today: LocalDate,
+  membership: Membership | null,
+): Plan | null {
+  const plan = view.getRecord('plans', membership?.planId);
+  return plan?.isArchived ? plan : null;
 }

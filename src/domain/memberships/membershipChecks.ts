@@ -19,7 +19,7 @@ export interface CheckedMembership {
  * Leaves out the days that the membership held before an edit. Since then its seat may have been
  * deactivated, or a change of shift hours may have made it overlap a past occupant.
  */
-function getNewSeatClaim(membership: Membership, previous: Membership | null): SeatClaim {
+export function getNewSeatClaim(membership: Membership, previous: Membership | null): SeatClaim {
   if (previous?.id !== membership.id) return membership;
   const { startDate } = getSeatHoldPeriod(membership);
   const hasMoved = membership.seatId !== previous.seatId || membership.shiftId !== previous.shiftId;

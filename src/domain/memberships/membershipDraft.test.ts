@@ -59,6 +59,17 @@ describe('an admission', () => {
     expect(getAdmissionDraft(library, {}, preset).fields).toMatchObject({ planId, ...preset });
   });
 
+  test('takes a full-day plan when it is opened for the full day', async () => {
+    const library = await createLibraryFixture();
+    const { planId, morningId } = await library.addShiftPlan();
+    await library.admitStudent({ planId, shiftId: morningId });
+
+    expect(getAdmissionDraft(library, {}, { shiftId: null }).fields).toMatchObject({
+      planId: library.planId,
+      shiftId: null,
+    });
+  });
+
   test('moves the end date with the start date', async () => {
     const library = await createLibraryFixture();
 
@@ -78,7 +89,7 @@ describe('an admission', () => {
     const draft = getAdmissionDraft(library, { endDate: '2027-01-09' });
 
     expect(draft.fields).toBeNull();
-    expect(draft.errors.endDate).toMatch('on or after the start date');
+    expect(draft.errors.endDate).toEqual({ code: 'invalidPeriod' });
   });
 
   test('says when no seat is free', async () => {
@@ -86,7 +97,7 @@ describe('an admission', () => {
     await library.admitStudent();
 
     expect(getAdmissionDraft(library).errors).toEqual({
-      seatId: 'No seat is free for this shift and dates.',
+      seatId: 'noSeat',
     });
   });
 });
@@ -107,6 +118,21 @@ describe('a renewal', () => {
     });
   });
 
+  test('keeps the billing day of a monthly plan through February', async () => {
+    const library = await createLibraryFixture();
+    await editPlan(library, { unitCount: 1, durationUnit: 'month' });
+    const first = await library.admitStudent({ startDate: '2027-01-30', endDate: '2027-02-28' });
+
+    const { startDate, endDate } = getRenewalDraft(library, first.membershipId);
+    const second = await library.renewMembership(first.studentId, { startDate, endDate });
+
+    expect([startDate, endDate]).toEqual(['2027-03-01', '2027-03-29']);
+    expect(getRenewalDraft(library, second.membershipId).fields).toMatchObject({
+      startDate: '2027-03-30',
+      endDate: '2027-04-29',
+    });
+  });
+
   test('starts today for an expired student', async () => {
     const library = await createLibraryFixture();
     const { membershipId } = await library.admitStudent({ startDate: '2026-12-01' });
@@ -117,11 +143,12 @@ describe('a renewal', () => {
   test('names the student who has taken the seat since', async () => {
     const library = await createLibraryFixture();
     const { membershipId } = await library.admitStudent({ startDate: '2026-12-01' });
-    await library.admitStudent({ name: 'Meera' });
+    const { studentId } = await library.admitStudent();
 
-    expect(getRenewalDraft(library, membershipId).errors.seatId).toBe(
-      'S1 is taken by Meera for Full day, 10 Jan – 8 Feb.',
-    );
+    expect(getRenewalDraft(library, membershipId).errors.seatId).toMatchObject({
+      code: 'seatConflict',
+      studentId,
+    });
   });
 
   test('replaces an archived plan with another of its kind', async () => {
@@ -136,6 +163,38 @@ describe('a renewal', () => {
 });
 
 describe('an edit', () => {
+  function getEditDraft(library: LibraryFixture, membershipId: string, changes: object) {
+    const previous = library.getRecord('memberships', membershipId);
+    const choices = { ...previous, endDate: null, ...changes };
+    const request = { studentId: previous.studentId, choices, previous };
+    return getMembershipDraft(library.view, library.today, request);
+  }
+
+  test('moves the end of a whole period with its start', async () => {
+    const library = await createLibraryFixture();
+    const { membershipId } = await library.admitStudent();
+
+    expect(getEditDraft(library, membershipId, { startDate: '2027-01-12' }).endDate).toBe('2027-02-10');
+  });
+
+  test('keeps the end of a part period when its start moves', async () => {
+    const library = await createLibraryFixture();
+    const { membershipId } = await library.admitStudent({ endDate: '2027-01-20' });
+
+    expect(getEditDraft(library, membershipId, { startDate: '2027-01-12' }).endDate).toBe('2027-01-20');
+  });
+
+  test('can correct an expired membership whose seat has been deactivated', async () => {
+    const library = await createLibraryFixture();
+    const { membershipId } = await library.admitStudent({ startDate: '2026-12-01' });
+    await library.acceptMutation({
+      type: 'editSeat',
+      input: { seatId: library.getSeatId('S1'), changes: { isActive: false } },
+    });
+
+    expect(getEditDraft(library, membershipId, { endDate: '2026-12-20' }).errors).toEqual({});
+  });
+
   test('keeps its archived plan and its own end date', async () => {
     const library = await createLibraryFixture();
     const { studentId, membershipId } = await library.admitStudent({ endDate: '2027-01-20' });

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
-import { calculateEndDate, countPeriodDays, getLaterDate, type LocalDate } from '../common/dates';
+import { countPeriodDays, getLaterDate, type LocalDate } from '../common/dates';
 import { LIMITS } from '../common/limits';
 import type { Rejection } from '../mutations/rejections';
 import { listActivePlans } from '../plans/catalogue';
 import { getPlanPricePaise } from '../plans/plans';
 import type { Plan, Shift } from '../plans/records';
 import { compareShifts } from '../plans/shifts';
-import { describeRejection } from '../rejectionText';
 import {
   getSeatAvailability,
   type SeatAvailability,
@@ -16,6 +15,10 @@ import {
 } from '../seats/seatAvailability';
 import { getSeatMap } from '../seats/seatMap';
 import type { LibraryView } from '../view/LibraryView';
+import { findUnbilledChange } from './billedPeriod';
+import { calculatePlanEndDate } from './billingDay';
+import { getNewSeatClaim } from './membershipChecks';
+import { isUnreleased } from './memberships';
 import type { Membership, MembershipFields } from './records';
 
 /** What the user has chosen in a form. A `null` field follows its default. */
@@ -38,7 +41,13 @@ export interface MembershipDraftRequest {
   seatAssignedOn?: LocalDate | null;
   /** A membership of a student who has left holds no seat. */
   isReleased?: boolean;
+  /** The member lacks `fees`, and can save only what the invoice buys. */
+  isLimitedToInvoice?: boolean;
 }
+
+type MissingChoice = 'noPlan' | 'choosePlan' | 'noShift' | 'chooseShift' | 'noSeat' | 'chooseSeat';
+
+export type ChoiceError = MissingChoice | Rejection;
 
 /** A form's choices with their defaults applied, checked against the library. */
 export interface MembershipDraft {
@@ -53,12 +62,14 @@ export interface MembershipDraft {
   endDate: LocalDate;
   /** The end date while the user has not chosen one. */
   defaultEndDate: LocalDate;
+  /** The dates span exactly one period of `plan`. */
+  isPlanLength: boolean;
   seatRequest: SeatRequest;
   availability: SeatAvailability;
   seatId: string | null;
+  seatLabel: string;
   seatOption: SeatOption | null;
-  /** In the user's words. */
-  errors: Partial<Record<keyof MembershipChoices, string>>;
+  errors: Partial<Record<keyof MembershipChoices, ChoiceError>>;
   /** `null` while there is an error. */
   fields: MembershipFields | null;
 }
@@ -95,20 +106,32 @@ function listPlanShifts(view: LibraryView, plan: Plan | null, previous?: Members
     .sort(compareShifts);
 }
 
-function getDefaultEndDate(plan: Plan | null, startDate: LocalDate, previous?: Membership) {
-  const isUnchanged = previous && previous.planId === plan?.id && previous.startDate === startDate;
-  if (isUnchanged) return previous.endDate;
-  return plan ? calculateEndDate(startDate, plan) : startDate;
+/** An edit keeps an end date that its plan did not set, such as that of resumed days. */
+function getDefaultEndDate(view: LibraryView, plan: Plan, request: MembershipDraftRequest) {
+  const { studentId, choices, previous } = request;
+  const planEndDate = calculatePlanEndDate(view, studentId, plan, choices.startDate);
+  if (!previous) return planEndDate;
+  if (previous.resumedFromId) return previous.endDate;
+  if (previous.planId !== plan.id) return planEndDate;
+  const previousPlanEndDate = calculatePlanEndDate(view, studentId, plan, previous.startDate);
+  return previous.endDate === previousPlanEndDate ? planEndDate : previous.endDate;
+}
+
+/** An edit needs its seat only for days that the membership does not hold already. */
+function hasNewSeatDays(changes: Partial<MembershipFields>, previous?: Membership): boolean {
+  if (!previous || !isUnreleased(previous)) return true;
+  const claim = getNewSeatClaim({ ...previous, ...changes }, previous);
+  return claim.startDate <= claim.endDate;
 }
 
 function findSeatRejection(
   view: LibraryView,
   seatId: string,
   seatOption: SeatOption | null,
-  isReleased: boolean,
+  isSeatNeeded: boolean,
 ): Rejection | null {
   if (!view.getRecord('seats', seatId)) return { code: 'notFound', collectionName: 'seats' };
-  if (isReleased) return null;
+  if (!isSeatNeeded) return null;
   if (!seatOption) return { code: 'seatInactive', seatId };
   return seatOption.conflict && { code: 'seatConflict', ...seatOption.conflict };
 }
@@ -116,15 +139,16 @@ function findSeatRejection(
 export function getMembershipDraft(
   view: LibraryView,
   today: LocalDate,
-  { studentId, choices, previous, seatAssignedOn, isReleased = false }: MembershipDraftRequest,
+  request: MembershipDraftRequest,
 ): MembershipDraft {
+  const { studentId, choices, previous, seatAssignedOn, isReleased = false } = request;
   const errors: MembershipDraft['errors'] = {};
 
   const plans = listPlansByUse(view, today);
   const previousPlan = view.getRecord('plans', previous?.planId);
   if (previousPlan?.isArchived) plans.unshift(previousPlan);
   const plan = plans.find(({ id }) => choices.planId === null || id === choices.planId) ?? null;
-  if (!plan) errors.planId = plans.length > 0 ? 'Choose a plan.' : 'A plan is needed first.';
+  if (!plan) errors.planId = plans.length > 0 ? 'choosePlan' : 'noPlan';
 
   // A plan's type can have changed since `previous` was sold.
   const isKeptFullDay = previous?.shiftId === null && previous.planId === plan?.id;
@@ -132,15 +156,19 @@ export function getMembershipDraft(
   const shift = shifts.find(({ id }) => choices.shiftId === null || id === choices.shiftId);
   const shiftId = shift?.id ?? null;
   if (plan?.type === 'shift' && !shift && !isKeptFullDay) {
-    errors.shiftId = shifts.length > 0 ? 'Choose a shift.' : 'This plan has no shift on offer.';
+    errors.shiftId = shifts.length > 0 ? 'chooseShift' : 'noShift';
   }
 
   const { startDate } = choices;
-  const defaultEndDate = getDefaultEndDate(plan, startDate, previous);
+  const defaultEndDate = plan ? getDefaultEndDate(view, plan, request) : startDate;
   const endDate = choices.endDate ?? defaultEndDate;
   const dayCount = countPeriodDays({ startDate, endDate });
   if (dayCount < 1 || dayCount > LIMITS.membershipDays) {
-    errors.endDate = describeRejection({ code: 'invalidPeriod' }, view, today);
+    errors.endDate = { code: 'invalidPeriod' };
+  } else if (plan && request.isLimitedToInvoice) {
+    const stored = previous && previousPlan ? { ...previous, plan: previousPlan } : null;
+    const rejection = findUnbilledChange({ plan, shiftId, startDate, endDate }, stored, today);
+    if (rejection) errors[rejection.code === 'priceAboveInvoice' ? 'planId' : 'endDate'] = rejection;
   }
 
   // A change to a membership that has not ended needs the seat only from today.
@@ -151,10 +179,11 @@ export function getMembershipDraft(
   const seatOption = availability.options.find(({ seat }) => seat.id === seatId) ?? null;
   if (seatId === null) {
     errors.seatId =
-      availability.freeCount > 0 ? 'Choose a seat.' : 'No seat is free for this shift and dates.';
+      availability.freeCount > 0 ? 'chooseSeat' : 'noSeat';
   } else {
-    const seatRejection = findSeatRejection(view, seatId, seatOption, isReleased);
-    if (seatRejection) errors.seatId = describeRejection(seatRejection, view, today);
+    const isSeatNeeded = !isReleased && hasNewSeatDays({ seatId, shiftId, startDate, endDate }, previous);
+    const seatRejection = findSeatRejection(view, seatId, seatOption, isSeatNeeded);
+    if (seatRejection) errors.seatId = seatRejection;
   }
 
   const isValid = plan !== null && seatId !== null && Object.keys(errors).length === 0;
@@ -167,9 +196,11 @@ export function getMembershipDraft(
     startDate,
     endDate,
     defaultEndDate,
+    isPlanLength: plan !== null && endDate === calculatePlanEndDate(view, studentId, plan, startDate),
     seatRequest,
     availability,
     seatId,
+    seatLabel: view.getRecord('seats', seatId)?.label ?? '',
     seatOption,
     errors,
     fields: isValid ? { planId: plan.id, seatId, shiftId, startDate, endDate } : null,

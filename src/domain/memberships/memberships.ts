@@ -1,9 +1,9 @@
-import { calculateInvoiceTotal } from '../billing/invoices';
-import type { Invoice, Payment } from '../billing/records';
+import type { Invoice } from '../billing/records';
 import { addDaysToDate, getLaterDate, type LocalDate, type Period } from '../common/dates';
 import { compareText } from '../common/text';
 import type { Student } from '../students/records';
 import type { Membership, MembershipFields } from './records';
+import type { StudentRecords } from './studentRecords';
 
 export const STUDENT_STATUSES = ['active', 'expiring', 'expired', 'left'] as const;
 export type StudentStatus = (typeof STUDENT_STATUSES)[number];
@@ -13,7 +13,7 @@ export function isUnreleased(membership: Membership): boolean {
 }
 
 /** Released memberships can end on the same date, and the order must not depend on storage. */
-function compareMemberships(first: Membership, second: Membership): number {
+export function compareMemberships(first: Membership, second: Membership): number {
   return (
     compareText(first.endDate, second.endDate) ||
     compareText(first.startDate, second.startDate) ||
@@ -61,35 +61,42 @@ export function getRenewalStartDate(latestEndDate: LocalDate, today: LocalDate):
   return getLaterDate(addDaysToDate(latestEndDate, 1), today);
 }
 
-/**
- * Returns the days from `today` on that a left student has already been billed for, without a gap,
- * or `null`. An invoice that was waived in full, or lowered by a refund, buys no days.
- */
-export function findResumablePeriod(
-  memberships: readonly Membership[],
-  invoices: readonly Invoice[],
-  payments: readonly Payment[],
+/** `membership`, then each membership that it was resumed from. The last one has the invoice. */
+export function listResumptionChain(
+  studentMemberships: readonly Membership[],
+  membership: Membership,
+): Membership[] {
+  const source = studentMemberships.find(({ id }) => id === membership.resumedFromId);
+  return source ? [membership, ...listResumptionChain(studentMemberships, source)] : [membership];
+}
+
+/** The membership that has taken over the remaining days of `membership`. */
+export function findResumption(
+  studentMemberships: readonly Membership[],
+  membership: Membership,
+): Membership | undefined {
+  return studentMemberships.find(({ resumedFromId }) => resumedFromId === membership.id);
+}
+
+/** The invoice that bills the days of `membership`. */
+export function findMembershipInvoice(
+  { memberships, invoices }: Omit<StudentRecords, 'payments'>,
+  membership: Membership,
+): Invoice | undefined {
+  const billedId = listResumptionChain(memberships, membership).at(-1)?.id;
+  return invoices.find(({ membershipId }) => membershipId === billedId);
+}
+
+/** The student's later memberships on the seat of `membership`, the earliest first. */
+export function listRenewalsOnSeat(
+  studentMemberships: readonly Membership[],
+  { seatId, endDate }: Membership,
   today: LocalDate,
-): Period | null {
-  const refundedInvoiceIds = payments
-    .filter((payment) => payment.invoiceReductionPaise > 0 && payment.voidReason === null)
-    .map((payment) => payment.invoiceId);
-  const cancelledIds = invoices
-    .filter(
-      (invoice) => calculateInvoiceTotal(invoice) === 0 || refundedInvoiceIds.includes(invoice.id),
-    )
-    .map((invoice) => invoice.membershipId);
-  const billedMemberships = memberships
-    .filter((membership) => membership.endDate >= today && !cancelledIds.includes(membership.id))
-    .sort((first, second) => compareText(first.startDate, second.startDate));
-  const [first] = billedMemberships;
-  if (!first) return null;
-  let { endDate } = first;
-  for (const membership of billedMemberships) {
-    if (membership.startDate > addDaysToDate(endDate, 1)) break;
-    endDate = getLaterDate(endDate, membership.endDate);
-  }
-  return { startDate: getLaterDate(first.startDate, today), endDate };
+): Membership[] {
+  return studentMemberships
+    .filter(isUnreleased)
+    .filter((other) => other.seatId === seatId && other.startDate > endDate && other.endDate >= today)
+    .sort(compareMemberships);
 }
 
 /** A change of seat or shift on a membership that has not ended applies from `today`. */

@@ -1,10 +1,7 @@
-import {
-  admitStudent,
-  editMembership,
-  rejoinStudent,
-  renewMembership,
-  resumeMembership,
-} from './membershipMutations';
+import { cancelMembership } from './cancellation';
+import { editMembership } from './editMembership';
+import { admitStudent, renewMembership } from './membershipMutations';
+import { rejoinStudent, resumeMembership } from './rejoinMutations';
 
 export const MEMBERSHIP_MUTATIONS = {
   admitStudent,
@@ -12,4 +9,5 @@ export const MEMBERSHIP_MUTATIONS = {
   rejoinStudent,
   resumeMembership,
   editMembership,
+  cancelMembership,
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Attribution } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import { dateSchema, idSchema } from '../common/fieldSchemas';
 import type { BaseRecord } from '../records';
@@ -15,10 +16,20 @@ export const membershipFieldsSchema = z.strictObject({
 
 export type MembershipFields = z.infer<typeof membershipFieldsSchema>;
 
+export interface MembershipChange extends Attribution {
+  action: 'sale' | 'resumption' | 'edit' | 'move' | 'release' | 'cancellation';
+}
+
 export interface Membership extends BaseRecord, MembershipFields {
   studentId: string;
   /** The date of the last move. The seat is held from the later of this and `startDate`. */
   seatAssignedOn: LocalDate | null;
   /** A released membership never holds a seat again. */
   releasedOn: LocalDate | null;
+  /** Present on a cancelled membership, which is released too. */
+  cancelledOn?: LocalDate;
+  /** Present on resumed days: the released membership that they were billed with. */
+  resumedFromId?: string;
+  /** A conflict reports it. Absent from records of release 1.0. */
+  lastChange?: MembershipChange;
 }

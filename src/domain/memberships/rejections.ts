@@ -1,9 +1,13 @@
-import type { Period } from '../common/dates';
+import type { LocalDate, Period } from '../common/dates';
+import type { MembershipChange } from './records';
 
 export type MembershipRejection =
   | { code: 'invalidPeriod' }
   | ({ code: 'membershipOverlap'; membershipId: string } & Period)
-  | { code: 'membershipReleased' }
+  | { code: 'membershipChanged'; change?: MembershipChange & Period }
+  | { code: 'membershipReleased'; change?: MembershipChange & Period }
   | { code: 'noPaidDays' }
+  | { code: 'periodAboveInvoice'; latestEndDate: LocalDate }
+  | { code: 'priceAboveInvoice' }
   | { code: 'planShiftMismatch' }
   | { code: 'priceMismatch' };

@@ -3,6 +3,7 @@ export * from './mutations';
 export * from './photoPaths';
 export * from './records';
 export * from './rejections';
+export * from './studentChanges';
 export * from './studentDetail';
 export * from './studentList';
 export * from './studentRoster';

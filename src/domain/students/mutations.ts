@@ -1,3 +1,4 @@
-import { deleteStudent, editStudent, eraseStudent, markStudentLeft } from './studentMutations';
+import { markStudentLeft } from './departure';
+import { deleteStudent, editStudent, eraseStudent } from './studentMutations';
 
 export const STUDENT_MUTATIONS = { editStudent, markStudentLeft, deleteStudent, eraseStudent };

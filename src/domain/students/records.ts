@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Attribution } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import {
   addressSchema,
@@ -23,9 +24,15 @@ export const studentFieldsSchema = z.strictObject({
 
 export type StudentFields = z.infer<typeof studentFieldsSchema>;
 
+export interface StudentChange extends Attribution {
+  action: 'edit' | 'departure' | 'rejoin';
+}
+
 export interface Student extends BaseRecord, StudentFields {
   joinedOn: LocalDate;
   leftAt: LocalDate | null;
   isErased: boolean;
   lastReminder: Reminder | null;
+  /** Absent until the student first changes. A conflict reports it. */
+  lastChange?: StudentChange;
 }

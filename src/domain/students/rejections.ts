@@ -1,6 +1,9 @@
+import type { StudentChange } from './records';
+
 export type StudentRejection =
   | { code: 'duplicateMobile'; studentId: string }
-  | { code: 'studentLeft' }
-  | { code: 'studentNotLeft' }
+  | { code: 'studentChanged'; change?: StudentChange }
+  | { code: 'studentLeft'; change?: StudentChange }
+  | { code: 'studentNotLeft'; change?: StudentChange }
   | { code: 'studentErased' }
   | { code: 'studentHasPayments' };

@@ -1,105 +1,89 @@
 import { z } from 'zod';
 
-import { calculateInvoiceDue, sumInvoiceDues } from '../billing/invoices';
-import { createChangesSchema, idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
-import { LIMITS } from '../common/limits';
+import { sumInvoiceDues } from '../billing/invoices';
+import type { Invoice, InvoiceChange } from '../billing/records';
+import { createChangesSchema, idSchema } from '../common/fieldSchemas';
+import { compareText } from '../common/text';
 import { hasAccess } from '../library/library';
+import { checkExpectedMemberships, expectedMembershipsSchema } from '../memberships/membershipChanges';
 import { checkMobile } from '../memberships/membershipChecks';
-import { isUnreleased } from '../memberships/memberships';
+import { readStudentRecords } from '../memberships/studentRecords';
 import { acceptChanges, defineMutation, deleteRecord, updateRecord } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
-import type { RecordChange } from '../records';
 import { ERASED_STUDENT_FIELDS, ERASED_VOID_REASON } from './erasure';
 import { studentFieldsSchema } from './records';
+import { changeStudent, checkExpectedStudent, expectedStudentSchema, rejectStudentChange } from './studentChanges';
 
 const studentReferenceSchema = z.strictObject({ studentId: idSchema });
 
 export const editStudent = defineMutation({
   permission: 'students',
-  inputSchema: studentReferenceSchema.extend({ changes: createChangesSchema(studentFieldsSchema) }),
-  async applyMutation(recordReader, { studentId, changes }) {
+  inputSchema: studentReferenceSchema.extend({
+    changes: createChangesSchema(studentFieldsSchema),
+    expectedStudent: expectedStudentSchema.optional(),
+  }),
+  async applyMutation(recordReader, { studentId, changes, expectedStudent }, mutationContext) {
     const student = await recordReader.getRecord('students', studentId);
     if (!student) return rejectAsNotFound('students');
     if (student.isErased) return rejectWith({ code: 'studentErased' });
+    const conflict = checkExpectedStudent(student, expectedStudent);
+    if (conflict) return conflict;
     if (changes.mobile !== undefined && student.leftAt === null) {
       const mobileRejection = await checkMobile(recordReader, studentId, changes.mobile);
       if (mobileRejection) return mobileRejection;
     }
-    return acceptChanges([updateRecord('students', student, changes)], { studentId });
+    const edited = changeStudent(student, changes, 'edit', mutationContext);
+    return acceptChanges([updateRecord('students', edited)], { studentId });
   },
 });
 
-export const markStudentLeft = defineMutation({
-  permission: 'students',
-  inputSchema: studentReferenceSchema.extend({
-    /** The dues that the user agreed to waive. Each becomes a discount. */
-    waivers: z
-      .array(z.strictObject({ invoiceId: idSchema, amountPaise: positiveAmountPaiseSchema }))
-      .max(LIMITS.invoicesPerMutation),
-  }),
-  async applyMutation(recordReader, { studentId, waivers }, { member, today }) {
-    if (waivers.length > 0 && !hasAccess(member, 'fees')) {
-      return rejectWith({ code: 'permissionDenied', requirement: 'fees' });
-    }
-    const student = await recordReader.getRecord('students', studentId);
-    if (!student) return rejectAsNotFound('students');
-    if (student.leftAt !== null) return rejectWith({ code: 'studentLeft' });
-
-    const memberships = await recordReader.listStudentRecords('memberships', studentId);
-    const changes: RecordChange[] = [
-      updateRecord('students', student, { leftAt: today }),
-      ...memberships
-        .filter(isUnreleased)
-        .map((membership) => updateRecord('memberships', membership, { releasedOn: today })),
-    ];
-    let waivedPaise = 0;
-    for (const waiver of waivers) {
-      const invoice = await recordReader.getRecord('invoices', waiver.invoiceId);
-      if (invoice?.studentId !== studentId) return rejectAsNotFound('invoices');
-      const duePaise = calculateInvoiceDue(invoice);
-      if (waiver.amountPaise > duePaise) return rejectWith({ code: 'dueChanged', duePaise });
-      changes.push(
-        updateRecord('invoices', invoice, {
-          discountPaise: invoice.discountPaise + waiver.amountPaise,
-        }),
-      );
-      waivedPaise += waiver.amountPaise;
-    }
-    return acceptChanges(changes, { studentId, discountPaise: waivedPaise });
-  },
-});
+function findLatestInvoiceChange(invoices: readonly Invoice[]): InvoiceChange | undefined {
+  const changes = invoices.flatMap(({ lastChange }) => lastChange ?? []);
+  return changes.sort((first, second) => compareText(second.date, first.date))[0];
+}
 
 export const deleteStudent = defineMutation({
   permission: 'students',
-  inputSchema: studentReferenceSchema,
-  async applyMutation(recordReader, { studentId }, { member }) {
+  inputSchema: studentReferenceSchema.extend({
+    expectedMemberships: expectedMembershipsSchema.optional(),
+    expectedDuePaise: z.int().min(0).optional(),
+  }),
+  async applyMutation(recordReader, input, { member }) {
+    const { studentId, expectedMemberships, expectedDuePaise } = input;
     if (!hasAccess(member, 'fees'))
       return rejectWith({ code: 'permissionDenied', requirement: 'fees' });
-    const [student, memberships, invoices, payments] = await Promise.all([
+    const [student, { memberships, invoices, payments }] = await Promise.all([
       recordReader.getRecord('students', studentId),
-      recordReader.listStudentRecords('memberships', studentId),
-      recordReader.listStudentRecords('invoices', studentId),
-      recordReader.listStudentRecords('payments', studentId),
+      readStudentRecords(recordReader, studentId),
     ]);
     if (!student) return rejectAsNotFound('students');
     if (payments.length > 0) return rejectWith({ code: 'studentHasPayments' });
+    const conflict = checkExpectedMemberships(memberships, expectedMemberships);
+    if (conflict) return conflict;
+    const duePaise = sumInvoiceDues(invoices);
+    if (expectedDuePaise !== undefined && expectedDuePaise !== duePaise) {
+      const change = findLatestInvoiceChange(invoices);
+      return rejectWith({ code: 'dueChanged', duePaise, ...(change && { change }) });
+    }
     const changes = [
       deleteRecord('students', studentId),
       ...memberships.map(({ id }) => deleteRecord('memberships', id)),
       ...invoices.map(({ id }) => deleteRecord('invoices', id)),
     ];
-    return acceptChanges(changes, { studentId, amountPaise: sumInvoiceDues(invoices) });
+    return acceptChanges(changes, { studentId, amountPaise: duePaise });
   },
 });
 
 /** Removes a left student's personal details and keeps the money records. */
 export const eraseStudent = defineMutation({
   permission: 'students',
-  inputSchema: studentReferenceSchema,
-  async applyMutation(recordReader, { studentId }) {
+  inputSchema: studentReferenceSchema.extend({ expectedStudent: expectedStudentSchema.optional() }),
+  async applyMutation(recordReader, { studentId, expectedStudent }) {
     const student = await recordReader.getRecord('students', studentId);
     if (!student) return rejectAsNotFound('students');
-    if (student.leftAt === null) return rejectWith({ code: 'studentNotLeft' });
+    if (student.leftAt === null) return rejectStudentChange('studentNotLeft', student);
+    const conflict = checkExpectedStudent(student, expectedStudent);
+    if (conflict) return conflict;
     const payments = await recordReader.listStudentRecords('payments', studentId);
     const changes = [
       updateRecord('students', student, {

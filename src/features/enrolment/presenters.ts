@@ -6,6 +6,7 @@ import {
   type MutationInput,
 } from '../../domain';
 import { formatDate, formatPeriod, t } from '../../i18n';
+import { describeSettlement, findStudentLink } from '../students/presenters';
 import { createFormCorrection, describePayment, describeSeat } from '../syncStatus/presenterParts';
 import type { Detail, EntryContext, Presenters } from '../syncStatus/presenterTypes';
 
@@ -67,6 +68,9 @@ export const MEMBERSHIP_PRESENTERS: Presenters<typeof MEMBERSHIP_MUTATIONS> = {
     icon: 'student',
     describeEntry: describeRejoining,
     getActivityTitle: ({ name }) => t('membershipMutations:resumeMembership.activity', { name }),
+    listActivityDetails: ({ details: { amountPaise } }) => [
+      amountPaise && t('membershipMutations:dueRestored', { amount: formatRupees(amountPaise) }),
+    ],
     findCorrection: ({ studentId }, context) =>
       createFormCorrection(`/student/${studentId}/rejoin`, context),
   },
@@ -90,5 +94,22 @@ export const MEMBERSHIP_PRESENTERS: Presenters<typeof MEMBERSHIP_MUTATIONS> = {
     getActivityTitle: ({ name }) => t('membershipMutations:editMembership.activity', { name }),
     findCorrection: ({ membershipId }, context) =>
       createFormCorrection(`/membership/${membershipId}`, context),
+  },
+  cancelMembership: {
+    icon: 'student',
+    describeEntry: (input, { name, today }) => ({
+      title: t('membershipMutations:cancelMembership.entry', { name }),
+      details: [formatPeriod(input.expectedMembership, today), describeSettlement(input)],
+    }),
+    getActivityTitle: ({ name }) => t('membershipMutations:cancelMembership.activity', { name }),
+    listActivityDetails: ({ details: { amountPaise, paidPaise, mode } }) => [
+      amountPaise && t('membershipMutations:fee', { amount: formatRupees(amountPaise) }),
+      // Only a refund has a mode.
+      paidPaise &&
+        t(mode ? 'students:settlement.refunded' : 'students:settlement.voided', {
+          amount: formatRupees(paidPaise),
+        }),
+    ],
+    findCorrection: findStudentLink,
   },
 };

@@ -1,4 +1,4 @@
-import { formatRupees, type STUDENT_MUTATIONS } from '../../domain';
+import { formatRupees, type Cancellation, type STUDENT_MUTATIONS } from '../../domain';
 import { t } from '../../i18n';
 import { createFormCorrection, sumAmounts } from '../syncStatus/presenterParts';
 import type {
@@ -12,7 +12,19 @@ function describeWaiver(waivedPaise: number | undefined): Detail {
   return waivedPaise && t('studentMutations:waived', { amount: formatRupees(waivedPaise) });
 }
 
-function findStudentLink(
+function describeCancelledCount(count: number | undefined): Detail {
+  return count && t('studentMutations:renewalsCancelled', { count });
+}
+
+export function describeSettlement({ settlement, expectedInvoice }: Cancellation): Detail {
+  if (!settlement) return null;
+  const amount = formatRupees(expectedInvoice?.paidPaise ?? 0);
+  return settlement.kind === 'refund'
+    ? t('students:settlement.refunded', { amount })
+    : t('students:settlement.voided', { amount });
+}
+
+export function findStudentLink(
   { studentId }: { studentId: string },
   { view }: CorrectionContext,
 ): Correction | null {
@@ -33,12 +45,12 @@ export const STUDENT_PRESENTERS: Presenters<typeof STUDENT_MUTATIONS> = {
   },
   markStudentLeft: {
     icon: 'student',
-    describeEntry: ({ waivers }, { name }) => ({
+    describeEntry: ({ waivers, cancellations = [] }, { name }) => ({
       title: t('studentMutations:markStudentLeft.entry', { name }),
-      details: [describeWaiver(sumAmounts(waivers))],
+      details: [describeCancelledCount(cancellations.length), ...cancellations.map(describeSettlement), describeWaiver(sumAmounts(waivers))],
     }),
     getActivityTitle: ({ name }) => t('studentMutations:markStudentLeft.activity', { name }),
-    listActivityDetails: ({ details }) => [describeWaiver(details.discountPaise)],
+    listActivityDetails: ({ details: { recordCount, paidPaise, discountPaise } }) => [describeCancelledCount(recordCount), paidPaise && t('studentMutations:paymentsUndone', { amount: formatRupees(paidPaise) }), describeWaiver(discountPaise)],
     findCorrection: findStudentLink,
   },
   deleteStudent: {

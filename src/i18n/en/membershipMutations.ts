@@ -11,4 +11,7 @@ export const membershipMutations = {
   starts: 'Starts {{date}}',
   ends: 'Ends {{date}}',
   fee: 'Fee {{amount}}',
+  'cancelMembership.entry': 'Cancel a membership of {{name}}',
+  'cancelMembership.activity': 'Cancelled a membership of {{name}}',
+  'dueRestored': '{{amount}} due again',
 } as const;

@@ -13,4 +13,7 @@ export const membershipMutations: Translation<'membershipMutations'> = {
   starts: '{{date}} से',
   ends: '{{date}} तक',
   fee: 'फ़ीस {{amount}}',
+  'cancelMembership.entry': '{{name}} की मेंबरशिप रद्द करना',
+  'cancelMembership.activity': '{{name}} की मेंबरशिप रद्द की',
+  'dueRestored': '{{amount}} फिर बकाया',
 };

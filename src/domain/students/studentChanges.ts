@@ -1,0 +1,46 @@
+import type { z } from 'zod';
+
+import { getAttribution } from '../billing/invoiceChanges';
+import { createChangesSchema, dateSchema } from '../common/fieldSchemas';
+import type { MutationContext } from '../mutations/definition';
+import { rejectWith, type Rejected } from '../mutations/rejections';
+import { pickChangedFields } from '../records';
+import { studentFieldsSchema, type Student, type StudentChange } from './records';
+
+/** The values that the user saw in the fields that an entry overwrites or relies on. */
+export const expectedStudentSchema = createChangesSchema(
+  studentFieldsSchema.extend({ leftAt: dateSchema.nullable() }),
+);
+
+export type ExpectedStudent = z.infer<typeof expectedStudentSchema>;
+
+/** Every change that an entry can conflict with goes through here, so that it can be named. */
+export function changeStudent(
+  student: Student,
+  changes: Partial<Student>,
+  action: StudentChange['action'],
+  mutationContext: MutationContext,
+): Student {
+  return { ...student, ...changes, lastChange: { action, ...getAttribution(mutationContext) } };
+}
+
+export function rejectStudentChange(
+  code: 'studentChanged' | 'studentLeft' | 'studentNotLeft',
+  { lastChange }: Student,
+): Rejected {
+  return rejectWith({ code, ...(lastChange && { change: lastChange }) });
+}
+
+/** The stored values of the fields that `changes` overwrites. */
+export function getExpectedStudent(student: Student, changes: ExpectedStudent): ExpectedStudent {
+  return Object.fromEntries(Object.entries(student).filter(([fieldName]) => fieldName in changes));
+}
+
+/** An entry of release 1.0 has no `expectedStudent`, and is not checked. */
+export function checkExpectedStudent(
+  student: Student,
+  expectedStudent: ExpectedStudent = {},
+): Rejected | null {
+  const isChanged = Object.keys(pickChangedFields(student, expectedStudent)).length > 0;
+  return isChanged ? rejectStudentChange('studentChanged', student) : null;
+}

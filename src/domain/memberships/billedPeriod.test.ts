@@ -68,8 +68,15 @@ describe('a member without fees', () => {
   test('cannot move to a dearer shift', async () => {
     const { planId, morningId, eveningId } = await library.addShiftPlan();
     const shiftPricesPaise = { [morningId]: 500_00, [eveningId]: 600_00 };
-    await library.acceptMutation({ type: 'editPlan', input: { planId, changes: { shiftPricesPaise } } });
-    ({ membershipId } = await library.admitStudent({ seatLabel: 'S2', planId, shiftId: morningId }));
+    await library.acceptMutation({
+      type: 'editPlan',
+      input: { planId, changes: { shiftPricesPaise } },
+    });
+    ({ membershipId } = await library.admitStudent({
+      seatLabel: 'S2',
+      planId,
+      shiftId: morningId,
+    }));
     expect(await getEditRejection({ shiftId: eveningId })).toEqual({ code: 'priceAboveInvoice' });
   });
 

@@ -71,25 +71,13 @@ export function calculateBillingDraft(
   const feePaise =
     entries.feeText === null
       ? planPrices.feePaise
-      : readAmount(
-          'feeText',
-          LIMITS.amountPaise - registrationFeePaise,
-          'feeAboveLimit',
-        );
+      : readAmount('feeText', LIMITS.amountPaise - registrationFeePaise, 'feeAboveLimit');
   if (entries.feeText?.trim() === '') errors.feeText = 'feeRequired';
 
   const amountPaise = feePaise + registrationFeePaise;
-  const discountPaise = readAmount(
-    'discountText',
-    amountPaise,
-    'discountAboveFee',
-  );
+  const discountPaise = readAmount('discountText', amountPaise, 'discountAboveFee');
   const totalPaise = amountPaise - discountPaise;
-  const paidPaise = readAmount(
-    'paidText',
-    totalPaise,
-    'paidAboveTotal',
-  );
+  const paidPaise = readAmount('paidText', totalPaise, 'paidAboveTotal');
 
   return {
     feePaise,

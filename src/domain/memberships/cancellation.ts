@@ -46,7 +46,9 @@ export function buildCancellation(
   return {
     membershipId: membership.id,
     expectedMembership: getMembershipFields(membership),
-    ...(invoice ? buildInvoiceCancellation(invoice, records.payments, choice) : { settlement: null }),
+    ...(invoice
+      ? buildInvoiceCancellation(invoice, records.payments, choice)
+      : { settlement: null }),
   };
 }
 
@@ -87,12 +89,17 @@ export function applyCancellation(
 
   const changes: RecordChange[] = chain.map((link) => {
     const dates = { cancelledOn: today, releasedOn: link.releasedOn ?? today };
-    return updateRecord('memberships', changeMembership(link, dates, 'cancellation', mutationContext));
+    return updateRecord(
+      'memberships',
+      changeMembership(link, dates, 'cancellation', mutationContext),
+    );
   });
   const { studentId } = membership;
   const invoice = findMembershipInvoice(records, membership);
   if (!invoice) {
-    return cancellation.settlement ? rejectAsNotFound('invoices') : acceptChanges(changes, { studentId });
+    return cancellation.settlement
+      ? rejectAsNotFound('invoices')
+      : acceptChanges(changes, { studentId });
   }
   const cancelled = cancelInvoice(invoice, records.payments, cancellation, mutationContext);
   if (!cancelled.isAccepted) return cancelled;

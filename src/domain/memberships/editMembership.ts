@@ -132,7 +132,11 @@ export const editMembership = defineMutation({
     if (!corrected.isAccepted) return corrected;
 
     const { studentId, seatId } = corrected.membership;
-    const moved = await moveRenewals(recordReader, { previous, seatId, renewalIds }, mutationContext);
+    const moved = await moveRenewals(
+      recordReader,
+      { previous, seatId, renewalIds },
+      mutationContext,
+    );
     if (!moved.isAccepted) return moved;
 
     let { invoice } = corrected;

@@ -90,8 +90,8 @@ export function findMobileHolder(
   studentId: string,
 ): Student | null {
   let holder: Student | null = null;
-  for (const student of view.tables.students.listBy('mobile', mobile)) {
-    if (student.id === studentId) continue;
+  for (const student of view.listRecords('students')) {
+    if (student.mobile !== mobile || student.id === studentId) continue;
     if (student.leftAt === null) return student;
     if (student.leftAt > (holder?.leftAt ?? '')) holder = student;
   }

@@ -174,14 +174,18 @@ describe('an edit', () => {
     const library = await createLibraryFixture();
     const { membershipId } = await library.admitStudent();
 
-    expect(getEditDraft(library, membershipId, { startDate: '2027-01-12' }).endDate).toBe('2027-02-10');
+    expect(getEditDraft(library, membershipId, { startDate: '2027-01-12' }).endDate).toBe(
+      '2027-02-10',
+    );
   });
 
   test('keeps the end of a part period when its start moves', async () => {
     const library = await createLibraryFixture();
     const { membershipId } = await library.admitStudent({ endDate: '2027-01-20' });
 
-    expect(getEditDraft(library, membershipId, { startDate: '2027-01-12' }).endDate).toBe('2027-01-20');
+    expect(getEditDraft(library, membershipId, { startDate: '2027-01-12' }).endDate).toBe(
+      '2027-01-20',
+    );
   });
 
   test('can correct an expired membership whose seat has been deactivated', async () => {

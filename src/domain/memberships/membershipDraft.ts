@@ -168,7 +168,8 @@ export function getMembershipDraft(
   } else if (plan && request.isLimitedToInvoice) {
     const stored = previous && previousPlan ? { ...previous, plan: previousPlan } : null;
     const rejection = findUnbilledChange({ plan, shiftId, startDate, endDate }, stored, today);
-    if (rejection) errors[rejection.code === 'priceAboveInvoice' ? 'planId' : 'endDate'] = rejection;
+    if (rejection)
+      errors[rejection.code === 'priceAboveInvoice' ? 'planId' : 'endDate'] = rejection;
   }
 
   // A change to a membership that has not ended needs the seat only from today.
@@ -178,10 +179,10 @@ export function getMembershipDraft(
   const seatId = choices.seatId ?? availability.suggestedSeatId;
   const seatOption = availability.options.find(({ seat }) => seat.id === seatId) ?? null;
   if (seatId === null) {
-    errors.seatId =
-      availability.freeCount > 0 ? 'chooseSeat' : 'noSeat';
+    errors.seatId = availability.freeCount > 0 ? 'chooseSeat' : 'noSeat';
   } else {
-    const isSeatNeeded = !isReleased && hasNewSeatDays({ seatId, shiftId, startDate, endDate }, previous);
+    const isSeatNeeded =
+      !isReleased && hasNewSeatDays({ seatId, shiftId, startDate, endDate }, previous);
     const seatRejection = findSeatRejection(view, seatId, seatOption, isSeatNeeded);
     if (seatRejection) errors.seatId = seatRejection;
   }
@@ -196,7 +197,8 @@ export function getMembershipDraft(
     startDate,
     endDate,
     defaultEndDate,
-    isPlanLength: plan !== null && endDate === calculatePlanEndDate(view, studentId, plan, startDate),
+    isPlanLength:
+      plan !== null && endDate === calculatePlanEndDate(view, studentId, plan, startDate),
     seatRequest,
     availability,
     seatId,

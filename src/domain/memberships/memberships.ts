@@ -95,7 +95,9 @@ export function listRenewalsOnSeat(
 ): Membership[] {
   return studentMemberships
     .filter(isUnreleased)
-    .filter((other) => other.seatId === seatId && other.startDate > endDate && other.endDate >= today)
+    .filter(
+      (other) => other.seatId === seatId && other.startDate > endDate && other.endDate >= today,
+    )
     .sort(compareMemberships);
 }
 

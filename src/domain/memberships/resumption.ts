@@ -34,7 +34,8 @@ function findSourceInvoice(records: StudentRecords, source: Membership): Invoice
 /** An invoice that charged nothing, or that a refund lowered, buys no days. */
 function hasBilledDays({ payments }: StudentRecords, invoice: Invoice): boolean {
   const isRefunded = payments.some(
-    (entry) => entry.invoiceId === invoice.id && entry.invoiceReductionPaise > 0 && !isVoided(entry),
+    (entry) =>
+      entry.invoiceId === invoice.id && entry.invoiceReductionPaise > 0 && !isVoided(entry),
   );
   return !isRefunded && calculateInvoiceTotal(invoice) + (invoice.waivedPaise ?? 0) > 0;
 }

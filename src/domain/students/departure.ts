@@ -54,7 +54,12 @@ export const markStudentLeft = defineMutation({
     const changes: RecordChange[] = [updateRecord('students', leftStudent)];
     for (const membership of unreleased) {
       if (cancellations.some(({ membershipId }) => membershipId === membership.id)) continue;
-      const released = changeMembership(membership, { releasedOn: today }, 'release', mutationContext);
+      const released = changeMembership(
+        membership,
+        { releasedOn: today },
+        'release',
+        mutationContext,
+      );
       changes.push(updateRecord('memberships', released));
     }
     let returnedPaise = 0;
@@ -74,7 +79,10 @@ export const markStudentLeft = defineMutation({
     return acceptChanges(changes, {
       studentId,
       discountPaise: sumAmounts(waivers),
-      ...(cancellations.length > 0 && { recordCount: cancellations.length, paidPaise: returnedPaise }),
+      ...(cancellations.length > 0 && {
+        recordCount: cancellations.length,
+        paidPaise: returnedPaise,
+      }),
     });
   },
 });

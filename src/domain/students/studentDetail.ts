@@ -43,7 +43,11 @@ export interface StudentDetail {
   history: StudentPeriod[];
 }
 
-function buildPeriod(view: LibraryView, records: StudentRecords, membership: Membership): StudentPeriod {
+function buildPeriod(
+  view: LibraryView,
+  records: StudentRecords,
+  membership: Membership,
+): StudentPeriod {
   const invoice = findMembershipInvoice(records, membership) ?? null;
   const payments = records.payments.filter(({ invoiceId }) => invoiceId === invoice?.id);
   const { paiseByMode } = sumPayments(payments);
@@ -85,7 +89,9 @@ export function getStudentDetail(
 }
 
 /** The input that waives the whole due of each open invoice, oldest first. */
-export function buildWaivers(invoices: readonly Invoice[]): MutationInput<'markStudentLeft'>['waivers'] {
+export function buildWaivers(
+  invoices: readonly Invoice[],
+): MutationInput<'markStudentLeft'>['waivers'] {
   return listOpenInvoices(invoices).map((invoice) => ({
     invoiceId: invoice.id,
     amountPaise: calculateInvoiceDue(invoice),

@@ -5,14 +5,22 @@ import type { Invoice, InvoiceChange } from '../billing/records';
 import { createChangesSchema, idSchema } from '../common/fieldSchemas';
 import { compareText } from '../common/text';
 import { hasAccess } from '../library/library';
-import { checkExpectedMemberships, expectedMembershipsSchema } from '../memberships/membershipChanges';
+import {
+  checkExpectedMemberships,
+  expectedMembershipsSchema,
+} from '../memberships/membershipChanges';
 import { checkMobile } from '../memberships/membershipChecks';
 import { readStudentRecords } from '../memberships/studentRecords';
 import { acceptChanges, defineMutation, deleteRecord, updateRecord } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
 import { ERASED_STUDENT_FIELDS, ERASED_VOID_REASON } from './erasure';
 import { studentFieldsSchema } from './records';
-import { changeStudent, checkExpectedStudent, expectedStudentSchema, rejectStudentChange } from './studentChanges';
+import {
+  changeStudent,
+  checkExpectedStudent,
+  expectedStudentSchema,
+  rejectStudentChange,
+} from './studentChanges';
 
 const studentReferenceSchema = z.strictObject({ studentId: idSchema });
 

@@ -7,10 +7,10 @@ import { findMobileHolder, getAdmissionChoices, parseMobile, type Mutation } fro
 import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
-import { formatDate } from '../../i18n';
+import { formatDate, t } from '../../i18n';
 import { usePhotoForm } from '../../shared/photos/photoForms';
 import { EnrolmentFormScreen, EnrolmentSections } from './EnrolmentFormScreen';
-import { buildFormHref, type FormParameters } from './formRoutes';
+import { buildFormHref, parseSeatPreset, type FormParameters } from './formRoutes';
 import { enrolmentValuesSchema, getStudentEntries, type EnrolmentValues } from './formSchemas';
 import { StudentSection } from './StudentSection';
 import { getEnrolmentValues, useEnrolmentForm } from './useEnrolmentForm';
@@ -34,8 +34,11 @@ function RejoinOffer({
   return (
     <Banner
       tone="warning"
-      message={`${holder.name} had this number and left on ${formatDate(holder.leftAt, today)}. Rejoin keeps their history.`}
-      action={{ label: 'Rejoin', onPress: () => onRejoin(holder.id) }}
+      message={t('enrolment:add.rejoinOffer', {
+        name: holder.name,
+        date: formatDate(holder.leftAt, today),
+      })}
+      action={{ label: t('enrolment:rejoin.title'), onPress: () => onRejoin(holder.id) }}
     />
   );
 }
@@ -63,7 +66,11 @@ export function AddStudentScreen(parameters: FormParameters) {
     hasUnsavedValues: recoveredValues !== null,
     getInitialValues: () =>
       recoveredValues ?? {
-        ...getEnrolmentValues(view, correctedEntry, getAdmissionChoices(view, today, parameters)),
+        ...getEnrolmentValues(
+          view,
+          correctedEntry,
+          getAdmissionChoices(view, today, parseSeatPreset(parameters)),
+        ),
         student: getStudentEntries(correctedStudent ?? EMPTY_STUDENT),
       },
   });
@@ -75,10 +82,11 @@ export function AddStudentScreen(parameters: FormParameters) {
         ? { type: 'importStudent', input: { ...importedRow, ...input } }
         : { type: 'admitStudent', input };
       if (!(await state.saveForm(mutation))) return;
-      const seatLabel = view.getRecord('seats', fields.seatId)?.label;
-      showEnrolmentSnackbar(`${student.name} added on ${seatLabel}`, studentId, input, {
-        isNewStudent: true,
+      const message = t('enrolment:add.saved', {
+        name: student.name,
+        seat: state.membership.seatLabel,
       });
+      showEnrolmentSnackbar(message, studentId, input, { isNewStudent: true });
       if (correctedEntry) state.leaveScreen();
       else state.leaveScreen(() => router.replace(`/student/${studentId}`));
     });
@@ -91,8 +99,8 @@ export function AddStudentScreen(parameters: FormParameters) {
 
   return (
     <EnrolmentFormScreen
-      title="Add student"
-      saveLabel="Save student"
+      title={t('enrolment:add.title')}
+      saveLabel={t('enrolment:add.save')}
       state={state}
       correctedEntry={correctedEntry}
       onSave={handleSave}

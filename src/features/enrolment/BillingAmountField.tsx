@@ -1,5 +1,6 @@
 import { FormField, TextField, type TextFieldProps } from '../../components';
 import type { BillingDraft } from '../../domain';
+import { describeAmountError } from './draftErrors';
 import type { EnrolmentForm } from './useEnrolmentForm';
 
 interface BillingAmountFieldProps extends Pick<TextFieldProps, 'label' | 'hint' | 'returnKeyType'> {
@@ -29,7 +30,7 @@ export function BillingAmountField({
           placeholder="0"
           selectTextOnFocus
           value={value ?? defaultText}
-          error={billing.errors[name]}
+          error={describeAmountError(billing, name)}
           onChangeText={onChange}
         />
       )}

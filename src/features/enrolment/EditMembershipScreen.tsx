@@ -1,117 +1,49 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import {
-  Banner,
-  DetailRow,
   Header,
   NotFoundState,
-  Panel,
   RecordNotFoundScreen,
   Screen,
-  SectionLabel,
+  SwitchRow,
   useSnackbar,
 } from '../../components';
 import {
-  calculateInvoiceDue,
-  calculateInvoiceOverpayment,
   DEFAULT_BILLING_ENTRIES,
   formatAmountText,
-  formatRupees,
+  getEditedMembership,
+  getExpectedInvoice,
+  getMembershipFields,
   isUnreleased,
   pickChangedFields,
-  splitInvoiceAmount,
-  type Invoice,
-  type Membership,
+  type EditedMembership,
   type StudentSummary,
 } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
-import { describeRejection } from '../../i18n';
-import { BillingAmountField } from './BillingAmountField';
+import { useToday } from '../../hooks/useToday';
+import { formatPeriod, t } from '../../i18n';
 import { EnrolmentFormScreen } from './EnrolmentFormScreen';
+import { InvoiceSection } from './InvoiceSection';
 import { MembershipSection } from './MembershipSection';
 import { StudentPanel } from './StudentPanel';
-import { useEnrolmentForm, type EnrolmentFormState } from './useEnrolmentForm';
+import { useEnrolmentForm } from './useEnrolmentForm';
 import { useOpeningSummary } from './useOpeningSummary';
 
-const TITLE = 'Edit membership';
-
-interface InvoiceSectionProps {
-  state: EnrolmentFormState;
-  membership: Membership;
-  invoice: Invoice;
-  amountPaise: number;
-}
-
-function describeNewPrice(pricePaise: number, extraPaise: number): string {
-  const priceText = `The plan’s price is ${formatRupees(pricePaise)}`;
-  if (extraPaise === 0) return `${priceText}.`;
-  return `${priceText}, or ${formatRupees(pricePaise + extraPaise)} with this invoice’s ${formatRupees(extraPaise)} of other charges.`;
-}
-
-function InvoiceSection({ state, membership, invoice, amountPaise }: InvoiceSectionProps) {
-  const { plan, shiftId, pricePaise } = state.membership;
-  const isNewOffer = plan?.id !== membership.planId || shiftId !== membership.shiftId;
-  // A registration fee or imported dues are part of `invoice.amountPaise`, and are still owed.
-  const extraPaise = invoice.amountPaise - splitInvoiceAmount(invoice).feePaise;
-  const edited = { ...invoice, amountPaise };
-  const overpaidPaise = calculateInvoiceOverpayment(edited);
-
-  return (
-    <>
-      <SectionLabel>Invoice</SectionLabel>
-      <BillingAmountField
-        form={state.form}
-        name="feeText"
-        label="Amount"
-        billing={state.billing}
-        defaultText={formatAmountText(invoice.amountPaise)}
-        hint={`${extraPaise > 0 ? `Includes ${formatRupees(extraPaise)} of other charges. ` : ''}The amount changes only if you change it.`}
-        returnKeyType="done"
-      />
-      {isNewOffer && pricePaise !== null && pricePaise + extraPaise !== amountPaise && (
-        <Banner
-          message={describeNewPrice(pricePaise, extraPaise)}
-          action={{
-            label: 'Use this price',
-            onPress: () =>
-              state.form.setValue('billing.feeText', formatAmountText(pricePaise + extraPaise), {
-                shouldDirty: true,
-              }),
-          }}
-        />
-      )}
-      {state.billing.isValid && (
-        <Panel>
-          {invoice.discountPaise > 0 && (
-            <DetailRow label="Discount" value={formatRupees(invoice.discountPaise)} />
-          )}
-          <DetailRow label="Paid" value={formatRupees(invoice.paidPaise)} />
-          <DetailRow
-            isTotal
-            label={overpaidPaise > 0 ? 'Overpaid' : 'Due'}
-            value={formatRupees(overpaidPaise || calculateInvoiceDue(edited))}
-          />
-        </Panel>
-      )}
-    </>
-  );
-}
-
 interface EditMembershipFormProps {
-  membership: Membership;
+  edited: EditedMembership;
   summary: StudentSummary;
   correct?: string;
 }
 
-function EditMembershipForm({ membership, summary, correct }: EditMembershipFormProps) {
-  const { view } = useLibrary();
+function EditMembershipForm({ edited, summary, correct }: EditMembershipFormProps) {
+  const today = useToday();
   const showSnackbar = useSnackbar();
   const hasFeeAccess = useAccess('fees');
+  const [areRenewalsMoved, setAreRenewalsMoved] = useState(true);
+  const { membership, invoice, renewalsOnSeat } = edited;
   const { id: membershipId, studentId } = membership;
-  const invoice = view
-    .listStudentRecords('invoices', studentId)
-    .find((other) => other.membershipId === membershipId);
 
   const rejectedEntry = useCorrectedEntry(correct);
   const correctedEdit =
@@ -139,10 +71,10 @@ function EditMembershipForm({ membership, summary, correct }: EditMembershipForm
       };
     },
   });
-  const typedAmountPaise =
-    hasFeeAccess && state.form.getValues('billing.feeText') !== null
-      ? state.billing.feePaise
-      : undefined;
+  const feeText = useWatch({ control: state.form.control, name: 'billing.feeText' });
+  const typedAmountPaise = hasFeeAccess && feeText !== null ? state.billing.feePaise : undefined;
+  const canMoveRenewals =
+    renewalsOnSeat.length > 0 && state.membership.seatId !== membership.seatId;
 
   function handleSave() {
     return state.submitForm(async (fields) => {
@@ -153,10 +85,16 @@ function EditMembershipForm({ membership, summary, correct }: EditMembershipForm
         const input = {
           membershipId,
           changes,
-          ...(isAmountChanged && { invoiceAmountPaise: typedAmountPaise }),
+          expectedMembership: getMembershipFields(membership),
+          movedRenewalIds:
+            canMoveRenewals && areRenewalsMoved ? renewalsOnSeat.map(({ id }) => id) : [],
+          ...(isAmountChanged && {
+            invoiceAmountPaise: typedAmountPaise,
+            expectedInvoice: getExpectedInvoice(invoice),
+          }),
         };
         if (!(await state.saveForm({ type: 'editMembership', input }))) return;
-        showSnackbar(`Membership of ${summary.student.name} saved`);
+        showSnackbar(t('enrolment:edit.saved', { name: summary.student.name }));
       }
       state.leaveScreen();
     });
@@ -164,8 +102,8 @@ function EditMembershipForm({ membership, summary, correct }: EditMembershipForm
 
   return (
     <EnrolmentFormScreen
-      title={TITLE}
-      saveLabel="Save changes"
+      title={t('enrolment:edit.title')}
+      saveLabel={t('enrolment:saveChanges')}
       state={state}
       correctedEntry={correctedEntry}
       issuesInvoice={false}
@@ -173,6 +111,20 @@ function EditMembershipForm({ membership, summary, correct }: EditMembershipForm
     >
       <StudentPanel summary={summary} />
       <MembershipSection form={state.form} draft={state.membership} />
+      {canMoveRenewals && (
+        <SwitchRow
+          label={t('enrolment:edit.moveRenewals', {
+            count: renewalsOnSeat.length,
+            seat: state.membership.seatLabel,
+          })}
+          description={t('enrolment:edit.renewalsOnSeat', {
+            seat: edited.seatLabel,
+            periods: renewalsOnSeat.map((renewal) => formatPeriod(renewal, today)).join(', '),
+          })}
+          value={areRenewalsMoved}
+          onChange={setAreRenewalsMoved}
+        />
+      )}
       {hasFeeAccess && invoice && (
         <InvoiceSection
           state={state}
@@ -193,17 +145,23 @@ export function EditMembershipScreen({
   correct?: string;
 }) {
   const { view, today } = useLibrary();
-  const [membership] = useState(() => view.getRecord('memberships', membershipId));
-  const summary = useOpeningSummary(membership?.studentId ?? '');
-  if (!membership) return <RecordNotFoundScreen title={TITLE} recordName="Membership" />;
-  if (summary && isUnreleased(membership)) {
-    return <EditMembershipForm membership={membership} summary={summary} correct={correct} />;
+  // The save is checked against what the form opened with.
+  const [edited] = useState(() => getEditedMembership(view, today, membershipId));
+  const summary = useOpeningSummary(edited?.membership.studentId ?? '');
+  if (!edited)
+    return <RecordNotFoundScreen title={t('enrolment:edit.title')} recordName="Membership" />;
+  if (summary && isUnreleased(edited.membership)) {
+    return <EditMembershipForm edited={edited} summary={summary} correct={correct} />;
   }
   return (
-    <Screen header={<Header title={TITLE} hasBackButton />}>
+    <Screen header={<Header title={t('enrolment:edit.title')} hasBackButton />}>
       <NotFoundState
-        title="This membership is closed"
-        message={describeRejection({ code: 'membershipReleased' }, view, today)}
+        title={t('enrolment:edit.closedTitle')}
+        message={
+          edited.membership.cancelledOn
+            ? t('enrolment:rejection.membershipCancelled')
+            : t('enrolment:rejection.membershipReleased')
+        }
       />
     </Screen>
   );

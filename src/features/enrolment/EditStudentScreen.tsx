@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
@@ -11,11 +11,12 @@ import {
   RecordNotFoundScreen,
   useSnackbar,
 } from '../../components';
-import { pickChangedFields, type Student } from '../../domain';
+import { getExpectedStudent, pickChangedFields, type Student } from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
+import { t } from '../../i18n';
 import { usePhotoForm } from '../../shared/photos/photoForms';
 import { buildFormHref } from './formRoutes';
 import {
@@ -26,8 +27,6 @@ import {
 } from './formSchemas';
 import { StudentSection } from './StudentSection';
 import { useOpeningSummary } from './useOpeningSummary';
-
-const TITLE = 'Edit student';
 
 function EditStudentForm({ student, correct }: { student: Student; correct?: string }) {
   const { view, today } = useLibrary();
@@ -51,14 +50,16 @@ function EditStudentForm({ student, correct }: { student: Student; correct?: str
       student: getStudentEntries({ ...student, ...correctedChanges }),
     },
   });
-  const leaveScreen = useDiscardGuard(form.formState.isDirty || recoveredValues !== null);
+  const { isDirty } = useFormState({ control: form.control });
+  const leaveScreen = useDiscardGuard(isDirty || recoveredValues !== null);
 
   const handleSave = form.handleSubmit(async (values) => {
     const changes = pickChangedFields(student, values.student);
     if (Object.keys(changes).length > 0 || correctedEntry) {
-      const input = { studentId: student.id, changes };
+      const expectedStudent = getExpectedStudent(student, changes);
+      const input = { studentId: student.id, changes, expectedStudent };
       if (!(await saveForm({ type: 'editStudent', input }))) return;
-      showSnackbar(`Details of ${values.student.name} saved`);
+      showSnackbar(t('enrolment:editStudent.saved', { name: values.student.name }));
     }
     leaveScreen();
   });
@@ -66,10 +67,10 @@ function EditStudentForm({ student, correct }: { student: Student; correct?: str
   return (
     <FormProvider {...form}>
       <FormScreen
-        header={<Header title={TITLE} hasBackButton />}
+        header={<Header title={t('enrolment:editStudent.title')} hasBackButton />}
         footer={
           <Footer error={saveError}>
-            <Button variant="accent" label="Save changes" onPress={handleSave} />
+            <Button variant="accent" label={t('enrolment:saveChanges')} onPress={handleSave} />
           </Footer>
         }
       >
@@ -83,6 +84,6 @@ function EditStudentForm({ student, correct }: { student: Student; correct?: str
 export function EditStudentScreen({ studentId, correct }: { studentId: string; correct?: string }) {
   const student = useOpeningSummary(studentId)?.student;
   if (!student || student.isErased)
-    return <RecordNotFoundScreen title={TITLE} recordName="Student" />;
+    return <RecordNotFoundScreen title={t('enrolment:editStudent.title')} recordName="Student" />;
   return <EditStudentForm student={student} correct={correct} />;
 }

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Footer, Text } from '../../components';
-import { formatRupees, PAYMENT_MODE_PHRASES, type BillingDraft } from '../../domain';
-import { formatPaymentPhrase } from '../../i18n';
+import { formatRupees, type BillingDraft } from '../../domain';
+import { formatPaymentPhrase, t } from '../../i18n';
 import { spacing } from '../../theme';
 
 interface EnrolmentFooterProps {
@@ -11,7 +11,7 @@ interface EnrolmentFooterProps {
   billing: BillingDraft | null;
   error: string | null;
   onSave: () => Promise<void>;
-  /** Offered beside `onSave` while `billing` has a total and no paid amount. */
+  /** Offered beside `onSave` while `billing` has a total and no paid amount, not even 0, is typed. */
   onSavePaidInFull?: () => Promise<void>;
 }
 
@@ -21,20 +21,24 @@ function BillingSummary({ billing }: { billing: BillingDraft }) {
   if (!isValid) {
     return (
       <Text variant="secondaryStrong" tone="error">
-        Check the amounts
+        {t('enrolment:footer.checkAmounts')}
       </Text>
     );
   }
   return (
     <View aria-live="polite">
-      <Text variant="rowTitle">Total {formatRupees(totalPaise)}</Text>
+      <Text variant="amount">
+        {t('enrolment:footer.total', { amount: formatRupees(totalPaise) })}
+      </Text>
       <Text variant="caption" tone={paidPaise > 0 ? 'success' : 'secondary'}>
         {paidPaise > 0
-          ? `${formatRupees(paidPaise)} paid ${PAYMENT_MODE_PHRASES[mode]}`
-          : 'Nothing paid'}
+          ? t(`enrolment:footer.paid.${mode}`, { amount: formatRupees(paidPaise) })
+          : t('enrolment:footer.nothingPaid')}
       </Text>
       <Text variant="caption" tone={duePaise > 0 ? 'error' : 'secondary'}>
-        {duePaise > 0 ? `${formatRupees(duePaise)} will be due` : 'Nothing will be due'}
+        {duePaise > 0
+          ? t('enrolment:footer.willBeDue', { amount: formatRupees(duePaise) })
+          : t('enrolment:footer.nothingDue')}
       </Text>
     </View>
   );
@@ -42,15 +46,20 @@ function BillingSummary({ billing }: { billing: BillingDraft }) {
 
 export function EnrolmentFooter(props: EnrolmentFooterProps) {
   const { label, billing, error, onSave, onSavePaidInFull } = props;
-  if (onSavePaidInFull && billing?.isValid && billing.paidPaise === 0 && billing.totalPaise > 0) {
+  if (
+    onSavePaidInFull &&
+    billing?.isValid &&
+    !billing.isPaidAmountTyped &&
+    billing.totalPaise > 0
+  ) {
     const fullPayment = { amountPaise: billing.totalPaise, mode: billing.mode };
     return (
       <Footer error={error}>
         <View style={styles.row}>
-          <Button variant="outline" label="Save unpaid" onPress={onSave} />
+          <Button variant="outline" label={t('enrolment:footer.saveUnpaid')} onPress={onSave} />
           <Button
             variant="accent"
-            label={`Record ${formatPaymentPhrase(fullPayment)}`}
+            label={t('enrolment:footer.record', { payment: formatPaymentPhrase(fullPayment) })}
             onPress={onSavePaidInFull}
             style={styles.fill}
           />

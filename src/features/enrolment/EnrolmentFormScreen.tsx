@@ -1,8 +1,10 @@
-import { useCallback, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { Banner, CorrectionBanner, FormScreen, Header } from '../../components';
 import { useAccess } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
+import { PaymentDateField } from '../../shared/payments/PaymentDateField';
 import type { RejectedEntry } from '../../sync';
 import { UnrecordedAmountBanner } from '../fees/UnrecordedAmountBanner';
 import { EnrolmentFooter } from './EnrolmentFooter';
@@ -59,24 +61,47 @@ interface EnrolmentSectionsProps {
 
 /** The membership and its payment. `children` go under the dates. */
 export function EnrolmentSections(props: EnrolmentSectionsProps) {
-  const { state, studentName, isPaidInFullByDefault = false, children } = props;
-  const hasFeeAccess = useAccess('fees');
-  const { form, membership, billing, paidOn, correctedPayment } = state;
+  const { state, children } = props;
+  const { form, membership } = state;
+  // The payment is below the first screenful, so it mounts in a second render.
+  const isPaymentMounted = useDeferredValue(true, false);
 
-  const resetCharges = useCallback(() => {
+  function resetCharges() {
     form.setValue('billing.feeText', null);
     form.setValue('billing.registrationFeePaise', null);
-  }, [form]);
+  }
 
-  const recordedPaise = billing.paidPaise || (isPaidInFullByDefault ? billing.totalPaise : 0);
+  return (
+    <>
+      <MembershipSection form={form} draft={membership} onPriceChange={resetCharges} />
+      {membership.plan && children}
+      {membership.plan && isPaymentMounted && <EnrolmentPayment {...props} />}
+    </>
+  );
+}
+
+function EnrolmentPayment({ state, studentName, isPaidInFullByDefault }: EnrolmentSectionsProps) {
+  const hasFeeAccess = useAccess('fees');
+  const { form, billing, paidOn, correctedPayment } = state;
+  if (!hasFeeAccess) return <Banner message={t('enrolment:payment.issuedUnpaid')} />;
+
+  const isPaidInFull = isPaidInFullByDefault && !billing.isPaidAmountTyped;
+  const recordedPaise = isPaidInFull ? billing.totalPaise : billing.paidPaise;
   // The money of a corrected payment has already arrived.
   const hasQrCode =
     billing.mode === 'upi' && billing.isValid && recordedPaise > 0 && !correctedPayment;
-  const payment = hasFeeAccess ? (
+  return (
     <>
       <PaymentSection form={form} billing={billing} paidOn={paidOn} />
       {hasQrCode && (
         <EnrolmentQrPanel form={form} amountPaise={recordedPaise} studentName={studentName} />
+      )}
+      {recordedPaise > 0 && (
+        <PaymentDateField
+          label={t('enrolment:payment.date')}
+          value={paidOn}
+          onChange={(date) => form.setValue('billing.paidOn', date, { shouldDirty: true })}
+        />
       )}
       {correctedPayment && billing.isValid && (
         <UnrecordedAmountBanner
@@ -84,15 +109,6 @@ export function EnrolmentSections(props: EnrolmentSectionsProps) {
           recordedPaise={billing.paidPaise}
         />
       )}
-    </>
-  ) : (
-    <Banner message="The invoice will be issued unpaid, at the plan’s price." />
-  );
-  return (
-    <>
-      <MembershipSection form={form} draft={membership} onPriceChange={resetCharges} />
-      {membership.plan && children}
-      {membership.plan && payment}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { memo } from 'react';
 
 import {
   Banner,
@@ -11,15 +10,10 @@ import {
   FormField,
   SectionLabel,
 } from '../../components';
-import {
-  calculateEndDate,
-  countPeriodDays,
-  formatCount,
-  getPlanPricePaise,
-  type MembershipDraft,
-} from '../../domain';
-import { useLibrary } from '../../hooks/useLibrary';
-import { formatDate, formatDuration } from '../../i18n';
+import { countPeriodDays, getPlanPricePaise, type MembershipDraft } from '../../domain';
+import { useToday } from '../../hooks/useToday';
+import { formatDate, formatDuration, t } from '../../i18n';
+import { useChoiceErrorText } from './draftErrors';
 import { PlanChoice } from './PlanChoice';
 import { SeatField } from './SeatField';
 import type { EnrolmentForm } from './useEnrolmentForm';
@@ -34,6 +28,7 @@ interface MembershipSectionProps {
 function DateFields({ form, draft }: MembershipSectionProps) {
   const { control } = form;
   const { startDate, endDate, defaultEndDate, errors } = draft;
+  const errorText = useChoiceErrorText(errors.endDate);
   return (
     <FormField
       control={control}
@@ -41,15 +36,19 @@ function DateFields({ form, draft }: MembershipSectionProps) {
       render={({ onChange }) => (
         <>
           <Columns>
-            <FormDateField control={control} name="membership.startDate" label="Starts" />
+            <FormDateField
+              control={control}
+              name="membership.startDate"
+              label={t('enrolment:membership.starts')}
+            />
             <DateField
-              label="Ends"
+              label={t('enrolment:membership.ends')}
               value={endDate}
               minimumDate={startDate}
               onChange={(date) => onChange(date === defaultEndDate ? null : date)}
             />
           </Columns>
-          <FieldMessage error={errors.endDate} />
+          <FieldMessage error={errorText} />
         </>
       )}
     />
@@ -58,25 +57,22 @@ function DateFields({ form, draft }: MembershipSectionProps) {
 
 function describeLength(draft: MembershipDraft): string | undefined {
   if (!draft.plan || draft.errors.endDate) return undefined;
-  const isPlanLength = draft.endDate === calculateEndDate(draft.startDate, draft.plan);
-  return isPlanLength ? formatDuration(draft.plan) : formatCount(countPeriodDays(draft), 'day');
+  if (draft.isPlanLength) return formatDuration(draft.plan);
+  return formatDuration({ unitCount: countPeriodDays(draft), durationUnit: 'day' });
 }
 
-export const MembershipSection = memo(function MembershipSection({
-  form,
-  draft,
-  onPriceChange,
-}: MembershipSectionProps) {
-  const { view, today } = useLibrary();
+export function MembershipSection({ form, draft, onPriceChange }: MembershipSectionProps) {
+  const today = useToday();
   const { control, getValues, setValue } = form;
   const { plan, shifts, errors } = draft;
+  const shiftErrorText = useChoiceErrorText(errors.shiftId);
 
   function selectPlan(planId: string) {
     if (planId === plan?.id) return;
-    const nextPlan = view.getRecord('plans', planId);
+    const nextPlan = draft.plans.find(({ id }) => id === planId);
     const shiftId = getValues('membership.shiftId');
     setValue('membership.planId', planId, { shouldDirty: true });
-    if (nextPlan && getPlanPricePaise(nextPlan, shiftId) === null)
+    if (!nextPlan || getPlanPricePaise(nextPlan, shiftId) === null)
       setValue('membership.shiftId', null);
     if (plan) onPriceChange?.();
   }
@@ -89,7 +85,9 @@ export const MembershipSection = memo(function MembershipSection({
 
   return (
     <>
-      <SectionLabel trailing={describeLength(draft)}>Membership</SectionLabel>
+      <SectionLabel trailing={describeLength(draft)}>
+        {t('enrolment:membership.title')}
+      </SectionLabel>
       <FormField
         control={control}
         name="membership.planId"
@@ -101,10 +99,10 @@ export const MembershipSection = memo(function MembershipSection({
           name="membership.shiftId"
           render={() => (
             <ChipGroup
-              label="Shift"
+              label={t('enrolment:membership.shift')}
               options={shifts.map(({ id, name }) => ({ value: id, label: name, icon: Clock }))}
               value={draft.shiftId}
-              error={errors.shiftId}
+              error={shiftErrorText}
               onChange={selectShift}
             />
           )}
@@ -114,13 +112,15 @@ export const MembershipSection = memo(function MembershipSection({
       {plan && <DateFields form={form} draft={draft} />}
       {plan && draft.endDate !== draft.defaultEndDate && (
         <Banner
-          message={`You changed the end date from ${formatDate(draft.defaultEndDate, today)}.`}
+          message={t('enrolment:membership.endChanged', {
+            date: formatDate(draft.defaultEndDate, today),
+          })}
           action={{
-            label: 'Reset',
+            label: t('enrolment:membership.resetEnd'),
             onPress: () => setValue('membership.endDate', null, { shouldDirty: true }),
           }}
         />
       )}
     </>
   );
-});
+}

@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -10,15 +10,9 @@ import {
   SectionLabel,
   Text,
 } from '../../components';
-import {
-  formatAmountText,
-  formatRupees,
-  PAYMENT_MODE_OPTIONS,
-  type BillingDraft,
-  type LocalDate,
-} from '../../domain';
+import { formatAmountText, formatRupees, type BillingDraft, type LocalDate } from '../../domain';
 import { useToday } from '../../hooks/useToday';
-import { formatDate } from '../../i18n';
+import { formatDate, listPaymentModeOptions, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { BillingAmountField } from './BillingAmountField';
 import type { EnrolmentForm } from './useEnrolmentForm';
@@ -30,9 +24,10 @@ interface PaymentSectionProps {
 }
 
 function describeCharges({ feePaise, registrationFeePaise }: BillingDraft): string {
-  const feeText = `${formatRupees(feePaise)} fee`;
-  if (registrationFeePaise === 0) return feeText;
-  return `${feeText} + ${formatRupees(registrationFeePaise)} registration`;
+  const fee = formatRupees(feePaise);
+  if (registrationFeePaise === 0) return t('enrolment:payment.feeOnly', { fee });
+  const registrationFee = formatRupees(registrationFeePaise);
+  return t('enrolment:payment.feeAndRegistration', { fee, registrationFee });
 }
 
 function ChargeFields({ form, billing }: Omit<PaymentSectionProps, 'paidOn'>) {
@@ -42,18 +37,25 @@ function ChargeFields({ form, billing }: Omit<PaymentSectionProps, 'paidOn'>) {
         <BillingAmountField
           form={form}
           name="feeText"
-          label="Fee"
+          label={t('enrolment:payment.fee')}
           billing={billing}
           defaultText={formatAmountText(billing.feePaise)}
         />
-        <BillingAmountField form={form} name="discountText" label="Discount" billing={billing} />
+        <BillingAmountField
+          form={form}
+          name="discountText"
+          label={t('enrolment:payment.discount')}
+          billing={billing}
+        />
       </Columns>
       {billing.offeredRegistrationFeePaise > 0 && (
         <View style={styles.tightRow}>
           <FormSwitchRow
             control={form.control}
             name="billing.hasRegistrationFee"
-            label={`Registration fee ${formatRupees(billing.offeredRegistrationFeePaise)}`}
+            label={t('enrolment:payment.registrationFee', {
+              amount: formatRupees(billing.offeredRegistrationFeePaise),
+            })}
           />
         </View>
       )}
@@ -61,11 +63,7 @@ function ChargeFields({ form, billing }: Omit<PaymentSectionProps, 'paidOn'>) {
   );
 }
 
-export const PaymentSection = memo(function PaymentSection({
-  form,
-  billing,
-  paidOn,
-}: PaymentSectionProps) {
+export function PaymentSection({ form, billing, paidOn }: PaymentSectionProps) {
   const today = useToday();
   const { control, getValues, setValue } = form;
   const [areChargesOpen, setAreChargesOpen] = useState(() => {
@@ -79,7 +77,7 @@ export const PaymentSection = memo(function PaymentSection({
 
   return (
     <>
-      <SectionLabel>Payment</SectionLabel>
+      <SectionLabel>{t('enrolment:payment.title')}</SectionLabel>
       {areChargesOpen ? (
         <ChargeFields form={form} billing={billing} />
       ) : (
@@ -91,7 +89,7 @@ export const PaymentSection = memo(function PaymentSection({
             variant="text"
             compact
             icon={Pencil}
-            label="Fee or discount"
+            label={t('enrolment:payment.editCharges')}
             onPress={() => setAreChargesOpen(true)}
           />
         </View>
@@ -101,14 +99,18 @@ export const PaymentSection = memo(function PaymentSection({
           <BillingAmountField
             form={form}
             name="paidText"
-            label={paidOn === today ? 'Paid now' : `Paid on ${formatDate(paidOn, today)}`}
+            label={
+              paidOn === today
+                ? t('enrolment:payment.paidNow')
+                : t('enrolment:payment.paidOn', { date: formatDate(paidOn, today) })
+            }
             billing={billing}
             returnKeyType="done"
           />
         </View>
         <Button
           variant="outline"
-          label={`Full ${formatRupees(billing.totalPaise)}`}
+          label={t('enrolment:payment.full', { amount: formatRupees(billing.totalPaise) })}
           onPress={fillFullAmount}
           style={styles.fullButton}
         />
@@ -116,12 +118,12 @@ export const PaymentSection = memo(function PaymentSection({
       <FormChipGroup
         control={control}
         name="billing.mode"
-        label="Payment mode"
-        options={PAYMENT_MODE_OPTIONS}
+        label={t('enrolment:payment.mode')}
+        options={listPaymentModeOptions()}
       />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },

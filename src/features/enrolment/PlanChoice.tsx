@@ -10,14 +10,14 @@ import {
   formatRupees,
   getPlanPricePaise,
   joinDetails,
-  PLAN_TYPE_LABELS,
   type MembershipDraft,
   type Plan,
 } from '../../domain';
 import { useAccess } from '../../hooks/useLibrary';
-import { formatDuration } from '../../i18n';
+import { formatDuration, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { PlanSheet } from '../plans/PlanSheet';
+import { useChoiceErrorText } from './draftErrors';
 
 interface PlanChoiceProps {
   draft: MembershipDraft;
@@ -33,7 +33,10 @@ function describePrice(plan: Plan, shiftId: string | null): string | null {
   const shiftPrices = Object.values(plan.shiftPricesPaise);
   if (shiftPrices.length === 0) return null;
   const lowestPaise = Math.min(...shiftPrices);
-  return `${lowestPaise < Math.max(...shiftPrices) ? 'from ' : ''}${formatRupees(lowestPaise)}`;
+  const amount = formatRupees(lowestPaise);
+  return lowestPaise < Math.max(...shiftPrices)
+    ? t('enrolment:plan.fromPrice', { amount })
+    : amount;
 }
 
 /** The most used plans and the chosen one, in an order that a choice does not change. */
@@ -48,13 +51,13 @@ function NoPlanPanel({ onCreate, error }: { onCreate: () => void; error?: string
   return (
     <View>
       <Panel tone={isSubmitted ? 'error' : 'default'}>
-        <Text variant="rowTitle">No plan yet</Text>
+        <Text variant="rowTitle">{t('enrolment:plan.none')}</Text>
         <Text variant="secondary">
-          {canCreatePlan
-            ? 'A plan sets the fee and the length of a membership. Create one here; what you have typed stays.'
-            : 'A plan sets the fee and the length of a membership. Ask the owner to create one.'}
+          {canCreatePlan ? t('enrolment:plan.createHere') : t('enrolment:plan.askOwner')}
         </Text>
-        {canCreatePlan && <Button icon={Plus} label="Create a plan" onPress={onCreate} />}
+        {canCreatePlan && (
+          <Button icon={Plus} label={t('enrolment:plan.create')} onPress={onCreate} />
+        )}
       </Panel>
       <FieldMessage error={isSubmitted ? error : undefined} />
     </View>
@@ -65,6 +68,7 @@ export function PlanChoice({ draft, onChange }: PlanChoiceProps) {
   const hasFeeAccess = useAccess('fees');
   const [openSheet, setOpenSheet] = useState<'list' | 'create' | null>(null);
   const { plans, shiftId, errors } = draft;
+  const errorText = useChoiceErrorText(errors.planId);
 
   function closeSheet() {
     setOpenSheet(null);
@@ -77,39 +81,42 @@ export function PlanChoice({ draft, onChange }: PlanChoiceProps) {
   return (
     <>
       {plans.length === 0 ? (
-        <NoPlanPanel onCreate={() => setOpenSheet('create')} error={errors.planId} />
+        <NoPlanPanel onCreate={() => setOpenSheet('create')} error={errorText} />
       ) : (
-        <View role="radiogroup" aria-label="Plan" style={styles.chips}>
+        <View role="radiogroup" aria-label={t('enrolment:plan.label')} style={styles.chips}>
           <ChipRow>
             {listChipPlans(draft).map((plan) => (
               <Chip
                 key={plan.id}
                 role="radio"
-                label={joinDetails([plan.name, plan.isArchived ? 'archived' : getPriceText(plan)])}
+                label={joinDetails([
+                  plan.name,
+                  plan.isArchived ? t('enrolment:plan.archived') : getPriceText(plan),
+                ])}
                 isSelected={plan === draft.plan}
                 onPress={() => onChange(plan.id)}
               />
             ))}
             {plans.length > MAX_CHIP_COUNT && (
               <Chip
-                label="All plans"
+                label={t('enrolment:plan.all')}
                 trailingIcon={ChevronDown}
                 onPress={() => setOpenSheet('list')}
               />
             )}
           </ChipRow>
-          <FieldMessage error={errors.planId} />
+          <FieldMessage error={errorText} />
         </View>
       )}
       <OptionSheet
         isOpen={openSheet === 'list'}
         onClose={closeSheet}
-        title="Choose a plan"
+        title={t('enrolment:plan.choose')}
         options={[...plans].sort(comparePlans).map((plan) => ({
           value: plan.id,
           label: plan.name,
           description: joinDetails([
-            PLAN_TYPE_LABELS[plan.type],
+            t(`common:planType.${plan.type}`),
             formatDuration(plan),
             getPriceText(plan),
           ]),

@@ -3,75 +3,50 @@ import { useEffect, useState } from 'react';
 
 import {
   ChipGroup,
-  DetailRow,
   EmptyState,
   Header,
-  Panel,
   RecordNotFoundScreen,
   Screen,
-  SectionLabel,
   useSnackbar,
 } from '../../components';
 import {
   countPeriodDays,
-  findResumeOffer,
-  formatCount,
+  formatRupees,
   getRepeatChoices,
+  getResumablePeriods,
+  getResumedBookings,
   type MembershipChoices,
-  type MembershipDraft,
-  type ResumeOffer,
+  type ResumablePeriod,
   type StudentSummary,
 } from '../../domain';
-import { useLibrary } from '../../hooks/useLibrary';
+import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { useServices } from '../../hooks/useServices';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
-import { formatDate, formatPeriod, getShiftName } from '../../i18n';
+import { formatDate, t } from '../../i18n';
 import { EnrolmentFormScreen, EnrolmentSections } from './EnrolmentFormScreen';
-import { buildFormHref, type FormParameters } from './formRoutes';
+import { buildFormHref, parseSeatPreset, type FormParameters } from './formRoutes';
 import { getStudentEntries } from './formSchemas';
-import { SeatField } from './SeatField';
+import { ResumeSection } from './ResumeSection';
 import { ArchivedPlanBanner, StudentPanel } from './StudentPanel';
 import { MobileField } from './StudentSection';
-import {
-  getCorrectedEnrolment,
-  getEnrolmentValues,
-  useEnrolmentForm,
-  type EnrolmentForm,
-} from './useEnrolmentForm';
+import { getCorrectedEnrolment, getEnrolmentValues, useEnrolmentForm } from './useEnrolmentForm';
 import { useEnrolmentSnackbar } from './useEnrolmentSnackbar';
 import { useOpeningSummary } from './useOpeningSummary';
 
-const TITLE = 'Rejoin';
-
-function getResumeChoices(
-  { period, membership }: ResumeOffer,
-  seatId: string | null,
-): MembershipChoices {
-  return { planId: membership.planId, shiftId: membership.shiftId, seatId, ...period };
+function getResumeChoices(period: ResumablePeriod, seatId: string | null): MembershipChoices {
+  const { source, startDate, endDate } = period;
+  return { planId: source.planId, shiftId: source.shiftId, seatId, startDate, endDate };
 }
 
-function ResumeSection({ form, draft }: { form: EnrolmentForm; draft: MembershipDraft }) {
-  const { view, today } = useLibrary();
-  return (
-    <>
-      <SectionLabel trailing="No new invoice">Membership</SectionLabel>
-      <Panel>
-        <DetailRow label="Plan" value={draft.plan?.name ?? ''} />
-        <DetailRow label="Shift" value={getShiftName(view, draft.shiftId)} />
-        <DetailRow label="Dates" value={formatPeriod(draft, today)} />
-      </Panel>
-      <SeatField form={form} draft={draft} />
-    </>
-  );
-}
-
-function RejoinForm({
-  summary,
-  parameters,
-}: {
+interface RejoinFormProps {
   summary: StudentSummary;
   parameters: FormParameters;
-}) {
+}
+
+function RejoinForm({ summary, parameters }: RejoinFormProps) {
   const { view, today } = useLibrary();
+  const { generateId } = useServices();
+  const hasFeeAccess = useAccess('fees');
   const showSnackbar = useSnackbar();
   const showEnrolmentSnackbar = useEnrolmentSnackbar();
   const { student, latestMembership } = summary;
@@ -85,33 +60,42 @@ function RejoinForm({
     entry?.type === 'rejoinStudent' ? entry.input.mobile : correctedResume?.mobile;
 
   // A resumed membership has no invoice, so it could not take the payment of a corrected entry.
-  const [resumeOffer] = useState(() =>
-    correctedEnrolment?.payment ? null : findResumeOffer(view, today, student.id),
+  const [periods] = useState(() =>
+    correctedEnrolment?.payment ? [] : getResumablePeriods(view, today, student.id),
   );
-  const [activeOffer, setActiveOffer] = useState(correctedEnrolment ? null : resumeOffer);
+  const offeredPeriod = periods.at(0);
+  const [resumedPeriod, setResumedPeriod] = useState(
+    correctedEnrolment ? undefined : offeredPeriod,
+  );
 
-  function getChoices(offer: ResumeOffer | null, seatId?: string | null): MembershipChoices {
-    const choices = getRepeatChoices(view, today, latestMembership, parameters);
-    return offer
-      ? getResumeChoices(offer, seatId ?? choices.seatId)
-      : { ...choices, seatId: seatId ?? choices.seatId };
+  function getChoices(period: ResumablePeriod | undefined, chosenSeatId?: string | null) {
+    const preset = parseSeatPreset(parameters);
+    const choices = getRepeatChoices(view, today, period?.source ?? latestMembership, preset);
+    const seatId = chosenSeatId ?? choices.seatId;
+    return period ? getResumeChoices(period, seatId) : { ...choices, seatId };
   }
 
   const state = useEnrolmentForm({
     studentId: student.id,
     correctedEntry,
-    previous: activeOffer?.membership,
-    hasBilling: !activeOffer,
+    previous: resumedPeriod?.source,
+    hasBilling: !resumedPeriod,
     getInitialValues: () => ({
       ...getEnrolmentValues(
         view,
         correctedEntry,
-        getChoices(activeOffer, correctedResume?.membership.seatId),
+        getChoices(resumedPeriod, correctedResume?.membership.seatId),
       ),
       student: getStudentEntries({ ...student, mobile: correctedMobile ?? student.mobile }),
     }),
   });
   const { trigger, setValue } = state.form;
+  const bookings = useLibraryQuery(getResumedBookings, {
+    periods,
+    seatId: state.membership.seatId,
+  });
+  const restoredDuePaise = periods.reduce((sum, period) => sum + period.restoredDuePaise, 0);
+  const dayCount = periods.reduce((sum, period) => sum + countPeriodDays(period), 0);
 
   // Another student may have taken the number since this one left.
   useEffect(() => {
@@ -119,59 +103,74 @@ function RejoinForm({
   }, [trigger]);
 
   function selectKind(kind: 'resume' | 'new') {
-    const offer = kind === 'resume' ? resumeOffer : null;
-    if (offer === activeOffer) return;
-    setActiveOffer(offer);
-    setValue('membership', getChoices(offer, state.membership.seatId));
+    const period = kind === 'resume' ? offeredPeriod : undefined;
+    if (period === resumedPeriod) return;
+    setResumedPeriod(period);
+    setValue('membership', getChoices(period, state.membership.seatId));
   }
 
   function handleSave() {
     return state.submitForm(async (fields, values) => {
       const enrolment = state.buildEnrolment(fields);
-      const returning = { studentId: student.id, mobile: (values.student ?? student).mobile };
+      const returning = {
+        studentId: student.id,
+        mobile: (values.student ?? student).mobile,
+        expectedStudent: { mobile: student.mobile, leftAt: student.leftAt },
+      };
+      const [first, ...renewals] = bookings.map(({ period, fields: bookedFields }) => ({
+        id: generateId(),
+        ...bookedFields,
+        ...(hasFeeAccess && { restoredDuePaise: period.restoredDuePaise }),
+      }));
+      const membership = { ...first, ...enrolment.membership };
       const isSaved = await state.saveForm(
-        activeOffer
-          ? { type: 'resumeMembership', input: { ...returning, membership: enrolment.membership } }
+        resumedPeriod
+          ? { type: 'resumeMembership', input: { ...returning, membership, renewals } }
           : { type: 'rejoinStudent', input: { ...returning, ...enrolment } },
       );
       if (!isSaved) return;
-      const message = `${student.name} rejoined until ${formatDate(fields.endDate, today)}`;
-      if (activeOffer) showSnackbar(message);
+      const { endDate } = resumedPeriod ? (renewals.at(-1) ?? fields) : fields;
+      const date = formatDate(endDate, today);
+      const message = t('enrolment:rejoin.saved', { name: student.name, date });
+      if (resumedPeriod) showSnackbar(message);
       else showEnrolmentSnackbar(message, student.id, enrolment);
       state.leaveScreen();
     });
   }
 
+  function getSaveLabel() {
+    if (!resumedPeriod) return t('enrolment:rejoin.save');
+    if (!hasFeeAccess || restoredDuePaise === 0) return t('enrolment:rejoin.resume');
+    return t('enrolment:rejoin.resumeWithDue', { amount: formatRupees(restoredDuePaise) });
+  }
+
   return (
     <EnrolmentFormScreen
-      title={TITLE}
-      saveLabel={activeOffer ? 'Resume membership' : 'Save rejoin'}
+      title={t('enrolment:rejoin.title')}
+      saveLabel={getSaveLabel()}
       state={state}
       correctedEntry={correctedEntry}
-      issuesInvoice={!activeOffer}
+      issuesInvoice={!resumedPeriod}
       onSave={handleSave}
     >
       <StudentPanel summary={summary} />
       <MobileField returnKeyType="done" />
-      {resumeOffer && (
+      {offeredPeriod && (
         <ChipGroup
-          label="How to rejoin"
+          label={t('enrolment:rejoin.how')}
           options={[
-            {
-              value: 'resume',
-              label: `Resume ${formatCount(countPeriodDays(resumeOffer.period), 'unused day')}`,
-            },
-            { value: 'new', label: 'New membership' },
+            { value: 'resume', label: t('enrolment:rejoin.resumeDays', { count: dayCount }) },
+            { value: 'new', label: t('enrolment:rejoin.newMembership') },
           ]}
-          value={activeOffer ? 'resume' : 'new'}
+          value={resumedPeriod ? 'resume' : 'new'}
           onChange={selectKind}
         />
       )}
-      {!activeOffer && <ArchivedPlanBanner summary={summary} />}
-      {activeOffer ? (
-        <ResumeSection form={state.form} draft={state.membership} />
+      {!resumedPeriod && <ArchivedPlanBanner summary={summary} />}
+      {resumedPeriod ? (
+        <ResumeSection state={state} bookings={bookings} restoredDuePaise={restoredDuePaise} />
       ) : (
-        <EnrolmentSections state={state} />
+        <EnrolmentSections state={state} studentName={student.name} />
       )}
     </EnrolmentFormScreen>
   );
@@ -180,17 +179,17 @@ function RejoinForm({
 export function RejoinScreen({ studentId, ...parameters }: FormParameters & { studentId: string }) {
   const summary = useOpeningSummary(studentId);
   if (!summary || summary.student.isErased)
-    return <RecordNotFoundScreen title={TITLE} recordName="Student" />;
+    return <RecordNotFoundScreen title={t('enrolment:rejoin.title')} recordName="Student" />;
   if (summary.status === 'left') return <RejoinForm summary={summary} parameters={parameters} />;
 
   const renewHref = buildFormHref(`/student/${studentId}/renew`, parameters);
   return (
-    <Screen header={<Header title={TITLE} hasBackButton />}>
+    <Screen header={<Header title={t('enrolment:rejoin.title')} hasBackButton />}>
       <EmptyState
         illustration="people"
-        title="This student has not left"
-        message={`To give ${summary.student.name} more days, renew the membership.`}
-        action={{ label: 'Renew', onPress: () => router.replace(renewHref) }}
+        title={t('enrolment:rejoin.notLeftTitle')}
+        message={t('enrolment:rejoin.notLeftMessage', { name: summary.student.name })}
+        action={{ label: t('common:renew'), onPress: () => router.replace(renewHref) }}
       />
     </Screen>
   );

@@ -1,18 +1,23 @@
 import { router } from 'expo-router';
 
-import { EmptyState, FormChipGroup, Header, RecordNotFoundScreen, Screen } from '../../components';
+import {
+  Banner,
+  EmptyState,
+  FormChipGroup,
+  Header,
+  RecordNotFoundScreen,
+  Screen,
+} from '../../components';
 import { addDaysToDate, getRepeatChoices, type StudentSummary } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
-import { formatDate } from '../../i18n';
+import { formatDate, t } from '../../i18n';
 import { EnrolmentFormScreen, EnrolmentSections } from './EnrolmentFormScreen';
-import { buildFormHref, type FormParameters } from './formRoutes';
+import { buildFormHref, parseSeatPreset, type FormParameters } from './formRoutes';
 import { ArchivedPlanBanner, StudentPanel } from './StudentPanel';
 import { getCorrectedEnrolment, getEnrolmentValues, useEnrolmentForm } from './useEnrolmentForm';
 import { useEnrolmentSnackbar } from './useEnrolmentSnackbar';
 import { useOpeningSummary } from './useOpeningSummary';
-
-const TITLE = 'Renew';
 
 function RenewForm({
   summary,
@@ -34,7 +39,7 @@ function RenewForm({
       getEnrolmentValues(
         view,
         correctedEntry,
-        getRepeatChoices(view, today, latestMembership, parameters),
+        getRepeatChoices(view, today, latestMembership, parseSeatPreset(parameters)),
       ),
   });
 
@@ -43,7 +48,7 @@ function RenewForm({
       const input = { studentId: student.id, ...state.buildEnrolment(fields, paidPaise) };
       if (!(await state.saveForm({ type: 'renewMembership', input }))) return;
       showEnrolmentSnackbar(
-        `${student.name} renewed until ${formatDate(fields.endDate, today)}`,
+        t('enrolment:renew.saved', { name: student.name, date: formatDate(fields.endDate, today) }),
         student.id,
         input,
       );
@@ -51,11 +56,12 @@ function RenewForm({
     });
   }
 
+  const { endDate } = state.membership;
   const continuationDate = latestMembership ? addDaysToDate(latestMembership.endDate, 1) : today;
   return (
     <EnrolmentFormScreen
-      title={TITLE}
-      saveLabel="Save renewal"
+      title={t('enrolment:renew.title')}
+      saveLabel={t('enrolment:renew.save')}
       state={state}
       correctedEntry={correctedEntry}
       onSave={() => saveRenewal(state.billing.paidPaise)}
@@ -72,14 +78,22 @@ function RenewForm({
           <FormChipGroup
             control={state.form.control}
             name="membership.startDate"
-            label="Start"
+            label={t('enrolment:renew.start')}
             options={[
-              { value: today, label: 'Start today' },
+              { value: today, label: t('enrolment:renew.startToday') },
               {
                 value: continuationDate,
-                label: `Continue from ${formatDate(continuationDate, today)}`,
+                label: t('enrolment:renew.continueFrom', {
+                  date: formatDate(continuationDate, today),
+                }),
               },
             ]}
+          />
+        )}
+        {endDate < today && (
+          <Banner
+            tone="warning"
+            message={t('enrolment:membership.alreadyEnded', { date: formatDate(endDate, today) })}
           />
         )}
       </EnrolmentSections>
@@ -90,17 +104,17 @@ function RenewForm({
 export function RenewScreen({ studentId, ...parameters }: FormParameters & { studentId: string }) {
   const summary = useOpeningSummary(studentId);
   if (!summary || summary.student.isErased)
-    return <RecordNotFoundScreen title={TITLE} recordName="Student" />;
+    return <RecordNotFoundScreen title={t('enrolment:renew.title')} recordName="Student" />;
   if (summary.status !== 'left') return <RenewForm summary={summary} parameters={parameters} />;
 
   const rejoinHref = buildFormHref(`/student/${studentId}/rejoin`, parameters);
   return (
-    <Screen header={<Header title={TITLE} hasBackButton />}>
+    <Screen header={<Header title={t('enrolment:renew.title')} hasBackButton />}>
       <EmptyState
         illustration="people"
-        title="This student has left"
-        message={`Rejoin gives ${summary.student.name} a seat and a new membership.`}
-        action={{ label: 'Rejoin', onPress: () => router.replace(rejoinHref) }}
+        title={t('enrolment:renew.leftTitle')}
+        message={t('enrolment:renew.leftMessage', { name: summary.student.name })}
+        action={{ label: t('enrolment:rejoin.title'), onPress: () => router.replace(rejoinHref) }}
       />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { Chip, ChipRow, FormField, SelectField } from '../../components';
 import type { MembershipDraft } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { getSeatLabel, getShiftName, t } from '../../i18n';
+import { useChoiceErrorText } from './draftErrors';
 import { SeatPickerSheet } from './SeatPicker';
 import { describeFreeSeat } from './seatText';
 import type { EnrolmentForm } from './useEnrolmentForm';
@@ -16,6 +17,7 @@ export function SeatField({ form, draft }: { form: EnrolmentForm; draft: Members
   const { view, today } = useLibrary();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { availability, seatId, seatOption, shiftId, errors } = draft;
+  const errorText = useChoiceErrorText(errors.seatId);
   const shiftName = getShiftName(view, shiftId);
   const isShiftNamed = shiftId !== null && shiftName.length <= MAX_SHIFT_NAME_LENGTH;
   const { freeCount, options, suggestedSeatId } = availability;
@@ -35,7 +37,7 @@ export function SeatField({ form, draft }: { form: EnrolmentForm; draft: Members
             }
             value={seatId ? getSeatLabel(view, seatId) : undefined}
             icon={LayoutGrid}
-            error={errors.seatId}
+            error={errorText}
             hint={seatOption ? describeFreeSeat(view, today, seatOption) : undefined}
             onPress={() => setIsPickerOpen(true)}
           />

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { Badge, Banner, Panel, StudentListRow, Text } from '../../components';
-import { formatRupees, joinDetails, type StudentSummary } from '../../domain';
-import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { findArchivedPlan, formatRupees, joinDetails, type StudentSummary } from '../../domain';
+import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
+import { t } from '../../i18n';
 import { describeEndDate, STATUS_TEXT_TONES } from '../students/studentStatusText';
 
 /** Names the student whom a form is about. */
@@ -18,7 +19,10 @@ export function StudentPanel({ summary }: { summary: StudentSummary }) {
           {describeEndDate(summary, today)}
         </Text>
         {hasFeeAccess && duePaise > 0 && (
-          <Badge tone="error" label={`${formatRupees(duePaise)} already due`} />
+          <Badge
+            tone="error"
+            label={t('enrolment:student.alreadyDue', { amount: formatRupees(duePaise) })}
+          />
         )}
       </StudentListRow>
     </Panel>
@@ -27,15 +31,9 @@ export function StudentPanel({ summary }: { summary: StudentSummary }) {
 
 /** Says that the student's last plan is no longer sold, when the form offers another. */
 export function ArchivedPlanBanner({ summary }: { summary: StudentSummary }) {
-  const { view } = useLibrary();
-  const plan = view.getRecord('plans', summary.latestMembership?.planId);
-  if (!plan?.isArchived) return null;
-  return (
-    <Banner
-      tone="warning"
-      message={`${plan.name} has been archived. Check the plan below before you save.`}
-    />
-  );
+  const plan = useLibraryQuery(findArchivedPlan, summary.latestMembership);
+  if (!plan) return null;
+  return <Banner tone="warning" message={t('enrolment:plan.wasArchived', { plan: plan.name })} />;
 }
 
 const styles = StyleSheet.create({ panel: { paddingVertical: 0 } });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, FormField, FormTextField, type TextFieldProps } from '../../components';
 import { parseMobile } from '../../domain';
+import { t } from '../../i18n';
 import { PhotoButton } from '../../shared/photos/PhotoButton';
 import { spacing } from '../../theme';
 import type { StudentValues } from './formSchemas';
@@ -25,7 +26,7 @@ export function MobileField({ returnKeyType }: Pick<TextFieldProps, 'returnKeyTy
       {...mobileInputProps}
       control={control}
       name="student.mobile"
-      label="Mobile"
+      label={t('enrolment:student.mobile')}
       returnKeyType={returnKeyType}
       onChangeText={validateMobile}
     />
@@ -67,7 +68,7 @@ export function StudentSection({ href, isNewStudent = false, children }: Student
           <FormTextField
             control={control}
             name="student.name"
-            label="Name"
+            label={t('enrolment:student.name')}
             autoCapitalize="words"
             autoComplete="off"
             autoCorrect={false}
@@ -83,12 +84,12 @@ export function StudentSection({ href, isNewStudent = false, children }: Student
             {...mobileInputProps}
             control={control}
             name="student.altMobile"
-            label="Alternate mobile (optional)"
+            label={t('enrolment:student.altMobile')}
           />
           <FormTextField
             control={control}
             name="student.address"
-            label="Address (optional)"
+            label={t('enrolment:student.address')}
             autoComplete="off"
             multiline
           />
@@ -98,7 +99,7 @@ export function StudentSection({ href, isNewStudent = false, children }: Student
           variant="text"
           compact
           icon={Plus}
-          label="Alternate mobile and address"
+          label={t('enrolment:student.moreDetails')}
           onPress={() => setAreDetailsOpen(true)}
           style={styles.detailsButton}
         />

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useState } from 'react';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useState } from 'react';
+import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import {
   calculateBillingDraft,
@@ -23,7 +23,10 @@ import { useServices } from '../../hooks/useServices';
 import type { RejectedEntry } from '../../sync';
 import { createStudentSchema, enrolmentValuesSchema, type EnrolmentValues } from './formSchemas';
 
-interface EnrolmentFormOptions extends Omit<MembershipDraftRequest, 'choices'> {
+interface EnrolmentFormOptions extends Omit<
+  MembershipDraftRequest,
+  'choices' | 'isLimitedToInvoice'
+> {
   /** Called once, when the form opens. */
   getInitialValues: () => EnrolmentValues;
   correctedEntry: RejectedEntry | undefined;
@@ -83,36 +86,35 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
   const recordIds = useRecordIds(correctedEntry);
   const [defaultValues] = useState(options.getInitialValues);
 
-  const resolver = useMemo(() => {
-    const student = createStudentSchema(view, today, { studentId, isLeft: isReleased }).optional();
-    return zodResolver(enrolmentValuesSchema.extend({ student }));
-  }, [view, today, studentId, isReleased]);
+  const student = createStudentSchema(view, today, { studentId, isLeft: isReleased }).optional();
+  const resolver = zodResolver(enrolmentValuesSchema.extend({ student }));
   const form = useForm<EnrolmentValues>({ resolver, defaultValues });
+  const { control } = form;
   useDateRollover(form, 'membership.startDate', !options.isEdit && !correctedEntry);
-  const leaveScreen = useDiscardGuard(form.formState.isDirty || hasUnsavedValues);
+  const { isDirty } = useFormState({ control });
+  const leaveScreen = useDiscardGuard(isDirty || hasUnsavedValues);
   const { saveForm, saveError } = useFormSave(correctedEntry);
 
-  const choices = useWatch({ control: form.control, name: 'membership' });
-  const draftRequest = useMemo(
-    () => ({ studentId, choices, previous, seatAssignedOn, isReleased }),
-    [studentId, choices, previous, seatAssignedOn, isReleased],
-  );
-  const membership = useLibraryQuery(getMembershipDraft, draftRequest);
+  const choices = useWatch({ control, name: 'membership' });
+  const membership = useLibraryQuery(getMembershipDraft, {
+    studentId,
+    choices,
+    previous,
+    seatAssignedOn,
+    isReleased,
+    isLimitedToInvoice: !hasFeeAccess && hasBilling,
+  });
 
-  const entries = useWatch({ control: form.control, name: 'billing' });
-  const billing = useMemo(
-    () =>
-      calculateBillingDraft(hasFeeAccess ? entries : DEFAULT_BILLING_ENTRIES, {
-        feePaise: membership.pricePaise ?? 0,
-        registrationFeePaise: isFirstAdmission ? (membership.plan?.registrationFeePaise ?? 0) : 0,
-      }),
-    [hasFeeAccess, entries, membership, isFirstAdmission],
-  );
+  const entries = useWatch({ control, name: 'billing' });
+  const billing = calculateBillingDraft(hasFeeAccess ? entries : DEFAULT_BILLING_ENTRIES, {
+    feePaise: membership.pricePaise ?? 0,
+    registrationFeePaise: isFirstAdmission ? (membership.plan?.registrationFeePaise ?? 0) : 0,
+  });
 
   const correctedEnrolment = getCorrectedEnrolment(correctedEntry);
   const correctedPayment = correctedEnrolment?.payment ?? null;
   // Only a phone whose clock was ahead has a date after today.
-  const paidOn = getEarlierDate(correctedPayment?.paidOn ?? today, today);
+  const paidOn = getEarlierDate(entries.paidOn ?? today, today);
 
   function buildPayment(amountPaise: number): Enrolment['payment'] {
     // A member who has lost `fees` gets a refusal, and the entry keeps its money.
@@ -171,7 +173,7 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
 }
 
 /**
- * Memoised sections take the form as a prop. This object is stable, while the value of
+ * Sections take the form as a prop. This object is stable, while the value of
  * `useFormContext` changes with every change of `formState`.
  */
 export type EnrolmentForm = UseFormReturn<EnrolmentValues>;

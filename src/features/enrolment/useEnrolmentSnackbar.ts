@@ -1,7 +1,7 @@
 import { useSnackbar, type SnackbarAction } from '../../components';
-import type { Enrolment } from '../../domain';
+import { joinDetails, type Enrolment } from '../../domain';
 import { openContactSheet } from '../../hooks/studentSheets';
-import { formatPaymentPhrase } from '../../i18n';
+import { formatPaymentPhrase, t } from '../../i18n';
 import { openReceipt } from '../fees/invoiceNavigation';
 
 /** Confirms an admission, renewal or rejoin, names its payment, and offers the next steps. */
@@ -15,14 +15,17 @@ export function useEnrolmentSnackbar() {
     { isNewStudent = false } = {},
   ): void {
     const actions: SnackbarAction[] = [];
-    if (payment) actions.push({ label: 'Receipt', onPress: () => openReceipt(invoice.id) });
+    if (payment)
+      actions.push({ label: t('common:receipt'), onPress: () => openReceipt(invoice.id) });
     const paymentPurpose = payment ? 'paymentReceived' : undefined;
     const purpose = isNewStudent ? 'welcome' : paymentPurpose;
     actions.push({
-      label: 'WhatsApp',
+      label: t('common:whatsApp'),
       onPress: () => openContactSheet({ studentId, channel: 'whatsapp', purpose }),
     });
-    const paymentText = payment ? ` · ${formatPaymentPhrase(payment)}` : '';
-    showSnackbar({ message: `${summary}${paymentText}`, actions });
+    showSnackbar({
+      message: joinDetails([summary, payment && formatPaymentPhrase(payment)]),
+      actions,
+    });
   };
 }

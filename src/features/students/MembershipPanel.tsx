@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Bar, DetailRow, Divider, Panel, PendingSyncBadge, Text } from '../../components';
+import { Badge, Bar, Panel, PendingSyncBadge, Text } from '../../components';
 import {
   countDaysBetween,
   countPeriodDays,
   joinDetails,
-  STUDENT_STATUS_LABELS,
   type LocalDate,
   type StudentDetail,
 } from '../../domain';
-import { formatDate, formatPeriod } from '../../i18n';
+import { formatDate, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { describeTimeLeft, STATUS_BADGE_TONES, STATUS_TEXT_TONES } from './studentStatusText';
 
@@ -25,22 +24,34 @@ interface MembershipPanelProps {
   today: LocalDate;
 }
 
-export function MembershipPanel({ detail: { summary, shiftName }, today }: MembershipPanelProps) {
-  const { student, status, currentMembership, latestMembership, seatLabel, planName } = summary;
-  if (!currentMembership || !latestMembership) return null;
+export function MembershipPanel({
+  detail: { summary, currentPeriod },
+  today,
+}: MembershipPanelProps) {
+  const { student, status, latestMembership } = summary;
+  if (!currentPeriod) {
+    return (
+      <Panel label={t('students:membership.title')}>
+        <Text variant="secondary">{describeTimeLeft(summary, today)}</Text>
+      </Panel>
+    );
+  }
+  const { membership: currentMembership, seatLabel, shiftName, planName } = currentPeriod;
   const { startDate, endDate } = currentMembership;
-  const isRenewed = latestMembership !== currentMembership;
+  const isRenewed = status !== 'left' && latestMembership?.id !== currentMembership.id;
   const usedDayCount = countDaysBetween(startDate, student.leftAt ?? today) + 1;
 
   function describeProgress() {
-    if (status !== 'left' && startDate > today) return 'Not started';
-    return isRenewed ? 'Renewed' : describeTimeLeft(summary, today);
+    if (status !== 'left' && startDate > today) return t('students:membership.notStarted');
+    return isRenewed ? t('students:membership.renewed') : describeTimeLeft(summary, today);
   }
 
   return (
     <Panel
-      label="Membership"
-      trailing={<Badge label={STUDENT_STATUS_LABELS[status]} tone={STATUS_BADGE_TONES[status]} />}
+      label={t('students:membership.title')}
+      trailing={
+        <Badge label={t(`common:studentStatus.${status}`)} tone={STATUS_BADGE_TONES[status]} />
+      }
     >
       <View style={styles.seatRow}>
         <Text variant="heading">{seatLabel}</Text>
@@ -68,12 +79,6 @@ export function MembershipPanel({ detail: { summary, shiftName }, today }: Membe
           {formatDate(endDate, today)}
         </Text>
       </View>
-      {isRenewed && (
-        <>
-          <Divider />
-          <DetailRow label="Renewal" value={formatPeriod(latestMembership, today)} />
-        </>
-      )}
       {summary.isPendingSync && <PendingSyncBadge />}
     </Panel>
   );

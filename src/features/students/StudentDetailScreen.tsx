@@ -3,6 +3,7 @@ import { Fragment, useState } from 'react';
 
 import {
   Banner,
+  BottomSheet,
   Button,
   Columns,
   DetailRow,
@@ -14,11 +15,20 @@ import {
   SyncBanner,
   Text,
 } from '../../components';
-import { formatMobile, formatRupees, getStudentDetail, type Student } from '../../domain';
+import {
+  canCancelMembership,
+  formatMobile,
+  formatRupees,
+  getStudentDetail,
+  type Student,
+} from '../../domain';
 import { openCollectSheet } from '../../hooks/studentSheets';
-import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { useAccess, useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
 import { describeReminder } from '../messages/describeReminder';
+import { CancelMembershipForm } from './CancelMembershipForm';
 import { MembershipPanel } from './MembershipPanel';
+import { RenewalsPanel } from './RenewalsPanel';
 import { StudentHeader } from './StudentHeader';
 import { StudentHistory } from './StudentHistory';
 import { StudentMenu } from './StudentMenu';
@@ -29,12 +39,19 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
   const canEdit = useAccess('students');
   const hasFeeAccess = useAccess('fees');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const member = useMember();
+  // The ids that the Cancel sheet offers; `null` while it is closed.
+  const [offeredIds, setOfferedIds] = useState<string[] | null>(null);
 
   if (!detail) {
-    return <RecordNotFoundScreen title="Student" recordName="Student" />;
+    return <RecordNotFoundScreen title={t('students:detail.title')} recordName="Student" />;
   }
 
   const { student, status, duePaise } = detail.summary;
+  const cancellablePeriods = detail.history.filter(({ membership }) =>
+    canCancelMembership(member, detail.records.memberships, membership, today),
+  );
+  const cancellableIds = cancellablePeriods.map(({ membership }) => membership.id);
   const canCollect = hasFeeAccess && duePaise > 0;
   const canEnrol = canEdit && !student.isErased;
   const footer = (canCollect || canEnrol) && (
@@ -42,21 +59,21 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
       {canCollect && (
         <Button
           variant={canEnrol ? 'outline' : 'accent'}
-          label={`Collect ${formatRupees(duePaise)}`}
+          label={t('students:detail.collect', { amount: formatRupees(duePaise) })}
           onPress={() => openCollectSheet({ studentId })}
         />
       )}
       {canEnrol && status === 'left' && (
         <Button
           variant="accent"
-          label="Rejoin"
+          label={t('students:detail.rejoin')}
           onPress={() => router.push(`/student/${studentId}/rejoin`)}
         />
       )}
       {canEnrol && status !== 'left' && (
         <Button
           variant="accent"
-          label="Renew"
+          label={t('common:renew')}
           onPress={() => router.push(`/student/${studentId}/renew`)}
         />
       )}
@@ -75,14 +92,31 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
       footer={footer}
     >
       <SyncBanner />
-      {student.isErased && <Banner message="This student’s personal details were erased." />}
+      {student.isErased && <Banner message={t('students:detail.erased')} />}
       <MembershipPanel detail={detail} today={today} />
+      <RenewalsPanel detail={detail} onCancel={(membershipId) => setOfferedIds([membershipId])} />
       {hasFeeAccess && <AmountTiles paidPaise={detail.paidPaise} duePaise={duePaise} />}
       <ContactPanel student={student} />
       <StudentHistory history={detail.history} today={today} hasFeeAccess={hasFeeAccess} />
       {canEdit && (
-        <StudentMenu detail={detail} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+        <StudentMenu
+          detail={detail}
+          isOpen={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
+          onCancelMembership={
+            cancellableIds.length > 0 ? () => setOfferedIds(cancellableIds) : undefined
+          }
+        />
       )}
+      <BottomSheet isOpen={offeredIds !== null} onClose={() => setOfferedIds(null)}>
+        <CancelMembershipForm
+          detail={detail}
+          periods={cancellablePeriods.filter(({ membership }) =>
+            offeredIds?.includes(membership.id),
+          )}
+          onSaved={() => setOfferedIds(null)}
+        />
+      </BottomSheet>
     </Screen>
   );
 }
@@ -97,8 +131,12 @@ function AmountTiles({ paidPaise, duePaise }: { paidPaise: number; duePaise: num
     Math.max(paidText.length, dueText.length) > MAX_COLUMN_AMOUNT_LENGTH ? Fragment : Columns;
   return (
     <Layout>
-      <StatTile label="Paid" value={paidText} />
-      <StatTile label="Due" value={dueText} tone={duePaise > 0 ? 'error' : 'default'} />
+      <StatTile label={t('students:detail.paid')} value={paidText} />
+      <StatTile
+        label={t('students:detail.due')}
+        value={dueText}
+        tone={duePaise > 0 ? 'error' : 'default'}
+      />
     </Layout>
   );
 }
@@ -107,9 +145,11 @@ function ContactPanel({ student: { altMobile, address, lastReminder } }: { stude
   const { library, today } = useLibrary();
   if (!altMobile && !address && !lastReminder) return null;
   return (
-    <Panel label="Contact">
-      {altMobile !== '' && <DetailRow label="Alternate mobile" value={formatMobile(altMobile)} />}
-      {address !== '' && <DetailRow label="Address" value={address} />}
+    <Panel label={t('students:detail.contact')}>
+      {altMobile !== '' && (
+        <DetailRow label={t('students:detail.altMobile')} value={formatMobile(altMobile)} />
+      )}
+      {address !== '' && <DetailRow label={t('students:detail.address')} value={address} />}
       {lastReminder && (
         <Text variant="secondary">{describeReminder(lastReminder, library, today)}</Text>
       )}

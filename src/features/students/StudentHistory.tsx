@@ -1,26 +1,33 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, ListRow, PendingSyncBadge, RowGroup, SectionLabel, Text } from '../../components';
+import {
+  Badge,
+  Button,
+  ListRow,
+  PendingSyncBadge,
+  RowGroup,
+  SectionLabel,
+  Text,
+} from '../../components';
 import {
   calculateInvoiceTotal,
   formatRupees,
   getInvoiceStatus,
   isPendingSync,
   joinDetails,
-  type Invoice,
   type LocalDate,
-  type PaymentMode,
-  type StudentHistoryEntry,
+  type StudentPeriod,
 } from '../../domain';
-import { formatPaymentPhrase, formatPeriod, formatReceiptNumber } from '../../i18n';
+import { formatPeriod, formatReceiptNumber, t } from '../../i18n';
 import { openReceipt } from '../fees/invoiceNavigation';
 import { InvoiceStatusBadge } from '../fees/InvoiceStatusBadge';
+import { describeBooking, describePaidAmount } from './periodText';
 
 const INITIAL_ROW_COUNT = 6;
 
 interface StudentHistoryProps {
-  history: readonly StudentHistoryEntry[];
+  history: readonly StudentPeriod[];
   today: LocalDate;
   hasFeeAccess: boolean;
 }
@@ -30,7 +37,7 @@ export function StudentHistory({ history, today, hasFeeAccess }: StudentHistoryP
   const visibleEntries = isExpanded ? history : history.slice(0, INITIAL_ROW_COUNT);
   return (
     <View>
-      <SectionLabel>History</SectionLabel>
+      <SectionLabel>{t('students:history.title')}</SectionLabel>
       <RowGroup>
         {visibleEntries.map((entry) => (
           <HistoryRow
@@ -44,7 +51,7 @@ export function StudentHistory({ history, today, hasFeeAccess }: StudentHistoryP
       {visibleEntries.length < history.length && (
         <Button
           variant="outline"
-          label={`Show all ${history.length}`}
+          label={t('students:history.showAll', { rowCount: history.length })}
           onPress={() => setIsExpanded(true)}
         />
       )}
@@ -52,22 +59,22 @@ export function StudentHistory({ history, today, hasFeeAccess }: StudentHistoryP
   );
 }
 
-function describePaidAmount({ paidPaise }: Invoice, [mode, ...otherModes]: PaymentMode[]): string {
-  if (!mode || paidPaise <= 0) return '';
-  if (otherModes.length > 0) return `${formatRupees(paidPaise)} paid`;
-  return formatPaymentPhrase({ amountPaise: paidPaise, mode });
-}
-
 interface HistoryRowProps extends Omit<StudentHistoryProps, 'history'> {
-  entry: StudentHistoryEntry;
+  entry: StudentPeriod;
 }
 
 function HistoryRow({ entry, today, hasFeeAccess }: HistoryRowProps) {
-  const { membership, invoice, seatLabel, planName, paidModes } = entry;
+  const { membership, invoice, invoiceState } = entry;
   const title = formatPeriod(membership, today);
-  if (!invoice || !hasFeeAccess) {
+  // The row of the source shows the invoice that resumed days share with it.
+  const isResumed = membership.resumedFromId !== undefined;
+  if (!invoice || !invoiceState || !hasFeeAccess || isResumed) {
     return (
-      <ListRow title={title} subtitle={joinDetails([seatLabel, planName])}>
+      <ListRow
+        title={title}
+        subtitle={joinDetails([describeBooking(entry), isResumed && t('students:history.resumed')])}
+        trailing={membership.cancelledOn && <Badge label={t('students:history.cancelled')} />}
+      >
         {isPendingSync(membership) && <PendingSyncBadge />}
       </ListRow>
     );
@@ -79,11 +86,11 @@ function HistoryRow({ entry, today, hasFeeAccess }: HistoryRowProps) {
       subtitle={joinDetails([
         formatReceiptNumber(invoice),
         invoice.seatLabel,
-        describePaidAmount(invoice, paidModes),
+        describePaidAmount(entry),
       ])}
       trailing={
         <>
-          <Text variant="bodyStrong">{formatRupees(calculateInvoiceTotal(invoice))}</Text>
+          <Text variant="amount">{formatRupees(calculateInvoiceTotal(invoice))}</Text>
           <InvoiceStatusBadge status={getInvoiceStatus(invoice)} />
         </>
       }

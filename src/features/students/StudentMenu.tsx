@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -13,21 +14,23 @@ import {
   useSnackbar,
   type SheetAction,
 } from '../../components';
-import { formatRupees, type Membership, type StudentDetail } from '../../domain';
+import { formatRupees, getExpectedMemberships, type StudentDetail } from '../../domain';
 import { useAccess } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
-import { formatPeriod } from '../../i18n';
+import { formatPeriod, getStudentName, t } from '../../i18n';
 import { MarkLeftForm } from './MarkLeftForm';
 
 interface StudentMenuProps {
   detail: StudentDetail;
   isOpen: boolean;
   onClose: () => void;
+  /** Absent when the member can cancel none of the memberships. */
+  onCancelMembership?: () => void;
 }
 
-export function StudentMenu({ detail, isOpen, onClose }: StudentMenuProps) {
-  const { student, status, duePaise, currentMembership, latestMembership } = detail.summary;
+export function StudentMenu({ detail, isOpen, onClose, onCancelMembership }: StudentMenuProps) {
+  const { student, status, duePaise, currentMembership } = detail.summary;
   const today = useToday();
   const hasFeeAccess = useAccess('fees');
   const saveMutation = useSaveMutation();
@@ -35,81 +38,88 @@ export function StudentMenu({ detail, isOpen, onClose }: StudentMenuProps) {
   const showSnackbar = useSnackbar();
   const [isMarkLeftOpen, setIsMarkLeftOpen] = useState(false);
   const hasLeft = status === 'left';
-  const input = { studentId: student.id };
+  const studentId = student.id;
+  const name = getStudentName(student);
+  const amount = formatRupees(duePaise);
 
   async function offerMarkLeft() {
     const isConfirmed = await requestConfirmation({
-      title: `${student.name} cannot be deleted`,
-      message:
-        'Their payments are part of your accounts. Mark them as left to take them off your list.',
-      confirmLabel: 'Mark left',
+      title: t('students:delete.refusedTitle', { name }),
+      message: t('students:delete.refusedMessage'),
+      confirmLabel: t('students:menu.markLeft'),
     });
     if (isConfirmed) setIsMarkLeftOpen(true);
   }
 
   async function deleteStudent() {
-    const dueText = duePaise > 0 ? `, with the ${formatRupees(duePaise)} due` : '';
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${student.name}?`,
-      message: `Their memberships and invoices are deleted too${dueText}. This cannot be undone.`,
-      confirmLabel: 'Delete',
+      title: t('students:delete.title', { name }),
+      message:
+        duePaise > 0
+          ? t('students:delete.messageWithDue', { amount })
+          : t('students:delete.message'),
+      confirmLabel: t('common:delete'),
       destructive: true,
     });
     if (!isConfirmed) return;
     // Leaving first keeps this screen from showing "Not found" for a moment.
     navigateBack();
+    const expectedMemberships = getExpectedMemberships(detail.records.memberships);
+    const input = { studentId, expectedMemberships, expectedDuePaise: duePaise };
     const result = await saveMutation({ type: 'deleteStudent', input });
     showSnackbar(
       result.isAccepted
-        ? `${student.name} deleted`
-        : `${student.name} was not deleted. ${result.message}`,
+        ? t('students:delete.saved', { name })
+        : t('students:delete.failed', { name, reason: result.message }),
     );
   }
 
   async function eraseStudent() {
-    const dueText =
-      hasFeeAccess && duePaise > 0 ? ` The ${formatRupees(duePaise)} due stays too.` : '';
+    const sentences = [t('students:erase.message')];
+    if (hasFeeAccess && duePaise > 0) sentences.push(t('students:erase.dueStays', { amount }));
     const isConfirmed = await requestConfirmation({
-      title: `Erase the details of ${student.name}?`,
-      message: `Their name, numbers, address, photo and payment notes are removed permanently. Amounts stay in your accounts under “Former student”.${dueText}`,
-      confirmLabel: 'Erase',
+      title: t('students:erase.title', { name }),
+      message: sentences.join(' '),
+      confirmLabel: t('students:erase.confirm'),
       destructive: true,
     });
     if (!isConfirmed) return;
+    const input = { studentId, expectedStudent: { leftAt: student.leftAt } };
     const result = await saveMutation({ type: 'eraseStudent', input });
-    showSnackbar(result.isAccepted ? 'Personal details erased' : result.message);
-  }
-
-  function buildEditAction(label: string, membership: Membership | null): SheetAction | false {
-    if (!membership || hasLeft) return false;
-    return {
-      label,
-      description: formatPeriod(membership, today),
-      icon: CalendarCog,
-      onPress: () => router.push(`/membership/${membership.id}`),
-    };
+    showSnackbar(result.isAccepted ? t('students:erase.saved') : result.message);
   }
 
   const actions: (SheetAction | false)[] = [
-    buildEditAction('Edit membership', currentMembership),
-    latestMembership !== currentMembership && buildEditAction('Edit renewal', latestMembership),
+    !hasLeft &&
+      currentMembership !== null && {
+        label: t('students:menu.editMembership'),
+        description: formatPeriod(currentMembership, today),
+        icon: CalendarCog,
+        onPress: () => router.push(`/membership/${currentMembership.id}`),
+      },
+    onCancelMembership !== undefined && {
+      label: t('students:menu.cancelMembership'),
+      description: t('students:menu.cancelMembership.description'),
+      icon: CalendarX,
+      onPress: onCancelMembership,
+    },
     !hasLeft && {
-      label: 'Mark left',
-      description: 'Frees the seat and keeps the history',
+      label: t('students:menu.markLeft'),
+      description: t('students:menu.markLeft.description'),
       icon: DoorOpen,
       onPress: () => setIsMarkLeftOpen(true),
     },
     hasLeft && {
-      label: 'Erase personal details',
-      description: 'Keeps the amounts in your accounts',
+      label: t('students:menu.erase'),
+      description: t('students:menu.erase.description'),
       icon: Eraser,
       destructive: true,
       onPress: eraseStudent,
     },
     hasFeeAccess &&
       !(hasLeft && detail.hasPayments) && {
-        label: 'Delete student',
-        description: 'For a student who was added by mistake',
+        label: t('students:menu.delete'),
+        description: t('students:menu.delete.description'),
         icon: Trash2,
         destructive: true,
         onPress: detail.hasPayments ? offerMarkLeft : deleteStudent,
@@ -118,7 +128,7 @@ export function StudentMenu({ detail, isOpen, onClose }: StudentMenuProps) {
 
   return (
     <>
-      <ActionSheet isOpen={isOpen} onClose={onClose} title={student.name} actions={actions} />
+      <ActionSheet isOpen={isOpen} onClose={onClose} title={name} actions={actions} />
       <BottomSheet isOpen={isMarkLeftOpen} onClose={() => setIsMarkLeftOpen(false)}>
         <MarkLeftForm detail={detail} onSaved={() => setIsMarkLeftOpen(false)} />
       </BottomSheet>

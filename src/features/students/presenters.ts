@@ -47,10 +47,18 @@ export const STUDENT_PRESENTERS: Presenters<typeof STUDENT_MUTATIONS> = {
     icon: 'student',
     describeEntry: ({ waivers, cancellations = [] }, { name }) => ({
       title: t('studentMutations:markStudentLeft.entry', { name }),
-      details: [describeCancelledCount(cancellations.length), ...cancellations.map(describeSettlement), describeWaiver(sumAmounts(waivers))],
+      details: [
+        describeCancelledCount(cancellations.length),
+        ...cancellations.map(describeSettlement),
+        describeWaiver(sumAmounts(waivers)),
+      ],
     }),
     getActivityTitle: ({ name }) => t('studentMutations:markStudentLeft.activity', { name }),
-    listActivityDetails: ({ details: { recordCount, paidPaise, discountPaise } }) => [describeCancelledCount(recordCount), paidPaise && t('studentMutations:paymentsUndone', { amount: formatRupees(paidPaise) }), describeWaiver(discountPaise)],
+    listActivityDetails: ({ details: { recordCount, paidPaise, discountPaise } }) => [
+      describeCancelledCount(recordCount),
+      paidPaise && t('studentMutations:paymentsUndone', { amount: formatRupees(paidPaise) }),
+      describeWaiver(discountPaise),
+    ],
     findCorrection: findStudentLink,
   },
   deleteStudent: {

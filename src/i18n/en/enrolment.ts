@@ -7,8 +7,10 @@ export const enrolment = {
   'rejection.planShiftMismatch': 'A shift plan needs a shift, and a full-day plan cannot have one.',
   'rejection.priceMismatch': 'The plan’s price has changed. Save again to use the new price.',
   'rejection.membershipOverlap': 'This student already has a membership for {{period}}.',
-  'rejection.periodAboveInvoice': 'The fee covers the days up to {{date}}. A later end date needs the Fees permission.',
-  'rejection.priceAboveInvoice': 'This plan or shift costs more than the one that was billed, so it needs the Fees permission.',
+  'rejection.periodAboveInvoice':
+    'The fee covers the days up to {{date}}. A later end date needs the Fees permission.',
+  'rejection.priceAboveInvoice':
+    'This plan or shift costs more than the one that was billed, so it needs the Fees permission.',
   'error.noPlan': 'A plan is needed first.',
   'error.choosePlan': 'Choose a plan.',
   'error.noShift': 'This plan has no shift on offer.',
@@ -20,7 +22,7 @@ export const enrolment = {
   'error.feeAboveLimit': 'An invoice cannot be above {{amount}}.',
   'error.discountAboveFee': 'The discount cannot be more than the fee.',
   'error.paidAboveTotal': 'That is more than the {{amount}} total.',
-  'saveChanges': 'Save changes',
+  saveChanges: 'Save changes',
   'add.title': 'Add student',
   'add.save': 'Save student',
   'add.saved': '{{name}} added on {{seat}}',
@@ -46,8 +48,10 @@ export const enrolment = {
   'plan.all': 'All plans',
   'plan.choose': 'Choose a plan',
   'plan.none': 'No plan yet',
-  'plan.createHere': 'A plan sets the fee and the length of a membership. Create one here; what you have typed stays.',
-  'plan.askOwner': 'A plan sets the fee and the length of a membership. Ask the owner to create one.',
+  'plan.createHere':
+    'A plan sets the fee and the length of a membership. Create one here; what you have typed stays.',
+  'plan.askOwner':
+    'A plan sets the fee and the length of a membership. Ask the owner to create one.',
   'plan.create': 'Create a plan',
   'plan.wasArchived': '{{plan}} has been archived. Check the plan below before you save.',
   'payment.title': 'Payment',
@@ -102,9 +106,11 @@ export const enrolment = {
   'edit.invoice': 'Invoice',
   'edit.amount': 'Amount',
   'edit.amountHint': 'The amount changes only if you change it.',
-  'edit.amountHintWithCharges': 'Includes {{amount}} of other charges. The amount changes only if you change it.',
+  'edit.amountHintWithCharges':
+    'Includes {{amount}} of other charges. The amount changes only if you change it.',
   'edit.planPrice': 'The plan’s price is {{price}}.',
-  'edit.planPriceWithCharges': 'The plan’s price is {{price}}, or {{total}} with this invoice’s {{charges}} of other charges.',
+  'edit.planPriceWithCharges':
+    'The plan’s price is {{price}}, or {{total}} with this invoice’s {{charges}} of other charges.',
   'edit.usePrice': 'Use this price',
   'edit.paid': 'Paid',
   'edit.due': 'Due',
@@ -112,14 +118,15 @@ export const enrolment = {
   'edit.moveRenewals_one': 'Move the renewal to {{seat}} too',
   'edit.moveRenewals_other': 'Move the {{count}} renewals to {{seat}} too',
   'edit.renewalsOnSeat': 'Now on {{seat}}: {{periods}}',
-  'rejection.membershipChanged': 'The student’s memberships are no longer as this phone showed them.',
+  'rejection.membershipChanged':
+    'The student’s memberships are no longer as this phone showed them.',
   'rejection.membershipCancelled': 'This membership was cancelled, so it cannot be changed.',
   'change.sale': '{{name}} added the membership for {{period}} on {{date}}.',
   'change.resumption': '{{name}} resumed the membership for {{period}} on {{date}}.',
   'change.edit': '{{name}} edited the membership for {{period}} on {{date}}.',
   'change.move': '{{name}} changed the seat of the membership for {{period}} on {{date}}.',
-  'change.release': '{{name}} marked the student as left on {{date}}, which ended the membership for {{period}}.',
+  'change.release':
+    '{{name}} marked the student as left on {{date}}, which ended the membership for {{period}}.',
   'change.cancellation': '{{name}} cancelled the membership for {{period}} on {{date}}.',
   'payment.date': 'Payment date',
-  'payment.otherDate': 'Paid on another day',
 } as const;

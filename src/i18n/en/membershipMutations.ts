@@ -13,5 +13,5 @@ export const membershipMutations = {
   fee: 'Fee {{amount}}',
   'cancelMembership.entry': 'Cancel a membership of {{name}}',
   'cancelMembership.activity': 'Cancelled a membership of {{name}}',
-  'dueRestored': '{{amount}} due again',
+  dueRestored: '{{amount}} due again',
 } as const;

@@ -10,7 +10,7 @@ export const studentMutations = {
   waived: '{{amount}} waived',
   wasDue: '{{amount}} was due',
   openStudent: 'Open student',
-  'renewalsCancelled_one': '{{count}} renewal cancelled',
-  'renewalsCancelled_other': '{{count}} renewals cancelled',
-  'paymentsUndone': '{{amount}} refunded or voided',
+  renewalsCancelled_one: '{{count}} renewal cancelled',
+  renewalsCancelled_other: '{{count}} renewals cancelled',
+  paymentsUndone: '{{amount}} refunded or voided',
 } as const;

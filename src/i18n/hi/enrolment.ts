@@ -20,11 +20,12 @@ export const enrolment: Translation<'enrolment'> = {
   'error.feeAboveLimit': 'बिल {{amount}} से ज़्यादा का नहीं हो सकता।',
   'error.discountAboveFee': 'छूट फ़ीस से ज़्यादा नहीं हो सकती।',
   'error.paidAboveTotal': 'यह कुल {{amount}} से ज़्यादा है।',
-  'saveChanges': 'बदलाव सेव करें',
+  saveChanges: 'बदलाव सेव करें',
   'add.title': 'नया दाखिला',
   'add.save': 'दाखिला सेव करें',
   'add.saved': '{{name}} का दाखिला {{seat}} पर हुआ',
-  'add.rejoinOffer': 'यह नंबर {{name}} का था, जिन्होंने {{date}} को छोड़ा। फिर से जोड़ने पर पिछला रिकॉर्ड बना रहता है।',
+  'add.rejoinOffer':
+    'यह नंबर {{name}} का था, जिन्होंने {{date}} को छोड़ा। फिर से जोड़ने पर पिछला रिकॉर्ड बना रहता है।',
   'student.name': 'नाम',
   'student.mobile': 'मोबाइल',
   'student.altMobile': 'दूसरा मोबाइल (ज़रूरी नहीं)',
@@ -104,7 +105,8 @@ export const enrolment: Translation<'enrolment'> = {
   'edit.amountHint': 'रकम तभी बदलेगी जब आप बदलेंगे।',
   'edit.amountHintWithCharges': 'इसमें {{amount}} दूसरे चार्ज के हैं। रकम तभी बदलेगी जब आप बदलेंगे।',
   'edit.planPrice': 'प्लान की फ़ीस {{price}} है।',
-  'edit.planPriceWithCharges': 'प्लान की फ़ीस {{price}} है, या इस बिल के {{charges}} दूसरे चार्ज के साथ {{total}}।',
+  'edit.planPriceWithCharges':
+    'प्लान की फ़ीस {{price}} है, या इस बिल के {{charges}} दूसरे चार्ज के साथ {{total}}।',
   'edit.usePrice': 'यही फ़ीस रखें',
   'edit.paid': 'जमा',
   'edit.due': 'बकाया',
@@ -121,5 +123,4 @@ export const enrolment: Translation<'enrolment'> = {
   'change.release': '{{name}} ने {{date}} को “छोड़ दिया” दर्ज किया, जिससे {{period}} की मेंबरशिप खत्म हुई।',
   'change.cancellation': '{{name}} ने {{date}} को {{period}} की मेंबरशिप रद्द की।',
   'payment.date': 'भुगतान की तारीख',
-  'payment.otherDate': 'किसी और दिन जमा हुआ',
 };

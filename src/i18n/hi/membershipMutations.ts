@@ -15,5 +15,5 @@ export const membershipMutations: Translation<'membershipMutations'> = {
   fee: 'फ़ीस {{amount}}',
   'cancelMembership.entry': '{{name}} की मेंबरशिप रद्द करना',
   'cancelMembership.activity': '{{name}} की मेंबरशिप रद्द की',
-  'dueRestored': '{{amount}} फिर बकाया',
+  dueRestored: '{{amount}} फिर बकाया',
 };

@@ -12,7 +12,7 @@ export const studentMutations: Translation<'studentMutations'> = {
   waived: '{{amount}} माफ़',
   wasDue: '{{amount}} बकाया था',
   openStudent: 'विद्यार्थी खोलें',
-  'renewalsCancelled_one': '{{count}} रिन्यू रद्द',
-  'renewalsCancelled_other': '{{count}} रिन्यू रद्द',
-  'paymentsUndone': '{{amount}} लौटाए या रद्द किए',
+  renewalsCancelled_one: '{{count}} रिन्यू रद्द',
+  renewalsCancelled_other: '{{count}} रिन्यू रद्द',
+  paymentsUndone: '{{amount}} लौटाए या रद्द किए',
 };

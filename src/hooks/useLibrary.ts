@@ -25,12 +25,10 @@ export function useAccess(requirement: AccessRequirement): boolean {
   return hasAccess(useMember(), requirement);
 }
 
-/** `view` is updated in place, so memoize on the whole snapshot and never on `view` alone. */
 export interface LibrarySnapshot {
   view: LibraryView;
   library: Library;
   today: LocalDate;
-  revision: number;
 }
 
 /** The open library, for components inside a `LibraryGate`. It re-renders on every change. */
@@ -39,9 +37,8 @@ export function useLibrary(): LibrarySnapshot {
     useSyncState((state) => state.openLibrary?.view ?? null),
     'view',
   );
-  const revision = useSyncState((state) => state.openLibrary?.revision ?? 0);
   const today = useToday();
-  return useMemo(() => ({ view, library: view.library, today, revision }), [view, today, revision]);
+  return useMemo(() => ({ view, library: view.library, today }), [view, today]);
 }
 
 /** Runs a domain query when the library, the date or the identity of `parameter` changes. */

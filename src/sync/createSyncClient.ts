@@ -30,7 +30,6 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
   const clockGuard = createClockGuard(context);
   const workers = new Map<string, QueueWorker>();
   let session: LibrarySession | null = null;
-  let revision = 0;
   let isStopped = false;
 
   const loadTask = createRetryTask({
@@ -110,7 +109,6 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     const nextSession = new LibrarySession(context, {
       queue: worker.queue,
       isFetchDeferred: worker.isDraining,
-      getNextRevision: () => ++revision,
       onStateChange(state) {
         if (state.status === 'closed') worker.handleSessionChange();
         store.setState({ openLibrary: state });

@@ -46,15 +46,13 @@ export interface OpenLibraryState {
   /**
    * - `loading`: reading the cache.
    * - `downloading`: no usable cache; `view` stays `null` until the download is whole.
-   * - `partial`: `view` holds only the records that `getHomeFigures` needs.
+   * - `deskReady`: `view` lacks only the archive, which is loading.
    * - `ready`: `view` is the whole cache with the queue replayed over it.
    * - `closed`: the member was revoked or the library deleted, and the cache is purged.
    */
-  status: 'loading' | 'downloading' | 'partial' | 'ready' | 'closed';
+  status: 'loading' | 'downloading' | 'deskReady' | 'ready' | 'closed';
   member: Member | null;
   view: LibraryView | null;
-  /** Changes whenever `view` is updated in place or replaced. */
-  revision: number;
   downloadProgress: { loadedCount: number; totalCount: number } | null;
   /** The last fetch failed; the fetcher keeps retrying. */
   isFetchFailing: boolean;
@@ -88,7 +86,7 @@ export interface SyncClient {
   closeLibrary(): void;
   /**
    * Runs the mutator on the open library's view, stores the entry, and then updates the view. It
-   * waits for `ready`, and rejects when no library is open or its download cannot proceed.
+   * waits for the records that it needs, and rejects when no library is open or its download fails.
    */
   enqueueMutation(mutation: Mutation, options?: EnqueueOptions): Promise<EnqueueResult>;
   /** Enqueues in order and stores once. A rejected mutation does not stop the later ones. */

@@ -107,27 +107,26 @@ export async function checkServer(library: SeededLibrary, ledger: SaveLedger): P
 export function checkView(phone: SimulatedPhone, ledger: SaveLedger): string[] {
   const { status, view, member } = phone.state.openLibrary ?? {};
   if (status !== 'ready' || !view) return [];
-  const { invoices, payments, expenses } = view.tables;
-  const violations = checkMoney(invoices.listAll(), payments.listAll());
+  const violations = checkMoney(view.listRecords('invoices'), view.listRecords('payments'));
   if (member?.role !== 'owner') return violations;
   // An owner's expense conflicts with nothing, so it must show from its save onwards.
   for (const { mutation, phoneIndex, isConfirmed, wasRejected } of ledger.savesByKey.values()) {
     if (mutation.type !== 'addExpense' || phoneIndex !== phone.options.phoneIndex) continue;
-    if (isConfirmed && !wasRejected && !expenses.getRecord(mutation.input.id)) {
+    if (isConfirmed && !wasRejected && !view.getRecord('expenses', mutation.input.id)) {
       violations.push(`hiddenSave: expense ${mutation.input.id}`);
     }
   }
   return violations;
 }
 
-/** Returns a check that the partial view gave the Home figures of the ready view that follows it. */
+/** Returns a check that the desk view gave the Home figures of the ready view that follows it. */
 export function createHomeCheck(today: string) {
-  const partialFigures = new Map<SimulatedPhone, string>();
+  const deskFigures = new Map<SimulatedPhone, string>();
 
   return function checkHomeFigures(phone: SimulatedPhone): string[] {
     const { status, view } = phone.state.openLibrary ?? {};
-    const expectedFigures = partialFigures.get(phone);
-    partialFigures.delete(phone);
+    const expectedFigures = deskFigures.get(phone);
+    deskFigures.delete(phone);
     if (!view) return [];
     if (status === 'ready' && !expectedFigures) return [];
     const { seatMap, roster, month } = getHomeFigures(view, today);
@@ -139,10 +138,8 @@ export function createHomeCheck(today: string) {
       roster.totalDuePaise,
       month,
     ]);
-    if (status === 'partial') partialFigures.set(phone, figures);
-    return status === 'ready' && figures !== expectedFigures
-      ? [`wrongPartialView: ${figures}`]
-      : [];
+    if (status === 'deskReady') deskFigures.set(phone, figures);
+    return status === 'ready' && figures !== expectedFigures ? [`wrongDeskView: ${figures}`] : [];
   };
 }
 

@@ -11,9 +11,12 @@ import type { SeededLibrary } from './seedLibrary';
  */
 export async function addLeftStudents(library: SeededLibrary, studentCount: number) {
   const [libraryDocument, member] = [await library.fetchLibrary(), await library.fetchMember()];
-  const view = new LibraryView(libraryDocument);
-  view.loadRecords('plans', await library.listRecords('plans'));
-  view.loadRecords('seats', await library.listRecords('seats'));
+  const setupChanges: RecordChange[] = [];
+  for (const collectionName of ['plans', 'seats'] as const) {
+    const records = await library.listRecords(collectionName);
+    setupChanges.push(...records.map((record) => ({ collectionName, record }) as RecordChange));
+  }
+  const view = new LibraryView(libraryDocument).withChanges(setupChanges);
   const changes: RecordChange[] = [];
   for (let index = 0; index < studentCount; index += 1) {
     const date = addDaysToDate(library.today, -70 - (index % 600));

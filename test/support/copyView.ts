@@ -1,9 +1,9 @@
-import { COLLECTION_NAMES, LibraryView } from '../../src/domain';
+import { COLLECTION_NAMES, LibraryView, type RecordChange } from '../../src/domain';
 
-/** Has no cached query, and loads the records in reverse, since no result may depend on their order. */
+/** Shares no memoised result, and adds the records in reverse, since none may depend on their order. */
 export function copyView(view: LibraryView): LibraryView {
-  const copy = new LibraryView(view.library);
-  for (const name of COLLECTION_NAMES)
-    copy.loadRecords(name, [...view.listRecords(name)].reverse());
-  return copy;
+  const changes = COLLECTION_NAMES.flatMap((collectionName) =>
+    view.listRecords(collectionName).map((record) => ({ collectionName, record: { ...record } })),
+  );
+  return new LibraryView(view.library).withChanges(changes.reverse() as RecordChange[]);
 }

@@ -2,6 +2,7 @@ import {
   COLLECTION_NAMES,
   executeMutation,
   LibraryView,
+  listRecordsBy,
   toDate,
   type Accepted,
   type CollectionName,
@@ -80,15 +81,19 @@ export class LibraryFixture {
   /** The default plan: a full day for 30 days at ₹800. */
   planId = '';
 
-  constructor(readonly view: LibraryView) {}
+  private acceptedCount = 0;
+
+  /** Each accepted mutation replaces `view`. */
+  constructor(public view: LibraryView) {}
 
   async applyMutation(mutation: AnyMutation, options: ApplyOptions = {}): Promise<MutationOutcome> {
     const { member = buildMember(), today = this.today, isPending = false } = options;
-    const createdAtMs = toDate(today).getTime() + this.view.version;
+    const createdAtMs = toDate(today).getTime() + this.acceptedCount;
     const outcome = await executeMutation(this.view, mutation, { member, today, createdAtMs });
     if (!outcome.isAccepted) return outcome;
     const library = { ...this.view.library, ...outcome.libraryChanges };
-    if (isPending) this.view.applyChanges(outcome.changes, library);
+    this.acceptedCount += 1;
+    if (isPending) this.view = this.view.withChanges(outcome.changes, library);
     else this.commitChanges(outcome.changes, library);
     return outcome;
   }
@@ -114,7 +119,7 @@ export class LibraryFixture {
   }
 
   getSeatId(label: string): string {
-    const [seat] = this.view.tables.seats.listBy('label', label);
+    const [seat] = listRecordsBy(this.view, 'seats', 'label', label);
     if (!seat) throw new Error(`No seat has label ${label}`);
     return seat.id;
   }
@@ -200,7 +205,7 @@ export class LibraryFixture {
         record: { ...record, ...receiptFields, sequenceNumber },
       } as RecordChange;
     });
-    this.view.applyChanges(committedChanges, {
+    this.view = this.view.withChanges(committedChanges, {
       ...library,
       sequenceNumber,
       collectionSequenceNumbers,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getStudentRoster, LibraryView } from '../../src/domain';
+import { LibraryView, listStudentSummaries } from '../../src/domain';
 import { getShiftName } from '../../src/i18n';
 import { createImportChoices } from '../../src/features/importExport/planning/importChoices';
 import { planImport } from '../../src/features/importExport/planning/planImport';
@@ -58,7 +58,7 @@ export async function importRegister(
 
 /** What the Students tab shows of each student, without ids and in a fixed order. */
 export function listStudentFacts({ view, today }: LibraryFixture) {
-  return [...getStudentRoster(view, today).summariesById.values()]
+  return listStudentSummaries(view, today)
     .map(({ student, status, seatLabel, currentMembership, latestMembership, duePaise }) => ({
       name: student.name,
       mobile: student.mobile,

@@ -38,12 +38,15 @@ export function createTransactionSource(
 ): RecordSource {
   const resultsByQuery = new Map<string, Promise<unknown[]>>();
 
+  function readRecord<Name extends CollectionName>(collectionName: Name, id: string) {
+    const path = getLibraryDocumentPath(library.id, collectionName, id);
+    return transaction.getDocument<StoredRecord<Name>>(path).catch(throwReadError);
+  }
+
   return {
     library,
-    readRecord<Name extends CollectionName>(collectionName: Name, id: string) {
-      const path = getLibraryDocumentPath(library.id, collectionName, id);
-      return transaction.getDocument<StoredRecord<Name>>(path).catch(throwReadError);
-    },
+    readRecord,
+    hasRecordId: async (collectionName, id) => (await readRecord(collectionName, id)) !== null,
     queryRecords<Name extends CollectionName>(collectionName: Name, filter?: RecordFilter) {
       const query: DocumentQuery = {
         collectionPath: getLibraryCollectionPath(library.id, collectionName),

@@ -198,29 +198,37 @@ describe('with 50,000 invoices of â‚¹800.50, of which every tenth is paid only â
 
   beforeAll(async () => {
     library = await createLibraryFixture();
-    const { invoiceId, paymentId } = await library.admitStudent({ paidPaise: 800_00 });
+    const { studentId, invoiceId, paymentId } = await library.admitStudent({ paidPaise: 800_00 });
+    const student = library.getRecord('students', studentId);
+    const students = Array.from({ length: 5_000 }, (_, index) => ({
+      ...student,
+      id: index === 0 ? studentId : `student-${index}`,
+    }));
     const invoice = library.getRecord('invoices', invoiceId);
     const payment = library.getRecord('payments', paymentId);
     const dates = Array.from({ length: 500 }, (_, index) => addDaysToDate(library.today, -index));
     const invoices = Array.from({ length: 50_000 }, (_, index) => ({
       ...invoice,
       id: index === 0 ? invoiceId : `invoice-${index}`,
+      studentId: students[index % 5_000].id,
       receiptNo: index + 1,
       issuedOn: dates[index % 500]!,
       amountPaise: 800_50,
       paidPaise: index % 10 === 0 ? 500_25 : 800_50,
     }));
-    library.view.loadRecords('invoices', invoices);
-    library.view.loadRecords(
-      'payments',
-      invoices.map(({ id, paidPaise, issuedOn }, index) => ({
-        ...payment,
-        id: index === 0 ? paymentId : `payment-${index}`,
-        invoiceId: id,
-        amountPaise: paidPaise,
-        paidOn: issuedOn,
-        mode: index % 10 === 0 ? 'upi' : 'cash',
-      })),
+    const payments = invoices.map(({ id, studentId, paidPaise, issuedOn }, index) => ({
+      ...payment,
+      id: index === 0 ? paymentId : `payment-${index}`,
+      invoiceId: id,
+      studentId,
+      amountPaise: paidPaise,
+      paidOn: issuedOn,
+      mode: index % 10 === 0 ? 'upi' : 'cash',
+    }));
+    library.view = library.view.withChanges(
+      Object.entries({ students, invoices, payments }).flatMap(([collectionName, records]) =>
+        records.map((record) => ({ collectionName, record })),
+      ),
     );
   });
 

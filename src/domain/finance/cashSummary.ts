@@ -4,6 +4,7 @@ import { compareTextIgnoringCase } from '../common/text';
 import { getStaffName } from '../library/library';
 import { isPendingSync } from '../records';
 import type { LibraryView } from '../view/LibraryView';
+import { listRecordsBy } from '../view/recordIndexes';
 import type { Expense } from './records';
 import { createPaymentRow, type PaymentRow } from './reports';
 import { sumExpenses, sumPayments, type CollectionTotals } from './totals';
@@ -32,12 +33,10 @@ export interface CashSummary {
 }
 
 function summarizeStaff(view: LibraryView, date: LocalDate, userId: string): StaffCashSummary {
-  const payments = view.tables.payments
-    .listBy('paidOn', date)
+  const payments = listRecordsBy(view, 'payments', 'paidOn', date)
     .filter(({ recordedBy, voidReason }) => recordedBy === userId && voidReason === null)
     .sort(comparePayments);
-  const cashExpenses = view.tables.expenses
-    .listBy('date', date)
+  const cashExpenses = listRecordsBy(view, 'expenses', 'date', date)
     .filter(({ recordedBy, mode }) => recordedBy === userId && mode === 'cash')
     .sort((first, second) => first.recordedAtMs - second.recordedAtMs);
   const collections = sumPayments(payments);
@@ -58,8 +57,10 @@ function summarizeStaff(view: LibraryView, date: LocalDate, userId: string): Sta
 }
 
 export function getCashSummary(view: LibraryView, _today: LocalDate, date: LocalDate): CashSummary {
-  const { payments, expenses } = view.tables;
-  const records = [...payments.listBy('paidOn', date), ...expenses.listBy('date', date)];
+  const records = [
+    ...listRecordsBy(view, 'payments', 'paidOn', date),
+    ...listRecordsBy(view, 'expenses', 'date', date),
+  ];
   const userIds = new Set(records.map(({ recordedBy }) => recordedBy));
   const staff = Array.from(userIds, (userId) => summarizeStaff(view, date, userId))
     .filter(({ paymentRows, cashExpenses }) => paymentRows.length + cashExpenses.length > 0)

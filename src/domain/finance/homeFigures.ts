@@ -10,11 +10,7 @@ export interface HomeFigures {
   month: ProfitSummary;
 }
 
-/**
- * Home opens before the history has loaded. These figures need only the students, the unreleased
- * memberships that are a student's latest or have not ended, the open invoices, and this month's
- * payments and expenses.
- */
+/** These figures need no archived record, so Home shows them as soon as the desk is ready. */
 export function getHomeFigures(view: LibraryView, today: LocalDate): HomeFigures {
   return {
     seatMap: getSeatMap(view, today),

@@ -7,16 +7,15 @@ import {
   type LocalDate,
   type Period,
 } from '../common/dates';
-import { compareText } from '../common/text';
 import type { StudentStatus } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
 import {
   compareStudentNames,
-  getStudentRoster,
+  listStudentSummaries,
   type StudentSummary,
 } from '../students/studentRoster';
 import type { LibraryView } from '../view/LibraryView';
-import { calculateCollections, type CollectionTotals } from './totals';
+import { listPeriodPayments, sumPayments, type CollectionTotals } from './totals';
 
 /** Covers every date that `dateSchema` accepts. */
 export const ALL_DATES: Period = { startDate: '2000-01-01', endDate: '2099-12-31' };
@@ -43,11 +42,11 @@ export function getStudentReport(
   const summaries: StudentSummary[] = [];
   const countsByStatus = { active: 0, expiring: 0, expired: 0, left: 0 };
   let totalDuePaise = 0;
-  getStudentRoster(view, today).summariesById.forEach((summary, studentId) => {
+  listStudentSummaries(view, today).forEach((summary) => {
     const isListed =
       isDateInPeriod(summary.student.joinedOn, period) ||
       view
-        .listStudentRecords('memberships', studentId)
+        .listStudentRecords('memberships', summary.student.id)
         .some((membership) => isMembershipInPeriod(membership, period));
     if (!isListed) return;
     summaries.push(summary);
@@ -77,23 +76,11 @@ export interface CollectionReport {
   collections: CollectionTotals;
 }
 
-/** Keyed by an index group, so that a save sorts only the day that it changed. */
-const sortedDayCache = new WeakMap<readonly Payment[], readonly Payment[]>();
-
-function sortDayPayments(payments: readonly Payment[]): readonly Payment[] {
-  const sortedPayments = sortedDayCache.get(payments) ?? payments.slice().sort(comparePayments);
-  sortedDayCache.set(payments, sortedPayments);
-  return sortedPayments;
-}
-
 export function getCollectionReport(
   view: LibraryView,
   _today: LocalDate,
   period: Period,
 ): CollectionReport {
-  const payments = Array.from(view.tables.payments.getIndex('paidOn'))
-    .filter(([date]) => isDateInPeriod(date, period))
-    .sort(([firstDate], [secondDate]) => compareText(firstDate, secondDate))
-    .flatMap(([, dayPayments]) => sortDayPayments(dayPayments));
-  return { payments, collections: calculateCollections(view, period) };
+  const payments = listPeriodPayments(view, period).sort(comparePayments);
+  return { payments, collections: sumPayments(payments) };
 }

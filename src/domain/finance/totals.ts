@@ -1,7 +1,8 @@
 import { getCollectedPaise } from '../billing/invoices';
-import { PAYMENT_MODES, type Payment, type PaymentMode } from '../billing/records';
-import { isDateInPeriod, type LocalDate, type Period } from '../common/dates';
+import type { Payment, PaymentMode } from '../billing/records';
+import type { Period } from '../common/dates';
 import type { LibraryView } from '../view/LibraryView';
+import { listRecordsInPeriod } from '../view/recordIndexes';
 import type { Expense, ExpenseCategory } from './records';
 
 export interface CollectionTotals {
@@ -51,46 +52,18 @@ export function sumExpenses(expenses: readonly Expense[]): ExpenseTotals {
   return { totalPaise, paiseByCategory };
 }
 
-const DAYS_OF_MONTH = Array.from({ length: 31 }, (_, index) => String(index + 1).padStart(2, '0'));
-
-/**
- * The possible dates of a period within one month, or `null` for a longer one. Home sums its month
- * after every save, which must not pass over every date of the history.
- */
-function listMonthDates({ startDate, endDate }: Period): LocalDate[] | null {
-  const monthPrefix = startDate.slice(0, 8);
-  return endDate.startsWith(monthPrefix) ? DAYS_OF_MONTH.map((day) => monthPrefix + day) : null;
-}
-
-function listDayGroups<Row>(
-  index: ReadonlyMap<LocalDate, readonly Row[]>,
-  period: Period,
-): (readonly Row[])[] {
-  const groups: (readonly Row[])[] = [];
-  for (const date of listMonthDates(period) ?? index.keys()) {
-    const group = isDateInPeriod(date, period) && index.get(date);
-    if (group) groups.push(group);
-  }
-  return groups;
-}
-
 /** In no particular order. */
 export function listPeriodExpenses(view: LibraryView, period: Period): Expense[] {
-  return listDayGroups(view.tables.expenses.getIndex('date'), period).flat();
+  return listRecordsInPeriod(view, 'expenses', 'date', period);
 }
 
-/** Keyed by an index group, which is replaced whenever one of that day's payments changes. */
-const dayTotalsCache = new WeakMap<readonly Payment[], CollectionTotals>();
+/** In no particular order, voided entries included. */
+export function listPeriodPayments(view: LibraryView, period: Period): Payment[] {
+  return listRecordsInPeriod(view, 'payments', 'paidOn', period);
+}
 
 export function calculateCollections(view: LibraryView, period: Period): CollectionTotals {
-  const totals = sumPayments([]);
-  for (const payments of listDayGroups(view.tables.payments.getIndex('paidOn'), period)) {
-    const dayTotals = dayTotalsCache.get(payments) ?? sumPayments(payments);
-    dayTotalsCache.set(payments, dayTotals);
-    totals.totalPaise += dayTotals.totalPaise;
-    for (const mode of PAYMENT_MODES) totals.paiseByMode[mode] += dayTotals.paiseByMode[mode];
-  }
-  return totals;
+  return sumPayments(listPeriodPayments(view, period));
 }
 
 export function calculateProfit(view: LibraryView, period: Period): ProfitSummary {

@@ -1,16 +1,12 @@
 import { addDaysToDate, type LocalDate } from '../common/dates';
 import type { Student } from '../students/records';
 import {
-  compareStudentDues,
   getStudentRoster,
-  getStudentSummary,
-  listChangedStudentIds,
-  STATUS_ORDERS,
+  type StudentRoster,
   type StudentSummary,
 } from '../students/studentRoster';
-import { createIncrementalQuery } from '../view/incrementalQuery';
 import type { LibraryView } from '../view/LibraryView';
-import { replaceSortedRow } from '../view/sortedRows';
+import { memoize } from '../view/memoize';
 import type { TemplatePurpose } from './records';
 
 /** The most urgent first. */
@@ -38,82 +34,37 @@ export interface FollowUp {
   summary: StudentSummary;
 }
 
-interface FollowUpList {
-  followUps: readonly FollowUp[];
-  followUpsById: Map<string, FollowUp>;
-}
+const createFollowUp = memoize((summary: StudentSummary, reason: FollowUpReason): FollowUp => ({
+  reason,
+  summary,
+}));
 
-function compareFollowUps(first: FollowUp, second: FollowUp): number {
-  if (first.reason !== second.reason) {
-    return FOLLOW_UP_REASONS.indexOf(first.reason) - FOLLOW_UP_REASONS.indexOf(second.reason);
+const buildFollowUps = memoize((roster: StudentRoster, today: LocalDate, canSeeDues: boolean) => {
+  const { expiring, expired } = roster.summariesByStatus;
+  const cutoffDate = addDaysToDate(today, -JUST_EXPIRED_DAY_COUNT);
+  const candidates: Record<FollowUpReason, readonly StudentSummary[]> = {
+    endsToday: expiring.filter(({ dateKey }) => dateKey === today),
+    justExpired: expired.filter(({ dateKey }) => dateKey >= cutoffDate),
+    expiring,
+    feeDue: canSeeDues ? roster.debtors : [],
+    expiredEarlier: expired,
+  };
+  const followUps = new Map<StudentSummary, FollowUp>();
+  for (const reason of FOLLOW_UP_REASONS) {
+    for (const summary of candidates[reason]) {
+      if (!followUps.has(summary)) followUps.set(summary, createFollowUp(summary, reason));
+    }
   }
-  const compareSummaries =
-    first.reason === 'feeDue' ? compareStudentDues : STATUS_ORDERS[first.summary.status];
-  return compareSummaries(first.summary, second.summary);
-}
+  return Array.from(followUps.values());
+});
 
-function createFollowUpQuery(canSeeDues: boolean) {
-  /** Returns a function that gives a student's most urgent reason, if there is one. */
-  function createFollowUpFinder(today: LocalDate) {
-    const cutoffDate = addDaysToDate(today, -JUST_EXPIRED_DAY_COUNT);
-    return function findFollowUp(summary: StudentSummary): FollowUp | undefined {
-      const { status, dateKey, duePaise } = summary;
-      if (status === 'expiring') {
-        return { reason: dateKey === today ? 'endsToday' : 'expiring', summary };
-      }
-      if (status === 'expired' && dateKey >= cutoffDate) return { reason: 'justExpired', summary };
-      if (canSeeDues && duePaise > 0) return { reason: 'feeDue', summary };
-      return status === 'expired' ? { reason: 'expiredEarlier', summary } : undefined;
-    };
-  }
-
-  return createIncrementalQuery<FollowUpList>({
-    computeResult(view, today) {
-      const { summariesByStatus, debtors } = getStudentRoster(view, today);
-      const findFollowUp = createFollowUpFinder(today);
-      const followUpsById = new Map<string, FollowUp>();
-      // These lists are sorted already, which leaves the sort little to do.
-      for (const summary of summariesByStatus.expiring.concat(debtors, summariesByStatus.expired)) {
-        const followUp = findFollowUp(summary);
-        if (followUp) followUpsById.set(summary.student.id, followUp);
-      }
-      return { followUpsById, followUps: [...followUpsById.values()].sort(compareFollowUps) };
-    },
-
-    updateResult({ followUpsById, followUps }, changes, view, today) {
-      const studentIds = listChangedStudentIds(changes);
-      if (!studentIds) return null;
-      const findFollowUp = createFollowUpFinder(today);
-      for (const studentId of studentIds) {
-        const summary = getStudentSummary(view, today, studentId);
-        const next = summary && findFollowUp(summary);
-        followUps = replaceSortedRow(
-          followUps,
-          followUpsById.get(studentId),
-          next,
-          compareFollowUps,
-        );
-        if (next) followUpsById.set(studentId, next);
-        else followUpsById.delete(studentId);
-      }
-      return { followUpsById, followUps };
-    },
-  });
-}
-
-const getListWithDues = createFollowUpQuery(true);
-const getListWithoutDues = createFollowUpQuery(false);
-
-/**
- * Lists each student once, under their most urgent reason. It reads only the roster, so it works
- * before the history has loaded.
- */
+/** Lists each student once, under their most urgent reason. */
 export function listFollowUps(
   view: LibraryView,
   today: LocalDate,
   canSeeDues: boolean,
 ): readonly FollowUp[] {
-  return (canSeeDues ? getListWithDues : getListWithoutDues)(view, today).followUps;
+  return buildFollowUps(getStudentRoster(view, today), today, canSeeDues);
 }
 
 export function isRemindedOn(student: Student, date: LocalDate): boolean {

@@ -16,14 +16,12 @@ async function checkRecordIds(
   if (paths.size < changes.length) {
     return rejectWith({ code: 'invalidInput', path: '', issue: { code: 'listedTwice' } });
   }
-  const storedRecords = await Promise.all(
+  const usedFlags = await Promise.all(
     changes
       .filter((change) => change.isNew)
-      .map(({ collectionName, record }) => source.readRecord(collectionName, record.id)),
+      .map(({ collectionName, record }) => source.hasRecordId(collectionName, record.id)),
   );
-  return storedRecords.some((record) => record !== null)
-    ? rejectWith({ code: 'alreadyExists' })
-    : null;
+  return usedFlags.includes(true) ? rejectWith({ code: 'alreadyExists' }) : null;
 }
 
 /** Checks the permission and the input, and runs the mutator. It writes nothing. */

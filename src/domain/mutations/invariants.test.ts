@@ -78,14 +78,15 @@ test('never gives one student two memberships on one day', async () => {
 
 test("keeps each invoice's paidPaise equal to its payments less its refunds", async () => {
   await checkInvariant(MONEY_OPERATION_TYPES, 50, (library) => {
-    const { invoices, payments } = library.view.tables;
-    const expectedPaise = new Map(invoices.listAll().map(({ id }) => [id, 0]));
-    for (const { invoiceId, kind, amountPaise, voidReason } of payments.listAll()) {
+    const expectedPaise = new Map(library.view.listRecords('invoices').map(({ id }) => [id, 0]));
+    for (const { invoiceId, kind, amountPaise, voidReason } of library.view.listRecords(
+      'payments',
+    )) {
       if (voidReason !== null) continue;
       const signedPaise = kind === 'refund' ? -amountPaise : amountPaise;
       expectedPaise.set(invoiceId, expectedPaise.get(invoiceId) + signedPaise);
     }
-    expect(invoices.listAll().map(({ paidPaise }) => paidPaise)).toEqual([
+    expect(library.view.listRecords('invoices').map(({ paidPaise }) => paidPaise)).toEqual([
       ...expectedPaise.values(),
     ]);
   });

@@ -1,3 +1,4 @@
+import type { LedgerCollectionName } from '../collections';
 import type { LocalDate } from '../common/dates';
 import type { Library } from '../library/library';
 import { isUnreleased } from '../memberships/memberships';
@@ -10,6 +11,8 @@ export interface RecordFilter {
   minEndDate?: LocalDate;
   /** A source may return more than this many records. */
   limit?: number;
+  /** The caller drops whatever an archived ledger can hold, so a phone need not wait for those. */
+  isArchiveSkipped?: boolean;
 }
 
 /** Where a mutator's reads go: the phone's view, or a server transaction. */
@@ -19,6 +22,8 @@ export interface RecordSource {
     collectionName: Name,
     id: string,
   ): Promise<StoredRecord<Name> | null>;
+  /** Whether a new record cannot have `id`. */
+  hasRecordId(collectionName: CollectionName, id: string): Promise<boolean>;
   /** Without a `filter`, resolves with the whole collection. */
   queryRecords<Name extends CollectionName>(
     collectionName: Name,
@@ -45,7 +50,12 @@ export function createRecordReader(source: RecordSource) {
   }
 
   async function listHolds(field: 'seatId' | 'shiftId', value: string, minEndDate: LocalDate) {
-    const memberships = await listRecords('memberships', { field, value, minEndDate });
+    const memberships = await listRecords('memberships', {
+      field,
+      value,
+      minEndDate,
+      isArchiveSkipped: true,
+    });
     return memberships.filter(isUnreleased);
   }
 
@@ -65,10 +75,7 @@ export function createRecordReader(source: RecordSource) {
       return listRecords(collectionName);
     },
 
-    listStudentRecords<Name extends 'memberships' | 'invoices' | 'payments'>(
-      collectionName: Name,
-      studentId: string,
-    ) {
+    listStudentRecords<Name extends LedgerCollectionName>(collectionName: Name, studentId: string) {
       return listRecords(collectionName, { field: 'studentId', value: studentId });
     },
 

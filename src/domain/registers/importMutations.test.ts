@@ -15,10 +15,15 @@ test('an imported invoice and payment keep the dates of the register', async () 
 
   await library.acceptMutation(buildImport(library, { paidPaise: 500_00 }));
 
-  const { students, invoices, payments } = library.view.tables;
-  expect(students.listAll()).toMatchObject([{ joinedOn: '2026-12-20', isErased: false }]);
-  expect(invoices.listAll()).toMatchObject([{ issuedOn: '2026-12-20', paidPaise: 500_00 }]);
-  expect(payments.listAll()).toMatchObject([{ paidOn: '2026-12-20', amountPaise: 500_00 }]);
+  expect(library.view.listRecords('students')).toMatchObject([
+    { joinedOn: '2026-12-20', isErased: false },
+  ]);
+  expect(library.view.listRecords('invoices')).toMatchObject([
+    { issuedOn: '2026-12-20', paidPaise: 500_00 },
+  ]);
+  expect(library.view.listRecords('payments')).toMatchObject([
+    { paidOn: '2026-12-20', amountPaise: 500_00 },
+  ]);
 });
 
 test('a left student takes neither the seat nor the mobile of a present one', async () => {

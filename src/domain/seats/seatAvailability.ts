@@ -4,6 +4,7 @@ import { findLatestMembership, isUnreleased } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
 import { hasShiftIdOverlap } from '../plans/shifts';
 import type { LibraryView } from '../view/LibraryView';
+import { listSeatHolds } from '../view/recordIndexes';
 import type { Seat } from './records';
 import type { SeatConflict } from './rejections';
 import { getSeatMap } from './seatMap';
@@ -58,8 +59,8 @@ function buildSeatOption(
   let recentHolder: Membership | null = null;
   let laterBooking: Membership | null = null;
 
-  for (const membership of view.tables.memberships.listBy('seatId', seat.id)) {
-    if (membership.endDate < earliestDate || !isUnreleased(membership)) continue;
+  for (const membership of listSeatHolds(view, seat.id)) {
+    if (membership.endDate < earliestDate) continue;
     if (membership.studentId === studentId) continue;
     if (!claims.some((claim) => hasShiftIdOverlap(shifts, claim.shiftId, membership.shiftId)))
       continue;

@@ -2,10 +2,11 @@ import type { LocalDate } from '../common/dates';
 import { compareText } from '../common/text';
 import { FULL_DAY_LABEL } from '../labels';
 import type { Membership } from '../memberships/records';
-import { listActiveShifts } from '../plans/catalogue';
-import { hasShiftIdOverlap } from '../plans/shifts';
-import { createIncrementalQuery } from '../view/incrementalQuery';
+import type { Shift } from '../plans/records';
+import { compareShifts, hasShiftIdOverlap } from '../plans/shifts';
 import type { LibraryView } from '../view/LibraryView';
+import { memoize } from '../view/memoize';
+import { listSeatHolds } from '../view/recordIndexes';
 import type { Seat } from './records';
 import { getSeatHoldPeriod, getSeatSortKey } from './seats';
 
@@ -37,104 +38,58 @@ export interface SeatMap {
   freeAllDayCount: number;
 }
 
+/** The rows of `SeatMap.shiftCounts`. */
+const listCountedShifts = memoize((shifts: readonly Shift[]) => {
+  const activeShifts = shifts.filter(({ isArchived }) => !isArchived).sort(compareShifts);
+  return activeShifts.length > 0 ? activeShifts : [{ id: null, name: FULL_DAY_LABEL }];
+});
+
 /** Orders by the start of the shift, the full day first. */
-function compareHours(view: LibraryView, first: Membership, second: Membership): number {
-  const { shifts } = view.tables;
-  return compareText(
-    shifts.getRecord(first.shiftId)?.startTime ?? '',
-    shifts.getRecord(second.shiftId)?.startTime ?? '',
-  );
+function compareHours(shifts: readonly Shift[], first: Membership, second: Membership): number {
+  const getStartTime = ({ shiftId }: Membership) =>
+    shifts.find(({ id }) => id === shiftId)?.startTime ?? '';
+  return compareText(getStartTime(first), getStartTime(second));
 }
 
-function summarizeSeat(
-  view: LibraryView,
-  seat: Seat,
-  shiftCounts: readonly ShiftSeatCount[],
-  today: LocalDate,
-): SeatSummary {
-  const shifts = view.listRecords('shifts');
-  const occupants: Membership[] = [];
-  const laterBookings: Membership[] = [];
-  for (const membership of view.tables.memberships.listBy('seatId', seat.id)) {
-    if (membership.endDate < today || membership.releasedOn !== null) continue;
-    const isLater = getSeatHoldPeriod(membership).startDate > today;
-    (isLater ? laterBookings : occupants).push(membership);
-  }
-  return {
-    seat,
-    sortKey: getSeatSortKey(seat.label),
-    occupants: occupants.sort((first, second) => compareHours(view, first, second)),
-    laterBookings: laterBookings.sort(
-      (first, second) =>
-        compareText(first.startDate, second.startDate) || compareHours(view, first, second),
-    ),
-    takenShifts: shiftCounts.map(({ shiftId }) =>
-      occupants.some((occupant) => hasShiftIdOverlap(shifts, occupant.shiftId, shiftId)),
-    ),
-  };
-}
-
-/** Adds a seat to the counts when `delta` is 1, and removes it when `delta` is -1. */
-function countSeat(seatMap: SeatMap, summary: SeatSummary, delta: 1 | -1): void {
-  if (!summary.seat.isActive) return;
-  seatMap.activeSeatCount += delta;
-  if (summary.occupants.length === 0) seatMap.freeAllDayCount += delta;
-  seatMap.shiftCounts.forEach((shiftCount, index) => {
-    if (summary.takenShifts[index]) shiftCount.takenCount += delta;
-    else shiftCount.freeCount += delta;
-  });
-}
-
-export const getSeatMap = createIncrementalQuery<
-  SeatMap & { indexesBySeatId: Map<string, number> }
->({
-  computeResult(view, today) {
-    const shifts = listActiveShifts(view);
-    const columns = shifts.length > 0 ? shifts : [{ id: null, name: FULL_DAY_LABEL }];
-    const shiftCounts = columns.map(({ id, name }) => ({
-      shiftId: id,
-      name,
-      takenCount: 0,
-      freeCount: 0,
-    }));
-    const summaries = view
-      .listRecords('seats')
-      .map((seat) => summarizeSeat(view, seat, shiftCounts, today))
-      .sort((first, second) => compareText(first.sortKey, second.sortKey));
-    const indexesBySeatId = new Map(summaries.map(({ seat }, index) => [seat.id, index]));
-    const seatMap = {
-      summaries,
-      indexesBySeatId,
-      shiftCounts,
-      activeSeatCount: 0,
-      freeAllDayCount: 0,
+/** Each membership is a parameter of its own, so that the memo compares them one by one. */
+const summarizeSeat = memoize(
+  (seat: Seat, shifts: readonly Shift[], today: LocalDate, ...holds: Membership[]): SeatSummary => {
+    const isLater = (hold: Membership) => getSeatHoldPeriod(hold).startDate > today;
+    const occupants = holds.filter((hold) => !isLater(hold));
+    return {
+      seat,
+      sortKey: getSeatSortKey(seat.label),
+      occupants: occupants.sort((first, second) => compareHours(shifts, first, second)),
+      laterBookings: holds
+        .filter(isLater)
+        .sort(
+          (first, second) =>
+            compareText(first.startDate, second.startDate) || compareHours(shifts, first, second),
+        ),
+      takenShifts: listCountedShifts(shifts).map(({ id }) =>
+        occupants.some((occupant) => hasShiftIdOverlap(shifts, occupant.shiftId, id)),
+      ),
     };
-    for (const summary of summaries) countSeat(seatMap, summary, 1);
-    return seatMap;
   },
+);
 
-  updateResult(previousMap, changes, view, today) {
-    const seatIds = new Set<string>();
-    for (const { collectionName, previous, next } of changes) {
-      if (collectionName === 'seats' || collectionName === 'shifts') return null;
-      if (collectionName !== 'memberships') continue;
-      if (previous) seatIds.add(previous.seatId);
-      if (next) seatIds.add(next.seatId);
-    }
-    if (seatIds.size === 0) return previousMap;
-
-    const summaries = previousMap.summaries.slice();
-    const shiftCounts = previousMap.shiftCounts.map((shiftCount) => ({ ...shiftCount }));
-    const seatMap = { ...previousMap, summaries, shiftCounts };
-    for (const seatId of seatIds) {
-      const index = seatMap.indexesBySeatId.get(seatId) ?? -1;
-      const previous = summaries[index];
-      if (!previous) return null;
-      const next = summarizeSeat(view, previous.seat, shiftCounts, today);
-      summaries[index] = next;
-      countSeat(seatMap, previous, -1);
-      countSeat(seatMap, next, 1);
-    }
-    return seatMap;
-  },
+export const getSeatMap = memoize((view: LibraryView, today: LocalDate): SeatMap => {
+  const shifts = view.listRecords('shifts');
+  const summaries = view
+    .listRecords('seats')
+    .map((seat) => {
+      const holds = listSeatHolds(view, seat.id).filter(({ endDate }) => endDate >= today);
+      return summarizeSeat(seat, shifts, today, ...holds);
+    })
+    .sort((first, second) => compareText(first.sortKey, second.sortKey));
+  const activeSummaries = summaries.filter(({ seat }) => seat.isActive);
+  return {
+    summaries,
+    shiftCounts: listCountedShifts(shifts).map(({ id, name }, index) => {
+      const takenCount = activeSummaries.filter(({ takenShifts }) => takenShifts[index]).length;
+      return { shiftId: id, name, takenCount, freeCount: activeSummaries.length - takenCount };
+    }),
+    activeSeatCount: activeSummaries.length,
+    freeAllDayCount: activeSummaries.filter(({ occupants }) => occupants.length === 0).length,
+  };
 });

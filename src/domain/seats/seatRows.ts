@@ -40,7 +40,7 @@ export function listSeatHolders(
 ): SeatHolder[] {
   const holders: SeatHolder[] = [];
   for (const membership of memberships) {
-    const studentSummary = roster.summariesById.get(membership.studentId);
+    const studentSummary = roster.openSummariesById.get(membership.studentId);
     if (studentSummary)
       holders.push({
         membership,

@@ -1,25 +1,19 @@
+import type { LocalDate } from '../common/dates';
 import type { Mutation } from '../mutations/registry';
-import { createIncrementalQuery } from '../view/incrementalQuery';
+import type { LibraryView } from '../view/LibraryView';
+import { memoize } from '../view/memoize';
+import type { Student } from './records';
 
-/** The photos that students use. The set is replaced only when one of them changes. */
-export const getStudentPhotoPaths = createIncrementalQuery<ReadonlySet<string>>({
-  computeResult(view) {
-    const photoPaths = new Set<string>();
-    for (const { photoPath } of view.listRecords('students')) {
-      if (photoPath) photoPaths.add(photoPath);
-    }
-    return photoPaths;
-  },
-
-  updateResult(photoPaths, changes) {
-    const hasPhotoChange = changes.some(
-      ({ collectionName, previous, next }) =>
-        collectionName === 'students' &&
-        (previous?.photoPath ?? null) !== (next?.photoPath ?? null),
-    );
-    return hasPhotoChange ? null : photoPaths;
-  },
+const collectPhotoPaths = memoize((students: readonly Student[]) => {
+  const photoPaths = new Set<string>();
+  students.forEach(({ photoPath }) => photoPath && photoPaths.add(photoPath));
+  return photoPaths;
 });
+
+/** The photos that students use. The set is replaced only when a student changes. */
+export function getStudentPhotoPaths(view: LibraryView, _today: LocalDate): ReadonlySet<string> {
+  return collectPhotoPaths(view.listRecords('students'));
+}
 
 export function getMutationPhotoPath({ type, input }: Mutation): string | null {
   if (type === 'admitStudent' || type === 'importStudent') return input.student.photoPath;

@@ -6,21 +6,22 @@ import {
   findLatestMembership,
   getExpiringPeriod,
   getStudentStatus,
-  STUDENT_STATUSES,
   type StudentStatus,
 } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
+import type { Plan } from '../plans/records';
 import { isPendingSync } from '../records';
-import { createSteppedQuery } from '../view/incrementalQuery';
-import type { AppliedChange, LibraryView } from '../view/LibraryView';
-import { replaceSortedRow } from '../view/sortedRows';
+import type { Seat } from '../seats/records';
+import type { Ledger } from '../view/ledger';
+import type { LibraryView } from '../view/LibraryView';
+import { memoize } from '../view/memoize';
 import type { Student } from './records';
 
 /** What lists show of a student. The object is replaced only when one of their records changes. */
 export interface StudentSummary {
   student: Student;
   status: StudentStatus;
-  /** For a left student, both are the last membership that they had. */
+  /** For a left student, both are their last membership, or `null` until the archive has loaded. */
   currentMembership: Membership | null;
   latestMembership: Membership | null;
   seatLabel: string;
@@ -34,8 +35,9 @@ export interface StudentSummary {
 }
 
 export interface StudentRoster {
-  /** Updated in place: a memo must depend on the roster, not on this map. */
-  summariesById: ReadonlyMap<string, StudentSummary>;
+  /** Every student who has not left, and those others whose ledger is open. */
+  openSummariesById: ReadonlyMap<string, StudentSummary>;
+  countsByStatus: Record<StudentStatus, number>;
   /** Active and expiring students by the earliest date first; the others by the latest first. */
   summariesByStatus: Record<StudentStatus, readonly StudentSummary[]>;
   /** Students of any status who owe money, the largest due first. */
@@ -43,13 +45,34 @@ export interface StudentRoster {
   totalDuePaise: number;
 }
 
-function summarizeStudent(
-  view: LibraryView,
-  student: Student,
-  expiringPeriod: Period,
-): StudentSummary {
-  const allMemberships = view.listStudentRecords('memberships', student.id);
-  const invoices = view.listStudentRecords('invoices', student.id);
+/** All that a summary needs besides its ledger. */
+interface RosterContext {
+  seatLabels: ReadonlyMap<string | undefined, string>;
+  planNames: ReadonlyMap<string | undefined, string>;
+  expiringPeriod: Period;
+}
+
+const createContext = memoize(
+  (
+    seats: readonly Seat[],
+    plans: readonly Plan[],
+    today: LocalDate,
+    expiringDays: number,
+  ): RosterContext => ({
+    seatLabels: new Map(seats.map(({ id, label }) => [id, label])),
+    planNames: new Map(plans.map(({ id, name }) => [id, name])),
+    expiringPeriod: getExpiringPeriod(today, expiringDays),
+  }),
+);
+
+function getContext(view: LibraryView, today: LocalDate): RosterContext {
+  const { expiringDays } = view.library;
+  return createContext(view.listRecords('seats'), view.listRecords('plans'), today, expiringDays);
+}
+
+const summarizeLedger = memoize((ledger: Ledger, context: RosterContext): StudentSummary => {
+  const { student, memberships: allMemberships, invoices } = ledger;
+  const { expiringPeriod } = context;
   const hasLeft = student.leftAt !== null;
   // The unreleased memberships, or for a left student those released at the latest departure.
   const memberships = allMemberships.filter(({ releasedOn }) => releasedOn === student.leftAt);
@@ -62,15 +85,15 @@ function summarizeStudent(
     status: getStudentStatus(student, latestMembership?.endDate ?? null, expiringPeriod),
     currentMembership,
     latestMembership,
-    seatLabel: view.getRecord('seats', currentMembership?.seatId)?.label ?? '',
-    planName: view.getRecord('plans', currentMembership?.planId)?.name ?? '',
+    seatLabel: context.seatLabels.get(currentMembership?.seatId) ?? '',
+    planName: context.planNames.get(currentMembership?.planId) ?? '',
     duePaise: sumInvoiceDues(invoices),
     isPendingSync:
       isPendingSync(student) || allMemberships.some(isPendingSync) || invoices.some(isPendingSync),
     nameKey: student.name.toLowerCase(),
     dateKey: student.leftAt ?? latestMembership?.endDate ?? '',
   };
-}
+});
 
 export function compareStudentNames(first: StudentSummary, second: StudentSummary): number {
   return (
@@ -90,108 +113,67 @@ export function compareStudentDues(first: StudentSummary, second: StudentSummary
   return second.duePaise - first.duePaise || compareStudentNames(first, second);
 }
 
-export const STATUS_ORDERS = {
-  active: compareEarliestFirst,
-  expiring: compareEarliestFirst,
-  expired: compareLatestFirst,
-  left: compareLatestFirst,
-};
+const summarizeArchive = memoize((ledgers: readonly Ledger[], context: RosterContext) =>
+  ledgers.map((ledger) => summarizeLedger(ledger, context)).sort(compareLatestFirst),
+);
 
-/** Returns `null` when a change can affect every student's summary. */
-export function listChangedStudentIds(changes: readonly AppliedChange[]): Set<string> | null {
-  const studentIds = new Set<string>();
-  for (const { collectionName, previous, next } of changes) {
-    if (collectionName === 'seats' && previous?.label !== next?.label) return null;
-    if (collectionName === 'plans' && previous?.name !== next?.name) return null;
-    if (collectionName === 'students') {
-      const student = next ?? previous;
-      if (student) studentIds.add(student.id);
-    } else if (collectionName === 'memberships' || collectionName === 'invoices') {
-      const record = next ?? previous;
-      if (record) studentIds.add(record.studentId);
-    }
-  }
-  return studentIds;
-}
-
-type MutableRoster = StudentRoster & { summariesById: Map<string, StudentSummary> };
-
-function replaceSummary(
-  roster: MutableRoster,
-  studentId: string,
-  next: StudentSummary | undefined,
-): void {
-  const { summariesById, summariesByStatus } = roster;
-  const previous = summariesById.get(studentId);
-  if (next) summariesById.set(studentId, next);
-  else summariesById.delete(studentId);
-
-  for (const status of STUDENT_STATUSES) {
-    summariesByStatus[status] = replaceSortedRow(
-      summariesByStatus[status],
-      previous?.status === status ? previous : undefined,
-      next?.status === status ? next : undefined,
-      STATUS_ORDERS[status],
-    );
-  }
-  roster.debtors = replaceSortedRow(
-    roster.debtors,
-    previous?.duePaise ? previous : undefined,
-    next?.duePaise ? next : undefined,
-    compareStudentDues,
-  );
-  roster.totalDuePaise += (next?.duePaise ?? 0) - (previous?.duePaise ?? 0);
-}
-
-const STUDENTS_PER_STEP = 1000;
-
-const rosterQuery = createSteppedQuery<MutableRoster>({
-  *computeInSteps(view, today) {
-    const expiringPeriod = getExpiringPeriod(today, view.library.expiringDays);
-    const summariesById = new Map<string, StudentSummary>();
-    const summariesByStatus: Record<StudentStatus, StudentSummary[]> = {
-      active: [],
-      expiring: [],
-      expired: [],
-      left: [],
+const buildRoster = memoize(
+  (
+    openLedgers: readonly Ledger[],
+    archivedLedgers: readonly Ledger[],
+    context: RosterContext,
+  ): StudentRoster => {
+    const summaries = openLedgers.map((ledger) => summarizeLedger(ledger, context));
+    const listByStatus = (status: StudentStatus) =>
+      summaries.filter((summary) => summary.status === status);
+    const active = listByStatus('active').sort(compareEarliestFirst);
+    const expiring = listByStatus('expiring').sort(compareEarliestFirst);
+    const expired = listByStatus('expired').sort(compareLatestFirst);
+    const openLeft = listByStatus('left');
+    const debtors = summaries.filter(({ duePaise }) => duePaise > 0).sort(compareStudentDues);
+    let left: StudentSummary[] | undefined;
+    return {
+      openSummariesById: new Map(summaries.map((summary) => [summary.student.id, summary])),
+      countsByStatus: {
+        active: active.length,
+        expiring: expiring.length,
+        expired: expired.length,
+        left: openLeft.length + archivedLedgers.length,
+      },
+      summariesByStatus: {
+        active,
+        expiring,
+        expired,
+        // The one list that grows with the archive is built only for a screen that reads it.
+        get left() {
+          left ??= openLeft
+            .concat(summarizeArchive(archivedLedgers, context))
+            .sort(compareLatestFirst);
+          return left;
+        },
+      },
+      debtors,
+      totalDuePaise: debtors.reduce((sum, { duePaise }) => sum + duePaise, 0),
     };
-    const debtors: StudentSummary[] = [];
-    let totalDuePaise = 0;
-    for (const student of view.listRecords('students')) {
-      const summary = summarizeStudent(view, student, expiringPeriod);
-      summariesById.set(student.id, summary);
-      summariesByStatus[summary.status].push(summary);
-      if (summary.duePaise > 0) debtors.push(summary);
-      totalDuePaise += summary.duePaise;
-      if (summariesById.size % STUDENTS_PER_STEP === 0) yield;
-    }
-    for (const status of STUDENT_STATUSES) summariesByStatus[status].sort(STATUS_ORDERS[status]);
-    debtors.sort(compareStudentDues);
-    return { summariesById, summariesByStatus, debtors, totalDuePaise };
   },
+);
 
-  updateResult(previous, changes, view, today) {
-    const studentIds = listChangedStudentIds(changes);
-    if (!studentIds) return null;
-    if (studentIds.size === 0) return previous;
-    const expiringPeriod = getExpiringPeriod(today, view.library.expiringDays);
-    const roster = { ...previous, summariesByStatus: { ...previous.summariesByStatus } };
-    for (const studentId of studentIds) {
-      const student = view.getRecord('students', studentId);
-      replaceSummary(roster, studentId, student && summarizeStudent(view, student, expiringPeriod));
-    }
-    return roster;
-  },
-});
+export function getStudentRoster(view: LibraryView, today: LocalDate): StudentRoster {
+  return buildRoster(view.listOpenLedgers(), view.listArchivedLedgers(), getContext(view, today));
+}
 
-export const getStudentRoster: (view: LibraryView, today: LocalDate) => StudentRoster =
-  rosterQuery.getResult;
-export const prepareStudentRoster = rosterQuery.prepareResult;
+/** Every student, in no particular order. */
+export function listStudentSummaries(view: LibraryView, today: LocalDate): StudentSummary[] {
+  const { openSummariesById } = getStudentRoster(view, today);
+  const archived = summarizeArchive(view.listArchivedLedgers(), getContext(view, today));
+  return Array.from(openSummariesById.values()).concat(archived);
+}
 
 export function getStudentSummary(
   view: LibraryView,
   today: LocalDate,
   studentId: string,
 ): StudentSummary | undefined {
-  return getStudentRoster(view, today).summariesById.get(studentId);
+  const ledger = view.getLedger(studentId);
+  return ledger && summarizeLedger(ledger, getContext(view, today));
 }

@@ -1,9 +1,21 @@
 import type { Library } from '../library/library';
 import type { LibraryChanges, MutationContext, MutationOutcome } from '../mutations/definition';
 import { executeMutation } from '../mutations/executeMutation';
-import type { RecordFilter, RecordSource } from '../mutations/recordReader';
+import { matchesFilter, type RecordFilter, type RecordSource } from '../mutations/recordReader';
 import type { CollectionName, RecordChange, StoredRecord } from '../records';
-import { LibraryView } from './LibraryView';
+
+/** The paths of the changed records of one collection, by the value that `field` has or had. */
+interface ChangeIndex {
+  collectionName: CollectionName;
+  field: string;
+  pathsByValue: Map<unknown, Set<string>>;
+}
+
+function addToIndex(index: ChangeIndex, path: string, change: RecordChange): void {
+  if (change.collectionName !== index.collectionName) return;
+  const value: unknown = Reflect.get(change.record, index.field);
+  index.pathsByValue.set(value, (index.pathsByValue.get(value) ?? new Set<string>()).add(path));
+}
 
 /**
  * Changes on top of a source that stays untouched. Mutations run against a draft to replay a queue
@@ -12,19 +24,19 @@ import { LibraryView } from './LibraryView';
 export class LibraryDraft implements RecordSource {
   library: Library;
 
-  /** Indexes the changed records for queries. */
-  private readonly changedView: LibraryView;
   private readonly changesByPath = new Map<string, RecordChange>();
+  private readonly indexes = new Map<string, ChangeIndex>();
 
   constructor(private readonly base: RecordSource) {
     this.library = base.library;
-    this.changedView = new LibraryView(base.library);
   }
 
   applyChanges(changes: readonly RecordChange[], libraryChanges: LibraryChanges = {}): void {
-    this.changedView.applyChanges(changes);
-    for (const change of changes)
-      this.changesByPath.set(`${change.collectionName}/${change.record.id}`, change);
+    for (const change of changes) {
+      const path = `${change.collectionName}/${change.record.id}`;
+      this.changesByPath.set(path, change);
+      this.indexes.forEach((index) => addToIndex(index, path, change));
+    }
     if (Object.keys(libraryChanges).length > 0)
       this.library = { ...this.library, ...libraryChanges };
   }
@@ -51,8 +63,13 @@ export class LibraryDraft implements RecordSource {
       : this.base.readRecord(collectionName, id);
   }
 
+  async hasRecordId(collectionName: CollectionName, id: string) {
+    const isChanged = this.changesByPath.has(`${collectionName}/${id}`);
+    return isChanged || this.base.hasRecordId(collectionName, id);
+  }
+
   async queryRecords<Name extends CollectionName>(collectionName: Name, filter?: RecordFilter) {
-    // Any change can hide one of the base's records, so a limit must leave room for all of them.
+    // Any change can hide one of the base's records, so the limit rises by their count.
     const baseFilter = filter?.limit
       ? { ...filter, limit: filter.limit + this.changesByPath.size }
       : filter;
@@ -60,6 +77,28 @@ export class LibraryDraft implements RecordSource {
     const unchanged = baseRecords.filter(
       ({ id }) => !this.changesByPath.has(`${collectionName}/${id}`),
     );
-    return [...unchanged, ...(await this.changedView.queryRecords(collectionName, filter))];
+    return unchanged.concat(
+      this.listChangedRecords(collectionName, filter) as StoredRecord<Name>[],
+    );
+  }
+
+  private listChangedRecords(collectionName: CollectionName, filter?: RecordFilter) {
+    // Every record lacks the field '', so that index holds the whole collection under `undefined`.
+    const paths = this.getIndex(collectionName, filter?.field ?? '').pathsByValue.get(
+      filter?.value,
+    );
+    return Array.from(paths ?? [], (path) => this.changesByPath.get(path)?.record).filter(
+      (record) => record && (!filter || matchesFilter(record, filter)),
+    );
+  }
+
+  private getIndex(collectionName: CollectionName, field: string): ChangeIndex {
+    const key = `${collectionName}/${field}`;
+    const builtIndex = this.indexes.get(key);
+    if (builtIndex) return builtIndex;
+    const index: ChangeIndex = { collectionName, field, pathsByValue: new Map() };
+    this.changesByPath.forEach((change, path) => addToIndex(index, path, change));
+    this.indexes.set(key, index);
+    return index;
   }
 }

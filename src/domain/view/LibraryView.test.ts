@@ -4,6 +4,7 @@ import { copyView } from '../../../test/support/copyView';
 import {
   buildExpense,
   buildMember,
+  buildPayment,
   createLibraryFixture,
 } from '../../../test/support/libraryFixture';
 import {
@@ -13,12 +14,14 @@ import {
   MONEY_OPERATION_TYPES,
   SEAT_OPERATION_TYPES,
 } from '../../../test/support/randomOperations';
+import { addDaysToDate } from '../common/dates';
 import { compareText } from '../common/text';
 import { getHomeFigures } from '../finance/homeFigures';
 import { listFollowUps } from '../messages/followUps';
 import { createRecordReader } from '../mutations/recordReader';
 import { LibraryDraft } from './LibraryDraft';
 import type { LibraryView } from './LibraryView';
+import { archiveLedgers } from './viewLoading';
 
 const operationsArbitrary = createOperationsArbitrary([
   ...SEAT_OPERATION_TYPES,
@@ -27,13 +30,17 @@ const operationsArbitrary = createOperationsArbitrary([
 const propertyOptions = { seed: 20270110, numRuns: 25 };
 
 function runQueries(view: LibraryView, today: string) {
+  const { roster, ...figures } = getHomeFigures(view, today);
+  const { openSummariesById, summariesByStatus, ...rosterTotals } = roster;
   return {
-    homeFigures: getHomeFigures(view, today),
+    ...figures,
+    ...rosterTotals,
+    ...summariesByStatus,
     followUps: [true, false].map((canSeeDues) => listFollowUps(view, today, canSeeDues)),
   };
 }
 
-describe('incremental queries', () => {
+describe('memoised selectors', () => {
   test('equal freshly computed ones after every mutation', async () => {
     const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
       const library = await createContendedLibrary();
@@ -47,12 +54,39 @@ describe('incremental queries', () => {
     await fc.assert(property, propertyOptions);
   });
 
-  test('catch up after more changes than the log holds', async () => {
+  test('give the same results once ledgers are archived', async () => {
+    const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
+      const library = await createContendedLibrary();
+      for (const operation of operations) await applyOperation(library, operation);
+      const laterDate = addDaysToDate(library.today, 60);
+      expect(runQueries(archiveLedgers(library.view, laterDate), laterDate)).toEqual(
+        runQueries(library.view, laterDate),
+      );
+    });
+    await fc.assert(property, propertyOptions);
+  });
+});
+
+describe('a save', () => {
+  test('leaves the earlier view as it was', async () => {
     const library = await createLibraryFixture();
-    getHomeFigures(library.view, library.today);
-    await library.admitStudent();
-    for (let index = 0; index < 2000; index++) library.view.applyChanges([]);
-    expect(getHomeFigures(library.view, library.today).roster.totalDuePaise).toBe(800_00);
+    const admitted = await library.admitStudent();
+    const earlierView = library.view;
+
+    await library.acceptMutation(buildPayment({ ...admitted, amountPaise: 300_00 }));
+
+    expect(earlierView.getRecord('invoices', admitted.invoiceId).paidPaise).toBe(0);
+    expect(earlierView.listRecords('payments')).toEqual([]);
+  });
+
+  test("keeps the identity of the other students' ledgers", async () => {
+    const library = await createLibraryFixture();
+    const { studentId } = await library.admitStudent();
+    const ledger = library.view.getLedger(studentId);
+
+    await library.admitStudent({ seatLabel: 'S2' });
+
+    expect(library.view.getLedger(studentId)).toBe(ledger);
   });
 });
 
@@ -60,14 +94,13 @@ describe('LibraryDraft', () => {
   /** The ids come from `view`, which has every record that the lookups can name. */
   async function runLookups(source, view: LibraryView, today: string, changes) {
     const recordReader = createRecordReader(source);
-    const { seats, shifts, students } = view.tables;
     const lists = await Promise.all([
       recordReader.listAll('seats'),
       recordReader.listAll('shifts'),
-      ...seats.listAll().map(({ id }) => recordReader.listSeatMemberships(id, today)),
-      ...shifts.listAll().map(({ id }) => recordReader.listShiftMemberships(id, today)),
-      ...students
-        .listAll()
+      ...view.listRecords('seats').map(({ id }) => recordReader.listSeatMemberships(id, today)),
+      ...view.listRecords('shifts').map(({ id }) => recordReader.listShiftMemberships(id, today)),
+      ...view
+        .listRecords('students')
         .flatMap(({ id, mobile }) => [
           recordReader.listStudentsByMobile(mobile),
           recordReader.listStudentRecords('memberships', id),
@@ -93,12 +126,12 @@ describe('LibraryDraft', () => {
       async (baseOperations, draftOperations) => {
         const library = await createContendedLibrary();
         for (const operation of baseOperations) await applyOperation(library, operation);
-        const view = copyView(library.view);
+        let view = copyView(library.view);
         const draft = new LibraryDraft(copyView(library.view));
         for (const operation of draftOperations) {
           const outcome = await applyOperation(library, operation);
           if (!outcome?.isAccepted) continue;
-          view.applyChanges(outcome.changes);
+          view = view.withChanges(outcome.changes);
           draft.applyChanges(outcome.changes);
         }
         const changes = draft.listChanges();
@@ -115,6 +148,6 @@ describe('LibraryDraft', () => {
     const draft = new LibraryDraft(view);
     await draft.applyMutation(buildExpense(), { member: buildMember(), today, createdAtMs: 0 });
     expect(draft.listChanges()).toHaveLength(1);
-    expect(view.tables.expenses.recordCount).toBe(0);
+    expect(view.listRecords('expenses')).toEqual([]);
   });
 });

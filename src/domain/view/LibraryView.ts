@@ -1,112 +1,148 @@
+import {
+  COLLECTIONS,
+  isLedgerCollection,
+  type CollectionName,
+  type LedgerCollectionName,
+  type RecordTypes,
+  type TableName,
+} from '../collections';
 import type { Library } from '../library/library';
 import { matchesFilter, type RecordFilter, type RecordSource } from '../mutations/recordReader';
-import { isTombstone, type CollectionName, type RecordChange, type RecordTypes } from '../records';
-import { RecordTable, type IndexedField } from './RecordTable';
+import type { RecordChange } from '../records';
+import { listLedgerRecords, type Ledger } from './ledger';
+import { memoize } from './memoize';
+import { collectRecords, getIndex, listRecordsBy } from './recordIndexes';
+import { applyChanges, createEmptyContents, findLedger, type ViewContents } from './viewContents';
 
-export type RecordTables = { readonly [Name in CollectionName]: RecordTable<RecordTypes[Name]> };
+const NO_RECORDS: readonly never[] = [];
 
-export type AppliedChange<Name extends CollectionName = CollectionName> = {
-  [Key in Name]: {
-    collectionName: Key;
-    previous: RecordTypes[Key] | undefined;
-    next: RecordTypes[Key] | undefined;
-  };
-}[Name];
+const listValues = memoize((map: ReadonlyMap<string, object>) => Array.from(map.values()));
+const joinLedgers = memoize((open: readonly Ledger[], archived: readonly Ledger[]) =>
+  open.concat(archived),
+);
 
-/** Past this many changes, computing a query again costs about as much as updating it. */
-const CHANGE_LOG_CAPACITY = 2000;
+/** A mutator used a record that can be in the archive. Run it again once that has loaded. */
+export class ArchiveRequiredError extends Error {}
 
-/** A whole library in memory. It is updated in place, and `version` rises with every update. */
+/**
+ * One immutable version of a library. Lists are in no particular order, and a list or a ledger
+ * keeps its identity from one version to the next until it changes.
+ */
 export class LibraryView implements RecordSource {
-  readonly tables: RecordTables = {
-    shifts: new RecordTable(),
-    seats: new RecordTable(),
-    plans: new RecordTable(),
-    templates: new RecordTable(),
-    students: new RecordTable(),
-    memberships: new RecordTable(),
-    invoices: new RecordTable(),
-    payments: new RecordTable(),
-    expenses: new RecordTable(),
-  };
+  constructor(
+    readonly library: Library,
+    readonly contents: ViewContents = createEmptyContents(),
+  ) {}
 
-  version = 0;
+  /** Until it has, the view lacks the archived ledgers' records and older dated records. */
+  get isArchiveLoaded(): boolean {
+    return this.contents.isArchiveLoaded;
+  }
 
-  /** One entry for each of the latest versions, oldest first. */
-  private changeLog: AppliedChange[][] = [];
-  private loggedChangeCount = 0;
+  /** @deprecated Use `listRecordsBy`. */
+  get tables() {
+    const listBy = (field: 'mobile', value: string) =>
+      listRecordsBy(this, 'students', field, value);
+    return { students: { listBy } };
+  }
 
-  constructor(public library: Library) {}
+  /** Throws an `ArchiveRequiredError` for a change to a ledger that has not loaded. */
+  withChanges(changes: readonly RecordChange[], library: Library = this.library): LibraryView {
+    const contents = applyChanges(this.contents, changes);
+    if (contents.archivedLedgers !== this.contents.archivedLedgers) this.requireArchive('students');
+    return new LibraryView(library, contents);
+  }
+
+  getLedger(studentId: string | null | undefined): Ledger | undefined {
+    return studentId ? findLedger(this.contents, studentId) : undefined;
+  }
+
+  /** Whether the view holds all that the library has about the student. */
+  isLedgerLoaded(studentId: string): boolean {
+    return this.isArchiveLoaded || !this.contents.archivedLedgers.has(studentId);
+  }
+
+  /** They hold every current student, unreleased membership, due and payment of this month. */
+  listOpenLedgers(): readonly Ledger[] {
+    return listValues(this.contents.openLedgers) as Ledger[];
+  }
+
+  listArchivedLedgers(): readonly Ledger[] {
+    return listValues(this.contents.archivedLedgers) as Ledger[];
+  }
+
+  /** A selector that is memoised for each tier does not pass over the archive after a save. */
+  listLedgerTiers(): (readonly Ledger[])[] {
+    return [this.listOpenLedgers(), this.listArchivedLedgers()];
+  }
+
+  listLedgers(): readonly Ledger[] {
+    return joinLedgers(this.listOpenLedgers(), this.listArchivedLedgers());
+  }
 
   getRecord<Name extends CollectionName>(
     collectionName: Name,
     id: string | null | undefined,
   ): RecordTypes[Name] | undefined {
-    return this.tables[collectionName].getRecord(id);
+    if (!id) return undefined;
+    const { tables, studentIds } = this.contents;
+    const record = isLedgerCollection(collectionName)
+      ? this.listStudentRecords(collectionName, studentIds[collectionName].get(id) ?? '').find(
+          (candidate) => candidate.id === id,
+        )
+      : tables[collectionName as TableName].get(id);
+    return record as RecordTypes[Name] | undefined;
   }
 
-  /** In no particular order. */
   listRecords<Name extends CollectionName>(collectionName: Name): readonly RecordTypes[Name][] {
-    return this.tables[collectionName].listAll();
+    const records = isLedgerCollection(collectionName)
+      ? collectRecords(this.listLedgers(), collectionName)
+      : listValues(this.contents.tables[collectionName as TableName]);
+    return records as readonly RecordTypes[Name][];
   }
 
-  /** In no particular order. */
-  listStudentRecords<Name extends 'memberships' | 'invoices' | 'payments'>(
+  listStudentRecords<Name extends LedgerCollectionName>(
     collectionName: Name,
     studentId: string,
   ): readonly RecordTypes[Name][] {
-    const field = 'studentId' as IndexedField<RecordTypes[Name]>;
-    return this.tables[collectionName].listBy(field, studentId);
-  }
-
-  /** Fills a table in bulk. Queries that were computed earlier are computed again. */
-  loadRecords<Name extends CollectionName>(
-    collectionName: Name,
-    records: readonly RecordTypes[Name][],
-  ): void {
-    this.tables[collectionName].loadRecords(records);
-    this.version += 1;
-    this.changeLog = [];
-    this.loggedChangeCount = 0;
-  }
-
-  /** Applies one update synchronously, so that no reader sees a part of it. */
-  applyChanges(changes: readonly RecordChange[], library: Library = this.library): void {
-    const appliedChanges = changes.map((change) => this.applyChange(change));
-    this.library = library;
-    this.version += 1;
-    this.changeLog.push(appliedChanges);
-    this.loggedChangeCount += appliedChanges.length;
-    while (this.loggedChangeCount + this.changeLog.length > CHANGE_LOG_CAPACITY) {
-      this.loggedChangeCount -= this.changeLog.shift()?.length ?? 0;
-    }
-  }
-
-  /** Returns `null` when the log no longer reaches back to `version`. */
-  listChangesSince(version: number): AppliedChange[] | null {
-    const startIndex = this.changeLog.length - (this.version - version);
-    return startIndex < 0 ? null : this.changeLog.slice(startIndex).flat();
+    const ledger = this.getLedger(studentId);
+    return ledger ? listLedgerRecords(ledger, collectionName) : NO_RECORDS;
   }
 
   async readRecord<Name extends CollectionName>(collectionName: Name, id: string) {
-    return this.tables[collectionName].getRecord(id) ?? null;
+    const record = this.getRecord(collectionName, id) ?? null;
+    if (!record && COLLECTIONS[collectionName].tier !== 'desk') this.requireArchive(collectionName);
+    return record;
+  }
+
+  /** The server also checks the archive and the deleted records. */
+  async hasRecordId(collectionName: CollectionName, id: string) {
+    return this.getRecord(collectionName, id) !== undefined;
   }
 
   async queryRecords<Name extends CollectionName>(collectionName: Name, filter?: RecordFilter) {
-    const table = this.tables[collectionName];
-    if (!filter) return table.listAll();
-    const records = table.listBy(filter.field as IndexedField<RecordTypes[Name]>, filter.value);
-    return filter.minEndDate ? records.filter((record) => matchesFilter(record, filter)) : records;
+    const records = this.listCandidates(collectionName, filter) as readonly RecordTypes[Name][];
+    return filter ? records.filter((record) => matchesFilter(record, filter)) : records;
   }
 
-  private applyChange<Name extends CollectionName>({
-    collectionName,
-    record,
-  }: RecordChange<Name>): AppliedChange<Name> {
-    const table = this.tables[collectionName];
-    const previous = table.getRecord(record.id);
-    const next = isTombstone(record) ? undefined : record;
-    table.setRecord(record.id, next);
-    return { collectionName, previous, next };
+  private listCandidates(collectionName: CollectionName, filter?: RecordFilter): readonly object[] {
+    const isLedger = isLedgerCollection(collectionName);
+    if (isLedger && filter?.field === 'studentId') {
+      if (!this.isLedgerLoaded(filter.value)) this.requireArchive(collectionName);
+      return this.listStudentRecords(collectionName, filter.value);
+    }
+    const isOpenOnly = isLedger && filter?.isArchiveSkipped;
+    if (!isOpenOnly && COLLECTIONS[collectionName].tier !== 'desk') {
+      this.requireArchive(collectionName);
+    }
+    const records = isOpenOnly
+      ? collectRecords(this.listOpenLedgers(), collectionName)
+      : this.listRecords(collectionName);
+    return filter ? (getIndex(records, filter.field).get(filter.value) ?? NO_RECORDS) : records;
+  }
+
+  private requireArchive(collectionName: CollectionName): void {
+    if (this.isArchiveLoaded) return;
+    throw new ArchiveRequiredError(`Access to ${collectionName} needs the archive`);
   }
 }

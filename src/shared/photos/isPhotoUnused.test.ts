@@ -50,7 +50,7 @@ describe('isPhotoUnused', () => {
       },
     ],
     ['of another user of the phone', { owner: { userId: 'other', libraryId } }],
-    ['while the library is partly loaded', { status: 'partial' }],
+    ['while the library is partly loaded', { status: 'deskReady' }],
     ['for a member who cannot read students', { openMember: buildManager(['expenses']) }],
     [
       'that a pending change may have replaced',

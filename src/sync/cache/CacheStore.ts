@@ -11,7 +11,7 @@ import {
 } from './cacheFormat';
 import { LibraryCache } from './LibraryCache';
 
-/** Opens, commits and removes caches, one operation at a time, and makes room when storage is full. */
+/** Opens, commits and removes caches, one operation at a time, and evicts them when storage is full. */
 export class CacheStore {
   private readonly lock = createLock();
   /** Only the cache that was opened last for a library may commit. */
@@ -47,7 +47,7 @@ export class CacheStore {
   }
 
   /**
-   * Stores the staged changes, or removes the cache when they do not fit. Resolves with a cursor
+   * Stores the staged view, or removes the cache when it does not fit. Resolves with a cursor
    * that no stored cache of the library is older than, or with `null` when nothing was done.
    */
   commitCache(cache: LibraryCache): Promise<number | null> {
@@ -57,7 +57,7 @@ export class CacheStore {
       if (!cache.suspension) await this.commitOrSuspend(cache);
       if (cache.suspension) {
         await this.removeKeys((key) => this.isLibraryKey(key, cache.libraryId));
-        cache.restageChunks();
+        cache.resetStoredView();
       } else {
         await cache.removeUnusedChunks();
       }
@@ -65,23 +65,16 @@ export class CacheStore {
     });
   }
 
-  /** Evicts nothing: without its replay, a cache only takes longer to show Home. */
-  storeReplay(cache: LibraryCache, serializeValue: () => string | null): Promise<void> {
-    return this.lock.runExclusive(async () => {
-      if (this.isOpen(cache) && !cache.suspension) await cache.writeReplay(serializeValue());
-    });
-  }
-
   /** Lets the next commit try again to store a cache that did not fit. */
   resumeCache(cache: LibraryCache): Promise<void> {
     return this.lock.runExclusive(async () => {
       if (cache.suspension !== 'storageFull') return;
-      cache.restageChunks();
+      cache.resetStoredView();
       cache.suspension = null;
     });
   }
 
-  /** Runs a write of the queue. If it fails, caches are given up for it, the open ones last. */
+  /** Runs a write of the queue. If it fails, caches are evicted for it, the open ones last. */
   async writeWithEviction(writeValue: () => Promise<void>): Promise<void> {
     try {
       await writeValue();

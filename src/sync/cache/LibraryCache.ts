@@ -1,43 +1,45 @@
-import type { CollectionName, RecordChange, StoredRecord } from '../../domain';
+import { LibraryView } from '../../domain';
 import type { SyncClientOptions } from '../syncTypes';
 import {
+  CACHE_FORMAT_VERSION,
   getLibraryCachePrefix,
   getManifestKey,
-  serializeManifest,
-  type CachedRecord,
-  type CacheSnapshot,
-  type Chunk,
   type ChunkDescriptor,
   type Manifest,
 } from './cacheFormat';
-import { indexRecordsById, packRows, planRewrite } from './chunks';
-import type { StoredReplay } from './storedReplay';
+import { packRows, planRewrite, type Chunk } from './chunks';
+import { SECTIONS } from './sections';
 
-type ChangesByCollection = Map<CollectionName, Map<string, StoredRecord>>;
+/** What a commit stores. `view` is whole, and holds only confirmed records. */
+export interface CacheState extends Pick<
+  Manifest,
+  'member' | 'lastSyncedAtMs' | 'readableCollections'
+> {
+  view: LibraryView;
+}
 
 /**
- * The confirmed records of one library: its stored chunks and the changes staged for the next
- * commit. `CacheStore` creates it and serialises its writes.
+ * The stored copy of one library's confirmed view. A commit compares the staged view with the
+ * stored one, and writes the chunks that differ. `CacheStore` creates it and serialises its writes.
  */
 export class LibraryCache {
   /** Set while the cache is not stored, with the reason. */
   suspension: 'storageFull' | 'purged' | null = null;
   onSuspensionChange?: () => void;
 
-  private chunks: Chunk[] = [];
-  private stagedChanges: ChangesByCollection = new Map();
-  private stagedSnapshot: CacheSnapshot | null = null;
+  private stored: { view: LibraryView; chunks: readonly Chunk[] } | null = null;
+  private stagedState: CacheState | null = null;
 
   constructor(
-    private readonly options: SyncClientOptions,
+    private readonly options: Pick<SyncClientOptions, 'storage' | 'userId' | 'generateId'>,
     readonly libraryId: string,
-    /** The manifest at the time of opening. Read each of its chunks before the first commit. */
+    /** The manifest at the time of opening. */
     readonly manifest: Manifest | null,
   ) {}
 
-  /** The cursor of the latest staged changes, or `null` before the first. */
+  /** The cursor of the staged view, or `null` before the first. */
   get stagedCursor(): number | null {
-    return this.stagedSnapshot?.library.sequenceNumber ?? null;
+    return this.stagedState?.view.library.sequenceNumber ?? null;
   }
 
   /** Rejects when a chunk is missing or damaged. */
@@ -52,62 +54,46 @@ export class LibraryCache {
           `Cache chunk ${descriptor.id} has length ${value?.length}, expected ${descriptor.length}`,
         );
       }
-      const records = JSON.parse(value) as CachedRecord[];
-      this.chunks.push({ ...descriptor, recordsById: indexRecordsById(records) });
-      return { collectionName: descriptor.collectionName, records };
+      return { descriptor, rows: JSON.parse(value) as { id: string }[] };
     });
   }
 
-  /** Resolves with `null` when none is stored or it cannot be read. */
-  async readReplay(): Promise<StoredReplay | null> {
-    try {
-      const value = await this.options.storage.getItem(this.getReplayKey());
-      return value === null ? null : (JSON.parse(value) as StoredReplay);
-    } catch (error) {
-      this.options.reportError('readCache', error);
-      return null;
-    }
+  /** States that `chunks` hold `view`. Until then, a commit writes every record. */
+  setStoredView(view: LibraryView, chunks: readonly Chunk[]): void {
+    this.stored = { view, chunks };
   }
 
-  /** `null` removes the stored replay. */
-  writeReplay(value: string | null): Promise<void> {
-    const { storage } = this.options;
-    const key = this.getReplayKey();
-    return value === null ? storage.removeItems([key]) : storage.setItem(key, value);
+  /** Call it when the stored chunks were removed. */
+  resetStoredView(): void {
+    this.stored = null;
   }
 
-  stageChanges(snapshot: CacheSnapshot, changes: readonly RecordChange[] = []): void {
-    this.stagedSnapshot = snapshot;
-    for (const { collectionName, record } of changes) {
-      this.getStagedRecords(collectionName).set(record.id, record);
-    }
+  stageState(state: CacheState): void {
+    this.stagedState = state;
   }
 
   /** Writes new chunks under new keys, then the manifest, which is the one commit point. */
   async commitChanges(): Promise<void> {
+    if (!this.stagedState) return;
     const { storage, userId } = this.options;
-    const { stagedSnapshot, stagedChanges } = this;
-    if (!stagedSnapshot) return;
-    this.stagedChanges = new Map();
-    try {
-      const chunks = await this.writeChunks(stagedChanges);
-      const descriptors = chunks.map(({ recordsById, ...descriptor }) => descriptor);
-      const manifest = serializeManifest({ ...stagedSnapshot, chunks: descriptors });
-      await storage.setItem(getManifestKey(userId, this.libraryId), manifest);
-      this.chunks = chunks;
-    } catch (error) {
-      for (const [collectionName, records] of stagedChanges)
-        this.restageRecords(collectionName, records);
-      throw error;
-    }
+    const { view, ...manifestFields } = this.stagedState;
+    const chunks = await this.writeChunks(view);
+    const manifest: Manifest = {
+      formatVersion: CACHE_FORMAT_VERSION,
+      library: view.library,
+      ...manifestFields,
+      chunks: chunks.map(({ rowIds, ...descriptor }) => descriptor),
+    };
+    await storage.setItem(getManifestKey(userId, this.libraryId), JSON.stringify(manifest));
+    this.setStoredView(view, chunks);
   }
 
   /** Removes replaced chunks, and those of a commit that failed or was interrupted. */
   async removeUnusedChunks(): Promise<void> {
     const { storage, userId } = this.options;
     const prefix = getLibraryCachePrefix(userId, this.libraryId);
-    const usedKeys = new Set(this.chunks.map(({ id }) => this.getChunkKey(id)));
-    usedKeys.add(getManifestKey(userId, this.libraryId)).add(this.getReplayKey());
+    const usedKeys = new Set(this.stored?.chunks.map(({ id }) => this.getChunkKey(id)));
+    usedKeys.add(getManifestKey(userId, this.libraryId));
     const keys = await storage.listKeys();
     const unusedKeys = keys.filter((key) => key.startsWith(prefix) && !usedKeys.has(key));
     if (unusedKeys.length > 0) await storage.removeItems(unusedKeys);
@@ -118,53 +104,29 @@ export class LibraryCache {
     this.onSuspensionChange?.();
   }
 
-  /** Stages every record, for a commit after the stored chunks were removed. */
-  restageChunks(): void {
-    for (const chunk of this.chunks) this.restageRecords(chunk.collectionName, chunk.recordsById);
-    this.chunks = [];
-  }
-
   private getChunkKey(chunkId: string): string {
     return getLibraryCachePrefix(this.options.userId, this.libraryId) + chunkId;
   }
 
-  private getReplayKey(): string {
-    return `${getLibraryCachePrefix(this.options.userId, this.libraryId)}replay`;
-  }
-
-  private getStagedRecords(collectionName: CollectionName): Map<string, StoredRecord> {
-    const records = this.stagedChanges.get(collectionName) ?? new Map<string, StoredRecord>();
-    this.stagedChanges.set(collectionName, records);
-    return records;
-  }
-
-  /** A version that is already staged is newer, and stays. */
-  private restageRecords(
-    collectionName: CollectionName,
-    records: ReadonlyMap<string, StoredRecord>,
-  ) {
-    const stagedRecords = this.getStagedRecords(collectionName);
-    for (const [id, record] of records) if (!stagedRecords.has(id)) stagedRecords.set(id, record);
-  }
-
-  /** Resolves with the chunks of the whole cache after `changes`. */
-  private async writeChunks(changes: ChangesByCollection): Promise<Chunk[]> {
+  /** Resolves with all of the chunks that hold `view`, in the order of `SECTIONS`. */
+  private async writeChunks(view: LibraryView): Promise<readonly Chunk[]> {
     const { storage, generateId } = this.options;
-    const chunks = new Set(this.chunks);
-    for (const [collectionName, changesById] of changes) {
-      const collectionChunks = this.chunks.filter(
-        (chunk) => chunk.collectionName === collectionName,
-      );
-      for (const partition of planRewrite(collectionName, collectionChunks, changesById)) {
-        for (const chunk of partition.replacedChunks) chunks.delete(chunk);
-        for (const { records, value, homeExpiryDate } of packRows(partition.rows)) {
+    const stored = this.stored ?? { view: new LibraryView(view.library), chunks: [] };
+    if (stored.view === view) return stored.chunks;
+    const chunks: Chunk[] = [];
+    for (const section of SECTIONS) {
+      const collectionName = section.name;
+      const sectionChunks = stored.chunks.filter((chunk) => chunk.collectionName === section.name);
+      const { keptChunks, rowGroups } = planRewrite(section, sectionChunks, stored.view, view);
+      chunks.push(...keptChunks);
+      for (const rows of rowGroups) {
+        for (const { value, ...fields } of packRows(section, rows)) {
           const id = generateId();
           await storage.setItem(this.getChunkKey(id), value);
-          const recordsById = indexRecordsById(records);
-          chunks.add({ id, collectionName, homeExpiryDate, length: value.length, recordsById });
+          chunks.push({ id, collectionName, length: value.length, ...fields });
         }
       }
     }
-    return [...chunks];
+    return chunks;
   }
 }

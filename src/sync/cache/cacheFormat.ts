@@ -2,16 +2,20 @@ import { z } from 'zod';
 
 import {
   addStoredDefaults,
+  canReadCollection,
   COLLECTION_NAMES,
   listReadableCollections,
   type CollectionName,
   type Library,
+  type LocalDate,
   type Member,
-  type RecordTypes,
 } from '../../domain';
 
-/** Raise it when a cached record changes shape: the cache is then downloaded again. */
-const CACHE_FORMAT_VERSION = 1;
+/**
+ * Raise it when a release changes this layout or adds a default to a record, and let `migrateCache`
+ * read the earlier version. A new collection needs neither.
+ */
+export const CACHE_FORMAT_VERSION = 2;
 
 export const CACHE_KEY_PREFIX = 'cache/';
 export const MANIFEST_KEY_SUFFIX = '/manifest';
@@ -28,59 +32,50 @@ export function getManifestKey(userId: string, libraryId: string): string {
   return `${getUserCachePrefix(userId)}${libraryId}${MANIFEST_KEY_SUFFIX}`;
 }
 
-/** What the cache holds besides records. The cursor is `library.sequenceNumber`. */
-export interface CacheSnapshot {
-  library: Library;
-  member: Member;
-  lastSyncedAtMs: number;
-}
-
 export interface ChunkDescriptor {
   id: string;
-  collectionName: CollectionName;
-  /** Home needs this chunk until the end of the month of this date. */
-  homeExpiryDate: string;
+  /** Version 1 has no `ledgers`: it stores each of their collections in chunks of its own. */
+  collectionName: CollectionName | 'ledgers';
+  /** The last date on which the desk needs one of its rows. Version 1 lacks it. */
+  lastDeskDate: LocalDate;
   /** The length of the stored JSON, which also reveals a damaged value. */
   length: number;
 }
 
-export type CachedRecord = RecordTypes[CollectionName];
-
-export interface Chunk extends ChunkDescriptor {
-  recordsById: ReadonlyMap<string, CachedRecord>;
-}
-
-export interface Manifest extends CacheSnapshot {
+export interface Manifest {
+  formatVersion: number;
+  /** Its `sequenceNumber` is the cursor. */
+  library: Library;
+  member: Member;
+  lastSyncedAtMs: number;
+  /** Those that are fetched up to the cursor. One that a later release adds is missing at first. */
+  readableCollections: readonly CollectionName[];
   chunks: ChunkDescriptor[];
 }
 
 const manifestSchema = z.object({
-  formatVersion: z.literal(CACHE_FORMAT_VERSION),
+  formatVersion: z.int().min(1).max(CACHE_FORMAT_VERSION),
   library: z.object({ sequenceNumber: z.int() }),
   member: z.object({ permissions: z.array(z.string()) }),
   readableCollections: z.array(z.string()),
-  chunks: z.array(z.object({ id: z.string(), collectionName: z.enum(COLLECTION_NAMES) })),
+  chunks: z.array(
+    z.object({ id: z.string(), collectionName: z.enum([...COLLECTION_NAMES, 'ledgers']) }),
+  ),
 });
 
-export function serializeManifest(manifest: Manifest): string {
-  return JSON.stringify({
-    formatVersion: CACHE_FORMAT_VERSION,
-    readableCollections: listReadableCollections(manifest.member),
-    ...manifest,
-  });
-}
-
-/** Throws when `value` is damaged, or was written with another format or access table. */
+/** Throws when `value` is damaged, is newer than this release, or holds what its member may not read. */
 export function parseManifest(value: string): Manifest {
-  const json: unknown = JSON.parse(value);
-  const { readableCollections } = manifestSchema.parse(json);
-  const { library, member, lastSyncedAtMs, chunks } = json as Manifest;
-  if (readableCollections.join() !== listReadableCollections(member).join()) {
-    throw new Error(`readableCollections [${readableCollections}] do not match the cached member`);
-  }
-  return { library: addStoredDefaults('libraries', library), member, lastSyncedAtMs, chunks };
+  const manifest = JSON.parse(value) as Manifest;
+  manifestSchema.parse(manifest);
+  const member = addStoredDefaults('members', manifest.member);
+  const readableNames = listReadableCollections(member);
+  const deniedName = manifest.readableCollections.find((name) => !readableNames.includes(name));
+  if (deniedName) throw new Error(`The cached member cannot read the cached ${deniedName}`);
+  return { ...manifest, member, library: addStoredDefaults('libraries', manifest.library) };
 }
 
 export function hasSameReadableCollections(first: Member, second: Member): boolean {
-  return listReadableCollections(first).join() === listReadableCollections(second).join();
+  return COLLECTION_NAMES.every(
+    (name) => canReadCollection(first, name) === canReadCollection(second, name),
+  );
 }

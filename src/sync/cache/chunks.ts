@@ -1,88 +1,73 @@
-import { compareText, type CollectionName, type StoredRecord } from '../../domain';
-import type { CachedRecord, Chunk } from './cacheFormat';
-import {
-  assignExpiryDates,
-  getHomeExpiryDate,
-  NEVER_EXPIRES,
-  type DatedRecord,
-} from './homeExpiry';
+import { ALWAYS, compareText, type LibraryView, type LocalDate } from '../../domain';
+import type { ChunkDescriptor } from './cacheFormat';
+import type { Section } from './sections';
 
 /** In UTF-16 code units. At 3 bytes for each, a chunk still stays well under 1 MB. */
 const FULL_CHUNK_LENGTH = 200_000;
 
-export function indexRecordsById(records: readonly CachedRecord[]): Map<string, CachedRecord> {
-  const recordsById = new Map<string, CachedRecord>();
-  for (const record of records) recordsById.set(record.id, record);
-  return recordsById;
+export interface Chunk extends ChunkDescriptor {
+  rowIds: readonly string[];
 }
 
-/** Records that Home always needs never share a chunk with history. */
-interface Partition {
-  replacedChunks: Chunk[];
-  rows: DatedRecord[];
+interface DatedRow {
+  id: string;
+  row: unknown;
+  lastDeskDate: LocalDate;
+}
+
+/** Rows that the desk always needs never share a chunk with those that join the archive. */
+function isPermanent({ lastDeskDate }: { lastDeskDate: LocalDate }): boolean {
+  return lastDeskDate === ALWAYS;
 }
 
 /**
- * Lists what `changesById` rewrites in one collection: the chunks that hold a changed record, and
- * the last, partly filled chunk of each partition that is touched. All other chunks stay full.
+ * Splits a section's `chunks`, which hold `storedView`, into those that `view` keeps and groups of
+ * rows to write. A group takes in the partly filled chunk of its kind, so all others stay full.
  */
 export function planRewrite(
-  collectionName: CollectionName,
+  section: Section,
   chunks: readonly Chunk[],
-  changesById: ReadonlyMap<string, StoredRecord>,
-): Partition[] {
-  const current: Partition = { replacedChunks: [], rows: [] };
-  const history: Partition = { replacedChunks: [], rows: [] };
-  const changedIds = new Set(changesById.keys());
-
-  function getPartition(homeExpiryDate: string) {
-    return homeExpiryDate === NEVER_EXPIRES ? current : history;
+  storedView: LibraryView,
+  view: LibraryView,
+): { keptChunks: Chunk[]; rowGroups: DatedRow[][] } {
+  function listRows(ids: readonly string[]): DatedRow[] {
+    return ids.flatMap((id) => {
+      const row = section.getRow(view, id);
+      return row ? { id, row, lastDeskDate: section.getLastDeskDate(row) } : [];
+    });
   }
 
-  function replaceChunk(chunk: Chunk) {
-    const partition = getPartition(chunk.homeExpiryDate);
-    partition.replacedChunks.push(chunk);
-    for (const record of chunk.recordsById.values()) {
-      if (changedIds.has(record.id)) continue;
-      const homeExpiryDate =
-        partition === current ? NEVER_EXPIRES : getHomeExpiryDate(collectionName, record);
-      partition.rows.push({ record, homeExpiryDate });
-    }
-  }
+  const isChanged = (id: string) => section.getRow(view, id) !== section.getRow(storedView, id);
+  const changedChunks = chunks.filter(({ rowIds }) => rowIds.some(isChanged));
+  const newIds = section.listIds(view).filter((id) => !section.getRow(storedView, id));
+  const changedRows = listRows(changedChunks.flatMap(({ rowIds }) => rowIds).concat(newIds));
 
-  for (const row of assignExpiryDates(collectionName, chunks, changesById)) {
-    getPartition(row.homeExpiryDate).rows.push(row);
-    changedIds.add(row.record.id);
-  }
-
-  const changedIdList = [...changedIds];
-  const unchangedChunks: Chunk[] = [];
-  for (const chunk of chunks) {
-    if (changedIdList.some((id) => chunk.recordsById.has(id))) replaceChunk(chunk);
-    else unchangedChunks.push(chunk);
-  }
-  for (const chunk of unchangedChunks) {
-    const hasRoom = chunk.length < FULL_CHUNK_LENGTH;
-    if (hasRoom && getPartition(chunk.homeExpiryDate).rows.length > 0) replaceChunk(chunk);
-  }
-
-  history.rows.sort((first, second) => compareText(first.homeExpiryDate, second.homeExpiryDate));
-  return [current, history];
+  const writtenKinds = new Set(changedRows.map(isPermanent));
+  const unchangedChunks = chunks.filter((chunk) => !changedChunks.includes(chunk));
+  const isRefilled = (chunk: Chunk) =>
+    chunk.length < FULL_CHUNK_LENGTH && writtenKinds.has(isPermanent(chunk));
+  const rows = listRows(unchangedChunks.filter(isRefilled).flatMap(({ rowIds }) => rowIds))
+    .concat(changedRows)
+    .sort((first, second) => compareText(first.lastDeskDate, second.lastDeskDate));
+  return {
+    keptChunks: unchangedChunks.filter((chunk) => !isRefilled(chunk)),
+    rowGroups: [rows.filter(isPermanent), rows.filter((row) => !isPermanent(row))],
+  };
 }
 
-/** Serialises one chunk at a time, so that a whole library is never held as text. */
-export function* packRows(rows: readonly DatedRecord[]) {
-  let records: CachedRecord[] = [];
+/** `rows` are in order of date. One chunk is serialised at a time, never a whole library. */
+export function* packRows(section: Section, rows: readonly DatedRow[]) {
+  let rowIds: string[] = [];
   let texts: string[] = [];
   let length = 0;
-  for (const row of rows) {
-    const text = JSON.stringify(row.record);
-    records.push(row.record);
+  for (const [index, { id, row, lastDeskDate }] of rows.entries()) {
+    const text = JSON.stringify(section.toStoredRow(row));
+    rowIds.push(id);
     texts.push(text);
     length += text.length + 1;
-    if (length < FULL_CHUNK_LENGTH && row !== rows[rows.length - 1]) continue;
-    yield { records, value: `[${texts.join()}]`, homeExpiryDate: row.homeExpiryDate };
-    records = [];
+    if (length < FULL_CHUNK_LENGTH && index < rows.length - 1) continue;
+    yield { rowIds, lastDeskDate, value: `[${texts.join()}]` };
+    rowIds = [];
     texts = [];
     length = 0;
   }

@@ -87,8 +87,7 @@ test('a payment that commits during a fetch never shows without its invoice', as
     return fetchRecordPage(...parameters);
   });
   const counts = phone.recordValues(() => {
-    const { invoices, payments } = phone.view.tables;
-    return `${invoices.recordCount} invoices, ${payments.recordCount} payments`;
+    return `${phone.view.listRecords('invoices').length} invoices, ${phone.view.listRecords('payments').length} payments`;
   });
 
   await phone.setOnline(true);

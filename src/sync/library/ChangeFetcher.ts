@@ -6,6 +6,7 @@ import {
   type RecordChange,
   type RecordPosition,
 } from '../../domain';
+import type { Manifest } from '../cache/cacheFormat';
 import type { SyncContext } from '../syncContext';
 import type { OpenLibraryState } from '../syncTypes';
 
@@ -29,7 +30,8 @@ interface CollectionProgress {
 interface ChangeFetcherOptions {
   libraryId: string;
   member: Member;
-  cursor: number;
+  /** What the phone holds already. Any other collection is fetched from its first record. */
+  cached: Pick<Manifest, 'library' | 'readableCollections'> | null;
   /** Receives the progress of a download from cursor 0. */
   onProgress?(progress: OpenLibraryState['downloadProgress']): void;
 }
@@ -45,10 +47,13 @@ export class ChangeFetcher {
     private readonly context: SyncContext,
     private readonly options: ChangeFetcherOptions,
   ) {
-    this.cursor = options.cursor;
+    const { cached } = options;
+    this.cursor = cached?.library.sequenceNumber ?? 0;
     this.collections = listReadableCollections(options.member).map((collectionName) => ({
       collectionName,
-      position: { sequenceNumber: options.cursor },
+      position: {
+        sequenceNumber: cached?.readableCollections.includes(collectionName) ? this.cursor : 0,
+      },
       changesById: new Map(),
     }));
   }

@@ -1,4 +1,10 @@
-import { rejectWith, type Library, type Member, type Mutation } from '../../domain';
+import {
+  ArchiveRequiredError,
+  rejectWith,
+  type Library,
+  type Member,
+  type Mutation,
+} from '../../domain';
 import { hasSameReadableCollections } from '../cache/cacheFormat';
 import type { LibraryCache } from '../cache/LibraryCache';
 import { createQueueEntry } from '../queue/createQueueEntry';
@@ -21,7 +27,6 @@ interface LibrarySessionOptions {
   queue: MutationQueue;
   isFetchDeferred(): boolean;
   onStateChange(state: OpenLibraryState): void;
-  getNextRevision(): number;
 }
 
 /** The open library: it follows the member and the library document, and owns the replica. */
@@ -42,7 +47,6 @@ export class LibrarySession {
       libraryId: options.queue.libraryId,
       status: 'loading',
       member: null,
-      revision: options.getNextRevision(),
     };
   }
 
@@ -76,11 +80,18 @@ export class LibrarySession {
     onProgress?: (checkedCount: number) => void,
   ): Promise<EnqueueResult[]> {
     const entries = mutations.map((mutation) => createQueueEntry(this.context, mutation));
+    let isArchiveRequired = false;
     for (;;) {
       const { libraryId, status, isFetchFailing } = this.state;
       if (status === 'closed') return entries.map(() => rejectWith({ code: 'notMember' }));
-      if (status === 'ready' && this.replica) {
-        return this.replica.addEntries(entries, replacedMutationId, onProgress);
+      if (this.replica && (status === 'ready' || (status === 'deskReady' && !isArchiveRequired))) {
+        try {
+          return await this.replica.publisher.addEntries(entries, replacedMutationId, onProgress);
+        } catch (error) {
+          if (!(error instanceof ArchiveRequiredError)) throw error;
+          isArchiveRequired = true;
+          continue;
+        }
       }
       const canDownload = this.context.connection.isOnline() && !isFetchFailing;
       if (this.isStopped || (status === 'downloading' && !canDownload)) {
@@ -101,11 +112,9 @@ export class LibrarySession {
   }
 
   private updateState(changes: Partial<OpenLibraryState>): void {
-    const hasView = 'view' in changes;
     const keys = Object.keys(changes) as (keyof OpenLibraryState)[];
-    if (!hasView && keys.every((key) => changes[key] === this.state[key])) return;
-    const revision = hasView ? this.options.getNextRevision() : this.state.revision;
-    this.state = { ...this.state, ...changes, revision };
+    if (keys.every((key) => changes[key] === this.state[key])) return;
+    this.state = { ...this.state, ...changes };
     this.options.onStateChange(this.state);
     this.notifyWaiters();
   }

@@ -1,21 +1,17 @@
 import {
-  canReadCollection,
-  deleteRecord,
+  ArchiveRequiredError,
   executeMutation,
   isPendingSync,
   isTombstone,
   LibraryDraft,
-  type CollectionName,
-  type Library,
+  listReadableCollections,
   type LibraryView,
   type Member,
   type MutationOutcome,
   type RecordChange,
   type RecordSource,
-  type StoredRecord,
 } from '../../domain';
 import { yieldToEventLoop } from '../../eventLoop/yielding';
-import { serializeReplay } from '../cache/storedReplay';
 import type { EnqueueResult, QueueEntry, SyncClientOptions } from '../syncTypes';
 
 const ENTRIES_PER_YIELD = 50;
@@ -24,35 +20,17 @@ export function isJsonEqual(first: unknown, second: unknown): boolean {
   return first === second || JSON.stringify(first) === JSON.stringify(second);
 }
 
-function getRecordPath({ collectionName, record }: RecordChange): string {
-  return `${collectionName}/${record.id}`;
-}
-
-/** Undoing a pending creation leaves a tombstone, which must not block the same creation. */
-function hideTombstones(source: RecordSource): RecordSource {
-  return {
-    library: source.library,
-    async readRecord(collectionName, id) {
-      const record = await source.readRecord(collectionName, id);
-      return record && isTombstone(record) ? null : record;
-    },
-    queryRecords: (collectionName, filter) => source.queryRecords(collectionName, filter),
+/** Returns a function that runs an entry on `draft`, and keeps the changes that `member` can read. */
+function createEntryRunner(draft: LibraryDraft, member: Member) {
+  const readableNames = new Set(listReadableCollections(member));
+  return async function runEntry(entry: QueueEntry): Promise<MutationOutcome> {
+    const mutationContext = { member, today: entry.localDate, createdAtMs: entry.createdAtMs };
+    const outcome = await executeMutation(draft, entry, mutationContext);
+    if (!outcome.isAccepted) return outcome;
+    const changes = outcome.changes.filter((change) => readableNames.has(change.collectionName));
+    draft.applyChanges(changes, outcome.libraryChanges);
+    return outcome;
   };
-}
-
-async function applyEntry(
-  draft: LibraryDraft,
-  entry: QueueEntry,
-  member: Member,
-): Promise<MutationOutcome> {
-  const mutationContext = { member, today: entry.localDate, createdAtMs: entry.createdAtMs };
-  const outcome = await executeMutation(draft, entry, mutationContext);
-  if (!outcome.isAccepted) return outcome;
-  const changes = outcome.changes.filter(({ collectionName }) =>
-    canReadCollection(member, collectionName),
-  );
-  draft.applyChanges(changes, outcome.libraryChanges);
-  return outcome;
 }
 
 async function findStudentName(source: RecordSource, studentId?: string): Promise<string | null> {
@@ -60,38 +38,22 @@ async function findStudentName(source: RecordSource, studentId?: string): Promis
   return student && !isTombstone(student) ? student.name : null;
 }
 
-function toChange(collectionName: CollectionName, id: string, record?: StoredRecord | null) {
-  return record ? ({ collectionName, record } as RecordChange) : deleteRecord(collectionName, id);
-}
-
-/** The present version in `source` of each record that `draft` changes. */
-async function readOriginals(source: RecordSource, draft: LibraryDraft): Promise<RecordChange[]> {
-  const originals: RecordChange[] = [];
-  for (const { collectionName, record } of draft.listChanges()) {
-    const original = await source.readRecord(collectionName, record.id);
-    originals.push(toChange(collectionName, record.id, original));
-  }
-  return originals;
-}
-
 /**
- * Keeps `view` equal to the confirmed records with the pending entries replayed over them. The
- * caller runs one method at a time, and each updates `view` in a single synchronous step.
+ * Keeps `view` equal to `confirmedView` with the pending entries replayed over it. The caller runs
+ * one method at a time. One that throws, as with an `ArchiveRequiredError`, has changed nothing.
  */
 export class OptimisticView {
-  confirmedLibrary: Library;
+  view: LibraryView;
 
-  /** By path, the confirmed version of each record that a pending entry has changed in `view`. */
-  private confirmedRecords = new Map<string, RecordChange>();
   private appliedEntries: readonly QueueEntry[] = [];
   /** `null` when `appliedEntries` did not all run for the same member. */
   private appliedMember: Member | null = null;
 
   constructor(
-    readonly view: LibraryView,
+    public confirmedView: LibraryView,
     private readonly reportError: SyncClientOptions['reportError'],
   ) {
-    this.confirmedLibrary = view.library;
+    this.view = confirmedView;
   }
 
   /** Runs `entries`, hands the accepted ones to `storeEntries`, and only then shows them. */
@@ -102,10 +64,11 @@ export class OptimisticView {
     onProgress?: (checkedCount: number) => void,
   ): Promise<EnqueueResult[]> {
     const draft = new LibraryDraft(this.view);
+    const runEntry = createEntryRunner(draft, member);
     const results: EnqueueResult[] = [];
     const acceptedEntries: QueueEntry[] = [];
     for (const entry of entries) {
-      const outcome = await applyEntry(draft, entry, member);
+      const outcome = await runEntry(entry);
       if (outcome.isAccepted) {
         const { studentId } = outcome.details;
         const studentName =
@@ -120,69 +83,44 @@ export class OptimisticView {
     }
     if (acceptedEntries.length === 0) return results;
 
-    const originals = await readOriginals(this.view, draft);
+    const view = this.view.withChanges(draft.listChanges(), draft.library);
     await storeEntries(acceptedEntries);
-    for (const original of originals) {
-      const path = getRecordPath(original);
-      if (!this.confirmedRecords.has(path)) this.confirmedRecords.set(path, original);
-    }
+    this.view = view;
     this.appliedEntries = this.appliedEntries.concat(acceptedEntries);
     if (member !== this.appliedMember) this.appliedMember = null;
-    this.view.applyChanges(draft.listChanges(), draft.library);
     return results;
   }
 
-  /** Undoes the pending changes, applies the fetched ones, and runs `entries` again. */
+  /** Runs `entries` over `confirmedView`, unless `view` is already the result of that. */
   async replayEntries(
     entries: readonly QueueEntry[],
     member: Member,
-    library: Library = this.confirmedLibrary,
-    fetchedChanges: readonly RecordChange[] = [],
+    confirmedView = this.confirmedView,
   ): Promise<void> {
-    const isBaseUnchanged =
-      fetchedChanges.length === 0 && isJsonEqual(library, this.confirmedLibrary);
-    if (isBaseUnchanged && this.hasApplied(entries, member)) return;
-
-    const confirmedDraft = new LibraryDraft(this.view);
-    confirmedDraft.library = library;
-    confirmedDraft.applyChanges([...this.confirmedRecords.values(), ...fetchedChanges]);
-    const pendingDraft = new LibraryDraft(hideTombstones(confirmedDraft));
+    if (confirmedView === this.confirmedView && this.hasApplied(entries, member)) return;
+    const draft = new LibraryDraft(confirmedView);
+    const runEntry = createEntryRunner(draft, member);
     for (const [index, entry] of entries.entries()) {
+      if (index > 0 && index % ENTRIES_PER_YIELD === 0) await yieldToEventLoop();
       // An entry that rejects here is skipped: only the server's rejection removes it.
-      await applyEntry(pendingDraft, entry, member).catch((error: unknown) =>
-        this.reportError('replayEntry', error),
-      );
-      if ((index + 1) % ENTRIES_PER_YIELD === 0) await yieldToEventLoop();
+      await runEntry(entry).catch((error: unknown) => {
+        if (error instanceof ArchiveRequiredError) throw error;
+        this.reportError('replayEntry', error);
+      });
     }
-
-    const originals = await readOriginals(confirmedDraft, pendingDraft);
-    this.confirmedRecords = new Map(originals.map((change) => [getRecordPath(change), change]));
-    this.confirmedLibrary = library;
+    const changes = draft.listChanges().map((change) => this.reuseShownRecord(change));
+    this.view =
+      entries.length > 0 ? confirmedView.withChanges(changes, draft.library) : confirmedView;
+    this.confirmedView = confirmedView;
     this.appliedEntries = entries;
     this.appliedMember = member;
-    const changes = confirmedDraft
-      .listChanges()
-      .filter((change) => !this.confirmedRecords.has(getRecordPath(change)))
-      .concat(pendingDraft.listChanges())
-      .filter((change) => !this.isAlreadyShown(change));
-    this.view.applyChanges(changes, pendingDraft.library);
   }
 
-  /** What the pending entries have changed in `view`, or `null` when there is nothing to store. */
-  serializeReplay(): string | null {
-    const {
-      view,
-      confirmedLibrary: library,
-      appliedMember: member,
-      appliedEntries: entries,
-    } = this;
-    if (!member) return null;
-    const changes = Array.from(
-      this.confirmedRecords.values(),
-      ({ collectionName, record: { id } }) =>
-        toChange(collectionName, id, view.getRecord(collectionName, id)),
-    );
-    return serializeReplay({ library, member, entries }, view, changes);
+  /** An unchanged pending record keeps its identity, so that its row does not render again. */
+  private reuseShownRecord(change: RecordChange): RecordChange {
+    const record = this.view.getRecord(change.collectionName, change.record.id);
+    const isUnchanged = record && isPendingSync(record) && isJsonEqual(record, change.record);
+    return isUnchanged ? ({ ...change, record } as RecordChange) : change;
   }
 
   private hasApplied(entries: readonly QueueEntry[], member: Member): boolean {
@@ -191,12 +129,5 @@ export class OptimisticView {
       entries.length === this.appliedEntries.length &&
       entries.every((entry, index) => entry === this.appliedEntries[index])
     );
-  }
-
-  /** An unchanged record keeps its identity, so that its row does not render again. */
-  private isAlreadyShown({ collectionName, record }: RecordChange): boolean {
-    const shownRecord = this.view.getRecord(collectionName, record.id);
-    if (isTombstone(record)) return shownRecord === undefined;
-    return isPendingSync(record) && isJsonEqual(shownRecord, record);
   }
 }

@@ -1,7 +1,7 @@
-import type { Member } from '../../domain';
-import { yieldToEventLoop } from '../../eventLoop/yielding';
+import { listReadableCollections, toLocalDate, type Member } from '../../domain';
 import { hasSameReadableCollections } from '../cache/cacheFormat';
 import type { LibraryCache } from '../cache/LibraryCache';
+import { loadCachedView } from '../cache/loadCachedView';
 import type { SyncContext } from '../syncContext';
 import { ChangeFetcher } from './ChangeFetcher';
 
@@ -27,20 +27,18 @@ async function stageServerChanges(context: SyncContext, cache: LibraryCache): Pr
   const member = await fetchMember(context, libraryId);
   if (!member || !hasSameReadableCollections(member, manifest.member)) return false;
 
-  const cursor = manifest.library.sequenceNumber;
-  const result = await new ChangeFetcher(context, { libraryId, member, cursor }).fetchChanges();
+  const fetcher = new ChangeFetcher(context, { libraryId, member, cached: manifest });
+  const result = await fetcher.fetchChanges();
   if (result.status !== 'fetched') return false;
-  try {
-    for (const chunk of manifest.chunks) {
-      await yieldToEventLoop();
-      await cache.readChunks([chunk]);
-    }
-  } catch (error) {
-    context.reportError('readCache', error);
-    return false;
-  }
   const lastSyncedAtMs = context.clock.getNowMs();
-  cache.stageChanges({ library: result.library, member, lastSyncedAtMs }, result.changes);
+  const loadOptions = { today: toLocalDate(lastSyncedAtMs), isCancelled: () => false };
+  const storedView = await loadCachedView(cache, manifest, loadOptions).catch((error: unknown) =>
+    context.reportError('readCache', error),
+  );
+  if (!storedView) return false;
+  const view = storedView.withChanges(result.changes, result.library);
+  const readableCollections = listReadableCollections(member);
+  cache.stageState({ view, member, lastSyncedAtMs, readableCollections });
   return true;
 }
 

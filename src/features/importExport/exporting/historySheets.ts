@@ -30,14 +30,13 @@ function defineStudentColumns(view: LibraryView): SheetColumn<{ studentId: strin
 }
 
 export function buildMembershipsSheet(view: LibraryView): SheetContent {
-  const { memberships, plans, seats } = view.tables;
-  const rows = [...memberships.listAll()].sort((first, second) =>
+  const rows = [...view.listRecords('memberships')].sort((first, second) =>
     compareText(first.startDate, second.startDate),
   );
   return buildSheetContent(rows, [
     ...defineStudentColumns(view),
-    defineTextColumn('Plan', (row) => plans.getRecord(row.planId)?.name, 20),
-    defineTextColumn('Seat', (row) => seats.getRecord(row.seatId)?.label, 8),
+    defineTextColumn('Plan', (row) => view.getRecord('plans', row.planId)?.name, 20),
+    defineTextColumn('Seat', (row) => view.getRecord('seats', row.seatId)?.label, 8),
     defineTextColumn('Shift', (row) => getShiftName(view, row.shiftId)),
     defineDateColumn('Start date', (row) => row.startDate),
     defineDateColumn('End date', (row) => row.endDate),
@@ -66,11 +65,13 @@ export function buildInvoicesSheet(view: LibraryView): SheetContent {
 
 /** The Collected column sums to the library's collections: a refund is negative, a void is 0. */
 export function buildPaymentsSheet(view: LibraryView): SheetContent {
-  const { payments, invoices } = view.tables;
-  const rows = [...payments.listAll()].sort(comparePayments);
+  const rows = [...view.listRecords('payments')].sort(comparePayments);
   return buildSheetContent(rows, [
     defineDateColumn('Date', (row) => row.paidOn),
-    defineNumberColumn('Receipt no.', (row) => invoices.getRecord(row.invoiceId)?.receiptNo),
+    defineNumberColumn(
+      'Receipt no.',
+      (row) => view.getRecord('invoices', row.invoiceId)?.receiptNo,
+    ),
     ...defineStudentColumns(view),
     defineTextColumn('Type', (row) => (row.kind === 'refund' ? 'Refund' : 'Payment'), 10),
     defineTextColumn('Mode', (row) => PAYMENT_MODE_LABELS[row.mode], 8),

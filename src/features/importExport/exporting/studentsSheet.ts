@@ -5,9 +5,9 @@ import {
   compareStudentNames,
   compareText,
   countPeriodDays,
-  getStudentRoster,
   isUnreleased,
   LIMITS,
+  listStudentSummaries,
   STUDENT_STATUS_LABELS,
   type LibraryView,
   type LocalDate,
@@ -108,13 +108,12 @@ export function buildStudentsSheet(
   today: LocalDate,
   canReadMoney: boolean,
 ): SheetContent {
-  const { seats, shifts, plans } = view.tables;
-  const rows = [...getStudentRoster(view, today).summariesById.values()]
+  const rows = listStudentSummaries(view, today)
     .sort(compareStudentNames)
     .flatMap((summary) => buildStudentRows(view, summary));
 
   function formatHours({ first }: StudentRow): string | undefined {
-    const shift = shifts.getRecord(first.shiftId);
+    const shift = view.getRecord('shifts', first.shiftId);
     return shift && `${shift.startTime}-${shift.endTime}`;
   }
 
@@ -122,10 +121,18 @@ export function buildStudentsSheet(
     defineTextColumn(FIELD_LABELS.name, (row) => row.student.name, 26),
     defineTextColumn(FIELD_LABELS.mobile, (row) => row.student.mobile),
     defineTextColumn(FIELD_LABELS.status, (row) => row.statusText),
-    defineTextColumn(FIELD_LABELS.seat, (row) => seats.getRecord(row.first.seatId)?.label, 8),
+    defineTextColumn(
+      FIELD_LABELS.seat,
+      (row) => view.getRecord('seats', row.first.seatId)?.label,
+      8,
+    ),
     defineTextColumn(FIELD_LABELS.shift, (row) => getShiftName(view, row.first.shiftId)),
     defineTextColumn(FIELD_LABELS.shiftHours, formatHours),
-    defineTextColumn(FIELD_LABELS.plan, (row) => plans.getRecord(row.first.planId)?.name, 20),
+    defineTextColumn(
+      FIELD_LABELS.plan,
+      (row) => view.getRecord('plans', row.first.planId)?.name,
+      20,
+    ),
     defineDateColumn(FIELD_LABELS.startDate, (row) => row.first.startDate),
     defineDateColumn(FIELD_LABELS.endDate, (row) => row.endDate),
     ...(canReadMoney ? MONEY_COLUMNS : []),

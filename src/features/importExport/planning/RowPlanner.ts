@@ -1,8 +1,9 @@
 import {
   addDaysToDate,
+  createRecordReader,
   FULL_DAY_LABEL,
   LibraryDraft,
-  LibraryView,
+  type LibraryView,
   type Mutation,
   type MutationContext,
   type Rejection,
@@ -62,8 +63,8 @@ export class RowPlanner {
   readonly setupMutations: SetupMutation[];
 
   private readonly draft: LibraryDraft;
-  /** The library's seats, shifts and students together with those that the import adds. */
-  private readonly mergedView: LibraryView;
+  /** The library with the seats, shifts and plans that the import adds. */
+  private setupView: LibraryView;
   private readonly seatGroups: Map<RegisterRow, SeatGroup>;
   private readonly shiftGroups: Map<RegisterRow, ShiftGroup>;
   private readonly planGroups: Map<RegisterRow, PlanGroup>;
@@ -78,10 +79,7 @@ export class RowPlanner {
   ) {
     const { choices, generateId } = context;
     this.draft = new LibraryDraft(view);
-    this.mergedView = new LibraryView(view.library);
-    this.mergedView.loadRecords('seats', view.listRecords('seats'));
-    this.mergedView.loadRecords('shifts', view.listRecords('shifts'));
-    this.mergedView.loadRecords('students', view.listRecords('students'));
+    this.setupView = view;
 
     this.seatGroups = groupRowsBySeat(view, rows, choices, generateId);
     this.shiftGroups = groupRowsByShift(view, rows, choices, generateId);
@@ -104,8 +102,9 @@ export class RowPlanner {
   async applySetup(): Promise<void> {
     for (const mutation of this.setupMutations) {
       const rejection = await this.applyMutation(mutation);
+      this.setupView = this.setupView.withChanges(this.draft.listChanges());
       if (!rejection) continue;
-      const reason = this.describeRowRejection(rejection);
+      const reason = await this.describeRowRejection(rejection);
       for (const id of listCreatedIds(mutation)) this.setupFailuresById.set(id, reason);
     }
     this.findFreeSeat = await createFreeSeatFinder(this.draft);
@@ -147,7 +146,7 @@ export class RowPlanner {
 
     let mutation: RowMutation;
     if (row.status === 'renewal') {
-      const holders = this.mergedView.tables.students.listBy('mobile', row.mobile);
+      const holders = await createRecordReader(this.draft).listStudentsByMobile(row.mobile);
       const studentId = holders.find((student) => student.leftAt === null)?.id;
       if (!studentId)
         return buildProblemRow(
@@ -160,7 +159,7 @@ export class RowPlanner {
       mutation = buildImportMutation(row, enrolment, this.context);
     }
     const rejection = await this.applyMutation(mutation);
-    if (rejection) return buildProblemRow(entry, null, this.describeRowRejection(rejection));
+    if (rejection) return buildProblemRow(entry, null, await this.describeRowRejection(rejection));
 
     if (mutation.type === 'importStudent')
       this.rowNumbersByStudentId.set(mutation.input.student.id, entry.rowNumber);
@@ -177,15 +176,25 @@ export class RowPlanner {
 
   private async applyMutation(mutation: Mutation): Promise<Rejection | null> {
     const outcome = await this.draft.applyMutation(mutation, this.context);
-    if (!outcome.isAccepted) return outcome.rejection;
-    this.mergedView.applyChanges(outcome.changes);
-    return null;
+    return outcome.isAccepted ? null : outcome.rejection;
   }
 
-  private describeRowRejection(rejection: Rejection): string {
+  /** A view with the student whom `rejection` names, who can be one that the import adds. */
+  private async buildNamingView(rejection: Rejection): Promise<LibraryView> {
+    const studentId = 'studentId' in rejection ? rejection.studentId : undefined;
+    if (!studentId || this.setupView.getLedger(studentId)) return this.setupView;
+    const record = await this.draft.readRecord('students', studentId);
+    return this.setupView.withChanges(record ? [{ collectionName: 'students', record }] : []);
+  }
+
+  private async describeRowRejection(rejection: Rejection): Promise<string> {
     if (rejection.code === 'paymentAboveDue') return 'The paid amount is more than the fee.';
     if (rejection.code === 'futureDate') return 'The date of leaving is after today.';
-    const text = describeRejection(rejection, this.mergedView, this.context.today);
+    const text = describeRejection(
+      rejection,
+      await this.buildNamingView(rejection),
+      this.context.today,
+    );
     const rowNumber =
       'studentId' in rejection && this.rowNumbersByStudentId.get(rejection.studentId);
     return rowNumber ? `${text} See row ${rowNumber}.` : text;

@@ -1,5 +1,6 @@
 import {
   isDateInPeriod,
+  listRecordsBy,
   normalizeSearchText,
   type LibraryView,
   type Student,
@@ -12,7 +13,6 @@ import { createSeatFinder } from './seatGroups';
  * they have left, changed their number or been erased. `view` includes the changes that are queued.
  */
 export function createStudentFinder(view: LibraryView): (row: RegisterRow) => Student | undefined {
-  const { students, memberships, invoices } = view.tables;
   const findSeat = createSeatFinder(view);
 
   function hasSameName(student: Student, row: RegisterRow): boolean {
@@ -20,7 +20,7 @@ export function createStudentFinder(view: LibraryView): (row: RegisterRow) => St
   }
 
   function findByMobile(row: RegisterRow): Student | undefined {
-    const holders = row.mobile ? students.listBy('mobile', row.mobile) : [];
+    const holders = row.mobile ? listRecordsBy(view, 'students', 'mobile', row.mobile) : [];
     return (
       holders.find((student) => hasSameName(student, row)) ??
       holders.find((student) => student.leftAt !== null && student.joinedOn === row.startDate)
@@ -31,9 +31,9 @@ export function createStudentFinder(view: LibraryView): (row: RegisterRow) => St
   function findByInvoice(row: RegisterRow): Student | undefined {
     const seatLabel = row.seat && findSeat(row.seat)?.label;
     if (!row.startDate || !seatLabel) return undefined;
-    for (const invoice of invoices.listBy('startDate', row.startDate)) {
+    for (const invoice of listRecordsBy(view, 'invoices', 'startDate', row.startDate)) {
       if (invoice.seatLabel !== seatLabel) continue;
-      const student = students.getRecord(invoice.studentId);
+      const student = view.getRecord('students', invoice.studentId);
       const isErasedMatch =
         student?.isErased && (row.endDate ?? invoice.endDate) === invoice.endDate;
       if (student && (isErasedMatch || hasSameName(student, row))) return student;
@@ -43,20 +43,18 @@ export function createStudentFinder(view: LibraryView): (row: RegisterRow) => St
 
   function findErased(row: RegisterRow): Student | undefined {
     if (row.status !== 'erased') return undefined;
-    return students
-      .listBy('mobile', '')
-      .find((student) => student.joinedOn === row.joinedOn && student.leftAt === row.leftOn);
+    return listRecordsBy(view, 'students', 'mobile', '').find(
+      (student) => student.joinedOn === row.joinedOn && student.leftAt === row.leftOn,
+    );
   }
 
   /** A renewal counts as imported only once the student has a membership on its first day. */
   function findRenewed(row: RegisterRow): Student | undefined {
-    return students
-      .listBy('mobile', row.mobile)
-      .find(({ id }) =>
-        memberships
-          .listBy('studentId', id)
-          .some((period) => isDateInPeriod(row.startDate ?? period.startDate, period)),
-      );
+    return listRecordsBy(view, 'students', 'mobile', row.mobile).find(({ id }) =>
+      view
+        .listStudentRecords('memberships', id)
+        .some((period) => isDateInPeriod(row.startDate ?? period.startDate, period)),
+    );
   }
 
   return function findStudent(row) {

@@ -1,0 +1,101 @@
+import {
+  isLedgerCollection,
+  type CollectionName,
+  type LedgerCollectionName,
+  type RecordTypes,
+} from '../collections';
+import { isDateInPeriod, type LocalDate, type Period } from '../common/dates';
+import { isUnreleased } from '../memberships/memberships';
+import type { Membership } from '../memberships/records';
+import type { Ledger } from './ledger';
+import type { LibraryView } from './LibraryView';
+import { memoize } from './memoize';
+
+/** The keys of `Row` that an index can group by. */
+type IndexedField<Row> = {
+  [Key in keyof Row]-?: Row[Key] extends string | null | undefined ? Key : never;
+}[keyof Row] &
+  string;
+
+const NO_RECORDS: readonly never[] = [];
+
+/** What has been derived from one list so far, by name. */
+const getDerivedValues = memoize((_list: readonly object[]) => new Map<string, unknown>());
+
+function deriveOnce<Value>(list: readonly object[], name: string, computeValue: () => Value) {
+  const values = getDerivedValues(list);
+  if (!values.has(name)) values.set(name, computeValue());
+  return values.get(name) as Value;
+}
+
+/** The records of one collection across `ledgers`. */
+export function collectRecords<Name extends LedgerCollectionName>(
+  ledgers: readonly Ledger[],
+  collectionName: Name,
+): readonly RecordTypes[Name][] {
+  return deriveOnce(ledgers, collectionName, () => {
+    const records: object[] = [];
+    for (const ledger of ledgers) records.push(...ledger[collectionName]);
+    return records as RecordTypes[Name][];
+  });
+}
+
+/** Groups `records` by the value of `field`, once for each list. */
+export function getIndex<Row extends object>(
+  records: readonly Row[],
+  field: string,
+): ReadonlyMap<unknown, readonly Row[]> {
+  return deriveOnce(records, field, () => {
+    const index = new Map<unknown, Row[]>();
+    records.forEach((record) => {
+      const value = record[field as keyof Row];
+      const group = index.get(value);
+      if (group) group.push(record);
+      else index.set(value, [record]);
+    });
+    return index;
+  });
+}
+
+/** One index for each tier, so that a save leaves the archive's as it is. */
+function listIndexes<Name extends CollectionName>(view: LibraryView, name: Name, field: string) {
+  const lists = isLedgerCollection(name)
+    ? view.listLedgerTiers().map((ledgers) => collectRecords(ledgers, name))
+    : [view.listRecords(name)];
+  return lists.map((records) => getIndex(records as readonly RecordTypes[Name][], field));
+}
+
+/** In no particular order. */
+export function listRecordsBy<Name extends CollectionName>(
+  view: LibraryView,
+  collectionName: Name,
+  field: IndexedField<RecordTypes[Name]>,
+  value: string,
+): readonly RecordTypes[Name][] {
+  return listIndexes(view, collectionName, field).flatMap((index) => index.get(value) ?? []);
+}
+
+/** The records whose `dateField` lies in `period`, in no particular order. */
+export function listRecordsInPeriod<Name extends CollectionName>(
+  view: LibraryView,
+  collectionName: Name,
+  dateField: IndexedField<RecordTypes[Name]>,
+  period: Period,
+): RecordTypes[Name][] {
+  const records: RecordTypes[Name][] = [];
+  for (const index of listIndexes(view, collectionName, dateField)) {
+    index.forEach((dayRecords, date) => {
+      if (isDateInPeriod(date as LocalDate, period)) records.push(...dayRecords);
+    });
+  }
+  return records;
+}
+
+const indexSeatHolds = memoize((openLedgers: readonly Ledger[]) =>
+  getIndex(collectRecords(openLedgers, 'memberships').filter(isUnreleased), 'seatId'),
+);
+
+/** The seat's unreleased memberships, past ones included. The archive holds none. */
+export function listSeatHolds(view: LibraryView, seatId: string): readonly Membership[] {
+  return indexSeatHolds(view.listOpenLedgers()).get(seatId) ?? NO_RECORDS;
+}

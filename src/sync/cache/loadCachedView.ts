@@ -1,0 +1,50 @@
+import { ViewBuilder, type LibraryView, type LocalDate, type TableName } from '../../domain';
+import { yieldToEventLoop } from '../../eventLoop/yielding';
+import { CACHE_FORMAT_VERSION, type ChunkDescriptor, type Manifest } from './cacheFormat';
+import type { Chunk } from './chunks';
+import type { LibraryCache } from './LibraryCache';
+import { migrateCache } from './migrateCache';
+
+/** Parsing this many takes about a frame. */
+const CHUNKS_PER_READ = 6;
+
+interface LoadOptions {
+  today: LocalDate;
+  isCancelled(): boolean;
+  /** Receives the view without its archive, when there is one to load. */
+  onDeskView?(view: LibraryView): Promise<void>;
+}
+
+/** Resolves with the whole view, or `null` when cancelled. Rejects when a chunk is damaged. */
+export async function loadCachedView(
+  cache: LibraryCache,
+  manifest: Manifest,
+  { today, isCancelled, onDeskView }: LoadOptions,
+): Promise<LibraryView | null> {
+  if (manifest.formatVersion < CACHE_FORMAT_VERSION) return migrateCache(cache, manifest, today);
+  const builder = new ViewBuilder(manifest.library);
+  const chunks: Chunk[] = [];
+
+  async function loadChunks(descriptors: readonly ChunkDescriptor[]): Promise<void> {
+    for (const { descriptor, rows } of await cache.readChunks(descriptors)) {
+      const { collectionName } = descriptor;
+      if (collectionName === 'ledgers') builder.addLedgers(rows);
+      else builder.addRecords(collectionName as TableName, rows as never);
+      chunks.push({ ...descriptor, rowIds: rows.map(({ id }) => id) });
+    }
+  }
+
+  await loadChunks(manifest.chunks.filter(({ lastDeskDate }) => lastDeskDate >= today));
+  const deskView = builder.buildDeskView();
+  const archiveChunks = manifest.chunks.filter(({ lastDeskDate }) => lastDeskDate < today);
+  if (archiveChunks.length > 0) await onDeskView?.(deskView);
+
+  for (let index = 0; index < archiveChunks.length; index += CHUNKS_PER_READ) {
+    await yieldToEventLoop();
+    if (isCancelled()) return null;
+    await loadChunks(archiveChunks.slice(index, index + CHUNKS_PER_READ));
+  }
+  const view = builder.buildWholeView();
+  cache.setStoredView(view, chunks);
+  return view;
+}

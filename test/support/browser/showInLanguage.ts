@@ -50,19 +50,25 @@ function invalidateTexts(language: Language): void {
     }
   }
 
-  function invalidateTree(firstFiber: Fiber | null): void {
+  function isThemeProvider(fiber: Fiber | null): boolean {
+    return typeof fiber?.type === 'function' && 'colorScheme' in fiber.memoizedProps;
+  }
+
+  // Expo Router's root remounts the app whenever it renders, and has no text.
+  function invalidateTree(firstFiber: Fiber | null, isParentThemed: boolean): void {
     for (let fiber = firstFiber; fiber; fiber = fiber.sibling) {
-      if (typeof fiber.type === 'function') {
+      const isThemed = isParentThemed || isThemeProvider(fiber.child);
+      if (isThemed && typeof fiber.type === 'function') {
         invalidateComponent(fiber);
         if (fiber.alternate?.updateQueue) fiber.alternate.updateQueue.memoCache = null;
       }
-      invalidateTree(fiber.child);
+      invalidateTree(fiber.child, isThemed);
     }
   }
 
   const rootProperties = Object.entries(document.getElementById('root')!);
   const [, container] = rootProperties.find(([name]) => name.startsWith('__reactContainer'))!;
-  invalidateTree(container.stateNode.current);
+  invalidateTree(container.stateNode.current, false);
 }
 
 /**

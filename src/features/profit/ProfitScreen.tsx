@@ -74,14 +74,14 @@ export function ProfitScreen() {
       <SyncBanner />
       <Panel
         label={t('profit:collections')}
-        trailing={<Text variant="rowTitle">{formatRupees(collections.totalPaise)}</Text>}
+        trailing={<Text variant="amount">{formatRupees(collections.totalPaise)}</Text>}
       >
         <BreakdownBars items={modeItems} scaleItems={scaleItems} color="primary" />
         {modeItems.length === 0 && <Text variant="secondary">{t('profit:noCollections')}</Text>}
       </Panel>
       <Panel
         label={t('profit:expenses')}
-        trailing={<Text variant="rowTitle">{formatRupees(expenses.totalPaise)}</Text>}
+        trailing={<Text variant="amount">{formatRupees(expenses.totalPaise)}</Text>}
       >
         <BreakdownBars items={categoryItems} scaleItems={scaleItems} color="accent" />
         {categoryItems.length === 0 && <Text variant="secondary">{t('profit:noExpenses')}</Text>}

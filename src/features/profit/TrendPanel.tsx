@@ -70,7 +70,7 @@ function MonthValues({ month }: { month: TrendMonth }) {
             <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
             <Text variant="secondary">{label}</Text>
           </View>
-          <Text variant="rowTitle">{amountText}</Text>
+          <Text variant="amount">{amountText}</Text>
         </View>
       ))}
     </View>

@@ -5,6 +5,7 @@ import { Chip, OptionSheet } from '../../components';
 import { compareTextIgnoringCase, hasAccess } from '../../domain';
 import { useMember } from '../../hooks/useLibrary';
 import { useAccount, useAccountState } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { setLandingHref } from '../shell/landingRoute';
 
 /** Switches the open library and returns to `href`. Hidden when there is no other to choose. */
@@ -28,16 +29,15 @@ export function LibraryChip({ href }: { href: string }) {
   return (
     <>
       <Chip
-        label="Change library"
+        label={t('reports:library.change')}
         trailingIcon={ChevronDown}
-
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        title="Choose a library"
-        subtitle="The rest of the app switches to it too."
+        title={t('reports:library.title')}
+        subtitle={t('reports:library.note')}
         options={options}
         value={libraryId}
         onChange={switchLibrary}

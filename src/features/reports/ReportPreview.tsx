@@ -11,7 +11,8 @@ import {
   SectionLabel,
   Text,
 } from '../../components';
-import { formatCount, formatInteger } from '../../domain';
+import { formatInteger } from '../../domain';
+import { t } from '../../i18n';
 import type { Report, ReportRow } from './report';
 
 const PREVIEW_ROW_COUNT = 10;
@@ -27,7 +28,7 @@ function renderRow({ title, subtitle, amountText, appearance }: ReportRow, index
       trailing={
         amountText && (
           <Text
-            variant="rowTitle"
+            variant="amount"
             tone={isVoided ? 'secondary' : 'default'}
             style={isVoided && styles.voided}
           >
@@ -60,14 +61,19 @@ export function ReportPreview({ report }: { report: Report }) {
         <Text variant="caption">{note}</Text>
       </Panel>
       <View>
-        <SectionLabel trailing={`${rows.length} of ${formatInteger(rowFormatters.length)}`}>
-          Preview
+        <SectionLabel
+          trailing={t('reports:preview.count', {
+            shownCount: rows.length,
+            rowCount: formatInteger(rowFormatters.length),
+          })}
+        >
+          {t('reports:preview.title')}
         </SectionLabel>
         <RowGroup>{rows.map(renderRow)}</RowGroup>
       </View>
       {hiddenCount > 0 && (
         <Text variant="secondary" align="center">
-          {`The PDF has ${formatCount(hiddenCount, 'more row')}.`}
+          {t('reports:preview.moreRows', { count: hiddenCount })}
         </Text>
       )}
     </>

@@ -1,5 +1,5 @@
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
@@ -15,7 +15,8 @@ import {
   TabStrip,
 } from '../../components';
 import { canReadCollection, formatInteger } from '../../domain';
-import { useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
+import { useAccess, useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
 import { PeriodFilterChip } from '../../shared/periods/PeriodFilterChip';
 import { formatPeriodLabel } from '../../shared/periods/periodLabel';
 import { spacing } from '../../theme';
@@ -28,15 +29,7 @@ import { ReportPreview } from './ReportPreview';
 import { useShareReport } from './useShareReport';
 import { useUnsyncedNotice } from './useUnsyncedNotice';
 
-const TAB_LABELS = { students: 'Students', fees: 'Fee collection', expenses: 'Expenses' };
-
-const EMPTY_STATES = {
-  students: { illustration: 'people', title: 'No students' },
-  fees: { illustration: 'receipt', title: 'No fees collected' },
-  expenses: { illustration: 'wallet', title: 'No expenses' },
-} as const;
-
-const ROW_LIMIT_MESSAGE = `A PDF holds up to ${formatInteger(MAX_PDF_ROW_COUNT)} rows. Choose a shorter period.`;
+const EMPTY_ILLUSTRATIONS = { students: 'people', fees: 'receipt', expenses: 'wallet' } as const;
 
 export function ReportsScreen({ link }: { link: ReportLink }) {
   const { library, today } = useLibrary();
@@ -45,9 +38,8 @@ export function ReportsScreen({ link }: { link: ReportLink }) {
   const kinds = REPORT_KINDS.filter((kind) => canReadCollection(member, REPORT_COLLECTIONS[kind]));
   const kind = kinds.includes(selection.kind) ? selection.kind : 'students';
   const { period } = selection;
-  const canReadDues = canReadCollection(member, 'invoices');
-  const request = useMemo(() => ({ kind, period, canReadDues }), [kind, period, canReadDues]);
-  const report = useLibraryQuery(buildReport, request);
+  const canReadDues = useAccess('fees');
+  const report = useLibraryQuery(buildReport, { kind, period, canReadDues });
   const notice = useUnsyncedNotice(kind);
   const { shareReport, progress, error } = useShareReport();
   const rowCount = report.rowFormatters.length;
@@ -56,15 +48,19 @@ export function ReportsScreen({ link }: { link: ReportLink }) {
   return (
     <Screen
       scrollable={false}
-      header={<Header title="Reports" subtitle={library.name} hasBackButton />}
+      header={<Header title={t('reports:title')} subtitle={library.name} hasBackButton />}
       footer={
-        <Footer error={isOverLimit ? ROW_LIMIT_MESSAGE : error}>
+        <Footer
+          error={
+            isOverLimit ? t('reports:rowLimit', { limit: formatInteger(MAX_PDF_ROW_COUNT) }) : error
+          }
+        >
           <View style={styles.footer}>
             {progress && <ProgressBar {...progress} />}
             <Button
               variant="accent"
               icon={Share2}
-              label="Share as PDF"
+              label={t('reports:share')}
               disabled={rowCount === 0 || isOverLimit}
               onPress={() => shareReport(report, { library, period, today, notice })}
             />
@@ -74,7 +70,7 @@ export function ReportsScreen({ link }: { link: ReportLink }) {
     >
       {kinds.length > 1 && (
         <TabStrip
-          tabs={kinds.map((value) => ({ value, label: TAB_LABELS[value] }))}
+          tabs={kinds.map((value) => ({ value, label: t(`reports:tab.${value}`) }))}
           value={kind}
           onChange={(selectedKind) => setSelection({ kind: selectedKind, period })}
         />
@@ -93,15 +89,19 @@ export function ReportsScreen({ link }: { link: ReportLink }) {
           <ReportPreview report={report} />
         ) : (
           <EmptyState
-            {...EMPTY_STATES[kind]}
+            illustration={EMPTY_ILLUSTRATIONS[kind]}
+            title={t(`reports:empty.${kind}`)}
             message={
               period
-                ? `There is nothing to report for ${formatPeriodLabel(period, today)}.`
-                : 'This report fills in as you use the library.'
+                ? t('reports:empty.period', { period: formatPeriodLabel(period, today) })
+                : t('reports:empty.allDates')
             }
             secondaryAction={
               period
-                ? { label: 'Show all dates', onPress: () => setSelection({ kind, period: null }) }
+                ? {
+                    label: t('reports:showAllDates'),
+                    onPress: () => setSelection({ kind, period: null }),
+                  }
                 : undefined
             }
           />

@@ -1,7 +1,6 @@
 import {
   ALL_DATES,
   createPaymentRow,
-  EXPENSE_CATEGORY_LABELS,
   formatInteger,
   formatMobile,
   formatRupees,
@@ -10,8 +9,6 @@ import {
   getStudentReport,
   joinDetails,
   normalizeSpaces,
-  PAYMENT_MODE_LABELS,
-  STUDENT_STATUS_LABELS,
   STUDENT_STATUSES,
   type Expense,
   type Library,
@@ -26,10 +23,14 @@ import {
   formatPaymentAmount,
   formatPaymentMode,
   formatReceiptNumber,
+  getOtherStudentName,
   getStaffName,
+  getStudentName,
   listCategoryBreakdown,
   listModeBreakdown,
+  t,
   type LabelledAmount,
+  type PlainKey,
 } from '../../i18n';
 import type { LabelledValue } from '../documents/documentHtml';
 import type { Report, ReportColumn, ReportKind, ReportRow } from './report';
@@ -42,38 +43,56 @@ export interface ReportRequest {
   canReadDues: boolean;
 }
 
+type ColumnDefinition = Omit<ReportColumn, 'title'> & { titleKey: PlainKey };
+
+function translateColumns(definitions: readonly ColumnDefinition[]): ReportColumn[] {
+  return definitions.map(({ titleKey, ...column }) => ({ ...column, title: t(titleKey) }));
+}
+
 function formatBreakdown(items: readonly LabelledAmount[]): LabelledValue[] {
   return items.map(({ label, amountPaise }) => ({ label, value: formatRupees(amountPaise) }));
 }
 
 function createEntryCountFigure(entryCount: number): LabelledValue {
-  return { label: entryCount === 1 ? 'Entry' : 'Entries', value: formatInteger(entryCount) };
+  return { label: t('reports:entries', { count: entryCount }), value: formatInteger(entryCount) };
 }
 
-const STUDENT_COLUMNS: ReportColumn[] = [
-  { title: 'Name', widthWeight: 24 },
-  { title: 'Mobile', widthWeight: 13, format: 'nowrap' },
-  { title: 'Seat', widthWeight: 7 },
-  { title: 'Plan', widthWeight: 20 },
-  { title: 'End date', widthWeight: 13, format: 'nowrap' },
-  { title: 'Status', widthWeight: 13, format: 'nowrap' },
+const STUDENT_COLUMNS: ColumnDefinition[] = [
+  { titleKey: 'reports:column.name', widthWeight: 24 },
+  { titleKey: 'reports:column.mobile', widthWeight: 13, format: 'nowrap' },
+  { titleKey: 'reports:column.seat', widthWeight: 7 },
+  { titleKey: 'reports:column.plan', widthWeight: 20 },
+  { titleKey: 'reports:column.endDate', widthWeight: 13, format: 'nowrap' },
+  { titleKey: 'reports:column.status', widthWeight: 13, format: 'nowrap' },
 ];
 
-const DUE_COLUMN: ReportColumn = { title: 'Due', widthWeight: 14, format: 'number' };
+const DUE_COLUMN: ColumnDefinition = {
+  titleKey: 'reports:column.due',
+  widthWeight: 14,
+  format: 'number',
+};
 
 function formatStudentRow(summary: StudentSummary, canReadDues: boolean): ReportRow {
   const { student, planName, latestMembership, duePaise } = summary;
+  const name = getStudentName(student);
   const hasLeft = summary.status === 'left';
   const seatLabel = hasLeft ? '' : summary.seatLabel;
-  const statusText = STUDENT_STATUS_LABELS[summary.status];
+  const statusText = t(`common:studentStatus.${summary.status}`);
   const endDateText = latestMembership && !hasLeft ? formatFullDate(latestMembership.endDate) : '';
   const mobileText = student.isErased ? '' : formatMobile(student.mobile);
-  const cells = [student.name, mobileText, seatLabel, planName, endDateText, statusText];
+  const cells = [name, mobileText, seatLabel, planName, endDateText, statusText];
   return {
     cells: canReadDues ? [...cells, formatRupees(duePaise)] : cells,
-    title: student.name,
-    subtitle: joinDetails([seatLabel, statusText, endDateText && `till ${endDateText}`]),
-    amountText: canReadDues && duePaise > 0 ? `${formatRupees(duePaise)} due` : null,
+    title: name,
+    subtitle: joinDetails([
+      seatLabel,
+      statusText,
+      endDateText && t('reports:students.till', { date: endDateText }),
+    ]),
+    amountText:
+      canReadDues && duePaise > 0
+        ? t('reports:students.due', { amount: formatRupees(duePaise) })
+        : null,
   };
 }
 
@@ -88,45 +107,51 @@ function buildStudentReport(
     period ?? ALL_DATES,
   );
   const countFigure = {
-    label: summaries.length === 1 ? 'Student' : 'Students',
+    label: t('reports:students', { count: summaries.length }),
     value: formatInteger(summaries.length),
   };
-  const dueFigure = { label: 'Total due', value: formatRupees(totalDuePaise) };
-  const scopeText = period
-    ? 'Students who joined or had a membership in this period'
-    : 'All students';
+  const dueFigure = { label: t('reports:students.totalDue'), value: formatRupees(totalDuePaise) };
   return {
-    title: 'Student list',
+    title: t('reports:students.title'),
     figures: canReadDues ? [countFigure, dueFigure] : [countFigure],
     breakdown: STUDENT_STATUSES.map((status) => ({
-      label: STUDENT_STATUS_LABELS[status],
+      label: t(`common:studentStatus.${status}`),
       value: formatInteger(countsByStatus[status]),
     })),
-    columns: canReadDues ? [...STUDENT_COLUMNS, DUE_COLUMN] : STUDENT_COLUMNS,
+    columns: translateColumns(canReadDues ? [...STUDENT_COLUMNS, DUE_COLUMN] : STUDENT_COLUMNS),
     rowFormatters: summaries.map((summary) => () => formatStudentRow(summary, canReadDues)),
-    totalCells: canReadDues ? ['Total', '', '', '', '', '', dueFigure.value] : null,
-    note: `${scopeText}, with their details as of today.`,
+    totalCells: canReadDues ? [t('reports:total'), '', '', '', '', '', dueFigure.value] : null,
+    note: t(period ? 'reports:students.periodNote' : 'reports:students.allNote'),
   };
 }
 
-const COLLECTION_COLUMNS: ReportColumn[] = [
-  { title: 'Date', widthWeight: 14, format: 'nowrap' },
-  { title: 'Receipt', widthWeight: 10, format: 'nowrap' },
-  { title: 'Student', widthWeight: 26 },
-  { title: 'Mode', widthWeight: 15 },
-  { title: 'Recorded by', widthWeight: 19 },
-  { title: 'Amount', widthWeight: 16, format: 'number' },
+const COLLECTION_COLUMNS: ColumnDefinition[] = [
+  { titleKey: 'reports:column.date', widthWeight: 14, format: 'nowrap' },
+  { titleKey: 'reports:column.receipt', widthWeight: 10, format: 'nowrap' },
+  { titleKey: 'reports:column.student', widthWeight: 26 },
+  { titleKey: 'reports:column.mode', widthWeight: 15 },
+  { titleKey: 'reports:column.recordedBy', widthWeight: 19 },
+  { titleKey: 'reports:column.amount', widthWeight: 16, format: 'number' },
 ];
 
 function formatCollectionRow(view: LibraryView, payment: Payment): ReportRow {
-  const { studentName, receiptNo } = createPaymentRow(view, payment);
+  const { receiptNo } = createPaymentRow(view, payment);
+  const studentName = getOtherStudentName(view, payment.studentId);
+  const mode = formatPaymentMode(payment);
   const isVoided = payment.voidReason !== null;
   const dateText = formatFullDate(payment.paidOn);
-  const modeText = `${formatPaymentMode(payment)}${isVoided ? ' (voided)' : ''}`;
+  const modeText = isVoided ? t('reports:fees.voidedMode', { mode }) : mode;
   const staffName = getStaffName(view.library, payment.recordedBy);
   const amountText = formatPaymentAmount(payment);
   return {
-    cells: [dateText, String(receiptNo ?? 'Pending'), studentName, modeText, staffName, amountText],
+    cells: [
+      dateText,
+      String(receiptNo ?? t('reports:fees.pendingNumber')),
+      studentName,
+      modeText,
+      staffName,
+      amountText,
+    ],
     appearance: isVoided ? 'voided' : undefined,
     title: studentName,
     subtitle: joinDetails([dateText, modeText, formatReceiptNumber({ receiptNo })]),
@@ -142,30 +167,33 @@ function buildCollectionReport(
   const { payments, collections } = getCollectionReport(view, today, period ?? ALL_DATES);
   const totalText = formatRupees(collections.totalPaise);
   return {
-    title: 'Fee collection',
-    figures: [{ label: 'Collected', value: totalText }, createEntryCountFigure(payments.length)],
+    title: t('reports:tab.fees'),
+    figures: [
+      { label: t('reports:fees.collected'), value: totalText },
+      createEntryCountFigure(payments.length),
+    ],
     breakdown: formatBreakdown(listModeBreakdown(collections)),
-    columns: COLLECTION_COLUMNS,
+    columns: translateColumns(COLLECTION_COLUMNS),
     rowFormatters: payments.map((payment) => () => formatCollectionRow(view, payment)),
-    totalCells: ['Total', '', '', '', '', totalText],
-    note: 'Refunds are subtracted. Voided entries are struck through and not counted.',
+    totalCells: [t('reports:total'), '', '', '', '', totalText],
+    note: t('reports:fees.note'),
   };
 }
 
-const EXPENSE_COLUMNS: ReportColumn[] = [
-  { title: 'Date', widthWeight: 14, format: 'nowrap' },
-  { title: 'Category', widthWeight: 14, format: 'nowrap' },
-  { title: 'Note', widthWeight: 29 },
-  { title: 'Mode', widthWeight: 8, format: 'nowrap' },
-  { title: 'Recorded by', widthWeight: 19 },
-  { title: 'Amount', widthWeight: 16, format: 'number' },
+const EXPENSE_COLUMNS: ColumnDefinition[] = [
+  { titleKey: 'reports:column.date', widthWeight: 14, format: 'nowrap' },
+  { titleKey: 'reports:column.category', widthWeight: 14, format: 'nowrap' },
+  { titleKey: 'reports:column.note', widthWeight: 29 },
+  { titleKey: 'reports:column.mode', widthWeight: 8, format: 'nowrap' },
+  { titleKey: 'reports:column.recordedBy', widthWeight: 19 },
+  { titleKey: 'reports:column.amount', widthWeight: 16, format: 'number' },
 ];
 
 function formatExpenseRow(library: Library, expense: Expense): ReportRow {
   const dateText = formatFullDate(expense.date);
-  const categoryText = EXPENSE_CATEGORY_LABELS[expense.category];
+  const categoryText = t(`common:expenseCategory.${expense.category}`);
   const note = normalizeSpaces(expense.note);
-  const modeText = PAYMENT_MODE_LABELS[expense.mode];
+  const modeText = t(`common:paymentMode.${expense.mode}`);
   const staffName = getStaffName(library, expense.recordedBy);
   const amountText = formatRupees(expense.amountPaise);
   return {
@@ -185,13 +213,16 @@ function buildExpenseReport(
   const { expenses, totals } = getExpenseList(view, today, period ?? ALL_DATES);
   const totalText = formatRupees(totals.totalPaise);
   return {
-    title: 'Expenses',
-    figures: [{ label: 'Spent', value: totalText }, createEntryCountFigure(expenses.length)],
+    title: t('reports:tab.expenses'),
+    figures: [
+      { label: t('reports:expenses.spent'), value: totalText },
+      createEntryCountFigure(expenses.length),
+    ],
     breakdown: formatBreakdown(listCategoryBreakdown(totals)),
-    columns: EXPENSE_COLUMNS,
+    columns: translateColumns(EXPENSE_COLUMNS),
     rowFormatters: expenses.map((expense) => () => formatExpenseRow(library, expense)).reverse(),
-    totalCells: ['Total', '', '', '', '', totalText],
-    note: 'Expenses in every payment mode, oldest first.',
+    totalCells: [t('reports:total'), '', '', '', '', totalText],
+    note: t('reports:expenses.note'),
   };
 }
 

@@ -22,16 +22,31 @@ const LETTERHEAD_SPACING = 53;
 const LETTERHEAD_TITLE_HEIGHT = 54;
 const LETTERHEAD_TEXT_WIDTH = 220;
 
-/** Glyph widths as fractions of the font size. */
-const NARROW_GLYPH_WIDTH = 0.56;
-const WIDE_GLYPH_WIDTH = 0.78;
+/**
+ * Upper bounds of glyph widths in Arial, Roboto and Mukta, as fractions of the font size. A coarser
+ * bound predicts wraps that do not occur, and a page of such rows is left over a third blank.
+ */
+const GLYPH_WIDTHS: readonly (readonly [glyphs: string, width: number])[] = [
+  // Devanagari marks above and below a letter, and joiners.
+  ['\u0901\u0902\u093c\u0941\u0942\u0943\u0945\u0947\u0948\u200c\u200d', 0],
+  // A virama joins two consonants, and halves the first.
+  ['\u094d', -0.2],
+  ['\u093e\u093f\u0940\u0949\u094b\u094c', 0.3],
+  ["fijltI.,:;'’", 0.3],
+  ['r-()', 0.36],
+  ['abcdeghknopqsuvxyzJL0123456789₹', 0.56],
+  ['mwMW', 0.9],
+];
+const DEFAULT_GLYPH_WIDTH = 0.74;
 
-/** Digits, lower-case Latin letters other than m and w, and the Devanagari block. */
-const NARROW_GLYPHS = /[a-ln-vx-z\d.,\u0900-\u097f]/g;
+const WIDTHS_BY_GLYPH = new Map(
+  GLYPH_WIDTHS.flatMap(([glyphs, width]) => Array.from(glyphs, (glyph) => [glyph, width] as const)),
+);
 
 function estimateWordWidth(word: string, fontSize: number): number {
-  const wideCount = word.replace(NARROW_GLYPHS, '').length;
-  return (wideCount * WIDE_GLYPH_WIDTH + (word.length - wideCount) * NARROW_GLYPH_WIDTH) * fontSize;
+  let width = 0;
+  for (const glyph of word) width += WIDTHS_BY_GLYPH.get(glyph) ?? DEFAULT_GLYPH_WIDTH;
+  return Math.max(0, width) * fontSize;
 }
 
 /** Wraps at spaces, and inside a word that is wider than `lineWidth`. */
@@ -85,15 +100,21 @@ export function estimateSummaryHeight(
   return letterheadHeight + (hasNotice ? NOTICE_HEIGHT : 0) + FIGURES_AND_BREAKDOWN_HEIGHT;
 }
 
-/** The first page loses `summaryHeight`, and the last page keeps space for the footnote. */
+/** The total and the footnote stay on the page of the last record. */
+function getRequiredHeight(rows: readonly MeasuredRow[], index: number): number {
+  const totalRow = rows[index + 1]?.appearance === 'total' ? rows[index + 1] : undefined;
+  const isLast = totalRow !== undefined || index === rows.length - 1;
+  return (rows[index]?.height ?? 0) + (totalRow?.height ?? 0) + (isLast ? FOOTNOTE_HEIGHT : 0);
+}
+
+/** The first page loses `summaryHeight`. */
 export function paginateRows(rows: readonly MeasuredRow[], summaryHeight: number): TableRow[][] {
   const tableHeight = PAGE_HEIGHT - CAPTION_AND_TABLE_HEADER_HEIGHT;
   let pageRows: TableRow[] = [];
   const pages = [pageRows];
   let remainingHeight = tableHeight - summaryHeight;
   rows.forEach((row, index) => {
-    const requiredHeight = row.height + (index === rows.length - 1 ? FOOTNOTE_HEIGHT : 0);
-    if (requiredHeight > remainingHeight) {
+    if (getRequiredHeight(rows, index) > remainingHeight) {
       pageRows = [];
       pages.push(pageRows);
       remainingHeight = tableHeight;

@@ -7,6 +7,7 @@ import {
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
 import { getMonthPeriod } from '../../domain';
+import { runInLanguage } from '../../i18n';
 import { buildReport, type ReportRequest } from './buildReport';
 import { parseReportLink } from './reportLink';
 import { buildReportPdf } from './reportPdf';
@@ -113,6 +114,28 @@ describe('PDF', () => {
     await library.acceptMutation(buildExpense({ note: 'Long note '.repeat(50) }));
     const { html } = await createPdf(library, { kind: 'expenses', rowCount: 6 });
     expect(html).toContain('Page 2 of');
+  });
+
+  test('no last page holds only the total', async () => {
+    const { library } = await createLibraryWithStudent();
+    for (let rowCount = 15; rowCount <= 60; rowCount++) {
+      const { html } = await createPdf(library, { rowCount });
+      expect(html.split('<section>').at(-1)).toContain('>Asha<');
+    }
+  });
+
+  test('a name that fits its column does not halve the rows of page 1', async () => {
+    const { library } = await createLibraryWithStudent('Mohit Kumar Srivastava');
+    const { html } = await createPdf(library, { rowCount: 60 });
+    expect(html.split('<section>')[1].match(/Srivastava/g)).toHaveLength(20);
+  });
+
+  test('a Hindi report has no English but its names', async () => {
+    const { library } = await createLibraryWithStudent('आशा');
+    const report = runInLanguage('hi', () => createReport(library, { kind: 'fees' }));
+    expect(
+      [report.title, report.note, ...report.columns.map(({ title }) => title)].join(),
+    ).not.toMatch(/[a-z]/i);
   });
 
   test('2,000 rows are all written, with progress', async () => {

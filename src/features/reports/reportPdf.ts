@@ -1,6 +1,6 @@
 import type { Library, LocalDate, Period } from '../../domain';
 import { mapInBatches, type BatchOptions } from '../../eventLoop/mapInBatches';
-import { formatFullDate, formatFullPeriod, formatMonth, isWholeMonth } from '../../i18n';
+import { formatFullDate, formatFullPeriod, formatMonth, isWholeMonth, t } from '../../i18n';
 import { palettes } from '../../theme/colors';
 import { buildDocumentHtml, buildTableHtml, buildValueListHtml } from '../documents/documentHtml';
 import { buildHtml } from '../documents/html';
@@ -38,7 +38,7 @@ function buildStyles(columns: readonly ReportColumn[]): string {
 
 /** Always has the year, because a PDF is read later. */
 function formatReportPeriod(period: Period | null): string {
-  if (!period) return 'All dates';
+  if (!period) return t('periods:allDates');
   if (isWholeMonth(period)) return formatMonth(period.startDate);
   if (period.startDate === period.endDate) return formatFullDate(period.startDate);
   return formatFullPeriod(period);
@@ -68,7 +68,7 @@ export async function buildReportPdf(
   const pages = paginateRows(rows, estimateSummaryHeight(library, notice !== null));
   const pageSections = pages.map(
     (pageRows, index) => buildHtml`<section>
-<p class="caption"><span>${title} · ${periodText} · ${library.name}</span><span>Page ${index + 1} of ${pages.length}</span></p>
+<p class="caption"><span>${title} · ${periodText} · ${library.name}</span><span>${t('reports:pdf.page', { page: index + 1, pageCount: pages.length })}</span></p>
 ${buildTableHtml(columns, pageRows)}
 </section>`,
   );
@@ -87,7 +87,7 @@ ${buildTableHtml(columns, pageRows)}
       body: buildHtml`${buildValueListHtml('figures', figures)}
 <p class="breakdown">${breakdownItems}</p>
 ${pageSections}`,
-      footnote: `${note} Made on ${formatFullDate(today)} with Baithak.`,
+      footnote: `${note} ${t('reports:pdf.madeOn', { date: formatFullDate(today) })}`,
     }),
   };
 }

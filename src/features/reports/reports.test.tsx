@@ -22,6 +22,16 @@ describe('Reports', () => {
     expect(screen.queryByText(/₹|Fee collection|Expenses/)).toBeNull();
   });
 
+  test("a manager with profit and reports sees no student's dues", async () => {
+    await renderApp('/reports', {
+      library: await seedPaidStudent(),
+      permissions: ['reports', 'finance_view'],
+    });
+
+    expect(await screen.findByText('Asha')).toBeOnTheScreen();
+    expect(screen.queryByText(/₹|Total due/)).toBeNull();
+  });
+
   test('an unsynced deletion is noted in the preview and in the PDF', async () => {
     const library = await seedTestLibrary({
       mutations: [buildExpense(), buildExpense({ category: 'salary' })],

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { t } from '../../i18n';
 import { useSharePdf } from '../documents/useSharePdf';
 import type { Report } from './report';
 import { buildReportPdf, type ReportContext } from './reportPdf';
@@ -10,9 +11,6 @@ export interface ReportProgress {
   totalCount?: number;
 }
 
-/** The print view reports no progress of its own. */
-const PRINTING_PROGRESS: ReportProgress = { label: 'Making the PDF' };
-
 export function useShareReport() {
   const { sharePdf, isPreparing, error } = useSharePdf();
   const [rowProgress, setRowProgress] = useState<ReportProgress | null>(null);
@@ -21,7 +19,7 @@ export function useShareReport() {
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   function updateRowProgress(completedCount: number, totalCount: number) {
-    setRowProgress({ label: 'Preparing rows', completedCount, totalCount });
+    setRowProgress({ label: t('reports:progress.rows'), completedCount, totalCount });
   }
 
   async function shareReport(report: Report, reportContext: ReportContext): Promise<void> {
@@ -34,5 +32,7 @@ export function useShareReport() {
     if (!signal.aborted) await sharePdf(() => document);
   }
 
-  return { shareReport, progress: isPreparing ? PRINTING_PROGRESS : rowProgress, error };
+  // The print view reports no progress of its own.
+  const progress = isPreparing ? { label: t('reports:progress.printing') } : rowProgress;
+  return { shareReport, progress, error };
 }

@@ -1,10 +1,9 @@
 import { MUTATIONS } from '../../domain';
 import { useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import type { QueueEntry } from '../../sync';
 import type { ReportKind } from './report';
-
-const UNSYNCED_NOTICE = 'This report includes changes that have not synced yet.';
 
 function canAffectReport(entry: QueueEntry, kind: ReportKind): boolean {
   const { permission } = MUTATIONS[entry.type];
@@ -18,5 +17,5 @@ export function useUnsyncedNotice(kind: ReportKind): string | null {
   const hasPendingEntry = useSyncState(({ queues }) =>
     queues[libraryId]?.pendingEntries.some((entry) => canAffectReport(entry, kind)),
   );
-  return hasPendingEntry ? UNSYNCED_NOTICE : null;
+  return hasPendingEntry ? t('reports:unsyncedNotice') : null;
 }

@@ -3,4 +3,5 @@ export * from './followUps';
 export * from './messageChoices';
 export * from './mutations';
 export * from './records';
+export * from './starterTemplates';
 export * from './templates';

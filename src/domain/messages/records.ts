@@ -27,8 +27,14 @@ export type TemplateFields = z.infer<typeof templateFieldsSchema>;
 
 export interface Template extends BaseRecord, TemplateFields {}
 
-/** Records that WhatsApp was opened with a reminder, not that a message was sent. */
+/** `reminder` is a template, and `message` a chat that the user writes. */
+export const CONTACT_KINDS = ['reminder', 'message', 'call'] as const;
+export type ContactKind = (typeof CONTACT_KINDS)[number];
+
+/** Records that WhatsApp or the dialer was opened, not that the student was reached. */
 export interface Reminder {
+  /** Absent means `reminder`. */
+  kind?: ContactKind;
   openedOn: LocalDate;
   openedAtMs: number;
   openedBy: string;

@@ -1,5 +1,6 @@
 import { templateFieldsSchema } from './records';
-import { listUnknownPlaceholders, renderTemplate, STARTER_TEMPLATES } from './templates';
+import { STARTER_TEMPLATES } from './starterTemplates';
+import { getTemplateLanguage, listUnknownPlaceholders, renderTemplate } from './templates';
 
 const values = { name: 'मीरा', seat: 'S1', due: '₹300', end_date: '8 Feb', library: 'Read & Rise' };
 
@@ -24,6 +25,22 @@ describe('renderTemplate', () => {
 
 test('listUnknownPlaceholders lists each unknown placeholder once', () => {
   expect(listUnknownPlaceholders('{name} {fee} {enddate} {fee}')).toEqual(['{fee}', '{enddate}']);
+});
+
+test.each([
+  ['Seat {{seat}} is yours', '{{seat}}'],
+  ['{due is pending, {name}', '{due'],
+  ['{name}, due} is pending', 'due}'],
+  ['Seat {seat}}', '{seat}}'],
+])('listUnknownPlaceholders flags the malformed placeholder in %j', (body, expectedText) => {
+  expect(listUnknownPlaceholders(body)).toEqual([expectedText]);
+});
+
+test.each([
+  ['नमस्ते {name}, UPI से {due} जमा करें', 'hi'],
+  ['नमस्ते {name}, please pay by {end_date}', 'en'],
+])('the language of %j is %s', (body, expectedLanguage) => {
+  expect(getTemplateLanguage(body)).toBe(expectedLanguage);
 });
 
 test.each(STARTER_TEMPLATES)('the starter template $title is valid', (template) => {

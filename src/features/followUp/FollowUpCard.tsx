@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -14,9 +13,10 @@ import {
   StudentAvatar,
   Text,
 } from '../../components';
-import { formatCount, listFollowUps, type FollowUp, type LocalDate } from '../../domain';
+import { listFollowUps, type FollowUp, type LocalDate } from '../../domain';
 import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
+import { getStudentName, t } from '../../i18n';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { DueBadge } from '../students/DueBadge';
 import { describeTimeLeft, STATUS_TEXT_TONES } from '../students/studentStatusText';
@@ -34,11 +34,11 @@ export function FollowUpCard() {
 
   if (followUps.length === 0) {
     return (
-      <Panel label="Follow up today">
+      <Panel label={t('followUp:title')}>
         <View style={styles.line}>
           <Icon icon={CircleCheck} tone="success" />
           <Text tone="secondary" style={styles.lineText}>
-            Nobody needs a follow-up today.
+            {t('followUp:none')}
           </Text>
         </View>
       </Panel>
@@ -46,7 +46,7 @@ export function FollowUpCard() {
   }
 
   return (
-    <Panel label="Follow up today" trailing={formatCount(followUps.length, 'student')}>
+    <Panel label={t('followUp:title')} trailing={t('common:studentCount', { count: followUps.length })}>
       <View style={styles.body}>
         <RowGroup>
           {followUps.slice(0, VISIBLE_ROW_COUNT).map(({ reason, summary }) => (
@@ -63,7 +63,7 @@ export function FollowUpCard() {
         <Divider />
         <Pressable onPress={() => router.push('/follow-up')} style={[styles.line, styles.link]}>
           <Text variant="secondaryStrong" style={styles.lineText}>
-            See all and remind
+            {t('followUp:seeAll')}
           </Text>
           <Icon icon={ChevronRight} tone="secondary" size={16} />
         </Pressable>
@@ -78,7 +78,7 @@ interface FollowUpCardRowProps extends FollowUp {
   canSeeDues: boolean;
 }
 
-const FollowUpCardRow = memo(function FollowUpCardRow({
+function FollowUpCardRow({
   reason,
   summary,
   today,
@@ -94,7 +94,7 @@ const FollowUpCardRow = memo(function FollowUpCardRow({
 
   return (
     <ListRow
-      title={student.name}
+      title={getStudentName(student)}
       leading={<StudentAvatar student={student} size={36} />}
       actions={renderAction()}
       onPress={() => router.push(`/student/${student.id}`)}
@@ -107,7 +107,7 @@ const FollowUpCardRow = memo(function FollowUpCardRow({
       {canSeeDues && <DueBadge duePaise={duePaise} />}
     </ListRow>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // The rows and the link bring their own vertical padding.

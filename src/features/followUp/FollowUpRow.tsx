@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Columns, Icon, Panel, PendingSyncBadge, StudentListRow, Text } from '../../components';
@@ -12,23 +11,21 @@ import { describeTimeLeft, STATUS_TEXT_TONES } from '../students/studentStatusTe
 import { CollectButton, RenewButton } from './followUpButtons';
 
 interface FollowUpRowProps extends FollowUp {
-  shiftName?: string;
   today: LocalDate;
   reminderText: string | null;
   canRenew: boolean;
   canSeeDues: boolean;
 }
 
-export const FollowUpRow = memo(function FollowUpRow({
+export function FollowUpRow({
   reason,
   summary,
-  shiftName,
   today,
   reminderText,
   canRenew,
   canSeeDues,
 }: FollowUpRowProps) {
-  const { student, status, seatLabel, planName, duePaise, isPendingSync } = summary;
+  const { student, status, seatLabel, shiftName, planName, duePaise, isPendingSync } = summary;
   return (
     <Panel style={styles.panel}>
       <StudentListRow
@@ -61,7 +58,7 @@ export const FollowUpRow = memo(function FollowUpRow({
       </View>
     </Panel>
   );
-});
+}
 
 const styles = StyleSheet.create({
   panel: {

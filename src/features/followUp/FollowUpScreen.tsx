@@ -18,33 +18,30 @@ import {
   SyncBanner,
 } from '../../components';
 import {
-  createStudentFilter,
-  formatCount,
   isRemindedOn,
   isReminderPending,
   joinDetails,
   listFollowUps,
+  searchFollowUps,
   type FollowUp,
 } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { useScrollReset } from '../../hooks/useScrollReset';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { describeReminder } from '../messages/describeReminder';
-import { FOLLOW_UP_REASON_LABELS } from './followUpLabels';
 import { FollowUpRow } from './FollowUpRow';
 import { ReminderRun } from './ReminderRun';
 
 export function FollowUpScreen() {
-  const { library, view, today } = useLibrary();
+  const { library, today } = useLibrary();
   const canRenew = useAccess('students');
   const canSeeDues = useAccess('fees');
   const followUps = useLibraryQuery(listFollowUps, canSeeDues);
   const [isReminding, setIsReminding] = useState(false);
   const [searchText, setSearchText] = useState('');
   const listRef = useScrollReset<FollowUp>(searchText);
-  const filterStudents = createStudentFilter(view, searchText);
-  const matchingSummaries = new Set(filterStudents(followUps.map(({ summary }) => summary)));
-  const matches = followUps.filter(({ summary }) => matchingSummaries.has(summary));
+  const matches = useLibraryQuery(searchFollowUps, { searchText, canSeeDues });
   const pendingCount = followUps.filter(({ summary }) =>
     isReminderPending(summary.student, today),
   ).length;
@@ -52,8 +49,8 @@ export function FollowUpScreen() {
     isRemindedOn(summary.student, today),
   ).length;
   const subtitle = joinDetails([
-    followUps.length > 0 && formatCount(followUps.length, 'student'),
-    remindedCount > 0 && `${formatCount(remindedCount, 'reminder')} opened today`,
+    followUps.length > 0 && t('common:studentCount', { count: followUps.length }),
+    remindedCount > 0 && t('followUp:contactedCount', { count: remindedCount }),
   ]);
 
   function renderRow({ item: { reason, summary }, index }: { item: FollowUp; index: number }) {
@@ -62,13 +59,12 @@ export function FollowUpScreen() {
       <>
         {matches[index - 1]?.reason !== reason && (
           <View style={styles.section}>
-            <SectionLabel>{FOLLOW_UP_REASON_LABELS[reason]}</SectionLabel>
+            <SectionLabel>{t(`followUp:reason.${reason}`)}</SectionLabel>
           </View>
         )}
         <FollowUpRow
           reason={reason}
           summary={summary}
-          shiftName={view.getRecord('shifts', summary.currentMembership?.shiftId)?.name}
           today={today}
           reminderText={lastReminder && describeReminder(lastReminder, library, today)}
           canRenew={canRenew}
@@ -82,12 +78,12 @@ export function FollowUpScreen() {
     <Screen
       scrollable={false}
       header={
-        <Header title="Follow up today" subtitle={subtitle} hasBackButton>
+        <Header title={t('followUp:title')} subtitle={subtitle} hasBackButton>
           {followUps.length > 0 && (
             <SearchField
               value={searchText}
               onChangeText={setSearchText}
-              placeholder="Name, mobile or seat"
+              placeholder={t('followUp:searchPlaceholder')}
             />
           )}
         </Header>
@@ -99,7 +95,7 @@ export function FollowUpScreen() {
             <Button
               variant="accent"
               icon={MessageCircle}
-              label={`Remind all (${pendingCount})`}
+              label={t('followUp:remindAll', { count: pendingCount })}
               onPress={() => setIsReminding(true)}
             />
           </Footer>
@@ -118,14 +114,14 @@ export function FollowUpScreen() {
           followUps.length > 0 ? (
             <NoMatchesState
               query={searchText}
-              clearLabel="Clear search"
+              clearLabel={t('components:clearSearch')}
               onClear={() => setSearchText('')}
             />
           ) : (
             <EmptyState
               illustration="check"
-              title="All caught up"
-              message={`Students appear here when their membership is ending${canSeeDues ? ' or a fee is due' : ''}.`}
+              title={t('followUp:empty.title')}
+              message={t(canSeeDues ? 'followUp:empty.messageWithDues' : 'followUp:empty.message')}
             />
           )
         }

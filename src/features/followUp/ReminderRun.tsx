@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { Button, SheetContent, Text } from '../../components';
 import {
   FOLLOW_UP_PURPOSES,
-  formatCount,
   isReminderPending,
   type FollowUp,
   type TemplatePurpose,
 } from '../../domain';
 import { useToday } from '../../hooks/useToday';
-import { useRecordReminder } from '../messages/useContactActions';
+import { t } from '../../i18n';
+import { useRecordContact } from '../messages/useContactActions';
 import { ReminderSelection } from './ReminderSelection';
 import { ReminderStep } from './ReminderStep';
 
@@ -21,7 +21,7 @@ interface ReminderRunProps {
 /** The content of the "Remind all" sheet: the choice of students, a step for each, and a result. */
 export function ReminderRun({ followUps, onFinished }: ReminderRunProps) {
   const today = useToday();
-  const recordReminder = useRecordReminder();
+  const recordContact = useRecordContact();
   const [studentIds, setStudentIds] = useState<string[] | null>(null);
   const [finishedStepCount, setFinishedStepCount] = useState(0);
   const [openedIds, setOpenedIds] = useState<string[]>([]);
@@ -52,13 +52,14 @@ export function ReminderRun({ followUps, onFinished }: ReminderRunProps) {
       stepIndex={stepIndex}
       stepCount={studentIds.length}
       preferredTemplateId={preferredTemplateIds[purpose]}
+      onLanguageChange={() => setPreferredTemplateIds({})}
       onTemplateChange={(templateId) =>
         setPreferredTemplateIds({ ...preferredTemplateIds, [purpose]: templateId })
       }
       isOpened={openedIds.includes(studentId)}
       onOpened={() => {
         setOpenedIds([...openedIds, studentId]);
-        return recordReminder(studentId);
+        return recordContact(studentId, 'reminder');
       }}
       onNext={() => setFinishedStepCount(stepIndex + 1)}
     />
@@ -67,11 +68,11 @@ export function ReminderRun({ followUps, onFinished }: ReminderRunProps) {
 
 function ReminderResult({ openedCount, onClose }: { openedCount: number; onClose: () => void }) {
   return (
-    <SheetContent title="That was the last one" footer={<Button label="Done" onPress={onClose} />}>
+    <SheetContent title={t('followUp:result.title')} footer={<Button label={t('common:done')} onPress={onClose} />}>
       <Text tone="secondary">
         {openedCount === 0
-          ? 'WhatsApp was not opened for anyone.'
-          : `WhatsApp was opened for ${formatCount(openedCount, 'student')}. Check there that each message went out.`}
+          ? t('followUp:result.none')
+          : t('followUp:result.opened', { count: openedCount })}
       </Text>
     </SheetContent>
   );

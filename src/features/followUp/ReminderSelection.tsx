@@ -14,10 +14,11 @@ import {
   SheetContent,
   Text,
 } from '../../components';
-import { formatRupees, type FollowUp } from '../../domain';
+import type { FollowUp } from '../../domain';
 import { useToday } from '../../hooks/useToday';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
-import { describeTimeLeft } from '../students/studentStatusText';
+import { describeDue, describeTimeLeft } from '../students/studentStatusText';
 
 interface ReminderSelectionProps {
   candidates: readonly FollowUp[];
@@ -58,7 +59,7 @@ export function ReminderSelection({ candidates, onStart }: ReminderSelectionProp
           </Text>
           <Text variant="secondary">
             {reason === 'feeDue'
-              ? `${formatRupees(duePaise)} due`
+              ? describeDue(duePaise)
               : describeTimeLeft(summary, today)}
           </Text>
         </View>
@@ -68,19 +69,19 @@ export function ReminderSelection({ candidates, onStart }: ReminderSelectionProp
 
   return (
     <SheetContent
-      title="Who to remind"
-      subtitle="WhatsApp opens for one student at a time. Anyone reminded today is left out."
+      title={t('followUp:selection.title')}
+      subtitle={t('followUp:selection.subtitle')}
       scrollable={false}
       footer={
         <Columns>
           <Button
             variant="outline"
-            label={isEveryoneSelected ? 'Select none' : 'Select all'}
+            label={t(isEveryoneSelected ? 'followUp:selection.none' : 'followUp:selection.all')}
             onPress={() => setExcludedIds(new Set(isEveryoneSelected ? candidateIds : []))}
           />
           <Button
             variant="accent"
-            label={`Start with ${selectedIds.length}`}
+            label={t('followUp:selection.start', { count: selectedIds.length })}
             disabled={selectedIds.length === 0}
             onPress={() => onStart(selectedIds)}
           />

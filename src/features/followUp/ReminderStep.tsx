@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import {
-  Banner,
   Bar,
   Button,
   ChipGroup,
@@ -12,19 +11,26 @@ import {
   StudentAvatar,
   Text,
 } from '../../components';
-import { FOLLOW_UP_PURPOSES, getMessageChoices, joinDetails, type FollowUp } from '../../domain';
-import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { FOLLOW_UP_PURPOSES, getMessageChoices, getTemplateLanguage, joinDetails, type FollowUp, type Language } from '../../domain';
+import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { useAccount, usePreferences } from '../../hooks/useSession';
+import { runInLanguage, t } from '../../i18n';
+import { fillMessage } from '../messages/fillMessage';
 import { MobileChoice, type MobileField } from '../messages/MobileChoice';
 import { useOpenWhatsApp } from '../messages/useContactActions';
-import { FOLLOW_UP_REASON_LABELS } from './followUpLabels';
+import { listLanguageOptions } from '../settings/languageOptions';
+
+/** Stands for the built-in reminder, which is always true and exists in every language. */
+const STANDARD_TEMPLATE_ID = 'standard';
 
 interface ReminderStepProps {
   followUp: FollowUp;
   stepIndex: number;
   stepCount: number;
-  /** The template last chosen for this purpose, such as the Hindi one. */
+  /** The template last chosen for this purpose. */
   preferredTemplateId?: string;
   onTemplateChange: (templateId: string) => void;
+  onLanguageChange: () => void;
   isOpened: boolean;
   onOpened: () => Promise<void>;
   onNext: () => void;
@@ -36,22 +42,20 @@ export function ReminderStep({
   stepCount,
   preferredTemplateId,
   onTemplateChange,
+  onLanguageChange,
   isOpened,
   onOpened,
   onNext,
 }: ReminderStepProps) {
   const { student } = summary;
-  const { view, today } = useLibrary();
+  const { studentLanguage } = useLibrary().library;
+  const { preferences } = useAccount();
+  const language = usePreferences((state) => state.reminderLanguage) ?? studentLanguage;
   const canSeeDues = useAccess('fees');
   const openWhatsApp = useOpenWhatsApp();
   const [mobileField, setMobileField] = useState<MobileField>('mobile');
   const purpose = FOLLOW_UP_PURPOSES[reason];
-  const messages = getMessageChoices(view, today, {
-    studentId: student.id,
-    canSeeDues,
-  }).messages.filter(({ template }) => template.purpose === purpose);
-  const message =
-    messages.find(({ template }) => template.id === preferredTemplateId) ?? messages[0];
+  const choices = useLibraryQuery(getMessageChoices, { studentId: student.id, purpose, language, canSeeDues });
 
   useEffect(() => {
     if (!isOpened) return;
@@ -61,48 +65,57 @@ export function ReminderStep({
     return () => subscription.remove();
   }, [isOpened, onNext]);
 
+  if (!choices) return null;
+  const standardTemplate = {
+    id: STANDARD_TEMPLATE_ID,
+    title: t('followUp:step.standard'),
+    purpose,
+    body: runInLanguage(language, () => t(`messages:standard.${purpose}`)),
+  };
+  const templates = [...choices.templates.filter(({ body }) => getTemplateLanguage(body) === language), standardTemplate];
+  const template =
+    templates.find(({ id }) => id === preferredTemplateId) ??
+    templates.find((candidate) => candidate.purpose === purpose) ??
+    standardTemplate;
+  const messageText = fillMessage(template, choices.values);
+
+  function changeLanguage(nextLanguage: Language) {
+    preferences.setReminderLanguage(nextLanguage);
+    onLanguageChange();
+  }
+
   async function handleOpen() {
-    if (await openWhatsApp(student[mobileField], message?.text ?? '')) await onOpened();
+    if (await openWhatsApp(student[mobileField], messageText)) await onOpened();
   }
 
   return (
     <SheetContent
       title={student.name}
-      subtitle={joinDetails([`${stepIndex + 1} of ${stepCount}`, FOLLOW_UP_REASON_LABELS[reason]])}
+      subtitle={joinDetails([t('followUp:step.position', { stepNumber: stepIndex + 1, stepCount }), t(`followUp:reason.${reason}`)])}
       leading={<StudentAvatar student={student} />}
       footer={
         <>
           <Button
             variant="accent"
             icon={MessageCircle}
-            label="Open WhatsApp"
+            label={t('followUp:step.open')}
             disabled={isOpened}
             onPress={handleOpen}
           />
-          <Button variant="outline" label={isOpened ? 'Next' : 'Skip'} onPress={onNext} />
+          <Button variant="outline" label={t(isOpened ? 'followUp:step.next' : 'followUp:step.skip')} onPress={onNext} />
         </>
       }
     >
       <Bar fraction={(stepIndex + 1) / stepCount} color="accent" />
       <MobileChoice student={student} value={mobileField} onChange={setMobileField} />
-      {messages.length > 1 && (
-        <ChipGroup
-          label="Template"
-          options={messages.map(({ template }) => ({ value: template.id, label: template.title }))}
-          value={message?.template.id}
-          onChange={onTemplateChange}
-        />
+      <ChipGroup label={t('followUp:step.language')} options={listLanguageOptions()} value={language} onChange={changeLanguage} />
+      <Panel label={t('followUp:step.message')}>
+        <Text>{messageText}</Text>
+      </Panel>
+      {templates.length > 1 && (
+        <ChipGroup label={t('followUp:step.template')} options={templates.map(({ id, title }) => ({ value: id, label: title }))} value={template.id} onChange={onTemplateChange} />
       )}
-      {message ? (
-        <Panel label="Message">
-          <Text>{message.text}</Text>
-        </Panel>
-      ) : (
-        <Banner message="No template fits this student, so WhatsApp opens with an empty message." />
-      )}
-      <Text variant="secondary">
-        Tap Send in WhatsApp, then come back here for the next student.
-      </Text>
+      <Text variant="secondary">{t('followUp:step.hint')}</Text>
     </SheetContent>
   );
 }

@@ -61,12 +61,12 @@ test('a search narrows the list to its matches', async () => {
   expect(screen.queryByText('Asha')).not.toBeOnTheScreen();
 });
 
-test('Remind all moves to the next student on return, with the chosen template', async () => {
+test('Remind all moves to the next student on return, in the chosen language', async () => {
   const { library } = await seedExpiringStudents();
   const { services } = await renderApp('/follow-up', { library });
   await pressControl('Remind all (2)');
   await pressControl('Start with 2');
-  await pressControl('Expiring soon (Hindi)', 'radio');
+  await pressControl('हिन्दी', 'radio');
   await pressControl('Open WhatsApp');
   expect(screen.getByText('1 of 2 · Ending today')).toBeOnTheScreen();
 
@@ -79,6 +79,26 @@ test('Remind all moves to the next student on return, with the chosen template',
     expect.stringContaining('whatsapp://send?phone=919123400002&text=नमस्ते Bala'),
   ]);
   expect(screen.getByText(/^WhatsApp was opened for 2 students/)).toBeOnTheScreen();
+});
+
+test('Remind all keeps the chosen language for another group in the next round', async () => {
+  const { library } = await seedExpiringStudents();
+  await library.admitStudent({ name: 'Chand', mobile: '9123400003', seatLabel: 'S3' });
+  await renderApp('/follow-up', { library });
+  await pressControl('Remind all (3)');
+  await pressControl('Start with 3');
+  await pressControl('हिन्दी', 'radio');
+  for (const label of ['Skip', 'Skip', 'Skip', 'Done', 'Remind all (3)', 'Start with 3', 'Skip', 'Skip']) await pressControl(label);
+
+  expect(await screen.findByText(/^नमस्ते Chand, North Hall में आपकी ₹800 फ़ीस बाकी है/)).toBeOnTheScreen();
+});
+
+test('a call is remembered as contact', async () => {
+  const { library } = await seedExpiringStudents();
+  await renderApp('/follow-up', { library });
+  await pressControl('Call Asha');
+
+  expect(await screen.findByText(/^Called by .* · Today, 10:00 am/)).toBeOnTheScreen();
 });
 
 test('an opened reminder is recorded with its date and member, and a skipped one is not', async () => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components';
 import type { Student, TemplatePurpose } from '../../domain';
 import { openContactSheet } from '../../hooks/studentSheets';
+import { t } from '../../i18n';
 
 interface ContactButtonsProps {
   student: Pick<Student, 'id' | 'name' | 'mobile'>;
@@ -20,14 +21,14 @@ export function ContactButtons({ student, purpose }: ContactButtonsProps) {
       <IconButton
         variant="tinted"
         icon={Phone}
-        label={`Call ${student.name}`}
+        label={t('messages:callStudent', { name: student.name })}
         onPress={() => openContactSheet({ studentId: student.id, channel: 'call' })}
       />
       <IconButton
         variant="tinted"
         tone="success"
         icon={MessageCircle}
-        label={`WhatsApp ${student.name}`}
+        label={t('messages:whatsAppStudent', { name: student.name })}
         onPress={() => openContactSheet({ studentId: student.id, channel: 'whatsapp', purpose })}
       />
     </View>

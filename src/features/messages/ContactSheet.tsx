@@ -1,32 +1,38 @@
 import Phone from 'lucide-react-native/icons/phone';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { BottomSheet, ListRow, RowGroup, SheetContent, StudentAvatar } from '../../components';
-import { formatMobile, type Student } from '../../domain';
+import { formatMobile, getStudentSummary, type Student } from '../../domain';
 import { closeStudentSheets, useStudentSheets } from '../../hooks/studentSheets';
-import { useLibrary } from '../../hooks/useLibrary';
-import { useOpenDialer } from './useContactActions';
+import { useLibraryQuery } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
+import { useOpenDialer, useRecordContact } from './useContactActions';
 import { WhatsAppChooser } from './WhatsAppChooser';
 
 /** Mounted once the library has loaded, and opened with `openContactSheet`. */
 export function ContactSheet() {
   const request = useStudentSheets((state) => state.contactRequest);
-  const student = useLibrary().view.getRecord('students', request?.studentId);
+  const student = useLibraryQuery(getStudentSummary, request?.studentId ?? '')?.student;
   const openDialer = useOpenDialer();
+  const recordContact = useRecordContact();
   const mobile = student?.mobile ?? '';
   const isDirectCall = request?.channel === 'call' && student?.altMobile === '';
   const hasChoice = mobile !== '' && !isDirectCall;
 
-  // A call to the only number needs no sheet, and a deleted or erased student has no number.
-  useEffect(() => {
-    if (!request || hasChoice) return;
+  async function callStudent(calledMobile: string) {
     closeStudentSheets();
-    if (mobile !== '') void openDialer(mobile);
-  }, [request, hasChoice, mobile, openDialer]);
+    if (student && calledMobile !== '' && (await openDialer(calledMobile))) await recordContact(student.id, 'call');
+  }
+
+  // A call to the only number needs no sheet, and a deleted or erased student has no number.
+  const callOnlyNumber = useEffectEvent(() => callStudent(mobile));
+  useEffect(() => {
+    if (request && !hasChoice) void callOnlyNumber();
+  }, [request, hasChoice]);
 
   return (
     <BottomSheet isOpen={hasChoice} onClose={closeStudentSheets}>
-      {student && request?.channel === 'call' && <CallChooser student={student} />}
+      {student && request?.channel === 'call' && <CallChooser student={student} onChoose={callStudent} />}
       {student && request?.channel === 'whatsapp' && (
         <WhatsAppChooser
           student={student}
@@ -38,19 +44,19 @@ export function ContactSheet() {
   );
 }
 
-function CallChooser({ student }: { student: Student }) {
-  const openDialer = useOpenDialer();
+interface CallChooserProps {
+ student: Student;
+ onChoose: (mobile: string) => void;
+}
 
+function CallChooser({ student, onChoose }: CallChooserProps) {
   function renderNumber(mobile: string, label: string) {
     return (
       <ListRow
         icon={Phone}
         title={formatMobile(mobile)}
         subtitle={label}
-        onPress={() => {
-          closeStudentSheets();
-          void openDialer(mobile);
-        }}
+        onPress={() => onChoose(mobile)}
       />
     );
   }
@@ -58,12 +64,12 @@ function CallChooser({ student }: { student: Student }) {
   return (
     <SheetContent
       title={student.name}
-      subtitle="Choose a number to call"
+      subtitle={t('messages:chooseNumber')}
       leading={<StudentAvatar student={student} />}
     >
       <RowGroup>
-        {renderNumber(student.mobile, 'Mobile')}
-        {renderNumber(student.altMobile, 'Alternate mobile')}
+        {renderNumber(student.mobile, t('messages:mobile'))}
+        {renderNumber(student.altMobile, t('messages:altMobile'))}
       </RowGroup>
     </SheetContent>
   );

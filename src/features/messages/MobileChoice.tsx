@@ -1,5 +1,6 @@
 import { ChipGroup } from '../../components';
 import { formatMobile, type Student } from '../../domain';
+import { t } from '../../i18n';
 
 export type MobileField = 'mobile' | 'altMobile';
 
@@ -14,12 +15,12 @@ export function MobileChoice({ student, value, onChange }: MobileChoiceProps) {
   if (student.altMobile === '') return null;
   return (
     <ChipGroup
-      label="Number"
+      label={t('messages:number')}
       value={value}
       onChange={onChange}
       options={[
         { value: 'mobile', label: formatMobile(student.mobile) },
-        { value: 'altMobile', label: `Alternate ${formatMobile(student.altMobile)}` },
+        { value: 'altMobile', label: t('messages:altNumber', { mobile: formatMobile(student.altMobile) }) },
       ]}
     />
   );

@@ -16,28 +16,16 @@ import {
   getMessageChoices,
   isRemindedOn,
   isReminderPurpose,
-  type FilledMessage,
   type Student,
+  type Template,
   type TemplatePurpose,
-  type UnavailableReason,
 } from '../../domain';
-import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
 import { describeReminder } from './describeReminder';
+import { fillMessage } from './fillMessage';
 import { MobileChoice, type MobileField } from './MobileChoice';
-import { useOpenWhatsApp, useRecordReminder } from './useContactActions';
-
-const UNAVAILABLE_REASON_TEXTS: Record<UnavailableReason, string> = {
-  name: 'Needs a name',
-  seat: 'Needs a seat',
-  due: 'Needs access to fees',
-  end_date: 'Needs a membership',
-  library: 'Needs the library’s name',
-  upi: 'Needs the library’s UPI ID',
-  nothingDue: 'Nothing is due',
-  notEnded: 'Has not ended',
-  alreadyEnded: 'Has already ended',
-  unknownPlaceholder: 'Has an unknown placeholder',
-};
+import { useOpenWhatsApp, useRecordContact } from './useContactActions';
 
 interface WhatsAppChooserProps {
   student: Student;
@@ -46,38 +34,37 @@ interface WhatsAppChooserProps {
 }
 
 export function WhatsAppChooser({ student, purpose, onOpened }: WhatsAppChooserProps) {
-  const { view, library, today } = useLibrary();
+  const { library, today } = useLibrary();
   const canSeeDues = useAccess('fees');
   const openWhatsApp = useOpenWhatsApp();
-  const recordReminder = useRecordReminder();
+  const recordContact = useRecordContact();
   const [mobileField, setMobileField] = useState<MobileField>('mobile');
   const isOpeningRef = useRef(false);
-  const { messages, unavailableTemplates } = getMessageChoices(view, today, {
-    studentId: student.id,
-    purpose,
-    canSeeDues,
-  });
+  const choices = useLibraryQuery(getMessageChoices, { studentId: student.id, purpose, canSeeDues });
+  if (!choices) return null;
+  const { values, templates, unavailableTemplates } = choices;
 
-  async function openChat(message?: FilledMessage) {
+  async function openChat(template?: Template) {
     if (isOpeningRef.current) return;
     isOpeningRef.current = true;
-    const isOpened = await openWhatsApp(student[mobileField], message?.text ?? '');
+    const isOpened = await openWhatsApp(student[mobileField], template ? fillMessage(template, values) : '');
     isOpeningRef.current = false;
     if (!isOpened) return;
     onOpened();
-    if (message && isReminderPurpose(message.template.purpose)) await recordReminder(student.id);
+    if (!template || template.purpose === 'other') await recordContact(student.id, 'message');
+    else if (isReminderPurpose(template.purpose)) await recordContact(student.id, 'reminder');
   }
 
   return (
     <SheetContent
       title={student.name}
-      subtitle={`WhatsApp to ${formatMobile(student[mobileField])}`}
+      subtitle={t('messages:whatsAppTo', { mobile: formatMobile(student[mobileField]) })}
       leading={<StudentAvatar student={student} />}
       footer={
         <Button
           variant="outline"
           icon={MessageCircle}
-          label="Write my own message"
+          label={t('messages:writeOwn')}
           onPress={() => openChat()}
         />
       }
@@ -89,26 +76,26 @@ export function WhatsAppChooser({ student, purpose, onOpened }: WhatsAppChooserP
           message={describeReminder(student.lastReminder, library, today)}
         />
       )}
-      {messages.map((message) => (
+      {templates.map((template) => (
         <Panel
-          key={message.template.id}
-          label={message.template.title}
-          onPress={() => openChat(message)}
+          key={template.id}
+          label={template.title}
+          onPress={() => openChat(template)}
         >
-          <Text>{message.text}</Text>
+          <Text>{fillMessage(template, values)}</Text>
         </Panel>
       ))}
-      {messages.length === 0 && (
-        <Text tone="secondary">There is no ready message for this student.</Text>
+      {templates.length === 0 && (
+        <Text tone="secondary">{t('messages:noneReady')}</Text>
       )}
       {unavailableTemplates.length > 0 && (
-        <SectionLabel tone="secondary">Not available</SectionLabel>
+        <SectionLabel tone="secondary">{t('messages:notAvailable')}</SectionLabel>
       )}
       {unavailableTemplates.map(({ template, reason }) => (
         <DetailRow
           key={template.id}
           label={template.title}
-          value={UNAVAILABLE_REASON_TEXTS[reason]}
+          value={t(`messages:unavailable.${reason}`)}
           tone="secondary"
         />
       ))}

@@ -10,8 +10,8 @@ function getTemplateTitle({ view, details }: ActivityContext): string {
 export const MESSAGE_PRESENTERS: Presenters<typeof MESSAGE_MUTATIONS> = {
   recordReminder: {
     icon: 'student',
-    describeEntry: (_input, { name }) => ({
-      title: t('messageMutations:recordReminder.entry', { name }),
+    describeEntry: ({ kind }, { name }) => ({
+      title: t(`messageMutations:recordReminder.${kind === 'call' ? 'call' : 'entry'}`, { name }),
     }),
     getActivityTitle: ({ name }) => t('messageMutations:recordReminder.activity', { name }),
     findCorrection: () => null,

@@ -1,23 +1,21 @@
-import { useCallback } from 'react';
-
 import { useConfirm, useSnackbar } from '../../components';
-import { buildCallUrl, buildWhatsAppUrls, formatMobile } from '../../domain';
+import { buildCallUrl, buildWhatsAppUrls, formatMobile, type ContactKind } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 
-export function useOpenDialer(): (mobile: string) => Promise<void> {
+/** The returned function resolves with whether the dialer was opened. */
+export function useOpenDialer(): (mobile: string) => Promise<boolean> {
   const { links } = useServices();
   const { countryCode } = useLibrary().library;
   const showSnackbar = useSnackbar();
 
-  return useCallback(
-    async (mobile) => {
-      if (await links.openUrl(buildCallUrl({ countryCode, mobile }))) return;
-      showSnackbar(`This device cannot make calls. The number is ${formatMobile(mobile)}.`);
-    },
-    [countryCode, links, showSnackbar],
-  );
+  return async function openDialer(mobile) {
+    const isOpened = await links.openUrl(buildCallUrl({ countryCode, mobile }));
+    if (!isOpened) showSnackbar(t('messages:cannotCall', { mobile: formatMobile(mobile) }));
+    return isOpened;
+  };
 }
 
 /** The returned function resolves with whether a chat was opened, in WhatsApp or in a browser. */
@@ -31,26 +29,26 @@ export function useOpenWhatsApp(): (mobile: string, text: string) => Promise<boo
     const { appUrl, webUrl } = buildWhatsAppUrls({ countryCode, mobile }, text);
     if (await links.openUrl(appUrl)) return true;
     const isBrowserChosen = await requestConfirmation({
-      title: 'WhatsApp not installed',
-      message: 'Install WhatsApp on this phone, or open the chat in your browser.',
-      confirmLabel: 'Open in browser',
+      title: t('messages:missingWhatsApp.title'),
+      message: t('messages:missingWhatsApp.message'),
+      confirmLabel: t('messages:missingWhatsApp.confirm'),
     });
     if (!isBrowserChosen) return false;
     const isOpened = await links.openUrl(webUrl);
-    if (!isOpened) showSnackbar('No browser on this phone could open the chat.');
+    if (!isOpened) showSnackbar(t('messages:missingBrowser'));
     return isOpened;
   };
 }
 
 /** The returned function does nothing for a member who may not record reminders. */
-export function useRecordReminder(): (studentId: string) => Promise<void> {
+export function useRecordContact(): (studentId: string, kind: ContactKind) => Promise<void> {
   const canRecord = useAccess(['students', 'fees']);
   const saveMutation = useSaveMutation();
   const showSnackbar = useSnackbar();
 
-  return async function recordReminder(studentId) {
+  return async function recordContact(studentId, kind) {
     if (!canRecord) return;
-    const result = await saveMutation({ type: 'recordReminder', input: { studentId } });
-    if (!result.isAccepted) showSnackbar(`The reminder was not noted. ${result.message}`);
+    const result = await saveMutation({ type: 'recordReminder', input: { studentId, kind } });
+    if (!result.isAccepted) showSnackbar(t('messages:contactNotNoted', { reason: result.message }));
   };
 }

@@ -1,47 +1,38 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { Banner, Chip, ChipRow, FormTextField, Panel, Text } from '../../components';
 import {
   addDaysToDate,
   hasPlaceholder,
   listUnknownPlaceholders,
-  renderTemplate,
   TEMPLATE_PLACEHOLDERS,
   type TemplateFields,
   type TemplatePlaceholder,
 } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
-import { formatFullDate } from '../../i18n';
-
-const PLACEHOLDER_LABELS: Record<TemplatePlaceholder, string> = {
-  name: 'Name',
-  seat: 'Seat',
-  due: 'Due',
-  end_date: 'End date',
-  library: 'Library',
-  upi: 'UPI ID',
-};
+import { t } from '../../i18n';
+import { fillMessage } from '../messages/fillMessage';
 
 /** Returns `undefined` when every placeholder in `body` is known. */
 export function describeUnknownPlaceholders(body: string): string | undefined {
   const placeholders = listUnknownPlaceholders(body);
   if (placeholders.length === 0) return undefined;
-  return `Baithak cannot fill in ${placeholders.join(', ')}. Use one of the buttons below instead.`;
+  return t('templates:unknownPlaceholders', { placeholders: placeholders.join(', ') });
 }
 
 export function TemplateBodyEditor({ form }: { form: UseFormReturn<TemplateFields> }) {
   const { library, today } = useLibrary();
   const body = useWatch({ control: form.control, name: 'body' });
   const selectionRef = useRef<{ start: number; end: number } | null>(null);
-  const hasFieldError = form.formState.errors.body !== undefined;
+  const hasFieldError = useFormState({ control: form.control }).errors.body !== undefined;
   const unknownPlaceholderText = describeUnknownPlaceholders(body);
-  const previewText = renderTemplate(body.trim(), {
-    name: 'Student Name',
+  const previewText = fillMessage({ body: body.trim(), purpose: 'other' }, {
+    name: t('templates:preview.name'),
     seat: 'S12',
-    due: '₹300',
-    end_date: formatFullDate(addDaysToDate(today, library.expiringDays)),
+    due: 300_00,
+    end_date: addDaysToDate(today, library.expiringDays),
     library: library.name,
     upi: library.upiId || undefined,
   });
@@ -61,7 +52,7 @@ export function TemplateBodyEditor({ form }: { form: UseFormReturn<TemplateField
       <FormTextField
         control={form.control}
         name="body"
-        label="Message"
+        label={t('templates:field.body')}
         multiline
         onSelectionChange={({ nativeEvent }) => {
           selectionRef.current = nativeEvent.selection;
@@ -75,21 +66,21 @@ export function TemplateBodyEditor({ form }: { form: UseFormReturn<TemplateField
           <Chip
             key={placeholder}
             icon={Plus}
-            label={PLACEHOLDER_LABELS[placeholder]}
-            aria-label={`Insert ${PLACEHOLDER_LABELS[placeholder]}`}
+            label={t(`templates:placeholder.${placeholder}`)}
+            aria-label={t('templates:insert', { label: t(`templates:placeholder.${placeholder}`) })}
             onPress={() => insertPlaceholder(placeholder)}
           />
         ))}
       </ChipRow>
-      <Panel label="Preview" trailing="With sample details">
+      <Panel label={t('templates:preview')} trailing={t('templates:preview.note')}>
         <Text tone={previewText ? 'default' : 'secondary'}>
-          {previewText || 'Your message appears here as you type.'}
+          {previewText || t('templates:preview.empty')}
         </Text>
       </Panel>
       {library.upiId === '' && hasPlaceholder(body, 'upi') && (
         <Banner
           tone="warning"
-          message="This template can be used once the owner adds a UPI ID to the library profile."
+          message={t('templates:needsUpiId')}
         />
       )}
     </>

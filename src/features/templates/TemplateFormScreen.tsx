@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
 import {
   Button,
@@ -18,6 +18,7 @@ import {
   useSnackbar,
 } from '../../components';
 import {
+  getTemplate,
   pickChangedFields,
   TEMPLATE_PURPOSES,
   templateFieldsSchema,
@@ -27,22 +28,17 @@ import {
 } from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
-import { useLibrary } from '../../hooks/useLibrary';
+import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
+import { t } from '../../i18n';
 import type { QueueEntry, RejectedEntry } from '../../sync';
 import { describeUnknownPlaceholders, TemplateBodyEditor } from './TemplateBodyEditor';
-import { TEMPLATE_PURPOSE_LABELS } from './templatePurposeLabels';
 
 const templateFormSchema = templateFieldsSchema.superRefine(({ body }, context) => {
   const message = describeUnknownPlaceholders(body);
   if (message) context.addIssue({ code: 'custom', path: ['body'], message });
 });
-
-const PURPOSE_OPTIONS = TEMPLATE_PURPOSES.map((value) => ({
-  value,
-  label: TEMPLATE_PURPOSE_LABELS[value],
-}));
 
 interface TemplateFormScreenProps {
   templateId?: string;
@@ -50,15 +46,14 @@ interface TemplateFormScreenProps {
 }
 
 export function TemplateFormScreen({ templateId, correctedMutationId }: TemplateFormScreenProps) {
-  const { view } = useLibrary();
   const rejectedEntry = useCorrectedEntry(correctedMutationId);
   const entry = rejectedEntry?.entry;
   const editedId = entry?.type === 'editTemplate' ? entry.input.templateId : templateId;
   // Kept from the opening, so that a deletion on another phone does not discard what was typed.
-  const [template] = useState(() => view.getRecord('templates', editedId));
+  const [template] = useState(useLibraryQuery(getTemplate, editedId));
 
   if (editedId && !template && !rejectedEntry) {
-    return <RecordNotFoundScreen title="Edit template" recordName="Template" />;
+    return <RecordNotFoundScreen title={t('templates:edit')} recordName="Template" />;
   }
   return <TemplateForm template={template} rejectedEntry={rejectedEntry} />;
 }
@@ -92,7 +87,7 @@ function TemplateForm({ template, rejectedEntry }: TemplateFormProps) {
     resolver: zodResolver(templateFormSchema),
     defaultValues: getDefaultValues(template, entry),
   });
-  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  const leaveScreen = useDiscardGuard(useFormState({ control: form.control }).isDirty);
 
   async function saveAndLeave(mutation: Mutation, successMessage: string) {
     if (!(await saveForm(mutation))) return;
@@ -108,21 +103,21 @@ function TemplateForm({ template, rejectedEntry }: TemplateFormProps) {
             input: { templateId: template.id, changes: pickChangedFields(template, fields) },
           }
         : { type: 'addTemplate', input: { id: newId, ...fields } },
-      `Template “${fields.title}” saved`,
+      t('templates:saved', { title: fields.title }),
     ),
   );
 
   async function deleteTemplate({ id, title }: Template) {
     const isConfirmed = await requestConfirmation({
-      title: `Delete “${title}”?`,
-      message: 'It is removed for everyone in this library. This cannot be undone.',
-      confirmLabel: 'Delete',
+      title: t('templates:confirmDelete.title', { title }),
+      message: t('templates:confirmDelete.message'),
+      confirmLabel: t('common:delete'),
       destructive: true,
     });
     if (!isConfirmed) return;
     await saveAndLeave(
       { type: 'deleteTemplate', input: { templateId: id } },
-      `Template “${title}” deleted`,
+      t('templates:deleted', { title }),
     );
   }
 
@@ -130,14 +125,14 @@ function TemplateForm({ template, rejectedEntry }: TemplateFormProps) {
     <FormScreen
       header={
         <Header
-          title={template ? 'Edit template' : 'Add template'}
+          title={t(template ? 'templates:edit' : 'templates:add')}
           hasBackButton
           actions={
             template && (
               <IconButton
                 variant="header"
                 icon={Trash2}
-                label="Delete template"
+                label={t('templates:delete')}
                 onPress={() => deleteTemplate(template)}
               />
             )
@@ -146,19 +141,19 @@ function TemplateForm({ template, rejectedEntry }: TemplateFormProps) {
       }
       footer={
         <Footer error={saveError}>
-          <Button variant="accent" label="Save template" onPress={handleSave} />
+          <Button variant="accent" label={t('templates:save')} onPress={handleSave} />
         </Footer>
       }
     >
       <CorrectionBanner correctedEntry={rejectedEntry} />
-      <FormTextField control={form.control} name="title" label="Title" />
+      <FormTextField control={form.control} name="title" label={t('templates:field.title')} />
       <TemplateBodyEditor form={form} />
-      <SectionLabel>Suggest it for</SectionLabel>
+      <SectionLabel>{t('templates:field.purpose')}</SectionLabel>
       <FormChipGroup
         control={form.control}
         name="purpose"
-        label="Suggest it for"
-        options={PURPOSE_OPTIONS}
+        label={t('templates:field.purpose')}
+        options={TEMPLATE_PURPOSES.map((value) => ({ value, label: t(`templates:purpose.${value}`) }))}
       />
     </FormScreen>
   );

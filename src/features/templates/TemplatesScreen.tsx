@@ -14,15 +14,13 @@ import {
   Text,
 } from '../../components';
 import {
-  formatCount,
   isPendingSync,
-  LIMIT_TEXTS,
   LIMITS,
   listTemplates,
   type Template,
 } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
-import { TEMPLATE_PURPOSE_LABELS } from './templatePurposeLabels';
+import { describeLimit, t } from '../../i18n';
 
 function openNewTemplate() {
   router.push('/template');
@@ -36,9 +34,9 @@ export function TemplatesScreen() {
     <Screen
       header={
         <Header
-          title="Templates"
+          title={t('templates:title')}
           subtitle={
-            isEmpty ? undefined : `${formatCount(templates.length, 'message')} ready for WhatsApp`
+            isEmpty ? undefined : t('templates:readyCount', { count: templates.length })
           }
           hasBackButton
         />
@@ -47,19 +45,19 @@ export function TemplatesScreen() {
         !isEmpty &&
         !isFull && (
           <Footer>
-            <Button variant="accent" icon={Plus} label="Add template" onPress={openNewTemplate} />
+            <Button variant="accent" icon={Plus} label={t('templates:add')} onPress={openNewTemplate} />
           </Footer>
         )
       }
     >
       <SyncBanner />
-      {isFull && <Banner message={LIMIT_TEXTS.templateCount} />}
+      {isFull && <Banner message={describeLimit('templateCount')} />}
       {isEmpty && (
         <EmptyState
           illustration="message"
-          title="No templates yet"
-          message="Write a message once, and Baithak fills in each student’s name, seat and due."
-          action={{ label: 'Add template', onPress: openNewTemplate }}
+          title={t('templates:empty.title')}
+          message={t('templates:empty.message')}
+          action={{ label: t('templates:add'), onPress: openNewTemplate }}
         />
       )}
       {templates.map((template) => (
@@ -72,7 +70,7 @@ export function TemplatesScreen() {
 function TemplatePanel({ template }: { template: Template }) {
   // The capture group keeps each placeholder, at an odd index.
   const bodyParts = template.body.split(/(\{[^{}\n]*\})/);
-  const purposeLabel = TEMPLATE_PURPOSE_LABELS[template.purpose];
+  const purposeLabel = t(`templates:purpose.${template.purpose}`);
   return (
     <Panel
       label={template.title}

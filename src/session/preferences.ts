@@ -89,6 +89,10 @@ export async function loadPreferences(services: Services, userId: string) {
       store.setState({ seatLayout });
     },
 
+    setReminderLanguage(reminderLanguage: PreferencesState['reminderLanguage']): void {
+      store.setState({ reminderLanguage });
+    },
+
     /** Uploads what an earlier run could not, and downloads the profile. */
     syncProfile(): void {
       runInBackground(uploadProfile().then(downloadProfile));

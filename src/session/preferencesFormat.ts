@@ -24,6 +24,8 @@ export const preferencesSchema = z.object({
   profile: profileSchema.catch(profileSchema.parse({})),
   dashboardsByLibraryId: z.record(z.string(), dashboardPrefsSchema).catch({}),
   seatLayout: z.enum(['grid', 'list']).catch('grid'),
+  /** Chosen in Remind all; `null` follows the library's language for students. */
+  reminderLanguage: z.enum(LANGUAGES).nullable().catch(null),
   /** Changes that the server has not confirmed. They win over what the server holds. */
   unsentProfileFields: createKnownItemsSchema(profileSchema.keyof()),
   unsentLibraryIds: createKnownItemsSchema(z.string()),

@@ -5,6 +5,7 @@ import {
   type StudentRoster,
   type StudentSummary,
 } from '../students/studentRoster';
+import { createStudentFilter } from '../students/studentSearch';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
 import type { TemplatePurpose } from './records';
@@ -19,13 +20,13 @@ export const FOLLOW_UP_REASONS = [
 ] as const;
 export type FollowUpReason = (typeof FOLLOW_UP_REASONS)[number];
 
-export const FOLLOW_UP_PURPOSES: Record<FollowUpReason, TemplatePurpose> = {
+export const FOLLOW_UP_PURPOSES = {
   endsToday: 'expiring',
   justExpired: 'expired',
   expiring: 'expiring',
   feeDue: 'feeDue',
   expiredEarlier: 'expired',
-};
+} as const satisfies Record<FollowUpReason, TemplatePurpose>;
 
 const JUST_EXPIRED_DAY_COUNT = 7;
 
@@ -65,6 +66,19 @@ export function listFollowUps(
   canSeeDues: boolean,
 ): readonly FollowUp[] {
   return buildFollowUps(getStudentRoster(view, today), today, canSeeDues);
+}
+
+/** The matches stay in their groups. */
+export function searchFollowUps(
+  view: LibraryView,
+  today: LocalDate,
+  { searchText, canSeeDues }: { searchText: string; canSeeDues: boolean },
+): FollowUp[] {
+  const followUps = listFollowUps(view, today, canSeeDues);
+  const matches = new Set(
+    createStudentFilter(view, searchText)(followUps.map(({ summary }) => summary)),
+  );
+  return followUps.filter(({ summary }) => matches.has(summary));
 }
 
 export function isRemindedOn(student: Student, date: LocalDate): boolean {

@@ -1,4 +1,5 @@
 import { buildTemplate, createLibraryFixture } from '../../../test/support/libraryFixture';
+import { buildDeparture } from '../../../test/support/mutationBuilders';
 import { getMessageChoices } from './messageChoices';
 import type { TemplatePurpose } from './records';
 import { STARTER_TEMPLATES } from './starterTemplates';
@@ -30,11 +31,18 @@ function createTemplate(body: string, purpose: TemplatePurpose = 'other') {
 }
 
 test('every placeholder has its value', async () => {
-  expect((await getChoices({ upiId: 'hall@bank' })).values).toEqual({ name: 'मीरा', seat: 'S1', due: 300_00, end_date: '2027-02-08', library: 'North Hall', upi: 'hall@bank' });
+  expect((await getChoices({ upiId: 'hall@bank' })).values).toEqual({
+    name: 'मीरा',
+    seat: 'S1',
+    due: 300_00,
+    end_date: '2027-02-08',
+    library: 'North Hall',
+    upi: 'hall@bank',
+  });
 });
 
 async function markLeft(library, studentId) {
-  await library.markStudentLeft(studentId);
+  await library.acceptMutation(buildDeparture(studentId));
 }
 
 async function sellSeat(library) {
@@ -47,7 +55,11 @@ test('the end date of a student who left early is the day of leaving', async () 
 
 test('the library’s language for students decides the first template', async () => {
   const { templates } = await getChoices({
-    arrangeLibrary: (library) => library.acceptMutation({ type: 'editLibrary', input: { changes: { studentLanguage: 'hi' } } }),
+    arrangeLibrary: (library) =>
+      library.acceptMutation({
+        type: 'editLibrary',
+        input: { changes: { studentLanguage: 'hi' } },
+      }),
   });
   expect(templates[0].title).toBe('फ़ीस बकाया');
 });
@@ -96,10 +108,37 @@ test.each([
       admission: { startDate: '2026-12-01' },
     },
   ],
-  ['alreadyEnded', 'a welcome is for a student who left', { templates: [createTemplate('Welcome', 'welcome')], arrangeLibrary: markLeft }],
-  ['alreadyEnded', 'a payment confirmation says that an expired membership runs on', { templates: [createTemplate('Valid until {end_date}', 'paymentReceived')], admission: { startDate: '2026-12-01' } }],
-  ['seatTaken', 'an expired student’s seat has been sold', { templates: [createTemplate('Continue on {seat}', 'expired')], admission: { startDate: '2026-12-01' }, arrangeLibrary: sellSeat }],
-  ['seatTaken', 'an expiring student’s seat is booked from the next day', { templates: [createTemplate('Renew to keep {seat}', 'expiring')], admission: { startDate: '2026-12-15' }, arrangeLibrary: sellSeat }],
+  [
+    'alreadyEnded',
+    'a welcome is for a student who left',
+    { templates: [createTemplate('Welcome', 'welcome')], arrangeLibrary: markLeft },
+  ],
+  [
+    'alreadyEnded',
+    'a payment confirmation says that an expired membership runs on',
+    {
+      templates: [createTemplate('Valid until {end_date}', 'paymentReceived')],
+      admission: { startDate: '2026-12-01' },
+    },
+  ],
+  [
+    'seatTaken',
+    'an expired student’s seat has been sold',
+    {
+      templates: [createTemplate('Continue on {seat}', 'expired')],
+      admission: { startDate: '2026-12-01' },
+      arrangeLibrary: sellSeat,
+    },
+  ],
+  [
+    'seatTaken',
+    'an expiring student’s seat is booked from the next day',
+    {
+      templates: [createTemplate('Renew to keep {seat}', 'expiring')],
+      admission: { startDate: '2026-12-15' },
+      arrangeLibrary: sellSeat,
+    },
+  ],
   ['upi', 'the library has no UPI ID', { templates: [createTemplate('Pay to {upi}')] }],
   [
     'unknownPlaceholder',

@@ -2,11 +2,17 @@ import type { LocalDate } from '../common/dates';
 import type { Language } from '../common/languages';
 import { compareTextIgnoringCase } from '../common/text';
 import { hasShiftIdOverlap } from '../plans/shifts';
-import { listSeatHolds } from '../seats/seatMap';
 import { getStudentSummary, type StudentSummary } from '../students/studentRoster';
 import type { LibraryView } from '../view/LibraryView';
+import { listSeatHolds } from '../view/recordIndexes';
 import { TEMPLATE_PURPOSES, type Template, type TemplatePurpose } from './records';
-import { getTemplateLanguage, hasPlaceholder, listUnknownPlaceholders, TEMPLATE_PLACEHOLDERS, type TemplatePlaceholder } from './templates';
+import {
+  getTemplateLanguage,
+  hasPlaceholder,
+  listUnknownPlaceholders,
+  TEMPLATE_PLACEHOLDERS,
+  type TemplatePlaceholder,
+} from './templates';
 
 export interface MessageRequest {
   studentId: string;
@@ -29,7 +35,12 @@ export interface MessageValues {
 }
 
 export type UnavailableReason =
-  TemplatePlaceholder | 'nothingDue' | 'notEnded' | 'alreadyEnded' | 'seatTaken' | 'unknownPlaceholder';
+  | TemplatePlaceholder
+  | 'nothingDue'
+  | 'notEnded'
+  | 'alreadyEnded'
+  | 'seatTaken'
+  | 'unknownPlaceholder';
 
 export interface MessageChoices {
   values: MessageValues;
@@ -44,7 +55,11 @@ export function isReminderPurpose(purpose: TemplatePurpose): boolean {
 }
 
 /** Ordered by `purposes`, then with `language` first, then by title. */
-function sortTemplates(view: LibraryView, purposes: readonly TemplatePurpose[], language = view.library.studentLanguage): Template[] {
+function sortTemplates(
+  view: LibraryView,
+  purposes: readonly TemplatePurpose[],
+  language = view.library.studentLanguage,
+): Template[] {
   function getLanguageRank({ body }: Template): number {
     return getTemplateLanguage(body) === language ? 0 : 1;
   }
@@ -61,7 +76,11 @@ export function listTemplates(view: LibraryView): Template[] {
   return sortTemplates(view, TEMPLATE_PURPOSES);
 }
 
-function rankPurposes({ student, status, duePaise }: StudentSummary, today: LocalDate, { purpose, canSeeDues }: MessageRequest): TemplatePurpose[] {
+function rankPurposes(
+  { student, status, duePaise }: StudentSummary,
+  today: LocalDate,
+  { purpose, canSeeDues }: MessageRequest,
+): TemplatePurpose[] {
   const purposes: TemplatePurpose[] = purpose ? [purpose] : [];
   if (status === 'expired' || status === 'expiring') purposes.push(status);
   if (canSeeDues && duePaise > 0) purposes.push('feeDue');
@@ -76,7 +95,11 @@ function findEndDate({ student, latestMembership }: StudentSummary): LocalDate |
 }
 
 /** Whether another student holds the seat once this student's days are over. */
-function isSeatTakenAfterwards(view: LibraryView, today: LocalDate, { student, latestMembership }: StudentSummary): boolean {
+function isSeatTakenAfterwards(
+  view: LibraryView,
+  today: LocalDate,
+  { student, latestMembership }: StudentSummary,
+): boolean {
   if (!latestMembership) return false;
   return listSeatHolds(view, latestMembership.seatId).some(
     (hold) =>
@@ -95,15 +118,24 @@ function findUnavailableReason(
   if (purpose === 'feeDue' && values.due === 0) return 'nothingDue';
   if (purpose === 'expired' && !hasEnded) return 'notEnded';
   const isAboutCurrentPeriod =
-    purpose === 'welcome' || purpose === 'expiring' || (purpose === 'paymentReceived' && hasPlaceholder(body, 'end_date'));
+    purpose === 'welcome' ||
+    purpose === 'expiring' ||
+    (purpose === 'paymentReceived' && hasPlaceholder(body, 'end_date'));
   if (isAboutCurrentPeriod && hasEnded) return 'alreadyEnded';
-  if (isSeatTaken && (hasEnded || purpose === 'expiring') && hasPlaceholder(body, 'seat')) return 'seatTaken';
+  if (isSeatTaken && (hasEnded || purpose === 'expiring') && hasPlaceholder(body, 'seat'))
+    return 'seatTaken';
   if (listUnknownPlaceholders(body).length > 0) return 'unknownPlaceholder';
-  return TEMPLATE_PLACEHOLDERS.find((placeholder) => values[placeholder] === undefined && hasPlaceholder(body, placeholder));
+  return TEMPLATE_PLACEHOLDERS.find(
+    (placeholder) => values[placeholder] === undefined && hasPlaceholder(body, placeholder),
+  );
 }
 
 /** Returns `null` for a student who is not in the library. */
-export function getMessageChoices(view: LibraryView, today: LocalDate, request: MessageRequest): MessageChoices | null {
+export function getMessageChoices(
+  view: LibraryView,
+  today: LocalDate,
+  request: MessageRequest,
+): MessageChoices | null {
   const summary = getStudentSummary(view, today, request.studentId);
   if (!summary) return null;
   const values = {
@@ -119,7 +151,11 @@ export function getMessageChoices(view: LibraryView, today: LocalDate, request: 
     isSeatTaken: isSeatTakenAfterwards(view, today, summary),
   };
   const choices: MessageChoices = { values, templates: [], unavailableTemplates: [] };
-  for (const template of sortTemplates(view, rankPurposes(summary, today, request), request.language)) {
+  for (const template of sortTemplates(
+    view,
+    rankPurposes(summary, today, request),
+    request.language,
+  )) {
     const reason = findUnavailableReason(template, values, situation);
     if (reason) choices.unavailableTemplates.push({ template, reason });
     else choices.templates.push(template);

@@ -7,7 +7,11 @@ export const STARTER_TEMPLATES: readonly TemplateFields[] = [
     title: 'Welcome',
     body: 'Welcome to {library}, {name}! Your seat is {seat} and your membership runs until {end_date}. Happy studying.',
   },
-  { purpose: 'welcome', title: 'स्वागत', body: '{name}, {library} में आपका स्वागत है! आपकी सीट {seat} है और मेंबरशिप {end_date} तक चलेगी। पढ़ाई के लिए शुभकामनाएँ।' },
+  {
+    purpose: 'welcome',
+    title: 'स्वागत',
+    body: '{name}, {library} में आपका स्वागत है! आपकी सीट {seat} है और मेंबरशिप {end_date} तक चलेगी। पढ़ाई के लिए शुभकामनाएँ।',
+  },
   {
     purpose: 'feeDue',
     title: 'Fee due',
@@ -43,5 +47,9 @@ export const STARTER_TEMPLATES: readonly TemplateFields[] = [
     title: 'Payment received',
     body: 'Thank you, {name}. {library} has received your payment. Balance due: {due}.',
   },
-  { purpose: 'paymentReceived', title: 'भुगतान मिला', body: 'धन्यवाद {name}। {library} को आपका भुगतान मिल गया है। बकाया: {due}।' },
+  {
+    purpose: 'paymentReceived',
+    title: 'भुगतान मिला',
+    body: 'धन्यवाद {name}। {library} को आपका भुगतान मिल गया है। बकाया: {due}।',
+  },
 ];

@@ -25,7 +25,9 @@ const BRACED_TEXT_PATTERN = /\{+[^{}\n]*\}+|\{+\w*|\w*\}+/g;
 /** Misspelt names, and malformed placeholders such as `{{seat}}` and `{due`. */
 export function listUnknownPlaceholders(templateBody: string): string[] {
   const matches = new Set(templateBody.match(BRACED_TEXT_PATTERN));
-  return [...matches].filter((match) => !/^\{.*\}$/.test(match) || !findPlaceholder(match.slice(1, -1)));
+  return [...matches].filter(
+    (match) => !/^\{.*\}$/.test(match) || !findPlaceholder(match.slice(1, -1)),
+  );
 }
 
 export function hasPlaceholder(templateBody: string, placeholder: TemplatePlaceholder): boolean {

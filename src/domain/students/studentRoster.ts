@@ -9,7 +9,7 @@ import {
   type StudentStatus,
 } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
-import type { Plan } from '../plans/records';
+import type { Plan, Shift } from '../plans/records';
 import { isPendingSync } from '../records';
 import type { Seat } from '../seats/records';
 import type { Ledger } from '../view/ledger';
@@ -26,6 +26,8 @@ export interface StudentSummary {
   latestMembership: Membership | null;
   seatLabel: string;
   planName: string;
+  /** Empty for the full day. */
+  shiftName: string;
   duePaise: number;
   isPendingSync: boolean;
   /** The name in lower case, for search and sorting. */
@@ -49,6 +51,7 @@ export interface StudentRoster {
 interface RosterContext {
   seatLabels: ReadonlyMap<string | undefined, string>;
   planNames: ReadonlyMap<string | undefined, string>;
+  shiftNames: ReadonlyMap<string | null | undefined, string>;
   expiringPeriod: Period;
 }
 
@@ -56,18 +59,26 @@ const createContext = memoize(
   (
     seats: readonly Seat[],
     plans: readonly Plan[],
+    shifts: readonly Shift[],
     today: LocalDate,
     expiringDays: number,
   ): RosterContext => ({
     seatLabels: new Map(seats.map(({ id, label }) => [id, label])),
     planNames: new Map(plans.map(({ id, name }) => [id, name])),
+    shiftNames: new Map(shifts.map(({ id, name }) => [id, name])),
     expiringPeriod: getExpiringPeriod(today, expiringDays),
   }),
 );
 
 function getContext(view: LibraryView, today: LocalDate): RosterContext {
   const { expiringDays } = view.library;
-  return createContext(view.listRecords('seats'), view.listRecords('plans'), today, expiringDays);
+  return createContext(
+    view.listRecords('seats'),
+    view.listRecords('plans'),
+    view.listRecords('shifts'),
+    today,
+    expiringDays,
+  );
 }
 
 const summarizeLedger = memoize((ledger: Ledger, context: RosterContext): StudentSummary => {
@@ -87,6 +98,7 @@ const summarizeLedger = memoize((ledger: Ledger, context: RosterContext): Studen
     latestMembership,
     seatLabel: context.seatLabels.get(currentMembership?.seatId) ?? '',
     planName: context.planNames.get(currentMembership?.planId) ?? '',
+    shiftName: context.shiftNames.get(currentMembership?.shiftId) ?? '',
     duePaise: sumInvoiceDues(invoices),
     isPendingSync:
       isPendingSync(student) || allMemberships.some(isPendingSync) || invoices.some(isPendingSync),

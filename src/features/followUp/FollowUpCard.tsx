@@ -46,7 +46,10 @@ export function FollowUpCard() {
   }
 
   return (
-    <Panel label={t('followUp:title')} trailing={t('common:studentCount', { count: followUps.length })}>
+    <Panel
+      label={t('followUp:title')}
+      trailing={t('common:studentCount', { count: followUps.length })}
+    >
       <View style={styles.body}>
         <RowGroup>
           {followUps.slice(0, VISIBLE_ROW_COUNT).map(({ reason, summary }) => (
@@ -78,13 +81,7 @@ interface FollowUpCardRowProps extends FollowUp {
   canSeeDues: boolean;
 }
 
-function FollowUpCardRow({
-  reason,
-  summary,
-  today,
-  canRenew,
-  canSeeDues,
-}: FollowUpCardRowProps) {
+function FollowUpCardRow({ reason, summary, today, canRenew, canSeeDues }: FollowUpCardRowProps) {
   const { student, status, duePaise } = summary;
 
   function renderAction() {

@@ -68,7 +68,10 @@ export function ReminderRun({ followUps, onFinished }: ReminderRunProps) {
 
 function ReminderResult({ openedCount, onClose }: { openedCount: number; onClose: () => void }) {
   return (
-    <SheetContent title={t('followUp:result.title')} footer={<Button label={t('common:done')} onPress={onClose} />}>
+    <SheetContent
+      title={t('followUp:result.title')}
+      footer={<Button label={t('common:done')} onPress={onClose} />}
+    >
       <Text tone="secondary">
         {openedCount === 0
           ? t('followUp:result.none')

@@ -58,9 +58,7 @@ export function ReminderSelection({ candidates, onStart }: ReminderSelectionProp
             {student.name}
           </Text>
           <Text variant="secondary">
-            {reason === 'feeDue'
-              ? describeDue(duePaise)
-              : describeTimeLeft(summary, today)}
+            {reason === 'feeDue' ? describeDue(duePaise) : describeTimeLeft(summary, today)}
           </Text>
         </View>
       </Pressable>

@@ -2,16 +2,15 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { Bar, Button, ChipGroup, Panel, SheetContent, StudentAvatar, Text } from '../../components';
 import {
-  Bar,
-  Button,
-  ChipGroup,
-  Panel,
-  SheetContent,
-  StudentAvatar,
-  Text,
-} from '../../components';
-import { FOLLOW_UP_PURPOSES, getMessageChoices, getTemplateLanguage, joinDetails, type FollowUp, type Language } from '../../domain';
+  FOLLOW_UP_PURPOSES,
+  getMessageChoices,
+  getTemplateLanguage,
+  joinDetails,
+  type FollowUp,
+  type Language,
+} from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { useAccount, usePreferences } from '../../hooks/useSession';
 import { runInLanguage, t } from '../../i18n';
@@ -55,7 +54,12 @@ export function ReminderStep({
   const openWhatsApp = useOpenWhatsApp();
   const [mobileField, setMobileField] = useState<MobileField>('mobile');
   const purpose = FOLLOW_UP_PURPOSES[reason];
-  const choices = useLibraryQuery(getMessageChoices, { studentId: student.id, purpose, language, canSeeDues });
+  const choices = useLibraryQuery(getMessageChoices, {
+    studentId: student.id,
+    purpose,
+    language,
+    canSeeDues,
+  });
 
   useEffect(() => {
     if (!isOpened) return;
@@ -72,7 +76,10 @@ export function ReminderStep({
     purpose,
     body: runInLanguage(language, () => t(`messages:standard.${purpose}`)),
   };
-  const templates = [...choices.templates.filter(({ body }) => getTemplateLanguage(body) === language), standardTemplate];
+  const templates = [
+    ...choices.templates.filter(({ body }) => getTemplateLanguage(body) === language),
+    standardTemplate,
+  ];
   const template =
     templates.find(({ id }) => id === preferredTemplateId) ??
     templates.find((candidate) => candidate.purpose === purpose) ??
@@ -91,7 +98,10 @@ export function ReminderStep({
   return (
     <SheetContent
       title={student.name}
-      subtitle={joinDetails([t('followUp:step.position', { stepNumber: stepIndex + 1, stepCount }), t(`followUp:reason.${reason}`)])}
+      subtitle={joinDetails([
+        t('followUp:step.position', { stepNumber: stepIndex + 1, stepCount }),
+        t(`followUp:reason.${reason}`),
+      ])}
       leading={<StudentAvatar student={student} />}
       footer={
         <>
@@ -102,18 +112,32 @@ export function ReminderStep({
             disabled={isOpened}
             onPress={handleOpen}
           />
-          <Button variant="outline" label={t(isOpened ? 'followUp:step.next' : 'followUp:step.skip')} onPress={onNext} />
+          <Button
+            variant="outline"
+            label={t(isOpened ? 'followUp:step.next' : 'followUp:step.skip')}
+            onPress={onNext}
+          />
         </>
       }
     >
       <Bar fraction={(stepIndex + 1) / stepCount} color="accent" />
       <MobileChoice student={student} value={mobileField} onChange={setMobileField} />
-      <ChipGroup label={t('followUp:step.language')} options={listLanguageOptions()} value={language} onChange={changeLanguage} />
+      <ChipGroup
+        label={t('followUp:step.language')}
+        options={listLanguageOptions()}
+        value={language}
+        onChange={changeLanguage}
+      />
       <Panel label={t('followUp:step.message')}>
         <Text>{messageText}</Text>
       </Panel>
       {templates.length > 1 && (
-        <ChipGroup label={t('followUp:step.template')} options={templates.map(({ id, title }) => ({ value: id, label: title }))} value={template.id} onChange={onTemplateChange} />
+        <ChipGroup
+          label={t('followUp:step.template')}
+          options={templates.map(({ id, title }) => ({ value: id, label: title }))}
+          value={template.id}
+          onChange={onTemplateChange}
+        />
       )}
       <Text variant="secondary">{t('followUp:step.hint')}</Text>
     </SheetContent>

@@ -88,9 +88,21 @@ test('Remind all keeps the chosen language for another group in the next round',
   await pressControl('Remind all (3)');
   await pressControl('Start with 3');
   await pressControl('हिन्दी', 'radio');
-  for (const label of ['Skip', 'Skip', 'Skip', 'Done', 'Remind all (3)', 'Start with 3', 'Skip', 'Skip']) await pressControl(label);
+  for (const label of [
+    'Skip',
+    'Skip',
+    'Skip',
+    'Done',
+    'Remind all (3)',
+    'Start with 3',
+    'Skip',
+    'Skip',
+  ])
+    await pressControl(label);
 
-  expect(await screen.findByText(/^नमस्ते Chand, North Hall में आपकी ₹800 फ़ीस बाकी है/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^नमस्ते Chand, North Hall में आपकी ₹800 फ़ीस बाकी है/),
+  ).toBeOnTheScreen();
 });
 
 test('a call is remembered as contact', async () => {

@@ -21,7 +21,8 @@ export function ContactSheet() {
 
   async function callStudent(calledMobile: string) {
     closeStudentSheets();
-    if (student && calledMobile !== '' && (await openDialer(calledMobile))) await recordContact(student.id, 'call');
+    if (student && calledMobile !== '' && (await openDialer(calledMobile)))
+      await recordContact(student.id, 'call');
   }
 
   // A call to the only number needs no sheet, and a deleted or erased student has no number.
@@ -32,7 +33,9 @@ export function ContactSheet() {
 
   return (
     <BottomSheet isOpen={hasChoice} onClose={closeStudentSheets}>
-      {student && request?.channel === 'call' && <CallChooser student={student} onChoose={callStudent} />}
+      {student && request?.channel === 'call' && (
+        <CallChooser student={student} onChoose={callStudent} />
+      )}
       {student && request?.channel === 'whatsapp' && (
         <WhatsAppChooser
           student={student}
@@ -45,8 +48,8 @@ export function ContactSheet() {
 }
 
 interface CallChooserProps {
- student: Student;
- onChoose: (mobile: string) => void;
+  student: Student;
+  onChoose: (mobile: string) => void;
 }
 
 function CallChooser({ student, onChoose }: CallChooserProps) {

@@ -20,7 +20,10 @@ export function MobileChoice({ student, value, onChange }: MobileChoiceProps) {
       onChange={onChange}
       options={[
         { value: 'mobile', label: formatMobile(student.mobile) },
-        { value: 'altMobile', label: t('messages:altNumber', { mobile: formatMobile(student.altMobile) }) },
+        {
+          value: 'altMobile',
+          label: t('messages:altNumber', { mobile: formatMobile(student.altMobile) }),
+        },
       ]}
     />
   );

@@ -40,14 +40,21 @@ export function WhatsAppChooser({ student, purpose, onOpened }: WhatsAppChooserP
   const recordContact = useRecordContact();
   const [mobileField, setMobileField] = useState<MobileField>('mobile');
   const isOpeningRef = useRef(false);
-  const choices = useLibraryQuery(getMessageChoices, { studentId: student.id, purpose, canSeeDues });
+  const choices = useLibraryQuery(getMessageChoices, {
+    studentId: student.id,
+    purpose,
+    canSeeDues,
+  });
   if (!choices) return null;
   const { values, templates, unavailableTemplates } = choices;
 
   async function openChat(template?: Template) {
     if (isOpeningRef.current) return;
     isOpeningRef.current = true;
-    const isOpened = await openWhatsApp(student[mobileField], template ? fillMessage(template, values) : '');
+    const isOpened = await openWhatsApp(
+      student[mobileField],
+      template ? fillMessage(template, values) : '',
+    );
     isOpeningRef.current = false;
     if (!isOpened) return;
     onOpened();
@@ -77,17 +84,11 @@ export function WhatsAppChooser({ student, purpose, onOpened }: WhatsAppChooserP
         />
       )}
       {templates.map((template) => (
-        <Panel
-          key={template.id}
-          label={template.title}
-          onPress={() => openChat(template)}
-        >
+        <Panel key={template.id} label={template.title} onPress={() => openChat(template)}>
           <Text>{fillMessage(template, values)}</Text>
         </Panel>
       ))}
-      {templates.length === 0 && (
-        <Text tone="secondary">{t('messages:noneReady')}</Text>
-      )}
+      {templates.length === 0 && <Text tone="secondary">{t('messages:noneReady')}</Text>}
       {unavailableTemplates.length > 0 && (
         <SectionLabel tone="secondary">{t('messages:notAvailable')}</SectionLabel>
       )}

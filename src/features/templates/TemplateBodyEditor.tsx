@@ -28,14 +28,17 @@ export function TemplateBodyEditor({ form }: { form: UseFormReturn<TemplateField
   const selectionRef = useRef<{ start: number; end: number } | null>(null);
   const hasFieldError = useFormState({ control: form.control }).errors.body !== undefined;
   const unknownPlaceholderText = describeUnknownPlaceholders(body);
-  const previewText = fillMessage({ body: body.trim(), purpose: 'other' }, {
-    name: t('templates:preview.name'),
-    seat: 'S12',
-    due: 300_00,
-    end_date: addDaysToDate(today, library.expiringDays),
-    library: library.name,
-    upi: library.upiId || undefined,
-  });
+  const previewText = fillMessage(
+    { body: body.trim(), purpose: 'other' },
+    {
+      name: t('templates:preview.name'),
+      seat: 'S12',
+      due: 300_00,
+      end_date: addDaysToDate(today, library.expiringDays),
+      library: library.name,
+      upi: library.upiId || undefined,
+    },
+  );
 
   function insertPlaceholder(placeholder: TemplatePlaceholder) {
     const { start, end } = selectionRef.current ?? { start: body.length, end: body.length };
@@ -78,10 +81,7 @@ export function TemplateBodyEditor({ form }: { form: UseFormReturn<TemplateField
         </Text>
       </Panel>
       {library.upiId === '' && hasPlaceholder(body, 'upi') && (
-        <Banner
-          tone="warning"
-          message={t('templates:needsUpiId')}
-        />
+        <Banner tone="warning" message={t('templates:needsUpiId')} />
       )}
     </>
   );

@@ -153,7 +153,10 @@ function TemplateForm({ template, rejectedEntry }: TemplateFormProps) {
         control={form.control}
         name="purpose"
         label={t('templates:field.purpose')}
-        options={TEMPLATE_PURPOSES.map((value) => ({ value, label: t(`templates:purpose.${value}`) }))}
+        options={TEMPLATE_PURPOSES.map((value) => ({
+          value,
+          label: t(`templates:purpose.${value}`),
+        }))}
       />
     </FormScreen>
   );

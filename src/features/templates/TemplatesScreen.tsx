@@ -13,12 +13,7 @@ import {
   SyncBanner,
   Text,
 } from '../../components';
-import {
-  isPendingSync,
-  LIMITS,
-  listTemplates,
-  type Template,
-} from '../../domain';
+import { isPendingSync, LIMITS, listTemplates, type Template } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { describeLimit, t } from '../../i18n';
 
@@ -35,9 +30,7 @@ export function TemplatesScreen() {
       header={
         <Header
           title={t('templates:title')}
-          subtitle={
-            isEmpty ? undefined : t('templates:readyCount', { count: templates.length })
-          }
+          subtitle={isEmpty ? undefined : t('templates:readyCount', { count: templates.length })}
           hasBackButton
         />
       }
@@ -45,7 +38,12 @@ export function TemplatesScreen() {
         !isEmpty &&
         !isFull && (
           <Footer>
-            <Button variant="accent" icon={Plus} label={t('templates:add')} onPress={openNewTemplate} />
+            <Button
+              variant="accent"
+              icon={Plus}
+              label={t('templates:add')}
+              onPress={openNewTemplate}
+            />
           </Footer>
         )
       }

@@ -6,6 +6,6 @@ export const messageMutations = {
   'editTemplate.activity': 'Edited template {{title}}',
   'deleteTemplate.entry': 'Delete a template',
   'deleteTemplate.activity': 'Deleted a template',
-"recordReminder.call": "Called {{name}}",
-"recordReminder.activity": "Contacted {{name}}",
+  'recordReminder.call': 'Called {{name}}',
+  'recordReminder.activity': 'Contacted {{name}}',
 } as const;

@@ -8,6 +8,6 @@ export const messageMutations: Translation<'messageMutations'> = {
   'editTemplate.activity': 'टेम्पलेट {{title}} बदला',
   'deleteTemplate.entry': 'टेम्पलेट हटाना',
   'deleteTemplate.activity': 'टेम्पलेट हटाया',
-"recordReminder.call": "{{name}} को कॉल लगाया",
-"recordReminder.activity": "{{name}} से संपर्क किया",
+  'recordReminder.call': '{{name}} को कॉल लगाया',
+  'recordReminder.activity': '{{name}} से संपर्क किया',
 };

@@ -18,6 +18,7 @@ const PERMITTED_TYPES = {
     'rejoinStudent',
     'resumeMembership',
     'editMembership',
+    'cancelMembership',
     'editStudent',
     'markStudentLeft',
     'deleteStudent',

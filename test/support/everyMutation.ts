@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDaysToDate, type Mutation } from '../../src/domain';
+import { addDaysToDate, getMembershipFields, type Mutation } from '../../src/domain';
 import {
   buildDeparture,
   buildEnrolment,
@@ -65,6 +65,8 @@ function listStudentMutations(library: SeededLibrary): Mutation[] {
   const paymentId = randomUUID();
   const payment = { invoiceId, paidOn: today, note: 'Private note' };
   const renewalStart = addDaysToDate(today, 30);
+  const renewal = { studentId: ashaId, planId, seatId: s1, startDate: renewalStart };
+  const mistakenRenewal = buildRenewal(renewal);
   const { membership: resumed } = buildEnrolment({ planId, seatId: s4, startDate: today });
   return [
     asha,
@@ -101,7 +103,18 @@ function listStudentMutations(library: SeededLibrary): Mutation[] {
     },
     buildRefund({ ...payment, amountPaise: 100_00 }),
     { type: 'editInvoice', input: { invoiceId, changes: { discountPaise: 50_00 } } },
-    buildRenewal({ studentId: ashaId, planId, seatId: s1, startDate: renewalStart }),
+    mistakenRenewal,
+    {
+      type: 'cancelMembership',
+      input: {
+        studentId: ashaId,
+        membershipId: mistakenRenewal.input.membership.id,
+        expectedMembership: getMembershipFields(mistakenRenewal.input.membership),
+        expectedInvoice: { amountPaise: 800_00, discountPaise: 0, paidPaise: 0 },
+        settlement: null,
+      },
+    },
+    buildRenewal(renewal),
     {
       type: 'exchangeSeats',
       input: {

@@ -24,6 +24,7 @@ const TYPES_BY_PERMISSION = {
     'rejoinStudent',
     'resumeMembership',
     'editMembership',
+    'cancelMembership',
     'editStudent',
     'markStudentLeft',
     'deleteStudent',

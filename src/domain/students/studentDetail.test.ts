@@ -4,7 +4,7 @@ import {
   buildVoid,
   createLibraryFixture,
 } from '../../../test/support/libraryFixture';
-import { getStudentDetail } from './studentDetail';
+import { buildWaivers, getStudentDetail } from './studentDetail';
 
 async function createStudent() {
   const library = await createLibraryFixture();
@@ -28,12 +28,23 @@ test('a voided payment is not paid, and still counts as a payment', async () => 
   expect(getDetail()).toMatchObject({ paidPaise: 0, hasPayments: true });
 });
 
-test('the dues list each open invoice, oldest first', async () => {
+test('the waivers list each open invoice, oldest first', async () => {
   const { library, studentId, invoiceId, getDetail } = await createStudent();
   const renewal = await library.renewMembership(studentId);
-  expect(getDetail()?.dues).toEqual([
+  expect(buildWaivers(getDetail().records.invoices)).toMatchObject([
     { invoiceId, amountPaise: 300_00 },
     { invoiceId: renewal.invoiceId, amountPaise: 800_00 },
+  ]);
+});
+
+test('every future period is listed with its own seat and plan', async () => {
+  const { library, studentId, getDetail } = await createStudent();
+  const planId = await library.addPlan({ name: 'Cabin' });
+  await library.renewMembership(studentId, { seatLabel: 'S2', planId });
+  await library.renewMembership(studentId, { startDate: '2027-03-11' });
+  expect(getDetail()?.futurePeriods).toMatchObject([
+    { seatLabel: 'S2', planName: 'Cabin' },
+    { seatLabel: 'S1', planName: 'Monthly' },
   ]);
 });
 

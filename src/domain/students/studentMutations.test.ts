@@ -87,6 +87,7 @@ describe('markStudentLeft', () => {
     expect(await library.getRejection(buildWaiver(800_00))).toEqual({
       code: 'dueChanged',
       duePaise: 300_00,
+      change: { action: 'payment', userId: 'owner', date: '2027-01-10' },
     });
   });
 

@@ -1,5 +1,18 @@
-import { addDaysToDate, isUnreleased } from '../../../src/domain';
-import { buildRenewal } from '../../support/mutationBuilders';
+import {
+  addDaysToDate,
+  buildCancellation,
+  getEditedMembership,
+  getExpectedInvoice,
+  getMembershipFields,
+  getResumablePeriods,
+  getResumedBookings,
+  getStudentRecords,
+  hasAccess,
+  isUnreleased,
+  type Membership,
+  type SettlementChoice,
+} from '../../../src/domain';
+import { buildEnrolment, buildRenewal } from '../../support/mutationBuilders';
 import type { UserContext, WeightedGenerator } from './userContext';
 
 export function pickMembership({ random, view }: UserContext) {
@@ -13,4 +26,70 @@ function generateRenewal(context: UserContext) {
   return buildRenewal({ studentId, planId, seatId, shiftId, startDate: addDaysToDate(endDate, 1) });
 }
 
-export const MEMBERSHIP_GENERATORS: WeightedGenerator[] = [[2, generateRenewal]];
+function generateMembershipEdit(context: UserContext) {
+  const { random, view, today } = context;
+  const membershipId = pickMembership(context)?.id;
+  if (!membershipId) return undefined;
+  const { membership, invoice, renewalsOnSeat } = getEditedMembership(view, today, membershipId);
+  const edit = random.pickItem([
+    { changes: { endDate: addDaysToDate(membership.endDate, random.nextInteger(-5, 5)) } },
+    {
+      changes: { seatId: random.pickItem(view.listRecords('seats')).id },
+      movedRenewalIds: renewalsOnSeat.map(({ id }) => id),
+    },
+    {
+      changes: {},
+      ...(invoice && { invoiceAmountPaise: 700_00, expectedInvoice: getExpectedInvoice(invoice) }),
+    },
+  ]);
+  const expectedMembership = getMembershipFields(membership);
+  return { type: 'editMembership', input: { membershipId, expectedMembership, ...edit } };
+}
+
+export function generateCancellation({ random, view, today }: UserContext, membership: Membership) {
+  const choice = random.pickItem<SettlementChoice>([
+    { kind: 'void' },
+    { kind: 'refund', id: random.generateId(), mode: 'cash', paidOn: today },
+  ]);
+  return buildCancellation(getStudentRecords(view, membership.studentId), membership, choice);
+}
+
+function generateMembershipCancellation(context: UserContext) {
+  const membership = pickMembership(context);
+  if (!membership) return undefined;
+  const input = { studentId: membership.studentId, ...generateCancellation(context, membership) };
+  return { type: 'cancelMembership', input };
+}
+
+/** Resumes the billed days of a left student, or else sells them a new membership. */
+function generateReturn({ random, view, member, today }: UserContext) {
+  const student = random.pickItem(
+    view.listRecords('students').filter(({ leftAt, isErased }) => leftAt !== null && !isErased),
+  );
+  const previous = student && random.pickItem(getStudentRecords(view, student.id).memberships);
+  if (!previous) return undefined;
+  const { id: studentId, mobile, leftAt } = student;
+  const returning = { studentId, mobile, expectedStudent: { mobile, leftAt } };
+  const { planId, seatId, shiftId } = previous;
+
+  const periods = getResumablePeriods(view, today, studentId);
+  const [membership, ...renewals] = getResumedBookings(view, today, { periods, seatId }).map(
+    ({ period, fields }) => ({
+      id: random.generateId(),
+      ...fields,
+      ...(hasAccess(member, 'fees') && { restoredDuePaise: period.restoredDuePaise }),
+    }),
+  );
+  if (membership && random.nextBoolean()) {
+    return { type: 'resumeMembership', input: { ...returning, membership, renewals } };
+  }
+  const enrolment = buildEnrolment({ planId, seatId, shiftId, startDate: today });
+  return { type: 'rejoinStudent', input: { ...returning, ...enrolment } };
+}
+
+export const MEMBERSHIP_GENERATORS: WeightedGenerator[] = [
+  [2, generateRenewal],
+  [1, generateMembershipEdit],
+  [1, generateMembershipCancellation],
+  [2, generateReturn],
+];

@@ -1,5 +1,15 @@
-import { hasAccess, type Mutation } from '../../../src/domain';
-import { buildAdmission, buildDeparture } from '../../support/mutationBuilders';
+import {
+  buildWaivers,
+  getExpectedMemberships,
+  getExpectedStudent,
+  getStudentRecords,
+  hasAccess,
+  isUnreleased,
+  sumInvoiceDues,
+  type Mutation,
+} from '../../../src/domain';
+import { buildAdmission } from '../../support/mutationBuilders';
+import { generateCancellation } from './memberships';
 import type { UserContext, WeightedGenerator } from './userContext';
 
 /** Few seats and few mobile numbers, so that the phones often conflict. */
@@ -18,21 +28,58 @@ export function generateAdmission({ random, view, member, today }: UserContext):
   });
 }
 
-function generateStudentChange({ random, view }: UserContext) {
-  const studentId = random.pickItem(view.listRecords('students'))?.id;
-  if (!studentId) return undefined;
+function generateDeparture(context: UserContext, studentId: string): Mutation {
+  const { random, view, member, today } = context;
+  const records = getStudentRecords(view, studentId);
+  const unreleased = records.memberships.filter(isUnreleased);
+  const cancellations = unreleased
+    .filter(({ startDate }) => startDate > today && random.nextBoolean())
+    .map((membership) => generateCancellation(context, membership));
+  const isWaiving = cancellations.length === 0 && hasAccess(member, 'fees') && random.nextBoolean();
+  return {
+    type: 'markStudentLeft',
+    input: {
+      studentId,
+      expectedMemberships: getExpectedMemberships(unreleased),
+      cancellations,
+      waivers: isWaiving ? buildWaivers(records.invoices) : [],
+    },
+  };
+}
+
+function generateStudentChange(context: UserContext) {
+  const { random, view } = context;
+  const student = random.pickItem(view.listRecords('students'));
+  if (!student) return undefined;
+  const studentId = student.id;
+  const { memberships, invoices } = getStudentRecords(view, studentId);
+  const changes = { address: random.generateId() };
   return random.pickItem([
-    { type: 'editStudent', input: { studentId, changes: { address: random.generateId() } } },
-    { type: 'deleteStudent', input: { studentId } },
-    buildDeparture(studentId),
+    {
+      type: 'editStudent',
+      input: { studentId, changes, expectedStudent: getExpectedStudent(student, changes) },
+    },
+    {
+      type: 'deleteStudent',
+      input: {
+        studentId,
+        expectedMemberships: getExpectedMemberships(memberships),
+        expectedDuePaise: sumInvoiceDues(invoices),
+      },
+    },
+    generateDeparture(context, studentId),
   ]);
 }
 
-function generateErasure({ random, view }: UserContext) {
+function generateErasure(context: UserContext) {
+  const { random, view } = context;
   const students = view.listRecords('students').filter(({ isErased }) => !isErased);
   const leftStudent = random.pickItem(students.filter(({ leftAt }) => leftAt !== null));
-  if (leftStudent) return { type: 'eraseStudent', input: { studentId: leftStudent.id } };
-  return students.length > 0 ? buildDeparture(random.pickItem(students).id) : undefined;
+  if (leftStudent) {
+    const { id: studentId, leftAt } = leftStudent;
+    return { type: 'eraseStudent', input: { studentId, expectedStudent: { leftAt } } };
+  }
+  return students.length > 0 ? generateDeparture(context, random.pickItem(students).id) : undefined;
 }
 
 export const STUDENT_GENERATORS: WeightedGenerator[] = [

@@ -33,6 +33,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
   },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     [

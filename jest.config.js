@@ -34,6 +34,8 @@ const ES_MODULE_PACKAGE_PREFIXES = [
 
 function createPhoneProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const presetTransform = preset.transform['\\.[jt]sx?$'];
+  const [transformerName, { caller }] = presetTransform;
   return {
     ...sharedOptions,
     displayName: platform,
@@ -41,7 +43,10 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/services/device/**/*.test.ts'],
     resolver: '<rootDir>/test/support/phoneResolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.js'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      // As in Metro, React Compiler runs on the project's own files only.
+      '^(?!.*node_modules).+\\.tsx?$': [transformerName, { caller: { ...caller, supportsReactCompiler: true } }],
+      '\\.mjs$': presetTransform },
     transformIgnorePatterns: [
       `/node_modules/(?!${ES_MODULE_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',

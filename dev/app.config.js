@@ -11,5 +11,6 @@ module.exports = {
   scheme: appConfig.scheme,
   orientation: appConfig.orientation,
   userInterfaceStyle: appConfig.userInterfaceStyle,
+  experiments: appConfig.experiments,
   platforms: [...appConfig.platforms, 'web'],
 };

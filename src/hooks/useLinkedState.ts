@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 /**
  * A tab's state, which each link to the tab replaces through `applyLink`. `link` holds the route
@@ -19,17 +19,14 @@ export function useLinkedState<State extends object>(
     if (linkKey) setState(applyLink(state));
   }
 
-  const updateState = useCallback(
-    (changes: Partial<State>) => {
+  function updateState(changes: Partial<State>) {
       setState((current) => ({ ...current, ...changes }));
       // The tab stays mounted, so the same link would not apply again while its parameters remained.
       // A mount effect cannot clear them: `setParams` is lost there when the app starts on the link.
       if (!linkKey) return;
       const parameterNames = Object.keys(JSON.parse(linkKey));
       router.setParams(Object.fromEntries(parameterNames.map((name) => [name, undefined])));
-    },
-    [linkKey],
-  );
+}
 
   return [state, updateState];
 }

@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import type {
   CallableName,
   CallableRequest,
@@ -34,13 +32,13 @@ export function useSaveMutation() {
   const { sync } = useAccount();
   const today = useToday();
 
-  return useCallback(
-    async (mutation: Mutation, options?: EnqueueOptions): Promise<SaveResult> => {
+  function getView() { return sync.store.getState().openLibrary?.view ?? null; }
+
+  return async (mutation: Mutation, options?: EnqueueOptions): Promise<SaveResult> => {
       try {
         const result = await sync.enqueueMutation(mutation, options);
         if (!result.isAccepted) {
-          const view = sync.store.getState().openLibrary?.view ?? null;
-          return { ...result, message: describeRejection(result.rejection, view, today) };
+          return { ...result, message: describeRejection(result.rejection, getView(), today) };
         }
       } catch (error) {
         reportError(`enqueue ${mutation.type}`, error);
@@ -48,9 +46,7 @@ export function useSaveMutation() {
       }
       haptics.playSaveFeedback();
       return { isAccepted: true };
-    },
-    [haptics, reportError, sync, today],
-  );
+};
 }
 
 type CallResult<Name extends CallableName> =
@@ -61,8 +57,7 @@ export function useCallFunction() {
   const { backend, reportError } = useServices();
   const today = useToday();
 
-  return useCallback(
-    async <Name extends CallableName>(
+  return async <Name extends CallableName>(
       name: Name,
       request: CallableRequest<Name>,
     ): Promise<CallResult<Name>> => {
@@ -74,7 +69,5 @@ export function useCallFunction() {
         reportError(`call ${name}`, error);
         return { isAccepted: false, message: t('shell:networkFailure'), rejection: null };
       }
-    },
-    [backend, reportError, today],
-  );
+};
 }

@@ -68,19 +68,10 @@ export function Button({
   const isDelayed = useTapDelay(hasTapDelay ?? hasTapDelayByDefault);
   const isBusy = loading || isPending;
   const tone = labelTones[variant];
-
-  return (
-    <Pressable
-      aria-label={ariaLabel ?? label}
-      aria-busy={isBusy}
-      disabled={disabled || loading || isDelayed}
-      onPress={handlePress}
-      style={[styles.target, disabled && styles.disabled, style]}
-    >
-      <View
-        style={[styles.box, icon && styles.withIcon, compact && styles.compact, styles[variant]]}
-      >
-        {isBusy && <ActivityIndicator aria-hidden size={16} color={colors[toneTokens[tone]]} />}
+  const boxStyle = [styles.box, icon && styles.withIcon];
+  // Only a compact button is smaller than its touch target, and needs a view for each.
+  const targetStyle = compact ? styles.target : [boxStyle, styles[variant]];
+  const content = (<>        {isBusy && <ActivityIndicator aria-hidden size={16} color={colors[toneTokens[tone]]} />}
         {!isBusy && icon && <Icon icon={icon} tone={tone} size={compact ? 16 : 18} />}
         <Text
           variant={compact ? 'secondaryStrong' : 'bodyStrong'}
@@ -90,7 +81,17 @@ export function Button({
         >
           {label}
         </Text>
-      </View>
+</>);
+
+  return (
+    <Pressable
+      aria-label={ariaLabel ?? label}
+      aria-busy={isBusy}
+      disabled={disabled || loading || isDelayed}
+      onPress={handlePress}
+      style={[targetStyle, disabled && styles.disabled, style]}
+    >
+{compact ? <View style={[boxStyle, styles.compact, styles[variant]]}>{content}</View> : content}
     </Pressable>
   );
 }
@@ -98,6 +99,7 @@ export function Button({
 const useStyles = createThemedStyles((colors) => ({
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   box: {
+ minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

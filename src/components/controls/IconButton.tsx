@@ -22,13 +22,16 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
-  tone = variant === 'header' ? 'onHeaderAccent' : 'default',
+  tone,
   hasUnreadDot = false,
   disabled = false,
   isRepeatable,
 }: IconButtonProps) {
   const styles = useStyles();
   const { handlePress } = useExclusivePress(onPress);
+  const isOnHeader = variant === 'header';
+  const defaultTone = isOnHeader ? 'onHeaderAccent' : 'default';
+  const glyph = <Icon icon={icon} tone={tone ?? defaultTone} size={isOnHeader ? 22 : 20} />;
   return (
     <Pressable
       aria-label={label}
@@ -37,23 +40,20 @@ export function IconButton({
       onPress={handlePress}
       style={[styles.target, disabled && styles.disabled]}
     >
-      <View style={[styles.box, variant === 'tinted' && styles.tinted]}>
-        <Icon icon={icon} tone={tone} size={variant === 'header' ? 22 : 20} />
-        {hasUnreadDot && <View style={[styles.dot, variant === 'header' && styles.headerDot]} />}
-      </View>
+{variant === 'tinted' ? <View style={styles.tinted}>{glyph}</View> : glyph}
+{hasUnreadDot && <View style={[styles.dot, isOnHeader && styles.headerDot]} />}
     </Pressable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 4 },
-  box: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  tinted: { backgroundColor: colors.surfaceVariant },
+  target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  tinted: { padding: 10, backgroundColor: colors.surfaceVariant },
   disabled: { opacity: 0.4 },
   dot: {
     position: 'absolute',
-    top: 6,
-    right: 7,
+    top: 10,
+ right: 11,
     width: 9,
     height: 9,
     borderRadius: 5,

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
@@ -13,23 +13,22 @@ interface TabStripProps<Value extends string> {
 
 const PREVIOUS_TAB_VISIBLE_WIDTH = 64;
 
+function scrollToTab(scrollView: ScrollView | null, tabOffset: number) {
+ scrollView?.scrollTo({ x: Math.max(0, tabOffset - PREVIOUS_TAB_VISIBLE_WIDTH) });
+}
+
 export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStripProps<Value>) {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   // A tab moves whenever a count changes width, which needs no render.
   const tabOffsetsRef = useRef(new Map<Value, number>());
 
-  const scrollToSelectedTab = useCallback(() => {
-    const offset = tabOffsetsRef.current.get(value) ?? 0;
-    scrollRef.current?.scrollTo({ x: Math.max(0, offset - PREVIOUS_TAB_VISIBLE_WIDTH) });
-  }, [value]);
-
-  useEffect(scrollToSelectedTab, [scrollToSelectedTab]);
+  useEffect(() => { scrollToTab(scrollRef.current, tabOffsetsRef.current.get(value) ?? 0); }, [value]);
 
   function handleTabLayout(tabValue: Value, offset: number) {
     if (tabOffsetsRef.current.get(tabValue) === offset) return;
     tabOffsetsRef.current.set(tabValue, offset);
-    if (tabValue === value) scrollToSelectedTab();
+    if (tabValue === value) scrollToTab(scrollRef.current, offset);
   }
 
   return (

@@ -12,12 +12,10 @@ export function useExclusivePress(onPress: () => unknown) {
     if (!(result instanceof Promise)) return;
     isPendingRef.current = true;
     setIsPending(true);
-    try {
-      await result;
-    } finally {
+    await result.finally(() => {
       isPendingRef.current = false;
       setIsPending(false);
-    }
+    });
   }
 
   return { isPending, handlePress };

@@ -1,5 +1,4 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
@@ -14,7 +13,7 @@ interface BadgeProps {
   icon?: IconComponent;
 }
 
-export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const colors = useColors();
   const { background, text } = statusColors[tone];
   return (
@@ -28,7 +27,7 @@ export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: Badg
       </View>
     </View>
   );
-});
+}
 
 export function PendingSyncBadge() {
   return <Badge label={t('common:pendingSync')} icon={CloudUpload} />;

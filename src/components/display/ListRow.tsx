@@ -76,24 +76,16 @@ export function ListRow({
       ) : null}
     </>
   );
-  return (
-    <View testID={testID} style={styles.row}>
-      {onPress ? (
-        <Pressable onPress={() => onPress()} style={styles.main}>
-          {content}
-        </Pressable>
-      ) : (
-        <View style={styles.main}>{content}</View>
-      )}
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
-    </View>
-  );
+  const mainStyle = [styles.main, actions ? styles.besideActions : null];
+  const main = onPress ? <Pressable onPress={() => onPress()} style={mainStyle}>{content}</Pressable> : <View style={mainStyle}>{content}</View>;
+  if (!actions && !testID) return main;
+  return (<View testID={testID} style={actions ? styles.row : null}>{main}{actions}</View>);
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  besideActions: { flex: 1, marginRight: spacing.xs },
   main: {
-    flex: 1,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -110,6 +102,5 @@ const styles = StyleSheet.create({
     marginTop: 2,
   },
   trailing: { alignItems: 'flex-end', gap: 2 },
-  actions: { flexDirection: 'row', alignItems: 'center' },
   tile: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,4 +1,4 @@
-import { useMemo, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 
 import type { Student } from '../../domain';
 import { useServices } from '../../hooks/useServices';
@@ -11,6 +11,6 @@ interface StudentAvatarProps extends Pick<ComponentProps<typeof Avatar>, 'size'>
 /** Shows the photo on the phone that took it, and initials on other phones. */
 export function StudentAvatar({ student: { id, name, photoPath }, size }: StudentAvatarProps) {
   const { photos } = useServices();
-  const photoUri = useMemo(() => photoPath && photos.getPhotoUri(photoPath), [photos, photoPath]);
+  const photoUri = photoPath && photos.getPhotoUri(photoPath);
   return <Avatar id={id} name={name} photoUri={photoUri} size={size} />;
 }

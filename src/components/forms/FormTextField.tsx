@@ -3,7 +3,6 @@ import { useController, type FieldValues } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 
 import type { FieldBinding } from './FormField';
-import { memoizeField } from './memoizeField';
 import { ScrollToFieldContext } from './scrollToField';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -11,7 +10,7 @@ type FormTextFieldProps<Values extends FieldValues, Output> = FieldBinding<Value
   Omit<TextFieldProps, 'value' | 'error' | 'ref' | 'onBlur'>;
 
 /** `onChangeText` is called after the form has taken the text. */
-export const FormTextField = memoizeField(function FormTextField<
+export function FormTextField<
   Values extends FieldValues,
   Output,
 >({ control, name, onChangeText, ...fieldProps }: FormTextFieldProps<Values, Output>) {
@@ -43,7 +42,7 @@ export const FormTextField = memoizeField(function FormTextField<
       }}
     />
   );
-});
+}
 
 /** The form value is the text as typed; the form's schema converts it to paise. */
 export function FormAmountField<Values extends FieldValues, Output>(

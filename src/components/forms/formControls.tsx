@@ -4,7 +4,6 @@ import { ChipGroup, type ChipGroupProps } from '../controls/ChipGroup';
 import { SwitchRow, type SwitchRowProps } from '../controls/SwitchRow';
 import { DateField, TimeField, type DateFieldProps, type TimeFieldProps } from './DateField';
 import { FormField, type FieldBinding } from './FormField';
-import { memoizeField } from './memoizeField';
 
 type BoundProps<Values extends FieldValues, Output, ControlProps, Value> = FieldBinding<
   Values,
@@ -25,7 +24,7 @@ function chainHandlers<Value>(
   };
 }
 
-export const FormDateField = memoizeField(function FormDateField<
+export function FormDateField<
   Values extends FieldValues,
   Output,
 >({ control, name, onChange, ...fieldProps }: BoundProps<Values, Output, DateFieldProps, string>) {
@@ -38,9 +37,9 @@ export const FormDateField = memoizeField(function FormDateField<
       )}
     />
   );
-});
+}
 
-export const FormTimeField = memoizeField(function FormTimeField<
+export function FormTimeField<
   Values extends FieldValues,
   Output,
 >({ control, name, onChange, ...fieldProps }: BoundProps<Values, Output, TimeFieldProps, string>) {
@@ -53,9 +52,9 @@ export const FormTimeField = memoizeField(function FormTimeField<
       )}
     />
   );
-});
+}
 
-export const FormChipGroup = memoizeField(function FormChipGroup<
+export function FormChipGroup<
   Values extends FieldValues,
   Output,
   Value extends string,
@@ -78,9 +77,9 @@ export const FormChipGroup = memoizeField(function FormChipGroup<
       )}
     />
   );
-});
+}
 
-export const FormSwitchRow = memoizeField(function FormSwitchRow<
+export function FormSwitchRow<
   Values extends FieldValues,
   Output,
 >({ control, name, onChange, ...rowProps }: BoundProps<Values, Output, SwitchRowProps, boolean>) {
@@ -97,4 +96,4 @@ export const FormSwitchRow = memoizeField(function FormSwitchRow<
       )}
     />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { createContext, useCallback, type RefObject } from 'react';
+import { createContext, type RefObject } from 'react';
 import type { ScrollView, View } from 'react-native';
 
 type ScrollToField = (field: Pick<View, 'measureLayout'> | null) => void;
@@ -12,13 +12,10 @@ export function useScrollToField(
   scrollRef: RefObject<Pick<ScrollView, 'scrollTo'> | null>,
   contentRef: RefObject<View | null>,
 ): ScrollToField {
-  return useCallback(
-    (field) => {
+  return (field) => {
       if (!field || !contentRef.current) return;
       field.measureLayout(contentRef.current, (_x, y) => {
         scrollRef.current?.scrollTo({ y: Math.max(0, y - SPACE_ABOVE_FIELD) });
       });
-    },
-    [scrollRef, contentRef],
-  );
+};
 }

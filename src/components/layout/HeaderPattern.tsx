@@ -1,39 +1,41 @@
-import { memo, useId, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { useColors } from '../../theme';
 
 const TILE_SIZE = 36;
-const LATTICE_PATH =
-  'M18 0A18 18 0 0 0 36 18A18 18 0 0 0 18 36A18 18 0 0 0 0 18A18 18 0 0 0 18 0ZM18 15L21 18L18 21L15 18Z';
+/** Four concave quarter arcs around a diamond, from the middle of the tile's top edge. */
+const TILE_PATH = 'a18 18 0 0 0 18 18a18 18 0 0 0 -18 18a18 18 0 0 0 -18 -18a18 18 0 0 0 18 -18m0 15l3 3l-3 3l-3 -3z';
 const LINE_HEIGHT = 2;
 const TRIANGLE_WIDTH = 10;
 const TRIANGLE_HEIGHT = 5;
 
-const Lattice = memo(function Lattice({ width, height }: { width: number; height: number }) {
+/** Rows are laid from the bottom up, so that only the top edge of the drawing cuts a tile. */
+function buildLatticePath(width: number, height: number): string {
+  let path = '';
+  for (let y = height - TILE_SIZE; y > -TILE_SIZE; y -= TILE_SIZE) {
+    for (let x = 0; x < width; x += TILE_SIZE) path += `M${x + TILE_SIZE / 2} ${y}${TILE_PATH}`;
+  }
+  return path;
+}
+
+function Lattice({ width, height }: { width: number; height: number }) {
   const colors = useColors();
-  // Screens in a stack stay mounted, and a pattern id must be unique among them.
-  const patternId = `lattice${useId().replace(/\W/g, '')}`;
   const edgeY = Math.max(0, height - TRIANGLE_HEIGHT);
   const triangle = `l${TRIANGLE_WIDTH / 2} ${TRIANGLE_HEIGHT}l${TRIANGLE_WIDTH / 2} ${-TRIANGLE_HEIGHT}`;
   const triangles = triangle.repeat(Math.ceil(width / TRIANGLE_WIDTH));
 
   return (
     <Svg width={width} height={height}>
-      <Defs>
-        <Pattern id={patternId} width={TILE_SIZE} height={TILE_SIZE} patternUnits="userSpaceOnUse">
-          <Path d={LATTICE_PATH} fill="none" stroke={colors.accent} strokeOpacity={0.15} />
-        </Pattern>
-      </Defs>
-      <Rect width={width} height={edgeY} fill={`url(#${patternId})`} />
+<Path d={buildLatticePath(width, edgeY)} fill="none" stroke={colors.accent} strokeOpacity={0.15} />
       <Path d={`M0 ${edgeY}${triangles}v${-LINE_HEIGHT}H0Z`} fill={colors.accent} />
     </Svg>
   );
-});
+}
 
 /** Fills its parent with the lattice, and hangs the row of triangles below the parent's edge. */
-export const HeaderPattern = memo(function HeaderPattern() {
+export function HeaderPattern() {
   // On phones react-native-svg resolves a percentage size only once, so the size is measured.
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
 
@@ -47,7 +49,7 @@ export const HeaderPattern = memo(function HeaderPattern() {
       {size !== null && <Lattice width={size.width} height={size.height} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   overlay: {

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -29,8 +29,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   const [confirmation] = confirmations;
   const hasOpenOverlay = useHasOpenOverlay();
 
-  const feedback = useMemo<Feedback>(
-    () => ({
+  const feedback: Feedback = {
       requestConfirmation(options) {
         Keyboard.dismiss();
         return new Promise((resolve) => {
@@ -47,9 +46,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
         setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, options }));
       },
       dismissSnackbar: () => setSnackbar(null),
-    }),
-    [],
-  );
+};
 
   function resolveConfirmation(isConfirmed: boolean) {
     confirmation?.resolve(isConfirmed);

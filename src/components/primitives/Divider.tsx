@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
@@ -7,7 +6,7 @@ import { useColors } from '../../theme';
 // Longer than any screen and clipped by the view: iOS cannot dash a single border.
 const DASHED_LINE_LENGTH = 2000;
 
-export const Divider = memo(function Divider({ dashed = false }: { dashed?: boolean }) {
+export function Divider({ dashed = false }: { dashed?: boolean }) {
   const colors = useColors();
   if (!dashed) return <View style={{ height: 1, backgroundColor: colors.outline }} />;
   return (
@@ -24,4 +23,4 @@ export const Divider = memo(function Divider({ dashed = false }: { dashed?: bool
       </Svg>
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { toneTokens, useColors, type Tone } from '../../theme';
@@ -18,8 +18,7 @@ interface IconProps {
   size?: number;
 }
 
-/** Memoised, because a glyph is a tree of SVG components and a recycled row keeps its icons. */
-export const Icon = memo(function Icon({ icon: Glyph, tone = 'default', size = 20 }: IconProps) {
+export function Icon({ icon: Glyph, tone = 'default', size = 20 }: IconProps) {
   const colors = useColors();
   return (
     <Glyph
@@ -30,6 +29,6 @@ export const Icon = memo(function Icon({ icon: Glyph, tone = 'default', size = 2
       style={styles.icon}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

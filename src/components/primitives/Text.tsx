@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useDevanagariFonts } from '../../hooks/useDevanagariFonts';
@@ -28,8 +28,7 @@ const defaultTones: Partial<Record<TextVariant, Tone>> = {
 
 const variantStyles = StyleSheet.create(textVariants);
 
-/** Memoised, which takes effect when the child is one string and `style` is a constant. */
-export const Text = memo(function Text({
+export function Text({
   variant = 'body',
   tone,
   align,
@@ -45,7 +44,7 @@ export const Text = memo(function Text({
       {...textProps}
     />
   );
-});
+}
 
 function hasDevanagariChild(children: ReactNode): boolean {
   if (typeof children === 'string') return hasDevanagari(children);

@@ -11,7 +11,9 @@ interface SkeletonProps {
   count?: number;
 }
 
-export function Skeleton({ shape = 'list', count = shape === 'list' ? 6 : 3 }: SkeletonProps) {
+const DEFAULT_COUNTS = { list: 6, panel: 3 };
+
+export function Skeleton({ shape = 'list', count }: SkeletonProps) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(1));
@@ -36,7 +38,7 @@ export function Skeleton({ shape = 'list', count = shape === 'list' ? 6 : 3 }: S
       aria-label={t('components:loading')}
       style={[styles.container, { opacity }]}
     >
-      {Array.from({ length: count }, (_, index) =>
+      {Array.from({ length: count ?? DEFAULT_COUNTS[shape] }, (_, index) =>
         shape === 'list' ? (
           <View key={index} style={styles.row}>
             <View style={styles.circle} />

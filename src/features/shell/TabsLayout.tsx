@@ -4,7 +4,6 @@ import House from 'lucide-react-native/icons/house';
 import Menu from 'lucide-react-native/icons/menu';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import Users from 'lucide-react-native/icons/users';
-import { memo } from 'react';
 
 import { TabBar } from '../../components';
 import { hasAccess } from '../../domain';
@@ -26,8 +25,7 @@ interface PermittedTabBarProps extends Pick<BottomTabBarProps, 'navigation'> {
   activeRouteName: string | undefined;
 }
 
-/** The navigator also renders when only a tab's route parameters change. */
-const PermittedTabBar = memo(function PermittedTabBar({
+function PermittedTabBar({
   activeRouteName,
   navigation,
 }: PermittedTabBarProps) {
@@ -41,7 +39,7 @@ const PermittedTabBar = memo(function PermittedTabBar({
     }),
   );
   return <TabBar items={items} />;
-});
+}
 
 function renderTabBar({ state, navigation }: BottomTabBarProps) {
   return (

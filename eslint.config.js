@@ -54,23 +54,31 @@ const NUMBER_NAME_PATTERN = '/^(length|size|count)$|(Count|Paise|Ms|Days)$/';
 const TEXT_NAME_PATTERN =
   '(aria-label|label|title|subtitle|message|description|placeholder|hint|error|text|caption|trailing|[a-z]+(Label|Title|Message))';
 const BARE_TEXT_MESSAGE = 'Put the text in a catalogue of src/i18n, and call t.';
-const ENGLISH_TEXT = ':matches(Literal[value=/^[A-Z][a-z]/], TemplateLiteral[quasis.0.value.raw=/^[A-Z][a-z]/])';
+const ENGLISH_TEXT =
+  ':matches(Literal[value=/^[A-Z][a-z]/], TemplateLiteral[quasis.0.value.raw=/^[A-Z][a-z]/])';
 
 const PHONE_SYNTAX_RESTRICTIONS = [
-        {
-          selector: `JSXExpressionContainer > LogicalExpression[operator='&&']:matches([left.name=${NUMBER_NAME_PATTERN}], [left.property.name=${NUMBER_NAME_PATTERN}])`,
-          message: 'This renders 0 outside <Text>, which fails on a phone. Compare with 0.',
-        },
+  {
+    selector: `JSXExpressionContainer > LogicalExpression[operator='&&']:matches([left.name=${NUMBER_NAME_PATTERN}], [left.property.name=${NUMBER_NAME_PATTERN}])`,
+    message: 'This renders 0 outside <Text>, which fails on a phone. Compare with 0.',
+  },
   {
     selector: "CallExpression[callee.name='t']:not(:function CallExpression)",
-    message: 'At module level, t keeps the language of the start. Store the key, or use a function.',
+    message:
+      'At module level, t keeps the language of the start. Store the key, or use a function.',
   },
 ];
 
 const SCREEN_SYNTAX_RESTRICTIONS = [
   ...PHONE_SYNTAX_RESTRICTIONS,
-  { selector: `Property[key.name=/^${TEXT_NAME_PATTERN}$/] > ${ENGLISH_TEXT}`, message: BARE_TEXT_MESSAGE },
-  { selector: `CallExpression[callee.name='showSnackbar'] > ${ENGLISH_TEXT}`, message: BARE_TEXT_MESSAGE },
+  {
+    selector: `Property[key.name=/^${TEXT_NAME_PATTERN}$/] > ${ENGLISH_TEXT}`,
+    message: BARE_TEXT_MESSAGE,
+  },
+  {
+    selector: `CallExpression[callee.name='showSnackbar'] > ${ENGLISH_TEXT}`,
+    message: BARE_TEXT_MESSAGE,
+  },
 ];
 
 const VIEW_READ_RESTRICTION = {
@@ -153,14 +161,17 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     plugins: { i18next },
     rules: {
-      'i18next/no-literal-string': ['error', {
+      'i18next/no-literal-string': [
+        'error',
+        {
           mode: 'jsx-only',
           message: BARE_TEXT_MESSAGE,
           'jsx-attributes': { include: [TEXT_NAME_PATTERN] },
           'should-validate-template': true,
           // Punctuation and digits, codes in camel case, and catalogue keys.
           words: { exclude: [/^\P{L}*$/u, /^[a-z]+([A-Z][a-z]+)+$/, /^\w+:[\w.]*$/] },
-      }],
+        },
+      ],
       'no-restricted-syntax': ['error', ...SCREEN_SYNTAX_RESTRICTIONS],
     },
   },
@@ -168,7 +179,9 @@ module.exports = defineConfig([
     files: ['src/features/**', 'src/shared/**'],
     // A presenter looks up the names of the records that a mutation refers to.
     ignores: [...TEST_FILES, '**/presenter*.ts', '**/*Presenters.ts'],
-    rules: { 'no-restricted-syntax': ['error', ...SCREEN_SYNTAX_RESTRICTIONS, VIEW_READ_RESTRICTION] },
+    rules: {
+      'no-restricted-syntax': ['error', ...SCREEN_SYNTAX_RESTRICTIONS, VIEW_READ_RESTRICTION],
+    },
   },
   {
     files: ['src/domain/**', 'src/sync/**'],

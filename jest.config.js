@@ -45,8 +45,12 @@ function createPhoneProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.js'],
     transform: {
       // As in Metro, React Compiler runs on the project's own files only.
-      '^(?!.*node_modules).+\\.tsx?$': [transformerName, { caller: { ...caller, supportsReactCompiler: true } }],
-      '\\.mjs$': presetTransform },
+      '^(?!.*node_modules).+\\.tsx?$': [
+        transformerName,
+        { caller: { ...caller, supportsReactCompiler: true } },
+      ],
+      '\\.mjs$': presetTransform,
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${ES_MODULE_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',

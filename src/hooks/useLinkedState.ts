@@ -20,13 +20,13 @@ export function useLinkedState<State extends object>(
   }
 
   function updateState(changes: Partial<State>) {
-      setState((current) => ({ ...current, ...changes }));
-      // The tab stays mounted, so the same link would not apply again while its parameters remained.
-      // A mount effect cannot clear them: `setParams` is lost there when the app starts on the link.
-      if (!linkKey) return;
-      const parameterNames = Object.keys(JSON.parse(linkKey));
-      router.setParams(Object.fromEntries(parameterNames.map((name) => [name, undefined])));
-}
+    setState((current) => ({ ...current, ...changes }));
+    // The tab stays mounted, so the same link would not apply again while its parameters remained.
+    // A mount effect cannot clear them: `setParams` is lost there when the app starts on the link.
+    if (!linkKey) return;
+    const parameterNames = Object.keys(JSON.parse(linkKey));
+    router.setParams(Object.fromEntries(parameterNames.map((name) => [name, undefined])));
+  }
 
   return [state, updateState];
 }

@@ -32,21 +32,23 @@ export function useSaveMutation() {
   const { sync } = useAccount();
   const today = useToday();
 
-  function getView() { return sync.store.getState().openLibrary?.view ?? null; }
+  function getView() {
+    return sync.store.getState().openLibrary?.view ?? null;
+  }
 
   return async (mutation: Mutation, options?: EnqueueOptions): Promise<SaveResult> => {
-      try {
-        const result = await sync.enqueueMutation(mutation, options);
-        if (!result.isAccepted) {
-          return { ...result, message: describeRejection(result.rejection, getView(), today) };
-        }
-      } catch (error) {
-        reportError(`enqueue ${mutation.type}`, error);
-        return { isAccepted: false, message: t('shell:storageFailure'), rejection: null };
+    try {
+      const result = await sync.enqueueMutation(mutation, options);
+      if (!result.isAccepted) {
+        return { ...result, message: describeRejection(result.rejection, getView(), today) };
       }
-      haptics.playSaveFeedback();
-      return { isAccepted: true };
-};
+    } catch (error) {
+      reportError(`enqueue ${mutation.type}`, error);
+      return { isAccepted: false, message: t('shell:storageFailure'), rejection: null };
+    }
+    haptics.playSaveFeedback();
+    return { isAccepted: true };
+  };
 }
 
 type CallResult<Name extends CallableName> =
@@ -58,16 +60,16 @@ export function useCallFunction() {
   const today = useToday();
 
   return async <Name extends CallableName>(
-      name: Name,
-      request: CallableRequest<Name>,
-    ): Promise<CallResult<Name>> => {
-      try {
-        const response: CallableResponse<CallableName> = await backend.callFunction(name, request);
-        if (response.isAccepted) return response as CallResult<Name>;
-        return { ...response, message: describeRejection(response.rejection, null, today) };
-      } catch (error) {
-        reportError(`call ${name}`, error);
-        return { isAccepted: false, message: t('shell:networkFailure'), rejection: null };
-      }
-};
+    name: Name,
+    request: CallableRequest<Name>,
+  ): Promise<CallResult<Name>> => {
+    try {
+      const response: CallableResponse<CallableName> = await backend.callFunction(name, request);
+      if (response.isAccepted) return response as CallResult<Name>;
+      return { ...response, message: describeRejection(response.rejection, null, today) };
+    } catch (error) {
+      reportError(`call ${name}`, error);
+      return { isAccepted: false, message: t('shell:networkFailure'), rejection: null };
+    }
+  };
 }

@@ -12,6 +12,9 @@ const MAX_ENLARGED_FONT_SIZE = 16;
 const SERIF_LINE_HEIGHT_RATIO = 1.6;
 const SANS_LINE_HEIGHT_RATIO = 1.5;
 
+/** The serif's stacked marks rise above its ascent, and its deep descent sets it high in a line. */
+const SERIF_TOP_PADDING_RATIO = 0.25;
+
 const DEVANAGARI_FAMILY_BY_LATIN_FAMILY: Record<string, string> = {
   [fontFamilies.displayBlack]: devanagariFamilies.display,
   [fontFamilies.display]: devanagariFamilies.display,
@@ -34,6 +37,7 @@ export function getDevanagariStyle({ fontFamily = '', fontSize = 0, lineHeight =
     fontFamily: family,
     fontSize: size,
     lineHeight: Math.max(lineHeight, Math.ceil(size * lineHeightRatio)),
+    ...(isSerif && { paddingTop: Math.round(size * SERIF_TOP_PADDING_RATIO) }),
     // Tracking breaks the line that joins the letters, and Latin words inside keep their case.
     letterSpacing: 0,
     textTransform: 'none',

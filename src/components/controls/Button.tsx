@@ -71,17 +71,21 @@ export function Button({
   const boxStyle = [styles.box, icon && styles.withIcon];
   // Only a compact button is smaller than its touch target, and needs a view for each.
   const targetStyle = compact ? styles.target : [boxStyle, styles[variant]];
-  const content = (<>        {isBusy && <ActivityIndicator aria-hidden size={16} color={colors[toneTokens[tone]]} />}
-        {!isBusy && icon && <Icon icon={icon} tone={tone} size={compact ? 16 : 18} />}
-        <Text
-          variant={compact ? 'secondaryStrong' : 'bodyStrong'}
-          tone={tone}
-          align="center"
-          style={styles.label}
-        >
-          {label}
-        </Text>
-</>);
+  const content = (
+    <>
+      {' '}
+      {isBusy && <ActivityIndicator aria-hidden size={16} color={colors[toneTokens[tone]]} />}
+      {!isBusy && icon && <Icon icon={icon} tone={tone} size={compact ? 16 : 18} />}
+      <Text
+        variant={compact ? 'secondaryStrong' : 'bodyStrong'}
+        tone={tone}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </>
+  );
 
   return (
     <Pressable
@@ -91,7 +95,11 @@ export function Button({
       onPress={handlePress}
       style={[targetStyle, disabled && styles.disabled, style]}
     >
-{compact ? <View style={[boxStyle, styles.compact, styles[variant]]}>{content}</View> : content}
+      {compact ? (
+        <View style={[boxStyle, styles.compact, styles[variant]]}>{content}</View>
+      ) : (
+        content
+      )}
     </Pressable>
   );
 }
@@ -99,7 +107,7 @@ export function Button({
 const useStyles = createThemedStyles((colors) => ({
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   box: {
- minWidth: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

@@ -40,20 +40,25 @@ export function IconButton({
       onPress={handlePress}
       style={[styles.target, disabled && styles.disabled]}
     >
-{variant === 'tinted' ? <View style={styles.tinted}>{glyph}</View> : glyph}
-{hasUnreadDot && <View style={[styles.dot, isOnHeader && styles.headerDot]} />}
+      {variant === 'tinted' ? <View style={styles.tinted}>{glyph}</View> : glyph}
+      {hasUnreadDot && <View style={[styles.dot, isOnHeader && styles.headerDot]} />}
     </Pressable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   tinted: { padding: 10, backgroundColor: colors.surfaceVariant },
   disabled: { opacity: 0.4 },
   dot: {
     position: 'absolute',
     top: 10,
- right: 11,
+    right: 11,
     width: 9,
     height: 9,
     borderRadius: 5,

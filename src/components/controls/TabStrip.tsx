@@ -14,7 +14,7 @@ interface TabStripProps<Value extends string> {
 const PREVIOUS_TAB_VISIBLE_WIDTH = 64;
 
 function scrollToTab(scrollView: ScrollView | null, tabOffset: number) {
- scrollView?.scrollTo({ x: Math.max(0, tabOffset - PREVIOUS_TAB_VISIBLE_WIDTH) });
+  scrollView?.scrollTo({ x: Math.max(0, tabOffset - PREVIOUS_TAB_VISIBLE_WIDTH) });
 }
 
 export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStripProps<Value>) {
@@ -23,7 +23,9 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
   // A tab moves whenever a count changes width, which needs no render.
   const tabOffsetsRef = useRef(new Map<Value, number>());
 
-  useEffect(() => { scrollToTab(scrollRef.current, tabOffsetsRef.current.get(value) ?? 0); }, [value]);
+  useEffect(() => {
+    scrollToTab(scrollRef.current, tabOffsetsRef.current.get(value) ?? 0);
+  }, [value]);
 
   function handleTabLayout(tabValue: Value, offset: number) {
     if (tabOffsetsRef.current.get(tabValue) === offset) return;

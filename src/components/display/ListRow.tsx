@@ -77,9 +77,20 @@ export function ListRow({
     </>
   );
   const mainStyle = [styles.main, actions ? styles.besideActions : null];
-  const main = onPress ? <Pressable onPress={() => onPress()} style={mainStyle}>{content}</Pressable> : <View style={mainStyle}>{content}</View>;
+  const main = onPress ? (
+    <Pressable onPress={() => onPress()} style={mainStyle}>
+      {content}
+    </Pressable>
+  ) : (
+    <View style={mainStyle}>{content}</View>
+  );
   if (!actions && !testID) return main;
-  return (<View testID={testID} style={actions ? styles.row : null}>{main}{actions}</View>);
+  return (
+    <View testID={testID} style={actions ? styles.row : null}>
+      {main}
+      {actions}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -10,10 +10,12 @@ type FormTextFieldProps<Values extends FieldValues, Output> = FieldBinding<Value
   Omit<TextFieldProps, 'value' | 'error' | 'ref' | 'onBlur'>;
 
 /** `onChangeText` is called after the form has taken the text. */
-export function FormTextField<
-  Values extends FieldValues,
-  Output,
->({ control, name, onChangeText, ...fieldProps }: FormTextFieldProps<Values, Output>) {
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  onChangeText,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

@@ -24,10 +24,12 @@ function chainHandlers<Value>(
   };
 }
 
-export function FormDateField<
-  Values extends FieldValues,
-  Output,
->({ control, name, onChange, ...fieldProps }: BoundProps<Values, Output, DateFieldProps, string>) {
+export function FormDateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  onChange,
+  ...fieldProps
+}: BoundProps<Values, Output, DateFieldProps, string>) {
   return (
     <FormField
       control={control}
@@ -39,10 +41,12 @@ export function FormDateField<
   );
 }
 
-export function FormTimeField<
-  Values extends FieldValues,
-  Output,
->({ control, name, onChange, ...fieldProps }: BoundProps<Values, Output, TimeFieldProps, string>) {
+export function FormTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  onChange,
+  ...fieldProps
+}: BoundProps<Values, Output, TimeFieldProps, string>) {
   return (
     <FormField
       control={control}
@@ -54,11 +58,7 @@ export function FormTimeField<
   );
 }
 
-export function FormChipGroup<
-  Values extends FieldValues,
-  Output,
-  Value extends string,
->({
+export function FormChipGroup<Values extends FieldValues, Output, Value extends string>({
   control,
   name,
   onChange,
@@ -79,10 +79,12 @@ export function FormChipGroup<
   );
 }
 
-export function FormSwitchRow<
-  Values extends FieldValues,
-  Output,
->({ control, name, onChange, ...rowProps }: BoundProps<Values, Output, SwitchRowProps, boolean>) {
+export function FormSwitchRow<Values extends FieldValues, Output>({
+  control,
+  name,
+  onChange,
+  ...rowProps
+}: BoundProps<Values, Output, SwitchRowProps, boolean>) {
   return (
     <FormField
       control={control}

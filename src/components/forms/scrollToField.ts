@@ -13,9 +13,9 @@ export function useScrollToField(
   contentRef: RefObject<View | null>,
 ): ScrollToField {
   return (field) => {
-      if (!field || !contentRef.current) return;
-      field.measureLayout(contentRef.current, (_x, y) => {
-        scrollRef.current?.scrollTo({ y: Math.max(0, y - SPACE_ABOVE_FIELD) });
-      });
-};
+    if (!field || !contentRef.current) return;
+    field.measureLayout(contentRef.current, (_x, y) => {
+      scrollRef.current?.scrollTo({ y: Math.max(0, y - SPACE_ABOVE_FIELD) });
+    });
+  };
 }

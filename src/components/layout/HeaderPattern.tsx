@@ -6,7 +6,8 @@ import { useColors } from '../../theme';
 
 const TILE_SIZE = 36;
 /** Four concave quarter arcs around a diamond, from the middle of the tile's top edge. */
-const TILE_PATH = 'a18 18 0 0 0 18 18a18 18 0 0 0 -18 18a18 18 0 0 0 -18 -18a18 18 0 0 0 18 -18m0 15l3 3l-3 3l-3 -3z';
+const TILE_PATH =
+  'a18 18 0 0 0 18 18a18 18 0 0 0 -18 18a18 18 0 0 0 -18 -18a18 18 0 0 0 18 -18m0 15l3 3l-3 3l-3 -3z';
 const LINE_HEIGHT = 2;
 const TRIANGLE_WIDTH = 10;
 const TRIANGLE_HEIGHT = 5;
@@ -28,7 +29,12 @@ function Lattice({ width, height }: { width: number; height: number }) {
 
   return (
     <Svg width={width} height={height}>
-<Path d={buildLatticePath(width, edgeY)} fill="none" stroke={colors.accent} strokeOpacity={0.15} />
+      <Path
+        d={buildLatticePath(width, edgeY)}
+        fill="none"
+        stroke={colors.accent}
+        strokeOpacity={0.15}
+      />
       <Path d={`M0 ${edgeY}${triangles}v${-LINE_HEIGHT}H0Z`} fill={colors.accent} />
     </Svg>
   );

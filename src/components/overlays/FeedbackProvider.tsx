@@ -30,23 +30,23 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   const hasOpenOverlay = useHasOpenOverlay();
 
   const feedback: Feedback = {
-      requestConfirmation(options) {
-        Keyboard.dismiss();
-        return new Promise((resolve) => {
-          setConfirmations((queue) => [
-            ...queue,
-            { ...options, key: (queue.at(-1)?.key ?? 0) + 1, resolve },
-          ]);
-        });
-      },
-      showSnackbar(messageOrOptions) {
-        const options =
-          typeof messageOrOptions === 'string' ? { message: messageOrOptions } : messageOrOptions;
-        // A new key restarts the dismissal timeout.
-        setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, options }));
-      },
-      dismissSnackbar: () => setSnackbar(null),
-};
+    requestConfirmation(options) {
+      Keyboard.dismiss();
+      return new Promise((resolve) => {
+        setConfirmations((queue) => [
+          ...queue,
+          { ...options, key: (queue.at(-1)?.key ?? 0) + 1, resolve },
+        ]);
+      });
+    },
+    showSnackbar(messageOrOptions) {
+      const options =
+        typeof messageOrOptions === 'string' ? { message: messageOrOptions } : messageOrOptions;
+      // A new key restarts the dismissal timeout.
+      setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, options }));
+    },
+    dismissSnackbar: () => setSnackbar(null),
+  };
 
   function resolveConfirmation(isConfirmed: boolean) {
     confirmation?.resolve(isConfirmed);

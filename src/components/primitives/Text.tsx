@@ -28,13 +28,7 @@ const defaultTones: Partial<Record<TextVariant, Tone>> = {
 
 const variantStyles = StyleSheet.create(textVariants);
 
-export function Text({
-  variant = 'body',
-  tone,
-  align,
-  style,
-  ...textProps
-}: TextProps) {
+export function Text({ variant = 'body', tone, align, style, ...textProps }: TextProps) {
   const color = useColors()[toneTokens[tone ?? defaultTones[variant] ?? 'default']];
   const TextComponent = hasDevanagariChild(textProps.children) ? DevanagariText : NativeText;
   return (

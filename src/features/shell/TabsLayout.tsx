@@ -25,10 +25,7 @@ interface PermittedTabBarProps extends Pick<BottomTabBarProps, 'navigation'> {
   activeRouteName: string | undefined;
 }
 
-function PermittedTabBar({
-  activeRouteName,
-  navigation,
-}: PermittedTabBarProps) {
+function PermittedTabBar({ activeRouteName, navigation }: PermittedTabBarProps) {
   const member = useMember();
   const items = TABS.filter((tab) => hasAccess(member, tab.requirement)).map(
     ({ routeName, labelKey, icon }) => ({

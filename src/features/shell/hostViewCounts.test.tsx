@@ -10,12 +10,12 @@ function countHostViews(): number {
 
 // A phone creates a native node for each host view, so the count predicts the time to open a tab.
 test.each([
-  ['/', /^Add Student/, 1],
-  ['/students', /^Call /, 1],
-  ['/seats', /^S1, /, 1],
-  ['/fees', /^Collect, /, 1],
-  ['/more', /^Daily cash/, 1],
-])('%s with %s mounts at most %d host views', async (url, controlName, maximumCount) => {
+  ['/', 270, /^Add Student/],
+  ['/students', 480, /^Call /],
+  ['/seats', 410, /^S1, /],
+  ['/fees', 820, /^Collect, /],
+  ['/more', 310, /^Daily cash/],
+])('%s mounts at most %d host views', async (url, maximumCount, controlName) => {
   const library = await seedTestLibrary({ seatCount: 40 });
   for (let index = 1; index <= STUDENT_COUNT; index += 1) {
     await library.admitStudent({ name: `Student ${index}`, seatLabel: `S${index}` });

@@ -22,3 +22,7 @@ export function getExpenseList(view: LibraryView, _today: LocalDate, period: Per
   const expenses = listPeriodExpenses(view, period).sort(compareNewestFirst);
   return { expenses, totals: sumExpenses(expenses) };
 }
+
+export function getExpense(view: LibraryView, _today: LocalDate, expenseId: string | undefined): Expense | undefined {
+  return view.getRecord('expenses', expenseId);
+}

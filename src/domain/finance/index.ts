@@ -3,6 +3,7 @@ export * from './cashSummary';
 export * from './expenseList';
 export * from './homeFigures';
 export * from './mutations';
+export * from './offDateEntries';
 export * from './profitOverview';
 export * from './records';
 export * from './rejections';

@@ -9,11 +9,12 @@ import {
   Screen,
   SyncBanner,
 } from '../../components';
-import { addDaysToDate, formatRupees, getCashSummary } from '../../domain';
+import { addDaysToDate, formatRupees, getCashSummary, getOffDateEntries } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
-import { formatRelativeDate } from '../../i18n';
+import { formatRelativeDate, t } from '../../i18n';
+import { OffDatePanel } from './OffDatePanel';
 import { StaffCashPanel } from './StaffCashPanel';
 
 export function CashSummaryScreen() {
@@ -21,10 +22,12 @@ export function CashSummaryScreen() {
   const today = useToday();
   const [date, setDate] = useState(today);
   const { staff, collectedPaise, cashBalancePaise } = useLibraryQuery(getCashSummary, date);
+  const offDateEntries = useLibraryQuery(getOffDateEntries, date);
+  const hasOffDateEntries = offDateEntries.payments.length + offDateEntries.expenses.length > 0;
 
   async function pickDate() {
     const pickedDate = await datePicker.pickDate({
-      title: 'Day',
+      title: t('cashSummary:day'),
       initialDate: date,
       maximumDate: today,
     });
@@ -38,14 +41,14 @@ export function CashSummaryScreen() {
   return (
     <Screen
       header={
-        <Header title="Daily cash" hasBackButton>
+        <Header title={t('cashSummary:title')} hasBackButton>
           <Columns>
             <Figure
               tone="onHeaderAccent"
-              label={cashBalancePaise < 0 ? 'Cash paid out' : 'Cash to expect'}
+              label={cashBalancePaise < 0 ? t('cashSummary:cashPaidOut') : t('cashSummary:cashToExpect')}
               value={formatRupees(Math.abs(cashBalancePaise))}
             />
-            <Figure tone="onHeader" label="Fees, all modes" value={formatRupees(collectedPaise)} />
+            <Figure tone="onHeader" label={t('cashSummary:allModes')} value={formatRupees(collectedPaise)} />
           </Columns>
           <PeriodStepper
             unitName="day"
@@ -61,12 +64,13 @@ export function CashSummaryScreen() {
       {staff.map((summary) => (
         <StaffCashPanel key={summary.userId} summary={summary} />
       ))}
-      {staff.length === 0 && (
+      {hasOffDateEntries && <OffDatePanel entries={offDateEntries} />}
+      {staff.length === 0 && !hasOffDateEntries && (
         <EmptyState
           illustration="wallet"
-          title={date === today ? 'Nothing yet today' : 'Nothing on this day'}
-          message="Fees, refunds and cash expenses appear here under the person who recorded them."
-          secondaryAction={{ label: 'See the day before', onPress: createStepHandler(-1) }}
+          title={date === today ? t('cashSummary:empty.today') : t('cashSummary:empty.otherDay')}
+          message={t('cashSummary:empty.message')}
+          secondaryAction={{ label: t('cashSummary:empty.dayBefore'), onPress: createStepHandler(-1) }}
         />
       )}
     </Screen>

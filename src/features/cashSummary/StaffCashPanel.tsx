@@ -13,15 +13,8 @@ import {
   PendingSyncBadge,
   RowGroup,
 } from '../../components';
-import {
-  EXPENSE_CATEGORY_LABELS,
-  formatCount,
-  formatRupees,
-  PAYMENT_MODE_LABELS,
-  PAYMENT_MODES,
-  type StaffCashSummary,
-} from '../../domain';
-import { formatPaymentAmount, formatPaymentMode, formatReceiptNumber } from '../../i18n';
+import { formatRupees, joinDetails, PAYMENT_MODES, type StaffCashSummary } from '../../domain';
+import { formatPaymentAmount, formatPaymentMode, formatReceiptNumber, getPaymentModeLabel, t } from '../../i18n';
 import { spacing } from '../../theme';
 
 const CASHLESS_MODES = PAYMENT_MODES.filter((mode) => mode !== 'cash');
@@ -31,7 +24,7 @@ export function StaffCashPanel({ summary }: { summary: StaffCashSummary }) {
   const { userId, staffName, collections, cashRefundPaise, cashExpensePaise, cashBalancePaise } =
     summary;
   const entryCount = summary.paymentRows.length + summary.cashExpenses.length;
-  const toggleLabel = `${isExpanded ? 'Hide' : 'Show'} ${formatCount(entryCount, 'entry', 'entries')}`;
+  const toggleLabel = t(isExpanded ? 'cashSummary:hideEntries' : 'cashSummary:showEntries', { count: entryCount });
   const cashlessModes = CASHLESS_MODES.filter((mode) => collections.paiseByMode[mode] !== 0);
 
   return (
@@ -39,21 +32,21 @@ export function StaffCashPanel({ summary }: { summary: StaffCashSummary }) {
       <ListRow
         title={staffName}
         titleVariant="rowTitle"
-        subtitle={`${formatRupees(collections.totalPaise)} in fees, all modes`}
+        subtitle={t('cashSummary:staffFees', { amount: formatRupees(collections.totalPaise) })}
         leading={<Avatar id={userId} name={staffName} />}
       >
         {summary.isPendingSync && <PendingSyncBadge />}
       </ListRow>
-      <DetailRow label="Cash collected" value={formatRupees(summary.cashReceivedPaise)} />
+      <DetailRow label={t('cashSummary:cashCollected')} value={formatRupees(summary.cashReceivedPaise)} />
       {cashRefundPaise > 0 && (
-        <DetailRow label="Cash refunds" value={formatRupees(-cashRefundPaise)} />
+        <DetailRow label={t('cashSummary:cashRefunds')} value={formatRupees(-cashRefundPaise)} />
       )}
       {cashExpensePaise > 0 && (
-        <DetailRow label="Cash expenses" value={formatRupees(-cashExpensePaise)} />
+        <DetailRow label={t('cashSummary:cashExpenses')} value={formatRupees(-cashExpensePaise)} />
       )}
       <DetailRow
         isTotal
-        label={cashBalancePaise < 0 ? 'Cash paid out' : 'Cash to expect'}
+        label={cashBalancePaise < 0 ? t('cashSummary:cashPaidOut') : t('cashSummary:cashToExpect')}
         tone={cashBalancePaise < 0 ? 'error' : 'success'}
         value={formatRupees(Math.abs(cashBalancePaise))}
       />
@@ -61,7 +54,7 @@ export function StaffCashPanel({ summary }: { summary: StaffCashSummary }) {
       {cashlessModes.map((mode) => (
         <DetailRow
           key={mode}
-          label={PAYMENT_MODE_LABELS[mode]}
+          label={getPaymentModeLabel(mode)}
           value={formatRupees(collections.paiseByMode[mode])}
         />
       ))}
@@ -93,8 +86,8 @@ function EntryList({ summary }: { summary: StaffCashSummary }) {
       {summary.cashExpenses.map(({ id, category, note, amountPaise }) => (
         <ListRow
           key={id}
-          title={EXPENSE_CATEGORY_LABELS[category]}
-          subtitle={note ? `Cash expense · ${note}` : 'Cash expense'}
+          title={t(`common:expenseCategory.${category}`)}
+          subtitle={joinDetails([t('cashSummary:cashExpense'), note])}
           trailing={formatRupees(-amountPaise)}
         />
       ))}

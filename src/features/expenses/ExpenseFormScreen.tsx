@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
 import {
   Button,
@@ -21,39 +21,32 @@ import {
   useConfirm,
   useSnackbar,
 } from '../../components';
-import {
-  EXPENSE_CATEGORIES,
-  EXPENSE_CATEGORY_LABELS,
-  PAYMENT_MODE_OPTIONS,
-  pickChangedFields,
-  type Expense,
-  type ExpenseFields,
-  type Mutation,
-} from '../../domain';
+import { EXPENSE_CATEGORIES, getExpectedExpense, getExpense, pickChangedFields, type Expense, type ExpenseFields, type Mutation } from '../../domain';
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
+import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
 import { useServices } from '../../hooks/useServices';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
-import { formatDate, formatInstant, getStaffName } from '../../i18n';
+import { formatDate, formatInstant, getStaffName, listPaymentModeOptions, t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import {
-  describeExpense,
   expenseFormSchema,
+  formatExpenseValues,
   getExpenseFormDefaults,
   type ExpenseFormValues,
 } from './expenseForm';
 import { CATEGORY_ICONS } from './ExpenseRow';
 import { revealExpenseDate } from './useExpensePeriod';
 
-const CATEGORY_OPTIONS = EXPENSE_CATEGORIES.map((category) => ({
-  value: category,
-  label: EXPENSE_CATEGORY_LABELS[category],
-  icon: CATEGORY_ICONS[category],
-}));
-
-const addAnotherAction = { label: 'Add another', onPress: () => router.push('/expense') };
+function listCategoryOptions() {
+  return EXPENSE_CATEGORIES.map((category) => ({
+    value: category,
+    label: t(`common:expenseCategory.${category}`),
+    icon: CATEGORY_ICONS[category],
+  }));
+}
 
 interface ExpenseFormScreenProps {
   expenseId?: string;
@@ -61,65 +54,69 @@ interface ExpenseFormScreenProps {
 }
 
 export function ExpenseFormScreen({ expenseId, correctedMutationId }: ExpenseFormScreenProps) {
-  const { view } = useLibrary();
   const rejectedEntry = useCorrectedEntry(correctedMutationId);
   const entry = rejectedEntry?.entry;
   const editedId = entry?.type === 'editExpense' ? entry.input.expenseId : expenseId;
-  // Kept from the opening, so that a deletion on another phone does not discard what was typed.
-  const [expense] = useState(() => view.getRecord('expenses', editedId));
+  // A snapshot, so that a deletion on another phone does not discard what was typed.
+  const { snapshot: expense, refreshSnapshot } = useQuerySnapshot(getExpense, editedId);
 
   if ((editedId || correctedMutationId) && !expense && !rejectedEntry) {
-    return <RecordNotFoundScreen title="Edit expense" recordName="Expense" />;
+    return <RecordNotFoundScreen title={t('expenses:form.editTitle')} recordName="Expense" />;
   }
-  return <ExpenseForm expense={expense} rejectedEntry={rejectedEntry} />;
+  return <ExpenseForm expense={expense} rejectedEntry={rejectedEntry} onRejected={refreshSnapshot} />;
 }
 
 interface ExpenseFormProps {
   expense?: Expense;
   rejectedEntry?: RejectedEntry;
+  /** Called when a save fails, which can mean that `expense` is out of date. */
+  onRejected: () => void;
 }
 
-function ExpenseForm({ expense, rejectedEntry }: ExpenseFormProps) {
+function ExpenseForm({ expense, rejectedEntry, onRejected }: ExpenseFormProps) {
   const { library, today } = useLibrary();
   const { generateId } = useServices();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
   const entry = rejectedEntry?.entry;
   const [newId] = useState(() => (entry?.type === 'addExpense' ? entry.input.id : generateId()));
+  // Only what the user changed since the form opened is sent.
+  const [openedExpense] = useState(expense);
   const { saveForm, saveError } = useFormSave(rejectedEntry);
   const form = useForm<ExpenseFormValues, unknown, ExpenseFields>({
     resolver: zodResolver(expenseFormSchema),
     defaultValues: getExpenseFormDefaults(today, expense, entry),
   });
-  const { control, handleSubmit, formState } = form;
+  const { control, handleSubmit } = form;
   useDateRollover(form, 'date', !expense && !entry);
-  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const leaveScreen = useDiscardGuard(useFormState({ control }).isDirty);
 
   async function saveExpense(fields: ExpenseFields) {
-    const changes = expense ? pickChangedFields(expense, fields) : fields;
+    const changes = openedExpense ? pickChangedFields(openedExpense, fields) : fields;
     if (!entry && Object.keys(changes).length === 0) return leaveScreen();
     const mutation: Mutation = expense
-      ? { type: 'editExpense', input: { expenseId: expense.id, changes } }
+      ? { type: 'editExpense', input: { expenseId: expense.id, changes, expectedExpense: getExpectedExpense(expense) } }
       : { type: 'addExpense', input: { id: newId, ...fields } };
-    if (!(await saveForm(mutation))) return;
+    if (!(await saveForm(mutation))) return onRejected();
     revealExpenseDate(fields.date);
     showSnackbar({
-      message: `${describeExpense(fields)} saved`,
-      actions: expense || entry ? [] : [addAnotherAction],
+      message: t('expenses:saved', formatExpenseValues(fields)),
+      actions: expense || entry ? [] : [{ label: t('expenses:addAnother'), onPress: () => router.push('/expense') }],
     });
     leaveScreen();
   }
 
   async function deleteExpense(stored: Expense) {
     const isConfirmed = await requestConfirmation({
-      title: 'Delete this expense?',
-      message: `${describeExpense(stored)} on ${formatDate(stored.date, today)} is removed from your totals and reports. This cannot be undone.`,
-      confirmLabel: 'Delete',
+      title: t('expenses:delete.title'),
+      message: t('expenses:delete.message', { ...formatExpenseValues(stored), date: formatDate(stored.date, today) }),
+      confirmLabel: t('common:delete'),
       destructive: true,
     });
     if (!isConfirmed) return;
-    if (!(await saveForm({ type: 'deleteExpense', input: { expenseId: stored.id } }))) return;
-    showSnackbar(`${describeExpense(stored)} deleted`);
+    const input = { expenseId: stored.id, expectedExpense: getExpectedExpense(stored) };
+    if (!(await saveForm({ type: 'deleteExpense', input }))) return onRejected();
+    showSnackbar(t('expenses:deleted', formatExpenseValues(stored)));
     leaveScreen();
   }
 
@@ -127,14 +124,14 @@ function ExpenseForm({ expense, rejectedEntry }: ExpenseFormProps) {
     <FormScreen
       header={
         <Header
-          title={expense ? 'Edit expense' : 'Add expense'}
+          title={expense ? t('expenses:form.editTitle') : t('expenses:form.addTitle')}
           hasBackButton
           actions={
             expense && (
               <IconButton
                 variant="header"
                 icon={Trash2}
-                label="Delete expense"
+                label={t('expenses:delete.action')}
                 onPress={() => deleteExpense(expense)}
               />
             )
@@ -143,7 +140,7 @@ function ExpenseForm({ expense, rejectedEntry }: ExpenseFormProps) {
       }
       footer={
         <Footer error={saveError}>
-          <Button variant="accent" label="Save expense" onPress={handleSubmit(saveExpense)} />
+          <Button variant="accent" label={t('expenses:form.submit')} onPress={handleSubmit(saveExpense)} />
         </Footer>
       }
     >
@@ -151,36 +148,36 @@ function ExpenseForm({ expense, rejectedEntry }: ExpenseFormProps) {
       <FormAmountField
         control={control}
         name="amountPaise"
-        label="Amount"
+        label={t('fees:amount')}
         size="large"
         autoFocus={!expense && !entry}
         returnKeyType="done"
       />
-      <SectionLabel>Category</SectionLabel>
+      <SectionLabel>{t('expenses:form.category')}</SectionLabel>
       <FormChipGroup
         control={control}
         name="category"
-        label="Category"
-        options={CATEGORY_OPTIONS}
+        label={t('expenses:form.category')}
+        options={listCategoryOptions()}
       />
-      <SectionLabel>Paid by</SectionLabel>
+      <SectionLabel>{t('expenses:form.paidBy')}</SectionLabel>
       <FormChipGroup
         control={control}
         name="mode"
-        label="Payment mode"
-        options={PAYMENT_MODE_OPTIONS}
+        label={t('fees:paymentMode')}
+        options={listPaymentModeOptions()}
       />
-      <FormDateField control={control} name="date" label="Date" maximumDate={today} />
+      <FormDateField control={control} name="date" label={t('expenses:form.date')} maximumDate={today} />
       <FormTextField
         control={control}
         name="note"
-        label="Note"
-        placeholder="Optional, such as December bill"
+        label={t('fees:note')}
+        placeholder={t('expenses:form.notePlaceholder')}
         returnKeyType="done"
       />
       {expense && (
         <Text variant="secondary">
-          {`Recorded by ${getStaffName(library, expense.recordedBy)} · ${formatInstant(expense.recordedAtMs, today)}`}
+          {t('expenses:recordedBy', { name: getStaffName(library, expense.recordedBy), time: formatInstant(expense.recordedAtMs, today) })}
         </Text>
       )}
     </FormScreen>

@@ -6,21 +6,11 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Wifi from 'lucide-react-native/icons/wifi';
 import Wrench from 'lucide-react-native/icons/wrench';
 import Zap from 'lucide-react-native/icons/zap';
-import { memo } from 'react';
 
 import { ListRow, PendingSyncBadge, type IconComponent } from '../../components';
-import {
-  EXPENSE_CATEGORY_LABELS,
-  formatRupees,
-  isPendingSync,
-  joinDetails,
-  normalizeSpaces,
-  PAYMENT_MODE_LABELS,
-  type Expense,
-  type ExpenseCategory,
-} from '../../domain';
+import { formatRupees, isPendingSync, joinDetails, normalizeSpaces, type Expense, type ExpenseCategory } from '../../domain';
 import { useToday } from '../../hooks/useToday';
-import { formatDate } from '../../i18n';
+import { formatDate, getPaymentModeLabel, t } from '../../i18n';
 
 export const CATEGORY_ICONS: Record<ExpenseCategory, IconComponent> = {
   rent: Building,
@@ -32,15 +22,15 @@ export const CATEGORY_ICONS: Record<ExpenseCategory, IconComponent> = {
   other: Shapes,
 };
 
-export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expense }) {
+export function ExpenseRow({ expense }: { expense: Expense }) {
   const today = useToday();
   const { id, date, category, amountPaise, mode, note } = expense;
-  const details = [formatDate(date, today), PAYMENT_MODE_LABELS[mode], normalizeSpaces(note)];
+  const details = [formatDate(date, today), getPaymentModeLabel(mode), normalizeSpaces(note)];
   return (
     <ListRow
       testID="expense-row"
       icon={CATEGORY_ICONS[category]}
-      title={EXPENSE_CATEGORY_LABELS[category]}
+      title={t(`common:expenseCategory.${category}`)}
       subtitle={joinDetails(details)}
       trailing={formatRupees(amountPaise)}
       onPress={() => router.push(`/expense?expenseId=${id}`)}
@@ -48,4 +38,4 @@ export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expen
       {isPendingSync(expense) && <PendingSyncBadge />}
     </ListRow>
   );
-});
+}

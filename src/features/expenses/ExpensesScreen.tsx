@@ -19,7 +19,7 @@ import {
 import { formatRupees, getExpenseList, type Expense } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
-import { listCategoryBreakdown } from '../../i18n';
+import { listCategoryBreakdown, t } from '../../i18n';
 import { formatPeriodLabel } from '../../shared/periods/periodLabel';
 import { PeriodPicker } from '../../shared/periods/PeriodPicker';
 import { spacing } from '../../theme';
@@ -35,13 +35,14 @@ export function ExpensesScreen() {
   const { period, setPeriod } = useExpensePeriod();
   const { expenses, totals } = useLibraryQuery(getExpenseList, period);
   const periodLabel = formatPeriodLabel(period, useToday());
+  const spentText = t('expenses:spentIn', { period: periodLabel });
   const totalText = formatRupees(totals.totalPaise);
 
   return (
     <Screen
       scrollable={false}
       header={
-        <Header title="Expenses" hasBackButton>
+        <Header title={t('expenses:title')} hasBackButton>
           <PeriodPicker period={period} onChange={setPeriod} />
         </Header>
       }
@@ -50,7 +51,7 @@ export function ExpensesScreen() {
           <Button
             variant="accent"
             icon={Plus}
-            label="Add Expense"
+            label={t('expenses:add')}
             onPress={() => router.push('/expense')}
           />
         </Footer>
@@ -69,9 +70,9 @@ export function ExpensesScreen() {
             <SyncBanner />
             {expenses.length > 0 && (
               <Panel>
-                <View accessible role="group" aria-label={`Spent in ${periodLabel}: ${totalText}`}>
+                <View accessible role="group" aria-label={`${spentText}: ${totalText}`}>
                   <Text variant="heading">{totalText}</Text>
-                  <Text variant="secondary">{`Spent in ${periodLabel}`}</Text>
+                  <Text variant="secondary">{spentText}</Text>
                 </View>
                 <BreakdownBars items={listCategoryBreakdown(totals)} color="accent" />
               </Panel>
@@ -81,8 +82,8 @@ export function ExpensesScreen() {
         ListEmptyComponent={
           <EmptyState
             illustration="wallet"
-            title="No expenses"
-            message={`Nothing is recorded for ${periodLabel}. Add rent, bills and salaries to see your real profit.`}
+            title={t('expenses:empty.title')}
+            message={t('expenses:empty.message', { period: periodLabel })}
           />
         }
       />

@@ -1,16 +1,7 @@
 import type { z } from 'zod';
 
-import {
-  EXPENSE_CATEGORY_LABELS,
-  expenseFieldsSchema,
-  formatAmountText,
-  formatRupees,
-  getEarlierDate,
-  positiveAmountTextSchema,
-  type Expense,
-  type ExpenseFields,
-  type LocalDate,
-} from '../../domain';
+import { expenseFieldsSchema, formatAmountText, formatRupees, getEarlierDate, positiveAmountTextSchema, type Expense, type ExpenseFields, type LocalDate } from '../../domain';
+import { t } from '../../i18n';
 import type { QueueEntry } from '../../sync';
 
 export const expenseFormSchema = expenseFieldsSchema.extend({
@@ -42,7 +33,7 @@ export function getExpenseFormDefaults(
   };
 }
 
-/** Rent expense of ₹30,000 */
-export function describeExpense({ category, amountPaise }: ExpenseFields): string {
-  return `${EXPENSE_CATEGORY_LABELS[category]} expense of ${formatRupees(amountPaise)}`;
+/** The values of a sentence that names an expense. */
+export function formatExpenseValues({ category, amountPaise }: ExpenseFields) {
+  return { category: t(`common:expenseCategory.${category}`), amount: formatRupees(amountPaise) };
 }

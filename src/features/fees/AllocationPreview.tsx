@@ -3,16 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { Panel, Text } from '../../components';
 import { calculateInvoiceDue, formatRupees, type Allocation, type Invoice } from '../../domain';
 import { useToday } from '../../hooks/useToday';
-import { formatPeriod, formatReceiptNumber } from '../../i18n';
+import { formatPeriod, formatReceiptNumber, t } from '../../i18n';
 import { spacing } from '../../theme';
 
 interface AllocationPreviewProps {
+  label: string;
+  /** What an invoice with no due left reads. */
+  settledLabel?: string;
   invoices: readonly Invoice[];
   allocations: readonly Allocation[];
 }
 
-/** How one payment is split over several open invoices. */
-export function AllocationPreview({ invoices, allocations }: AllocationPreviewProps) {
+/** How one amount is split over several open invoices. */
+export function AllocationPreview({ label, settledLabel, invoices, allocations }: AllocationPreviewProps) {
   const today = useToday();
 
   function renderInvoice(invoice: Invoice) {
@@ -30,14 +33,14 @@ export function AllocationPreview({ invoices, allocations }: AllocationPreviewPr
             {formatRupees(allocatedPaise)}
           </Text>
           <Text variant="secondary" tone={remainingPaise > 0 ? 'error' : 'success'} align="right">
-            {remainingPaise > 0 ? `${formatRupees(remainingPaise)} still due` : 'Paid in full'}
+            {remainingPaise > 0 ? t('fees:stillDue', { amount: formatRupees(remainingPaise) }) : (settledLabel ?? t('fees:receipt.outcome.paid'))}
           </Text>
         </View>
       </View>
     );
   }
 
-  return <Panel label="Oldest is paid first">{invoices.map(renderInvoice)}</Panel>;
+  return <Panel label={label}>{invoices.map(renderInvoice)}</Panel>;
 }
 
 const styles = StyleSheet.create({

@@ -1,30 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { Banner, Button, SheetContent, StudentAvatar, useSnackbar } from '../../components';
-import {
-  allocatePayment,
-  calculateInvoiceTotal,
-  formatAmountText,
-  formatCount,
-  formatRupees,
-  getEarlierDate,
-  LIMITS,
-  parseAmountPaise,
-  type CollectTarget,
-  type PaymentFields,
-  type ReceivedPayment,
-} from '../../domain';
+import { allocatePayment, formatRupees, LIMITS, parseAmountPaise, type CollectTarget, type PaymentFields, type ReceivedPayment } from '../../domain';
 import { closeStudentSheets, openContactSheet } from '../../hooks/studentSheets';
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
-import { formatPaymentPhrase, formatReceiptNumber } from '../../i18n';
+import { formatPaymentPhrase, getStudentName, t } from '../../i18n';
 import { AllocationPreview } from './AllocationPreview';
-import { createPaymentFormSchema } from './feeFormSchemas';
-import { openReceipt } from './invoiceNavigation';
+import { describeDue } from './describeDue';
+import { createPaymentFormSchema, formatPaymentFormValues } from './feeFormSchemas';
+import { openPaymentProof } from './invoiceNavigation';
 import { PaymentFormFields } from './PaymentFormFields';
 import { UnrecordedAmountBanner } from './UnrecordedAmountBanner';
 import { UpiQrPanel } from './UpiQrPanel';
@@ -41,19 +30,10 @@ interface CollectFormProps {
   correction: PaymentCorrection | null;
   /** Called when the save is rejected, which means that `target` is out of date. */
   onRejected: () => void;
+  onWaive: () => void;
 }
 
-function describeDue({ invoices, duePaise }: CollectTarget): string {
-  const dueText = `${formatRupees(duePaise)} due`;
-  const [invoice] = invoices;
-  if (!invoice || invoices.length > 1) {
-    return `${dueText} on ${formatCount(invoices.length, 'invoice')}`;
-  }
-  const totalText = formatRupees(calculateInvoiceTotal(invoice));
-  return `${formatReceiptNumber(invoice)} · ${dueText} of ${totalText}`;
-}
-
-export function CollectForm({ target, correction, onRejected }: CollectFormProps) {
+export function CollectForm({ target, correction, onRejected, onWaive }: CollectFormProps) {
   const { student, invoices, duePaise } = target;
   const { generateId } = useServices();
   const today = useToday();
@@ -63,30 +43,24 @@ export function CollectForm({ target, correction, onRejected }: CollectFormProps
   // Every submission of this form uses this id first, so a second one is rejected as a duplicate.
   const [firstPaymentId] = useState(() => correction?.payment.paymentIds[0] ?? generateId());
 
-  const initialPayment: PaymentFields = correction?.payment ?? {
-    amountPaise: Math.min(duePaise, LIMITS.amountPaise),
-    mode: 'cash',
-    paidOn: today,
-    note: '',
-  };
+  const defaultPayment: PaymentFields = { amountPaise: LIMITS.amountPaise, mode: 'cash', paidOn: today, note: '' };
+  const initialPayment = correction?.payment ?? defaultPayment;
   const form = useForm({
     resolver: zodResolver(createPaymentFormSchema(duePaise, 'due')),
     mode: 'onChange',
-    defaultValues: {
-      amountPaise: formatAmountText(initialPayment.amountPaise),
-      mode: initialPayment.mode,
-      // Only a phone whose clock was ahead has a date after today.
-      paidOn: getEarlierDate(initialPayment.paidOn, today),
-      note: initialPayment.note,
-    },
+    defaultValues: formatPaymentFormValues(
+      { ...initialPayment, amountPaise: Math.min(initialPayment.amountPaise, duePaise) },
+      today,
+    ),
   });
-  const { control, handleSubmit, formState } = form;
+  const { control, handleSubmit } = form;
   useDateRollover(form, 'paidOn', !correction);
   const [amountText, mode] = useWatch({ control, name: ['amountPaise', 'mode'] });
   const amountPaise = parseAmountPaise(amountText) ?? 0;
   const previewAllocations = allocatePayment(invoices, amountPaise) ?? [];
   const isAmountValid = previewAllocations.length > 0;
-  const { dirtyFields } = formState;
+  const { dirtyFields } = useFormState({ control });
+  const name = getStudentName(student);
 
   async function savePayment(payment: PaymentFields) {
     const { amountPaise: paidPaise, ...fields } = payment;
@@ -104,15 +78,12 @@ export function CollectForm({ target, correction, onRejected }: CollectFormProps
       return;
     }
     closeStudentSheets();
-    const receiptActions = allocations
-      .slice(-1)
-      .map(({ invoiceId }) => ({ label: 'Receipt', onPress: () => openReceipt(invoiceId) }));
     showSnackbar({
-      message: `${formatPaymentPhrase(payment)} recorded for ${student.name}`,
+      message: t('fees:collect.saved', { payment: formatPaymentPhrase(payment), name }),
       actions: [
-        ...receiptActions,
+        { label: t('common:receipt'), onPress: () => openPaymentProof(allocations) },
         {
-          label: 'WhatsApp',
+          label: t('common:whatsApp'),
           onPress: () =>
             openContactSheet({
               studentId: student.id,
@@ -126,7 +97,7 @@ export function CollectForm({ target, correction, onRejected }: CollectFormProps
 
   return (
     <SheetContent
-      title={`Collect from ${student.name}`}
+      title={t('fees:collect.title', { name })}
       subtitle={describeDue(target)}
       leading={<StudentAvatar student={student} />}
       isDirty={Boolean(dirtyFields.amountPaise || dirtyFields.note)}
@@ -134,7 +105,7 @@ export function CollectForm({ target, correction, onRejected }: CollectFormProps
       footer={
         <Button
           variant="accent"
-          label={`Record ${isAmountValid ? formatPaymentPhrase({ amountPaise, mode }) : 'payment'}`}
+          label={isAmountValid ? t('fees:collect.submit', { payment: formatPaymentPhrase({ amountPaise, mode }) }) : t('fees:collect.submitEmpty')}
           onPress={handleSubmit(savePayment)}
         />
       }
@@ -142,10 +113,10 @@ export function CollectForm({ target, correction, onRejected }: CollectFormProps
       {correction && <Banner tone="warning" message={correction.message} />}
       <PaymentFormFields
         control={control}
-        dateLabel="Paid on"
+        dateLabel={t('fees:collect.date')}
         amountHint={
           isAmountValid && amountPaise < duePaise
-            ? `${formatRupees(duePaise - amountPaise)} will still be due.`
+            ? t('fees:willStillBeDue', { amount: formatRupees(duePaise - amountPaise) })
             : undefined
         }
       >
@@ -159,9 +130,10 @@ export function CollectForm({ target, correction, onRejected }: CollectFormProps
           <UpiQrPanel amountPaise={amountPaise} studentName={student.name} />
         )}
         {invoices.length > 1 && (
-          <AllocationPreview invoices={invoices} allocations={previewAllocations} />
+          <AllocationPreview label={t('fees:collect.oldestFirst')} invoices={invoices} allocations={previewAllocations} />
         )}
       </PaymentFormFields>
+      {!correction && <Button compact variant="text" label={t('fees:collect.waiveInstead')} onPress={onWaive} />}
     </SheetContent>
   );
 }

@@ -2,14 +2,10 @@ import { useState } from 'react';
 
 import { Banner, BottomSheet, Button, SheetContent, Text } from '../../components';
 import { getCollectTarget, getReceivedPayment } from '../../domain';
-import {
-  closeStudentSheets,
-  useStudentSheets,
-  type CollectRequest,
-} from '../../hooks/studentSheets';
+import { closeStudentSheets, openWaiveSheet, useStudentSheets, type CollectRequest } from '../../hooks/studentSheets';
 import { useAccess, useLibrary, type LibrarySnapshot } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
-import { describeRejection, formatDate, formatPaymentPhrase } from '../../i18n';
+import { describeRejection, formatDate, formatPaymentPhrase, getStudentName, t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import { CollectForm, type PaymentCorrection } from './CollectForm';
 
@@ -34,7 +30,7 @@ function getCorrection(
   return {
     mutationId: rejectedEntry.entry.mutationId,
     payment,
-    message: `${formatPaymentPhrase(payment)} on ${formatDate(payment.paidOn, today)} was not saved. ${reason}`,
+    message: t('fees:collect.notSaved', { payment: formatPaymentPhrase(payment), date: formatDate(payment.paidOn, today), reason }),
   };
 }
 
@@ -59,25 +55,25 @@ function CollectContent({ request }: { request: CollectRequest }) {
         target={target}
         correction={correction}
         onRejected={() => setTarget(findTarget())}
+        onWaive={() => openWaiveSheet(request)}
       />
     );
   }
   return (
     <SheetContent
-      title={target ? 'Nothing to collect' : 'Student not found'}
-      subtitle={target?.student.name}
-      footer={<Button variant="outline" label="Close" onPress={closeStudentSheets} />}
+      title={target ? t('fees:nothingToCollect') : t('components:notFound.Student')}
+      subtitle={target ? getStudentName(target.student) : undefined}
+      footer={<Button variant="outline" label={t('common:close')} onPress={closeStudentSheets} />}
     >
       {correction && <Banner tone="warning" message={correction.message} />}
       <Text tone="secondary">
         {target
-          ? 'No fee is due here, so no payment was recorded. It may have been collected on another phone.'
-          : 'This student was deleted, or has not been saved.'}
+          ? t('fees:collect.nothingDue')
+          : t('rejections:notFound.students')}
       </Text>
       {correction && (
         <Text tone="secondary">
-          The payment stays under “Not saved”. Put it on the next invoice, or give the money back
-          and discard the entry.
+          {t('fees:collect.staysNotSaved')}
         </Text>
       )}
     </SheetContent>

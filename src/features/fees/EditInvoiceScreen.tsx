@@ -1,44 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import {
-  Banner,
-  Button,
-  Columns,
-  CorrectionBanner,
-  Footer,
-  FormAmountField,
-  FormScreen,
-  Header,
-  Panel,
-  PendingSyncBadge,
-  RecordNotFoundScreen,
-  StudentListRow,
-  SyncBanner,
-  useSnackbar,
-} from '../../components';
-import {
-  calculateInvoiceDue,
-  calculateInvoiceOverpayment,
-  formatRupees,
-  getInvoiceStatus,
-  getInvoiceSummary,
-  isPendingSync,
-  type InvoiceSummary,
-} from '../../domain';
+import { Banner, Button, Columns, CorrectionBanner, Footer, FormAmountField, FormScreen, Header, Panel, RecordNotFoundScreen, SyncBanner, useSnackbar } from '../../components';
+import { calculateInvoiceDue, calculateInvoiceOverpayment, formatRupees, getExpectedInvoice, getInvoiceState, getInvoiceSummary, isInvoiceCancelled, type InvoiceSummary } from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
-import { useToday } from '../../hooks/useToday';
-import { formatPeriod, formatReceiptNumber } from '../../i18n';
+import { t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
+import { CancelledInvoiceScreen } from './CancelledInvoiceScreen';
 import { formatInvoiceFormValues, invoiceFormSchema, pickInvoiceChanges } from './feeFormSchemas';
 import { InvoiceFigures } from './InvoiceFigures';
 import { openReceipt } from './invoiceNavigation';
 import { InvoicePayments } from './InvoicePayments';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
+import { InvoiceStudentRow } from './InvoiceStudentRow';
 import { RefundSheet } from './RefundSheet';
 
 interface EditInvoiceScreenProps {
@@ -49,7 +27,8 @@ interface EditInvoiceScreenProps {
 export function EditInvoiceScreen({ invoiceId, correctedMutationId }: EditInvoiceScreenProps) {
   const rejectedEntry = useCorrectedEntry(correctedMutationId);
   const summary = useLibraryQuery(getInvoiceSummary, invoiceId);
-  if (!summary) return <RecordNotFoundScreen title="Edit invoice" recordName="Invoice" />;
+  if (!summary) return <RecordNotFoundScreen title={t('fees:edit.title')} recordName="Invoice" />;
+  if (isInvoiceCancelled(summary.invoice)) return <CancelledInvoiceScreen summary={summary} />;
   return <EditInvoiceForm summary={summary} rejectedEntry={rejectedEntry} />;
 }
 
@@ -59,8 +38,7 @@ interface EditInvoiceFormProps {
 }
 
 function EditInvoiceForm({ summary, rejectedEntry }: EditInvoiceFormProps) {
-  const { invoice, student } = summary;
-  const today = useToday();
+  const { invoice } = summary;
   const showSnackbar = useSnackbar();
   // Cleared by the save that replaces it, after which the screen can stay open.
   const [correctedEntry, setCorrectedEntry] = useState(rejectedEntry);
@@ -70,12 +48,13 @@ function EditInvoiceForm({ summary, rejectedEntry }: EditInvoiceFormProps) {
   const [refundedSummary, setRefundedSummary] = useState<InvoiceSummary | null>(null);
 
   // A refund, a void or another phone can change the fee. Fields that are not edited follow it.
-  const { control, handleSubmit, reset, formState } = useForm({
+  const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(invoiceFormSchema),
     values: formatInvoiceFormValues({ ...invoice, ...rejectedChanges }),
     resetOptions: { keepDirtyValues: true },
   });
-  const isDirty = Object.values(formState.dirtyFields).some(Boolean);
+  const { dirtyFields } = useFormState({ control });
+  const isDirty = Object.values(dirtyFields).some(Boolean);
   const hasUnsavedEdit = isDirty || rejectedChanges !== undefined;
   const leaveScreen = useDiscardGuard(isDirty);
   const editedAmounts = invoiceFormSchema.safeParse(useWatch({ control })).data;
@@ -87,7 +66,7 @@ function EditInvoiceForm({ summary, rejectedEntry }: EditInvoiceFormProps) {
     if (!entry && Object.keys(changes).length === 0) return leaveScreen();
     const isSaved = await saveForm({
       type: 'editInvoice',
-      input: { invoiceId: invoice.id, changes },
+      input: { invoiceId: invoice.id, changes, expectedInvoice: getExpectedInvoice(invoice) },
     });
     if (!isSaved) return;
     setCorrectedEntry(undefined);
@@ -96,12 +75,12 @@ function EditInvoiceForm({ summary, rejectedEntry }: EditInvoiceFormProps) {
     if (calculateInvoiceOverpayment(saved) > 0) {
       // The screen stays open, because its banner offers the refund.
       reset(formatInvoiceFormValues(saved), { keepDirtyValues: false });
-      return showSnackbar('Invoice saved');
+      return showSnackbar(t('fees:edit.saved'));
     }
     leaveScreen();
     showSnackbar({
-      message: `Invoice saved · ${formatRupees(calculateInvoiceDue(saved))} due`,
-      actions: [{ label: 'Receipt', onPress: () => openReceipt(invoice.id) }],
+      message: t('fees:edit.savedWithDue', { amount: formatRupees(calculateInvoiceDue(saved)) }),
+      actions: [{ label: t('common:receipt'), onPress: () => openReceipt(invoice.id) }],
     });
   });
 
@@ -111,55 +90,50 @@ function EditInvoiceForm({ summary, rejectedEntry }: EditInvoiceFormProps) {
 
   return (
     <FormScreen
-      header={<Header title="Edit invoice" hasBackButton />}
+      header={<Header title={t('fees:edit.title')} hasBackButton />}
       footer={
         <Footer error={saveError}>
-          <Button variant="accent" label="Save invoice" onPress={handleSave} />
+          <Button variant="accent" label={t('fees:edit.submit')} onPress={handleSave} />
         </Footer>
       }
     >
       <SyncBanner />
       <CorrectionBanner correctedEntry={correctedEntry} />
-      <StudentListRow
-        student={student}
-        subtitle={`${formatReceiptNumber(invoice)} · ${formatPeriod(invoice, today)}\n${invoice.planName} · ${invoice.seatLabel}`}
-      >
-        {isPendingSync(invoice) && <PendingSyncBadge />}
-      </StudentListRow>
+      <InvoiceStudentRow summary={summary} />
       <Columns>
-        <FormAmountField control={control} name="feePaise" label="Fee" />
-        <FormAmountField control={control} name="registrationFeePaise" label="Registration" />
+        <FormAmountField control={control} name="feePaise" label={t('fees:fee')} />
+        <FormAmountField control={control} name="registrationFeePaise" label={t('fees:edit.registration')} />
       </Columns>
       <Columns>
         {Boolean(invoice.earlierDuePaise) && (
-          <FormAmountField control={control} name="earlierDuePaise" label="Earlier dues" />
+          <FormAmountField control={control} name="earlierDuePaise" label={t('fees:earlierDues')} />
         )}
         <FormAmountField
           control={control}
           name="discountPaise"
-          label="Discount"
+          label={t('fees:discount')}
           returnKeyType="done"
         />
       </Columns>
       {editedAmounts ? (
         <Panel
           testID="invoice-preview"
-          label={hasUnsavedEdit ? 'After saving' : 'Status'}
-          trailing={<InvoiceStatusBadge status={getInvoiceStatus(preview)} />}
+          label={hasUnsavedEdit ? t('fees:edit.afterSaving') : t('fees:status')}
+          trailing={<InvoiceStatusBadge status={getInvoiceState(preview, summary.payments)} />}
         >
           <InvoiceFigures amounts={preview} />
         </Panel>
       ) : (
-        <Banner message="Enter the fee, and a discount no larger than it, to see the status." />
+        <Banner message={t('fees:edit.noPreview')} />
       )}
       {overpaidPaise > 0 && (
         <Banner
           tone="warning"
-          message={`${formatRupees(overpaidPaise)} overpaid${hasUnsavedEdit ? '. The payments stay, and you can refund it after saving.' : ''}`}
+          message={t(hasUnsavedEdit ? 'fees:edit.overpaidAfterSaving' : 'fees:amountOverpaid', { amount: formatRupees(overpaidPaise) })}
           action={
             hasUnsavedEdit
               ? undefined
-              : { label: `Refund ${formatRupees(overpaidPaise)}`, onPress: openRefundSheet }
+              : { label: t('fees:refund.submit', { payment: formatRupees(overpaidPaise) }), onPress: openRefundSheet }
           }
         />
       )}

@@ -1,33 +1,32 @@
-import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { FilterChip, type Option } from '../../components';
-import { INVOICE_STATUS_LABELS, PAYMENT_MODE_OPTIONS, type FeeFilter } from '../../domain';
+import { INVOICE_STATUSES, type FeeFilter, type PaymentMode } from '../../domain';
+import { getInvoiceStateLabel, listPaymentModeOptions, t } from '../../i18n';
 import { PeriodFilterChip } from '../../shared/periods/PeriodFilterChip';
 import { spacing } from '../../theme';
 
-const MODE_FILTER_OPTIONS = [
-  { value: 'all', label: 'All modes' } as const,
-  ...PAYMENT_MODE_OPTIONS,
-];
+function listModeOptions(): Option<PaymentMode | 'all'>[] {
+  return [{ value: 'all', label: t('fees:filter.allModes') }, ...listPaymentModeOptions()];
+}
 
-const STATUS_FILTER_OPTIONS: Option<NonNullable<FeeFilter['status']> | 'all'>[] = [
-  { value: 'all', label: 'Any status' },
-  { value: 'open', label: 'To collect', description: 'Due and partial together' },
-  { value: 'due', label: INVOICE_STATUS_LABELS.due, description: 'Nothing paid yet' },
-  {
-    value: 'partial',
-    label: INVOICE_STATUS_LABELS.partial,
-    description: 'Part of the fee is paid',
-  },
-  { value: 'paid', label: INVOICE_STATUS_LABELS.paid, description: 'Nothing is due' },
-];
+function listStatusOptions(): Option<NonNullable<FeeFilter['status']> | 'all'>[] {
+  return [
+    { value: 'all', label: t('fees:filter.anyStatus') },
+    { value: 'open', label: t('fees:filter.open'), description: t('fees:filter.description.open') },
+    ...INVOICE_STATUSES.map((status) => ({
+      value: status,
+      label: getInvoiceStateLabel(status),
+      description: t(`fees:filter.description.${status}`),
+    })),
+  ];
+}
 
 interface FeeFilterBarProps extends Pick<FeeFilter, 'period' | 'mode' | 'status'> {
   onChange: (changes: Partial<FeeFilter>) => void;
 }
 
-export const FeeFilterBar = memo(function FeeFilterBar({ onChange, ...filter }: FeeFilterBarProps) {
+export function FeeFilterBar({ onChange, ...filter }: FeeFilterBarProps) {
   return (
     <ScrollView
       horizontal
@@ -38,20 +37,20 @@ export const FeeFilterBar = memo(function FeeFilterBar({ onChange, ...filter }: 
     >
       <PeriodFilterChip period={filter.period} onChange={(period) => onChange({ period })} />
       <FilterChip
-        label="Payment mode"
-        options={MODE_FILTER_OPTIONS}
+        label={t('fees:paymentMode')}
+        options={listModeOptions()}
         value={filter.mode ?? 'all'}
         onChange={(mode) => onChange({ mode: mode === 'all' ? null : mode })}
       />
       <FilterChip
-        label="Status"
-        options={STATUS_FILTER_OPTIONS}
+        label={t('fees:status')}
+        options={listStatusOptions()}
         value={filter.status ?? 'all'}
         onChange={(status) => onChange({ status: status === 'all' ? null : status })}
       />
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, marginHorizontal: -spacing.gutter },

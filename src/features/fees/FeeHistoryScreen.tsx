@@ -14,16 +14,11 @@ import {
 } from '../../components';
 import { formatRupees, getFeeHistory } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { FeeFilterBar } from './FeeFilterBar';
 import { InvoiceList } from './InvoiceList';
 import { useFeeFilter, type FeeLink } from './useFeeFilter';
-
-const addStudentAction = {
-  label: 'Add Student',
-  icon: UserPlus,
-  onPress: () => router.push('/student/new'),
-};
 
 export function FeeHistoryScreen({ link }: { link: FeeLink }) {
   const { filter, updateFilter } = useFeeFilter(link);
@@ -34,13 +29,14 @@ export function FeeHistoryScreen({ link }: { link: FeeLink }) {
   const canAddStudent = useAccess('students');
 
   if (!hasInvoices) {
+    const addStudentAction = { label: t('fees:history.addStudent'), icon: UserPlus, onPress: () => router.push('/student/new') };
     return (
-      <Screen header={<Header title="Fee history" />}>
+      <Screen header={<Header title={t('fees:history.title')} />}>
         <SyncBanner />
         <EmptyState
           illustration="receipt"
-          title="No fees yet"
-          message="Each admission and renewal gets an invoice here, with its payments and receipt."
+          title={t('fees:history.emptyTitle')}
+          message={t('fees:history.emptyMessage')}
           action={canAddStudent ? addStudentAction : undefined}
         />
       </Screen>
@@ -51,15 +47,15 @@ export function FeeHistoryScreen({ link }: { link: FeeLink }) {
     <Screen
       scrollable={false}
       header={
-        <Header title="Fee history">
+        <Header title={t('fees:history.title')}>
           <Columns>
-            <Figure tone="onHeader" label="Total paid" value={formatRupees(totalPaidPaise)} />
-            <Figure tone="onHeaderAccent" label="Total due" value={formatRupees(totalDuePaise)} />
+            <Figure tone="onHeader" label={t('fees:history.totalPaid')} value={formatRupees(totalPaidPaise)} />
+            <Figure tone="onHeaderAccent" label={t('fees:history.totalDue')} value={formatRupees(totalDuePaise)} />
           </Columns>
           <SearchField
             value={filter.searchText}
             onChangeText={(searchText) => updateFilter({ searchText })}
-            placeholder="Name, mobile or receipt no."
+            placeholder={t('fees:history.search')}
           />
         </Header>
       }

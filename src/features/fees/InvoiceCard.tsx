@@ -1,26 +1,9 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, Columns, Divider, Panel, PendingSyncBadge, Text } from '../../components';
-import {
-  calculateInvoiceOverpayment,
-  formatRupees,
-  isPendingSync,
-  listMatchingPayments,
-  PAYMENT_MODE_LABELS,
-  sumPayments,
-  type InvoiceSummary,
-  type LocalDate,
-  type PaymentFilter,
-} from '../../domain';
-import { openCollectSheet } from '../../hooks/studentSheets';
-import {
-  formatDate,
-  formatPaymentAmount,
-  formatPaymentMode,
-  formatPeriod,
-  formatReceiptNumber,
-} from '../../i18n';
+import { Badge, Button, Columns, Divider, Panel, PendingSyncBadge, Text, useIsNarrowWindow } from '../../components';
+import { calculateInvoiceOverpayment, formatRupees, getInvoiceState, isPendingSync, listMatchingPayments, sumPayments, type InvoiceSummary, type LocalDate, type PaymentFilter } from '../../domain';
+import { openCollectSheet, openWaiveSheet } from '../../hooks/studentSheets';
+import { formatDate, formatPaymentAmount, formatPaymentMode, formatPeriod, formatReceiptNumber, getPaymentModeLabel, getStudentName, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { ContactButtons } from '../messages/ContactButtons';
 import { InvoiceFigures } from './InvoiceFigures';
@@ -35,7 +18,7 @@ interface InvoiceCardProps extends PaymentFilter {
 }
 
 /** Under a mode or period, the card lists and sums only the matching payments. */
-export const InvoiceCard = memo(function InvoiceCard({
+export function InvoiceCard({
   summary,
   mode,
   period,
@@ -43,17 +26,21 @@ export const InvoiceCard = memo(function InvoiceCard({
   onRefund,
 }: InvoiceCardProps) {
   const { invoice, student, status } = summary;
+  // Four buttons do not fit a narrow card. The Collect sheet also offers to waive.
+  const isNarrow = useIsNarrowWindow();
   const overpaidPaise = calculateInvoiceOverpayment(invoice);
   const isFiltered = mode !== null || period !== null;
   const payments = isFiltered ? listMatchingPayments(summary.payments, { mode, period }) : [];
   const matchingPaid = {
-    label: mode ? `Paid, ${PAYMENT_MODE_LABELS[mode]}` : 'In period',
+    label: mode ? t('fees:history.paidByMode', { mode: getPaymentModeLabel(mode) }) : t('fees:history.inPeriod'),
     paise: sumPayments(payments).totalPaise,
   };
+  const name = getStudentName(student);
+  const request = { studentId: student.id, invoiceId: invoice.id };
   const invoiceText = `${formatReceiptNumber(invoice)} · ${formatPeriod(invoice, today)}`;
 
   function renderAction(label: string, onPress: () => void, variant: 'primary' | 'outline') {
-    const ariaLabel = `${label}, ${student.name}, ${invoiceText}`;
+    const ariaLabel = `${label}, ${name}, ${invoiceText}`;
     return (
       <Button compact label={label} aria-label={ariaLabel} variant={variant} onPress={onPress} />
     );
@@ -64,11 +51,11 @@ export const InvoiceCard = memo(function InvoiceCard({
       <View style={styles.titleRow}>
         <View style={styles.titles}>
           <Text variant="rowTitle" numberOfLines={2}>
-            {student.name}
+            {name}
           </Text>
           <Text variant="secondary">{invoiceText}</Text>
         </View>
-        <InvoiceStatusBadge status={status} />
+        <InvoiceStatusBadge status={getInvoiceState(invoice, summary.payments)} />
       </View>
       <View style={styles.figureRow}>
         <View style={styles.figures}>
@@ -89,7 +76,7 @@ export const InvoiceCard = memo(function InvoiceCard({
       {(overpaidPaise > 0 || isPendingSync(invoice)) && (
         <View style={styles.badges}>
           {overpaidPaise > 0 && (
-            <Badge tone="warning" label={`${formatRupees(overpaidPaise)} overpaid`} />
+            <Badge tone="warning" label={t('fees:amountOverpaid', { amount: formatRupees(overpaidPaise) })} />
           )}
           {isPendingSync(invoice) && <PendingSyncBadge />}
         </View>
@@ -97,17 +84,18 @@ export const InvoiceCard = memo(function InvoiceCard({
       <Columns gap={6}>
         {status !== 'paid' &&
           renderAction(
-            'Collect',
-            () => openCollectSheet({ studentId: student.id, invoiceId: invoice.id }),
+            t('common:collect'),
+            () => openCollectSheet(request),
             'primary',
           )}
-        {overpaidPaise > 0 && renderAction('Refund', () => onRefund(summary), 'primary')}
-        {renderAction('Edit', () => openInvoiceEditor(invoice.id), 'outline')}
-        {renderAction('Receipt', () => openReceipt(invoice.id), 'outline')}
+        {status !== 'paid' && !isNarrow && renderAction(t('fees:waive'), () => openWaiveSheet(request), 'outline')}
+        {overpaidPaise > 0 && renderAction(t('fees:refund'), () => onRefund(summary), 'primary')}
+        {renderAction(t('common:edit'), () => openInvoiceEditor(invoice.id), 'outline')}
+        {renderAction(t('common:receipt'), () => openReceipt(invoice.id), 'outline')}
       </Columns>
     </Panel>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md, paddingBottom: 10 },

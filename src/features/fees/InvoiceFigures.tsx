@@ -7,6 +7,7 @@ import {
   formatRupees,
   type InvoiceAmounts,
 } from '../../domain';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 interface InvoiceFiguresProps {
@@ -18,13 +19,13 @@ interface InvoiceFiguresProps {
 /** Amount after discount, paid and due, in three columns. */
 export function InvoiceFigures({
   amounts,
-  paid = { label: 'Paid', paise: amounts.paidPaise },
+  paid = { label: t('fees:paid'), paise: amounts.paidPaise },
 }: InvoiceFiguresProps) {
   const duePaise = calculateInvoiceDue(amounts);
   const figures = [
-    { label: 'Amount', paise: calculateInvoiceTotal(amounts), isDue: false },
+    { label: t('fees:amount'), paise: calculateInvoiceTotal(amounts), isDue: false },
     { ...paid, isDue: false },
-    { label: 'Due', paise: duePaise, isDue: duePaise > 0 },
+    { label: t('fees:due'), paise: duePaise, isDue: duePaise > 0 },
   ];
   return (
     <View style={styles.row}>

@@ -1,12 +1,18 @@
 import { Badge, type StatusTone } from '../../components';
-import { INVOICE_STATUS_LABELS, type InvoiceStatus } from '../../domain';
+import type { InvoiceState } from '../../domain';
+import { getInvoiceStateLabel } from '../../i18n';
 
-const STATUS_TONES: Record<InvoiceStatus, StatusTone> = {
+const STATE_TONES: Record<InvoiceState, StatusTone> = {
   due: 'error',
   partial: 'warning',
   paid: 'success',
+  waived: 'neutral',
+  refunded: 'neutral',
+  cancelled: 'neutral',
+  noCharge: 'neutral',
 };
 
-export function InvoiceStatusBadge({ status }: { status: InvoiceStatus }) {
-  return <Badge label={INVOICE_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+/** `status` is the result of `getInvoiceState`. */
+export function InvoiceStatusBadge({ status }: { status: InvoiceState }) {
+  return <Badge label={getInvoiceStateLabel(status)} tone={STATE_TONES[status]} />;
 }

@@ -1,5 +1,6 @@
 import { EmptyState, NoMatchesState } from '../../components';
 import { EMPTY_FEE_FILTER, type FeeFilter } from '../../domain';
+import { t } from '../../i18n';
 
 interface NoInvoicesMatchStateProps {
   filter: FeeFilter;
@@ -14,17 +15,17 @@ export function NoInvoicesMatchState({ filter, onChange }: NoInvoicesMatchStateP
     return (
       <EmptyState
         illustration="check"
-        title="Nothing to collect"
-        message="Every invoice is paid in full."
-        secondaryAction={{ label: 'Show all invoices', onPress: () => onChange(EMPTY_FEE_FILTER) }}
+        title={t('fees:nothingToCollect')}
+        message={t('fees:history.allSettled')}
+        secondaryAction={{ label: t('fees:history.showAll'), onPress: () => onChange(EMPTY_FEE_FILTER) }}
       />
     );
   }
   if (isSearching && (status || mode || period)) {
     return (
       <NoMatchesState
-        message={`Nothing matches “${searchText.trim()}” with these filters.`}
-        clearLabel="Search all invoices"
+        message={t('fees:history.noMatchWithFilters', { query: searchText.trim() })}
+        clearLabel={t('fees:history.searchAll')}
         onClear={() => onChange({ ...EMPTY_FEE_FILTER, searchText })}
       />
     );

@@ -1,59 +1,35 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
-import {
-  Columns,
-  FormAmountField,
-  FormChipGroup,
-  FormDateField,
-  FormTextField,
-} from '../../components';
-import { PAYMENT_MODE_OPTIONS, type PaymentFields } from '../../domain';
-import { useToday } from '../../hooks/useToday';
+import { Columns, FormAmountField, FormChipGroup, FormField, FormTextField } from '../../components';
+import type { LocalDate, PaymentFields } from '../../domain';
+import { listPaymentModeOptions, t } from '../../i18n';
+import { PaymentDateField } from '../../shared/payments/PaymentDateField';
 import type { PaymentFormValues } from './feeFormSchemas';
 
 interface PaymentFormFieldsProps {
   control: Control<PaymentFormValues, unknown, PaymentFields>;
   dateLabel: string;
+  minimumDate?: LocalDate;
   amountHint?: string;
   /** Shown between the mode and the date. */
   children?: ReactNode;
 }
 
 /** The fields of a payment or a refund. */
-export function PaymentFormFields({
-  control,
-  dateLabel,
-  amountHint,
-  children,
-}: PaymentFormFieldsProps) {
-  const today = useToday();
+export function PaymentFormFields({ control, dateLabel, minimumDate, amountHint, children }: PaymentFormFieldsProps) {
   return (
     <>
-      <FormAmountField
-        control={control}
-        name="amountPaise"
-        label="Amount"
-        size="large"
-        hint={amountHint}
-        returnKeyType="done"
-      />
-      <FormChipGroup
-        control={control}
-        name="mode"
-        label="Payment mode"
-        options={PAYMENT_MODE_OPTIONS}
-      />
+      <FormAmountField control={control} name="amountPaise" label={t('fees:amount')} size="large" hint={amountHint} returnKeyType="done" />
+      <FormChipGroup control={control} name="mode" label={t('fees:paymentMode')} options={listPaymentModeOptions()} />
       {children}
       <Columns>
-        <FormDateField control={control} name="paidOn" label={dateLabel} maximumDate={today} />
-        <FormTextField
+        <FormField
           control={control}
-          name="note"
-          label="Note"
-          placeholder="Optional"
-          returnKeyType="done"
+          name="paidOn"
+          render={(field) => <PaymentDateField {...field} label={dateLabel} minimumDate={minimumDate} />}
         />
+        <FormTextField control={control} name="note" label={t('fees:note')} placeholder={t('fees:optional')} returnKeyType="done" />
       </Columns>
     </>
   );

@@ -1,17 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 interface PaymentLineProps {
   label: string;
   amountText: string;
   isVoided: boolean;
+  /** Replaces the word for "Voided", on a receipt in another language. */
+  voidedLabel?: string;
   isCompact?: boolean;
 }
 
 /** One payment or refund. A voided one is struck through, and says so. */
-export function PaymentLine({ label, amountText, isVoided, isCompact = false }: PaymentLineProps) {
+export function PaymentLine({ label, amountText, isVoided, voidedLabel, isCompact = false }: PaymentLineProps) {
   const strikeStyle = isVoided && styles.voided;
   return (
     <View accessible style={styles.row}>
@@ -19,7 +22,7 @@ export function PaymentLine({ label, amountText, isVoided, isCompact = false }: 
         <Text variant={isCompact ? 'secondary' : 'body'} tone="secondary" style={strikeStyle}>
           {label}
         </Text>
-        {isVoided && ' · Voided'}
+        {isVoided && ` · ${voidedLabel ?? t('fees:voided')}`}
       </Text>
       <Text
         variant={isCompact ? 'secondaryStrong' : 'bodyMedium'}

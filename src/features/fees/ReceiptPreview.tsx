@@ -1,4 +1,5 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { View } from 'react-native';
 
@@ -11,11 +12,14 @@ import {
   Text,
   useIsNarrowWindow,
 } from '../../components';
-import type { Receipt, ReceiptLine } from '../../domain';
+import { runInLanguage, t } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
 import { PaymentLine } from './PaymentLine';
+import type { Receipt, ReceiptLine } from './receipt';
 
 const LONG_NAME_LENGTH = 18;
+
+const TONE_ICONS = { success: BadgeCheck, warning: Hourglass, neutral: CircleMinus };
 
 function renderLine({ label, value }: ReceiptLine) {
   return <DetailRow key={label} label={label} value={value} />;
@@ -24,10 +28,13 @@ function renderLine({ label, value }: ReceiptLine) {
 export function ReceiptPreview({ receipt }: { receipt: Receipt }) {
   const styles = useStyles();
   const isNarrow = useIsNarrowWindow();
-  const { library, paid, balance } = receipt;
-  const isPaid = receipt.status === 'paid';
-  const [highlightedLine, footerLine] = isPaid ? [paid, balance] : [balance, paid];
-  const tone = isPaid ? 'success' : 'warning';
+  const { library, outcome, balance, tone } = receipt;
+  const [highlightedLine, footerLine] = tone === 'warning' ? [balance, outcome] : [outcome, balance];
+  const textTone = tone === 'neutral' ? 'default' : tone;
+  const { issuedText, voidedLabel } = runInLanguage(library.studentLanguage, () => ({
+    issuedText: t('fees:receipt.issued', { date: receipt.issuedDateText }),
+    voidedLabel: t('fees:voided'),
+  }));
 
   return (
     <View style={styles.paper}>
@@ -41,9 +48,9 @@ export function ReceiptPreview({ receipt }: { receipt: Receipt }) {
           </View>
           <View style={styles.number}>
             <Text variant="label" align="right">
-              Receipt
+              {receipt.title}
             </Text>
-            <Text variant="rowTitle" align="right">
+            <Text variant="amount" align="right">
               {receipt.numberText}
             </Text>
           </View>
@@ -59,11 +66,12 @@ export function ReceiptPreview({ receipt }: { receipt: Receipt }) {
             label={`${dateText} · ${modeText}`}
             amountText={amountText}
             isVoided={isVoided}
+            voidedLabel={voidedLabel}
           />
         ))}
         <View style={[styles.highlight, styles[tone]]}>
           <View style={styles.fill}>
-            <Text variant="secondaryStrong" tone={tone}>
+            <Text variant="secondaryStrong" tone={textTone}>
               {highlightedLine.label}
             </Text>
             <Text
@@ -74,11 +82,11 @@ export function ReceiptPreview({ receipt }: { receipt: Receipt }) {
               {highlightedLine.value}
             </Text>
           </View>
-          {!isNarrow && <Icon icon={isPaid ? BadgeCheck : Hourglass} tone={tone} size={36} />}
+          {!isNarrow && <Icon icon={TONE_ICONS[tone]} tone={textTone} size={36} />}
         </View>
         <View style={styles.footer}>
           <Text variant="secondary">{`${footerLine.label} ${footerLine.value}`}</Text>
-          <Text variant="secondary">{receipt.issuedText}</Text>
+          <Text variant="secondary">{issuedText}</Text>
         </View>
         {receipt.isPendingSync && <PendingSyncBadge />}
       </Panel>
@@ -100,6 +108,7 @@ const useStyles = createThemedStyles((colors) => ({
     padding: 14,
   },
   success: { backgroundColor: colors.successContainer },
+  neutral: { backgroundColor: colors.surfaceVariant },
   warning: { backgroundColor: colors.warningContainer },
   footer: {
     flexDirection: 'row',

@@ -1,68 +1,38 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Share2 from 'lucide-react-native/icons/share-2';
 
-import {
-  Button,
-  Footer,
-  Header,
-  IconButton,
-  RecordNotFoundScreen,
-  Screen,
-  SyncBanner,
-} from '../../components';
-import { formatReceiptMessage, getReceipt } from '../../domain';
+import { Banner, Header, IconButton, RecordNotFoundScreen } from '../../components';
+import { formatRupees, getReceipt, isVoided } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
-import { useSharePdf } from '../documents/useSharePdf';
-import { useOpenWhatsApp } from '../messages/useContactActions';
-import { openInvoiceEditor } from './invoiceNavigation';
-import { buildReceiptHtml } from './receiptPdf';
-import { ReceiptPreview } from './ReceiptPreview';
+import { t } from '../../i18n';
+import { openInvoiceEditor, openPaymentReceipt } from './invoiceNavigation';
+import { buildInvoiceReceipt } from './receipt';
+import { ReceiptLayout } from './ReceiptLayout';
 
 export function ReceiptScreen({ invoiceId }: { invoiceId: string }) {
-  const receipt = useLibraryQuery(getReceipt, invoiceId);
-  const { sharePdf, error } = useSharePdf();
-  const openWhatsApp = useOpenWhatsApp();
-  if (!receipt) return <RecordNotFoundScreen title="Receipt" recordName="Invoice" />;
+  const invoiceReceipt = useLibraryQuery(getReceipt, invoiceId);
+  if (!invoiceReceipt) return <RecordNotFoundScreen title={t('common:receipt')} recordName="Invoice" />;
 
-  const { student, fileName } = receipt;
+  const sharedEntries = invoiceReceipt.entries.filter(
+    ({ payment, groupAmountPaise }) => !isVoided(payment) && groupAmountPaise > payment.amountPaise,
+  );
   return (
-    <Screen
+    <ReceiptLayout
+      receipt={buildInvoiceReceipt(invoiceReceipt)}
       header={
         <Header
-          title="Receipt"
+          title={t('common:receipt')}
           hasBackButton
-          actions={
-            <IconButton
-              variant="header"
-              icon={Pencil}
-              label="Edit invoice"
-              onPress={() => openInvoiceEditor(invoiceId)}
-            />
-          }
+          actions={<IconButton variant="header" icon={Pencil} label={t('fees:edit.title')} onPress={() => openInvoiceEditor(invoiceId)} />}
         />
       }
-      footer={
-        <Footer error={error}>
-          {!student.isErased && (
-            <Button
-              variant="outline"
-              icon={MessageCircle}
-              label="WhatsApp"
-              onPress={() => openWhatsApp(student.mobile, formatReceiptMessage(receipt))}
-            />
-          )}
-          <Button
-            variant="accent"
-            icon={Share2}
-            label="Share as PDF"
-            onPress={() => sharePdf(() => ({ fileName, html: buildReceiptHtml(receipt) }))}
-          />
-        </Footer>
-      }
     >
-      <SyncBanner />
-      <ReceiptPreview receipt={receipt} />
-    </Screen>
+      {sharedEntries.map(({ payment, groupAmountPaise }) => (
+        <Banner
+          key={payment.id}
+          message={t('fees:receipt.sharedPayment', { part: formatRupees(payment.amountPaise), amount: formatRupees(groupAmountPaise) })}
+          action={{ label: t('fees:receipt.openPayment'), onPress: () => openPaymentReceipt(payment.id) }}
+        />
+      ))}
+    </ReceiptLayout>
   );
 }

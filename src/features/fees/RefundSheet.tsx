@@ -1,34 +1,33 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import {
-  Banner,
-  BottomSheet,
-  Button,
-  CorrectionBanner,
-  SheetContent,
-  StudentAvatar,
-  useSnackbar,
-} from '../../components';
+import { Banner, BottomSheet, Button, CorrectionBanner, SheetContent, StudentAvatar, useSnackbar } from '../../components';
 import {
   calculateInvoiceOverpayment,
-  formatOptionalAmountText,
+  createRefund,
+  distributeAmount,
   formatRupees,
-  getEarlierDate,
+  getInvoiceSummary,
+  getLaterDate,
+  joinDetails,
+  listRefundablePayments,
   parseAmountPaise,
   type InvoiceSummary,
   type PaymentFields,
+  type RefundablePayment,
 } from '../../domain';
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useFormSave } from '../../hooks/useFormSave';
+import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
-import { formatPaymentPhrase, formatReceiptNumber } from '../../i18n';
+import { formatPaymentPhrase, formatReceiptNumber, getStudentName, t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
-import { createPaymentFormSchema, type PaymentFormValues } from './feeFormSchemas';
+import { createPaymentFormSchema, formatPaymentFormValues } from './feeFormSchemas';
 import { openReceipt } from './invoiceNavigation';
 import { PaymentFormFields } from './PaymentFormFields';
+import { RefundedPaymentChips } from './RefundedPaymentChips';
 
 interface RefundSheetProps {
   /** `null` closes the sheet. */
@@ -41,11 +40,16 @@ interface RefundSheetProps {
 export function RefundSheet({ summary, correctedEntry, onClose }: RefundSheetProps) {
   return (
     <BottomSheet isOpen={summary !== null} onClose={onClose}>
-      {summary && (
-        <RefundForm summary={summary} correctedEntry={correctedEntry} onSaved={onClose} />
-      )}
+      {summary && <RefundForm summary={summary} correctedEntry={correctedEntry} onSaved={onClose} />}
     </BottomSheet>
   );
+}
+
+function moveToFront(refundablePayments: RefundablePayment[], paymentId: string | undefined) {
+  return [
+    ...refundablePayments.filter(({ payment }) => payment.id === paymentId),
+    ...refundablePayments.filter(({ payment }) => payment.id !== paymentId),
+  ];
 }
 
 interface RefundFormProps {
@@ -55,7 +59,8 @@ interface RefundFormProps {
 }
 
 function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
-  const { invoice, student } = summary;
+  const { snapshot, refreshSnapshot } = useQuerySnapshot(getInvoiceSummary, summary.invoice.id);
+  const { invoice, student, payments } = snapshot ?? summary;
   const { generateId } = useServices();
   const today = useToday();
   const showSnackbar = useSnackbar();
@@ -65,76 +70,83 @@ function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
   const [refundId] = useState(() => rejectedRefund?.id ?? generateId());
   const { saveForm, saveError } = useFormSave(correctedEntry);
   const overpaidPaise = calculateInvoiceOverpayment(invoice);
-  const initialRefund: PaymentFields = rejectedRefund ?? {
-    amountPaise: overpaidPaise,
-    mode: 'cash',
-    paidOn: today,
-    note: '',
-  };
 
-  const form = useForm<PaymentFormValues, unknown, PaymentFields>({
+  const refundablePayments = listRefundablePayments(payments, invoice.id);
+  const [firstPayment, setFirstPayment] = useState(refundablePayments[0]?.payment);
+  const orderedPayments = moveToFront(refundablePayments, firstPayment?.id);
+
+  const form = useForm({
     resolver: zodResolver(createPaymentFormSchema(invoice.paidPaise, 'paid')),
     mode: 'onChange',
-    defaultValues: {
-      amountPaise: formatOptionalAmountText(initialRefund.amountPaise),
-      mode: initialRefund.mode,
-      // Only a phone whose clock was ahead has a date after today.
-      paidOn: getEarlierDate(initialRefund.paidOn, today),
-      note: initialRefund.note,
-    },
+    defaultValues: formatPaymentFormValues(
+      rejectedRefund ?? { amountPaise: overpaidPaise, mode: firstPayment?.mode ?? 'cash', paidOn: today, note: '' },
+      today,
+    ),
   });
-  const { control, handleSubmit, formState } = form;
+  const { control, handleSubmit, setValue } = form;
   useDateRollover(form, 'paidOn', !rejectedRefund);
+  const { dirtyFields } = useFormState({ control });
   const [amountText, mode] = useWatch({ control, name: ['amountPaise', 'mode'] });
   const amountPaise = parseAmountPaise(amountText) ?? 0;
   const isAmountValid = amountPaise > 0 && amountPaise <= invoice.paidPaise;
   const unrecordedPaise = (rejectedRefund?.amountPaise ?? 0) - amountPaise;
-  const { dirtyFields } = formState;
+  const latestPaidOn = distributeAmount(orderedPayments, amountPaise)
+    .map(({ payment }) => payment.paidOn)
+    .reduce(getLaterDate, firstPayment?.paidOn ?? today);
+  const name = getStudentName(student);
 
   async function saveRefund(refund: PaymentFields) {
-    const isSaved = await saveForm({
-      type: 'refundPayment',
-      input: { ...refund, id: refundId, invoiceId: invoice.id },
-    });
-    if (!isSaved) return;
+    const isSaved = await saveForm(createRefund(invoice, orderedPayments, { ...refund, id: refundId }));
+    if (!isSaved) return refreshSnapshot();
     onSaved();
     showSnackbar({
-      message: `${formatPaymentPhrase(refund)} refunded to ${student.name}`,
-      actions: [{ label: 'Receipt', onPress: () => openReceipt(invoice.id) }],
+      message: t('fees:refund.saved', { payment: formatPaymentPhrase(refund), name }),
+      actions: [{ label: t('common:receipt'), onPress: () => openReceipt(invoice.id) }],
     });
   }
 
-  const overpaidText = overpaidPaise > 0 ? ` · ${formatRupees(overpaidPaise)} overpaid` : '';
   return (
     <SheetContent
-      title={`Refund ${student.name}`}
-      subtitle={`${formatReceiptNumber(invoice)} · ${formatRupees(invoice.paidPaise)} paid${overpaidText}`}
+      title={t('fees:refund.title', { name })}
+      subtitle={joinDetails([
+        formatReceiptNumber(invoice),
+        t('fees:amountPaid', { amount: formatRupees(invoice.paidPaise) }),
+        overpaidPaise > 0 ? t('fees:amountOverpaid', { amount: formatRupees(overpaidPaise) }) : '',
+      ])}
       leading={<StudentAvatar student={student} />}
       isDirty={Boolean(dirtyFields.amountPaise || dirtyFields.note)}
       error={saveError}
       footer={
         <Button
           variant="accent"
-          label={isAmountValid ? `Refund ${formatPaymentPhrase({ amountPaise, mode })}` : 'Refund'}
+          label={isAmountValid ? t('fees:refund.submit', { payment: formatPaymentPhrase({ amountPaise, mode }) }) : t('fees:refund')}
           onPress={handleSubmit(saveRefund)}
         />
       }
     >
       <CorrectionBanner correctedEntry={correctedEntry} />
+      {refundablePayments.length > 1 && (
+        <RefundedPaymentChips
+          refundablePayments={refundablePayments}
+          paymentId={firstPayment?.id}
+          onChange={(payment) => {
+            setFirstPayment(payment);
+            setValue('mode', payment.mode);
+          }}
+        />
+      )}
       <PaymentFormFields
         control={control}
-        dateLabel="Refunded on"
+        dateLabel={t('fees:refund.date')}
+        minimumDate={latestPaidOn}
         amountHint={
           isAmountValid && amountPaise > overpaidPaise
-            ? `The fee falls by ${formatRupees(amountPaise - overpaidPaise)}, so the due stays the same.`
+            ? t('fees:refund.feeFalls', { amount: formatRupees(amountPaise - overpaidPaise) })
             : undefined
         }
       >
         {isAmountValid && unrecordedPaise > 0 && (
-          <Banner
-            tone="warning"
-            message={`The other ${formatRupees(unrecordedPaise)} will not be recorded. If you gave it, take it back.`}
-          />
+          <Banner tone="warning" message={t('fees:refund.unrecorded', { amount: formatRupees(unrecordedPaise) })} />
         )}
       </PaymentFormFields>
     </SheetContent>

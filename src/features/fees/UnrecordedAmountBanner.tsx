@@ -1,5 +1,6 @@
 import { Banner } from '../../components';
 import { formatRupees } from '../../domain';
+import { t } from '../../i18n';
 
 interface UnrecordedAmountBannerProps {
   /** The payment of the "Not saved" entry that the form replaces. */
@@ -15,7 +16,7 @@ export function UnrecordedAmountBanner({
   return (
     <Banner
       tone="warning"
-      message={`The other ${formatRupees(receivedPaise - recordedPaise)} will not be recorded. If you took it, give it back.`}
+      message={t('fees:collect.unrecorded', { amount: formatRupees(receivedPaise - recordedPaise) })}
     />
   );
 }

@@ -8,6 +8,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { Banner, Icon, ListRow, Panel, ScrollToFieldContext, Text } from '../../components';
 import { buildUpiUrl, formatRupees } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { runInLanguage, t } from '../../i18n';
 import { qrCodeColors, spacing } from '../../theme';
 
 const QR_CODE_SIZE = 216;
@@ -19,12 +20,14 @@ interface UpiQrPanelProps {
 }
 
 export function UpiQrPanel({ amountPaise, studentName }: UpiQrPanelProps) {
-  const { upiId, name: payeeName } = useLibrary().library;
+  const { upiId, name: payeeName, studentLanguage } = useLibrary().library;
   const isOwner = useAccess('owner');
   const [isExpanded, setIsExpanded] = useState(false);
   const scrollToField = useContext(ScrollToFieldContext);
   const codeRef = useRef<View>(null);
   const amountText = formatRupees(amountPaise);
+
+  const note = runInLanguage(studentLanguage, () => t('fees:upi.note', { name: studentName }));
 
   function toggleQrCode() {
     Keyboard.dismiss();
@@ -33,22 +36,22 @@ export function UpiQrPanel({ amountPaise, studentName }: UpiQrPanelProps) {
 
   if (upiId === '') {
     if (!isOwner) return null;
-    return <Banner message="Add your UPI ID in Library profile to show a QR code here." />;
+    return <Banner message={t('fees:upi.missingId')} />;
   }
   return (
     <Panel style={styles.panel}>
       <ListRow
-        title={`${isExpanded ? 'Hide' : 'Show'} QR for ${amountText}`}
-        subtitle={`Pays ${upiId} directly`}
+        title={t(isExpanded ? 'fees:upi.hide' : 'fees:upi.show', { amount: amountText })}
+        subtitle={t('fees:upi.payee', { upiId })}
         leading={<Icon icon={QrCodeIcon} size={32} />}
         trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} />}
         onPress={toggleQrCode}
       />
       {isExpanded && (
         <View ref={codeRef} onLayout={() => scrollToField?.(codeRef.current)} style={styles.code}>
-          <View accessible role="img" aria-label={`UPI QR code for ${amountText}`}>
+          <View accessible role="img" aria-label={t('fees:upi.codeLabel', { amount: amountText })}>
             <QRCode
-              value={buildUpiUrl({ upiId, payeeName, amountPaise, note: `Fee ${studentName}` })}
+              value={buildUpiUrl({ upiId, payeeName, amountPaise, note })}
               size={QR_CODE_SIZE}
               quietZone={QUIET_ZONE_SIZE}
               color={qrCodeColors.foreground}
@@ -56,7 +59,7 @@ export function UpiQrPanel({ amountPaise, studentName }: UpiQrPanelProps) {
             />
           </View>
           <Text variant="secondary" align="center">
-            Record it once the money has arrived.
+            {t('fees:upi.recordAfter')}
           </Text>
         </View>
       )}

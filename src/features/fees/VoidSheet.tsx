@@ -1,79 +1,79 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import {
-  BottomSheet,
-  Button,
-  ChipGroup,
-  FormTextField,
-  SheetContent,
-  Text,
-  useSnackbar,
-} from '../../components';
-import { formatRupees, type Payment } from '../../domain';
+import { Banner, BottomSheet, Button, ChipGroup, FormTextField, SheetContent, Text, useSnackbar } from '../../components';
+import { createVoid, formatRupees, getPaymentGroup } from '../../domain';
 import { useFormSave } from '../../hooks/useFormSave';
+import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
 import { useToday } from '../../hooks/useToday';
-import { formatDate, formatPaymentPhrase } from '../../i18n';
+import { formatDate, formatPaymentPhrase, t } from '../../i18n';
 import { voidFormSchema } from './feeFormSchemas';
+import { PaymentNotFoundContent } from './PaymentNotFoundContent';
 
-const REASON_OPTIONS = ['Entered twice', 'Wrong amount', 'Wrong mode', 'Wrong student'].map(
-  (reason) => ({ value: reason, label: reason }),
-);
+const COMMON_REASONS = ['enteredTwice', 'notReceived', 'wrongStudent'] as const;
 
 interface VoidSheetProps {
   /** `null` closes the sheet. */
-  payment: Payment | null;
+  paymentId: string | null;
   onClose: () => void;
 }
 
-export function VoidSheet({ payment, onClose }: VoidSheetProps) {
+export function VoidSheet({ paymentId, onClose }: VoidSheetProps) {
   return (
-    <BottomSheet isOpen={payment !== null} onClose={onClose}>
-      {payment && <VoidForm payment={payment} onSaved={onClose} />}
+    <BottomSheet isOpen={paymentId !== null} onClose={onClose}>
+      {paymentId && <VoidForm paymentId={paymentId} onClose={onClose} />}
     </BottomSheet>
   );
 }
 
-function VoidForm({ payment, onSaved }: { payment: Payment; onSaved: () => void }) {
+function VoidForm({ paymentId, onClose }: { paymentId: string; onClose: () => void }) {
+  const { snapshot: group, refreshSnapshot } = useQuerySnapshot(getPaymentGroup, paymentId);
   const today = useToday();
   const showSnackbar = useSnackbar();
   const { saveForm, saveError } = useFormSave();
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(voidFormSchema),
     defaultValues: { reason: '' },
   });
+  const { isDirty } = useFormState({ control });
   const reason = useWatch({ control, name: 'reason' });
-  const entryText = `${formatRupees(payment.amountPaise)} ${payment.kind}`;
+  if (!group) return <PaymentNotFoundContent onClose={onClose} />;
+
+  const { kind, mode, paidOn } = group.payment;
+  const amount = formatRupees(group.amountPaise);
+  const reasonOptions = COMMON_REASONS.map((key) => {
+    const label = t(`fees:void.reason.${key}`);
+    return { value: label, label };
+  });
 
   const handleVoid = handleSubmit(async (values) => {
-    const isSaved = await saveForm({
-      type: 'voidPayment',
-      input: { paymentId: payment.id, reason: values.reason },
-    });
-    if (!isSaved) return;
-    onSaved();
-    showSnackbar(`${entryText} voided`);
+    if (!(await saveForm(createVoid(group, values.reason)))) return refreshSnapshot();
+    onClose();
+    showSnackbar(t(`fees:void.saved.${kind}`, { amount }));
   });
 
   return (
     <SheetContent
-      title={`Void this ${payment.kind}?`}
-      subtitle={`${formatPaymentPhrase(payment)} on ${formatDate(payment.paidOn, today)}`}
-      isDirty={formState.isDirty}
+      title={t(`fees:void.title.${kind}`)}
+      subtitle={t('fees:paymentOnDate', {
+        payment: formatPaymentPhrase({ amountPaise: group.amountPaise, mode }),
+        date: formatDate(paidOn, today),
+      })}
+      isDirty={isDirty}
       error={saveError}
-      footer={<Button variant="danger" label={`Void ${entryText}`} onPress={handleVoid} />}
+      footer={<Button variant="danger" label={t(`fees:void.submit.${kind}`, { amount })} onPress={handleVoid} />}
     >
-      <Text tone="secondary">
-        It stays on the invoice, struck through, and leaves every total. This cannot be undone.
-        {payment.kind === 'payment' && ' If you gave the money back, record a refund instead.'}
-      </Text>
+      {group.parts.length > 1 && (
+        <Banner tone="warning" message={t('fees:void.allParts', { amount, invoiceCount: group.parts.length })} />
+      )}
+      <Text tone="secondary">{t(`fees:void.explanation.${kind}`)}</Text>
       <ChipGroup
-        label="Common reasons"
-        options={REASON_OPTIONS}
+        label={t('fees:void.commonReasons')}
+        options={reasonOptions}
         value={reason}
         onChange={(value) => setValue('reason', value, { shouldValidate: true })}
       />
-      <FormTextField control={control} name="reason" label="Reason" returnKeyType="done" />
+      <FormTextField control={control} name="reason" label={t('fees:void.reason')} returnKeyType="done" />
     </SheetContent>
   );
 }

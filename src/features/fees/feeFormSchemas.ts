@@ -1,34 +1,34 @@
 import { z } from 'zod';
 
-import {
-  amountTextSchema,
-  formatAmountText,
-  formatOptionalAmountText,
-  formatRupees,
-  LIMITS,
-  paymentFieldsSchema,
-  positiveAmountTextSchema,
-  splitInvoiceAmount,
-  voidReasonSchema,
-  type Invoice,
-} from '../../domain';
+import { amountTextSchema, formatAmountText, formatOptionalAmountText, formatRupees, getEarlierDate, LIMITS, paymentFieldsSchema, positiveAmountTextSchema, splitInvoiceAmount, voidReasonSchema, type Invoice, type LocalDate, type PaymentFields } from '../../domain';
+import { t } from '../../i18n';
 
 /** A payment is limited by what is `due`, and a refund by what was `paid`. */
 export function createPaymentFormSchema(maximumPaise: number, maximumName: 'due' | 'paid') {
   return paymentFieldsSchema.extend({
     amountPaise: positiveAmountTextSchema.refine(
       (amountPaise) => amountPaise <= maximumPaise,
-      `That is more than the ${formatRupees(maximumPaise)} ${maximumName}.`,
+      t(`fees:above.${maximumName}`, { amount: formatRupees(maximumPaise) }),
     ),
   });
 }
 
 export type PaymentFormValues = z.input<ReturnType<typeof createPaymentFormSchema>>;
 
+export function formatPaymentFormValues(payment: PaymentFields, today: LocalDate): PaymentFormValues {
+  return {
+    amountPaise: formatOptionalAmountText(payment.amountPaise),
+    mode: payment.mode,
+    // Only a phone whose clock was ahead has a date after today.
+    paidOn: getEarlierDate(payment.paidOn, today),
+    note: payment.note,
+  };
+}
+
 export const invoiceFormSchema = z
   .object({
     // An empty fee is rejected: read as 0, it would erase the due.
-    feePaise: z.string().trim().min(1, 'Enter the fee.').pipe(amountTextSchema),
+    feePaise: z.string().trim().min(1, { error: () => t('fees:edit.feeRequired') }).pipe(amountTextSchema),
     registrationFeePaise: amountTextSchema,
     earlierDuePaise: amountTextSchema,
     discountPaise: amountTextSchema,
@@ -39,11 +39,11 @@ export const invoiceFormSchema = z
   }))
   .refine(({ amountPaise }) => amountPaise <= LIMITS.amountPaise, {
     path: ['feePaise'],
-    message: `An invoice cannot be above ${formatRupees(LIMITS.amountPaise)}.`,
+    error: () => t('fees:rejection.amountAboveLimit', { amount: formatRupees(LIMITS.amountPaise) }),
   })
   .refine(({ amountPaise, discountPaise }) => discountPaise <= amountPaise, {
     path: ['discountPaise'],
-    message: 'The discount cannot be more than the fee.',
+    error: () => t('fees:rejection.discountAboveAmount'),
   });
 
 export function formatInvoiceFormValues(invoice: Invoice): z.input<typeof invoiceFormSchema> {

@@ -1,38 +1,34 @@
-import type { Receipt } from '../../domain';
-import {
-  buildDocumentHtml,
-  buildTableHtml,
-  buildValueListHtml,
-  type TableRow,
-} from '../documents/documentHtml';
+import { runInLanguage, t } from '../../i18n';
+import { buildDocumentHtml, buildTableHtml, buildValueListHtml, type TableRow } from '../documents/documentHtml';
 import { buildHtml } from '../documents/html';
+import type { Receipt } from './receipt';
 
-const PENDING_RECEIPT_NOTICE = 'This receipt includes changes that have not synced yet.';
-
-function buildPaymentsHtml({ payments, paid }: Receipt) {
-  if (payments.length === 0) return buildHtml`<p>Nothing has been paid yet.</p>`;
+function buildPaymentsHtml({ payments, paidText }: Receipt) {
+  if (payments.length === 0) return buildHtml`<p>${t('fees:nothingPaid')}</p>`;
   const rows = payments.map(({ dateText, modeText, amountText, isVoided }): TableRow => ({
-    cells: [dateText, isVoided ? `${modeText} (voided)` : modeText, amountText],
+    cells: [dateText, isVoided ? t('fees:receipt.voidedMode', { mode: modeText }) : modeText, amountText],
     appearance: isVoided ? 'voided' : undefined,
   }));
   return buildTableHtml(
-    [{ title: 'Date' }, { title: 'Mode' }, { title: 'Amount', format: 'number' }],
-    [...rows, { cells: [paid.label, '', paid.value], appearance: 'total' }],
+    [{ title: t('fees:receipt.date') }, { title: t('fees:receipt.mode') }, { title: t('fees:amount'), format: 'number' }],
+    [...rows, { cells: [t('fees:paid'), '', paidText], appearance: 'total' }],
   );
 }
 
 export function buildReceiptHtml(receipt: Receipt): string {
-  const { library, numberText, details, charges, paid, balance, issuedText } = receipt;
-  return buildDocumentHtml({
-    library,
-    title: 'Receipt',
-    subtitle: numberText,
-    notice: receipt.isPendingSync ? PENDING_RECEIPT_NOTICE : null,
-    body: buildHtml`
+  const { library, title, numberText, details, charges, outcome, balance } = receipt;
+  return runInLanguage(library.studentLanguage, () =>
+    buildDocumentHtml({
+      library,
+      title,
+      subtitle: numberText,
+      notice: receipt.isPendingSync ? t('fees:receipt.pendingNotice') : null,
+      body: buildHtml`
       ${buildValueListHtml('facts', details)}
-      ${buildValueListHtml('figures', [...charges, paid, balance])}
-      <h2>Payments</h2>
+      ${buildValueListHtml('figures', [...charges, outcome, balance])}
+      <h2>${t('fees:payments')}</h2>
       ${buildPaymentsHtml(receipt)}`,
-    footnote: `${issuedText} by ${library.name}.`,
-  });
+      footnote: t('fees:receipt.issuedBy', { date: receipt.issuedDateText, library: library.name }),
+    }),
+  );
 }

@@ -1,3 +1,30 @@
 import type { Translation } from '../catalogueTypes';
 
-export const cashSummary: Translation<'cashSummary'> = {};
+export const cashSummary: Translation<'cashSummary'> = {
+  'title': 'दिन का कैश',
+  'day': 'दिन',
+  'cashToExpect': 'नकद होना चाहिए',
+  'cashPaidOut': 'नकद बाहर गया',
+  'allModes': 'फ़ीस, सभी तरीके',
+  'staffFees': '{{amount}} फ़ीस, सभी तरीकों से',
+  'cashCollected': 'नकद मिला',
+  'cashRefunds': 'नकद वापसी',
+  'cashExpenses': 'नकद खर्च',
+  'cashExpense': 'नकद खर्च',
+  'showEntries_one': '{{count}} एंट्री देखें',
+  'showEntries_other': '{{count}} एंट्री देखें',
+  'hideEntries_one': '{{count}} एंट्री छिपाएँ',
+  'hideEntries_other': '{{count}} एंट्री छिपाएँ',
+  'empty.today': 'आज अभी कुछ नहीं',
+  'empty.otherDay': 'इस दिन कुछ नहीं',
+  'empty.message': 'फ़ीस, वापसी और नकद खर्च यहाँ दर्ज करने वाले के नाम के नीचे दिखेंगे।',
+  'empty.dayBefore': 'पिछला दिन देखें',
+  'offDate.title': 'रद्द और दूसरी तारीख की एंट्री',
+  'offDate.explanation': 'ये इसी दिन की गईं, पर इस दिन के जोड़ में नहीं हैं।',
+  'offDate.dated': 'तारीख {{date}}',
+  'offDate.entered': '{{name}} ने दर्ज किया',
+  'offDate.corrected': '{{name}} ने सुधारा',
+  'offDate.edited': '{{name}} ने बदला',
+  'offDate.voided': '{{name}} ने रद्द किया',
+  'offDate.arrived': '{{name}} ने देर से सिंक किया',
+};

@@ -5,10 +5,11 @@ import {
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
-import { formatReceiptMessage, getReceipt } from './receipt';
+import { createWaiver, getPaymentGroup, getReceipt } from '../../domain';
+import { buildInvoiceReceipt, buildPaymentReceipt, formatReceiptMessage } from './receipt';
 
 function queryReceipt({ view, today }: LibraryFixture, invoiceId: string) {
-  return getReceipt(view, today, invoiceId)!;
+  return buildInvoiceReceipt(getReceipt(view, today, invoiceId)!);
 }
 
 test('states the charges, each payment that is not voided, and the due', async () => {
@@ -68,7 +69,7 @@ test('shows a refund as a negative entry that lowered the fee', async () => {
   expect(queryReceipt(library, invoiceId)).toMatchObject({
     charges: [{ label: 'Fee after refund', value: '₹500' }],
     payments: [{ amountText: '₹800' }, { modeText: 'Cash refund', amountText: '−₹300' }],
-    paid: { label: 'Paid in full', value: '₹500' },
+    outcome: { label: 'Paid in full', value: '₹500' },
   });
 });
 

@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+
+import { Badge, ListRow, Panel, RowGroup, Text } from '../../components';
+import { formatRupees, joinDetails, type LocalDate, type OffDateEntries } from '../../domain';
+import { useLibrary } from '../../hooks/useLibrary';
+import {
+  formatDate,
+  formatPaymentAmount,
+  formatPaymentMode,
+  formatVoidReason,
+  getPaymentModeLabel,
+  getStaffName,
+  getStudentName,
+  t,
+} from '../../i18n';
+import { spacing } from '../../theme';
+
+export function OffDatePanel({ entries }: { entries: OffDateEntries }) {
+  const { library, today } = useLibrary();
+
+  function describeDate(date: LocalDate) {
+    return t('cashSummary:offDate.dated', { date: formatDate(date, today) });
+  }
+
+  return (
+    <Panel testID="off-date-entries" label={t('cashSummary:offDate.title')} style={styles.panel}>
+      <Text variant="secondary">{t('cashSummary:offDate.explanation')}</Text>
+      <RowGroup>
+        {entries.payments.map(({ action, userId, payment, student }) => (
+          <ListRow
+            key={payment.id}
+            title={student ? getStudentName(student) : t('common:formerStudent')}
+            subtitle={joinDetails([
+              formatPaymentMode(payment),
+              describeDate(payment.paidOn),
+              formatVoidReason(payment.voidReason ?? ''),
+            ])}
+            trailing={formatPaymentAmount(payment)}
+          >
+            <Badge
+              tone={action === 'voided' ? 'error' : 'warning'}
+              label={t(`cashSummary:offDate.${action}`, { name: getStaffName(library, userId) })}
+            />
+          </ListRow>
+        ))}
+        {entries.expenses.map(({ action, userId, expense }) => (
+          <ListRow
+            key={expense.id}
+            title={t(`common:expenseCategory.${expense.category}`)}
+            subtitle={joinDetails([getPaymentModeLabel(expense.mode), describeDate(expense.date)])}
+            trailing={formatRupees(-expense.amountPaise)}
+          >
+            <Badge tone="warning" label={t(`cashSummary:offDate.${action}`, { name: getStaffName(library, userId) })} />
+          </ListRow>
+        ))}
+      </RowGroup>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { gap: spacing.xs, paddingBottom: spacing.xs } });

@@ -1,0 +1,68 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, PendingSyncBadge, Text } from '../../components';
+import { formatRupees, getPaymentGroup, isPendingSync, joinDetails, type Payment } from '../../domain';
+import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { formatDate, formatPaymentAmount, formatPaymentMode, formatVoidReason, getStaffName, t } from '../../i18n';
+import { spacing } from '../../theme';
+
+interface InvoicePaymentRowProps {
+  payment: Payment;
+  onCorrect: () => void;
+  onVoid: () => void;
+}
+
+export function InvoicePaymentRow({ payment, onCorrect, onVoid }: InvoicePaymentRowProps) {
+  const { library, today } = useLibrary();
+  const group = useLibraryQuery(getPaymentGroup, payment.id);
+  const { voidReason, voided, correctedBy } = payment;
+  const isVoided = voidReason !== null;
+  const entry = joinDetails([formatPaymentAmount(payment), formatPaymentMode(payment)]);
+  const date = formatDate(payment.paidOn, today);
+  const details = joinDetails([
+    date,
+    getStaffName(library, payment.recordedBy),
+    group && group.parts.length > 1 ? t('fees:partOf', { amount: formatRupees(group.amountPaise) }) : '',
+    correctedBy ? t('fees:correctedBy', { name: getStaffName(library, correctedBy) }) : '',
+  ]);
+
+  return (
+    <View style={styles.row}>
+      <View accessible style={styles.texts}>
+        <Text variant="bodyStrong" tone={isVoided ? 'secondary' : 'default'} style={isVoided && styles.voided}>
+          {entry}
+        </Text>
+        <Text variant="secondary">{details}</Text>
+        {payment.note !== '' && <Text variant="secondary">{payment.note}</Text>}
+        {isVoided && (
+          <Text variant="secondary" tone="error">
+            {t('fees:voidedWithReason', { reason: formatVoidReason(voidReason) })}
+          </Text>
+        )}
+        {voided && (
+          <Text variant="secondary">
+            {t('fees:voidedBy', { name: getStaffName(library, voided.userId), date: formatDate(voided.date, today) })}
+          </Text>
+        )}
+        {isPendingSync(payment) && <PendingSyncBadge />}
+      </View>
+      {!isVoided && (
+        <View style={styles.actions}>
+          {payment.kind === 'payment' && (
+            <Button compact variant="text" icon={Pencil} label={t('fees:correct.title')} aria-label={t('fees:correct.actionLabel', { entry, date })} onPress={onCorrect} />
+          )}
+          <Button compact variant="text" icon={Ban} label={t('fees:void')} aria-label={t('fees:void.actionLabel', { entry, date })} onPress={onVoid} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm },
+  texts: { gap: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -spacing.sm, marginBottom: -spacing.sm },
+  voided: { textDecorationLine: 'line-through' },
+});

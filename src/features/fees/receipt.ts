@@ -1,0 +1,209 @@
+import {
+  calculateInvoiceDue,
+  calculateInvoiceOverpayment,
+  calculateRestoredPaise,
+  formatMobile,
+  formatRupees,
+  isPendingSync,
+  isVoided,
+  joinDetails,
+  splitInvoiceAmount,
+  sumAmounts,
+  sumInvoiceDues,
+  type Invoice,
+  type InvoiceReceipt,
+  type Library,
+  type Payment,
+  type PaymentGroup,
+  type Student,
+} from '../../domain';
+import {
+  formatFullDate,
+  formatFullPeriod,
+  formatPaymentAmount,
+  formatPaymentMode,
+  formatReceiptNumber,
+  getInvoiceStateLabel,
+  getStudentName,
+  runInLanguage,
+  t,
+} from '../../i18n';
+
+export interface ReceiptLine {
+  label: string;
+  value: string;
+}
+
+export interface ReceiptPayment {
+  id: string;
+  dateText: string;
+  modeText: string;
+  amountText: string;
+  isVoided: boolean;
+}
+
+/** The one view model of the preview, the PDF and the WhatsApp message, in `studentLanguage`. */
+export interface Receipt {
+  library: Pick<Library, 'name' | 'address' | 'studentLanguage'>;
+  student: Student;
+  title: string;
+  numberText: string;
+  fileName: string;
+  issuedDateText: string;
+  details: ReceiptLine[];
+  charges: ReceiptLine[];
+  /** Oldest first. Notes and void reasons are for staff, and are left out. */
+  payments: ReceiptPayment[];
+  /** The sum of `payments`. */
+  paidText: string;
+  /** What was paid, or why nothing is due. */
+  outcome: ReceiptLine;
+  /** What is due, or what was overpaid. */
+  balance: ReceiptLine;
+  /** `warning` highlights the balance, and the others the outcome. */
+  tone: 'success' | 'warning' | 'neutral';
+  isPendingSync: boolean;
+}
+
+function createAmountLine(label: string, amountPaise: number): ReceiptLine {
+  return { label, value: formatRupees(amountPaise) };
+}
+
+function listDetails(student: Student, invoiceLines: ReceiptLine[] = []): ReceiptLine[] {
+  return [
+    { label: t('fees:receipt.student'), value: getStudentName(student) },
+    { label: t('fees:receipt.mobile'), value: formatMobile(student.mobile) },
+    ...invoiceLines,
+  ].filter(({ value }) => value !== '');
+}
+
+function formatPayment(payment: Payment, groupAmountPaise = payment.amountPaise): ReceiptPayment {
+  const isPart = groupAmountPaise > payment.amountPaise;
+  const partText = isPart ? t('fees:partOf', { amount: formatRupees(groupAmountPaise) }) : '';
+  return {
+    id: payment.id,
+    dateText: formatFullDate(payment.paidOn),
+    modeText: joinDetails([formatPaymentMode(payment), partText]),
+    amountText: formatPaymentAmount(payment),
+    isVoided: isVoided(payment),
+  };
+}
+
+function listRefunds({ entries }: InvoiceReceipt): Payment[] {
+  return entries.map(({ payment }) => payment).filter((payment) => payment.kind === 'refund' && !isVoided(payment));
+}
+
+function listCharges(receipt: InvoiceReceipt): ReceiptLine[] {
+  const { invoice } = receipt;
+  const { discountPaise, waivedPaise = 0 } = invoice;
+  const isReduced = listRefunds(receipt).some((refund) => calculateRestoredPaise(invoice, refund) > 0);
+  const { feePaise, registrationFeePaise, earlierDuePaise } = splitInvoiceAmount(invoice);
+  const fee = createAmountLine(t(isReduced ? 'fees:receipt.feeAfterRefund' : 'fees:fee'), feePaise);
+  const adjustments = [
+    { label: t('fees:receipt.registrationFee'), amountPaise: registrationFeePaise },
+    { label: t('fees:earlierDues'), amountPaise: earlierDuePaise },
+    { label: t('fees:discount'), amountPaise: waivedPaise - discountPaise },
+    { label: t('fees:receipt.dueWaived'), amountPaise: -waivedPaise },
+  ].filter(({ amountPaise }) => amountPaise !== 0);
+  if (adjustments.length === 0) return [fee];
+  return [
+    fee,
+    ...adjustments.map(({ label, amountPaise }) => createAmountLine(label, amountPaise)),
+    createAmountLine(t('fees:receipt.total'), invoice.amountPaise - discountPaise),
+  ];
+}
+
+function getOutcome(receipt: InvoiceReceipt): ReceiptLine {
+  const { state, invoice } = receipt;
+  if (state === 'due' || state === 'partial' || state === 'paid') {
+    return createAmountLine(t(`fees:receipt.outcome.${state}`), invoice.paidPaise);
+  }
+  const paiseByState = {
+    waived: invoice.discountPaise,
+    refunded: sumAmounts(listRefunds(receipt)),
+    cancelled: invoice.amountPaise - invoice.discountPaise,
+    noCharge: 0,
+  };
+  return createAmountLine(getInvoiceStateLabel(state), paiseByState[state]);
+}
+
+function getBalance(invoice: Invoice): ReceiptLine {
+  const overpaidPaise = calculateInvoiceOverpayment(invoice);
+  if (overpaidPaise > 0) return createAmountLine(t('fees:receipt.overpaid'), overpaidPaise);
+  return createAmountLine(t('fees:due'), calculateInvoiceDue(invoice));
+}
+
+function getTone({ state }: InvoiceReceipt): Receipt['tone'] {
+  if (state === 'paid') return 'success';
+  return state === 'due' || state === 'partial' ? 'warning' : 'neutral';
+}
+
+export function buildInvoiceReceipt(receipt: InvoiceReceipt): Receipt {
+  const { library, invoice, student, entries } = receipt;
+  return runInLanguage(library.studentLanguage, () => ({
+    library,
+    student,
+    title: t('common:receipt'),
+    numberText: formatReceiptNumber(invoice),
+    fileName: t('fees:receipt.fileName', {
+      reference: invoice.receiptNo ?? formatFullDate(invoice.issuedOn),
+      name: getStudentName(student),
+    }),
+    issuedDateText: formatFullDate(invoice.issuedOn),
+    details: listDetails(student, [
+      { label: t('fees:receipt.planAndSeat'), value: joinDetails([invoice.planName, invoice.seatLabel]) },
+      { label: t('fees:receipt.shift'), value: invoice.shiftName ?? '' },
+      { label: t('fees:receipt.period'), value: formatFullPeriod(invoice) },
+    ]),
+    charges: listCharges(receipt),
+    payments: entries.map(({ payment, groupAmountPaise }) => formatPayment(payment, groupAmountPaise)),
+    paidText: formatRupees(invoice.paidPaise),
+    outcome: getOutcome(receipt),
+    balance: getBalance(invoice),
+    tone: getTone(receipt),
+    isPendingSync: isPendingSync(invoice),
+  }));
+}
+
+/** The proof of one act of paying: its whole amount, and the part that each invoice took. */
+export function buildPaymentReceipt(library: Library, group: PaymentGroup): Receipt {
+  const { student, payment, parts, amountPaise } = group;
+  const invoices = parts.map(({ invoice }) => invoice);
+  const isGroupVoided = isVoided(payment);
+  return runInLanguage(library.studentLanguage, () => ({
+    library,
+    student,
+    title: t('fees:paymentReceipt.title'),
+    numberText: [...new Set(invoices.map(formatReceiptNumber))].join(', '),
+    fileName: t('fees:paymentReceipt.fileName', { date: formatFullDate(payment.paidOn), name: getStudentName(student) }),
+    issuedDateText: formatFullDate(payment.paidOn),
+    details: listDetails(student),
+    charges: parts.map((part) =>
+      createAmountLine(joinDetails([formatReceiptNumber(part.invoice), formatFullPeriod(part.invoice)]), part.payment.amountPaise),
+    ),
+    payments: [formatPayment({ ...payment, amountPaise })],
+    paidText: formatRupees(isGroupVoided ? 0 : amountPaise),
+    outcome: createAmountLine(t(isGroupVoided ? 'fees:voided' : 'fees:paymentReceipt.received'), amountPaise),
+    balance: createAmountLine(t('fees:paymentReceipt.due'), sumInvoiceDues(invoices)),
+    tone: isGroupVoided ? 'neutral' : 'success',
+    isPendingSync: isPendingSync(payment),
+  }));
+}
+
+function formatLine({ label, value }: ReceiptLine): string {
+  return `${label}: ${value}`;
+}
+
+/** Plain text cannot strike an entry through, so voided ones are left out. */
+export function formatReceiptMessage(receipt: Receipt): string {
+  const paymentLines = receipt.payments
+    .filter((payment) => !payment.isVoided)
+    .map(({ dateText, modeText, amountText }) => `${dateText} · ${modeText}: ${amountText}`);
+  const paragraphs = [
+    [receipt.library.name, `${receipt.title} · ${receipt.numberText}`],
+    receipt.details.map(formatLine),
+    [...receipt.charges.map(formatLine), ...paymentLines],
+    [formatLine(receipt.outcome), formatLine(receipt.balance)],
+  ];
+  return paragraphs.map((lines) => lines.join('\n')).join('\n\n');
+}

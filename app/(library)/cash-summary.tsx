@@ -1,9 +1,10 @@
 import { LibraryGate } from '../../src/components';
 import { CashSummaryScreen } from '../../src/features/cashSummary/CashSummaryScreen';
+import { t } from '../../src/i18n';
 
 export default function CashSummaryRoute() {
   return (
-    <LibraryGate title="Daily cash" requirement="finance_view" skeletonShape="panel">
+    <LibraryGate title={t('cashSummary:title')} requirement="finance_view" skeletonShape="panel">
       <CashSummaryScreen />
     </LibraryGate>
   );

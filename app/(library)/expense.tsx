@@ -2,11 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../src/components';
 import { ExpenseFormScreen } from '../../src/features/expenses/ExpenseFormScreen';
+import { t } from '../../src/i18n';
 
 export default function ExpenseRoute() {
   const { expenseId, correct } = useLocalSearchParams<{ expenseId?: string; correct?: string }>();
   return (
-    <LibraryGate title="Expense" requirement="expenses" skeletonShape="panel">
+    <LibraryGate title={t('expenses:form.title')} requirement="expenses" skeletonShape="panel">
       <ExpenseFormScreen expenseId={expenseId} correctedMutationId={correct} />
     </LibraryGate>
   );

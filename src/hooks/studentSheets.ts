@@ -10,6 +10,8 @@ export interface CollectRequest {
   correctedMutationId?: string;
 }
 
+export type WaiveRequest = Pick<CollectRequest, 'studentId' | 'invoiceId'>;
+
 export interface ContactRequest {
   studentId: string;
   channel: 'call' | 'whatsapp';
@@ -20,25 +22,33 @@ export interface ContactRequest {
 interface StudentSheetsState {
   collectRequest: CollectRequest | null;
   contactRequest: ContactRequest | null;
+  waiveRequest: WaiveRequest | null;
 }
+
+const CLOSED_STATE: StudentSheetsState = {
+  collectRequest: null,
+  contactRequest: null,
+  waiveRequest: null,
+};
 
 /**
  * The sheets that any screen, row or snackbar can open. The root navigator renders them, so they
  * outlive the screen that asked.
  */
-export const useStudentSheets = create<StudentSheetsState>(() => ({
-  collectRequest: null,
-  contactRequest: null,
-}));
+export const useStudentSheets = create<StudentSheetsState>(() => CLOSED_STATE);
 
 export function openCollectSheet(collectRequest: CollectRequest): void {
-  useStudentSheets.setState({ collectRequest, contactRequest: null });
+  useStudentSheets.setState({ ...CLOSED_STATE, collectRequest });
 }
 
 export function openContactSheet(contactRequest: ContactRequest): void {
-  useStudentSheets.setState({ collectRequest: null, contactRequest });
+  useStudentSheets.setState({ ...CLOSED_STATE, contactRequest });
+}
+
+export function openWaiveSheet(waiveRequest: WaiveRequest): void {
+  useStudentSheets.setState({ ...CLOSED_STATE, waiveRequest });
 }
 
 export function closeStudentSheets(): void {
-  useStudentSheets.setState({ collectRequest: null, contactRequest: null });
+  useStudentSheets.setState(CLOSED_STATE);
 }

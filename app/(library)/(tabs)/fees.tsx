@@ -2,11 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../src/components';
 import { FeeHistoryScreen } from '../../../src/features/fees/FeeHistoryScreen';
+import { t } from '../../../src/i18n';
 
 export default function FeesRoute() {
   const link = useLocalSearchParams<{ status?: string; period?: string }>();
   return (
-    <LibraryGate title="Fee history" requirement="fees" isTab skeletonShape="panel">
+    <LibraryGate title={t('fees:history.title')} requirement="fees" isTab skeletonShape="panel">
       <FeeHistoryScreen link={link} />
     </LibraryGate>
   );

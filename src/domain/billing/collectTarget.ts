@@ -25,6 +25,15 @@ export function getCollectTarget(
   return { student, invoices, duePaise: sumInvoiceDues(invoices) };
 }
 
+/** Money that was already taken can go to any open invoice, once its own has been paid. */
+export function getReceivedMoneyTarget(
+  view: LibraryView,
+  request: { studentId: string; invoiceId?: string },
+): CollectTarget | null {
+  const target = getCollectTarget(view, request);
+  return target?.duePaise === 0 ? getCollectTarget(view, { studentId: request.studentId }) : target;
+}
+
 export interface ReceivedPayment extends PaymentFields {
   paymentIds: string[];
 }

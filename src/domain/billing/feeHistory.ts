@@ -167,7 +167,7 @@ const filterLedger = memoize(
 );
 
 /** A bare number can also be part of a mobile; with a prefix, such as `No. 12`, it cannot. */
-const RECEIPT_NUMBER_PATTERN = /^(?:receipt)? ?(?:no\.?|#)? ?(\d{1,8})$/;
+const RECEIPT_NUMBER_PATTERN = /^(?:receipt|रसीद)? ?(?:no\.?|नं\.?|#)? ?(\d{1,8})$/;
 
 function findNumberedInvoice(view: LibraryView, searchText: string): Invoice | undefined {
   const receiptNo = Number(RECEIPT_NUMBER_PATTERN.exec(normalizeSearchText(searchText))?.[1]);
@@ -223,4 +223,8 @@ export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFi
         .slice(0, count)
         .flatMap((invoice) => summarizeInvoice(view, invoice) ?? []),
   };
+}
+
+export function hasAnyInvoice(view: LibraryView): boolean {
+  return view.listLedgers().some(({ invoices }) => invoices.length > 0);
 }

@@ -20,7 +20,11 @@ export interface InvoiceReceipt extends Pick<InvoiceSummary, 'invoice' | 'studen
   entries: ReceiptEntry[];
 }
 
-export function getReceipt(view: LibraryView, today: LocalDate, invoiceId: string): InvoiceReceipt | null {
+export function getReceipt(
+  view: LibraryView,
+  today: LocalDate,
+  invoiceId: string,
+): InvoiceReceipt | null {
   const summary = getInvoiceSummary(view, today, invoiceId);
   if (!summary) return null;
   const { invoice, student, payments } = summary;
@@ -29,5 +33,11 @@ export function getReceipt(view: LibraryView, today: LocalDate, invoiceId: strin
     payment,
     groupAmountPaise: sumAmounts(listPaymentGroup(studentPayments, payment)),
   }));
-  return { library: view.library, invoice, student, state: getInvoiceState(invoice, payments), entries };
+  return {
+    library: view.library,
+    invoice,
+    student,
+    state: getInvoiceState(invoice, payments),
+    entries,
+  };
 }

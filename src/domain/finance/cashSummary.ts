@@ -1,7 +1,6 @@
 import { comparePayments } from '../billing/invoices';
 import type { LocalDate } from '../common/dates';
 import { compareTextIgnoringCase } from '../common/text';
-import { getStaffName } from '../library/library';
 import { isPendingSync } from '../records';
 import type { LibraryView } from '../view/LibraryView';
 import { listRecordsBy } from '../view/recordIndexes';
@@ -11,7 +10,6 @@ import { sumExpenses, sumPayments, type CollectionTotals } from './totals';
 
 export interface StaffCashSummary {
   userId: string;
-  staffName: string;
   /** Oldest first, without voided entries. */
   paymentRows: PaymentRow[];
   cashExpenses: Expense[];
@@ -44,7 +42,6 @@ function summarizeStaff(view: LibraryView, date: LocalDate, userId: string): Sta
   const cashExpensePaise = sumExpenses(cashExpenses).totalPaise;
   return {
     userId,
-    staffName: getStaffName(view.library, userId),
     paymentRows: payments.map((payment) => createPaymentRow(view, payment)),
     cashExpenses,
     collections,
@@ -62,9 +59,10 @@ export function getCashSummary(view: LibraryView, _today: LocalDate, date: Local
     ...listRecordsBy(view, 'expenses', 'date', date),
   ];
   const userIds = new Set(records.map(({ recordedBy }) => recordedBy));
+  const getSortName = ({ userId }: StaffCashSummary) => view.library.staffNames[userId] ?? '';
   const staff = Array.from(userIds, (userId) => summarizeStaff(view, date, userId))
     .filter(({ paymentRows, cashExpenses }) => paymentRows.length + cashExpenses.length > 0)
-    .sort((first, second) => compareTextIgnoringCase(first.staffName, second.staffName));
+    .sort((first, second) => compareTextIgnoringCase(getSortName(first), getSortName(second)));
   return {
     staff,
     collectedPaise: staff.reduce((sum, { collections }) => sum + collections.totalPaise, 0),

@@ -23,6 +23,10 @@ export function getExpenseList(view: LibraryView, _today: LocalDate, period: Per
   return { expenses, totals: sumExpenses(expenses) };
 }
 
-export function getExpense(view: LibraryView, _today: LocalDate, expenseId: string | undefined): Expense | undefined {
+export function getExpense(
+  view: LibraryView,
+  _today: LocalDate,
+  expenseId: string | undefined,
+): Expense | undefined {
   return view.getRecord('expenses', expenseId);
 }

@@ -1,7 +1,9 @@
 import type { Payment } from '../billing/records';
 import { addDaysToDate, toDate, type LocalDate } from '../common/dates';
 import type { Student } from '../students/records';
+import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';
+import { memoize } from '../view/memoize';
 import type { Expense } from './records';
 
 interface OffDatePayment {
@@ -10,7 +12,7 @@ interface OffDatePayment {
   /** Who did `action`. */
   userId: string;
   payment: Payment;
-  student: Student | undefined;
+  student: Student;
 }
 
 interface OffDateExpense {
@@ -29,33 +31,59 @@ function getStartOfDayMs(date: LocalDate): number {
   return toDate(date).setHours(0, 0, 0, 0);
 }
 
-/** What was entered or edited on `date` for another date, and all that was voided on it. */
-export function getOffDateEntries(view: LibraryView, _today: LocalDate, date: LocalDate): OffDateEntries {
+/** Returns a test of whether an instant falls on `date` in this device's time zone. */
+function createDayTest(date: LocalDate) {
   const startMs = getStartOfDayMs(date);
   const endMs = getStartOfDayMs(addDaysToDate(date, 1));
-  const isOnDate = (instantMs = 0) => startMs <= instantMs && instantMs < endMs;
+  return (instantMs = 0) => startMs <= instantMs && instantMs < endMs;
+}
 
-  function findPaymentAction(payment: Payment): Pick<OffDatePayment, 'action' | 'userId'> | null {
-    if (payment.voided?.date === date) return { action: 'voided', userId: payment.voided.userId };
+const listOffDatePayments = memoize((ledgers: readonly Ledger[], date: LocalDate) => {
+  const isOnDate = createDayTest(date);
+
+  function findAction(payment: Payment): Pick<OffDatePayment, 'action' | 'userId'> | null {
+    const { voided, correctedBy, recordedBy } = payment;
+    if (voided?.date === date) return { action: 'voided', userId: voided.userId };
     if (payment.paidOn === date) return null;
-    const userId = payment.correctedBy ?? payment.recordedBy;
-    if (isOnDate(payment.recordedAtMs)) return { action: payment.correctedBy ? 'corrected' : 'entered', userId };
+    const userId = correctedBy ?? recordedBy;
+    if (isOnDate(payment.recordedAtMs))
+      return { action: correctedBy ? 'corrected' : 'entered', userId };
     return isOnDate(payment.arrivedAtMs) ? { action: 'arrived', userId } : null;
   }
 
-  const payments: OffDatePayment[] = [];
-  for (const payment of view.listRecords('payments')) {
-    const found = findPaymentAction(payment);
-    if (found) payments.push({ ...found, payment, student: view.getRecord('students', payment.studentId) });
+  const entries: OffDatePayment[] = [];
+  for (const { student, payments } of ledgers) {
+    for (const payment of payments) {
+      const found = findAction(payment);
+      if (found) entries.push({ ...found, payment, student });
+    }
   }
-  payments.sort((first, second) => first.payment.recordedAtMs - second.payment.recordedAtMs);
+  return entries;
+});
 
-  const expenses: OffDateExpense[] = [];
-  for (const expense of view.listRecords('expenses')) {
+const listOffDateExpenses = memoize((expenses: readonly Expense[], date: LocalDate) => {
+  const isOnDate = createDayTest(date);
+  const entries: OffDateExpense[] = [];
+  for (const expense of expenses) {
     if (expense.date === date) continue;
-    if (isOnDate(expense.recordedAtMs)) expenses.push({ action: 'entered', userId: expense.recordedBy, expense });
-    else if (expense.edited?.date === date) expenses.push({ action: 'edited', userId: expense.edited.userId, expense });
+    if (isOnDate(expense.recordedAtMs)) {
+      entries.push({ action: 'entered', userId: expense.recordedBy, expense });
+    } else if (expense.edited?.date === date) {
+      entries.push({ action: 'edited', userId: expense.edited.userId, expense });
+    }
   }
-  expenses.sort((first, second) => first.expense.recordedAtMs - second.expense.recordedAtMs);
-  return { payments, expenses };
+  return entries.sort((first, second) => first.expense.recordedAtMs - second.expense.recordedAtMs);
+});
+
+/** What was entered or edited on `date` for another date, and all that was voided on it. */
+export function getOffDateEntries(
+  view: LibraryView,
+  _today: LocalDate,
+  date: LocalDate,
+): OffDateEntries {
+  const payments = view
+    .listLedgerTiers()
+    .flatMap((ledgers) => listOffDatePayments(ledgers, date))
+    .sort((first, second) => first.payment.recordedAtMs - second.payment.recordedAtMs);
+  return { payments, expenses: listOffDateExpenses(view.listRecords('expenses'), date) };
 }

@@ -45,10 +45,16 @@ export function CashSummaryScreen() {
           <Columns>
             <Figure
               tone="onHeaderAccent"
-              label={cashBalancePaise < 0 ? t('cashSummary:cashPaidOut') : t('cashSummary:cashToExpect')}
+              label={
+                cashBalancePaise < 0 ? t('cashSummary:cashPaidOut') : t('cashSummary:cashToExpect')
+              }
               value={formatRupees(Math.abs(cashBalancePaise))}
             />
-            <Figure tone="onHeader" label={t('cashSummary:allModes')} value={formatRupees(collectedPaise)} />
+            <Figure
+              tone="onHeader"
+              label={t('cashSummary:allModes')}
+              value={formatRupees(collectedPaise)}
+            />
           </Columns>
           <PeriodStepper
             unitName="day"
@@ -70,7 +76,10 @@ export function CashSummaryScreen() {
           illustration="wallet"
           title={date === today ? t('cashSummary:empty.today') : t('cashSummary:empty.otherDay')}
           message={t('cashSummary:empty.message')}
-          secondaryAction={{ label: t('cashSummary:empty.dayBefore'), onPress: createStepHandler(-1) }}
+          secondaryAction={{
+            label: t('cashSummary:empty.dayBefore'),
+            onPress: createStepHandler(-1),
+          }}
         />
       )}
     </Screen>

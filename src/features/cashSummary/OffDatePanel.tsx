@@ -29,7 +29,7 @@ export function OffDatePanel({ entries }: { entries: OffDateEntries }) {
         {entries.payments.map(({ action, userId, payment, student }) => (
           <ListRow
             key={payment.id}
-            title={student ? getStudentName(student) : t('common:formerStudent')}
+            title={getStudentName(student)}
             subtitle={joinDetails([
               formatPaymentMode(payment),
               describeDate(payment.paidOn),
@@ -50,7 +50,10 @@ export function OffDatePanel({ entries }: { entries: OffDateEntries }) {
             subtitle={joinDetails([getPaymentModeLabel(expense.mode), describeDate(expense.date)])}
             trailing={formatRupees(-expense.amountPaise)}
           >
-            <Badge tone="warning" label={t(`cashSummary:offDate.${action}`, { name: getStaffName(library, userId) })} />
+            <Badge
+              tone="warning"
+              label={t(`cashSummary:offDate.${action}`, { name: getStaffName(library, userId) })}
+            />
           </ListRow>
         ))}
       </RowGroup>

@@ -14,17 +14,27 @@ import {
   RowGroup,
 } from '../../components';
 import { formatRupees, joinDetails, PAYMENT_MODES, type StaffCashSummary } from '../../domain';
-import { formatPaymentAmount, formatPaymentMode, formatReceiptNumber, getPaymentModeLabel, t } from '../../i18n';
+import { useLibrary } from '../../hooks/useLibrary';
+import {
+  formatPaymentAmount,
+  formatPaymentMode,
+  formatReceiptNumber,
+  getPaymentModeLabel,
+  getStaffName,
+  t,
+} from '../../i18n';
 import { spacing } from '../../theme';
 
 const CASHLESS_MODES = PAYMENT_MODES.filter((mode) => mode !== 'cash');
 
 export function StaffCashPanel({ summary }: { summary: StaffCashSummary }) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { userId, staffName, collections, cashRefundPaise, cashExpensePaise, cashBalancePaise } =
-    summary;
+  const { userId, collections, cashRefundPaise, cashExpensePaise, cashBalancePaise } = summary;
+  const staffName = getStaffName(useLibrary().library, userId);
   const entryCount = summary.paymentRows.length + summary.cashExpenses.length;
-  const toggleLabel = t(isExpanded ? 'cashSummary:hideEntries' : 'cashSummary:showEntries', { count: entryCount });
+  const toggleLabel = t(isExpanded ? 'cashSummary:hideEntries' : 'cashSummary:showEntries', {
+    count: entryCount,
+  });
   const cashlessModes = CASHLESS_MODES.filter((mode) => collections.paiseByMode[mode] !== 0);
 
   return (
@@ -37,7 +47,10 @@ export function StaffCashPanel({ summary }: { summary: StaffCashSummary }) {
       >
         {summary.isPendingSync && <PendingSyncBadge />}
       </ListRow>
-      <DetailRow label={t('cashSummary:cashCollected')} value={formatRupees(summary.cashReceivedPaise)} />
+      <DetailRow
+        label={t('cashSummary:cashCollected')}
+        value={formatRupees(summary.cashReceivedPaise)}
+      />
       {cashRefundPaise > 0 && (
         <DetailRow label={t('cashSummary:cashRefunds')} value={formatRupees(-cashRefundPaise)} />
       )}

@@ -21,7 +21,15 @@ import {
   useConfirm,
   useSnackbar,
 } from '../../components';
-import { EXPENSE_CATEGORIES, getExpectedExpense, getExpense, pickChangedFields, type Expense, type ExpenseFields, type Mutation } from '../../domain';
+import {
+  EXPENSE_CATEGORIES,
+  getExpectedExpense,
+  getExpense,
+  pickChangedFields,
+  type Expense,
+  type ExpenseFields,
+  type Mutation,
+} from '../../domain';
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
@@ -63,7 +71,9 @@ export function ExpenseFormScreen({ expenseId, correctedMutationId }: ExpenseFor
   if ((editedId || correctedMutationId) && !expense && !rejectedEntry) {
     return <RecordNotFoundScreen title={t('expenses:form.editTitle')} recordName="Expense" />;
   }
-  return <ExpenseForm expense={expense} rejectedEntry={rejectedEntry} onRejected={refreshSnapshot} />;
+  return (
+    <ExpenseForm expense={expense} rejectedEntry={rejectedEntry} onRejected={refreshSnapshot} />
+  );
 }
 
 interface ExpenseFormProps {
@@ -95,13 +105,19 @@ function ExpenseForm({ expense, rejectedEntry, onRejected }: ExpenseFormProps) {
     const changes = openedExpense ? pickChangedFields(openedExpense, fields) : fields;
     if (!entry && Object.keys(changes).length === 0) return leaveScreen();
     const mutation: Mutation = expense
-      ? { type: 'editExpense', input: { expenseId: expense.id, changes, expectedExpense: getExpectedExpense(expense) } }
+      ? {
+          type: 'editExpense',
+          input: { expenseId: expense.id, changes, expectedExpense: getExpectedExpense(expense) },
+        }
       : { type: 'addExpense', input: { id: newId, ...fields } };
     if (!(await saveForm(mutation))) return onRejected();
     revealExpenseDate(fields.date);
     showSnackbar({
       message: t('expenses:saved', formatExpenseValues(fields)),
-      actions: expense || entry ? [] : [{ label: t('expenses:addAnother'), onPress: () => router.push('/expense') }],
+      actions:
+        expense || entry
+          ? []
+          : [{ label: t('expenses:addAnother'), onPress: () => router.push('/expense') }],
     });
     leaveScreen();
   }
@@ -109,7 +125,10 @@ function ExpenseForm({ expense, rejectedEntry, onRejected }: ExpenseFormProps) {
   async function deleteExpense(stored: Expense) {
     const isConfirmed = await requestConfirmation({
       title: t('expenses:delete.title'),
-      message: t('expenses:delete.message', { ...formatExpenseValues(stored), date: formatDate(stored.date, today) }),
+      message: t('expenses:delete.message', {
+        ...formatExpenseValues(stored),
+        date: formatDate(stored.date, today),
+      }),
       confirmLabel: t('common:delete'),
       destructive: true,
     });
@@ -140,7 +159,11 @@ function ExpenseForm({ expense, rejectedEntry, onRejected }: ExpenseFormProps) {
       }
       footer={
         <Footer error={saveError}>
-          <Button variant="accent" label={t('expenses:form.submit')} onPress={handleSubmit(saveExpense)} />
+          <Button
+            variant="accent"
+            label={t('expenses:form.submit')}
+            onPress={handleSubmit(saveExpense)}
+          />
         </Footer>
       }
     >
@@ -167,7 +190,12 @@ function ExpenseForm({ expense, rejectedEntry, onRejected }: ExpenseFormProps) {
         label={t('fees:paymentMode')}
         options={listPaymentModeOptions()}
       />
-      <FormDateField control={control} name="date" label={t('expenses:form.date')} maximumDate={today} />
+      <FormDateField
+        control={control}
+        name="date"
+        label={t('expenses:form.date')}
+        maximumDate={today}
+      />
       <FormTextField
         control={control}
         name="note"
@@ -177,7 +205,10 @@ function ExpenseForm({ expense, rejectedEntry, onRejected }: ExpenseFormProps) {
       />
       {expense && (
         <Text variant="secondary">
-          {t('expenses:recordedBy', { name: getStaffName(library, expense.recordedBy), time: formatInstant(expense.recordedAtMs, today) })}
+          {t('expenses:recordedBy', {
+            name: getStaffName(library, expense.recordedBy),
+            time: formatInstant(expense.recordedAtMs, today),
+          })}
         </Text>
       )}
     </FormScreen>

@@ -8,7 +8,14 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import Zap from 'lucide-react-native/icons/zap';
 
 import { ListRow, PendingSyncBadge, type IconComponent } from '../../components';
-import { formatRupees, isPendingSync, joinDetails, normalizeSpaces, type Expense, type ExpenseCategory } from '../../domain';
+import {
+  formatRupees,
+  isPendingSync,
+  joinDetails,
+  normalizeSpaces,
+  type Expense,
+  type ExpenseCategory,
+} from '../../domain';
 import { useToday } from '../../hooks/useToday';
 import { formatDate, getPaymentModeLabel, t } from '../../i18n';
 

@@ -1,6 +1,15 @@
 import type { z } from 'zod';
 
-import { expenseFieldsSchema, formatAmountText, formatRupees, getEarlierDate, positiveAmountTextSchema, type Expense, type ExpenseFields, type LocalDate } from '../../domain';
+import {
+  expenseFieldsSchema,
+  formatAmountText,
+  formatRupees,
+  getEarlierDate,
+  positiveAmountTextSchema,
+  type Expense,
+  type ExpenseFields,
+  type LocalDate,
+} from '../../domain';
 import { t } from '../../i18n';
 import type { QueueEntry } from '../../sync';
 

@@ -15,7 +15,12 @@ interface AllocationPreviewProps {
 }
 
 /** How one amount is split over several open invoices. */
-export function AllocationPreview({ label, settledLabel, invoices, allocations }: AllocationPreviewProps) {
+export function AllocationPreview({
+  label,
+  settledLabel,
+  invoices,
+  allocations,
+}: AllocationPreviewProps) {
   const today = useToday();
 
   function renderInvoice(invoice: Invoice) {
@@ -33,7 +38,9 @@ export function AllocationPreview({ label, settledLabel, invoices, allocations }
             {formatRupees(allocatedPaise)}
           </Text>
           <Text variant="secondary" tone={remainingPaise > 0 ? 'error' : 'success'} align="right">
-            {remainingPaise > 0 ? t('fees:stillDue', { amount: formatRupees(remainingPaise) }) : (settledLabel ?? t('fees:receipt.outcome.paid'))}
+            {remainingPaise > 0
+              ? t('fees:stillDue', { amount: formatRupees(remainingPaise) })
+              : (settledLabel ?? t('fees:receipt.outcome.paid'))}
           </Text>
         </View>
       </View>

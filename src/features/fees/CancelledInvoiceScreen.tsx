@@ -20,7 +20,11 @@ export function CancelledInvoiceScreen({ summary }: { summary: InvoiceSummary })
         <InvoiceFigures amounts={summary.invoice} />
         <Text variant="secondary">{t('fees:cancelled.explanation')}</Text>
       </Panel>
-      <InvoicePayments summary={summary} hasUnsavedEdit={false} onRefund={() => setIsRefunding(true)} />
+      <InvoicePayments
+        summary={summary}
+        hasUnsavedEdit={false}
+        onRefund={() => setIsRefunding(true)}
+      />
       <RefundSheet summary={isRefunding ? summary : null} onClose={() => setIsRefunding(false)} />
     </Screen>
   );

@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { Banner, Button, SheetContent, StudentAvatar, useSnackbar } from '../../components';
-import { allocatePayment, formatRupees, LIMITS, parseAmountPaise, type CollectTarget, type PaymentFields, type ReceivedPayment } from '../../domain';
+import {
+  allocatePayment,
+  formatRupees,
+  LIMITS,
+  parseAmountPaise,
+  type CollectTarget,
+  type PaymentFields,
+  type ReceivedPayment,
+} from '../../domain';
 import { closeStudentSheets, openContactSheet } from '../../hooks/studentSheets';
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useSaveMutation } from '../../hooks/useSave';
@@ -43,7 +51,12 @@ export function CollectForm({ target, correction, onRejected, onWaive }: Collect
   // Every submission of this form uses this id first, so a second one is rejected as a duplicate.
   const [firstPaymentId] = useState(() => correction?.payment.paymentIds[0] ?? generateId());
 
-  const defaultPayment: PaymentFields = { amountPaise: LIMITS.amountPaise, mode: 'cash', paidOn: today, note: '' };
+  const defaultPayment: PaymentFields = {
+    amountPaise: LIMITS.amountPaise,
+    mode: 'cash',
+    paidOn: today,
+    note: '',
+  };
   const initialPayment = correction?.payment ?? defaultPayment;
   const form = useForm({
     resolver: zodResolver(createPaymentFormSchema(duePaise, 'due')),
@@ -105,7 +118,11 @@ export function CollectForm({ target, correction, onRejected, onWaive }: Collect
       footer={
         <Button
           variant="accent"
-          label={isAmountValid ? t('fees:collect.submit', { payment: formatPaymentPhrase({ amountPaise, mode }) }) : t('fees:collect.submitEmpty')}
+          label={
+            isAmountValid
+              ? t('fees:collect.submit', { payment: formatPaymentPhrase({ amountPaise, mode }) })
+              : t('fees:collect.submitEmpty')
+          }
           onPress={handleSubmit(savePayment)}
         />
       }
@@ -130,10 +147,16 @@ export function CollectForm({ target, correction, onRejected, onWaive }: Collect
           <UpiQrPanel amountPaise={amountPaise} studentName={student.name} />
         )}
         {invoices.length > 1 && (
-          <AllocationPreview label={t('fees:collect.oldestFirst')} invoices={invoices} allocations={previewAllocations} />
+          <AllocationPreview
+            label={t('fees:collect.oldestFirst')}
+            invoices={invoices}
+            allocations={previewAllocations}
+          />
         )}
       </PaymentFormFields>
-      {!correction && <Button compact variant="text" label={t('fees:collect.waiveInstead')} onPress={onWaive} />}
+      {!correction && (
+        <Button compact variant="text" label={t('fees:collect.waiveInstead')} onPress={onWaive} />
+      )}
     </SheetContent>
   );
 }

@@ -1,9 +1,13 @@
-import { useState } from 'react';
-
 import { Banner, BottomSheet, Button, SheetContent, Text } from '../../components';
-import { getCollectTarget, getReceivedPayment } from '../../domain';
-import { closeStudentSheets, openWaiveSheet, useStudentSheets, type CollectRequest } from '../../hooks/studentSheets';
+import { getCollectTarget, getReceivedMoneyTarget, getReceivedPayment } from '../../domain';
+import {
+  closeStudentSheets,
+  openWaiveSheet,
+  useStudentSheets,
+  type CollectRequest,
+} from '../../hooks/studentSheets';
 import { useAccess, useLibrary, type LibrarySnapshot } from '../../hooks/useLibrary';
+import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import { describeRejection, formatDate, formatPaymentPhrase, getStudentName, t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
@@ -30,31 +34,29 @@ function getCorrection(
   return {
     mutationId: rejectedEntry.entry.mutationId,
     payment,
-    message: t('fees:collect.notSaved', { payment: formatPaymentPhrase(payment), date: formatDate(payment.paidOn, today), reason }),
+    message: t('fees:collect.notSaved', {
+      payment: formatPaymentPhrase(payment),
+      date: formatDate(payment.paidOn, today),
+      reason,
+    }),
   };
 }
 
 function CollectContent({ request }: { request: CollectRequest }) {
-  const snapshot = useLibrary();
-  const correction = getCorrection(useCorrectedEntry(request.correctedMutationId), snapshot);
+  const correction = getCorrection(useCorrectedEntry(request.correctedMutationId), useLibrary());
 
-  function findTarget() {
-    const target = getCollectTarget(snapshot.view, request);
-    // Money that was already taken can go to any open invoice, once its own has been paid.
-    return correction && target?.duePaise === 0
-      ? getCollectTarget(snapshot.view, { studentId: request.studentId })
-      : target;
-  }
-
-  // A snapshot, so that a sync cannot change the split that the user is about to confirm.
-  const [target, setTarget] = useState(findTarget);
+  const findTarget = correction ? getReceivedMoneyTarget : getCollectTarget;
+  const { snapshot: target, refreshSnapshot } = useQuerySnapshot(
+    (view) => findTarget(view, request),
+    request,
+  );
 
   if (target && target.duePaise > 0) {
     return (
       <CollectForm
         target={target}
         correction={correction}
-        onRejected={() => setTarget(findTarget())}
+        onRejected={refreshSnapshot}
         onWaive={() => openWaiveSheet(request)}
       />
     );
@@ -67,15 +69,9 @@ function CollectContent({ request }: { request: CollectRequest }) {
     >
       {correction && <Banner tone="warning" message={correction.message} />}
       <Text tone="secondary">
-        {target
-          ? t('fees:collect.nothingDue')
-          : t('rejections:notFound.students')}
+        {target ? t('fees:collect.nothingDue') : t('rejections:notFound.students')}
       </Text>
-      {correction && (
-        <Text tone="secondary">
-          {t('fees:collect.staysNotSaved')}
-        </Text>
-      )}
+      {correction && <Text tone="secondary">{t('fees:collect.staysNotSaved')}</Text>}
     </SheetContent>
   );
 }

@@ -65,7 +65,10 @@ function CorrectPaymentForm({ target, onRejected, onClose }: CorrectPaymentFormP
   const amountPaise = parseAmountPaise(amountText) ?? 0;
   const isAmountValid = amountPaise > 0 && amountPaise <= maximumPaise;
   const previewAllocations = isAmountValid ? allocateCorrection(target, amountPaise) : [];
-  const previewInvoices = target.invoices.slice(0, Math.max(group.parts.length, previewAllocations.length));
+  const previewInvoices = target.invoices.slice(
+    0,
+    Math.max(group.parts.length, previewAllocations.length),
+  );
 
   async function saveCorrection(payment: PaymentFields) {
     if (Object.keys(pickChangedFields(original, payment)).length === 0) return onClose();
@@ -93,14 +96,22 @@ function CorrectPaymentForm({ target, onRejected, onClose }: CorrectPaymentFormP
       footer={
         <Button
           variant="accent"
-          label={isAmountValid ? t('fees:correct.submit', { payment: formatPaymentPhrase({ amountPaise, mode }) }) : t('common:save')}
+          label={
+            isAmountValid
+              ? t('fees:correct.submit', { payment: formatPaymentPhrase({ amountPaise, mode }) })
+              : t('common:save')
+          }
           onPress={handleSubmit(saveCorrection)}
         />
       }
     >
       <PaymentFormFields control={control} dateLabel={t('fees:collect.date')}>
         {previewInvoices.length > 1 && (
-          <AllocationPreview label={t('fees:correct.split')} invoices={previewInvoices} allocations={previewAllocations} />
+          <AllocationPreview
+            label={t('fees:correct.split')}
+            invoices={previewInvoices}
+            allocations={previewAllocations}
+          />
         )}
       </PaymentFormFields>
       <Text variant="secondary">

@@ -2,8 +2,30 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import { Banner, Button, Columns, CorrectionBanner, Footer, FormAmountField, FormScreen, Header, Panel, RecordNotFoundScreen, SyncBanner, useSnackbar } from '../../components';
-import { calculateInvoiceDue, calculateInvoiceOverpayment, formatRupees, getExpectedInvoice, getInvoiceState, getInvoiceSummary, isInvoiceCancelled, type InvoiceSummary } from '../../domain';
+import {
+  Banner,
+  Button,
+  Columns,
+  CorrectionBanner,
+  Footer,
+  FormAmountField,
+  FormScreen,
+  Header,
+  Panel,
+  RecordNotFoundScreen,
+  SyncBanner,
+  useSnackbar,
+} from '../../components';
+import {
+  calculateInvoiceDue,
+  calculateInvoiceOverpayment,
+  formatRupees,
+  getExpectedInvoice,
+  getInvoiceState,
+  getInvoiceSummary,
+  isInvoiceCancelled,
+  type InvoiceSummary,
+} from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
@@ -102,7 +124,11 @@ function EditInvoiceForm({ summary, rejectedEntry }: EditInvoiceFormProps) {
       <InvoiceStudentRow summary={summary} />
       <Columns>
         <FormAmountField control={control} name="feePaise" label={t('fees:fee')} />
-        <FormAmountField control={control} name="registrationFeePaise" label={t('fees:edit.registration')} />
+        <FormAmountField
+          control={control}
+          name="registrationFeePaise"
+          label={t('fees:edit.registration')}
+        />
       </Columns>
       <Columns>
         {Boolean(invoice.earlierDuePaise) && (
@@ -129,11 +155,16 @@ function EditInvoiceForm({ summary, rejectedEntry }: EditInvoiceFormProps) {
       {overpaidPaise > 0 && (
         <Banner
           tone="warning"
-          message={t(hasUnsavedEdit ? 'fees:edit.overpaidAfterSaving' : 'fees:amountOverpaid', { amount: formatRupees(overpaidPaise) })}
+          message={t(hasUnsavedEdit ? 'fees:edit.overpaidAfterSaving' : 'fees:amountOverpaid', {
+            amount: formatRupees(overpaidPaise),
+          })}
           action={
             hasUnsavedEdit
               ? undefined
-              : { label: t('fees:refund.submit', { payment: formatRupees(overpaidPaise) }), onPress: openRefundSheet }
+              : {
+                  label: t('fees:refund.submit', { payment: formatRupees(overpaidPaise) }),
+                  onPress: openRefundSheet,
+                }
           }
         />
       )}

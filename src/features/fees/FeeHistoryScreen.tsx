@@ -12,8 +12,8 @@ import {
   SearchField,
   SyncBanner,
 } from '../../components';
-import { formatRupees, getFeeHistory } from '../../domain';
-import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { formatRupees, getFeeHistory, hasAnyInvoice } from '../../domain';
+import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { FeeFilterBar } from './FeeFilterBar';
@@ -25,11 +25,15 @@ export function FeeHistoryScreen({ link }: { link: FeeLink }) {
   const listFilter = useDeferredValue(filter);
   const history = useLibraryQuery(getFeeHistory, listFilter);
   const { totalPaidPaise, totalDuePaise } = history;
-  const hasInvoices = useLibrary().view.listRecords('invoices').length > 0;
+  const hasInvoices = useLibraryQuery(hasAnyInvoice);
   const canAddStudent = useAccess('students');
 
   if (!hasInvoices) {
-    const addStudentAction = { label: t('fees:history.addStudent'), icon: UserPlus, onPress: () => router.push('/student/new') };
+    const addStudentAction = {
+      label: t('fees:history.addStudent'),
+      icon: UserPlus,
+      onPress: () => router.push('/student/new'),
+    };
     return (
       <Screen header={<Header title={t('fees:history.title')} />}>
         <SyncBanner />
@@ -49,8 +53,16 @@ export function FeeHistoryScreen({ link }: { link: FeeLink }) {
       header={
         <Header title={t('fees:history.title')}>
           <Columns>
-            <Figure tone="onHeader" label={t('fees:history.totalPaid')} value={formatRupees(totalPaidPaise)} />
-            <Figure tone="onHeaderAccent" label={t('fees:history.totalDue')} value={formatRupees(totalDuePaise)} />
+            <Figure
+              tone="onHeader"
+              label={t('fees:history.totalPaid')}
+              value={formatRupees(totalPaidPaise)}
+            />
+            <Figure
+              tone="onHeaderAccent"
+              label={t('fees:history.totalDue')}
+              value={formatRupees(totalDuePaise)}
+            />
           </Columns>
           <SearchField
             value={filter.searchText}

@@ -1,9 +1,37 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, Columns, Divider, Panel, PendingSyncBadge, Text, useIsNarrowWindow } from '../../components';
-import { calculateInvoiceOverpayment, formatRupees, getInvoiceState, isPendingSync, listMatchingPayments, sumPayments, type InvoiceSummary, type LocalDate, type PaymentFilter } from '../../domain';
+import {
+  Badge,
+  Button,
+  Columns,
+  Divider,
+  Panel,
+  PendingSyncBadge,
+  Text,
+  useIsNarrowWindow,
+} from '../../components';
+import {
+  calculateInvoiceOverpayment,
+  formatRupees,
+  getInvoiceState,
+  isPendingSync,
+  listMatchingPayments,
+  sumPayments,
+  type InvoiceSummary,
+  type LocalDate,
+  type PaymentFilter,
+} from '../../domain';
 import { openCollectSheet, openWaiveSheet } from '../../hooks/studentSheets';
-import { formatDate, formatPaymentAmount, formatPaymentMode, formatPeriod, formatReceiptNumber, getPaymentModeLabel, getStudentName, t } from '../../i18n';
+import {
+  formatDate,
+  formatPaymentAmount,
+  formatPaymentMode,
+  formatPeriod,
+  formatReceiptNumber,
+  getPaymentModeLabel,
+  getStudentName,
+  t,
+} from '../../i18n';
 import { spacing } from '../../theme';
 import { ContactButtons } from '../messages/ContactButtons';
 import { InvoiceFigures } from './InvoiceFigures';
@@ -18,13 +46,7 @@ interface InvoiceCardProps extends PaymentFilter {
 }
 
 /** Under a mode or period, the card lists and sums only the matching payments. */
-export function InvoiceCard({
-  summary,
-  mode,
-  period,
-  today,
-  onRefund,
-}: InvoiceCardProps) {
+export function InvoiceCard({ summary, mode, period, today, onRefund }: InvoiceCardProps) {
   const { invoice, student, status } = summary;
   // Four buttons do not fit a narrow card. The Collect sheet also offers to waive.
   const isNarrow = useIsNarrowWindow();
@@ -32,7 +54,9 @@ export function InvoiceCard({
   const isFiltered = mode !== null || period !== null;
   const payments = isFiltered ? listMatchingPayments(summary.payments, { mode, period }) : [];
   const matchingPaid = {
-    label: mode ? t('fees:history.paidByMode', { mode: getPaymentModeLabel(mode) }) : t('fees:history.inPeriod'),
+    label: mode
+      ? t('fees:history.paidByMode', { mode: getPaymentModeLabel(mode) })
+      : t('fees:history.inPeriod'),
     paise: sumPayments(payments).totalPaise,
   };
   const name = getStudentName(student);
@@ -76,19 +100,20 @@ export function InvoiceCard({
       {(overpaidPaise > 0 || isPendingSync(invoice)) && (
         <View style={styles.badges}>
           {overpaidPaise > 0 && (
-            <Badge tone="warning" label={t('fees:amountOverpaid', { amount: formatRupees(overpaidPaise) })} />
+            <Badge
+              tone="warning"
+              label={t('fees:amountOverpaid', { amount: formatRupees(overpaidPaise) })}
+            />
           )}
           {isPendingSync(invoice) && <PendingSyncBadge />}
         </View>
       )}
       <Columns gap={6}>
         {status !== 'paid' &&
-          renderAction(
-            t('common:collect'),
-            () => openCollectSheet(request),
-            'primary',
-          )}
-        {status !== 'paid' && !isNarrow && renderAction(t('fees:waive'), () => openWaiveSheet(request), 'outline')}
+          renderAction(t('common:collect'), () => openCollectSheet(request), 'primary')}
+        {status !== 'paid' &&
+          !isNarrow &&
+          renderAction(t('fees:waive'), () => openWaiveSheet(request), 'outline')}
         {overpaidPaise > 0 && renderAction(t('fees:refund'), () => onRefund(summary), 'primary')}
         {renderAction(t('common:edit'), () => openInvoiceEditor(invoice.id), 'outline')}
         {renderAction(t('common:receipt'), () => openReceipt(invoice.id), 'outline')}

@@ -3,9 +3,22 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, PendingSyncBadge, Text } from '../../components';
-import { formatRupees, getPaymentGroup, isPendingSync, joinDetails, type Payment } from '../../domain';
+import {
+  formatRupees,
+  getPaymentGroup,
+  isPendingSync,
+  joinDetails,
+  type Payment,
+} from '../../domain';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
-import { formatDate, formatPaymentAmount, formatPaymentMode, formatVoidReason, getStaffName, t } from '../../i18n';
+import {
+  formatDate,
+  formatPaymentAmount,
+  formatPaymentMode,
+  formatVoidReason,
+  getStaffName,
+  t,
+} from '../../i18n';
 import { spacing } from '../../theme';
 
 interface InvoicePaymentRowProps {
@@ -24,14 +37,20 @@ export function InvoicePaymentRow({ payment, onCorrect, onVoid }: InvoicePayment
   const details = joinDetails([
     date,
     getStaffName(library, payment.recordedBy),
-    group && group.parts.length > 1 ? t('fees:partOf', { amount: formatRupees(group.amountPaise) }) : '',
+    group && group.parts.length > 1
+      ? t('fees:partOf', { amount: formatRupees(group.amountPaise) })
+      : '',
     correctedBy ? t('fees:correctedBy', { name: getStaffName(library, correctedBy) }) : '',
   ]);
 
   return (
     <View style={styles.row}>
       <View accessible style={styles.texts}>
-        <Text variant="bodyStrong" tone={isVoided ? 'secondary' : 'default'} style={isVoided && styles.voided}>
+        <Text
+          variant="bodyStrong"
+          tone={isVoided ? 'secondary' : 'default'}
+          style={isVoided && styles.voided}
+        >
           {entry}
         </Text>
         <Text variant="secondary">{details}</Text>
@@ -43,7 +62,10 @@ export function InvoicePaymentRow({ payment, onCorrect, onVoid }: InvoicePayment
         )}
         {voided && (
           <Text variant="secondary">
-            {t('fees:voidedBy', { name: getStaffName(library, voided.userId), date: formatDate(voided.date, today) })}
+            {t('fees:voidedBy', {
+              name: getStaffName(library, voided.userId),
+              date: formatDate(voided.date, today),
+            })}
           </Text>
         )}
         {isPendingSync(payment) && <PendingSyncBadge />}
@@ -51,9 +73,23 @@ export function InvoicePaymentRow({ payment, onCorrect, onVoid }: InvoicePayment
       {!isVoided && (
         <View style={styles.actions}>
           {payment.kind === 'payment' && (
-            <Button compact variant="text" icon={Pencil} label={t('fees:correct.title')} aria-label={t('fees:correct.actionLabel', { entry, date })} onPress={onCorrect} />
+            <Button
+              compact
+              variant="text"
+              icon={Pencil}
+              label={t('fees:correct.title')}
+              aria-label={t('fees:correct.actionLabel', { entry, date })}
+              onPress={onCorrect}
+            />
           )}
-          <Button compact variant="text" icon={Ban} label={t('fees:void')} aria-label={t('fees:void.actionLabel', { entry, date })} onPress={onVoid} />
+          <Button
+            compact
+            variant="text"
+            icon={Ban}
+            label={t('fees:void')}
+            aria-label={t('fees:void.actionLabel', { entry, date })}
+            onPress={onVoid}
+          />
         </View>
       )}
     </View>
@@ -63,6 +99,11 @@ export function InvoicePaymentRow({ payment, onCorrect, onVoid }: InvoicePayment
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
   texts: { gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -spacing.sm, marginBottom: -spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginLeft: -spacing.sm,
+    marginBottom: -spacing.sm,
+  },
   voided: { textDecorationLine: 'line-through' },
 });

@@ -40,16 +40,38 @@ export function InvoicePayments({ summary, hasUnsavedEdit, onRefund }: InvoicePa
       </RowGroup>
       {duePaise > 0 && (
         <Columns>
-          <Button compact icon={HandCoins} label={t('common:collect')} disabled={hasUnsavedEdit} onPress={() => openCollectSheet(request)} />
-          <Button compact variant="outline" label={t('fees:waive')} disabled={hasUnsavedEdit} onPress={() => openWaiveSheet(request)} />
+          <Button
+            compact
+            icon={HandCoins}
+            label={t('common:collect')}
+            disabled={hasUnsavedEdit}
+            onPress={() => openCollectSheet(request)}
+          />
+          <Button
+            compact
+            variant="outline"
+            label={t('fees:waive')}
+            disabled={hasUnsavedEdit}
+            onPress={() => openWaiveSheet(request)}
+          />
         </Columns>
       )}
       {invoice.paidPaise > 0 && (
-        <Button compact variant="outline" icon={Undo2} label={t('fees:refund')} disabled={hasUnsavedEdit} onPress={onRefund} />
+        <Button
+          compact
+          variant="outline"
+          icon={Undo2}
+          label={t('fees:refund')}
+          disabled={hasUnsavedEdit}
+          onPress={onRefund}
+        />
       )}
       {hasUnsavedEdit && <Text variant="secondary">{t('fees:edit.saveFirst')}</Text>}
       <VoidSheet paymentId={voidedPaymentId} onClose={() => setVoidedPaymentId(null)} />
-      <CorrectPaymentSheet paymentId={correctedPaymentId} onClose={() => setCorrectedPaymentId(null)} />
+      <CorrectPaymentSheet
+        paymentId={correctedPaymentId}
+        onClose={() => setCorrectedPaymentId(null)}
+      />
     </Panel>
   );
 }

@@ -17,7 +17,10 @@ export function NoInvoicesMatchState({ filter, onChange }: NoInvoicesMatchStateP
         illustration="check"
         title={t('fees:nothingToCollect')}
         message={t('fees:history.allSettled')}
-        secondaryAction={{ label: t('fees:history.showAll'), onPress: () => onChange(EMPTY_FEE_FILTER) }}
+        secondaryAction={{
+          label: t('fees:history.showAll'),
+          onPress: () => onChange(EMPTY_FEE_FILTER),
+        }}
       />
     );
   }

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
-import { Columns, FormAmountField, FormChipGroup, FormField, FormTextField } from '../../components';
+import {
+  Columns,
+  FormAmountField,
+  FormChipGroup,
+  FormField,
+  FormTextField,
+} from '../../components';
 import type { LocalDate, PaymentFields } from '../../domain';
 import { listPaymentModeOptions, t } from '../../i18n';
 import { PaymentDateField } from '../../shared/payments/PaymentDateField';
@@ -17,19 +23,45 @@ interface PaymentFormFieldsProps {
 }
 
 /** The fields of a payment or a refund. */
-export function PaymentFormFields({ control, dateLabel, minimumDate, amountHint, children }: PaymentFormFieldsProps) {
+export function PaymentFormFields({
+  control,
+  dateLabel,
+  minimumDate,
+  amountHint,
+  children,
+}: PaymentFormFieldsProps) {
   return (
     <>
-      <FormAmountField control={control} name="amountPaise" label={t('fees:amount')} size="large" hint={amountHint} returnKeyType="done" />
-      <FormChipGroup control={control} name="mode" label={t('fees:paymentMode')} options={listPaymentModeOptions()} />
+      <FormAmountField
+        control={control}
+        name="amountPaise"
+        label={t('fees:amount')}
+        size="large"
+        hint={amountHint}
+        returnKeyType="done"
+      />
+      <FormChipGroup
+        control={control}
+        name="mode"
+        label={t('fees:paymentMode')}
+        options={listPaymentModeOptions()}
+      />
       {children}
       <Columns>
         <FormField
           control={control}
           name="paidOn"
-          render={(field) => <PaymentDateField {...field} label={dateLabel} minimumDate={minimumDate} />}
+          render={(field) => (
+            <PaymentDateField {...field} label={dateLabel} minimumDate={minimumDate} />
+          )}
         />
-        <FormTextField control={control} name="note" label={t('fees:note')} placeholder={t('fees:optional')} returnKeyType="done" />
+        <FormTextField
+          control={control}
+          name="note"
+          label={t('fees:note')}
+          placeholder={t('fees:optional')}
+          returnKeyType="done"
+        />
       </Columns>
     </>
   );

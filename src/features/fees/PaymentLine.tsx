@@ -14,7 +14,13 @@ interface PaymentLineProps {
 }
 
 /** One payment or refund. A voided one is struck through, and says so. */
-export function PaymentLine({ label, amountText, isVoided, voidedLabel, isCompact = false }: PaymentLineProps) {
+export function PaymentLine({
+  label,
+  amountText,
+  isVoided,
+  voidedLabel,
+  isCompact = false,
+}: PaymentLineProps) {
   const strikeStyle = isVoided && styles.voided;
   return (
     <View accessible style={styles.row}>

@@ -28,9 +28,19 @@ export function ReceiptLayout({ header, receipt, children }: ReceiptLayoutProps)
       footer={
         <Footer error={error}>
           {!student.isErased && (
-            <Button variant="outline" icon={MessageCircle} label={t('common:whatsApp')} onPress={() => openWhatsApp(student.mobile, formatReceiptMessage(receipt))} />
+            <Button
+              variant="outline"
+              icon={MessageCircle}
+              label={t('common:whatsApp')}
+              onPress={() => openWhatsApp(student.mobile, formatReceiptMessage(receipt))}
+            />
           )}
-          <Button variant="accent" icon={Share2} label={t('fees:receipt.sharePdf')} onPress={() => sharePdf(() => ({ fileName, html: buildReceiptHtml(receipt) }))} />
+          <Button
+            variant="accent"
+            icon={Share2}
+            label={t('fees:receipt.sharePdf')}
+            onPress={() => sharePdf(() => ({ fileName, html: buildReceiptHtml(receipt) }))}
+          />
         </Footer>
       }
     >

@@ -29,7 +29,8 @@ export function ReceiptPreview({ receipt }: { receipt: Receipt }) {
   const styles = useStyles();
   const isNarrow = useIsNarrowWindow();
   const { library, outcome, balance, tone } = receipt;
-  const [highlightedLine, footerLine] = tone === 'warning' ? [balance, outcome] : [outcome, balance];
+  const [highlightedLine, footerLine] =
+    tone === 'warning' ? [balance, outcome] : [outcome, balance];
   const textTone = tone === 'neutral' ? 'default' : tone;
   const { issuedText, voidedLabel } = runInLanguage(library.studentLanguage, () => ({
     issuedText: t('fees:receipt.issued', { date: receipt.issuedDateText }),

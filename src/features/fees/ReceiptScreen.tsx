@@ -10,7 +10,8 @@ import { ReceiptLayout } from './ReceiptLayout';
 
 export function ReceiptScreen({ invoiceId }: { invoiceId: string }) {
   const invoiceReceipt = useLibraryQuery(getReceipt, invoiceId);
-  if (!invoiceReceipt) return <RecordNotFoundScreen title={t('common:receipt')} recordName="Invoice" />;
+  if (!invoiceReceipt)
+    return <RecordNotFoundScreen title={t('common:receipt')} recordName="Invoice" />;
 
   const sharedEntries = invoiceReceipt.entries.filter(
     ({ payment, groupAmountPaise }) => !isVoided(payment) && groupAmountPaise > payment.amountPaise,
@@ -22,15 +23,28 @@ export function ReceiptScreen({ invoiceId }: { invoiceId: string }) {
         <Header
           title={t('common:receipt')}
           hasBackButton
-          actions={<IconButton variant="header" icon={Pencil} label={t('fees:edit.title')} onPress={() => openInvoiceEditor(invoiceId)} />}
+          actions={
+            <IconButton
+              variant="header"
+              icon={Pencil}
+              label={t('fees:edit.title')}
+              onPress={() => openInvoiceEditor(invoiceId)}
+            />
+          }
         />
       }
     >
       {sharedEntries.map(({ payment, groupAmountPaise }) => (
         <Banner
           key={payment.id}
-          message={t('fees:receipt.sharedPayment', { part: formatRupees(payment.amountPaise), amount: formatRupees(groupAmountPaise) })}
-          action={{ label: t('fees:receipt.openPayment'), onPress: () => openPaymentReceipt(payment.id) }}
+          message={t('fees:receipt.sharedPayment', {
+            part: formatRupees(payment.amountPaise),
+            amount: formatRupees(groupAmountPaise),
+          })}
+          action={{
+            label: t('fees:receipt.openPayment'),
+            onPress: () => openPaymentReceipt(payment.id),
+          }}
         />
       ))}
     </ReceiptLayout>

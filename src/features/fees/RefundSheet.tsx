@@ -2,7 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import { Banner, BottomSheet, Button, CorrectionBanner, SheetContent, StudentAvatar, useSnackbar } from '../../components';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  CorrectionBanner,
+  SheetContent,
+  StudentAvatar,
+  useSnackbar,
+} from '../../components';
 import {
   calculateInvoiceOverpayment,
   createRefund,
@@ -40,7 +48,9 @@ interface RefundSheetProps {
 export function RefundSheet({ summary, correctedEntry, onClose }: RefundSheetProps) {
   return (
     <BottomSheet isOpen={summary !== null} onClose={onClose}>
-      {summary && <RefundForm summary={summary} correctedEntry={correctedEntry} onSaved={onClose} />}
+      {summary && (
+        <RefundForm summary={summary} correctedEntry={correctedEntry} onSaved={onClose} />
+      )}
     </BottomSheet>
   );
 }
@@ -79,7 +89,12 @@ function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
     resolver: zodResolver(createPaymentFormSchema(invoice.paidPaise, 'paid')),
     mode: 'onChange',
     defaultValues: formatPaymentFormValues(
-      rejectedRefund ?? { amountPaise: overpaidPaise, mode: firstPayment?.mode ?? 'cash', paidOn: today, note: '' },
+      rejectedRefund ?? {
+        amountPaise: overpaidPaise,
+        mode: firstPayment?.mode ?? 'cash',
+        paidOn: today,
+        note: '',
+      },
       today,
     ),
   });
@@ -96,7 +111,9 @@ function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
   const name = getStudentName(student);
 
   async function saveRefund(refund: PaymentFields) {
-    const isSaved = await saveForm(createRefund(invoice, orderedPayments, { ...refund, id: refundId }));
+    const isSaved = await saveForm(
+      createRefund(invoice, orderedPayments, { ...refund, id: refundId }),
+    );
     if (!isSaved) return refreshSnapshot();
     onSaved();
     showSnackbar({
@@ -119,7 +136,11 @@ function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
       footer={
         <Button
           variant="accent"
-          label={isAmountValid ? t('fees:refund.submit', { payment: formatPaymentPhrase({ amountPaise, mode }) }) : t('fees:refund')}
+          label={
+            isAmountValid
+              ? t('fees:refund.submit', { payment: formatPaymentPhrase({ amountPaise, mode }) })
+              : t('fees:refund')
+          }
           onPress={handleSubmit(saveRefund)}
         />
       }
@@ -146,7 +167,10 @@ function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
         }
       >
         {isAmountValid && unrecordedPaise > 0 && (
-          <Banner tone="warning" message={t('fees:refund.unrecorded', { amount: formatRupees(unrecordedPaise) })} />
+          <Banner
+            tone="warning"
+            message={t('fees:refund.unrecorded', { amount: formatRupees(unrecordedPaise) })}
+          />
         )}
       </PaymentFormFields>
     </SheetContent>

@@ -10,11 +10,18 @@ interface RefundedPaymentChipsProps {
 }
 
 /** Chooses the payment that a refund returns first. */
-export function RefundedPaymentChips({ refundablePayments, paymentId, onChange }: RefundedPaymentChipsProps) {
+export function RefundedPaymentChips({
+  refundablePayments,
+  paymentId,
+  onChange,
+}: RefundedPaymentChipsProps) {
   const today = useToday();
   const options = refundablePayments.map(({ payment, amountPaise }) => ({
     value: payment.id,
-    label: joinDetails([formatPaymentPhrase({ ...payment, amountPaise }), formatDate(payment.paidOn, today)]),
+    label: joinDetails([
+      formatPaymentPhrase({ ...payment, amountPaise }),
+      formatDate(payment.paidOn, today),
+    ]),
   }));
 
   function selectPayment(id: string) {
@@ -25,7 +32,12 @@ export function RefundedPaymentChips({ refundablePayments, paymentId, onChange }
   return (
     <>
       <SectionLabel>{t('fees:refund.whichPayment')}</SectionLabel>
-      <ChipGroup label={t('fees:refund.whichPayment')} options={options} value={paymentId ?? ''} onChange={selectPayment} />
+      <ChipGroup
+        label={t('fees:refund.whichPayment')}
+        options={options}
+        value={paymentId ?? ''}
+        onChange={selectPayment}
+      />
     </>
   );
 }

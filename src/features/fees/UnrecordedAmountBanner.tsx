@@ -16,7 +16,9 @@ export function UnrecordedAmountBanner({
   return (
     <Banner
       tone="warning"
-      message={t('fees:collect.unrecorded', { amount: formatRupees(receivedPaise - recordedPaise) })}
+      message={t('fees:collect.unrecorded', {
+        amount: formatRupees(receivedPaise - recordedPaise),
+      })}
     />
   );
 }

@@ -1,7 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import { Banner, BottomSheet, Button, ChipGroup, FormTextField, SheetContent, Text, useSnackbar } from '../../components';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  ChipGroup,
+  FormTextField,
+  SheetContent,
+  Text,
+  useSnackbar,
+} from '../../components';
 import { createVoid, formatRupees, getPaymentGroup } from '../../domain';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
@@ -61,10 +70,19 @@ function VoidForm({ paymentId, onClose }: { paymentId: string; onClose: () => vo
       })}
       isDirty={isDirty}
       error={saveError}
-      footer={<Button variant="danger" label={t(`fees:void.submit.${kind}`, { amount })} onPress={handleVoid} />}
+      footer={
+        <Button
+          variant="danger"
+          label={t(`fees:void.submit.${kind}`, { amount })}
+          onPress={handleVoid}
+        />
+      }
     >
       {group.parts.length > 1 && (
-        <Banner tone="warning" message={t('fees:void.allParts', { amount, invoiceCount: group.parts.length })} />
+        <Banner
+          tone="warning"
+          message={t('fees:void.allParts', { amount, invoiceCount: group.parts.length })}
+        />
       )}
       <Text tone="secondary">{t(`fees:void.explanation.${kind}`)}</Text>
       <ChipGroup
@@ -73,7 +91,12 @@ function VoidForm({ paymentId, onClose }: { paymentId: string; onClose: () => vo
         value={reason}
         onChange={(value) => setValue('reason', value, { shouldValidate: true })}
       />
-      <FormTextField control={control} name="reason" label={t('fees:void.reason')} returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="reason"
+        label={t('fees:void.reason')}
+        returnKeyType="done"
+      />
     </SheetContent>
   );
 }

@@ -1,7 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import { BottomSheet, Button, FormAmountField, SheetContent, StudentAvatar, Text, useSnackbar } from '../../components';
+import {
+  BottomSheet,
+  Button,
+  FormAmountField,
+  SheetContent,
+  StudentAvatar,
+  Text,
+  useSnackbar,
+} from '../../components';
 import {
   allocatePayment,
   createWaiver,
@@ -37,7 +45,8 @@ function WaiveContent({ request }: { request: WaiveRequest }) {
     (view) => getCollectTarget(view, request),
     request,
   );
-  if (target && target.duePaise > 0) return <WaiveForm target={target} onRejected={refreshSnapshot} />;
+  if (target && target.duePaise > 0)
+    return <WaiveForm target={target} onRejected={refreshSnapshot} />;
   return (
     <SheetContent
       title={t('fees:waive.nothingTitle')}
@@ -64,7 +73,8 @@ function WaiveForm({ target, onRejected }: { target: CollectTarget; onRejected: 
   const name = getStudentName(student);
 
   const handleWaive = handleSubmit(async (waiver) => {
-    if (!(await saveForm(createWaiver(student.id, invoices, waiver.amountPaise)))) return onRejected();
+    if (!(await saveForm(createWaiver(student.id, invoices, waiver.amountPaise))))
+      return onRejected();
     closeStudentSheets();
     showSnackbar(t('fees:waive.saved', { amount: formatRupees(waiver.amountPaise), name }));
   });
@@ -79,7 +89,11 @@ function WaiveForm({ target, onRejected }: { target: CollectTarget; onRejected: 
       footer={
         <Button
           variant="danger"
-          label={isAmountValid ? t('fees:waive.submit', { amount: formatRupees(amountPaise) }) : t('fees:waive')}
+          label={
+            isAmountValid
+              ? t('fees:waive.submit', { amount: formatRupees(amountPaise) })
+              : t('fees:waive')
+          }
           onPress={handleWaive}
         />
       }
@@ -89,7 +103,11 @@ function WaiveForm({ target, onRejected }: { target: CollectTarget; onRejected: 
         name="amountPaise"
         label={t('fees:amount')}
         size="large"
-        hint={isAmountValid && amountPaise < duePaise ? t('fees:willStillBeDue', { amount: formatRupees(duePaise - amountPaise) }) : undefined}
+        hint={
+          isAmountValid && amountPaise < duePaise
+            ? t('fees:willStillBeDue', { amount: formatRupees(duePaise - amountPaise) })
+            : undefined
+        }
         returnKeyType="done"
       />
       {invoices.length > 1 && (

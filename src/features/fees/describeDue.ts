@@ -5,7 +5,8 @@ import { formatReceiptNumber, t } from '../../i18n';
 export function describeDue({ invoices, duePaise }: CollectTarget): string {
   const amount = formatRupees(duePaise);
   const [invoice] = invoices;
-  if (!invoice || invoices.length > 1) return t('fees:dueOnInvoices', { amount, count: invoices.length });
+  if (!invoice || invoices.length > 1)
+    return t('fees:dueOnInvoices', { amount, count: invoices.length });
   const total = formatRupees(calculateInvoiceTotal(invoice));
   return joinDetails([formatReceiptNumber(invoice), t('fees:dueOfTotal', { amount, total })]);
 }

@@ -1,6 +1,20 @@
 import { z } from 'zod';
 
-import { amountTextSchema, formatAmountText, formatOptionalAmountText, formatRupees, getEarlierDate, LIMITS, paymentFieldsSchema, positiveAmountTextSchema, splitInvoiceAmount, voidReasonSchema, type Invoice, type LocalDate, type PaymentFields } from '../../domain';
+import {
+  amountTextSchema,
+  formatAmountText,
+  formatOptionalAmountText,
+  formatRupees,
+  getEarlierDate,
+  LIMITS,
+  paymentFieldsSchema,
+  positiveAmountTextSchema,
+  splitInvoiceAmount,
+  voidReasonSchema,
+  type Invoice,
+  type LocalDate,
+  type PaymentFields,
+} from '../../domain';
 import { t } from '../../i18n';
 
 /** A payment is limited by what is `due`, and a refund by what was `paid`. */
@@ -15,7 +29,10 @@ export function createPaymentFormSchema(maximumPaise: number, maximumName: 'due'
 
 export type PaymentFormValues = z.input<ReturnType<typeof createPaymentFormSchema>>;
 
-export function formatPaymentFormValues(payment: PaymentFields, today: LocalDate): PaymentFormValues {
+export function formatPaymentFormValues(
+  payment: PaymentFields,
+  today: LocalDate,
+): PaymentFormValues {
   return {
     amountPaise: formatOptionalAmountText(payment.amountPaise),
     mode: payment.mode,
@@ -28,7 +45,11 @@ export function formatPaymentFormValues(payment: PaymentFields, today: LocalDate
 export const invoiceFormSchema = z
   .object({
     // An empty fee is rejected: read as 0, it would erase the due.
-    feePaise: z.string().trim().min(1, { error: () => t('fees:edit.feeRequired') }).pipe(amountTextSchema),
+    feePaise: z
+      .string()
+      .trim()
+      .min(1, { error: () => t('fees:edit.feeRequired') })
+      .pipe(amountTextSchema),
     registrationFeePaise: amountTextSchema,
     earlierDuePaise: amountTextSchema,
     discountPaise: amountTextSchema,

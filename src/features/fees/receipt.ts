@@ -90,13 +90,17 @@ function formatPayment(payment: Payment, groupAmountPaise = payment.amountPaise)
 }
 
 function listRefunds({ entries }: InvoiceReceipt): Payment[] {
-  return entries.map(({ payment }) => payment).filter((payment) => payment.kind === 'refund' && !isVoided(payment));
+  return entries
+    .map(({ payment }) => payment)
+    .filter((payment) => payment.kind === 'refund' && !isVoided(payment));
 }
 
 function listCharges(receipt: InvoiceReceipt): ReceiptLine[] {
   const { invoice } = receipt;
   const { discountPaise, waivedPaise = 0 } = invoice;
-  const isReduced = listRefunds(receipt).some((refund) => calculateRestoredPaise(invoice, refund) > 0);
+  const isReduced = listRefunds(receipt).some(
+    (refund) => calculateRestoredPaise(invoice, refund) > 0,
+  );
   const { feePaise, registrationFeePaise, earlierDuePaise } = splitInvoiceAmount(invoice);
   const fee = createAmountLine(t(isReduced ? 'fees:receipt.feeAfterRefund' : 'fees:fee'), feePaise);
   const adjustments = [
@@ -151,12 +155,17 @@ export function buildInvoiceReceipt(receipt: InvoiceReceipt): Receipt {
     }),
     issuedDateText: formatFullDate(invoice.issuedOn),
     details: listDetails(student, [
-      { label: t('fees:receipt.planAndSeat'), value: joinDetails([invoice.planName, invoice.seatLabel]) },
+      {
+        label: t('fees:receipt.planAndSeat'),
+        value: joinDetails([invoice.planName, invoice.seatLabel]),
+      },
       { label: t('fees:receipt.shift'), value: invoice.shiftName ?? '' },
       { label: t('fees:receipt.period'), value: formatFullPeriod(invoice) },
     ]),
     charges: listCharges(receipt),
-    payments: entries.map(({ payment, groupAmountPaise }) => formatPayment(payment, groupAmountPaise)),
+    payments: entries.map(({ payment, groupAmountPaise }) =>
+      formatPayment(payment, groupAmountPaise),
+    ),
     paidText: formatRupees(invoice.paidPaise),
     outcome: getOutcome(receipt),
     balance: getBalance(invoice),
@@ -175,15 +184,24 @@ export function buildPaymentReceipt(library: Library, group: PaymentGroup): Rece
     student,
     title: t('fees:paymentReceipt.title'),
     numberText: [...new Set(invoices.map(formatReceiptNumber))].join(', '),
-    fileName: t('fees:paymentReceipt.fileName', { date: formatFullDate(payment.paidOn), name: getStudentName(student) }),
+    fileName: t('fees:paymentReceipt.fileName', {
+      date: formatFullDate(payment.paidOn),
+      name: getStudentName(student),
+    }),
     issuedDateText: formatFullDate(payment.paidOn),
     details: listDetails(student),
     charges: parts.map((part) =>
-      createAmountLine(joinDetails([formatReceiptNumber(part.invoice), formatFullPeriod(part.invoice)]), part.payment.amountPaise),
+      createAmountLine(
+        joinDetails([formatReceiptNumber(part.invoice), formatFullPeriod(part.invoice)]),
+        part.payment.amountPaise,
+      ),
     ),
     payments: [formatPayment({ ...payment, amountPaise })],
     paidText: formatRupees(isGroupVoided ? 0 : amountPaise),
-    outcome: createAmountLine(t(isGroupVoided ? 'fees:voided' : 'fees:paymentReceipt.received'), amountPaise),
+    outcome: createAmountLine(
+      t(isGroupVoided ? 'fees:voided' : 'fees:paymentReceipt.received'),
+      amountPaise,
+    ),
     balance: createAmountLine(t('fees:paymentReceipt.due'), sumInvoiceDues(invoices)),
     tone: isGroupVoided ? 'neutral' : 'success',
     isPendingSync: isPendingSync(payment),

@@ -1,16 +1,29 @@
 import { runInLanguage, t } from '../../i18n';
-import { buildDocumentHtml, buildTableHtml, buildValueListHtml, type TableRow } from '../documents/documentHtml';
+import {
+  buildDocumentHtml,
+  buildTableHtml,
+  buildValueListHtml,
+  type TableRow,
+} from '../documents/documentHtml';
 import { buildHtml } from '../documents/html';
 import type { Receipt } from './receipt';
 
 function buildPaymentsHtml({ payments, paidText }: Receipt) {
   if (payments.length === 0) return buildHtml`<p>${t('fees:nothingPaid')}</p>`;
   const rows = payments.map(({ dateText, modeText, amountText, isVoided }): TableRow => ({
-    cells: [dateText, isVoided ? t('fees:receipt.voidedMode', { mode: modeText }) : modeText, amountText],
+    cells: [
+      dateText,
+      isVoided ? t('fees:receipt.voidedMode', { mode: modeText }) : modeText,
+      amountText,
+    ],
     appearance: isVoided ? 'voided' : undefined,
   }));
   return buildTableHtml(
-    [{ title: t('fees:receipt.date') }, { title: t('fees:receipt.mode') }, { title: t('fees:amount'), format: 'number' }],
+    [
+      { title: t('fees:receipt.date') },
+      { title: t('fees:receipt.mode') },
+      { title: t('fees:amount'), format: 'number' },
+    ],
     [...rows, { cells: [t('fees:paid'), '', paidText], appearance: 'total' }],
   );
 }

@@ -5,6 +5,7 @@ import { closeStudentSheets } from '../../hooks/studentSheets';
 import { useAccount, useSyncState } from '../../hooks/useSession';
 import { PhotoCleanup } from '../../shared/photos/PhotoCleanup';
 import { CollectSheet } from '../fees/CollectSheet';
+import { WaiveSheet } from '../fees/WaiveSheet';
 import { ContactSheet } from '../messages/ContactSheet';
 
 /** The sheets and background work of the open library, whichever screen is showing. */
@@ -24,6 +25,7 @@ export function OpenLibraryHost() {
   return (
     <>
       {isReady && <CollectSheet />}
+      {isReady && <WaiveSheet />}
       {isReady && <ContactSheet />}
       <PhotoCleanup />
     </>

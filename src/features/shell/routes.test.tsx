@@ -41,6 +41,7 @@ const RESTRICTED_ROUTES = [
   ['/membership/[membershipId]', 'Save changes', ['students']],
   ['/invoice/[invoiceId]/receipt', 'Plan and seat', ['fees']],
   ['/invoice/[invoiceId]/edit', 'Save invoice', ['fees']],
+  ['/payment/[paymentId]/receipt', 'Received', ['fees']],
   ['/expenses', 'Spent in January 2027', ['expenses']],
   ['/expense', 'Save expense', ['expenses']],
   ['/profit', 'Collections', ['finance_view']],
@@ -108,10 +109,13 @@ test('every signed-in route renders the demo library for its owner', async () =>
     studentId,
     membershipId,
   } = (await library.listRecords('invoices')).find(({ issuedOn }) => issuedOn === library.today);
+  const { id: paymentId } = (await library.listRecords('payments')).find(
+    ({ kind, voidReason }) => kind === 'payment' && voidReason === null,
+  );
   const app = await renderApp('/', { library });
 
   for (const [routePath, expectedText] of [...MEMBER_ROUTES, ...RESTRICTED_ROUTES]) {
-    const url = buildUrl(routePath, { invoiceId, studentId, membershipId });
+    const url = buildUrl(routePath, { invoiceId, studentId, membershipId, paymentId });
     await expectRouteContent(url, expectedText);
   }
 

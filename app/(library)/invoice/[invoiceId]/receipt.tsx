@@ -2,11 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../../src/components';
 import { ReceiptScreen } from '../../../../src/features/fees/ReceiptScreen';
+import { t } from '../../../../src/i18n';
 
 export default function ReceiptRoute() {
   const { invoiceId } = useLocalSearchParams<{ invoiceId: string }>();
   return (
-    <LibraryGate title="Receipt" requirement="fees" skeletonShape="panel">
+    <LibraryGate title={t('common:receipt')} requirement="fees" skeletonShape="panel">
       <ReceiptScreen invoiceId={invoiceId} />
     </LibraryGate>
   );

@@ -1,13 +1,14 @@
 import { createLibraryFixture } from '../../../../test/support/libraryFixture';
 import { importRegister } from '../../../../test/support/registerImport';
 import { getReceipt } from '../../../domain';
+import { buildInvoiceReceipt } from '../../fees/receipt';
 
 async function listImportedCharges(lines: string[], planFields = {}) {
   const library = await createLibraryFixture();
   await library.addPlan({ name: 'Regular', ...planFields });
   await importRegister(library, lines);
   const [{ id }] = library.view.listRecords('invoices');
-  return getReceipt(library.view, library.today, id)?.charges;
+  return buildInvoiceReceipt(getReceipt(library.view, library.today, id)).charges;
 }
 
 test('lists earlier dues apart from the fee', async () => {

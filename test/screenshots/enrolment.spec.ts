@@ -141,6 +141,40 @@ test('Renew and Rejoin', async ({ page, library, captureScreen }) => {
   await captureScreen(page, 'enrolment-rejoin-new');
 });
 
+test('Periods that need a warning', async ({ page, library, captureScreen }) => {
+  const getDate = (dayOffset: number) => addDaysToDate(library.today, dayOffset);
+  const lapsed = await library.admitStudent({ name: 'Kabir Das', startDate: getDate(-100) });
+  const renewed = await library.admitStudent({ name: 'Priya Sharma', seatLabel: 'S2' });
+  const left = await library.admitStudent({
+    name: 'Sana Ansari',
+    seatLabel: 'S3',
+    paidPaise: 300_00,
+  });
+  const renewal = { startDate: getDate(30), paidPaise: 800_00 };
+  await library.renewMembership(renewed.studentId, { ...renewal, seatLabel: 'S2' });
+  await library.renewMembership(left.studentId, { ...renewal, seatLabel: 'S3' });
+  const waivers = [{ invoiceId: left.invoiceId, amountPaise: 500_00 }];
+  await library.runMutations([
+    { type: 'markStudentLeft', input: { studentId: left.studentId, waivers } },
+  ]);
+  await openLibrary(page, library);
+
+  await page.goto(`/student/${lapsed.studentId}/renew`);
+  await page.getByRole('radio', { name: /^Continue from/ }).click();
+  await page.getByRole('button', { name: /^Payment date/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'enrolment-renew-ended');
+
+  await page.goto(`/student/${left.studentId}/rejoin`);
+  await expect(page.getByRole('button', { name: 'Resume with ₹500 due' })).toBeVisible();
+  await captureScreen(page, 'enrolment-rejoin-waived', { includeNarrow: true });
+
+  await page.goto(`/membership/${renewed.membershipId}`);
+  await pressButton(page, /^Seat · /);
+  await page.getByRole('radio', { name: 'S4, free' }).click();
+  await expect(page.getByText('Move the renewal to S4 too')).toBeVisible();
+  await captureScreen(page, 'enrolment-edit-renewals');
+});
+
 test('Edit membership and Edit student', async ({ page, library, captureScreen }) => {
   const { studentId, membershipId } = await library.admitStudent({
     name: 'Priya Sharma',

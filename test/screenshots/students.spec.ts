@@ -1,5 +1,6 @@
 import { addDaysToDate } from '../../src/domain';
 import {
+  closeSheet,
   expect,
   goOffline,
   openLibrary,
@@ -70,6 +71,34 @@ test('student detail and its sheets', async ({ page, library, captureScreen }) =
   await captureScreen(page, 'students-erase');
   await pressButton(page, 'Erase');
   await captureScreen(page, 'students-detail-erased');
+});
+
+test('renewals, cancelling and leaving', async ({ page, library, captureScreen }) => {
+  const getDate = (dayOffset: number) => addDaysToDate(library.today, dayOffset);
+  const { studentId } = await library.admitStudent({
+    name: 'Priya Sharma',
+    startDate: getDate(-20),
+    paidPaise: 500_00,
+  });
+  await library.renewMembership(studentId, { startDate: getDate(10), paidPaise: 800_00 });
+  await library.renewMembership(studentId, { startDate: getDate(40), seatLabel: 'S4' });
+  await openLibrary(page, library);
+  await page.goto(`/student/${studentId}`);
+  await expect(page.getByRole('heading', { name: 'Renewals' })).toBeVisible();
+  await captureScreen(page, 'students-detail-renewals', { includeNarrow: true });
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Cancel a membership/);
+  await page.getByRole('radio').nth(1).click();
+  await captureScreen(page, 'students-cancel', { includeNarrow: true });
+  await closeSheet(page);
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Mark left/);
+  await captureScreen(page, 'students-mark-left-renewals', { includeNarrow: true });
+  await pressButton(page, 'Mark left and refund ₹800 in cash');
+  await expect(page.getByRole('button', { name: 'Rejoin' })).toBeVisible();
+  await captureScreen(page, 'students-detail-cancelled');
 });
 
 test('deleting a student', async ({ page, library, captureScreen }) => {

@@ -1,4 +1,5 @@
 import type { Student } from '../../domain';
+import { getStudentName } from '../../i18n';
 import { ListRow, type ListRowProps } from './ListRow';
 import { StudentAvatar } from './StudentAvatar';
 
@@ -14,7 +15,7 @@ export function StudentListRow({ student, ...rowProps }: StudentListRowProps) {
   return (
     <ListRow
       {...rowProps}
-      title={student.name}
+      title={getStudentName(student)}
       titleVariant="rowTitle"
       leading={<StudentAvatar student={student} />}
     />

@@ -4,6 +4,7 @@ import { getPlanPricePaise } from '../plans/plans';
 import type { Plan } from '../plans/records';
 import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
+import { listRecordsBy } from '../view/recordIndexes';
 import type { BillingEntries } from './billingDraft';
 import type { Enrolment } from './enrolment';
 import { findPlanForShift, listPlansByUse, type MembershipChoices } from './membershipDraft';
@@ -90,8 +91,8 @@ export function findMobileHolder(
   studentId: string,
 ): Student | null {
   let holder: Student | null = null;
-  for (const student of view.listRecords('students')) {
-    if (student.mobile !== mobile || student.id === studentId) continue;
+  for (const student of listRecordsBy(view, 'students', 'mobile', mobile)) {
+    if (student.id === studentId) continue;
     if (student.leftAt === null) return student;
     if (student.leftAt > (holder?.leftAt ?? '')) holder = student;
   }

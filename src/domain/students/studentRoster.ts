@@ -86,7 +86,9 @@ const summarizeLedger = memoize((ledger: Ledger, context: RosterContext): Studen
   const { expiringPeriod } = context;
   const hasLeft = student.leftAt !== null;
   // The unreleased memberships, or for a left student those released at the latest departure.
-  const memberships = allMemberships.filter(({ releasedOn }) => releasedOn === student.leftAt);
+  const memberships = allMemberships.filter(
+    ({ releasedOn, cancelledOn }) => releasedOn === student.leftAt && !cancelledOn,
+  );
   const latestMembership = findLatestMembership(memberships);
   const currentMembership = hasLeft
     ? latestMembership

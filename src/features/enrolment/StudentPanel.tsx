@@ -11,10 +11,10 @@ import { describeEndDate, STATUS_TEXT_TONES } from '../students/studentStatusTex
 export function StudentPanel({ summary }: { summary: StudentSummary }) {
   const today = useToday();
   const hasFeeAccess = useAccess('fees');
-  const { student, status, seatLabel, planName, duePaise } = summary;
+  const { student, status, seatLabel, shiftName, planName, duePaise } = summary;
   return (
     <Panel style={styles.panel}>
-      <StudentListRow student={student} subtitle={joinDetails([seatLabel, planName])}>
+      <StudentListRow student={student} subtitle={joinDetails([seatLabel, shiftName, planName])}>
         <Text variant="secondaryStrong" tone={STATUS_TEXT_TONES[status]}>
           {describeEndDate(summary, today)}
         </Text>

@@ -14,13 +14,12 @@ import {
   TabStrip,
 } from '../../components';
 import {
-  listShifts,
   STUDENT_STATUSES,
   type StudentSearch,
   type StudentStatus,
   type StudentSummary,
 } from '../../domain';
-import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
+import { useAccess } from '../../hooks/useLibrary';
 import { useListPaging } from '../../hooks/useListPaging';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { useToday } from '../../hooks/useToday';
@@ -48,19 +47,13 @@ export const StudentResults = memo(function StudentResults({
   const listRef = useScrollReset<StudentSummary>(search);
   const { rowLimit, pagingProps } = useListPaging(summaries.length, search);
 
-  const shifts = useLibraryQuery(listShifts);
   const isFiltered = searchText.trim() !== '' || hasDuesOnly;
 
   const renderRow = useCallback(
     ({ item }: { item: StudentSummary }) => (
-      <StudentRow
-        summary={item}
-        shiftName={shifts.find(({ id }) => id === item.currentMembership?.shiftId)?.name}
-        today={today}
-        canSeeDues={canSeeDues}
-      />
+      <StudentRow summary={item} today={today} canSeeDues={canSeeDues} />
     ),
-    [shifts, today, canSeeDues],
+    [today, canSeeDues],
   );
 
   function selectTab(selectedStatus: StudentStatus) {

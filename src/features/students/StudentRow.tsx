@@ -8,18 +8,16 @@ import { describeDue, describeEndDate, STATUS_TEXT_TONES } from './studentStatus
 
 interface StudentRowProps {
   summary: StudentSummary;
-  shiftName?: string;
   today: LocalDate;
   canSeeDues: boolean;
 }
 
 export const StudentRow = memo(function StudentRow({
   summary,
-  shiftName,
   today,
   canSeeDues,
 }: StudentRowProps) {
-  const { student, status, seatLabel, planName, duePaise, isPendingSync } = summary;
+  const { student, status, seatLabel, shiftName, planName, duePaise, isPendingSync } = summary;
   return (
     <StudentListRow
       student={student}

@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildDeparture, buildPayment } from '../../../test/support/mutationBuilders';
 import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
-import { fillField, pressControl } from '../../../test/support/screenActions';
+import { fillField, pressControl, waitForRecord } from '../../../test/support/screenActions';
 import * as contactButtons from '../messages/ContactButtons';
 
 async function seedStudent(admission = {}) {
@@ -69,6 +69,31 @@ describe('Student Detail', () => {
     await pressControl('Mark left and waive ₹300');
     expect(await screen.findByRole('button', { name: 'Rejoin' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Due: ₹0')).toBeOnTheScreen();
+  });
+
+  test('Mark left cancels a prepaid renewal by default, and refunds it', async () => {
+    const { library, studentId, detailUrl } = await seedStudent();
+    await library.renewMembership(studentId, { paidPaise: 800_00, mode: 'upi' });
+    await renderApp(detailUrl, { library });
+    await pressControl('More actions');
+    await pressControl(/^Mark left/);
+    await pressControl('Mark left and refund ₹800 by UPI');
+    await waitForRecord(library, 'payments', { kind: 'refund', amountPaise: 800_00, mode: 'upi' });
+  });
+
+  test('the middle one of two renewals can be cancelled', async () => {
+    const { library, studentId, detailUrl } = await seedStudent();
+    const { invoiceId } = await library.renewMembership(studentId, { paidPaise: 800_00 });
+    await library.renewMembership(studentId, { startDate: '2027-03-11' });
+    await renderApp(detailUrl, { library });
+    await pressControl('Cancel the renewal for 9 Feb – 10 Mar');
+    await pressControl(/^Void ₹800/, 'radio');
+    await pressControl('Cancel and void ₹800');
+    await waitForRecord(library, 'invoices', {
+      id: invoiceId,
+      cancelledOn: '2027-01-10',
+      paidPaise: 0,
+    });
   });
 
   test('deleting a student with payments offers Mark left, which keeps the dues', async () => {

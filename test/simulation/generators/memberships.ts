@@ -39,7 +39,10 @@ function generateMembershipEdit(context: UserContext) {
     },
     {
       changes: {},
-      ...(invoice && { invoiceAmountPaise: 700_00, expectedInvoice: getExpectedInvoice(invoice) }),
+      ...(invoice && {
+        invoiceAmountPaise: invoice.amountPaise + 100_00,
+        expectedInvoice: getExpectedInvoice(invoice),
+      }),
     },
   ]);
   const expectedMembership = getMembershipFields(membership);

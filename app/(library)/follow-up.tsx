@@ -3,7 +3,7 @@ import { FollowUpScreen } from '../../src/features/followUp/FollowUpScreen';
 
 export default function FollowUpRoute() {
   return (
-    <LibraryGate title="Follow up today" requirement={['students', 'fees']}>
+    <LibraryGate title="Follow up today" dataScope="desk" requirement={['students', 'fees']}>
       <FollowUpScreen />
     </LibraryGate>
   );

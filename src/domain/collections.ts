@@ -1,6 +1,9 @@
 import type { Invoice, Payment } from './billing/records';
+import { eraseVoidReason } from './billing/voidReasons';
 import type { LocalDate } from './common/dates';
+import { clearText, clearValue, type Erasers } from './common/erasers';
 import type { Expense } from './finance/records';
+import { createEqualityFilter, type QueryFilter } from './library/documents';
 import { hasAccess, type AccessRequirement, type Member } from './library/library';
 import type { Membership } from './memberships/records';
 import type { Template } from './messages/records';
@@ -36,11 +39,17 @@ type CacheTier<Row> =
 export type CollectionDefinition<Row> = CacheTier<Row> & {
   /** `firestore.rules` enforces the same. */
   readers: AccessRequirement;
-  /** Holds the id of one more reader. A record that has an author is never deleted. */
+  /**
+   * Holds the id of one more reader. It needs an index with `sequenceNumber`, and such a record is
+   * never deleted, because its tombstone would not reach that reader.
+   */
   authorField?: keyof Row & string;
-  /** What erasing a student writes over each of these fields, unless it is empty already. */
-  personalFields: Partial<Row>;
+  /** What erasing a student clears. Only a record with a `studentId`, or a student, has any. */
+  personalFields: Erasers<Row>;
 };
+
+/** Stored since release 1.0. Screens show their own words for a student with `isErased`. */
+export const ERASED_STUDENT_NAME = 'Former student';
 
 const STUDENT_READERS = ['students', 'fees', 'seats', 'reports', 'finance_view'] as const;
 const MONEY_READERS = ['fees', 'finance_view'] as const;
@@ -54,12 +63,12 @@ export const COLLECTIONS = {
     readers: STUDENT_READERS,
     tier: 'desk',
     personalFields: {
-      name: 'Former student',
-      mobile: '',
-      altMobile: '',
-      address: '',
-      photoPath: null,
-      lastReminder: null,
+      name: () => ERASED_STUDENT_NAME,
+      mobile: clearText,
+      altMobile: clearText,
+      address: clearText,
+      photoPath: clearValue,
+      lastReminder: clearValue,
     },
   },
   memberships: {
@@ -80,7 +89,7 @@ export const COLLECTIONS = {
     tier: 'ledger',
     getLastDeskDate: (payments) =>
       getMonthEndBound(findLastDate(payments.map(({ paidOn }) => paidOn))),
-    personalFields: { note: '', voidReason: 'Reason erased' },
+    personalFields: { note: clearText, voidReason: eraseVoidReason },
   },
   expenses: {
     readers: ['expenses', 'finance_view'],
@@ -92,6 +101,10 @@ export const COLLECTIONS = {
 
 export type LedgerCollectionName = {
   [Name in CollectionName]: (typeof COLLECTIONS)[Name]['tier'] extends 'ledger' ? Name : never;
+}[CollectionName];
+
+export type StudentCollectionName = {
+  [Name in CollectionName]: 'studentId' extends keyof RecordTypes[Name] ? Name : never;
 }[CollectionName];
 
 /** The collections that are no part of a student's ledger. */
@@ -118,11 +131,16 @@ export function canReadCollection(member: Member, collectionName: CollectionName
   return hasAccess(member, COLLECTIONS[collectionName].readers);
 }
 
+/** The filter that `member`'s queries need, when they read only the records that they wrote. */
+export function getAuthorFilter(member: Member, collectionName: CollectionName): QueryFilter | null {
+  const { authorField } = getCollection(collectionName);
+  if (!authorField || !hasAccess(member, 'member')) return null;
+  return canReadCollection(member, collectionName) ? null : createEqualityFilter(authorField, member.userId);
+}
+
 /** The collections of which `member` reads every record, or the ones that they wrote. */
 export function listReadableCollections(member: Member): CollectionName[] {
   return COLLECTION_NAMES.filter(
-    (name) =>
-      canReadCollection(member, name) ||
-      (getCollection(name).authorField !== undefined && hasAccess(member, 'member')),
+    (name) => canReadCollection(member, name) || getAuthorFilter(member, name) !== null,
   );
 }

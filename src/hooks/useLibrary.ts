@@ -25,6 +25,25 @@ export function useAccess(requirement: AccessRequirement): boolean {
   return hasAccess(useMember(), requirement);
 }
 
+/**
+ * The records that a screen reads. `desk` is the set-up, every student's name, the open ledgers and
+ * this month's entries. A student or an invoice waits for the archive only when it is there.
+ */
+export type DataScope = 'desk' | 'archive' | { studentId: string } | { invoiceId: string };
+
+function hasScopeLoaded(view: LibraryView, scope: DataScope): boolean {
+  if (scope === 'desk' || view.isArchiveLoaded) return true;
+  if (scope === 'archive') return false;
+  if ('studentId' in scope) return view.isLedgerLoaded(scope.studentId);
+  return view.getRecord('invoices', scope.invoiceId) !== undefined;
+}
+
+export function useIsLoaded(scope: DataScope): boolean {
+  return useSyncState(({ openLibrary }) =>
+    openLibrary?.view ? hasScopeLoaded(openLibrary.view, scope) : false,
+  );
+}
+
 export interface LibrarySnapshot {
   view: LibraryView;
   library: Library;

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { toLocalDate, type Mutation } from '../domain';
 import { CacheStore } from './cache/CacheStore';
+import { createEvictingStorage } from './cache/evictingStorage';
 import { createClockGuard } from './clock/clockGuard';
 import { LibrarySession } from './library/LibrarySession';
 import { canResendEntry } from './queue/canResendEntry';
@@ -26,7 +27,8 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
   const timers = createTimers();
   const connection = createConnection(timers, handleConnectionChange);
   const caches = new CacheStore(options);
-  const context: SyncContext = { ...options, timers, connection, caches };
+  const queueStorage = createEvictingStorage(storage, caches);
+  const context: SyncContext = { ...options, timers, connection, caches, queueStorage };
   const clockGuard = createClockGuard(context);
   const workers = new Map<string, QueueWorker>();
   let session: LibrarySession | null = null;

@@ -11,7 +11,7 @@ function setFilterParameters({ shiftId, status }: SeatFilter) {
 export default function SeatsRoute() {
   const requestedFilter = useLocalSearchParams<{ shiftId?: string; status?: string }>();
   return (
-    <LibraryGate title="Seats" requirement="seats" isTab skeletonShape="panel">
+    <LibraryGate title="Seats" dataScope="desk" requirement="seats" isTab skeletonShape="panel">
       <SeatsScreen requestedFilter={requestedFilter} onFilterChange={setFilterParameters} />
     </LibraryGate>
   );

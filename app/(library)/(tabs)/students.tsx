@@ -7,7 +7,7 @@ import { StudentsScreen } from '../../../src/features/students/StudentsScreen';
 export default function StudentsRoute() {
   const { status, hasDues } = useLocalSearchParams<{ status?: string; hasDues?: string }>();
   return (
-    <LibraryGate title="Students" requirement="students" isTab>
+    <LibraryGate title="Students" dataScope="desk" requirement="students" isTab>
       <StudentsScreen
         linkedStatus={STUDENT_STATUSES.find((candidate) => candidate === status)}
         isDuesFilterLinked={hasDues === '1'}

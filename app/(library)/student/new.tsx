@@ -10,7 +10,7 @@ export default function AddStudentRoute() {
     correct?: string;
   }>();
   return (
-    <LibraryGate title="Add student" requirement="students" skeletonShape="panel">
+    <LibraryGate title="Add student" dataScope="desk" requirement="students" skeletonShape="panel">
       <AddStudentScreen {...parameters} />
     </LibraryGate>
   );

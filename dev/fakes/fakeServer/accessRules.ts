@@ -2,6 +2,7 @@ import {
   canReadCollection,
   COLLECTION_NAMES,
   createUserMembersQuery,
+  getAuthorFilter,
   getMemberPath,
   hasAccess,
   NOTICES_PATH,
@@ -29,7 +30,16 @@ export function canReadPath(database: FakeDatabase, userId: string, path: string
   return collectionName ? canReadCollection(member, collectionName) : hasAccess(member, 'owner');
 }
 
+function isAuthorQuery(database: FakeDatabase, userId: string, query: DocumentQuery): boolean {
+  const [, libraryId = '', collectionId] = query.collectionPath.split('/');
+  const collectionName = COLLECTION_NAMES.find((name) => name === collectionId);
+  const member = collectionName && database.peekDocument<Member>(getMemberPath(libraryId, userId));
+  const authorFilter = member && getAuthorFilter(member, collectionName);
+  return Boolean(authorFilter) && JSON.stringify(query.filters) === JSON.stringify([authorFilter]);
+}
+
 export function canRunQuery(database: FakeDatabase, userId: string, query: DocumentQuery): boolean {
+  if (isAuthorQuery(database, userId, query)) return true;
   if (!query.isCollectionGroup) return canReadPath(database, userId, query.collectionPath);
   return JSON.stringify(query) === JSON.stringify(createUserMembersQuery(userId));
 }

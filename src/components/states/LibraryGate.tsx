@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { AccessRequirement } from '../../domain';
-import { useAccess } from '../../hooks/useLibrary';
+import { useAccess, useIsLoaded, type DataScope } from '../../hooks/useLibrary';
 import { useAccount, useSyncState } from '../../hooks/useSession';
 import { ProgressBar } from '../display/ProgressBar';
 import { Header } from '../layout/Header';
@@ -44,22 +44,25 @@ export function LibraryLoadingState({ shape }: { shape?: 'list' | 'panel' }) {
 interface LibraryGateProps {
   title: string;
   requirement: AccessRequirement;
+  /** The default, `archive`, waits for the whole library. */
+  dataScope?: DataScope;
   /** A tab has no back button. */
   isTab?: boolean;
   skeletonShape?: 'list' | 'panel';
   children: ReactNode;
 }
 
-/** Renders a screen once the whole library has loaded, and only for a member who may use it. */
+/** Renders a screen once its records have loaded, and only for a member who may use it. */
 export function LibraryGate({
   title,
   requirement,
+  dataScope = 'archive',
   isTab = false,
   skeletonShape,
   children,
 }: LibraryGateProps) {
   const isPermitted = useAccess(requirement);
-  const isReady = useSyncState((state) => state.openLibrary?.status === 'ready');
+  const isReady = useIsLoaded(dataScope);
   if (isPermitted && isReady) return children;
   return (
     <Screen header={<Header title={title} hasBackButton={!isTab} />}>

@@ -1,4 +1,4 @@
-import type { LedgerCollectionName } from '../collections';
+import type { StudentCollectionName } from '../collections';
 import type { LocalDate } from '../common/dates';
 import type { Library } from '../library/library';
 import { isUnreleased } from '../memberships/memberships';
@@ -75,7 +75,7 @@ export function createRecordReader(source: RecordSource) {
       return listRecords(collectionName);
     },
 
-    listStudentRecords<Name extends LedgerCollectionName>(collectionName: Name, studentId: string) {
+    listStudentRecords<Name extends StudentCollectionName>(collectionName: Name, studentId: string) {
       return listRecords(collectionName, { field: 'studentId', value: studentId });
     },
 

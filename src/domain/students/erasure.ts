@@ -1,25 +1,69 @@
-import type { Mutation } from '../mutations/registry';
-import type { StudentFields } from './records';
+import { eraseVoidReason } from '../billing/voidReasons';
+import {
+  COLLECTION_NAMES,
+  COLLECTIONS,
+  getCollection,
+  type CollectionName,
+  type StudentCollectionName,
+} from '../collections';
+import { clearFields, clearText, eraseFields, type Erasers } from '../common/erasers';
+import { updateRecord } from '../mutations/definition';
+import type { RecordReader } from '../mutations/recordReader';
+import type { Mutation, MutationInput, MutationType } from '../mutations/registry';
+import type { RecordChange } from '../records';
+import type { Student } from './records';
 
-export const ERASED_STUDENT_FIELDS: StudentFields = {
-  name: 'Former student',
-  mobile: '',
-  altMobile: '',
-  address: '',
-  photoPath: null,
+function hasPersonalFields(name: CollectionName): name is StudentCollectionName {
+  return name !== 'students' && Object.keys(COLLECTIONS[name].personalFields).length > 0;
+}
+
+async function eraseStudentRecords<Name extends StudentCollectionName>(
+  recordReader: RecordReader,
+  collectionName: Name,
+  studentId: string,
+) {
+  const records = await recordReader.listStudentRecords(collectionName, studentId);
+  return records.flatMap((record) => {
+    const erased = eraseFields(record, getCollection(collectionName).personalFields);
+    const isChanged = JSON.stringify(erased) !== JSON.stringify(record);
+    return isChanged ? [updateRecord(collectionName, erased)] : [];
+  });
+}
+
+/** Erases the `personalFields` of every collection in the student and in their records. */
+export async function listErasureChanges(
+  recordReader: RecordReader,
+  student: Student,
+): Promise<RecordChange[]> {
+  const recordChanges = await Promise.all(
+    COLLECTION_NAMES.filter(hasPersonalFields).map((name) =>
+      eraseStudentRecords(recordReader, name, student.id),
+    ),
+  );
+  const erasedStudent = eraseFields(student, COLLECTIONS.students.personalFields);
+  return [updateRecord('students', erasedStudent, { isErased: true }), ...recordChanges.flat()];
+}
+
+const PAYMENT_INPUT = { note: clearText };
+const ENROLMENT_INPUT = { payment: PAYMENT_INPUT };
+const ADMISSION_INPUT = { ...ENROLMENT_INPUT, student: COLLECTIONS.students.personalFields };
+const RETURN_INPUT = { mobile: clearText, expectedStudent: clearFields };
+
+/** The parts of each input that hold what `listErasureChanges` removes from the records. */
+export const PERSONAL_INPUT_FIELDS: { [Type in MutationType]?: Erasers<MutationInput<Type>> } = {
+  admitStudent: ADMISSION_INPUT,
+  importStudent: ADMISSION_INPUT,
+  editStudent: { changes: clearFields, expectedStudent: clearFields },
+  eraseStudent: { expectedStudent: clearFields },
+  renewMembership: ENROLMENT_INPUT,
+  rejoinStudent: { ...ENROLMENT_INPUT, ...RETURN_INPUT },
+  resumeMembership: RETURN_INPUT,
+  collectPayment: PAYMENT_INPUT,
+  refundPayment: PAYMENT_INPUT,
+  voidPayment: { reason: eraseVoidReason },
 };
 
-export const ERASED_VOID_REASON = 'Reason erased';
-
-/** The input without what `eraseStudent` removes from the records. Ids, dates and amounts stay. */
+/** Ids, dates and amounts stay. */
 export function eraseInputDetails({ type, input }: Mutation): Mutation['input'] {
-  if (type === 'editStudent') return { ...input, changes: {} };
-  return {
-    ...input,
-    ...('student' in input && { student: { ...input.student, ...ERASED_STUDENT_FIELDS } }),
-    ...('mobile' in input && { mobile: ERASED_STUDENT_FIELDS.mobile }),
-    ...('payment' in input && input.payment && { payment: { ...input.payment, note: '' } }),
-    ...('note' in input && { note: '' }),
-    ...('reason' in input && { reason: ERASED_VOID_REASON }),
-  };
+  return eraseFields(input, (PERSONAL_INPUT_FIELDS[type] ?? {}) as Erasers<Mutation['input']>);
 }

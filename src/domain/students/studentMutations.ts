@@ -13,7 +13,7 @@ import { checkMobile } from '../memberships/membershipChecks';
 import { readStudentRecords } from '../memberships/studentRecords';
 import { acceptChanges, defineMutation, deleteRecord, updateRecord } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
-import { ERASED_STUDENT_FIELDS, ERASED_VOID_REASON } from './erasure';
+import { listErasureChanges } from './erasure';
 import { studentFieldsSchema } from './records';
 import {
   changeStudent,
@@ -92,22 +92,7 @@ export const eraseStudent = defineMutation({
     if (student.leftAt === null) return rejectStudentChange('studentNotLeft', student);
     const conflict = checkExpectedStudent(student, expectedStudent);
     if (conflict) return conflict;
-    const payments = await recordReader.listStudentRecords('payments', studentId);
-    const changes = [
-      updateRecord('students', student, {
-        ...ERASED_STUDENT_FIELDS,
-        lastReminder: null,
-        isErased: true,
-      }),
-      ...payments
-        .filter((payment) => payment.note || payment.voidReason)
-        .map((payment) =>
-          updateRecord('payments', payment, {
-            note: '',
-            voidReason: payment.voidReason === null ? null : ERASED_VOID_REASON,
-          }),
-        ),
-    ];
+    const changes = await listErasureChanges(recordReader, student);
     return acceptChanges(changes, { studentId });
   },
 });

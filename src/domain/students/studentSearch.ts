@@ -6,6 +6,7 @@ import type { StudentStatus } from '../memberships/memberships';
 import type { Seat } from '../seats/records';
 import { getSeatLabelKey, getSeatSortKey } from '../seats/seats';
 import type { LibraryView } from '../view/LibraryView';
+import { memoize } from '../view/memoize';
 import type { Student } from './records';
 import {
   compareStudentDues,
@@ -31,16 +32,6 @@ export interface StudentSearchResult {
 
 type Summaries = readonly StudentSummary[];
 
-/** Keeps a result for as long as its source array, which a change to any element replaces. */
-function cacheBySource<Source extends object, Result>(computeResult: (source: Source) => Result) {
-  const results = new WeakMap<Source, Result>();
-  return function getResult(source: Source): Result {
-    const result = results.get(source) ?? computeResult(source);
-    results.set(source, result);
-    return result;
-  };
-}
-
 function sortBySeat(summaries: Summaries): Summaries {
   const summariesByLabel = new Map<string, StudentSummary[]>();
   for (const summary of summaries) {
@@ -56,9 +47,9 @@ function sortBySeat(summaries: Summaries): Summaries {
 /** The roster is already ordered by end date. */
 const SORT_FUNCTIONS: Record<StudentSort, (summaries: Summaries) => Summaries> = {
   endDate: (summaries) => summaries,
-  name: cacheBySource((summaries: Summaries) => [...summaries].sort(compareStudentNames)),
-  seat: cacheBySource(sortBySeat),
-  due: cacheBySource((summaries: Summaries) => [
+  name: memoize((summaries: Summaries) => [...summaries].sort(compareStudentNames)),
+  seat: memoize(sortBySeat),
+  due: memoize((summaries: Summaries) => [
     ...summaries.filter(({ duePaise }) => duePaise > 0).sort(compareStudentDues),
     ...summaries.filter(({ duePaise }) => duePaise === 0),
   ]),
@@ -68,7 +59,7 @@ function getCompactSeatKey(label: string): string {
   return getSeatLabelKey(label).replace(/[ -]/g, '');
 }
 
-const listSeatKeys = cacheBySource((seats: readonly Seat[]) =>
+const listSeatKeys = memoize((seats: readonly Seat[]) =>
   seats.map(({ label }) => {
     const key = getCompactSeatKey(label);
     return { label, key, numberText: key.replace(/^\D+/, '') };
@@ -134,7 +125,7 @@ export function searchStudents(
   today: LocalDate,
   { searchText, status, sort, hasDuesOnly }: StudentSearch,
 ): StudentSearchResult {
-  const { summariesByStatus } = getStudentRoster(view, today);
+  const { summariesByStatus, countsByStatus } = getStudentRoster(view, today);
   const filterStudents = createStudentFilter(view, searchText);
 
   function listMatches(summaries: Summaries): Summaries {
@@ -147,6 +138,7 @@ export function searchStudents(
 
   function countMatches(countedStatus: StudentStatus): number {
     if (countedStatus === status) return matches.length;
+    if (searchText === '' && !hasDuesOnly) return countsByStatus[countedStatus];
     return listMatches(summariesByStatus[countedStatus]).length;
   }
 

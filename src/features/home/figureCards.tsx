@@ -55,13 +55,13 @@ const STATUS_TONES: Record<StudentStatus, Tone> = {
 };
 
 export function StudentsCard() {
-  const { summariesByStatus } = useLibraryQuery(getHomeFigures).roster;
+  const { countsByStatus } = useLibraryQuery(getHomeFigures).roster;
   const getLinkHandler = useLinkHandler('students');
   return (
     <Panel label={t('home:card.students.title')}>
       <View style={styles.statusFigures}>
         {STUDENT_STATUSES.map((status) => {
-          const studentCount = summariesByStatus[status].length;
+          const studentCount = countsByStatus[status];
           return (
             <Figure
               key={status}

@@ -41,10 +41,11 @@ function createSyncBackend(transport: Transport): SyncBackend {
       return response.serverTimeMs;
     },
     fetchLibrary: (libraryId) => transport.getDocument(getLibraryPath(libraryId)),
-    fetchRecordPage(libraryId, collectionName, { after, pageSize }) {
+    fetchRecordPage(libraryId, collectionName, { after, pageSize, authorFilter }) {
       const { sequenceNumber, recordId } = after;
       return transport.queryDocuments({
         ...createLibraryCollectionQuery(libraryId, collectionName),
+        filters: authorFilter ? [authorFilter] : [],
         orderBy: { fields: ['sequenceNumber', DOCUMENT_ID_FIELD], direction: 'asc' },
         startAfter: recordId === undefined ? [sequenceNumber] : [sequenceNumber, recordId],
         limit: pageSize,

@@ -9,6 +9,7 @@ import type {
   Library,
   Member,
   Notice,
+  QueryFilter,
   RecordPosition,
   SendMutationsRequest,
   SendMutationsResponse,
@@ -28,6 +29,7 @@ export interface RecordPageQuery {
   /** Without a `recordId`, the page starts past every record that has this `sequenceNumber`. */
   after: RecordPosition;
   pageSize: number;
+  authorFilter?: QueryFilter | null;
 }
 
 /** Every read goes to the server, and every method rejects on a transport or access failure. */

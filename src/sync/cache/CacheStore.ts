@@ -74,7 +74,7 @@ export class CacheStore {
     });
   }
 
-  /** Runs a write of the queue. If it fails, caches are evicted for it, the open ones last. */
+  /** If `writeValue` fails, evicts caches and runs it again, the open ones last. */
   async writeWithEviction(writeValue: () => Promise<void>): Promise<void> {
     try {
       await writeValue();

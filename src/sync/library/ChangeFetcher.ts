@@ -1,8 +1,10 @@
 import {
+  getAuthorFilter,
   listReadableCollections,
   type CollectionName,
   type Library,
   type Member,
+  type QueryFilter,
   type RecordChange,
   type RecordPosition,
 } from '../../domain';
@@ -22,6 +24,7 @@ export type FetchResult =
 
 interface CollectionProgress {
   collectionName: CollectionName;
+  authorFilter: QueryFilter | null;
   /** Has a `recordId` only until an empty page has arrived. */
   position: RecordPosition;
   changesById: Map<string, RecordChange>;
@@ -51,6 +54,7 @@ export class ChangeFetcher {
     this.cursor = cached?.library.sequenceNumber ?? 0;
     this.collections = listReadableCollections(options.member).map((collectionName) => ({
       collectionName,
+      authorFilter: getAuthorFilter(options.member, collectionName),
       position: {
         sequenceNumber: cached?.readableCollections.includes(collectionName) ? this.cursor : 0,
       },
@@ -105,9 +109,9 @@ export class ChangeFetcher {
 
   /** An error in the middle of a response can cut a page short, so only an empty page is the end. */
   private async fetchPages(collection: CollectionProgress, library: Library): Promise<void> {
-    const { collectionName, changesById } = collection;
+    const { collectionName, authorFilter, changesById } = collection;
     for (;;) {
-      const query = { after: collection.position, pageSize: RECORD_PAGE_SIZE };
+      const query = { after: collection.position, pageSize: RECORD_PAGE_SIZE, authorFilter };
       const records = await this.sendRequest(() =>
         this.context.backend.fetchRecordPage(this.options.libraryId, collectionName, query),
       );
@@ -124,7 +128,8 @@ export class ChangeFetcher {
     }
     const { sequenceNumber } = collection.position;
     const expectedNumber = library.collectionSequenceNumbers[collectionName];
-    if (sequenceNumber < expectedNumber) {
+    // Under a filter, the collection's last change can be another author's.
+    if (!authorFilter && sequenceNumber < expectedNumber) {
       throw new Error(
         `Pages of ${collectionName} end at sequenceNumber ${sequenceNumber}, expected ${expectedNumber}`,
       );
@@ -137,6 +142,7 @@ export class ChangeFetcher {
     const { backend } = this.context;
     const counts = await Promise.all(
       this.collections
+        .filter(({ authorFilter }) => !authorFilter)
         .filter(({ collectionName }) => library.collectionSequenceNumbers[collectionName] > 0)
         .map(({ collectionName }) =>
           this.sendRequest(() => backend.countRecords(this.options.libraryId, collectionName)),

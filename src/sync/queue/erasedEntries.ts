@@ -1,5 +1,5 @@
 import {
-  ERASED_STUDENT_FIELDS,
+  ERASED_STUDENT_NAME,
   eraseInputDetails,
   type LibraryView,
   type Student,
@@ -29,6 +29,6 @@ export function findErasedStudents(
 }
 
 export function eraseEntryDetails(entry: QueueEntry): QueueEntry {
-  const studentName = ERASED_STUDENT_FIELDS.name;
+  const studentName = ERASED_STUDENT_NAME;
   return { ...entry, input: eraseInputDetails(entry), studentName } as QueueEntry;
 }

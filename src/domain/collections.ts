@@ -132,10 +132,15 @@ export function canReadCollection(member: Member, collectionName: CollectionName
 }
 
 /** The filter that `member`'s queries need, when they read only the records that they wrote. */
-export function getAuthorFilter(member: Member, collectionName: CollectionName): QueryFilter | null {
+export function getAuthorFilter(
+  member: Member,
+  collectionName: CollectionName,
+): QueryFilter | null {
   const { authorField } = getCollection(collectionName);
   if (!authorField || !hasAccess(member, 'member')) return null;
-  return canReadCollection(member, collectionName) ? null : createEqualityFilter(authorField, member.userId);
+  return canReadCollection(member, collectionName)
+    ? null
+    : createEqualityFilter(authorField, member.userId);
 }
 
 /** The collections of which `member` reads every record, or the ones that they wrote. */

@@ -1,6 +1,7 @@
 /** For each personal field of `Value`: a function that gives its erased value, or its own erasers. */
 export type Erasers<Value> = {
-  [Key in keyof Value]?: ((value: NonNullable<Value[Key]>) => Value[Key]) | NestedErasers<NonNullable<Value[Key]>>;
+  [Key in keyof Value]?:
+    ((value: NonNullable<Value[Key]>) => Value[Key]) | NestedErasers<NonNullable<Value[Key]>>;
 };
 
 type NestedErasers<Value> = Value extends readonly (infer Element)[]

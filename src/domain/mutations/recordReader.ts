@@ -75,7 +75,10 @@ export function createRecordReader(source: RecordSource) {
       return listRecords(collectionName);
     },
 
-    listStudentRecords<Name extends StudentCollectionName>(collectionName: Name, studentId: string) {
+    listStudentRecords<Name extends StudentCollectionName>(
+      collectionName: Name,
+      studentId: string,
+    ) {
       return listRecords(collectionName, { field: 'studentId', value: studentId });
     },
 

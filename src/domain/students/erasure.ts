@@ -47,6 +47,7 @@ export async function listErasureChanges(
 const PAYMENT_INPUT = { note: clearText };
 const ENROLMENT_INPUT = { payment: PAYMENT_INPUT };
 const ADMISSION_INPUT = { ...ENROLMENT_INPUT, student: COLLECTIONS.students.personalFields };
+const CANCELLATION_INPUT = { settlement: PAYMENT_INPUT };
 const RETURN_INPUT = { mobile: clearText, expectedStudent: clearFields };
 
 /** The parts of each input that hold what `listErasureChanges` removes from the records. */
@@ -58,7 +59,10 @@ export const PERSONAL_INPUT_FIELDS: { [Type in MutationType]?: Erasers<MutationI
   renewMembership: ENROLMENT_INPUT,
   rejoinStudent: { ...ENROLMENT_INPUT, ...RETURN_INPUT },
   resumeMembership: RETURN_INPUT,
+  cancelMembership: CANCELLATION_INPUT,
+  markStudentLeft: { cancellations: CANCELLATION_INPUT },
   collectPayment: PAYMENT_INPUT,
+  correctPayment: PAYMENT_INPUT,
   refundPayment: PAYMENT_INPUT,
   voidPayment: { reason: eraseVoidReason },
 };

@@ -11,7 +11,7 @@ import { matchesFilter, type RecordFilter, type RecordSource } from '../mutation
 import type { RecordChange } from '../records';
 import { listLedgerRecords, type Ledger } from './ledger';
 import { memoize } from './memoize';
-import { collectRecords, getIndex, listRecordsBy } from './recordIndexes';
+import { collectRecords, getIndex } from './recordIndexes';
 import { applyChanges, createEmptyContents, findLedger, type ViewContents } from './viewContents';
 
 const NO_RECORDS: readonly never[] = [];
@@ -37,13 +37,6 @@ export class LibraryView implements RecordSource {
   /** Until it has, the view lacks the archived ledgers' records and older dated records. */
   get isArchiveLoaded(): boolean {
     return this.contents.isArchiveLoaded;
-  }
-
-  /** @deprecated Use `listRecordsBy`. */
-  get tables() {
-    const listBy = (field: 'mobile', value: string) =>
-      listRecordsBy(this, 'students', field, value);
-    return { students: { listBy } };
   }
 
   /** Throws an `ArchiveRequiredError` for a change to a ledger that has not loaded. */

@@ -2,7 +2,10 @@ import type { KeyValueStorage } from '../../services/interfaces';
 import type { CacheStore } from './CacheStore';
 
 /** Storage for values that outrank every cache: a write that fails evicts caches and runs again. */
-export function createEvictingStorage(storage: KeyValueStorage, caches: CacheStore): KeyValueStorage {
+export function createEvictingStorage(
+  storage: KeyValueStorage,
+  caches: CacheStore,
+): KeyValueStorage {
   return {
     getItem: (key) => storage.getItem(key),
     getItems: (keys) => storage.getItems(keys),

@@ -6,7 +6,12 @@ import { EditStudentScreen } from '../../../../src/features/enrolment/EditStuden
 export default function EditStudentRoute() {
   const parameters = useLocalSearchParams<{ studentId: string; correct?: string }>();
   return (
-    <LibraryGate title="Edit student" dataScope={{ studentId: parameters.studentId }} requirement="students" skeletonShape="panel">
+    <LibraryGate
+      title="Edit student"
+      dataScope={{ studentId: parameters.studentId }}
+      requirement="students"
+      skeletonShape="panel"
+    >
       <EditStudentScreen {...parameters} />
     </LibraryGate>
   );

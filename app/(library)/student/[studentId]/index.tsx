@@ -6,7 +6,12 @@ import { StudentDetailScreen } from '../../../../src/features/students/StudentDe
 export default function StudentDetailRoute() {
   const { studentId } = useLocalSearchParams<{ studentId: string }>();
   return (
-    <LibraryGate title="Student" dataScope={{ studentId }} requirement={['students', 'fees', 'seats']} skeletonShape="panel">
+    <LibraryGate
+      title="Student"
+      dataScope={{ studentId }}
+      requirement={['students', 'fees', 'seats']}
+      skeletonShape="panel"
+    >
       <StudentDetailScreen studentId={studentId} />
     </LibraryGate>
   );

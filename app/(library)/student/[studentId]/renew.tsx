@@ -11,7 +11,12 @@ export default function RenewRoute() {
     correct?: string;
   }>();
   return (
-    <LibraryGate title="Renew" dataScope={{ studentId: parameters.studentId }} requirement="students" skeletonShape="panel">
+    <LibraryGate
+      title="Renew"
+      dataScope={{ studentId: parameters.studentId }}
+      requirement="students"
+      skeletonShape="panel"
+    >
       <RenewScreen {...parameters} />
     </LibraryGate>
   );

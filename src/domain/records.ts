@@ -28,6 +28,10 @@ export function isPendingSync(record: BaseRecord): boolean {
   return record.sequenceNumber === null;
 }
 
+function isSameValue(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 /** Returns the fields of `edited` that differ from `original`: the input of an edit mutation. */
 export function pickChangedFields<Fields extends object>(
   original: NoInfer<Fields>,
@@ -35,7 +39,23 @@ export function pickChangedFields<Fields extends object>(
 ): Partial<Fields> {
   const changes: Partial<Fields> = {};
   for (const key in edited) {
-    if (JSON.stringify(edited[key]) !== JSON.stringify(original[key])) changes[key] = edited[key];
+    if (!isSameValue(edited[key], original[key])) changes[key] = edited[key];
   }
   return changes;
+}
+
+/**
+ * Returns a field whose value is neither the one that the user saw nor the one that they are
+ * saving: another phone has changed it since. A field that `expected` lacks is not checked.
+ */
+export function findOverwrittenField<Fields extends object>(
+  current: NoInfer<Fields>,
+  expected: Partial<Fields> = {},
+  changes: NoInfer<Partial<Fields>> = {},
+): keyof Fields | undefined {
+  const fieldNames = Object.keys(expected) as (keyof Fields)[];
+  return fieldNames.find(
+    (name) =>
+      !isSameValue(current[name], expected[name]) && !isSameValue(current[name], changes[name]),
+  );
 }

@@ -25,7 +25,10 @@ export const templateFieldsSchema = z.strictObject({
 
 export type TemplateFields = z.infer<typeof templateFieldsSchema>;
 
-export interface Template extends BaseRecord, TemplateFields {}
+export interface Template extends BaseRecord, TemplateFields {
+  /** Absent until the template is edited. */
+  editedBy?: string;
+}
 
 /** `reminder` is a template, and `message` a chat that the user writes. */
 export const CONTACT_KINDS = ['reminder', 'message', 'call'] as const;

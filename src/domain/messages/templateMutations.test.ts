@@ -27,3 +27,19 @@ test('deletes a template', async () => {
   });
   expect(library.view.listRecords('templates').length).toBe(0);
 });
+
+test('an edit does not overwrite a text that its user never saw', async () => {
+  const library = await createLibraryFixture();
+  const template = buildTemplate({ body: 'First' });
+  const templateId = template.input.id;
+  await library.acceptMutation(template);
+  await library.acceptMutation({
+    type: 'editTemplate',
+    input: { templateId, changes: { body: 'Second' } },
+  });
+
+  const input = { templateId, changes: { body: 'Third' }, expectedTemplate: { body: 'First' } };
+  expect(await library.getRejection({ type: 'editTemplate', input })).toMatchObject({
+    code: 'templateChanged',
+  });
+});

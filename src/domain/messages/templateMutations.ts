@@ -10,6 +10,7 @@ import {
   updateRecord,
 } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
+import { findOverwrittenField } from '../records';
 import { templateFieldsSchema } from './records';
 
 export const addTemplate = defineMutation({
@@ -28,11 +29,18 @@ export const editTemplate = defineMutation({
   inputSchema: z.strictObject({
     templateId: idSchema,
     changes: createChangesSchema(templateFieldsSchema),
+    /** The values that the user saw in the changed fields. */
+    expectedTemplate: createChangesSchema(templateFieldsSchema).optional(),
   }),
-  async applyMutation(recordReader, { templateId, changes }) {
+  async applyMutation(recordReader, { templateId, changes, expectedTemplate }, { member }) {
     const template = await recordReader.getRecord('templates', templateId);
     if (!template) return rejectAsNotFound('templates');
-    return acceptChanges([updateRecord('templates', template, changes)], { recordId: templateId });
+    if (findOverwrittenField(template, expectedTemplate, changes))
+      return rejectWith({ code: 'templateChanged', userId: template.editedBy ?? null });
+    return acceptChanges(
+      [updateRecord('templates', template, { ...changes, editedBy: member.userId })],
+      { recordId: templateId },
+    );
   },
 });
 

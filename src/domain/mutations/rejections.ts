@@ -7,6 +7,7 @@ import type { FinanceRejection } from '../finance/rejections';
 import type { AccessRequirement } from '../library/library';
 import type { LibraryRejection } from '../library/rejections';
 import type { MembershipRejection } from '../memberships/rejections';
+import type { MessageRejection } from '../messages/rejections';
 import type { PlanRejection } from '../plans/rejections';
 import type { CollectionName } from '../records';
 import type { SeatRejection } from '../seats/rejections';
@@ -45,6 +46,7 @@ export type Rejection =
   | GeneralRejection
   | StudentRejection
   | MembershipRejection
+  | MessageRejection
   | PlanRejection
   | SeatRejection
   | BillingRejection

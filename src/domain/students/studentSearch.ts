@@ -152,3 +152,8 @@ export function searchStudents(
     },
   };
 }
+
+/** Left students included, in no particular order. */
+export function listStudents(view: LibraryView): readonly Student[] {
+  return view.listRecords('students');
+}

@@ -7,6 +7,7 @@ import { PhotoCleanup } from '../../shared/photos/PhotoCleanup';
 import { CollectSheet } from '../fees/CollectSheet';
 import { WaiveSheet } from '../fees/WaiveSheet';
 import { ContactSheet } from '../messages/ContactSheet';
+import { NameKeyPreloader } from './NameKeyPreloader';
 
 /** The sheets and background work of the open library, whichever screen is showing. */
 export function OpenLibraryHost() {
@@ -27,6 +28,7 @@ export function OpenLibraryHost() {
       {isReady && <CollectSheet />}
       {isReady && <WaiveSheet />}
       {isReady && <ContactSheet />}
+      {isReady && <NameKeyPreloader />}
       <PhotoCleanup />
     </>
   );

@@ -49,7 +49,7 @@ const RESTRICTED_ROUTES = [
   ['/reports', 'Share as PDF', ['reports']],
   ['/import-export', 'Export workbook', ['reports']],
   ['/plans', 'Quarterly', ['plans']],
-  ['/templates', 'Fee due (Hindi)', ['templates']],
+  ['/templates', 'फ़ीस बकाया', ['templates']],
   ['/template', 'Save template', ['templates']],
   ['/import', /^Choose .*file/i, []],
   ['/managers', /cashier@example.com/, []],

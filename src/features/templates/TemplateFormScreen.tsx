@@ -100,7 +100,11 @@ function TemplateForm({ template, rejectedEntry }: TemplateFormProps) {
       template
         ? {
             type: 'editTemplate',
-            input: { templateId: template.id, changes: pickChangedFields(template, fields) },
+            input: {
+              templateId: template.id,
+              changes: pickChangedFields(template, fields),
+              expectedTemplate: pickChangedFields(fields, getDefaultValues(template)),
+            },
           }
         : { type: 'addTemplate', input: { id: newId, ...fields } },
       t('templates:saved', { title: fields.title }),

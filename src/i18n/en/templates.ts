@@ -35,4 +35,6 @@ export const templates = {
   'purpose.expired': 'Expired',
   'purpose.paymentReceived': 'Payment received',
   'purpose.other': 'Other',
+  'rejection.changed': 'This template was changed on another phone first.',
+  'rejection.changedBy': '{{name}} changed this template first.',
 } as const;

@@ -36,4 +36,6 @@ export const templates: Translation<'templates'> = {
   'purpose.expired': 'मेंबरशिप खत्म',
   'purpose.paymentReceived': 'भुगतान मिला',
   'purpose.other': 'अन्य',
+  'rejection.changed': 'यह टेम्पलेट पहले दूसरे फ़ोन पर बदला जा चुका है।',
+  'rejection.changedBy': '{{name}} ने यह टेम्पलेट पहले ही बदल दिया।',
 };

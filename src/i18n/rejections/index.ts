@@ -6,6 +6,7 @@ import { FINANCE_DESCRIBERS } from './finance';
 import { GENERAL_DESCRIBERS } from './general';
 import { LIBRARY_DESCRIBERS } from './library';
 import { MEMBERSHIP_DESCRIBERS } from './memberships';
+import { MESSAGE_DESCRIBERS } from './messages';
 import { PLAN_DESCRIBERS } from './plans';
 import { SEAT_DESCRIBERS } from './seats';
 import { STUDENT_DESCRIBERS } from './students';
@@ -18,6 +19,7 @@ const DESCRIBERS: RejectionDescribers<Rejection> = {
   ...GENERAL_DESCRIBERS,
   ...LIBRARY_DESCRIBERS,
   ...MEMBERSHIP_DESCRIBERS,
+  ...MESSAGE_DESCRIBERS,
   ...PLAN_DESCRIBERS,
   ...SEAT_DESCRIBERS,
   ...STUDENT_DESCRIBERS,

@@ -1,0 +1,1 @@
+export type MessageRejection = { code: 'templateChanged'; userId: string | null };

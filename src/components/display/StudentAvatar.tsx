@@ -2,15 +2,17 @@ import type { ComponentProps } from 'react';
 
 import type { Student } from '../../domain';
 import { useServices } from '../../hooks/useServices';
+import { getStudentName } from '../../i18n';
 import { Avatar } from './Avatar';
 
 interface StudentAvatarProps extends Pick<ComponentProps<typeof Avatar>, 'size'> {
-  student: Pick<Student, 'id' | 'name' | 'photoPath'>;
+  student: Pick<Student, 'id' | 'name' | 'isErased' | 'photoPath'>;
 }
 
 /** Shows the photo on the phone that took it, and initials on other phones. */
-export function StudentAvatar({ student: { id, name, photoPath }, size }: StudentAvatarProps) {
+export function StudentAvatar({ student, size }: StudentAvatarProps) {
+  const { id, photoPath } = student;
   const { photos } = useServices();
   const photoUri = photoPath && photos.getPhotoUri(photoPath);
-  return <Avatar id={id} name={name} photoUri={photoUri} size={size} />;
+  return <Avatar id={id} name={getStudentName(student)} photoUri={photoUri} size={size} />;
 }

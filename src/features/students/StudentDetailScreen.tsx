@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { Fragment, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   Banner,
@@ -22,9 +23,10 @@ import {
   getStudentDetail,
   type Student,
 } from '../../domain';
-import { openCollectSheet } from '../../hooks/studentSheets';
+import { openCollectSheet, openWaiveSheet } from '../../hooks/studentSheets';
 import { useAccess, useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
+import { spacing } from '../../theme';
 import { describeReminder } from '../messages/describeReminder';
 import { CancelMembershipForm } from './CancelMembershipForm';
 import { MembershipPanel } from './MembershipPanel';
@@ -96,6 +98,15 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
       <MembershipPanel detail={detail} today={today} />
       <RenewalsPanel detail={detail} onCancel={(membershipId) => setOfferedIds([membershipId])} />
       {hasFeeAccess && <AmountTiles paidPaise={detail.paidPaise} duePaise={duePaise} />}
+      {canCollect && (
+        <Button
+          variant="text"
+          compact
+          label={t('students:detail.waive', { amount: formatRupees(duePaise) })}
+          onPress={() => openWaiveSheet({ studentId })}
+          style={styles.waiveButton}
+        />
+      )}
       <ContactPanel student={student} />
       <StudentHistory history={detail.history} today={today} hasFeeAccess={hasFeeAccess} />
       {canEdit && (
@@ -156,3 +167,7 @@ function ContactPanel({ student: { altMobile, address, lastReminder } }: { stude
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  waiveButton: { alignSelf: 'flex-end', marginVertical: -spacing.md },
+});

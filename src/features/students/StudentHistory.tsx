@@ -13,7 +13,6 @@ import {
 import {
   calculateInvoiceTotal,
   formatRupees,
-  getInvoiceStatus,
   isPendingSync,
   joinDetails,
   type LocalDate,
@@ -91,7 +90,7 @@ function HistoryRow({ entry, today, hasFeeAccess }: HistoryRowProps) {
       trailing={
         <>
           <Text variant="amount">{formatRupees(calculateInvoiceTotal(invoice))}</Text>
-          <InvoiceStatusBadge status={getInvoiceStatus(invoice)} />
+          <InvoiceStatusBadge status={invoiceState} />
         </>
       }
       onPress={() => openReceipt(invoice.id)}

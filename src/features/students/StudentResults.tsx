@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import X from 'lucide-react-native/icons/x';
-import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -34,12 +33,12 @@ interface SearchProps {
   onChange: (changes: Partial<StudentSearch>) => void;
 }
 
+interface StudentResultsProps extends SearchProps {
+  hasStudents: boolean;
+}
+
 /** The status tabs and the list of the students that match `search`. */
-export const StudentResults = memo(function StudentResults({
-  search,
-  hasStudents,
-  onChange,
-}: SearchProps & { hasStudents: boolean }) {
+export function StudentResults({ search, hasStudents, onChange }: StudentResultsProps) {
   const today = useToday();
   const canSeeDues = useAccess('fees');
   const { searchText, hasDuesOnly } = search;
@@ -49,12 +48,9 @@ export const StudentResults = memo(function StudentResults({
 
   const isFiltered = searchText.trim() !== '' || hasDuesOnly;
 
-  const renderRow = useCallback(
-    ({ item }: { item: StudentSummary }) => (
-      <StudentRow summary={item} today={today} canSeeDues={canSeeDues} />
-    ),
-    [today, canSeeDues],
-  );
+  function renderRow({ item }: { item: StudentSummary }) {
+    return <StudentRow summary={item} today={today} canSeeDues={canSeeDues} />;
+  }
 
   function selectTab(selectedStatus: StudentStatus) {
     pinTab();
@@ -106,7 +102,7 @@ export const StudentResults = memo(function StudentResults({
       />
     </>
   );
-});
+}
 
 function getStudentKey({ student }: StudentSummary): string {
   return student.id;

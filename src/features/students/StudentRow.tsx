@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
 
 import { PendingSyncBadge, StudentListRow, Text } from '../../components';
 import { joinDetails, type LocalDate, type StudentSummary } from '../../domain';
@@ -12,11 +11,7 @@ interface StudentRowProps {
   canSeeDues: boolean;
 }
 
-export const StudentRow = memo(function StudentRow({
-  summary,
-  today,
-  canSeeDues,
-}: StudentRowProps) {
+export function StudentRow({ summary, today, canSeeDues }: StudentRowProps) {
   const { student, status, seatLabel, shiftName, planName, duePaise, isPendingSync } = summary;
   return (
     <StudentListRow
@@ -36,4 +31,4 @@ export const StudentRow = memo(function StudentRow({
       {isPendingSync && <PendingSyncBadge />}
     </StudentListRow>
   );
-});
+}

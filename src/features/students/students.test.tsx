@@ -71,6 +71,13 @@ describe('Student Detail', () => {
     expect(screen.getByLabelText('Due: ₹0')).toBeOnTheScreen();
   });
 
+  test('Waive opens its sheet for the whole due', async () => {
+    const { library, detailUrl } = await seedStudent();
+    await renderApp(detailUrl, { library });
+    await pressControl('Waive ₹300');
+    expect(await screen.findByDisplayValue('300')).toBeOnTheScreen();
+  });
+
   test('Mark left cancels a prepaid renewal by default, and refunds it', async () => {
     const { library, studentId, detailUrl } = await seedStudent();
     await library.renewMembership(studentId, { paidPaise: 800_00, mode: 'upi' });

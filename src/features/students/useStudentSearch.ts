@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import type { StudentSearch, StudentStatus } from '../../domain';
 import { useAccess } from '../../hooks/useLibrary';
 import { useLinkedState } from '../../hooks/useLinkedState';
@@ -25,11 +23,9 @@ export function useStudentSearch(
     hasDuesOnly: isDuesFilterLinked,
   }));
 
-  const search = useMemo((): StudentSearch => {
-    if (canSeeDues) return storedSearch;
-    const sort = storedSearch.sort === 'due' ? 'endDate' : storedSearch.sort;
-    return { ...storedSearch, sort, hasDuesOnly: false };
-  }, [storedSearch, canSeeDues]);
+  return { search: canSeeDues ? storedSearch : removeDueSettings(storedSearch), updateSearch };
+}
 
-  return { search, updateSearch };
+function removeDueSettings(search: StudentSearch): StudentSearch {
+  return { ...search, sort: search.sort === 'due' ? 'endDate' : search.sort, hasDuesOnly: false };
 }

@@ -27,7 +27,7 @@ const PERMITTED_TYPES = {
   ],
   fees: ['recordReminder', 'collectPayment', 'editInvoice', 'voidPayment', 'refundPayment'],
   expenses: ['addExpense', 'editExpense', 'deleteExpense'],
-  seats: ['addSeats', 'editSeat', 'moveStudent', 'exchangeSeats'],
+  seats: ['addSeats', 'editSeat', 'deleteSeat', 'moveStudent', 'exchangeSeats'],
   plans: ['addShift', 'editShift', 'deleteShift', 'addPlan', 'editPlan', 'deletePlan'],
   templates: ['addTemplate', 'editTemplate', 'deleteTemplate'],
   owner: ALL_TYPES,

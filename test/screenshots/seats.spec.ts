@@ -117,6 +117,10 @@ test('seat sheets', async ({ page, seedLibrary, captureScreen }) => {
   await getButton(page, 'Leave exchange').click();
 
   await getSeatTile(page, 'S4').click();
+  await captureScreen(page, 'seats-sheet-unused');
+  await getButton(page, 'Delete seat').click();
+  await captureScreen(page, 'seats-delete');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Rename').click();
   await captureScreen(page, 'seats-rename');
   await closeSheet(page);

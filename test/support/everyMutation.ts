@@ -31,6 +31,7 @@ function listCatalogueMutations(library: SeededLibrary): Mutation[] {
     { type: 'editLibrary', input: { changes: { name: 'South Hall', upiId: 'hall@example' } } },
     buildSeats(['Cabin 1']),
     { type: 'editSeat', input: { seatId, changes: { isActive: false } } },
+    { type: 'deleteSeat', input: { seatId } },
     morning,
     evening,
     { type: 'editShift', input: { shiftId: morning.input.id, changes: { endTime: '15:00' } } },

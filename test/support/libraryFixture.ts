@@ -1,6 +1,7 @@
 import {
   COLLECTION_NAMES,
   executeMutation,
+  isNameTaken,
   LibraryView,
   listRecordsBy,
   toDate,
@@ -124,14 +125,19 @@ export class LibraryFixture {
     return seat.id;
   }
 
+  private getUnusedName(collectionName: 'plans' | 'shifts', name: string): string {
+    const records = this.view.listRecords(collectionName);
+    return isNameTaken(name, records) ? `${name} ${records.length + 1}` : name;
+  }
+
   async addPlan(overrides?: Partial<MutationInput<'addPlan'>>): Promise<string> {
-    const mutation = buildPlan(overrides);
+    const mutation = buildPlan({ name: this.getUnusedName('plans', 'Monthly'), ...overrides });
     await this.acceptMutation(mutation);
     return mutation.input.id;
   }
 
   async addShift(overrides?: Partial<MutationInput<'addShift'>>): Promise<string> {
-    const mutation = buildShift(overrides);
+    const mutation = buildShift({ name: this.getUnusedName('shifts', 'Morning'), ...overrides });
     await this.acceptMutation(mutation);
     return mutation.input.id;
   }

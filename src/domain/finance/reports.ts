@@ -28,7 +28,8 @@ export interface StudentReport {
 }
 
 function isMembershipInPeriod(membership: Membership, period: Period): boolean {
-  const { startDate, endDate, releasedOn } = membership;
+  const { startDate, endDate, releasedOn, cancelledOn } = membership;
+  if (cancelledOn) return false;
   const lastDate = getEarlierDate(releasedOn ?? endDate, endDate);
   return hasPeriodOverlap({ startDate, endDate: lastDate }, period);
 }

@@ -41,7 +41,7 @@ const TYPES_BY_PERMISSION = {
     'refundPayment',
   ],
   expenses: ['addExpense', 'editExpense', 'deleteExpense'],
-  seats: ['addSeats', 'editSeat', 'moveStudent', 'exchangeSeats'],
+  seats: ['addSeats', 'editSeat', 'deleteSeat', 'moveStudent', 'exchangeSeats'],
   plans: ['addShift', 'editShift', 'deleteShift', 'addPlan', 'editPlan', 'deletePlan'],
   templates: ['addTemplate', 'editTemplate', 'deleteTemplate'],
   finance_view: [],

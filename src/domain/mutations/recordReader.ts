@@ -96,7 +96,7 @@ export function createRecordReader(source: RecordSource) {
       return listHolds('shiftId', shiftId, fromDate);
     },
 
-    async hasMembershipWith(field: 'planId' | 'shiftId', value: string) {
+    async hasMembershipWith(field: 'planId' | 'shiftId' | 'seatId', value: string) {
       const memberships = await listRecords('memberships', { field, value, limit: 1 });
       return memberships.length > 0;
     },

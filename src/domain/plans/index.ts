@@ -5,4 +5,5 @@ export * from './planCatalogue';
 export * from './plans';
 export * from './records';
 export * from './rejections';
+export * from './setupEdits';
 export * from './shifts';

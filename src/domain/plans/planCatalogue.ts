@@ -27,17 +27,20 @@ export function getPlanCatalogue(view: LibraryView, today: LocalDate): PlanCatal
   };
 }
 
-/** `recordId` is the id of a plan, shift or seat. A scan avoids an index of the whole history. */
+/** `recordId` is the id of a plan, shift or seat. It counts as used until the archive has loaded. */
 export function isUsedByMembership(
   view: LibraryView,
   _today: LocalDate,
   recordId: string | null,
 ): boolean {
   if (recordId === null) return false;
+  if (!view.isArchiveLoaded) return true;
   return view
-    .listRecords('memberships')
-    .some(
-      ({ planId, shiftId, seatId }) =>
-        planId === recordId || shiftId === recordId || seatId === recordId,
+    .listLedgers()
+    .some(({ memberships }) =>
+      memberships.some(
+        ({ planId, shiftId, seatId }) =>
+          planId === recordId || shiftId === recordId || seatId === recordId,
+      ),
     );
 }

@@ -10,10 +10,19 @@ import {
   deleteRecord,
   updateRecord,
 } from '../mutations/definition';
+import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
-import { planFieldsSchema, planPricesSchema, type Plan, type PlanPrices } from './records';
+import { isNewNameTaken } from './names';
+import { planFieldsSchema, type Plan } from './records';
+import { checkExpectedFields } from './setupEdits';
 
-function checkPlan(plan: Omit<Plan, 'sequenceNumber'>, plans: readonly Plan[]): Rejected | null {
+async function checkPlan(
+  recordReader: RecordReader,
+  plan: Omit<Plan, 'sequenceNumber'>,
+): Promise<Rejected | null> {
+  const plans = await recordReader.listAll('plans');
+  const previous = plans.find(({ id }) => id === plan.id) ?? null;
+  const otherPlans = plans.filter((other) => other !== previous && !other.isArchived);
   if (plan.durationUnit === 'month' && plan.unitCount > LIMITS.durationMonths)
     return rejectWith({ code: 'invalidDuration' });
   const shiftPriceCount = Object.keys(plan.shiftPricesPaise).length;
@@ -21,20 +30,20 @@ function checkPlan(plan: Omit<Plan, 'sequenceNumber'>, plans: readonly Plan[]): 
     return rejectWith({ code: 'planPriceMissing' });
   if (shiftPriceCount > LIMITS.shiftCount)
     return rejectWith({ code: 'limitReached', limitName: 'shiftCount' });
-  const otherPlanCount = plans.filter((other) => other.id !== plan.id && !other.isArchived).length;
-  if (!plan.isArchived && otherPlanCount >= LIMITS.planCount)
+  if (!plan.isArchived && otherPlans.length >= LIMITS.planCount)
     return rejectWith({ code: 'limitReached', limitName: 'planCount' });
-  return null;
-}
+  if (isNewNameTaken(plan, previous, otherPlans))
+    return rejectWith({ code: 'duplicatePlanName', name: plan.name });
 
-const PRICE_FIELDS = planPricesSchema.keyof().options;
-
-/** Compares the shifts' prices by id, since Firestore keeps no order of keys. */
-function isSamePrice(first: PlanPrices[keyof PlanPrices], second: PlanPrices[keyof PlanPrices]) {
-  if (typeof first === 'number' || typeof second === 'number') return first === second;
-  return Object.keys({ ...first, ...second }).every(
-    (shiftId) => first[shiftId] === second[shiftId],
+  // A stored price outlives its shift. A new one needs it, and the shift may have been refused.
+  const newShiftIds = Object.keys(plan.shiftPricesPaise).filter(
+    (shiftId) => previous?.shiftPricesPaise[shiftId] === undefined,
   );
+  if (newShiftIds.length === 0) return null;
+  const shiftIds = (await recordReader.listAll('shifts')).map(({ id }) => id);
+  return newShiftIds.every((shiftId) => shiftIds.includes(shiftId))
+    ? null
+    : rejectAsNotFound('shifts');
 }
 
 export const addPlan = defineMutation({
@@ -42,7 +51,7 @@ export const addPlan = defineMutation({
   inputSchema: planFieldsSchema.extend({ id: idSchema }),
   async applyMutation(recordReader, input) {
     const plan = { ...input, isArchived: false };
-    const rejection = checkPlan(plan, await recordReader.listAll('plans'));
+    const rejection = await checkPlan(recordReader, plan);
     return rejection ?? acceptChanges([createRecord('plans', plan)], { recordId: plan.id });
   },
 });
@@ -51,27 +60,16 @@ export const editPlan = defineMutation({
   permission: 'plans',
   inputSchema: z.strictObject({
     planId: idSchema,
-    /** The prices that the user saw. Only those that `changes` overwrites are compared. */
-    expectedPrices: planPricesSchema.optional(),
     changes: createChangesSchema(planFieldsSchema.extend({ isArchived: z.boolean() })),
+    expectedFields: createChangesSchema(planFieldsSchema).optional(),
   }),
-  async applyMutation(recordReader, { planId, expectedPrices, changes }, mutationContext) {
-    const plans = await recordReader.listAll('plans');
-    const previous = plans.find(({ id }) => id === planId);
+  async applyMutation(recordReader, input, mutationContext) {
+    const previous = await recordReader.getRecord('plans', input.planId);
     if (!previous) return rejectAsNotFound('plans');
-    const changedFields = PRICE_FIELDS.filter((field) => changes[field] !== undefined);
-    if (
-      expectedPrices &&
-      changedFields.some((field) => !isSamePrice(previous[field], expectedPrices[field]))
-    ) {
-      const { repriced } = previous;
-      return rejectWith({ code: 'planRepriced', ...(repriced && { repriced }) });
-    }
-    const plan = { ...previous, ...changes };
-    if (changedFields.length > 0) plan.repriced = getAttribution(mutationContext);
-    return (
-      checkPlan(plan, plans) ?? acceptChanges([updateRecord('plans', plan)], { recordId: planId })
-    );
+    const plan = { ...previous, ...input.changes, lastChange: getAttribution(mutationContext) };
+    const rejection =
+      checkExpectedFields('plans', previous, input) ?? (await checkPlan(recordReader, plan));
+    return rejection ?? acceptChanges([updateRecord('plans', plan)], { recordId: plan.id });
   },
 });
 

@@ -29,32 +29,18 @@ export const planFieldsSchema = z.strictObject({
   registrationFeePaise: amountPaiseSchema,
 });
 
-export const planPricesSchema = planFieldsSchema.pick({
-  pricePaise: true,
-  shiftPricesPaise: true,
-  registrationFeePaise: true,
-});
-
-export type PlanPrices = z.infer<typeof planPricesSchema>;
-
-export function getPlanPrices({
-  pricePaise,
-  shiftPricesPaise,
-  registrationFeePaise,
-}: PlanPrices): PlanPrices {
-  return { pricePaise, shiftPricesPaise, registrationFeePaise };
-}
-
 export type ShiftFields = z.infer<typeof shiftFieldsSchema>;
 
 export type PlanFields = z.infer<typeof planFieldsSchema>;
 
 export interface Shift extends BaseRecord, ShiftFields {
   isArchived: boolean;
+  /** Absent until the first edit. */
+  lastChange?: Attribution;
 }
 
 export interface Plan extends BaseRecord, PlanFields {
   isArchived: boolean;
-  /** The last edit of a price. A conflict reports it. */
-  repriced?: Attribution;
+  /** Absent until the first edit. */
+  lastChange?: Attribution;
 }

@@ -1,11 +1,23 @@
 import type { Attribution } from '../billing/records';
+import type { PlanFields, ShiftFields } from './records';
+
+export type SetupCollectionName = 'plans' | 'shifts' | 'seats';
+export type SetupField = keyof PlanFields | keyof ShiftFields | 'label';
 
 export type PlanRejection =
+  | {
+      code: 'setupChanged';
+      collectionName: SetupCollectionName;
+      recordId: string;
+      fields: SetupField[];
+      lastChange: Attribution | null;
+    }
+  | { code: 'duplicatePlanName'; name: string }
+  | { code: 'duplicateShiftName'; name: string }
   | { code: 'invalidDuration' }
   | { code: 'planArchived' }
   | { code: 'planInUse' }
   | { code: 'planPriceMissing' }
-  | { code: 'planRepriced'; repriced?: Attribution }
   | { code: 'shiftArchived' }
   | { code: 'shiftInUse' }
   | { code: 'equalShiftTimes' }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getAttribution } from '../billing/invoiceChanges';
 import type { LocalDate } from '../common/dates';
 import { createChangesSchema, idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
@@ -13,17 +14,22 @@ import {
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
 import { findSeatConflict } from '../seats/seats';
+import { isNewNameTaken } from './names';
 import { shiftFieldsSchema, type Shift } from './records';
+import { checkExpectedFields } from './setupEdits';
 import { hasShiftOverlap } from './shifts';
 
 function checkShift(
   shift: Omit<Shift, 'sequenceNumber'>,
+  previous: Shift | null,
   otherShifts: readonly Shift[],
 ): Rejected | null {
   if (shift.startTime === shift.endTime) return rejectWith({ code: 'equalShiftTimes' });
   const otherShiftCount = otherShifts.filter((other) => !other.isArchived).length;
   if (!shift.isArchived && otherShiftCount >= LIMITS.shiftCount)
     return rejectWith({ code: 'limitReached', limitName: 'shiftCount' });
+  if (isNewNameTaken(shift, previous, otherShifts))
+    return rejectWith({ code: 'duplicateShiftName', name: shift.name });
   return null;
 }
 
@@ -61,7 +67,7 @@ export const addShift = defineMutation({
   inputSchema: shiftFieldsSchema.extend({ id: idSchema }),
   async applyMutation(recordReader, input) {
     const shift = { ...input, isArchived: false };
-    const rejection = checkShift(shift, await recordReader.listAll('shifts'));
+    const rejection = checkShift(shift, null, await recordReader.listAll('shifts'));
     return rejection ?? acceptChanges([createRecord('shifts', shift)], { recordId: shift.id });
   },
 });
@@ -71,16 +77,19 @@ export const editShift = defineMutation({
   inputSchema: z.strictObject({
     shiftId: idSchema,
     changes: createChangesSchema(shiftFieldsSchema.extend({ isArchived: z.boolean() })),
+    expectedFields: createChangesSchema(shiftFieldsSchema).optional(),
   }),
-  async applyMutation(recordReader, { shiftId, changes }, { today }) {
+  async applyMutation(recordReader, input, mutationContext) {
+    const { shiftId, changes } = input;
     const shifts = await recordReader.listAll('shifts');
     const previous = shifts.find(({ id }) => id === shiftId);
     if (!previous) return rejectAsNotFound('shifts');
-    const edited = { ...previous, ...changes };
+    const edited = { ...previous, ...changes, lastChange: getAttribution(mutationContext) };
     const otherShifts = shifts.filter((shift) => shift !== previous);
     const rejection =
-      checkShift(edited, otherShifts) ??
-      (await checkShiftHours(recordReader, previous, edited, otherShifts, today));
+      checkExpectedFields('shifts', previous, input) ??
+      checkShift(edited, previous, otherShifts) ??
+      (await checkShiftHours(recordReader, previous, edited, otherShifts, mutationContext.today));
     return rejection ?? acceptChanges([updateRecord('shifts', edited)], { recordId: shiftId });
   },
 });

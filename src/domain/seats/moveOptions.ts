@@ -1,4 +1,5 @@
 import { getLaterDate, type LocalDate } from '../common/dates';
+import { getExpectedMemberships } from '../memberships/membershipChanges';
 import type { Membership } from '../memberships/records';
 import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
@@ -26,8 +27,8 @@ export function getSeatOccupant(
   membership: Membership,
 ): SeatOccupant {
   const { studentId, seatId, shiftId } = membership;
-  const membershipIds = listMoved(view, today, membership).map(({ id }) => id);
-  return { studentId, seatId, shiftId, membershipIds };
+  const expectedMemberships = getExpectedMemberships(listMoved(view, today, membership));
+  return { studentId, seatId, shiftId, expectedMemberships };
 }
 
 /** A move needs the new seat for the days left of `membership` and for each renewal, in its shift. */

@@ -1,4 +1,4 @@
 import { exchangeSeats, moveStudent } from './relocationMutations';
-import { addSeats, editSeat } from './seatMutations';
+import { addSeats, deleteSeat, editSeat } from './seatMutations';
 
-export const SEAT_MUTATIONS = { addSeats, editSeat, moveStudent, exchangeSeats };
+export const SEAT_MUTATIONS = { addSeats, editSeat, deleteSeat, moveStudent, exchangeSeats };

@@ -1,3 +1,4 @@
+import type { Attribution } from '../billing/records';
 import { createLineSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import type { BaseRecord } from '../records';
@@ -7,4 +8,6 @@ export const seatLabelSchema = createLineSchema(LIMITS.seatLabelLength, 'seatLab
 export interface Seat extends BaseRecord {
   label: string;
   isActive: boolean;
+  /** Absent until the first edit. */
+  lastChange?: Attribution;
 }

@@ -1,3 +1,4 @@
+import type { Attribution } from '../billing/records';
 import type { Period } from '../common/dates';
 
 /** The membership that holds a seat, and the dates on which it holds it. */
@@ -10,9 +11,8 @@ export interface SeatConflict extends Period {
 export type SeatRejection =
   | ({ code: 'seatConflict' } & SeatConflict)
   | { code: 'seatInactive'; seatId: string }
+  | { code: 'seatInUse'; seatId: string }
   | { code: 'seatOccupied'; seatId: string; studentId: string }
   | { code: 'duplicateSeatLabel'; label: string }
-  | ({ code: 'seatRenewed'; studentId: string; seatId: string } & Period)
-  | { code: 'renewalWithdrawn'; studentId: string; seatId: string }
   | { code: 'dearerShiftMove'; studentId: string; shiftId: string | null }
-  | { code: 'studentMoved'; studentId: string };
+  | { code: 'studentMoved'; studentId: string; lastChange?: Attribution };

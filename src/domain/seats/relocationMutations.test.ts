@@ -155,6 +155,7 @@ describe('exchangeSeats', () => {
     expect(await library.getRejection(exchange)).toEqual({
       code: 'studentMoved',
       studentId: second.studentId,
+      lastChange: { action: 'move', userId: expect.any(String), date: '2027-01-10' },
     });
   });
 
@@ -184,9 +185,8 @@ describe('an entry that arrives late', () => {
     const move = buildMove(admission, 'S2');
     await library.renewMembership(admission.studentId);
     expect(await library.getRejection(move)).toMatchObject({
-      code: 'seatRenewed',
-      startDate: '2027-02-09',
-      endDate: '2027-03-10',
+      code: 'membershipChanged',
+      change: { startDate: '2027-02-09', endDate: '2027-03-10' },
     });
   });
 
@@ -196,8 +196,7 @@ describe('an entry that arrives late', () => {
     const exchange = buildExchange(first, second);
     await library.renewMembership(second.studentId, { seatLabel: 'S2' });
     expect(await library.getRejection(exchange)).toMatchObject({
-      code: 'seatRenewed',
-      studentId: second.studentId,
+      code: 'membershipChanged',
     });
   });
 
@@ -209,12 +208,12 @@ describe('an entry that arrives late', () => {
       type: 'editMembership',
       input: { membershipId, changes: { seatId: library.getSeatId('S3') } },
     });
-    expect(await library.getRejection(move)).toMatchObject({ code: 'renewalWithdrawn' });
+    expect(await library.getRejection(move)).toMatchObject({ code: 'membershipChanged' });
   });
 
   test('a move of release 1.0, which names no membership, is accepted', async () => {
     const move = buildMove(await library.admitStudent(), 'S2');
-    delete move.input.occupant.membershipIds;
+    delete move.input.occupant.expectedMemberships;
     expect(await library.getRejection(move)).toBeNull();
   });
 });

@@ -2,9 +2,13 @@ import { z } from 'zod';
 
 import type { LocalDate } from '../common/dates';
 import { idSchema } from '../common/fieldSchemas';
-import { LIMITS } from '../common/limits';
 import { encodeIssue } from '../common/validationIssues';
 import { hasAccess, type Member } from '../library/library';
+import {
+  changeMembership,
+  checkExpectedMemberships,
+  expectedMembershipsSchema,
+} from '../memberships/membershipChanges';
 import { findCurrentMembership, isUnreleased } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
 import {
@@ -12,6 +16,7 @@ import {
   defineMutation,
   updateRecord,
   type ActivityDetails,
+  type MutationContext,
   type MutationOutcome,
 } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
@@ -25,16 +30,13 @@ import {
 } from './relocation';
 import { findSeatConflict } from './seats';
 
-/** Bounds the input: three years of one-day memberships. */
-const MAX_MEMBERSHIP_COUNT = LIMITS.membershipDays;
-
 const seatPositionSchema = z.strictObject({ seatId: idSchema, shiftId: idSchema.nullable() });
 
 /** A student, with the seat and shift on which the user saw them. */
 const seatOccupantSchema = seatPositionSchema.extend({
   studentId: idSchema,
   /** The memberships that the user saw on the seat: the current one and its renewals. */
-  membershipIds: z.array(idSchema).max(MAX_MEMBERSHIP_COUNT).optional(),
+  expectedMemberships: expectedMembershipsSchema.optional(),
 });
 
 export type SeatOccupant = z.infer<typeof seatOccupantSchema>;
@@ -51,28 +53,33 @@ async function relocateOccupant(
   recordReader: RecordReader,
   occupant: SeatOccupant,
   target: SeatPosition,
-  today: LocalDate,
+  mutationContext: MutationContext,
 ): Promise<Relocation | Rejected> {
-  const { studentId, seatId, shiftId, membershipIds } = occupant;
+  const { today } = mutationContext;
+  const { studentId, seatId, shiftId, expectedMemberships } = occupant;
   const memberships = await recordReader.listStudentRecords('memberships', studentId);
   const current = findCurrentMembership(
     memberships.filter((membership) => isUnreleased(membership) && membership.endDate >= today),
     today,
   );
-  if (current?.seatId !== seatId || current.shiftId !== shiftId)
-    return rejectWith({ code: 'studentMoved', studentId });
+  if (current?.seatId !== seatId || current.shiftId !== shiftId) {
+    const lastChange = memberships.find(
+      ({ id }) => id === expectedMemberships?.[0]?.id,
+    )?.lastChange;
+    return rejectWith({ code: 'studentMoved', studentId, ...(lastChange && { lastChange }) });
+  }
 
   const previous = listMovableMemberships(memberships, seatId, today);
-  const unseen = previous.find(({ id }) => membershipIds && !membershipIds.includes(id));
-  if (unseen) {
-    const { startDate, endDate } = unseen;
-    return rejectWith({ code: 'seatRenewed', studentId, seatId, startDate, endDate });
-  }
-  if (membershipIds && membershipIds.length !== previous.length)
-    return rejectWith({ code: 'renewalWithdrawn', studentId, seatId });
+  const rejection = checkExpectedMemberships(previous, expectedMemberships, memberships);
+  if (rejection) return rejection;
 
   const relocated = previous.map((membership) =>
-    relocateMembership(membership, occupant, target, today),
+    changeMembership(
+      relocateMembership(membership, occupant, target, today),
+      {},
+      'move',
+      mutationContext,
+    ),
   );
   return { isAccepted: true, previous, relocated };
 }
@@ -127,7 +134,8 @@ async function acceptRelocation(
 export const moveStudent = defineMutation({
   permission: 'seats',
   inputSchema: z.strictObject({ occupant: seatOccupantSchema, target: seatPositionSchema }),
-  async applyMutation(recordReader, { occupant, target }, { member, today }) {
+  async applyMutation(recordReader, { occupant, target }, mutationContext) {
+    const { member, today } = mutationContext;
     if ((occupant.shiftId === null) !== (target.shiftId === null))
       return rejectWith({ code: 'planShiftMismatch' });
     if (target.shiftId !== null && target.shiftId !== occupant.shiftId) {
@@ -135,7 +143,7 @@ export const moveStudent = defineMutation({
       if (!shift) return rejectAsNotFound('shifts');
       if (shift.isArchived) return rejectWith({ code: 'shiftArchived' });
     }
-    const relocation = await relocateOccupant(recordReader, occupant, target, today);
+    const relocation = await relocateOccupant(recordReader, occupant, target, mutationContext);
     if (!relocation.isAccepted) return relocation;
     const details = { studentId: occupant.studentId, recordId: target.seatId };
     return (
@@ -153,14 +161,15 @@ export const exchangeSeats = defineMutation({
       ({ first, second }) => first.studentId !== second.studentId,
       encodeIssue('sameStudent'),
     ),
-  async applyMutation(recordReader, { first, second }, { member, today }) {
+  async applyMutation(recordReader, { first, second }, mutationContext) {
+    const { member, today } = mutationContext;
     const relocated: Membership[] = [];
     for (const [occupant, other] of [
       [first, second],
       [second, first],
     ] as const) {
       const target = getExchangeTarget(occupant, other);
-      const relocation = await relocateOccupant(recordReader, occupant, target, today);
+      const relocation = await relocateOccupant(recordReader, occupant, target, mutationContext);
       if (!relocation.isAccepted) return relocation;
       // Two current memberships swap shifts at any price, since each takes the other's hours.
       const renewals = relocation.previous.slice(1);

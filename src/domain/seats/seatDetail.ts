@@ -1,5 +1,6 @@
 import { addDaysToDate, type LocalDate } from '../common/dates';
 import { type StudentStatus } from '../memberships/memberships';
+import { isUsedByMembership } from '../plans/planCatalogue';
 import { getStudentRoster, type StudentSummary } from '../students/studentRoster';
 import { createStudentFilter } from '../students/studentSearch';
 import type { LibraryView } from '../view/LibraryView';
@@ -15,6 +16,8 @@ export interface SeatDetail {
   recentHolders: readonly SeatHolder[];
   /** What can be assigned today. `null` is the full day, and comes first. */
   freeShiftIds: readonly (string | null)[];
+  /** No membership refers to the seat, past ones included. */
+  canDelete: boolean;
 }
 
 export function getSeatDetail(
@@ -43,6 +46,7 @@ export function getSeatDetail(
     laterBookings: listSeatHolders(view, roster, summary.laterBookings),
     recentHolders: listSeatHolders(view, roster, recentMemberships),
     freeShiftIds: summary.seat.isActive ? [...fullDay, ...freeShiftIds] : [],
+    canDelete: summary.occupants.length === 0 && !isUsedByMembership(view, today, seatId),
   };
 }
 

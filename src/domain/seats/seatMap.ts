@@ -1,6 +1,5 @@
 import type { LocalDate } from '../common/dates';
 import { compareText } from '../common/text';
-import { FULL_DAY_LABEL } from '../labels';
 import type { Membership } from '../memberships/records';
 import type { Shift } from '../plans/records';
 import { compareShifts, hasShiftIdOverlap } from '../plans/shifts';
@@ -25,7 +24,6 @@ export interface SeatSummary {
 export interface ShiftSeatCount {
   /** `null` is the one "Full day" row of a library without shifts. */
   shiftId: string | null;
-  name: string;
   takenCount: number;
   freeCount: number;
 }
@@ -41,7 +39,7 @@ export interface SeatMap {
 /** The rows of `SeatMap.shiftCounts`. */
 const listCountedShifts = memoize((shifts: readonly Shift[]) => {
   const activeShifts = shifts.filter(({ isArchived }) => !isArchived).sort(compareShifts);
-  return activeShifts.length > 0 ? activeShifts : [{ id: null, name: FULL_DAY_LABEL }];
+  return activeShifts.length > 0 ? activeShifts : [{ id: null }];
 });
 
 /** Orders by the start of the shift, the full day first. */
@@ -85,9 +83,9 @@ export const getSeatMap = memoize((view: LibraryView, today: LocalDate): SeatMap
   const activeSummaries = summaries.filter(({ seat }) => seat.isActive);
   return {
     summaries,
-    shiftCounts: listCountedShifts(shifts).map(({ id, name }, index) => {
+    shiftCounts: listCountedShifts(shifts).map(({ id }, index) => {
       const takenCount = activeSummaries.filter(({ takenShifts }) => takenShifts[index]).length;
-      return { shiftId: id, name, takenCount, freeCount: activeSummaries.length - takenCount };
+      return { shiftId: id, takenCount, freeCount: activeSummaries.length - takenCount };
     }),
     activeSeatCount: activeSummaries.length,
     freeAllDayCount: activeSummaries.filter(({ occupants }) => occupants.length === 0).length,

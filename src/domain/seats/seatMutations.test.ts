@@ -67,3 +67,31 @@ describe('with 500 active seats', () => {
     );
   });
 });
+
+describe('deleteSeat', () => {
+  function buildSeatDeletion(label: string) {
+    return { type: 'deleteSeat', input: { seatId: library.getSeatId(label) } };
+  }
+
+  test('frees the label of an unused seat', async () => {
+    await library.acceptMutation(buildSeatDeletion('S2'));
+    expect(await library.getRejection(buildSeats(['S2']))).toBeNull();
+  });
+
+  test('keeps a seat whose only membership has ended', async () => {
+    await library.admitStudent({ startDate: '2026-11-01' });
+    expect(await library.getRejection(buildSeatDeletion('S1'))).toMatchObject({
+      code: 'seatInUse',
+    });
+  });
+});
+
+test('a late rename does not overwrite a newer label', async () => {
+  const { input } = buildSeatEdit('S1', { label: 'Door' });
+  await library.acceptMutation(buildSeatEdit('S1', { label: 'Window' }));
+  const lateEdit = { type: 'editSeat', input: { ...input, expectedFields: { label: 'S1' } } };
+  expect(await library.getRejection(lateEdit)).toMatchObject({
+    code: 'setupChanged',
+    fields: ['label'],
+  });
+});

@@ -1,9 +1,17 @@
 import { z } from 'zod';
 
+import { getAttribution } from '../billing/invoiceChanges';
 import { createChangesSchema, idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
-import { acceptChanges, createRecord, defineMutation, updateRecord } from '../mutations/definition';
+import {
+  acceptChanges,
+  createRecord,
+  defineMutation,
+  deleteRecord,
+  updateRecord,
+} from '../mutations/definition';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
+import { checkExpectedFields } from '../plans/setupEdits';
 import { seatLabelSchema, type Seat } from './records';
 import { getSeatLabelKey } from './seats';
 
@@ -45,20 +53,32 @@ export const editSeat = defineMutation({
   inputSchema: z.strictObject({
     seatId: idSchema,
     changes: createChangesSchema(z.strictObject({ label: seatLabelSchema, isActive: z.boolean() })),
+    expectedFields: z.strictObject({ label: seatLabelSchema }).optional(),
   }),
-  async applyMutation(recordReader, { seatId, changes }, { today }) {
+  async applyMutation(recordReader, input, mutationContext) {
+    const { seatId, changes } = input;
     const seats = await recordReader.listAll('seats');
     const seat = seats.find(({ id }) => id === seatId);
     if (!seat) return rejectAsNotFound('seats');
     if (changes.isActive === false) {
-      const [holder] = await recordReader.listSeatMemberships(seatId, today);
+      const [holder] = await recordReader.listSeatMemberships(seatId, mutationContext.today);
       if (holder) return rejectWith({ code: 'seatOccupied', seatId, studentId: holder.studentId });
     }
-    const rejection = checkSeats([
-      ...seats.filter((other) => other !== seat),
-      { ...seat, ...changes },
-    ]);
-    if (rejection) return rejection;
-    return acceptChanges([updateRecord('seats', seat, changes)], { recordId: seatId });
+    const edited = { ...seat, ...changes, lastChange: getAttribution(mutationContext) };
+    const rejection =
+      checkExpectedFields('seats', seat, input) ??
+      checkSeats([...seats.filter((other) => other !== seat), edited]);
+    return rejection ?? acceptChanges([updateRecord('seats', edited)], { recordId: seatId });
+  },
+});
+
+export const deleteSeat = defineMutation({
+  permission: 'seats',
+  inputSchema: z.strictObject({ seatId: idSchema }),
+  async applyMutation(recordReader, { seatId }) {
+    if (!(await recordReader.getRecord('seats', seatId))) return rejectAsNotFound('seats');
+    if (await recordReader.hasMembershipWith('seatId', seatId))
+      return rejectWith({ code: 'seatInUse', seatId });
+    return acceptChanges([deleteRecord('seats', seatId)], { recordId: seatId });
   },
 });

@@ -14,7 +14,7 @@ import {
   Text,
 } from '../../components';
 import {
-  getPlanPrices,
+  buildPlanEdit,
   listActivePlans,
   listAllShifts,
   pickChangedFields,
@@ -102,9 +102,9 @@ function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProp
   const [planId] = useState(() =>
     entry?.type === 'addPlan' ? entry.input.id : (plan?.id ?? generateId()),
   );
+  const [initialValues] = useState(() => getInitialValues(activePlans, shifts, initialFields));
   // `plan` follows the view, while the form shows the values that it opened with.
   const [openedPlan] = useState(plan);
-  const [initialValues] = useState(() => getInitialValues(activePlans, shifts, initialFields));
   const [isNameSuggested, setIsNameSuggested] = useState(!initialFields);
   const { saveForm, saveError } = useFormSave(correctedEntry);
   const { control, handleSubmit, getValues, setValue, trigger } = useForm<
@@ -146,10 +146,7 @@ function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProp
     if (!entry && Object.keys(changes).length === 0) return onClose();
     const isSaved = await saveForm(
       openedPlan
-        ? {
-            type: 'editPlan',
-            input: { planId, changes, expectedPrices: getPlanPrices(openedPlan) },
-          }
+        ? { type: 'editPlan', input: buildPlanEdit(openedPlan, changes) }
         : { type: 'addPlan', input: { id: planId, ...fields } },
     );
     if (!isSaved) return;

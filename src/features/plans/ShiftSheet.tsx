@@ -15,6 +15,7 @@ import {
   useSnackbar,
 } from '../../components';
 import {
+  buildShiftEdit,
   hasShiftOverlap,
   listActiveShifts,
   pickChangedFields,
@@ -81,7 +82,7 @@ function ShiftForm({ shift, onClose }: Omit<ShiftSheetProps, 'isOpen'>) {
     if (Object.keys(changes).length === 0) return onClose();
     const isSaved = await saveForm(
       shift
-        ? { type: 'editShift', input: { shiftId, changes } }
+        ? { type: 'editShift', input: buildShiftEdit(shift, changes) }
         : { type: 'addShift', input: { id: shiftId, ...fields } },
     );
     if (!isSaved) return;

@@ -34,6 +34,7 @@ const GLYPH_WIDTHS: readonly (readonly [glyphs: string, width: number])[] = [
   ['\u093e\u093f\u0940\u0949\u094b\u094c', 0.3],
   ["fijltI.,:;'’", 0.3],
   ['r-()', 0.36],
+  ['गचजटठडतथदधनपबभमयरवषह', 0.6],
   ['abcdeghknopqsuvxyzJL0123456789₹', 0.56],
   ['mwMW', 0.9],
 ];
@@ -108,9 +109,9 @@ function getRequiredHeight(rows: readonly MeasuredRow[], index: number): number 
 }
 
 /** The first page loses `summaryHeight`. */
-export function paginateRows(rows: readonly MeasuredRow[], summaryHeight: number): TableRow[][] {
+export function paginateRows(rows: readonly MeasuredRow[], summaryHeight: number): MeasuredRow[][] {
   const tableHeight = PAGE_HEIGHT - CAPTION_AND_TABLE_HEADER_HEIGHT;
-  let pageRows: TableRow[] = [];
+  let pageRows: MeasuredRow[] = [];
   const pages = [pageRows];
   let remainingHeight = tableHeight - summaryHeight;
   rows.forEach((row, index) => {
@@ -123,4 +124,9 @@ export function paginateRows(rows: readonly MeasuredRow[], summaryHeight: number
     remainingHeight -= row.height;
   });
   return pages;
+}
+
+/** A table is stretched to this height, so that wraps that do not occur leave no blank space. */
+export function estimateTableHeight(rows: readonly MeasuredRow[]): number {
+  return rows.reduce((sum, { height }) => sum + height, TABLE_LINE_HEIGHT + 2 * CELL_PADDING);
 }

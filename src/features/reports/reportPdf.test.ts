@@ -120,14 +120,14 @@ describe('PDF', () => {
     const { library } = await createLibraryWithStudent();
     for (let rowCount = 15; rowCount <= 60; rowCount++) {
       const { html } = await createPdf(library, { rowCount });
-      expect(html.split('<section>').at(-1)).toContain('>Asha<');
+      expect(html.split('<section').at(-1)).toContain('>Asha<');
     }
   });
 
   test('a name that fits its column does not halve the rows of page 1', async () => {
     const { library } = await createLibraryWithStudent('Mohit Kumar Srivastava');
     const { html } = await createPdf(library, { rowCount: 60 });
-    expect(html.split('<section>')[1].match(/Srivastava/g)).toHaveLength(20);
+    expect(html.split('<section')[1].match(/Srivastava/g)).toHaveLength(20);
   });
 
   test('a Hindi report has no English but its names', async () => {

@@ -8,6 +8,7 @@ import type { PdfDocument } from '../documents/useSharePdf';
 import {
   CELL_PADDING,
   estimateSummaryHeight,
+  estimateTableHeight,
   listColumnFractions,
   measureRow,
   paginateRows,
@@ -26,6 +27,7 @@ section + section { break-before: page; page-break-before: always; }
 .caption { display: flex; gap: 12pt; padding-bottom: 6pt; font-size: 8pt; line-height: 12pt; white-space: nowrap; color: ${palettes.light.textSecondary}; }
 .caption span:first-child { flex: 1; overflow: hidden; text-overflow: ellipsis; }
 table { table-layout: fixed; }
+section:not(:last-of-type) table { height: var(--table-height); }
 th, td { padding: ${CELL_PADDING}pt; font-size: ${TABLE_FONT_SIZE}pt; line-height: ${TABLE_LINE_HEIGHT}pt; }
 `;
 
@@ -67,7 +69,10 @@ export async function buildReportPdf(
 
   const pages = paginateRows(rows, estimateSummaryHeight(library, notice !== null));
   const pageSections = pages.map(
-    (pageRows, index) => buildHtml`<section>
+    (
+      pageRows,
+      index,
+    ) => buildHtml`<section style="--table-height: ${String(estimateTableHeight(pageRows))}pt">
 <p class="caption"><span>${title} · ${periodText} · ${library.name}</span><span>${t('reports:pdf.page', { page: index + 1, pageCount: pages.length })}</span></p>
 ${buildTableHtml(columns, pageRows)}
 </section>`,

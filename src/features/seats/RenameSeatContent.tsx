@@ -24,7 +24,7 @@ export function RenameSeatContent({ seat, onClose }: { seat: Seat; onClose: () =
     if (label === previousLabel) return onClose();
     const result = await saveMutation({
       type: 'editSeat',
-      input: { seatId: seat.id, changes: { label } },
+      input: { seatId: seat.id, changes: { label }, expectedFields: { label: previousLabel } },
     });
     if (!result.isAccepted) return setError('label', { message: result.message });
     onClose();

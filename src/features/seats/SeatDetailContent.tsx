@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 
@@ -12,6 +13,7 @@ import {
   SectionLabel,
   SheetContent,
   Text,
+  useConfirm,
   useSnackbar,
 } from '../../components';
 import { isPendingSync, type Membership, type SeatDetail, type SeatHolder } from '../../domain';
@@ -38,9 +40,10 @@ export function SeatDetailContent({
 }: SeatDetailContentProps) {
   const { view, today } = useLibrary();
   const saveMutation = useSaveMutation();
+  const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
   const [saveError, setSaveError] = useState<string | null>(null);
-  const { seat, occupants, laterBookings, recentHolders, freeShiftIds } = detail;
+  const { seat, occupants, laterBookings, recentHolders, freeShiftIds, canDelete } = detail;
 
   function saveActive(isActive: boolean) {
     return saveMutation({ type: 'editSeat', input: { seatId: seat.id, changes: { isActive } } });
@@ -65,6 +68,20 @@ export function SeatDetailContent({
           }
         : t('seats:detail.reactivated', { seat: seat.label }),
     );
+  }
+
+  async function deleteSeat() {
+    const isConfirmed = await requestConfirmation({
+      title: t('seats:delete.title', { seat: seat.label }),
+      message: t('seats:delete.message'),
+      confirmLabel: t('seats:delete.confirm'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    const result = await saveMutation({ type: 'deleteSeat', input: { seatId: seat.id } });
+    if (!result.isAccepted) return setSaveError(result.message);
+    cardProps.onClose();
+    showSnackbar(t('seats:delete.saved', { seat: seat.label }));
   }
 
   function renderHolder(holder: SeatHolder) {
@@ -138,6 +155,15 @@ export function SeatDetailContent({
           />
         )}
       </Columns>
+      {canDelete && (
+        <Button
+          variant="outline"
+          compact
+          icon={Trash2}
+          label={t('seats:delete.confirm')}
+          onPress={deleteSeat}
+        />
+      )}
     </SheetContent>
   );
 }

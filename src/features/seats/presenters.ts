@@ -44,6 +44,15 @@ export const SEAT_PRESENTERS: Presenters<typeof SEAT_MUTATIONS> = {
       t('seatMutations:editSeat.activity', { seat: getLoggedSeatLabel(context) }),
     findCorrection: createSeatsLink,
   },
+  deleteSeat: {
+    icon: 'seat',
+    describeEntry: ({ seatId }, { view }) => ({
+      title: t('seatMutations:deleteSeat.entry'),
+      details: [view?.getRecord('seats', seatId)?.label],
+    }),
+    getActivityTitle: () => t('seatMutations:deleteSeat.activity'),
+    findCorrection: createSeatsLink,
+  },
   moveStudent: {
     icon: 'seat',
     describeEntry: ({ target }, context) => ({

@@ -85,6 +85,25 @@ describe('the seat sheet', () => {
     );
   });
 
+  test('a new student for the full day gets a full-day plan, though shifts sell more', async () => {
+    const { library } = await seedShiftLibrary();
+    await renderApp('/seats', { library });
+    await pressControl('S3, Free');
+    await pressControl('Assign student');
+    await pressControl(/New student/);
+    expect(await screen.findByRole('radio', { name: /Monthly/ })).toBeChecked();
+  });
+
+  test('an unused seat can be deleted', async () => {
+    await renderApp('/seats', { library: await seedTestLibrary() });
+    await pressControl('S3, Free');
+    await pressControl('Delete seat');
+    await screen.findByText('Delete S3?');
+    await pressControl('Delete seat');
+    await screen.findByText('S3 deleted');
+    expect(screen.queryByText('S3')).toBeNull();
+  });
+
   test('a left student is assigned through Rejoin', async () => {
     const { library, chitra } = await seedShiftLibrary();
     await library.runMutations([buildDeparture(chitra.studentId)]);

@@ -2,9 +2,6 @@ export const plans = {
   'rejection.planArchived': 'This plan has been archived. Choose another plan.',
   'rejection.planInUse': 'Students have used this plan, so it can only be archived.',
   'rejection.planPriceMissing': 'This plan needs a price for the shift.',
-  'rejection.planRepriced': 'This plan’s price has changed. Check it and save again.',
-  'rejection.planRepricedBy':
-    '{{name}} changed this plan’s price on {{date}}. Check it and save again.',
   'rejection.shiftArchived': 'This shift has been archived. Choose another shift.',
   'rejection.shiftInUse': 'Students have used this shift, so it can only be archived.',
   'rejection.equalShiftTimes': 'A shift cannot start and end at the same time.',
@@ -94,4 +91,16 @@ export const plans = {
   'shift.starts': 'Starts',
   'shift.ends': 'Ends',
   'shift.nextDay': 'The next day',
+  'rejection.duplicatePlanName':
+    'There is already a plan called {{name}}. Use that one, or choose another name.',
+  'rejection.duplicateShiftName':
+    'There is already a shift called {{name}}. Use that one, or choose another name.',
+  'rejection.setupChanged': 'Changed in the meantime: {{fields}}. Check it and edit again.',
+  'rejection.lastEdit': '{{name}} edited it on {{date}}.',
+  'field.name': 'name',
+  'field.hours': 'hours',
+  'field.type': 'plan type',
+  'field.duration': 'duration',
+  'field.price': 'fee',
+  'field.registrationFee': 'registration fee',
 } as const;

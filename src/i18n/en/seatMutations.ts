@@ -13,4 +13,6 @@ export const seatMutations = {
   deactivate: 'Deactivate',
   withStudent: 'With {{name}}',
   openSeats: 'Open Seats',
+  'deleteSeat.entry': 'Delete a seat',
+  'deleteSeat.activity': 'Deleted a seat',
 } as const;

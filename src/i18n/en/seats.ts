@@ -145,10 +145,8 @@ export const seats = {
   'picker.filter': 'Seats to show',
   'picker.emptyTitle': 'No free seats',
   'picker.emptyMessage': 'Try another shift or other dates, or add seats in the Seats tab.',
-  'rejection.seatRenewed':
-    '{{name}} has since renewed on {{seat}} for {{period}}. Check their seat before you move them.',
-  'rejection.renewalWithdrawn':
-    'A membership of {{name}} on {{seat}} has since been moved or cancelled. Check their seat before you move them.',
   'rejection.dearerShiftMove':
     '{{shift}} costs more than the shift that {{name}} was billed for. Ask someone with the Fees permission.',
+  'rejection.seatInUse': 'A student has had {{seat}}, so it can only be deactivated.',
+  'rejection.lastChange': '{{name}} changed their membership on {{date}}.',
 } as const;

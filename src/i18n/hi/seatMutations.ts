@@ -15,4 +15,6 @@ export const seatMutations: Translation<'seatMutations'> = {
   deactivate: 'बंद करना',
   withStudent: '{{name}} के साथ',
   openSeats: 'सीटें खोलें',
+  'deleteSeat.entry': 'सीट हटाना',
+  'deleteSeat.activity': 'सीट हटाई',
 };

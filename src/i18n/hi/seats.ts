@@ -147,10 +147,8 @@ export const seats: Translation<'seats'> = {
   'picker.filter': 'कौन-सी सीटें दिखाएँ',
   'picker.emptyTitle': 'कोई सीट खाली नहीं',
   'picker.emptyMessage': 'दूसरी शिफ़्ट या तारीखें देखें, या सीटें टैब में सीटें जोड़ें।',
-  'rejection.seatRenewed':
-    'इस बीच {{name}} ने {{seat}} पर {{period}} के लिए रिन्यू कर लिया है। सीट बदलने से पहले देख लें।',
-  'rejection.renewalWithdrawn':
-    'इस बीच {{seat}} पर {{name}} की एक मेंबरशिप बदली या रद्द हुई है। सीट बदलने से पहले देख लें।',
   'rejection.dearerShiftMove':
     '{{name}} का बिल जिस शिफ़्ट का बना है, {{shift}} उससे महँगी है। फ़ीस की अनुमति वाले किसी से कहें।',
+  'rejection.seatInUse': '{{seat}} किसी विद्यार्थी के पास रही है, इसलिए इसे सिर्फ़ बंद किया जा सकता है।',
+  'rejection.lastChange': '{{name}} ने {{date}} को इनकी मेंबरशिप बदली थी।',
 };

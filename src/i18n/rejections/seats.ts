@@ -2,6 +2,7 @@ import type { SeatRejection } from '../../domain';
 import { formatPeriod } from '../dateFormat';
 import { getOtherStudentName, getSeatLabel, getShiftName } from '../names';
 import { t } from '../translate';
+import { formatAttribution } from './billing';
 import type { RejectionDescribers } from './describers';
 
 export const SEAT_DESCRIBERS: RejectionDescribers<SeatRejection> = {
@@ -19,28 +20,25 @@ export const SEAT_DESCRIBERS: RejectionDescribers<SeatRejection> = {
   },
   seatInactive: ({ seatId }, { view }) =>
     t('seats:rejection.seatInactive', { seat: getSeatLabel(view, seatId) }),
+  seatInUse: ({ seatId }, { view }) =>
+    t('seats:rejection.seatInUse', { seat: getSeatLabel(view, seatId) }),
   seatOccupied: ({ seatId, studentId }, { view }) =>
     t('seats:rejection.seatOccupied', {
       seat: getSeatLabel(view, seatId),
       name: getOtherStudentName(view, studentId),
     }),
   duplicateSeatLabel: ({ label }) => t('seats:rejection.duplicateSeatLabel', { label }),
-  seatRenewed: (renewal, { view, today }) =>
-    t('seats:rejection.seatRenewed', {
-      name: getOtherStudentName(view, renewal.studentId),
-      seat: getSeatLabel(view, renewal.seatId),
-      period: formatPeriod(renewal, today),
-    }),
-  renewalWithdrawn: ({ studentId, seatId }, { view }) =>
-    t('seats:rejection.renewalWithdrawn', {
-      name: getOtherStudentName(view, studentId),
-      seat: getSeatLabel(view, seatId),
-    }),
   dearerShiftMove: ({ studentId, shiftId }, { view }) =>
     t('seats:rejection.dearerShiftMove', {
       name: getOtherStudentName(view, studentId),
       shift: view ? getShiftName(view, shiftId) : t('common:unknownShift'),
     }),
-  studentMoved: ({ studentId }, { view }) =>
-    t('seats:rejection.studentMoved', { name: getOtherStudentName(view, studentId) }),
+  studentMoved: ({ studentId, lastChange }, context) => {
+    const message = t('seats:rejection.studentMoved', {
+      name: getOtherStudentName(context.view, studentId),
+    });
+    return lastChange
+      ? `${message} ${t('seats:rejection.lastChange', formatAttribution(lastChange, context))}`
+      : message;
+  },
 };

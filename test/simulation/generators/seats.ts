@@ -1,4 +1,5 @@
-import { getSeatOccupant } from '../../../src/domain';
+import { getSeatOccupant, isUsedByMembership } from '../../../src/domain';
+import { buildSeats } from '../../support/mutationBuilders';
 import { pickMembership } from './memberships';
 import type { UserContext, WeightedGenerator } from './userContext';
 
@@ -19,4 +20,16 @@ function generateRelocation(context: UserContext) {
   };
 }
 
-export const SEAT_GENERATORS: WeightedGenerator[] = [[2, generateRelocation]];
+/** Only added seats are deleted, so that admissions always have the initial ones. */
+function generateSeatDeletion({ random, view, today }: UserContext) {
+  const unusedSeats = view
+    .listRecords('seats')
+    .filter(({ id, label }) => !label.startsWith('S') && !isUsedByMembership(view, today, id));
+  if (unusedSeats.length === 0) return buildSeats([`D${random.pickItem([1, 2, 3])}`]);
+  return { type: 'deleteSeat', input: { seatId: random.pickItem(unusedSeats).id } };
+}
+
+export const SEAT_GENERATORS: WeightedGenerator[] = [
+  [1, generateSeatDeletion],
+  [2, generateRelocation],
+];

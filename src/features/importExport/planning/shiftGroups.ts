@@ -73,6 +73,8 @@ export function groupRowsByShift(
 ): Map<RegisterRow, ShiftGroup> {
   const shifts = listActiveShifts(view);
 
+  const newShiftKeys = new Set<string>();
+
   function chooseTarget(row: RegisterRow, key: string): ShiftTarget {
     const choice = choices.shiftsByKey.get(key);
     if (choice && 'shiftId' in choice) {
@@ -85,7 +87,11 @@ export function groupRowsByShift(
     const hours = choice?.hours ?? row.shiftHours ?? parseShiftHours(row.shift) ?? preset;
     if (!hours) return { kind: 'undecided' };
     const { startTime, endTime } = hours;
-    return { kind: 'new', shift: { id: generateId(), name: row.shift, startTime, endTime } };
+    // A register can give one name two sets of hours, and a library's shifts have unique names.
+    const isRepeated = newShiftKeys.has(getShiftKey(row.shift));
+    newShiftKeys.add(getShiftKey(row.shift));
+    const name = isRepeated ? `${row.shift} ${startTime}–${endTime}` : row.shift;
+    return { kind: 'new', shift: { id: generateId(), name, startTime, endTime } };
   }
 
   const groupsByRow = new Map<RegisterRow, ShiftGroup>();

@@ -99,7 +99,8 @@ service cloud.firestore {
       }
 
       match /{collectionName}/{documentId} {
-        allow read: if collectionName in ['members', 'invites', 'mutations'] && isOwner();
+        allow read: if collectionName in ['members', 'invites', 'mutations', 'rejectedPayments']
+          && isOwner();
         allow read: if collectionName in ['shifts', 'seats', 'plans', 'templates']
           && isActiveMember();
         allow read: if collectionName in ['students', 'memberships']

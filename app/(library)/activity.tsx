@@ -1,9 +1,10 @@
 import { LibraryGate } from '../../src/components';
 import { ActivityScreen } from '../../src/features/activity/ActivityScreen';
+import { t } from '../../src/i18n';
 
 export default function ActivityRoute() {
   return (
-    <LibraryGate title="Activity" requirement="owner">
+    <LibraryGate title={t('activity:title')} requirement="owner">
       <ActivityScreen />
     </LibraryGate>
   );

@@ -8,6 +8,7 @@ import { hasAccess, type AccessRequirement, type Member } from './library/librar
 import type { Membership } from './memberships/records';
 import type { Template } from './messages/records';
 import type { Plan, Shift } from './plans/records';
+import type { RejectedPayment } from './rejectedPayments/records';
 import type { Seat } from './seats/records';
 import type { Student } from './students/records';
 import { ALWAYS, findLastDate, getMonthEndBound, isInvoiceSettled, NEVER } from './view/deskDates';
@@ -23,6 +24,7 @@ export interface RecordTypes {
   invoices: Invoice;
   payments: Payment;
   expenses: Expense;
+  rejectedPayments: RejectedPayment;
 }
 
 export type CollectionName = keyof RecordTypes;
@@ -97,6 +99,7 @@ export const COLLECTIONS = {
     getLastDeskDate: (expense) => getMonthEndBound(expense.date),
     personalFields: {},
   },
+  rejectedPayments: { readers: 'owner', tier: 'desk', personalFields: {} },
 } satisfies { [Name in CollectionName]: CollectionDefinition<RecordTypes[Name]> };
 
 export type LedgerCollectionName = {

@@ -11,6 +11,7 @@ export * from './mutations';
 export * from './plans';
 export * from './records';
 export * from './registers';
+export * from './rejectedPayments';
 export { LIMIT_TEXTS } from './rejectionText';
 export * from './seats';
 export * from './storedDefaults';

@@ -18,6 +18,7 @@ const RECORD_NOUNS: Record<CollectionName, string> = {
   invoices: 'invoice',
   payments: 'payment',
   expenses: 'expense',
+  rejectedPayments: 'payment',
 };
 
 export const LIMIT_TEXTS: Record<CountLimitName, string> = {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { sumUnresolvedPayments } from '../domain';
 import type { QueueState, RejectedEntry, SyncState } from '../sync';
 import { useAccount, useSyncState } from './useSession';
 
@@ -13,25 +14,59 @@ export interface SyncStatus {
   isLoaded: boolean;
   pendingCount: number;
   rejectedCount: number;
+  hasDamagedValues: boolean;
   isFailing: boolean;
   isUpdateRequired: boolean;
+  /** Another library with a rejected entry or a damaged value. */
+  failedLibraryId: string | null;
+  /** The waiting entries of the other libraries. */
+  otherPendingCount: number;
+  /** Rejected money from any phone that awaits the owner; 0 for a manager. */
+  unresolvedPaise: number;
 }
 
-/** The state of the open library's queue and cache. */
-export function useSyncStatus(): SyncStatus {
-  return useSyncState(
-    useShallow((state) => {
-      const queue = getOpenQueue(state);
-      return {
-        isOnline: state.isOnline,
-        isLoaded: Boolean(state.openLibrary?.view),
-        pendingCount: queue?.pendingEntries.length ?? 0,
-        rejectedCount: queue?.rejectedEntries.length ?? 0,
-        isFailing: queue?.sendStatus === 'failing' || state.openLibrary?.isFetchFailing === true,
-        isUpdateRequired: queue?.sendStatus === 'updateRequired',
-      };
-    }),
+/** The first library besides `libraryId` whose queue needs the user. */
+export function findOtherFailedLibraryId(
+  queues: SyncState['queues'],
+  libraryId: string | undefined,
+): string | null {
+  const failedQueue = Object.entries(queues).find(
+    ([otherId, queue]) =>
+      otherId !== libraryId && (queue.rejectedEntries.length > 0 || queue.unreadableValueCount),
   );
+  return failedQueue?.[0] ?? null;
+}
+
+export function getSyncStatus(state: SyncState): SyncStatus {
+  const { isOnline, openLibrary, queues } = state;
+  const queue = getOpenQueue(state);
+  const otherQueues = Object.values(queues).filter((otherQueue) => otherQueue !== queue);
+  return {
+    isOnline,
+    isLoaded: Boolean(openLibrary?.view),
+    pendingCount: queue?.pendingEntries.length ?? 0,
+    rejectedCount: queue?.rejectedEntries.length ?? 0,
+    hasDamagedValues: Boolean(queue?.unreadableValueCount),
+    isFailing: queue?.sendStatus === 'failing' || openLibrary?.isFetchFailing === true,
+    isUpdateRequired: queue?.sendStatus === 'updateRequired',
+    failedLibraryId: findOtherFailedLibraryId(queues, openLibrary?.libraryId),
+    otherPendingCount: otherQueues.reduce(
+      (count, { pendingEntries }) => count + pendingEntries.length,
+      0,
+    ),
+    unresolvedPaise: openLibrary?.view ? sumUnresolvedPayments(openLibrary.view) : 0,
+  };
+}
+
+export function useSyncStatus(): SyncStatus {
+  return useSyncState(useShallow(getSyncStatus));
+}
+
+const NO_ENTRIES: readonly RejectedEntry[] = [];
+
+/** The "Not saved" entries of the open library. */
+export function useRejectedEntries(): readonly RejectedEntry[] {
+  return useSyncState((state) => getOpenQueue(state)?.rejectedEntries ?? NO_ENTRIES);
 }
 
 /** The "Not saved" entry that a form was opened to correct. It stays after the form has saved. */

@@ -6,21 +6,28 @@ import {
   executeMutation,
   getLibraryDocumentPath,
   getMemberPath,
+  getMovedMoney,
   isMutationType,
   LibraryDraft,
+  LIMITS,
   rejectAsInvalid,
   rejectWith,
-  type Accepted,
   type ActivityEntry,
+  type LibraryChanges,
   type LocalDate,
   type Member,
+  type Mutation,
+  type MutationContext,
   type MutationEnvelope,
   type MutationOutcome,
+  type RecordChange,
   type RecordSource,
 } from '../../../src/domain';
 import type { Database, Transaction } from '../database/database';
 import { stampChanges, writeChanges } from './libraryChanges';
-import { getRejectedDetails } from './rejectedDetails';
+import { listLoggedChanges } from './loggedChanges';
+import { getRejectedFields, parseMutation } from './rejectedDetails';
+import { trackMoney } from './rejectedPayments';
 import { RecordReadError } from './transactionSource';
 
 /**
@@ -53,7 +60,7 @@ export class MutationBatch {
   }
 
   /**
-   * Runs the mutations side by side and drops the outcomes. That fills the source's cache in a few
+   * Runs the mutations concurrently and drops the outcomes. That fills the source's cache in a few
    * round trips, where running them in order would take a few for each.
    */
   async prefetchRecords(mutations: readonly ReceivedMutation[]): Promise<void> {
@@ -70,25 +77,54 @@ export class MutationBatch {
     const earlierEntry = this.entriesById.get(entryId);
     if (earlierEntry) return earlierEntry;
 
-    const outcome = await this.evaluateMutation(mutation).catch((error: unknown) => {
-      if (error instanceof RecordReadError) throw error;
-      // A mutator is deterministic, so each retry would throw too and block the rest of the queue.
-      this.reportDefect(entryId, error);
-      return rejectWith({ code: 'serverDefect' });
-    });
+    const parsedMutation = envelope.data ? parseMutation(envelope.data) : null;
     const type = envelope.data?.type ?? '';
-    const entry: ActivityEntry = {
+    const replacedMutationId = envelope.data?.replacedMutationId;
+    const baseEntry = {
       id: entryId,
       mutationId,
-      type: isMutationType(type) ? type : 'unknown',
+      type: isMutationType(type) ? type : ('unknown' as const),
       userId: this.member.userId,
       localDate: envelope.data?.localDate ?? this.serverDate,
       serverTimeMs: this.serverTimeMs,
-      isAccepted: outcome.isAccepted,
-      sequenceNumber: outcome.isAccepted ? this.applyOutcome(outcome) : null,
-      rejection: outcome.isAccepted ? null : outcome.rejection,
-      details: outcome.isAccepted ? outcome.details : getRejectedDetails(envelope.data),
+      ...(replacedMutationId && { replacedMutationId }),
     };
+    const isFormerMember = this.member.status !== 'active';
+    if (isFormerMember && !this.canStoreFormerMemberEntry(parsedMutation)) {
+      return { ...baseEntry, ...getRejectedFields({ code: 'notMember' }, null) };
+    }
+
+    const outcome = isFormerMember
+      ? rejectWith({ code: 'notMember', isShownToOwner: true })
+      : await this.evaluateMutation(mutation).catch((error: unknown) => {
+          if (error instanceof RecordReadError) throw error;
+          // A mutator is deterministic, so each retry would throw too and block the rest of the queue.
+          this.reportDefect(entryId, error);
+          return rejectWith({ code: 'serverDefect' });
+        });
+    const moneyChanges =
+      envelope.data && parsedMutation
+        ? await trackMoney(this.draft, parsedMutation, outcome, this.getContext(envelope.data))
+        : [];
+
+    let entry: ActivityEntry;
+    if (outcome.isAccepted) {
+      const fieldChanges = await listLoggedChanges(this.draft, outcome);
+      const changes = [...outcome.changes, ...moneyChanges];
+      const sequenceNumber = this.applyChanges(changes, outcome.libraryChanges);
+      const { details } = outcome;
+      entry = {
+        ...baseEntry,
+        isAccepted: true,
+        sequenceNumber,
+        rejection: null,
+        details,
+        fieldChanges,
+      };
+    } else {
+      if (moneyChanges.length > 0) this.applyChanges(moneyChanges);
+      entry = { ...baseEntry, ...getRejectedFields(outcome.rejection, parsedMutation) };
+    }
     this.entriesById.set(entryId, entry);
     return entry;
   }
@@ -103,24 +139,41 @@ export class MutationBatch {
     for (const entry of this.entriesById.values()) {
       transaction.setDocument(getLibraryDocumentPath(library.id, 'mutations', entry.id), entry);
     }
+    if (this.member.status !== 'active' && this.entriesById.size > 0) {
+      const member = { ...this.member, lateEntryCount: this.countLateEntries() };
+      transaction.setDocument(getMemberPath(library.id, member.userId), member);
+    }
+  }
+
+  private countLateEntries(): number {
+    return (this.member.lateEntryCount ?? 0) + this.entriesById.size;
+  }
+
+  /** Of what a former member sends, only money is stored, for the owner to resolve. */
+  private canStoreFormerMemberEntry(mutation: Mutation | null): boolean {
+    if (!mutation || !getMovedMoney(mutation)) return false;
+    return this.countLateEntries() < LIMITS.formerMemberEntryCount;
+  }
+
+  private getContext({ localDate, createdAtMs }: MutationEnvelope): MutationContext {
+    const server = { nowMs: this.serverTimeMs, libraryCreatedAtMs: this.draft.library.createdAtMs };
+    return { member: this.member, today: localDate, createdAtMs, server };
   }
 
   private async evaluateMutation({ envelope }: ReceivedMutation): Promise<MutationOutcome> {
     if (!envelope.success) return rejectAsInvalid(envelope.error);
-    const { localDate, createdAtMs } = envelope.data;
+    const { localDate } = envelope.data;
     // `serverDate` is in UTC, and no time zone is more than one calendar day ahead of that.
     if (localDate > addDaysToDate(this.serverDate, 1)) {
       return rejectWith({ code: 'clockAhead', deviceDate: localDate });
     }
-    const server = { nowMs: this.serverTimeMs, libraryCreatedAtMs: this.draft.library.createdAtMs };
-    const mutationContext = { member: this.member, today: localDate, createdAtMs, server };
-    return executeMutation(this.draft, envelope.data, mutationContext);
+    return executeMutation(this.draft, envelope.data, this.getContext(envelope.data));
   }
 
   /** Returns the changes' `sequenceNumber`. */
-  private applyOutcome(outcome: Accepted): number {
-    const changedLibrary = { ...this.draft.library, ...outcome.libraryChanges };
-    const { library, changes } = stampChanges(changedLibrary, outcome.changes);
+  private applyChanges(recordChanges: RecordChange[], libraryChanges: LibraryChanges = {}): number {
+    const changedLibrary = { ...this.draft.library, ...libraryChanges };
+    const { library, changes } = stampChanges(changedLibrary, recordChanges);
     this.draft.applyChanges(changes);
     this.draft.library = library;
     return library.sequenceNumber;

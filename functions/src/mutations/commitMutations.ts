@@ -46,9 +46,9 @@ export function commitMutations(
       ),
     ]);
 
-    if (!library || member?.status !== 'active') {
+    if (!library || !member) {
       const rejected = rejectWith({ code: library ? 'notMember' : 'libraryDeleted' });
-      // A payment whose response was lost is still reported as saved after a revocation.
+      // A payment whose response was lost is still reported as saved.
       const results = mutations.map(({ mutationId }, index) => {
         const storedEntry = storedEntries[index];
         return storedEntry ? toResult(storedEntry) : { mutationId, ...rejected };

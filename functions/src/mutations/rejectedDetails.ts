@@ -1,13 +1,16 @@
 import {
+  findMutationStudentId,
+  getMovedMoney,
   getReceivedPayment,
   isMutationType,
   MUTATIONS,
   type ActivityDetails,
   type Mutation,
   type MutationEnvelope,
+  type Rejection,
 } from '../../../src/domain';
 
-function parseMutation({ type, input }: MutationEnvelope): Mutation | null {
+export function parseMutation({ type, input }: MutationEnvelope): Mutation | null {
   if (!isMutationType(type)) return null;
   try {
     return { type, input: MUTATIONS[type].inputSchema.parse(input) } as Mutation;
@@ -17,27 +20,28 @@ function parseMutation({ type, input }: MutationEnvelope): Mutation | null {
   }
 }
 
-function findStudentId({ input }: Mutation): string | undefined {
-  if ('student' in input) return input.student.id;
-  return 'studentId' in input ? input.studentId : undefined;
-}
-
-/** The ids and amounts of a rejected mutation, so that the owner sees money that was not saved. */
-export function getRejectedDetails(envelope: MutationEnvelope | undefined): ActivityDetails {
-  const mutation = envelope && parseMutation(envelope);
-  if (!mutation) return {};
+/** The ids and amounts of a rejected mutation. */
+function getRejectedDetails(mutation: Mutation): ActivityDetails {
+  const rejectedPaymentId = getMovedMoney(mutation)?.id;
   if (mutation.type === 'refundPayment') {
     const { invoiceId, amountPaise, mode } = mutation.input;
-    return { invoiceId, amountPaise, mode };
+    return { invoiceId, amountPaise, mode, rejectedPaymentId };
   }
   if (mutation.type === 'addExpense') {
     const { amountPaise, category, mode } = mutation.input;
     return { amountPaise, category, mode };
   }
-  const studentId = findStudentId(mutation);
+  const studentId = findMutationStudentId(mutation);
   const payment = getReceivedPayment(mutation);
   return {
     ...(studentId && { studentId }),
+    ...(rejectedPaymentId && { rejectedPaymentId }),
     ...(payment && { paidPaise: payment.amountPaise, mode: payment.mode }),
   };
+}
+
+/** The fields of a rejected mutation's `ActivityEntry`. `mutation` is `null` for an invalid input. */
+export function getRejectedFields(rejection: Rejection, mutation: Mutation | null) {
+  const details = mutation ? getRejectedDetails(mutation) : {};
+  return { isAccepted: false, sequenceNumber: null, rejection, details };
 }

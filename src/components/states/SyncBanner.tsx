@@ -1,29 +1,59 @@
 import { router } from 'expo-router';
 
-import { formatCount } from '../../domain';
+import { formatRupees, joinDetails } from '../../domain';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { t } from '../../i18n';
 import { Banner } from '../display/Banner';
 
-const reviewAction = { label: 'Review', onPress: () => router.push('/sync') };
+function createReviewAction(href: string) {
+  return { label: t('syncStatus:review'), onPress: () => router.push(href) };
+}
 
-/** One line about the open library's sync, or nothing while all is well. */
+/** One line about the most urgent sync problem, or nothing while all is well. */
 export function SyncBanner() {
-  const { isOnline, pendingCount, rejectedCount, isFailing, isUpdateRequired } = useSyncStatus();
-  const pendingText =
-    pendingCount > 0 ? ` · ${formatCount(pendingCount, 'change')} saved on this phone` : '';
+  const status = useSyncStatus();
+  const { pendingCount, rejectedCount, failedLibraryId, unresolvedPaise } = status;
 
-  if (rejectedCount > 0) {
+  function addPendingCount(text: string): string {
+    return joinDetails([
+      text,
+      pendingCount > 0 && t('syncStatus:banner.pending', { count: pendingCount }),
+    ]);
+  }
+
+  if (rejectedCount > 0 || status.hasDamagedValues) {
+    const message =
+      rejectedCount > 0
+        ? t('syncStatus:banner.rejected', { count: rejectedCount })
+        : t('syncStatus:status.damaged');
+    return <Banner tone="error" message={message} action={createReviewAction('/sync')} />;
+  }
+  if (status.isUpdateRequired) {
+    return (
+      <Banner tone="warning" message={addPendingCount(t('syncStatus:status.updateRequired'))} />
+    );
+  }
+  if (!status.isOnline || status.isFailing) {
+    const text = t(status.isOnline ? 'syncStatus:banner.failing' : 'syncStatus:status.offline');
+    return <Banner tone="offline" message={addPendingCount(text)} />;
+  }
+  if (failedLibraryId) {
     return (
       <Banner
-        tone="error"
-        message={`${formatCount(rejectedCount, 'change')} not saved`}
-        action={reviewAction}
+        tone="warning"
+        message={t('syncStatus:banner.otherLibrary')}
+        action={createReviewAction(`/sync?libraryId=${failedLibraryId}`)}
       />
     );
   }
-  if (isUpdateRequired)
-    return <Banner tone="warning" message={`Update Baithak to sync${pendingText}`} />;
-  if (!isOnline) return <Banner tone="offline" message={`Offline${pendingText}`} />;
-  if (isFailing) return <Banner tone="offline" message={`Cannot reach the server${pendingText}`} />;
+  if (unresolvedPaise > 0) {
+    return (
+      <Banner
+        tone="warning"
+        message={t('rejectedPayments:unresolvedAmount', { amount: formatRupees(unresolvedPaise) })}
+        action={createReviewAction('/rejected-payments')}
+      />
+    );
+  }
   return null;
 }

@@ -20,6 +20,7 @@ export const LIMITS = {
   invoicesPerMutation: 100,
   membershipsPerMutation: 2000,
   mutationsPerRequest: 50,
+  formerMemberEntryCount: 200,
   importRowCount: 5000,
   importByteCount: 5 * 1024 * 1024,
 } as const;

@@ -41,6 +41,8 @@ export interface Member {
   role: 'owner' | 'manager';
   permissions: Permission[];
   status: 'active' | 'revoked';
+  /** How many entries with money the server has stored since the member's access ended. */
+  lateEntryCount?: number;
   /** The manager ended their own access. */
   hasLeft?: boolean;
 }

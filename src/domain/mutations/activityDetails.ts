@@ -1,6 +1,7 @@
 import type { PaymentMode } from '../billing/records';
 import type { ExpenseCategory } from '../finance/records';
 import type { Permission } from '../library/library';
+import type { RejectedPaymentOutcome } from '../rejectedPayments/records';
 
 /** The changes of the team, which callable functions log beside the mutations. */
 export const TEAM_ACTIVITY_TYPES = [
@@ -34,6 +35,8 @@ export interface ActivityDetails {
   paidPaise?: number;
   mode?: PaymentMode;
   category?: ExpenseCategory;
+  rejectedPaymentId?: string;
+  outcome?: RejectedPaymentOutcome;
   managerId?: string;
   /** The owner's name for an invitee, or a renamed manager's previous name. Never an address. */
   managerName?: string;

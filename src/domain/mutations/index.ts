@@ -1,6 +1,7 @@
 export * from './activityDetails';
 export * from './definition';
 export * from './executeMutation';
+export * from './fieldChanges';
 export * from './mutationRecords';
 export * from './protocol';
 export * from './recordReader';

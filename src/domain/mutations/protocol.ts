@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { LocalDate } from '../common/dates';
 import { dateSchema, idSchema } from '../common/fieldSchemas';
 import type { ActivityDetails, TeamActivityType } from './activityDetails';
+import type { FieldChange } from './fieldChanges';
 import type { MutationType } from './registry';
 import type { Rejected, Rejection } from './rejections';
 
@@ -23,6 +24,8 @@ export const mutationEnvelopeSchema = z.object({
   /** The device's date and time when the user saved. */
   localDate: dateSchema,
   createdAtMs: z.int().nonnegative(),
+  /** The rejected mutation that this one resends, corrects or resolves. */
+  replacedMutationId: idSchema.optional(),
 });
 
 export type MutationEnvelope = z.infer<typeof mutationEnvelopeSchema>;
@@ -56,6 +59,9 @@ export interface ActivityEntry {
   sequenceNumber: number | null;
   rejection: Rejection | null;
   details: ActivityDetails;
+  /** Absent from a rejected entry, and from those of release 1.0. */
+  fieldChanges?: FieldChange[];
+  replacedMutationId?: string;
 }
 
 export interface RecordPosition {

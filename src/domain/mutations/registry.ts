@@ -5,6 +5,7 @@ import { MEMBERSHIP_MUTATIONS } from '../memberships/mutations';
 import { MESSAGE_MUTATIONS } from '../messages/mutations';
 import { PLAN_MUTATIONS } from '../plans/mutations';
 import { REGISTER_MUTATIONS } from '../registers/mutations';
+import { REJECTED_PAYMENT_MUTATIONS } from '../rejectedPayments/mutations';
 import { SEAT_MUTATIONS } from '../seats/mutations';
 import { STUDENT_MUTATIONS } from '../students/mutations';
 import type { MutationDefinition } from './definition';
@@ -17,6 +18,7 @@ export const MUTATIONS = {
   ...MESSAGE_MUTATIONS,
   ...PLAN_MUTATIONS,
   ...REGISTER_MUTATIONS,
+  ...REJECTED_PAYMENT_MUTATIONS,
   ...SEAT_MUTATIONS,
   ...STUDENT_MUTATIONS,
   ...LIBRARY_MUTATIONS,

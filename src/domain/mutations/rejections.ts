@@ -10,6 +10,7 @@ import type { MembershipRejection } from '../memberships/rejections';
 import type { MessageRejection } from '../messages/rejections';
 import type { PlanRejection } from '../plans/rejections';
 import type { CollectionName } from '../records';
+import type { RejectedPaymentRejection } from '../rejectedPayments/rejections';
 import type { SeatRejection } from '../seats/rejections';
 import type { StudentRejection } from '../students/rejections';
 
@@ -28,7 +29,8 @@ export type GeneralRejection =
   | { code: 'unknownMutationType' }
   | { code: 'serverDefect' }
   | { code: 'libraryDeleted' }
-  | { code: 'notMember' }
+  /** `isShownToOwner`: the entry's money was stored as a `RejectedPayment`. */
+  | { code: 'notMember'; isShownToOwner?: true }
   | { code: 'permissionDenied'; requirement: AccessRequirement }
   | { code: 'clockAhead'; deviceDate: LocalDate }
   /** From the phone itself, before anything is queued. */
@@ -50,6 +52,7 @@ export type Rejection =
   | PlanRejection
   | SeatRejection
   | BillingRejection
+  | RejectedPaymentRejection
   | FinanceRejection
   | LibraryRejection;
 

@@ -1,11 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  Badge,
   Banner,
   ChipRow,
   Divider,
@@ -13,21 +11,18 @@ import {
   ErrorState,
   FilterChip,
   Header,
-  ListRow,
   NoMatchesState,
   Screen,
   screenListProps,
   Skeleton,
-  Text,
 } from '../../components';
 import type { ActivityEntry } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { useSyncState } from '../../hooks/useSession';
-import { formatInstant, getStaffName } from '../../i18n';
+import { getStaffName, t } from '../../i18n';
 import { spacing } from '../../theme';
-import { getMutationIcon } from '../syncStatus/entryIcons';
-import { describeActivity } from './describeActivity';
+import { ActivityRow } from './ActivityRow';
 
 const PAGE_SIZE = 40;
 const ALL_STAFF = '';
@@ -43,25 +38,6 @@ function useActivityPages(libraryId: string, userId: string | null) {
   });
 }
 
-function ActivityRow({ entry }: { entry: ActivityEntry }) {
-  const { view, library, today } = useLibrary();
-  const { title, details } = describeActivity(entry, view);
-  const student = view.getRecord('students', entry.details.studentId);
-  return (
-    <ListRow
-      icon={getMutationIcon(entry.type)}
-      title={title}
-      subtitle={details}
-      onPress={student && (() => router.push(`/student/${student.id}`))}
-    >
-      <Text variant="caption" tone="secondary">
-        {getStaffName(library, entry.userId)} · {formatInstant(entry.serverTimeMs, today)}
-      </Text>
-      {!entry.isAccepted && <Badge tone="error" label="Not saved" />}
-    </ListRow>
-  );
-}
-
 export function ActivityScreen() {
   const { library } = useLibrary();
   const isOnline = useSyncState((state) => state.isOnline);
@@ -69,7 +45,7 @@ export function ActivityScreen() {
   const query = useActivityPages(library.id, staffId || null);
   const entries = query.data?.pages.flat() ?? [];
   const staffOptions = [
-    { value: ALL_STAFF, label: 'All staff' },
+    { value: ALL_STAFF, label: t('activity:allStaff') },
     ...Object.entries(library.staffNames).map(([value, label]) => ({ value, label })),
   ];
 
@@ -80,7 +56,7 @@ export function ActivityScreen() {
   function renderEmptyState() {
     if (!query.data) {
       return query.isError || !isOnline ? (
-        <ErrorState title="This needs the internet" onRetry={() => query.refetch()} />
+        <ErrorState title={t('activity:needsInternet')} onRetry={() => query.refetch()} />
       ) : (
         <Skeleton />
       );
@@ -88,8 +64,8 @@ export function ActivityScreen() {
     if (staffId !== ALL_STAFF) {
       return (
         <NoMatchesState
-          message={`${getStaffName(library, staffId)} has not changed anything yet.`}
-          clearLabel="Show all staff"
+          message={t('activity:noStaffActivity', { name: getStaffName(library, staffId) })}
+          clearLabel={t('activity:showAllStaff')}
           onClear={() => setStaffId(ALL_STAFF)}
         />
       );
@@ -97,8 +73,8 @@ export function ActivityScreen() {
     return (
       <EmptyState
         illustration="clock"
-        title="No activity yet"
-        message="Every admission, payment and correction will be listed here, with who made it."
+        title={t('activity:empty.title')}
+        message={t('activity:empty.message')}
       />
     );
   }
@@ -107,18 +83,14 @@ export function ActivityScreen() {
     <Screen
       scrollable={false}
       header={
-        <Header
-          title="Activity"
-          subtitle="Who changed what, and when it reached the server"
-          hasBackButton
-        />
+        <Header title={t('activity:title')} subtitle={t('activity:subtitle')} hasBackButton />
       }
     >
       <FlashList
         {...screenListProps}
         data={entries}
         keyExtractor={(entry) => entry.id}
-        renderItem={({ item }) => <ActivityRow entry={item} />}
+        renderItem={({ item }) => <ActivityRow entry={item} entries={entries} />}
         ItemSeparatorComponent={Divider}
         refreshing={query.isRefetching}
         onRefresh={() => query.refetch()}
@@ -127,14 +99,14 @@ export function ActivityScreen() {
           <View style={styles.filter}>
             <ChipRow>
               <FilterChip
-                label="Staff member"
+                label={t('activity:staffFilter')}
                 options={staffOptions}
                 value={staffId}
                 onChange={setStaffId}
               />
             </ChipRow>
             {entries.length > 0 && (query.isRefetchError || !isOnline) && (
-              <Banner tone="offline" message="Offline · newer activity may be missing" />
+              <Banner tone="offline" message={t('activity:offline')} />
             )}
           </View>
         }
@@ -145,8 +117,8 @@ export function ActivityScreen() {
             {query.isFetchNextPageError && (
               <Banner
                 tone="error"
-                message="Could not load older activity."
-                action={{ label: 'Retry', onPress: loadNextPage }}
+                message={t('activity:pageFailed')}
+                action={{ label: t('common:retry'), onPress: loadNextPage }}
               />
             )}
           </>

@@ -1,14 +1,18 @@
 import {
   formatRupees,
   isMutationType,
+  isTeamActivityType,
   joinDetails,
   type ActivityDetails,
   type ActivityEntry,
   type LibraryView,
+  type LocalDate,
 } from '../../domain';
 import { formatPaymentPhrase, formatReceiptNumber, t } from '../../i18n';
 import { getPresenter } from '../syncStatus/presenters';
 import type { Detail } from '../syncStatus/presenterTypes';
+import { describeFieldChange } from './describeFieldChange';
+import { describeTeamActivity } from './describeTeamActivity';
 
 function describeAmount({ amountPaise, previousAmountPaise }: ActivityDetails): Detail {
   if (amountPaise === undefined || amountPaise === previousAmountPaise) return null;
@@ -37,6 +41,7 @@ export function describeActivity(
   { type, details, isAccepted }: ActivityEntry,
   view: LibraryView,
 ): { title: string; details: string } {
+  if (isTeamActivityType(type)) return describeTeamActivity(type, details, view.library);
   // A newer server can log a type that this release does not know.
   if (!isMutationType(type)) return { title: t('activity:unknownChange'), details: '' };
 
@@ -56,4 +61,30 @@ export function describeActivity(
       ...(presenter.listActivityDetails?.(context) ?? listDefaultDetails(details)),
     ]),
   };
+}
+
+/** The logged dates and the old and new values. Empty for an entry of release 1.0. */
+export function describeActivityChanges(
+  { fieldChanges = [], localDate, details }: ActivityEntry,
+  view: LibraryView,
+  today: LocalDate,
+): string {
+  return joinDetails(
+    fieldChanges
+      // Money that is dated on the day of its entry is the rule.
+      .filter(
+        ({ field, previous, next }) =>
+          !(['paidOn', 'date'].includes(field) && previous === undefined && next === localDate),
+      )
+      // `describeActivity` has already stated this one.
+      .filter(
+        ({ field, previous, next }) =>
+          !(
+            field === 'amountPaise' &&
+            previous === details.previousAmountPaise &&
+            next === details.amountPaise
+          ),
+      )
+      .map((change) => describeFieldChange(change, view, today)),
+  );
 }

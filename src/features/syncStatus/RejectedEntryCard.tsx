@@ -10,51 +10,60 @@ import {
   Text,
   useConfirm,
 } from '../../components';
-import type { LibraryView, Member } from '../../domain';
+import { getMovedMoney } from '../../domain';
 import { openCollectSheet } from '../../hooks/studentSheets';
 import { useToday } from '../../hooks/useToday';
-import { describeRejection } from '../../i18n';
-import type { RejectedEntry } from '../../sync';
-import { isEntrySaved, listCorrections } from './corrections';
+import { describeRejectedEntry, t } from '../../i18n';
+import { canResendEntry, type RejectedEntry } from '../../sync';
+import { isEntrySaved, listCorrections, listDeskOutcomes, type OpenLibrary } from './corrections';
 import { describeQueueEntry } from './describeQueueEntry';
+import { DeskOutcomeButton } from './DeskOutcomeButton';
 import { getMutationIcon } from './entryIcons';
 import type { Correction } from './presenterTypes';
 
 interface RejectedEntryCardProps {
   rejectedEntry: RejectedEntry;
+  rejectedEntries: readonly RejectedEntry[];
   /** `null` when the entry's library is not the open one. */
-  library: { view: LibraryView; member: Member } | null;
+  library: OpenLibrary | null;
   onOpenSheet: () => void;
+  onPickPayer: () => void;
   onResend: () => Promise<void>;
   onDiscard: () => Promise<void>;
 }
 
 export function RejectedEntryCard({
   rejectedEntry,
+  rejectedEntries,
   library,
   onOpenSheet,
+  onPickPayer,
   onResend,
   onDiscard,
 }: RejectedEntryCardProps) {
   const today = useToday();
   const requestConfirmation = useConfirm();
-  const { entry, rejection } = rejectedEntry;
+  const { entry } = rejectedEntry;
   const view = library?.view ?? null;
   const { title, details } = describeQueueEntry(entry, view, today);
-  const corrections = library ? listCorrections(rejectedEntry, library.view, library.member) : [];
+  const corrections = library ? listCorrections(rejectedEntry, library) : [];
+  const outcomes = library ? listDeskOutcomes(rejectedEntry, library) : [];
+  const money = getMovedMoney(entry);
+  const hasBetterAction = corrections.length > 0 || outcomes.includes('duplicate');
 
   function openCorrection(correction: Correction): void {
     if ('href' in correction) router.push(correction.href);
     else if ('collectRequest' in correction) openCollectSheet(correction.collectRequest);
+    else if ('isPayerPicker' in correction) onPickPayer();
     else onOpenSheet();
   }
 
   async function confirmDiscard() {
     const isConfirmed = await requestConfirmation({
-      title: 'Discard this change?',
-      message: `“${title}” will be removed from this phone and will not be in your records. If money changed hands, enter it again or return it.`,
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep',
+      title: t('syncStatus:discard.title'),
+      message: t('syncStatus:discard.message', { title }),
+      confirmLabel: t('syncStatus:discard'),
+      cancelLabel: t('syncStatus:keep'),
       destructive: true,
     });
     if (isConfirmed) await onDiscard();
@@ -63,7 +72,6 @@ export function RejectedEntryCard({
   const summaryRow = (
     <ListRow
       title={title}
-      titleVariant="rowTitle"
       icon={getMutationIcon(entry.type)}
       leading={
         entry.studentName ? <Avatar id={entry.studentName} name={entry.studentName} /> : undefined
@@ -77,8 +85,8 @@ export function RejectedEntryCard({
     return (
       <Panel>
         {summaryRow}
-        <Banner message="This is already in your records. Do not enter it again." />
-        <Button variant="outline" label="Remove this copy" onPress={onDiscard} />
+        <Banner message={t('syncStatus:alreadySaved')} />
+        <Button variant="outline" label={t('syncStatus:removeCopy')} onPress={onDiscard} />
       </Panel>
     );
   }
@@ -86,7 +94,10 @@ export function RejectedEntryCard({
   return (
     <Panel tone="error">
       {summaryRow}
-      <Banner tone="error" message={describeRejection(rejection, view, today)} />
+      <Banner
+        tone="error"
+        message={describeRejectedEntry(rejectedEntry, { view, today, rejectedEntries })}
+      />
       {corrections.map((correction, index) => (
         <Button
           key={correction.label}
@@ -95,13 +106,25 @@ export function RejectedEntryCard({
           onPress={() => openCorrection(correction)}
         />
       ))}
+      {money &&
+        outcomes.map((outcome) => (
+          <DeskOutcomeButton
+            key={outcome}
+            outcome={outcome}
+            money={money}
+            mutationId={entry.mutationId}
+            entryTitle={title}
+          />
+        ))}
       <Columns>
-        <Button
-          variant={corrections.length > 0 ? 'outline' : 'primary'}
-          label="Send again"
-          onPress={onResend}
-        />
-        <Button variant="outline" label="Discard" onPress={confirmDiscard} />
+        {canResendEntry(rejectedEntry, today) && (
+          <Button
+            variant={hasBetterAction ? 'text' : 'primary'}
+            label={t('syncStatus:sendAgain')}
+            onPress={onResend}
+          />
+        )}
+        <Button variant="text" label={t('syncStatus:discard')} onPress={confirmDiscard} />
       </Columns>
     </Panel>
   );

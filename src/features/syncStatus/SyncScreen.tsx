@@ -14,12 +14,13 @@ import {
   screenListProps,
   SectionLabel,
 } from '../../components';
-import { formatInteger, type LibraryView } from '../../domain';
-import { STORAGE_FAILURE_MESSAGE } from '../../hooks/useSave';
+import { formatInteger, joinDetails, type LibraryView } from '../../domain';
+import { openCollectSheet } from '../../hooks/studentSheets';
 import { useServices } from '../../hooks/useServices';
 import { useAccount, useAccountState, useSyncState } from '../../hooks/useSession';
+import { findOtherFailedLibraryId } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
-import { formatInstant } from '../../i18n';
+import { describeRejection, formatInstant, t } from '../../i18n';
 import {
   eraseEntryDetails,
   findErasedStudents,
@@ -28,11 +29,12 @@ import {
   type RejectedEntry,
 } from '../../sync';
 import { spacing } from '../../theme';
+import { PayerSheet } from '../rejectedPayments/PayerSheet';
 import { CorrectionSheets } from './CorrectionSheets';
 import { describeQueueEntry } from './describeQueueEntry';
 import { getMutationIcon } from './entryIcons';
 import { RejectedEntryCard } from './RejectedEntryCard';
-import { SyncProblemBanner } from './SyncProblemBanner';
+import { SyncProblems } from './SyncProblems';
 
 type SyncRow =
   | { kind: 'rejectedLabel' | 'pendingLabel'; key: string; entryCount: number }
@@ -70,12 +72,19 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
   );
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const [correctedEntry, setCorrectedEntry] = useState<RejectedEntry | null>(null);
+  const [payerlessEntry, setPayerlessEntry] = useState<QueueEntry | null>(null);
 
   const queue = state.queues[libraryId];
   const openLibrary = state.openLibrary?.libraryId === libraryId ? state.openLibrary : null;
   const view = openLibrary?.status === 'ready' ? openLibrary.view : null;
   const lastSyncedAtMs = openLibrary?.lastSyncedAtMs;
-  const rejectedIds = queue?.rejectedEntries.map(({ entry }) => entry.mutationId) ?? [];
+  const rejectedEntries = queue?.rejectedEntries ?? [];
+  const rejectedIds = rejectedEntries.map(({ entry }) => entry.mutationId);
+  const hasUnlistedEntries = Boolean(
+    queue?.unreadableValueCount ||
+    queue?.sendStatus === 'updateRequired' ||
+    findOtherFailedLibraryId(state.queues, libraryId),
+  );
 
   async function updateEntries(
     operation: 'resendRejectedEntries' | 'discardRejectedEntries',
@@ -83,10 +92,12 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
   ) {
     setFailureMessage(null);
     try {
-      await sync[operation](libraryId, mutationIds);
+      const result = await sync[operation](libraryId, mutationIds);
+      if (result && !result.isAccepted)
+        setFailureMessage(describeRejection(result.rejection, view, today));
     } catch (error) {
       reportError(operation, error);
-      setFailureMessage(STORAGE_FAILURE_MESSAGE);
+      setFailureMessage(t('shell:storageFailure'));
     }
   }
 
@@ -97,14 +108,14 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
           <Button
             compact
             variant="text"
-            label="Send all again"
+            label={t('syncStatus:sendAllAgain')}
             onPress={() => updateEntries('resendRejectedEntries', rejectedIds)}
           />
         );
         return (
           <View style={styles.block}>
             <SectionLabel tone="error" trailing={row.entryCount > 1 && resendButton}>
-              Not saved · {formatInteger(row.entryCount)}
+              {joinDetails([t('syncStatus:notSaved'), formatInteger(row.entryCount)])}
             </SectionLabel>
           </View>
         );
@@ -114,7 +125,9 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
           <View style={styles.block}>
             <RejectedEntryCard
               rejectedEntry={row.rejectedEntry}
-              library={view && member ? { view, member } : null}
+              rejectedEntries={rejectedEntries}
+              library={view && member ? { view, member, rejectedEntries } : null}
+              onPickPayer={() => setPayerlessEntry(row.rejectedEntry.entry)}
               onOpenSheet={() => setCorrectedEntry(row.rejectedEntry)}
               onResend={() => updateEntries('resendRejectedEntries', [row.key])}
               onDiscard={() => updateEntries('discardRejectedEntries', [row.key])}
@@ -122,7 +135,11 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
           </View>
         );
       case 'pendingLabel':
-        return <SectionLabel>Waiting · {formatInteger(row.entryCount)}</SectionLabel>;
+        return (
+          <SectionLabel>
+            {joinDetails([t('syncStatus:waiting'), formatInteger(row.entryCount)])}
+          </SectionLabel>
+        );
       case 'pending': {
         const { title } = describeQueueEntry(row.entry, view, today);
         return (
@@ -144,10 +161,10 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
       scrollable={false}
       header={
         <Header
-          title="Sync"
+          title={t('syncStatus:title')}
           subtitle={
             lastSyncedAtMs
-              ? `Last synced: ${formatInstant(lastSyncedAtMs, today)}`
+              ? t('syncStatus:lastSynced', { time: formatInstant(lastSyncedAtMs, today) })
               : member?.libraryName
           }
           hasBackButton
@@ -158,7 +175,7 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
           <Button
             variant="outline"
             icon={RefreshCw}
-            label="Sync now"
+            label={t('syncStatus:syncNow')}
             onPress={() => sync.syncNow()}
           />
         </Footer>
@@ -172,15 +189,17 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
         renderItem={renderRow}
         ListHeaderComponent={
           <View style={styles.header}>
-            <SyncProblemBanner isOnline={state.isOnline} queue={queue} openLibrary={openLibrary} />
+            <SyncProblems libraryId={libraryId} />
           </View>
         }
         ListEmptyComponent={
-          <EmptyState
-            illustration="check"
-            title="Everything is saved"
-            message="No change is waiting on this phone."
-          />
+          hasUnlistedEntries ? null : (
+            <EmptyState
+              illustration="check"
+              title={t('syncStatus:empty.title')}
+              message={t('syncStatus:empty.message')}
+            />
+          )
         }
       />
       {view && (
@@ -190,11 +209,21 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
           onClose={() => setCorrectedEntry(null)}
         />
       )}
+      {view && (
+        <PayerSheet
+          isOpen={payerlessEntry !== null}
+          initialSearchText={payerlessEntry?.studentName ?? ''}
+          onSelect={(studentId) =>
+            openCollectSheet({ studentId, correctedMutationId: payerlessEntry?.mutationId })
+          }
+          onClose={() => setPayerlessEntry(null)}
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.gutter, paddingBottom: spacing.xs },
+  header: { gap: spacing.sm, paddingTop: spacing.gutter, paddingBottom: spacing.xs },
   block: { paddingBottom: spacing.md },
 });

@@ -1,30 +1,25 @@
 import {
-  getReceivedPayment,
+  findSavedStudentId,
+  formatRupees,
+  getCollectTarget,
+  getDependencyStatus,
+  getMovedMoney,
   hasAccess,
+  isDuplicateEnrolment,
+  listCompetingPayments,
   MUTATIONS,
-  sumInvoiceDues,
   type LibraryView,
   type Member,
 } from '../../domain';
 import { t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
-import type { Correction } from './presenterTypes';
 import { getPresenter } from './presenters';
+import type { Correction } from './presenterTypes';
 
-/** The saved student to whom the entry's money could go instead. */
-function getPayerId({ entry, rejection }: RejectedEntry): string | null {
-  if (entry.type === 'collectPayment') return entry.input.studentId;
-  if (entry.type === 'renewMembership' || entry.type === 'rejoinStudent')
-    return entry.input.payment && entry.input.studentId;
-  if (entry.type === 'admitStudent' && rejection.code === 'duplicateMobile')
-    return entry.input.payment && rejection.studentId;
-  return null;
-}
-
-/** The same period was sold on another phone, which issued an invoice for it. */
-function isDuplicateEnrolment({ entry, rejection: { code } }: RejectedEntry): boolean {
-  if (entry.type === 'admitStudent') return code === 'duplicateMobile';
-  return code === 'membershipOverlap' || code === 'studentNotLeft';
+export interface OpenLibrary {
+  view: LibraryView;
+  member: Member;
+  rejectedEntries: readonly RejectedEntry[];
 }
 
 /** A copy of a saved payment can be rejected for its amount before its id is checked. */
@@ -33,15 +28,12 @@ export function isEntrySaved(
   view: LibraryView | null,
 ): boolean {
   if (rejection.code === 'alreadyExists') return true;
-  const paymentId =
-    entry.type === 'refundPayment' ? entry.input.id : getReceivedPayment(entry)?.paymentIds[0];
-  return view?.getRecord('payments', paymentId) !== undefined;
+  return view?.getRecord('payments', getMovedMoney(entry)?.id) !== undefined;
 }
 
 function findFormCorrection(
   { entry, rejection }: RejectedEntry,
-  view: LibraryView,
-  member: Member,
+  { view, member }: OpenLibrary,
 ): Correction | null {
   if (!hasAccess(member, MUTATIONS[entry.type].permission)) return null;
   return getPresenter(entry.type).findCorrection(entry.input, { entry, rejection, view });
@@ -49,31 +41,54 @@ function findFormCorrection(
 
 function findPaymentCorrection(
   rejectedEntry: RejectedEntry,
-  view: LibraryView,
-  member: Member,
+  { view, member, rejectedEntries }: OpenLibrary,
 ): Correction | null {
-  const { type, mutationId } = rejectedEntry.entry;
-  const studentId = getPayerId(rejectedEntry);
-  if (!studentId || !hasAccess(member, 'fees')) return null;
-  if (sumInvoiceDues(view.listStudentRecords('invoices', studentId)) === 0) return null;
+  const { entry } = rejectedEntry;
+  const money = getMovedMoney(entry);
+  if (money?.kind !== 'payment' || !hasAccess(member, 'fees')) return null;
+  const studentId = findSavedStudentId(view, entry, rejectedEntries);
+  if (!studentId) {
+    const isBlocked = getDependencyStatus(view, rejectedEntry, rejectedEntries) === 'blocked';
+    return isBlocked ? null : { label: t('rejectedPayments:chooseStudent'), isPayerPicker: true };
+  }
+  const duePaise = getCollectTarget(view, { studentId })?.duePaise ?? 0;
+  if (duePaise === 0) return null;
+
+  function getLabel(amountPaise: number): string {
+    if (entry.type !== 'collectPayment') return t('syncStatus:correction.movePayment');
+    if (entry.input.studentId !== studentId) return t('syncStatus:correction.existingStudent');
+    return duePaise < amountPaise
+      ? t('syncStatus:correction.part', { amount: formatRupees(duePaise) })
+      : t('syncStatus:correction.payment');
+  }
+
   return {
-    label: t(
-      type === 'collectPayment'
-        ? 'syncStatus:correction.payment'
-        : 'syncStatus:correction.movePayment',
-    ),
-    collectRequest: { studentId, correctedMutationId: mutationId },
+    label: getLabel(money.amountPaise),
+    collectRequest: { studentId, correctedMutationId: entry.mutationId },
   };
 }
 
-export function listCorrections(
-  rejectedEntry: RejectedEntry,
-  view: LibraryView,
-  member: Member,
-): Correction[] {
-  const formCorrection = findFormCorrection(rejectedEntry, view, member);
+export function listCorrections(rejectedEntry: RejectedEntry, library: OpenLibrary): Correction[] {
+  // A resend is all that it needs.
+  if (getDependencyStatus(library.view, rejectedEntry, library.rejectedEntries) === 'ready')
+    return [];
+  const formCorrection = findFormCorrection(rejectedEntry, library);
   // Moving the payment drops the rest of the entry, so the student would not be renewed.
   if (formCorrection && !isDuplicateEnrolment(rejectedEntry)) return [formCorrection];
-  const paymentCorrection = findPaymentCorrection(rejectedEntry, view, member);
+  const paymentCorrection = findPaymentCorrection(rejectedEntry, library);
   return [paymentCorrection, formCorrection].filter((correction) => correction !== null);
+}
+
+export type DeskOutcome = 'duplicate' | 'returned';
+
+/** The ways to account for an entry's money without recording it. */
+export function listDeskOutcomes(
+  rejectedEntry: RejectedEntry,
+  { view, rejectedEntries }: OpenLibrary,
+): DeskOutcome[] {
+  if (!getMovedMoney(rejectedEntry.entry)) return [];
+  const studentId = findSavedStudentId(view, rejectedEntry.entry, rejectedEntries);
+  const hasCompetingPayment =
+    studentId !== null && listCompetingPayments(view, rejectedEntry, studentId).length > 0;
+  return hasCompetingPayment ? ['duplicate', 'returned'] : ['returned'];
 }

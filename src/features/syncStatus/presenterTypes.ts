@@ -39,7 +39,10 @@ export interface CorrectionContext {
 
 /** Where the user can change a rejected entry and save it again, or remove its cause. */
 export type Correction = { label: string } & (
-  { href: string } | { collectRequest: CollectRequest } | { isSheet: true }
+  | { href: string }
+  | { collectRequest: CollectRequest }
+  | { isSheet: true }
+  | { isPayerPicker: true }
 );
 
 /** How the Sync and Activity screens show one mutation type. */

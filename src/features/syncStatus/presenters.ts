@@ -6,6 +6,7 @@ import { REGISTER_PRESENTERS } from '../importExport/presenters';
 import { LIBRARY_PRESENTERS } from '../libraries/presenters';
 import { MESSAGE_PRESENTERS } from '../messages/presenters';
 import { PLAN_PRESENTERS } from '../plans/presenters';
+import { REJECTED_PAYMENT_PRESENTERS } from '../rejectedPayments/presenters';
 import { SEAT_PRESENTERS } from '../seats/presenters';
 import { STUDENT_PRESENTERS } from '../students/presenters';
 import type { MutationPresenter, Presenters } from './presenterTypes';
@@ -18,6 +19,7 @@ const PRESENTERS: Presenters<typeof MUTATIONS> = {
   ...MESSAGE_PRESENTERS,
   ...PLAN_PRESENTERS,
   ...REGISTER_PRESENTERS,
+  ...REJECTED_PAYMENT_PRESENTERS,
   ...SEAT_PRESENTERS,
   ...STUDENT_PRESENTERS,
 };

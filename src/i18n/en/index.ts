@@ -27,6 +27,7 @@ export { planMutations } from './planMutations';
 export { plans } from './plans';
 export { profit } from './profit';
 export { registerMutations } from './registerMutations';
+export { rejectedPayments } from './rejectedPayments';
 export { rejections } from './rejections';
 export { reports } from './reports';
 export { seatMutations } from './seatMutations';

@@ -30,4 +30,5 @@ export const rejections = {
     'This phone’s date, {{date}}, looks wrong. Turn on automatic date and time in the phone’s settings and try again. If the date is right, connect to the internet once.',
   clockAhead:
     'This phone’s date was set to {{date}}, which is in the future. Correct the phone’s clock and send this again.',
+  'notFound.rejectedPayments': 'This payment is no longer listed.',
 } as const;

@@ -8,6 +8,7 @@ import { LIBRARY_DESCRIBERS } from './library';
 import { MEMBERSHIP_DESCRIBERS } from './memberships';
 import { MESSAGE_DESCRIBERS } from './messages';
 import { PLAN_DESCRIBERS } from './plans';
+import { REJECTED_PAYMENT_DESCRIBERS } from './rejectedPayments';
 import { SEAT_DESCRIBERS } from './seats';
 import { STUDENT_DESCRIBERS } from './students';
 
@@ -21,6 +22,7 @@ const DESCRIBERS: RejectionDescribers<Rejection> = {
   ...MEMBERSHIP_DESCRIBERS,
   ...MESSAGE_DESCRIBERS,
   ...PLAN_DESCRIBERS,
+  ...REJECTED_PAYMENT_DESCRIBERS,
   ...SEAT_DESCRIBERS,
   ...STUDENT_DESCRIBERS,
 };

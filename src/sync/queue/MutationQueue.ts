@@ -1,4 +1,9 @@
-import { isPendingSync, type LibraryView, type MutationResult } from '../../domain';
+import {
+  isPendingSync,
+  type LibraryView,
+  type MutationEnvelope,
+  type MutationResult,
+} from '../../domain';
 import { isJsonEqual } from '../library/OptimisticView';
 import { createLock } from '../scheduling/lock';
 import { createRetryTask, type RetryTask } from '../scheduling/retryTask';
@@ -51,8 +56,15 @@ export class MutationQueue {
     return lastNumber;
   }
 
-  listUnsentEntries(): QueueEntry[] {
-    return this.pendingEntries.filter(({ mutationId }) => !this.acceptedNumbers.has(mutationId));
+  listUnsentEnvelopes(maxCount: number): MutationEnvelope[] {
+    return this.store
+      .listItems()
+      .filter(({ entry, rejection }) => !rejection && !this.acceptedNumbers.has(entry.mutationId))
+      .slice(0, maxCount)
+      .map(({ entry: { studentName, studentId, ...envelope }, replacedMutationId }) => ({
+        ...envelope,
+        ...(replacedMutationId && { replacedMutationId }),
+      }));
   }
 
   /** The pending entries whose changes the records at `cursor` are not known to hold. */

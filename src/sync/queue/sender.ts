@@ -47,10 +47,7 @@ export function createSender(
   }
 
   async function sendBatch() {
-    const mutations = queue
-      .listUnsentEntries()
-      .slice(0, batchSize)
-      .map(({ studentName, studentId, ...envelope }) => envelope);
+    const mutations = queue.listUnsentEnvelopes(batchSize);
     const { results, stopReason } = await connection.sendRequest(() =>
       backend.sendMutations({ libraryId: queue.libraryId, userId, mutations }),
     );

@@ -1,0 +1,6 @@
+export * from './movedMoney';
+export * from './mutations';
+export * from './records';
+export * from './rejectedPaymentList';
+export * from './rejections';
+export * from './unsavedPayments';

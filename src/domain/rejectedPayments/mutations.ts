@@ -1,0 +1,110 @@
+import { z } from 'zod';
+
+import { collectionSchema, collectPayment } from '../billing/paymentMutations';
+import { getEarlierDate } from '../common/dates';
+import { idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
+import { acceptChanges, defineMutation, updateRecord } from '../mutations/definition';
+import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
+import { isTombstone, type RecordChange } from '../records';
+import { addRecordedAmount, calculateUnrecordedPaise } from './movedMoney';
+import { REJECTED_PAYMENT_OUTCOMES, type RejectedPayment } from './records';
+
+const targetSchema = z.strictObject({
+  rejectedPaymentId: idSchema,
+  /** The amount that the user saw as not recorded. */
+  unrecordedPaise: positiveAmountPaiseSchema,
+});
+
+function rejectAsChanged({ resolution }: RejectedPayment) {
+  return rejectWith({ code: 'rejectedPaymentChanged', resolvedBy: resolution?.resolvedBy ?? null });
+}
+
+function setCollector(change: RecordChange, recordedBy: string): RecordChange {
+  if (change.collectionName !== 'payments' || isTombstone(change.record)) return change;
+  return { ...change, record: { ...change.record, recordedBy } };
+}
+
+/** Records rejected money as a payment, with its collector, mode and date. */
+const recordRejectedPayment = defineMutation({
+  permission: 'owner',
+  inputSchema: targetSchema.extend(
+    collectionSchema.pick({ studentId: true, allocations: true }).shape,
+  ),
+  async applyMutation(recordReader, input, mutationContext) {
+    const { rejectedPaymentId, unrecordedPaise, studentId, allocations } = input;
+    const rejectedPayment = await recordReader.getRecord('rejectedPayments', rejectedPaymentId);
+    if (rejectedPayment?.kind !== 'payment') return rejectAsNotFound('rejectedPayments');
+    const paidPaise = allocations.reduce((sum, { amountPaise }) => sum + amountPaise, 0);
+    if (
+      rejectedPayment.resolution ||
+      calculateUnrecordedPaise(rejectedPayment) !== unrecordedPaise ||
+      paidPaise > unrecordedPaise
+    ) {
+      return rejectAsChanged(rejectedPayment);
+    }
+    // Only a phone whose clock was ahead has a date after today.
+    const paidOn = getEarlierDate(rejectedPayment.paidOn, mutationContext.today);
+    const outcome = await collectPayment.applyMutation(
+      recordReader,
+      { studentId, allocations, mode: rejectedPayment.mode, paidOn, note: '' },
+      mutationContext,
+    );
+    if (!outcome.isAccepted) return outcome;
+    const recordedFields = addRecordedAmount(rejectedPayment, paidPaise, mutationContext);
+    const changes = [
+      ...outcome.changes.map((change) => setCollector(change, rejectedPayment.recordedBy)),
+      updateRecord('rejectedPayments', rejectedPayment, recordedFields),
+    ];
+    return acceptChanges(changes, { ...outcome.details, rejectedPaymentId });
+  },
+});
+
+/** States why rejected money is not recorded. Only the owner writes it off or answers for others. */
+const resolveRejectedPayment = defineMutation({
+  permission: 'member',
+  inputSchema: targetSchema.extend({ outcome: z.enum(REJECTED_PAYMENT_OUTCOMES) }),
+  async applyMutation(recordReader, input, { member, today }) {
+    const { rejectedPaymentId, unrecordedPaise, outcome } = input;
+    const rejectedPayment = await recordReader.getRecord('rejectedPayments', rejectedPaymentId);
+    const isOwnMoney = !rejectedPayment || rejectedPayment.recordedBy === member.userId;
+    if (member.role !== 'owner' && (outcome === 'writtenOff' || !isOwnMoney)) {
+      return rejectWith({ code: 'permissionDenied', requirement: 'owner' });
+    }
+    const details = { rejectedPaymentId, amountPaise: unrecordedPaise, outcome };
+    // A manager's phone does not hold the record, and release 1.0 wrote none.
+    if (!rejectedPayment) return acceptChanges([], details);
+    if (rejectedPayment.resolution?.outcome === outcome) return acceptChanges([], details);
+    if (
+      rejectedPayment.resolution ||
+      calculateUnrecordedPaise(rejectedPayment) !== unrecordedPaise
+    ) {
+      return rejectAsChanged(rejectedPayment);
+    }
+    const resolution = { outcome, resolvedBy: member.userId, resolvedOn: today };
+    return acceptChanges(
+      [updateRecord('rejectedPayments', rejectedPayment, { resolution, payer: null })],
+      details,
+    );
+  },
+});
+
+/** Undoes a wrong resolution. A recorded payment is voided instead. */
+const reopenRejectedPayment = defineMutation({
+  permission: 'owner',
+  inputSchema: targetSchema.extend({ outcome: z.enum(REJECTED_PAYMENT_OUTCOMES) }),
+  async applyMutation(recordReader, { rejectedPaymentId, unrecordedPaise, outcome }) {
+    const rejectedPayment = await recordReader.getRecord('rejectedPayments', rejectedPaymentId);
+    if (!rejectedPayment) return rejectAsNotFound('rejectedPayments');
+    if (rejectedPayment.resolution?.outcome !== outcome) return rejectAsChanged(rejectedPayment);
+    return acceptChanges(
+      [updateRecord('rejectedPayments', rejectedPayment, { resolution: null })],
+      { rejectedPaymentId, amountPaise: unrecordedPaise },
+    );
+  },
+});
+
+export const REJECTED_PAYMENT_MUTATIONS = {
+  recordRejectedPayment,
+  resolveRejectedPayment,
+  reopenRejectedPayment,
+};

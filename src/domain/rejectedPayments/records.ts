@@ -1,0 +1,35 @@
+import type { Payment } from '../billing/records';
+import type { LocalDate } from '../common/dates';
+import type { Rejection } from '../mutations/rejections';
+import type { BaseRecord } from '../records';
+
+/** What became of rejected money that was not recorded. */
+export const REJECTED_PAYMENT_OUTCOMES = ['duplicate', 'returned', 'writtenOff'] as const;
+
+export type RejectedPaymentOutcome = (typeof REJECTED_PAYMENT_OUTCOMES)[number];
+
+export interface Resolution {
+  outcome: RejectedPaymentOutcome | 'recorded';
+  resolvedBy: string;
+  resolvedOn: LocalDate;
+}
+
+/** The money that a mutation takes or hands back. */
+export interface MovedMoney extends Pick<Payment, 'kind' | 'amountPaise' | 'mode' | 'paidOn'> {
+  /** The id of its first payment, which a resend and a correction both keep. */
+  id: string;
+}
+
+/** Money that changed hands in a rejected mutation. Only the server creates this record. */
+export interface RejectedPayment
+  extends BaseRecord, MovedMoney, Pick<Payment, 'recordedBy' | 'recordedAtMs'> {
+  /** Can be the id of a student whose admission was never saved. */
+  studentId: string | null;
+  /** From a former member's admission, which nobody can correct. Removed on resolution. */
+  payer: { name: string; mobile: string } | null;
+  rejection: Rejection;
+  /** The part of `amountPaise` that has since become a payment. */
+  recordedPaise: number;
+  /** `null` while some of the money is unaccounted for. */
+  resolution: Resolution | null;
+}

@@ -1,0 +1,114 @@
+import {
+  calculateInvoiceDue,
+  compareInvoices,
+  comparePayments,
+  getCollectedPaise,
+} from '../billing/invoices';
+import type { Payment } from '../billing/records';
+import type { Mutation } from '../mutations/registry';
+import type { Rejection } from '../mutations/rejections';
+import type { LibraryView } from '../view/LibraryView';
+import { getMovedMoney } from './movedMoney';
+
+/** A "Not saved" entry on the phone that made it. */
+export interface RejectedMutation {
+  entry: Mutation;
+  rejection: Rejection;
+}
+
+export function findMutationStudentId({ input }: Mutation): string | undefined {
+  if ('student' in input) return input.student.id;
+  return 'studentId' in input ? input.studentId : undefined;
+}
+
+/** The saved student whom `entry` is about, also when it follows their second admission. */
+export function findSavedStudentId(
+  view: LibraryView,
+  entry: Mutation,
+  rejectedMutations: readonly RejectedMutation[],
+): string | null {
+  const studentId = findMutationStudentId(entry);
+  const rejection = rejectedMutations.find(
+    (other) => 'student' in other.entry.input && other.entry.input.student.id === studentId,
+  )?.rejection;
+  const savedId = rejection?.code === 'duplicateMobile' ? rejection.studentId : studentId;
+  return view.getRecord('students', savedId)?.id ?? null;
+}
+
+/** The same period was sold on another phone, which issued an invoice for it. */
+export function isDuplicateEnrolment({ entry, rejection: { code } }: RejectedMutation): boolean {
+  if (entry.type === 'admitStudent') return code === 'duplicateMobile';
+  return code === 'membershipOverlap' || code === 'studentNotLeft';
+}
+
+function listReferencedInvoiceIds({ input }: Mutation): string[] {
+  if ('allocations' in input) return input.allocations.map(({ invoiceId }) => invoiceId);
+  return 'invoiceId' in input && input.invoiceId ? [input.invoiceId] : [];
+}
+
+/**
+ * For an entry that was rejected because its student or invoice did not exist: `blocked` while the
+ * entry that creates it is also rejected, and `ready` once it exists. Otherwise `null`.
+ */
+export function getDependencyStatus(
+  view: LibraryView | null,
+  { entry, rejection }: RejectedMutation,
+  rejectedMutations: readonly RejectedMutation[],
+): 'blocked' | 'ready' | null {
+  if (rejection.code !== 'notFound') return null;
+  const { collectionName } = rejection;
+  if (collectionName !== 'invoices' && collectionName !== 'students') return null;
+  const ids =
+    collectionName === 'invoices'
+      ? listReferencedInvoiceIds(entry)
+      : [findMutationStudentId(entry)];
+  if (ids.length > 0 && ids.every((id) => view?.getRecord(collectionName, id))) return 'ready';
+  const isBlocked = rejectedMutations.some(
+    ({ entry: { input } }) =>
+      ('student' in input && ids.includes(input.student.id)) ||
+      ('invoice' in input && ids.includes(input.invoice.id)),
+  );
+  return isBlocked ? 'blocked' : null;
+}
+
+/** What the entry meant to pay on each saved invoice. A duplicate enrolment meant the latest one. */
+function listIntendedAllocations(view: LibraryView, rejected: RejectedMutation, studentId: string) {
+  const { entry } = rejected;
+  if (entry.type === 'collectPayment' && entry.input.studentId === studentId) {
+    return entry.input.allocations;
+  }
+  if (entry.type !== 'collectPayment' && !isDuplicateEnrolment(rejected)) return [];
+  const invoice = [...view.listStudentRecords('invoices', studentId)].sort(compareInvoices).at(-1);
+  const amountPaise = getMovedMoney(entry)?.amountPaise;
+  return invoice && amountPaise ? [{ invoiceId: invoice.id, amountPaise }] : [];
+}
+
+/** The latest payments of `studentId`, without which the rejected payment would have fitted. */
+export function listCompetingPayments(
+  view: LibraryView,
+  rejected: RejectedMutation,
+  studentId: string,
+): Payment[] {
+  const newestFirst = view
+    .listStudentRecords('payments', studentId)
+    .filter((payment) => getCollectedPaise(payment) > 0)
+    .sort(
+      (first, second) =>
+        (second.sequenceNumber ?? 0) - (first.sequenceNumber ?? 0) ||
+        comparePayments(second, first),
+    );
+  const competingPayments: Payment[] = [];
+  for (const { invoiceId, amountPaise } of listIntendedAllocations(view, rejected, studentId)) {
+    const invoice = view.getRecord('invoices', invoiceId);
+    let excessPaise = invoice ? amountPaise - calculateInvoiceDue(invoice) : 0;
+    for (const payment of newestFirst) {
+      if (payment.invoiceId !== invoiceId) continue;
+      // A duplicate enrolment can repeat a part payment, which leaves enough due for both.
+      const isSameAmount = isDuplicateEnrolment(rejected) && payment.amountPaise === amountPaise;
+      if (excessPaise <= 0 && !isSameAmount) break;
+      competingPayments.push(payment);
+      excessPaise -= payment.amountPaise;
+    }
+  }
+  return competingPayments;
+}

@@ -1,0 +1,182 @@
+import { router } from 'expo-router';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import { useState } from 'react';
+
+import {
+  Badge,
+  Banner,
+  Button,
+  Columns,
+  ListRow,
+  OptionSheet,
+  Panel,
+  StudentAvatar,
+  Text,
+} from '../../components';
+import {
+  calculateRecordablePaise,
+  calculateUnrecordedPaise,
+  formatMobile,
+  formatRupees,
+  joinDetails,
+  REJECTED_PAYMENT_OUTCOMES,
+  type RejectedPaymentRow,
+  type Resolution,
+} from '../../domain';
+import { useLibrary } from '../../hooks/useLibrary';
+import { formatDate, formatPaymentPhrase, getStaffName, getStudentName, t } from '../../i18n';
+import { describeOthersRejection } from './describeOthersRejection';
+import { PayerSheet } from './PayerSheet';
+import { useRejectedPaymentActions } from './useRejectedPaymentActions';
+
+function MoneySummary({ row: { rejectedPayment, target } }: { row: RejectedPaymentRow }) {
+  const { library, today } = useLibrary();
+  const { kind, payer, recordedBy, paidOn, resolution } = rejectedPayment;
+  const student = target?.student;
+  const unrecordedPaise = calculateUnrecordedPaise(rejectedPayment);
+  const handledText = t(`rejectedPayments:handled.${kind}`, {
+    staffName: getStaffName(library, recordedBy),
+    payment: formatPaymentPhrase(rejectedPayment),
+    date: formatDate(paidOn, today),
+  });
+  return (
+    <ListRow
+      title={
+        student ? getStudentName(student) : (payer?.name ?? t('rejectedPayments:unknownPayer'))
+      }
+      titleVariant="rowTitle"
+      subtitle={joinDetails([!student && payer && formatMobile(payer.mobile), handledText])}
+      icon={IndianRupee}
+      leading={student && <StudentAvatar student={student} />}
+      trailing={resolution ? undefined : formatRupees(unrecordedPaise)}
+      onPress={student && (() => router.push(`/student/${student.id}`))}
+    >
+      {rejectedPayment.recordedPaise > 0 && unrecordedPaise > 0 && (
+        <Text variant="secondary">
+          {t('rejectedPayments:partRecorded', {
+            amount: formatRupees(rejectedPayment.recordedPaise),
+          })}
+        </Text>
+      )}
+      {resolution && <ResolutionLine resolution={resolution} />}
+    </ListRow>
+  );
+}
+
+function ResolutionLine({
+  resolution: { outcome, resolvedBy, resolvedOn },
+}: {
+  resolution: Resolution;
+}) {
+  const { library, today } = useLibrary();
+  return (
+    <>
+      <Badge
+        tone={outcome === 'recorded' ? 'success' : 'neutral'}
+        label={t(`rejectedPayments:outcome.${outcome}`)}
+      />
+      <Text variant="caption" tone="secondary">
+        {joinDetails([getStaffName(library, resolvedBy), formatDate(resolvedOn, today)])}
+      </Text>
+    </>
+  );
+}
+
+function RecordingActions({ row: { rejectedPayment, target } }: { row: RejectedPaymentRow }) {
+  const { recordPayment } = useRejectedPaymentActions();
+  const [isPayerSheetOpen, setIsPayerSheetOpen] = useState(false);
+
+  if (target?.duePaise === 0) {
+    return (
+      <Text variant="secondary">
+        {t('rejectedPayments:hint.nothingDue', { name: getStudentName(target.student) })}
+      </Text>
+    );
+  }
+  if (target) {
+    const amount = formatRupees(calculateRecordablePaise(rejectedPayment, target));
+    return (
+      <Button
+        variant="primary"
+        label={t('rejectedPayments:record', { amount })}
+        onPress={() => recordPayment(rejectedPayment, target.student.id)}
+      />
+    );
+  }
+  return (
+    <>
+      <Text variant="secondary">{t('rejectedPayments:hint.noStudent')}</Text>
+      <Columns>
+        <Button
+          variant="primary"
+          label={t('rejectedPayments:addStudent')}
+          onPress={() => router.push('/student/new')}
+        />
+        <Button
+          variant="outline"
+          label={t('rejectedPayments:chooseStudent')}
+          onPress={() => setIsPayerSheetOpen(true)}
+        />
+      </Columns>
+      <PayerSheet
+        isOpen={isPayerSheetOpen}
+        onClose={() => setIsPayerSheetOpen(false)}
+        onSelect={(studentId) => recordPayment(rejectedPayment, studentId)}
+      />
+    </>
+  );
+}
+
+/** One rejected payment or refund, with the owner's ways to resolve it. */
+export function RejectedPaymentCard({ row }: { row: RejectedPaymentRow }) {
+  const { view, today } = useLibrary();
+  const { saveOutcome } = useRejectedPaymentActions();
+  const [isOutcomeSheetOpen, setIsOutcomeSheetOpen] = useState(false);
+  const { rejectedPayment } = row;
+  const outcome = rejectedPayment.resolution?.outcome;
+
+  if (outcome) {
+    return (
+      <Panel>
+        <MoneySummary row={row} />
+        {outcome !== 'recorded' && (
+          <Button
+            compact
+            variant="text"
+            label={t('rejectedPayments:reopen')}
+            onPress={() => saveOutcome('reopenRejectedPayment', rejectedPayment, outcome)}
+          />
+        )}
+      </Panel>
+    );
+  }
+  return (
+    <Panel>
+      <MoneySummary row={row} />
+      <Banner
+        tone="warning"
+        message={describeOthersRejection(rejectedPayment.rejection, view, today)}
+      />
+      {rejectedPayment.kind === 'payment' && <RecordingActions row={row} />}
+      <Button
+        variant="outline"
+        label={t('rejectedPayments:otherOutcome')}
+        onPress={() => setIsOutcomeSheetOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOutcomeSheetOpen}
+        onClose={() => setIsOutcomeSheetOpen(false)}
+        title={t('rejectedPayments:otherOutcome')}
+        subtitle={t('rejectedPayments:unresolvedAmount', {
+          amount: formatRupees(calculateUnrecordedPaise(rejectedPayment)),
+        })}
+        options={REJECTED_PAYMENT_OUTCOMES.map((value) => ({
+          value,
+          label: t(`rejectedPayments:action.${value}`),
+        }))}
+        value={null}
+        onChange={(value) => saveOutcome('resolveRejectedPayment', rejectedPayment, value)}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,49 @@
+import { formatRupees, type REJECTED_PAYMENT_MUTATIONS } from '../../domain';
+import { t } from '../../i18n';
+import { sumAmounts } from '../syncStatus/presenterParts';
+import type { Correction, Presenters } from '../syncStatus/presenterTypes';
+
+function createListLink(): Correction {
+  return { label: t('rejectedPayments:open'), href: '/rejected-payments' };
+}
+
+export const REJECTED_PAYMENT_PRESENTERS: Presenters<typeof REJECTED_PAYMENT_MUTATIONS> = {
+  recordRejectedPayment: {
+    icon: 'fee',
+    describeEntry: ({ allocations }, { name }) => ({
+      title: t('rejectedPayments:recordRejectedPayment.entry', {
+        amount: formatRupees(sumAmounts(allocations)),
+        name,
+      }),
+    }),
+    getActivityTitle: ({ name }) => t('rejectedPayments:recordRejectedPayment.activity', { name }),
+    findCorrection: createListLink,
+  },
+  resolveRejectedPayment: {
+    icon: 'fee',
+    describeEntry: ({ unrecordedPaise, outcome }) => ({
+      title: t('rejectedPayments:resolveRejectedPayment.entry', {
+        amount: formatRupees(unrecordedPaise),
+      }),
+      details: [t(`rejectedPayments:outcome.${outcome}`)],
+    }),
+    getActivityTitle: () => t('rejectedPayments:resolveRejectedPayment.activity'),
+    listActivityDetails: ({ details: { amountPaise, outcome } }) => [
+      amountPaise && formatRupees(amountPaise),
+      outcome && t(`rejectedPayments:outcome.${outcome}`),
+    ],
+    // Only the owner can open the list.
+    findCorrection: ({ rejectedPaymentId }, { view }) =>
+      view.getRecord('rejectedPayments', rejectedPaymentId) ? createListLink() : null,
+  },
+  reopenRejectedPayment: {
+    icon: 'fee',
+    describeEntry: ({ unrecordedPaise }) => ({
+      title: t('rejectedPayments:reopenRejectedPayment.entry', {
+        amount: formatRupees(unrecordedPaise),
+      }),
+    }),
+    getActivityTitle: () => t('rejectedPayments:reopenRejectedPayment.activity'),
+    findCorrection: createListLink,
+  },
+};

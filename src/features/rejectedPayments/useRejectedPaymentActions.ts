@@ -1,0 +1,65 @@
+import { useConfirm, useSnackbar } from '../../components';
+import {
+  buildPaymentRecording,
+  calculateRecordablePaise,
+  calculateUnrecordedPaise,
+  formatRupees,
+  getCollectTarget,
+  getEarlierDate,
+  type Mutation,
+  type RejectedPayment,
+  type RejectedPaymentOutcome,
+} from '../../domain';
+import { useLibrary } from '../../hooks/useLibrary';
+import { useSaveMutation } from '../../hooks/useSave';
+import { useServices } from '../../hooks/useServices';
+import { formatDate, getStaffName, getStudentName, t } from '../../i18n';
+
+/** What the owner can do with rejected money. A failure is shown in a snackbar. */
+export function useRejectedPaymentActions() {
+  const { view, library, today } = useLibrary();
+  const { generateId } = useServices();
+  const saveMutation = useSaveMutation();
+  const requestConfirmation = useConfirm();
+  const showSnackbar = useSnackbar();
+
+  async function saveChange(mutation: Mutation, successMessage?: string) {
+    const result = await saveMutation(mutation);
+    const message = result.isAccepted ? successMessage : result.message;
+    if (message) showSnackbar(message);
+  }
+
+  async function recordPayment(rejectedPayment: RejectedPayment, studentId: string) {
+    const target = getCollectTarget(view, { studentId });
+    if (!target) return;
+    const amount = formatRupees(calculateRecordablePaise(rejectedPayment, target));
+    const name = getStudentName(target.student);
+    const isConfirmed = await requestConfirmation({
+      title: t('rejectedPayments:record.title', { amount, name }),
+      message: t('rejectedPayments:record.message', {
+        staffName: getStaffName(library, rejectedPayment.recordedBy),
+        date: formatDate(getEarlierDate(rejectedPayment.paidOn, today), today),
+      }),
+      confirmLabel: t('rejectedPayments:record', { amount }),
+    });
+    if (!isConfirmed) return;
+    await saveChange(
+      buildPaymentRecording(rejectedPayment, target, generateId),
+      t('rejectedPayments:record.done', { amount, name }),
+    );
+  }
+
+  function saveOutcome(
+    type: 'resolveRejectedPayment' | 'reopenRejectedPayment',
+    rejectedPayment: RejectedPayment,
+    outcome: RejectedPaymentOutcome,
+  ) {
+    const unrecordedPaise = calculateUnrecordedPaise(rejectedPayment);
+    return saveChange({
+      type,
+      input: { rejectedPaymentId: rejectedPayment.id, unrecordedPaise, outcome },
+    });
+  }
+
+  return { recordPayment, saveOutcome };
+}

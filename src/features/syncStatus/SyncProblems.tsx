@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+
+import { Banner, ListRow } from '../../components';
+import {
+  formatRupees,
+  listRejectedPayments,
+  sumUnresolvedPayments,
+  type LibraryView,
+} from '../../domain';
+import { useSyncState } from '../../hooks/useSession';
+import { findOtherFailedLibraryId } from '../../hooks/useSyncStatus';
+import { t } from '../../i18n';
+import { DamagedValuesPanel } from './DamagedValuesPanel';
+
+/** Only the owner's view holds rejected payments. */
+function RejectedPaymentsRow({ view }: { view: LibraryView }) {
+  if (listRejectedPayments(view).length === 0) return null;
+  const unresolvedPaise = sumUnresolvedPayments(view);
+  return (
+    <ListRow
+      icon={IndianRupee}
+      title={t('rejectedPayments:title')}
+      subtitle={
+        unresolvedPaise > 0
+          ? t('rejectedPayments:unresolvedAmount', { amount: formatRupees(unresolvedPaise) })
+          : t('rejectedPayments:allResolved')
+      }
+      onPress={() => router.push('/rejected-payments')}
+    />
+  );
+}
+
+/** Every problem of the library besides its entries. None hides another. */
+export function SyncProblems({ libraryId }: { libraryId: string }) {
+  const { isOnline, queues, openLibrary } = useSyncState((state) => state);
+  const queue = queues[libraryId];
+  const library = openLibrary?.libraryId === libraryId ? openLibrary : null;
+  const isFailing = queue?.sendStatus === 'failing' || library?.isFetchFailing;
+  const failedLibraryId = findOtherFailedLibraryId(queues, libraryId);
+
+  return (
+    <>
+      {queue?.sendStatus === 'updateRequired' && (
+        <Banner tone="warning" message={t('syncStatus:problem.updateRequired')} />
+      )}
+      {!isOnline && <Banner tone="offline" message={t('syncStatus:problem.offline')} />}
+      {isOnline && isFailing && <Banner tone="warning" message={t('syncStatus:problem.failing')} />}
+      {library?.isStorageFull && (
+        <Banner tone="warning" message={t('syncStatus:problem.storageFull')} />
+      )}
+      {failedLibraryId && (
+        <Banner
+          tone="warning"
+          message={t('syncStatus:banner.otherLibrary')}
+          action={{
+            label: t('syncStatus:review'),
+            onPress: () => router.push(`/sync?libraryId=${failedLibraryId}`),
+          }}
+        />
+      )}
+      {queue?.unreadableValueCount ? <DamagedValuesPanel libraryId={libraryId} /> : null}
+      {library?.view && <RejectedPaymentsRow view={library.view} />}
+    </>
+  );
+}

@@ -45,11 +45,13 @@ export function buildManager(permissions: Permission[], overrides: Partial<Membe
 
 /** A full-day plan of 30 days at ₹800. */
 export function buildPlan(overrides: Partial<MutationInput<'addPlan'>> = {}): Mutation<'addPlan'> {
+  const id = randomUUID();
   return {
     type: 'addPlan',
     input: {
-      id: randomUUID(),
-      name: 'Monthly',
+      id,
+      // A library's plans have unique names.
+      name: `Plan ${id.slice(0, 8)}`,
       type: 'full_day',
       unitCount: 30,
       durationUnit: 'day',

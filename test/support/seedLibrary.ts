@@ -146,7 +146,7 @@ export async function seedLibrary(
   const library = new SeededLibrary(server, owner, libraryId);
   await library.loadSeats();
   if (plan) {
-    const planMutation = buildPlan(plan);
+    const planMutation = buildPlan({ name: 'Monthly', ...plan });
     await library.runMutations([planMutation]);
     library.planId = planMutation.input.id;
   }

@@ -33,3 +33,10 @@ export function listActivePlans(view: LibraryView): Plan[] {
 export function getShiftName(view: LibraryView, shiftId: string | null): string {
   return shiftId === null ? FULL_DAY_LABEL : (view.getRecord('shifts', shiftId)?.name ?? 'a shift');
 }
+
+export function getSetupProgress(view: LibraryView): { hasPlan: boolean; hasStudent: boolean } {
+  return {
+    hasPlan: listActivePlans(view).length > 0,
+    hasStudent: view.listLedgerTiers().some((ledgers) => ledgers.length > 0),
+  };
+}

@@ -9,7 +9,7 @@ export type PlanRejection =
       code: 'setupChanged';
       collectionName: SetupCollectionName;
       recordId: string;
-      fields: SetupField[];
+      field: SetupField;
       lastChange: Attribution | null;
     }
   | { code: 'duplicatePlanName'; name: string }

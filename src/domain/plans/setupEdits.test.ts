@@ -32,7 +32,7 @@ describe('two phones edit one record', () => {
   test('a price that was set for 30 days is refused once the plan lasts 90', async () => {
     const lateEdit = createPlanEdit({ pricePaise: 850_00 });
     await library.acceptMutation(createPlanEdit({ unitCount: 90 }));
-    expect(await library.getRejection(lateEdit)).toMatchObject({ fields: ['unitCount'] });
+    expect(await library.getRejection(lateEdit)).toMatchObject({ field: 'unitCount' });
   });
 
   test.each([{ name: 'Regular' }, { pricePaise: 900_00 }])(
@@ -51,7 +51,7 @@ describe('two phones edit one record', () => {
       input: buildShiftEdit(shift, { endTime: '09:00' }),
     });
     const lateEdit = { type: 'editShift', input: buildShiftEdit(shift, { startTime: '10:00' }) };
-    expect(await library.getRejection(lateEdit)).toMatchObject({ fields: ['endTime'] });
+    expect(await library.getRejection(lateEdit)).toMatchObject({ field: 'endTime' });
   });
 
   test('the order of the stored shift prices is no change', () => {

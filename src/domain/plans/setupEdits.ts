@@ -1,36 +1,24 @@
 import type { Attribution } from '../billing/records';
 import { rejectWith, type Rejected } from '../mutations/rejections';
+import { findOverwrittenField } from '../records';
 import type { Plan, PlanFields, Shift, ShiftFields } from './records';
 import type { SetupCollectionName, SetupField } from './rejections';
 
 type SetupValues = Partial<Record<SetupField, unknown>>;
 
-/** Firestore returns the keys of a map in its own order. */
-function isSameValue(first: unknown, second: unknown): boolean {
-  if (!first || !second || typeof first !== 'object' || typeof second !== 'object')
-    return first === second;
-  return Object.keys({ ...first, ...second }).every(
-    (key) => Reflect.get(first, key) === Reflect.get(second, key),
-  );
-}
-
 /** Refuses an edit when a field that its user saw has since got a value other than the edit's own. */
 export function checkExpectedFields(
   collectionName: SetupCollectionName,
   record: SetupValues & { id: string; lastChange?: Attribution },
-  { changes, expectedFields = {} }: { changes: SetupValues; expectedFields?: SetupValues },
+  { changes, expectedFields }: { changes: SetupValues; expectedFields?: SetupValues },
 ): Rejected | null {
-  const fields = (Object.keys(expectedFields) as SetupField[]).filter(
-    (field) =>
-      !isSameValue(record[field], expectedFields[field]) &&
-      !isSameValue(record[field], changes[field]),
-  );
-  if (fields.length === 0) return null;
+  const field = findOverwrittenField<SetupValues>(record, expectedFields, changes);
+  if (!field) return null;
   return rejectWith({
     code: 'setupChanged',
     collectionName,
     recordId: record.id,
-    fields,
+    field,
     lastChange: record.lastChange ?? null,
   });
 }

@@ -3,6 +3,7 @@ import {
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
+import { getShiftName } from '../../i18n';
 import { getSeatMap } from './seatMap';
 
 let library: LibraryFixture;
@@ -16,7 +17,10 @@ function getCurrentSeatMap() {
 }
 
 function listFreeCounts() {
-  return getCurrentSeatMap().shiftCounts.map(({ name, freeCount }) => [name, freeCount]);
+  return getCurrentSeatMap().shiftCounts.map(({ shiftId, freeCount }) => [
+    getShiftName(library.view, shiftId),
+    freeCount,
+  ]);
 }
 
 test('has one Full day row in a library without shifts', () => {

@@ -92,6 +92,6 @@ test('a late rename does not overwrite a newer label', async () => {
   const lateEdit = { type: 'editSeat', input: { ...input, expectedFields: { label: 'S1' } } };
   expect(await library.getRejection(lateEdit)).toMatchObject({
     code: 'setupChanged',
-    fields: ['label'],
+    field: 'label',
   });
 });

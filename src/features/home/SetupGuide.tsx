@@ -6,17 +6,16 @@ import Table from 'lucide-react-native/icons/table';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import { Icon, IconTile, ListRow, Panel, RowGroup } from '../../components';
-import { listActivePlans } from '../../domain';
-import { useAccess, useLibrary } from '../../hooks/useLibrary';
+import { getSetupProgress } from '../../domain';
+import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 
 /** Leads the owner of a library without students to a first plan and a first student. */
 export function SetupGuide() {
-  const { view } = useLibrary();
+  const { hasPlan, hasStudent } = useLibraryQuery(getSetupProgress);
   const isOwner = useAccess('owner');
-  if (!isOwner || view.listRecords('students').length > 0) return null;
+  if (!isOwner || hasStudent) return null;
 
-  const hasPlan = listActivePlans(view).length > 0;
   const chevron = <Icon icon={ChevronRight} tone="secondary" size={18} />;
   return (
     <Panel label={t('home:setup.title')} trailing={t('home:setup.step', { step: hasPlan ? 2 : 1 })}>

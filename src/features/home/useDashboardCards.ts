@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { useMember } from '../../hooks/useLibrary';
 import { useAccount, usePreferences } from '../../hooks/useSession';
 import { listMemberCards, type CardPreference } from './dashboardCards';
@@ -8,7 +6,7 @@ export function useDashboardCards() {
   const { preferences } = useAccount();
   const member = useMember();
   const prefs = usePreferences((state) => state.dashboardsByLibraryId[member.libraryId]);
-  const cards = useMemo(() => listMemberCards(member, prefs), [member, prefs]);
+  const cards = listMemberCards(member, prefs);
 
   function saveCards(nextCards: CardPreference[]): void {
     preferences.updateDashboard(member.libraryId, { cards: nextCards });

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, PendingSyncBadge, Pressable, Text } from '../../components';
@@ -8,7 +7,7 @@ import { SEAT_TONES, useSeatStyles } from './seatColors';
 import { SelectionMark, SHORT_LABEL_LENGTH, type SeatItemProps } from './SeatTile';
 import { ShiftMarks } from './ShiftMarks';
 
-export const SeatListRow = memo(function SeatListRow({
+export function SeatListRow({
   summary,
   appearance,
   isPendingSync,
@@ -58,7 +57,7 @@ export const SeatListRow = memo(function SeatListRow({
       </View>
     </Pressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },

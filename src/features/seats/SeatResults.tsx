@@ -1,4 +1,4 @@
-import { memo, useCallback, useLayoutEffect, useMemo, useRef, type Dispatch } from 'react';
+import type { Dispatch } from 'react';
 
 import { filterSeatRows, listSeatRows, type Shift } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
@@ -17,7 +17,7 @@ interface SeatResultsProps extends SeatFilter, Pick<SeatsState, 'exchange'> {
 }
 
 /** The filters and the seats that match them. */
-export const SeatResults = memo(function SeatResults({
+export function SeatResults({
   shifts,
   shiftId,
   status,
@@ -29,20 +29,16 @@ export const SeatResults = memo(function SeatResults({
 }: SeatResultsProps) {
   const layout = usePreferences((state) => state.seatLayout);
   const rows = useLibraryQuery(listSeatRows, shiftId);
-  const rowsByStatus = useMemo(() => filterSeatRows(rows, searchText), [rows, searchText]);
+  const rowsByStatus = filterSeatRows(rows, searchText);
 
-  // The ref keeps the handler stable, so that a save does not re-render every tile.
-  const rowsRef = useRef(rows);
-  useLayoutEffect(() => {
-    rowsRef.current = rows;
-  }, [rows]);
-  const handleSeatPress = useCallback(
-    (seatId: string) => {
-      const row = rowsRef.current.find(({ summary }) => summary.seat.id === seatId);
-      dispatch({ type: 'pressSeat', seatId, holders: row?.holders ?? [] });
-    },
-    [dispatch],
-  );
+  function openSeat(seatId: string) {
+    dispatch({ type: 'openSheet', sheet: { kind: 'detail', seatId } });
+  }
+
+  function pickSeat(seatId: string) {
+    const row = rows.find(({ summary }) => summary.seat.id === seatId);
+    dispatch({ type: 'pickSeat', seatId, holders: row?.holders ?? [] });
+  }
 
   return (
     <>
@@ -59,7 +55,7 @@ export const SeatResults = memo(function SeatResults({
         isExchanging={exchange !== null}
         selectedSeatId={exchange?.first?.seatId}
         filterKey={`${shiftId}/${status}/${searchText}`}
-        onPressSeat={handleSeatPress}
+        onPressSeat={exchange ? pickSeat : openSeat}
         emptyState={
           <SeatsEmptyState
             status={status}
@@ -73,4 +69,4 @@ export const SeatResults = memo(function SeatResults({
       />
     </>
   );
-});
+}

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Pressable, Text } from '../../components';
@@ -35,7 +34,7 @@ export function SelectionMark() {
   );
 }
 
-export const SeatTile = memo(function SeatTile({
+export function SeatTile({
   summary,
   appearance,
   isPendingSync,
@@ -87,7 +86,7 @@ export const SeatTile = memo(function SeatTile({
       {isSelected && <SelectionMark />}
     </Pressable>
   );
-});
+}
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {

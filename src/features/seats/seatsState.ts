@@ -16,7 +16,7 @@ export interface SeatsState {
 export type SeatsAction =
   | { type: 'openSheet'; sheet: SeatSheetState }
   | { type: 'closeSheet' }
-  | { type: 'pressSeat'; seatId: string; holders: readonly SeatHolder[] }
+  | { type: 'pickSeat'; seatId: string; holders: readonly SeatHolder[] }
   | { type: 'startExchange'; first: Membership | null }
   | { type: 'pickHolder'; membership: Membership }
   | { type: 'endExchange' };
@@ -37,9 +37,8 @@ export function reduceSeatsState(state: SeatsState, action: SeatsAction): SeatsS
       return { ...state, sheet: action.sheet };
     case 'closeSheet':
       return { ...state, sheet: null };
-    case 'pressSeat': {
+    case 'pickSeat': {
       const { seatId, holders } = action;
-      if (!state.exchange) return { ...state, sheet: { kind: 'detail', seatId } };
       if (holders.length > 1) return { ...state, sheet: { kind: 'chooseHolder', seatId, holders } };
       return holders[0] ? pickHolder(state, holders[0].membership) : state;
     }

@@ -95,7 +95,7 @@ export const plans = {
     'There is already a plan called {{name}}. Use that one, or choose another name.',
   'rejection.duplicateShiftName':
     'There is already a shift called {{name}}. Use that one, or choose another name.',
-  'rejection.setupChanged': 'Changed in the meantime: {{fields}}. Check it and edit again.',
+  'rejection.setupChanged': 'Changed in the meantime: {{field}}. Check it and edit again.',
   'rejection.lastEdit': '{{name}} edited it on {{date}}.',
   'field.name': 'name',
   'field.hours': 'hours',

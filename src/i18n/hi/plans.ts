@@ -96,7 +96,7 @@ export const plans: Translation<'plans'> = {
   'shift.nextDay': 'अगले दिन',
   'rejection.duplicatePlanName': '{{name}} नाम का प्लान पहले से है। वही इस्तेमाल करें, या दूसरा नाम रखें।',
   'rejection.duplicateShiftName': '{{name}} नाम की शिफ़्ट पहले से है। वही इस्तेमाल करें, या दूसरा नाम रखें।',
-  'rejection.setupChanged': 'इस बीच यह बदल चुका है: {{fields}}। देखकर दोबारा बदलें।',
+  'rejection.setupChanged': 'इस बीच यह बदल चुका है: {{field}}। देखकर दोबारा बदलें।',
   'rejection.lastEdit': '{{name}} ने {{date}} को बदलाव किया था।',
   'field.name': 'नाम',
   'field.hours': 'समय',

@@ -19,9 +19,8 @@ const FIELD_KEYS: Record<SetupField, PlainKey> = {
 };
 
 export const PLAN_DESCRIBERS: RejectionDescribers<PlanRejection> = {
-  setupChanged: ({ fields, lastChange }, context) => {
-    const fieldNames = new Set(fields.map((field) => t(FIELD_KEYS[field])));
-    const message = t('plans:rejection.setupChanged', { fields: [...fieldNames].join(', ') });
+  setupChanged: ({ field, lastChange }, context) => {
+    const message = t('plans:rejection.setupChanged', { field: t(FIELD_KEYS[field]) });
     return lastChange
       ? `${t('plans:rejection.lastEdit', formatAttribution(lastChange, context))} ${message}`
       : message;

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -30,7 +30,7 @@ export function PhotoButton({ photoPath, onChange, getForm }: PhotoButtonProps) 
   const pickPhoto = usePhotoPicker();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isPicking, setIsPicking] = useState(false);
-  const photoUri = useMemo(() => photoPath && photos.getPhotoUri(photoPath), [photos, photoPath]);
+  const photoUri = photoPath && photos.getPhotoUri(photoPath);
 
   async function replacePhoto(source: PhotoSource) {
     setIsPicking(true);

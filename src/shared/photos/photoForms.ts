@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { create } from 'zustand';
 
@@ -39,10 +39,7 @@ function addOpenFormCount(delta: 1 | -1): void {
 export function useSuspendedFormStorage() {
   const services = useServices();
   const { userId, libraryId } = useMember();
-  return useMemo(
-    () => createStoredValue(services, `photoForm/v1/${userId}/${libraryId}`, suspendedFormSchema),
-    [services, userId, libraryId],
-  );
+  return createStoredValue(services, `photoForm/v1/${userId}/${libraryId}`, suspendedFormSchema);
 }
 
 /**

@@ -129,7 +129,7 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
     };
   }
 
-  function buildEnrolment(fields: MembershipFields, paidPaise = billing.paidPaise): Enrolment {
+  function buildEnrolment(fields: MembershipFields, paidPaise?: number): Enrolment {
     const { feePaise, registrationFeePaise, discountPaise } = billing;
     const earlierDuePaise = Math.min(correctedEnrolment?.invoice.earlierDuePaise ?? 0, feePaise);
     return {
@@ -141,7 +141,7 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
         discountPaise,
         ...(earlierDuePaise > 0 && { earlierDuePaise }),
       },
-      payment: buildPayment(paidPaise),
+      payment: buildPayment(paidPaise ?? billing.paidPaise),
     };
   }
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Button, Footer, Screen, SyncBanner } from '../../components';
 import { t } from '../../i18n';
-import { useSharePdf } from '../documents/useSharePdf';
+import { useSharePdf } from '../../shared/documents/useSharePdf';
 import { useOpenWhatsApp } from '../messages/useContactActions';
 import { formatReceiptMessage, type Receipt } from './receipt';
 import { buildReceiptHtml } from './receiptPdf';

@@ -4,8 +4,8 @@ import {
   buildTableHtml,
   buildValueListHtml,
   type TableRow,
-} from '../documents/documentHtml';
-import { buildHtml } from '../documents/html';
+} from '../../shared/documents/documentHtml';
+import { buildHtml } from '../../shared/documents/html';
 import type { Receipt } from './receipt';
 
 function buildPaymentsHtml({ payments, paidText }: Receipt) {

@@ -32,7 +32,7 @@ import {
   type LabelledAmount,
   type PlainKey,
 } from '../../i18n';
-import type { LabelledValue } from '../documents/documentHtml';
+import type { LabelledValue } from '../../shared/documents/documentHtml';
 import type { Report, ReportColumn, ReportKind, ReportRow } from './report';
 
 export interface ReportRequest {

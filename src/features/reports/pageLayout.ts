@@ -2,7 +2,7 @@
 // split into pages here. Text cannot be measured before printing, so heights are upper estimates.
 // Lengths are in CSS points, and follow `DOCUMENT_STYLES` and `REPORT_STYLES`.
 import type { Library } from '../../domain';
-import type { TableRow } from '../documents/documentHtml';
+import type { TableRow } from '../../shared/documents/documentHtml';
 import type { ReportColumn } from './report';
 
 /** A4 less its margins is 523 × 770. WebKit prints content about 7% larger than Chromium does. */

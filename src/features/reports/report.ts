@@ -1,5 +1,5 @@
 import type { CollectionName } from '../../domain';
-import type { LabelledValue, TableColumn, TableRow } from '../documents/documentHtml';
+import type { LabelledValue, TableColumn, TableRow } from '../../shared/documents/documentHtml';
 
 export const REPORT_KINDS = ['students', 'fees', 'expenses'] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];

@@ -1,10 +1,14 @@
 import type { Library, LocalDate, Period } from '../../domain';
 import { mapInBatches, type BatchOptions } from '../../eventLoop/mapInBatches';
 import { formatFullDate, formatFullPeriod, formatMonth, isWholeMonth, t } from '../../i18n';
+import {
+  buildDocumentHtml,
+  buildTableHtml,
+  buildValueListHtml,
+} from '../../shared/documents/documentHtml';
+import { buildHtml } from '../../shared/documents/html';
+import type { PdfDocument } from '../../shared/documents/useSharePdf';
 import { palettes } from '../../theme/colors';
-import { buildDocumentHtml, buildTableHtml, buildValueListHtml } from '../documents/documentHtml';
-import { buildHtml } from '../documents/html';
-import type { PdfDocument } from '../documents/useSharePdf';
 import {
   CELL_PADDING,
   estimateSummaryHeight,

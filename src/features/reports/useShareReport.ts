@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { t } from '../../i18n';
-import { useSharePdf } from '../documents/useSharePdf';
+import { useSharePdf } from '../../shared/documents/useSharePdf';
 import type { Report } from './report';
 import { buildReportPdf, type ReportContext } from './reportPdf';
 

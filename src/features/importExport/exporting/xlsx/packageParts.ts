@@ -1,4 +1,4 @@
-import { escapeHtml } from '../../../documents/html';
+import { escapeHtml } from '../../../../shared/documents/html';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const RELATIONSHIP_TYPES = `${SCHEMAS}/officeDocument/2006/relationships`;

@@ -1,4 +1,4 @@
-import { escapeHtml } from '../../../documents/html';
+import { escapeHtml } from '../../../../shared/documents/html';
 import { SPREADSHEET_NAMESPACE, STYLE_INDEXES } from './packageParts';
 
 /** A `date` value is `YYYY-MM-DD`. No type is a formula. */

@@ -1,9 +1,10 @@
 import { LibraryGate } from '../../src/components';
 import { ManagersScreen } from '../../src/features/managers/ManagersScreen';
+import { t } from '../../src/i18n';
 
 export default function ManagersRoute() {
   return (
-    <LibraryGate title="Managers" requirement="owner">
+    <LibraryGate title={t('managers:title')} requirement="owner">
       <ManagersScreen />
     </LibraryGate>
   );

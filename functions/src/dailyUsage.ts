@@ -39,7 +39,8 @@ export async function readDailyQuota(
   const storedUsage = await transaction.getDocument<DailyUsage>(path);
   const counts = storedUsage?.utcDate === utcDate ? { ...storedUsage.counts } : {};
   return {
-    getRemainingCount: (limitName) => DAILY_LIMITS[limitName] - (counts[limitName] ?? 0),
+    getRemainingCount: (limitName) =>
+      Math.max(0, DAILY_LIMITS[limitName] - (counts[limitName] ?? 0)),
     addUsage(limitName, count) {
       if (count === 0) return;
       counts[limitName] = (counts[limitName] ?? 0) + count;

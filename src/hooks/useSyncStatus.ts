@@ -16,6 +16,7 @@ export interface SyncStatus {
   rejectedCount: number;
   hasDamagedValues: boolean;
   isFailing: boolean;
+  isDailyLimitReached: boolean;
   isUpdateRequired: boolean;
   /** Another library with a rejected entry or a damaged value. */
   failedLibraryId: string | null;
@@ -48,6 +49,7 @@ export function getSyncStatus(state: SyncState): SyncStatus {
     rejectedCount: queue?.rejectedEntries.length ?? 0,
     hasDamagedValues: Boolean(queue?.unreadableValueCount),
     isFailing: queue?.sendStatus === 'failing' || openLibrary?.isFetchFailing === true,
+    isDailyLimitReached: queue?.sendStatus === 'dailyLimitReached',
     isUpdateRequired: queue?.sendStatus === 'updateRequired',
     failedLibraryId: findOtherFailedLibraryId(queues, openLibrary?.libraryId),
     otherPendingCount: otherQueues.reduce(

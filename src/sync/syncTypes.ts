@@ -34,7 +34,7 @@ export interface QueueState {
   /** In the order in which they were saved. */
   rejectedEntries: readonly RejectedEntry[];
   /** `failing` follows repeated failures while online; the sender keeps retrying. */
-  sendStatus: 'idle' | 'sending' | 'failing' | 'updateRequired';
+  sendStatus: 'idle' | 'sending' | 'failing' | 'updateRequired' | 'dailyLimitReached';
   /** How many of `pendingEntries` the server has accepted; absent when there are none. */
   acceptedCount?: number;
   /** Stored values that are damaged; absent when there are none. */

@@ -23,7 +23,7 @@ describe('createLibrary', () => {
     const labels = (await library.listRecords('seats')).map((seat) => seat.label);
     expect(labels).toHaveLength(500);
     expect(labels).toEqual(expect.arrayContaining(['S1', 'S500']));
-    expect(await library.listRecords('templates')).toHaveLength(8);
+    expect(await library.listRecords('templates')).toHaveLength(10);
     expect(await library.fetchLibrary()).toMatchObject({
       expiringDays: 5,
       countryCode: '+91',

@@ -28,7 +28,13 @@ function listCatalogueMutations(library: SeededLibrary): Mutation[] {
   const seatId = library.getSeatId('S5');
   return [
     { type: 'setFirstReceiptNo', input: { receiptNo: 101 } },
-    { type: 'editLibrary', input: { changes: { name: 'South Hall', upiId: 'hall@example' } } },
+    {
+      type: 'editLibrary',
+      input: {
+        changes: { name: 'South Hall', upiId: 'hall@example' },
+        expectedFields: { name: 'North Hall', upiId: '' },
+      },
+    },
     buildSeats(['Cabin 1']),
     { type: 'editSeat', input: { seatId, changes: { isActive: false } } },
     { type: 'deleteSeat', input: { seatId } },

@@ -9,6 +9,7 @@ import {
   type MutationResult,
   type SendMutationsResponse,
 } from '../../../src/domain';
+import { readDailyQuota } from '../dailyUsage';
 import type { ServerContext } from '../serverContext';
 import { MutationBatch, type ReceivedMutation } from './MutationBatch';
 import { createTransactionSource } from './transactionSource';
@@ -22,8 +23,8 @@ function toResult({ mutationId, sequenceNumber, rejection }: ActivityEntry): Mut
 }
 
 /**
- * Runs each mutation at most once, in one transaction. When a read fails or the batch is full, those
- * before it are still committed, and the results end there.
+ * Runs each mutation at most once, in one transaction. When a read fails, the batch is full or the
+ * user's daily limit is reached, those before it are still committed, and the results end there.
  */
 export function commitMutations(
   server: ServerContext,
@@ -36,9 +37,10 @@ export function commitMutations(
   }
 
   return server.database.runTransaction(async (transaction) => {
-    const [library, member, ...storedEntries] = await Promise.all([
+    const [library, member, quota, ...storedEntries] = await Promise.all([
       transaction.getDocument<Library>(getLibraryPath(libraryId)),
       transaction.getDocument<Member>(getMemberPath(libraryId, userId)),
+      readDailyQuota(transaction, userId, server.getNowMs()),
       ...mutations.map(({ entryId }) =>
         transaction.getDocument<ActivityEntry>(
           getLibraryDocumentPath(libraryId, 'mutations', entryId),
@@ -58,14 +60,25 @@ export function commitMutations(
 
     const source = createTransactionSource(server.database, transaction, library);
     const batch = new MutationBatch(source, member, server.getNowMs(), reportMutationError);
-    await batch.prefetchRecords(mutations.filter((_, index) => !storedEntries[index]));
+    const limitName = member.role === 'owner' ? 'ownerMutationCount' : 'managerMutationCount';
+    const remainingCount = quota.getRemainingCount(limitName);
+    const newMutations = mutations.filter((_, index) => !storedEntries[index]);
+    await batch.prefetchRecords(newMutations.slice(0, remainingCount));
 
     const results: MutationResult[] = [];
+    let addedCount = 0;
     let stopReason: SendMutationsResponse['stopReason'] = null;
     for (const [index, mutation] of mutations.entries()) {
       if (batch.isFull()) break;
+      const storedEntry = storedEntries[index];
+      // A rejection would be final. Without a result, the mutation stays in the phone's queue.
+      if (!storedEntry && addedCount >= remainingCount) {
+        stopReason = 'dailyLimitReached';
+        break;
+      }
       try {
-        results.push(toResult(storedEntries[index] ?? (await batch.addMutation(mutation))));
+        results.push(toResult(storedEntry ?? (await batch.addMutation(mutation))));
+        if (!storedEntry) addedCount += 1;
       } catch (error) {
         reportMutationError(mutation.entryId, error);
         stopReason = 'serverError';
@@ -73,6 +86,7 @@ export function commitMutations(
       }
     }
     await batch.writeBatch(server.database, transaction);
+    quota.addUsage(limitName, addedCount);
     return { results, stopReason };
   });
 }

@@ -33,6 +33,9 @@ export function SyncBanner() {
       <Banner tone="warning" message={addPendingCount(t('syncStatus:status.updateRequired'))} />
     );
   }
+  if (status.isDailyLimitReached) {
+    return <Banner tone="warning" message={addPendingCount(t('syncStatus:banner.dailyLimit'))} />;
+  }
   if (!status.isOnline || status.isFailing) {
     const text = t(status.isOnline ? 'syncStatus:banner.failing' : 'syncStatus:status.offline');
     return <Banner tone="offline" message={addPendingCount(text)} />;

@@ -16,8 +16,8 @@ describe('editLibrary', () => {
   });
 
   describe('after another phone has set the UPI ID', () => {
-    function buildEdit(changes, previousValues) {
-      return { type: 'editLibrary', input: { changes, previousValues } };
+    function buildEdit(changes, expectedFields) {
+      return { type: 'editLibrary', input: { changes, expectedFields } };
     }
 
     beforeEach(() => library.acceptMutation(buildEdit({ upiId: 'new@upi' }, { upiId: '' })));

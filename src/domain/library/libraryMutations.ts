@@ -4,8 +4,9 @@ import { createChangesSchema, createCountSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import { acceptChanges, defineMutation } from '../mutations/definition';
 import { rejectWith } from '../mutations/rejections';
+import { findOverwrittenField } from '../records';
 import type { Library } from './library';
-import { libraryProfileSchema } from './profile';
+import { libraryProfileSchema, type LibraryProfile } from './profile';
 
 export const receiptNoSchema = createCountSchema(1, LIMITS.receiptNo);
 
@@ -19,17 +20,10 @@ export const editLibrary = defineMutation({
   inputSchema: z.strictObject({
     changes: createChangesSchema(libraryProfileSchema),
     /** The values that the user saw in the changed fields. */
-    previousValues: createChangesSchema(libraryProfileSchema).optional(),
+    expectedFields: createChangesSchema(libraryProfileSchema).optional(),
   }),
-  async applyMutation({ library }, { changes, previousValues = {} }) {
-    const fieldName = libraryProfileSchema
-      .keyof()
-      .options.find(
-        (name) =>
-          name in previousValues &&
-          library[name] !== previousValues[name] &&
-          library[name] !== changes[name],
-      );
+  async applyMutation({ library }, { changes, expectedFields }) {
+    const fieldName = findOverwrittenField<LibraryProfile>(library, expectedFields, changes);
     if (fieldName) return rejectWith({ code: 'profileChanged', fieldName });
     return acceptChanges([], {}, changes);
   },

@@ -44,7 +44,7 @@ export type MutationResult = { mutationId: string } & (
 /** `results` covers a prefix of the request. A mutation without a result must be sent again. */
 export interface SendMutationsResponse {
   results: MutationResult[];
-  stopReason: 'serverError' | 'unsupportedProtocol' | 'invalidRequest' | null;
+  stopReason: 'serverError' | 'unsupportedProtocol' | 'invalidRequest' | 'dailyLimitReached' | null;
 }
 
 /** A document of `mutations`: the idempotency record and the activity log entry. */

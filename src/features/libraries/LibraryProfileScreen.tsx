@@ -52,8 +52,8 @@ export function LibraryProfileScreen() {
   const handleSave = handleSubmit(async (profile) => {
     const changes = pickChangedFields(original, profile);
     if (Object.keys(changes).length > 0) {
-      const previousValues = pickChangedFields(profile, original);
-      const isSaved = await saveForm({ type: 'editLibrary', input: { changes, previousValues } });
+      const expectedFields = pickChangedFields(profile, original);
+      const isSaved = await saveForm({ type: 'editLibrary', input: { changes, expectedFields } });
       if (!isSaved) return;
       showSnackbar(t('libraries:profile.saved'));
     }

@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Mail from 'lucide-react-native/icons/mail';
 import Share2 from 'lucide-react-native/icons/share-2';
 import X from 'lucide-react-native/icons/x';
 import { Children, type ReactNode } from 'react';
@@ -57,7 +56,6 @@ function InviteRow({ invite, onPress }: { invite: Invite; onPress: () => void })
 
   return (
     <ListRow
-      icon={Mail}
       title={displayName ?? email}
       subtitle={displayName && email}
       onPress={onPress}

@@ -45,6 +45,9 @@ export function SyncProblems({ libraryId }: { libraryId: string }) {
         <Banner tone="warning" message={t('syncStatus:problem.updateRequired')} />
       )}
       {!isOnline && <Banner tone="offline" message={t('syncStatus:problem.offline')} />}
+      {queue?.sendStatus === 'dailyLimitReached' && (
+        <Banner tone="warning" message={t('syncStatus:problem.dailyLimit')} />
+      )}
       {isOnline && isFailing && <Banner tone="warning" message={t('syncStatus:problem.failing')} />}
       {library?.isStorageFull && (
         <Banner tone="warning" message={t('syncStatus:problem.storageFull')} />

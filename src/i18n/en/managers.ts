@@ -49,8 +49,7 @@ export const managers = {
   'permission.plans': 'Plans & shifts',
   'permission.reports': 'Reports',
   'permission.templates': 'Templates',
-  'permissionDescription.students':
-    'See every student’s details. Add, edit, renew, mark left and delete',
+  'permissionDescription.students': 'See every student’s details. Add, edit, renew and mark left',
   'permissionDescription.fees':
     'See every student, due and payment, and each month’s collections. Collect, discount, waive, void and refund',
   'permissionDescription.expenses': 'See, add, edit and delete every expense, salaries included',

@@ -75,4 +75,7 @@ export const syncStatus = {
   rejectedAdmission: '{{name}} was not saved',
   'rejectedAdmission.message': '{{reason}} All that you entered is kept.',
   'rejectedAdmission.action': 'Review and correct',
+  'banner.dailyLimit': 'Today’s limit of changes is reached',
+  'problem.dailyLimit':
+    'You have sent the most changes that Baithak takes in a day. The rest are safe on this phone, and are sent by themselves tomorrow.',
 } as const;

@@ -50,8 +50,7 @@ export const managers: Translation<'managers'> = {
   'permission.plans': 'प्लान और शिफ़्ट',
   'permission.reports': 'रिपोर्ट',
   'permission.templates': 'टेम्पलेट',
-  'permissionDescription.students':
-    'हर विद्यार्थी की जानकारी देखें। दाखिला, बदलाव, रिन्यू, छोड़ना और हटाना',
+  'permissionDescription.students': 'हर विद्यार्थी की जानकारी देखें। दाखिला, बदलाव, रिन्यू और छोड़ना',
   'permissionDescription.fees':
     'हर विद्यार्थी, बकाया, भुगतान और हर महीने की कुल फ़ीस देखें। फ़ीस लेना, छूट, माफ़, रद्द और वापसी',
   'permissionDescription.expenses': 'तनख्वाह समेत हर खर्च देखें, जोड़ें, बदलें और हटाएँ',

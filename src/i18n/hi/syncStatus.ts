@@ -75,4 +75,7 @@ export const syncStatus: Translation<'syncStatus'> = {
   rejectedAdmission: '{{name}} का दाखिला सेव नहीं हुआ',
   'rejectedAdmission.message': '{{reason}} आपकी भरी हुई पूरी जानकारी सुरक्षित है।',
   'rejectedAdmission.action': 'देखें और सुधारें',
+  'banner.dailyLimit': 'आज के बदलावों की सीमा पूरी हुई',
+  'problem.dailyLimit':
+    'आप एक दिन की सीमा जितने बदलाव भेज चुके हैं। बाकी इस फ़ोन में सुरक्षित हैं, और कल अपने आप चले जाएँगे।',
 };

@@ -13,6 +13,9 @@ const MAX_BATCH_SIZE = LIMITS.mutationsPerRequest;
 const CHECKPOINT_FRACTION = 0.25;
 const CHECKPOINT_TIMEOUT_MS = 15_000;
 
+/** The server takes the rest of the queue on its next day, so the sender keeps retrying. */
+class DailyLimitError extends Error {}
+
 interface SenderCallbacks {
   onStatusChange(): void;
   /** Fetches the library's changes, between two batches of a long queue. */
@@ -52,6 +55,7 @@ export function createSender(
       backend.sendMutations({ libraryId: queue.libraryId, userId, mutations }),
     );
     const resultCount = queue.recordResults(results);
+    if (stopReason === 'dailyLimitReached') throw new DailyLimitError();
     const isUpdateRequired = stopReason === 'unsupportedProtocol';
     if (resultCount === 0 && !isUpdateRequired) {
       throw new Error(`sendMutations returned no result, with stopReason ${stopReason}`);
@@ -96,6 +100,7 @@ export function createSender(
   function handleFailure(error: unknown, failureCount: number) {
     if (status === 'updateRequired') return;
     if (connection.isOnline()) batchSize = Math.ceil(batchSize / 2);
+    if (error instanceof DailyLimitError) return setStatus('dailyLimitReached');
     const isPersistent = connection.isOnline() && failureCount >= PERSISTENT_FAILURE_COUNT;
     if (isPersistent && status !== 'failing') reportError('sendMutations', error);
     setStatus(isPersistent ? 'failing' : 'idle');

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import jsQR from 'jsqr';
 
 import { expect, openLibrary, startTapCounter, test, waitForSharedFile } from '../support/browser';
-import { buildPayment } from '../support/mutationBuilders';
+import { buildPayment, buildRenewal } from '../support/mutationBuilders';
 
 async function openFeeHistory(page: Page) {
   await page.getByRole('button', { name: 'Collect Fee' }).click();
@@ -112,4 +112,63 @@ test('a receipt reaches the share sheet as a named PDF', async ({ page, library 
   const { fileName, bytes } = await waitForSharedFile(page);
   expect(fileName).toBe('Receipt 1 - Asha.pdf');
   expect(bytes.subarray(0, 5).toString()).toBe('%PDF-');
+});
+
+test('a double tap on Collect opens the sheet and records nothing', async ({ page, library }) => {
+  for (const seatLabel of ['S1', 'S2', 'S3']) await library.admitStudent({ seatLabel });
+  await openLibrary(page, library);
+  await openFeeHistory(page);
+  const collectButton = page.getByRole('button', { name: /^Collect, / }).last();
+  const recordButton = page.getByRole('button', { name: 'Record ₹800 in cash' });
+
+  // The second tap lands on Record wherever the sheet has slid to by then.
+  await collectButton.click();
+  await recordButton.dispatchEvent('click');
+
+  await expect(recordButton).toBeEnabled();
+  expect(await library.listRecords('payments')).toEqual([]);
+});
+
+test('a double tap on Record saves a part payment once', async ({ page, library }) => {
+  await library.admitStudent({ name: 'Asha' });
+  await openLibrary(page, library);
+  await openFeeHistory(page);
+  await page.getByRole('button', { name: 'Collect, Asha' }).click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('100');
+
+  await page.getByRole('button', { name: 'Record ₹100 in cash' }).dblclick();
+
+  await expect(page.getByRole('group', { name: 'Total paid: ₹100' })).toBeVisible();
+  await expect.poll(() => library.listRecords('payments')).toMatchObject([{ amountPaise: 100_00 }]);
+});
+
+test('₹600 over two invoices has one receipt', async ({ page, library }) => {
+  const { studentId } = await library.admitStudent({ name: 'Asha', paidPaise: 749_50 });
+  const seatId = library.getSeatId('S1');
+  await library.runMutations([buildRenewal({ studentId, planId: library.planId, seatId, startDate: '2099-01-01' })]);
+  await openLibrary(page, library);
+  await page.goto(`/student/${studentId}`);
+  await page.getByRole('button', { name: /^Collect/ }).click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('600');
+  await page.getByRole('button', { name: 'Record ₹600 in cash' }).click();
+
+  await page.getByRole('button', { name: 'Receipt', exact: true }).click();
+
+  await expect(page.getByText('Received', { exact: true }).locator('..')).toContainText('₹600');
+  await expect(page.getByText('₹549.50', { exact: true })).toBeVisible();
+});
+
+test('a library whose students read Hindi shares its receipt in Hindi', async ({ page, library }) => {
+  await library.runMutations([{ type: 'editLibrary', input: { changes: { studentLanguage: 'hi' } } }]);
+  await library.admitStudent({ name: 'मीरा', paidPaise: 800_00 });
+  await openLibrary(page, library);
+  await openFeeHistory(page);
+
+  await page.getByRole('button', { name: 'Receipt, मीरा' }).click();
+  await expect(page.getByText('पूरा जमा')).toBeVisible();
+  await page.getByRole('button', { name: 'Share as PDF' }).click();
+
+  const { fileName, bytes } = await waitForSharedFile(page);
+  expect(fileName).toBe('रसीद 1 - मीरा.pdf');
+  expect(bytes.toString('latin1')).toMatch(/\/FontName \/\w+\+[\w-]*(Devanagari|Mukta|Hind)/);
 });

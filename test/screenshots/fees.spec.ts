@@ -1,3 +1,4 @@
+import { addDaysToDate } from '../../src/domain';
 import {
   closeSheet,
   expect,
@@ -7,7 +8,7 @@ import {
   pressButton,
   test,
 } from '../support/browser';
-import { buildPayment, buildRenewal, buildVoid } from '../support/mutationBuilders';
+import { buildExpense, buildPayment, buildRenewal, buildVoid } from '../support/mutationBuilders';
 
 test('Fee History and Collect', async ({ demoPage: page, captureScreen }) => {
   await pressButton(page, 'Collect Fee');
@@ -65,11 +66,70 @@ test('invoice corrections and the receipt', async ({ page, library, captureScree
   await pressButton(page, 'Refund ₹100');
   await captureScreen(page, 'fees-refund');
   await closeSheet(page);
+  await pressButton(page, /^Correct payment of ₹500/);
+  await captureScreen(page, 'fees-correct-payment');
+  await closeSheet(page);
   await pressButton(page, /^Void ₹500/);
   await captureScreen(page, 'fees-void');
   await closeSheet(page);
   await pressButton(page, 'Back');
   await captureScreen(page, 'fees-offline-overpaid');
+});
+
+test('one payment over two invoices, and a waiver', async ({ page, library, captureScreen }) => {
+  const { studentId } = await library.admitStudent({ name: 'Priya Sharma', paidPaise: 749_50 });
+  const startDate = addDaysToDate(library.today, 30);
+  const renewal = buildRenewal({ studentId, planId: library.planId, seatId: library.getSeatId('S1'), startDate });
+  await library.runMutations([renewal]);
+  await openLibrary(page, library);
+
+  await page.goto(`/student/${studentId}`);
+  await pressButton(page, /^Collect/);
+  await pressButton(page, 'Waive instead');
+  await captureScreen(page, 'fees-waive');
+  await closeSheet(page);
+  await pressButton(page, /^Collect/);
+  await page.getByRole('textbox', { name: 'Amount' }).fill('600');
+  await pressButton(page, 'Record ₹600 in cash');
+  await expect.poll(() => library.listRecords('payments')).toHaveLength(3);
+
+  await page.goto(`/invoice/${renewal.input.invoice.id}/receipt`);
+  await expect(page.getByText(/is part of one payment/)).toBeVisible();
+  await captureScreen(page, 'fees-receipt-part');
+  await pressButton(page, 'See it whole');
+  await captureScreen(page, 'fees-payment-receipt');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Edit invoice');
+  await pressButton(page, /^Void ₹549.50/);
+  await captureScreen(page, 'fees-void-whole');
+});
+
+test('a cancelled invoice', async ({ page, library, captureScreen }) => {
+  const { invoiceId, membershipId } = await library.admitStudent({ name: 'Priya Sharma', paidPaise: 500_00 });
+  await library.runMutations([CANCEL]);
+  await openLibrary(page, library);
+
+  await page.goto(`/invoice/${invoiceId}/receipt`);
+  await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
+  await captureScreen(page, 'fees-receipt-cancelled');
+  await pressButton(page, 'Edit invoice');
+  await captureScreen(page, 'fees-cancelled');
+});
+
+test('Daily cash with a void and a back-dated payment', async ({ page, library, captureScreen }) => {
+  const priya = await library.admitStudent({ name: 'Priya Sharma', paidPaise: 500_00 });
+  await library.admitStudent({ name: 'Ravi Kumar', seatLabel: 'S2', paidPaise: 800_00 });
+  const paidOn = addDaysToDate(library.today, -5);
+  await library.runMutations([
+    buildVoid(priya.paymentId, 'Wrong student'),
+    buildPayment({ ...priya, amountPaise: 300_00, paidOn }),
+    buildExpense({ date: paidOn, amountPaise: 120_00 }),
+  ]);
+  await openLibrary(page, library);
+
+  await page.goto('/cash-summary');
+  await expect(page.getByTestId('off-date-entries')).toBeVisible();
+  await captureScreen(page, 'cash-other-dates');
 });
 
 test('crowded invoices', async ({ page, seedLibrary, captureScreen }) => {

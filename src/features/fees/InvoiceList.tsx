@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { getListKey, screenListProps } from '../../components';
 import type { FeeFilter, FeeHistory, InvoiceSummary } from '../../domain';
@@ -16,7 +16,7 @@ interface InvoiceListProps {
   onFilterChange: (changes: Partial<FeeFilter>) => void;
 }
 
-export const InvoiceList = memo(function InvoiceList({
+export function InvoiceList({
   history,
   filter,
   onFilterChange,
@@ -28,8 +28,9 @@ export const InvoiceList = memo(function InvoiceList({
   const summaries = history.listSummaries(rowLimit);
 
   const { mode, period } = filter;
-  const renderCard = useCallback(
-    ({ item }: { item: InvoiceSummary }) => (
+
+  function renderCard({ item }: { item: InvoiceSummary }) {
+    return (
       <InvoiceCard
         summary={item}
         mode={mode}
@@ -37,9 +38,8 @@ export const InvoiceList = memo(function InvoiceList({
         today={today}
         onRefund={setRefundedSummary}
       />
-    ),
-    [mode, period, today],
-  );
+    );
+  }
 
   return (
     <>
@@ -56,4 +56,4 @@ export const InvoiceList = memo(function InvoiceList({
       <RefundSheet summary={refundedSummary} onClose={() => setRefundedSummary(null)} />
     </>
   );
-});
+}

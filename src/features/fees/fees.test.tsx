@@ -171,6 +171,21 @@ describe('Collect', () => {
   });
 });
 
+describe('the date of a payment', () => {
+  test('is kept as today when the owner declines one that is 8 days back', async () => {
+    const { library } = await seedInvoice(0);
+    const { services } = await renderApp('/fees', { library });
+    await pressControl(/^Collect, Asha/);
+    services.datePicker.nextDate = '2027-01-02';
+    await pressControl(/^Paid on/);
+    await screen.findByText('Use 2 Jan 2027?');
+
+    await pressControl('Cancel');
+
+    expect(await screen.findByText('10 Jan 2027')).toBeOnTheScreen();
+  });
+});
+
 describe('Fee History', () => {
   test('totals the month that is chosen in the period sheet', async () => {
     const { library, studentId, invoiceId } = await seedInvoice(500_00);
@@ -217,6 +232,16 @@ describe('Fee History', () => {
     expect(await screen.findByLabelText('Total due: ₹300')).toBeOnTheScreen();
   });
 
+  test('shows an invoice as Waived once its due is waived', async () => {
+    const { library } = await seedInvoice(0);
+    await renderApp('/fees', { library });
+    await pressControl(/^Waive, Asha/);
+
+    await pressControl('Waive ₹800');
+
+    expect(await screen.findByText('Waived')).toBeOnTheScreen();
+  });
+
   test('is not shown to a manager without the fees permission', async () => {
     const { library, invoiceId } = await seedInvoice(500_00);
 
@@ -255,6 +280,28 @@ describe('Edit invoice', () => {
         '500',
       ),
     );
+  });
+
+  test('starts a refund in the mode of its payment', async () => {
+    const library = await seedTestLibrary();
+    const { invoiceId } = await library.admitStudent({ paidPaise: 800_00, mode: 'upi' });
+    await renderApp(`/invoice/${invoiceId}/edit`, { library });
+
+    await pressControl('Refund');
+
+    expect(await screen.findByRole('radio', { name: 'UPI' })).toBeChecked();
+  });
+
+  test('corrects the amount of a payment', async () => {
+    const { library, invoiceId } = await seedInvoice(500_00);
+    await renderApp(`/invoice/${invoiceId}/edit`, { library });
+    await pressControl(/^Correct payment of ₹500/);
+    await fillField('Amount', '600');
+
+    await pressControl('Save as ₹600 in cash');
+
+    expect(await screen.findByText('Voided: Replaced by a correction')).toBeOnTheScreen();
+    await waitForPayments(library, [500_00, 600_00]);
   });
 
   test('keeps a voided payment visible with its reason', async () => {

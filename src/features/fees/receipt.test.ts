@@ -1,3 +1,4 @@
+import { prepareCollection, prepareVoid, prepareWaiver } from '../../../test/support/billingActions';
 import {
   buildPayment,
   buildRefund,
@@ -5,7 +6,7 @@ import {
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
-import { createWaiver, getPaymentGroup, getReceipt } from '../../domain';
+import { getPaymentGroup, getReceipt, updateRecord } from '../../domain';
 import { buildInvoiceReceipt, buildPaymentReceipt, formatReceiptMessage } from './receipt';
 
 function queryReceipt({ view, today }: LibraryFixture, invoiceId: string) {
@@ -151,4 +152,88 @@ describe('an admission with a registration fee', () => {
 
     expect(listChargeTexts()).toEqual(['Fee ₹800', 'Registration fee ₹100', 'Total ₹900']);
   });
+});
+
+describe('an invoice with nothing paid and nothing due', () => {
+  test('reads Waived once its due is waived', async () => {
+    const library = await createLibraryFixture();
+    const { studentId, invoiceId } = await library.admitStudent();
+    await library.acceptMutation(prepareWaiver(library, studentId, 800_00));
+
+    expect(queryReceipt(library, invoiceId).outcome).toEqual({ label: 'Waived', value: '₹800' });
+  });
+
+  test('reads Refunded once its payment is returned', async () => {
+    const library = await createLibraryFixture();
+    const { invoiceId } = await library.admitStudent({ paidPaise: 800_00 });
+    await library.acceptMutation(buildRefund({ invoiceId, amountPaise: 800_00 }));
+
+    expect(queryReceipt(library, invoiceId).outcome).toEqual({ label: 'Refunded', value: '₹800' });
+  });
+
+  test('reads No charge when its fee is 0', async () => {
+    const library = await createLibraryFixture();
+    const { invoiceId } = await library.admitStudent({ feePaise: 0 });
+
+    expect(queryReceipt(library, invoiceId).outcome).toEqual({ label: 'No charge', value: '₹0' });
+  });
+
+  test('reads Cancelled once it is cancelled', async () => {
+    const library = await createLibraryFixture();
+    const { invoiceId } = await library.admitStudent();
+    const invoice = library.getRecord('invoices', invoiceId);
+    const view = library.view.withChanges([updateRecord('invoices', invoice, { cancelledOn: library.today })]);
+
+    const { outcome } = buildInvoiceReceipt(getReceipt(view, library.today, invoiceId));
+
+    expect(outcome).toEqual({ label: 'Cancelled', value: '₹800' });
+  });
+});
+
+describe('₹600 over two invoices', () => {
+  let library: LibraryFixture;
+  let firstPart: { paymentId: string; invoiceId: string };
+
+  beforeEach(async () => {
+    library = await createLibraryFixture();
+    const { studentId } = await library.admitStudent({ paidPaise: 749_50 });
+    await library.renewMembership(studentId);
+    const collection = prepareCollection(library, studentId, 600_00);
+    await library.acceptMutation(collection);
+    firstPart = collection.input.allocations[0];
+  });
+
+  function queryPaymentReceipt() {
+    const { view, today } = library;
+    return buildPaymentReceipt(view.library, getPaymentGroup(view, today, firstPart.paymentId));
+  }
+
+  test('has one receipt that shows ₹600 and both parts', () => {
+    expect(queryPaymentReceipt()).toMatchObject({
+      numberText: 'No. 1, No. 2',
+      charges: [{ value: '₹50.50' }, { value: '₹549.50' }],
+      outcome: { label: 'Received', value: '₹600' },
+      balance: { value: '₹250.50' },
+    });
+  });
+
+  test('is named on the receipt of each invoice', () => {
+    expect(queryReceipt(library, firstPart.invoiceId).payments[1]).toMatchObject({
+      modeText: 'Cash · Part of ₹600',
+      amountText: '₹50.50',
+    });
+  });
+
+  test('proves nothing once it is voided', async () => {
+    await library.acceptMutation(prepareVoid(library, firstPart.paymentId));
+
+    expect(queryPaymentReceipt().outcome).toEqual({ label: 'Voided', value: '₹600' });
+  });
+});
+
+test('is written in the students’ language, whatever the app shows', async () => {
+  const library = await createLibraryFixture({ studentLanguage: 'hi' });
+  const { invoiceId } = await library.admitStudent({ paidPaise: 500_00 });
+
+  expect(formatReceiptMessage(queryReceipt(library, invoiceId))).toMatch(/अब तक जमा: ₹500\nबकाया: ₹300$/);
 });

@@ -1,0 +1,60 @@
+import { prepareCorrection, prepareVoid } from '../../../test/support/billingActions';
+import { buildExpense, buildManager, buildPayment, createLibraryFixture, type LibraryFixture } from '../../../test/support/libraryFixture';
+import { toDate } from '../common/dates';
+import { updateRecord } from '../mutations/definition';
+import { getOffDateEntries } from './offDateEntries';
+
+const asManager = { member: buildManager(['fees', 'expenses']) };
+
+let library: LibraryFixture;
+let admission: { studentId: string; invoiceId: string; paymentId: string };
+
+// ₹500 was paid on 10 January. It is now the 15th.
+beforeEach(async () => {
+  library = await createLibraryFixture();
+  admission = await library.admitStudent({ paidPaise: 500_00 });
+  library.today = '2027-01-15';
+});
+
+function getEntries(date = library.today) {
+  return getOffDateEntries(library.view, library.today, date);
+}
+
+test('omits a payment that was entered on its own date', () => {
+  expect(getEntries('2027-01-10')).toEqual({ payments: [], expenses: [] });
+});
+
+test('lists a payment that was entered for an earlier date', async () => {
+  await library.acceptMutation(buildPayment({ ...admission, amountPaise: 300_00, paidOn: '2027-01-11' }), asManager);
+
+  expect(getEntries().payments).toMatchObject([{ action: 'entered', userId: 'manager', payment: { paidOn: '2027-01-11' } }]);
+});
+
+test('lists a void under the person who voided it', async () => {
+  await library.acceptMutation(prepareVoid(library, admission.paymentId), asManager);
+
+  expect(getEntries().payments).toMatchObject([{ action: 'voided', userId: 'manager' }]);
+});
+
+test('lists both sides of a correction', async () => {
+  await library.acceptMutation(prepareCorrection(library, admission.paymentId, { amountPaise: 50_00 }), asManager);
+
+  expect(getEntries().payments).toMatchObject([
+    { action: 'voided', payment: { amountPaise: 500_00 } },
+    { action: 'corrected', userId: 'manager', payment: { amountPaise: 50_00 } },
+  ]);
+});
+
+test('lists a payment on the day on which it reached the server late', () => {
+  const payment = library.getRecord('payments', admission.paymentId);
+  const arrivedAtMs = toDate('2027-01-15').getTime();
+  const view = library.view.withChanges([updateRecord('payments', payment, { arrivedAtMs })]);
+
+  expect(getOffDateEntries(view, library.today, '2027-01-15').payments).toMatchObject([{ action: 'arrived' }]);
+});
+
+test('lists an expense that was entered for an earlier date', async () => {
+  await library.acceptMutation(buildExpense({ date: '2026-12-01' }), asManager);
+
+  expect(getEntries().expenses).toMatchObject([{ action: 'entered', userId: 'manager' }]);
+});

@@ -1,4 +1,4 @@
-import { addDaysToDate } from '../../src/domain';
+import { addDaysToDate, getMembershipFields } from '../../src/domain';
 import {
   closeSheet,
   expect,
@@ -79,7 +79,12 @@ test('invoice corrections and the receipt', async ({ page, library, captureScree
 test('one payment over two invoices, and a waiver', async ({ page, library, captureScreen }) => {
   const { studentId } = await library.admitStudent({ name: 'Priya Sharma', paidPaise: 749_50 });
   const startDate = addDaysToDate(library.today, 30);
-  const renewal = buildRenewal({ studentId, planId: library.planId, seatId: library.getSeatId('S1'), startDate });
+  const renewal = buildRenewal({
+    studentId,
+    planId: library.planId,
+    seatId: library.getSeatId('S1'),
+    startDate,
+  });
   await library.runMutations([renewal]);
   await openLibrary(page, library);
 
@@ -105,18 +110,29 @@ test('one payment over two invoices, and a waiver', async ({ page, library, capt
 });
 
 test('a cancelled invoice', async ({ page, library, captureScreen }) => {
-  const { invoiceId, membershipId } = await library.admitStudent({ name: 'Priya Sharma', paidPaise: 500_00 });
-  await library.runMutations([CANCEL]);
+  const admission = library.buildAdmission({ name: 'Priya Sharma', paidPaise: 500_00 });
+  const { student, membership, invoice, payment } = admission.input;
+  const input = {
+    studentId: student.id,
+    membershipId: membership.id,
+    expectedMembership: getMembershipFields(membership),
+    settlement: { kind: 'void' as const, paymentIds: [payment!.id] },
+  };
+  await library.runMutations([admission, { type: 'cancelMembership', input }]);
   await openLibrary(page, library);
 
-  await page.goto(`/invoice/${invoiceId}/receipt`);
+  await page.goto(`/invoice/${invoice.id}/receipt`);
   await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
   await captureScreen(page, 'fees-receipt-cancelled');
   await pressButton(page, 'Edit invoice');
   await captureScreen(page, 'fees-cancelled');
 });
 
-test('Daily cash with a void and a back-dated payment', async ({ page, library, captureScreen }) => {
+test('Daily cash with a void and a back-dated payment', async ({
+  page,
+  library,
+  captureScreen,
+}) => {
   const priya = await library.admitStudent({ name: 'Priya Sharma', paidPaise: 500_00 });
   await library.admitStudent({ name: 'Ravi Kumar', seatLabel: 'S2', paidPaise: 800_00 });
   const paidOn = addDaysToDate(library.today, -5);

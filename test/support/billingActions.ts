@@ -30,10 +30,18 @@ export function prepareCollection(
 ): Mutation<'collectPayment'> {
   const invoices = view.listStudentRecords('invoices', studentId);
   const allocations = addPaymentIds(allocatePayment(invoices, amountPaise));
-  return { type: 'collectPayment', input: { studentId, mode: 'cash', paidOn: today, note: '', allocations } };
+  return {
+    type: 'collectPayment',
+    input: { studentId, mode: 'cash', paidOn: today, note: '', allocations },
+  };
 }
 
-export function prepareRefund(library: LibraryFixture, invoiceId: string, amountPaise: number, paidOn = library.today) {
+export function prepareRefund(
+  library: LibraryFixture,
+  invoiceId: string,
+  amountPaise: number,
+  paidOn = library.today,
+) {
   const invoice = library.getRecord('invoices', invoiceId);
   const payments = library.view.listStudentRecords('payments', invoice.studentId);
   const refund = { id: randomUUID(), amountPaise, mode: 'cash', paidOn, note: '' } as const;
@@ -48,14 +56,26 @@ export function prepareWaiver({ view }: LibraryFixture, studentId: string, amoun
   return createWaiver(studentId, view.listStudentRecords('invoices', studentId), amountPaise);
 }
 
-export function prepareCorrection({ view, today }: LibraryFixture, paymentId: string, changes: Partial<PaymentFields>) {
+export function prepareCorrection(
+  { view, today }: LibraryFixture,
+  paymentId: string,
+  changes: Partial<PaymentFields>,
+) {
   const target = getCorrectionTarget(view, today, paymentId);
   const { group } = target;
   const fields = { ...group.payment, amountPaise: group.amountPaise, ...changes };
-  return createCorrection(group, fields, addPaymentIds(allocateCorrection(target, fields.amountPaise)));
+  return createCorrection(
+    group,
+    fields,
+    addPaymentIds(allocateCorrection(target, fields.amountPaise)),
+  );
 }
 
-export function prepareInvoiceEdit(library: LibraryFixture, invoiceId: string, amountPaise: number): Mutation<'editInvoice'> {
+export function prepareInvoiceEdit(
+  library: LibraryFixture,
+  invoiceId: string,
+  amountPaise: number,
+): Mutation<'editInvoice'> {
   const expectedInvoice = getExpectedInvoice(library.getRecord('invoices', invoiceId));
   return { type: 'editInvoice', input: { invoiceId, expectedInvoice, changes: { amountPaise } } };
 }

@@ -1,5 +1,14 @@
-import { prepareCollection, prepareCorrection, prepareInvoiceEdit, prepareRefund } from '../../../test/support/billingActions';
-import { buildManager, createLibraryFixture, type LibraryFixture } from '../../../test/support/libraryFixture';
+import {
+  prepareCollection,
+  prepareCorrection,
+  prepareInvoiceEdit,
+  prepareRefund,
+} from '../../../test/support/billingActions';
+import {
+  buildManager,
+  createLibraryFixture,
+  type LibraryFixture,
+} from '../../../test/support/libraryFixture';
 import { getCashSummary } from '../finance/cashSummary';
 import type { PaymentFields } from './records';
 
@@ -13,7 +22,10 @@ let paymentId: string;
 // The manager took ₹500 of ₹800 in cash on 10 January. It is now the 25th.
 beforeEach(async () => {
   library = await createLibraryFixture();
-  ({ studentId, invoiceId, paymentId } = await library.admitStudent({ paidPaise: 500_00 }, asManager));
+  ({ studentId, invoiceId, paymentId } = await library.admitStudent(
+    { paidPaise: 500_00 },
+    asManager,
+  ));
   library.today = '2027-01-25';
 });
 
@@ -36,13 +48,18 @@ test('keeps the cash with the person who took it, on its day', async () => {
 });
 
 test('records who corrected it', async () => {
-  expect(await correctPayment({ mode: 'upi' })).toMatchObject([{ mode: 'upi', correctedBy: 'owner' }]);
+  expect(await correctPayment({ mode: 'upi' })).toMatchObject([
+    { mode: 'upi', correctedBy: 'owner' },
+  ]);
 });
 
 test('keeps the old entry, voided', async () => {
   await correctPayment({ amountPaise: 600_00 });
 
-  expect(library.getRecord('payments', paymentId)).toMatchObject({ amountPaise: 500_00, voidReason: 'code:corrected' });
+  expect(library.getRecord('payments', paymentId)).toMatchObject({
+    amountPaise: 500_00,
+    voidReason: 'code:corrected',
+  });
 });
 
 test('counts only the new amount on the invoice', async () => {
@@ -54,7 +71,10 @@ test('counts only the new amount on the invoice', async () => {
 test('spreads a raised amount over the next open invoice', async () => {
   await library.renewMembership(studentId);
 
-  expect(await correctPayment({ amountPaise: 1_000_00 })).toMatchObject([{ amountPaise: 800_00 }, { amountPaise: 200_00 }]);
+  expect(await correctPayment({ amountPaise: 1_000_00 })).toMatchObject([
+    { amountPaise: 800_00 },
+    { amountPaise: 200_00 },
+  ]);
 });
 
 test('replaces every part of a payment over two invoices', async () => {
@@ -78,7 +98,10 @@ test('is refused when another payment has since taken the due', async () => {
   const correction = prepareCorrection(library, paymentId, { amountPaise: 800_00 });
   await library.acceptMutation(prepareCollection(library, studentId, 300_00));
 
-  expect(await library.getRejection(correction)).toMatchObject({ code: 'paymentAboveDue', duePaise: 500_00 });
+  expect(await library.getRejection(correction)).toMatchObject({
+    code: 'paymentAboveDue',
+    duePaise: 500_00,
+  });
 });
 
 test('is saved once when two phones correct the same payment', async () => {
@@ -99,9 +122,13 @@ test('lets a manager keep a day that is over 7 days back', async () => {
 });
 
 test('does not let a manager add money to such a day', async () => {
-  expect(await getManagerRejection({ amountPaise: 800_00 })).toMatchObject({ code: 'paymentDateTooEarly' });
+  expect(await getManagerRejection({ amountPaise: 800_00 })).toMatchObject({
+    code: 'paymentDateTooEarly',
+  });
 });
 
 test('does not let a manager move a payment to such a day', async () => {
-  expect(await getManagerRejection({ paidOn: '2027-01-11' })).toMatchObject({ code: 'paymentDateTooEarly' });
+  expect(await getManagerRejection({ paidOn: '2027-01-11' })).toMatchObject({
+    code: 'paymentDateTooEarly',
+  });
 });

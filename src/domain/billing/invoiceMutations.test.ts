@@ -18,7 +18,10 @@ test('a waiver is kept apart from the discount of the sale', async () => {
 
   await library.acceptMutation(prepareWaiver(library, studentId, 700_00));
 
-  expect(library.getRecord('invoices', invoiceId)).toMatchObject({ discountPaise: 800_00, waivedPaise: 700_00 });
+  expect(library.getRecord('invoices', invoiceId)).toMatchObject({
+    discountPaise: 800_00,
+    waivedPaise: 700_00,
+  });
 });
 
 test('removing the discount undoes a waiver', async () => {
@@ -26,7 +29,10 @@ test('removing the discount undoes a waiver', async () => {
   const { studentId, invoiceId } = await library.admitStudent();
   await library.acceptMutation(prepareWaiver(library, studentId, 800_00));
 
-  await library.acceptMutation({ type: 'editInvoice', input: { invoiceId, changes: { discountPaise: 0 } } });
+  await library.acceptMutation({
+    type: 'editInvoice',
+    input: { invoiceId, changes: { discountPaise: 0 } },
+  });
 
   expect(library.getRecord('invoices', invoiceId).waivedPaise).toBe(0);
 });

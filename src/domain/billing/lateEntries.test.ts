@@ -1,5 +1,16 @@
-import { prepareCollection, prepareInvoiceEdit, prepareRefund, prepareVoid, prepareWaiver } from '../../../test/support/billingActions';
-import { buildManager, buildPayment, createLibraryFixture, LibraryFixture } from '../../../test/support/libraryFixture';
+import {
+  prepareCollection,
+  prepareInvoiceEdit,
+  prepareRefund,
+  prepareVoid,
+  prepareWaiver,
+} from '../../../test/support/billingActions';
+import {
+  buildManager,
+  buildPayment,
+  createLibraryFixture,
+  LibraryFixture,
+} from '../../../test/support/libraryFixture';
 
 const asManager = { member: buildManager(['fees']) };
 const BY_MANAGER = { userId: 'manager', date: '2027-01-10' };
@@ -14,7 +25,9 @@ test('a refund of a refused payment does not come out of another payment', async
   const offlinePhone = new LibraryFixture(library.view);
   await offlinePhone.acceptMutation(prepareCollection(offlinePhone, studentId, 800_00));
   const refund = prepareRefund(offlinePhone, invoiceId, 800_00);
-  await library.acceptMutation(buildPayment({ studentId, invoiceId, amountPaise: 800_00, mode: 'upi' }));
+  await library.acceptMutation(
+    buildPayment({ studentId, invoiceId, amountPaise: 800_00, mode: 'upi' }),
+  );
 
   expect(await library.getRejection(refund)).toEqual({ code: 'refundedPaymentMissing' });
 });
@@ -65,7 +78,9 @@ test('a payment of a due that was since waived names the waiver', async () => {
   const payment = prepareCollection(library, studentId, 800_00);
   await library.acceptMutation(prepareWaiver(library, studentId, 800_00), asManager);
 
-  expect(await library.getRejection(payment)).toMatchObject({ change: { action: 'waiver', ...BY_MANAGER } });
+  expect(await library.getRejection(payment)).toMatchObject({
+    change: { action: 'waiver', ...BY_MANAGER },
+  });
 });
 
 test('the void of a refund is refused after an invoice edit that its user did not see', async () => {
@@ -93,5 +108,8 @@ test('a payment that was refunded cannot be voided, even when another one covers
   await library.acceptMutation(prepareRefund(library, invoiceId, 100_00), asManager);
   await library.acceptMutation(prepareCollection(library, studentId, 500_00));
 
-  expect(await library.getRejection(prepareVoid(library, paymentId))).toEqual({ code: 'voidBelowRefunds', refunded: BY_MANAGER });
+  expect(await library.getRejection(prepareVoid(library, paymentId))).toEqual({
+    code: 'voidBelowRefunds',
+    refunded: BY_MANAGER,
+  });
 });

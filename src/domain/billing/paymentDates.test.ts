@@ -1,4 +1,9 @@
-import { buildManager, buildMember, buildPayment, createLibraryFixture } from '../../../test/support/libraryFixture';
+import {
+  buildManager,
+  buildMember,
+  buildPayment,
+  createLibraryFixture,
+} from '../../../test/support/libraryFixture';
 import { toDate } from '../common/dates';
 import type { MutationContext } from '../mutations/definition';
 import { checkPaymentDate, pickLateArrival } from './paymentDates';
@@ -11,7 +16,10 @@ function createContext(deviceDate: string, serverDate = deviceDate): MutationCon
     member: manager,
     today: deviceDate,
     createdAtMs: toDate(deviceDate).getTime(),
-    server: { nowMs: toDate(serverDate).getTime(), libraryCreatedAtMs: toDate('2027-01-01').getTime() },
+    server: {
+      nowMs: toDate(serverDate).getTime(),
+      libraryCreatedAtMs: toDate('2027-01-01').getTime(),
+    },
   };
 }
 
@@ -27,7 +35,9 @@ test('a manager cannot date money 8 days back', () => {
 });
 
 test('the owner can date money in any earlier year', () => {
-  expect(checkPaymentDate('2019-05-01', { ...createContext('2027-01-10'), member: buildMember() })).toBeNull();
+  expect(
+    checkPaymentDate('2019-05-01', { ...createContext('2027-01-10'), member: buildMember() }),
+  ).toBeNull();
 });
 
 test('an entry that syncs six weeks late keeps its date', () => {
@@ -35,7 +45,9 @@ test('an entry that syncs six weeks late keeps its date', () => {
 });
 
 test('a device date from before the library existed does not move the limit', () => {
-  expect(checkPaymentDate('2019-05-01', createContext('2019-05-01', '2027-01-10'))?.rejection).toMatchObject({ code: 'paymentDateTooEarly' });
+  expect(
+    checkPaymentDate('2019-05-01', createContext('2019-05-01', '2027-01-10'))?.rejection,
+  ).toMatchObject({ code: 'paymentDateTooEarly' });
 });
 
 test('a device date from before the invoice existed does not move the limit', async () => {
@@ -50,7 +62,9 @@ test('a device date from before the invoice existed does not move the limit', as
 });
 
 test('money that arrives weeks after its device time is marked with the server time', () => {
-  expect(pickLateArrival(createContext('2027-01-10', '2027-02-21'))).toEqual({ arrivedAtMs: toDate('2027-02-21').getTime() });
+  expect(pickLateArrival(createContext('2027-01-10', '2027-02-21'))).toEqual({
+    arrivedAtMs: toDate('2027-02-21').getTime(),
+  });
 });
 
 test('money that arrives on its day is not marked', () => {

@@ -1,5 +1,9 @@
 import { prepareCollection, prepareVoid } from '../../../test/support/billingActions';
-import { buildVoid, createLibraryFixture, type LibraryFixture } from '../../../test/support/libraryFixture';
+import {
+  buildVoid,
+  createLibraryFixture,
+  type LibraryFixture,
+} from '../../../test/support/libraryFixture';
 import { getPaymentGroup } from './paymentGroups';
 import { listPaymentGroup } from './payments';
 
@@ -46,7 +50,10 @@ test('the parts that release 1.0 stored are grouped by their collector and insta
     .listStudentRecords('payments', studentId)
     .map((payment) => ({ ...payment, groupId: undefined }));
 
-  const group = listPaymentGroup(payments, payments.find(({ id }) => id === paymentIds[0]));
+  const group = listPaymentGroup(
+    payments,
+    payments.find(({ id }) => id === paymentIds[0]),
+  );
 
   expect(new Set(group.map(({ id }) => id))).toEqual(new Set(paymentIds));
 });

@@ -1,4 +1,9 @@
-import { prepareCollection, prepareInvoiceEdit, prepareRefund, prepareVoid } from '../../../test/support/billingActions';
+import {
+  prepareCollection,
+  prepareInvoiceEdit,
+  prepareRefund,
+  prepareVoid,
+} from '../../../test/support/billingActions';
 import { createLibraryFixture, type LibraryFixture } from '../../../test/support/libraryFixture';
 import { listRefundablePayments } from './refunds';
 
@@ -33,27 +38,37 @@ test('a refund that release 1.0 stored counts against the newest payments', asyn
     .listStudentRecords('payments', studentId)
     .map((payment) => ({ ...payment, refundParts: undefined }));
 
-  expect(listRefundablePayments(payments, invoiceId)).toMatchObject([{ payment: { id: paymentId }, amountPaise: 400_00 }]);
+  expect(listRefundablePayments(payments, invoiceId)).toMatchObject([
+    { payment: { id: paymentId }, amountPaise: 400_00 },
+  ]);
 });
 
 test('a refund cannot be dated before the payment that it returns', async () => {
   const refund = prepareRefund(library, invoiceId, 100_00, '2027-01-11');
 
-  expect(await library.getRejection(refund)).toEqual({ code: 'refundBeforePayment', paidOn: '2027-01-12' });
+  expect(await library.getRejection(refund)).toEqual({
+    code: 'refundBeforePayment',
+    paidOn: '2027-01-12',
+  });
 });
 
 test('a refund cannot take more from a payment than is left of it', async () => {
   const { type, input } = prepareRefund(library, invoiceId, 600_00);
   const refundParts = [{ paymentId, amountPaise: 600_00 }];
 
-  expect(await library.getRejection({ type, input: { ...input, refundParts } })).toEqual({ code: 'refundAbovePaid', paidPaise: 500_00 });
+  expect(await library.getRejection({ type, input: { ...input, refundParts } })).toEqual({
+    code: 'refundAbovePaid',
+    paidPaise: 500_00,
+  });
 });
 
 test('the parts of a refund must add up to it', async () => {
   const { type, input } = prepareRefund(library, invoiceId, 600_00);
   const refundParts = [{ paymentId, amountPaise: 1_00 }];
 
-  expect(await library.getRejection({ type, input: { ...input, refundParts } })).toMatchObject({ code: 'invalidInput' });
+  expect(await library.getRejection({ type, input: { ...input, refundParts } })).toMatchObject({
+    code: 'invalidInput',
+  });
 });
 
 test('voiding a refund leaves a fee that was since edited back to ₹800', async () => {
@@ -62,7 +77,10 @@ test('voiding a refund leaves a fee that was since edited back to ₹800', async
 
   await library.acceptMutation(prepareVoid(library, refundId));
 
-  expect(library.getRecord('invoices', invoiceId)).toMatchObject({ amountPaise: 800_00, paidPaise: 800_00 });
+  expect(library.getRecord('invoices', invoiceId)).toMatchObject({
+    amountPaise: 800_00,
+    paidPaise: 800_00,
+  });
 });
 
 test('voiding a refund restores a fee that was edited before the refund', async () => {

@@ -1,4 +1,9 @@
-import { buildExpense, buildManager, createLibraryFixture, type LibraryFixture } from '../../../test/support/libraryFixture';
+import {
+  buildExpense,
+  buildManager,
+  createLibraryFixture,
+  type LibraryFixture,
+} from '../../../test/support/libraryFixture';
 import { getExpectedExpense, type ExpectedExpense } from './records';
 
 let library: LibraryFixture;
@@ -19,7 +24,10 @@ function editAsManager(changes: object) {
 test('an edit is refused after an edit that its user did not see, naming the editor', async () => {
   await editAsManager({ amountPaise: 5_000_00 });
 
-  const lateEdit = { type: 'editExpense', input: { ...reference, changes: { amountPaise: 600_00 } } };
+  const lateEdit = {
+    type: 'editExpense',
+    input: { ...reference, changes: { amountPaise: 600_00 } },
+  };
 
   expect(await library.getRejection(lateEdit)).toMatchObject({
     code: 'expenseChanged',
@@ -31,7 +39,9 @@ test('an edit is refused after an edit that its user did not see, naming the edi
 test('a deletion is refused after an edit that its user did not see', async () => {
   await editAsManager({ amountPaise: 5_000_00 });
 
-  expect(await library.getRejection({ type: 'deleteExpense', input: reference })).toMatchObject({ code: 'expenseChanged' });
+  expect(await library.getRejection({ type: 'deleteExpense', input: reference })).toMatchObject({
+    code: 'expenseChanged',
+  });
 });
 
 test('a deletion is accepted after an edit of the note alone', async () => {

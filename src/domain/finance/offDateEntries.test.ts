@@ -1,5 +1,11 @@
 import { prepareCorrection, prepareVoid } from '../../../test/support/billingActions';
-import { buildExpense, buildManager, buildPayment, createLibraryFixture, type LibraryFixture } from '../../../test/support/libraryFixture';
+import {
+  buildExpense,
+  buildManager,
+  buildPayment,
+  createLibraryFixture,
+  type LibraryFixture,
+} from '../../../test/support/libraryFixture';
 import { toDate } from '../common/dates';
 import { updateRecord } from '../mutations/definition';
 import { getOffDateEntries } from './offDateEntries';
@@ -25,9 +31,14 @@ test('omits a payment that was entered on its own date', () => {
 });
 
 test('lists a payment that was entered for an earlier date', async () => {
-  await library.acceptMutation(buildPayment({ ...admission, amountPaise: 300_00, paidOn: '2027-01-11' }), asManager);
+  await library.acceptMutation(
+    buildPayment({ ...admission, amountPaise: 300_00, paidOn: '2027-01-11' }),
+    asManager,
+  );
 
-  expect(getEntries().payments).toMatchObject([{ action: 'entered', userId: 'manager', payment: { paidOn: '2027-01-11' } }]);
+  expect(getEntries().payments).toMatchObject([
+    { action: 'entered', userId: 'manager', payment: { paidOn: '2027-01-11' } },
+  ]);
 });
 
 test('lists a void under the person who voided it', async () => {
@@ -37,7 +48,10 @@ test('lists a void under the person who voided it', async () => {
 });
 
 test('lists both sides of a correction', async () => {
-  await library.acceptMutation(prepareCorrection(library, admission.paymentId, { amountPaise: 50_00 }), asManager);
+  await library.acceptMutation(
+    prepareCorrection(library, admission.paymentId, { amountPaise: 50_00 }),
+    asManager,
+  );
 
   expect(getEntries().payments).toMatchObject([
     { action: 'voided', payment: { amountPaise: 500_00 } },
@@ -50,7 +64,9 @@ test('lists a payment on the day on which it reached the server late', () => {
   const arrivedAtMs = toDate('2027-01-15').getTime();
   const view = library.view.withChanges([updateRecord('payments', payment, { arrivedAtMs })]);
 
-  expect(getOffDateEntries(view, library.today, '2027-01-15').payments).toMatchObject([{ action: 'arrived' }]);
+  expect(getOffDateEntries(view, library.today, '2027-01-15').payments).toMatchObject([
+    { action: 'arrived' },
+  ]);
 });
 
 test('lists an expense that was entered for an earlier date', async () => {

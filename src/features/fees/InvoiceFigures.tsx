@@ -17,14 +17,11 @@ interface InvoiceFiguresProps {
 }
 
 /** Amount after discount, paid and due, in three columns. */
-export function InvoiceFigures({
-  amounts,
-  paid = { label: t('fees:paid'), paise: amounts.paidPaise },
-}: InvoiceFiguresProps) {
+export function InvoiceFigures({ amounts, paid }: InvoiceFiguresProps) {
   const duePaise = calculateInvoiceDue(amounts);
   const figures = [
     { label: t('fees:amount'), paise: calculateInvoiceTotal(amounts), isDue: false },
-    { ...paid, isDue: false },
+    { label: t('fees:paid'), paise: amounts.paidPaise, ...paid, isDue: false },
     { label: t('fees:due'), paise: duePaise, isDue: duePaise > 0 },
   ];
   return (

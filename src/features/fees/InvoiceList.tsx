@@ -16,11 +16,7 @@ interface InvoiceListProps {
   onFilterChange: (changes: Partial<FeeFilter>) => void;
 }
 
-export function InvoiceList({
-  history,
-  filter,
-  onFilterChange,
-}: InvoiceListProps) {
+export function InvoiceList({ history, filter, onFilterChange }: InvoiceListProps) {
   const today = useToday();
   const listRef = useScrollReset<InvoiceSummary>(filter);
   const { rowLimit, pagingProps } = useListPaging(history.invoiceCount, filter);

@@ -1,4 +1,8 @@
-import { prepareCollection, prepareVoid, prepareWaiver } from '../../../test/support/billingActions';
+import {
+  prepareCollection,
+  prepareVoid,
+  prepareWaiver,
+} from '../../../test/support/billingActions';
 import {
   buildPayment,
   buildRefund,
@@ -182,7 +186,9 @@ describe('an invoice with nothing paid and nothing due', () => {
     const library = await createLibraryFixture();
     const { invoiceId } = await library.admitStudent();
     const invoice = library.getRecord('invoices', invoiceId);
-    const view = library.view.withChanges([updateRecord('invoices', invoice, { cancelledOn: library.today })]);
+    const view = library.view.withChanges([
+      updateRecord('invoices', invoice, { cancelledOn: library.today }),
+    ]);
 
     const { outcome } = buildInvoiceReceipt(getReceipt(view, library.today, invoiceId));
 
@@ -235,5 +241,7 @@ test('is written in the students’ language, whatever the app shows', async () 
   const library = await createLibraryFixture({ studentLanguage: 'hi' });
   const { invoiceId } = await library.admitStudent({ paidPaise: 500_00 });
 
-  expect(formatReceiptMessage(queryReceipt(library, invoiceId))).toMatch(/अब तक जमा: ₹500\nबकाया: ₹300$/);
+  expect(formatReceiptMessage(queryReceipt(library, invoiceId))).toMatch(
+    /अब तक जमा: ₹500\nबकाया: ₹300$/,
+  );
 });

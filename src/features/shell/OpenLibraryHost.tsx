@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { closeStudentSheets } from '../../hooks/studentSheets';
-import { useAccount, useSyncState } from '../../hooks/useSession';
+import { useIsLoaded } from '../../hooks/useLibrary';
+import { useAccount } from '../../hooks/useSession';
 import { PhotoCleanup } from '../../shared/photos/PhotoCleanup';
 import { CollectSheet } from '../fees/CollectSheet';
 import { WaiveSheet } from '../fees/WaiveSheet';
@@ -12,7 +13,7 @@ import { NameKeyPreloader } from './NameKeyPreloader';
 /** The sheets and background work of the open library, whichever screen is showing. */
 export function OpenLibraryHost() {
   const { sync } = useAccount();
-  const isReady = useSyncState((state) => state.openLibrary?.status === 'ready');
+  const isReady = useIsLoaded('desk');
 
   useEffect(() => closeStudentSheets, []);
 

@@ -7,7 +7,12 @@ import { t } from '../../../../src/i18n';
 export default function ReceiptRoute() {
   const { invoiceId } = useLocalSearchParams<{ invoiceId: string }>();
   return (
-    <LibraryGate title={t('common:receipt')} requirement="fees" skeletonShape="panel">
+    <LibraryGate
+      title={t('common:receipt')}
+      requirement="fees"
+      dataScope={{ invoiceId }}
+      skeletonShape="panel"
+    >
       <ReceiptScreen invoiceId={invoiceId} />
     </LibraryGate>
   );

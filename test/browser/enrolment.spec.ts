@@ -133,7 +133,7 @@ test("an offline Mark left is refused after another phone's renewal", async ({ p
   await pressButton(page, 'Mark left');
   await expect(page.getByText('Asha marked as left')).toBeVisible();
 
-  await library.renewMembership(studentId, { startDate: addDaysToDate(library.today, 30) });
+  await library.renewMembership(studentId);
   await goOnline(page);
   await page.goto('/sync');
 

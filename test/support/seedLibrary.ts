@@ -2,6 +2,7 @@ import type { FakeAccount } from '../../dev/fakes/fakeServer';
 import { addLibraryManager, runCallable, runMutation } from '../../dev/serverCalls';
 import type { ServerContext } from '../../functions/src/serverContext';
 import {
+  addDaysToDate,
   createLibraryCollectionQuery,
   getLibraryPath,
   getMemberPath,
@@ -17,7 +18,7 @@ import {
   type RecordTypes,
   type StoredRecord,
 } from '../../src/domain';
-import { buildAdmission, buildPlan, type AdmissionFixture } from './mutationBuilders';
+import { buildAdmission, buildPlan, buildRenewal, type AdmissionFixture } from './mutationBuilders';
 
 /** `createFakeServer()` or `connectEmulatorServer()`. */
 export interface SeedServer extends ServerContext {
@@ -95,6 +96,16 @@ export class SeededLibrary {
       invoiceId: invoice.id,
       paymentId: payment?.id ?? '',
     };
+  }
+
+  /** The default period follows that of a default admission. */
+  async renewMembership(studentId: string, { seatLabel = 'S1', ...fixture }: SeededAdmission = {}) {
+    const { planId, today } = this;
+    const defaults = { planId, startDate: addDaysToDate(today, 30), paidOn: today };
+    const seatId = this.getSeatId(seatLabel);
+    const mutation = buildRenewal({ studentId, seatId, ...defaults, ...fixture });
+    await this.runMutations([mutation]);
+    return { membershipId: mutation.input.membership.id, invoiceId: mutation.input.invoice.id };
   }
 
   /** Creates an account, invites it and accepts the invite. */

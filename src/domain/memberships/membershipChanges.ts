@@ -5,7 +5,7 @@ import { dateSchema, idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import type { MutationContext } from '../mutations/definition';
 import { rejectWith, type Rejected } from '../mutations/rejections';
-import { pickChangedFields } from '../records';
+import { findOverwrittenField } from '../records';
 import type { Membership, MembershipChange, MembershipFields } from './records';
 
 /** Every change of a membership goes through here, so that a conflict can name it. */
@@ -38,8 +38,7 @@ export function checkExpectedMembership(
   membership: Membership,
   expectedMembership: MembershipFields | undefined,
 ): Rejected | null {
-  if (!expectedMembership) return null;
-  const isChanged = Object.keys(pickChangedFields(membership, expectedMembership)).length > 0;
+  const isChanged = findOverwrittenField(membership, expectedMembership) !== undefined;
   return isChanged ? rejectMembershipChange('membershipChanged', membership) : null;
 }
 

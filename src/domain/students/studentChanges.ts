@@ -4,7 +4,7 @@ import { getAttribution } from '../billing/invoiceChanges';
 import { createChangesSchema, dateSchema } from '../common/fieldSchemas';
 import type { MutationContext } from '../mutations/definition';
 import { rejectWith, type Rejected } from '../mutations/rejections';
-import { pickChangedFields } from '../records';
+import { findOverwrittenField } from '../records';
 import { studentFieldsSchema, type Student, type StudentChange } from './records';
 
 /** The values that the user saw in the fields that an entry overwrites or relies on. */
@@ -39,8 +39,9 @@ export function getExpectedStudent(student: Student, changes: ExpectedStudent): 
 /** An entry of release 1.0 has no `expectedStudent`, and is not checked. */
 export function checkExpectedStudent(
   student: Student,
-  expectedStudent: ExpectedStudent = {},
+  expectedStudent?: ExpectedStudent,
+  changes?: ExpectedStudent,
 ): Rejected | null {
-  const isChanged = Object.keys(pickChangedFields(student, expectedStudent)).length > 0;
+  const isChanged = findOverwrittenField(student, expectedStudent, changes) !== undefined;
   return isChanged ? rejectStudentChange('studentChanged', student) : null;
 }

@@ -34,7 +34,7 @@ export const editStudent = defineMutation({
     const student = await recordReader.getRecord('students', studentId);
     if (!student) return rejectAsNotFound('students');
     if (student.isErased) return rejectWith({ code: 'studentErased' });
-    const conflict = checkExpectedStudent(student, expectedStudent);
+    const conflict = checkExpectedStudent(student, expectedStudent, changes);
     if (conflict) return conflict;
     if (changes.mobile !== undefined && student.leftAt === null) {
       const mobileRejection = await checkMobile(recordReader, studentId, changes.mobile);

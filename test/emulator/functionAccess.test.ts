@@ -8,6 +8,8 @@ import { MANAGER_ROLES, OUTSIDER_ROLES, seedRoles } from './support/roles';
 
 const ALL_TYPES = Object.keys(MUTATIONS);
 
+const MEMBER_TYPES = ['resolveRejectedPayment'];
+
 const PERMITTED_TYPES = {
   noPermission: [],
   finance_view: [],
@@ -25,7 +27,15 @@ const PERMITTED_TYPES = {
     'eraseStudent',
     'recordReminder',
   ],
-  fees: ['recordReminder', 'collectPayment', 'editInvoice', 'voidPayment', 'refundPayment'],
+  fees: [
+    'recordReminder',
+    'collectPayment',
+    'correctPayment',
+    'waiveDues',
+    'editInvoice',
+    'voidPayment',
+    'refundPayment',
+  ],
   expenses: ['addExpense', 'editExpense', 'deleteExpense'],
   seats: ['addSeats', 'editSeat', 'deleteSeat', 'moveStudent', 'exchangeSeats'],
   plans: ['addShift', 'editShift', 'deleteShift', 'addPlan', 'editPlan', 'deletePlan'],
@@ -96,7 +106,9 @@ test("syncMutations fails for another user's queue, so that the queue is kept", 
 
 describe.each(Object.entries(PERMITTED_TYPES))('%s', (role, permittedTypes) => {
   function getExpectedOutcome(type) {
-    return permittedTypes.includes(type) ? 'invalidInput' : 'permissionDenied';
+    return [...permittedTypes, ...MEMBER_TYPES].includes(type)
+      ? 'invalidInput'
+      : 'permissionDenied';
   }
 
   test('passes the permission check for exactly the listed mutation types', async () => {

@@ -1,8 +1,9 @@
 import { createEnvelope } from '../../dev/serverCalls';
-import { MUTATIONS } from '../../src/domain';
+import { MUTATIONS, REJECTED_PAYMENT_MUTATIONS } from '../../src/domain';
 import { listEveryMutation } from '../support/everyMutation';
 import { getOutcome, sendEnvelopes, sendMutation } from '../support/functionCalls';
 import { buildExpense, buildPayment, buildPlan } from '../support/mutationBuilders';
+import { listRejectedPaymentMutations } from '../support/rejectedPaymentMutations';
 import { seedLibrary } from '../support/seedLibrary';
 import { fetchLibraryDocuments, server } from './support/emulators';
 
@@ -29,7 +30,9 @@ describe('one mutation of every type', () => {
       .filter((_, index) => response.results[index]?.isAccepted)
       .map(({ type }) => type);
 
-    expect(new Set(acceptedTypes)).toEqual(new Set(Object.keys(MUTATIONS)));
+    expect(new Set(acceptedTypes)).toEqual(
+      new Set(Object.keys(MUTATIONS).filter((type) => !(type in REJECTED_PAYMENT_MUTATIONS))),
+    );
   });
 
   test('numbers receipts from the first number, without reusing a deleted one', async () => {
@@ -52,6 +55,19 @@ describe('one mutation of every type', () => {
 
     expect(JSON.stringify(documents)).not.toMatch(/Chand|9123400003|Dhruv|9123400004/);
   });
+});
+
+test('a rejected payment is written off, reopened and recorded', async () => {
+  const library = await seedLibrary(server);
+  const envelopes = listRejectedPaymentMutations(library).map((mutation) =>
+    createEnvelope(server, mutation),
+  );
+
+  await sendEnvelopes(library, envelopes);
+
+  expect(await library.listRecords('rejectedPayments')).toMatchObject([
+    { amountPaise: 900_00, recordedPaise: 800_00, resolution: null },
+  ]);
 });
 
 test("stamps one sequenceNumber on a mutation's records and collections", async () => {

@@ -25,6 +25,7 @@ const ALL_COLLECTIONS = [
   'members',
   'invites',
   'mutations',
+  'rejectedPayments',
 ];
 
 const READABLE_COLLECTIONS = Object.entries({

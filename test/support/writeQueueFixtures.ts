@@ -9,13 +9,15 @@ import { PROTOCOL_VERSION } from '../../src/domain';
 import { createQueueEntry } from '../../src/sync/queue/createQueueEntry';
 import { serializeSegment } from '../../src/sync/queue/queueFormat';
 import { listEveryMutation } from './everyMutation';
+import { listRejectedPaymentMutations } from './rejectedPaymentMutations';
 import { seedLibrary } from './seedLibrary';
 
 const OUTPUT_DIRECTORY = `src/sync/queue/fixtures/format${PROTOCOL_VERSION}`;
 
 async function writeFixtures(rewrittenTypes: readonly string[]): Promise<void> {
   const clock = createFakeClock(Date.parse('2027-01-10T06:00:00Z'));
-  const mutations = listEveryMutation(await seedLibrary(createFakeServer({ clock })));
+  const library = await seedLibrary(createFakeServer({ clock }));
+  const mutations = [...listEveryMutation(library), ...listRejectedPaymentMutations(library)];
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   for (const type of new Set(mutations.map((mutation) => mutation.type))) {
     const outputPath = `${OUTPUT_DIRECTORY}/${type}.json`;

@@ -126,6 +126,7 @@ describe('the activity entry of a rejected', () => {
 
     expect(await fetchRejectedDetails(payment)).toEqual({
       studentId,
+      rejectedPaymentId: payment.input.allocations[0].paymentId,
       paidPaise: 300_00,
       mode: 'cash',
     });
@@ -137,6 +138,7 @@ describe('the activity entry of a rejected', () => {
 
     expect(await fetchRejectedDetails(admission)).toEqual({
       studentId: admission.input.student.id,
+      rejectedPaymentId: admission.input.payment.id,
       paidPaise: 500_00,
       mode: 'upi',
     });
@@ -144,8 +146,10 @@ describe('the activity entry of a rejected', () => {
 
   test('refund holds its invoice, amount and mode', async () => {
     const { invoiceId } = await library.admitStudent();
+    const refund = buildRefund({ invoiceId, amountPaise: 100_00 });
 
-    expect(await fetchRejectedDetails(buildRefund({ invoiceId, amountPaise: 100_00 }))).toEqual({
+    expect(await fetchRejectedDetails(refund)).toEqual({
+      rejectedPaymentId: refund.input.id,
       invoiceId,
       amountPaise: 100_00,
       mode: 'cash',

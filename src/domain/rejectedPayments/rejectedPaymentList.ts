@@ -49,7 +49,7 @@ export function searchPayers(
   today: LocalDate,
   searchText: string,
 ): readonly StudentSummary[] {
-  const summaries = Object.values(getStudentRoster(view, today).summariesByStatus).flat();
+  const summaries = [...getStudentRoster(view, today).openSummariesById.values()];
   return createStudentFilter(view, searchText)(summaries.filter(({ duePaise }) => duePaise > 0));
 }
 

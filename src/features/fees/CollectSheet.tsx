@@ -1,15 +1,22 @@
 import { Banner, BottomSheet, Button, SheetContent, Text } from '../../components';
-import { getCollectTarget, getReceivedMoneyTarget, getReceivedPayment } from '../../domain';
+import {
+  getCollectTarget,
+  getReceivedMoneyTarget,
+  getReceivedPayment,
+  type LocalDate,
+} from '../../domain';
 import {
   closeStudentSheets,
   openWaiveSheet,
   useStudentSheets,
   type CollectRequest,
 } from '../../hooks/studentSheets';
-import { useAccess, useLibrary, type LibrarySnapshot } from '../../hooks/useLibrary';
+import { useAccess } from '../../hooks/useLibrary';
 import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
+import { useRejectionText } from '../../hooks/useRejectionText';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
-import { describeRejection, formatDate, formatPaymentPhrase, getStudentName, t } from '../../i18n';
+import { useToday } from '../../hooks/useToday';
+import { formatDate, formatPaymentPhrase, getStudentName, t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import { CollectForm, type PaymentCorrection } from './CollectForm';
 
@@ -26,11 +33,11 @@ export function CollectSheet() {
 
 function getCorrection(
   rejectedEntry: RejectedEntry | undefined,
-  { view, today }: LibrarySnapshot,
+  reason: string,
+  today: LocalDate,
 ): PaymentCorrection | null {
   const payment = rejectedEntry && getReceivedPayment(rejectedEntry.entry);
   if (!payment) return null;
-  const reason = describeRejection(rejectedEntry.rejection, view, today);
   return {
     mutationId: rejectedEntry.entry.mutationId,
     payment,
@@ -43,7 +50,8 @@ function getCorrection(
 }
 
 function CollectContent({ request }: { request: CollectRequest }) {
-  const correction = getCorrection(useCorrectedEntry(request.correctedMutationId), useLibrary());
+  const correctedEntry = useCorrectedEntry(request.correctedMutationId);
+  const correction = getCorrection(correctedEntry, useRejectionText(correctedEntry), useToday());
 
   const findTarget = correction ? getReceivedMoneyTarget : getCollectTarget;
   const { snapshot: target, refreshSnapshot } = useQuerySnapshot(

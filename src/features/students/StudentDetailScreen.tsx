@@ -10,7 +10,6 @@ import {
   DetailRow,
   Footer,
   Panel,
-  RecordNotFoundScreen,
   Screen,
   StatTile,
   SyncBanner,
@@ -29,6 +28,7 @@ import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { describeReminder } from '../messages/describeReminder';
 import { CancelMembershipForm } from './CancelMembershipForm';
+import { MissingStudentScreen } from '../syncStatus/MissingStudentScreen';
 import { MembershipPanel } from './MembershipPanel';
 import { RenewalsPanel } from './RenewalsPanel';
 import { StudentHeader } from './StudentHeader';
@@ -46,7 +46,7 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
   const [offeredIds, setOfferedIds] = useState<string[] | null>(null);
 
   if (!detail) {
-    return <RecordNotFoundScreen title={t('students:detail.title')} recordName="Student" />;
+    return <MissingStudentScreen title={t('students:detail.title')} studentId={studentId} />;
   }
 
   const { student, status, duePaise } = detail.summary;

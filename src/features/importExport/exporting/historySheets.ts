@@ -8,10 +8,11 @@ import {
   getCollectedPaise,
   getInvoiceStatus,
   INVOICE_STATUS_LABELS,
+  listRejectedPayments,
   PAYMENT_MODE_LABELS,
   type LibraryView,
 } from '../../../domain';
-import { getShiftName, getStaffName } from '../../../i18n';
+import { getPaymentModeLabel, getShiftName, getStaffName, t } from '../../../i18n';
 import {
   buildSheetContent,
   defineAmountColumn,
@@ -95,5 +96,25 @@ export function buildExpensesSheet(view: LibraryView): SheetContent {
     defineTextColumn('Mode', (row) => PAYMENT_MODE_LABELS[row.mode], 8),
     defineTextColumn('Recorded by', (row) => getStaffName(view.library, row.recordedBy), 20),
     defineTextColumn('Note', (row) => row.note, 40),
+  ]);
+}
+
+export function buildRejectedPaymentsSheet(view: LibraryView): SheetContent {
+  const rows = listRejectedPayments(view).map(({ rejectedPayment, target }) => ({
+    ...rejectedPayment,
+    payer: target?.student ?? rejectedPayment.payer,
+  }));
+  return buildSheetContent(rows, [
+    defineDateColumn('Date', (row) => row.paidOn),
+    defineTextColumn('Student', (row) => row.payer?.name, 26),
+    defineTextColumn('Type', (row) => (row.kind === 'refund' ? 'Refund' : 'Payment'), 10),
+    defineTextColumn('Mode', (row) => getPaymentModeLabel(row.mode), 8),
+    defineAmountColumn('Amount', (row) => row.amountPaise),
+    defineAmountColumn('Recorded since', (row) => row.recordedPaise),
+    defineTextColumn('Taken by', (row) => getStaffName(view.library, row.recordedBy), 20),
+    defineTextColumn(
+      'Outcome',
+      ({ resolution }) => resolution && t(`rejectedPayments:outcome.${resolution.outcome}`),
+    ),
   ]);
 }

@@ -15,6 +15,7 @@ import {
   buildInvoicesSheet,
   buildMembershipsSheet,
   buildPaymentsSheet,
+  buildRejectedPaymentsSheet,
 } from './historySheets';
 import {
   buildSheetContent,
@@ -38,6 +39,11 @@ const SHEETS: readonly SheetDefinition[] = [
   { name: 'Invoices', collectionName: 'invoices', buildSheet: buildInvoicesSheet },
   { name: 'Payments', collectionName: 'payments', buildSheet: buildPaymentsSheet },
   { name: 'Expenses', collectionName: 'expenses', buildSheet: buildExpensesSheet },
+  {
+    name: 'Money not saved',
+    collectionName: 'rejectedPayments',
+    buildSheet: buildRejectedPaymentsSheet,
+  },
 ];
 
 export function listReadableSheets(member: Member): SheetDefinition[] {

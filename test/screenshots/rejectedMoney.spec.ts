@@ -1,0 +1,97 @@
+import {
+  closeSheet,
+  expect,
+  goOffline,
+  goOnline,
+  openLibrary,
+  pressButton,
+  test,
+} from '../support/browser';
+import { sendMutation } from '../support/functionCalls';
+import { buildPayment } from '../support/mutationBuilders';
+
+test('a payment that another phone took first', async ({ page, library, captureScreen }) => {
+  const ids = await library.admitStudent({ name: 'Anjali Mishra', paidPaise: 50_00 });
+  const manager = await library.addManager(['fees'], { displayName: 'Ravi' });
+  await openLibrary(page, library);
+  await page.goto(`/student/${ids.studentId}`);
+  await pressButton(page, /^Collect/);
+  await goOffline(page);
+  await pressButton(page, 'Record ₹750 in cash');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  const payment = buildPayment({ ...ids, amountPaise: 450_00, mode: 'upi', paidOn: library.today });
+  await library.runMutations([payment], { user: manager });
+  await goOnline(page);
+
+  await page.goto('/sync');
+  await expect(page.getByText(/Ravi already took ₹450/)).toBeVisible();
+  await captureScreen(page, 'sync-competing-payment', { includeNarrow: true });
+  await pressButton(page, 'Returned');
+  await captureScreen(page, 'sync-returned');
+});
+
+test("the owner's list of money that was not saved", async ({ page, library, captureScreen }) => {
+  const ids = await library.admitStudent({ name: 'Anjali Mishra' });
+  const manager = await library.addManager(['students', 'fees'], { displayName: 'Ravi' });
+  await openLibrary(page, library);
+  await page.goto('/rejected-payments');
+  await expect(page.getByText('No money is missing')).toBeVisible();
+  await captureScreen(page, 'rejected-payments-empty');
+
+  const changes = { seatId: library.getSeatId('S3') };
+  await library.runMutations([
+    { type: 'editMembership', input: { membershipId: ids.membershipId, changes } },
+  ]);
+  await library.revokeManager(manager);
+  for (const mutation of [
+    buildPayment({ ...ids, amountPaise: 1_000_00, paidOn: library.today }),
+    library.buildAdmission({ name: 'Vikas Rao', seatLabel: 'S2', paidPaise: 500_00 }),
+  ]) {
+    await sendMutation(library, mutation, manager);
+  }
+  await expect(page.getByText('Vikas Rao')).toBeVisible();
+  await captureScreen(page, 'rejected-payments', { includeNarrow: true });
+  await pressButton(page, 'Choose student');
+  await captureScreen(page, 'rejected-payments-payer');
+  await closeSheet(page);
+  await pressButton(page, 'Settle without recording');
+  await captureScreen(page, 'rejected-payments-outcome');
+  await page.getByRole('radio', { name: 'Write it off' }).click();
+  await expect(page.getByText('Written off')).toBeVisible();
+  await captureScreen(page, 'rejected-payments-resolved');
+
+  await expect
+    .poll(async () =>
+      (await library.listRecords('rejectedPayments')).some(({ resolution }) => resolution),
+    )
+    .toBe(true);
+  await page.goto('/activity');
+  await expect(page.getByText('Revoked the access of Ravi')).toBeVisible();
+  await captureScreen(page, 'activity-rejected', { includeNarrow: true });
+});
+
+test('a damaged queue value while offline', async ({ ownerPage: page, library, captureScreen }) => {
+  await expect(page.getByText('Seats today')).toBeVisible();
+  const key = `queue/${library.owner.userId}/${library.libraryId}/0/damaged`;
+  await page.evaluate(
+    (storageKey) =>
+      new Promise((resolve) => {
+        const request = indexedDB.open('keyval-store');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('keyval', 'readwrite');
+          transaction.objectStore('keyval').put('{"items":[{"ent', storageKey);
+          transaction.oncomplete = () => resolve(null);
+        };
+      }),
+    key,
+  );
+  await goOffline(page);
+  await page.goto('/sync');
+
+  await expect(page.getByText(/^Some changes on this phone are damaged/)).toBeVisible();
+  await expect(page.getByText(/^Offline\. Changes stay/)).toBeVisible();
+  await captureScreen(page, 'sync-damaged', { includeNarrow: true });
+  await pressButton(page, 'Clear');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Clear' }).click();
+  await expect(page.getByText('Everything is saved')).toBeVisible();
+});

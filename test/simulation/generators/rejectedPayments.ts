@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  buildPaymentRecording,
+  calculateUnrecordedPaise,
+  listRejectedPayments,
+  type Mutation,
+} from '../../../src/domain';
+import type { UserContext, WeightedGenerator } from './userContext';
+
+function generateResolution({ random, view }: UserContext): Mutation | undefined {
+  const row = random.pickItem(listRejectedPayments(view));
+  const outcome = row?.rejectedPayment.resolution?.outcome;
+  if (!row || outcome === 'recorded') return undefined;
+  const { rejectedPayment, target } = row;
+  const input = {
+    rejectedPaymentId: rejectedPayment.id,
+    unrecordedPaise: calculateUnrecordedPaise(rejectedPayment),
+  };
+  if (outcome) return { type: 'reopenRejectedPayment', input: { ...input, outcome } };
+  if (rejectedPayment.kind === 'payment' && target?.duePaise) {
+    return buildPaymentRecording(rejectedPayment, target, randomUUID);
+  }
+  return { type: 'resolveRejectedPayment', input: { ...input, outcome: 'writtenOff' } };
+}
+
+export const REJECTED_PAYMENT_GENERATORS: WeightedGenerator[] = [[2, generateResolution]];

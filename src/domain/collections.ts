@@ -99,7 +99,7 @@ export const COLLECTIONS = {
     getLastDeskDate: (expense) => getMonthEndBound(expense.date),
     personalFields: {},
   },
-  rejectedPayments: { readers: 'owner', tier: 'desk', personalFields: { payer: null } },
+  rejectedPayments: { readers: 'owner', tier: 'desk', personalFields: { payer: () => null } },
 } satisfies { [Name in CollectionName]: CollectionDefinition<RecordTypes[Name]> };
 
 export type LedgerCollectionName = {

@@ -224,7 +224,7 @@ test('reads the same number of documents for an admission, whatever the history'
     await library.admitStudent({ seatLabel: 'S2', startDate: `${year}-01-01` });
   }
 
-  expect([emptyReadCount, await countAdmissionReads('S2')]).toEqual([13, 13]);
+  expect([emptyReadCount, await countAdmissionReads('S2')]).toEqual([14, 14]);
 });
 
 describe('firestore.indexes.json', () => {

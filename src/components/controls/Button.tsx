@@ -73,7 +73,6 @@ export function Button({
   const targetStyle = compact ? styles.target : [boxStyle, styles[variant]];
   const content = (
     <>
-      {' '}
       {isBusy && <ActivityIndicator aria-hidden size={16} color={colors[toneTokens[tone]]} />}
       {!isBusy && icon && <Icon icon={icon} tone={tone} size={compact ? 16 : 18} />}
       <Text

@@ -1,8 +1,11 @@
-import type { Mutation } from '../../src/domain';
+import type { LocalDate, Member, Mutation, MutationEnvelope } from '../../src/domain';
+import type { Effect } from './effects';
 
 export interface Save {
   mutation: Mutation;
   phoneIndex: number;
+  /** What the mutation does to the view from which the user made it. */
+  preview?: { effect: Effect; member: Member; today: LocalDate };
   /** The app told the user that it was saved. */
   isConfirmed: boolean;
   /** The phone's own mutator refused it, so it must never reach the server. */
@@ -25,6 +28,7 @@ export class SaveLedger {
   readonly receiptNumbersByInvoiceId = new Map<string, number>();
 
   private readonly savesByMutationId = new Map<string, Save>();
+  private readonly envelopesByMutationId = new Map<string, MutationEnvelope>();
 
   /** Returns `null` for an input that was used before. */
   addSave(mutation: Mutation, phoneIndex: number): Save | null {
@@ -52,9 +56,13 @@ export class SaveLedger {
     return save;
   }
 
+  findEnvelope({ mutationId }: { mutationId: string }): MutationEnvelope | undefined {
+    return this.envelopesByMutationId.get(mutationId);
+  }
+
   /** An erasure changes an entry's input, so its resend is known only by the entry that it replaces. */
   recordSend(
-    envelope: { mutationId: string; type: string; input?: unknown },
+    envelope: MutationEnvelope,
     findReplacedMutationId: () => string,
   ): void {
     if (this.savesByMutationId.has(envelope.mutationId)) return;
@@ -62,6 +70,7 @@ export class SaveLedger {
       this.savesByKey.get(getSaveKey(envelope)) ??
       this.getSave({ mutationId: findReplacedMutationId() });
     this.savesByMutationId.set(envelope.mutationId, save);
+    this.envelopesByMutationId.set(envelope.mutationId, envelope);
   }
 
   recordWrite(path: string, document): void {

@@ -20,6 +20,7 @@ export interface PhoneOptions {
   user: FakeAccount;
   phoneIndex: number;
   storesCursorFirst: boolean;
+  omitsPreconditions: boolean;
   onStateChange(phone: SimulatedPhone): void;
 }
 
@@ -32,6 +33,8 @@ export class SimulatedPhone {
   client: SyncClient;
   clockSkewMs = 0;
   tokenExpiredUntilMs = 0;
+  /** While this is set, no event reconnects the phone. */
+  isIsolated = false;
 
   private appProcess: AppProcess;
 
@@ -59,7 +62,7 @@ export class SimulatedPhone {
   }
 
   setOnline(isOnline: boolean, isReportedOnline = isOnline): void {
-    this.connection.network.setOnline(isOnline);
+    this.connection.network.setOnline(isOnline && !this.isIsolated);
     this.reportedNetwork.setOnline(isReportedOnline);
   }
 

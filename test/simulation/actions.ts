@@ -1,15 +1,18 @@
 import { addLibraryManager } from '../../dev/serverCalls';
 import { PERMISSIONS, toLocalDate, type Mutation } from '../../src/domain';
 import type { SeededLibrary } from '../support/seedLibrary';
-import { MAX_REQUEST_DELAY_MS } from './faults';
+import { computeEffect } from './effects';
+import { MAX_REQUEST_DELAY_MS, type FaultContext } from './faults';
 import { generateMutation } from './generators';
+import { generateFullPayment, generateFullRefund, generateInvoiceEdit } from './generators/contestedInvoice';
 import { generateExpense } from './generators/finance';
 import { generateAdmission } from './generators/students';
-import type { UserContext } from './generators/userContext';
+import type { Generator, UserContext } from './generators/userContext';
 import type { Save } from './SaveLedger';
 import type { SimulatedPhone } from './SimulatedPhone';
 
 const DAY_MS = 86_400_000;
+const PRECONDITION_PATTERN = /^(expected|refundParts$)/;
 
 function getUserContext(phone: SimulatedPhone): UserContext | null {
   const { view, member } = phone.state.openLibrary ?? {};
@@ -27,10 +30,34 @@ function recordResult(save: Save, { isAccepted }: { isAccepted: boolean }): void
   save.isRefused = !isAccepted;
 }
 
-async function saveMutation(phone: SimulatedPhone) {
+/** Gives the input that release 1.0 would send. */
+function removePreconditions({ type, input }: Mutation): Mutation {
+  const fields = Object.entries(input).filter(([name]) => !PRECONDITION_PATTERN.test(name));
+  return { type, input: Object.fromEntries(fields) } as Mutation;
+}
+
+async function saveMutation(phone: SimulatedPhone, generate: Generator = generateMutation) {
   const userContext = getUserContext(phone);
-  const save = userContext && addSave(phone, generateMutation(userContext));
-  if (save) recordResult(save, await phone.client.enqueueMutation(save.mutation));
+  const mutation = userContext && generate(userContext);
+  if (!mutation) return;
+  const { omitsPreconditions } = phone.options;
+  const save = addSave(phone, omitsPreconditions ? removePreconditions(mutation) : mutation);
+  if (!save) return;
+  const { view, member, today } = userContext;
+  if (phone.state.openLibrary.status === 'ready') {
+    const context = { member, today, createdAtMs: phone.getNowMs() };
+    const effect = await computeEffect(view, save.mutation, context);
+    if (effect) save.preview = { effect, member, today };
+  }
+  recordResult(save, await phone.client.enqueueMutation(save.mutation));
+}
+
+/** Pays an invoice, and often changes it again with an entry that depends on the payment. */
+async function saveInvoiceChanges(phone: SimulatedPhone) {
+  const { random } = phone.options.context;
+  await saveMutation(phone, generateFullPayment);
+  if (random.nextBoolean(0.3)) return;
+  await saveMutation(phone, random.pickItem([generateFullRefund, generateInvoiceEdit]));
 }
 
 /** Sometimes more than two batches, as an import is. */
@@ -78,6 +105,7 @@ function switchLibrary(phone: SimulatedPhone) {
 export const USER_ACTIONS = [
   ...Array(12).fill(saveMutation),
   ...Array(3).fill(resolveRejection),
+  ...Array(2).fill(saveInvoiceChanges),
   saveManyMutations,
 ];
 
@@ -111,6 +139,25 @@ export const PHONE_EVENTS: Record<string, (phone: SimulatedPhone) => unknown> = 
     else disk.values.set(key, random.pickItem(['', '[]', '{"formatVersion":']));
   },
 };
+
+/** Returns a function for each step. It keeps one phone offline for part of the run, and weeks pass. */
+export function createIsolation({ random, time, countEvent }: FaultContext, phones: SimulatedPhone[]) {
+  const phone = random.pickItem(phones);
+  const firstStepIndex = random.nextBoolean(0.6) ? random.nextInteger(10, 30) : Infinity;
+  const lastStepIndex = firstStepIndex + random.nextInteger(15, 28);
+
+  return function updateIsolation(stepIndex: number) {
+    const isIsolated = stepIndex >= firstStepIndex && stepIndex < lastStepIndex;
+    if (isIsolated !== phone.isIsolated) {
+      phone.isIsolated = isIsolated;
+      phone.setOnline(!isIsolated);
+    }
+    if (isIsolated && random.nextBoolean(0.1)) {
+      countEvent('offlineForWeeks');
+      time.skipTime(random.nextInteger(7, 21) * DAY_MS);
+    }
+  };
+}
 
 /** Returns a function that changes the manager's permissions, or revokes and later restores them. */
 export function createAccessChanger(library: SeededLibrary, phone: SimulatedPhone) {

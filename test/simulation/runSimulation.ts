@@ -4,7 +4,8 @@ import { createFakeServer, type FakeServer } from '../../dev/fakes/fakeServer';
 import { PERMISSIONS } from '../../src/domain';
 import { buildPlan, buildShift } from '../support/mutationBuilders';
 import { seedLibrary } from '../support/seedLibrary';
-import { createAccessChanger, PHONE_EVENTS, USER_ACTIONS } from './actions';
+import { createAccessChanger, createIsolation, PHONE_EVENTS, USER_ACTIONS } from './actions';
+import { CommitLog } from './CommitLog';
 import { DEFECT_MOBILE, MAX_REQUEST_DELAY_MS, type FaultContext } from './faults';
 import {
   checkConvergence,
@@ -25,7 +26,7 @@ const RECOVERY_DURATION_MS = 6 * MAX_REQUEST_DELAY_MS;
 
 export interface SimulationOptions {
   /** A deliberate defect, to show that the invariants can fail. */
-  defect?: 'noIdempotencyCheck' | 'cursorBeforeRecords';
+  defect?: 'noIdempotencyCheck' | 'cursorBeforeRecords' | 'noPreconditions';
   /** Receives the name of each injected fault and of each kind of outcome. */
   countEvent?(eventName: string): void;
 }
@@ -34,6 +35,7 @@ function instrumentDatabase(
   { database }: FakeServer,
   context: FaultContext,
   ledger: SaveLedger,
+  commitLog: CommitLog,
   hidesStoredResults: boolean,
 ) {
   const writeDocuments = database.writeDocuments.bind(database);
@@ -50,6 +52,7 @@ function instrumentDatabase(
     return queryDocuments(query);
   };
   database.writeDocuments = (writes) => {
+    commitLog.recordWrites([...writes]);
     for (const [path, document] of writes) if (document) ledger.recordWrite(path, document);
     writeDocuments(writes);
   };
@@ -74,7 +77,9 @@ function seedShiftLibrary(server: FakeServer) {
 async function runSteps(context: FaultContext, phones: SimulatedPhone[], changeAccess) {
   const { random, time } = context;
   const busyClients = new Set();
+  const updateIsolation = createIsolation(context, phones);
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
+    updateIsolation(stepIndex);
     const phone = random.pickItem(phones);
     const { client } = phone;
     if (random.nextBoolean(0.04)) {
@@ -117,7 +122,8 @@ async function simulateLibrary(context: FaultContext, { defect }: SimulationOpti
   const library = await seedShiftLibrary(server);
   const manager = await library.addManager([...PERMISSIONS]);
   const ledger = new SaveLedger();
-  instrumentDatabase(server, context, ledger, defect === 'noIdempotencyCheck');
+  const commitLog = new CommitLog(server, library.libraryId, ledger);
+  instrumentDatabase(server, context, ledger, commitLog, defect === 'noIdempotencyCheck');
   const violations = new Set<string>();
   const checkHomeFigures = createHomeCheck(library.today);
 
@@ -139,7 +145,7 @@ async function simulateLibrary(context: FaultContext, { defect }: SimulationOpti
   }
 
   async function checkFinalState() {
-    const results = [checkSaves(ledger, phones), await checkServer(library, ledger)];
+    const results = [checkSaves(ledger, phones), await checkServer(library, ledger), await commitLog.checkEffects()];
     for (const phone of phones)
       results.push(await checkConvergence(phone, library), checkErasures(phone, ledger));
     for (const violation of results.flat()) violations.add(violation);
@@ -155,6 +161,7 @@ async function simulateLibrary(context: FaultContext, { defect }: SimulationOpti
         phoneIndex,
         libraryId: library.libraryId,
         storesCursorFirst: defect === 'cursorBeforeRecords',
+        omitsPreconditions: defect === 'noPreconditions',
         onStateChange: checkPhoneState,
       }),
   );

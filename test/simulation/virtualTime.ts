@@ -39,6 +39,11 @@ export function installVirtualTime(startMs: number) {
       }
       nowMs = untilMs;
     },
+    /** Moves the date without running a timer, as when every app is suspended. */
+    skipTime(durationMs: number) {
+      nowMs += durationMs;
+      for (const timer of timers) timer.dueAtMs += durationMs;
+    },
     restoreTimers() {
       Object.assign(globalThis, { setTimeout: realSetTimeout, clearTimeout: realClearTimeout });
     },

@@ -1,5 +1,6 @@
 import type { Mutation } from '../../../src/domain';
 import { BILLING_GENERATORS } from './billing';
+import { CATALOGUE_GENERATORS } from './catalogue';
 import { FINANCE_GENERATORS } from './finance';
 import { LIBRARY_GENERATORS } from './library';
 import { MEMBERSHIP_GENERATORS } from './memberships';
@@ -9,6 +10,7 @@ import type { UserContext } from './userContext';
 
 const GENERATORS = [
   ...BILLING_GENERATORS,
+  ...CATALOGUE_GENERATORS,
   ...FINANCE_GENERATORS,
   ...LIBRARY_GENERATORS,
   ...MEMBERSHIP_GENERATORS,

@@ -8,7 +8,8 @@ const USAGE = `Usage: npm run operator -- <command> --project <id> <options>
 
   publish-notice   --title <text> --body <text> [--kind notice|update]
   publish-plan     --plan <id> --name <text> --price <rupees> --months <count> [--benefit <text>]...
-  set-entitlement  --email <address> --plan <id> --until <YYYY-MM-DD>`;
+  set-entitlement  --email <address> --plan <id> --until <YYYY-MM-DD>
+  mark-restored    --skip-receipts <count> [--library <id>]`;
 
 const EMULATOR_VARIABLE_NAMES = ['FIRESTORE_EMULATOR_HOST', 'FIREBASE_AUTH_EMULATOR_HOST'];
 
@@ -25,6 +26,8 @@ const OPTIONS = {
   benefit: { ...textOption, multiple: true },
   email: textOption,
   until: textOption,
+  library: textOption,
+  'skip-receipts': textOption,
 } as const;
 
 /** The Admin SDK chooses between production and the emulators by these variables alone. */

@@ -14,12 +14,16 @@ import {
   emailSchema,
   formatRupees,
   getEntitlementPath,
+  getLibraryPath,
+  idSchema,
   LIMITS,
+  markRestored,
   nameSchema,
   NOTICES_PATH,
   positiveAmountTextSchema,
   SUBSCRIPTION_PLANS_PATH,
   type Entitlement,
+  type Library,
   type Notice,
   type SubscriptionPlan,
 } from '../src/domain';
@@ -27,6 +31,7 @@ import { describeFieldError } from '../src/i18n';
 
 const NOTICE_BODY_LENGTH = 2000;
 const MAX_BENEFIT_COUNT = 10;
+const MAX_SKIPPED_RECEIPT_COUNT = 10_000;
 
 /** A mistake in the command line, reported without a stack trace. */
 export class UsageError extends Error {}
@@ -59,6 +64,11 @@ const entitlementOptionsSchema = z.strictObject({
     .string()
     .regex(/^\d{4}-\d\d-\d\d$/, 'Use YYYY-MM-DD.')
     .pipe(dateSchema),
+});
+
+const restoreOptionsSchema = z.strictObject({
+  library: idSchema.optional(),
+  'skip-receipts': createCountTextSchema(createCountSchema(0, MAX_SKIPPED_RECEIPT_COUNT)),
 });
 
 function parseOptions<Options>(schema: z.ZodType<Options>, options: object): Options {
@@ -108,9 +118,29 @@ async function setEntitlement(app: App, options: object): Promise<string> {
   return `${email} has ${plan.name} until ${until}`;
 }
 
+async function markLibrariesRestored(app: App, options: object): Promise<string> {
+  const { library: libraryId, 'skip-receipts': skippedCount } = parseOptions(restoreOptionsSchema, options);
+  const firestore = getFirestore(app);
+  const references = libraryId
+    ? [firestore.doc(getLibraryPath(libraryId))]
+    : await firestore.collection('libraries').listDocuments();
+  let markedCount = 0;
+  for (const reference of references) {
+    const isMarked = await firestore.runTransaction(async (transaction) => {
+      const library = (await transaction.get(reference)).data() as Library | undefined;
+      if (library) transaction.set(reference, markRestored(library, Date.now(), skippedCount));
+      return library !== undefined;
+    });
+    if (isMarked) markedCount += 1;
+  }
+  if (libraryId && markedCount === 0) throw new UsageError(`--library: No library has the id ${libraryId}.`);
+  return `Libraries marked as restored: ${markedCount}`;
+}
+
 /** Each command validates its options before it writes, and resolves with a line to print. */
 export const OPERATOR_COMMANDS = new Map([
   ['publish-notice', publishNotice],
   ['publish-plan', publishPlan],
   ['set-entitlement', setEntitlement],
+  ['mark-restored', markLibrariesRestored],
 ]);

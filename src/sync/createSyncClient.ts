@@ -114,7 +114,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
       onStateChange(state) {
         if (state.status === 'closed') worker.handleSessionChange();
         store.setState({ openLibrary: state });
-        worker.eraseStudentDetails();
+        worker.handleSessionState();
       },
     });
     replaceSession(nextSession);
@@ -177,6 +177,12 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     async discardRejectedEntries(libraryId, mutationIds) {
       await requireQueues();
       await getWorker(libraryId).queue.discardRejectedEntries(mutationIds);
+    },
+
+    downloadRestoredLibrary() {
+      if (!session) return;
+      session.downloadRestoredLibrary();
+      getWorker(session.state.libraryId).handleNewEntries();
     },
 
     async syncNow() {

@@ -41,6 +41,13 @@ export interface QueueState {
   unreadableValueCount?: number;
 }
 
+/** Why the phone keeps its copy of a library and fetches no more changes. */
+export type FetchBlock =
+  /** A later release has written records, which this one could misread. */
+  | { reason: 'newerData' }
+  /** The server was restored from a backup, whose last change has `sequenceNumber`. */
+  | { reason: 'restored'; sequenceNumber: number };
+
 export interface OpenLibraryState {
   libraryId: string;
   /**
@@ -54,6 +61,7 @@ export interface OpenLibraryState {
   member: Member | null;
   view: LibraryView | null;
   downloadProgress: { loadedCount: number; totalCount: number } | null;
+  fetchBlock: FetchBlock | null;
   /** The last fetch failed; the fetcher keeps retrying. */
   isFetchFailing: boolean;
   /** The cache could not be stored, so the next start needs a connection. The queue is intact. */
@@ -103,6 +111,8 @@ export interface SyncClient {
   /** The text of each value that `unreadableValueCount` counts. It can hold personal data. */
   listDamagedValues(libraryId: string): string[];
   removeDamagedValues(libraryId: string): Promise<void>;
+  /** Ends the `restored` block: discards the open library's cache, and keeps its queue. */
+  downloadRestoredLibrary(): void;
   /** Retries every send and fetch without waiting for its backoff. */
   syncNow(): Promise<void>;
   /** Removes the caches of every library that is not in `keptLibraryIds`. Queues stay. */

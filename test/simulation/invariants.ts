@@ -4,6 +4,7 @@ import {
   canReadCollection,
   COLLECTION_NAMES,
   getHomeFigures,
+  toLocalDate,
   type Invoice,
   type Membership,
   type Payment,
@@ -74,7 +75,8 @@ function checkMoney(invoices: readonly Invoice[], payments: readonly Payment[]):
     if (paidPaise !== invoice.paidPaise) {
       violations.push(`wrongBalance: paidPaise ${invoice.paidPaise}, payments ${paidPaise}`);
     }
-    if (paidPaise > invoice.amountPaise - invoice.discountPaise) {
+    // Only an edit may leave an invoice overpaid.
+    if (paidPaise > invoice.amountPaise - invoice.discountPaise && !invoice.amountEditCount) {
       violations.push(`overpaidInvoice: ${invoice.id}`);
     }
   }
@@ -109,9 +111,13 @@ export function checkView(phone: SimulatedPhone, ledger: SaveLedger): string[] {
   if (status !== 'ready' || !view) return [];
   const violations = checkMoney(view.listRecords('invoices'), view.listRecords('payments'));
   if (member?.role !== 'owner') return violations;
+  const saves = [...ledger.savesByKey.values()];
+  const deletions = saves.filter(({ mutation }) => mutation.type === 'deleteExpense');
+  const deletedIds = new Set(deletions.map(({ mutation }) => mutation.input.expenseId));
   // An owner's expense conflicts with nothing, so it must show from its save onwards.
-  for (const { mutation, phoneIndex, isConfirmed, wasRejected } of ledger.savesByKey.values()) {
+  for (const { mutation, phoneIndex, isConfirmed, wasRejected } of saves) {
     if (mutation.type !== 'addExpense' || phoneIndex !== phone.options.phoneIndex) continue;
+    if (deletedIds.has(mutation.input.id)) continue;
     if (isConfirmed && !wasRejected && !view.getRecord('expenses', mutation.input.id)) {
       violations.push(`hiddenSave: expense ${mutation.input.id}`);
     }
@@ -120,7 +126,7 @@ export function checkView(phone: SimulatedPhone, ledger: SaveLedger): string[] {
 }
 
 /** Returns a check that the desk view gave the Home figures of the ready view that follows it. */
-export function createHomeCheck(today: string) {
+export function createHomeCheck() {
   const deskFigures = new Map<SimulatedPhone, string>();
 
   return function checkHomeFigures(phone: SimulatedPhone): string[] {
@@ -129,6 +135,7 @@ export function createHomeCheck(today: string) {
     deskFigures.delete(phone);
     if (!view) return [];
     if (status === 'ready' && !expectedFigures) return [];
+    const today = toLocalDate(phone.getNowMs());
     const { seatMap, roster, month } = getHomeFigures(view, today);
     const { active, expiring, expired, left } = roster.summariesByStatus;
     const studentCounts = [active, expiring, expired, left].map(({ length }) => length);

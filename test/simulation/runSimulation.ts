@@ -125,7 +125,7 @@ async function simulateLibrary(context: FaultContext, { defect }: SimulationOpti
   const commitLog = new CommitLog(server, library.libraryId, ledger);
   instrumentDatabase(server, context, ledger, commitLog, defect === 'noIdempotencyCheck');
   const violations = new Set<string>();
-  const checkHomeFigures = createHomeCheck(library.today);
+  const checkHomeFigures = createHomeCheck();
 
   function checkPhoneState(phone: SimulatedPhone) {
     for (const { entry, rejection } of phone.queue.rejectedEntries) {

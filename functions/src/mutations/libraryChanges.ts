@@ -1,6 +1,7 @@
 import {
   getLibraryDocumentPath,
   getLibraryPath,
+  PROTOCOL_VERSION,
   type Library,
   type RecordChange,
 } from '../../../src/domain';
@@ -23,6 +24,7 @@ export function stampChanges(previous: Library, changes: readonly RecordChange[]
   const sequenceNumber = previous.sequenceNumber + 1;
   const library: Library = {
     ...previous,
+    dataVersion: PROTOCOL_VERSION,
     sequenceNumber,
     collectionSequenceNumbers: { ...previous.collectionSequenceNumbers },
   };

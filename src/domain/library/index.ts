@@ -7,4 +7,5 @@ export * from './mutations';
 export * from './profile';
 export * from './recordCounts';
 export * from './rejections';
+export * from './restore';
 export * from './staffNames';

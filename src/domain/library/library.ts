@@ -10,6 +10,12 @@ export interface Library extends LibraryProfile {
   /** The `sequenceNumber` of each collection's last change, or 0. */
   collectionSequenceNumbers: Record<CollectionName, number>;
   nextReceiptNo: number;
+  /** The `PROTOCOL_VERSION` of the server that made the last change. Absent from release 1.0. */
+  dataVersion?: number;
+  /** Differs after each restore from a backup. Absent before the first. */
+  restoreEpoch?: number;
+  /** The `sequenceNumber` to which the last restore returned. */
+  restoredSequenceNumber?: number;
   /** Names of past and present staff by user id, for members who cannot read `members`. */
   staffNames: Record<string, string>;
 }

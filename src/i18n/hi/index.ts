@@ -26,6 +26,7 @@ export { photos } from './photos';
 export { planMutations } from './planMutations';
 export { plans } from './plans';
 export { profit } from './profit';
+export { recovery } from './recovery';
 export { registerMutations } from './registerMutations';
 export { rejectedPayments } from './rejectedPayments';
 export { rejections } from './rejections';

@@ -10,7 +10,8 @@ import {
 } from '../../domain';
 import type { Manifest } from '../cache/cacheFormat';
 import type { SyncContext } from '../syncContext';
-import type { OpenLibraryState } from '../syncTypes';
+import type { FetchBlock, OpenLibraryState } from '../syncTypes';
+import { findFetchBlock } from './fetchBlock';
 
 /** A page of each collection must arrive within the request timeout on a slow connection. */
 export const RECORD_PAGE_SIZE = 500;
@@ -19,8 +20,7 @@ export type FetchResult =
   /** `changes` bring the records to exactly `library.sequenceNumber`. */
   | { status: 'fetched'; library: Library; changes: RecordChange[] }
   | { status: 'libraryDeleted' }
-  /** The server is behind the cursor, as after a restore from a backup. */
-  | { status: 'cursorInvalid' };
+  | { status: 'blocked'; fetchBlock: FetchBlock };
 
 interface CollectionProgress {
   collectionName: CollectionName;
@@ -43,6 +43,8 @@ interface ChangeFetcherOptions {
 export class ChangeFetcher {
   private readonly collections: CollectionProgress[];
   private cursor: number;
+  /** The library at the cursor. */
+  private confirmedLibrary: Library | null;
   private totalCount: number | null = null;
   private isStopped = false;
 
@@ -52,6 +54,7 @@ export class ChangeFetcher {
   ) {
     const { cached } = options;
     this.cursor = cached?.library.sequenceNumber ?? 0;
+    this.confirmedLibrary = cached?.library ?? null;
     this.collections = listReadableCollections(options.member).map((collectionName) => ({
       collectionName,
       authorFilter: getAuthorFilter(options.member, collectionName),
@@ -65,12 +68,15 @@ export class ChangeFetcher {
   /** A `knownLibrary` that is past the cursor saves the first read of the library. */
   async fetchChanges(knownLibrary: Library | null = null): Promise<FetchResult> {
     let library = knownLibrary;
-    if (library && library.sequenceNumber > this.cursor) await this.fetchCollections(library);
+    if (library && library.sequenceNumber > this.cursor && !findFetchBlock(library, this.confirmedLibrary)) {
+ await this.fetchCollections(library);
+}
     // Collections are read at different times. They agree once the library shows none behind.
     for (;;) {
       library = await this.fetchLibrary();
       if (!library) return { status: 'libraryDeleted' };
-      if (library.sequenceNumber < this.cursor) return { status: 'cursorInvalid' };
+      const fetchBlock = findFetchBlock(library, this.confirmedLibrary);
+      if (fetchBlock) return { status: 'blocked', fetchBlock };
       if (this.listOutdatedCollections(library).length === 0) return this.takeChanges(library);
       await this.fetchCollections(library);
     }
@@ -169,6 +175,7 @@ export class ChangeFetcher {
     const changes = this.collections.flatMap(({ changesById }) => [...changesById.values()]);
     for (const { changesById } of this.collections) changesById.clear();
     this.cursor = sequenceNumber;
+    this.confirmedLibrary = library;
     this.totalCount = null;
     return { status: 'fetched', library, changes };
   }

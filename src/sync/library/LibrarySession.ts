@@ -18,6 +18,7 @@ import { watchDocument, type DocumentWatch } from './watchDocument';
 const STATE_WITHOUT_CACHE = {
   view: null,
   downloadProgress: null,
+  fetchBlock: null,
   isFetchFailing: false,
   isStorageFull: false,
   lastSyncedAtMs: null,
@@ -82,7 +83,7 @@ export class LibrarySession {
     const entries = mutations.map((mutation) => createQueueEntry(this.context, mutation));
     let isArchiveRequired = false;
     for (;;) {
-      const { libraryId, status, isFetchFailing } = this.state;
+      const { libraryId, status, isFetchFailing, fetchBlock } = this.state;
       if (status === 'closed') return entries.map(() => rejectWith({ code: 'notMember' }));
       if (this.replica && (status === 'ready' || (status === 'deskReady' && !isArchiveRequired))) {
         try {
@@ -93,7 +94,7 @@ export class LibrarySession {
           continue;
         }
       }
-      const canDownload = this.context.connection.isOnline() && !isFetchFailing;
+      const canDownload = this.context.connection.isOnline() && !isFetchFailing && !fetchBlock;
       if (this.isStopped || (status === 'downloading' && !canDownload)) {
         throw new Error(`Library ${libraryId} cannot take a mutation in status ${status}`);
       }
@@ -104,6 +105,13 @@ export class LibrarySession {
   async retryNow(): Promise<void> {
     for (const watch of this.watches) watch.retryNow();
     await this.replica?.fetchNow();
+  }
+
+  /** Replaces the phone's copy, which the user has had the chance to export. */
+  downloadRestoredLibrary(): void {
+    if (!this.replica || this.state.fetchBlock?.reason !== 'restored') return;
+    this.options.queue.resetAcceptedEntries();
+    this.startDownload(this.replica.member);
   }
 
   /** Lets the saves that wait for `ready` check the state again. */

@@ -154,7 +154,10 @@ export class Replica {
   private async applyFetchResult(result: FetchResult): Promise<void> {
     if (this.isStopped) return;
     if (result.status === 'libraryDeleted') return this.options.onLibraryDeleted();
-    if (result.status === 'cursorInvalid') return this.options.onCacheInvalid();
+    if (result.status === 'blocked') {
+      this.fetchScheduler.stopFetching();
+      return this.publishState({ fetchBlock: result.fetchBlock, isFetchFailing: false });
+    }
 
     const { library, changes } = result;
     const nowMs = this.context.clock.getNowMs();

@@ -20,31 +20,32 @@ async function fetchMember(context: SyncContext, libraryId: string): Promise<Mem
   }
 }
 
-/** Stages the server's changes. Resolves with `false` when the stored cache is of no more use. */
-async function stageServerChanges(context: SyncContext, cache: LibraryCache): Promise<boolean> {
+/** A `blocked` cache stays as it is until its library is opened. */
+async function stageServerChanges(context: SyncContext, cache: LibraryCache): Promise<'staged' | 'unusable' | 'blocked'> {
   const { libraryId, manifest } = cache;
-  if (!manifest) return false;
+  if (!manifest) return 'unusable';
   const member = await fetchMember(context, libraryId);
-  if (!member || !hasSameReadableCollections(member, manifest.member)) return false;
+  if (!member || !hasSameReadableCollections(member, manifest.member)) return 'unusable';
 
   const fetcher = new ChangeFetcher(context, { libraryId, member, cached: manifest });
   const result = await fetcher.fetchChanges();
-  if (result.status !== 'fetched') return false;
+  if (result.status === 'blocked') return 'blocked';
+  if (result.status !== 'fetched') return 'unusable';
   const lastSyncedAtMs = context.clock.getNowMs();
   const loadOptions = { today: toLocalDate(lastSyncedAtMs), isCancelled: () => false };
   const storedView = await loadCachedView(cache, manifest, loadOptions).catch((error: unknown) =>
     context.reportError('readCache', error),
   );
-  if (!storedView) return false;
+  if (!storedView) return 'unusable';
   const view = storedView.withChanges(result.changes, result.library);
   const readableCollections = listReadableCollections(member);
   cache.stageState({ view, member, lastSyncedAtMs, readableCollections });
-  return true;
+  return 'staged';
 }
 
 /**
  * Updates the stored cache of a library that is not open, or removes one that cannot be updated.
- * Resolves with a cursor that no stored cache is older than, or with `null` when cancelled.
+ * Resolves with a cursor that no stored cache is older than, or `null` when cancelled or blocked.
  */
 export async function refreshStoredCache(
   context: SyncContext,
@@ -54,9 +55,9 @@ export async function refreshStoredCache(
   const { caches } = context;
   const cache = await caches.openCache(libraryId);
   try {
-    const isUsable = await stageServerChanges(context, cache);
-    if (isCancelled()) return null;
-    if (isUsable) return await caches.commitCache(cache);
+    const outcome = await stageServerChanges(context, cache);
+    if (isCancelled() || outcome === 'blocked') return null;
+    if (outcome === 'staged') return await caches.commitCache(cache);
     await caches.removeCache(libraryId);
     return Infinity;
   } finally {

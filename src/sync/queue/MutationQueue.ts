@@ -158,6 +158,12 @@ export class MutationQueue {
     });
   }
 
+  /** A restore can have undone the accepted entries. Sending one again is safe either way. */
+  resetAcceptedEntries(): void {
+    this.acceptedNumbers.clear();
+    this.onChange();
+  }
+
   clearEntries(): Promise<void> {
     return this.appendLock.runExclusive(async () => {
       await this.store.clearItems();

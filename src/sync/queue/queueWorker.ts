@@ -44,10 +44,11 @@ export function createQueueWorker(context: SyncContext, options: QueueWorkerOpti
   function publishState(): void {
     const { pendingEntries, rejectedEntries, acceptedCount } = queue;
     const unreadableValueCount = queue.store.listDamagedValues().length;
+    const hasNewerData = getSession()?.state.fetchBlock?.reason === 'newerData';
     options.onStateChange({
       pendingEntries,
       rejectedEntries,
-      sendStatus: sender.getStatus(),
+      sendStatus: hasNewerData ? 'updateRequired' : sender.getStatus(),
       ...(acceptedCount > 0 && { acceptedCount }),
       ...(unreadableValueCount > 0 && { unreadableValueCount }),
     });
@@ -84,8 +85,12 @@ export function createQueueWorker(context: SyncContext, options: QueueWorkerOpti
   return {
     queue,
     isDraining: sender.isDraining,
-    /** Call it after the view has changed. */
-    eraseStudentDetails,
+
+    /** Call it after the state of the library's session has changed. */
+    handleSessionState(): void {
+      eraseStudentDetails();
+      if (getSession()?.state.fetchBlock) publishState();
+    },
 
     /** Call it after entries were loaded or added. */
     handleNewEntries(): void {

@@ -119,7 +119,10 @@ async function setEntitlement(app: App, options: object): Promise<string> {
 }
 
 async function markLibrariesRestored(app: App, options: object): Promise<string> {
-  const { library: libraryId, 'skip-receipts': skippedCount } = parseOptions(restoreOptionsSchema, options);
+  const { library: libraryId, 'skip-receipts': skippedCount } = parseOptions(
+    restoreOptionsSchema,
+    options,
+  );
   const firestore = getFirestore(app);
   const references = libraryId
     ? [firestore.doc(getLibraryPath(libraryId))]
@@ -133,7 +136,8 @@ async function markLibrariesRestored(app: App, options: object): Promise<string>
     });
     if (isMarked) markedCount += 1;
   }
-  if (libraryId && markedCount === 0) throw new UsageError(`--library: No library has the id ${libraryId}.`);
+  if (libraryId && markedCount === 0)
+    throw new UsageError(`--library: No library has the id ${libraryId}.`);
   return `Libraries marked as restored: ${markedCount}`;
 }
 

@@ -23,8 +23,6 @@ export type SaveResult = { isAccepted: true } | SaveFailure;
 
 export const STORAGE_FAILURE_MESSAGE =
   'This could not be saved on the phone. Free up some space and try again.';
-export const NETWORK_FAILURE_MESSAGE =
-  'Could not reach the server. Check your internet connection and try again.';
 
 /** Saves a change to the open library through the queue, online or offline. */
 export function useSaveMutation() {

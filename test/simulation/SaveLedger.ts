@@ -61,10 +61,7 @@ export class SaveLedger {
   }
 
   /** An erasure changes an entry's input, so its resend is known only by the entry that it replaces. */
-  recordSend(
-    envelope: MutationEnvelope,
-    findReplacedMutationId: () => string,
-  ): void {
+  recordSend(envelope: MutationEnvelope, findReplacedMutationId: () => string): void {
     if (this.savesByMutationId.has(envelope.mutationId)) return;
     const save =
       this.savesByKey.get(getSaveKey(envelope)) ??

@@ -4,7 +4,11 @@ import type { SeededLibrary } from '../support/seedLibrary';
 import { computeEffect } from './effects';
 import { MAX_REQUEST_DELAY_MS, type FaultContext } from './faults';
 import { generateMutation } from './generators';
-import { generateFullPayment, generateFullRefund, generateInvoiceEdit } from './generators/contestedInvoice';
+import {
+  generateFullPayment,
+  generateFullRefund,
+  generateInvoiceEdit,
+} from './generators/contestedInvoice';
 import { generateExpense } from './generators/finance';
 import { generateAdmission } from './generators/students';
 import type { Generator, UserContext } from './generators/userContext';
@@ -141,7 +145,10 @@ export const PHONE_EVENTS: Record<string, (phone: SimulatedPhone) => unknown> = 
 };
 
 /** Returns a function for each step. It keeps one phone offline for part of the run, and weeks pass. */
-export function createIsolation({ random, time, countEvent }: FaultContext, phones: SimulatedPhone[]) {
+export function createIsolation(
+  { random, time, countEvent }: FaultContext,
+  phones: SimulatedPhone[],
+) {
   const phone = random.pickItem(phones);
   const firstStepIndex = random.nextBoolean(0.6) ? random.nextInteger(10, 30) : Infinity;
   const lastStepIndex = firstStepIndex + random.nextInteger(15, 28);

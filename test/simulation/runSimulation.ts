@@ -145,7 +145,11 @@ async function simulateLibrary(context: FaultContext, { defect }: SimulationOpti
   }
 
   async function checkFinalState() {
-    const results = [checkSaves(ledger, phones), await checkServer(library, ledger), await commitLog.checkEffects()];
+    const results = [
+      checkSaves(ledger, phones),
+      await checkServer(library, ledger),
+      await commitLog.checkEffects(),
+    ];
     for (const phone of phones)
       results.push(await checkConvergence(phone, library), checkErasures(phone, ledger));
     for (const violation of results.flat()) violations.add(violation);

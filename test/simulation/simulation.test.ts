@@ -30,48 +30,45 @@ async function findMissingEvents(expectedNames: string[]) {
   return [...missingNames];
 }
 
-test(
-  `every invariant holds for ${SEED_COUNT} seeds of faults`,
-  async () => {
-    const violationsBySeed = {};
-    for (let seed = FIRST_SEED; seed < FIRST_SEED + SEED_COUNT; seed += 1) {
-      const violations = await runSimulation(seed);
-      if (violations.length > 0) violationsBySeed[seed] = violations.slice(0, 3);
-    }
+test(`every invariant holds for ${SEED_COUNT} seeds of faults`, async () => {
+  const violationsBySeed = {};
+  for (let seed = FIRST_SEED; seed < FIRST_SEED + SEED_COUNT; seed += 1) {
+    const violations = await runSimulation(seed);
+    if (violations.length > 0) violationsBySeed[seed] = violations.slice(0, 3);
+  }
 
-    expect(violationsBySeed).toEqual({});
-  },
-);
+  expect(violationsBySeed).toEqual({});
+});
 
 test('the runs contain every fault, and conflicts between phones', async () => {
   const missingNames = await findMissingEvents([
-      'lostRequest',
-      'lostResponse',
-      'duplicatedRequest',
-      'delayedMessage',
-      'hangingCall',
-      'truncatedPage',
-      'failedListener',
-      'failedTransaction',
-      'failedQuery',
-      'killBetweenWrites',
-      'failedWrite',
-      'fillDisk',
-      'corruptCache',
-      'expireToken',
-      'skewClock',
-      'changePermissions',
-      'revokeMember',
-      'misreportConnection',
-      'rejected:seatConflict',
-      'rejected:paymentAboveDue',
-      'rejected:clockAhead',
-      'rejected:serverDefect',
-      'erasedEntry',
-      'offlineForWeeks',
-      'committed:collectPayment',
-      'committed:exchangeSeats',
-    ]);
+    'lostRequest',
+    'lostResponse',
+    'duplicatedRequest',
+    'delayedMessage',
+    'hangingCall',
+    'truncatedPage',
+    'failedListener',
+    'failedTransaction',
+    'failedQuery',
+    'killBetweenWrites',
+    'failedWrite',
+    'fillDisk',
+    'corruptCache',
+    'expireToken',
+    'skewClock',
+    'changePermissions',
+    'revokeMember',
+    'misreportConnection',
+    'rejected:seatConflict',
+    'rejected:paymentAboveDue',
+    'rejected:clockAhead',
+    'rejected:serverDefect',
+    'erasedEntry',
+    'offlineForWeeks',
+    'committed:collectPayment',
+    'committed:exchangeSeats',
+  ]);
 
   expect(missingNames).toEqual([]);
 });
@@ -93,9 +90,15 @@ test('a cache that stores its cursor before its records diverges from the server
 });
 
 test.each([
-  ['Mark left releases a later renewal', /^changedEffect: markStudentLeft memberships.*phone: none/],
+  [
+    'Mark left releases a later renewal',
+    /^changedEffect: markStudentLeft memberships.*phone: none/,
+  ],
   ['a refund comes out of another payment', /^returnedOtherPayment: refundPayment/],
-  ['an invoice edit undoes a refund', /^changedEffect: editInvoice .*server: updated amountPaise \d{5}/],
+  [
+    'an invoice edit undoes a refund',
+    /^changedEffect: editInvoice .*server: updated amountPaise \d{5}/,
+  ],
 ])('without preconditions, %s', async (_, pattern) => {
   const violations = await findViolations(pattern, { defect: 'noPreconditions' });
 

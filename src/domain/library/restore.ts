@@ -5,7 +5,11 @@ import type { LibraryView } from '../view/LibraryView';
 import type { Library } from './library';
 
 /** What the operator writes on each library after a restore from a backup. */
-export function markRestored(library: Library, nowMs: number, skippedReceiptCount: number): Library {
+export function markRestored(
+  library: Library,
+  nowMs: number,
+  skippedReceiptCount: number,
+): Library {
   return {
     ...library,
     // A restore also resets this field, so a counter could repeat a value that a phone holds.

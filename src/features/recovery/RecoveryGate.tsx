@@ -14,6 +14,7 @@ export function RecoveryGate({ children }: { children: ReactNode }) {
   if (fetchBlock?.reason === 'restored' && hasView) {
     return <RestoredScreen key={language} sequenceNumber={fetchBlock.sequenceNumber} />;
   }
-  if (fetchBlock?.reason === 'newerData' && !hasView) return <UpdateRequiredScreen key={language} />;
+  if (fetchBlock?.reason === 'newerData' && !hasView)
+    return <UpdateRequiredScreen key={language} />;
   return children;
 }

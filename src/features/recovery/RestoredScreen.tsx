@@ -23,7 +23,13 @@ import {
 import { useConfirm } from '../../hooks/useFeedback';
 import { useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { useAccount } from '../../hooks/useSession';
-import { formatDate, formatPaymentAmount, formatPaymentMode, getOtherStudentName, t } from '../../i18n';
+import {
+  formatDate,
+  formatPaymentAmount,
+  formatPaymentMode,
+  getOtherStudentName,
+  t,
+} from '../../i18n';
 import { buildLibraryWorkbook } from '../importExport/exporting/workbook';
 import { useShareWorkbook } from '../importExport/useShareWorkbook';
 import { openLibraryPicker } from './openLibraryPicker';
@@ -89,7 +95,11 @@ export function RestoredScreen({ sequenceNumber }: { sequenceNumber: number }) {
       header={<Header title={library.name} onTitlePress={openLibraryPicker} />}
       footer={
         <Footer error={error}>
-          <Button variant="outline" label={t('recovery:restore.download')} onPress={handleDownload} />
+          <Button
+            variant="outline"
+            label={t('recovery:restore.download')}
+            onPress={handleDownload}
+          />
         </Footer>
       }
     >
@@ -99,7 +109,12 @@ export function RestoredScreen({ sequenceNumber }: { sequenceNumber: number }) {
         </Text>
         <Text tone="secondary">{t('recovery:restore.message')}</Text>
         {progress && <ProgressBar label={t('recovery:restore.exportProgress')} {...progress} />}
-        <Button variant="accent" icon={Share2} label={t('recovery:restore.export')} onPress={handleExport} />
+        <Button
+          variant="accent"
+          icon={Share2}
+          label={t('recovery:restore.export')}
+          onPress={handleExport}
+        />
       </Panel>
       {payments.length > 0 && <LostPaymentsPanel payments={payments} />}
     </Screen>

@@ -4,5 +4,9 @@ import { GroupLayout } from './GroupLayout';
 
 export function LibraryLayout() {
   // The key drops every screen's state when the library changes.
-  return <RecoveryGate key={useMember().libraryId}><GroupLayout firstRouteName="(tabs)" /></RecoveryGate>;
+  return (
+    <RecoveryGate key={useMember().libraryId}>
+      <GroupLayout firstRouteName="(tabs)" />
+    </RecoveryGate>
+  );
 }

@@ -68,9 +68,13 @@ export class ChangeFetcher {
   /** A `knownLibrary` that is past the cursor saves the first read of the library. */
   async fetchChanges(knownLibrary: Library | null = null): Promise<FetchResult> {
     let library = knownLibrary;
-    if (library && library.sequenceNumber > this.cursor && !findFetchBlock(library, this.confirmedLibrary)) {
- await this.fetchCollections(library);
-}
+    if (
+      library &&
+      library.sequenceNumber > this.cursor &&
+      !findFetchBlock(library, this.confirmedLibrary)
+    ) {
+      await this.fetchCollections(library);
+    }
     // Collections are read at different times. They agree once the library shows none behind.
     for (;;) {
       library = await this.fetchLibrary();

@@ -140,7 +140,10 @@ describe('a library that a later release has written', () => {
 
     const phone = await startPhone(library);
 
-    expect(phone.state.openLibrary).toMatchObject({ view: null, fetchBlock: { reason: 'newerData' } });
+    expect(phone.state.openLibrary).toMatchObject({
+      view: null,
+      fetchBlock: { reason: 'newerData' },
+    });
   });
 });
 

@@ -21,7 +21,10 @@ async function fetchMember(context: SyncContext, libraryId: string): Promise<Mem
 }
 
 /** A `blocked` cache stays as it is until its library is opened. */
-async function stageServerChanges(context: SyncContext, cache: LibraryCache): Promise<'staged' | 'unusable' | 'blocked'> {
+async function stageServerChanges(
+  context: SyncContext,
+  cache: LibraryCache,
+): Promise<'staged' | 'unusable' | 'blocked'> {
   const { libraryId, manifest } = cache;
   if (!manifest) return 'unusable';
   const member = await fetchMember(context, libraryId);

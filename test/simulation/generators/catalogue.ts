@@ -1,10 +1,5 @@
-import { getPlanPrices } from '../../../src/domain';
-import {
-  buildPlan,
-  buildSeats,
-  buildShift,
-  buildTemplate,
-} from '../../support/mutationBuilders';
+import { buildPlanEdit, buildShiftEdit } from '../../../src/domain';
+import { buildPlan, buildSeats, buildShift, buildTemplate } from '../../support/mutationBuilders';
 import type { UserContext, WeightedGenerator } from './userContext';
 
 /** Few names, so that two phones add the same one. Only these records are deleted. */
@@ -21,7 +16,7 @@ function generatePlanChange(context: UserContext) {
   if (random.nextBoolean()) {
     const plan = random.pickItem(view.listRecords('plans').filter(({ type }) => type !== 'shift'));
     const changes = { pricePaise: random.nextInteger(800, 999) * 100 };
-    return { type: 'editPlan', input: { planId: plan.id, expectedPrices: getPlanPrices(plan), changes } };
+    return buildPlanEdit(plan, changes);
   }
   if (addedId) return { type: 'deletePlan', input: { planId: addedId } };
   return buildPlan({ name: random.pickItem(ADDED_NAMES) });
@@ -35,7 +30,7 @@ function generateShiftChange(context: UserContext) {
   }
   const changes = { endTime: `05:${random.nextInteger(10, 59)}` };
   return random.pickItem([
-    { type: 'editShift', input: { shiftId, changes } },
+    buildShiftEdit(context.view.getRecord('shifts', shiftId), changes),
     { type: 'deleteShift', input: { shiftId } },
   ]);
 }

@@ -28,8 +28,13 @@ export function isPendingSync(record: BaseRecord): boolean {
   return record.sequenceNumber === null;
 }
 
+/** Ignores the order of keys, which Firestore does not keep. */
 function isSameValue(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+  if (!first || !second || typeof first !== 'object' || typeof second !== 'object')
+    return first === second;
+  return Object.keys({ ...first, ...second }).every((key) =>
+    isSameValue(Reflect.get(first, key), Reflect.get(second, key)),
+  );
 }
 
 /** Returns the fields of `edited` that differ from `original`: the input of an edit mutation. */

@@ -9,7 +9,7 @@ import { UpdateRequiredScreen } from './UpdateRequiredScreen';
 export function RecoveryGate({ children }: { children: ReactNode }) {
   const language = useLanguage();
   const fetchBlock = useSyncState((state) => state.openLibrary?.fetchBlock);
-  const hasView = useSyncState((state) => Boolean(state.openLibrary?.view));
+  const hasView = useSyncState((state) => state.openLibrary?.status === 'ready');
 
   if (fetchBlock?.reason === 'restored' && hasView) {
     return <RestoredScreen key={language} sequenceNumber={fetchBlock.sequenceNumber} />;

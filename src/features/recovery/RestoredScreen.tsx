@@ -84,7 +84,7 @@ export function RestoredScreen({ sequenceNumber }: { sequenceNumber: number }) {
     const isConfirmed = await requestConfirmation({
       title: t('recovery:restore.confirm.title'),
       message: t('recovery:restore.confirm.message'),
-      confirmLabel: t('recovery:restore.download'),
+      confirmLabel: t('recovery:restore.confirm.action'),
       destructive: true,
     });
     if (isConfirmed) sync.downloadRestoredLibrary();

@@ -14,6 +14,7 @@ export const recovery = {
   'restore.exportProgress': 'Writing the workbook',
   'restore.fileName': '{{library}} before restore {{date}}',
   'restore.download': 'Download again',
+  'restore.confirm.action': 'Replace',
   'restore.confirm.title': 'Replace this phone’s copy?',
   'restore.confirm.message':
     'The restored library takes its place, and this cannot be undone. Check that you have kept the export. Changes that are waiting to sync stay.',

@@ -16,6 +16,7 @@ export const recovery: Translation<'recovery'> = {
   'restore.exportProgress': 'फ़ाइल बन रही है',
   'restore.fileName': '{{library}} रीस्टोर से पहले {{date}}',
   'restore.download': 'फिर डाउनलोड करें',
+  'restore.confirm.action': 'बदल दें',
   'restore.confirm.title': 'इस फ़ोन की कॉपी बदल दें?',
   'restore.confirm.message':
     'इसकी जगह बैकअप वाली लाइब्रेरी आ जाएगी और यह कॉपी वापस नहीं मिलेगी। देख लें कि एक्सपोर्ट आपके पास है। जो बदलाव सिंक होने बाकी हैं, वे बने रहेंगे।',

@@ -16,7 +16,7 @@ function generatePlanChange(context: UserContext) {
   if (random.nextBoolean()) {
     const plan = random.pickItem(view.listRecords('plans').filter(({ type }) => type !== 'shift'));
     const changes = { pricePaise: random.nextInteger(800, 999) * 100 };
-    return buildPlanEdit(plan, changes);
+    return { type: 'editPlan', input: buildPlanEdit(plan, changes) };
   }
   if (addedId) return { type: 'deletePlan', input: { planId: addedId } };
   return buildPlan({ name: random.pickItem(ADDED_NAMES) });
@@ -30,7 +30,10 @@ function generateShiftChange(context: UserContext) {
   }
   const changes = { endTime: `05:${random.nextInteger(10, 59)}` };
   return random.pickItem([
-    buildShiftEdit(context.view.getRecord('shifts', shiftId), changes),
+    {
+      type: 'editShift',
+      input: buildShiftEdit(context.view.getRecord('shifts', shiftId), changes),
+    },
     { type: 'deleteShift', input: { shiftId } },
   ]);
 }

@@ -11,7 +11,7 @@ import {
   type ActivityDetails,
 } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
-import { pickChangedFields } from '../records';
+import { findOverwrittenField } from '../records';
 import {
   expectedExpenseSchema,
   expenseFieldsSchema,
@@ -25,16 +25,16 @@ function getExpenseDetails(expense: ExpenseFields & { id: string }): ActivityDet
   return { recordId, amountPaise, category, mode };
 }
 
-/** An entry of release 1.0 has no `expectedExpense`, and is not checked. */
-function checkExpectedExpense(
-  expense: Expense,
-  expectedExpense: ExpectedExpense | undefined,
-): Rejected | null {
-  if (!expectedExpense) return null;
-  const differences = pickChangedFields<ExpectedExpense>(expense, expectedExpense);
-  if (Object.keys(differences).length === 0) return null;
-  const { amountPaise, mode, date, edited } = expense;
+function rejectAsExpenseChanged({ amountPaise, mode, date, edited }: Expense): Rejected {
   return rejectWith({ code: 'expenseChanged', amountPaise, mode, date, ...(edited && { edited }) });
+}
+
+/** An edit leaves the other fields alone, so it conflicts only over those that it changes. */
+function pickEditedFields(
+  expectedExpense: Partial<ExpectedExpense> = {},
+  changes: Partial<ExpenseFields>,
+): Partial<ExpenseFields> {
+  return Object.fromEntries(Object.entries(expectedExpense).filter(([name]) => name in changes));
 }
 
 export const addExpense = defineMutation({
@@ -63,8 +63,9 @@ export const editExpense = defineMutation({
       return rejectWith({ code: 'futureDate' });
     const expense = await recordReader.getRecord('expenses', expenseId);
     if (!expense) return rejectAsNotFound('expenses');
-    const conflict = checkExpectedExpense(expense, expectedExpense);
-    if (conflict) return conflict;
+    const expectedFields = pickEditedFields(expectedExpense, changes);
+    if (findOverwrittenField(expense, expectedFields, changes))
+      return rejectAsExpenseChanged(expense);
     const edited = getAttribution(mutationContext);
     return acceptChanges([updateRecord('expenses', expense, { ...changes, edited })], {
       ...getExpenseDetails({ ...expense, ...changes }),
@@ -82,8 +83,7 @@ export const deleteExpense = defineMutation({
   async applyMutation(recordReader, { expenseId, expectedExpense }) {
     const expense = await recordReader.getRecord('expenses', expenseId);
     if (!expense) return rejectAsNotFound('expenses');
-    const conflict = checkExpectedExpense(expense, expectedExpense);
-    if (conflict) return conflict;
+    if (findOverwrittenField(expense, expectedExpense)) return rejectAsExpenseChanged(expense);
     return acceptChanges([deleteRecord('expenses', expenseId)], getExpenseDetails(expense));
   },
 });

@@ -36,6 +36,14 @@ test('an edit is refused after an edit that its user did not see, naming the edi
   });
 });
 
+test('an edit is accepted after an edit of another field', async () => {
+  await editAsManager({ amountPaise: 5_000_00 });
+
+  const lateEdit = { type: 'editExpense', input: { ...reference, changes: { mode: 'upi' } } };
+
+  expect(await library.getRejection(lateEdit)).toBeNull();
+});
+
 test('a deletion is refused after an edit that its user did not see', async () => {
   await editAsManager({ amountPaise: 5_000_00 });
 

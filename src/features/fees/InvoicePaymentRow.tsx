@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginLeft: -spacing.sm,
+    columnGap: spacing.xl,
     marginBottom: -spacing.sm,
   },
   voided: { textDecorationLine: 'line-through' },

@@ -22,6 +22,7 @@ import {
   formatFullPeriod,
   formatPaymentAmount,
   formatPaymentMode,
+  formatPeriod,
   formatReceiptNumber,
   getInvoiceStateLabel,
   getStudentName,
@@ -192,7 +193,10 @@ export function buildPaymentReceipt(library: Library, group: PaymentGroup): Rece
     details: listDetails(student),
     charges: parts.map((part) =>
       createAmountLine(
-        joinDetails([formatReceiptNumber(part.invoice), formatFullPeriod(part.invoice)]),
+        joinDetails([
+          formatReceiptNumber(part.invoice),
+          formatPeriod(part.invoice, payment.paidOn),
+        ]),
         part.payment.amountPaise,
       ),
     ),

@@ -184,7 +184,7 @@ export const fees: Translation<'fees'> = {
   'receipt.pendingNotice': 'इस रसीद के कुछ बदलाव अभी सिंक नहीं हुए हैं।',
   'receipt.fileName': 'रसीद {{reference}} - {{name}}',
   'receipt.sharePdf': 'PDF भेजें',
-  'receipt.sharedPayment': 'यहाँ के {{part}}, {{amount}} के एक भुगतान का हिस्सा हैं।',
+  'receipt.sharedPayment': '{{amount}} के भुगतान में से {{part}} इस बिल में गए।',
   'receipt.openPayment': 'पूरा देखें',
   'paymentReceipt.title': 'भुगतान की रसीद',
   'paymentReceipt.fileName': 'भुगतान {{date}} - {{name}}',

@@ -130,6 +130,16 @@ function createMatch(invoices: readonly Invoice[], paidPaise: number): LedgerMat
   return { invoices, leadingInvoice, paidPaise, duePaise: sumInvoiceDues(invoices) };
 }
 
+function matchInvoices(invoices: readonly Invoice[]): LedgerMatch | null {
+  return createMatch(
+    invoices,
+    invoices.reduce((sum, { paidPaise }) => sum + paidPaise, 0),
+  );
+}
+
+/** Has a memo of its own, which outlasts any filter. */
+export const matchWholeLedger = memoize((ledger: Ledger) => matchInvoices(ledger.invoices));
+
 /**
  * A mode or period lists the invoices that have a matching payment which is not voided. A period
  * alone also lists the invoices that were issued in it, so that its unpaid ones appear.
@@ -144,12 +154,7 @@ const filterLedger = memoize(
     const invoices = status
       ? ledger.invoices.filter((invoice) => hasStatus(invoice, status))
       : ledger.invoices;
-    if (!mode && !period) {
-      return createMatch(
-        invoices,
-        invoices.reduce((sum, { paidPaise }) => sum + paidPaise, 0),
-      );
-    }
+    if (!mode && !period) return matchInvoices(invoices);
     const invoiceIds = invoices.map(({ id }) => id);
     const filter = { mode, period };
     const payments = ledger.payments.filter(
@@ -208,7 +213,11 @@ export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFi
   const { searchText, status, mode, period } = filter;
   const numberedInvoice = findNumberedInvoice(view, searchText);
   const matches = searchLedgers(view, today, searchText, numberedInvoice)
-    .map((ledger) => filterLedger(ledger, status, mode, period))
+    .map((ledger) =>
+      status || mode || period
+        ? filterLedger(ledger, status, mode, period)
+        : matchWholeLedger(ledger),
+    )
     .filter((match) => match !== null);
   const pinnedInvoices =
     numberedInvoice && matches.some(({ invoices }) => invoices.includes(numberedInvoice))

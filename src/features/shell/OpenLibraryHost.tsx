@@ -8,12 +8,13 @@ import { PhotoCleanup } from '../../shared/photos/PhotoCleanup';
 import { CollectSheet } from '../fees/CollectSheet';
 import { WaiveSheet } from '../fees/WaiveSheet';
 import { ContactSheet } from '../messages/ContactSheet';
-import { NameKeyPreloader } from './NameKeyPreloader';
+import { SelectorPreloader } from './SelectorPreloader';
 
 /** The sheets and background work of the open library, whichever screen is showing. */
 export function OpenLibraryHost() {
   const { sync } = useAccount();
   const isReady = useIsLoaded('desk');
+  const isArchiveLoaded = useIsLoaded('archive');
 
   useEffect(() => closeStudentSheets, []);
 
@@ -29,7 +30,7 @@ export function OpenLibraryHost() {
       {isReady && <CollectSheet />}
       {isReady && <WaiveSheet />}
       {isReady && <ContactSheet />}
-      {isReady && <NameKeyPreloader />}
+      {isArchiveLoaded && <SelectorPreloader />}
       <PhotoCleanup />
     </>
   );

@@ -6,6 +6,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 
 import { DEMO_PROJECT_ID } from '../../dev/localServers';
 import { OPERATOR_COMMANDS } from '../../scripts/operatorCommands';
+import { seedLibrary } from '../support/seedLibrary';
 import { connectPhone, server } from './support/emulators';
 import { waitUntil } from './support/waitUntil';
 
@@ -120,7 +121,20 @@ describe('subscriptions', () => {
   });
 });
 
+test('mark-restored gives a library an epoch, and skips receipt numbers', async () => {
+  const library = await seedLibrary(server);
+
+  await runCommand('mark-restored', { library: library.libraryId, 'skip-receipts': '500' });
+
+  expect(await library.fetchLibrary()).toMatchObject({
+    restoreEpoch: expect.any(Number),
+    restoredSequenceNumber: 2,
+    nextReceiptNo: 501,
+  });
+});
+
 test.each([
+  ['mark-restored', {}, '--skip-receipts is required.'],
   ['publish-notice', { title: 'Title' }, '--body is required.'],
   ['publish-notice', { title: 'Title', body: 'Text', kind: 'offer' }, '--kind: '],
   ['publish-plan', { ...planOptions, price: '-5' }, '--price: Enter an amount'],

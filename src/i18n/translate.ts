@@ -35,14 +35,26 @@ export type Translate = <Key extends TranslationKey>(
   ...values: ValuesArgument<Key>
 ) => string;
 
+const MAX_CACHED_TEXT_COUNT = 2000;
+/** A list row asks for several texts, most of them repeated, and i18next resolves each one anew. */
+const textCache = new Map<string, string>();
+
 /**
  * Returns the text of `key` in the current language. `count` selects the plural form. A call at
  * module level would keep the language of the app's start.
  */
 export const t: Translate = (key: string, values?: { count?: number }) => {
+  const language = getLanguage();
+  const cacheKey = `${language} ${key} ${values ? JSON.stringify(values) : ''}`;
+  const cachedText = textCache.get(cacheKey);
+  if (cachedText !== undefined) return cachedText;
+
   const count = values?.count;
   const replace = count === undefined ? values : { ...values, count: formatInteger(count) };
-  return i18n.t(key, { count, replace, lng: getLanguage() });
+  const text = i18n.t(key, { count, replace, lng: language });
+  if (textCache.size >= MAX_CACHED_TEXT_COUNT) textCache.clear();
+  textCache.set(cacheKey, text);
+  return text;
 };
 
 let scopedLanguage: Language | null = null;

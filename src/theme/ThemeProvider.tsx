@@ -27,17 +27,22 @@ export function useColors(): Colors {
 }
 
 /**
- * Call at module level. Both style sheets are built once, so the returned hook costs one context
- * read and is safe in list rows.
+ * Call at module level. Each style sheet is built once, on its first use, so the returned hook costs
+ * one context read and is safe in list rows.
  */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const styleSheets = {
-    light: StyleSheet.create(buildStyles(palettes.light)),
-    dark: StyleSheet.create(buildStyles(palettes.dark)),
-  };
+  const styleSheets: Partial<Record<ColorScheme, Styles>> = {};
+
+  function getStyleSheet(colorScheme: ColorScheme): Styles {
+    const styleSheet =
+      styleSheets[colorScheme] ?? StyleSheet.create(buildStyles(palettes[colorScheme]));
+    styleSheets[colorScheme] = styleSheet;
+    return styleSheet;
+  }
+
   return function useStyles() {
-    return styleSheets[useContext(ColorSchemeContext)];
+    return getStyleSheet(useContext(ColorSchemeContext));
   };
 }

@@ -49,6 +49,8 @@ export const screenListProps = {
   contentContainerStyle: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: 'on-drag',
+  // Rows that are mounted beyond the screen delay its first paint.
+  drawDistance: 200,
   // FlashList anchors the first visible row by default, which hides rows inserted above it.
   maintainVisibleContentPosition: { disabled: true },
 } as const;

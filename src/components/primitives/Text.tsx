@@ -3,12 +3,12 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { useDevanagariFonts } from '../../hooks/useDevanagariFonts';
 import {
+  createThemedStyles,
   getDevanagariStyle,
   hasDevanagari,
   MAX_FONT_SCALE,
   textVariants,
   toneTokens,
-  useColors,
   type TextVariant,
   type Tone,
 } from '../../theme';
@@ -27,14 +27,23 @@ const defaultTones: Partial<Record<TextVariant, Tone>> = {
 };
 
 const variantStyles = StyleSheet.create(textVariants);
+const alignStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useToneStyles = createThemedStyles((colors) =>
+  Object.fromEntries(
+    Object.entries(toneTokens).map(([tone, token]) => [tone, { color: colors[token] }]),
+  ),
+);
 
 export function Text({ variant = 'body', tone, align, style, ...textProps }: TextProps) {
-  const color = useColors()[toneTokens[tone ?? defaultTones[variant] ?? 'default']];
+  const toneStyle = useToneStyles()[tone ?? defaultTones[variant] ?? 'default'];
   const TextComponent = hasDevanagariChild(textProps.children) ? DevanagariText : NativeText;
   return (
     <TextComponent
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[variantStyles[variant], { color, textAlign: align }, style]}
+      style={[variantStyles[variant], toneStyle, align && alignStyles[align], style]}
       {...textProps}
     />
   );

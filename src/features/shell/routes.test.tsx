@@ -127,7 +127,7 @@ test.each(RESTRICTED_ROUTES)(
   'a link to %s explains that a manager with only the other permissions has no access',
   async (routePath, contentText, openingPermissions) => {
     const library = await seedTestLibrary();
-    const recordIds = await library.admitStudent();
+    const recordIds = await library.admitStudent({ paidPaise: 80_000 });
     const permissions = PERMISSIONS.filter(
       (permission) => !openingPermissions.includes(permission),
     );

@@ -17,6 +17,7 @@ function createRecordSource(documents: Documents, libraryId: string): RecordSour
   return {
     library: documents.get(libraryPath),
     readRecord: async (name, id) => documents.get(`${libraryPath}/${name}/${id}`) ?? null,
+    hasRecordId: async (name, id) => documents.has(`${libraryPath}/${name}/${id}`),
     queryRecords: async (name, filter) =>
       [...documents]
         .filter(([path]) => path.startsWith(`${libraryPath}/${name}/`))

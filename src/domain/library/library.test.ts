@@ -1,5 +1,6 @@
 import { buildManager, buildMember } from '../../../test/support/libraryFixture';
 import { listReadableCollections } from '../collections';
+import { COLLECTION_NAMES } from '../collections';
 
 const CATALOGUE = ['shifts', 'seats', 'plans', 'templates'];
 
@@ -19,8 +20,8 @@ test.each([
   ]);
 });
 
-test('the owner reads all nine collections', () => {
-  expect(listReadableCollections(buildMember())).toHaveLength(9);
+test('the owner reads every collection', () => {
+  expect(listReadableCollections(buildMember())).toEqual(COLLECTION_NAMES);
 });
 
 test('a revoked manager reads nothing', () => {

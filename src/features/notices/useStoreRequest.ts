@@ -30,9 +30,8 @@ export function useStoreRequest() {
     } catch (error) {
       reportError('store request', error);
       setOutcome('failed');
-    } finally {
-      setIsPending(false);
     }
+    setIsPending(false);
   }
 
   return { runStoreRequest, isPending, outcome };

@@ -23,7 +23,7 @@ beforeEach(async () => {
   library.today = '2027-01-20';
 });
 
-function leave(waivers = []) {
+function markStudentLeft(waivers = []) {
   return library.acceptMutation({ type: 'markStudentLeft', input: { studentId, waivers } });
 }
 
@@ -53,30 +53,30 @@ function listUnreleased() {
 
 /** Replaces the student with one who has a Morning month, then a paid full-day renewal. */
 async function admitWithFullDayRenewal() {
-  await leave();
+  await markStudentLeft();
   const { planId, morningId, eveningId } = await library.addShiftPlan();
   const startDate = '2027-01-10';
   ({ studentId } = await library.admitStudent({ planId, shiftId: morningId, startDate }));
   await library.renewMembership(studentId, { seatLabel: 'S3', paidPaise: 800_00 });
-  await leave();
+  await markStudentLeft();
   return { planId, morningId, eveningId };
 }
 
 describe('the days on offer', () => {
   test('run from today to the end of the membership', async () => {
-    await leave();
+    await markStudentLeft();
     expect(listPeriods()).toMatchObject([{ startDate: '2027-01-20', endDate: '2027-02-08' }]);
   });
 
   test('leave out a renewal that was given free', async () => {
     await library.renewMembership(studentId, { discountPaise: 800_00 });
-    await leave();
+    await markStudentLeft();
     expect(listPeriods()).toHaveLength(1);
   });
 
   test('leave out days that were refunded', async () => {
     await library.acceptMutation(buildRefund({ invoiceId, amountPaise: 200_00 }));
-    await leave();
+    await markStudentLeft();
     expect(listPeriods()).toEqual([]);
   });
 
@@ -84,34 +84,34 @@ describe('the days on offer', () => {
     const refund = buildRefund({ invoiceId, amountPaise: 200_00 });
     await library.acceptMutation(refund);
     await library.acceptMutation(buildVoid(refund.input.id));
-    await leave();
+    await markStudentLeft();
     expect(listPeriods()).toHaveLength(1);
   });
 
   test('carry a due that was waived at a second departure', async () => {
-    await leave();
+    await markStudentLeft();
     await library.acceptMutation(buildResumption());
-    await leave([{ invoiceId, amountPaise: 500_00 }]);
+    await markStudentLeft([{ invoiceId, amountPaise: 500_00 }]);
     expect(listPeriods()).toMatchObject([{ restoredDuePaise: 500_00 }]);
   });
 });
 
 describe('resumeMembership', () => {
   test('adds a membership and no invoice', async () => {
-    await leave();
+    await markStudentLeft();
     await library.acceptMutation(buildResumption());
     expect(library.view.listRecords('memberships').length).toBe(2);
     expect(library.view.listRecords('invoices').length).toBe(1);
   });
 
   test('with ₹300 paid and ₹500 waived resumes owing ₹500', async () => {
-    await leave([{ invoiceId, amountPaise: 500_00 }]);
+    await markStudentLeft([{ invoiceId, amountPaise: 500_00 }]);
     await library.acceptMutation(buildResumption({ restoredDuePaise: 500_00 }));
     expect(calculateInvoiceDue(library.getRecord('invoices', invoiceId))).toBe(500_00);
   });
 
   test('rejects a due that its user did not see come back', async () => {
-    await leave([{ invoiceId, amountPaise: 500_00 }]);
+    await markStudentLeft([{ invoiceId, amountPaise: 500_00 }]);
     expect(await library.getRejection(buildResumption({ restoredDuePaise: 0 }))).toMatchObject({
       code: 'invoiceChanged',
       change: { action: 'waiver' },
@@ -119,14 +119,14 @@ describe('resumeMembership', () => {
   });
 
   test('rejects a day past the billed period', async () => {
-    await leave();
+    await markStudentLeft();
     expect(await library.getRejection(buildResumption({ endDate: '2027-02-09' }))).toEqual({
       code: 'noPaidDays',
     });
   });
 
   test('rejects the same days twice', async () => {
-    await leave();
+    await markStudentLeft();
     const { type, input } = buildResumption();
     const renewals = [{ ...input.membership, id: randomUUID() }];
     expect(await library.getRejection({ type, input: { ...input, renewals } })).toEqual({
@@ -171,7 +171,7 @@ describe('resumeMembership', () => {
 });
 
 test('moving the start of resumed days keeps their end date', async () => {
-  await leave();
+  await markStudentLeft();
   await library.acceptMutation(buildResumption());
   const [previous] = listUnreleased();
   const choices = { ...previous, startDate: '2027-01-22', endDate: null };

@@ -3,7 +3,10 @@ import type { BillingDraft } from '../../domain';
 import { describeAmountError } from './draftErrors';
 import type { EnrolmentForm } from './useEnrolmentForm';
 
-interface BillingAmountFieldProps extends Pick<TextFieldProps, 'label' | 'hint' | 'returnKeyType'> {
+interface BillingAmountFieldProps extends Pick<
+  TextFieldProps,
+  'label' | 'hint' | 'placeholder' | 'returnKeyType'
+> {
   form: EnrolmentForm;
   name: keyof BillingDraft['errors'];
   billing: BillingDraft;
@@ -24,10 +27,10 @@ export function BillingAmountField({
       name={`billing.${name}`}
       render={({ value, onChange }) => (
         <TextField
+          placeholder="0"
           {...fieldProps}
           prefix="₹"
           inputMode="decimal"
-          placeholder="0"
           selectTextOnFocus
           value={value ?? defaultText}
           error={describeAmountError(billing, name)}

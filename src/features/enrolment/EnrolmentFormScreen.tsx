@@ -85,14 +85,19 @@ function EnrolmentPayment({ state, studentName, isPaidInFullByDefault }: Enrolme
   const { form, billing, paidOn, correctedPayment } = state;
   if (!hasFeeAccess) return <Banner message={t('enrolment:payment.issuedUnpaid')} />;
 
-  const isPaidInFull = isPaidInFullByDefault && !billing.isPaidAmountTyped;
-  const recordedPaise = isPaidInFull ? billing.totalPaise : billing.paidPaise;
+  const defaultPaidPaise = isPaidInFullByDefault ? billing.totalPaise : 0;
+  const recordedPaise = billing.isPaidAmountTyped ? billing.paidPaise : defaultPaidPaise;
   // The money of a corrected payment has already arrived.
   const hasQrCode =
     billing.mode === 'upi' && billing.isValid && recordedPaise > 0 && !correctedPayment;
   return (
     <>
-      <PaymentSection form={form} billing={billing} paidOn={paidOn} />
+      <PaymentSection
+        form={form}
+        billing={billing}
+        paidOn={paidOn}
+        defaultPaidPaise={defaultPaidPaise}
+      />
       {hasQrCode && (
         <EnrolmentQrPanel form={form} amountPaise={recordedPaise} studentName={studentName} />
       )}

@@ -21,6 +21,8 @@ interface PaymentSectionProps {
   form: EnrolmentForm;
   billing: BillingDraft;
   paidOn: LocalDate;
+  /** What the main button records while no paid amount is typed. */
+  defaultPaidPaise: number;
 }
 
 function describeCharges({ feePaise, registrationFeePaise }: BillingDraft): string {
@@ -30,7 +32,7 @@ function describeCharges({ feePaise, registrationFeePaise }: BillingDraft): stri
   return t('enrolment:payment.feeAndRegistration', { fee, registrationFee });
 }
 
-function ChargeFields({ form, billing }: Omit<PaymentSectionProps, 'paidOn'>) {
+function ChargeFields({ form, billing }: Pick<PaymentSectionProps, 'form' | 'billing'>) {
   return (
     <>
       <Columns>
@@ -63,7 +65,7 @@ function ChargeFields({ form, billing }: Omit<PaymentSectionProps, 'paidOn'>) {
   );
 }
 
-export function PaymentSection({ form, billing, paidOn }: PaymentSectionProps) {
+export function PaymentSection({ form, billing, paidOn, defaultPaidPaise }: PaymentSectionProps) {
   const today = useToday();
   const { control, getValues, setValue } = form;
   const [areChargesOpen, setAreChargesOpen] = useState(() => {
@@ -105,6 +107,7 @@ export function PaymentSection({ form, billing, paidOn }: PaymentSectionProps) {
                 : t('enrolment:payment.paidOn', { date: formatDate(paidOn, today) })
             }
             billing={billing}
+            placeholder={formatAmountText(defaultPaidPaise)}
             returnKeyType="done"
           />
         </View>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -102,6 +103,7 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
         <Button
           variant="text"
           compact
+          icon={BadgePercent}
           label={t('students:detail.waive', { amount: formatRupees(duePaise) })}
           onPress={() => openWaiveSheet({ studentId })}
           style={styles.waiveButton}

@@ -13,6 +13,7 @@ interface StudentRowProps {
 
 export function StudentRow({ summary, today, canSeeDues }: StudentRowProps) {
   const { student, status, seatLabel, shiftName, planName, duePaise, isPendingSync } = summary;
+  const isDueShown = canSeeDues && duePaise > 0;
   return (
     <StudentListRow
       student={student}
@@ -20,14 +21,18 @@ export function StudentRow({ summary, today, canSeeDues }: StudentRowProps) {
       actions={<ContactButtons student={student} />}
       onPress={() => router.push(`/student/${student.id}`)}
     >
-      <Text variant="secondaryStrong" tone={STATUS_TEXT_TONES[status]}>
-        {describeEndDate(summary, today)}
-      </Text>
-      {canSeeDues && duePaise > 0 && (
-        <Text variant="secondaryStrong" tone="error">
-          {describeDue(duePaise)}
+      {/* Nested texts are spans of one native view. */}
+      <Text variant="secondary">
+        <Text variant="secondaryStrong" tone={STATUS_TEXT_TONES[status]}>
+          {describeEndDate(summary, today)}
         </Text>
-      )}
+        {isDueShown && ' · '}
+        {isDueShown && (
+          <Text variant="secondaryStrong" tone="error">
+            {describeDue(duePaise)}
+          </Text>
+        )}
+      </Text>
       {isPendingSync && <PendingSyncBadge />}
     </StudentListRow>
   );

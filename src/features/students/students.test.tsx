@@ -3,7 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildDeparture, buildPayment } from '../../../test/support/mutationBuilders';
 import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
 import { fillField, pressControl, waitForRecord } from '../../../test/support/screenActions';
-import * as contactButtons from '../messages/ContactButtons';
+import * as statusText from './studentStatusText';
 
 async function seedStudent(admission = {}) {
   const library = await seedTestLibrary();
@@ -47,8 +47,8 @@ describe('Students', () => {
   test('a payment renders its own row again and no other', async () => {
     const { library, studentId, invoiceId } = await seedStudent();
     await library.admitStudent({ name: 'Bala', seatLabel: 'S2' });
-    // Each render of a row renders its contact buttons.
-    const renderSpy = jest.spyOn(contactButtons, 'ContactButtons');
+    // Each render of a row describes its end date.
+    const renderSpy = jest.spyOn(statusText, 'describeEndDate');
     await renderApp('/students', { library });
     await screen.findByText('₹300 due');
     renderSpy.mockClear();
@@ -210,7 +210,7 @@ describe('Templates', () => {
 
   test('a template is deleted after a confirmation', async () => {
     await renderApp('/templates', { library: await seedTestLibrary() });
-    await pressControl(/^Welcome/);
+    await pressControl('भुगतान मिला');
     await pressControl('Delete template');
     await pressControl('Delete');
     expect(await screen.findByText('9 messages ready for WhatsApp')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import {
+  admitFromHome,
   closeSheet,
   expect,
   goOffline,
@@ -68,6 +69,21 @@ test("the owner's list of money that was not saved", async ({ page, library, cap
   await page.goto('/activity');
   await expect(page.getByText('Revoked the access of Ravi')).toBeVisible();
   await captureScreen(page, 'activity-rejected', { includeNarrow: true });
+});
+
+test('the open page of a rejected admission', async ({
+  ownerPage: page,
+  library,
+  captureScreen,
+}) => {
+  await expect(page.getByText('Seats today')).toBeVisible();
+  await goOffline(page);
+  await admitFromHome(page, 'Anjali Mishra', '9812340567');
+  await library.admitStudent({ name: 'Vikas Rao' });
+  await goOnline(page);
+
+  await expect(page.getByText('Anjali Mishra was not saved')).toBeVisible();
+  await captureScreen(page, 'student-rejected', { includeNarrow: true });
 });
 
 test('a damaged queue value while offline', async ({ ownerPage: page, library, captureScreen }) => {

@@ -154,6 +154,27 @@ test('a rejected refund is stored with its student', async () => {
   ]);
 });
 
+test('the refund of a rejected cancellation is stored with its student', async () => {
+  const settlement = {
+    kind: 'refund',
+    id: PAYMENT_ID,
+    amountPaise: 200_00,
+    mode: 'cash',
+    paidOn: '2027-01-10',
+    note: '',
+  };
+  const [{ id: membershipId, studentId, planId, seatId, shiftId, startDate, endDate }] =
+    await library.listRecords('memberships');
+  const expectedMembership = { planId, seatId, shiftId, startDate, endDate };
+  const input = { studentId, membershipId, expectedMembership, settlement };
+
+  await sendMutation(library, { type: 'cancelMembership', input });
+
+  expect(await listRejectedPayments()).toMatchObject([
+    { kind: 'refund', studentId: ids.studentId, amountPaise: 200_00 },
+  ]);
+});
+
 test('the money of a second admission points to the saved student, and holds no name', async () => {
   const { studentId } = await library.admitStudent({ mobile: '9123400009', seatLabel: 'S2' });
 

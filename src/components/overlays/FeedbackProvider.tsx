@@ -62,11 +62,15 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
         </View>
       </Portal.Host>
       {snackbar && (
-        <Snackbar key={snackbar.key} {...snackbar.options} onDismiss={() => setSnackbar(null)} />
+        <Snackbar
+          key={`snackbar-${snackbar.key}`}
+          {...snackbar.options}
+          onDismiss={() => setSnackbar(null)}
+        />
       )}
       {confirmation && (
         <Dialog
-          key={confirmation.key}
+          key={`confirmation-${confirmation.key}`}
           isOpen
           title={confirmation.title}
           message={confirmation.message}

@@ -3,11 +3,22 @@ import type { MutationContext } from '../mutations/definition';
 import type { Mutation } from '../mutations/registry';
 import type { MovedMoney, RejectedPayment } from './records';
 
+function listRefunds({ type, input }: Mutation): Omit<MovedMoney, 'kind'>[] {
+  if (type === 'refundPayment') return [input];
+  if (type !== 'cancelMembership' && type !== 'markStudentLeft') return [];
+  const cancellations = type === 'cancelMembership' ? [input] : (input.cancellations ?? []);
+  return cancellations.flatMap(({ settlement }) =>
+    settlement?.kind === 'refund' ? [settlement] : [],
+  );
+}
+
 /** `null` when no money changes hands. An import only copies payments from another register. */
 export function getMovedMoney(mutation: Mutation): MovedMoney | null {
   if (mutation.type === 'importStudent') return null;
-  if (mutation.type === 'refundPayment') {
-    const { id, amountPaise, mode, paidOn } = mutation.input;
+  const refunds = listRefunds(mutation);
+  if (refunds[0]) {
+    const { id, mode, paidOn } = refunds[0];
+    const amountPaise = refunds.reduce((sum, refund) => sum + refund.amountPaise, 0);
     return { id, kind: 'refund', amountPaise, mode, paidOn };
   }
   const payment = getReceivedPayment(mutation);

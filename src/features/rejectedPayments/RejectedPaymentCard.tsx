@@ -167,9 +167,13 @@ export function RejectedPaymentCard({ row }: { row: RejectedPaymentRow }) {
         isOpen={isOutcomeSheetOpen}
         onClose={() => setIsOutcomeSheetOpen(false)}
         title={t('rejectedPayments:otherOutcome')}
-        subtitle={t('rejectedPayments:unresolvedAmount', {
-          amount: formatRupees(calculateUnrecordedPaise(rejectedPayment)),
-        })}
+        subtitle={
+          rejectedPayment.payer
+            ? t('rejectedPayments:payerRemoval', { name: rejectedPayment.payer.name })
+            : t('rejectedPayments:unresolvedAmount', {
+                amount: formatRupees(calculateUnrecordedPaise(rejectedPayment)),
+              })
+        }
         options={REJECTED_PAYMENT_OUTCOMES.map((value) => ({
           value,
           label: t(`rejectedPayments:action.${value}`),

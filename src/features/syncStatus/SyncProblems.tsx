@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 
-import { Banner, ListRow } from '../../components';
+import { Banner, Icon, ListRow } from '../../components';
 import {
   formatRupees,
   listRejectedPayments,
@@ -26,6 +27,7 @@ function RejectedPaymentsRow({ view }: { view: LibraryView }) {
           ? t('rejectedPayments:unresolvedAmount', { amount: formatRupees(unresolvedPaise) })
           : t('rejectedPayments:allResolved')
       }
+      trailing={<Icon icon={ChevronRight} tone="secondary" />}
       onPress={() => router.push('/rejected-payments')}
     />
   );

@@ -13,6 +13,7 @@ import {
 } from '../../domain';
 import { t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
+import { sumAmounts } from './presenterParts';
 import { getPresenter } from './presenters';
 import type { Correction } from './presenterTypes';
 
@@ -86,9 +87,11 @@ export function listDeskOutcomes(
   rejectedEntry: RejectedEntry,
   { view, rejectedEntries }: OpenLibrary,
 ): DeskOutcome[] {
-  if (!getMovedMoney(rejectedEntry.entry)) return [];
+  const money = getMovedMoney(rejectedEntry.entry);
+  if (!money) return [];
   const studentId = findSavedStudentId(view, rejectedEntry.entry, rejectedEntries);
-  const hasCompetingPayment =
-    studentId !== null && listCompetingPayments(view, rejectedEntry, studentId).length > 0;
-  return hasCompetingPayment ? ['duplicate', 'returned'] : ['returned'];
+  const competingPayments = studentId ? listCompetingPayments(view, rejectedEntry, studentId) : [];
+  // A copy of a smaller payment would leave the difference unaccounted for.
+  const isCovered = sumAmounts(competingPayments) >= money.amountPaise;
+  return isCovered ? ['duplicate', 'returned'] : ['returned'];
 }

@@ -47,6 +47,10 @@ describe('₹750 that another phone collected first', () => {
     });
   });
 
+  test('in part cannot be removed as the same payment', async () => {
+    expect((await describeRace(450_00)).outcomes).toEqual(['returned']);
+  });
+
   test('in part offers the part that is still due', async () => {
     expect((await describeRace(450_00)).corrections).toMatchObject([
       { label: 'Record the ₹300 that is due' },

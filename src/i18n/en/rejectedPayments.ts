@@ -1,6 +1,6 @@
 export const rejectedPayments = {
   title: 'Money not saved',
-  subtitle: 'Taken or refunded at the desk, and refused by the server',
+  subtitle: 'Payments and refunds that were refused',
   'empty.title': 'No money is missing',
   'empty.message': 'A payment that the server refuses is listed here, whichever phone took it.',
   'section.unresolved': 'To settle',
@@ -47,4 +47,5 @@ export const rejectedPayments = {
   'reopenRejectedPayment.entry': 'Reopen {{amount}} that was not saved',
   'reopenRejectedPayment.activity': 'Reopened money that was not saved',
   open: 'Open Money not saved',
+  payerRemoval: 'This also removes the name and number of {{name}}, for good.',
 } as const;

@@ -49,4 +49,5 @@ export const rejectedPayments: Translation<'rejectedPayments'> = {
   'reopenRejectedPayment.entry': 'सेव न हुए {{amount}} का मामला फिर खोलना',
   'reopenRejectedPayment.activity': 'सेव न हुए पैसों का मामला फिर खोला',
   open: 'सेव न हुए पैसे देखें',
+  payerRemoval: 'इससे {{name}} का नाम और नंबर भी हमेशा के लिए हट जाएगा।',
 };

@@ -4,6 +4,7 @@ import { CATALOGUE_GENERATORS } from './catalogue';
 import { FINANCE_GENERATORS } from './finance';
 import { LIBRARY_GENERATORS } from './library';
 import { MEMBERSHIP_GENERATORS } from './memberships';
+import { REJECTED_PAYMENT_GENERATORS } from './rejectedPayments';
 import { SEAT_GENERATORS } from './seats';
 import { generateAdmission, STUDENT_GENERATORS } from './students';
 import type { UserContext } from './userContext';
@@ -14,6 +15,7 @@ const GENERATORS = [
   ...FINANCE_GENERATORS,
   ...LIBRARY_GENERATORS,
   ...MEMBERSHIP_GENERATORS,
+  ...REJECTED_PAYMENT_GENERATORS,
   ...SEAT_GENERATORS,
   ...STUDENT_GENERATORS,
 ].flatMap(([weight, generator]) => Array(weight).fill(generator));

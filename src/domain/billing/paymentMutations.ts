@@ -7,7 +7,6 @@ import {
   acceptChanges,
   defineMutation,
   updateRecord,
-  type MutationContext,
 } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
 import type { RecordChange } from '../records';

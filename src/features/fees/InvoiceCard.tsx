@@ -63,11 +63,8 @@ export function InvoiceCard({ summary, mode, period, today, onRefund }: InvoiceC
   const request = { studentId: student.id, invoiceId: invoice.id };
   const invoiceText = `${formatReceiptNumber(invoice)} · ${formatPeriod(invoice, today)}`;
 
-  function renderAction(label: string, onPress: () => void, variant: 'primary' | 'outline') {
-    const ariaLabel = `${label}, ${name}, ${invoiceText}`;
-    return (
-      <Button compact label={label} aria-label={ariaLabel} variant={variant} onPress={onPress} />
-    );
+  function getActionProps(label: string) {
+    return { compact: true, label, 'aria-label': `${label}, ${name}, ${invoiceText}` };
   }
 
   return (
@@ -110,13 +107,13 @@ export function InvoiceCard({ summary, mode, period, today, onRefund }: InvoiceC
       )}
       <Columns gap={6}>
         {status !== 'paid' &&
-          renderAction(t('common:collect'), () => openCollectSheet(request), 'primary')}
+          <Button {...getActionProps(t('common:collect'))} onPress={() => openCollectSheet(request)} />}
         {status !== 'paid' &&
           !isNarrow &&
-          renderAction(t('fees:waive'), () => openWaiveSheet(request), 'outline')}
-        {overpaidPaise > 0 && renderAction(t('fees:refund'), () => onRefund(summary), 'primary')}
-        {renderAction(t('common:edit'), () => openInvoiceEditor(invoice.id), 'outline')}
-        {renderAction(t('common:receipt'), () => openReceipt(invoice.id), 'outline')}
+          <Button {...getActionProps(t('fees:waive'))} variant="outline" onPress={() => openWaiveSheet(request)} />}
+        {overpaidPaise > 0 && <Button {...getActionProps(t('fees:refund'))} onPress={() => onRefund(summary)} />}
+        <Button {...getActionProps(t('common:edit'))} variant="outline" onPress={() => openInvoiceEditor(invoice.id)} />
+        <Button {...getActionProps(t('common:receipt'))} variant="outline" onPress={() => openReceipt(invoice.id)} />
       </Columns>
     </Panel>
   );

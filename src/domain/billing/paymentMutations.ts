@@ -3,11 +3,7 @@ import { z } from 'zod';
 import { idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import { encodeIssue } from '../common/validationIssues';
-import {
-  acceptChanges,
-  defineMutation,
-  updateRecord,
-} from '../mutations/definition';
+import { acceptChanges, defineMutation, updateRecord } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
 import type { RecordChange } from '../records';
 import { changeInvoice, checkExpectedInvoice, rejectAsInvoiceChanged } from './invoiceChanges';

@@ -106,14 +106,32 @@ export function InvoiceCard({ summary, mode, period, today, onRefund }: InvoiceC
         </View>
       )}
       <Columns gap={6}>
-        {status !== 'paid' &&
-          <Button {...getActionProps(t('common:collect'))} onPress={() => openCollectSheet(request)} />}
-        {status !== 'paid' &&
-          !isNarrow &&
-          <Button {...getActionProps(t('fees:waive'))} variant="outline" onPress={() => openWaiveSheet(request)} />}
-        {overpaidPaise > 0 && <Button {...getActionProps(t('fees:refund'))} onPress={() => onRefund(summary)} />}
-        <Button {...getActionProps(t('common:edit'))} variant="outline" onPress={() => openInvoiceEditor(invoice.id)} />
-        <Button {...getActionProps(t('common:receipt'))} variant="outline" onPress={() => openReceipt(invoice.id)} />
+        {status !== 'paid' && (
+          <Button
+            {...getActionProps(t('common:collect'))}
+            onPress={() => openCollectSheet(request)}
+          />
+        )}
+        {status !== 'paid' && !isNarrow && (
+          <Button
+            {...getActionProps(t('fees:waive'))}
+            variant="outline"
+            onPress={() => openWaiveSheet(request)}
+          />
+        )}
+        {overpaidPaise > 0 && (
+          <Button {...getActionProps(t('fees:refund'))} onPress={() => onRefund(summary)} />
+        )}
+        <Button
+          {...getActionProps(t('common:edit'))}
+          variant="outline"
+          onPress={() => openInvoiceEditor(invoice.id)}
+        />
+        <Button
+          {...getActionProps(t('common:receipt'))}
+          variant="outline"
+          onPress={() => openReceipt(invoice.id)}
+        />
       </Columns>
     </Panel>
   );

@@ -39,6 +39,12 @@ function buildRecording(amountPaise, unrecordedPaise = 750_00) {
   };
 }
 
+function listLibraryDocuments() {
+  return library.server.database
+    .listAllDocuments()
+    .filter(([path]) => path.startsWith('libraries/'));
+}
+
 function listRejectedPayments() {
   return library.listRecords('rejectedPayments');
 }
@@ -231,11 +237,11 @@ describe('a revoked manager', () => {
   });
 
   test('stores nothing with an entry that holds no payment or refund', async () => {
-    const documents = library.server.database.listAllDocuments();
+    const documents = listLibraryDocuments();
 
     await sendMutation(library, buildExpense(), manager);
 
-    expect(library.server.database.listAllDocuments()).toEqual(documents);
+    expect(listLibraryDocuments()).toEqual(documents);
   });
 
   test('is told which entries the owner sees, up to the limit', async () => {

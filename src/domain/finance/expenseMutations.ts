@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { getAttribution } from '../billing/invoiceChanges';
 import { createChangesSchema, idSchema } from '../common/fieldSchemas';
+import type { ActivityDetails } from '../mutations/activityDetails';
 import {
   acceptChanges,
   createRecord,
   defineMutation,
   deleteRecord,
   updateRecord,
-  type ActivityDetails,
 } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
 import { findOverwrittenField } from '../records';

@@ -8,8 +8,6 @@ import type { ActivityDetails } from './activityDetails';
 import type { RecordReader } from './recordReader';
 import type { Rejected } from './rejections';
 
-export type { ActivityDetails };
-
 export interface MutationContext {
   member: Member;
   /** The device's date and time when the user saved, which can be days before the sync. */

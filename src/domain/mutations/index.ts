@@ -1,4 +1,5 @@
 export * from './activityDetails';
+export * from './activityRecords';
 export * from './definition';
 export * from './executeMutation';
 export * from './fieldChanges';

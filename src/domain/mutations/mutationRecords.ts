@@ -9,3 +9,7 @@ export function findMutationInvoice(view: LibraryView, { input }: Mutation): Inv
     return view.getRecord('invoices', view.getRecord('payments', input.paymentId)?.invoiceId);
   return undefined;
 }
+
+export function findEditedPlan(view: LibraryView, mutation: Mutation | undefined) {
+  return mutation?.type === 'editPlan' ? view.getRecord('plans', mutation.input.planId) : undefined;
+}

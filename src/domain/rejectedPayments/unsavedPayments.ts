@@ -21,6 +21,10 @@ export function findMutationStudentId({ input }: Mutation): string | undefined {
   return 'studentId' in input ? input.studentId : undefined;
 }
 
+export function isMoneyRecorded(view: LibraryView, entry: Mutation): boolean {
+  return view.getRecord('payments', getMovedMoney(entry)?.id) !== undefined;
+}
+
 /** The saved student whom `entry` is about, also when it follows their second admission. */
 export function findSavedStudentId(
   view: LibraryView,

@@ -11,11 +11,11 @@ import {
 } from '../memberships/membershipChanges';
 import { findCurrentMembership, isUnreleased } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
+import type { ActivityDetails } from '../mutations/activityDetails';
 import {
   acceptChanges,
   defineMutation,
   updateRecord,
-  type ActivityDetails,
   type MutationContext,
   type MutationOutcome,
 } from '../mutations/definition';

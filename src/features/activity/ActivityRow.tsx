@@ -2,7 +2,13 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, ListRow, Text } from '../../components';
-import { isTeamActivityType, joinDetails, toLocalDate, type ActivityEntry } from '../../domain';
+import {
+  findActivityRecords,
+  isTeamActivityType,
+  joinDetails,
+  toLocalDate,
+  type ActivityEntry,
+} from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { formatDate, formatInstant, getStaffName, t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -28,7 +34,7 @@ export function ActivityRow({ entry, entries }: ActivityRowProps) {
   const { view, library, today } = useLibrary();
   const { title, details } = describeActivity(entry, view);
   const { rejection, localDate, serverTimeMs } = entry;
-  const student = view.getRecord('students', entry.details.studentId);
+  const { student } = findActivityRecords(view, entry.details);
   const explanation = rejection
     ? describeOthersRejection(rejection, view, today)
     : describeActivityChanges(entry, view, today);

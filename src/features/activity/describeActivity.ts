@@ -1,4 +1,5 @@
 import {
+  findActivityRecords,
   formatRupees,
   isMutationType,
   isTeamActivityType,
@@ -8,7 +9,7 @@ import {
   type LibraryView,
   type LocalDate,
 } from '../../domain';
-import { formatPaymentPhrase, formatReceiptNumber, t } from '../../i18n';
+import { formatPaymentPhrase, formatReceiptNumber, getStudentName, t } from '../../i18n';
 import { getPresenter } from '../syncStatus/presenters';
 import type { Detail } from '../syncStatus/presenterTypes';
 import { describeFieldChange } from './describeFieldChange';
@@ -46,14 +47,14 @@ export function describeActivity(
   if (!isMutationType(type)) return { title: t('activity:unknownChange'), details: '' };
 
   const missingName = t(isAccepted ? 'activity:deletedStudent' : 'syncStatus:entry.unnamedStudent');
+  const { student, otherStudent, invoice } = findActivityRecords(view, details);
   const context = {
-    name: view.getRecord('students', details.studentId)?.name ?? missingName,
-    otherName: view.getRecord('students', details.otherStudentId)?.name ?? missingName,
+    name: student ? getStudentName(student) : missingName,
+    otherName: otherStudent ? getStudentName(otherStudent) : missingName,
     details,
     view,
   };
   const presenter = getPresenter(type);
-  const invoice = view.getRecord('invoices', details.invoiceId);
   return {
     title: presenter.getActivityTitle(context).trim(),
     details: joinDetails([

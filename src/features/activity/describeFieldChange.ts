@@ -1,5 +1,6 @@
 import {
   EXPENSE_CATEGORIES,
+  findLoggedName,
   formatRupees,
   LOGGED_FIELDS,
   type FieldChange,
@@ -28,9 +29,8 @@ function formatValue(
     case 'time':
       return formatTime(text);
     case 'seat':
-      return view.getRecord('seats', text)?.label ?? t('activity:value.removed');
     case 'plan':
-      return view.getRecord('plans', text)?.name ?? t('activity:value.removed');
+      return findLoggedName(view, kind, text) ?? t('activity:value.removed');
     case 'shift':
       return getShiftName(view, text);
     case 'shiftPrices':

@@ -1,4 +1,9 @@
-import type { ActivityEntry, LibraryView, Resolution } from '../../domain';
+import {
+  findActivityRecords,
+  type ActivityEntry,
+  type LibraryView,
+  type Resolution,
+} from '../../domain';
 
 export type RejectionStatus = 'notSaved' | 'sentAgain' | 'savedLater' | Resolution['outcome'];
 
@@ -17,10 +22,7 @@ export function getRejectionStatus(
   entries: readonly ActivityEntry[],
   view: LibraryView,
 ): RejectionStatus {
-  const resolution = view.getRecord(
-    'rejectedPayments',
-    entry.details.rejectedPaymentId,
-  )?.resolution;
+  const resolution = findActivityRecords(view, entry.details).rejectedPayment?.resolution;
   if (resolution && resolution.outcome !== 'recorded') return resolution.outcome;
 
   // The sender chooses `replacedMutationId`, so the chain can hold a cycle.

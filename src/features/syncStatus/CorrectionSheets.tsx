@@ -1,6 +1,7 @@
 import { useSnackbar } from '../../components';
-import { getInvoiceSummary, type LibraryView } from '../../domain';
+import { findEditedPlan, getInvoiceSummary, type LibraryView } from '../../domain';
 import { useToday } from '../../hooks/useToday';
+import { t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import { RefundSheet } from '../fees/RefundSheet';
 import { PlanSheet } from '../plans/PlanSheet';
@@ -17,8 +18,7 @@ export function CorrectionSheets({ view, correctedEntry, onClose }: CorrectionSh
   const showSnackbar = useSnackbar();
   const today = useToday();
   const entry = correctedEntry?.entry;
-  const planId = entry?.type === 'editPlan' ? entry.input.planId : undefined;
-  const plan = view.getRecord('plans', planId);
+  const plan = findEditedPlan(view, entry);
   const refundedSummary =
     entry?.type === 'refundPayment' ? getInvoiceSummary(view, today, entry.input.invoiceId) : null;
 
@@ -34,7 +34,7 @@ export function CorrectionSheets({ view, correctedEntry, onClose }: CorrectionSh
         plan={plan}
         correctedEntry={correctedEntry ?? undefined}
         onClose={onClose}
-        onSaved={() => showSnackbar('Plan saved')}
+        onSaved={() => showSnackbar(t('syncStatus:planSaved'))}
       />
     </>
   );

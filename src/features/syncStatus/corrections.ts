@@ -6,6 +6,7 @@ import {
   getMovedMoney,
   hasAccess,
   isDuplicateEnrolment,
+  isMoneyRecorded,
   listCompetingPayments,
   MUTATIONS,
   type LibraryView,
@@ -29,7 +30,7 @@ export function isEntrySaved(
   view: LibraryView | null,
 ): boolean {
   if (rejection.code === 'alreadyExists') return true;
-  return view?.getRecord('payments', getMovedMoney(entry)?.id) !== undefined;
+  return view !== null && isMoneyRecorded(view, entry);
 }
 
 function findFormCorrection(

@@ -78,4 +78,5 @@ export const syncStatus = {
   'banner.dailyLimit': 'Today’s limit of changes is reached',
   'problem.dailyLimit':
     'You have sent the most changes that Baithak takes in a day. The rest are safe on this phone, and are sent by themselves tomorrow.',
+  planSaved: 'Plan saved',
 } as const;

@@ -78,4 +78,5 @@ export const syncStatus: Translation<'syncStatus'> = {
   'banner.dailyLimit': 'आज के बदलावों की सीमा पूरी हुई',
   'problem.dailyLimit':
     'आप एक दिन की सीमा जितने बदलाव भेज चुके हैं। बाकी इस फ़ोन में सुरक्षित हैं, और कल अपने आप चले जाएँगे।',
+  planSaved: 'प्लान सेव हुआ',
 };

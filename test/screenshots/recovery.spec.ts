@@ -40,6 +40,7 @@ test('a library that was restored from a backup', async ({ page, library, captur
 test('a library of a later release', async ({ page, library, captureScreen }) => {
   await updateLibrary(library, { dataVersion: PROTOCOL_VERSION + 1 });
   await signIn(page, library.owner);
+  await page.getByRole('button', { name: 'North Hall' }).click();
   await expect(page.getByText('Update Baithak to open this library')).toBeVisible();
   await captureScreen(page, 'recovery-update', { includeNarrow: true });
 

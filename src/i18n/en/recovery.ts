@@ -6,7 +6,7 @@ export const recovery = {
   'restore.title': 'This library was restored from a backup',
   'restore.message':
     'Changes made after the backup are no longer on the server. This phone may hold their last copy, so export it first.',
-  'restore.paymentsLabel': 'Payments to enter again',
+  'restore.paymentsLabel': 'Payments since the backup',
   'restore.moreCount_one': '{{count}} more is in the export.',
   'restore.moreCount_other': '{{count}} more are in the export.',
   'restore.total': 'Total',

@@ -8,7 +8,7 @@ export const recovery: Translation<'recovery'> = {
   'restore.title': 'यह लाइब्रेरी बैकअप से वापस लाई गई है',
   'restore.message':
     'बैकअप के बाद के बदलाव अब सर्वर पर नहीं हैं। उनकी आखिरी कॉपी इसी फ़ोन में हो सकती है, इसलिए पहले एक्सपोर्ट कर लें।',
-  'restore.paymentsLabel': 'ये भुगतान फिर दर्ज करने हैं',
+  'restore.paymentsLabel': 'बैकअप के बाद के भुगतान',
   'restore.moreCount_one': '{{count}} और भुगतान एक्सपोर्ट में है।',
   'restore.moreCount_other': '{{count}} और भुगतान एक्सपोर्ट में हैं।',
   'restore.total': 'कुल',

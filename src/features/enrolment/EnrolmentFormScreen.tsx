@@ -63,7 +63,7 @@ interface EnrolmentSectionsProps {
 export function EnrolmentSections(props: EnrolmentSectionsProps) {
   const { state, children } = props;
   const { form, membership } = state;
-  // The payment is below the first screenful, so it mounts in a second render.
+  // The payment starts below the keyboard or at the bottom edge, so it mounts in a second render.
   const isPaymentMounted = useDeferredValue(true, false);
 
   function resetCharges() {

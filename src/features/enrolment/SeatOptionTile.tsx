@@ -17,8 +17,8 @@ const LONG_LABEL_LENGTH = 5;
 
 /** Starts with the visible text, which voice control matches. */
 function getAriaLabel({ seat, conflict }: SeatOption, caption: string | null): string {
-  const statusText = t(conflict ? 'seats:picker.taken' : 'seats:picker.notTaken');
-  return [seat.label, caption, statusText].filter(Boolean).join(', ');
+  const description = caption ? `${seat.label}, ${caption}` : seat.label;
+  return t(conflict ? 'seats:picker.taken' : 'seats:picker.notTaken', { description });
 }
 
 const textTones = {

@@ -37,7 +37,11 @@ export function ShiftPriceFields({
           key={shift.id}
           control={control}
           name={`shiftPrices.${shift.id}`}
-          label={`${shift.name} · ${shift.isArchived ? t('plans:prices.archived') : formatShiftHours(shift)}`}
+          label={
+            shift.isArchived
+              ? t('plans:prices.archived', { shift: shift.name })
+              : `${shift.name} · ${formatShiftHours(shift)}`
+          }
           placeholder=""
           onChangeText={onPriceChange}
         />

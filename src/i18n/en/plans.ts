@@ -82,7 +82,7 @@ export const plans = {
   'prices.title': 'Fee for each shift',
   'prices.noShifts': 'Add the shifts that you run. You can change their hours later.',
   'prices.hint': 'Leave a fee empty if this plan does not cover that shift.',
-  'prices.archived': 'archived',
+  'prices.archived': '{{shift}} · archived',
   'shift.equalTimes': 'Choose a time other than the start.',
   'shift.edit': 'Edit shift',
   'shift.save': 'Save shift',
@@ -95,12 +95,12 @@ export const plans = {
     'There is already a plan called {{name}}. Use that one, or choose another name.',
   'rejection.duplicateShiftName':
     'There is already a shift called {{name}}. Use that one, or choose another name.',
-  'rejection.setupChanged': 'Changed in the meantime: {{field}}. Check it and edit again.',
   'rejection.lastEdit': '{{name}} edited it on {{date}}.',
-  'field.name': 'name',
-  'field.hours': 'hours',
-  'field.type': 'plan type',
-  'field.duration': 'duration',
-  'field.price': 'fee',
-  'field.registrationFee': 'registration fee',
+  'rejection.changed.name': 'Changed in the meantime: name. Check it and edit again.',
+  'rejection.changed.hours': 'Changed in the meantime: hours. Check it and edit again.',
+  'rejection.changed.type': 'Changed in the meantime: plan type. Check it and edit again.',
+  'rejection.changed.duration': 'Changed in the meantime: duration. Check it and edit again.',
+  'rejection.changed.price': 'Changed in the meantime: fee. Check it and edit again.',
+  'rejection.changed.registrationFee':
+    'Changed in the meantime: registration fee. Check it and edit again.',
 } as const;

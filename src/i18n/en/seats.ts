@@ -31,12 +31,14 @@ export const seats = {
   'move.student': 'Move {{name}}',
   'move.freeToday_one': '{{count}} seat free today',
   'move.freeToday_other': '{{count}} seats free today',
-  'move.dearerShift': 'Costs more than their shift',
-  'move.dearerShiftsHidden': 'A shift that costs more needs the Fees permission: {{shifts}}.',
+  'move.dearerShift': 'Costs more, or is not on their plan',
+  'move.dearerShiftsHidden':
+    'A shift that costs more or is not on their plan needs the Fees permission: {{shifts}}.',
   'move.unchanged': '{{name}} already has {{position}}.',
   'move.confirmTitle': 'Move {{name}} to {{position}}?',
   'move.confirmMessage': '{{position}} is freed from today. Their dates and fees stay the same.',
-  'move.dearerNote': 'The new shift costs more, and the difference is not billed.',
+  'move.dearerNote':
+    'The new shift costs more or is not on their plan, and nothing extra is billed.',
   'move.failed': 'Could not move {{name}}',
   'move.saved': '{{name}} moved to {{position}}',
   renewStudent: 'Renew {{name}}',
@@ -69,8 +71,8 @@ export const seats = {
   'picker.booked': 'Booked {{date}}',
   'picker.wasHeld': 'Was {{name}}’s',
   'picker.stillHeld': '{{name}} till {{date}}',
-  'picker.taken': 'taken',
-  'picker.notTaken': 'free',
+  'picker.taken': '{{description}}, taken',
+  'picker.notTaken': '{{description}}, free',
   'picker.heldUntil': 'Held by {{name}} until {{date}}.',
   'picker.bookedFrom': 'Booked by {{name}} from {{date}}.',
   'field.label': 'Seat · {{freeCount}} free',
@@ -146,7 +148,7 @@ export const seats = {
   'picker.emptyTitle': 'No free seats',
   'picker.emptyMessage': 'Try another shift or other dates, or add seats in the Seats tab.',
   'rejection.dearerShiftMove':
-    '{{shift}} costs more than the shift that {{name}} was billed for. Ask someone with the Fees permission.',
+    '{{shift}} costs more than {{name}} was billed for, or is not on their plan. Ask someone with the Fees permission.',
   'rejection.seatInUse': 'A student has had {{seat}}, so it can only be deactivated.',
   'rejection.lastChange': '{{name}} changed their membership on {{date}}.',
 } as const;

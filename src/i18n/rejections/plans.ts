@@ -6,21 +6,21 @@ import { formatAttribution } from './billing';
 import type { RejectionDescribers } from './describers';
 
 const FIELD_KEYS: Record<SetupField, PlainKey> = {
-  name: 'plans:field.name',
-  label: 'plans:field.name',
-  startTime: 'plans:field.hours',
-  endTime: 'plans:field.hours',
-  type: 'plans:field.type',
-  unitCount: 'plans:field.duration',
-  durationUnit: 'plans:field.duration',
-  pricePaise: 'plans:field.price',
-  shiftPricesPaise: 'plans:field.price',
-  registrationFeePaise: 'plans:field.registrationFee',
+  name: 'plans:rejection.changed.name',
+  label: 'plans:rejection.changed.name',
+  startTime: 'plans:rejection.changed.hours',
+  endTime: 'plans:rejection.changed.hours',
+  type: 'plans:rejection.changed.type',
+  unitCount: 'plans:rejection.changed.duration',
+  durationUnit: 'plans:rejection.changed.duration',
+  pricePaise: 'plans:rejection.changed.price',
+  shiftPricesPaise: 'plans:rejection.changed.price',
+  registrationFeePaise: 'plans:rejection.changed.registrationFee',
 };
 
 export const PLAN_DESCRIBERS: RejectionDescribers<PlanRejection> = {
   setupChanged: ({ field, lastChange }, context) => {
-    const message = t('plans:rejection.setupChanged', { field: t(FIELD_KEYS[field]) });
+    const message = t(FIELD_KEYS[field]);
     return lastChange
       ? `${t('plans:rejection.lastEdit', formatAttribution(lastChange, context))} ${message}`
       : message;

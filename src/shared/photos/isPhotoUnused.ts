@@ -1,5 +1,6 @@
 import {
   getMutationPhotoPath,
+  getSetupProgress,
   getStudentPhotoPaths,
   type LocalDate,
   type Member,
@@ -43,6 +44,6 @@ export function isPhotoUnused(
 
   // The server can still reject a pending change, which restores the photo that it replaced.
   const hasPendingEntries = (queues[libraryId]?.pendingEntries.length ?? 0) > 0;
-  const canReadStudents = member?.role === 'owner' || view.listRecords('students').length > 0;
+  const canReadStudents = member?.role === 'owner' || getSetupProgress(view).hasStudent;
   return canReadStudents && !hasPendingEntries;
 }

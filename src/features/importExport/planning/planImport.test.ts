@@ -128,6 +128,21 @@ describe('shifts and plans', () => {
     expect(secondPlan.rows).toMatchObject([{ shiftName: 'Evening', planName: 'Half day' }]);
   });
 
+  test('one name with two sets of hours makes two shifts with different names', async () => {
+    const library = await createLibraryFixture();
+
+    await importRegister(library, [
+      `${HEADER},Shift hours`,
+      `${KAVYA.replace('S1,', 'S1,Batch')},,6 am - 10 am`,
+      `${DEV.replace('S2,', 'S2,Batch')},,10 am - 2 pm`,
+    ]);
+
+    expect(library.view.listRecords('shifts').map(({ name }) => name)).toEqual([
+      'Batch',
+      'Batch 10:00–14:00',
+    ]);
+  });
+
   test('an abbreviation finds the only shift that starts with it', async () => {
     const library = await createLibraryFixture();
     await library.addShiftPlan();

@@ -5,7 +5,7 @@ export const LOOPBACK_HOST = '127.0.0.1';
 
 export type LocalPorts = ReturnType<typeof getLocalPorts>;
 
-/** One `portOffset` shifts every port, so that several sets of servers can run side by side. */
+/** One `portOffset` shifts every port, so that several sets of servers can run at once. */
 export function getLocalPorts(portOffset: number) {
   return {
     web: 8081 + portOffset,

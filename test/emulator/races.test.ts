@@ -6,7 +6,7 @@ import { buildPayment } from '../support/mutationBuilders';
 import { seedLibrary } from '../support/seedLibrary';
 import { server } from './support/emulators';
 
-// The emulator resolves contention with a lock timeout of 2 s, so these tests run side by side.
+// The emulator resolves contention with a lock timeout of 2 s, so these tests run concurrently.
 
 function runAtOnce(count, operation) {
   return Promise.all(Array.from({ length: count }, (_, index) => operation(index)));

@@ -6,14 +6,12 @@ import { createStudentFilter } from '../students/studentSearch';
 import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
-import { takeSorted } from '../view/takeSorted';
 import {
   calculateInvoiceDue,
   compareInvoices,
   comparePayments,
   getCollectedPaise,
   getInvoiceStatus,
-  sumInvoiceDues,
   type InvoiceStatus,
 } from './invoices';
 import type { Invoice, Payment, PaymentMode } from './records';
@@ -106,39 +104,29 @@ function hasStatus(invoice: Invoice, status: NonNullable<FeeFilter['status']>): 
     : getInvoiceStatus(invoice) === status;
 }
 
-function compareListOrder(first: Invoice, second: Invoice): number {
-  return (
-    Number(calculateInvoiceDue(second) > 0) - Number(calculateInvoiceDue(first) > 0) ||
-    compareInvoices(second, first)
-  );
-}
-
 /** The invoices of one student that pass a filter. */
 interface LedgerMatch {
   invoices: readonly Invoice[];
-  /** The one that is listed first. */
-  leadingInvoice: Invoice;
   paidPaise: number;
   duePaise: number;
+  lastIssuedOn: LocalDate;
 }
 
-function createMatch(invoices: readonly Invoice[], paidPaise: number): LedgerMatch | null {
+/** Without `paidPaise`, all that was paid on the invoices counts. */
+function createMatch(invoices: readonly Invoice[], paidPaise?: number): LedgerMatch | null {
   if (invoices.length === 0) return null;
-  const leadingInvoice = invoices.reduce((leading, invoice) =>
-    compareListOrder(invoice, leading) < 0 ? invoice : leading,
-  );
-  return { invoices, leadingInvoice, paidPaise, duePaise: sumInvoiceDues(invoices) };
-}
-
-function matchInvoices(invoices: readonly Invoice[]): LedgerMatch | null {
-  return createMatch(
-    invoices,
-    invoices.reduce((sum, { paidPaise }) => sum + paidPaise, 0),
-  );
+  const match = { invoices, paidPaise: 0, duePaise: 0, lastIssuedOn: '' };
+  invoices.forEach((invoice) => {
+    match.paidPaise += invoice.paidPaise;
+    match.duePaise += calculateInvoiceDue(invoice);
+    if (invoice.issuedOn > match.lastIssuedOn) match.lastIssuedOn = invoice.issuedOn;
+  });
+  match.paidPaise = paidPaise ?? match.paidPaise;
+  return match;
 }
 
 /** Has a memo of its own, which outlasts any filter. */
-export const matchWholeLedger = memoize((ledger: Ledger) => matchInvoices(ledger.invoices));
+export const matchWholeLedger = memoize((ledger: Ledger) => createMatch(ledger.invoices));
 
 /**
  * A mode or period lists the invoices that have a matching payment which is not voided. A period
@@ -154,15 +142,15 @@ const filterLedger = memoize(
     const invoices = status
       ? ledger.invoices.filter((invoice) => hasStatus(invoice, status))
       : ledger.invoices;
-    if (!mode && !period) return matchInvoices(invoices);
-    const invoiceIds = invoices.map(({ id }) => id);
+    if (!mode && !period) return createMatch(invoices);
     const filter = { mode, period };
     const payments = ledger.payments.filter(
       (payment) =>
         isMatchingPayment(payment, filter) &&
         payment.voidReason === null &&
-        invoiceIds.includes(payment.invoiceId),
+        (!status || invoices.some(({ id }) => id === payment.invoiceId)),
     );
+    if (mode && payments.length === 0) return null;
     const paidInvoiceIds = payments.map(({ invoiceId }) => invoiceId);
     const isListed = ({ id, issuedOn }: Invoice) =>
       paidInvoiceIds.includes(id) || (!mode && period !== null && isDateInPeriod(issuedOn, period));
@@ -187,7 +175,6 @@ function searchLedgers(
   searchText: string,
   numberedInvoice: Invoice | undefined,
 ): readonly Ledger[] {
-  if (normalizeSearchText(searchText) === '') return view.listLedgers();
   const summaries = createStudentFilter(view, searchText)(listStudentSummaries(view, today));
   const ledgers = summaries.flatMap(({ student }) => view.getLedger(student.id) ?? []);
   const numberedLedger = view.getLedger(numberedInvoice?.studentId);
@@ -197,36 +184,70 @@ function searchLedgers(
   return ledgers;
 }
 
-/** The first `count` invoices belong to the `count` students whose leading invoices come first. */
-function listFirstInvoices(matches: readonly LedgerMatch[], count: number): Invoice[] {
-  const firstMatches = takeSorted(matches, count, (first, second) =>
-    compareListOrder(first.leadingInvoice, second.leadingInvoice),
-  );
-  return takeSorted(
-    firstMatches.flatMap(({ invoices }) => invoices),
-    count,
-    compareListOrder,
-  );
+function sortNewestFirst(invoices: Invoice[]): Invoice[] {
+  return invoices.sort((first, second) => compareInvoices(second, first));
 }
+
+/** The start of the list: at least `count` invoices, if there are that many. */
+function listFirstInvoices(matches: readonly LedgerMatch[], count: number): Invoice[] {
+  const openInvoices = matches
+    .filter(({ duePaise }) => duePaise > 0)
+    .flatMap(({ invoices }) => invoices.filter((invoice) => hasStatus(invoice, 'open')));
+  if (openInvoices.length >= count) return sortNewestFirst(openInvoices);
+
+  // At least `count` invoices were issued from this date on, so older ones need no sorting.
+  const cutoffDate =
+    matches
+      .map(({ lastIssuedOn }) => lastIssuedOn)
+      .sort()
+      .at(-count) ?? '';
+  const paidInvoices = matches
+    .filter(({ lastIssuedOn }) => lastIssuedOn >= cutoffDate)
+    .flatMap(({ invoices }) =>
+      invoices.filter((invoice) => invoice.issuedOn >= cutoffDate && !hasStatus(invoice, 'open')),
+    );
+  return sortNewestFirst(openInvoices).concat(sortNewestFirst(paidInvoices));
+}
+
+const matchLedgers = memoize(
+  (
+    ledgers: readonly Ledger[],
+    status: FeeFilter['status'],
+    mode: PaymentMode | null,
+    period: Period | null,
+  ) => {
+    const isFiltered = status !== null || mode !== null || period !== null;
+    const matches = ledgers
+      .map((ledger) =>
+        isFiltered ? filterLedger(ledger, status, mode, period) : matchWholeLedger(ledger),
+      )
+      .filter((match) => match !== null);
+    return {
+      matches,
+      invoiceCount: matches.reduce((count, { invoices }) => count + invoices.length, 0),
+      paidPaise: matches.reduce((sum, { paidPaise }) => sum + paidPaise, 0),
+      duePaise: matches.reduce((sum, { duePaise }) => sum + duePaise, 0),
+    };
+  },
+);
 
 export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFilter): FeeHistory {
   const { searchText, status, mode, period } = filter;
   const numberedInvoice = findNumberedInvoice(view, searchText);
-  const matches = searchLedgers(view, today, searchText, numberedInvoice)
-    .map((ledger) =>
-      status || mode || period
-        ? filterLedger(ledger, status, mode, period)
-        : matchWholeLedger(ledger),
-    )
-    .filter((match) => match !== null);
+  const ledgerLists =
+    normalizeSearchText(searchText) === ''
+      ? view.listLedgerTiers()
+      : [searchLedgers(view, today, searchText, numberedInvoice)];
+  const parts = ledgerLists.map((ledgers) => matchLedgers(ledgers, status, mode, period));
+  const matches = parts.flatMap((part) => part.matches);
   const pinnedInvoices =
     numberedInvoice && matches.some(({ invoices }) => invoices.includes(numberedInvoice))
       ? [numberedInvoice]
       : [];
   return {
-    invoiceCount: matches.reduce((count, { invoices }) => count + invoices.length, 0),
-    totalPaidPaise: matches.reduce((sum, { paidPaise }) => sum + paidPaise, 0),
-    totalDuePaise: matches.reduce((sum, { duePaise }) => sum + duePaise, 0),
+    invoiceCount: parts.reduce((count, { invoiceCount }) => count + invoiceCount, 0),
+    totalPaidPaise: parts.reduce((sum, { paidPaise }) => sum + paidPaise, 0),
+    totalDuePaise: parts.reduce((sum, { duePaise }) => sum + duePaise, 0),
     listSummaries: (count = Infinity) =>
       Array.from(new Set([...pinnedInvoices, ...listFirstInvoices(matches, count)]))
         .slice(0, count)

@@ -17,8 +17,6 @@ type IndexedField<Row> = {
 }[keyof Row] &
   string;
 
-const NO_RECORDS: readonly never[] = [];
-
 /** What has been derived from one list so far, by name. */
 const getDerivedValues = memoize((_list: readonly object[]) => new Map<string, unknown>());
 
@@ -57,12 +55,13 @@ export function getIndex<Row extends object>(
   });
 }
 
-/** One index for each tier, so that a save leaves the archive's as it is. */
-function listIndexes<Name extends CollectionName>(view: LibraryView, name: Name, field: string) {
+/** The collection's records apart from those of archived ledgers, which a save rarely changes. */
+function listRecordLists<Name extends CollectionName>(view: LibraryView, name: Name) {
+  type Records = readonly RecordTypes[Name][];
   const lists = isLedgerCollection(name)
     ? view.listLedgerTiers().map((ledgers) => collectRecords(ledgers, name))
-    : [view.listRecords(name)];
-  return lists.map((records) => getIndex(records as readonly RecordTypes[Name][], field));
+    : [view.listRecords(name), []];
+  return lists as [open: Records, archived: Records];
 }
 
 /** In no particular order. */
@@ -72,7 +71,9 @@ export function listRecordsBy<Name extends CollectionName>(
   field: IndexedField<RecordTypes[Name]>,
   value: string,
 ): readonly RecordTypes[Name][] {
-  return listIndexes(view, collectionName, field).flatMap((index) => index.get(value) ?? []);
+  return listRecordLists(view, collectionName).flatMap(
+    (records) => getIndex(records, field).get(value) ?? [],
+  );
 }
 
 /** The records whose `dateField` lies in `period`, in no particular order. */
@@ -82,20 +83,21 @@ export function listRecordsInPeriod<Name extends CollectionName>(
   dateField: IndexedField<RecordTypes[Name]>,
   period: Period,
 ): RecordTypes[Name][] {
-  const records: RecordTypes[Name][] = [];
-  for (const index of listIndexes(view, collectionName, dateField)) {
-    index.forEach((dayRecords, date) => {
-      if (isDateInPeriod(date as LocalDate, period)) records.push(...dayRecords);
-    });
-  }
+  const { startDate, endDate } = period;
+  const [open, archived] = listRecordLists(view, collectionName);
+  // A save replaces the open list, and one pass over it costs less than a new index.
+  const records = open.filter((record) => {
+    const date = record[dateField] as LocalDate;
+    return date >= startDate && date <= endDate;
+  });
+  getIndex(archived, dateField).forEach((dayRecords, date) => {
+    if (isDateInPeriod(date as LocalDate, period)) records.push(...dayRecords);
+  });
   return records;
 }
 
-const indexSeatHolds = memoize((openLedgers: readonly Ledger[]) =>
-  getIndex(collectRecords(openLedgers, 'memberships').filter(isUnreleased), 'seatId'),
-);
-
 /** The seat's unreleased memberships, past ones included. The archive holds none. */
 export function listSeatHolds(view: LibraryView, seatId: string): readonly Membership[] {
-  return indexSeatHolds(view.listOpenLedgers()).get(seatId) ?? NO_RECORDS;
+  const memberships = collectRecords(view.listOpenLedgers(), 'memberships');
+  return getIndex(memberships, 'seatId').get(seatId)?.filter(isUnreleased) ?? [];
 }

@@ -55,7 +55,7 @@ function DashboardCards() {
   });
 }
 
-/** Unlike the other screens, Home renders from the partial view, before the history has loaded. */
+/** Home renders as soon as the desk is ready, before the archive has loaded. */
 export function HomeScreen() {
   const hasView = useSyncState((state) => Boolean(state.openLibrary?.view));
   return (

@@ -18,7 +18,7 @@ const ALLOWED_IMPORTS = {
     'src/eventLoop',
     ...STATE_DIRECTORIES,
   ],
-  'src/shared': ['src/components', 'src/hooks', 'src/theme', ...STATE_DIRECTORIES],
+  'src/shared': ['src/eventLoop', 'src/components', 'src/hooks', 'src/theme', ...STATE_DIRECTORIES],
   'src/components': ['src/hooks', 'src/theme', ...STATE_DIRECTORIES],
   'src/hooks': ['src/theme', ...STATE_DIRECTORIES],
   'src/session': ['src/sync', 'src/services', 'src/i18n', 'src/domain'],

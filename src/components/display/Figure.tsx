@@ -21,6 +21,9 @@ const sizes = {
   large: { variant: 'mainFigure', columnCount: 1 },
 } as const;
 
+/** In Fraunces a smaller 3 reads as 5. */
+const MIN_SERIF_FIGURE_SIZE = 20;
+
 function getColumnWidth(windowWidth: number, columnCount: number): number {
   const rowWidth = windowWidth - 2 * spacing.gutter - (columnCount - 1) * spacing.md;
   return rowWidth / columnCount;
@@ -33,6 +36,8 @@ export function Figure({ value, label, tone = 'default', size = 'regular', onPre
   const panelPadding = isOnHeader ? 0 : 2 * spacing.lg;
   const availableWidth = getColumnWidth(useWindowDimensions().width, columnCount) - panelPadding;
   const fittingScale = getFigureScale(String(value), fontSize, availableWidth);
+  const fittedFontSize = fontSize * Math.min(1, fittingScale);
+  const smallFont = fittedFontSize < MIN_SERIF_FIGURE_SIZE && styles.smallValue;
   const labelTone = isOnHeader ? 'onHeaderSecondary' : 'secondary';
   const content = (
     <>
@@ -43,7 +48,7 @@ export function Figure({ value, label, tone = 'default', size = 'regular', onPre
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={Math.max(1, Math.min(MAX_FONT_SCALE, fittingScale))}
-        style={{ fontSize: fontSize * Math.min(1, fittingScale) }}
+        style={[{ fontSize: fittedFontSize }, smallFont]}
       >
         {value}
       </Text>
@@ -79,6 +84,7 @@ export function StatTile(figureProps: FigureProps) {
 }
 
 const styles = StyleSheet.create({
+  smallValue: { fontFamily: textVariants.amount.fontFamily },
   figure: { flexShrink: 1 },
   target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
   tile: { flexGrow: 1 },

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { AccessRequirement } from '../../domain';
 import { useAccess, useIsLoaded, type DataScope } from '../../hooks/useLibrary';
 import { useAccount, useSyncState } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { ProgressBar } from '../display/ProgressBar';
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
@@ -21,8 +22,8 @@ export function LibraryLoadingState({ shape }: { shape?: 'list' | 'panel' }) {
   if (isDownloading && isUnreachable) {
     return (
       <ErrorState
-        title="Connect to open this library"
-        message="It needs the internet once, to download. After that it works offline."
+        title={t('components:download.offlineTitle')}
+        message={t('components:download.offlineMessage')}
         onRetry={() => sync.syncNow()}
       />
     );
@@ -31,7 +32,7 @@ export function LibraryLoadingState({ shape }: { shape?: 'list' | 'panel' }) {
     <>
       {isDownloading && (
         <ProgressBar
-          label="Downloading your library"
+          label={t('components:download.progress')}
           completedCount={progress?.loadedCount}
           totalCount={progress?.totalCount}
         />

@@ -23,6 +23,10 @@ export const components = {
   'noMatches.title': 'No matches',
   'noMatches.search': 'Nothing here matches “{{query}}”.',
   'noMatches.filters': 'Nothing here matches these filters.',
+  'download.offlineTitle': 'Connect to open this library',
+  'download.offlineMessage':
+    'It needs the internet once, to download. After that it works offline.',
+  'download.progress': 'Downloading your library',
   'error.title': 'Could not load this',
   'error.message': 'Check your internet connection and try again.',
   'notFound.title': 'Not found',

@@ -83,6 +83,7 @@ test('the open page of a rejected admission', async ({
   await goOnline(page);
 
   await expect(page.getByText('Anjali Mishra was not saved')).toBeVisible();
+  await expect(page.getByText(/^Anjali Mishra added/)).toBeHidden({ timeout: 1000 });
   await captureScreen(page, 'student-rejected', { includeNarrow: true });
 });
 

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 
 import { EmptyState, Header, RecordNotFoundScreen, Screen } from '../../components';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useRejectionText } from '../../hooks/useRejectionText';
 import { useRejectedEntries } from '../../hooks/useSyncStatus';
 import { t } from '../../i18n';
@@ -16,6 +18,14 @@ export function MissingStudentScreen({ title, studentId }: MissingStudentScreenP
     ({ entry: { input } }) => 'student' in input && input.student.id === studentId,
   );
   const reason = useRejectionText(admission);
+  const { dismissSnackbar } = useFeedback();
+  const isRejected = admission !== undefined;
+
+  // The admission's snackbar would still say that the student was added.
+  useEffect(() => {
+    if (isRejected) dismissSnackbar();
+  }, [isRejected, dismissSnackbar]);
+
   if (!admission) return <RecordNotFoundScreen title={title} recordName="Student" />;
 
   const name = admission.entry.studentName ?? t('syncStatus:entry.unnamedStudent');

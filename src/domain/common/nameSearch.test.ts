@@ -62,6 +62,7 @@ test.each([
   ['Urvi', 'रवि'],
   ['समीर', 'meera'],
   ['Rohan', 'Mohan'],
+  ['Jyoti', 'Zzz'],
   ['Asha Rao', 'asha verma'],
 ])('%j is not found by %j', (name, searchText) => {
   expect(hasNameMatch(name, searchText)).toBe(false);

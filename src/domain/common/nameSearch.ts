@@ -42,7 +42,7 @@ function toExactKey(normalizedText: string): string {
 function toSoundKey(normalizedText: string): string {
   return transliterateDevanagari(normalizedText)
     .replace(SOUND_PATTERN, (spelling) => SOUNDS[spelling] ?? spelling)
-    .replace(/([a-zC])\1+/g, '$1')
+    .replace(/([a-zC])\1/g, '$1')
     .replaceAll(' ', '');
 }
 

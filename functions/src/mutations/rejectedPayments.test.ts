@@ -260,8 +260,8 @@ describe('a revoked manager', () => {
 });
 
 test('someone who was never a member stores nothing', async () => {
-  const stranger = await library.server.createAccount({});
+  const nonMember = await library.server.createAccount({});
 
-  expect(await sendMutation(library, buildCollection(750_00), stranger)).toBe('notMember');
+  expect(await sendMutation(library, buildCollection(750_00), nonMember)).toBe('notMember');
   expect(await listRejectedPayments()).toEqual([]);
 });

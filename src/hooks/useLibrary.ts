@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import {
   hasAccess,
   type AccessRequirement,
@@ -57,7 +55,7 @@ export function useLibrary(): LibrarySnapshot {
     'view',
   );
   const today = useToday();
-  return useMemo(() => ({ view, library: view.library, today }), [view, today]);
+  return { view, library: view.library, today };
 }
 
 /** Runs a domain query when the library, the date or the identity of `parameter` changes. */
@@ -72,9 +70,6 @@ export function useLibraryQuery<Result>(
   query: (view: LibraryView, today: LocalDate, parameter: unknown) => Result,
   parameter?: unknown,
 ): Result {
-  const snapshot = useLibrary();
-  return useMemo(
-    () => query(snapshot.view, snapshot.today, parameter),
-    [query, snapshot, parameter],
-  );
+  const { view, today } = useLibrary();
+  return query(view, today, parameter);
 }

@@ -152,8 +152,3 @@ export function searchStudents(
     },
   };
 }
-
-/** Left students included, in no particular order. */
-export function listStudents(view: LibraryView): readonly Student[] {
-  return view.listRecords('students');
-}

@@ -6,8 +6,10 @@ import {
   createLibraryCollectionQuery,
   getMonthPeriod,
   getPlanPricePaise,
+  PLAN_DEFAULTS,
   toDate,
   toLocalDate,
+  toShiftIds,
   type Enrolment,
   type ExpenseFields,
   type LibraryProfile,
@@ -124,7 +126,7 @@ export class DemoLibrary {
       ...fields,
     } as const;
     this.scheduleSetup({ type: 'addPlan', input });
-    return { ...input, isArchived: false, sequenceNumber: null };
+    return { ...PLAN_DEFAULTS, ...input, isArchived: false, sequenceNumber: null };
   }
 
   getSeatId(label: string): string {
@@ -195,7 +197,7 @@ export class DemoLibrary {
 
   private buildEnrolment(booking: Booking, isFirstAdmission: boolean) {
     const { plan, shiftId, startDate, paidShare, discountPaise = 0 } = booking;
-    const feePaise = getPlanPricePaise(plan, shiftId) ?? 0;
+    const feePaise = getPlanPricePaise(plan, toShiftIds(shiftId)) ?? 0;
     const registrationFeePaise = isFirstAdmission ? plan.registrationFeePaise : 0;
     const totalPaise = feePaise + registrationFeePaise - discountPaise;
     // A part payment is a round figure.
@@ -207,7 +209,7 @@ export class DemoLibrary {
         id: randomUUID(),
         planId: plan.id,
         seatId: this.getSeatId(booking.seatLabel),
-        shiftId,
+        shiftIds: toShiftIds(shiftId),
         startDate,
         endDate: calculateEndDate(startDate, plan),
       },

@@ -49,6 +49,7 @@ const FIXED_TEXTS = {
   noPaidDays: 'These dates have not been paid for. Start a new membership instead.',
   planArchived: 'This plan has been archived. Choose another plan.',
   planInUse: 'Students have used this plan, so it can only be archived.',
+  planSeatMismatch: 'An unreserved plan has no seat, and every other plan needs one.',
   planShiftMismatch: 'A shift plan needs a shift, and a full-day plan cannot have one.',
   planPriceMissing: 'This plan needs a price for the shift.',
   priceMismatch: 'The plan’s price has changed. Save again to use the new price.',
@@ -97,7 +98,7 @@ export function describeRejection(
     case 'shiftHoursConflict':
       return `${getSeatLabel(rejection.seatId)} would be shared by ${rejection.studentIds.map(getStudentName).join(' and ')} at the same time. Move one of them first.`;
     case 'seatConflict': {
-      const shiftText = view ? ` for ${getShiftName(view, rejection.shiftId)}` : '';
+      const shiftText = view ? ` for ${getShiftName(view, rejection.shiftIds[0] ?? null)}` : '';
       return `${getSeatLabel(rejection.seatId)} is taken by ${getStudentName(rejection.studentId)}${shiftText}, ${formatPeriod(rejection, today)}.`;
     }
     case 'seatInactive':

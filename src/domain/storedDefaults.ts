@@ -1,5 +1,8 @@
 import { COLLECTION_NAMES, type RecordTypes } from './collections';
 import type { Library, Member } from './library/library';
+import type { Membership } from './memberships/records';
+import { PLAN_DEFAULTS } from './plans/records';
+import { toShiftIds } from './plans/shifts';
 
 interface DocumentTypes extends RecordTypes {
   libraries: Library;
@@ -11,6 +14,13 @@ type AddDefaults<Document> = (stored: Document) => Document;
 /** A default applies only where `stored` lacks the field. */
 function fillFields<Document>(stored: Document, defaults: Partial<Document>): Document {
   return { ...defaults, ...stored };
+}
+
+/** Release 1.0 stored one `shiftId`, which was `null` for the full day. */
+function replaceShiftId(stored: Membership & { shiftId?: string | null }): Membership {
+  if (stored.shiftId === undefined) return stored;
+  const { shiftId, ...membership } = stored;
+  return { ...membership, shiftIds: toShiftIds(shiftId) };
 }
 
 const EMPTY_SEQUENCE_NUMBERS = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, 0]));
@@ -25,6 +35,8 @@ const DEFAULTS: { [Name in keyof DocumentTypes]?: AddDefaults<DocumentTypes[Name
     ...fillFields(library, { studentLanguage: 'en' }),
     collectionSequenceNumbers: { ...EMPTY_SEQUENCE_NUMBERS, ...library.collectionSequenceNumbers },
   }),
+  plans: (plan) => fillFields(plan, PLAN_DEFAULTS),
+  memberships: replaceShiftId,
 };
 
 /** `collectionId` is the last segment of the path of the document's collection. */

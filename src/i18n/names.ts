@@ -6,6 +6,12 @@ export function getShiftName(view: LibraryView, shiftId: string | null): string 
   return view.getRecord('shifts', shiftId)?.name ?? t('common:unknownShift');
 }
 
+/** "Morning + Evening". An empty list is the full day. */
+export function getShiftNames(view: LibraryView, shiftIds: readonly string[]): string {
+  if (shiftIds.length === 0) return t('common:fullDay');
+  return shiftIds.map((shiftId) => getShiftName(view, shiftId)).join(' + ');
+}
+
 export function getStaffName(library: Library, userId: string): string {
   return library.staffNames[userId] ?? t('common:formerStaff');
 }
@@ -20,6 +26,7 @@ export function getOtherStudentName(view: LibraryView | null, studentId: string)
   return student ? getStudentName(student) : t('rejections:anotherStudent');
 }
 
-export function getSeatLabel(view: LibraryView | null, seatId: string): string {
+export function getSeatLabel(view: LibraryView | null, seatId: string | null): string {
+  if (seatId === null) return t('common:unreserved');
   return view?.getRecord('seats', seatId)?.label ?? t('rejections:theSeat');
 }

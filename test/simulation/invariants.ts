@@ -49,14 +49,18 @@ function getHoldStart({ startDate, seatAssignedOn }: Membership): string {
 }
 
 function checkSeats(memberships: readonly Membership[]): string[] {
-  const holds = memberships.filter(({ releasedOn }) => releasedOn === null);
+  const holds = memberships.filter(
+    ({ releasedOn, seatId }) => releasedOn === null && seatId !== null,
+  );
   return holds.flatMap((first, index) =>
     holds
       .slice(index + 1)
       .filter(
         (second) =>
           first.seatId === second.seatId &&
-          (!first.shiftId || !second.shiftId || first.shiftId === second.shiftId) &&
+          (first.shiftIds.length === 0 ||
+            second.shiftIds.length === 0 ||
+            first.shiftIds.some((shiftId) => second.shiftIds.includes(shiftId))) &&
           getHoldStart(first) <= second.endDate &&
           getHoldStart(second) <= first.endDate,
       )

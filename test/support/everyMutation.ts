@@ -125,16 +125,16 @@ function listStudentMutations(library: SeededLibrary): Mutation[] {
     {
       type: 'exchangeSeats',
       input: {
-        first: { studentId: ashaId, seatId: s1, shiftId: null },
-        second: { studentId: belaId, seatId: s2, shiftId: null },
+        first: { studentId: ashaId, seatId: s1, shiftIds: [] },
+        second: { studentId: belaId, seatId: s2, shiftIds: [] },
       },
     },
     { type: 'deleteStudent', input: { studentId: chandId } },
     {
       type: 'moveStudent',
       input: {
-        occupant: { studentId: belaId, seatId: s1, shiftId: null },
-        target: { seatId: s3, shiftId: null },
+        occupant: { studentId: belaId, seatId: s1, shiftIds: [] },
+        target: { seatId: s3, shiftIds: [] },
       },
     },
     {

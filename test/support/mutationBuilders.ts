@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import {
   calculateEndDate,
+  toShiftIds,
   type Enrolment,
   type LocalDate,
   type Member,
@@ -121,8 +122,10 @@ export function buildExpense(
 /** The defaults are a full day for 30 days from `TEST_DATE`, at ₹800 and unpaid. */
 export interface EnrolmentFixture {
   planId: string;
-  seatId: string;
+  seatId: string | null;
+  /** Short for `shiftIds` of one shift. */
   shiftId?: string | null;
+  shiftIds?: string[];
   startDate?: LocalDate;
   endDate?: LocalDate;
   feePaise?: number;
@@ -139,6 +142,7 @@ export function buildEnrolment({
   planId,
   seatId,
   shiftId = null,
+  shiftIds = toShiftIds(shiftId),
   startDate = TEST_DATE,
   endDate = calculateEndDate(startDate, { unitCount: 30, durationUnit: 'day' }),
   feePaise = 800_00,
@@ -149,7 +153,7 @@ export function buildEnrolment({
   paidOn = TEST_DATE,
 }: EnrolmentFixture): Enrolment {
   return {
-    membership: { id: randomUUID(), planId, seatId, shiftId, startDate, endDate },
+    membership: { id: randomUUID(), planId, seatId, shiftIds, startDate, endDate },
     invoice: { id: randomUUID(), feePaise, registrationFeePaise, discountPaise },
     payment:
       paidPaise > 0 ? { id: randomUUID(), amountPaise: paidPaise, mode, paidOn, note: '' } : null,

@@ -97,11 +97,16 @@ export function buildMutation(library: LibraryFixture, operation: Operation, tod
   }
 
   const seatId = pickRecord('seats', operation.seatIndex).id;
-  const shiftId = view.listRecords('shifts')[operation.shiftIndex]?.id ?? null;
-  const planId = pickRecord('plans', shiftId === null ? 0 : 1).id;
+  const { shiftIndex } = operation;
+  const shiftCount = otherIndex % 3 === 0 ? 2 : 1;
+  const shiftIds = view
+    .listRecords('shifts')
+    .slice(shiftIndex, shiftIndex + shiftCount)
+    .map(({ id }) => id);
+  const planId = pickRecord('plans', shiftIds.length === 0 ? 0 : 1).id;
   const startDate = addDaysToDate(today, operation.startOffset);
   const endDate = addDaysToDate(startDate, operation.dayCount - 1);
-  const booking = { planId, seatId, shiftId, startDate, endDate };
+  const booking = { planId, seatId, shiftIds, startDate, endDate };
   const enrolment = {
     ...booking,
     paidPaise: otherIndex % 2 === 0 ? amountPaise : 0,
@@ -117,7 +122,7 @@ export function buildMutation(library: LibraryFixture, operation: Operation, tod
   const membership = isReturning ? lastReleased : pickRecord('memberships', recordIndex);
   if (!membership) return null;
   const { studentId } = membership;
-  const occupant = { studentId, seatId: membership.seatId, shiftId: membership.shiftId };
+  const occupant = { studentId, seatId: membership.seatId, shiftIds: membership.shiftIds };
   const other = pickRecord('memberships', otherIndex);
   const invoice = pickRecord('invoices', recordIndex);
   const payment = pickRecord('payments', recordIndex);
@@ -127,16 +132,16 @@ export function buildMutation(library: LibraryFixture, operation: Operation, tod
     case 'renewMembership':
       return buildRenewal({ studentId, ...enrolment });
     case 'editMembership': {
-      const edits = [{ startDate }, { endDate }, { seatId }, { planId, shiftId }, booking];
+      const edits = [{ startDate }, { endDate }, { seatId }, { planId, shiftIds }, booking];
       return {
         type,
         input: { membershipId: membership.id, changes: edits[otherIndex % edits.length] },
       };
     }
     case 'moveStudent':
-      return { type, input: { occupant, target: { seatId, shiftId } } };
+      return { type, input: { occupant, target: { seatId, shiftIds } } };
     case 'exchangeSeats': {
-      const second = { studentId: other.studentId, seatId: other.seatId, shiftId: other.shiftId };
+      const second = { studentId: other.studentId, seatId: other.seatId, shiftIds: other.shiftIds };
       return { type, input: { first: occupant, second } };
     }
     case 'markStudentLeft':

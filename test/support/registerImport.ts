@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { LibraryView, listStudentSummaries } from '../../src/domain';
-import { getShiftName } from '../../src/i18n';
 import { createImportChoices } from '../../src/features/importExport/planning/importChoices';
 import { planImport } from '../../src/features/importExport/planning/planImport';
 import { readRegister } from '../../src/features/importExport/reading/readRegister';
 import { readRegisterFile } from '../../src/features/importExport/reading/readRegisterFile';
+import { getShiftNames } from '../../src/i18n';
 import { buildLibrary, buildMember, LibraryFixture } from './libraryFixture';
 
 /** A CSV file from lines of text, or a workbook from bytes. */
@@ -64,7 +64,7 @@ export function listStudentFacts({ view, today }: LibraryFixture) {
       mobile: student.mobile,
       status,
       seatLabel,
-      shiftName: getShiftName(view, currentMembership?.shiftId ?? null),
+      shiftName: getShiftNames(view, currentMembership?.shiftIds ?? []),
       startDate: currentMembership?.startDate,
       endDate: latestMembership?.endDate,
       duePaise,

@@ -3,7 +3,8 @@ import { DOCUMENT_ID_FIELD, type DocumentQuery } from '../../../src/domain';
 
 interface IndexField {
   fieldPath: string;
-  order: string;
+  order?: string;
+  arrayConfig?: string;
 }
 
 /** Equality fields come first, then the range field or the sort order. */
@@ -13,13 +14,19 @@ function listIndexFields({ filters = [], orderBy }: DocumentQuery): IndexField[]
   return [
     ...filters
       .filter(({ field }) => !sortFields.includes(field))
-      .map(({ field }) => ({ fieldPath: field, order: 'ASCENDING' })),
+      .map(({ field, operator }) =>
+        operator === 'array-contains'
+          ? { fieldPath: field, arrayConfig: 'CONTAINS' }
+          : { fieldPath: field, order: 'ASCENDING' },
+      ),
     ...sortFields.map((fieldPath) => ({ fieldPath, order: sortOrder })),
   ];
 }
 
 function formatFields(fields: readonly IndexField[]): string {
-  return fields.map(({ fieldPath, order }) => `${fieldPath} ${order}`).join(', ');
+  return fields
+    .map(({ fieldPath, order, arrayConfig }) => `${fieldPath} ${order ?? arrayConfig}`)
+    .join(', ');
 }
 
 /**

@@ -18,6 +18,7 @@ function compareValues(first: FieldValue, second: FieldValue): number {
 
 function isFilterMatch(entry: StoredEntry, { field, operator, value }: QueryFilter): boolean {
   const fieldValue = getFieldValue(entry, field);
+  if (operator === 'array-contains') return Array.isArray(fieldValue) && fieldValue.includes(value);
   if (typeof fieldValue !== typeof value) return false;
   const order = compareValues(fieldValue, value);
   if (operator === '==') return order === 0;

@@ -19,10 +19,17 @@ function throwReadError(cause: unknown): never {
   throw new RecordReadError(`A record read failed: ${String(cause)}`, { cause });
 }
 
-function toQueryFilters({ field, value, minEndDate }: RecordFilter): QueryFilter[] {
-  const filters = [createEqualityFilter(field, value)];
-  if (minEndDate) filters.push({ field: 'endDate', operator: '>=', value: minEndDate });
-  return filters;
+/** The filters of each query that `filter` needs. A membership of release 1.0 has only `shiftId`. */
+function toQueryFilters({ field, value, minEndDate }: RecordFilter): QueryFilter[][] {
+  const valueFilters: QueryFilter[] =
+    field === 'shiftIds'
+      ? [{ field, operator: 'array-contains', value }, createEqualityFilter('shiftId', value)]
+      : [createEqualityFilter(field, value)];
+  return valueFilters.map((valueFilter) =>
+    minEndDate
+      ? [valueFilter, { field: 'endDate', operator: '>=', value: minEndDate }]
+      : [valueFilter],
+  );
 }
 
 /**
@@ -43,21 +50,26 @@ export function createTransactionSource(
     return transaction.getDocument<StoredRecord<Name>>(path).catch(throwReadError);
   }
 
+  function runQuery(query: DocumentQuery) {
+    const queryKey = JSON.stringify(query);
+    const result =
+      resultsByQuery.get(queryKey) ?? database.queryDocuments(query).catch(throwReadError);
+    resultsByQuery.set(queryKey, result);
+    return result;
+  }
+
   return {
     library,
     readRecord,
     hasRecordId: async (collectionName, id) => (await readRecord(collectionName, id)) !== null,
-    queryRecords<Name extends CollectionName>(collectionName: Name, filter?: RecordFilter) {
-      const query: DocumentQuery = {
-        collectionPath: getLibraryCollectionPath(library.id, collectionName),
-        filters: filter ? toQueryFilters(filter) : [],
-        limit: filter?.limit,
-      };
-      const queryKey = JSON.stringify(query);
-      const result =
-        resultsByQuery.get(queryKey) ?? database.queryDocuments(query).catch(throwReadError);
-      resultsByQuery.set(queryKey, result);
-      return result as Promise<StoredRecord<Name>[]>;
+    async queryRecords<Name extends CollectionName>(collectionName: Name, filter?: RecordFilter) {
+      const collectionPath = getLibraryCollectionPath(library.id, collectionName);
+      const results = await Promise.all(
+        (filter ? toQueryFilters(filter) : [[]]).map((filters) =>
+          runQuery({ collectionPath, filters, limit: filter?.limit }),
+        ),
+      );
+      return results.flat() as StoredRecord<Name>[];
     },
   };
 }

@@ -47,7 +47,7 @@ export const DOCUMENT_ID_FIELD = '__name__';
 
 export interface QueryFilter {
   field: string;
-  operator: '==' | '>=' | '>';
+  operator: '==' | '>=' | '>' | 'array-contains';
   value: string | number;
 }
 

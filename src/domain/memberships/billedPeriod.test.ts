@@ -75,9 +75,11 @@ describe('a member without fees', () => {
     ({ membershipId } = await library.admitStudent({
       seatLabel: 'S2',
       planId,
-      shiftId: morningId,
+      shiftIds: [morningId],
     }));
-    expect(await getEditRejection({ shiftId: eveningId })).toEqual({ code: 'priceAboveInvoice' });
+    expect(await getEditRejection({ shiftIds: [eveningId] })).toEqual({
+      code: 'priceAboveInvoice',
+    });
   });
 
   test('can change the seat of a period that the owner extended', async () => {

@@ -13,7 +13,7 @@ import type { MembershipRejection } from './rejections';
 // What a member without `fees` may save. Their phone has no invoices, so the stored membership
 // stands for what its invoice buys.
 
-type Booking = Pick<MembershipFields, 'shiftId' | 'startDate' | 'endDate'> & { plan: Plan };
+type Booking = Pick<MembershipFields, 'shiftIds' | 'startDate' | 'endDate'> & { plan: Plan };
 type StoredBooking = Membership & { plan: Plan };
 
 function getLatestEndDate(booking: Booking, stored: StoredBooking, today: LocalDate): LocalDate {
@@ -34,8 +34,8 @@ export function findUnbilledChange(
   today: LocalDate,
 ): MembershipRejection | null {
   if (stored) {
-    const pricePaise = getPlanPricePaise(booking.plan, booking.shiftId) ?? 0;
-    const storedPricePaise = getPlanPricePaise(stored.plan, stored.shiftId) ?? 0;
+    const pricePaise = getPlanPricePaise(booking.plan, booking.shiftIds) ?? 0;
+    const storedPricePaise = getPlanPricePaise(stored.plan, stored.shiftIds) ?? 0;
     if (pricePaise > storedPricePaise) return { code: 'priceAboveInvoice' };
   }
   const latestEndDate = stored

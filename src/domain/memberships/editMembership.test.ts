@@ -128,11 +128,11 @@ describe('editMembership', () => {
   test('extends a membership whose shift has come to overlap a past occupant', async () => {
     const { planId, morningId, eveningId } = await library.addShiftPlan();
     const booking = { planId, seatLabel: 'S2', startDate: '2027-01-10' };
-    ({ membershipId } = await library.admitStudent({ ...booking, shiftId: morningId }));
-    await library.admitStudent({ ...booking, shiftId: eveningId, endDate: '2027-01-15' });
+    ({ membershipId } = await library.admitStudent({ ...booking, shiftIds: [morningId] }));
+    await library.admitStudent({ ...booking, shiftIds: [eveningId], endDate: '2027-01-15' });
     await library.acceptMutation({
       type: 'editShift',
-      input: { shiftId: morningId, changes: { endTime: '15:00' } },
+      input: { shiftIds: [morningId], changes: { endTime: '15:00' } },
     });
     expect(await library.getRejection(buildEdit({ endDate: '2027-02-15' }))).toBeNull();
   });

@@ -15,6 +15,7 @@ import {
 } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
+import { hasSameShifts } from '../plans/shifts';
 import type { RecordChange } from '../records';
 import { findUnbilledChange } from './billedPeriod';
 import {
@@ -37,7 +38,7 @@ function correctInvoice(
   invoice: Invoice,
   previous: Membership,
   edited: Membership,
-  { plan, shift, seat }: CheckedMembership,
+  { plan, shiftName, seat }: CheckedMembership,
 ): Invoice {
   return {
     ...invoice,
@@ -47,8 +48,8 @@ function correctInvoice(
       : edited.startDate,
     endDate: edited.endDate,
     ...(edited.planId !== previous.planId && { planName: plan.name }),
-    ...(edited.shiftId !== previous.shiftId && { shiftName: shift?.name ?? null }),
-    ...(edited.seatId !== previous.seatId && { seatLabel: seat.label }),
+    ...(!hasSameShifts(edited.shiftIds, previous.shiftIds) && { shiftName }),
+    ...(edited.seatId !== previous.seatId && { seatLabel: seat?.label ?? '' }),
   };
 }
 
@@ -90,7 +91,11 @@ function listCorrectionChanges({ membership, invoice }: Correction): RecordChang
 /** Moves the renewals that the user saw on the seat of `previous` to `seatId`. */
 async function moveRenewals(
   recordReader: RecordReader,
-  { previous, seatId, renewalIds }: { previous: Membership; seatId: string; renewalIds: string[] },
+  {
+    previous,
+    seatId,
+    renewalIds,
+  }: { previous: Membership; seatId: string | null; renewalIds: string[] },
   mutationContext: MutationContext,
 ): Promise<{ isAccepted: true; changes: RecordChange[] } | Rejected> {
   const changes: RecordChange[] = [];

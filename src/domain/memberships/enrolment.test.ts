@@ -110,7 +110,7 @@ describe('the seat', () => {
       code: 'seatConflict',
       seatId: library.getSeatId('S1'),
       studentId,
-      shiftId: null,
+      shiftIds: [],
       startDate: '2027-01-10',
       endDate: '2027-02-08',
     });
@@ -135,14 +135,14 @@ describe('the seat', () => {
 
   test('is shared by shifts that do not overlap', async () => {
     const { planId, morningId, eveningId } = await library.addShiftPlan();
-    await library.admitStudent({ planId, shiftId: morningId });
-    expect(await getAdmissionRejection({ planId, shiftId: eveningId })).toBeNull();
+    await library.admitStudent({ planId, shiftIds: [morningId] });
+    expect(await getAdmissionRejection({ planId, shiftIds: [eveningId] })).toBeNull();
   });
 
   test('is refused for another shift with overlapping hours', async () => {
     const { planId, morningId } = await library.addShiftPlan();
     const shiftId = await library.addShift({ startTime: '10:00', endTime: '16:00' });
-    await library.admitStudent({ planId, shiftId: morningId });
+    await library.admitStudent({ planId, shiftIds: [morningId] });
     expect(await getAdmissionRejection({ planId, shiftId })).toMatchObject({
       code: 'seatConflict',
     });
@@ -150,14 +150,14 @@ describe('the seat', () => {
 
   test('is refused for a full day when one shift is taken', async () => {
     const { planId, eveningId } = await library.addShiftPlan();
-    await library.admitStudent({ planId, shiftId: eveningId });
+    await library.admitStudent({ planId, shiftIds: [eveningId] });
     expect(await getAdmissionRejection()).toMatchObject({ code: 'seatConflict' });
   });
 
   test('is refused for a shift when the full day is taken', async () => {
     const { planId, eveningId } = await library.addShiftPlan();
     await library.admitStudent();
-    expect(await getAdmissionRejection({ planId, shiftId: eveningId })).toMatchObject({
+    expect(await getAdmissionRejection({ planId, shiftIds: [eveningId] })).toMatchObject({
       code: 'seatConflict',
     });
   });

@@ -63,7 +63,7 @@ function checkPlanPrice(
 ): Rejected | null {
   if (payment || invoice.discountPaise > 0 || invoice.earlierDuePaise)
     return rejectWith({ code: 'permissionDenied', requirement: 'fees' });
-  const pricePaise = getPlanPricePaise(plan, membership.shiftId);
+  const pricePaise = getPlanPricePaise(plan, membership.shiftIds);
   if (pricePaise === null) return rejectWith({ code: 'planPriceMissing' });
   const registrationFeePaise = isFirstAdmission ? plan.registrationFeePaise : 0;
   const isPlanPrice =
@@ -122,8 +122,8 @@ export async function enrolStudent(
       ...(earlierDuePaise > 0 && { earlierDuePaise }),
       issuedOn: options.issuedOn ?? mutationContext.today,
       planName: checked.plan.name,
-      shiftName: checked.shift?.name ?? null,
-      seatLabel: checked.seat.label,
+      shiftName: checked.shiftName,
+      seatLabel: checked.seat?.label ?? '',
       startDate: membership.startDate,
       endDate: membership.endDate,
     }),

@@ -2,12 +2,13 @@ import { calculateEndDate, type LocalDate } from '../common/dates';
 import { formatAmountText, formatOptionalAmountText } from '../common/money';
 import { getPlanPricePaise } from '../plans/plans';
 import type { Plan } from '../plans/records';
+import { toShiftIds } from '../plans/shifts';
 import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
 import { listRecordsBy } from '../view/recordIndexes';
 import type { BillingEntries } from './billingDraft';
 import type { Enrolment } from './enrolment';
-import { findPlanForShift, listPlansByUse, type MembershipChoices } from './membershipDraft';
+import { findPlanForShifts, listPlansByUse, type MembershipChoices } from './membershipDraft';
 import { getRenewalStartDate } from './memberships';
 import type { Membership, MembershipFields } from './records';
 
@@ -24,10 +25,11 @@ export function getAdmissionChoices(
   { seatId, shiftId }: SeatPreset,
 ): MembershipChoices {
   const plans = listPlansByUse(view, today);
-  const plan = (shiftId === undefined ? undefined : findPlanForShift(plans, shiftId)) ?? plans[0];
+  const plan =
+    (shiftId === undefined ? undefined : findPlanForShifts(plans, toShiftIds(shiftId))) ?? plans[0];
   return {
     planId: plan?.id ?? null,
-    shiftId: shiftId ?? null,
+    shiftIds: toShiftIds(shiftId ?? null),
     seatId: seatId || null,
     startDate: today,
     endDate: null,
@@ -42,13 +44,13 @@ export function getRepeatChoices(
   preset: SeatPreset,
 ): MembershipChoices {
   if (!previous) return getAdmissionChoices(view, today, preset);
-  const shiftId = preset.shiftId === undefined ? previous.shiftId : preset.shiftId;
+  const shiftIds = preset.shiftId === undefined ? previous.shiftIds : toShiftIds(preset.shiftId);
   const plans = listPlansByUse(view, today);
   const samePlans = plans.filter(({ id }) => id === previous.planId);
-  const plan = findPlanForShift([...samePlans, ...plans], shiftId) ?? samePlans[0] ?? plans[0];
+  const plan = findPlanForShifts([...samePlans, ...plans], shiftIds) ?? samePlans[0] ?? plans[0];
   return {
     planId: plan?.id ?? null,
-    shiftId,
+    shiftIds,
     seatId: preset.seatId || previous.seatId,
     startDate: previous.releasedOn === null ? getRenewalStartDate(previous.endDate, today) : today,
     endDate: null,
@@ -58,11 +60,11 @@ export function getRepeatChoices(
 /** The choices that give `fields` again. An end date that equals the plan's keeps following it. */
 export function restoreMembershipChoices(
   view: LibraryView,
-  { planId, shiftId, seatId, startDate, endDate }: MembershipFields,
+  { planId, shiftIds, seatId, startDate, endDate }: MembershipFields,
 ): MembershipChoices {
   const plan = view.getRecord('plans', planId);
   const isPlanEndDate = plan && calculateEndDate(startDate, plan) === endDate;
-  return { planId, shiftId, seatId, startDate, endDate: isPlanEndDate ? null : endDate };
+  return { planId, shiftIds, seatId, startDate, endDate: isPlanEndDate ? null : endDate };
 }
 
 /** The entries that give the amounts of `enrolment` again, whatever its plan costs now. */
@@ -72,7 +74,7 @@ export function restoreBillingEntries(
 ): BillingEntries {
   const plan = view.getRecord('plans', membership.planId);
   const isPlanPrice =
-    plan?.isArchived === false && getPlanPricePaise(plan, membership.shiftId) === invoice.feePaise;
+    plan?.isArchived === false && getPlanPricePaise(plan, membership.shiftIds) === invoice.feePaise;
   return {
     feeText: isPlanPrice ? null : formatAmountText(invoice.feePaise),
     registrationFeePaise: invoice.registrationFeePaise || null,

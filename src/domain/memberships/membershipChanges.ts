@@ -9,12 +9,12 @@ import { findOverwrittenField } from '../records';
 import type { Membership, MembershipChange, MembershipFields } from './records';
 
 /** Every change of a membership goes through here, so that a conflict can name it. */
-export function changeMembership(
-  membership: Membership,
-  changes: Partial<Membership>,
+export function changeMembership<Row extends Membership>(
+  membership: Row,
+  changes: Partial<NoInfer<Row>>,
   action: MembershipChange['action'],
   mutationContext: MutationContext,
-): Membership {
+): Row {
   return { ...membership, ...changes, lastChange: { action, ...getAttribution(mutationContext) } };
 }
 
@@ -29,8 +29,8 @@ export function rejectMembershipChange(
 }
 
 export function getMembershipFields(membership: MembershipFields): MembershipFields {
-  const { planId, seatId, shiftId, startDate, endDate } = membership;
-  return { planId, seatId, shiftId, startDate, endDate };
+  const { planId, seatId, shiftIds, startDate, endDate } = membership;
+  return { planId, seatId, shiftIds, startDate, endDate };
 }
 
 /** An entry of release 1.0 has no `expectedMembership`, and is not checked. */

@@ -2,7 +2,8 @@ import { addDaysToDate, countPeriodDays, getLaterDate, hasPeriodOverlap } from '
 import { LIMITS } from '../common/limits';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
-import type { Plan, Shift } from '../plans/records';
+import type { Plan } from '../plans/records';
+import { hasSameShifts, joinShiftNames } from '../plans/shifts';
 import type { Seat } from '../seats/records';
 import { findSeatConflict, getSeatHoldPeriod, type SeatClaim } from '../seats/seats';
 import { isUnreleased } from './memberships';
@@ -11,8 +12,10 @@ import type { Membership } from './records';
 export interface CheckedMembership {
   isAccepted: true;
   plan: Plan;
-  seat: Seat;
-  shift: Shift | null;
+  /** `null` on an unreserved plan. */
+  seat: Seat | null;
+  /** `null` for the full day. */
+  shiftName: string | null;
 }
 
 /**
@@ -22,7 +25,8 @@ export interface CheckedMembership {
 export function getNewSeatClaim(membership: Membership, previous: Membership | null): SeatClaim {
   if (previous?.id !== membership.id) return membership;
   const { startDate } = getSeatHoldPeriod(membership);
-  const hasMoved = membership.seatId !== previous.seatId || membership.shiftId !== previous.shiftId;
+  const hasMoved =
+    membership.seatId !== previous.seatId || !hasSameShifts(membership.shiftIds, previous.shiftIds);
   if (hasMoved || startDate < getSeatHoldPeriod(previous).startDate) return membership;
   return { ...membership, startDate: getLaterDate(startDate, addDaysToDate(previous.endDate, 1)) };
 }
@@ -41,30 +45,37 @@ export async function checkMembership(
   if (dayCount < 1 || dayCount > LIMITS.membershipDays)
     return rejectWith({ code: 'invalidPeriod' });
 
+  const { seatId, shiftIds } = membership;
   const claim = getNewSeatClaim(membership, previous);
   const [plan, seat, shifts, seatMemberships, studentMemberships] = await Promise.all([
     recordReader.getRecord('plans', membership.planId),
-    recordReader.getRecord('seats', membership.seatId),
+    seatId === null ? null : recordReader.getRecord('seats', seatId),
     recordReader.listAll('shifts'),
-    recordReader.listSeatMemberships(membership.seatId, getSeatHoldPeriod(claim).startDate),
+    seatId === null
+      ? []
+      : recordReader.listSeatMemberships(seatId, getSeatHoldPeriod(claim).startDate),
     recordReader.listStudentRecords('memberships', membership.studentId),
   ]);
-  const shift = shifts.find(({ id }) => id === membership.shiftId) ?? null;
+  const heldShifts = shifts.filter(({ id }) => shiftIds.includes(id));
   if (!plan) return rejectAsNotFound('plans');
-  if (!seat) return rejectAsNotFound('seats');
-  if (membership.shiftId !== null && !shift) return rejectAsNotFound('shifts');
+  if (seatId !== null && !seat) return rejectAsNotFound('seats');
+  if (heldShifts.length < shiftIds.length) return rejectAsNotFound('shifts');
 
   const isNewPlan = membership.planId !== previous?.planId;
-  const isNewShift = membership.shiftId !== previous?.shiftId;
+  const isNewShift = !previous || !hasSameShifts(shiftIds, previous.shiftIds);
   if (isNewPlan && plan.isArchived) return rejectWith({ code: 'planArchived' });
-  if (isNewShift && shift?.isArchived) return rejectWith({ code: 'shiftArchived' });
-  if ((isNewPlan || isNewShift) && (plan.type === 'shift') !== (shift !== null)) {
+  if (heldShifts.some(({ id, isArchived }) => isArchived && !previous?.shiftIds.includes(id)))
+    return rejectWith({ code: 'shiftArchived' });
+  if ((isNewPlan || isNewShift) && (plan.type === 'shift') !== shiftIds.length > 0) {
     return rejectWith({ code: 'planShiftMismatch' });
   }
+  const isUnreserved = isNewPlan ? plan.isUnreserved : previous.seatId === null;
+  if (isUnreserved !== (seatId === null)) return rejectWith({ code: 'planSeatMismatch' });
 
   if (isUnreleased(membership)) {
     const hasNewDays = claim.startDate <= claim.endDate;
-    if (hasNewDays && !seat.isActive) return rejectWith({ code: 'seatInactive', seatId: seat.id });
+    if (hasNewDays && seat?.isActive === false)
+      return rejectWith({ code: 'seatInactive', seatId: seat.id });
     const overlap = studentMemberships.find(
       (other) =>
         other.id !== membership.id && isUnreleased(other) && hasPeriodOverlap(other, membership),
@@ -76,7 +87,7 @@ export async function checkMembership(
     const conflict = findSeatConflict(claim, seatMemberships, shifts);
     if (conflict) return rejectWith({ code: 'seatConflict', ...conflict });
   }
-  return { isAccepted: true, plan, seat, shift };
+  return { isAccepted: true, plan, seat, shiftName: joinShiftNames(shifts, shiftIds) };
 }
 
 /** A mobile number is unique among the students who have not left. */

@@ -35,7 +35,7 @@ describe('an admission', () => {
     expect(getAdmissionDraft(library).fields).toEqual({
       planId: library.planId,
       seatId: library.getSeatId('S1'),
-      shiftId: null,
+      shiftIds: [],
       startDate: '2027-01-10',
       endDate: '2027-02-08',
     });
@@ -53,7 +53,7 @@ describe('an admission', () => {
     const library = await createLibraryFixture();
     const { planId, eveningId } = await library.addShiftPlan();
     await library.admitStudent();
-    const preset = { seatId: library.getSeatId('S4'), shiftId: eveningId };
+    const preset = { seatId: library.getSeatId('S4'), shiftIds: [eveningId] };
 
     expect(getAdmissionDraft(library, {}, preset).fields).toMatchObject({ planId, ...preset });
   });
@@ -61,11 +61,11 @@ describe('an admission', () => {
   test('takes a full-day plan when it is opened for the full day', async () => {
     const library = await createLibraryFixture();
     const { planId, morningId } = await library.addShiftPlan();
-    await library.admitStudent({ planId, shiftId: morningId });
+    await library.admitStudent({ planId, shiftIds: [morningId] });
 
-    expect(getAdmissionDraft(library, {}, { shiftId: null }).fields).toMatchObject({
+    expect(getAdmissionDraft(library, {}, { shiftIds: [] }).fields).toMatchObject({
       planId: library.planId,
-      shiftId: null,
+      shiftIds: [],
     });
   });
 

@@ -24,7 +24,8 @@ import type { Membership, MembershipFields } from './records';
 /** What the user has chosen in a form. A `null` field follows its default. */
 export const membershipChoicesSchema = z.object({
   planId: z.string().nullable(),
-  shiftId: z.string().nullable(),
+  /** An empty list takes the first shift that the plan offers. */
+  shiftIds: z.array(z.string()),
   seatId: z.string().nullable(),
   startDate: z.string(),
   endDate: z.string().nullable(),
@@ -56,7 +57,9 @@ export interface MembershipDraft {
   plan: Plan | null;
   /** The shifts that can be chosen with `plan`. */
   shifts: readonly Shift[];
-  shiftId: string | null;
+  shiftIds: string[];
+  /** The membership holds no seat. */
+  isUnreserved: boolean;
   pricePaise: number | null;
   startDate: LocalDate;
   endDate: LocalDate;
@@ -85,23 +88,26 @@ export function listPlansByUse(view: LibraryView, today: LocalDate): Plan[] {
   );
 }
 
-/** Returns the first of `plans` that is sold for `shiftId`, where `null` is the full day. */
-export function findPlanForShift(plans: readonly Plan[], shiftId: string | null): Plan | undefined {
+/** Returns the first of `plans` that is sold for `shiftIds`. */
+export function findPlanForShifts(
+  plans: readonly Plan[],
+  shiftIds: readonly string[],
+): Plan | undefined {
   return plans.find(
     (plan) =>
-      (plan.type === 'shift') === (shiftId !== null) && getPlanPricePaise(plan, shiftId) !== null,
+      (plan.type === 'shift') === shiftIds.length > 0 && getPlanPricePaise(plan, shiftIds) !== null,
   );
 }
 
 function listPlanShifts(view: LibraryView, plan: Plan | null, previous?: Membership): Shift[] {
   if (!plan) return [];
-  const keptShiftId = plan.id === previous?.planId ? previous.shiftId : null;
+  const keptShiftIds = plan.id === previous?.planId ? previous.shiftIds : [];
   return view
     .listRecords('shifts')
     .filter(
       ({ id, isArchived }) =>
-        id === keptShiftId ||
-        (plan.type === 'shift' && !isArchived && getPlanPricePaise(plan, id) !== null),
+        keptShiftIds.includes(id) ||
+        (plan.type === 'shift' && !isArchived && getPlanPricePaise(plan, [id]) !== null),
     )
     .sort(compareShifts);
 }
@@ -151,12 +157,16 @@ export function getMembershipDraft(
   if (!plan) errors.planId = plans.length > 0 ? 'choosePlan' : 'noPlan';
 
   // A plan's type can have changed since `previous` was sold.
-  const isKeptFullDay = previous?.shiftId === null && previous.planId === plan?.id;
+  const isKeptFullDay = previous?.shiftIds.length === 0 && previous.planId === plan?.id;
   const shifts = isKeptFullDay ? [] : listPlanShifts(view, plan, previous);
-  const shift = shifts.find(({ id }) => choices.shiftId === null || id === choices.shiftId);
-  const shiftId = shift?.id ?? null;
-  if (plan?.type === 'shift' && !shift && !isKeptFullDay) {
-    errors.shiftId = shifts.length > 0 ? 'chooseShift' : 'noShift';
+  const shiftIds = shifts
+    .map(({ id }) => id)
+    .filter((id, index) =>
+      choices.shiftIds.length > 0 ? choices.shiftIds.includes(id) : index === 0,
+    );
+  const hasMissingShift = shiftIds.length < Math.max(choices.shiftIds.length, 1);
+  if (plan?.type === 'shift' && hasMissingShift && !isKeptFullDay) {
+    errors.shiftIds = shifts.length > 0 ? 'chooseShift' : 'noShift';
   }
 
   const { startDate } = choices;
@@ -167,33 +177,41 @@ export function getMembershipDraft(
     errors.endDate = { code: 'invalidPeriod' };
   } else if (plan && request.isLimitedToInvoice) {
     const stored = previous && previousPlan ? { ...previous, plan: previousPlan } : null;
-    const rejection = findUnbilledChange({ plan, shiftId, startDate, endDate }, stored, today);
+    const rejection = findUnbilledChange({ plan, shiftIds, startDate, endDate }, stored, today);
     if (rejection)
       errors[rejection.code === 'priceAboveInvoice' ? 'planId' : 'endDate'] = rejection;
   }
 
   // A change to a membership that has not ended needs the seat only from today.
   const heldFrom = previous && endDate >= today ? today : (seatAssignedOn ?? startDate);
-  const seatRequest = { studentId, shiftId, startDate: getLaterDate(startDate, heldFrom), endDate };
+  const seatRequest = {
+    studentId,
+    shiftIds,
+    startDate: getLaterDate(startDate, heldFrom),
+    endDate,
+  };
   const availability = getSeatAvailability(view, today, seatRequest);
-  const seatId = choices.seatId ?? availability.suggestedSeatId;
+  const isUnreserved =
+    previous && previous.planId === plan?.id ? previous.seatId === null : !!plan?.isUnreserved;
+  const seatId = isUnreserved ? null : (choices.seatId ?? availability.suggestedSeatId);
   const seatOption = availability.options.find(({ seat }) => seat.id === seatId) ?? null;
   if (seatId === null) {
-    errors.seatId = availability.freeCount > 0 ? 'chooseSeat' : 'noSeat';
+    if (!isUnreserved) errors.seatId = availability.freeCount > 0 ? 'chooseSeat' : 'noSeat';
   } else {
     const isSeatNeeded =
-      !isReleased && hasNewSeatDays({ seatId, shiftId, startDate, endDate }, previous);
+      !isReleased && hasNewSeatDays({ seatId, shiftIds, startDate, endDate }, previous);
     const seatRejection = findSeatRejection(view, seatId, seatOption, isSeatNeeded);
     if (seatRejection) errors.seatId = seatRejection;
   }
 
-  const isValid = plan !== null && seatId !== null && Object.keys(errors).length === 0;
+  const isValid = plan !== null && Object.keys(errors).length === 0;
   return {
     plans,
     plan,
     shifts,
-    shiftId,
-    pricePaise: plan && getPlanPricePaise(plan, shiftId),
+    shiftIds,
+    isUnreserved,
+    pricePaise: plan && getPlanPricePaise(plan, shiftIds),
     startDate,
     endDate,
     defaultEndDate,
@@ -205,6 +223,6 @@ export function getMembershipDraft(
     seatLabel: view.getRecord('seats', seatId)?.label ?? '',
     seatOption,
     errors,
-    fields: isValid ? { planId: plan.id, seatId, shiftId, startDate, endDate } : null,
+    fields: isValid ? { planId: plan.id, seatId, shiftIds, startDate, endDate } : null,
   };
 }

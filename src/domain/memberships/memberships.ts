@@ -1,6 +1,7 @@
 import type { Invoice } from '../billing/records';
 import { addDaysToDate, getLaterDate, type LocalDate, type Period } from '../common/dates';
 import { compareText } from '../common/text';
+import { hasSameShifts } from '../plans/shifts';
 import type { Student } from '../students/records';
 import type { Membership, MembershipFields } from './records';
 import type { StudentRecords } from './studentRecords';
@@ -108,7 +109,8 @@ export function applyMembershipEdit(
   today: LocalDate,
 ): Membership {
   const edited = { ...membership, ...changes };
-  const hasMoved = edited.seatId !== membership.seatId || edited.shiftId !== membership.shiftId;
+  const hasMoved =
+    edited.seatId !== membership.seatId || !hasSameShifts(edited.shiftIds, membership.shiftIds);
   if (!hasMoved) return edited;
   return { ...edited, seatAssignedOn: edited.endDate >= today ? today : null };
 }

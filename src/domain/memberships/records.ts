@@ -3,13 +3,14 @@ import { z } from 'zod';
 import type { Attribution } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import { dateSchema, idSchema } from '../common/fieldSchemas';
+import { shiftIdsSchema } from '../plans/records';
 import type { BaseRecord } from '../records';
 
 export const membershipFieldsSchema = z.strictObject({
   planId: idSchema,
-  seatId: idSchema,
-  /** `null` holds the seat for the full day. */
-  shiftId: idSchema.nullable(),
+  /** `null` on an unreserved plan. */
+  seatId: idSchema.nullable(),
+  shiftIds: shiftIdsSchema,
   startDate: dateSchema,
   endDate: dateSchema,
 });
@@ -33,3 +34,5 @@ export interface Membership extends BaseRecord, MembershipFields {
   /** A conflict reports it. Absent from records of release 1.0. */
   lastChange?: MembershipChange;
 }
+
+export type SeatedMembership = Membership & { seatId: string };

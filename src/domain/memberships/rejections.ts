@@ -9,5 +9,6 @@ export type MembershipRejection =
   | { code: 'noPaidDays' }
   | { code: 'periodAboveInvoice'; latestEndDate: LocalDate }
   | { code: 'priceAboveInvoice' }
+  | { code: 'planSeatMismatch' }
   | { code: 'planShiftMismatch' }
   | { code: 'priceMismatch' };

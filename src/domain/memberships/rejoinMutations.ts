@@ -13,6 +13,7 @@ import {
 } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
+import { hasSameShifts } from '../plans/shifts';
 import type { RecordChange } from '../records';
 import type { Student } from '../students/records';
 import {
@@ -77,7 +78,7 @@ type ResumedMembership = z.infer<typeof resumedMembershipSchema>;
 function isPartOfPeriod(resumed: ResumedMembership, period: ResumablePeriod): boolean {
   return (
     resumed.planId === period.source.planId &&
-    resumed.shiftId === period.source.shiftId &&
+    hasSameShifts(resumed.shiftIds, period.source.shiftIds) &&
     isDateInPeriod(resumed.startDate, period) &&
     isDateInPeriod(resumed.endDate, period)
   );

@@ -56,7 +56,7 @@ async function admitWithFullDayRenewal() {
   await markStudentLeft();
   const { planId, morningId, eveningId } = await library.addShiftPlan();
   const startDate = '2027-01-10';
-  ({ studentId } = await library.admitStudent({ planId, shiftId: morningId, startDate }));
+  ({ studentId } = await library.admitStudent({ planId, shiftIds: [morningId], startDate }));
   await library.renewMembership(studentId, { seatLabel: 'S3', paidPaise: 800_00 });
   await markStudentLeft();
   return { planId, morningId, eveningId };
@@ -138,14 +138,14 @@ describe('resumeMembership', () => {
     const { planId, morningId } = await admitWithFullDayRenewal();
     await library.acceptMutation(buildResumption());
     expect(listUnreleased()).toMatchObject([
-      { planId, shiftId: morningId, endDate: '2027-02-08' },
-      { planId: library.planId, shiftId: null, startDate: '2027-02-09', endDate: '2027-03-10' },
+      { planId, shiftIds: [morningId], endDate: '2027-02-08' },
+      { planId: library.planId, shiftIds: [], startDate: '2027-02-09', endDate: '2027-03-10' },
     ]);
   });
 
   test('puts a renewal on its old seat when the chosen one is taken in its hours', async () => {
     const { planId, eveningId } = await admitWithFullDayRenewal();
-    await library.admitStudent({ planId, shiftId: eveningId });
+    await library.admitStudent({ planId, shiftIds: [eveningId] });
     await library.acceptMutation(buildResumption());
     expect(listUnreleased().map(({ seatId }) => seatId)).toEqual([
       library.getSeatId('S1'),
@@ -155,7 +155,7 @@ describe('resumeMembership', () => {
 
   test('rejects a shift that was not billed', async () => {
     const { eveningId } = await admitWithFullDayRenewal();
-    expect(await library.getRejection(buildResumption({ shiftId: eveningId }))).toEqual({
+    expect(await library.getRejection(buildResumption({ shiftIds: [eveningId] }))).toEqual({
       code: 'noPaidDays',
     });
   });

@@ -97,7 +97,7 @@ export function getResumedBookings(
   { periods, seatId }: { periods: readonly ResumablePeriod[]; seatId: string | null },
 ): ResumedBooking[] {
   function findRenewalSeatId({ source, startDate, endDate }: ResumablePeriod) {
-    const request = { studentId: source.studentId, shiftId: source.shiftId, startDate, endDate };
+    const request = { studentId: source.studentId, shiftIds: source.shiftIds, startDate, endDate };
     const freeSeatIds = getSeatAvailability(view, today, request)
       .options.filter(({ conflict }) => !conflict)
       .map(({ seat }) => seat.id);
@@ -106,11 +106,12 @@ export function getResumedBookings(
 
   return periods.map((period, index) => {
     const { source, startDate, endDate } = period;
-    const { planId, shiftId } = source;
-    const bookedSeatId = (index === 0 ? seatId : findRenewalSeatId(period)) ?? source.seatId;
+    const { planId, shiftIds } = source;
+    const freeSeatId = index === 0 ? seatId : findRenewalSeatId(period);
+    const bookedSeatId = source.seatId && (freeSeatId ?? source.seatId);
     return {
       period,
-      fields: { planId, shiftId, seatId: bookedSeatId, startDate, endDate },
+      fields: { planId, shiftIds, seatId: bookedSeatId, startDate, endDate },
       planName: view.getRecord('plans', planId)?.name ?? '',
       seatLabel: view.getRecord('seats', bookedSeatId)?.label ?? '',
     };

@@ -105,7 +105,7 @@ function isSeatTakenAfterwards(
     (hold) =>
       hold.studentId !== student.id &&
       hold.endDate >= today &&
-      hasShiftIdOverlap(view.listRecords('shifts'), hold.shiftId, latestMembership.shiftId),
+      hasShiftIdOverlap(view.listRecords('shifts'), hold.shiftIds, latestMembership.shiftIds),
   );
 }
 

@@ -16,7 +16,7 @@ export const LOGGED_FIELDS = {
   title: 'private',
   body: 'private',
   planId: 'plan',
-  shiftId: 'shift',
+  shiftIds: 'shifts',
   seatId: 'seat',
   startDate: 'date',
   endDate: 'date',
@@ -30,6 +30,8 @@ export const LOGGED_FIELDS = {
   pricePaise: 'amount',
   shiftPricesPaise: 'shiftPrices',
   registrationFeePaise: 'amount',
+  depositPaise: 'amount',
+  isUnreserved: 'flag',
   unitCount: 'text',
   durationUnit: 'durationUnit',
   mode: 'mode',
@@ -44,7 +46,7 @@ export const LOGGED_FIELDS = {
 
 export type LoggedField = keyof typeof LOGGED_FIELDS;
 
-export type LoggedValue = string | number | boolean | null | Record<string, number>;
+export type LoggedValue = string | number | boolean | null | string[] | Record<string, number>;
 
 /** An added record has only `next`, a deleted one only `previous`, and a private field neither. */
 export interface FieldChange {

@@ -30,8 +30,12 @@ async function checkInvariant(types, numRuns: number, assertInvariant) {
 
 // The seat oracle enumerates every hour of every day, and uses none of the domain's overlap rules.
 
-function listShiftHours(library: LibraryFixture, shiftId: string | null): number[] {
-  if (shiftId === null) return Array.from({ length: 24 }, (_, hour) => hour);
+function listHeldHours(library: LibraryFixture, shiftIds: string[]): number[] {
+  if (shiftIds.length === 0) return Array.from({ length: 24 }, (_, hour) => hour);
+  return [...new Set(shiftIds.flatMap((shiftId) => listShiftHours(library, shiftId)))];
+}
+
+function listShiftHours(library: LibraryFixture, shiftId: string): number[] {
   const { startTime, endTime } = library.getRecord('shifts', shiftId);
   const hours = [];
   for (let hour = parseInt(startTime); hour !== parseInt(endTime); hour = (hour + 1) % 24) {
@@ -57,7 +61,7 @@ function countDuplicates(keys: string[]): number {
 test('never puts two students on one seat at one time', async () => {
   await checkInvariant(SEAT_OPERATION_TYPES, 200, (library) => {
     const seatHours = listUnreleasedMemberships(library).flatMap((membership) => {
-      const hours = listShiftHours(library, membership.shiftId);
+      const hours = listHeldHours(library, membership.shiftIds);
       const { label } = library.getRecord('seats', membership.seatId);
       return listRemainingDays(library, membership).flatMap((day) =>
         hours.map((hour) => `${label}/${day}/${hour}`),

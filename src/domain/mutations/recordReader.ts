@@ -5,7 +5,8 @@ import { isUnreleased } from '../memberships/memberships';
 import { isTombstone, type CollectionName, type RecordTypes, type StoredRecord } from '../records';
 
 export interface RecordFilter {
-  field: 'studentId' | 'seatId' | 'shiftId' | 'planId' | 'mobile';
+  field: 'studentId' | 'seatId' | 'shiftIds' | 'planId' | 'mobile';
+  /** For `shiftIds`, one of its items. */
   value: string;
   /** Keeps only records whose `endDate` is on or after this date. */
   minEndDate?: LocalDate;
@@ -32,7 +33,8 @@ export interface RecordSource {
 }
 
 export function matchesFilter(record: object, filter: RecordFilter): boolean {
-  if (Reflect.get(record, filter.field) !== filter.value) return false;
+  const value: unknown = Reflect.get(record, filter.field);
+  if (Array.isArray(value) ? !value.includes(filter.value) : value !== filter.value) return false;
   return !filter.minEndDate || Reflect.get(record, 'endDate') >= filter.minEndDate;
 }
 
@@ -49,7 +51,7 @@ export function createRecordReader(source: RecordSource) {
     return records.filter((record): record is RecordTypes[Name] => !isTombstone(record));
   }
 
-  async function listHolds(field: 'seatId' | 'shiftId', value: string, minEndDate: LocalDate) {
+  async function listHolds(field: 'seatId' | 'shiftIds', value: string, minEndDate: LocalDate) {
     const memberships = await listRecords('memberships', {
       field,
       value,
@@ -93,10 +95,10 @@ export function createRecordReader(source: RecordSource) {
 
     /** Unreleased memberships that end on or after `fromDate`. */
     listShiftMemberships(shiftId: string, fromDate: LocalDate) {
-      return listHolds('shiftId', shiftId, fromDate);
+      return listHolds('shiftIds', shiftId, fromDate);
     },
 
-    async hasMembershipWith(field: 'planId' | 'shiftId' | 'seatId', value: string) {
+    async hasMembershipWith(field: 'planId' | 'shiftIds' | 'seatId', value: string) {
       const memberships = await listRecords('memberships', { field, value, limit: 1 });
       return memberships.length > 0;
     },

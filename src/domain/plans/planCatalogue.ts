@@ -15,9 +15,9 @@ export interface PlanCatalogue {
 export function getPlanCatalogue(view: LibraryView, today: LocalDate): PlanCatalogue {
   const studentCounts = new Map<string, number>();
   for (const { occupants } of getSeatMap(view, today).summaries) {
-    for (const { planId, shiftId } of occupants) {
-      studentCounts.set(planId, (studentCounts.get(planId) ?? 0) + 1);
-      if (shiftId !== null) studentCounts.set(shiftId, (studentCounts.get(shiftId) ?? 0) + 1);
+    for (const { planId, shiftIds } of occupants) {
+      for (const id of [planId, ...shiftIds])
+        studentCounts.set(id, (studentCounts.get(id) ?? 0) + 1);
     }
   }
   return {
@@ -39,8 +39,8 @@ export function isUsedByMembership(
     .listLedgers()
     .some(({ memberships }) =>
       memberships.some(
-        ({ planId, shiftId, seatId }) =>
-          planId === recordId || shiftId === recordId || seatId === recordId,
+        ({ planId, shiftIds, seatId }) =>
+          planId === recordId || shiftIds.includes(recordId) || seatId === recordId,
       ),
     );
 }

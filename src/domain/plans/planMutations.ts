@@ -13,7 +13,7 @@ import {
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
 import { isNewNameTaken } from './names';
-import { planFieldsSchema, type Plan } from './records';
+import { PLAN_DEFAULTS, planFieldsSchema, type Plan } from './records';
 import { checkExpectedFields } from './setupEdits';
 
 async function checkPlan(
@@ -50,7 +50,7 @@ export const addPlan = defineMutation({
   permission: 'plans',
   inputSchema: planFieldsSchema.extend({ id: idSchema }),
   async applyMutation(recordReader, input) {
-    const plan = { ...input, isArchived: false };
+    const plan = { ...PLAN_DEFAULTS, ...input, isArchived: false };
     const rejection = await checkPlan(recordReader, plan);
     return rejection ?? acceptChanges([createRecord('plans', plan)], { recordId: plan.id });
   },

@@ -1,9 +1,11 @@
 import type { PlanFields } from './records';
 
-/** Returns `null` when a shift plan has no price for `shiftId`. */
-export function getPlanPricePaise(plan: PlanFields, shiftId: string | null): number | null {
+/** The price of one period. Returns `null` when a shift plan has none for one of `shiftIds`. */
+export function getPlanPricePaise(plan: PlanFields, shiftIds: readonly string[]): number | null {
   if (plan.type === 'full_day') return plan.pricePaise;
-  return shiftId === null ? null : (plan.shiftPricesPaise[shiftId] ?? null);
+  const prices = shiftIds.flatMap((shiftId) => plan.shiftPricesPaise[shiftId] ?? []);
+  if (prices.length === 0 || prices.length < shiftIds.length) return null;
+  return prices.reduce((sum, pricePaise) => sum + pricePaise, 0);
 }
 
 export function listPlanPricesPaise(plan: PlanFields): number[] {

@@ -17,6 +17,12 @@ export const shiftFieldsSchema = z.strictObject({
   endTime: timeSchema,
 });
 
+/** The shifts of one membership, the earliest first. An empty list is the full day. */
+export const shiftIdsSchema = z
+  .array(idSchema)
+  .max(LIMITS.shiftCount)
+  .refine((shiftIds) => new Set(shiftIds).size === shiftIds.length);
+
 export const planFieldsSchema = z.strictObject({
   name: nameSchema,
   type: z.enum(['full_day', 'shift']),
@@ -27,7 +33,13 @@ export const planFieldsSchema = z.strictObject({
   /** The prices of a `shift` plan, by shift id. */
   shiftPricesPaise: z.record(idSchema, amountPaiseSchema),
   registrationFeePaise: amountPaiseSchema,
+  /** Its memberships hold no seat. */
+  isUnreserved: z.boolean().optional(),
+  /** Asked of a student who has no deposit yet. */
+  depositPaise: amountPaiseSchema.optional(),
 });
+
+export const PLAN_DEFAULTS = { isUnreserved: false, depositPaise: 0 };
 
 export type ShiftFields = z.infer<typeof shiftFieldsSchema>;
 
@@ -39,7 +51,7 @@ export interface Shift extends BaseRecord, ShiftFields {
   lastChange?: Attribution;
 }
 
-export interface Plan extends BaseRecord, PlanFields {
+export interface Plan extends BaseRecord, Required<PlanFields> {
   isArchived: boolean;
   /** Absent until the first edit. */
   lastChange?: Attribution;

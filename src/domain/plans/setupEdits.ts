@@ -47,6 +47,8 @@ export function buildPlanEdit(plan: Plan, changes: Partial<PlanFields>) {
   const expectedFields = pickExpectedFields<PlanFields>(plan, changes, [
     ['name'],
     ['registrationFeePaise'],
+    ['depositPaise'],
+    ['isUnreserved'],
     ['type', 'unitCount', 'durationUnit', 'pricePaise', 'shiftPricesPaise'],
   ]);
   return { planId: plan.id, changes, expectedFields };

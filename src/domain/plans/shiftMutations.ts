@@ -49,8 +49,9 @@ async function checkShiftHours(
     ]);
     for (const membership of memberships) {
       const { seatId, studentId } = membership;
+      if (seatId === null) continue;
       const seatMemberships = otherMemberships.filter((candidate) => candidate.seatId === seatId);
-      const conflict = findSeatConflict(membership, seatMemberships, [edited, other]);
+      const conflict = findSeatConflict(membership, seatMemberships, [edited, ...otherShifts]);
       if (conflict)
         return rejectWith({
           code: 'shiftHoursConflict',
@@ -99,7 +100,7 @@ export const deleteShift = defineMutation({
   inputSchema: z.strictObject({ shiftId: idSchema }),
   async applyMutation(recordReader, { shiftId }) {
     if (!(await recordReader.getRecord('shifts', shiftId))) return rejectAsNotFound('shifts');
-    if (await recordReader.hasMembershipWith('shiftId', shiftId))
+    if (await recordReader.hasMembershipWith('shiftIds', shiftId))
       return rejectWith({ code: 'shiftInUse' });
     return acceptChanges([deleteRecord('shifts', shiftId)], { recordId: shiftId });
   },

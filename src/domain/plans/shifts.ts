@@ -16,15 +16,38 @@ export function hasShiftOverlap(first: ShiftHours, second: ShiftHours): boolean 
   return isTimeInShift(first.startTime, second) || isTimeInShift(second.startTime, first);
 }
 
-/** A `null` id is the full day, which overlaps every shift. */
+/** An empty list is the full day, which overlaps every shift. */
 export function hasShiftIdOverlap(
   shifts: readonly Shift[],
-  firstShiftId: string | null,
-  secondShiftId: string | null,
+  firstShiftIds: readonly string[],
+  secondShiftIds: readonly string[],
 ): boolean {
-  const first = shifts.find((shift) => shift.id === firstShiftId);
-  const second = shifts.find((shift) => shift.id === secondShiftId);
-  return !first || !second || hasShiftOverlap(first, second);
+  if (firstShiftIds.length === 0 || secondShiftIds.length === 0) return true;
+  return firstShiftIds.some((firstId) =>
+    secondShiftIds.some((secondId) => {
+      const first = shifts.find(({ id }) => id === firstId);
+      const second = shifts.find(({ id }) => id === secondId);
+      return !first || !second || hasShiftOverlap(first, second);
+    }),
+  );
+}
+
+export function hasSameShifts(first: readonly string[], second: readonly string[]): boolean {
+  return first.length === second.length && first.every((shiftId) => second.includes(shiftId));
+}
+
+/** Converts one shift, where `null` is the full day. */
+export function toShiftIds(shiftId: string | null): string[] {
+  return shiftId === null ? [] : [shiftId];
+}
+
+/** "Morning + Evening", or `null` for the full day. */
+export function joinShiftNames(
+  shifts: readonly Shift[],
+  shiftIds: readonly string[],
+): string | null {
+  const names = shiftIds.flatMap((shiftId) => shifts.find(({ id }) => id === shiftId)?.name ?? []);
+  return names.join(' + ') || null;
 }
 
 export function compareShifts(first: Shift, second: Shift): number {

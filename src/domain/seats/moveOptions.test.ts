@@ -14,8 +14,8 @@ function listFreeLabels({ view, today }, membershipId: string) {
 test('a Morning student with an Evening renewal is not offered a seat that is booked that evening', async () => {
   const library = await createLibraryFixture({ seatCount: 3 });
   const { planId, morningId, eveningId } = await library.addShiftPlan();
-  const { studentId, membershipId } = await library.admitStudent({ planId, shiftId: morningId });
-  const laterEvening = { planId, shiftId: eveningId, startDate: '2027-02-09' };
+  const { studentId, membershipId } = await library.admitStudent({ planId, shiftIds: [morningId] });
+  const laterEvening = { planId, shiftIds: [eveningId], startDate: '2027-02-09' };
   await library.renewMembership(studentId, laterEvening);
   await library.admitStudent({ ...laterEvening, seatLabel: 'S2' });
   expect(listFreeLabels(library, membershipId)).toEqual(['S1', 'S3']);
@@ -33,7 +33,7 @@ test("a shift without a price on the student's plan counts as dearer", async () 
   const library = await createLibraryFixture();
   const { planId, morningId } = await library.addShiftPlan();
   await library.addShift({ name: 'Night', startTime: '22:00', endTime: '06:00' });
-  const { membershipId } = await library.admitStudent({ planId, shiftId: morningId });
+  const { membershipId } = await library.admitStudent({ planId, shiftIds: [morningId] });
   const shifts = listMoveShifts(
     library.view,
     library.today,
@@ -62,8 +62,8 @@ test.each([
   (shiftId, requestedShiftId, expectedShiftId) => {
     const target = getMoveTarget(
       { seatId: 'S1', shiftId },
-      { seatId: 'S2', shiftId: requestedShiftId },
+      { seatId: 'S2', shiftIds: [requestedShiftId] },
     );
-    expect(target).toEqual({ seatId: 'S2', shiftId: expectedShiftId });
+    expect(target).toEqual({ seatId: 'S2', shiftIds: [expectedShiftId] });
   },
 );

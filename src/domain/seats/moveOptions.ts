@@ -1,6 +1,7 @@
 import { getLaterDate, type LocalDate } from '../common/dates';
 import { getExpectedMemberships } from '../memberships/membershipChanges';
-import type { Membership } from '../memberships/records';
+import type { SeatedMembership } from '../memberships/records';
+import { hasSameShifts } from '../plans/shifts';
 import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
 import { isDearerShift, listMovableMemberships, relocateMembership } from './relocation';
@@ -8,14 +9,14 @@ import type { SeatOccupant } from './relocationMutations';
 import type { SeatRequest } from './seatAvailability';
 import { getSeatMap } from './seatMap';
 
-function listMoved(view: LibraryView, today: LocalDate, { studentId, seatId }: Membership) {
+function listMoved(view: LibraryView, today: LocalDate, { studentId, seatId }: SeatedMembership) {
   return listMovableMemberships(view.listStudentRecords('memberships', studentId), seatId, today);
 }
 
 export function getMembershipStudent(
   view: LibraryView,
   _today: LocalDate,
-  { studentId }: Membership,
+  { studentId }: SeatedMembership,
 ): Student | undefined {
   return view.getRecord('students', studentId);
 }
@@ -24,28 +25,28 @@ export function getMembershipStudent(
 export function getSeatOccupant(
   view: LibraryView,
   today: LocalDate,
-  membership: Membership,
+  membership: SeatedMembership,
 ): SeatOccupant {
-  const { studentId, seatId, shiftId } = membership;
+  const { studentId, seatId, shiftIds } = membership;
   const expectedMemberships = getExpectedMemberships(listMoved(view, today, membership));
-  return { studentId, seatId, shiftId, expectedMemberships };
+  return { studentId, seatId, shiftIds, expectedMemberships };
 }
 
 /** A move needs the new seat for the days left of `membership` and for each renewal, in its shift. */
 export function getMoveRequest(
   view: LibraryView,
   today: LocalDate,
-  membership: Membership,
-  shiftId: string | null,
+  membership: SeatedMembership,
+  shiftIds: string[],
 ): SeatRequest {
   const { studentId, seatId } = membership;
   const claims = listMoved(view, today, membership).map((moved) =>
-    relocateMembership(moved, membership, { seatId, shiftId }, today),
+    relocateMembership(moved, membership, { seatId, shiftIds }, today),
   );
   const { endDate } = claims.at(-1) ?? membership;
   return {
     studentId,
-    shiftId,
+    shiftIds,
     startDate: getLaterDate(membership.startDate, today),
     endDate,
     claims,
@@ -55,12 +56,14 @@ export function getMoveRequest(
 export function isDearerMove(
   view: LibraryView,
   today: LocalDate,
-  membership: Membership,
-  shiftId: string | null,
+  membership: SeatedMembership,
+  shiftIds: string[],
 ): boolean {
   return listMoved(view, today, membership)
-    .filter((moved) => moved.shiftId === membership.shiftId)
-    .some((moved) => isDearerShift(view.getRecord('plans', moved.planId), moved.shiftId, shiftId));
+    .filter((moved) => hasSameShifts(moved.shiftIds, membership.shiftIds))
+    .some((moved) =>
+      isDearerShift(view.getRecord('plans', moved.planId), moved.shiftIds, shiftIds),
+    );
 }
 
 export interface MoveShift {
@@ -70,16 +73,16 @@ export interface MoveShift {
   isDearer: boolean;
 }
 
-/** The other shifts to which `membership` can move. A full-day membership has none. */
+/** The other shifts to which `membership` can move. Only a membership of one shift has any. */
 export function listMoveShifts(
   view: LibraryView,
   today: LocalDate,
-  membership: Membership,
+  membership: SeatedMembership,
 ): MoveShift[] {
-  if (membership.shiftId === null) return [];
+  if (membership.shiftIds.length !== 1) return [];
   return getSeatMap(view, today).shiftCounts.flatMap(({ shiftId, freeCount }) =>
-    shiftId === null || shiftId === membership.shiftId
+    shiftId === null || membership.shiftIds.includes(shiftId)
       ? []
-      : [{ shiftId, freeCount, isDearer: isDearerMove(view, today, membership, shiftId) }],
+      : [{ shiftId, freeCount, isDearer: isDearerMove(view, today, membership, [shiftId]) }],
   );
 }

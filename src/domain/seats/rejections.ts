@@ -5,7 +5,7 @@ import type { Period } from '../common/dates';
 export interface SeatConflict extends Period {
   seatId: string;
   studentId: string;
-  shiftId: string | null;
+  shiftIds: string[];
 }
 
 export type SeatRejection =
@@ -14,5 +14,5 @@ export type SeatRejection =
   | { code: 'seatInUse'; seatId: string }
   | { code: 'seatOccupied'; seatId: string; studentId: string }
   | { code: 'duplicateSeatLabel'; label: string }
-  | { code: 'dearerShiftMove'; studentId: string; shiftId: string | null }
+  | { code: 'dearerShiftMove'; studentId: string; shiftIds: string[] }
   | { code: 'studentMoved'; studentId: string; lastChange?: Attribution };

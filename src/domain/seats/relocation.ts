@@ -1,13 +1,15 @@
 import type { LocalDate } from '../common/dates';
 import { compareText } from '../common/text';
-import { isUnreleased } from '../memberships/memberships';
-import type { Membership } from '../memberships/records';
+import type { Membership, SeatedMembership } from '../memberships/records';
+import { getPlanPricePaise } from '../plans/plans';
 import type { Plan } from '../plans/records';
+import { hasSameShifts } from '../plans/shifts';
+import { isSeated } from './seats';
 
 export interface SeatPosition {
   seatId: string;
-  /** `null` is the full day. */
-  shiftId: string | null;
+  /** Empty for the full day. */
+  shiftIds: string[];
 }
 
 /** A student's memberships that a move from `seatId` takes along: the current one and renewals. */
@@ -15,12 +17,10 @@ export function listMovableMemberships(
   studentMemberships: readonly Membership[],
   seatId: string,
   today: LocalDate,
-): Membership[] {
+): SeatedMembership[] {
   return studentMemberships
-    .filter(
-      (membership) =>
-        isUnreleased(membership) && membership.endDate >= today && membership.seatId === seatId,
-    )
+    .filter(isSeated)
+    .filter((membership) => membership.endDate >= today && membership.seatId === seatId)
     .sort((first, second) => compareText(first.startDate, second.startDate));
 }
 
@@ -30,33 +30,30 @@ export function relocateMembership(
   origin: SeatPosition,
   target: SeatPosition,
   today: LocalDate,
-): Membership {
-  const shiftId = membership.shiftId === origin.shiftId ? target.shiftId : membership.shiftId;
-  return { ...membership, seatId: target.seatId, shiftId, seatAssignedOn: today };
+): SeatedMembership {
+  const { shiftIds } = hasSameShifts(membership.shiftIds, origin.shiftIds) ? target : membership;
+  return { ...membership, seatId: target.seatId, shiftIds, seatAssignedOn: today };
 }
 
 /** A shift without a price on `plan` cannot be shown to cost the same, so it counts as dearer. */
 export function isDearerShift(
   plan: Plan | null | undefined,
-  previousShiftId: string | null,
-  shiftId: string | null,
+  previousShiftIds: readonly string[],
+  shiftIds: readonly string[],
 ): boolean {
-  if (previousShiftId === null || shiftId === null || shiftId === previousShiftId) return false;
-  const previousPricePaise = plan?.shiftPricesPaise[previousShiftId];
-  const pricePaise = plan?.shiftPricesPaise[shiftId];
-  return (
-    previousPricePaise === undefined || pricePaise === undefined || pricePaise > previousPricePaise
-  );
+  if (previousShiftIds.length === 0 || shiftIds.length === 0) return false;
+  if (hasSameShifts(previousShiftIds, shiftIds)) return false;
+  if (plan?.type !== 'shift') return true;
+  const previousPricePaise = getPlanPricePaise(plan, previousShiftIds);
+  const pricePaise = getPlanPricePaise(plan, shiftIds);
+  return previousPricePaise === null || pricePaise === null || pricePaise > previousPricePaise;
 }
 
-/** A move cannot turn a full-day membership into a shift one or the reverse: the fees differ. */
+/**
+ * Where `occupant` sits after a move or an exchange to `requested`. The shifts change only to an
+ * equal number of shifts, since the fee depends on it.
+ */
 export function getMoveTarget(occupant: SeatPosition, requested: SeatPosition): SeatPosition {
-  const isSameKind = (occupant.shiftId === null) === (requested.shiftId === null);
-  return { seatId: requested.seatId, shiftId: isSameKind ? requested.shiftId : occupant.shiftId };
-}
-
-/** Where `occupant` sits after an exchange. Shifts are swapped only between two shift memberships. */
-export function getExchangeTarget(occupant: SeatPosition, other: SeatPosition): SeatPosition {
-  const isShiftSwapped = occupant.shiftId !== null && other.shiftId !== null;
-  return { seatId: other.seatId, shiftId: isShiftSwapped ? other.shiftId : occupant.shiftId };
+  const isSameKind = occupant.shiftIds.length === requested.shiftIds.length;
+  return { seatId: requested.seatId, shiftIds: (isSameKind ? requested : occupant).shiftIds };
 }

@@ -24,7 +24,7 @@ function getSeatLabel({ membershipId }) {
 }
 
 function buildMove(admission, seatLabel: string, shiftId: string | null = null) {
-  const target = { seatId: library.getSeatId(seatLabel), shiftId };
+  const target = { seatId: library.getSeatId(seatLabel), shiftIds: shiftId ? [shiftId] : [] };
   return { type: 'moveStudent', input: { occupant: getOccupant(admission), target } };
 }
 
@@ -76,14 +76,14 @@ describe('moveStudent', () => {
 
   test('changes the shift on the same seat', async () => {
     const { planId, morningId, eveningId } = await library.addShiftPlan();
-    const admission = await library.admitStudent({ planId, shiftId: morningId });
+    const admission = await library.admitStudent({ planId, shiftIds: [morningId] });
     await library.acceptMutation(buildMove(admission, 'S1', eveningId));
     expect(getOccupant(admission).shiftId).toBe(eveningId);
   });
 
   test('does not turn a shift membership into a full day', async () => {
     const { planId, morningId } = await library.addShiftPlan();
-    const admission = await library.admitStudent({ planId, shiftId: morningId });
+    const admission = await library.admitStudent({ planId, shiftIds: [morningId] });
     expect(await library.getRejection(buildMove(admission, 'S2', null))).toEqual({
       code: 'planShiftMismatch',
     });
@@ -115,8 +115,8 @@ describe('exchangeSeats', () => {
 
   test('swaps the shifts of two shift memberships', async () => {
     const { planId, morningId, eveningId } = await library.addShiftPlan();
-    const first = await library.admitStudent({ planId, shiftId: morningId });
-    const second = await library.admitStudent({ planId, shiftId: eveningId });
+    const first = await library.admitStudent({ planId, shiftIds: [morningId] });
+    const second = await library.admitStudent({ planId, shiftIds: [eveningId] });
     await library.acceptMutation(buildExchange(first, second));
     expect([getOccupant(first).shiftId, getOccupant(second).shiftId]).toEqual([
       eveningId,
@@ -127,20 +127,20 @@ describe('exchangeSeats', () => {
   test('swaps only the seats of a full-day and a shift membership', async () => {
     const { planId, morningId } = await library.addShiftPlan();
     const first = await library.admitStudent({ seatLabel: 'S2' });
-    const second = await library.admitStudent({ planId, shiftId: morningId });
+    const second = await library.admitStudent({ planId, shiftIds: [morningId] });
     await library.acceptMutation(buildExchange(first, second));
-    expect(getOccupant(first)).toMatchObject({ seatId: library.getSeatId('S1'), shiftId: null });
+    expect(getOccupant(first)).toMatchObject({ seatId: library.getSeatId('S1'), shiftIds: [] });
     expect(getOccupant(second)).toMatchObject({
       seatId: library.getSeatId('S2'),
-      shiftId: morningId,
+      shiftIds: [morningId],
     });
   });
 
   test('rejects a full day on a seat whose other shift is taken', async () => {
     const { planId, morningId, eveningId } = await library.addShiftPlan();
     const first = await library.admitStudent({ seatLabel: 'S2' });
-    const second = await library.admitStudent({ planId, shiftId: morningId });
-    const { studentId } = await library.admitStudent({ planId, shiftId: eveningId });
+    const second = await library.admitStudent({ planId, shiftIds: [morningId] });
+    const { studentId } = await library.admitStudent({ planId, shiftIds: [eveningId] });
     expect(await library.getRejection(buildExchange(first, second))).toMatchObject({
       code: 'seatConflict',
       studentId,
@@ -229,8 +229,8 @@ describe('with Morning at ₹500 and Evening at ₹600', () => {
       type: 'editPlan',
       input: { planId, changes: { shiftPricesPaise } },
     });
-    morning = { planId, shiftId: morningId };
-    evening = { planId, shiftId: eveningId };
+    morning = { planId, shiftIds: [morningId] };
+    evening = { planId, shiftIds: [eveningId] };
   });
 
   test('a member without fees cannot move a student to Evening', async () => {

@@ -10,7 +10,7 @@ import {
   expectedMembershipsSchema,
 } from '../memberships/membershipChanges';
 import { findCurrentMembership, isUnreleased } from '../memberships/memberships';
-import type { Membership } from '../memberships/records';
+import type { Membership, SeatedMembership } from '../memberships/records';
 import type { ActivityDetails } from '../mutations/activityDetails';
 import {
   acceptChanges,
@@ -21,8 +21,10 @@ import {
 } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
+import { shiftIdsSchema } from '../plans/records';
+import { hasSameShifts } from '../plans/shifts';
 import {
-  getExchangeTarget,
+  getMoveTarget,
   isDearerShift,
   listMovableMemberships,
   relocateMembership,
@@ -30,7 +32,7 @@ import {
 } from './relocation';
 import { findSeatConflict } from './seats';
 
-const seatPositionSchema = z.strictObject({ seatId: idSchema, shiftId: idSchema.nullable() });
+const seatPositionSchema = z.strictObject({ seatId: idSchema, shiftIds: shiftIdsSchema });
 
 /** A student, with the seat and shift on which the user saw them. */
 const seatOccupantSchema = seatPositionSchema.extend({
@@ -45,7 +47,7 @@ interface Relocation {
   isAccepted: true;
   /** The current membership is first. */
   previous: Membership[];
-  relocated: Membership[];
+  relocated: SeatedMembership[];
 }
 
 /** Moves the occupant's memberships to `target`, unless they differ from those that the user saw. */
@@ -56,13 +58,13 @@ async function relocateOccupant(
   mutationContext: MutationContext,
 ): Promise<Relocation | Rejected> {
   const { today } = mutationContext;
-  const { studentId, seatId, shiftId, expectedMemberships } = occupant;
+  const { studentId, seatId, shiftIds, expectedMemberships } = occupant;
   const memberships = await recordReader.listStudentRecords('memberships', studentId);
   const current = findCurrentMembership(
     memberships.filter((membership) => isUnreleased(membership) && membership.endDate >= today),
     today,
   );
-  if (current?.seatId !== seatId || current.shiftId !== shiftId) {
+  if (current?.seatId !== seatId || !hasSameShifts(current.shiftIds, shiftIds)) {
     const lastChange = memberships.find(
       ({ id }) => id === expectedMemberships?.[0]?.id,
     )?.lastChange;
@@ -92,14 +94,14 @@ async function checkShiftPrices(
   occupant: SeatOccupant,
   target: SeatPosition,
 ): Promise<Rejected | null> {
-  if (hasAccess(member, 'fees') || target.shiftId === occupant.shiftId) return null;
-  for (const { planId, shiftId } of memberships) {
-    if (shiftId !== occupant.shiftId) continue;
-    if (isDearerShift(await recordReader.getRecord('plans', planId), shiftId, target.shiftId))
+  if (hasAccess(member, 'fees') || hasSameShifts(target.shiftIds, occupant.shiftIds)) return null;
+  for (const { planId, shiftIds } of memberships) {
+    if (!hasSameShifts(shiftIds, occupant.shiftIds)) continue;
+    if (isDearerShift(await recordReader.getRecord('plans', planId), shiftIds, target.shiftIds))
       return rejectWith({
         code: 'dearerShiftMove',
         studentId: occupant.studentId,
-        shiftId: target.shiftId,
+        shiftIds: target.shiftIds,
       });
   }
   return null;
@@ -107,7 +109,7 @@ async function checkShiftPrices(
 
 async function acceptRelocation(
   recordReader: RecordReader,
-  relocated: Membership[],
+  relocated: SeatedMembership[],
   today: LocalDate,
   details: ActivityDetails,
 ): Promise<MutationOutcome> {
@@ -136,10 +138,11 @@ export const moveStudent = defineMutation({
   inputSchema: z.strictObject({ occupant: seatOccupantSchema, target: seatPositionSchema }),
   async applyMutation(recordReader, { occupant, target }, mutationContext) {
     const { member, today } = mutationContext;
-    if ((occupant.shiftId === null) !== (target.shiftId === null))
+    if (occupant.shiftIds.length !== target.shiftIds.length)
       return rejectWith({ code: 'planShiftMismatch' });
-    if (target.shiftId !== null && target.shiftId !== occupant.shiftId) {
-      const shift = await recordReader.getRecord('shifts', target.shiftId);
+    for (const id of target.shiftIds) {
+      if (occupant.shiftIds.includes(id)) continue;
+      const shift = await recordReader.getRecord('shifts', id);
       if (!shift) return rejectAsNotFound('shifts');
       if (shift.isArchived) return rejectWith({ code: 'shiftArchived' });
     }
@@ -163,12 +166,12 @@ export const exchangeSeats = defineMutation({
     ),
   async applyMutation(recordReader, { first, second }, mutationContext) {
     const { member, today } = mutationContext;
-    const relocated: Membership[] = [];
+    const relocated: SeatedMembership[] = [];
     for (const [occupant, other] of [
       [first, second],
       [second, first],
     ] as const) {
-      const target = getExchangeTarget(occupant, other);
+      const target = getMoveTarget(occupant, other);
       const relocation = await relocateOccupant(recordReader, occupant, target, mutationContext);
       if (!relocation.isAccepted) return relocation;
       // Two current memberships swap shifts at any price, since each takes the other's hours.

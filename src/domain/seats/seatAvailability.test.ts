@@ -7,7 +7,7 @@ async function createSeatFixture(seatCount = 3) {
   function getAvailability(overrides = {}) {
     const request = {
       studentId: 'new',
-      shiftId: null,
+      shiftIds: [],
       startDate: '2027-01-10',
       endDate: '2027-02-08',
     };
@@ -31,7 +31,7 @@ describe('getSeatAvailability', () => {
   test('shares a seat between shifts that do not overlap, but not with a full day', async () => {
     const { library, getAvailability } = await createSeatFixture(1);
     const { planId, morningId, eveningId } = await library.addShiftPlan();
-    await library.admitStudent({ planId, shiftId: morningId });
+    await library.admitStudent({ planId, shiftIds: [morningId] });
 
     const freeCounts = [morningId, eveningId, null].map(
       (shiftId) => getAvailability({ shiftId }).freeCount,

@@ -13,8 +13,8 @@ import { getSeatSearchKey } from './seatSearch';
 
 /** The dates and shift for which a student needs a seat. */
 export interface SeatRequest extends Period {
-  /** `null` is the full day. */
-  shiftId: string | null;
+  /** Empty for the full day. */
+  shiftIds: string[];
   /** The student's own memberships never conflict. */
   studentId: string;
   /** The parts of the request, where it has gaps or several shifts. By default it is one part. */
@@ -51,10 +51,10 @@ function buildSeatOption(
   request: SeatRequest,
   earliestRecentDate: LocalDate,
 ): SeatOption {
-  const { startDate, endDate, shiftId, studentId } = request;
+  const { startDate, endDate, shiftIds, studentId } = request;
   const shifts = view.listRecords('shifts');
   const earliestDate = startDate < earliestRecentDate ? startDate : earliestRecentDate;
-  const claims = request.claims ?? [{ id: '', shiftId, startDate, endDate, seatAssignedOn: null }];
+  const claims = request.claims ?? [{ id: '', shiftIds, startDate, endDate, seatAssignedOn: null }];
   const holders: Membership[] = [];
   let recentHolder: Membership | null = null;
   let laterBooking: Membership | null = null;
@@ -62,7 +62,7 @@ function buildSeatOption(
   for (const membership of listSeatHolds(view, seat.id)) {
     if (membership.endDate < earliestDate) continue;
     if (membership.studentId === studentId) continue;
-    if (!claims.some((claim) => hasShiftIdOverlap(shifts, claim.shiftId, membership.shiftId)))
+    if (!claims.some((claim) => hasShiftIdOverlap(shifts, claim.shiftIds, membership.shiftIds)))
       continue;
     if (membership.endDate < startDate) {
       const isMoreRecent = !recentHolder || membership.endDate > recentHolder.endDate;

@@ -34,7 +34,7 @@ export function getSeatDetail(
   const recentMemberships = roster.summariesByStatus.expired
     .filter(({ dateKey }) => dateKey >= earliestRecentDate)
     .flatMap(({ latestMembership }) =>
-      latestMembership?.seatId === seatId ? [latestMembership] : [],
+      latestMembership?.seatId === seatId ? [{ ...latestMembership, seatId }] : [],
     );
   const fullDay = summary.occupants.length === 0 ? [null] : [];
   const freeShiftIds = shiftCounts
@@ -76,5 +76,9 @@ export function listAssignableStudents(
   const filterStudents = createStudentFilter(view, searchText);
   return statuses
     .flatMap((status) => filterStudents(summariesByStatus[status]))
-    .filter(({ student }) => !student.isErased);
+    .filter(
+      ({ student, status, currentMembership }) =>
+        !student.isErased &&
+        (ASSIGNMENT_ACTIONS[status] !== 'move' || currentMembership?.seatId !== null),
+    );
 }

@@ -1,22 +1,22 @@
 import type { LocalDate } from '../common/dates';
 import { compareText } from '../common/text';
-import type { Membership } from '../memberships/records';
+import type { Membership, SeatedMembership } from '../memberships/records';
 import type { Shift } from '../plans/records';
-import { compareShifts, hasShiftIdOverlap } from '../plans/shifts';
+import { compareShifts, hasShiftIdOverlap, toShiftIds } from '../plans/shifts';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
 import { listSeatHolds } from '../view/recordIndexes';
 import type { Seat } from './records';
-import { getSeatHoldPeriod, getSeatSortKey } from './seats';
+import { getSeatSortKey, isHeldOn, listHeldPeriods } from './seats';
 
 /** The object is replaced only when the seat or one of its memberships changes. */
 export interface SeatSummary {
   seat: Seat;
   sortKey: string;
   /** The memberships that hold the seat today, the earliest shift first. */
-  occupants: readonly Membership[];
+  occupants: readonly SeatedMembership[];
   /** The memberships that start after today, the earliest first. */
-  laterBookings: readonly Membership[];
+  laterBookings: readonly SeatedMembership[];
   /** Whether the seat is taken today in each of `SeatMap.shiftCounts`. */
   takenShifts: readonly boolean[];
 }
@@ -44,16 +44,22 @@ const listCountedShifts = memoize((shifts: readonly Shift[]) => {
 
 /** Orders by the start of the shift, the full day first. */
 function compareHours(shifts: readonly Shift[], first: Membership, second: Membership): number {
-  const getStartTime = ({ shiftId }: Membership) =>
-    shifts.find(({ id }) => id === shiftId)?.startTime ?? '';
+  const getStartTime = ({ shiftIds }: Membership) =>
+    shifts.find(({ id }) => id === shiftIds[0])?.startTime ?? '';
   return compareText(getStartTime(first), getStartTime(second));
 }
 
 /** Each membership is a parameter of its own, so that the memo compares them one by one. */
 const summarizeSeat = memoize(
-  (seat: Seat, shifts: readonly Shift[], today: LocalDate, ...holds: Membership[]): SeatSummary => {
-    const isLater = (hold: Membership) => getSeatHoldPeriod(hold).startDate > today;
-    const occupants = holds.filter((hold) => !isLater(hold));
+  (
+    seat: Seat,
+    shifts: readonly Shift[],
+    today: LocalDate,
+    ...holds: SeatedMembership[]
+  ): SeatSummary => {
+    const isLater = (hold: Membership) =>
+      !isHeldOn(hold, today) && listHeldPeriods(hold).some(({ startDate }) => startDate > today);
+    const occupants = holds.filter((hold) => isHeldOn(hold, today));
     return {
       seat,
       sortKey: getSeatSortKey(seat.label),
@@ -65,7 +71,7 @@ const summarizeSeat = memoize(
             compareText(first.startDate, second.startDate) || compareHours(shifts, first, second),
         ),
       takenShifts: listCountedShifts(shifts).map(({ id }) =>
-        occupants.some((occupant) => hasShiftIdOverlap(shifts, occupant.shiftId, id)),
+        occupants.some((occupant) => hasShiftIdOverlap(shifts, occupant.shiftIds, toShiftIds(id))),
       ),
     };
   },

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../common/dates';
-import type { Membership } from '../memberships/records';
+import type { Membership, SeatedMembership } from '../memberships/records';
 import type { Shift } from '../plans/records';
-import { hasShiftIdOverlap } from '../plans/shifts';
+import { hasShiftIdOverlap, toShiftIds } from '../plans/shifts';
 import {
   getStudentRoster,
   type StudentRoster,
@@ -15,10 +15,10 @@ export const SEAT_STATUS_FILTERS = ['all', 'available', 'occupied', 'inactive'] 
 export type SeatStatusFilter = (typeof SEAT_STATUS_FILTERS)[number];
 
 export interface SeatHolder {
-  membership: Membership;
+  membership: SeatedMembership;
   studentSummary: StudentSummary;
-  /** `undefined` for the full day. */
-  shift: Shift | undefined;
+  /** Empty for the full day. */
+  shifts: Shift[];
 }
 
 /** A seat today, in one shift or across all of them. */
@@ -36,7 +36,7 @@ export interface SeatRow {
 export function listSeatHolders(
   view: LibraryView,
   roster: StudentRoster,
-  memberships: readonly Membership[],
+  memberships: readonly SeatedMembership[],
 ): SeatHolder[] {
   const holders: SeatHolder[] = [];
   for (const membership of memberships) {
@@ -45,7 +45,7 @@ export function listSeatHolders(
       holders.push({
         membership,
         studentSummary,
-        shift: view.getRecord('shifts', membership.shiftId),
+        shifts: membership.shiftIds.flatMap((id) => view.getRecord('shifts', id) ?? []),
       });
   }
   return holders;
@@ -69,12 +69,9 @@ export function listSeatRows(
 ): SeatRow[] {
   const roster = getStudentRoster(view, today);
   const shifts = view.listRecords('shifts');
-  const disjointShiftIds = new Set<string | null>(
-    shifts.filter(({ id }) => !hasShiftIdOverlap(shifts, shiftId, id)).map(({ id }) => id),
-  );
 
   function isInShift(membership: Membership): boolean {
-    return !disjointShiftIds.has(membership.shiftId);
+    return hasShiftIdOverlap(shifts, toShiftIds(shiftId), membership.shiftIds);
   }
 
   return getSeatMap(view, today).summaries.map((summary) => {

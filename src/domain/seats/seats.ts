@@ -1,6 +1,12 @@
-import { getLaterDate, hasPeriodOverlap, type Period } from '../common/dates';
+import {
+  getLaterDate,
+  hasPeriodOverlap,
+  isDateInPeriod,
+  type LocalDate,
+  type Period,
+} from '../common/dates';
 import { normalizeSearchText } from '../common/text';
-import type { Membership } from '../memberships/records';
+import type { Membership, SeatedMembership } from '../memberships/records';
 import type { Shift } from '../plans/records';
 import { hasShiftIdOverlap } from '../plans/shifts';
 import type { SeatConflict } from './rejections';
@@ -8,11 +14,29 @@ import type { SeatConflict } from './rejections';
 /** The fields of a saved or proposed membership that decide when it holds its seat. */
 export type SeatClaim = Pick<
   Membership,
-  'id' | 'shiftId' | 'startDate' | 'endDate' | 'seatAssignedOn'
+  'id' | 'shiftIds' | 'startDate' | 'endDate' | 'seatAssignedOn'
 >;
 
+/** From the first to the last date on which `claim` can hold its seat. */
 export function getSeatHoldPeriod({ startDate, endDate, seatAssignedOn }: SeatClaim): Period {
   return { startDate: getLaterDate(startDate, seatAssignedOn ?? startDate), endDate };
+}
+
+/**
+ * The dates on which `claim` holds its seat, in each of its shifts, the earliest first. Every
+ * conflict check, seat count and map goes through this function.
+ */
+export function listHeldPeriods(claim: SeatClaim): Period[] {
+  return [getSeatHoldPeriod(claim)].filter(({ startDate, endDate }) => startDate <= endDate);
+}
+
+export function isHeldOn(claim: SeatClaim, date: LocalDate): boolean {
+  return listHeldPeriods(claim).some((period) => isDateInPeriod(date, period));
+}
+
+/** Whether `membership` can hold a seat: it has one, and has not been released. */
+export function isSeated(membership: Membership): membership is SeatedMembership {
+  return membership.seatId !== null && membership.releasedOn === null;
 }
 
 /** `seatMemberships` are the memberships of the seat that `claim` asks for. */
@@ -21,18 +45,17 @@ export function findSeatConflict(
   seatMemberships: readonly Membership[],
   shifts: readonly Shift[],
 ): SeatConflict | null {
-  const claimedPeriod = getSeatHoldPeriod(claim);
-  const holder = seatMemberships.find(
-    (membership) =>
-      membership.endDate >= claimedPeriod.startDate &&
-      membership.releasedOn === null &&
-      membership.id !== claim.id &&
-      hasPeriodOverlap(claimedPeriod, getSeatHoldPeriod(membership)) &&
-      hasShiftIdOverlap(shifts, claim.shiftId, membership.shiftId),
-  );
-  if (!holder) return null;
-  const { seatId, studentId, shiftId } = holder;
-  return { seatId, studentId, shiftId, ...getSeatHoldPeriod(holder) };
+  const claimedPeriods = listHeldPeriods(claim);
+  for (const holder of seatMemberships) {
+    if (holder.endDate < claim.startDate || holder.id === claim.id || !isSeated(holder)) continue;
+    const { seatId, studentId, shiftIds } = holder;
+    const heldPeriod = listHeldPeriods(holder).find((period) =>
+      claimedPeriods.some((claimed) => hasPeriodOverlap(claimed, period)),
+    );
+    if (heldPeriod && hasShiftIdOverlap(shifts, claim.shiftIds, shiftIds))
+      return { seatId, studentId, shiftIds, ...heldPeriod };
+  }
+  return null;
 }
 
 /** Two labels name the same seat when their keys are equal. */

@@ -13,6 +13,7 @@ import { findMembershipInvoice, isUnreleased } from '../memberships/memberships'
 import type { Membership } from '../memberships/records';
 import { getStudentRecords, type StudentRecords } from '../memberships/studentRecords';
 import type { MutationInput } from '../mutations/registry';
+import { joinShiftNames } from '../plans/shifts';
 import type { LibraryView } from '../view/LibraryView';
 import { getStudentSummary, type StudentSummary } from './studentRoster';
 
@@ -55,7 +56,7 @@ function buildPeriod(
     membership,
     seatLabel: view.getRecord('seats', membership.seatId)?.label ?? '',
     planName: view.getRecord('plans', membership.planId)?.name ?? '',
-    shiftName: view.getRecord('shifts', membership.shiftId)?.name ?? null,
+    shiftName: joinShiftNames(view.listRecords('shifts'), membership.shiftIds),
     invoice,
     invoiceState: invoice && getInvoiceState(invoice, payments),
     paidModes: PAYMENT_MODES.filter((mode) => paiseByMode[mode] > 0),

@@ -10,6 +10,7 @@ import {
 } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
 import type { Plan, Shift } from '../plans/records';
+import { joinShiftNames } from '../plans/shifts';
 import { isPendingSync } from '../records';
 import type { Seat } from '../seats/records';
 import type { Ledger } from '../view/ledger';
@@ -24,6 +25,7 @@ export interface StudentSummary {
   /** For a left student, both are their last membership, or `null` until the archive has loaded. */
   currentMembership: Membership | null;
   latestMembership: Membership | null;
+  /** Empty on an unreserved plan. */
   seatLabel: string;
   planName: string;
   /** Empty for the full day. */
@@ -49,9 +51,9 @@ export interface StudentRoster {
 
 /** All that a summary needs besides its ledger. */
 interface RosterContext {
-  seatLabels: ReadonlyMap<string | undefined, string>;
+  seatLabels: ReadonlyMap<string | null | undefined, string>;
   planNames: ReadonlyMap<string | undefined, string>;
-  shiftNames: ReadonlyMap<string | null | undefined, string>;
+  shifts: readonly Shift[];
   expiringPeriod: Period;
 }
 
@@ -65,7 +67,7 @@ const createContext = memoize(
   ): RosterContext => ({
     seatLabels: new Map(seats.map(({ id, label }) => [id, label])),
     planNames: new Map(plans.map(({ id, name }) => [id, name])),
-    shiftNames: new Map(shifts.map(({ id, name }) => [id, name])),
+    shifts,
     expiringPeriod: getExpiringPeriod(today, expiringDays),
   }),
 );
@@ -100,7 +102,7 @@ const summarizeLedger = memoize((ledger: Ledger, context: RosterContext): Studen
     latestMembership,
     seatLabel: context.seatLabels.get(currentMembership?.seatId) ?? '',
     planName: context.planNames.get(currentMembership?.planId) ?? '',
-    shiftName: context.shiftNames.get(currentMembership?.shiftId) ?? '',
+    shiftName: joinShiftNames(context.shifts, currentMembership?.shiftIds ?? []) ?? '',
     duePaise: sumInvoiceDues(invoices),
     isPendingSync:
       isPendingSync(student) || allMemberships.some(isPendingSync) || invoices.some(isPendingSync),

@@ -13,8 +13,8 @@ interface ChangeIndex {
 
 function addToIndex(index: ChangeIndex, path: string, change: RecordChange): void {
   if (change.collectionName !== index.collectionName) return;
-  const value: unknown = Reflect.get(change.record, index.field);
-  index.pathsByValue.set(value, (index.pathsByValue.get(value) ?? new Set<string>()).add(path));
+  for (const value of [Reflect.get(change.record, index.field) as unknown].flat())
+    index.pathsByValue.set(value, (index.pathsByValue.get(value) ?? new Set<string>()).add(path));
 }
 
 /**

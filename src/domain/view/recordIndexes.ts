@@ -5,8 +5,8 @@ import {
   type RecordTypes,
 } from '../collections';
 import { isDateInPeriod, type LocalDate, type Period } from '../common/dates';
-import { isUnreleased } from '../memberships/memberships';
-import type { Membership } from '../memberships/records';
+import type { SeatedMembership } from '../memberships/records';
+import { isSeated } from '../seats/seats';
 import type { Ledger } from './ledger';
 import type { LibraryView } from './LibraryView';
 import { memoize } from './memoize';
@@ -38,18 +38,22 @@ export function collectRecords<Name extends LedgerCollectionName>(
   });
 }
 
-/** Groups `records` by the value of `field`, once for each list. */
+/** Groups `records` by the value of `field`, or by each item of an array, once for each list. */
 export function getIndex<Row extends object>(
   records: readonly Row[],
   field: string,
 ): ReadonlyMap<unknown, readonly Row[]> {
   return deriveOnce(records, field, () => {
     const index = new Map<unknown, Row[]>();
-    records.forEach((record) => {
-      const value = record[field as keyof Row];
+    function addToGroup(value: unknown, record: Row) {
       const group = index.get(value);
       if (group) group.push(record);
       else index.set(value, [record]);
+    }
+    records.forEach((record) => {
+      const value = record[field as keyof Row];
+      if (Array.isArray(value)) value.forEach((item) => addToGroup(item, record));
+      else addToGroup(value, record);
     });
     return index;
   });
@@ -97,7 +101,10 @@ export function listRecordsInPeriod<Name extends CollectionName>(
 }
 
 /** The seat's unreleased memberships, past ones included. The archive holds none. */
-export function listSeatHolds(view: LibraryView, seatId: string): readonly Membership[] {
+export function listSeatHolds(
+  view: LibraryView,
+  seatId: string | null,
+): readonly SeatedMembership[] {
   const memberships = collectRecords(view.listOpenLedgers(), 'memberships');
-  return getIndex(memberships, 'seatId').get(seatId)?.filter(isUnreleased) ?? [];
+  return getIndex(memberships, 'seatId').get(seatId)?.filter(isSeated) ?? [];
 }

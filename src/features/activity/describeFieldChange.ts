@@ -10,7 +10,14 @@ import {
   type LoggedValue,
   type PaymentMode,
 } from '../../domain';
-import { formatDate, formatTime, getPaymentModeLabel, getShiftName, t } from '../../i18n';
+import {
+  formatDate,
+  formatTime,
+  getPaymentModeLabel,
+  getShiftName,
+  getShiftNames,
+  t,
+} from '../../i18n';
 
 function formatValue(
   field: LoggedField,
@@ -19,7 +26,7 @@ function formatValue(
   today: LocalDate,
 ): string {
   const kind = LOGGED_FIELDS[field];
-  if (value === null) return t(kind === 'shift' ? 'common:fullDay' : 'activity:value.none');
+  if (value === null) return t('activity:value.none');
   const text = String(value);
   switch (kind) {
     case 'amount':
@@ -31,8 +38,8 @@ function formatValue(
     case 'seat':
     case 'plan':
       return findLoggedName(view, kind, text) ?? t('activity:value.removed');
-    case 'shift':
-      return getShiftName(view, text);
+    case 'shifts':
+      return getShiftNames(view, value as string[]);
     case 'shiftPrices':
       return (
         Object.entries(value)
@@ -69,11 +76,7 @@ export function describeFieldChange(
   const [previousText, nextText] = [previous, next].map((value) =>
     value === undefined ? undefined : formatValue(field, value, view, today),
   );
-  if (
-    previousText !== undefined &&
-    nextText !== undefined &&
-    (previous !== null || field === 'shiftId')
-  ) {
+  if (previousText !== undefined && nextText !== undefined && previous !== null) {
     return t('activity:change.edited', { field: label, previous: previousText, next: nextText });
   }
   const value = nextText ?? previousText;

@@ -57,13 +57,19 @@ function EditMembershipForm({ edited, summary, correct }: EditMembershipFormProp
     previous: membership,
     seatAssignedOn: membership.seatAssignedOn,
     getInitialValues() {
-      const { planId, shiftId, seatId, startDate, endDate } = {
+      const { planId, shiftIds, seatId, startDate, endDate } = {
         ...membership,
         ...correctedEdit?.changes,
       };
       const amountPaise = correctedEdit?.invoiceAmountPaise;
       return {
-        membership: { planId, shiftId, seatId, startDate, endDate: correctedEdit ? endDate : null },
+        membership: {
+          planId,
+          shiftIds,
+          seatId,
+          startDate,
+          endDate: correctedEdit ? endDate : null,
+        },
         billing: {
           ...DEFAULT_BILLING_ENTRIES,
           feeText: amountPaise === undefined ? null : formatAmountText(amountPaise),

@@ -4,6 +4,7 @@ import {
   calculateInvoiceOverpayment,
   formatAmountText,
   formatRupees,
+  hasSameShifts,
   splitInvoiceAmount,
   type Invoice,
   type Membership,
@@ -32,8 +33,9 @@ function describeNewPrice(pricePaise: number, extraPaise: number): string {
 
 /** The invoice of an edited membership. */
 export function InvoiceSection({ state, membership, invoice, amountPaise }: InvoiceSectionProps) {
-  const { plan, shiftId, pricePaise } = state.membership;
-  const isNewOffer = plan?.id !== membership.planId || shiftId !== membership.shiftId;
+  const { plan, shiftIds, pricePaise } = state.membership;
+  const isNewOffer =
+    plan?.id !== membership.planId || !hasSameShifts(shiftIds, membership.shiftIds);
   // A registration fee or imported dues are part of `invoice.amountPaise`, and are still owed.
   const extraPaise = invoice.amountPaise - splitInvoiceAmount(invoice).feePaise;
   const edited = { ...invoice, amountPaise };

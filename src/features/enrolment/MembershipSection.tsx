@@ -65,21 +65,21 @@ export function MembershipSection({ form, draft, onPriceChange }: MembershipSect
   const today = useToday();
   const { control, getValues, setValue } = form;
   const { plan, shifts, errors } = draft;
-  const shiftErrorText = useChoiceErrorText(errors.shiftId);
+  const shiftErrorText = useChoiceErrorText(errors.shiftIds);
 
   function selectPlan(planId: string) {
     if (planId === plan?.id) return;
     const nextPlan = draft.plans.find(({ id }) => id === planId);
-    const shiftId = getValues('membership.shiftId');
+    const shiftIds = getValues('membership.shiftIds');
     setValue('membership.planId', planId, { shouldDirty: true });
-    if (!nextPlan || getPlanPricePaise(nextPlan, shiftId) === null)
-      setValue('membership.shiftId', null);
+    if (!nextPlan || getPlanPricePaise(nextPlan, shiftIds) === null)
+      setValue('membership.shiftIds', []);
     if (plan) onPriceChange?.();
   }
 
-  function selectShift(shiftId: string) {
-    setValue('membership.shiftId', shiftId, { shouldDirty: true });
-    if (plan && draft.shiftId && getPlanPricePaise(plan, shiftId) !== draft.pricePaise)
+  function selectShift(id: string) {
+    setValue('membership.shiftIds', [id], { shouldDirty: true });
+    if (plan && draft.shiftIds.length > 0 && getPlanPricePaise(plan, [id]) !== draft.pricePaise)
       onPriceChange?.();
   }
 
@@ -93,22 +93,22 @@ export function MembershipSection({ form, draft, onPriceChange }: MembershipSect
         name="membership.planId"
         render={() => <PlanChoice draft={draft} onChange={selectPlan} />}
       />
-      {(shifts.length > 0 || errors.shiftId) && (
+      {(shifts.length > 0 || errors.shiftIds) && (
         <FormField
           control={control}
-          name="membership.shiftId"
+          name="membership.shiftIds"
           render={() => (
             <ChipGroup
               label={t('enrolment:membership.shift')}
               options={shifts.map(({ id, name }) => ({ value: id, label: name, icon: Clock }))}
-              value={draft.shiftId}
+              value={draft.shiftIds[0] ?? null}
               error={shiftErrorText}
               onChange={selectShift}
             />
           )}
         />
       )}
-      {plan && <SeatField form={form} draft={draft} />}
+      {plan && !draft.isUnreserved && <SeatField form={form} draft={draft} />}
       {plan && <DateFields form={form} draft={draft} />}
       {plan && draft.endDate !== draft.defaultEndDate && (
         <Banner

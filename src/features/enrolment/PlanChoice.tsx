@@ -27,8 +27,8 @@ interface PlanChoiceProps {
 /** More plans than this are listed in a sheet. */
 const MAX_CHIP_COUNT = 3;
 
-function describePrice(plan: Plan, shiftId: string | null): string | null {
-  const pricePaise = getPlanPricePaise(plan, shiftId);
+function describePrice(plan: Plan, shiftIds: readonly string[]): string | null {
+  const pricePaise = getPlanPricePaise(plan, shiftIds);
   if (pricePaise !== null) return formatRupees(pricePaise);
   const shiftPrices = Object.values(plan.shiftPricesPaise);
   if (shiftPrices.length === 0) return null;
@@ -67,7 +67,7 @@ function NoPlanPanel({ onCreate, error }: { onCreate: () => void; error?: string
 export function PlanChoice({ draft, onChange }: PlanChoiceProps) {
   const hasFeeAccess = useAccess('fees');
   const [openSheet, setOpenSheet] = useState<'list' | 'create' | null>(null);
-  const { plans, shiftId, errors } = draft;
+  const { plans, shiftIds, errors } = draft;
   const errorText = useChoiceErrorText(errors.planId);
 
   function closeSheet() {
@@ -75,7 +75,7 @@ export function PlanChoice({ draft, onChange }: PlanChoiceProps) {
   }
 
   function getPriceText(plan: Plan) {
-    return hasFeeAccess && describePrice(plan, shiftId);
+    return hasFeeAccess && describePrice(plan, shiftIds);
   }
 
   return (

@@ -35,7 +35,7 @@ import { useOpeningSummary } from './useOpeningSummary';
 
 function getResumeChoices(period: ResumablePeriod, seatId: string | null): MembershipChoices {
   const { source, startDate, endDate } = period;
-  return { planId: source.planId, shiftId: source.shiftId, seatId, startDate, endDate };
+  return { planId: source.planId, shiftIds: source.shiftIds, seatId, startDate, endDate };
 }
 
 interface RejoinFormProps {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Banner, ListRow, Panel, RowGroup, SectionLabel } from '../../components';
 import { formatRupees, joinDetails, type ResumedBooking } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
-import { formatPeriod, getShiftName, t } from '../../i18n';
+import { formatPeriod, getShiftNames, t } from '../../i18n';
 import { SeatField } from './SeatField';
 import type { EnrolmentFormState } from './useEnrolmentForm';
 
@@ -27,7 +27,7 @@ export function ResumeSection({ state, bookings, restoredDuePaise }: ResumeSecti
             <ListRow
               key={fields.startDate}
               title={formatPeriod(fields, today)}
-              subtitle={joinDetails([seatLabel, getShiftName(view, fields.shiftId), planName])}
+              subtitle={joinDetails([seatLabel, getShiftNames(view, fields.shiftIds), planName])}
             />
           ))}
         </RowGroup>

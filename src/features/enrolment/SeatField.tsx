@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Chip, ChipRow, FormField, SelectField } from '../../components';
 import type { MembershipDraft } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
-import { getSeatLabel, getShiftName, t } from '../../i18n';
+import { getSeatLabel, getShiftNames, t } from '../../i18n';
 import { useChoiceErrorText } from './draftErrors';
 import { SeatPickerSheet } from './SeatPicker';
 import { describeFreeSeat } from './seatText';
@@ -16,10 +16,10 @@ const MAX_SHIFT_NAME_LENGTH = 10;
 export function SeatField({ form, draft }: { form: EnrolmentForm; draft: MembershipDraft }) {
   const { view, today } = useLibrary();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { availability, seatId, seatOption, shiftId, errors } = draft;
+  const { availability, seatId, seatOption, shiftIds, errors } = draft;
   const errorText = useChoiceErrorText(errors.seatId);
-  const shiftName = getShiftName(view, shiftId);
-  const isShiftNamed = shiftId !== null && shiftName.length <= MAX_SHIFT_NAME_LENGTH;
+  const shiftName = getShiftNames(view, shiftIds);
+  const isShiftNamed = shiftIds.length > 0 && shiftName.length <= MAX_SHIFT_NAME_LENGTH;
   const { freeCount, options, suggestedSeatId } = availability;
   const suggestedSeat = options.find(({ seat }) => seat.id === suggestedSeatId)?.seat;
 

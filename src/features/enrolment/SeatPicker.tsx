@@ -14,7 +14,7 @@ import {
 } from '../../components';
 import { getSeatAvailability, searchSeats, type SeatOption, type SeatRequest } from '../../domain';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
-import { formatPeriod, getShiftName, t } from '../../i18n';
+import { formatPeriod, getShiftNames, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { SEAT_TILE_GAP, SeatOptionTile } from './SeatOptionTile';
 import { describeSeatConflict, getSeatCaption } from './seatText';
@@ -71,7 +71,7 @@ export function SeatPicker({
   return (
     <SheetContent
       title={title ?? t('seats:picker.title')}
-      subtitle={`${getShiftName(view, request.shiftId)} · ${formatPeriod(request, today)}`}
+      subtitle={`${getShiftNames(view, request.shiftIds)} · ${formatPeriod(request, today)}`}
       scrollable={false}
     >
       <View style={styles.controls}>

@@ -11,7 +11,7 @@ test.each([
   await library.admitStudent({ name: 'Rahul Verma' });
   const request = {
     studentId: 'new',
-    shiftId: null,
+    shiftIds: [],
     startDate: '2027-02-10',
     endDate: '2027-03-11',
   };

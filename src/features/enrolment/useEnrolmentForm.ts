@@ -40,7 +40,7 @@ interface EnrolmentFormOptions extends Omit<
   isEdit?: boolean;
 }
 
-const MEMBERSHIP_FIELD_NAMES = ['planId', 'shiftId', 'seatId', 'endDate'] as const;
+const MEMBERSHIP_FIELD_NAMES = ['planId', 'shiftIds', 'seatId', 'endDate'] as const;
 const BILLING_FIELD_NAMES = ['feeText', 'discountText', 'paidText'] as const;
 
 export function getCorrectedEnrolment(correctedEntry?: RejectedEntry): Enrolment | undefined {

@@ -35,7 +35,7 @@ interface PlanCardProps {
 export function PlanCard({ plan, activeShifts, studentCount, onEdit, onOpenMenu }: PlanCardProps) {
   const isShiftPlan = plan.type === 'shift';
   const shiftPrices = (isShiftPlan ? activeShifts : []).flatMap((shift) => {
-    const pricePaise = getPlanPricePaise(plan, shift.id);
+    const pricePaise = getPlanPricePaise(plan, [shift.id]);
     return pricePaise === null ? [] : [{ shift, pricePaise }];
   });
   const needsShiftPrice = isShiftPlan && shiftPrices.length === 0;

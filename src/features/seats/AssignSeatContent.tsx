@@ -3,7 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 
 import { ChipGroup, MenuRow, RowGroup, SheetContent } from '../../components';
-import type { SeatDetail } from '../../domain';
+import { toShiftIds, type SeatDetail } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
 import { getShiftName, t } from '../../i18n';
 import { ExistingStudentContent } from './ExistingStudentContent';
@@ -28,7 +28,7 @@ export function AssignSeatContent({
   const [chosenShiftId, setChosenShiftId] = useState(preferredShiftId);
   const [isSearching, setIsSearching] = useState(false);
   const shiftId = freeShiftIds.includes(chosenShiftId) ? chosenShiftId : (freeShiftIds[0] ?? null);
-  const position = { seatId: seat.id, shiftId };
+  const position = { seatId: seat.id, shiftIds: toShiftIds(shiftId) };
 
   function admitNewStudent() {
     onClose();

@@ -13,16 +13,16 @@ import {
   useSnackbar,
 } from '../../components';
 import {
-  getExchangeTarget,
+  getMoveTarget,
   getMembershipStudent,
   getSeatOccupant,
-  type Membership,
+  type SeatedMembership,
   type SeatHolder,
   type SeatPosition,
 } from '../../domain';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
-import { getSeatLabel, getShiftName, t } from '../../i18n';
+import { getSeatLabel, getShiftNames, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { getHolderName } from '../enrolment/seatText';
 import { describePosition } from './seatText';
@@ -30,7 +30,7 @@ import { describePosition } from './seatText';
 interface HolderChoiceContentProps {
   seatId: string;
   holders: readonly SeatHolder[];
-  onChoose: (membership: Membership) => void;
+  onChoose: (membership: SeatedMembership) => void;
 }
 
 export function HolderChoiceContent({ seatId, holders, onChoose }: HolderChoiceContentProps) {
@@ -42,7 +42,7 @@ export function HolderChoiceContent({ seatId, holders, onChoose }: HolderChoiceC
           <StudentListRow
             key={membership.id}
             student={student}
-            subtitle={getShiftName(view, membership.shiftId)}
+            subtitle={getShiftNames(view, membership.shiftIds)}
             onPress={() => onChoose(membership)}
           />
         ))}
@@ -57,16 +57,22 @@ function PositionColumn({ label, position }: { label: string; position: SeatPosi
     <View style={styles.position}>
       <Text variant="label">{label}</Text>
       <Text variant="heading">{getSeatLabel(view, position.seatId)}</Text>
-      <Text variant="secondary">{getShiftName(view, position.shiftId)}</Text>
+      <Text variant="secondary">{getShiftNames(view, position.shiftIds)}</Text>
     </View>
   );
 }
 
-function ExchangePreview({ membership, other }: { membership: Membership; other: Membership }) {
+function ExchangePreview({
+  membership,
+  other,
+}: {
+  membership: SeatedMembership;
+  other: SeatedMembership;
+}) {
   const { view } = useLibrary();
   const student = useLibraryQuery(getMembershipStudent, membership);
   const name = getHolderName(view, membership);
-  const target = getExchangeTarget(membership, other);
+  const target = getMoveTarget(membership, other);
   return (
     <Panel>
       <View style={styles.row}>
@@ -94,8 +100,8 @@ function ExchangePreview({ membership, other }: { membership: Membership; other:
 }
 
 interface ExchangeContentProps {
-  first: Membership;
-  second: Membership;
+  first: SeatedMembership;
+  second: SeatedMembership;
   onExchanged: () => void;
 }
 

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
 import { Footer, Text } from '../../components';
-import type { Membership } from '../../domain';
+import type { SeatedMembership } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { getHolderName } from '../enrolment/seatText';
 import { describePosition } from './seatText';
 
 /** Says which seat to tap next in Exchange mode. */
-export function ExchangeFooter({ first }: { first: Membership | null }) {
+export function ExchangeFooter({ first }: { first: SeatedMembership | null }) {
   const { view } = useLibrary();
   return (
     <Footer>

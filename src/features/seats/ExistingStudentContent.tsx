@@ -16,6 +16,7 @@ import {
 import {
   ASSIGNMENT_ACTIONS,
   getMoveTarget,
+  isSeated,
   joinDetails,
   listAssignableStudents,
   type SeatPosition,
@@ -46,7 +47,7 @@ export function ExistingStudentContent({ position, onClose }: ExistingStudentCon
     if (action !== 'move') {
       onClose();
       openMembershipForm(action, student.id, position);
-    } else if (currentMembership) {
+    } else if (currentMembership && isSeated(currentMembership)) {
       const isMoved = await moveStudent(
         currentMembership,
         getMoveTarget(currentMembership, position),
@@ -63,7 +64,7 @@ export function ExistingStudentContent({ position, onClose }: ExistingStudentCon
         title={summary.student.name}
         titleVariant="rowTitle"
         subtitle={joinDetails([
-          membership && describePosition(view, membership),
+          membership && isSeated(membership) && describePosition(view, membership),
           describeEndDate(summary, today),
         ])}
         leading={<StudentAvatar student={summary.student} size={40} />}

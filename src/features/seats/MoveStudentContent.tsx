@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
 import { MenuRow, RowGroup, SheetContent, Text } from '../../components';
-import { getMoveRequest, joinDetails, listMoveShifts, type Membership } from '../../domain';
+import { getMoveRequest, joinDetails, listMoveShifts, type SeatedMembership } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
-import { getShiftName, t } from '../../i18n';
+import { getShiftName, getShiftNames, t } from '../../i18n';
 import { SeatPicker } from '../enrolment/SeatPicker';
 import { getHolderName } from '../enrolment/seatText';
 import { useMoveStudent } from './useMoveStudent';
 
 interface MoveStudentContentProps {
-  membership: Membership;
+  membership: SeatedMembership;
   onClose: () => void;
 }
 
@@ -22,16 +22,16 @@ export function MoveStudentContent({ membership, onClose }: MoveStudentContentPr
   const offeredShifts = otherShifts.filter(({ isDearer }) => canBill || !isDearer);
   const withheldShifts = otherShifts.filter((shift) => !offeredShifts.includes(shift));
   const [isChoosingShift, setIsChoosingShift] = useState(otherShifts.length > 0);
-  const [targetShiftId, setTargetShiftId] = useState(membership.shiftId);
+  const [targetShiftIds, setTargetShiftIds] = useState(membership.shiftIds);
   const title = t('seats:move.student', { name: getHolderName(view, membership) });
 
-  function chooseShift(shiftId: string | null) {
-    setTargetShiftId(shiftId);
+  function chooseShift(shiftIds: string[]) {
+    setTargetShiftIds(shiftIds);
     setIsChoosingShift(false);
   }
 
   async function chooseSeat(seatId: string) {
-    if (await moveStudent(membership, { seatId, shiftId: targetShiftId })) onClose();
+    if (await moveStudent(membership, { seatId, shiftIds: targetShiftIds })) onClose();
   }
 
   if (!isChoosingShift) {
@@ -39,7 +39,7 @@ export function MoveStudentContent({ membership, onClose }: MoveStudentContentPr
       <SeatPicker
         title={title}
         initialFilter="free"
-        request={getMoveRequest(view, today, membership, targetShiftId)}
+        request={getMoveRequest(view, today, membership, targetShiftIds)}
         selectedSeatId={membership.seatId}
         onSelect={chooseSeat}
       />
@@ -49,9 +49,9 @@ export function MoveStudentContent({ membership, onClose }: MoveStudentContentPr
     <SheetContent title={title} subtitle={t('seats:move.chooseShift')}>
       <RowGroup>
         <MenuRow
-          label={getShiftName(view, membership.shiftId)}
+          label={getShiftNames(view, membership.shiftIds)}
           description={t('seats:move.sameShift')}
-          onPress={() => chooseShift(membership.shiftId)}
+          onPress={() => chooseShift(membership.shiftIds)}
         />
         {offeredShifts.map(({ shiftId, freeCount, isDearer }) => (
           <MenuRow
@@ -61,7 +61,7 @@ export function MoveStudentContent({ membership, onClose }: MoveStudentContentPr
               t('seats:move.freeToday', { count: freeCount }),
               isDearer && t('seats:move.dearerShift'),
             ])}
-            onPress={() => chooseShift(shiftId)}
+            onPress={() => chooseShift([shiftId])}
           />
         ))}
       </RowGroup>

@@ -6,7 +6,7 @@ import { Divider, getListKey, screenListProps } from '../../components';
 import { isPendingSync, joinDetails, type SeatRow } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useScrollReset } from '../../hooks/useScrollReset';
-import { getShiftName } from '../../i18n';
+import { getShiftNames } from '../../i18n';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
 import { describeEndDate } from '../students/studentStatusText';
 import { SeatListRow } from './SeatListRow';
@@ -73,7 +73,7 @@ export function SeatCollection({
     const availability = describeAvailability(row, today);
     if (!holder) return <SeatListRow {...getItemProps(row)} title={availability} subtitle="" />;
     const subtitle = joinDetails([
-      row.holders.map(({ membership }) => getShiftName(view, membership.shiftId)).join(', '),
+      row.holders.map(({ membership }) => getShiftNames(view, membership.shiftIds)).join(', '),
       !secondHolder && describeEndDate(holder.studentSummary, today),
       availability,
     ]);

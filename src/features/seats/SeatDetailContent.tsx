@@ -16,10 +16,15 @@ import {
   useConfirm,
   useSnackbar,
 } from '../../components';
-import { isPendingSync, type Membership, type SeatDetail, type SeatHolder } from '../../domain';
+import {
+  isPendingSync,
+  type SeatedMembership,
+  type SeatDetail,
+  type SeatHolder,
+} from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
-import { formatPeriod, getShiftName, t } from '../../i18n';
+import { formatPeriod, getShiftNames, t } from '../../i18n';
 import { SeatHolderCard } from './SeatHolderCard';
 import { describeFreeShifts } from './seatText';
 
@@ -28,8 +33,8 @@ interface SeatDetailContentProps {
   onClose: () => void;
   onAssign: () => void;
   onRename: () => void;
-  onMove: (membership: Membership) => void;
-  onExchange: (membership: Membership) => void;
+  onMove: (membership: SeatedMembership) => void;
+  onExchange: (membership: SeatedMembership) => void;
 }
 
 export function SeatDetailContent({
@@ -99,7 +104,7 @@ export function SeatDetailContent({
         icon={RefreshCw}
         title={studentSummary.student.name}
         subtitle={t('seats:detail.renewed', {
-          shift: getShiftName(view, membership.shiftId),
+          shift: getShiftNames(view, membership.shiftIds),
           period: formatPeriod(membership, today),
         })}
       />

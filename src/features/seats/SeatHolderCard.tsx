@@ -10,9 +10,9 @@ import {
   StudentAvatar,
   Text,
 } from '../../components';
-import type { Membership, SeatHolder } from '../../domain';
+import type { SeatedMembership, SeatHolder } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
-import { formatPeriod, formatShiftHours, getShiftName, t } from '../../i18n';
+import { formatPeriod, formatShiftHours, getShiftNames, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { ContactButtons } from '../messages/ContactButtons';
 import { DueBadge } from '../students/DueBadge';
@@ -24,12 +24,12 @@ const MIN_AVATAR_LAYOUT_WIDTH = 360;
 interface SeatHolderCardProps {
   holder: SeatHolder;
   onClose: () => void;
-  onMove: (membership: Membership) => void;
-  onExchange: (membership: Membership) => void;
+  onMove: (membership: SeatedMembership) => void;
+  onExchange: (membership: SeatedMembership) => void;
 }
 
 export function SeatHolderCard({
-  holder: { membership, studentSummary, shift },
+  holder: { membership, studentSummary, shifts },
   onClose,
   onMove,
   onExchange,
@@ -52,8 +52,8 @@ export function SeatHolderCard({
 
   return (
     <Panel
-      label={getShiftName(view, membership.shiftId)}
-      trailing={shift && formatShiftHours(shift)}
+      label={getShiftNames(view, membership.shiftIds)}
+      trailing={shifts.map(formatShiftHours).join(', ') || undefined}
       style={styles.panel}
     >
       <View style={styles.student}>

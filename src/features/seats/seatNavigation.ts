@@ -1,10 +1,14 @@
 import { router } from 'expo-router';
 
-import type { SeatPosition } from '../../domain';
+import type { SeatPosition, SeatPreset } from '../../domain';
 import { buildFormHref } from '../enrolment/formRoutes';
 
+function toSeatPreset({ seatId, shiftIds }: SeatPosition): SeatPreset {
+  return { seatId, shiftId: shiftIds[0] ?? null };
+}
+
 export function openAdmissionForm(position: SeatPosition): void {
-  router.push(buildFormHref('/student/new', position));
+  router.push(buildFormHref('/student/new', toSeatPreset(position)));
 }
 
 export function openMembershipForm(
@@ -12,5 +16,5 @@ export function openMembershipForm(
   studentId: string,
   position: SeatPosition,
 ): void {
-  router.push(buildFormHref(`/student/${studentId}/${action}`, position));
+  router.push(buildFormHref(`/student/${studentId}/${action}`, toSeatPreset(position)));
 }

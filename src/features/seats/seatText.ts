@@ -6,7 +6,14 @@ import {
   type SeatPosition,
   type SeatRow,
 } from '../../domain';
-import { formatDate, formatDayAndMonth, getSeatLabel, getShiftName, t } from '../../i18n';
+import {
+  formatDate,
+  formatDayAndMonth,
+  getSeatLabel,
+  getShiftName,
+  getShiftNames,
+  t,
+} from '../../i18n';
 
 export type SeatAppearance = SeatRow['occupancy'] | 'expiring';
 
@@ -69,7 +76,7 @@ export function describeFreeShifts(
 }
 
 /** S4, or S4 (Morning) */
-export function describePosition(view: LibraryView, { seatId, shiftId }: SeatPosition): string {
+export function describePosition(view: LibraryView, { seatId, shiftIds }: SeatPosition): string {
   const label = getSeatLabel(view, seatId);
-  return shiftId === null ? label : `${label} (${getShiftName(view, shiftId)})`;
+  return shiftIds.length === 0 ? label : `${label} (${getShiftNames(view, shiftIds)})`;
 }

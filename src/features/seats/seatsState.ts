@@ -1,30 +1,30 @@
-import type { Membership, SeatHolder } from '../../domain';
+import type { SeatedMembership, SeatHolder } from '../../domain';
 
 export type SeatSheetState =
   | { kind: 'detail' | 'assign' | 'rename'; seatId: string }
   | { kind: 'addSeats' }
-  | { kind: 'move'; membership: Membership }
+  | { kind: 'move'; membership: SeatedMembership }
   | { kind: 'chooseHolder'; seatId: string; holders: readonly SeatHolder[] }
-  | { kind: 'confirmExchange'; first: Membership; second: Membership };
+  | { kind: 'confirmExchange'; first: SeatedMembership; second: SeatedMembership };
 
 export interface SeatsState {
   sheet: SeatSheetState | null;
   /** `null` outside Exchange mode. `first` is the student picked so far. */
-  exchange: { first: Membership | null } | null;
+  exchange: { first: SeatedMembership | null } | null;
 }
 
 export type SeatsAction =
   | { type: 'openSheet'; sheet: SeatSheetState }
   | { type: 'closeSheet' }
   | { type: 'pickSeat'; seatId: string; holders: readonly SeatHolder[] }
-  | { type: 'startExchange'; first: Membership | null }
-  | { type: 'pickHolder'; membership: Membership }
+  | { type: 'startExchange'; first: SeatedMembership | null }
+  | { type: 'pickHolder'; membership: SeatedMembership }
   | { type: 'endExchange' };
 
 export const INITIAL_SEATS_STATE: SeatsState = { sheet: null, exchange: null };
 
 /** Picking the first student again deselects them. */
-function pickHolder({ exchange }: SeatsState, membership: Membership): SeatsState {
+function pickHolder({ exchange }: SeatsState, membership: SeatedMembership): SeatsState {
   const first = exchange?.first;
   if (!first) return { sheet: null, exchange: { first: membership } };
   if (first.studentId === membership.studentId) return { sheet: null, exchange: { first: null } };

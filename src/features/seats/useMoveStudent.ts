@@ -1,5 +1,11 @@
 import { useConfirm, useSnackbar } from '../../components';
-import { getSeatOccupant, isDearerMove, type Membership, type SeatPosition } from '../../domain';
+import {
+  getSeatOccupant,
+  hasSameShifts,
+  isDearerMove,
+  type SeatedMembership,
+  type SeatPosition,
+} from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
 import { t } from '../../i18n';
@@ -24,12 +30,15 @@ export function useMoveStudent() {
   }
 
   return async function moveStudent(
-    membership: Membership,
+    membership: SeatedMembership,
     target: SeatPosition,
   ): Promise<boolean> {
     const name = getHolderName(view, membership);
     const position = describePosition(view, target);
-    if (target.seatId === membership.seatId && target.shiftId === membership.shiftId) {
+    if (
+      target.seatId === membership.seatId &&
+      hasSameShifts(target.shiftIds, membership.shiftIds)
+    ) {
       return showRejection(
         t('seats:move.unchangedTitle'),
         t('seats:move.unchanged', { name, position }),
@@ -40,7 +49,7 @@ export function useMoveStudent() {
     const sentences = [
       t('seats:move.confirmMessage', { position: describePosition(view, membership) }),
     ];
-    if (isDearerMove(view, today, membership, target.shiftId))
+    if (isDearerMove(view, today, membership, target.shiftIds))
       sentences.push(t('seats:move.dearerNote'));
     const isConfirmed = await requestConfirmation({
       title: t('seats:move.confirmTitle', { name, position }),

@@ -66,7 +66,7 @@ test.each([
       type: 'exchangeSeats',
       input: {
         first: { studentId: ids.studentId },
-        second: { studentId: ids.otherStudentId, seatId: ids.seatId, shiftId: null },
+        second: { studentId: ids.otherStudentId, seatId: ids.seatId, shiftIds: [] },
       },
     }),
     'With Bela · S2 · Full day',

@@ -1,5 +1,5 @@
 import { formatRupees, type MembershipFields, type PaymentFields } from '../../domain';
-import { formatDate, formatPaymentPhrase, getShiftName, t } from '../../i18n';
+import { formatDate, formatPaymentPhrase, getShiftNames, t } from '../../i18n';
 import type { Correction, CorrectionContext, Detail, EntryContext } from './presenterTypes';
 
 export function describeAmount(amountPaise: number | undefined): Detail {
@@ -17,12 +17,12 @@ export function describePayment(payment: PaymentFields, { today }: EntryContext)
 }
 
 export function describeSeat(
-  { seatId, shiftId }: Partial<MembershipFields>,
+  { seatId, shiftIds }: Partial<MembershipFields>,
   { view }: EntryContext,
 ): Detail[] {
   return [
     view?.getRecord('seats', seatId)?.label,
-    view && shiftId !== undefined && getShiftName(view, shiftId),
+    view && shiftIds !== undefined && getShiftNames(view, shiftIds),
   ];
 }
 

@@ -16,6 +16,7 @@ export const common = {
   receipt: 'Receipt',
   pendingSync: 'Pending sync',
   fullDay: 'Full day',
+  unreserved: 'Unreserved',
   unknownShift: 'a shift',
   formerStaff: 'Former staff',
   formerStudent: 'Former student',

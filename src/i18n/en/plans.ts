@@ -97,6 +97,8 @@ export const plans = {
     'There is already a shift called {{name}}. Use that one, or choose another name.',
   'rejection.lastEdit': '{{name}} edited it on {{date}}.',
   'rejection.changed.name': 'Changed in the meantime: name. Check it and edit again.',
+  'rejection.changed.seating': 'Changed in the meantime: seating. Check it and edit again.',
+  'rejection.changed.deposit': 'Changed in the meantime: deposit. Check it and edit again.',
   'rejection.changed.hours': 'Changed in the meantime: hours. Check it and edit again.',
   'rejection.changed.type': 'Changed in the meantime: plan type. Check it and edit again.',
   'rejection.changed.duration': 'Changed in the meantime: duration. Check it and edit again.',

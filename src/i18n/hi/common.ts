@@ -18,6 +18,7 @@ export const common: Translation<'common'> = {
   receipt: 'रसीद',
   pendingSync: 'सिंक बाकी',
   fullDay: 'पूरा दिन',
+  unreserved: 'बिना तय सीट',
   unknownShift: 'एक शिफ़्ट',
   formerStaff: 'पुराना स्टाफ़',
   formerStudent: 'पुराना विद्यार्थी',

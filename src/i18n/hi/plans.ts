@@ -98,6 +98,8 @@ export const plans: Translation<'plans'> = {
   'rejection.duplicateShiftName': '{{name}} नाम की शिफ़्ट पहले से है। वही इस्तेमाल करें, या दूसरा नाम रखें।',
   'rejection.lastEdit': '{{name}} ने {{date}} को बदलाव किया था।',
   'rejection.changed.name': 'इस बीच यह बदल चुका है: नाम। देखकर दोबारा बदलें।',
+  'rejection.changed.seating': 'इस बीच यह बदल चुका है: सीट का तरीका। देखकर दोबारा बदलें।',
+  'rejection.changed.deposit': 'इस बीच यह बदल चुका है: सिक्योरिटी। देखकर दोबारा बदलें।',
   'rejection.changed.hours': 'इस बीच यह बदल चुका है: समय। देखकर दोबारा बदलें।',
   'rejection.changed.type': 'इस बीच यह बदल चुका है: प्लान का प्रकार। देखकर दोबारा बदलें।',
   'rejection.changed.duration': 'इस बीच यह बदल चुका है: अवधि। देखकर दोबारा बदलें।',

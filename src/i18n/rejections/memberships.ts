@@ -27,6 +27,7 @@ export const MEMBERSHIP_DESCRIBERS: RejectionDescribers<MembershipRejection> = {
     return appendChange(message, change, context);
   },
   noPaidDays: () => t('enrolment:rejection.noPaidDays'),
+  planSeatMismatch: () => t('enrolment:rejection.planSeatMismatch'),
   planShiftMismatch: () => t('enrolment:rejection.planShiftMismatch'),
   priceAboveInvoice: () => t('enrolment:rejection.priceAboveInvoice'),
   periodAboveInvoice: ({ latestEndDate }, { today }) =>

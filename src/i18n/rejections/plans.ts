@@ -15,6 +15,8 @@ const FIELD_KEYS: Record<SetupField, PlainKey> = {
   durationUnit: 'plans:rejection.changed.duration',
   pricePaise: 'plans:rejection.changed.price',
   shiftPricesPaise: 'plans:rejection.changed.price',
+  isUnreserved: 'plans:rejection.changed.seating',
+  depositPaise: 'plans:rejection.changed.deposit',
   registrationFeePaise: 'plans:rejection.changed.registrationFee',
 };
 

@@ -1,6 +1,6 @@
 import type { SeatRejection } from '../../domain';
 import { formatPeriod } from '../dateFormat';
-import { getOtherStudentName, getSeatLabel, getShiftName } from '../names';
+import { getOtherStudentName, getSeatLabel, getShiftNames } from '../names';
 import { t } from '../translate';
 import { formatAttribution } from './billing';
 import type { RejectionDescribers } from './describers';
@@ -15,7 +15,7 @@ export const SEAT_DESCRIBERS: RejectionDescribers<SeatRejection> = {
     if (!view) return t('seats:rejection.seatTaken', values);
     return t('seats:rejection.seatConflict', {
       ...values,
-      shift: getShiftName(view, conflict.shiftId),
+      shift: getShiftNames(view, conflict.shiftIds),
     });
   },
   seatInactive: ({ seatId }, { view }) =>
@@ -28,10 +28,10 @@ export const SEAT_DESCRIBERS: RejectionDescribers<SeatRejection> = {
       name: getOtherStudentName(view, studentId),
     }),
   duplicateSeatLabel: ({ label }) => t('seats:rejection.duplicateSeatLabel', { label }),
-  dearerShiftMove: ({ studentId, shiftId }, { view }) =>
+  dearerShiftMove: ({ studentId, shiftIds }, { view }) =>
     t('seats:rejection.dearerShiftMove', {
       name: getOtherStudentName(view, studentId),
-      shift: view ? getShiftName(view, shiftId) : t('common:unknownShift'),
+      shift: view ? getShiftNames(view, shiftIds) : t('common:unknownShift'),
     }),
   studentMoved: ({ studentId, lastChange }, context) => {
     const message = t('seats:rejection.studentMoved', {

@@ -22,8 +22,14 @@ export function pickMembership({ random, view }: UserContext) {
 function generateRenewal(context: UserContext) {
   const membership = pickMembership(context);
   if (!membership) return undefined;
-  const { studentId, planId, seatId, shiftId, endDate } = membership;
-  return buildRenewal({ studentId, planId, seatId, shiftId, startDate: addDaysToDate(endDate, 1) });
+  const { studentId, planId, seatId, shiftIds, endDate } = membership;
+  return buildRenewal({
+    studentId,
+    planId,
+    seatId,
+    shiftIds,
+    startDate: addDaysToDate(endDate, 1),
+  });
 }
 
 function generateMembershipEdit(context: UserContext) {
@@ -73,7 +79,7 @@ function generateReturn({ random, view, member, today }: UserContext) {
   if (!previous) return undefined;
   const { id: studentId, mobile, leftAt } = student;
   const returning = { studentId, mobile, expectedStudent: { mobile, leftAt } };
-  const { planId, seatId, shiftId } = previous;
+  const { planId, seatId, shiftIds } = previous;
 
   const periods = getResumablePeriods(view, today, studentId);
   const [membership, ...renewals] = getResumedBookings(view, today, { periods, seatId }).map(
@@ -86,7 +92,7 @@ function generateReturn({ random, view, member, today }: UserContext) {
   if (membership && random.nextBoolean()) {
     return { type: 'resumeMembership', input: { ...returning, membership, renewals } };
   }
-  const enrolment = buildEnrolment({ planId, seatId, shiftId, startDate: today });
+  const enrolment = buildEnrolment({ planId, seatId, shiftIds, startDate: today });
   return { type: 'rejoinStudent', input: { ...returning, ...enrolment } };
 }
 

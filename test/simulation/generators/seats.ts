@@ -16,7 +16,7 @@ function generateRelocation(context: UserContext) {
   const seatId = random.pickItem(view.listRecords('seats')).id;
   return {
     type: 'moveStudent',
-    input: { occupant: first, target: { seatId, shiftId: first.shiftId } },
+    input: { occupant: first, target: { seatId, shiftIds: first.shiftIds } },
   };
 }
 

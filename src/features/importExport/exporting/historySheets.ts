@@ -12,7 +12,7 @@ import {
   PAYMENT_MODE_LABELS,
   type LibraryView,
 } from '../../../domain';
-import { getPaymentModeLabel, getShiftName, getStaffName, t } from '../../../i18n';
+import { getPaymentModeLabel, getShiftNames, getStaffName, t } from '../../../i18n';
 import {
   buildSheetContent,
   defineAmountColumn,
@@ -38,7 +38,7 @@ export function buildMembershipsSheet(view: LibraryView): SheetContent {
     ...defineStudentColumns(view),
     defineTextColumn('Plan', (row) => view.getRecord('plans', row.planId)?.name, 20),
     defineTextColumn('Seat', (row) => view.getRecord('seats', row.seatId)?.label, 8),
-    defineTextColumn('Shift', (row) => getShiftName(view, row.shiftId)),
+    defineTextColumn('Shift', (row) => getShiftNames(view, row.shiftIds)),
     defineDateColumn('Start date', (row) => row.startDate),
     defineDateColumn('End date', (row) => row.endDate),
     defineDateColumn('Left on', (row) => row.releasedOn),

@@ -5,6 +5,7 @@ import {
   compareStudentNames,
   compareText,
   countPeriodDays,
+  hasSameShifts,
   isUnreleased,
   LIMITS,
   listStudentSummaries,
@@ -15,7 +16,7 @@ import {
   type Student,
   type StudentSummary,
 } from '../../../domain';
-import { getShiftName } from '../../../i18n';
+import { getShiftNames } from '../../../i18n';
 import { FIELD_LABELS } from '../reading/columns';
 import {
   buildSheetContent,
@@ -44,7 +45,7 @@ interface StudentRow extends MembershipRun {
 function continuesRun({ first, endDate }: MembershipRun, next: Membership): boolean {
   return (
     next.seatId === first.seatId &&
-    next.shiftId === first.shiftId &&
+    hasSameShifts(next.shiftIds, first.shiftIds) &&
     next.startDate === addDaysToDate(endDate, 1) &&
     countPeriodDays({ startDate: first.startDate, endDate: next.endDate }) <= LIMITS.membershipDays
   );
@@ -113,8 +114,8 @@ export function buildStudentsSheet(
     .flatMap((summary) => buildStudentRows(view, summary));
 
   function formatHours({ first }: StudentRow): string | undefined {
-    const shift = view.getRecord('shifts', first.shiftId);
-    return shift && `${shift.startTime}-${shift.endTime}`;
+    const shifts = first.shiftIds.flatMap((shiftId) => view.getRecord('shifts', shiftId) ?? []);
+    return shifts.map((shift) => `${shift.startTime}-${shift.endTime}`).join(' + ') || undefined;
   }
 
   return buildSheetContent(rows, [
@@ -126,7 +127,7 @@ export function buildStudentsSheet(
       (row) => view.getRecord('seats', row.first.seatId)?.label,
       8,
     ),
-    defineTextColumn(FIELD_LABELS.shift, (row) => getShiftName(view, row.first.shiftId)),
+    defineTextColumn(FIELD_LABELS.shift, (row) => getShiftNames(view, row.first.shiftIds)),
     defineTextColumn(FIELD_LABELS.shiftHours, formatHours),
     defineTextColumn(
       FIELD_LABELS.plan,

@@ -122,7 +122,7 @@ export class RowPlanner {
 
     const shift = getTargetShift(shiftGroup);
     const period = getRowPeriod(row, plan, choices.defaultStartDate);
-    const claim = { id: generateId(), shiftId: shift?.id ?? null, ...period };
+    const claim = { id: generateId(), shiftIds: shift ? [shift.id] : [], ...period };
     // A left student holds no seat, so any seat is free for them.
     const heldFrom = isLeftRow(row) ? addDaysToDate(period.endDate, 1) : null;
     const seatAssignedOn = heldFrom ?? getSeatAssignedOn(period, today);
@@ -135,7 +135,7 @@ export class RowPlanner {
         'The seat is missing, and none is free. Type a new seat.',
       );
 
-    for (const id of [seat.id, claim.shiftId, plan.id]) {
+    for (const id of [seat.id, ...claim.shiftIds, plan.id]) {
       const setupFailure = this.setupFailuresById.get(id);
       if (setupFailure) return buildProblemRow(entry, null, setupFailure);
     }

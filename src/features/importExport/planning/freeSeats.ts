@@ -19,15 +19,15 @@ export async function createFreeSeatFinder(draft: LibraryDraft) {
     .sort((first, second) => compareText(first.sortKey, second.sortKey))
     .map(({ seat }) => seat);
   /** A search resumes where the last one for its shift ended, so that all rows cost one pass. */
-  const startIndexesByShiftId = new Map<string | null, number>();
+  const startIndexesByShiftId = new Map<string, number>();
 
   return async function findFreeSeat(claim: SeatClaim): Promise<Seat | undefined> {
     if (getSeatHoldPeriod(claim).startDate > claim.endDate) return seats[0];
-    const startIndex = startIndexesByShiftId.get(claim.shiftId) ?? 0;
+    const startIndex = startIndexesByShiftId.get(claim.shiftIds.join()) ?? 0;
     for (const [offset, seat] of seats.slice(startIndex).entries()) {
       const holders = await recordReader.listSeatMemberships(seat.id, claim.startDate);
       if (!findSeatConflict(claim, holders, shifts)) return seat;
-      startIndexesByShiftId.set(claim.shiftId, startIndex + offset + 1);
+      startIndexesByShiftId.set(claim.shiftIds.join(), startIndex + offset + 1);
     }
     return undefined;
   };

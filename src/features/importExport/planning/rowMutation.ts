@@ -64,7 +64,7 @@ export function buildRowEnrolment(
   plan: PlanFields,
   { today, choices, generateId }: RowContext,
 ): Enrolment | { reason: string } {
-  const feePaise = row.feePaise ?? getPlanPricePaise(plan, membership.shiftId);
+  const feePaise = row.feePaise ?? getPlanPricePaise(plan, membership.shiftIds);
   if (feePaise === null)
     return { reason: `The fee is missing, and ${plan.name} has no price for this shift.` };
   const amounts = completeAmounts({ ...row, feePaise });

@@ -43,7 +43,7 @@ export function removeUnusedSetup(
   memberships: readonly Enrolment['membership'][],
 ): SetupMutation[] {
   const usedIds = new Set(
-    memberships.flatMap(({ seatId, shiftId, planId }) => [seatId, shiftId, planId]),
+    memberships.flatMap(({ seatId, shiftIds, planId }) => [seatId, ...shiftIds, planId]),
   );
   return mutations
     .filter((mutation) => listCreatedIds(mutation).some((id) => usedIds.has(id)))

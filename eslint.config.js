@@ -11,6 +11,7 @@ const STATE_DIRECTORIES = ['src/session', 'src/sync', 'src/services', 'src/i18n'
 /** Each directory, and the directories of app/ and src/ that it may import. */
 const ALLOWED_IMPORTS = {
   'src/features': [
+    'src/registers',
     'src/shared',
     'src/components',
     'src/hooks',
@@ -21,6 +22,7 @@ const ALLOWED_IMPORTS = {
   'src/shared': ['src/eventLoop', 'src/components', 'src/hooks', 'src/theme', ...STATE_DIRECTORIES],
   'src/components': ['src/hooks', 'src/theme', ...STATE_DIRECTORIES],
   'src/hooks': ['src/theme', ...STATE_DIRECTORIES],
+  'src/registers': ['src/eventLoop', 'src/services', 'src/i18n', 'src/domain'],
   'src/session': ['src/sync', 'src/services', 'src/i18n', 'src/domain'],
   'src/sync': ['src/services', 'src/domain', 'src/eventLoop'],
   'src/services': ['src/i18n', 'src/domain'],
@@ -184,7 +186,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/domain/**', 'src/sync/**'],
+    files: ['src/domain/**', 'src/registers/**', 'src/sync/**'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': [
@@ -193,7 +195,7 @@ module.exports = defineConfig([
           patterns: [
             {
               regex: '^(@?react|@?expo|@?firebase|node:)',
-              message: 'src/domain and src/sync are plain TypeScript, with no platform imports.',
+              message: 'This directory is plain TypeScript, with no platform imports.',
             },
           ],
         },

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 
-import { previewRegisterFile } from '../src/features/importExport/reading/previewRegisterFile';
+import { previewRegisterFile } from '../src/registers/reading/previewRegisterFile';
 
 /** Exits with 1 when no row could be read, and with 2 when there is no file to read. */
 async function printPreview(fileArgument: string | undefined): Promise<void> {

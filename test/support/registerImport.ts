@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { LibraryView, listStudentSummaries } from '../../src/domain';
-import { createImportChoices } from '../../src/features/importExport/planning/importChoices';
-import { planImport } from '../../src/features/importExport/planning/planImport';
-import { readRegister } from '../../src/features/importExport/reading/readRegister';
-import { readRegisterFile } from '../../src/features/importExport/reading/readRegisterFile';
+import { createImportChoices } from '../../src/registers/planning/importChoices';
+import { planImport } from '../../src/registers/planning/planImport';
+import { readRegister } from '../../src/registers/reading/readRegister';
+import { readRegisterFile } from '../../src/registers/reading/readRegisterFile';
 import { getShiftNames } from '../../src/i18n';
 import { buildLibrary, buildMember, LibraryFixture } from './libraryFixture';
 

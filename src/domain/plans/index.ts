@@ -6,4 +6,5 @@ export * from './plans';
 export * from './records';
 export * from './rejections';
 export * from './setupEdits';
+export * from './shiftPresets';
 export * from './shifts';

@@ -19,8 +19,8 @@ import {
   REGISTER_FIELDS,
   type ColumnMapping,
   type RegisterField,
-} from './reading/columns';
-import { listFilledColumns, type TableColumn } from './reading/registerTable';
+} from '../../registers/reading/columns';
+import { listFilledColumns, type TableColumn } from '../../registers/reading/registerTable';
 import { getSourceName, type RegisterSource } from './registerSource';
 
 const IGNORED_LABEL = 'Do not import';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { EmptyState, Header, Screen } from '../../components';
 import { formatCount, formatRupees } from '../../domain';
 import { ImportProgress } from './ImportProgress';
-import type { ImportSummary } from './planning/importSummary';
+import type { ImportSummary } from '../../registers/planning/importSummary';
 
 export function DoneStep({ summary }: { summary: ImportSummary }) {
   const { studentCount, paidPaise, duePaise } = summary;

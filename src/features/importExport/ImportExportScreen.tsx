@@ -16,7 +16,8 @@ import {
 } from '../../components';
 import { formatInteger, hasAccess } from '../../domain';
 import { useLibrary, useMember } from '../../hooks/useLibrary';
-import { buildLibraryWorkbook, listReadableSheets } from './exporting/workbook';
+import { t } from '../../i18n';
+import { buildLibraryWorkbook, listReadableSheets } from '../../registers/exporting/workbook';
 import { ImportProgress } from './ImportProgress';
 import { useShareWorkbook } from './useShareWorkbook';
 
@@ -42,8 +43,8 @@ export function ImportExportScreen() {
   const member = useMember();
   const { shareWorkbook, progress, error } = useShareWorkbook();
   const isOwner = hasAccess(member, 'owner');
-  const sheets = listReadableSheets(member).map(({ name, collectionName }) => ({
-    name,
+  const sheets = listReadableSheets(member).map(({ nameKey, collectionName }) => ({
+    name: t(nameKey),
     recordCount: view.listRecords(collectionName).length,
   }));
   const hasRecords = sheets.some((sheet) => sheet.recordCount > 0);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { DoneStep } from './DoneStep';
-import type { ImportSummary } from './planning/importSummary';
+import type { ImportSummary } from '../../registers/planning/importSummary';
 import { PreviewStep } from './preview/PreviewStep';
 import type { RegisterSource } from './registerSource';
 import { SourceStep } from './SourceStep';

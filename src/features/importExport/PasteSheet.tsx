@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { BottomSheet, Button, SheetContent, TextField } from '../../components';
-import { readRegisterText } from './reading/readRegisterText';
+import { readRegisterText } from '../../registers/reading/readRegisterText';
 import type { RegisterSource } from './registerSource';
 
 interface PasteSheetProps {

@@ -18,10 +18,10 @@ import {
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
-import { buildSampleWorkbook } from './exporting/workbook';
+import { buildSampleWorkbook } from '../../registers/exporting/workbook';
 import { ImportProgress } from './ImportProgress';
 import { PasteSheet } from './PasteSheet';
-import { BYTE_LIMIT_TEXT, ROW_LIMIT_TEXT } from './reading/registerTable';
+import { BYTE_LIMIT_TEXT, ROW_LIMIT_TEXT } from '../../registers/reading/registerTable';
 import type { RegisterSource } from './registerSource';
 import { useReadRegisterFile } from './useReadRegisterFile';
 import { useShareWorkbook } from './useShareWorkbook';

@@ -2,8 +2,8 @@ import { unzipSync } from 'fflate';
 
 import { buildMember, createLibraryFixture } from '../../../test/support/libraryFixture';
 import { buildRegisterFile, importRegister } from '../../../test/support/registerImport';
-import { buildLibraryWorkbook } from './exporting/workbook';
-import { previewRegisterFile } from './reading/previewRegisterFile';
+import { buildLibraryWorkbook } from '../../registers/exporting/workbook';
+import { previewRegisterFile } from '../../registers/reading/previewRegisterFile';
 
 jest.mock('stream', () => {
   throw new Error('React Native has no stream module');

@@ -1,5 +1,5 @@
 import type { PickedFile } from '../../services/interfaces';
-import type { RegisterTable } from './reading/registerTable';
+import type { RegisterTable } from '../../registers/reading/registerTable';
 
 export interface RegisterSource {
   /** `null` for pasted rows. */

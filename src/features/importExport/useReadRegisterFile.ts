@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { waitForNextFrame } from '../../eventLoop/yielding';
 import { useServices } from '../../hooks/useServices';
 import type { PickedFile } from '../../services/interfaces';
-import { readRegisterFile } from './reading/readRegisterFile';
+import { readRegisterFile } from '../../registers/reading/readRegisterFile';
 import type { RegisterSource } from './registerSource';
 
 const FAILURE_MESSAGE = 'This file could not be opened. Save it on the phone, and choose it again.';

@@ -30,7 +30,7 @@ import {
   getOtherStudentName,
   t,
 } from '../../i18n';
-import { buildLibraryWorkbook } from '../importExport/exporting/workbook';
+import { buildLibraryWorkbook } from '../../registers/exporting/workbook';
 import { useShareWorkbook } from '../importExport/useShareWorkbook';
 import { openLibraryPicker } from './openLibraryPicker';
 

@@ -34,6 +34,7 @@ export { reports } from './reports';
 export { seatMutations } from './seatMutations';
 export { seats } from './seats';
 export { settings } from './settings';
+export { sheets } from './sheets';
 export { shell } from './shell';
 export { studentMutations } from './studentMutations';
 export { students } from './students';

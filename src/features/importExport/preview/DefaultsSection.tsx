@@ -25,7 +25,7 @@ import {
   receiptNoSchema,
 } from '../../../domain';
 import { useLibrary } from '../../../hooks/useLibrary';
-import type { ImportChoices } from '../planning/importChoices';
+import type { ImportChoices } from '../../../registers/planning/importChoices';
 import type { ImportPreview } from './useImportPreview';
 
 const receiptFormSchema = z.object({ receiptNo: createCountTextSchema(receiptNoSchema) });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { DetailRow, Divider, Panel, Text } from '../../../components';
 import { formatRupees } from '../../../domain';
 import { formatMonth } from '../../../i18n';
-import type { ImportSummary } from '../planning/importSummary';
+import type { ImportSummary } from '../../../registers/planning/importSummary';
 
 export function MoneyPanel({ summary }: { summary: ImportSummary }) {
   if (summary.paidPaise === 0) return null;

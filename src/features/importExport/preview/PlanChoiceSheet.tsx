@@ -5,7 +5,7 @@ import { OptionSheet, useSnackbar, type Option } from '../../../components';
 import { formatCount, listActivePlans } from '../../../domain';
 import { useLibrary } from '../../../hooks/useLibrary';
 import { PlanSheet } from '../../plans/PlanSheet';
-import type { PlanGroup } from '../planning/planGroups';
+import type { PlanGroup } from '../../../registers/planning/planGroups';
 import { describePlanTerms, getPlanGroupTitle } from './groupText';
 
 const INFERRED_PLAN = 'inferred';

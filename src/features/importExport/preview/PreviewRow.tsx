@@ -8,11 +8,11 @@ import { Avatar, Badge, IconTile, ListRow, Text } from '../../../components';
 import { formatMobile, formatRupees, type LocalDate } from '../../../domain';
 import { formatPeriod } from '../../../i18n';
 import { DueBadge } from '../../students/DueBadge';
-import { calculateEnrolmentDue } from '../planning/importSummary';
-import type { PlannedRow } from '../planning/planImport';
-import { isLeftRow } from '../planning/rowMutation';
-import type { ReadyRow } from '../planning/RowPlanner';
-import { describeProblems } from '../reading/readRegister';
+import { calculateEnrolmentDue } from '../../../registers/planning/importSummary';
+import type { PlannedRow } from '../../../registers/planning/planImport';
+import { isLeftRow } from '../../../registers/planning/rowMutation';
+import type { ReadyRow } from '../../../registers/planning/RowPlanner';
+import { describeProblems } from '../../../registers/reading/readRegister';
 
 interface PreviewRowProps<Row = PlannedRow> {
   row: Row;

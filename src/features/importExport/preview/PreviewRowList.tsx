@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import { BottomSheet, Divider, EmptyState, screenListProps } from '../../../components';
 import { useToday } from '../../../hooks/useToday';
-import type { PlannedRow } from '../planning/planImport';
-import type { DateOrder } from '../reading/dateCells';
-import type { RowCells } from '../reading/readRow';
+import type { PlannedRow } from '../../../registers/planning/planImport';
+import type { DateOrder } from '../../../registers/reading/dateCells';
+import type { RowCells } from '../../../registers/reading/readRow';
 import { PreviewRow } from './PreviewRow';
 import { RowForm } from './RowForm';
 

@@ -18,8 +18,8 @@ import {
 } from '../../../components';
 import { formatCount, formatInteger, formatRupees } from '../../../domain';
 import { ImportProgress } from '../ImportProgress';
-import type { PlannedRow } from '../planning/planImport';
-import type { RowCells } from '../reading/readRow';
+import type { PlannedRow } from '../../../registers/planning/planImport';
+import type { RowCells } from '../../../registers/reading/readRow';
 import { PreviewRowList, type RowTab } from './PreviewRowList';
 import type { ImportPreview, RowProgress } from './useImportPreview';
 

@@ -16,10 +16,10 @@ import {
   useConfirm,
   type Option,
 } from '../../../components';
-import { findMappedField, type ColumnMapping } from '../reading/columns';
-import type { DateOrder } from '../reading/dateCells';
-import type { RegisterReading } from '../reading/readRegister';
-import { listFilledColumns } from '../reading/registerTable';
+import { findMappedField, type ColumnMapping } from '../../../registers/reading/columns';
+import type { DateOrder } from '../../../registers/reading/dateCells';
+import type { RegisterReading } from '../../../registers/reading/readRegister';
+import { listFilledColumns } from '../../../registers/reading/registerTable';
 import type { RegisterSource } from '../registerSource';
 import { useReadRegisterFile } from '../useReadRegisterFile';
 

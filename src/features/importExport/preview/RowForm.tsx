@@ -13,12 +13,16 @@ import {
   SheetContent,
   type TextFieldProps,
 } from '../../../components';
-import type { PlannedRow } from '../planning/planImport';
-import { FIELD_LABELS, REGISTER_FIELDS, type RegisterField } from '../reading/columns';
-import { parseDateCell, type DateOrder } from '../reading/dateCells';
-import { DATE_FIELDS, describeProblems } from '../reading/readRegister';
-import { readRow, type RowCells } from '../reading/readRow';
-import { cleanCell } from '../reading/valueCells';
+import type { PlannedRow } from '../../../registers/planning/planImport';
+import {
+  FIELD_LABELS,
+  REGISTER_FIELDS,
+  type RegisterField,
+} from '../../../registers/reading/columns';
+import { parseDateCell, type DateOrder } from '../../../registers/reading/dateCells';
+import { DATE_FIELDS, describeProblems } from '../../../registers/reading/readRegister';
+import { readRow, type RowCells } from '../../../registers/reading/readRow';
+import { cleanCell } from '../../../registers/reading/valueCells';
 
 /** Shown even when the register has no column for them. */
 const USUAL_FIELDS: readonly RegisterField[] = [

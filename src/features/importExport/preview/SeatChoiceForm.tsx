@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import { formatCount } from '../../../domain';
 import { useLibrary } from '../../../hooks/useLibrary';
-import { createSeatFinder, type SeatGroup } from '../planning/seatGroups';
+import { createSeatFinder, type SeatGroup } from '../../../registers/planning/seatGroups';
 import { describeSeatTarget } from './groupText';
 
 /** A `null` id creates the seat. */

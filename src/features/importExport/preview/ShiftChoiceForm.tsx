@@ -11,8 +11,8 @@ import {
 import { formatCount, FULL_DAY_LABEL, listActiveShifts } from '../../../domain';
 import { useLibrary } from '../../../hooks/useLibrary';
 import { describeRejection, formatShiftHours } from '../../../i18n';
-import type { ShiftChoice } from '../planning/importChoices';
-import type { ShiftGroup } from '../planning/shiftGroups';
+import type { ShiftChoice } from '../../../registers/planning/importChoices';
+import type { ShiftGroup } from '../../../registers/planning/shiftGroups';
 import { getShiftGroupTitle } from './groupText';
 
 const NEW_SHIFT = 'new';

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 
 import { Banner, BottomSheet, MenuRow, RowGroup, SectionLabel } from '../../../components';
 import { formatCount } from '../../../domain';
-import { replaceChoice, type ImportChoices } from '../planning/importChoices';
-import type { PlanGroup } from '../planning/planGroups';
-import type { UnknownGroups } from '../planning/setupMutations';
-import type { ShiftGroup } from '../planning/shiftGroups';
+import { replaceChoice, type ImportChoices } from '../../../registers/planning/importChoices';
+import type { PlanGroup } from '../../../registers/planning/planGroups';
+import type { UnknownGroups } from '../../../registers/planning/setupMutations';
+import type { ShiftGroup } from '../../../registers/planning/shiftGroups';
 import {
   describePlanTarget,
   describeSeatGroups,

@@ -5,9 +5,9 @@ import {
   type PlanFields,
 } from '../../../domain';
 import { formatDuration, formatShiftHours } from '../../../i18n';
-import type { PlanGroup } from '../planning/planGroups';
-import type { SeatGroup } from '../planning/seatGroups';
-import type { ShiftGroup } from '../planning/shiftGroups';
+import type { PlanGroup } from '../../../registers/planning/planGroups';
+import type { SeatGroup } from '../../../registers/planning/seatGroups';
+import type { ShiftGroup } from '../../../registers/planning/shiftGroups';
 
 const LISTED_SEAT_COUNT = 6;
 

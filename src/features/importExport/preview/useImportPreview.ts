@@ -2,11 +2,15 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useLibrary, useMember } from '../../../hooks/useLibrary';
 import { useServices } from '../../../hooks/useServices';
-import type { ImportChoices } from '../planning/importChoices';
-import { summarizeImport, type ImportSummary } from '../planning/importSummary';
-import { planImport, type ImportPlan } from '../planning/planImport';
-import { readRegister, type ReadingChoices, type RegisterReading } from '../reading/readRegister';
-import type { RegisterTable } from '../reading/registerTable';
+import type { ImportChoices } from '../../../registers/planning/importChoices';
+import { summarizeImport, type ImportSummary } from '../../../registers/planning/importSummary';
+import { planImport, type ImportPlan } from '../../../registers/planning/planImport';
+import {
+  readRegister,
+  type ReadingChoices,
+  type RegisterReading,
+} from '../../../registers/reading/readRegister';
+import type { RegisterTable } from '../../../registers/reading/registerTable';
 
 export interface ImportPreview {
   reading: RegisterReading;

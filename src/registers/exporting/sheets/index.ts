@@ -1,0 +1,7 @@
+// One sheet for each collection but the set-up. The workbook has them in the order of `COLLECTIONS`.
+export { EXPENSES_SHEET } from './expenses';
+export { INVOICES_SHEET } from './invoices';
+export { MEMBERSHIPS_SHEET } from './memberships';
+export { PAYMENTS_SHEET } from './payments';
+export { REJECTED_PAYMENTS_SHEET } from './rejectedPayments';
+export { STUDENTS_SHEET } from './students';

@@ -1,0 +1,43 @@
+import { comparePayments, getCollectedPaise } from '../../../domain';
+import { formatVoidReason, getPaymentModeLabel, getStaffName, t } from '../../../i18n';
+import {
+  buildSheetContent,
+  defineAmountColumn,
+  defineDateColumn,
+  defineNumberColumn,
+  defineStudentColumns,
+  defineTextColumn,
+  type SheetDefinition,
+} from '../sheetCells';
+
+/** The Collected column sums to the library's collections: a refund is negative, a void is 0. */
+export const PAYMENTS_SHEET: SheetDefinition = {
+  collectionName: 'payments',
+  nameKey: 'sheets:name.payments',
+  buildSheet(view) {
+    const rows = [...view.listRecords('payments')].sort(comparePayments);
+    return buildSheetContent(rows, [
+      defineDateColumn(t('sheets:date'), (row) => row.paidOn),
+      defineNumberColumn(
+        t('sheets:receiptNo'),
+        (row) => view.getRecord('invoices', row.invoiceId)?.receiptNo,
+      ),
+      ...defineStudentColumns(view),
+      defineTextColumn(t('sheets:type'), (row) => t(`sheets:kind.${row.kind}`), 10),
+      defineTextColumn(t('sheets:mode'), (row) => getPaymentModeLabel(row.mode), 8),
+      defineAmountColumn(t('sheets:amount'), (row) => row.amountPaise),
+      defineAmountColumn(t('sheets:collected'), getCollectedPaise),
+      defineTextColumn(
+        t('sheets:voidReason'),
+        (row) => row.voidReason && formatVoidReason(row.voidReason),
+        20,
+      ),
+      defineTextColumn(
+        t('sheets:recordedBy'),
+        (row) => getStaffName(view.library, row.recordedBy),
+        20,
+      ),
+      defineTextColumn(t('sheets:note'), (row) => row.note, 40),
+    ]);
+  },
+};

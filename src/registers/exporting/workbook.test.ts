@@ -1,0 +1,195 @@
+import fc from 'fast-check';
+import { strFromU8, unzipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
+
+import {
+  buildDeparture,
+  buildExpense,
+  buildManager,
+  buildMember,
+  buildRefund,
+  buildVoid,
+  createLibraryFixture,
+} from '../../../test/support/libraryFixture';
+import {
+  applyOperation,
+  createContendedLibrary,
+  createOperationsArbitrary,
+  MONEY_OPERATION_TYPES,
+  SEAT_OPERATION_TYPES,
+} from '../../../test/support/randomOperations';
+import {
+  createEmptyLibrary,
+  importRegister,
+  listStudentFacts,
+  planRegister,
+} from '../../../test/support/registerImport';
+import { buildLibraryWorkbook, buildSampleWorkbook } from './workbook';
+
+function exportLibrary(library, member = buildMember()) {
+  return buildLibraryWorkbook(library.view, library.today, member);
+}
+
+/** Each sheet's rows as objects, keyed by heading. */
+async function readExportedSheets(library, member?) {
+  const sheets = await readXlsxFile(await exportLibrary(library, member));
+  return Object.fromEntries(
+    sheets.map(({ sheet, data: [headings, ...rows] }) => [
+      sheet,
+      rows.map((row) =>
+        Object.fromEntries(headings.map((heading, index) => [heading, row[index]])),
+      ),
+    ]),
+  );
+}
+
+async function copyLibrary(library) {
+  const copy = createEmptyLibrary();
+  copy.today = library.today;
+  await importRegister(copy, await exportLibrary(library));
+  return copy;
+}
+
+/** Students who moved, left, renewed early, were erased, or owe on several invoices. */
+async function createLibraryWithHistory() {
+  const library = await createLibraryFixture({ seatCount: 6 });
+  const { planId, morningId, eveningId } = await library.addShiftPlan();
+  library.today = '2026-11-20';
+  await library.admitStudent({ name: 'Expired', seatLabel: 'S1', paidPaise: 100_00 });
+  const debtor = await library.admitStudent({ name: 'Debtor', seatLabel: 'S2', paidPaise: 250_50 });
+  const erased = await library.admitStudent({ seatLabel: 'S3', paidPaise: 700_00 });
+  const left = await library.admitStudent({ name: 'Left', mobile: '9000060001', seatLabel: 'S4' });
+  library.today = '2026-12-15';
+  for (const { studentId } of [erased, left])
+    await library.acceptMutation(buildDeparture(studentId));
+  await library.acceptMutation({ type: 'eraseStudent', input: { studentId: erased.studentId } });
+  const moved = await library.admitStudent({
+    name: 'Moved',
+    mobile: '9000060001',
+    seatLabel: 'S5',
+  });
+  await library.renewMembership(debtor.studentId, {
+    seatLabel: 'S2',
+    startDate: '2026-12-20',
+    discountPaise: 50_00,
+  });
+  library.today = '2027-01-10';
+  await library.acceptMutation({
+    type: 'moveStudent',
+    input: {
+      occupant: { studentId: moved.studentId, seatId: library.getSeatId('S5'), shiftId: null },
+      target: { seatId: library.getSeatId('S1'), shiftId: null },
+    },
+  });
+  await library.renewMembership(debtor.studentId, { seatLabel: 'S2', startDate: '2027-01-19' });
+  const shiftStudent = { planId, seatLabel: 'S6', feePaise: 500_00 };
+  const early = await library.admitStudent({
+    ...shiftStudent,
+    name: 'मीरा',
+    shiftId: morningId,
+    altMobile: '9000060002',
+    address: 'Room 4\nStation Road',
+  });
+  await library.renewMembership(early.studentId, {
+    ...shiftStudent,
+    shiftId: eveningId,
+    paidPaise: 200_00,
+  });
+  await library.admitStudent({
+    ...shiftStudent,
+    name: 'Next',
+    shiftId: morningId,
+    startDate: '2027-02-09',
+  });
+  return library;
+}
+
+test('the students sheet gives an empty library the same students, statuses, seats, shifts and dues', async () => {
+  const library = await createLibraryWithHistory();
+
+  const copy = await copyLibrary(library);
+
+  expect(listStudentFacts(copy)).toHaveLength(7);
+  expect(listStudentFacts(copy)).toEqual(listStudentFacts(library));
+});
+
+test('the round trip holds after any history', async () => {
+  const property = fc.asyncProperty(
+    createOperationsArbitrary([...SEAT_OPERATION_TYPES, ...MONEY_OPERATION_TYPES]),
+    async (operations) => {
+      const library = await createContendedLibrary();
+      for (const operation of operations) await applyOperation(library, operation);
+      fc.pre(library.view.listRecords('students').length > 0);
+
+      expect(listStudentFacts(await copyLibrary(library))).toEqual(listStudentFacts(library));
+    },
+  );
+  await fc.assert(property, { seed: 1, numRuns: 60 });
+});
+
+test.each([
+  ['the library that it came from', async (library) => library],
+  ['a library that has imported it', copyLibrary],
+])('an export adds nothing to %s', async (_name, getTarget) => {
+  const library = await createLibraryWithHistory();
+
+  const plan = await planRegister(await getTarget(library), await exportLibrary(library));
+
+  expect(plan.rows.map(({ state }) => state)).toEqual(Array(8).fill('existing'));
+});
+
+test('mobiles are text, amounts are numbers and dates are dates', async () => {
+  const library = await createLibraryFixture();
+  await library.admitStudent({ mobile: '9000060001', paidPaise: 300_50 });
+
+  const { Invoices } = await readExportedSheets(library);
+
+  expect(Invoices).toMatchObject([
+    { Mobile: '9000060001', Paid: 300.5, Due: 499.5, 'Issued on': new Date('2027-01-10') },
+  ]);
+});
+
+test('text that looks like a formula stays text', async () => {
+  const library = await createLibraryFixture();
+  await library.admitStudent({ name: '=1+1' });
+  await library.acceptMutation(buildExpense({ note: '@SUM(A1)</t><f>1</f>' }));
+
+  const sheets = await readExportedSheets(library);
+  const parts = Object.values(unzipSync(await exportLibrary(library)));
+
+  expect(sheets).toMatchObject({
+    Students: [{ Name: '=1+1' }],
+    Expenses: [{ Note: '@SUM(A1)</t><f>1</f>' }],
+  });
+  expect(parts.map((part) => strFromU8(part)).join()).not.toMatch(/<f[ >]/);
+});
+
+test('a refund is collected as a negative amount, and a voided payment as nothing', async () => {
+  const library = await createLibraryFixture();
+  const { invoiceId } = await library.admitStudent({ paidPaise: 800_00 });
+  await library.acceptMutation(buildRefund({ invoiceId, amountPaise: 300_00 }));
+  const { paymentId } = await library.admitStudent({ seatLabel: 'S2', paidPaise: 100_00 });
+  await library.acceptMutation(buildVoid(paymentId));
+
+  const { Payments } = await readExportedSheets(library);
+
+  expect(Payments.map((payment) => payment.Collected)).toEqual([800, -300, 0]);
+});
+
+test('a member who cannot read money gets no money sheet and no money column', async () => {
+  const library = await createLibraryFixture();
+  await library.admitStudent();
+
+  const sheets = await readExportedSheets(library, buildManager(['reports']));
+
+  expect(Object.keys(sheets)).toEqual(['Students', 'Memberships']);
+  expect(Object.values(sheets.Students[0])).not.toContainEqual(expect.any(Number));
+});
+
+test('the sample file imports without a problem', async () => {
+  const library = createEmptyLibrary();
+
+  const plan = await importRegister(library, await buildSampleWorkbook(library.today));
+
+  expect(plan.rows.map(({ state }) => state)).toEqual(['ready', 'ready', 'ready']);
+});

@@ -1,0 +1,73 @@
+import { strToU8, Zip, ZipDeflate } from 'fflate';
+
+import type { BatchOptions } from '../../../eventLoop/mapInBatches';
+import { yieldToEventLoop } from '../../../eventLoop/yielding';
+import { buildPackageParts, getSheetPath, XML_DECLARATION } from './packageParts';
+import { createSheetSerializer, SHEET_END_XML, type SheetContent } from './sheetXml';
+
+const BATCH_ROW_COUNT = 250;
+
+/**
+ * The fastest level. Without a JIT, compression is most of an export's time, but without it a usual
+ * library's file would be seven times larger, and too large to import.
+ */
+const COMPRESSION_LEVEL = 1;
+
+function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/**
+ * Writes an .xlsx file in batches, and lets the screen render between them. The spreadsheet
+ * libraries that run on Hermes build and compress a whole workbook in one task, which takes minutes
+ * for a large library.
+ */
+export async function writeWorkbook(
+  sheets: readonly (SheetContent & { name: string })[],
+  onProgress?: BatchOptions['onProgress'],
+): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  const archive = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+
+  function startPart(path: string, xml: string, isFinalChunk: boolean): ZipDeflate {
+    const part = new ZipDeflate(path, { level: COMPRESSION_LEVEL });
+    archive.add(part);
+    part.push(strToU8(XML_DECLARATION + xml), isFinalChunk);
+    return part;
+  }
+
+  for (const [path, xml] of Object.entries(buildPackageParts(sheets.map((sheet) => sheet.name))))
+    startPart(path, xml, true);
+
+  const serializer = createSheetSerializer();
+  const totalRowCount = sheets.reduce((rowCount, sheet) => rowCount + sheet.rowCount, 0);
+  let writtenRowCount = 0;
+  for (const [sheetIndex, sheet] of sheets.entries()) {
+    const part = startPart(
+      `xl/${getSheetPath(sheetIndex)}`,
+      serializer.serializeSheetStart(sheet),
+      false,
+    );
+    for (let startIndex = 0; startIndex < sheet.rowCount; startIndex += BATCH_ROW_COUNT) {
+      const endIndex = Math.min(startIndex + BATCH_ROW_COUNT, sheet.rowCount);
+      part.push(strToU8(serializer.serializeRows(sheet, startIndex, endIndex)));
+      writtenRowCount += endIndex - startIndex;
+      onProgress?.(writtenRowCount, totalRowCount);
+      await yieldToEventLoop();
+    }
+    part.push(strToU8(SHEET_END_XML), true);
+  }
+
+  startPart('xl/sharedStrings.xml', serializer.serializeSharedStrings(), true);
+  archive.end();
+  return concatenateBytes(chunks);
+}

@@ -101,9 +101,9 @@ service cloud.firestore {
       match /{collectionName}/{documentId} {
         allow read: if collectionName in ['members', 'invites', 'mutations', 'rejectedPayments']
           && isOwner();
-        allow read: if collectionName in ['shifts', 'seats', 'plans', 'templates']
+        allow read: if collectionName in ['shifts', 'seats', 'rooms', 'plans', 'templates']
           && isActiveMember();
-        allow read: if collectionName in ['students', 'memberships']
+        allow read: if collectionName in ['students', 'memberships', 'attendance']
           && hasAnyPermission(['students', 'fees', 'seats', 'reports', 'finance_view']);
         allow read: if collectionName in ['invoices', 'payments']
           && hasAnyPermission(['fees', 'finance_view']);

@@ -1,6 +1,7 @@
+import type { AttendanceMonth } from './attendance/records';
 import type { Invoice, Payment } from './billing/records';
 import { eraseVoidReason } from './billing/voidReasons';
-import type { LocalDate } from './common/dates';
+import { getMonthPeriod, type LocalDate } from './common/dates';
 import { clearText, clearValue, type Erasers } from './common/erasers';
 import type { Expense } from './finance/records';
 import { createEqualityFilter, type QueryFilter } from './library/documents';
@@ -9,6 +10,7 @@ import type { Membership } from './memberships/records';
 import type { Template } from './messages/records';
 import type { Plan, Shift } from './plans/records';
 import type { RejectedPayment } from './rejectedPayments/records';
+import type { Room } from './rooms/records';
 import type { Seat } from './seats/records';
 import type { Student } from './students/records';
 import { ALWAYS, findLastDate, getMonthEndBound, isInvoiceSettled, NEVER } from './view/deskDates';
@@ -17,10 +19,12 @@ import { ALWAYS, findLastDate, getMonthEndBound, isInvoiceSettled, NEVER } from 
 export interface RecordTypes {
   shifts: Shift;
   seats: Seat;
+  rooms: Room;
   plans: Plan;
   templates: Template;
   students: Student;
   memberships: Membership;
+  attendance: AttendanceMonth;
   invoices: Invoice;
   payments: Payment;
   expenses: Expense;
@@ -59,6 +63,7 @@ const MONEY_READERS = ['fees', 'finance_view'] as const;
 export const COLLECTIONS = {
   shifts: { readers: 'member', tier: 'desk', personalFields: {} },
   seats: { readers: 'member', tier: 'desk', personalFields: {} },
+  rooms: { readers: 'member', tier: 'desk', personalFields: {} },
   plans: { readers: 'member', tier: 'desk', personalFields: {} },
   templates: { readers: 'member', tier: 'desk', personalFields: {} },
   students: {
@@ -78,6 +83,12 @@ export const COLLECTIONS = {
     tier: 'ledger',
     getLastDeskDate: (memberships) =>
       memberships.some(({ releasedOn }) => releasedOn === null) ? ALWAYS : NEVER,
+    personalFields: {},
+  },
+  attendance: {
+    readers: STUDENT_READERS,
+    tier: 'dated',
+    getLastDeskDate: ({ month }) => getMonthPeriod(month, 1).endDate,
     personalFields: {},
   },
   invoices: {

@@ -1,3 +1,4 @@
+export * from './attendance';
 export * from './billing';
 export * from './collections';
 export * from './common';
@@ -12,7 +13,7 @@ export * from './plans';
 export * from './records';
 export * from './registers';
 export * from './rejectedPayments';
-export { LIMIT_TEXTS } from './rejectionText';
+export * from './rooms';
 export * from './seats';
 export * from './storedDefaults';
 export * from './students';

@@ -7,6 +7,11 @@ export const LIMITS = {
   amountPaise: 10_00_000_00,
   receiptNo: 99_999_999,
   activeSeatCount: 500,
+  roomCount: 10,
+  roomRowCount: 100,
+  roomColumnCount: 40,
+  /** In one shift and month, which keeps that record under 400 KB. */
+  attendanceStudentCount: 5000,
   shiftCount: 12,
   planCount: 100,
   templateCount: 50,

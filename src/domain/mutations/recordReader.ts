@@ -73,7 +73,9 @@ export function createRecordReader(source: RecordSource) {
     },
 
     /** For the collections whose size has a limit. */
-    listAll<Name extends 'shifts' | 'seats' | 'plans' | 'templates'>(collectionName: Name) {
+    listAll<Name extends 'shifts' | 'seats' | 'rooms' | 'plans' | 'templates'>(
+      collectionName: Name,
+    ) {
       return listRecords(collectionName);
     },
 

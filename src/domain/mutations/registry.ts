@@ -1,3 +1,4 @@
+import { ATTENDANCE_MUTATIONS } from '../attendance/mutations';
 import { BILLING_MUTATIONS } from '../billing/mutations';
 import { FINANCE_MUTATIONS } from '../finance/mutations';
 import { LIBRARY_MUTATIONS } from '../library/mutations';
@@ -6,12 +7,14 @@ import { MESSAGE_MUTATIONS } from '../messages/mutations';
 import { PLAN_MUTATIONS } from '../plans/mutations';
 import { REGISTER_MUTATIONS } from '../registers/mutations';
 import { REJECTED_PAYMENT_MUTATIONS } from '../rejectedPayments/mutations';
+import { ROOM_MUTATIONS } from '../rooms/mutations';
 import { SEAT_MUTATIONS } from '../seats/mutations';
 import { STUDENT_MUTATIONS } from '../students/mutations';
 import type { MutationDefinition } from './definition';
 
 /** The keys are stored in queues and in the activity log, so a released key never changes. */
 export const MUTATIONS = {
+  ...ATTENDANCE_MUTATIONS,
   ...BILLING_MUTATIONS,
   ...FINANCE_MUTATIONS,
   ...MEMBERSHIP_MUTATIONS,
@@ -19,6 +22,7 @@ export const MUTATIONS = {
   ...PLAN_MUTATIONS,
   ...REGISTER_MUTATIONS,
   ...REJECTED_PAYMENT_MUTATIONS,
+  ...ROOM_MUTATIONS,
   ...SEAT_MUTATIONS,
   ...STUDENT_MUTATIONS,
   ...LIBRARY_MUTATIONS,

@@ -11,11 +11,14 @@ import type { MessageRejection } from '../messages/rejections';
 import type { PlanRejection } from '../plans/rejections';
 import type { CollectionName } from '../records';
 import type { RejectedPaymentRejection } from '../rejectedPayments/rejections';
+import type { RoomRejection } from '../rooms/rejections';
 import type { SeatRejection } from '../seats/rejections';
 import type { StudentRejection } from '../students/rejections';
 
 export type CountLimitName =
   | 'activeSeatCount'
+  | 'roomCount'
+  | 'attendanceStudentCount'
   | 'shiftCount'
   | 'planCount'
   | 'templateCount'
@@ -51,6 +54,7 @@ export type Rejection =
   | MessageRejection
   | PlanRejection
   | SeatRejection
+  | RoomRejection
   | BillingRejection
   | RejectedPaymentRejection
   | FinanceRejection

@@ -1,4 +1,5 @@
 import type { MUTATIONS, MutationType } from '../../domain';
+import { ATTENDANCE_PRESENTERS } from '../attendance/presenters';
 import { MEMBERSHIP_PRESENTERS } from '../enrolment/presenters';
 import { FINANCE_PRESENTERS } from '../expenses/presenters';
 import { BILLING_PRESENTERS } from '../fees/presenters';
@@ -7,11 +8,13 @@ import { LIBRARY_PRESENTERS } from '../libraries/presenters';
 import { MESSAGE_PRESENTERS } from '../messages/presenters';
 import { PLAN_PRESENTERS } from '../plans/presenters';
 import { REJECTED_PAYMENT_PRESENTERS } from '../rejectedPayments/presenters';
+import { ROOM_PRESENTERS } from '../rooms/presenters';
 import { SEAT_PRESENTERS } from '../seats/presenters';
 import { STUDENT_PRESENTERS } from '../students/presenters';
 import type { MutationPresenter, Presenters } from './presenterTypes';
 
 const PRESENTERS: Presenters<typeof MUTATIONS> = {
+  ...ATTENDANCE_PRESENTERS,
   ...BILLING_PRESENTERS,
   ...FINANCE_PRESENTERS,
   ...LIBRARY_PRESENTERS,
@@ -20,6 +23,7 @@ const PRESENTERS: Presenters<typeof MUTATIONS> = {
   ...PLAN_PRESENTERS,
   ...REGISTER_PRESENTERS,
   ...REJECTED_PAYMENT_PRESENTERS,
+  ...ROOM_PRESENTERS,
   ...SEAT_PRESENTERS,
   ...STUDENT_PRESENTERS,
 };

@@ -3,6 +3,9 @@ export const rejections = {
   anotherStudent: 'another student',
   theSeat: 'The seat',
   'limit.activeSeatCount': 'A library can have up to {{limit}} seats in use.',
+  'limit.roomCount': 'A library can have up to {{limit}} rooms.',
+  'limit.attendanceStudentCount':
+    'One shift’s attendance can hold up to {{limit}} students a month.',
   'limit.shiftCount': 'A library can have up to {{limit}} shifts. Archive one first.',
   'limit.planCount': 'A library can have up to {{limit}} plans. Archive one first.',
   'limit.templateCount': 'A library can have up to {{limit}} templates. Delete one first.',
@@ -10,6 +13,8 @@ export const rejections = {
   'limit.ownedLibraryCount': 'You can own up to {{limit}} libraries.',
   'notFound.shifts': 'This shift was deleted, or has not been saved.',
   'notFound.seats': 'This seat was deleted, or has not been saved.',
+  'notFound.rooms': 'This room was deleted, or has not been saved.',
+  'notFound.attendance': 'This attendance has not been saved.',
   'notFound.plans': 'This plan was deleted, or has not been saved.',
   'notFound.templates': 'This template was deleted, or has not been saved.',
   'notFound.students': 'This student was deleted, or has not been saved.',

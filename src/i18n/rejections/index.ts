@@ -9,6 +9,7 @@ import { MEMBERSHIP_DESCRIBERS } from './memberships';
 import { MESSAGE_DESCRIBERS } from './messages';
 import { PLAN_DESCRIBERS } from './plans';
 import { REJECTED_PAYMENT_DESCRIBERS } from './rejectedPayments';
+import { ROOM_DESCRIBERS } from './rooms';
 import { SEAT_DESCRIBERS } from './seats';
 import { STUDENT_DESCRIBERS } from './students';
 
@@ -23,6 +24,7 @@ const DESCRIBERS: RejectionDescribers<Rejection> = {
   ...MESSAGE_DESCRIBERS,
   ...PLAN_DESCRIBERS,
   ...REJECTED_PAYMENT_DESCRIBERS,
+  ...ROOM_DESCRIBERS,
   ...SEAT_DESCRIBERS,
   ...STUDENT_DESCRIBERS,
 };

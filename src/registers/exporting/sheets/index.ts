@@ -1,7 +1,9 @@
 // One sheet for each collection but the set-up. The workbook has them in the order of `COLLECTIONS`.
+export { ATTENDANCE_SHEET } from './attendance';
 export { EXPENSES_SHEET } from './expenses';
 export { INVOICES_SHEET } from './invoices';
 export { MEMBERSHIPS_SHEET } from './memberships';
 export { PAYMENTS_SHEET } from './payments';
 export { REJECTED_PAYMENTS_SHEET } from './rejectedPayments';
+export { ROOMS_SHEET } from './rooms';
 export { STUDENTS_SHEET } from './students';

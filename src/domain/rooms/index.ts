@@ -1,0 +1,5 @@
+export * from './floors';
+export * from './mutations';
+export * from './records';
+export * from './rejections';
+export * from './roomLayout';

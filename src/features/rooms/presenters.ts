@@ -1,0 +1,32 @@
+import { listRoomSeatIds, type ROOM_MUTATIONS } from '../../domain';
+import { t } from '../../i18n';
+import type { Correction, Presenters } from '../syncStatus/presenterTypes';
+
+function createSeatsLink(): Correction {
+  return { label: t('seatMutations:openSeats'), href: '/seats' };
+}
+
+export const ROOM_PRESENTERS: Presenters<typeof ROOM_MUTATIONS> = {
+  saveRoom: {
+    icon: 'seat',
+    describeEntry: ({ fields }) => ({
+      title: t('rooms:save.entry'),
+      details: [fields.name, t('common:seatCount', { count: listRoomSeatIds(fields).length })],
+    }),
+    getActivityTitle: () => t('rooms:save.activity'),
+    listActivityDetails: ({ view, details: { recordId, recordCount } }) => [
+      view.getRecord('rooms', recordId)?.name,
+      recordCount && t('common:seatCount', { count: recordCount }),
+    ],
+    findCorrection: createSeatsLink,
+  },
+  deleteRoom: {
+    icon: 'seat',
+    describeEntry: ({ roomId }, { view }) => ({
+      title: t('rooms:delete.confirm'),
+      details: [view?.getRecord('rooms', roomId)?.name],
+    }),
+    getActivityTitle: () => t('rooms:delete.activity'),
+    findCorrection: createSeatsLink,
+  },
+};

@@ -76,6 +76,12 @@ export const COLLECTIONS = {
       address: clearText,
       photoPath: clearValue,
       lastReminder: clearValue,
+      guardianName: clearText,
+      guardianMobile: clearText,
+      exam: clearText,
+      notes: clearText,
+      idType: clearValue,
+      idLastFour: clearText,
     },
   },
   memberships: {

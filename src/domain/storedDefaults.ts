@@ -1,5 +1,6 @@
 import { COLLECTION_NAMES, type RecordTypes } from './collections';
 import type { Library, Member } from './library/library';
+import { maskStudentFields } from './students/inputMasking';
 import type { Membership } from './memberships/records';
 import { PLAN_DEFAULTS } from './plans/records';
 import { toShiftIds } from './plans/shifts';
@@ -31,6 +32,8 @@ const EMPTY_SEQUENCE_NUMBERS = Object.fromEntries(COLLECTION_NAMES.map((name) =>
  * of the present release unchanged.
  */
 const DEFAULTS: { [Name in keyof DocumentTypes]?: AddDefaults<DocumentTypes[Name]> } = {
+  // Release 1.0 accepted an Aadhaar number in the address.
+  students: maskStudentFields,
   libraries: (library) => ({
     ...fillFields(library, { studentLanguage: 'en' }),
     collectionSequenceNumbers: { ...EMPTY_SEQUENCE_NUMBERS, ...library.collectionSequenceNumbers },

@@ -18,6 +18,7 @@ const VALIDATION_CODES = [
   'email',
   'mobile',
   'optionalMobile',
+  'idLastFour',
   'countryCode',
   'upiId',
   'amountFormat',

@@ -10,16 +10,19 @@ import {
 } from '../common/fieldSchemas';
 import type { Reminder } from '../messages/records';
 import type { BaseRecord } from '../records';
+import { maskAadhaarNumbers } from './aadhaar';
+import { optionalDetailsSchema } from './optionalDetails';
 
 export const studentFieldsSchema = z.strictObject({
-  name: nameSchema,
+  name: nameSchema.overwrite(maskAadhaarNumbers),
   mobile: mobileSchema,
   altMobile: optionalMobileSchema,
-  address: addressSchema,
+  address: addressSchema.overwrite(maskAadhaarNumbers),
   photoPath: z
     .string()
     .regex(/^photos\/[\da-f-]{36}\.jpg$/)
     .nullable(),
+  ...optionalDetailsSchema.partial().shape,
 });
 
 export type StudentFields = z.infer<typeof studentFieldsSchema>;

@@ -5,6 +5,7 @@ import { createChangesSchema, dateSchema } from '../common/fieldSchemas';
 import type { MutationContext } from '../mutations/definition';
 import { rejectWith, type Rejected } from '../mutations/rejections';
 import { findOverwrittenField } from '../records';
+import { EMPTY_DETAILS } from './optionalDetails';
 import { studentFieldsSchema, type Student, type StudentChange } from './records';
 
 /** The values that the user saw in the fields that an entry overwrites or relies on. */
@@ -33,7 +34,8 @@ export function rejectStudentChange(
 
 /** The stored values of the fields that `changes` overwrites. */
 export function getExpectedStudent(student: Student, changes: ExpectedStudent): ExpectedStudent {
-  return Object.fromEntries(Object.entries(student).filter(([fieldName]) => fieldName in changes));
+  const entries = Object.entries({ ...EMPTY_DETAILS, ...student });
+  return Object.fromEntries(entries.filter(([fieldName]) => fieldName in changes));
 }
 
 /** An entry of release 1.0 has no `expectedStudent`, and is not checked. */
@@ -42,6 +44,7 @@ export function checkExpectedStudent(
   expectedStudent?: ExpectedStudent,
   changes?: ExpectedStudent,
 ): Rejected | null {
-  const isChanged = findOverwrittenField(student, expectedStudent, changes) !== undefined;
+  const current = { ...EMPTY_DETAILS, ...student };
+  const isChanged = findOverwrittenField(current, expectedStudent, changes) !== undefined;
   return isChanged ? rejectStudentChange('studentChanged', student) : null;
 }

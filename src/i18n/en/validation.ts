@@ -22,4 +22,5 @@ export const validation = {
   amountZero: 'Enter an amount above ₹0.',
   amountTooLarge: 'An amount cannot be above {{amount}}.',
   sameStudent: 'Choose two different students.',
+  idLastFour: 'Enter the last 4 characters of the ID, or leave it empty.',
 } as const;

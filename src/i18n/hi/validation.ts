@@ -24,4 +24,5 @@ export const validation: Translation<'validation'> = {
   amountZero: '₹0 से ज़्यादा रकम लिखें।',
   amountTooLarge: 'रकम {{amount}} से ज़्यादा नहीं हो सकती।',
   sameStudent: 'दो अलग विद्यार्थी चुनें।',
+  idLastFour: 'ID के आखिरी 4 अक्षर लिखें, या खाली छोड़ दें।',
 };

@@ -1,17 +1,23 @@
-import { mutationEnvelopeSchema, PROTOCOL_VERSION, toLocalDate, type Mutation } from '../../domain';
+import {
+  maskMutationInput,
+  mutationEnvelopeSchema,
+  PROTOCOL_VERSION,
+  toLocalDate,
+  type Mutation,
+} from '../../domain';
 import type { QueueEntry, SyncClientOptions } from '../syncTypes';
 
 /** The input is copied through JSON, so that the phone and the server run the same value. */
 export function createQueueEntry(
   { clock, generateId }: Pick<SyncClientOptions, 'clock' | 'generateId'>,
-  { type, input }: Mutation,
+  mutation: Mutation,
 ): QueueEntry {
   const createdAtMs = Math.floor(clock.getNowMs());
   const envelope = mutationEnvelopeSchema.parse({
     mutationId: generateId(),
     protocolVersion: PROTOCOL_VERSION,
-    type,
-    input: JSON.parse(JSON.stringify(input)),
+    type: mutation.type,
+    input: JSON.parse(JSON.stringify(maskMutationInput(mutation))),
     localDate: toLocalDate(createdAtMs),
     createdAtMs,
   });

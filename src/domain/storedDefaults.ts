@@ -35,7 +35,7 @@ const DEFAULTS: { [Name in keyof DocumentTypes]?: AddDefaults<DocumentTypes[Name
   // Release 1.0 accepted an Aadhaar number in the address.
   students: maskStudentFields,
   libraries: (library) => ({
-    ...fillFields(library, { studentLanguage: 'en' }),
+    ...fillFields(library, { studentLanguage: 'en', graceDays: 0 }),
     collectionSequenceNumbers: { ...EMPTY_SEQUENCE_NUMBERS, ...library.collectionSequenceNumbers },
   }),
   plans: (plan) => fillFields(plan, PLAN_DEFAULTS),

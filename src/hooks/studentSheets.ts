@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { TemplatePurpose } from '../domain';
+import type { SeatPreset, TemplatePurpose } from '../domain';
 
 export interface CollectRequest {
   studentId: string;
@@ -8,6 +8,10 @@ export interface CollectRequest {
   invoiceId?: string;
   /** A "Not saved" entry whose payment prefills the sheet, and which the new payment replaces. */
   correctedMutationId?: string;
+}
+
+export interface RenewRequest extends SeatPreset {
+  studentId: string;
 }
 
 export type WaiveRequest = Pick<CollectRequest, 'studentId' | 'invoiceId'>;
@@ -22,12 +26,14 @@ export interface ContactRequest {
 interface StudentSheetsState {
   collectRequest: CollectRequest | null;
   contactRequest: ContactRequest | null;
+  renewRequest: RenewRequest | null;
   waiveRequest: WaiveRequest | null;
 }
 
 const CLOSED_STATE: StudentSheetsState = {
   collectRequest: null,
   contactRequest: null,
+  renewRequest: null,
   waiveRequest: null,
 };
 
@@ -43,6 +49,10 @@ export function openCollectSheet(collectRequest: CollectRequest): void {
 
 export function openContactSheet(contactRequest: ContactRequest): void {
   useStudentSheets.setState({ ...CLOSED_STATE, contactRequest });
+}
+
+export function openRenewSheet(renewRequest: RenewRequest): void {
+  useStudentSheets.setState({ ...CLOSED_STATE, renewRequest });
 }
 
 export function openWaiveSheet(waiveRequest: WaiveRequest): void {

@@ -40,6 +40,7 @@ export function buildLibrary(overrides: Partial<Library> = {}): Library {
     name: owner.libraryName,
     address: '12 Station Road',
     expiringDays: 5,
+    graceDays: 0,
     studentLanguage: 'en',
     countryCode: '+91',
     upiId: '',

@@ -153,7 +153,13 @@ export function buildMutation(library: LibraryFixture, operation: Operation, tod
         startDate: getLaterDate(membership.startDate, today),
         endDate: membership.endDate,
       };
-      const { input } = buildRejoin({ studentId, ...booking, ...paidPeriod });
+      const { input } = buildRejoin({
+        studentId,
+        ...booking,
+        ...paidPeriod,
+        planId: membership.planId,
+        shiftIds: membership.shiftIds,
+      });
       return { type, input: { studentId, mobile: input.mobile, membership: input.membership } };
     }
     case 'editShift': {

@@ -53,6 +53,7 @@ function buildLibrary(
     name: owner.libraryName,
     address,
     expiringDays: 5,
+    graceDays: 0,
     countryCode: '+91',
     upiId: '',
     studentLanguage,

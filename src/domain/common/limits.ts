@@ -22,6 +22,7 @@ export const LIMITS = {
   /** 36 calendar months can include a leap day. */
   membershipDays: 1096,
   expiringDays: 60,
+  graceDays: 30,
   invoicesPerMutation: 100,
   membershipsPerMutation: 2000,
   mutationsPerRequest: 50,

@@ -34,3 +34,12 @@ export function formatRupees(amountPaise: number): string {
   }
   return `${amountPaise < 0 ? '−' : ''}₹${formatAmountText(Math.abs(amountPaise))}`;
 }
+
+/** The share of `amountPaise` for `dayCount` of `periodDayCount` days, rounded half up to a rupee. */
+export function calculateProratedPaise(
+  amountPaise: number,
+  dayCount: number,
+  periodDayCount: number,
+): number {
+  return Math.round((amountPaise * dayCount) / (periodDayCount * 100)) * 100;
+}

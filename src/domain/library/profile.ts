@@ -10,6 +10,8 @@ export const libraryProfileSchema = z.strictObject({
   name: nameSchema,
   address: addressSchema,
   expiringDays: createCountSchema(0, LIMITS.expiringDays),
+  /** For this many days after their end date, a student is late and renews without a gap. */
+  graceDays: createCountSchema(0, LIMITS.graceDays),
   countryCode: z
     .string()
     .overwrite((text) => `+${text.replace(/\s/g, '').replace(/^(\+|00)/, '')}`)

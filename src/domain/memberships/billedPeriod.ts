@@ -1,25 +1,19 @@
-import {
-  addDaysToDate,
-  calculateEndDate,
-  countPeriodDays,
-  getEarlierDate,
-  type LocalDate,
-} from '../common/dates';
+import { addDaysToDate, countPeriodDays, getEarlierDate, type LocalDate } from '../common/dates';
 import { getPlanPricePaise } from '../plans/plans';
 import type { Plan } from '../plans/records';
-import type { Membership, MembershipFields } from './records';
+import { calculateSeriesEndDate, findPeriodCount, type PeriodSeries } from './planPeriods';
+import type { MembershipFields } from './records';
 import type { MembershipRejection } from './rejections';
 
 // What a member without `fees` may save. Their phone has no invoices, so the stored membership
 // stands for what its invoice buys.
 
-type Booking = Pick<MembershipFields, 'shiftIds' | 'startDate' | 'endDate'> & { plan: Plan };
-type StoredBooking = Membership & { plan: Plan };
+type Booking = PeriodSeries & Pick<MembershipFields, 'shiftIds' | 'endDate'> & { plan: Plan };
 
-function getLatestEndDate(booking: Booking, stored: StoredBooking, today: LocalDate): LocalDate {
-  const planEndDate = calculateEndDate(booking.startDate, booking.plan);
-  const isWholePeriod = stored.endDate === calculateEndDate(stored.startDate, stored.plan);
-  let endDate = isWholePeriod
+function getLatestEndDate(booking: Booking, stored: Booking, today: LocalDate): LocalDate {
+  const periodCount = findPeriodCount(stored, stored.endDate);
+  const planEndDate = calculateSeriesEndDate(booking, periodCount ?? 1);
+  let endDate = periodCount
     ? planEndDate
     : addDaysToDate(booking.startDate, countPeriodDays(stored) - 1);
   if (booking.plan.id !== stored.plan.id) endDate = getEarlierDate(endDate, planEndDate);
@@ -27,19 +21,15 @@ function getLatestEndDate(booking: Booking, stored: StoredBooking, today: LocalD
   return stored.startDate < today ? getEarlierDate(endDate, stored.endDate) : endDate;
 }
 
-/** `stored` is the membership before an edit, and `null` for a new one. */
+/** `stored` is the membership before the edit. */
 export function findUnbilledChange(
   booking: Booking,
-  stored: StoredBooking | null,
+  stored: Booking,
   today: LocalDate,
 ): MembershipRejection | null {
-  if (stored) {
-    const pricePaise = getPlanPricePaise(booking.plan, booking.shiftIds) ?? 0;
-    const storedPricePaise = getPlanPricePaise(stored.plan, stored.shiftIds) ?? 0;
-    if (pricePaise > storedPricePaise) return { code: 'priceAboveInvoice' };
-  }
-  const latestEndDate = stored
-    ? getLatestEndDate(booking, stored, today)
-    : calculateEndDate(booking.startDate, booking.plan);
+  const pricePaise = getPlanPricePaise(booking.plan, booking.shiftIds) ?? 0;
+  const storedPricePaise = getPlanPricePaise(stored.plan, stored.shiftIds) ?? 0;
+  if (pricePaise > storedPricePaise) return { code: 'priceAboveInvoice' };
+  const latestEndDate = getLatestEndDate(booking, stored, today);
   return booking.endDate > latestEndDate ? { code: 'periodAboveInvoice', latestEndDate } : null;
 }

@@ -7,6 +7,7 @@ import { parseAmountPaise } from '../common/money';
 /** What the user has entered about money in a form. A `null` field follows the plan. */
 export const billingEntriesSchema = z.object({
   feeText: z.string().nullable(),
+  keepsPrice: z.boolean().nullable(),
   registrationFeePaise: z.int().nullable(),
   hasRegistrationFee: z.boolean(),
   discountText: z.string(),
@@ -21,6 +22,7 @@ export type BillingEntries = z.infer<typeof billingEntriesSchema>;
 /** The plan's price, unpaid. */
 export const DEFAULT_BILLING_ENTRIES: BillingEntries = {
   feeText: null,
+  keepsPrice: null,
   registrationFeePaise: null,
   hasRegistrationFee: true,
   discountText: '',

@@ -132,7 +132,7 @@ describe('editMembership', () => {
     await library.admitStudent({ ...booking, shiftIds: [eveningId], endDate: '2027-01-15' });
     await library.acceptMutation({
       type: 'editShift',
-      input: { shiftIds: [morningId], changes: { endTime: '15:00' } },
+      input: { shiftId: morningId, changes: { endTime: '15:00' } },
     });
     expect(await library.getRejection(buildEdit({ endDate: '2027-02-15' }))).toBeNull();
   });

@@ -26,6 +26,7 @@ import {
 import { checkMembership, type CheckedMembership } from './membershipChecks';
 import { applyMembershipEdit, findMembershipInvoice, isUnreleased } from './memberships';
 import { membershipFieldsSchema, type Membership, type MembershipFields } from './records';
+import { readSaleTerms } from './saleChecks';
 
 interface Correction {
   isAccepted: true;
@@ -71,8 +72,12 @@ async function correctMembership(
   if (!checked.isAccepted) return checked;
   if (!previousPlan) return rejectAsNotFound('plans');
   if (!hasAccess(member, 'fees')) {
-    const stored = { ...previous, plan: previousPlan };
-    const rejection = findUnbilledChange({ ...edited, plan: checked.plan }, stored, today);
+    const [terms, storedTerms] = await Promise.all([
+      readSaleTerms(recordReader, edited, checked.plan),
+      readSaleTerms(recordReader, previous, previousPlan),
+    ]);
+    const stored = { ...storedTerms, endDate: previous.endDate };
+    const rejection = findUnbilledChange({ ...terms, endDate: edited.endDate }, stored, today);
     if (rejection) return rejectWith(rejection);
   }
   const invoice = findMembershipInvoice({ memberships, invoices }, previous);

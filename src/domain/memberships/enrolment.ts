@@ -16,19 +16,20 @@ import {
 } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectWith, type Rejected } from '../mutations/rejections';
-import { getPlanPricePaise } from '../plans/plans';
-import type { Plan } from '../plans/records';
 import type { RecordChange } from '../records';
-import { findUnbilledChange } from './billedPeriod';
+import { agreedPriceChangeSchema } from './agreedPrice';
 import { changeMembership } from './membershipChanges';
 import { checkMembership } from './membershipChecks';
 import { membershipFieldsSchema, type Membership } from './records';
+import { checkQuotedSale, readSaleTerms } from './saleChecks';
+import type { SaleTerms } from './saleQuote';
 
 export const newMembershipSchema = membershipFieldsSchema.extend({ id: idSchema });
 
 /** A membership with its invoice and first payment: the body of an admission, renewal or rejoin. */
 export const enrolmentSchema = z.strictObject({
   membership: newMembershipSchema,
+  agreedPrice: agreedPriceChangeSchema.optional(),
   invoice: z.strictObject({
     id: idSchema,
     feePaise: amountPaiseSchema,
@@ -55,20 +56,19 @@ export function buildMembership(fields: Enrolment['membership'], studentId: stri
   return { ...fields, studentId, sequenceNumber: null, seatAssignedOn: null, releasedOn: null };
 }
 
-/** Without the `fees` permission, the invoice is issued unpaid at the plan's price. */
-function checkPlanPrice(
-  { membership, invoice, payment }: Enrolment,
-  plan: Plan,
+/** Without the `fees` permission, the invoice is issued unpaid at the quoted price. */
+function checkUnpaidSale(
+  { invoice, payment, agreedPrice }: Enrolment,
+  membership: Membership,
+  terms: SaleTerms,
   isFirstAdmission: boolean,
 ): Rejected | null {
-  if (payment || invoice.discountPaise > 0 || invoice.earlierDuePaise)
+  if (payment || agreedPrice || invoice.discountPaise > 0 || invoice.earlierDuePaise)
     return rejectWith({ code: 'permissionDenied', requirement: 'fees' });
-  const pricePaise = getPlanPricePaise(plan, membership.shiftIds);
-  if (pricePaise === null) return rejectWith({ code: 'planPriceMissing' });
-  const registrationFeePaise = isFirstAdmission ? plan.registrationFeePaise : 0;
-  const isPlanPrice =
-    invoice.feePaise === pricePaise && invoice.registrationFeePaise === registrationFeePaise;
-  return isPlanPrice ? null : rejectWith({ code: 'priceMismatch' });
+  const registrationFeePaise = isFirstAdmission ? terms.plan.registrationFeePaise : 0;
+  if (invoice.registrationFeePaise !== registrationFeePaise)
+    return rejectWith({ code: 'priceMismatch' });
+  return checkQuotedSale(terms, membership, invoice);
 }
 
 export async function enrolStudent(
@@ -89,11 +89,9 @@ export async function enrolStudent(
   if (!checked.isAccepted) return checked;
 
   if (!hasAccess(mutationContext.member, 'fees')) {
-    const priceRejection = checkPlanPrice(enrolment, checked.plan, options.isFirstAdmission);
-    if (priceRejection) return priceRejection;
-    const booking = { ...membership, plan: checked.plan };
-    const unbilledChange = findUnbilledChange(booking, null, mutationContext.today);
-    if (unbilledChange) return rejectWith(unbilledChange);
+    const terms = await readSaleTerms(recordReader, membership, checked.plan);
+    const rejection = checkUnpaidSale(enrolment, membership, terms, options.isFirstAdmission);
+    if (rejection) return rejection;
   }
 
   const amounts = {

@@ -1,6 +1,5 @@
-import { calculateEndDate, type LocalDate } from '../common/dates';
+import { type LocalDate } from '../common/dates';
 import { formatAmountText, formatOptionalAmountText } from '../common/money';
-import { getPlanPricePaise } from '../plans/plans';
 import type { Plan } from '../plans/records';
 import { toShiftIds } from '../plans/shifts';
 import type { Student } from '../students/records';
@@ -8,9 +7,12 @@ import type { LibraryView } from '../view/LibraryView';
 import { listRecordsBy } from '../view/recordIndexes';
 import type { BillingEntries } from './billingDraft';
 import type { Enrolment } from './enrolment';
+import { getMembershipFields } from './membershipChanges';
 import { findPlanForShifts, listPlansByUse, type MembershipChoices } from './membershipDraft';
 import { getRenewalStartDate } from './memberships';
+import { PERIOD_COUNTS } from './planPeriods';
 import type { Membership, MembershipFields } from './records';
+import { getSaleTerms, quoteSale } from './saleQuote';
 
 /** The seat and shift that a form was opened for, from the seat map. */
 export interface SeatPreset {
@@ -32,6 +34,7 @@ export function getAdmissionChoices(
     shiftIds: toShiftIds(shiftId ?? null),
     seatId: seatId || null,
     startDate: today,
+    periodCount: 1,
     endDate: null,
   };
 }
@@ -52,31 +55,46 @@ export function getRepeatChoices(
     planId: plan?.id ?? null,
     shiftIds,
     seatId: preset.seatId || previous.seatId,
-    startDate: previous.releasedOn === null ? getRenewalStartDate(previous.endDate, today) : today,
+    startDate:
+      previous.releasedOn === null
+        ? getRenewalStartDate(previous.endDate, today, view.library.graceDays)
+        : today,
+    periodCount: 1,
     endDate: null,
   };
+}
+
+function quoteFields(view: LibraryView, studentId: string, fields: MembershipFields) {
+  const plan = view.getRecord('plans', fields.planId);
+  if (!plan || plan.isArchived) return null;
+  return quoteSale(getSaleTerms(view, studentId, { ...fields, plan }), fields);
 }
 
 /** The choices that give `fields` again. An end date that equals the plan's keeps following it. */
 export function restoreMembershipChoices(
   view: LibraryView,
-  { planId, shiftIds, seatId, startDate, endDate }: MembershipFields,
+  studentId: string,
+  fields: MembershipFields,
 ): MembershipChoices {
-  const plan = view.getRecord('plans', planId);
-  const isPlanEndDate = plan && calculateEndDate(startDate, plan) === endDate;
-  return { planId, shiftIds, seatId, startDate, endDate: isPlanEndDate ? null : endDate };
+  const quotedCount = quoteFields(view, studentId, fields)?.periodCount;
+  const periodCount = PERIOD_COUNTS.find((count) => count === quotedCount);
+  return {
+    ...getMembershipFields(fields),
+    periodCount: periodCount ?? 1,
+    endDate: periodCount ? null : fields.endDate,
+  };
 }
 
 /** The entries that give the amounts of `enrolment` again, whatever its plan costs now. */
 export function restoreBillingEntries(
   view: LibraryView,
-  { membership, invoice, payment }: Enrolment,
+  studentId: string,
+  { membership, invoice, payment, agreedPrice }: Enrolment,
 ): BillingEntries {
-  const plan = view.getRecord('plans', membership.planId);
-  const isPlanPrice =
-    plan?.isArchived === false && getPlanPricePaise(plan, membership.shiftIds) === invoice.feePaise;
+  const isQuotedFee = quoteFields(view, studentId, membership)?.feePaise === invoice.feePaise;
   return {
-    feeText: isPlanPrice ? null : formatAmountText(invoice.feePaise),
+    keepsPrice: agreedPrice ? agreedPrice.pricePaise !== null : null,
+    feeText: isQuotedFee ? null : formatAmountText(invoice.feePaise),
     registrationFeePaise: invoice.registrationFeePaise || null,
     hasRegistrationFee: invoice.registrationFeePaise > 0,
     discountText: formatOptionalAmountText(invoice.discountPaise),

@@ -1,3 +1,4 @@
+export * from './agreedPrice';
 export * from './billingDraft';
 export * from './cancellation';
 export * from './enrolment';
@@ -7,7 +8,10 @@ export * from './membershipDraft';
 export * from './membershipEditor';
 export * from './memberships';
 export * from './mutations';
+export * from './planPeriods';
 export * from './records';
 export * from './rejections';
+export * from './renewalQuote';
 export * from './resumption';
+export * from './saleQuote';
 export * from './studentRecords';

@@ -53,9 +53,13 @@ describe('an admission', () => {
     const library = await createLibraryFixture();
     const { planId, eveningId } = await library.addShiftPlan();
     await library.admitStudent();
-    const preset = { seatId: library.getSeatId('S4'), shiftIds: [eveningId] };
+    const preset = { seatId: library.getSeatId('S4'), shiftId: eveningId };
 
-    expect(getAdmissionDraft(library, {}, preset).fields).toMatchObject({ planId, ...preset });
+    expect(getAdmissionDraft(library, {}, preset).fields).toMatchObject({
+      planId,
+      seatId: preset.seatId,
+      shiftIds: [eveningId],
+    });
   });
 
   test('takes a full-day plan when it is opened for the full day', async () => {
@@ -63,7 +67,7 @@ describe('an admission', () => {
     const { planId, morningId } = await library.addShiftPlan();
     await library.admitStudent({ planId, shiftIds: [morningId] });
 
-    expect(getAdmissionDraft(library, {}, { shiftIds: [] }).fields).toMatchObject({
+    expect(getAdmissionDraft(library, {}, { shiftId: null }).fields).toMatchObject({
       planId: library.planId,
       shiftIds: [],
     });
@@ -222,7 +226,7 @@ describe('a correction', () => {
     });
     await editPlan(library, { pricePaise: 900_00 });
 
-    const entries = restoreBillingEntries(library.view, input);
+    const entries = restoreBillingEntries(library.view, 'new', input);
 
     expect(
       calculateBillingDraft(entries, { feePaise: 900_00, registrationFeePaise: 0 }),

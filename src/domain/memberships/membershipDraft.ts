@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { countPeriodDays, getLaterDate, type LocalDate } from '../common/dates';
-import { LIMITS } from '../common/limits';
+import { getLaterDate, type LocalDate } from '../common/dates';
 import type { Rejection } from '../mutations/rejections';
 import { listActivePlans } from '../plans/catalogue';
+import { countStudentsBySetupId } from '../plans/planCatalogue';
 import { getPlanPricePaise } from '../plans/plans';
 import type { Plan, Shift } from '../plans/records';
 import { compareShifts } from '../plans/shifts';
@@ -13,13 +13,12 @@ import {
   type SeatOption,
   type SeatRequest,
 } from '../seats/seatAvailability';
-import { getSeatMap } from '../seats/seatMap';
 import type { LibraryView } from '../view/LibraryView';
-import { findUnbilledChange } from './billedPeriod';
-import { calculatePlanEndDate } from './billingDay';
 import { getNewSeatClaim } from './membershipChecks';
 import { isUnreleased } from './memberships';
+import { draftPeriod } from './periodDraft';
 import type { Membership, MembershipFields } from './records';
+import type { SaleQuote } from './saleQuote';
 
 /** What the user has chosen in a form. A `null` field follows its default. */
 export const membershipChoicesSchema = z.object({
@@ -28,6 +27,7 @@ export const membershipChoicesSchema = z.object({
   shiftIds: z.array(z.string()),
   seatId: z.string().nullable(),
   startDate: z.string(),
+  periodCount: z.int(),
   endDate: z.string().nullable(),
 });
 
@@ -60,13 +60,14 @@ export interface MembershipDraft {
   shiftIds: string[];
   /** The membership holds no seat. */
   isUnreserved: boolean;
-  pricePaise: number | null;
+  /** `null` without a plan. */
+  quote: SaleQuote | null;
+  /** The numbers of periods on offer. An edit has none. */
+  periodCounts: readonly number[];
   startDate: LocalDate;
   endDate: LocalDate;
   /** The end date while the user has not chosen one. */
   defaultEndDate: LocalDate;
-  /** The dates span exactly one period of `plan`. */
-  isPlanLength: boolean;
   seatRequest: SeatRequest;
   availability: SeatAvailability;
   seatId: string | null;
@@ -77,12 +78,9 @@ export interface MembershipDraft {
   fields: MembershipFields | null;
 }
 
-/** The active plans, by the number of students who hold a seat on each today. */
+/** The active plans, by the number of students on each today. */
 export function listPlansByUse(view: LibraryView, today: LocalDate): Plan[] {
-  const useCounts = new Map<string, number>();
-  for (const { occupants } of getSeatMap(view, today).summaries) {
-    for (const { planId } of occupants) useCounts.set(planId, (useCounts.get(planId) ?? 0) + 1);
-  }
+  const useCounts = countStudentsBySetupId(view, today);
   return listActivePlans(view).sort(
     (first, second) => (useCounts.get(second.id) ?? 0) - (useCounts.get(first.id) ?? 0),
   );
@@ -110,17 +108,6 @@ function listPlanShifts(view: LibraryView, plan: Plan | null, previous?: Members
         (plan.type === 'shift' && !isArchived && getPlanPricePaise(plan, [id]) !== null),
     )
     .sort(compareShifts);
-}
-
-/** An edit keeps an end date that its plan did not set, such as that of resumed days. */
-function getDefaultEndDate(view: LibraryView, plan: Plan, request: MembershipDraftRequest) {
-  const { studentId, choices, previous } = request;
-  const planEndDate = calculatePlanEndDate(view, studentId, plan, choices.startDate);
-  if (!previous) return planEndDate;
-  if (previous.resumedFromId) return previous.endDate;
-  if (previous.planId !== plan.id) return planEndDate;
-  const previousPlanEndDate = calculatePlanEndDate(view, studentId, plan, previous.startDate);
-  return previous.endDate === previousPlanEndDate ? planEndDate : previous.endDate;
 }
 
 /** An edit needs its seat only for days that the membership does not hold already. */
@@ -170,17 +157,9 @@ export function getMembershipDraft(
   }
 
   const { startDate } = choices;
-  const defaultEndDate = plan ? getDefaultEndDate(view, plan, request) : startDate;
-  const endDate = choices.endDate ?? defaultEndDate;
-  const dayCount = countPeriodDays({ startDate, endDate });
-  if (dayCount < 1 || dayCount > LIMITS.membershipDays) {
-    errors.endDate = { code: 'invalidPeriod' };
-  } else if (plan && request.isLimitedToInvoice) {
-    const stored = previous && previousPlan ? { ...previous, plan: previousPlan } : null;
-    const rejection = findUnbilledChange({ plan, shiftIds, startDate, endDate }, stored, today);
-    if (rejection)
-      errors[rejection.code === 'priceAboveInvoice' ? 'planId' : 'endDate'] = rejection;
-  }
+  const period = plan && draftPeriod(view, today, request, { plan, shiftIds });
+  const { endDate = startDate, defaultEndDate = startDate, rejection } = period ?? {};
+  if (rejection) errors[rejection.code === 'priceAboveInvoice' ? 'planId' : 'endDate'] = rejection;
 
   // A change to a membership that has not ended needs the seat only from today.
   const heldFrom = previous && endDate >= today ? today : (seatAssignedOn ?? startDate);
@@ -211,12 +190,11 @@ export function getMembershipDraft(
     shifts,
     shiftIds,
     isUnreserved,
-    pricePaise: plan && getPlanPricePaise(plan, shiftIds),
+    quote: period?.quote ?? null,
+    periodCounts: period?.periodCounts ?? [],
     startDate,
     endDate,
     defaultEndDate,
-    isPlanLength:
-      plan !== null && endDate === calculatePlanEndDate(view, studentId, plan, startDate),
     seatRequest,
     availability,
     seatId,

@@ -1,18 +1,19 @@
 import type { z } from 'zod';
 
 import { idSchema } from '../common/fieldSchemas';
-import { acceptChanges, createRecord, defineMutation } from '../mutations/definition';
+import { acceptChanges, createRecord, defineMutation, updateRecord } from '../mutations/definition';
 import { rejectAsNotFound } from '../mutations/rejections';
 import type { RecordChange } from '../records';
 import { studentFieldsSchema, type Student } from '../students/records';
 import { rejectStudentChange } from '../students/studentChanges';
+import { checkAgreedPrice, getAgreedPriceFields } from './agreedPrice';
 import { enrolmentSchema, enrolStudent } from './enrolment';
 import { checkMobile } from './membershipChecks';
 
 export const newStudentSchema = studentFieldsSchema.extend({ id: idSchema });
 
 export function createStudent(
-  fields: z.infer<typeof newStudentSchema>,
+  fields: z.infer<typeof newStudentSchema> & Pick<Student, 'agreedPrice'>,
   dates: Pick<Student, 'joinedOn' | 'leftAt'>,
   isErased = false,
 ): RecordChange {
@@ -33,7 +34,10 @@ export const admitStudent = defineMutation({
     ]);
     if (mobileRejection) return mobileRejection;
     if (!enrolled.isAccepted) return enrolled;
-    const studentChange = createStudent(student, { joinedOn: membership.startDate, leftAt: null });
+    const studentChange = createStudent(
+      { ...student, ...getAgreedPriceFields(input) },
+      { joinedOn: membership.startDate, leftAt: null },
+    );
     return acceptChanges([studentChange, ...enrolled.changes], enrolled.details);
   },
 });
@@ -45,9 +49,15 @@ export const renewMembership = defineMutation({
     const student = await recordReader.getRecord('students', input.studentId);
     if (!student) return rejectAsNotFound('students');
     if (student.leftAt !== null) return rejectStudentChange('studentLeft', student);
-    return enrolStudent(recordReader, input, mutationContext, {
+    const enrolled = await enrolStudent(recordReader, input, mutationContext, {
       studentId: student.id,
       isFirstAdmission: false,
     });
+    if (!enrolled.isAccepted || !input.agreedPrice) return enrolled;
+    const studentChange = updateRecord('students', student, getAgreedPriceFields(input));
+    return (
+      checkAgreedPrice(student, input) ??
+      acceptChanges([studentChange, ...enrolled.changes], enrolled.details)
+    );
   },
 });

@@ -1,5 +1,11 @@
 import type { Invoice } from '../billing/records';
-import { addDaysToDate, getLaterDate, type LocalDate, type Period } from '../common/dates';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  getLaterDate,
+  type LocalDate,
+  type Period,
+} from '../common/dates';
 import { compareText } from '../common/text';
 import { hasSameShifts } from '../plans/shifts';
 import type { Student } from '../students/records';
@@ -58,8 +64,25 @@ export function getStudentStatus(
   return latestEndDate <= expiringPeriod.endDate ? 'expiring' : 'active';
 }
 
-export function getRenewalStartDate(latestEndDate: LocalDate, today: LocalDate): LocalDate {
-  return getLaterDate(addDaysToDate(latestEndDate, 1), today);
+/** The days since `latestEndDate` while they are within the grace, and otherwise 0. */
+export function countLateDays(
+  latestEndDate: LocalDate,
+  today: LocalDate,
+  graceDays: number,
+): number {
+  if (graceDays === 0 || latestEndDate >= today) return 0;
+  const dayCount = countDaysBetween(latestEndDate, today);
+  return dayCount <= graceDays ? dayCount : 0;
+}
+
+export function getRenewalStartDate(
+  latestEndDate: LocalDate,
+  today: LocalDate,
+  graceDays: number,
+): LocalDate {
+  const nextDate = addDaysToDate(latestEndDate, 1);
+  const isLate = countLateDays(latestEndDate, today, graceDays) > 0;
+  return isLate ? nextDate : getLaterDate(nextDate, today);
 }
 
 /** `membership`, then each membership that it was resumed from. The last one has the invoice. */

@@ -36,3 +36,8 @@ export interface Membership extends BaseRecord, MembershipFields {
 }
 
 export type SeatedMembership = Membership & { seatId: string };
+
+/** A student's own price for one period of a plan, in these shifts. */
+export interface AgreedPrice extends Pick<MembershipFields, 'planId' | 'shiftIds'> {
+  pricePaise: number;
+}

@@ -2,6 +2,7 @@ import type { LocalDate, Period } from '../common/dates';
 import type { MembershipChange } from './records';
 
 export type MembershipRejection =
+  | { code: 'agreedPriceChanged'; pricePaise: number | null }
   | { code: 'invalidPeriod' }
   | ({ code: 'membershipOverlap'; membershipId: string } & Period)
   | { code: 'membershipChanged'; change?: MembershipChange & Period }

@@ -22,6 +22,7 @@ import {
   expectedStudentSchema,
   rejectStudentChange,
 } from '../students/studentChanges';
+import { checkAgreedPrice, getAgreedPriceFields } from './agreedPrice';
 import { buildMembership, enrolmentSchema, enrolStudent, newMembershipSchema } from './enrolment';
 import { changeMembership } from './membershipChanges';
 import { checkMembership, checkMobile } from './membershipChecks';
@@ -35,12 +36,12 @@ const returningStudentSchema = z.strictObject({
   expectedStudent: expectedStudentSchema.optional(),
 });
 
-/** `student` is the record before `change`. */
+/** `student` is the record before the rejoin. */
 async function reinstateStudent(
   recordReader: RecordReader,
   { studentId, mobile, expectedStudent }: z.infer<typeof returningStudentSchema>,
   mutationContext: MutationContext,
-): Promise<{ isAccepted: true; student: Student; change: RecordChange } | Rejected> {
+): Promise<{ isAccepted: true; student: Student; rejoined: Student } | Rejected> {
   const student = await recordReader.getRecord('students', studentId);
   if (!student) return rejectAsNotFound('students');
   if (student.isErased) return rejectWith({ code: 'studentErased' });
@@ -49,8 +50,8 @@ async function reinstateStudent(
     checkExpectedStudent(student, expectedStudent) ??
     (await checkMobile(recordReader, studentId, mobile));
   if (rejected) return rejected;
-  const reinstated = changeStudent(student, { leftAt: null, mobile }, 'rejoin', mutationContext);
-  return { isAccepted: true, student, change: updateRecord('students', reinstated) };
+  const rejoined = changeStudent(student, { leftAt: null, mobile }, 'rejoin', mutationContext);
+  return { isAccepted: true, student, rejoined };
 }
 
 export const rejoinStudent = defineMutation({
@@ -64,7 +65,12 @@ export const rejoinStudent = defineMutation({
       isFirstAdmission: false,
     });
     if (!enrolled.isAccepted) return enrolled;
-    return acceptChanges([reinstated.change, ...enrolled.changes], enrolled.details);
+    const { student, rejoined } = reinstated;
+    const studentChange = updateRecord('students', rejoined, getAgreedPriceFields(input));
+    return (
+      checkAgreedPrice(student, input) ??
+      acceptChanges([studentChange, ...enrolled.changes], enrolled.details)
+    );
   },
 });
 
@@ -124,7 +130,7 @@ export const resumeMembership = defineMutation({
 
     const records = await readStudentRecords(recordReader, studentId);
     let periods = listResumablePeriods(reinstated.student, records, mutationContext.today);
-    const changes = [reinstated.change];
+    const changes: RecordChange[] = [updateRecord('students', reinstated.rejoined)];
     let restoredDuePaise = 0;
     for (const resumed of [membership, ...renewals]) {
       const period = periods.find((candidate) => isPartOfPeriod(resumed, candidate));

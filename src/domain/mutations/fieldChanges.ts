@@ -40,6 +40,7 @@ export const LOGGED_FIELDS = {
   isArchived: 'flag',
   upiId: 'private',
   expiringDays: 'text',
+  graceDays: 'text',
   countryCode: 'text',
   nextReceiptNo: 'text',
 } as const;

@@ -1,6 +1,8 @@
 import type { LocalDate } from '../common/dates';
 import { getSeatMap } from '../seats/seatMap';
+import { listUnreservedMemberships } from '../seats/unreserved';
 import type { LibraryView } from '../view/LibraryView';
+import { memoize } from '../view/memoize';
 import { comparePlans, listAllShifts } from './catalogue';
 import type { Plan, Shift } from './records';
 
@@ -8,22 +10,24 @@ export interface PlanCatalogue {
   /** Archived plans and shifts are included. */
   plans: readonly Plan[];
   shifts: readonly Shift[];
-  /** The number of students who hold a seat today, by plan id and by shift id. */
   studentCounts: ReadonlyMap<string, number>;
 }
 
-export function getPlanCatalogue(view: LibraryView, today: LocalDate): PlanCatalogue {
+/** The number of students who have a membership today, by plan id and by shift id. */
+export const countStudentsBySetupId = memoize((view: LibraryView, today: LocalDate) => {
+  const seated = getSeatMap(view, today).summaries.flatMap(({ occupants }) => occupants);
   const studentCounts = new Map<string, number>();
-  for (const { occupants } of getSeatMap(view, today).summaries) {
-    for (const { planId, shiftIds } of occupants) {
-      for (const id of [planId, ...shiftIds])
-        studentCounts.set(id, (studentCounts.get(id) ?? 0) + 1);
-    }
+  for (const { planId, shiftIds } of [...seated, ...listUnreservedMemberships(view, today)]) {
+    for (const id of [planId, ...shiftIds]) studentCounts.set(id, (studentCounts.get(id) ?? 0) + 1);
   }
+  return studentCounts;
+});
+
+export function getPlanCatalogue(view: LibraryView, today: LocalDate): PlanCatalogue {
   return {
     plans: view.listRecords('plans').slice().sort(comparePlans),
     shifts: listAllShifts(view),
-    studentCounts,
+    studentCounts: countStudentsBySetupId(view, today),
   };
 }
 

@@ -2,6 +2,7 @@ import type { LocalDate } from '../common/dates';
 import { dateSchema, optionalMobileSchema } from '../common/fieldSchemas';
 import { normalizeSearchText } from '../common/text';
 import { encodeIssue } from '../common/validationIssues';
+import { getAgreedPriceFields } from '../memberships/agreedPrice';
 import { enrolmentSchema, enrolStudent } from '../memberships/enrolment';
 import { checkMobile } from '../memberships/membershipChecks';
 import { createStudent, newStudentSchema } from '../memberships/membershipMutations';
@@ -67,7 +68,11 @@ export const importStudent = defineMutation({
     if (!enrolled.isAccepted) return enrolled;
 
     const isErased = student.mobile === '';
-    const studentChange = createStudent(student, { joinedOn, leftAt }, isErased);
+    const studentChange = createStudent(
+      { ...student, ...getAgreedPriceFields(input) },
+      { joinedOn, leftAt },
+      isErased,
+    );
     return acceptChanges([studentChange, ...enrolled.changes], enrolled.details);
   },
 });

@@ -11,3 +11,4 @@ export * from './seatRange';
 export * from './seatRows';
 export * from './seatSearch';
 export * from './seats';
+export * from './unreserved';

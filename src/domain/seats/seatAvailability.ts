@@ -1,4 +1,4 @@
-import { addDaysToDate, type LocalDate, type Period } from '../common/dates';
+import { type LocalDate, type Period } from '../common/dates';
 import { compareText } from '../common/text';
 import { findLatestMembership, isUnreleased } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
@@ -8,7 +8,12 @@ import { listSeatHolds } from '../view/recordIndexes';
 import type { Seat } from './records';
 import type { SeatConflict } from './rejections';
 import { getSeatMap } from './seatMap';
-import { findSeatConflict, getSeatHoldPeriod, type SeatClaim } from './seats';
+import {
+  findSeatConflict,
+  getEarliestRecentDate,
+  getSeatHoldPeriod,
+  type SeatClaim,
+} from './seats';
 import { getSeatSearchKey } from './seatSearch';
 
 /** The dates and shift for which a student needs a seat. */
@@ -26,7 +31,7 @@ export interface SeatOption {
   searchKey: string;
   /** `null` when the seat is free for the whole request. */
   conflict: SeatConflict | null;
-  /** Ends before the request, at most `expiringDays` ago, and its student may still renew. */
+  /** Ends before the request, within `expiringDays` or the grace, and its student may still renew. */
   recentHolder: Membership | null;
   /** The first booking that starts after the request ends. */
   laterBooking: Membership | null;
@@ -85,7 +90,7 @@ export function getSeatAvailability(
   today: LocalDate,
   request: SeatRequest,
 ): SeatAvailability {
-  const earliestRecentDate = addDaysToDate(today, -view.library.expiringDays);
+  const earliestRecentDate = getEarliestRecentDate(view.library, today);
   const options = getSeatMap(view, today)
     .summaries.filter(({ seat }) => seat.isActive)
     .map(({ seat }) => buildSeatOption(view, seat, request, earliestRecentDate));

@@ -1,4 +1,4 @@
-import { addDaysToDate, type LocalDate } from '../common/dates';
+import { type LocalDate } from '../common/dates';
 import { type StudentStatus } from '../memberships/memberships';
 import { isUsedByMembership } from '../plans/planCatalogue';
 import { getStudentRoster, type StudentSummary } from '../students/studentRoster';
@@ -7,12 +7,13 @@ import type { LibraryView } from '../view/LibraryView';
 import type { Seat } from './records';
 import { getSeatMap } from './seatMap';
 import { listSeatHolders, type SeatHolder } from './seatRows';
+import { getEarliestRecentDate } from './seats';
 
 export interface SeatDetail {
   seat: Seat;
   occupants: readonly SeatHolder[];
   laterBookings: readonly SeatHolder[];
-  /** Students whose last membership ended here at most `expiringDays` ago, and who may renew. */
+  /** Students whose last membership ended here within `expiringDays` or the grace, and who may renew. */
   recentHolders: readonly SeatHolder[];
   /** What can be assigned today. `null` is the full day, and comes first. */
   freeShiftIds: readonly (string | null)[];
@@ -30,7 +31,7 @@ export function getSeatDetail(
   if (!summary) return null;
 
   const roster = getStudentRoster(view, today);
-  const earliestRecentDate = addDaysToDate(today, -view.library.expiringDays);
+  const earliestRecentDate = getEarliestRecentDate(view.library, today);
   const recentMemberships = roster.summariesByStatus.expired
     .filter(({ dateKey }) => dateKey >= earliestRecentDate)
     .flatMap(({ latestMembership }) =>

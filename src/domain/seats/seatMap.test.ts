@@ -57,7 +57,7 @@ test('lists the occupants of a seat by shift', async () => {
   await library.admitStudent({ planId, shiftId: eveningId });
   await library.admitStudent({ planId, shiftId: morningId });
   const [{ occupants }] = getCurrentSeatMap().summaries;
-  expect(occupants.map((occupant) => occupant.shiftId)).toEqual([morningId, eveningId]);
+  expect(occupants.flatMap((occupant) => occupant.shiftIds)).toEqual([morningId, eveningId]);
 });
 
 test('shows a later booking on a seat that is free today', async () => {

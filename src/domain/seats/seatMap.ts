@@ -8,6 +8,7 @@ import { memoize } from '../view/memoize';
 import { listSeatHolds } from '../view/recordIndexes';
 import type { Seat } from './records';
 import { getSeatSortKey, isHeldOn, listHeldPeriods } from './seats';
+import { listUnreservedMemberships } from './unreserved';
 
 /** The object is replaced only when the seat or one of its memberships changes. */
 export interface SeatSummary {
@@ -26,6 +27,8 @@ export interface ShiftSeatCount {
   shiftId: string | null;
   takenCount: number;
   freeCount: number;
+  /** Students without a seat, who share the free ones. */
+  unreservedCount: number;
 }
 
 export interface SeatMap {
@@ -91,7 +94,12 @@ export const getSeatMap = memoize((view: LibraryView, today: LocalDate): SeatMap
     summaries,
     shiftCounts: listCountedShifts(shifts).map(({ id }, index) => {
       const takenCount = activeSummaries.filter(({ takenShifts }) => takenShifts[index]).length;
-      return { shiftId: id, takenCount, freeCount: activeSummaries.length - takenCount };
+      return {
+        shiftId: id,
+        takenCount,
+        freeCount: activeSummaries.length - takenCount,
+        unreservedCount: listUnreservedMemberships(view, today, id).length,
+      };
     }),
     activeSeatCount: activeSummaries.length,
     freeAllDayCount: activeSummaries.filter(({ occupants }) => occupants.length === 0).length,

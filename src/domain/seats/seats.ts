@@ -1,4 +1,5 @@
 import {
+  addDaysToDate,
   getLaterDate,
   hasPeriodOverlap,
   isDateInPeriod,
@@ -6,6 +7,7 @@ import {
   type Period,
 } from '../common/dates';
 import { normalizeSearchText } from '../common/text';
+import type { LibraryProfile } from '../library/profile';
 import type { Membership, SeatedMembership } from '../memberships/records';
 import type { Shift } from '../plans/records';
 import { hasShiftIdOverlap } from '../plans/shifts';
@@ -66,4 +68,9 @@ export function getSeatLabelKey(label: string): string {
 /** Sorts S2 before S10. */
 export function getSeatSortKey(label: string): string {
   return getSeatLabelKey(label).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+}
+
+/** A student who ended on or after this date may still renew on their seat. */
+export function getEarliestRecentDate(library: LibraryProfile, today: LocalDate): LocalDate {
+  return addDaysToDate(today, -Math.max(library.expiringDays, library.graceDays));
 }

@@ -8,6 +8,7 @@ import {
   nameSchema,
   optionalMobileSchema,
 } from '../common/fieldSchemas';
+import type { AgreedPrice } from '../memberships/records';
 import type { Reminder } from '../messages/records';
 import type { BaseRecord } from '../records';
 import { maskAadhaarNumbers } from './aadhaar';
@@ -36,6 +37,8 @@ export interface Student extends BaseRecord, StudentFields {
   leftAt: LocalDate | null;
   isErased: boolean;
   lastReminder: Reminder | null;
+  /** Absent until a price is first agreed. */
+  agreedPrice?: AgreedPrice | null;
   /** Absent until the student first changes. A conflict reports it. */
   lastChange?: StudentChange;
 }

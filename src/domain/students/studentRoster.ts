@@ -2,6 +2,7 @@ import { sumInvoiceDues } from '../billing/invoices';
 import type { LocalDate, Period } from '../common/dates';
 import { compareText } from '../common/text';
 import {
+  countLateDays,
   findCurrentMembership,
   findLatestMembership,
   getExpiringPeriod,
@@ -22,6 +23,8 @@ import type { Student } from './records';
 export interface StudentSummary {
   student: Student;
   status: StudentStatus;
+  /** Above 0 for an expired student within the library's grace. */
+  lateDays: number;
   /** For a left student, both are their last membership, or `null` until the archive has loaded. */
   currentMembership: Membership | null;
   latestMembership: Membership | null;
@@ -55,6 +58,7 @@ interface RosterContext {
   planNames: ReadonlyMap<string | undefined, string>;
   shifts: readonly Shift[];
   expiringPeriod: Period;
+  graceDays: number;
 }
 
 const createContext = memoize(
@@ -64,22 +68,25 @@ const createContext = memoize(
     shifts: readonly Shift[],
     today: LocalDate,
     expiringDays: number,
+    graceDays: number,
   ): RosterContext => ({
     seatLabels: new Map(seats.map(({ id, label }) => [id, label])),
     planNames: new Map(plans.map(({ id, name }) => [id, name])),
     shifts,
     expiringPeriod: getExpiringPeriod(today, expiringDays),
+    graceDays,
   }),
 );
 
 function getContext(view: LibraryView, today: LocalDate): RosterContext {
-  const { expiringDays } = view.library;
+  const { expiringDays, graceDays } = view.library;
   return createContext(
     view.listRecords('seats'),
     view.listRecords('plans'),
     view.listRecords('shifts'),
     today,
     expiringDays,
+    graceDays,
   );
 }
 
@@ -98,6 +105,10 @@ const summarizeLedger = memoize((ledger: Ledger, context: RosterContext): Studen
   return {
     student,
     status: getStudentStatus(student, latestMembership?.endDate ?? null, expiringPeriod),
+    lateDays:
+      latestMembership && !hasLeft
+        ? countLateDays(latestMembership.endDate, expiringPeriod.startDate, context.graceDays)
+        : 0,
     currentMembership,
     latestMembership,
     seatLabel: context.seatLabels.get(currentMembership?.seatId) ?? '',

@@ -68,6 +68,7 @@ export function AddStudentScreen(parameters: FormParameters) {
       recoveredValues ?? {
         ...getEnrolmentValues(
           view,
+          studentId,
           correctedEntry,
           getAdmissionChoices(view, today, parseSeatPreset(parameters)),
         ),

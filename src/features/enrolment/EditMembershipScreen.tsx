@@ -68,6 +68,7 @@ function EditMembershipForm({ edited, summary, correct }: EditMembershipFormProp
           shiftIds,
           seatId,
           startDate,
+          periodCount: 1,
           endDate: correctedEdit ? endDate : null,
         },
         billing: {

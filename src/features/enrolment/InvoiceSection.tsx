@@ -33,7 +33,8 @@ function describeNewPrice(pricePaise: number, extraPaise: number): string {
 
 /** The invoice of an edited membership. */
 export function InvoiceSection({ state, membership, invoice, amountPaise }: InvoiceSectionProps) {
-  const { plan, shiftIds, pricePaise } = state.membership;
+  const { plan, shiftIds, quote } = state.membership;
+  const pricePaise = quote?.feePaise ?? null;
   const isNewOffer =
     plan?.id !== membership.planId || !hasSameShifts(shiftIds, membership.shiftIds);
   // A registration fee or imported dues are part of `invoice.amountPaise`, and are still owed.

@@ -10,7 +10,12 @@ import {
   FormField,
   SectionLabel,
 } from '../../components';
-import { countPeriodDays, getPlanPricePaise, type MembershipDraft } from '../../domain';
+import {
+  countPeriodDays,
+  getPlanPricePaise,
+  multiplyDuration,
+  type MembershipDraft,
+} from '../../domain';
 import { useToday } from '../../hooks/useToday';
 import { formatDate, formatDuration, t } from '../../i18n';
 import { useChoiceErrorText } from './draftErrors';
@@ -57,7 +62,8 @@ function DateFields({ form, draft }: MembershipSectionProps) {
 
 function describeLength(draft: MembershipDraft): string | undefined {
   if (!draft.plan || draft.errors.endDate) return undefined;
-  if (draft.isPlanLength) return formatDuration(draft.plan);
+  if (draft.quote?.periodCount && draft.quote.endDate === draft.endDate)
+    return formatDuration(multiplyDuration(draft.plan, draft.quote.periodCount));
   return formatDuration({ unitCount: countPeriodDays(draft), durationUnit: 'day' });
 }
 
@@ -79,7 +85,11 @@ export function MembershipSection({ form, draft, onPriceChange }: MembershipSect
 
   function selectShift(id: string) {
     setValue('membership.shiftIds', [id], { shouldDirty: true });
-    if (plan && draft.shiftIds.length > 0 && getPlanPricePaise(plan, [id]) !== draft.pricePaise)
+    if (
+      plan &&
+      draft.shiftIds.length > 0 &&
+      getPlanPricePaise(plan, [id]) !== draft.quote?.planPricePaise
+    )
       onPriceChange?.();
   }
 

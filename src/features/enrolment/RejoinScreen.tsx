@@ -35,7 +35,14 @@ import { useOpeningSummary } from './useOpeningSummary';
 
 function getResumeChoices(period: ResumablePeriod, seatId: string | null): MembershipChoices {
   const { source, startDate, endDate } = period;
-  return { planId: source.planId, shiftIds: source.shiftIds, seatId, startDate, endDate };
+  return {
+    planId: source.planId,
+    shiftIds: source.shiftIds,
+    seatId,
+    startDate,
+    periodCount: 1,
+    endDate,
+  };
 }
 
 interface RejoinFormProps {
@@ -83,6 +90,7 @@ function RejoinForm({ summary, parameters }: RejoinFormProps) {
     getInitialValues: () => ({
       ...getEnrolmentValues(
         view,
+        student.id,
         correctedEntry,
         getChoices(resumedPeriod, correctedResume?.membership.seatId),
       ),

@@ -38,6 +38,7 @@ function RenewForm({
     getInitialValues: () =>
       getEnrolmentValues(
         view,
+        student.id,
         correctedEntry,
         getRepeatChoices(view, today, latestMembership, parseSeatPreset(parameters)),
       ),

@@ -51,14 +51,15 @@ export function getCorrectedEnrolment(correctedEntry?: RejectedEntry): Enrolment
 /** The values of `correctedEntry`, or else `defaultChoices` at the plan's price. */
 export function getEnrolmentValues(
   view: LibraryView,
+  studentId: string,
   correctedEntry: RejectedEntry | undefined,
   defaultChoices: MembershipChoices,
 ): EnrolmentValues {
   const enrolment = getCorrectedEnrolment(correctedEntry);
   if (!enrolment) return { membership: defaultChoices, billing: DEFAULT_BILLING_ENTRIES };
   return {
-    membership: restoreMembershipChoices(view, enrolment.membership),
-    billing: restoreBillingEntries(view, enrolment),
+    membership: restoreMembershipChoices(view, studentId, enrolment.membership),
+    billing: restoreBillingEntries(view, studentId, enrolment),
   };
 }
 
@@ -107,7 +108,7 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
 
   const entries = useWatch({ control, name: 'billing' });
   const billing = calculateBillingDraft(hasFeeAccess ? entries : DEFAULT_BILLING_ENTRIES, {
-    feePaise: membership.pricePaise ?? 0,
+    feePaise: membership.quote?.feePaise ?? 0,
     registrationFeePaise: isFirstAdmission ? (membership.plan?.registrationFeePaise ?? 0) : 0,
   });
 

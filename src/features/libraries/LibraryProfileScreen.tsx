@@ -34,6 +34,7 @@ import { DeleteLibraryForm } from './DeleteLibraryForm';
 
 const formSchema = libraryProfileSchema.extend({
   expiringDays: createCountTextSchema(libraryProfileSchema.shape.expiringDays),
+  graceDays: createCountTextSchema(libraryProfileSchema.shape.graceDays),
 });
 
 export function LibraryProfileScreen() {
@@ -44,7 +45,11 @@ export function LibraryProfileScreen() {
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { ...original, expiringDays: String(original.expiringDays) },
+    defaultValues: {
+      ...original,
+      expiringDays: String(original.expiringDays),
+      graceDays: String(original.graceDays),
+    },
   });
   const { isDirty } = useFormState({ control });
   const leaveScreen = useDiscardGuard(isDirty);
@@ -112,6 +117,13 @@ export function LibraryProfileScreen() {
         name="expiringDays"
         label={t('libraries:profile.expiringDays')}
         hint={t('libraries:profile.expiringDaysHint')}
+        inputMode="numeric"
+      />
+      <FormTextField
+        control={control}
+        name="graceDays"
+        label={t('libraries:profile.graceDays')}
+        hint={t('libraries:profile.graceDaysHint')}
         inputMode="numeric"
       />
       <FormTextField

@@ -23,8 +23,12 @@ export const STATUS_BADGE_TONES: Record<StudentStatus, StatusTone> = {
   left: 'neutral',
 };
 
-/** Ends 13 Jan, Ends today, Ended 5 Jan or Left 5 Jan */
-export function describeEndDate({ status, dateKey }: StudentSummary, today: LocalDate): string {
+/** Ends 13 Jan, Ends today, 4 days late, Ended 5 Jan or Left 5 Jan */
+export function describeEndDate(
+  { status, dateKey, lateDays }: StudentSummary,
+  today: LocalDate,
+): string {
+  if (lateDays > 0) return t('students:status.late', { count: lateDays });
   if (dateKey === '') return t('students:status.noMembership');
   if (dateKey === today) {
     return t(status === 'left' ? 'students:status.leftToday' : 'students:status.endsToday');
@@ -38,7 +42,8 @@ const MAX_PAST_DAY_COUNT = 30;
 
 /** Ends in 3 days, Ends tomorrow or Ended 2 days ago */
 export function describeTimeLeft(summary: StudentSummary, today: LocalDate): string {
-  if (summary.status === 'left' || summary.dateKey === '') return describeEndDate(summary, today);
+  if (summary.status === 'left' || summary.lateDays > 0 || summary.dateKey === '')
+    return describeEndDate(summary, today);
   const dayCount = countDaysBetween(today, summary.dateKey);
   if (dayCount === 0 || dayCount < -MAX_PAST_DAY_COUNT) return describeEndDate(summary, today);
   if (dayCount === 1) return t('students:status.endsTomorrow');

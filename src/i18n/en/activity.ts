@@ -65,6 +65,7 @@ export const activity = {
   'field.isActive': 'In use',
   'field.isArchived': 'Archived',
   'field.upiId': 'UPI ID',
+  'field.graceDays': 'Grace days',
   'field.expiringDays': 'Days for “Expiring soon”',
   'field.countryCode': 'Country code',
   'field.nextReceiptNo': 'Next receipt number',

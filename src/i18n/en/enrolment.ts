@@ -130,4 +130,8 @@ export const enrolment = {
     '{{name}} marked the student as left on {{date}}, which ended the membership for {{period}}.',
   'change.cancellation': '{{name}} cancelled the membership for {{period}} on {{date}}.',
   'payment.date': 'Payment date',
+  'rejection.agreedPriceEnded':
+    'The agreed price was ended in the meantime. Check the fee and save again.',
+  'rejection.agreedPriceChanged':
+    'A price of {{amount}} was agreed in the meantime. Check the fee and save again.',
 } as const;

@@ -22,6 +22,8 @@ export const libraries = {
   'profile.name': 'Library name',
   'profile.address': 'Address',
   'profile.upiId': 'UPI ID',
+  'profile.graceDays': 'Grace, in days',
+  'profile.graceDaysHint': 'A student who renews this soon after their end date continues from it.',
   'profile.expiringDays': 'Expiring soon, in days',
   'profile.countryCode': 'Country code',
   'create.title': 'Create library',

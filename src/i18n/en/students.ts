@@ -49,6 +49,8 @@ export const students = {
   'status.ended': 'Ended {{date}}',
   'status.ends': 'Ends {{date}}',
   'status.endsToday': 'Ends today',
+  'status.late_one': '{{count}} day late',
+  'status.late_other': '{{count}} days late',
   'status.endsTomorrow': 'Ends tomorrow',
   'status.endedYesterday': 'Ended yesterday',
   'status.endsIn_one': 'Ends in {{count}} day',

@@ -67,6 +67,7 @@ export const activity: Translation<'activity'> = {
   'field.isActive': 'चालू',
   'field.isArchived': 'बंद',
   'field.upiId': 'UPI ID',
+  'field.graceDays': 'मोहलत के दिन',
   'field.expiringDays': '“जल्द खत्म” के दिन',
   'field.countryCode': 'देश का कोड',
   'field.nextReceiptNo': 'अगली रसीद का नंबर',

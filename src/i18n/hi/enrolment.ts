@@ -125,4 +125,6 @@ export const enrolment: Translation<'enrolment'> = {
   'change.release': '{{name}} ने {{date}} को “छोड़ दिया” दर्ज किया, जिससे {{period}} की मेंबरशिप खत्म हुई।',
   'change.cancellation': '{{name}} ने {{date}} को {{period}} की मेंबरशिप रद्द की।',
   'payment.date': 'भुगतान की तारीख',
+  'rejection.agreedPriceEnded': 'इस बीच तय फ़ीस हटा दी गई है। फ़ीस देखकर दोबारा सेव करें।',
+  'rejection.agreedPriceChanged': 'इस बीच {{amount}} फ़ीस तय हो चुकी है। फ़ीस देखकर दोबारा सेव करें।',
 };

@@ -21,6 +21,8 @@ export const libraries: Translation<'libraries'> = {
   'profile.name': 'लाइब्रेरी का नाम',
   'profile.address': 'पता',
   'profile.upiId': 'UPI ID',
+  'profile.graceDays': 'मोहलत, कितने दिन',
+  'profile.graceDaysHint': 'इतने दिन के अंदर रिन्यू करने पर मेंबरशिप पिछली तारीख से ही आगे चलती है।',
   'profile.expiringDays': 'जल्द खत्म, कितने दिन पहले',
   'profile.countryCode': 'देश का कोड',
   'create.title': 'लाइब्रेरी बनाएँ',

@@ -50,6 +50,8 @@ export const students: Translation<'students'> = {
   'status.ended': '{{date}} को खत्म हुई',
   'status.ends': '{{date}} तक',
   'status.endsToday': 'आज आखिरी दिन',
+  'status.late_one': '{{count}} दिन की देरी',
+  'status.late_other': '{{count}} दिन की देरी',
   'status.endsTomorrow': 'कल आखिरी दिन',
   'status.endedYesterday': 'कल खत्म हुई',
   'status.endsIn_one': '{{count}} दिन बाकी',

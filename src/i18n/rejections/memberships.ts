@@ -1,4 +1,5 @@
 import type { MembershipChange, MembershipRejection, Period } from '../../domain';
+import { formatRupees } from '../../domain';
 import { formatDate, formatPeriod } from '../dateFormat';
 import { t } from '../translate';
 import { formatAttribution } from './billing';
@@ -27,6 +28,10 @@ export const MEMBERSHIP_DESCRIBERS: RejectionDescribers<MembershipRejection> = {
     return appendChange(message, change, context);
   },
   noPaidDays: () => t('enrolment:rejection.noPaidDays'),
+  agreedPriceChanged: ({ pricePaise }) =>
+    pricePaise === null
+      ? t('enrolment:rejection.agreedPriceEnded')
+      : t('enrolment:rejection.agreedPriceChanged', { amount: formatRupees(pricePaise) }),
   planSeatMismatch: () => t('enrolment:rejection.planSeatMismatch'),
   planShiftMismatch: () => t('enrolment:rejection.planShiftMismatch'),
   priceAboveInvoice: () => t('enrolment:rejection.priceAboveInvoice'),

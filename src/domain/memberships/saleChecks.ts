@@ -1,0 +1,39 @@
+import { getDayOfMonth } from '../common/dates';
+import type { RecordReader } from '../mutations/recordReader';
+import { rejectWith, type Rejected } from '../mutations/rejections';
+import type { Plan } from '../plans/records';
+import { findBillingDay } from './billingDay';
+import { listPeriodCounts } from './planPeriods';
+import type { Membership } from './records';
+import { quoteSale, type SaleTerms } from './saleQuote';
+
+/** The mutators' counterpart of `getSaleTerms`. */
+export async function readSaleTerms(
+  recordReader: RecordReader,
+  { studentId, shiftIds, startDate }: Membership,
+  plan: Plan,
+): Promise<SaleTerms> {
+  const [student, memberships, plans] = await Promise.all([
+    recordReader.getRecord('students', studentId),
+    recordReader.listStudentRecords('memberships', studentId),
+    // Only a start on the first of a month can have another billing day.
+    getDayOfMonth(startDate) === 1 ? recordReader.listAll('plans') : [],
+  ]);
+  const billingDay = findBillingDay(memberships, plans, startDate);
+  return { plan, shiftIds, startDate, billingDay, agreedPrice: student?.agreedPrice ?? null };
+}
+
+/** A member without `fees` bills a quote of whole periods, and gives no more days than it has. */
+export function checkQuotedSale(
+  terms: SaleTerms,
+  { endDate }: Membership,
+  { feePaise }: { feePaise: number },
+): Rejected | null {
+  const quotes = listPeriodCounts(terms).map((periodCount) => quoteSale(terms, { periodCount }));
+  if (quotes[0]?.planPricePaise === null) return rejectWith({ code: 'planPriceMissing' });
+  const quote = quotes.findLast((candidate) => candidate.feePaise === feePaise);
+  if (!quote) return rejectWith({ code: 'priceMismatch' });
+  return endDate > quote.endDate
+    ? rejectWith({ code: 'periodAboveInvoice', latestEndDate: quote.endDate })
+    : null;
+}

@@ -1,6 +1,4 @@
-import { yieldToEventLoop } from './yielding';
-
-const BATCH_SIZE = 50;
+import { TimeSlice } from './yielding';
 
 export interface BatchOptions {
   /** Once it is aborted, the remaining items are left out and the result must be discarded. */
@@ -8,19 +6,21 @@ export interface BatchOptions {
   onProgress?: (completedCount: number, totalCount: number) => void;
 }
 
-/** Maps `items` in order, and lets rendering and touches run between batches. */
+/** Maps `items` in order, and lets rendering and touches run after each time slice. */
 export async function mapInBatches<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item) => Result | Promise<Result>,
   { signal, onProgress }: BatchOptions = {},
 ): Promise<Result[]> {
   const results: Result[] = [];
+  const timeSlice = new TimeSlice();
   for (const item of items) {
     if (signal?.aborted) break;
-    results.push(await mapItem(item));
-    if (results.length % BATCH_SIZE === 0) {
+    const result = mapItem(item);
+    results.push(result instanceof Promise ? await result : result);
+    if (timeSlice.isElapsed) {
       onProgress?.(results.length, items.length);
-      await yieldToEventLoop();
+      await timeSlice.yieldThread();
     }
   }
   return results;

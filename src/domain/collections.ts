@@ -4,6 +4,7 @@ import { eraseVoidReason } from './billing/voidReasons';
 import { getMonthPeriod, type LocalDate } from './common/dates';
 import { clearText, clearValue, type Erasers } from './common/erasers';
 import type { Expense } from './finance/records';
+import { getHeldBalances, sumHeldBalances } from './heldMoney/heldBalances';
 import { createEqualityFilter, type QueryFilter } from './library/documents';
 import { hasAccess, type AccessRequirement, type Member } from './library/library';
 import type { Membership } from './memberships/records';
@@ -101,13 +102,15 @@ export const COLLECTIONS = {
     readers: MONEY_READERS,
     tier: 'ledger',
     getLastDeskDate: (invoices) => (invoices.every(isInvoiceSettled) ? NEVER : ALWAYS),
-    personalFields: {},
+    personalFields: { charges: { name: clearText } },
   },
   payments: {
     readers: MONEY_READERS,
     tier: 'ledger',
     getLastDeskDate: (payments) =>
-      getMonthEndBound(findLastDate(payments.map(({ paidOn }) => paidOn))),
+      sumHeldBalances(getHeldBalances(payments)) > 0
+        ? ALWAYS
+        : getMonthEndBound(findLastDate(payments.map(({ paidOn }) => paidOn))),
     personalFields: { note: clearText, voidReason: eraseVoidReason },
   },
   expenses: {

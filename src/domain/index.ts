@@ -4,6 +4,7 @@ export * from './collections';
 export * from './common';
 export { MONTH_NAMES } from './dateFormat';
 export * from './finance';
+export * from './heldMoney';
 export * from './labels';
 export * from './library';
 export * from './memberships';

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  allocateCorrection,
   allocatePayment,
   createCorrection,
   createRefund,
@@ -62,13 +61,8 @@ export function prepareCorrection(
   changes: Partial<PaymentFields>,
 ) {
   const target = getCorrectionTarget(view, today, paymentId);
-  const { group } = target;
-  const fields = { ...group.payment, amountPaise: group.amountPaise, ...changes };
-  return createCorrection(
-    group,
-    fields,
-    addPaymentIds(allocateCorrection(target, fields.amountPaise)),
-  );
+  const { paidOn, note } = target.group.payment;
+  return createCorrection(target, { ...target.tender, paidOn, note, ...changes, id: randomUUID() });
 }
 
 export function prepareInvoiceEdit(

@@ -16,6 +16,7 @@ import {
   buildVoid,
 } from './mutationBuilders';
 import type { SeededLibrary } from './seedLibrary';
+import { listHeldMoneyMutations } from './heldMoneyMutations';
 
 function listCatalogueMutations(library: SeededLibrary): Mutation[] {
   const morning = buildShift();
@@ -110,6 +111,7 @@ function listStudentMutations(library: SeededLibrary): Mutation[] {
     },
     buildRefund({ ...payment, amountPaise: 100_00 }),
     { type: 'editInvoice', input: { invoiceId, changes: { discountPaise: 50_00 } } },
+    ...listHeldMoneyMutations(ashaId, today),
     mistakenRenewal,
     {
       type: 'cancelMembership',

@@ -1,14 +1,11 @@
 import type { Mutation } from '../mutations/registry';
+import { buildCollection } from './collection';
 import { getExpectedInvoice } from './invoiceChanges';
-import {
-  calculateInvoiceDue,
-  distributeAmount,
-  listOpenInvoices,
-  type Allocation,
-} from './invoices';
-import type { PaymentGroup } from './paymentGroups';
+import { calculateInvoiceDue, distributeAmount, listOpenInvoices } from './invoices';
+import type { PaymentAct } from './paymentAct';
+import { allocateCorrection, type CorrectionTarget, type PaymentGroup } from './paymentGroups';
 import type { Invoice, PaymentFields } from './records';
-import { allocateRefund, type RefundablePayment } from './refunds';
+import { allocateRefund, type Refund, type RefundablePayment } from './refunds';
 
 // Each function puts what the user sees into the input, as the mutation's precondition.
 
@@ -45,7 +42,7 @@ export function createVoid(
 export function createRefund(
   invoice: Invoice,
   refundablePayments: readonly RefundablePayment[],
-  refund: PaymentFields & { id: string },
+  refund: Omit<Refund, 'refundParts'>,
 ): Mutation<'refundPayment'> {
   return {
     type: 'refundPayment',
@@ -59,20 +56,17 @@ export function createRefund(
 }
 
 export function createCorrection(
-  { student, payment, amountPaise }: PaymentGroup,
-  { mode, paidOn, note }: Omit<PaymentFields, 'amountPaise'>,
-  allocations: (Allocation & { paymentId: string })[],
+  target: CorrectionTarget,
+  payment: PaymentFields & Pick<PaymentAct, 'id' | 'upiPaise'>,
 ): Mutation<'correctPayment'> {
+  const { group } = target;
+  const act = { ...payment, ...allocateCorrection(target, payment.amountPaise) };
   return {
     type: 'correctPayment',
     input: {
-      studentId: student.id,
-      paymentId: payment.id,
-      expectedAmountPaise: amountPaise,
-      mode,
-      paidOn,
-      note,
-      allocations,
+      ...buildCollection(group.student.id, act),
+      paymentId: group.payment.id,
+      expectedAmountPaise: group.amountPaise,
     },
   };
 }

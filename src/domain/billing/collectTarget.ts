@@ -1,8 +1,11 @@
+import { getHeldBalances, type HeldBalances } from '../heldMoney/heldBalances';
 import type { Mutation } from '../mutations/registry';
 import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
+import { getCollectionAct } from './collection';
 import { listOpenInvoices, sumInvoiceDues } from './invoices';
-import type { Invoice, PaymentFields } from './records';
+import type { PaymentAct } from './paymentAct';
+import type { Invoice } from './records';
 
 /** The invoices that one collection can pay. */
 export interface CollectTarget {
@@ -10,6 +13,7 @@ export interface CollectTarget {
   /** Open invoices, oldest first. */
   invoices: readonly Invoice[];
   duePaise: number;
+  heldBalances: HeldBalances;
 }
 
 /** Without `invoiceId`, the target is every open invoice of the student. */
@@ -22,7 +26,8 @@ export function getCollectTarget(
   const invoices = listOpenInvoices(view.listStudentRecords('invoices', studentId)).filter(
     ({ id }) => invoiceId === undefined || id === invoiceId,
   );
-  return { student, invoices, duePaise: sumInvoiceDues(invoices) };
+  const heldBalances = getHeldBalances(view.listStudentRecords('payments', studentId));
+  return { student, invoices, duePaise: sumInvoiceDues(invoices), heldBalances };
 }
 
 /** Money that was already taken can go to any open invoice, once its own has been paid. */
@@ -34,19 +39,8 @@ export function getReceivedMoneyTarget(
   return target?.duePaise === 0 ? getCollectTarget(view, { studentId: request.studentId }) : target;
 }
 
-export interface ReceivedPayment extends PaymentFields {
-  paymentIds: string[];
-}
-
-/** The money that `mutation` records as received, or `null` when it records none. */
-export function getReceivedPayment({ type, input }: Mutation): ReceivedPayment | null {
-  if (type === 'collectPayment') {
-    const { allocations, mode, paidOn, note } = input;
-    const amountPaise = allocations.reduce((sum, allocation) => sum + allocation.amountPaise, 0);
-    const paymentIds = allocations.map(({ paymentId }) => paymentId);
-    return { amountPaise, mode, paidOn, note, paymentIds };
-  }
-  if (!('payment' in input) || !input.payment) return null;
-  const { id, ...fields } = input.payment;
-  return { ...fields, paymentIds: [id] };
+/** The act of paying in `mutation`, or `null` when it has none. */
+export function getReceivedPayment({ type, input }: Mutation): PaymentAct | null {
+  if (type === 'collectPayment') return getCollectionAct(input);
+  return 'payment' in input ? (input.payment ?? null) : null;
 }

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
 import { idSchema } from '../common/fieldSchemas';
+import { checkHeldBalances } from '../heldMoney/heldBalances';
 import { acceptChanges, defineMutation } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
-import type { RecordChange } from '../records';
-import { changeInvoice } from './invoiceChanges';
+import { collectionSchema, getCollectionAct } from './collection';
+import { changeInvoice, checkDue, checkNotCancelled } from './invoiceChanges';
+import { checkActAmounts, listActEntries, rejectAsEmptyAct } from './paymentAct';
 import { checkPaymentDate } from './paymentDates';
-import { checkDue, collectionSchema } from './paymentMutations';
-import { createPayment, listPaymentGroup, sumAmounts } from './payments';
+import { listPaymentGroup, sumAmounts } from './payments';
 import { VOID_REASON_CODES } from './voidReasons';
 import { listInvoiceChanges, voidGroup } from './voids';
 
@@ -21,8 +22,12 @@ export const correctPayment = defineMutation({
     expectedAmountPaise: z.int().positive(),
   }),
   async applyMutation(recordReader, input, mutationContext) {
-    const { paymentId, expectedAmountPaise, allocations, ...fields } = input;
-    const { studentId, mode, paidOn } = fields;
+    const { paymentId, expectedAmountPaise, ...collection } = input;
+    const { studentId, mode, paidOn, allocations } = collection;
+    const act = getCollectionAct(collection);
+    if (!act) return rejectAsEmptyAct();
+    const amountRejection = checkActAmounts(act);
+    if (amountRejection) return amountRejection;
     const studentPayments = await recordReader.listStudentRecords('payments', studentId);
     const original = studentPayments.find(({ id }) => id === paymentId);
     if (original?.kind !== 'payment') return rejectAsNotFound('payments');
@@ -38,22 +43,17 @@ export const correctPayment = defineMutation({
     if (!voided.isAccepted) return voided;
     if (sumAmounts(entries) !== expectedAmountPaise) return rejectWith({ code: 'alreadyVoided' });
 
-    const amountPaise = sumAmounts(allocations);
+    const amountPaise = act.amountPaise + (act.advanceUsedPaise ?? 0);
     // A manager can keep an old day, but cannot add money to it.
     const isDateChecked = paidOn !== original.paidOn || amountPaise > expectedAmountPaise;
-    const sharedFields = {
-      ...fields,
-      groupId: allocations[0]?.paymentId,
-      recordedBy: original.recordedBy,
-      correctedBy: mutationContext.member.userId,
-    };
     const { invoices } = voided;
-    const changes: RecordChange[] = [...voided.paymentChanges];
-    for (const { paymentId: id, ...allocation } of allocations) {
+    for (const allocation of allocations) {
       const { invoiceId } = allocation;
       const invoice =
         invoices.get(invoiceId) ?? (await recordReader.getRecord('invoices', invoiceId));
       if (invoice?.studentId !== studentId) return rejectAsNotFound('invoices');
+      const cancellation = invoice.membershipId === null && checkNotCancelled(invoice);
+      if (cancellation) return cancellation;
       const dateRejection =
         isDateChecked && checkPaymentDate(paidOn, mutationContext, invoice.issuedOn);
       if (dateRejection) return dateRejection;
@@ -65,11 +65,25 @@ export const correctPayment = defineMutation({
 
       const paidPaise = invoice.paidPaise + allocation.amountPaise;
       invoices.set(invoiceId, changeInvoice(invoice, { paidPaise }, 'correction', mutationContext));
-      changes.push(createPayment({ ...sharedFields, ...allocation, id }, mutationContext));
     }
+    const dateRejection = isDateChecked && checkPaymentDate(paidOn, mutationContext);
+    if (dateRejection) return dateRejection;
+
+    const entryFields = {
+      recordedBy: original.recordedBy,
+      correctedBy: mutationContext.member.userId,
+      ...(original.isImported && { isImported: original.isImported }),
+    };
+    const duePaymentIds = allocations.map((allocation) => allocation.paymentId);
+    const changes = [
+      ...voided.paymentChanges,
+      ...listActEntries(act, { studentId, duePaymentIds, entryFields }, mutationContext),
+    ];
+    const balanceRejection = checkHeldBalances(studentPayments, changes);
+    if (balanceRejection) return balanceRejection;
     return acceptChanges([...changes, ...listInvoiceChanges(invoices)], {
       studentId,
-      invoiceId: original.invoiceId,
+      ...(original.invoiceId && { invoiceId: original.invoiceId }),
       previousAmountPaise: expectedAmountPaise,
       amountPaise,
       mode,

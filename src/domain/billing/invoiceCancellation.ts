@@ -15,13 +15,14 @@ import {
   rejectAsInvoiceChanged,
 } from './invoiceChanges';
 import { isVoided, listPaymentGroup } from './payments';
-import { expectedInvoiceSchema, type Invoice, type Payment, type PaymentFields } from './records';
+import { expectedInvoiceSchema, type Invoice, type Payment } from './records';
 import {
   allocateRefund,
   checkRefundedPayments,
   listRefundablePayments,
   refundInvoice,
   refundSchema,
+  type Refund,
 } from './refunds';
 import { VOID_REASON_CODES } from './voidReasons';
 import { voidEntries } from './voids';
@@ -45,7 +46,7 @@ export const invoiceCancellationSchema = z.strictObject({
 export type InvoiceCancellation = z.infer<typeof invoiceCancellationSchema>;
 
 export type SettlementChoice =
-  { kind: 'void' } | ({ kind: 'refund'; id: string } & Pick<PaymentFields, 'mode' | 'paidOn'>);
+  { kind: 'void' } | ({ kind: 'refund'; id: string } & Pick<Refund, 'mode' | 'paidOn'>);
 
 function listLiveEntries(studentPayments: readonly Payment[], invoice: Invoice): Payment[] {
   return studentPayments.filter((entry) => entry.invoiceId === invoice.id && !isVoided(entry));

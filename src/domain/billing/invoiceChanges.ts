@@ -1,7 +1,12 @@
 import { LIMITS } from '../common/limits';
 import type { MutationContext } from '../mutations/definition';
 import { rejectWith, type Rejected } from '../mutations/rejections';
-import { calculateInvoiceDue, calculateInvoiceTotal, isInvoiceCancelled } from './invoices';
+import {
+  calculateInvoiceDue,
+  calculateInvoiceTotal,
+  isInvoiceCancelled,
+  type InvoiceAmounts,
+} from './invoices';
 import type { Attribution, ExpectedInvoice, Invoice, InvoiceChange } from './records';
 
 /** `invoice` is the changed record, which the mutator stores with `updateRecord`. */
@@ -58,9 +63,37 @@ export function checkNotCancelled(invoice: Invoice): Rejected | null {
   return rejectWith({ code: 'invoiceCancelled', ...pickLastChange(invoice) });
 }
 
+export function checkDue(
+  invoice: InvoiceAmounts & Pick<Invoice, 'lastChange'>,
+  amountPaise: number,
+): Rejected | null {
+  const duePaise = calculateInvoiceDue(invoice);
+  if (amountPaise <= duePaise) return null;
+  const { lastChange } = invoice;
+  // The Sync screen names a competing payment from the records.
+  const isChangeReported = lastChange && lastChange.action !== 'payment';
+  return rejectWith({
+    code: 'paymentAboveDue',
+    duePaise,
+    ...(isChangeReported && { change: lastChange }),
+  });
+}
+
+export function payInvoice(
+  invoice: Invoice,
+  amountPaise: number,
+  mutationContext: MutationContext,
+): Invoice {
+  const paidPaise = invoice.paidPaise + amountPaise;
+  return changeInvoice(invoice, { paidPaise }, 'payment', mutationContext);
+}
+
 export interface InvoiceEdit {
   changes: Partial<
-    Pick<Invoice, 'amountPaise' | 'registrationFeePaise' | 'earlierDuePaise' | 'discountPaise'>
+    Pick<
+      Invoice,
+      'amountPaise' | 'registrationFeePaise' | 'earlierDuePaise' | 'charges' | 'discountPaise'
+    >
   >;
   expectedInvoice?: ExpectedInvoice;
 }

@@ -13,7 +13,7 @@ import type { RecordChange } from '../records';
 import { editInvoiceAmounts, waiveInvoiceDue } from './invoiceChanges';
 import { calculateInvoiceTotal } from './invoices';
 import { sumAmounts } from './payments';
-import { expectedInvoiceSchema } from './records';
+import { chargesSchema, expectedInvoiceSchema } from './records';
 
 export const editInvoice = defineMutation({
   permission: 'fees',
@@ -25,6 +25,7 @@ export const editInvoice = defineMutation({
         amountPaise: amountPaiseSchema,
         registrationFeePaise: amountPaiseSchema,
         earlierDuePaise: amountPaiseSchema,
+        charges: chargesSchema,
         discountPaise: amountPaiseSchema,
       }),
     ),

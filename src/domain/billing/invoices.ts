@@ -13,19 +13,26 @@ export interface InvoiceCharges {
   feePaise: number;
   registrationFeePaise: number;
   earlierDuePaise: number;
+  /** Lockers and named charges. */
+  chargesPaise: number;
 }
 
 /**
  * The charges add up to `amountPaise`. A refund or a lower amount reduces the fee first, then the
- * registration fee, then the earlier dues.
+ * named charges, then the registration fee, then the earlier dues.
  */
 export function splitInvoiceAmount(
-  invoice: Pick<Invoice, 'amountPaise' | 'registrationFeePaise' | 'earlierDuePaise'>,
+  invoice: Pick<Invoice, 'amountPaise' | 'registrationFeePaise' | 'earlierDuePaise' | 'charges'>,
 ): InvoiceCharges {
   const earlierDuePaise = Math.min(invoice.earlierDuePaise ?? 0, invoice.amountPaise);
   const remainingPaise = invoice.amountPaise - earlierDuePaise;
   const registrationFeePaise = Math.min(invoice.registrationFeePaise ?? 0, remainingPaise);
-  return { feePaise: remainingPaise - registrationFeePaise, registrationFeePaise, earlierDuePaise };
+  const chargesPaise = Math.min(
+    invoice.charges?.reduce((sum, charge) => sum + charge.amountPaise, 0) ?? 0,
+    remainingPaise - registrationFeePaise,
+  );
+  const feePaise = remainingPaise - registrationFeePaise - chargesPaise;
+  return { feePaise, registrationFeePaise, earlierDuePaise, chargesPaise };
 }
 
 export function isInvoiceCancelled(invoice: Pick<Invoice, 'cancelledOn'>): boolean {
@@ -72,10 +79,15 @@ export function sumInvoiceDues(invoices: readonly InvoiceAmounts[]): number {
   return duePaise;
 }
 
-/** What an entry adds to collections: negative for a refund, and 0 once voided. */
-export function getCollectedPaise(payment: Payment): number {
+/** Negative for a refund, and 0 once voided. */
+export function getSignedPaise(payment: Payment): number {
   if (payment.voidReason !== null) return 0;
   return payment.kind === 'refund' ? -payment.amountPaise : payment.amountPaise;
+}
+
+/** What an entry adds to collections. Money that is only held adds nothing. */
+export function getCollectedPaise(payment: Payment): number {
+  return payment.heldAs ? 0 : getSignedPaise(payment);
 }
 
 /** Orders invoices oldest first. On one date, an invoice without a number is the newest. */

@@ -1,82 +1,55 @@
 import { z } from 'zod';
 
-import { idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
-import { LIMITS } from '../common/limits';
-import { encodeIssue } from '../common/validationIssues';
-import { acceptChanges, defineMutation, updateRecord } from '../mutations/definition';
-import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
-import type { RecordChange } from '../records';
-import { changeInvoice, checkExpectedInvoice, rejectAsInvoiceChanged } from './invoiceChanges';
-import { calculateInvoiceDue, getCollectedPaise } from './invoices';
-import { checkPaymentDate } from './paymentDates';
-import { createPayment, listPaymentGroup, sumAmounts } from './payments';
+import { idSchema } from '../common/fieldSchemas';
+import { checkHeldBalances, rejectAsHeldMoneyChanged } from '../heldMoney/heldBalances';
 import {
-  expectedInvoiceSchema,
-  paymentFieldsSchema,
-  voidReasonSchema,
-  type Invoice,
-} from './records';
+  acceptChanges,
+  defineMutation,
+  updateRecord,
+  type MutationContext,
+  type MutationOutcome,
+} from '../mutations/definition';
+import type { RecordReader } from '../mutations/recordReader';
+import { rejectAsNotFound } from '../mutations/rejections';
+import { collectionSchema, getCollectionAct, type Collection } from './collection';
+import { checkExpectedInvoice, rejectAsInvoiceChanged } from './invoiceChanges';
+import { getSignedPaise } from './invoices';
+import {
+  getActDetails,
+  recordPaymentAct,
+  rejectAsEmptyAct,
+  type PaymentActOptions,
+} from './paymentAct';
+import { listPaymentGroup, sumAmounts } from './payments';
+import { expectedInvoiceSchema, voidReasonSchema } from './records';
 import { checkRefundedPayments, refundInvoice, refundSchema } from './refunds';
 import { listInvoiceChanges, voidGroup } from './voids';
 
-/** One act of paying, spread over invoices. */
-export const collectionSchema = paymentFieldsSchema.omit({ amountPaise: true }).extend({
-  studentId: idSchema,
-  allocations: z
-    .array(
-      z.strictObject({
-        paymentId: idSchema,
-        invoiceId: idSchema,
-        amountPaise: positiveAmountPaiseSchema,
-      }),
-    )
-    .min(1)
-    .max(LIMITS.invoicesPerMutation)
-    .refine(
-      (allocations) =>
-        new Set(allocations.map(({ invoiceId }) => invoiceId)).size === allocations.length,
-      encodeIssue('listedTwice'),
-    ),
-});
-
-export function checkDue(invoice: Invoice, amountPaise: number): Rejected | null {
-  const duePaise = calculateInvoiceDue(invoice);
-  if (amountPaise <= duePaise) return null;
-  const { lastChange } = invoice;
-  // The Sync screen names a competing payment from the records.
-  const isChangeReported = lastChange && lastChange.action !== 'payment';
-  return rejectWith({
-    code: 'paymentAboveDue',
-    duePaise,
-    ...(isChangeReported && { change: lastChange }),
-  });
+export async function recordCollection(
+  recordReader: RecordReader,
+  collection: Collection,
+  mutationContext: MutationContext,
+  entryFields?: PaymentActOptions['entryFields'],
+): Promise<MutationOutcome> {
+  const { studentId, allocations } = collection;
+  const act = getCollectionAct(collection);
+  if (!act) return rejectAsEmptyAct();
+  // An invoice shows that its student exists.
+  if (allocations.length === 0 && !(await recordReader.getRecord('students', studentId))) {
+    return rejectAsNotFound('students');
+  }
+  const duePaymentIds = allocations.map(({ paymentId }) => paymentId);
+  const options = { studentId, duePaymentIds, entryFields };
+  const recorded = await recordPaymentAct(recordReader, act, options, mutationContext);
+  if (!recorded.isAccepted) return recorded;
+  return acceptChanges(recorded.changes, { studentId, ...getActDetails(act) });
 }
 
 export const collectPayment = defineMutation({
   permission: 'fees',
   inputSchema: collectionSchema,
-  async applyMutation(recordReader, { allocations, ...fields }, mutationContext) {
-    const { studentId, mode } = fields;
-    const groupId = allocations[0]?.paymentId;
-    const changes: RecordChange[] = [];
-    for (const { paymentId, invoiceId, amountPaise } of allocations) {
-      const invoice = await recordReader.getRecord('invoices', invoiceId);
-      if (invoice?.studentId !== studentId) return rejectAsNotFound('invoices');
-      const rejected =
-        checkPaymentDate(fields.paidOn, mutationContext, invoice.issuedOn) ??
-        checkDue(invoice, amountPaise);
-      if (rejected) return rejected;
-      const paidPaise = invoice.paidPaise + amountPaise;
-      changes.push(
-        createPayment(
-          { ...fields, id: paymentId, groupId, invoiceId, amountPaise },
-          mutationContext,
-        ),
-        updateRecord('invoices', changeInvoice(invoice, { paidPaise }, 'payment', mutationContext)),
-      );
-    }
-    return acceptChanges(changes, { studentId, paidPaise: sumAmounts(allocations), mode });
-  },
+  applyMutation: (recordReader, collection, mutationContext) =>
+    recordCollection(recordReader, collection, mutationContext),
 });
 
 export const voidPayment = defineMutation({
@@ -94,10 +67,9 @@ export const voidPayment = defineMutation({
     if (!payment) return rejectAsNotFound('payments');
     const { studentId, invoiceId, mode } = payment;
     const [invoice, studentPayments] = await Promise.all([
-      recordReader.getRecord('invoices', invoiceId),
+      invoiceId === null ? null : recordReader.getRecord('invoices', invoiceId),
       recordReader.listStudentRecords('payments', studentId),
     ]);
-    if (!invoice) return rejectAsNotFound('invoices');
 
     const { expectedAmountPaise, reason: voidReason } = input;
     const entries = expectedAmountPaise ? listPaymentGroup(studentPayments, payment) : [payment];
@@ -109,14 +81,16 @@ export const voidPayment = defineMutation({
     );
     if (!voided.isAccepted) return voided;
     if (expectedAmountPaise && sumAmounts(entries) !== expectedAmountPaise) {
-      return rejectAsInvoiceChanged(invoice);
+      return invoice ? rejectAsInvoiceChanged(invoice) : rejectAsHeldMoneyChanged(studentPayments);
     }
-    const conflict = checkExpectedInvoice(invoice, input.expectedInvoice);
+    const conflict =
+      (invoice && checkExpectedInvoice(invoice, input.expectedInvoice)) ??
+      checkHeldBalances(studentPayments, voided.paymentChanges);
     if (conflict) return conflict;
 
-    const paidPaise = entries.reduce((sumPaise, entry) => sumPaise + getCollectedPaise(entry), 0);
+    const paidPaise = entries.reduce((sumPaise, entry) => sumPaise + getSignedPaise(entry), 0);
     const changes = [...voided.paymentChanges, ...listInvoiceChanges(voided.invoices)];
-    return acceptChanges(changes, { studentId, invoiceId, mode, paidPaise });
+    return acceptChanges(changes, { studentId, ...(invoiceId && { invoiceId }), mode, paidPaise });
   },
 });
 

@@ -3,8 +3,7 @@ import type { RecordChange } from '../records';
 import { pickLateArrival } from './paymentDates';
 import type { Payment, PaymentFields } from './records';
 
-type NewPayment = PaymentFields &
-  Pick<Payment, 'id' | 'invoiceId' | 'studentId'> &
+type NewPayment = Pick<Payment, keyof PaymentFields | 'id' | 'invoiceId' | 'studentId'> &
   Partial<Payment>;
 
 /** Without a `groupId`, the payment is an act of paying by itself. */

@@ -3,17 +3,27 @@ import { z } from 'zod';
 import type { LocalDate, Period } from '../common/dates';
 import {
   amountPaiseSchema,
+  createParagraphSchema,
   dateSchema,
   idSchema,
   noteSchema,
   positiveAmountPaiseSchema,
 } from '../common/fieldSchemas';
+import { LIMITS } from '../common/limits';
 import { encodeIssue } from '../common/validationIssues';
 import type { BaseRecord } from '../records';
 
 export const PAYMENT_MODES = ['cash', 'upi', 'card', 'bank', 'other'] as const;
 
 export type PaymentMode = (typeof PAYMENT_MODES)[number];
+
+/** Money that the library holds for a student. It is no income until it pays an invoice. */
+export const HELD_KINDS = ['deposit', 'advance'] as const;
+
+export type HeldKind = (typeof HELD_KINDS)[number];
+
+/** With a `HeldKind`, the entry moves money between that balance and an invoice, and no cash. */
+export type EntryMode = PaymentMode | HeldKind;
 
 export const paymentFieldsSchema = z.strictObject({
   amountPaise: positiveAmountPaiseSchema,
@@ -25,6 +35,34 @@ export const paymentFieldsSchema = z.strictObject({
 export const voidReasonSchema = noteSchema.min(1, encodeIssue('reasonRequired'));
 
 export type PaymentFields = z.infer<typeof paymentFieldsSchema>;
+
+export const allocationSchema = z.strictObject({
+  invoiceId: idSchema,
+  amountPaise: positiveAmountPaiseSchema,
+});
+
+export function hasDistinctInvoices(allocations: readonly { invoiceId: string }[]): boolean {
+  return new Set(allocations.map(({ invoiceId }) => invoiceId)).size === allocations.length;
+}
+
+export const allocationsSchema = z
+  .array(allocationSchema)
+  .max(LIMITS.invoicesPerMutation)
+  .refine(hasDistinctInvoices, encodeIssue('listedTwice'));
+
+const chargeSchema = z.strictObject({
+  kind: z.enum(['locker', 'other']),
+  /** A locker's label, or the user's name for the charge. Erasing the student empties it. */
+  name: createParagraphSchema(LIMITS.nameLength),
+  amountPaise: positiveAmountPaiseSchema,
+});
+
+export type Charge = z.infer<typeof chargeSchema>;
+
+/** The fee, the registration fee and earlier dues take the other three lines. */
+export const MAX_CHARGE_COUNT = LIMITS.invoiceLineCount - 3;
+
+export const chargesSchema = z.array(chargeSchema).max(MAX_CHARGE_COUNT);
 
 /** An invoice's amounts as the user saw them: the precondition of an entry that changes them. */
 export const expectedInvoiceSchema = z.strictObject({
@@ -56,15 +94,18 @@ export interface InvoiceChange extends Attribution {
 /** The names and the seat label are copies from the time of issue. */
 export interface Invoice extends BaseRecord, Period {
   studentId: string;
-  membershipId: string;
+  /** `null` on the invoice of a deposit or advance that was kept. */
+  membershipId: string | null;
   /** `null` until the server assigns it. */
   receiptNo: number | null;
-  /** All charges, before discount. `splitInvoiceAmount` itemises it. */
+  /** All charges, before discount. `listInvoiceLines` itemises it. */
   amountPaise: number;
   /** A part of `amountPaise`, absent from most invoices. */
   registrationFeePaise?: number;
   /** The part of `amountPaise` that an imported student owed for earlier periods. */
   earlierDuePaise?: number;
+  /** Further parts of `amountPaise`. What no part claims is the fee. */
+  charges?: Charge[];
   discountPaise: number;
   /** The part of `discountPaise` that was granted by waiving a due. */
   waivedPaise?: number;
@@ -82,8 +123,15 @@ export interface Invoice extends BaseRecord, Period {
   lastChange?: InvoiceChange;
 }
 
-export interface Payment extends BaseRecord, PaymentFields {
-  invoiceId: string;
+/** One movement of a student's money, from `mode` to an invoice or a held balance, or back. */
+export interface Payment extends BaseRecord, Omit<PaymentFields, 'mode'> {
+  mode: EntryMode;
+  /** `null` exactly when `heldAs` is set. */
+  invoiceId: string | null;
+  /** The balance that a payment is taken into, or that a refund is returned from. */
+  heldAs?: HeldKind;
+  /** Copied from another register, so it moved no cash here. */
+  isImported?: true;
   studentId: string;
   kind: 'payment' | 'refund';
   /** Who took or returned the money. A correction keeps it. */

@@ -10,6 +10,7 @@ import { calculateInvoiceOverpayment, comparePayments, distributeAmount } from '
 import { checkPaymentDate } from './paymentDates';
 import { createPayment, isVoided, sumAmounts } from './payments';
 import {
+  PAYMENT_MODES,
   paymentFieldsSchema,
   refundPartSchema,
   type Invoice,
@@ -19,6 +20,8 @@ import {
 
 export const refundSchema = paymentFieldsSchema.extend({
   id: idSchema,
+  /** With `advance`, the money stays with the library as the student's advance. */
+  mode: z.enum([...PAYMENT_MODES, 'advance']),
   /** Absent from an entry of release 1.0, which returns the newest payments. */
   refundParts: z.array(refundPartSchema).min(1).max(LIMITS.invoicesPerMutation).optional(),
 });
@@ -29,6 +32,11 @@ export interface RefundablePayment {
   payment: Payment;
   /** What has not been returned yet. */
   amountPaise: number;
+}
+
+/** A refund starts in the mode of its payment. What a deposit paid is returned in cash. */
+export function getRefundMode(payment: Payment | undefined): Refund['mode'] {
+  return !payment || payment.mode === 'deposit' ? 'cash' : payment.mode;
 }
 
 /** The refunds in `payments` that return some of `paymentId`, without voided ones. */

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../common/dates';
-import type { Attribution, InvoiceChange } from './records';
+import type { Attribution, HeldKind, InvoiceChange } from './records';
 
 export type BillingRejection =
   | { code: 'amountAboveLimit' }
@@ -11,6 +11,7 @@ export type BillingRejection =
   | { code: 'invoiceHasPayments'; paidPaise: number; change?: InvoiceChange }
   | { code: 'paymentDateTooEarly'; earliestDate: LocalDate }
   | { code: 'paymentShared' }
+  | { code: 'heldMoneyChanged'; balances: Record<HeldKind, number>; changed?: Attribution }
   | { code: 'refundAbovePaid'; paidPaise: number }
   | { code: 'refundBeforePayment'; paidOn: LocalDate }
   | { code: 'refundedPaymentMissing' }

@@ -15,15 +15,17 @@ export function calculateRestoredPaise(invoice: Invoice, entry: Payment): number
   return isSuperseded ? 0 : entry.invoiceReductionPaise;
 }
 
+function rejectAsVoided({ voided }: Payment): Rejected {
+  return rejectWith({ code: 'alreadyVoided', ...(voided && { voided }) });
+}
+
 /** Checks that `entry`, a payment or a refund of `invoice`, can be voided. */
 export function checkVoid(
   invoice: Invoice,
   studentPayments: readonly Payment[],
   entry: Payment,
 ): Rejected | null {
-  if (isVoided(entry)) {
-    return rejectWith({ code: 'alreadyVoided', ...(entry.voided && { voided: entry.voided }) });
-  }
+  if (isVoided(entry)) return rejectAsVoided(entry);
   const [refund] = listRefundsOf(studentPayments, entry.id);
   if (refund) {
     const refunded = { userId: refund.recordedBy, date: refund.paidOn };
@@ -55,6 +57,10 @@ export function voidEntries(
     };
     changedInvoice = changeInvoice(changedInvoice, changes, 'void', mutationContext);
   }
+  // Money that is no longer kept is held again, and is not owed.
+  if (invoice.membershipId === null && entries.some(({ kind }) => kind === 'payment')) {
+    changedInvoice = { ...changedInvoice, cancelledOn: mutationContext.today };
+  }
   const voided = getAttribution(mutationContext);
   const paymentChanges = entries.map((entry) =>
     updateRecord('payments', entry, { voidReason, voided }),
@@ -69,7 +75,7 @@ interface VoidedGroup {
   paymentChanges: RecordChange[];
 }
 
-/** Voids `entries` on each of their invoices. */
+/** Voids `entries` on each of their invoices. The caller checks the held balances that remain. */
 export async function voidGroup(
   recordReader: RecordReader,
   studentPayments: readonly Payment[],
@@ -77,7 +83,7 @@ export async function voidGroup(
   mutationContext: MutationContext,
 ): Promise<VoidedGroup | Rejected> {
   const group: VoidedGroup = { isAccepted: true, invoices: new Map(), paymentChanges: [] };
-  for (const invoiceId of new Set(entries.map((entry) => entry.invoiceId))) {
+  for (const invoiceId of new Set(entries.flatMap((entry) => entry.invoiceId ?? []))) {
     const invoice = await recordReader.getRecord('invoices', invoiceId);
     if (!invoice) return rejectAsNotFound('invoices');
     const invoiceEntries = entries.filter((entry) => entry.invoiceId === invoiceId);
@@ -90,6 +96,11 @@ export async function voidGroup(
     if (!voided.isAccepted) return voided;
     group.invoices.set(invoiceId, voided.invoice);
     group.paymentChanges.push(...voided.paymentChanges);
+  }
+  for (const entry of entries.filter(({ heldAs }) => heldAs)) {
+    if (isVoided(entry)) return rejectAsVoided(entry);
+    const voided = getAttribution(mutationContext);
+    group.paymentChanges.push(updateRecord('payments', entry, { voidReason, voided }));
   }
   return group;
 }

@@ -23,6 +23,7 @@ export const LIMITS = {
   membershipDays: 1096,
   expiringDays: 60,
   graceDays: 30,
+  invoiceLineCount: 20,
   invoicesPerMutation: 100,
   membershipsPerMutation: 2000,
   mutationsPerRequest: 50,

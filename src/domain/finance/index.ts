@@ -1,5 +1,6 @@
 export * from './breakdown';
 export * from './cashSummary';
+export * from './drawerMovements';
 export * from './expenseList';
 export * from './homeFigures';
 export * from './mutations';

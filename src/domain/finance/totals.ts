@@ -1,5 +1,5 @@
 import { getCollectedPaise } from '../billing/invoices';
-import type { Payment, PaymentMode } from '../billing/records';
+import type { EntryMode, Payment } from '../billing/records';
 import type { Period } from '../common/dates';
 import type { LibraryView } from '../view/LibraryView';
 import { listRecordsInPeriod } from '../view/recordIndexes';
@@ -7,7 +7,7 @@ import type { Expense, ExpenseCategory } from './records';
 
 export interface CollectionTotals {
   totalPaise: number;
-  paiseByMode: Record<PaymentMode, number>;
+  paiseByMode: Record<EntryMode, number>;
 }
 
 export interface ExpenseTotals {
@@ -24,7 +24,7 @@ export interface ProfitSummary {
 
 /** Payments less refunds, without voided entries. Every collected figure comes from here. */
 export function sumPayments(payments: readonly Payment[]): CollectionTotals {
-  const paiseByMode = { cash: 0, upi: 0, card: 0, bank: 0, other: 0 };
+  const paiseByMode = { cash: 0, upi: 0, card: 0, bank: 0, other: 0, deposit: 0, advance: 0 };
   let totalPaise = 0;
   for (const payment of payments) {
     const collectedPaise = getCollectedPaise(payment);

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { sumCharges } from '../billing/invoiceLines';
 import { calculateInvoiceTotal } from '../billing/invoices';
-import { checkPaymentDate } from '../billing/paymentDates';
-import { createPayment } from '../billing/payments';
-import { paymentFieldsSchema } from '../billing/records';
+import { getActDetails, paymentActSchema, recordPaymentAct } from '../billing/paymentAct';
+import { chargesSchema, type Invoice } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import { amountPaiseSchema, idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
@@ -16,7 +16,6 @@ import {
 } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectWith, type Rejected } from '../mutations/rejections';
-import type { RecordChange } from '../records';
 import { agreedPriceChangeSchema } from './agreedPrice';
 import { changeMembership } from './membershipChanges';
 import { checkMembership } from './membershipChecks';
@@ -36,9 +35,10 @@ export const enrolmentSchema = z.strictObject({
     /** The part of `feePaise` that an imported student owed for earlier periods. */
     earlierDuePaise: amountPaiseSchema.optional(),
     registrationFeePaise: amountPaiseSchema,
+    charges: chargesSchema.optional(),
     discountPaise: amountPaiseSchema,
   }),
-  payment: paymentFieldsSchema.extend({ id: idSchema }).nullable(),
+  payment: paymentActSchema.nullable(),
 });
 
 export type Enrolment = z.infer<typeof enrolmentSchema>;
@@ -50,6 +50,7 @@ interface EnrolmentOptions {
   issuedOn?: LocalDate;
   seatAssignedOn?: LocalDate | null;
   releasedOn?: LocalDate | null;
+  isImported?: true;
 }
 
 export function buildMembership(fields: Enrolment['membership'], studentId: string): Membership {
@@ -63,7 +64,7 @@ function checkUnpaidSale(
   terms: SaleTerms,
   isFirstAdmission: boolean,
 ): Rejected | null {
-  if (payment || agreedPrice || invoice.discountPaise > 0 || invoice.earlierDuePaise)
+  if (payment || agreedPrice || invoice.discountPaise > 0 || invoice.earlierDuePaise || invoice.charges?.length)
     return rejectWith({ code: 'permissionDenied', requirement: 'fees' });
   const registrationFeePaise = isFirstAdmission ? terms.plan.registrationFeePaise : 0;
   if (invoice.registrationFeePaise !== registrationFeePaise)
@@ -95,44 +96,45 @@ export async function enrolStudent(
   }
 
   const amounts = {
-    amountPaise: invoice.feePaise + invoice.registrationFeePaise,
+    amountPaise: invoice.feePaise + invoice.registrationFeePaise + sumCharges(invoice.charges),
     discountPaise: invoice.discountPaise,
-    paidPaise: payment?.amountPaise ?? 0,
+    paidPaise: 0,
   };
   const totalPaise = calculateInvoiceTotal(amounts);
   if (amounts.amountPaise > LIMITS.amountPaise) return rejectWith({ code: 'amountAboveLimit' });
   if (totalPaise < 0) return rejectWith({ code: 'discountAboveAmount' });
-  if (amounts.paidPaise > totalPaise)
-    return rejectWith({ code: 'paymentAboveDue', duePaise: totalPaise });
-  const dateRejection = payment && checkPaymentDate(payment.paidOn, mutationContext);
-  if (dateRejection) return dateRejection;
 
-  const { registrationFeePaise, earlierDuePaise = 0 } = invoice;
-  const changes: RecordChange[] = [
-    createRecord('memberships', membership),
-    createRecord('invoices', {
-      id: invoice.id,
-      studentId,
-      membershipId: membership.id,
-      receiptNo: null,
-      ...amounts,
-      ...(registrationFeePaise > 0 && { registrationFeePaise }),
-      ...(earlierDuePaise > 0 && { earlierDuePaise }),
-      issuedOn: options.issuedOn ?? mutationContext.today,
-      planName: checked.plan.name,
-      shiftName: checked.shiftName,
-      seatLabel: checked.seat?.label ?? '',
-      startDate: membership.startDate,
-      endDate: membership.endDate,
-    }),
-  ];
-  if (payment)
-    changes.push(createPayment({ ...payment, invoiceId: invoice.id, studentId }, mutationContext));
-  return acceptChanges(changes, {
+  const { registrationFeePaise, earlierDuePaise = 0, charges = [] } = invoice;
+  const newInvoice: Invoice = {
+    sequenceNumber: null,
+    id: invoice.id,
+    studentId,
+    membershipId: membership.id,
+    receiptNo: null,
+    ...amounts,
+    ...(registrationFeePaise > 0 && { registrationFeePaise }),
+    ...(earlierDuePaise > 0 && { earlierDuePaise }),
+    ...(charges.length > 0 && { charges }),
+    issuedOn: options.issuedOn ?? mutationContext.today,
+    planName: checked.plan.name,
+    shiftName: checked.shiftName,
+    seatLabel: checked.seat?.label ?? '',
+    startDate: membership.startDate,
+    endDate: membership.endDate,
+  };
+  const entryFields = options.isImported && { isImported: options.isImported };
+  const paid = await recordPaymentAct(
+    recordReader,
+    payment,
+    { studentId, newInvoice, entryFields },
+    mutationContext,
+  );
+  if (!paid.isAccepted) return paid;
+  return acceptChanges([createRecord('memberships', membership), ...paid.changes], {
     studentId,
     invoiceId: invoice.id,
     ...amounts,
     amountPaise: totalPaise,
-    ...(payment && { mode: payment.mode }),
+    ...(payment && getActDetails(payment)),
   });
 }

@@ -1,4 +1,4 @@
-import type { PaymentMode } from '../billing/records';
+import type { EntryMode } from '../billing/records';
 import type { ExpenseCategory } from '../finance/records';
 import type { Permission } from '../library/library';
 import type { RejectedPaymentOutcome } from '../rejectedPayments/records';
@@ -33,7 +33,13 @@ export interface ActivityDetails {
   previousAmountPaise?: number;
   discountPaise?: number;
   paidPaise?: number;
-  mode?: PaymentMode;
+  mode?: EntryMode;
+  upiPaise?: number;
+  advanceUsedPaise?: number;
+  depositPaise?: number;
+  advancePaise?: number;
+  keptPaise?: number;
+  returnedPaise?: number;
   category?: ExpenseCategory;
   rejectedPaymentId?: string;
   outcome?: RejectedPaymentOutcome;

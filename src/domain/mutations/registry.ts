@@ -1,6 +1,7 @@
 import { ATTENDANCE_MUTATIONS } from '../attendance/mutations';
 import { BILLING_MUTATIONS } from '../billing/mutations';
 import { FINANCE_MUTATIONS } from '../finance/mutations';
+import { HELD_MONEY_MUTATIONS } from '../heldMoney/mutations';
 import { LIBRARY_MUTATIONS } from '../library/mutations';
 import { MEMBERSHIP_MUTATIONS } from '../memberships/mutations';
 import { MESSAGE_MUTATIONS } from '../messages/mutations';
@@ -17,6 +18,7 @@ export const MUTATIONS = {
   ...ATTENDANCE_MUTATIONS,
   ...BILLING_MUTATIONS,
   ...FINANCE_MUTATIONS,
+  ...HELD_MONEY_MUTATIONS,
   ...MEMBERSHIP_MUTATIONS,
   ...MESSAGE_MUTATIONS,
   ...PLAN_MUTATIONS,

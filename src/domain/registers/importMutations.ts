@@ -62,6 +62,7 @@ export const importStudent = defineMutation({
         issuedOn,
         seatAssignedOn,
         releasedOn: leftAt,
+        isImported: true,
       }),
     ]);
     if (studentRejection) return studentRejection;

@@ -1,14 +1,29 @@
 import { getReceivedPayment } from '../billing/collectTarget';
+import type { Refund } from '../billing/refunds';
+import type { Tender } from '../billing/tenders';
+import type { HeldSettlement } from '../heldMoney/heldSettlement';
 import type { MutationContext } from '../mutations/definition';
 import type { Mutation } from '../mutations/registry';
 import type { MovedMoney, RejectedPayment } from './records';
 
-function listRefunds({ type, input }: Mutation): Omit<MovedMoney, 'kind'>[] {
-  if (type === 'refundPayment') return [input];
+type PaidOutMoney = Omit<MovedMoney, 'kind'>;
+
+/** A refund that is kept as an advance hands nothing back. */
+function listRefundedMoney({ id, amountPaise, mode, paidOn }: Refund): PaidOutMoney[] {
+  return mode === 'advance' ? [] : [{ id, amountPaise, mode, paidOn }];
+}
+
+function listReturnedMoney({ id, returnedPaise, mode, paidOn }: HeldSettlement): PaidOutMoney[] {
+  return returnedPaise > 0 ? [{ id, amountPaise: returnedPaise, mode, paidOn }] : [];
+}
+
+function listRefunds({ type, input }: Mutation): PaidOutMoney[] {
+  if (type === 'refundPayment') return listRefundedMoney(input);
+  if (type === 'settleHeldMoney') return listReturnedMoney(input);
   if (type !== 'cancelMembership' && type !== 'markStudentLeft') return [];
   const cancellations = type === 'cancelMembership' ? [input] : (input.cancellations ?? []);
   return cancellations.flatMap(({ settlement }) =>
-    settlement?.kind === 'refund' ? [settlement] : [],
+    settlement?.kind === 'refund' ? listRefundedMoney(settlement) : [],
   );
 }
 
@@ -22,14 +37,22 @@ export function getMovedMoney(mutation: Mutation): MovedMoney | null {
     return { id, kind: 'refund', amountPaise, mode, paidOn };
   }
   const payment = getReceivedPayment(mutation);
-  const id = payment?.paymentIds[0];
-  if (!payment || !id) return null;
-  const { amountPaise, mode, paidOn } = payment;
-  return { id, kind: 'payment', amountPaise, mode, paidOn };
+  if (!payment || payment.amountPaise <= 0) return null;
+  const { id, amountPaise, mode, paidOn, upiPaise, depositPaise } = payment;
+  const parts = { ...(upiPaise && { upiPaise }), ...(depositPaise && { depositPaise }) };
+  return { id, kind: 'payment', amountPaise, mode, paidOn, ...parts };
 }
 
 export function calculateUnrecordedPaise({ amountPaise, recordedPaise }: RejectedPayment): number {
   return Math.max(0, amountPaise - recordedPaise);
+}
+
+/** How the next `addedPaise` of the money was paid. Of a split, the cash is recorded first. */
+export function getNextTender(rejectedPayment: RejectedPayment, addedPaise: number): Tender {
+  const { amountPaise, recordedPaise, mode, upiPaise } = rejectedPayment;
+  const cashPaise = amountPaise - (upiPaise ?? 0) - recordedPaise;
+  if (!upiPaise || addedPaise <= cashPaise) return { mode };
+  return cashPaise > 0 ? { mode, upiPaise: addedPaise - cashPaise } : { mode: 'upi' };
 }
 
 /** The fields that change when `addedPaise` of the money becomes a payment. */

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-import { collectionSchema, collectPayment } from '../billing/paymentMutations';
+import { collectionSchema } from '../billing/collection';
+import { recordCollection } from '../billing/paymentMutations';
+import { sumAmounts } from '../billing/payments';
 import { getEarlierDate } from '../common/dates';
 import { idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
 import { acceptChanges, defineMutation, updateRecord } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
-import { isTombstone, type RecordChange } from '../records';
-import { addRecordedAmount, calculateUnrecordedPaise } from './movedMoney';
+import { addRecordedAmount, calculateUnrecordedPaise, getNextTender } from './movedMoney';
 import { REJECTED_PAYMENT_OUTCOMES, type RejectedPayment } from './records';
 
 const targetSchema = z.strictObject({
@@ -19,22 +20,24 @@ function rejectAsChanged({ resolution }: RejectedPayment) {
   return rejectWith({ code: 'rejectedPaymentChanged', resolvedBy: resolution?.resolvedBy ?? null });
 }
 
-function setCollector(change: RecordChange, recordedBy: string): RecordChange {
-  if (change.collectionName !== 'payments' || isTombstone(change.record)) return change;
-  return { ...change, record: { ...change.record, recordedBy } };
-}
-
-/** Records rejected money as a payment, with its collector, mode and date. */
+/** Records rejected money as a payment or as held money, with its collector, modes and date. */
 const recordRejectedPayment = defineMutation({
   permission: 'owner',
   inputSchema: targetSchema.extend(
-    collectionSchema.pick({ studentId: true, allocations: true }).shape,
+    collectionSchema.pick({
+      studentId: true,
+      allocations: true,
+      heldPaymentId: true,
+      depositPaise: true,
+      advancePaise: true,
+    }).shape,
   ),
   async applyMutation(recordReader, input, mutationContext) {
-    const { rejectedPaymentId, unrecordedPaise, studentId, allocations } = input;
+    const { rejectedPaymentId, unrecordedPaise, ...collection } = input;
+    const { allocations, depositPaise = 0, advancePaise = 0 } = collection;
     const rejectedPayment = await recordReader.getRecord('rejectedPayments', rejectedPaymentId);
     if (rejectedPayment?.kind !== 'payment') return rejectAsNotFound('rejectedPayments');
-    const paidPaise = allocations.reduce((sum, { amountPaise }) => sum + amountPaise, 0);
+    const paidPaise = sumAmounts(allocations) + depositPaise + advancePaise;
     if (
       rejectedPayment.resolution ||
       calculateUnrecordedPaise(rejectedPayment) !== unrecordedPaise ||
@@ -44,15 +47,16 @@ const recordRejectedPayment = defineMutation({
     }
     // Only a phone whose clock was ahead has a date after today.
     const paidOn = getEarlierDate(rejectedPayment.paidOn, mutationContext.today);
-    const outcome = await collectPayment.applyMutation(
+    const outcome = await recordCollection(
       recordReader,
-      { studentId, allocations, mode: rejectedPayment.mode, paidOn, note: '' },
+      { ...collection, ...getNextTender(rejectedPayment, paidPaise), paidOn, note: '' },
       mutationContext,
+      { recordedBy: rejectedPayment.recordedBy },
     );
     if (!outcome.isAccepted) return outcome;
     const recordedFields = addRecordedAmount(rejectedPayment, paidPaise, mutationContext);
     const changes = [
-      ...outcome.changes.map((change) => setCollector(change, rejectedPayment.recordedBy)),
+      ...outcome.changes,
       updateRecord('rejectedPayments', rejectedPayment, recordedFields),
     ];
     return acceptChanges(changes, { ...outcome.details, rejectedPaymentId });

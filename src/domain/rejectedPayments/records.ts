@@ -1,4 +1,4 @@
-import type { Payment } from '../billing/records';
+import type { Payment, PaymentFields } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import type { Rejection } from '../mutations/rejections';
 import type { BaseRecord } from '../records';
@@ -15,9 +15,13 @@ export interface Resolution {
 }
 
 /** The money that a mutation takes or hands back. */
-export interface MovedMoney extends Pick<Payment, 'kind' | 'amountPaise' | 'mode' | 'paidOn'> {
+export interface MovedMoney extends Pick<Payment, 'kind'>, Omit<PaymentFields, 'note'> {
   /** The id of its first payment, which a resend and a correction both keep. */
   id: string;
+  /** The part of `amountPaise` that came by UPI, beside cash. */
+  upiPaise?: number;
+  /** The part of `amountPaise` that was given as a deposit. */
+  depositPaise?: number;
 }
 
 /** Money that changed hands in a rejected mutation. Only the server creates this record. */

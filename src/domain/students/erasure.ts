@@ -44,8 +44,9 @@ export async function listErasureChanges(
   return [updateRecord('students', erasedStudent, { isErased: true }), ...recordChanges.flat()];
 }
 
+const INVOICE_INPUT = { charges: { name: clearText } };
 const PAYMENT_INPUT = { note: clearText };
-const ENROLMENT_INPUT = { payment: PAYMENT_INPUT };
+const ENROLMENT_INPUT = { invoice: INVOICE_INPUT, payment: PAYMENT_INPUT };
 const ADMISSION_INPUT = { ...ENROLMENT_INPUT, student: COLLECTIONS.students.personalFields };
 const CANCELLATION_INPUT = { settlement: PAYMENT_INPUT };
 const RETURN_INPUT = { mobile: clearText, expectedStudent: clearFields };
@@ -64,6 +65,8 @@ export const PERSONAL_INPUT_FIELDS: { [Type in MutationType]?: Erasers<MutationI
   collectPayment: PAYMENT_INPUT,
   correctPayment: PAYMENT_INPUT,
   refundPayment: PAYMENT_INPUT,
+  settleHeldMoney: PAYMENT_INPUT,
+  editInvoice: { changes: INVOICE_INPUT },
   voidPayment: { reason: eraseVoidReason },
 };
 

@@ -9,7 +9,13 @@ import {
   type LibraryView,
   type LocalDate,
 } from '../../domain';
-import { formatPaymentPhrase, formatReceiptNumber, getStudentName, t } from '../../i18n';
+import {
+  formatPaymentPhrase,
+  formatReceiptNumber,
+  getStudentName,
+  listHeldPhrases,
+  t,
+} from '../../i18n';
 import { getPresenter } from '../syncStatus/presenters';
 import type { Detail } from '../syncStatus/presenterTypes';
 import { describeFieldChange } from './describeFieldChange';
@@ -22,8 +28,12 @@ function describeAmount({ amountPaise, previousAmountPaise }: ActivityDetails): 
   return t('activity:amountChange', { previousAmount: formatRupees(previousAmountPaise), amount });
 }
 
-function describePaid({ paidPaise, mode }: ActivityDetails): Detail {
+function describePaid({ paidPaise, mode, upiPaise }: ActivityDetails): Detail {
   if (!paidPaise || !mode) return null;
+  if (upiPaise) {
+    const payment = formatPaymentPhrase({ amountPaise: paidPaise, mode, upiPaise });
+    return t('activity:paid.split', { payment });
+  }
   if (paidPaise > 0) return t(`activity:paid.${mode}`, { amount: formatRupees(paidPaise) });
   return t('activity:refund', { payment: formatPaymentPhrase({ amountPaise: -paidPaise, mode }) });
 }
@@ -35,6 +45,7 @@ function listDefaultDetails(details: ActivityDetails): Detail[] {
     describeAmount(details),
     discountPaise && t('activity:discount', { amount: formatRupees(discountPaise) }),
     describePaid(details),
+    ...listHeldPhrases(details),
   ];
 }
 

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
-import { UpiQrPanel } from '../fees/UpiQrPanel';
+import { UpiQrPanel } from '../../shared/payments/UpiQrPanel';
 import type { EnrolmentForm } from './useEnrolmentForm';
 
 interface EnrolmentQrPanelProps {

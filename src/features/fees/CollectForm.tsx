@@ -2,34 +2,44 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import { Banner, Button, SheetContent, StudentAvatar, useSnackbar } from '../../components';
+import { Banner, Button, SheetContent, StudentAvatar, SwitchRow } from '../../components';
 import {
-  allocatePayment,
+  buildCollection,
+  buildPaymentAct,
+  calculateBill,
+  calculateExcess,
+  DEFAULT_TENDER_CHOICE,
+  formatOptionalAmountText,
   formatRupees,
-  LIMITS,
+  getCollectBill,
   parseAmountPaise,
+  resolveTender,
+  restoreTenderChoice,
   type CollectTarget,
-  type PaymentFields,
-  type ReceivedPayment,
+  type PaymentAct,
 } from '../../domain';
-import { closeStudentSheets, openContactSheet } from '../../hooks/studentSheets';
+import { closeStudentSheets } from '../../hooks/studentSheets';
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
-import { formatPaymentPhrase, getStudentName, t } from '../../i18n';
+import { formatPaymentPhrase, getStudentName, listHeldPhrases, t } from '../../i18n';
+import { TenderFields } from '../../shared/payments/TenderFields';
 import { AllocationPreview } from './AllocationPreview';
 import { describeDue } from './describeDue';
-import { createPaymentFormSchema, formatPaymentFormValues } from './feeFormSchemas';
-import { openPaymentProof } from './invoiceNavigation';
+import {
+  createCollectFormSchema,
+  formatPaymentFormValues,
+  type PaymentFormOutput,
+} from './feeFormSchemas';
 import { PaymentFormFields } from './PaymentFormFields';
 import { UnrecordedAmountBanner } from './UnrecordedAmountBanner';
-import { UpiQrPanel } from './UpiQrPanel';
+import { useCollectedSnackbar } from './useCollectedSnackbar';
 
 /** The payment of a "Not saved" entry, which the new payment replaces. */
 export interface PaymentCorrection {
   mutationId: string;
-  payment: ReceivedPayment;
+  payment: PaymentAct;
   message: string;
 }
 
@@ -41,48 +51,69 @@ interface CollectFormProps {
   onWaive: () => void;
 }
 
+function getSubmitLabel(act: PaymentAct | null): string {
+  if (!act) return t('fees:collect.submitEmpty');
+  if (act.amountPaise > 0) return t('fees:collect.submit', { payment: formatPaymentPhrase(act) });
+  return t('fees:collect.submitAdvance', { amount: formatRupees(act.advanceUsedPaise ?? 0) });
+}
+
 export function CollectForm({ target, correction, onRejected, onWaive }: CollectFormProps) {
-  const { student, invoices, duePaise } = target;
+  const { student, invoices, duePaise, heldBalances } = target;
+  const receivedPayment = correction?.payment;
   const { generateId } = useServices();
   const today = useToday();
   const saveMutation = useSaveMutation();
-  const showSnackbar = useSnackbar();
+  const showCollected = useCollectedSnackbar();
   const [saveError, setSaveError] = useState<string | null>(null);
-  // Every submission of this form uses this id first, so a second one is rejected as a duplicate.
-  const [firstPaymentId] = useState(() => correction?.payment.paymentIds[0] ?? generateId());
+  // Every submission of this form uses this id, so a second one is rejected as a duplicate.
+  const [id] = useState(() => receivedPayment?.id ?? generateId());
+  const [tenderChoice, setTenderChoice] = useState(
+    receivedPayment ? restoreTenderChoice(receivedPayment) : DEFAULT_TENDER_CHOICE,
+  );
+  const [isAdvanceUsed, setIsAdvanceUsed] = useState(true);
+  const [isExcessKept, setIsExcessKept] = useState(correction !== null);
+  const bill = getCollectBill(target, { isAdvanceUsed, receivedPayment });
+  const { toCollectPaise, advanceUsedPaise } = calculateBill(bill);
 
-  const defaultPayment: PaymentFields = {
-    amountPaise: LIMITS.amountPaise,
-    mode: 'cash',
-    paidOn: today,
-    note: '',
-  };
-  const initialPayment = correction?.payment ?? defaultPayment;
   const form = useForm({
-    resolver: zodResolver(createPaymentFormSchema(duePaise, 'due')),
+    resolver: zodResolver(
+      createCollectFormSchema({ toCollectPaise, advanceUsedPaise, isExcessKept }),
+    ),
     mode: 'onChange',
     defaultValues: formatPaymentFormValues(
-      { ...initialPayment, amountPaise: Math.min(initialPayment.amountPaise, duePaise) },
+      receivedPayment ?? { amountPaise: toCollectPaise, paidOn: today, note: '' },
       today,
     ),
   });
-  const { control, handleSubmit } = form;
+  const { control, handleSubmit, setValue, clearErrors } = form;
   useDateRollover(form, 'paidOn', !correction);
-  const [amountText, mode] = useWatch({ control, name: ['amountPaise', 'mode'] });
-  const amountPaise = parseAmountPaise(amountText) ?? 0;
-  const previewAllocations = allocatePayment(invoices, amountPaise) ?? [];
-  const isAmountValid = previewAllocations.length > 0;
-  const { dirtyFields } = useFormState({ control });
-  const name = getStudentName(student);
+  const { dirtyFields, isSubmitted } = useFormState({ control });
+  const amountPaise = parseAmountPaise(useWatch({ control, name: 'amountPaise' })) ?? 0;
+  const excessPaise = calculateExcess(bill, amountPaise);
+  const tender = resolveTender(tenderChoice, amountPaise);
+  const isSavable = tender !== null && (excessPaise === 0 || isExcessKept);
+  const previewFields = { id, amountPaise, paidOn: today, note: '' };
+  const preview = buildPaymentAct(bill, { ...previewFields, mode: 'cash', ...tender });
+  const remainingPaise = toCollectPaise - amountPaise;
 
-  async function savePayment(payment: PaymentFields) {
-    const { amountPaise: paidPaise, ...fields } = payment;
-    const allocations = (allocatePayment(invoices, paidPaise) ?? []).map((allocation, index) => ({
-      ...allocation,
-      paymentId: index === 0 ? firstPaymentId : generateId(),
-    }));
+  function changeAdvanceUse(isUsed: boolean) {
+    setIsAdvanceUsed(isUsed);
+    const newBill = calculateBill(getCollectBill(target, { isAdvanceUsed: isUsed }));
+    setValue('amountPaise', formatOptionalAmountText(newBill.toCollectPaise));
+    clearErrors('amountPaise');
+  }
+
+  function changeExcessUse(isKept: boolean) {
+    setIsExcessKept(isKept);
+    clearErrors('amountPaise');
+  }
+
+  async function savePayment(fields: PaymentFormOutput) {
+    const act = tender && buildPaymentAct(bill, { ...fields, ...tender, id });
+    if (!act) return;
+    const input = buildCollection(student.id, act);
     const result = await saveMutation(
-      { type: 'collectPayment', input: { ...fields, studentId: student.id, allocations } },
+      { type: 'collectPayment', input },
       { replacedMutationId: correction?.mutationId },
     );
     if (!result.isAccepted) {
@@ -91,26 +122,12 @@ export function CollectForm({ target, correction, onRejected, onWaive }: Collect
       return;
     }
     closeStudentSheets();
-    showSnackbar({
-      message: t('fees:collect.saved', { payment: formatPaymentPhrase(payment), name }),
-      actions: [
-        { label: t('common:receipt'), onPress: () => openPaymentProof(allocations) },
-        {
-          label: t('common:whatsApp'),
-          onPress: () =>
-            openContactSheet({
-              studentId: student.id,
-              channel: 'whatsapp',
-              purpose: 'paymentReceived',
-            }),
-        },
-      ],
-    });
+    showCollected(student, act);
   }
 
   return (
     <SheetContent
-      title={t('fees:collect.title', { name })}
+      title={t('fees:collect.title', { name: getStudentName(student) })}
       subtitle={describeDue(target)}
       leading={<StudentAvatar student={student} />}
       isDirty={Boolean(dirtyFields.amountPaise || dirtyFields.note)}
@@ -118,39 +135,56 @@ export function CollectForm({ target, correction, onRejected, onWaive }: Collect
       footer={
         <Button
           variant="accent"
-          label={
-            isAmountValid
-              ? t('fees:collect.submit', { payment: formatPaymentPhrase({ amountPaise, mode }) })
-              : t('fees:collect.submitEmpty')
-          }
+          label={getSubmitLabel(isSavable ? preview : null)}
           onPress={handleSubmit(savePayment)}
         />
       }
     >
       {correction && <Banner tone="warning" message={correction.message} />}
+      {!correction && heldBalances.advance > 0 && (
+        <SwitchRow
+          label={t('fees:collect.useAdvance', {
+            amount: formatRupees(Math.min(heldBalances.advance, duePaise)),
+          })}
+          value={isAdvanceUsed}
+          onChange={changeAdvanceUse}
+        />
+      )}
       <PaymentFormFields
         control={control}
         dateLabel={t('fees:collect.date')}
         amountHint={
-          isAmountValid && amountPaise < duePaise
-            ? t('fees:willStillBeDue', { amount: formatRupees(duePaise - amountPaise) })
-            : undefined
+          preview && remainingPaise > 0 && !preview.depositPaise
+            ? t('fees:willStillBeDue', { amount: formatRupees(remainingPaise) })
+            : listHeldPhrases({ depositPaise: preview?.depositPaise })[0]
         }
       >
-        {correction && isAmountValid && (
+        {excessPaise > 0 && (
+          <SwitchRow
+            label={t('fees:collect.keepExcess', { amount: formatRupees(excessPaise) })}
+            description={t('fees:collect.keepExcessHint')}
+            value={isExcessKept}
+            onChange={changeExcessUse}
+          />
+        )}
+        {receivedPayment && amountPaise > 0 && (
           <UnrecordedAmountBanner
-            receivedPaise={correction.payment.amountPaise}
+            receivedPaise={receivedPayment.amountPaise}
             recordedPaise={amountPaise}
           />
         )}
-        {mode === 'upi' && isAmountValid && !correction && (
-          <UpiQrPanel amountPaise={amountPaise} studentName={student.name} />
-        )}
+        <TenderFields
+          amountPaise={amountPaise}
+          value={tenderChoice}
+          onChange={setTenderChoice}
+          studentName={correction || (excessPaise > 0 && !isExcessKept) ? undefined : student.name}
+          isSubmitted={isSubmitted}
+        />
         {invoices.length > 1 && (
           <AllocationPreview
             label={t('fees:collect.oldestFirst')}
             invoices={invoices}
-            allocations={previewAllocations}
+            allocations={preview?.dues ?? []}
           />
         )}
       </PaymentFormFields>

@@ -59,7 +59,8 @@ function CollectContent({ request }: { request: CollectRequest }) {
     request,
   );
 
-  if (target && target.duePaise > 0) {
+  // Money that was already received can be kept as an advance.
+  if (target && (target.duePaise > 0 || correction)) {
     return (
       <CollectForm
         target={target}

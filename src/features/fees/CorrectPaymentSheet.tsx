@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { BottomSheet, Button, SheetContent, Text, useSnackbar } from '../../components';
@@ -8,16 +9,22 @@ import {
   getCorrectionTarget,
   parseAmountPaise,
   pickChangedFields,
+  resolveTender,
+  restoreTenderChoice,
   type CorrectionTarget,
-  type PaymentFields,
 } from '../../domain';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
 import { useServices } from '../../hooks/useServices';
 import { formatDate, formatPaymentPhrase, getStaffName, t } from '../../i18n';
+import { TenderFields } from '../../shared/payments/TenderFields';
 import { AllocationPreview } from './AllocationPreview';
-import { createPaymentFormSchema, formatPaymentFormValues } from './feeFormSchemas';
+import {
+  createPaymentFormSchema,
+  formatPaymentFormValues,
+  type PaymentFormOutput,
+} from './feeFormSchemas';
 import { openPaymentProof } from './invoiceNavigation';
 import { PaymentFormFields } from './PaymentFormFields';
 import { PaymentNotFoundContent } from './PaymentNotFoundContent';
@@ -50,7 +57,8 @@ interface CorrectPaymentFormProps {
 
 function CorrectPaymentForm({ target, onRejected, onClose }: CorrectPaymentFormProps) {
   const { group, maximumPaise } = target;
-  const original = { ...group.payment, amountPaise: group.amountPaise };
+  const original = { ...group.payment, ...target.tender };
+  const [tenderChoice, setTenderChoice] = useState(restoreTenderChoice(target.tender));
   const { library, today } = useLibrary();
   const { generateId } = useServices();
   const showSnackbar = useSnackbar();
@@ -60,27 +68,31 @@ function CorrectPaymentForm({ target, onRejected, onClose }: CorrectPaymentFormP
     mode: 'onChange',
     defaultValues: formatPaymentFormValues(original, today),
   });
-  const { isDirty } = useFormState({ control });
-  const [amountText, mode] = useWatch({ control, name: ['amountPaise', 'mode'] });
+  const { isDirty, isSubmitted } = useFormState({ control });
+  const amountText = useWatch({ control, name: 'amountPaise' });
   const amountPaise = parseAmountPaise(amountText) ?? 0;
   const isAmountValid = amountPaise > 0 && amountPaise <= maximumPaise;
-  const previewAllocations = isAmountValid ? allocateCorrection(target, amountPaise) : [];
+  const tender = resolveTender(tenderChoice, amountPaise);
+  const previewAllocations = isAmountValid ? allocateCorrection(target, amountPaise).dues : [];
   const previewInvoices = target.invoices.slice(
     0,
     Math.max(group.parts.length, previewAllocations.length),
   );
 
-  async function saveCorrection(payment: PaymentFields) {
-    if (Object.keys(pickChangedFields(original, payment)).length === 0) return onClose();
-    const allocations = allocateCorrection(target, payment.amountPaise).map((allocation) => ({
-      ...allocation,
-      paymentId: generateId(),
-    }));
-    if (!(await saveForm(createCorrection(group, payment, allocations)))) return onRejected();
+  async function saveCorrection(fields: PaymentFormOutput) {
+    if (!tender) return;
+    const payment = { ...fields, ...tender };
+    const changes = pickChangedFields<typeof payment>(original, {
+      ...payment,
+      upiPaise: tender.upiPaise,
+    });
+    if (Object.keys(changes).length === 0) return onClose();
+    const correction = createCorrection(target, { ...payment, id: generateId() });
+    if (!(await saveForm(correction))) return onRejected();
     onClose();
     showSnackbar({
       message: t('fees:correct.saved', { payment: formatPaymentPhrase(payment) }),
-      actions: [{ label: t('common:receipt'), onPress: () => openPaymentProof(allocations) }],
+      actions: [{ label: t('common:receipt'), onPress: () => openPaymentProof(correction.input) }],
     });
   }
 
@@ -97,8 +109,10 @@ function CorrectPaymentForm({ target, onRejected, onClose }: CorrectPaymentFormP
         <Button
           variant="accent"
           label={
-            isAmountValid
-              ? t('fees:correct.submit', { payment: formatPaymentPhrase({ amountPaise, mode }) })
+            isAmountValid && tender
+              ? t('fees:correct.submit', {
+                  payment: formatPaymentPhrase({ ...tender, amountPaise }),
+                })
               : t('common:save')
           }
           onPress={handleSubmit(saveCorrection)}
@@ -106,6 +120,12 @@ function CorrectPaymentForm({ target, onRejected, onClose }: CorrectPaymentFormP
       }
     >
       <PaymentFormFields control={control} dateLabel={t('fees:collect.date')}>
+        <TenderFields
+          amountPaise={amountPaise}
+          value={tenderChoice}
+          onChange={setTenderChoice}
+          isSubmitted={isSubmitted}
+        />
         {previewInvoices.length > 1 && (
           <AllocationPreview
             label={t('fees:correct.split')}

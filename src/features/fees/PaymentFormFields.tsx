@@ -1,25 +1,19 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
-import {
-  Columns,
-  FormAmountField,
-  FormChipGroup,
-  FormField,
-  FormTextField,
-} from '../../components';
-import type { LocalDate, PaymentFields } from '../../domain';
-import { listPaymentModeOptions, t } from '../../i18n';
+import { Columns, FormAmountField, FormField, FormTextField } from '../../components';
+import type { LocalDate } from '../../domain';
+import { t } from '../../i18n';
 import { PaymentDateField } from '../../shared/payments/PaymentDateField';
-import type { PaymentFormValues } from './feeFormSchemas';
+import type { PaymentFormOutput, PaymentFormValues } from './feeFormSchemas';
 
 interface PaymentFormFieldsProps {
-  control: Control<PaymentFormValues, unknown, PaymentFields>;
+  control: Control<PaymentFormValues, unknown, PaymentFormOutput>;
   dateLabel: string;
   minimumDate?: LocalDate;
   amountHint?: string;
-  /** Shown between the mode and the date. */
-  children?: ReactNode;
+  /** The mode, and whatever else belongs between the amount and the date. */
+  children: ReactNode;
 }
 
 /** The fields of a payment or a refund. */
@@ -39,12 +33,6 @@ export function PaymentFormFields({
         size="large"
         hint={amountHint}
         returnKeyType="done"
-      />
-      <FormChipGroup
-        control={control}
-        name="mode"
-        label={t('fees:paymentMode')}
-        options={listPaymentModeOptions()}
       />
       {children}
       <Columns>

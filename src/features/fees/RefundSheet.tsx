@@ -6,6 +6,7 @@ import {
   Banner,
   BottomSheet,
   Button,
+  ChipGroup,
   CorrectionBanner,
   SheetContent,
   StudentAvatar,
@@ -18,11 +19,11 @@ import {
   formatRupees,
   getInvoiceSummary,
   getLaterDate,
+  getRefundMode,
   joinDetails,
   listRefundablePayments,
   parseAmountPaise,
   type InvoiceSummary,
-  type PaymentFields,
   type RefundablePayment,
 } from '../../domain';
 import { useDateRollover } from '../../hooks/useDateRollover';
@@ -30,9 +31,19 @@ import { useFormSave } from '../../hooks/useFormSave';
 import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
-import { formatPaymentPhrase, formatReceiptNumber, getStudentName, t } from '../../i18n';
+import {
+  formatPaymentPhrase,
+  formatReceiptNumber,
+  getStudentName,
+  listRefundModeOptions,
+  t,
+} from '../../i18n';
 import type { RejectedEntry } from '../../sync';
-import { createPaymentFormSchema, formatPaymentFormValues } from './feeFormSchemas';
+import {
+  createPaymentFormSchema,
+  formatPaymentFormValues,
+  type PaymentFormOutput,
+} from './feeFormSchemas';
 import { openReceipt } from './invoiceNavigation';
 import { PaymentFormFields } from './PaymentFormFields';
 import { RefundedPaymentChips } from './RefundedPaymentChips';
@@ -84,6 +95,7 @@ function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
   const refundablePayments = listRefundablePayments(payments, invoice.id);
   const [firstPayment, setFirstPayment] = useState(refundablePayments[0]?.payment);
   const orderedPayments = moveToFront(refundablePayments, firstPayment?.id);
+  const [mode, setMode] = useState(rejectedRefund?.mode ?? getRefundMode(firstPayment));
 
   const form = useForm({
     resolver: zodResolver(createPaymentFormSchema(invoice.paidPaise, 'paid')),
@@ -91,17 +103,16 @@ function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
     defaultValues: formatPaymentFormValues(
       rejectedRefund ?? {
         amountPaise: overpaidPaise,
-        mode: firstPayment?.mode ?? 'cash',
         paidOn: today,
         note: '',
       },
       today,
     ),
   });
-  const { control, handleSubmit, setValue } = form;
+  const { control, handleSubmit } = form;
   useDateRollover(form, 'paidOn', !rejectedRefund);
   const { dirtyFields } = useFormState({ control });
-  const [amountText, mode] = useWatch({ control, name: ['amountPaise', 'mode'] });
+  const amountText = useWatch({ control, name: 'amountPaise' });
   const amountPaise = parseAmountPaise(amountText) ?? 0;
   const isAmountValid = amountPaise > 0 && amountPaise <= invoice.paidPaise;
   const unrecordedPaise = (rejectedRefund?.amountPaise ?? 0) - amountPaise;
@@ -109,15 +120,24 @@ function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
     .map(({ payment }) => payment.paidOn)
     .reduce(getLaterDate, firstPayment?.paidOn ?? today);
   const name = getStudentName(student);
+  const amount = formatRupees(amountPaise);
+  const refundPhrase = formatPaymentPhrase({ amountPaise, mode });
+  const submitLabel =
+    mode === 'advance'
+      ? t('fees:refund.submitAdvance', { amount })
+      : t('fees:refund.submit', { payment: refundPhrase });
 
-  async function saveRefund(refund: PaymentFields) {
+  async function saveRefund(refund: PaymentFormOutput) {
     const isSaved = await saveForm(
-      createRefund(invoice, orderedPayments, { ...refund, id: refundId }),
+      createRefund(invoice, orderedPayments, { ...refund, mode, id: refundId }),
     );
     if (!isSaved) return refreshSnapshot();
     onSaved();
     showSnackbar({
-      message: t('fees:refund.saved', { payment: formatPaymentPhrase(refund), name }),
+      message:
+        mode === 'advance'
+          ? t('fees:refund.savedAdvance', { amount, name })
+          : t('fees:refund.saved', { payment: refundPhrase, name }),
       actions: [{ label: t('common:receipt'), onPress: () => openReceipt(invoice.id) }],
     });
   }
@@ -136,11 +156,7 @@ function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
       footer={
         <Button
           variant="accent"
-          label={
-            isAmountValid
-              ? t('fees:refund.submit', { payment: formatPaymentPhrase({ amountPaise, mode }) })
-              : t('fees:refund')
-          }
+          label={isAmountValid ? submitLabel : t('fees:refund')}
           onPress={handleSubmit(saveRefund)}
         />
       }
@@ -152,7 +168,7 @@ function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
           paymentId={firstPayment?.id}
           onChange={(payment) => {
             setFirstPayment(payment);
-            setValue('mode', payment.mode);
+            setMode(getRefundMode(payment));
           }}
         />
       )}
@@ -166,6 +182,12 @@ function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
             : undefined
         }
       >
+        <ChipGroup
+          label={t('fees:paymentMode')}
+          options={listRefundModeOptions()}
+          value={mode}
+          onChange={setMode}
+        />
         {isAmountValid && unrecordedPaise > 0 && (
           <Banner
             tone="warning"

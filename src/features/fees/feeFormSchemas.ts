@@ -13,13 +13,17 @@ import {
   voidReasonSchema,
   type Invoice,
   type LocalDate,
-  type PaymentFields,
 } from '../../domain';
 import { t } from '../../i18n';
 
-/** A payment is limited by what is `due`, and a refund by what was `paid`. */
+/** The amount, date and note of a payment or a refund. The mode is kept beside the form. */
+const paymentFormSchema = paymentFieldsSchema
+  .omit({ mode: true })
+  .extend({ amountPaise: amountTextSchema });
+
+/** A correction is limited by what is `due`, and a refund by what was `paid`. */
 export function createPaymentFormSchema(maximumPaise: number, maximumName: 'due' | 'paid') {
-  return paymentFieldsSchema.extend({
+  return paymentFormSchema.extend({
     amountPaise: positiveAmountTextSchema.refine(
       (amountPaise) => amountPaise <= maximumPaise,
       t(`fees:above.${maximumName}`, { amount: formatRupees(maximumPaise) }),
@@ -27,15 +31,33 @@ export function createPaymentFormSchema(maximumPaise: number, maximumName: 'due'
   });
 }
 
-export type PaymentFormValues = z.input<ReturnType<typeof createPaymentFormSchema>>;
+interface CollectLimits {
+  toCollectPaise: number;
+  advanceUsedPaise: number;
+  isExcessKept: boolean;
+}
+
+/** The amount can be 0 beside an advance, and above the due once the excess is to be kept. */
+export function createCollectFormSchema(limits: CollectLimits) {
+  const { toCollectPaise, advanceUsedPaise, isExcessKept } = limits;
+  const amountSchema = advanceUsedPaise > 0 ? amountTextSchema : positiveAmountTextSchema;
+  return paymentFormSchema.extend({
+    amountPaise: amountSchema.refine(
+      (amountPaise) => isExcessKept || amountPaise <= toCollectPaise,
+      t('fees:above.due', { amount: formatRupees(toCollectPaise) }),
+    ),
+  });
+}
+
+export type PaymentFormValues = z.input<typeof paymentFormSchema>;
+export type PaymentFormOutput = z.output<typeof paymentFormSchema>;
 
 export function formatPaymentFormValues(
-  payment: PaymentFields,
+  payment: PaymentFormOutput,
   today: LocalDate,
 ): PaymentFormValues {
   return {
     amountPaise: formatOptionalAmountText(payment.amountPaise),
-    mode: payment.mode,
     // Only a phone whose clock was ahead has a date after today.
     paidOn: getEarlierDate(payment.paidOn, today),
     note: payment.note,

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import type { Collection } from '../../domain';
+
 /** A snackbar can offer the receipt that is already open, which `push` would open twice. */
 export function openReceipt(invoiceId: string): void {
   router.navigate(`/invoice/${invoiceId}/receipt`);
@@ -13,10 +15,14 @@ export function openPaymentReceipt(paymentId: string): void {
   router.navigate(`/payment/${paymentId}/receipt`);
 }
 
-/** The one document that shows all of a payment: its invoice's receipt, unless it paid several. */
-export function openPaymentProof(parts: readonly { paymentId: string; invoiceId: string }[]): void {
-  const [part] = parts;
-  if (!part) return;
-  if (parts.length > 1) openPaymentReceipt(part.paymentId);
-  else openReceipt(part.invoiceId);
+/** The one document that shows all of a payment: its invoice's receipt, unless it paid more. */
+export function openPaymentProof(collection: Collection): void {
+  const { allocations, heldPaymentId, depositPaise, advancePaise } = collection;
+  const [first] = allocations;
+  const paymentId = first?.paymentId ?? heldPaymentId;
+  if (first && allocations.length === 1 && !depositPaise && !advancePaise) {
+    openReceipt(first.invoiceId);
+  } else if (paymentId) {
+    openPaymentReceipt(paymentId);
+  }
 }

@@ -1,5 +1,16 @@
-import { formatRupees, type BILLING_MUTATIONS, type LibraryView } from '../../domain';
-import { formatPaymentPhrase, formatReceiptNumber, formatVoidReason, t } from '../../i18n';
+import {
+  formatRupees,
+  getCollectionAct,
+  type BILLING_MUTATIONS,
+  type LibraryView,
+} from '../../domain';
+import {
+  formatPaymentPhrase,
+  formatReceiptNumber,
+  formatVoidReason,
+  getInvoiceLineLabel,
+  t,
+} from '../../i18n';
 import {
   createFormCorrection,
   createSheetCorrection,
@@ -9,12 +20,15 @@ import {
 } from '../syncStatus/presenterParts';
 import type { Correction, Detail, Presenters } from '../syncStatus/presenterTypes';
 
-function describeInvoice(view: LibraryView | null, invoiceId: string | undefined): Detail {
+function describeInvoice(view: LibraryView | null, invoiceId: string | null | undefined): Detail {
   const invoice = view?.getRecord('invoices', invoiceId);
   return invoice && formatReceiptNumber(invoice);
 }
 
-function findInvoiceLink(view: LibraryView, invoiceId: string | undefined): Correction | null {
+function findInvoiceLink(
+  view: LibraryView,
+  invoiceId: string | null | undefined,
+): Correction | null {
   if (!view.getRecord('invoices', invoiceId)) return null;
   return { label: t('billingMutations:openInvoice'), href: `/invoice/${invoiceId}/edit` };
 }
@@ -23,7 +37,7 @@ export const BILLING_PRESENTERS: Presenters<typeof BILLING_MUTATIONS> = {
   collectPayment: {
     icon: 'fee',
     describeEntry(input, context) {
-      const amountPaise = sumAmounts(input.allocations);
+      const amountPaise = getCollectionAct(input)?.amountPaise ?? 0;
       return {
         title: t('billingMutations:collectPayment.entry', {
           amount: formatRupees(amountPaise),
@@ -41,7 +55,10 @@ export const BILLING_PRESENTERS: Presenters<typeof BILLING_MUTATIONS> = {
     describeEntry: (input, context) => ({
       title: t('billingMutations:correctPayment.entry', { name: context.name }),
       details: [
-        ...describePayment({ ...input, amountPaise: sumAmounts(input.allocations) }, context),
+        ...describePayment(
+          { ...input, amountPaise: getCollectionAct(input)?.amountPaise ?? 0 },
+          context,
+        ),
         t('billingMutations:correctPayment.previousAmount', {
           amount: formatRupees(input.expectedAmountPaise),
         }),
@@ -65,7 +82,13 @@ export const BILLING_PRESENTERS: Presenters<typeof BILLING_MUTATIONS> = {
   editInvoice: {
     icon: 'fee',
     describeEntry({ invoiceId, changes }, { name, view }) {
-      const { amountPaise, registrationFeePaise, earlierDuePaise, discountPaise } = changes;
+      const {
+        amountPaise,
+        registrationFeePaise,
+        earlierDuePaise,
+        charges = [],
+        discountPaise,
+      } = changes;
       return {
         title: t('billingMutations:editInvoice.entry', { name }),
         details: [
@@ -77,6 +100,9 @@ export const BILLING_PRESENTERS: Presenters<typeof BILLING_MUTATIONS> = {
             }),
           earlierDuePaise &&
             t('billingMutations:includesEarlierDues', { amount: formatRupees(earlierDuePaise) }),
+          ...charges.map(
+            (charge) => `${getInvoiceLineLabel(charge)} ${formatRupees(charge.amountPaise)}`,
+          ),
           discountPaise !== undefined &&
             t('billingMutations:discount', { amount: formatRupees(discountPaise) }),
         ],

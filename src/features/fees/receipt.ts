@@ -197,7 +197,7 @@ export function buildPaymentReceipt(library: Library, group: PaymentGroup): Rece
           formatReceiptNumber(part.invoice),
           formatPeriod(part.invoice, payment.paidOn),
         ]),
-        part.payment.amountPaise,
+        part.amountPaise,
       ),
     ),
     payments: [formatPayment({ ...payment, amountPaise })],

@@ -1,6 +1,6 @@
 import { ChipGroup, OptionList, SectionLabel } from '../../components';
 import { formatRupees } from '../../domain';
-import { listPaymentModeOptions, t } from '../../i18n';
+import { listRefundModeOptions, t } from '../../i18n';
 import { PaymentDateField } from '../../shared/payments/PaymentDateField';
 import type { Settlement } from './useSettlement';
 
@@ -26,7 +26,7 @@ export function SettlementFields({ settlement }: { settlement: Settlement }) {
         <>
           <ChipGroup
             label={t('students:settlement.mode')}
-            options={listPaymentModeOptions()}
+            options={listRefundModeOptions()}
             value={mode}
             onChange={(value) => updateChoices({ mode: value })}
           />

@@ -4,11 +4,12 @@ import {
   buildCancellation,
   canVoidInvoicePayments,
   getLaterDate,
+  getRefundMode,
   listRefundablePayments,
   sumAmounts,
   type Cancellation,
   type LocalDate,
-  type PaymentMode,
+  type Refund,
   type StudentPeriod,
   type StudentRecords,
 } from '../../domain';
@@ -18,7 +19,7 @@ import { useToday } from '../../hooks/useToday';
 /** A field that the user has not set follows its default. */
 interface SettlementChoices {
   kind?: 'refund' | 'void';
-  mode?: PaymentMode;
+  mode?: Refund['mode'];
   paidOn?: LocalDate;
 }
 
@@ -32,7 +33,7 @@ export function useSettlement(records: StudentRecords, cancelledPeriods: readonl
   const refundable = invoices.flatMap(({ id }) => listRefundablePayments(records.payments, id));
   const canVoid = invoices.every((invoice) => canVoidInvoicePayments(invoice, records.payments));
   const kind = canVoid && choices.kind === 'void' ? 'void' : 'refund';
-  const mode = choices.mode ?? refundable[0]?.payment.mode ?? 'cash';
+  const mode = choices.mode ?? getRefundMode(refundable[0]?.payment);
   const earliestDate = refundable.map(({ payment }) => payment.paidOn).reduce(getLaterDate, '');
   const paidOn = getLaterDate(choices.paidOn ?? today, earliestDate);
 

@@ -1,5 +1,5 @@
-import { formatRupees, type MembershipFields, type PaymentFields } from '../../domain';
-import { formatDate, formatPaymentPhrase, getShiftNames, t } from '../../i18n';
+import { formatRupees, type MembershipFields, type Payment, type PaymentAct } from '../../domain';
+import { formatDate, formatPaymentPhrase, getShiftNames, listHeldPhrases, t } from '../../i18n';
 import type { Correction, CorrectionContext, Detail, EntryContext } from './presenterTypes';
 
 export function describeAmount(amountPaise: number | undefined): Detail {
@@ -8,10 +8,15 @@ export function describeAmount(amountPaise: number | undefined): Detail {
   );
 }
 
-export function describePayment(payment: PaymentFields, { today }: EntryContext): Detail[] {
+export function describePayment(
+  payment: Omit<PaymentAct, 'id' | 'mode'> & Pick<Payment, 'mode'>,
+  { today }: EntryContext,
+): Detail[] {
   const date = formatDate(payment.paidOn, today);
   return [
-    t('syncStatus:entry.payment', { payment: formatPaymentPhrase(payment), date }),
+    payment.amountPaise &&
+      t('syncStatus:entry.payment', { payment: formatPaymentPhrase(payment), date }),
+    ...listHeldPhrases(payment),
     payment.note,
   ];
 }

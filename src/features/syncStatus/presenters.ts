@@ -3,6 +3,7 @@ import { ATTENDANCE_PRESENTERS } from '../attendance/presenters';
 import { MEMBERSHIP_PRESENTERS } from '../enrolment/presenters';
 import { FINANCE_PRESENTERS } from '../expenses/presenters';
 import { BILLING_PRESENTERS } from '../fees/presenters';
+import { HELD_MONEY_PRESENTERS } from '../heldMoney/presenters';
 import { REGISTER_PRESENTERS } from '../importExport/presenters';
 import { LIBRARY_PRESENTERS } from '../libraries/presenters';
 import { MESSAGE_PRESENTERS } from '../messages/presenters';
@@ -17,6 +18,7 @@ const PRESENTERS: Presenters<typeof MUTATIONS> = {
   ...ATTENDANCE_PRESENTERS,
   ...BILLING_PRESENTERS,
   ...FINANCE_PRESENTERS,
+  ...HELD_MONEY_PRESENTERS,
   ...LIBRARY_PRESENTERS,
   ...MEMBERSHIP_PRESENTERS,
   ...MESSAGE_PRESENTERS,

@@ -81,4 +81,7 @@ export const activity = {
   'team.previousName': 'Was {{name}}',
   'team.granted': 'Allowed: {{permissions}}',
   'team.removed': 'Removed: {{permissions}}',
+  'paid.deposit': '{{amount}} paid from the deposit',
+  'paid.advance': '{{amount}} paid from the advance',
+  'paid.split': '{{payment}} paid',
 } as const;

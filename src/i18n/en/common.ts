@@ -55,4 +55,8 @@ export const common = {
   'invoiceStatus.due': 'Due',
   'invoiceStatus.partial': 'Partial',
   'invoiceStatus.paid': 'Paid',
+  'paymentMode.deposit': 'From deposit',
+  'paymentMode.advance': 'From advance',
+  'amountByMode.deposit': '{{amount}} from the deposit',
+  'amountByMode.advance': '{{amount}} from the advance',
 } as const;

@@ -83,4 +83,7 @@ export const activity: Translation<'activity'> = {
   'team.previousName': 'पहले {{name}}',
   'team.granted': 'अनुमति दी: {{permissions}}',
   'team.removed': 'अनुमति हटाई: {{permissions}}',
+  'paid.deposit': '{{amount}} सिक्योरिटी से जमा',
+  'paid.advance': '{{amount}} एडवांस से जमा',
+  'paid.split': '{{payment}} जमा',
 };

@@ -57,4 +57,8 @@ export const common: Translation<'common'> = {
   'invoiceStatus.due': 'बकाया',
   'invoiceStatus.partial': 'कुछ जमा',
   'invoiceStatus.paid': 'पूरा जमा',
+  'paymentMode.deposit': 'सिक्योरिटी से',
+  'paymentMode.advance': 'एडवांस से',
+  'amountByMode.deposit': '{{amount}} सिक्योरिटी से',
+  'amountByMode.advance': '{{amount}} एडवांस से',
 };

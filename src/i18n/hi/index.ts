@@ -13,6 +13,7 @@ export { fees } from './fees';
 export { financeMutations } from './financeMutations';
 export { floorPlan } from './floorPlan';
 export { followUp } from './followUp';
+export { heldMoney } from './heldMoney';
 export { home } from './home';
 export { importExport } from './importExport';
 export { libraries } from './libraries';

@@ -72,6 +72,14 @@ export const BILLING_DESCRIBERS: RejectionDescribers<BillingRejection> = {
       change,
       context,
     ),
+  heldMoneyChanged: ({ balances, changed }, context) => {
+    const message = t('fees:rejection.heldMoneyChanged', {
+      deposit: formatRupees(balances.deposit),
+      advance: formatRupees(balances.advance),
+    });
+    if (!changed) return message;
+    return `${message} ${t('fees:rejection.heldMoneyChangedBy', formatAttribution(changed, context))}`;
+  },
   paymentDateTooEarly: ({ earliestDate }, { today }) =>
     t('fees:rejection.paymentDateTooEarly', { date: formatDate(earliestDate, today) }),
   refundAbovePaid: ({ paidPaise }) =>

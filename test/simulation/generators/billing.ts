@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  allocateCorrection,
   allocatePayment,
   calculateInvoiceDue,
   createCorrection,
@@ -65,9 +64,9 @@ function generateCorrection({ random, view, today }: UserContext) {
   const payment = random.pickItem(view.listRecords('payments'));
   const target = payment && getCorrectionTarget(view, today, payment.id);
   if (!target) return undefined;
-  const amountPaise = random.pickItem([50_00, target.group.amountPaise, 900_00]);
-  const allocations = addPaymentIds(allocateCorrection(target, amountPaise));
-  return createCorrection(target.group, { ...payment, mode: 'upi' }, allocations);
+  const amountPaise = random.pickItem([50_00, target.tender.amountPaise, target.maximumPaise]);
+  const { paidOn, note } = payment;
+  return createCorrection(target, { id: randomUUID(), amountPaise, mode: 'upi', paidOn, note });
 }
 
 export const BILLING_GENERATORS: WeightedGenerator[] = [

@@ -88,7 +88,7 @@ function buildStudentRows(view: LibraryView, summary: StudentSummary): StudentRo
       earlierDuePaise: 0,
     };
     for (const invoice of invoices) {
-      if (!run.membershipIds.includes(invoice.membershipId)) continue;
+      if (!run.membershipIds.some((id) => id === invoice.membershipId)) continue;
       row.feePaise += calculateInvoiceTotal(invoice);
       row.duePaise += calculateInvoiceDue(invoice);
     }

@@ -1,0 +1,3 @@
+export * from './heldBalances';
+export * from './heldSettlement';
+export * from './mutations';

@@ -64,7 +64,13 @@ function checkUnpaidSale(
   terms: SaleTerms,
   isFirstAdmission: boolean,
 ): Rejected | null {
-  if (payment || agreedPrice || invoice.discountPaise > 0 || invoice.earlierDuePaise || invoice.charges?.length)
+  if (
+    payment ||
+    agreedPrice ||
+    invoice.discountPaise > 0 ||
+    invoice.earlierDuePaise ||
+    invoice.charges?.length
+  )
     return rejectWith({ code: 'permissionDenied', requirement: 'fees' });
   const registrationFeePaise = isFirstAdmission ? terms.plan.registrationFeePaise : 0;
   if (invoice.registrationFeePaise !== registrationFeePaise)

@@ -7,6 +7,8 @@ import { Text } from '../primitives/Text';
 
 interface ChipProps {
   label: string;
+  /** A second, smaller line. */
+  description?: string;
   onPress: () => void;
   isSelected?: boolean;
   icon?: IconComponent;
@@ -18,6 +20,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  description,
   onPress,
   isSelected = false,
   icon,
@@ -31,15 +34,23 @@ export function Chip({
     <Pressable
       role={role}
       aria-label={ariaLabel ?? label}
+      accessibilityHint={description}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       style={styles.target}
     >
       <View style={[styles.box, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} tone={tone} size={15} />}
-        <Text variant="secondaryStrong" tone={tone} numberOfLines={3} style={styles.label}>
-          {label}
-        </Text>
+        <View style={styles.label}>
+          <Text variant="secondaryStrong" tone={tone} numberOfLines={3}>
+            {label}
+          </Text>
+          {description ? (
+            <Text variant="caption" tone={isSelected ? tone : 'secondary'}>
+              {description}
+            </Text>
+          ) : null}
+        </View>
         {trailingIcon && <Icon icon={trailingIcon} tone={tone} size={15} />}
       </View>
     </Pressable>

@@ -14,6 +14,8 @@ interface SheetContentProps {
   subtitle?: string;
   /** Shown before the title, such as an `Avatar`. */
   leading?: ReactNode;
+  /** Shown after the title, such as a text button. */
+  trailing?: ReactNode;
   /** Buttons, stacked and fixed under the scrolling body. */
   footer?: ReactNode;
   /** Why the save failed, shown above the footer. */
@@ -31,6 +33,7 @@ export function SheetContent({
   title,
   subtitle,
   leading,
+  trailing,
   footer,
   error,
   isDirty = false,
@@ -65,6 +68,7 @@ export function SheetContent({
           </Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         </View>
+        {trailing}
       </View>
       {scrollable ? (
         <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={styles.body}>

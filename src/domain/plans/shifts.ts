@@ -36,6 +36,13 @@ export function hasSameShifts(first: readonly string[], second: readonly string[
   return first.length === second.length && first.every((shiftId) => second.includes(shiftId));
 }
 
+/** Adds or removes `shift`. An added one replaces those that it overlaps, and the last one stays. */
+export function toggleShift(chosenShifts: readonly Shift[], shift: Shift): Shift[] {
+  const others = chosenShifts.filter(({ id }) => id !== shift.id);
+  if (others.length < chosenShifts.length) return others.length > 0 ? others : [shift];
+  return [...others.filter((other) => !hasShiftOverlap(other, shift)), shift].sort(compareShifts);
+}
+
 /** Converts one shift, where `null` is the full day. */
 export function toShiftIds(shiftId: string | null): string[] {
   return shiftId === null ? [] : [shiftId];

@@ -11,4 +11,5 @@ export * from './seatRange';
 export * from './seatRows';
 export * from './seatSearch';
 export * from './seats';
+export * from './seatWarning';
 export * from './unreserved';

@@ -83,10 +83,9 @@ export function AddStudentScreen(parameters: FormParameters) {
         ? { type: 'importStudent', input: { ...importedRow, ...input } }
         : { type: 'admitStudent', input };
       if (!(await state.saveForm(mutation))) return;
-      const message = t('enrolment:add.saved', {
-        name: student.name,
-        seat: state.membership.seatLabel,
-      });
+      const message = state.membership.isUnreserved
+        ? t('enrolment:add.savedUnreserved', { name: student.name })
+        : t('enrolment:add.saved', { name: student.name, seat: state.membership.seatLabel });
       showEnrolmentSnackbar(message, studentId, input, { isNewStudent: true });
       if (correctedEntry) state.leaveScreen();
       else state.leaveScreen(() => router.replace(`/student/${studentId}`));

@@ -1,32 +1,27 @@
-import Clock from 'lucide-react-native/icons/clock';
-
 import {
   Banner,
-  ChipGroup,
   Columns,
   DateField,
   FieldMessage,
   FormDateField,
   FormField,
   SectionLabel,
+  Text,
 } from '../../components';
-import {
-  countPeriodDays,
-  getPlanPricePaise,
-  multiplyDuration,
-  type MembershipDraft,
-} from '../../domain';
+import { getPlanPricePaise, type MembershipDraft } from '../../domain';
 import { useToday } from '../../hooks/useToday';
-import { formatDate, formatDuration, t } from '../../i18n';
+import { formatDate, t } from '../../i18n';
 import { useChoiceErrorText } from './draftErrors';
+import { LengthMenu } from './LengthChoice';
 import { PlanChoice } from './PlanChoice';
 import { SeatField } from './SeatField';
+import { ShiftChoice } from './ShiftChoice';
 import type { EnrolmentForm } from './useEnrolmentForm';
 
 interface MembershipSectionProps {
   form: EnrolmentForm;
   draft: MembershipDraft;
-  /** Called when the user chooses a plan or shift that has another price. */
+  /** Called when the user chooses a plan, shift or length that has another price. */
   onPriceChange?: () => void;
 }
 
@@ -60,18 +55,10 @@ function DateFields({ form, draft }: MembershipSectionProps) {
   );
 }
 
-function describeLength(draft: MembershipDraft): string | undefined {
-  if (!draft.plan || draft.errors.endDate) return undefined;
-  if (draft.quote?.periodCount && draft.quote.endDate === draft.endDate)
-    return formatDuration(multiplyDuration(draft.plan, draft.quote.periodCount));
-  return formatDuration({ unitCount: countPeriodDays(draft), durationUnit: 'day' });
-}
-
 export function MembershipSection({ form, draft, onPriceChange }: MembershipSectionProps) {
   const today = useToday();
   const { control, getValues, setValue } = form;
   const { plan, shifts, errors } = draft;
-  const shiftErrorText = useChoiceErrorText(errors.shiftIds);
 
   function selectPlan(planId: string) {
     if (planId === plan?.id) return;
@@ -83,19 +70,24 @@ export function MembershipSection({ form, draft, onPriceChange }: MembershipSect
     if (plan) onPriceChange?.();
   }
 
-  function selectShift(id: string) {
-    setValue('membership.shiftIds', [id], { shouldDirty: true });
-    if (
-      plan &&
-      draft.shiftIds.length > 0 &&
-      getPlanPricePaise(plan, [id]) !== draft.quote?.planPricePaise
-    )
-      onPriceChange?.();
+  function selectShifts(shiftIds: string[]) {
+    setValue('membership.shiftIds', shiftIds, { shouldDirty: true });
+    const isPriceChanged =
+      plan && getPlanPricePaise(plan, shiftIds) !== draft.quote?.planPricePaise;
+    if (isPriceChanged && draft.shiftIds.length > 0) onPriceChange?.();
+  }
+
+  function selectPeriodCount(periodCount: number) {
+    setValue('membership.periodCount', periodCount, { shouldDirty: true });
+    setValue('membership.endDate', null);
+    if (periodCount !== draft.quote?.periodCount) onPriceChange?.();
   }
 
   return (
     <>
-      <SectionLabel trailing={describeLength(draft)}>
+      <SectionLabel
+        trailing={plan && <LengthMenu plan={plan} draft={draft} onChange={selectPeriodCount} />}
+      >
         {t('enrolment:membership.title')}
       </SectionLabel>
       <FormField
@@ -107,18 +99,13 @@ export function MembershipSection({ form, draft, onPriceChange }: MembershipSect
         <FormField
           control={control}
           name="membership.shiftIds"
-          render={() => (
-            <ChipGroup
-              label={t('enrolment:membership.shift')}
-              options={shifts.map(({ id, name }) => ({ value: id, label: name, icon: Clock }))}
-              value={draft.shiftIds[0] ?? null}
-              error={shiftErrorText}
-              onChange={selectShift}
-            />
-          )}
+          render={() => <ShiftChoice draft={draft} onChange={selectShifts} />}
         />
       )}
       {plan && !draft.isUnreserved && <SeatField form={form} draft={draft} />}
+      {draft.isUnreserved && (
+        <Text variant="secondary">{t('enrolment:membership.unreserved')}</Text>
+      )}
       {plan && <DateFields form={form} draft={draft} />}
       {plan && draft.endDate !== draft.defaultEndDate && (
         <Banner

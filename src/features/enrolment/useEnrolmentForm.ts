@@ -22,6 +22,7 @@ import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import type { RejectedEntry } from '../../sync';
 import { createStudentSchema, enrolmentValuesSchema, type EnrolmentValues } from './formSchemas';
+import { useSeatConfirmation } from './useSeatConfirmation';
 
 interface EnrolmentFormOptions extends Omit<
   MembershipDraftRequest,
@@ -96,6 +97,8 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
   const leaveScreen = useDiscardGuard(isDirty || hasUnsavedValues);
   const { saveForm, saveError } = useFormSave(correctedEntry);
 
+  const confirmSeat = useSeatConfirmation();
+
   const choices = useWatch({ control, name: 'membership' });
   const membership = useLibraryQuery(getMembershipDraft, {
     studentId,
@@ -146,6 +149,10 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
     };
   }
 
+  async function confirmFields(fields: MembershipFields) {
+    return isReleased || confirmSeat({ studentId, ...fields });
+  }
+
   /** Calls `onValid`, or scrolls to the first field with an error. */
   function submitForm(
     onValid: (fields: MembershipFields, values: EnrolmentValues) => Promise<void>,
@@ -155,7 +162,8 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
       const billingFieldName = BILLING_FIELD_NAMES.find((name) => billing.errors[name]);
       if (membershipFieldName) form.setFocus(`membership.${membershipFieldName}`);
       else if (billingFieldName && hasBilling) form.setFocus(`billing.${billingFieldName}`);
-      else if (membership.fields) await onValid(membership.fields, values);
+      else if (membership.fields && (await confirmFields(membership.fields)))
+        await onValid(membership.fields, values);
     })();
   }
 

@@ -9,6 +9,7 @@ import { Icon, IconTile, ListRow, Panel, RowGroup } from '../../components';
 import { getSetupProgress } from '../../domain';
 import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
+import { GraceQuestion } from '../libraries/GraceQuestion';
 
 /** Leads the owner of a library without students to a first plan and a first student. */
 export function SetupGuide() {
@@ -33,6 +34,7 @@ export function SetupGuide() {
           trailing={chevron}
           onPress={() => router.push('/plans')}
         />
+        <GraceQuestion />
         <ListRow
           leading={<IconTile icon={UserPlus} tone={hasPlan ? 'warning' : 'neutral'} />}
           title={t('home:setup.admit')}

@@ -41,6 +41,7 @@ export function PlanCard({ plan, activeShifts, studentCount, onEdit, onOpenMenu 
   const needsShiftPrice = isShiftPlan && shiftPrices.length === 0;
   const hasPriceRow = !isShiftPlan && formatRupees(plan.pricePaise).length > MAX_TITLE_PRICE_LENGTH;
   const hasRegistrationFee = plan.registrationFeePaise > 0;
+  const hasDeposit = plan.depositPaise > 0;
 
   return (
     <Panel style={styles.panel}>
@@ -50,6 +51,7 @@ export function PlanCard({ plan, activeShifts, studentCount, onEdit, onOpenMenu 
           titleVariant="rowTitle"
           subtitle={joinDetails([
             t(`common:planType.${plan.type}`),
+            plan.isUnreserved && t('common:unreserved'),
             formatDuration(plan),
             studentCount > 0 && t('common:studentCount', { count: studentCount }),
           ])}
@@ -71,7 +73,7 @@ export function PlanCard({ plan, activeShifts, studentCount, onEdit, onOpenMenu 
           )}
         </ListRow>
       </View>
-      {(shiftPrices.length > 0 || hasPriceRow || hasRegistrationFee) && (
+      {(shiftPrices.length > 0 || hasPriceRow || hasRegistrationFee || hasDeposit) && (
         <View style={styles.prices}>
           <Divider dashed />
           {hasPriceRow && (
@@ -85,6 +87,9 @@ export function PlanCard({ plan, activeShifts, studentCount, onEdit, onOpenMenu 
               label={t('plans:plan.registrationOnce')}
               value={formatRupees(plan.registrationFeePaise)}
             />
+          )}
+          {hasDeposit && (
+            <DetailRow label={t('plans:plan.deposit')} value={formatRupees(plan.depositPaise)} />
           )}
         </View>
       )}

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +10,10 @@ import {
   CorrectionBanner,
   FormAmountField,
   FormChipGroup,
+  FormField,
   FormTextField,
   SheetContent,
+  SwitchRow,
   Text,
 } from '../../components';
 import {
@@ -106,6 +109,9 @@ function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProp
   // `plan` follows the view, while the form shows the values that it opened with.
   const [openedPlan] = useState(plan);
   const [isNameSuggested, setIsNameSuggested] = useState(!initialFields);
+  const [areExtrasOpen, setAreExtrasOpen] = useState(
+    initialValues.isUnreserved || initialValues.deposit !== '',
+  );
   const { saveForm, saveError } = useFormSave(correctedEntry);
   const { control, handleSubmit, getValues, setValue, trigger } = useForm<
     PlanFormValues,
@@ -214,6 +220,40 @@ function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProp
         label={t('plans:plan.registrationFee')}
         hint={t('plans:plan.registrationHint')}
       />
+      {areExtrasOpen ? (
+        <>
+          <FormAmountField
+            control={control}
+            name="deposit"
+            label={t('plans:plan.deposit')}
+            hint={t('plans:plan.depositHint')}
+          />
+          <FormField
+            control={control}
+            name="isUnreserved"
+            render={({ value, onChange }) => (
+              <SwitchRow
+                label={t('plans:plan.unreserved')}
+                description={t('plans:plan.unreservedHint')}
+                value={value}
+                onChange={(isUnreserved) => {
+                  onChange(isUnreserved);
+                  updateSuggestedName();
+                }}
+              />
+            )}
+          />
+        </>
+      ) : (
+        <Button
+          compact
+          variant="text"
+          icon={Plus}
+          label={t('plans:plan.extras')}
+          onPress={() => setAreExtrasOpen(true)}
+          style={styles.extras}
+        />
+      )}
       <FormTextField
         control={control}
         name="name"
@@ -228,6 +268,7 @@ function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProp
 
 const styles = StyleSheet.create({
   durationRow: { flexDirection: 'row', gap: spacing.sm },
+  extras: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
   unitCount: { flex: 1 },
   units: { paddingTop: spacing.sm },
 });

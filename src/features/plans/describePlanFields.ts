@@ -28,5 +28,12 @@ export function describePlanFields(
       t('planMutations:registrationFee', { amount: formatRupees(fields.registrationFeePaise) }),
     );
   }
+  // A new plan names only the options that it uses.
+  const { depositPaise, isUnreserved } = fields;
+  if (depositPaise !== undefined && depositPaise !== (storedPlan?.depositPaise ?? 0))
+    details.push(t('planMutations:deposit', { amount: formatRupees(depositPaise) }));
+  if (isUnreserved) details.push(t('common:unreserved'));
+  else if (isUnreserved === false && storedPlan?.isUnreserved)
+    details.push(t('planMutations:reserved'));
   return details;
 }

@@ -24,6 +24,8 @@ export interface PlanFormValues {
   /** By shift id. A shift whose text is empty is not part of the plan. */
   shiftPrices: Record<string, string | undefined>;
   registrationFee: string;
+  deposit: string;
+  isUnreserved: boolean;
 }
 
 const DAYS_PER_MONTH = 30;
@@ -67,13 +69,16 @@ export function createPlanFormSchema(
           ? shiftPricesSchema
           : z.record(z.string(), z.string().optional()).transform(() => ({})),
       registrationFee: amountTextSchema,
+      deposit: amountTextSchema,
+      isUnreserved: z.boolean(),
       name: createUniqueNameSchema('plan', otherPlans),
     })
-    .transform(({ price, shiftPrices, registrationFee, ...fields }): PlanFields => ({
+    .transform(({ price, shiftPrices, registrationFee, deposit, ...fields }): PlanFields => ({
       ...fields,
       pricePaise: price,
       shiftPricesPaise: shiftPrices,
       registrationFeePaise: registrationFee,
+      depositPaise: deposit,
     }));
 }
 
@@ -101,8 +106,10 @@ function parseDuration({ unitCount, durationUnit }: DurationValues): Duration | 
 }
 
 /** Full day monthly, or Shift 45 days */
-export function suggestPlanName(values: DurationValues & Pick<PlanFormValues, 'type'>): string {
-  const type = t(`plans:name.${values.type}`);
+export function suggestPlanName(
+  values: DurationValues & Pick<PlanFormValues, 'type'> & { isUnreserved?: boolean },
+): string {
+  const type = values.isUnreserved ? t('common:unreserved') : t(`plans:name.${values.type}`);
   const duration = parseDuration(values);
   if (!duration) return type;
   const durationName = DURATION_NAMES.get(`${duration.unitCount} ${duration.durationUnit}`);
@@ -141,6 +148,8 @@ export function getNewPlanValues(
     price: '',
     shiftPrices: {},
     registrationFee: '',
+    deposit: '',
+    isUnreserved: false,
   };
 }
 
@@ -157,5 +166,7 @@ export function getEditedPlanValues(plan: PlanFields, shiftIds: readonly string[
     price: plan.type === 'full_day' ? formatAmountText(plan.pricePaise) : '',
     shiftPrices: Object.fromEntries(shiftPrices),
     registrationFee: formatOptionalAmountText(plan.registrationFeePaise),
+    deposit: formatOptionalAmountText(plan.depositPaise ?? 0),
+    isUnreserved: plan.isUnreserved ?? false,
   };
 }

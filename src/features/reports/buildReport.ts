@@ -58,10 +58,11 @@ function createEntryCountFigure(entryCount: number): LabelledValue {
 }
 
 const STUDENT_COLUMNS: ColumnDefinition[] = [
-  { titleKey: 'reports:column.name', widthWeight: 24 },
+  { titleKey: 'reports:column.name', widthWeight: 19 },
   { titleKey: 'reports:column.mobile', widthWeight: 13, format: 'nowrap' },
   { titleKey: 'reports:column.seat', widthWeight: 7 },
-  { titleKey: 'reports:column.plan', widthWeight: 20 },
+  { titleKey: 'reports:column.shift', widthWeight: 11 },
+  { titleKey: 'reports:column.plan', widthWeight: 14 },
   { titleKey: 'reports:column.endDate', widthWeight: 13, format: 'nowrap' },
   { titleKey: 'reports:column.status', widthWeight: 13, format: 'nowrap' },
 ];
@@ -77,15 +78,17 @@ function formatStudentRow(summary: StudentSummary, canReadDues: boolean): Report
   const name = getStudentName(student);
   const hasLeft = summary.status === 'left';
   const seatLabel = hasLeft ? '' : summary.seatLabel;
+  const shiftName = hasLeft || !latestMembership ? '' : summary.shiftName || t('common:fullDay');
   const statusText = t(`common:studentStatus.${summary.status}`);
   const endDateText = latestMembership && !hasLeft ? formatFullDate(latestMembership.endDate) : '';
   const mobileText = student.isErased ? '' : formatMobile(student.mobile);
-  const cells = [name, mobileText, seatLabel, planName, endDateText, statusText];
+  const cells = [name, mobileText, seatLabel, shiftName, planName, endDateText, statusText];
   return {
     cells: canReadDues ? [...cells, formatRupees(duePaise)] : cells,
     title: name,
     subtitle: joinDetails([
       seatLabel,
+      !hasLeft && summary.shiftName,
       statusText,
       endDateText && t('reports:students.till', { date: endDateText }),
     ]),

@@ -10,6 +10,7 @@ import { useLibrary } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
 import { t } from '../../i18n';
 import { getHolderName } from '../enrolment/seatText';
+import { useSeatConfirmation } from '../enrolment/useSeatConfirmation';
 import { describePosition } from './seatText';
 
 /** The returned function confirms and saves a move, or says why not, and tells if it was saved. */
@@ -17,6 +18,7 @@ export function useMoveStudent() {
   const { view, today } = useLibrary();
   const saveMutation = useSaveMutation();
   const requestConfirmation = useConfirm();
+  const confirmSeat = useSeatConfirmation();
   const showSnackbar = useSnackbar();
 
   async function showRejection(title: string, message: string): Promise<false> {
@@ -44,6 +46,8 @@ export function useMoveStudent() {
         t('seats:move.unchanged', { name, position }),
       );
     }
+
+    if (!(await confirmSeat({ ...membership, ...target }))) return false;
 
     const occupant = getSeatOccupant(view, today, membership);
     const sentences = [

@@ -134,4 +134,19 @@ export const enrolment = {
     'The agreed price was ended in the meantime. Check the fee and save again.',
   'rejection.agreedPriceChanged':
     'A price of {{amount}} was agreed in the meantime. Check the fee and save again.',
+  'lateHolder.title': 'Give {{seat}} to someone else?',
+  'lateHolder.message_one': '{{name}} is {{count}} day late, and may still renew on this seat.',
+  'lateHolder.message_other': '{{name}} is {{count}} days late, and may still renew on this seat.',
+  'lateHolder.confirm': 'Give the seat',
+  'overbooked.title': 'More students than seats',
+  'overbooked.message':
+    '{{shift}}: {{freeCount}} free · {{unreservedCount}} unreserved. After this, someone may find no seat.',
+  'overbooked.confirm': 'Save anyway',
+  'membership.severalShifts': 'Several',
+  'membership.severalShiftsLabel': 'Several shifts',
+  'membership.length': 'Length',
+  'membership.changeLength': 'Length: {{duration}}',
+  'membership.unreserved': 'No fixed seat: the student takes any free one.',
+  'add.savedUnreserved': '{{name}} added',
+  'membership.severalHint': 'Tap each shift that the student takes. Their fees add up.',
 } as const;

@@ -94,4 +94,6 @@ export const libraries = {
   'accessLoss.revoked': 'You no longer have access to {{libraryName}}.',
   'accessLoss.deleted': '{{libraryName}} was deleted by its owner.',
   'accessLoss.dismiss': 'OK',
+  'grace.question': 'How late may a student renew?',
+  'grace.none': 'No grace',
 } as const;

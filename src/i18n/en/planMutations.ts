@@ -22,4 +22,6 @@ export const planMutations = {
   shift: 'Shift',
   registrationFee: 'Registration fee {{amount}}',
   openPlans: 'Open Plans & shifts',
+  deposit: 'Deposit {{amount}}',
+  reserved: 'Fixed seat',
 } as const;

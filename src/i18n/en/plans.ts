@@ -105,4 +105,9 @@ export const plans = {
   'rejection.changed.price': 'Changed in the meantime: fee. Check it and edit again.',
   'rejection.changed.registrationFee':
     'Changed in the meantime: registration fee. Check it and edit again.',
+  'plan.extras': 'Deposit, or no fixed seat',
+  'plan.deposit': 'Deposit',
+  'plan.depositHint': 'Taken once, and returned when the student leaves.',
+  'plan.unreserved': 'No fixed seat',
+  'plan.unreservedHint': 'Students take any free seat, and are counted apart.',
 } as const;

@@ -25,6 +25,7 @@ export const reports = {
   'column.name': 'Name',
   'column.mobile': 'Mobile',
   'column.seat': 'Seat',
+  'column.shift': 'Shift',
   'column.plan': 'Plan',
   'column.endDate': 'End date',
   'column.status': 'Status',

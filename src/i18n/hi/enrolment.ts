@@ -127,4 +127,21 @@ export const enrolment: Translation<'enrolment'> = {
   'payment.date': 'भुगतान की तारीख',
   'rejection.agreedPriceEnded': 'इस बीच तय फ़ीस हटा दी गई है। फ़ीस देखकर दोबारा सेव करें।',
   'rejection.agreedPriceChanged': 'इस बीच {{amount}} फ़ीस तय हो चुकी है। फ़ीस देखकर दोबारा सेव करें।',
+  'lateHolder.title': '{{seat}} किसी और को दें?',
+  'lateHolder.message_one':
+    '{{name}} को {{count}} दिन की देरी हुई है, और वे अभी इसी सीट पर रिन्यू कर सकते हैं।',
+  'lateHolder.message_other':
+    '{{name}} को {{count}} दिन की देरी हुई है, और वे अभी इसी सीट पर रिन्यू कर सकते हैं।',
+  'lateHolder.confirm': 'सीट दे दें',
+  'overbooked.title': 'सीटों से ज़्यादा विद्यार्थी',
+  'overbooked.message':
+    '{{shift}}: {{freeCount}} खाली · {{unreservedCount}} बिना तय सीट। इसके बाद हो सकता है किसी को सीट न मिले।',
+  'overbooked.confirm': 'फिर भी सेव करें',
+  'membership.severalShifts': 'एक से ज़्यादा',
+  'membership.severalShiftsLabel': 'एक से ज़्यादा शिफ़्ट',
+  'membership.length': 'अवधि',
+  'membership.changeLength': 'अवधि: {{duration}}',
+  'membership.unreserved': 'कोई तय सीट नहीं: विद्यार्थी किसी भी खाली सीट पर बैठ सकते हैं।',
+  'add.savedUnreserved': '{{name}} का दाखिला हो गया',
+  'membership.severalHint': 'विद्यार्थी की हर शिफ़्ट चुनें। सबकी फ़ीस जुड़ जाएगी।',
 };

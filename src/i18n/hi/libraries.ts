@@ -91,4 +91,6 @@ export const libraries: Translation<'libraries'> = {
   'accessLoss.revoked': 'अब आप {{libraryName}} नहीं खोल सकते।',
   'accessLoss.deleted': '{{libraryName}} को उसके मालिक ने हटा दिया है।',
   'accessLoss.dismiss': 'ठीक है',
+  'grace.question': 'रिन्यू में कितने दिन की मोहलत देते हैं?',
+  'grace.none': 'कोई मोहलत नहीं',
 };

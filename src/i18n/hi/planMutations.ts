@@ -24,4 +24,6 @@ export const planMutations: Translation<'planMutations'> = {
   shift: 'शिफ़्ट',
   registrationFee: 'रजिस्ट्रेशन फ़ीस {{amount}}',
   openPlans: 'प्लान और शिफ़्ट खोलें',
+  deposit: 'सिक्योरिटी {{amount}}',
+  reserved: 'तय सीट',
 };

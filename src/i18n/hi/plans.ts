@@ -105,4 +105,9 @@ export const plans: Translation<'plans'> = {
   'rejection.changed.duration': 'इस बीच यह बदल चुका है: अवधि। देखकर दोबारा बदलें।',
   'rejection.changed.price': 'इस बीच यह बदल चुका है: फ़ीस। देखकर दोबारा बदलें।',
   'rejection.changed.registrationFee': 'इस बीच यह बदल चुका है: रजिस्ट्रेशन फ़ीस। देखकर दोबारा बदलें।',
+  'plan.extras': 'सिक्योरिटी, या बिना तय सीट',
+  'plan.deposit': 'सिक्योरिटी',
+  'plan.depositHint': 'एक बार ली जाती है, और छोड़ने पर लौटाई जाती है।',
+  'plan.unreserved': 'बिना तय सीट',
+  'plan.unreservedHint': 'विद्यार्थी किसी भी खाली सीट पर बैठते हैं, और अलग गिने जाते हैं।',
 };

@@ -26,6 +26,7 @@ export const reports: Translation<'reports'> = {
   'column.name': 'नाम',
   'column.mobile': 'मोबाइल',
   'column.seat': 'सीट',
+  'column.shift': 'शिफ़्ट',
   'column.plan': 'प्लान',
   'column.endDate': 'आखिरी तारीख',
   'column.status': 'स्थिति',

@@ -1,0 +1,4 @@
+export * from './listFindings';
+export * from './mutations';
+export * from './records';
+export * from './reviewList';

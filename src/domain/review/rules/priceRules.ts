@@ -1,0 +1,92 @@
+import { splitInvoiceAmount } from '../../billing/invoices';
+import type { Invoice } from '../../billing/records';
+import type { Membership } from '../../memberships/records';
+import { readSaleTerms } from '../../memberships/saleChecks';
+import { findAgreedPricePaise, quoteSale } from '../../memberships/saleQuote';
+import { getPlanPricePaise } from '../../plans/plans';
+import type { Student } from '../../students/records';
+import { createFinding, findDecrease, type MutationDiff, type ReviewRule } from '../mutationDiff';
+import type { Finding } from '../records';
+
+/** An agreed price is reviewed when it is set, and not again at each renewal. */
+async function findLowFee(diff: MutationDiff, invoice: Invoice): Promise<Finding[]> {
+  const membership = diff.listCreated('memberships').find(({ id }) => id === invoice.membershipId);
+  const plan = membership && (await diff.recordReader.getRecord('plans', membership.planId));
+  if (!membership || !plan) return [];
+  const quote = quoteSale(await readSaleTerms(diff.recordReader, membership, plan), membership);
+  const isFirstAdmission = diff.listCreated('students').length > 0;
+  const expectedPaise = quote.feePaise + (isFirstAdmission ? plan.registrationFeePaise : 0);
+  const { feePaise, registrationFeePaise } = splitInvoiceAmount(invoice);
+  return findDecrease('feeBelowPlan', invoice, expectedPaise, feePaise + registrationFeePaise);
+}
+
+async function findLowFees(diff: MutationDiff): Promise<Finding[]> {
+  const invoices = diff.listCreated('invoices');
+  return (await Promise.all(invoices.map((invoice) => findLowFee(diff, invoice)))).flat();
+}
+
+async function findLowAgreedPrice(diff: MutationDiff, previous: Student | null, next: Student) {
+  const { id, agreedPrice } = next;
+  const plan = agreedPrice && (await diff.recordReader.getRecord('plans', agreedPrice.planId));
+  if (!agreedPrice || !plan) return [];
+  const previousPaise =
+    findAgreedPricePaise(previous?.agreedPrice, agreedPrice) ??
+    getPlanPricePaise(plan, agreedPrice.shiftIds) ??
+    0;
+  return findDecrease('agreedPrice', { id, studentId: id }, previousPaise, agreedPrice.pricePaise);
+}
+
+async function findLowAgreedPrices(diff: MutationDiff): Promise<Finding[]> {
+  const findings = await Promise.all([
+    ...diff.listCreated('students').map((next) => findLowAgreedPrice(diff, null, next)),
+    ...diff
+      .listUpdated('students')
+      .map(({ previous, next }) => findLowAgreedPrice(diff, previous, next)),
+  ]);
+  return findings.flat();
+}
+
+/** Otherwise a manager could lower a plan's price, sell at it and raise it again. */
+function findLoweredPlanPrices(diff: MutationDiff): Finding[] {
+  return diff.listUpdated('plans').flatMap(({ previous, next }) => {
+    const pricePairs = [
+      [previous.pricePaise, next.pricePaise],
+      [previous.registrationFeePaise, next.registrationFeePaise],
+      ...Object.entries(next.shiftPricesPaise).map(
+        ([shiftId, pricePaise]) => [previous.shiftPricesPaise[shiftId] ?? 0, pricePaise] as const,
+      ),
+    ] as const;
+    return pricePairs.flatMap(([previousPaise, nextPaise]) =>
+      findDecrease('loweredPlanPrice', next, previousPaise, nextPaise),
+    );
+  });
+}
+
+async function readPricePaise({ recordReader }: MutationDiff, { planId, shiftIds }: Membership) {
+  const plan = await recordReader.getRecord('plans', planId);
+  return (plan && getPlanPricePaise(plan, shiftIds)) ?? 0;
+}
+
+async function findUnbilledUpgrades(diff: MutationDiff): Promise<Finding[]> {
+  const isBilled = diff
+    .listUpdated('invoices')
+    .some(({ previous, next }) => next.amountPaise > previous.amountPaise);
+  if (isBilled) return [];
+  const findings = await Promise.all(
+    diff.listUpdated('memberships').map(async ({ previous, next }) => {
+      const previousPaise = await readPricePaise(diff, previous);
+      const nextPaise = await readPricePaise(diff, next);
+      if (nextPaise <= previousPaise) return [];
+      const prices = [{ amountPaise: previousPaise }, { amountPaise: nextPaise }] as const;
+      return [createFinding('unbilledUpgrade', next, ...prices)];
+    }),
+  );
+  return findings.flat();
+}
+
+export const PRICE_RULES: ReviewRule[] = [
+  findLowFees,
+  findLowAgreedPrices,
+  findLoweredPlanPrices,
+  findUnbilledUpgrades,
+];

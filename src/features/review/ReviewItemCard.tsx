@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  IconButton,
+  ListRow,
+  Panel,
+  PendingSyncBadge,
+  StudentAvatar,
+  Text,
+} from '../../components';
+import { isPendingSync, joinDetails, toLocalDate, type ReviewItemRow } from '../../domain';
+import { useLibrary } from '../../hooks/useLibrary';
+import { formatDate, formatInstant, getStaffName, getStudentName, t } from '../../i18n';
+import { spacing } from '../../theme';
+import { describeFinding } from './describeFinding';
+import { getFindingHref } from './findingLinks';
+
+interface ReviewItemCardProps {
+  row: ReviewItemRow;
+  onReviewedChange: (isReviewed: boolean) => Promise<void>;
+}
+
+export function ReviewItemCard({ row: { item, student }, onReviewedChange }: ReviewItemCardProps) {
+  const { library, today } = useLibrary();
+  const [firstFinding, ...otherFindings] = item.findings;
+  if (!firstFinding) return null;
+  const { title, change } = describeFinding(firstFinding, today);
+  const href = getFindingHref(firstFinding, student);
+  const isReviewed = item.reviewedOn !== null;
+  const arrivalDate = toLocalDate(item.serverTimeMs);
+  const isLate = arrivalDate > toLocalDate(item.createdAtMs);
+
+  return (
+    <Panel testID="review-item" style={styles.panel}>
+      <ListRow
+        icon={Wallet}
+        leading={student && <StudentAvatar student={student} />}
+        title={title}
+        subtitle={student ? getStudentName(student) : undefined}
+        onPress={href ? () => router.push(href) : undefined}
+        actions={
+          <IconButton
+            icon={isReviewed ? SquareCheck : Square}
+            tone={isReviewed ? 'success' : 'secondary'}
+            label={t(isReviewed ? 'review:untick' : 'review:tick', { title })}
+            onPress={() => onReviewedChange(!isReviewed)}
+          />
+        }
+      >
+        <View style={styles.lines}>
+          <Text variant="secondaryStrong">{change}</Text>
+          {otherFindings.map((finding, index) => (
+            <Text key={index} variant="secondary" tone="default">
+              {t('review:otherFinding', describeFinding(finding, today))}
+            </Text>
+          ))}
+          <Text variant="caption" tone="secondary">
+            {joinDetails([
+              getStaffName(library, item.userId),
+              formatInstant(item.createdAtMs, today),
+              isLate && t('review:arrivedOn', { date: formatDate(arrivalDate, today) }),
+            ])}
+          </Text>
+          {isPendingSync(item) && <PendingSyncBadge />}
+        </View>
+      </ListRow>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: 0, paddingRight: spacing.xs },
+  lines: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+});

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
+
+import { MenuRow } from '../../components';
+import { countOpenReviews } from '../../domain';
+import { useLibraryQuery } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
+
+/** Home's link to the list. It renders nothing while the list is empty, and for a manager. */
+export function ReviewLine() {
+  const count = useLibraryQuery(countOpenReviews);
+  if (count === 0) return null;
+  return (
+    <MenuRow icon={Flag} label={t('review:count', { count })} onPress={() => router.push('/review')} />
+  );
+}

@@ -1,0 +1,14 @@
+import type { Finding, FindingKind, ReviewItemRow } from '../../domain';
+
+/** The kinds whose record is not on a student's page. */
+const RECORD_LINKS: Partial<Record<FindingKind, (recordId: string) => string>> = {
+  backdatedExpense: (recordId) => `/expense?expenseId=${recordId}`,
+  expenseEdit: (recordId) => `/expense?expenseId=${recordId}`,
+  expenseDeletion: () => '/expenses',
+  loweredPlanPrice: () => '/plans',
+  shortClosing: () => '/cash-summary',
+};
+
+export function getFindingHref({ kind, recordId }: Finding, student: ReviewItemRow['student']) {
+  return RECORD_LINKS[kind]?.(recordId) ?? (student && `/student/${student.id}`);
+}

@@ -1,0 +1,44 @@
+import {
+  formatRupees,
+  joinDetails,
+  type Finding,
+  type FindingValue,
+  type LocalDate,
+} from '../../domain';
+import { formatDate, formatPeriod, getPaymentModeLabel, t } from '../../i18n';
+
+function formatValue(value: FindingValue | null, today: LocalDate): string {
+  if (!value) return '';
+  const { amountPaise, mode, category, date, period, outcome } = value;
+  return joinDetails([
+    amountPaise !== undefined && formatRupees(amountPaise),
+    category && t(`common:expenseCategory.${category}`),
+    mode && getPaymentModeLabel(mode),
+    date && formatDate(date, today),
+    period && formatPeriod(period, today),
+    outcome && t(`rejectedPayments:outcome.${outcome}`),
+  ]);
+}
+
+/** What was done, and the sentence that holds the old and new values. */
+export function describeFinding({ kind, previous, next }: Finding, today: LocalDate) {
+  const values = { previous: formatValue(previous, today), next: formatValue(next, today) };
+  return { title: t(`review:title.${kind}`), change: describeChange(kind, values) };
+}
+
+function describeChange(kind: Finding['kind'], values: { previous: string; next: string }): string {
+  switch (kind) {
+    case 'heldReturn':
+      return values.next;
+    case 'refund':
+    case 'lateArrival':
+    case 'feeBelowPlan':
+    case 'shortClosing':
+      return t(`review:change.${kind}`, values);
+    case 'backdatedPayment':
+    case 'backdatedExpense':
+      return t('review:change.backdated', values);
+    default:
+      return t('review:change.edited', values);
+  }
+}

@@ -1,0 +1,32 @@
+import { listReviewItemRows, toLocalDate } from '../../../domain';
+import { describeFinding, getStaffName, getStudentName, t } from '../../../i18n';
+import {
+  buildSheetContent,
+  defineDateColumn,
+  defineTextColumn,
+  type SheetDefinition,
+} from '../sheetCells';
+
+export const REVIEW_ITEMS_SHEET: SheetDefinition = {
+  collectionName: 'reviewItems',
+  nameKey: 'review:title',
+  buildSheet(view) {
+    const rows = listReviewItemRows(view).flatMap(({ item, student }) => {
+      const date = toLocalDate(item.createdAtMs);
+      return item.findings.map((finding) => ({
+        ...item,
+        ...describeFinding(finding, date),
+        date,
+        student,
+      }));
+    });
+    return buildSheetContent(rows, [
+      defineDateColumn(t('sheets:date'), (row) => row.date),
+      defineTextColumn(t('review:sheet.staff'), (row) => getStaffName(view.library, row.userId), 20),
+      defineTextColumn(t('sheets:type'), (row) => row.title, 26),
+      defineTextColumn(t('sheets:student'), (row) => row.student && getStudentName(row.student), 26),
+      defineTextColumn(t('review:sheet.change'), (row) => row.change, 48),
+      defineDateColumn(t('review:tab.reviewed'), (row) => row.reviewedOn),
+    ]);
+  },
+};

@@ -99,7 +99,7 @@ service cloud.firestore {
       }
 
       match /{collectionName}/{documentId} {
-        allow read: if collectionName in ['members', 'invites', 'mutations', 'rejectedPayments']
+        allow read: if collectionName in ['members', 'invites', 'mutations', 'rejectedPayments', 'reviewItems']
           && isOwner();
         allow read: if collectionName in ['shifts', 'seats', 'rooms', 'plans', 'templates']
           && isActiveMember();

@@ -11,6 +11,7 @@ import type { Membership } from './memberships/records';
 import type { Template } from './messages/records';
 import type { Plan, Shift } from './plans/records';
 import type { RejectedPayment } from './rejectedPayments/records';
+import type { ReviewItem } from './review/records';
 import type { Room } from './rooms/records';
 import type { Seat } from './seats/records';
 import type { Student } from './students/records';
@@ -30,6 +31,7 @@ export interface RecordTypes {
   payments: Payment;
   expenses: Expense;
   rejectedPayments: RejectedPayment;
+  reviewItems: ReviewItem;
 }
 
 export type CollectionName = keyof RecordTypes;
@@ -120,6 +122,12 @@ export const COLLECTIONS = {
     personalFields: {},
   },
   rejectedPayments: { readers: 'owner', tier: 'desk', personalFields: { payer: () => null } },
+  reviewItems: {
+    readers: 'owner',
+    tier: 'dated',
+    getLastDeskDate: ({ reviewedOn }) => (reviewedOn ? getMonthEndBound(reviewedOn) : ALWAYS),
+    personalFields: {},
+  },
 } satisfies { [Name in CollectionName]: CollectionDefinition<RecordTypes[Name]> };
 
 export type LedgerCollectionName = {

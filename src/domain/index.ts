@@ -14,6 +14,7 @@ export * from './plans';
 export * from './records';
 export * from './registers';
 export * from './rejectedPayments';
+export * from './review';
 export * from './rooms';
 export * from './seats';
 export * from './storedDefaults';

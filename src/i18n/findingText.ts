@@ -4,8 +4,10 @@ import {
   type Finding,
   type FindingValue,
   type LocalDate,
-} from '../../domain';
-import { formatDate, formatPeriod, getPaymentModeLabel, t } from '../../i18n';
+} from '../domain';
+import { formatDate, formatPeriod } from './dateFormat';
+import { getPaymentModeLabel } from './feeText';
+import { t } from './translate';
 
 function formatValue(value: FindingValue | null, today: LocalDate): string {
   if (!value) return '';

@@ -2,6 +2,7 @@ export type { PlainKey, TranslationKey } from './catalogueTypes';
 export * from './breakdownText';
 export * from './dateFormat';
 export * from './feeText';
+export * from './findingText';
 export * from './names';
 export * from './rejections';
 export * from './rejections/rejectedEntry';

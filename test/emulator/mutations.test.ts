@@ -1,8 +1,13 @@
 import { createEnvelope } from '../../dev/serverCalls';
-import { MUTATIONS, REJECTED_PAYMENT_MUTATIONS } from '../../src/domain';
+import {
+  MUTATIONS,
+  REJECTED_PAYMENT_MUTATIONS,
+  REVIEW_MUTATIONS,
+  buildReviewMutations,
+} from '../../src/domain';
 import { listEveryMutation } from '../support/everyMutation';
 import { getOutcome, sendEnvelopes, sendMutation } from '../support/functionCalls';
-import { buildExpense, buildPayment, buildPlan } from '../support/mutationBuilders';
+import { buildExpense, buildPayment, buildPlan, buildVoid } from '../support/mutationBuilders';
 import { listRejectedPaymentMutations } from '../support/rejectedPaymentMutations';
 import { seedLibrary } from '../support/seedLibrary';
 import { fetchLibraryDocuments, server } from './support/emulators';
@@ -31,7 +36,11 @@ describe('one mutation of every type', () => {
       .map(({ type }) => type);
 
     expect(new Set(acceptedTypes)).toEqual(
-      new Set(Object.keys(MUTATIONS).filter((type) => !(type in REJECTED_PAYMENT_MUTATIONS))),
+      new Set(
+        Object.keys(MUTATIONS).filter(
+          (type) => !(type in { ...REJECTED_PAYMENT_MUTATIONS, ...REVIEW_MUTATIONS }),
+        ),
+      ),
     );
   });
 
@@ -67,6 +76,19 @@ test('a rejected payment is written off, reopened and recorded', async () => {
 
   expect(await library.listRecords('rejectedPayments')).toMatchObject([
     { amountPaise: 900_00, recordedPaise: 800_00, resolution: null },
+  ]);
+});
+
+test("a manager's void reaches the owner, who ticks it off", async () => {
+  const library = await seedLibrary(server);
+  const { paymentId } = await library.admitStudent({ paidPaise: 500_00 });
+  await library.runMutations([buildVoid(paymentId)], { user: await library.addManager(['fees']) });
+  const [{ id }] = await library.listRecords('reviewItems');
+
+  await library.runMutations(buildReviewMutations([id], true));
+
+  expect(await library.listRecords('reviewItems')).toMatchObject([
+    { findings: [{ kind: 'void' }], reviewedOn: library.today },
   ]);
 });
 

@@ -26,6 +26,7 @@ const ALL_COLLECTIONS = [
   'invites',
   'mutations',
   'rejectedPayments',
+  'reviewItems',
 ];
 
 const READABLE_COLLECTIONS = Object.entries({

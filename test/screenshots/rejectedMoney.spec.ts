@@ -35,9 +35,9 @@ test("the owner's list of money that was not saved", async ({ page, library, cap
   const ids = await library.admitStudent({ name: 'Anjali Mishra' });
   const manager = await library.addManager(['students', 'fees'], { displayName: 'Ravi' });
   await openLibrary(page, library);
-  await page.goto('/rejected-payments');
-  await expect(page.getByText('No money is missing')).toBeVisible();
-  await captureScreen(page, 'rejected-payments-empty');
+  await page.goto('/review');
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+  await captureScreen(page, 'review-empty');
 
   const changes = { seatId: library.getSeatId('S3') };
   await library.runMutations([
@@ -58,6 +58,7 @@ test("the owner's list of money that was not saved", async ({ page, library, cap
   await pressButton(page, 'Settle without recording');
   await captureScreen(page, 'rejected-payments-outcome');
   await page.getByRole('radio', { name: 'Write it off' }).click();
+  await page.getByRole('tab', { name: 'Reviewed' }).click();
   await expect(page.getByText('Written off')).toBeVisible();
   await captureScreen(page, 'rejected-payments-resolved');
 

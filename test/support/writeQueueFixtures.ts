@@ -5,7 +5,7 @@ import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 
 import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createFakeServer } from '../../dev/fakes/fakeServer';
-import { PROTOCOL_VERSION } from '../../src/domain';
+import { buildReviewMutations, PROTOCOL_VERSION } from '../../src/domain';
 import { createQueueEntry } from '../../src/sync/queue/createQueueEntry';
 import { serializeSegment } from '../../src/sync/queue/queueFormat';
 import { listEveryMutation } from './everyMutation';
@@ -17,7 +17,11 @@ const OUTPUT_DIRECTORY = `src/sync/queue/fixtures/format${PROTOCOL_VERSION}`;
 async function writeFixtures(rewrittenTypes: readonly string[]): Promise<void> {
   const clock = createFakeClock(Date.parse('2027-01-10T06:00:00Z'));
   const library = await seedLibrary(createFakeServer({ clock }));
-  const mutations = [...listEveryMutation(library), ...listRejectedPaymentMutations(library)];
+  const mutations = [
+    ...listEveryMutation(library),
+    ...listRejectedPaymentMutations(library),
+    ...buildReviewMutations([`manager_${randomUUID()}`], true),
+  ];
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   for (const type of new Set(mutations.map((mutation) => mutation.type))) {
     const outputPath = `${OUTPUT_DIRECTORY}/${type}.json`;

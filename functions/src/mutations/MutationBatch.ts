@@ -28,6 +28,7 @@ import { stampChanges, writeChanges } from './libraryChanges';
 import { listLoggedChanges } from './loggedChanges';
 import { getRejectedFields, parseMutation } from './rejectedDetails';
 import { trackMoney } from './rejectedPayments';
+import { listReviewChanges } from './reviewItems';
 import { RecordReadError } from './transactionSource';
 
 /**
@@ -110,7 +111,10 @@ export class MutationBatch {
     let entry: ActivityEntry;
     if (outcome.isAccepted) {
       const fieldChanges = await listLoggedChanges(this.draft, outcome);
-      const changes = [...outcome.changes, ...moneyChanges];
+      const reviewChanges = envelope.data
+        ? await listReviewChanges(this.draft, outcome, baseEntry, this.getContext(envelope.data))
+        : [];
+      const changes = [...outcome.changes, ...moneyChanges, ...reviewChanges];
       const sequenceNumber = this.applyChanges(changes, outcome.libraryChanges);
       const { details } = outcome;
       entry = {

@@ -54,7 +54,7 @@ export function SyncBanner() {
       <Banner
         tone="warning"
         message={t('rejectedPayments:unresolvedAmount', { amount: formatRupees(unresolvedPaise) })}
-        action={createReviewAction('/rejected-payments')}
+        action={createReviewAction('/review')}
       />
     );
   }

@@ -8,6 +8,7 @@ import { MESSAGE_MUTATIONS } from '../messages/mutations';
 import { PLAN_MUTATIONS } from '../plans/mutations';
 import { REGISTER_MUTATIONS } from '../registers/mutations';
 import { REJECTED_PAYMENT_MUTATIONS } from '../rejectedPayments/mutations';
+import { REVIEW_MUTATIONS } from '../review/mutations';
 import { ROOM_MUTATIONS } from '../rooms/mutations';
 import { SEAT_MUTATIONS } from '../seats/mutations';
 import { STUDENT_MUTATIONS } from '../students/mutations';
@@ -24,6 +25,7 @@ export const MUTATIONS = {
   ...PLAN_MUTATIONS,
   ...REGISTER_MUTATIONS,
   ...REJECTED_PAYMENT_MUTATIONS,
+  ...REVIEW_MUTATIONS,
   ...ROOM_MUTATIONS,
   ...SEAT_MUTATIONS,
   ...STUDENT_MUTATIONS,

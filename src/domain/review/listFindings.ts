@@ -7,8 +7,15 @@ import { EXPENSE_RULES } from './rules/expenseRules';
 import { INVOICE_RULES } from './rules/invoiceRules';
 import { MEMBERSHIP_RULES } from './rules/membershipRules';
 import { PAYMENT_RULES } from './rules/paymentRules';
+import { PRICE_RULES } from './rules/priceRules';
 
-const REVIEW_RULES = [...PAYMENT_RULES, ...INVOICE_RULES, ...MEMBERSHIP_RULES, ...EXPENSE_RULES];
+const REVIEW_RULES = [
+  ...PAYMENT_RULES,
+  ...INVOICE_RULES,
+  ...PRICE_RULES,
+  ...MEMBERSHIP_RULES,
+  ...EXPENSE_RULES,
+];
 
 /**
  * What the owner reviews of `changes`, which must not be applied to `source` yet. The rules see

@@ -4,6 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
+import Flag from 'lucide-react-native/icons/flag';
 import History from 'lucide-react-native/icons/history';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -138,6 +139,7 @@ function LibrarySections() {
             requirement: 'templates',
             value: templateCount,
           },
+          { label: t('review:title'), icon: Flag, href: '/review', requirement: 'owner' },
           { label: t('more:activity'), icon: History, href: '/activity', requirement: 'owner' },
           {
             label: t('more:importExport'),

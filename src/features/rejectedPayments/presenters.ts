@@ -1,11 +1,8 @@
 import { formatRupees, type REJECTED_PAYMENT_MUTATIONS } from '../../domain';
 import { t } from '../../i18n';
+import { createReviewLink } from '../review/presenters';
 import { sumAmounts } from '../syncStatus/presenterParts';
-import type { Correction, Presenters } from '../syncStatus/presenterTypes';
-
-function createListLink(): Correction {
-  return { label: t('rejectedPayments:open'), href: '/rejected-payments' };
-}
+import type { Presenters } from '../syncStatus/presenterTypes';
 
 export const REJECTED_PAYMENT_PRESENTERS: Presenters<typeof REJECTED_PAYMENT_MUTATIONS> = {
   recordRejectedPayment: {
@@ -17,7 +14,7 @@ export const REJECTED_PAYMENT_PRESENTERS: Presenters<typeof REJECTED_PAYMENT_MUT
       }),
     }),
     getActivityTitle: ({ name }) => t('rejectedPayments:recordRejectedPayment.activity', { name }),
-    findCorrection: createListLink,
+    findCorrection: createReviewLink,
   },
   resolveRejectedPayment: {
     icon: 'fee',
@@ -34,7 +31,7 @@ export const REJECTED_PAYMENT_PRESENTERS: Presenters<typeof REJECTED_PAYMENT_MUT
     ],
     // Only the owner can open the list.
     findCorrection: ({ rejectedPaymentId }, { view }) =>
-      view.getRecord('rejectedPayments', rejectedPaymentId) ? createListLink() : null,
+      view.getRecord('rejectedPayments', rejectedPaymentId) ? createReviewLink() : null,
   },
   reopenRejectedPayment: {
     icon: 'fee',
@@ -44,6 +41,6 @@ export const REJECTED_PAYMENT_PRESENTERS: Presenters<typeof REJECTED_PAYMENT_MUT
       }),
     }),
     getActivityTitle: () => t('rejectedPayments:reopenRejectedPayment.activity'),
-    findCorrection: createListLink,
+    findCorrection: createReviewLink,
   },
 };

@@ -14,17 +14,24 @@ import {
 } from '../../components';
 import { isPendingSync, joinDetails, toLocalDate, type ReviewItemRow } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
-import { formatDate, formatInstant, getStaffName, getStudentName, t } from '../../i18n';
+import {
+  describeFinding,
+  formatDate,
+  formatInstant,
+  getStaffName,
+  getStudentName,
+  t,
+} from '../../i18n';
 import { spacing } from '../../theme';
-import { describeFinding } from './describeFinding';
 import { getFindingHref } from './findingLinks';
 
 interface ReviewItemCardProps {
   row: ReviewItemRow;
-  onReviewedChange: (isReviewed: boolean) => Promise<void>;
+  onTick: () => Promise<unknown>;
+  onUntick: () => Promise<unknown>;
 }
 
-export function ReviewItemCard({ row: { item, student }, onReviewedChange }: ReviewItemCardProps) {
+export function ReviewItemCard({ row: { item, student }, onTick, onUntick }: ReviewItemCardProps) {
   const { library, today } = useLibrary();
   const [firstFinding, ...otherFindings] = item.findings;
   if (!firstFinding) return null;
@@ -47,7 +54,7 @@ export function ReviewItemCard({ row: { item, student }, onReviewedChange }: Rev
             icon={isReviewed ? SquareCheck : Square}
             tone={isReviewed ? 'success' : 'secondary'}
             label={t(isReviewed ? 'review:untick' : 'review:tick', { title })}
-            onPress={() => onReviewedChange(!isReviewed)}
+            onPress={isReviewed ? onUntick : onTick}
           />
         }
       >

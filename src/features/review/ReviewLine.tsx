@@ -11,6 +11,10 @@ export function ReviewLine() {
   const count = useLibraryQuery(countOpenReviews);
   if (count === 0) return null;
   return (
-    <MenuRow icon={Flag} label={t('review:count', { count })} onPress={() => router.push('/review')} />
+    <MenuRow
+      icon={Flag}
+      label={t('review:count', { count })}
+      onPress={() => router.push('/review')}
+    />
   );
 }

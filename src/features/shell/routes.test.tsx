@@ -54,7 +54,7 @@ const RESTRICTED_ROUTES = [
   ['/import', /^Choose .*file/i, []],
   ['/managers', /cashier@example.com/, []],
   ['/activity', /No\. \d+/, []],
-  ['/rejected-payments', 'No money is missing', []],
+  ['/review', 'Nothing to review', []],
   ['/library-profile', 'Fees and reminders', []],
 ];
 

@@ -3,12 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 
 import { Banner, Icon, ListRow } from '../../components';
-import {
-  formatRupees,
-  listRejectedPayments,
-  sumUnresolvedPayments,
-  type LibraryView,
-} from '../../domain';
+import { formatRupees, sumUnresolvedPayments, type LibraryView } from '../../domain';
 import { useSyncState } from '../../hooks/useSession';
 import { findOtherFailedLibraryId } from '../../hooks/useSyncStatus';
 import { t } from '../../i18n';
@@ -16,19 +11,15 @@ import { DamagedValuesPanel } from './DamagedValuesPanel';
 
 /** Only the owner's view holds rejected payments. */
 function RejectedPaymentsRow({ view }: { view: LibraryView }) {
-  if (listRejectedPayments(view).length === 0) return null;
   const unresolvedPaise = sumUnresolvedPayments(view);
+  if (unresolvedPaise === 0) return null;
   return (
     <ListRow
       icon={IndianRupee}
       title={t('rejectedPayments:title')}
-      subtitle={
-        unresolvedPaise > 0
-          ? t('rejectedPayments:unresolvedAmount', { amount: formatRupees(unresolvedPaise) })
-          : t('rejectedPayments:allResolved')
-      }
+      subtitle={t('rejectedPayments:unresolvedAmount', { amount: formatRupees(unresolvedPaise) })}
       trailing={<Icon icon={ChevronRight} tone="secondary" />}
-      onPress={() => router.push('/rejected-payments')}
+      onPress={() => router.push('/review')}
     />
   );
 }

@@ -9,6 +9,7 @@ import { LIBRARY_PRESENTERS } from '../libraries/presenters';
 import { MESSAGE_PRESENTERS } from '../messages/presenters';
 import { PLAN_PRESENTERS } from '../plans/presenters';
 import { REJECTED_PAYMENT_PRESENTERS } from '../rejectedPayments/presenters';
+import { REVIEW_PRESENTERS } from '../review/presenters';
 import { ROOM_PRESENTERS } from '../rooms/presenters';
 import { SEAT_PRESENTERS } from '../seats/presenters';
 import { STUDENT_PRESENTERS } from '../students/presenters';
@@ -25,6 +26,7 @@ const PRESENTERS: Presenters<typeof MUTATIONS> = {
   ...PLAN_PRESENTERS,
   ...REGISTER_PRESENTERS,
   ...REJECTED_PAYMENT_PRESENTERS,
+  ...REVIEW_PRESENTERS,
   ...ROOM_PRESENTERS,
   ...SEAT_PRESENTERS,
   ...STUDENT_PRESENTERS,

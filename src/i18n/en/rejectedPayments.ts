@@ -1,12 +1,6 @@
 export const rejectedPayments = {
   title: 'Money not saved',
-  subtitle: 'Payments and refunds that were refused',
-  'empty.title': 'No money is missing',
-  'empty.message': 'A payment that the server refuses is listed here, whichever phone took it.',
-  'section.unresolved': 'To settle',
-  'section.resolved': 'Settled',
   unresolvedAmount: '{{amount}} is not in your records',
-  allResolved: 'All settled',
   unknownPayer: 'A student who was not saved',
   'handled.payment': '{{staffName}} took {{payment}} on {{date}}',
   'handled.refund': '{{staffName}} refunded {{payment}} on {{date}}',
@@ -46,6 +40,5 @@ export const rejectedPayments = {
   'resolveRejectedPayment.activity': 'Settled money that was not saved',
   'reopenRejectedPayment.entry': 'Reopen {{amount}} that was not saved',
   'reopenRejectedPayment.activity': 'Reopened money that was not saved',
-  open: 'Open Money not saved',
   payerRemoval: 'This also removes the name and number of {{name}}, for good.',
 } as const;

@@ -36,4 +36,5 @@ export const rejections = {
   clockAhead:
     'This phone’s date was set to {{date}}, which is in the future. Correct the phone’s clock and send this again.',
   'notFound.rejectedPayments': 'This payment is no longer listed.',
+  'notFound.reviewItems': 'This entry is no longer listed.',
 } as const;

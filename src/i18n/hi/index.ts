@@ -34,6 +34,7 @@ export { registerMutations } from './registerMutations';
 export { rejectedPayments } from './rejectedPayments';
 export { rejections } from './rejections';
 export { reports } from './reports';
+export { review } from './review';
 export { rooms } from './rooms';
 export { seatMutations } from './seatMutations';
 export { seats } from './seats';

@@ -2,13 +2,7 @@ import type { Translation } from '../catalogueTypes';
 
 export const rejectedPayments: Translation<'rejectedPayments'> = {
   title: 'सेव न हुए पैसे',
-  subtitle: 'काउंटर पर लिए या लौटाए, पर सर्वर ने नहीं माने',
-  'empty.title': 'कोई रकम छूटी नहीं है',
-  'empty.message': 'जो भुगतान सर्वर नहीं मानता वह यहाँ दिखता है, चाहे किसी भी फ़ोन पर लिया गया हो।',
-  'section.unresolved': 'निपटाना बाकी',
-  'section.resolved': 'निपट चुके',
   unresolvedAmount: '{{amount}} आपके हिसाब में दर्ज नहीं हैं',
-  allResolved: 'सब निपट चुका',
   unknownPayer: 'विद्यार्थी, जो सेव नहीं हुआ',
   'handled.payment': '{{staffName}} ने {{date}} को {{payment}} लिए',
   'handled.refund': '{{staffName}} ने {{date}} को {{payment}} लौटाए',
@@ -48,6 +42,5 @@ export const rejectedPayments: Translation<'rejectedPayments'> = {
   'resolveRejectedPayment.activity': 'सेव न हुए पैसे निपटाए',
   'reopenRejectedPayment.entry': 'सेव न हुए {{amount}} का मामला फिर खोलना',
   'reopenRejectedPayment.activity': 'सेव न हुए पैसों का मामला फिर खोला',
-  open: 'सेव न हुए पैसे देखें',
   payerRemoval: 'इससे {{name}} का नाम और नंबर भी हमेशा के लिए हट जाएगा।',
 };

@@ -5,6 +5,7 @@ import { FINANCE_GENERATORS } from './finance';
 import { LIBRARY_GENERATORS } from './library';
 import { MEMBERSHIP_GENERATORS } from './memberships';
 import { REJECTED_PAYMENT_GENERATORS } from './rejectedPayments';
+import { REVIEW_GENERATORS } from './review';
 import { SEAT_GENERATORS } from './seats';
 import { generateAdmission, STUDENT_GENERATORS } from './students';
 import type { UserContext } from './userContext';
@@ -16,6 +17,7 @@ const GENERATORS = [
   ...LIBRARY_GENERATORS,
   ...MEMBERSHIP_GENERATORS,
   ...REJECTED_PAYMENT_GENERATORS,
+  ...REVIEW_GENERATORS,
   ...SEAT_GENERATORS,
   ...STUDENT_GENERATORS,
 ].flatMap(([weight, generator]) => Array(weight).fill(generator));

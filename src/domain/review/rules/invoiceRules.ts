@@ -10,7 +10,10 @@ function getDecreaseKind(previous: Invoice, next: Invoice): FindingKind {
 
 function findLoweredInvoices(diff: MutationDiff): Finding[] {
   return diff.listUpdated('invoices').flatMap(({ previous, next }) => {
-    const [previousPaise, nextPaise] = [calculateInvoiceTotal(previous), calculateInvoiceTotal(next)];
+    const [previousPaise, nextPaise] = [
+      calculateInvoiceTotal(previous),
+      calculateInvoiceTotal(next),
+    ];
     if (isInvoiceCancelled(next) && !isInvoiceCancelled(previous)) {
       const period = { startDate: previous.startDate, endDate: previous.endDate };
       const sale = { amountPaise: previousPaise, period };

@@ -9,7 +9,10 @@ function toPeriodValue({ startDate, endDate }: Period): FindingValue {
 function findAddedDays(diff: MutationDiff): Finding[] {
   return diff
     .listUpdated('memberships')
-    .filter(({ previous, next }) => next.endDate > previous.endDate || next.startDate < previous.startDate)
+    .filter(
+      ({ previous, next }) =>
+        next.endDate > previous.endDate || next.startDate < previous.startDate,
+    )
     .map(({ previous, next }) =>
       createFinding('addedDays', next, toPeriodValue(previous), toPeriodValue(next)),
     );

@@ -5,5 +5,6 @@ export { INVOICES_SHEET } from './invoices';
 export { MEMBERSHIPS_SHEET } from './memberships';
 export { PAYMENTS_SHEET } from './payments';
 export { REJECTED_PAYMENTS_SHEET } from './rejectedPayments';
+export { REVIEW_ITEMS_SHEET } from './reviewItems';
 export { ROOMS_SHEET } from './rooms';
 export { STUDENTS_SHEET } from './students';

@@ -22,9 +22,17 @@ export const REVIEW_ITEMS_SHEET: SheetDefinition = {
     });
     return buildSheetContent(rows, [
       defineDateColumn(t('sheets:date'), (row) => row.date),
-      defineTextColumn(t('review:sheet.staff'), (row) => getStaffName(view.library, row.userId), 20),
+      defineTextColumn(
+        t('review:sheet.staff'),
+        (row) => getStaffName(view.library, row.userId),
+        20,
+      ),
       defineTextColumn(t('sheets:type'), (row) => row.title, 26),
-      defineTextColumn(t('sheets:student'), (row) => row.student && getStudentName(row.student), 26),
+      defineTextColumn(
+        t('sheets:student'),
+        (row) => row.student && getStudentName(row.student),
+        26,
+      ),
       defineTextColumn(t('review:sheet.change'), (row) => row.change, 48),
       defineDateColumn(t('review:tab.reviewed'), (row) => row.reviewedOn),
     ]);

@@ -13,12 +13,12 @@ import { buildPayment } from '../support/mutationBuilders';
 import { seedLibrary } from '../support/seedLibrary';
 import { connectPhone, server } from './support/emulators';
 
-/** Forwards to the functions, and stops after they have run call `lastCallNumber`, unanswered. */
+/** Forwards to the functions, and stops after they have run `syncMutations` call `lastCallNumber`, unanswered. */
 async function startFunctionsProxy(lastCallNumber: number) {
   let callCount = 0;
   const proxy = createServer((request, response) => {
-    const callNumber = ++callCount;
     const { url: path, method, headers } = request;
+    const callNumber = path.endsWith('/syncMutations') ? ++callCount : null;
     const target = {
       host: LOOPBACK_HOST,
       port: getConfiguredPorts().functions,

@@ -44,9 +44,8 @@ async function downloadView() {
 test('a phone downloads every record', async () => {
   const view = await downloadView();
 
-  expect(
-    Object.fromEntries(COLLECTION_NAMES.map((name) => [name, view.listRecords(name).length])),
-  ).toEqual({
+  const recordCounts = COLLECTION_NAMES.map((name) => [name, view.listRecords(name).length]);
+  expect(Object.fromEntries(recordCounts.filter(([, count]) => count > 0))).toEqual({
     shifts: 1,
     seats: 6,
     plans: 1,

@@ -103,6 +103,8 @@ service cloud.firestore {
           && isOwner();
         allow read: if collectionName in ['shifts', 'seats', 'rooms', 'plans', 'templates']
           && isActiveMember();
+        allow read: if collectionName == 'enquiries'
+          && hasAnyPermission(['students']);
         allow read: if collectionName in ['students', 'memberships', 'attendance']
           && hasAnyPermission(['students', 'fees', 'seats', 'reports', 'finance_view']);
         allow read: if collectionName in ['invoices', 'payments']

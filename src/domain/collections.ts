@@ -3,6 +3,7 @@ import type { Invoice, Payment } from './billing/records';
 import { eraseVoidReason } from './billing/voidReasons';
 import { getMonthPeriod, type LocalDate } from './common/dates';
 import { clearText, clearValue, type Erasers } from './common/erasers';
+import type { Enquiry } from './enquiries/records';
 import type { Expense } from './finance/records';
 import { getHeldBalances, sumHeldBalances } from './heldMoney/heldBalances';
 import { createEqualityFilter, type QueryFilter } from './library/documents';
@@ -31,6 +32,7 @@ export interface RecordTypes {
   payments: Payment;
   expenses: Expense;
   rejectedPayments: RejectedPayment;
+  enquiries: Enquiry;
   reviewItems: ReviewItem;
 }
 
@@ -127,6 +129,12 @@ export const COLLECTIONS = {
     tier: 'dated',
     getLastDeskDate: ({ reviewedOn }) => (reviewedOn ? getMonthEndBound(reviewedOn) : ALWAYS),
     personalFields: {},
+  },
+  enquiries: {
+    readers: 'students',
+    tier: 'dated',
+    getLastDeskDate: ({ closedOn }) => (closedOn === null ? ALWAYS : getMonthEndBound(closedOn)),
+    personalFields: { name: () => ERASED_STUDENT_NAME, mobile: clearText, note: clearText },
   },
 } satisfies { [Name in CollectionName]: CollectionDefinition<RecordTypes[Name]> };
 

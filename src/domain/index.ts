@@ -3,6 +3,7 @@ export * from './billing';
 export * from './collections';
 export * from './common';
 export { MONTH_NAMES } from './dateFormat';
+export * from './enquiries';
 export * from './finance';
 export * from './heldMoney';
 export * from './labels';

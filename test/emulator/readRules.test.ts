@@ -26,6 +26,7 @@ const ALL_COLLECTIONS = [
   'invites',
   'mutations',
   'rejectedPayments',
+  'enquiries',
   'reviewItems',
 ];
 
@@ -37,7 +38,7 @@ const READABLE_COLLECTIONS = Object.entries({
   noPermission: CATALOGUE,
   plans: CATALOGUE,
   templates: CATALOGUE,
-  students: [...CATALOGUE, ...ROSTER],
+  students: ['enquiries', ...CATALOGUE, ...ROSTER],
   seats: [...CATALOGUE, ...ROSTER],
   reports: [...CATALOGUE, ...ROSTER],
   fees: [...CATALOGUE, ...ROSTER, ...LEDGER],

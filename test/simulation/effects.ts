@@ -22,6 +22,11 @@ const DAY_MS = 86_400_000;
  */
 const OPEN_ENDED_TYPES = ['eraseStudent', 'recordReminder'];
 
+/** An admission closes, and a deletion removes, a student's enquiry that the phone never saw. */
+function isEnquirySideEffect(type: string, path: string): boolean {
+  return path.startsWith('enquiries/') && !type.includes('Enquiry');
+}
+
 /** The amounts of a record: its money, and the days of a membership or invoice. */
 function getAmounts(record): Record<string, number> {
   if (!record || isTombstone(record)) return {};
@@ -85,6 +90,7 @@ export async function computeEffect(
 export function compareEffects(type: string, member, onPhone: Effect, onServer: Effect): string[] {
   const violations = Object.keys({ ...onPhone.changesByPath, ...onServer.changesByPath })
     .filter((path) => canReadCollection(member, path.split('/')[0]))
+    .filter((path) => !isEnquirySideEffect(type, path))
     .filter((path) => onPhone.changesByPath[path] !== onServer.changesByPath[path])
     .filter((path) => {
       const change = onPhone.changesByPath[path] ?? onServer.changesByPath[path];

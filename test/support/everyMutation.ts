@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addDaysToDate, getMembershipFields, type Mutation } from '../../src/domain';
+import { listEnquiryMutations } from './enquiryMutations';
 import {
   buildDeparture,
   buildEnrolment,
@@ -156,5 +157,5 @@ function listStudentMutations(library: SeededLibrary): Mutation[] {
 
 /** At least one valid mutation of each type, in an order that a new default library accepts. */
 export function listEveryMutation(library: SeededLibrary): Mutation[] {
-  return [...listCatalogueMutations(library), ...listStudentMutations(library)];
+  return [...listCatalogueMutations(library), ...listEnquiryMutations(library), ...listStudentMutations(library)];
 }

@@ -15,6 +15,8 @@ export const LIMITS = {
   shiftCount: 12,
   planCount: 100,
   templateCount: 50,
+  openEnquiryCount: 2000,
+  trialDays: 7,
   managerCount: 20,
   ownedLibraryCount: 20,
   durationDays: 1095,

@@ -10,6 +10,8 @@ export interface Library extends LibraryProfile {
   /** The `sequenceNumber` of each collection's last change, or 0. */
   collectionSequenceNumbers: Record<CollectionName, number>;
   nextReceiptNo: number;
+  /** Lets the limit be checked without reading the enquiries. Absent before the first enquiry. */
+  openEnquiryCount?: number;
   /** The `PROTOCOL_VERSION` of the server that made the last change. Absent from release 1.0. */
   dataVersion?: number;
   /** Differs after each restore from a backup. Absent before the first. */

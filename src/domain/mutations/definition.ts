@@ -17,7 +17,7 @@ export interface MutationContext {
   server?: { nowMs: number; libraryCreatedAtMs: number };
 }
 
-export type LibraryChanges = Partial<LibraryProfile & Pick<Library, 'nextReceiptNo'>>;
+export type LibraryChanges = Partial<LibraryProfile & Pick<Library, 'nextReceiptNo' | 'openEnquiryCount'>>;
 
 export interface Accepted {
   isAccepted: true;

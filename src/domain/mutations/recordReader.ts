@@ -12,7 +12,7 @@ export interface RecordFilter {
   minEndDate?: LocalDate;
   /** A source may return more than this many records. */
   limit?: number;
-  /** The caller drops whatever an archived ledger can hold, so a phone need not wait for those. */
+  /** The caller drops whatever the archive can hold, so a phone need not wait for it. */
   isArchiveSkipped?: boolean;
 }
 
@@ -84,6 +84,11 @@ export function createRecordReader(source: RecordSource) {
       studentId: string,
     ) {
       return listRecords(collectionName, { field: 'studentId', value: studentId });
+    },
+
+    /** On a phone it can lack the enquiries that were closed before this month. */
+    listEnquiriesByMobile(mobile: string) {
+      return listRecords('enquiries', { field: 'mobile', value: mobile, isArchiveSkipped: true });
     },
 
     listStudentsByMobile(mobile: string) {

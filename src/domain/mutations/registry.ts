@@ -1,5 +1,6 @@
 import { ATTENDANCE_MUTATIONS } from '../attendance/mutations';
 import { BILLING_MUTATIONS } from '../billing/mutations';
+import { ENQUIRY_MUTATIONS } from '../enquiries/mutations';
 import { FINANCE_MUTATIONS } from '../finance/mutations';
 import { HELD_MONEY_MUTATIONS } from '../heldMoney/mutations';
 import { LIBRARY_MUTATIONS } from '../library/mutations';
@@ -18,6 +19,7 @@ import type { MutationDefinition } from './definition';
 export const MUTATIONS = {
   ...ATTENDANCE_MUTATIONS,
   ...BILLING_MUTATIONS,
+  ...ENQUIRY_MUTATIONS,
   ...FINANCE_MUTATIONS,
   ...HELD_MONEY_MUTATIONS,
   ...MEMBERSHIP_MUTATIONS,

@@ -3,6 +3,7 @@ import type { ZodError } from 'zod';
 import type { BillingRejection } from '../billing/rejections';
 import type { LocalDate } from '../common/dates';
 import { decodeIssue, type ValidationIssue } from '../common/validationIssues';
+import type { EnquiryRejection } from '../enquiries/rejections';
 import type { FinanceRejection } from '../finance/rejections';
 import type { AccessRequirement } from '../library/library';
 import type { LibraryRejection } from '../library/rejections';
@@ -22,6 +23,7 @@ export type CountLimitName =
   | 'shiftCount'
   | 'planCount'
   | 'templateCount'
+  | 'openEnquiryCount'
   | 'managerCount'
   | 'ownedLibraryCount';
 
@@ -50,6 +52,7 @@ export type GeneralRejection =
 export type Rejection =
   | GeneralRejection
   | StudentRejection
+  | EnquiryRejection
   | MembershipRejection
   | MessageRejection
   | PlanRejection

@@ -13,10 +13,14 @@ const STUDENT_MASKS = {
   idLastFour: getIdLastFour,
 };
 
+const ENQUIRY_MASKS = { name: maskAadhaarNumbers, note: maskAadhaarNumbers };
+
 const INPUT_MASKS: { [Type in MutationType]?: Erasers<MutationInput<Type>> } = {
   admitStudent: { student: STUDENT_MASKS },
   importStudent: { student: STUDENT_MASKS },
   editStudent: { changes: STUDENT_MASKS, expectedStudent: STUDENT_MASKS },
+  addEnquiry: ENQUIRY_MASKS,
+  editEnquiry: { changes: ENQUIRY_MASKS },
 };
 
 /** For values that reach storage without passing through `studentFieldsSchema`. */

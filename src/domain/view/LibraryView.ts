@@ -125,7 +125,7 @@ export class LibraryView implements RecordSource {
       return this.listStudentRecords(collectionName, filter.value);
     }
     const isOpenOnly = isLedger && filter?.isArchiveSkipped;
-    if (!isOpenOnly && COLLECTIONS[collectionName].tier !== 'desk') {
+    if (!filter?.isArchiveSkipped && COLLECTIONS[collectionName].tier !== 'desk') {
       this.requireArchive(collectionName);
     }
     const records = isOpenOnly

@@ -1,5 +1,6 @@
 import type { MUTATIONS, MutationType } from '../../domain';
 import { ATTENDANCE_PRESENTERS } from '../attendance/presenters';
+import { ENQUIRY_PRESENTERS } from '../enquiries/presenters';
 import { MEMBERSHIP_PRESENTERS } from '../enrolment/presenters';
 import { FINANCE_PRESENTERS } from '../expenses/presenters';
 import { BILLING_PRESENTERS } from '../fees/presenters';
@@ -18,6 +19,7 @@ import type { MutationPresenter, Presenters } from './presenterTypes';
 const PRESENTERS: Presenters<typeof MUTATIONS> = {
   ...ATTENDANCE_PRESENTERS,
   ...BILLING_PRESENTERS,
+  ...ENQUIRY_PRESENTERS,
   ...FINANCE_PRESENTERS,
   ...HELD_MONEY_PRESENTERS,
   ...LIBRARY_PRESENTERS,

@@ -7,6 +7,7 @@ export { common } from './common';
 export { components } from './components';
 export { dates } from './dates';
 export { documents } from './documents';
+export { enquiries } from './enquiries';
 export { enrolment } from './enrolment';
 export { expenses } from './expenses';
 export { fees } from './fees';

@@ -2,6 +2,7 @@ import type { LibraryView, LocalDate, Rejection } from '../../domain';
 import { t } from '../translate';
 import type { RejectionContext, RejectionDescribers } from './describers';
 import { BILLING_DESCRIBERS } from './billing';
+import { ENQUIRY_DESCRIBERS } from './enquiries';
 import { FINANCE_DESCRIBERS } from './finance';
 import { GENERAL_DESCRIBERS } from './general';
 import { LIBRARY_DESCRIBERS } from './library';
@@ -17,6 +18,7 @@ export { describeLimit } from './general';
 
 const DESCRIBERS: RejectionDescribers<Rejection> = {
   ...BILLING_DESCRIBERS,
+  ...ENQUIRY_DESCRIBERS,
   ...FINANCE_DESCRIBERS,
   ...GENERAL_DESCRIBERS,
   ...LIBRARY_DESCRIBERS,

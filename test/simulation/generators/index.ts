@@ -1,6 +1,7 @@
 import type { Mutation } from '../../../src/domain';
 import { BILLING_GENERATORS } from './billing';
 import { CATALOGUE_GENERATORS } from './catalogue';
+import { ENQUIRY_GENERATORS } from './enquiries';
 import { FINANCE_GENERATORS } from './finance';
 import { LIBRARY_GENERATORS } from './library';
 import { MEMBERSHIP_GENERATORS } from './memberships';
@@ -13,6 +14,7 @@ import type { UserContext } from './userContext';
 const GENERATORS = [
   ...BILLING_GENERATORS,
   ...CATALOGUE_GENERATORS,
+  ...ENQUIRY_GENERATORS,
   ...FINANCE_GENERATORS,
   ...LIBRARY_GENERATORS,
   ...MEMBERSHIP_GENERATORS,

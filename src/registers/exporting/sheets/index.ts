@@ -1,5 +1,6 @@
 // One sheet for each collection but the set-up. The workbook has them in the order of `COLLECTIONS`.
 export { ATTENDANCE_SHEET } from './attendance';
+export { ENQUIRIES_SHEET } from './enquiries';
 export { EXPENSES_SHEET } from './expenses';
 export { INVOICES_SHEET } from './invoices';
 export { MEMBERSHIPS_SHEET } from './memberships';

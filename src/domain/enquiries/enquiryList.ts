@@ -1,0 +1,153 @@
+import { addDaysToDate, type LocalDate } from '../common/dates';
+import { getMobileSearchDigits } from '../common/mobile';
+import { createNameMatcher } from '../common/nameSearch';
+import { compareText, normalizeSearchText } from '../common/text';
+import type { Student } from '../students/records';
+import type { LibraryView } from '../view/LibraryView';
+import { memoize } from '../view/memoize';
+import { getIndex } from '../view/recordIndexes';
+import { getEnquiryStatus, isEnquiryOpen, type Enquiry, type EnquiryStatus } from './records';
+import { getLineKey, matchSeats, type SeatOffer } from './seatOffers';
+import { isTrialSeatTaken, listOpenEnquiries } from './trials';
+
+export interface EnquirySummary {
+  enquiry: Enquiry;
+  status: EnquiryStatus;
+  /** From 1, among those who wait for the same shifts. */
+  position?: number;
+  offer?: SeatOffer;
+  /** For the first in a line who has no offer. */
+  openingDate?: LocalDate;
+  isTrialSeatTaken?: boolean;
+  /** A current student with an open enquiry's number, for example from an import. */
+  currentStudent?: Student;
+}
+
+function findCurrentStudent(view: LibraryView, mobile: string): Student | undefined {
+  const students = getIndex(view.listRecords('students'), 'mobile').get(mobile);
+  return students?.find(({ leftAt }) => leftAt === null);
+}
+
+/** In order of asking. */
+const summarizeOpenEnquiries = memoize((view: LibraryView, today: LocalDate) => {
+  const summaries = listOpenEnquiries(view).map((enquiry): EnquirySummary => ({
+    enquiry,
+    status: getEnquiryStatus(enquiry),
+    isTrialSeatTaken: isTrialSeatTaken(view, today, enquiry),
+    currentStudent: findCurrentStudent(view, enquiry.mobile),
+  }));
+  const waiting = summaries.filter(
+    ({ status, currentStudent }) => status === 'waiting' && !currentStudent,
+  );
+  const matches = matchSeats(
+    view,
+    today,
+    waiting.map(({ enquiry }) => enquiry),
+  );
+  const previousByLine = new Map<string, EnquirySummary>();
+  for (const summary of waiting) {
+    const lineKey = getLineKey(summary.enquiry);
+    const previous = previousByLine.get(lineKey);
+    summary.position = (previous?.position ?? 0) + 1;
+    summary.offer = matches.offersByEnquiryId.get(summary.enquiry.id);
+    if (!summary.offer && (!previous || previous.offer))
+      summary.openingDate = matches.openingDatesByLine.get(lineKey) ?? undefined;
+    previousByLine.set(lineKey, summary);
+  }
+  return summaries;
+});
+
+/** The most recently closed first. */
+const summarizeClosedEnquiries = memoize((enquiries: readonly Enquiry[]) =>
+  enquiries
+    .filter((enquiry) => !isEnquiryOpen(enquiry))
+    .sort(
+      (first, second) =>
+        compareText(second.closedOn ?? '', first.closedOn ?? '') ||
+        second.askedAtMs - first.askedAtMs,
+    )
+    .map((enquiry): EnquirySummary => ({ enquiry, status: getEnquiryStatus(enquiry) })),
+);
+
+/** The waiting enquiries that have a free seat, in order of asking. */
+export function listSeatOffers(view: LibraryView, today: LocalDate): EnquirySummary[] {
+  return summarizeOpenEnquiries(view, today).filter(({ offer }) => offer);
+}
+
+/** Those with a free seat first, then each line from its longest wait. */
+function groupByLine(waiting: readonly EnquirySummary[]): EnquirySummary[] {
+  const lines = new Map<string, EnquirySummary[]>();
+  for (const summary of waiting.filter(({ offer }) => !offer)) {
+    const lineKey = getLineKey(summary.enquiry);
+    const line = lines.get(lineKey);
+    if (line) line.push(summary);
+    else lines.set(lineKey, [summary]);
+  }
+  return waiting.filter(({ offer }) => offer).concat(...lines.values());
+}
+
+function createEnquiryFilter(searchText: string) {
+  const text = normalizeSearchText(searchText);
+  const digits = getMobileSearchDigits(text);
+  const matchName = createNameMatcher(text);
+  return ({ enquiry }: EnquirySummary) =>
+    text === '' || (digits !== null && enquiry.mobile.includes(digits)) || matchName(enquiry);
+}
+
+export function searchEnquiries(
+  view: LibraryView,
+  today: LocalDate,
+  searchText: string,
+): Record<EnquiryStatus, EnquirySummary[]> {
+  const matches = summarizeOpenEnquiries(view, today)
+    .concat(summarizeClosedEnquiries(view.listRecords('enquiries')))
+    .filter(createEnquiryFilter(searchText));
+  const listByStatus = (status: EnquiryStatus) => matches.filter((row) => row.status === status);
+  return {
+    waiting: groupByLine(listByStatus('waiting')),
+    onTrial: listByStatus('onTrial'),
+    admitted: listByStatus('admitted'),
+    closed: listByStatus('closed'),
+  };
+}
+
+export function getEnquiry(view: LibraryView, _today: LocalDate, enquiryId: string | undefined) {
+  return view.getRecord('enquiries', enquiryId);
+}
+
+export function getEnquirySummary(
+  view: LibraryView,
+  today: LocalDate,
+  enquiryId: string | undefined,
+): EnquirySummary | undefined {
+  const enquiry = view.getRecord('enquiries', enquiryId);
+  if (!enquiry) return undefined;
+  if (!isEnquiryOpen(enquiry)) return { enquiry, status: getEnquiryStatus(enquiry) };
+  return summarizeOpenEnquiries(view, today).find((summary) => summary.enquiry === enquiry);
+}
+
+/** The open enquiry with this number, or else one that was closed without an admission. */
+export function findEnquiryByMobile(view: LibraryView, _today: LocalDate, mobile: string | null) {
+  const enquiries = getIndex(view.listRecords('enquiries'), 'mobile').get(mobile) ?? [];
+  return enquiries.find(isEnquiryOpen) ?? enquiries.find(({ studentId }) => studentId === null);
+}
+
+export function isCallBackDue({ callBackOn }: Enquiry, today: LocalDate): boolean {
+  return callBackOn !== null && callBackOn <= today;
+}
+
+/** Call-backs that are due, and trials that end by tomorrow. */
+export function listEnquiryFollowUps(
+  view: LibraryView,
+  today: LocalDate,
+  searchText: string,
+): EnquirySummary[] {
+  const tomorrow = addDaysToDate(today, 1);
+  return summarizeOpenEnquiries(view, today)
+    .filter(
+      ({ enquiry, currentStudent }) =>
+        !currentStudent &&
+        (isCallBackDue(enquiry, today) || (enquiry.trial && enquiry.trial.endDate <= tomorrow)),
+    )
+    .filter(createEnquiryFilter(searchText));
+}

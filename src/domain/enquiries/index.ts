@@ -1,0 +1,6 @@
+export * from './enquiryList';
+export * from './mutations';
+export * from './records';
+export * from './rejections';
+export * from './seatOffers';
+export * from './trials';

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+
+import {
+  Banner,
+  Button,
+  ChipGroup,
+  OptionSheet,
+  SectionLabel,
+  SelectField,
+  SheetContent,
+  useSnackbar,
+} from '../../components';
+import { addDaysToDate, LIMITS, listTrialSeats, type Enquiry } from '../../domain';
+import { useFormSave } from '../../hooks/useFormSave';
+import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { formatDate, getShiftNames, t } from '../../i18n';
+
+const DEFAULT_DAY_COUNT = 3;
+
+const DAY_OPTIONS = Array.from({ length: LIMITS.trialDays }, (_, index) => ({
+  value: String(index + 1),
+  label: String(index + 1),
+}));
+
+export function TrialForm({ enquiry, onSaved }: { enquiry: Enquiry; onSaved: () => void }) {
+  const { view, today } = useLibrary();
+  const showSnackbar = useSnackbar();
+  const { saveForm, saveError } = useFormSave();
+  const [expectedTrial] = useState(enquiry.trial);
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const [chosenSeatId, setChosenSeatId] = useState(enquiry.trial?.seatId);
+  const [isSeatListOpen, setIsSeatListOpen] = useState(false);
+  const seats = useLibraryQuery(listTrialSeats, { enquiry, dayCount });
+  const seat = seats.find(({ id }) => id === chosenSeatId) ?? seats[0];
+  const endDate = addDaysToDate(today, dayCount - 1);
+  const { id: enquiryId, name } = enquiry;
+
+  async function handleSave() {
+    if (!seat) return;
+    const trial = { seatId: seat.id, startDate: today, endDate };
+    const input = { enquiryId, trial, expectedTrial };
+    if (!(await saveForm({ type: 'setEnquiryTrial', input }))) return;
+    onSaved();
+    showSnackbar(t('enquiries:trial.saved', { name, seat: seat.label }));
+  }
+
+  return (
+    <SheetContent
+      title={t('enquiries:trial.title', { name })}
+      subtitle={getShiftNames(view, enquiry.shiftIds)}
+      error={saveError}
+      footer={
+        seat && (
+          <Button
+            variant="accent"
+            label={t('enquiries:trial.start', { seat: seat.label })}
+            onPress={handleSave}
+          />
+        )
+      }
+    >
+      <SectionLabel>{t('enquiries:trial.days')}</SectionLabel>
+      <ChipGroup
+        label={t('enquiries:trial.days')}
+        options={DAY_OPTIONS}
+        value={String(dayCount)}
+        onChange={(value) => setDayCount(Number(value))}
+      />
+      {seat ? (
+        <SelectField
+          label={t('enquiries:trial.seat')}
+          value={seat.label}
+          hint={t('enquiries:trial.hint', { date: formatDate(endDate, today) })}
+          onPress={() => setIsSeatListOpen(true)}
+        />
+      ) : (
+        <Banner
+          tone="warning"
+          message={t('enquiries:trial.noSeat', { shift: getShiftNames(view, enquiry.shiftIds) })}
+        />
+      )}
+      <OptionSheet
+        isOpen={isSeatListOpen}
+        onClose={() => setIsSeatListOpen(false)}
+        title={t('enquiries:trial.seat')}
+        options={seats.map(({ id, label }) => ({ value: id, label }))}
+        value={seat?.id ?? ''}
+        onChange={setChosenSeatId}
+      />
+    </SheetContent>
+  );
+}

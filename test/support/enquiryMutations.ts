@@ -7,7 +7,10 @@ export function buildEnquiry(
   overrides: Partial<MutationInput<'addEnquiry'>> = {},
 ): Mutation<'addEnquiry'> {
   const defaults = { name: 'Kavita Rawat', mobile: '9811100001', note: '', callBackOn: null };
-  return { type: 'addEnquiry', input: { id: randomUUID(), shiftIds: [], ...defaults, ...overrides } };
+  return {
+    type: 'addEnquiry',
+    input: { id: randomUUID(), shiftIds: [], ...defaults, ...overrides },
+  };
 }
 
 /** One of each type, which a new default library accepts. It leaves one enquiry waiting. */

@@ -157,5 +157,9 @@ function listStudentMutations(library: SeededLibrary): Mutation[] {
 
 /** At least one valid mutation of each type, in an order that a new default library accepts. */
 export function listEveryMutation(library: SeededLibrary): Mutation[] {
-  return [...listCatalogueMutations(library), ...listEnquiryMutations(library), ...listStudentMutations(library)];
+  return [
+    ...listCatalogueMutations(library),
+    ...listEnquiryMutations(library),
+    ...listStudentMutations(library),
+  ];
 }

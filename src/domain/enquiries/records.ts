@@ -2,13 +2,7 @@ import { z } from 'zod';
 
 import type { Attribution } from '../billing/records';
 import { countPeriodDays, type LocalDate } from '../common/dates';
-import {
-  dateSchema,
-  idSchema,
-  mobileSchema,
-  nameSchema,
-  noteSchema,
-} from '../common/fieldSchemas';
+import { dateSchema, idSchema, mobileSchema, nameSchema, noteSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import { encodeIssue } from '../common/validationIssues';
 import { shiftIdsSchema } from '../plans/records';

@@ -31,7 +31,8 @@ function listSeatOptions(view: LibraryView, today: LocalDate, shiftIds: string[]
 function isLentToOther(view: LibraryView, today: LocalDate, seatId: string, enquiry: Enquiry) {
   const shifts = view.listRecords('shifts');
   return (listTrialsBySeat(view, today).get(seatId) ?? []).some(
-    ({ id, shiftIds }) => id !== enquiry.id && hasShiftIdOverlap(shifts, shiftIds, enquiry.shiftIds),
+    ({ id, shiftIds }) =>
+      id !== enquiry.id && hasShiftIdOverlap(shifts, shiftIds, enquiry.shiftIds),
   );
 }
 

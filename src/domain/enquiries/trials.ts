@@ -9,7 +9,9 @@ import { isEnquiryOpen, type Enquiry } from './records';
 const sortOpenEnquiries = memoize((enquiries: readonly Enquiry[]) =>
   enquiries
     .filter(isEnquiryOpen)
-    .sort((first, second) => first.askedAtMs - second.askedAtMs || compareText(first.id, second.id)),
+    .sort(
+      (first, second) => first.askedAtMs - second.askedAtMs || compareText(first.id, second.id),
+    ),
 );
 
 /** Waiting or on trial, in order of asking. */

@@ -17,7 +17,9 @@ export interface MutationContext {
   server?: { nowMs: number; libraryCreatedAtMs: number };
 }
 
-export type LibraryChanges = Partial<LibraryProfile & Pick<Library, 'nextReceiptNo' | 'openEnquiryCount'>>;
+export type LibraryChanges = Partial<
+  LibraryProfile & Pick<Library, 'nextReceiptNo' | 'openEnquiryCount'>
+>;
 
 export interface Accepted {
   isAccepted: true;

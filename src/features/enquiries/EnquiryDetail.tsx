@@ -76,7 +76,9 @@ export function EnquiryDetail({ summary, onStepChange, onClose }: EnquiryDetailP
         {isOpen && !currentStudent && (
           <MenuRow
             icon={Armchair}
-            label={t(enquiry.trial ? 'enquiries:action.changeTrial' : 'enquiries:action.startTrial')}
+            label={t(
+              enquiry.trial ? 'enquiries:action.changeTrial' : 'enquiries:action.startTrial',
+            )}
             description={t('enquiries:action.startTrial.description')}
             onPress={() => onStepChange('trial')}
           />

@@ -53,7 +53,9 @@ export function EnquiryForm(props: EnquiryFormProps) {
   const showSnackbar = useSnackbar();
   const { saveForm, saveError } = useFormSave(correctedEntry);
   const [enquiryId] = useState(() => enquiry?.id ?? generateId());
-  const [original] = useState(() => getEnquiryFields(enquiry ?? { ...EMPTY_FIELDS, ...initialFields }));
+  const [original] = useState(() =>
+    getEnquiryFields(enquiry ?? { ...EMPTY_FIELDS, ...initialFields }),
+  );
   const [isExpanded, setIsExpanded] = useState(
     enquiry !== undefined || original.note !== '' || original.callBackOn !== null,
   );

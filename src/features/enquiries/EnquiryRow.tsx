@@ -13,7 +13,13 @@ interface EnquiryRowProps {
   onPress: () => void;
 }
 
-export function EnquiryRow({ summary, isShiftShown, avatarSize, actions, onPress }: EnquiryRowProps) {
+export function EnquiryRow({
+  summary,
+  isShiftShown,
+  avatarSize,
+  actions,
+  onPress,
+}: EnquiryRowProps) {
   const { view, today } = useLibrary();
   const { enquiry } = summary;
   const name = getEnquiryName(enquiry);

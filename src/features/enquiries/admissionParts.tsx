@@ -41,14 +41,19 @@ export function WaitingListOffer({ draft, onAdded }: WaitingListOfferProps) {
   const isFull = !isUnreserved && availability.options.length > 0 && availability.freeCount === 0;
 
   function openForm() {
-    const { name, mobile, notes = '' } = getValues('student');
-    setRequest({ step: 'add', initialFields: { name, mobile, shiftIds, note: notes } });
+    const { name, mobile } = getValues('student');
+    setRequest({ step: 'add', initialFields: { name, mobile, shiftIds } });
   }
 
   return (
     <>
       {isFull && (
-        <Button variant="outline" icon={ListPlus} label={t('enquiries:full.add')} onPress={openForm} />
+        <Button
+          variant="outline"
+          icon={ListPlus}
+          label={t('enquiries:full.add')}
+          onPress={openForm}
+        />
       )}
       <EnquirySheet request={request} onClose={() => setRequest(null)} onAdded={onAdded} />
     </>

@@ -37,8 +37,10 @@ export function EnquiryContactButtons({ summary }: { summary: EnquirySummary }) 
   );
 }
 
-interface AdmitButtonProps
-  extends Pick<ComponentProps<typeof Button>, 'variant' | 'compact' | 'style'> {
+interface AdmitButtonProps extends Pick<
+  ComponentProps<typeof Button>,
+  'variant' | 'compact' | 'style'
+> {
   summary: EnquirySummary;
   /** Called first, so that a sheet can close. */
   onNavigate?: () => void;

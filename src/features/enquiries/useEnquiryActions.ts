@@ -24,12 +24,18 @@ export function useEnquiryActions(enquiry: Enquiry, onSaved: () => void) {
 
   function clearCallBack() {
     const input = { enquiryId, changes: { callBackOn: null }, expectedEnquiry: { callBackOn } };
-    return saveChange({ type: 'editEnquiry', input }, t('enquiries:action.calledBack.saved', { name }));
+    return saveChange(
+      { type: 'editEnquiry', input },
+      t('enquiries:action.calledBack.saved', { name }),
+    );
   }
 
   function endTrial() {
     const input = { enquiryId, trial: null, expectedTrial: trial };
-    return saveChange({ type: 'setEnquiryTrial', input }, t('enquiries:action.endTrial.saved', { name }));
+    return saveChange(
+      { type: 'setEnquiryTrial', input },
+      t('enquiries:action.endTrial.saved', { name }),
+    );
   }
 
   async function undoClosing() {

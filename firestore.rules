@@ -105,7 +105,7 @@ service cloud.firestore {
           && isActiveMember();
         allow read: if collectionName == 'enquiries'
           && hasAnyPermission(['students']);
-        allow read: if collectionName in ['students', 'memberships', 'attendance']
+        allow read: if collectionName in ['students', 'memberships', 'lockers', 'attendance']
           && hasAnyPermission(['students', 'fees', 'seats', 'reports', 'finance_view']);
         allow read: if collectionName in ['invoices', 'payments']
           && hasAnyPermission(['fees', 'finance_view']);

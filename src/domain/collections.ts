@@ -8,6 +8,7 @@ import type { Expense } from './finance/records';
 import { getHeldBalances, sumHeldBalances } from './heldMoney/heldBalances';
 import { createEqualityFilter, type QueryFilter } from './library/documents';
 import { hasAccess, type AccessRequirement, type Member } from './library/library';
+import type { Locker } from './lockers/records';
 import type { Membership } from './memberships/records';
 import type { Template } from './messages/records';
 import type { Plan, Shift } from './plans/records';
@@ -27,6 +28,7 @@ export interface RecordTypes {
   templates: Template;
   students: Student;
   memberships: Membership;
+  lockers: Locker;
   attendance: AttendanceMonth;
   invoices: Invoice;
   payments: Payment;
@@ -94,8 +96,9 @@ export const COLLECTIONS = {
     tier: 'ledger',
     getLastDeskDate: (memberships) =>
       memberships.some(({ releasedOn }) => releasedOn === null) ? ALWAYS : NEVER,
-    personalFields: {},
+    personalFields: { pauses: { reason: clearText } },
   },
+  lockers: { readers: STUDENT_READERS, tier: 'desk', personalFields: {} },
   attendance: {
     readers: STUDENT_READERS,
     tier: 'dated',

@@ -17,6 +17,8 @@ export const LIMITS = {
   templateCount: 50,
   openEnquiryCount: 2000,
   trialDays: 7,
+  lockerCount: 500,
+  pauseDays: 180,
   managerCount: 20,
   ownedLibraryCount: 20,
   durationDays: 1095,

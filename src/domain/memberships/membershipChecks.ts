@@ -1,7 +1,8 @@
-import { addDaysToDate, countPeriodDays, getLaterDate, hasPeriodOverlap } from '../common/dates';
+import { addDaysToDate, getLaterDate, hasPeriodOverlap } from '../common/dates';
 import { LIMITS } from '../common/limits';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
+import { countBilledDays, findStrayPause } from '../pauses/pausedDays';
 import type { Plan } from '../plans/records';
 import { hasSameShifts, joinShiftNames } from '../plans/shifts';
 import type { Seat } from '../seats/records';
@@ -41,9 +42,14 @@ export async function checkMembership(
   membership: Membership,
   previous: Membership | null,
 ): Promise<CheckedMembership | Rejected> {
-  const dayCount = countPeriodDays(membership);
+  const dayCount = countBilledDays(membership);
   if (dayCount < 1 || dayCount > LIMITS.membershipDays)
     return rejectWith({ code: 'invalidPeriod' });
+  const strayPause = findStrayPause(membership);
+  if (strayPause) {
+    const { startDate, endDate } = strayPause;
+    return rejectWith({ code: 'pauseOutsidePeriod', startDate, endDate });
+  }
 
   const { seatId, shiftIds } = membership;
   const claim = getNewSeatClaim(membership, previous);

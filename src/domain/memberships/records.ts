@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Attribution } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import { dateSchema, idSchema } from '../common/fieldSchemas';
+import type { Pause } from '../pauses/records';
 import { shiftIdsSchema } from '../plans/records';
 import type { BaseRecord } from '../records';
 
@@ -18,7 +19,8 @@ export const membershipFieldsSchema = z.strictObject({
 export type MembershipFields = z.infer<typeof membershipFieldsSchema>;
 
 export interface MembershipChange extends Attribution {
-  action: 'sale' | 'resumption' | 'edit' | 'move' | 'release' | 'cancellation';
+  action:
+    'sale' | 'resumption' | 'edit' | 'move' | 'pause' | 'planChange' | 'release' | 'cancellation';
 }
 
 export interface Membership extends BaseRecord, MembershipFields {
@@ -31,6 +33,12 @@ export interface Membership extends BaseRecord, MembershipFields {
   cancelledOn?: LocalDate;
   /** Present on resumed days: the released membership that they were billed with. */
   resumedFromId?: string;
+  /** Present on the days after a change of plan: the membership whose invoice they share. */
+  changedFromId?: string;
+  /** What its days cost, once a change of plan has made the invoice a mix of two prices. */
+  billedRate?: { feePaise: number; dayCount: number };
+  /** Pauses and closures, the earliest first. `endDate` includes their days. */
+  pauses?: Pause[];
   /** A conflict reports it. Absent from records of release 1.0. */
   lastChange?: MembershipChange;
 }

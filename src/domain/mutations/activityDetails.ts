@@ -29,6 +29,8 @@ export interface ActivityDetails {
   /** The shift, seat, plan, template or expense that changed. */
   recordId?: string;
   recordCount?: number;
+  /** By how many days an end date moved. */
+  dayCount?: number;
   amountPaise?: number;
   previousAmountPaise?: number;
   discountPaise?: number;

@@ -73,7 +73,7 @@ export function createRecordReader(source: RecordSource) {
     },
 
     /** For the collections whose size has a limit. */
-    listAll<Name extends 'shifts' | 'seats' | 'rooms' | 'plans' | 'templates'>(
+    listAll<Name extends 'shifts' | 'lockers' | 'seats' | 'rooms' | 'plans' | 'templates'>(
       collectionName: Name,
     ) {
       return listRecords(collectionName);

@@ -4,8 +4,10 @@ import { ENQUIRY_MUTATIONS } from '../enquiries/mutations';
 import { FINANCE_MUTATIONS } from '../finance/mutations';
 import { HELD_MONEY_MUTATIONS } from '../heldMoney/mutations';
 import { LIBRARY_MUTATIONS } from '../library/mutations';
+import { LOCKER_MUTATIONS } from '../lockers/mutations';
 import { MEMBERSHIP_MUTATIONS } from '../memberships/mutations';
 import { MESSAGE_MUTATIONS } from '../messages/mutations';
+import { PAUSE_MUTATIONS } from '../pauses/mutations';
 import { PLAN_MUTATIONS } from '../plans/mutations';
 import { REGISTER_MUTATIONS } from '../registers/mutations';
 import { REJECTED_PAYMENT_MUTATIONS } from '../rejectedPayments/mutations';
@@ -24,6 +26,8 @@ export const MUTATIONS = {
   ...HELD_MONEY_MUTATIONS,
   ...MEMBERSHIP_MUTATIONS,
   ...MESSAGE_MUTATIONS,
+  ...LOCKER_MUTATIONS,
+  ...PAUSE_MUTATIONS,
   ...PLAN_MUTATIONS,
   ...REGISTER_MUTATIONS,
   ...REJECTED_PAYMENT_MUTATIONS,

@@ -7,8 +7,10 @@ import type { EnquiryRejection } from '../enquiries/rejections';
 import type { FinanceRejection } from '../finance/rejections';
 import type { AccessRequirement } from '../library/library';
 import type { LibraryRejection } from '../library/rejections';
+import type { LockerRejection } from '../lockers/rejections';
 import type { MembershipRejection } from '../memberships/rejections';
 import type { MessageRejection } from '../messages/rejections';
+import type { PauseRejection } from '../pauses/rejections';
 import type { PlanRejection } from '../plans/rejections';
 import type { CollectionName } from '../records';
 import type { RejectedPaymentRejection } from '../rejectedPayments/rejections';
@@ -21,6 +23,7 @@ export type CountLimitName =
   | 'roomCount'
   | 'attendanceStudentCount'
   | 'shiftCount'
+  | 'lockerCount'
   | 'planCount'
   | 'templateCount'
   | 'openEnquiryCount'
@@ -55,6 +58,8 @@ export type Rejection =
   | EnquiryRejection
   | MembershipRejection
   | MessageRejection
+  | LockerRejection
+  | PauseRejection
   | PlanRejection
   | SeatRejection
   | RoomRejection

@@ -9,6 +9,7 @@ import {
 import { normalizeSearchText } from '../common/text';
 import type { LibraryProfile } from '../library/profile';
 import type { Membership, SeatedMembership } from '../memberships/records';
+import { subtractPeriods } from '../pauses/pausedDays';
 import type { Shift } from '../plans/records';
 import { hasShiftIdOverlap } from '../plans/shifts';
 import type { SeatConflict } from './rejections';
@@ -16,7 +17,7 @@ import type { SeatConflict } from './rejections';
 /** The fields of a saved or proposed membership that decide when it holds its seat. */
 export type SeatClaim = Pick<
   Membership,
-  'id' | 'shiftIds' | 'startDate' | 'endDate' | 'seatAssignedOn'
+  'id' | 'shiftIds' | 'startDate' | 'endDate' | 'seatAssignedOn' | 'pauses'
 >;
 
 /** From the first to the last date on which `claim` can hold its seat. */
@@ -29,7 +30,8 @@ export function getSeatHoldPeriod({ startDate, endDate, seatAssignedOn }: SeatCl
  * conflict check, seat count and map goes through this function.
  */
 export function listHeldPeriods(claim: SeatClaim): Period[] {
-  return [getSeatHoldPeriod(claim)].filter(({ startDate, endDate }) => startDate <= endDate);
+  const releasingPauses = claim.pauses?.filter(({ isSeatKept }) => !isSeatKept) ?? [];
+  return subtractPeriods(getSeatHoldPeriod(claim), releasingPauses);
 }
 
 export function isHeldOn(claim: SeatClaim, date: LocalDate): boolean {

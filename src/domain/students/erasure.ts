@@ -60,6 +60,8 @@ export const PERSONAL_INPUT_FIELDS: { [Type in MutationType]?: Erasers<MutationI
   renewMembership: ENROLMENT_INPUT,
   rejoinStudent: { ...ENROLMENT_INPUT, ...RETURN_INPUT },
   resumeMembership: RETURN_INPUT,
+  pauseMembership: { pause: { reason: clearText } },
+  addClosureDays: { closure: { reason: clearText } },
   cancelMembership: CANCELLATION_INPUT,
   markStudentLeft: { cancellations: CANCELLATION_INPUT },
   collectPayment: PAYMENT_INPUT,

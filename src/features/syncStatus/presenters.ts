@@ -7,7 +7,9 @@ import { BILLING_PRESENTERS } from '../fees/presenters';
 import { HELD_MONEY_PRESENTERS } from '../heldMoney/presenters';
 import { REGISTER_PRESENTERS } from '../importExport/presenters';
 import { LIBRARY_PRESENTERS } from '../libraries/presenters';
+import { LOCKER_PRESENTERS } from '../lockers/presenters';
 import { MESSAGE_PRESENTERS } from '../messages/presenters';
+import { PAUSE_PRESENTERS } from '../pauses/presenters';
 import { PLAN_PRESENTERS } from '../plans/presenters';
 import { REJECTED_PAYMENT_PRESENTERS } from '../rejectedPayments/presenters';
 import { REVIEW_PRESENTERS } from '../review/presenters';
@@ -25,6 +27,8 @@ const PRESENTERS: Presenters<typeof MUTATIONS> = {
   ...LIBRARY_PRESENTERS,
   ...MEMBERSHIP_PRESENTERS,
   ...MESSAGE_PRESENTERS,
+  ...LOCKER_PRESENTERS,
+  ...PAUSE_PRESENTERS,
   ...PLAN_PRESENTERS,
   ...REGISTER_PRESENTERS,
   ...REJECTED_PAYMENT_PRESENTERS,

@@ -149,4 +149,6 @@ export const enrolment = {
   'membership.unreserved': 'No fixed seat: the student takes any free one.',
   'add.savedUnreserved': '{{name}} added',
   'membership.severalHint': 'Tap each shift that the student takes. Their fees add up.',
+  'change.pause': '{{name}} changed its pauses on {{date}}, and it now runs {{period}}.',
+  'change.planChange': '{{name}} changed its plan on {{date}}, and it now runs {{period}}.',
 } as const;

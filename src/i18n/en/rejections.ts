@@ -39,4 +39,6 @@ export const rejections = {
     'This phone’s date was set to {{date}}, which is in the future. Correct the phone’s clock and send this again.',
   'notFound.rejectedPayments': 'This payment is no longer listed.',
   'notFound.reviewItems': 'This entry is no longer listed.',
+  'limit.lockerCount': 'A library can have up to {{limit}} lockers.',
+  'notFound.lockers': 'This locker was deleted, or has not been saved.',
 } as const;

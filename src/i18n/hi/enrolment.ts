@@ -144,4 +144,6 @@ export const enrolment: Translation<'enrolment'> = {
   'membership.unreserved': 'कोई तय सीट नहीं: विद्यार्थी किसी भी खाली सीट पर बैठ सकते हैं।',
   'add.savedUnreserved': '{{name}} का दाखिला हो गया',
   'membership.severalHint': 'विद्यार्थी की हर शिफ़्ट चुनें। सबकी फ़ीस जुड़ जाएगी।',
+  'change.pause': '{{name}} ने {{date}} को इसकी छुट्टी बदली, अब यह {{period}} की है।',
+  'change.planChange': '{{name}} ने {{date}} को इसका प्लान बदला, अब यह {{period}} की है।',
 };

@@ -38,4 +38,6 @@ export const rejections: Translation<'rejections'> = {
   clockAhead: 'इस फ़ोन में तारीख {{date}} थी, जो आगे की है। फ़ोन की घड़ी ठीक करके इसे फिर भेजें।',
   'notFound.rejectedPayments': 'यह भुगतान अब सूची में नहीं है।',
   'notFound.reviewItems': 'यह एंट्री अब सूची में नहीं है।',
+  'limit.lockerCount': 'एक लाइब्रेरी में {{limit}} तक लॉकर हो सकते हैं।',
+  'notFound.lockers': 'यह लॉकर हटा दिया गया है, या सेव नहीं हुआ है।',
 };

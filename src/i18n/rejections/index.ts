@@ -6,8 +6,10 @@ import { ENQUIRY_DESCRIBERS } from './enquiries';
 import { FINANCE_DESCRIBERS } from './finance';
 import { GENERAL_DESCRIBERS } from './general';
 import { LIBRARY_DESCRIBERS } from './library';
+import { LOCKER_DESCRIBERS } from './lockers';
 import { MEMBERSHIP_DESCRIBERS } from './memberships';
 import { MESSAGE_DESCRIBERS } from './messages';
+import { PAUSE_DESCRIBERS } from './pauses';
 import { PLAN_DESCRIBERS } from './plans';
 import { REJECTED_PAYMENT_DESCRIBERS } from './rejectedPayments';
 import { ROOM_DESCRIBERS } from './rooms';
@@ -24,6 +26,8 @@ const DESCRIBERS: RejectionDescribers<Rejection> = {
   ...LIBRARY_DESCRIBERS,
   ...MEMBERSHIP_DESCRIBERS,
   ...MESSAGE_DESCRIBERS,
+  ...LOCKER_DESCRIBERS,
+  ...PAUSE_DESCRIBERS,
   ...PLAN_DESCRIBERS,
   ...REJECTED_PAYMENT_DESCRIBERS,
   ...ROOM_DESCRIBERS,

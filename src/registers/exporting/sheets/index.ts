@@ -3,6 +3,7 @@ export { ATTENDANCE_SHEET } from './attendance';
 export { ENQUIRIES_SHEET } from './enquiries';
 export { EXPENSES_SHEET } from './expenses';
 export { INVOICES_SHEET } from './invoices';
+export { LOCKERS_SHEET } from './lockers';
 export { MEMBERSHIPS_SHEET } from './memberships';
 export { PAYMENTS_SHEET } from './payments';
 export { REJECTED_PAYMENTS_SHEET } from './rejectedPayments';

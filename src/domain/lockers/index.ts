@@ -1,0 +1,4 @@
+export * from './lockers';
+export * from './mutations';
+export * from './records';
+export * from './rejections';

@@ -1,0 +1,70 @@
+import type { Duration, LocalDate } from '../common/dates';
+import { compareText } from '../common/text';
+import { getSeatSortKey } from '../seats/seats';
+import type { Student } from '../students/records';
+import type { LibraryView } from '../view/LibraryView';
+import { memoize } from '../view/memoize';
+import { listRecordsBy } from '../view/recordIndexes';
+import type { Locker } from './records';
+
+const DAYS_PER_MONTH = 30;
+
+export function findStudentLocker(view: LibraryView, studentId: string): Locker | null {
+  return listRecordsBy(view, 'lockers', 'studentId', studentId)[0] ?? null;
+}
+
+/** For one period of a plan. A plan in days pays its share of 30 days, to the nearest rupee. */
+export function calculateLockerChargePaise(
+  { pricePaise }: Pick<Locker, 'pricePaise'>,
+  { unitCount, durationUnit }: Duration,
+): number {
+  if (durationUnit === 'month') return pricePaise * unitCount;
+  if (unitCount % DAYS_PER_MONTH === 0) return pricePaise * (unitCount / DAYS_PER_MONTH);
+  return Math.round((pricePaise * unitCount) / DAYS_PER_MONTH / 100) * 100;
+}
+
+const sortLockers = memoize((lockers: readonly Locker[]) =>
+  lockers
+    .map((locker) => ({ locker, sortKey: getSeatSortKey(locker.label) }))
+    .sort((first, second) => compareText(first.sortKey, second.sortKey))
+    .map(({ locker }) => locker),
+);
+
+export function listSortedLockers(view: LibraryView): Locker[] {
+  return sortLockers(view.listRecords('lockers'));
+}
+
+export interface LockerRow {
+  locker: Locker;
+  student: Student | null;
+}
+
+export interface LockerList {
+  /** In natural order of their labels. */
+  rows: LockerRow[];
+  freeLockers: Locker[];
+  givenCount: number;
+  /** The monthly prices of the lockers of students who have not left. */
+  monthlyPaise: number;
+}
+
+export function getLockerList(view: LibraryView, _today: LocalDate): LockerList {
+  const lockers = listSortedLockers(view);
+  const rows = lockers.map((locker) => ({
+    locker,
+    student: view.getRecord('students', locker.studentId) ?? null,
+  }));
+  const freeLockers = lockers.filter(({ studentId }) => studentId === null);
+  return {
+    rows,
+    freeLockers,
+    givenCount: lockers.length - freeLockers.length,
+    monthlyPaise: rows
+      .filter(({ student }) => student?.leftAt === null)
+      .reduce((sum, { locker }) => sum + locker.pricePaise, 0),
+  };
+}
+
+export function countLockers(view: LibraryView): number {
+  return view.listRecords('lockers').length;
+}

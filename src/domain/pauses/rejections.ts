@@ -1,0 +1,9 @@
+import type { Period } from '../common/dates';
+
+export type PauseRejection =
+  | { code: 'invalidPause' }
+  | { code: 'pauseOutsideMembership' }
+  | { code: 'pauseBackdated' }
+  | { code: 'pauseEnded' }
+  | ({ code: 'pauseOverlap' } & Period)
+  | ({ code: 'pauseOutsidePeriod' } & Period);

@@ -1,0 +1,28 @@
+import type { Translation } from '../catalogueTypes';
+
+export const lockers: Translation<'lockers'> = {
+  title: 'लॉकर',
+  locker: 'लॉकर',
+  price: 'महीने का किराया',
+  monthly: '{{amount}} महीना',
+  'sheet.holder': 'विद्यार्थी',
+  'sheet.givenOn': 'देने की तारीख',
+  'rejection.duplicateLabel': 'लॉकर {{label}} पहले से है।',
+  'rejection.studentHasLocker': 'इस विद्यार्थी के पास लॉकर {{label}} है। पहले उसे वापस लें।',
+  'rejection.taken': 'लॉकर {{label}} {{name}} के पास है।',
+  'rejection.changed': 'लॉकर {{label}} अब वैसा नहीं है जैसा इस फ़ोन पर दिखा था।',
+  'rejection.lastChange': '{{name}} ने {{date}} को इसे बदला।',
+  'entry.open': 'लॉकर खोलें',
+  'entry.edit': 'लॉकर बदलना',
+  'entry.delete': 'लॉकर हटाना',
+  'entry.give': '{{name}} को लॉकर देना',
+  'entry.return': '{{name}} से लॉकर वापस लेना',
+  'activity.edit': 'लॉकर बदला',
+  'activity.delete': 'लॉकर हटाया',
+  'activity.give': '{{name}} को लॉकर दिया',
+  'activity.return': '{{name}} से लॉकर वापस लिया',
+  'add.confirm_one': '{{count}} लॉकर जोड़ें',
+  'add.confirm_other': '{{count}} लॉकर जोड़ें',
+  'add.saved_one': '{{count}} लॉकर जोड़ा',
+  'add.saved_other': '{{count}} लॉकर जोड़े',
+};

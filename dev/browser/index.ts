@@ -1,7 +1,7 @@
 import { type DeviceServices, runtimeServices } from '../../src/services/device';
 import { createHostedDatePicker } from '../../src/services/device/hostedDatePicker';
 import { addBrowserControls } from '../devControls';
-import { createFakeAppearance, createFakeHaptics } from '../fakes/fakeDevice';
+import { createFakeAppearance, createFakeHaptics, createFakeWakeLock } from '../fakes/fakeDevice';
 import { createFakeLocale } from '../fakes/fakeLocale';
 import { createFakeDeviceState } from './fakeDeviceState';
 import { fakeFilePicker } from './fakeFilePicker';
@@ -29,6 +29,7 @@ export function createFakeBrowserServices(): DeviceServices {
     filePicker: fakeFilePicker,
     links: fakeLinks,
     haptics: createFakeHaptics(),
+    wakeLock: createFakeWakeLock(),
     appearance: createFakeAppearance(),
     locale,
   };

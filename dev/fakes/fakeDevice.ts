@@ -147,6 +147,19 @@ export function createFakeLinks(): FakeLinks {
   return links;
 }
 
+export function createFakeWakeLock() {
+  const wakeLock = {
+    holderCount: 0,
+    keepScreenAwake() {
+      wakeLock.holderCount += 1;
+      return () => {
+        wakeLock.holderCount -= 1;
+      };
+    },
+  };
+  return wakeLock;
+}
+
 export interface FakeHaptics extends HapticService {
   saveFeedbackCount: number;
 }

@@ -9,6 +9,7 @@ import {
   createFakePdf,
   createFakePhotos,
   createFakeSharing,
+  createFakeWakeLock,
 } from '../../dev/fakes/fakeDevice';
 import { createFakeLocale } from '../../dev/fakes/fakeLocale';
 import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
@@ -35,6 +36,7 @@ export function createTestDevice<DeviceClock extends Clock>(clock: DeviceClock) 
     filePicker: createFakeFilePicker(),
     links: createFakeLinks(),
     haptics: createFakeHaptics(),
+    wakeLock: createFakeWakeLock(),
     appearance: createFakeAppearance(),
     locale: createFakeLocale(),
   };

@@ -14,6 +14,7 @@ import { photos } from './photos';
 import { reportError } from './reportError';
 import { createSharingService } from './sharing';
 import { storage } from './storage';
+import { wakeLock } from './wakeLock';
 
 export type DeviceServices = Omit<Services, 'auth' | 'backend' | 'subscriptions' | 'push'>;
 
@@ -37,6 +38,7 @@ export function createDeviceServices(): DeviceServices {
     filePicker,
     links,
     haptics,
+    wakeLock,
     appearance,
     locale,
   };

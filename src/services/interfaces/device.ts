@@ -97,6 +97,11 @@ export interface HapticService {
   playSaveFeedback(): void;
 }
 
+export interface WakeLockService {
+  /** Returns the function that releases the lock. */
+  keepScreenAwake(): () => void;
+}
+
 /** The parts that the phone draws itself. */
 export interface AppearanceService {
   /** Themes the keyboard, the pickers and the system bars, and overrides `useColorScheme`. */

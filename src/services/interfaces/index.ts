@@ -13,6 +13,7 @@ import type {
   PdfService,
   PhotoService,
   SharingService,
+  WakeLockService,
 } from './device';
 import type { PushService, SubscriptionService } from './operator';
 
@@ -39,6 +40,7 @@ export interface Services {
   filePicker: FilePickerService;
   links: LinkService;
   haptics: HapticService;
+  wakeLock: WakeLockService;
   appearance: AppearanceService;
   locale: LocaleService;
   subscriptions: SubscriptionService;

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { DashboardPrefs, UserProfile } from '../domain';
+import type { DashboardPrefs, RoundDraft, UserProfile } from '../domain';
 import type { Services } from '../services/interfaces';
 import {
   dashboardPrefsSchema,
@@ -10,6 +10,8 @@ import {
   type PreferencesState,
 } from './preferencesFormat';
 import { createStoredValue } from './storedValue';
+
+const MAX_ROUND_DRAFT_COUNT = 20;
 
 /** A user's preferences: saved on the phone first, and uploaded in the background. */
 export async function loadPreferences(services: Services, userId: string) {
@@ -91,6 +93,15 @@ export async function loadPreferences(services: Services, userId: string) {
 
     setReminderLanguage(reminderLanguage: PreferencesState['reminderLanguage']): void {
       store.setState({ reminderLanguage });
+    },
+
+    /** An empty `draft` is removed, and so is the oldest one beyond the limit. */
+    setRoundDraft(roundKey: string, draft: RoundDraft): void {
+      const entries = Object.entries(store.getState().roundDrafts).filter(
+        ([key]) => key !== roundKey,
+      );
+      if (Object.keys(draft).length > 0) entries.push([roundKey, draft]);
+      store.setState({ roundDrafts: Object.fromEntries(entries.slice(-MAX_ROUND_DRAFT_COUNT)) });
     },
 
     /** Uploads what an earlier run could not, and downloads the profile. */

@@ -26,6 +26,8 @@ export const preferencesSchema = z.object({
   seatLayout: z.enum(['grid', 'list']).catch('grid'),
   /** Chosen in Remind all; `null` follows the library's language for students. */
   reminderLanguage: z.enum(LANGUAGES).nullable().catch(null),
+  /** The unsaved marks of attendance rounds, by round and student id. They stay on the phone. */
+  roundDrafts: z.record(z.string(), z.record(z.string(), z.boolean())).catch({}),
   /** Changes that the server has not confirmed. They win over what the server holds. */
   unsentProfileFields: createKnownItemsSchema(profileSchema.keyof()),
   unsentLibraryIds: createKnownItemsSchema(z.string()),

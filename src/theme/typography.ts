@@ -45,6 +45,12 @@ export const textVariants = {
   secondaryStrong: { fontFamily: fontFamilies.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },
+  tileCaption: {
+    fontFamily: fontFamilies.regular,
+    fontSize: 11,
+    lineHeight: 15,
+    letterSpacing: -0.2,
+  },
   label: {
     fontFamily: fontFamilies.semiBold,
     fontSize: 11,

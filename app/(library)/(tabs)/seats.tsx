@@ -1,18 +1,20 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../src/components';
-import type { SeatFilter } from '../../../src/features/seats/SeatFilters';
-import { SeatsScreen } from '../../../src/features/seats/SeatsScreen';
-
-function setFilterParameters({ shiftId, status }: SeatFilter) {
-  router.setParams({ shiftId: shiftId ?? undefined, status });
-}
+import { SeatsScreen, type SeatsLink } from '../../../src/features/seats/SeatsScreen';
+import { t } from '../../../src/i18n';
 
 export default function SeatsRoute() {
-  const requestedFilter = useLocalSearchParams<{ shiftId?: string; status?: string }>();
+  const link = useLocalSearchParams<SeatsLink>();
   return (
-    <LibraryGate title="Seats" dataScope="desk" requirement="seats" isTab skeletonShape="panel">
-      <SeatsScreen requestedFilter={requestedFilter} onFilterChange={setFilterParameters} />
+    <LibraryGate
+      title={t('seats:title')}
+      dataScope="desk"
+      requirement="seats"
+      isTab
+      skeletonShape="panel"
+    >
+      <SeatsScreen link={link} onLinkChange={(changes) => router.setParams(changes)} />
     </LibraryGate>
   );
 }

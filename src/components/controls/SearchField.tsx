@@ -22,6 +22,7 @@ interface SearchFieldProps {
   label?: string;
   /** `surface` is for a search outside the header, such as in a sheet. */
   variant?: 'header' | 'surface';
+  autoFocus?: boolean;
 }
 
 export function SearchField({
@@ -30,6 +31,7 @@ export function SearchField({
   placeholder,
   label,
   variant = 'header',
+  autoFocus,
 }: SearchFieldProps) {
   const styles = useStyles();
   const colors = useColors();
@@ -47,6 +49,7 @@ export function SearchField({
         placeholder={placeholder}
         placeholderTextColor={isOnHeader ? colors.onHeaderSecondary : colors.textSecondary}
         selectionColor={colors.selection}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -1,4 +1,5 @@
 import {
+  addDaysToDate,
   countDaysBetween,
   getMonthPeriod,
   isDateInPeriod,
@@ -7,6 +8,7 @@ import {
 } from '../common/dates';
 import { compareText } from '../common/text';
 import type { Student } from '../students/records';
+import { getStudentSummary } from '../students/studentRoster';
 import type { LibraryView } from '../view/LibraryView';
 import { ABSENT, getMonthStart, PRESENT, UNMARKED, type AttendanceMonth } from './records';
 
@@ -24,6 +26,7 @@ export interface StudentAttendance {
 }
 
 const NOT_SEEN_ROUND_COUNT = 3;
+const RECENT_DAY_COUNT = 28;
 
 /** The previous month and this one up to `today`, which the phone loads at start-up. */
 export function getRecentPeriod(today: LocalDate): Period {
@@ -87,4 +90,39 @@ export function listStudentAttendance(view: LibraryView, period: Period): Studen
 
 export function hasAttendance(view: LibraryView): boolean {
   return view.listRecords('attendance').length > 0;
+}
+
+export interface RecentAttendance {
+  /** Each of the last 28 days, the earliest first. `isPresent` is `null` without a round. */
+  days: { date: LocalDate; isPresent: boolean | null }[];
+  presentCount: number;
+  roundDayCount: number;
+  lastSeenOn: LocalDate | null;
+  unseenDayCount: number | null;
+}
+
+/** `null` for a student who was in no round of the last 28 days, or whose details are erased. */
+export function getRecentAttendance(
+  view: LibraryView,
+  today: LocalDate,
+  studentId: string,
+): RecentAttendance | null {
+  const summary = getStudentSummary(view, today, studentId);
+  if (!summary || summary.student.isErased) return null;
+  const period = getRecentPeriod(today);
+  const roundDays = listAttendanceDays(listAttendanceMonths(view, period), studentId, period);
+  const days = Array.from({ length: RECENT_DAY_COUNT }, (_, index) => {
+    const date = addDaysToDate(today, index + 1 - RECENT_DAY_COUNT);
+    return { date, isPresent: roundDays.find((day) => day.date === date)?.isPresent ?? null };
+  });
+  const roundDayCount = days.filter(({ isPresent }) => isPresent !== null).length;
+  if (roundDayCount === 0) return null;
+  const isAway = summary.status === 'left';
+  return {
+    days,
+    presentCount: days.filter(({ isPresent }) => isPresent).length,
+    roundDayCount,
+    lastSeenOn: roundDays.filter(({ isPresent }) => isPresent).at(-1)?.date ?? null,
+    unseenDayCount: isAway ? null : countUnseenDays(roundDays, today),
+  };
 }

@@ -27,17 +27,17 @@ export function listNumberedIndexes({ rowCount, columnCount, numbering }: RoomGr
   });
 }
 
-/** Fills the grid in the order of its numbering, around the gaps. Surplus seats are left out. */
+/** Fills the grid in the order of its numbering, around the gaps. Surplus values are left out. */
 export function fillCells(
   grid: RoomGrid,
-  seatIds: readonly string[],
+  values: readonly string[],
   gapIndexes: readonly number[] = [],
 ): RoomLayout['cells'] {
   const cells = Array<string | null>(grid.rowCount * grid.columnCount).fill(null);
   listNumberedIndexes(grid)
     .filter((index) => !gapIndexes.includes(index))
     .forEach((index, position) => {
-      cells[index] = seatIds[position] ?? null;
+      cells[index] = values[position] ?? null;
     });
   return cells;
 }
@@ -48,7 +48,7 @@ export function splitCells(grid: RoomGrid, cells: RoomLayout['cells']) {
   const orderedCells = indexes.map((index) => cells[index] ?? null);
   const usedCount = orderedCells.map(Boolean).lastIndexOf(true) + 1;
   return {
-    seatIds: listRoomSeatIds({ cells: orderedCells }),
+    values: orderedCells.filter((cell) => cell !== null),
     gapIndexes: indexes.slice(0, usedCount).filter((index) => !cells[index]),
   };
 }

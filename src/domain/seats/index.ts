@@ -4,6 +4,7 @@ export * from './records';
 export * from './rejections';
 export * from './relocation';
 export * from './relocationMutations';
+export * from './seatAlerts';
 export * from './seatAvailability';
 export * from './seatDetail';
 export * from './seatMap';

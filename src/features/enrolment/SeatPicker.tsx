@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Banner,
@@ -8,18 +7,24 @@ import {
   ChipGroup,
   EmptyState,
   NoMatchesState,
-  screenListProps,
   SearchField,
   SheetContent,
+  TabStrip,
 } from '../../components';
-import { getSeatAvailability, searchSeats, type SeatOption, type SeatRequest } from '../../domain';
+import {
+  findSeatFloor,
+  getFloor,
+  getSeatAvailability,
+  listFloors,
+  searchSeats,
+  type SeatRequest,
+} from '../../domain';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { formatPeriod, getShiftNames, t } from '../../i18n';
+import { listFloorOptions } from '../../shared/floorPlan/floorNames';
+import { FloorPlan } from '../../shared/floorPlan/FloorPlan';
 import { spacing } from '../../theme';
-import { SEAT_TILE_GAP, SeatOptionTile } from './SeatOptionTile';
-import { describeSeatConflict, getSeatCaption } from './seatText';
-
-const MIN_CELL_WIDTH = 84;
+import { describeSeatConflict, getSeatOptionTile } from './seatText';
 
 interface SeatPickerProps {
   title?: string;
@@ -39,18 +44,36 @@ export function SeatPicker({
   onSelect,
 }: SeatPickerProps) {
   const { view, today } = useLibrary();
-  const { options, freeCount } = useLibraryQuery(getSeatAvailability, request);
-  const { width, fontScale } = useWindowDimensions();
+  const { options, suggestedSeatId } = useLibraryQuery(getSeatAvailability, request);
+  const floors = useLibraryQuery(listFloors);
+  const [floorId, setFloorId] = useState(
+    () => findSeatFloor(view, selectedSeatId ?? suggestedSeatId)?.id,
+  );
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState(initialFilter);
   const [conflictMessage, setConflictMessage] = useState<string>();
 
-  const listedOptions = filter === 'free' ? options.filter((option) => !option.conflict) : options;
-  const matches = searchSeats(listedOptions, searchText);
+  const floor = getFloor(view, floorId);
+  // A search covers every room, so its matches have no plan to stand on.
+  const isSearching = searchText.trim() !== '';
+  const allOptions = isSearching
+    ? searchSeats(options, searchText)
+    : options.filter(({ seat }) => findSeatFloor(view, seat.id) === floor);
+  const freeOptions = allOptions.filter((option) => !option.conflict);
+  const matches = filter === 'free' ? freeOptions : allOptions;
+  const matchesBySeatId = new Map(matches.map((option) => [option.seat.id, option]));
 
-  function handleSeatPress(option: SeatOption) {
+  function getTile(seatId: string) {
+    const option = matchesBySeatId.get(seatId);
+    const context = { startDate: request.startDate, isSelected: seatId === selectedSeatId };
+    return option && getSeatOptionTile(view, today, option, context);
+  }
+
+  function handleSeatPress(seatId: string) {
+    const option = matchesBySeatId.get(seatId);
+    if (!option) return;
     setConflictMessage(describeSeatConflict(view, today, option));
-    if (!option.conflict) onSelect(option.seat.id);
+    if (!option.conflict) onSelect(seatId);
   }
 
   function handleSearchChange(text: string) {
@@ -65,15 +88,15 @@ export function SeatPicker({
     setFilter('all');
   }
 
-  const cellWidth = MIN_CELL_WIDTH * Math.max(1, fontScale);
-  const columnCount = Math.max(3, Math.floor((width - 2 * spacing.gutter) / cellWidth));
-
   return (
     <SheetContent
       title={title ?? t('seats:picker.title')}
       subtitle={`${getShiftNames(view, request.shiftIds)} · ${formatPeriod(request, today)}`}
       scrollable={false}
     >
+      {floors.length > 1 && !isSearching && (
+        <TabStrip tabs={listFloorOptions(floors)} value={floor.id} onChange={setFloorId} />
+      )}
       <View style={styles.controls}>
         <SearchField
           variant="surface"
@@ -85,30 +108,23 @@ export function SeatPicker({
         <ChipGroup
           label={t('seats:picker.filter')}
           options={[
-            { value: 'all', label: t('seats:picker.all', { seatCount: options.length }) },
-            { value: 'free', label: t('seats:picker.free', { seatCount: freeCount }) },
+            { value: 'all', label: t('seats:picker.all', { seatCount: allOptions.length }) },
+            { value: 'free', label: t('seats:picker.free', { seatCount: freeOptions.length }) },
           ]}
           value={filter}
           onChange={setFilter}
         />
       </View>
       <View role="radiogroup" aria-label={t('seats:title')} style={styles.list}>
-        <FlashList
-          {...screenListProps}
-          contentContainerStyle={styles.listContent}
-          data={matches}
-          numColumns={columnCount}
-          keyExtractor={(option) => option.seat.id}
-          renderItem={({ item }) => (
-            <SeatOptionTile
-              option={item}
-              caption={getSeatCaption(view, today, item, request.startDate)}
-              isSelected={item.seat.id === selectedSeatId}
-              onPress={handleSeatPress}
-            />
-          )}
-          ListEmptyComponent={
-            searchText.trim() === '' ? (
+        <FloorPlan
+          layout={isSearching ? null : floor.room}
+          seats={matches.map(({ seat }) => seat)}
+          tileRole="radio"
+          resetKey={`${floor.id}/${filter}/${searchText}`}
+          getTile={getTile}
+          onPressTile={handleSeatPress}
+          emptyState={
+            !isSearching ? (
               <EmptyState
                 illustration="seats"
                 title={t('seats:picker.emptyTitle')}
@@ -150,8 +166,7 @@ export function SeatPickerSheet({
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   list: { flex: 1 },
   conflict: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
-  listContent: { paddingHorizontal: spacing.gutter - SEAT_TILE_GAP / 2, paddingBottom: spacing.md },
 });

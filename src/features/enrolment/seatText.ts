@@ -1,5 +1,6 @@
 import { getFirstName, type LibraryView, type LocalDate, type SeatOption } from '../../domain';
 import { describeRejection, formatDate, getOtherStudentName, t } from '../../i18n';
+import type { TileContent } from '../../shared/floorPlan/PlanTile';
 
 export function getHolderName(view: LibraryView, holder: { studentId: string }): string {
   return getOtherStudentName(view, holder.studentId);
@@ -33,7 +34,7 @@ export function describeFreeSeat(
 }
 
 /** `startDate` is the first date of the request, which tells a later booking from an occupant. */
-export function getSeatCaption(
+function getSeatCaption(
   view: LibraryView,
   today: LocalDate,
   { conflict, recentHolder, laterBooking }: SeatOption,
@@ -53,4 +54,32 @@ export function getSeatCaption(
   return (
     laterBooking && t('seats:picker.booked', { date: formatDate(laterBooking.startDate, today) })
   );
+}
+
+function getShortCaption(view: LibraryView, option: SeatOption, startDate: LocalDate): string {
+  const { conflict, recentHolder } = option;
+  if (conflict && conflict.startDate > startDate) return t('seats:tile.booked');
+  const holder = conflict ?? recentHolder;
+  return holder ? getFirstName(getHolderName(view, holder)) : t('seats:free');
+}
+
+/** A free seat with a recent holder shows that student's name on a tinted tile. */
+export function getSeatOptionTile(
+  view: LibraryView,
+  today: LocalDate,
+  option: SeatOption,
+  { startDate, isSelected }: { startDate: LocalDate; isSelected: boolean },
+): TileContent {
+  const { seat, conflict, recentHolder } = option;
+  const caption = getSeatCaption(view, today, option, startDate);
+  const description = caption ? `${seat.label}, ${caption}` : seat.label;
+  const freeAppearance = recentHolder ? 'held' : 'free';
+  const appearance = isSelected ? 'selected' : freeAppearance;
+  return {
+    label: seat.label,
+    caption: getShortCaption(view, option, startDate),
+    appearance: conflict ? 'paid' : appearance,
+    ariaLabel: t(conflict ? 'seats:picker.taken' : 'seats:picker.notTaken', { description }),
+    isChecked: isSelected,
+  };
 }

@@ -14,7 +14,7 @@ import {
   SyncBanner,
   TabStrip,
 } from '../../components';
-import { canReadCollection, formatInteger } from '../../domain';
+import { canReadCollection, formatInteger, hasAttendance } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { PeriodFilterChip } from '../../shared/periods/PeriodFilterChip';
@@ -29,13 +29,23 @@ import { ReportPreview } from './ReportPreview';
 import { useShareReport } from './useShareReport';
 import { useUnsyncedNotice } from './useUnsyncedNotice';
 
-const EMPTY_ILLUSTRATIONS = { students: 'people', fees: 'receipt', expenses: 'wallet' } as const;
+const EMPTY_ILLUSTRATIONS = {
+  students: 'people',
+  fees: 'receipt',
+  expenses: 'wallet',
+  attendance: 'seats',
+} as const;
 
 export function ReportsScreen({ link }: { link: ReportLink }) {
   const { library, today } = useLibrary();
   const member = useMember();
   const [selection, setSelection] = useState(() => parseReportLink(link, today));
-  const kinds = REPORT_KINDS.filter((kind) => canReadCollection(member, REPORT_COLLECTIONS[kind]));
+  const isAttendanceUsed = useLibraryQuery(hasAttendance);
+  const kinds = REPORT_KINDS.filter(
+    (kind) =>
+      canReadCollection(member, REPORT_COLLECTIONS[kind]) &&
+      (kind !== 'attendance' || isAttendanceUsed),
+  );
   const kind = kinds.includes(selection.kind) ? selection.kind : 'students';
   const { period } = selection;
   const canReadDues = useAccess('fees');

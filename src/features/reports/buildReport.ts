@@ -33,6 +33,7 @@ import {
   type PlainKey,
 } from '../../i18n';
 import type { LabelledValue } from '../../shared/documents/documentHtml';
+import { buildAttendanceReport } from './attendanceReport';
 import type { Report, ReportColumn, ReportKind, ReportRow } from './report';
 
 export interface ReportRequest {
@@ -233,6 +234,7 @@ const REPORT_BUILDERS = {
   students: buildStudentReport,
   fees: buildCollectionReport,
   expenses: buildExpenseReport,
+  attendance: buildAttendanceReport,
 };
 
 export function buildReport(view: LibraryView, today: LocalDate, request: ReportRequest): Report {

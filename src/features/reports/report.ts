@@ -1,7 +1,7 @@
 import type { CollectionName } from '../../domain';
 import type { LabelledValue, TableColumn, TableRow } from '../../shared/documents/documentHtml';
 
-export const REPORT_KINDS = ['students', 'fees', 'expenses'] as const;
+export const REPORT_KINDS = ['students', 'fees', 'expenses', 'attendance'] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 
 /** A report is offered only to a member who can read its collection. */
@@ -9,6 +9,7 @@ export const REPORT_COLLECTIONS: Record<ReportKind, CollectionName> = {
   students: 'students',
   fees: 'payments',
   expenses: 'expenses',
+  attendance: 'attendance',
 };
 
 export interface ReportColumn extends TableColumn {

@@ -33,6 +33,7 @@ section + section { break-before: page; page-break-before: always; }
 table { table-layout: fixed; }
 section:not(:last-of-type) table { height: var(--table-height); }
 th, td { padding: ${CELL_PADDING}pt; font-size: ${TABLE_FONT_SIZE}pt; line-height: ${TABLE_LINE_HEIGHT}pt; }
+th.mark, td.mark { padding-inline: 0; border-left: 0.5pt solid ${palettes.light.outline}; font-size: 6.5pt; letter-spacing: 0; text-align: center; white-space: nowrap; }
 `;
 
 function buildStyles(columns: readonly ReportColumn[]): string {

@@ -1,29 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Divider, getListKey, screenListProps } from '../../components';
-import { isPendingSync, joinDetails, type SeatRow } from '../../domain';
-import { useLibrary } from '../../hooks/useLibrary';
+import type { Room, SeatRow } from '../../domain';
 import { useScrollReset } from '../../hooks/useScrollReset';
-import { getShiftNames } from '../../i18n';
-import { MAX_FONT_SCALE, spacing } from '../../theme';
-import { describeEndDate } from '../students/studentStatusText';
+import { useToday } from '../../hooks/useToday';
+import { FloorPlan } from '../../shared/floorPlan/FloorPlan';
+import { MIN_TOUCH_SIZE } from '../../theme';
 import { SeatListRow } from './SeatListRow';
-import {
-  describeAvailability,
-  getSeatAppearance,
-  getTileCaptions,
-  joinHolderNames,
-} from './seatText';
-import { SeatTile, TILE_GAP, type SeatItemProps } from './SeatTile';
-
-/** Fits the word "Expiring" in a tile. */
-const MIN_CELL_WIDTH = 68;
+import { getSeatTile } from './seatText';
 
 interface SeatCollectionProps {
   rows: readonly SeatRow[];
-  layout: 'grid' | 'list';
+  isGrid: boolean;
+  /** `null` lays the grid out automatically. */
+  room: Room | null;
   /** While true, only occupied seats can be pressed. */
   isExchanging: boolean;
   selectedSeatId: string | undefined;
@@ -33,69 +25,64 @@ interface SeatCollectionProps {
   onPressSeat: (seatId: string) => void;
 }
 
+/** Lets the last seats scroll clear of the Attendance button. */
+function ButtonSpacer() {
+  return <View style={styles.spacer} />;
+}
+
 export function SeatCollection({
   rows,
-  layout,
+  isGrid,
+  room,
   isExchanging,
   selectedSeatId,
   filterKey,
   emptyState,
   onPressSeat,
 }: SeatCollectionProps) {
-  const { view, today } = useLibrary();
-  const { width, fontScale } = useWindowDimensions();
+  const today = useToday();
   const listRef = useScrollReset<SeatRow>(filterKey);
-  const isGrid = layout === 'grid';
-  const cellWidth = MIN_CELL_WIDTH * Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
-  const columnCount = isGrid ? Math.floor((width - 2 * spacing.gutter + TILE_GAP) / cellWidth) : 1;
+  const isDisabled = (row: SeatRow) => isExchanging && row.holders.length === 0;
 
-  function getItemProps(row: SeatRow): SeatItemProps {
-    const { summary, holders } = row;
-    const isSelected = summary.seat.id === selectedSeatId;
-    const isPending = isPendingSync(summary.seat) || summary.occupants.some(isPendingSync);
-    return {
-      summary,
-      appearance: getSeatAppearance(row),
-      isPendingSync: isPending,
-      isSelected,
-      isDisabled: isExchanging && holders.length === 0,
-      onPress: onPressSeat,
+  if (isGrid) {
+    const rowsBySeatId = new Map(rows.map((row) => [row.summary.seat.id, row]));
+    const getTile = (seatId: string) => {
+      const row = rowsBySeatId.get(seatId);
+      if (!row) return undefined;
+      return { ...getSeatTile(row, today, seatId === selectedSeatId), isDisabled: isDisabled(row) };
     };
+    return (
+      <FloorPlan
+        layout={room}
+        seats={rows.map(({ summary }) => summary.seat)}
+        getTile={getTile}
+        onPressTile={onPressSeat}
+        resetKey={filterKey}
+        footer={<ButtonSpacer />}
+        emptyState={emptyState}
+      />
+    );
   }
-
-  function renderTile({ item: row }: { item: SeatRow }) {
-    const [caption, note] = getTileCaptions(row);
-    return <SeatTile {...getItemProps(row)} caption={caption} note={note} />;
-  }
-
-  function renderListRow({ item: row }: { item: SeatRow }) {
-    const [holder, secondHolder] = row.holders;
-    const availability = describeAvailability(row, today);
-    if (!holder) return <SeatListRow {...getItemProps(row)} title={availability} subtitle="" />;
-    const subtitle = joinDetails([
-      row.holders.map(({ membership }) => getShiftNames(view, membership.shiftIds)).join(', '),
-      !secondHolder && describeEndDate(holder.studentSummary, today),
-      availability,
-    ]);
-    return <SeatListRow {...getItemProps(row)} title={joinHolderNames(row)} subtitle={subtitle} />;
-  }
-
   return (
     <FlashList
       {...screenListProps}
-      key={`${columnCount} ${getListKey(rows)}`}
+      key={getListKey(rows)}
       ref={listRef}
-      contentContainerStyle={isGrid ? styles.gridContent : screenListProps.contentContainerStyle}
       data={rows}
-      numColumns={columnCount}
       keyExtractor={(row) => row.summary.seat.id}
-      renderItem={isGrid ? renderTile : renderListRow}
-      ItemSeparatorComponent={isGrid ? undefined : Divider}
+      renderItem={({ item: row }) => (
+        <SeatListRow
+          row={row}
+          isSelected={row.summary.seat.id === selectedSeatId}
+          isDisabled={isDisabled(row)}
+          onPress={onPressSeat}
+        />
+      )}
+      ItemSeparatorComponent={Divider}
       ListEmptyComponent={emptyState}
+      ListFooterComponent={ButtonSpacer}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  gridContent: { paddingHorizontal: spacing.gutter - TILE_GAP / 2, paddingBottom: spacing.gutter },
-});
+const styles = StyleSheet.create({ spacer: { height: MIN_TOUCH_SIZE } });

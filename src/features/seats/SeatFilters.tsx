@@ -1,10 +1,18 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChipGroup, SyncBanner, TabStrip, Text } from '../../components';
-import { SEAT_STATUS_FILTERS, type SeatRow, type SeatStatusFilter, type Shift } from '../../domain';
+import {
+  canReadCollection,
+  listUnreservedMemberships,
+  SEAT_STATUS_FILTERS,
+  type SeatRow,
+  type SeatStatusFilter,
+  type Shift,
+} from '../../domain';
+import { useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
+import { useTileStyles } from '../../shared/floorPlan/tileStyles';
 import { spacing } from '../../theme';
-import { useSeatStyles } from './seatColors';
 
 export interface SeatFilter {
   /** `null` covers all shifts. */
@@ -14,27 +22,24 @@ export interface SeatFilter {
 
 const ALL_SHIFTS = 'all';
 
-function SeatLegend({ hasPartialSeats }: { hasPartialSeats: boolean }) {
-  const seatStyles = useSeatStyles();
+const OPTIONAL_FILTERS: readonly SeatStatusFilter[] = ['partial', 'toPay', 'inactive'];
+
+function SeatLegend() {
+  const tileStyles = useTileStyles();
+  const { library } = useLibrary();
+  const canReadDues = canReadCollection(useMember(), 'invoices');
   const entries = [
-    {
-      label: hasPartialSeats ? t('seats:legend.full') : t('seats:legend.taken'),
-      style: seatStyles.full,
-    },
-    ...(hasPartialSeats ? [{ label: t('seats:legend.partial'), style: seatStyles.partial }] : []),
-    { label: t('seats:expiring'), style: seatStyles.expiring },
-    { label: t('seats:free'), style: seatStyles.free },
+    { label: t(canReadDues ? 'floorPlan:paid' : 'seats:legend.taken'), style: tileStyles.paid },
+    { label: t('seats:expiring'), style: tileStyles.expiring },
+    ...(canReadDues ? [{ label: t('floorPlan:owes'), style: tileStyles.owing }] : []),
+    ...(library.graceDays > 0 ? [{ label: t('floorPlan:late'), style: tileStyles.late }] : []),
   ];
-  return (
-    <View aria-hidden style={styles.legend}>
-      {entries.map(({ label, style }) => (
-        <View key={label} style={styles.legendEntry}>
-          <View style={[styles.swatch, style]} />
-          <Text variant="caption">{label}</Text>
-        </View>
-      ))}
+  return entries.map(({ label, style }) => (
+    <View key={label} aria-hidden style={styles.legendEntry}>
+      <View style={[styles.swatch, style]} />
+      <Text variant="caption">{label}</Text>
     </View>
-  );
+  ));
 }
 
 interface SeatFiltersProps {
@@ -52,9 +57,12 @@ export function SeatFilters({
   hasLegend,
   onChange,
 }: SeatFiltersProps) {
+  const unreservedCount = useLibraryQuery(listUnreservedMemberships, filter.shiftId).length;
   const statusOptions = SEAT_STATUS_FILTERS.filter(
     (status) =>
-      status !== 'inactive' || rowsByStatus.inactive.length > 0 || filter.status === status,
+      !OPTIONAL_FILTERS.includes(status) ||
+      rowsByStatus[status].length > 0 ||
+      filter.status === status,
   ).map((status) => ({
     value: status,
     label: `${t(`seats:filter.${status}`)} ${rowsByStatus[status].length}`,
@@ -64,8 +72,8 @@ export function SeatFilters({
       {shifts.length > 0 && (
         <TabStrip
           tabs={[
-            { value: ALL_SHIFTS, label: t('seats:filter.allShifts') },
             ...shifts.map(({ id, name }) => ({ value: id, label: name })),
+            { value: ALL_SHIFTS, label: t('seats:filter.allShifts') },
           ]}
           value={filter.shiftId ?? ALL_SHIFTS}
           onChange={(value) =>
@@ -87,7 +95,14 @@ export function SeatFilters({
           onChange={(status) => onChange({ ...filter, status })}
         />
       </ScrollView>
-      {hasLegend && <SeatLegend hasPartialSeats={filter.shiftId === null && shifts.length > 1} />}
+      <View style={styles.legend}>
+        {hasLegend && <SeatLegend />}
+        {unreservedCount > 0 && (
+          <Text variant="captionStrong">
+            {t('floorPlan:unreservedCount', { studentCount: unreservedCount })}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
@@ -97,7 +112,7 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.sm,
   },

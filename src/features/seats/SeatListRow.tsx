@@ -1,57 +1,76 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, PendingSyncBadge, Pressable, Text } from '../../components';
-import { t } from '../../i18n';
+import { joinDetails, listSeatStudents, type SeatRow } from '../../domain';
+import { useLibrary } from '../../hooks/useLibrary';
+import { getShiftNames, t } from '../../i18n';
 import { spacing } from '../../theme';
-import { SEAT_TONES, useSeatStyles } from './seatColors';
-import { SelectionMark, SHORT_LABEL_LENGTH, type SeatItemProps } from './SeatTile';
+import { TILE_TONES, useTileStyles } from '../../shared/floorPlan/tileStyles';
+import { describeEndDate } from '../students/studentStatusText';
+import {
+  describeAvailability,
+  describeSeat,
+  isSeatPendingSync,
+  joinStudentNames,
+} from './seatText';
 import { ShiftMarks } from './ShiftMarks';
 
-export function SeatListRow({
-  summary,
-  appearance,
-  isPendingSync,
-  isSelected,
-  isDisabled,
-  onPress,
-  title,
-  subtitle,
-}: SeatItemProps & { title: string; subtitle: string }) {
-  const seatStyles = useSeatStyles();
-  const { id, label } = summary.seat;
-  const tone = SEAT_TONES[appearance];
-  const isExpiring = appearance === 'expiring';
+const SHORT_LABEL_LENGTH = 4;
+
+interface SeatListRowProps {
+  row: SeatRow;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onPress: (seatId: string) => void;
+}
+
+export function SeatListRow({ row, isSelected, isDisabled, onPress }: SeatListRowProps) {
+  const { view, today } = useLibrary();
+  const tileStyles = useTileStyles();
+  const { seat, takenShifts } = row.summary;
+  const { appearance: seatAppearance, description } = describeSeat(row, today);
+  const appearance = isSelected ? 'selected' : seatAppearance;
+  const tone = TILE_TONES[appearance];
+  const availability = describeAvailability(row, today);
+  const [student, secondStudent] = listSeatStudents(row);
+  const isPending = isSeatPendingSync(row);
+  const subtitle = student
+    ? joinDetails([
+        row.holders.map(({ membership }) => getShiftNames(view, membership.shiftIds)).join(', '),
+        !secondStudent && describeEndDate(student, today),
+        (secondStudent || appearance === 'owing') && appearance !== 'partial' && description,
+        availability,
+      ])
+    : row.trial && description;
   return (
     <Pressable
       disabled={isDisabled}
-      onPress={() => onPress(id)}
+      onPress={() => onPress(seat.id)}
       style={[styles.row, isDisabled && styles.disabled]}
     >
-      <View style={[styles.seat, seatStyles[appearance]]}>
+      <View style={[styles.seat, tileStyles[appearance]]}>
         <Text
-          variant={label.length > SHORT_LABEL_LENGTH ? 'captionStrong' : 'rowTitle'}
+          variant={seat.label.length > SHORT_LABEL_LENGTH ? 'captionStrong' : 'bodyStrong'}
           tone={tone}
           align="center"
         >
-          {label}
+          {seat.label}
         </Text>
-        {appearance !== 'inactive' && <ShiftMarks takenShifts={summary.takenShifts} tone={tone} />}
-        {isSelected && <SelectionMark />}
+        {seat.isActive && <ShiftMarks takenShifts={takenShifts} tone={tone} />}
       </View>
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={2}>
-          {title}
+          {student ? joinStudentNames(row) : availability}
         </Text>
-        {subtitle !== '' && (
+        {subtitle ? (
           <Text variant="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
-        )}
-        {(isSelected || isExpiring || isPendingSync) && (
+        ) : null}
+        {(isSelected || isPending) && (
           <View style={styles.badges}>
             {isSelected && <Badge tone="success" label={t('seats:selected')} />}
-            {isExpiring && <Badge tone="warning" label={t('common:studentStatus.expiring')} />}
-            {isPendingSync && <PendingSyncBadge />}
+            {isPending && <PendingSyncBadge />}
           </View>
         )}
       </View>

@@ -1,6 +1,6 @@
 import type { Dispatch } from 'react';
 
-import { filterSeatRows, listSeatRows, type Shift } from '../../domain';
+import { filterSeatRows, listSeatRows, type Floor, type Shift } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { usePreferences } from '../../hooks/useSession';
 import { SeatCollection } from './SeatCollection';
@@ -9,6 +9,7 @@ import { SeatsEmptyState } from './SeatsEmptyState';
 import type { SeatsAction, SeatsState } from './seatsState';
 
 interface SeatResultsProps extends SeatFilter, Pick<SeatsState, 'exchange'> {
+  floor: Floor;
   shifts: readonly Shift[];
   searchText: string;
   dispatch: Dispatch<SeatsAction>;
@@ -18,6 +19,7 @@ interface SeatResultsProps extends SeatFilter, Pick<SeatsState, 'exchange'> {
 
 /** The filters and the seats that match them. */
 export function SeatResults({
+  floor,
   shifts,
   shiftId,
   status,
@@ -29,7 +31,13 @@ export function SeatResults({
 }: SeatResultsProps) {
   const layout = usePreferences((state) => state.seatLayout);
   const rows = useLibraryQuery(listSeatRows, shiftId);
-  const rowsByStatus = filterSeatRows(rows, searchText);
+  // A search covers every room, so its matches have no plan to stand on.
+  const isSearching = searchText.trim() !== '';
+  const floorSeatIds = new Set(floor.seats.map(({ id }) => id));
+  const rowsByStatus = filterSeatRows(
+    isSearching ? rows : rows.filter(({ summary }) => floorSeatIds.has(summary.seat.id)),
+    searchText,
+  );
 
   function openSeat(seatId: string) {
     dispatch({ type: 'openSheet', sheet: { kind: 'detail', seatId } });
@@ -51,10 +59,11 @@ export function SeatResults({
       />
       <SeatCollection
         rows={rowsByStatus[status]}
-        layout={layout}
+        isGrid={layout === 'grid'}
+        room={isSearching ? null : floor.room}
         isExchanging={exchange !== null}
         selectedSeatId={exchange?.first?.seatId}
-        filterKey={`${shiftId}/${status}/${searchText}`}
+        filterKey={`${floor.id}/${shiftId}/${status}/${searchText}`}
         onPressSeat={exchange ? pickSeat : openSeat}
         emptyState={
           <SeatsEmptyState

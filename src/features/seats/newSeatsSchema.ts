@@ -25,7 +25,7 @@ export function describeExistingSeats(seats: readonly Seat[]): string {
     : sentence;
 }
 
-function describeLabelProblem(problem: SeatLabelProblem): string {
+export function describeLabelProblem(problem: SeatLabelProblem): string {
   switch (problem.code) {
     case 'empty':
       return t('seats:add.empty');

@@ -1,5 +1,8 @@
 import {
+  findMostUrgentStudent,
   getFirstName,
+  isPendingSync,
+  listSeatStudents,
   type LibraryView,
   type LocalDate,
   type SeatDetail,
@@ -14,41 +17,71 @@ import {
   getShiftNames,
   t,
 } from '../../i18n';
-
-export type SeatAppearance = SeatRow['occupancy'] | 'expiring';
-
-export function getSeatAppearance({ occupancy, holders }: SeatRow): SeatAppearance {
-  return holders.some(({ studentSummary }) => studentSummary.status === 'expiring')
-    ? 'expiring'
-    : occupancy;
-}
+import type { TileContent } from '../../shared/floorPlan/PlanTile';
+import {
+  describeStudent,
+  joinAriaLabel,
+  type StudentTileText,
+} from '../../shared/floorPlan/studentTile';
 
 function countFreeShifts({ summary }: SeatRow): number {
   return summary.takenShifts.filter((isTaken) => !isTaken).length;
 }
 
-/** The two short lines of a tile. An expiring holder is named before any other. */
-export function getTileCaptions(row: SeatRow): [string, string] {
-  const { occupancy, holders, nextBooking } = row;
-  if (occupancy === 'inactive') return [t('seats:tile.inactive'), ''];
-  const expiringHolder = holders.find(({ studentSummary }) => studentSummary.status === 'expiring');
-  const holder = expiringHolder ?? holders[0];
-  if (!holder)
-    return nextBooking
-      ? [t('seats:tile.booked'), formatDayAndMonth(nextBooking.startDate)]
-      : [t('seats:free'), ''];
-  const firstName = getFirstName(holder.studentSummary.student.name);
-  if (expiringHolder) return [firstName, t('seats:expiring')];
-  if (occupancy === 'partial')
-    return [firstName, t('seats:tile.freeShifts', { freeCount: countFreeShifts(row) })];
-  return [
-    firstName,
-    holders.length > 1 ? t('seats:tile.moreHolders', { otherCount: holders.length - 1 }) : '',
-  ];
+function describeEmptySeat({ occupancy, trial, nextBooking }: SeatRow): StudentTileText {
+  if (occupancy === 'inactive') {
+    const caption = t('seats:tile.inactive');
+    return { appearance: 'inactive', caption, description: caption };
+  }
+  if (trial) {
+    const description = t('floorPlan:trialOf', { name: trial.name });
+    return { appearance: 'held', caption: t('floorPlan:trial'), description };
+  }
+  if (!nextBooking)
+    return { appearance: 'free', caption: t('seats:free'), description: t('seats:free') };
+  const date = formatDayAndMonth(nextBooking.startDate);
+  const description = t('seats:picker.booked', { date });
+  return { appearance: 'free', caption: t('seats:tile.booked'), description };
 }
 
-export function joinHolderNames({ holders }: SeatRow): string {
-  return holders.map(({ studentSummary }) => studentSummary.student.name).join(', ');
+/** Of several students on a seat, the one who most needs attention decides. */
+export function describeSeat(row: SeatRow, today: LocalDate): StudentTileText {
+  const summary = findMostUrgentStudent(listSeatStudents(row));
+  if (!summary || row.occupancy === 'inactive') return describeEmptySeat(row);
+  const text = describeStudent(summary, today);
+  if (text.appearance !== 'paid' || row.occupancy !== 'partial') return text;
+  const caption = t('seats:tile.freeShifts', { freeCount: countFreeShifts(row) });
+  return { appearance: 'partial', caption, description: caption };
+}
+
+export function isSeatPendingSync({ summary }: SeatRow): boolean {
+  return isPendingSync(summary.seat) || summary.occupants.some(isPendingSync);
+}
+
+export function getSeatTile(row: SeatRow, today: LocalDate, isSelected: boolean): TileContent {
+  const { label } = row.summary.seat;
+  const { appearance, caption, description } = describeSeat(row, today);
+  const isPending = isSeatPendingSync(row);
+  return {
+    label,
+    caption,
+    appearance: isSelected ? 'selected' : appearance,
+    ariaLabel: joinAriaLabel([
+      label,
+      ...listSeatStudents(row).map(({ student }) => getFirstName(student.name)),
+      description,
+      isPending && t('common:pendingSync'),
+      isSelected && t('seats:selected'),
+    ]),
+    isChecked: isSelected,
+    isPendingSync: isPending,
+  };
+}
+
+export function joinStudentNames(row: SeatRow): string {
+  return listSeatStudents(row)
+    .map(({ student }) => student.name)
+    .join(', ');
 }
 
 /** Says what is free, or nothing for a seat that is fully taken. */

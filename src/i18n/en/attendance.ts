@@ -6,9 +6,9 @@ export const attendance = {
   progress: '{{presentCount}} of {{studentCount}}',
   allPresent: 'All present',
   clear: 'Clear',
-  hint: 'Tap each seat that has its student on it.',
-  savedHint: 'This round is saved. Tap a seat to correct it.',
-  draftHint: 'Not saved yet. Your marks stay on this phone if you leave.',
+  hint: 'Tap each student who is here.',
+  savedHint: 'Saved. Tap a seat to correct it.',
+  draftHint: 'Not saved yet. Kept on this phone.',
   withoutSeat: 'Without a seat',
   change: 'Change date, shift or room',
   'field.date': 'Date',
@@ -25,6 +25,7 @@ export const attendance = {
   'empty.title': 'Nobody to mark',
   'empty.message': 'No student has this room and shift on this date.',
   'actions.title': 'To act on',
+  'actions.shown': '{{shownCount}} of {{actionCount}}, the rest after saving',
   'actions.emptyTitle': 'Nothing to act on',
   'actions.emptyMessage': 'Nobody here is late or owing, and nobody has missed three rounds.',
   'actions.late_one': 'Here, {{count}} day late',
@@ -47,5 +48,4 @@ export const attendance = {
     'P is present in any round of the day, and A absent from all. A day without a round counts as neither.',
   'report.periodNote':
     'Counts days. A day without a round counts as neither present nor absent. Choose one month to see each day.',
-  'report.empty': 'No attendance',
 } as const;

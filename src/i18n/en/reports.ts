@@ -5,6 +5,8 @@ export const reports = {
   'tab.students': 'Students',
   'tab.fees': 'Fee collection',
   'tab.expenses': 'Expenses',
+  'tab.attendance': 'Attendance',
+  'empty.attendance': 'No attendance',
   'empty.students': 'No students',
   'empty.fees': 'No fees collected',
   'empty.expenses': 'No expenses',

@@ -8,9 +8,9 @@ export const attendance: Translation<'attendance'> = {
   progress: '{{studentCount}} में से {{presentCount}}',
   allPresent: 'सब हाज़िर',
   clear: 'सब हटाएँ',
-  hint: 'जिस सीट पर विद्यार्थी बैठा है, उस पर टैप करें।',
-  savedHint: 'यह हाज़िरी सेव है। सुधारने के लिए सीट पर टैप करें।',
-  draftHint: 'अभी सेव नहीं हुई। बाहर जाने पर भी निशान इस फ़ोन में रहेंगे।',
+  hint: 'जो हाज़िर है, उसकी सीट पर टैप करें।',
+  savedHint: 'सेव है। सुधारने के लिए सीट पर टैप करें।',
+  draftHint: 'अभी सेव नहीं हुई। निशान इस फ़ोन में रहेंगे।',
   withoutSeat: 'बिना तय सीट',
   change: 'तारीख, शिफ़्ट या कमरा बदलें',
   'field.date': 'तारीख',
@@ -27,6 +27,7 @@ export const attendance: Translation<'attendance'> = {
   'empty.title': 'हाज़िरी के लिए कोई नहीं',
   'empty.message': 'इस तारीख को इस कमरे और शिफ़्ट में कोई विद्यार्थी नहीं है।',
   'actions.title': 'इन पर ध्यान दें',
+  'actions.shown': '{{actionCount}} में से {{shownCount}}, बाकी सेव के बाद',
   'actions.emptyTitle': 'सब ठीक है',
   'actions.emptyMessage': 'आए हुए किसी की फ़ीस बाकी नहीं है, और कोई लगातार तीन बार गैरहाज़िर नहीं है।',
   'actions.late_one': 'हाज़िर, {{count}} दिन की देरी',
@@ -49,5 +50,4 @@ export const attendance: Translation<'attendance'> = {
     'P यानी दिन की किसी भी हाज़िरी में मौजूद, A यानी सब में गैरहाज़िर। जिस दिन हाज़िरी नहीं ली, वह नहीं गिना जाता।',
   'report.periodNote':
     'गिनती दिनों की है। जिस दिन हाज़िरी नहीं ली, वह नहीं गिना जाता। हर दिन देखने के लिए एक महीना चुनें।',
-  'report.empty': 'कोई हाज़िरी नहीं',
 };

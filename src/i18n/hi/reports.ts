@@ -7,6 +7,8 @@ export const reports: Translation<'reports'> = {
   'tab.students': 'विद्यार्थी',
   'tab.fees': 'जमा फ़ीस',
   'tab.expenses': 'खर्च',
+  'tab.attendance': 'हाज़िरी',
+  'empty.attendance': 'कोई हाज़िरी नहीं',
   'empty.students': 'कोई विद्यार्थी नहीं',
   'empty.fees': 'कोई फ़ीस जमा नहीं',
   'empty.expenses': 'कोई खर्च नहीं',

@@ -21,8 +21,8 @@ export function buildValueListHtml(
 
 export interface TableColumn {
   title: string;
-  /** `number` aligns right; both keep a cell on one line. */
-  format?: 'number' | 'nowrap';
+  /** `number` aligns right and `mark` is one or two characters wide. All keep a cell on one line. */
+  format?: 'number' | 'nowrap' | 'mark';
 }
 
 export interface TableRow {

@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+
+import { Panel, Text } from '../../components';
+import { getDayOfMonth, getRecentAttendance, type RecentAttendance } from '../../domain';
+import { useLibraryQuery } from '../../hooks/useLibrary';
+import { useToday } from '../../hooks/useToday';
+import { formatPeriod, formatRelativeDate, t } from '../../i18n';
+import { createThemedStyles } from '../../theme';
+
+const DAYS_PER_ROW = 14;
+
+function DayRow({ days }: Pick<RecentAttendance, 'days'>) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.row}>
+      {days.map(({ date, isPresent }) => (
+        <Text
+          key={date}
+          variant="tileCaption"
+          tone={isPresent ? 'onPrimary' : isPresent === null ? 'secondary' : 'error'}
+          align="center"
+          maxFontSizeMultiplier={1}
+          style={[styles.day, isPresent && styles.present, isPresent === false && styles.absent]}
+        >
+          {getDayOfMonth(date)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** The last four weeks. It renders nothing for a student who was in no round. */
+export function AttendancePanel({ studentId }: { studentId: string }) {
+  const today = useToday();
+  const attendance = useLibraryQuery(getRecentAttendance, studentId);
+  if (!attendance) return null;
+  const { days, presentCount, roundDayCount, lastSeenOn, unseenDayCount } = attendance;
+  const period = { startDate: days[0]?.date ?? today, endDate: today };
+  return (
+    <Panel label={t('attendance:title')} trailing={formatPeriod(period, today)}>
+      <View>
+        <Text variant="bodyStrong">
+          {t('attendance:panel.summary', { presentCount, count: roundDayCount })}
+        </Text>
+        {unseenDayCount !== null && (
+          <Text variant="secondaryStrong" tone="warning">
+            {t('attendance:actions.notSeen', { dayCount: unseenDayCount })}
+          </Text>
+        )}
+        {lastSeenOn && (
+          <Text variant="secondary">
+            {t('attendance:panel.lastSeen', { date: formatRelativeDate(lastSeenOn, today) })}
+          </Text>
+        )}
+      </View>
+      <DayRow days={days.slice(0, DAYS_PER_ROW)} />
+      <DayRow days={days.slice(DAYS_PER_ROW)} />
+      <Text variant="caption">{t('attendance:panel.legend')}</Text>
+    </Panel>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', gap: 2 },
+  day: { flex: 1, paddingVertical: 3, borderWidth: 1, borderColor: colors.surface },
+  present: { backgroundColor: colors.success, borderColor: colors.success },
+  absent: { borderColor: colors.error },
+}));

@@ -69,7 +69,7 @@ function checkUnpaidSale(
     agreedPrice ||
     invoice.discountPaise > 0 ||
     invoice.earlierDuePaise ||
-    invoice.charges?.length
+    invoice.charges?.some(({ kind }) => kind !== 'locker')
   )
     return rejectWith({ code: 'permissionDenied', requirement: 'fees' });
   const registrationFeePaise = isFirstAdmission ? terms.plan.registrationFeePaise : 0;

@@ -1,3 +1,4 @@
+import { DEFAULT_TENDER_CHOICE, restoreTenderChoice } from '../billing/tenders';
 import { type LocalDate } from '../common/dates';
 import { formatAmountText, formatOptionalAmountText } from '../common/money';
 import type { Plan } from '../plans/records';
@@ -92,14 +93,22 @@ export function restoreBillingEntries(
   { membership, invoice, payment, agreedPrice }: Enrolment,
 ): BillingEntries {
   const isQuotedFee = quoteFields(view, studentId, membership)?.feePaise === invoice.feePaise;
+  const { charges = [] } = invoice;
   return {
     keepsPrice: agreedPrice ? agreedPrice.pricePaise !== null : null,
     feeText: isQuotedFee ? null : formatAmountText(invoice.feePaise),
     registrationFeePaise: invoice.registrationFeePaise || null,
     hasRegistrationFee: invoice.registrationFeePaise > 0,
+    hasLockerCharge: charges.some(({ kind }) => kind === 'locker'),
+    charges: charges
+      .filter(({ kind }) => kind === 'other')
+      .map(({ name, amountPaise }) => ({ name, amountText: formatAmountText(amountPaise) })),
+    depositText: formatOptionalAmountText(payment?.depositPaise ?? 0),
+    hasEarlierDues: payment?.dues !== undefined,
+    advancePaise: payment?.advancePaise ?? 0,
     discountText: formatOptionalAmountText(invoice.discountPaise),
     paidText: payment ? formatAmountText(payment.amountPaise) : '',
-    mode: payment?.mode ?? 'cash',
+    tender: payment ? restoreTenderChoice(payment) : DEFAULT_TENDER_CHOICE,
     paidOn: payment?.paidOn ?? null,
   };
 }

@@ -1,8 +1,13 @@
-import type { LocalDate } from '../common/dates';
+import { listOpenInvoices, splitInvoiceAmount } from '../billing/invoices';
+import type { Invoice } from '../billing/records';
+import { countPeriodDays, type LocalDate, type Period } from '../common/dates';
+import { getHeldBalances, type HeldBalances } from '../heldMoney/heldBalances';
 import { getStudentSummary } from '../students/studentRoster';
 import type { LibraryView } from '../view/LibraryView';
 import { getRepeatChoices } from './enrolmentDefaults';
+import { findMembershipInvoice } from './memberships';
 import { getSaleTerms, quoteSale, type SaleQuote } from './saleQuote';
+import { getStudentRecords } from './studentRecords';
 
 /** One more period as the Renew sheet offers it. `null` for a left student, or without a price. */
 export function getRenewalQuote(
@@ -17,4 +22,43 @@ export function getRenewalQuote(
   if (!plan) return null;
   const quote = quoteSale(getSaleTerms(view, studentId, { ...choices, plan }), { periodCount: 1 });
   return quote.planPricePaise === null ? null : quote;
+}
+
+/** The fee of the student's last invoice, and its dates. */
+export type LastFee = Period & { feePaise: number };
+
+/** What a sale has to know about the student's money. */
+export interface SaleAccount {
+  /** The oldest first. */
+  openInvoices: Invoice[];
+  held: HeldBalances;
+  lastFee: LastFee | null;
+}
+
+export function getSaleAccount(
+  view: LibraryView,
+  today: LocalDate,
+  studentId: string,
+): SaleAccount {
+  const records = getStudentRecords(view, studentId);
+  const latest = getStudentSummary(view, today, studentId)?.latestMembership;
+  const invoice = latest && findMembershipInvoice(records, latest);
+  return {
+    openInvoices: listOpenInvoices(records.invoices),
+    held: getHeldBalances(records.payments),
+    lastFee: invoice
+      ? {
+          startDate: invoice.startDate,
+          endDate: invoice.endDate,
+          feePaise: splitInvoiceAmount(invoice).feePaise,
+        }
+      : null,
+  };
+}
+
+/** Whether `lastFee` was other than the quoted price would have made it. */
+export function isLastFeeDifferent(lastFee: LastFee, quote: SaleQuote): boolean {
+  const periodDays = countPeriodDays(quote) / (quote.periodCount ?? 1);
+  const periodCount = Math.max(1, Math.round(countPeriodDays(lastFee) / periodDays));
+  return lastFee.feePaise !== periodCount * quote.pricePaise;
 }

@@ -1,3 +1,5 @@
+import { sumCharges } from '../billing/invoiceLines';
+import type { Charge } from '../billing/records';
 import { getDayOfMonth } from '../common/dates';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectWith, type Rejected } from '../mutations/rejections';
@@ -13,25 +15,36 @@ export async function readSaleTerms(
   { studentId, shiftIds, startDate }: Membership,
   plan: Plan,
 ): Promise<SaleTerms> {
-  const [student, memberships, plans] = await Promise.all([
+  const [student, memberships, [locker = null], plans] = await Promise.all([
     recordReader.getRecord('students', studentId),
     recordReader.listStudentRecords('memberships', studentId),
+    recordReader.listStudentRecords('lockers', studentId),
     // Only a start on the first of a month can have another billing day.
     getDayOfMonth(startDate) === 1 ? recordReader.listAll('plans') : [],
   ]);
   const billingDay = findBillingDay(memberships, plans, startDate);
-  return { plan, shiftIds, startDate, billingDay, agreedPrice: student?.agreedPrice ?? null };
+  return {
+    plan,
+    shiftIds,
+    startDate,
+    billingDay,
+    locker,
+    agreedPrice: student?.agreedPrice ?? null,
+  };
 }
 
 /** A member without `fees` bills a quote of whole periods, and gives no more days than it has. */
 export function checkQuotedSale(
   terms: SaleTerms,
   { endDate }: Membership,
-  { feePaise }: { feePaise: number },
+  { feePaise, charges }: { feePaise: number; charges?: Charge[] },
 ): Rejected | null {
   const quotes = listPeriodCounts(terms).map((periodCount) => quoteSale(terms, { periodCount }));
   if (quotes[0]?.planPricePaise === null) return rejectWith({ code: 'planPriceMissing' });
-  const quote = quotes.findLast((candidate) => candidate.feePaise === feePaise);
+  const quote = quotes.findLast(
+    (candidate) =>
+      candidate.feePaise === feePaise && candidate.totalPaise === feePaise + sumCharges(charges),
+  );
   if (!quote) return rejectWith({ code: 'priceMismatch' });
   return endDate > quote.endDate
     ? rejectWith({ code: 'periodAboveInvoice', latestEndDate: quote.endDate })

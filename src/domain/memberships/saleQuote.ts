@@ -1,4 +1,7 @@
+import type { Charge } from '../billing/records';
 import type { LocalDate, Period } from '../common/dates';
+import { calculateLockerChargePaise, findStudentLocker } from '../lockers/lockers';
+import type { Locker } from '../lockers/records';
 import { getPlanPricePaise } from '../plans/plans';
 import type { Plan } from '../plans/records';
 import { hasSameShifts } from '../plans/shifts';
@@ -17,6 +20,7 @@ export interface SaleTerms extends PeriodSeries {
   plan: Plan;
   shiftIds: string[];
   agreedPrice: AgreedPrice | null;
+  locker: Locker | null;
 }
 
 export interface SaleQuote extends Period {
@@ -28,7 +32,9 @@ export interface SaleQuote extends Period {
   /** The price of one period: the agreed one, or else the plan's. */
   pricePaise: number;
   feePaise: number;
-  /** The fee and the recurring charges. */
+  /** `null` without a locker, or with a free one. */
+  lockerCharge: Charge | null;
+  /** The fee and the locker's charge. */
   totalPaise: number;
 }
 
@@ -38,6 +44,17 @@ export function findAgreedPricePaise(
 ): number | null {
   const isMatch = agreedPrice?.planId === planId && hasSameShifts(agreedPrice.shiftIds, shiftIds);
   return isMatch ? agreedPrice.pricePaise : null;
+}
+
+function quoteLocker(terms: SaleTerms, endDate: LocalDate): Charge | null {
+  const { locker, plan } = terms;
+  if (!locker) return null;
+  const amountPaise = calculateSeriesPaise(
+    terms,
+    endDate,
+    calculateLockerChargePaise(locker, plan),
+  );
+  return amountPaise > 0 ? { kind: 'locker', name: locker.label, amountPaise } : null;
 }
 
 /** What a sale costs. The forms, the Renew buttons, the forecast and the server all ask here. */
@@ -52,6 +69,7 @@ export function quoteSale(
   const agreedPricePaise = findAgreedPricePaise(terms.agreedPrice, { planId: plan.id, shiftIds });
   const pricePaise = agreedPricePaise ?? planPricePaise ?? 0;
   const feePaise = calculateSeriesPaise(terms, endDate, pricePaise);
+  const lockerCharge = quoteLocker(terms, endDate);
   return {
     startDate,
     endDate,
@@ -60,7 +78,8 @@ export function quoteSale(
     agreedPricePaise,
     pricePaise,
     feePaise,
-    totalPaise: feePaise,
+    lockerCharge,
+    totalPaise: feePaise + (lockerCharge?.amountPaise ?? 0),
   };
 }
 
@@ -76,5 +95,6 @@ export function getSaleTerms(
     startDate,
     billingDay: findBillingDay(memberships, view.listRecords('plans'), startDate),
     agreedPrice: view.getRecord('students', studentId)?.agreedPrice ?? null,
+    locker: findStudentLocker(view, studentId),
   };
 }

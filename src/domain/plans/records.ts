@@ -35,7 +35,7 @@ export const planFieldsSchema = z.strictObject({
   registrationFeePaise: amountPaiseSchema,
   /** Its memberships hold no seat. */
   isUnreserved: z.boolean().optional(),
-  /** Asked of a student who has no deposit yet. */
+  /** Proposed at an admission or a rejoin. */
   depositPaise: amountPaiseSchema.optional(),
 });
 

@@ -5,7 +5,7 @@ import type { EnrolmentForm } from './useEnrolmentForm';
 
 interface BillingAmountFieldProps extends Pick<
   TextFieldProps,
-  'label' | 'hint' | 'placeholder' | 'returnKeyType'
+  'label' | 'hint' | 'placeholder' | 'returnKeyType' | 'autoFocus'
 > {
   form: EnrolmentForm;
   name: keyof BillingDraft['errors'];

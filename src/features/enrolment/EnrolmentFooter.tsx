@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Footer, Text } from '../../components';
 import { formatRupees, type BillingDraft } from '../../domain';
-import { formatPaymentPhrase, t } from '../../i18n';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
+import { describeTender } from './billText';
 
 interface EnrolmentFooterProps {
   label: string;
@@ -17,7 +18,8 @@ interface EnrolmentFooterProps {
 
 /** States what a save will record. */
 function BillingSummary({ billing }: { billing: BillingDraft }) {
-  const { totalPaise, paidPaise, duePaise, mode, isValid } = billing;
+  const { toCollectPaise, paidPaise, duePaise, isValid } = billing;
+  const { mode } = billing.tender;
   if (!isValid) {
     return (
       <Text variant="secondaryStrong" tone="error">
@@ -28,7 +30,7 @@ function BillingSummary({ billing }: { billing: BillingDraft }) {
   return (
     <View aria-live="polite">
       <Text variant="amount">
-        {t('enrolment:footer.total', { amount: formatRupees(totalPaise) })}
+        {t('enrolment:footer.total', { amount: formatRupees(toCollectPaise) })}
       </Text>
       <Text variant="caption" tone={paidPaise > 0 ? 'success' : 'secondary'}>
         {paidPaise > 0
@@ -50,16 +52,17 @@ export function EnrolmentFooter(props: EnrolmentFooterProps) {
     onSavePaidInFull &&
     billing?.isValid &&
     !billing.isPaidAmountTyped &&
-    billing.totalPaise > 0
+    billing.toCollectPaise > 0
   ) {
-    const fullPayment = { amountPaise: billing.totalPaise, mode: billing.mode };
     return (
       <Footer error={error}>
         <View style={styles.row}>
           <Button variant="outline" label={t('enrolment:footer.saveUnpaid')} onPress={onSave} />
           <Button
             variant="accent"
-            label={t('enrolment:footer.record', { payment: formatPaymentPhrase(fullPayment) })}
+            label={t('enrolment:footer.record', {
+              payment: describeTender(billing, billing.toCollectPaise),
+            })}
             onPress={onSavePaidInFull}
             style={styles.fill}
           />

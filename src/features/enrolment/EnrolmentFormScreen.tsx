@@ -8,8 +8,8 @@ import { PaymentDateField } from '../../shared/payments/PaymentDateField';
 import type { RejectedEntry } from '../../sync';
 import { UnrecordedAmountBanner } from '../fees/UnrecordedAmountBanner';
 import { EnrolmentFooter } from './EnrolmentFooter';
-import { EnrolmentQrPanel } from './EnrolmentQrPanel';
 import { MembershipSection } from './MembershipSection';
+import { TenderField } from './PaidFields';
 import { PaymentSection } from './PaymentSection';
 import type { EnrolmentFormState } from './useEnrolmentForm';
 
@@ -68,6 +68,7 @@ export function EnrolmentSections(props: EnrolmentSectionsProps) {
 
   function resetCharges() {
     form.setValue('billing.feeText', null);
+    form.setValue('billing.keepsPrice', null);
     form.setValue('billing.registrationFeePaise', null);
   }
 
@@ -85,22 +86,12 @@ function EnrolmentPayment({ state, studentName, isPaidInFullByDefault }: Enrolme
   const { form, billing, paidOn, correctedPayment } = state;
   if (!hasFeeAccess) return <Banner message={t('enrolment:payment.issuedUnpaid')} />;
 
-  const defaultPaidPaise = isPaidInFullByDefault ? billing.totalPaise : 0;
+  const defaultPaidPaise = isPaidInFullByDefault ? billing.toCollectPaise : 0;
   const recordedPaise = billing.isPaidAmountTyped ? billing.paidPaise : defaultPaidPaise;
-  // The money of a corrected payment has already arrived.
-  const hasQrCode =
-    billing.mode === 'upi' && billing.isValid && recordedPaise > 0 && !correctedPayment;
   return (
     <>
-      <PaymentSection
-        form={form}
-        billing={billing}
-        paidOn={paidOn}
-        defaultPaidPaise={defaultPaidPaise}
-      />
-      {hasQrCode && (
-        <EnrolmentQrPanel form={form} amountPaise={recordedPaise} studentName={studentName} />
-      )}
+      <PaymentSection state={state} defaultPaidPaise={defaultPaidPaise} />
+      <TenderField state={state} amountPaise={recordedPaise} studentName={studentName} />
       {recordedPaise > 0 && (
         <PaymentDateField
           label={t('enrolment:payment.date')}

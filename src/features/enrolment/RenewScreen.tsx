@@ -1,23 +1,22 @@
 import { router } from 'expo-router';
 
-import {
-  Banner,
-  EmptyState,
-  FormChipGroup,
-  Header,
-  RecordNotFoundScreen,
-  Screen,
-} from '../../components';
-import { addDaysToDate, getRepeatChoices, type StudentSummary } from '../../domain';
+import { EmptyState, Header, RecordNotFoundScreen, Screen } from '../../components';
+import { getRepeatChoices, type StudentSummary } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
-import { formatDate, t } from '../../i18n';
+import { t } from '../../i18n';
 import { EnrolmentFormScreen, EnrolmentSections } from './EnrolmentFormScreen';
-import { buildFormHref, parseSeatPreset, type FormParameters } from './formRoutes';
+import {
+  buildFormHref,
+  parsePeriodPreset,
+  parseSeatPreset,
+  type FormParameters,
+} from './formRoutes';
+import { RenewalStart } from './RenewalStart';
 import { ArchivedPlanBanner, StudentPanel } from './StudentPanel';
 import { getCorrectedEnrolment, getEnrolmentValues, useEnrolmentForm } from './useEnrolmentForm';
-import { useEnrolmentSnackbar } from './useEnrolmentSnackbar';
 import { useOpeningSummary } from './useOpeningSummary';
+import { useRenewalSave } from './useRenewalSave';
 
 function RenewForm({
   summary,
@@ -27,7 +26,6 @@ function RenewForm({
   parameters: FormParameters;
 }) {
   const { view, today } = useLibrary();
-  const showEnrolmentSnackbar = useEnrolmentSnackbar();
   const rejectedEntry = useCorrectedEntry(parameters.correct);
   const correctedEntry = getCorrectedEnrolment(rejectedEntry) && rejectedEntry;
   const { student, latestMembership } = summary;
@@ -35,30 +33,16 @@ function RenewForm({
   const state = useEnrolmentForm({
     studentId: student.id,
     correctedEntry,
+    isRenewal: true,
     getInitialValues: () =>
-      getEnrolmentValues(
-        view,
-        student.id,
-        correctedEntry,
-        getRepeatChoices(view, today, latestMembership, parseSeatPreset(parameters)),
-      ),
+      getEnrolmentValues(view, student.id, correctedEntry, {
+        ...getRepeatChoices(view, today, latestMembership, parseSeatPreset(parameters)),
+        ...parsePeriodPreset(parameters),
+      }),
   });
 
-  function saveRenewal(paidPaise: number) {
-    return state.submitForm(async (fields) => {
-      const input = { studentId: student.id, ...state.buildEnrolment(fields, paidPaise) };
-      if (!(await state.saveForm({ type: 'renewMembership', input }))) return;
-      showEnrolmentSnackbar(
-        t('enrolment:renew.saved', { name: student.name, date: formatDate(fields.endDate, today) }),
-        student.id,
-        input,
-      );
-      state.leaveScreen();
-    });
-  }
+  const saveRenewal = useRenewalSave(state, student, () => state.leaveScreen());
 
-  const { endDate } = state.membership;
-  const continuationDate = latestMembership ? addDaysToDate(latestMembership.endDate, 1) : today;
   return (
     <EnrolmentFormScreen
       title={t('enrolment:renew.title')}
@@ -66,7 +50,9 @@ function RenewForm({
       state={state}
       correctedEntry={correctedEntry}
       onSave={() => saveRenewal(state.billing.paidPaise)}
-      onSavePaidInFull={correctedEntry ? undefined : () => saveRenewal(state.billing.totalPaise)}
+      onSavePaidInFull={
+        correctedEntry ? undefined : () => saveRenewal(state.billing.toCollectPaise)
+      }
     >
       <StudentPanel summary={summary} />
       <ArchivedPlanBanner summary={summary} />
@@ -75,28 +61,7 @@ function RenewForm({
         studentName={student.name}
         isPaidInFullByDefault={!correctedEntry}
       >
-        {continuationDate < today && (
-          <FormChipGroup
-            control={state.form.control}
-            name="membership.startDate"
-            label={t('enrolment:renew.start')}
-            options={[
-              { value: today, label: t('enrolment:renew.startToday') },
-              {
-                value: continuationDate,
-                label: t('enrolment:renew.continueFrom', {
-                  date: formatDate(continuationDate, today),
-                }),
-              },
-            ]}
-          />
-        )}
-        {endDate < today && (
-          <Banner
-            tone="warning"
-            message={t('enrolment:membership.alreadyEnded', { date: formatDate(endDate, today) })}
-          />
-        )}
+        <RenewalStart state={state} latestMembership={latestMembership} />
       </EnrolmentSections>
     </EnrolmentFormScreen>
   );

@@ -14,6 +14,6 @@ export function describeAmountError(
   fieldName: keyof BillingDraft['errors'],
 ): string | undefined {
   const error = billing.errors[fieldName];
-  const limitPaise = error === 'paidAboveTotal' ? billing.totalPaise : LIMITS.amountPaise;
+  const limitPaise = error === 'paidAboveTotal' ? billing.toCollectPaise : LIMITS.amountPaise;
   return error && t(`enrolment:error.${error}`, { amount: formatRupees(limitPaise) });
 }

@@ -1,9 +1,12 @@
-import type { SeatPreset } from '../../domain';
+import { dateSchema, type SeatPreset } from '../../domain';
 
 /** The query parameters of a form's route. */
 export interface FormParameters {
   seatId?: string;
   shiftId?: string;
+  /** The choices that the Renew sheet hands to the full form. */
+  periodCount?: string;
+  startDate?: string;
   /** The `mutationId` of the "Not saved" entry to correct. */
   correct?: string;
 }
@@ -13,9 +16,21 @@ const FULL_DAY_PARAMETER = 'fullDay';
 
 export function buildFormHref(
   pathname: string,
-  { seatId, shiftId, correct }: SeatPreset & Pick<FormParameters, 'correct'>,
+  {
+    seatId,
+    shiftId,
+    periodCount,
+    startDate,
+    correct,
+  }: SeatPreset & Omit<FormParameters, 'shiftId'>,
 ): string {
-  const parameters = { seatId, shiftId: shiftId === null ? FULL_DAY_PARAMETER : shiftId, correct };
+  const parameters = {
+    seatId,
+    shiftId: shiftId === null ? FULL_DAY_PARAMETER : shiftId,
+    periodCount,
+    startDate,
+    correct,
+  };
   const query = Object.entries(parameters)
     .flatMap(([name, value]) => (value ? [`${name}=${encodeURIComponent(value)}`] : []))
     .join('&');
@@ -24,4 +39,12 @@ export function buildFormHref(
 
 export function parseSeatPreset({ seatId, shiftId }: FormParameters): SeatPreset {
   return { seatId, shiftId: shiftId === FULL_DAY_PARAMETER ? null : shiftId || undefined };
+}
+
+export function parsePeriodPreset({ periodCount, startDate }: FormParameters) {
+  const parsedDate = dateSchema.safeParse(startDate).data;
+  return {
+    periodCount: Math.trunc(Number(periodCount)) || 1,
+    ...(parsedDate && { startDate: parsedDate }),
+  };
 }

@@ -1,24 +1,39 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  useFormState,
+  useWatch,
+  type FieldPath,
+  type UseFormReturn,
+} from 'react-hook-form';
 
 import {
+  buildPaymentAct,
   calculateBillingDraft,
   DEFAULT_BILLING_ENTRIES,
   getEarlierDate,
   getMembershipDraft,
+  getPriceOffer,
+  getSaleAccount,
+  resolveTender,
   restoreBillingEntries,
   restoreMembershipChoices,
+  type AmountFieldName,
+  type BillingEntries,
   type Enrolment,
   type LibraryView,
   type MembershipChoices,
+  type MembershipDraft,
   type MembershipDraftRequest,
   type MembershipFields,
+  type Mutation,
 } from '../../domain';
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
 import { useServices } from '../../hooks/useServices';
 import type { RejectedEntry } from '../../sync';
 import { createStudentSchema, enrolmentValuesSchema, type EnrolmentValues } from './formSchemas';
@@ -33,6 +48,8 @@ interface EnrolmentFormOptions extends Omit<
   correctedEntry: RejectedEntry | undefined;
   /** Only a first admission has a registration fee. */
   isFirstAdmission?: boolean;
+  /** A renewal also collects the earlier dues. */
+  isRenewal?: boolean;
   /** `false` when the form bills nothing, so that its amounts cannot block the save. */
   hasBilling?: boolean;
   /** The initial values hold input that is stored nowhere else. */
@@ -42,7 +59,6 @@ interface EnrolmentFormOptions extends Omit<
 }
 
 const MEMBERSHIP_FIELD_NAMES = ['planId', 'shiftIds', 'seatId', 'endDate'] as const;
-const BILLING_FIELD_NAMES = ['feeText', 'discountText', 'paidText'] as const;
 
 export function getCorrectedEnrolment(correctedEntry?: RejectedEntry): Enrolment | undefined {
   const input = correctedEntry?.entry.input;
@@ -79,25 +95,45 @@ function useRecordIds(correctedEntry: RejectedEntry | undefined) {
   return recordIds;
 }
 
-/** The state that admission, renewal, rejoin and the membership editor share. */
-export function useEnrolmentForm(options: EnrolmentFormOptions) {
+function useBilling(
+  entries: BillingEntries,
+  { plan, quote }: MembershipDraft,
+  { studentId, isFirstAdmission, isRenewal }: EnrolmentFormOptions,
+) {
+  const hasFeeAccess = useAccess('fees');
+  const { snapshot: account, refreshSnapshot } = useQuerySnapshot(getSaleAccount, studentId);
+  const billing = calculateBillingDraft(hasFeeAccess ? entries : DEFAULT_BILLING_ENTRIES, {
+    feePaise: quote?.feePaise ?? 0,
+    registrationFeePaise: isFirstAdmission ? (plan?.registrationFeePaise ?? 0) : 0,
+    lockerCharge: quote?.lockerCharge,
+    // A deposit is proposed on joining. A renewal takes one only when it is typed.
+    depositPaise: isRenewal ? 0 : Math.max(0, (plan?.depositPaise ?? 0) - account.held.deposit),
+    openInvoices: isRenewal ? account.openInvoices : [],
+    heldAdvancePaise: account.held.advance,
+  });
+  const canKeepPrice = hasFeeAccess && quote !== null && !billing.errors.feeText;
+  const priceOffer = canKeepPrice
+    ? getPriceOffer(quote, billing.feePaise, entries.keepsPrice)
+    : null;
+  return { billing, priceOffer, lastFee: account.lastFee, refreshAccount: refreshSnapshot };
+}
+
+/** The state that the Renew sheet and the forms share. */
+export function useEnrolment(options: EnrolmentFormOptions) {
   const { studentId, previous, seatAssignedOn, isReleased, correctedEntry } = options;
-  const { isFirstAdmission = false, hasBilling = true, hasUnsavedValues = false } = options;
+  const { hasBilling = true, isEdit = false } = options;
   const { view, today } = useLibrary();
   const hasFeeAccess = useAccess('fees');
   const recordIds = useRecordIds(correctedEntry);
+  const confirmSeat = useSeatConfirmation();
   const [defaultValues] = useState(options.getInitialValues);
 
   const student = createStudentSchema(view, today, { studentId, isLeft: isReleased }).optional();
   const resolver = zodResolver(enrolmentValuesSchema.extend({ student }));
   const form = useForm<EnrolmentValues>({ resolver, defaultValues });
   const { control } = form;
-  useDateRollover(form, 'membership.startDate', !options.isEdit && !correctedEntry);
-  const { isDirty } = useFormState({ control });
-  const leaveScreen = useDiscardGuard(isDirty || hasUnsavedValues);
-  const { saveForm, saveError } = useFormSave(correctedEntry);
-
-  const confirmSeat = useSeatConfirmation();
+  useDateRollover(form, 'membership.startDate', !isEdit && !correctedEntry);
+  const { saveForm: saveMutation, saveError } = useFormSave(correctedEntry);
 
   const choices = useWatch({ control, name: 'membership' });
   const membership = useLibraryQuery(getMembershipDraft, {
@@ -110,10 +146,7 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
   });
 
   const entries = useWatch({ control, name: 'billing' });
-  const billing = calculateBillingDraft(hasFeeAccess ? entries : DEFAULT_BILLING_ENTRIES, {
-    feePaise: membership.quote?.feePaise ?? 0,
-    registrationFeePaise: isFirstAdmission ? (membership.plan?.registrationFeePaise ?? 0) : 0,
-  });
+  const { billing, priceOffer, lastFee, refreshAccount } = useBilling(entries, membership, options);
 
   const correctedEnrolment = getCorrectedEnrolment(correctedEntry);
   const correctedPayment = correctedEnrolment?.payment ?? null;
@@ -123,62 +156,81 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
   function buildPayment(amountPaise: number): Enrolment['payment'] {
     // A member who has lost `fees` gets a refusal, and the entry keeps its money.
     if (!hasFeeAccess) return correctedPayment;
-    if (amountPaise === 0) return null;
-    return {
-      id: recordIds.paymentId,
-      amountPaise,
-      mode: billing.mode,
-      paidOn,
-      note: correctedPayment?.note ?? '',
-    };
+    const tender = resolveTender(billing.tender, amountPaise);
+    const note = correctedPayment?.note ?? '';
+    const id = recordIds.paymentId;
+    return tender && buildPaymentAct(billing.bill, { id, amountPaise, paidOn, note, ...tender });
   }
 
   function buildEnrolment(fields: MembershipFields, paidPaise?: number): Enrolment {
-    const { feePaise, registrationFeePaise, discountPaise } = billing;
+    const { feePaise, registrationFeePaise, discountPaise, charges } = billing;
     const earlierDuePaise = Math.min(correctedEnrolment?.invoice.earlierDuePaise ?? 0, feePaise);
     return {
       membership: { id: recordIds.membershipId, ...fields },
+      ...(priceOffer?.change && { agreedPrice: priceOffer.change }),
       invoice: {
         id: recordIds.invoiceId,
         feePaise,
         registrationFeePaise,
         discountPaise,
+        ...(charges.length > 0 && { charges }),
         ...(earlierDuePaise > 0 && { earlierDuePaise }),
       },
       payment: buildPayment(paidPaise ?? billing.paidPaise),
     };
   }
 
-  async function confirmFields(fields: MembershipFields) {
-    return isReleased || confirmSeat({ studentId, ...fields });
+  function findInvalidField(paidPaise: number): FieldPath<EnrolmentValues> | null {
+    const choiceName = MEMBERSHIP_FIELD_NAMES.find((name) => membership.errors[name]);
+    if (choiceName) return `membership.${choiceName}`;
+    if (!hasBilling) return null;
+    const [amountName] = Object.keys(billing.errors) as AmountFieldName[];
+    if (amountName) return `billing.${amountName}`;
+    return resolveTender(billing.tender, paidPaise) ? null : 'billing.tender';
   }
 
   /** Calls `onValid`, or scrolls to the first field with an error. */
   function submitForm(
     onValid: (fields: MembershipFields, values: EnrolmentValues) => Promise<void>,
+    paidPaise?: number,
   ) {
     return form.handleSubmit(async (values) => {
-      const membershipFieldName = MEMBERSHIP_FIELD_NAMES.find((name) => membership.errors[name]);
-      const billingFieldName = BILLING_FIELD_NAMES.find((name) => billing.errors[name]);
-      if (membershipFieldName) form.setFocus(`membership.${membershipFieldName}`);
-      else if (billingFieldName && hasBilling) form.setFocus(`billing.${billingFieldName}`);
-      else if (membership.fields && (await confirmFields(membership.fields)))
-        await onValid(membership.fields, values);
+      const { fields } = membership;
+      const invalidField = findInvalidField(paidPaise ?? billing.paidPaise);
+      if (invalidField) form.setFocus(invalidField);
+      else if (fields && (isReleased || (await confirmSeat({ studentId, ...fields }))))
+        await onValid(fields, values);
     })();
+  }
+
+  /** A refusal can mean that the dues or the advance have changed, so they are read again. */
+  async function saveForm(mutation: Mutation): Promise<boolean> {
+    const isSaved = await saveMutation(mutation);
+    if (!isSaved) refreshAccount();
+    return isSaved;
   }
 
   return {
     form,
     membership,
     billing,
+    priceOffer,
+    lastFee,
     paidOn,
     correctedPayment,
     saveError,
     buildEnrolment,
     submitForm,
     saveForm,
-    leaveScreen,
   };
+}
+
+/** `useEnrolment` for a route, which asks before typed input is discarded. */
+export function useEnrolmentForm(options: EnrolmentFormOptions) {
+  const state = useEnrolment(options);
+  const { isDirty } = useFormState({ control: state.form.control });
+  const leaveScreen = useDiscardGuard(isDirty || options.hasUnsavedValues === true);
+  return { ...state, leaveScreen };
 }
 
 /**
@@ -187,4 +239,4 @@ export function useEnrolmentForm(options: EnrolmentFormOptions) {
  */
 export type EnrolmentForm = UseFormReturn<EnrolmentValues>;
 
-export type EnrolmentFormState = ReturnType<typeof useEnrolmentForm>;
+export type EnrolmentFormState = ReturnType<typeof useEnrolment>;

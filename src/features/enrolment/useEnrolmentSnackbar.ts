@@ -1,8 +1,14 @@
 import { useSnackbar, type SnackbarAction } from '../../components';
-import { joinDetails, type Enrolment } from '../../domain';
+import { joinDetails, type Enrolment, type PaymentAct } from '../../domain';
 import { openContactSheet } from '../../hooks/studentSheets';
 import { formatPaymentPhrase, t } from '../../i18n';
-import { openReceipt } from '../fees/invoiceNavigation';
+import { openPaymentReceipt, openReceipt } from '../fees/invoiceNavigation';
+
+/** The one document that shows all of `payment`. */
+function openProof(invoiceId: string, payment: PaymentAct): void {
+  if (payment.dues || payment.depositPaise || payment.advancePaise) openPaymentReceipt(payment.id);
+  else openReceipt(invoiceId);
+}
 
 /** Confirms an admission, renewal or rejoin, names its payment, and offers the next steps. */
 export function useEnrolmentSnackbar() {
@@ -16,7 +22,7 @@ export function useEnrolmentSnackbar() {
   ): void {
     const actions: SnackbarAction[] = [];
     if (payment)
-      actions.push({ label: t('common:receipt'), onPress: () => openReceipt(invoice.id) });
+      actions.push({ label: t('common:receipt'), onPress: () => openProof(invoice.id, payment) });
     const paymentPurpose = payment ? 'paymentReceived' : undefined;
     const purpose = isNewStudent ? 'welcome' : paymentPurpose;
     actions.push({

@@ -5,6 +5,7 @@ import { closeStudentSheets } from '../../hooks/studentSheets';
 import { useIsLoaded } from '../../hooks/useLibrary';
 import { useAccount } from '../../hooks/useSession';
 import { PhotoCleanup } from '../../shared/photos/PhotoCleanup';
+import { RenewSheet } from '../enrolment/RenewSheet';
 import { CollectSheet } from '../fees/CollectSheet';
 import { WaiveSheet } from '../fees/WaiveSheet';
 import { ContactSheet } from '../messages/ContactSheet';
@@ -28,6 +29,7 @@ export function OpenLibraryHost() {
   return (
     <>
       {isReady && <CollectSheet />}
+      {isReady && <RenewSheet />}
       {isReady && <WaiveSheet />}
       {isReady && <ContactSheet />}
       {isArchiveLoaded && <SelectorPreloader />}

@@ -1,0 +1,74 @@
+import { addDaysToDate, isDateInPeriod, type LocalDate, type Period } from '../common/dates';
+import type { Membership } from '../memberships/records';
+import { getRenewalQuote } from '../memberships/renewalQuote';
+import { getSeatMap, type SeatMap } from '../seats/seatMap';
+import { getStudentRoster } from '../students/studentRoster';
+import type { LibraryView } from '../view/LibraryView';
+
+export const FORECAST_DAY_COUNT = 30;
+
+/** A period that starts later than this after the last one is a return, and not a renewal. */
+const RENEWAL_DAY_COUNT = 30;
+
+export interface PlanningFigures {
+  admissionCount: number;
+  leaverCount: number;
+  /** The memberships whose last day is in the period and before today. */
+  endedCount: number;
+  renewedCount: number;
+  seatMap: SeatMap;
+  /** One period each, for the students whose last membership ends within `FORECAST_DAY_COUNT`. */
+  forecast: { renewalCount: number; totalPaise: number };
+}
+
+function getContinuedId(membership: Membership): string | undefined {
+  return membership.resumedFromId;
+}
+
+/** One flag for each sale that ended in `period`. A sale can consist of several memberships. */
+function listRenewalFlags(memberships: readonly Membership[], period: Period): boolean[] {
+  const sold = memberships.filter(({ cancelledOn }) => !cancelledOn);
+  return sold
+    .filter(({ endDate }) => isDateInPeriod(endDate, period))
+    .filter(({ id }) => !sold.some((other) => getContinuedId(other) === id))
+    .map((ended) => {
+      const lastRenewalDate = addDaysToDate(ended.endDate, RENEWAL_DAY_COUNT);
+      return sold.some(
+        ({ startDate, endDate }) => endDate > ended.endDate && startDate <= lastRenewalDate,
+      );
+    });
+}
+
+function forecastRenewals(view: LibraryView, today: LocalDate): PlanningFigures['forecast'] {
+  const { active, expiring } = getStudentRoster(view, today).summariesByStatus;
+  const period = { startDate: today, endDate: addDaysToDate(today, FORECAST_DAY_COUNT - 1) };
+  const quotes = [...expiring, ...active]
+    .filter(({ latestMembership }) => latestMembership && isDateInPeriod(latestMembership.endDate, period))
+    .map(({ student }) => getRenewalQuote(view, today, student.id));
+  return {
+    renewalCount: quotes.length,
+    totalPaise: quotes.reduce((sum, quote) => sum + (quote?.totalPaise ?? 0), 0),
+  };
+}
+
+/** The counts cover `period`. The seats and the forecast start from today, whatever `period` is. */
+export function getPlanningFigures(
+  view: LibraryView,
+  today: LocalDate,
+  period: Period,
+): PlanningFigures {
+  const students = view.listRecords('students');
+  const lastEndDate = period.endDate < today ? period.endDate : addDaysToDate(today, -1);
+  const endedPeriod = { startDate: period.startDate, endDate: lastEndDate };
+  const renewalFlags = view
+    .listLedgers()
+    .flatMap(({ memberships }) => listRenewalFlags(memberships, endedPeriod));
+  return {
+    admissionCount: students.filter(({ joinedOn }) => isDateInPeriod(joinedOn, period)).length,
+    leaverCount: students.filter(({ leftAt }) => leftAt && isDateInPeriod(leftAt, period)).length,
+    endedCount: renewalFlags.length,
+    renewedCount: renewalFlags.filter(Boolean).length,
+    seatMap: getSeatMap(view, today),
+    forecast: forecastRenewals(view, today),
+  };
+}

@@ -185,6 +185,22 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
       getWorker(session.state.libraryId).handleNewEntries();
     },
 
+    async readStoredLibrary(libraryId) {
+      await requireQueues();
+      return isStopped ? null : getWorker(libraryId).readStoredLibrary();
+    },
+
+    async updateStoredLibrary(libraryId, { canDownload }) {
+      if (isStopped || !connection.isOnline()) return false;
+      try {
+        await getWorker(libraryId).updateStoredLibrary(canDownload);
+        return true;
+      } catch (error) {
+        reportError('updateStoredLibrary', error);
+        return false;
+      }
+    },
+
     async syncNow() {
       await loadTask.runNow();
       await retryRequests();

@@ -69,6 +69,12 @@ export interface OpenLibraryState {
   lastSyncedAtMs: number | null;
 }
 
+/** The phone's copy of a library that is not open. */
+export interface StoredLibrary {
+  view: LibraryView;
+  lastSyncedAtMs: number;
+}
+
 export interface SyncState {
   isOnline: boolean;
   /** Whether `queues` reflects storage. */
@@ -113,6 +119,13 @@ export interface SyncClient {
   removeDamagedValues(libraryId: string): Promise<void>;
   /** Ends the `restored` block: discards the open library's cache, and keeps its queue. */
   downloadRestoredLibrary(): void;
+  /** Makes no request. Resolves with `null` for the open library, and for one without a cache. */
+  readStoredLibrary(libraryId: string): Promise<StoredLibrary | null>;
+  /**
+   * Fetches the changes of a library that is not open into its cache. One without a cache is
+   * fetched only with `canDownload`. Resolves with `false` when the server cannot be reached.
+   */
+  updateStoredLibrary(libraryId: string, options: { canDownload: boolean }): Promise<boolean>;
   /** Retries every send and fetch without waiting for its backoff. */
   syncNow(): Promise<void>;
   /** Removes the caches of every library that is not in `keptLibraryIds`. Queues stay. */

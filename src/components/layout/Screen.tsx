@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing, useColors } from '../../theme';
 import { useBottomInset } from './useBottomInset';
@@ -10,12 +10,21 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** Pass `false` for a body that holds its own list; the body then has no padding. */
   scrollable?: boolean;
+  /** Pulling a `scrollable` body down calls it. It reports its own failures. */
+  onRefresh?: () => Promise<void>;
   children: ReactNode;
 }
 
-export function Screen({ header, footer, scrollable = true, children }: ScreenProps) {
+export function Screen({ header, footer, scrollable = true, onRefresh, children }: ScreenProps) {
   const colors = useColors();
   const bottomInset = useBottomInset();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function handleRefresh() {
+    setIsRefreshing(true);
+    void onRefresh?.().finally(() => setIsRefreshing(false));
+  }
+
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       {header}
@@ -25,6 +34,17 @@ export function Screen({ header, footer, scrollable = true, children }: ScreenPr
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             contentContainerStyle={bodyContentStyle}
+            refreshControl={
+              onRefresh && (
+                <RefreshControl
+                  refreshing={isRefreshing}
+                  onRefresh={handleRefresh}
+                  colors={[colors.primary]}
+                  tintColor={colors.primary}
+                  progressBackgroundColor={colors.surface}
+                />
+              )
+            }
           >
             {children}
           </ScrollView>

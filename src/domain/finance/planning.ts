@@ -43,7 +43,10 @@ function forecastRenewals(view: LibraryView, today: LocalDate): PlanningFigures[
   const { active, expiring } = getStudentRoster(view, today).summariesByStatus;
   const period = { startDate: today, endDate: addDaysToDate(today, FORECAST_DAY_COUNT - 1) };
   const quotes = [...expiring, ...active]
-    .filter(({ latestMembership }) => latestMembership && isDateInPeriod(latestMembership.endDate, period))
+    .filter(
+      ({ latestMembership }) =>
+        latestMembership && isDateInPeriod(latestMembership.endDate, period),
+    )
     .map(({ student }) => getRenewalQuote(view, today, student.id));
   return {
     renewalCount: quotes.length,

@@ -88,7 +88,12 @@ export function LibraryCard({ member, state, nameQualifier, onDownload }: Librar
       {figures && <FigureLines figures={figures} />}
       {isLoading && <Skeleton count={1} />}
       {!figures && !isLoading && (
-        <Button compact variant="outline" label={t('libraries:figures.show')} onPress={onDownload} />
+        <Button
+          compact
+          variant="outline"
+          label={t('libraries:figures.show')}
+          onPress={onDownload}
+        />
       )}
     </Panel>
   );

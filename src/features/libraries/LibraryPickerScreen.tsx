@@ -1,33 +1,32 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
 
 import {
-  Avatar,
-  Badge,
   Banner,
   Button,
   EmptyState,
   ErrorState,
   Footer,
   Header,
-  Icon,
   IconButton,
-  ListRow,
-  RowGroup,
   Screen,
   Skeleton,
+  useSnackbar,
 } from '../../components';
-import { compareTextIgnoringCase, type Member } from '../../domain';
+import { compareTextIgnoringCase } from '../../domain';
 import { useServices } from '../../hooks/useServices';
-import { useAccount, useAccountState, usePreferences, useUser } from '../../hooks/useSession';
+import { useAccountState, usePreferences, useUser } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import { getRoleLabel } from '../managers/permissionTexts';
 import { AccessLossBanners } from './AccessLossBanners';
 import { InvitePanel } from './InvitePanel';
+import { LibraryCard } from './LibraryCard';
+import { findNameQualifier } from './libraryNames';
+import { LibraryRow } from './LibraryRow';
+import { LibraryTotals } from './LibraryTotals';
 import { UnsyncedLibraryRows } from './UnsyncedLibraryRows';
+import { useLibraryFigures } from './useLibraryFigures';
 import { useLibraryRefresh } from './useLibraryRefresh';
 import { VerifyEmailPanel } from './VerifyEmailPanel';
 
@@ -37,27 +36,6 @@ function getCreateAction() {
     icon: Plus,
     onPress: () => router.push('/create-library'),
   };
-}
-
-function LibraryRow({ member }: { member: Member }) {
-  const account = useAccount();
-  const isOpen = useAccountState((state) => state.libraryId === member.libraryId);
-  return (
-    <ListRow
-      leading={<Avatar id={member.libraryId} name={member.libraryName} />}
-      title={member.libraryName}
-      titleVariant="rowTitle"
-      subtitle={getRoleLabel(member)}
-      trailing={
-        isOpen ? (
-          <Badge tone="success" label={t('libraries:picker.open')} />
-        ) : (
-          <Icon icon={ChevronRight} tone="secondary" size={18} />
-        )
-      }
-      onPress={() => (isOpen ? router.dismissTo('/') : account.openLibrary(member.libraryId))}
-    />
-  );
 }
 
 function NoLibraryState({
@@ -121,13 +99,31 @@ export function LibraryPickerScreen() {
   const openInvites = invites.filter(
     (invite) => !activeMembers.some((member) => member.libraryId === invite.libraryId),
   );
+  const hasBranches = activeMembers.length > 1;
+  const branchMembers = hasBranches ? activeMembers : [];
+  const { states, refreshFigures } = useLibraryFigures(branchMembers);
+  const branches = branchMembers.flatMap((member, index) => {
+    const state = states[index];
+    return state ? [{ member, state, address: state.figures?.address }] : [];
+  });
+  const hasFigures = states.some(({ figures }) => figures);
+  const showSnackbar = useSnackbar();
+
+  async function downloadFigures(libraryIds?: string[]) {
+    if (!(await refreshFigures(libraryIds))) showSnackbar(t('libraries:figures.refreshFailed'));
+  }
+
+  async function refreshScreen() {
+    await Promise.all([refreshLibraries(), downloadFigures()]);
+  }
 
   return (
     <Screen
+      onRefresh={refreshScreen}
       header={
         <Header
           title={t('libraries:picker.title')}
-          subtitle={email}
+          subtitle={hasFigures ? undefined : email}
           hasBackButton={libraryId !== null}
           actions={
             <IconButton
@@ -137,7 +133,9 @@ export function LibraryPickerScreen() {
               onPress={() => router.push('/settings')}
             />
           }
-        />
+        >
+          {hasFigures && <LibraryTotals states={states} />}
+        </Header>
       }
       footer={
         (hasLibraries || openInvites.length > 0) && (
@@ -164,13 +162,16 @@ export function LibraryPickerScreen() {
       {members && !hasLibraries && openInvites.length === 0 && (
         <NoLibraryState isManager={isManager} onRefresh={refreshLibraries} />
       )}
-      {hasLibraries && (
-        <RowGroup>
-          {activeMembers.map((member) => (
-            <LibraryRow key={member.libraryId} member={member} />
-          ))}
-        </RowGroup>
-      )}
+      {!hasBranches && activeMembers[0] && <LibraryRow member={activeMembers[0]} />}
+      {branches.map((branch) => (
+        <LibraryCard
+          key={branch.member.libraryId}
+          member={branch.member}
+          state={branch.state}
+          nameQualifier={findNameQualifier(branch, branches)}
+          onDownload={() => downloadFigures([branch.member.libraryId])}
+        />
+      ))}
       {members && <VerifyEmailPanel />}
     </Screen>
   );

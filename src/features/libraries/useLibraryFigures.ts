@@ -35,7 +35,9 @@ export function useLibraryFigures(members: readonly Member[]) {
   const today = useToday();
   const isOnline = useSyncState((state) => state.isOnline);
   const openLibraryId = useSyncState((state) => state.openLibrary?.libraryId);
-  const openState = useOpenLibraryState(members.find(({ libraryId }) => libraryId === openLibraryId));
+  const openState = useOpenLibraryState(
+    members.find(({ libraryId }) => libraryId === openLibraryId),
+  );
   const libraryIds = members.map(({ libraryId }) => libraryId);
 
   const storedQueries = useQueries({

@@ -22,6 +22,7 @@ import { formatPeriodLabel } from '../../shared/periods/periodLabel';
 import { PeriodSheet } from '../../shared/periods/PeriodSheet';
 import { spacing } from '../../theme';
 import { BreakdownBars } from '../expenses/BreakdownBars';
+import { PlanningPanel } from './PlanningPanel';
 import { TrendPanel } from './TrendPanel';
 
 function ResultBadge({ netProfitPaise }: { netProfitPaise: number }) {
@@ -87,6 +88,7 @@ export function ProfitScreen() {
         {categoryItems.length === 0 && <Text variant="secondary">{t('profit:noExpenses')}</Text>}
       </Panel>
       <TrendPanel key={period.endDate} months={trend} initialDate={period.endDate} />
+      <PlanningPanel period={period} />
       <PeriodSheet
         isOpen={isPeriodSheetOpen}
         onClose={() => setIsPeriodSheetOpen(false)}

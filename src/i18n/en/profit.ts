@@ -20,4 +20,13 @@ export const profit = {
   'axis.crore': '{{amount}}Cr',
   'axis.lakh': '{{amount}}L',
   'axis.thousand': '{{amount}}k',
+  'planning.title': 'Planning',
+  'planning.admissions': 'New admissions',
+  'planning.leavers': 'Students who left',
+  'planning.renewed': 'Renewed',
+  'planning.renewedShare': '{{percent}}% · {{renewedCount}} of {{endedCount}}',
+  'planning.seats': 'Seats today',
+  'planning.forecast': 'Next {{dayCount}} days',
+  'planning.renewals': 'Renewals to expect',
+  'planning.ifAllRenew': 'If all renew',
 } as const;

@@ -21,4 +21,13 @@ export const profit: Translation<'profit'> = {
   'axis.crore': '{{amount}} क.',
   'axis.lakh': '{{amount}} ला.',
   'axis.thousand': '{{amount}} ह.',
+  'planning.title': 'आगे की योजना',
+  'planning.admissions': 'नए दाखिले',
+  'planning.leavers': 'छोड़कर गए',
+  'planning.renewed': 'रिन्यू किया',
+  'planning.renewedShare': '{{percent}}% · {{endedCount}} में से {{renewedCount}}',
+  'planning.seats': 'आज की सीटें',
+  'planning.forecast': 'अगले {{dayCount}} दिन',
+  'planning.renewals': 'आने वाले रिन्यू',
+  'planning.ifAllRenew': 'सब रिन्यू करें तो',
 };

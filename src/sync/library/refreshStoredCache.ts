@@ -3,6 +3,7 @@ import { hasSameReadableCollections } from '../cache/cacheFormat';
 import type { LibraryCache } from '../cache/LibraryCache';
 import { loadCachedView } from '../cache/loadCachedView';
 import type { SyncContext } from '../syncContext';
+import { buildView } from './buildView';
 import { ChangeFetcher } from './ChangeFetcher';
 
 async function fetchMember(context: SyncContext, libraryId: string): Promise<Member | null> {
@@ -44,6 +45,30 @@ async function stageServerChanges(
   const readableCollections = listReadableCollections(member);
   cache.stageState({ view, member, lastSyncedAtMs, readableCollections });
   return 'staged';
+}
+
+/** Stores a whole library that is not open and has no cache. */
+export async function downloadStoredCache(
+  context: SyncContext,
+  libraryId: string,
+  isCancelled: () => boolean,
+): Promise<void> {
+  const { caches } = context;
+  const cache = await caches.openCache(libraryId);
+  try {
+    const member = await fetchMember(context, libraryId);
+    if (member?.status !== 'active') return;
+    const fetcher = new ChangeFetcher(context, { libraryId, member, cached: null });
+    const result = await fetcher.fetchChanges();
+    if (result.status !== 'fetched') return;
+    const lastSyncedAtMs = context.clock.getNowMs();
+    const view = await buildView(result.library, result.changes, toLocalDate(lastSyncedAtMs));
+    const readableCollections = listReadableCollections(member);
+    cache.stageState({ view, member, lastSyncedAtMs, readableCollections });
+    if (!isCancelled()) await caches.commitCache(cache);
+  } finally {
+    caches.closeCache(cache);
+  }
 }
 
 /**

@@ -1,5 +1,7 @@
 import type { LibrarySession } from '../library/LibrarySession';
-import { refreshStoredCache } from '../library/refreshStoredCache';
+import { readStoredLibrary } from '../library/readStoredLibrary';
+import { downloadStoredCache, refreshStoredCache } from '../library/refreshStoredCache';
+import { createLock } from '../scheduling/lock';
 import { createRetryTask, PERSISTENT_FAILURE_COUNT } from '../scheduling/retryTask';
 import type { SyncContext } from '../syncContext';
 import type { QueueState } from '../syncTypes';
@@ -21,6 +23,8 @@ export function createQueueWorker(context: SyncContext, options: QueueWorkerOpti
   const queue = new MutationQueue(context, libraryId, publishState);
   /** Increments whenever the library opens or closes. */
   let sessionVersion = 0;
+  let isStopped = false;
+  const cacheLock = createLock();
 
   const sender = createSender(context, queue, {
     onStatusChange: publishState,
@@ -65,21 +69,30 @@ export function createQueueWorker(context: SyncContext, options: QueueWorkerOpti
     if (!getSession() && queue.acceptedCount > 0) cleanupTask.requestRun();
   }
 
+  /**
+   * Only the cache that was opened last may commit. So `operation` runs alone, and never while the
+   * library is open; the result is then `null`.
+   */
+  function runWhileClosed<Result>(operation: (isCancelled: () => boolean) => Promise<Result>) {
+    return cacheLock.runExclusive(async () => {
+      if (getSession() || isStopped) return null;
+      const versionAtStart = sessionVersion;
+      return operation(() => sessionVersion !== versionAtStart);
+    });
+  }
+
   /** A stored cache without an accepted entry's records would hide it on a later, offline start. */
   async function removeAcceptedEntries(): Promise<void> {
     if (getSession() || queue.acceptedCount === 0) return;
-    const versionAtStart = sessionVersion;
-    const lastAcceptedNumber = queue.getLastAcceptedNumber();
-    const cursor = await refreshStoredCache(context, libraryId, isCancelled);
-    if (cursor === null || isCancelled()) return;
-    queue.removeAcceptedEntries(Math.min(cursor, lastAcceptedNumber));
-    if (cursor < lastAcceptedNumber) {
-      throw new Error(`Cursor ${cursor} is behind accepted sequenceNumber ${lastAcceptedNumber}`);
-    }
-
-    function isCancelled() {
-      return sessionVersion !== versionAtStart;
-    }
+    await runWhileClosed(async (isCancelled) => {
+      const lastAcceptedNumber = queue.getLastAcceptedNumber();
+      const cursor = await refreshStoredCache(context, libraryId, isCancelled);
+      if (cursor === null || isCancelled()) return;
+      queue.removeAcceptedEntries(Math.min(cursor, lastAcceptedNumber));
+      if (cursor < lastAcceptedNumber) {
+        throw new Error(`Cursor ${cursor} is behind accepted sequenceNumber ${lastAcceptedNumber}`);
+      }
+    });
   }
 
   return {
@@ -103,12 +116,26 @@ export function createQueueWorker(context: SyncContext, options: QueueWorkerOpti
       handleResults();
     },
 
+    readStoredLibrary: () =>
+      runWhileClosed((isCancelled) => readStoredLibrary(context, libraryId, queue, isCancelled)),
+
+    async updateStoredLibrary(canDownload: boolean): Promise<void> {
+      await runWhileClosed(async (isCancelled) => {
+        const cursor = await refreshStoredCache(context, libraryId, isCancelled);
+        const hasNoCache = cursor === Infinity;
+        if (canDownload && hasNoCache && !isCancelled()) {
+          await downloadStoredCache(context, libraryId, isCancelled);
+        }
+      });
+    },
+
     async retryNow(): Promise<void> {
       await sender.runNow();
       await cleanupTask.runNow();
     },
 
     stopWorker(): Promise<void> {
+      isStopped = true;
       sessionVersion += 1;
       sender.stopTask();
       cleanupTask.stopTask();

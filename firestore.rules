@@ -30,7 +30,7 @@ service cloud.firestore {
       match /dashboardPrefs/{libraryId} {
         function isValidCard(card) {
           return card.keys().hasOnly(['key', 'isVisible'])
-            && card.key in ['seats', 'students', 'fees', 'profit', 'followUp']
+            && card.key in ['today', 'followUp', 'seats', 'students', 'fees', 'profit']
             && card.isVisible is bool;
         }
 
@@ -42,12 +42,13 @@ service cloud.firestore {
         function isValidPrefs(prefs) {
           return prefs.keys().hasOnly(['cards'])
             && prefs.cards is list
-            && prefs.cards.size() <= 5
+            && prefs.cards.size() <= 6
             && isValidCardAt(prefs.cards, 0)
             && isValidCardAt(prefs.cards, 1)
             && isValidCardAt(prefs.cards, 2)
             && isValidCardAt(prefs.cards, 3)
-            && isValidCardAt(prefs.cards, 4);
+            && isValidCardAt(prefs.cards, 4)
+            && isValidCardAt(prefs.cards, 5);
         }
 
         allow get: if isUser(userId);
@@ -109,8 +110,12 @@ service cloud.firestore {
           && hasAnyPermission(['students', 'fees', 'seats', 'reports', 'finance_view']);
         allow read: if collectionName in ['invoices', 'payments']
           && hasAnyPermission(['fees', 'finance_view']);
-        allow read: if collectionName == 'expenses'
+        allow read: if collectionName in ['expenses', 'deletedExpenses', 'monthlyBills']
           && hasAnyPermission(['expenses', 'finance_view']);
+        allow read: if collectionName == 'closings'
+          && hasAnyPermission(['finance_view']);
+        allow read: if collectionName == 'closings'
+          && isActiveMember() && isUser(resource.data.closedBy);
       }
     }
   }

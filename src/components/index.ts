@@ -9,6 +9,7 @@ export { SearchField } from './controls/SearchField';
 export { SwitchRow } from './controls/SwitchRow';
 export { TabStrip } from './controls/TabStrip';
 
+export { AlertLink } from './display/AlertLink';
 export { AppMark } from './display/AppMark';
 export { Avatar } from './display/Avatar';
 export { Badge, PendingSyncBadge } from './display/Badge';

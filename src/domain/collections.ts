@@ -1,16 +1,18 @@
 import type { AttendanceMonth } from './attendance/records';
 import type { Invoice, Payment } from './billing/records';
 import { eraseVoidReason } from './billing/voidReasons';
+import type { Closing } from './closings/records';
 import { getMonthPeriod, type LocalDate } from './common/dates';
 import { clearText, clearValue, type Erasers } from './common/erasers';
 import type { Enquiry } from './enquiries/records';
-import type { Expense } from './finance/records';
+import type { DeletedExpense, Expense } from './finance/records';
 import { getHeldBalances, sumHeldBalances } from './heldMoney/heldBalances';
 import { createEqualityFilter, type QueryFilter } from './library/documents';
 import { hasAccess, type AccessRequirement, type Member } from './library/library';
 import type { Locker } from './lockers/records';
 import type { Membership } from './memberships/records';
 import type { Template } from './messages/records';
+import type { MonthlyBill } from './monthlyBills/records';
 import type { Plan, Shift } from './plans/records';
 import type { RejectedPayment } from './rejectedPayments/records';
 import type { ReviewItem } from './review/records';
@@ -33,6 +35,9 @@ export interface RecordTypes {
   invoices: Invoice;
   payments: Payment;
   expenses: Expense;
+  deletedExpenses: DeletedExpense;
+  monthlyBills: MonthlyBill;
+  closings: Closing;
   rejectedPayments: RejectedPayment;
   enquiries: Enquiry;
   reviewItems: ReviewItem;
@@ -66,6 +71,7 @@ export const ERASED_STUDENT_NAME = 'Former student';
 
 const STUDENT_READERS = ['students', 'fees', 'seats', 'reports', 'finance_view'] as const;
 const MONEY_READERS = ['fees', 'finance_view'] as const;
+const EXPENSE_READERS = ['expenses', 'finance_view'] as const;
 
 export const COLLECTIONS = {
   shifts: { readers: 'member', tier: 'desk', personalFields: {} },
@@ -121,9 +127,23 @@ export const COLLECTIONS = {
     personalFields: { note: clearText, voidReason: eraseVoidReason },
   },
   expenses: {
-    readers: ['expenses', 'finance_view'],
+    readers: EXPENSE_READERS,
     tier: 'dated',
     getLastDeskDate: (expense) => getMonthEndBound(expense.date),
+    personalFields: {},
+  },
+  deletedExpenses: {
+    readers: EXPENSE_READERS,
+    tier: 'dated',
+    getLastDeskDate: () => NEVER,
+    personalFields: {},
+  },
+  monthlyBills: { readers: EXPENSE_READERS, tier: 'desk', personalFields: {} },
+  closings: {
+    readers: 'finance_view',
+    authorField: 'closedBy',
+    tier: 'dated',
+    getLastDeskDate: () => NEVER,
     personalFields: {},
   },
   rejectedPayments: { readers: 'owner', tier: 'desk', personalFields: { payer: () => null } },

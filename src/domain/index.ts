@@ -1,5 +1,6 @@
 export * from './attendance';
 export * from './billing';
+export * from './closings';
 export * from './collections';
 export * from './common';
 export { MONTH_NAMES } from './dateFormat';
@@ -11,6 +12,7 @@ export * from './library';
 export * from './lockers';
 export * from './memberships';
 export * from './messages';
+export * from './monthlyBills';
 export * from './mutations';
 export * from './pauses';
 export * from './plans';

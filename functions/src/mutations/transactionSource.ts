@@ -21,6 +21,7 @@ function throwReadError(cause: unknown): never {
 
 /** The filters of each query that `filter` needs. A membership of release 1.0 has only `shiftId`. */
 function toQueryFilters({ field, value, minEndDate }: RecordFilter): QueryFilter[][] {
+  if (field === 'coverageKeys') return [[{ field, operator: 'array-contains', value }]];
   const valueFilters: QueryFilter[] =
     field === 'shiftIds'
       ? [{ field, operator: 'array-contains', value }, createEqualityFilter('shiftId', value)]

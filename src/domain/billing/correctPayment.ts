@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getPaymentOrigin } from '../closings/coverage';
 import { idSchema } from '../common/fieldSchemas';
 import { checkHeldBalances } from '../heldMoney/heldBalances';
 import { acceptChanges, defineMutation } from '../mutations/definition';
@@ -71,6 +72,7 @@ export const correctPayment = defineMutation({
 
     const entryFields = {
       recordedBy: original.recordedBy,
+      origin: getPaymentOrigin(original),
       correctedBy: mutationContext.member.userId,
       ...(original.isImported && { isImported: original.isImported }),
     };

@@ -116,7 +116,7 @@ export interface PaymentActOptions {
   newInvoice?: Invoice;
   /** The ids for `act.dues`, from an input that names its own. */
   duePaymentIds?: readonly string[];
-  entryFields?: Partial<Pick<Payment, 'recordedBy' | 'correctedBy' | 'isImported'>>;
+  entryFields?: Partial<Pick<Payment, 'recordedBy' | 'correctedBy' | 'isImported' | 'origin'>>;
 }
 
 /** One entry for each tender on each invoice or held balance. The first has the id of `act`. */

@@ -143,6 +143,8 @@ export interface Payment extends BaseRecord, Omit<PaymentFields, 'mode'> {
   groupId?: string;
   /** Who entered this payment in place of a wrong one. */
   correctedBy?: string;
+  /** The act of paying that this payment corrects or records late. Read it with `getPaymentOrigin`. */
+  origin?: { groupId: string; recordedAtMs: number };
   /** The payments that a refund returns. Refunds of release 1.0 name none. */
   refundParts?: RefundPart[];
   /** How far a refund lowered its invoice's amount. */

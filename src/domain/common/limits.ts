@@ -15,6 +15,9 @@ export const LIMITS = {
   shiftCount: 12,
   planCount: 100,
   templateCount: 50,
+  monthlyBillCount: 50,
+  /** Keeps a closing under 400 KB. */
+  closingEntryCount: 2000,
   openEnquiryCount: 2000,
   trialDays: 7,
   lockerCount: 500,

@@ -25,6 +25,7 @@ const VALIDATION_CODES = [
   'amountNegative',
   'amountZero',
   'amountTooLarge',
+  'handoverAboveCount',
   'sameStudent',
 ] as const;
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { getAttribution } from '../billing/invoiceChanges';
 import { createChangesSchema, idSchema } from '../common/fieldSchemas';
+import { omitSettlement } from '../monthlyBills/records';
 import type { ActivityDetails } from '../mutations/activityDetails';
 import {
   acceptChanges,
@@ -10,6 +11,7 @@ import {
   deleteRecord,
   updateRecord,
 } from '../mutations/definition';
+import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
 import { findOverwrittenField } from '../records';
 import {
@@ -35,6 +37,11 @@ function pickEditedFields(
   changes: Partial<ExpenseFields>,
 ): Partial<ExpenseFields> {
   return Object.fromEntries(Object.entries(expectedExpense).filter(([name]) => name in changes));
+}
+
+async function reopenBillMonth(recordReader: RecordReader, { settledBill }: Expense) {
+  const bill = settledBill && (await recordReader.getRecord('monthlyBills', settledBill.billId));
+  return bill ? [updateRecord('monthlyBills', bill, omitSettlement(bill, settledBill.month))] : [];
 }
 
 export const addExpense = defineMutation({
@@ -80,10 +87,15 @@ export const deleteExpense = defineMutation({
     expenseId: idSchema,
     expectedExpense: expectedExpenseSchema.optional(),
   }),
-  async applyMutation(recordReader, { expenseId, expectedExpense }) {
+  async applyMutation(recordReader, { expenseId, expectedExpense }, mutationContext) {
     const expense = await recordReader.getRecord('expenses', expenseId);
     if (!expense) return rejectAsNotFound('expenses');
     if (findOverwrittenField(expense, expectedExpense)) return rejectAsExpenseChanged(expense);
-    return acceptChanges([deleteRecord('expenses', expenseId)], getExpenseDetails(expense));
+    const changes = [
+      deleteRecord('expenses', expenseId),
+      createRecord('deletedExpenses', { ...expense, deleted: getAttribution(mutationContext) }),
+      ...(await reopenBillMonth(recordReader, expense)),
+    ];
+    return acceptChanges(changes, getExpenseDetails(expense));
   },
 });

@@ -11,4 +11,5 @@ export * from './profitOverview';
 export * from './records';
 export * from './rejections';
 export * from './reports';
+export * from './todayFigures';
 export * from './totals';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { PAYMENT_MODES, type Attribution } from '../billing/records';
+import type { LocalDate } from '../common/dates';
 import { dateSchema, noteSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
 import { encodeIssue } from '../common/validationIssues';
 import type { BaseRecord } from '../records';
@@ -46,4 +47,11 @@ export interface Expense extends BaseRecord, ExpenseFields {
   recordedAtMs: number;
   /** The last edit, which a conflict reports. */
   edited?: Attribution;
+  /** The monthly bill and the month that this expense pays. */
+  settledBill?: { billId: string; month: LocalDate };
+}
+
+/** A copy that Daily cash and closings show, under the id that the expense had. */
+export interface DeletedExpense extends Expense {
+  deleted: Attribution;
 }

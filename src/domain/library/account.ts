@@ -25,7 +25,14 @@ export interface UserProfile {
   noticesReadAtMs: number;
 }
 
-export const DASHBOARD_CARD_KEYS = ['seats', 'students', 'fees', 'profit', 'followUp'] as const;
+export const DASHBOARD_CARD_KEYS = [
+  'today',
+  'followUp',
+  'seats',
+  'students',
+  'fees',
+  'profit',
+] as const;
 export type DashboardCardKey = (typeof DASHBOARD_CARD_KEYS)[number];
 
 /** The document `users/{userId}/dashboardPrefs/{libraryId}`. `cards` is in display order. */

@@ -1,3 +1,4 @@
+import type { LocalDate } from '../common/dates';
 import type { CollectionName } from '../records';
 import type { LibraryProfile } from './profile';
 
@@ -10,6 +11,8 @@ export interface Library extends LibraryProfile {
   /** The `sequenceNumber` of each collection's last change, or 0. */
   collectionSequenceNumbers: Record<CollectionName, number>;
   nextReceiptNo: number;
+  /** The first day that a closing covered. Absent until someone closes. */
+  closingStartDate?: LocalDate;
   /** Lets the limit be checked without reading the enquiries. Absent before the first enquiry. */
   openEnquiryCount?: number;
   /** The `PROTOCOL_VERSION` of the server that made the last change. Absent from release 1.0. */

@@ -18,7 +18,7 @@ export interface MutationContext {
 }
 
 export type LibraryChanges = Partial<
-  LibraryProfile & Pick<Library, 'nextReceiptNo' | 'openEnquiryCount'>
+  LibraryProfile & Pick<Library, 'closingStartDate' | 'nextReceiptNo' | 'openEnquiryCount'>
 >;
 
 export interface Accepted {

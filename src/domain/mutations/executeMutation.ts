@@ -1,3 +1,4 @@
+import { checkClosedEntries } from '../closings/coverage';
 import { hasAccess } from '../library/library';
 import type { RecordChange } from '../records';
 import type { MutationContext, MutationDefinition, MutationOutcome } from './definition';
@@ -39,11 +40,12 @@ export async function executeMutation(
   const parsed = definition.inputSchema.safeParse(mutation.input);
   if (!parsed.success) return rejectAsInvalid(parsed.error);
 
-  const outcome = await definition.applyMutation(
-    createRecordReader(source),
-    parsed.data,
-    mutationContext,
-  );
+  const recordReader = createRecordReader(source);
+  const outcome = await definition.applyMutation(recordReader, parsed.data, mutationContext);
   if (!outcome.isAccepted) return outcome;
-  return (await checkRecordIds(source, outcome.changes)) ?? outcome;
+  return (
+    (await checkRecordIds(source, outcome.changes)) ??
+    (await checkClosedEntries(recordReader, outcome.changes, mutationContext.member)) ??
+    outcome
+  );
 }

@@ -4,9 +4,11 @@ import type { Library } from '../library/library';
 import { isUnreleased } from '../memberships/memberships';
 import { isTombstone, type CollectionName, type RecordTypes, type StoredRecord } from '../records';
 
+type ClosingField = 'closedBy' | 'previousClosingId' | 'coverageKeys';
+
 export interface RecordFilter {
-  field: 'studentId' | 'seatId' | 'shiftIds' | 'planId' | 'mobile';
-  /** For `shiftIds`, one of its items. */
+  field: ClosingField | 'studentId' | 'seatId' | 'shiftIds' | 'planId' | 'mobile';
+  /** For an array, one of its items. */
   value: string;
   /** Keeps only records whose `endDate` is on or after this date. */
   minEndDate?: LocalDate;
@@ -73,9 +75,10 @@ export function createRecordReader(source: RecordSource) {
     },
 
     /** For the collections whose size has a limit. */
-    listAll<Name extends 'shifts' | 'lockers' | 'seats' | 'rooms' | 'plans' | 'templates'>(
-      collectionName: Name,
-    ) {
+    listAll<
+      Name extends
+        'shifts' | 'lockers' | 'seats' | 'rooms' | 'plans' | 'templates' | 'monthlyBills',
+    >(collectionName: Name) {
       return listRecords(collectionName);
     },
 
@@ -103,6 +106,12 @@ export function createRecordReader(source: RecordSource) {
     /** Unreleased memberships that end on or after `fromDate`. */
     listShiftMemberships(shiftId: string, fromDate: LocalDate) {
       return listHolds('shiftIds', shiftId, fromDate);
+    },
+
+    /** Any one closing that matches. */
+    async findClosing(field: ClosingField, value: string) {
+      const [closing] = await listRecords('closings', { field, value, limit: 1 });
+      return closing ?? null;
     },
 
     async hasMembershipWith(field: 'planId' | 'shiftIds' | 'seatId', value: string) {

@@ -1,5 +1,6 @@
 import { ATTENDANCE_MUTATIONS } from '../attendance/mutations';
 import { BILLING_MUTATIONS } from '../billing/mutations';
+import { CLOSING_MUTATIONS } from '../closings/mutations';
 import { ENQUIRY_MUTATIONS } from '../enquiries/mutations';
 import { FINANCE_MUTATIONS } from '../finance/mutations';
 import { HELD_MONEY_MUTATIONS } from '../heldMoney/mutations';
@@ -7,6 +8,7 @@ import { LIBRARY_MUTATIONS } from '../library/mutations';
 import { LOCKER_MUTATIONS } from '../lockers/mutations';
 import { MEMBERSHIP_MUTATIONS } from '../memberships/mutations';
 import { MESSAGE_MUTATIONS } from '../messages/mutations';
+import { MONTHLY_BILL_MUTATIONS } from '../monthlyBills/mutations';
 import { PAUSE_MUTATIONS } from '../pauses/mutations';
 import { PLAN_MUTATIONS } from '../plans/mutations';
 import { REGISTER_MUTATIONS } from '../registers/mutations';
@@ -21,11 +23,13 @@ import type { MutationDefinition } from './definition';
 export const MUTATIONS = {
   ...ATTENDANCE_MUTATIONS,
   ...BILLING_MUTATIONS,
+  ...CLOSING_MUTATIONS,
   ...ENQUIRY_MUTATIONS,
   ...FINANCE_MUTATIONS,
   ...HELD_MONEY_MUTATIONS,
   ...MEMBERSHIP_MUTATIONS,
   ...MESSAGE_MUTATIONS,
+  ...MONTHLY_BILL_MUTATIONS,
   ...LOCKER_MUTATIONS,
   ...PAUSE_MUTATIONS,
   ...PLAN_MUTATIONS,

@@ -1,6 +1,7 @@
 import type { ZodError } from 'zod';
 
 import type { BillingRejection } from '../billing/rejections';
+import type { ClosingRejection } from '../closings/rejections';
 import type { LocalDate } from '../common/dates';
 import { decodeIssue, type ValidationIssue } from '../common/validationIssues';
 import type { EnquiryRejection } from '../enquiries/rejections';
@@ -10,6 +11,7 @@ import type { LibraryRejection } from '../library/rejections';
 import type { LockerRejection } from '../lockers/rejections';
 import type { MembershipRejection } from '../memberships/rejections';
 import type { MessageRejection } from '../messages/rejections';
+import type { MonthlyBillRejection } from '../monthlyBills/rejections';
 import type { PauseRejection } from '../pauses/rejections';
 import type { PlanRejection } from '../plans/rejections';
 import type { CollectionName } from '../records';
@@ -26,6 +28,7 @@ export type CountLimitName =
   | 'lockerCount'
   | 'planCount'
   | 'templateCount'
+  | 'monthlyBillCount'
   | 'openEnquiryCount'
   | 'managerCount'
   | 'ownedLibraryCount';
@@ -66,6 +69,8 @@ export type Rejection =
   | BillingRejection
   | RejectedPaymentRejection
   | FinanceRejection
+  | MonthlyBillRejection
+  | ClosingRejection
   | LibraryRejection;
 
 export interface Rejected {

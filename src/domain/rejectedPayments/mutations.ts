@@ -51,7 +51,10 @@ const recordRejectedPayment = defineMutation({
       recordReader,
       { ...collection, ...getNextTender(rejectedPayment, paidPaise), paidOn, note: '' },
       mutationContext,
-      { recordedBy: rejectedPayment.recordedBy },
+      {
+        recordedBy: rejectedPayment.recordedBy,
+        origin: { groupId: rejectedPaymentId, recordedAtMs: rejectedPayment.recordedAtMs },
+      },
     );
     if (!outcome.isAccepted) return outcome;
     const recordedFields = addRecordedAmount(rejectedPayment, paidPaise, mutationContext);

@@ -4,6 +4,7 @@ export * from './inputMasking';
 export * from './mutations';
 export * from './optionalDetails';
 export * from './photoPaths';
+export * from './quickSearch';
 export * from './records';
 export * from './rejections';
 export * from './studentChanges';

@@ -4,7 +4,7 @@ import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
-import { Button, Columns, Header, IconButton } from '../../components';
+import { Button, Columns, Header, IconButton, SearchField } from '../../components';
 import { useAccess, useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -13,7 +13,14 @@ import { formatWeekdayDate, t } from '../../i18n';
 import { useUnreadNoticeCount } from '../notices/useNotices';
 import { describeSyncStatus } from '../syncStatus/describeSyncStatus';
 
-export function HomeHeader() {
+interface HomeHeaderProps {
+  searchText: string;
+  /** Hides the buttons, which leaves room for results above the keyboard. */
+  isSearching: boolean;
+  onSearch: (searchText: string) => void;
+}
+
+export function HomeHeader({ searchText, isSearching, onSearch }: HomeHeaderProps) {
   const member = useMember();
   const libraryName =
     useSyncState((state) => state.openLibrary?.view?.library.name) ?? member.libraryName;
@@ -22,6 +29,7 @@ export function HomeHeader() {
   const unreadCount = useUnreadNoticeCount();
   const canAdmit = useAccess('students');
   const canCollect = useAccess('fees');
+  const canOpenStudents = useAccess(['students', 'fees', 'seats']);
 
   return (
     <Header
@@ -49,7 +57,15 @@ export function HomeHeader() {
         </>
       }
     >
-      {(canAdmit || canCollect) && (
+      {canOpenStudents && (
+        <SearchField
+          value={searchText}
+          onChangeText={onSearch}
+          label={t('home:search.placeholder')}
+          placeholder={t('home:search.placeholder')}
+        />
+      )}
+      {(canAdmit || canCollect) && !isSearching && (
         <Columns>
           {canAdmit && (
             <Button

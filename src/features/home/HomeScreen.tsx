@@ -1,17 +1,27 @@
-import { router } from 'expo-router';
-import type { ComponentType } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { Fragment, useState, type ComponentType } from 'react';
 
-import { EmptyState, LibraryLoadingState, Screen, SyncBanner } from '../../components';
+import {
+  EmptyState,
+  LibraryLoadingState,
+  Screen,
+  SyncBanner,
+  useAndroidBack,
+} from '../../components';
 import type { DashboardCardKey } from '../../domain';
 import { useSyncState } from '../../hooks/useSession';
 import { t } from '../../i18n';
+import { FirstSeatOfferCard } from '../enquiries/SeatOfferCard';
 import { FollowUpCard } from '../followUp/FollowUpCard';
 import { FeesCard, ProfitCard, SeatsCard, StudentsCard } from './figureCards';
 import { HomeHeader } from './HomeHeader';
 import { SetupGuide } from './SetupGuide';
+import { StudentResults } from './StudentResults';
+import { TodayCard } from './TodayCard';
 import { useDashboardCards } from './useDashboardCards';
 
 const CARD_COMPONENTS: Record<DashboardCardKey, ComponentType> = {
+  today: TodayCard,
   seats: SeatsCard,
   students: StudentsCard,
   fees: FeesCard,
@@ -51,24 +61,43 @@ function DashboardCards() {
   }
   return visibleCards.map(({ key }) => {
     const Card = CARD_COMPONENTS[key];
-    return <Card key={key} />;
+    return (
+      <Fragment key={key}>
+        <Card />
+        {key === 'seats' && <FirstSeatOfferCard />}
+      </Fragment>
+    );
   });
 }
 
 /** Home renders as soon as the desk is ready, before the archive has loaded. */
 export function HomeScreen() {
   const hasView = useSyncState((state) => Boolean(state.openLibrary?.view));
+  const [searchText, setSearchText] = useState('');
+  const isSearching = hasView && searchText.trim() !== '';
+  const clearSearch = () => setSearchText('');
+  useAndroidBack(useIsFocused() && isSearching, clearSearch);
+
+  function renderBody() {
+    if (!hasView) return <LibraryLoadingState shape="panel" />;
+    if (isSearching) return <StudentResults searchText={searchText} onClear={clearSearch} />;
+    return (
+      <>
+        <SyncBanner />
+        <SetupGuide />
+        <DashboardCards />
+      </>
+    );
+  }
+
   return (
-    <Screen header={<HomeHeader />}>
-      {hasView ? (
-        <>
-          <SyncBanner />
-          <SetupGuide />
-          <DashboardCards />
-        </>
-      ) : (
-        <LibraryLoadingState shape="panel" />
-      )}
+    <Screen
+      scrollable={!isSearching}
+      header={
+        <HomeHeader searchText={searchText} isSearching={isSearching} onSearch={setSearchText} />
+      }
+    >
+      {renderBody()}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import {
   canReadCollection,
+  CASH_PERMISSIONS,
   DASHBOARD_CARD_KEYS,
   hasAccess,
   type DashboardCardKey,
@@ -16,6 +17,8 @@ export const DEFAULT_CARDS: CardPreference[] = DASHBOARD_CARD_KEYS.map((key) => 
 
 function canSeeCard(member: Member, key: DashboardCardKey): boolean {
   switch (key) {
+    case 'today':
+      return hasAccess(member, [...CASH_PERMISSIONS, 'finance_view']);
     case 'seats':
     case 'students':
       return canReadCollection(member, 'memberships');

@@ -1,5 +1,6 @@
 import type { MUTATIONS, MutationType } from '../../domain';
 import { ATTENDANCE_PRESENTERS } from '../attendance/presenters';
+import { CLOSING_PRESENTERS } from '../closings/presenters';
 import { ENQUIRY_PRESENTERS } from '../enquiries/presenters';
 import { MEMBERSHIP_PRESENTERS } from '../enrolment/presenters';
 import { FINANCE_PRESENTERS } from '../expenses/presenters';
@@ -9,6 +10,7 @@ import { REGISTER_PRESENTERS } from '../importExport/presenters';
 import { LIBRARY_PRESENTERS } from '../libraries/presenters';
 import { LOCKER_PRESENTERS } from '../lockers/presenters';
 import { MESSAGE_PRESENTERS } from '../messages/presenters';
+import { MONTHLY_BILL_PRESENTERS } from '../monthlyBills/presenters';
 import { PAUSE_PRESENTERS } from '../pauses/presenters';
 import { PLAN_PRESENTERS } from '../plans/presenters';
 import { REJECTED_PAYMENT_PRESENTERS } from '../rejectedPayments/presenters';
@@ -21,12 +23,14 @@ import type { MutationPresenter, Presenters } from './presenterTypes';
 const PRESENTERS: Presenters<typeof MUTATIONS> = {
   ...ATTENDANCE_PRESENTERS,
   ...BILLING_PRESENTERS,
+  ...CLOSING_PRESENTERS,
   ...ENQUIRY_PRESENTERS,
   ...FINANCE_PRESENTERS,
   ...HELD_MONEY_PRESENTERS,
   ...LIBRARY_PRESENTERS,
   ...MEMBERSHIP_PRESENTERS,
   ...MESSAGE_PRESENTERS,
+  ...MONTHLY_BILL_PRESENTERS,
   ...LOCKER_PRESENTERS,
   ...PAUSE_PRESENTERS,
   ...PLAN_PRESENTERS,

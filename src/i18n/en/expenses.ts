@@ -23,4 +23,7 @@ export const expenses = {
   'delete.message':
     '{{category}} expense of {{amount}} on {{date}} is removed from your totals and reports. This cannot be undone.',
   'form.title': 'Expense',
+  'sheet.deleted': 'Deleted expenses',
+  'sheet.deletedBy': 'Deleted by',
+  'sheet.deletedOn': 'Deleted on',
 } as const;

@@ -41,4 +41,8 @@ export const rejections = {
   'notFound.reviewItems': 'This entry is no longer listed.',
   'limit.lockerCount': 'A library can have up to {{limit}} lockers.',
   'notFound.lockers': 'This locker was deleted, or has not been saved.',
+  'limit.monthlyBillCount': 'A library can have up to {{limit}} monthly bills. Delete one first.',
+  'notFound.monthlyBills': 'This monthly bill was deleted, or has not been saved.',
+  'notFound.deletedExpenses': 'This expense is no longer listed.',
+  'notFound.closings': 'This closing has not been saved.',
 } as const;

@@ -23,4 +23,5 @@ export const validation = {
   amountTooLarge: 'An amount cannot be above {{amount}}.',
   sameStudent: 'Choose two different students.',
   idLastFour: 'Enter the last 4 characters of the ID, or leave it empty.',
+  handoverAboveCount: 'This is more than you counted.',
 } as const;

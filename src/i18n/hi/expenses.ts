@@ -24,4 +24,7 @@ export const expenses: Translation<'expenses'> = {
   'delete.message':
     '{{date}} का {{amount}} का खर्च ({{category}}) आपके जोड़ और रिपोर्ट से हट जाएगा। इसे पलटा नहीं जा सकता।',
   'form.title': 'खर्च',
+  'sheet.deleted': 'हटाए गए खर्च',
+  'sheet.deletedBy': 'किसने हटाया',
+  'sheet.deletedOn': 'कब हटाया',
 };

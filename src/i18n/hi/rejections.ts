@@ -40,4 +40,8 @@ export const rejections: Translation<'rejections'> = {
   'notFound.reviewItems': 'यह एंट्री अब सूची में नहीं है।',
   'limit.lockerCount': 'एक लाइब्रेरी में {{limit}} तक लॉकर हो सकते हैं।',
   'notFound.lockers': 'यह लॉकर हटा दिया गया है, या सेव नहीं हुआ है।',
+  'limit.monthlyBillCount': 'एक लाइब्रेरी में महीने के {{limit}} बिल तक हो सकते हैं। पहले एक हटाएँ।',
+  'notFound.monthlyBills': 'महीने का यह बिल हटा दिया गया है, या सेव नहीं हुआ।',
+  'notFound.deletedExpenses': 'यह खर्च अब सूची में नहीं है।',
+  'notFound.closings': 'यह हिसाब सेव नहीं हुआ।',
 };

@@ -25,4 +25,5 @@ export const validation: Translation<'validation'> = {
   amountTooLarge: 'रकम {{amount}} से ज़्यादा नहीं हो सकती।',
   sameStudent: 'दो अलग विद्यार्थी चुनें।',
   idLastFour: 'ID के आखिरी 4 अक्षर लिखें, या खाली छोड़ दें।',
+  handoverAboveCount: 'यह गिनी हुई रकम से ज़्यादा है।',
 };

@@ -2,6 +2,7 @@ import type { LibraryView, LocalDate, Rejection } from '../../domain';
 import { t } from '../translate';
 import type { RejectionContext, RejectionDescribers } from './describers';
 import { BILLING_DESCRIBERS } from './billing';
+import { CLOSING_DESCRIBERS } from './closings';
 import { ENQUIRY_DESCRIBERS } from './enquiries';
 import { FINANCE_DESCRIBERS } from './finance';
 import { GENERAL_DESCRIBERS } from './general';
@@ -9,6 +10,7 @@ import { LIBRARY_DESCRIBERS } from './library';
 import { LOCKER_DESCRIBERS } from './lockers';
 import { MEMBERSHIP_DESCRIBERS } from './memberships';
 import { MESSAGE_DESCRIBERS } from './messages';
+import { MONTHLY_BILL_DESCRIBERS } from './monthlyBills';
 import { PAUSE_DESCRIBERS } from './pauses';
 import { PLAN_DESCRIBERS } from './plans';
 import { REJECTED_PAYMENT_DESCRIBERS } from './rejectedPayments';
@@ -20,12 +22,14 @@ export { describeLimit } from './general';
 
 const DESCRIBERS: RejectionDescribers<Rejection> = {
   ...BILLING_DESCRIBERS,
+  ...CLOSING_DESCRIBERS,
   ...ENQUIRY_DESCRIBERS,
   ...FINANCE_DESCRIBERS,
   ...GENERAL_DESCRIBERS,
   ...LIBRARY_DESCRIBERS,
   ...MEMBERSHIP_DESCRIBERS,
   ...MESSAGE_DESCRIBERS,
+  ...MONTHLY_BILL_DESCRIBERS,
   ...LOCKER_DESCRIBERS,
   ...PAUSE_DESCRIBERS,
   ...PLAN_DESCRIBERS,

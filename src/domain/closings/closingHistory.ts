@@ -1,0 +1,94 @@
+import { addDaysToDate, type LocalDate } from '../common/dates';
+import type { DeletedExpense } from '../finance/records';
+import type { LibraryView } from '../view/LibraryView';
+import { getClosingIndex, listClosableMovements } from './closingIndex';
+import { getCoverageKey } from './coverage';
+import { listOpenDrawers, type OpenDrawer } from './drawer';
+import { groupMovements, sumCash, type DrawerEntry } from './drawerEntries';
+import type { Closing } from './records';
+
+/** An entry whose cash in the records differs from what its closing expected. */
+export interface ChangedEntry {
+  key: string;
+  closedCashPaise: number;
+  currentCashPaise: number;
+  /** Both are absent when the server never accepted the entry. */
+  entry?: DrawerEntry;
+  deletedExpense?: DeletedExpense;
+}
+
+export interface ClosingDetail {
+  closing: Closing;
+  entries: DrawerEntry[];
+  changedEntries: ChangedEntry[];
+  isAwaitingConfirmation: boolean;
+}
+
+function isAwaitingConfirmation(view: LibraryView, closing: Closing): boolean {
+  const { closedBy, handedOverPaise, confirmation } = closing;
+  return handedOverPaise > 0 && confirmation === null && closedBy !== view.library.ownerId;
+}
+
+function createDetailReader(view: LibraryView, today: LocalDate) {
+  const { closingsByKey } = getClosingIndex(view);
+  const allEntries = groupMovements(listClosableMovements(view, today).flat());
+  const entriesByKey = new Map(allEntries.map((entry) => [entry.coverageKey, entry]));
+
+  return function getDetail(closing: Closing): ClosingDetail {
+    const compared = closing.entries.map(({ key, cashPaise }): ChangedEntry => {
+      const coverageKey = getCoverageKey(closing.closedBy, key);
+      const isCoveredHere = closingsByKey.get(coverageKey) === closing;
+      const entry = isCoveredHere ? entriesByKey.get(coverageKey) : undefined;
+      return {
+        key,
+        closedCashPaise: cashPaise,
+        currentCashPaise: sumCash(entry?.movements ?? []),
+        entry,
+        deletedExpense: view.getRecord('deletedExpenses', key),
+      };
+    });
+    return {
+      closing,
+      entries: compared.flatMap(({ entry }) => entry ?? []),
+      changedEntries: compared.filter((item) => item.closedCashPaise !== item.currentCashPaise),
+      isAwaitingConfirmation: isAwaitingConfirmation(view, closing),
+    };
+  };
+}
+
+/** Newest first. A member without `finance_view` has only their own. */
+export function listClosings(view: LibraryView, today: LocalDate): ClosingDetail[] {
+  return getClosingIndex(view).closings.map(createDetailReader(view, today));
+}
+
+export function getClosingDetail(
+  view: LibraryView,
+  today: LocalDate,
+  closingId: string,
+): ClosingDetail | undefined {
+  const closing = view.getRecord('closings', closingId);
+  return closing && createDetailReader(view, today)(closing);
+}
+
+export interface ClosingAlerts {
+  /** Drawers with cash from before today. */
+  overdueDrawers: OpenDrawer[];
+  unconfirmedClosings: Closing[];
+}
+
+/** A handover older than this stays in the list of closings, and leaves Home. */
+const ALERT_DAY_COUNT = 7;
+
+/** Empty until the archive has loaded, and in a library where nobody has ever closed. */
+export function getClosingAlerts(view: LibraryView, today: LocalDate): ClosingAlerts {
+  if (!view.isArchiveLoaded || view.library.closingStartDate === undefined) {
+    return { overdueDrawers: [], unconfirmedClosings: [] };
+  }
+  const firstDate = addDaysToDate(today, -ALERT_DAY_COUNT);
+  return {
+    overdueDrawers: listOpenDrawers(view, today).filter(({ sinceDate }) => sinceDate < today),
+    unconfirmedClosings: getClosingIndex(view).closings.filter(
+      (closing) => closing.date >= firstDate && isAwaitingConfirmation(view, closing),
+    ),
+  };
+}

@@ -1,0 +1,81 @@
+import { getEarlierDate, type LocalDate } from '../common/dates';
+import type { DrawerMovement } from '../finance/drawerMovements';
+import type { LibraryView } from '../view/LibraryView';
+import { memoize } from '../view/memoize';
+import { getMovementCoverageKey } from './coverage';
+import {
+  getStartOfDayMs,
+  groupMovements,
+  listMovementTiers,
+  type DrawerEntry,
+} from './drawerEntries';
+import type { Closing } from './records';
+
+export interface ClosingIndex {
+  /** Newest first. */
+  closings: readonly Closing[];
+  /** The first closing that names each coverage key. */
+  closingsByKey: ReadonlyMap<string, Closing>;
+  /** The end of each member's chain. */
+  lastClosingsByUserId: ReadonlyMap<string, Closing>;
+  /** The earliest `startDate`; `null` without closings. */
+  startDate: LocalDate | null;
+}
+
+function compareNewestFirst(first: Closing, second: Closing): number {
+  return second.closedAtMs - first.closedAtMs;
+}
+
+const buildIndex = memoize((records: readonly Closing[]): ClosingIndex => {
+  const successors = new Map(records.map((closing) => [closing.previousClosingId, closing]));
+  const closingsByKey = new Map<string, Closing>();
+  const lastClosingsByUserId = new Map<string, Closing>();
+  let startDate: LocalDate | null = null;
+  // The chain gives the order, because a phone's clock can go back.
+  for (const first of records.filter(({ previousClosingId }) => previousClosingId === null)) {
+    startDate = getEarlierDate(startDate ?? first.startDate, first.startDate);
+    let closing: Closing | undefined = first;
+    for (; closing; closing = successors.get(closing.id)) {
+      lastClosingsByUserId.set(closing.closedBy, closing);
+      for (const key of closing.coverageKeys) {
+        if (!closingsByKey.has(key)) closingsByKey.set(key, closing);
+      }
+    }
+  }
+  const closings = [...records].sort(compareNewestFirst);
+  return { closings, closingsByKey, lastClosingsByUserId, startDate };
+});
+
+/** It needs the archive. */
+export function getClosingIndex(view: LibraryView): ClosingIndex {
+  return buildIndex(view.listRecords('closings'));
+}
+
+/** Drawers start on the day of the library's first closing, so years of older entries stay out. */
+export function getDrawerStartDate(view: LibraryView, today: LocalDate, userId: string): LocalDate {
+  const lastClosing = getClosingIndex(view).lastClosingsByUserId.get(userId);
+  return lastClosing?.startDate ?? getEarlierDate(view.library.closingStartDate ?? today, today);
+}
+
+/** The movements of every drawer, closed or not. */
+export function listClosableMovements(view: LibraryView, today: LocalDate): DrawerMovement[][] {
+  const libraryStartDate = getEarlierDate(view.library.closingStartDate ?? today, today);
+  const { startDate } = getClosingIndex(view);
+  return listMovementTiers(view, getEarlierDate(startDate ?? libraryStartDate, libraryStartDate));
+}
+
+const listUncovered = memoize((movements: DrawerMovement[], { closingsByKey }: ClosingIndex) =>
+  movements.filter((movement) => !closingsByKey.has(getMovementCoverageKey(movement))),
+);
+
+/** What the next closing of each member covers, oldest first. */
+export function listUnclosedEntries(view: LibraryView, today: LocalDate): DrawerEntry[] {
+  const index = getClosingIndex(view);
+  const movements = listClosableMovements(view, today).flatMap((tier) =>
+    listUncovered(tier, index),
+  );
+  return groupMovements(movements).filter(
+    ({ recordedBy, recordedAtMs }) =>
+      recordedAtMs >= getStartOfDayMs(getDrawerStartDate(view, today, recordedBy)),
+  );
+}

@@ -1,0 +1,128 @@
+import { PAYMENT_MODES } from '../billing/records';
+import { getEarlierDate, toLocalDate, type LocalDate } from '../common/dates';
+import { LIMITS } from '../common/limits';
+import { sumMovements } from '../finance/drawerMovements';
+import type { Mutation } from '../mutations/registry';
+import type { LibraryView } from '../view/LibraryView';
+import { getClosingIndex, getDrawerStartDate, listUnclosedEntries } from './closingIndex';
+import { getCoverageKey } from './coverage';
+import { sumCash, type DrawerEntry } from './drawerEntries';
+import {
+  calculateKeptCash,
+  CASH_KINDS,
+  type CashCount,
+  type CashKind,
+  type Closing,
+  type DrawerContents,
+} from './records';
+
+/** The cash of a "Not saved" entry on this phone. It is in the drawer, and in no record. */
+export interface UnsavedCash {
+  key: string;
+  cashPaise: number;
+}
+
+/** What a member's next closing covers. */
+export interface Drawer {
+  lastClosing: Closing | null;
+  startDate: LocalDate;
+  /** What `lastClosing` kept, or 0. */
+  openingPaise: number;
+  entries: DrawerEntry[];
+  contents: DrawerContents;
+  /** How many newer entries exceed `LIMITS.closingEntryCount`, and wait for one more closing. */
+  deferredCount: number;
+}
+
+function listCashlessTotals(entries: readonly DrawerEntry[]): DrawerContents['cashlessTotals'] {
+  return PAYMENT_MODES.filter((mode) => mode !== 'cash').flatMap((mode) => {
+    const movementsByEntry = entries
+      .map(({ movements }) =>
+        movements.filter((item) => item.mode === mode && item.kind !== 'expense' && !item.isVoided),
+      )
+      .filter((movements) => movements.length > 0);
+    const amountPaise = sumMovements(movementsByEntry.flat());
+    const entryCount = movementsByEntry.length;
+    return entryCount > 0 ? [{ mode, entryCount, amountPaise }] : [];
+  });
+}
+
+function buildContents(entries: DrawerEntry[], unsavedCash: UnsavedCash[]): DrawerContents {
+  const movements = entries.flatMap((entry) => entry.movements);
+  function sumKind(kind: CashKind): number {
+    if (kind === 'unsaved') return unsavedCash.reduce((sum, { cashPaise }) => sum + cashPaise, 0);
+    return sumCash(movements.filter((movement) => movement.kind === kind));
+  }
+  const kindEntries = CASH_KINDS.map((kind) => [kind, sumKind(kind)]);
+  return {
+    entries: entries
+      .map((entry) => ({ key: entry.key, cashPaise: sumCash(entry.movements) }))
+      .concat(unsavedCash),
+    cashByKind: Object.fromEntries(kindEntries) as Record<CashKind, number>,
+    cashlessTotals: listCashlessTotals(entries),
+  };
+}
+
+export function getDrawer(
+  view: LibraryView,
+  today: LocalDate,
+  { userId, unsavedCash = [] }: { userId: string; unsavedCash?: readonly UnsavedCash[] },
+): Drawer {
+  const { lastClosingsByUserId, closingsByKey } = getClosingIndex(view);
+  const lastClosing = lastClosingsByUserId.get(userId) ?? null;
+  const ownEntries = listUnclosedEntries(view, today).filter(
+    ({ recordedBy }) => recordedBy === userId,
+  );
+  const ownKeys = new Set(ownEntries.map(({ key }) => key));
+  const uncountedCash = [...new Map(unsavedCash.map((cash) => [cash.key, cash])).values()].filter(
+    ({ key }) => !ownKeys.has(key) && !closingsByKey.has(getCoverageKey(userId, key)),
+  );
+  const entries = ownEntries.slice(0, LIMITS.closingEntryCount - uncountedCash.length);
+  return {
+    lastClosing,
+    startDate: getDrawerStartDate(view, today, userId),
+    openingPaise: lastClosing ? calculateKeptCash(lastClosing) : 0,
+    entries,
+    contents: buildContents(entries, uncountedCash),
+    deferredCount: ownEntries.length - entries.length,
+  };
+}
+
+/** Hands over everything but the change with which the day began. */
+export function proposeHandover(count: Pick<CashCount, 'openingPaise' | 'countedPaise'>): number {
+  return Math.max(0, count.countedPaise - count.openingPaise);
+}
+
+export function createClosing(id: string, drawer: Drawer, count: CashCount): Mutation<'closeDay'> {
+  const { lastClosing, startDate, contents } = drawer;
+  const previousClosingId = lastClosing?.id ?? null;
+  return { type: 'closeDay', input: { id, previousClosingId, startDate, ...contents, ...count } };
+}
+
+export interface OpenDrawer {
+  userId: string;
+  /** The date on which the oldest cash entry was recorded. */
+  sinceDate: LocalDate;
+  entryCount: number;
+  /** Of the entries alone, without what the last closing kept. */
+  cashPaise: number;
+}
+
+/** The staff who have taken or paid out cash that no closing covers, the longest overdue first. */
+export function listOpenDrawers(view: LibraryView, today: LocalDate): OpenDrawer[] {
+  const drawersByUserId = new Map<string, OpenDrawer>();
+  for (const { recordedBy, recordedAtMs, movements } of listUnclosedEntries(view, today)) {
+    const hasCash = movements.some(({ mode, isVoided }) => mode === 'cash' && !isVoided);
+    if (!hasCash || recordedBy === view.library.ownerId) continue;
+    const drawer = drawersByUserId.get(recordedBy) ?? {
+      userId: recordedBy,
+      sinceDate: getEarlierDate(toLocalDate(recordedAtMs), today),
+      entryCount: 0,
+      cashPaise: 0,
+    };
+    drawer.entryCount += 1;
+    drawer.cashPaise += sumCash(movements);
+    drawersByUserId.set(recordedBy, drawer);
+  }
+  return [...drawersByUserId.values()];
+}

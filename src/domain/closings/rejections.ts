@@ -1,0 +1,7 @@
+import type { Attribution } from '../billing/records';
+
+export type ClosingRejection =
+  /** The member has closed on another phone, or their previous closing was refused. */
+  | { code: 'closingOutdated' }
+  | { code: 'entryClosed'; closed: Attribution }
+  | { code: 'handoverChanged' };

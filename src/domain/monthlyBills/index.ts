@@ -1,0 +1,4 @@
+export * from './dueBills';
+export * from './mutations';
+export * from './records';
+export * from './rejections';

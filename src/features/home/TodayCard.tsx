@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Figure, Panel, Text } from '../../components';
+import { CASH_PERMISSIONS, formatRupees, getTodayCollections } from '../../domain';
+import { useAccess, useLibraryQuery, useMember } from '../../hooks/useLibrary';
+import { t } from '../../i18n';
+import { spacing } from '../../theme';
+import { ClosingAlertLines } from '../closings/ClosingAlertLines';
+import { ReviewLine } from '../review/ReviewLine';
+import { CardLink } from './CardLink';
+
+/** A member without `finance_view` sees only what they collected themselves. */
+function TodayFigures({ isOwnOnly }: { isOwnOnly: boolean }) {
+  const { userId } = useMember();
+  const collections = useLibraryQuery(getTodayCollections, isOwnOnly ? userId : null);
+  const { cash, upi } = collections.paiseByMode;
+  const otherPaise = collections.totalPaise - cash - upi;
+  const modeLines = [
+    t('home:today.cash', { amount: formatRupees(cash) }),
+    t('home:today.upi', { amount: formatRupees(upi) }),
+    ...(otherPaise === 0 ? [] : [t('home:today.other', { amount: formatRupees(otherPaise) })]),
+  ];
+  return (
+    <View style={styles.figures}>
+      <Figure
+        value={formatRupees(collections.totalPaise)}
+        label={isOwnOnly ? t('home:today.collectedByYou') : t('home:today.collected')}
+        onPress={() => router.push(isOwnOnly ? '/close-day' : '/cash-summary')}
+      />
+      <Text variant="secondary" align="right" style={styles.modes}>
+        {modeLines.join('\n')}
+      </Text>
+    </View>
+  );
+}
+
+export function TodayCard() {
+  const canClose = useAccess(CASH_PERMISSIONS);
+  const canCollect = useAccess('fees');
+  const canSeeFinance = useAccess('finance_view');
+  return (
+    <Panel
+      testID="today-card"
+      label={t('home:card.today.title')}
+      trailing={
+        canClose && (
+          <CardLink label={t('closings:title')} onPress={() => router.push('/close-day')} />
+        )
+      }
+    >
+      {canSeeFinance || canCollect ? (
+        <TodayFigures isOwnOnly={!canSeeFinance} />
+      ) : (
+        <Text variant="secondary">{t('home:today.expensesOnly')}</Text>
+      )}
+      <ReviewLine />
+      {canSeeFinance && <ClosingAlertLines />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  modes: { flexGrow: 1 },
+});

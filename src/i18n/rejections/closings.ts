@@ -1,0 +1,11 @@
+import type { ClosingRejection } from '../../domain';
+import { t } from '../translate';
+import { formatAttribution } from './billing';
+import type { RejectionDescribers } from './describers';
+
+export const CLOSING_DESCRIBERS: RejectionDescribers<ClosingRejection> = {
+  closingOutdated: () => t('closings:rejection.outdated'),
+  entryClosed: ({ closed }, context) =>
+    t('closings:rejection.entryClosed', formatAttribution(closed, context)),
+  handoverChanged: () => t('closings:rejection.handoverChanged'),
+};

@@ -8,6 +8,8 @@ export interface CollectRequest {
   invoiceId?: string;
   /** A "Not saved" entry whose payment prefills the sheet, and which the new payment replaces. */
   correctedMutationId?: string;
+  /** Starts with all of that payment, and keeps what exceeds the dues as an advance. */
+  isExcessKept?: boolean;
 }
 
 export interface RenewRequest extends SeatPreset {

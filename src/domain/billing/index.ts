@@ -3,6 +3,7 @@ export * from './collectDraft';
 export * from './collection';
 export * from './collectTarget';
 export * from './feeHistory';
+export * from './feeStudents';
 export * from './invoiceCancellation';
 export * from './invoiceChanges';
 export * from './invoiceLines';

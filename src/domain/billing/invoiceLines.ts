@@ -15,13 +15,17 @@ type ItemisedInvoice = Pick<
 > &
   Partial<Pick<Invoice, 'membershipId'>>;
 
+/** Its locker and named charges, less what a refund or a lower amount has taken off them. */
+export function listInvoiceCharges(invoice: ItemisedInvoice): Charge[] {
+  return distributeAmount(invoice.charges ?? [], splitInvoiceAmount(invoice).chargesPaise);
+}
+
 /** The lines add up to `amountPaise`. The first is the fee, which can be 0. */
 export function listInvoiceLines(invoice: ItemisedInvoice): InvoiceLine[] {
-  const { feePaise, registrationFeePaise, earlierDuePaise, chargesPaise } =
-    splitInvoiceAmount(invoice);
+  const { feePaise, registrationFeePaise, earlierDuePaise } = splitInvoiceAmount(invoice);
   const otherLines: InvoiceLine[] = [
     { kind: 'registration', name: '', amountPaise: registrationFeePaise },
-    ...distributeAmount(invoice.charges ?? [], chargesPaise),
+    ...listInvoiceCharges(invoice),
     { kind: 'earlierDue', name: '', amountPaise: earlierDuePaise },
   ];
   return [

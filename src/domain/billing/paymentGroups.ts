@@ -1,5 +1,5 @@
 import type { LocalDate } from '../common/dates';
-import { isHeldKind } from '../heldMoney/heldBalances';
+import { getHeldBalances, isHeldKind, type HeldBalances } from '../heldMoney/heldBalances';
 import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
 import {
@@ -27,6 +27,8 @@ export interface PaymentGroup {
   /** The entry that was asked for. All entries share their date, note and collector. */
   payment: Payment;
   entries: Payment[];
+  /** The student's, at present. */
+  heldBalances: HeldBalances;
   /** Oldest invoice first. */
   parts: PaymentPart[];
   /** The sum of `entries`, held money included. */
@@ -41,7 +43,8 @@ export function getPaymentGroup(
   const payment = view.getRecord('payments', paymentId);
   const student = view.getRecord('students', payment?.studentId);
   if (!payment || !student) return null;
-  const entries = listPaymentGroup(view.listStudentRecords('payments', student.id), payment);
+  const studentPayments = view.listStudentRecords('payments', student.id);
+  const entries = listPaymentGroup(studentPayments, payment);
   const parts = [...new Set(entries.map(({ invoiceId }) => invoiceId))]
     .flatMap((invoiceId) => view.getRecord('invoices', invoiceId) ?? [])
     .sort(compareInvoices)
@@ -49,7 +52,8 @@ export function getPaymentGroup(
       invoice,
       amountPaise: sumAmounts(entries.filter(({ invoiceId }) => invoiceId === invoice.id)),
     }));
-  return { student, payment, entries, parts, amountPaise: sumAmounts(entries) };
+  const heldBalances = getHeldBalances(studentPayments);
+  return { student, payment, entries, heldBalances, parts, amountPaise: sumAmounts(entries) };
 }
 
 /** The sum of a group's entries in each mode, held money first. */

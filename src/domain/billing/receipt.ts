@@ -1,4 +1,5 @@
 import type { LocalDate } from '../common/dates';
+import { getHeldBalances, type HeldBalances } from '../heldMoney/heldBalances';
 import type { Library } from '../library/library';
 import type { LibraryView } from '../view/LibraryView';
 import { getInvoiceSummary, listMatchingPayments, type InvoiceSummary } from './feeHistory';
@@ -8,14 +9,17 @@ import type { Payment } from './records';
 
 export interface ReceiptEntry {
   payment: Payment;
-  /** The whole act of paying, which is larger when it also paid other invoices. */
+  /** The whole act of paying, which is larger when it also paid other invoices or held money. */
   groupAmountPaise: number;
+  /** What the act of paying put on this invoice, in all its modes. */
+  invoicePartPaise: number;
 }
 
 /** The values on an invoice's receipt. */
 export interface InvoiceReceipt extends Pick<InvoiceSummary, 'invoice' | 'student'> {
   library: Library;
   state: InvoiceState;
+  heldBalances: HeldBalances;
   /** Oldest first, voided ones included. */
   entries: ReceiptEntry[];
 }
@@ -32,12 +36,14 @@ export function getReceipt(
   const entries = listMatchingPayments(payments).map((payment) => ({
     payment,
     groupAmountPaise: sumAmounts(listPaymentGroup(studentPayments, payment)),
+    invoicePartPaise: sumAmounts(listPaymentGroup(payments, payment)),
   }));
   return {
     library: view.library,
     invoice,
     student,
     state: getInvoiceState(invoice, payments),
+    heldBalances: getHeldBalances(studentPayments),
     entries,
   };
 }

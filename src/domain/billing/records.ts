@@ -50,7 +50,7 @@ export const allocationsSchema = z
   .max(LIMITS.invoicesPerMutation)
   .refine(hasDistinctInvoices, encodeIssue('listedTwice'));
 
-const chargeSchema = z.strictObject({
+export const chargeSchema = z.strictObject({
   kind: z.enum(['locker', 'other']),
   /** A locker's label, or the user's name for the charge. Erasing the student empties it. */
   name: createParagraphSchema(LIMITS.nameLength),

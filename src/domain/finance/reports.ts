@@ -7,6 +7,7 @@ import {
   type LocalDate,
   type Period,
 } from '../common/dates';
+import { getHeldBalances, sumHeldBalances } from '../heldMoney/heldBalances';
 import type { StudentStatus } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
 import {
@@ -75,6 +76,8 @@ export interface CollectionReport {
   /** Oldest first. Voided entries are listed, and count in no total. */
   payments: Payment[];
   collections: CollectionTotals;
+  /** Deposits and advances taken, less those returned, applied or kept. No part of `collections`. */
+  heldChangePaise: number;
 }
 
 export function getCollectionReport(
@@ -82,6 +85,8 @@ export function getCollectionReport(
   _today: LocalDate,
   period: Period,
 ): CollectionReport {
-  const payments = listPeriodPayments(view, period).sort(comparePayments);
-  return { payments, collections: sumPayments(payments) };
+  const entries = listPeriodPayments(view, period);
+  const payments = entries.filter(({ heldAs }) => !heldAs).sort(comparePayments);
+  const heldChangePaise = sumHeldBalances(getHeldBalances(entries));
+  return { payments, collections: sumPayments(payments), heldChangePaise };
 }

@@ -1,3 +1,5 @@
+export * from './heldAccounts';
+export * from './heldActions';
 export * from './heldBalances';
 export * from './heldSettlement';
 export * from './mutations';

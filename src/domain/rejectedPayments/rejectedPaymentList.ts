@@ -1,5 +1,6 @@
+import { buildCollection } from '../billing/collection';
 import { getCollectTarget, type CollectTarget } from '../billing/collectTarget';
-import { allocatePayment } from '../billing/invoices';
+import { buildPaymentAct, calculateBill, type Bill } from '../billing/paymentAct';
 import type { LocalDate } from '../common/dates';
 import type { Mutation } from '../mutations/registry';
 import type { Student } from '../students/records';
@@ -53,32 +54,47 @@ export function searchPayers(
   return createStudentFilter(view, searchText)(summaries.filter(({ duePaise }) => duePaise > 0));
 }
 
-export function calculateRecordablePaise(
-  rejectedPayment: RejectedPayment,
-  { duePaise }: CollectTarget,
-): number {
-  return Math.min(duePaise, calculateUnrecordedPaise(rejectedPayment));
+/** A deposit is recorded before the dues, so an earlier recording has used it up first. */
+function getRecordingBill(rejectedPayment: RejectedPayment, { invoices }: CollectTarget): Bill {
+  const { depositPaise = 0, recordedPaise } = rejectedPayment;
+  return { invoices, depositPaise: Math.max(0, depositPaise - recordedPaise) };
 }
 
-/** Records as much of the money as `target` owes. */
+/** How much of the money is a deposit, or is owed by `target`. */
+export function calculateRecordablePaise(
+  rejectedPayment: RejectedPayment,
+  target: CollectTarget,
+): number {
+  const { toCollectPaise } = calculateBill(getRecordingBill(rejectedPayment, target));
+  return Math.min(toCollectPaise, calculateUnrecordedPaise(rejectedPayment));
+}
+
+/** Records `amountPaise` of the money. What exceeds `calculateRecordablePaise` becomes an advance. */
 export function buildPaymentRecording(
   rejectedPayment: RejectedPayment,
   target: CollectTarget,
   generateId: () => string,
+  amountPaise = calculateRecordablePaise(rejectedPayment, target),
 ): Mutation<'recordRejectedPayment'> {
-  const paidPaise = calculateRecordablePaise(rejectedPayment, target);
   // With the original id, a later resend from the collector's phone is rejected as a duplicate.
-  const firstId = rejectedPayment.recordedPaise === 0 ? rejectedPayment.id : generateId();
-  const allocations = (allocatePayment(target.invoices, paidPaise) ?? []).map(
-    (allocation, index) => ({ ...allocation, paymentId: index === 0 ? firstId : generateId() }),
+  const id = rejectedPayment.recordedPaise === 0 ? rejectedPayment.id : generateId();
+  const { mode, paidOn } = rejectedPayment;
+  const payment = { id, amountPaise, mode, paidOn, note: '' };
+  const act = buildPaymentAct(getRecordingBill(rejectedPayment, target), payment) ?? payment;
+  const { studentId, allocations, heldPaymentId, depositPaise, advancePaise } = buildCollection(
+    target.student.id,
+    act,
   );
   return {
     type: 'recordRejectedPayment',
     input: {
       rejectedPaymentId: rejectedPayment.id,
       unrecordedPaise: calculateUnrecordedPaise(rejectedPayment),
-      studentId: target.student.id,
+      studentId,
       allocations,
+      ...(heldPaymentId && { heldPaymentId }),
+      ...(depositPaise && { depositPaise }),
+      ...(advancePaise && { advancePaise }),
     },
   };
 }

@@ -4,7 +4,9 @@ import {
   comparePayments,
   getCollectedPaise,
 } from '../billing/invoices';
+import { listPaymentGroup, sumAmounts } from '../billing/payments';
 import type { Payment } from '../billing/records';
+import { isHeldKind } from '../heldMoney/heldBalances';
 import type { Mutation } from '../mutations/registry';
 import type { Rejection } from '../mutations/rejections';
 import type { LibraryView } from '../view/LibraryView';
@@ -83,7 +85,8 @@ function listIntendedAllocations(view: LibraryView, rejected: RejectedMutation, 
   }
   if (entry.type !== 'collectPayment' && !isDuplicateEnrolment(rejected)) return [];
   const invoice = [...view.listStudentRecords('invoices', studentId)].sort(compareInvoices).at(-1);
-  const amountPaise = getMovedMoney(entry)?.amountPaise;
+  const money = getMovedMoney(entry);
+  const amountPaise = money && money.amountPaise - (money.depositPaise ?? 0);
   return invoice && amountPaise ? [{ invoiceId: invoice.id, amountPaise }] : [];
 }
 
@@ -115,4 +118,15 @@ export function listCompetingPayments(
     }
   }
   return competingPayments;
+}
+
+/** The money that changed hands in `payments`, and in the deposits and advances taken with them. */
+export function sumHandedOver(view: LibraryView, payments: readonly Payment[]): number {
+  const heldEntries = payments
+    .flatMap((payment) =>
+      listPaymentGroup(view.listStudentRecords('payments', payment.studentId), payment),
+    )
+    .filter(({ heldAs }) => heldAs);
+  const entries = [...new Set([...payments, ...heldEntries])];
+  return sumAmounts(entries.filter(({ mode }) => !isHeldKind(mode)));
 }

@@ -40,6 +40,7 @@ import { useCollectedSnackbar } from './useCollectedSnackbar';
 export interface PaymentCorrection {
   mutationId: string;
   payment: PaymentAct;
+  isExcessKept: boolean;
   message: string;
 }
 
@@ -49,6 +50,12 @@ interface CollectFormProps {
   /** Called when the save is rejected, which means that `target` is out of date. */
   onRejected: () => void;
   onWaive: () => void;
+}
+
+function getInitialAmount(correction: PaymentCorrection | null, toCollectPaise: number): number {
+  if (!correction) return toCollectPaise;
+  const { amountPaise } = correction.payment;
+  return correction.isExcessKept ? amountPaise : Math.min(amountPaise, toCollectPaise);
 }
 
 function getSubmitLabel(act: PaymentAct | null): string {
@@ -71,7 +78,7 @@ export function CollectForm({ target, correction, onRejected, onWaive }: Collect
     receivedPayment ? restoreTenderChoice(receivedPayment) : DEFAULT_TENDER_CHOICE,
   );
   const [isAdvanceUsed, setIsAdvanceUsed] = useState(true);
-  const [isExcessKept, setIsExcessKept] = useState(correction !== null);
+  const [isExcessKept, setIsExcessKept] = useState(correction?.isExcessKept ?? false);
   const bill = getCollectBill(target, { isAdvanceUsed, receivedPayment });
   const { toCollectPaise, advanceUsedPaise } = calculateBill(bill);
 
@@ -81,7 +88,12 @@ export function CollectForm({ target, correction, onRejected, onWaive }: Collect
     ),
     mode: 'onChange',
     defaultValues: formatPaymentFormValues(
-      receivedPayment ?? { amountPaise: toCollectPaise, paidOn: today, note: '' },
+      {
+        paidOn: today,
+        note: '',
+        ...receivedPayment,
+        amountPaise: getInitialAmount(correction, toCollectPaise),
+      },
       today,
     ),
   });

@@ -32,6 +32,7 @@ export function CollectSheet() {
 }
 
 function getCorrection(
+  { isExcessKept = false }: CollectRequest,
   rejectedEntry: RejectedEntry | undefined,
   reason: string,
   today: LocalDate,
@@ -41,6 +42,7 @@ function getCorrection(
   return {
     mutationId: rejectedEntry.entry.mutationId,
     payment,
+    isExcessKept,
     message: t('fees:collect.notSaved', {
       payment: formatPaymentPhrase(payment),
       date: formatDate(payment.paidOn, today),
@@ -51,7 +53,12 @@ function getCorrection(
 
 function CollectContent({ request }: { request: CollectRequest }) {
   const correctedEntry = useCorrectedEntry(request.correctedMutationId);
-  const correction = getCorrection(correctedEntry, useRejectionText(correctedEntry), useToday());
+  const correction = getCorrection(
+    request,
+    correctedEntry,
+    useRejectionText(correctedEntry),
+    useToday(),
+  );
 
   const findTarget = correction ? getReceivedMoneyTarget : getCollectTarget;
   const { snapshot: target, refreshSnapshot } = useQuerySnapshot(
@@ -80,7 +87,6 @@ function CollectContent({ request }: { request: CollectRequest }) {
       <Text tone="secondary">
         {target ? t('fees:collect.nothingDue') : t('rejections:notFound.students')}
       </Text>
-      {correction && <Text tone="secondary">{t('fees:collect.staysNotSaved')}</Text>}
     </SheetContent>
   );
 }

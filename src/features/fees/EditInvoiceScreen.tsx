@@ -34,6 +34,7 @@ import { t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import { CancelledInvoiceScreen } from './CancelledInvoiceScreen';
 import { formatInvoiceFormValues, invoiceFormSchema, pickInvoiceChanges } from './feeFormSchemas';
+import { InvoiceChargeFields } from './InvoiceChargeFields';
 import { InvoiceFigures } from './InvoiceFigures';
 import { openReceipt } from './invoiceNavigation';
 import { InvoicePayments } from './InvoicePayments';
@@ -69,14 +70,17 @@ function EditInvoiceForm({ summary, rejectedEntry }: EditInvoiceFormProps) {
   const { saveForm, saveError } = useFormSave(correctedEntry);
   const [refundedSummary, setRefundedSummary] = useState<InvoiceSummary | null>(null);
 
+  const values = formatInvoiceFormValues({ ...invoice, ...rejectedChanges });
   // A refund, a void or another phone can change the fee. Fields that are not edited follow it.
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(invoiceFormSchema),
-    values: formatInvoiceFormValues({ ...invoice, ...rejectedChanges }),
+    values,
     resetOptions: { keepDirtyValues: true },
   });
   const { dirtyFields } = useFormState({ control });
-  const isDirty = Object.values(dirtyFields).some(Boolean);
+  const hasChangedCharges =
+    JSON.stringify(useWatch({ control, name: 'charges' })) !== JSON.stringify(values.charges);
+  const isDirty = hasChangedCharges || Object.values(dirtyFields).includes(true);
   const hasUnsavedEdit = isDirty || rejectedChanges !== undefined;
   const leaveScreen = useDiscardGuard(isDirty);
   const editedAmounts = invoiceFormSchema.safeParse(useWatch({ control })).data;
@@ -141,6 +145,7 @@ function EditInvoiceForm({ summary, rejectedEntry }: EditInvoiceFormProps) {
           returnKeyType="done"
         />
       </Columns>
+      <InvoiceChargeFields control={control} />
       {editedAmounts ? (
         <Panel
           testID="invoice-preview"

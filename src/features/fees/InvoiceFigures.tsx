@@ -12,16 +12,14 @@ import { spacing } from '../../theme';
 
 interface InvoiceFiguresProps {
   amounts: InvoiceAmounts;
-  /** Replaces the Paid column with a part of what was paid. */
-  paid?: { label: string; paise: number };
 }
 
 /** Amount after discount, paid and due, in three columns. */
-export function InvoiceFigures({ amounts, paid }: InvoiceFiguresProps) {
+export function InvoiceFigures({ amounts }: InvoiceFiguresProps) {
   const duePaise = calculateInvoiceDue(amounts);
   const figures = [
     { label: t('fees:amount'), paise: calculateInvoiceTotal(amounts), isDue: false },
-    { label: t('fees:paid'), paise: amounts.paidPaise, ...paid, isDue: false },
+    { label: t('fees:paid'), paise: amounts.paidPaise, isDue: false },
     { label: t('fees:due'), paise: duePaise, isDue: duePaise > 0 },
   ];
   return (

@@ -6,7 +6,9 @@ import type { FeeFilter, FeeHistory, InvoiceSummary } from '../../domain';
 import { useListPaging } from '../../hooks/useListPaging';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { useToday } from '../../hooks/useToday';
-import { InvoiceCard } from './InvoiceCard';
+import { InvoiceMenu } from './InvoiceMenu';
+import { InvoiceRow } from './InvoiceRow';
+import { MatchingStudents } from './MatchingStudents';
 import { NoInvoicesMatchState } from './NoInvoicesMatchState';
 import { RefundSheet } from './RefundSheet';
 
@@ -21,17 +23,26 @@ export function InvoiceList({ history, filter, onFilterChange }: InvoiceListProp
   const listRef = useScrollReset<InvoiceSummary>(filter);
   const { rowLimit, pagingProps } = useListPaging(history.invoiceCount, filter);
   const [refundedSummary, setRefundedSummary] = useState<InvoiceSummary | null>(null);
+  // Outlasts `isMenuOpen`, so that the menu keeps its content while it closes.
+  const [menuSummary, setMenuSummary] = useState<InvoiceSummary | null>(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const summaries = history.listSummaries(rowLimit);
 
   const { mode, period } = filter;
 
-  function renderCard({ item }: { item: InvoiceSummary }) {
+  function openMenu(summary: InvoiceSummary) {
+    setMenuSummary(summary);
+    setIsMenuOpen(true);
+  }
+
+  function renderRow({ item }: { item: InvoiceSummary }) {
     return (
-      <InvoiceCard
+      <InvoiceRow
         summary={item}
         mode={mode}
         period={period}
         today={today}
+        onOpenMenu={openMenu}
         onRefund={setRefundedSummary}
       />
     );
@@ -46,9 +57,17 @@ export function InvoiceList({ history, filter, onFilterChange }: InvoiceListProp
         ref={listRef}
         data={summaries}
         keyExtractor={({ invoice }) => invoice.id}
-        renderItem={renderCard}
+        renderItem={renderRow}
+        ListHeaderComponent={<MatchingStudents searchText={filter.searchText} />}
         ListEmptyComponent={<NoInvoicesMatchState filter={filter} onChange={onFilterChange} />}
       />
+      {menuSummary && (
+        <InvoiceMenu
+          summary={menuSummary}
+          isOpen={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
       <RefundSheet summary={refundedSummary} onClose={() => setRefundedSummary(null)} />
     </>
   );

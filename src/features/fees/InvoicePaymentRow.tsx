@@ -1,10 +1,12 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, PendingSyncBadge, Text } from '../../components';
 import {
   formatRupees,
+  getGroupTender,
   getPaymentGroup,
   isPendingSync,
   joinDetails,
@@ -23,11 +25,18 @@ import { spacing } from '../../theme';
 
 interface InvoicePaymentRowProps {
   payment: Payment;
+  /** Omitted on an invoice, whose own receipt lists the entry. */
+  onOpenProof?: () => void;
   onCorrect: () => void;
   onVoid: () => void;
 }
 
-export function InvoicePaymentRow({ payment, onCorrect, onVoid }: InvoicePaymentRowProps) {
+export function InvoicePaymentRow({
+  payment,
+  onOpenProof,
+  onCorrect,
+  onVoid,
+}: InvoicePaymentRowProps) {
   const { library, today } = useLibrary();
   const group = useLibraryQuery(getPaymentGroup, payment.id);
   const { voidReason, voided, correctedBy } = payment;
@@ -37,7 +46,7 @@ export function InvoicePaymentRow({ payment, onCorrect, onVoid }: InvoicePayment
   const details = joinDetails([
     date,
     getStaffName(library, payment.recordedBy),
-    group && group.parts.length > 1
+    group && group.entries.length > 1
       ? t('fees:partOf', { amount: formatRupees(group.amountPaise) })
       : '',
     correctedBy ? t('fees:correctedBy', { name: getStaffName(library, correctedBy) }) : '',
@@ -72,7 +81,17 @@ export function InvoicePaymentRow({ payment, onCorrect, onVoid }: InvoicePayment
       </View>
       {!isVoided && (
         <View style={styles.actions}>
-          {payment.kind === 'payment' && (
+          {onOpenProof && (
+            <Button
+              compact
+              variant="text"
+              icon={ReceiptIndianRupee}
+              label={t('common:receipt')}
+              aria-label={t('fees:proof.actionLabel', { entry, date })}
+              onPress={onOpenProof}
+            />
+          )}
+          {payment.kind === 'payment' && group && getGroupTender(group) && (
             <Button
               compact
               variant="text"

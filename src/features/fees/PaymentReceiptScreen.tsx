@@ -9,7 +9,7 @@ export function PaymentReceiptScreen({ paymentId }: { paymentId: string }) {
   const { library } = useLibrary();
   const group = useLibraryQuery(getPaymentGroup, paymentId);
   const header = <Header title={t('fees:paymentReceipt.title')} hasBackButton />;
-  if (group?.payment.kind !== 'payment') {
+  if (!group) {
     return (
       <Screen header={header}>
         <NotFoundState title={t('fees:paymentNotFound')} />

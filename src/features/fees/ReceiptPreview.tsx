@@ -21,8 +21,8 @@ const LONG_NAME_LENGTH = 18;
 
 const TONE_ICONS = { success: BadgeCheck, warning: Hourglass, neutral: CircleMinus };
 
-function renderLine({ label, value }: ReceiptLine) {
-  return <DetailRow key={label} label={label} value={value} />;
+function renderLine({ label, value }: ReceiptLine, index: number) {
+  return <DetailRow key={index} label={label} value={value} />;
 }
 
 export function ReceiptPreview({ receipt }: { receipt: Receipt }) {

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import { Banner, Header, IconButton, RecordNotFoundScreen } from '../../components';
-import { formatRupees, getReceipt, isVoided } from '../../domain';
+import { formatRupees, getPaymentGroupId, getReceipt, isVoided } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { openInvoiceEditor, openPaymentReceipt } from './invoiceNavigation';
@@ -14,7 +14,11 @@ export function ReceiptScreen({ invoiceId }: { invoiceId: string }) {
     return <RecordNotFoundScreen title={t('common:receipt')} recordName="Invoice" />;
 
   const sharedEntries = invoiceReceipt.entries.filter(
-    ({ payment, groupAmountPaise }) => !isVoided(payment) && groupAmountPaise > payment.amountPaise,
+    (entry) => !isVoided(entry.payment) && entry.groupAmountPaise > entry.invoicePartPaise,
+  );
+  // Cash + UPI has two entries for one act of paying.
+  const entriesByGroupId = new Map(
+    sharedEntries.map((entry) => [getPaymentGroupId(entry.payment), entry]),
   );
   return (
     <ReceiptLayout
@@ -34,11 +38,11 @@ export function ReceiptScreen({ invoiceId }: { invoiceId: string }) {
         />
       }
     >
-      {sharedEntries.map(({ payment, groupAmountPaise }) => (
+      {[...entriesByGroupId.values()].map(({ payment, groupAmountPaise, invoicePartPaise }) => (
         <Banner
           key={payment.id}
           message={t('fees:receipt.sharedPayment', {
-            part: formatRupees(payment.amountPaise),
+            part: formatRupees(invoicePartPaise),
             amount: formatRupees(groupAmountPaise),
           })}
           action={{

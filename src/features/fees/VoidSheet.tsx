@@ -11,7 +11,7 @@ import {
   Text,
   useSnackbar,
 } from '../../components';
-import { createVoid, formatRupees, getPaymentGroup } from '../../domain';
+import { createVoid, formatRupees, getPaymentGroup, listGroupSources } from '../../domain';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
 import { useToday } from '../../hooks/useToday';
@@ -48,7 +48,7 @@ function VoidForm({ paymentId, onClose }: { paymentId: string; onClose: () => vo
   const reason = useWatch({ control, name: 'reason' });
   if (!group) return <PaymentNotFoundContent onClose={onClose} />;
 
-  const { kind, mode, paidOn } = group.payment;
+  const { kind, paidOn, heldAs } = group.payment;
   const amount = formatRupees(group.amountPaise);
   const reasonOptions = COMMON_REASONS.map((key) => {
     const label = t(`fees:void.reason.${key}`);
@@ -65,7 +65,7 @@ function VoidForm({ paymentId, onClose }: { paymentId: string; onClose: () => vo
     <SheetContent
       title={t(`fees:void.title.${kind}`)}
       subtitle={t('fees:paymentOnDate', {
-        payment: formatPaymentPhrase({ amountPaise: group.amountPaise, mode }),
+        payment: listGroupSources(group).map(formatPaymentPhrase).join(' + '),
         date: formatDate(paidOn, today),
       })}
       isDirty={isDirty}
@@ -84,7 +84,10 @@ function VoidForm({ paymentId, onClose }: { paymentId: string; onClose: () => vo
           message={t('fees:void.allParts', { amount, invoiceCount: group.parts.length })}
         />
       )}
-      <Text tone="secondary">{t(`fees:void.explanation.${kind}`)}</Text>
+      {group.parts.length <= 1 && group.entries.length > 1 && (
+        <Banner tone="warning" message={t('fees:void.wholePayment', { amount })} />
+      )}
+      <Text tone="secondary">{t(`fees:void.explanation.${heldAs ? 'held' : kind}`)}</Text>
       <ChipGroup
         label={t('fees:void.commonReasons')}
         options={reasonOptions}

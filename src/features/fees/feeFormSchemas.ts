@@ -2,27 +2,38 @@ import { z } from 'zod';
 
 import {
   amountTextSchema,
+  chargeSchema,
   formatAmountText,
   formatOptionalAmountText,
   formatRupees,
   getEarlierDate,
   LIMITS,
+  listInvoiceCharges,
   paymentFieldsSchema,
+  pickChangedFields,
   positiveAmountTextSchema,
   splitInvoiceAmount,
+  sumCharges,
   voidReasonSchema,
   type Invoice,
   type LocalDate,
 } from '../../domain';
-import { t } from '../../i18n';
+import { getInvoiceLineLabel, t } from '../../i18n';
 
 /** The amount, date and note of a payment or a refund. The mode is kept beside the form. */
 const paymentFormSchema = paymentFieldsSchema
   .omit({ mode: true })
   .extend({ amountPaise: amountTextSchema });
 
-/** A correction is limited by what is `due`, and a refund by what was `paid`. */
-export function createPaymentFormSchema(maximumPaise: number, maximumName: 'due' | 'paid') {
+export const positivePaymentFormSchema = paymentFormSchema.extend({
+  amountPaise: positiveAmountTextSchema,
+});
+
+/** `maximumName` says what limits the amount: what is due, was paid or is held. */
+export function createPaymentFormSchema(
+  maximumPaise: number,
+  maximumName: 'due' | 'paid' | 'held',
+) {
   return paymentFormSchema.extend({
     amountPaise: positiveAmountTextSchema.refine(
       (amountPaise) => amountPaise <= maximumPaise,
@@ -64,6 +75,11 @@ export function formatPaymentFormValues(
   };
 }
 
+const chargeFormSchema = chargeSchema.extend({
+  name: chargeSchema.shape.name.min(1, { error: () => t('fees:charge.nameRequired') }),
+  amountPaise: positiveAmountTextSchema,
+});
+
 export const invoiceFormSchema = z
   .object({
     // An empty fee is rejected: read as 0, it would erase the due.
@@ -74,11 +90,16 @@ export const invoiceFormSchema = z
       .pipe(amountTextSchema),
     registrationFeePaise: amountTextSchema,
     earlierDuePaise: amountTextSchema,
+    charges: z.array(chargeFormSchema),
     discountPaise: amountTextSchema,
   })
   .transform(({ feePaise, ...amounts }) => ({
     ...amounts,
-    amountPaise: feePaise + amounts.registrationFeePaise + amounts.earlierDuePaise,
+    amountPaise:
+      feePaise +
+      amounts.registrationFeePaise +
+      amounts.earlierDuePaise +
+      sumCharges(amounts.charges),
   }))
   .refine(({ amountPaise }) => amountPaise <= LIMITS.amountPaise, {
     path: ['feePaise'],
@@ -89,12 +110,20 @@ export const invoiceFormSchema = z
     error: () => t('fees:rejection.discountAboveAmount'),
   });
 
-export function formatInvoiceFormValues(invoice: Invoice): z.input<typeof invoiceFormSchema> {
+export type InvoiceFormValues = z.input<typeof invoiceFormSchema>;
+export type InvoiceFormOutput = z.output<typeof invoiceFormSchema>;
+
+export function formatInvoiceFormValues(invoice: Invoice): InvoiceFormValues {
   const { feePaise, registrationFeePaise, earlierDuePaise } = splitInvoiceAmount(invoice);
   return {
     feePaise: formatAmountText(feePaise),
     registrationFeePaise: formatOptionalAmountText(registrationFeePaise),
     earlierDuePaise: formatOptionalAmountText(earlierDuePaise),
+    charges: listInvoiceCharges(invoice).map((charge) => ({
+      ...charge,
+      name: charge.name || getInvoiceLineLabel(charge),
+      amountPaise: formatAmountText(charge.amountPaise),
+    })),
     discountPaise: formatOptionalAmountText(invoice.discountPaise),
   };
 }
@@ -102,15 +131,16 @@ export function formatInvoiceFormValues(invoice: Invoice): z.input<typeof invoic
 /** The amount and its parts are sent together, so that edits from two phones cannot mix them. */
 export function pickInvoiceChanges(
   invoice: Invoice,
-  { discountPaise, ...charges }: z.output<typeof invoiceFormSchema>,
+  { discountPaise, ...lines }: InvoiceFormOutput,
 ) {
-  const { registrationFeePaise, earlierDuePaise } = splitInvoiceAmount(invoice);
-  const hasChangedCharges =
-    charges.amountPaise !== invoice.amountPaise ||
-    charges.registrationFeePaise !== registrationFeePaise ||
-    charges.earlierDuePaise !== earlierDuePaise;
+  const storedLines = {
+    ...splitInvoiceAmount(invoice),
+    amountPaise: invoice.amountPaise,
+    charges: listInvoiceCharges(invoice),
+  };
+  const hasChangedLines = Object.keys(pickChangedFields(storedLines, lines)).length > 0;
   return {
-    ...(hasChangedCharges && charges),
+    ...(hasChangedLines && lines),
     ...(discountPaise !== invoice.discountPaise && { discountPaise }),
   };
 }

@@ -4,12 +4,17 @@ import {
   calculateRestoredPaise,
   formatMobile,
   formatRupees,
+  HELD_KINDS,
   isPendingSync,
   isVoided,
   joinDetails,
-  splitInvoiceAmount,
+  listGroupSources,
+  listInvoiceLines,
   sumAmounts,
+  sumHeldBalances,
+  sumHeldEntries,
   sumInvoiceDues,
+  type HeldBalances,
   type Invoice,
   type InvoiceReceipt,
   type Library,
@@ -22,13 +27,14 @@ import {
   formatFullPeriod,
   formatPaymentAmount,
   formatPaymentMode,
-  formatPeriod,
   formatReceiptNumber,
+  getInvoiceLineLabel,
   getInvoiceStateLabel,
   getStudentName,
   runInLanguage,
   t,
 } from '../../i18n';
+import { describeInvoice } from './describeInvoice';
 
 export interface ReceiptLine {
   label: string;
@@ -70,17 +76,23 @@ function createAmountLine(label: string, amountPaise: number): ReceiptLine {
   return { label, value: formatRupees(amountPaise) };
 }
 
-function listDetails(student: Student, invoiceLines: ReceiptLine[] = []): ReceiptLine[] {
+function listDetails(
+  { student, heldBalances }: { student: Student; heldBalances: HeldBalances },
+  invoiceLines: ReceiptLine[] = [],
+): ReceiptLine[] {
   return [
     { label: t('fees:receipt.student'), value: getStudentName(student) },
     { label: t('fees:receipt.mobile'), value: formatMobile(student.mobile) },
     ...invoiceLines,
+    ...HELD_KINDS.filter((kind) => heldBalances[kind] > 0).map((kind) =>
+      createAmountLine(t(`heldMoney:held.${kind}`), heldBalances[kind]),
+    ),
   ].filter(({ value }) => value !== '');
 }
 
-function formatPayment(payment: Payment, groupAmountPaise = payment.amountPaise): ReceiptPayment {
-  const isPart = groupAmountPaise > payment.amountPaise;
-  const partText = isPart ? t('fees:partOf', { amount: formatRupees(groupAmountPaise) }) : '';
+/** `wholePaise` is the act of paying, when it paid more than this document shows. */
+function formatPayment(payment: Payment, wholePaise?: number): ReceiptPayment {
+  const partText = wholePaise ? t('fees:partOf', { amount: formatRupees(wholePaise) }) : '';
   return {
     id: payment.id,
     dateText: formatFullDate(payment.paidOn),
@@ -102,18 +114,19 @@ function listCharges(receipt: InvoiceReceipt): ReceiptLine[] {
   const isReduced = listRefunds(receipt).some(
     (refund) => calculateRestoredPaise(invoice, refund) > 0,
   );
-  const { feePaise, registrationFeePaise, earlierDuePaise } = splitInvoiceAmount(invoice);
-  const fee = createAmountLine(t(isReduced ? 'fees:receipt.feeAfterRefund' : 'fees:fee'), feePaise);
-  const adjustments = [
-    { label: t('fees:receipt.registrationFee'), amountPaise: registrationFeePaise },
-    { label: t('fees:earlierDues'), amountPaise: earlierDuePaise },
+  const lines = listInvoiceLines(invoice).map((line) => {
+    const isReducedFee = isReduced && line.kind === 'fee';
+    const label = isReducedFee ? t('fees:receipt.feeAfterRefund') : getInvoiceLineLabel(line);
+    return createAmountLine(label, line.amountPaise);
+  });
+  const reductions = [
     { label: t('fees:discount'), amountPaise: waivedPaise - discountPaise },
     { label: t('fees:receipt.dueWaived'), amountPaise: -waivedPaise },
   ].filter(({ amountPaise }) => amountPaise !== 0);
-  if (adjustments.length === 0) return [fee];
+  if (lines.length + reductions.length === 1) return lines;
   return [
-    fee,
-    ...adjustments.map(({ label, amountPaise }) => createAmountLine(label, amountPaise)),
+    ...lines,
+    ...reductions.map(({ label, amountPaise }) => createAmountLine(label, amountPaise)),
     createAmountLine(t('fees:receipt.total'), invoice.amountPaise - discountPaise),
   ];
 }
@@ -155,17 +168,20 @@ export function buildInvoiceReceipt(receipt: InvoiceReceipt): Receipt {
       name: getStudentName(student),
     }),
     issuedDateText: formatFullDate(invoice.issuedOn),
-    details: listDetails(student, [
+    details: listDetails(receipt, [
       {
         label: t('fees:receipt.planAndSeat'),
         value: joinDetails([invoice.planName, invoice.seatLabel]),
       },
       { label: t('fees:receipt.shift'), value: invoice.shiftName ?? '' },
-      { label: t('fees:receipt.period'), value: formatFullPeriod(invoice) },
+      {
+        label: t('fees:receipt.period'),
+        value: invoice.membershipId === null ? '' : formatFullPeriod(invoice),
+      },
     ]),
     charges: listCharges(receipt),
-    payments: entries.map(({ payment, groupAmountPaise }) =>
-      formatPayment(payment, groupAmountPaise),
+    payments: entries.map(({ payment, groupAmountPaise, invoicePartPaise }) =>
+      formatPayment(payment, groupAmountPaise > invoicePartPaise ? groupAmountPaise : undefined),
     ),
     paidText: formatRupees(invoice.paidPaise),
     outcome: getOutcome(receipt),
@@ -175,38 +191,47 @@ export function buildInvoiceReceipt(receipt: InvoiceReceipt): Receipt {
   }));
 }
 
-/** The proof of one act of paying: its whole amount, and the part that each invoice took. */
+function listGroupDestinations(group: PaymentGroup): ReceiptLine[] {
+  const { parts, payment } = group;
+  const heldParts = HELD_KINDS.map((kind) => ({
+    label: t(`fees:held.${payment.kind}.${kind}`),
+    amountPaise: sumHeldEntries(group, kind),
+  }));
+  return [
+    ...parts.map((part) => ({ ...part, label: describeInvoice(part.invoice, payment.paidOn) })),
+    ...heldParts.filter(({ amountPaise }) => amountPaise > 0),
+  ].map(({ label, amountPaise }) => createAmountLine(label, amountPaise));
+}
+
+/** The proof of one act of paying: its whole amount, where it went and how it was paid. */
 export function buildPaymentReceipt(library: Library, group: PaymentGroup): Receipt {
   const { student, payment, parts, amountPaise } = group;
   const invoices = parts.map(({ invoice }) => invoice);
   const isGroupVoided = isVoided(payment);
+  const outcomeKey =
+    payment.kind === 'payment' ? 'fees:paymentReceipt.received' : 'fees:paymentReceipt.returned';
   return runInLanguage(library.studentLanguage, () => ({
     library,
     student,
     title: t('fees:paymentReceipt.title'),
-    numberText: [...new Set(invoices.map(formatReceiptNumber))].join(', '),
+    numberText:
+      [...new Set(invoices.map(formatReceiptNumber))].join(', ') || formatFullDate(payment.paidOn),
     fileName: t('fees:paymentReceipt.fileName', {
       date: formatFullDate(payment.paidOn),
       name: getStudentName(student),
     }),
     issuedDateText: formatFullDate(payment.paidOn),
-    details: listDetails(student),
-    charges: parts.map((part) =>
-      createAmountLine(
-        joinDetails([
-          formatReceiptNumber(part.invoice),
-          formatPeriod(part.invoice, payment.paidOn),
-        ]),
-        part.amountPaise,
-      ),
+    details: listDetails(group),
+    charges: listGroupDestinations(group),
+    payments: listGroupSources(group).map((source) =>
+      formatPayment({ ...payment, ...source, id: source.mode, heldAs: undefined }),
     ),
-    payments: [formatPayment({ ...payment, amountPaise })],
     paidText: formatRupees(isGroupVoided ? 0 : amountPaise),
-    outcome: createAmountLine(
-      t(isGroupVoided ? 'fees:voided' : 'fees:paymentReceipt.received'),
-      amountPaise,
-    ),
-    balance: createAmountLine(t('fees:paymentReceipt.due'), sumInvoiceDues(invoices)),
+    outcome: createAmountLine(t(isGroupVoided ? 'fees:voided' : outcomeKey), amountPaise),
+    balance:
+      invoices.length > 0
+        ? createAmountLine(t('fees:paymentReceipt.due'), sumInvoiceDues(invoices))
+        : createAmountLine(t('heldMoney:heldInAll'), sumHeldBalances(group.heldBalances)),
     tone: isGroupVoided ? 'neutral' : 'success',
     isPendingSync: isPendingSync(payment),
   }));

@@ -24,7 +24,14 @@ import {
   type Resolution,
 } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
-import { formatDate, formatPaymentPhrase, getStaffName, getStudentName, t } from '../../i18n';
+import {
+  formatDate,
+  formatPaymentPhrase,
+  getStaffName,
+  getStudentName,
+  listHeldPhrases,
+  t,
+} from '../../i18n';
 import { describeOthersRejection } from './describeOthersRejection';
 import { PayerSheet } from './PayerSheet';
 import { useRejectedPaymentActions } from './useRejectedPaymentActions';
@@ -45,7 +52,11 @@ function MoneySummary({ row: { rejectedPayment, target } }: { row: RejectedPayme
         student ? getStudentName(student) : (payer?.name ?? t('rejectedPayments:unknownPayer'))
       }
       titleVariant="rowTitle"
-      subtitle={joinDetails([!student && payer && formatMobile(payer.mobile), handledText])}
+      subtitle={joinDetails([
+        !student && payer && formatMobile(payer.mobile),
+        handledText,
+        ...listHeldPhrases(rejectedPayment),
+      ])}
       icon={IndianRupee}
       leading={student && <StudentAvatar student={student} />}
       trailing={resolution ? undefined : formatRupees(unrecordedPaise)}
@@ -86,21 +97,31 @@ function RecordingActions({ row: { rejectedPayment, target } }: { row: RejectedP
   const { recordPayment } = useRejectedPaymentActions();
   const [isPayerSheetOpen, setIsPayerSheetOpen] = useState(false);
 
-  if (target?.duePaise === 0) {
-    return (
-      <Text variant="secondary">
-        {t('rejectedPayments:hint.nothingDue', { name: getStudentName(target.student) })}
-      </Text>
-    );
-  }
   if (target) {
-    const amount = formatRupees(calculateRecordablePaise(rejectedPayment, target));
+    const { student } = target;
+    const recordablePaise = calculateRecordablePaise(rejectedPayment, target);
+    const excessPaise = calculateUnrecordedPaise(rejectedPayment) - recordablePaise;
     return (
-      <Button
-        variant="primary"
-        label={t('rejectedPayments:record', { amount })}
-        onPress={() => recordPayment(rejectedPayment, target.student.id)}
-      />
+      <>
+        {recordablePaise > 0 ? (
+          <Button
+            variant="primary"
+            label={t('rejectedPayments:record', { amount: formatRupees(recordablePaise) })}
+            onPress={() => recordPayment(rejectedPayment, student.id)}
+          />
+        ) : (
+          <Text variant="secondary">
+            {t('rejectedPayments:hint.nothingDue', { name: getStudentName(student) })}
+          </Text>
+        )}
+        {excessPaise > 0 && (
+          <Button
+            variant="outline"
+            label={t('fees:refund.submitAdvance', { amount: formatRupees(excessPaise) })}
+            onPress={() => recordPayment(rejectedPayment, student.id, { isExcessKept: true })}
+          />
+        )}
+      </>
     );
   }
   return (

@@ -7,9 +7,9 @@ import type { Presenters } from '../syncStatus/presenterTypes';
 export const REJECTED_PAYMENT_PRESENTERS: Presenters<typeof REJECTED_PAYMENT_MUTATIONS> = {
   recordRejectedPayment: {
     icon: 'fee',
-    describeEntry: ({ allocations }, { name }) => ({
+    describeEntry: ({ allocations, depositPaise = 0, advancePaise = 0 }, { name }) => ({
       title: t('rejectedPayments:recordRejectedPayment.entry', {
-        amount: formatRupees(sumAmounts(allocations)),
+        amount: formatRupees(sumAmounts(allocations) + depositPaise + advancePaise),
         name,
       }),
     }),

@@ -13,7 +13,7 @@ import {
 import { useLibrary } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
-import { formatDate, getStaffName, getStudentName, t } from '../../i18n';
+import { formatDate, getStaffName, getStudentName, listHeldPhrases, t } from '../../i18n';
 
 /** What the owner can do with rejected money. A failure is shown in a snackbar. */
 export function useRejectedPaymentActions() {
@@ -29,24 +29,32 @@ export function useRejectedPaymentActions() {
     if (message) showSnackbar(message);
   }
 
-  async function recordPayment(rejectedPayment: RejectedPayment, studentId: string) {
+  async function recordPayment(
+    rejectedPayment: RejectedPayment,
+    studentId: string,
+    { isExcessKept } = { isExcessKept: false },
+  ) {
     const target = getCollectTarget(view, { studentId });
     if (!target) return;
-    const amount = formatRupees(calculateRecordablePaise(rejectedPayment, target));
+    const amountPaise = isExcessKept
+      ? calculateUnrecordedPaise(rejectedPayment)
+      : calculateRecordablePaise(rejectedPayment, target);
+    const recording = buildPaymentRecording(rejectedPayment, target, generateId, amountPaise);
+    const amount = formatRupees(amountPaise);
     const name = getStudentName(target.student);
     const isConfirmed = await requestConfirmation({
       title: t('rejectedPayments:record.title', { amount, name }),
-      message: t('rejectedPayments:record.message', {
-        staffName: getStaffName(library, rejectedPayment.recordedBy),
-        date: formatDate(getEarlierDate(rejectedPayment.paidOn, today), today),
-      }),
+      message: [
+        t('rejectedPayments:record.message', {
+          staffName: getStaffName(library, rejectedPayment.recordedBy),
+          date: formatDate(getEarlierDate(rejectedPayment.paidOn, today), today),
+        }),
+        ...listHeldPhrases(recording.input),
+      ].join('\n'),
       confirmLabel: t('rejectedPayments:record', { amount }),
     });
     if (!isConfirmed) return;
-    await saveChange(
-      buildPaymentRecording(rejectedPayment, target, generateId),
-      t('rejectedPayments:record.done', { amount, name }),
-    );
+    await saveChange(recording, t('rejectedPayments:record.done', { amount, name }));
   }
 
   function saveOutcome(

@@ -168,13 +168,20 @@ function buildCollectionReport(
   today: LocalDate,
   { period }: ReportRequest,
 ): Report {
-  const { payments, collections } = getCollectionReport(view, today, period ?? ALL_DATES);
+  const { payments, collections, heldChangePaise } = getCollectionReport(
+    view,
+    today,
+    period ?? ALL_DATES,
+  );
   const totalText = formatRupees(collections.totalPaise);
   return {
     title: t('reports:tab.fees'),
     figures: [
       { label: t('reports:fees.collected'), value: totalText },
       createEntryCountFigure(payments.length),
+      ...(heldChangePaise === 0
+        ? []
+        : [{ label: t('heldMoney:report.heldChange'), value: formatRupees(heldChangePaise) }]),
     ],
     breakdown: formatBreakdown(listModeBreakdown(collections)),
     columns: translateColumns(COLLECTION_COLUMNS),

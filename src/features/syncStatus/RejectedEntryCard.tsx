@@ -15,7 +15,13 @@ import { openCollectSheet } from '../../hooks/studentSheets';
 import { useToday } from '../../hooks/useToday';
 import { describeRejectedEntry, t } from '../../i18n';
 import { canResendEntry, type RejectedEntry } from '../../sync';
-import { isEntrySaved, listCorrections, listDeskOutcomes, type OpenLibrary } from './corrections';
+import {
+  findAdvanceCorrection,
+  isEntrySaved,
+  listCorrections,
+  listDeskOutcomes,
+  type OpenLibrary,
+} from './corrections';
 import { describeQueueEntry } from './describeQueueEntry';
 import { DeskOutcomeButton } from './DeskOutcomeButton';
 import { getMutationIcon } from './entryIcons';
@@ -48,6 +54,7 @@ export function RejectedEntryCard({
   const { title, details } = describeQueueEntry(entry, view, today);
   const corrections = library ? listCorrections(rejectedEntry, library) : [];
   const outcomes = library ? listDeskOutcomes(rejectedEntry, library) : [];
+  const advanceCorrection = library && findAdvanceCorrection(rejectedEntry, library);
   const money = getMovedMoney(entry);
   const hasBetterAction = corrections.length > 0 || outcomes.includes('duplicate');
 
@@ -116,6 +123,13 @@ export function RejectedEntryCard({
             entryTitle={title}
           />
         ))}
+      {advanceCorrection && (
+        <Button
+          variant="outline"
+          label={advanceCorrection.label}
+          onPress={() => openCorrection(advanceCorrection)}
+        />
+      )}
       <Columns>
         {canResendEntry(rejectedEntry, today) && (
           <Button

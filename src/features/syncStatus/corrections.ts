@@ -9,12 +9,13 @@ import {
   isMoneyRecorded,
   listCompetingPayments,
   MUTATIONS,
+  sumHandedOver,
   type LibraryView,
   type Member,
+  type MovedMoney,
 } from '../../domain';
 import { t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
-import { sumAmounts } from './presenterParts';
 import { getPresenter } from './presenters';
 import type { Correction } from './presenterTypes';
 
@@ -41,6 +42,11 @@ function findFormCorrection(
   return getPresenter(entry.type).findCorrection(entry.input, { entry, rejection, view });
 }
 
+/** What rejected money can pay without becoming an advance: the student's dues, and its deposit. */
+function getPayablePaise(view: LibraryView, studentId: string, money: MovedMoney): number {
+  return (getCollectTarget(view, { studentId })?.duePaise ?? 0) + (money.depositPaise ?? 0);
+}
+
 function findPaymentCorrection(
   rejectedEntry: RejectedEntry,
   { view, member, rejectedEntries }: OpenLibrary,
@@ -53,7 +59,7 @@ function findPaymentCorrection(
     const isBlocked = getDependencyStatus(view, rejectedEntry, rejectedEntries) === 'blocked';
     return isBlocked ? null : { label: t('rejectedPayments:chooseStudent'), isPayerPicker: true };
   }
-  const duePaise = getCollectTarget(view, { studentId })?.duePaise ?? 0;
+  const duePaise = getPayablePaise(view, studentId, money);
   if (duePaise === 0) return null;
 
   function getLabel(amountPaise: number): string {
@@ -81,6 +87,28 @@ export function listCorrections(rejectedEntry: RejectedEntry, library: OpenLibra
   return [paymentCorrection, formCorrection].filter((correction) => correction !== null);
 }
 
+/**
+ * Offered for money that exceeds what it can pay. It is never the main action, because such money
+ * is often a second record of a payment that is already saved.
+ */
+export function findAdvanceCorrection(
+  rejectedEntry: RejectedEntry,
+  library: OpenLibrary,
+): Correction | null {
+  const { view, member, rejectedEntries } = library;
+  const { entry } = rejectedEntry;
+  const money = getMovedMoney(entry);
+  const studentId = findSavedStudentId(view, entry, rejectedEntries);
+  if (money?.kind !== 'payment' || !studentId || !hasAccess(member, 'fees')) return null;
+  if (getDependencyStatus(view, rejectedEntry, rejectedEntries) !== null) return null;
+  const excessPaise = money.amountPaise - getPayablePaise(view, studentId, money);
+  if (excessPaise <= 0) return null;
+  return {
+    label: t('fees:refund.submitAdvance', { amount: formatRupees(excessPaise) }),
+    collectRequest: { studentId, correctedMutationId: entry.mutationId, isExcessKept: true },
+  };
+}
+
 export type DeskOutcome = 'duplicate' | 'returned';
 
 /** The ways to account for an entry's money without recording it. */
@@ -93,6 +121,6 @@ export function listDeskOutcomes(
   const studentId = findSavedStudentId(view, rejectedEntry.entry, rejectedEntries);
   const competingPayments = studentId ? listCompetingPayments(view, rejectedEntry, studentId) : [];
   // A copy of a smaller payment would leave the difference unaccounted for.
-  const isCovered = sumAmounts(competingPayments) >= money.amountPaise;
+  const isCovered = sumHandedOver(view, competingPayments) >= money.amountPaise;
   return isCovered ? ['duplicate', 'returned'] : ['returned'];
 }

@@ -1,0 +1,19 @@
+import { Columns, Figure } from '../../components';
+import { formatRupees, HELD_KINDS, type HeldBalances } from '../../domain';
+import { t } from '../../i18n';
+
+/** Both balances, for a header. */
+export function HeldTotals({ balances }: { balances: HeldBalances }) {
+  return (
+    <Columns>
+      {HELD_KINDS.map((kind) => (
+        <Figure
+          key={kind}
+          tone={kind === 'deposit' ? 'onHeader' : 'onHeaderAccent'}
+          label={t(`heldMoney:held.${kind}`)}
+          value={formatRupees(balances[kind])}
+        />
+      ))}
+    </Columns>
+  );
+}

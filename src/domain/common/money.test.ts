@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { formatRupees, parseAmountPaise } from './money';
+import { calculateProratedPaise, formatRupees, parseAmountPaise } from './money';
 
 describe('parseAmountPaise', () => {
   test.each([
@@ -63,3 +63,15 @@ describe('formatRupees', () => {
     expect(() => formatRupees(0.5)).toThrow('amountPaise must be an integer, received 0.5');
   });
 });
+
+test.each([
+  [300_00, 15, 30, 150_00],
+  [500_00, 10, 31, 161_00],
+  [45_00, 1, 30, 2_00],
+  [800_00, 0, 30, 0],
+])(
+  'calculateProratedPaise(%i, %i, %i) is %i',
+  (amountPaise, dayCount, periodDayCount, expected) => {
+    expect(calculateProratedPaise(amountPaise, dayCount, periodDayCount)).toBe(expected);
+  },
+);

@@ -42,3 +42,53 @@ describe('calculateBillingDraft', () => {
     });
   });
 });
+
+describe('the amount to collect for a ₹500 fee', () => {
+  const openInvoice = { amountPaise: 550_00, discountPaise: 0, paidPaise: 350_00 };
+
+  function calculateSale(proposal: object, entries = {}) {
+    return calculateBillingDraft(
+      { ...DEFAULT_BILLING_ENTRIES, ...entries },
+      { feePaise: 500_00, registrationFeePaise: 0, ...proposal },
+    );
+  }
+
+  test('includes an earlier due, which stays off the new invoice', () => {
+    expect(calculateSale({ openInvoices: [openInvoice] })).toMatchObject({
+      totalPaise: 500_00,
+      toCollectPaise: 700_00,
+    });
+  });
+
+  test('is lowered by an advance', () => {
+    expect(calculateSale({ heldAdvancePaise: 200_00 }).toCollectPaise).toBe(300_00);
+  });
+
+  test('includes a deposit, which is not due when nothing is paid', () => {
+    expect(calculateSale({ depositPaise: 300_00 })).toMatchObject({
+      toCollectPaise: 800_00,
+      duePaise: 500_00,
+    });
+  });
+
+  test('includes a named charge', () => {
+    const charges = [{ name: 'ID card', amountText: '50' }];
+
+    expect(calculateSale({}, { charges }).toCollectPaise).toBe(550_00);
+  });
+
+  test('refuses a charge without a name', () => {
+    const charges = [{ name: ' ', amountText: '50' }];
+
+    expect(calculateSale({}, { charges }).errors).toEqual({
+      'charges.0.amountText': 'chargeNameRequired',
+    });
+  });
+
+  test.each([
+    ['700', true],
+    ['7000', false],
+  ])('with ₹200 accepted as an advance, a payment of %s is valid: %s', (paidText, expected) => {
+    expect(calculateSale({}, { paidText, advancePaise: 200_00 }).isValid).toBe(expected);
+  });
+});

@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
-
 import { Button } from '../../components';
 import type { Student } from '../../domain';
-import { openCollectSheet } from '../../hooks/studentSheets';
+import { openCollectSheet, openRenewSheet } from '../../hooks/studentSheets';
 import { getStudentName, t } from '../../i18n';
 
 export function RenewButton({ student }: { student: Student }) {
@@ -12,7 +10,7 @@ export function RenewButton({ student }: { student: Student }) {
       variant="outline"
       label={t('common:renew')}
       aria-label={t('followUp:renewStudent', { name: student.name })}
-      onPress={() => router.push(`/student/${student.id}/renew`)}
+      onPress={() => openRenewSheet({ studentId: student.id })}
     />
   );
 }

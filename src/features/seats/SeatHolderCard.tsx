@@ -11,6 +11,7 @@ import {
   Text,
 } from '../../components';
 import type { SeatedMembership, SeatHolder } from '../../domain';
+import { openRenewSheet } from '../../hooks/studentSheets';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
 import { formatPeriod, formatShiftHours, getShiftNames, t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -44,6 +45,11 @@ export function SeatHolderCard({
   const canRelocate =
     status !== 'expired' && studentSummary.currentMembership?.id === membership.id;
   const canRenew = canOpenStudent && status !== 'active';
+
+  function renewStudent() {
+    onClose();
+    openRenewSheet({ studentId: student.id });
+  }
 
   function openRoute(href: string) {
     onClose();
@@ -81,7 +87,7 @@ export function SeatHolderCard({
             style={styles.button}
             label={t('common:renew')}
             aria-label={t('seats:renewStudent', { name: student.name })}
-            onPress={() => openRoute(`/student/${student.id}/renew`)}
+            onPress={renewStudent}
           />
         )}
         {canRelocate && (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import type { SeatPosition, SeatPreset } from '../../domain';
+import { openRenewSheet } from '../../hooks/studentSheets';
 import { buildFormHref } from '../enrolment/formRoutes';
 
 function toSeatPreset({ seatId, shiftIds }: SeatPosition): SeatPreset {
@@ -16,5 +17,7 @@ export function openMembershipForm(
   studentId: string,
   position: SeatPosition,
 ): void {
-  router.push(buildFormHref(`/student/${studentId}/${action}`, toSeatPreset(position)));
+  const preset = toSeatPreset(position);
+  if (action === 'renew') openRenewSheet({ studentId, ...preset });
+  else router.push(buildFormHref(`/student/${studentId}/rejoin`, preset));
 }

@@ -23,7 +23,7 @@ import {
   getStudentDetail,
   type Student,
 } from '../../domain';
-import { openCollectSheet, openWaiveSheet } from '../../hooks/studentSheets';
+import { openCollectSheet, openRenewSheet, openWaiveSheet } from '../../hooks/studentSheets';
 import { useAccess, useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -77,7 +77,7 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
         <Button
           variant="accent"
           label={t('common:renew')}
-          onPress={() => router.push(`/student/${studentId}/renew`)}
+          onPress={() => openRenewSheet({ studentId })}
         />
       )}
     </Footer>

@@ -4,8 +4,12 @@ test('acceptance 7: exchanging A on S1 and B on S2 puts A on S2 and B on S1', as
   page,
   library,
 }) => {
-  const studentA = await library.admitStudent({ name: 'Asha', seatLabel: 'S1' });
-  const studentB = await library.admitStudent({ name: 'Bhanu', seatLabel: 'S2' });
+  const studentA = await library.admitStudent({ name: 'Asha', seatLabel: 'S1', paidPaise: 800_00 });
+  const studentB = await library.admitStudent({
+    name: 'Bhanu',
+    seatLabel: 'S2',
+    paidPaise: 800_00,
+  });
   await openLibrary(page, library);
 
   await page.getByRole('tab', { name: 'Seats' }).click();

@@ -25,9 +25,11 @@ test('seat map', async ({ demoPage: page, captureScreen }) => {
   await expect(getSeatTile(page, 'S1')).toBeVisible();
   await captureScreen(page, 'seats-grid', { includeNarrow: true });
 
+  await getButton(page, 'More actions').click();
   await getButton(page, 'Show as list').click();
   await captureScreen(page, 'seats-list');
 
+  await getButton(page, 'Find a seat').click();
   await page.getByLabel('Search seats').fill('Z9');
   await captureScreen(page, 'seats-no-matches');
 });
@@ -75,6 +77,7 @@ test('seat sheets', async ({ page, seedLibrary, captureScreen }) => {
   });
   await openLibrary(page, library);
   await page.getByRole('tab', { name: 'Seats' }).click();
+  await page.getByRole('tab', { name: 'All shifts' }).click();
 
   await getSeatTile(page, 'S1').click();
   await captureScreen(page, 'seats-sheet', { includeNarrow: true });
@@ -128,6 +131,7 @@ test('seat sheets', async ({ page, seedLibrary, captureScreen }) => {
   await goOffline(page);
   await getSeatTile(page, 'S5').click();
   await getButton(page, 'Deactivate').click();
+  await getButton(page, 'More actions').click();
   await getButton(page, 'Add seats').click();
   await page.getByLabel('Label or range').fill('S13 to S20');
   await captureScreen(page, 'seats-add');
@@ -154,6 +158,7 @@ test('twelve shifts', async ({ page, seedLibrary, captureScreen }) => {
   }
   await openLibrary(page, library);
   await page.getByRole('tab', { name: 'Seats' }).click();
+  await page.getByRole('tab', { name: 'All shifts' }).click();
   await expect(getSeatTile(page, 'S1')).toBeVisible();
   await captureScreen(page, 'seats-twelve-shifts', { includeNarrow: true });
 });
@@ -161,9 +166,9 @@ test('twelve shifts', async ({ page, seedLibrary, captureScreen }) => {
 test('crowded seats and plans', async ({ page, captureScreen }) => {
   await signInToLibrary(page, TEST_LOGINS.crowded, 'Saraswati');
   await page.getByRole('tab', { name: 'Seats' }).click();
-  await expect(getButton(page, 'Show as list')).toBeVisible();
+  await expect(getButton(page, 'More actions')).toBeVisible();
   await captureScreen(page, 'seats-crowded', { includeNarrow: true });
-  await getButton(page, /^\S+, (?!Free)/)
+  await getButton(page, /^\S+, (?!Free|choose)/)
     .first()
     .click();
   await captureScreen(page, 'seats-crowded-sheet', { includeNarrow: true });

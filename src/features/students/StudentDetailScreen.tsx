@@ -28,6 +28,7 @@ import { useAccess, useLibrary, useLibraryQuery, useMember } from '../../hooks/u
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { describeReminder } from '../messages/describeReminder';
+import { AttendancePanel } from '../attendance/AttendancePanel';
 import { CancelMembershipForm } from './CancelMembershipForm';
 import { MissingStudentScreen } from '../syncStatus/MissingStudentScreen';
 import { MembershipPanel } from './MembershipPanel';
@@ -110,6 +111,7 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
         />
       )}
       <ContactPanel student={student} />
+      <AttendancePanel studentId={student.id} />
       <StudentHistory history={detail.history} today={today} hasFeeAccess={hasFeeAccess} />
       {canEdit && (
         <StudentMenu

@@ -1,0 +1,116 @@
+import type { Page } from '@playwright/test';
+
+import { createSeededRandom } from '../../dev/demo/random';
+import { drawStudentName } from '../../dev/demo/studentNames';
+import { addDaysToDate } from '../../src/domain';
+import { closeSheet, expect, openLibrary, pressButton, test } from '../support/browser';
+import { buildRoom, buildRound } from '../support/hallMutations';
+import { buildShift } from '../support/mutationBuilders';
+
+const FREE_SEAT_NUMBERS = [4, 18, 19, 35, 45];
+const LATE_SEAT_NUMBERS = [23, 49];
+const EXPIRING_SEAT_NUMBERS = [8, 32, 53];
+const OWING_SEAT_NUMBERS = [15, 42];
+
+function getDaysLeft(seatNumber: number): number {
+  if (LATE_SEAT_NUMBERS.includes(seatNumber)) return -4;
+  return EXPIRING_SEAT_NUMBERS.includes(seatNumber) ? 2 : 15;
+}
+
+/** Main hall has S1 to S60, and the student on S2 has missed the last four rounds. */
+async function seedHall(seedLibrary) {
+  const shifts = [
+    buildShift({ name: 'Morning', startTime: '06:00', endTime: '12:00' }),
+    buildShift({ name: 'Afternoon', startTime: '12:00', endTime: '17:00' }),
+    buildShift({ name: 'Evening', startTime: '17:00', endTime: '06:00' }),
+  ];
+  const library = await seedLibrary({ seatCount: 84, mutations: shifts });
+  const { today } = library;
+  const random = createSeededRandom(7);
+  const seatNumbers = Array.from({ length: 60 }, (_, index) => index + 1);
+  const admissions = seatNumbers
+    .filter((seatNumber) => !FREE_SEAT_NUMBERS.includes(seatNumber))
+    .map((seatNumber) =>
+      library.buildAdmission({
+        name: drawStudentName(random),
+        seatLabel: `S${seatNumber}`,
+        startDate: addDaysToDate(today, getDaysLeft(seatNumber) - 29),
+        paidPaise: OWING_SEAT_NUMBERS.includes(seatNumber) ? 600_00 : 800_00,
+      }),
+    );
+  const [firstId, unseenId, ...otherIds] = admissions.map(({ input }) => input.student.id);
+  const rounds = [9, 8, 6, 5, 3, 2].map((daysAgo) =>
+    buildRound({
+      date: addDaysToDate(today, -daysAgo),
+      shiftId: shifts[0].input.id,
+      presentIds: [firstId, ...otherIds, ...(daysAgo > 6 ? [unseenId] : [])],
+      absentIds: [unseenId],
+    }),
+  );
+  const cells = seatNumbers.map((seatNumber) => library.getSeatId(`S${seatNumber}`));
+  await library.runMutations([
+    { type: 'editLibrary', input: { changes: { graceDays: 5 } } },
+    ...admissions,
+    ...rounds,
+    buildRoom({ cells, columnCount: 6, aisleColumns: [2, 4] }),
+  ]);
+  return { library, unseenId };
+}
+
+function getSeatMark(page: Page, label: string) {
+  return page.getByRole('checkbox', { name: new RegExp(`^${label},`) });
+}
+
+test('floor plan and attendance', async ({ page, seedLibrary, captureScreen }) => {
+  const { library, unseenId } = await seedHall(seedLibrary);
+  await openLibrary(page, library);
+  await page.getByRole('tab', { name: 'Seats' }).click();
+  await expect(page.getByRole('button', { name: /^S1,/ })).toBeVisible();
+  await captureScreen(page, 'hall-plan', { includeNarrow: true });
+  await page.getByRole('radio', { name: /^To pay/ }).click();
+  await captureScreen(page, 'hall-plan-filtered');
+
+  await pressButton(page, 'Attendance');
+  for (const label of ['S1', 'S3', 'S6', 'S7', 'S9', 'S15', 'S23'])
+    await getSeatMark(page, label).click();
+  await captureScreen(page, 'hall-round', { includeNarrow: true });
+  await pressButton(page, 'Change date, shift or room');
+  await captureScreen(page, 'hall-round-choice');
+  await closeSheet(page);
+  await pressButton(page, 'Save attendance');
+  await expect(page.getByText('Here, 4 days late')).toBeVisible();
+  await captureScreen(page, 'hall-round-actions', { includeNarrow: true });
+
+  await page.goto(`/student/${unseenId}`);
+  await page.getByText(/^Filled is present/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'hall-student-attendance', { includeNarrow: true });
+  await page.goto('/reports?kind=attendance');
+  await expect(page.getByText('Days with a round')).toBeVisible();
+  await captureScreen(page, 'hall-report');
+});
+
+test('setting up a room', async ({ page, seedLibrary, captureScreen }) => {
+  await openLibrary(page, await seedLibrary({ seatCount: 120 }));
+  await page.getByRole('tab', { name: 'Seats' }).click();
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'hall-menu');
+  await page.getByRole('button', { name: /^Set up a room/ }).click();
+  await page.getByLabel('Rows').fill('10');
+  await page.getByLabel('Columns').fill('12');
+  await page.getByRole('radio', { name: 'After every 3' }).click();
+  await page.getByRole('radio', { name: 'Back and forth' }).click();
+  await page.getByLabel('Room name').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'hall-room-form', { includeNarrow: true });
+  await pressButton(page, 'Gaps and swaps');
+  await pressButton(page, 'S3');
+  await captureScreen(page, 'hall-room-arrange', { includeNarrow: true });
+  await pressButton(page, 'Save room');
+  await expect(page.getByRole('button', { name: 'S1, Free' })).toBeVisible();
+  await captureScreen(page, 'hall-wide-room');
+});
+
+test('attendance without students', async ({ ownerPage: page, captureScreen }) => {
+  await page.goto('/attendance');
+  await expect(page.getByText('Nobody to mark')).toBeVisible();
+  await captureScreen(page, 'hall-round-empty');
+});

@@ -72,7 +72,7 @@ test('Renew sheet', async ({ page, seedLibrary, captureScreen }) => {
   const lockerId = randomUUID();
   await library.runMutations([
     { type, input: { ...input, agreedPrice: { pricePaise: 450_00, expectedPaise: null } } },
-    { type: 'addLockers', input: { lockers: [{ id: lockerId, label: 'L4', pricePaise: 100_00 }] } },
+    { type: 'addLockers', input: { lockers: [{ id: lockerId, label: 'L4' }], pricePaise: 100_00 } },
     { type: 'giveLocker', input: { lockerId, studentId } },
   ]);
   await openLibrary(page, library);

@@ -36,7 +36,7 @@ async function giveLocker(studentId: string) {
   const lockerId = randomUUID();
   await library.acceptMutation({
     type: 'addLockers',
-    input: { lockers: [{ id: lockerId, label: 'L4', pricePaise: 100_00 }] },
+    input: { lockers: [{ id: lockerId, label: 'L4' }], pricePaise: 100_00 },
   });
   await library.acceptMutation({ type: 'giveLocker', input: { lockerId, studentId } });
 }

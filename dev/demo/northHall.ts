@@ -4,6 +4,7 @@ import type { ServerContext } from '../../functions/src/serverContext';
 import { addDaysToDate, getMonthPeriod, type Plan } from '../../src/domain';
 import type { AuthUser } from '../../src/services/interfaces';
 import { DemoLibrary, type Booking } from './DemoLibrary';
+import { seedHall } from './hall';
 import {
   listSeatLabels,
   scheduleMonthlyExpenses,
@@ -163,5 +164,6 @@ export async function seedNorthHall(server: ServerContext, staff: Staff): Promis
   scheduleNotableCases(library, monthlyPlan, staff);
   scheduleExpenses(library, staff.cashier);
   await library.sendHistory();
+  await seedHall(server, library, staff.manager);
   return library.libraryId;
 }

@@ -55,6 +55,7 @@ test('a plan and seats that were not saved', async ({ ownerPage: page, captureSc
   await pressButton(page, 'Save plan');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.goto('/seats');
+  await pressButton(page, 'More actions');
   await pressButton(page, 'Add seats');
   await page.getByRole('dialog').getByRole('button', { name: /^Add / }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -68,7 +69,7 @@ test('a plan and seats that were not saved', async ({ ownerPage: page, captureSc
   await captureScreen(page, 'correction-plan');
   await closeSheet(page);
   await pressButton(page, 'Open Seats');
-  await expect(page.getByRole('button', { name: 'Add seats' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Find a seat' })).toBeVisible();
 });
 
 test('signing in while changes wait', async ({ ownerPage: page, captureScreen }) => {

@@ -70,7 +70,9 @@ export async function computeEffect(
   const effect: Effect = { changesByPath: {}, returns: [] };
   for (const { collectionName, record } of outcome.changes) {
     const previous = await source.readRecord(collectionName, record.id);
-    effect.changesByPath[`${collectionName}/${record.id}`] = describeChange(previous, record);
+    // The rounds of a month merge into one record, whichever phone's round creates it.
+    effect.changesByPath[`${collectionName}/${record.id}`] =
+      collectionName === 'attendance' ? 'merged' : describeChange(previous, record);
     if (collectionName === 'invoices' && record.paidPaise < previous?.paidPaise) {
       effect.returns.push({
         invoiceId: record.id,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addDaysToDate, getMembershipFields, type Mutation } from '../../src/domain';
 import { listEnquiryMutations } from './enquiryMutations';
+import { listHallMutations } from './hallMutations';
 import {
   buildDeparture,
   buildEnrolment,
@@ -159,6 +160,7 @@ function listStudentMutations(library: SeededLibrary): Mutation[] {
 export function listEveryMutation(library: SeededLibrary): Mutation[] {
   return [
     ...listCatalogueMutations(library),
+    ...listHallMutations(library),
     ...listEnquiryMutations(library),
     ...listStudentMutations(library),
   ];

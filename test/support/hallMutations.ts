@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { MutationInput, RoomFields } from '../../src/domain';
+import type { Mutation, MutationInput, RoomFields } from '../../src/domain';
 import { TEST_DATE } from './mutationBuilders';
+import type { SeededLibrary } from './seedLibrary';
 
 /** One row of `cells`, unless `fields` has a `columnCount`. */
 export function buildRoom(
@@ -35,4 +36,16 @@ export function buildRound(overrides: Partial<MutationInput<'recordAttendance'>>
     ...overrides,
   };
   return { type: 'recordAttendance', input } as const;
+}
+
+export function listHallMutations(library: SeededLibrary): Mutation[] {
+  const hall = buildRoom({ cells: [library.getSeatId('S1'), null, library.getSeatId('S2')] });
+  const cabin = buildRoom({ name: 'Cabin', cells: [library.getSeatId('S3')] });
+  const { roomId, revisionId } = cabin.input;
+  return [
+    hall,
+    cabin,
+    { type: 'deleteRoom', input: { roomId, expectedRevisionId: revisionId } },
+    buildRound({ date: library.today, presentIds: [randomUUID()], absentIds: [randomUUID()] }),
+  ];
 }

@@ -20,14 +20,28 @@ async function createShiftLibrary() {
 }
 
 describe('status filters', () => {
-  test('across all shifts a partly taken seat is both available and occupied', async () => {
+  test('across all shifts each seat is available, partly free or occupied', async () => {
     const { library } = await createShiftLibrary();
-    const { available, occupied } = filterSeatRows(
+    const { available, partial, occupied } = filterSeatRows(
       listSeatRows(library.view, library.today, null),
       '',
     );
-    expect(listLabels(available)).toEqual(['S2', 'S3']);
-    expect(listLabels(occupied)).toEqual(['S1', 'S2']);
+    expect([available, partial, occupied].map(listLabels)).toEqual([['S3'], ['S2'], ['S1']]);
+  });
+
+  test('a late student leaves their seat available, and lists it under To pay', async () => {
+    const library = await createLibraryFixture({ seatCount: 1, graceDays: 5 });
+    await library.admitStudent({ paidPaise: 800_00 });
+    const { available, toPay } = filterSeatRows(listSeatRows(library.view, '2027-02-12', null), '');
+    expect([available, toPay].map(listLabels)).toEqual([['S1'], ['S1']]);
+  });
+
+  test('a late student is off the plan once their seat is sold', async () => {
+    const library = await createLibraryFixture({ seatCount: 1, graceDays: 5 });
+    await library.admitStudent({ paidPaise: 800_00 });
+    library.today = '2027-02-12';
+    await library.admitStudent({ paidPaise: 800_00 });
+    expect(listSeatRows(library.view, library.today, null)[0].lateStudents).toEqual([]);
   });
 
   test('in one shift only the occupants of its hours count', async () => {

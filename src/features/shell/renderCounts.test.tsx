@@ -39,6 +39,7 @@ test.each([
   ['/fees', 'Search'],
 ])('a keystroke on %s shows first, and then renders the list once', async (url, fieldLabel) => {
   await renderLibrary(url);
+  if (url === '/seats') await pressControl('Find a seat');
   const searchField = await screen.findByLabelText(fieldLabel);
   const shownTexts: string[] = [];
   spyOnListRenders(() => shownTexts.push(searchField.props.value));

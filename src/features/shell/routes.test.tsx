@@ -30,7 +30,9 @@ const MEMBER_ROUTES = [
 /** These rows end with the permissions that each open the route. With none, only the owner can. */
 const RESTRICTED_ROUTES = [
   ['/students', /^Expiring soon \d+$/, ['students']],
-  ['/seats', 'All 120', ['seats']],
+  ['/seats', 'All 60', ['seats']],
+  ['/room', 'Save room', ['seats']],
+  ['/attendance', 'Save attendance', ['seats']],
   ['/fees', 'Total paid', ['fees']],
   ['/follow-up', 'Ending today', ['students', 'fees']],
   ['/student/new', 'Save student', ['students']],

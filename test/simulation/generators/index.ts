@@ -3,6 +3,7 @@ import { BILLING_GENERATORS } from './billing';
 import { CATALOGUE_GENERATORS } from './catalogue';
 import { ENQUIRY_GENERATORS } from './enquiries';
 import { FINANCE_GENERATORS } from './finance';
+import { HALL_GENERATORS } from './hall';
 import { LIBRARY_GENERATORS } from './library';
 import { MEMBERSHIP_GENERATORS } from './memberships';
 import { REJECTED_PAYMENT_GENERATORS } from './rejectedPayments';
@@ -16,6 +17,7 @@ const GENERATORS = [
   ...CATALOGUE_GENERATORS,
   ...ENQUIRY_GENERATORS,
   ...FINANCE_GENERATORS,
+  ...HALL_GENERATORS,
   ...LIBRARY_GENERATORS,
   ...MEMBERSHIP_GENERATORS,
   ...REJECTED_PAYMENT_GENERATORS,

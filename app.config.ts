@@ -50,13 +50,17 @@ const config: ExpoConfig = {
     ],
     ['./plugins/withAsyncStorageSize', { sizeMegabytes: 200 }],
     ['./plugins/withAccentColor', { light: INDIGO, dark: OCHRE }],
+    './plugins/withoutDeviceTransfer',
     './plugins/withoutRightToLeft',
+    // A build with the iOS 27 SDK crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ],
   extra: {
-    firebase: {
+    settings: {
       apiKey: process.env.FIREBASE_API_KEY,
       projectId: process.env.FIREBASE_PROJECT_ID,
       appId: process.env.FIREBASE_APP_ID,
+      privacyPolicyUrl: process.env.PRIVACY_POLICY_URL,
     },
   },
 };

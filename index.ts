@@ -10,22 +10,25 @@ import { createElement } from 'react';
 import { MissingSettingsApp } from './src/MissingSettingsApp';
 import { RootApp } from './src/RootApp';
 import { createDeviceServices } from './src/services/device';
+import { logUncaughtErrors } from './src/services/device/uncaughtErrors';
 import {
   addAbortTimeout,
   createFirebaseClients,
   createFirebaseServices,
 } from './src/services/firebase';
-import { parseFirebaseSettings } from './src/services/firebaseSettings';
+import { parseBuildSettings } from './src/services/buildSettings';
 
-const settingsResult = parseFirebaseSettings(Constants.expoConfig?.extra?.firebase);
+const settingsResult = parseBuildSettings(Constants.expoConfig?.extra?.settings);
 
 if (settingsResult.isComplete) {
   globalThis.fetch = addAbortTimeout(globalThis.fetch);
+  const { privacyPolicyUrl, ...firebaseSettings } = settingsResult.settings;
   const clients = createFirebaseClients(
-    settingsResult.settings,
+    firebaseSettings,
     getReactNativePersistence(AsyncStorage),
   );
-  const services = { ...createDeviceServices(), ...createFirebaseServices(clients) };
+  const services = { ...createDeviceServices(), ...createFirebaseServices(clients), privacyPolicyUrl };
+  logUncaughtErrors(services.errorLog);
   registerRootComponent(() => createElement(RootApp, { services }));
 } else {
   const variableNames = settingsResult.missingVariableNames;

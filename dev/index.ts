@@ -12,7 +12,7 @@ import { MissingSettingsApp } from '../src/MissingSettingsApp';
 import { RootApp } from '../src/RootApp';
 import { createDeviceServices } from '../src/services/device';
 import { createFirebaseServices } from '../src/services/firebase';
-import { parseFirebaseSettings } from '../src/services/firebaseSettings';
+import { parseBuildSettings } from '../src/services/buildSettings';
 import type { Services } from '../src/services/interfaces';
 import { createFakeBrowserServices } from './browser';
 import { addDevMenuControls } from './devControls';
@@ -44,10 +44,11 @@ const services: Services = {
   ...createFirebaseServices(clients),
   subscriptions,
   push,
+  privacyPolicyUrl: 'https://example.com/privacy',
 };
 
 // The dev entry needs no settings, so this path shows the screen of a release that lacks them.
-const emptySettings = parseFirebaseSettings({});
+const emptySettings = parseBuildSettings({});
 if (devServerUrl.pathname === '/missing-settings' && !emptySettings.isComplete) {
   const variableNames = emptySettings.missingVariableNames;
   registerRootComponent(() => createElement(MissingSettingsApp, { variableNames }));

@@ -25,13 +25,26 @@ export function getPortsForWebPort(webPort: number): LocalPorts {
   return getLocalPorts(webPort - getLocalPorts(0).web);
 }
 
-/** Node only: the ports that `BAITHAK_PORT_OFFSET` selects. */
-export function getConfiguredPorts(): LocalPorts {
-  const offsetText = process.env.BAITHAK_PORT_OFFSET || '0';
+/** The ports from 4400 that the Fetch standard blocks, in browsers and in Node's `fetch`. */
+const BLOCKED_PORTS = [5060, 5061, 6000, 6566, 6665, 6666, 6667, 6668, 6669, 6679, 6697, 10080];
+
+export function parsePortOffset(offsetText: string): number {
   if (!/^\d{1,4}$/.test(offsetText)) {
     throw new RangeError(`BAITHAK_PORT_OFFSET must be from 0 to 9999, received "${offsetText}"`);
   }
-  return getLocalPorts(Number(offsetText));
+  const portOffset = Number(offsetText);
+  for (const [serverName, port] of Object.entries(getLocalPorts(portOffset))) {
+    if (!BLOCKED_PORTS.includes(port)) continue;
+    throw new RangeError(
+      `BAITHAK_PORT_OFFSET=${portOffset} gives ${serverName} port ${port}, which browsers block`,
+    );
+  }
+  return portOffset;
+}
+
+/** Node only: the ports that `BAITHAK_PORT_OFFSET` selects. */
+export function getConfiguredPorts(): LocalPorts {
+  return getLocalPorts(parsePortOffset(process.env.BAITHAK_PORT_OFFSET || '0'));
 }
 
 /** Node only: points the Admin SDK, in this process and its children, at the emulators. */

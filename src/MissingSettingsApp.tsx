@@ -8,7 +8,7 @@ import { EmptyState, Header, Screen, Text } from './components';
 import { t } from './i18n';
 import { fontAssets, ThemeProvider } from './theme';
 
-/** Mounted in place of the app when the build has no Firebase settings. */
+/** Mounted in place of the app when the build lacks a setting. */
 export function MissingSettingsApp({ variableNames }: { variableNames: string[] }) {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [areFontsLoaded, fontError] = useFonts(fontAssets);

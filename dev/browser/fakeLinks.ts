@@ -10,6 +10,8 @@ export const fakeLinks: LinkService = {
     return true;
   },
 
+  openDialer: async (url) => ((await fakeLinks.openUrl(url)) ? 'opened' : 'unavailable'),
+
   async openSettings() {
     window.fakeDevice.settingsOpenCount += 1;
     window.alert('A phone would open the app settings.');

@@ -1,4 +1,4 @@
-import { type DeviceServices, runtimeServices } from '../../src/services/device';
+import { type DeviceServices, createRuntimeServices } from '../../src/services/device';
 import { createHostedDatePicker } from '../../src/services/device/hostedDatePicker';
 import { addBrowserControls } from '../devControls';
 import { createFakeAppearance, createFakeHaptics, createFakeWakeLock } from '../fakes/fakeDevice';
@@ -19,7 +19,7 @@ export function createFakeBrowserServices(): DeviceServices {
   const locale = createFakeLocale(navigator.languages.map((tag) => new Intl.Locale(tag).language));
   addBrowserControls(locale);
   return {
-    ...runtimeServices,
+    ...createRuntimeServices(fakeStorage),
     storage: fakeStorage,
     network: fakeNetwork,
     photos: fakePhotos,

@@ -140,6 +140,7 @@ export function createFakeLinks(): FakeLinks {
       links.openedUrls.push(url);
       return true;
     },
+    openDialer: async (url) => ((await links.openUrl(url)) ? 'opened' : 'unavailable'),
     async openSettings() {
       links.settingsOpenCount += 1;
     },

@@ -46,6 +46,7 @@ export function createFakeSubscriptionService(
   }
 
   const service: FakeSubscriptionService = {
+    canPurchase: true,
     mode: 'succeed',
     plans: FAKE_SUBSCRIPTION_PLANS,
     entitlement: null,

@@ -49,3 +49,15 @@ test('iOS asks only for the camera and photos', () => {
 
   expect(usageKeys.sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
 });
+
+test('Android has rules against a phone-to-phone transfer', () => {
+  expect(android.manifest.manifest.application[0].$['android:dataExtractionRules']).toBe(
+    '@xml/data_extraction_rules',
+  );
+});
+
+test('iOS adopts the scene life cycle', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
+});

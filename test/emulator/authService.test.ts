@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { applyActionCode, confirmPasswordReset } from 'firebase/auth';
+
+import { DEMO_PROJECT_ID } from '../../dev/localServers';
 import { runCallable } from '../../dev/serverCalls';
 import { seedLibrary } from '../support/seedLibrary';
 import { connectPhone, server } from './support/emulators';
@@ -7,6 +10,14 @@ import { waitUntil } from './support/waitUntil';
 
 function generateEmail() {
   return `${randomUUID()}@example.com`;
+}
+
+/** The code in the link of the last email to `email`, from the Auth emulator's documented list. */
+async function fetchEmailedCode(email) {
+  const host = process.env.FIREBASE_AUTH_EMULATOR_HOST;
+  const response = await fetch(`http://${host}/emulator/v1/projects/${DEMO_PROJECT_ID}/oobCodes`);
+  const { oobCodes } = await response.json();
+  return oobCodes.findLast((code) => code.email === email).oobCode;
 }
 
 async function watchUsers({ auth }) {
@@ -60,6 +71,42 @@ test('a password reset does not reveal whether an account exists', async () => {
 
   expect(await auth.sendPasswordReset(email, 'en')).toEqual({ isSuccess: true });
   expect(await auth.sendPasswordReset(generateEmail(), 'en')).toEqual({ isSuccess: true });
+});
+
+test("the reset email's link sets a password that signs in", async () => {
+  const { auth, clients } = await connectPhone();
+  const { email } = await server.createAccount({});
+  await auth.sendPasswordReset(email, 'en');
+
+  await confirmPasswordReset(clients.auth, await fetchEmailedCode(email), 'new-password');
+
+  expect(await auth.signIn(email, 'new-password')).toEqual({ isSuccess: true });
+});
+
+test("the verification email's link verifies the address", async () => {
+  const account = await server.createAccount({ isEmailVerified: false });
+  const phone = await connectPhone(account);
+  const users = await watchUsers(phone);
+  await phone.auth.sendVerificationEmail('en');
+
+  await applyActionCode(phone.clients.auth, await fetchEmailedCode(account.email));
+  await phone.auth.refreshUser();
+
+  expect(users.at(-1).isEmailVerified).toBe(true);
+});
+
+test('a call after the ID token has expired refreshes the token first', async () => {
+  const phone = await connectPhone(await server.createAccount({}));
+  const expiredToken = await phone.clients.auth.currentUser.getIdToken();
+  const startMs = Date.now();
+  // Tokens of the same second are identical.
+  await waitUntil(() => Date.now() > startMs + 1000);
+  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(startMs + 2 * 60 * 60 * 1000);
+
+  const response = await phone.backend.callFunction('listInvites', {}).finally(() => nowSpy.mockRestore());
+
+  expect(response.isAccepted).toBe(true);
+  expect(await phone.clients.auth.currentUser.getIdToken()).not.toBe(expiredToken);
 });
 
 test('reports a sign-out', async () => {

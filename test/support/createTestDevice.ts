@@ -14,6 +14,7 @@ import {
 import { createFakeLocale } from '../../dev/fakes/fakeLocale';
 import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
+import { createErrorLog } from '../../src/services/errorLog';
 import type { Clock } from '../../src/services/interfaces';
 
 /** The in-memory device services of one phone. */
@@ -21,7 +22,9 @@ export function createTestDevice<DeviceClock extends Clock>(clock: DeviceClock) 
   const reportedErrors: { operationName: string; error: unknown }[] = [];
   return {
     appVersion: '1.0.0',
+    privacyPolicyUrl: 'https://example.com/privacy',
     clock,
+    errorLog: createErrorLog(createFakeStorage(), clock),
     generateId: (): string => randomUUID(),
     reportedErrors,
     reportError(operationName: string, error: unknown) {

@@ -20,6 +20,7 @@ import { t } from '../../i18n';
 import { describeAuthFailure } from './authMessages';
 import { getEmailFieldProps } from './emailFieldProps';
 import { MIN_PASSWORD_LENGTH, newPasswordSchema } from './passwordSchemas';
+import { useOpenPrivacyPolicy } from './useOpenPrivacyPolicy';
 
 const signUpSchema = z.object({
   name: nameSchema,
@@ -38,6 +39,7 @@ function listIntentOptions(): Option<UserProfile['signUpIntent']>[] {
 export function SignUpScreen() {
   const { auth } = useServices();
   const session = useSession();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(signUpSchema),
@@ -90,6 +92,7 @@ export function SignUpScreen() {
         label={t('auth:signUp.work')}
         options={listIntentOptions()}
       />
+      <Button variant="text" label={t('settings:privacyPolicy')} onPress={openPrivacyPolicy} />
     </FormScreen>
   );
 }

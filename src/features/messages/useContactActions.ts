@@ -12,9 +12,11 @@ export function useOpenDialer(): (mobile: string) => Promise<boolean> {
   const showSnackbar = useSnackbar();
 
   return async function openDialer(mobile) {
-    const isOpened = await links.openUrl(buildCallUrl({ countryCode, mobile }));
-    if (!isOpened) showSnackbar(t('messages:cannotCall', { mobile: formatMobile(mobile) }));
-    return isOpened;
+    const outcome = await links.openDialer(buildCallUrl({ countryCode, mobile }));
+    if (outcome === 'unavailable') {
+      showSnackbar(t('messages:cannotCall', { mobile: formatMobile(mobile) }));
+    }
+    return outcome === 'opened';
   };
 }
 

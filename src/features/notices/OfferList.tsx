@@ -34,7 +34,8 @@ interface OfferCardProps {
   plan: SubscriptionPlan;
   isCurrent: boolean;
   disabled: boolean;
-  onPurchase: () => Promise<void>;
+  /** Absent where nothing can be bought. */
+  onPurchase?: () => Promise<void>;
 }
 
 function OfferCard({ plan, isCurrent, disabled, onPurchase }: OfferCardProps) {
@@ -54,7 +55,7 @@ function OfferCard({ plan, isCurrent, disabled, onPurchase }: OfferCardProps) {
           <Text style={styles.benefitText}>{benefit}</Text>
         </View>
       ))}
-      {!isCurrent && (
+      {!isCurrent && onPurchase && (
         <Button
           label={t('notices:offers.subscribe', { price: priceText })}
           disabled={disabled}
@@ -123,7 +124,7 @@ export function OfferList() {
             plan={plan}
             isCurrent={isActive && entitlement.planId === plan.id}
             disabled={isPending}
-            onPurchase={() => runStoreRequest(() => subscriptions.purchase(plan.id))}
+            onPurchase={subscriptions.canPurchase ? () => runStoreRequest(() => subscriptions.purchase(plan.id)) : undefined}
           />
         ))}
       </ScrollView>
@@ -132,12 +133,12 @@ export function OfferList() {
         {outcome && (
           <Banner tone={OUTCOME_TONES[outcome]} message={t(`notices:outcome.${outcome}`)} />
         )}
-        <Button
+        {subscriptions.canPurchase ? <Button
           variant="text"
           label={t('notices:offers.restore')}
           disabled={isPending}
           onPress={() => runStoreRequest(() => subscriptions.restore())}
-        />
+        /> : <Banner message={t('notices:outcome.unavailable')} />}
       </View>
     </>
   );

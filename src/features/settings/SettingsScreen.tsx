@@ -32,6 +32,7 @@ import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { useDisplayName } from '../auth/useDisplayName';
 import { DeleteAccountForm } from './DeleteAccountForm';
+import { HelpRows } from './HelpRows';
 import { LeaveLibraryRow } from './LeaveLibraryRow';
 import { NameForm } from './NameForm';
 import { listLanguageOptions } from './languageOptions';
@@ -134,6 +135,11 @@ export function SettingsScreen() {
           </RowGroup>
         </View>
       )}
+
+      <View>
+        <SectionLabel>{t('settings:help')}</SectionLabel>
+        <HelpRows />
+      </View>
 
       <View>
         <SectionLabel>{t('settings:account')}</SectionLabel>

@@ -42,4 +42,11 @@ export const settings = {
   'delete.export': 'Export {{libraryName}} first',
   'delete.unsynced_one': '{{count}} unsynced change on this phone will be lost.',
   'delete.unsynced_other': '{{count}} unsynced changes on this phone will be lost.',
+  'help': 'Privacy and help',
+  'privacyPolicy': 'Privacy policy',
+  'privacyPolicy.failed': 'No browser opened. The policy is at {{url}}',
+  'errorLog.share': 'Share error log',
+  'errorLog.description': 'For support. It has no names or numbers.',
+  'errorLog.empty': 'No errors on this phone',
+  'errorLog.failed': 'The log could not be shared. Try again.',
 } as const;

@@ -42,4 +42,11 @@ export const settings: Translation<'settings'> = {
   'delete.export': 'पहले {{libraryName}} एक्सपोर्ट करें',
   'delete.unsynced_one': 'इस फ़ोन का {{count}} बदलाव सिंक नहीं हुआ है, वह मिट जाएगा।',
   'delete.unsynced_other': 'इस फ़ोन के {{count}} बदलाव सिंक नहीं हुए हैं, वे मिट जाएँगे।',
+  'help': 'प्राइवेसी और मदद',
+  'privacyPolicy': 'प्राइवेसी पॉलिसी',
+  'privacyPolicy.failed': 'ब्राउज़र नहीं खुला। पॉलिसी यहाँ है: {{url}}',
+  'errorLog.share': 'गड़बड़ियों की सूची भेजें',
+  'errorLog.description': 'मदद के लिए। इसमें कोई नाम या नंबर नहीं होता।',
+  'errorLog.empty': 'इस फ़ोन पर कोई गड़बड़ी दर्ज नहीं है',
+  'errorLog.failed': 'सूची भेजी नहीं जा सकी। फिर कोशिश करें।',
 };

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 
+import { writeCacheFile } from '../../../test/support/writeCacheFile';
 import { filePicker } from './filePicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -30,4 +31,13 @@ test('a cancelled pick resolves with null', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await filePicker.pickFile()).toBeNull();
+});
+
+test("the picker's copy is removed once it has been read", async () => {
+  const copy = writeCacheFile('DocumentPicker');
+  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'register.csv', uri: copy.uri }] });
+
+  await (await filePicker.pickFile()).readBytes();
+
+  expect(copy.exists).toBe(false);
 });

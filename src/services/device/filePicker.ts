@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { FilePickerService } from '../interfaces';
+import { removeTemporaryFiles } from './temporaryFiles';
 
 export const filePicker: FilePickerService = {
   async pickFile() {
@@ -19,7 +20,7 @@ export const filePicker: FilePickerService = {
     return {
       fileName: asset.name,
       byteCount: asset.size ?? file.size,
-      readBytes: () => file.bytes(),
+      readBytes: () => file.bytes().finally(() => removeTemporaryFiles('DocumentPicker')),
     };
   },
 };

@@ -1,7 +1,8 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
-import type { Services } from '../interfaces';
+import { createErrorLog } from '../errorLog';
+import type { KeyValueStorage, Services } from '../interfaces';
 import { appearance } from './appearance';
 import { createDatePickerService } from './datePicker';
 import { filePicker } from './filePicker';
@@ -14,21 +15,31 @@ import { photos } from './photos';
 import { reportError } from './reportError';
 import { createSharingService } from './sharing';
 import { storage } from './storage';
+import { removeLeftoverFiles } from './temporaryFiles';
 import { wakeLock } from './wakeLock';
 
-export type DeviceServices = Omit<Services, 'auth' | 'backend' | 'subscriptions' | 'push'>;
+export type DeviceServices = Omit<Services, 'auth' | 'backend' | 'subscriptions' | 'push' | 'privacyPolicyUrl'>;
 
-/** The services that need only the JavaScript runtime and the app config. */
-export const runtimeServices = {
-  appVersion: Constants.expoConfig?.version ?? '',
-  clock: { getNowMs: () => Date.now() },
-  generateId: () => randomUUID(),
-  reportError,
-} satisfies Partial<DeviceServices>;
+/** The services that need only the JavaScript runtime, the app config and a storage. */
+export function createRuntimeServices(logStorage: KeyValueStorage) {
+  const clock = { getNowMs: () => Date.now() };
+  const errorLog = createErrorLog(logStorage, clock);
+  return {
+    appVersion: Constants.expoConfig?.version ?? '',
+    clock,
+    generateId: () => randomUUID(),
+    errorLog,
+    reportError(operationName, error) {
+      reportError(operationName, error);
+      void errorLog.addError(operationName, error);
+    },
+  } satisfies Partial<DeviceServices>;
+}
 
 export function createDeviceServices(): DeviceServices {
+  removeLeftoverFiles();
   return {
-    ...runtimeServices,
+    ...createRuntimeServices(storage),
     storage,
     network: createNetworkService(),
     photos,

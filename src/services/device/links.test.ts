@@ -1,4 +1,5 @@
 import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import { links } from './links';
 
@@ -15,4 +16,12 @@ test('resolves with false when no app handles the scheme', async () => {
   openURL.mockRejectedValue(new Error('No Activity found to handle Intent'));
 
   expect(await links.openUrl('whatsapp://send?phone=919000000001')).toBe(false);
+});
+
+test('a rejected call is cancelled on an iPhone, and unavailable on Android', async () => {
+  openURL.mockRejectedValue(new Error('Unable to open URL: tel:+919000000001'));
+
+  expect(await links.openDialer('tel:+919000000001')).toBe(
+    Platform.select({ ios: 'cancelled', android: 'unavailable' }),
+  );
 });

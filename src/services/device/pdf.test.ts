@@ -1,5 +1,6 @@
 import { printToFileAsync } from 'expo-print';
 
+import { writeCacheFile } from '../../../test/support/writeCacheFile';
 import { pdf } from './pdf';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -25,4 +26,13 @@ test('rejects when the result has no content', async () => {
   printToFileAsync.mockResolvedValue({ uri: 'file:///print.pdf' });
 
   await expect(pdf.renderPdf('<p>Receipt</p>')).rejects.toThrow('no base64 content');
+});
+
+test("removes expo-print's output file", async () => {
+  const outputFile = writeCacheFile('Print');
+  printToFileAsync.mockResolvedValue({ uri: outputFile.uri, base64: 'JVBERi0=' });
+
+  await pdf.renderPdf('<p>Receipt</p>');
+
+  expect(outputFile.exists).toBe(false);
 });

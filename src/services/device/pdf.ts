@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
 import type { PdfService } from '../interfaces';
+import { removeTemporaryFiles } from './temporaryFiles';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 /** Android ignores this option and takes its margins from the `@page` rule of the HTML. */
@@ -19,6 +20,7 @@ export const pdf: PdfService = {
       // Android would otherwise print at the phone's font size, which breaks a report's pages.
       textZoom: 100,
     });
+    removeTemporaryFiles('Print');
     if (!base64) throw new Error('printToFileAsync returned no base64 content');
     return base64;
   },

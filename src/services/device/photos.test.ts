@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
+import { writeCacheFile } from '../../../test/support/writeCacheFile';
 import { photos } from './photos';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'photo-id' }));
@@ -120,4 +121,29 @@ test('a path outside the photo directory deletes nothing', async () => {
   await photos.deletePhoto('photos/../other.jpg');
 
   expect(otherFile.exists).toBe(true);
+});
+
+test("the picker's full-size crop is removed", async () => {
+  const crop = writeCacheFile('ImagePicker');
+
+  await photos.pickPhoto('camera');
+
+  expect(crop.exists).toBe(false);
+});
+
+test('the crop of an interrupted pick is removed by the recovery', async () => {
+  const crop = writeCacheFile('ImagePicker');
+  ImagePicker.getPendingResultAsync.mockResolvedValue({ assets: [{ uri: crop.uri }] });
+
+  await photos.recoverPendingPhoto();
+
+  expect(crop.exists).toBe(false);
+});
+
+test('a stored photo outlives the cache, which the system can empty between starts', async () => {
+  const { photoPath } = await photos.pickPhoto('camera');
+
+  for (const entry of Paths.cache.list()) entry.delete();
+
+  expect(await new File(photos.getPhotoUri(photoPath)).text()).toBe('jpeg bytes');
 });

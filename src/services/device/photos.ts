@@ -11,6 +11,7 @@ import {
   PHOTO_JPEG_QUALITY,
   PHOTO_SIZE_PX,
 } from './photoFormat';
+import { removeTemporaryFiles } from './temporaryFiles';
 
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   mediaTypes: ['images'],
@@ -59,6 +60,15 @@ async function storePhoto(sourceUri: string): Promise<string> {
   return photoPath;
 }
 
+/** The picker keeps its full-size capture and crop, also after a cancelled pick. */
+async function takePickedPhoto(asset: ImagePicker.ImagePickerAsset | undefined) {
+  try {
+    return asset ? await storePhoto(asset.uri) : null;
+  } finally {
+    removeTemporaryFiles('ImagePicker');
+  }
+}
+
 /** `photoPath` can come from another member's phone, so it must not address any other file. */
 function findPhotoFile(photoPath: string): File | null {
   if (!isPhotoPath(photoPath)) return null;
@@ -70,15 +80,14 @@ export const photos: PhotoService = {
   async pickPhoto(source) {
     const result = await launchPicker(source);
     if (result === 'denied') return { status: 'denied' };
-    const asset = result.assets?.[0];
-    if (!asset) return { status: 'cancelled' };
-    return { status: 'picked', photoPath: await storePhoto(asset.uri) };
+    const photoPath = await takePickedPhoto(result.assets?.[0]);
+    return photoPath ? { status: 'picked', photoPath } : { status: 'cancelled' };
   },
 
   async recoverPendingPhoto() {
     const result = await ImagePicker.getPendingResultAsync();
     const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
-    return asset ? storePhoto(asset.uri) : null;
+    return takePickedPhoto(asset);
   },
 
   getPhotoUri: (photoPath) => findPhotoFile(photoPath)?.uri ?? null,

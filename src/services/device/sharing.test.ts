@@ -4,6 +4,7 @@ import { Share } from 'react-native';
 
 import { getSafeFileName } from './fileTypes';
 import { createSharingService } from './sharing';
+import { removeLeftoverFiles } from './temporaryFiles';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -46,7 +47,7 @@ test('byte content replaces an earlier file of the same name', async () => {
 test('a shared file is removed at the next start', async () => {
   await createSharingService().shareFile(RECEIPT);
 
-  createSharingService();
+  removeLeftoverFiles();
 
   expect(getLastSharedFile().exists).toBe(false);
 });

@@ -1,30 +1,13 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { SharedFile, SharingService } from '../interfaces';
 import { FILE_TYPES, getSafeFileName } from './fileTypes';
-import { reportError } from './reportError';
-
-function getSharedDirectory(): Directory {
-  return new Directory(Paths.cache, 'shared');
-}
-
-/**
- * Shared files hold students' details. The receiving app can read one after the share sheet has
- * closed, so they are removed at the next start.
- */
-function removeSharedFiles(): void {
-  try {
-    const directory = getSharedDirectory();
-    if (directory.exists) directory.delete();
-  } catch (error) {
-    reportError('remove shared files', error);
-  }
-}
+import { getTemporaryDirectory } from './temporaryFiles';
 
 function writeCacheFile(sharedFile: SharedFile): File {
-  const directory = getSharedDirectory();
+  const directory = getTemporaryDirectory('shared');
   directory.create({ idempotent: true });
   const file = new File(directory, getSafeFileName(sharedFile));
   file.create({ overwrite: true });
@@ -36,7 +19,6 @@ function writeCacheFile(sharedFile: SharedFile): File {
 
 export function createSharingService(): SharingService {
   let isShareSheetOpen = false;
-  removeSharedFiles();
 
   return {
     async shareFile(sharedFile) {

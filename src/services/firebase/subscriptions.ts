@@ -8,6 +8,7 @@ export function createSubscriptionService(
   getUserId: () => Promise<string | null>,
 ): SubscriptionService {
   return {
+    canPurchase: false,
     listPlans: () =>
       transport.queryDocuments({
         collectionPath: SUBSCRIPTION_PLANS_PATH,

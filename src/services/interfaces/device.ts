@@ -24,6 +24,13 @@ export interface Clock {
   getNowMs(): number;
 }
 
+export interface ErrorLogService {
+  /** It never rejects. */
+  addError(operationName: string, error: unknown): Promise<void>;
+  /** The newest first. */
+  listLines(): Promise<string[]>;
+}
+
 export type PhotoSource = 'camera' | 'gallery';
 
 export type PickPhotoResult =
@@ -79,6 +86,7 @@ export interface SharingService {
 export interface PickedFile {
   fileName: string;
   byteCount: number;
+  /** Call it once: it removes the app's copy of the file. */
   readBytes(): Promise<Uint8Array>;
 }
 
@@ -90,6 +98,8 @@ export interface FilePickerService {
 export interface LinkService {
   /** Resolves with `false` when no installed app handles `url`. */
   openUrl(url: string): Promise<boolean>;
+  /** `url` is a `tel:` link. An iPhone asks before it calls, and the user can cancel. */
+  openDialer(url: string): Promise<'opened' | 'cancelled' | 'unavailable'>;
   openSettings(): Promise<void>;
 }
 

@@ -4,6 +4,7 @@ import type {
   AppearanceService,
   Clock,
   DatePickerService,
+  ErrorLogService,
   FilePickerService,
   HapticService,
   KeyValueStorage,
@@ -25,6 +26,7 @@ export type * from './operator';
 /** Everything that the app takes from outside itself. Each entry point builds one. */
 export interface Services {
   appVersion: string;
+  privacyPolicyUrl: string;
   auth: AuthService;
   backend: Backend;
   storage: KeyValueStorage;
@@ -33,6 +35,7 @@ export interface Services {
   generateId(): string;
   /** Receives a failure that the app recovers from and that no screen shows. */
   reportError(operationName: string, error: unknown): void;
+  errorLog: ErrorLogService;
   photos: PhotoService;
   datePicker: DatePickerService;
   pdf: PdfService;

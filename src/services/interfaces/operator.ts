@@ -13,6 +13,8 @@ export type RestoreResult =
 
 /** Every method rejects when the store or the server cannot be reached. */
 export interface SubscriptionService {
+  /** When it is `false`, `purchase` and `restore` always answer `unavailable`. */
+  canPurchase: boolean;
   listPlans(): Promise<SubscriptionPlan[]>;
   purchase(planId: string): Promise<PurchaseResult>;
   restore(): Promise<RestoreResult>;

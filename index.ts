@@ -23,11 +23,12 @@ const settingsResult = parseBuildSettings(Constants.expoConfig?.extra?.settings)
 if (settingsResult.isComplete) {
   globalThis.fetch = addAbortTimeout(globalThis.fetch);
   const { privacyPolicyUrl, ...firebaseSettings } = settingsResult.settings;
-  const clients = createFirebaseClients(
-    firebaseSettings,
-    getReactNativePersistence(AsyncStorage),
-  );
-  const services = { ...createDeviceServices(), ...createFirebaseServices(clients), privacyPolicyUrl };
+  const clients = createFirebaseClients(firebaseSettings, getReactNativePersistence(AsyncStorage));
+  const services = {
+    ...createDeviceServices(),
+    ...createFirebaseServices(clients),
+    privacyPolicyUrl,
+  };
   logUncaughtErrors(services.errorLog);
   registerRootComponent(() => createElement(RootApp, { services }));
 } else {

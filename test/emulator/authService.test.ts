@@ -103,7 +103,9 @@ test('a call after the ID token has expired refreshes the token first', async ()
   await waitUntil(() => Date.now() > startMs + 1000);
   const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(startMs + 2 * 60 * 60 * 1000);
 
-  const response = await phone.backend.callFunction('listInvites', {}).finally(() => nowSpy.mockRestore());
+  const response = await phone.backend
+    .callFunction('listInvites', {})
+    .finally(() => nowSpy.mockRestore());
 
   expect(response.isAccepted).toBe(true);
   expect(await phone.clients.auth.currentUser.getIdToken()).not.toBe(expiredToken);

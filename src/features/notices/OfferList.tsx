@@ -124,7 +124,11 @@ export function OfferList() {
             plan={plan}
             isCurrent={isActive && entitlement.planId === plan.id}
             disabled={isPending}
-            onPurchase={subscriptions.canPurchase ? () => runStoreRequest(() => subscriptions.purchase(plan.id)) : undefined}
+            onPurchase={
+              subscriptions.canPurchase
+                ? () => runStoreRequest(() => subscriptions.purchase(plan.id))
+                : undefined
+            }
           />
         ))}
       </ScrollView>
@@ -133,12 +137,16 @@ export function OfferList() {
         {outcome && (
           <Banner tone={OUTCOME_TONES[outcome]} message={t(`notices:outcome.${outcome}`)} />
         )}
-        {subscriptions.canPurchase ? <Button
-          variant="text"
-          label={t('notices:offers.restore')}
-          disabled={isPending}
-          onPress={() => runStoreRequest(() => subscriptions.restore())}
-        /> : <Banner message={t('notices:outcome.unavailable')} />}
+        {subscriptions.canPurchase ? (
+          <Button
+            variant="text"
+            label={t('notices:offers.restore')}
+            disabled={isPending}
+            onPress={() => runStoreRequest(() => subscriptions.restore())}
+          />
+        ) : (
+          <Banner message={t('notices:outcome.unavailable')} />
+        )}
       </View>
     </>
   );

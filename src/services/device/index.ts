@@ -18,7 +18,10 @@ import { storage } from './storage';
 import { removeLeftoverFiles } from './temporaryFiles';
 import { wakeLock } from './wakeLock';
 
-export type DeviceServices = Omit<Services, 'auth' | 'backend' | 'subscriptions' | 'push' | 'privacyPolicyUrl'>;
+export type DeviceServices = Omit<
+  Services,
+  'auth' | 'backend' | 'subscriptions' | 'push' | 'privacyPolicyUrl'
+>;
 
 /** The services that need only the JavaScript runtime, the app config and a storage. */
 export function createRuntimeServices(logStorage: KeyValueStorage) {

@@ -4,11 +4,7 @@ import { reportError } from './reportError';
 
 /** The cache directories that hold students' details. Expo's modules name all but `shared`. */
 type TemporaryDirectoryName =
-  | 'shared'
-  | 'Print'
-  | 'DocumentPicker'
-  | 'ImagePicker'
-  | 'ImageManipulator';
+  'shared' | 'Print' | 'DocumentPicker' | 'ImagePicker' | 'ImageManipulator';
 
 export function getTemporaryDirectory(directoryName: TemporaryDirectoryName): Directory {
   return new Directory(Paths.cache, directoryName);

@@ -7,6 +7,7 @@ export default function AddStudentRoute() {
   const parameters = useLocalSearchParams<{
     seatId?: string;
     shiftId?: string;
+    enquiryId?: string;
     correct?: string;
   }>();
   return (

@@ -2,6 +2,7 @@ import { addDaysToDate, type LocalDate } from '../common/dates';
 import { getMobileSearchDigits } from '../common/mobile';
 import { createNameMatcher } from '../common/nameSearch';
 import { compareText, normalizeSearchText } from '../common/text';
+import { getAdmissionChoices } from '../memberships/enrolmentDefaults';
 import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
@@ -130,6 +131,19 @@ export function getEnquirySummary(
 export function findEnquiryByMobile(view: LibraryView, _today: LocalDate, mobile: string | null) {
   const enquiries = getIndex(view.listRecords('enquiries'), 'mobile').get(mobile) ?? [];
   return enquiries.find(isEnquiryOpen) ?? enquiries.find(({ studentId }) => studentId === null);
+}
+
+/** The first choices of the form that admits `enquiry`. */
+export function getEnquiryChoices(
+  view: LibraryView,
+  today: LocalDate,
+  { shiftIds }: Enquiry,
+  seatId: string | undefined,
+) {
+  return {
+    ...getAdmissionChoices(view, today, { seatId, shiftId: shiftIds[0] ?? null }),
+    shiftIds,
+  };
 }
 
 export function isCallBackDue({ callBackOn }: Enquiry, today: LocalDate): boolean {

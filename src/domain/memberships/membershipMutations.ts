@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { idSchema } from '../common/fieldSchemas';
+import { addEnquiryAdmission } from '../enquiries/admission';
 import { acceptChanges, createRecord, defineMutation, updateRecord } from '../mutations/definition';
 import { rejectAsNotFound } from '../mutations/rejections';
 import type { RecordChange } from '../records';
@@ -22,9 +23,12 @@ export function createStudent(
 
 export const admitStudent = defineMutation({
   permission: 'students',
-  inputSchema: enrolmentSchema.extend({ student: newStudentSchema }),
+  inputSchema: enrolmentSchema.extend({
+    student: newStudentSchema,
+    enquiryId: idSchema.optional(),
+  }),
   async applyMutation(recordReader, input, mutationContext) {
-    const { student, membership } = input;
+    const { student, membership, enquiryId } = input;
     const [mobileRejection, enrolled] = await Promise.all([
       checkMobile(recordReader, student.id, student.mobile),
       enrolStudent(recordReader, input, mutationContext, {
@@ -38,7 +42,9 @@ export const admitStudent = defineMutation({
       { ...student, ...getAgreedPriceFields(input) },
       { joinedOn: membership.startDate, leftAt: null },
     );
-    return acceptChanges([studentChange, ...enrolled.changes], enrolled.details);
+    const admission = acceptChanges([studentChange, ...enrolled.changes], enrolled.details);
+    const admitted = { studentId: student.id, mobile: student.mobile, enquiryId };
+    return addEnquiryAdmission(recordReader, admission, admitted, mutationContext);
   },
 });
 

@@ -4,6 +4,7 @@ import { rejectAsInvoiceChanged, restoreWaivedDue } from '../billing/invoiceChan
 import { isDateInPeriod } from '../common/dates';
 import { amountPaiseSchema, idSchema, mobileSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import { addEnquiryAdmission } from '../enquiries/admission';
 import {
   acceptChanges,
   createRecord,
@@ -67,9 +68,10 @@ export const rejoinStudent = defineMutation({
     if (!enrolled.isAccepted) return enrolled;
     const { student, rejoined } = reinstated;
     const studentChange = updateRecord('students', rejoined, getAgreedPriceFields(input));
+    const rejoin = acceptChanges([studentChange, ...enrolled.changes], enrolled.details);
     return (
       checkAgreedPrice(student, input) ??
-      acceptChanges([studentChange, ...enrolled.changes], enrolled.details)
+      addEnquiryAdmission(recordReader, rejoin, input, mutationContext)
     );
   },
 });

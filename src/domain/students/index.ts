@@ -9,6 +9,7 @@ export * from './records';
 export * from './rejections';
 export * from './studentChanges';
 export * from './studentDetail';
+export * from './studentFacets';
 export * from './studentList';
 export * from './studentRoster';
 export * from './studentSearch';

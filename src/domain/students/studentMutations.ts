@@ -4,6 +4,7 @@ import { sumInvoiceDues } from '../billing/invoices';
 import type { Invoice, InvoiceChange } from '../billing/records';
 import { createChangesSchema, idSchema } from '../common/fieldSchemas';
 import { compareText } from '../common/text';
+import { listEnquiryDeletions } from '../enquiries/admission';
 import { hasAccess } from '../library/library';
 import {
   checkExpectedMemberships,
@@ -77,6 +78,7 @@ export const deleteStudent = defineMutation({
       deleteRecord('students', studentId),
       ...memberships.map(({ id }) => deleteRecord('memberships', id)),
       ...invoices.map(({ id }) => deleteRecord('invoices', id)),
+      ...(await listEnquiryDeletions(recordReader, studentId)),
     ];
     return acceptChanges(changes, { studentId, amountPaise: duePaise });
   },

@@ -9,6 +9,12 @@ import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
 import type { Student } from './records';
 import {
+  createFacetMatcher,
+  hasFacetValues,
+  hasNotesMatch,
+  type FacetValues,
+} from './studentFacets';
+import {
   compareStudentDues,
   compareStudentNames,
   getStudentRoster,
@@ -22,6 +28,7 @@ export interface StudentSearch {
   status: StudentStatus;
   sort: StudentSort;
   hasDuesOnly: boolean;
+  facets?: FacetValues;
 }
 
 export interface StudentSearchResult {
@@ -90,17 +97,18 @@ interface SearchedRow {
 
 /**
  * The search of every list of students, by name, mobile or seat. The returned filter lists an exact
- * seat first and a similar name last, and otherwise keeps the order of its rows.
+ * seat first, a similar name and then notes last, and otherwise keeps the order of its rows.
  */
-export function createStudentFilter(view: LibraryView, searchText: string) {
+export function createStudentFilter(view: LibraryView, searchText: string, includesNotes = false) {
   const text = normalizeSearchText(searchText).replace(COUNTRY_CODE_PREFIX, '');
   const { exactLabels, matchingLabels } = findSeatLabels(view, text);
   const matchName = createNameMatcher(text);
   // No stored number starts with the 0 that people dial before it.
   const digits = getMobileSearchDigits(text)?.replace(/^0(?=[6-9]\d{4})/, '');
 
-  function hasMobileMatch({ mobile, altMobile }: Student): boolean {
-    return digits !== undefined && (mobile.includes(digits) || altMobile.includes(digits));
+  function hasMobileMatch({ mobile, altMobile, guardianMobile = '' }: Student): boolean {
+    if (digits === undefined) return false;
+    return mobile.includes(digits) || altMobile.includes(digits) || guardianMobile.includes(digits);
   }
 
   return function filterStudents<Row extends SearchedRow>(rows: readonly Row[]): readonly Row[] {
@@ -108,6 +116,7 @@ export function createStudentFilter(view: LibraryView, searchText: string) {
     const seatMatches: Row[] = [];
     const exactMatches: Row[] = [];
     const similarMatches: Row[] = [];
+    const noteMatches: Row[] = [];
     rows.forEach((row) => {
       if (matchingLabels.has(row.seatLabel)) {
         (exactLabels.has(row.seatLabel) ? seatMatches : exactMatches).push(row);
@@ -115,30 +124,43 @@ export function createStudentFilter(view: LibraryView, searchText: string) {
       }
       const match = hasMobileMatch(row.student) ? 'exact' : matchName(row.student);
       if (match) (match === 'exact' ? exactMatches : similarMatches).push(row);
+      else if (includesNotes && hasNotesMatch(row.student, text)) noteMatches.push(row);
     });
-    return seatMatches.concat(exactMatches, similarMatches);
+    return seatMatches.concat(exactMatches, similarMatches, noteMatches);
   };
+}
+
+/** The detail by which a student matches, where their row does not show it. */
+export function findMatchedDetail(student: Student, searchText: string) {
+  const text = normalizeSearchText(searchText);
+  const digits = getMobileSearchDigits(text);
+  if (digits && student.guardianMobile?.includes(digits)) return 'guardianMobile';
+  return hasNotesMatch(student, text) ? 'notes' : null;
 }
 
 export function searchStudents(
   view: LibraryView,
   today: LocalDate,
-  { searchText, status, sort, hasDuesOnly }: StudentSearch,
+  { searchText, status, sort, hasDuesOnly, facets = {} }: StudentSearch,
 ): StudentSearchResult {
   const { summariesByStatus, countsByStatus } = getStudentRoster(view, today);
-  const filterStudents = createStudentFilter(view, searchText);
+  const filterStudents = createStudentFilter(view, searchText, true);
+  const matchesFacets = createFacetMatcher(view, facets);
+  const isNarrowed = hasDuesOnly || hasFacetValues(facets);
+
+  function isIncluded(summary: StudentSummary): boolean {
+    return (!hasDuesOnly || summary.duePaise > 0) && matchesFacets(summary);
+  }
 
   function listMatches(summaries: Summaries): Summaries {
-    return filterStudents(
-      hasDuesOnly ? summaries.filter(({ duePaise }) => duePaise > 0) : summaries,
-    );
+    return filterStudents(isNarrowed ? summaries.filter(isIncluded) : summaries);
   }
 
   const matches = listMatches(SORT_FUNCTIONS[sort](summariesByStatus[status]));
 
   function countMatches(countedStatus: StudentStatus): number {
     if (countedStatus === status) return matches.length;
-    if (searchText === '' && !hasDuesOnly) return countsByStatus[countedStatus];
+    if (searchText === '' && !isNarrowed) return countsByStatus[countedStatus];
     return listMatches(summariesByStatus[countedStatus]).length;
   }
 

@@ -41,8 +41,8 @@ export function WaitingListOffer({ draft, onAdded }: WaitingListOfferProps) {
   const isFull = !isUnreserved && availability.options.length > 0 && availability.freeCount === 0;
 
   function openForm() {
-    const { name, mobile } = getValues('student');
-    setRequest({ step: 'add', initialFields: { name, mobile, shiftIds } });
+    const { name, mobile, notes = '' } = getValues('student');
+    setRequest({ step: 'add', initialFields: { name, mobile, shiftIds, note: notes } });
   }
 
   return (

@@ -3,20 +3,40 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Banner } from '../../components';
-import { findMobileHolder, getAdmissionChoices, parseMobile, type Mutation } from '../../domain';
+import {
+  findMobileHolder,
+  getAdmissionChoices,
+  getEnquiry,
+  getEnquiryChoices,
+  omitEmptyDetails,
+  parseMobile,
+  type Mutation,
+} from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import { formatDate, t } from '../../i18n';
 import { usePhotoForm } from '../../shared/photos/photoForms';
+import { SourceEnquiryBanner, WaitingListOffer } from '../enquiries/admissionParts';
 import { EnrolmentFormScreen, EnrolmentSections } from './EnrolmentFormScreen';
 import { buildFormHref, parseSeatPreset, type FormParameters } from './formRoutes';
-import { enrolmentValuesSchema, getStudentEntries, type EnrolmentValues } from './formSchemas';
+import {
+  enrolmentValuesSchema,
+  getStudentEntries,
+  type EnrolmentValues,
+  type StudentValues,
+} from './formSchemas';
 import { StudentSection } from './StudentSection';
 import { getEnrolmentValues, useEnrolmentForm } from './useEnrolmentForm';
 import { useEnrolmentSnackbar } from './useEnrolmentSnackbar';
 
-const EMPTY_STUDENT = { name: '', mobile: '', altMobile: '', address: '', photoPath: null };
+const EMPTY_STUDENT: StudentValues['student'] = {
+  name: '',
+  mobile: '',
+  altMobile: '',
+  address: '',
+  photoPath: null,
+};
 
 function RejoinOffer({
   studentId,
@@ -56,6 +76,11 @@ export function AddStudentScreen(parameters: FormParameters) {
   const correctedStudent = (entry?.type === 'admitStudent' ? entry.input : importedRow)?.student;
   const correctedEntry = correctedStudent && rejectedEntry;
   const [studentId] = useState(() => correctedStudent?.id ?? generateId());
+  const enquiryId = entry?.type === 'admitStudent' ? entry.input.enquiryId : parameters.enquiryId;
+  const enquiry = getEnquiry(view, today, enquiryId);
+  const newStudent = enquiry
+    ? { ...EMPTY_STUDENT, name: enquiry.name, mobile: enquiry.mobile }
+    : EMPTY_STUDENT;
 
   const state = useEnrolmentForm({
     studentId,
@@ -70,18 +95,23 @@ export function AddStudentScreen(parameters: FormParameters) {
           view,
           studentId,
           correctedEntry,
-          getAdmissionChoices(view, today, parseSeatPreset(parameters)),
+          enquiry
+            ? getEnquiryChoices(view, today, enquiry, parameters.seatId)
+            : getAdmissionChoices(view, today, parseSeatPreset(parameters)),
         ),
-        student: getStudentEntries(correctedStudent ?? EMPTY_STUDENT),
+        student: getStudentEntries(correctedStudent ?? newStudent),
       },
   });
 
   function handleSave() {
     return state.submitForm(async (fields, { student = EMPTY_STUDENT }) => {
-      const input = { student: { id: studentId, ...student }, ...state.buildEnrolment(fields) };
+      const input = {
+        student: { id: studentId, ...omitEmptyDetails(student) },
+        ...state.buildEnrolment(fields),
+      };
       const mutation: Mutation = importedRow
         ? { type: 'importStudent', input: { ...importedRow, ...input } }
-        : { type: 'admitStudent', input };
+        : { type: 'admitStudent', input: { ...input, enquiryId: enquiry?.id } };
       if (!(await state.saveForm(mutation))) return;
       const message = state.membership.isUnreserved
         ? t('enrolment:add.savedUnreserved', { name: student.name })
@@ -107,8 +137,17 @@ export function AddStudentScreen(parameters: FormParameters) {
     >
       <StudentSection href={href} isNewStudent>
         <RejoinOffer studentId={studentId} onRejoin={openRejoin} />
+        <SourceEnquiryBanner />
       </StudentSection>
-      <EnrolmentSections state={state} />
+      <EnrolmentSections
+        state={state}
+        seatFooter={
+          !correctedEntry &&
+          !enquiry && (
+            <WaitingListOffer draft={state.membership} onAdded={() => state.leaveScreen()} />
+          )
+        }
+      />
     </EnrolmentFormScreen>
   );
 }

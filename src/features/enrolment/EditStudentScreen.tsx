@@ -11,7 +11,7 @@ import {
   RecordNotFoundScreen,
   useSnackbar,
 } from '../../components';
-import { getExpectedStudent, pickChangedFields, type Student } from '../../domain';
+import { EMPTY_DETAILS, getExpectedStudent, pickChangedFields, type Student } from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
@@ -54,7 +54,7 @@ function EditStudentForm({ student, correct }: { student: Student; correct?: str
   const leaveScreen = useDiscardGuard(isDirty || recoveredValues !== null);
 
   const handleSave = form.handleSubmit(async (values) => {
-    const changes = pickChangedFields(student, values.student);
+    const changes = pickChangedFields({ ...EMPTY_DETAILS, ...student }, values.student);
     if (Object.keys(changes).length > 0 || correctedEntry) {
       const expectedStudent = getExpectedStudent(student, changes);
       const input = { studentId: student.id, changes, expectedStudent };

@@ -53,6 +53,7 @@ export function EnrolmentFormScreen(props: EnrolmentFormScreenProps) {
 
 interface EnrolmentSectionsProps {
   state: EnrolmentFormState;
+  seatFooter?: ReactNode;
   studentName?: string;
   /** The main button records the total while no paid amount is typed. */
   isPaidInFullByDefault?: boolean;
@@ -74,7 +75,12 @@ export function EnrolmentSections(props: EnrolmentSectionsProps) {
 
   return (
     <>
-      <MembershipSection form={form} draft={membership} onPriceChange={resetCharges} />
+      <MembershipSection
+        seatFooter={props.seatFooter}
+        form={form}
+        draft={membership}
+        onPriceChange={resetCharges}
+      />
       {membership.plan && children}
       {membership.plan && isPaymentMounted && <EnrolmentPayment {...props} />}
     </>

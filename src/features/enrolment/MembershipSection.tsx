@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import {
   Banner,
   Columns,
@@ -21,6 +23,8 @@ import type { EnrolmentForm } from './useEnrolmentForm';
 interface MembershipSectionProps {
   form: EnrolmentForm;
   draft: MembershipDraft;
+  /** Shown under the seat field. */
+  seatFooter?: ReactNode;
   /** Called when the user chooses a plan, shift or length that has another price. */
   onPriceChange?: () => void;
 }
@@ -55,7 +59,12 @@ function DateFields({ form, draft }: MembershipSectionProps) {
   );
 }
 
-export function MembershipSection({ form, draft, onPriceChange }: MembershipSectionProps) {
+export function MembershipSection({
+  form,
+  draft,
+  seatFooter,
+  onPriceChange,
+}: MembershipSectionProps) {
   const today = useToday();
   const { control, getValues, setValue } = form;
   const { plan, shifts, errors } = draft;
@@ -106,6 +115,7 @@ export function MembershipSection({ form, draft, onPriceChange }: MembershipSect
       {draft.isUnreserved && (
         <Text variant="secondary">{t('enrolment:membership.unreserved')}</Text>
       )}
+      {plan && seatFooter}
       {plan && <DateFields form={form} draft={draft} />}
       {plan && draft.endDate !== draft.defaultEndDate && (
         <Banner

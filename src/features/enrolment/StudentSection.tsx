@@ -4,10 +4,11 @@ import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, FormField, FormTextField, type TextFieldProps } from '../../components';
-import { parseMobile } from '../../domain';
+import { hasOptionalDetails, maskStudentFields, parseMobile } from '../../domain';
 import { t } from '../../i18n';
 import { PhotoButton } from '../../shared/photos/PhotoButton';
 import { spacing } from '../../theme';
+import { StudentDetailFields } from '../students/StudentDetailFields';
 import type { StudentValues } from './formSchemas';
 
 // Autofill would offer the details of the phone's owner, not the student's.
@@ -45,8 +46,17 @@ export function StudentSection({ href, isNewStudent = false, children }: Student
   const { control, getValues } = useFormContext<StudentValues>();
   const [initialStudent] = useState(() => ({ ...getValues('student') }));
   const [areDetailsOpen, setAreDetailsOpen] = useState(
-    !isNewStudent || initialStudent.altMobile !== '' || initialStudent.address !== '',
+    !isNewStudent ||
+      initialStudent.altMobile !== '' ||
+      initialStudent.address !== '' ||
+      hasOptionalDetails(initialStudent),
   );
+
+  // These values are stored while the picker is open.
+  function getSuspendedForm() {
+    const values = getValues();
+    return { href, values: { ...values, student: maskStudentFields(values.student) } };
+  }
 
   return (
     <>
@@ -56,11 +66,7 @@ export function StudentSection({ href, isNewStudent = false, children }: Student
             control={control}
             name="student.photoPath"
             render={({ value, onChange }) => (
-              <PhotoButton
-                photoPath={value}
-                onChange={onChange}
-                getForm={() => ({ href, values: getValues() })}
-              />
+              <PhotoButton photoPath={value} onChange={onChange} getForm={getSuspendedForm} />
             )}
           />
         </View>
@@ -93,13 +99,14 @@ export function StudentSection({ href, isNewStudent = false, children }: Student
             autoComplete="off"
             multiline
           />
+          <StudentDetailFields />
         </>
       ) : (
         <Button
           variant="text"
           compact
           icon={Plus}
-          label={t('enrolment:student.moreDetails')}
+          label={t('studentDetails:more')}
           onPress={() => setAreDetailsOpen(true)}
           style={styles.detailsButton}
         />

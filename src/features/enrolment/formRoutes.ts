@@ -7,6 +7,8 @@ export interface FormParameters {
   /** The choices that the Renew sheet hands to the full form. */
   periodCount?: string;
   startDate?: string;
+  /** The enquiry to admit. */
+  enquiryId?: string;
   /** The `mutationId` of the "Not saved" entry to correct. */
   correct?: string;
 }
@@ -21,6 +23,7 @@ export function buildFormHref(
     shiftId,
     periodCount,
     startDate,
+    enquiryId,
     correct,
   }: SeatPreset & Omit<FormParameters, 'shiftId'>,
 ): string {
@@ -29,6 +32,7 @@ export function buildFormHref(
     shiftId: shiftId === null ? FULL_DAY_PARAMETER : shiftId,
     periodCount,
     startDate,
+    enquiryId,
     correct,
   };
   const query = Object.entries(parameters)

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import {
   billingEntriesSchema,
   findMobileHolder,
+  getOptionalDetails,
+  ID_TYPES,
   membershipChoicesSchema,
   studentFieldsSchema,
   type LibraryView,
@@ -17,6 +19,12 @@ const studentEntriesSchema = z.object({
   altMobile: z.string(),
   address: z.string(),
   photoPath: z.string().nullable(),
+  guardianName: z.string().optional(),
+  guardianMobile: z.string().optional(),
+  exam: z.string().optional(),
+  notes: z.string().optional(),
+  idType: z.enum(ID_TYPES).nullable().optional(),
+  idLastFour: z.string().optional(),
 });
 
 export const studentValuesSchema = z.object({ student: studentEntriesSchema });
@@ -47,12 +55,7 @@ export function createStudentSchema(
   return studentFieldsSchema.extend({ mobile });
 }
 
-export function getStudentEntries({
-  name,
-  mobile,
-  altMobile,
-  address,
-  photoPath,
-}: StudentValues['student']) {
-  return { name, mobile, altMobile, address, photoPath };
+export function getStudentEntries(student: StudentValues['student']) {
+  const { name, mobile, altMobile, address, photoPath } = student;
+  return { name, mobile, altMobile, address, photoPath, ...getOptionalDetails(student) };
 }

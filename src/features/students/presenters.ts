@@ -37,7 +37,17 @@ export const STUDENT_PRESENTERS: Presenters<typeof STUDENT_MUTATIONS> = {
     icon: 'student',
     describeEntry: ({ changes }, { name }) => ({
       title: t('studentMutations:editStudent.entry', { name }),
-      details: [changes.name, changes.mobile, changes.altMobile, changes.address],
+      details: [
+        changes.name,
+        changes.mobile,
+        changes.altMobile,
+        changes.address,
+        changes.guardianName,
+        changes.guardianMobile,
+        changes.exam,
+        changes.idLastFour,
+        changes.notes,
+      ],
     }),
     getActivityTitle: ({ name }) => t('studentMutations:editStudent.activity', { name }),
     findCorrection: ({ studentId }, context) =>

@@ -32,7 +32,6 @@ export const enrolment = {
   'student.mobile': 'Mobile',
   'student.altMobile': 'Alternate mobile (optional)',
   'student.address': 'Address (optional)',
-  'student.moreDetails': 'Alternate mobile and address',
   'student.alreadyDue': '{{amount}} already due',
   'editStudent.title': 'Edit student',
   'editStudent.saved': 'Details of {{name}} saved',

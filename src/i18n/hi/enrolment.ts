@@ -32,7 +32,6 @@ export const enrolment: Translation<'enrolment'> = {
   'student.mobile': 'मोबाइल',
   'student.altMobile': 'दूसरा मोबाइल (ज़रूरी नहीं)',
   'student.address': 'पता (ज़रूरी नहीं)',
-  'student.moreDetails': 'दूसरा मोबाइल और पता',
   'student.alreadyDue': '{{amount}} पहले से बकाया',
   'editStudent.title': 'जानकारी बदलें',
   'editStudent.saved': '{{name}} की जानकारी सेव हुई',

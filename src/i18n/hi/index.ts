@@ -46,6 +46,7 @@ export { seats } from './seats';
 export { settings } from './settings';
 export { sheets } from './sheets';
 export { shell } from './shell';
+export { studentDetails } from './studentDetails';
 export { studentMutations } from './studentMutations';
 export { students } from './students';
 export { syncStatus } from './syncStatus';

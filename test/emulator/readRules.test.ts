@@ -14,8 +14,8 @@ import { server } from './support/emulators';
 import { getFirestoreAs, isAllowed } from './support/rulesEnvironment';
 import { MANAGER_ROLES, OUTSIDER_ROLES, seedRoles } from './support/roles';
 
-const CATALOGUE = ['shifts', 'seats', 'plans', 'templates'];
-const ROSTER = ['students', 'memberships'];
+const CATALOGUE = ['shifts', 'seats', 'rooms', 'plans', 'templates'];
+const ROSTER = ['students', 'memberships', 'attendance'];
 const LEDGER = ['invoices', 'payments'];
 const ALL_COLLECTIONS = [
   ...CATALOGUE,

@@ -68,10 +68,22 @@ function checkSeats(memberships: readonly Membership[]): string[] {
   );
 }
 
+function checkHeldMoney(payments: readonly Payment[]): string[] {
+  const balances = new Map<string, number>();
+  for (const { studentId, kind, mode, heldAs, amountPaise, voidReason } of payments) {
+    if (voidReason !== null || (!heldAs && mode !== 'deposit' && mode !== 'advance')) continue;
+    const key = `${heldAs ?? mode} of ${studentId}`;
+    const isAdded = kind === (heldAs ? 'payment' : 'refund');
+    balances.set(key, (balances.get(key) ?? 0) + (isAdded ? amountPaise : -amountPaise));
+  }
+  return [...balances].flatMap(([key, paise]) => (paise < 0 ? [`negativeHeldMoney: ${key}`] : []));
+}
+
 function checkMoney(invoices: readonly Invoice[], payments: readonly Payment[]): string[] {
   const violations = payments
-    .filter((payment) => !invoices.some(({ id }) => id === payment.invoiceId))
+    .filter((payment) => !payment.heldAs && !invoices.some(({ id }) => id === payment.invoiceId))
     .map((payment) => `paymentWithoutInvoice: ${payment.id}`);
+  violations.push(...checkHeldMoney(payments));
   for (const invoice of invoices) {
     const paidPaise = payments
       .filter(({ invoiceId, voidReason }) => invoiceId === invoice.id && voidReason === null)
@@ -87,12 +99,18 @@ function checkMoney(invoices: readonly Invoice[], payments: readonly Payment[]):
   return violations;
 }
 
+/** A sale issues an invoice, and so does keeping held money. */
+function findIssuedInvoiceId({ input }): string | undefined {
+  const settlement = input.heldSettlement ?? input;
+  return settlement.keptPaise > 0 ? settlement.id : input.invoice?.id;
+}
+
 /** An invoice that one request both creates and deletes takes a number, and is never stored. */
 function checkReceiptNumbers(ledger: SaveLedger, nextReceiptNo: number): string[] {
   const receiptNumbers = [...ledger.savesByKey.values()]
-    .filter(({ mutation, commitCount }) => commitCount > 0 && 'invoice' in mutation.input)
+    .filter(({ mutation, commitCount }) => commitCount > 0 && findIssuedInvoiceId(mutation))
     .sort((first, second) => first.sequenceNumber - second.sequenceNumber)
-    .map(({ mutation }) => ledger.receiptNumbersByInvoiceId.get(mutation.input.invoice.id));
+    .map(({ mutation }) => ledger.receiptNumbersByInvoiceId.get(findIssuedInvoiceId(mutation)));
   const isInSequence = [...receiptNumbers, nextReceiptNo].every(
     (receiptNo, index) => receiptNo === undefined || receiptNo === index + 1,
   );

@@ -12,7 +12,7 @@ import {
   listRefundablePayments,
   type Allocation,
   type Mutation,
-  type PaymentFields,
+  type PaymentAct,
 } from '../../src/domain';
 import type { LibraryFixture } from './libraryFixture';
 
@@ -58,7 +58,7 @@ export function prepareWaiver({ view }: LibraryFixture, studentId: string, amoun
 export function prepareCorrection(
   { view, today }: LibraryFixture,
   paymentId: string,
-  changes: Partial<PaymentFields>,
+  changes: Partial<PaymentAct>,
 ) {
   const target = getCorrectionTarget(view, today, paymentId);
   const { paidOn, note } = target.group.payment;

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildCollection, type LocalDate, type Mutation, type PaymentAct } from '../../src/domain';
+import {
+  buildCollection,
+  type Enrolment,
+  type LocalDate,
+  type Mutation,
+  type PaymentAct,
+} from '../../src/domain';
+import { TEST_DATE } from './mutationBuilders';
 
 export function buildDeposit(
   studentId: string,
@@ -39,4 +46,13 @@ export function listHeldMoneyMutations(studentId: string, today: LocalDate): Mut
       },
     },
   ];
+}
+
+/** Replaces the payment of an admission or a renewal with one in cash that has `fields`. */
+export function withPayment<Sale extends { input: Enrolment }>(
+  sale: Sale,
+  fields: Partial<PaymentAct> & Pick<PaymentAct, 'amountPaise'>,
+): Sale {
+  const payment = { id: randomUUID(), mode: 'cash', paidOn: TEST_DATE, note: '', ...fields };
+  return { ...sale, input: { ...sale.input, payment } };
 }

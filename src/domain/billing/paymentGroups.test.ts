@@ -29,7 +29,7 @@ function listPaidAmounts() {
 test('either part leads to the whole payment', () => {
   expect(getPaymentGroup(library.view, library.today, paymentIds[1])).toMatchObject({
     amountPaise: 600_00,
-    parts: [{ payment: { amountPaise: 50_50 } }, { payment: { amountPaise: 549_50 } }],
+    parts: [{ amountPaise: 50_50 }, { amountPaise: 549_50 }],
   });
 });
 

@@ -1,5 +1,6 @@
 import { getSignedPaise } from '../billing/invoices';
 import { HELD_KINDS, type HeldKind, type Payment } from '../billing/records';
+import type { LocalDate } from '../common/dates';
 import { rejectWith, type Rejected } from '../mutations/rejections';
 import { isTombstone, type RecordChange } from '../records';
 
@@ -33,6 +34,20 @@ export function getHeldBalances(payments: readonly Payment[]): HeldBalances {
 
 export function sumHeldBalances({ deposit, advance }: HeldBalances): number {
   return deposit + advance;
+}
+
+/** Held money cannot be settled on a day before this one. */
+export function findLastTakenDate(
+  payments: readonly Payment[],
+  kinds: readonly HeldKind[],
+): LocalDate | undefined {
+  return payments
+    .filter(
+      (payment) => getHeldPaise(payment) > 0 && kinds.some((kind) => kind === getHeldKind(payment)),
+    )
+    .map(({ paidOn }) => paidOn)
+    .sort()
+    .at(-1);
 }
 
 /** Names the latest entry that changed the student's held money. */

@@ -19,7 +19,12 @@ import { hasAccess } from '../library/library';
 import { createRecord, type MutationContext } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
 import type { RecordChange } from '../records';
-import { getHeldBalances, rejectAsHeldMoneyChanged, type HeldBalances } from './heldBalances';
+import {
+  findLastTakenDate,
+  getHeldBalances,
+  rejectAsHeldMoneyChanged,
+  type HeldBalances,
+} from './heldBalances';
 
 /** What becomes of held money. `mode` is that of the returned part. */
 export const heldSettlementSchema = paymentFieldsSchema.omit({ amountPaise: true }).extend({
@@ -136,6 +141,9 @@ export function applyHeldSettlement(
     return rejectAsHeldMoneyChanged(payments);
   }
   if (settledPaise === 0) return rejectAsEmptyAct();
+  const takenOn = findLastTakenDate(payments, kinds);
+  if (takenOn && settlement.paidOn < takenOn)
+    return rejectWith({ code: 'refundBeforePayment', paidOn: takenOn });
   const dateRejection = checkPaymentDate(settlement.paidOn, mutationContext);
   if (dateRejection) return dateRejection;
 

@@ -9,7 +9,7 @@ import {
   openCollectSheet,
   type CollectRequest,
 } from '../../hooks/studentSheets';
-import * as invoiceFiguresModule from './InvoiceFigures';
+import * as amountsTextModule from './InvoiceAmountsText';
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -119,6 +119,7 @@ describe('Collect', () => {
     await screen.findByText('Total due');
     await app.goOffline();
     await openCollect({ studentId, invoiceId });
+    await pressControl('More payment modes');
     await pressControl('Card', 'radio');
     app.services.datePicker.nextDate = '2027-01-08';
     await pressControl(/^Paid on/);
@@ -200,12 +201,12 @@ describe('Fee History', () => {
     expect(await screen.findByLabelText('Total paid: ₹200')).toBeOnTheScreen();
   });
 
-  test('a payment re-renders its own invoice card and no other', async () => {
+  test('a payment re-renders its own invoice row and no other', async () => {
     const { library, invoiceId } = await seedInvoice(500_00);
     await library.admitStudent({ name: 'Bimal', seatLabel: 'S2' });
     await library.admitStudent({ name: 'Charu', seatLabel: 'S3' });
-    // Each card renders one `InvoiceFigures`, which is not memoized.
-    const figuresSpy = jest.spyOn(invoiceFiguresModule, 'InvoiceFigures');
+    // Each row renders one `InvoiceAmountsText`, which is not memoized.
+    const figuresSpy = jest.spyOn(amountsTextModule, 'InvoiceAmountsText');
     const app = await renderApp('/fees', { library });
     expect(await screen.findAllByTestId('invoice-card')).toHaveLength(3);
     await app.goOffline();
@@ -235,7 +236,8 @@ describe('Fee History', () => {
   test('shows an invoice as Waived once its due is waived', async () => {
     const { library } = await seedInvoice(0);
     await renderApp('/fees', { library });
-    await pressControl(/^Waive, Asha/);
+    await pressControl(/^Asha/);
+    await pressControl('Waive');
 
     await pressControl('Waive ₹800');
 

@@ -36,3 +36,17 @@ test('charges that add up to more than the limit are refused', async () => {
 
   expect(await screen.findByText('An invoice cannot be above ₹10,00,000.')).toBeOnTheScreen();
 });
+
+test('a named charge is added on top', async () => {
+  const library = await renderInvoiceEditor();
+  await pressControl('Add a charge');
+
+  await fillField('Charge for', 'Lost key');
+  await fillField('Amount', '50');
+  await pressControl('Save invoice');
+
+  await waitForRecord(library, 'invoices', {
+    amountPaise: 950_00,
+    charges: [{ kind: 'other', name: 'Lost key', amountPaise: 50_00 }],
+  });
+});

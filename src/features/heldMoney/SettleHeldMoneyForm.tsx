@@ -5,6 +5,7 @@ import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { Button, ChipGroup, SheetContent, StudentAvatar, useSnackbar } from '../../components';
 import {
   buildHeldAction,
+  findLastTakenDate,
   formatAmountText,
   formatRupees,
   getHeldAccount,
@@ -120,6 +121,7 @@ export function SettleHeldMoneyForm({ openedAccount, onSaved }: SettleHeldMoneyF
       <PaymentFormFields
         control={control}
         dateLabel={t('fees:receipt.date')}
+        minimumDate={findLastTakenDate(account.entries, [kind])}
         amountHint={t(`heldMoney:settle.hint.${action}`)}
       >
         {action === 'return' && (

@@ -234,4 +234,5 @@ export const fees = {
   'proof.actionLabel': 'Receipt of {{entry}} on {{date}}',
   'void.explanation.held':
     'It stays in the list, struck through, and the held amount goes back to what it was without it.',
+  invoiceLines: 'Lines',
 } as const;

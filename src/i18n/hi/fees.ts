@@ -230,4 +230,5 @@ export const fees: Translation<'fees'> = {
   'paymentReceipt.returned': 'लौटाया',
   'proof.actionLabel': '{{date}} के {{entry}} की रसीद',
   'void.explanation.held': 'यह सूची में कटा हुआ दिखेगा, और जमा रकम वैसी हो जाएगी जैसी इसके बिना थी।',
+  invoiceLines: 'बिल का ब्योरा',
 };

@@ -4,6 +4,7 @@ import { CATALOGUE_GENERATORS } from './catalogue';
 import { ENQUIRY_GENERATORS } from './enquiries';
 import { FINANCE_GENERATORS } from './finance';
 import { HALL_GENERATORS } from './hall';
+import { HELD_MONEY_GENERATORS } from './heldMoney';
 import { LIBRARY_GENERATORS } from './library';
 import { MEMBERSHIP_GENERATORS } from './memberships';
 import { REJECTED_PAYMENT_GENERATORS } from './rejectedPayments';
@@ -17,6 +18,7 @@ const GENERATORS = [
   ...CATALOGUE_GENERATORS,
   ...ENQUIRY_GENERATORS,
   ...FINANCE_GENERATORS,
+  ...HELD_MONEY_GENERATORS,
   ...HALL_GENERATORS,
   ...LIBRARY_GENERATORS,
   ...MEMBERSHIP_GENERATORS,

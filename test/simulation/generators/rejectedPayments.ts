@@ -18,8 +18,13 @@ function generateResolution({ random, view }: UserContext): Mutation | undefined
     unrecordedPaise: calculateUnrecordedPaise(rejectedPayment),
   };
   if (outcome) return { type: 'reopenRejectedPayment', input: { ...input, outcome } };
-  if (rejectedPayment.kind === 'payment' && target?.duePaise) {
-    return buildPaymentRecording(rejectedPayment, target, randomUUID);
+  if (
+    rejectedPayment.kind === 'payment' &&
+    target &&
+    random.pickItem([true, target.duePaise > 0])
+  ) {
+    const amountPaise = target.duePaise > 0 ? undefined : input.unrecordedPaise;
+    return buildPaymentRecording(rejectedPayment, target, randomUUID, amountPaise);
   }
   return { type: 'resolveRejectedPayment', input: { ...input, outcome: 'writtenOff' } };
 }

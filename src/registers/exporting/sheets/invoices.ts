@@ -1,5 +1,13 @@
-import { calculateInvoiceDue, compareInvoices, getInvoiceStatus } from '../../../domain';
-import { t } from '../../../i18n';
+import {
+  calculateInvoiceDue,
+  compareInvoices,
+  formatRupees,
+  getInvoiceStatus,
+  joinDetails,
+  listInvoiceLines,
+  type Invoice,
+} from '../../../domain';
+import { getInvoiceLineLabel, t } from '../../../i18n';
 import {
   buildSheetContent,
   defineAmountColumn,
@@ -9,6 +17,14 @@ import {
   defineTextColumn,
   type SheetDefinition,
 } from '../sheetCells';
+
+function describeLines(invoice: Invoice): string {
+  return joinDetails(
+    listInvoiceLines(invoice).map(
+      (line) => `${getInvoiceLineLabel(line)} ${formatRupees(line.amountPaise)}`,
+    ),
+  );
+}
 
 export const INVOICES_SHEET: SheetDefinition = {
   collectionName: 'invoices',
@@ -33,6 +49,7 @@ export const INVOICES_SHEET: SheetDefinition = {
         (row) => t(`common:invoiceStatus.${getInvoiceStatus(row)}`),
         10,
       ),
+      defineTextColumn(t('fees:invoiceLines'), describeLines, 40),
     ]);
   },
 };

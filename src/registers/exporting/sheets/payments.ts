@@ -1,4 +1,4 @@
-import { comparePayments, getCollectedPaise } from '../../../domain';
+import { comparePayments, getCollectedPaise, getHeldPaise } from '../../../domain';
 import { formatVoidReason, getPaymentModeLabel, getStaffName, t } from '../../../i18n';
 import {
   buildSheetContent,
@@ -23,10 +23,16 @@ export const PAYMENTS_SHEET: SheetDefinition = {
         (row) => view.getRecord('invoices', row.invoiceId)?.receiptNo,
       ),
       ...defineStudentColumns(view),
-      defineTextColumn(t('sheets:type'), (row) => t(`sheets:kind.${row.kind}`), 10),
-      defineTextColumn(t('sheets:mode'), (row) => getPaymentModeLabel(row.mode), 8),
+      defineTextColumn(
+        t('sheets:type'),
+        (row) =>
+          row.heldAs ? t(`fees:held.${row.kind}.${row.heldAs}`) : t(`sheets:kind.${row.kind}`),
+        16,
+      ),
+      defineTextColumn(t('sheets:mode'), (row) => getPaymentModeLabel(row.mode), 13),
       defineAmountColumn(t('sheets:amount'), (row) => row.amountPaise),
       defineAmountColumn(t('sheets:collected'), getCollectedPaise),
+      defineAmountColumn(t('heldMoney:report.heldChange'), getHeldPaise),
       defineTextColumn(
         t('sheets:voidReason'),
         (row) => row.voidReason && formatVoidReason(row.voidReason),

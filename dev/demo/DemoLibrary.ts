@@ -34,8 +34,11 @@ const COMMON_MODES: PaymentMode[] = ['upi', 'upi', 'upi', 'upi', 'cash', 'cash',
 
 export interface Booking {
   plan: Plan;
-  seatLabel: string;
+  /** `null` on an unreserved plan. */
+  seatLabel: string | null;
   shiftId: string | null;
+  secondShiftId?: string;
+  agreedPricePaise?: number;
   startDate: LocalDate;
   /** The share of the invoice that is paid at once, from 0 to 1. */
   paidShare: number;
@@ -197,7 +200,9 @@ export class DemoLibrary {
 
   private buildEnrolment(booking: Booking, isFirstAdmission: boolean) {
     const { plan, shiftId, startDate, paidShare, discountPaise = 0 } = booking;
-    const feePaise = getPlanPricePaise(plan, toShiftIds(shiftId)) ?? 0;
+    const { seatLabel, secondShiftId = null, agreedPricePaise } = booking;
+    const shiftIds = [shiftId, secondShiftId].flatMap(toShiftIds);
+    const feePaise = agreedPricePaise ?? getPlanPricePaise(plan, shiftIds) ?? 0;
     const registrationFeePaise = isFirstAdmission ? plan.registrationFeePaise : 0;
     const totalPaise = feePaise + registrationFeePaise - discountPaise;
     // A part payment is a round figure.
@@ -208,11 +213,14 @@ export class DemoLibrary {
       membership: {
         id: randomUUID(),
         planId: plan.id,
-        seatId: this.getSeatId(booking.seatLabel),
-        shiftIds: toShiftIds(shiftId),
+        seatId: seatLabel && this.getSeatId(seatLabel),
+        shiftIds,
         startDate,
         endDate: calculateEndDate(startDate, plan),
       },
+      ...(agreedPricePaise && {
+        agreedPrice: { pricePaise: agreedPricePaise, expectedPaise: null },
+      }),
       invoice: { id: randomUUID(), feePaise, registrationFeePaise, discountPaise },
       payment:
         amountPaise > 0

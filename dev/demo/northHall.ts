@@ -11,6 +11,7 @@ import {
   scheduleSeatHistory,
   type MonthlyExpense,
 } from './routineHistory';
+import { scheduleSpecialTerms } from './specialTerms';
 
 type Staff = Record<'owner' | 'manager' | 'cashier', AuthUser>;
 
@@ -163,6 +164,7 @@ export async function seedNorthHall(server: ServerContext, staff: Staff): Promis
   }
   scheduleNotableCases(library, monthlyPlan, staff);
   scheduleExpenses(library, staff.cashier);
+  scheduleSpecialTerms(library, shiftPlan);
   await library.sendHistory();
   await seedHall(server, library, staff.manager);
   return library.libraryId;

@@ -19,3 +19,13 @@ it('leaves a library of the present release unchanged', () => {
 it('adds nothing to a missing document', () => {
   expect(addStoredDefaults('libraries', null)).toBeNull();
 });
+
+test.each([
+  ['morning', ['morning']],
+  [null, []],
+])('a membership of release 1.0 with shiftId %s gets shiftIds %j', (shiftId, shiftIds) => {
+  expect(addStoredDefaults('memberships', { id: 'first', shiftId })).toEqual({
+    id: 'first',
+    shiftIds,
+  });
+});

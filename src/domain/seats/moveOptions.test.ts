@@ -1,11 +1,12 @@
 import { createLibraryFixture } from '../../../test/support/libraryFixture';
+import { toShiftIds } from '../plans/shifts';
 import { getMoveRequest, listMoveShifts } from './moveOptions';
 import { getMoveTarget } from './relocation';
 import { getSeatAvailability } from './seatAvailability';
 
 function listFreeLabels({ view, today }, membershipId: string) {
   const membership = view.getRecord('memberships', membershipId);
-  const request = getMoveRequest(view, today, membership, membership.shiftId);
+  const request = getMoveRequest(view, today, membership, membership.shiftIds);
   return getSeatAvailability(view, today, request)
     .options.filter(({ conflict }) => !conflict)
     .map(({ seat }) => seat.label);
@@ -47,7 +48,7 @@ test('a move needs the new seat until the end of the last renewal', async () => 
   const { studentId, membershipId } = await library.admitStudent();
   await library.renewMembership(studentId, { startDate: '2027-02-09' });
   const membership = library.getRecord('memberships', membershipId);
-  expect(getMoveRequest(library.view, '2027-01-20', membership, null)).toMatchObject({
+  expect(getMoveRequest(library.view, '2027-01-20', membership, [])).toMatchObject({
     startDate: '2027-01-20',
     endDate: '2027-03-10',
   });
@@ -61,9 +62,9 @@ test.each([
   'a student in shift %s who is moved to shift %s gets shift %s',
   (shiftId, requestedShiftId, expectedShiftId) => {
     const target = getMoveTarget(
-      { seatId: 'S1', shiftId },
-      { seatId: 'S2', shiftIds: [requestedShiftId] },
+      { seatId: 'S1', shiftIds: toShiftIds(shiftId) },
+      { seatId: 'S2', shiftIds: toShiftIds(requestedShiftId) },
     );
-    expect(target).toEqual({ seatId: 'S2', shiftIds: [expectedShiftId] });
+    expect(target).toEqual({ seatId: 'S2', shiftIds: toShiftIds(expectedShiftId) });
   },
 );

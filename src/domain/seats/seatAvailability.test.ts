@@ -1,4 +1,5 @@
 import { buildDeparture, createLibraryFixture } from '../../../test/support/libraryFixture';
+import { toShiftIds } from '../plans/shifts';
 import { getSeatAvailability } from './seatAvailability';
 import { searchSeats } from './seatSearch';
 
@@ -34,7 +35,7 @@ describe('getSeatAvailability', () => {
     await library.admitStudent({ planId, shiftIds: [morningId] });
 
     const freeCounts = [morningId, eveningId, null].map(
-      (shiftId) => getAvailability({ shiftId }).freeCount,
+      (shiftId) => getAvailability({ shiftIds: toShiftIds(shiftId) }).freeCount,
     );
 
     expect(freeCounts).toEqual([0, 1, 0]);

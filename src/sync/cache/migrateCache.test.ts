@@ -3,7 +3,7 @@ import { createFakeServer } from '../../../dev/fakes/fakeServer';
 import { TEST_DATE } from '../../../test/support/mutationBuilders';
 import { SeededLibrary } from '../../../test/support/seedLibrary';
 import { SyncPhone } from '../../../test/support/SyncPhone';
-import { getHomeFigures, toDate } from '../../domain';
+import { getHomeFigures, getRenewalQuote, getSeatMap, isUnreleased, toDate } from '../../domain';
 import { getManifestKey } from './cacheFormat';
 import fixture from './fixtures/phoneVersion1.json';
 
@@ -48,6 +48,21 @@ test('its library gets the defaults of later releases', async () => {
   await phone.restartApp();
 
   expect(phone.view.library.studentLanguage).toBe('en');
+});
+
+test('its student keeps the seat, and renews at the same price', async () => {
+  const phone = await createUpdatedPhone();
+
+  await phone.restartApp();
+
+  const [{ studentId }] = phone.view.listRecords('memberships').filter(isUnreleased);
+  expect(getSeatMap(phone.view, TEST_DATE).shiftCounts).toMatchObject([
+    { takenCount: 1, unreservedCount: 0 },
+  ]);
+  expect(getRenewalQuote(phone.view, TEST_DATE, studentId)).toMatchObject({
+    startDate: '2027-02-09',
+    totalPaise: 800_00,
+  });
 });
 
 test('it is replaced offline by a cache in the present format, which opens the same', async () => {

@@ -19,7 +19,7 @@ function generatePlanChange(context: UserContext) {
     return { type: 'editPlan', input: buildPlanEdit(plan, changes) };
   }
   if (addedId) return { type: 'deletePlan', input: { planId: addedId } };
-  return buildPlan({ name: random.pickItem(ADDED_NAMES) });
+  return buildPlan({ name: random.pickItem(ADDED_NAMES), isUnreserved: random.nextBoolean() });
 }
 
 function generateShiftChange(context: UserContext) {

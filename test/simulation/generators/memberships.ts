@@ -6,9 +6,11 @@ import {
   getMembershipFields,
   getResumablePeriods,
   getResumedBookings,
+  getSaleTerms,
   getStudentRecords,
   hasAccess,
   isUnreleased,
+  quoteSale,
   type Membership,
   type SettlementChoice,
 } from '../../../src/domain';
@@ -19,17 +21,32 @@ export function pickMembership({ random, view }: UserContext) {
   return random.pickItem(view.listRecords('memberships').filter(isUnreleased));
 }
 
+/** Sells one to three periods at the quoted price, and now and then agrees another price. */
 function generateRenewal(context: UserContext) {
+  const { random, view, member } = context;
   const membership = pickMembership(context);
-  if (!membership) return undefined;
-  const { studentId, planId, seatId, shiftIds, endDate } = membership;
-  return buildRenewal({
+  const plan = view.getRecord('plans', membership?.planId);
+  if (!plan) return undefined;
+  const { studentId, planId, seatId, shiftIds } = membership;
+  const startDate = addDaysToDate(membership.endDate, 1);
+  const terms = getSaleTerms(view, studentId, { plan, shiftIds, startDate });
+  const quote = quoteSale(terms, { periodCount: random.pickItem([1, 1, 2, 3]) });
+  const { endDate, feePaise, lockerCharge } = quote;
+  const renewal = buildRenewal({
     studentId,
     planId,
     seatId,
     shiftIds,
-    startDate: addDaysToDate(endDate, 1),
+    startDate,
+    endDate,
+    feePaise,
   });
+  if (lockerCharge) renewal.input.invoice.charges = [lockerCharge];
+  if (hasAccess(member, 'fees') && random.nextBoolean(0.4)) {
+    const pricePaise = random.pickItem([null, 450_00, 700_00]);
+    renewal.input.agreedPrice = { pricePaise, expectedPaise: quote.agreedPricePaise };
+  }
+  return renewal;
 }
 
 function generateMembershipEdit(context: UserContext) {

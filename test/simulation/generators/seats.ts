@@ -5,7 +5,7 @@ import type { UserContext, WeightedGenerator } from './userContext';
 
 function pickOccupant(context: UserContext) {
   const membership = pickMembership(context);
-  return membership && getSeatOccupant(context.view, context.today, membership);
+  return membership?.seatId && getSeatOccupant(context.view, context.today, membership);
 }
 
 function generateRelocation(context: UserContext) {

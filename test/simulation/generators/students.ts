@@ -15,13 +15,14 @@ import type { UserContext, WeightedGenerator } from './userContext';
 /** Few seats and few mobile numbers, so that the phones often conflict. */
 export function generateAdmission({ random, view, member, today }: UserContext): Mutation {
   const plan = random.pickItem(view.listRecords('plans'));
-  const shiftId = plan.type === 'shift' ? random.pickItem(view.listRecords('shifts')).id : null;
+  const pickShiftId = () => random.pickItem(view.listRecords('shifts')).id;
+  const shiftIds = plan.type === 'shift' ? [...new Set([pickShiftId(), pickShiftId()])] : [];
   return buildAdmission({
     name: `Student ${random.generateId()}`,
     mobile: String(9_000_000_000 + random.nextInteger(0, 25)),
     planId: plan.id,
-    seatId: random.pickItem(view.listRecords('seats')).id,
-    shiftId,
+    seatId: plan.isUnreserved ? null : random.pickItem(view.listRecords('seats')).id,
+    shiftIds,
     startDate: today,
     paidOn: today,
     paidPaise: hasAccess(member, 'fees') ? random.pickItem([0, 300_00, 800_00]) : 0,

@@ -1,4 +1,5 @@
 import type { FilePickerService } from '../../src/services/interfaces';
+import { createByteReader } from '../fakes/fileContents';
 
 /** Resolves with `null` when the user cancels the browser's file dialog. */
 export function chooseFile(acceptedTypes = ''): Promise<File | null> {
@@ -20,10 +21,12 @@ export const fakeFilePicker: FilePickerService = {
   async pickFile() {
     const file = await chooseFile();
     if (!file) return null;
+    const bytes = new Uint8Array(await file.arrayBuffer());
     return {
       fileName: file.name,
       byteCount: file.size,
-      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+      readBytes: async () => bytes,
+      openReader: () => createByteReader(bytes),
     };
   },
 };

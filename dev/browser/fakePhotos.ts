@@ -9,6 +9,7 @@ import {
 } from '../../src/services/device/photoFormat';
 import type { PhotoService } from '../../src/services/interfaces';
 import { chooseFile } from './fakeFilePicker';
+import { encodeBase64 } from './fakeSharing';
 
 async function renderSquareJpeg(file: File): Promise<string> {
   const image = await createImageBitmap(file);
@@ -36,6 +37,13 @@ export const fakePhotos: PhotoService = {
   recoverPendingPhoto: async () => null,
   getPhotoUri: (photoPath) => (isPhotoPath(photoPath) ? localStorage.getItem(photoPath) : null),
   listPhotoPaths: async () => Object.keys(localStorage).filter(isPhotoPath),
+  async readPhoto(photoPath) {
+    const base64 = fakePhotos.getPhotoUri(photoPath)?.split(',')[1];
+    return base64 ? Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)) : null;
+  },
+  async writePhoto(photoPath, jpegBytes) {
+    localStorage.setItem(photoPath, `data:image/jpeg;base64,${encodeBase64(jpegBytes)}`);
+  },
   async deletePhoto(photoPath) {
     if (isPhotoPath(photoPath)) localStorage.removeItem(photoPath);
   },

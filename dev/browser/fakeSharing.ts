@@ -1,12 +1,14 @@
 import { FILE_TYPES, getSafeFileName } from '../../src/services/device/fileTypes';
 import type { SharingService } from '../../src/services/interfaces';
+import { toSharedFile } from '../fakes/fileContents';
 
-function encodeBase64(bytes: Uint8Array): string {
+export function encodeBase64(bytes: Uint8Array): string {
   return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 }
 
 export const fakeSharing: SharingService = {
-  async shareFile({ content, ...file }) {
+  async shareFile(sharedFile) {
+    const { content, ...file } = await toSharedFile(sharedFile);
     const fileName = getSafeFileName(file);
     const base64 = typeof content === 'string' ? content : encodeBase64(content);
     window.fakeDevice.sharedFiles.push({ fileName, fileType: file.fileType, base64 });

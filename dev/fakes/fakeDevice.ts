@@ -14,6 +14,10 @@ import type {
   SharedFile,
   SharingService,
 } from '../../src/services/interfaces';
+import { createByteReader, toSharedFile } from './fileContents';
+
+/** The start and end markers of a JPEG file. */
+const PICKED_PHOTO_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 
 export interface FakePhotos extends PhotoService {
   nextStatus: PickPhotoResult['status'];
@@ -22,6 +26,7 @@ export interface FakePhotos extends PhotoService {
 }
 
 export function createFakePhotos(generateId: () => string): FakePhotos {
+  const writtenBytesByPath = new Map<string, Uint8Array>();
   const photos: FakePhotos = {
     nextStatus: 'picked',
     pendingPhotoPath: null,
@@ -41,6 +46,14 @@ export function createFakePhotos(generateId: () => string): FakePhotos {
     getPhotoUri: (photoPath) =>
       photos.photoPaths.has(photoPath) ? `file:///documents/${photoPath}` : null,
     listPhotoPaths: async () => [...photos.photoPaths],
+    async readPhoto(photoPath) {
+      if (!photos.photoPaths.has(photoPath)) return null;
+      return writtenBytesByPath.get(photoPath) ?? PICKED_PHOTO_BYTES;
+    },
+    async writePhoto(photoPath, jpegBytes) {
+      photos.photoPaths.add(photoPath);
+      writtenBytesByPath.set(photoPath, jpegBytes);
+    },
     async deletePhoto(photoPath) {
       photos.photoPaths.delete(photoPath);
     },
@@ -98,7 +111,7 @@ export function createFakeSharing(): FakeSharing {
     sharedFiles,
     sharedTexts,
     async shareFile(file) {
-      sharedFiles.push(file);
+      sharedFiles.push(await toSharedFile(file));
     },
     async shareText(text) {
       sharedTexts.push(text);
@@ -117,7 +130,12 @@ export function createFakeFilePicker(): FakeFilePicker {
     async pickFile() {
       if (!filePicker.nextFile) return null;
       const { fileName, bytes } = filePicker.nextFile;
-      return { fileName, byteCount: bytes.length, readBytes: async () => bytes };
+      return {
+        fileName,
+        byteCount: bytes.length,
+        readBytes: async () => bytes,
+        openReader: () => createByteReader(bytes),
+      };
     },
   };
   return filePicker;

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import type { Student } from '../../domain';
-import { useServices } from '../../hooks/useServices';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { getStudentName } from '../../i18n';
 import { Avatar } from './Avatar';
 
@@ -12,7 +12,6 @@ interface StudentAvatarProps extends Pick<ComponentProps<typeof Avatar>, 'size'>
 /** Shows the photo on the phone that took it, and initials on other phones. */
 export function StudentAvatar({ student, size }: StudentAvatarProps) {
   const { id, photoPath } = student;
-  const { photos } = useServices();
-  const photoUri = photoPath && photos.getPhotoUri(photoPath);
+  const photoUri = usePhotoUri(photoPath);
   return <Avatar id={id} name={getStudentName(student)} photoUri={photoUri} size={size} />;
 }

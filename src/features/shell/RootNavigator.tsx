@@ -4,6 +4,7 @@ import { createStore, useStore } from 'zustand';
 
 import { useSession } from '../../hooks/useSession';
 import { EMPTY_ACCOUNT_STATE } from '../../session';
+import { RevokedPhotoCleanup } from '../../shared/photos/RevokedPhotoCleanup';
 import { useAccountSnackbars } from '../libraries/useAccountSnackbars';
 import { NoticeListener } from '../notices/NoticeListener';
 import { takeLandingHref } from './landingRoute';
@@ -43,6 +44,7 @@ export function RootNavigator() {
         </Stack.Protected>
       </Stack>
       {account !== null && <NoticeListener />}
+      {account !== null && <RevokedPhotoCleanup />}
       <LanguageBoundary>
         {libraryId !== null && <OpenLibraryHost key={libraryId} />}
       </LanguageBoundary>

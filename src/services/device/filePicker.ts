@@ -1,9 +1,20 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import type { FilePickerService } from '../interfaces';
+import type { FilePickerService, SequentialReader } from '../interfaces';
 import { removeTemporaryFiles } from './temporaryFiles';
+
+function openReader(file: File): SequentialReader {
+  const handle = file.open(FileMode.ReadOnly);
+  return {
+    readNext: async (byteCount) => handle.readBytes(byteCount),
+    close() {
+      handle.close();
+      removeTemporaryFiles('DocumentPicker');
+    },
+  };
+}
 
 export const filePicker: FilePickerService = {
   async pickFile() {
@@ -21,6 +32,7 @@ export const filePicker: FilePickerService = {
       fileName: asset.name,
       byteCount: asset.size ?? file.size,
       readBytes: () => file.bytes().finally(() => removeTemporaryFiles('DocumentPicker')),
+      openReader: () => openReader(file),
     };
   },
 };

@@ -3,6 +3,7 @@ import type { SharedFile } from '../interfaces';
 /** Android picks the receiving apps by `mimeType`, and iOS by `UTI`. */
 export const FILE_TYPES: Record<SharedFile['fileType'], { mimeType: string; UTI: string }> = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+  tar: { mimeType: 'application/x-tar', UTI: 'public.tar-archive' },
   xlsx: {
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     UTI: 'org.openxmlformats.spreadsheetml.sheet',

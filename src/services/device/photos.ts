@@ -98,6 +98,18 @@ export const photos: PhotoService = {
     return directory.list().map((file) => `${PHOTO_DIRECTORY_NAME}/${file.name}`);
   },
 
+  readPhoto: async (photoPath) => findPhotoFile(photoPath)?.bytes() ?? null,
+
+  async writePhoto(photoPath, jpegBytes) {
+    if (!isPhotoPath(photoPath)) throw new RangeError(`Invalid photoPath ${photoPath}`);
+    new Directory(Paths.document, PHOTO_DIRECTORY_NAME).create({ idempotent: true });
+    // A write that is interrupted must not leave half a file under `photoPath`.
+    const temporaryFile = new File(Paths.cache, 'restoredPhoto.jpg');
+    temporaryFile.create({ overwrite: true });
+    temporaryFile.write(jpegBytes);
+    await temporaryFile.move(new File(Paths.document, photoPath));
+  },
+
   async deletePhoto(photoPath) {
     findPhotoFile(photoPath)?.delete();
   },

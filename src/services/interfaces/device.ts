@@ -45,6 +45,9 @@ export interface PhotoService {
   /** Returns `null` when the file is not on this device. */
   getPhotoUri(photoPath: string): string | null;
   listPhotoPaths(): Promise<string[]>;
+  /** Resolves with `null` when the file is not on this device. */
+  readPhoto(photoPath: string): Promise<Uint8Array | null>;
+  writePhoto(photoPath: string, jpegBytes: Uint8Array): Promise<void>;
   deletePhoto(photoPath: string): Promise<void>;
 }
 
@@ -72,14 +75,21 @@ export interface PdfService {
 
 export interface SharedFile {
   fileName: string;
-  fileType: 'pdf' | 'xlsx';
+  fileType: 'pdf' | 'xlsx' | 'tar';
   /** Bytes, or the bytes in base64. */
   content: Uint8Array | string;
 }
 
-/** Both methods resolve when the share sheet closes, whether or not the user sent anything. */
+export type WriteChunk = (chunk: Uint8Array) => void;
+
+/** A file that is too large for memory, and is written in chunks. */
+export interface StreamedFile extends Omit<SharedFile, 'content'> {
+  writeContent(writeChunk: WriteChunk): Promise<void>;
+}
+
+/** Each method resolves when the share sheet closes, whether or not the user sent anything. */
 export interface SharingService {
-  shareFile(file: SharedFile): Promise<void>;
+  shareFile(file: SharedFile | StreamedFile): Promise<void>;
   shareText(text: string): Promise<void>;
 }
 
@@ -90,9 +100,16 @@ export interface PickedFile {
   readBytes(): Promise<Uint8Array>;
 }
 
+/** Reads a file from its start. */
+export interface SequentialReader {
+  /** Resolves with fewer than `byteCount` bytes only at the end of the file. */
+  readNext(byteCount: number): Promise<Uint8Array>;
+  close(): void;
+}
+
 export interface FilePickerService {
   /** Resolves with `null` when the user cancels. */
-  pickFile(): Promise<PickedFile | null>;
+  pickFile(): Promise<(PickedFile & { openReader(): SequentialReader }) | null>;
 }
 
 export interface LinkService {

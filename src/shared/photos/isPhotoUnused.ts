@@ -38,7 +38,7 @@ export function isPhotoUnused(
   if (!owner) return true;
   if (owner.userId !== userId) return false;
   if (owner.libraryId !== libraryId) {
-    // A deleted library leaves no member record. A revoked manager can be invited again.
+    // A deleted library leaves no member record. `deleteRevokedPhotos` handles a revocation.
     return members !== null && !members.some((other) => other.libraryId === owner.libraryId);
   }
 

@@ -1,3 +1,4 @@
+import type { Member } from '../../domain';
 import type { Services } from '../../services/interfaces';
 
 // Every user and library on a phone shares one photo directory, and only the open library's
@@ -55,4 +56,18 @@ export async function deletePhotos(
 /** For account deletion. */
 export function deleteUserPhotos(services: PhotoServices, userId: string): Promise<void> {
   return deletePhotos(services, ({ owner }) => owner?.userId === userId);
+}
+
+/** Deletes the photos that the user stored for the libraries in which their access has ended. */
+export async function deleteRevokedPhotos(
+  services: PhotoServices,
+  members: readonly Member[],
+): Promise<void> {
+  const revokedMembers = members.filter(({ status }) => status === 'revoked');
+  if (revokedMembers.length === 0) return;
+  await deletePhotos(services, ({ owner }) =>
+    revokedMembers.some(
+      ({ userId, libraryId }) => owner?.userId === userId && owner.libraryId === libraryId,
+    ),
+  );
 }

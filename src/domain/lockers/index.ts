@@ -1,4 +1,5 @@
 export * from './lockers';
+export * from './lockerSearch';
 export * from './mutations';
 export * from './records';
 export * from './rejections';

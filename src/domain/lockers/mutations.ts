@@ -19,7 +19,7 @@ import {
 } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
-import { findOverwrittenField, type RecordChange } from '../records';
+import { findOverwrittenField } from '../records';
 import { getSeatLabelKey } from '../seats/seats';
 import { rejectStudentChange } from '../students/studentChanges';
 import { lockerFieldsSchema, type Locker } from './records';
@@ -48,10 +48,6 @@ function checkLabels(lockers: readonly { label: string }[]): Rejected | null {
 function updateLocker(locker: Locker, changes: Partial<Locker>, mutationContext: MutationContext) {
   const lastChange = getAttribution(mutationContext);
   return updateRecord('lockers', locker, { ...changes, lastChange });
-}
-
-export function releaseLocker(locker: Locker, mutationContext: MutationContext): RecordChange {
-  return updateLocker(locker, { studentId: null, givenOn: null }, mutationContext);
 }
 
 const addLockers = defineMutation({
@@ -156,7 +152,8 @@ export async function applyLockerReturn(
   if (locker.studentId !== studentId || locker.givenOn !== expectedGivenOn) {
     return rejectWith({ code: 'lockerChanged', ...describeLocker(locker) });
   }
-  return acceptChanges([releaseLocker(locker, mutationContext)], { studentId, recordId: lockerId });
+  const change = updateLocker(locker, { studentId: null, givenOn: null }, mutationContext);
+  return acceptChanges([change], { studentId, recordId: lockerId });
 }
 
 const returnLocker = defineMutation({

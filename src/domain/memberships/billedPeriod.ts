@@ -2,16 +2,19 @@ import { addDaysToDate, countPeriodDays, getEarlierDate, type LocalDate } from '
 import { getPlanPricePaise } from '../plans/plans';
 import type { Plan } from '../plans/records';
 import { calculateSeriesEndDate, findPeriodCount, type PeriodSeries } from './planPeriods';
-import type { MembershipFields } from './records';
+import type { Membership } from './records';
 import type { MembershipRejection } from './rejections';
 
 // What a member without `fees` may save. Their phone has no invoices, so the stored membership
 // stands for what its invoice buys.
 
-type Booking = PeriodSeries & Pick<MembershipFields, 'shiftIds' | 'endDate'> & { plan: Plan };
+type Booking = PeriodSeries &
+  Pick<Membership, 'shiftIds' | 'endDate' | 'pauses' | 'billedRate'> & { plan: Plan };
 
 function getLatestEndDate(booking: Booking, stored: Booking, today: LocalDate): LocalDate {
-  const periodCount = findPeriodCount(stored, stored.endDate);
+  // Paused or split dates are whole periods only by coincidence.
+  const isAsSold = !stored.pauses?.length && !stored.billedRate;
+  const periodCount = isAsSold ? findPeriodCount(stored, stored.endDate) : null;
   const planEndDate = calculateSeriesEndDate(booking, periodCount ?? 1);
   let endDate = periodCount
     ? planEndDate

@@ -25,7 +25,7 @@ import {
   getMembershipFields,
   rejectMembershipChange,
 } from './membershipChanges';
-import { findMembershipInvoice, findResumption, listResumptionChain } from './memberships';
+import { findMembershipInvoice, findSuccessor, listInvoiceMemberships } from './memberships';
 import { membershipFieldsSchema, type Membership } from './records';
 import { readStudentRecords, type StudentRecords } from './studentRecords';
 
@@ -53,22 +53,26 @@ export function buildCancellation(
 }
 
 /** Cancelling used days would give them away, which needs `fees`. */
-function hasCancellationAccess(member: Member, chain: readonly Membership[], today: LocalDate) {
-  return hasAccess(member, 'fees') || chain.every(({ startDate }) => startDate >= today);
+function hasCancellationAccess(member: Member, parts: readonly Membership[], today: LocalDate) {
+  return hasAccess(member, 'fees') || parts.every(({ startDate }) => startDate >= today);
 }
 
-/** Days that have been resumed are cancelled through the membership that resumed them. */
+/** Days that were resumed, or changed to another plan, are cancelled through their later part. */
 export function canCancelMembership(
   member: Member,
   studentMemberships: readonly Membership[],
   membership: Membership,
   today: LocalDate,
 ): boolean {
-  if (membership.cancelledOn || findResumption(studentMemberships, membership)) return false;
-  return hasCancellationAccess(member, listResumptionChain(studentMemberships, membership), today);
+  if (membership.cancelledOn || findSuccessor(studentMemberships, membership)) return false;
+  return hasCancellationAccess(
+    member,
+    listInvoiceMemberships(studentMemberships, membership),
+    today,
+  );
 }
 
-/** Cancels a membership, those that it was resumed from, and their invoice. */
+/** Cancels a membership, its invoice, and every other membership that the invoice bills. */
 export function applyCancellation(
   records: StudentRecords,
   cancellation: Cancellation,
@@ -78,20 +82,20 @@ export function applyCancellation(
   const membership = records.memberships.find(({ id }) => id === cancellation.membershipId);
   if (!membership) return rejectAsNotFound('memberships');
   if (membership.cancelledOn) return rejectMembershipChange('membershipChanged', membership);
-  const resumption = findResumption(records.memberships, membership);
-  if (resumption) return rejectMembershipChange('membershipChanged', resumption);
+  const successor = findSuccessor(records.memberships, membership);
+  if (successor) return rejectMembershipChange('membershipChanged', successor);
   const conflict = checkExpectedMembership(membership, cancellation.expectedMembership);
   if (conflict) return conflict;
-  const chain = listResumptionChain(records.memberships, membership);
-  if (!hasCancellationAccess(member, chain, today)) {
+  const parts = listInvoiceMemberships(records.memberships, membership);
+  if (!hasCancellationAccess(member, parts, today)) {
     return rejectWith({ code: 'permissionDenied', requirement: 'fees' });
   }
 
-  const changes: RecordChange[] = chain.map((link) => {
-    const dates = { cancelledOn: today, releasedOn: link.releasedOn ?? today };
+  const changes: RecordChange[] = parts.map((part) => {
+    const dates = { cancelledOn: today, releasedOn: part.releasedOn ?? today };
     return updateRecord(
       'memberships',
-      changeMembership(link, dates, 'cancellation', mutationContext),
+      changeMembership(part, dates, 'cancellation', mutationContext),
     );
   });
   const { studentId } = membership;

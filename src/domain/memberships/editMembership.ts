@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { editInvoiceAmounts } from '../billing/invoiceChanges';
 import { calculateInvoiceTotal } from '../billing/invoices';
 import { expectedInvoiceSchema, type Invoice } from '../billing/records';
-import { getEarlierDate } from '../common/dates';
+import { getEarlierDate, getLaterDate } from '../common/dates';
 import { amountPaiseSchema, createChangesSchema, idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import { hasAccess } from '../library/library';
@@ -24,7 +24,12 @@ import {
   rejectMembershipChange,
 } from './membershipChanges';
 import { checkMembership, type CheckedMembership } from './membershipChecks';
-import { applyMembershipEdit, findMembershipInvoice, isUnreleased } from './memberships';
+import {
+  applyMembershipEdit,
+  findMembershipInvoice,
+  isUnreleased,
+  listInvoiceMemberships,
+} from './memberships';
 import { membershipFieldsSchema, type Membership, type MembershipFields } from './records';
 import { readSaleTerms } from './saleChecks';
 
@@ -40,14 +45,18 @@ function correctInvoice(
   previous: Membership,
   edited: Membership,
   { plan, shiftName, seat }: CheckedMembership,
+  otherParts: readonly Membership[],
 ): Invoice {
   return {
     ...invoice,
-    // The invoice of resumed days also covers the days before the student left.
-    startDate: edited.resumedFromId
-      ? getEarlierDate(invoice.startDate, edited.startDate)
-      : edited.startDate,
-    endDate: edited.endDate,
+    // The invoice also covers the days before a rejoin, and those on the other side of a plan change.
+    startDate: otherParts
+      .map(({ startDate }) => startDate)
+      .reduce(getEarlierDate, edited.startDate),
+    endDate: otherParts
+      .filter(isUnreleased)
+      .map(({ endDate }) => endDate)
+      .reduce(getLaterDate, edited.endDate),
     ...(edited.planId !== previous.planId && { planName: plan.name }),
     ...(!hasSameShifts(edited.shiftIds, previous.shiftIds) && { shiftName }),
     ...(edited.seatId !== previous.seatId && { seatLabel: seat?.label ?? '' }),
@@ -81,10 +90,13 @@ async function correctMembership(
     if (rejection) return rejectWith(rejection);
   }
   const invoice = findMembershipInvoice({ memberships, invoices }, previous);
+  const otherParts = listInvoiceMemberships(memberships, previous).filter(
+    ({ id }) => id !== previous.id,
+  );
   return {
     isAccepted: true,
     membership: changeMembership(edited, {}, 'edit', mutationContext),
-    invoice: invoice && correctInvoice(invoice, previous, edited, checked),
+    invoice: invoice && correctInvoice(invoice, previous, edited, checked, otherParts),
   };
 }
 

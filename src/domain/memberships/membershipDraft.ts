@@ -163,11 +163,12 @@ export function getMembershipDraft(
 
   // A change to a membership that has not ended needs the seat only from today.
   const heldFrom = previous && endDate >= today ? today : (seatAssignedOn ?? startDate);
+  const heldDays = { shiftIds, startDate: getLaterDate(startDate, heldFrom), endDate };
+  const pauses = previous?.pauses;
   const seatRequest = {
     studentId,
-    shiftIds,
-    startDate: getLaterDate(startDate, heldFrom),
-    endDate,
+    ...heldDays,
+    ...(pauses && { claims: [{ id: '', ...heldDays, seatAssignedOn: null, pauses }] }),
   };
   const availability = getSeatAvailability(view, today, seatRequest);
   const isUnreserved =

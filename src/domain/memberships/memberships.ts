@@ -85,12 +85,13 @@ export function getRenewalStartDate(
   return isLate ? nextDate : getLaterDate(nextDate, today);
 }
 
-/** `membership`, then each membership that it was resumed from. The last one has the invoice. */
+/** `membership`, then each one that it was resumed or split from. The last one has the invoice. */
 export function listResumptionChain(
   studentMemberships: readonly Membership[],
   membership: Membership,
 ): Membership[] {
-  const source = studentMemberships.find(({ id }) => id === membership.resumedFromId);
+  const sourceId = membership.resumedFromId ?? membership.changedFromId;
+  const source = studentMemberships.find(({ id }) => id === sourceId);
   return source ? [membership, ...listResumptionChain(studentMemberships, source)] : [membership];
 }
 
@@ -100,6 +101,25 @@ export function findResumption(
   membership: Membership,
 ): Membership | undefined {
   return studentMemberships.find(({ resumedFromId }) => resumedFromId === membership.id);
+}
+
+/** The membership that continues `membership` after a rejoin or a change of plan. */
+export function findSuccessor(
+  studentMemberships: readonly Membership[],
+  { id }: Membership,
+): Membership | undefined {
+  return studentMemberships.find((other) => (other.resumedFromId ?? other.changedFromId) === id);
+}
+
+/** Every membership whose days the invoice of `membership` bills, itself included. */
+export function listInvoiceMemberships(
+  studentMemberships: readonly Membership[],
+  membership: Membership,
+): Membership[] {
+  const getBilledId = (part: Membership) =>
+    listResumptionChain(studentMemberships, part).at(-1)?.id;
+  const billedId = getBilledId(membership);
+  return studentMemberships.filter((other) => getBilledId(other) === billedId);
 }
 
 /** The invoice that bills the days of `membership`. */

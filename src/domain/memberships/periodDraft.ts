@@ -1,6 +1,7 @@
-import { countPeriodDays, type LocalDate } from '../common/dates';
+import type { LocalDate } from '../common/dates';
 import { LIMITS } from '../common/limits';
 import type { Rejection } from '../mutations/rejections';
+import { countBilledDays } from '../pauses/pausedDays';
 import type { LibraryView } from '../view/LibraryView';
 import { findUnbilledChange } from './billedPeriod';
 import type { MembershipDraftRequest } from './membershipDraft';
@@ -13,7 +14,7 @@ type StoredSale = Membership & SaleTerms;
 /** An edit keeps an end date that its plan did not set, such as that of resumed days. */
 function getDefaultEndDate(terms: SaleTerms, stored: StoredSale | null, periodCount: number) {
   if (!stored) return calculateSeriesEndDate(terms, periodCount);
-  if (stored.resumedFromId) return stored.endDate;
+  if (stored.resumedFromId || stored.billedRate || stored.pauses?.length) return stored.endDate;
   if (stored.plan.id !== terms.plan.id) return calculateSeriesEndDate(terms, 1);
   const storedCount = findPeriodCount(stored, stored.endDate);
   return storedCount ? calculateSeriesEndDate(terms, storedCount) : stored.endDate;
@@ -37,7 +38,7 @@ export function draftPeriod(
   const periodCount = periodCounts.includes(choices.periodCount) ? choices.periodCount : 1;
   const defaultEndDate = getDefaultEndDate(terms, stored, periodCount);
   const endDate = choices.endDate ?? defaultEndDate;
-  const dayCount = countPeriodDays({ startDate, endDate });
+  const dayCount = countBilledDays({ startDate, endDate, pauses: previous?.pauses });
 
   let rejection: Rejection | null = null;
   if (dayCount < 1 || dayCount > LIMITS.membershipDays) rejection = { code: 'invalidPeriod' };

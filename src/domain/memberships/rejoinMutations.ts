@@ -14,6 +14,7 @@ import {
 } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
+import { clipPeriods } from '../pauses/pausedDays';
 import { hasSameShifts } from '../plans/shifts';
 import type { RecordChange } from '../records';
 import type { Student } from '../students/records';
@@ -103,7 +104,11 @@ async function resumePeriod(
   }
   const membership = changeMembership(
     buildMembership(fields, source.studentId),
-    { resumedFromId: source.id },
+    // Without its pauses, the days that they added would be billed days twice over.
+    {
+      resumedFromId: source.id,
+      ...(source.pauses && { pauses: clipPeriods(source.pauses, fields) }),
+    },
     'resumption',
     mutationContext,
   );

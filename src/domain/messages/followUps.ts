@@ -53,13 +53,14 @@ const buildFollowUps = memoize((roster: StudentRoster, today: LocalDate, canSeeD
   const followUps = new Map<StudentSummary, FollowUp>();
   for (const reason of FOLLOW_UP_REASONS) {
     for (const summary of candidates[reason]) {
-      if (!followUps.has(summary)) followUps.set(summary, createFollowUp(summary, reason));
+      if (summary.pause || followUps.has(summary)) continue;
+      followUps.set(summary, createFollowUp(summary, reason));
     }
   }
   return Array.from(followUps.values());
 });
 
-/** Lists each student once, under their most urgent reason. */
+/** Lists each student once, under their most urgent reason. A paused student gets no reminder. */
 export function listFollowUps(
   view: LibraryView,
   today: LocalDate,

@@ -1,7 +1,10 @@
+export * from './closures';
 export * from './mutations';
 export * from './pausedDays';
 export { pauseReasonSchema } from './pauseMutations';
+export * from './planChangeDraft';
 export * from './records';
 export * from './rejections';
 export * from './schedule';
+export * from './schedulePreview';
 export * from './scheduleSeats';

@@ -1,3 +1,4 @@
 import { addClosureDays, endPause, pauseMembership } from './pauseMutations';
+import { changePlan } from './planChange';
 
-export const PAUSE_MUTATIONS = { pauseMembership, endPause, addClosureDays };
+export const PAUSE_MUTATIONS = { pauseMembership, endPause, addClosureDays, changePlan };

@@ -5,5 +5,6 @@ export type PauseRejection =
   | { code: 'pauseOutsideMembership' }
   | { code: 'pauseBackdated' }
   | { code: 'pauseEnded' }
+  | { code: 'differenceAboveFee' }
   | ({ code: 'pauseOverlap' } & Period)
   | ({ code: 'pauseOutsidePeriod' } & Period);

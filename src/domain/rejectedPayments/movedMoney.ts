@@ -20,11 +20,14 @@ function listReturnedMoney({ id, returnedPaise, mode, paidOn }: HeldSettlement):
 function listRefunds({ type, input }: Mutation): PaidOutMoney[] {
   if (type === 'refundPayment') return listRefundedMoney(input);
   if (type === 'settleHeldMoney') return listReturnedMoney(input);
+  if (type === 'changePlan') return input.refund ? listRefundedMoney(input.refund) : [];
   if (type !== 'cancelMembership' && type !== 'markStudentLeft') return [];
   const cancellations = type === 'cancelMembership' ? [input] : (input.cancellations ?? []);
-  return cancellations.flatMap(({ settlement }) =>
+  const refunds = cancellations.flatMap(({ settlement }) =>
     settlement?.kind === 'refund' ? listRefundedMoney(settlement) : [],
   );
+  const heldSettlement = type === 'markStudentLeft' && input.heldSettlement;
+  return heldSettlement ? [...refunds, ...listReturnedMoney(heldSettlement)] : refunds;
 }
 
 /** `null` when no money changes hands. An import only copies payments from another register. */

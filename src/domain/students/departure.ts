@@ -2,10 +2,13 @@ import { z } from 'zod';
 
 import { waiveInvoiceDue } from '../billing/invoiceChanges';
 import { sumAmounts } from '../billing/payments';
-import { expectedInvoiceSchema } from '../billing/records';
+import { expectedInvoiceSchema, hasDistinctInvoices, type Invoice } from '../billing/records';
 import { idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import { encodeIssue } from '../common/validationIssues';
+import { applyHeldSettlement, heldSettlementSchema } from '../heldMoney/heldSettlement';
 import { hasAccess } from '../library/library';
+import { applyLockerReturn, lockerReturnSchema } from '../lockers/mutations';
 import { applyCancellation, cancellationSchema } from '../memberships/cancellation';
 import {
   changeMembership,
@@ -13,8 +16,14 @@ import {
   expectedMembershipsSchema,
 } from '../memberships/membershipChanges';
 import { isUnreleased } from '../memberships/memberships';
-import { readStudentRecords } from '../memberships/studentRecords';
-import { acceptChanges, defineMutation, updateRecord } from '../mutations/definition';
+import { readStudentRecords, type StudentRecords } from '../memberships/studentRecords';
+import {
+  acceptChanges,
+  defineMutation,
+  updateRecord,
+  type MutationContext,
+  type MutationOutcome,
+} from '../mutations/definition';
 import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
 import type { RecordChange } from '../records';
 import { changeStudent, rejectStudentChange } from './studentChanges';
@@ -25,19 +34,94 @@ const waiverSchema = z.strictObject({
   expectedInvoice: expectedInvoiceSchema.optional(),
 });
 
+const departureSchema = z.strictObject({
+  studentId: idSchema,
+  /** The unreleased memberships that the user saw. */
+  expectedMemberships: expectedMembershipsSchema.optional(),
+  /** The renewals that have not started, and that the user chose to cancel. */
+  cancellations: z.array(cancellationSchema).max(LIMITS.invoicesPerMutation).optional(),
+  /** The dues that the user agreed to waive. Each becomes a discount. */
+  waivers: z
+    .array(waiverSchema)
+    .max(LIMITS.invoicesPerMutation)
+    .refine(hasDistinctInvoices, encodeIssue('listedTwice')),
+  /** Absent when the deposit and the advance stay held. */
+  heldSettlement: heldSettlementSchema.optional(),
+  /** Absent when the student keeps the key for now. */
+  lockerReturn: lockerReturnSchema.optional(),
+});
+
+type Departure = z.infer<typeof departureSchema>;
+
+/** Cancels the chosen renewals, and releases every other membership. */
+function endMemberships(
+  records: StudentRecords,
+  { cancellations = [] }: Departure,
+  mutationContext: MutationContext,
+): MutationOutcome {
+  const changes: RecordChange[] = [];
+  let paidPaise = 0;
+  for (const cancellation of cancellations) {
+    const cancelled = applyCancellation(records, cancellation, mutationContext);
+    if (!cancelled.isAccepted) return cancelled;
+    changes.push(...cancelled.changes);
+    paidPaise += cancelled.details.paidPaise ?? 0;
+  }
+  for (const membership of records.memberships.filter(isUnreleased)) {
+    if (changes.some(({ record }) => record.id === membership.id)) continue;
+    const dates = { releasedOn: mutationContext.today };
+    changes.push(
+      updateRecord('memberships', changeMembership(membership, dates, 'release', mutationContext)),
+    );
+  }
+  const recordCount = cancellations.length;
+  return acceptChanges(changes, recordCount > 0 ? { recordCount, paidPaise } : {});
+}
+
+/** One invoice can be both paid from held money and waived. */
+function settleDues(
+  records: StudentRecords,
+  { studentId, waivers, heldSettlement }: Departure,
+  mutationContext: MutationContext,
+): MutationOutcome {
+  const changedInvoices = new Map<string, Invoice>();
+  for (const waiver of waivers) {
+    const invoice = records.invoices.find(({ id }) => id === waiver.invoiceId);
+    if (!invoice) return rejectAsNotFound('invoices');
+    const waived = waiveInvoiceDue(invoice, waiver, mutationContext);
+    if (!waived.isAccepted) return waived;
+    changedInvoices.set(invoice.id, waived.invoice);
+  }
+  const changes: RecordChange[] = [];
+  if (heldSettlement) {
+    const invoices = records.invoices.map((invoice) => changedInvoices.get(invoice.id) ?? invoice);
+    const settled = applyHeldSettlement(
+      studentId,
+      { ...records, invoices },
+      heldSettlement,
+      mutationContext,
+    );
+    if (!settled.isAccepted) return settled;
+    for (const invoice of settled.invoices) changedInvoices.set(invoice.id, invoice);
+    changes.push(...settled.changes);
+  }
+  for (const invoice of changedInvoices.values()) changes.push(updateRecord('invoices', invoice));
+  return acceptChanges(changes, {
+    discountPaise: sumAmounts(waivers),
+    ...(heldSettlement && {
+      amountPaise: sumAmounts(heldSettlement.allocations),
+      keptPaise: heldSettlement.keptPaise,
+      returnedPaise: heldSettlement.returnedPaise,
+      mode: heldSettlement.mode,
+    }),
+  });
+}
+
 export const markStudentLeft = defineMutation({
   permission: 'students',
-  inputSchema: z.strictObject({
-    studentId: idSchema,
-    /** The unreleased memberships that the user saw. */
-    expectedMemberships: expectedMembershipsSchema.optional(),
-    /** The renewals that have not started, and that the user chose to cancel. */
-    cancellations: z.array(cancellationSchema).max(LIMITS.invoicesPerMutation).optional(),
-    /** The dues that the user agreed to waive. Each becomes a discount. */
-    waivers: z.array(waiverSchema).max(LIMITS.invoicesPerMutation),
-  }),
+  inputSchema: departureSchema,
   async applyMutation(recordReader, input, mutationContext) {
-    const { studentId, expectedMemberships, cancellations = [], waivers } = input;
+    const { studentId, expectedMemberships, waivers, lockerReturn } = input;
     const { member, today } = mutationContext;
     if (waivers.length > 0 && !hasAccess(member, 'fees')) {
       return rejectWith({ code: 'permissionDenied', requirement: 'fees' });
@@ -50,39 +134,21 @@ export const markStudentLeft = defineMutation({
     const conflict = checkExpectedMemberships(unreleased, expectedMemberships, records.memberships);
     if (conflict) return conflict;
 
+    const ended = endMemberships(records, input, mutationContext);
+    if (!ended.isAccepted) return ended;
+    const settled = settleDues(records, input, mutationContext);
+    if (!settled.isAccepted) return settled;
     const leftStudent = changeStudent(student, { leftAt: today }, 'departure', mutationContext);
-    const changes: RecordChange[] = [updateRecord('students', leftStudent)];
-    for (const membership of unreleased) {
-      if (cancellations.some(({ membershipId }) => membershipId === membership.id)) continue;
-      const released = changeMembership(
-        membership,
-        { releasedOn: today },
-        'release',
+    const changes = [updateRecord('students', leftStudent), ...ended.changes, ...settled.changes];
+    if (lockerReturn) {
+      const returned = await applyLockerReturn(
+        recordReader,
+        { studentId, ...lockerReturn },
         mutationContext,
       );
-      changes.push(updateRecord('memberships', released));
+      if (!returned.isAccepted) return returned;
+      changes.push(...returned.changes);
     }
-    let returnedPaise = 0;
-    for (const cancellation of cancellations) {
-      const cancelled = applyCancellation(records, cancellation, mutationContext);
-      if (!cancelled.isAccepted) return cancelled;
-      changes.push(...cancelled.changes);
-      returnedPaise += cancelled.details.paidPaise ?? 0;
-    }
-    for (const waiver of waivers) {
-      const invoice = records.invoices.find(({ id }) => id === waiver.invoiceId);
-      if (!invoice) return rejectAsNotFound('invoices');
-      const waived = waiveInvoiceDue(invoice, waiver, mutationContext);
-      if (!waived.isAccepted) return waived;
-      changes.push(updateRecord('invoices', waived.invoice));
-    }
-    return acceptChanges(changes, {
-      studentId,
-      discountPaise: sumAmounts(waivers),
-      ...(cancellations.length > 0 && {
-        recordCount: cancellations.length,
-        paidPaise: returnedPaise,
-      }),
-    });
+    return acceptChanges(changes, { studentId, ...ended.details, ...settled.details });
   },
 });

@@ -1,4 +1,5 @@
 export * from './aadhaar';
+export * from './departurePlan';
 export * from './erasure';
 export * from './inputMasking';
 export * from './mutations';

@@ -1,18 +1,23 @@
-import { getExpectedInvoice } from '../billing/invoiceChanges';
 import {
-  calculateInvoiceDue,
+  calculateInvoiceOverpayment,
   getInvoiceState,
-  listOpenInvoices,
   type InvoiceState,
 } from '../billing/invoices';
 import { PAYMENT_MODES, type Invoice, type PaymentMode } from '../billing/records';
-import type { LocalDate } from '../common/dates';
+import { getEarlierDate, type LocalDate, type Period } from '../common/dates';
 import { compareText } from '../common/text';
 import { sumPayments } from '../finance/totals';
-import { findMembershipInvoice, isUnreleased } from '../memberships/memberships';
+import { getHeldBalances, type HeldBalances } from '../heldMoney/heldBalances';
+import { findStudentLocker } from '../lockers/lockers';
+import type { Locker } from '../lockers/records';
+import {
+  findMembershipInvoice,
+  isUnreleased,
+  listResumptionChain,
+} from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
 import { getStudentRecords, type StudentRecords } from '../memberships/studentRecords';
-import type { MutationInput } from '../mutations/registry';
+import type { Pause } from '../pauses/records';
 import { joinShiftNames } from '../plans/shifts';
 import type { LibraryView } from '../view/LibraryView';
 import { getStudentSummary, type StudentSummary } from './studentRoster';
@@ -20,6 +25,8 @@ import { getStudentSummary, type StudentSummary } from './studentRoster';
 /** One membership of a student, with what a screen shows of it. */
 export interface StudentPeriod {
   membership: Membership;
+  /** From the first day of its invoice, which is earlier after a rejoin or a change of plan. */
+  soldPeriod: Period;
   seatLabel: string;
   planName: string;
   /** `null` for a full-day membership. */
@@ -42,6 +49,12 @@ export interface StudentDetail {
   futurePeriods: StudentPeriod[];
   /** Every period, the latest first. */
   history: StudentPeriod[];
+  /** Those of the unreleased periods that have not ended, the earliest first. */
+  pauses: Pause[];
+  heldBalances: HeldBalances;
+  overpaidInvoices: Invoice[];
+  agreedPrice: { pricePaise: number; planName: string; shiftName: string | null } | null;
+  locker: Locker | null;
 }
 
 function buildPeriod(
@@ -52,8 +65,12 @@ function buildPeriod(
   const invoice = findMembershipInvoice(records, membership) ?? null;
   const payments = records.payments.filter(({ invoiceId }) => invoiceId === invoice?.id);
   const { paiseByMode } = sumPayments(payments);
+  const startDates = listResumptionChain(records.memberships, membership).map(
+    (part) => part.startDate,
+  );
   return {
     membership,
+    soldPeriod: { startDate: startDates.reduce(getEarlierDate), endDate: membership.endDate },
     seatLabel: view.getRecord('seats', membership.seatId)?.label ?? '',
     planName: view.getRecord('plans', membership.planId)?.name ?? '',
     shiftName: joinShiftNames(view.listRecords('shifts'), membership.shiftIds),
@@ -75,6 +92,7 @@ export function getStudentDetail(
   const history = [...records.memberships]
     .sort((first, second) => compareText(second.startDate, first.startDate))
     .map((membership) => buildPeriod(view, records, membership));
+  const { agreedPrice } = summary.student;
   return {
     summary,
     records,
@@ -86,16 +104,21 @@ export function getStudentDetail(
       .filter(({ membership }) => isUnreleased(membership) && membership.startDate > today)
       .reverse(),
     history,
+    pauses: records.memberships
+      .filter((membership) => isUnreleased(membership) && membership.endDate >= today)
+      .flatMap(({ pauses = [] }) => pauses)
+      .sort((first, second) => compareText(first.startDate, second.startDate)),
+    heldBalances: getHeldBalances(records.payments),
+    overpaidInvoices: records.invoices.filter(
+      (invoice) => calculateInvoiceOverpayment(invoice) > 0,
+    ),
+    agreedPrice: agreedPrice
+      ? {
+          pricePaise: agreedPrice.pricePaise,
+          planName: view.getRecord('plans', agreedPrice.planId)?.name ?? '',
+          shiftName: joinShiftNames(view.listRecords('shifts'), agreedPrice.shiftIds),
+        }
+      : null,
+    locker: findStudentLocker(view, studentId),
   };
-}
-
-/** The input that waives the whole due of each open invoice, oldest first. */
-export function buildWaivers(
-  invoices: readonly Invoice[],
-): MutationInput<'markStudentLeft'>['waivers'] {
-  return listOpenInvoices(invoices).map((invoice) => ({
-    invoiceId: invoice.id,
-    amountPaise: calculateInvoiceDue(invoice),
-    expectedInvoice: getExpectedInvoice(invoice),
-  }));
 }

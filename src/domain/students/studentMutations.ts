@@ -61,12 +61,14 @@ export const deleteStudent = defineMutation({
     const { studentId, expectedMemberships, expectedDuePaise } = input;
     if (!hasAccess(member, 'fees'))
       return rejectWith({ code: 'permissionDenied', requirement: 'fees' });
-    const [student, { memberships, invoices, payments }] = await Promise.all([
+    const [student, { memberships, invoices, payments }, [locker]] = await Promise.all([
       recordReader.getRecord('students', studentId),
       readStudentRecords(recordReader, studentId),
+      recordReader.listStudentRecords('lockers', studentId),
     ]);
     if (!student) return rejectAsNotFound('students');
     if (payments.length > 0) return rejectWith({ code: 'studentHasPayments' });
+    if (locker) return rejectWith({ code: 'studentHasLocker', label: locker.label });
     const conflict = checkExpectedMemberships(memberships, expectedMemberships);
     if (conflict) return conflict;
     const duePaise = sumInvoiceDues(invoices);

@@ -10,6 +10,8 @@ import {
   type StudentStatus,
 } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
+import { findPauseOn } from '../pauses/pausedDays';
+import type { Pause } from '../pauses/records';
 import type { Plan, Shift } from '../plans/records';
 import { joinShiftNames } from '../plans/shifts';
 import { isPendingSync } from '../records';
@@ -25,6 +27,8 @@ export interface StudentSummary {
   status: StudentStatus;
   /** Above 0 for an expired student within the library's grace. */
   lateDays: number;
+  /** The pause that covers today. It leaves `status` alone. */
+  pause: Pause | null;
   /** For a left student, both are their last membership, or `null` until the archive has loaded. */
   currentMembership: Membership | null;
   latestMembership: Membership | null;
@@ -109,6 +113,7 @@ const summarizeLedger = memoize((ledger: Ledger, context: RosterContext): Studen
       latestMembership && !hasLeft
         ? countLateDays(latestMembership.endDate, expiringPeriod.startDate, context.graceDays)
         : 0,
+    pause: hasLeft ? null : findPauseOn(currentMembership, expiringPeriod.startDate),
     currentMembership,
     latestMembership,
     seatLabel: context.seatLabels.get(currentMembership?.seatId) ?? '',

@@ -8,7 +8,7 @@ import {
 import { formatPaymentPhrase, t } from '../../i18n';
 import type { Detail, Presenters } from '../syncStatus/presenterTypes';
 
-function listSettledAmounts({ paidPaise, keptPaise, returnedPaise, mode }: ActivityDetails) {
+export function listSettledAmounts({ paidPaise, keptPaise, returnedPaise, mode }: ActivityDetails) {
   return [
     paidPaise && t('heldMoney:settled.applied', { amount: formatRupees(paidPaise) }),
     keptPaise && t('heldMoney:settled.kept', { amount: formatRupees(keptPaise) }),

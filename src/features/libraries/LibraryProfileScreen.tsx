@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
@@ -135,6 +136,12 @@ export function LibraryProfileScreen() {
         returnKeyType="done"
       />
       <Divider />
+      <MenuRow
+        icon={CalendarOff}
+        label={t('pauses:closure.title')}
+        description={t('pauses:closure.description')}
+        onPress={() => router.push('/closure')}
+      />
       <MenuRow
         icon={Trash}
         label={t('libraries:profile.delete')}

@@ -6,6 +6,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import History from 'lucide-react-native/icons/history';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -125,6 +126,12 @@ function LibrarySections() {
             href: '/plans',
             requirement: 'plans',
             value: t('more:planCount', { count: planCount }),
+          },
+          {
+            label: t('lockers:title'),
+            icon: KeyRound,
+            href: '/lockers',
+            requirement: ['students', 'seats'],
           },
           {
             label: t('managers:title'),

@@ -1,11 +1,12 @@
-import type { PAUSE_MUTATIONS } from '../../domain';
-import { formatDate, formatPeriod, t } from '../../i18n';
+import { formatRupees, type PAUSE_MUTATIONS } from '../../domain';
+import { formatDate, formatPaymentPhrase, formatPeriod, t } from '../../i18n';
 import { findStudentLink } from '../students/presenters';
+import { describeSeat } from '../syncStatus/presenterParts';
 import type { ActivityContext, Detail, Presenters } from '../syncStatus/presenterTypes';
+import { describeDayChange } from './pauseText';
 
-function listDayDetails({ details: { dayCount = 0 } }: ActivityContext): Detail[] {
-  const count = Math.abs(dayCount);
-  return [dayCount < 0 ? t('pauses:daysRemoved', { count }) : t('pauses:daysAdded', { count })];
+function listDayDetails({ details }: ActivityContext): Detail[] {
+  return [describeDayChange(details.dayCount ?? 0)];
 }
 
 export const PAUSE_PRESENTERS: Presenters<typeof PAUSE_MUTATIONS> = {
@@ -31,6 +32,21 @@ export const PAUSE_PRESENTERS: Presenters<typeof PAUSE_MUTATIONS> = {
     }),
     getActivityTitle: ({ name }) => t('pauses:activity.end', { name }),
     listActivityDetails: listDayDetails,
+    findCorrection: findStudentLink,
+  },
+  changePlan: {
+    icon: 'student',
+    describeEntry: ({ booking, changeDate, differencePaise, refund }, context) => ({
+      title: t('pauses:entry.changePlan', { name: context.name }),
+      details: [
+        context.view?.getRecord('plans', booking.planId)?.name,
+        ...describeSeat(booking, context),
+        t('membershipMutations:starts', { date: formatDate(changeDate, context.today) }),
+        differencePaise && t('pauses:entry.difference', { amount: formatRupees(differencePaise) }),
+        refund && formatPaymentPhrase(refund),
+      ],
+    }),
+    getActivityTitle: ({ name }) => t('pauses:activity.changePlan', { name }),
     findCorrection: findStudentLink,
   },
   addClosureDays: {

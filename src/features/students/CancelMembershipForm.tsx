@@ -10,7 +10,13 @@ import {
 import { useFormSave } from '../../hooks/useFormSave';
 import { useAccess } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
-import { formatPaymentPhrase, formatPeriod, getStudentName, t } from '../../i18n';
+import {
+  formatPaymentPhrase,
+  formatPeriod,
+  getStudentName,
+  listRefundModeOptions,
+  t,
+} from '../../i18n';
 import { describeBooking } from './periodText';
 import { SettlementFields } from './SettlementFields';
 import { useSettlement, type Settlement } from './useSettlement';
@@ -41,7 +47,7 @@ export function CancelMembershipForm({ detail, periods, onSaved }: CancelMembers
   const [selectedId, setSelectedId] = useState(periods[0]?.membership.id);
   // Empty once the selected period has been cancelled, so that no other takes its place.
   const selectedPeriods = periods.filter(({ membership }) => membership.id === selectedId);
-  const settlement = useSettlement(detail.records, selectedPeriods);
+  const settlement = useSettlement(detail.records, selectedPeriods, { canKeepAsAdvance: true });
   const invoice = selectedPeriods[0]?.invoice;
   const duePaise = hasFeeAccess && invoice ? calculateInvoiceDue(invoice) : 0;
   const listedPeriods = isExpanded ? periods : periods.slice(0, INITIAL_OPTION_COUNT);
@@ -74,7 +80,7 @@ export function CancelMembershipForm({ detail, periods, onSaved }: CancelMembers
         label={t('students:membership.title')}
         options={listedPeriods.map((period) => ({
           value: period.membership.id,
-          label: formatPeriod(period.membership, today),
+          label: formatPeriod(period.soldPeriod, today),
           description: describeBooking(period),
         }))}
         value={selectedId}
@@ -95,7 +101,7 @@ export function CancelMembershipForm({ detail, periods, onSaved }: CancelMembers
         </Text>
       )}
       {!hasFeeAccess && <Text variant="secondary">{t('students:cancel.needsFees')}</Text>}
-      <SettlementFields settlement={settlement} />
+      <SettlementFields settlement={settlement} modeOptions={listRefundModeOptions()} />
     </SheetContent>
   );
 }

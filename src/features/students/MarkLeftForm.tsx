@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import {
   Button,
+  ChipGroup,
   OptionList,
   SectionLabel,
   SheetContent,
@@ -10,10 +11,7 @@ import {
   useSnackbar,
 } from '../../components';
 import {
-  buildWaivers,
   formatRupees,
-  getExpectedMemberships,
-  isUnreleased,
   joinDetails,
   sumAmounts,
   type StudentDetail,
@@ -22,87 +20,93 @@ import {
 import { useFormSave } from '../../hooks/useFormSave';
 import { useAccess } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
-import { formatPaymentPhrase, formatPeriod, t } from '../../i18n';
+import { formatPaymentPhrase, formatPeriod, listPaymentModeOptions, t } from '../../i18n';
+import { HeldMoneyFields } from './HeldMoneyFields';
 import { describeBooking, describePaidAmount } from './periodText';
 import { SettlementFields } from './SettlementFields';
-import { useSettlement, type Settlement } from './useSettlement';
+import { useDeparture, type Departure } from './useDeparture';
 
-interface MarkLeftFormProps {
-  detail: StudentDetail;
-  onSaved: () => void;
-}
-
-/** Money that leaves the drawer is named before a waiver. */
-function getSaveLabel({ amountPaise, kind, mode }: Settlement, waivedPaise: number): string {
-  if (amountPaise > 0) {
-    return kind === 'void'
-      ? t('students:leave.confirmVoid', { amount: formatRupees(amountPaise) })
-      : t('students:leave.confirmRefund', { payment: formatPaymentPhrase({ amountPaise, mode }) });
+/** Money that leaves the drawer is named before a void or a waiver. */
+function getSaveLabel({ settlement, paidOut, waivedPaise }: Departure): string {
+  if (paidOut.amountPaise > 0) {
+    return t('students:leave.confirmRefund', { payment: formatPaymentPhrase(paidOut) });
+  }
+  if (settlement.amountPaise > 0) {
+    return t('students:leave.confirmVoid', { amount: formatRupees(settlement.amountPaise) });
   }
   if (waivedPaise === 0) return t('students:menu.markLeft');
   return t('students:leave.confirmWaive', { amount: formatRupees(waivedPaise) });
 }
 
-interface RenewalSwitchProps {
-  period: StudentPeriod;
-  isCancelled: boolean;
-  onChange: (isCancelled: boolean) => void;
-}
-
-function RenewalSwitch({ period, isCancelled, onChange }: RenewalSwitchProps) {
+function RenewalSwitch({ period, departure }: { period: StudentPeriod; departure: Departure }) {
   const today = useToday();
   const hasFeeAccess = useAccess('fees');
+  const isCancelled = departure.cancelledPeriods.includes(period);
   return (
     <SwitchRow
-      label={t('students:leave.cancelRenewal', { period: formatPeriod(period.membership, today) })}
+      label={t('students:leave.cancelRenewal', { period: formatPeriod(period.soldPeriod, today) })}
       description={joinDetails([
         describeBooking(period),
         hasFeeAccess && (describePaidAmount(period) ?? t('students:settlement.nothingPaid')),
         !isCancelled && t('students:leave.renewalKept'),
       ])}
       value={isCancelled}
-      onChange={onChange}
+      onChange={(value) => departure.setCancelled(period, value)}
     />
   );
 }
 
-export function MarkLeftForm({ detail, onSaved }: MarkLeftFormProps) {
-  const { summary, records, futurePeriods } = detail;
-  const { student, seatLabel, status } = summary;
+function DueFields({
+  departure: { remainingDues, choices, updateChoices },
+}: {
+  departure: Departure;
+}) {
+  if (remainingDues.length === 0) return null;
+  const amount = formatRupees(sumAmounts(remainingDues));
+  return (
+    <>
+      <SectionLabel>{t('students:leave.dues')}</SectionLabel>
+      <OptionList
+        label={t('students:leave.dues')}
+        value={choices.dues}
+        onChange={(dues) => updateChoices({ dues })}
+        options={[
+          {
+            value: 'keep',
+            label: t('students:leave.keepDue', { amount }),
+            description: t('students:leave.keepDue.description'),
+          },
+          {
+            value: 'waive',
+            label: t('students:detail.waive', { amount }),
+            description: t('students:leave.waiveDue.description'),
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+export function MarkLeftForm({ detail, onSaved }: { detail: StudentDetail; onSaved: () => void }) {
   const hasFeeAccess = useAccess('fees');
   const showSnackbar = useSnackbar();
   const { saveForm, saveError } = useFormSave();
-  const [keptIds, setKeptIds] = useState<readonly string[]>([]);
-  const [dueChoice, setDueChoice] = useState<'keep' | 'waive'>('keep');
-
-  const cancelledPeriods = futurePeriods.filter(
-    ({ membership }) => !keptIds.includes(membership.id),
-  );
-  const settlement = useSettlement(records, cancelledPeriods);
-  const remainingInvoices = records.invoices.filter(
-    ({ id }) => !cancelledPeriods.some(({ invoice }) => invoice?.id === id),
-  );
-  const dues = hasFeeAccess ? buildWaivers(remainingInvoices) : [];
-  const waivers = dueChoice === 'waive' ? dues : [];
-  const dueText = formatRupees(sumAmounts(dues));
-
-  function setCancelled({ membership: { id } }: StudentPeriod, isCancelled: boolean) {
-    setKeptIds(isCancelled ? keptIds.filter((keptId) => keptId !== id) : [...keptIds, id]);
-  }
+  // A sync must not change what the user is about to confirm.
+  const [shownDetail, setShownDetail] = useState(detail);
+  const departure = useDeparture(shownDetail);
+  const { summary, locker, heldBalances } = shownDetail;
+  const { student, seatLabel, status } = summary;
+  const { choices, updateChoices, settlement, unstartedPeriods, heldProposal } = departure;
 
   async function handleSave() {
-    const input = {
-      studentId: student.id,
-      expectedMemberships: getExpectedMemberships(records.memberships.filter(isUnreleased)),
-      cancellations: settlement.buildCancellations(),
-      waivers,
-    };
-    if (!(await saveForm({ type: 'markStudentLeft', input }))) return;
+    const isSaved = await saveForm({ type: 'markStudentLeft', input: departure.buildInput() });
+    if (!isSaved) return setShownDetail(detail);
     onSaved();
+    const values = { name: student.name, amount: formatRupees(departure.waivedPaise) };
     showSnackbar(
-      waivers.length > 0
-        ? t('students:leave.savedWithWaiver', { name: student.name, amount: dueText })
-        : t('students:leave.saved', { name: student.name }),
+      departure.waivedPaise > 0
+        ? t('students:leave.savedWithWaiver', values)
+        : t('students:leave.saved', values),
     );
   }
 
@@ -110,53 +114,47 @@ export function MarkLeftForm({ detail, onSaved }: MarkLeftFormProps) {
     <SheetContent
       title={t('students:leave.title', { name: student.name })}
       error={saveError}
-      footer={
-        <Button
-          variant="danger"
-          label={getSaveLabel(settlement, sumAmounts(waivers))}
-          onPress={handleSave}
-        />
-      }
+      footer={<Button variant="danger" label={getSaveLabel(departure)} onPress={handleSave} />}
     >
       <Text tone="secondary">
-        {status !== 'expired' && `${t('students:leave.seatFreed', { seat: seatLabel })} `}
+        {status !== 'expired' &&
+          seatLabel !== '' &&
+          `${t('students:leave.seatFreed', { seat: seatLabel })} `}
         {t('students:leave.historyStays')}
       </Text>
-      {futurePeriods.length > 0 && <SectionLabel>{t('students:leave.notStarted')}</SectionLabel>}
-      {futurePeriods.map((period) => (
-        <RenewalSwitch
-          key={period.membership.id}
-          period={period}
-          isCancelled={cancelledPeriods.includes(period)}
-          onChange={(isCancelled) => setCancelled(period, isCancelled)}
+      {locker && (
+        <SwitchRow
+          label={t('students:leave.lockerReturned', { label: locker.label })}
+          description={choices.isLockerReturned ? undefined : t('students:leave.lockerKept')}
+          value={choices.isLockerReturned}
+          onChange={(isLockerReturned) => updateChoices({ isLockerReturned })}
         />
+      )}
+      {unstartedPeriods.length > 0 && <SectionLabel>{t('students:leave.notStarted')}</SectionLabel>}
+      {unstartedPeriods.map((period) => (
+        <RenewalSwitch key={period.membership.id} period={period} departure={departure} />
       ))}
-      {!hasFeeAccess && cancelledPeriods.length > 0 && (
+      {!hasFeeAccess && departure.cancelledPeriods.length > 0 && (
         <Text variant="secondary">{t('students:cancel.needsFees')}</Text>
       )}
-      <SettlementFields settlement={settlement} />
-      {dues.length > 0 && (
-        <>
-          <SectionLabel>{t('students:leave.dues')}</SectionLabel>
-          <OptionList
-            label={t('students:leave.dues')}
-            value={dueChoice}
-            onChange={setDueChoice}
-            options={[
-              {
-                value: 'keep',
-                label: t('students:leave.keepDue', { amount: dueText }),
-                description: t('students:leave.keepDue.description'),
-              },
-              {
-                value: 'waive',
-                label: t('students:detail.waive', { amount: dueText }),
-                description: t('students:leave.waiveDue.description'),
-              },
-            ]}
-          />
-        </>
+      <SettlementFields settlement={settlement} modeOptions={listPaymentModeOptions()} />
+      {heldProposal && (
+        <HeldMoneyFields
+          balances={heldBalances}
+          proposal={heldProposal}
+          value={choices.heldMoney}
+          onChange={(heldMoney) => updateChoices({ heldMoney })}
+        />
       )}
+      {departure.paidOut.amountPaise > 0 && departure.refundedPaise === 0 && (
+        <ChipGroup
+          label={t('students:settlement.mode')}
+          options={listPaymentModeOptions()}
+          value={departure.paidOut.mode}
+          onChange={(mode) => settlement.updateChoices({ mode })}
+        />
+      )}
+      <DueFields departure={departure} />
     </SheetContent>
   );
 }

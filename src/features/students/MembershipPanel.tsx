@@ -1,23 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Bar, Panel, PendingSyncBadge, Text } from '../../components';
-import {
-  countDaysBetween,
-  countPeriodDays,
-  joinDetails,
-  type LocalDate,
-  type StudentDetail,
-} from '../../domain';
+import { Badge, Panel, PendingSyncBadge, Text } from '../../components';
+import { countPausedDays, joinDetails, type LocalDate, type StudentDetail } from '../../domain';
 import { formatDate, t } from '../../i18n';
 import { spacing } from '../../theme';
+import { PeriodBar } from './PeriodBar';
 import { describeTimeLeft, STATUS_BADGE_TONES, STATUS_TEXT_TONES } from './studentStatusText';
-
-const BAR_COLORS = {
-  active: 'primary',
-  expiring: 'accent',
-  expired: 'error',
-  left: 'primary',
-} as const;
 
 interface MembershipPanelProps {
   detail: StudentDetail;
@@ -28,7 +16,7 @@ export function MembershipPanel({
   detail: { summary, currentPeriod },
   today,
 }: MembershipPanelProps) {
-  const { student, status, latestMembership } = summary;
+  const { student, status, latestMembership, pause } = summary;
   if (!currentPeriod) {
     return (
       <Panel label={t('students:membership.title')}>
@@ -36,13 +24,16 @@ export function MembershipPanel({
       </Panel>
     );
   }
-  const { membership: currentMembership, seatLabel, shiftName, planName } = currentPeriod;
-  const { startDate, endDate } = currentMembership;
-  const isRenewed = status !== 'left' && latestMembership?.id !== currentMembership.id;
-  const usedDayCount = countDaysBetween(startDate, student.leftAt ?? today) + 1;
+  const { membership, seatLabel, shiftName, planName } = currentPeriod;
+  const { startDate, endDate } = membership;
+  const isRenewed = status !== 'left' && latestMembership?.id !== membership.id;
+  const pausedDayCount = countPausedDays(membership);
 
   function describeProgress() {
     if (status !== 'left' && startDate > today) return t('students:membership.notStarted');
+    if (pausedDayCount > 0 && status === 'active') {
+      return t('pauses:pausedDays', { count: pausedDayCount });
+    }
     return isRenewed ? t('students:membership.renewed') : describeTimeLeft(summary, today);
   }
 
@@ -50,18 +41,22 @@ export function MembershipPanel({
     <Panel
       label={t('students:membership.title')}
       trailing={
-        <Badge label={t(`common:studentStatus.${status}`)} tone={STATUS_BADGE_TONES[status]} />
+        <>
+          {pause && <Badge label={t('pauses:paused')} tone="warning" />}
+          <Badge label={t(`common:studentStatus.${status}`)} tone={STATUS_BADGE_TONES[status]} />
+        </>
       }
     >
       <View style={styles.seatRow}>
-        <Text variant="heading">{seatLabel}</Text>
-        <Text variant="rowTitle" style={styles.plan}>
-          {joinDetails([shiftName, planName])}
+        {seatLabel !== '' && <Text variant="heading">{seatLabel}</Text>}
+        <Text variant="bodyStrong" style={styles.plan}>
+          {joinDetails([shiftName, planName, seatLabel === '' && t('common:unreserved')])}
         </Text>
       </View>
-      <Bar
-        fraction={usedDayCount / countPeriodDays(currentMembership)}
-        color={BAR_COLORS[status]}
+      <PeriodBar
+        membership={membership}
+        usedUntil={student.leftAt ?? today}
+        color={status === 'expired' ? 'error' : 'primary'}
       />
       <View style={styles.dateRow}>
         <Text variant="secondary" style={styles.date}>

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, ListRow, Panel, RowGroup } from '../../components';
-import type { StudentDetail, StudentPeriod } from '../../domain';
+import { findSuccessor, joinDetails, type StudentDetail, type StudentPeriod } from '../../domain';
 import { useAccess } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
 import { formatPeriod, t } from '../../i18n';
@@ -23,7 +23,12 @@ export function RenewalsPanel({ detail, onCancel }: RenewalsPanelProps) {
     <Panel label={t('students:membership.renewals')} style={styles.panel}>
       <RowGroup>
         {renewals.map((period) => (
-          <RenewalRow key={period.membership.id} period={period} onCancel={onCancel} />
+          <RenewalRow
+            key={period.membership.id}
+            period={period}
+            onCancel={onCancel}
+            canCancel={!findSuccessor(detail.records.memberships, period.membership)}
+          />
         ))}
       </RowGroup>
     </Panel>
@@ -32,12 +37,13 @@ export function RenewalsPanel({ detail, onCancel }: RenewalsPanelProps) {
 
 interface RenewalRowProps extends Pick<RenewalsPanelProps, 'onCancel'> {
   period: StudentPeriod;
+  canCancel: boolean;
 }
 
-function RenewalRow({ period, onCancel }: RenewalRowProps) {
+function RenewalRow({ period, canCancel, onCancel }: RenewalRowProps) {
   const today = useToday();
   const canEdit = useAccess('students');
-  const { id } = period.membership;
+  const { id, changedFromId } = period.membership;
   const dates = formatPeriod(period.membership, today);
   const actions = canEdit && (
     <>
@@ -47,16 +53,27 @@ function RenewalRow({ period, onCancel }: RenewalRowProps) {
         label={t('students:membership.editRenewal', { period: dates })}
         onPress={() => router.push(`/membership/${id}`)}
       />
-      <IconButton
-        variant="tinted"
-        tone="error"
-        icon={CalendarX}
-        label={t('students:membership.cancelRenewal', { period: dates })}
-        onPress={() => onCancel(id)}
-      />
+      {canCancel && (
+        <IconButton
+          variant="tinted"
+          tone="error"
+          icon={CalendarX}
+          label={t('students:membership.cancelRenewal', { period: dates })}
+          onPress={() => onCancel(id)}
+        />
+      )}
     </>
   );
-  return <ListRow title={dates} subtitle={describeBooking(period)} actions={actions} />;
+  return (
+    <ListRow
+      title={dates}
+      subtitle={joinDetails([
+        describeBooking(period),
+        changedFromId && t('students:history.planChanged'),
+      ])}
+      actions={actions}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ panel: { gap: 0, paddingBottom: 0 } });

@@ -1,11 +1,16 @@
-import { ChipGroup, OptionList, SectionLabel } from '../../components';
+import { ChipGroup, OptionList, SectionLabel, type Option } from '../../components';
 import { formatRupees } from '../../domain';
-import { listRefundModeOptions, t } from '../../i18n';
+import { t } from '../../i18n';
 import { PaymentDateField } from '../../shared/payments/PaymentDateField';
 import type { Settlement } from './useSettlement';
 
+interface SettlementFieldsProps {
+  settlement: Settlement;
+  modeOptions: readonly Option<Settlement['mode']>[];
+}
+
 /** Renders nothing when nothing was paid. */
-export function SettlementFields({ settlement }: { settlement: Settlement }) {
+export function SettlementFields({ settlement, modeOptions }: SettlementFieldsProps) {
   const { amountPaise, canVoid, kind, mode, paidOn, earliestDate, updateChoices } = settlement;
   if (amountPaise === 0) return null;
   const kinds = canVoid ? (['refund', 'void'] as const) : (['refund'] as const);
@@ -26,7 +31,7 @@ export function SettlementFields({ settlement }: { settlement: Settlement }) {
         <>
           <ChipGroup
             label={t('students:settlement.mode')}
-            options={listRefundModeOptions()}
+            options={modeOptions}
             value={mode}
             onChange={(value) => updateChoices({ mode: value })}
           />

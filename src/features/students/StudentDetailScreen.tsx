@@ -1,41 +1,23 @@
-import { router } from 'expo-router';
-import BadgePercent from 'lucide-react-native/icons/badge-percent';
-import { Fragment, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
 
-import {
-  Banner,
-  BottomSheet,
-  Button,
-  Columns,
-  DetailRow,
-  Footer,
-  Panel,
-  Screen,
-  StatTile,
-  SyncBanner,
-  Text,
-} from '../../components';
-import {
-  canCancelMembership,
-  formatMobile,
-  formatRupees,
-  getStudentDetail,
-  type Student,
-} from '../../domain';
-import { openCollectSheet, openRenewSheet, openWaiveSheet } from '../../hooks/studentSheets';
+import { Banner, BottomSheet, DetailRow, Panel, Screen, SyncBanner, Text } from '../../components';
+import { canCancelMembership, formatMobile, getStudentDetail, type Student } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
-import { spacing } from '../../theme';
 import { describeReminder } from '../messages/describeReminder';
 import { AttendancePanel } from '../attendance/AttendancePanel';
+import { PauseForm } from '../pauses/PauseForm';
+import { PausesPanel } from '../pauses/PausesPanel';
 import { CancelMembershipForm } from './CancelMembershipForm';
 import { MissingStudentScreen } from '../syncStatus/MissingStudentScreen';
 import { MembershipPanel } from './MembershipPanel';
+import { MoneyPanel } from './MoneyPanel';
 import { RenewalsPanel } from './RenewalsPanel';
+import { StudentFooter } from './StudentFooter';
 import { StudentHeader } from './StudentHeader';
 import { StudentHistory } from './StudentHistory';
 import { StudentMenu } from './StudentMenu';
+import { TermsPanel } from './TermsPanel';
 
 export function StudentDetailScreen({ studentId }: { studentId: string }) {
   const { today } = useLibrary();
@@ -43,6 +25,7 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
   const canEdit = useAccess('students');
   const hasFeeAccess = useAccess('fees');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isPauseOpen, setIsPauseOpen] = useState(false);
   const member = useMember();
   // The ids that the Cancel sheet offers; `null` while it is closed.
   const [offeredIds, setOfferedIds] = useState<string[] | null>(null);
@@ -51,38 +34,14 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
     return <MissingStudentScreen title={t('students:detail.title')} studentId={studentId} />;
   }
 
-  const { student, status, duePaise } = detail.summary;
+  const { summary } = detail;
+  const { student, status } = summary;
   const cancellablePeriods = detail.history.filter(({ membership }) =>
     canCancelMembership(member, detail.records.memberships, membership, today),
   );
   const cancellableIds = cancellablePeriods.map(({ membership }) => membership.id);
-  const canCollect = hasFeeAccess && duePaise > 0;
-  const canEnrol = canEdit && !student.isErased;
-  const footer = (canCollect || canEnrol) && (
-    <Footer>
-      {canCollect && (
-        <Button
-          variant={canEnrol ? 'outline' : 'accent'}
-          label={t('students:detail.collect', { amount: formatRupees(duePaise) })}
-          onPress={() => openCollectSheet({ studentId })}
-        />
-      )}
-      {canEnrol && status === 'left' && (
-        <Button
-          variant="accent"
-          label={t('students:detail.rejoin')}
-          onPress={() => router.push(`/student/${studentId}/rejoin`)}
-        />
-      )}
-      {canEnrol && status !== 'left' && (
-        <Button
-          variant="accent"
-          label={t('common:renew')}
-          onPress={() => openRenewSheet({ studentId })}
-        />
-      )}
-    </Footer>
-  );
+  const canPause = canEdit && (status === 'active' || status === 'expiring');
+  const openPauseSheet = canPause ? () => setIsPauseOpen(true) : undefined;
 
   return (
     <Screen
@@ -93,23 +52,17 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
           onMenuPress={() => setIsMenuOpen(true)}
         />
       }
-      footer={footer}
+      footer={
+        <StudentFooter summary={summary} onPause={summary.pause ? undefined : openPauseSheet} />
+      }
     >
       <SyncBanner />
       {student.isErased && <Banner message={t('students:detail.erased')} />}
       <MembershipPanel detail={detail} today={today} />
+      <PausesPanel detail={detail} />
       <RenewalsPanel detail={detail} onCancel={(membershipId) => setOfferedIds([membershipId])} />
-      {hasFeeAccess && <AmountTiles paidPaise={detail.paidPaise} duePaise={duePaise} />}
-      {canCollect && (
-        <Button
-          variant="text"
-          compact
-          icon={BadgePercent}
-          label={t('students:detail.waive', { amount: formatRupees(duePaise) })}
-          onPress={() => openWaiveSheet({ studentId })}
-          style={styles.waiveButton}
-        />
-      )}
+      {hasFeeAccess && <MoneyPanel detail={detail} />}
+      <TermsPanel detail={detail} />
       <ContactPanel student={student} />
       <AttendancePanel studentId={student.id} />
       <StudentHistory history={detail.history} today={today} hasFeeAccess={hasFeeAccess} />
@@ -118,6 +71,7 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
           detail={detail}
           isOpen={isMenuOpen}
           onClose={() => setIsMenuOpen(false)}
+          onPause={openPauseSheet}
           onCancelMembership={
             cancellableIds.length > 0 ? () => setOfferedIds(cancellableIds) : undefined
           }
@@ -132,27 +86,10 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
           onSaved={() => setOfferedIds(null)}
         />
       </BottomSheet>
+      <BottomSheet isOpen={isPauseOpen} onClose={() => setIsPauseOpen(false)}>
+        <PauseForm summary={summary} onSaved={() => setIsPauseOpen(false)} />
+      </BottomSheet>
     </Screen>
-  );
-}
-
-/** A longer amount does not fit in half the width of a 320 dp screen. */
-const MAX_COLUMN_AMOUNT_LENGTH = 8;
-
-function AmountTiles({ paidPaise, duePaise }: { paidPaise: number; duePaise: number }) {
-  const paidText = formatRupees(paidPaise);
-  const dueText = formatRupees(duePaise);
-  const Layout =
-    Math.max(paidText.length, dueText.length) > MAX_COLUMN_AMOUNT_LENGTH ? Fragment : Columns;
-  return (
-    <Layout>
-      <StatTile label={t('students:detail.paid')} value={paidText} />
-      <StatTile
-        label={t('students:detail.due')}
-        value={dueText}
-        tone={duePaise > 0 ? 'error' : 'default'}
-      />
-    </Layout>
   );
 }
 
@@ -171,7 +108,3 @@ function ContactPanel({ student: { altMobile, address, lastReminder } }: { stude
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  waiveButton: { alignSelf: 'flex-end', marginVertical: -spacing.md },
-});

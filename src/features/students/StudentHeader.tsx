@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Columns, Header, IconButton, StudentAvatar, Text } from '../../components';
+import { Header, IconButton, StudentAvatar, Text } from '../../components';
 import { formatMobile, joinDetails, type Student } from '../../domain';
 import { openContactSheet } from '../../hooks/studentSheets';
 import { formatFullDate, getStudentName, t } from '../../i18n';
@@ -29,22 +29,38 @@ export function StudentHeader({ student, canEdit, onMenuPress }: StudentHeaderPr
     <>
       <IconButton
         variant="header"
-        icon={Pencil}
-        label={t('students:detail.edit')}
-        onPress={() => router.push(`/student/${studentId}/edit`)}
+        icon={Phone}
+        label={t('common:call')}
+        onPress={() => openContactSheet({ studentId, channel: 'call' })}
       />
       <IconButton
         variant="header"
-        icon={EllipsisVertical}
-        label={t('students:detail.moreActions')}
-        onPress={onMenuPress}
+        icon={MessageCircle}
+        label={t('common:whatsApp')}
+        onPress={() => openContactSheet({ studentId, channel: 'whatsapp' })}
       />
+      {canEdit && (
+        <>
+          <IconButton
+            variant="header"
+            icon={Pencil}
+            label={t('students:detail.edit')}
+            onPress={() => router.push(`/student/${studentId}/edit`)}
+          />
+          <IconButton
+            variant="header"
+            icon={EllipsisVertical}
+            label={t('students:detail.moreActions')}
+            onPress={onMenuPress}
+          />
+        </>
+      )}
     </>
   );
   return (
-    <Header hasBackButton actions={canEdit && !isErased && actions}>
+    <Header hasBackButton actions={!isErased && actions}>
       <View style={styles.profile}>
-        <StudentAvatar student={student} size={64} />
+        <StudentAvatar student={student} size={56} />
         <View style={styles.texts}>
           <Text role="heading" variant={getNameVariant(name)} tone="onHeader">
             {name}
@@ -52,27 +68,12 @@ export function StudentHeader({ student, canEdit, onMenuPress }: StudentHeaderPr
           <Text variant="secondary" tone="onHeaderSecondary" selectable>
             {joinDetails([
               formatMobile(mobile),
+              student.exam,
               t('students:detail.joined', { date: formatFullDate(joinedOn) }),
             ])}
           </Text>
         </View>
       </View>
-      {!isErased && (
-        <Columns>
-          <Button
-            variant="onHeader"
-            icon={Phone}
-            label={t('common:call')}
-            onPress={() => openContactSheet({ studentId, channel: 'call' })}
-          />
-          <Button
-            variant="onHeader"
-            icon={MessageCircle}
-            label={t('common:whatsApp')}
-            onPress={() => openContactSheet({ studentId, channel: 'whatsapp' })}
-          />
-        </Columns>
-      )}
     </Header>
   );
 }

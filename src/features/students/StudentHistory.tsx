@@ -65,13 +65,15 @@ interface HistoryRowProps extends Omit<StudentHistoryProps, 'history'> {
 function HistoryRow({ entry, today, hasFeeAccess }: HistoryRowProps) {
   const { membership, invoice, invoiceState } = entry;
   const title = formatPeriod(membership, today);
-  // The row of the source shows the invoice that resumed days share with it.
-  const isResumed = membership.resumedFromId !== undefined;
-  if (!invoice || !invoiceState || !hasFeeAccess || isResumed) {
+  // The row of the source shows the invoice that resumed or changed days share with it.
+  const sharedNote =
+    (membership.resumedFromId && t('students:history.resumed')) ??
+    (membership.changedFromId && t('students:history.planChanged'));
+  if (!invoice || !invoiceState || !hasFeeAccess || sharedNote) {
     return (
       <ListRow
         title={title}
-        subtitle={joinDetails([describeBooking(entry), isResumed && t('students:history.resumed')])}
+        subtitle={joinDetails([describeBooking(entry), sharedNote])}
         trailing={membership.cancelledOn && <Badge label={t('students:history.cancelled')} />}
       >
         {isPendingSync(membership) && <PendingSyncBadge />}

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Eraser from 'lucide-react-native/icons/eraser';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Pause from 'lucide-react-native/icons/pause';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
@@ -14,11 +17,19 @@ import {
   useSnackbar,
   type SheetAction,
 } from '../../components';
-import { formatRupees, getExpectedMemberships, type StudentDetail } from '../../domain';
-import { useAccess } from '../../hooks/useLibrary';
+import {
+  countLockers,
+  formatRupees,
+  getExpectedMemberships,
+  type StudentDetail,
+} from '../../domain';
+import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { formatPeriod, getStudentName, t } from '../../i18n';
+import { GiveLockerForm } from '../lockers/GiveLockerForm';
+import { useLockerActions } from '../lockers/useLockerActions';
+import { ChangePlanForm } from '../pauses/ChangePlanForm';
 import { MarkLeftForm } from './MarkLeftForm';
 
 interface StudentMenuProps {
@@ -27,16 +38,28 @@ interface StudentMenuProps {
   onClose: () => void;
   /** Absent when the member can cancel none of the memberships. */
   onCancelMembership?: () => void;
+  /** Absent when the student has no days left to pause. */
+  onPause?: () => void;
 }
 
-export function StudentMenu({ detail, isOpen, onClose, onCancelMembership }: StudentMenuProps) {
+export function StudentMenu({
+  detail,
+  isOpen,
+  onClose,
+  onCancelMembership,
+  onPause,
+}: StudentMenuProps) {
   const { student, status, duePaise, currentMembership } = detail.summary;
   const today = useToday();
   const hasFeeAccess = useAccess('fees');
   const saveMutation = useSaveMutation();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
-  const [isMarkLeftOpen, setIsMarkLeftOpen] = useState(false);
+  const { returnLocker } = useLockerActions();
+  const hasLockers = useLibraryQuery(countLockers) > 0;
+  const [openSheet, setOpenSheet] = useState<'markLeft' | 'changePlan' | 'locker' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const { locker } = detail;
   const hasLeft = status === 'left';
   const studentId = student.id;
   const name = getStudentName(student);
@@ -48,7 +71,7 @@ export function StudentMenu({ detail, isOpen, onClose, onCancelMembership }: Stu
       message: t('students:delete.refusedMessage'),
       confirmLabel: t('students:menu.markLeft'),
     });
-    if (isConfirmed) setIsMarkLeftOpen(true);
+    if (isConfirmed) setOpenSheet('markLeft');
   }
 
   async function deleteStudent() {
@@ -90,6 +113,26 @@ export function StudentMenu({ detail, isOpen, onClose, onCancelMembership }: Stu
   }
 
   const actions: (SheetAction | false)[] = [
+    onPause !== undefined && { label: t('pauses:form.title'), icon: Pause, onPress: onPause },
+    hasFeeAccess &&
+      (status === 'active' || status === 'expiring') && {
+        label: t('pauses:change.title'),
+        description: t('pauses:change.description'),
+        icon: ArrowLeftRight,
+        onPress: () => setOpenSheet('changePlan'),
+      },
+    hasLockers &&
+      !hasLeft &&
+      locker === null && {
+        label: t('lockers:give.title'),
+        icon: KeyRound,
+        onPress: () => setOpenSheet('locker'),
+      },
+    locker !== null && {
+      label: t('lockers:return.named', { label: locker.label }),
+      icon: KeyRound,
+      onPress: () => returnLocker(locker, student),
+    },
     !hasLeft &&
       currentMembership !== null && {
         label: t('students:menu.editMembership'),
@@ -107,7 +150,7 @@ export function StudentMenu({ detail, isOpen, onClose, onCancelMembership }: Stu
       label: t('students:menu.markLeft'),
       description: t('students:menu.markLeft.description'),
       icon: DoorOpen,
-      onPress: () => setIsMarkLeftOpen(true),
+      onPress: () => setOpenSheet('markLeft'),
     },
     hasLeft && {
       label: t('students:menu.erase'),
@@ -129,8 +172,14 @@ export function StudentMenu({ detail, isOpen, onClose, onCancelMembership }: Stu
   return (
     <>
       <ActionSheet isOpen={isOpen} onClose={onClose} title={name} actions={actions} />
-      <BottomSheet isOpen={isMarkLeftOpen} onClose={() => setIsMarkLeftOpen(false)}>
-        <MarkLeftForm detail={detail} onSaved={() => setIsMarkLeftOpen(false)} />
+      <BottomSheet isOpen={openSheet === 'markLeft'} onClose={closeSheet}>
+        <MarkLeftForm detail={detail} onSaved={closeSheet} />
+      </BottomSheet>
+      <BottomSheet isOpen={openSheet === 'changePlan'} onClose={closeSheet}>
+        <ChangePlanForm summary={detail.summary} onSaved={closeSheet} />
+      </BottomSheet>
+      <BottomSheet isOpen={openSheet === 'locker'} onClose={closeSheet}>
+        <GiveLockerForm student={student} onSaved={closeSheet} />
       </BottomSheet>
     </>
   );

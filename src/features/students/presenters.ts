@@ -1,5 +1,6 @@
 import { formatRupees, type Cancellation, type STUDENT_MUTATIONS } from '../../domain';
 import { t } from '../../i18n';
+import { describeHeldSettlement, listSettledAmounts } from '../heldMoney/presenters';
 import { createFormCorrection, sumAmounts } from '../syncStatus/presenterParts';
 import type {
   Correction,
@@ -55,18 +56,21 @@ export const STUDENT_PRESENTERS: Presenters<typeof STUDENT_MUTATIONS> = {
   },
   markStudentLeft: {
     icon: 'student',
-    describeEntry: ({ waivers, cancellations = [] }, { name }) => ({
+    describeEntry: ({ waivers, cancellations = [], heldSettlement, lockerReturn }, { name }) => ({
       title: t('studentMutations:markStudentLeft.entry', { name }),
       details: [
         describeCancelledCount(cancellations.length),
         ...cancellations.map(describeSettlement),
+        ...(heldSettlement ? describeHeldSettlement(heldSettlement) : []),
         describeWaiver(sumAmounts(waivers)),
+        lockerReturn && t('lockers:return.done'),
       ],
     }),
     getActivityTitle: ({ name }) => t('studentMutations:markStudentLeft.activity', { name }),
-    listActivityDetails: ({ details: { recordCount, paidPaise, discountPaise } }) => [
+    listActivityDetails: ({ details: { recordCount, paidPaise, discountPaise, ...details } }) => [
       describeCancelledCount(recordCount),
       paidPaise && t('studentMutations:paymentsUndone', { amount: formatRupees(paidPaise) }),
+      ...listSettledAmounts({ ...details, paidPaise: details.amountPaise }),
       describeWaiver(discountPaise),
     ],
     findCorrection: findStudentLink,

@@ -23,11 +23,12 @@ export const STATUS_BADGE_TONES: Record<StudentStatus, StatusTone> = {
   left: 'neutral',
 };
 
-/** Ends 13 Jan, Ends today, 4 days late, Ended 5 Jan or Left 5 Jan */
+/** Ends 13 Jan, Ends today, 4 days late, Paused until 2 Jan, Ended 5 Jan or Left 5 Jan */
 export function describeEndDate(
-  { status, dateKey, lateDays }: StudentSummary,
+  { status, dateKey, lateDays, pause }: StudentSummary,
   today: LocalDate,
 ): string {
+  if (pause) return t('pauses:pausedUntil', { date: formatDate(pause.endDate, today) });
   if (lateDays > 0) return t('students:status.late', { count: lateDays });
   if (dateKey === '') return t('students:status.noMembership');
   if (dateKey === today) {
@@ -42,7 +43,7 @@ const MAX_PAST_DAY_COUNT = 30;
 
 /** Ends in 3 days, Ends tomorrow or Ended 2 days ago */
 export function describeTimeLeft(summary: StudentSummary, today: LocalDate): string {
-  if (summary.status === 'left' || summary.lateDays > 0 || summary.dateKey === '')
+  if (summary.status === 'left' || summary.pause || summary.lateDays > 0 || summary.dateKey === '')
     return describeEndDate(summary, today);
   const dayCount = countDaysBetween(today, summary.dateKey);
   if (dayCount === 0 || dayCount < -MAX_PAST_DAY_COUNT) return describeEndDate(summary, today);

@@ -24,7 +24,11 @@ interface SettlementChoices {
 }
 
 /** What becomes of the money that was paid for `cancelledPeriods`. */
-export function useSettlement(records: StudentRecords, cancelledPeriods: readonly StudentPeriod[]) {
+export function useSettlement(
+  records: StudentRecords,
+  cancelledPeriods: readonly StudentPeriod[],
+  { canKeepAsAdvance }: { canKeepAsAdvance: boolean },
+) {
   const today = useToday();
   const { generateId } = useServices();
   const [choices, setChoices] = useState<SettlementChoices>({});
@@ -33,7 +37,8 @@ export function useSettlement(records: StudentRecords, cancelledPeriods: readonl
   const refundable = invoices.flatMap(({ id }) => listRefundablePayments(records.payments, id));
   const canVoid = invoices.every((invoice) => canVoidInvoicePayments(invoice, records.payments));
   const kind = canVoid && choices.kind === 'void' ? 'void' : 'refund';
-  const mode = choices.mode ?? getRefundMode(refundable[0]?.payment);
+  const paidMode = getRefundMode(refundable[0]?.payment);
+  const mode = choices.mode ?? (paidMode === 'advance' && !canKeepAsAdvance ? 'cash' : paidMode);
   const earliestDate = refundable.map(({ payment }) => payment.paidOn).reduce(getLaterDate, '');
   const paidOn = getLaterDate(choices.paidOn ?? today, earliestDate);
 

@@ -7,6 +7,7 @@ export const PAUSE_DESCRIBERS: RejectionDescribers<PauseRejection> = {
   invalidPause: () => t('pauses:rejection.invalid', { limit: LIMITS.pauseDays }),
   pauseOutsideMembership: () => t('pauses:rejection.outsideMembership'),
   pauseBackdated: () => t('pauses:rejection.backdated'),
+  differenceAboveFee: () => t('pauses:rejection.differenceAboveFee'),
   pauseEnded: () => t('pauses:rejection.ended'),
   pauseOverlap: (period, { today }) =>
     t('pauses:rejection.overlap', { period: formatPeriod(period, today) }),

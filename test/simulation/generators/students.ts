@@ -1,10 +1,13 @@
 import {
-  buildWaivers,
+  buildLockerReturn,
   getExpectedMemberships,
   getExpectedStudent,
+  getStudentDetail,
   getStudentRecords,
   hasAccess,
   isUnreleased,
+  listUnstartedPeriods,
+  planDeparture,
   sumInvoiceDues,
   type Mutation,
 } from '../../../src/domain';
@@ -31,19 +34,21 @@ export function generateAdmission({ random, view, member, today }: UserContext):
 
 function generateDeparture(context: UserContext, studentId: string): Mutation {
   const { random, view, member, today } = context;
-  const records = getStudentRecords(view, studentId);
-  const unreleased = records.memberships.filter(isUnreleased);
-  const cancellations = unreleased
-    .filter(({ startDate }) => startDate > today && random.nextBoolean())
-    .map((membership) => generateCancellation(context, membership));
-  const isWaiving = cancellations.length === 0 && hasAccess(member, 'fees') && random.nextBoolean();
+  const detail = getStudentDetail(view, today, studentId);
+  const periods = listUnstartedPeriods(detail, today).filter(() => random.nextBoolean());
+  const hasFeeAccess = hasAccess(member, 'fees');
+  const choice = hasFeeAccess ? random.pickItem(['return', 'keep', 'hold'] as const) : 'hold';
+  const { heldSettlement, remainingDues } = planDeparture(detail, periods, choice);
+  const tender = { id: random.generateId(), mode: 'cash', paidOn: today, note: '' } as const;
   return {
     type: 'markStudentLeft',
     input: {
       studentId,
-      expectedMemberships: getExpectedMemberships(unreleased),
-      cancellations,
-      waivers: isWaiving ? buildWaivers(records.invoices) : [],
+      expectedMemberships: getExpectedMemberships(detail.records.memberships.filter(isUnreleased)),
+      cancellations: periods.map(({ membership }) => generateCancellation(context, membership)),
+      waivers: hasFeeAccess && random.nextBoolean() ? remainingDues : [],
+      ...(heldSettlement && { heldSettlement: { ...heldSettlement, ...tender } }),
+      ...(detail.locker && { lockerReturn: buildLockerReturn(detail.locker) }),
     },
   };
 }

@@ -1,0 +1,37 @@
+import { Banner } from '../../components';
+import type { Rejected, SchedulePreview } from '../../domain';
+import { useLibrary } from '../../hooks/useLibrary';
+import { describeRejection } from '../../i18n';
+import { OtherSeatField } from './OtherSeatField';
+import { SchedulePanel } from './SchedulePanel';
+
+interface ScheduleOutcomeProps {
+  preview: SchedulePreview | Rejected;
+  seatId: string | null;
+  onSeatChange: (seatId: string) => void;
+}
+
+export function canSaveSchedule({ preview, seatId }: Omit<ScheduleOutcomeProps, 'onSeatChange'>) {
+  return preview.isAccepted && (preview.obstacle === null || seatId !== null);
+}
+
+export function ScheduleOutcome({ preview, seatId, onSeatChange }: ScheduleOutcomeProps) {
+  const { view, today } = useLibrary();
+  if (!preview.isAccepted) {
+    return <Banner tone="error" message={describeRejection(preview.rejection, view, today)} />;
+  }
+  const { obstacle, seatRequest } = preview;
+  return (
+    <>
+      {obstacle && seatRequest && (
+        <OtherSeatField
+          obstacle={obstacle}
+          request={seatRequest}
+          seatId={seatId}
+          onChange={onSeatChange}
+        />
+      )}
+      <SchedulePanel preview={preview} />
+    </>
+  );
+}

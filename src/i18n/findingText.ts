@@ -25,7 +25,12 @@ function formatValue(value: FindingValue | null, today: LocalDate): string {
 /** What was done, and the sentence that holds the old and new values. */
 export function describeFinding({ kind, previous, next }: Finding, today: LocalDate) {
   const values = { previous: formatValue(previous, today), next: formatValue(next, today) };
-  return { title: t(`review:title.${kind}`), change: describeChange(kind, values) };
+  const title = t(`review:title.${kind}`);
+  if (kind === 'pause' && next?.period && next.date) {
+    const dates = { period: formatPeriod(next.period, today), next: formatDate(next.date, today) };
+    return { title, change: t('review:change.pause', { ...values, ...dates }) };
+  }
+  return { title, change: describeChange(kind, values) };
 }
 
 function describeChange(kind: Finding['kind'], values: { previous: string; next: string }): string {

@@ -1,3 +1,4 @@
+import { getClosingAlerts } from '../closings/closingHistory';
 import { canReadCollection } from '../collections';
 import { getMonthPeriod, type LocalDate } from '../common/dates';
 import { hasAccess, type Member } from '../library/library';
@@ -5,7 +6,7 @@ import { countOpenReviews } from '../review/reviewList';
 import type { SeatMap } from '../seats/seatMap';
 import type { LibraryView } from '../view/LibraryView';
 import { getHomeFigures } from './homeFigures';
-import { calculateProfit } from './totals';
+import { getTodayCollections } from './todayFigures';
 
 /** A figure is `null` when the member cannot read it, or the view is too old to state it. */
 export interface LibraryFigures {
@@ -28,6 +29,11 @@ function calculateOccupancy({ shiftCounts, activeSeatCount }: SeatMap): number |
   return takenCount / (activeSeatCount * shiftCounts.length);
 }
 
+function findUnclosedDate(view: LibraryView, today: LocalDate): LocalDate | null {
+  const dates = getClosingAlerts(view, today).overdueDrawers.map(({ sinceDate }) => sinceDate);
+  return dates.sort()[0] ?? null;
+}
+
 /** Home's figures for the list of libraries. `view` holds the server's state of `syncedOn`. */
 export function getLibraryFigures(
   view: LibraryView,
@@ -40,14 +46,12 @@ export function getLibraryFigures(
   const hasMonth = canSeeCollections && syncedOn >= getMonthPeriod(today).startDate;
   return {
     address: view.library.address,
-    todayPaise: hasToday
-      ? calculateProfit(view, { startDate: today, endDate: today }).collections.totalPaise
-      : null,
+    todayPaise: hasToday ? getTodayCollections(view, today, null).totalPaise : null,
     monthPaise: hasMonth ? month.collections.totalPaise : null,
     duePaise: hasAccess(member, 'fees') ? roster.totalDuePaise : null,
     occupancy: canReadCollection(member, 'memberships') ? calculateOccupancy(seatMap) : null,
     reviewCount: countOpenReviews(view),
-    unclosedSince: null,
+    unclosedSince: hasToday ? findUnclosedDate(view, today) : null,
   };
 }
 

@@ -22,7 +22,7 @@ export interface PlanningFigures {
 }
 
 function getContinuedId(membership: Membership): string | undefined {
-  return membership.resumedFromId;
+  return membership.resumedFromId ?? membership.changedFromId;
 }
 
 /** One flag for each sale that ended in `period`. A sale can consist of several memberships. */

@@ -3,6 +3,7 @@ import { createRecordReader, type RecordSource } from '../mutations/recordReader
 import type { RecordChange } from '../records';
 import { readMutationDiff } from './mutationDiff';
 import type { Finding } from './records';
+import { CLOSING_RULES } from './rules/closingRules';
 import { EXPENSE_RULES } from './rules/expenseRules';
 import { INVOICE_RULES } from './rules/invoiceRules';
 import { MEMBERSHIP_RULES } from './rules/membershipRules';
@@ -15,6 +16,7 @@ const REVIEW_RULES = [
   ...PRICE_RULES,
   ...MEMBERSHIP_RULES,
   ...EXPENSE_RULES,
+  ...CLOSING_RULES,
 ];
 
 /**

@@ -20,6 +20,7 @@ export type FindingKind =
   | 'feeBelowPlan'
   | 'agreedPrice'
   | 'loweredPlanPrice'
+  | 'loweredLockerPrice'
   | 'unbilledUpgrade'
   | 'addedDays'
   | 'pause'

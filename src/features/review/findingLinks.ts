@@ -6,7 +6,8 @@ const RECORD_LINKS: Partial<Record<FindingKind, (recordId: string) => string>> =
   expenseEdit: (recordId) => `/expense?expenseId=${recordId}`,
   expenseDeletion: () => '/expenses',
   loweredPlanPrice: () => '/plans',
-  shortClosing: () => '/cash-summary',
+  loweredLockerPrice: () => '/lockers',
+  shortClosing: (recordId) => `/closing/${recordId}`,
 };
 
 export function getFindingHref({ kind, recordId }: Finding, student: ReviewItemRow['student']) {

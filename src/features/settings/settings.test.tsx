@@ -30,6 +30,24 @@ describe('Settings', () => {
     expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
   });
 
+  test('the error log is shared without the text of an error', async () => {
+    const { services } = await renderOwnerApp('/settings');
+    await services.errorLog.addError('send', new RangeError('Priya Sharma'));
+
+    await pressControl(/^Share error log/);
+
+    await waitFor(() => expect(services.sharing.sharedTexts).toHaveLength(1));
+    expect(services.sharing.sharedTexts[0]).toMatch(/^Baithak 1\.0\.0 .*\n.* send: RangeError/);
+  });
+
+  test('the privacy policy opens at its configured address', async () => {
+    const { services } = await renderOwnerApp('/settings');
+
+    await pressControl('Privacy policy');
+
+    expect(services.links.openedUrls).toEqual(['https://example.com/privacy']);
+  });
+
   test('signing out removes the students from the phone', async () => {
     const app = await renderOwnerApp('/settings');
     await waitFor(async () => expect(await readStoredText(app.services)).toContain('Priya Sharma'));

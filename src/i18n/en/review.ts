@@ -58,4 +58,6 @@ export const review = {
   activity_other: 'Changed the tick of {{count}} entries to review',
   'sheet.staff': 'Done by',
   'sheet.change': 'Change',
+  'title.loweredLockerPrice': 'Locker price lowered',
+  'change.pause': '{{period}} · last day {{previous}} → {{next}}',
 } as const;

@@ -59,4 +59,6 @@ export const review: Translation<'review'> = {
   activity_other: 'जाँच की {{count}} एंट्री का टिक बदला',
   'sheet.staff': 'किसने किया',
   'sheet.change': 'बदलाव',
+  'title.loweredLockerPrice': 'लॉकर का दाम घटाया',
+  'change.pause': '{{period}} · आखिरी दिन {{previous}} → {{next}}',
 };

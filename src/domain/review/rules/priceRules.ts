@@ -1,4 +1,4 @@
-import { splitInvoiceAmount } from '../../billing/invoices';
+import { listInvoiceLines, type InvoiceLine } from '../../billing/invoiceLines';
 import type { Invoice } from '../../billing/records';
 import type { Membership } from '../../memberships/records';
 import { readSaleTerms } from '../../memberships/saleChecks';
@@ -8,6 +8,8 @@ import type { Student } from '../../students/records';
 import { createFinding, findDecrease, type MutationDiff, type ReviewRule } from '../mutationDiff';
 import type { Finding } from '../records';
 
+const QUOTED_LINE_KINDS: InvoiceLine['kind'][] = ['fee', 'registration', 'locker'];
+
 /** An agreed price is reviewed when it is set, and not again at each renewal. */
 async function findLowFee(diff: MutationDiff, invoice: Invoice): Promise<Finding[]> {
   const membership = diff.listCreated('memberships').find(({ id }) => id === invoice.membershipId);
@@ -15,9 +17,11 @@ async function findLowFee(diff: MutationDiff, invoice: Invoice): Promise<Finding
   if (!membership || !plan) return [];
   const quote = quoteSale(await readSaleTerms(diff.recordReader, membership, plan), membership);
   const isFirstAdmission = diff.listCreated('students').length > 0;
-  const expectedPaise = quote.feePaise + (isFirstAdmission ? plan.registrationFeePaise : 0);
-  const { feePaise, registrationFeePaise } = splitInvoiceAmount(invoice);
-  return findDecrease('feeBelowPlan', invoice, expectedPaise, feePaise + registrationFeePaise);
+  const expectedPaise = quote.totalPaise + (isFirstAdmission ? plan.registrationFeePaise : 0);
+  const billedPaise = listInvoiceLines(invoice)
+    .filter(({ kind }) => QUOTED_LINE_KINDS.includes(kind))
+    .reduce((sum, { amountPaise }) => sum + amountPaise, 0);
+  return findDecrease('feeBelowPlan', invoice, expectedPaise, billedPaise);
 }
 
 async function findLowFees(diff: MutationDiff): Promise<Finding[]> {
@@ -62,6 +66,14 @@ function findLoweredPlanPrices(diff: MutationDiff): Finding[] {
   });
 }
 
+function findLoweredLockerPrices(diff: MutationDiff): Finding[] {
+  return diff
+    .listUpdated('lockers')
+    .flatMap(({ previous, next }) =>
+      findDecrease('loweredLockerPrice', next, previous.pricePaise, next.pricePaise),
+    );
+}
+
 async function readPricePaise({ recordReader }: MutationDiff, { planId, shiftIds }: Membership) {
   const plan = await recordReader.getRecord('plans', planId);
   return (plan && getPlanPricePaise(plan, shiftIds)) ?? 0;
@@ -88,5 +100,6 @@ export const PRICE_RULES: ReviewRule[] = [
   findLowFees,
   findLowAgreedPrices,
   findLoweredPlanPrices,
+  findLoweredLockerPrices,
   findUnbilledUpgrades,
 ];

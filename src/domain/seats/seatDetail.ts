@@ -1,4 +1,5 @@
 import { type LocalDate } from '../common/dates';
+import { listTrialsBySeat, type Enquiry } from '../enquiries';
 import { type StudentStatus } from '../memberships/memberships';
 import { isUsedByMembership } from '../plans/planCatalogue';
 import { getStudentRoster, type StudentSummary } from '../students/studentRoster';
@@ -15,6 +16,7 @@ export interface SeatDetail {
   laterBookings: readonly SeatHolder[];
   /** Students whose last membership ended here within `expiringDays` or the grace, and who may renew. */
   recentHolders: readonly SeatHolder[];
+  trials: readonly Enquiry[];
   /** What can be assigned today. `null` is the full day, and comes first. */
   freeShiftIds: readonly (string | null)[];
   /** No membership refers to the seat, past ones included. */
@@ -46,6 +48,7 @@ export function getSeatDetail(
     occupants: listSeatHolders(view, roster, summary.occupants),
     laterBookings: listSeatHolders(view, roster, summary.laterBookings),
     recentHolders: listSeatHolders(view, roster, recentMemberships),
+    trials: listTrialsBySeat(view, today).get(seatId) ?? [],
     freeShiftIds: summary.seat.isActive ? [...fullDay, ...freeShiftIds] : [],
     canDelete: summary.occupants.length === 0 && !isUsedByMembership(view, today, seatId),
   };

@@ -63,9 +63,11 @@ export function RoundActionRow({ action }: { action: RoundAction }) {
       actions={<ActionButton action={action} />}
       onPress={() => router.push(`/student/${student.id}`)}
     >
-      {seatLabel !== '' && <Text variant="secondary">{`${seatLabel} ·`}</Text>}
-      <Text variant="secondaryStrong" tone={action.kind === 'notSeen' ? 'warning' : 'error'}>
-        {describeAction(action)}
+      <Text variant="secondary">
+        {seatLabel !== '' && `${seatLabel} · `}
+        <Text variant="secondaryStrong" tone={action.kind === 'notSeen' ? 'warning' : 'error'}>
+          {describeAction(action)}
+        </Text>
       </Text>
     </StudentListRow>
   );

@@ -54,7 +54,7 @@ export function SeatPicker({
   const [conflictMessage, setConflictMessage] = useState<string>();
 
   const floor = getFloor(view, floorId);
-  // A search covers every room, so its matches have no plan to stand on.
+  // A search covers every room.
   const isSearching = searchText.trim() !== '';
   const allOptions = isSearching
     ? searchSeats(options, searchText)
@@ -117,7 +117,7 @@ export function SeatPicker({
       </View>
       <View role="radiogroup" aria-label={t('seats:title')} style={styles.list}>
         <FloorPlan
-          layout={isSearching ? null : floor.room}
+          layout={isSearching || filter === 'free' ? null : floor.room}
           seats={matches.map(({ seat }) => seat)}
           tileRole="radio"
           resetKey={`${floor.id}/${filter}/${searchText}`}

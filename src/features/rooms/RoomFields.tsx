@@ -53,6 +53,15 @@ export function RoomFields({ control, draft, summary, onChange }: RoomFieldsProp
           {summary}
         </Text>
       </Panel>
+      <FormTextField
+        control={control}
+        name="labels"
+        label={t('rooms:field.seats')}
+        hint={t('rooms:field.seatsHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
       <SectionLabel>{t('rooms:field.aisles')}</SectionLabel>
       <ChipGroup
         label={t('rooms:field.aisles')}
@@ -66,15 +75,6 @@ export function RoomFields({ control, draft, summary, onChange }: RoomFieldsProp
         options={NUMBERINGS.map((value) => ({ value, label: t(`rooms:numbering.${value}`) }))}
         value={draft.numbering}
         onChange={(numbering) => onChange({ numbering })}
-      />
-      <FormTextField
-        control={control}
-        name="labels"
-        label={t('rooms:field.seats')}
-        hint={t('rooms:field.seatsHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="done"
       />
     </>
   );

@@ -14,7 +14,7 @@ import { getSeatTile } from './seatText';
 interface SeatCollectionProps {
   rows: readonly SeatRow[];
   isGrid: boolean;
-  /** `null` lays the grid out automatically. */
+  /** `null` lays the grid out automatically, which keeps the matches of a filter in view. */
   room: Room | null;
   /** While true, only occupied seats can be pressed. */
   isExchanging: boolean;

@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -18,6 +19,7 @@ import {
 } from '../../components';
 import {
   isPendingSync,
+  joinDetails,
   type SeatedMembership,
   type SeatDetail,
   type SeatHolder,
@@ -138,6 +140,17 @@ export function SeatDetailContent({
       {isPendingSync(seat) && <PendingSyncBadge />}
       {!seat.isActive && <Text tone="secondary">{t('seats:detail.inactiveNote')}</Text>}
       {occupants.map(renderHolder)}
+      {detail.trials.map(({ id, name, shiftIds, trial }) => (
+        <ListRow
+          key={id}
+          icon={Hourglass}
+          title={t('floorPlan:trialOf', { name })}
+          subtitle={joinDetails([
+            getShiftNames(view, shiftIds),
+            trial && formatPeriod(trial, today),
+          ])}
+        />
+      ))}
       {laterBookings.length > 0 && <SectionLabel>{t('seats:detail.laterBookings')}</SectionLabel>}
       {laterBookings.map(renderBooking)}
       {recentHolders.length > 0 && <SectionLabel>{t('seats:detail.recentHolders')}</SectionLabel>}

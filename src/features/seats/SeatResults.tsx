@@ -31,7 +31,7 @@ export function SeatResults({
 }: SeatResultsProps) {
   const layout = usePreferences((state) => state.seatLayout);
   const rows = useLibraryQuery(listSeatRows, shiftId);
-  // A search covers every room, so its matches have no plan to stand on.
+  // A search covers every room.
   const isSearching = searchText.trim() !== '';
   const floorSeatIds = new Set(floor.seats.map(({ id }) => id));
   const rowsByStatus = filterSeatRows(
@@ -60,7 +60,7 @@ export function SeatResults({
       <SeatCollection
         rows={rowsByStatus[status]}
         isGrid={layout === 'grid'}
-        room={isSearching ? null : floor.room}
+        room={isSearching || status !== 'all' ? null : floor.room}
         isExchanging={exchange !== null}
         selectedSeatId={exchange?.first?.seatId}
         filterKey={`${floor.id}/${shiftId}/${status}/${searchText}`}

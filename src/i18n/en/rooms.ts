@@ -34,7 +34,7 @@ export const rooms = {
   'hint.aisle': 'Tap a seat to add or remove the aisle on its left.',
   gapLabel: 'Gap in row {{row}}, column {{column}}',
   newCount: '{{seatCount}} new',
-  surplusCount: '{{seatCount}} do not fit',
+  surplusCount: '{{seatCount}} left over',
   noSeats: 'This room has no seats. Type their labels under Seats, such as B1–B20.',
   arrange: 'Gaps and swaps',
   addRow: 'Add a row',

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getListKey, screenListProps, SectionLabel } from '../../components';
@@ -36,7 +36,7 @@ interface FloorPlanProps {
   tileRole?: TileRole;
   /** For a plan on which the user taps neighbouring tiles in quick succession. */
   isRepeatable?: boolean;
-  /** The plan returns to its top when this changes. */
+  /** The plan returns to its first seat when this changes. */
   resetKey?: string;
   footer?: ReactElement;
   emptyState?: ReactElement;
@@ -62,7 +62,19 @@ export function FloorPlan({
   const tileStyles = useTileStyles();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const listRef = useScrollReset<PlanRow>(resetKey);
-  const [scrollStep, setScrollStep] = useState(0);
+  const scrollRef = useRef<ScrollView>(null);
+  const [scroll, setScroll] = useState({ resetKey, step: 0 });
+  // A phone sends no scroll event when narrower content moves the offset.
+  if (scroll.resetKey !== resetKey) setScroll({ resetKey, step: 0 });
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: 0, animated: false });
+  }, [resetKey]);
+
+  function handleScroll(offset: number) {
+    const step = Math.round(offset / COLUMN_STEP_WIDTH);
+    if (step !== scroll.step) setScroll({ resetKey, step });
+  }
 
   const measures = {
     windowWidth,
@@ -81,7 +93,7 @@ export function FloorPlan({
   ];
 
   const isWide = seatGeometry.contentWidth > windowWidth;
-  const scrollOffset = isWide ? scrollStep * COLUMN_STEP_WIDTH : 0;
+  const scrollOffset = isWide ? scroll.step * COLUMN_STEP_WIDTH : 0;
 
   function renderCell(id: string | null, column: number, geometry: PlanGeometry) {
     const { tileWidth: width, tileHeight: height, columnOffsets } = geometry;
@@ -143,13 +155,12 @@ export function FloorPlan({
   // The list stays inside the scroll view at any width, so a new layout does not remount it.
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       scrollEnabled={isWide}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={50}
-      onScroll={({ nativeEvent }) =>
-        setScrollStep(Math.round(nativeEvent.contentOffset.x / COLUMN_STEP_WIDTH))
-      }
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.x)}
       style={styles.fill}
     >
       <View style={{ width: Math.max(windowWidth, seatGeometry.contentWidth) }}>{list}</View>

@@ -13,6 +13,7 @@ export interface TileContent {
   ariaLabel: string;
   isChecked?: boolean;
   isPendingSync?: boolean;
+  /** Dims a button. A free seat among checkboxes keeps its look, as a part of the room. */
   isDisabled?: boolean;
 }
 
@@ -58,7 +59,7 @@ export function PlanTile({
       style={[
         styles.tile,
         tileStyles[appearance],
-        isDisabled && styles.disabled,
+        isDisabled && role === 'button' && styles.dimmed,
         { left, width, height },
       ]}
     >
@@ -84,6 +85,6 @@ const styles = StyleSheet.create({
     paddingLeft: 3,
     paddingVertical: 3,
   },
-  disabled: { opacity: 0.35 },
+  dimmed: { opacity: 0.35 },
   mark: { position: 'absolute', top: 1, right: 1 },
 });

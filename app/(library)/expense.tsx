@@ -5,10 +5,20 @@ import { ExpenseFormScreen } from '../../src/features/expenses/ExpenseFormScreen
 import { t } from '../../src/i18n';
 
 export default function ExpenseRoute() {
-  const { expenseId, correct } = useLocalSearchParams<{ expenseId?: string; correct?: string }>();
+  const { expenseId, correct, billId, month } = useLocalSearchParams<{
+    expenseId?: string;
+    correct?: string;
+    billId?: string;
+    month?: string;
+  }>();
   return (
     <LibraryGate title={t('expenses:form.title')} requirement="expenses" skeletonShape="panel">
-      <ExpenseFormScreen expenseId={expenseId} correctedMutationId={correct} />
+      <ExpenseFormScreen
+        expenseId={expenseId}
+        correctedMutationId={correct}
+        billId={billId}
+        month={month}
+      />
     </LibraryGate>
   );
 }

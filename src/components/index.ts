@@ -20,6 +20,7 @@ export { Figure, StatTile } from './display/Figure';
 export { IconTile, ListRow } from './display/ListRow';
 export { MenuRow } from './display/MenuRow';
 export { Panel } from './display/Panel';
+export { PanelLink } from './display/PanelLink';
 export { ProgressBar } from './display/ProgressBar';
 export { RowGroup } from './display/RowGroup';
 export { SectionLabel } from './display/SectionLabel';

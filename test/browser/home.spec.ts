@@ -1,10 +1,17 @@
 import { expect, openLibrary, test } from '../support/browser';
 
-const DEFAULT_CARD_LABELS = ['Seats today', 'Students', 'Fees', /so far$/, 'Follow up today'];
+const DEFAULT_CARD_LABELS = [
+  'Today',
+  'Follow up today',
+  'Seats today',
+  'Students',
+  'Fees',
+  /so far$/,
+];
 
 function getCardLabels(page) {
   return page.getByRole('heading', {
-    name: /^(Seats today|Students|Fees|.* so far|Follow up today)$/,
+    name: /^(Today|Seats today|Students|Fees|.* so far|Follow up today)$/,
   });
 }
 
@@ -42,7 +49,7 @@ test('dragging a card by its handle reorders Home', async ({ page, library }) =>
   await library.admitStudent();
   await openLibrary(page, library);
   await page.getByRole('button', { name: 'Customise' }).click();
-  const handleBox = await page.getByTestId('drag-seats').boundingBox();
+  const handleBox = await page.getByTestId('drag-today').boundingBox();
   const [x, y] = [handleBox.x + handleBox.width / 2, handleBox.y + handleBox.height / 2];
 
   await page.mouse.move(x, y);
@@ -51,7 +58,7 @@ test('dragging a card by its handle reorders Home', async ({ page, library }) =>
   await page.mouse.move(x, y + handleBox.height * 1.2, { steps: 20 });
   await page.mouse.up();
 
-  await expect(page.getByRole('button', { name: 'Move Students up' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Move Follow up today up' })).toBeDisabled();
 });
 
 test('switching library from the header shows only the other library', async ({

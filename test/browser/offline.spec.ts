@@ -11,6 +11,7 @@ test('an offline admission survives a restart and syncs as one student, payment 
   await page.goto('/');
   await expect(page.getByText('Offline · 1 change saved on this phone')).toBeVisible();
   await goOnline(page);
+  await page.getByRole('tab', { name: 'More' }).click();
   await expect(page.getByText('All changes synced')).toBeVisible();
 
   expect(await library.listRecords('students')).toMatchObject([{ name: 'Anjali Mishra' }]);

@@ -17,11 +17,13 @@ import { MANAGER_ROLES, OUTSIDER_ROLES, seedRoles } from './support/roles';
 const CATALOGUE = ['shifts', 'seats', 'rooms', 'plans', 'templates'];
 const ROSTER = ['students', 'memberships', 'attendance'];
 const LEDGER = ['invoices', 'payments'];
+const SPENDING = ['expenses', 'deletedExpenses', 'monthlyBills'];
 const ALL_COLLECTIONS = [
   ...CATALOGUE,
   ...ROSTER,
   ...LEDGER,
-  'expenses',
+  ...SPENDING,
+  'closings',
   'members',
   'invites',
   'mutations',
@@ -42,8 +44,8 @@ const READABLE_COLLECTIONS = Object.entries({
   seats: [...CATALOGUE, ...ROSTER],
   reports: [...CATALOGUE, ...ROSTER],
   fees: [...CATALOGUE, ...ROSTER, ...LEDGER],
-  expenses: [...CATALOGUE, 'expenses'],
-  finance_view: [...CATALOGUE, ...ROSTER, ...LEDGER, 'expenses'],
+  expenses: [...CATALOGUE, ...SPENDING],
+  finance_view: [...CATALOGUE, ...ROSTER, ...LEDGER, ...SPENDING, 'closings'],
   owner: ALL_COLLECTIONS,
 });
 

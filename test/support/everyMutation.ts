@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addDaysToDate, getMembershipFields, type Mutation } from '../../src/domain';
+import { listCashMutations } from './cashMutations';
 import { listEnquiryMutations } from './enquiryMutations';
 import { listHallMutations } from './hallMutations';
 import {
@@ -160,6 +161,7 @@ function listStudentMutations(library: SeededLibrary): Mutation[] {
 export function listEveryMutation(library: SeededLibrary): Mutation[] {
   return [
     ...listCatalogueMutations(library),
+    ...listCashMutations(library),
     ...listHallMutations(library),
     ...listEnquiryMutations(library),
     ...listStudentMutations(library),

@@ -1,10 +1,13 @@
+import { canReadCollection } from '../collections';
 import { addDaysToDate, type LocalDate } from '../common/dates';
+import { sumCash } from '../finance/drawerMovements';
 import type { DeletedExpense } from '../finance/records';
+import type { Member } from '../library/library';
 import type { LibraryView } from '../view/LibraryView';
 import { getClosingIndex, listClosableMovements } from './closingIndex';
 import { getCoverageKey } from './coverage';
 import { listOpenDrawers, type OpenDrawer } from './drawer';
-import { groupMovements, sumCash, type DrawerEntry } from './drawerEntries';
+import { groupMovements, type DrawerEntry } from './drawerEntries';
 import type { Closing } from './records';
 
 /** An entry whose cash in the records differs from what its closing expected. */
@@ -24,12 +27,16 @@ export interface ClosingDetail {
   isAwaitingConfirmation: boolean;
 }
 
+const CASH_COLLECTIONS = ['payments', 'expenses'] as const;
+
 function isAwaitingConfirmation(view: LibraryView, closing: Closing): boolean {
   const { closedBy, handedOverPaise, confirmation } = closing;
   return handedOverPaise > 0 && confirmation === null && closedBy !== view.library.ownerId;
 }
 
-function createDetailReader(view: LibraryView, today: LocalDate) {
+function createDetailReader(view: LibraryView, today: LocalDate, member: Member) {
+  // To a member who cannot read an entry, it would look as if it was never saved.
+  const isComparable = CASH_COLLECTIONS.every((name) => canReadCollection(member, name));
   const { closingsByKey } = getClosingIndex(view);
   const allEntries = groupMovements(listClosableMovements(view, today).flat());
   const entriesByKey = new Map(allEntries.map((entry) => [entry.coverageKey, entry]));
@@ -50,24 +57,26 @@ function createDetailReader(view: LibraryView, today: LocalDate) {
     return {
       closing,
       entries: compared.flatMap(({ entry }) => entry ?? []),
-      changedEntries: compared.filter((item) => item.closedCashPaise !== item.currentCashPaise),
+      changedEntries: compared.filter(
+        (item) => item.closedCashPaise !== item.currentCashPaise && (isComparable || item.entry),
+      ),
       isAwaitingConfirmation: isAwaitingConfirmation(view, closing),
     };
   };
 }
 
 /** Newest first. A member without `finance_view` has only their own. */
-export function listClosings(view: LibraryView, today: LocalDate): ClosingDetail[] {
-  return getClosingIndex(view).closings.map(createDetailReader(view, today));
+export function listClosings(view: LibraryView, today: LocalDate, member: Member): ClosingDetail[] {
+  return getClosingIndex(view).closings.map(createDetailReader(view, today, member));
 }
 
 export function getClosingDetail(
   view: LibraryView,
   today: LocalDate,
-  closingId: string,
+  { closingId, member }: { closingId: string; member: Member },
 ): ClosingDetail | undefined {
   const closing = view.getRecord('closings', closingId);
-  return closing && createDetailReader(view, today)(closing);
+  return closing && createDetailReader(view, today, member)(closing);
 }
 
 export interface ClosingAlerts {

@@ -1,14 +1,9 @@
-import { getEarlierDate, type LocalDate } from '../common/dates';
+import { getEarlierDate, getStartOfDayMs, type LocalDate } from '../common/dates';
 import type { DrawerMovement } from '../finance/drawerMovements';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
 import { getMovementCoverageKey } from './coverage';
-import {
-  getStartOfDayMs,
-  groupMovements,
-  listMovementTiers,
-  type DrawerEntry,
-} from './drawerEntries';
+import { groupMovements, listMovementTiers, type DrawerEntry } from './drawerEntries';
 import type { Closing } from './records';
 
 export interface ClosingIndex {

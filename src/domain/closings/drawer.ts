@@ -1,12 +1,12 @@
 import { PAYMENT_MODES } from '../billing/records';
 import { getEarlierDate, toLocalDate, type LocalDate } from '../common/dates';
 import { LIMITS } from '../common/limits';
-import { sumMovements } from '../finance/drawerMovements';
+import { sumCash, sumMovements } from '../finance/drawerMovements';
 import type { Mutation } from '../mutations/registry';
 import type { LibraryView } from '../view/LibraryView';
 import { getClosingIndex, getDrawerStartDate, listUnclosedEntries } from './closingIndex';
 import { getCoverageKey } from './coverage';
-import { sumCash, type DrawerEntry } from './drawerEntries';
+import type { DrawerEntry } from './drawerEntries';
 import {
   calculateKeptCash,
   CASH_KINDS,
@@ -20,6 +20,7 @@ import {
 export interface UnsavedCash {
   key: string;
   cashPaise: number;
+  recordedOn: LocalDate;
 }
 
 /** What a member's next closing covers. */
@@ -57,7 +58,7 @@ function buildContents(entries: DrawerEntry[], unsavedCash: UnsavedCash[]): Draw
   return {
     entries: entries
       .map((entry) => ({ key: entry.key, cashPaise: sumCash(entry.movements) }))
-      .concat(unsavedCash),
+      .concat(unsavedCash.map(({ key, cashPaise }) => ({ key, cashPaise }))),
     cashByKind: Object.fromEntries(kindEntries) as Record<CashKind, number>,
     cashlessTotals: listCashlessTotals(entries),
   };
@@ -73,14 +74,18 @@ export function getDrawer(
   const ownEntries = listUnclosedEntries(view, today).filter(
     ({ recordedBy }) => recordedBy === userId,
   );
+  const startDate = getDrawerStartDate(view, today, userId);
   const ownKeys = new Set(ownEntries.map(({ key }) => key));
   const uncountedCash = [...new Map(unsavedCash.map((cash) => [cash.key, cash])).values()].filter(
-    ({ key }) => !ownKeys.has(key) && !closingsByKey.has(getCoverageKey(userId, key)),
+    ({ key, recordedOn }) =>
+      recordedOn >= startDate &&
+      !ownKeys.has(key) &&
+      !closingsByKey.has(getCoverageKey(userId, key)),
   );
   const entries = ownEntries.slice(0, LIMITS.closingEntryCount - uncountedCash.length);
   return {
     lastClosing,
-    startDate: getDrawerStartDate(view, today, userId),
+    startDate,
     openingPaise: lastClosing ? calculateKeptCash(lastClosing) : 0,
     entries,
     contents: buildContents(entries, uncountedCash),

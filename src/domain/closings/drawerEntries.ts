@@ -1,8 +1,7 @@
-import { toDate, type LocalDate } from '../common/dates';
+import { getStartOfDayMs, type LocalDate } from '../common/dates';
 import {
   getExpenseMovement,
   getPaymentMovement,
-  sumMovements,
   type DrawerMovement,
 } from '../finance/drawerMovements';
 import type { Expense } from '../finance/records';
@@ -19,14 +18,6 @@ export interface DrawerEntry {
   /** When the money changed hands, whatever date the entry bears. */
   recordedAtMs: number;
   movements: [DrawerMovement, ...DrawerMovement[]];
-}
-
-export function getStartOfDayMs(date: LocalDate): number {
-  return toDate(date).setHours(0, 0, 0, 0);
-}
-
-export function sumCash(movements: readonly DrawerMovement[]): number {
-  return sumMovements(movements.filter(({ mode }) => mode === 'cash'));
 }
 
 function getRecordedAtMs(movement: DrawerMovement): number {

@@ -34,6 +34,10 @@ export function toDate(date: LocalDate): Date {
   );
 }
 
+export function getStartOfDayMs(date: LocalDate): number {
+  return toDate(date).setHours(0, 0, 0, 0);
+}
+
 export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(toDate(date), dayCount));
 }

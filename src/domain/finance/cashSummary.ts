@@ -4,6 +4,7 @@ import { compareTextIgnoringCase } from '../common/text';
 import { isPendingSync } from '../records';
 import type { LibraryView } from '../view/LibraryView';
 import { listRecordsBy } from '../view/recordIndexes';
+import { getPaymentMovement, sumCash, type DrawerMovement } from './drawerMovements';
 import type { Expense } from './records';
 import { createPaymentRow, type PaymentRow } from './reports';
 import { sumExpenses, sumPayments, type CollectionTotals } from './totals';
@@ -17,6 +18,8 @@ export interface StaffCashSummary {
   collections: CollectionTotals;
   cashReceivedPaise: number;
   cashRefundPaise: number;
+  /** Deposits and advances taken, less those returned. */
+  cashHeldPaise: number;
   cashExpensePaise: number;
   /** Negative when more cash was paid out than received. */
   cashBalancePaise: number;
@@ -38,17 +41,20 @@ function summarizeStaff(view: LibraryView, date: LocalDate, userId: string): Sta
     .filter(({ recordedBy, mode }) => recordedBy === userId && mode === 'cash')
     .sort((first, second) => first.recordedAtMs - second.recordedAtMs);
   const collections = sumPayments(payments);
-  const received = sumPayments(payments.filter(({ kind }) => kind === 'payment'));
+  const movements = payments.flatMap((payment) => getPaymentMovement(payment) ?? []);
+  const sumKinds = (...kinds: DrawerMovement['kind'][]) =>
+    sumCash(movements.filter(({ kind }) => kinds.includes(kind)));
   const cashExpensePaise = sumExpenses(cashExpenses).totalPaise;
   return {
     userId,
     paymentRows: payments.map((payment) => createPaymentRow(view, payment)),
     cashExpenses,
     collections,
-    cashReceivedPaise: received.paiseByMode.cash,
-    cashRefundPaise: received.paiseByMode.cash - collections.paiseByMode.cash,
+    cashReceivedPaise: sumKinds('payment'),
+    cashRefundPaise: Math.abs(sumKinds('refund')),
+    cashHeldPaise: sumKinds('deposit', 'advance', 'heldReturn'),
     cashExpensePaise,
-    cashBalancePaise: collections.paiseByMode.cash - cashExpensePaise,
+    cashBalancePaise: sumCash(movements) - cashExpensePaise,
     isPendingSync: payments.some(isPendingSync) || cashExpenses.some(isPendingSync),
   };
 }

@@ -65,3 +65,7 @@ export function sumMovements(movements: readonly DrawerMovement[]): number {
     0,
   );
 }
+
+export function sumCash(movements: readonly DrawerMovement[]): number {
+  return sumMovements(movements.filter(({ mode }) => mode === 'cash'));
+}

@@ -1,10 +1,10 @@
 import type { Payment } from '../billing/records';
-import { addDaysToDate, toDate, type LocalDate } from '../common/dates';
+import { addDaysToDate, getStartOfDayMs, type LocalDate } from '../common/dates';
 import type { Student } from '../students/records';
 import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
-import type { Expense } from './records';
+import type { DeletedExpense, Expense } from './records';
 
 interface OffDatePayment {
   /** `arrived`: the server received it on the day, over a day after the phone's time for it. */
@@ -16,19 +16,15 @@ interface OffDatePayment {
 }
 
 interface OffDateExpense {
-  action: 'entered' | 'edited';
+  action: 'entered' | 'edited' | 'deleted';
   userId: string;
-  expense: Expense;
+  expense: Expense & Partial<DeletedExpense>;
 }
 
-/** What staff did on one day that its totals do not show. */
+/** What concerns one day and is not in its totals. */
 export interface OffDateEntries {
   payments: OffDatePayment[];
   expenses: OffDateExpense[];
-}
-
-function getStartOfDayMs(date: LocalDate): number {
-  return toDate(date).setHours(0, 0, 0, 0);
 }
 
 /** Returns a test of whether an instant falls on `date` in this device's time zone. */
@@ -43,7 +39,8 @@ const listOffDatePayments = memoize((ledgers: readonly Ledger[], date: LocalDate
 
   function findAction(payment: Payment): Pick<OffDatePayment, 'action' | 'userId'> | null {
     const { voided, correctedBy, recordedBy } = payment;
-    if (voided?.date === date) return { action: 'voided', userId: voided.userId };
+    if (voided && (voided.date === date || payment.paidOn === date))
+      return { action: 'voided', userId: voided.userId };
     if (payment.paidOn === date) return null;
     const userId = correctedBy ?? recordedBy;
     if (isOnDate(payment.recordedAtMs))
@@ -75,7 +72,7 @@ const listOffDateExpenses = memoize((expenses: readonly Expense[], date: LocalDa
   return entries.sort((first, second) => first.expense.recordedAtMs - second.expense.recordedAtMs);
 });
 
-/** What was entered or edited on `date` for another date, and all that was voided on it. */
+/** What was entered or edited on `date` for another date, and the voids and deletions on or of it. */
 export function getOffDateEntries(
   view: LibraryView,
   _today: LocalDate,
@@ -85,5 +82,10 @@ export function getOffDateEntries(
     .listLedgerTiers()
     .flatMap((ledgers) => listOffDatePayments(ledgers, date))
     .sort((first, second) => first.payment.recordedAtMs - second.payment.recordedAtMs);
-  return { payments, expenses: listOffDateExpenses(view.listRecords('expenses'), date) };
+  const deletions = view
+    .listRecords('deletedExpenses')
+    .filter((expense) => expense.date === date || expense.deleted.date === date)
+    .map((expense) => ({ action: 'deleted' as const, userId: expense.deleted.userId, expense }));
+  const expenses = [...listOffDateExpenses(view.listRecords('expenses'), date), ...deletions];
+  return { payments, expenses };
 }

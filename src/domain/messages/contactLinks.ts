@@ -15,15 +15,18 @@ export function buildCallUrl({ countryCode, mobile }: PhoneNumber): string {
   return `tel:${countryCode}${mobile}`;
 }
 
-/** An empty `text` opens the chat with no message. */
+/** An empty `text` opens the chat with no message, and an empty `mobile` the list of chats. */
 export function buildWhatsAppUrls(
   { countryCode, mobile }: PhoneNumber,
   text: string,
 ): WhatsAppUrls {
-  const phone = `${countryCode.slice(1)}${mobile}`;
+  const phone = mobile === '' ? '' : `${countryCode.slice(1)}${mobile}`;
   const appUrl = `whatsapp://send?phone=${phone}`;
   const webUrl = `https://wa.me/${phone}`;
   if (text === '') return { appUrl, webUrl };
   const textParameter = `text=${encodeURIComponent(text)}`;
-  return { appUrl: `${appUrl}&${textParameter}`, webUrl: `${webUrl}?${textParameter}` };
+  return {
+    appUrl: phone === '' ? `whatsapp://send?${textParameter}` : `${appUrl}&${textParameter}`,
+    webUrl: `${webUrl}?${textParameter}`,
+  };
 }

@@ -9,7 +9,7 @@ import {
 import { compareText, compareTextIgnoringCase } from '../common/text';
 import type { ExpenseFields } from '../finance/records';
 import type { LibraryView } from '../view/LibraryView';
-import type { MonthlyBill } from './records';
+import type { MonthlyBill, MonthlyBillFields } from './records';
 
 /** One month of a bill that is neither recorded nor skipped. */
 export interface OpenBill {
@@ -62,7 +62,7 @@ export function sumBillsToCome(view: LibraryView, today: LocalDate, period: Peri
 }
 
 /** The expense that one tap records. */
-export function proposeBillExpense(bill: MonthlyBill, today: LocalDate): ExpenseFields {
+export function proposeBillExpense(bill: MonthlyBillFields, today: LocalDate): ExpenseFields {
   const { category, amountPaise, mode, name } = bill;
   return { category, amountPaise, mode, date: today, note: name };
 }

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 
 import {
@@ -5,6 +7,7 @@ import {
   EmptyState,
   Figure,
   Header,
+  IconButton,
   PeriodStepper,
   Screen,
   SyncBanner,
@@ -14,6 +17,7 @@ import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import { formatRelativeDate, t } from '../../i18n';
+import { DayClosingsPanel } from '../closings/DayClosingsPanel';
 import { OffDatePanel } from './OffDatePanel';
 import { StaffCashPanel } from './StaffCashPanel';
 
@@ -41,7 +45,18 @@ export function CashSummaryScreen() {
   return (
     <Screen
       header={
-        <Header title={t('cashSummary:title')} hasBackButton>
+        <Header
+          title={t('cashSummary:title')}
+          hasBackButton
+          actions={
+            <IconButton
+              variant="header"
+              icon={History}
+              label={t('closings:list.title')}
+              onPress={() => router.push('/closings')}
+            />
+          }
+        >
           <Columns>
             <Figure
               tone="onHeaderAccent"
@@ -70,6 +85,7 @@ export function CashSummaryScreen() {
       {staff.map((summary) => (
         <StaffCashPanel key={summary.userId} summary={summary} />
       ))}
+      <DayClosingsPanel date={date} />
       {hasOffDateEntries && <OffDatePanel entries={offDateEntries} />}
       {staff.length === 0 && !hasOffDateEntries && (
         <EmptyState

@@ -1,7 +1,13 @@
 import { StyleSheet } from 'react-native';
 
 import { Badge, ListRow, Panel, RowGroup, Text } from '../../components';
-import { formatRupees, joinDetails, type LocalDate, type OffDateEntries } from '../../domain';
+import {
+  formatRupees,
+  joinDetails,
+  type Attribution,
+  type LocalDate,
+  type OffDateEntries,
+} from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import {
   formatDate,
@@ -22,6 +28,11 @@ export function OffDatePanel({ entries }: { entries: OffDateEntries }) {
     return t('cashSummary:offDate.dated', { date: formatDate(date, today) });
   }
 
+  function describeRemoval(date: LocalDate, removed?: Attribution) {
+    if (!removed || removed.date === date) return '';
+    return t('cashSummary:offDate.removedOn', { date: formatDate(removed.date, today) });
+  }
+
   return (
     <Panel testID="off-date-entries" label={t('cashSummary:offDate.title')} style={styles.panel}>
       <Text variant="secondary">{t('cashSummary:offDate.explanation')}</Text>
@@ -33,6 +44,7 @@ export function OffDatePanel({ entries }: { entries: OffDateEntries }) {
             subtitle={joinDetails([
               formatPaymentMode(payment),
               describeDate(payment.paidOn),
+              describeRemoval(payment.paidOn, payment.voided),
               formatVoidReason(payment.voidReason ?? ''),
             ])}
             trailing={formatPaymentAmount(payment)}
@@ -47,11 +59,15 @@ export function OffDatePanel({ entries }: { entries: OffDateEntries }) {
           <ListRow
             key={expense.id}
             title={t(`common:expenseCategory.${expense.category}`)}
-            subtitle={joinDetails([getPaymentModeLabel(expense.mode), describeDate(expense.date)])}
+            subtitle={joinDetails([
+              getPaymentModeLabel(expense.mode),
+              describeDate(expense.date),
+              describeRemoval(expense.date, expense.deleted),
+            ])}
             trailing={formatRupees(-expense.amountPaise)}
           >
             <Badge
-              tone="warning"
+              tone={action === 'deleted' ? 'error' : 'warning'}
               label={t(`cashSummary:offDate.${action}`, { name: getStaffName(library, userId) })}
             />
           </ListRow>

@@ -51,6 +51,9 @@ export function StaffCashPanel({ summary }: { summary: StaffCashSummary }) {
         label={t('cashSummary:cashCollected')}
         value={formatRupees(summary.cashReceivedPaise)}
       />
+      {summary.cashHeldPaise !== 0 && (
+        <DetailRow label={t('cashSummary:cashHeld')} value={formatRupees(summary.cashHeldPaise)} />
+      )}
       {cashRefundPaise > 0 && (
         <DetailRow label={t('cashSummary:cashRefunds')} value={formatRupees(-cashRefundPaise)} />
       )}
@@ -92,7 +95,10 @@ function EntryList({ summary }: { summary: StaffCashSummary }) {
         <ListRow
           key={row.payment.id}
           title={row.studentName}
-          subtitle={`${formatPaymentMode(row.payment)} · ${formatReceiptNumber(row)}`}
+          subtitle={joinDetails([
+            formatPaymentMode(row.payment),
+            row.payment.invoiceId !== null && formatReceiptNumber(row),
+          ])}
           trailing={formatPaymentAmount(row.payment)}
         />
       ))}

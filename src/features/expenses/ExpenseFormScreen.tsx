@@ -22,13 +22,16 @@ import {
   useSnackbar,
 } from '../../components';
 import {
-  EXPENSE_CATEGORIES,
   getExpectedExpense,
   getExpense,
+  getMonthlyBill,
   pickChangedFields,
+  proposeBillExpense,
   type Expense,
   type ExpenseFields,
+  type LocalDate,
   type Mutation,
+  type OpenBill,
 } from '../../domain';
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -37,69 +40,95 @@ import { useLibrary } from '../../hooks/useLibrary';
 import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
 import { useServices } from '../../hooks/useServices';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
-import { formatDate, formatInstant, getStaffName, listPaymentModeOptions, t } from '../../i18n';
+import {
+  formatDate,
+  formatInstant,
+  formatMonth,
+  getStaffName,
+  listPaymentModeOptions,
+  t,
+} from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import {
   expenseFormSchema,
+  findAddedExpense,
   formatExpenseValues,
   getExpenseFormDefaults,
   type ExpenseFormValues,
 } from './expenseForm';
-import { CATEGORY_ICONS } from './ExpenseRow';
+import { listCategoryOptions } from './ExpenseRow';
 import { revealExpenseDate } from './useExpensePeriod';
-
-function listCategoryOptions() {
-  return EXPENSE_CATEGORIES.map((category) => ({
-    value: category,
-    label: t(`common:expenseCategory.${category}`),
-    icon: CATEGORY_ICONS[category],
-  }));
-}
 
 interface ExpenseFormScreenProps {
   expenseId?: string;
   correctedMutationId?: string;
+  /** With `month`, the monthly bill that the new expense pays. */
+  billId?: string;
+  month?: LocalDate;
 }
 
-export function ExpenseFormScreen({ expenseId, correctedMutationId }: ExpenseFormScreenProps) {
+export function ExpenseFormScreen({
+  expenseId,
+  correctedMutationId,
+  billId,
+  month,
+}: ExpenseFormScreenProps) {
   const rejectedEntry = useCorrectedEntry(correctedMutationId);
   const entry = rejectedEntry?.entry;
   const editedId = entry?.type === 'editExpense' ? entry.input.expenseId : expenseId;
   // A snapshot, so that a deletion on another phone does not discard what was typed.
   const { snapshot: expense, refreshSnapshot } = useQuerySnapshot(getExpense, editedId);
+  const { snapshot: bill } = useQuerySnapshot(getMonthlyBill, billId);
 
-  if ((editedId || correctedMutationId) && !expense && !rejectedEntry) {
+  if ((editedId || correctedMutationId || billId) && !expense && !rejectedEntry && !bill) {
     return <RecordNotFoundScreen title={t('expenses:form.editTitle')} recordName="Expense" />;
   }
   return (
-    <ExpenseForm expense={expense} rejectedEntry={rejectedEntry} onRejected={refreshSnapshot} />
+    <ExpenseForm
+      expense={expense}
+      rejectedEntry={rejectedEntry}
+      openBill={bill && month ? { bill, month } : undefined}
+      onRejected={refreshSnapshot}
+    />
   );
 }
 
 interface ExpenseFormProps {
   expense?: Expense;
   rejectedEntry?: RejectedEntry;
+  openBill?: Pick<OpenBill, 'bill' | 'month'>;
   /** Called when a save fails, which can mean that `expense` is out of date. */
   onRejected: () => void;
 }
 
-function ExpenseForm({ expense, rejectedEntry, onRejected }: ExpenseFormProps) {
+function ExpenseForm({ expense, rejectedEntry, openBill, onRejected }: ExpenseFormProps) {
   const { library, today } = useLibrary();
   const { generateId } = useServices();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
   const entry = rejectedEntry?.entry;
-  const [newId] = useState(() => (entry?.type === 'addExpense' ? entry.input.id : generateId()));
+  const [newId] = useState(() => findAddedExpense(entry)?.id ?? generateId());
   // Only what the user changed since the form opened is sent.
   const [openedExpense] = useState(expense);
   const { saveForm, saveError } = useFormSave(rejectedEntry);
   const form = useForm<ExpenseFormValues, unknown, ExpenseFields>({
     resolver: zodResolver(expenseFormSchema),
-    defaultValues: getExpenseFormDefaults(today, expense, entry),
+    defaultValues: getExpenseFormDefaults(
+      today,
+      expense ?? (openBill && proposeBillExpense(openBill.bill, today)),
+      entry,
+    ),
   });
   const { control, handleSubmit } = form;
   useDateRollover(form, 'date', !expense && !entry);
   const leaveScreen = useDiscardGuard(useFormState({ control }).isDirty);
+
+  function createAddition(fields: ExpenseFields): Mutation {
+    const input = { id: newId, ...fields };
+    if (!openBill) return { type: 'addExpense', input };
+    const { bill, month } = openBill;
+    return { type: 'recordMonthlyBill', input: { ...input, billId: bill.id, month } };
+  }
 
   async function saveExpense(fields: ExpenseFields) {
     const changes = openedExpense ? pickChangedFields(openedExpense, fields) : fields;
@@ -109,13 +138,13 @@ function ExpenseForm({ expense, rejectedEntry, onRejected }: ExpenseFormProps) {
           type: 'editExpense',
           input: { expenseId: expense.id, changes, expectedExpense: getExpectedExpense(expense) },
         }
-      : { type: 'addExpense', input: { id: newId, ...fields } };
+      : createAddition(fields);
     if (!(await saveForm(mutation))) return onRejected();
     revealExpenseDate(fields.date);
     showSnackbar({
       message: t('expenses:saved', formatExpenseValues(fields)),
       actions:
-        expense || entry
+        expense || entry || openBill
           ? []
           : [{ label: t('expenses:addAnother'), onPress: () => router.push('/expense') }],
     });
@@ -144,6 +173,13 @@ function ExpenseForm({ expense, rejectedEntry, onRejected }: ExpenseFormProps) {
       header={
         <Header
           title={expense ? t('expenses:form.editTitle') : t('expenses:form.addTitle')}
+          subtitle={
+            openBill &&
+            t('monthlyBills:recordingFor', {
+              name: openBill.bill.name,
+              month: formatMonth(openBill.month),
+            })
+          }
           hasBackButton
           actions={
             expense && (

@@ -9,6 +9,7 @@ import Zap from 'lucide-react-native/icons/zap';
 
 import { ListRow, PendingSyncBadge, type IconComponent } from '../../components';
 import {
+  EXPENSE_CATEGORIES,
   formatRupees,
   isPendingSync,
   joinDetails,
@@ -28,6 +29,14 @@ export const CATEGORY_ICONS: Record<ExpenseCategory, IconComponent> = {
   supplies: Package,
   other: Shapes,
 };
+
+export function listCategoryOptions() {
+  return EXPENSE_CATEGORIES.map((category) => ({
+    value: category,
+    label: t(`common:expenseCategory.${category}`),
+    icon: CATEGORY_ICONS[category],
+  }));
+}
 
 export function ExpenseRow({ expense }: { expense: Expense }) {
   const today = useToday();

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,19 +11,21 @@ import {
   Footer,
   getListKey,
   Header,
+  IconButton,
   Panel,
   Screen,
   screenListProps,
   SyncBanner,
   Text,
 } from '../../components';
-import { formatRupees, getExpenseList, type Expense } from '../../domain';
+import { formatRupees, getExpenseList, isDateInPeriod, type Expense } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
 import { listCategoryBreakdown, t } from '../../i18n';
 import { formatPeriodLabel } from '../../shared/periods/periodLabel';
 import { PeriodPicker } from '../../shared/periods/PeriodPicker';
 import { spacing } from '../../theme';
+import { OpenBillsPanel } from '../monthlyBills/OpenBillsPanel';
 import { BreakdownBars } from './BreakdownBars';
 import { ExpenseRow } from './ExpenseRow';
 import { useExpensePeriod } from './useExpensePeriod';
@@ -34,7 +37,8 @@ function renderExpense({ item }: { item: Expense }) {
 export function ExpensesScreen() {
   const { period, setPeriod } = useExpensePeriod();
   const { expenses, totals } = useLibraryQuery(getExpenseList, period);
-  const periodLabel = formatPeriodLabel(period, useToday());
+  const today = useToday();
+  const periodLabel = formatPeriodLabel(period, today);
   const spentText = t('expenses:spentIn', { period: periodLabel });
   const totalText = formatRupees(totals.totalPaise);
 
@@ -42,7 +46,18 @@ export function ExpensesScreen() {
     <Screen
       scrollable={false}
       header={
-        <Header title={t('expenses:title')} hasBackButton>
+        <Header
+          title={t('expenses:title')}
+          hasBackButton
+          actions={
+            <IconButton
+              variant="header"
+              icon={CalendarSync}
+              label={t('monthlyBills:title')}
+              onPress={() => router.push('/monthly-bills')}
+            />
+          }
+        >
           <PeriodPicker period={period} onChange={setPeriod} />
         </Header>
       }
@@ -68,6 +83,7 @@ export function ExpensesScreen() {
         ListHeaderComponent={
           <View style={styles.summary}>
             <SyncBanner />
+            {isDateInPeriod(today, period) && <OpenBillsPanel />}
             {expenses.length > 0 && (
               <Panel>
                 <View accessible role="group" aria-label={`${spentText}: ${totalText}`}>

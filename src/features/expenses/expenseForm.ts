@@ -6,7 +6,6 @@ import {
   formatRupees,
   getEarlierDate,
   positiveAmountTextSchema,
-  type Expense,
   type ExpenseFields,
   type LocalDate,
 } from '../../domain';
@@ -19,15 +18,20 @@ export const expenseFormSchema = expenseFieldsSchema.extend({
 
 export type ExpenseFormValues = z.input<typeof expenseFormSchema>;
 
+export function findAddedExpense(entry?: QueueEntry) {
+  const isAddition = entry?.type === 'addExpense' || entry?.type === 'recordMonthlyBill';
+  return isAddition ? entry.input : undefined;
+}
+
 /** What was typed in the corrected `entry` takes precedence over the stored `expense`. */
 export function getExpenseFormDefaults(
   today: LocalDate,
-  expense?: Expense,
+  expense?: ExpenseFields,
   entry?: QueueEntry,
 ): Partial<ExpenseFormValues> {
   const fields: Partial<ExpenseFields> = {
     ...expense,
-    ...(entry?.type === 'addExpense' && entry.input),
+    ...findAddedExpense(entry),
     ...(entry?.type === 'editExpense' && entry.input.changes),
   };
   const { amountPaise, category, mode = 'cash', date = today, note = '' } = fields;

@@ -1,43 +1,34 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  Divider,
   Icon,
-  ListRow,
   Panel,
+  PanelLink,
   Pressable,
-  RowGroup,
   StudentAvatar,
   Text,
+  useIsNarrowWindow,
 } from '../../components';
-import { listFollowUps, type FollowUp, type LocalDate } from '../../domain';
+import { listFollowUps, type FollowUp } from '../../domain';
 import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
 import { getStudentName, t } from '../../i18n';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { DueBadge } from '../students/DueBadge';
-import { describeTimeLeft, STATUS_TEXT_TONES } from '../students/studentStatusText';
+import { describeDue, describeTimeLeft, STATUS_TEXT_TONES } from '../students/studentStatusText';
 import { CollectButton, RenewButton } from './followUpButtons';
 
-const VISIBLE_ROW_COUNT = 3;
+const VISIBLE_ROW_COUNT = 2;
 
-/** Renders nothing for a member with neither `students` nor `fees`. */
 export function FollowUpCard() {
-  const today = useToday();
-  const canRenew = useAccess('students');
-  const canSeeDues = useAccess('fees');
-  const followUps = useLibraryQuery(listFollowUps, canSeeDues);
-  if (!canRenew && !canSeeDues) return null;
-
+  const followUps = useLibraryQuery(listFollowUps, useAccess('fees'));
   if (followUps.length === 0) {
     return (
       <Panel label={t('followUp:title')}>
-        <View style={styles.line}>
+        <View style={styles.row}>
           <Icon icon={CircleCheck} tone="success" />
-          <Text tone="secondary" style={styles.lineText}>
+          <Text tone="secondary" style={styles.fill}>
             {t('followUp:none')}
           </Text>
         </View>
@@ -45,71 +36,64 @@ export function FollowUpCard() {
     );
   }
 
+  const countText = t('common:studentCount', { count: followUps.length });
   return (
     <Panel
       label={t('followUp:title')}
-      trailing={t('common:studentCount', { count: followUps.length })}
+      style={styles.panel}
+      trailing={
+        <PanelLink
+          label={countText}
+          aria-label={`${t('followUp:seeAll')}, ${countText}`}
+          onPress={() => router.push('/follow-up')}
+        />
+      }
     >
-      <View style={styles.body}>
-        <RowGroup>
-          {followUps.slice(0, VISIBLE_ROW_COUNT).map(({ reason, summary }) => (
-            <FollowUpCardRow
-              key={summary.student.id}
-              reason={reason}
-              summary={summary}
-              today={today}
-              canRenew={canRenew}
-              canSeeDues={canSeeDues}
-            />
-          ))}
-        </RowGroup>
-        <Divider />
-        <Pressable onPress={() => router.push('/follow-up')} style={[styles.line, styles.link]}>
-          <Text variant="secondaryStrong" style={styles.lineText}>
-            {t('followUp:seeAll')}
-          </Text>
-          <Icon icon={ChevronRight} tone="secondary" size={16} />
-        </Pressable>
-      </View>
+      {followUps.slice(0, VISIBLE_ROW_COUNT).map((followUp) => (
+        <FollowUpCardRow key={followUp.summary.student.id} {...followUp} />
+      ))}
     </Panel>
   );
 }
 
-interface FollowUpCardRowProps extends FollowUp {
-  today: LocalDate;
-  canRenew: boolean;
-  canSeeDues: boolean;
-}
-
-function FollowUpCardRow({ reason, summary, today, canRenew, canSeeDues }: FollowUpCardRowProps) {
-  const { student, status, duePaise } = summary;
-
-  function renderAction() {
-    if (canRenew && reason !== 'feeDue') return <RenewButton student={student} />;
-    return canSeeDues && duePaise > 0 ? <CollectButton student={student} /> : null;
-  }
-
+function FollowUpCardRow({ reason, summary }: FollowUp) {
+  const { student, status, seatLabel, duePaise } = summary;
+  const today = useToday();
+  const isNarrow = useIsNarrowWindow();
+  const canRenew = useAccess('students') && reason !== 'feeDue';
+  const hasDue = useAccess('fees') && duePaise > 0;
+  const reasonTexts = [
+    ...(reason === 'feeDue' ? [] : [describeTimeLeft(summary, today)]),
+    ...(hasDue ? [describeDue(duePaise)] : []),
+  ];
   return (
-    <ListRow
-      title={getStudentName(student)}
-      leading={<StudentAvatar student={student} size={36} />}
-      actions={renderAction()}
-      onPress={() => router.push(`/student/${student.id}`)}
-    >
-      {reason !== 'feeDue' && (
-        <Text variant="secondary" tone={STATUS_TEXT_TONES[status]}>
-          {describeTimeLeft(summary, today)}
-        </Text>
-      )}
-      {canSeeDues && <DueBadge duePaise={duePaise} />}
-    </ListRow>
+    <View style={styles.row}>
+      <Pressable
+        onPress={() => router.push(`/student/${student.id}`)}
+        style={[styles.row, styles.fill, styles.target]}
+      >
+        {!isNarrow && <StudentAvatar student={student} size={40} />}
+        <View style={styles.fill}>
+          <Text variant="rowTitle" numberOfLines={1}>
+            {getStudentName(student)}
+          </Text>
+          <Text variant="secondary">
+            {seatLabel && `${seatLabel} · `}
+            <Text variant="secondaryStrong" tone={hasDue ? 'error' : STATUS_TEXT_TONES[status]}>
+              {reasonTexts.join(' · ')}
+            </Text>
+          </Text>
+        </View>
+      </Pressable>
+      {canRenew && <RenewButton student={student} />}
+      {!canRenew && hasDue && <CollectButton student={student} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The rows and the link bring their own vertical padding.
-  body: { marginTop: -spacing.sm, marginBottom: -spacing.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  lineText: { flex: 1 },
-  link: { minHeight: MIN_TOUCH_SIZE },
+  panel: { gap: spacing.xs, paddingBottom: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+  target: { minHeight: MIN_TOUCH_SIZE },
 });

@@ -8,8 +8,7 @@ import { Button, Columns, Header, IconButton, SearchField } from '../../componen
 import { useAccess, useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { useToday } from '../../hooks/useToday';
-import { formatWeekdayDate, t } from '../../i18n';
+import { t } from '../../i18n';
 import { useUnreadNoticeCount } from '../notices/useNotices';
 import { describeSyncStatus } from '../syncStatus/describeSyncStatus';
 
@@ -24,8 +23,9 @@ export function HomeHeader({ searchText, isSearching, onSearch }: HomeHeaderProp
   const member = useMember();
   const libraryName =
     useSyncState((state) => state.openLibrary?.view?.library.name) ?? member.libraryName;
-  const today = useToday();
   const syncStatus = useSyncStatus();
+  // `SyncBanner` reports every other state but the one in which all is well.
+  const hasUnsyncedChanges = syncStatus.pendingCount + syncStatus.otherPendingCount > 0;
   const unreadCount = useUnreadNoticeCount();
   const canAdmit = useAccess('students');
   const canCollect = useAccess('fees');
@@ -36,7 +36,7 @@ export function HomeHeader({ searchText, isSearching, onSearch }: HomeHeaderProp
       title={libraryName}
       titlePressLabel={t('home:switchLibrary', { library: libraryName })}
       onTitlePress={() => router.push('/libraries')}
-      subtitle={`${formatWeekdayDate(today)} · ${describeSyncStatus(syncStatus)}`}
+      subtitle={hasUnsyncedChanges ? describeSyncStatus(syncStatus) : undefined}
       actions={
         <>
           <IconButton

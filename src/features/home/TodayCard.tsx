@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { Figure, Panel, Text } from '../../components';
+import { Figure, Panel, PanelLink, Text } from '../../components';
 import { CASH_PERMISSIONS, formatRupees, getTodayCollections } from '../../domain';
 import { useAccess, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { ClosingAlertLines } from '../closings/ClosingAlertLines';
 import { ReviewLine } from '../review/ReviewLine';
-import { CardLink } from './CardLink';
 
 /** A member without `finance_view` sees only what they collected themselves. */
 function TodayFigures({ isOwnOnly }: { isOwnOnly: boolean }) {
@@ -45,7 +44,7 @@ export function TodayCard() {
       label={t('home:card.today.title')}
       trailing={
         canClose && (
-          <CardLink label={t('closings:title')} onPress={() => router.push('/close-day')} />
+          <PanelLink label={t('closings:title')} onPress={() => router.push('/close-day')} />
         )
       }
     >

@@ -31,12 +31,16 @@ function canSeeCard(member: Member, key: DashboardCardKey): boolean {
   }
 }
 
-/** The member's cards in their saved order. A card that `prefs` lacks is shown last. */
+/** The member's cards in their saved order. If `prefs` lacks Today it leads; any other is last. */
 export function listMemberCards(
   member: Member,
   prefs: DashboardPrefs | undefined,
 ): CardPreference[] {
   const savedCards = prefs?.cards.filter(({ key }) => DASHBOARD_CARD_KEYS.includes(key)) ?? [];
   const newCards = DEFAULT_CARDS.filter(({ key }) => !savedCards.some((card) => card.key === key));
-  return [...savedCards, ...newCards].filter(({ key }) => canSeeCard(member, key));
+  const leadingCards = newCards.filter(({ key }) => key === 'today');
+  const trailingCards = newCards.filter(({ key }) => key !== 'today');
+  return [...leadingCards, ...savedCards, ...trailingCards].filter(({ key }) =>
+    canSeeCard(member, key),
+  );
 }

@@ -6,6 +6,7 @@ import {
   formatInteger,
   formatRupees,
   getHomeFigures,
+  getMonthPeriod,
   STUDENT_STATUSES,
   type AccessRequirement,
   type StudentStatus,
@@ -14,6 +15,7 @@ import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
 import { formatMonthName, getShiftName, t } from '../../i18n';
 import { spacing, type Tone } from '../../theme';
+import { BillsToComeLine } from '../monthlyBills/BillsToComeLine';
 
 /** Returns a press handler for each link, or `undefined` when the member cannot open the screen. */
 function useLinkHandler(requirement: AccessRequirement) {
@@ -33,11 +35,15 @@ export function SeatsCard() {
         seatCount: activeSeatCount,
       })}
     >
-      {shiftCounts.map(({ shiftId, takenCount, freeCount }) => (
+      {shiftCounts.map(({ shiftId, takenCount, freeCount, unreservedCount }) => (
         <BarRow
           key={shiftId ?? 'fullDay'}
           label={getShiftName(view, shiftId)}
-          value={t('home:seats.shiftCounts', { takenCount, freeCount })}
+          value={
+            unreservedCount > 0
+              ? t('home:seats.shiftCountsUnreserved', { freeCount, unreservedCount })
+              : t('home:seats.shiftCounts', { takenCount, freeCount })
+          }
           valueWidth={124}
           fraction={takenCount / activeSeatCount}
           onPress={getLinkHandler(shiftId ? `/seats?shiftId=${shiftId}` : '/seats')}
@@ -129,6 +135,7 @@ export function ProfitCard() {
           onPress={() => router.navigate('/profit')}
         />
       </Columns>
+      <BillsToComeLine period={getMonthPeriod(today)} tone="warning" />
     </Panel>
   );
 }

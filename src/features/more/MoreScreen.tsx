@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
+import Calculator from 'lucide-react-native/icons/calculator';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -28,6 +29,7 @@ import {
 } from '../../components';
 import {
   calculateProfit,
+  CASH_PERMISSIONS,
   countCatalogueRecords,
   formatRupees,
   getMonthPeriod,
@@ -101,6 +103,12 @@ function LibrarySections() {
             href: '/profit',
             requirement: 'finance_view',
             value: profitText,
+          },
+          {
+            label: t('closings:title'),
+            icon: Calculator,
+            href: '/close-day',
+            requirement: CASH_PERMISSIONS,
           },
           {
             label: t('more:dailyCash'),

@@ -22,6 +22,7 @@ import { formatPeriodLabel } from '../../shared/periods/periodLabel';
 import { PeriodSheet } from '../../shared/periods/PeriodSheet';
 import { spacing } from '../../theme';
 import { BreakdownBars } from '../expenses/BreakdownBars';
+import { BillsToComeLine } from '../monthlyBills/BillsToComeLine';
 import { PlanningPanel } from './PlanningPanel';
 import { TrendPanel } from './TrendPanel';
 
@@ -68,6 +69,7 @@ export function ProfitScreen() {
               <Figure size="large" tone="onHeader" value={formatRupees(Math.abs(netProfitPaise))} />
               <ResultBadge netProfitPaise={netProfitPaise} />
             </View>
+            <BillsToComeLine period={period} tone="onHeaderAccent" />
           </View>
         </Header>
       }

@@ -40,6 +40,7 @@ test.each(PERMISSIONS)('a manager with only %s sees no other figure', async (per
     endDate: '2027-01-12',
   });
   await renderApp('/', { library, permissions: [permission] });
+  await act(async () => router.navigate('/more'));
   await screen.findByText(/All changes synced/);
 
   for (const href of ['/', '/more', ...listRoutesByPermission(ids)[permission]]) {

@@ -41,7 +41,6 @@ export const closings = {
   'confirmDifference.recount': 'Count again',
   'confirmDifference.confirm': 'Close anyway',
   showEntries: 'Show entries',
-  hideEntries: 'Hide entries',
   'entry.voided': 'Voided',
   'entry.deleted': 'Deleted',
   'entry.unsaved': 'An entry that was not saved',
@@ -89,4 +88,6 @@ export const closings = {
     '{{name}} counted this entry in the closing of {{date}}. Only the owner can change it now.',
   'rejection.handoverChanged': 'This handover was confirmed or changed on another phone.',
   'sheet.closedBy': 'Closed by',
+  entries: 'Entries',
+  showMoreEntries: 'Show more entries',
 } as const;

@@ -42,7 +42,6 @@ export const closings: Translation<'closings'> = {
   'confirmDifference.recount': 'फिर से गिनें',
   'confirmDifference.confirm': 'फिर भी बंद करें',
   showEntries: 'एंट्री देखें',
-  hideEntries: 'एंट्री छिपाएँ',
   'entry.voided': 'रद्द',
   'entry.deleted': 'हटाया गया',
   'entry.unsaved': 'एंट्री जो सेव नहीं हुई',
@@ -88,4 +87,6 @@ export const closings: Translation<'closings'> = {
     '{{name}} ने यह एंट्री {{date}} के हिसाब में गिनी है। अब इसे सिर्फ़ मालिक बदल सकते हैं।',
   'rejection.handoverChanged': 'इस रकम की पुष्टि दूसरे फ़ोन पर हुई या बदली गई है।',
   'sheet.closedBy': 'किसने किया',
+  entries: 'एंट्री',
+  showMoreEntries: 'और एंट्री देखें',
 };

@@ -1,12 +1,14 @@
 import type { Mutation } from '../../../src/domain';
 import { BILLING_GENERATORS } from './billing';
 import { CATALOGUE_GENERATORS } from './catalogue';
+import { CLOSING_GENERATORS } from './closings';
 import { ENQUIRY_GENERATORS } from './enquiries';
 import { FINANCE_GENERATORS } from './finance';
 import { HALL_GENERATORS } from './hall';
 import { HELD_MONEY_GENERATORS } from './heldMoney';
 import { LIBRARY_GENERATORS } from './library';
 import { MEMBERSHIP_GENERATORS } from './memberships';
+import { MONTHLY_BILL_GENERATORS } from './monthlyBills';
 import { REJECTED_PAYMENT_GENERATORS } from './rejectedPayments';
 import { REVIEW_GENERATORS } from './review';
 import { SEAT_GENERATORS } from './seats';
@@ -16,12 +18,14 @@ import type { UserContext } from './userContext';
 const GENERATORS = [
   ...BILLING_GENERATORS,
   ...CATALOGUE_GENERATORS,
+  ...CLOSING_GENERATORS,
   ...ENQUIRY_GENERATORS,
   ...FINANCE_GENERATORS,
   ...HELD_MONEY_GENERATORS,
   ...HALL_GENERATORS,
   ...LIBRARY_GENERATORS,
   ...MEMBERSHIP_GENERATORS,
+  ...MONTHLY_BILL_GENERATORS,
   ...REJECTED_PAYMENT_GENERATORS,
   ...REVIEW_GENERATORS,
   ...SEAT_GENERATORS,

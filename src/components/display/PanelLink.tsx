@@ -1,17 +1,19 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Pressable, Text } from '../../components';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { Icon } from '../primitives/Icon';
+import { Pressable } from '../primitives/Pressable';
+import { Text } from '../primitives/Text';
 
-interface CardLinkProps {
+interface PanelLinkProps {
   label: string;
   'aria-label'?: string;
   onPress: () => void;
 }
 
 /** The `trailing` element of a `Panel`. Its touch target reaches into the panel's padding. */
-export function CardLink({ label, onPress, 'aria-label': ariaLabel }: CardLinkProps) {
+export function PanelLink({ label, onPress, 'aria-label': ariaLabel }: PanelLinkProps) {
   return (
     <Pressable aria-label={ariaLabel ?? label} onPress={() => onPress()} style={styles.link}>
       <Text variant="secondary">{label}</Text>

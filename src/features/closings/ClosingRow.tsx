@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+
+import { Avatar, ListRow } from '../../components';
+import { formatRupees, joinDetails, type ClosingDetail } from '../../domain';
+import { useLibrary } from '../../hooks/useLibrary';
+import { formatInstant, getStaffName, t } from '../../i18n';
+import { ClosingBadges } from './ClosingBadges';
+
+export function ClosingRow({ detail }: { detail: ClosingDetail }) {
+  const { library, today } = useLibrary();
+  const { id, closedBy, closedAtMs, handedOverPaise } = detail.closing;
+  const name = getStaffName(library, closedBy);
+  return (
+    <ListRow
+      testID="closing-row"
+      title={name}
+      titleVariant="rowTitle"
+      leading={<Avatar id={closedBy} name={name} />}
+      subtitle={joinDetails([
+        formatInstant(closedAtMs, today),
+        t('closings:list.handed', { amount: formatRupees(handedOverPaise) }),
+      ])}
+      onPress={() => router.push(`/closing/${id}`)}
+    >
+      <ClosingBadges detail={detail} />
+    </ListRow>
+  );
+}

@@ -1,9 +1,10 @@
 import { LibraryGate } from '../../src/components';
 import { FollowUpScreen } from '../../src/features/followUp/FollowUpScreen';
+import { t } from '../../src/i18n';
 
 export default function FollowUpRoute() {
   return (
-    <LibraryGate title="Follow up today" dataScope="desk" requirement={['students', 'fees']}>
+    <LibraryGate title={t('followUp:title')} dataScope="desk" requirement={['students', 'fees']}>
       <FollowUpScreen />
     </LibraryGate>
   );

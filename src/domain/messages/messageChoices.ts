@@ -40,6 +40,7 @@ export type UnavailableReason =
   | 'notEnded'
   | 'alreadyEnded'
   | 'seatTaken'
+  | 'paused'
   | 'unknownPlaceholder';
 
 export interface MessageChoices {
@@ -112,8 +113,9 @@ function isSeatTakenAfterwards(
 function findUnavailableReason(
   { body, purpose }: Template,
   values: MessageValues,
-  { hasEnded, isSeatTaken }: { hasEnded: boolean; isSeatTaken: boolean },
+  { hasEnded, isSeatTaken, isPaused }: Record<'hasEnded' | 'isSeatTaken' | 'isPaused', boolean>,
 ): UnavailableReason | undefined {
+  if (isPaused && isReminderPurpose(purpose)) return 'paused';
   if (purpose === 'feeDue' && values.due === undefined) return 'due';
   if (purpose === 'feeDue' && values.due === 0) return 'nothingDue';
   if (purpose === 'expired' && !hasEnded) return 'notEnded';
@@ -149,6 +151,7 @@ export function getMessageChoices(
   const situation = {
     hasEnded: summary.status === 'expired' || summary.status === 'left',
     isSeatTaken: isSeatTakenAfterwards(view, today, summary),
+    isPaused: summary.pause !== null,
   };
   const choices: MessageChoices = { values, templates: [], unavailableTemplates: [] };
   for (const template of sortTemplates(

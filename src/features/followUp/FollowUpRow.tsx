@@ -2,13 +2,14 @@ import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { StyleSheet, View } from 'react-native';
 
-import { Columns, Icon, Panel, PendingSyncBadge, StudentListRow, Text } from '../../components';
+import { Columns, Icon, PendingSyncBadge, StudentListRow, Text } from '../../components';
 import { FOLLOW_UP_PURPOSES, joinDetails, type FollowUp, type LocalDate } from '../../domain';
 import { spacing } from '../../theme';
 import { ContactButtons } from '../messages/ContactButtons';
 import { DueBadge } from '../students/DueBadge';
 import { describeTimeLeft, STATUS_TEXT_TONES } from '../students/studentStatusText';
 import { CollectButton, RenewButton } from './followUpButtons';
+import { FollowUpPanel } from './FollowUpPanel';
 
 interface FollowUpRowProps extends FollowUp {
   today: LocalDate;
@@ -27,7 +28,10 @@ export function FollowUpRow({
 }: FollowUpRowProps) {
   const { student, status, seatLabel, shiftName, planName, duePaise, isPendingSync } = summary;
   return (
-    <Panel style={styles.panel}>
+    <FollowUpPanel buttons={<Columns>
+            {canRenew && status !== 'left' && <RenewButton student={student} />}
+            {canSeeDues && duePaise > 0 && <CollectButton student={student} />}
+          </Columns>} contactButtons={<ContactButtons student={student} purpose={FOLLOW_UP_PURPOSES[reason]} />}>
       <StudentListRow
         student={student}
         subtitle={joinDetails([seatLabel, shiftName, planName])}
@@ -47,34 +51,11 @@ export function FollowUpRow({
           </Text>
         </View>
       )}
-      <View style={styles.actions}>
-        <View style={styles.fill}>
-          <Columns>
-            {canRenew && status !== 'left' && <RenewButton student={student} />}
-            {canSeeDues && duePaise > 0 && <CollectButton student={student} />}
-          </Columns>
-        </View>
-        <ContactButtons student={student} purpose={FOLLOW_UP_PURPOSES[reason]} />
-      </View>
-    </Panel>
+    </FollowUpPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    gap: 0,
-    marginTop: spacing.sm,
-    paddingTop: 0,
-    paddingBottom: spacing.sm,
-    paddingHorizontal: spacing.md,
-  },
   reminder: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: spacing.sm },
-  actions: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    marginTop: -spacing.xs,
-    marginRight: -spacing.xs,
-  },
   fill: { flex: 1 },
 });

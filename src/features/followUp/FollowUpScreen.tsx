@@ -21,17 +21,27 @@ import {
   isRemindedOn,
   isReminderPending,
   joinDetails,
+  listEnquiryFollowUps,
   listFollowUps,
   searchFollowUps,
+  type EnquirySummary,
   type FollowUp,
 } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
+import { EnquiryFollowUpRow } from '../enquiries/EnquiryFollowUpRow';
+import { EnquirySheet, type EnquiryRequest } from '../enquiries/EnquirySheet';
 import { describeReminder } from '../messages/describeReminder';
 import { FollowUpRow } from './FollowUpRow';
 import { ReminderRun } from './ReminderRun';
+
+type FollowUpItem = FollowUp | EnquirySummary;
+
+function getSectionTitle(item: FollowUpItem): string {
+  return 'enquiry' in item ? t('enquiries:followUp.section') : t(`followUp:reason.${item.reason}`);
+}
 
 export function FollowUpScreen() {
   const { library, today } = useLibrary();
@@ -40,8 +50,14 @@ export function FollowUpScreen() {
   const followUps = useLibraryQuery(listFollowUps, canSeeDues);
   const [isReminding, setIsReminding] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const listRef = useScrollReset<FollowUp>(searchText);
-  const matches = useLibraryQuery(searchFollowUps, { searchText, canSeeDues });
+  const listRef = useScrollReset<FollowUpItem>(searchText);
+  const [enquiryRequest, setEnquiryRequest] = useState<EnquiryRequest | null>(null);
+  const enquiryCount = useLibraryQuery(listEnquiryFollowUps, '').length;
+  const hasItems = followUps.length + enquiryCount > 0;
+  const matches: FollowUpItem[] = [
+    ...useLibraryQuery(listEnquiryFollowUps, searchText),
+    ...useLibraryQuery(searchFollowUps, { searchText, canSeeDues }),
+  ];
   const pendingCount = followUps.filter(({ summary }) =>
     isReminderPending(summary.student, today),
   ).length;
@@ -50,26 +66,38 @@ export function FollowUpScreen() {
   ).length;
   const subtitle = joinDetails([
     followUps.length > 0 && t('common:studentCount', { count: followUps.length }),
+    enquiryCount > 0 && t('enquiries:followUp.count', { count: enquiryCount }),
     remindedCount > 0 && t('followUp:contactedCount', { count: remindedCount }),
   ]);
 
-  function renderRow({ item: { reason, summary }, index }: { item: FollowUp; index: number }) {
-    const { lastReminder } = summary.student;
+  function renderItem(item: FollowUpItem) {
+    if ('enquiry' in item) {
+      const openEnquiry = () => setEnquiryRequest({ step: 'detail', enquiryId: item.enquiry.id });
+      return <EnquiryFollowUpRow summary={item} onPress={openEnquiry} />;
+    }
+    const { lastReminder } = item.summary.student;
+    return (
+      <FollowUpRow
+        {...item}
+        today={today}
+        reminderText={lastReminder && describeReminder(lastReminder, library, today)}
+        canRenew={canRenew}
+        canSeeDues={canSeeDues}
+      />
+    );
+  }
+
+  function renderRow({ item, index }: { item: FollowUpItem; index: number }) {
+    const previous = matches[index - 1];
+    const title = getSectionTitle(item);
     return (
       <>
-        {matches[index - 1]?.reason !== reason && (
+        {(!previous || getSectionTitle(previous) !== title) && (
           <View style={styles.section}>
-            <SectionLabel>{t(`followUp:reason.${reason}`)}</SectionLabel>
+            <SectionLabel>{title}</SectionLabel>
           </View>
         )}
-        <FollowUpRow
-          reason={reason}
-          summary={summary}
-          today={today}
-          reminderText={lastReminder && describeReminder(lastReminder, library, today)}
-          canRenew={canRenew}
-          canSeeDues={canSeeDues}
-        />
+        {renderItem(item)}
       </>
     );
   }
@@ -79,7 +107,7 @@ export function FollowUpScreen() {
       scrollable={false}
       header={
         <Header title={t('followUp:title')} subtitle={subtitle} hasBackButton>
-          {followUps.length > 0 && (
+          {hasItems && (
             <SearchField
               value={searchText}
               onChangeText={setSearchText}
@@ -108,10 +136,10 @@ export function FollowUpScreen() {
         key={getListKey(matches)}
         ref={listRef}
         data={matches}
-        keyExtractor={({ summary }) => summary.student.id}
+        keyExtractor={(item) => ('enquiry' in item ? item.enquiry : item.summary.student).id}
         renderItem={renderRow}
         ListEmptyComponent={
-          followUps.length > 0 ? (
+          hasItems ? (
             <NoMatchesState
               query={searchText}
               clearLabel={t('components:clearSearch')}
@@ -129,6 +157,7 @@ export function FollowUpScreen() {
       <BottomSheet isOpen={isReminding} onClose={() => setIsReminding(false)}>
         <ReminderRun followUps={followUps} onFinished={() => setIsReminding(false)} />
       </BottomSheet>
+      <EnquirySheet request={enquiryRequest} onClose={() => setEnquiryRequest(null)} />
     </Screen>
   );
 }

@@ -66,7 +66,7 @@ export function ReminderRun({ followUps, onFinished }: ReminderRunProps) {
   );
 }
 
-function ReminderResult({ openedCount, onClose }: { openedCount: number; onClose: () => void }) {
+export function ReminderResult({ openedCount, onClose }: { openedCount: number; onClose: () => void }) {
   return (
     <SheetContent
       title={t('followUp:result.title')}

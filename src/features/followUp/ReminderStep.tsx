@@ -1,8 +1,6 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useState } from 'react';
 
-import { Bar, Button, ChipGroup, Panel, SheetContent, StudentAvatar, Text } from '../../components';
+import { Bar, ChipGroup, Panel, SheetContent, StudentAvatar, Text } from '../../components';
 import {
   FOLLOW_UP_PURPOSES,
   getMessageChoices,
@@ -18,6 +16,7 @@ import { fillMessage } from '../messages/fillMessage';
 import { MobileChoice, type MobileField } from '../messages/MobileChoice';
 import { useOpenWhatsApp } from '../messages/useContactActions';
 import { listLanguageOptions } from '../settings/languageOptions';
+import { RunStepButtons } from './RunStepButtons';
 
 /** Stands for the built-in reminder, which is always true and exists in every language. */
 const STANDARD_TEMPLATE_ID = 'standard';
@@ -61,14 +60,6 @@ export function ReminderStep({
     canSeeDues,
   });
 
-  useEffect(() => {
-    if (!isOpened) return;
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') onNext();
-    });
-    return () => subscription.remove();
-  }, [isOpened, onNext]);
-
   if (!choices) return null;
   const standardTemplate = {
     id: STANDARD_TEMPLATE_ID,
@@ -103,22 +94,7 @@ export function ReminderStep({
         t(`followUp:reason.${reason}`),
       ])}
       leading={<StudentAvatar student={student} />}
-      footer={
-        <>
-          <Button
-            variant="accent"
-            icon={MessageCircle}
-            label={t('followUp:step.open')}
-            disabled={isOpened}
-            onPress={handleOpen}
-          />
-          <Button
-            variant="outline"
-            label={t(isOpened ? 'followUp:step.next' : 'followUp:step.skip')}
-            onPress={onNext}
-          />
-        </>
-      }
+      footer={<RunStepButtons isOpened={isOpened} onOpen={handleOpen} onNext={onNext} />}
     >
       <Bar fraction={(stepIndex + 1) / stepCount} color="accent" />
       <MobileChoice student={student} value={mobileField} onChange={setMobileField} />

@@ -25,6 +25,7 @@ import { t } from '../../i18n';
 import { describeReminder } from './describeReminder';
 import { fillMessage } from './fillMessage';
 import { MobileChoice, type MobileField } from './MobileChoice';
+import { listSeatlessTemplates } from './seatlessTemplates';
 import { useOpenWhatsApp, useRecordContact } from './useContactActions';
 
 interface WhatsAppChooserProps {
@@ -46,7 +47,8 @@ export function WhatsAppChooser({ student, purpose, onOpened }: WhatsAppChooserP
     canSeeDues,
   });
   if (!choices) return null;
-  const { values, templates, unavailableTemplates } = choices;
+  const { values, unavailableTemplates } = choices;
+  const templates = [...listSeatlessTemplates(choices, library.studentLanguage), ...choices.templates];
 
   async function openChat(template?: Template) {
     if (isOpeningRef.current) return;

@@ -13,6 +13,9 @@ import {
   TabStrip,
 } from '../../components';
 import {
+  findMatchedDetail,
+  hasFacetValues,
+  isSearchFiltered,
   STUDENT_STATUSES,
   type StudentSearch,
   type StudentStatus,
@@ -24,6 +27,7 @@ import { useScrollReset } from '../../hooks/useScrollReset';
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
+import { ChosenFacetChips } from './FacetChoices';
 import { EmptyTabState, NoStudentsState, OtherTabMatches } from './studentListStates';
 import { StudentRow } from './StudentRow';
 import { useStudentMatches } from './useStudentMatches';
@@ -46,10 +50,12 @@ export function StudentResults({ search, hasStudents, onChange }: StudentResults
   const listRef = useScrollReset<StudentSummary>(search);
   const { rowLimit, pagingProps } = useListPaging(summaries.length, search);
 
-  const isFiltered = searchText.trim() !== '' || hasDuesOnly;
+  const isFiltered = isSearchFiltered(search);
+  const hasFilters = hasDuesOnly || hasFacetValues(search.facets);
 
   function renderRow({ item }: { item: StudentSummary }) {
-    return <StudentRow summary={item} today={today} canSeeDues={canSeeDues} />;
+    const matchedDetail = findMatchedDetail(item.student, searchText);
+    return <StudentRow summary={item} matchedDetail={matchedDetail} today={today} canSeeDues={canSeeDues} />;
   }
 
   function selectTab(selectedStatus: StudentStatus) {
@@ -69,8 +75,8 @@ export function StudentResults({ search, hasStudents, onChange }: StudentResults
     return (
       <NoMatchesState
         query={searchText}
-        clearLabel={hasDuesOnly ? t('students:list.clearFilters') : t('students:list.clearSearch')}
-        onClear={() => onChange({ searchText: '', hasDuesOnly: false })}
+        clearLabel={hasFilters ? t('students:list.clearFilters') : t('students:list.clearSearch')}
+        onClear={() => onChange({ searchText: '', hasDuesOnly: false, facets: {} })}
       />
     );
   }
@@ -109,13 +115,15 @@ function getStudentKey({ student }: StudentSummary): string {
 }
 
 /** Shows each setting that differs from its default, and removes it on a tap. */
-function FilterChips({ search: { sort, hasDuesOnly }, onChange }: SearchProps) {
-  if (sort === 'endDate' && !hasDuesOnly) return null;
+function FilterChips({ search: { sort, hasDuesOnly, facets = {} }, onChange }: SearchProps) {
+  const hasFacets = hasFacetValues(facets);
+  if (sort === 'endDate' && !hasDuesOnly && !hasFacets) return null;
   const sortLabel = t(`students:sort.${sort}.chip`);
   const duesLabel = t('students:list.hasDues');
   return (
     <View style={styles.chips}>
       <ChipRow>
+        {hasFacets && <ChosenFacetChips facets={facets} onChange={(keptFacets) => onChange({ facets: keptFacets })} />}
         {hasDuesOnly && (
           <Chip
             isSelected

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { PendingSyncBadge, StudentListRow, Text } from '../../components';
-import { joinDetails, type LocalDate, type StudentSummary } from '../../domain';
+import { formatMobile, joinDetails, type LocalDate, type StudentSummary } from '../../domain';
+import { t } from '../../i18n';
 import { ContactButtons } from '../messages/ContactButtons';
 import { describeDue, describeEndDate, STATUS_TEXT_TONES } from './studentStatusText';
 
@@ -9,9 +11,11 @@ interface StudentRowProps {
   summary: StudentSummary;
   today: LocalDate;
   canSeeDues: boolean;
+  /** The detail that the search matched, which the row then shows. */
+  matchedDetail?: 'guardianMobile' | 'notes' | null;
 }
 
-export function StudentRow({ summary, today, canSeeDues }: StudentRowProps) {
+export function StudentRow({ summary, today, canSeeDues, matchedDetail }: StudentRowProps) {
   const { student, status, seatLabel, shiftName, planName, duePaise, isPendingSync } = summary;
   const isDueShown = canSeeDues && duePaise > 0;
   return (
@@ -34,6 +38,17 @@ export function StudentRow({ summary, today, canSeeDues }: StudentRowProps) {
         )}
       </Text>
       {isPendingSync && <PendingSyncBadge />}
+      {matchedDetail && (
+        <Text variant="secondary" numberOfLines={2} style={styles.matchedDetail}>
+          {matchedDetail === 'notes'
+            ? student.notes
+            : t('studentDetails:match.guardianMobile', { mobile: formatMobile(student.guardianMobile ?? '') })}
+        </Text>
+      )}
     </StudentListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  matchedDetail: { width: '100%' },
+});

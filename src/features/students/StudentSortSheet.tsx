@@ -1,6 +1,7 @@
 import { BottomSheet, Divider, OptionList, SheetContent, SwitchRow } from '../../components';
-import type { StudentSort } from '../../domain';
+import type { FacetValues, StudentSort } from '../../domain';
 import { t } from '../../i18n';
+import { FacetChoices } from './FacetChoices';
 
 const SORTS: readonly StudentSort[] = ['endDate', 'name', 'seat', 'due'];
 
@@ -12,6 +13,8 @@ interface StudentSortSheetProps {
   onSortChange: (sort: StudentSort) => void;
   hasDuesOnly: boolean;
   onHasDuesOnlyChange: (hasDuesOnly: boolean) => void;
+  facets: FacetValues;
+  onFacetsChange: (facets: FacetValues) => void;
 }
 
 export function StudentSortSheet({
@@ -22,6 +25,8 @@ export function StudentSortSheet({
   onSortChange,
   hasDuesOnly,
   onHasDuesOnlyChange,
+  facets,
+  onFacetsChange,
 }: StudentSortSheetProps) {
   const options = SORTS.filter((value) => canSeeDues || value !== 'due').map((value) => ({
     value,
@@ -50,6 +55,13 @@ export function StudentSortSheet({
             />
           </>
         )}
+        <FacetChoices
+          facets={facets}
+          onChange={(chosenFacets) => {
+            onClose();
+            onFacetsChange(chosenFacets);
+          }}
+        />
       </SheetContent>
     </BottomSheet>
   );

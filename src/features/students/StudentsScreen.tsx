@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useDeferredValue, useState } from 'react';
 
@@ -7,6 +8,7 @@ import { Header, IconButton, Screen, SearchField } from '../../components';
 import { hasAnyStudent, type StudentStatus } from '../../domain';
 import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
+import { StudentListMenu } from './StudentListMenu';
 import { StudentResults } from './StudentResults';
 import { StudentSortSheet } from './StudentSortSheet';
 import { useStudentSearch } from './useStudentSearch';
@@ -21,10 +23,11 @@ export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScr
   const hasStudents = useLibraryQuery(hasAnyStudent);
   const canSeeDues = useAccess('fees');
   const { search, updateSearch } = useStudentSearch(linkedStatus, isDuesFilterLinked);
-  const { searchText, sort, hasDuesOnly } = search;
+  const { searchText, sort, hasDuesOnly, facets = {} } = search;
   // A keystroke shows at once, and the list follows in a render that the next one can interrupt.
   const listSearch = useDeferredValue(search);
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const headerActions = (
     <>
@@ -41,6 +44,12 @@ export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScr
         icon={UserPlus}
         label={t('students:list.addStudent')}
         onPress={() => router.push('/student/new')}
+      />
+      <IconButton
+        variant="header"
+        icon={EllipsisVertical}
+        label={t('studentDetails:menu.open')}
+        onPress={() => setIsMenuOpen(true)}
       />
     </>
   );
@@ -67,7 +76,10 @@ export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScr
         onSortChange={(selectedSort) => updateSearch({ sort: selectedSort })}
         hasDuesOnly={hasDuesOnly}
         onHasDuesOnlyChange={(isOn) => updateSearch({ hasDuesOnly: isOn })}
+        facets={facets}
+        onFacetsChange={(chosenFacets) => updateSearch({ facets: chosenFacets })}
       />
+      <StudentListMenu search={listSearch} hasStudents={hasStudents} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ export function useStudentSearch(
   const link = { status: linkedStatus, hasDues: isDuesFilterLinked ? '1' : undefined };
   const [storedSearch, updateSearch] = useLinkedState(link, DEFAULT_SEARCH, ({ sort }) => ({
     sort,
+    facets: {},
     searchText: '',
     status: linkedStatus ?? 'active',
     hasDuesOnly: isDuesFilterLinked,

@@ -34,4 +34,8 @@ export const messages = {
   'standard.feeDue': 'Hello {name}, {due} is due at {library}.',
   'standard.expiring': 'Hello {name}, your membership at {library} ends on {end_date}.',
   'standard.expired': 'Hello {name}, your membership at {library} ended on {end_date}.',
+  'unavailable.paused': 'The student is paused',
+  'standard.welcome': 'Welcome to {library}, {name}! Your membership runs until {end_date}.',
+  'standardTitle.welcome': 'Welcome',
+  'standardTitle.expiring': 'Expiring soon',
 } as const;

@@ -36,4 +36,8 @@ export const messages: Translation<'messages'> = {
   'standard.feeDue': 'नमस्ते {name}, {library} में {due} बाकी है।',
   'standard.expiring': 'नमस्ते {name}, {library} में आपकी मेंबरशिप {end_date} को खत्म हो रही है।',
   'standard.expired': 'नमस्ते {name}, {library} में आपकी मेंबरशिप {end_date} को खत्म हो गई है।',
+  'unavailable.paused': 'विद्यार्थी छुट्टी पर हैं',
+  'standard.welcome': '{name}, {library} में आपका स्वागत है! आपकी मेंबरशिप {end_date} तक चलेगी।',
+  'standardTitle.welcome': 'स्वागत',
+  'standardTitle.expiring': 'जल्द खत्म',
 };

@@ -17,13 +17,13 @@ export function useSharePdf() {
   const [isPreparing, setIsPreparing] = useState(false);
   const [error, setError] = useState<string | null>(null);
 
-  async function sharePdf(buildDocument: () => PdfDocument): Promise<void> {
+  async function sharePdf(buildDocument: () => PdfDocument | Promise<PdfDocument>): Promise<void> {
     setError(null);
     setIsPreparing(true);
     try {
       // A long document blocks the thread while it is built, so the progress state is drawn first.
       await waitForNextFrame();
-      const { fileName, html } = buildDocument();
+      const { fileName, html } = await buildDocument();
       const content = await pdf.renderPdf(await embedFonts(html, pdf));
       setIsPreparing(false);
       await sharing.shareFile({ fileName, fileType: 'pdf', content });

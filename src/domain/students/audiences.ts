@@ -31,7 +31,10 @@ export function listAudiences(
   search: StudentSearch,
 ): [Audience, ...Audience[]] {
   const unfilteredSearch = { ...search, searchText: '', hasDuesOnly: false, facets: {} };
-  const everyone: Audience = { kind: 'everyone', summaries: listAttending(view, today, unfilteredSearch) };
+  const everyone: Audience = {
+    kind: 'everyone',
+    summaries: listAttending(view, today, unfilteredSearch),
+  };
   if (search.status !== 'active')
     return [{ kind: 'list', summaries: searchStudents(view, today, search).summaries }, everyone];
   if (!isSearchFiltered(search)) return [everyone];
@@ -40,5 +43,7 @@ export function listAudiences(
 
 /** Paused and erased students get no message. */
 export function listNoticeRecipients(summaries: readonly StudentSummary[]): Student[] {
-  return summaries.filter(({ student, pause }) => !pause && !student.isErased).map(({ student }) => student);
+  return summaries
+    .filter(({ student, pause }) => !pause && !student.isErased)
+    .map(({ student }) => student);
 }

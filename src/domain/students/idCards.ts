@@ -17,10 +17,14 @@ function findLastValidDate(view: LibraryView, current: Membership): LocalDate {
   return view
     .listStudentRecords('memberships', current.studentId)
     .filter(isUnreleased)
-    .filter(({ seatId, shiftIds }) => seatId === current.seatId && hasSameShifts(shiftIds, current.shiftIds))
+    .filter(
+      ({ seatId, shiftIds }) =>
+        seatId === current.seatId && hasSameShifts(shiftIds, current.shiftIds),
+    )
     .sort((first, second) => compareText(first.startDate, second.startDate))
     .reduce(
-      (lastDate, { startDate, endDate }) => (startDate === addDaysToDate(lastDate, 1) ? endDate : lastDate),
+      (lastDate, { startDate, endDate }) =>
+        startDate === addDaysToDate(lastDate, 1) ? endDate : lastDate,
       current.endDate,
     );
 }

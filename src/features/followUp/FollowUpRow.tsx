@@ -28,10 +28,15 @@ export function FollowUpRow({
 }: FollowUpRowProps) {
   const { student, status, seatLabel, shiftName, planName, duePaise, isPendingSync } = summary;
   return (
-    <FollowUpPanel buttons={<Columns>
-            {canRenew && status !== 'left' && <RenewButton student={student} />}
-            {canSeeDues && duePaise > 0 && <CollectButton student={student} />}
-          </Columns>} contactButtons={<ContactButtons student={student} purpose={FOLLOW_UP_PURPOSES[reason]} />}>
+    <FollowUpPanel
+      buttons={
+        <Columns>
+          {canRenew && status !== 'left' && <RenewButton student={student} />}
+          {canSeeDues && duePaise > 0 && <CollectButton student={student} />}
+        </Columns>
+      }
+      contactButtons={<ContactButtons student={student} purpose={FOLLOW_UP_PURPOSES[reason]} />}
+    >
       <StudentListRow
         student={student}
         subtitle={joinDetails([seatLabel, shiftName, planName])}

@@ -5,7 +5,12 @@ import { useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import { Button, FormTextField, SheetContent, Text } from '../../components';
-import { listNoticeRecipients, templateFieldsSchema, type Student, type StudentSummary } from '../../domain';
+import {
+  listNoticeRecipients,
+  templateFieldsSchema,
+  type Student,
+  type StudentSummary,
+} from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -53,7 +58,12 @@ export function NoticeContent({ summaries, onFinished, children }: NoticeContent
       error={error}
       footer={
         <>
-          <Button variant="accent" icon={Share2} label={t('studentDetails:notice.share')} onPress={shareNotice} />
+          <Button
+            variant="accent"
+            icon={Share2}
+            label={t('studentDetails:notice.share')}
+            onPress={shareNotice}
+          />
           <Button
             variant="outline"
             icon={MessageCircle}

@@ -30,7 +30,10 @@ export function NoticeRun({ students, text, onFinished }: NoticeRunProps) {
     <SheetContent
       key={id}
       title={name}
-      subtitle={t('followUp:step.position', { stepNumber: stepIndex + 1, stepCount: students.length })}
+      subtitle={t('followUp:step.position', {
+        stepNumber: stepIndex + 1,
+        stepCount: students.length,
+      })}
       leading={<StudentAvatar student={student} />}
       isDirty
       footer={

@@ -66,7 +66,13 @@ export function ReminderRun({ followUps, onFinished }: ReminderRunProps) {
   );
 }
 
-export function ReminderResult({ openedCount, onClose }: { openedCount: number; onClose: () => void }) {
+export function ReminderResult({
+  openedCount,
+  onClose,
+}: {
+  openedCount: number;
+  onClose: () => void;
+}) {
   return (
     <SheetContent
       title={t('followUp:result.title')}

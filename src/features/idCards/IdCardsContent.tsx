@@ -41,7 +41,10 @@ export function IdCardsContent({ summaries, children }: IdCardsContentProps) {
         key={fileIndex}
         variant="outline"
         icon={Share2}
-        label={t('studentDetails:card.sharePart', { first: offset + 1, last: offset + partCards.length })}
+        label={t('studentDetails:card.sharePart', {
+          first: offset + 1,
+          last: offset + partCards.length,
+        })}
         onPress={() => shareIdCards(partCards, `${fileIndex + 1} ${fileName}`)}
       />
     );

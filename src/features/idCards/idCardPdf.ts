@@ -1,5 +1,12 @@
 import { formatMobile, type IdCard, type LibraryView } from '../../domain';
-import { formatFullDate, getLanguage, getSeatLabel, getShiftNames, runInLanguage, t } from '../../i18n';
+import {
+  formatFullDate,
+  getLanguage,
+  getSeatLabel,
+  getShiftNames,
+  runInLanguage,
+  t,
+} from '../../i18n';
 import { buildHtml, type Html } from '../../shared/documents/html';
 import { palettes } from '../../theme/colors';
 import { printFonts } from '../../theme/printFonts';
@@ -71,10 +78,14 @@ export function buildIdCardsHtml(
   photosByStudentId: ReadonlyMap<string, string>,
 ): string {
   return runInLanguage(view.library.studentLanguage, () => {
-    const cardMarkup = cards.map((card) => buildCardHtml(view, card, photosByStudentId.get(card.student.id)));
+    const cardMarkup = cards.map((card) =>
+      buildCardHtml(view, card, photosByStudentId.get(card.student.id)),
+    );
     const pages: Html[] = [];
     for (let index = 0; index < cards.length; index += CARDS_PER_PAGE) {
-      pages.push(buildHtml`<section class="page">${cardMarkup.slice(index, index + CARDS_PER_PAGE)}</section>`);
+      pages.push(
+        buildHtml`<section class="page">${cardMarkup.slice(index, index + CARDS_PER_PAGE)}</section>`,
+      );
     }
     return buildHtml`<!doctype html>
 <html lang="${getLanguage()}">

@@ -48,7 +48,10 @@ export function WhatsAppChooser({ student, purpose, onOpened }: WhatsAppChooserP
   });
   if (!choices) return null;
   const { values, unavailableTemplates } = choices;
-  const templates = [...listSeatlessTemplates(choices, library.studentLanguage), ...choices.templates];
+  const templates = [
+    ...listSeatlessTemplates(choices, library.studentLanguage),
+    ...choices.templates,
+  ];
 
   async function openChat(template?: Template) {
     if (isOpeningRef.current) return;

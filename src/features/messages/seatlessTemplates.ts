@@ -11,8 +11,9 @@ export function listSeatlessTemplates(
 ): Template[] {
   return SEAT_PURPOSES.filter(
     (purpose) =>
-      unavailableTemplates.some(({ template, reason }) => template.purpose === purpose && reason === 'seat') &&
-      !templates.some((template) => template.purpose === purpose),
+      unavailableTemplates.some(
+        ({ template, reason }) => template.purpose === purpose && reason === 'seat',
+      ) && !templates.some((template) => template.purpose === purpose),
   ).map((purpose) => ({
     id: purpose,
     sequenceNumber: null,

@@ -37,7 +37,10 @@ export function FacetChoices({ facets, onChange }: FacetChoicesProps) {
             label={t(`studentDetails:facet.${facet}`)}
             options={[
               { value: '', label: t(`studentDetails:facet.${facet}.all`) },
-              ...optionsByFacet[facet].map((option) => ({ value: option.value, label: getOptionLabel(option) })),
+              ...optionsByFacet[facet].map((option) => ({
+                value: option.value,
+                label: getOptionLabel(option),
+              })),
             ]}
             value={facets[facet] ?? ''}
             onChange={(value) => onChange({ ...facets, [facet]: value || undefined })}

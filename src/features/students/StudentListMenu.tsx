@@ -96,10 +96,15 @@ function ListReminders({ search, onFinished }: TaskProps) {
   const followUps = useLibraryQuery(listFollowUps, canSeeDues).filter(({ summary }) =>
     listedIds.has(summary.student.id),
   );
-  const [isEmpty] = useState(() => !followUps.some(({ summary }) => isReminderPending(summary.student, today)));
+  const [isEmpty] = useState(
+    () => !followUps.some(({ summary }) => isReminderPending(summary.student, today)),
+  );
   if (!isEmpty) return <ReminderRun followUps={followUps} onFinished={onFinished} />;
   return (
-    <SheetContent title={t('studentDetails:menu.remind')} footer={<Button label={t('common:done')} onPress={onFinished} />}>
+    <SheetContent
+      title={t('studentDetails:menu.remind')}
+      footer={<Button label={t('common:done')} onPress={onFinished} />}
+    >
       <Text tone="secondary">{t('studentDetails:menu.remind.nobody')}</Text>
     </SheetContent>
   );
@@ -121,7 +126,8 @@ function AudienceTask({ task, search, onFinished }: TaskProps & { task: 'notice'
       onChange={setChosenKind}
     />
   );
-  if (task === 'idCards') return <IdCardsContent summaries={audience.summaries}>{audienceChoice}</IdCardsContent>;
+  if (task === 'idCards')
+    return <IdCardsContent summaries={audience.summaries}>{audienceChoice}</IdCardsContent>;
   return (
     <NoticeContent summaries={audience.summaries} onFinished={onFinished}>
       {audienceChoice}

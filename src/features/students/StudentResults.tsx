@@ -55,7 +55,14 @@ export function StudentResults({ search, hasStudents, onChange }: StudentResults
 
   function renderRow({ item }: { item: StudentSummary }) {
     const matchedDetail = findMatchedDetail(item.student, searchText);
-    return <StudentRow summary={item} matchedDetail={matchedDetail} today={today} canSeeDues={canSeeDues} />;
+    return (
+      <StudentRow
+        summary={item}
+        matchedDetail={matchedDetail}
+        today={today}
+        canSeeDues={canSeeDues}
+      />
+    );
   }
 
   function selectTab(selectedStatus: StudentStatus) {
@@ -123,7 +130,12 @@ function FilterChips({ search: { sort, hasDuesOnly, facets = {} }, onChange }: S
   return (
     <View style={styles.chips}>
       <ChipRow>
-        {hasFacets && <ChosenFacetChips facets={facets} onChange={(keptFacets) => onChange({ facets: keptFacets })} />}
+        {hasFacets && (
+          <ChosenFacetChips
+            facets={facets}
+            onChange={(keptFacets) => onChange({ facets: keptFacets })}
+          />
+        )}
         {hasDuesOnly && (
           <Chip
             isSelected

@@ -42,7 +42,9 @@ export function StudentRow({ summary, today, canSeeDues, matchedDetail }: Studen
         <Text variant="secondary" numberOfLines={2} style={styles.matchedDetail}>
           {matchedDetail === 'notes'
             ? student.notes
-            : t('studentDetails:match.guardianMobile', { mobile: formatMobile(student.guardianMobile ?? '') })}
+            : t('studentDetails:match.guardianMobile', {
+                mobile: formatMobile(student.guardianMobile ?? ''),
+              })}
         </Text>
       )}
     </StudentListRow>

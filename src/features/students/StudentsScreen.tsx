@@ -79,7 +79,12 @@ export function StudentsScreen({ linkedStatus, isDuesFilterLinked }: StudentsScr
         facets={facets}
         onFacetsChange={(chosenFacets) => updateSearch({ facets: chosenFacets })}
       />
-      <StudentListMenu search={listSearch} hasStudents={hasStudents} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+      <StudentListMenu
+        search={listSearch}
+        hasStudents={hasStudents}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
     </Screen>
   );
 }

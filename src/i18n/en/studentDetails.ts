@@ -43,7 +43,8 @@ export const studentDetails = {
   'notice.placeholder': 'The library is closed on 26 January.',
   'notice.share': 'Share to a group',
   'notice.sendEach': 'Send to each ({{studentCount}})',
-  'notice.hint': '“Send to each” opens WhatsApp for one student after another, and skips those who are paused.',
+  'notice.hint':
+    '“Send to each” opens WhatsApp for one student after another, and skips those who are paused.',
   'notice.failed': 'The notice could not be shared. Try again.',
   'card.title': 'ID card',
   'card.description': 'A PDF to print or send',

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { editInvoiceAmounts, rejectAsInvoiceChanged } from '../billing/invoiceChanges';
+import {
+  checkExpectedInvoice,
+  editInvoiceAmounts,
+  rejectAsInvoiceChanged,
+} from '../billing/invoiceChanges';
 import {
   calculateInvoiceOverpayment,
   calculateInvoiceTotal,
@@ -110,12 +114,14 @@ function billDifference(
   { differencePaise, expectedInvoice, refund }: PlanChange,
   mutationContext: MutationContext,
 ): { isAccepted: true; invoice: Invoice; changes: RecordChange[] } | Rejected {
-  const changes = { amountPaise: invoice.amountPaise + differencePaise };
-  const edited = editInvoiceAmounts(invoice, { changes, expectedInvoice }, mutationContext);
-  if (!edited.isAccepted) return edited;
+  const conflict = checkExpectedInvoice(invoice, expectedInvoice);
+  if (conflict) return conflict;
   if (-differencePaise > splitInvoiceAmount(invoice).feePaise) {
     return rejectWith({ code: 'differenceAboveFee' });
   }
+  const changes = { amountPaise: invoice.amountPaise + differencePaise };
+  const edited = editInvoiceAmounts(invoice, { changes }, mutationContext);
+  if (!edited.isAccepted) return edited;
   if (!refund) return { ...edited, changes: [] };
   if (refund.amountPaise > calculateInvoiceOverpayment(edited.invoice)) {
     return rejectAsInvoiceChanged(invoice);

@@ -38,6 +38,7 @@ import {
 import { PaymentDateField } from '../../shared/payments/PaymentDateField';
 import { BookingFields } from './BookingFields';
 import { PriceDifferenceFields, type PriceDifference } from './PriceDifferenceFields';
+import { useFreezableValue } from './useFreezableValue';
 
 function proposeDifference(draft: PlanChangeDraft | null): PriceDifference {
   const differencePaise = draft?.isChanged ? draft.newPaise - draft.oldPaise : 0;
@@ -81,7 +82,7 @@ export function ChangePlanForm({ summary, onSaved }: ChangePlanFormProps) {
   const [typedDifference, setTypedDifference] = useState<PriceDifference | null>(null);
   const [mode, setMode] = useState<Refund['mode']>('advance');
   const [paidOn, setPaidOn] = useState(today);
-  const draft = useLibraryQuery(draftPlanChange, choices);
+  const [draft, saveFrozen] = useFreezableValue(useLibraryQuery(draftPlanChange, choices));
 
   const difference = typedDifference ?? proposeDifference(draft);
   const parsed = amountTextSchema.safeParse(difference.amountText);
@@ -100,7 +101,7 @@ export function ChangePlanForm({ summary, onSaved }: ChangePlanFormProps) {
   }
 
   async function handleSave() {
-    if (!input || !(await saveForm({ type: 'changePlan', input }))) return;
+    if (!input || !(await saveFrozen(() => saveForm({ type: 'changePlan', input })))) return;
     onSaved();
     const date = formatDate(choices.changeDate, today);
     showSnackbar(t('pauses:change.saved', { name: student.name, date }));

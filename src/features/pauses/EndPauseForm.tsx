@@ -15,6 +15,7 @@ import { useToday } from '../../hooks/useToday';
 import { formatDate, formatPeriod, t } from '../../i18n';
 import { describeDayChange } from './pauseText';
 import { canSaveSchedule, ScheduleOutcome } from './ScheduleOutcome';
+import { useFreezableValue } from './useFreezableValue';
 
 interface EndPauseFormProps {
   student: Student;
@@ -31,13 +32,13 @@ export function EndPauseForm({ student, pause, onSaved }: EndPauseFormProps) {
   );
   const [seatId, setSeatId] = useState<string | null>(null);
   const request = { studentId: student.id, pauseId: pause.id, returnDate };
-  const preview = useLibraryQuery(previewReturn, request);
+  const [preview, saveFrozen] = useFreezableValue(useLibraryQuery(previewReturn, request));
   const isRemoved = returnDate <= pause.startDate;
 
   async function handleSave() {
     if (!preview.isAccepted) return;
     const input = { ...request, ...buildScheduleInput(preview, seatId) };
-    if (!(await saveForm({ type: 'endPause', input }))) return;
+    if (!(await saveFrozen(() => saveForm({ type: 'endPause', input })))) return;
     onSaved();
     showSnackbar(joinDetails([student.name, describeDayChange(preview.addedDayCount)]));
   }

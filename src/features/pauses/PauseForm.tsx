@@ -29,6 +29,7 @@ import { useToday } from '../../hooks/useToday';
 import { formatPeriod, t } from '../../i18n';
 import { PeriodFields } from './PeriodFields';
 import { canSaveSchedule, ScheduleOutcome } from './ScheduleOutcome';
+import { useFreezableValue } from './useFreezableValue';
 
 const DEFAULT_DAY_COUNT = 7;
 const COMMON_REASONS = ['home', 'exam', 'unwell'] as const;
@@ -59,16 +60,18 @@ export function PauseForm({ summary, onSaved }: { summary: StudentSummary; onSav
   const { isDirty } = useFormState({ control });
   const studentId = student.id;
   const fields = { id, ...period, isSeatKept };
-  const preview = useLibraryQuery(previewPause, {
-    studentId,
-    pause: { ...fields, kind: 'pause', reason: '' },
-  });
+  const [preview, saveFrozen] = useFreezableValue(
+    useLibraryQuery(previewPause, {
+      studentId,
+      pause: { ...fields, kind: 'pause', reason: '' },
+    }),
+  );
 
   const handleSave = handleSubmit(async ({ reason }) => {
     if (!preview.isAccepted) return;
     const pause = { ...fields, reason };
     const input = { studentId, pause, ...buildScheduleInput(preview, seatId) };
-    if (!(await saveForm({ type: 'pauseMembership', input }))) return;
+    if (!(await saveFrozen(() => saveForm({ type: 'pauseMembership', input })))) return;
     onSaved();
     showSnackbar(
       t('pauses:form.saved', { name: student.name, period: formatPeriod(period, today) }),

@@ -96,6 +96,11 @@ export function formatShiftHours({ startTime, endTime }: ShiftHours): string {
   return `${formatTime(startTime)} – ${formatTime(endTime)}`;
 }
 
+/** 6 am–12 pm, or 6:30 am–12 pm */
+export function formatShortShiftHours({ startTime, endTime }: ShiftHours): string {
+  return [startTime, endTime].map((time) => formatTime(time).replace(':00', '')).join('–');
+}
+
 /** Today, 4:20 pm */
 export function formatInstant(instantMs: number, today: LocalDate): string {
   const time = new Date(instantMs).toTimeString().slice(0, 5);

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { addDaysToDate } from '../../src/domain';
 import {
+  closeSheet,
   expect,
   fillStudent,
   goOffline,
@@ -21,7 +22,7 @@ test('acceptance 2: a part payment at admission leaves a partial invoice', async
   await startAdmission(page, 'Student A', '9123400001');
   await expect(page.getByRole('button', { name: 'Seat · 5 free: S1' })).toBeVisible();
   await page.getByRole('textbox', { name: 'Paid now' }).fill('500');
-  await page.getByRole('radio', { name: 'Cash' }).click();
+  await page.getByRole('radio', { name: 'Cash', exact: true }).click();
   await page.getByRole('button', { name: 'Save student' }).click();
 
   await expect(page.getByRole('heading', { name: 'Student A' })).toBeVisible();
@@ -91,14 +92,14 @@ test('a paying student is admitted with two typed fields and 3 taps from Home', 
   expect(await getTapCount()).toBe(3);
 });
 
-test('a double tap on Renew opens the form and records nothing', async ({ page, library }) => {
+test('a double tap on Renew opens the sheet and records nothing', async ({ page, library }) => {
   const { studentId } = await library.admitStudent({ paidPaise: 800_00 });
   await openLibrary(page, library);
   await page.goto(`/student/${studentId}`);
   const renewButton = page.getByRole('button', { name: 'Renew', exact: true });
   await expect(renewButton).toBeEnabled();
   const { x, y, width, height } = await renewButton.boundingBox();
-  // The form's Record button opens under this point.
+  // The sheet's Record button opens under this point.
   const point = [x + width * 0.8, y + height / 2] as const;
 
   await page.mouse.click(...point);
@@ -106,13 +107,13 @@ test('a double tap on Renew opens the form and records nothing', async ({ page, 
   await page.mouse.click(...point);
 
   await expect(page.getByRole('button', { name: 'Record ₹800 in cash' })).toBeEnabled();
-  await pressButton(page, 'Back');
+  await closeSheet(page);
   await expect(page.getByRole('group', { name: 'Paid: ₹800' })).toBeVisible();
   expect(await library.listRecords('memberships')).toHaveLength(1);
 });
 
 test('a renewal records its payment on the chosen date', async ({ page, library }) => {
-  const { studentId } = await library.admitStudent();
+  const { studentId } = await library.admitStudent({ feePaise: 0 });
   const paidOn = addDaysToDate(library.today, -2);
   await openLibrary(page, library);
   await page.goto(`/student/${studentId}/renew`);

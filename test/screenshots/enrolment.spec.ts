@@ -23,7 +23,7 @@ test('Add student', async ({ demoPage: page, captureScreen }) => {
 
   await fillStudent(page, 'Anjali Mishra', '+91 98123 40567');
   await page.getByLabel('Paid now').fill('400');
-  await page.getByRole('radio', { name: 'UPI' }).click();
+  await page.getByRole('radio', { name: 'UPI', exact: true }).click();
   await captureScreen(page, 'enrolment-add', { includeNarrow: true });
 
   await pressButton(page, /^Show QR/);
@@ -42,7 +42,7 @@ test('Add student', async ({ demoPage: page, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Fee or discount' }).click();
   await page.getByLabel('Discount').fill('50');
-  await page.getByRole('radio', { name: 'Cash' }).click();
+  await page.getByRole('radio', { name: 'Cash', exact: true }).click();
   await captureScreen(page, 'enrolment-add-charges');
 });
 
@@ -54,6 +54,7 @@ test('Add student, crowded', async ({ page, captureScreen }) => {
   await page.getByRole('button', { name: 'Fee or discount' }).click();
   await page.getByLabel('Fee', { exact: true }).fill('9,00,000.50');
   await page.getByRole('button', { name: /^Full/ }).click();
+  await pressButton(page, 'More payment modes');
   await page.getByRole('radio', { name: 'Bank' }).click();
   await page.setViewportSize({ width: 320, height: 640 });
   await page.getByRole('radio', { name: 'Other' }).scrollIntoViewIfNeeded();

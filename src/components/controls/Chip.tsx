@@ -6,6 +6,7 @@ import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
 
 interface ChipProps {
+  /** Empty for a chip that shows only its `icon`, and has an `aria-label`. */
   label: string;
   /** A second, smaller line. */
   description?: string;
@@ -41,7 +42,7 @@ export function Chip({
     >
       <View style={[styles.box, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} tone={tone} size={15} />}
-        <View style={styles.label}>
+        <View style={[styles.label, label === '' && styles.hidden]}>
           <Text variant="secondaryStrong" tone={tone} numberOfLines={3}>
             {label}
           </Text>
@@ -78,4 +79,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flexShrink: 1 },
+  hidden: { display: 'none' },
 }));

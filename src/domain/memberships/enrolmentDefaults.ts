@@ -22,12 +22,17 @@ export interface SeatPreset {
   shiftId?: string | null;
 }
 
+/** A form that was opened for a seat starts on a plan that holds one. */
+function listPresetPlans(view: LibraryView, today: LocalDate, seatId: string | undefined): Plan[] {
+  return listPlansByUse(view, today).filter(({ isUnreserved }) => !(seatId && isUnreserved));
+}
+
 export function getAdmissionChoices(
   view: LibraryView,
   today: LocalDate,
   { seatId, shiftId }: SeatPreset,
 ): MembershipChoices {
-  const plans = listPlansByUse(view, today);
+  const plans = listPresetPlans(view, today, seatId);
   const plan =
     (shiftId === undefined ? undefined : findPlanForShifts(plans, toShiftIds(shiftId))) ?? plans[0];
   return {
@@ -49,9 +54,15 @@ export function getRepeatChoices(
 ): MembershipChoices {
   if (!previous) return getAdmissionChoices(view, today, preset);
   const shiftIds = preset.shiftId === undefined ? previous.shiftIds : toShiftIds(preset.shiftId);
-  const plans = listPlansByUse(view, today);
+  const plans = listPresetPlans(view, today, preset.seatId);
   const samePlans = plans.filter(({ id }) => id === previous.planId);
-  const plan = findPlanForShifts([...samePlans, ...plans], shiftIds) ?? samePlans[0] ?? plans[0];
+  const similarPlans = plans.filter(
+    ({ isUnreserved }) => isUnreserved === (previous.seatId === null),
+  );
+  const plan =
+    findPlanForShifts([...samePlans, ...similarPlans, ...plans], shiftIds) ??
+    samePlans[0] ??
+    plans[0];
   return {
     planId: plan?.id ?? null,
     shiftIds,

@@ -62,6 +62,18 @@ describe('an admission', () => {
     });
   });
 
+  test('takes a plan with seats when it is opened for a seat', async () => {
+    const library = await createLibraryFixture();
+    const planId = await library.addPlan({ isUnreserved: true });
+    await library.admitStudent({ planId, seatId: null });
+    const seatId = library.getSeatId('S4');
+
+    expect(getAdmissionDraft(library, {}, { seatId }).fields).toMatchObject({
+      planId: library.planId,
+      seatId,
+    });
+  });
+
   test('takes a full-day plan when it is opened for the full day', async () => {
     const library = await createLibraryFixture();
     const { planId, morningId } = await library.addShiftPlan();

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { buildAdmission, type LibraryFixture } from '../../../test/support/libraryFixture';
+import { buildChangeOfPlan } from '../../../test/support/pauseActions';
 import {
   applyOperation,
   createContendedLibrary,
@@ -82,7 +83,28 @@ function buildUnreservedChange(library: LibraryFixture, operation: Operation) {
   };
 }
 
+function buildPlanChange(library: LibraryFixture, operation: Operation) {
+  const picked = pickMembership(library, operation.recordIndex);
+  if (!picked) return null;
+  const { id: membershipId, startDate } = picked.membership;
+  const plan = library.view.listRecords('plans')[operation.otherIndex % 3];
+  const shifts = plan.type === 'shift' ? library.view.listRecords('shifts') : [];
+  const shiftIds = shifts.slice(operation.hour % 2, 2).map(({ id }) => id);
+  const seatId = plan.isUnreserved
+    ? null
+    : library.view.listRecords('seats')[operation.seatIndex % 3].id;
+  const changeDate = addDaysToDate(startDate, operation.dayCount % 4);
+  return buildChangeOfPlan(library, {
+    membershipId,
+    changeDate,
+    planId: plan.id,
+    shiftIds,
+    seatId,
+  });
+}
+
 const BUILDERS = {
+  planChange: buildPlanChange,
   pause: (library, operation) => buildAddedDays(library, operation, 'pause'),
   closure: (library, operation) => buildAddedDays(library, operation, 'closure'),
   return: buildReturn,

@@ -32,11 +32,14 @@ export function PaymentSection({ state, defaultPaidPaise }: PaymentSectionProps)
     form.setValue('billing.paidText', formatAmountText(billing.toCollectPaise), {
       shouldDirty: true,
     });
+    // The mode is chosen next, and can lie behind the footer.
+    form.setFocus('billing.tender');
   }
 
   return (
     <>
       <SectionLabel>{t('enrolment:payment.title')}</SectionLabel>
+      {priceNote ? <Text variant="secondary">{priceNote}</Text> : null}
       {areChargesOpen ? (
         <ChargeFields state={state} />
       ) : (
@@ -53,7 +56,6 @@ export function PaymentSection({ state, defaultPaidPaise }: PaymentSectionProps)
           />
         </View>
       )}
-      {priceNote ? <Text variant="secondary">{priceNote}</Text> : null}
       <View style={styles.row}>
         <View style={styles.fill}>
           <BillingAmountField

@@ -16,7 +16,7 @@ import {
 } from '../../domain';
 import { closeStudentSheets, useStudentSheets, type RenewRequest } from '../../hooks/studentSheets';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
-import { formatShiftHours, getSeatLabel, getShiftNames, getStudentName, t } from '../../i18n';
+import { formatShortShiftHours, getSeatLabel, getShiftNames, getStudentName, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { BillingAmountField } from './BillingAmountField';
 import { describeTender } from './billText';
@@ -78,13 +78,15 @@ function RenewContent({ request }: { request: RenewRequest }) {
   );
 }
 
-/** A23 · Evening, 5 pm – 10 pm */
+/** A23 · Evening, 5 pm–10 pm */
 function describeBooking(view: LibraryView, draft: MembershipDraft): string {
   const { seatId, isUnreserved, shiftIds, shifts } = draft;
   const onlyShift = shiftIds.length === 1 ? shifts.find(({ id }) => id === shiftIds[0]) : undefined;
   return joinDetails([
     (seatId !== null || isUnreserved) && getSeatLabel(view, seatId),
-    onlyShift ? `${onlyShift.name}, ${formatShiftHours(onlyShift)}` : getShiftNames(view, shiftIds),
+    onlyShift
+      ? `${onlyShift.name}, ${formatShortShiftHours(onlyShift)}`
+      : getShiftNames(view, shiftIds),
   ]);
 }
 
@@ -154,7 +156,6 @@ function RenewForm({ summary, request }: { summary: StudentSummary; request: Ren
           icon={Pencil}
           label={t('enrolment:renew.change')}
           onPress={openFullForm}
-          style={styles.change}
         />
       }
       isDirty={billing.isPaidAmountTyped}
@@ -198,5 +199,4 @@ function RenewForm({ summary, request }: { summary: StudentSummary; request: Ren
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
-  change: { marginRight: -spacing.sm },
 });

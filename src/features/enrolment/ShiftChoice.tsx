@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow, FieldMessage } from '../../components';
 import { hasShiftOverlap, toggleShift, type MembershipDraft, type Shift } from '../../domain';
-import { formatShiftHours, t } from '../../i18n';
+import { formatShortShiftHours, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { useChoiceErrorText } from './draftErrors';
 
@@ -39,7 +39,7 @@ export function ShiftChoice({ draft: { shifts, shiftIds, errors }, onChange }: S
             key={shift.id}
             role={isSeveral ? 'checkbox' : 'radio'}
             label={shift.name}
-            description={formatShiftHours(shift)}
+            description={formatShortShiftHours(shift)}
             isSelected={shiftIds.includes(shift.id)}
             onPress={() => chooseShift(shift)}
           />
@@ -47,7 +47,7 @@ export function ShiftChoice({ draft: { shifts, shiftIds, errors }, onChange }: S
         {canCombine && !isSeveral && (
           <Chip
             icon={Plus}
-            label={t('enrolment:membership.severalShifts')}
+            label=""
             aria-label={t('enrolment:membership.severalShiftsLabel')}
             onPress={() => setIsSeveralRequested(true)}
           />

@@ -7,7 +7,11 @@ import { fillField, pressControl, waitForRecord } from '../../../test/support/sc
 describe('Renew', () => {
   test('bills the next period in full, without a registration fee', async () => {
     const library = await seedTestLibrary({ plan: { registrationFeePaise: 100_00 } });
-    const { studentId } = await library.admitStudent({ seatLabel: 'S3', startDate: '2026-12-15' });
+    const { studentId } = await library.admitStudent({
+      seatLabel: 'S3',
+      startDate: '2026-12-15',
+      paidPaise: 800_00,
+    });
     await renderApp(`/student/${studentId}/renew`, { library });
 
     await pressControl('Full ₹800');
@@ -56,7 +60,7 @@ describe('Renew', () => {
 
   test('records the full fee in the chosen mode', async () => {
     const library = await seedTestLibrary();
-    const { studentId } = await library.admitStudent();
+    const { studentId } = await library.admitStudent({ paidPaise: 800_00 });
     await renderApp(`/student/${studentId}/renew`, { library });
 
     await pressControl('UPI', 'radio');

@@ -27,7 +27,7 @@ test('an admission that would record no payment offers no QR code', async () => 
 
 test('a renewal offers a QR code for the total that its main button records', async () => {
   const library = await seedUpiLibrary();
-  const { studentId } = await library.admitStudent();
+  const { studentId } = await library.admitStudent({ paidPaise: 800_00 });
   await renderApp(`/student/${studentId}/renew`, { library });
 
   await pressControl('UPI', 'radio');

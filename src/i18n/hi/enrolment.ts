@@ -135,7 +135,6 @@ export const enrolment: Translation<'enrolment'> = {
   'overbooked.message':
     '{{shift}}: {{freeCount}} खाली · {{unreservedCount}} बिना तय सीट। इसके बाद हो सकता है किसी को सीट न मिले।',
   'overbooked.confirm': 'फिर भी सेव करें',
-  'membership.severalShifts': 'एक से ज़्यादा',
   'membership.severalShiftsLabel': 'एक से ज़्यादा शिफ़्ट',
   'membership.length': 'अवधि',
   'membership.changeLength': 'अवधि: {{duration}}',
@@ -146,7 +145,7 @@ export const enrolment: Translation<'enrolment'> = {
   'change.planChange': '{{name}} ने {{date}} को इसका प्लान बदला, अब यह {{period}} की है।',
   'error.chargeNameRequired': 'लिखें कि यह रकम किस चीज़ की है।',
   'payment.keepPrice': 'रिन्यू पर भी यही फ़ीस रखें',
-  'payment.keptPrice': '{{duration}} के {{amount}}',
+  'payment.keptPrice': '{{amount}} / {{duration}}',
   'payment.lockerCharge': 'लॉकर {{locker}} {{amount}}',
   'payment.earlierDues': 'पिछला बकाया {{amount}}',
   'payment.chargeName': 'किस चीज़ की',

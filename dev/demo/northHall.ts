@@ -5,6 +5,7 @@ import { addDaysToDate, getMonthPeriod, type Plan } from '../../src/domain';
 import type { AuthUser } from '../../src/services/interfaces';
 import { DemoLibrary, type Booking } from './DemoLibrary';
 import { seedHall } from './hall';
+import { schedulePauses } from './pauses';
 import {
   listSeatLabels,
   scheduleMonthlyExpenses,
@@ -165,6 +166,7 @@ export async function seedNorthHall(server: ServerContext, staff: Staff): Promis
   scheduleNotableCases(library, monthlyPlan, staff);
   scheduleExpenses(library, staff.cashier);
   scheduleSpecialTerms(library, shiftPlan);
+  schedulePauses(library, monthlyPlan);
   await library.sendHistory();
   await seedHall(server, library, staff.manager);
   return library.libraryId;

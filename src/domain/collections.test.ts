@@ -70,7 +70,7 @@ describe('erasure', () => {
       }
     }
 
-    const setupFields = ['planName', 'shiftName', 'seatLabel'];
+    const setupFields = ['planName', 'shiftName', 'seatLabel', 'label'];
     expect([...undeclaredFields].filter((field) => !setupFields.includes(field))).toEqual([]);
   });
 

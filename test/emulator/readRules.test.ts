@@ -15,7 +15,7 @@ import { getFirestoreAs, isAllowed } from './support/rulesEnvironment';
 import { MANAGER_ROLES, OUTSIDER_ROLES, seedRoles } from './support/roles';
 
 const CATALOGUE = ['shifts', 'seats', 'rooms', 'plans', 'templates'];
-const ROSTER = ['students', 'memberships', 'attendance'];
+const ROSTER = ['students', 'memberships', 'lockers', 'attendance'];
 const LEDGER = ['invoices', 'payments'];
 const SPENDING = ['expenses', 'deletedExpenses', 'monthlyBills'];
 const ALL_COLLECTIONS = [

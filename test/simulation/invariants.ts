@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import {
+  addDaysToDate,
   canReadCollection,
   COLLECTION_NAMES,
   getHomeFigures,
@@ -44,8 +45,22 @@ export function checkSaves(ledger: SaveLedger, phones: SimulatedPhone[]): string
   });
 }
 
-function getHoldStart({ startDate, seatAssignedOn }: Membership): string {
-  return seatAssignedOn && seatAssignedOn > startDate ? seatAssignedOn : startDate;
+function isHeldOn({ startDate, endDate, seatAssignedOn, pauses = [] }: Membership, date: string) {
+  const isReleased = pauses.some(
+    (pause) => !pause.isSeatKept && pause.startDate <= date && date <= pause.endDate,
+  );
+  return startDate <= date && (seatAssignedOn ?? '') <= date && date <= endDate && !isReleased;
+}
+
+/** Two holds that overlap do so on a day on which one of them starts or continues. */
+function hasSharedDay(first: Membership, second: Membership): boolean {
+  return [first, second]
+    .flatMap(({ startDate, seatAssignedOn, pauses = [] }) => [
+      startDate,
+      seatAssignedOn ?? startDate,
+      ...pauses.map(({ endDate }) => addDaysToDate(endDate, 1)),
+    ])
+    .some((date) => isHeldOn(first, date) && isHeldOn(second, date));
 }
 
 function checkSeats(memberships: readonly Membership[]): string[] {
@@ -61,8 +76,7 @@ function checkSeats(memberships: readonly Membership[]): string[] {
           (first.shiftIds.length === 0 ||
             second.shiftIds.length === 0 ||
             first.shiftIds.some((shiftId) => second.shiftIds.includes(shiftId))) &&
-          getHoldStart(first) <= second.endDate &&
-          getHoldStart(second) <= first.endDate,
+          hasSharedDay(first, second),
       )
       .map((second) => `doubleBookedSeat: memberships ${first.id} and ${second.id}`),
   );

@@ -20,6 +20,7 @@ import {
 } from './mutationBuilders';
 import type { SeededLibrary } from './seedLibrary';
 import { listHeldMoneyMutations } from './heldMoneyMutations';
+import { listPauseMutations } from './pauseMutations';
 
 function listCatalogueMutations(library: SeededLibrary): Mutation[] {
   const morning = buildShift();
@@ -164,6 +165,7 @@ export function listEveryMutation(library: SeededLibrary): Mutation[] {
     ...listCashMutations(library),
     ...listHallMutations(library),
     ...listEnquiryMutations(library),
+    ...listPauseMutations(library),
     ...listStudentMutations(library),
   ];
 }

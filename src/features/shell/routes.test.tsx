@@ -35,6 +35,7 @@ const RESTRICTED_ROUTES = [
   ['/attendance', 'Save attendance', ['seats']],
   ['/fees', 'Total paid', ['fees']],
   ['/follow-up', 'Ending today', ['students', 'fees']],
+  ['/lockers', /^(Given out|No lockers yet)$/, ['students', 'seats']],
   ['/student/new', 'Save student', ['students']],
   ['/student/[studentId]', 'History', ['students', 'fees', 'seats']],
   ['/student/[studentId]/edit', 'Save changes', ['students']],
@@ -62,6 +63,7 @@ const RESTRICTED_ROUTES = [
   ['/managers', /cashier@example.com/, []],
   ['/activity', /No\. \d+/, []],
   ['/review', 'Nothing to review', []],
+  ['/closure', 'Get the days', []],
   ['/library-profile', 'Fees and reminders', []],
 ];
 

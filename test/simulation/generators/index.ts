@@ -9,6 +9,7 @@ import { HELD_MONEY_GENERATORS } from './heldMoney';
 import { LIBRARY_GENERATORS } from './library';
 import { MEMBERSHIP_GENERATORS } from './memberships';
 import { MONTHLY_BILL_GENERATORS } from './monthlyBills';
+import { PAUSE_GENERATORS } from './pauses';
 import { REJECTED_PAYMENT_GENERATORS } from './rejectedPayments';
 import { REVIEW_GENERATORS } from './review';
 import { SEAT_GENERATORS } from './seats';
@@ -26,6 +27,7 @@ const GENERATORS = [
   ...LIBRARY_GENERATORS,
   ...MEMBERSHIP_GENERATORS,
   ...MONTHLY_BILL_GENERATORS,
+  ...PAUSE_GENERATORS,
   ...REJECTED_PAYMENT_GENERATORS,
   ...REVIEW_GENERATORS,
   ...SEAT_GENERATORS,

@@ -1,5 +1,5 @@
-import { compareText } from '../../../domain';
-import { getShiftNames, t } from '../../../i18n';
+import { compareText, joinDetails, type Membership } from '../../../domain';
+import { formatFullPeriod, getShiftNames, t } from '../../../i18n';
 import {
   buildSheetContent,
   defineDateColumn,
@@ -7,6 +7,10 @@ import {
   defineTextColumn,
   type SheetDefinition,
 } from '../sheetCells';
+
+function describePauses({ pauses = [] }: Membership): string {
+  return pauses.map((pause) => joinDetails([formatFullPeriod(pause), pause.reason])).join('; ');
+}
 
 export const MEMBERSHIPS_SHEET: SheetDefinition = {
   collectionName: 'memberships',
@@ -23,6 +27,7 @@ export const MEMBERSHIPS_SHEET: SheetDefinition = {
       defineDateColumn(t('sheets:startDate'), (row) => row.startDate),
       defineDateColumn(t('sheets:endDate'), (row) => row.endDate),
       defineDateColumn(t('sheets:leftOn'), (row) => row.releasedOn),
+      defineTextColumn(t('pauses:panel.title'), describePauses, 40),
     ]);
   },
 };

@@ -117,7 +117,7 @@ export function getRecentAttendance(
   });
   const roundDayCount = days.filter(({ isPresent }) => isPresent !== null).length;
   if (roundDayCount === 0) return null;
-  const isAway = summary.status === 'left';
+  const isAway = summary.pause !== null || summary.status === 'left';
   return {
     days,
     presentCount: days.filter(({ isPresent }) => isPresent).length,

@@ -29,7 +29,7 @@ export function listRoundActions(
     if (isMarkedPresent(attendee, draft)) {
       if (expiredDays > 0) late.push({ kind: 'late', summary, dayCount: expiredDays });
       else if (summary.duePaise > 0) owing.push({ kind: 'owing', summary });
-    } else if (isExpected) {
+    } else if (isExpected && !summary.pause) {
       const days = listAttendanceDays(months, summary.student.id, period);
       const dayCount = countUnseenDays(days, round.date);
       if (dayCount !== null) notSeen.push({ kind: 'notSeen', summary, dayCount });

@@ -6,6 +6,7 @@ export type SeatAlert = (typeof SEAT_ALERTS)[number];
 
 /** `null` for a student who is paid up. A paused student gets no reminder, so no other alert. */
 export function getSeatAlert(summary: StudentSummary): SeatAlert | null {
+  if (summary.pause) return 'paused';
   if (summary.lateDays > 0) return 'late';
   if (summary.duePaise > 0) return 'owing';
   return summary.status === 'expiring' ? 'expiring' : null;

@@ -11,11 +11,13 @@ import {
   Text,
   useIsNarrowWindow,
 } from '../../components';
-import { listFollowUps, type FollowUp } from '../../domain';
+import { joinDetails, listEnquiryFollowUps, listFollowUps, type FollowUp } from '../../domain';
 import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
 import { getStudentName, t } from '../../i18n';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { EnquiryContactButtons } from '../enquiries/enquiryButtons';
+import { EnquiryRow } from '../enquiries/EnquiryRow';
 import { describeDue, describeTimeLeft, STATUS_TEXT_TONES } from '../students/studentStatusText';
 import { CollectButton, RenewButton } from './followUpButtons';
 
@@ -23,7 +25,9 @@ const VISIBLE_ROW_COUNT = 2;
 
 export function FollowUpCard() {
   const followUps = useLibraryQuery(listFollowUps, useAccess('fees'));
-  if (followUps.length === 0) {
+  const enquiries = useLibraryQuery(listEnquiryFollowUps, '');
+  const [firstEnquiry] = enquiries;
+  if (followUps.length === 0 && !firstEnquiry) {
     return (
       <Panel label={t('followUp:title')}>
         <View style={styles.row}>
@@ -36,7 +40,10 @@ export function FollowUpCard() {
     );
   }
 
-  const countText = t('common:studentCount', { count: followUps.length });
+  const countText = joinDetails([
+    followUps.length > 0 && t('common:studentCount', { count: followUps.length }),
+    enquiries.length > 0 && t('enquiries:followUp.count', { count: enquiries.length }),
+  ]);
   return (
     <Panel
       label={t('followUp:title')}
@@ -52,6 +59,14 @@ export function FollowUpCard() {
       {followUps.slice(0, VISIBLE_ROW_COUNT).map((followUp) => (
         <FollowUpCardRow key={followUp.summary.student.id} {...followUp} />
       ))}
+      {firstEnquiry && (
+        <EnquiryRow
+          summary={firstEnquiry}
+          avatarSize={40}
+          actions={<EnquiryContactButtons summary={firstEnquiry} />}
+          onPress={() => router.push(`/enquiries?enquiryId=${firstEnquiry.enquiry.id}`)}
+        />
+      )}
     </Panel>
   );
 }

@@ -7,8 +7,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import History from 'lucide-react-native/icons/history';
+import Images from 'lucide-react-native/icons/images';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
@@ -129,6 +131,12 @@ function LibrarySections() {
             requirement: ['students', 'fees'],
           },
           {
+            label: t('enquiries:title'),
+            icon: ListOrdered,
+            href: '/enquiries',
+            requirement: 'students',
+          },
+          {
             label: t('more:plans'),
             icon: Clock,
             href: '/plans',
@@ -161,6 +169,12 @@ function LibrarySections() {
             icon: Table,
             href: '/import-export',
             requirement: 'reports',
+          },
+          {
+            label: t('photos:backup.title'),
+            icon: Images,
+            href: '/photos',
+            requirement: 'students',
           },
         ]}
       />

@@ -36,6 +36,8 @@ const RESTRICTED_ROUTES = [
   ['/fees', 'Total paid', ['fees']],
   ['/follow-up', 'Ending today', ['students', 'fees']],
   ['/lockers', /^(Given out|No lockers yet)$/, ['students', 'seats']],
+  ['/enquiries', 'Add enquiry', ['students']],
+  ['/photos', 'Restore photos', ['students']],
   ['/student/new', 'Save student', ['students']],
   ['/student/[studentId]', 'History', ['students', 'fees', 'seats']],
   ['/student/[studentId]/edit', 'Save changes', ['students']],

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
-import { Banner, BottomSheet, DetailRow, Panel, Screen, SyncBanner, Text } from '../../components';
-import { canCancelMembership, formatMobile, getStudentDetail, type Student } from '../../domain';
+import { Banner, BottomSheet, Screen, SyncBanner } from '../../components';
+import { canCancelMembership, getStudentDetail } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
-import { describeReminder } from '../messages/describeReminder';
 import { AttendancePanel } from '../attendance/AttendancePanel';
 import { PauseForm } from '../pauses/PauseForm';
 import { PausesPanel } from '../pauses/PausesPanel';
@@ -13,6 +12,7 @@ import { MissingStudentScreen } from '../syncStatus/MissingStudentScreen';
 import { MembershipPanel } from './MembershipPanel';
 import { MoneyPanel } from './MoneyPanel';
 import { RenewalsPanel } from './RenewalsPanel';
+import { StudentDetailsPanel } from './StudentDetailsPanel';
 import { StudentFooter } from './StudentFooter';
 import { StudentHeader } from './StudentHeader';
 import { StudentHistory } from './StudentHistory';
@@ -63,7 +63,7 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
       <RenewalsPanel detail={detail} onCancel={(membershipId) => setOfferedIds([membershipId])} />
       {hasFeeAccess && <MoneyPanel detail={detail} />}
       <TermsPanel detail={detail} />
-      <ContactPanel student={student} />
+      <StudentDetailsPanel student={student} />
       <AttendancePanel studentId={student.id} />
       <StudentHistory history={detail.history} today={today} hasFeeAccess={hasFeeAccess} />
       {canEdit && (
@@ -90,21 +90,5 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
         <PauseForm summary={summary} onSaved={() => setIsPauseOpen(false)} />
       </BottomSheet>
     </Screen>
-  );
-}
-
-function ContactPanel({ student: { altMobile, address, lastReminder } }: { student: Student }) {
-  const { library, today } = useLibrary();
-  if (!altMobile && !address && !lastReminder) return null;
-  return (
-    <Panel label={t('students:detail.contact')}>
-      {altMobile !== '' && (
-        <DetailRow label={t('students:detail.altMobile')} value={formatMobile(altMobile)} />
-      )}
-      {address !== '' && <DetailRow label={t('students:detail.address')} value={address} />}
-      {lastReminder && (
-        <Text variant="secondary">{describeReminder(lastReminder, library, today)}</Text>
-      )}
-    </Panel>
   );
 }

@@ -4,6 +4,7 @@ import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Eraser from 'lucide-react-native/icons/eraser';
+import IdCard from 'lucide-react-native/icons/id-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pause from 'lucide-react-native/icons/pause';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -18,6 +19,7 @@ import {
   type SheetAction,
 } from '../../components';
 import {
+  canHaveIdCard,
   countLockers,
   formatRupees,
   getExpectedMemberships,
@@ -27,6 +29,7 @@ import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { formatPeriod, getStudentName, t } from '../../i18n';
+import { IdCardsContent } from '../idCards/IdCardsContent';
 import { GiveLockerForm } from '../lockers/GiveLockerForm';
 import { useLockerActions } from '../lockers/useLockerActions';
 import { ChangePlanForm } from '../pauses/ChangePlanForm';
@@ -57,7 +60,9 @@ export function StudentMenu({
   const showSnackbar = useSnackbar();
   const { returnLocker } = useLockerActions();
   const hasLockers = useLibraryQuery(countLockers) > 0;
-  const [openSheet, setOpenSheet] = useState<'markLeft' | 'changePlan' | 'locker' | null>(null);
+  const [openSheet, setOpenSheet] = useState<
+    'markLeft' | 'changePlan' | 'locker' | 'idCard' | null
+  >(null);
   const closeSheet = () => setOpenSheet(null);
   const { locker } = detail;
   const hasLeft = status === 'left';
@@ -133,6 +138,11 @@ export function StudentMenu({
       icon: KeyRound,
       onPress: () => returnLocker(locker, student),
     },
+    canHaveIdCard(detail.summary) && {
+      label: t('studentDetails:card.title'),
+      icon: IdCard,
+      onPress: () => setOpenSheet('idCard'),
+    },
     !hasLeft &&
       currentMembership !== null && {
         label: t('students:menu.editMembership'),
@@ -180,6 +190,9 @@ export function StudentMenu({
       </BottomSheet>
       <BottomSheet isOpen={openSheet === 'locker'} onClose={closeSheet}>
         <GiveLockerForm student={student} onSaved={closeSheet} />
+      </BottomSheet>
+      <BottomSheet isOpen={openSheet === 'idCard'} onClose={closeSheet}>
+        <IdCardsContent summaries={[detail.summary]} />
       </BottomSheet>
     </>
   );

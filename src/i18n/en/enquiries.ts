@@ -98,7 +98,6 @@ export const enquiries = {
   'followUp.section': 'Call-backs and trials',
   'followUp.count_one': '{{count}} enquiry',
   'followUp.count_other': '{{count}} enquiries',
-  waitingCount: '{{waitingCount}} waiting',
   'rejection.duplicate': 'This number is already on the list, for {{name}}.',
   'rejection.changed': '{{name}} changed this enquiry on {{date}}. Check it and try again.',
   'rejection.admitted': '{{name}} admitted this visitor on {{date}}.',

@@ -47,7 +47,6 @@ export const studentDetails = {
     '“Send to each” opens WhatsApp for one student after another, and skips those who are paused.',
   'notice.failed': 'The notice could not be shared. Try again.',
   'card.title': 'ID card',
-  'card.description': 'A PDF to print or send',
   'card.seat': 'Seat',
   'card.shift': 'Shift',
   'card.signature': 'Signature',

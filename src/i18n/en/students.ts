@@ -68,7 +68,6 @@ export const students = {
   'detail.paid': 'Paid',
   'detail.due': 'Due',
   'detail.waive': 'Waive {{amount}}',
-  'detail.contact': 'Contact',
   'detail.altMobile': 'Alternate mobile',
   'detail.address': 'Address',
   'membership.title': 'Membership',

@@ -99,7 +99,6 @@ export const enquiries: Translation<'enquiries'> = {
   'followUp.section': 'कॉल और ट्रायल',
   'followUp.count_one': '{{count}} पूछताछ',
   'followUp.count_other': '{{count}} पूछताछ',
-  waitingCount: '{{waitingCount}} इंतज़ार में',
   'rejection.duplicate': 'यह नंबर पहले से सूची में है ({{name}})।',
   'rejection.changed': '{{name}} ने {{date}} को यह पूछताछ बदल दी थी। देखकर फिर कोशिश करें।',
   'rejection.admitted': '{{name}} ने {{date}} को इनका दाखिला कर दिया था।',

@@ -48,7 +48,6 @@ export const studentDetails: Translation<'studentDetails'> = {
   'notice.hint': '“हर एक को भेजें” से WhatsApp एक-एक विद्यार्थी के लिए खुलेगा। छुट्टी वाले छूट जाएँगे।',
   'notice.failed': 'सूचना भेजी नहीं जा सकी। फिर कोशिश करें।',
   'card.title': 'ID कार्ड',
-  'card.description': 'छापने या भेजने के लिए PDF',
   'card.seat': 'सीट',
   'card.shift': 'शिफ़्ट',
   'card.signature': 'हस्ताक्षर',

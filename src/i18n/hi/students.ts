@@ -69,7 +69,6 @@ export const students: Translation<'students'> = {
   'detail.paid': 'जमा',
   'detail.due': 'बकाया',
   'detail.waive': '{{amount}} माफ़ करें',
-  'detail.contact': 'संपर्क',
   'detail.altMobile': 'दूसरा मोबाइल',
   'detail.address': 'पता',
   'membership.title': 'मेंबरशिप',

@@ -6,6 +6,7 @@ import type { AuthUser } from '../../src/services/interfaces';
 import { DemoLibrary, type Booking } from './DemoLibrary';
 import { seedHall } from './hall';
 import { schedulePauses } from './pauses';
+import { scheduleHeldMoney } from './heldMoney';
 import {
   listSeatLabels,
   scheduleMonthlyExpenses,
@@ -164,6 +165,7 @@ export async function seedNorthHall(server: ServerContext, staff: Staff): Promis
     }
   }
   scheduleNotableCases(library, monthlyPlan, staff);
+  scheduleHeldMoney(library, monthlyPlan);
   scheduleExpenses(library, staff.cashier);
   scheduleSpecialTerms(library, shiftPlan);
   schedulePauses(library, monthlyPlan);

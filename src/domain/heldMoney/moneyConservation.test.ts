@@ -1,7 +1,7 @@
 import { generateMutation } from '../../../test/simulation/generators';
 import { BILLING_GENERATORS } from '../../../test/simulation/generators/billing';
 import { HELD_MONEY_GENERATORS } from '../../../test/simulation/generators/heldMoney';
-import { Random } from '../../../test/simulation/random';
+import { createRandom } from '../../../test/simulation/random';
 import { buildMember, buildVoid } from '../../../test/support/libraryFixture';
 import { createContendedLibrary } from '../../../test/support/randomOperations';
 import {
@@ -51,7 +51,7 @@ function sumVoidedPaise(view: LibraryView): number {
 async function runHistories(checkState: (view: LibraryView, netPaise: number) => void) {
   const acceptedTypes = new Set<string>();
   for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
-    const random = new Random(seed);
+    const random = createRandom(seed);
     const library = await createContendedLibrary();
     const views = [library.view];
     let statedPaise = 0;

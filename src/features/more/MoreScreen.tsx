@@ -12,6 +12,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -34,8 +35,10 @@ import {
   CASH_PERMISSIONS,
   countCatalogueRecords,
   formatRupees,
+  getHeldOverview,
   getMonthPeriod,
   hasAccess,
+  sumHeldBalances,
   type AccessRequirement,
   type LibraryView,
   type LocalDate,
@@ -85,6 +88,7 @@ function calculateMonthProfit(view: LibraryView, today: LocalDate) {
 function LibrarySections() {
   const { expenses, netProfitPaise } = useLibraryQuery(calculateMonthProfit);
   const { planCount, templateCount } = useLibraryQuery(countCatalogueRecords);
+  const heldPaise = sumHeldBalances(useLibraryQuery(getHeldOverview).totals);
   const amount = formatRupees(Math.abs(netProfitPaise));
   const profitText = netProfitPaise < 0 ? t('more:loss', { amount }) : amount;
   return (
@@ -117,6 +121,13 @@ function LibrarySections() {
             icon: Banknote,
             href: '/cash-summary',
             requirement: 'finance_view',
+          },
+          {
+            label: t('heldMoney:list.title'),
+            icon: PiggyBank,
+            href: '/deposits',
+            requirement: ['fees', 'finance_view'],
+            value: heldPaise > 0 && formatRupees(heldPaise),
           },
           { label: t('more:reports'), icon: FileText, href: '/reports', requirement: 'reports' },
         ]}

@@ -23,6 +23,7 @@ import { PeriodSheet } from '../../shared/periods/PeriodSheet';
 import { spacing } from '../../theme';
 import { BreakdownBars } from '../expenses/BreakdownBars';
 import { BillsToComeLine } from '../monthlyBills/BillsToComeLine';
+import { HeldMoneyNote } from '../heldMoney/HeldMoneyNote';
 import { PlanningPanel } from './PlanningPanel';
 import { TrendPanel } from './TrendPanel';
 
@@ -89,6 +90,7 @@ export function ProfitScreen() {
         <BreakdownBars items={categoryItems} scaleItems={scaleItems} color="accent" />
         {categoryItems.length === 0 && <Text variant="secondary">{t('profit:noExpenses')}</Text>}
       </Panel>
+      <HeldMoneyNote />
       <TrendPanel key={period.endDate} months={trend} initialDate={period.endDate} />
       <PlanningPanel period={period} />
       <PeriodSheet

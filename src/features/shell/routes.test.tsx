@@ -47,6 +47,8 @@ const RESTRICTED_ROUTES = [
   ['/invoice/[invoiceId]/receipt', 'Plan and seat', ['fees']],
   ['/invoice/[invoiceId]/edit', 'Save invoice', ['fees']],
   ['/payment/[paymentId]/receipt', 'Received', ['fees']],
+  ['/deposits', 'Advance held', ['fees', 'finance_view']],
+  ['/student/[studentId]/held-money', 'Take money', ['fees']],
   ['/expenses', 'Spent in January 2027', ['expenses']],
   ['/expense', 'Save expense', ['expenses']],
   ['/profit', 'Collections', ['finance_view']],

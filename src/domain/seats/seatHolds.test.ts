@@ -86,7 +86,7 @@ function buildUnreservedChange(library: LibraryFixture, operation: Operation) {
 function buildPlanChange(library: LibraryFixture, operation: Operation) {
   const picked = pickMembership(library, operation.recordIndex);
   if (!picked) return null;
-  const { id: membershipId, startDate } = picked.membership;
+  const { studentId, startDate } = picked.membership;
   const plan = library.view.listRecords('plans')[operation.otherIndex % 3];
   const shifts = plan.type === 'shift' ? library.view.listRecords('shifts') : [];
   const shiftIds = shifts.slice(operation.hour % 2, 2).map(({ id }) => id);
@@ -95,7 +95,7 @@ function buildPlanChange(library: LibraryFixture, operation: Operation) {
     : library.view.listRecords('seats')[operation.seatIndex % 3].id;
   const changeDate = addDaysToDate(startDate, operation.dayCount % 4);
   return buildChangeOfPlan(library, {
-    membershipId,
+    studentId,
     changeDate,
     planId: plan.id,
     shiftIds,

@@ -25,6 +25,7 @@ import {
 import type { AuthUser } from '../../src/services/interfaces';
 import { addLibraryManager, runCallable, runMutation } from '../serverCalls';
 import { createSeededRandom, type SeededRandom } from './random';
+import { getSampleDetails } from './studentDetails';
 import { drawAddress, drawStudentName } from './studentNames';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -64,6 +65,7 @@ export class DemoLibrary {
   readonly today: LocalDate;
   readonly openedOn: LocalDate;
   readonly random: SeededRandom;
+  hasStudentDetails = false;
 
   private readonly feeCollectors: AuthUser[];
   private readonly scheduledMutations: ScheduledMutation[] = [];
@@ -148,6 +150,8 @@ export class DemoLibrary {
       photoPath: null,
       ...fields,
     };
+    if (this.hasStudentDetails)
+      Object.assign(student, getSampleDetails(this.studentCount, student.name));
     this.studentCount += 1;
     const { duePaise, ...enrolment } = this.buildEnrolment(booking, true);
     const mutation: Mutation = { type: 'admitStudent', input: { student, ...enrolment } };

@@ -4,6 +4,7 @@ import type { ServerContext } from '../../functions/src/serverContext';
 import { addDaysToDate, getMonthPeriod, type Plan } from '../../src/domain';
 import type { AuthUser } from '../../src/services/interfaces';
 import { DemoLibrary, type Booking } from './DemoLibrary';
+import { scheduleEnquiries } from './enquiries';
 import { seedHall } from './hall';
 import { schedulePauses } from './pauses';
 import { scheduleHeldMoney } from './heldMoney';
@@ -133,6 +134,7 @@ function scheduleExpenses(library: DemoLibrary, cashier: AuthUser): void {
 
 export async function seedNorthHall(server: ServerContext, staff: Staff): Promise<string> {
   const library = new DemoLibrary(server, staff.owner, 20_270_110);
+  library.hasStudentDetails = true;
   await library.createLibrary({ name: 'North Hall', address: '14 College Road, Jaipur' }, 120);
   await library.addManager(staff.manager, ['students', 'seats']);
   await library.addManager(staff.cashier, ['students', 'fees', 'expenses']);
@@ -169,6 +171,7 @@ export async function seedNorthHall(server: ServerContext, staff: Staff): Promis
   scheduleExpenses(library, staff.cashier);
   scheduleSpecialTerms(library, shiftPlan);
   schedulePauses(library, monthlyPlan);
+  scheduleEnquiries(library, shiftPlan);
   await library.sendHistory();
   await seedHall(server, library, staff.manager);
   return library.libraryId;

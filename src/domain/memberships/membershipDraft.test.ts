@@ -245,7 +245,7 @@ describe('a correction', () => {
     ).toMatchObject({
       totalPaise: 849_50,
       paidPaise: 300_00,
-      mode: 'upi',
+      tender: { mode: 'upi' },
     });
   });
 });

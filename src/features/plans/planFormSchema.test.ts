@@ -22,6 +22,8 @@ test('the first plan needs only its fee', () => {
     pricePaise: 800_00,
     shiftPricesPaise: {},
     registrationFeePaise: 0,
+    depositPaise: 0,
+    isUnreserved: false,
   });
 });
 
@@ -40,7 +42,10 @@ test('an invalid fee in a hidden field does not block the save', () => {
 test.each<[Partial<PlanFormValues>, string]>([
   [{ price: '' }, 'Enter the fee, or 0 for a free plan.'],
   [{ type: 'shift' }, 'Enter a fee for at least one shift.'],
-  [{ unitCount: '37', durationUnit: 'month' }, 'Enter a number from 1 to 36.'],
+  [
+    { unitCount: '37', durationUnit: 'month' },
+    JSON.stringify({ code: 'outOfRange', minimum: 1, maximum: 36 }),
+  ],
   [{ name: ' cabin' }, 'Another plan has this name. Choose a different one.'],
 ])('refuses %j', (overrides, expectedMessage) => {
   expect(parsePlanForm(overrides).error?.issues.map(({ message }) => message)).toEqual([

@@ -59,18 +59,18 @@ function createEntryCountFigure(entryCount: number): LabelledValue {
 }
 
 const STUDENT_COLUMNS: ColumnDefinition[] = [
-  { titleKey: 'reports:column.name', widthWeight: 19 },
-  { titleKey: 'reports:column.mobile', widthWeight: 13, format: 'nowrap' },
+  { titleKey: 'reports:column.name', widthWeight: 23 },
+  { titleKey: 'reports:column.mobile', widthWeight: 12.5, format: 'nowrap' },
   { titleKey: 'reports:column.seat', widthWeight: 7 },
-  { titleKey: 'reports:column.shift', widthWeight: 11 },
-  { titleKey: 'reports:column.plan', widthWeight: 14 },
-  { titleKey: 'reports:column.endDate', widthWeight: 13, format: 'nowrap' },
-  { titleKey: 'reports:column.status', widthWeight: 13, format: 'nowrap' },
+  { titleKey: 'reports:column.shift', widthWeight: 10.5 },
+  { titleKey: 'reports:column.plan', widthWeight: 15 },
+  { titleKey: 'reports:column.endDate', widthWeight: 12, format: 'nowrap' },
+  { titleKey: 'reports:column.status', widthWeight: 12.5, format: 'nowrap' },
 ];
 
 const DUE_COLUMN: ColumnDefinition = {
   titleKey: 'reports:column.due',
-  widthWeight: 14,
+  widthWeight: 12,
   format: 'number',
 };
 

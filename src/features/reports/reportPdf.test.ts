@@ -52,7 +52,7 @@ describe('student list', () => {
   test('lists a student whose membership reaches into the period', async () => {
     const { library } = await createLibraryWithStudent();
     expect(listCells(library, { period: FEBRUARY })).toEqual([
-      ['Asha', '91234 00001', 'S1', expect.any(String), '8 Feb 2027', 'Active', '₹300'],
+      ['Asha', '91234 00001', 'S1', 'Full day', 'Monthly', '8 Feb 2027', 'Active', '₹300'],
     ]);
   });
 

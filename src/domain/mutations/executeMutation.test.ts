@@ -87,6 +87,7 @@ describe('permissions', () => {
   test('keeps these types for the owner alone', async () => {
     const managerTypes = await listPermittedTypes(buildManager([...PERMISSIONS]));
     expect(ALL_TYPES.filter((type) => !managerTypes.includes(type))).toEqual([
+      'addClosureDays',
       'importStudent',
       'recordRejectedPayment',
       'reopenRejectedPayment',

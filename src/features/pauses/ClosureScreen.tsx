@@ -105,7 +105,11 @@ export function ClosureScreen({ linkedPeriod }: { linkedPeriod: Partial<Period> 
         <Footer error={saveError}>
           <Button
             variant="accent"
-            label={t('pauses:closure.confirm', { count: studentCount })}
+            label={
+              studentCount > 0
+                ? t('pauses:closure.confirm', { count: studentCount })
+                : t('pauses:closure.confirmNone')
+            }
             disabled={studentCount === 0 || queuedCount !== null}
             onPress={handleSave}
           />

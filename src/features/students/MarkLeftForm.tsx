@@ -147,12 +147,15 @@ export function MarkLeftForm({ detail, onSaved }: { detail: StudentDetail; onSav
         />
       )}
       {departure.paidOut.amountPaise > 0 && departure.refundedPaise === 0 && (
-        <ChipGroup
-          label={t('students:settlement.mode')}
-          options={listPaymentModeOptions()}
-          value={departure.paidOut.mode}
-          onChange={(mode) => settlement.updateChoices({ mode })}
-        />
+        <>
+          <SectionLabel>{t('students:settlement.mode')}</SectionLabel>
+          <ChipGroup
+            label={t('students:settlement.mode')}
+            options={listPaymentModeOptions()}
+            value={departure.paidOut.mode}
+            onChange={(mode) => settlement.updateChoices({ mode })}
+          />
+        </>
       )}
       <DueFields departure={departure} />
     </SheetContent>

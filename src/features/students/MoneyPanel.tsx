@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +12,7 @@ import { openWaiveSheet } from '../../hooks/studentSheets';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { openInvoiceEditor } from '../fees/invoiceNavigation';
+import { openHeldMoney } from '../heldMoney/heldMoneyNavigation';
 
 /** For a member with `fees`. Held money and an overpayment appear only where there is some. */
 export function MoneyPanel({ detail }: { detail: StudentDetail }) {
@@ -37,7 +37,7 @@ export function MoneyPanel({ detail }: { detail: StudentDetail }) {
             <Figure
               label={t(`students:detail.${kind}`)}
               value={formatRupees(heldBalances[kind])}
-              onPress={() => router.push(`/student/${studentId}/held-money`)}
+              onPress={() => openHeldMoney(studentId)}
             />
           </View>
         ))}

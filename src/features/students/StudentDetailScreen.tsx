@@ -40,6 +40,7 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
     canCancelMembership(member, detail.records.memberships, membership, today),
   );
   const cancellableIds = cancellablePeriods.map(({ membership }) => membership.id);
+  const hasMenu = canEdit || hasFeeAccess;
   const canPause = canEdit && (status === 'active' || status === 'expiring');
   const openPauseSheet = canPause ? () => setIsPauseOpen(true) : undefined;
 
@@ -49,7 +50,7 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
         <StudentHeader
           student={student}
           canEdit={canEdit}
-          onMenuPress={() => setIsMenuOpen(true)}
+          onMenuPress={hasMenu ? () => setIsMenuOpen(true) : undefined}
         />
       }
       footer={
@@ -63,10 +64,10 @@ export function StudentDetailScreen({ studentId }: { studentId: string }) {
       <RenewalsPanel detail={detail} onCancel={(membershipId) => setOfferedIds([membershipId])} />
       {hasFeeAccess && <MoneyPanel detail={detail} />}
       <TermsPanel detail={detail} />
-      <StudentDetailsPanel student={student} />
       <AttendancePanel studentId={student.id} />
+      <StudentDetailsPanel student={student} />
       <StudentHistory history={detail.history} today={today} hasFeeAccess={hasFeeAccess} />
-      {canEdit && (
+      {hasMenu && (
         <StudentMenu
           detail={detail}
           isOpen={isMenuOpen}

@@ -19,7 +19,8 @@ function getNameVariant(name: string): TextVariant {
 interface StudentHeaderProps {
   student: Student;
   canEdit: boolean;
-  onMenuPress: () => void;
+  /** Absent for a member who has nothing in the menu. */
+  onMenuPress?: () => void;
 }
 
 export function StudentHeader({ student, canEdit, onMenuPress }: StudentHeaderProps) {
@@ -40,20 +41,20 @@ export function StudentHeader({ student, canEdit, onMenuPress }: StudentHeaderPr
         onPress={() => openContactSheet({ studentId, channel: 'whatsapp' })}
       />
       {canEdit && (
-        <>
-          <IconButton
-            variant="header"
-            icon={Pencil}
-            label={t('students:detail.edit')}
-            onPress={() => router.push(`/student/${studentId}/edit`)}
-          />
-          <IconButton
-            variant="header"
-            icon={EllipsisVertical}
-            label={t('students:detail.moreActions')}
-            onPress={onMenuPress}
-          />
-        </>
+        <IconButton
+          variant="header"
+          icon={Pencil}
+          label={t('students:detail.edit')}
+          onPress={() => router.push(`/student/${studentId}/edit`)}
+        />
+      )}
+      {onMenuPress && (
+        <IconButton
+          variant="header"
+          icon={EllipsisVertical}
+          label={t('students:detail.moreActions')}
+          onPress={onMenuPress}
+        />
       )}
     </>
   );

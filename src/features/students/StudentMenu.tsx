@@ -7,6 +7,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import IdCard from 'lucide-react-native/icons/id-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pause from 'lucide-react-native/icons/pause';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
@@ -29,6 +30,7 @@ import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { formatPeriod, getStudentName, t } from '../../i18n';
+import { openHeldMoney } from '../heldMoney/heldMoneyNavigation';
 import { IdCardsContent } from '../idCards/IdCardsContent';
 import { GiveLockerForm } from '../lockers/GiveLockerForm';
 import { useLockerActions } from '../lockers/useLockerActions';
@@ -54,6 +56,7 @@ export function StudentMenu({
 }: StudentMenuProps) {
   const { student, status, duePaise, currentMembership } = detail.summary;
   const today = useToday();
+  const canEdit = useAccess('students');
   const hasFeeAccess = useAccess('fees');
   const saveMutation = useSaveMutation();
   const requestConfirmation = useConfirm();
@@ -117,6 +120,11 @@ export function StudentMenu({
     showSnackbar(result.isAccepted ? t('students:erase.saved') : result.message);
   }
 
+  const heldMoneyAction = hasFeeAccess && {
+    label: t('heldMoney:title'),
+    icon: PiggyBank,
+    onPress: () => openHeldMoney(studentId),
+  };
   const actions: (SheetAction | false)[] = [
     onPause !== undefined && { label: t('pauses:form.title'), icon: Pause, onPress: onPause },
     hasFeeAccess &&
@@ -126,6 +134,7 @@ export function StudentMenu({
         icon: ArrowLeftRight,
         onPress: () => setOpenSheet('changePlan'),
       },
+    heldMoneyAction,
     hasLockers &&
       !hasLeft &&
       locker === null && {
@@ -181,7 +190,12 @@ export function StudentMenu({
 
   return (
     <>
-      <ActionSheet isOpen={isOpen} onClose={onClose} title={name} actions={actions} />
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={onClose}
+        title={name}
+        actions={canEdit ? actions : [heldMoneyAction]}
+      />
       <BottomSheet isOpen={openSheet === 'markLeft'} onClose={closeSheet}>
         <MarkLeftForm detail={detail} onSaved={closeSheet} />
       </BottomSheet>

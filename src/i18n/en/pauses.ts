@@ -32,7 +32,7 @@ export const pauses = {
   'reason.exam': 'Exam',
   'reason.unwell': 'Unwell',
   'panel.title': 'Pauses',
-  'preview.oldEnd': 'Ends now on',
+  'preview.oldEnd': 'Present end date',
   'preview.newEnd': 'New end date',
   'preview.renewal': 'Renewal moves to',
   'seat.other': 'Another seat',
@@ -108,4 +108,5 @@ export const pauses = {
   'closure.undoConfirm': 'Take back',
   'closure.undone_one': 'Days taken back from {{count}} student',
   'closure.undone_other': 'Days taken back from {{count}} students',
+  'closure.confirmNone': 'Add days',
 } as const;

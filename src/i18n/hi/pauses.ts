@@ -81,7 +81,7 @@ export const pauses: Translation<'pauses'> = {
   'closure.description': 'बंदी के दिन सबकी मेंबरशिप में जोड़ें',
   'closure.reasonPlaceholder': 'होली',
   'closure.preview': 'जाँच लें',
-  'closure.ready': 'को दिन मिलेंगे',
+  'closure.ready': 'दिन बढ़ेंगे',
   'closure.conflicts': 'सीट का टकराव',
   'closure.effect': 'आखिरी तारीख और आगे के रिन्यूअल बंदी के दिनों जितने आगे बढ़ेंगे। फ़ीस नहीं बदलेगी।',
   'closure.nobody': 'इन तारीखों में किसी की मेंबरशिप नहीं है।',
@@ -109,4 +109,5 @@ export const pauses: Translation<'pauses'> = {
   'closure.undoConfirm': 'वापस लें',
   'closure.undone_one': '{{count}} विद्यार्थी के दिन वापस लिए',
   'closure.undone_other': '{{count}} विद्यार्थियों के दिन वापस लिए',
+  'closure.confirmNone': 'दिन बढ़ाएँ',
 };

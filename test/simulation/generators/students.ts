@@ -21,7 +21,8 @@ export function generateAdmission({ random, view, member, today }: UserContext):
   const pickShiftId = () => random.pickItem(view.listRecords('shifts')).id;
   const shiftIds = plan.type === 'shift' ? [...new Set([pickShiftId(), pickShiftId()])] : [];
   return buildAdmission({
-    name: `Student ${random.generateId()}`,
+    // The queue would mask twelve digits in a row as an Aadhaar number.
+    name: `Student ${random.generateId().replaceAll('-', 'x').replace(/\d{4}/g, '$&x')}`,
     mobile: String(9_000_000_000 + random.nextInteger(0, 25)),
     planId: plan.id,
     seatId: plan.isUnreserved ? null : random.pickItem(view.listRecords('seats')).id,

@@ -13,14 +13,16 @@ import {
 import { addDaysToDate, LIMITS, listTrialSeats, type Enquiry } from '../../domain';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
-import { formatDate, getShiftNames, t } from '../../i18n';
+import { formatDate, formatDuration, getShiftNames, t } from '../../i18n';
 
 const DEFAULT_DAY_COUNT = 3;
 
-const DAY_OPTIONS = Array.from({ length: LIMITS.trialDays }, (_, index) => ({
-  value: String(index + 1),
-  label: String(index + 1),
-}));
+function listDayOptions() {
+  return Array.from({ length: LIMITS.trialDays }, (_, index) => ({
+    value: String(index + 1),
+    label: formatDuration({ unitCount: index + 1, durationUnit: 'day' }),
+  }));
+}
 
 export function TrialForm({ enquiry, onSaved }: { enquiry: Enquiry; onSaved: () => void }) {
   const { view, today } = useLibrary();
@@ -62,7 +64,7 @@ export function TrialForm({ enquiry, onSaved }: { enquiry: Enquiry; onSaved: () 
       <SectionLabel>{t('enquiries:trial.days')}</SectionLabel>
       <ChipGroup
         label={t('enquiries:trial.days')}
-        options={DAY_OPTIONS}
+        options={listDayOptions()}
         value={String(dayCount)}
         onChange={(value) => setDayCount(Number(value))}
       />

@@ -24,18 +24,21 @@ export function getEnquiryName({ name, mobile }: Enquiry): string {
   return getStudentName({ name, isErased: mobile === '' });
 }
 
-function describePosition(position: number | undefined): string | undefined {
+function describePosition({ position, offer }: EnquirySummary): string | undefined {
   if (position === undefined) return undefined;
-  return position === 1 ? t('enquiries:row.first') : t('enquiries:row.position', { position });
+  return position === 1 && offer
+    ? t('enquiries:row.first')
+    : t('enquiries:row.position', { position });
 }
 
 /** A row's second line. `isShiftShown` is false under a heading that names the shift. */
 export function describeEnquiry(
   view: LibraryView,
   today: LocalDate,
-  { enquiry, status, position, offer, openingDate }: EnquirySummary,
+  summary: EnquirySummary,
   isShiftShown = true,
 ): string {
+  const { enquiry, status, offer, openingDate } = summary;
   const { shiftIds, trial, askedOn, closedOn } = enquiry;
   const shiftNames = isShiftShown && getShiftNames(view, shiftIds);
   if (closedOn) {
@@ -47,7 +50,7 @@ export function describeEnquiry(
     ? t('enquiries:offer.isFree', { seat: offer.seat.label })
     : openingDate && t('enquiries:row.opening', { date: formatDate(openingDate, today) });
   const askedText = t('enquiries:row.asked', { date: formatDate(askedOn, today) });
-  const text = joinDetails([shiftNames, describePosition(position), seatText ?? askedText]);
+  const text = joinDetails([shiftNames, describePosition(summary), seatText ?? askedText]);
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

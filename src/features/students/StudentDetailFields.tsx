@@ -1,4 +1,4 @@
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Chip, ChipRow, FormField, FormTextField, SectionLabel } from '../../components';
@@ -12,7 +12,10 @@ const SUGGESTED_EXAM_COUNT = 5;
 /** The optional details of the student form. */
 export function StudentDetailFields() {
   const { control, setValue } = useFormContext<StudentValues>();
-  const suggestedExams = useLibraryQuery(listExams).slice(0, SUGGESTED_EXAM_COUNT);
+  const typedExam = useWatch({ control, name: 'student.exam' }) ?? '';
+  const suggestedExams = useLibraryQuery(listExams)
+    .filter((exam) => exam !== typedExam && exam.toLowerCase().includes(typedExam.toLowerCase()))
+    .slice(0, SUGGESTED_EXAM_COUNT);
   return (
     <>
       <FormTextField

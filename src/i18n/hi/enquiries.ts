@@ -29,7 +29,7 @@ export const enquiries: Translation<'enquiries'> = {
   admit: 'दाखिला दें',
   admitOnSeat: '{{seat}} पर दाखिला दें',
   'row.first': 'लाइन में पहले',
-  'row.position': 'लाइन में नंबर {{position}}',
+  'row.position': 'नंबर {{position}}',
   'row.asked': '{{date}} को पूछा',
   'row.opening': '{{date}} को सीट खाली हो सकती है',
   'row.callBackToday': 'आज कॉल करना है',

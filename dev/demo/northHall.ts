@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../functions/src/serverContext';
 import { addDaysToDate, getMonthPeriod, type Plan } from '../../src/domain';
 import type { AuthUser } from '../../src/services/interfaces';
+import { seedCash } from './cash';
 import { DemoLibrary, type Booking } from './DemoLibrary';
 import { scheduleEnquiries } from './enquiries';
 import { seedHall } from './hall';
@@ -174,5 +175,6 @@ export async function seedNorthHall(server: ServerContext, staff: Staff): Promis
   scheduleEnquiries(library, shiftPlan);
   await library.sendHistory();
   await seedHall(server, library, staff.manager);
+  await seedCash(server, library, staff);
   return library.libraryId;
 }

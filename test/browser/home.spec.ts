@@ -1,4 +1,4 @@
-import { expect, openLibrary, test } from '../support/browser';
+import { expect, openLibrary, pressButton, startTapCounter, test } from '../support/browser';
 
 const DEFAULT_CARD_LABELS = [
   'Today',
@@ -76,3 +76,23 @@ test('switching library from the header shows only the other library', async ({
   await expect(page.getByRole('button', { name: 'Full day: 0 taken · 8 free' })).toBeVisible();
   await expect(page.getByRole('button', { name: '0 Active' })).toBeVisible();
 });
+
+for (const [action, paidPaise, amountText] of [
+  ['Renew', 800_00, '₹800'],
+  ['Collect', 500_00, '₹300'],
+] as const) {
+  test(`${action} takes three taps from the search`, async ({ page, library }) => {
+    await library.admitStudent({ name: 'Ravi Kumar', paidPaise });
+    await library.admitStudent({ name: 'Sana Ansari', seatLabel: 'S2' });
+    await openLibrary(page, library);
+    const getTapCount = await startTapCounter(page);
+
+    await page.getByRole('searchbox', { name: 'Find a student' }).click();
+    await page.keyboard.type('ravi');
+    await pressButton(page, `${action} ${amountText}, Ravi Kumar`);
+    await pressButton(page, `Record ${amountText} in cash`);
+
+    await expect.poll(() => library.listRecords('payments')).toHaveLength(2);
+    expect(await getTapCount()).toBe(3);
+  });
+}

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import {
   calculateExpectedCash,
-  CASH_KINDS,
   createClosing,
   getDrawer,
   getMonthPeriod,
@@ -48,7 +47,15 @@ export function buildClosing(overrides: Partial<MutationInput<'closeDay'>> = {})
     previousClosingId: null,
     startDate: TEST_DATE,
     entries: [],
-    cashByKind: Object.fromEntries(CASH_KINDS.map((kind) => [kind, 0])),
+    cashByKind: {
+      payment: 0,
+      deposit: 0,
+      advance: 0,
+      unsaved: 0,
+      expense: 0,
+      refund: 0,
+      heldReturn: 0,
+    },
     cashlessTotals: [],
     openingPaise: 0,
     countedPaise: 500_00,

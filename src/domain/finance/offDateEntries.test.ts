@@ -74,3 +74,23 @@ test('lists an expense that was entered for an earlier date', async () => {
 
   expect(getEntries().expenses).toMatchObject([{ action: 'entered', userId: 'manager' }]);
 });
+
+test('lists a later void on the day of the payment too', async () => {
+  await library.acceptMutation(prepareVoid(library, admission.paymentId), asManager);
+
+  expect(getEntries('2027-01-10').payments).toMatchObject([{ action: 'voided' }]);
+});
+
+test.each(['2027-01-10', '2027-01-15'])(
+  'lists on %s an expense of the 10th that was deleted on the 15th',
+  async (date) => {
+    const expense = buildExpense({ date: '2027-01-10', amountPaise: 120_00 });
+    await library.acceptMutation(expense, { today: '2027-01-10' });
+    const input = { expenseId: expense.input.id };
+    await library.acceptMutation({ type: 'deleteExpense', input }, asManager);
+
+    expect(getEntries(date).expenses).toMatchObject([
+      { action: 'deleted', userId: 'manager', expense: { amountPaise: 120_00 } },
+    ]);
+  },
+);

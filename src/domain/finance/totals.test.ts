@@ -33,6 +33,8 @@ test('splits collections by mode', async () => {
     card: 0,
     bank: 0,
     other: 0,
+    deposit: 0,
+    advance: 0,
   });
 });
 

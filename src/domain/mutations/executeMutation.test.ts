@@ -44,8 +44,19 @@ const TYPES_BY_PERMISSION = {
     'editInvoice',
     'voidPayment',
     'refundPayment',
+    'closeDay',
   ],
-  expenses: ['addExpense', 'editExpense', 'deleteExpense'],
+  expenses: [
+    'addExpense',
+    'editExpense',
+    'deleteExpense',
+    'addMonthlyBill',
+    'editMonthlyBill',
+    'deleteMonthlyBill',
+    'recordMonthlyBill',
+    'skipMonthlyBill',
+    'closeDay',
+  ],
   seats: [
     'addSeats',
     'editSeat',
@@ -87,6 +98,7 @@ describe('permissions', () => {
   test('keeps these types for the owner alone', async () => {
     const managerTypes = await listPermittedTypes(buildManager([...PERMISSIONS]));
     expect(ALL_TYPES.filter((type) => !managerTypes.includes(type))).toEqual([
+      'confirmHandover',
       'addClosureDays',
       'importStudent',
       'recordRejectedPayment',

@@ -90,6 +90,8 @@ test('crowded library', async ({ page, captureScreen }) => {
   await signInToLibrary(page, TEST_LOGINS.crowded, 'Saraswati');
   await expect(page.getByText('Seats today')).toBeVisible();
   await captureScreen(page, 'home-crowded', { includeNarrow: true });
+  await page.getByText(/so far$/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-crowded-figures', { includeNarrow: true });
 });
 
 test('manager with one permission', async ({ page, library, captureScreen }) => {

@@ -27,13 +27,23 @@ interface BarRowProps extends BarProps {
   value: string;
   /** The width of the value column, the same in sibling rows so that their bars line up. */
   valueWidth?: number;
+  /** For a label or a value that is too long for its column. Pass the same to sibling rows. */
+  isLong?: boolean;
   onPress?: () => void;
 }
 
 /** In a narrow window the bar moves under its label and value, where it has the whole width. */
-export function BarRow({ label, value, fraction, color, valueWidth = 72, onPress }: BarRowProps) {
+export function BarRow({
+  label,
+  value,
+  fraction,
+  color,
+  valueWidth = 72,
+  isLong = false,
+  onPress,
+}: BarRowProps) {
   const styles = useStyles();
-  const isStacked = useIsNarrowWindow();
+  const isStacked = useIsNarrowWindow() || isLong;
   const ariaLabel = `${label}: ${value}`;
   const bar = <Bar fraction={fraction} color={color} />;
   const content = (
@@ -42,7 +52,7 @@ export function BarRow({ label, value, fraction, color, valueWidth = 72, onPress
         <Text
           variant="secondary"
           tone="default"
-          numberOfLines={2}
+          numberOfLines={isStacked ? undefined : 2}
           style={isStacked ? styles.wrappingLabel : styles.label}
         >
           {label}

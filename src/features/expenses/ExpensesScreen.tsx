@@ -74,7 +74,7 @@ export function ExpensesScreen() {
     >
       <FlashList
         // The key resets the scroll position when the period changes.
-        key={`${periodLabel} ${getListKey(expenses)}`}
+        key={`${period.startDate} ${period.endDate} ${getListKey(expenses)}`}
         {...screenListProps}
         data={expenses}
         keyExtractor={({ id }) => id}

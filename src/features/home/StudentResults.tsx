@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -27,12 +27,6 @@ import { getStudentName, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { describeEndDate, STATUS_TEXT_TONES } from '../students/studentStatusText';
 
-/** The search's keyboard would cover the sheet. */
-function openOverSearch(openSheet: (request: { studentId: string }) => void, studentId: string) {
-  Keyboard.dismiss();
-  openSheet({ studentId });
-}
-
 function RenewalButton({ student, isMain }: { student: Student; isMain: boolean }) {
   const quote = useLibraryQuery(getRenewalQuote, student.id);
   const label = quote
@@ -44,7 +38,7 @@ function RenewalButton({ student, isMain }: { student: Student; isMain: boolean 
       variant={isMain ? 'primary' : 'outline'}
       label={label}
       aria-label={`${label}, ${getStudentName(student)}`}
-      onPress={() => openOverSearch(openRenewSheet, student.id)}
+      onPress={() => openRenewSheet({ studentId: student.id })}
     />
   );
 }
@@ -54,14 +48,12 @@ function StudentResult({ summary }: { summary: StudentSummary }) {
   const today = useToday();
   const canRenew = useAccess('students') && status !== 'left';
   const canCollect = useAccess('fees') && duePaise > 0;
+  const seatText = joinDetails([seatLabel, shiftName]);
   const collectLabel = t('home:search.collect', { amount: formatRupees(duePaise) });
   return (
     <Panel testID="student-result" style={styles.result}>
-      <StudentListRow
-        student={student}
-        subtitle={joinDetails([seatLabel, shiftName])}
-        onPress={() => router.push(`/student/${student.id}`)}
-      >
+      <StudentListRow student={student} onPress={() => router.push(`/student/${student.id}`)}>
+        {seatText !== '' && <Text variant="secondary">{`${seatText} ·`}</Text>}
         <Text variant="secondaryStrong" tone={STATUS_TEXT_TONES[status]}>
           {describeEndDate(summary, today)}
         </Text>
@@ -74,7 +66,7 @@ function StudentResult({ summary }: { summary: StudentSummary }) {
                 compact
                 label={collectLabel}
                 aria-label={`${collectLabel}, ${getStudentName(student)}`}
-                onPress={() => openOverSearch(openCollectSheet, student.id)}
+                onPress={() => openCollectSheet({ studentId: student.id })}
               />
             )}
             {canRenew && <RenewalButton student={student} isMain={status !== 'active'} />}

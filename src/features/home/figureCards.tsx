@@ -23,13 +23,21 @@ function useLinkHandler(requirement: AccessRequirement) {
   return (href: string) => (isPermitted ? () => router.navigate(href) : undefined);
 }
 
+/** The longest name that fits one line beside its bar. */
+const SHORT_SHIFT_NAME_LENGTH = 11;
+
 export function SeatsCard() {
   const { view } = useLibrary();
   const { shiftCounts, activeSeatCount, freeAllDayCount } = useLibraryQuery(getHomeFigures).seatMap;
   const getLinkHandler = useLinkHandler('seats');
+  const hasUnreserved = shiftCounts.some(({ unreservedCount }) => unreservedCount > 0);
+  const hasLongName = shiftCounts.some(
+    ({ shiftId }) => getShiftName(view, shiftId).length > SHORT_SHIFT_NAME_LENGTH,
+  );
   return (
     <Panel
       label={t('home:seats.title')}
+      style={styles.seats}
       trailing={t('home:seats.freeAllDay', {
         freeCount: freeAllDayCount,
         seatCount: activeSeatCount,
@@ -44,7 +52,8 @@ export function SeatsCard() {
               ? t('home:seats.shiftCountsUnreserved', { freeCount, unreservedCount })
               : t('home:seats.shiftCounts', { takenCount, freeCount })
           }
-          valueWidth={124}
+          valueWidth={hasUnreserved ? 156 : 124}
+          isLong={hasLongName}
           fraction={takenCount / activeSeatCount}
           onPress={getLinkHandler(shiftId ? `/seats?shiftId=${shiftId}` : '/seats')}
         />
@@ -141,5 +150,12 @@ export function ProfitCard() {
 }
 
 const styles = StyleSheet.create({
-  statusFigures: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  // Each row is a touch target, with its own padding.
+  seats: { gap: 0, paddingBottom: spacing.sm },
+  statusFigures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 
-import { MenuRow } from '../../components';
+import { AlertLink } from '../../components';
 import { countOpenReviews } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
@@ -11,7 +11,7 @@ export function ReviewLine() {
   const count = useLibraryQuery(countOpenReviews);
   if (count === 0) return null;
   return (
-    <MenuRow
+    <AlertLink
       icon={Flag}
       label={t('review:count', { count })}
       onPress={() => router.push('/review')}

@@ -24,6 +24,15 @@ function replaceShiftId(stored: Membership & { shiftId?: string | null }): Membe
   return { ...membership, shiftIds: toShiftIds(shiftId) };
 }
 
+/** Release 1.0 marked an imported payment with this English note. */
+const IMPORTED_PAYMENT_NOTE = 'Paid before the register was imported';
+
+function replaceImportNote(payment: RecordTypes['payments']): RecordTypes['payments'] {
+  return payment.note === IMPORTED_PAYMENT_NOTE
+    ? { ...payment, note: '', isImported: true }
+    : payment;
+}
+
 const EMPTY_SEQUENCE_NUMBERS = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, 0]));
 
 /**
@@ -39,6 +48,7 @@ const DEFAULTS: { [Name in keyof DocumentTypes]?: AddDefaults<DocumentTypes[Name
     collectionSequenceNumbers: { ...EMPTY_SEQUENCE_NUMBERS, ...library.collectionSequenceNumbers },
   }),
   plans: (plan) => fillFields(plan, PLAN_DEFAULTS),
+  payments: replaceImportNote,
   memberships: replaceShiftId,
 };
 

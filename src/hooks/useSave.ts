@@ -21,9 +21,6 @@ export interface SaveFailure {
 
 export type SaveResult = { isAccepted: true } | SaveFailure;
 
-export const STORAGE_FAILURE_MESSAGE =
-  'This could not be saved on the phone. Free up some space and try again.';
-
 /** Saves a change to the open library through the queue, online or offline. */
 export function useSaveMutation() {
   const { haptics, reportError } = useServices();

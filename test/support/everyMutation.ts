@@ -135,6 +135,15 @@ function listStudentMutations(library: SeededLibrary): Mutation[] {
         second: { studentId: belaId, seatId: s2, shiftIds: [] },
       },
     },
+    {
+      type: 'importRenewal',
+      input: {
+        ...buildRenewal({ ...renewal, studentId: chandId, seatId: chand.input.membership.seatId })
+          .input,
+        issuedOn: today,
+        seatAssignedOn: null,
+      },
+    },
     { type: 'deleteStudent', input: { studentId: chandId } },
     {
       type: 'moveStudent',

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { LibraryView, listStudentSummaries } from '../../src/domain';
 import { createImportChoices } from '../../src/registers/planning/importChoices';
-import { planImport } from '../../src/registers/planning/planImport';
-import { readRegister } from '../../src/registers/reading/readRegister';
+import { previewImport } from '../../src/registers/previewImport';
+import type { ReadingChoices } from '../../src/registers/reading/readRegister';
 import { readRegisterFile } from '../../src/registers/reading/readRegisterFile';
 import { getShiftNames } from '../../src/i18n';
 import { buildLibrary, buildMember, LibraryFixture } from './libraryFixture';
@@ -24,22 +24,24 @@ export function createEmptyLibrary(): LibraryFixture {
   return new LibraryFixture(new LibraryView(buildLibrary()));
 }
 
-export async function planRegister(
+export async function previewRegister(
   library: LibraryFixture,
   content: string[] | Uint8Array,
-  { choices = {}, readingChoices = {} } = {},
+  { choices = {}, ...readingChoices }: ReadingChoices & { choices?: object } = {},
 ) {
   const result = await readRegisterFile(buildRegisterFile(content));
-  if (!result.isRead) throw new Error(`The register was refused: ${result.reason}`);
-  const mapping = result.table.recognisedMapping;
-  const { entries } = await readRegister(result.table, { mapping, ...readingChoices });
-  return planImport(library.view, entries, {
+  if (!result.isRead) throw new Error(`readRegisterFile gave ${result.failure.code}`);
+  return previewImport(library.view, result.register, readingChoices, {
     today: library.today,
     choices: { ...createImportChoices(library.today), ...choices },
     member: buildMember(),
     createdAtMs: 0,
     generateId: randomUUID,
   });
+}
+
+export async function planRegister(...parameters: Parameters<typeof previewRegister>) {
+  return (await previewRegister(...parameters)).plan;
 }
 
 /** Throws when the library rejects a mutation that the plan holds. */

@@ -31,10 +31,6 @@ export function formatInteger(value: number): string {
   return String(value).replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
 }
 
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
-}
-
 /** Joins the parts that are present: S6 · Monthly */
 export function joinDetails(parts: readonly (string | 0 | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -86,7 +86,3 @@ export function hasAccess(member: Member, requirement: AccessRequirement): boole
   if (typeof requirement === 'string') return member.permissions.includes(requirement);
   return requirement.some((permission) => member.permissions.includes(permission));
 }
-
-export function getStaffName(library: Library, userId: string): string {
-  return library.staffNames[userId] ?? 'Former staff';
-}

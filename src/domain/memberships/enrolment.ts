@@ -43,7 +43,7 @@ export const enrolmentSchema = z.strictObject({
 
 export type Enrolment = z.infer<typeof enrolmentSchema>;
 
-interface EnrolmentOptions {
+export interface EnrolmentOptions {
   studentId: string;
   isFirstAdmission: boolean;
   /** For a membership that predates the app. The defaults describe one sold today. */

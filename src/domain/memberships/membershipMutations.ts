@@ -2,13 +2,21 @@ import type { z } from 'zod';
 
 import { idSchema } from '../common/fieldSchemas';
 import { addEnquiryAdmission } from '../enquiries/admission';
-import { acceptChanges, createRecord, defineMutation, updateRecord } from '../mutations/definition';
+import {
+  acceptChanges,
+  createRecord,
+  defineMutation,
+  updateRecord,
+  type MutationContext,
+  type MutationOutcome,
+} from '../mutations/definition';
+import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound } from '../mutations/rejections';
 import type { RecordChange } from '../records';
 import { studentFieldsSchema, type Student } from '../students/records';
 import { rejectStudentChange } from '../students/studentChanges';
 import { checkAgreedPrice, getAgreedPriceFields } from './agreedPrice';
-import { enrolmentSchema, enrolStudent } from './enrolment';
+import { enrolmentSchema, enrolStudent, type Enrolment, type EnrolmentOptions } from './enrolment';
 import { checkMobile } from './membershipChecks';
 
 export const newStudentSchema = studentFieldsSchema.extend({ id: idSchema });
@@ -48,22 +56,30 @@ export const admitStudent = defineMutation({
   },
 });
 
+export async function applyRenewal(
+  recordReader: RecordReader,
+  input: Enrolment & { studentId: string },
+  mutationContext: MutationContext,
+  options: Omit<EnrolmentOptions, 'studentId' | 'isFirstAdmission'> = {},
+): Promise<MutationOutcome> {
+  const student = await recordReader.getRecord('students', input.studentId);
+  if (!student) return rejectAsNotFound('students');
+  if (student.leftAt !== null) return rejectStudentChange('studentLeft', student);
+  const enrolled = await enrolStudent(recordReader, input, mutationContext, {
+    ...options,
+    studentId: student.id,
+    isFirstAdmission: false,
+  });
+  if (!enrolled.isAccepted || !input.agreedPrice) return enrolled;
+  const studentChange = updateRecord('students', student, getAgreedPriceFields(input));
+  return (
+    checkAgreedPrice(student, input) ??
+    acceptChanges([studentChange, ...enrolled.changes], enrolled.details)
+  );
+}
+
 export const renewMembership = defineMutation({
   permission: 'students',
   inputSchema: enrolmentSchema.extend({ studentId: idSchema }),
-  async applyMutation(recordReader, input, mutationContext) {
-    const student = await recordReader.getRecord('students', input.studentId);
-    if (!student) return rejectAsNotFound('students');
-    if (student.leftAt !== null) return rejectStudentChange('studentLeft', student);
-    const enrolled = await enrolStudent(recordReader, input, mutationContext, {
-      studentId: student.id,
-      isFirstAdmission: false,
-    });
-    if (!enrolled.isAccepted || !input.agreedPrice) return enrolled;
-    const studentChange = updateRecord('students', student, getAgreedPriceFields(input));
-    return (
-      checkAgreedPrice(student, input) ??
-      acceptChanges([studentChange, ...enrolled.changes], enrolled.details)
-    );
-  },
+  applyMutation: applyRenewal,
 });

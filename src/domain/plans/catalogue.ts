@@ -1,5 +1,4 @@
 import { compareText } from '../common/text';
-import { FULL_DAY_LABEL } from '../labels';
 import type { LibraryView } from '../view/LibraryView';
 import type { Plan, Shift } from './records';
 import { compareShifts } from './shifts';
@@ -28,10 +27,6 @@ export function listActivePlans(view: LibraryView): Plan[] {
     .listRecords('plans')
     .filter((plan) => !plan.isArchived)
     .sort(comparePlans);
-}
-
-export function getShiftName(view: LibraryView, shiftId: string | null): string {
-  return shiftId === null ? FULL_DAY_LABEL : (view.getRecord('shifts', shiftId)?.name ?? 'a shift');
 }
 
 export function getSetupProgress(view: LibraryView): { hasPlan: boolean; hasStudent: boolean } {

@@ -1,11 +1,11 @@
 import type { LocalDate } from '../common/dates';
-import { dateSchema, optionalMobileSchema } from '../common/fieldSchemas';
+import { dateSchema, idSchema, optionalMobileSchema } from '../common/fieldSchemas';
 import { normalizeSearchText } from '../common/text';
 import { encodeIssue } from '../common/validationIssues';
 import { getAgreedPriceFields } from '../memberships/agreedPrice';
 import { enrolmentSchema, enrolStudent } from '../memberships/enrolment';
 import { checkMobile } from '../memberships/membershipChecks';
-import { createStudent, newStudentSchema } from '../memberships/membershipMutations';
+import { applyRenewal, createStudent, newStudentSchema } from '../memberships/membershipMutations';
 import { acceptChanges, defineMutation } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectWith, type Rejected } from '../mutations/rejections';
@@ -28,17 +28,25 @@ async function checkLeftStudent(
   return isDuplicate ? rejectWith({ code: 'alreadyExists' }) : null;
 }
 
+const importedEnrolmentSchema = enrolmentSchema.extend({
+  issuedOn: dateSchema,
+  seatAssignedOn: dateSchema.nullable(),
+});
+
+function checkPastDates(dates: readonly (LocalDate | null)[], today: LocalDate): Rejected | null {
+  const hasFutureDate = dates.some((date) => date !== null && date > today);
+  return hasFutureDate ? rejectWith({ code: 'futureDate' }) : null;
+}
+
 /** One row of a register: an admission with the dates that the register gives. */
 export const importStudent = defineMutation({
   permission: 'owner',
-  inputSchema: enrolmentSchema
+  inputSchema: importedEnrolmentSchema
     .extend({
       /** An empty `mobile` marks a left student whose details were erased. */
       student: newStudentSchema.extend({ mobile: optionalMobileSchema }),
       /** Defaults to the membership's `startDate`. */
       joinedOn: dateSchema.optional(),
-      issuedOn: dateSchema,
-      seatAssignedOn: dateSchema.nullable(),
       leftAt: dateSchema.nullable(),
     })
     .refine(({ student, leftAt }) => student.mobile !== '' || leftAt !== null, {
@@ -47,9 +55,8 @@ export const importStudent = defineMutation({
     }),
   async applyMutation(recordReader, input, mutationContext) {
     const { student, membership, issuedOn, seatAssignedOn, leftAt } = input;
-    const pastDates = [issuedOn, seatAssignedOn, leftAt];
-    if (pastDates.some((date) => date !== null && date > mutationContext.today))
-      return rejectWith({ code: 'futureDate' });
+    const dateRejection = checkPastDates([issuedOn, seatAssignedOn, leftAt], mutationContext.today);
+    if (dateRejection) return dateRejection;
 
     const joinedOn = input.joinedOn ?? membership.startDate;
     const [studentRejection, enrolled] = await Promise.all([
@@ -75,5 +82,22 @@ export const importStudent = defineMutation({
       isErased,
     );
     return acceptChanges([studentChange, ...enrolled.changes], enrolled.details);
+  },
+});
+
+/** A known student's later period in a register. Like every import, it moves no cash in a drawer. */
+export const importRenewal = defineMutation({
+  permission: 'owner',
+  inputSchema: importedEnrolmentSchema.extend({ studentId: idSchema }),
+  async applyMutation(recordReader, input, mutationContext) {
+    const { issuedOn, seatAssignedOn } = input;
+    return (
+      checkPastDates([issuedOn, seatAssignedOn], mutationContext.today) ??
+      applyRenewal(recordReader, input, mutationContext, {
+        issuedOn,
+        seatAssignedOn,
+        isImported: true,
+      })
+    );
   },
 });

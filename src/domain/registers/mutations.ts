@@ -1,3 +1,3 @@
-import { importStudent } from './importMutations';
+import { importRenewal, importStudent } from './importMutations';
 
-export const REGISTER_MUTATIONS = { importStudent };
+export const REGISTER_MUTATIONS = { importRenewal, importStudent };

@@ -32,7 +32,7 @@ function listRefunds({ type, input }: Mutation): PaidOutMoney[] {
 
 /** `null` when no money changes hands. An import only copies payments from another register. */
 export function getMovedMoney(mutation: Mutation): MovedMoney | null {
-  if (mutation.type === 'importStudent') return null;
+  if (mutation.type === 'importStudent' || mutation.type === 'importRenewal') return null;
   const refunds = listRefunds(mutation);
   if (refunds[0]) {
     const { id, mode, paidOn } = refunds[0];

@@ -54,6 +54,7 @@ const RETURN_INPUT = { mobile: clearText, expectedStudent: clearFields };
 /** The parts of each input that hold what `listErasureChanges` removes from the records. */
 export const PERSONAL_INPUT_FIELDS: { [Type in MutationType]?: Erasers<MutationInput<Type>> } = {
   admitStudent: ADMISSION_INPUT,
+  importRenewal: ENROLMENT_INPUT,
   importStudent: ADMISSION_INPUT,
   editStudent: { changes: clearFields, expectedStudent: clearFields },
   eraseStudent: { expectedStudent: clearFields },

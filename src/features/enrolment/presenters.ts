@@ -12,7 +12,7 @@ import type { Detail, EntryContext, Presenters } from '../syncStatus/presenterTy
 
 type EnrolmentParts = Pick<Enrolment, 'membership'> & Partial<Pick<Enrolment, 'payment'>>;
 
-function describeEnrolment(
+export function describeEnrolment(
   { membership, payment }: EnrolmentParts,
   context: EntryContext,
 ): Detail[] {

@@ -1,21 +1,28 @@
 import { router } from 'expo-router';
 
 import { EmptyState, Header, Screen } from '../../components';
-import { formatCount, formatRupees } from '../../domain';
-import { ImportProgress } from './ImportProgress';
+import { formatRupees } from '../../domain';
+import { t } from '../../i18n';
 import type { ImportSummary } from '../../registers/planning/importSummary';
+import { ImportProgress } from './ImportProgress';
 
 export function DoneStep({ summary }: { summary: ImportSummary }) {
   const { studentCount, paidPaise, duePaise } = summary;
   return (
-    <Screen header={<Header title="Import students" hasBackButton />}>
+    <Screen header={<Header title={t('importExport:import.title')} hasBackButton />}>
       <ImportProgress />
       <EmptyState
         illustration="check"
-        title={`${formatCount(studentCount, 'student')} added`}
-        message={`${formatRupees(paidPaise)} is recorded as paid, and ${formatRupees(duePaise)} as due.`}
-        action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
-        secondaryAction={{ label: 'See students', onPress: () => router.dismissTo('/students') }}
+        title={t('importExport:done.title', { count: studentCount })}
+        message={t('importExport:done.message', {
+          paid: formatRupees(paidPaise),
+          due: formatRupees(duePaise),
+        })}
+        action={{ label: t('importExport:done.home'), onPress: () => router.dismissTo('/') }}
+        secondaryAction={{
+          label: t('importExport:done.students'),
+          onPress: () => router.dismissTo('/students'),
+        }}
       />
     </Screen>
   );

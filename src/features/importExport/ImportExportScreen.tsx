@@ -15,23 +15,21 @@ import {
   Text,
 } from '../../components';
 import { formatInteger, hasAccess } from '../../domain';
-import { useLibrary, useMember } from '../../hooks/useLibrary';
+import { useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
-import { buildLibraryWorkbook, listReadableSheets } from '../../registers/exporting/workbook';
+import { buildLibraryWorkbook, listSheetCounts } from '../../registers/exporting/workbook';
 import { ImportProgress } from './ImportProgress';
 import { useShareWorkbook } from './useShareWorkbook';
 
 function ImportPanel({ isMainAction }: { isMainAction: boolean }) {
   return (
-    <Panel label="Import">
-      <Text variant="subheading">Bring in your register</Text>
-      <Text tone="secondary">
-        Add students from an Excel or CSV file. You see every row before anything is saved.
-      </Text>
+    <Panel label={t('importExport:import.label')}>
+      <Text variant="subheading">{t('importExport:import.heading')}</Text>
+      <Text tone="secondary">{t('importExport:import.text')}</Text>
       <Button
         variant={isMainAction ? 'accent' : 'outline'}
         icon={FileUp}
-        label="Import students"
+        label={t('importExport:import.title')}
         onPress={() => router.push('/import')}
       />
     </Panel>
@@ -43,11 +41,8 @@ export function ImportExportScreen() {
   const member = useMember();
   const { shareWorkbook, progress, error } = useShareWorkbook();
   const isOwner = hasAccess(member, 'owner');
-  const sheets = listReadableSheets(member).map(({ nameKey, collectionName }) => ({
-    name: t(nameKey),
-    recordCount: view.listRecords(collectionName).length,
-  }));
-  const hasRecords = sheets.some((sheet) => sheet.recordCount > 0);
+  const sheets = useLibraryQuery(listSheetCounts, member);
+  const hasRecords = sheets.length > 0;
 
   function handleExport() {
     return shareWorkbook(`${library.name} ${today}`, (onProgress) =>
@@ -56,27 +51,37 @@ export function ImportExportScreen() {
   }
 
   return (
-    <Screen header={<Header title={isOwner ? 'Import & export' : 'Export'} hasBackButton />}>
+    <Screen
+      header={
+        <Header
+          title={isOwner ? t('importExport:title') : t('importExport:export.label')}
+          hasBackButton
+        />
+      }
+    >
       <SyncBanner />
       {isOwner && <ImportProgress />}
       {isOwner && <ImportPanel isMainAction={!hasRecords} />}
-      <Panel label="Export">
-        <Text variant="subheading">Your records in one workbook</Text>
+      <Panel label={t('importExport:export.label')}>
+        <Text variant="subheading">{t('importExport:export.heading')}</Text>
         <Text tone="secondary">
-          {hasRecords
-            ? 'An Excel file to keep as a copy, or to send to your accountant.'
-            : 'Once you have students, you can save all your records as an Excel file here.'}
+          {hasRecords ? t('importExport:export.text') : t('importExport:export.empty')}
         </Text>
         {hasRecords && (
           <>
             <View>
-              {sheets.map(({ name, recordCount }) => (
-                <DetailRow key={name} label={name} value={formatInteger(recordCount)} />
+              {sheets.map(({ nameKey, recordCount }) => (
+                <DetailRow key={nameKey} label={t(nameKey)} value={formatInteger(recordCount)} />
               ))}
             </View>
-            {progress && <ProgressBar label="Writing the workbook" {...progress} />}
+            {progress && <ProgressBar label={t('importExport:export.progress')} {...progress} />}
             {error && <Banner tone="error" message={error} />}
-            <Button variant="accent" icon={Share2} label="Export workbook" onPress={handleExport} />
+            <Button
+              variant="accent"
+              icon={Share2}
+              label={t('importExport:export.button')}
+              onPress={handleExport}
+            />
           </>
         )}
       </Panel>

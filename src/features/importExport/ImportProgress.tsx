@@ -1,33 +1,35 @@
 import { router } from 'expo-router';
 
 import { Banner, Panel, ProgressBar, Text } from '../../components';
-import { formatCount } from '../../domain';
 import { useSyncState } from '../../hooks/useSession';
+import { useWakeLock } from '../../hooks/useWakeLock';
+import { t } from '../../i18n';
 import { useImportProgress } from './useImportProgress';
 
 /** Follows the queue, and renders nothing once every imported student has synced. */
 export function ImportProgress() {
   const { totalCount, unsentCount, rejectedCount } = useImportProgress();
   const isOnline = useSyncState((state) => state.isOnline);
+  useWakeLock(isOnline && unsentCount > 0);
   return (
     <>
       {unsentCount > 0 && (
-        <Panel label="Import in progress">
+        <Panel label={t('importExport:progress.label')}>
           <ProgressBar
-            label={isOnline ? 'Syncing students' : 'Waiting for the internet'}
+            label={
+              isOnline ? t('importExport:progress.syncing') : t('importExport:progress.offline')
+            }
             completedCount={totalCount - unsentCount}
             totalCount={totalCount}
           />
-          <Text variant="secondary">
-            They are saved on this phone. Syncing carries on whenever Baithak is open and online.
-          </Text>
+          <Text variant="secondary">{t('importExport:progress.text')}</Text>
         </Panel>
       )}
       {rejectedCount > 0 && (
         <Banner
           tone="error"
-          message={`${formatCount(rejectedCount, 'imported student')} could not be saved.`}
-          action={{ label: 'Review', onPress: () => router.push('/sync') }}
+          message={t('importExport:progress.rejected', { count: rejectedCount })}
+          action={{ label: t('importExport:progress.review'), onPress: () => router.push('/sync') }}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { DoneStep } from './DoneStep';
 import type { ImportSummary } from '../../registers/planning/importSummary';
+import { DoneStep } from './DoneStep';
 import { PreviewStep } from './preview/PreviewStep';
 import type { RegisterSource } from './registerSource';
 import { SourceStep } from './SourceStep';
@@ -13,12 +13,6 @@ export function ImportScreen() {
   if (importedSummary) return <DoneStep summary={importedSummary} />;
   if (!source) return <SourceStep onRead={setSource} />;
   return (
-    <PreviewStep
-      // Corrections belong to the rows of one sheet.
-      key={source.table.sheet?.sheetNumber}
-      source={source}
-      onSourceChange={setSource}
-      onImported={setImportedSummary}
-    />
+    <PreviewStep source={source} onClose={() => setSource(null)} onImported={setImportedSummary} />
   );
 }

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
 import { BottomSheet, Button, SheetContent, TextField } from '../../components';
+import { t } from '../../i18n';
+import { describeFileFailure } from '../../registers/problemText';
 import { readRegisterText } from '../../registers/reading/readRegisterText';
 import type { RegisterSource } from './registerSource';
 
@@ -16,22 +18,24 @@ function PasteForm({ onClose, onRead }: Omit<PasteSheetProps, 'isOpen'>) {
 
   function handleRead() {
     const result = readRegisterText(text);
-    if (!result.isRead) return setError(result.reason);
+    if (!result.isRead) return setError(describeFileFailure(result.failure));
     onClose();
-    onRead({ file: null, table: result.table });
+    onRead({ name: t('importExport:paste.name'), register: result.register });
   }
 
   return (
     <SheetContent
-      title="Paste rows"
-      subtitle="Copy them from Excel or Google Sheets, with their headings."
+      title={t('importExport:paste.title')}
+      subtitle={t('importExport:paste.subtitle')}
       isDirty={text !== ''}
       error={error}
-      footer={<Button variant="accent" label="Check rows" onPress={handleRead} />}
+      footer={
+        <Button variant="accent" label={t('importExport:paste.button')} onPress={handleRead} />
+      }
     >
       <TextField
-        label="Rows"
-        placeholder="Name, Mobile, Seat, Fee, Paid"
+        label={t('importExport:paste.label')}
+        placeholder={t('importExport:paste.placeholder')}
         multiline
         numberOfLines={6}
         autoCorrect={false}

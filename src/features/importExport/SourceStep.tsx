@@ -11,39 +11,43 @@ import {
   Illustration,
   MenuRow,
   Panel,
+  ProgressBar,
   RowGroup,
   Screen,
   Text,
 } from '../../components';
-import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
-import { spacing } from '../../theme';
+import { t } from '../../i18n';
 import { buildSampleWorkbook } from '../../registers/exporting/workbook';
+import { IMPORT_LIMIT_VALUES } from '../../registers/problemText';
+import { spacing } from '../../theme';
 import { ImportProgress } from './ImportProgress';
 import { PasteSheet } from './PasteSheet';
-import { BYTE_LIMIT_TEXT, ROW_LIMIT_TEXT } from '../../registers/reading/registerTable';
 import type { RegisterSource } from './registerSource';
 import { useReadRegisterFile } from './useReadRegisterFile';
 import { useShareWorkbook } from './useShareWorkbook';
 
 export function SourceStep({ onRead }: { onRead: (source: RegisterSource) => void }) {
-  const { filePicker } = useServices();
   const today = useToday();
   const [isPasteOpen, setIsPasteOpen] = useState(false);
-  const { readFile, error: readError } = useReadRegisterFile(onRead);
+  const { pickRegister, isReading, error: readError } = useReadRegisterFile(onRead);
   const { shareWorkbook, error: shareError } = useShareWorkbook();
 
   return (
     <Screen
-      header={<Header title="Import students" hasBackButton />}
+      header={<Header title={t('importExport:import.title')} hasBackButton />}
       footer={
         <Footer error={readError ?? shareError}>
-          <Button
-            variant="accent"
-            icon={FileUp}
-            label="Choose a file"
-            onPress={() => readFile(() => filePicker.pickFile())}
-          />
+          {isReading ? (
+            <ProgressBar label={t('importExport:source.reading')} />
+          ) : (
+            <Button
+              variant="accent"
+              icon={FileUp}
+              label={t('importExport:source.choose')}
+              onPress={pickRegister}
+            />
+          )}
         </Footer>
       }
     >
@@ -51,30 +55,28 @@ export function SourceStep({ onRead }: { onRead: (source: RegisterSource) => voi
       <View style={styles.introduction}>
         <Illustration name="spreadsheet" />
         <Text role="heading" variant="heading" align="center">
-          Bring in your register
+          {t('importExport:import.heading')}
         </Text>
         <Text tone="secondary" align="center">
-          Use the Excel or CSV file that you already keep. You see every row before anything is
-          saved.
+          {t('importExport:source.text')}
         </Text>
       </View>
-      <Panel label="What it needs">
-        <Text>A name and a mobile for each student.</Text>
-        <Text variant="secondary">
-          Seat, shift, plan, dates, fee, paid and balance are read too, in any order. Up to{' '}
-          {ROW_LIMIT_TEXT} or {BYTE_LIMIT_TEXT}.
-        </Text>
+      <Panel label={t('importExport:source.needs')}>
+        <Text>{t('importExport:source.required')}</Text>
+        <Text variant="secondary">{t('importExport:source.optional', IMPORT_LIMIT_VALUES)} </Text>
       </Panel>
       <RowGroup>
         <MenuRow
           icon={ClipboardPaste}
-          label="Paste rows instead"
+          label={t('importExport:source.paste')}
           onPress={() => setIsPasteOpen(true)}
         />
         <MenuRow
           icon={FileDown}
-          label="Get a sample file"
-          onPress={() => shareWorkbook('Sample register', () => buildSampleWorkbook(today))}
+          label={t('importExport:source.sample')}
+          onPress={() =>
+            shareWorkbook(t('importExport:source.sampleName'), () => buildSampleWorkbook(today))
+          }
         />
       </RowGroup>
       <PasteSheet isOpen={isPasteOpen} onClose={() => setIsPasteOpen(false)} onRead={onRead} />

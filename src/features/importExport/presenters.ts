@@ -1,10 +1,20 @@
 import type { REGISTER_MUTATIONS } from '../../domain';
 import { t } from '../../i18n';
-import { describeAdmission } from '../enrolment/presenters';
+import { describeAdmission, describeEnrolment } from '../enrolment/presenters';
 import { createFormCorrection } from '../syncStatus/presenterParts';
 import type { Presenters } from '../syncStatus/presenterTypes';
 
 export const REGISTER_PRESENTERS: Presenters<typeof REGISTER_MUTATIONS> = {
+  importRenewal: {
+    icon: 'student',
+    describeEntry: (input, context) => ({
+      title: t('membershipMutations:renewMembership.entry', { name: context.name }),
+      details: describeEnrolment(input, context),
+    }),
+    getActivityTitle: ({ name }) => t('registerMutations:importRenewal.activity', { name }),
+    // The Renew form would put the register's payment in a drawer.
+    findCorrection: () => ({ label: t('registerMutations:importAgain'), href: '/import' }),
+  },
   importStudent: {
     icon: 'student',
     describeEntry: describeAdmission,

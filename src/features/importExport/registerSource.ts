@@ -1,12 +1,7 @@
-import type { PickedFile } from '../../services/interfaces';
-import type { RegisterTable } from '../../registers/reading/registerTable';
+import type { Register } from '../../registers/reading/register';
 
 export interface RegisterSource {
-  /** `null` for pasted rows. */
-  file: PickedFile | null;
-  table: RegisterTable;
-}
-
-export function getSourceName({ file }: RegisterSource): string {
-  return file?.fileName ?? 'Pasted rows';
+  /** The file's name, or the words for pasted rows. */
+  name: string;
+  register: Register;
 }

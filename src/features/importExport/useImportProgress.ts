@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
 import { useMember } from '../../hooks/useLibrary';
@@ -7,20 +7,21 @@ import { useSyncState } from '../../hooks/useSession';
 import { createStoredValue } from '../../session';
 import type { QueueState } from '../../sync';
 
+function isImportedRow({ type }: { type: string }): boolean {
+  return type === 'importStudent' || type === 'importRenewal';
+}
+
 /** The imported students that the server has not accepted yet. */
 export function countUnsentStudents(queue: QueueState | undefined): number {
   const unsentEntries = queue?.pendingEntries.slice(queue.acceptedCount ?? 0) ?? [];
-  return unsentEntries.filter(({ type }) => type === 'importStudent').length;
+  return unsentEntries.filter(isImportedRow).length;
 }
 
 /** The queue removes an entry once it has synced, so the size of the import is stored beside it. */
 export function useStoredImportSize() {
   const services = useServices();
   const { userId, libraryId } = useMember();
-  return useMemo(
-    () => createStoredValue(services, `import/v1/${userId}/${libraryId}`, z.int()),
-    [services, userId, libraryId],
-  );
+  return createStoredValue(services, `import/v1/${userId}/${libraryId}`, z.int());
 }
 
 export function useImportProgress() {
@@ -38,6 +39,6 @@ export function useImportProgress() {
   return {
     totalCount: Math.max(studentCount, unsentCount),
     unsentCount,
-    rejectedCount: rejectedEntries.filter(({ entry }) => entry.type === 'importStudent').length,
+    rejectedCount: rejectedEntries.filter(({ entry }) => isImportedRow(entry)).length,
   };
 }

@@ -2,36 +2,35 @@ import { useState } from 'react';
 
 import { waitForNextFrame } from '../../eventLoop/yielding';
 import { useServices } from '../../hooks/useServices';
-import type { PickedFile } from '../../services/interfaces';
+import { useWakeLock } from '../../hooks/useWakeLock';
+import { t } from '../../i18n';
+import { describeFileFailure } from '../../registers/problemText';
 import { readRegisterFile } from '../../registers/reading/readRegisterFile';
 import type { RegisterSource } from './registerSource';
 
-const FAILURE_MESSAGE = 'This file could not be opened. Save it on the phone, and choose it again.';
-
 /** `error` is in the user's words. */
 export function useReadRegisterFile(onRead: (source: RegisterSource) => void) {
-  const { reportError } = useServices();
+  const { filePicker, reportError } = useServices();
   const [error, setError] = useState<string | null>(null);
   const [isReading, setIsReading] = useState(false);
+  useWakeLock(isReading);
 
-  /** `getFile` gives `null` when the user cancels. */
-  async function readFile(getFile: () => Promise<PickedFile | null>, sheetNumber?: number) {
+  async function pickRegister() {
     try {
-      const file = await getFile();
+      const file = await filePicker.pickFile();
       if (!file) return;
       setError(null);
       setIsReading(true);
       await waitForNextFrame();
-      const result = await readRegisterFile(file, sheetNumber);
-      if (result.isRead) onRead({ file, table: result.table });
-      else setError(result.reason);
+      const result = await readRegisterFile(file);
+      if (result.isRead) onRead({ name: file.fileName, register: result.register });
+      else setError(describeFileFailure(result.failure));
     } catch (cause) {
       reportError('read register file', cause);
-      setError(FAILURE_MESSAGE);
-    } finally {
-      setIsReading(false);
+      setError(t('importExport:source.failure'));
     }
+    setIsReading(false);
   }
 
-  return { readFile, isReading, error };
+  return { pickRegister, isReading, error };
 }

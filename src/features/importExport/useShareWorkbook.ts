@@ -3,9 +3,8 @@ import { useState } from 'react';
 import type { BatchOptions } from '../../eventLoop/mapInBatches';
 import { waitForNextFrame } from '../../eventLoop/yielding';
 import { useServices } from '../../hooks/useServices';
-
-const FAILURE_MESSAGE =
-  'The file could not be made. Free up some space on the phone and try again.';
+import { useWakeLock } from '../../hooks/useWakeLock';
+import { t } from '../../i18n';
 
 /** `error` is in the user's words. */
 export function useShareWorkbook() {
@@ -14,6 +13,7 @@ export function useShareWorkbook() {
   const [progress, setProgress] = useState<{ completedCount: number; totalCount: number } | null>(
     null,
   );
+  useWakeLock(progress !== null);
 
   async function shareWorkbook(
     fileName: string,
@@ -29,10 +29,9 @@ export function useShareWorkbook() {
       await sharing.shareFile({ fileName, fileType: 'xlsx', content });
     } catch (cause) {
       reportError('share workbook', cause);
-      setError(FAILURE_MESSAGE);
-    } finally {
-      setProgress(null);
+      setError(t('importExport:export.failure'));
     }
+    setProgress(null);
   }
 
   return { shareWorkbook, progress, error };

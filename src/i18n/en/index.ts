@@ -36,6 +36,7 @@ export { plans } from './plans';
 export { profit } from './profit';
 export { recovery } from './recovery';
 export { registerMutations } from './registerMutations';
+export { registers } from './registers';
 export { rejectedPayments } from './rejectedPayments';
 export { rejections } from './rejections';
 export { reports } from './reports';

@@ -53,6 +53,15 @@ export const defineAmountColumn: DefineColumn<number> = (heading, getPaise, widt
   getValue: (row) => (getPaise(row) ?? 0) / 100,
 });
 
+/** Leaves the cell blank where there is no amount, which differs from an amount of 0. */
+export const defineOptionalAmountColumn: DefineColumn<number> = (heading, getPaise, width) => ({
+  ...defineAmountColumn(heading, getPaise, width),
+  getValue: (row) => {
+    const amountPaise = getPaise(row);
+    return amountPaise && amountPaise / 100;
+  },
+});
+
 export function defineStudentColumns(view: LibraryView): SheetColumn<{ studentId: string }>[] {
   function findName({ studentId }: { studentId: string }): string | undefined {
     const student = view.getRecord('students', studentId);

@@ -9,7 +9,7 @@ import {
 } from '../../domain';
 import type { BatchOptions } from '../../eventLoop/mapInBatches';
 import { t } from '../../i18n';
-import { FIELD_LABELS } from '../reading/columns';
+import { getFieldLabel } from '../problemText';
 import {
   buildSheetContent,
   defineAmountColumn,
@@ -24,6 +24,16 @@ export function listReadableSheets(member: Member): SheetDefinition[] {
   return COLLECTION_NAMES.filter((name) => canReadCollection(member, name)).flatMap((name) =>
     Object.values(sheets).filter((sheet) => sheet.collectionName === name),
   );
+}
+
+/** The sheets that `member` would get, with the size of each one's collection. */
+export function listSheetCounts(view: LibraryView, _today: LocalDate, member: Member) {
+  return listReadableSheets(member)
+    .map(({ nameKey, collectionName }) => ({
+      nameKey,
+      recordCount: view.listRecords(collectionName).length,
+    }))
+    .filter(({ recordCount }) => recordCount > 0);
 }
 
 /** Lists every sheet's records in one synchronous step, so that the sheets agree with one another. */
@@ -45,27 +55,28 @@ export function buildLibraryWorkbook(
 }
 
 const SAMPLE_STUDENTS = [
-  { name: 'First student', seat: 'S1', shift: 'Full day', feePaise: 900_00, paidPaise: 900_00 },
-  { name: 'Second student', seat: 'S2', shift: 'Morning', feePaise: 500_00, paidPaise: 300_00 },
-  { name: 'Third student', seat: 'S2', shift: 'Evening', feePaise: 500_00, paidPaise: 0 },
-];
+  { seat: 'S1', shiftKey: 'common:fullDay', feePaise: 900_00, paidPaise: 900_00 },
+  { seat: 'S2', shiftKey: 'plans:preset.morning', feePaise: 500_00, paidPaise: 300_00 },
+  { seat: 'S2', shiftKey: 'plans:preset.evening', feePaise: 500_00, paidPaise: 0 },
+] as const;
 
 export function buildSampleWorkbook(today: LocalDate): Promise<Uint8Array> {
   const rows = SAMPLE_STUDENTS.map((student, index) => {
     const startDate = addDaysToDate(today, -7 * index);
     const endDate = calculateEndDate(startDate, { unitCount: 1, durationUnit: 'month' });
+    const name = t('registers:sampleStudent', { number: index + 1 });
     // No Indian mobile starts with 5, so a sample row that is left in can never reach a person.
-    return { ...student, mobile: `500000000${index + 1}`, startDate, endDate };
+    return { ...student, name, mobile: `500000000${index + 1}`, startDate, endDate };
   });
   const content = buildSheetContent(rows, [
-    defineTextColumn(FIELD_LABELS.name, (row) => row.name, 26),
-    defineTextColumn(FIELD_LABELS.mobile, (row) => row.mobile),
-    defineTextColumn(FIELD_LABELS.seat, (row) => row.seat, 8),
-    defineTextColumn(FIELD_LABELS.shift, (row) => row.shift),
-    defineDateColumn(FIELD_LABELS.startDate, (row) => row.startDate),
-    defineDateColumn(FIELD_LABELS.endDate, (row) => row.endDate),
-    defineAmountColumn(FIELD_LABELS.fee, (row) => row.feePaise),
-    defineAmountColumn(FIELD_LABELS.paid, (row) => row.paidPaise),
+    defineTextColumn(getFieldLabel('name'), (row) => row.name, 26),
+    defineTextColumn(getFieldLabel('mobile'), (row) => row.mobile),
+    defineTextColumn(getFieldLabel('seat'), (row) => row.seat, 8),
+    defineTextColumn(getFieldLabel('shift'), (row) => t(row.shiftKey)),
+    defineDateColumn(getFieldLabel('startDate'), (row) => row.startDate),
+    defineDateColumn(getFieldLabel('endDate'), (row) => row.endDate),
+    defineAmountColumn(getFieldLabel('fee'), (row) => row.feePaise),
+    defineAmountColumn(getFieldLabel('paid'), (row) => row.paidPaise),
   ]);
-  return writeWorkbook([{ name: 'Students', ...content }]);
+  return writeWorkbook([{ name: t('sheets:name.students'), ...content }]);
 }

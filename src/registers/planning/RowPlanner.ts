@@ -1,21 +1,31 @@
 import {
   addDaysToDate,
   createRecordReader,
-  FULL_DAY_LABEL,
+  findAgreedPricePaise,
   LibraryDraft,
+  type Enrolment,
   type LibraryView,
   type Mutation,
   type MutationContext,
   type Rejection,
 } from '../../domain';
-import { describeRejection } from '../../i18n';
+import type { RowProblem, RowReference } from '../problems';
+import {
+  createAsker,
+  getAnswer,
+  type Answers,
+  type AskQuestion,
+  type QuestionCode,
+} from '../questions';
 import type { RegisterEntry } from '../reading/readRegister';
-import type { RegisterRow, RowProblem } from '../reading/readRow';
+import type { RegisterRow } from '../reading/readRow';
 import { createFreeSeatFinder } from './freeSeats';
+import { LockerPlanner } from './LockerPlanner';
 import { groupRowsByPlan, type PlanGroup } from './planGroups';
 import {
   buildImportMutation,
   buildRowEnrolment,
+  getIssuedOn,
   getRowPeriod,
   getSeatAssignedOn,
   isLeftRow,
@@ -30,46 +40,43 @@ import {
   type SetupMutation,
   type UnknownGroups,
 } from './setupMutations';
-import { getTargetShift, groupRowsByShift, type ShiftGroup } from './shiftGroups';
+import { groupRowsByShift, listTargetShifts, type ShiftGroup } from './shiftGroups';
 
-export interface ReadyRow {
-  state: 'ready';
+export interface BaseRow {
   entry: RegisterEntry;
+  /** The questions whose answers decide what becomes of the row. */
+  questionCodes: readonly QuestionCode[];
+}
+
+interface ReadyFields {
   mutation: RowMutation;
-  seatLabel: string;
-  shiftName: string;
+  /** `null` without a seat. */
+  seatLabel: string | null;
+  /** Empty for the full day. */
+  shiftNames: string[];
   planName: string;
 }
 
-export interface ProblemRow {
-  state: 'problem';
-  entry: RegisterEntry;
-  problems: RowProblem[];
-}
+export type ReadyRow = BaseRow & ReadyFields & { state: 'ready' };
 
-export type PlanningContext = RowContext & MutationContext;
+export type ProblemRow = BaseRow & { state: 'problem'; problems: RowProblem[] };
 
-function buildProblemRow(
-  entry: RegisterEntry,
-  field: RowProblem['field'],
-  reason: string,
-): ProblemRow {
-  return { state: 'problem', entry, problems: [{ field, reason }] };
-}
+export type PlanningContext = RowContext & MutationContext & { answers: Answers };
 
 /** Turns rows into mutations, and runs each on a draft so that the mutators validate it. */
 export class RowPlanner {
   readonly unknownGroups: UnknownGroups;
   readonly setupMutations: SetupMutation[];
+  readonly lockers: LockerPlanner;
 
   private readonly draft: LibraryDraft;
   /** The library with the seats, shifts and plans that the import adds. */
   private setupView: LibraryView;
   private readonly seatGroups: Map<RegisterRow, SeatGroup>;
-  private readonly shiftGroups: Map<RegisterRow, ShiftGroup>;
+  private readonly shiftGroups: Map<RegisterRow, ShiftGroup[]>;
   private readonly planGroups: Map<RegisterRow, PlanGroup>;
-  private readonly setupFailuresById = new Map<string | null, string>();
-  private readonly rowNumbersByStudentId = new Map<string, number>();
+  private readonly setupFailuresById = new Map<string | null, RowProblem>();
+  private readonly rowsByStudentId = new Map<string, RowReference>();
   private findFreeSeat?: Awaited<ReturnType<typeof createFreeSeatFinder>>;
 
   constructor(
@@ -77,126 +84,159 @@ export class RowPlanner {
     rows: readonly RegisterRow[],
     private readonly context: PlanningContext,
   ) {
-    const { choices, generateId } = context;
+    const { choices, answers, generateId } = context;
     this.draft = new LibraryDraft(view);
     this.setupView = view;
+    this.lockers = new LockerPlanner(view, this.draft, context);
 
+    const isBlankUnreserved = getAnswer(answers, 'missingSeat') === 'unreserved';
     this.seatGroups = groupRowsBySeat(view, rows, choices, generateId);
     this.shiftGroups = groupRowsByShift(view, rows, choices, generateId);
     this.planGroups = groupRowsByPlan(
       view,
-      rows.filter((row) => this.shiftGroups.get(row)?.target.kind !== 'undecided'),
-      (row) => getTargetShift(this.shiftGroups.get(row))?.id ?? null,
+      rows.filter((row) => !this.findUndecidedShift(row)),
+      {
+        getShiftIds: (row) => listTargetShifts(this.shiftGroups.get(row)).map(({ id }) => id),
+        isUnreserved: (row) => row.isUnreserved || (row.seat === '' && isBlankUnreserved),
+      },
       choices,
       generateId,
     );
     this.unknownGroups = {
-      seats: listUnknownGroups(this.seatGroups),
-      shifts: listUnknownGroups(this.shiftGroups),
-      plans: listUnknownGroups(this.planGroups),
+      seats: listUnknownGroups(this.seatGroups.values()),
+      shifts: listUnknownGroups([...new Set(this.shiftGroups.values())].flat()),
+      plans: listUnknownGroups(this.planGroups.values()),
     };
     this.setupMutations = buildSetupMutations(this.unknownGroups);
   }
 
   /** Call it once, before `planRow`. */
   async applySetup(): Promise<void> {
+    const view = this.setupView;
     for (const mutation of this.setupMutations) {
-      const rejection = await this.applyMutation(mutation);
-      this.setupView = this.setupView.withChanges(this.draft.listChanges());
-      if (!rejection) continue;
-      const reason = await this.describeRowRejection(rejection);
-      for (const id of listCreatedIds(mutation)) this.setupFailuresById.set(id, reason);
+      const problem = await this.applyMutation(mutation);
+      if (!problem) continue;
+      for (const id of listCreatedIds(mutation)) this.setupFailuresById.set(id, problem);
     }
+    this.setupView = view.withChanges(this.draft.listChanges());
     this.findFreeSeat = await createFreeSeatFinder(this.draft);
   }
 
-  async planRow(entry: RegisterEntry): Promise<ReadyRow | ProblemRow> {
-    const { row } = entry;
-    const { today, choices, generateId } = this.context;
-    const shiftGroup = this.shiftGroups.get(row);
-    if (shiftGroup?.target.kind === 'undecided')
-      return buildProblemRow(entry, 'shift', `Choose the hours of “${row.shift}” under Summary.`);
-    const plan = this.planGroups.get(row)?.plan;
-    if (!plan)
-      return buildProblemRow(entry, 'fee', 'The fee is missing. Choose a plan under Summary.');
-
-    const shift = getTargetShift(shiftGroup);
-    const period = getRowPeriod(row, plan, choices.defaultStartDate);
-    const claim = { id: generateId(), shiftIds: shift ? [shift.id] : [], ...period };
-    // A left student holds no seat, so any seat is free for them.
-    const heldFrom = isLeftRow(row) ? addDaysToDate(period.endDate, 1) : null;
-    const seatAssignedOn = heldFrom ?? getSeatAssignedOn(period, today);
-    const seat =
-      this.seatGroups.get(row)?.seat ?? (await this.findFreeSeat?.({ ...claim, seatAssignedOn }));
-    if (!seat)
-      return buildProblemRow(
-        entry,
-        'seat',
-        'The seat is missing, and none is free. Type a new seat.',
-      );
-
-    for (const id of [seat.id, ...claim.shiftIds, plan.id]) {
-      const setupFailure = this.setupFailuresById.get(id);
-      if (setupFailure) return buildProblemRow(entry, null, setupFailure);
-    }
-
-    const membership = { ...claim, planId: plan.id, seatId: seat.id };
-    const enrolment = buildRowEnrolment(row, membership, plan, this.context);
-    if ('reason' in enrolment) return buildProblemRow(entry, 'fee', enrolment.reason);
-
-    let mutation: RowMutation;
-    if (row.status === 'renewal') {
-      const holders = await createRecordReader(this.draft).listStudentsByMobile(row.mobile);
-      const studentId = holders.find((student) => student.leftAt === null)?.id;
-      if (!studentId)
-        return buildProblemRow(
-          entry,
-          'mobile',
-          'This is a renewal, and the student’s own row is not ready.',
-        );
-      mutation = { type: 'renewMembership', input: { ...enrolment, studentId } };
-    } else {
-      mutation = buildImportMutation(row, enrolment, this.context);
-    }
-    const rejection = await this.applyMutation(mutation);
-    if (rejection) return buildProblemRow(entry, null, await this.describeRowRejection(rejection));
-
-    if (mutation.type === 'importStudent')
-      this.rowNumbersByStudentId.set(mutation.input.student.id, entry.rowNumber);
-    const shiftName = shift?.name ?? FULL_DAY_LABEL;
-    return {
-      state: 'ready',
+  /** `row` is the row of `entry`, or the renewal that it stands for. */
+  async planRow(base: BaseRow, row: RegisterRow): Promise<ReadyRow | ProblemRow> {
+    const { entry } = base;
+    const questionCodes = [...base.questionCodes];
+    const result = await this.enrolRow(
+      row,
       entry,
-      mutation,
-      seatLabel: seat.label,
-      shiftName,
-      planName: plan.name,
-    };
-  }
-
-  private async applyMutation(mutation: Mutation): Promise<Rejection | null> {
-    const outcome = await this.draft.applyMutation(mutation, this.context);
-    return outcome.isAccepted ? null : outcome.rejection;
-  }
-
-  /** A view with the student whom `rejection` names, who can be one that the import adds. */
-  private async buildNamingView(rejection: Rejection): Promise<LibraryView> {
-    const studentId = 'studentId' in rejection ? rejection.studentId : undefined;
-    if (!studentId || this.setupView.getLedger(studentId)) return this.setupView;
-    const record = await this.draft.readRecord('students', studentId);
-    return this.setupView.withChanges(record ? [{ collectionName: 'students', record }] : []);
-  }
-
-  private async describeRowRejection(rejection: Rejection): Promise<string> {
-    if (rejection.code === 'paymentAboveDue') return 'The paid amount is more than the fee.';
-    if (rejection.code === 'futureDate') return 'The date of leaving is after today.';
-    const text = describeRejection(
-      rejection,
-      await this.buildNamingView(rejection),
-      this.context.today,
+      createAsker(this.context.answers, questionCodes),
     );
-    const rowNumber =
-      'studentId' in rejection && this.rowNumbersByStudentId.get(rejection.studentId);
-    return rowNumber ? `${text} See row ${rowNumber}.` : text;
+    return 'code' in result
+      ? { state: 'problem', entry, questionCodes, problems: [result] }
+      : { state: 'ready', entry, questionCodes, ...result };
+  }
+
+  private findUndecidedShift(row: RegisterRow): ShiftGroup | undefined {
+    return this.shiftGroups.get(row)?.find(({ target }) => target.kind === 'undecided');
+  }
+
+  private async enrolRow(
+    row: RegisterRow,
+    reference: RowReference,
+    askQuestion: AskQuestion,
+  ): Promise<ReadyFields | RowProblem> {
+    const { today, choices, generateId } = this.context;
+    const undecided = this.findUndecidedShift(row);
+    if (undecided) return { code: 'undecidedShift', field: 'shift', text: undecided.text };
+    if (row.seat === '' && !row.isUnreserved) askQuestion('missingSeat');
+    const plan = this.planGroups.get(row)?.plan;
+    if (!plan) return { code: 'noPlan', field: 'fee' };
+
+    const shifts = listTargetShifts(this.shiftGroups.get(row));
+    const shiftIds = shifts.map(({ id }) => id);
+    const period = getRowPeriod(row, plan, shiftIds, choices.defaultStartDate);
+    const claim = { id: generateId(), shiftIds, ...period };
+    let seat = this.seatGroups.get(row)?.seat;
+    if (!seat && !plan.isUnreserved) {
+      // A left student holds no seat, so any seat is free for them.
+      const heldFrom = isLeftRow(row) ? addDaysToDate(period.endDate, 1) : null;
+      const seatAssignedOn = heldFrom ?? getSeatAssignedOn(period, today);
+      seat = await this.findFreeSeat?.({ ...claim, seatAssignedOn });
+      if (!seat) return { code: 'noFreeSeat', field: 'seat' };
+    }
+    const membership = { ...claim, planId: plan.id, seatId: seat?.id ?? null };
+    for (const id of [membership.seatId, ...shiftIds, plan.id]) {
+      const setupFailure = this.setupFailuresById.get(id);
+      if (setupFailure) return setupFailure;
+    }
+
+    const enrolment = buildRowEnrolment({ row, membership, plan, askQuestion }, this.context);
+    if ('code' in enrolment) return enrolment;
+    const mutation =
+      row.status === 'renewal'
+        ? await this.applyRenewal(row, enrolment)
+        : await this.applyAdmission(row, enrolment, reference);
+    if ('code' in mutation) return mutation;
+    const shiftNames = shifts.map(({ name }) => name);
+    return { mutation, seatLabel: seat?.label ?? null, shiftNames, planName: plan.name };
+  }
+
+  private async applyAdmission(row: RegisterRow, enrolment: Enrolment, reference: RowReference) {
+    const hasLocker = row.locker !== '' && !isLeftRow(row);
+    const locker = hasLocker ? await this.lockers.findFreeLocker(row) : null;
+    if (locker && typeof locker !== 'string') return this.buildProblem(locker);
+    const mutation = buildImportMutation(row, enrolment, this.context);
+    const problem = await this.applyMutation(mutation);
+    if (problem) return problem;
+    const studentId = mutation.input.student.id;
+    this.rowsByStudentId.set(studentId, reference);
+    if (locker) await this.lockers.giveLocker(locker, studentId);
+    return mutation;
+  }
+
+  private async applyRenewal(
+    row: RegisterRow,
+    enrolment: Enrolment,
+  ): Promise<RowMutation | RowProblem> {
+    const holders = await createRecordReader(this.draft).listStudentsByMobile(row.mobile);
+    const student = holders.find(({ leftAt }) => leftAt === null);
+    if (!student) return { code: 'renewalWithoutStudent', field: 'mobile' };
+    const { today } = this.context;
+    const { agreedPrice, membership } = enrolment;
+    const expectedPaise = findAgreedPricePaise(student.agreedPrice, membership);
+    const input = {
+      ...enrolment,
+      ...(agreedPrice && { agreedPrice: { ...agreedPrice, expectedPaise } }),
+      studentId: student.id,
+      issuedOn: getIssuedOn(enrolment, today),
+      seatAssignedOn: getSeatAssignedOn(membership, today),
+    };
+    const mutation = { type: 'importRenewal', input } as const;
+    return (await this.applyMutation(mutation)) ?? mutation;
+  }
+
+  private async applyMutation(mutation: Mutation): Promise<RowProblem | null> {
+    const outcome = await this.draft.applyMutation(mutation, this.context);
+    return outcome.isAccepted ? null : this.buildProblem(outcome.rejection);
+  }
+
+  private async buildProblem(rejection: Rejection): Promise<RowProblem> {
+    if (rejection.code === 'paymentAboveDue') return { code: 'paidAboveFee', field: 'paid' };
+    if (rejection.code === 'futureDate') return { code: 'futureLeaving', field: 'leftOn' };
+    const studentId = ('studentId' in rejection && rejection.studentId) || '';
+    const otherRow = this.rowsByStudentId.get(studentId);
+    const record = otherRow && (await this.draft.readRecord('students', studentId));
+    const { setupView } = this;
+    // A view for each of thousands of conflicts is costly, so it is built when it is described.
+    const getView = () =>
+      setupView.withChanges(record ? [{ collectionName: 'students', record }] : []);
+    return {
+      code: 'rejected',
+      field: null,
+      rejection,
+      getView,
+      today: this.context.today,
+      otherRow,
+    };
   }
 }

@@ -1,9 +1,7 @@
-import { normalizeSearchText } from '../../domain';
+import { cacheByText, foldText } from '../reading/words';
 
 /** Ignores case, spaces and dashes: `Full-day` and `FULL DAY` are one name. */
-export function getNameKey(name: string): string {
-  return normalizeSearchText(name).replace(/[\s_-]/g, '');
-}
+export const getNameKey = cacheByText((name) => foldText(name).replace(/[\s_-]/g, ''));
 
 /** Groups and their items keep the order of `items`. */
 export function groupItems<Item, Key>(
@@ -20,7 +18,10 @@ export function groupItems<Item, Key>(
   return groups;
 }
 
+/** The smallest of equally frequent values wins. */
 export function findMostFrequent(values: readonly number[]): number | undefined {
   const groups = [...groupItems(values, (value) => value).values()];
-  return groups.sort((first, second) => second.length - first.length)[0]?.[0];
+  return groups.sort(
+    (first, second) => second.length - first.length || first[0] - second[0],
+  )[0]?.[0];
 }

@@ -10,7 +10,6 @@ export interface ImportChoices {
   shiftsByKey: ReadonlyMap<string, ShiftChoice>;
   planIdsByKey: ReadonlyMap<string, string>;
   defaultStartDate: LocalDate;
-  isPaidByDefault: boolean;
   defaultMode: PaymentMode;
   firstReceiptNo: number | null;
 }
@@ -21,7 +20,6 @@ export function createImportChoices(today: LocalDate): ImportChoices {
     shiftsByKey: new Map(),
     planIdsByKey: new Map(),
     defaultStartDate: today,
-    isPaidByDefault: false,
     defaultMode: 'cash',
     firstReceiptNo: null,
   };

@@ -1,24 +1,26 @@
-import { addMonths } from 'date-fns/addMonths';
-
 import {
-  addDaysToDate,
   calculateEndDate,
   getEarlierDate,
+  getOptionalDetails,
   getPlanPricePaise,
-  toDate,
-  toLocalDate,
-  type Duration,
+  multiplyDuration,
+  omitEmptyDetails,
+  PERIOD_COUNTS,
   type Enrolment,
   type LocalDate,
   type Mutation,
   type Period,
   type PlanFields,
 } from '../../domain';
+import type { RowProblem } from '../problems';
+import type { AskQuestion } from '../questions';
 import type { RegisterRow } from '../reading/readRow';
-import { calculateRowTotal, completeAmounts, describeBalanceMismatch } from '../reading/rowAmounts';
+import { calculateRowTotal, settleAmounts, type RowAmounts } from '../reading/rowAmounts';
+import { calculateStartDate } from '../reading/rowPeriod';
 import type { ImportChoices } from './importChoices';
+import { estimatePeriodCount, isImplausiblyCheap } from './inferPlan';
 
-export type RowMutation = Mutation<'importStudent' | 'renewMembership'>;
+export type RowMutation = Mutation<'importStudent' | 'importRenewal'>;
 
 export interface RowContext {
   today: LocalDate;
@@ -26,27 +28,24 @@ export interface RowContext {
   generateId: () => string;
 }
 
-const PAYMENT_NOTE = 'Paid before the register was imported';
-
 export function isLeftRow({ status }: RegisterRow): boolean {
   return status === 'left' || status === 'erased';
 }
 
-function calculateStartDate(endDate: LocalDate, { unitCount, durationUnit }: Duration): LocalDate {
-  const nextDate = addDaysToDate(endDate, 1);
-  if (durationUnit === 'day') return addDaysToDate(nextDate, -unitCount);
-  return toLocalDate(addMonths(toDate(nextDate), -unitCount));
-}
-
-/** The plan's duration gives the date that a row lacks. */
+/** The plan gives the date that a row lacks. A fee of three times its price buys three periods. */
 export function getRowPeriod(
   row: RegisterRow,
-  plan: Duration,
+  plan: PlanFields,
+  shiftIds: readonly string[],
   defaultStartDate: LocalDate,
 ): Period {
+  if (row.startDate && row.endDate) return { startDate: row.startDate, endDate: row.endDate };
+  const pricePaise = getPlanPricePaise(plan, shiftIds);
+  const count = PERIOD_COUNTS.find((other) => pricePaise && other * pricePaise === row.feePaise);
+  const duration = row.planDuration ?? multiplyDuration(plan, count ?? 1);
   const startDate =
-    row.startDate ?? (row.endDate ? calculateStartDate(row.endDate, plan) : defaultStartDate);
-  return { startDate, endDate: row.endDate ?? calculateEndDate(startDate, plan) };
+    row.startDate ?? (row.endDate ? calculateStartDate(row.endDate, duration) : defaultStartDate);
+  return { startDate, endDate: row.endDate ?? calculateEndDate(startDate, duration) };
 }
 
 /**
@@ -57,38 +56,98 @@ export function getSeatAssignedOn({ startDate }: Period, today: LocalDate): Loca
   return startDate < today ? today : null;
 }
 
-/** Returns the reason, in the user's words, when the row's amounts cannot be completed. */
-export function buildRowEnrolment(
-  row: RegisterRow,
-  membership: Enrolment['membership'],
-  plan: PlanFields,
-  { today, choices, generateId }: RowContext,
-): Enrolment | { reason: string } {
-  const feePaise = row.feePaise ?? getPlanPricePaise(plan, membership.shiftIds);
-  if (feePaise === null)
-    return { reason: `The fee is missing, and ${plan.name} has no price for this shift.` };
-  const amounts = completeAmounts({ ...row, feePaise });
-  const balanceMismatch = describeBalanceMismatch(amounts);
-  if (balanceMismatch) return { reason: balanceMismatch };
+interface Sale {
+  row: RegisterRow;
+  membership: Enrolment['membership'];
+  plan: PlanFields;
+  askQuestion: AskQuestion;
+}
 
-  const defaultPaidPaise = choices.isPaidByDefault ? calculateRowTotal(row, feePaise) : 0;
-  const paidPaise = amounts.paidPaise ?? defaultPaidPaise;
-  const invoice = {
-    id: generateId(),
-    feePaise: feePaise + row.earlierDuePaise,
-    ...(row.earlierDuePaise > 0 && { earlierDuePaise: row.earlierDuePaise }),
-    registrationFeePaise: 0,
-    discountPaise: row.discountPaise,
+/** Completes the amounts of a row that gives no fee with the plan's price. */
+function completeAmounts({ row, membership, plan, askQuestion }: Sale): RowAmounts | RowProblem {
+  if (row.feePaise !== null) return row;
+  if (askQuestion('missingFee') === 'fix') return { code: 'missingFee', field: 'fee' };
+  const pricePaise = getPlanPricePaise(plan, membership.shiftIds);
+  if (pricePaise === null) return { code: 'noShiftPrice', field: 'fee', planName: plan.name };
+  const feePaise = pricePaise * (estimatePeriodCount(membership, plan) ?? 1);
+  const { amounts, problem } = settleAmounts({ ...row, feePaise }, askQuestion);
+  return problem ?? amounts;
+}
+
+/** The price of one period of the plan that the student's renewals keep, if it is not the plan's. */
+function findAgreedPrice({ row, membership, plan, askQuestion }: Sale): number | null {
+  if (row.agreedPricePaise !== undefined) return row.agreedPricePaise;
+  const pricePaise = getPlanPricePaise(plan, membership.shiftIds);
+  if (row.feePaise === null || row.feePaise === pricePaise || isLeftRow(row)) return null;
+  const count = estimatePeriodCount(membership, plan);
+  if (count === null) return null;
+  const ownPaise = row.feePaise / count;
+  // The share of a long period is a price only when it is whole rupees, and not far below the plan's.
+  const isPrice = count === 1 || (ownPaise % 100 === 0 && ownPaise * 2 > (pricePaise ?? 0));
+  if (!isPrice || ownPaise === pricePaise) return null;
+  return askQuestion('ownPrice') === 'agreedPrice' ? ownPaise : null;
+}
+
+function checkDates({ row, membership, askQuestion }: Sale): RowProblem | null {
+  const hasOneDate = (row.startDate === null) !== (row.endDate === null);
+  if (hasOneDate && !row.planDuration && askQuestion('oneDate') === 'fix')
+    return { code: 'missingDate', field: row.startDate ? 'endDate' : 'startDate' };
+  const isDoubtful =
+    row.planPricePaise === null && isImplausiblyCheap(membership, row.feePaise ?? 0);
+  if (isDoubtful && askQuestion('implausiblePlan') === 'fix')
+    return { code: 'implausiblePlan', field: 'startDate' };
+  return null;
+}
+
+export function buildRowEnrolment(
+  sale: Sale,
+  { today, choices, generateId }: RowContext,
+): Enrolment | RowProblem {
+  const { row, membership, askQuestion } = sale;
+  const completed = checkDates(sale) ?? completeAmounts(sale);
+  if ('code' in completed) return completed;
+  // The library already has a renewing student's earlier dues and held money.
+  const standing = { earlierDuePaise: 0, depositPaise: 0, advancePaise: 0 };
+  const amounts = row.status === 'renewal' ? { ...completed, ...standing } : completed;
+  const { earlierDuePaise, lockerFeePaise, depositPaise, registrationFeePaise } = amounts;
+  const feePaise = amounts.feePaise ?? 0;
+  const paidPaise =
+    amounts.paidPaise ??
+    (askQuestion('missingPaid') === 'paid' ? Math.max(0, calculateRowTotal(amounts, feePaise)) : 0);
+
+  const advancePaise = amounts.advancePaise + amounts.overpaidPaise;
+  const amountPaise = paidPaise + depositPaise + advancePaise;
+  const pricePaise = findAgreedPrice(sale);
+  const lockerCharge = { kind: 'locker' as const, name: row.locker, amountPaise: lockerFeePaise };
+  return {
+    membership,
+    ...(pricePaise !== null && { agreedPrice: { pricePaise, expectedPaise: null } }),
+    invoice: {
+      id: generateId(),
+      feePaise: feePaise + earlierDuePaise,
+      ...(earlierDuePaise > 0 && { earlierDuePaise }),
+      ...(lockerFeePaise > 0 && { charges: [lockerCharge] }),
+      registrationFeePaise,
+      discountPaise: amounts.discountPaise,
+    },
+    payment:
+      amountPaise === 0
+        ? null
+        : {
+            id: generateId(),
+            amountPaise,
+            mode: row.mode ?? choices.defaultMode,
+            paidOn: getEarlierDate(row.paidOn ?? membership.startDate, today),
+            note: '',
+            ...(depositPaise > 0 && { depositPaise }),
+            ...(advancePaise > 0 && { advancePaise }),
+          },
   };
-  if (paidPaise <= 0) return { membership, invoice, payment: null };
-  const payment = {
-    id: generateId(),
-    amountPaise: paidPaise,
-    mode: row.mode ?? choices.defaultMode,
-    paidOn: getEarlierDate(membership.startDate, today),
-    note: PAYMENT_NOTE,
-  };
-  return { membership, invoice, payment };
+}
+
+/** An invoice is issued when its period starts, or earlier when it was paid earlier. */
+export function getIssuedOn({ membership, payment }: Enrolment, today: LocalDate): LocalDate {
+  return getEarlierDate(membership.startDate, payment?.paidOn ?? today);
 }
 
 export function buildImportMutation(
@@ -98,14 +157,15 @@ export function buildImportMutation(
 ): Mutation<'importStudent'> {
   const { name, mobile, altMobile, address } = row;
   const { membership } = enrolment;
+  const details = omitEmptyDetails(getOptionalDetails(row));
   const leftAt = row.leftOn ?? getEarlierDate(membership.endDate, today);
   return {
     type: 'importStudent',
     input: {
       ...enrolment,
-      student: { id: generateId(), name, mobile, altMobile, address, photoPath: null },
+      student: { id: generateId(), name, mobile, altMobile, address, photoPath: null, ...details },
       ...(row.joinedOn && { joinedOn: row.joinedOn }),
-      issuedOn: getEarlierDate(membership.startDate, today),
+      issuedOn: getIssuedOn(enrolment, today),
       seatAssignedOn: getSeatAssignedOn(membership, today),
       leftAt: isLeftRow(row) ? leftAt : null,
     },

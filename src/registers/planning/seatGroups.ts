@@ -1,5 +1,6 @@
 import { getSeatLabelKey, type LibraryView, type Seat } from '../../domain';
 import type { RegisterRow } from '../reading/readRow';
+import { cacheByText } from '../reading/words';
 import { getNameKey, groupItems } from './grouping';
 import type { ImportChoices } from './importChoices';
 
@@ -28,11 +29,11 @@ export function createSeatFinder(view: LibraryView): (label: string) => Seat | u
   const seats = view.listRecords('seats');
   const seatsByLabelKey = groupItems(seats, (seat) => getSeatLabelKey(seat.label));
   const seatsByLooseKey = groupItems(seats, (seat) => getLooseSeatKey(seat.label));
-  return function findSeat(label) {
+  return cacheByText((label) => {
     const matches =
       seatsByLabelKey.get(getSeatLabelKey(label)) ?? seatsByLooseKey.get(getLooseSeatKey(label));
     return matches?.find((seat) => seat.isActive) ?? matches?.[0];
-  };
+  });
 }
 
 /** Returns each row's group. A row without a seat has none. */

@@ -13,9 +13,9 @@ export interface UnknownGroups {
 export type SetupMutation = Mutation<'addShift' | 'addSeats' | 'addPlan'>;
 
 export function listUnknownGroups<Group extends { isKnown: boolean }>(
-  groupsByRow: ReadonlyMap<unknown, Group>,
+  groups: Iterable<Group>,
 ): Group[] {
-  return [...new Set(groupsByRow.values())].filter((group) => !group.isKnown);
+  return [...new Set(groups)].filter((group) => !group.isKnown);
 }
 
 export function listCreatedIds(mutation: SetupMutation): string[] {

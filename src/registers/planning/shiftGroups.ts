@@ -1,4 +1,5 @@
 import {
+  compareText,
   listActiveShifts,
   SHIFT_PRESETS,
   type LibraryView,
@@ -7,13 +8,16 @@ import {
   type ShiftHours,
 } from '../../domain';
 import type { RegisterRow } from '../reading/readRow';
-import { parseShiftHours } from '../reading/valueCells';
-import { getNameKey, groupItems } from './grouping';
+import { listShiftHours } from '../reading/valueCells';
+import { getShiftKey } from '../reading/wordCells';
+import { groupItems } from './grouping';
 import type { ImportChoices } from './importChoices';
+
+export type ShiftInput = MutationInput<'addShift'>;
 
 export type ShiftTarget =
   | { kind: 'fullDay' }
-  | { kind: 'existing' | 'new'; shift: MutationInput<'addShift'> }
+  | { kind: 'existing' | 'new'; shift: ShiftInput }
   /** The name gives no hours, so the user must choose. */
   | { kind: 'undecided' };
 
@@ -28,89 +32,118 @@ export interface ShiftGroup {
   target: ShiftTarget;
 }
 
-const FULL_DAY_KEY = /^(full|fullday|fulltime|allday|wholeday|24(hours?|hrs?|x7)|पूरादिन)$/;
+/** One of the shifts that a row names. `hours` come from a column of their own. */
+interface NamedShift {
+  text: string;
+  hours: ShiftHours | undefined;
+}
 
 const MIN_ABBREVIATION_LENGTH = 3;
 
-function getShiftKey(name: string): string {
-  return getNameKey(name).replace(/(.)shift$/, '$1');
+function isFullDayName(text: string): boolean {
+  return /^fullDay(\d|$)/.test(getShiftKey(text));
 }
 
-function getRowKey({ shift, shiftHours }: RegisterRow): string {
-  return [getShiftKey(shift), shiftHours?.startTime, shiftHours?.endTime].join(' ');
-}
-
-function hasSameHours(first: ShiftHours, second: ShiftHours | null): boolean {
+function hasSameHours(first: ShiftHours, second: ShiftHours | undefined): boolean {
   return first.startTime === second?.startTime && first.endTime === second.endTime;
 }
 
-/** The only shift whose name starts with `nameKey`: "Eve" for Evening. */
+/** `Morning + Evening` is two shifts, unless it has one set of hours or the library has it as one. */
+function listNamedShifts(
+  { shift, shiftHours }: RegisterRow,
+  shifts: readonly Shift[],
+): NamedShift[] {
+  const isOneShift =
+    shiftHours.length === 1 ||
+    isFullDayName(shift) ||
+    shifts.some(({ name }) => getShiftKey(name) === getShiftKey(shift));
+  const texts = isOneShift ? [shift] : shift.split(/[+,&/]| and | और /i);
+  return texts.map((text, index) => ({
+    text: text.trim(),
+    hours: texts.length === shiftHours.length ? shiftHours[index] : undefined,
+  }));
+}
+
+/** The only shift whose name starts with `nameKey`: "Aft" for Afternoon. */
 function findAbbreviatedShift(nameKey: string, shifts: readonly Shift[]): Shift | undefined {
-  if (nameKey.length < MIN_ABBREVIATION_LENGTH || FULL_DAY_KEY.test(nameKey)) return undefined;
+  if (nameKey.length < MIN_ABBREVIATION_LENGTH) return undefined;
   const matches = shifts.filter(({ name }) => getShiftKey(name).startsWith(nameKey));
   return matches.length === 1 ? matches[0] : undefined;
 }
 
-function findKnownTarget(row: RegisterRow, shifts: readonly Shift[]): ShiftTarget | null {
-  const nameKey = getShiftKey(row.shift);
+function findKnownTarget(named: NamedShift, shifts: readonly Shift[]): ShiftTarget | null {
+  const nameKey = getShiftKey(named.text);
   const namedShifts = shifts.filter(({ name }) => getShiftKey(name) === nameKey);
-  const hours = row.shiftHours ?? parseShiftHours(row.shift);
+  const hours = named.hours ?? listShiftHours(named.text)[0];
   const shift =
     namedShifts.find((candidate) => hasSameHours(candidate, hours)) ??
     namedShifts[0] ??
-    shifts.find((candidate) => !row.shiftHours && hasSameHours(candidate, hours)) ??
+    shifts.find((candidate) => !named.hours && hasSameHours(candidate, hours)) ??
     (hours ? undefined : findAbbreviatedShift(nameKey, shifts));
   if (shift) return { kind: 'existing', shift };
-  const isFullDay = nameKey === '' ? shifts.length === 0 : FULL_DAY_KEY.test(nameKey);
-  return isFullDay && !row.shiftHours ? { kind: 'fullDay' } : null;
+  const isFullDay = nameKey === '' ? shifts.length === 0 : isFullDayName(named.text);
+  return isFullDay && !named.hours ? { kind: 'fullDay' } : null;
 }
 
+/** Returns the groups of each row's shifts. Rows with the same cells share one list. */
 export function groupRowsByShift(
   view: LibraryView,
   rows: readonly RegisterRow[],
   choices: ImportChoices,
   generateId: () => string,
-): Map<RegisterRow, ShiftGroup> {
+): Map<RegisterRow, ShiftGroup[]> {
   const shifts = listActiveShifts(view);
-
   const newShiftKeys = new Set<string>();
+  const groupsByKey = new Map<string, ShiftGroup>();
 
-  function chooseTarget(row: RegisterRow, key: string): ShiftTarget {
+  function chooseTarget({ text, hours: ownHours }: NamedShift, key: string): ShiftTarget {
     const choice = choices.shiftsByKey.get(key);
     if (choice && 'shiftId' in choice) {
       const shift = view.getRecord('shifts', choice.shiftId);
       if (shift) return { kind: 'existing', shift };
       return { kind: choice.shiftId === null ? 'fullDay' : 'undecided' };
     }
-    if (row.shift === '') return { kind: 'fullDay' };
-    const preset = SHIFT_PRESETS.find(({ code }) => code === getShiftKey(row.shift));
-    const hours = choice?.hours ?? row.shiftHours ?? parseShiftHours(row.shift) ?? preset;
+    if (text === '') return { kind: 'fullDay' };
+    const nameKey = getShiftKey(text);
+    const preset = SHIFT_PRESETS.find(({ code }) => code === nameKey);
+    const hours = choice?.hours ?? ownHours ?? listShiftHours(text)[0] ?? preset;
     if (!hours) return { kind: 'undecided' };
     const { startTime, endTime } = hours;
     // A register can give one name two sets of hours, and a library's shifts have unique names.
-    const isRepeated = newShiftKeys.has(getShiftKey(row.shift));
-    newShiftKeys.add(getShiftKey(row.shift));
-    const name = isRepeated ? `${row.shift} ${startTime}–${endTime}` : row.shift;
+    const name = newShiftKeys.has(nameKey) ? `${text} ${startTime}–${endTime}` : text;
+    newShiftKeys.add(nameKey);
     return { kind: 'new', shift: { id: generateId(), name, startTime, endTime } };
   }
 
-  const groupsByRow = new Map<RegisterRow, ShiftGroup>();
-  for (const [key, groupRows] of groupItems(rows, getRowKey)) {
-    const [firstRow] = groupRows;
-    const knownTarget = findKnownTarget(firstRow, shifts);
-    const group: ShiftGroup = {
-      key,
-      text: firstRow.shift,
-      rowCount: groupRows.length,
-      isKnown: knownTarget !== null,
-      target: knownTarget ?? chooseTarget(firstRow, key),
-    };
-    for (const row of groupRows) groupsByRow.set(row, group);
+  function addToGroup(named: NamedShift, rowCount: number): ShiftGroup {
+    const key = [getShiftKey(named.text), named.hours?.startTime, named.hours?.endTime].join(' ');
+    let group = groupsByKey.get(key);
+    if (!group) {
+      const knownTarget = findKnownTarget(named, shifts);
+      const target = knownTarget ?? chooseTarget(named, key);
+      group = { key, text: named.text, rowCount: 0, isKnown: knownTarget !== null, target };
+      groupsByKey.set(key, group);
+    }
+    group.rowCount += rowCount;
+    return group;
+  }
+
+  const groupsByRow = new Map<RegisterRow, ShiftGroup[]>();
+  const rowsByCells = groupItems(rows, (row) => row.shift + JSON.stringify(row.shiftHours));
+  for (const sameRows of rowsByCells.values()) {
+    const groups = listNamedShifts(sameRows[0], shifts).map((named) =>
+      addToGroup(named, sameRows.length),
+    );
+    for (const row of sameRows) groupsByRow.set(row, groups);
   }
   return groupsByRow;
 }
 
-/** `null` is the full day. */
-export function getTargetShift(group: ShiftGroup | undefined): MutationInput<'addShift'> | null {
-  return group && 'shift' in group.target ? group.target.shift : null;
+/** The earliest first. An empty list is the full day. */
+export function listTargetShifts(groups: readonly ShiftGroup[] = []): ShiftInput[] {
+  const shifts = groups.flatMap(({ target }) => ('shift' in target ? [target.shift] : []));
+  if (shifts.length < 2) return shifts;
+  return [...new Set(shifts)].sort((first, second) =>
+    compareText(first.startTime, second.startTime),
+  );
 }

@@ -1,145 +1,150 @@
-import { normalizeSearchText, parseMobile } from '../../domain';
+import { isDateText, splitPeriodCell } from './dateCells';
+import { FIELD_SEPARATORS, type RegisterField } from './fields';
+import type { GridRow } from './grid';
+import {
+  isConsequentialColumn,
+  recognizeHeading,
+  type ContentKind,
+  type HeadingMatch,
+} from './headings';
+import { cleanCell, parseAmountCell } from './valueCells';
+import { splitWords } from './words';
 
-/** The exported students sheet uses these labels as its headings. */
-export const FIELD_LABELS = {
-  name: 'Name',
-  mobile: 'Mobile',
-  seat: 'Seat',
-  shift: 'Shift',
-  plan: 'Plan',
-  startDate: 'Start date',
-  endDate: 'End date',
-  fee: 'Fee',
-  discount: 'Discount',
-  paid: 'Paid',
-  earlierDue: 'Earlier dues',
-  balance: 'Balance',
-  mode: 'Payment mode',
-  status: 'Status',
-  joinedOn: 'Joined on',
-  leftOn: 'Left on',
-  altMobile: 'Alternate mobile',
-  address: 'Address',
-  shiftHours: 'Shift hours',
-} as const;
-
-export type RegisterField = keyof typeof FIELD_LABELS;
-
-export const REGISTER_FIELDS = Object.keys(FIELD_LABELS) as RegisterField[];
-
-/** The column index of each field that the register has. */
-export type ColumnMapping = Partial<Record<RegisterField, number>>;
-
-/** When two headings name one field, the earlier synonym wins. */
-const HEADING_SYNONYMS: Record<RegisterField, string> = {
-  name: 'student name|name of student|full name|member name|candidate name|student|member|नाम|छात्र का नाम',
-  mobile: 'mob|student mobile|mobile phone|phone|ph|contact|cell|whatsapp|मोबाइल|फोन',
-  seat: 'desk|table|cabin|chair|सीट',
-  shift: 'shift name|slot|time slot|batch|timing|timings|time|शिफ्ट',
-  plan: 'plan name|package|membership|membership plan|membership type|duration|प्लान',
-  startDate: 'start|from|from date|valid from|starts on|starting date|renewal date|date|तारीख',
-  endDate:
-    'end|to|to date|valid till|valid upto|valid until|valid to|validity|expiry date|expiry|expires|expires on|ends on|ending date|till|upto|paid till|due date|next due date',
-  fee: 'fees|total fee|total fees|fee amount|monthly fee|monthly fees|total amount|amount|amt|total|price|rent|फीस|शुल्क',
-  discount: 'concession|छूट',
-  paid: 'amount paid|paid amount|amt paid|fee paid|fees paid|received|amount received|जमा',
-  earlierDue: 'previous due|previous dues|previous balance|old due|old dues|old balance|arrears',
-  balance:
-    'bal|due|dues|total due|balance due|balance amount|due amount|amount due|fee due|fees due|pending|pending amount|pending fee|pending fees|remaining|outstanding|बाकी|बकाया',
-  mode: 'mode|mode of payment|payment method|paid by',
-  status: 'student status|fee status|payment status',
-  joinedOn:
-    'joining date|date of joining|join date|doj|joined|joining|admission date|date of admission',
-  leftOn: 'left date|leaving date|date of leaving',
-  altMobile: 'other mobile|alt mobile|alternate phone|parent mobile|guardian mobile|mobile 2',
-  address: 'पता',
-  shiftHours: 'hours',
-};
-
-/** Drops case, punctuation, units and filler words: `Mob. No.` gives `mob`. */
-function getHeadingKey(heading: string): string {
-  return normalizeSearchText(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
-    .replace(/\(.*?\)|['’]s\b/g, ' ')
-    .split(/[^a-z\d\u0900-\u097f]+/)
-    .filter((word) => !/^(no|num|number|the|in|rs|inr|नंबर)$/.test(word))
-    .join('');
+export interface RegisterColumn {
+  /** The same for the columns of several sheets that have one heading. */
+  key: string;
+  index: number;
+  heading: string;
+  /** `null` leaves the column out. */
+  field: RegisterField | null;
+  /** Orders the columns that share a field. */
+  rank: number;
+  /** The first value; empty when the column has none. */
+  sampleText: string;
+  /** Whether leaving it out can lose money, dates or seats. */
+  isConsequential: boolean;
 }
 
-const HEADING_KEYS = REGISTER_FIELDS.map((field) => {
-  const headings = [FIELD_LABELS[field], ...HEADING_SYNONYMS[field].split('|')];
-  return { field, keys: headings.map(getHeadingKey) };
-});
+/** The user's own choice of field for a column, by its key. */
+export type ColumnChoices = Readonly<Record<string, RegisterField | null>>;
 
-export function recognizeColumns(headings: readonly string[]): ColumnMapping {
-  const columnKeys = headings.map(getHeadingKey);
-  const mapping: ColumnMapping = {};
-  for (const { field, keys } of HEADING_KEYS) {
-    const key = keys.find((candidate) => columnKeys.includes(candidate));
-    if (key) mapping[field] = columnKeys.indexOf(key);
+const SAMPLE_COUNT = 20;
+
+function listSampleTexts(rows: readonly GridRow[], index: number, heading: string): string[] {
+  const texts: string[] = [];
+  for (const { cells } of rows) {
+    const text = cleanCell(cells[index] ?? '', 'notes');
+    if (text !== '' && text !== heading) texts.push(text);
+    if (texts.length === SAMPLE_COUNT) break;
   }
-  // Most registers have one date of joining, and it starts the period.
-  const { joinedOn, ...otherColumns } = mapping;
-  const hasPlainDate = columnKeys[mapping.startDate ?? -1] === 'date';
-  if (joinedOn === undefined || (mapping.startDate !== undefined && !hasPlainDate)) return mapping;
-  return { ...otherColumns, startDate: joinedOn };
+  return texts;
 }
 
-export function hasRequiredColumns(mapping: ColumnMapping): boolean {
-  return mapping.name !== undefined && mapping.mobile !== undefined;
+function getCellKind(text: string): ContentKind {
+  // Date serial numbers from 2020 to 2033 are likelier than fees of ₹44,000 to ₹48,999.
+  if (parseAmountCell(text) !== null) return /^4[4-8]\d{3}$/.test(text) ? 'date' : 'amount';
+  if (isDateText(text)) return 'date';
+  return splitPeriodCell(text) ? 'period' : 'text';
 }
 
-export function findMappedField(
-  mapping: ColumnMapping,
-  columnIndex: number,
-): RegisterField | undefined {
-  return REGISTER_FIELDS.find((field) => mapping[field] === columnIndex);
-}
-
-/** A column holds one field, and a field comes from one column. `null` leaves the column out. */
-export function mapColumn(
-  mapping: ColumnMapping,
-  columnIndex: number,
-  field: RegisterField | null,
-): ColumnMapping {
-  const otherEntries = Object.entries(mapping).filter(([, index]) => index !== columnIndex);
-  return { ...Object.fromEntries(otherEntries), ...(field && { [field]: columnIndex }) };
-}
-
-/** How many leading rows can hold titles and the header. */
-export const HEADER_SEARCH_ROW_COUNT = 30;
-
-export interface HeaderMatch {
-  /** -1 when the students start in the first row. */
-  rowIndex: number;
-  mapping: ColumnMapping;
-  fieldCount: number;
-}
-
-function countFilledCells(cells: readonly string[]): number {
-  return cells.filter((cell) => cell.trim() !== '').length;
-}
-
-/** Finds the row that names the most fields, else the row above the first mobile number. */
-export function findHeader(rows: readonly (readonly string[])[]): HeaderMatch {
-  const leadingRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  let best: HeaderMatch = { rowIndex: -1, mapping: {}, fieldCount: 0 };
-  leadingRows.forEach((cells, rowIndex) => {
-    const mapping = recognizeColumns(cells);
-    const fieldCount = Object.keys(mapping).length;
-    if (fieldCount > best.fieldCount) best = { rowIndex, mapping, fieldCount };
-  });
-  if (best.fieldCount >= 2) return best;
-
-  const firstStudentIndex = leadingRows.findIndex(
-    (cells) => countFilledCells(cells) >= 2 && cells.some((cell) => parseMobile(cell) !== null),
+function findContentKind(texts: readonly string[]): ContentKind | undefined {
+  const kinds = texts.map(getCellKind);
+  return (['date', 'period', 'amount', 'text'] as const).find(
+    (kind) =>
+      kinds.includes(kind) && kinds.filter((other) => other === kind).length * 2 >= kinds.length,
   );
-  const rowIndex = firstStudentIndex < 0 ? 0 : firstStudentIndex - 1;
-  const mapping = recognizeColumns(leadingRows[rowIndex] ?? []);
-  return { rowIndex, mapping, fieldCount: Object.keys(mapping).length };
 }
 
-/** A, B, … Z, AA: as a spreadsheet names its columns. */
-export function getColumnLetter(columnIndex: number): string {
-  const letter = String.fromCharCode(65 + (columnIndex % 26));
-  return columnIndex < 26 ? letter : getColumnLetter(Math.floor(columnIndex / 26) - 1) + letter;
+function isSerialNumbers(texts: readonly string[]): boolean {
+  return texts.every((text, index) => Number(text) === index + 1);
+}
+
+/** Gives each field to its best column. A column without a value loses to one that has some. */
+function assignFields(columns: RegisterColumn[], matches: readonly (HeadingMatch | null)[]): void {
+  const takenFields = new Set<RegisterField>();
+  const rankedColumns = [...columns].sort(
+    (first, second) =>
+      Number(first.sampleText === '') - Number(second.sampleText === '') ||
+      first.rank - second.rank,
+  );
+  for (const column of rankedColumns) {
+    const match = matches[column.index];
+    if (!match) continue;
+    const isSecondMobile = match.field === 'mobile' && takenFields.has('mobile');
+    const field = isSecondMobile ? 'altMobile' : match.field;
+    if (takenFields.has(field) && !match.isPart) continue;
+    column.field = field;
+    if (!match.isPart) takenFields.add(field);
+  }
+}
+
+/** Adjusts the fields whose meaning depends on the other columns. */
+function reconcileFields(columns: readonly RegisterColumn[]): void {
+  const fields = columns.map(({ field }) => field);
+  for (const column of columns) {
+    if (column.field === 'shiftHours' && !fields.includes('shift')) column.field = 'shift';
+    if (!fields.includes('month')) continue;
+    // Beside a column for each month, the fee is a month's, and Paid or Total adds those months up.
+    const isSum = column.field === 'paid' || /total|कुल/i.test(column.heading);
+    if (isSum && (column.field === 'paid' || column.field === 'fee')) column.field = null;
+    else if (column.field === 'fee' && !fields.includes('monthlyFee')) column.field = 'monthlyFee';
+  }
+}
+
+export function recognizeColumns(
+  headings: readonly string[],
+  rows: readonly GridRow[],
+): RegisterColumn[] {
+  const keys = new Set<string>();
+  const matches: (HeadingMatch | null)[] = [];
+  const columns = headings.map((heading, index): RegisterColumn => {
+    const texts = listSampleTexts(rows, index, heading);
+    const content = findContentKind(texts);
+    const match = recognizeHeading(heading, content);
+    const words = splitWords(heading).join(' ');
+    const key = words === '' || keys.has(words) ? `${words}#${index}` : words;
+    keys.add(key);
+    matches.push(match);
+    return {
+      key,
+      index,
+      heading,
+      field: null,
+      rank: match?.rank ?? 0,
+      sampleText: texts[0] ?? '',
+      isConsequential: !isSerialNumbers(texts) && isConsequentialColumn(heading, content),
+    };
+  });
+  assignFields(columns, matches);
+  reconcileFields(columns);
+  return columns;
+}
+
+export function applyColumnChoices(
+  columns: readonly RegisterColumn[],
+  choices: ColumnChoices = {},
+): RegisterColumn[] {
+  return columns.map((column) =>
+    Object.hasOwn(choices, column.key) ? { ...column, field: choices[column.key] ?? null } : column,
+  );
+}
+
+/** The choices that give `field` to the column with `key`, and take it from any other column. */
+export function chooseColumnField(
+  columns: readonly RegisterColumn[],
+  key: string,
+  field: RegisterField | null,
+): ColumnChoices {
+  const isExclusive = field !== null && FIELD_SEPARATORS[field] === undefined;
+  const displacedColumns = columns.filter((column) => isExclusive && column.field === field);
+  return {
+    ...Object.fromEntries(displacedColumns.map((other) => [other.key, null])),
+    [key]: field,
+  };
+}
+
+export function findMissingField(
+  columns: readonly RegisterColumn[],
+): 'name' | 'mobile' | undefined {
+  return (['name', 'mobile'] as const).find((name) => !columns.some(({ field }) => field === name));
 }

@@ -1,161 +1,123 @@
-import { normalizeSearchText } from '../../domain';
+import { normalizeSearchText, type LocalDate } from '../../domain';
 import { mapInBatches, type BatchOptions } from '../../eventLoop/mapInBatches';
-import { REGISTER_FIELDS, type ColumnMapping, type RegisterField } from './columns';
-import { getNumericDateOrder, type DateOrder } from './dateCells';
-import { readRow, type RegisterRow, type RowCells, type RowProblem } from './readRow';
-import { isBlankRow, type RegisterTable, type TableRow } from './registerTable';
-import { cleanCell, parseMobileCell } from './valueCells';
+import { createAsker, type Answers } from '../questions';
+import type { ReadingContext } from './CellReader';
+import { applyColumnChoices, type ColumnChoices, type RegisterColumn } from './columns';
+import type { DateOrder } from './dateCells';
+import { findDateOrder, type DateOrderEvidence } from './dateOrder';
+import { inferFeeMonthCounts } from './feeLengths';
+import type { RowCells } from './fields';
+import { readRow, type RegisterRow, type RowReading } from './readRow';
+import type { Register, RegisterSheet } from './register';
+import { createSourceRowReader, type SourceRow } from './sheetRows';
 
-/** What the user has corrected in the preview. */
+/** What the user has answered and corrected in the preview. Whatever is absent has its default. */
 export interface ReadingChoices {
-  mapping: ColumnMapping;
-  /** Without it, the dates themselves decide. */
+  answers?: Answers;
+  columns?: ColumnChoices;
+  isIncludedBySheetName?: Readonly<Record<string, boolean>>;
   dateOrder?: DateOrder;
-  editsByRowNumber?: Readonly<Record<number, RowCells>>;
-  skippedRowNumbers?: readonly number[];
+  editsByRowId?: Readonly<Record<string, RowCells>>;
+  isSkippedByRowId?: Readonly<Record<string, boolean>>;
 }
 
-export interface RegisterEntry {
-  rowNumber: number;
-  cells: RowCells;
-  /** Complete only when `problems` is empty. */
-  row: RegisterRow;
-  problems: RowProblem[];
+export interface RegisterEntry extends SourceRow, RowReading {
   isSkipped: boolean;
 }
 
 export interface RegisterReading {
-  /** Empty while there is a `dateOrderConflict`. */
   entries: RegisterEntry[];
-  dateOrder: DateOrder;
-  /** Whether any date is all digits with the year last, so that its order matters. */
-  hasNumericDates: boolean;
-  dateOrderConflict: { rowNumber: number; reason: string } | null;
+  context: ReadingContext;
+  dateEvidence: DateOrderEvidence;
 }
 
-interface MappedRow {
-  rowNumber: number;
-  cells: RowCells;
-  hasExtraCells: boolean;
+export function isSheetIncluded(sheet: RegisterSheet, choices: ReadingChoices): boolean {
+  return choices.isIncludedBySheetName?.[sheet.name] ?? sheet.isIncludedByDefault;
 }
 
-export const DATE_FIELDS: readonly RegisterField[] = ['startDate', 'endDate', 'joinedOn', 'leftOn'];
-
-const TOTAL_LABEL = /^(grand |sub ?)?totals?\b|^(कुल|योग)( |$)/i;
-
-const EXTRA_CELLS_PROBLEM: RowProblem = {
-  field: null,
-  reason:
-    'This row has more values than there are headings, so some may be in the wrong column. Look for a comma inside a name or an amount.',
-};
-
-/** The label can be in any column. A row with a person's name or a valid mobile is a student. */
-function isTotalRow({ name = '', mobile = '' }: RowCells, texts: readonly string[]): boolean {
-  const labels = /^[\d ]*$/.test(name) ? texts : [name];
-  return labels.some((text) => TOTAL_LABEL.test(text.trim())) && !parseMobileCell(mobile);
-}
-
-/** Returns `null` for a row that is no student: a total, a repeated header, or a serial number. */
-function mapRow(
-  table: RegisterTable,
-  { rowNumber, cells: texts }: TableRow,
-  mapping: ColumnMapping,
-): MappedRow | null {
-  const cells: RowCells = {};
-  for (const field of REGISTER_FIELDS) {
-    const columnIndex = mapping[field];
-    if (columnIndex !== undefined) cells[field] = cleanCell(texts[columnIndex] ?? '', field);
+/** The columns that hold a value in an included sheet. Those with one heading count once. */
+export function listRegisterColumns(register: Register, choices: ReadingChoices): RegisterColumn[] {
+  const columnsByKey = new Map<string, RegisterColumn>();
+  for (const sheet of register.filter((candidate) => isSheetIncluded(candidate, choices))) {
+    for (const column of applyColumnChoices(sheet.columns, choices.columns)) {
+      const isListed = column.sampleText !== '' || column.field !== null;
+      if (isListed && !columnsByKey.get(column.key)?.sampleText)
+        columnsByKey.set(column.key, column);
+    }
   }
-  const isHeader = Boolean(cells.mobile) && cells.mobile === table.headings[mapping.mobile ?? -1];
-  const isUnused = Object.values(cells).every((text) => text === '' || text === '0');
-  if (isHeader || isUnused || isTotalRow(cells, texts)) return null;
-  return { rowNumber, cells, hasExtraCells: !isBlankRow(texts.slice(table.headings.length)) };
-}
-
-type DateExamples = Partial<Record<DateOrder | 'either', { rowNumber: number; text: string }>>;
-
-function collectDateExamples({ rowNumber, cells }: MappedRow, examples: DateExamples): void {
-  for (const field of DATE_FIELDS) {
-    const text = cells[field];
-    const order = text && getNumericDateOrder(text);
-    if (order) examples[order] ??= { rowNumber, text };
-  }
+  return [...columnsByKey.values()];
 }
 
 /** Left students can share a mobile with anyone, and a renewal shares its student's. */
-function getDuplicateKey({
-  status,
-  mobile,
-  name,
-  joinedOn,
-  startDate,
-}: RegisterRow): string | null {
+function getDuplicateKey({ status, mobile, name, joinedOn }: RegisterRow): string | null {
   if (status === 'enrolled') return mobile;
-  if (status === 'left') return `${mobile} ${normalizeSearchText(name)} ${joinedOn ?? startDate}`;
-  return null;
+  return status === 'left' ? `${mobile} ${normalizeSearchText(name)} ${joinedOn}` : null;
 }
 
 /** Of rows with one mobile, the one that ends last is the student's present membership. */
 function markDuplicates(entries: readonly RegisterEntry[]): void {
-  const candidates = entries.filter((entry) => !entry.isSkipped && entry.problems.length === 0);
-  const keptEntries = new Map<string | null, RegisterEntry>();
-  for (const entry of candidates) {
-    const key = getDuplicateKey(entry.row);
+  const keptEntries = new Map<string, RegisterEntry>();
+  const duplicates: { key: string; entry: RegisterEntry }[] = [];
+  for (const entry of entries) {
+    const key = entry.isSkipped || entry.problems.length > 0 ? null : getDuplicateKey(entry.row);
+    if (key === null) continue;
     const kept = keptEntries.get(key);
-    const isLater = (entry.row.endDate ?? '') > (kept?.row.endDate ?? '');
-    if (key !== null && (!kept || isLater)) keptEntries.set(key, entry);
+    const isLater = !kept || (entry.row.endDate ?? '') > (kept.row.endDate ?? '');
+    if (isLater) keptEntries.set(key, entry);
+    if (kept) duplicates.push({ key, entry: isLater ? kept : entry });
   }
-  for (const entry of candidates) {
-    const kept = keptEntries.get(getDuplicateKey(entry.row));
-    if (!kept || kept === entry) continue;
-    const reason = `Row ${kept.rowNumber} (${kept.row.name}) has the same mobile.`;
-    entry.problems.push({ field: 'mobile', reason });
+  for (const { key, entry } of duplicates) {
+    const otherRow = keptEntries.get(key) ?? entry;
+    entry.problems.push({
+      code: 'duplicateMobile',
+      field: 'mobile',
+      otherRow,
+      name: otherRow.row.name,
+    });
   }
 }
 
-/** Reads every student of `table`, without any check against a library. */
+function readEntry(source: SourceRow, context: ReadingContext, choices: ReadingChoices) {
+  const edits = choices.editsByRowId?.[source.rowId];
+  const cells = edits ? { ...source.cells, ...edits } : source.cells;
+  const reading = readRow(cells, context, source.shortfallPaise);
+  if (!edits) reading.problems.unshift(...source.layoutProblems);
+  const askQuestion = createAsker(context.answers, reading.questionCodes);
+  const isLeftOut = source.isHidden && askQuestion('hiddenRow') === 'leaveOut';
+  const isSkipped = choices.isSkippedByRowId?.[source.rowId] ?? isLeftOut;
+  return { ...source, ...reading, cells, isSkipped };
+}
+
+/** Reads every student of `register`, without any check against a library. */
 export async function readRegister(
-  table: RegisterTable,
-  choices: ReadingChoices,
+  register: Register,
+  today: LocalDate,
+  choices: ReadingChoices = {},
   { signal }: BatchOptions = {},
 ): Promise<RegisterReading> {
-  const skippedRowNumbers = new Set(choices.skippedRowNumbers);
-  const dateExamples: DateExamples = {};
-  const mappedRows = await mapInBatches(
-    table.rows,
-    (tableRow) => {
-      const mappedRow = mapRow(table, tableRow, choices.mapping);
-      // Edits apply later, so that they cannot change how the other rows' dates are read.
-      if (mappedRow) collectDateExamples(mappedRow, dateExamples);
-      return mappedRow;
-    },
-    { signal },
-  );
-
-  const { dayFirst, monthFirst } = dateExamples;
-  const dateOrder = choices.dateOrder ?? (monthFirst ? 'monthFirst' : 'dayFirst');
-  const hasNumericDates = Object.keys(dateExamples).length > 0;
-  if (dayFirst && monthFirst && !choices.dateOrder) {
-    const reason = `Row ${dayFirst.rowNumber} has the day first (${dayFirst.text}), but row ${monthFirst.rowNumber} has the month first (${monthFirst.text}). All dates must be in one order.`;
-    const dateOrderConflict = { rowNumber: monthFirst.rowNumber, reason };
-    return { entries: [], dateOrder, hasNumericDates, dateOrderConflict };
+  const sheets = register.filter((sheet) => isSheetIncluded(sheet, choices));
+  let sourceRows: SourceRow[] = [];
+  for (const sheet of sheets) {
+    const columns = applyColumnChoices(sheet.columns, choices.columns);
+    const options = { today, isSheetNamed: sheets.length > 1 };
+    const readSourceRow = createSourceRowReader(sheet, columns, options);
+    const rows = await mapInBatches(sheet.rows, readSourceRow, { signal });
+    sourceRows = sourceRows.concat(rows.filter((row) => row !== null));
   }
 
-  const entries = await mapInBatches(
-    mappedRows.filter((mappedRow) => mappedRow !== null),
-    ({ rowNumber, cells: fileCells, hasExtraCells }): RegisterEntry => {
-      const edits = choices.editsByRowNumber?.[rowNumber];
-      const cells = { ...fileCells, ...edits };
-      const { row, problems } = readRow(cells, dateOrder);
-      if (hasExtraCells && !edits) problems.unshift(EXTRA_CELLS_PROBLEM);
-      return { rowNumber, cells, row, problems, isSkipped: skippedRowNumbers.has(rowNumber) };
-    },
-    { signal },
-  );
+  // Edits apply later, so that they cannot change how the other rows are read.
+  const dateEvidence = findDateOrder(sourceRows, today);
+  const dateOrder = choices.dateOrder ?? dateEvidence.likelyOrder;
+  const context: ReadingContext = {
+    today,
+    answers: choices.answers ?? {},
+    dateOrder,
+    dateExample: dateEvidence.examples[dateOrder],
+    feeMonthCounts: inferFeeMonthCounts(sourceRows, dateOrder, today),
+  };
+  const entries = await mapInBatches(sourceRows, (row) => readEntry(row, context, choices), {
+    signal,
+  });
   markDuplicates(entries);
-  return { entries, dateOrder, hasNumericDates, dateOrderConflict: null };
-}
-
-export function describeProblems(problems: readonly RowProblem[]): string {
-  return problems.map((problem) => problem.reason).join(' ');
+  return { entries, context, dateEvidence };
 }

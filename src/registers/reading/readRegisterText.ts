@@ -1,60 +1,66 @@
 import Papa from 'papaparse';
 
 import { LIMITS } from '../../domain';
-import { findHeader, HEADER_SEARCH_ROW_COUNT } from './columns';
 import {
-  buildTable,
-  BYTE_LIMIT_TEXT,
-  isBlankRow,
-  MAX_TABLE_ROW_COUNT,
-  createReadFailure,
-  type TableResult,
-  type TableRow,
-} from './registerTable';
+  listFilledTexts,
+  MAX_CELL_LENGTH,
+  MAX_COLUMN_COUNT,
+  MAX_GRID_ROW_COUNT,
+  type GridRow,
+} from './grid';
+import { findHeader } from './header';
+import { buildRegister, refuseFile, type RegisterResult } from './register';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
 const LEADING_CHARACTER_COUNT = 20_000;
 
-/**
- * Title rows mislead Papa Parse's own guess, so the delimiter is the one that reveals a header.
- * An empty result leaves the guess to Papa Parse.
- */
-function findHeaderDelimiter(text: string): string {
+/** As many as a spreadsheet has. */
+const MAX_LINE_COUNT = 1_048_576;
+
+function createRow(texts: readonly string[], rowNumber: number): GridRow {
+  const cells = texts.slice(0, MAX_COLUMN_COUNT).map((text) => text.slice(0, MAX_CELL_LENGTH));
+  return { rowNumber, cells };
+}
+
+function isFilledRow(row: GridRow): boolean {
+  return listFilledTexts(row).length > 0;
+}
+
+/** Title rows mislead Papa Parse's own guess, so the delimiter is the one that reveals a header. */
+function findDelimiter(text: string): string {
   const leadingText = text.slice(0, LEADING_CHARACTER_COUNT);
-  let best = { delimiter: '', fieldCount: 1 };
+  const guess = Papa.parse(leadingText, { delimitersToGuess: DELIMITERS, skipEmptyLines: true });
+  let best = { delimiter: guess.meta.delimiter, fieldCount: 1 };
   for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse<string[]>(leadingText, { delimiter, skipEmptyLines: 'greedy' });
-    const { fieldCount } = findHeader(data.slice(0, HEADER_SEARCH_ROW_COUNT));
+    const { data } = Papa.parse<string[]>(leadingText, { delimiter });
+    const { fieldCount } = findHeader(data.map(createRow).filter(isFilledRow));
     if (fieldCount > best.fieldCount) best = { delimiter, fieldCount };
   }
   return best.delimiter;
 }
 
 /** Reads a CSV file's text, or rows pasted from a spreadsheet. */
-export function readRegisterText(sourceText: string): TableResult {
-  if (sourceText.length > LIMITS.importByteCount) {
-    return createReadFailure(
-      `This is more than ${BYTE_LIMIT_TEXT} of text. Paste one part at a time.`,
-    );
-  }
+export function readRegisterText(sourceText: string): RegisterResult {
+  if (sourceText.length > LIMITS.importByteCount) return refuseFile({ code: 'textTooLarge' });
   const text = sourceText.replace(/\r\n?/g, '\n').trimEnd();
-  const rows: TableRow[] = [];
+  const rows: GridRow[] = [];
   let rowNumber = 0;
   let hasQuoteError = false;
   Papa.parse<string[]>(text, {
-    delimiter: findHeaderDelimiter(text),
-    delimitersToGuess: DELIMITERS,
-    step({ data: cells, errors }, parser) {
+    delimiter: findDelimiter(text),
+    newline: '\n',
+    // The fast mode splits the whole text into lines at once.
+    fastMode: false,
+    step({ data, errors }, parser) {
       rowNumber += 1;
-      if (!isBlankRow(cells)) rows.push({ rowNumber, cells });
+      const row = createRow(data, rowNumber);
+      if (isFilledRow(row)) rows.push(row);
       hasQuoteError ||= errors.some((error) => error.type === 'Quotes');
-      if (hasQuoteError || rows.length > MAX_TABLE_ROW_COUNT) parser.abort();
+      const isOverLimit = rows.length > MAX_GRID_ROW_COUNT || rowNumber > MAX_LINE_COUNT;
+      if (hasQuoteError || isOverLimit) parser.abort();
     },
   });
-  if (hasQuoteError) {
-    return createReadFailure(
-      `Row ${rowNumber} has a quotation mark (") that is not closed. Remove it and try again.`,
-    );
-  }
-  return buildTable(rows, null);
+  if (hasQuoteError) return refuseFile({ code: 'unclosedQuote', rowNumber });
+  if (rowNumber > MAX_LINE_COUNT) return refuseFile({ code: 'tooManyRows' });
+  return buildRegister([{ name: '', isHidden: false, rows }]);
 }

@@ -1,192 +1,254 @@
-import type { z } from 'zod';
-
 import {
   addressSchema,
-  formatRupees,
-  LIMITS,
+  countPeriodDays,
   nameSchema,
+  optionalDetailsSchema,
   seatLabelSchema,
+  type Duration,
   type LocalDate,
+  type OptionalDetails,
   type PaymentMode,
   type ShiftHours,
 } from '../../domain';
-import { describeFieldError, formatFullDate } from '../../i18n';
-import { FIELD_LABELS, type RegisterField } from './columns';
-import { parseDateCell, type DateOrder } from './dateCells';
-import { completeAmounts, describeBalanceMismatch, type RowAmounts } from './rowAmounts';
+import type { RowProblem } from '../problems';
+import { createAsker, type QuestionCode } from '../questions';
+import { CellReader, type ReadingContext } from './CellReader';
+import { isYearMissing, parseMonthCell } from './dateCells';
+import type { RowCells } from './fields';
+import { fillBlankAmounts, settleAmounts, type RowAmounts } from './rowAmounts';
+import { estimateDayCount, estimateMonthCount, resolvePeriod, type RowPeriod } from './rowPeriod';
+import { findDuration, listShiftHours, parseDurationCell, removeZeroFraction } from './valueCells';
 import {
-  isRoundedNumber,
-  parseAmountCell,
-  parseMobileCell,
+  isNoneWord,
+  parseIdTypeCell,
   parseModeCell,
-  parsePaidWord,
-  parseShiftHours,
+  parsePaymentWord,
   parseStatusCell,
-  removeZeroFraction,
-  type RowStatus,
-} from './valueCells';
+  type PaymentWord,
+} from './wordCells';
 
-/** Cleaned text by field. A field without a column is absent; a blank cell is empty. */
-export type RowCells = Partial<Record<RegisterField, string>>;
+/** `renewal` is a later membership of the student in another row. */
+export type RowStatus = 'enrolled' | 'left' | 'erased' | 'renewal';
 
-export interface RegisterRow extends RowAmounts {
+export interface RegisterRow extends RowPeriod, RowAmounts, OptionalDetails {
   name: string;
   /** Empty only for an erased student. */
   mobile: string;
   altMobile: string;
   address: string;
+  /** Empty when the register names none. */
   seat: string;
+  /** The register says that the student has no seat of their own. */
+  isUnreserved: boolean;
   shift: string;
-  shiftHours: ShiftHours | null;
+  shiftHours: readonly ShiftHours[];
   plan: string;
-  startDate: LocalDate | null;
-  endDate: LocalDate | null;
-  joinedOn: LocalDate | null;
+  planDuration: Duration | null;
+  planPricePaise: number | null;
+  /** `undefined` without such a column, where a fee that is not the plan's can be one. */
+  agreedPricePaise: number | null | undefined;
+  locker: string;
+  lockerPricePaise: number;
   leftOn: LocalDate | null;
+  paidOn: LocalDate | null;
   mode: PaymentMode | null;
   status: RowStatus;
 }
 
-export interface RowProblem {
-  /** `null` when no single cell is the cause. */
-  field: RegisterField | null;
-  /** In the user's words. */
-  reason: string;
+/** `row` is complete only when `problems` is empty. */
+export interface RowReading {
+  row: RegisterRow;
+  problems: RowProblem[];
+  questionCodes: QuestionCode[];
 }
 
-const MAX_QUOTED_LENGTH = 40;
+const HALF_YEAR_DAY_COUNT = 182;
 
-function quoteCell(text: string): string {
-  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+/** A joining or payment date without a year is in the past, or at most a month ahead. */
+const PAST_DAY_OFFSET = 30 - HALF_YEAR_DAY_COUNT;
+
+/** How many years from this one a date can lie before it is likely a typing error. */
+const PLAUSIBLE_YEAR_OFFSETS = {
+  joinedOn: [-20, 1],
+  startDate: [-5, 1],
+  endDate: [-5, 4],
+  dueDate: [-5, 4],
+  paidOn: [-5, 1],
+} as const;
+
+function readDates(reader: CellReader, hasLeft: boolean) {
+  const { cells, context } = reader;
+  const { today } = context;
+  const endField = cells.endDate ? 'endDate' : 'dueDate';
+  const joinedOn = reader.readDate('joinedOn', today, PAST_DAY_OFFSET);
+  const isEndYearMissing = isYearMissing(cells[endField] ?? '');
+  let lastDate = isEndYearMissing ? null : reader.readDate(endField, today, 0);
+  const startDate = reader.readDate(
+    'startDate',
+    lastDate ?? today,
+    lastDate ? -HALF_YEAR_DAY_COUNT : -60,
+  );
+  if (isEndYearMissing)
+    lastDate = reader.readDate(endField, startDate ?? today, startDate ? HALF_YEAR_DAY_COUNT : 0);
+  const dates = {
+    joinedOn,
+    startDate,
+    endDate: endField === 'endDate' ? lastDate : null,
+    dueDate: endField === 'dueDate' ? lastDate : null,
+    paidOn: reader.readDate('paidOn', today, PAST_DAY_OFFSET),
+  };
+  for (const field of Object.keys(dates) as (keyof typeof dates)[]) {
+    const date = dates[field];
+    if (!date) continue;
+    const [minOffset, maxOffset] = PLAUSIBLE_YEAR_OFFSETS[field];
+    const yearOffset = Number(date.slice(0, 4)) - Number(today.slice(0, 4));
+    const isDistant = yearOffset > maxOffset || (yearOffset < minOffset && !hasLeft);
+    if (isDistant && reader.askQuestion('distantDate') === 'fix')
+      reader.refuseCell(field, 'distantDate');
+  }
+  return dates;
 }
 
-const AMOUNT_EXPLANATION = `is not an amount from ₹0 to ${formatRupees(LIMITS.amountPaise)}. Write it like 800 or 1,200.50.`;
-
-/** Reads one row's cells, and collects a problem for each that is invalid. */
-class CellReader {
-  readonly problems: RowProblem[] = [];
-
-  constructor(
-    readonly cells: RowCells,
-    private readonly dateOrder: DateOrder,
-  ) {}
-
-  addProblem(field: RegisterField, reason: string): void {
-    this.problems.push({ field, reason });
-  }
-
-  /** Returns `null` for a blank or invalid cell. */
-  readValue<Value>(
-    field: RegisterField,
-    parseText: (text: string) => Value | null,
-    explanation: string,
-  ): Value | null {
-    const text = this.cells[field];
-    if (!text) return null;
-    const value = parseText(text);
-    if (value === null)
-      this.addProblem(field, `${FIELD_LABELS[field]} ${quoteCell(text)} ${explanation}`);
-    return value;
-  }
-
-  readText(field: RegisterField, schema: z.ZodType<string>): string {
-    const text = this.cells[field];
-    if (!text) return '';
-    const { data, error } = schema.safeParse(text);
-    if (error)
-      this.addProblem(
-        field,
-        `${FIELD_LABELS[field]}: ${describeFieldError(error.issues[0]?.message ?? '')}`,
-      );
-    return data ?? '';
-  }
-
-  readMobiles(field: RegisterField): string[] {
-    const explanation = isRoundedNumber(this.cells[field] ?? '')
-      ? 'was rounded by the spreadsheet, so digits are lost. Type the number again.'
-      : 'is not a 10-digit number.';
-    return this.readValue(field, parseMobileCell, explanation) ?? [];
-  }
-
-  readDate(field: RegisterField): LocalDate | null {
-    const explanation = 'is not a real date. Write it like 13 Jan 2027.';
-    return this.readValue(field, (text) => parseDateCell(text, this.dateOrder), explanation);
-  }
-
-  readAmount(field: RegisterField): number | null {
-    return this.readValue(field, parseAmountCell, AMOUNT_EXPLANATION);
-  }
+function parsePaidMonth(text: string): LocalDate | null {
+  const { year, month } = parseMonthCell(text) ?? {};
+  return year ? `${year}-${String(month).padStart(2, '0')}-01` : null;
 }
 
-function readName(reader: CellReader): string {
-  const text = reader.cells.name ?? '';
-  if (text === '') reader.addProblem('name', 'The name is missing.');
-  if (/\?{2}|\ufffd/.test(text)) {
-    reader.addProblem(
-      'name',
-      `Name ${quoteCell(text)} lost its letters when the file was saved. Type it again, or save the register as .xlsx.`,
-    );
-  }
-  return reader.readText('name', nameSchema);
+/** The words of the status, and a word in place of the paid amount or the balance. */
+function readWords(reader: CellReader) {
+  const { paid = '', balance = '' } = reader.cells;
+  const words = reader.readValue('status', parseStatusCell, 'notStatus') ?? [];
+  const paidWord = parsePaymentWord(paid);
+  const isCleared = /^(no|paid|clear|cleared|no dues)$/i.test(balance);
+  const statusWord = (['partial', 'unpaid', 'paid'] as const).find((word) => words.includes(word));
+  const paymentWord: PaymentWord | undefined = paidWord ?? statusWord;
+  return { words, paymentWord, hasPaidWord: paidWord !== null, isCleared };
 }
 
-function readAmounts(reader: CellReader): RowAmounts {
-  const { paid, balance, status } = reader.cells;
-  const isPaidInWords = parsePaidWord(paid ?? '');
-  const amounts: RowAmounts = {
+function readMode(reader: CellReader): PaymentMode | null {
+  const modes = reader.readValue('mode', parseModeCell, 'notMode') ?? [];
+  return modes.length > 1 ? reader.askQuestion('mixedModes') : (modes[0] ?? null);
+}
+
+function readLocker(reader: CellReader): string {
+  const { locker = '' } = reader.cells;
+  if (locker === '' || locker === '0' || isNoneWord(locker)) return '';
+  const word = parsePaymentWord(locker);
+  if (word === 'paid') reader.refuseCell('locker', 'notLocker');
+  return word ? '' : removeZeroFraction(reader.readText('locker', seatLabelSchema));
+}
+
+function readPerson(reader: CellReader, isErased: boolean) {
+  const { name = '', mobile: mobileText, idType = '', idNumber = '' } = reader.cells;
+  if (name === '') reader.problems.push({ code: 'missingName', field: 'name' });
+  if (/\?{2}|\ufffd/.test(name)) reader.refuseCell('name', 'lostLetters');
+  if (!mobileText && !isErased) reader.problems.push({ code: 'missingMobile', field: 'mobile' });
+  const [mobile = '', secondMobile = ''] = reader.readMobiles('mobile');
+  const altMobile = reader.readMobiles('altMobile')[0] ?? secondMobile;
+  const { shape } = optionalDetailsSchema;
+  return {
+    name: reader.readText('name', nameSchema),
+    mobile,
+    altMobile,
+    address: reader.readText('address', addressSchema),
+    guardianName: reader.readText('guardianName', shape.guardianName),
+    guardianMobile: reader.readMobiles('guardianMobile')[0] ?? '',
+    exam: reader.readText('exam', shape.exam),
+    notes: reader.readText('notes', shape.notes),
+    idType: idType || idNumber ? (parseIdTypeCell(idType) ?? ('other' as const)) : null,
+    idLastFour: idNumber,
+  };
+}
+
+/** `shortfallPaise` is what the row's earlier month columns lack of the fee. */
+export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise = 0): RowReading {
+  const questionCodes: QuestionCode[] = [];
+  const askQuestion = createAsker(context.answers, questionCodes);
+  const reader = new CellReader(cells, context, askQuestion);
+  const { problems } = reader;
+  const { words, paymentWord, hasPaidWord, isCleared } = readWords(reader);
+  const leftOn = reader.readDate('leftOn', context.today, PAST_DAY_OFFSET);
+  const statedStatus = (['erased', 'left', 'renewal'] as const).find((word) =>
+    words.includes(word),
+  );
+  const status = leftOn && statedStatus !== 'erased' ? 'left' : (statedStatus ?? 'enrolled');
+  const person = readPerson(reader, status === 'erased');
+
+  const isShortfallDue = shortfallPaise > 0 && askQuestion('unpaidMonths') === 'earlierDue';
+  const monthlyFeePaise = reader.readAmount('monthlyFee');
+  const given: RowAmounts = {
     feePaise: reader.readAmount('fee'),
     discountPaise: reader.readAmount('discount') ?? 0,
-    earlierDuePaise: reader.readAmount('earlierDue') ?? 0,
-    paidPaise: isPaidInWords === null ? reader.readAmount('paid') : null,
-    balancePaise: reader.readAmount('balance'),
-  };
-  if (amounts.paidPaise !== null || amounts.balancePaise !== null) return completeAmounts(amounts);
-
-  // A blank Paid cell means that nothing was paid, and a blank Balance cell that nothing is owed.
-  const isPaid = isPaidInWords ?? parsePaidWord(status ?? '');
-  if (isPaid === false || (isPaid === null && paid !== undefined))
-    return { ...amounts, paidPaise: 0 };
-  if (isPaid || balance !== undefined) return completeAmounts({ ...amounts, balancePaise: 0 });
-  return amounts;
-}
-
-/** `row` is complete only when `problems` is empty. */
-export function readRow(
-  cells: RowCells,
-  dateOrder: DateOrder,
-): { row: RegisterRow; problems: RowProblem[] } {
-  const reader = new CellReader(cells, dateOrder);
-  const name = readName(reader);
-  const [mobile = '', secondMobile = ''] = reader.readMobiles('mobile');
-  const leftOn = reader.readDate('leftOn');
-  const status = reader.readValue('status', parseStatusCell, 'is not Active, Expired or Left.');
-  if (!cells.mobile && status !== 'erased') reader.addProblem('mobile', 'The mobile is missing.');
-
-  const row: RegisterRow = {
-    name,
-    mobile,
-    altMobile: reader.readMobiles('altMobile')[0] ?? secondMobile,
-    address: reader.readText('address', addressSchema),
-    seat: removeZeroFraction(reader.readText('seat', seatLabelSchema)),
-    shift: reader.readText('shift', nameSchema),
-    shiftHours: parseShiftHours(cells.shiftHours ?? ''),
-    plan: reader.readText('plan', nameSchema),
-    startDate: reader.readDate('startDate'),
-    endDate: reader.readDate('endDate'),
-    joinedOn: reader.readDate('joinedOn'),
-    leftOn,
-    mode: reader.readValue('mode', parseModeCell, 'is not Cash, UPI, Card, Bank or Other.'),
-    status: leftOn && status !== 'erased' ? 'left' : (status ?? 'enrolled'),
-    ...readAmounts(reader),
+    earlierDuePaise: (reader.readAmount('earlierDue') ?? 0) + (isShortfallDue ? shortfallPaise : 0),
+    paidPaise: hasPaidWord ? null : reader.readAmount('paid'),
+    balancePaise: isCleared ? 0 : reader.readAmount('balance'),
+    registrationFeePaise: reader.readAmount('registrationFee') ?? 0,
+    lockerFeePaise: reader.readAmount('lockerFee') ?? 0,
+    depositPaise: reader.readAmount('deposit') ?? 0,
+    advancePaise: reader.readAmount('advance') ?? 0,
+    overpaidPaise: 0,
   };
 
-  if (row.startDate && row.endDate && row.endDate < row.startDate) {
-    reader.addProblem(
-      'endDate',
-      `It ends on ${formatFullDate(row.endDate)}, before it starts on ${formatFullDate(row.startDate)}.`,
-    );
+  function countFeeMonths(spanMonthCount: number): number {
+    const { feePaise, paidPaise, balancePaise } = given;
+    if (!monthlyFeePaise) return context.feeMonthCounts.get(feePaise ?? paidPaise ?? 0) ?? 1;
+    if ((paidPaise ?? 0) + (balancePaise ?? 0) === monthlyFeePaise * spanMonthCount && paidPaise)
+      return spanMonthCount;
+    const monthCount = (feePaise ?? paidPaise ?? 0) / monthlyFeePaise;
+    return Number.isInteger(monthCount) ? Math.max(1, monthCount) : 1;
   }
-  const balanceMismatch = reader.problems.length === 0 && describeBalanceMismatch(row);
-  if (balanceMismatch) reader.addProblem('balance', balanceMismatch);
-  return { row, problems: reader.problems };
+
+  if (cells.period) reader.refuseCell('period', 'notPeriod');
+  const { paidOn, ...dates } = readDates(reader, status === 'left' || status === 'erased');
+  const duration = reader.readValue('duration', parseDurationCell, 'notDuration');
+  const planDuration = duration ?? findDuration(cells.plan ?? '');
+  const period = resolvePeriod(
+    {
+      ...dates,
+      paidMonth: reader.readValue('month', parsePaidMonth, 'notMonth'),
+      duration,
+      planDuration,
+      currentDate: leftOn ?? paidOn ?? context.today,
+      isExpired: words.includes('expired') && !leftOn && !paidOn,
+      monthlyFeePaise,
+      countFeeMonths,
+    },
+    askQuestion,
+  );
+  const { startDate, endDate } = period;
+  if (startDate && endDate && endDate < startDate)
+    problems.push({ code: 'endsBeforeStart', field: 'endDate', period: { startDate, endDate } });
+  if (monthlyFeePaise !== null && given.feePaise === null) {
+    const planDayCount = planDuration ? estimateDayCount(planDuration) : 0;
+    const dayCount = startDate && endDate ? countPeriodDays({ startDate, endDate }) : planDayCount;
+    given.feePaise = monthlyFeePaise * estimateMonthCount(dayCount);
+  }
+
+  const columns = { hasPaidColumn: 'paid' in cells, hasBalanceColumn: 'balance' in cells };
+  const filled = fillBlankAmounts(given, { paymentWord, ...columns }, askQuestion);
+  const settled =
+    problems.length > 0 || filled.problem ? filled : settleAmounts(filled.amounts, askQuestion);
+  if (settled.problem) problems.push(settled.problem);
+
+  const isUnreserved = isNoneWord(cells.seat ?? '');
+  const row: RegisterRow = {
+    ...person,
+    ...period,
+    ...settled.amounts,
+    seat: isUnreserved ? '' : removeZeroFraction(reader.readText('seat', seatLabelSchema)),
+    isUnreserved,
+    shift: cells.shift ?? '',
+    shiftHours: listShiftHours(cells.shiftHours ?? ''),
+    plan: cells.plan ?? '',
+    planDuration,
+    planPricePaise: reader.readAmount('planPrice'),
+    agreedPricePaise: 'agreedPrice' in cells ? reader.readAmount('agreedPrice') : undefined,
+    locker: readLocker(reader),
+    lockerPricePaise: given.lockerFeePaise,
+    leftOn,
+    paidOn,
+    mode: readMode(reader),
+    status,
+  };
+  return { row, problems, questionCodes };
 }

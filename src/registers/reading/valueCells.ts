@@ -1,21 +1,38 @@
 import {
-  normalizeSearchText,
+  getIdLastFour,
+  LIMITS,
+  maskAadhaarNumbers,
   normalizeSpaces,
   parseAmountPaise,
   parseMobile,
-  type PaymentMode,
+  type Duration,
   type ShiftHours,
 } from '../../domain';
-import type { RegisterField } from './columns';
+import { getFieldKind, type RegisterField } from './fields';
+import { cacheByText, foldText } from './words';
 
-const EMPTY_MARK = /^([-–—]+|n\/?a|null|none)$/i;
+const EMPTY_MARK = /^([-–—_.]+|n\.?\/?a\.?|null|none|undefined)$/i;
 
-/** Removes what spreadsheets put around a value to keep it as text, and marks that mean "empty". */
+/**
+ * Removes what spreadsheets put around a value to keep it as text, marks that mean "empty", and all
+ * but the last four characters of an ID.
+ */
 export function cleanCell(text: string, field: RegisterField): string {
+  if (text === '') return '';
   const value = normalizeSpaces(text).replace(/^="(.*)"$|^'(?=[\d+])/, '$1');
   if (EMPTY_MARK.test(value)) return '';
-  // An address keeps its line breaks.
-  return field === 'address' ? text.trim() : value;
+  const kind = getFieldKind(field);
+  if (kind !== 'text' && kind !== 'paragraph') return value;
+  if (field === 'idNumber') return getIdEnding(value);
+  const ownText = kind === 'paragraph' ? text.trim() : value;
+  return ownText.length < 12 ? ownText : maskAadhaarNumbers(ownText);
+}
+
+/** Text without a digit, such as "Aadhaar" or "Yes", is no number. */
+function getIdEnding(text: string): string {
+  const ending = getIdLastFour(removeZeroFraction(text));
+  const isNumber = /[\d०-९]|^[A-Z]{4}$/.test(text) && !isRoundedNumber(text);
+  return isNumber && ending.length === 4 ? ending : '';
 }
 
 /** Some exports write every number with a fraction: 12.0. */
@@ -30,51 +47,56 @@ export function isRoundedNumber(text: string): boolean {
 
 /** Reads one mobile number, or two in one cell. Returns `null` when any of them is invalid. */
 export function parseMobileCell(text: string): string[] | null {
+  if (/^[1-9]\d{9}$/.test(text)) return [text];
   // A column that is formatted as money groups the digits: 9,00,00,40,001.00.
   const mobile = parseMobile(removeZeroFraction(text.replace(/,/g, '')));
   if (mobile) return [mobile];
-  const mobiles = text.split(/[/,;&]| or /).map(parseMobile);
+  const mobiles = text.split(/[/,;&]| or |(?<=\d{10}) /).map(parseMobile);
   return mobiles.length === 2 && mobiles.every((other) => other !== null) ? mobiles : null;
 }
 
-export function parseAmountCell(text: string): number | null {
-  if (/^(nil|(₹|rs\.?) ?-)$/i.test(text)) return 0;
-  return parseAmountPaise(text.replace(/(\d) (?=\d{3}\b)/g, '$1,'));
+function parseAddend(text: string): number | null {
+  if (/^(nil|free|(₹|rs\.?) ?-)$/i.test(text)) return 0;
+  return parseAmountPaise(text.replace(/(\d) (?=\d{3}\b)/g, '$1,').replace(/ ?रु(पये|\.)?$/, ''));
 }
 
-/** Reads a cell that says whether the fee was paid, in words. */
-export function parsePaidWord(text: string): boolean | null {
-  const word = normalizeSearchText(text);
-  if (/^(yes|y|true|paid|full|fully paid|done|clear|cleared|✓|✔)$/.test(word)) return true;
-  return /^(no|n|false|unpaid|not paid|due|pending)$/.test(word) ? false : null;
-}
+/** Reads an amount, or a sum of instalments such as `300+300`. */
+export const parseAmountCell = cacheByText((text): number | null => {
+  let sumPaise = 0;
+  for (const addendText of text.split('+')) {
+    const amountPaise = parseAddend(addendText.trim());
+    if (amountPaise === null) return null;
+    sumPaise += amountPaise;
+  }
+  return sumPaise <= LIMITS.amountPaise ? sumPaise : null;
+});
 
-/** `renewal` is a later membership of the student in another row. */
-export type RowStatus = 'enrolled' | 'left' | 'erased' | 'renewal';
-
-export function parseStatusCell(text: string): RowStatus | null {
-  const word = normalizeSearchText(text);
-  if (/^(left|inactive|discontinued|closed|dropped|cancelled)$/.test(word)) return 'left';
-  if (word === 'erased' || word === 'renewal') return word;
-  const isEnrolled = /^(active|expiring( soon)?|expired|new|renewed|running|partial)$/.test(word);
-  return isEnrolled || /^(paid|unpaid|not paid|due|pending)$/.test(word) ? 'enrolled' : null;
-}
-
-const MODE_PATTERNS: [PaymentMode, RegExp][] = [
-  ['cash', /^(cash|नकद)$/],
-  ['upi', /^(upi|online|g ?pay|google ?pay|phone ?pe|paytm|bhim|qr)$/],
-  ['card', /^((debit|credit) )?card$/],
-  ['bank', /^(bank( transfer)?|neft|imps|rtgs|cheque)$/],
-  ['other', /^other$/],
+const MONTH_COUNT_WORDS: [RegExp, number][] = [
+  [/quarter|तिमाही|त्रैमासिक/, 3],
+  [/half ?-?year|छमाही|अर्धवार्षिक/, 6],
+  [/year|annual|साल|वार्षिक/, 12],
+  [/month|मासिक|महीन/, 1],
 ];
 
-export function parseModeCell(text: string): PaymentMode | null {
-  const word = normalizeSearchText(text);
-  return MODE_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0] ?? null;
+/** Finds a length such as `30 days`, `3 महीने` or `Quarterly` anywhere in `text`. */
+export const findDuration = cacheByText((text): Duration | null => {
+  const words = foldText(text);
+  const [, dayText] = /([1-9]\d{0,3})[ -]?(day|din|दिन)/.exec(words) ?? [];
+  if (dayText) return { unitCount: Number(dayText), durationUnit: 'day' };
+  if (/week|हफ्त/.test(words)) return { unitCount: 7, durationUnit: 'day' };
+  const [, monthText] = /([1-9]\d?)[ -]?(m\b|mo|mah|माह|मही)/.exec(words) ?? [];
+  const unitCount = Number(monthText ?? MONTH_COUNT_WORDS.find(([word]) => word.test(words))?.[1]);
+  return unitCount ? { unitCount, durationUnit: 'month' } : null;
+});
+
+/** A bare number counts months up to 12, and days above that. */
+export function parseDurationCell(text: string): Duration | null {
+  if (!/^[1-9]\d{0,2}$/.test(text)) return findDuration(text);
+  return { unitCount: Number(text), durationUnit: Number(text) <= 12 ? 'month' : 'day' };
 }
 
 const TIME = String.raw`(\d\d?)(?:[:.]([0-5]\d))? ?(am|pm)?`;
-const HOURS_PATTERN = new RegExp(`${TIME} ?(?:-|–|to) ?${TIME}`);
+const HOURS_PATTERN = new RegExp(`${TIME} ?(?:-|–|to|से) ?${TIME}`, 'g');
 
 function buildTime(hourText = '', minuteText?: string, meridiem?: string): string | null {
   // Without am, pm or a 24-hour form, "2" could be either.
@@ -84,11 +106,11 @@ function buildTime(hourText = '', minuteText?: string, meridiem?: string): strin
   return `${String(hour).padStart(2, '0')}:${minuteText ?? '00'}`;
 }
 
-/** Finds hours such as `6 am - 2 pm` or `06:00–14:00` anywhere in `text`. */
-export function parseShiftHours(text: string): ShiftHours | null {
-  const match = HOURS_PATTERN.exec(normalizeSearchText(text));
-  if (!match) return null;
-  const startTime = buildTime(match[1], match[2], match[3]);
-  const endTime = buildTime(match[4], match[5], match[6]);
-  return startTime && endTime ? { startTime, endTime } : null;
-}
+/** Finds every span such as `6 am - 2 pm` or `06:00–14:00` in `text`. */
+export const listShiftHours = cacheByText((text): readonly ShiftHours[] =>
+  [...foldText(text).matchAll(HOURS_PATTERN)].flatMap((match) => {
+    const startTime = buildTime(match[1], match[2], match[3]);
+    const endTime = buildTime(match[4], match[5], match[6]);
+    return startTime && endTime ? [{ startTime, endTime }] : [];
+  }),
+);

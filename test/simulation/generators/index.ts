@@ -10,6 +10,7 @@ import { LIBRARY_GENERATORS } from './library';
 import { MEMBERSHIP_GENERATORS } from './memberships';
 import { MONTHLY_BILL_GENERATORS } from './monthlyBills';
 import { PAUSE_GENERATORS } from './pauses';
+import { REGISTER_GENERATORS } from './registers';
 import { REJECTED_PAYMENT_GENERATORS } from './rejectedPayments';
 import { REVIEW_GENERATORS } from './review';
 import { SEAT_GENERATORS } from './seats';
@@ -28,6 +29,7 @@ const GENERATORS = [
   ...MEMBERSHIP_GENERATORS,
   ...MONTHLY_BILL_GENERATORS,
   ...PAUSE_GENERATORS,
+  ...REGISTER_GENERATORS,
   ...REJECTED_PAYMENT_GENERATORS,
   ...REVIEW_GENERATORS,
   ...SEAT_GENERATORS,

@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Hash from 'lucide-react-native/icons/hash';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
 import {
-  Banner,
   BottomSheet,
   Button,
   ChipGroup,
@@ -18,22 +17,14 @@ import {
   SheetContent,
   Text,
 } from '../../../components';
-import {
-  createCountTextSchema,
-  formatCount,
-  PAYMENT_MODE_OPTIONS,
-  receiptNoSchema,
-} from '../../../domain';
+import { createCountTextSchema, receiptNoSchema } from '../../../domain';
 import { useLibrary } from '../../../hooks/useLibrary';
+import { listPaymentModeOptions, t } from '../../../i18n';
 import type { ImportChoices } from '../../../registers/planning/importChoices';
-import type { ImportPreview } from './useImportPreview';
+import type { ImportPreview } from '../../../registers/previewImport';
+import { getFieldLabel } from '../../../registers/problemText';
 
 const receiptFormSchema = z.object({ receiptNo: createCountTextSchema(receiptNoSchema) });
-
-const PAID_OPTIONS = [
-  { value: 'due', label: 'Fee is due' },
-  { value: 'paid', label: 'Paid in full' },
-];
 
 function ReceiptNumberForm({
   receiptNo,
@@ -42,22 +33,25 @@ function ReceiptNumberForm({
   receiptNo: number;
   onSave: (receiptNo: number) => void;
 }) {
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(receiptFormSchema),
     defaultValues: { receiptNo: String(receiptNo) },
   });
+  const { isDirty } = useFormState({ control });
   const handleSave = handleSubmit((values) => onSave(values.receiptNo));
   return (
     <SheetContent
-      title="First receipt number"
-      isDirty={formState.isDirty}
-      footer={<Button variant="accent" label="Use this number" onPress={handleSave} />}
+      title={t('importExport:receipts.first')}
+      isDirty={isDirty}
+      footer={
+        <Button variant="accent" label={t('importExport:receipts.save')} onPress={handleSave} />
+      }
     >
       <FormTextField
         control={control}
         name="receiptNo"
-        label="Receipt number"
-        hint="Each imported student takes one number. It cannot change after the first receipt."
+        label={t('importExport:receipts.field')}
+        hint={t('importExport:receipts.hint')}
         inputMode="numeric"
         selectTextOnFocus
         returnKeyType="done"
@@ -72,10 +66,6 @@ interface DefaultsSectionProps {
   onChange: (choices: ImportChoices) => void;
 }
 
-function describeRows(rowCount: number): string {
-  return formatCount(rowCount, 'row has', 'rows have');
-}
-
 /** The values that stand in for what the register does not say. */
 export function DefaultsSection({ preview, choices, onChange }: DefaultsSectionProps) {
   const { library } = useLibrary();
@@ -86,54 +76,37 @@ export function DefaultsSection({ preview, choices, onChange }: DefaultsSectionP
   return (
     <>
       {Object.values(counts).some((count) => count > 0) && (
-        <Panel label="Not in the register">
+        <Panel label={t('importExport:defaults.label')}>
           {counts.dates > 0 && (
             <DateField
-              label="Start date"
-              hint={`${describeRows(counts.dates)} no dates. The plan sets the end date.`}
+              label={getFieldLabel('startDate')}
+              hint={t('importExport:defaults.dates', { count: counts.dates })}
               value={choices.defaultStartDate}
               onChange={(defaultStartDate) => onChange({ ...choices, defaultStartDate })}
             />
           )}
-          {counts.paid > 0 && (
-            <>
-              <Text tone="secondary">{describeRows(counts.paid)} no paid amount.</Text>
-              <ChipGroup
-                label="Rows without a paid amount"
-                options={PAID_OPTIONS}
-                value={choices.isPaidByDefault ? 'paid' : 'due'}
-                onChange={(value) => onChange({ ...choices, isPaidByDefault: value === 'paid' })}
-              />
-            </>
-          )}
           {counts.mode > 0 && (
             <>
-              <Text tone="secondary">Record {formatCount(counts.mode, 'payment')} as</Text>
+              <Text tone="secondary">
+                {t('importExport:defaults.mode', { count: counts.mode })}
+              </Text>
               <ChipGroup
-                label="Payment mode"
-                options={PAYMENT_MODE_OPTIONS}
+                label={getFieldLabel('mode')}
+                options={listPaymentModeOptions()}
                 value={choices.defaultMode}
                 onChange={(defaultMode) => onChange({ ...choices, defaultMode })}
               />
             </>
           )}
-          {counts.fee > 0 && (
-            <Banner message={`${describeRows(counts.fee)} no fee, so the plan’s price is used.`} />
-          )}
-          {counts.seat > 0 && (
-            <Banner
-              message={`${describeRows(counts.seat)} no seat, so the first free seat is used.`}
-            />
-          )}
         </Panel>
       )}
       {preview.plan.canSetReceiptNo && (
         <View>
-          <SectionLabel>Receipts</SectionLabel>
+          <SectionLabel>{t('importExport:receipts.label')}</SectionLabel>
           <MenuRow
             icon={Hash}
-            label="First receipt number"
-            description="Change it to continue your paper book"
+            label={t('importExport:receipts.first')}
+            description={t('importExport:receipts.description')}
             value={receiptNo}
             onPress={() => setIsReceiptOpen(true)}
           />

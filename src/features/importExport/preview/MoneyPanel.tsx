@@ -2,23 +2,28 @@ import { View } from 'react-native';
 
 import { DetailRow, Divider, Panel, Text } from '../../../components';
 import { formatRupees } from '../../../domain';
-import { formatMonth } from '../../../i18n';
+import { formatMonth, t } from '../../../i18n';
 import type { ImportSummary } from '../../../registers/planning/importSummary';
 
 export function MoneyPanel({ summary }: { summary: ImportSummary }) {
-  if (summary.paidPaise === 0) return null;
+  if (summary.paidPaise + summary.heldPaise === 0) return null;
   return (
-    <Panel label="Adds to collections">
+    <Panel label={t('importExport:money.label')}>
       <View>
         {summary.monthlyPayments.map(({ month, paidPaise }) => (
           <DetailRow key={month} label={formatMonth(month)} value={formatRupees(paidPaise)} />
         ))}
       </View>
       <Divider dashed />
-      <DetailRow isTotal label="Already paid" value={formatRupees(summary.paidPaise)} />
-      <Text variant="secondary">
-        Each payment is dated on the day its membership starts, or today if that is still to come.
-      </Text>
+      <DetailRow
+        isTotal
+        label={t('importExport:money.total')}
+        value={formatRupees(summary.paidPaise)}
+      />
+      {summary.heldPaise > 0 && (
+        <DetailRow label={t('importExport:money.held')} value={formatRupees(summary.heldPaise)} />
+      )}
+      <Text variant="secondary">{t('importExport:money.text')}</Text>
     </Panel>
   );
 }

@@ -1,12 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
-import { OptionSheet, useSnackbar, type Option } from '../../../components';
-import { formatCount, listActivePlans } from '../../../domain';
-import { useLibrary } from '../../../hooks/useLibrary';
+import { OptionSheet, type Option } from '../../../components';
+import { listActivePlans } from '../../../domain';
+import { useLibraryQuery } from '../../../hooks/useLibrary';
+import { t } from '../../../i18n';
+import { isPlanOfKind, type PlanGroup } from '../../../registers/planning/planGroups';
 import { PlanSheet } from '../../plans/PlanSheet';
-import type { PlanGroup } from '../../../registers/planning/planGroups';
-import { describePlanTerms, getPlanGroupTitle } from './groupText';
+import { describePlanKind, describePlanTerms, getPlanGroupTitle } from './groupText';
 
 const INFERRED_PLAN = 'inferred';
 const CUSTOM_PLAN = 'custom';
@@ -20,31 +21,26 @@ interface PlanChoiceSheetProps {
 }
 
 export function PlanChoiceSheet({ group, onClose, onChoose }: PlanChoiceSheetProps) {
-  const { view } = useLibrary();
-  const showSnackbar = useSnackbar();
+  const plans = useLibraryQuery(listActivePlans);
   const [customGroup, setCustomGroup] = useState<PlanGroup | null>(null);
 
-  const options: Option[] = listActivePlans(view)
-    .filter((plan) => plan.type === group?.type)
+  const options: Option[] = plans
+    .filter((plan) => group && isPlanOfKind(plan, group))
     .map((plan) => ({ value: plan.id, label: plan.name, description: describePlanTerms(plan) }));
   if (group?.plan && (group.isNew || group.text !== '')) {
     const description = group.isNew ? describePlanTerms(group.plan) : undefined;
-    options.push({ value: INFERRED_PLAN, label: 'Create it from the register', description });
+    options.push({ value: INFERRED_PLAN, label: t('importExport:plan.infer'), description });
   }
-  options.push({ value: CUSTOM_PLAN, label: 'Set up a new plan', icon: Plus });
+  options.push({
+    value: CUSTOM_PLAN,
+    label: t('importExport:plan.custom'),
+    description: t('importExport:plan.customKind', { kind: group ? describePlanKind(group) : '' }),
+    icon: Plus,
+  });
 
   function handleChange(value: string) {
     if (value === CUSTOM_PLAN) setCustomGroup(group);
     else if (group) onChoose(group.key, value === INFERRED_PLAN ? null : value);
-  }
-
-  function handlePlanSaved(planId: string) {
-    if (!customGroup) return;
-    if (view.getRecord('plans', planId)?.type === customGroup.type)
-      return onChoose(customGroup.key, planId);
-    showSnackbar(
-      `Plan saved, but these rows need a ${customGroup.type === 'shift' ? 'shift' : 'full-day'} plan`,
-    );
   }
 
   return (
@@ -53,7 +49,7 @@ export function PlanChoiceSheet({ group, onClose, onChoose }: PlanChoiceSheetPro
         isOpen={group !== null}
         onClose={onClose}
         title={group ? getPlanGroupTitle(group) : ''}
-        subtitle={`For ${formatCount(group?.rowCount ?? 0, 'row')}. A row’s own fee and dates are kept.`}
+        subtitle={t('importExport:plan.subtitle', { count: group?.rowCount ?? 0 })}
         options={options}
         value={group?.isNew ? INFERRED_PLAN : group?.plan?.id}
         onChange={handleChange}
@@ -61,7 +57,7 @@ export function PlanChoiceSheet({ group, onClose, onChoose }: PlanChoiceSheetPro
       <PlanSheet
         isOpen={customGroup !== null}
         onClose={() => setCustomGroup(null)}
-        onSaved={handlePlanSaved}
+        onSaved={(planId) => customGroup && onChoose(customGroup.key, planId)}
       />
     </>
   );

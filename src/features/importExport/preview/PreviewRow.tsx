@@ -1,18 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, Badge, IconTile, ListRow, Text } from '../../../components';
-import { formatMobile, formatRupees, type LocalDate } from '../../../domain';
-import { formatPeriod } from '../../../i18n';
-import { DueBadge } from '../../students/DueBadge';
-import { calculateEnrolmentDue } from '../../../registers/planning/importSummary';
-import type { PlannedRow } from '../../../registers/planning/planImport';
+import { formatMobile, formatRupees, joinDetails, type LocalDate } from '../../../domain';
+import { formatDate, formatPeriod, getStudentName, t } from '../../../i18n';
+import { calculateEnrolmentAmounts } from '../../../registers/planning/importSummary';
+import type { ExistingRow, PlannedRow } from '../../../registers/planning/planImport';
 import { isLeftRow } from '../../../registers/planning/rowMutation';
 import type { ReadyRow } from '../../../registers/planning/RowPlanner';
-import { describeProblems } from '../../../registers/reading/readRegister';
+import { describeProblems, formatRowReference } from '../../../registers/problemText';
+import { DueBadge } from '../../students/DueBadge';
 
 interface PreviewRowProps<Row = PlannedRow> {
   row: Row;
@@ -21,49 +20,77 @@ interface PreviewRowProps<Row = PlannedRow> {
 }
 
 function ReadyRowItem({ row, today, onPress }: PreviewRowProps<ReadyRow>) {
-  const { entry, mutation, seatLabel, shiftName, planName } = row;
-  const { membership, payment } = mutation.input;
-  const duePaise = calculateEnrolmentDue(mutation.input);
-  const mobileText = formatMobile(entry.row.mobile) || 'No mobile';
+  const { entry, mutation, seatLabel, shiftNames, planName } = row;
+  const { name, mobile, seat, locker } = entry.row;
+  const { membership, agreedPrice } = mutation.input;
+  const { paidPaise, duePaise, heldPaise } = calculateEnrolmentAmounts(mutation.input);
   const isLeft = isLeftRow(entry.row);
+  const isRenewal = mutation.type === 'importRenewal';
+  const notes = [
+    heldPaise > 0 && t('importExport:row.held', { amount: formatRupees(heldPaise) }),
+    agreedPrice &&
+      t('importExport:row.agreedPrice', { amount: formatRupees(agreedPrice.pricePaise ?? 0) }),
+    locker && !isLeft && !isRenewal && t('importExport:row.locker', { label: locker }),
+    paidPaise + duePaise === 0 && t('importExport:row.noFee'),
+    isLeft && t('common:studentStatus.left'),
+    isRenewal && t('registers:status.renewal'),
+    seatLabel && seat === '' && !isRenewal && t('importExport:row.freeSeat'),
+  ];
   return (
     <ListRow
-      leading={<Avatar id={entry.row.mobile} name={entry.row.name} />}
-      title={entry.row.name}
+      leading={<Avatar id={mobile} name={name} />}
+      title={name}
       titleVariant="rowTitle"
-      subtitle={`Row ${entry.rowNumber} · ${mobileText} · ${seatLabel} · ${shiftName}`}
+      subtitle={joinDetails([
+        formatRowReference(entry),
+        formatMobile(mobile) || t('importExport:row.noMobile'),
+        seatLabel ?? t('common:unreserved'),
+        shiftNames.join(' + ') || t('common:fullDay'),
+      ])}
       onPress={() => onPress(row)}
     >
       <Text variant="secondary" style={styles.fullLine}>
-        {formatPeriod(membership, today)} · {planName}
+        {joinDetails([formatPeriod(membership, today), planName])}
       </Text>
-      {payment && <Badge tone="success" label={`${formatRupees(payment.amountPaise)} paid`} />}
+      {paidPaise > 0 && (
+        <Badge
+          tone="success"
+          label={t('importExport:row.paid', { amount: formatRupees(paidPaise) })}
+        />
+      )}
       <DueBadge duePaise={duePaise} />
-      {!payment && duePaise === 0 && <Badge label="No fee" />}
-      {isLeft && <Badge label="Left" />}
-      {!isLeft && membership.endDate < today && <Badge tone="warning" label="Expired" />}
-      {mutation.type === 'renewMembership' && <Badge label="Renewal" />}
-      {entry.row.seat === '' && <Badge label="Seat chosen for you" />}
+      {!isLeft && membership.endDate < today && (
+        <Badge tone="warning" label={t('common:studentStatus.expired')} />
+      )}
+      {notes.map((note) => (note ? <Badge key={note} label={note} /> : null))}
     </ListRow>
   );
 }
 
-export const PreviewRow = memo(function PreviewRow({ row, today, onPress }: PreviewRowProps) {
+function describeExistingRow({ entry, student, heldUntil }: ExistingRow, today: LocalDate): string {
+  const name = getStudentName(student);
+  return joinDetails([
+    formatRowReference(entry),
+    name === entry.row.name
+      ? t('importExport:row.existing')
+      : t('importExport:row.existingAs', { name }),
+    student.leftAt && t('common:studentStatus.left'),
+    heldUntil && t('importExport:row.newerPeriod', { date: formatDate(heldUntil, today) }),
+  ]);
+}
+
+export function PreviewRow({ row, today, onPress }: PreviewRowProps) {
   if (row.state === 'ready') return <ReadyRowItem row={row} today={today} onPress={onPress} />;
 
-  const { rowNumber, cells } = row.entry;
+  const reference = formatRowReference(row.entry);
   const sharedProps = {
-    title: cells.name || 'No name',
+    title: row.entry.cells.name || t('importExport:row.noName'),
     titleVariant: 'rowTitle' as const,
   };
-  if (row.state === 'existing') {
-    const { name, leftAt } = row.student;
-    const nameText = name === row.entry.row.name ? '' : ` as ${name}`;
-    const subtitle = `Row ${rowNumber} · Already in your library${nameText}${leftAt ? ', marked as left' : ''}`;
-    return <ListRow {...sharedProps} icon={UserCheck} subtitle={subtitle} />;
-  }
+  if (row.state === 'existing')
+    return <ListRow {...sharedProps} icon={UserCheck} subtitle={describeExistingRow(row, today)} />;
   if (row.state === 'skipped') {
-    const subtitle = `Row ${rowNumber} · Skipped. Tap to include it.`;
+    const subtitle = joinDetails([reference, t('importExport:row.skipped')]);
     return (
       <ListRow
         {...sharedProps}
@@ -76,7 +103,7 @@ export const PreviewRow = memo(function PreviewRow({ row, today, onPress }: Prev
   return (
     <ListRow
       {...sharedProps}
-      subtitle={`Row ${rowNumber}`}
+      subtitle={reference}
       leading={<IconTile icon={CircleAlert} tone="error" />}
       onPress={() => onPress(row)}
     >
@@ -85,6 +112,6 @@ export const PreviewRow = memo(function PreviewRow({ row, today, onPress }: Prev
       </Text>
     </ListRow>
   );
-});
+}
 
 const styles = StyleSheet.create({ fullLine: { width: '100%' } });

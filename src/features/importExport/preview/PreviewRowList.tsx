@@ -3,37 +3,26 @@ import { useState } from 'react';
 
 import { BottomSheet, Divider, EmptyState, screenListProps } from '../../../components';
 import { useToday } from '../../../hooks/useToday';
+import { t } from '../../../i18n';
 import type { PlannedRow } from '../../../registers/planning/planImport';
-import type { DateOrder } from '../../../registers/reading/dateCells';
-import type { RowCells } from '../../../registers/reading/readRow';
+import type { ReadingContext } from '../../../registers/reading/CellReader';
+import type { RowCells } from '../../../registers/reading/fields';
 import { PreviewRow } from './PreviewRow';
 import { RowForm } from './RowForm';
 
-const EMPTY_STATES = {
-  problem: { illustration: 'check', title: 'Nothing to fix', message: 'No row has a problem.' },
-  ready: {
-    illustration: 'people',
-    title: 'No row is ready',
-    message: 'Rows appear here once they are fixed, unless they are already in your library.',
-  },
-  excluded: {
-    illustration: 'spreadsheet',
-    title: 'No other rows',
-    message: 'Rows that you skip, and students who are already in your library, appear here.',
-  },
-} as const;
+const ILLUSTRATIONS = { problem: 'check', ready: 'people', excluded: 'spreadsheet' } as const;
 
-export type RowTab = keyof typeof EMPTY_STATES;
+export type RowTab = keyof typeof ILLUSTRATIONS;
 
 interface PreviewRowListProps {
   tab: RowTab;
   rows: readonly PlannedRow[];
-  dateOrder: DateOrder;
+  context: ReadingContext;
   /** `null` skips the row. */
-  onRowChange: (rowNumber: number, edits: RowCells | null) => void;
+  onRowChange: (rowId: string, edits: RowCells | null) => void;
 }
 
-export function PreviewRowList({ tab, rows, dateOrder, onRowChange }: PreviewRowListProps) {
+export function PreviewRowList({ tab, rows, context, onRowChange }: PreviewRowListProps) {
   const today = useToday();
   const [openRow, setOpenRow] = useState<PlannedRow | null>(null);
 
@@ -42,20 +31,26 @@ export function PreviewRowList({ tab, rows, dateOrder, onRowChange }: PreviewRow
       <FlashList
         {...screenListProps}
         data={rows}
-        keyExtractor={(row) => String(row.entry.rowNumber)}
+        keyExtractor={(row) => row.entry.rowId}
         getItemType={(row) => row.state}
         renderItem={({ item }) => <PreviewRow row={item} today={today} onPress={setOpenRow} />}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={<EmptyState {...EMPTY_STATES[tab]} />}
+        ListEmptyComponent={
+          <EmptyState
+            illustration={ILLUSTRATIONS[tab]}
+            title={t(`importExport:empty.${tab}.title`)}
+            message={t(`importExport:empty.${tab}.message`)}
+          />
+        }
       />
       <BottomSheet isOpen={openRow !== null} onClose={() => setOpenRow(null)}>
         {openRow && (
           <RowForm
             row={openRow}
-            dateOrder={dateOrder}
+            context={context}
             onSave={(edits) => {
               setOpenRow(null);
-              onRowChange(openRow.entry.rowNumber, edits);
+              onRowChange(openRow.entry.rowId, edits);
             }}
           />
         )}

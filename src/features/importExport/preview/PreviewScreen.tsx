@@ -1,5 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
   Banner,
@@ -16,16 +16,18 @@ import {
   Skeleton,
   TabStrip,
 } from '../../../components';
-import { formatCount, formatInteger, formatRupees } from '../../../domain';
-import { ImportProgress } from '../ImportProgress';
+import { formatInteger, formatRupees } from '../../../domain';
+import { t } from '../../../i18n';
 import type { PlannedRow } from '../../../registers/planning/planImport';
-import type { RowCells } from '../../../registers/reading/readRow';
+import type { ImportPreview } from '../../../registers/previewImport';
+import type { RowCells } from '../../../registers/reading/fields';
+import { spacing } from '../../../theme';
+import { ImportProgress } from '../ImportProgress';
 import { PreviewRowList, type RowTab } from './PreviewRowList';
-import type { ImportPreview, RowProgress } from './useImportPreview';
+import { countOpenQuestions } from './QuestionsPanel';
+import type { RowProgress } from './useImportPreview';
 
 export type PreviewTab = 'summary' | RowTab;
-
-const TITLE = 'Preview';
 
 interface PreviewScreenProps {
   sourceName: string;
@@ -37,7 +39,7 @@ interface PreviewScreenProps {
   tab: PreviewTab;
   onTabChange: (tab: PreviewTab) => void;
   /** `null` skips the row. */
-  onRowChange: (rowNumber: number, edits: RowCells | null) => void;
+  onRowChange: (rowId: string, edits: RowCells | null) => void;
   onImport: (preview: ImportPreview) => Promise<void>;
   onRetry: () => void;
   /** The sections of the Summary tab. */
@@ -54,20 +56,24 @@ function splitRowsByTab(rows: readonly PlannedRow[]): Record<RowTab, PlannedRow[
 
 export function PreviewScreen(props: PreviewScreenProps) {
   const { sourceName, preview, isChecking, checkProgress, saveProgress, tab, onTabChange } = props;
-  const rowsByTab = useMemo(() => splitRowsByTab(preview?.plan.rows ?? []), [preview]);
+  const rowsByTab = splitRowsByTab(preview?.plan.rows ?? []);
 
   if (!preview) {
     return (
-      <Screen header={<Header title={TITLE} subtitle={sourceName} hasBackButton />}>
+      <Screen
+        header={
+          <Header title={t('importExport:preview.title')} subtitle={sourceName} hasBackButton />
+        }
+      >
         {isChecking ? (
           <>
-            <ProgressBar label="Checking rows" {...checkProgress} />
+            <ProgressBar label={t('importExport:preview.checking')} {...checkProgress} />
             <Skeleton shape="list" />
           </>
         ) : (
           <ErrorState
-            title="The rows could not be checked"
-            message="Nothing was saved. Try again."
+            title={t('importExport:preview.failureTitle')}
+            message={t('importExport:preview.failureMessage')}
             onRetry={props.onRetry}
           />
         )}
@@ -76,7 +82,7 @@ export function PreviewScreen(props: PreviewScreenProps) {
   }
 
   const { studentCount, duePaise } = preview.summary;
-  const { dateOrderConflict, dateOrder } = preview.reading;
+  const openCount = countOpenQuestions(preview.questions);
   const problemCount = rowsByTab.problem.length;
   const existingCount = rowsByTab.excluded.filter(({ state }) => state === 'existing').length;
   const progress = saveProgress ?? checkProgress;
@@ -85,19 +91,33 @@ export function PreviewScreen(props: PreviewScreenProps) {
     if (progress)
       return (
         <ProgressBar
-          label={saveProgress ? 'Saving on this phone' : 'Checking rows'}
+          label={
+            saveProgress ? t('importExport:preview.saving') : t('importExport:preview.checking')
+          }
           {...progress}
         />
       );
     if (studentCount === 0)
-      return <Button variant="outline" label="Close" onPress={navigateBack} />;
+      return <Button variant="outline" label={t('common:close')} onPress={navigateBack} />;
     return (
-      <Button
-        variant="accent"
-        label={`Import ${formatCount(studentCount, 'student')}`}
-        disabled={isChecking}
-        onPress={() => props.onImport(shownPreview)}
-      />
+      <View style={styles.footer}>
+        {openCount > 0 && tab !== 'summary' && (
+          <Banner
+            tone="warning"
+            message={t('importExport:questions.open', { count: openCount })}
+            action={{
+              label: t('importExport:questions.check'),
+              onPress: () => onTabChange('summary'),
+            }}
+          />
+        )}
+        <Button
+          variant="accent"
+          label={t('importExport:preview.import', { count: studentCount })}
+          disabled={isChecking}
+          onPress={() => props.onImport(shownPreview)}
+        />
+      </View>
     );
   }
 
@@ -105,10 +125,18 @@ export function PreviewScreen(props: PreviewScreenProps) {
     <Screen
       scrollable={false}
       header={
-        <Header title={TITLE} subtitle={sourceName} hasBackButton>
+        <Header title={t('importExport:preview.title')} subtitle={sourceName} hasBackButton>
           <Columns>
-            <Figure tone="onHeader" value={formatInteger(studentCount)} label="Ready to add" />
-            <Figure tone="onHeaderAccent" value={formatRupees(duePaise)} label="Their dues" />
+            <Figure
+              tone="onHeader"
+              value={formatInteger(studentCount)}
+              label={t('importExport:preview.readyCount')}
+            />
+            <Figure
+              tone="onHeaderAccent"
+              value={formatRupees(duePaise)}
+              label={t('importExport:preview.dues')}
+            />
           </Columns>
         </Header>
       }
@@ -116,10 +144,14 @@ export function PreviewScreen(props: PreviewScreenProps) {
     >
       <TabStrip<PreviewTab>
         tabs={[
-          { value: 'summary', label: 'Summary' },
-          { value: 'problem', label: 'To fix', count: problemCount },
-          { value: 'ready', label: 'Ready', count: rowsByTab.ready.length },
-          { value: 'excluded', label: 'Others', count: rowsByTab.excluded.length },
+          { value: 'summary', label: t('importExport:tab.summary') },
+          { value: 'problem', label: t('importExport:tab.problem'), count: problemCount },
+          { value: 'ready', label: t('importExport:tab.ready'), count: rowsByTab.ready.length },
+          {
+            value: 'excluded',
+            label: t('importExport:tab.excluded'),
+            count: rowsByTab.excluded.length,
+          },
         ]}
         value={tab}
         onChange={onTabChange}
@@ -127,26 +159,23 @@ export function PreviewScreen(props: PreviewScreenProps) {
       {tab === 'summary' ? (
         <ScrollView contentContainerStyle={bodyContentStyle}>
           <ImportProgress />
-          {dateOrderConflict && (
-            <Banner tone="error" message={`${dateOrderConflict.reason} Choose it under Dates.`} />
-          )}
-          {!dateOrderConflict && dateOrder === 'monthFirst' && (
-            <Banner
-              tone="warning"
-              message="Dates are read with the month first: 02/01 is 1 February."
-            />
-          )}
           {problemCount > 0 && (
             <Banner
               tone="warning"
-              message={`${formatCount(problemCount, 'row needs', 'rows need')} a fix.${studentCount > 0 ? ' You can import the others first.' : ''}`}
-              action={{ label: 'Fix', onPress: () => onTabChange('problem') }}
+              message={t(
+                studentCount > 0
+                  ? 'importExport:preview.someProblems'
+                  : 'importExport:preview.problems',
+                { count: problemCount },
+              )}
+              action={{
+                label: t('importExport:preview.fix'),
+                onPress: () => onTabChange('problem'),
+              }}
             />
           )}
           {existingCount > 0 && (
-            <Banner
-              message={`${formatCount(existingCount, 'row is', 'rows are')} already in your library, and will not be added again.`}
-            />
+            <Banner message={t('importExport:preview.existing', { count: existingCount })} />
           )}
           {props.children}
         </ScrollView>
@@ -155,10 +184,12 @@ export function PreviewScreen(props: PreviewScreenProps) {
           key={tab}
           tab={tab}
           rows={rowsByTab[tab]}
-          dateOrder={dateOrder}
+          context={preview.reading.context}
           onRowChange={props.onRowChange}
         />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: spacing.sm } });

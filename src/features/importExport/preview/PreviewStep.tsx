@@ -1,109 +1,127 @@
 import { useState } from 'react';
 
 import { useConfirm, useSnackbar } from '../../../components';
-import { formatCount, formatRupees } from '../../../domain';
+import { formatRupees } from '../../../domain';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useToday } from '../../../hooks/useToday';
-import { ColumnsStep } from '../ColumnsStep';
-import { createImportChoices } from '../../../registers/planning/importChoices';
+import { useWakeLock } from '../../../hooks/useWakeLock';
+import { t } from '../../../i18n';
+import { createImportChoices, type ImportChoices } from '../../../registers/planning/importChoices';
 import type { ImportSummary } from '../../../registers/planning/importSummary';
-import { hasRequiredColumns } from '../../../registers/reading/columns';
-import type { ReadingChoices } from '../../../registers/reading/readRegister';
-import type { RowCells } from '../../../registers/reading/readRow';
-import { getSourceName, type RegisterSource } from '../registerSource';
+import type { ImportPreview } from '../../../registers/previewImport';
+import { findMissingField } from '../../../registers/reading/columns';
+import type { RowCells } from '../../../registers/reading/fields';
+import { listRegisterColumns, type ReadingChoices } from '../../../registers/reading/readRegister';
+import { ColumnsStep } from '../ColumnsStep';
+import type { RegisterSource } from '../registerSource';
 import { DefaultsSection } from './DefaultsSection';
 import { MoneyPanel } from './MoneyPanel';
 import { PreviewScreen, type PreviewTab } from './PreviewScreen';
+import { countOpenQuestions, QuestionsPanel } from './QuestionsPanel';
 import { ReadingSection } from './ReadingSection';
 import { UnknownSection } from './UnknownSection';
-import { useImportPreview, type ImportPreview } from './useImportPreview';
+import { useImportPreview, type PreviewRequest } from './useImportPreview';
 import { useSaveImport } from './useSaveImport';
 
 interface PreviewStepProps {
   source: RegisterSource;
-  /** `null` returns to the choice of a file. */
-  onSourceChange: (source: RegisterSource | null) => void;
+  /** Returns to the choice of a file. */
+  onClose: () => void;
   /** Called once no row is left to import or to fix. */
   onImported: (summary: ImportSummary) => void;
 }
 
-/** Holds the user's corrections and choices from the first preview to the import. */
-export function PreviewStep({ source, onSourceChange, onImported }: PreviewStepProps) {
-  const { table } = source;
+function describeConsequences({ summary, questions }: ImportPreview): string {
+  const { paidPaise, duePaise, heldPaise } = summary;
+  const openCount = countOpenQuestions(questions);
+  const sentences = [
+    t('importExport:confirm.money', { paid: formatRupees(paidPaise), due: formatRupees(duePaise) }),
+    heldPaise > 0 && t('importExport:confirm.held', { amount: formatRupees(heldPaise) }),
+    openCount > 0 && t('importExport:questions.open', { count: openCount }),
+    t('importExport:confirm.final'),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** Holds the user's answers and corrections from the first preview to the import. */
+export function PreviewStep({ source, onClose, onImported }: PreviewStepProps) {
   const today = useToday();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
-  const [readingChoices, setReadingChoices] = useState<ReadingChoices>({
-    mapping: table.recognisedMapping,
-  });
-  const [choices, setChoices] = useState(() => createImportChoices(today));
+  const [request, setRequest] = useState<PreviewRequest>(() => ({
+    readingChoices: {},
+    choices: createImportChoices(today),
+  }));
   const [isColumnsOpen, setIsColumnsOpen] = useState(false);
   const [tab, setTab] = useState<PreviewTab>('summary');
-  const { preview, isChecking, progress, refreshPreview } = useImportPreview(
-    table,
-    readingChoices,
-    choices,
-  );
+  const { preview, isChecking, progress } = useImportPreview(source.register, request);
   const { saveImport, progress: saveProgress, error } = useSaveImport();
-  const { mapping, editsByRowNumber, skippedRowNumbers = [] } = readingChoices;
+  const { readingChoices, choices } = request;
+  const { editsByRowId, isSkippedByRowId } = readingChoices;
+  const columns = listRegisterColumns(source.register, readingChoices);
   const hasUnsavedEdits = Boolean(
     preview?.plan.rows.some(
       ({ state, entry }) =>
-        (state === 'ready' || state === 'problem') && editsByRowNumber?.[entry.rowNumber],
+        (state === 'ready' || state === 'problem') && editsByRowId?.[entry.rowId],
     ),
   );
   useDiscardGuard(hasUnsavedEdits);
+  useWakeLock(isChecking || saveProgress !== null);
 
-  function updateReading(changes: Partial<ReadingChoices>) {
-    setReadingChoices((previous) => ({ ...previous, ...changes }));
+  function updateReading(changes: ReadingChoices) {
+    setRequest({ ...request, readingChoices: { ...readingChoices, ...changes } });
   }
 
-  function handleRowChange(rowNumber: number, edits: RowCells | null) {
-    const otherRowNumbers = skippedRowNumbers.filter((other) => other !== rowNumber);
-    if (edits === null)
-      return updateReading({ skippedRowNumbers: [...otherRowNumbers, rowNumber] });
+  function updateChoices(nextChoices: ImportChoices) {
+    setRequest({ ...request, choices: nextChoices });
+  }
+
+  function refreshPreview() {
+    setRequest((previous) => ({ ...previous }));
+  }
+
+  function handleRowChange(rowId: string, edits: RowCells | null) {
+    const rowEdits = { ...editsByRowId?.[rowId], ...edits };
     updateReading({
-      skippedRowNumbers: otherRowNumbers,
-      editsByRowNumber: {
-        ...editsByRowNumber,
-        [rowNumber]: { ...editsByRowNumber?.[rowNumber], ...edits },
-      },
+      isSkippedByRowId: { ...isSkippedByRowId, [rowId]: edits === null },
+      ...(edits && { editsByRowId: { ...editsByRowId, [rowId]: rowEdits } }),
     });
   }
 
-  async function handleImport({ plan, summary }: ImportPreview) {
-    const studentsText = formatCount(summary.studentCount, 'student');
+  async function handleImport(shownPreview: ImportPreview) {
+    const { plan, summary } = shownPreview;
+    const count = summary.studentCount;
     const isConfirmed = await requestConfirmation({
-      title: `Import ${studentsText}?`,
-      message: `${formatRupees(summary.paidPaise)} will be recorded as paid, and ${formatRupees(summary.duePaise)} as due. An import cannot be undone in one step.`,
-      confirmLabel: 'Import',
+      title: t('importExport:confirm.title', { count }),
+      message: describeConsequences(shownPreview),
+      confirmLabel: t('importExport:confirm.button'),
     });
     if (!isConfirmed) return;
-    const isSaved = await saveImport(plan.mutations, summary.studentCount);
+    const isSaved = await saveImport(plan.mutations, count);
     if (isSaved && !plan.rows.some((row) => row.state === 'problem')) return onImported(summary);
     refreshPreview();
     if (!isSaved) return;
     setTab('problem');
-    showSnackbar(`${studentsText} added`);
+    showSnackbar(t('importExport:done.title', { count }));
   }
 
-  if (isColumnsOpen || !hasRequiredColumns(mapping)) {
+  if (isColumnsOpen || findMissingField(columns)) {
     return (
       <ColumnsStep
-        source={source}
-        initialMapping={mapping}
-        onSave={(savedMapping) => {
-          updateReading({ mapping: savedMapping });
+        sourceName={source.name}
+        initialColumns={columns}
+        onSave={(columnChoices) => {
+          updateReading({ columns: { ...readingChoices.columns, ...columnChoices } });
           setIsColumnsOpen(false);
         }}
-        onBack={() => (isColumnsOpen ? setIsColumnsOpen(false) : onSourceChange(null))}
+        onBack={() => (isColumnsOpen ? setIsColumnsOpen(false) : onClose())}
       />
     );
   }
 
   return (
     <PreviewScreen
-      sourceName={getSourceName(source)}
+      sourceName={source.name}
       preview={preview}
       isChecking={isChecking}
       checkProgress={progress}
@@ -117,21 +135,26 @@ export function PreviewStep({ source, onSourceChange, onImported }: PreviewStepP
     >
       {preview && (
         <>
+          <QuestionsPanel
+            questions={preview.questions}
+            columns={columns}
+            choices={readingChoices}
+            onChange={updateReading}
+          />
           <MoneyPanel summary={preview.summary} />
           <UnknownSection
             groups={preview.plan.unknownGroups}
             choices={choices}
-            onChange={setChoices}
+            onChange={updateChoices}
           />
-          <DefaultsSection preview={preview} choices={choices} onChange={setChoices} />
+          <DefaultsSection preview={preview} choices={choices} onChange={updateChoices} />
           <ReadingSection
-            source={source}
-            mapping={mapping}
+            columns={columns}
             reading={preview.reading}
             hasUnsavedEdits={hasUnsavedEdits}
             onOpenColumns={() => setIsColumnsOpen(true)}
             onDateOrderChange={(dateOrder) => updateReading({ dateOrder })}
-            onSourceChange={onSourceChange}
+            onClose={onClose}
           />
         </>
       )}

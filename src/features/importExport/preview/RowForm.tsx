@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useForm, useFormState, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
@@ -11,17 +11,24 @@ import {
   FormField,
   FormTextField,
   SheetContent,
-  type TextFieldProps,
 } from '../../../components';
+import { t } from '../../../i18n';
 import type { PlannedRow } from '../../../registers/planning/planImport';
 import {
-  FIELD_LABELS,
+  describeProblem,
+  describeProblems,
+  formatRowReference,
+  getFieldLabel,
+} from '../../../registers/problemText';
+import type { ReadingContext } from '../../../registers/reading/CellReader';
+import { parseDateCell } from '../../../registers/reading/dateCells';
+import {
+  getFieldKind,
   REGISTER_FIELDS,
   type RegisterField,
-} from '../../../registers/reading/columns';
-import { parseDateCell, type DateOrder } from '../../../registers/reading/dateCells';
-import { DATE_FIELDS, describeProblems } from '../../../registers/reading/readRegister';
-import { readRow, type RowCells } from '../../../registers/reading/readRow';
+  type RowCells,
+} from '../../../registers/reading/fields';
+import { readRow } from '../../../registers/reading/readRow';
 import { cleanCell } from '../../../registers/reading/valueCells';
 
 /** Shown even when the register has no column for them. */
@@ -36,20 +43,12 @@ const USUAL_FIELDS: readonly RegisterField[] = [
   'paid',
 ];
 
-const AMOUNT_PROPS = { inputMode: 'decimal', prefix: '₹' } as const;
-
-const INPUT_PROPS: Partial<Record<RegisterField, Partial<TextFieldProps>>> = {
-  name: { autoCapitalize: 'words' },
+const INPUT_PROPS = {
+  text: {},
+  paragraph: { multiline: true },
   mobile: { inputMode: 'tel' },
-  altMobile: { inputMode: 'tel' },
-  seat: { autoCapitalize: 'characters', placeholder: 'First free seat' },
-  address: { multiline: true },
-  fee: { ...AMOUNT_PROPS, placeholder: 'The plan’s price' },
-  discount: AMOUNT_PROPS,
-  paid: AMOUNT_PROPS,
-  earlierDue: AMOUNT_PROPS,
-  balance: AMOUNT_PROPS,
-};
+  amount: { inputMode: 'decimal', prefix: '₹' },
+} as const;
 
 /** A field without a column stays absent until it is filled, because a blank amount has a meaning. */
 function pickEdits(original: RowCells, values: RowCells): RowCells {
@@ -61,15 +60,16 @@ function pickEdits(original: RowCells, values: RowCells): RowCells {
   return edits;
 }
 
-function createRowSchema(original: RowCells, dateOrder: DateOrder) {
+function createRowSchema(original: RowCells, readingContext: ReadingContext) {
   return z
     .partialRecord(z.enum(REGISTER_FIELDS), z.string().optional())
     .superRefine((values, context) => {
-      const { problems } = readRow({ ...original, ...pickEdits(original, values) }, dateOrder);
-      for (const { field, reason } of problems) {
+      const { problems } = readRow({ ...original, ...pickEdits(original, values) }, readingContext);
+      for (const problem of problems) {
+        const { field } = problem;
         // A balance can be wrong without a column of its own, when it comes from a word such as Paid.
         const shownField = field && field in values ? field : 'paid';
-        context.addIssue({ code: 'custom', path: [shownField], message: reason });
+        context.addIssue({ code: 'custom', path: [shownField], message: describeProblem(problem) });
       }
     });
 }
@@ -77,13 +77,14 @@ function createRowSchema(original: RowCells, dateOrder: DateOrder) {
 interface RowFieldProps {
   control: Control<RowCells>;
   field: RegisterField;
-  dateOrder: DateOrder;
+  context: ReadingContext;
 }
 
-function RowField({ control, field, dateOrder }: RowFieldProps) {
-  const label = FIELD_LABELS[field];
-  if (!DATE_FIELDS.includes(field))
-    return <FormTextField control={control} name={field} label={label} {...INPUT_PROPS[field]} />;
+function RowField({ control, field, context }: RowFieldProps) {
+  const label = getFieldLabel(field);
+  const kind = getFieldKind(field);
+  if (kind !== 'date')
+    return <FormTextField control={control} name={field} label={label} {...INPUT_PROPS[kind]} />;
   return (
     <FormField
       control={control}
@@ -91,7 +92,7 @@ function RowField({ control, field, dateOrder }: RowFieldProps) {
       render={({ value = '', onChange, error }) => (
         <DateField
           label={label}
-          value={parseDateCell(value, dateOrder)}
+          value={parseDateCell(value, context.dateOrder, context.today)}
           error={error}
           onChange={onChange}
         />
@@ -102,21 +103,22 @@ function RowField({ control, field, dateOrder }: RowFieldProps) {
 
 interface RowFormProps {
   row: PlannedRow;
-  dateOrder: DateOrder;
+  context: ReadingContext;
   /** `null` skips the row. */
   onSave: (edits: RowCells | null) => void;
 }
 
-export function RowForm({ row, dateOrder, onSave }: RowFormProps) {
-  const { rowNumber, cells } = row.entry;
+export function RowForm({ row, context, onSave }: RowFormProps) {
+  const { cells } = row.entry;
   const fields = REGISTER_FIELDS.filter((field) => field in cells || USUAL_FIELDS.includes(field));
-  const { control, handleSubmit, formState, trigger } = useForm<RowCells>({
+  const { control, handleSubmit, trigger } = useForm<RowCells>({
     mode: 'onChange',
-    resolver: zodResolver(createRowSchema(cells, dateOrder)),
+    resolver: zodResolver(createRowSchema(cells, context)),
     defaultValues: Object.fromEntries(fields.map((field) => [field, cells[field] ?? ''])),
   });
+  const { isDirty } = useFormState({ control });
   // The row's own cells show their problems beside them; a conflict with another row cannot.
-  const hasInvalidCells = readRow(cells, dateOrder).problems.length > 0;
+  const hasInvalidCells = readRow(cells, context).problems.length > 0;
   const conflictText =
     row.state === 'problem' && !hasInvalidCells && describeProblems(row.problems);
 
@@ -128,15 +130,21 @@ export function RowForm({ row, dateOrder, onSave }: RowFormProps) {
 
   return (
     <SheetContent
-      title={`Row ${rowNumber}`}
-      subtitle="Changes apply to this import, not to your file."
-      isDirty={formState.isDirty}
+      title={formatRowReference(row.entry)}
+      subtitle={t('importExport:row.subtitle')}
+      isDirty={isDirty}
       footer={
         <Columns>
-          <Button variant="outline" label="Skip row" onPress={() => onSave(null)} />
+          <Button
+            variant="outline"
+            label={t('importExport:row.skip')}
+            onPress={() => onSave(null)}
+          />
           <Button
             variant="accent"
-            label={row.state === 'skipped' ? 'Include row' : 'Save row'}
+            label={
+              row.state === 'skipped' ? t('importExport:row.include') : t('importExport:row.save')
+            }
             onPress={handleSave}
           />
         </Columns>
@@ -144,7 +152,7 @@ export function RowForm({ row, dateOrder, onSave }: RowFormProps) {
     >
       {conflictText && <Banner tone="error" message={conflictText} />}
       {fields.map((field) => (
-        <RowField key={field} control={control} field={field} dateOrder={dateOrder} />
+        <RowField key={field} control={control} field={field} context={context} />
       ))}
     </SheetContent>
   );

@@ -10,8 +10,8 @@ import {
   SheetContent,
   TextField,
 } from '../../../components';
-import { formatCount } from '../../../domain';
 import { useLibrary } from '../../../hooks/useLibrary';
+import { t } from '../../../i18n';
 import { createSeatFinder, type SeatGroup } from '../../../registers/planning/seatGroups';
 import { describeSeatTarget } from './groupText';
 
@@ -30,22 +30,26 @@ function SeatMappingForm({
   function handleSave() {
     const seat = createSeatFinder(view)(label);
     if (seat) onChoose(seat.id);
-    else setError('Type the label of a seat that your library has.');
+    else setError(t('importExport:seat.unknown'));
   }
 
   return (
     <SheetContent
-      title={`Seat ${group.text}`}
-      subtitle="Create it, or say which of your seats it is."
+      title={t('importExport:seat.title', { label: group.text })}
+      subtitle={t('importExport:seat.subtitle')}
       footer={
         <Columns>
-          <Button variant="outline" label="Create it" onPress={() => onChoose(null)} />
-          <Button variant="accent" label="Use my seat" onPress={handleSave} />
+          <Button
+            variant="outline"
+            label={t('importExport:seat.create')}
+            onPress={() => onChoose(null)}
+          />
+          <Button variant="accent" label={t('importExport:seat.save')} onPress={handleSave} />
         </Columns>
       }
     >
       <TextField
-        label="My seat"
+        label={t('importExport:seat.field')}
         autoCapitalize="characters"
         value={label}
         error={error}
@@ -77,8 +81,8 @@ export function SeatChoiceForm({ groups, onChoose }: SeatChoiceFormProps) {
   }
   return (
     <SheetContent
-      title="Seats not in your library"
-      subtitle="Each is created, unless you match it to one of your seats."
+      title={t('importExport:seats.title')}
+      subtitle={t('importExport:seats.subtitle')}
       scrollable={false}
     >
       <FlashList
@@ -89,7 +93,7 @@ export function SeatChoiceForm({ groups, onChoose }: SeatChoiceFormProps) {
           <MenuRow
             label={item.text}
             description={describeSeatTarget(item)}
-            value={formatCount(item.rowCount, 'row')}
+            value={t('registers:rowCount', { count: item.rowCount })}
             onPress={() => setOpenGroup(item)}
           />
         )}

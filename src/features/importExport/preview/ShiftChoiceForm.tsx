@@ -8,9 +8,9 @@ import {
   TimeField,
   type Option,
 } from '../../../components';
-import { formatCount, FULL_DAY_LABEL, listActiveShifts } from '../../../domain';
+import { listActiveShifts } from '../../../domain';
 import { useLibrary } from '../../../hooks/useLibrary';
-import { describeRejection, formatShiftHours } from '../../../i18n';
+import { describeRejection, formatShiftHours, t } from '../../../i18n';
 import type { ShiftChoice } from '../../../registers/planning/importChoices';
 import type { ShiftGroup } from '../../../registers/planning/shiftGroups';
 import { getShiftGroupTitle } from './groupText';
@@ -37,18 +37,20 @@ export function ShiftChoiceForm({ group, onChoose }: ShiftChoiceFormProps) {
   const [error, setError] = useState<string | null>(null);
 
   const options: Option[] = [
-    { value: FULL_DAY, label: FULL_DAY_LABEL },
+    { value: FULL_DAY, label: t('common:fullDay') },
     ...listActiveShifts(view).map((shift) => ({
       value: shift.id,
       label: shift.name,
       description: formatShiftHours(shift),
     })),
-    ...(group.text === '' ? [] : [{ value: NEW_SHIFT, label: `Create “${group.text}”` }]),
+    ...(group.text === ''
+      ? []
+      : [{ value: NEW_SHIFT, label: t('importExport:shift.create', { name: group.text }) }]),
   ];
 
   function handleSave() {
     if (value !== NEW_SHIFT) return onChoose({ shiftId: value === FULL_DAY ? null : value });
-    if (!startTime || !endTime) return setError('Choose when the shift starts and ends.');
+    if (!startTime || !endTime) return setError(t('importExport:shift.missingHours'));
     if (startTime === endTime)
       return setError(describeRejection({ code: 'equalShiftTimes' }, view, today));
     onChoose({ hours: { startTime, endTime } });
@@ -57,15 +59,24 @@ export function ShiftChoiceForm({ group, onChoose }: ShiftChoiceFormProps) {
   return (
     <SheetContent
       title={getShiftGroupTitle(group)}
-      subtitle={`The shift for ${formatCount(group.rowCount, 'row')}`}
+      subtitle={t('importExport:shift.subtitle', { count: group.rowCount })}
       error={error}
-      footer={<Button variant="accent" label="Use this shift" onPress={handleSave} />}
+      footer={<Button variant="accent" label={t('importExport:shift.save')} onPress={handleSave} />}
     >
-      <OptionList label="Shift" options={options} value={value} onChange={setValue} />
+      <OptionList
+        label={t('registers:field.shift')}
+        options={options}
+        value={value}
+        onChange={setValue}
+      />
       {value === NEW_SHIFT && (
         <Columns>
-          <TimeField label="Starts" value={startTime} onChange={setStartTime} />
-          <TimeField label="Ends" value={endTime} onChange={setEndTime} />
+          <TimeField
+            label={t('importExport:shift.starts')}
+            value={startTime}
+            onChange={setStartTime}
+          />
+          <TimeField label={t('importExport:shift.ends')} value={endTime} onChange={setEndTime} />
         </Columns>
       )}
     </SheetContent>

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Banner, BottomSheet, MenuRow, RowGroup, SectionLabel } from '../../../components';
-import { formatCount } from '../../../domain';
+import { t } from '../../../i18n';
 import { replaceChoice, type ImportChoices } from '../../../registers/planning/importChoices';
 import type { PlanGroup } from '../../../registers/planning/planGroups';
 import type { UnknownGroups } from '../../../registers/planning/setupMutations';
@@ -43,18 +43,15 @@ export function UnknownSection({
 
   return (
     <View>
-      <SectionLabel>Seats, shifts and plans</SectionLabel>
+      <SectionLabel>{t('importExport:setup.label')}</SectionLabel>
       {Math.max(shifts.length, plans.length) > MAX_LISTED_GROUP_COUNT && (
-        <Banner
-          tone="warning"
-          message="There are too many shifts or plans to list. Check the columns below."
-        />
+        <Banner tone="warning" message={t('importExport:setup.tooMany')} />
       )}
       <RowGroup>
         {seats.length > 0 && (
           <MenuRow
             icon={Armchair}
-            label={`${formatCount(seats.length, 'seat')} not in your library`}
+            label={t('importExport:seats.count', { count: seats.length })}
             description={describeSeatGroups(seats)}
             onPress={() => setIsSeatsOpen(true)}
           />
@@ -65,7 +62,7 @@ export function UnknownSection({
             icon={Clock}
             label={getShiftGroupTitle(group)}
             description={describeShiftTarget(group)}
-            value={formatCount(group.rowCount, 'row')}
+            value={t('registers:rowCount', { count: group.rowCount })}
             tone={group.target.kind === 'undecided' ? 'error' : 'default'}
             onPress={() => setOpenShift(group)}
           />
@@ -76,7 +73,7 @@ export function UnknownSection({
             icon={Tag}
             label={getPlanGroupTitle(group)}
             description={describePlanTarget(group)}
-            value={formatCount(group.rowCount, 'row')}
+            value={t('registers:rowCount', { count: group.rowCount })}
             tone={group.plan ? 'default' : 'error'}
             onPress={() => setOpenPlan(group)}
           />

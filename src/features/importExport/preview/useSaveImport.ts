@@ -2,10 +2,9 @@ import { useState } from 'react';
 
 import type { Mutation } from '../../../domain';
 import { useLibrary } from '../../../hooks/useLibrary';
-import { STORAGE_FAILURE_MESSAGE } from '../../../hooks/useSave';
 import { useServices } from '../../../hooks/useServices';
 import { useAccount } from '../../../hooks/useSession';
-import { describeRejection } from '../../../i18n';
+import { describeRejection, t } from '../../../i18n';
 import { countUnsentStudents, useStoredImportSize } from '../useImportProgress';
 import type { RowProgress } from './useImportPreview';
 
@@ -18,37 +17,30 @@ export function useSaveImport() {
   const [progress, setProgress] = useState<RowProgress | null>(null);
   const [error, setError] = useState<string | null>(null);
 
+  async function enqueueImport(mutations: readonly Mutation[], studentCount: number) {
+    const unsentCount = countUnsentStudents(sync.store.getState().queues[library.id]);
+    await storedSize.writeValue(unsentCount + studentCount);
+    const results = await sync.enqueueMutations(mutations, (completedCount) =>
+      setProgress({ completedCount, totalCount: mutations.length }),
+    );
+    const rejected = results.find((result) => !result.isAccepted);
+    if (!rejected) return null;
+    const reason = describeRejection(rejected.rejection, view, today);
+    return t('importExport:preview.changed', { reason });
+  }
+
   /** Resolves with whether the queue took every mutation. */
-  async function saveImport(
-    mutations: readonly Mutation[],
-    studentCount: number,
-  ): Promise<boolean> {
-    const totalCount = mutations.length;
+  async function saveImport(mutations: readonly Mutation[], studentCount: number) {
     setError(null);
-    setProgress({ completedCount: 0, totalCount });
-    try {
-      const unsentCount = countUnsentStudents(sync.store.getState().queues[library.id]);
-      await storedSize.writeValue(unsentCount + studentCount);
-      const results = await sync.enqueueMutations(mutations, (completedCount) =>
-        setProgress({ completedCount, totalCount }),
-      );
-      const rejected = results.find((result) => !result.isAccepted);
-      if (rejected) {
-        const reason = describeRejection(rejected.rejection, view, today);
-        setError(
-          `The library changed while you were checking, so not everything was saved. ${reason}`,
-        );
-        return false;
-      }
-      haptics.playSaveFeedback();
-      return true;
-    } catch (cause) {
+    setProgress({ completedCount: 0, totalCount: mutations.length });
+    const failure = await enqueueImport(mutations, studentCount).catch((cause: unknown) => {
       reportError('enqueue import', cause);
-      setError(STORAGE_FAILURE_MESSAGE);
-      return false;
-    } finally {
-      setProgress(null);
-    }
+      return t('shell:storageFailure');
+    });
+    setProgress(null);
+    setError(failure);
+    if (failure === null) haptics.playSaveFeedback();
+    return failure === null;
   }
 
   return { saveImport, progress, error };

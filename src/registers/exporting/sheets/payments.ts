@@ -43,7 +43,11 @@ export const PAYMENTS_SHEET: SheetDefinition = {
         (row) => getStaffName(view.library, row.recordedBy),
         20,
       ),
-      defineTextColumn(t('sheets:note'), (row) => row.note, 40),
+      defineTextColumn(
+        t('sheets:note'),
+        (row) => row.note || (row.isImported && t('importExport:paymentNote')),
+        40,
+      ),
     ]);
   },
 };

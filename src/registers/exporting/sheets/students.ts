@@ -7,30 +7,34 @@ import {
   compareText,
   countPeriodDays,
   hasSameShifts,
+  findAgreedPricePaise,
+  findStudentLocker,
+  getHeldBalances,
+  getPlanPricePaise,
   isUnreleased,
   LIMITS,
   listStudentSummaries,
-  STUDENT_STATUS_LABELS,
+  type HeldBalances,
   type LibraryView,
   type LocalDate,
-  type Member,
+  type Locker,
   type Membership,
   type Student,
   type StudentSummary,
 } from '../../../domain';
-import { getShiftNames } from '../../../i18n';
-import { FIELD_LABELS } from '../../reading/columns';
+import { formatDuration, getSeatLabel, getShiftNames, getStudentName, t } from '../../../i18n';
+import { getFieldLabel } from '../../problemText';
 import {
   buildSheetContent,
   defineAmountColumn,
   defineDateColumn,
+  defineOptionalAmountColumn,
   defineTextColumn,
   type SheetColumn,
   type SheetDefinition,
 } from '../sheetCells';
-import type { SheetContent } from '../xlsx/sheetXml';
 
-/** Memberships that follow one another without a gap, on one seat and in one shift. */
+/** Memberships that follow one another without a gap, with one plan, seat and shifts. */
 interface MembershipRun {
   first: Membership;
   endDate: LocalDate;
@@ -42,11 +46,15 @@ interface StudentRow extends MembershipRun {
   statusText: string;
   feePaise: number;
   duePaise: number;
+  /** These three are in a student's first row only. */
   earlierDuePaise: number;
+  held?: HeldBalances;
+  locker?: Locker | null;
 }
 
 function continuesRun({ first, endDate }: MembershipRun, next: Membership): boolean {
   return (
+    next.planId === first.planId &&
     next.seatId === first.seatId &&
     hasSameShifts(next.shiftIds, first.shiftIds) &&
     next.startDate === addDaysToDate(endDate, 1) &&
@@ -73,7 +81,7 @@ function listRuns(view: LibraryView, current: Membership): MembershipRun[] {
   return runs;
 }
 
-/** One row, and one more for each renewal on another seat, in another shift or after a gap. */
+/** One row, and one more for each renewal with another plan, seat or shift, or after a gap. */
 function buildStudentRows(view: LibraryView, summary: StudentSummary): StudentRow[] {
   const { student, currentMembership } = summary;
   if (!currentMembership) return [];
@@ -82,7 +90,7 @@ function buildStudentRows(view: LibraryView, summary: StudentSummary): StudentRo
     const row = {
       ...run,
       student,
-      statusText: 'Renewal',
+      statusText: t('registers:status.renewal'),
       feePaise: 0,
       duePaise: 0,
       earlierDuePaise: 0,
@@ -94,57 +102,103 @@ function buildStudentRows(view: LibraryView, summary: StudentSummary): StudentRo
     }
     return row;
   });
-  const statusText = student.isErased ? 'Erased' : STUDENT_STATUS_LABELS[summary.status];
+  const statusText = student.isErased
+    ? t('registers:status.erased')
+    : t(`common:studentStatus.${summary.status}`);
   const earlierDuePaise = rows.reduce((paise, row) => paise - row.duePaise, summary.duePaise);
-  return rows.map((row, index) => (index === 0 ? { ...row, statusText, earlierDuePaise } : row));
+  const held = getHeldBalances(view.listStudentRecords('payments', student.id));
+  const standing = {
+    statusText,
+    earlierDuePaise,
+    held,
+    locker: findStudentLocker(view, student.id),
+  };
+  return rows.map((row, index) => (index === 0 ? { ...row, ...standing } : row));
 }
 
-const MONEY_COLUMNS: SheetColumn<StudentRow>[] = [
-  defineAmountColumn(FIELD_LABELS.fee, (row) => row.feePaise),
-  defineAmountColumn(FIELD_LABELS.paid, (row) => row.feePaise - row.duePaise),
-  defineAmountColumn(FIELD_LABELS.earlierDue, (row) => row.earlierDuePaise),
-  defineAmountColumn(FIELD_LABELS.balance, (row) => row.duePaise + row.earlierDuePaise),
-];
-
-/** A register in the form that the import reads. */
-function buildStudentsSheet(view: LibraryView, today: LocalDate, member: Member): SheetContent {
-  const rows = listStudentSummaries(view, today)
-    .sort(compareStudentNames)
-    .flatMap((summary) => buildStudentRows(view, summary));
-
-  function formatHours({ first }: StudentRow): string | undefined {
-    const shifts = first.shiftIds.flatMap((shiftId) => view.getRecord('shifts', shiftId) ?? []);
-    return shifts.map((shift) => `${shift.startTime}-${shift.endTime}`).join(' + ') || undefined;
+function defineMembershipColumns(view: LibraryView): SheetColumn<StudentRow>[] {
+  function formatHours({ first }: StudentRow): string {
+    return first.shiftIds
+      .flatMap((shiftId) => view.getRecord('shifts', shiftId) ?? [])
+      .map(({ startTime, endTime }) => `${startTime}-${endTime}`)
+      .join(', ');
   }
 
-  return buildSheetContent(rows, [
-    defineTextColumn(FIELD_LABELS.name, (row) => row.student.name, 26),
-    defineTextColumn(FIELD_LABELS.mobile, (row) => row.student.mobile),
-    defineTextColumn(FIELD_LABELS.status, (row) => row.statusText),
+  function formatPlanLength({ first }: StudentRow): string | undefined {
+    const plan = view.getRecord('plans', first.planId);
+    return plan && formatDuration(plan);
+  }
+
+  return [
+    defineTextColumn(getFieldLabel('status'), (row) => row.statusText),
+    defineTextColumn(getFieldLabel('seat'), (row) => getSeatLabel(view, row.first.seatId), 11),
+    defineTextColumn(getFieldLabel('shift'), (row) => getShiftNames(view, row.first.shiftIds)),
+    defineTextColumn(getFieldLabel('shiftHours'), formatHours),
     defineTextColumn(
-      FIELD_LABELS.seat,
-      (row) => view.getRecord('seats', row.first.seatId)?.label,
-      8,
-    ),
-    defineTextColumn(FIELD_LABELS.shift, (row) => getShiftNames(view, row.first.shiftIds)),
-    defineTextColumn(FIELD_LABELS.shiftHours, formatHours),
-    defineTextColumn(
-      FIELD_LABELS.plan,
+      getFieldLabel('plan'),
       (row) => view.getRecord('plans', row.first.planId)?.name,
       20,
     ),
-    defineDateColumn(FIELD_LABELS.startDate, (row) => row.first.startDate),
-    defineDateColumn(FIELD_LABELS.endDate, (row) => row.endDate),
-    ...(canReadCollection(member, 'invoices') ? MONEY_COLUMNS : []),
-    defineDateColumn(FIELD_LABELS.joinedOn, (row) => row.student.joinedOn),
-    defineDateColumn(FIELD_LABELS.leftOn, (row) => row.student.leftAt),
-    defineTextColumn(FIELD_LABELS.altMobile, (row) => row.student.altMobile),
-    defineTextColumn(FIELD_LABELS.address, (row) => row.student.address, 40),
-  ]);
+    defineTextColumn(getFieldLabel('duration'), formatPlanLength),
+    defineDateColumn(getFieldLabel('startDate'), (row) => row.first.startDate),
+    defineDateColumn(getFieldLabel('endDate'), (row) => row.endDate),
+  ];
 }
 
+function defineMoneyColumns(view: LibraryView): SheetColumn<StudentRow>[] {
+  function findPlanPrice({ first }: StudentRow): number | null | undefined {
+    const plan = view.getRecord('plans', first.planId);
+    return plan && getPlanPricePaise(plan, first.shiftIds);
+  }
+
+  return [
+    defineAmountColumn(getFieldLabel('fee'), (row) => row.feePaise),
+    defineAmountColumn(getFieldLabel('paid'), (row) => row.feePaise - row.duePaise),
+    defineAmountColumn(getFieldLabel('earlierDue'), (row) => row.earlierDuePaise),
+    defineAmountColumn(getFieldLabel('balance'), (row) => row.duePaise + row.earlierDuePaise),
+    defineOptionalAmountColumn(getFieldLabel('deposit'), (row) => row.held?.deposit || null),
+    defineOptionalAmountColumn(getFieldLabel('advance'), (row) => row.held?.advance || null),
+    defineOptionalAmountColumn(getFieldLabel('planPrice'), findPlanPrice),
+    defineOptionalAmountColumn(getFieldLabel('agreedPrice'), (row) =>
+      findAgreedPricePaise(row.student.agreedPrice, row.first),
+    ),
+    defineOptionalAmountColumn(getFieldLabel('lockerFee'), (row) => row.locker?.pricePaise),
+  ];
+}
+
+function defineDetailColumns(): SheetColumn<StudentRow>[] {
+  return [
+    defineTextColumn(getFieldLabel('locker'), (row) => row.locker?.label, 8),
+    defineDateColumn(getFieldLabel('joinedOn'), (row) => row.student.joinedOn),
+    defineDateColumn(getFieldLabel('leftOn'), (row) => row.student.leftAt),
+    defineTextColumn(getFieldLabel('altMobile'), (row) => row.student.altMobile),
+    defineTextColumn(getFieldLabel('address'), (row) => row.student.address, 40),
+    defineTextColumn(getFieldLabel('guardianName'), (row) => row.student.guardianName, 26),
+    defineTextColumn(getFieldLabel('guardianMobile'), (row) => row.student.guardianMobile),
+    defineTextColumn(getFieldLabel('exam'), (row) => row.student.exam),
+    defineTextColumn(
+      getFieldLabel('idType'),
+      ({ student: { idType } }) => idType && t(`studentDetails:idType.${idType}`),
+    ),
+    defineTextColumn(getFieldLabel('idNumber'), (row) => row.student.idLastFour),
+    defineTextColumn(getFieldLabel('notes'), (row) => row.student.notes, 40),
+  ];
+}
+
+/** A register in the form that the import reads. */
 export const STUDENTS_SHEET: SheetDefinition = {
   collectionName: 'students',
   nameKey: 'sheets:name.students',
-  buildSheet: buildStudentsSheet,
+  buildSheet(view, today, member) {
+    const rows = [...listStudentSummaries(view, today)]
+      .sort(compareStudentNames)
+      .flatMap((summary) => buildStudentRows(view, summary));
+    return buildSheetContent(rows, [
+      defineTextColumn(getFieldLabel('name'), (row) => getStudentName(row.student), 26),
+      defineTextColumn(getFieldLabel('mobile'), (row) => row.student.mobile),
+      ...defineMembershipColumns(view),
+      ...(canReadCollection(member, 'invoices') ? defineMoneyColumns(view) : []),
+      ...defineDetailColumns(),
+    ]);
+  },
 };

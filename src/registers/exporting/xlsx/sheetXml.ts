@@ -1,3 +1,5 @@
+import { maskAadhaarNumbers } from '../../../domain';
+import { getColumnLetter } from '../../reading/grid';
 import { escapeXml, SPREADSHEET_NAMESPACE, STYLE_INDEXES } from './packageParts';
 
 /** A `date` value is `YYYY-MM-DD`. No type is a formula. */
@@ -6,13 +8,11 @@ export type ColumnType = 'text' | 'number' | 'amount' | 'date';
 type CellValue = string | number | null | undefined;
 
 export interface SheetContent {
-  /** At most 26, since a column is named by one letter. */
   columns: readonly { heading: string; type: ColumnType; width: number }[];
   rowCount: number;
   readRows(startIndex: number, endIndex: number): CellValue[][];
 }
 
-const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The date serial number of 1 January 1970. */
@@ -52,7 +52,9 @@ export function createSheetSerializer() {
   ): string {
     const cells = types.map((type, index) => {
       const value = values[index] ?? '';
-      return value === '' ? '' : serializeCell(`${COLUMN_LETTERS[index]}${rowNumber}`, type, value);
+      return value === ''
+        ? ''
+        : serializeCell(`${getColumnLetter(index)}${rowNumber}`, type, value);
     });
     return `<row r="${rowNumber}">${cells.join('')}</row>`;
   }
@@ -60,8 +62,6 @@ export function createSheetSerializer() {
   return {
     /** Everything up to and including the heading row, which stays in view. */
     serializeSheetStart({ columns }: SheetContent): string {
-      if (columns.length > COLUMN_LETTERS.length)
-        throw new RangeError(`columns.length must be at most 26, received ${columns.length}`);
       const widths = columns.map(
         ({ width }, index) =>
           `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
@@ -85,7 +85,7 @@ export function createSheetSerializer() {
     serializeSharedStrings(): string {
       const items = [...stringIndexes.keys()].map(
         (text) =>
-          `<si><t xml:space="preserve">${escapeXml(text.replace(NON_XML_CHARACTERS, ''))}</t></si>`,
+          `<si><t xml:space="preserve">${escapeXml(maskAadhaarNumbers(text.replace(NON_XML_CHARACTERS, '')))}</t></si>`,
       );
       return `<sst ${SPREADSHEET_NAMESPACE} uniqueCount="${items.length}">${items.join('')}</sst>`;
     },

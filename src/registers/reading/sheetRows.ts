@@ -1,0 +1,138 @@
+import type { LocalDate } from '../../domain';
+import type { RowProblem, RowReference } from '../problems';
+import type { RegisterColumn } from './columns';
+import { splitPeriodCell } from './dateCells';
+import { FIELD_SEPARATORS, type RegisterField, type RowCells } from './fields';
+import { listFilledTexts, type GridRow } from './grid';
+import { isAadhaarHeading } from './headings';
+import { listMonthColumns, readMonthCells } from './monthColumns';
+import type { RegisterSheet } from './register';
+import { cleanCell, parseAmountCell, parseMobileCell } from './valueCells';
+import { findShiftLabel, isLeftLabel, isVacancyWord } from './wordCells';
+
+/** A student's cells, with what the sheet around them adds. */
+export interface SourceRow extends RowReference {
+  /** Unique within the register. */
+  rowId: string;
+  cells: RowCells;
+  isHidden: boolean;
+  /** What earlier month columns lack of the fee. */
+  shortfallPaise: number;
+  /** Doubts about the row's layout, which end once the user has checked the row. */
+  layoutProblems: RowProblem[];
+}
+
+const TOTAL_LABEL = /^(grand |sub ?)?totals?\b|^(कुल|योग)( |$)/i;
+const DITTO_MARK = /^(["”〃]|''|,,|-? ?do ?-?|same|वही)$/i;
+
+/** Repeating one of these in a second row would count its money twice. */
+const UNSHARED_FIELDS: readonly RegisterField[] = ['paid', 'balance', 'earlierDue', 'deposit'];
+
+/** A row with only these describes a seat. */
+const SEAT_FIELDS = [
+  'seat',
+  'shift',
+  'shiftHours',
+  'plan',
+  'fee',
+  'monthlyFee',
+  'status',
+  'locker',
+];
+
+/** The label can be in any column. A row with a person's name or a valid mobile is a student. */
+function isTotalRow({ name = '', mobile = '' }: RowCells, row: GridRow): boolean {
+  const labels = /^[\d ]*$/.test(name) ? listFilledTexts(row) : [name];
+  return labels.some((text) => TOTAL_LABEL.test(text.trim())) && !parseMobileCell(mobile);
+}
+
+function isStudentRow(cells: RowCells, row: GridRow): boolean {
+  if (isTotalRow(cells, row)) return false;
+  if (cells.name && !isVacancyWord(cells.name)) return true;
+  return Object.entries(cells).some(
+    ([field, text]) => text && text !== '0' && field !== 'name' && !SEAT_FIELDS.includes(field),
+  );
+}
+
+function joinCell(field: RegisterField, previousText: string | undefined, text: string): string {
+  if (!previousText || !text) return previousText || text;
+  const isRepeated = field === 'name' && previousText.includes(text);
+  return isRepeated ? previousText : previousText + FIELD_SEPARATORS[field] + text;
+}
+
+/** The cells that a heading between rows, or a sheet's name, gives to the rows below it. */
+function readSectionLabel(text: string): RowCells | null {
+  const shift = findShiftLabel(text);
+  if (shift) return { shift, status: '' };
+  return isLeftLabel(text) ? { status: 'Left' } : null;
+}
+
+/** Returns a reader for the rows of `sheet`, in order. It gives `null` for a row that is no student. */
+export function createSourceRowReader(
+  sheet: RegisterSheet,
+  columns: readonly RegisterColumn[],
+  { today, isSheetNamed }: { today: LocalDate; isSheetNamed: boolean },
+): (row: GridRow) => SourceRow | null {
+  const monthColumns = listMonthColumns(columns, sheet.rows, today);
+  const usedColumns = columns
+    .flatMap(({ field, ...column }) => (field && field !== 'month' ? [{ ...column, field }] : []))
+    .sort((first, second) => first.rank - second.rank);
+  const mobileColumn = usedColumns.find(({ field }) => field === 'mobile');
+  const isAadhaar = usedColumns.some(
+    ({ field, heading }) => field === 'idNumber' && isAadhaarHeading(heading),
+  );
+  const sheetCells = readSectionLabel(sheet.name) ?? {};
+  let sectionCells: RowCells = Object.assign({}, ...sheet.titles.map(readSectionLabel));
+  const previousTexts: string[] = [];
+
+  function readCells(row: GridRow, layoutProblems: RowProblem[]): RowCells {
+    const cells: RowCells = {};
+    for (const { index, field } of usedColumns) {
+      const ownText = row.cells[index] ?? '';
+      const isDitto = ownText.length <= 6 && DITTO_MARK.test(ownText.trim());
+      const text = cleanCell(isDitto ? (previousTexts[index] ?? '') : ownText, field);
+      previousTexts[index] = text;
+      cells[field] = joinCell(field, cells[field], text);
+      const isShared = row.inheritedIndexes?.includes(index) && UNSHARED_FIELDS.includes(field);
+      if (isShared && parseAmountCell(text))
+        layoutProblems.push({ code: 'sharedAmount', field, text });
+    }
+    return cells;
+  }
+
+  return function readSourceRow(row) {
+    const [firstText = '', secondText] = listFilledTexts(row);
+    const labelCells = secondText === undefined ? readSectionLabel(firstText) : null;
+    if (labelCells) sectionCells = { ...sectionCells, ...labelCells };
+    const mobileText = mobileColumn && row.cells[mobileColumn.index]?.trim();
+    if (labelCells || (mobileText && mobileText === mobileColumn.heading)) return null;
+
+    const layoutProblems: RowProblem[] = [];
+    let cells = readCells(row, layoutProblems);
+    if (!isStudentRow(cells, row)) return null;
+    if (
+      row.cells.length > columns.length &&
+      row.cells.slice(columns.length).some((text) => text?.trim())
+    )
+      layoutProblems.push({ code: 'extraCells', field: null });
+
+    for (const field of ['shift', 'status'] as const) {
+      const text = sectionCells[field] || sheetCells[field];
+      if (text) cells[field] ||= text;
+    }
+    if (isAadhaar && cells.idNumber) cells.idType ||= 'Aadhaar';
+    const [startDate, endDate] = (cells.period && splitPeriodCell(cells.period)) || [];
+    if (startDate) cells = { ...cells, period: '', startDate, endDate };
+    const months =
+      monthColumns.length > 0 ? readMonthCells(row, monthColumns, cells.monthlyFee) : null;
+    return {
+      rowId: `${sheet.name}!${row.rowNumber}`,
+      sheetName: isSheetNamed ? sheet.name : '',
+      rowNumber: row.rowNumber,
+      cells: months ? { ...cells, ...months.cells } : cells,
+      isHidden: row.isHidden ?? false,
+      shortfallPaise: months?.shortfallPaise ?? 0,
+      layoutProblems,
+    };
+  };
+}

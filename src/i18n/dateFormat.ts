@@ -101,10 +101,14 @@ export function formatShortShiftHours({ startTime, endTime }: ShiftHours): strin
   return [startTime, endTime].map((time) => formatTime(time).replace(':00', '')).join('–');
 }
 
+/** 4:20 pm */
+export function formatClockTime(instantMs: number): string {
+  return formatTime(new Date(instantMs).toTimeString().slice(0, 5));
+}
+
 /** Today, 4:20 pm */
 export function formatInstant(instantMs: number, today: LocalDate): string {
-  const time = new Date(instantMs).toTimeString().slice(0, 5);
-  return `${formatRelativeDate(toLocalDate(instantMs), today)}, ${formatTime(time)}`;
+  return `${formatRelativeDate(toLocalDate(instantMs), today)}, ${formatClockTime(instantMs)}`;
 }
 
 /** 30 days, or 1 month */

@@ -2,6 +2,7 @@ import {
   formatRupees,
   joinDetails,
   type Finding,
+  type FindingKind,
   type FindingValue,
   type LocalDate,
 } from '../domain';
@@ -9,37 +10,26 @@ import { formatDate, formatPeriod } from './dateFormat';
 import { getPaymentModeLabel } from './feeText';
 import { t } from './translate';
 
-function formatValue(value: FindingValue | null, today: LocalDate): string {
-  if (!value) return '';
-  const { amountPaise, mode, category, date, period, outcome } = value;
-  return joinDetails([
-    amountPaise !== undefined && formatRupees(amountPaise),
-    category && t(`common:expenseCategory.${category}`),
-    mode && getPaymentModeLabel(mode),
-    date && formatDate(date, today),
-    period && formatPeriod(period, today),
-    outcome && t(`rejectedPayments:outcome.${outcome}`),
-  ]);
+type ValueTexts = Partial<Record<keyof FindingValue, string>>;
+
+function formatFields(value: FindingValue | null, today: LocalDate): ValueTexts {
+  const { amountPaise, category, mode, date, period, outcome } = value ?? {};
+  return {
+    amountPaise: amountPaise === undefined ? undefined : formatRupees(amountPaise),
+    category: category && t(`common:expenseCategory.${category}`),
+    mode: mode && getPaymentModeLabel(mode),
+    date: date && formatDate(date, today),
+    period: period && formatPeriod(period, today),
+    outcome: outcome && t(`rejectedPayments:outcome.${outcome}`),
+  };
 }
 
-/** What was done, and the sentence that holds the old and new values. */
-export function describeFinding({ kind, previous, next }: Finding, today: LocalDate) {
-  const values = { previous: formatValue(previous, today), next: formatValue(next, today) };
-  const title = t(`review:title.${kind}`);
-  if (kind === 'pause' && next?.period && next.date) {
-    const dates = { period: formatPeriod(next.period, today), next: formatDate(next.date, today) };
-    return { title, change: t('review:change.pause', { ...values, ...dates }) };
-  }
-  return { title, change: describeChange(kind, values) };
-}
-
-function describeChange(kind: Finding['kind'], values: { previous: string; next: string }): string {
+function describeChange(kind: FindingKind, values: { previous: string; next: string }): string {
   switch (kind) {
-    case 'heldReturn':
-      return values.next;
     case 'refund':
     case 'lateArrival':
     case 'feeBelowPlan':
+    case 'pause':
     case 'shortClosing':
       return t(`review:change.${kind}`, values);
     case 'backdatedPayment':
@@ -48,4 +38,27 @@ function describeChange(kind: Finding['kind'], values: { previous: string; next:
     default:
       return t('review:change.edited', values);
   }
+}
+
+/** `change` has the old and new values that differ, and `context` the other fields. */
+export function describeFinding(finding: Finding, today: LocalDate) {
+  const { kind } = finding;
+  const previous = formatFields(finding.previous, today);
+  const next = formatFields(finding.next, today);
+  const fieldNames = Object.keys(next) as (keyof FindingValue)[];
+  const changedNames = fieldNames.filter(
+    (name) => previous[name] && next[name] && previous[name] !== next[name],
+  );
+  const otherText = joinDetails(
+    fieldNames
+      .filter((name) => !changedNames.includes(name))
+      .map((name) => next[name] ?? previous[name]),
+  );
+  const title = t(`review:title.${kind}`);
+  if (changedNames.length === 0) return { title, change: otherText, context: '' };
+  const values = {
+    previous: joinDetails(changedNames.map((name) => previous[name])),
+    next: joinDetails(changedNames.map((name) => next[name])),
+  };
+  return { title, change: describeChange(kind, values), context: otherText };
 }

@@ -1,5 +1,6 @@
 import { createEnvelope } from '../../dev/serverCalls';
 import {
+  LIMITS,
   MUTATIONS,
   REJECTED_PAYMENT_MUTATIONS,
   REVIEW_MUTATIONS,
@@ -19,20 +20,21 @@ async function listReceiptNumbers(library) {
 describe('one mutation of every type', () => {
   let library;
   let mutations;
-  let response;
+  const results = [];
 
   beforeAll(async () => {
     library = await seedLibrary(server);
     mutations = listEveryMutation(library);
-    response = await sendEnvelopes(
-      library,
-      mutations.map((mutation) => createEnvelope(server, mutation)),
-    );
+    const envelopes = mutations.map((mutation) => createEnvelope(server, mutation));
+    for (let index = 0; index < envelopes.length; index += LIMITS.mutationsPerRequest) {
+      const batch = envelopes.slice(index, index + LIMITS.mutationsPerRequest);
+      results.push(...(await sendEnvelopes(library, batch)).results);
+    }
   });
 
   test('is accepted', () => {
     const acceptedTypes = mutations
-      .filter((_, index) => response.results[index]?.isAccepted)
+      .filter((_, index) => results[index]?.isAccepted)
       .map(({ type }) => type);
 
     expect(new Set(acceptedTypes)).toEqual(

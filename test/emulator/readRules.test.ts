@@ -40,7 +40,7 @@ const READABLE_COLLECTIONS = Object.entries({
   noPermission: CATALOGUE,
   plans: CATALOGUE,
   templates: CATALOGUE,
-  students: ['enquiries', ...CATALOGUE, ...ROSTER],
+  students: [...CATALOGUE, ...ROSTER, 'enquiries'],
   seats: [...CATALOGUE, ...ROSTER],
   reports: [...CATALOGUE, ...ROSTER],
   fees: [...CATALOGUE, ...ROSTER, ...LEDGER],

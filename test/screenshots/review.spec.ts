@@ -85,6 +85,7 @@ test('Your libraries with two branches of one name', async ({
   await branch.admitStudent({ paidPaise: 700_00, discountPaise: 50_00 }, { user });
   await signIn(page, library.owner);
   await expect(page.getByRole('button', { name: 'Show figures' })).toHaveCount(2);
+  await expect(page.getByText('Owner · Civil Lines')).toBeVisible();
   await captureScreen(page, 'libraries-not-downloaded');
 
   await page.getByRole('button', { name: 'Show figures' }).first().click();

@@ -12,7 +12,7 @@ import {
 } from '../memberships/membershipDraft';
 import { findMembershipInvoice, isUnreleased } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
-import { getSaleTerms, quoteSale } from '../memberships/saleQuote';
+import { getSaleTerms, quoteSale, type SaleTerms } from '../memberships/saleQuote';
 import { getStudentRecords, type StudentRecords } from '../memberships/studentRecords';
 import type { MutationInput } from '../mutations/registry';
 import { hasSameShifts } from '../plans/shifts';
@@ -43,6 +43,13 @@ export interface PlanChangeDraft {
   hasLaterRenewal: boolean;
 }
 
+/** The price of `dayCount` days of `membership` under `terms`, which start on its first day. */
+export function quoteChangedDays(terms: SaleTerms, membership: Membership, dayCount: number) {
+  const wholeDayCount = countBilledDays(membership);
+  const endDate = addDaysToDate(terms.startDate, wholeDayCount - 1);
+  return calculateProratedPaise(quoteSale(terms, { endDate }).feePaise, dayCount, wholeDayCount);
+}
+
 /** Returns `null` when no invoiced membership covers `changeDate`. */
 export function draftPlanChange(
   view: LibraryView,
@@ -63,12 +70,8 @@ export function draftPlanChange(
   });
   const { plan, shiftIds } = booking;
   const { startDate } = membership;
-  const [dayCount, wholeDayCount] = [countBilledDays(remaining), countBilledDays(membership)];
-  const wholeQuote =
-    plan &&
-    quoteSale(getSaleTerms(view, studentId, { plan, shiftIds, startDate }), {
-      endDate: addDaysToDate(startDate, wholeDayCount - 1),
-    });
+  const dayCount = countBilledDays(remaining);
+  const terms = plan && getSaleTerms(view, studentId, { plan, shiftIds, startDate });
   const rate = getBilledRate(records.memberships, membership, invoice);
   return {
     records,
@@ -79,7 +82,7 @@ export function draftPlanChange(
     isChanged: plan?.id !== membership.planId || !hasSameShifts(shiftIds, membership.shiftIds),
     dayCount,
     oldPaise: calculateProratedPaise(rate.feePaise, dayCount, rate.dayCount),
-    newPaise: calculateProratedPaise(wholeQuote?.feePaise ?? 0, dayCount, wholeDayCount),
+    newPaise: terms ? quoteChangedDays(terms, membership, dayCount) : 0,
     hasLaterRenewal: memberships.some((other) => other.startDate > membership.endDate),
   };
 }

@@ -8,12 +8,14 @@ import { EXPENSE_RULES } from './rules/expenseRules';
 import { INVOICE_RULES } from './rules/invoiceRules';
 import { MEMBERSHIP_RULES } from './rules/membershipRules';
 import { PAYMENT_RULES } from './rules/paymentRules';
+import { PLAN_CHANGE_RULES } from './rules/planChangeRules';
 import { PRICE_RULES } from './rules/priceRules';
 
 const REVIEW_RULES = [
   ...PAYMENT_RULES,
   ...INVOICE_RULES,
   ...PRICE_RULES,
+  ...PLAN_CHANGE_RULES,
   ...MEMBERSHIP_RULES,
   ...EXPENSE_RULES,
   ...CLOSING_RULES,

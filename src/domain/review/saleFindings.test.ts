@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createLibraryFixture } from '../../../test/support/libraryFixture';
+import { buildChangeOfPlan } from '../../../test/support/pauseActions';
 import { applyAndReview } from '../../../test/support/reviewActions';
 import { getExpectedMemberships } from '../index';
 
@@ -94,7 +95,7 @@ test("a lowered locker's price is listed", async () => {
   const input = {
     lockerId: await addLocker(),
     changes: { pricePaise: 0 },
-    expectedFields: { pricePaise: 100_00 },
+    expectedFields: { label: 'L1', pricePaise: 100_00 },
   };
 
   expect(await applyAndReview(library, { type: 'editLocker', input })).toMatchObject([
@@ -159,5 +160,21 @@ describe('a pause of ten days before a renewal', () => {
     const input = { ...getScheduleInput(studentId), pauseId: PAUSE.id, returnDate: '2027-01-20' };
 
     expect(await applyAndReview(library, { type: 'endPause', input })).toEqual([]);
+  });
+});
+
+describe('a change from ₹800 for the last 15 of 30 days', () => {
+  test.each([
+    [1_200_00, 200_00, []],
+    [1_200_00, 1_00, [createChange('feeBelowPlan', 600_00, 401_00)]],
+    [600_00, -100_00, [createChange('loweredInvoice', 800_00, 700_00)]],
+  ])('to a plan of %d paise, billed %d more', async (pricePaise, differencePaise, expected) => {
+    const { studentId } = await library.admitStudent();
+    const planId = await library.addPlan({ pricePaise });
+    const choices = { studentId, planId, changeDate: '2027-01-25' };
+
+    const mutation = buildChangeOfPlan(library, choices, { differencePaise });
+
+    expect(await applyAndReview(library, mutation)).toMatchObject(expected);
   });
 });

@@ -5,12 +5,13 @@ import { BarRow, Button, Icon, Panel, Skeleton, Text } from '../../components';
 import {
   addDaysToDate,
   formatRupees,
+  toLocalDate,
   type LibraryFigures,
   type LocalDate,
   type Member,
 } from '../../domain';
 import { useToday } from '../../hooks/useToday';
-import { formatDate, formatInstant, formatMonthName, t } from '../../i18n';
+import { formatDate, formatClockTime, formatInstant, formatMonthName, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { LibraryRow } from './LibraryRow';
 import type { FiguresState } from './useLibraryFigures';
@@ -41,6 +42,13 @@ function describeUnclosedCash(sinceDate: LocalDate, today: LocalDate): string {
   return sinceDate === addDaysToDate(today, -1)
     ? t('libraries:figures.yesterdayNotClosed')
     : t('libraries:figures.notClosedSince', { date: formatDate(sinceDate, today) });
+}
+
+function describeAge(asOfMs: number | null, today: LocalDate): string {
+  if (asOfMs === null) return t('libraries:figures.asOfNow');
+  const isToday = toLocalDate(asOfMs) === today;
+  const time = isToday ? formatClockTime(asOfMs) : formatInstant(asOfMs, today);
+  return t('libraries:figures.asOf', { time });
 }
 
 function FigureLines({ figures }: { figures: LibraryFigures }) {
@@ -78,13 +86,12 @@ interface LibraryCardProps {
 export function LibraryCard({ member, state, nameQualifier, onDownload }: LibraryCardProps) {
   const today = useToday();
   const { figures, asOfMs, isLoading } = state;
-  const asOfText =
-    asOfMs === null
-      ? t('libraries:figures.asOfNow')
-      : t('libraries:figures.asOf', { time: formatInstant(asOfMs, today) });
   return (
     <Panel testID="library-card" style={styles.panel}>
-      <LibraryRow member={member} details={[nameQualifier, figures ? asOfText : null]} />
+      <LibraryRow
+        member={member}
+        details={[nameQualifier, figures ? describeAge(asOfMs, today) : null]}
+      />
       {figures && <FigureLines figures={figures} />}
       {isLoading && <Skeleton count={1} />}
       {!figures && !isLoading && (

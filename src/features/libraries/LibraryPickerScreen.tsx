@@ -15,19 +15,19 @@ import {
   Skeleton,
   useSnackbar,
 } from '../../components';
-import { compareTextIgnoringCase } from '../../domain';
+import { compareText, compareTextIgnoringCase } from '../../domain';
 import { useServices } from '../../hooks/useServices';
 import { useAccountState, usePreferences, useUser } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { AccessLossBanners } from './AccessLossBanners';
 import { InvitePanel } from './InvitePanel';
 import { LibraryCard } from './LibraryCard';
-import { findNameQualifier } from './libraryNames';
 import { LibraryRow } from './LibraryRow';
 import { LibraryTotals } from './LibraryTotals';
 import { UnsyncedLibraryRows } from './UnsyncedLibraryRows';
 import { useLibraryFigures } from './useLibraryFigures';
 import { useLibraryRefresh } from './useLibraryRefresh';
+import { useNameQualifiers } from './useNameQualifiers';
 import { VerifyEmailPanel } from './VerifyEmailPanel';
 
 function getCreateAction() {
@@ -93,7 +93,11 @@ export function LibraryPickerScreen() {
   const { invites, refreshLibraries, isUnreachable } = useLibraryRefresh();
   const activeMembers = (members ?? [])
     .filter((member) => member.status === 'active')
-    .sort((first, second) => compareTextIgnoringCase(first.libraryName, second.libraryName));
+    .sort(
+      (first, second) =>
+        compareTextIgnoringCase(first.libraryName, second.libraryName) ||
+        compareText(first.libraryId, second.libraryId),
+    );
   const hasLibraries = activeMembers.length > 0;
   const isManager = isManagerIntent || (members ?? []).some(({ role }) => role === 'manager');
   const openInvites = invites.filter(
@@ -102,9 +106,10 @@ export function LibraryPickerScreen() {
   const hasBranches = activeMembers.length > 1;
   const branchMembers = hasBranches ? activeMembers : [];
   const { states, refreshFigures } = useLibraryFigures(branchMembers);
+  const nameQualifiers = useNameQualifiers(branchMembers, states);
   const branches = branchMembers.flatMap((member, index) => {
     const state = states[index];
-    return state ? [{ member, state, address: state.figures?.address }] : [];
+    return state ? [{ member, state, nameQualifier: nameQualifiers[index] ?? null }] : [];
   });
   const hasFigures = states.some(({ figures }) => figures);
   const showSnackbar = useSnackbar();
@@ -166,9 +171,7 @@ export function LibraryPickerScreen() {
       {branches.map((branch) => (
         <LibraryCard
           key={branch.member.libraryId}
-          member={branch.member}
-          state={branch.state}
-          nameQualifier={findNameQualifier(branch, branches)}
+          {...branch}
           onDownload={() => downloadFigures([branch.member.libraryId])}
         />
       ))}

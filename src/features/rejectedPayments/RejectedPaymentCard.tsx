@@ -158,7 +158,7 @@ export function RejectedPaymentCard({ row }: { row: RejectedPaymentRow }) {
 
   if (outcome) {
     return (
-      <Panel>
+      <Panel label={t('rejectedPayments:title')}>
         <MoneySummary row={row} />
         {outcome !== 'recorded' && (
           <Button
@@ -172,7 +172,7 @@ export function RejectedPaymentCard({ row }: { row: RejectedPaymentRow }) {
     );
   }
   return (
-    <Panel>
+    <Panel label={t('rejectedPayments:title')}>
       <MoneySummary row={row} />
       <Banner
         tone="warning"

@@ -35,8 +35,11 @@ export function ReviewItemCard({ row: { item, student }, onTick, onUntick }: Rev
   const { library, today } = useLibrary();
   const [firstFinding, ...otherFindings] = item.findings;
   if (!firstFinding) return null;
-  const { title, change } = describeFinding(firstFinding, today);
+  const { title, change, context } = describeFinding(firstFinding, today);
   const href = getFindingHref(firstFinding, student);
+  const studentName = student
+    ? getStudentName(student)
+    : firstFinding.studentId && t('review:deletedStudent');
   const isReviewed = item.reviewedOn !== null;
   const arrivalDate = toLocalDate(item.serverTimeMs);
   const isLate = arrivalDate > toLocalDate(item.createdAtMs);
@@ -47,7 +50,7 @@ export function ReviewItemCard({ row: { item, student }, onTick, onUntick }: Rev
         icon={Wallet}
         leading={student && <StudentAvatar student={student} />}
         title={title}
-        subtitle={student ? getStudentName(student) : undefined}
+        subtitle={joinDetails([studentName, context])}
         onPress={href ? () => router.push(href) : undefined}
         actions={
           <IconButton

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  Banner,
   EmptyState,
   getListKey,
   Header,
@@ -17,6 +18,7 @@ import {
 import { buildReviewMutations, getReviewList, type ReviewRow } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
+import { useSyncState } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { RejectedPaymentCard } from '../rejectedPayments/RejectedPaymentCard';
@@ -29,6 +31,7 @@ function getRowId(row: ReviewRow): string {
 export function ReviewScreen() {
   const rowsByTab = useLibraryQuery(getReviewList);
   const [tab, setTab] = useState<keyof typeof rowsByTab>('open');
+  const isOnline = useSyncState((state) => state.isOnline);
   const saveMutation = useSaveMutation();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
@@ -118,6 +121,13 @@ export function ReviewScreen() {
         keyExtractor={getRowId}
         getItemType={(row) => ('item' in row ? 'item' : 'money')}
         renderItem={renderRow}
+        ListHeaderComponent={
+          isOnline ? null : (
+            <View style={styles.row}>
+              <Banner tone="offline" message={t('review:offline')} />
+            </View>
+          )
+        }
         ListEmptyComponent={
           <EmptyState
             illustration="check"

@@ -1,11 +1,10 @@
 import { listInvoiceLines, type InvoiceLine } from '../../billing/invoiceLines';
 import type { Invoice } from '../../billing/records';
-import type { Membership } from '../../memberships/records';
 import { readSaleTerms } from '../../memberships/saleChecks';
 import { findAgreedPricePaise, quoteSale } from '../../memberships/saleQuote';
 import { getPlanPricePaise } from '../../plans/plans';
 import type { Student } from '../../students/records';
-import { createFinding, findDecrease, type MutationDiff, type ReviewRule } from '../mutationDiff';
+import { findDecrease, type MutationDiff, type ReviewRule } from '../mutationDiff';
 import type { Finding } from '../records';
 
 const QUOTED_LINE_KINDS: InvoiceLine['kind'][] = ['fee', 'registration', 'locker'];
@@ -74,32 +73,9 @@ function findLoweredLockerPrices(diff: MutationDiff): Finding[] {
     );
 }
 
-async function readPricePaise({ recordReader }: MutationDiff, { planId, shiftIds }: Membership) {
-  const plan = await recordReader.getRecord('plans', planId);
-  return (plan && getPlanPricePaise(plan, shiftIds)) ?? 0;
-}
-
-async function findUnbilledUpgrades(diff: MutationDiff): Promise<Finding[]> {
-  const isBilled = diff
-    .listUpdated('invoices')
-    .some(({ previous, next }) => next.amountPaise > previous.amountPaise);
-  if (isBilled) return [];
-  const findings = await Promise.all(
-    diff.listUpdated('memberships').map(async ({ previous, next }) => {
-      const previousPaise = await readPricePaise(diff, previous);
-      const nextPaise = await readPricePaise(diff, next);
-      if (nextPaise <= previousPaise) return [];
-      const prices = [{ amountPaise: previousPaise }, { amountPaise: nextPaise }] as const;
-      return [createFinding('unbilledUpgrade', next, ...prices)];
-    }),
-  );
-  return findings.flat();
-}
-
 export const PRICE_RULES: ReviewRule[] = [
   findLowFees,
   findLowAgreedPrices,
   findLoweredPlanPrices,
   findLoweredLockerPrices,
-  findUnbilledUpgrades,
 ];

@@ -1,4 +1,4 @@
-import { listReviewItemRows, toLocalDate } from '../../../domain';
+import { joinDetails, listReviewItemRows, toLocalDate } from '../../../domain';
 import { describeFinding, getStaffName, getStudentName, t } from '../../../i18n';
 import {
   buildSheetContent,
@@ -33,7 +33,11 @@ export const REVIEW_ITEMS_SHEET: SheetDefinition = {
         (row) => row.student && getStudentName(row.student),
         26,
       ),
-      defineTextColumn(t('review:sheet.change'), (row) => row.change, 48),
+      defineTextColumn(
+        t('review:sheet.change'),
+        (row) => joinDetails([row.change, row.context]),
+        48,
+      ),
       defineDateColumn(t('review:tab.reviewed'), (row) => row.reviewedOn),
     ]);
   },

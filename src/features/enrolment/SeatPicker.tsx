@@ -10,6 +10,7 @@ import {
   SearchField,
   SheetContent,
   TabStrip,
+  Text,
 } from '../../components';
 import {
   findSeatFloor,
@@ -114,6 +115,11 @@ export function SeatPicker({
           value={filter}
           onChange={setFilter}
         />
+        {freeOptions.some(({ recentHolder }) => recentHolder) && (
+          <Text variant="caption" tone="warning">
+            {t('floorPlan:heldLegend')}
+          </Text>
+        )}
       </View>
       <View role="radiogroup" aria-label={t('seats:title')} style={styles.list}>
         <FloorPlan

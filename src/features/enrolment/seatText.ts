@@ -57,10 +57,11 @@ function getSeatCaption(
 }
 
 function getShortCaption(view: LibraryView, option: SeatOption, startDate: LocalDate): string {
-  const { conflict, recentHolder } = option;
+  const { conflict, recentHolder, laterBooking } = option;
   if (conflict && conflict.startDate > startDate) return t('seats:tile.booked');
   const holder = conflict ?? recentHolder;
-  return holder ? getFirstName(getHolderName(view, holder)) : t('seats:free');
+  if (holder) return getFirstName(getHolderName(view, holder));
+  return t(laterBooking ? 'seats:tile.booked' : 'seats:free');
 }
 
 /** A free seat with a recent holder shows that student's name on a tinted tile. */

@@ -11,6 +11,7 @@ export const floorPlan = {
   daysLeft_other: '{{count}} days',
   paused: 'Paused',
   trial: 'Trial',
+  heldLegend: 'A dashed seat with a name is free, but that student may still renew.',
   trialOf: '{{name}} is on trial',
   unreservedCount: '{{studentCount}} unreserved',
   moreActions: 'More actions',

@@ -13,6 +13,7 @@ export const floorPlan: Translation<'floorPlan'> = {
   daysLeft_other: '{{count}} दिन',
   paused: 'छुट्टी',
   trial: 'ट्रायल',
+  heldLegend: 'नाम वाली पीली सीट खाली है, पर वह विद्यार्थी अभी रिन्यू कर सकता है।',
   trialOf: '{{name}} ट्रायल पर हैं',
   unreservedCount: '{{studentCount}} बिना तय सीट',
   moreActions: 'और विकल्प',

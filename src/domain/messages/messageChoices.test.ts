@@ -1,5 +1,6 @@
 import { buildTemplate, createLibraryFixture } from '../../../test/support/libraryFixture';
 import { buildDeparture } from '../../../test/support/mutationBuilders';
+import { buildPause } from '../../../test/support/pauseActions';
 import { getMessageChoices } from './messageChoices';
 import type { TemplatePurpose } from './records';
 import { STARTER_TEMPLATES } from './starterTemplates';
@@ -156,4 +157,16 @@ test('a payment confirmation can state a true balance of ₹0', async () => {
   const templates = [createTemplate('Balance {due}', 'paymentReceived')];
   const choices = await getChoices({ templates, admission: { paidPaise: 800_00 } });
   expect(choices.templates).toHaveLength(1);
+});
+
+test('a paused student gets no reminder', async () => {
+  const { unavailableTemplates } = await getChoices({
+    templates: [createTemplate('{due} is due', 'feeDue')],
+    async arrangeLibrary(library, studentId) {
+      const period = { startDate: library.today, endDate: library.today };
+      await library.acceptMutation(buildPause(library, studentId, period));
+    },
+  });
+
+  expect(unavailableTemplates).toMatchObject([{ reason: 'paused' }]);
 });

@@ -1,3 +1,4 @@
+import { buildRoom } from '../../../test/support/hallMutations';
 import { createLibraryFixture, type LibraryFixture } from '../../../test/support/libraryFixture';
 import { listAudiences } from './audiences';
 import { FULL_DAY_FACET_VALUE, listFacetOptions } from './studentFacets';
@@ -67,6 +68,14 @@ test('the list filters by plan', async () => {
   const { library, planId } = await createLibrary();
 
   expect(listNames(library, { facets: { plan: planId } })).toEqual(['Bela']);
+});
+
+test('the list filters by room', async () => {
+  const { library } = await createLibrary();
+  const room = buildRoom({ cells: [library.getSeatId('S2')] });
+  await library.acceptMutation(room);
+
+  expect(listNames(library, { facets: { room: room.input.roomId } })).toEqual(['Bela']);
 });
 
 test('the exam filter ignores case', async () => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Avatar, ListRow, PendingSyncBadge, Text } from '../../components';
+import { Avatar, ListRow, PendingSyncBadge, Text, useIsNarrowWindow } from '../../components';
 import { isPendingSync, type EnquirySummary } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { describeEnquiry, getEnquiryName, listEnquiryAlerts } from './enquiryText';
@@ -21,6 +21,7 @@ export function EnquiryRow({
   onPress,
 }: EnquiryRowProps) {
   const { view, today } = useLibrary();
+  const isNarrow = useIsNarrowWindow();
   const { enquiry } = summary;
   const name = getEnquiryName(enquiry);
   const alerts = listEnquiryAlerts(view, today, summary);
@@ -30,7 +31,7 @@ export function EnquiryRow({
       title={name}
       titleVariant="rowTitle"
       subtitle={describeEnquiry(view, today, summary, isShiftShown)}
-      leading={<Avatar id={enquiry.id} name={name} size={avatarSize} />}
+      leading={isNarrow ? undefined : <Avatar id={enquiry.id} name={name} size={avatarSize} />}
       actions={actions}
       onPress={onPress}
     >

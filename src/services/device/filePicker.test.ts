@@ -23,6 +23,14 @@ test('a picked file has its original name, size and bytes', async () => {
   expect([...(await pickedFile.readBytes())]).toEqual([65, 44, 66]);
 });
 
+test('a picked file can be read in parts', async () => {
+  const reader = (await pickRegisterFile({ size: 3 })).openReader();
+
+  const parts = [await reader.readNext(2), await reader.readNext(2)];
+
+  expect(parts.map((part) => [...part])).toEqual([[65, 44], [66]]);
+});
+
 test('the size comes from the file when the provider reports none', async () => {
   expect(await pickRegisterFile({ size: undefined })).toMatchObject({ byteCount: 3 });
 });

@@ -147,3 +147,13 @@ test('a stored photo outlives the cache, which the system can empty between star
 
   expect(await new File(photos.getPhotoUri(photoPath)).text()).toBe('jpeg bytes');
 });
+
+test('a written photo can be read back', async () => {
+  await photos.writePhoto('photos/restored.jpg', Uint8Array.of(255, 216, 255));
+
+  expect([...(await photos.readPhoto('photos/restored.jpg'))]).toEqual([255, 216, 255]);
+});
+
+test('a photo cannot be written outside the photo directory', async () => {
+  await expect(photos.writePhoto('photos/../queue.jpg', Uint8Array.of(1))).rejects.toThrow(RangeError);
+});

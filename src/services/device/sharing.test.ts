@@ -44,6 +44,19 @@ test('byte content replaces an earlier file of the same name', async () => {
   expect([...(await getLastSharedFile().bytes())]).toEqual([4]);
 });
 
+test('a streamed file holds its chunks in order', async () => {
+  await createSharingService().shareFile({
+    fileName: 'Photos',
+    fileType: 'tar',
+    async writeContent(writeChunk) {
+      writeChunk(Uint8Array.of(1, 2));
+      writeChunk(Uint8Array.of(3));
+    },
+  });
+
+  expect([...(await getLastSharedFile().bytes())]).toEqual([1, 2, 3]);
+});
+
 test('a shared file is removed at the next start', async () => {
   await createSharingService().shareFile(RECEIPT);
 

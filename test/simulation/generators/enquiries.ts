@@ -5,7 +5,7 @@ import type { UserContext, WeightedGenerator } from './userContext';
 /** The numbers overlap those of admissions, which then close the enquiries. */
 function generateEnquiry({ random }: UserContext): Mutation {
   const mobile = String(9_000_000_000 + random.nextInteger(15, 35));
-  return buildEnquiry({ id: random.generateId(), name: `Visitor ${random.generateId()}`, mobile });
+  return buildEnquiry({ id: random.generateId(), name: `Visitor ${random.nextInteger(0, 999_999)}`, mobile });
 }
 
 function generateEnquiryChange({ random, view, today }: UserContext) {
@@ -21,7 +21,7 @@ function generateEnquiryChange({ random, view, today }: UserContext) {
     startDate: today,
     endDate: addDaysToDate(today, random.nextInteger(0, 6)),
   };
-  const changes = { note: random.generateId() };
+  const changes = { note: `Note ${random.nextInteger(0, 999_999)}` };
   return random.pickItem([
     deletion,
     { type: 'closeEnquiry', input: { enquiryId, expectedStatus } },

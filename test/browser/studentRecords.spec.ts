@@ -50,7 +50,10 @@ test('a typed Aadhaar number is saved only as its last four digits', async ({
 });
 
 test('nine ID cards take two pages', async ({ page, seedLibrary }, testInfo) => {
-  const library = await seedLibrary({ seatCount: 9 });
+  const library = await seedLibrary({
+    seatCount: 9,
+    mutations: [{ type: 'editLibrary', input: { changes: { studentLanguage: 'hi' } } }],
+  });
   const names = ['मीरा जोशी', 'Venkata Satya Narayana Subrahmanyam Chakravarthy Ramanujam'];
   await library.runMutations(
     Array.from({ length: 8 }, (_, index) =>

@@ -4,58 +4,43 @@ import { createNameMatcher } from '../common/nameSearch';
 import { compareText, normalizeSearchText } from '../common/text';
 import { getAdmissionChoices } from '../memberships/enrolmentDefaults';
 import type { Student } from '../students/records';
+import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
 import { getIndex } from '../view/recordIndexes';
 import { getEnquiryStatus, isEnquiryOpen, type Enquiry, type EnquiryStatus } from './records';
-import { getLineKey, matchSeats, type SeatOffer } from './seatOffers';
+import { createSeatMatcher, getLineKey, type SeatMatch } from './seatOffers';
 import { isTrialSeatTaken, listOpenEnquiries } from './trials';
 
-export interface EnquirySummary {
+export interface EnquirySummary extends Partial<SeatMatch> {
   enquiry: Enquiry;
   status: EnquiryStatus;
-  /** From 1, among those who wait for the same shifts. */
-  position?: number;
-  offer?: SeatOffer;
-  /** For the first in a line who has no offer. */
-  openingDate?: LocalDate;
   isTrialSeatTaken?: boolean;
   /** A current student with an open enquiry's number, for example from an import. */
   currentStudent?: Student;
 }
 
-function findCurrentStudent(view: LibraryView, mobile: string): Student | undefined {
-  const students = getIndex(view.listRecords('students'), 'mobile').get(mobile);
-  return students?.find(({ leftAt }) => leftAt === null);
-}
+const indexCurrentStudents = memoize((openLedgers: readonly Ledger[]) => {
+  const studentsByMobile = new Map<string, Student>();
+  for (const { student } of openLedgers) {
+    if (student.leftAt === null) studentsByMobile.set(student.mobile, student);
+  }
+  return studentsByMobile;
+});
 
 /** In order of asking. */
 const summarizeOpenEnquiries = memoize((view: LibraryView, today: LocalDate) => {
-  const summaries = listOpenEnquiries(view).map((enquiry): EnquirySummary => ({
-    enquiry,
-    status: getEnquiryStatus(enquiry),
-    isTrialSeatTaken: isTrialSeatTaken(view, today, enquiry),
-    currentStudent: findCurrentStudent(view, enquiry.mobile),
-  }));
-  const waiting = summaries.filter(
-    ({ status, currentStudent }) => status === 'waiting' && !currentStudent,
-  );
-  const matches = matchSeats(
-    view,
-    today,
-    waiting.map(({ enquiry }) => enquiry),
-  );
-  const previousByLine = new Map<string, EnquirySummary>();
-  for (const summary of waiting) {
-    const lineKey = getLineKey(summary.enquiry);
-    const previous = previousByLine.get(lineKey);
-    summary.position = (previous?.position ?? 0) + 1;
-    summary.offer = matches.offersByEnquiryId.get(summary.enquiry.id);
-    if (!summary.offer && (!previous || previous.offer))
-      summary.openingDate = matches.openingDatesByLine.get(lineKey) ?? undefined;
-    previousByLine.set(lineKey, summary);
-  }
-  return summaries;
+  const enquiries = listOpenEnquiries(view);
+  if (enquiries.length === 0) return [];
+  const studentsByMobile = indexCurrentStudents(view.listOpenLedgers());
+  const matchSeat = createSeatMatcher(view, today);
+  return enquiries.map((enquiry): EnquirySummary => {
+    const status = getEnquiryStatus(enquiry);
+    const currentStudent = studentsByMobile.get(enquiry.mobile);
+    if (currentStudent) return { enquiry, status, currentStudent };
+    if (status === 'waiting') return { enquiry, status, ...matchSeat(enquiry) };
+    return { enquiry, status, isTrialSeatTaken: isTrialSeatTaken(view, today, enquiry) };
+  });
 });
 
 /** The most recently closed first. */

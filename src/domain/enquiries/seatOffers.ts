@@ -1,10 +1,14 @@
-import { addDaysToDate, type LocalDate, type Period } from '../common/dates';
-import { compareText } from '../common/text';
+import { addDaysToDate, getEarlierDate, type LocalDate } from '../common/dates';
+import type { Shift } from '../plans/records';
 import { hasShiftIdOverlap } from '../plans/shifts';
 import type { Seat } from '../seats/records';
-import { getSeatAvailability, type SeatOption } from '../seats/seatAvailability';
+import { getSeatOption } from '../seats/seatAvailability';
+import { getSeatMap, type SeatSummary } from '../seats/seatMap';
+import { findSeatConflict } from '../seats/seats';
 import { getStudentSummary } from '../students/studentRoster';
+import { findLastDate } from '../view/deskDates';
 import type { LibraryView } from '../view/LibraryView';
+import { memoize } from '../view/memoize';
 import type { Enquiry } from './records';
 import { listTrialsBySeat } from './trials';
 
@@ -18,41 +22,74 @@ export interface SeatOffer {
 }
 
 /** Equal for two enquiries that wait in the same line. */
-export function getLineKey({ shiftIds }: Pick<Enquiry, 'shiftIds'>): string {
-  return [...shiftIds].sort().join('+');
-}
+export const getLineKey = memoize(({ shiftIds }: Enquiry) => [...shiftIds].sort().join('+'));
 
-function listSeatOptions(view: LibraryView, today: LocalDate, shiftIds: string[], period: Period) {
-  const areShiftsSold = shiftIds.every((id) => view.getRecord('shifts', id)?.isArchived === false);
-  if (!areShiftsSold) return [];
-  return getSeatAvailability(view, today, { ...period, shiftIds, studentId: '' }).options;
-}
+/** Home matches seats after every save, and a save replaces the summaries of few seats. */
+const getBookingCache = memoize((_summary: SeatSummary) => new Map<string, LocalDate | null>());
 
-function isLentToOther(view: LibraryView, today: LocalDate, seatId: string, enquiry: Enquiry) {
-  const shifts = view.listRecords('shifts');
-  return (listTrialsBySeat(view, today).get(seatId) ?? []).some(
-    ({ id, shiftIds }) =>
-      id !== enquiry.id && hasShiftIdOverlap(shifts, shiftIds, enquiry.shiftIds),
+/** The seat's last booked date in the shifts of `enquiry`, or `null` if it is free until `endDate`. */
+function findLastBookedDate(
+  summary: SeatSummary,
+  shifts: readonly Shift[],
+  { shiftIds }: Enquiry,
+  today: LocalDate,
+  endDate: LocalDate,
+): LocalDate | null {
+  const holders = [...summary.occupants, ...summary.laterBookings].filter((holder) =>
+    hasShiftIdOverlap(shifts, shiftIds, holder.shiftIds),
   );
+  const claim = { id: '', shiftIds, startDate: today, endDate, seatAssignedOn: null };
+  if (!findSeatConflict(claim, holders, shifts)) return null;
+  return findLastDate(holders.map((holder) => holder.endDate));
 }
 
-/** The free seats that are not lent for a trial. Those that nobody may renew come first. */
-function listFreeOptions(
+/** The unbooked seats for `dayCount` days from today, and the first date on which another is. */
+function scanSeats(view: LibraryView, today: LocalDate, enquiry: Enquiry, dayCount: number) {
+  const shifts = view.listRecords('shifts');
+  const endDate = addDaysToDate(today, dayCount - 1);
+  const cacheKey = `${getLineKey(enquiry)}/${dayCount}`;
+  const areShiftsSold = enquiry.shiftIds.every(
+    (id) => view.getRecord('shifts', id)?.isArchived === false,
+  );
+  const freeSeats: Seat[] = [];
+  let firstEndDate: LocalDate | undefined;
+  for (const summary of areShiftsSold ? getSeatMap(view, today).summaries : []) {
+    if (!summary.seat.isActive) continue;
+    const cache = getBookingCache(summary);
+    if (!cache.has(cacheKey))
+      cache.set(cacheKey, findLastBookedDate(summary, shifts, enquiry, today, endDate));
+    const lastDate = cache.get(cacheKey);
+    if (lastDate) firstEndDate = getEarlierDate(lastDate, firstEndDate ?? lastDate);
+    else freeSeats.push(summary.seat);
+  }
+  return { freeSeats, openingDate: firstEndDate && addDaysToDate(firstEndDate, 1) };
+}
+
+/**
+ * Yields the seats that nobody may renew first. It leaves out a seat that is lent to another
+ * enquiry, or whose student is late within the grace.
+ */
+function* iterateOffers(
   view: LibraryView,
   today: LocalDate,
-  enquiry: Enquiry,
-  options: readonly SeatOption[],
-): SeatOption[] {
-  const freeOptions = options.filter(
-    ({ seat, conflict, recentHolder }) =>
-      !conflict &&
-      !(recentHolder && getStudentSummary(view, today, recentHolder.studentId)?.lateDays) &&
-      !isLentToOther(view, today, seat.id, enquiry),
-  );
-  return [
-    ...freeOptions.filter(({ recentHolder }) => !recentHolder),
-    ...freeOptions.filter(({ recentHolder }) => recentHolder),
-  ];
+  { id, shiftIds }: Enquiry,
+  freeSeats: readonly Seat[],
+): Generator<SeatOffer, void> {
+  const shifts = view.listRecords('shifts');
+  const trialsBySeatId = listTrialsBySeat(view, today);
+  const request = { shiftIds, studentId: '', startDate: today, endDate: today };
+  const laterOffers: SeatOffer[] = [];
+  for (const seat of freeSeats) {
+    const isLent = trialsBySeatId
+      .get(seat.id)
+      ?.some((other) => other.id !== id && hasShiftIdOverlap(shifts, other.shiftIds, shiftIds));
+    if (isLent) continue;
+    const { recentHolder } = getSeatOption(view, today, seat, request);
+    if (!recentHolder) yield { seat, recentEndDate: null };
+    else if (!getStudentSummary(view, today, recentHolder.studentId)?.lateDays)
+      laterOffers.push({ seat, recentEndDate: recentHolder.endDate });
+  }
+  yield* laterOffers;
 }
 
 /** The seats that can be lent to `enquiry` for `dayCount` days from today. */
@@ -61,65 +98,57 @@ export function listTrialSeats(
   today: LocalDate,
   { enquiry, dayCount }: { enquiry: Enquiry; dayCount: number },
 ): Seat[] {
-  const period = { startDate: today, endDate: addDaysToDate(today, dayCount - 1) };
-  const options = listSeatOptions(view, today, enquiry.shiftIds, period);
-  return listFreeOptions(view, today, enquiry, options).map(({ seat }) => seat);
+  const { freeSeats } = scanSeats(view, today, enquiry, dayCount);
+  return Array.from(iterateOffers(view, today, enquiry, freeSeats), ({ seat }) => seat);
 }
 
-/** The first day after a seat's last booking that overlaps the offer period. */
-function findOpeningDate(view: LibraryView, today: LocalDate, options: readonly SeatOption[]) {
-  const endDates = options.flatMap(({ conflict }) => {
-    if (!conflict) return [];
-    const latestMembership = getStudentSummary(view, today, conflict.studentId)?.latestMembership;
-    const isRenewed = latestMembership && latestMembership.endDate > conflict.endDate;
-    return isRenewed ? [] : conflict.endDate;
-  });
-  const [firstEndDate] = endDates.sort(compareText);
-  return firstEndDate ? addDaysToDate(firstEndDate, 1) : null;
+export interface SeatMatch {
+  /** From 1, among those who wait for the same shifts. */
+  position: number;
+  offer?: SeatOffer;
+  /** For the first in a line who has no offer: when a seat comes free unless its student renews. */
+  openingDate?: LocalDate;
 }
 
-export interface SeatMatches {
-  offersByEnquiryId: ReadonlyMap<string, SeatOffer>;
-  /** The first date on which a seat comes free unless its student renews. */
-  openingDatesByLine: ReadonlyMap<string, LocalDate | null>;
+interface Line {
+  length: number;
+  offers: Iterator<SeatOffer, void>;
+  openingDate: LocalDate | undefined;
 }
 
-/** Offers each free shift of a seat to one of `waitingEnquiries`, which are in order of asking. */
-export function matchSeats(
-  view: LibraryView,
-  today: LocalDate,
-  waitingEnquiries: readonly Enquiry[],
-): SeatMatches {
+/**
+ * Returns a function to call for each waiting enquiry, in order of asking. It offers each free
+ * shift of a seat once.
+ */
+export function createSeatMatcher(view: LibraryView, today: LocalDate) {
   const shifts = view.listRecords('shifts');
-  const period = { startDate: today, endDate: addDaysToDate(today, OFFER_DAY_COUNT - 1) };
-  const offersByEnquiryId = new Map<string, SeatOffer>();
-  const openingDatesByLine = new Map<string, LocalDate | null>();
-  const remainingOptionsByLine = new Map<string, SeatOption[]>();
-  const offereesBySeatId = new Map<string, Enquiry[]>();
+  const linesByKey = new Map<string, Line>();
+  const offeredShiftsBySeatId = new Map<string, string[][]>();
 
-  function getRemainingOptions(enquiry: Enquiry): SeatOption[] {
-    const lineKey = getLineKey(enquiry);
-    const knownOptions = remainingOptionsByLine.get(lineKey);
-    if (knownOptions) return knownOptions;
-    const options = listSeatOptions(view, today, enquiry.shiftIds, period);
-    const freeOptions = listFreeOptions(view, today, enquiry, options);
-    remainingOptionsByLine.set(lineKey, freeOptions);
-    openingDatesByLine.set(lineKey, findOpeningDate(view, today, options));
-    return freeOptions;
+  function createLine(enquiry: Enquiry): Line {
+    const { freeSeats, openingDate } = scanSeats(view, today, enquiry, OFFER_DAY_COUNT);
+    const line = { length: 0, offers: iterateOffers(view, today, enquiry, freeSeats), openingDate };
+    linesByKey.set(getLineKey(enquiry), line);
+    return line;
   }
 
-  for (const enquiry of waitingEnquiries) {
-    const options = getRemainingOptions(enquiry);
-    // An option that is skipped here is taken for the rest of the line too.
-    for (let option = options.shift(); option; option = options.shift()) {
-      const { seat, recentHolder } = option;
-      const offerees = offereesBySeatId.get(seat.id) ?? [];
-      if (offerees.some(({ shiftIds }) => hasShiftIdOverlap(shifts, shiftIds, enquiry.shiftIds)))
-        continue;
-      offereesBySeatId.set(seat.id, [...offerees, enquiry]);
-      offersByEnquiryId.set(enquiry.id, { seat, recentEndDate: recentHolder?.endDate ?? null });
-      break;
+  function takeOffer({ offers }: Line, { shiftIds }: Enquiry): SeatOffer | undefined {
+    for (let offer = offers.next().value; offer; offer = offers.next().value) {
+      const offeredShifts = offeredShiftsBySeatId.get(offer.seat.id) ?? [];
+      if (offeredShifts.some((otherIds) => hasShiftIdOverlap(shifts, otherIds, shiftIds))) continue;
+      offeredShiftsBySeatId.set(offer.seat.id, [...offeredShifts, shiftIds]);
+      return offer;
     }
+    return undefined;
   }
-  return { offersByEnquiryId, openingDatesByLine };
+
+  return function matchSeat(enquiry: Enquiry): SeatMatch {
+    const line = linesByKey.get(getLineKey(enquiry)) ?? createLine(enquiry);
+    line.length += 1;
+    const offer = takeOffer(line, enquiry);
+    if (offer) return { position: line.length, offer };
+    const { openingDate } = line;
+    line.openingDate = undefined;
+    return { position: line.length, openingDate };
+  };
 }

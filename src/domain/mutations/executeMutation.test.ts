@@ -34,6 +34,12 @@ const TYPES_BY_PERMISSION = {
     'markStudentLeft',
     'deleteStudent',
     'eraseStudent',
+    'addEnquiry',
+    'editEnquiry',
+    'setEnquiryTrial',
+    'closeEnquiry',
+    'reopenEnquiry',
+    'deleteEnquiry',
     'recordReminder',
   ],
   fees: [

@@ -85,6 +85,15 @@ function buildSeatOption(
   return { seat, searchKey: getSeatSearchKey(seat), conflict, recentHolder, laterBooking };
 }
 
+export function getSeatOption(
+  view: LibraryView,
+  today: LocalDate,
+  seat: Seat,
+  request: SeatRequest,
+) {
+  return buildSeatOption(view, seat, request, getEarliestRecentDate(view.library, today));
+}
+
 export function getSeatAvailability(
   view: LibraryView,
   today: LocalDate,

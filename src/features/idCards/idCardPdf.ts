@@ -13,7 +13,7 @@ import { printFonts } from '../../theme/printFonts';
 
 export const CARDS_PER_PAGE = 8;
 
-/** A name above this length takes the smaller size, so that two lines hold it. */
+/** A name above this length takes the smaller size, and up to three lines. */
 const LONG_NAME_LENGTH = 22;
 
 const colors = palettes.light;
@@ -37,7 +37,7 @@ div.photo { display: flex; align-items: center; justify-content: center; border:
 .facts { display: flex; flex: 1; flex-direction: column; min-width: 0; height: 27mm; }
 .name, .shift dd { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow-wrap: anywhere; }
 .name { flex: none; font: bold 11.5pt/1.4 ${printFonts.display}; }
-.name.long { font-size: 8.5pt; }
+.name.long { font-size: 7.5pt; -webkit-line-clamp: 3; }
 dl { display: flex; gap: 4mm; margin-top: auto; }
 dt, .mobile { color: ${colors.textSecondary}; }
 dt { font-size: 6.5pt; }

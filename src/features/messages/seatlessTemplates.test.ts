@@ -14,7 +14,9 @@ async function listMessages({ isUnreserved }: { isUnreserved: boolean }) {
     ...(isUnreserved && { seatId: null }),
   });
   const choices = getMessageChoices(library.view, library.today, { studentId, canSeeDues: true });
-  return listSeatlessTemplates(choices, 'en').map((template) => fillMessage(template, choices.values));
+  return listSeatlessTemplates(choices, 'en').map((template) =>
+    fillMessage(template, choices.values),
+  );
 }
 
 test('an unreserved student gets a reminder and a welcome that name no seat', async () => {

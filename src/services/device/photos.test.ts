@@ -155,5 +155,7 @@ test('a written photo can be read back', async () => {
 });
 
 test('a photo cannot be written outside the photo directory', async () => {
-  await expect(photos.writePhoto('photos/../queue.jpg', Uint8Array.of(1))).rejects.toThrow(RangeError);
+  await expect(photos.writePhoto('photos/../queue.jpg', Uint8Array.of(1))).rejects.toThrow(
+    RangeError,
+  );
 });

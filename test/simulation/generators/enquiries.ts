@@ -5,7 +5,11 @@ import type { UserContext, WeightedGenerator } from './userContext';
 /** The numbers overlap those of admissions, which then close the enquiries. */
 function generateEnquiry({ random }: UserContext): Mutation {
   const mobile = String(9_000_000_000 + random.nextInteger(15, 35));
-  return buildEnquiry({ id: random.generateId(), name: `Visitor ${random.nextInteger(0, 999_999)}`, mobile });
+  return buildEnquiry({
+    id: random.generateId(),
+    name: `Visitor ${random.nextInteger(0, 999_999)}`,
+    mobile,
+  });
 }
 
 function generateEnquiryChange({ random, view, today }: UserContext) {

@@ -35,10 +35,11 @@ test('Deposits held, and one student’s held money', async ({ page, library, ca
   await captureScreen(page, 'held-list');
 
   await pressButton(page, /Priya Sharma/);
-  await captureScreen(page, 'held-student');
   await pressButton(page, 'Settle');
   await captureScreen(page, 'held-settle');
-  await closeSheet(page);
+  await pressButton(page, 'Apply ₹200 to dues');
+  await expect(page.getByText('−₹200 · From deposit')).toBeVisible();
+  await captureScreen(page, 'held-student', { includeNarrow: true });
   await pressButton(page, 'Take money');
   await captureScreen(page, 'held-take');
   await closeSheet(page);
@@ -55,7 +56,7 @@ test('a search, a named charge and a split payment', async ({ page, library, cap
   await page.getByRole('tab', { name: 'Fees' }).click();
   await page.getByPlaceholder('Name, mobile or receipt no.').fill('ravi');
   await expect(page.getByTestId('matching-students')).toBeVisible();
-  await captureScreen(page, 'fees-search');
+  await captureScreen(page, 'fees-search', { includeNarrow: true });
 
   await page.getByTestId('invoice-card').getByText('Ravi Kumar').click();
   await captureScreen(page, 'fees-menu');
@@ -66,14 +67,14 @@ test('a search, a named charge and a split payment', async ({ page, library, cap
   await page.getByRole('switch', { name: 'Keep ₹300 as an advance' }).click();
   await page.getByRole('radio', { name: 'Cash + UPI' }).click();
   await page.getByRole('textbox', { name: 'Cash part' }).fill('100');
-  await captureScreen(page, 'fees-collect-split');
+  await captureScreen(page, 'fees-collect-split', { includeNarrow: true });
   await pressButton(page, 'Record ₹100 cash + ₹400 UPI');
 
   await pressButton(page, /^Edit, Ravina/);
   await pressButton(page, 'Add a charge');
   await page.getByRole('textbox', { name: 'Charge for' }).fill('Access card');
   await page.getByRole('textbox', { name: 'Amount' }).fill('50');
-  await captureScreen(page, 'fees-edit-charge');
+  await captureScreen(page, 'fees-edit-charge', { includeNarrow: true });
 });
 
 test('refused money that can be kept as an advance', async ({ page, library, captureScreen }) => {

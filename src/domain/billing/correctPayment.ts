@@ -45,8 +45,13 @@ export const correctPayment = defineMutation({
     if (sumAmounts(entries) !== expectedAmountPaise) return rejectWith({ code: 'alreadyVoided' });
 
     const amountPaise = act.amountPaise + (act.advanceUsedPaise ?? 0);
+    // An imported payment is in nobody's drawer, so raising it would hide cash that was taken.
+    const isRaised = amountPaise > expectedAmountPaise;
+    if (original.isImported && isRaised && mutationContext.member.role !== 'owner') {
+      return rejectWith({ code: 'permissionDenied', requirement: 'owner' });
+    }
     // A manager can keep an old day, but cannot add money to it.
-    const isDateChecked = paidOn !== original.paidOn || amountPaise > expectedAmountPaise;
+    const isDateChecked = paidOn !== original.paidOn || isRaised;
     const { invoices } = voided;
     for (const allocation of allocations) {
       const { invoiceId } = allocation;

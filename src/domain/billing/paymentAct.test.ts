@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { prepareCorrection, prepareVoid } from '../../../test/support/billingActions';
 import { buildAdvance, withPayment } from '../../../test/support/heldMoneyMutations';
-import { createLibraryFixture, type LibraryFixture } from '../../../test/support/libraryFixture';
+import {
+  buildManager,
+  createLibraryFixture,
+  type LibraryFixture,
+} from '../../../test/support/libraryFixture';
 import {
   ALL_DATES,
   buildCollection,
@@ -151,4 +155,28 @@ test.each([
   ['800', null],
 ])('a cash part of "%s" in 800 resolves to %j', (cashText, expectedTender) => {
   expect(resolveTender({ mode: 'split', cashText }, 800_00)).toEqual(expectedTender);
+});
+
+describe('an imported payment of 500', () => {
+  let paymentId: string;
+
+  beforeEach(async () => {
+    const { input } = library.buildAdmission({ paidPaise: 500_00 });
+    const dates = { issuedOn: library.today, seatAssignedOn: null, leftAt: null };
+    await library.acceptMutation({ type: 'importStudent', input: { ...input, ...dates } });
+    paymentId = input.payment.id;
+  });
+
+  test('moves no cash', () => {
+    expect(getDrawerByMode()).toEqual({});
+  });
+
+  test('cannot be raised by a manager', async () => {
+    const correction = prepareCorrection(library, paymentId, { amountPaise: 800_00 });
+
+    expect(await library.getRejection(correction, { member: buildManager(['fees']) })).toEqual({
+      code: 'permissionDenied',
+      requirement: 'owner',
+    });
+  });
 });

@@ -7,6 +7,7 @@ import { Button, PendingSyncBadge, Text } from '../../components';
 import {
   formatRupees,
   getGroupTender,
+  getHeldPaise,
   getPaymentGroup,
   isPendingSync,
   joinDetails,
@@ -22,11 +23,13 @@ import {
   t,
 } from '../../i18n';
 import { spacing } from '../../theme';
+import { describeInvoice } from './describeInvoice';
+import { openPaymentReceipt } from './invoiceNavigation';
 
 interface InvoicePaymentRowProps {
   payment: Payment;
-  /** Omitted on an invoice, whose own receipt lists the entry. */
-  onOpenProof?: () => void;
+  /** Among held money, the sign follows the held balance, and the row names its invoice. */
+  list: 'invoice' | 'heldMoney';
   onCorrect: () => void;
   onVoid: () => void;
 }
@@ -41,7 +44,12 @@ export function InvoicePaymentRow({
   const group = useLibraryQuery(getPaymentGroup, payment.id);
   const { voidReason, voided, correctedBy } = payment;
   const isVoided = voidReason !== null;
-  const entry = joinDetails([formatPaymentAmount(payment), formatPaymentMode(payment)]);
+  const isHeldList = list === 'heldMoney';
+  const amountText = isHeldList
+    ? formatRupees(getHeldPaise({ ...payment, voidReason: null }))
+    : formatPaymentAmount(payment);
+  const invoice = group?.parts.find((part) => part.invoice.id === payment.invoiceId)?.invoice;
+  const entry = joinDetails([amountText, formatPaymentMode(payment)]);
   const date = formatDate(payment.paidOn, today);
   const details = joinDetails([
     date,
@@ -63,6 +71,9 @@ export function InvoicePaymentRow({
           {entry}
         </Text>
         <Text variant="secondary">{details}</Text>
+        {isHeldList && invoice && (
+          <Text variant="secondary">{describeInvoice(invoice, today)}</Text>
+        )}
         {payment.note !== '' && <Text variant="secondary">{payment.note}</Text>}
         {isVoided && (
           <Text variant="secondary" tone="error">
@@ -81,14 +92,14 @@ export function InvoicePaymentRow({
       </View>
       {!isVoided && (
         <View style={styles.actions}>
-          {onOpenProof && (
+          {isHeldList && (
             <Button
               compact
               variant="text"
               icon={ReceiptIndianRupee}
               label={t('common:receipt')}
               aria-label={t('fees:proof.actionLabel', { entry, date })}
-              onPress={onOpenProof}
+              onPress={() => openPaymentReceipt(payment.id)}
             />
           )}
           {payment.kind === 'payment' && group && getGroupTender(group) && (

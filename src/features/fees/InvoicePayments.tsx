@@ -33,6 +33,7 @@ export function InvoicePayments({ summary, hasUnsavedEdit, onRefund }: InvoicePa
           <InvoicePaymentRow
             key={payment.id}
             payment={payment}
+            list="invoice"
             onCorrect={() => setCorrectedPaymentId(payment.id)}
             onVoid={() => setVoidedPaymentId(payment.id)}
           />

@@ -203,13 +203,17 @@ function listGroupDestinations(group: PaymentGroup): ReceiptLine[] {
   ].map(({ label, amountPaise }) => createAmountLine(label, amountPaise));
 }
 
+function getProofOutcomeLabel(payment: Payment): string {
+  if (isVoided(payment)) return t('fees:voided');
+  if (payment.kind === 'payment') return t('fees:paymentReceipt.received');
+  return t(payment.mode === 'advance' ? 'fees:held.keptAsAdvance' : 'fees:paymentReceipt.returned');
+}
+
 /** The proof of one act of paying: its whole amount, where it went and how it was paid. */
 export function buildPaymentReceipt(library: Library, group: PaymentGroup): Receipt {
   const { student, payment, parts, amountPaise } = group;
   const invoices = parts.map(({ invoice }) => invoice);
   const isGroupVoided = isVoided(payment);
-  const outcomeKey =
-    payment.kind === 'payment' ? 'fees:paymentReceipt.received' : 'fees:paymentReceipt.returned';
   return runInLanguage(library.studentLanguage, () => ({
     library,
     student,
@@ -227,7 +231,7 @@ export function buildPaymentReceipt(library: Library, group: PaymentGroup): Rece
       formatPayment({ ...payment, ...source, id: source.mode, heldAs: undefined }),
     ),
     paidText: formatRupees(isGroupVoided ? 0 : amountPaise),
-    outcome: createAmountLine(t(isGroupVoided ? 'fees:voided' : outcomeKey), amountPaise),
+    outcome: createAmountLine(getProofOutcomeLabel(payment), amountPaise),
     balance:
       invoices.length > 0
         ? createAmountLine(t('fees:paymentReceipt.due'), sumInvoiceDues(invoices))

@@ -18,23 +18,23 @@ import {
 import {
   formatRupees,
   getHeldOverview,
+  HELD_KINDS,
   joinDetails,
   searchHolders,
   sumHeldBalances,
   type Holder,
 } from '../../domain';
 import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
-import { listHeldPhrases, t } from '../../i18n';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { openHeldMoney } from './heldMoneyNavigation';
 import { HeldTotals } from './HeldTotals';
 
 function HolderRow({ student, balances }: Holder) {
   const canOpen = useAccess('fees');
-  const phrases = listHeldPhrases({
-    depositPaise: balances.deposit,
-    advancePaise: balances.advance,
-  });
+  const phrases = HELD_KINDS.filter((kind) => balances[kind] > 0).map((kind) =>
+    t(`heldMoney:balance.${kind}`, { amount: formatRupees(balances[kind]) }),
+  );
   return (
     <StudentListRow
       student={student}

@@ -17,7 +17,6 @@ import { useLibraryQuery } from '../../hooks/useLibrary';
 import { getStudentName, t } from '../../i18n';
 import { CorrectPaymentSheet } from '../fees/CorrectPaymentSheet';
 import { InvoicePaymentRow } from '../fees/InvoicePaymentRow';
-import { openPaymentReceipt } from '../fees/invoiceNavigation';
 import { VoidSheet } from '../fees/VoidSheet';
 import { HeldTotals } from './HeldTotals';
 import { SettleHeldMoneyForm } from './SettleHeldMoneyForm';
@@ -79,7 +78,7 @@ export function HeldMoneyScreen({ studentId }: { studentId: string }) {
               <InvoicePaymentRow
                 key={payment.id}
                 payment={payment}
-                onOpenProof={() => openPaymentReceipt(payment.id)}
+                list="heldMoney"
                 onCorrect={() => setCorrectedPaymentId(payment.id)}
                 onVoid={() => setVoidedPaymentId(payment.id)}
               />

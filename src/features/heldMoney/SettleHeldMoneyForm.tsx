@@ -86,7 +86,7 @@ export function SettleHeldMoneyForm({ openedAccount, onSaved }: SettleHeldMoneyF
     <SheetContent
       title={getStudentName(student)}
       subtitle={joinDetails([
-        t(`heldMoney:settle.held.${kind}`, { amount: formatRupees(heldBalances[kind]) }),
+        t(`heldMoney:balance.${kind}`, { amount: formatRupees(heldBalances[kind]) }),
         duePaise > 0 && t('fees:history.amountDue', { amount: formatRupees(duePaise) }),
       ])}
       leading={<StudentAvatar student={student} />}

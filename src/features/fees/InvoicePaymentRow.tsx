@@ -34,12 +34,7 @@ interface InvoicePaymentRowProps {
   onVoid: () => void;
 }
 
-export function InvoicePaymentRow({
-  payment,
-  onOpenProof,
-  onCorrect,
-  onVoid,
-}: InvoicePaymentRowProps) {
+export function InvoicePaymentRow({ payment, list, onCorrect, onVoid }: InvoicePaymentRowProps) {
   const { library, today } = useLibrary();
   const group = useLibraryQuery(getPaymentGroup, payment.id);
   const { voidReason, voided, correctedBy } = payment;

@@ -22,13 +22,39 @@ interface TenderFieldsProps {
   isSubmitted?: boolean;
 }
 
-/** The payment mode, the cash part of Cash + UPI, and the QR code for what is paid by UPI. */
-export function TenderFields(props: TenderFieldsProps) {
-  const { amountPaise, value, onChange, studentName, isSubmitted = false } = props;
+function ModeChips({ value, onChange }: Pick<TenderFieldsProps, 'value' | 'onChange'>) {
   const [isExpanded, setIsExpanded] = useState(() =>
     RARE_MODES.some((mode) => mode === value.mode),
   );
   const modes = isExpanded ? [...COMMON_MODES, ...RARE_MODES] : COMMON_MODES;
+  return (
+    <View role="radiogroup" aria-label={t('fees:paymentMode')} style={styles.modes}>
+      <ChipRow>
+        {modes.map((mode) => (
+          <Chip
+            key={mode}
+            role="radio"
+            label={mode === 'split' ? t('fees:tender.split') : getPaymentModeLabel(mode)}
+            isSelected={mode === value.mode}
+            onPress={() => onChange({ ...value, mode })}
+          />
+        ))}
+        {!isExpanded && (
+          <Chip
+            label={t('fees:tender.more')}
+            aria-label={t('fees:tender.moreLabel')}
+            trailingIcon={ChevronDown}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </ChipRow>
+    </View>
+  );
+}
+
+/** The payment mode, the cash part of Cash + UPI, and the QR code for what is paid by UPI. */
+export function TenderFields(props: TenderFieldsProps) {
+  const { amountPaise, value, onChange, studentName, isSubmitted = false } = props;
   const tender = resolveTender(value, amountPaise);
   const tenders = tender ? listTenders({ ...tender, amountPaise }) : [];
   const upiPaise = tenders.find(({ mode }) => mode === 'upi')?.amountPaise;
@@ -36,27 +62,7 @@ export function TenderFields(props: TenderFieldsProps) {
 
   return (
     <>
-      <View role="radiogroup" aria-label={t('fees:paymentMode')} style={styles.modes}>
-        <ChipRow>
-          {modes.map((mode) => (
-            <Chip
-              key={mode}
-              role="radio"
-              label={mode === 'split' ? t('fees:tender.split') : getPaymentModeLabel(mode)}
-              isSelected={mode === value.mode}
-              onPress={() => onChange({ ...value, mode })}
-            />
-          ))}
-          {!isExpanded && (
-            <Chip
-              label={t('fees:tender.more')}
-              aria-label={t('fees:tender.moreLabel')}
-              trailingIcon={ChevronDown}
-              onPress={() => setIsExpanded(true)}
-            />
-          )}
-        </ChipRow>
-      </View>
+      <ModeChips value={value} onChange={onChange} />
       {value.mode === 'split' && (
         <TextField
           label={t('fees:tender.cashPart')}

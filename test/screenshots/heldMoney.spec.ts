@@ -93,4 +93,12 @@ test('refused money that can be kept as an advance', async ({ page, library, cap
   await captureScreen(page, 'held-refused');
   await pressButton(page, 'Keep ₹800 as advance');
   await captureScreen(page, 'held-refused-sheet');
+
+  await page.goto('/review');
+  await pressButton(page, 'Keep ₹800 as advance');
+  await captureScreen(page, 'held-refused-owner');
+  await pressButton(page, 'Record ₹800');
+  await expect
+    .poll(() => library.listRecords('payments'))
+    .toContainEqual(expect.objectContaining({ heldAs: 'advance', amountPaise: 800_00 }));
 });

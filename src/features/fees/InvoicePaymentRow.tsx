@@ -46,6 +46,7 @@ export function InvoicePaymentRow({ payment, list, onCorrect, onVoid }: InvoiceP
   const invoice = group?.parts.find((part) => part.invoice.id === payment.invoiceId)?.invoice;
   const entry = joinDetails([amountText, formatPaymentMode(payment)]);
   const date = formatDate(payment.paidOn, today);
+  const note = payment.note || (payment.isImported && t('importExport:paymentNote'));
   const details = joinDetails([
     date,
     getStaffName(library, payment.recordedBy),
@@ -69,7 +70,7 @@ export function InvoicePaymentRow({ payment, list, onCorrect, onVoid }: InvoiceP
         {isHeldList && invoice && (
           <Text variant="secondary">{describeInvoice(invoice, today)}</Text>
         )}
-        {payment.note !== '' && <Text variant="secondary">{payment.note}</Text>}
+        {note ? <Text variant="secondary">{note}</Text> : null}
         {isVoided && (
           <Text variant="secondary" tone="error">
             {t('fees:voidedWithReason', { reason: formatVoidReason(voidReason) })}

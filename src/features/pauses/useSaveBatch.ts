@@ -4,6 +4,7 @@ import type { Mutation } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { useAccount } from '../../hooks/useSession';
+import { useWakeLock } from '../../hooks/useWakeLock';
 import { describeRejection, t } from '../../i18n';
 import type { EnqueueResult } from '../../sync';
 
@@ -16,6 +17,7 @@ export function useSaveBatch() {
   /** `null` unless a save is running. */
   const [queuedCount, setQueuedCount] = useState<number | null>(null);
   const [saveError, setSaveError] = useState<string | null>(null);
+  useWakeLock(queuedCount !== null);
 
   /** Resolves with the number of mutations that the queue took. */
   async function saveBatch(mutations: readonly Mutation[]): Promise<number> {

@@ -15,14 +15,18 @@ import { buildAdmission } from '../../support/mutationBuilders';
 import { generateCancellation } from './memberships';
 import type { UserContext, WeightedGenerator } from './userContext';
 
+/** Unique, and without the run of twelve digits that the queue masks as an Aadhaar number. */
+function generateText(random: UserContext['random']): string {
+  return random.generateId().replace(/\d{4}/g, '$&x');
+}
+
 /** Few seats and few mobile numbers, so that the phones often conflict. */
 export function generateAdmission({ random, view, member, today }: UserContext): Mutation {
   const plan = random.pickItem(view.listRecords('plans'));
   const pickShiftId = () => random.pickItem(view.listRecords('shifts')).id;
   const shiftIds = plan.type === 'shift' ? [...new Set([pickShiftId(), pickShiftId()])] : [];
   return buildAdmission({
-    // The queue would mask twelve digits in a row as an Aadhaar number.
-    name: `Student ${random.generateId().replaceAll('-', 'x').replace(/\d{4}/g, '$&x')}`,
+    name: `Student ${generateText(random)}`,
     mobile: String(9_000_000_000 + random.nextInteger(0, 25)),
     planId: plan.id,
     seatId: plan.isUnreserved ? null : random.pickItem(view.listRecords('seats')).id,
@@ -60,7 +64,7 @@ function generateStudentChange(context: UserContext) {
   if (!student) return undefined;
   const studentId = student.id;
   const { memberships, invoices } = getStudentRecords(view, studentId);
-  const changes = { address: random.generateId() };
+  const changes = { address: generateText(random) };
   return random.pickItem([
     {
       type: 'editStudent',

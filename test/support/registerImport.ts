@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { LibraryView, listStudentSummaries } from '../../src/domain';
+import {
+  findStudentLocker,
+  getHeldBalances,
+  getOptionalDetails,
+  LibraryView,
+  listStudentSummaries,
+} from '../../src/domain';
 import { createImportChoices } from '../../src/registers/planning/importChoices';
 import { previewImport } from '../../src/registers/previewImport';
+import { previewRegisterFile } from '../../src/registers/previewRegisterFile';
 import type { ReadingChoices } from '../../src/registers/reading/readRegister';
 import { readRegisterFile } from '../../src/registers/reading/readRegisterFile';
 import { getShiftNames } from '../../src/i18n';
@@ -17,6 +24,10 @@ export function buildRegisterFile(content: string[] | Uint8Array, fileName?: str
     byteCount: bytes.length,
     readBytes: async () => bytes,
   };
+}
+
+export function previewContent(content: string[] | Uint8Array, fileName?: string) {
+  return previewRegisterFile(buildRegisterFile(content, fileName), '2027-01-10');
 }
 
 /** A library with no seat, shift or plan. */
@@ -75,6 +86,12 @@ export function listStudentFacts({ view, today }: LibraryFixture) {
       isErased: student.isErased,
       altMobile: student.altMobile,
       address: student.address,
+      ...getOptionalDetails(student),
+      ...getHeldBalances(view.listStudentRecords('payments', student.id)),
+      isUnreserved: currentMembership?.seatId === null,
+      agreedPricePaise: student.agreedPrice?.pricePaise,
+      lockerLabel: findStudentLocker(view, student.id)?.label,
+      lockerPricePaise: findStudentLocker(view, student.id)?.pricePaise,
     }))
     .sort((first, second) => (JSON.stringify(first) < JSON.stringify(second) ? -1 : 1));
 }

@@ -106,6 +106,7 @@ describe('permissions', () => {
     expect(ALL_TYPES.filter((type) => !managerTypes.includes(type))).toEqual([
       'confirmHandover',
       'addClosureDays',
+      'importRenewal',
       'importStudent',
       'recordRejectedPayment',
       'reopenRejectedPayment',

@@ -71,15 +71,14 @@ test('a column with an unknown heading is mapped by hand', async () => {
   expect(await screen.findByRole('button', { name: 'Import 1 student' })).toBeOnTheScreen();
 });
 
-test('dates in both orders wait for the user’s choice', async () => {
+test('an answer to a question changes what is imported', async () => {
   const app = await renderApp('/import', { library: await seedTestLibrary() });
-  await chooseRegister(app, [HEADER, KAVYA, DEV.replace('20/12/2026', '12/20/2026')]);
-  await screen.findByText(/row 3 has the month first/);
+  await chooseRegister(app, [HEADER, KAVYA, DEV.replace(/800$/, '1000')]);
+  await screen.findByText('1 row has paid more than its fee. What is the rest?');
 
-  await pressControl(/^Dates/);
-  await pressControl(/^Day first/, 'radio');
+  await pressControl('An advance', 'radio');
 
-  expect(await screen.findByRole('tab', { name: 'To fix 1' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Import 2 students' })).toBeOnTheScreen();
 });
 
 test('a manager can export, and is not offered the import', async () => {

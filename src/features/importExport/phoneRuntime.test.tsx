@@ -1,9 +1,8 @@
 import { unzipSync } from 'fflate';
 
 import { buildMember, createLibraryFixture } from '../../../test/support/libraryFixture';
-import { buildRegisterFile, importRegister } from '../../../test/support/registerImport';
+import { importRegister, previewContent } from '../../../test/support/registerImport';
 import { buildLibraryWorkbook } from '../../registers/exporting/workbook';
-import { previewRegisterFile } from '../../registers/reading/previewRegisterFile';
 
 jest.mock('stream', () => {
   throw new Error('React Native has no stream module');
@@ -38,7 +37,7 @@ test('CSV is read, and a large workbook is written and read, without browser or 
   await importRegister(library, ['Name,Mobile,Seat,Status', ...lines]);
 
   const bytes = await buildLibraryWorkbook(library.view, library.today, buildMember());
-  const { rows, errors } = await previewRegisterFile(buildRegisterFile(bytes));
+  const { rows, errors } = await previewContent(bytes);
 
   expect(unzipSync(bytes)['xl/worksheets/sheet1.xml'].length).toBeGreaterThan(
     WORKER_THRESHOLD_BYTE_COUNT,
@@ -48,9 +47,7 @@ test('CSV is read, and a large workbook is written and read, without browser or 
 });
 
 test('the phone’s text decoder refuses text that is not UTF-8', async () => {
-  const { errors } = await previewRegisterFile(
-    buildRegisterFile(new Uint8Array([0x52, 0xe9, 0x2c]), 'a.csv'),
-  );
+  const { errors } = await previewContent(new Uint8Array([0x52, 0xe9, 0x2c]), 'a.csv');
 
   expect(errors[0].reason).toContain('not saved as UTF-8');
 });

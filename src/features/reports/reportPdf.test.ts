@@ -141,7 +141,10 @@ describe('PDF', () => {
   test('2,000 rows are all written, with progress', async () => {
     const { library } = await createLibraryWithStudent();
     const onProgress = jest.fn();
+    let nowMs = 0;
+    const clock = jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 1));
     const { html } = await createPdf(library, { rowCount: 2000, onProgress });
+    clock.mockRestore();
     expect(html.match(/>Asha</g)).toHaveLength(2000);
     expect(onProgress).toHaveBeenCalledWith(1000, 2000);
   });

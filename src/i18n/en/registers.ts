@@ -104,7 +104,7 @@ export const registers = {
   'problem.mixedDateOrder':
     '“{{text}}” has its day and month the other way round from “{{otherText}}” ({{row}}).',
   'problem.noShiftPrice': 'The fee is missing, and {{planName}} has no price for this shift.',
-  'problem.rejected': '{{reason}} See {{row}}.',
+  'problem.rejected': '{{reason}} ({{row}})',
   'problem.missingName': 'The name is missing.',
   'problem.missingMobile': 'The mobile is missing.',
   'problem.missingFee': 'The fee is missing.',

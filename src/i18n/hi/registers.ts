@@ -98,7 +98,7 @@ export const registers: Translation<'registers'> = {
   'problem.duplicateMobile': '{{row}} ({{name}}) में भी यही मोबाइल है।',
   'problem.mixedDateOrder': '“{{text}}” में दिन और महीना “{{otherText}}” ({{row}}) से उलटे क्रम में हैं।',
   'problem.noShiftPrice': 'फ़ीस नहीं लिखी है, और {{planName}} में इस शिफ़्ट की कीमत नहीं है।',
-  'problem.rejected': '{{reason}} {{row}} देखें।',
+  'problem.rejected': '{{reason}} ({{row}})',
   'problem.missingName': 'नाम नहीं लिखा है।',
   'problem.missingMobile': 'मोबाइल नहीं लिखा है।',
   'problem.missingFee': 'फ़ीस नहीं लिखी है।',

@@ -23,7 +23,10 @@ import {
   importRegister,
   listStudentFacts,
   planRegister,
+  previewRegister,
 } from '../../../test/support/registerImport';
+import { LANGUAGES } from '../../domain';
+import { setLanguage } from '../../i18n';
 import { buildLibraryWorkbook, buildSampleWorkbook } from './workbook';
 
 function exportLibrary(library, member = buildMember()) {
@@ -111,6 +114,37 @@ test('the students sheet gives an empty library the same students, statuses, sea
 
   expect(listStudentFacts(copy)).toHaveLength(7);
   expect(listStudentFacts(copy)).toEqual(listStudentFacts(library));
+});
+
+test.each(LANGUAGES)(
+  'an export in %s carries details, held money, lockers, shifts and prices',
+  async (language) => {
+    const library = await createLibraryWithHistory();
+    await importRegister(library, [
+      'Name,Mobile,Seat,Shift,From,To,Fee,Paid,Deposit,Advance held,Locker,Locker fee,Father,Exam,Aadhaar,Note',
+      'Tanu,9000060011,S4,Morning + Evening,2027-01-01,2027-01-30,900,400,300,50,L1,100,Om,SSC,234567890123,Late',
+      'Omar,9000060012,No seat,Evening,2027-01-01,2027-01-30,350,350',
+    ]);
+    setLanguage(language);
+    const bytes = await exportLibrary(library).finally(() => setLanguage('en'));
+    const copy = createEmptyLibrary();
+
+    const { questions } = await previewRegister(copy, bytes);
+    await importRegister(copy, bytes);
+
+    expect(questions).toEqual([]);
+    expect(listStudentFacts(copy)).toHaveLength(9);
+    expect(listStudentFacts(copy)).toEqual(listStudentFacts(library));
+  },
+);
+
+test('an Aadhaar number in any note is masked', async () => {
+  const library = await createLibraryFixture();
+  await library.acceptMutation(buildExpense({ note: 'Cleaner 2345 6789 0123' }));
+
+  expect((await readExportedSheets(library)).Expenses).toMatchObject([
+    { Note: 'Cleaner XXXX XXXX 0123' },
+  ]);
 });
 
 test('the round trip holds after any history', async () => {

@@ -1,5 +1,6 @@
 import {
   calculateEndDate,
+  ERASED_STUDENT_NAME,
   getEarlierDate,
   getOptionalDetails,
   getPlanPricePaise,
@@ -155,7 +156,8 @@ export function buildImportMutation(
   enrolment: Enrolment,
   { today, generateId }: RowContext,
 ): Mutation<'importStudent'> {
-  const { name, mobile, altMobile, address } = row;
+  const { mobile, altMobile, address } = row;
+  const name = row.status === 'erased' && mobile === '' ? ERASED_STUDENT_NAME : row.name;
   const { membership } = enrolment;
   const details = omitEmptyDetails(getOptionalDetails(row));
   const leftAt = row.leftOn ?? getEarlierDate(membership.endDate, today);

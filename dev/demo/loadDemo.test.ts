@@ -36,6 +36,13 @@ describe.each([
     expect(new Set(statuses)).toEqual(new Set(['active', 'expiring', 'expired', 'left']));
   });
 
+  test("leaves the cashier's void and short closing for the owner to review", () => {
+    const openItems = listRecords('reviewItems').filter(({ reviewedOn }) => !reviewedOn);
+    const kinds = openItems.flatMap(({ findings }) => findings.map(({ kind }) => kind));
+
+    expect(kinds).toEqual(expect.arrayContaining(['void', 'shortClosing']));
+  });
+
   test('has payments today by two staff members', () => {
     const payments = listRecords('payments').filter((payment) => payment.paidOn === today);
 

@@ -9,6 +9,7 @@ import { scheduleEnquiries } from './enquiries';
 import { seedHall } from './hall';
 import { schedulePauses } from './pauses';
 import { scheduleHeldMoney } from './heldMoney';
+import { seedReview } from './review';
 import {
   listSeatLabels,
   scheduleMonthlyExpenses,
@@ -78,10 +79,14 @@ function scheduleNotableCases(library: DemoLibrary, plan: Plan, staff: Staff): v
 
   const { payment } = admitStudent('Tarun Negi', 'S61', 6, { mode: 'cash', user: cashier });
   if (payment) {
-    library.scheduleMutation(addDaysToDate(today, -5), {
-      type: 'voidPayment',
-      input: { paymentId: payment.id, reason: 'Entered for the wrong student' },
-    });
+    library.scheduleMutation(
+      addDaysToDate(today, -5),
+      {
+        type: 'voidPayment',
+        input: { paymentId: payment.id, reason: 'Entered for the wrong student' },
+      },
+      cashier,
+    );
   }
 
   const refunded = admitStudent('Nidhi Kapoor', 'S62', 14, { mode: 'upi' });
@@ -176,5 +181,6 @@ export async function seedNorthHall(server: ServerContext, staff: Staff): Promis
   await library.sendHistory();
   await seedHall(server, library, staff.manager);
   await seedCash(server, library, staff);
+  await seedReview(server, library, staff.owner);
   return library.libraryId;
 }

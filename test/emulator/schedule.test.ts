@@ -9,7 +9,7 @@ let finishDeletions;
 
 beforeAll(() => {
   // The module initialises the Admin SDK, which must see the emulators' variables first.
-  ({ finishDeletions } = require('../../functions/src'));
+  ({ finishDeletions } = jest.requireActual('../../functions/src'));
 });
 
 afterAll(() => deleteApp(getApp()));

@@ -1,9 +1,10 @@
 import { canReadCollection } from '../collections';
 import { addDaysToDate, type LocalDate } from '../common/dates';
-import { sumCash } from '../finance/drawerMovements';
+import { sumCash, type DrawerMovement } from '../finance/drawerMovements';
 import type { DeletedExpense } from '../finance/records';
 import type { Member } from '../library/library';
 import type { LibraryView } from '../view/LibraryView';
+import { memoize } from '../view/memoize';
 import { getClosingIndex, listClosableMovements } from './closingIndex';
 import { getCoverageKey } from './coverage';
 import { listOpenDrawers, type OpenDrawer } from './drawer';
@@ -34,18 +35,25 @@ function isAwaitingConfirmation(view: LibraryView, closing: Closing): boolean {
   return handedOverPaise > 0 && confirmation === null && closedBy !== view.library.ownerId;
 }
 
+/** All movements of an entry are in one tier, since they belong to one student. */
+const indexEntries = memoize(
+  (movements: DrawerMovement[]) =>
+    new Map(groupMovements(movements).map((entry) => [entry.coverageKey, entry])),
+);
+
 function createDetailReader(view: LibraryView, today: LocalDate, member: Member) {
   // To a member who cannot read an entry, it would look as if it was never saved.
   const isComparable = CASH_COLLECTIONS.every((name) => canReadCollection(member, name));
   const { closingsByKey } = getClosingIndex(view);
-  const allEntries = groupMovements(listClosableMovements(view, today).flat());
-  const entriesByKey = new Map(allEntries.map((entry) => [entry.coverageKey, entry]));
+  const tiers = listClosableMovements(view, today).map((movements) => indexEntries(movements));
 
   return function getDetail(closing: Closing): ClosingDetail {
     const compared = closing.entries.map(({ key, cashPaise }): ChangedEntry => {
       const coverageKey = getCoverageKey(closing.closedBy, key);
       const isCoveredHere = closingsByKey.get(coverageKey) === closing;
-      const entry = isCoveredHere ? entriesByKey.get(coverageKey) : undefined;
+      const entry = isCoveredHere
+        ? tiers.find((tier) => tier.has(coverageKey))?.get(coverageKey)
+        : undefined;
       return {
         key,
         closedCashPaise: cashPaise,
@@ -70,6 +78,15 @@ export function listClosings(view: LibraryView, today: LocalDate, member: Member
   return getClosingIndex(view).closings.map(createDetailReader(view, today, member));
 }
 
+export function listDayClosings(
+  view: LibraryView,
+  today: LocalDate,
+  { date, member }: { date: LocalDate; member: Member },
+): ClosingDetail[] {
+  const closings = getClosingIndex(view).closings.filter((closing) => closing.date === date);
+  return closings.length > 0 ? closings.map(createDetailReader(view, today, member)) : [];
+}
+
 export function getClosingDetail(
   view: LibraryView,
   today: LocalDate,
@@ -85,7 +102,7 @@ export interface ClosingAlerts {
   unconfirmedClosings: Closing[];
 }
 
-/** A handover older than this stays in the list of closings, and leaves Home. */
+/** Anything older, such as the drawer of someone who has left, is only in the list of closings. */
 const ALERT_DAY_COUNT = 7;
 
 /** Empty until the archive has loaded, and in a library where nobody has ever closed. */
@@ -95,7 +112,9 @@ export function getClosingAlerts(view: LibraryView, today: LocalDate): ClosingAl
   }
   const firstDate = addDaysToDate(today, -ALERT_DAY_COUNT);
   return {
-    overdueDrawers: listOpenDrawers(view, today).filter(({ sinceDate }) => sinceDate < today),
+    overdueDrawers: listOpenDrawers(view, today).filter(
+      ({ sinceDate, lastDate }) => sinceDate < today && lastDate >= firstDate,
+    ),
     unconfirmedClosings: getClosingIndex(view).closings.filter(
       (closing) => closing.date >= firstDate && isAwaitingConfirmation(view, closing),
     ),

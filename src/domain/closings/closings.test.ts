@@ -135,6 +135,12 @@ describe('the expected cash', () => {
 });
 
 describe('a first closing', () => {
+  test("cannot pull earlier years into everyone's drawer", async () => {
+    expect(
+      await library.getRejection(buildClosing({ startDate: '2020-01-01' }), asCashier),
+    ).toEqual({ code: 'closingOutdated' });
+  });
+
   test("leaves out the entries from before the library's first closing", async () => {
     await library.admitStudent({ paidPaise: 800_00 }, asCashier);
     library.today = '2029-01-10';
@@ -312,17 +318,25 @@ describe('the owner', () => {
     await closeDrawer();
 
     expect(listOpenDrawers(library.view, library.today)).toEqual([
-      { userId: 'colleague', sinceDate: '2027-01-10', entryCount: 1, cashPaise: 800_00 },
+      {
+        userId: 'colleague',
+        sinceDate: '2027-01-10',
+        lastDate: '2027-01-10',
+        entryCount: 1,
+        cashPaise: 800_00,
+      },
     ]);
   });
 
-  test('is told of an open drawer from the next day on', async () => {
+  test('is told of an open drawer from the next day, until a week after its last entry', async () => {
     await closeDrawer();
     await library.admitStudent({ paidPaise: 800_00 }, asColleague);
     const countAlerts = (date: string) =>
       getClosingAlerts(library.view, date).overdueDrawers.length;
 
-    expect(['2027-01-10', '2027-01-11'].map(countAlerts)).toEqual([0, 1]);
+    expect(['2027-01-10', '2027-01-11', '2027-01-17', '2027-01-18'].map(countAlerts)).toEqual([
+      0, 1, 1, 0,
+    ]);
   });
 
   test('is told nothing in a library that has never closed', async () => {

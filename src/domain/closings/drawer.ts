@@ -106,8 +106,9 @@ export function createClosing(id: string, drawer: Drawer, count: CashCount): Mut
 
 export interface OpenDrawer {
   userId: string;
-  /** The date on which the oldest cash entry was recorded. */
+  /** The dates on which the oldest and the newest cash entry were recorded. */
   sinceDate: LocalDate;
+  lastDate: LocalDate;
   entryCount: number;
   /** Of the entries alone, without what the last closing kept. */
   cashPaise: number;
@@ -119,12 +120,15 @@ export function listOpenDrawers(view: LibraryView, today: LocalDate): OpenDrawer
   for (const { recordedBy, recordedAtMs, movements } of listUnclosedEntries(view, today)) {
     const hasCash = movements.some(({ mode, isVoided }) => mode === 'cash' && !isVoided);
     if (!hasCash || recordedBy === view.library.ownerId) continue;
+    const date = getEarlierDate(toLocalDate(recordedAtMs), today);
     const drawer = drawersByUserId.get(recordedBy) ?? {
       userId: recordedBy,
-      sinceDate: getEarlierDate(toLocalDate(recordedAtMs), today),
+      sinceDate: date,
+      lastDate: date,
       entryCount: 0,
       cashPaise: 0,
     };
+    drawer.lastDate = date;
     drawer.entryCount += 1;
     drawer.cashPaise += sumCash(movements);
     drawersByUserId.set(recordedBy, drawer);

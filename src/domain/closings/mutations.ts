@@ -49,7 +49,7 @@ const closeDay = defineMutation({
     }),
   async applyMutation(recordReader, input, { member, today, createdAtMs }) {
     const { id, previousClosingId, startDate } = input;
-    if (startDate > today) return rejectWith({ code: 'futureDate' });
+    const { closingStartDate } = recordReader.library;
     const [previous, successor] = await Promise.all([
       previousClosingId === null ? null : recordReader.getRecord('closings', previousClosingId),
       previousClosingId === null
@@ -58,10 +58,11 @@ const closeDay = defineMutation({
     ]);
     if (successor?.id === id) return rejectWith({ code: 'alreadyExists' });
     const continuesChain =
-      previousClosingId === null ||
-      (previous?.closedBy === member.userId &&
-        previous.startDate === startDate &&
-        calculateKeptCash(previous) === input.openingPaise);
+      previousClosingId === null
+        ? startDate === today || startDate === closingStartDate
+        : previous?.closedBy === member.userId &&
+          previous.startDate === startDate &&
+          calculateKeptCash(previous) === input.openingPaise;
     if (successor || !continuesChain) return rejectWith({ code: 'closingOutdated' });
 
     const change = createRecord('closings', {
@@ -77,7 +78,7 @@ const closeDay = defineMutation({
       amountPaise: input.countedPaise,
       previousAmountPaise: calculateExpectedCash(input),
     };
-    const isFirstInLibrary = recordReader.library.closingStartDate === undefined;
+    const isFirstInLibrary = closingStartDate === undefined;
     return acceptChanges(
       [change],
       details,

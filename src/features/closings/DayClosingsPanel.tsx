@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Panel, RowGroup } from '../../components';
-import { listClosings, type LocalDate } from '../../domain';
+import { listDayClosings, type LocalDate } from '../../domain';
 import { useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -9,13 +9,12 @@ import { ClosingRow } from './ClosingRow';
 
 /** Renders nothing when nobody closed on `date`. */
 export function DayClosingsPanel({ date }: { date: LocalDate }) {
-  const details = useLibraryQuery(listClosings, useMember());
-  const dayDetails = details.filter(({ closing }) => closing.date === date);
-  if (dayDetails.length === 0) return null;
+  const details = useLibraryQuery(listDayClosings, { date, member: useMember() });
+  if (details.length === 0) return null;
   return (
     <Panel label={t('closings:list.title')} style={styles.panel}>
       <RowGroup>
-        {dayDetails.map((detail) => (
+        {details.map((detail) => (
           <ClosingRow key={detail.closing.id} detail={detail} />
         ))}
       </RowGroup>

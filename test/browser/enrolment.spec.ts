@@ -167,7 +167,7 @@ test.describe('in Hindi', () => {
   });
 
   test('a student is renewed and pays in full', async ({ page, library }) => {
-    const { studentId } = await library.admitStudent({ name: 'मीरा शर्मा' });
+    const { studentId } = await library.admitStudent({ name: 'मीरा शर्मा', feePaise: 0 });
     await openLibrary(page, library);
     await page.goto(`/student/${studentId}`);
     await expect(page.getByRole('heading', { name: 'मीरा शर्मा' })).toBeVisible();

@@ -40,7 +40,13 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.box, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.box,
+          description !== undefined && styles.describedBox,
+          isSelected && styles.selected,
+        ]}
+      >
         {icon && <Icon icon={icon} tone={tone} size={15} />}
         <View style={[styles.label, label === '' && styles.hidden]}>
           <Text variant="secondaryStrong" tone={tone} numberOfLines={3}>
@@ -77,6 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.outlineStrong,
   },
+  describedBox: { paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flexShrink: 1 },
   hidden: { display: 'none' },

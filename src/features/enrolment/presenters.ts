@@ -10,15 +10,22 @@ import { describeSettlement, findStudentLink } from '../students/presenters';
 import { createFormCorrection, describePayment, describeSeat } from '../syncStatus/presenterParts';
 import type { Detail, EntryContext, Presenters } from '../syncStatus/presenterTypes';
 
-type EnrolmentParts = Pick<Enrolment, 'membership'> & Partial<Pick<Enrolment, 'payment'>>;
+type EnrolmentParts = Pick<Enrolment, 'membership'> &
+  Partial<Pick<Enrolment, 'payment' | 'agreedPrice'>>;
+
+function describeAgreedPrice(pricePaise: number | null): string {
+  if (pricePaise === null) return t('membershipMutations:agreedPriceEnded');
+  return t('membershipMutations:agreedPrice', { amount: formatRupees(pricePaise) });
+}
 
 export function describeEnrolment(
-  { membership, payment }: EnrolmentParts,
+  { membership, payment, agreedPrice }: EnrolmentParts,
   context: EntryContext,
 ): Detail[] {
   return [
     ...describeSeat(membership, context),
     formatPeriod(membership, context.today),
+    agreedPrice && describeAgreedPrice(agreedPrice.pricePaise),
     ...(payment ? describePayment(payment, context) : []),
   ];
 }

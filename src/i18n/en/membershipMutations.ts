@@ -14,4 +14,6 @@ export const membershipMutations = {
   'cancelMembership.entry': 'Cancel a membership of {{name}}',
   'cancelMembership.activity': 'Cancelled a membership of {{name}}',
   dueRestored: '{{amount}} due again',
+  agreedPrice: 'Agreed price {{amount}}',
+  agreedPriceEnded: 'Agreed price ended',
 } as const;

@@ -16,4 +16,6 @@ export const membershipMutations: Translation<'membershipMutations'> = {
   'cancelMembership.entry': '{{name}} की मेंबरशिप रद्द करना',
   'cancelMembership.activity': '{{name}} की मेंबरशिप रद्द की',
   dueRestored: '{{amount}} फिर बकाया',
+  agreedPrice: 'तय फ़ीस {{amount}}',
+  agreedPriceEnded: 'तय फ़ीस हटाई',
 };

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { canReadCollection, listReadableCollections, type Member } from '../domain';
+import { canReadCollection, COLLECTION_NAMES, type Member } from '../domain';
 import type { Services } from '../services/interfaces';
 import { createSyncClient, type SyncState } from '../sync';
 import { updateAccessLosses } from './accessLosses';
@@ -28,7 +28,9 @@ function hasLostReadAccess(previous: Member | undefined, member: Member): boolea
   if (member.status !== 'active') return true;
   return (
     previous !== undefined &&
-    listReadableCollections(previous).some((name) => !canReadCollection(member, name))
+    COLLECTION_NAMES.some(
+      (name) => canReadCollection(previous, name) && !canReadCollection(member, name),
+    )
   );
 }
 

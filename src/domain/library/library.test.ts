@@ -2,23 +2,28 @@ import { buildManager, buildMember } from '../../../test/support/libraryFixture'
 import { listReadableCollections } from '../collections';
 import { COLLECTION_NAMES } from '../collections';
 
-const CATALOGUE = ['shifts', 'seats', 'plans', 'templates'];
+const CATALOGUE = ['shifts', 'seats', 'rooms', 'plans', 'templates'];
+const ROSTER = ['students', 'memberships', 'lockers', 'attendance'];
+const LEDGER = ['invoices', 'payments'];
+const SPENDING = ['expenses', 'deletedExpenses', 'monthlyBills'];
 
 test.each([
-  ['students', ['students', 'memberships']],
-  ['seats', ['students', 'memberships']],
-  ['reports', ['students', 'memberships']],
-  ['fees', ['students', 'memberships', 'invoices', 'payments']],
-  ['finance_view', ['students', 'memberships', 'invoices', 'payments', 'expenses']],
-  ['expenses', ['expenses']],
+  ['students', [...ROSTER, 'enquiries']],
+  ['seats', ROSTER],
+  ['reports', ROSTER],
+  ['fees', [...ROSTER, ...LEDGER]],
+  ['finance_view', [...ROSTER, ...LEDGER, ...SPENDING]],
+  ['expenses', SPENDING],
   ['plans', []],
   ['templates', []],
-] as const)('a manager with %s reads the catalogue and %j', (permission, expectedNames) => {
-  expect(listReadableCollections(buildManager([permission]))).toEqual([
-    ...CATALOGUE,
-    ...expectedNames,
-  ]);
-});
+] as const)(
+  'a manager with %s reads the catalogue, closings and %j',
+  (permission, expectedNames) => {
+    expect(new Set(listReadableCollections(buildManager([permission])))).toEqual(
+      new Set([...CATALOGUE, 'closings', ...expectedNames]),
+    );
+  },
+);
 
 test('the owner reads every collection', () => {
   expect(listReadableCollections(buildMember())).toEqual(COLLECTION_NAMES);

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { BarRow, Columns, Figure, Panel } from '../../components';
+import { BarRow, Columns, Figure, Panel, useIsNarrowWindow } from '../../components';
 import {
   formatInteger,
   formatRupees,
@@ -34,10 +34,12 @@ export function SeatsCard() {
   const hasLongName = shiftCounts.some(
     ({ shiftId }) => getShiftName(view, shiftId).length > SHORT_SHIFT_NAME_LENGTH,
   );
+  const isNarrow = useIsNarrowWindow();
+  const isCompact = useAccess('seats') && !hasLongName && !isNarrow;
   return (
     <Panel
       label={t('home:seats.title')}
-      style={styles.seats}
+      style={isCompact && styles.seats}
       trailing={t('home:seats.freeAllDay', {
         freeCount: freeAllDayCount,
         seatCount: activeSeatCount,
@@ -150,7 +152,7 @@ export function ProfitCard() {
 }
 
 const styles = StyleSheet.create({
-  // Each row is a touch target, with its own padding.
+  // A one-line row that is a touch target has its own padding.
   seats: { gap: 0, paddingBottom: spacing.sm },
   statusFigures: {
     flexDirection: 'row',

@@ -83,7 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.outlineStrong,
   },
-  describedBox: { paddingHorizontal: spacing.sm },
+  describedBox: { paddingHorizontal: 7 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flexShrink: 1 },
   hidden: { display: 'none' },

@@ -18,7 +18,7 @@ describe('a small workbook with a large grid', () => {
   });
 
   test.each([
-    ['one huge text', { rowsXml: ' '.repeat(2 * 1024 * 1024) }],
+    ['one huge text', { rowsXml: ' '.repeat(8 * 1024 * 1024) }],
     ['merged ranges over the whole grid', { merges: ['A2:A1048576', 'B2:B1048576'] }],
   ])('%s is refused as too large', async (_name, sheet) => {
     const { errors } = await previewContent(buildWorkbook({ rows: ROWS, ...sheet }));

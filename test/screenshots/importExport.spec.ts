@@ -12,6 +12,7 @@ import {
   test,
   waitForSharedFile,
 } from '../support/browser';
+import { buildWorkbook } from '../support/workbookXml';
 
 const SUSPEND_DELAY_MS = 1000;
 
@@ -63,23 +64,50 @@ test('import and export', async ({ page, captureScreen }) => {
   await captureScreen(page, 'import-export', { includeNarrow: true });
 
   await pressButton(page, 'Export workbook');
-  const { bytes } = await waitForSharedFile(page);
+  await waitForSharedFile(page);
   await suspendAtProgressBar(
     page,
     () => pressButton(page, 'Export workbook'),
     'Writing the workbook',
   );
   await captureScreen(page, 'export-progress', { includeNarrow: true });
+});
 
-  await pressButton(page, 'Import students');
-  const file = { name: 'North Hall.xlsx', mimeType: FILE_TYPES.xlsx.mimeType, buffer: bytes };
+test('questions about a register', async ({ page, library, captureScreen }) => {
+  const header = 'Name,Mobile,Seat,Date of Joining,Monthly fee,Deposit,Locker,Paid,Dues,Fine';
+  const joinedOn = addDaysToDate(library.today, -100);
+  const bytes = buildWorkbook(
+    {
+      name: 'Morning',
+      rows: [
+        header,
+        `Kavya Rao,9000010001,1,${joinedOn},600,500,L4,1100,,50`,
+        `सुनीता देवी,9000010002,Unallocated,${joinedOn},600,,,,1200,`,
+        `Dev Patel,9000010003,2,${joinedOn},750,,,750,,`,
+      ],
+    },
+    { name: '2025', isHidden: true, rows: [header, 'Old Holder,9000010009,1'] },
+  );
+  await openLibrary(page, library);
+  await page.goto('/import');
+  const file = {
+    name: 'Register.xlsx',
+    mimeType: FILE_TYPES.xlsx.mimeType,
+    buffer: Buffer.from(bytes),
+  };
   await pickFile(page.getByRole('button', { name: 'Choose a file' }), file);
-  await pressButton(page, /^Sheet /);
-  await captureScreen(page, 'import-sheet');
+  await expect(page.getByRole('button', { name: 'Import 3 students' })).toBeEnabled();
+  await captureScreen(page, 'import-questions', { includeNarrow: true });
+
+  await page.getByRole('radio', { name: 'Their own fee' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-questions-end', { includeNarrow: true });
+
+  await page.getByRole('tab', { name: /^Ready/ }).click();
+  await captureScreen(page, 'import-ready-terms', { includeNarrow: true });
 });
 
 test('a long register', async ({ ownerPage: page, captureScreen }) => {
-  const rows = Array.from({ length: 2000 }, (_, index) => `Student ${index},${9000010000 + index}`);
+  const rows = Array.from({ length: 5000 }, (_, index) => `Student ${index},${9000010000 + index}`);
   await page.goto('/import');
   const register = ['Name,Mobile', ...rows].join('\n');
   await suspendAtProgressBar(page, () => chooseRegister(page, register), 'Checking rows');

@@ -12,7 +12,7 @@ import { previewImport } from '../../src/registers/previewImport';
 import { previewRegisterFile } from '../../src/registers/previewRegisterFile';
 import type { ReadingChoices } from '../../src/registers/reading/readRegister';
 import { readRegisterFile } from '../../src/registers/reading/readRegisterFile';
-import { getShiftNames } from '../../src/i18n';
+import { getShiftName } from '../../src/i18n';
 import { buildLibrary, buildMember, LibraryFixture } from './libraryFixture';
 
 /** A CSV file from lines of text, or a workbook from bytes. */
@@ -77,7 +77,7 @@ export function listStudentFacts({ view, today }: LibraryFixture) {
       mobile: student.mobile,
       status,
       seatLabel,
-      shiftName: getShiftNames(view, currentMembership?.shiftIds ?? []),
+      shiftNames: currentMembership?.shiftIds.map((id) => getShiftName(view, id)).sort(),
       startDate: currentMembership?.startDate,
       endDate: latestMembership?.endDate,
       duePaise,

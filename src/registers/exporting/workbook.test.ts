@@ -80,8 +80,8 @@ async function createLibraryWithHistory() {
   await library.acceptMutation({
     type: 'moveStudent',
     input: {
-      occupant: { studentId: moved.studentId, seatId: library.getSeatId('S5'), shiftId: null },
-      target: { seatId: library.getSeatId('S1'), shiftId: null },
+      occupant: { studentId: moved.studentId, seatId: library.getSeatId('S5'), shiftIds: [] },
+      target: { seatId: library.getSeatId('S1'), shiftIds: [] },
     },
   });
   await library.renewMembership(debtor.studentId, { seatLabel: 'S2', startDate: '2027-01-19' });

@@ -3,6 +3,7 @@ import {
   calculateEndDate,
   canReadCollection,
   COLLECTION_NAMES,
+  COLLECTIONS,
   type LibraryView,
   type LocalDate,
   type Member,
@@ -20,8 +21,11 @@ import {
 import * as sheets from './sheets';
 import { writeWorkbook } from './xlsx/writeWorkbook';
 
+/** In the order of `COLLECTIONS`, with the set-up that every member reads at the end. */
 export function listReadableSheets(member: Member): SheetDefinition[] {
-  return COLLECTION_NAMES.filter((name) => canReadCollection(member, name)).flatMap((name) =>
+  const names = COLLECTION_NAMES.filter((name) => canReadCollection(member, name));
+  const setupNames = names.filter((name) => COLLECTIONS[name].readers === 'member');
+  return [...names.filter((name) => !setupNames.includes(name)), ...setupNames].flatMap((name) =>
     Object.values(sheets).filter((sheet) => sheet.collectionName === name),
   );
 }

@@ -104,7 +104,7 @@ describe('a student’s terms', () => {
   test.each([
     ['Fee,Paid', '650,650', { agreedPricePaise: 650_00 }],
     ['Fee,Paid', '800,800', { agreedPricePaise: undefined }],
-    ['Shift', 'Evening & सुबह', { shiftName: 'Morning + Evening' }],
+    ['Shift', 'Evening & सुबह', { shiftNames: ['Evening', 'Morning'] }],
     [
       'Locker,Locker fee,Fee,Paid',
       'L2,100,800,900',

@@ -57,8 +57,9 @@ export function findHeader(rows: readonly GridRow[]): Header {
     const isTitleAbove = !upperRow || listFilledTexts(upperRow).length < 2;
     if (isTitleAbove || countRecognized(header.headings) < 2) return;
     const joined = createHeader(index + 1, joinHeaderRows(listTexts(upperRow), header.headings));
-    const isBetter = countRecognized(joined.headings) > countRecognized(best.headings);
-    if (isBetter && joined.fieldCount >= best.fieldCount) best = joined;
+    const fieldGain = joined.fieldCount - best.fieldCount;
+    const headingGain = countRecognized(joined.headings) - countRecognized(best.headings);
+    if ((fieldGain || headingGain) > 0) best = joined;
   });
   if (best.fieldCount >= 2) return best;
 

@@ -1,4 +1,4 @@
-// One sheet for each collection but the set-up. The workbook has them in the order of `COLLECTIONS`.
+// One sheet for each collection but the set-up.
 export { ATTENDANCE_SHEET } from './attendance';
 export { CLOSINGS_SHEET } from './closings';
 export { ENQUIRIES_SHEET } from './enquiries';

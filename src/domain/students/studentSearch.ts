@@ -106,9 +106,13 @@ export function createStudentFilter(view: LibraryView, searchText: string, inclu
   // No stored number starts with the 0 that people dial before it.
   const digits = getMobileSearchDigits(text)?.replace(/^0(?=[6-9]\d{4})/, '');
 
-  function hasMobileMatch({ mobile, altMobile, guardianMobile = '' }: Student): boolean {
+  function hasMobileMatch({ mobile, altMobile, guardianMobile }: Student): boolean {
     if (digits === undefined) return false;
-    return mobile.includes(digits) || altMobile.includes(digits) || guardianMobile.includes(digits);
+    return (
+      mobile.includes(digits) ||
+      (altMobile !== '' && altMobile.includes(digits)) ||
+      (guardianMobile !== undefined && guardianMobile.includes(digits))
+    );
   }
 
   return function filterStudents<Row extends SearchedRow>(rows: readonly Row[]): readonly Row[] {
@@ -124,7 +128,8 @@ export function createStudentFilter(view: LibraryView, searchText: string, inclu
       }
       const match = hasMobileMatch(row.student) ? 'exact' : matchName(row.student);
       if (match) (match === 'exact' ? exactMatches : similarMatches).push(row);
-      else if (includesNotes && hasNotesMatch(row.student, text)) noteMatches.push(row);
+      else if (includesNotes && row.student.notes && hasNotesMatch(row.student, text))
+        noteMatches.push(row);
     });
     return seatMatches.concat(exactMatches, similarMatches, noteMatches);
   };

@@ -1,13 +1,12 @@
 import { createEnvelope } from '../../dev/serverCalls';
 import {
-  LIMITS,
   MUTATIONS,
   REJECTED_PAYMENT_MUTATIONS,
   REVIEW_MUTATIONS,
   buildReviewMutations,
 } from '../../src/domain';
 import { listEveryMutation } from '../support/everyMutation';
-import { getOutcome, sendEnvelopes, sendMutation } from '../support/functionCalls';
+import { getOutcome, sendEnvelopes, sendInRequests, sendMutation } from '../support/functionCalls';
 import { buildExpense, buildPayment, buildPlan, buildVoid } from '../support/mutationBuilders';
 import { listRejectedPaymentMutations } from '../support/rejectedPaymentMutations';
 import { seedLibrary } from '../support/seedLibrary';
@@ -20,16 +19,13 @@ async function listReceiptNumbers(library) {
 describe('one mutation of every type', () => {
   let library;
   let mutations;
-  const results = [];
+  let results;
 
   beforeAll(async () => {
     library = await seedLibrary(server);
     mutations = listEveryMutation(library);
     const envelopes = mutations.map((mutation) => createEnvelope(server, mutation));
-    for (let index = 0; index < envelopes.length; index += LIMITS.mutationsPerRequest) {
-      const batch = envelopes.slice(index, index + LIMITS.mutationsPerRequest);
-      results.push(...(await sendEnvelopes(library, batch)).results);
-    }
+    results = await sendInRequests(library, envelopes);
   });
 
   test('is accepted', () => {
@@ -47,7 +43,7 @@ describe('one mutation of every type', () => {
   });
 
   test('numbers receipts from the first number, without reusing a deleted one', async () => {
-    expect(await listReceiptNumbers(library)).toEqual([101, 102, 104, 105, 106]);
+    expect(await listReceiptNumbers(library)).toEqual([101, 102, 103, 105, 106, 107, 109]);
   });
 
   test("leaves no student's name, number or note in the activity log", async () => {

@@ -1,7 +1,7 @@
 import { createEnvelope } from '../../dev/serverCalls';
 import { HANDLERS, type HandlerName } from '../../functions/src/handlers';
 import type { ServerContext } from '../../functions/src/serverContext';
-import type { SendMutationsResponse } from '../../src/domain';
+import { LIMITS, type SendMutationsResponse } from '../../src/domain';
 import type { AuthUser } from '../../src/services/interfaces';
 import type { SeededLibrary } from './seedLibrary';
 
@@ -22,6 +22,16 @@ export function sendEnvelopes(
   user: AuthUser = owner,
 ): Promise<SendMutationsResponse> {
   return callFunction(server, user, 'syncMutations', { libraryId, userId: user.userId, mutations });
+}
+
+/** Sends more envelopes than one request holds, in full requests. */
+export async function sendInRequests(library: SeededLibrary, envelopes: unknown[]) {
+  const results: SendMutationsResponse['results'] = [];
+  for (let index = 0; index < envelopes.length; index += LIMITS.mutationsPerRequest) {
+    const batch = envelopes.slice(index, index + LIMITS.mutationsPerRequest);
+    results.push(...(await sendEnvelopes(library, batch)).results);
+  }
+  return results;
 }
 
 /** `accepted`, or the rejection's code. */

@@ -169,9 +169,9 @@ test('the refund of a rejected cancellation is stored with its student', async (
     paidOn: '2027-01-10',
     note: '',
   };
-  const [{ id: membershipId, studentId, planId, seatId, shiftId, startDate, endDate }] =
+  const [{ id: membershipId, studentId, planId, seatId, shiftIds, startDate, endDate }] =
     await library.listRecords('memberships');
-  const expectedMembership = { planId, seatId, shiftId, startDate, endDate };
+  const expectedMembership = { planId, seatId, shiftIds, startDate, endDate };
   const input = { studentId, membershipId, expectedMembership, settlement };
 
   await sendMutation(library, { type: 'cancelMembership', input });

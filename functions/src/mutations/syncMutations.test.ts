@@ -4,7 +4,7 @@ import { requireIndex } from '../../../dev/fakes/fakeServer/queryIndexes';
 import { createEnvelope } from '../../../dev/serverCalls';
 import { MUTATIONS } from '../../../src/domain';
 import { listEveryMutation } from '../../../test/support/everyMutation';
-import { getOutcome, sendEnvelopes } from '../../../test/support/functionCalls';
+import { getOutcome, sendEnvelopes, sendInRequests } from '../../../test/support/functionCalls';
 import {
   buildExpense,
   buildPayment,
@@ -185,13 +185,13 @@ test('checks a mutation against those before it in the same request', async () =
   expect(await library.fetchLibrary()).toMatchObject({ sequenceNumber: 4, nextReceiptNo: 3 });
 });
 
-test('stores the same documents for one request as for one request a mutation', async () => {
+test('stores the same documents for full requests as for one request a mutation', async () => {
   const envelopes = listEveryMutation(library).map((mutation) => createEnvelope(server, mutation));
   const otherServer = createFakeServer({ clock: server });
   otherServer.database.writeDocuments(server.database.listAllDocuments());
   const otherLibrary = new SeededLibrary(otherServer, library.owner, library.libraryId);
 
-  await sendBatch(envelopes);
+  await sendInRequests(library, envelopes);
   for (const envelope of envelopes) await sendEnvelopes(otherLibrary, [envelope]);
 
   expect(new Map(server.database.listAllDocuments())).toEqual(
@@ -234,10 +234,10 @@ describe('firestore.indexes.json', () => {
       createEnvelope(server, mutation),
     );
 
-    const batch = await sendBatch(envelopes);
+    const results = await sendInRequests(library, envelopes);
 
     expect(server.reportedErrors).toEqual([]);
-    expect(batch.outcomes).toEqual(envelopes.map(() => 'accepted'));
+    expect(results.map(getOutcome)).toEqual(envelopes.map(() => 'accepted'));
   });
 
   test.each([

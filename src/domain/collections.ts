@@ -76,7 +76,6 @@ const EXPENSE_READERS = ['expenses', 'finance_view'] as const;
 export const COLLECTIONS = {
   shifts: { readers: 'member', tier: 'desk', personalFields: {} },
   seats: { readers: 'member', tier: 'desk', personalFields: {} },
-  rooms: { readers: 'member', tier: 'desk', personalFields: {} },
   plans: { readers: 'member', tier: 'desk', personalFields: {} },
   templates: { readers: 'member', tier: 'desk', personalFields: {} },
   students: {
@@ -105,6 +104,7 @@ export const COLLECTIONS = {
     personalFields: { pauses: { reason: clearText } },
   },
   lockers: { readers: STUDENT_READERS, tier: 'desk', personalFields: {} },
+  rooms: { readers: 'member', tier: 'desk', personalFields: {} },
   attendance: {
     readers: STUDENT_READERS,
     tier: 'dated',

@@ -34,11 +34,15 @@ export function SeatListRow({ row, isSelected, isDisabled, onPress }: SeatListRo
   const availability = describeAvailability(row, today);
   const [student, secondStudent] = listSeatStudents(row);
   const isPending = isSeatPendingSync(row);
+  // The end date of a single student already says late or paused.
+  const isAlertNamed = secondStudent
+    ? seatAppearance !== 'partial'
+    : seatAppearance === 'owing' || seatAppearance === 'expiring';
   const subtitle = student
     ? joinDetails([
         row.holders.map(({ membership }) => getShiftNames(view, membership.shiftIds)).join(', '),
         !secondStudent && describeEndDate(student, today),
-        (secondStudent || appearance === 'owing') && appearance !== 'partial' && description,
+        isAlertNamed && description,
         availability,
       ])
     : row.trial && description;

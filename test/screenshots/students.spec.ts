@@ -146,7 +146,7 @@ test('follow-ups and Remind all', async ({ page, library, captureScreen }) => {
   await openLibrary(page, library);
   await page.getByRole('button', { name: 'See all and remind' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'follow-up-card');
-  await pressButton(page, 'See all and remind');
+  await pressButton(page, /^See all and remind/);
 
   await pressButton(page, 'Remind all (4)');
   await page.getByRole('checkbox', { name: /Rohit/ }).click();

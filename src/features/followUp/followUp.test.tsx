@@ -36,7 +36,7 @@ test('a renewal with full payment takes three taps from Home, through the whole 
   const { library, ashaId } = await seedExpiringStudents();
   await renderApp('/', { library });
 
-  const tappedLabels = ['See all and remind', 'Renew Asha', 'Record ₹800 in cash'];
+  const tappedLabels = [/^See all and remind/, 'Renew Asha', 'Record ₹800 in cash'];
   for (const label of tappedLabels) await pressControl(label);
 
   await waitFor(async () =>

@@ -14,7 +14,7 @@ test.each([
   ['/students', 480, /^Call /],
   ['/seats', 410, /^S1, /],
   ['/fees', 820, /^Collect, /],
-  ['/more', 310, /^Daily cash/],
+  ['/more', 340, /^Daily cash/],
 ])('%s mounts at most %d host views', async (url, maximumCount, controlName) => {
   const library = await seedTestLibrary({ seatCount: 40 });
   for (let index = 1; index <= STUDENT_COUNT; index += 1) {

@@ -96,11 +96,12 @@ describe('Home', () => {
       library.libraryId,
     );
     expect(prefs.cards.map((card) => card.key)).toEqual([
+      'today',
+      'followUp',
       'students',
       'seats',
       'fees',
       'profit',
-      'followUp',
     ]);
   });
 });

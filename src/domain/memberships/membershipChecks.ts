@@ -57,7 +57,7 @@ export async function checkMembership(
     recordReader.getRecord('plans', membership.planId),
     seatId === null ? null : recordReader.getRecord('seats', seatId),
     recordReader.listAll('shifts'),
-    seatId === null
+    seatId === null || !isUnreleased(membership)
       ? []
       : recordReader.listSeatMemberships(seatId, getSeatHoldPeriod(claim).startDate),
     recordReader.listStudentRecords('memberships', membership.studentId),

@@ -7,6 +7,7 @@ import {
 } from '../../domain';
 import type { RegisterRow } from '../reading/readRow';
 import { estimateDayCount, estimateMonthCount, ONE_MONTH } from '../reading/rowPeriod';
+import { cacheByText } from '../reading/words';
 import { findMostFrequent, groupItems } from './grouping';
 
 const SAMPLE_ROW_COUNT = 50;
@@ -14,16 +15,25 @@ const SAMPLE_ROW_COUNT = 50;
 /** No library sells a month for less. */
 const MIN_MONTHLY_FEE_PAISE = 200_00;
 
+/** Thousands of rows share a few periods, and date arithmetic is slow without a JIT. */
+const countDaysByText = cacheByText((text) =>
+  countPeriodDays({ startDate: text.slice(0, 10), endDate: text.slice(10) }),
+);
+
+function countDays({ startDate, endDate }: Period): number {
+  return countDaysByText(startDate + endDate);
+}
+
 /** Whether `feePaise` is too little for the months of `period`, as when its start is a joining date. */
 export function isImplausiblyCheap(period: Period, feePaise: number): boolean {
-  if (feePaise === 0 || period.startDate.slice(0, 7) === period.endDate.slice(0, 7)) return false;
-  const monthCount = estimateMonthCount(countPeriodDays(period));
+  if (feePaise === 0) return false;
+  const monthCount = estimateMonthCount(countDays(period));
   return monthCount > 1 && feePaise / monthCount < MIN_MONTHLY_FEE_PAISE;
 }
 
 /** How many periods of `duration` make up `period`, give or take a few days; else `null`. */
 export function estimatePeriodCount(period: Period, duration: Duration): number | null {
-  const dayCount = countPeriodDays(period);
+  const dayCount = countDays(period);
   const count = Math.round(dayCount / estimateDayCount(duration));
   const isNear = Math.abs(dayCount - count * estimateDayCount(duration)) <= 2 + count;
   return count > 0 && isNear ? count : null;

@@ -1,15 +1,15 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 import type { BatchOptions } from '../../../eventLoop/mapInBatches';
-import { yieldToEventLoop } from '../../../eventLoop/yielding';
+import { TimeSlice } from '../../../eventLoop/yielding';
 import { buildPackageParts, getSheetPath, XML_DECLARATION } from './packageParts';
 import { createSheetSerializer, SHEET_END_XML, type SheetContent } from './sheetXml';
 
-const BATCH_ROW_COUNT = 250;
+const BATCH_ROW_COUNT = 50;
 
 /**
  * The fastest level. Without a JIT, compression is most of an export's time, but without it a usual
- * library's file would be seven times larger, and too large to import.
+ * library's file would be several times larger, and too large to import.
  */
 const COMPRESSION_LEVEL = 1;
 
@@ -51,6 +51,7 @@ export async function writeWorkbook(
   const serializer = createSheetSerializer();
   const totalRowCount = sheets.reduce((rowCount, sheet) => rowCount + sheet.rowCount, 0);
   let writtenRowCount = 0;
+  const timeSlice = new TimeSlice();
   for (const [sheetIndex, sheet] of sheets.entries()) {
     const part = startPart(
       `xl/${getSheetPath(sheetIndex)}`,
@@ -61,8 +62,9 @@ export async function writeWorkbook(
       const endIndex = Math.min(startIndex + BATCH_ROW_COUNT, sheet.rowCount);
       part.push(strToU8(serializer.serializeRows(sheet, startIndex, endIndex)));
       writtenRowCount += endIndex - startIndex;
+      if (!timeSlice.isElapsed) continue;
       onProgress?.(writtenRowCount, totalRowCount);
-      await yieldToEventLoop();
+      await timeSlice.yieldThread();
     }
     part.push(strToU8(SHEET_END_XML), true);
   }

@@ -105,6 +105,7 @@ export async function readWorksheet(path: string, context: WorkbookContext): Pro
     onOpen(name, getAttributes) {
       collector.onOpen(name);
       if (name === 'c') {
+        archive.spendBudget('cellCount', 1);
         cellAttributes = getAttributes();
         columnIndex = cellAttributes.r ? parseColumnIndex(cellAttributes.r) : columnIndex + 1;
         hasNumberFormula = false;

@@ -1,12 +1,24 @@
 import {
+  compareText,
   listChangedFields,
   listFieldChanges,
   type Accepted,
   type FieldChange,
+  type RecordChange,
   type RecordSource,
 } from '../../../src/domain';
 
 const MAX_LOGGED_CHANGE_COUNT = 20;
+
+/** A query returns a collection's records in no fixed order, and the log must not depend on it. */
+function sortWithinCollections(changes: readonly RecordChange[]): RecordChange[] {
+  const names = changes.map(({ collectionName }) => collectionName);
+  return [...changes].sort(
+    (first, second) =>
+      names.indexOf(first.collectionName) - names.indexOf(second.collectionName) ||
+      compareText(first.record.id, second.record.id),
+  );
+}
 
 /** The old and new values of `outcome`, which must not be applied to `source` yet. */
 export async function listLoggedChanges(
@@ -14,7 +26,7 @@ export async function listLoggedChanges(
   { changes, libraryChanges }: Accepted,
 ): Promise<FieldChange[]> {
   const recordChanges = await Promise.all(
-    changes.map(async (change) =>
+    sortWithinCollections(changes).map(async (change) =>
       listFieldChanges(await source.readRecord(change.collectionName, change.record.id), change),
     ),
   );

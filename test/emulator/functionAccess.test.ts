@@ -1,6 +1,6 @@
 import { createEnvelope } from '../../dev/serverCalls';
 import { HANDLERS } from '../../functions/src/handlers';
-import { MUTATIONS } from '../../src/domain';
+import { LIMITS, MUTATIONS } from '../../src/domain';
 import { getOutcome } from '../support/functionCalls';
 import { buildPlan } from '../support/mutationBuilders';
 import { connectPhone, fetchLibraryDocuments, server } from './support/emulators';
@@ -87,9 +87,14 @@ async function sendWithoutInput(role, functionName, types) {
   const { results } = await phones[role].callUnchecked(functionName, {
     libraryId: library.libraryId,
     userId: accounts[role].userId,
-    mutations: types.map((type) => createEnvelope(server, { type, input: null })),
+    mutations: types
+      .slice(0, LIMITS.mutationsPerRequest)
+      .map((type) => createEnvelope(server, { type, input: null })),
   });
-  return results.map(getOutcome);
+  const outcomes = results.map(getOutcome);
+  const remainingTypes = types.slice(LIMITS.mutationsPerRequest);
+  if (remainingTypes.length === 0) return outcomes;
+  return [...outcomes, ...(await sendWithoutInput(role, functionName, remainingTypes))];
 }
 
 async function callOwnerFunctions(role) {

@@ -78,7 +78,7 @@ describe('moveStudent', () => {
     const { planId, morningId, eveningId } = await library.addShiftPlan();
     const admission = await library.admitStudent({ planId, shiftIds: [morningId] });
     await library.acceptMutation(buildMove(admission, 'S1', eveningId));
-    expect(getOccupant(admission).shiftId).toBe(eveningId);
+    expect(getOccupant(admission).shiftIds).toEqual([eveningId]);
   });
 
   test('does not turn a shift membership into a full day', async () => {
@@ -118,9 +118,9 @@ describe('exchangeSeats', () => {
     const first = await library.admitStudent({ planId, shiftIds: [morningId] });
     const second = await library.admitStudent({ planId, shiftIds: [eveningId] });
     await library.acceptMutation(buildExchange(first, second));
-    expect([getOccupant(first).shiftId, getOccupant(second).shiftId]).toEqual([
-      eveningId,
-      morningId,
+    expect([getOccupant(first).shiftIds, getOccupant(second).shiftIds]).toEqual([
+      [eveningId],
+      [morningId],
     ]);
   });
 
@@ -234,21 +234,21 @@ describe('with Morning at ₹500 and Evening at ₹600', () => {
   });
 
   test('a member without fees cannot move a student to Evening', async () => {
-    const move = buildMove(await library.admitStudent(morning), 'S1', evening.shiftId);
+    const move = buildMove(await library.admitStudent(morning), 'S1', evening.shiftIds[0]);
     expect(await library.getRejection(move, withoutFees)).toMatchObject({
       code: 'dearerShiftMove',
     });
   });
 
   test('a member with fees can move a student to Evening', async () => {
-    const move = buildMove(await library.admitStudent(morning), 'S1', evening.shiftId);
+    const move = buildMove(await library.admitStudent(morning), 'S1', evening.shiftIds[0]);
     expect(
       await library.getRejection(move, { member: buildManager(['seats', 'fees']) }),
     ).toBeNull();
   });
 
   test('a member without fees can move a student to Morning', async () => {
-    const move = buildMove(await library.admitStudent(evening), 'S1', morning.shiftId);
+    const move = buildMove(await library.admitStudent(evening), 'S1', morning.shiftIds[0]);
     expect(await library.getRejection(move, withoutFees)).toBeNull();
   });
 

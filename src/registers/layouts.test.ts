@@ -45,6 +45,21 @@ describe('headers', () => {
     ]);
   });
 
+  test.each([
+    [
+      'DOJ,Renewal date',
+      '04/12/2026,04/02/2027',
+      { startDate: '2027-01-04', endDate: '2027-02-03' },
+    ],
+    ['Renewal date,Expiry', '04/01/2027,03/02/2027', { startDate: '2027-01-04' }],
+    ['Fee,Deposit', '700,500', { paidPaise: 500_00 }],
+  ])('%s takes the likelier meaning, with a question', async (headings, values, row) => {
+    const preview = await previewContent([`Name,Mobile,${headings}`, `Tanu,9000080001,${values}`]);
+
+    expect(preview.rows).toMatchObject([row]);
+    expect(preview.notices[0]).toContain('What does the column');
+  });
+
   test('an unused column of amounts is a question, and a serial number is not', async () => {
     const { notices } = await previewContent([`No,${HEADER},Fine`, `1,${TANU},50`]);
 

@@ -21,8 +21,10 @@ export type Question = { key: string; isAnswered: boolean } & (
 );
 
 function listSheetQuestions(register: Register, choices: ReadingChoices): Question[] {
-  if (register.length === 1) return [];
-  return register.map((sheet) => ({
+  const otherSheets = register.filter((sheet) => !isSheetIncluded(sheet, choices));
+  // The only included sheet cannot be left out.
+  const sheets = register.length - otherSheets.length === 1 ? otherSheets : register;
+  return sheets.map((sheet) => ({
     kind: 'sheet',
     key: `sheet ${sheet.name}`,
     isAnswered: choices.isIncludedBySheetName?.[sheet.name] !== undefined,
@@ -33,11 +35,11 @@ function listSheetQuestions(register: Register, choices: ReadingChoices): Questi
 
 /** A column that the user has since given a field stays listed, with that answer. */
 function listColumnQuestions(register: Register, choices: ReadingChoices): Question[] {
-  const unusedKeys = listRegisterColumns(register, { ...choices, columns: {} })
-    .filter(({ field, isConsequential }) => field === null && isConsequential)
+  const doubtfulKeys = listRegisterColumns(register, { ...choices, columns: {} })
+    .filter((column) => (column.field === null ? column.isConsequential : column.isAmbiguous))
     .map(({ key }) => key);
   return listRegisterColumns(register, choices)
-    .filter(({ key }) => unusedKeys.includes(key))
+    .filter(({ key }) => doubtfulKeys.includes(key))
     .map((column) => ({
       kind: 'column',
       key: `column ${column.key}`,

@@ -76,7 +76,9 @@ export function describeQuestion(question: Question): { text: string; example: s
 function getCurrentAnswerLabel(question: Question): string {
   if (question.kind === 'rows') return getAnswerLabel(question.answer);
   if (question.kind === 'dateOrder') return t(`registers:dateOrder.${question.dateOrder}`);
-  return getAnswerLabel(question.kind === 'sheet' && question.isIncluded ? 'include' : 'leaveOut');
+  if (question.kind === 'sheet')
+    return getAnswerLabel(question.isIncluded ? 'include' : 'leaveOut');
+  return question.column.field ? getFieldLabel(question.column.field) : getAnswerLabel('leaveOut');
 }
 
 export function describeDefaultAnswer(question: Question): string {

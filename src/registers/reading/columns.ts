@@ -23,6 +23,8 @@ export interface RegisterColumn {
   sampleText: string;
   /** Whether leaving it out can lose money, dates or seats. */
   isConsequential: boolean;
+  /** Whether `field` is only the likelier meaning of the heading. */
+  isAmbiguous: boolean;
 }
 
 /** The user's own choice of field for a column, by its key. */
@@ -83,6 +85,13 @@ function reconcileFields(columns: readonly RegisterColumn[]): void {
   const fields = columns.map(({ field }) => field);
   for (const column of columns) {
     if (column.field === 'shiftHours' && !fields.includes('shift')) column.field = 'shift';
+    // "Renewal date" is the next one, unless the end date is given. "Deposit" often means paid.
+    const needsStart = fields.includes('endDate') && !fields.includes('startDate');
+    if (column.isAmbiguous && column.field === 'dueDate' && needsStart) column.field = 'startDate';
+    if (column.isAmbiguous && column.field === 'deposit') {
+      column.isAmbiguous = !fields.includes('paid') && !fields.includes('month');
+      if (column.isAmbiguous) column.field = 'paid';
+    }
     if (!fields.includes('month')) continue;
     // Beside a column for each month, the fee is a month's, and Paid or Total adds those months up.
     const isSum = column.field === 'paid' || /total|कुल/i.test(column.heading);
@@ -111,6 +120,7 @@ export function recognizeColumns(
       heading,
       field: null,
       rank: match?.rank ?? 0,
+      isAmbiguous: match?.isAmbiguous ?? false,
       sampleText: texts[0] ?? '',
       isConsequential: !isSerialNumbers(texts) && isConsequentialColumn(heading, content),
     };

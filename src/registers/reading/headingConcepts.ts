@@ -42,7 +42,8 @@ const WORDS_BY_CONCEPT = {
   start: 'start starts starting started from begin shuru se शुरू शुरुआत आरंभ प्रारंभ से',
   end: `end ends ending to till until upto up expiry expire expires expired expiration exp khatam
     samapti tak समाप्ति समाप्त खत्म तक एक्सपायरी`,
-  renewal: 'renewal renew renewed रिन्यू रिन्यूअल नवीनीकरण',
+  renewal: 'renewal renew रिन्यू रिन्यूअल नवीनीकरण',
+  renewed: 'renewed',
   next: 'next agli अगली अगला',
   join: `join joined joining admission adm admitted registration registered reg enrolment enrollment
     enrolled dakhila pravesh प्रवेश दाखिला एडमिशन जॉइनिंग ज्वाइनिंग पंजीकरण रजिस्ट्रेशन`,
@@ -65,6 +66,7 @@ const WORDS_BY_CONCEPT = {
   held: 'held रखा',
   locker: 'locker लॉकर लोकर',
   mode: 'mode method by via tarika तरीका माध्यम मोड',
+  active: 'active चालू सक्रिय',
   status: 'status स्थिति स्टेटस',
   /** Marks numbers and dates that say nothing about money or membership. */
   unrelated: `sr sl sno serial roll age birth dob pin pincode receipt invoice class

@@ -1,6 +1,7 @@
 import { parseMonthCell } from './dateCells';
 import type { RegisterField } from './fields';
 import { listConcepts, type Concept } from './headingConcepts';
+import { findShiftLabel } from './wordCells';
 import { cacheByText } from './words';
 
 /** What most cells of a column are. It decides a heading such as "Due" or "Validity". */
@@ -14,13 +15,15 @@ interface HeadingRule {
   content?: ContentKind;
   /** The column adds to another column of its field, and does not compete with it. */
   isPart?: boolean;
+  /** Registers use the heading for another field too. */
+  isAmbiguous?: boolean;
 }
 
 function defineRule(
   field: RegisterField,
   required: Concept[],
   optional: Concept[] = [],
-  options: Pick<HeadingRule, 'content' | 'isPart'> = {},
+  options: Pick<HeadingRule, 'content' | 'isPart' | 'isAmbiguous'> = {},
 ): HeadingRule {
   return { field, required, optional, ...options };
 }
@@ -30,6 +33,7 @@ const MONEY: Concept[] = ['fee', 'amount', 'total'];
 const TERM: Concept[] = ['date', 'valid', 'plan', 'duration', 'fee', 'monthly'];
 const DATES = { content: 'date' } as const;
 const PERIODS = { content: 'period' } as const;
+const AMBIGUOUS = { isAmbiguous: true };
 const PART = { isPart: true };
 
 /** The first rule that fits a heading applies. Of two columns for one field, the earlier rule wins. */
@@ -72,7 +76,8 @@ const RULES: readonly HeadingRule[] = [
   defineRule('dueDate', ['due', 'date'], [...TERM, 'next', 'payment', 'renewal']),
   defineRule('dueDate', ['due'], ['fee', 'next', 'payment', 'renewal'], DATES),
   defineRule('dueDate', ['next'], ['date', 'due', 'fee', 'payment', 'renewal']),
-  defineRule('startDate', ['renewal'], ['date']),
+  defineRule('dueDate', ['renewal'], ['date'], AMBIGUOUS),
+  defineRule('startDate', ['renewed'], ['date', 'last']),
   defineRule('joinedOn', ['join', 'date']),
   defineRule('joinedOn', ['join'], [], DATES),
   defineRule('leftOn', ['leave'], ['date'], DATES),
@@ -82,7 +87,7 @@ const RULES: readonly HeadingRule[] = [
   defineRule('paidOn', ['fee', 'date'], ['deposit', 'last']),
   defineRule('paidOn', ['paid'], ['fee', 'last'], DATES),
   defineRule('paidOn', ['payment'], ['fee', 'last'], DATES),
-  defineRule('joinedOn', ['date']),
+  defineRule('joinedOn', ['date'], [], AMBIGUOUS),
   defineRule('plan', ['plan'], ['name', 'type', 'fee'], { content: 'text' }),
   defineRule('plan', ['plan'], ['name', 'type']),
   defineRule('duration', ['duration'], ['plan', 'number', 'total', 'monthly']),
@@ -93,7 +98,7 @@ const RULES: readonly HeadingRule[] = [
   defineRule('lockerFee', ['locker'], [...MONEY, 'price', 'monthly']),
   defineRule('registrationFee', ['join', 'fee'], ['amount']),
   defineRule('deposit', ['security'], [...MONEY, 'deposit', 'paid', 'held']),
-  defineRule('deposit', ['deposit'], ['amount', 'held']),
+  defineRule('deposit', ['deposit'], ['amount', 'held'], AMBIGUOUS),
   defineRule('advance', ['advance', 'held'], ['amount']),
   defineRule('agreedPrice', ['agreed', 'price']),
   defineRule('planPrice', ['plan', 'price']),
@@ -115,7 +120,8 @@ export interface HeadingMatch {
   field: RegisterField;
   /** Lower is better. */
   rank: number;
-  isPart: boolean;
+  isPart?: boolean;
+  isAmbiguous?: boolean;
 }
 
 const getConcepts = cacheByText(listConcepts);
@@ -140,7 +146,7 @@ export function recognizeHeading(heading: string, content?: ContentKind): Headin
       ),
   );
   const rule = RULES[rank];
-  return rule ? { field: rule.field, rank, isPart: rule.isPart ?? false } : null;
+  return rule ? { ...rule, rank } : null;
 }
 
 /** Reads `Oct`, `Fee Oct-26` or `अक्टूबर 2026`. */
@@ -160,6 +166,8 @@ const MONEY_OR_SEAT_CONCEPTS: readonly Concept[] = [
   'room',
   'shift',
   'locker',
+  'status',
+  'active',
 ];
 
 const IDENTIFYING_CONCEPTS: readonly Concept[] = ['unrelated', 'id', 'number', 'mobile'];
@@ -168,6 +176,7 @@ const IDENTIFYING_CONCEPTS: readonly Concept[] = ['unrelated', 'id', 'number', '
 export function isConsequentialColumn(heading: string, content: ContentKind | undefined): boolean {
   const concepts = getConcepts(heading);
   if (concepts.some((concept) => MONEY_OR_SEAT_CONCEPTS.includes(concept))) return true;
+  if (findShiftLabel(heading) !== null) return true;
   const isIdentifier = concepts.some((concept) => IDENTIFYING_CONCEPTS.includes(concept));
   return content !== 'text' && !isIdentifier;
 }

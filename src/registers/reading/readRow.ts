@@ -204,7 +204,6 @@ export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise
   const planDuration = duration ?? findDuration(cells.plan ?? '');
   const period = resolvePeriod(
     {
-      ...dates,
       paidMonth: reader.readValue('month', parsePaidMonth, 'notMonth'),
       duration,
       planDuration,
@@ -212,6 +211,7 @@ export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise
       isExpired: words.includes('expired') && !leftOn && !paidOn,
       monthlyFeePaise,
       countFeeMonths,
+      ...dates,
     },
     askQuestion,
   );
@@ -232,9 +232,6 @@ export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise
 
   const isUnreserved = isNoneWord(cells.seat ?? '');
   const row: RegisterRow = {
-    ...person,
-    ...period,
-    ...settled.amounts,
     seat: isUnreserved ? '' : removeZeroFraction(reader.readText('seat', seatLabelSchema)),
     isUnreserved,
     shift: cells.shift ?? '',
@@ -249,6 +246,9 @@ export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise
     paidOn,
     mode: readMode(reader),
     status,
+    ...person,
+    ...period,
+    ...settled.amounts,
   };
   return { row, problems, questionCodes };
 }

@@ -29,9 +29,6 @@ export function countOpenQuestions(questions: readonly Question[]): number {
 export function QuestionsPanel({ questions, columns, choices, onChange }: QuestionsPanelProps) {
   const [openColumn, setOpenColumn] = useState<RegisterColumn | null>(null);
   if (questions.length === 0) return null;
-  const includedCount = questions.filter(
-    (other) => other.kind === 'sheet' && other.isIncluded,
-  ).length;
 
   function handleFieldChoice(columnKey: string, field: RegisterField | null) {
     onChange({ columns: { ...choices.columns, ...chooseColumnField(columns, columnKey, field) } });
@@ -64,8 +61,7 @@ export function QuestionsPanel({ questions, columns, choices, onChange }: Questi
         );
       case 'sheet': {
         const { sheet, isIncluded } = question;
-        const isLastSheet = isIncluded && includedCount === 1;
-        const answers = isLastSheet ? (['include'] as const) : (['include', 'leaveOut'] as const);
+        const answers = ['include', 'leaveOut'] as const;
         return (
           <ChipGroup
             label={label}

@@ -13,7 +13,7 @@ test.each([
   ['/', 270, /^Add Student/],
   ['/students', 480, /^Call /],
   ['/seats', 410, /^S1, /],
-  ['/fees', 820, /^Collect, /],
+  ['/fees', 500, /^Collect, /],
   ['/more', 340, /^Daily cash/],
 ])('%s mounts at most %d host views', async (url, maximumCount, controlName) => {
   const library = await seedTestLibrary({ seatCount: 40 });

@@ -61,7 +61,9 @@ async function runHistories(checkState: (view: LibraryView, netPaise: number) =>
       const context = { random, view, member: buildMember(), today: library.today };
       const generator = random.pickItem([generateMutation, random.pickItem(MONEY_GENERATORS)]);
       const mutation = generator(context);
-      if (!mutation || !(await library.applyMutation(mutation)).isAccepted) continue;
+      // An import copies income whose money never passed through this drawer.
+      if (!mutation || mutation.type.startsWith('import')) continue;
+      if (!(await library.applyMutation(mutation)).isAccepted) continue;
       acceptedTypes.add(mutation.type);
       views.push(library.view);
       statedPaise += getStatedPaise(mutation);

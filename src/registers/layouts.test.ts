@@ -201,6 +201,22 @@ describe('a column for each month', () => {
     expect(rows).toMatchObject([{ startDate, feePaise: 500_00, paidPaise }]);
   });
 
+  test('a month can have a date and an amount below it', async () => {
+    const lines = [
+      'Name,Mobile,Fee,Nov,,Dec,',
+      ',,,Date,Amount,Date,Amount',
+      'Tanu,9000080001,600,10/11/26,600,11/12/26,400',
+    ];
+
+    expect(await listValues(lines, 'paidPaise')).toEqual([400_00]);
+  });
+
+  test('the year of a month is a question', async () => {
+    const { notices } = await previewContent(['Name,Mobile,Nov,Dec', 'Tanu,9000080001,500,500']);
+
+    expect(notices).toEqual([expect.stringContaining('1 Dec 2026 – 31 Dec 2026')]);
+  });
+
   test('headings can be date cells', async () => {
     const months = [46357, 46388].map((value) => ({ value, format: 'month' as const }));
     const rows = [['Name', 'Mobile', ...months], 'Tanu,9000080001,500,500'];

@@ -21,6 +21,7 @@ export type CellProblemCode =
   | 'notMode'
   | 'notLocker'
   | 'missingYear'
+  | 'guessedYear'
   | 'distantDate'
   | 'sharedAmount'
   | 'undecidedShift';

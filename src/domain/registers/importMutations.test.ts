@@ -1,4 +1,5 @@
 import { buildManager, createLibraryFixture } from '../../../test/support/libraryFixture';
+import { addStoredDefaults } from '../storedDefaults';
 
 const PAST_PERIOD = { startDate: '2026-12-20', endDate: '2027-01-18', paidOn: '2026-12-20' };
 
@@ -77,4 +78,10 @@ test('only the owner can import', async () => {
   const rejection = await library.getRejection(buildImport(library), { member });
 
   expect(rejection).toEqual({ code: 'permissionDenied', requirement: 'owner' });
+});
+
+test('the English note of a payment that release 1.0 imported becomes its mark', () => {
+  const stored = { note: 'Paid before the register was imported' };
+
+  expect(addStoredDefaults('payments', stored)).toMatchObject({ note: '', isImported: true });
 });

@@ -93,6 +93,7 @@ export const registers = {
   'cell.notMode': '{{field}} “{{text}}” is not Cash, UPI, Card, Bank or Other.',
   'cell.notLocker': '{{field}} “{{text}}” does not say which locker. Type its number.',
   'cell.missingYear': '{{field}} “{{text}}” has no year.',
+  'cell.guessedYear': '{{field}} “{{text}}” has a guessed year. Check it, and save the row.',
   'cell.distantDate': '{{field}} “{{text}}” is years away from today. Check its year.',
   'cell.sharedAmount':
     '{{field}} “{{text}}” is one cell shared with the row above. Type this student’s own amount.',

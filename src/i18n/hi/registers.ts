@@ -89,6 +89,7 @@ export const registers: Translation<'registers'> = {
   'cell.notMode': '{{field}} “{{text}}” समझ नहीं आया। नकद, UPI, कार्ड, बैंक या अन्य लिखें।',
   'cell.notLocker': '{{field}} “{{text}}” से पता नहीं चलता कि कौन-सा लॉकर है। उसका नंबर लिखें।',
   'cell.missingYear': '{{field}} “{{text}}” में साल नहीं है।',
+  'cell.guessedYear': '{{field}} “{{text}}” का साल अंदाज़े से लिया है। इसे जाँचकर लाइन सेव करें।',
   'cell.distantDate': '{{field}} “{{text}}” आज से कई साल दूर है। साल जाँच लें।',
   'cell.sharedAmount':
     '{{field}} “{{text}}” का खाना ऊपर वाली लाइन से जुड़ा है। इस विद्यार्थी की अपनी रकम लिखें।',

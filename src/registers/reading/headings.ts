@@ -151,7 +151,7 @@ export function recognizeHeading(heading: string, content?: ContentKind): Headin
 
 /** Reads `Oct`, `Fee Oct-26` or `अक्टूबर 2026`. */
 export const parseMonthHeading = cacheByText((heading) =>
-  parseMonthCell(heading.replace(/\b(fees?|paid|payment)\b|फ़?ीस|जमा/gi, '')),
+  parseMonthCell(heading.replace(/\b(fees?|paid|payment|amount|amt)\b|राशि|फ़?ीस|जमा/gi, '')),
 );
 
 const MONEY_OR_SEAT_CONCEPTS: readonly Concept[] = [
@@ -166,6 +166,7 @@ const MONEY_OR_SEAT_CONCEPTS: readonly Concept[] = [
   'room',
   'shift',
   'locker',
+  'monthly',
   'status',
   'active',
 ];

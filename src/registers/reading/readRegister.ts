@@ -83,6 +83,8 @@ function readEntry(source: SourceRow, context: ReadingContext, choices: ReadingC
   const reading = readRow(cells, context, source.shortfallPaise);
   if (!edits) reading.problems.unshift(...source.layoutProblems);
   const askQuestion = createAsker(context.answers, reading.questionCodes);
+  if (source.isMonthYearMissing && !edits && askQuestion('missingYear') === 'fix')
+    reading.problems.push({ code: 'guessedYear', field: 'month', text: cells.month ?? '' });
   const isLeftOut = source.isHidden && askQuestion('hiddenRow') === 'leaveOut';
   const isSkipped = choices.isSkippedByRowId?.[source.rowId] ?? isLeftOut;
   return { ...source, ...reading, cells, isSkipped };

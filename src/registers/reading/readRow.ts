@@ -2,6 +2,7 @@ import {
   addressSchema,
   countPeriodDays,
   nameSchema,
+  normalizeDigits,
   optionalDetailsSchema,
   seatLabelSchema,
   type Duration,
@@ -130,12 +131,16 @@ function readMode(reader: CellReader): PaymentMode | null {
   return modes.length > 1 ? reader.askQuestion('mixedModes') : (modes[0] ?? null);
 }
 
+function readLabel(reader: CellReader, field: 'seat' | 'locker'): string {
+  return removeZeroFraction(normalizeDigits(reader.readText(field, seatLabelSchema)));
+}
+
 function readLocker(reader: CellReader): string {
   const { locker = '' } = reader.cells;
   if (locker === '' || locker === '0' || isNoneWord(locker)) return '';
   const word = parsePaymentWord(locker);
   if (word === 'paid') reader.refuseCell('locker', 'notLocker');
-  return word ? '' : removeZeroFraction(reader.readText('locker', seatLabelSchema));
+  return word ? '' : readLabel(reader, 'locker');
 }
 
 function readPerson(reader: CellReader, isErased: boolean) {
@@ -199,7 +204,8 @@ export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise
   }
 
   if (cells.period) reader.refuseCell('period', 'notPeriod');
-  const { paidOn, ...dates } = readDates(reader, status === 'left' || status === 'erased');
+  const dates = readDates(reader, status === 'left' || status === 'erased');
+  const { paidOn } = dates;
   const duration = reader.readValue('duration', parseDurationCell, 'notDuration');
   const planDuration = duration ?? findDuration(cells.plan ?? '');
   const period = resolvePeriod(
@@ -232,7 +238,7 @@ export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise
 
   const isUnreserved = isNoneWord(cells.seat ?? '');
   const row: RegisterRow = {
-    seat: isUnreserved ? '' : removeZeroFraction(reader.readText('seat', seatLabelSchema)),
+    seat: isUnreserved ? '' : readLabel(reader, 'seat'),
     isUnreserved,
     shift: cells.shift ?? '',
     shiftHours: listShiftHours(cells.shiftHours ?? ''),

@@ -26,6 +26,7 @@ export interface PeriodClues {
   endDate: LocalDate | null;
   dueDate: LocalDate | null;
   joinedOn: LocalDate | null;
+  paidOn: LocalDate | null;
   /** The first day of the last paid month. */
   paidMonth: LocalDate | null;
   /** From a column of lengths. */
@@ -109,7 +110,8 @@ function findLastStartDate(span: Period, clues: PeriodClues, askQuestion: AskQue
 /** The current period of a row. The joining date starts it only when nothing says otherwise. */
 export function resolvePeriod(clues: PeriodClues, askQuestion: AskQuestion): RowPeriod {
   const { startDate, joinedOn, dueDate, duration, paidMonth } = clues;
-  const firstDate = startDate ?? joinedOn;
+  const hasEnd = clues.endDate !== null || dueDate !== null;
+  const firstDate = startDate ?? joinedOn ?? (hasEnd ? null : clues.paidOn);
   const endDate = clues.endDate ?? (dueDate && getEndBeforeDue(firstDate, dueDate));
   const joining = { joinedOn: joinedOn ?? startDate, isPeriodAssumed: false };
 

@@ -4,7 +4,7 @@ import type { RegisterColumn } from './columns';
 import { splitPeriodCell } from './dateCells';
 import { FIELD_SEPARATORS, type RegisterField, type RowCells } from './fields';
 import { listFilledTexts, type GridRow } from './grid';
-import { isAadhaarHeading } from './headings';
+import { isAadhaarHeading, parseMonthHeading } from './headings';
 import { listMonthColumns, readMonthCells } from './monthColumns';
 import type { RegisterSheet } from './register';
 import { cleanCell, parseAmountCell, parseMobileCell } from './valueCells';
@@ -16,6 +16,8 @@ export interface SourceRow extends RowReference {
   rowId: string;
   cells: RowCells;
   isHidden: boolean;
+  /** The row's paid month comes from a heading without a year. */
+  isMonthYearMissing: boolean;
   /** What earlier month columns lack of the fee. */
   shortfallPaise: number;
   /** Doubts about the row's layout, which end once the user has checked the row. */
@@ -74,6 +76,7 @@ export function createSourceRowReader(
   { today, isSheetNamed }: { today: LocalDate; isSheetNamed: boolean },
 ): (row: GridRow) => SourceRow | null {
   const monthColumns = listMonthColumns(columns, sheet.rows, today);
+  const hasMonthYears = columns.some(({ heading }) => parseMonthHeading(heading)?.year);
   const usedColumns = columns
     .flatMap(({ field, ...column }) => (field && field !== 'month' ? [{ ...column, field }] : []))
     .sort((first, second) => first.rank - second.rank);
@@ -131,6 +134,7 @@ export function createSourceRowReader(
       rowNumber: row.rowNumber,
       cells: months ? { ...cells, ...months.cells } : cells,
       isHidden: row.isHidden ?? false,
+      isMonthYearMissing: !hasMonthYears && Boolean(months?.cells.month),
       shortfallPaise: months?.shortfallPaise ?? 0,
       layoutProblems,
     };

@@ -144,7 +144,7 @@ test('follow-ups and Remind all', async ({ page, library, captureScreen }) => {
     await library.admitStudent({ ...student, startDate, seatLabel: `S${index + 1}` });
   }
   await openLibrary(page, library);
-  await page.getByRole('button', { name: 'See all and remind' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: /^See all and remind/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'follow-up-card');
   await pressButton(page, /^See all and remind/);
 

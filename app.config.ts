@@ -7,7 +7,7 @@ const OCHRE = '#E5A44F';
 const config: ExpoConfig = {
   name: 'Baithak',
   slug: 'baithak',
-  version: '1.0.0',
+  version: '2.0.0',
   scheme: 'baithak',
   platforms: ['android', 'ios'],
   orientation: 'portrait',

@@ -54,6 +54,10 @@ service cloud.firestore {
         allow get: if isUser(userId);
         allow create, update: if isUser(userId) && isValidPrefs(request.resource.data);
       }
+
+      match /deletedLibraries/{libraryId} {
+        allow list, delete: if isUser(userId);
+      }
     }
 
     match /entitlements/{userId} {

@@ -1,9 +1,10 @@
 import { LibraryGate } from '../../src/components';
 import { PlansScreen } from '../../src/features/plans/PlansScreen';
+import { t } from '../../src/i18n';
 
 export default function PlansRoute() {
   return (
-    <LibraryGate title="Plans & shifts" requirement="plans" skeletonShape="panel">
+    <LibraryGate title={t('plans:title')} requirement="plans" skeletonShape="panel">
       <PlansScreen />
     </LibraryGate>
   );

@@ -67,10 +67,25 @@ export async function openAccount(services: Services, userId: string) {
     setMembers([...listOtherMembers(member.libraryId), member]);
   }
 
-  function dismissAccessLoss(libraryId: string): void {
+  function removeAccessLoss(libraryId: string): void {
     store.setState((state) => ({
       accessLosses: state.accessLosses.filter((loss) => loss.libraryId !== libraryId),
     }));
+  }
+
+  function dismissAccessLoss(libraryId: string): void {
+    removeAccessLoss(libraryId);
+    services.backend
+      .dismissDeletedLibrary(userId, libraryId)
+      .catch((error) => services.reportError('dismiss deleted library', error));
+  }
+
+  /** Without a stored list, as after a sign-in, a deletion does not show as a missing member. */
+  async function loadDeletedLibraries(): Promise<void> {
+    const deletedLibraries = await services.backend.fetchDeletedLibraries(userId);
+    store.setState({
+      accessLosses: deletedLibraries.map((library) => ({ ...library, reason: 'deleted' })),
+    });
   }
 
   function openLibrary(libraryId: string): void {
@@ -155,14 +170,17 @@ export async function openAccount(services: Services, userId: string) {
     async removeLibrary(libraryId: string): Promise<void> {
       closeLostLibrary(libraryId);
       setMembers(listOtherMembers(libraryId));
-      dismissAccessLoss(libraryId);
+      removeAccessLoss(libraryId);
       await purgeInaccessibleCaches();
     },
 
     /** Fetches the user's libraries. It rejects when the server cannot be reached. */
     async refreshMembers(): Promise<void> {
       const previousMembers = store.getState().members ?? [];
-      const members = await services.backend.fetchUserMembers(userId);
+      const [members] = await Promise.all([
+        services.backend.fetchUserMembers(userId),
+        store.getState().members === null ? loadDeletedLibraries() : undefined,
+      ]);
       // A member record that was saved during the fetch is newer than the fetched one. The open
       // library's record must match its view, so only the sync client changes it.
       const { libraryId, members: currentMembers } = store.getState();

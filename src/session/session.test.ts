@@ -257,6 +257,38 @@ describe('a library that is not open', () => {
   });
 });
 
+describe('a library that is deleted while its manager is signed out', () => {
+  let manager;
+
+  async function signInAsManager() {
+    await setUser(manager);
+    await getAccount().refreshMembers();
+  }
+
+  beforeEach(async () => {
+    const { libraryId, server, owner } = library;
+    manager = await library.addManager(['students']);
+    await runCallable(server, owner, 'deleteLibrary', { libraryId, confirmedName: 'North Hall' });
+    await signInAsManager();
+  });
+
+  test('is reported as deleted at the next sign-in', () => {
+    expect(getAccount().store.getState().accessLosses).toEqual([
+      { libraryId: library.libraryId, libraryName: 'North Hall', reason: 'deleted' },
+    ]);
+  });
+
+  test('is not reported again after a dismissal', async () => {
+    getAccount().dismissAccessLoss(library.libraryId);
+    await advanceTime();
+    await setUser(null);
+
+    await signInAsManager();
+
+    expect(getAccount().store.getState().accessLosses).toEqual([]);
+  });
+});
+
 test('a closed account does not overwrite the preferences of its successor', async () => {
   await setUser(library.owner);
   const closedAccount = getAccount();

@@ -1,6 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { expect, openLibrary, pressButton, startAdmission, test } from '../support/browser';
+import {
+  expect,
+  openLibrary,
+  pickFile,
+  pressButton,
+  startAdmission,
+  test,
+} from '../support/browser';
 
 const TAP_INTERVAL_MS = 150;
 
@@ -52,4 +59,39 @@ test('a double tap on a dialog’s button does not press what is behind it', asy
   await expect(page.getByRole('alertdialog')).toHaveCount(0);
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.locator('input:focus')).toHaveCount(0);
+});
+
+test('a double tap on Skip in Remind all skips one student', async ({ page, library }) => {
+  for (const [index, name] of ['Asha', 'Bala', 'Chand'].entries()) {
+    await library.admitStudent({ name, seatLabel: `S${index + 1}` });
+  }
+  await openLibrary(page, library);
+  await page.goto('/follow-up');
+  await pressButton(page, 'Remind all (3)');
+  await pressButton(page, 'Start with 3');
+
+  await tapTwice(page, page.getByRole('button', { name: 'Skip', exact: true }));
+
+  await expect(page.getByText(/^2 of 3/)).toBeVisible();
+});
+
+test('a double tap on the import’s confirmation opens nothing behind it', async ({
+  ownerPage: page,
+  library,
+}) => {
+  const rows = [1, 2, 3, 4, 5].map((seat) => `Student ${seat},900002000${seat},${seat},800,800`);
+  const buffer = Buffer.from(['Name,Mobile,Seat,Fee,Paid', ...rows].join('\n'));
+  await page.goto('/import');
+  await pickFile(page.getByRole('button', { name: 'Choose a file' }), {
+    name: 'register.csv',
+    mimeType: 'text/csv',
+    buffer,
+  });
+  await pressButton(page, 'Import 5 students');
+
+  await tapTwice(page, page.getByRole('button', { name: 'Import', exact: true }));
+
+  await expect(page.getByRole('button', { name: 'Go to Home' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect.poll(() => library.listRecords('students')).toHaveLength(5);
 });

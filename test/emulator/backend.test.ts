@@ -170,6 +170,20 @@ describe.each([
     expect(await backend.fetchDashboardPrefs(userId, libraryId)).toEqual({ cards });
   });
 
+  test("lists a manager's deleted library until it is dismissed", async () => {
+    const manager = await library.addManager([]);
+    const managerBackend = (await createPhone(manager)).backend;
+    const request = { libraryId, confirmedName: 'North Hall' };
+    await runCallable(target, library.owner, 'deleteLibrary', request);
+    expect(await managerBackend.fetchDeletedLibraries(manager.userId)).toEqual([
+      { libraryId, libraryName: 'North Hall' },
+    ]);
+
+    await managerBackend.dismissDeletedLibrary(manager.userId, libraryId);
+
+    expect(await managerBackend.fetchDeletedLibraries(manager.userId)).toEqual([]);
+  });
+
   test('reports a change to the library', async () => {
     const events = recordEvents((listener) => backend.watchLibrary(libraryId, listener));
     await waitUntil(() => events.length === 1);

@@ -173,6 +173,12 @@ describe.each(['users/USER', 'users/USER/dashboardPrefs/any-id', 'entitlements/U
   },
 );
 
+test('only a user lists their deleted libraries', async () => {
+  const path = `users/${accounts.fees.userId}/deletedLibraries`;
+
+  expect([await canList('fees', path), await canList('owner', path)]).toEqual([true, false]);
+});
+
 test.each(['notices', 'subscriptionPlans'])('%s need a signed-in user', async (path) => {
   expect([await canList('nonMember', path), await canList('signedOut', path)]).toEqual([
     true,

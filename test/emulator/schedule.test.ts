@@ -21,6 +21,14 @@ test('finishDeletions is declared as a daily schedule in the region of the data'
   });
 });
 
+test('every function runs on at most 10 instances', () => {
+  const functions = Object.values(jest.requireActual('../../functions/src'));
+
+  expect(new Set(functions.map(({ __endpoint }) => __endpoint.maxInstances))).toEqual(
+    new Set([10]),
+  );
+});
+
 test('a scheduled run removes an old record of a deleted account', async () => {
   const userId = randomUUID();
   const reference = server.firestore.doc(`accountDeletions/${userId}`);

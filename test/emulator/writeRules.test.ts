@@ -116,3 +116,22 @@ describe('dashboard preferences', () => {
     expect(await canWrite(role, getPrefsPath(), { cards: [] })).toBe(false);
   });
 });
+
+describe('the record of a deleted library', () => {
+  function getRecordPath() {
+    return `users/${accounts.fees.userId}/deletedLibraries/any-id`;
+  }
+
+  test('cannot be created by its user', async () => {
+    expect(await canWrite('fees', getRecordPath(), { libraryName: 'North Hall' })).toBe(false);
+  });
+
+  test.each([
+    ['fees', true],
+    ['owner', false],
+  ])('of the fees manager: deletable by %s is %s', async (role, isExpected) => {
+    const request = deleteDoc(doc(getFirestoreAs(accounts[role]), getRecordPath()));
+
+    expect(await isAllowed(request)).toBe(isExpected);
+  });
+});

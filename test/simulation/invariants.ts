@@ -121,12 +121,17 @@ function findIssuedInvoiceId({ input }): string | undefined {
 
 /** An invoice that one request both creates and deletes takes a number, and is never stored. */
 function checkReceiptNumbers(ledger: SaveLedger, nextReceiptNo: number): string[] {
-  const receiptNumbers = [...ledger.savesByKey.values()]
-    .filter(({ mutation, commitCount }) => commitCount > 0 && findIssuedInvoiceId(mutation))
+  const mutations = [...ledger.savesByKey.values()]
+    .filter(({ commitCount }) => commitCount > 0)
     .sort((first, second) => first.sequenceNumber - second.sequenceNumber)
-    .map(({ mutation }) => ledger.receiptNumbersByInvoiceId.get(findIssuedInvoiceId(mutation)));
+    .map(({ mutation }) => mutation);
+  const firstReceiptNo =
+    mutations.findLast(({ type }) => type === 'setFirstReceiptNo')?.input.receiptNo ?? 1;
+  const receiptNumbers = mutations
+    .filter((mutation) => findIssuedInvoiceId(mutation))
+    .map((mutation) => ledger.receiptNumbersByInvoiceId.get(findIssuedInvoiceId(mutation)));
   const isInSequence = [...receiptNumbers, nextReceiptNo].every(
-    (receiptNo, index) => receiptNo === undefined || receiptNo === index + 1,
+    (receiptNo, index) => receiptNo === undefined || receiptNo === firstReceiptNo + index,
   );
   return isInSequence ? [] : [`receiptsOutOfSequence: ${receiptNumbers}, next ${nextReceiptNo}`];
 }

@@ -68,6 +68,7 @@ test('the runs contain every fault, and conflicts between phones', async () => {
     'offlineForWeeks',
     'committed:collectPayment',
     'committed:exchangeSeats',
+    'committed:setFirstReceiptNo',
   ]);
 
   expect(missingNames).toEqual([]);

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../src/components';
 import { AddStudentScreen } from '../../../src/features/enrolment/AddStudentScreen';
+import { t } from '../../../src/i18n';
 
 export default function AddStudentRoute() {
   const parameters = useLocalSearchParams<{
@@ -11,7 +12,12 @@ export default function AddStudentRoute() {
     correct?: string;
   }>();
   return (
-    <LibraryGate title="Add student" dataScope="desk" requirement="students" skeletonShape="panel">
+    <LibraryGate
+      title={t('enrolment:add.title')}
+      dataScope="desk"
+      requirement="students"
+      skeletonShape="panel"
+    >
       <AddStudentScreen {...parameters} />
     </LibraryGate>
   );

@@ -123,6 +123,11 @@ export function createFakeTransport(
       const storedFields = database.peekDocument<object>(path);
       database.writeDocuments([[path, { ...storedFields, ...cloneJson<object>(fields) }]]);
     },
+    async deleteDocument(path) {
+      await waitUntilOnline();
+      authorizeRequest(path, (userId) => canWritePath(userId, path));
+      database.writeDocuments([[path, null]]);
+    },
   };
   return transport;
 }

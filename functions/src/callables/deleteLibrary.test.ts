@@ -10,7 +10,7 @@ describe.each(['deleteLibrary', 'deleteAccount'])('after %s has answered', (name
 
   function listLibraryPaths() {
     const paths = server.database.listAllDocuments().map(([path]) => path);
-    return paths.filter((path) => path.includes(library.libraryId));
+    return paths.filter((path) => path.includes(library.libraryId) && !path.startsWith('users/'));
   }
 
   async function createLibraryWithSameId() {

@@ -1,4 +1,5 @@
 import {
+  getDeletedLibraryPath,
   getLibraryDocumentPath,
   getLibraryPath,
   getMemberPath,
@@ -6,6 +7,7 @@ import {
   rejectWith,
   type CallableRequest,
   type CallableResponse,
+  type DeletedLibrary,
   type Library,
 } from '../../../src/domain';
 import type { Database, Transaction } from '../database/database';
@@ -30,10 +32,16 @@ export function getDeletionPath(libraryId: string): string {
 export async function startLibraryDeletion(
   database: Database,
   transaction: Transaction,
-  { id: libraryId, ownerId }: Library,
+  { id: libraryId, name: libraryName, ownerId }: Library,
 ): Promise<void> {
   const { members, invites } = await lockTeam(database, transaction, libraryId);
-  for (const { userId } of members) transaction.deleteDocument(getMemberPath(libraryId, userId));
+  const deletedLibrary: DeletedLibrary = { libraryId, libraryName };
+  for (const { userId, role, status } of members) {
+    transaction.deleteDocument(getMemberPath(libraryId, userId));
+    if (role === 'manager' && status === 'active') {
+      transaction.setDocument(getDeletedLibraryPath(userId, libraryId), deletedLibrary);
+    }
+  }
   for (const { id } of invites) {
     transaction.deleteDocument(getLibraryDocumentPath(libraryId, 'invites', id));
   }

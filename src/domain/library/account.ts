@@ -40,6 +40,12 @@ export interface DashboardPrefs {
   cards: { key: DashboardCardKey; isVisible: boolean }[];
 }
 
+/** The document `users/{userId}/deletedLibraries/{libraryId}`, kept until the manager dismisses it. */
+export interface DeletedLibrary {
+  libraryId: string;
+  libraryName: string;
+}
+
 export interface Notice {
   id: string;
   title: string;

@@ -38,6 +38,14 @@ export function getDashboardPrefsPath(userId: string, libraryId: string): string
   return `${getUserPath(userId)}/dashboardPrefs/${libraryId}`;
 }
 
+export function getDeletedLibrariesPath(userId: string): string {
+  return `${getUserPath(userId)}/deletedLibraries`;
+}
+
+export function getDeletedLibraryPath(userId: string, libraryId: string): string {
+  return `${getDeletedLibrariesPath(userId)}/${libraryId}`;
+}
+
 export function getEntitlementPath(userId: string): string {
   return `entitlements/${userId}`;
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
@@ -79,6 +81,22 @@ test('Remind all moves to the next student on return, in the chosen language', a
     expect.stringContaining('whatsapp://send?phone=919123400002&text=नमस्ते Bala'),
   ]);
   expect(screen.getByText(/^WhatsApp was opened for 2 students/)).toBeOnTheScreen();
+});
+
+test('Remind all sends the template that is chosen', async () => {
+  const { library } = await seedExpiringStudents();
+  const template = { title: 'Holiday', body: 'Closed on Friday, {name}', purpose: 'general' };
+  await library.runMutations([{ type: 'addTemplate', input: { id: randomUUID(), ...template } }]);
+  const { services } = await renderApp('/follow-up', { library });
+  await pressControl('Remind all (2)');
+  await pressControl('Start with 2');
+
+  await pressControl('Holiday', 'radio');
+  await pressControl('Open WhatsApp');
+
+  expect(services.links.openedUrls.map(decodeURIComponent)).toEqual([
+    'whatsapp://send?phone=919123400001&text=Closed on Friday, Asha',
+  ]);
 });
 
 test('Remind all keeps the chosen language for another group in the next round', async () => {

@@ -4,6 +4,8 @@ import {
   createUserMembersQuery,
   DOCUMENT_ID_FIELD,
   getDashboardPrefsPath,
+  getDeletedLibrariesPath,
+  getDeletedLibraryPath,
   getLibraryPath,
   getMemberPath,
   getUserPath,
@@ -64,6 +66,10 @@ function createAccountBackend(transport: Transport): AccountBackend {
   return {
     callFunction: (name, request) => transport.callFunction(name, request),
     fetchUserMembers: (userId) => transport.queryDocuments(createUserMembersQuery(userId)),
+    fetchDeletedLibraries: (userId) =>
+      transport.queryDocuments({ collectionPath: getDeletedLibrariesPath(userId) }),
+    dismissDeletedLibrary: (userId, libraryId) =>
+      transport.deleteDocument(getDeletedLibraryPath(userId, libraryId)),
     async fetchTeam(libraryId) {
       const [members, invites] = await Promise.all([
         transport.queryDocuments<Member>(createLibraryCollectionQuery(libraryId, 'members')),

@@ -1,5 +1,5 @@
 import type { User } from 'firebase/auth';
-import { doc, onSnapshot, setDoc, type DocumentSnapshot } from 'firebase/firestore';
+import { deleteDoc, doc, onSnapshot, setDoc, type DocumentSnapshot } from 'firebase/firestore';
 import { doc as liteDoc, getCount, getDoc, getDocs } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 
@@ -90,6 +90,11 @@ export function createFirebaseTransport(clients: FirebaseClients): Transport {
     async mergeDocument(path, fields) {
       await auth.authStateReady();
       await setDoc(doc(firestore, path), fields, { merge: true });
+    },
+
+    async deleteDocument(path) {
+      await auth.authStateReady();
+      await deleteDoc(doc(firestore, path));
     },
   };
 }

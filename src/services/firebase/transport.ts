@@ -12,4 +12,6 @@ export interface Transport {
   watchDocument<Document>(path: string, listener: DocumentListener<Document>): Unsubscribe;
   /** Offline, the promise stays pending until the connection returns. */
   mergeDocument(path: string, fields: object): Promise<void>;
+  /** Offline, the promise stays pending until the connection returns. */
+  deleteDocument(path: string): Promise<void>;
 }

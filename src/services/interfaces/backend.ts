@@ -5,6 +5,7 @@ import type {
   CallableResponse,
   CollectionName,
   DashboardPrefs,
+  DeletedLibrary,
   Invite,
   Library,
   Member,
@@ -64,6 +65,10 @@ export interface AccountBackend {
   ): Promise<CallableResponse<Name>>;
   /** The user's member records in every library, revoked ones included. */
   fetchUserMembers(userId: string): Promise<Member[]>;
+  /** The libraries that were deleted while the user managed them, less the dismissed ones. */
+  fetchDeletedLibraries(userId: string): Promise<DeletedLibrary[]>;
+  /** Offline, the promise stays pending until the connection returns. */
+  dismissDeletedLibrary(userId: string, libraryId: string): Promise<void>;
   fetchTeam(libraryId: string): Promise<{ members: Member[]; invites: Invite[] }>;
   fetchActivityPage(libraryId: string, query: ActivityPageQuery): Promise<ActivityEntry[]>;
   /** The newest notices first; with `publishedAfterMs`, only those published after it. */

@@ -2,12 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../../src/components';
 import { StudentDetailScreen } from '../../../../src/features/students/StudentDetailScreen';
+import { t } from '../../../../src/i18n';
 
 export default function StudentDetailRoute() {
   const { studentId } = useLocalSearchParams<{ studentId: string }>();
   return (
     <LibraryGate
-      title="Student"
+      title={t('students:detail.title')}
       dataScope={{ studentId }}
       requirement={['students', 'fees', 'seats']}
       skeletonShape="panel"

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../../src/components';
 import { RejoinScreen } from '../../../../src/features/enrolment/RejoinScreen';
+import { t } from '../../../../src/i18n';
 
 export default function RejoinRoute() {
   const parameters = useLocalSearchParams<{
@@ -11,7 +12,7 @@ export default function RejoinRoute() {
     correct?: string;
   }>();
   return (
-    <LibraryGate title="Rejoin" requirement="students" skeletonShape="panel">
+    <LibraryGate title={t('enrolment:rejoin.title')} requirement="students" skeletonShape="panel">
       <RejoinScreen {...parameters} />
     </LibraryGate>
   );

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../../src/components';
 import { RenewScreen } from '../../../../src/features/enrolment/RenewScreen';
+import { t } from '../../../../src/i18n';
 
 export default function RenewRoute() {
   const parameters = useLocalSearchParams<{
@@ -12,7 +13,7 @@ export default function RenewRoute() {
   }>();
   return (
     <LibraryGate
-      title="Renew"
+      title={t('enrolment:renew.title')}
       dataScope={{ studentId: parameters.studentId }}
       requirement="students"
       skeletonShape="panel"

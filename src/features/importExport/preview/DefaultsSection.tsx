@@ -22,7 +22,6 @@ import { useLibrary } from '../../../hooks/useLibrary';
 import { listPaymentModeOptions, t } from '../../../i18n';
 import type { ImportChoices } from '../../../registers/planning/importChoices';
 import type { ImportPreview } from '../../../registers/previewImport';
-import { getFieldLabel } from '../../../registers/problemText';
 
 const receiptFormSchema = z.object({ receiptNo: createCountTextSchema(receiptNoSchema) });
 
@@ -79,7 +78,7 @@ export function DefaultsSection({ preview, choices, onChange }: DefaultsSectionP
         <Panel label={t('importExport:defaults.label')}>
           {counts.dates > 0 && (
             <DateField
-              label={getFieldLabel('startDate')}
+              label={t('registers:field.startDate')}
               hint={t('importExport:defaults.dates', { count: counts.dates })}
               value={choices.defaultStartDate}
               onChange={(defaultStartDate) => onChange({ ...choices, defaultStartDate })}
@@ -91,7 +90,7 @@ export function DefaultsSection({ preview, choices, onChange }: DefaultsSectionP
                 {t('importExport:defaults.mode', { count: counts.mode })}
               </Text>
               <ChipGroup
-                label={getFieldLabel('mode')}
+                label={t('registers:field.mode')}
                 options={listPaymentModeOptions()}
                 value={choices.defaultMode}
                 onChange={(defaultMode) => onChange({ ...choices, defaultMode })}

@@ -1,4 +1,5 @@
 import { maskAadhaarNumbers } from '../../../domain';
+import { getColumnLetter } from '../../reading/grid';
 import { escapeXml, SPREADSHEET_NAMESPACE, STYLE_INDEXES } from './packageParts';
 
 /** A `date` value is `YYYY-MM-DD`. No type is a formula. */
@@ -32,10 +33,12 @@ export function createSheetSerializer() {
     return index;
   }
 
-  /** A cell's reference is optional. Without it the XML is a quarter shorter, and compresses faster. */
-  function serializeCell(type: ColumnType | 'heading', value: string | number): string {
-    if (value === '') return '<c/>';
-    const start = `<c s="${STYLE_INDEXES[type]}"`;
+  function serializeCell(
+    reference: string,
+    type: ColumnType | 'heading',
+    value: string | number,
+  ): string {
+    const start = `<c r="${reference}" s="${STYLE_INDEXES[type]}"`;
     if (typeof value === 'number') return `${start}><v>${value}</v></c>`;
     if (type === 'date')
       return `${start}><v>${Date.parse(value) / DAY_MS + UNIX_EPOCH_SERIAL}</v></c>`;
@@ -47,7 +50,12 @@ export function createSheetSerializer() {
     types: readonly (ColumnType | 'heading')[],
     values: readonly CellValue[],
   ): string {
-    const cells = types.map((type, index) => serializeCell(type, values[index] ?? ''));
+    const cells = types.map((type, index) => {
+      const value = values[index] ?? '';
+      return value === ''
+        ? ''
+        : serializeCell(`${getColumnLetter(index)}${rowNumber}`, type, value);
+    });
     return `<row r="${rowNumber}">${cells.join('')}</row>`;
   }
 

@@ -29,3 +29,17 @@ test.each([
     shiftIds,
   });
 });
+
+describe("the note that release 1.0 gave to an import's payment", () => {
+  const note = 'Paid before the register was imported';
+
+  test('marks a payment of that release as imported', () => {
+    expect(addStoredDefaults('payments', { note })).toEqual({ note: '', isImported: true });
+  });
+
+  test('does not take a payment of this release out of the drawer', () => {
+    const payment = { groupId: 'group', note };
+
+    expect(addStoredDefaults('payments', payment)).toEqual(payment);
+  });
+});

@@ -24,11 +24,11 @@ function replaceShiftId(stored: Membership & { shiftId?: string | null }): Membe
   return { ...membership, shiftIds: toShiftIds(shiftId) };
 }
 
-/** Release 1.0 marked an imported payment with this English note. */
+/** Release 1.0, whose payments have no `groupId`, marked an imported one with this English note. */
 const IMPORTED_PAYMENT_NOTE = 'Paid before the register was imported';
 
 function replaceImportNote(payment: RecordTypes['payments']): RecordTypes['payments'] {
-  return payment.note === IMPORTED_PAYMENT_NOTE
+  return payment.groupId === undefined && payment.note === IMPORTED_PAYMENT_NOTE
     ? { ...payment, note: '', isImported: true }
     : payment;
 }

@@ -27,7 +27,7 @@ import type { Database, Transaction } from '../database/database';
 import { stampChanges, writeChanges } from './libraryChanges';
 import { listLoggedChanges } from './loggedChanges';
 import { getRejectedFields, parseMutation } from './rejectedDetails';
-import { trackMoney } from './rejectedPayments';
+import { checkResolvedMoney, trackMoney } from './rejectedPayments';
 import { listReviewChanges } from './reviewItems';
 import { RecordReadError } from './transactionSource';
 
@@ -171,7 +171,13 @@ export class MutationBatch {
     if (localDate > addDaysToDate(this.serverDate, 1)) {
       return rejectWith({ code: 'clockAhead', deviceDate: localDate });
     }
-    return executeMutation(this.draft, envelope.data, this.getContext(envelope.data));
+    const outcome = await executeMutation(
+      this.draft,
+      envelope.data,
+      this.getContext(envelope.data),
+    );
+    const mutation = outcome.isAccepted && parseMutation(envelope.data);
+    return (mutation && (await checkResolvedMoney(this.draft, mutation))) || outcome;
   }
 
   /** Returns the changes' `sequenceNumber`. */

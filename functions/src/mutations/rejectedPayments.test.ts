@@ -119,6 +119,17 @@ describe('₹750 of which only ₹300 is still due', () => {
     expect(await sendMutation(library, buildRecording(300_00))).toBe('rejectedPaymentChanged');
   });
 
+  test.each(['returned', 'duplicate'])(
+    "refuses its collector's correction once the owner has settled it as %s",
+    async (outcome) => {
+      await library.runMutations([buildResolution(outcome)]);
+
+      await expect(
+        library.runMutations([buildCollection(300_00)], { user: manager }),
+      ).rejects.toThrow('rejectedPaymentChanged');
+    },
+  );
+
   test('can be reopened by the owner', async () => {
     await sendMutation(library, buildResolution('duplicate'), manager);
 

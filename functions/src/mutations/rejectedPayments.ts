@@ -4,13 +4,16 @@ import {
   createRecordReader,
   findMutationStudentId,
   getMovedMoney,
+  rejectWith,
   updateRecord,
+  type MovedMoney,
   type Mutation,
   type MutationContext,
   type MutationOutcome,
   type RecordChange,
   type RecordReader,
   type RecordSource,
+  type Rejected,
   type Rejection,
 } from '../../../src/domain';
 
@@ -59,6 +62,23 @@ async function trackRejectedMoney(
   ];
 }
 
+/** The record of an earlier rejection of `money`. */
+async function findRejectedPayment(source: RecordSource, money: MovedMoney | null) {
+  if (!money || !source.library.collectionSequenceNumbers.rejectedPayments) return null;
+  const rejectedPayment = await createRecordReader(source).getRecord('rejectedPayments', money.id);
+  return rejectedPayment?.kind === money.kind ? rejectedPayment : null;
+}
+
+/** Money that was returned, or that is a copy, cannot be saved from the phone that still lists it. */
+export async function checkResolvedMoney(
+  source: RecordSource,
+  mutation: Mutation,
+): Promise<Rejected | null> {
+  const resolution = (await findRejectedPayment(source, getMovedMoney(mutation)))?.resolution;
+  if (resolution?.outcome !== 'returned' && resolution?.outcome !== 'duplicate') return null;
+  return rejectWith({ code: 'rejectedPaymentChanged', resolvedBy: resolution.resolvedBy });
+}
+
 /** Marks rejected money as recorded when its resend or correction is accepted. */
 async function trackAcceptedMoney(
   source: RecordSource,
@@ -66,9 +86,8 @@ async function trackAcceptedMoney(
   mutationContext: MutationContext,
 ): Promise<RecordChange[]> {
   const money = getMovedMoney(mutation);
-  if (!money || !source.library.collectionSequenceNumbers.rejectedPayments) return [];
-  const rejectedPayment = await createRecordReader(source).getRecord('rejectedPayments', money.id);
-  if (rejectedPayment?.kind !== money.kind) return [];
+  const rejectedPayment = await findRejectedPayment(source, money);
+  if (!money || !rejectedPayment) return [];
   const changes = addRecordedAmount(rejectedPayment, money.amountPaise, mutationContext);
   return [updateRecord('rejectedPayments', rejectedPayment, changes)];
 }

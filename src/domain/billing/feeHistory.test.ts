@@ -246,3 +246,10 @@ describe('with 50,000 invoices of â‚¹800.50, of which every tenth is paid only â
     expect(queryHistory(library, { mode: 'upi' }).totalPaidPaise).toBe(25_01_250_00);
   });
 });
+
+test("a receipt number under a mode filter sums that invoice, and not the student's others", async () => {
+  const { library, asha } = await createFeeLibrary();
+  await library.renewMembership(asha.studentId, { paidPaise: 800_00 });
+
+  expect(queryHistory(library, { searchText: 'No. 1', mode: 'cash' }).totalPaidPaise).toBe(500_00);
+});

@@ -179,7 +179,10 @@ function searchLedgers(
   const ledgers = summaries.flatMap(({ student }) => view.getLedger(student.id) ?? []);
   const numberedLedger = view.getLedger(numberedInvoice?.studentId);
   if (numberedInvoice && numberedLedger && !ledgers.includes(numberedLedger)) {
-    ledgers.push({ ...numberedLedger, invoices: [numberedInvoice] });
+    const payments = numberedLedger.payments.filter(
+      ({ invoiceId }) => invoiceId === numberedInvoice.id,
+    );
+    ledgers.push({ ...numberedLedger, invoices: [numberedInvoice], payments });
   }
   return ledgers;
 }

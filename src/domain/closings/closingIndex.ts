@@ -11,6 +11,8 @@ export interface ClosingIndex {
   closings: readonly Closing[];
   /** The first closing that names each coverage key. */
   closingsByKey: ReadonlyMap<string, Closing>;
+  /** The start of each member's chain. */
+  firstClosingsByUserId: ReadonlyMap<string, Closing>;
   /** The end of each member's chain. */
   lastClosingsByUserId: ReadonlyMap<string, Closing>;
   /** The earliest `startDate`; `null` without closings. */
@@ -24,11 +26,13 @@ function compareNewestFirst(first: Closing, second: Closing): number {
 const buildIndex = memoize((records: readonly Closing[]): ClosingIndex => {
   const successors = new Map(records.map((closing) => [closing.previousClosingId, closing]));
   const closingsByKey = new Map<string, Closing>();
+  const firstClosingsByUserId = new Map<string, Closing>();
   const lastClosingsByUserId = new Map<string, Closing>();
   let startDate: LocalDate | null = null;
   // The chain gives the order, because a phone's clock can go back.
   for (const first of records.filter(({ previousClosingId }) => previousClosingId === null)) {
     startDate = getEarlierDate(startDate ?? first.startDate, first.startDate);
+    firstClosingsByUserId.set(first.closedBy, first);
     let closing: Closing | undefined = first;
     for (; closing; closing = successors.get(closing.id)) {
       lastClosingsByUserId.set(closing.closedBy, closing);
@@ -38,7 +42,7 @@ const buildIndex = memoize((records: readonly Closing[]): ClosingIndex => {
     }
   }
   const closings = [...records].sort(compareNewestFirst);
-  return { closings, closingsByKey, lastClosingsByUserId, startDate };
+  return { closings, closingsByKey, firstClosingsByUserId, lastClosingsByUserId, startDate };
 });
 
 /** It needs the archive. */
@@ -63,6 +67,17 @@ const listUncovered = memoize((movements: DrawerMovement[], { closingsByKey }: C
   movements.filter((movement) => !closingsByKey.has(getMovementCoverageKey(movement))),
 );
 
+/**
+ * An entry from before `startDate` that syncs late joins the drawer. One that was queued ahead of
+ * its author's first closing does not, because that closing's `openingPaise` holds its cash.
+ */
+function isInOpeningCash(entry: DrawerEntry, { firstClosingsByUserId }: ClosingIndex): boolean {
+  const first = firstClosingsByUserId.get(entry.recordedBy);
+  if (!first?.arrivedAtMs || entry.recordedAtMs > first.arrivedAtMs) return false;
+  const startMs = getStartOfDayMs(first.startDate);
+  return entry.movements.some(({ recordedAtMs }) => recordedAtMs < startMs);
+}
+
 /** What the next closing of each member covers, oldest first. */
 export function listUnclosedEntries(view: LibraryView, today: LocalDate): DrawerEntry[] {
   const index = getClosingIndex(view);
@@ -70,7 +85,8 @@ export function listUnclosedEntries(view: LibraryView, today: LocalDate): Drawer
     listUncovered(tier, index),
   );
   return groupMovements(movements).filter(
-    ({ recordedBy, recordedAtMs }) =>
-      recordedAtMs >= getStartOfDayMs(getDrawerStartDate(view, today, recordedBy)),
+    (entry) =>
+      entry.recordedAtMs >= getStartOfDayMs(getDrawerStartDate(view, today, entry.recordedBy)) &&
+      !isInOpeningCash(entry, index),
   );
 }

@@ -47,7 +47,7 @@ const closeDay = defineMutation({
       path: ['handedOverPaise'],
       message: encodeIssue('handoverAboveCount'),
     }),
-  async applyMutation(recordReader, input, { member, today, createdAtMs }) {
+  async applyMutation(recordReader, input, { member, today, createdAtMs, server }) {
     const { id, previousClosingId, startDate } = input;
     const { closingStartDate } = recordReader.library;
     const [previous, successor] = await Promise.all([
@@ -70,6 +70,7 @@ const closeDay = defineMutation({
       closedBy: member.userId,
       date: today,
       closedAtMs: createdAtMs,
+      ...(server && { arrivedAtMs: server.nowMs }),
       coverageKeys: input.entries.map(({ key }) => getCoverageKey(member.userId, key)),
       confirmation: null,
     });

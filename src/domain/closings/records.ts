@@ -64,6 +64,8 @@ export interface Closing extends BaseRecord, DrawerContents, CashCount {
   closedBy: string;
   date: LocalDate;
   closedAtMs: number;
+  /** The server's time when it accepted the closing. */
+  arrivedAtMs?: number;
   /** A member's closings form one chain. */
   previousClosingId: string | null;
   /** Entries recorded before this date belong to no closing of the chain. */

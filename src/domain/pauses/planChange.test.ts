@@ -1,3 +1,4 @@
+import { prepareRefund, prepareVoid } from '../../../test/support/billingActions';
 import {
   buildManager,
   buildPayment,
@@ -188,4 +189,15 @@ test('a change of shift frees the old shift only from its date', async () => {
     await getRejectionFrom('2027-01-15'),
     await getRejectionFrom('2027-01-16'),
   ]).toMatchObject([{ code: 'seatConflict' }, null]);
+});
+
+test('voiding a refund from before a change of plan leaves the difference due', async () => {
+  await admitStudent(600_00);
+  const refund = prepareRefund(library, invoiceId, 200_00);
+  await library.acceptMutation(refund);
+  await library.acceptMutation(buildChange(planIds.dear, { differencePaise: 150_00 }));
+
+  await library.acceptMutation(prepareVoid(library, refund.input.id));
+
+  expect(getDuePaise()).toBe(150_00);
 });

@@ -122,13 +122,15 @@ function billDifference(
   const changes = { amountPaise: invoice.amountPaise + differencePaise };
   const edited = editInvoiceAmounts(invoice, { changes }, mutationContext);
   if (!edited.isAccepted) return edited;
-  if (!refund) return { ...edited, changes: [] };
-  if (refund.amountPaise > calculateInvoiceOverpayment(edited.invoice)) {
+  // The difference adds to the amount and does not replace it, so earlier refunds stay reversible.
+  const billed = { ...edited.invoice, amountEditCount: invoice.amountEditCount ?? 0 };
+  if (!refund) return { isAccepted: true, invoice: billed, changes: [] };
+  if (refund.amountPaise > calculateInvoiceOverpayment(billed)) {
     return rejectAsInvoiceChanged(invoice);
   }
   const refunded =
     checkRefundedPayments(payments, refund) ??
-    refundInvoice(edited.invoice, payments, refund, mutationContext);
+    refundInvoice(billed, payments, refund, mutationContext);
   return refunded.isAccepted ? { ...refunded, changes: [refunded.refundChange] } : refunded;
 }
 

@@ -1,4 +1,5 @@
 import { getReceivedPayment } from '../billing/collectTarget';
+import { sumAmounts } from '../billing/payments';
 import type { Refund } from '../billing/refunds';
 import type { Tender } from '../billing/tenders';
 import type { HeldSettlement } from '../heldMoney/heldSettlement';
@@ -30,20 +31,22 @@ function listRefunds({ type, input }: Mutation): PaidOutMoney[] {
   return heldSettlement ? [...refunds, ...listReturnedMoney(heldSettlement)] : refunds;
 }
 
-/** `null` when no money changes hands. An import only copies payments from another register. */
-export function getMovedMoney(mutation: Mutation): MovedMoney | null {
-  if (mutation.type === 'importStudent' || mutation.type === 'importRenewal') return null;
-  const refunds = listRefunds(mutation);
-  if (refunds[0]) {
-    const { id, mode, paidOn } = refunds[0];
-    const amountPaise = refunds.reduce((sum, refund) => sum + refund.amountPaise, 0);
-    return { id, kind: 'refund', amountPaise, mode, paidOn };
-  }
+/** One item for each act of paying or refund. An import only copies those of another register. */
+export function listMovedMoney(mutation: Mutation): MovedMoney[] {
+  if (mutation.type === 'importStudent' || mutation.type === 'importRenewal') return [];
   const payment = getReceivedPayment(mutation);
-  if (!payment || payment.amountPaise <= 0) return null;
+  if (!payment || payment.amountPaise <= 0) {
+    return listRefunds(mutation).map((refund) => ({ ...refund, kind: 'refund' }));
+  }
   const { id, amountPaise, mode, paidOn, upiPaise, depositPaise } = payment;
   const parts = { ...(upiPaise && { upiPaise }), ...(depositPaise && { depositPaise }) };
-  return { id, kind: 'payment', amountPaise, mode, paidOn, ...parts };
+  return [{ id, kind: 'payment', amountPaise, mode, paidOn, ...parts }];
+}
+
+/** The sum of `listMovedMoney` under its first id, or `null` when no money changes hands. */
+export function getMovedMoney(mutation: Mutation): MovedMoney | null {
+  const items = listMovedMoney(mutation);
+  return items[0] ? { ...items[0], amountPaise: sumAmounts(items) } : null;
 }
 
 export function calculateUnrecordedPaise({ amountPaise, recordedPaise }: RejectedPayment): number {

@@ -3,12 +3,15 @@ import {
   compareInvoices,
   comparePayments,
   getCollectedPaise,
+  isInvoiceCancelled,
 } from '../billing/invoices';
-import { listPaymentGroup, sumAmounts } from '../billing/payments';
+import { isVoided, listPaymentGroup, sumAmounts } from '../billing/payments';
 import type { Payment } from '../billing/records';
+import { countPeriodDays, type Period } from '../common/dates';
 import { isHeldKind } from '../heldMoney/heldBalances';
 import type { Mutation } from '../mutations/registry';
 import type { Rejection } from '../mutations/rejections';
+import { clipPeriods } from '../pauses/pausedDays';
 import type { LibraryView } from '../view/LibraryView';
 import { getMovedMoney } from './movedMoney';
 
@@ -41,10 +44,27 @@ export function findSavedStudentId(
   return view.getRecord('students', savedId)?.id ?? null;
 }
 
+/** Whether the two share more than half of the shorter one's days. */
+function isSamePeriod(first: Period, second: Period): boolean {
+  const [shared] = clipPeriods([first], second);
+  const shorterDayCount = Math.min(countPeriodDays(first), countPeriodDays(second));
+  return shared !== undefined && countPeriodDays(shared) * 2 > shorterDayCount;
+}
+
 /** The same period was sold on another phone, which issued an invoice for it. */
-export function isDuplicateEnrolment({ entry, rejection: { code } }: RejectedMutation): boolean {
+export function isDuplicateEnrolment(
+  view: LibraryView,
+  { entry, rejection: { code } }: RejectedMutation,
+): boolean {
   if (entry.type === 'admitStudent') return code === 'duplicateMobile';
-  return code === 'membershipOverlap' || code === 'studentNotLeft';
+  if (entry.type !== 'renewMembership' || code !== 'membershipOverlap') {
+    return code === 'membershipOverlap' || code === 'studentNotLeft';
+  }
+  // A renewal also overlaps the previous period once a pause, a closure or an edit has extended it.
+  const { studentId, membership } = entry.input;
+  return view
+    .listStudentRecords('invoices', studentId)
+    .some((invoice) => !isInvoiceCancelled(invoice) && isSamePeriod(invoice, membership));
 }
 
 function listReferencedInvoiceIds({ input }: Mutation): string[] {
@@ -83,7 +103,7 @@ function listIntendedAllocations(view: LibraryView, rejected: RejectedMutation, 
   if (entry.type === 'collectPayment' && entry.input.studentId === studentId) {
     return entry.input.allocations;
   }
-  if (entry.type !== 'collectPayment' && !isDuplicateEnrolment(rejected)) return [];
+  if (entry.type !== 'collectPayment' && !isDuplicateEnrolment(view, rejected)) return [];
   const invoice = [...view.listStudentRecords('invoices', studentId)].sort(compareInvoices).at(-1);
   const money = getMovedMoney(entry);
   const amountPaise = money && money.amountPaise - (money.depositPaise ?? 0);
@@ -111,7 +131,8 @@ export function listCompetingPayments(
     for (const payment of newestFirst) {
       if (payment.invoiceId !== invoiceId) continue;
       // A duplicate enrolment can repeat a part payment, which leaves enough due for both.
-      const isSameAmount = isDuplicateEnrolment(rejected) && payment.amountPaise === amountPaise;
+      const isSameAmount =
+        isDuplicateEnrolment(view, rejected) && payment.amountPaise === amountPaise;
       if (excessPaise <= 0 && !isSameAmount) break;
       competingPayments.push(payment);
       excessPaise -= payment.amountPaise;
@@ -129,4 +150,17 @@ export function sumHandedOver(view: LibraryView, payments: readonly Payment[]): 
     .filter(({ heldAs }) => heldAs);
   const entries = [...new Set([...payments, ...heldEntries])];
   return sumAmounts(entries.filter(({ mode }) => !isHeldKind(mode)));
+}
+
+/** The saved refunds that can be the money that `entry` handed back, such as a repeated Mark left's. */
+export function listCompetingRefunds(view: LibraryView, entry: Mutation): Payment[] {
+  const money = getMovedMoney(entry);
+  const studentId =
+    findMutationStudentId(entry) ??
+    view.getRecord('invoices', listReferencedInvoiceIds(entry)[0])?.studentId;
+  if (money?.kind !== 'refund' || !studentId) return [];
+  return view
+    .listStudentRecords('payments', studentId)
+    .filter((payment) => payment.kind === 'refund' && !isVoided(payment))
+    .filter(({ mode, paidOn }) => !isHeldKind(mode) && paidOn >= money.paidOn);
 }

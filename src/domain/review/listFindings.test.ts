@@ -10,6 +10,7 @@ import {
 } from '../../../test/support/billingActions';
 import { listHeldMoneyMutations } from '../../../test/support/heldMoneyMutations';
 import {
+  buildDeparture,
   buildExpense,
   buildMember,
   buildPayment,
@@ -132,6 +133,26 @@ describe('invoices', () => {
     expect(
       await applyAndReview(library, { type: 'deleteStudent', input: { studentId } }),
     ).toMatchObject([createChange('studentDeletion', 800_00, 0)]);
+  });
+});
+
+describe("erasing a left student's details", () => {
+  async function reviewErasure() {
+    const { studentId } = ids;
+    await library.acceptMutation(buildDeparture(studentId));
+    return applyAndReview(library, { type: 'eraseStudent', input: { studentId } });
+  }
+
+  test('has the due that can no longer be collected', async () => {
+    expect(await reviewErasure()).toMatchObject([
+      { kind: 'unsettledErasure', next: { amountPaise: 300_00 } },
+    ]);
+  });
+
+  test('is not listed when nothing is due or held', async () => {
+    await library.acceptMutation(prepareCollection(library, ids.studentId, 300_00));
+
+    expect(await reviewErasure()).toEqual([]);
   });
 });
 

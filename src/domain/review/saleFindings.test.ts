@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createLibraryFixture } from '../../../test/support/libraryFixture';
+import { buildPlan, createLibraryFixture } from '../../../test/support/libraryFixture';
 import { buildChangeOfPlan } from '../../../test/support/pauseActions';
 import { applyAndReview } from '../../../test/support/reviewActions';
 import { getExpectedMemberships } from '../index';
@@ -91,6 +91,23 @@ test("a lowered plan's price is listed", async () => {
   ]);
 });
 
+test('a new plan is listed with its price and days', async () => {
+  expect(await applyAndReview(library, buildPlan({ pricePaise: 1_00 }))).toMatchObject([
+    { kind: 'newPlan', next: { amountPaise: 1_00, period: { endDate: '2027-02-08' } } },
+  ]);
+});
+
+test.each([
+  [90, [{ kind: 'lengthenedPlan', next: { period: { endDate: '2027-04-09' } } }]],
+  [28, []],
+])('a plan of 30 days that is edited to %d', async (unitCount, expectedFindings) => {
+  const input = { planId: library.planId, changes: { unitCount } };
+
+  expect(await applyAndReview(library, { type: 'editPlan', input })).toMatchObject(
+    expectedFindings,
+  );
+});
+
 test("a lowered locker's price is listed", async () => {
   const input = {
     lockerId: await addLocker(),
@@ -121,6 +138,14 @@ describe('an edit of a membership', () => {
 
   test('that removes days is not listed', async () => {
     expect(await reviewEdit({ endDate: '2027-02-01' })).toEqual([]);
+  });
+
+  test('to a shorter plan that is dearer by the day has the price of all its days', async () => {
+    const planId = await library.addPlan({ unitCount: 10, pricePaise: 500_00 });
+
+    expect(await reviewEdit({ planId })).toMatchObject([
+      createChange('unbilledUpgrade', 800_00, 1_500_00),
+    ]);
   });
 
   test('to a dearer plan on the same invoice has both prices', async () => {

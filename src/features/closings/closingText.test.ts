@@ -1,4 +1,8 @@
-import { buildClosing } from '../../../test/support/cashMutations';
+import {
+  buildBillRecord,
+  buildClosing,
+  buildMonthlyBill,
+} from '../../../test/support/cashMutations';
 import { buildLibrary, buildPayment, TEST_DATE } from '../../../test/support/libraryFixture';
 import { buildWhatsAppUrls } from '../../domain';
 import { closingFormSchema, listUnsavedCash } from './closingForm';
@@ -64,4 +68,24 @@ test('of a refused split payment, only the cash is in the drawer', () => {
   expect(listUnsavedCash([{ entry }])).toEqual([
     { key: 'payment', cashPaise: 500_00, recordedOn: TEST_DATE },
   ]);
+});
+
+test('a refused Mark left pays out each refund under the key that a resend gives it', () => {
+  const settlement = { kind: 'refund', id: 'refund', amountPaise: 800_00, mode: 'cash' };
+  const heldSettlement = { id: 'return', returnedPaise: 300_00, mode: 'cash' };
+  const input = { cancellations: [{ settlement }], heldSettlement };
+
+  expect(listUnsavedCash([{ entry: { type: 'markStudentLeft', input } }])).toMatchObject([
+    { key: 'refund', cashPaise: -800_00 },
+    { key: 'return', cashPaise: -300_00 },
+  ]);
+});
+
+test.each([
+  [{ code: 'notFound', collectionName: 'monthlyBills' }, [{ cashPaise: -32_000_00 }]],
+  [{ code: 'billSettled', isSkipped: false }, []],
+])('a monthly bill in cash that is refused with %j', (rejection, expectedCash) => {
+  const entry = buildBillRecord(buildMonthlyBill({ mode: 'cash' }).input, TEST_DATE);
+
+  expect(listUnsavedCash([{ entry, rejection }])).toMatchObject(expectedCash);
 });

@@ -6,6 +6,8 @@ const RECORD_LINKS: Partial<Record<FindingKind, (recordId: string) => string>> =
   expenseEdit: (recordId) => `/expense?expenseId=${recordId}`,
   expenseDeletion: () => '/expenses',
   loweredPlanPrice: () => '/plans',
+  newPlan: () => '/plans',
+  lengthenedPlan: () => '/plans',
   loweredLockerPrice: () => '/lockers',
   shortClosing: (recordId) => `/closing/${recordId}`,
 };

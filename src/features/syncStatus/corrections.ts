@@ -8,7 +8,9 @@ import {
   isDuplicateEnrolment,
   isMoneyRecorded,
   listCompetingPayments,
+  listCompetingRefunds,
   MUTATIONS,
+  sumAmounts,
   sumHandedOver,
   type LibraryView,
   type Member,
@@ -82,7 +84,7 @@ export function listCorrections(rejectedEntry: RejectedEntry, library: OpenLibra
     return [];
   const formCorrection = findFormCorrection(rejectedEntry, library);
   // Moving the payment drops the rest of the entry, so the student would not be renewed.
-  if (formCorrection && !isDuplicateEnrolment(rejectedEntry)) return [formCorrection];
+  if (formCorrection && !isDuplicateEnrolment(library.view, rejectedEntry)) return [formCorrection];
   const paymentCorrection = findPaymentCorrection(rejectedEntry, library);
   return [paymentCorrection, formCorrection].filter((correction) => correction !== null);
 }
@@ -120,7 +122,10 @@ export function listDeskOutcomes(
   if (!money) return [];
   const studentId = findSavedStudentId(view, rejectedEntry.entry, rejectedEntries);
   const competingPayments = studentId ? listCompetingPayments(view, rejectedEntry, studentId) : [];
+  const savedPaise =
+    money.kind === 'refund'
+      ? sumAmounts(listCompetingRefunds(view, rejectedEntry.entry))
+      : sumHandedOver(view, competingPayments);
   // A copy of a smaller payment would leave the difference unaccounted for.
-  const isCovered = sumHandedOver(view, competingPayments) >= money.amountPaise;
-  return isCovered ? ['duplicate', 'returned'] : ['returned'];
+  return savedPaise >= money.amountPaise ? ['duplicate', 'returned'] : ['returned'];
 }

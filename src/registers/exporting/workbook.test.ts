@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
+import { buildClosing } from '../../../test/support/cashMutations';
 import {
   buildDeparture,
   buildExpense,
@@ -26,7 +27,7 @@ import {
   previewRegister,
 } from '../../../test/support/registerImport';
 import { LANGUAGES } from '../../domain';
-import { setLanguage } from '../../i18n';
+import { setLanguage, t } from '../../i18n';
 import { buildLibraryWorkbook, buildSampleWorkbook } from './workbook';
 
 function exportLibrary(library, member = buildMember()) {
@@ -226,4 +227,21 @@ test('the sample file imports without a problem', async () => {
   const plan = await importRegister(library, await buildSampleWorkbook(library.today));
 
   expect(plan.rows.map(({ state }) => state)).toEqual(['ready', 'ready', 'ready']);
+});
+
+test('an invoice that was refunded in full is not exported as paid', async () => {
+  const library = await createLibraryFixture();
+  const { invoiceId } = await library.admitStudent({ paidPaise: 800_00 });
+  await library.acceptMutation(buildRefund({ invoiceId, amountPaise: 800_00 }));
+
+  expect((await readExportedSheets(library)).Invoices).toMatchObject([{ Status: 'Refunded' }]);
+});
+
+test('a handover that the owner has not confirmed is not exported as ₹0 received', async () => {
+  const library = await createLibraryFixture();
+  await library.acceptMutation(buildClosing({ handedOverPaise: 500_00 }));
+
+  const [row] = (await readExportedSheets(library))[t('closings:list.title')];
+
+  expect(row[t('closings:handover.received')]).toBeNull();
 });

@@ -1,5 +1,7 @@
 import { calculateInvoiceTotal, isInvoiceCancelled, sumInvoiceDues } from '../../billing/invoices';
 import type { Invoice } from '../../billing/records';
+import { getHeldBalances, sumHeldBalances } from '../../heldMoney/heldBalances';
+import { readStudentRecords } from '../../memberships/studentRecords';
 import { createFinding, findDecrease, type MutationDiff, type ReviewRule } from '../mutationDiff';
 import type { Finding, FindingKind } from '../records';
 
@@ -38,8 +40,22 @@ function findDeletedDues(diff: MutationDiff): Finding[] {
     .flatMap(({ id }) => findDecrease('studentDeletion', { id, studentId: id }, duePaise, 0));
 }
 
+/** Without a name and a mobile, a due cannot be collected and held money cannot be returned. */
+async function findUnsettledErasures(diff: MutationDiff): Promise<Finding[]> {
+  const erased = diff
+    .listUpdated('students')
+    .find(({ previous, next }) => next.isErased && !previous.isErased)?.next;
+  if (!erased) return [];
+  const { id } = erased;
+  const { invoices, payments } = await readStudentRecords(diff.recordReader, id);
+  const amountPaise = sumInvoiceDues(invoices) + sumHeldBalances(getHeldBalances(payments));
+  if (amountPaise === 0) return [];
+  return [createFinding('unsettledErasure', { id, studentId: id }, null, { amountPaise })];
+}
+
 export const INVOICE_RULES: ReviewRule[] = [
   findLoweredInvoices,
   findSaleDiscounts,
   findDeletedDues,
+  findUnsettledErasures,
 ];

@@ -1,7 +1,7 @@
 import type { Membership } from '../../memberships/records';
 import { readSaleTerms } from '../../memberships/saleChecks';
+import { countBilledDays } from '../../pauses/pausedDays';
 import { quoteChangedDays } from '../../pauses/planChangeDraft';
-import { getPlanPricePaise } from '../../plans/plans';
 import { hasSameShifts } from '../../plans/shifts';
 import { createFinding, findDecrease, type MutationDiff, type ReviewRule } from '../mutationDiff';
 import type { Finding } from '../records';
@@ -16,9 +16,12 @@ async function findLowDifference(diff: MutationDiff, previous: Membership, next:
   return findDecrease('feeBelowPlan', next, quoteChangedDays(terms, previous, dayCount), feePaise);
 }
 
-async function readPricePaise({ recordReader }: MutationDiff, { planId, shiftIds }: Membership) {
-  const plan = await recordReader.getRecord('plans', planId);
-  return (plan && getPlanPricePaise(plan, shiftIds)) ?? 0;
+/** What its plan asks for all the billed days of `membership`, without an agreed price. */
+async function readPricePaise({ recordReader }: MutationDiff, membership: Membership) {
+  const plan = await recordReader.getRecord('plans', membership.planId);
+  if (!plan) return 0;
+  const terms = { ...(await readSaleTerms(recordReader, membership, plan)), agreedPrice: null };
+  return quoteChangedDays(terms, membership, countBilledDays(membership));
 }
 
 /** An edit or a move changes the whole membership, so its invoice should rise by the difference. */

@@ -1,10 +1,12 @@
 import { listInvoiceLines, type InvoiceLine } from '../../billing/invoiceLines';
 import type { Invoice } from '../../billing/records';
+import { calculateEndDate, type LocalDate } from '../../common/dates';
 import { readSaleTerms } from '../../memberships/saleChecks';
 import { findAgreedPricePaise, quoteSale } from '../../memberships/saleQuote';
-import { getPlanPricePaise } from '../../plans/plans';
+import { getPlanPricePaise, listPlanPricesPaise } from '../../plans/plans';
+import type { Plan } from '../../plans/records';
 import type { Student } from '../../students/records';
-import { findDecrease, type MutationDiff, type ReviewRule } from '../mutationDiff';
+import { createFinding, findDecrease, type MutationDiff, type ReviewRule } from '../mutationDiff';
 import type { Finding } from '../records';
 
 const QUOTED_LINE_KINDS: InvoiceLine['kind'][] = ['fee', 'registration', 'locker'];
@@ -65,6 +67,26 @@ function findLoweredPlanPrices(diff: MutationDiff): Finding[] {
   });
 }
 
+/** The lowest price of `plan`, and the days that it buys from `startDate`. */
+function describeOffer(plan: Plan, startDate: LocalDate) {
+  const period = { startDate, endDate: calculateEndDate(startDate, plan) };
+  return { amountPaise: Math.min(...listPlanPricesPaise(plan)), period };
+}
+
+/** A sale at a plan's own price is not reviewed, so a new plan and a longer period are. */
+function findNewOffers(diff: MutationDiff): Finding[] {
+  const { today } = diff.context;
+  const newPlans = diff
+    .listCreated('plans')
+    .map((plan) => createFinding('newPlan', plan, null, describeOffer(plan, today)));
+  const longerPlans = diff.listUpdated('plans').flatMap(({ previous, next }) => {
+    const [previousOffer, nextOffer] = [describeOffer(previous, today), describeOffer(next, today)];
+    const isLonger = nextOffer.period.endDate > previousOffer.period.endDate;
+    return isLonger ? [createFinding('lengthenedPlan', next, previousOffer, nextOffer)] : [];
+  });
+  return [...newPlans, ...longerPlans];
+}
+
 function findLoweredLockerPrices(diff: MutationDiff): Finding[] {
   return diff
     .listUpdated('lockers')
@@ -77,5 +99,6 @@ export const PRICE_RULES: ReviewRule[] = [
   findLowFees,
   findLowAgreedPrices,
   findLoweredPlanPrices,
+  findNewOffers,
   findLoweredLockerPrices,
 ];

@@ -11,6 +11,7 @@ import {
   buildSheetContent,
   defineAmountColumn,
   defineDateColumn,
+  defineOptionalAmountColumn,
   defineTextColumn,
   type SheetDefinition,
 } from '../sheetCells';
@@ -34,7 +35,7 @@ export const CLOSINGS_SHEET: SheetDefinition = {
       defineAmountColumn(t('closings:counted'), (row) => row.countedPaise),
       defineAmountColumn(t('closings:detail.difference'), calculateCashDifference),
       defineAmountColumn(t('closings:handedOver'), (row) => row.handedOverPaise, 20),
-      defineAmountColumn(
+      defineOptionalAmountColumn(
         t('closings:handover.received'),
         (row) => row.confirmation?.receivedPaise,
         22,

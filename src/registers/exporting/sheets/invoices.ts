@@ -2,12 +2,13 @@ import {
   calculateInvoiceDue,
   compareInvoices,
   formatRupees,
-  getInvoiceStatus,
+  getInvoiceState,
   joinDetails,
   listInvoiceLines,
   type Invoice,
+  type LibraryView,
 } from '../../../domain';
-import { getInvoiceLineLabel, t } from '../../../i18n';
+import { getInvoiceLineLabel, getInvoiceStateLabel, t } from '../../../i18n';
 import {
   buildSheetContent,
   defineAmountColumn,
@@ -24,6 +25,13 @@ function describeLines(invoice: Invoice): string {
       (line) => `${getInvoiceLineLabel(line)} ${formatRupees(line.amountPaise)}`,
     ),
   );
+}
+
+function describeState(view: LibraryView, invoice: Invoice): string {
+  const payments = view
+    .listStudentRecords('payments', invoice.studentId)
+    .filter(({ invoiceId }) => invoiceId === invoice.id);
+  return getInvoiceStateLabel(getInvoiceState(invoice, payments));
 }
 
 export const INVOICES_SHEET: SheetDefinition = {
@@ -44,11 +52,7 @@ export const INVOICES_SHEET: SheetDefinition = {
       defineAmountColumn(t('sheets:discount'), (row) => row.discountPaise),
       defineAmountColumn(t('sheets:paid'), (row) => row.paidPaise),
       defineAmountColumn(t('sheets:due'), calculateInvoiceDue),
-      defineTextColumn(
-        t('sheets:status'),
-        (row) => t(`common:invoiceStatus.${getInvoiceStatus(row)}`),
-        10,
-      ),
+      defineTextColumn(t('sheets:status'), (row) => describeState(view, row), 10),
       defineTextColumn(t('fees:invoiceLines'), describeLines, 40),
     ]);
   },

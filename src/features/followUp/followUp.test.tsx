@@ -85,7 +85,7 @@ test('Remind all moves to the next student on return, in the chosen language', a
 
 test('Remind all sends the template that is chosen', async () => {
   const { library } = await seedExpiringStudents();
-  const template = { title: 'Holiday', body: 'Closed on Friday, {name}', purpose: 'general' };
+  const template = { title: 'Holiday', body: 'Closed on Friday, {name}', purpose: 'other' };
   await library.runMutations([{ type: 'addTemplate', input: { id: randomUUID(), ...template } }]);
   const { services } = await renderApp('/follow-up', { library });
   await pressControl('Remind all (2)');

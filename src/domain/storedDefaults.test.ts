@@ -43,3 +43,10 @@ describe("the note that release 1.0 gave to an import's payment", () => {
     expect(addStoredDefaults('payments', payment)).toEqual(payment);
   });
 });
+
+test('a seat conflict in the activity log of release 1.0 names its shift', () => {
+  const entry = { rejection: { code: 'seatConflict', shiftId: 'morning' } };
+  expect(addStoredDefaults('mutations', entry)).toEqual({
+    rejection: { code: 'seatConflict', shiftIds: ['morning'] },
+  });
+});

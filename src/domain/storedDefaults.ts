@@ -1,13 +1,14 @@
 import { COLLECTION_NAMES, type RecordTypes } from './collections';
 import type { Library, Member } from './library/library';
 import { maskStudentFields } from './students/inputMasking';
-import type { Membership } from './memberships/records';
+import type { ActivityEntry } from './mutations/protocol';
 import { PLAN_DEFAULTS } from './plans/records';
 import { toShiftIds } from './plans/shifts';
 
 interface DocumentTypes extends RecordTypes {
   libraries: Library;
   members: Member;
+  mutations: ActivityEntry;
 }
 
 type AddDefaults<Document> = (stored: Document) => Document;
@@ -18,10 +19,19 @@ function fillFields<Document>(stored: Document, defaults: Partial<Document>): Do
 }
 
 /** Release 1.0 stored one `shiftId`, which was `null` for the full day. */
-function replaceShiftId(stored: Membership & { shiftId?: string | null }): Membership {
+function replaceShiftId<Holder extends { shiftIds: readonly string[] }>(
+  stored: Holder & { shiftId?: string | null },
+): Holder {
   if (stored.shiftId === undefined) return stored;
-  const { shiftId, ...membership } = stored;
-  return { ...membership, shiftIds: toShiftIds(shiftId) };
+  const { shiftId, ...otherFields } = stored;
+  return { ...(otherFields as Holder), shiftIds: toShiftIds(shiftId) };
+}
+
+function replaceConflictShiftId(entry: ActivityEntry): ActivityEntry {
+  const { rejection } = entry;
+  return rejection?.code === 'seatConflict'
+    ? { ...entry, rejection: replaceShiftId(rejection) }
+    : entry;
 }
 
 /** Release 1.0, whose payments have no `groupId`, marked an imported one with this English note. */
@@ -50,6 +60,7 @@ const DEFAULTS: { [Name in keyof DocumentTypes]?: AddDefaults<DocumentTypes[Name
   plans: (plan) => fillFields(plan, PLAN_DEFAULTS),
   payments: replaceImportNote,
   memberships: replaceShiftId,
+  mutations: replaceConflictShiftId,
 };
 
 /** `collectionId` is the last segment of the path of the document's collection. */

@@ -3,73 +3,13 @@ import { HANDLERS } from '../../functions/src/handlers';
 import { LIMITS, MUTATIONS } from '../../src/domain';
 import { getOutcome } from '../support/functionCalls';
 import { buildPlan } from '../support/mutationBuilders';
+import { MEMBER_TYPES, TYPES_BY_PERMISSION } from '../support/permittedTypes';
 import { connectPhone, fetchLibraryDocuments, server } from './support/emulators';
 import { MANAGER_ROLES, OUTSIDER_ROLES, seedRoles } from './support/roles';
 
 const ALL_TYPES = Object.keys(MUTATIONS);
 
-const MEMBER_TYPES = ['resolveRejectedPayment'];
-
-const PERMITTED_TYPES = {
-  noPermission: [],
-  finance_view: [],
-  reports: [],
-  students: [
-    'admitStudent',
-    'renewMembership',
-    'rejoinStudent',
-    'resumeMembership',
-    'editMembership',
-    'cancelMembership',
-    'pauseMembership',
-    'endPause',
-    'changePlan',
-    'giveLocker',
-    'returnLocker',
-    'editStudent',
-    'markStudentLeft',
-    'deleteStudent',
-    'eraseStudent',
-    'recordReminder',
-  ],
-  fees: [
-    'recordReminder',
-    'collectPayment',
-    'correctPayment',
-    'waiveDues',
-    'editInvoice',
-    'voidPayment',
-    'refundPayment',
-    'closeDay',
-  ],
-  expenses: [
-    'addExpense',
-    'editExpense',
-    'deleteExpense',
-    'addMonthlyBill',
-    'editMonthlyBill',
-    'deleteMonthlyBill',
-    'recordMonthlyBill',
-    'skipMonthlyBill',
-    'closeDay',
-  ],
-  seats: [
-    'addSeats',
-    'editSeat',
-    'deleteSeat',
-    'addLockers',
-    'editLocker',
-    'deleteLocker',
-    'saveRoom',
-    'deleteRoom',
-    'recordAttendance',
-    'moveStudent',
-    'exchangeSeats',
-  ],
-  plans: ['addShift', 'editShift', 'deleteShift', 'addPlan', 'editPlan', 'deletePlan'],
-  templates: ['addTemplate', 'editTemplate', 'deleteTemplate'],
-  owner: ALL_TYPES,
-};
+const PERMITTED_TYPES = { noPermission: [], ...TYPES_BY_PERMISSION, owner: ALL_TYPES };
 
 let library;
 let accounts;

@@ -8,6 +8,7 @@ import {
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
+import { MEMBER_TYPES, TYPES_BY_PERMISSION } from '../../../test/support/permittedTypes';
 import { PERMISSIONS } from '../library/library';
 import { MUTATIONS } from './registry';
 
@@ -16,70 +17,6 @@ let library: LibraryFixture;
 beforeEach(async () => {
   library = await createLibraryFixture();
 });
-
-const TYPES_BY_PERMISSION = {
-  students: [
-    'admitStudent',
-    'renewMembership',
-    'rejoinStudent',
-    'resumeMembership',
-    'editMembership',
-    'cancelMembership',
-    'pauseMembership',
-    'endPause',
-    'changePlan',
-    'giveLocker',
-    'returnLocker',
-    'editStudent',
-    'markStudentLeft',
-    'deleteStudent',
-    'eraseStudent',
-    'addEnquiry',
-    'editEnquiry',
-    'setEnquiryTrial',
-    'closeEnquiry',
-    'reopenEnquiry',
-    'deleteEnquiry',
-    'recordReminder',
-  ],
-  fees: [
-    'recordReminder',
-    'collectPayment',
-    'correctPayment',
-    'waiveDues',
-    'editInvoice',
-    'voidPayment',
-    'refundPayment',
-    'closeDay',
-  ],
-  expenses: [
-    'addExpense',
-    'editExpense',
-    'deleteExpense',
-    'addMonthlyBill',
-    'editMonthlyBill',
-    'deleteMonthlyBill',
-    'recordMonthlyBill',
-    'skipMonthlyBill',
-    'closeDay',
-  ],
-  seats: [
-    'addSeats',
-    'editSeat',
-    'deleteSeat',
-    'addLockers',
-    'editLocker',
-    'deleteLocker',
-    'moveStudent',
-    'exchangeSeats',
-  ],
-  plans: ['addShift', 'editShift', 'deleteShift', 'addPlan', 'editPlan', 'deletePlan'],
-  templates: ['addTemplate', 'editTemplate', 'deleteTemplate'],
-  finance_view: [],
-  reports: [],
-};
-
-const MEMBER_TYPES = ['resolveRejectedPayment'];
 
 const ALL_TYPES = Object.keys(MUTATIONS);
 
@@ -110,6 +47,7 @@ describe('permissions', () => {
       'importStudent',
       'recordRejectedPayment',
       'reopenRejectedPayment',
+      'setReviewed',
       'editLibrary',
       'setFirstReceiptNo',
     ]);

@@ -95,7 +95,7 @@ describe('a rejection that carries ids', () => {
     const other = await library.admitStudent({ name: 'Student B', seatLabel: 'S2' });
     ids = {
       studentId,
-      shiftId,
+      shiftIds: [shiftId],
       seatId: library.getSeatId('S1'),
       studentIds: [studentId, other.studentId],
     };

@@ -1,7 +1,5 @@
 import type { CollectionName, RecordTypes } from './collections';
 
-export type { CollectionName, RecordTypes };
-
 export interface BaseRecord {
   id: string;
   /** The library's counter at the record's last change; `null` until the server accepts it. */

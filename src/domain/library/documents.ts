@@ -1,4 +1,4 @@
-import type { CollectionName } from '../records';
+import type { CollectionName } from '../collections';
 
 // Where documents are stored and how they are queried, for the app and the server alike.
 

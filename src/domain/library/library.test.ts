@@ -1,6 +1,5 @@
 import { buildManager, buildMember } from '../../../test/support/libraryFixture';
-import { listReadableCollections } from '../collections';
-import { COLLECTION_NAMES } from '../collections';
+import { COLLECTION_NAMES, listReadableCollections } from '../collections';
 
 const CATALOGUE = ['shifts', 'seats', 'rooms', 'plans', 'templates'];
 const ROSTER = ['students', 'memberships', 'lockers', 'attendance'];

@@ -1,5 +1,5 @@
+import type { CollectionName } from '../collections';
 import type { LocalDate } from '../common/dates';
-import type { CollectionName } from '../records';
 import type { LibraryProfile } from './profile';
 
 export interface Library extends LibraryProfile {

@@ -1,9 +1,10 @@
 import type { z } from 'zod';
 
+import type { CollectionName, RecordTypes } from '../collections';
 import type { LocalDate } from '../common/dates';
 import type { AccessRequirement, Library, Member } from '../library/library';
 import type { LibraryProfile } from '../library/profile';
-import type { CollectionName, RecordChange, RecordTypes } from '../records';
+import type { RecordChange } from '../records';
 import type { ActivityDetails } from './activityDetails';
 import type { RecordReader } from './recordReader';
 import type { Rejected } from './rejections';

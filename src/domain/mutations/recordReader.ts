@@ -1,8 +1,8 @@
-import type { StudentCollectionName } from '../collections';
+import type { StudentCollectionName, CollectionName, RecordTypes } from '../collections';
 import type { LocalDate } from '../common/dates';
 import type { Library } from '../library/library';
 import { isUnreleased } from '../memberships/memberships';
-import { isTombstone, type CollectionName, type RecordTypes, type StoredRecord } from '../records';
+import { isTombstone, type StoredRecord } from '../records';
 
 type ClosingField = 'closedBy' | 'previousClosingId' | 'coverageKeys';
 

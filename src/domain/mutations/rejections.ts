@@ -2,6 +2,7 @@ import type { ZodError } from 'zod';
 
 import type { BillingRejection } from '../billing/rejections';
 import type { ClosingRejection } from '../closings/rejections';
+import type { CollectionName } from '../collections';
 import type { LocalDate } from '../common/dates';
 import { decodeIssue, type ValidationIssue } from '../common/validationIssues';
 import type { EnquiryRejection } from '../enquiries/rejections';
@@ -14,7 +15,6 @@ import type { MessageRejection } from '../messages/rejections';
 import type { MonthlyBillRejection } from '../monthlyBills/rejections';
 import type { PauseRejection } from '../pauses/rejections';
 import type { PlanRejection } from '../plans/rejections';
-import type { CollectionName } from '../records';
 import type { RejectedPaymentRejection } from '../rejectedPayments/rejections';
 import type { RoomRejection } from '../rooms/rejections';
 import type { SeatRejection } from '../seats/rejections';

@@ -1,6 +1,7 @@
+import type { CollectionName, RecordTypes } from '../collections';
 import type { MutationContext } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
-import { isTombstone, type CollectionName, type RecordChange, type RecordTypes } from '../records';
+import { isTombstone, type RecordChange } from '../records';
 import type { Finding, FindingKind, FindingValue } from './records';
 
 /** The records that one accepted mutation changes, before and after. */

@@ -57,6 +57,8 @@ export const PERSONAL_INPUT_FIELDS: { [Type in MutationType]?: Erasers<MutationI
   importRenewal: ENROLMENT_INPUT,
   importStudent: ADMISSION_INPUT,
   editStudent: { changes: clearFields, expectedStudent: clearFields },
+  addEnquiry: { name: clearText, mobile: clearText, note: clearText },
+  editEnquiry: { changes: clearFields, expectedEnquiry: clearFields },
   eraseStudent: { expectedStudent: clearFields },
   renewMembership: ENROLMENT_INPUT,
   rejoinStudent: { ...ENROLMENT_INPUT, ...RETURN_INPUT },

@@ -1,8 +1,9 @@
+import type { CollectionName } from '../collections';
 import type { Library } from '../library/library';
 import type { LibraryChanges, MutationContext, MutationOutcome } from '../mutations/definition';
 import { executeMutation } from '../mutations/executeMutation';
 import { matchesFilter, type RecordFilter, type RecordSource } from '../mutations/recordReader';
-import type { CollectionName, RecordChange, StoredRecord } from '../records';
+import type { RecordChange, StoredRecord } from '../records';
 
 /** The paths of the changed records of one collection, by the value that `field` has or had. */
 interface ChangeIndex {

@@ -34,7 +34,7 @@ export function describeFreeSeat(
 }
 
 /** `startDate` is the first date of the request, which tells a later booking from an occupant. */
-function getSeatCaption(
+export function getSeatCaption(
   view: LibraryView,
   today: LocalDate,
   { conflict, recentHolder, laterBooking }: SeatOption,

@@ -28,6 +28,7 @@ export function TemplateBodyEditor({ form }: { form: UseFormReturn<TemplateField
   const selectionRef = useRef<{ start: number; end: number } | null>(null);
   const hasFieldError = useFormState({ control: form.control }).errors.body !== undefined;
   const unknownPlaceholderText = describeUnknownPlaceholders(body);
+  const isUpiIdMissing = library.upiId === '' && hasPlaceholder(body, 'upi');
   const previewText = fillMessage(
     { body: body.trim(), purpose: 'other' },
     {
@@ -80,9 +81,7 @@ export function TemplateBodyEditor({ form }: { form: UseFormReturn<TemplateField
           {previewText || t('templates:preview.empty')}
         </Text>
       </Panel>
-      {library.upiId === '' && hasPlaceholder(body, 'upi') && (
-        <Banner tone="warning" message={t('templates:needsUpiId')} />
-      )}
+      {isUpiIdMissing && <Banner tone="warning" message={t('templates:needsUpiId')} />}
     </>
   );
 }

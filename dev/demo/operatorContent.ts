@@ -1,7 +1,5 @@
-import { NOTICES_PATH, SUBSCRIPTION_PLANS_PATH, type Notice } from '../../src/domain';
+import { DAY_MS, NOTICES_PATH, SUBSCRIPTION_PLANS_PATH, type Notice } from '../../src/domain';
 import { FAKE_SUBSCRIPTION_PLANS } from '../fakes/fakeSubscriptionService';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function listNotices(nowMs: number): Notice[] {
   return [

@@ -1,7 +1,7 @@
 import type { Transaction } from './database/database';
 
 /** What one user can do in a UTC day. Each value is far above real use. */
-export const DAILY_LIMITS = {
+const DAILY_LIMITS = {
   /** Calls of the functions that create a library or add to its team. */
   callCount: 300,
   /** A creation writes up to 511 documents. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { sumUnresolvedPayments } from '../domain';
+import { sumBy, sumUnresolvedPayments } from '../domain';
 import type { QueueState, RejectedEntry, SyncState } from '../sync';
 import { useAccount, useSyncState } from './useSession';
 
@@ -38,7 +38,7 @@ export function findOtherFailedLibraryId(
   return failedQueue?.[0] ?? null;
 }
 
-export function getSyncStatus(state: SyncState): SyncStatus {
+function getSyncStatus(state: SyncState): SyncStatus {
   const { isOnline, openLibrary, queues } = state;
   const queue = getOpenQueue(state);
   const otherQueues = Object.values(queues).filter((otherQueue) => otherQueue !== queue);
@@ -52,10 +52,7 @@ export function getSyncStatus(state: SyncState): SyncStatus {
     isDailyLimitReached: queue?.sendStatus === 'dailyLimitReached',
     isUpdateRequired: queue?.sendStatus === 'updateRequired',
     failedLibraryId: findOtherFailedLibraryId(queues, openLibrary?.libraryId),
-    otherPendingCount: otherQueues.reduce(
-      (count, { pendingEntries }) => count + pendingEntries.length,
-      0,
-    ),
+    otherPendingCount: sumBy(otherQueues, ({ pendingEntries }) => pendingEntries.length),
     unresolvedPaise: openLibrary?.view ? sumUnresolvedPayments(openLibrary.view) : 0,
   };
 }

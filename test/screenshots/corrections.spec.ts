@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../src/domain';
 import { buildRefund } from '../support/mutationBuilders';
 import {
   admitFromHome,
@@ -9,8 +10,6 @@ import {
   pressButton,
   test,
 } from '../support/browser';
-
-const DAY_MS = 86_400_000;
 
 test('a refund and an invoice edit that were not saved', async ({
   page,

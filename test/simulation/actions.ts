@@ -1,5 +1,5 @@
 import { addLibraryManager } from '../../dev/serverCalls';
-import { PERMISSIONS, toLocalDate, type Mutation } from '../../src/domain';
+import { DAY_MS, PERMISSIONS, toLocalDate, type Mutation } from '../../src/domain';
 import type { SeededLibrary } from '../support/seedLibrary';
 import { computeEffect } from './effects';
 import { MAX_REQUEST_DELAY_MS, type FaultContext } from './faults';
@@ -15,7 +15,6 @@ import type { Generator, UserContext } from './generators/userContext';
 import type { Save } from './SaveLedger';
 import type { SimulatedPhone } from './SimulatedPhone';
 
-const DAY_MS = 86_400_000;
 const PRECONDITION_PATTERN = /^(expected|refundParts$)/;
 
 function getUserContext(phone: SimulatedPhone): UserContext | null {

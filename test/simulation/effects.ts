@@ -1,5 +1,6 @@
 import {
   canReadCollection,
+  DAY_MS,
   executeMutation,
   isTombstone,
   type MutationContext,
@@ -13,8 +14,6 @@ export interface Effect {
   /** For each invoice that returns money: how much, and the payments that it held before. */
   returns: { invoiceId: string; amountPaise: number; paymentsById: Record<string, number> }[];
 }
-
-const DAY_MS = 86_400_000;
 
 /**
  * These may write other records than on the phone, while they move no amount. An erasure must also

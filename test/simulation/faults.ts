@@ -1,5 +1,6 @@
 import type { FakeStorage } from '../../dev/fakes/fakeStorage';
 import type { KeyValueStorage, SyncBackend } from '../../src/services/interfaces';
+import { waitForever } from '../support/SyncPhone';
 import type { Random } from './random';
 import type { VirtualTime } from './virtualTime';
 
@@ -25,10 +26,6 @@ export interface AppProcess {
   killProcess(): void;
   onBeforeWrite(key: string): void;
   onSend(mutations: Parameters<SyncBackend['sendMutations']>[0]['mutations']): void;
-}
-
-function waitForever(): Promise<never> {
-  return new Promise(() => undefined);
 }
 
 function injectFault(context: FaultContext, faultName: string, probability: number): boolean {

@@ -18,7 +18,7 @@ import type { LibraryFixture } from './libraryFixture';
 
 // Each function builds a mutation as its form does, from what `library` shows at the time.
 
-function addPaymentIds(allocations: Allocation[]) {
+export function addPaymentIds(allocations: Allocation[]) {
   return allocations.map((allocation) => ({ ...allocation, paymentId: randomUUID() }));
 }
 

@@ -3,13 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { createFakeClock } from '../../../dev/fakes/fakeClock';
 import { createFakeServer } from '../../../dev/fakes/fakeServer';
 import { createEnvelope } from '../../../dev/serverCalls';
-import { buildReviewMutations, PERMISSIONS } from '../../../src/domain';
+import { buildReviewMutations, DAY_MS, PERMISSIONS } from '../../../src/domain';
 import { listEveryMutation } from '../../../test/support/everyMutation';
 import { sendEnvelopes, sendMutation } from '../../../test/support/functionCalls';
 import { buildPayment, buildVoid } from '../../../test/support/mutationBuilders';
 import { seedLibrary } from '../../../test/support/seedLibrary';
-
-const DAY_MS = 86_400_000;
 
 let library;
 let manager;

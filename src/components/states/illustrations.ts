@@ -13,7 +13,7 @@ function createCirclePath(centerX: number, centerY: number, radius: number): str
 }
 
 /** Paths in a 180 × 130 view box whose floor is at y = 126. */
-export const illustrations = {
+const illustrations = {
   desk: {
     shapes: 'M99 79H121V86H99Z',
     accents: 'M113 50L131 40L127 62Z',

@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import { sumAmounts } from '../common/sums';
 import { encodeIssue } from '../common/validationIssues';
 import { paymentActSchema, type PaymentAct } from './paymentAct';
 import { deriveId } from './paymentParts';
-import { sumAmounts } from './payments';
 import { allocationSchema, hasDistinctInvoices } from './records';
 
 /** An act of paying that issues no invoice, in the shape that release 1.0 queued it. */

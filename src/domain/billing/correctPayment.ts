@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { getPaymentOrigin } from '../closings/coverage';
 import { idSchema } from '../common/fieldSchemas';
+import { sumAmounts } from '../common/sums';
 import { checkHeldBalances } from '../heldMoney/heldBalances';
 import { acceptChanges, defineMutation } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
@@ -9,7 +10,7 @@ import { collectionSchema, getCollectionAct } from './collection';
 import { changeInvoice, checkDue, checkNotCancelled } from './invoiceChanges';
 import { checkActAmounts, listActEntries, rejectAsEmptyAct } from './paymentAct';
 import { checkPaymentDate } from './paymentDates';
-import { listPaymentGroup, sumAmounts } from './payments';
+import { listPaymentGroup } from './payments';
 import { VOID_REASON_CODES } from './voidReasons';
 import { listInvoiceChanges, voidGroup } from './voids';
 

@@ -1,4 +1,5 @@
 import { isDateInPeriod, type LocalDate, type Period } from '../common/dates';
+import { sumBy } from '../common/sums';
 import { normalizeSearchText } from '../common/text';
 import type { Student } from '../students/records';
 import { listStudentSummaries } from '../students/studentRoster';
@@ -65,7 +66,7 @@ const createSummary = memoize(
   }),
 );
 
-export function summarizeInvoice(
+function summarizeInvoice(
   view: LibraryView,
   invoice: Invoice | undefined,
 ): InvoiceSummary | undefined {
@@ -154,7 +155,7 @@ const filterLedger = memoize(
     const paidInvoiceIds = payments.map(({ invoiceId }) => invoiceId);
     const isListed = ({ id, issuedOn }: Invoice) =>
       paidInvoiceIds.includes(id) || (!mode && period !== null && isDateInPeriod(issuedOn, period));
-    const paidPaise = payments.reduce((sum, payment) => sum + getCollectedPaise(payment), 0);
+    const paidPaise = sumBy(payments, getCollectedPaise);
     return createMatch(invoices.filter(isListed), paidPaise);
   },
 );
@@ -227,9 +228,9 @@ const matchLedgers = memoize(
       .filter((match) => match !== null);
     return {
       matches,
-      invoiceCount: matches.reduce((count, { invoices }) => count + invoices.length, 0),
-      paidPaise: matches.reduce((sum, { paidPaise }) => sum + paidPaise, 0),
-      duePaise: matches.reduce((sum, { duePaise }) => sum + duePaise, 0),
+      invoiceCount: sumBy(matches, ({ invoices }) => invoices.length),
+      paidPaise: sumBy(matches, ({ paidPaise }) => paidPaise),
+      duePaise: sumBy(matches, ({ duePaise }) => duePaise),
     };
   },
 );
@@ -248,9 +249,9 @@ export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFi
       ? [numberedInvoice]
       : [];
   return {
-    invoiceCount: parts.reduce((count, { invoiceCount }) => count + invoiceCount, 0),
-    totalPaidPaise: parts.reduce((sum, { paidPaise }) => sum + paidPaise, 0),
-    totalDuePaise: parts.reduce((sum, { duePaise }) => sum + duePaise, 0),
+    invoiceCount: sumBy(parts, ({ invoiceCount }) => invoiceCount),
+    totalPaidPaise: sumBy(parts, ({ paidPaise }) => paidPaise),
+    totalDuePaise: sumBy(parts, ({ duePaise }) => duePaise),
     listSummaries: (count = Infinity) =>
       Array.from(new Set([...pinnedInvoices, ...listFirstInvoices(matches, count)]))
         .slice(0, count)

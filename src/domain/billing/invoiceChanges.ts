@@ -1,20 +1,18 @@
 import { LIMITS } from '../common/limits';
+import { getAttribution } from '../mutations/attribution';
 import type { MutationContext } from '../mutations/definition';
 import { rejectWith, type Rejected } from '../mutations/rejections';
+import { findOverwrittenField } from '../records';
 import {
   calculateInvoiceDue,
   calculateInvoiceTotal,
   isInvoiceCancelled,
   type InvoiceAmounts,
 } from './invoices';
-import type { Attribution, ExpectedInvoice, Invoice, InvoiceChange } from './records';
+import type { ExpectedInvoice, Invoice, InvoiceChange } from './records';
 
 /** `invoice` is the changed record, which the mutator stores with `updateRecord`. */
 export type InvoiceOutcome = { isAccepted: true; invoice: Invoice } | Rejected;
-
-export function getAttribution({ member, today }: MutationContext): Attribution {
-  return { userId: member.userId, date: today };
-}
 
 /** Every change of an invoice's amounts goes through here, so that a conflict can name it. */
 export function changeInvoice(
@@ -41,12 +39,8 @@ export function checkExpectedInvoice(
   invoice: Invoice,
   expectedInvoice: ExpectedInvoice | undefined,
 ): Rejected | null {
-  if (!expectedInvoice) return null;
-  const isUnchanged =
-    invoice.amountPaise === expectedInvoice.amountPaise &&
-    invoice.discountPaise === expectedInvoice.discountPaise &&
-    invoice.paidPaise === expectedInvoice.paidPaise;
-  return isUnchanged ? null : rejectAsInvoiceChanged(invoice);
+  const isChanged = findOverwrittenField(invoice, expectedInvoice) !== undefined;
+  return isChanged ? rejectAsInvoiceChanged(invoice) : null;
 }
 
 export function rejectAsInvoiceChanged(invoice: Invoice): Rejected {

@@ -1,5 +1,5 @@
+import { sumAmounts } from '../common/sums';
 import { distributeAmount, splitInvoiceAmount } from './invoices';
-import { sumAmounts } from './payments';
 import type { Charge, Invoice } from './records';
 
 export interface InvoiceLine {

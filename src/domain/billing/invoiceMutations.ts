@@ -7,12 +7,12 @@ import {
   positiveAmountPaiseSchema,
 } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import { sumAmounts } from '../common/sums';
 import { acceptChanges, defineMutation, updateRecord } from '../mutations/definition';
 import { rejectAsNotFound } from '../mutations/rejections';
 import type { RecordChange } from '../records';
 import { editInvoiceAmounts, waiveInvoiceDue } from './invoiceChanges';
 import { calculateInvoiceTotal } from './invoices';
-import { sumAmounts } from './payments';
 import { chargesSchema, expectedInvoiceSchema } from './records';
 
 export const editInvoice = defineMutation({

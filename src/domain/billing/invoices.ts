@@ -1,3 +1,4 @@
+import { sumAmounts } from '../common/sums';
 import { compareText } from '../common/text';
 import type { Invoice, Payment } from './records';
 
@@ -28,7 +29,7 @@ export function splitInvoiceAmount(
   const remainingPaise = invoice.amountPaise - earlierDuePaise;
   const registrationFeePaise = Math.min(invoice.registrationFeePaise ?? 0, remainingPaise);
   const chargesPaise = Math.min(
-    invoice.charges?.reduce((sum, charge) => sum + charge.amountPaise, 0) ?? 0,
+    sumAmounts(invoice.charges ?? []),
     remainingPaise - registrationFeePaise,
   );
   const feePaise = remainingPaise - registrationFeePaise - chargesPaise;

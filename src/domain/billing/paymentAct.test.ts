@@ -7,13 +7,13 @@ import {
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
+import { listDrawerMovements } from '../../../test/support/listDrawerMovements';
 import {
   ALL_DATES,
   buildCollection,
   buildPaymentAct,
   calculateBill,
   getCollectTarget,
-  listDrawerMovements,
   resolveTender,
   type Bill,
 } from '../index';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { amountPaiseSchema, idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
+import { sumAmounts } from '../common/sums';
 import { checkHeldBalances } from '../heldMoney/heldBalances';
 import type { ActivityDetails } from '../mutations/activityDetails';
 import { createRecord, updateRecord, type MutationContext } from '../mutations/definition';
@@ -11,7 +12,7 @@ import { checkDue, payInvoice } from './invoiceChanges';
 import { allocatePayment, sumInvoiceDues } from './invoices';
 import { checkPaymentDate } from './paymentDates';
 import { deriveId, listPaymentParts } from './paymentParts';
-import { createPayment, sumAmounts } from './payments';
+import { createPayment } from './payments';
 import {
   allocationsSchema,
   paymentFieldsSchema,
@@ -89,7 +90,7 @@ export function calculatePaidPaise(act: PaymentAct): number {
   return amountPaise + advanceUsedPaise - depositPaise - advancePaise;
 }
 
-export function calculateNewInvoicePaise(act: PaymentAct): number {
+function calculateNewInvoicePaise(act: PaymentAct): number {
   return calculatePaidPaise(act) - sumAmounts(act.dues ?? []);
 }
 

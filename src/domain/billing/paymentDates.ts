@@ -3,7 +3,7 @@ import type { MutationContext } from '../mutations/definition';
 import { rejectWith, type Rejected } from '../mutations/rejections';
 
 /** How far back a manager can date money. The owner confirms an earlier date. */
-export const BACKDATING_DAY_COUNT = 7;
+const BACKDATING_DAY_COUNT = 7;
 
 export function getBackdatingLimit(today: LocalDate): LocalDate {
   return addDaysToDate(today, -BACKDATING_DAY_COUNT);

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../common/dates';
+import { sumAmounts } from '../common/sums';
 import { getHeldBalances, isHeldKind, type HeldBalances } from '../heldMoney/heldBalances';
 import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
@@ -10,7 +11,7 @@ import {
   type Allocation,
 } from './invoices';
 import type { PaymentAct } from './paymentAct';
-import { listPaymentGroup, sumAmounts } from './payments';
+import { listPaymentGroup } from './payments';
 import type { PaymentSource } from './paymentParts';
 import { HELD_KINDS, PAYMENT_MODES, type HeldKind, type Invoice, type Payment } from './records';
 import type { Tender } from './tenders';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../common/fieldSchemas';
+import { sumAmounts, sumBy } from '../common/sums';
 import { checkHeldBalances, rejectAsHeldMoneyChanged } from '../heldMoney/heldBalances';
 import {
   acceptChanges,
@@ -20,7 +21,7 @@ import {
   rejectAsEmptyAct,
   type PaymentActOptions,
 } from './paymentAct';
-import { listPaymentGroup, sumAmounts } from './payments';
+import { listPaymentGroup } from './payments';
 import { expectedInvoiceSchema, voidReasonSchema } from './records';
 import { checkRefundedPayments, refundInvoice, refundSchema } from './refunds';
 import { listInvoiceChanges, voidGroup } from './voids';
@@ -88,7 +89,7 @@ export const voidPayment = defineMutation({
       checkHeldBalances(studentPayments, voided.paymentChanges);
     if (conflict) return conflict;
 
-    const paidPaise = entries.reduce((sumPaise, entry) => sumPaise + getSignedPaise(entry), 0);
+    const paidPaise = sumBy(entries, getSignedPaise);
     const changes = [...voided.paymentChanges, ...listInvoiceChanges(voided.invoices)];
     return acceptChanges(changes, { studentId, ...(invoiceId && { invoiceId }), mode, paidPaise });
   },

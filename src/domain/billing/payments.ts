@@ -40,6 +40,4 @@ export function listPaymentGroup(studentPayments: readonly Payment[], payment: P
   );
 }
 
-export function sumAmounts(entries: readonly { amountPaise: number }[]): number {
-  return entries.reduce((sumPaise, { amountPaise }) => sumPaise + amountPaise, 0);
-}
+export { sumAmounts } from '../common/sums';

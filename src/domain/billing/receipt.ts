@@ -1,10 +1,11 @@
 import type { LocalDate } from '../common/dates';
+import { sumAmounts } from '../common/sums';
 import { getHeldBalances, type HeldBalances } from '../heldMoney/heldBalances';
 import type { Library } from '../library/library';
 import type { LibraryView } from '../view/LibraryView';
 import { getInvoiceSummary, listMatchingPayments, type InvoiceSummary } from './feeHistory';
 import { getInvoiceState, type InvoiceState } from './invoices';
-import { listPaymentGroup, sumAmounts } from './payments';
+import { listPaymentGroup } from './payments';
 import type { Payment } from './records';
 
 export interface ReceiptEntry {

@@ -11,6 +11,7 @@ import {
 } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import { encodeIssue } from '../common/validationIssues';
+import type { Attribution } from '../mutations/attribution';
 import type { BaseRecord } from '../records';
 
 export const PAYMENT_MODES = ['cash', 'upi', 'card', 'bank', 'other'] as const;
@@ -80,12 +81,6 @@ export const refundPartSchema = z.strictObject({
 });
 
 export type RefundPart = z.infer<typeof refundPartSchema>;
-
-/** Who made a change, and on which device date. */
-export interface Attribution {
-  userId: string;
-  date: LocalDate;
-}
 
 export interface InvoiceChange extends Attribution {
   action: 'payment' | 'refund' | 'void' | 'correction' | 'edit' | 'waiver' | 'cancellation';

@@ -2,13 +2,14 @@ import { z } from 'zod';
 
 import { idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import { sumAmounts } from '../common/sums';
 import type { MutationContext } from '../mutations/definition';
 import { rejectWith, type Rejected } from '../mutations/rejections';
 import type { RecordChange } from '../records';
 import { changeInvoice } from './invoiceChanges';
 import { calculateInvoiceOverpayment, comparePayments, distributeAmount } from './invoices';
 import { checkPaymentDate } from './paymentDates';
-import { createPayment, isVoided, sumAmounts } from './payments';
+import { createPayment, isVoided } from './payments';
 import {
   PAYMENT_MODES,
   paymentFieldsSchema,

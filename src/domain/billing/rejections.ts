@@ -1,5 +1,6 @@
 import type { LocalDate } from '../common/dates';
-import type { Attribution, HeldKind, InvoiceChange } from './records';
+import type { Attribution } from '../mutations/attribution';
+import type { HeldKind, InvoiceChange } from './records';
 
 export type BillingRejection =
   | { code: 'amountAboveLimit' }

@@ -1,9 +1,10 @@
 import { LIMITS } from '../common/limits';
+import { getAttribution } from '../mutations/attribution';
 import { updateRecord, type MutationContext } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
 import type { RecordChange } from '../records';
-import { changeInvoice, getAttribution } from './invoiceChanges';
+import { changeInvoice } from './invoiceChanges';
 import { getCollectedPaise } from './invoices';
 import { isVoided } from './payments';
 import type { Invoice, Payment } from './records';
@@ -20,7 +21,7 @@ function rejectAsVoided({ voided }: Payment): Rejected {
 }
 
 /** Checks that `entry`, a payment or a refund of `invoice`, can be voided. */
-export function checkVoid(
+function checkVoid(
   invoice: Invoice,
   studentPayments: readonly Payment[],
   entry: Payment,

@@ -1,6 +1,7 @@
 import { PAYMENT_MODES } from '../billing/records';
 import { getEarlierDate, toLocalDate, type LocalDate } from '../common/dates';
 import { LIMITS } from '../common/limits';
+import { sumBy } from '../common/sums';
 import { sumCash, sumMovements } from '../finance/drawerMovements';
 import type { Mutation } from '../mutations/registry';
 import type { LibraryView } from '../view/LibraryView';
@@ -51,7 +52,7 @@ function listCashlessTotals(entries: readonly DrawerEntry[]): DrawerContents['ca
 function buildContents(entries: DrawerEntry[], unsavedCash: UnsavedCash[]): DrawerContents {
   const movements = entries.flatMap((entry) => entry.movements);
   function sumKind(kind: CashKind): number {
-    if (kind === 'unsaved') return unsavedCash.reduce((sum, { cashPaise }) => sum + cashPaise, 0);
+    if (kind === 'unsaved') return sumBy(unsavedCash, ({ cashPaise }) => cashPaise);
     return sumCash(movements.filter((movement) => movement.kind === kind));
   }
   const kindEntries = CASH_KINDS.map((kind) => [kind, sumKind(kind)]);

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { getAttribution } from '../billing/invoiceChanges';
 import { amountPaiseSchema, dateSchema, idSchema } from '../common/fieldSchemas';
+import { sumValues } from '../common/sums';
 import { encodeIssue } from '../common/validationIssues';
+import { getAttribution } from '../mutations/attribution';
 import { acceptChanges, createRecord, defineMutation, updateRecord } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
 import { getCoverageKey } from './coverage';
@@ -23,7 +24,7 @@ function hasDistinctKeys({ entries }: DrawerContents): boolean {
 }
 
 function hasMatchingTotals(contents: DrawerContents): boolean {
-  const kindsPaise = Object.values(contents.cashByKind).reduce((sum, paise) => sum + paise, 0);
+  const kindsPaise = sumValues(Object.values(contents.cashByKind));
   return kindsPaise === sumEntryCash(contents);
 }
 

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
-import { PAYMENT_MODES, type Attribution } from '../billing/records';
+import { PAYMENT_MODES } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import { amountPaiseSchema, noteSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import { sumBy } from '../common/sums';
+import type { Attribution } from '../mutations/attribution';
 import type { BaseRecord } from '../records';
 
 /** The lines of a closing, in display order. `unsaved` is money that the server has refused. */
@@ -76,7 +78,7 @@ export interface Closing extends BaseRecord, DrawerContents, CashCount {
 }
 
 export function sumEntryCash({ entries }: Pick<DrawerContents, 'entries'>): number {
-  return entries.reduce((sumPaise, { cashPaise }) => sumPaise + cashPaise, 0);
+  return sumBy(entries, ({ cashPaise }) => cashPaise);
 }
 
 type ExpectedCashFields = Pick<Closing, 'openingPaise' | 'entries'>;

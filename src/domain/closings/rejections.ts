@@ -1,4 +1,4 @@
-import type { Attribution } from '../billing/records';
+import type { Attribution } from '../mutations/attribution';
 
 export type ClosingRejection =
   /** The member has closed on another phone, or their previous closing was refused. */

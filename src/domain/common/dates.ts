@@ -3,6 +3,9 @@ import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 
+export const MINUTES_PER_DAY = 24 * 60;
+export const DAY_MS = MINUTES_PER_DAY * 60_000;
+
 /** A calendar date as `YYYY-MM-DD`, which sorts and compares as text. */
 export type LocalDate = string;
 

@@ -5,5 +5,6 @@ export * from './limits';
 export * from './mobile';
 export * from './money';
 export * from './nameSearch';
+export * from './sums';
 export * from './text';
 export * from './validationIssues';

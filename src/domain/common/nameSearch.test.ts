@@ -1,4 +1,8 @@
-import { createNameMatcher, hasNameMatch } from './nameSearch';
+import { createNameMatcher } from './nameSearch';
+
+function hasNameMatch(name: string, searchText: string): boolean {
+  return createNameMatcher(searchText)({ name }) !== null;
+}
 
 test.each([
   ['Asha Rao', 'RAO asha'],

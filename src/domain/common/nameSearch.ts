@@ -89,7 +89,3 @@ export function createNameMatcher(searchText: string) {
     return match;
   };
 }
-
-export function hasNameMatch(name: string, searchText: string): boolean {
-  return createNameMatcher(searchText)({ name }) !== null;
-}

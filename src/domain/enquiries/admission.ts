@@ -1,4 +1,4 @@
-import { getAttribution } from '../billing/invoiceChanges';
+import { getAttribution } from '../mutations/attribution';
 import {
   deleteRecord,
   updateRecord,

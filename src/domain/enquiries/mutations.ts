@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { getAttribution } from '../billing/invoiceChanges';
 import { createChangesSchema, idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import { checkMobile } from '../memberships/membershipChecks';
+import { getAttribution } from '../mutations/attribution';
 import {
   acceptChanges,
   createRecord,

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import type { Attribution } from '../billing/records';
 import { countPeriodDays, type LocalDate } from '../common/dates';
 import { dateSchema, idSchema, mobileSchema, nameSchema, noteSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import { encodeIssue } from '../common/validationIssues';
+import type { Attribution } from '../mutations/attribution';
 import { shiftIdsSchema } from '../plans/records';
 import type { BaseRecord } from '../records';
 import { maskAadhaarNumbers } from '../students/aadhaar';

@@ -1,4 +1,4 @@
-import type { Attribution } from '../billing/records';
+import type { Attribution } from '../mutations/attribution';
 
 export type EnquiryRejection =
   | { code: 'duplicateEnquiry'; enquiryId: string }

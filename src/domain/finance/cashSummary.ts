@@ -1,5 +1,6 @@
 import { comparePayments } from '../billing/invoices';
 import type { LocalDate } from '../common/dates';
+import { sumBy } from '../common/sums';
 import { compareTextIgnoringCase } from '../common/text';
 import { isPendingSync } from '../records';
 import type { LibraryView } from '../view/LibraryView';
@@ -71,7 +72,7 @@ export function getCashSummary(view: LibraryView, _today: LocalDate, date: Local
     .sort((first, second) => compareTextIgnoringCase(getSortName(first), getSortName(second)));
   return {
     staff,
-    collectedPaise: staff.reduce((sum, { collections }) => sum + collections.totalPaise, 0),
-    cashBalancePaise: staff.reduce((sum, { cashBalancePaise }) => sum + cashBalancePaise, 0),
+    collectedPaise: sumBy(staff, ({ collections }) => collections.totalPaise),
+    cashBalancePaise: sumBy(staff, ({ cashBalancePaise }) => cashBalancePaise),
   };
 }

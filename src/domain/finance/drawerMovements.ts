@@ -1,9 +1,8 @@
 import type { HeldKind, Payment, PaymentMode } from '../billing/records';
-import type { LocalDate, Period } from '../common/dates';
+import type { LocalDate } from '../common/dates';
+import { sumBy } from '../common/sums';
 import { isHeldKind } from '../heldMoney/heldBalances';
-import type { LibraryView } from '../view/LibraryView';
 import type { Expense } from './records';
-import { listPeriodExpenses, listPeriodPayments } from './totals';
 
 /** Money that changed hands. */
 export type DrawerMovement = {
@@ -50,20 +49,9 @@ export function getExpenseMovement(expense: Expense): DrawerMovement {
   };
 }
 
-/** In every mode and in no particular order, voided entries included. */
-export function listDrawerMovements(view: LibraryView, period: Period): DrawerMovement[] {
-  return [
-    ...listPeriodPayments(view, period).flatMap((payment) => getPaymentMovement(payment) ?? []),
-    ...listPeriodExpenses(view, period).map(getExpenseMovement),
-  ];
-}
-
 /** Money in less money out, without voided entries. */
 export function sumMovements(movements: readonly DrawerMovement[]): number {
-  return movements.reduce(
-    (sum, { amountPaise, isVoided }) => sum + (isVoided ? 0 : amountPaise),
-    0,
-  );
+  return sumBy(movements, ({ amountPaise, isVoided }) => (isVoided ? 0 : amountPaise));
 }
 
 export function sumCash(movements: readonly DrawerMovement[]): number {

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { getAttribution } from '../billing/invoiceChanges';
 import { createChangesSchema, idSchema } from '../common/fieldSchemas';
 import { omitSettlement } from '../monthlyBills/records';
 import type { ActivityDetails } from '../mutations/activityDetails';
+import { getAttribution } from '../mutations/attribution';
 import {
   acceptChanges,
   createRecord,

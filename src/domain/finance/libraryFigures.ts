@@ -1,6 +1,7 @@
 import { getClosingAlerts } from '../closings/closingHistory';
 import { canReadCollection } from '../collections';
 import { getMonthPeriod, type LocalDate } from '../common/dates';
+import { sumBy, sumValues } from '../common/sums';
 import { hasAccess, type Member } from '../library/library';
 import { countOpenReviews } from '../review/reviewList';
 import type { SeatMap } from '../seats/seatMap';
@@ -25,7 +26,7 @@ export type SummedFigureName = 'todayPaise' | 'monthPaise' | 'duePaise';
 
 function calculateOccupancy({ shiftCounts, activeSeatCount }: SeatMap): number | null {
   if (activeSeatCount === 0) return null;
-  const takenCount = shiftCounts.reduce((sum, counts) => sum + counts.takenCount, 0);
+  const takenCount = sumBy(shiftCounts, (counts) => counts.takenCount);
   return takenCount / (activeSeatCount * shiftCounts.length);
 }
 
@@ -62,6 +63,6 @@ export function sumLibraryFigures(
 ): { totalPaise: number; libraryCount: number } | null {
   const amounts = libraries.flatMap((figures) => figures?.[figureName] ?? []);
   if (amounts.length === 0) return null;
-  const totalPaise = amounts.reduce((sum, amountPaise) => sum + amountPaise, 0);
+  const totalPaise = sumValues(amounts);
   return { totalPaise, libraryCount: amounts.length };
 }

@@ -1,4 +1,5 @@
 import { addDaysToDate, isDateInPeriod, type LocalDate, type Period } from '../common/dates';
+import { sumBy } from '../common/sums';
 import type { Membership } from '../memberships/records';
 import { getRenewalQuote } from '../memberships/renewalQuote';
 import { getSeatMap, type SeatMap } from '../seats/seatMap';
@@ -50,7 +51,7 @@ function forecastRenewals(view: LibraryView, today: LocalDate): PlanningFigures[
     .map(({ student }) => getRenewalQuote(view, today, student.id));
   return {
     renewalCount: quotes.length,
-    totalPaise: quotes.reduce((sum, quote) => sum + (quote?.totalPaise ?? 0), 0),
+    totalPaise: sumBy(quotes, (quote) => quote?.totalPaise ?? 0),
   };
 }
 

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { PAYMENT_MODES, type Attribution } from '../billing/records';
+import { PAYMENT_MODES } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import { dateSchema, noteSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
 import { encodeIssue } from '../common/validationIssues';
+import type { Attribution } from '../mutations/attribution';
 import type { BaseRecord } from '../records';
 
 export const EXPENSE_CATEGORIES = [

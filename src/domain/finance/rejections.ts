@@ -1,5 +1,6 @@
-import type { Attribution, PaymentMode } from '../billing/records';
+import type { PaymentMode } from '../billing/records';
 import type { LocalDate } from '../common/dates';
+import type { Attribution } from '../mutations/attribution';
 
 export type FinanceRejection = {
   code: 'expenseChanged';

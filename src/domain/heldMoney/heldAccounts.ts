@@ -2,6 +2,7 @@ import { getCollectTarget, type CollectTarget } from '../billing/collectTarget';
 import { comparePayments } from '../billing/invoices';
 import type { Payment } from '../billing/records';
 import type { LocalDate } from '../common/dates';
+import { sumBy } from '../common/sums';
 import { compareTextIgnoringCase } from '../common/text';
 import type { Student } from '../students/records';
 import { getStudentSummary } from '../students/studentRoster';
@@ -58,8 +59,8 @@ export function getHeldOverview(view: LibraryView): HeldOverview {
         compareTextIgnoringCase(first.name, second.name),
     );
   const totals = {
-    deposit: holders.reduce((sum, { balances }) => sum + balances.deposit, 0),
-    advance: holders.reduce((sum, { balances }) => sum + balances.advance, 0),
+    deposit: sumBy(holders, ({ balances }) => balances.deposit),
+    advance: sumBy(holders, ({ balances }) => balances.advance),
   };
   return { holders, totals };
 }

@@ -62,7 +62,7 @@ export function rejectAsHeldMoneyChanged(studentPayments: readonly Payment[]): R
 }
 
 /** `studentPayments` with the payments among `changes` added or replaced. */
-export function applyPaymentChanges(
+function applyPaymentChanges(
   studentPayments: readonly Payment[],
   changes: readonly RecordChange[],
 ): Payment[] {

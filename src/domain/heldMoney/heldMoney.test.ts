@@ -12,6 +12,7 @@ import {
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
+import { listDrawerMovements } from '../../../test/support/listDrawerMovements';
 import {
   buildHeldAction,
   calculateCollections,
@@ -21,7 +22,6 @@ import {
   EMPTY_FEE_FILTER,
   getHeldOverview,
   getLastOpenDate,
-  listDrawerMovements,
   proposeHeldSettlement,
   sumMovements,
   type HeldAction,

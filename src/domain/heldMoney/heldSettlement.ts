@@ -5,7 +5,7 @@ import { allocatePayment, sumInvoiceDues } from '../billing/invoices';
 import { rejectAsEmptyAct } from '../billing/paymentAct';
 import { checkPaymentDate } from '../billing/paymentDates';
 import { deriveId, listPaymentParts, type PaymentSource } from '../billing/paymentParts';
-import { createPayment, sumAmounts } from '../billing/payments';
+import { createPayment } from '../billing/payments';
 import {
   allocationsSchema,
   HELD_KINDS,
@@ -15,6 +15,7 @@ import {
   type Payment,
 } from '../billing/records';
 import { amountPaiseSchema, idSchema } from '../common/fieldSchemas';
+import { sumAmounts, sumBy } from '../common/sums';
 import { hasAccess } from '../library/library';
 import { createRecord, type MutationContext } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
@@ -53,7 +54,7 @@ export function proposeHeldSettlement(
   keptPaise = 0,
 ): HeldSettlementAmounts {
   const heldEntries = Object.entries(balances).filter(([, amountPaise]) => amountPaise > 0);
-  const heldPaise = heldEntries.reduce((sum, [, amountPaise]) => sum + amountPaise, 0);
+  const heldPaise = sumBy(heldEntries, ([, amountPaise]) => amountPaise);
   const appliedPaise = Math.min(heldPaise, sumInvoiceDues(invoices));
   const remainingPaise = heldPaise - appliedPaise;
   return {

@@ -3,6 +3,7 @@ import { BILLING_GENERATORS } from '../../../test/simulation/generators/billing'
 import { HELD_MONEY_GENERATORS } from '../../../test/simulation/generators/heldMoney';
 import { createRandom } from '../../../test/simulation/random';
 import { buildMember, buildVoid } from '../../../test/support/libraryFixture';
+import { listDrawerMovements } from '../../../test/support/listDrawerMovements';
 import { createContendedLibrary } from '../../../test/support/randomOperations';
 import {
   addDaysToDate,
@@ -12,7 +13,6 @@ import {
   getHeldBalances,
   getHeldOverview,
   getMovedMoney,
-  listDrawerMovements,
   sumHeldBalances,
   sumMovements,
   type LibraryView,

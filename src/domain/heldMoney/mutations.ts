@@ -1,5 +1,5 @@
-import { sumAmounts } from '../billing/payments';
 import { idSchema } from '../common/fieldSchemas';
+import { sumAmounts } from '../common/sums';
 import { acceptChanges, defineMutation, updateRecord } from '../mutations/definition';
 import { applyHeldSettlement, heldSettlementSchema } from './heldSettlement';
 

@@ -1,4 +1,5 @@
 import type { Duration, LocalDate } from '../common/dates';
+import { sumBy } from '../common/sums';
 import { compareText } from '../common/text';
 import { getSeatSortKey } from '../seats/seats';
 import type { Student } from '../students/records';
@@ -59,9 +60,10 @@ export function getLockerList(view: LibraryView, _today: LocalDate): LockerList 
     rows,
     freeLockers,
     givenCount: lockers.length - freeLockers.length,
-    monthlyPaise: rows
-      .filter(({ student }) => student?.leftAt === null)
-      .reduce((sum, { locker }) => sum + locker.pricePaise, 0),
+    monthlyPaise: sumBy(
+      rows.filter(({ student }) => student?.leftAt === null),
+      ({ locker }) => locker.pricePaise,
+    ),
   };
 }
 

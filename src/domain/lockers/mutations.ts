@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { getAttribution } from '../billing/invoiceChanges';
 import {
   amountPaiseSchema,
   createChangesSchema,
@@ -8,6 +7,7 @@ import {
   idSchema,
 } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import { getAttribution } from '../mutations/attribution';
 import {
   acceptChanges,
   createRecord,
@@ -24,14 +24,14 @@ import { getSeatLabelKey } from '../seats/seats';
 import { rejectStudentChange } from '../students/studentChanges';
 import { lockerFieldsSchema, type Locker } from './records';
 
-function describeLocker({ label, lastChange }: Locker) {
+function getRejectionFields({ label, lastChange }: Locker) {
   return { label, ...(lastChange && { lastChange }) };
 }
 
 function checkFree(locker: Locker): Rejected | null {
   const { studentId } = locker;
   return studentId
-    ? rejectWith({ code: 'lockerTaken', studentId, ...describeLocker(locker) })
+    ? rejectWith({ code: 'lockerTaken', studentId, ...getRejectionFields(locker) })
     : null;
 }
 
@@ -82,7 +82,7 @@ const editLocker = defineMutation({
     const locker = await recordReader.getRecord('lockers', lockerId);
     if (!locker) return rejectAsNotFound('lockers');
     if (findOverwrittenField(locker, expectedFields, changes)) {
-      return rejectWith({ code: 'lockerChanged', ...describeLocker(locker) });
+      return rejectWith({ code: 'lockerChanged', ...getRejectionFields(locker) });
     }
     const { label, pricePaise = locker.pricePaise } = changes;
     if (label !== undefined) {
@@ -150,7 +150,7 @@ export async function applyLockerReturn(
   const locker = await recordReader.getRecord('lockers', lockerId);
   if (!locker) return rejectAsNotFound('lockers');
   if (locker.studentId !== studentId || locker.givenOn !== expectedGivenOn) {
-    return rejectWith({ code: 'lockerChanged', ...describeLocker(locker) });
+    return rejectWith({ code: 'lockerChanged', ...getRejectionFields(locker) });
   }
   const change = updateLocker(locker, { studentId: null, givenOn: null }, mutationContext);
   return acceptChanges([change], { studentId, recordId: lockerId });

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { Attribution } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import { amountPaiseSchema } from '../common/fieldSchemas';
+import type { Attribution } from '../mutations/attribution';
 import type { BaseRecord } from '../records';
 import { seatLabelSchema } from '../seats/records';
 

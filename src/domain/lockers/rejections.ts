@@ -1,4 +1,4 @@
-import type { Attribution } from '../billing/records';
+import type { Attribution } from '../mutations/attribution';
 
 export type LockerRejection =
   | { code: 'duplicateLockerLabel'; label: string }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { getAttribution } from '../billing/invoiceChanges';
 import { dateSchema, idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import { getAttribution } from '../mutations/attribution';
 import type { MutationContext } from '../mutations/definition';
 import { rejectWith, type Rejected } from '../mutations/rejections';
 import { findOverwrittenField } from '../records';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { Attribution } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import { dateSchema, idSchema } from '../common/fieldSchemas';
+import type { Attribution } from '../mutations/attribution';
 import type { Pause } from '../pauses/records';
 import { shiftIdsSchema } from '../plans/records';
 import type { BaseRecord } from '../records';

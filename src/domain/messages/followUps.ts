@@ -11,7 +11,7 @@ import { memoize } from '../view/memoize';
 import type { TemplatePurpose } from './records';
 
 /** The most urgent first. */
-export const FOLLOW_UP_REASONS = [
+const FOLLOW_UP_REASONS = [
   'endsToday',
   'justExpired',
   'expiring',

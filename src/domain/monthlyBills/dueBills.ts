@@ -6,6 +6,7 @@ import {
   type LocalDate,
   type Period,
 } from '../common/dates';
+import { sumBy } from '../common/sums';
 import { compareText, compareTextIgnoringCase } from '../common/text';
 import type { ExpenseFields } from '../finance/records';
 import type { LibraryView } from '../view/LibraryView';
@@ -56,9 +57,10 @@ export function listOpenBills(view: LibraryView, today: LocalDate): OpenBill[] {
 
 /** An overdue bill is recorded with today's date, so it is still to come only in the present. */
 export function sumBillsToCome(view: LibraryView, today: LocalDate, period: Period): number {
-  return listOpenBills(view, today)
-    .filter(({ dueDate }) => isDateInPeriod(dueDate > today ? dueDate : today, period))
-    .reduce((sumPaise, { bill }) => sumPaise + bill.amountPaise, 0);
+  const billsToCome = listOpenBills(view, today).filter(({ dueDate }) =>
+    isDateInPeriod(dueDate > today ? dueDate : today, period),
+  );
+  return sumBy(billsToCome, ({ bill }) => bill.amountPaise);
 }
 
 /** The expense that one tap records. */

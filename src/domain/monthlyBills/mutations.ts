@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { getAttribution } from '../billing/invoiceChanges';
 import type { LocalDate } from '../common/dates';
 import { createChangesSchema, idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import { addExpense } from '../finance/expenseMutations';
 import { expenseFieldsSchema } from '../finance/records';
 import type { ActivityDetails } from '../mutations/activityDetails';
+import { getAttribution } from '../mutations/attribution';
 import {
   acceptChanges,
   createRecord,

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import type { Attribution } from '../billing/records';
 import { createCountSchema, dateSchema, nameSchema } from '../common/fieldSchemas';
 import { encodeIssue } from '../common/validationIssues';
 import type { LocalDate } from '../common/dates';
 import { expenseFieldsSchema } from '../finance/records';
+import type { Attribution } from '../mutations/attribution';
 import type { BaseRecord } from '../records';
 
 /** A month is the date of its first day. */

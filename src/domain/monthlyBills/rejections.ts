@@ -1,5 +1,5 @@
-import type { Attribution } from '../billing/records';
 import type { LocalDate } from '../common/dates';
+import type { Attribution } from '../mutations/attribution';
 
 export type MonthlyBillRejection =
   | { code: 'billSettled'; month: LocalDate; isSkipped: boolean; settled: Attribution }

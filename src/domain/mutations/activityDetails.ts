@@ -4,7 +4,7 @@ import type { Permission } from '../library/library';
 import type { RejectedPaymentOutcome } from '../rejectedPayments/records';
 
 /** The changes of the team, which callable functions log beside the mutations. */
-export const TEAM_ACTIVITY_TYPES = [
+const TEAM_ACTIVITY_TYPES = [
   'inviteManager',
   'cancelInvite',
   'acceptInvite',

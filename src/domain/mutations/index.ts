@@ -1,5 +1,6 @@
 export * from './activityDetails';
 export * from './activityRecords';
+export * from './attribution';
 export * from './definition';
 export * from './executeMutation';
 export * from './fieldChanges';

@@ -8,8 +8,8 @@ import {
   MONEY_OPERATION_TYPES,
   SEAT_OPERATION_TYPES,
 } from '../../../test/support/randomOperations';
+import { DAY_MS } from '../common/dates';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MIN_ACCEPTED_COUNT = 10;
 
 /** Runs `assertInvariant` after every accepted mutation, and fails when a type is seldom accepted. */

@@ -13,8 +13,8 @@ import {
   SEAT_OPERATION_TYPES,
 } from '../../../test/support/randomOperations';
 import { addDaysToDate, hasShiftIdOverlap, type LibraryView, type Membership } from '../index';
+import { DAY_MS } from '..';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MIN_ACCEPTED_COUNT = 5;
 const TYPES = [...SEAT_OPERATION_TYPES, ...PAUSE_OPERATION_TYPES, 'pauseMembership', 'giveLocker'];
 

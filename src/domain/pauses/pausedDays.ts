@@ -8,6 +8,7 @@ import {
   type LocalDate,
   type Period,
 } from '../common/dates';
+import { sumBy } from '../common/sums';
 import { compareText } from '../common/text';
 import type { Pause } from './records';
 
@@ -43,7 +44,7 @@ export function subtractPeriods(period: Period, gaps: readonly Period[]): Period
 
 export function countBilledDays(membership: PausablePeriod): number {
   const parts = subtractPeriods(membership, membership.pauses ?? []);
-  return parts.reduce((sum, part) => sum + countPeriodDays(part), 0);
+  return sumBy(parts, countPeriodDays);
 }
 
 /** A day that is both paused and closed counts once. */

@@ -24,7 +24,7 @@ export interface Schedule {
  * The student's unreleased memberships since their last past gap, the earliest first. Days added
  * before such a gap would move a renewal that has started out of today.
  */
-export function listContinuousMemberships(
+function listContinuousMemberships(
   studentMemberships: readonly Membership[],
   today: LocalDate,
 ): Membership[] {

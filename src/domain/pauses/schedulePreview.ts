@@ -26,7 +26,7 @@ export interface SchedulePreview {
   seatRequest: SeatRequest | null;
 }
 
-export function findScheduleObstacle(
+function findScheduleObstacle(
   view: LibraryView,
   today: LocalDate,
   memberships: readonly Membership[],

@@ -1,3 +1,4 @@
+import { sumValues } from '../common/sums';
 import type { PlanFields } from './records';
 
 /** The price of one period. Returns `null` when a shift plan has none for one of `shiftIds`. */
@@ -5,7 +6,7 @@ export function getPlanPricePaise(plan: PlanFields, shiftIds: readonly string[])
   if (plan.type === 'full_day') return plan.pricePaise;
   const prices = shiftIds.flatMap((shiftId) => plan.shiftPricesPaise[shiftId] ?? []);
   if (prices.length === 0 || prices.length < shiftIds.length) return null;
-  return prices.reduce((sum, pricePaise) => sum + pricePaise, 0);
+  return sumValues(prices);
 }
 
 export function listPlanPricesPaise(plan: PlanFields): number[] {

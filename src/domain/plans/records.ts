@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import type { Attribution } from '../billing/records';
 import {
   amountPaiseSchema,
   createCountSchema,
@@ -9,6 +8,7 @@ import {
   timeSchema,
 } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import type { Attribution } from '../mutations/attribution';
 import type { BaseRecord } from '../records';
 
 export const shiftFieldsSchema = z.strictObject({

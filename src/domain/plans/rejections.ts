@@ -1,4 +1,4 @@
-import type { Attribution } from '../billing/records';
+import type { Attribution } from '../mutations/attribution';
 import type { PlanFields, ShiftFields } from './records';
 
 export type SetupCollectionName = 'plans' | 'shifts' | 'seats';

@@ -1,4 +1,4 @@
-import type { Attribution } from '../billing/records';
+import type { Attribution } from '../mutations/attribution';
 import { rejectWith, type Rejected } from '../mutations/rejections';
 import { findOverwrittenField } from '../records';
 import type { Plan, PlanFields, Shift, ShiftFields } from './records';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { getAttribution } from '../billing/invoiceChanges';
 import type { LocalDate } from '../common/dates';
 import { createChangesSchema, idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import { getAttribution } from '../mutations/attribution';
 import {
   acceptChanges,
   createRecord,

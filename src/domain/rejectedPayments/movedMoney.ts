@@ -1,7 +1,7 @@
 import { getReceivedPayment } from '../billing/collectTarget';
-import { sumAmounts } from '../billing/payments';
 import type { Refund } from '../billing/refunds';
 import type { Tender } from '../billing/tenders';
+import { sumAmounts } from '../common/sums';
 import type { HeldSettlement } from '../heldMoney/heldSettlement';
 import type { MutationContext } from '../mutations/definition';
 import type { Mutation } from '../mutations/registry';

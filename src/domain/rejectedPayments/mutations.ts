@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { collectionSchema } from '../billing/collection';
 import { recordCollection } from '../billing/paymentMutations';
-import { sumAmounts } from '../billing/payments';
 import { getEarlierDate } from '../common/dates';
 import { idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
+import { sumAmounts } from '../common/sums';
 import { acceptChanges, defineMutation, updateRecord } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
 import { addRecordedAmount, calculateUnrecordedPaise, getNextTender } from './movedMoney';

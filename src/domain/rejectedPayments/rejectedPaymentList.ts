@@ -2,6 +2,7 @@ import { buildCollection } from '../billing/collection';
 import { getCollectTarget, type CollectTarget } from '../billing/collectTarget';
 import { buildPaymentAct, calculateBill, type Bill } from '../billing/paymentAct';
 import type { LocalDate } from '../common/dates';
+import { sumBy } from '../common/sums';
 import type { Mutation } from '../mutations/registry';
 import type { Student } from '../students/records';
 import { getStudentRoster, type StudentSummary } from '../students/studentRoster';
@@ -38,10 +39,10 @@ function findPayer(view: LibraryView, { studentId, payer }: RejectedPayment): St
 }
 
 export function sumUnresolvedPayments(view: LibraryView): number {
-  return view
+  const unresolved = view
     .listRecords('rejectedPayments')
-    .filter(({ resolution }) => resolution === null)
-    .reduce((sum, rejectedPayment) => sum + calculateUnrecordedPaise(rejectedPayment), 0);
+    .filter(({ resolution }) => resolution === null);
+  return sumBy(unresolved, calculateUnrecordedPaise);
 }
 
 /** The students who have a due that rejected money could pay. */

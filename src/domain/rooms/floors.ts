@@ -7,7 +7,7 @@ import type { Room } from './records';
 import { listRoomSeatIds } from './roomLayout';
 
 /** The id of the floor that holds the seats without a room. */
-export const AUTOMATIC_FLOOR_ID = 'automatic';
+const AUTOMATIC_FLOOR_ID = 'automatic';
 
 /** What one floor plan shows: a room, or the seats without a room in an automatic layout. */
 export interface Floor {

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { getAttribution } from '../billing/invoiceChanges';
 import { idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import { normalizeSearchText } from '../common/text';
 import { encodeIssue } from '../common/validationIssues';
+import { getAttribution } from '../mutations/attribution';
 import {
   acceptChanges,
   createRecord,

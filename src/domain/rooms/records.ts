@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { Attribution } from '../billing/records';
 import { createCountSchema, idSchema, nameSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import type { Attribution } from '../mutations/attribution';
 import type { BaseRecord } from '../records';
 
 export const NUMBERINGS = ['rows', 'reversedRows', 'alternatingRows', 'columns'] as const;

@@ -1,4 +1,4 @@
-import type { Attribution } from '../billing/records';
+import type { Attribution } from '../mutations/attribution';
 
 export type RoomRejection =
   | { code: 'roomChanged'; roomId: string; lastChange: Attribution }

@@ -1,6 +1,5 @@
+import { MINUTES_PER_DAY } from '../common/dates';
 import type { Shift } from '../plans/records';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 function countMinutesSince(time: string, instant: Date): number {
   const timeMinutes = Number(time.slice(0, 2)) * 60 + Number(time.slice(3));

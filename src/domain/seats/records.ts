@@ -1,6 +1,6 @@
-import type { Attribution } from '../billing/records';
 import { createLineSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import type { Attribution } from '../mutations/attribution';
 import type { BaseRecord } from '../records';
 
 export const seatLabelSchema = createLineSchema(LIMITS.seatLabelLength, 'seatLabelRequired');

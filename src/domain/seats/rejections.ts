@@ -1,5 +1,5 @@
-import type { Attribution } from '../billing/records';
 import type { Period } from '../common/dates';
+import type { Attribution } from '../mutations/attribution';
 
 /** The membership that holds a seat, and the dates on which it holds it. */
 export interface SeatConflict extends Period {

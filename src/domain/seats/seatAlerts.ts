@@ -1,7 +1,7 @@
 import type { StudentSummary } from '../students/studentRoster';
 
 /** What a floor plan marks about a student, the most urgent first. */
-export const SEAT_ALERTS = ['late', 'owing', 'expiring', 'paused'] as const;
+const SEAT_ALERTS = ['late', 'owing', 'expiring', 'paused'] as const;
 export type SeatAlert = (typeof SEAT_ALERTS)[number];
 
 /** `null` for a student who is paid up. A paused student gets no reminder, so no other alert. */

@@ -11,11 +11,10 @@ import {
   SEAT_OPERATION_TYPES,
   type Operation,
 } from '../../../test/support/randomOperations';
-import { addDaysToDate } from '../common/dates';
+import { addDaysToDate, DAY_MS } from '../common/dates';
 import { getExpectedMemberships } from '../memberships/membershipChanges';
 import { schedulePause, scheduleReturn } from '../pauses/schedule';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MIN_ACCEPTED_COUNT = 10;
 
 /** One of the newest memberships that have not ended, with all those of its student. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { getAttribution } from '../billing/invoiceChanges';
 import { createChangesSchema, idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import { getAttribution } from '../mutations/attribution';
 import {
   acceptChanges,
   createRecord,

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { waiveInvoiceDue } from '../billing/invoiceChanges';
-import { sumAmounts } from '../billing/payments';
 import { expectedInvoiceSchema, hasDistinctInvoices, type Invoice } from '../billing/records';
 import { idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
+import { sumAmounts } from '../common/sums';
 import { encodeIssue } from '../common/validationIssues';
 import { applyHeldSettlement, heldSettlementSchema } from '../heldMoney/heldSettlement';
 import { hasAccess } from '../library/library';

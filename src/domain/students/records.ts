@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import type { Attribution } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import {
   addressSchema,
@@ -10,6 +9,7 @@ import {
 } from '../common/fieldSchemas';
 import type { AgreedPrice } from '../memberships/records';
 import type { Reminder } from '../messages/records';
+import type { Attribution } from '../mutations/attribution';
 import type { BaseRecord } from '../records';
 import { maskAadhaarNumbers } from './aadhaar';
 import { optionalDetailsSchema } from './optionalDetails';

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
-import { getAttribution } from '../billing/invoiceChanges';
 import { createChangesSchema, dateSchema } from '../common/fieldSchemas';
+import { getAttribution } from '../mutations/attribution';
 import type { MutationContext } from '../mutations/definition';
 import { rejectWith, type Rejected } from '../mutations/rejections';
 import { findOverwrittenField } from '../records';

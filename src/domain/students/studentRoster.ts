@@ -1,5 +1,6 @@
 import { sumInvoiceDues } from '../billing/invoices';
 import type { LocalDate, Period } from '../common/dates';
+import { sumBy } from '../common/sums';
 import { compareText } from '../common/text';
 import {
   countLateDays,
@@ -185,7 +186,7 @@ const buildRoster = memoize(
         },
       },
       debtors,
-      totalDuePaise: debtors.reduce((sum, { duePaise }) => sum + duePaise, 0),
+      totalDuePaise: sumBy(debtors, ({ duePaise }) => duePaise),
     };
   },
 );

@@ -1,5 +1,5 @@
 import type { ENQUIRY_MUTATIONS, LibraryView } from '../../domain';
-import { formatDate, formatPeriod, getSeatLabel, getStudentName, t } from '../../i18n';
+import { formatDate, formatPeriod, getSeatLabel, t } from '../../i18n';
 import { createFormCorrection } from '../syncStatus/presenterParts';
 import type {
   ActivityContext,
@@ -7,17 +7,18 @@ import type {
   CorrectionContext,
   Presenters,
 } from '../syncStatus/presenterTypes';
+import { getEnquiryName } from './enquiryText';
 
 type EnquiryReference = { enquiryId: string };
 
-function getEnquiryName(view: LibraryView | null, enquiryId: string | undefined) {
+function getNameValues(view: LibraryView | null, enquiryId: string | undefined) {
   const enquiry = view?.getRecord('enquiries', enquiryId);
   if (!enquiry) return { name: t('enquiries:unknownName') };
-  return { name: getStudentName({ name: enquiry.name, isErased: enquiry.mobile === '' }) };
+  return { name: getEnquiryName(enquiry) };
 }
 
 function getLoggedName({ view, details }: ActivityContext) {
-  return getEnquiryName(view, details.recordId);
+  return getNameValues(view, details.recordId);
 }
 
 function findEnquiryLink(
@@ -41,7 +42,7 @@ export const ENQUIRY_PRESENTERS: Presenters<typeof ENQUIRY_MUTATIONS> = {
   editEnquiry: {
     icon: 'student',
     describeEntry: ({ enquiryId, changes }, { view, today }) => ({
-      title: t('enquiries:entry.edit', getEnquiryName(view, enquiryId)),
+      title: t('enquiries:entry.edit', getNameValues(view, enquiryId)),
       details: [
         changes.name,
         changes.mobile,
@@ -58,7 +59,7 @@ export const ENQUIRY_PRESENTERS: Presenters<typeof ENQUIRY_MUTATIONS> = {
     describeEntry: ({ enquiryId, trial }, { view, today }) => ({
       title: t(
         trial ? 'enquiries:entry.startTrial' : 'enquiries:entry.endTrial',
-        getEnquiryName(view, enquiryId),
+        getNameValues(view, enquiryId),
       ),
       details: trial ? [getSeatLabel(view, trial.seatId), formatPeriod(trial, today)] : [],
     }),
@@ -68,7 +69,7 @@ export const ENQUIRY_PRESENTERS: Presenters<typeof ENQUIRY_MUTATIONS> = {
   closeEnquiry: {
     icon: 'student',
     describeEntry: ({ enquiryId }, { view }) => ({
-      title: t('enquiries:entry.close', getEnquiryName(view, enquiryId)),
+      title: t('enquiries:entry.close', getNameValues(view, enquiryId)),
     }),
     getActivityTitle: (context) => t('enquiries:activity.close', getLoggedName(context)),
     findCorrection: findEnquiryLink,
@@ -76,7 +77,7 @@ export const ENQUIRY_PRESENTERS: Presenters<typeof ENQUIRY_MUTATIONS> = {
   reopenEnquiry: {
     icon: 'student',
     describeEntry: ({ enquiryId }, { view }) => ({
-      title: t('enquiries:entry.reopen', getEnquiryName(view, enquiryId)),
+      title: t('enquiries:entry.reopen', getNameValues(view, enquiryId)),
     }),
     getActivityTitle: (context) => t('enquiries:activity.reopen', getLoggedName(context)),
     findCorrection: findEnquiryLink,

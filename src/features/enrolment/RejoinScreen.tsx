@@ -15,6 +15,7 @@ import {
   getRepeatChoices,
   getResumablePeriods,
   getResumedBookings,
+  sumBy,
   type MembershipChoices,
   type ResumablePeriod,
   type StudentSummary,
@@ -102,8 +103,8 @@ function RejoinForm({ summary, parameters }: RejoinFormProps) {
     periods,
     seatId: state.membership.seatId,
   });
-  const restoredDuePaise = periods.reduce((sum, period) => sum + period.restoredDuePaise, 0);
-  const dayCount = periods.reduce((sum, period) => sum + countPeriodDays(period), 0);
+  const restoredDuePaise = sumBy(periods, (period) => period.restoredDuePaise);
+  const dayCount = sumBy(periods, countPeriodDays);
 
   // Another student may have taken the number since this one left.
   useEffect(() => {

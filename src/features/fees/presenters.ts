@@ -1,6 +1,7 @@
 import {
   formatRupees,
   getCollectionAct,
+  sumAmounts,
   type BILLING_MUTATIONS,
   type LibraryView,
 } from '../../domain';
@@ -16,7 +17,6 @@ import {
   createSheetCorrection,
   describeAmount,
   describePayment,
-  sumAmounts,
 } from '../syncStatus/presenterParts';
 import type { Correction, Detail, Presenters } from '../syncStatus/presenterTypes';
 

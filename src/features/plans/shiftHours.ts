@@ -1,13 +1,12 @@
 import {
   isNameTaken,
+  MINUTES_PER_DAY,
   SHIFT_PRESETS,
   type NamedRecord,
   type ShiftFields,
   type ShiftHours,
 } from '../../domain';
 import { t } from '../../i18n';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 export function listUnusedPresets(shifts: readonly NamedRecord[]): ShiftFields[] {
   return SHIFT_PRESETS.map(({ code, ...hours }) => ({

@@ -16,6 +16,7 @@ import {
   formatRupees,
   getCollectedPaise,
   listPaymentsAfter,
+  sumBy,
   type LibraryView,
   type LocalDate,
   type Payment,
@@ -42,7 +43,7 @@ function listLostPayments(view: LibraryView, _today: LocalDate, sequenceNumber: 
 
 function LostPaymentsPanel({ payments }: { payments: readonly Payment[] }) {
   const { view, today } = useLibrary();
-  const totalPaise = payments.reduce((sum, payment) => sum + getCollectedPaise(payment), 0);
+  const totalPaise = sumBy(payments, getCollectedPaise);
   const unlistedCount = payments.length - MAX_LISTED_PAYMENT_COUNT;
   return (
     <Panel label={t('recovery:restore.paymentsLabel')}>

@@ -1,7 +1,6 @@
-import { formatRupees, type REJECTED_PAYMENT_MUTATIONS } from '../../domain';
+import { formatRupees, sumAmounts, type REJECTED_PAYMENT_MUTATIONS } from '../../domain';
 import { t } from '../../i18n';
 import { createReviewLink } from '../review/presenters';
-import { sumAmounts } from '../syncStatus/presenterParts';
 import type { Presenters } from '../syncStatus/presenterTypes';
 
 export const REJECTED_PAYMENT_PRESENTERS: Presenters<typeof REJECTED_PAYMENT_MUTATIONS> = {

@@ -6,6 +6,7 @@ import {
   getMonthStart,
   listStudentAttendance,
   PRESENT,
+  sumBy,
   type LibraryView,
   type LocalDate,
   type Period,
@@ -66,8 +67,8 @@ export function buildAttendanceReport(
 ): Report {
   const rows = listStudentAttendance(view, period ?? ALL_DATES);
   const dayNumbers = listDayNumbers(period);
-  const presentCount = rows.reduce((sum, row) => sum + row.presentCount, 0);
-  const markCount = rows.reduce((sum, row) => sum + row.days.length, 0);
+  const presentCount = sumBy(rows, (row) => row.presentCount);
+  const markCount = sumBy(rows, (row) => row.days.length);
   const roundDates = new Set(rows.flatMap(({ days }) => days.map(({ date }) => date)));
   return {
     title: t('attendance:title'),

@@ -1,7 +1,7 @@
 // The iOS print view may neither repeat table headers nor print CSS page counters, so a report is
 // split into pages here. Text cannot be measured before printing, so heights are upper estimates.
 // Lengths are in CSS points, and follow `DOCUMENT_STYLES` and `REPORT_STYLES`.
-import type { Library } from '../../domain';
+import { sumBy, type Library } from '../../domain';
 import type { TableRow } from '../../shared/documents/documentHtml';
 import type { ReportColumn } from './report';
 
@@ -69,7 +69,7 @@ function estimateLineCount(text: string, fontSize: number, lineWidth: number): n
 
 /** Each column's fraction of the table's width. */
 export function listColumnFractions(columns: readonly ReportColumn[]): number[] {
-  const totalWeight = columns.reduce((sum, { widthWeight }) => sum + widthWeight, 0);
+  const totalWeight = sumBy(columns, ({ widthWeight }) => widthWeight);
   return columns.map(({ widthWeight }) => widthWeight / totalWeight);
 }
 
@@ -93,9 +93,10 @@ export function estimateSummaryHeight(
   hasNotice: boolean,
 ): number {
   const nameHeight = estimateLineCount(name, 20, LETTERHEAD_TEXT_WIDTH) * 25;
-  const addressHeight = address
-    .split('\n')
-    .reduce((sum, line) => sum + estimateLineCount(line, 10, LETTERHEAD_TEXT_WIDTH) * 14, 0);
+  const addressHeight = sumBy(
+    address.split('\n'),
+    (line) => estimateLineCount(line, 10, LETTERHEAD_TEXT_WIDTH) * 14,
+  );
   const letterheadHeight =
     LETTERHEAD_SPACING + Math.max(LETTERHEAD_TITLE_HEIGHT, nameHeight + addressHeight);
   return letterheadHeight + (hasNotice ? NOTICE_HEIGHT : 0) + FIGURES_AND_BREAKDOWN_HEIGHT;

@@ -1,10 +1,7 @@
 import { listRoomSeatIds, type ROOM_MUTATIONS } from '../../domain';
 import { t } from '../../i18n';
-import type { Correction, Presenters } from '../syncStatus/presenterTypes';
-
-function createSeatsLink(): Correction {
-  return { label: t('seatMutations:openSeats'), href: '/seats' };
-}
+import { createSeatsLink } from '../seats/presenters';
+import type { Presenters } from '../syncStatus/presenterTypes';
 
 export const ROOM_PRESENTERS: Presenters<typeof ROOM_MUTATIONS> = {
   saveRoom: {

@@ -1,18 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import {
-  Divider,
-  EmptyState,
-  ListRow,
-  NoMatchesState,
-  screenListProps,
-  SearchField,
-  SheetContent,
-  StudentAvatar,
-  Text,
-} from '../../components';
+import { ListRow, StudentAvatar, Text } from '../../components';
 import {
   ASSIGNMENT_ACTIONS,
   getMoveTarget,
@@ -24,7 +12,7 @@ import {
 } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
-import { spacing } from '../../theme';
+import { StudentPickerContent } from '../../shared/students/StudentPickerContent';
 import { describeEndDate } from '../students/studentStatusText';
 import { openMembershipForm } from './seatNavigation';
 import { describePosition } from './seatText';
@@ -56,7 +44,7 @@ export function ExistingStudentContent({ position, onClose }: ExistingStudentCon
     }
   }
 
-  function renderStudent({ item: summary }: { item: StudentSummary }) {
+  function renderStudent(summary: StudentSummary) {
     const action = ASSIGNMENT_ACTIONS[summary.status];
     const membership = action === 'move' ? summary.currentMembership : null;
     return (
@@ -79,41 +67,17 @@ export function ExistingStudentContent({ position, onClose }: ExistingStudentCon
   }
 
   return (
-    <SheetContent
+    <StudentPickerContent
       title={t('seats:assign.whoGets', { position: describePosition(view, position) })}
-      scrollable={false}
-    >
-      <View style={styles.search}>
-        <SearchField
-          variant="surface"
-          label={t('seats:assign.search')}
-          placeholder={t('seats:assign.searchPlaceholder')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </View>
-      <FlashList
-        {...screenListProps}
-        data={summaries}
-        keyExtractor={({ student }) => student.id}
-        renderItem={renderStudent}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          searchText.trim() === '' ? (
-            <EmptyState
-              illustration="people"
-              title={t('seats:assign.emptyTitle')}
-              message={t('seats:assign.emptyMessage')}
-            />
-          ) : (
-            <NoMatchesState query={searchText} onClear={() => setSearchText('')} />
-          )
-        }
-      />
-    </SheetContent>
+      search={{
+        label: t('seats:assign.search'),
+        placeholder: t('seats:assign.searchPlaceholder'),
+        value: searchText,
+        onChangeText: setSearchText,
+      }}
+      summaries={summaries}
+      renderStudent={renderStudent}
+      emptyText={{ title: t('seats:assign.emptyTitle'), message: t('seats:assign.emptyMessage') }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-});

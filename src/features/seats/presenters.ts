@@ -7,7 +7,7 @@ function getLoggedSeatLabel({ view, details }: ActivityContext): string {
   return view.getRecord('seats', details.recordId)?.label ?? '';
 }
 
-function createSeatsLink(): Correction {
+export function createSeatsLink(): Correction {
   return { label: t('seatMutations:openSeats'), href: '/seats' };
 }
 

@@ -1,7 +1,7 @@
-import { formatRupees, type Cancellation, type STUDENT_MUTATIONS } from '../../domain';
+import { formatRupees, sumAmounts, type Cancellation, type STUDENT_MUTATIONS } from '../../domain';
 import { t } from '../../i18n';
 import { describeHeldSettlement, listSettledAmounts } from '../heldMoney/presenters';
-import { createFormCorrection, sumAmounts } from '../syncStatus/presenterParts';
+import { createFormCorrection } from '../syncStatus/presenterParts';
 import type {
   Correction,
   CorrectionContext,

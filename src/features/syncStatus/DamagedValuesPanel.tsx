@@ -16,7 +16,7 @@ export function DamagedValuesPanel({ libraryId }: { libraryId: string }) {
     try {
       await sharing.shareText(sync.listDamagedValues(libraryId).join('\n\n'));
     } catch (error) {
-      reportError('shareDamagedValues', error);
+      reportError('share damaged values', error);
       setFailureMessage(t('syncStatus:damaged.shareFailed'));
     }
   }

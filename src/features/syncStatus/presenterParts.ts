@@ -38,10 +38,6 @@ export function describeRenaming(
   return [storedName, newName && t('syncStatus:entry.rename', { name: newName })];
 }
 
-export function sumAmounts(items: readonly { amountPaise: number }[]): number {
-  return items.reduce((sum, { amountPaise }) => sum + amountPaise, 0);
-}
-
 /** Opens the form at `path`, filled with the entry. `null` when the entry's student is gone. */
 export function createFormCorrection(
   path: string,

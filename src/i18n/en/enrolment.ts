@@ -63,7 +63,6 @@ export const enrolment = {
   'payment.paidNow': 'Paid now',
   'payment.paidOn': 'Paid on {{date}}',
   'payment.full': 'Full {{amount}}',
-  'payment.mode': 'Payment mode',
   'payment.issuedUnpaid': 'The invoice will be issued unpaid, at the plan’s price.',
   'footer.checkAmounts': 'Check the amounts',
   'footer.total': 'Total {{amount}}',

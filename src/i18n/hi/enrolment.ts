@@ -61,7 +61,6 @@ export const enrolment: Translation<'enrolment'> = {
   'payment.paidNow': 'अभी जमा',
   'payment.paidOn': '{{date}} को जमा',
   'payment.full': 'पूरे {{amount}}',
-  'payment.mode': 'भुगतान का तरीका',
   'payment.issuedUnpaid': 'बिल प्लान की फ़ीस पर बनेगा और बकाया रहेगा।',
   'footer.checkAmounts': 'रकम जाँचें',
   'footer.total': 'कुल {{amount}}',

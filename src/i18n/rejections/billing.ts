@@ -1,23 +1,7 @@
-import {
-  formatRupees,
-  LIMITS,
-  type Attribution,
-  type BillingRejection,
-  type InvoiceChange,
-} from '../../domain';
+import { formatRupees, LIMITS, type BillingRejection, type InvoiceChange } from '../../domain';
 import { formatDate } from '../dateFormat';
-import { getStaffName } from '../names';
 import { t } from '../translate';
-import type { RejectionContext, RejectionDescribers } from './describers';
-
-/** The values of a sentence that says who made a change, and when. */
-export function formatAttribution(
-  { userId, date }: Attribution,
-  { view, today }: RejectionContext,
-) {
-  const name = view ? getStaffName(view.library, userId) : t('fees:change.someone');
-  return { name, date: formatDate(date, today) };
-}
+import { formatAttribution, type RejectionContext, type RejectionDescribers } from './describers';
 
 /** Follows `message` with the sentence that names `change`. */
 function appendChange(

@@ -1,7 +1,6 @@
 import type { ClosingRejection } from '../../domain';
 import { t } from '../translate';
-import { formatAttribution } from './billing';
-import type { RejectionDescribers } from './describers';
+import { formatAttribution, type RejectionDescribers } from './describers';
 
 export const CLOSING_DESCRIBERS: RejectionDescribers<ClosingRejection> = {
   closingOutdated: () => t('closings:rejection.outdated'),

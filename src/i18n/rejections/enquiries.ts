@@ -1,7 +1,6 @@
 import type { EnquiryRejection } from '../../domain';
 import { t } from '../translate';
-import { formatAttribution } from './billing';
-import type { RejectionDescribers } from './describers';
+import { formatAttribution, type RejectionDescribers } from './describers';
 
 export const ENQUIRY_DESCRIBERS: RejectionDescribers<EnquiryRejection> = {
   duplicateEnquiry: ({ enquiryId }, { view }) =>

@@ -2,8 +2,7 @@ import type { FinanceRejection } from '../../domain';
 import { formatDate } from '../dateFormat';
 import { formatPaymentPhrase } from '../feeText';
 import { t } from '../translate';
-import { formatAttribution } from './billing';
-import type { RejectionDescribers } from './describers';
+import { formatAttribution, type RejectionDescribers } from './describers';
 
 export const FINANCE_DESCRIBERS: RejectionDescribers<FinanceRejection> = {
   expenseChanged(rejection, context) {

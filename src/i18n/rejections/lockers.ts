@@ -1,8 +1,7 @@
 import type { Attribution, LockerRejection } from '../../domain';
 import { getOtherStudentName } from '../names';
 import { t } from '../translate';
-import { formatAttribution } from './billing';
-import type { RejectionContext, RejectionDescribers } from './describers';
+import { formatAttribution, type RejectionContext, type RejectionDescribers } from './describers';
 
 function appendChange(message: string, change: Attribution | undefined, context: RejectionContext) {
   if (!change) return message;

@@ -2,8 +2,7 @@ import type { MembershipChange, MembershipRejection, Period } from '../../domain
 import { formatRupees } from '../../domain';
 import { formatDate, formatPeriod } from '../dateFormat';
 import { t } from '../translate';
-import { formatAttribution } from './billing';
-import type { RejectionContext, RejectionDescribers } from './describers';
+import { formatAttribution, type RejectionContext, type RejectionDescribers } from './describers';
 
 function appendChange(
   message: string,

@@ -1,8 +1,7 @@
 import type { MonthlyBillRejection } from '../../domain';
 import { formatMonthName } from '../dateFormat';
 import { t } from '../translate';
-import { formatAttribution } from './billing';
-import type { RejectionDescribers } from './describers';
+import { formatAttribution, type RejectionDescribers } from './describers';
 
 export const MONTHLY_BILL_DESCRIBERS: RejectionDescribers<MonthlyBillRejection> = {
   billSettled: ({ month, isSkipped, settled }, context) =>

@@ -2,8 +2,7 @@ import { formatInteger, LIMITS, type PlanRejection, type SetupField } from '../.
 import type { PlainKey } from '../catalogueTypes';
 import { getOtherStudentName, getSeatLabel } from '../names';
 import { t } from '../translate';
-import { formatAttribution } from './billing';
-import type { RejectionDescribers } from './describers';
+import { formatAttribution, type RejectionDescribers } from './describers';
 
 const FIELD_KEYS: Record<SetupField, PlainKey> = {
   name: 'plans:rejection.changed.name',

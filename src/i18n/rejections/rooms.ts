@@ -1,8 +1,7 @@
 import type { LibraryView, RoomRejection } from '../../domain';
 import { getSeatLabel } from '../names';
 import { t } from '../translate';
-import { formatAttribution } from './billing';
-import type { RejectionDescribers } from './describers';
+import { formatAttribution, type RejectionDescribers } from './describers';
 
 function getRoomName(view: LibraryView | null, roomId: string): string {
   return view?.getRecord('rooms', roomId)?.name ?? t('rooms:unknownRoom');

@@ -2,8 +2,7 @@ import type { SeatRejection } from '../../domain';
 import { formatPeriod } from '../dateFormat';
 import { getOtherStudentName, getSeatLabel, getShiftNames } from '../names';
 import { t } from '../translate';
-import { formatAttribution } from './billing';
-import type { RejectionDescribers } from './describers';
+import { formatAttribution, type RejectionDescribers } from './describers';
 
 export const SEAT_DESCRIBERS: RejectionDescribers<SeatRejection> = {
   seatConflict: (conflict, { view, today }) => {

@@ -1,8 +1,7 @@
 import type { StudentChange, StudentRejection } from '../../domain';
 import { getOtherStudentName } from '../names';
 import { t } from '../translate';
-import { formatAttribution } from './billing';
-import type { RejectionContext, RejectionDescribers } from './describers';
+import { formatAttribution, type RejectionContext, type RejectionDescribers } from './describers';
 
 interface ChangeRejection {
   code: 'studentChanged' | 'studentLeft' | 'studentNotLeft';

@@ -1,11 +1,11 @@
 import { createLibraryFixture } from '../../../test/support/libraryFixture';
+import { listDrawerMovements } from '../../../test/support/listDrawerMovements';
 import {
   createEmptyLibrary,
   importRegister,
   listStudentFacts,
   previewRegister,
 } from '../../../test/support/registerImport';
-import { listDrawerMovements } from '../../domain';
 
 const PERIOD = '2027-01-01,2027-01-30';
 

@@ -1,4 +1,4 @@
-import { compareText, LIMITS } from '../../domain';
+import { compareText, LIMITS, sumBy } from '../../domain';
 import { findMissingField, recognizeColumns, type RegisterColumn } from './columns';
 import { parseDateCell } from './dateCells';
 import { getFieldKind, type RegisterField } from './fields';
@@ -142,7 +142,7 @@ export function buildRegister(grids: readonly Grid[]): RegisterResult {
   if (main.columns.length < 2) return refuseFile({ code: 'singleColumn' });
 
   const included = [main, ...others].filter((sheet) => sheet.isIncludedByDefault);
-  const rowCount = included.reduce((count, { rows }) => count + rows.length, 0);
+  const rowCount = sumBy(included, ({ rows }) => rows.length);
   if (rowCount > LIMITS.importRowCount) return refuseFile({ code: 'tooManyRows' });
   return { isRead: true, register: [main, ...others] };
 }

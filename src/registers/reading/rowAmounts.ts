@@ -1,3 +1,4 @@
+import { sumBy } from '../../domain';
 import type { RowProblem } from '../problems';
 import type { AskQuestion } from '../questions';
 import type { PaymentWord } from './wordCells';
@@ -57,7 +58,7 @@ function listIncludedExtras(amounts: RowAmounts, excessPaise: number, askQuestio
     [[]],
   );
   const exactNames = subsets.find(
-    (subset) => subset.reduce((sum, name) => sum + amounts[name], 0) === excessPaise,
+    (subset) => sumBy(subset, (name) => amounts[name]) === excessPaise,
   );
   const isBalanced = amounts.paidPaise !== null && amounts.balancePaise !== null;
   if (isBalanced && exactNames && amounts.registrationFeePaise === 0) return exactNames;

@@ -68,7 +68,7 @@ export function calculateStartDate(endDate: LocalDate, duration: Duration): Loca
 }
 
 /** A due date starts the next period, unless it is already the last day of this one. */
-export function getEndBeforeDue(firstDate: LocalDate | null, dueDate: LocalDate): LocalDate {
+function getEndBeforeDue(firstDate: LocalDate | null, dueDate: LocalDate): LocalDate {
   const isLastDay =
     firstDate !== null &&
     (getDayOfMonth(addDaysToDate(dueDate, 1)) === getDayOfMonth(firstDate) ||

@@ -1,6 +1,4 @@
-import { rejectWith, toLocalDate, type Rejected } from '../../domain';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS, rejectWith, toLocalDate, type Rejected } from '../../domain';
 
 /** Above any error that a wrong time zone causes. */
 const MAX_SKEW_MS = DAY_MS;

@@ -6,8 +6,7 @@ import {
   startPhone,
   SyncPhone,
 } from '../../../test/support/SyncPhone';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '../../domain';
 
 async function saveExpense(phone: SyncPhone) {
   const [result] = await Promise.all([phone.client.enqueueMutation(buildExpense()), advanceTime()]);

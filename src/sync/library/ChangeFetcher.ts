@@ -1,6 +1,8 @@
 import {
   getAuthorFilter,
   listReadableCollections,
+  sumBy,
+  sumValues,
   type CollectionName,
   type Library,
   type Member,
@@ -158,16 +160,13 @@ export class ChangeFetcher {
           this.sendRequest(() => backend.countRecords(this.options.libraryId, collectionName)),
         ),
     );
-    this.totalCount = counts.reduce((sum, count) => sum + count, 0);
+    this.totalCount = sumValues(counts);
     this.reportProgress();
   }
 
   private reportProgress(): void {
     if (this.totalCount === null) return;
-    const loadedCount = this.collections.reduce(
-      (sum, { changesById }) => sum + changesById.size,
-      0,
-    );
+    const loadedCount = sumBy(this.collections, ({ changesById }) => changesById.size);
     this.options.onProgress?.({ loadedCount, totalCount: Math.max(loadedCount, this.totalCount) });
   }
 

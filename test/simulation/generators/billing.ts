@@ -11,14 +11,10 @@ import {
   getPaymentGroup,
   listRefundablePayments,
   sumInvoiceDues,
-  type Allocation,
   type Mutation,
 } from '../../../src/domain';
+import { addPaymentIds } from '../../support/billingActions';
 import type { UserContext, WeightedGenerator } from './userContext';
-
-function addPaymentIds(allocations: Allocation[]) {
-  return allocations.map((allocation) => ({ ...allocation, paymentId: randomUUID() }));
-}
 
 /** The invoices of one student who has a due, and a part or all of that due. */
 function pickDue({ random, view }: UserContext) {

@@ -1,4 +1,4 @@
-import { addDaysToDate, isUnreleased, previewClosure } from '../../../src/domain';
+import { addDaysToDate, previewClosure } from '../../../src/domain';
 import {
   buildChangeOfPlan,
   buildLockerLoan,
@@ -6,11 +6,8 @@ import {
   buildPause,
   buildReturn,
 } from '../../support/pauseActions';
+import { pickMembership } from './memberships';
 import type { UserContext, WeightedGenerator } from './userContext';
-
-function pickMembership({ random, view }: UserContext) {
-  return random.pickItem(view.listRecords('memberships').filter(isUnreleased));
-}
 
 function generatePeriod({ random, today }: UserContext) {
   const startDate = addDaysToDate(today, random.nextInteger(0, 5));

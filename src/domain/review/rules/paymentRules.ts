@@ -1,6 +1,7 @@
 import { isVoided } from '../../billing/payments';
 import type { Payment } from '../../billing/records';
 import { toLocalDate } from '../../common/dates';
+import { sumAmounts } from '../../common/sums';
 import { calculateUnrecordedPaise } from '../../rejectedPayments/movedMoney';
 import { createFinding, type MutationDiff, type ReviewRule } from '../mutationDiff';
 import type { Finding, FindingValue } from '../records';
@@ -8,7 +9,7 @@ import type { Finding, FindingValue } from '../records';
 /** One act of paying can be several entries. Their `mode` is stated only when they share it. */
 function summarizeEntries([first, ...others]: [Payment, ...Payment[]]): FindingValue {
   return {
-    amountPaise: others.reduce((sum, { amountPaise }) => sum + amountPaise, first.amountPaise),
+    amountPaise: first.amountPaise + sumAmounts(others),
     ...(others.every(({ mode }) => mode === first.mode) && { mode: first.mode }),
     date: first.paidOn,
   };

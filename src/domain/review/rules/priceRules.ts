@@ -1,6 +1,7 @@
 import { listInvoiceLines, type InvoiceLine } from '../../billing/invoiceLines';
 import type { Invoice } from '../../billing/records';
 import { calculateEndDate, type LocalDate } from '../../common/dates';
+import { sumAmounts } from '../../common/sums';
 import { readSaleTerms } from '../../memberships/saleChecks';
 import { findAgreedPricePaise, quoteSale } from '../../memberships/saleQuote';
 import { getPlanPricePaise, listPlanPricesPaise } from '../../plans/plans';
@@ -19,9 +20,10 @@ async function findLowFee(diff: MutationDiff, invoice: Invoice): Promise<Finding
   const quote = quoteSale(await readSaleTerms(diff.recordReader, membership, plan), membership);
   const isFirstAdmission = diff.listCreated('students').length > 0;
   const expectedPaise = quote.totalPaise + (isFirstAdmission ? plan.registrationFeePaise : 0);
-  const billedPaise = listInvoiceLines(invoice)
-    .filter(({ kind }) => QUOTED_LINE_KINDS.includes(kind))
-    .reduce((sum, { amountPaise }) => sum + amountPaise, 0);
+  const quotedLines = listInvoiceLines(invoice).filter(({ kind }) =>
+    QUOTED_LINE_KINDS.includes(kind),
+  );
+  const billedPaise = sumAmounts(quotedLines);
   return findDecrease('feeBelowPlan', invoice, expectedPaise, billedPaise);
 }
 

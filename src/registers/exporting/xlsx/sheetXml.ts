@@ -1,4 +1,4 @@
-import { maskAadhaarNumbers } from '../../../domain';
+import { DAY_MS, maskAadhaarNumbers } from '../../../domain';
 import { getColumnLetter } from '../../reading/grid';
 import { escapeXml, SPREADSHEET_NAMESPACE, STYLE_INDEXES } from './packageParts';
 
@@ -12,8 +12,6 @@ export interface SheetContent {
   rowCount: number;
   readRows(startIndex: number, endIndex: number): CellValue[][];
 }
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The date serial number of 1 January 1970. */
 const UNIX_EPOCH_SERIAL = 25569;

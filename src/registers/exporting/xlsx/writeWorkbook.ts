@@ -1,5 +1,6 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
+import { sumBy } from '../../../domain';
 import type { BatchOptions } from '../../../eventLoop/mapInBatches';
 import { TimeSlice } from '../../../eventLoop/yielding';
 import { buildPackageParts, getSheetPath, XML_DECLARATION } from './packageParts';
@@ -14,7 +15,7 @@ const BATCH_ROW_COUNT = 50;
 const COMPRESSION_LEVEL = 1;
 
 function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
   let offset = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, offset);
@@ -49,7 +50,7 @@ export async function writeWorkbook(
     startPart(path, xml, true);
 
   const serializer = createSheetSerializer();
-  const totalRowCount = sheets.reduce((rowCount, sheet) => rowCount + sheet.rowCount, 0);
+  const totalRowCount = sumBy(sheets, (sheet) => sheet.rowCount);
   let writtenRowCount = 0;
   const timeSlice = new TimeSlice();
   for (const [sheetIndex, sheet] of sheets.entries()) {

@@ -1,11 +1,10 @@
 import { decode } from 'saxen';
 
+import { DAY_MS } from '../../../domain';
 import type { WorkbookArchive } from './WorkbookArchive';
 
 /** What a cell's format makes its number mean. */
 export type NumberKind = 'plain' | 'date' | 'time' | 'percent';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Serial numbers of 1 January 1970, in the two date systems of Excel. */
 const UNIX_EPOCH_SERIALS = { system1900: 25569, system1904: 24107 };

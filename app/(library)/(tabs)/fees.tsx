@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../src/components';
-import { FeeHistoryScreen } from '../../../src/features/fees/FeeHistoryScreen';
+import { FeeHistoryScreen } from '../../../src/features/fees/history/FeeHistoryScreen';
 import { t } from '../../../src/i18n';
 
 export default function FeesRoute() {

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { Header, Panel, Screen, SyncBanner, Text } from '../../components';
 import type { InvoiceSummary } from '../../domain';
 import { t } from '../../i18n';
+import { InvoiceStudentRow } from './history/InvoiceStudentRow';
 import { InvoiceFigures } from './InvoiceFigures';
 import { InvoicePayments } from './InvoicePayments';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
-import { InvoiceStudentRow } from './InvoiceStudentRow';
 import { RefundSheet } from './RefundSheet';
 
 /** The amounts of a cancelled invoice are final. Its entries can still be voided. */

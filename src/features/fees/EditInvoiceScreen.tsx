@@ -34,12 +34,12 @@ import { t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import { CancelledInvoiceScreen } from './CancelledInvoiceScreen';
 import { formatInvoiceFormValues, invoiceFormSchema, pickInvoiceChanges } from './feeFormSchemas';
+import { InvoiceStudentRow } from './history/InvoiceStudentRow';
 import { InvoiceChargeFields } from './InvoiceChargeFields';
 import { InvoiceFigures } from './InvoiceFigures';
 import { openReceipt } from './invoiceNavigation';
 import { InvoicePayments } from './InvoicePayments';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
-import { InvoiceStudentRow } from './InvoiceStudentRow';
 import { RefundSheet } from './RefundSheet';
 
 interface EditInvoiceScreenProps {

@@ -1,7 +1,7 @@
 import { createLibraryFixture } from '../../../test/support/libraryFixture';
 import { importRegister } from '../../../test/support/registerImport';
 import { getReceipt } from '../../domain';
-import { buildInvoiceReceipt } from '../../features/fees/receipt';
+import { buildInvoiceReceipt } from '../../features/fees/receipts/receipt';
 
 async function listImportedCharges(lines: string[], planFields = {}) {
   const library = await createLibraryFixture();

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../../src/components';
-import { ReceiptScreen } from '../../../../src/features/fees/ReceiptScreen';
+import { ReceiptScreen } from '../../../../src/features/fees/receipts/ReceiptScreen';
 import { t } from '../../../../src/i18n';
 
 export default function ReceiptRoute() {

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../../src/components';
-import { PaymentReceiptScreen } from '../../../../src/features/fees/PaymentReceiptScreen';
+import { PaymentReceiptScreen } from '../../../../src/features/fees/receipts/PaymentReceiptScreen';
 import { t } from '../../../../src/i18n';
 
 export default function PaymentReceiptRoute() {

@@ -1,6 +1,6 @@
-import { EmptyState, NoMatchesState } from '../../components';
-import { EMPTY_FEE_FILTER, type FeeFilter } from '../../domain';
-import { t } from '../../i18n';
+import { EmptyState, NoMatchesState } from '../../../components';
+import { EMPTY_FEE_FILTER, type FeeFilter } from '../../../domain';
+import { t } from '../../../i18n';
 
 interface NoInvoicesMatchStateProps {
   filter: FeeFilter;

@@ -4,9 +4,9 @@ import {
   INVOICE_STATUSES,
   type FeeFilter,
   type LocalDate,
-} from '../../domain';
-import { useLinkedState } from '../../hooks/useLinkedState';
-import { useToday } from '../../hooks/useToday';
+} from '../../../domain';
+import { useLinkedState } from '../../../hooks/useLinkedState';
+import { useToday } from '../../../hooks/useToday';
 
 /** The route parameters that open Fee History already filtered. `status=all` clears the filter. */
 export interface FeeLink {

@@ -1,14 +1,21 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { Button, Panel, RowGroup, StudentListRow, Text, useIsNarrowWindow } from '../../components';
-import { formatRupees, getFeeAction, searchFeeStudents, type FeeStudent } from '../../domain';
-import { openCollectSheet, openRenewSheet } from '../../hooks/studentSheets';
-import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
-import { useToday } from '../../hooks/useToday';
-import { getStudentName, t } from '../../i18n';
-import { spacing } from '../../theme';
-import { describeEndDate, STATUS_TEXT_TONES } from '../students/studentStatusText';
+import {
+  Button,
+  Panel,
+  RowGroup,
+  StudentListRow,
+  Text,
+  useIsNarrowWindow,
+} from '../../../components';
+import { formatRupees, getFeeAction, searchFeeStudents, type FeeStudent } from '../../../domain';
+import { openCollectSheet, openRenewSheet } from '../../../hooks/studentSheets';
+import { useAccess, useLibraryQuery } from '../../../hooks/useLibrary';
+import { useToday } from '../../../hooks/useToday';
+import { getStudentName, t } from '../../../i18n';
+import { spacing } from '../../../theme';
+import { describeEndDate, STATUS_TEXT_TONES } from '../../students/studentStatusText';
 
 function MatchingStudentRow({ summary, renewalPaise }: FeeStudent) {
   const today = useToday();

@@ -1,11 +1,11 @@
-import { runInLanguage, t } from '../../i18n';
+import { runInLanguage, t } from '../../../i18n';
 import {
   buildDocumentHtml,
   buildTableHtml,
   buildValueListHtml,
   type TableRow,
-} from '../../shared/documents/documentHtml';
-import { buildHtml } from '../../shared/documents/html';
+} from '../../../shared/documents/documentHtml';
+import { buildHtml } from '../../../shared/documents/html';
 import type { Receipt } from './receipt';
 
 function buildPaymentsHtml({ payments, paidText }: Receipt) {

@@ -9,7 +9,7 @@ import {
   Pressable,
   Text,
   useIsNarrowWindow,
-} from '../../components';
+} from '../../../components';
 import {
   calculateInvoiceOverpayment,
   getInvoiceState,
@@ -18,15 +18,21 @@ import {
   type InvoiceSummary,
   type LocalDate,
   type PaymentFilter,
-} from '../../domain';
-import { openCollectSheet } from '../../hooks/studentSheets';
-import { formatDate, formatPaymentAmount, formatPaymentMode, getStudentName, t } from '../../i18n';
-import { createThemedStyles, spacing } from '../../theme';
-import { describeInvoice } from './describeInvoice';
-import { InvoiceAmountsText } from './InvoiceAmountsText';
-import { openInvoiceEditor, openReceipt } from './invoiceNavigation';
-import { InvoiceStatusBadge } from './InvoiceStatusBadge';
-import { PaymentLine } from './PaymentLine';
+} from '../../../domain';
+import { openCollectSheet } from '../../../hooks/studentSheets';
+import {
+  formatDate,
+  formatPaymentAmount,
+  formatPaymentMode,
+  getStudentName,
+  t,
+} from '../../../i18n';
+import { createThemedStyles, spacing } from '../../../theme';
+import { describeInvoice } from '../describeInvoice';
+import { InvoiceAmountsText } from '../InvoiceAmountsText';
+import { openInvoiceEditor, openReceipt } from '../invoiceNavigation';
+import { InvoiceStatusBadge } from '../InvoiceStatusBadge';
+import { PaymentLine } from '../PaymentLine';
 
 interface InvoiceRowProps extends PaymentFilter {
   summary: InvoiceSummary;

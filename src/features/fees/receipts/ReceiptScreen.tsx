@@ -1,10 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 
-import { Banner, Header, IconButton, RecordNotFoundScreen } from '../../components';
-import { formatRupees, getPaymentGroupId, getReceipt, isVoided } from '../../domain';
-import { useLibraryQuery } from '../../hooks/useLibrary';
-import { t } from '../../i18n';
-import { openInvoiceEditor, openPaymentReceipt } from './invoiceNavigation';
+import { Banner, Header, IconButton, RecordNotFoundScreen } from '../../../components';
+import { formatRupees, getPaymentGroupId, getReceipt, isVoided } from '../../../domain';
+import { useLibraryQuery } from '../../../hooks/useLibrary';
+import { t } from '../../../i18n';
+import { openInvoiceEditor, openPaymentReceipt } from '../invoiceNavigation';
 import { buildInvoiceReceipt } from './receipt';
 import { ReceiptLayout } from './ReceiptLayout';
 

@@ -1,7 +1,7 @@
-import { PendingSyncBadge, StudentListRow } from '../../components';
-import { isPendingSync, joinDetails, type InvoiceSummary } from '../../domain';
-import { useToday } from '../../hooks/useToday';
-import { describeInvoice } from './describeInvoice';
+import { PendingSyncBadge, StudentListRow } from '../../../components';
+import { isPendingSync, joinDetails, type InvoiceSummary } from '../../../domain';
+import { useToday } from '../../../hooks/useToday';
+import { describeInvoice } from '../describeInvoice';
 
 /** Whose invoice it is, with its number, period, plan and seat. */
 export function InvoiceStudentRow({ summary: { invoice, student } }: { summary: InvoiceSummary }) {

@@ -1,5 +1,5 @@
-import { buildVoid, createLibraryFixture } from '../../../test/support/libraryFixture';
-import { getReceipt } from '../../domain';
+import { buildVoid, createLibraryFixture } from '../../../../test/support/libraryFixture';
+import { getReceipt } from '../../../domain';
 import { buildInvoiceReceipt } from './receipt';
 import { buildReceiptHtml } from './receiptPdf';
 

@@ -21,7 +21,7 @@ import {
   type Payment,
   type PaymentGroup,
   type Student,
-} from '../../domain';
+} from '../../../domain';
 import {
   formatFullDate,
   formatFullPeriod,
@@ -33,8 +33,8 @@ import {
   getStudentName,
   runInLanguage,
   t,
-} from '../../i18n';
-import { describeInvoice } from './describeInvoice';
+} from '../../../i18n';
+import { describeInvoice } from '../describeInvoice';
 
 export interface ReceiptLine {
   label: string;

@@ -1,7 +1,7 @@
-import { Header, NotFoundState, Screen } from '../../components';
-import { getPaymentGroup } from '../../domain';
-import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
-import { t } from '../../i18n';
+import { Header, NotFoundState, Screen } from '../../../components';
+import { getPaymentGroup } from '../../../domain';
+import { useLibrary, useLibraryQuery } from '../../../hooks/useLibrary';
+import { t } from '../../../i18n';
 import { buildPaymentReceipt } from './receipt';
 import { ReceiptLayout } from './ReceiptLayout';
 

@@ -11,11 +11,11 @@ import {
   Screen,
   SearchField,
   SyncBanner,
-} from '../../components';
-import { formatRupees, getFeeHistory, hasAnyInvoice } from '../../domain';
-import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
-import { t } from '../../i18n';
-import { spacing } from '../../theme';
+} from '../../../components';
+import { formatRupees, getFeeHistory, hasAnyInvoice } from '../../../domain';
+import { useAccess, useLibraryQuery } from '../../../hooks/useLibrary';
+import { t } from '../../../i18n';
+import { spacing } from '../../../theme';
 import { FeeFilterBar } from './FeeFilterBar';
 import { InvoiceList } from './InvoiceList';
 import { useFeeFilter, type FeeLink } from './useFeeFilter';

@@ -2,15 +2,15 @@ import {
   prepareCollection,
   prepareVoid,
   prepareWaiver,
-} from '../../../test/support/billingActions';
+} from '../../../../test/support/billingActions';
 import {
   buildPayment,
   buildRefund,
   buildVoid,
   createLibraryFixture,
   type LibraryFixture,
-} from '../../../test/support/libraryFixture';
-import { getPaymentGroup, getReceipt, updateRecord } from '../../domain';
+} from '../../../../test/support/libraryFixture';
+import { getPaymentGroup, getReceipt, updateRecord } from '../../../domain';
 import { buildInvoiceReceipt, buildPaymentReceipt, formatReceiptMessage } from './receipt';
 
 function queryReceipt({ view, today }: LibraryFixture, invoiceId: string) {

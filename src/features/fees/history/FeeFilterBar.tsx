@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { FilterChip, type Option } from '../../components';
-import { INVOICE_STATUSES, type FeeFilter, type PaymentMode } from '../../domain';
-import { getInvoiceStateLabel, listPaymentModeOptions, t } from '../../i18n';
-import { PeriodFilterChip } from '../../shared/periods/PeriodFilterChip';
-import { spacing } from '../../theme';
+import { FilterChip, type Option } from '../../../components';
+import { INVOICE_STATUSES, type FeeFilter, type PaymentMode } from '../../../domain';
+import { getInvoiceStateLabel, listPaymentModeOptions, t } from '../../../i18n';
+import { PeriodFilterChip } from '../../../shared/periods/PeriodFilterChip';
+import { spacing } from '../../../theme';
 
 function listModeOptions(): Option<PaymentMode | 'all'>[] {
   return [{ value: 'all', label: t('fees:filter.allModes') }, ...listPaymentModeOptions()];

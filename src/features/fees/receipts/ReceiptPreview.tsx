@@ -11,10 +11,10 @@ import {
   PendingSyncBadge,
   Text,
   useIsNarrowWindow,
-} from '../../components';
-import { runInLanguage, t } from '../../i18n';
-import { createThemedStyles, spacing } from '../../theme';
-import { PaymentLine } from './PaymentLine';
+} from '../../../components';
+import { runInLanguage, t } from '../../../i18n';
+import { createThemedStyles, spacing } from '../../../theme';
+import { PaymentLine } from '../PaymentLine';
 import type { Receipt, ReceiptLine } from './receipt';
 
 const LONG_NAME_LENGTH = 18;

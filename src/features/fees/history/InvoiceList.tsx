@@ -1,16 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
-import { getListKey, screenListProps } from '../../components';
-import type { FeeFilter, FeeHistory, InvoiceSummary } from '../../domain';
-import { useListPaging } from '../../hooks/useListPaging';
-import { useScrollReset } from '../../hooks/useScrollReset';
-import { useToday } from '../../hooks/useToday';
-import { InvoiceMenu } from './InvoiceMenu';
+import { getListKey, screenListProps } from '../../../components';
+import type { FeeFilter, FeeHistory, InvoiceSummary } from '../../../domain';
+import { useListPaging } from '../../../hooks/useListPaging';
+import { useScrollReset } from '../../../hooks/useScrollReset';
+import { useToday } from '../../../hooks/useToday';
+import { InvoiceMenu } from '../InvoiceMenu';
+import { RefundSheet } from '../RefundSheet';
 import { InvoiceRow } from './InvoiceRow';
 import { MatchingStudents } from './MatchingStudents';
 import { NoInvoicesMatchState } from './NoInvoicesMatchState';
-import { RefundSheet } from './RefundSheet';
 
 interface InvoiceListProps {
   history: FeeHistory;

@@ -1,6 +1,6 @@
-import { withPayment } from '../../../test/support/heldMoneyMutations';
-import { createLibraryFixture } from '../../../test/support/libraryFixture';
-import { getPaymentGroup, getReceipt } from '../../domain';
+import { withPayment } from '../../../../test/support/heldMoneyMutations';
+import { createLibraryFixture } from '../../../../test/support/libraryFixture';
+import { getPaymentGroup, getReceipt } from '../../../domain';
 import { buildInvoiceReceipt, buildPaymentReceipt, formatReceiptMessage } from './receipt';
 
 /** ₹800 and a ₹50 charge, paid with ₹400 by UPI and the rest in cash. */

@@ -2,10 +2,10 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 
-import { Button, Footer, Screen, SyncBanner } from '../../components';
-import { t } from '../../i18n';
-import { useSharePdf } from '../../shared/documents/useSharePdf';
-import { useOpenWhatsApp } from '../messages/useContactActions';
+import { Button, Footer, Screen, SyncBanner } from '../../../components';
+import { t } from '../../../i18n';
+import { useSharePdf } from '../../../shared/documents/useSharePdf';
+import { useOpenWhatsApp } from '../../messages/useContactActions';
 import { formatReceiptMessage, type Receipt } from './receipt';
 import { buildReceiptHtml } from './receiptPdf';
 import { ReceiptPreview } from './ReceiptPreview';

@@ -8,8 +8,8 @@ import { PaymentDateField } from '../../shared/payments/PaymentDateField';
 import type { RejectedEntry } from '../../sync';
 import { UnrecordedAmountBanner } from '../fees/UnrecordedAmountBanner';
 import { EnrolmentFooter } from './EnrolmentFooter';
+import { TenderField } from './fields/PaidFields';
 import { MembershipSection } from './MembershipSection';
-import { TenderField } from './PaidFields';
 import { PaymentSection } from './PaymentSection';
 import type { EnrolmentFormState } from './useEnrolmentForm';
 

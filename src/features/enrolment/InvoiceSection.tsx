@@ -10,7 +10,7 @@ import {
   type Membership,
 } from '../../domain';
 import { t } from '../../i18n';
-import { BillingAmountField } from './BillingAmountField';
+import { BillingAmountField } from './fields/BillingAmountField';
 import type { EnrolmentFormState } from './useEnrolmentForm';
 
 interface InvoiceSectionProps {

@@ -14,10 +14,10 @@ import { getPlanPricePaise, type MembershipDraft } from '../../domain';
 import { useToday } from '../../hooks/useToday';
 import { formatDate, t } from '../../i18n';
 import { useChoiceErrorText } from './draftErrors';
-import { LengthMenu } from './LengthChoice';
-import { PlanChoice } from './PlanChoice';
-import { SeatField } from './SeatField';
-import { ShiftChoice } from './ShiftChoice';
+import { LengthMenu } from './fields/LengthChoice';
+import { PlanChoice } from './fields/PlanChoice';
+import { SeatField } from './fields/SeatField';
+import { ShiftChoice } from './fields/ShiftChoice';
 import type { EnrolmentForm } from './useEnrolmentForm';
 
 interface MembershipSectionProps {

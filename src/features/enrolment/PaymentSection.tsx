@@ -7,10 +7,10 @@ import { formatAmountText, formatRupees } from '../../domain';
 import { useToday } from '../../hooks/useToday';
 import { formatDate, t } from '../../i18n';
 import { spacing } from '../../theme';
-import { BillingAmountField } from './BillingAmountField';
 import { describeCharges, describePrice } from './billText';
-import { ChargeFields } from './ChargeFields';
-import { AdvanceSwitch } from './PaidFields';
+import { BillingAmountField } from './fields/BillingAmountField';
+import { ChargeFields } from './fields/ChargeFields';
+import { AdvanceSwitch } from './fields/PaidFields';
 import type { EnrolmentFormState } from './useEnrolmentForm';
 
 interface PaymentSectionProps {

@@ -4,7 +4,7 @@ import { Banner, ListRow, Panel, RowGroup, SectionLabel } from '../../components
 import { formatRupees, joinDetails, type ResumedBooking } from '../../domain';
 import { useAccess, useLibrary } from '../../hooks/useLibrary';
 import { formatPeriod, getShiftNames, t } from '../../i18n';
-import { SeatField } from './SeatField';
+import { SeatField } from './fields/SeatField';
 import type { EnrolmentFormState } from './useEnrolmentForm';
 
 interface ResumeSectionProps {

@@ -5,9 +5,9 @@ import { SectionLabel, SelectField } from '../../components';
 import type { MembershipDraft, PlanChangeChoices } from '../../domain';
 import { t } from '../../i18n';
 import { useChoiceErrorText } from '../enrolment/draftErrors';
-import { PlanChoice } from '../enrolment/PlanChoice';
-import { SeatPickerSheet } from '../enrolment/SeatPicker';
-import { ShiftChoice } from '../enrolment/ShiftChoice';
+import { PlanChoice } from '../enrolment/fields/PlanChoice';
+import { SeatPickerSheet } from '../enrolment/fields/SeatPicker';
+import { ShiftChoice } from '../enrolment/fields/ShiftChoice';
 
 interface BookingFieldsProps {
   booking: MembershipDraft;

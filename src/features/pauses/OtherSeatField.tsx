@@ -5,7 +5,7 @@ import { Banner, Chip, ChipRow, SelectField, Text } from '../../components';
 import { getSeatAvailability, type SeatObstacle, type SeatRequest } from '../../domain';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { describeRejection, getSeatLabel, t } from '../../i18n';
-import { SeatPickerSheet } from '../enrolment/SeatPicker';
+import { SeatPickerSheet } from '../enrolment/fields/SeatPicker';
 
 interface OtherSeatFieldProps {
   obstacle: SeatObstacle;

@@ -4,7 +4,7 @@ import { MenuRow, RowGroup, SheetContent, Text } from '../../components';
 import { getMoveRequest, joinDetails, listMoveShifts, type SeatedMembership } from '../../domain';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { getShiftName, getShiftNames, t } from '../../i18n';
-import { SeatPicker } from '../enrolment/SeatPicker';
+import { SeatPicker } from '../enrolment/fields/SeatPicker';
 import { getHolderName } from '../enrolment/seatText';
 import { useMoveStudent } from './useMoveStudent';
 

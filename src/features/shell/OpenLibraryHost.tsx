@@ -5,7 +5,7 @@ import { closeStudentSheets } from '../../hooks/studentSheets';
 import { useIsLoaded } from '../../hooks/useLibrary';
 import { useAccount } from '../../hooks/useSession';
 import { PhotoCleanup } from '../../shared/photos/PhotoCleanup';
-import { RenewSheet } from '../enrolment/RenewSheet';
+import { RenewSheet } from '../enrolment/renewal/RenewSheet';
 import { CollectSheet } from '../fees/CollectSheet';
 import { WaiveSheet } from '../fees/WaiveSheet';
 import { ContactSheet } from '../messages/ContactSheet';

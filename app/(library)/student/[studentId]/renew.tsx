@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../../src/components';
-import { RenewScreen } from '../../../../src/features/enrolment/RenewScreen';
+import { RenewScreen } from '../../../../src/features/enrolment/renewal/RenewScreen';
 import { t } from '../../../../src/i18n';
 
 export default function RenewRoute() {

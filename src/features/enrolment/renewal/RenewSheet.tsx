@@ -3,7 +3,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, BottomSheet, Button, SheetContent, StudentAvatar, Text } from '../../components';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  SheetContent,
+  StudentAvatar,
+  Text,
+} from '../../../components';
 import {
   DEFAULT_BILLING_ENTRIES,
   formatRupees,
@@ -13,22 +20,32 @@ import {
   type LibraryView,
   type MembershipDraft,
   type StudentSummary,
-} from '../../domain';
-import { closeStudentSheets, useStudentSheets, type RenewRequest } from '../../hooks/studentSheets';
-import { useAccess, useLibrary } from '../../hooks/useLibrary';
-import { formatShortShiftHours, getSeatLabel, getShiftNames, getStudentName, t } from '../../i18n';
-import { spacing } from '../../theme';
-import { BillingAmountField } from './BillingAmountField';
-import { describeTender } from './billText';
-import { useChoiceErrorText } from './draftErrors';
-import { buildFormHref } from './formRoutes';
-import { LengthChips } from './LengthChoice';
-import { AdvanceSwitch, TenderField } from './PaidFields';
+} from '../../../domain';
+import {
+  closeStudentSheets,
+  useStudentSheets,
+  type RenewRequest,
+} from '../../../hooks/studentSheets';
+import { useAccess, useLibrary } from '../../../hooks/useLibrary';
+import {
+  formatShortShiftHours,
+  getSeatLabel,
+  getShiftNames,
+  getStudentName,
+  t,
+} from '../../../i18n';
+import { spacing } from '../../../theme';
+import { describeTender } from '../billText';
+import { useChoiceErrorText } from '../draftErrors';
+import { BillingAmountField } from '../fields/BillingAmountField';
+import { LengthChips } from '../fields/LengthChoice';
+import { AdvanceSwitch, TenderField } from '../fields/PaidFields';
+import { buildFormHref } from '../formRoutes';
+import { ArchivedPlanBanner } from '../StudentPanel';
+import { useEnrolment } from '../useEnrolmentForm';
+import { useOpeningSummary } from '../useOpeningSummary';
 import { RenewalBill } from './RenewalBill';
 import { RenewalStart } from './RenewalStart';
-import { ArchivedPlanBanner } from './StudentPanel';
-import { useEnrolment } from './useEnrolmentForm';
-import { useOpeningSummary } from './useOpeningSummary';
 import { useRenewalSave } from './useRenewalSave';
 
 /** Mounted once the library has loaded, and opened with `openRenewSheet`. */

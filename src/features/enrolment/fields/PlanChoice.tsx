@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Chip, ChipRow, FieldMessage, OptionSheet, Panel, Text } from '../../components';
+import { Button, Chip, ChipRow, FieldMessage, OptionSheet, Panel, Text } from '../../../components';
 import {
   comparePlans,
   formatRupees,
@@ -12,12 +12,12 @@ import {
   joinDetails,
   type MembershipDraft,
   type Plan,
-} from '../../domain';
-import { useAccess } from '../../hooks/useLibrary';
-import { formatDuration, t } from '../../i18n';
-import { spacing } from '../../theme';
-import { PlanSheet } from '../plans/PlanSheet';
-import { useChoiceErrorText } from './draftErrors';
+} from '../../../domain';
+import { useAccess } from '../../../hooks/useLibrary';
+import { formatDuration, t } from '../../../i18n';
+import { spacing } from '../../../theme';
+import { PlanSheet } from '../../plans/PlanSheet';
+import { useChoiceErrorText } from '../draftErrors';
 
 interface PlanChoiceProps {
   draft: MembershipDraft;

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
-import { fillField, pressControl, waitForRecord } from '../../../test/support/screenActions';
-import { openRenewSheet } from '../../hooks/studentSheets';
+import { renderApp, seedTestLibrary } from '../../../../test/support/renderApp';
+import { fillField, pressControl, waitForRecord } from '../../../../test/support/screenActions';
+import { openRenewSheet } from '../../../hooks/studentSheets';
 
 /** The student ends on 13 Jan, and owes ₹200. */
 async function renderRenewSheet() {

@@ -1,8 +1,8 @@
-import type { Student } from '../../domain';
-import { useToday } from '../../hooks/useToday';
-import { formatDate, t } from '../../i18n';
-import type { EnrolmentFormState } from './useEnrolmentForm';
-import { useEnrolmentSnackbar } from './useEnrolmentSnackbar';
+import type { Student } from '../../../domain';
+import { useToday } from '../../../hooks/useToday';
+import { formatDate, t } from '../../../i18n';
+import type { EnrolmentFormState } from '../useEnrolmentForm';
+import { useEnrolmentSnackbar } from '../useEnrolmentSnackbar';
 
 /** The returned function saves the renewal in `state` with `paidPaise` handed over. */
 export function useRenewalSave(state: EnrolmentFormState, student: Student, onSaved: () => void) {

@@ -1,8 +1,8 @@
-import { Banner, FormChipGroup } from '../../components';
-import { addDaysToDate, type Membership } from '../../domain';
-import { useToday } from '../../hooks/useToday';
-import { formatDate, t } from '../../i18n';
-import type { EnrolmentFormState } from './useEnrolmentForm';
+import { Banner, FormChipGroup } from '../../../components';
+import { addDaysToDate, type Membership } from '../../../domain';
+import { useToday } from '../../../hooks/useToday';
+import { formatDate, t } from '../../../i18n';
+import type { EnrolmentFormState } from '../useEnrolmentForm';
 
 interface RenewalStartProps {
   state: EnrolmentFormState;

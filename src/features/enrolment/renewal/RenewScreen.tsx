@@ -1,21 +1,21 @@
 import { router } from 'expo-router';
 
-import { EmptyState, Header, RecordNotFoundScreen, Screen } from '../../components';
-import { getRepeatChoices, type StudentSummary } from '../../domain';
-import { useLibrary } from '../../hooks/useLibrary';
-import { useCorrectedEntry } from '../../hooks/useSyncStatus';
-import { t } from '../../i18n';
-import { EnrolmentFormScreen, EnrolmentSections } from './EnrolmentFormScreen';
+import { EmptyState, Header, RecordNotFoundScreen, Screen } from '../../../components';
+import { getRepeatChoices, type StudentSummary } from '../../../domain';
+import { useLibrary } from '../../../hooks/useLibrary';
+import { useCorrectedEntry } from '../../../hooks/useSyncStatus';
+import { t } from '../../../i18n';
+import { EnrolmentFormScreen, EnrolmentSections } from '../EnrolmentFormScreen';
 import {
   buildFormHref,
   parsePeriodPreset,
   parseSeatPreset,
   type FormParameters,
-} from './formRoutes';
+} from '../formRoutes';
+import { ArchivedPlanBanner, StudentPanel } from '../StudentPanel';
+import { getCorrectedEnrolment, getEnrolmentValues, useEnrolmentForm } from '../useEnrolmentForm';
+import { useOpeningSummary } from '../useOpeningSummary';
 import { RenewalStart } from './RenewalStart';
-import { ArchivedPlanBanner, StudentPanel } from './StudentPanel';
-import { getCorrectedEnrolment, getEnrolmentValues, useEnrolmentForm } from './useEnrolmentForm';
-import { useOpeningSummary } from './useOpeningSummary';
 import { useRenewalSave } from './useRenewalSave';
 
 function RenewForm({

@@ -10,7 +10,7 @@ import {
   FormTextField,
   IconButton,
   SwitchRow,
-} from '../../components';
+} from '../../../components';
 import {
   formatAmountText,
   formatOptionalAmountText,
@@ -18,11 +18,11 @@ import {
   LIMITS,
   MAX_CHARGE_COUNT,
   sumInvoiceDues,
-} from '../../domain';
-import { formatDuration, t } from '../../i18n';
-import { spacing } from '../../theme';
+} from '../../../domain';
+import { formatDuration, t } from '../../../i18n';
+import { spacing } from '../../../theme';
+import type { EnrolmentFormState } from '../useEnrolmentForm';
 import { BillingAmountField } from './BillingAmountField';
-import type { EnrolmentFormState } from './useEnrolmentForm';
 
 interface ChargeFieldsProps {
   state: EnrolmentFormState;

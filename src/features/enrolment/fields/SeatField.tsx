@@ -1,14 +1,14 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
 
-import { Chip, ChipRow, FormField, SelectField } from '../../components';
-import type { MembershipDraft } from '../../domain';
-import { useLibrary } from '../../hooks/useLibrary';
-import { getSeatLabel, getShiftNames, t } from '../../i18n';
-import { useChoiceErrorText } from './draftErrors';
+import { Chip, ChipRow, FormField, SelectField } from '../../../components';
+import type { MembershipDraft } from '../../../domain';
+import { useLibrary } from '../../../hooks/useLibrary';
+import { getSeatLabel, getShiftNames, t } from '../../../i18n';
+import { useChoiceErrorText } from '../draftErrors';
+import { describeFreeSeat } from '../seatText';
+import type { EnrolmentForm } from '../useEnrolmentForm';
 import { SeatPickerSheet } from './SeatPicker';
-import { describeFreeSeat } from './seatText';
-import type { EnrolmentForm } from './useEnrolmentForm';
 
 /** A longer name does not fit in the field's label at 320 dp. */
 const MAX_SHIFT_NAME_LENGTH = 10;

@@ -1,12 +1,12 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { FormField, SwitchRow } from '../../components';
-import { formatRupees } from '../../domain';
-import { t } from '../../i18n';
-import { TenderFields } from '../../shared/payments/TenderFields';
-import { spacing } from '../../theme';
-import type { EnrolmentFormState } from './useEnrolmentForm';
+import { FormField, SwitchRow } from '../../../components';
+import { formatRupees } from '../../../domain';
+import { t } from '../../../i18n';
+import { TenderFields } from '../../../shared/payments/TenderFields';
+import { spacing } from '../../../theme';
+import type { EnrolmentFormState } from '../useEnrolmentForm';
 
 /** Offers to hold what the typed amount has above the total. */
 export function AdvanceSwitch({ state: { form, billing } }: { state: EnrolmentFormState }) {

@@ -1,7 +1,7 @@
-import { FormField, TextField, type TextFieldProps } from '../../components';
-import type { BillingDraft } from '../../domain';
-import { describeAmountError } from './draftErrors';
-import type { EnrolmentForm } from './useEnrolmentForm';
+import { FormField, TextField, type TextFieldProps } from '../../../components';
+import type { BillingDraft } from '../../../domain';
+import { describeAmountError } from '../draftErrors';
+import type { EnrolmentForm } from '../useEnrolmentForm';
 
 interface BillingAmountFieldProps extends Pick<
   TextFieldProps,

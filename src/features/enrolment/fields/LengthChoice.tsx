@@ -2,10 +2,15 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow, Icon, OptionSheet, Pressable, Text } from '../../components';
-import { countPeriodDays, multiplyDuration, type MembershipDraft, type Plan } from '../../domain';
-import { formatDuration, t } from '../../i18n';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { Chip, ChipRow, Icon, OptionSheet, Pressable, Text } from '../../../components';
+import {
+  countPeriodDays,
+  multiplyDuration,
+  type MembershipDraft,
+  type Plan,
+} from '../../../domain';
+import { formatDuration, t } from '../../../i18n';
+import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 
 interface LengthChoiceProps {
   plan: Plan;

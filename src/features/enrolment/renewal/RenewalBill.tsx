@@ -1,13 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Divider, Panel, Text } from '../../components';
-import { addDaysToDate, formatRupees, type Charge, type Membership, type Plan } from '../../domain';
-import { useAccess } from '../../hooks/useLibrary';
-import { useToday } from '../../hooks/useToday';
-import { formatDate, formatPeriod, t } from '../../i18n';
-import { spacing } from '../../theme';
-import { describePrice } from './billText';
-import type { EnrolmentFormState } from './useEnrolmentForm';
+import { Divider, Panel, Text } from '../../../components';
+import {
+  addDaysToDate,
+  formatRupees,
+  type Charge,
+  type Membership,
+  type Plan,
+} from '../../../domain';
+import { useAccess } from '../../../hooks/useLibrary';
+import { useToday } from '../../../hooks/useToday';
+import { formatDate, formatPeriod, t } from '../../../i18n';
+import { spacing } from '../../../theme';
+import { describePrice } from '../billText';
+import type { EnrolmentFormState } from '../useEnrolmentForm';
 
 interface BillLineProps {
   label: string;

@@ -11,7 +11,7 @@ import {
   SheetContent,
   TabStrip,
   Text,
-} from '../../components';
+} from '../../../components';
 import {
   findSeatFloor,
   getFloor,
@@ -19,13 +19,13 @@ import {
   listFloors,
   searchSeats,
   type SeatRequest,
-} from '../../domain';
-import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
-import { formatPeriod, getShiftNames, t } from '../../i18n';
-import { listFloorOptions } from '../../shared/floorPlan/floorNames';
-import { FloorPlan } from '../../shared/floorPlan/FloorPlan';
-import { spacing } from '../../theme';
-import { describeSeatConflict, getSeatOptionTile } from './seatText';
+} from '../../../domain';
+import { useLibrary, useLibraryQuery } from '../../../hooks/useLibrary';
+import { formatPeriod, getShiftNames, t } from '../../../i18n';
+import { listFloorOptions } from '../../../shared/floorPlan/floorNames';
+import { FloorPlan } from '../../../shared/floorPlan/FloorPlan';
+import { spacing } from '../../../theme';
+import { describeSeatConflict, getSeatOptionTile } from '../seatText';
 
 interface SeatPickerProps {
   title?: string;

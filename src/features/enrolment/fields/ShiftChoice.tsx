@@ -2,11 +2,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow, FieldMessage } from '../../components';
-import { hasShiftOverlap, toggleShift, type MembershipDraft, type Shift } from '../../domain';
-import { formatShortShiftHours, t } from '../../i18n';
-import { spacing } from '../../theme';
-import { useChoiceErrorText } from './draftErrors';
+import { Chip, ChipRow, FieldMessage } from '../../../components';
+import { hasShiftOverlap, toggleShift, type MembershipDraft, type Shift } from '../../../domain';
+import { formatShortShiftHours, t } from '../../../i18n';
+import { spacing } from '../../../theme';
+import { useChoiceErrorText } from '../draftErrors';
 
 interface ShiftChoiceProps {
   draft: MembershipDraft;

@@ -1,4 +1,5 @@
 import { LIMITS } from '../common/limits';
+import { isHeldKind } from '../heldMoney/heldBalances';
 import { getAttribution } from '../mutations/attribution';
 import { updateRecord, type MutationContext } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
@@ -59,7 +60,8 @@ export function voidEntries(
     changedInvoice = changeInvoice(changedInvoice, changes, 'void', mutationContext);
   }
   // Money that is no longer kept is held again, and is not owed.
-  if (invoice.membershipId === null && entries.some(({ kind }) => kind === 'payment')) {
+  const hasHeldPayment = entries.some(({ kind, mode }) => kind === 'payment' && isHeldKind(mode));
+  if (invoice.membershipId === null && hasHeldPayment) {
     changedInvoice = { ...changedInvoice, cancelledOn: mutationContext.today };
   }
   const voided = getAttribution(mutationContext);

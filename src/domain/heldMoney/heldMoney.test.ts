@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   prepareCorrection,
+  prepareInvoiceEdit,
   prepareRefund,
   prepareVoid,
 } from '../../../test/support/billingActions';
@@ -9,6 +10,7 @@ import { buildAdvance, buildDeposit } from '../../../test/support/heldMoneyMutat
 import {
   buildDeparture,
   buildManager,
+  buildPayment,
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
@@ -110,6 +112,19 @@ describe('a kept deposit', () => {
     expect(getFeeHistory(library.view, library.today, EMPTY_FEE_FILTER).totalPaidPaise).toBe(
       900_00,
     );
+  });
+
+  test('stays kept when a later cash payment on its raised invoice is voided', async () => {
+    const keptInvoiceId = findEntryFromDeposit().invoiceId;
+    await library.acceptMutation(prepareInvoiceEdit(library, keptInvoiceId, 400_00));
+    const id = randomUUID();
+    await library.acceptMutation(
+      buildPayment({ id, studentId, invoiceId: keptInvoiceId, amountPaise: 100_00 }),
+    );
+
+    await library.acceptMutation(prepareVoid(library, id));
+
+    expect(library.getRecord('invoices', keptInvoiceId).cancelledOn).toBeUndefined();
   });
 
   test('is held again once voided, and is not owed', async () => {

@@ -1,3 +1,4 @@
+import { getReceivedPayment } from '../billing/collectTarget';
 import {
   calculateInvoiceDue,
   compareInvoices,
@@ -5,6 +6,7 @@ import {
   getCollectedPaise,
   isInvoiceCancelled,
 } from '../billing/invoices';
+import { calculatePaidPaise } from '../billing/paymentAct';
 import { isVoided, listPaymentGroup, sumAmounts } from '../billing/payments';
 import type { Payment } from '../billing/records';
 import { countPeriodDays, type Period } from '../common/dates';
@@ -105,9 +107,12 @@ function listIntendedAllocations(view: LibraryView, rejected: RejectedMutation, 
   }
   if (entry.type !== 'collectPayment' && !isDuplicateEnrolment(view, rejected)) return [];
   const invoice = [...view.listStudentRecords('invoices', studentId)].sort(compareInvoices).at(-1);
-  const money = getMovedMoney(entry);
-  const amountPaise = money && money.amountPaise - (money.depositPaise ?? 0);
-  return invoice && amountPaise ? [{ invoiceId: invoice.id, amountPaise }] : [];
+  const act = getReceivedPayment(entry);
+  if (!invoice || !act) return [];
+  // A renewal also collects earlier dues, whose invoices are saved.
+  const dues = (act.dues ?? []).filter(({ invoiceId }) => view.getRecord('invoices', invoiceId));
+  const amountPaise = calculatePaidPaise(act) - sumAmounts(dues);
+  return [...dues, { invoiceId: invoice.id, amountPaise }];
 }
 
 /** The latest payments of `studentId`, without which the rejected payment would have fitted. */

@@ -1,4 +1,8 @@
-import { buildDeposit, listHeldMoneyMutations } from '../../../test/support/heldMoneyMutations';
+import {
+  buildDeposit,
+  listHeldMoneyMutations,
+  withPayment,
+} from '../../../test/support/heldMoneyMutations';
 import { buildMember, createLibraryFixture } from '../../../test/support/libraryFixture';
 import { buildPause } from '../../../test/support/pauseActions';
 import { listDeskOutcomes } from './corrections';
@@ -40,6 +44,19 @@ describe('the ₹800 of a renewal from 9 Feb that overlaps a membership', () => 
 
     expect(await listOutcomes(buildRenewal())).toEqual(['returned']);
   });
+});
+
+test("a renewal that also collected ₹200 of earlier dues can be a copy of another phone's", async () => {
+  const admission = await library.admitStudent({ seatLabel: 'S2', paidPaise: 600_00 });
+  const dues = [{ invoiceId: admission.invoiceId, amountPaise: 200_00 }];
+  const buildRenewal = () =>
+    withPayment(library.buildRenewal(admission.studentId, { seatLabel: 'S2' }), {
+      amountPaise: 1_000_00,
+      dues,
+    });
+  await library.acceptMutation(buildRenewal());
+
+  expect(await listOutcomes(buildRenewal())).toEqual(['duplicate', 'returned']);
 });
 
 describe('a refused return of a ₹300 deposit', () => {

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../common/dates';
 import { normalizeSearchText } from '../common/text';
-import { getRenewalQuote } from '../memberships/renewalQuote';
+import { getRenewalQuote } from '../memberships/pricing/renewalQuote';
 import { listStudentSummaries, type StudentSummary } from '../students/studentRoster';
 import { createStudentFilter } from '../students/studentSearch';
 import type { LibraryView } from '../view/LibraryView';

@@ -2,7 +2,7 @@ import { addDaysToDate, type LocalDate } from '../common/dates';
 import { getMobileSearchDigits } from '../common/mobile';
 import { createNameMatcher } from '../common/nameSearch';
 import { compareText, normalizeSearchText } from '../common/text';
-import { getAdmissionChoices } from '../memberships/enrolmentDefaults';
+import { getAdmissionChoices } from '../memberships/drafts/enrolmentDefaults';
 import type { Student } from '../students/records';
 import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';

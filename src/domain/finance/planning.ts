@@ -1,7 +1,7 @@
 import { addDaysToDate, isDateInPeriod, type LocalDate, type Period } from '../common/dates';
 import { sumBy } from '../common/sums';
+import { getRenewalQuote } from '../memberships/pricing/renewalQuote';
 import type { Membership } from '../memberships/records';
-import { getRenewalQuote } from '../memberships/renewalQuote';
 import { getSeatMap, type SeatMap } from '../seats/seatMap';
 import { getStudentRoster } from '../students/studentRoster';
 import type { LibraryView } from '../view/LibraryView';

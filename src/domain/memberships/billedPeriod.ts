@@ -1,7 +1,7 @@
 import { addDaysToDate, countPeriodDays, getEarlierDate, type LocalDate } from '../common/dates';
 import { getPlanPricePaise } from '../plans/plans';
 import type { Plan } from '../plans/records';
-import { calculateSeriesEndDate, findPeriodCount, type PeriodSeries } from './planPeriods';
+import { calculateSeriesEndDate, findPeriodCount, type PeriodSeries } from './pricing/planPeriods';
 import type { Membership } from './records';
 import type { MembershipRejection } from './rejections';
 

@@ -1,7 +1,7 @@
 import { addDaysToDate, getDayOfMonth, type LocalDate } from '../common/dates';
 import type { Plan } from '../plans/records';
 import { listResumptionChain } from './memberships';
-import { findPeriodCount } from './planPeriods';
+import { findPeriodCount } from './pricing/planPeriods';
 import type { Membership } from './records';
 
 /**

@@ -16,12 +16,12 @@ import {
 } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectWith, type Rejected } from '../mutations/rejections';
-import { agreedPriceChangeSchema } from './agreedPrice';
 import { changeMembership } from './membershipChanges';
 import { checkMembership } from './membershipChecks';
+import { agreedPriceChangeSchema } from './pricing/agreedPrice';
+import type { SaleTerms } from './pricing/saleQuote';
 import { membershipFieldsSchema, type Membership } from './records';
 import { checkQuotedSale, readSaleTerms } from './saleChecks';
-import type { SaleTerms } from './saleQuote';
 
 export const newMembershipSchema = membershipFieldsSchema.extend({ id: idSchema });
 

@@ -15,9 +15,9 @@ import { rejectAsNotFound } from '../mutations/rejections';
 import type { RecordChange } from '../records';
 import { studentFieldsSchema, type Student } from '../students/records';
 import { rejectStudentChange } from '../students/studentChanges';
-import { checkAgreedPrice, getAgreedPriceFields } from './agreedPrice';
 import { enrolmentSchema, enrolStudent, type Enrolment, type EnrolmentOptions } from './enrolment';
 import { checkMobile } from './membershipChecks';
+import { checkAgreedPrice, getAgreedPriceFields } from './pricing/agreedPrice';
 
 export const newStudentSchema = studentFieldsSchema.extend({ id: idSchema });
 

@@ -24,10 +24,10 @@ import {
   expectedStudentSchema,
   rejectStudentChange,
 } from '../students/studentChanges';
-import { checkAgreedPrice, getAgreedPriceFields } from './agreedPrice';
 import { buildMembership, enrolmentSchema, enrolStudent, newMembershipSchema } from './enrolment';
 import { changeMembership } from './membershipChanges';
 import { checkMembership, checkMobile } from './membershipChecks';
+import { checkAgreedPrice, getAgreedPriceFields } from './pricing/agreedPrice';
 import { listResumablePeriods, type ResumablePeriod } from './resumption';
 import { readStudentRecords } from './studentRecords';
 

@@ -8,7 +8,7 @@ import {
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
 import { calculateInvoiceDue } from '../billing/invoices';
-import { getMembershipDraft } from './membershipDraft';
+import { getMembershipDraft } from './drafts/membershipDraft';
 import { isUnreleased } from './memberships';
 import { getResumablePeriods, getResumedBookings } from './resumption';
 

@@ -5,9 +5,9 @@ import type { RecordReader } from '../mutations/recordReader';
 import { rejectWith, type Rejected } from '../mutations/rejections';
 import type { Plan } from '../plans/records';
 import { findBillingDay } from './billingDay';
-import { listPeriodCounts } from './planPeriods';
+import { listPeriodCounts } from './pricing/planPeriods';
+import { quoteSale, type SaleTerms } from './pricing/saleQuote';
 import type { Membership } from './records';
-import { quoteSale, type SaleTerms } from './saleQuote';
 
 /** The mutators' counterpart of `getSaleTerms`. */
 export async function readSaleTerms(

@@ -2,7 +2,7 @@ import { buildManager, createLibraryFixture } from '../../../test/support/librar
 import { toggleShift } from '../plans/shifts';
 import { getSeatOccupant } from '../seats/moveOptions';
 import { getSeatMap } from '../seats/seatMap';
-import { getMembershipDraft } from './membershipDraft';
+import { getMembershipDraft } from './drafts/membershipDraft';
 
 /** One student holds S1 in the Morning and the Evening. */
 async function createHall() {

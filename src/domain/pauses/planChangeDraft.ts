@@ -4,15 +4,15 @@ import type { Invoice } from '../billing/records';
 import { allocateRefund, listRefundablePayments, type Refund } from '../billing/refunds';
 import { addDaysToDate, isDateInPeriod, type LocalDate } from '../common/dates';
 import { calculateProratedPaise } from '../common/money';
-import { getMembershipFields } from '../memberships/membershipChanges';
 import {
   getMembershipDraft,
   type MembershipChoices,
   type MembershipDraft,
-} from '../memberships/membershipDraft';
+} from '../memberships/drafts/membershipDraft';
+import { getMembershipFields } from '../memberships/membershipChanges';
 import { findMembershipInvoice, isUnreleased } from '../memberships/memberships';
+import { getSaleTerms, quoteSale, type SaleTerms } from '../memberships/pricing/saleQuote';
 import type { Membership } from '../memberships/records';
-import { getSaleTerms, quoteSale, type SaleTerms } from '../memberships/saleQuote';
 import { getStudentRecords, type StudentRecords } from '../memberships/studentRecords';
 import type { MutationInput } from '../mutations/registry';
 import { hasSameShifts } from '../plans/shifts';

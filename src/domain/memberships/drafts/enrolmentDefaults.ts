@@ -1,19 +1,19 @@
-import { DEFAULT_TENDER_CHOICE, restoreTenderChoice } from '../billing/tenders';
-import { type LocalDate } from '../common/dates';
-import { formatAmountText, formatOptionalAmountText } from '../common/money';
-import type { Plan } from '../plans/records';
-import { toShiftIds } from '../plans/shifts';
-import type { Student } from '../students/records';
-import type { LibraryView } from '../view/LibraryView';
-import { listRecordsBy } from '../view/recordIndexes';
+import { DEFAULT_TENDER_CHOICE, restoreTenderChoice } from '../../billing/tenders';
+import { type LocalDate } from '../../common/dates';
+import { formatAmountText, formatOptionalAmountText } from '../../common/money';
+import type { Plan } from '../../plans/records';
+import { toShiftIds } from '../../plans/shifts';
+import type { Student } from '../../students/records';
+import type { LibraryView } from '../../view/LibraryView';
+import { listRecordsBy } from '../../view/recordIndexes';
+import type { Enrolment } from '../enrolment';
+import { getMembershipFields } from '../membershipChanges';
+import { getRenewalStartDate } from '../memberships';
+import { PERIOD_COUNTS } from '../pricing/planPeriods';
+import { getSaleTerms, quoteSale } from '../pricing/saleQuote';
+import type { Membership, MembershipFields } from '../records';
 import type { BillingEntries } from './billingDraft';
-import type { Enrolment } from './enrolment';
-import { getMembershipFields } from './membershipChanges';
 import { findPlanForShifts, listPlansByUse, type MembershipChoices } from './membershipDraft';
-import { getRenewalStartDate } from './memberships';
-import { PERIOD_COUNTS } from './planPeriods';
-import type { Membership, MembershipFields } from './records';
-import { getSaleTerms, quoteSale } from './saleQuote';
 
 /** The seat and shift that a form was opened for, from the seat map. */
 export interface SeatPreset {

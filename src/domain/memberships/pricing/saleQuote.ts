@@ -1,19 +1,19 @@
-import type { Charge } from '../billing/records';
-import type { LocalDate, Period } from '../common/dates';
-import { calculateLockerChargePaise, findStudentLocker } from '../lockers/lockers';
-import type { Locker } from '../lockers/records';
-import { getPlanPricePaise } from '../plans/plans';
-import type { Plan } from '../plans/records';
-import { hasSameShifts } from '../plans/shifts';
-import type { LibraryView } from '../view/LibraryView';
-import { findBillingDay } from './billingDay';
+import type { Charge } from '../../billing/records';
+import type { LocalDate, Period } from '../../common/dates';
+import { calculateLockerChargePaise, findStudentLocker } from '../../lockers/lockers';
+import type { Locker } from '../../lockers/records';
+import { getPlanPricePaise } from '../../plans/plans';
+import type { Plan } from '../../plans/records';
+import { hasSameShifts } from '../../plans/shifts';
+import type { LibraryView } from '../../view/LibraryView';
+import { findBillingDay } from '../billingDay';
+import type { AgreedPrice, MembershipFields } from '../records';
 import {
   calculateSeriesEndDate,
   calculateSeriesPaise,
   findPeriodCount,
   type PeriodSeries,
 } from './planPeriods';
-import type { AgreedPrice, MembershipFields } from './records';
 
 /** All that decides the price of a sale, besides its length. */
 export interface SaleTerms extends PeriodSeries {

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { amountPaiseSchema } from '../common/fieldSchemas';
-import { rejectWith, type Rejected } from '../mutations/rejections';
-import type { Student } from '../students/records';
-import type { MembershipFields } from './records';
+import { amountPaiseSchema } from '../../common/fieldSchemas';
+import { rejectWith, type Rejected } from '../../mutations/rejections';
+import type { Student } from '../../students/records';
+import type { MembershipFields } from '../records';
 import { findAgreedPricePaise, type SaleQuote } from './saleQuote';
 
 /** Both are prices of one period of the membership's plan and shifts. `null` is no agreement. */

@@ -1,9 +1,9 @@
-import type { Invoice } from '../billing/records';
-import type { LocalDate } from '../common/dates';
-import type { LibraryView } from '../view/LibraryView';
-import { findMembershipInvoice, listRenewalsOnSeat } from './memberships';
-import type { Membership } from './records';
-import { getStudentRecords } from './studentRecords';
+import type { Invoice } from '../../billing/records';
+import type { LocalDate } from '../../common/dates';
+import type { LibraryView } from '../../view/LibraryView';
+import { findMembershipInvoice, listRenewalsOnSeat } from '../memberships';
+import type { Membership } from '../records';
+import { getStudentRecords } from '../studentRecords';
 
 export interface EditedMembership {
   membership: Membership;

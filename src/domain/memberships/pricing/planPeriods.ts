@@ -5,9 +5,9 @@ import {
   countPeriodDays,
   type Duration,
   type LocalDate,
-} from '../common/dates';
-import { LIMITS } from '../common/limits';
-import { calculateProratedPaise } from '../common/money';
+} from '../../common/dates';
+import { LIMITS } from '../../common/limits';
+import { calculateProratedPaise } from '../../common/money';
 
 /** How many periods of a plan one sale can have. */
 export const PERIOD_COUNTS = [1, 2, 3, 6, 12] as const;

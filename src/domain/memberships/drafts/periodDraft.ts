@@ -1,13 +1,13 @@
-import type { LocalDate } from '../common/dates';
-import { LIMITS } from '../common/limits';
-import type { Rejection } from '../mutations/rejections';
-import { countBilledDays } from '../pauses/pausedDays';
-import type { LibraryView } from '../view/LibraryView';
-import { findUnbilledChange } from './billedPeriod';
+import type { LocalDate } from '../../common/dates';
+import { LIMITS } from '../../common/limits';
+import type { Rejection } from '../../mutations/rejections';
+import { countBilledDays } from '../../pauses/pausedDays';
+import type { LibraryView } from '../../view/LibraryView';
+import { findUnbilledChange } from '../billedPeriod';
+import { calculateSeriesEndDate, findPeriodCount, listPeriodCounts } from '../pricing/planPeriods';
+import { getSaleTerms, quoteSale, type SaleTerms } from '../pricing/saleQuote';
+import type { Membership } from '../records';
 import type { MembershipDraftRequest } from './membershipDraft';
-import { calculateSeriesEndDate, findPeriodCount, listPeriodCounts } from './planPeriods';
-import type { Membership } from './records';
-import { getSaleTerms, quoteSale, type SaleTerms } from './saleQuote';
 
 type StoredSale = Membership & SaleTerms;
 

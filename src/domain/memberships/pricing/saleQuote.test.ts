@@ -4,10 +4,10 @@ import {
   buildManager,
   createLibraryFixture,
   type LibraryFixture,
-} from '../../../test/support/libraryFixture';
-import { getStudentSummary } from '../students/studentRoster';
-import { getRepeatChoices } from './enrolmentDefaults';
-import { getMembershipDraft } from './membershipDraft';
+} from '../../../../test/support/libraryFixture';
+import { getStudentSummary } from '../../students/studentRoster';
+import { getRepeatChoices } from '../drafts/enrolmentDefaults';
+import { getMembershipDraft } from '../drafts/membershipDraft';
 import { getRenewalQuote, getSaleAccount, isLastFeeDifferent } from './renewalQuote';
 
 const WITHOUT_FEES = { member: buildManager(['students']) };

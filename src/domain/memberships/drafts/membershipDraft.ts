@@ -1,24 +1,24 @@
 import { z } from 'zod';
 
-import { getLaterDate, type LocalDate } from '../common/dates';
-import type { Rejection } from '../mutations/rejections';
-import { listActivePlans } from '../plans/catalogue';
-import { countStudentsBySetupId } from '../plans/planCatalogue';
-import { getPlanPricePaise } from '../plans/plans';
-import type { Plan, Shift } from '../plans/records';
-import { compareShifts } from '../plans/shifts';
+import { getLaterDate, type LocalDate } from '../../common/dates';
+import type { Rejection } from '../../mutations/rejections';
+import { listActivePlans } from '../../plans/catalogue';
+import { countStudentsBySetupId } from '../../plans/planCatalogue';
+import { getPlanPricePaise } from '../../plans/plans';
+import type { Plan, Shift } from '../../plans/records';
+import { compareShifts } from '../../plans/shifts';
 import {
   getSeatAvailability,
   type SeatAvailability,
   type SeatOption,
   type SeatRequest,
-} from '../seats/seatAvailability';
-import type { LibraryView } from '../view/LibraryView';
-import { getNewSeatClaim } from './membershipChecks';
-import { isUnreleased } from './memberships';
+} from '../../seats/seatAvailability';
+import type { LibraryView } from '../../view/LibraryView';
+import { getNewSeatClaim } from '../membershipChecks';
+import { isUnreleased } from '../memberships';
+import type { SaleQuote } from '../pricing/saleQuote';
+import type { Membership, MembershipFields } from '../records';
 import { draftPeriod } from './periodDraft';
-import type { Membership, MembershipFields } from './records';
-import type { SaleQuote } from './saleQuote';
 
 /** What the user has chosen in a form. A `null` field follows its default. */
 export const membershipChoicesSchema = z.object({

@@ -2,7 +2,7 @@ import {
   buildDeparture,
   createLibraryFixture,
   type LibraryFixture,
-} from '../../../test/support/libraryFixture';
+} from '../../../../test/support/libraryFixture';
 import { calculateBillingDraft } from './billingDraft';
 import {
   findMobileHolder,

@@ -1,13 +1,13 @@
-import { listOpenInvoices, splitInvoiceAmount } from '../billing/invoices';
-import type { Invoice } from '../billing/records';
-import { countPeriodDays, type LocalDate, type Period } from '../common/dates';
-import { getHeldBalances, type HeldBalances } from '../heldMoney/heldBalances';
-import { getStudentSummary } from '../students/studentRoster';
-import type { LibraryView } from '../view/LibraryView';
-import { getRepeatChoices } from './enrolmentDefaults';
-import { findMembershipInvoice } from './memberships';
+import { listOpenInvoices, splitInvoiceAmount } from '../../billing/invoices';
+import type { Invoice } from '../../billing/records';
+import { countPeriodDays, type LocalDate, type Period } from '../../common/dates';
+import { getHeldBalances, type HeldBalances } from '../../heldMoney/heldBalances';
+import { getStudentSummary } from '../../students/studentRoster';
+import type { LibraryView } from '../../view/LibraryView';
+import { getRepeatChoices } from '../drafts/enrolmentDefaults';
+import { findMembershipInvoice } from '../memberships';
+import { getStudentRecords } from '../studentRecords';
 import { getSaleTerms, quoteSale, type SaleQuote } from './saleQuote';
-import { getStudentRecords } from './studentRecords';
 
 /** One more period as the Renew sheet offers it. `null` for a left student, or without a price. */
 export function getRenewalQuote(

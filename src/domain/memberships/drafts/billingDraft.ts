@@ -1,12 +1,16 @@
 import { z } from 'zod';
 
-import { sumCharges } from '../billing/invoiceLines';
-import { sumInvoiceDues } from '../billing/invoices';
-import { calculateBill, type Bill } from '../billing/paymentAct';
-import type { Charge, Invoice } from '../billing/records';
-import { DEFAULT_TENDER_CHOICE, tenderChoiceSchema, type TenderChoice } from '../billing/tenders';
-import { LIMITS } from '../common/limits';
-import { parseAmountPaise } from '../common/money';
+import { sumCharges } from '../../billing/invoiceLines';
+import { sumInvoiceDues } from '../../billing/invoices';
+import { calculateBill, type Bill } from '../../billing/paymentAct';
+import type { Charge, Invoice } from '../../billing/records';
+import {
+  DEFAULT_TENDER_CHOICE,
+  tenderChoiceSchema,
+  type TenderChoice,
+} from '../../billing/tenders';
+import { LIMITS } from '../../common/limits';
+import { parseAmountPaise } from '../../common/money';
 
 /** What the user has entered about money in a form. A `null` field follows the plan. */
 export const billingEntriesSchema = z.object({

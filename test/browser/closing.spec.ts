@@ -11,8 +11,8 @@ import {
   startTapCounter,
   test,
 } from '../support/browser';
-import { buildMonthlyBill } from '../support/cashMutations';
 import { buildPayment, buildVoid } from '../support/mutationBuilders';
+import { buildMonthlyBill } from '../support/mutations/cashMutations';
 
 async function closeDay(page: Page, countedText: string) {
   await pressButton(page, 'Close the day');

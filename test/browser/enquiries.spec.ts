@@ -7,8 +7,8 @@ import {
   startTapCounter,
   test,
 } from '../support/browser';
-import { buildEnquiry } from '../support/enquiryMutations';
 import { buildDeparture } from '../support/mutationBuilders';
+import { buildEnquiry } from '../support/mutations/enquiryMutations';
 
 test('an enquiry takes two fields and two taps', async ({ ownerPage: page, library }) => {
   await page.goto('/enquiries');

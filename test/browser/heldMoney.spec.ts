@@ -1,5 +1,5 @@
 import { expect, openLibrary, pressButton, test } from '../support/browser';
-import { buildAdvance } from '../support/heldMoneyMutations';
+import { buildAdvance } from '../support/mutations/heldMoneyMutations';
 
 test('a deposit is taken, and then applied to a due', async ({ page, library }) => {
   const { studentId } = await library.admitStudent({ name: 'Asha', paidPaise: 600_00 });

@@ -9,8 +9,8 @@ import {
 } from 'firebase/firestore';
 
 import { fetchLibraryView } from '../../dev/libraryView';
-import { buildClosing, prepareClosing } from '../support/cashMutations';
 import { buildVoid } from '../support/mutationBuilders';
+import { buildClosing, prepareClosing } from '../support/mutations/cashMutations';
 import { seedLibrary } from '../support/seedLibrary';
 import { server } from './support/emulators';
 import { getFirestoreAs, isAllowed } from './support/rulesEnvironment';

@@ -8,7 +8,7 @@ import {
 import { listEveryMutation } from '../support/everyMutation';
 import { getOutcome, sendEnvelopes, sendInRequests, sendMutation } from '../support/functionCalls';
 import { buildExpense, buildPayment, buildPlan, buildVoid } from '../support/mutationBuilders';
-import { listRejectedPaymentMutations } from '../support/rejectedPaymentMutations';
+import { listRejectedPaymentMutations } from '../support/mutations/rejectedPaymentMutations';
 import { seedLibrary } from '../support/seedLibrary';
 import { fetchLibraryDocuments, server } from './support/emulators';
 

@@ -1,9 +1,9 @@
 import { fetchLibraryView } from '../../dev/libraryView';
 import { addDaysToDate, getMonthPeriod } from '../../src/domain';
 import { closeSheet, expect, openLibrary, pressButton, test } from '../support/browser';
-import { buildClosing, buildMonthlyBill, prepareClosing } from '../support/cashMutations';
-import { buildDeposit } from '../support/heldMoneyMutations';
 import { buildExpense, buildRefund, buildVoid } from '../support/mutationBuilders';
+import { buildClosing, buildMonthlyBill, prepareClosing } from '../support/mutations/cashMutations';
+import { buildDeposit } from '../support/mutations/heldMoneyMutations';
 import type { SeededLibrary } from '../support/seedLibrary';
 
 /** Deepak kept ₹500 yesterday, and should hold ₹1,930. */

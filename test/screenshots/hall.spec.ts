@@ -4,8 +4,8 @@ import { createSeededRandom } from '../../dev/demo/random';
 import { drawStudentName } from '../../dev/demo/studentNames';
 import { addDaysToDate } from '../../src/domain';
 import { closeSheet, expect, openLibrary, pressButton, test } from '../support/browser';
-import { buildRoom, buildRound } from '../support/hallMutations';
 import { buildShift } from '../support/mutationBuilders';
+import { buildRoom, buildRound } from '../support/mutations/hallMutations';
 
 const FREE_SEAT_NUMBERS = [4, 18, 19, 35, 45];
 const LATE_SEAT_NUMBERS = [23, 49];

@@ -8,8 +8,8 @@ import {
   pressButton,
   test,
 } from '../support/browser';
-import { buildAdvance, buildDeposit, withPayment } from '../support/heldMoneyMutations';
 import { buildDeparture, buildPayment } from '../support/mutationBuilders';
+import { buildAdvance, buildDeposit, withPayment } from '../support/mutations/heldMoneyMutations';
 
 test('Deposits held, and one student’s held money', async ({ page, library, captureScreen }) => {
   await openLibrary(page, library);

@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { addDaysToDate, getMembershipFields, type Mutation } from '../../src/domain';
-import { listCashMutations } from './cashMutations';
-import { listEnquiryMutations } from './enquiryMutations';
-import { listHallMutations } from './hallMutations';
 import {
   buildDeparture,
   buildEnrolment,
@@ -18,9 +15,12 @@ import {
   buildTemplate,
   buildVoid,
 } from './mutationBuilders';
+import { listCashMutations } from './mutations/cashMutations';
+import { listEnquiryMutations } from './mutations/enquiryMutations';
+import { listHallMutations } from './mutations/hallMutations';
+import { listHeldMoneyMutations } from './mutations/heldMoneyMutations';
+import { listPauseMutations } from './mutations/pauseMutations';
 import type { SeededLibrary } from './seedLibrary';
-import { listHeldMoneyMutations } from './heldMoneyMutations';
-import { listPauseMutations } from './pauseMutations';
 
 function listCatalogueMutations(library: SeededLibrary): Mutation[] {
   const morning = buildShift();

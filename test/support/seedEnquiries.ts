@@ -1,6 +1,6 @@
 import { addDaysToDate } from '../../src/domain';
-import { buildEnquiry } from './enquiryMutations';
 import { buildPlan, buildShift } from './mutationBuilders';
+import { buildEnquiry } from './mutations/enquiryMutations';
 import type { SeededLibrary } from './seedLibrary';
 
 /** Fills a library of five seats, but for S4 in the morning and S5, which is lent for a trial. */

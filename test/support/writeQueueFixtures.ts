@@ -9,7 +9,7 @@ import { buildReviewMutations, PROTOCOL_VERSION } from '../../src/domain';
 import { createQueueEntry } from '../../src/sync/queue/createQueueEntry';
 import { serializeSegment } from '../../src/sync/queue/queueFormat';
 import { listEveryMutation } from './everyMutation';
-import { listRejectedPaymentMutations } from './rejectedPaymentMutations';
+import { listRejectedPaymentMutations } from './mutations/rejectedPaymentMutations';
 import { seedLibrary } from './seedLibrary';
 
 const OUTPUT_DIRECTORY = `src/sync/queue/fixtures/format${PROTOCOL_VERSION}`;

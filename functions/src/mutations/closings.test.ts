@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { createFakeServer } from '../../../dev/fakes/fakeServer';
 import { fetchLibraryView } from '../../../dev/libraryView';
 import { getDrawer } from '../../../src/domain';
-import { prepareClosing } from '../../../test/support/cashMutations';
 import { LibraryFixture } from '../../../test/support/libraryFixture';
 import { buildPayment, buildVoid } from '../../../test/support/mutationBuilders';
+import { prepareClosing } from '../../../test/support/mutations/cashMutations';
 import { seedLibrary } from '../../../test/support/seedLibrary';
 
 async function seedCashier() {

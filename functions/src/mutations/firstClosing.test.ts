@@ -1,8 +1,8 @@
 import { createFakeClock } from '../../../dev/fakes/fakeClock';
 import { createFakeServer } from '../../../dev/fakes/fakeServer';
 import { getDrawer, toDate } from '../../../src/domain';
-import { prepareClosing } from '../../../test/support/cashMutations';
 import { buildPayment, TEST_DATE } from '../../../test/support/mutationBuilders';
+import { prepareClosing } from '../../../test/support/mutations/cashMutations';
 import { seedLibrary } from '../../../test/support/seedLibrary';
 import { advanceTime, startOfflinePhone, startPhone } from '../../../test/support/SyncPhone';
 

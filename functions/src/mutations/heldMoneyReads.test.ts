@@ -1,5 +1,8 @@
 import { createFakeServer } from '../../../dev/fakes/fakeServer';
-import { buildDeposit, listHeldMoneyMutations } from '../../../test/support/heldMoneyMutations';
+import {
+  buildDeposit,
+  listHeldMoneyMutations,
+} from '../../../test/support/mutations/heldMoneyMutations';
 import { seedLibrary } from '../../../test/support/seedLibrary';
 
 /** The documents that a deposit and its return read, beside `otherCount` students with deposits. */

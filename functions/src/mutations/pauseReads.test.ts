@@ -1,7 +1,7 @@
 import { createFakeServer } from '../../../dev/fakes/fakeServer';
 import { buildSeats } from '../../../test/support/mutationBuilders';
+import { listPauseMutations } from '../../../test/support/mutations/pauseMutations';
 import { buildLockers } from '../../../test/support/pauseActions';
-import { listPauseMutations } from '../../../test/support/pauseMutations';
 import { seedLibrary } from '../../../test/support/seedLibrary';
 
 const STUDENT_TYPES = [

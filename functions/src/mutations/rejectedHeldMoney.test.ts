@@ -4,7 +4,7 @@ import { createFakeClock } from '../../../dev/fakes/fakeClock';
 import { createFakeServer } from '../../../dev/fakes/fakeServer';
 import { buildPaymentRecording, getHeldBalances } from '../../../src/domain';
 import { sendMutation } from '../../../test/support/functionCalls';
-import { withPayment } from '../../../test/support/heldMoneyMutations';
+import { withPayment } from '../../../test/support/mutations/heldMoneyMutations';
 import { seedLibrary } from '../../../test/support/seedLibrary';
 
 const MOBILE = '9123400001';

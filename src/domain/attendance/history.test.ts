@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildRound } from '../../../test/support/hallMutations';
 import { buildDeparture, createLibraryFixture } from '../../../test/support/libraryFixture';
+import { buildRound } from '../../../test/support/mutations/hallMutations';
 import { ALL_DATES, getRecentAttendance, listStudentAttendance } from '../index';
 
 /** Asha has S1 for the full day from 10 Jan. Today is 20 Jan. */

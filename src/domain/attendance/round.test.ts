@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildRoom, buildRound } from '../../../test/support/hallMutations';
 import { createLibraryFixture } from '../../../test/support/libraryFixture';
+import { buildRoom, buildRound } from '../../../test/support/mutations/hallMutations';
 import { buildRoundInput, countAttendees, getRound, markAttendees } from './round';
 import { listRoundActions } from './roundActions';
 

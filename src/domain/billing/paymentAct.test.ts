@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { prepareCorrection, prepareVoid } from '../../../test/support/billingActions';
-import { buildAdvance, withPayment } from '../../../test/support/heldMoneyMutations';
 import {
   buildManager,
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
 import { listDrawerMovements } from '../../../test/support/listDrawerMovements';
+import { buildAdvance, withPayment } from '../../../test/support/mutations/heldMoneyMutations';
 import {
   ALL_DATES,
   buildCollection,

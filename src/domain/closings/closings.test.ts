@@ -5,8 +5,6 @@ import {
   prepareRefund,
   prepareVoid,
 } from '../../../test/support/billingActions';
-import { buildClosing, prepareClosing } from '../../../test/support/cashMutations';
-import { buildDeposit } from '../../../test/support/heldMoneyMutations';
 import {
   buildExpense,
   buildManager,
@@ -15,6 +13,8 @@ import {
   createLibraryFixture,
   LibraryFixture,
 } from '../../../test/support/libraryFixture';
+import { buildClosing, prepareClosing } from '../../../test/support/mutations/cashMutations';
+import { buildDeposit } from '../../../test/support/mutations/heldMoneyMutations';
 import { LIMITS } from '../common/limits';
 import { getCashSummary } from '../finance/cashSummary';
 import { proposeHeldSettlement } from '../heldMoney/heldSettlement';

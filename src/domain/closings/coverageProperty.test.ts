@@ -1,6 +1,5 @@
 import { createRandom, type Random } from '../../../test/simulation/random';
 import { prepareCorrection, prepareVoid } from '../../../test/support/billingActions';
-import { buildClosing, prepareClosing } from '../../../test/support/cashMutations';
 import {
   buildExpense,
   buildManager,
@@ -9,6 +8,7 @@ import {
   createLibraryFixture,
   LibraryFixture,
 } from '../../../test/support/libraryFixture';
+import { buildClosing, prepareClosing } from '../../../test/support/mutations/cashMutations';
 import { addDaysToDate, type LocalDate } from '../common/dates';
 import type { Member } from '../library/library';
 import type { Mutation } from '../mutations/registry';

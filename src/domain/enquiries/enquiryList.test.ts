@@ -1,9 +1,9 @@
-import { buildEnquiry } from '../../../test/support/enquiryMutations';
 import {
   buildDeparture,
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
+import { buildEnquiry } from '../../../test/support/mutations/enquiryMutations';
 import { listEnquiryFollowUps, listSeatOffers, searchEnquiries } from './enquiryList';
 
 async function createLibrary(overrides = {}) {

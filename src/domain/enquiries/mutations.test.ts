@@ -1,9 +1,9 @@
-import { buildEnquiry } from '../../../test/support/enquiryMutations';
 import {
   buildDeparture,
   buildRejoin,
   createLibraryFixture,
 } from '../../../test/support/libraryFixture';
+import { buildEnquiry } from '../../../test/support/mutations/enquiryMutations';
 import { getEnquiryStatus } from './records';
 
 const MOBILE = '9811100001';

@@ -6,7 +6,6 @@ import {
   prepareRefund,
   prepareVoid,
 } from '../../../test/support/billingActions';
-import { buildAdvance, buildDeposit } from '../../../test/support/heldMoneyMutations';
 import {
   buildDeparture,
   buildManager,
@@ -15,6 +14,7 @@ import {
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
 import { listDrawerMovements } from '../../../test/support/listDrawerMovements';
+import { buildAdvance, buildDeposit } from '../../../test/support/mutations/heldMoneyMutations';
 import {
   buildHeldAction,
   calculateCollections,

@@ -1,9 +1,9 @@
-import { buildBillRecord, buildMonthlyBill } from '../../../test/support/cashMutations';
 import {
   buildManager,
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
+import { buildBillRecord, buildMonthlyBill } from '../../../test/support/mutations/cashMutations';
 import { getMonthPeriod } from '../common/dates';
 import { calculateProfit } from '../finance/totals';
 import { listOpenBills, sumBillsToCome } from './dueBills';

@@ -8,7 +8,6 @@ import {
   prepareVoid,
   prepareWaiver,
 } from '../../../test/support/billingActions';
-import { listHeldMoneyMutations } from '../../../test/support/heldMoneyMutations';
 import {
   buildDeparture,
   buildExpense,
@@ -16,6 +15,7 @@ import {
   buildPayment,
   createLibraryFixture,
 } from '../../../test/support/libraryFixture';
+import { listHeldMoneyMutations } from '../../../test/support/mutations/heldMoneyMutations';
 import { applyAndReview } from '../../../test/support/reviewActions';
 import { createClosing, getDrawer, getMembershipFields } from '../index';
 

@@ -1,5 +1,5 @@
-import { buildRoom } from '../../../test/support/hallMutations';
 import { createLibraryFixture } from '../../../test/support/libraryFixture';
+import { buildRoom } from '../../../test/support/mutations/hallMutations';
 import {
   buildRoomInput,
   createRoomDraft,

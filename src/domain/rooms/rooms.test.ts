@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildRoom } from '../../../test/support/hallMutations';
 import { buildMember, createLibraryFixture } from '../../../test/support/libraryFixture';
+import { buildRoom } from '../../../test/support/mutations/hallMutations';
 import { getFloor, listFloors } from './floors';
 import { findRunningShift } from './runningShift';
 

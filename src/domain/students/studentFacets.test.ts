@@ -1,5 +1,5 @@
-import { buildRoom } from '../../../test/support/hallMutations';
 import { createLibraryFixture, type LibraryFixture } from '../../../test/support/libraryFixture';
+import { buildRoom } from '../../../test/support/mutations/hallMutations';
 import { listAudiences } from './audiences';
 import { FULL_DAY_FACET_VALUE, listFacetOptions } from './studentFacets';
 import { searchStudents, type StudentSearch } from './studentSearch';

@@ -1,9 +1,9 @@
+import { buildLibrary, buildPayment, TEST_DATE } from '../../../test/support/libraryFixture';
 import {
   buildBillRecord,
   buildClosing,
   buildMonthlyBill,
-} from '../../../test/support/cashMutations';
-import { buildLibrary, buildPayment, TEST_DATE } from '../../../test/support/libraryFixture';
+} from '../../../test/support/mutations/cashMutations';
 import { buildWhatsAppUrls } from '../../domain';
 import { closingFormSchema, listUnsavedCash } from './closingForm';
 import { formatClosingSummary } from './closingText';

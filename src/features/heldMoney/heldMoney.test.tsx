@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDeposit, withPayment } from '../../../test/support/heldMoneyMutations';
 import { buildPayment, TEST_DATE } from '../../../test/support/mutationBuilders';
+import { buildDeposit, withPayment } from '../../../test/support/mutations/heldMoneyMutations';
 import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
 import { renderQueuedMutations } from '../../../test/support/renderQueuedMutations';
 import { fillField, pressControl, waitForRecord } from '../../../test/support/screenActions';

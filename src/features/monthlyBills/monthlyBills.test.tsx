@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildMonthlyBill } from '../../../test/support/cashMutations';
+import { buildMonthlyBill } from '../../../test/support/mutations/cashMutations';
 import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
 import { pressControl } from '../../../test/support/screenActions';
 

@@ -1,5 +1,5 @@
-import { buildRound } from '../../../test/support/hallMutations';
 import { createLibraryFixture } from '../../../test/support/libraryFixture';
+import { buildRound } from '../../../test/support/mutations/hallMutations';
 import { buildAttendanceReport } from './attendanceReport';
 
 /** Asha was present on 10 Jan and absent on 12 Jan. */

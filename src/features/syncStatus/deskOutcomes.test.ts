@@ -1,9 +1,9 @@
+import { buildMember, createLibraryFixture } from '../../../test/support/libraryFixture';
 import {
   buildDeposit,
   listHeldMoneyMutations,
   withPayment,
-} from '../../../test/support/heldMoneyMutations';
-import { buildMember, createLibraryFixture } from '../../../test/support/libraryFixture';
+} from '../../../test/support/mutations/heldMoneyMutations';
 import { buildPause } from '../../../test/support/pauseActions';
 import { listDeskOutcomes } from './corrections';
 

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
-import { buildClosing } from '../../../test/support/cashMutations';
 import {
   buildDeparture,
   buildExpense,
@@ -12,6 +11,7 @@ import {
   buildVoid,
   createLibraryFixture,
 } from '../../../test/support/libraryFixture';
+import { buildClosing } from '../../../test/support/mutations/cashMutations';
 import {
   applyOperation,
   createContendedLibrary,

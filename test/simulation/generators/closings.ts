@@ -1,5 +1,5 @@
 import { getClosingIndex } from '../../../src/domain';
-import { prepareClosing } from '../../support/cashMutations';
+import { prepareClosing } from '../../support/mutations/cashMutations';
 import type { UserContext, WeightedGenerator } from './userContext';
 
 function generateClosing(context: UserContext) {

@@ -1,5 +1,5 @@
 import { addDaysToDate, getEnquiryStatus, type Mutation } from '../../../src/domain';
-import { buildEnquiry } from '../../support/enquiryMutations';
+import { buildEnquiry } from '../../support/mutations/enquiryMutations';
 import type { UserContext, WeightedGenerator } from './userContext';
 
 /** The numbers overlap those of admissions, which then close the enquiries. */

@@ -1,5 +1,5 @@
 import { buildRoundInput, getRound, listRooms, markAttendees } from '../../../src/domain';
-import { buildRoom } from '../../support/hallMutations';
+import { buildRoom } from '../../support/mutations/hallMutations';
 import type { UserContext, WeightedGenerator } from './userContext';
 
 function generateRoomChange({ random, view }: UserContext) {

@@ -1,5 +1,5 @@
 import { getMonthPeriod, listOpenBills } from '../../../src/domain';
-import { buildBillRecord, buildMonthlyBill } from '../../support/cashMutations';
+import { buildBillRecord, buildMonthlyBill } from '../../support/mutations/cashMutations';
 import type { UserContext, WeightedGenerator } from './userContext';
 
 /** Picks the first open bill, so that two phones act on the same one. */

@@ -26,9 +26,9 @@ import {
 } from '../../../src/domain';
 import { listUnsavedCash } from '../../../src/features/closings/closingForm';
 import { prepareCorrection, prepareRefund, prepareVoid } from '../../support/billingActions';
-import { prepareClosing } from '../../support/cashMutations';
 import { LibraryFixture } from '../../support/libraryFixture';
 import { buildExpense } from '../../support/mutationBuilders';
+import { prepareClosing } from '../../support/mutations/cashMutations';
 import { advanceTime, type SyncPhone } from '../../support/SyncPhone';
 import { draftAdmission, draftRenewal } from './saleForms';
 

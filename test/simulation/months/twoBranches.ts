@@ -6,10 +6,10 @@ import {
   previewClosure,
   type Permission,
 } from '../../../src/domain';
-import { buildBillRecord, buildMonthlyBill } from '../../support/cashMutations';
-import { buildEnquiry } from '../../support/enquiryMutations';
-import { buildRoom, buildRound } from '../../support/hallMutations';
 import { buildPlan, buildShift } from '../../support/mutationBuilders';
+import { buildBillRecord, buildMonthlyBill } from '../../support/mutations/cashMutations';
+import { buildEnquiry } from '../../support/mutations/enquiryMutations';
+import { buildRoom, buildRound } from '../../support/mutations/hallMutations';
 import {
   buildChangeOfPlan,
   buildLockerLoan,

@@ -1,5 +1,5 @@
-import { withPayment } from '../../../../test/support/heldMoneyMutations';
 import { createLibraryFixture } from '../../../../test/support/libraryFixture';
+import { withPayment } from '../../../../test/support/mutations/heldMoneyMutations';
 import { getPaymentGroup, getReceipt } from '../../../domain';
 import { buildInvoiceReceipt, buildPaymentReceipt, formatReceiptMessage } from './receipt';
 

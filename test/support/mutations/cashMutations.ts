@@ -13,8 +13,8 @@ import {
   type Mutation,
   type MutationInput,
   type UnsavedCash,
-} from '../../src/domain';
-import { TEST_DATE } from './mutationBuilders';
+} from '../../../src/domain';
+import { TEST_DATE } from '../mutationBuilders';
 
 /** Hall rent of ₹32,000 by bank, due on the 5th from January 2027. */
 export function buildMonthlyBill(overrides: Partial<MutationInput<'addMonthlyBill'>> = {}) {

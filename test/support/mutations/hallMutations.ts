@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Mutation, MutationInput, RoomFields } from '../../src/domain';
-import { TEST_DATE } from './mutationBuilders';
-import type { SeededLibrary } from './seedLibrary';
+import type { Mutation, MutationInput, RoomFields } from '../../../src/domain';
+import { TEST_DATE } from '../mutationBuilders';
+import type { SeededLibrary } from '../seedLibrary';
 
 /** One row of `cells`, unless `fields` has a `columnCount`. */
 export function buildRoom(

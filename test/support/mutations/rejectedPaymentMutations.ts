@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Mutation } from '../../src/domain';
-import { buildPayment } from './mutationBuilders';
-import type { SeededLibrary } from './seedLibrary';
+import type { Mutation } from '../../../src/domain';
+import { buildPayment } from '../mutationBuilders';
+import type { SeededLibrary } from '../seedLibrary';
 
 /**
  * Each mutation type that acts on a rejected payment, after an admission on S1 and the payment of

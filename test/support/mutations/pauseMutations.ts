@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDaysToDate, getMembershipFields, type Mutation } from '../../src/domain';
-import { buildAdmission, buildPlan, buildSeats } from './mutationBuilders';
-import { buildLockerLoan, buildLockers } from './pauseActions';
+import { addDaysToDate, getMembershipFields, type Mutation } from '../../../src/domain';
+import { buildAdmission, buildPlan, buildSeats } from '../mutationBuilders';
+import { buildLockerLoan, buildLockers } from '../pauseActions';
 
 /** One student's pause, closure, change of plan and locker, on a seat and plans of their own. */
 export function listPauseMutations({ today }: { today: string }): Mutation[] {

@@ -6,8 +6,8 @@ import {
   type LocalDate,
   type Mutation,
   type PaymentAct,
-} from '../../src/domain';
-import { TEST_DATE } from './mutationBuilders';
+} from '../../../src/domain';
+import { TEST_DATE } from '../mutationBuilders';
 
 export function buildDeposit(
   studentId: string,

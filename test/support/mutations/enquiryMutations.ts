@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDaysToDate, type Mutation, type MutationInput } from '../../src/domain';
-import type { SeededLibrary } from './seedLibrary';
+import { addDaysToDate, type Mutation, type MutationInput } from '../../../src/domain';
+import type { SeededLibrary } from '../seedLibrary';
 
 export function buildEnquiry(
   overrides: Partial<MutationInput<'addEnquiry'>> = {},

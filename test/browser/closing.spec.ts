@@ -96,8 +96,8 @@ test('a bill that two phones record is one expense', async ({ page, library, ope
   await expect(page.getByText('₹32,000 still to come')).toBeVisible();
   await goOffline(page);
 
-  await pressButton(page, /^Record Hall rent/);
-  await pressButton(managerPage, /^Record Hall rent/);
+  await pressButton(page, /^Record .*, Hall rent$/);
+  await pressButton(managerPage, /^Record .*, Hall rent$/);
   await expect.poll(() => library.listRecords('expenses')).toHaveLength(1);
   await goOnline(page);
 

@@ -58,7 +58,7 @@ test('Home with every card hidden', async ({ page, library, captureScreen }) => 
   await library.admitStudent();
   await openLibrary(page, library);
   await pressButton(page, 'Customise');
-  await expect(page.getByRole('switch')).toHaveCount(5);
+  await expect(page.getByRole('switch')).toHaveCount(6);
   for (const cardSwitch of await page.getByRole('switch').all()) await cardSwitch.click();
   await pressButton(page, 'Done');
   await expect(page.getByText('Every card is hidden')).toBeVisible();

@@ -11,7 +11,7 @@ interface AlertLinkProps {
   onPress: () => void;
 }
 
-/** One line of a `Panel` that opens what needs attention. */
+/** A link in a `Panel` to what needs attention. */
 export function AlertLink({ icon, label, onPress }: AlertLinkProps) {
   return (
     <Pressable onPress={() => onPress()} style={styles.link}>
@@ -24,13 +24,12 @@ export function AlertLink({ icon, label, onPress }: AlertLinkProps) {
 }
 
 const styles = StyleSheet.create({
-  // The touch target takes up the panel's gaps.
   link: {
     minHeight: MIN_TOUCH_SIZE,
-    marginVertical: -spacing.sm,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
   },
-  label: { flex: 1 },
+  label: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 export * from './enquiryList';
 export * from './mutations';
+export { hasUsedEnquiries } from './openCount';
 export * from './records';
 export * from './rejections';
 export * from './seatOffers';

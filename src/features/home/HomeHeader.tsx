@@ -4,7 +4,14 @@ import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
-import { Button, Columns, Header, IconButton, SearchField } from '../../components';
+import {
+  Button,
+  Columns,
+  Header,
+  IconButton,
+  SearchField,
+  useIsNarrowWindow,
+} from '../../components';
 import { useAccess, useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -27,6 +34,7 @@ export function HomeHeader({ searchText, isSearching, onSearch }: HomeHeaderProp
   // `SyncBanner` reports every other state but the one in which all is well.
   const hasUnsyncedChanges = syncStatus.pendingCount + syncStatus.otherPendingCount > 0;
   const unreadCount = useUnreadNoticeCount();
+  const isNarrow = useIsNarrowWindow();
   const canAdmit = useAccess('students');
   const canCollect = useAccess('fees');
   const canOpenStudents = useAccess(['students', 'fees', 'seats']);
@@ -70,7 +78,7 @@ export function HomeHeader({ searchText, isSearching, onSearch }: HomeHeaderProp
           {canAdmit && (
             <Button
               variant="accent"
-              icon={UserPlus}
+              icon={isNarrow ? undefined : UserPlus}
               label={t('home:addStudent')}
               onPress={() => router.push('/student/new')}
             />
@@ -78,7 +86,7 @@ export function HomeHeader({ searchText, isSearching, onSearch }: HomeHeaderProp
           {canCollect && (
             <Button
               variant={canAdmit ? 'onHeader' : 'accent'}
-              icon={IndianRupee}
+              icon={isNarrow ? undefined : IndianRupee}
               label={t('home:collectFee')}
               onPress={() => router.navigate('/fees?status=all')}
             />

@@ -53,8 +53,10 @@ export function TodayCard() {
       ) : (
         <Text variant="secondary">{t('home:today.expensesOnly')}</Text>
       )}
-      <ReviewLine />
-      {canSeeFinance && <ClosingAlertLines />}
+      <View style={styles.alerts}>
+        <ReviewLine />
+        {canSeeFinance && <ClosingAlertLines />}
+      </View>
     </Panel>
   );
 }
@@ -62,4 +64,6 @@ export function TodayCard() {
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   modes: { flexGrow: 1 },
+  // The negative margin cancels the panel's gap, also while there is no alert.
+  alerts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, marginTop: -spacing.sm },
 });

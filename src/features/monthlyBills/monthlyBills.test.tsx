@@ -7,7 +7,7 @@ import { pressControl } from '../../../test/support/screenActions';
 test('Undo after a mistaken tap removes the expense, and the bill is due again', async () => {
   const library = await seedTestLibrary({ mutations: [buildMonthlyBill()] });
   await renderApp('/expenses', { library });
-  await pressControl('Record Hall rent, ₹32,000 by bank transfer');
+  await pressControl('Record ₹32,000 by bank transfer, Hall rent');
   await waitFor(async () => expect(await library.listRecords('expenses')).toHaveLength(1));
 
   await pressControl('Undo');

@@ -34,16 +34,18 @@ import {
   calculateProfit,
   CASH_PERMISSIONS,
   countCatalogueRecords,
+  countOpenReviews,
   formatRupees,
   getHeldOverview,
   getMonthPeriod,
   hasAccess,
+  hasUsedEnquiries,
   sumHeldBalances,
   type AccessRequirement,
   type LibraryView,
   type LocalDate,
 } from '../../domain';
-import { useLibraryQuery, useMember } from '../../hooks/useLibrary';
+import { useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { t } from '../../i18n';
@@ -57,17 +59,21 @@ interface MenuItem {
   href: string;
   requirement: AccessRequirement;
   value?: ReactNode;
+  /** For an optional feature that is unused and has another entry point. */
+  isHidden?: boolean;
 }
 
 function MenuSection({ label, items }: { label: string; items: MenuItem[] }) {
   const member = useMember();
-  const permittedItems = items.filter((item) => hasAccess(member, item.requirement));
-  if (permittedItems.length === 0) return null;
+  const visibleItems = items.filter(
+    (item) => !item.isHidden && hasAccess(member, item.requirement),
+  );
+  if (visibleItems.length === 0) return null;
   return (
     <View>
       <SectionLabel>{label}</SectionLabel>
       <RowGroup>
-        {permittedItems.map((item) => (
+        {visibleItems.map((item) => (
           <MenuRow
             key={item.href}
             icon={item.icon}
@@ -86,6 +92,9 @@ function calculateMonthProfit(view: LibraryView, today: LocalDate) {
 }
 
 function LibrarySections() {
+  const { library } = useLibrary();
+  const hasHadManagers = Object.keys(library.staffNames).length > 1;
+  const openReviewCount = useLibraryQuery(countOpenReviews);
   const { expenses, netProfitPaise } = useLibraryQuery(calculateMonthProfit);
   const { planCount, templateCount } = useLibraryQuery(countCatalogueRecords);
   const heldPaise = sumHeldBalances(useLibraryQuery(getHeldOverview).totals);
@@ -127,7 +136,8 @@ function LibrarySections() {
             icon: PiggyBank,
             href: '/deposits',
             requirement: ['fees', 'finance_view'],
-            value: heldPaise > 0 && formatRupees(heldPaise),
+            value: formatRupees(heldPaise),
+            isHidden: heldPaise === 0,
           },
           { label: t('more:reports'), icon: FileText, href: '/reports', requirement: 'reports' },
         ]}
@@ -146,6 +156,7 @@ function LibrarySections() {
             icon: ListOrdered,
             href: '/enquiries',
             requirement: 'students',
+            isHidden: !hasUsedEnquiries(library),
           },
           {
             label: t('more:plans'),
@@ -173,7 +184,13 @@ function LibrarySections() {
             requirement: 'templates',
             value: templateCount,
           },
-          { label: t('review:title'), icon: Flag, href: '/review', requirement: 'owner' },
+          {
+            label: t('review:title'),
+            icon: Flag,
+            href: '/review',
+            requirement: 'owner',
+            isHidden: !hasHadManagers && openReviewCount === 0,
+          },
           { label: t('more:activity'), icon: History, href: '/activity', requirement: 'owner' },
           {
             label: t('more:importExport'),

@@ -54,7 +54,7 @@ export function SeatResults({
         filter={{ shiftId, status }}
         shifts={shifts}
         rowsByStatus={rowsByStatus}
-        hasLegend={layout === 'grid'}
+        hasLegend={layout === 'grid' && rowsByStatus[status].length > 0}
         onChange={onFilterChange}
       />
       <SeatCollection

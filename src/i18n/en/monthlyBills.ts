@@ -12,7 +12,7 @@ export const monthlyBills = {
   toCome: '{{amount}} still to come',
   billsToCome: '{{amount}} of monthly bills still to come',
   record: 'Record {{amount}}',
-  recordLabel: 'Record {{name}}, {{payment}}',
+  recordLabel: 'Record {{payment}}, {{name}}',
   recorded: '{{name}} recorded: {{payment}}',
   recordOther: 'Record another amount or date',
   recordingFor: '{{name}} for {{month}}',

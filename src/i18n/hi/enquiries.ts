@@ -65,7 +65,7 @@ export const enquiries: Translation<'enquiries'> = {
   'full.add': 'इंतज़ार की सूची में जोड़ें',
   'action.openStudent': 'विद्यार्थी खोलें',
   'action.calledBack': 'कॉल हो गई',
-  'action.calledBack.description': 'यह कॉल फ़ॉलो-अप से हट जाएगी',
+  'action.calledBack.description': 'यह कॉल आज की सूची से हट जाएगी',
   'action.calledBack.saved': '{{name}} को कॉल दर्ज हुई',
   'action.startTrial': 'ट्रायल शुरू करें',
   'action.startTrial.description': 'खाली सीट 1 से 7 दिन के लिए दें',

@@ -4,7 +4,7 @@ export const profit: Translation<'profit'> = {
   loss: 'घाटा',
   profit: 'मुनाफ़ा',
   breakEven: 'न मुनाफ़ा, न घाटा',
-  title: 'कुल मुनाफ़ा',
+  title: 'मुनाफ़ा',
   changePeriod: 'तारीखें बदलें',
   collections: 'जमा फ़ीस',
   noCollections: 'इन तारीखों में कोई फ़ीस नहीं आई।',

@@ -46,7 +46,7 @@ export const reports: Translation<'reports'> = {
   'library.note': 'बाकी ऐप में भी यही लाइब्रेरी खुलेगी।',
   'preview.title': 'झलक',
   title: 'रिपोर्ट',
-  share: 'PDF शेयर करें',
+  share: 'PDF भेजें',
   'empty.allDates': 'काम शुरू होते ही यह रिपोर्ट भरने लगेगी।',
   showAllDates: 'सभी तारीखें दिखाएँ',
   'students.totalDue': 'कुल बकाया',

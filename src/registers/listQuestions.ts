@@ -35,11 +35,11 @@ function listSheetQuestions(register: Register, choices: ReadingChoices): Questi
 
 /** A column that the user has since given a field stays listed, with that answer. */
 function listColumnQuestions(register: Register, choices: ReadingChoices): Question[] {
-  const doubtfulKeys = listRegisterColumns(register, { ...choices, columns: {} })
+  const ambiguousKeys = listRegisterColumns(register, { ...choices, columns: {} })
     .filter((column) => (column.field === null ? column.isConsequential : column.isAmbiguous))
     .map(({ key }) => key);
   return listRegisterColumns(register, choices)
-    .filter(({ key }) => doubtfulKeys.includes(key))
+    .filter(({ key }) => ambiguousKeys.includes(key))
     .map((column) => ({
       kind: 'column',
       key: `column ${column.key}`,
@@ -53,9 +53,9 @@ function listRowQuestions(
   rows: readonly { entry: RegisterEntry; questionCodes: readonly QuestionCode[] }[],
   { answers = {} }: ReadingChoices,
 ): Question[] {
-  const doubtfulRows = rows.filter(({ questionCodes }) => questionCodes.length > 0);
+  const ambiguousRows = rows.filter(({ questionCodes }) => questionCodes.length > 0);
   return QUESTION_CODES.flatMap((code): Question[] => {
-    const askingRows = doubtfulRows.filter(({ questionCodes }) => questionCodes.includes(code));
+    const askingRows = ambiguousRows.filter(({ questionCodes }) => questionCodes.includes(code));
     const example = askingRows[0]?.entry;
     if (!example) return [];
     const answer = getAnswer(answers, code);

@@ -1,4 +1,4 @@
-/** Each doubt that a row can raise, and its answers. The first answer is the default. */
+/** Each ambiguity that a row can have, and its answers. The first answer is the default. */
 export const QUESTION_ANSWERS = {
   currentPeriod: ['coveringToday', 'fromJoining'],
   joiningSpan: ['byFee', 'lastMonth', 'wholeSpan'],

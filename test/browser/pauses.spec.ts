@@ -3,7 +3,10 @@ import { expect, goOffline, goOnline, openLibrary, pressButton, test } from '../
 import { buildPlan } from '../support/mutationBuilders';
 import { buildLockerLoan, buildLockers } from '../support/pauseActions';
 
-test('a change to a dearer plan opens Collect with the difference', async ({ page, library }) => {
+test('a change to a more expensive plan opens Collect with the difference', async ({
+  page,
+  library,
+}) => {
   const startDate = addDaysToDate(library.today, -15);
   const { studentId } = await library.admitStudent({ startDate, paidPaise: 800_00 });
   await library.runMutations([buildPlan({ name: 'Cabin', pricePaise: 1_100_00 })]);

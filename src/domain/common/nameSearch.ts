@@ -10,7 +10,7 @@ interface NamedRecord {
 
 interface NameKeys {
   exactKey: string;
-  soundKey: string;
+  phoneticKey: string;
 }
 
 /** Accents, the nukta and invisible characters. */
@@ -20,12 +20,12 @@ const CHANDRABINDU_OR_HALF_NASAL = /ँ|[ङञणनम]्/g;
 
 /** Latin spellings of one sound. A longer spelling comes before any that it starts with. */
 // prettier-ignore
-const SOUNDS: Record<string, string> = {
+const PHONEMES: Record<string, string> = {
   chh: 'C', ch: 'C', ck: 'k', c: 'k', q: 'k', x: 'ks', z: 'j', w: 'v', y: 'i',
   kh: 'k', gh: 'g', jh: 'j', th: 't', dh: 'd', ph: 'f', bh: 'b', sh: 's',
   ee: 'i', oo: 'u', ou: 'au',
 };
-const SOUND_PATTERN = new RegExp(Object.keys(SOUNDS).join('|'), 'g');
+const PHONEME_PATTERN = new RegExp(Object.keys(PHONEMES).join('|'), 'g');
 
 /** Returns lower-case words separated by single spaces. */
 function normalizeName(text: string): string {
@@ -39,9 +39,9 @@ function toExactKey(normalizedText: string): string {
   return normalizedText.replace(CHANDRABINDU_OR_HALF_NASAL, 'ं').replaceAll(' ', '');
 }
 
-function toSoundKey(normalizedText: string): string {
+function toPhoneticKey(normalizedText: string): string {
   return transliterateDevanagari(normalizedText)
-    .replace(SOUND_PATTERN, (spelling) => SOUNDS[spelling] ?? spelling)
+    .replace(PHONEME_PATTERN, (spelling) => PHONEMES[spelling] ?? spelling)
     .replace(/([a-zC])\1/g, '$1')
     .replaceAll(' ', '');
 }
@@ -53,19 +53,19 @@ export function getNameKeys(record: NamedRecord): NameKeys {
   let keys = keysByRecord.get(record);
   if (!keys) {
     const normalizedName = normalizeName(record.name);
-    keys = { exactKey: toExactKey(normalizedName), soundKey: toSoundKey(normalizedName) };
+    keys = { exactKey: toExactKey(normalizedName), phoneticKey: toPhoneticKey(normalizedName) };
     keysByRecord.set(record, keys);
   }
   return keys;
 }
 
 /** An inherent vowel matches a or e, and may be silent unless it is the word's first vowel. */
-function buildSoundPattern(word: string): RegExp {
-  const soundKey = toSoundKey(word).replace(new RegExp(`(.)${INHERENT_VOWEL}$`), '$1');
-  const firstVowelIndex = soundKey.search(new RegExp(`[aeiou${INHERENT_VOWEL}]`));
-  const parts = soundKey.split('').map((sound, index) => {
-    if (sound === INHERENT_VOWEL) return `[ae${sound}]${index > firstVowelIndex ? '?' : ''}`;
-    return sound === 'a' || sound === 'e' ? `[${sound}${INHERENT_VOWEL}]` : sound;
+function buildPhoneticPattern(word: string): RegExp {
+  const phoneticKey = toPhoneticKey(word).replace(new RegExp(`(.)${INHERENT_VOWEL}$`), '$1');
+  const firstVowelIndex = phoneticKey.search(new RegExp(`[aeiou${INHERENT_VOWEL}]`));
+  const parts = phoneticKey.split('').map((phoneme, index) => {
+    if (phoneme === INHERENT_VOWEL) return `[ae${phoneme}]${index > firstVowelIndex ? '?' : ''}`;
+    return phoneme === 'a' || phoneme === 'e' ? `[${phoneme}${INHERENT_VOWEL}]` : phoneme;
   });
   return new RegExp(parts.join(`${INHERENT_VOWEL}?`));
 }
@@ -75,15 +75,15 @@ export function createNameMatcher(searchText: string) {
   const searchWords = normalizeName(searchText)
     .split(' ')
     .filter((word) => word !== '')
-    .map((word) => ({ exactKey: toExactKey(word), soundPattern: buildSoundPattern(word) }));
+    .map((word) => ({ exactKey: toExactKey(word), phoneticPattern: buildPhoneticPattern(word) }));
 
   return function matchName(record: NamedRecord): NameMatch | null {
-    const { exactKey, soundKey } = getNameKeys(record);
+    const { exactKey, phoneticKey } = getNameKeys(record);
     let match: NameMatch = 'exact';
     // Without a JIT, an iterator for each record costs more than the comparison.
     for (let index = 0, word = searchWords[0]; word; word = searchWords[++index]) {
       if (exactKey.includes(word.exactKey)) continue;
-      if (!word.soundPattern.test(soundKey)) return null;
+      if (!word.phoneticPattern.test(phoneticKey)) return null;
       match = 'similar';
     }
     return match;

@@ -17,8 +17,8 @@ beforeEach(async () => {
 });
 
 test.each([
-  [JANUARY, { admissionCount: 3, leaverCount: 0 }],
-  [FEBRUARY, { admissionCount: 0, leaverCount: 1 }],
+  [JANUARY, { admissionCount: 3, departureCount: 0 }],
+  [FEBRUARY, { admissionCount: 0, departureCount: 1 }],
 ])('admissions and leavers count on their own dates in %j', (period, expectedCounts) => {
   expect(getPlanningFigures(library.view, '2027-02-15', period)).toMatchObject(expectedCounts);
 });

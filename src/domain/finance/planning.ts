@@ -13,7 +13,7 @@ const RENEWAL_DAY_COUNT = 30;
 
 export interface PlanningFigures {
   admissionCount: number;
-  leaverCount: number;
+  departureCount: number;
   /** The memberships whose last day is in the period and before today. */
   endedCount: number;
   renewedCount: number;
@@ -69,7 +69,8 @@ export function getPlanningFigures(
     .flatMap(({ memberships }) => listRenewalFlags(memberships, endedPeriod));
   return {
     admissionCount: students.filter(({ joinedOn }) => isDateInPeriod(joinedOn, period)).length,
-    leaverCount: students.filter(({ leftAt }) => leftAt && isDateInPeriod(leftAt, period)).length,
+    departureCount: students.filter(({ leftAt }) => leftAt && isDateInPeriod(leftAt, period))
+      .length,
     endedCount: renewalFlags.length,
     renewedCount: renewalFlags.filter(Boolean).length,
     seatMap: getSeatMap(view, today),

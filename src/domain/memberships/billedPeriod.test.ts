@@ -55,7 +55,7 @@ describe('a member without fees', () => {
     });
   });
 
-  test('cannot move to a dearer plan', async () => {
+  test('cannot move to a more expensive plan', async () => {
     const planId = await library.addPlan({ name: 'Cabin', pricePaise: 1_200_00 });
     expect(await getEditRejection({ planId })).toEqual({ code: 'priceAboveInvoice' });
   });
@@ -65,7 +65,7 @@ describe('a member without fees', () => {
     expect(await getEditRejection({ planId })).toMatchObject({ latestEndDate: '2027-01-10' });
   });
 
-  test('cannot move to a dearer shift', async () => {
+  test('cannot move to a more expensive shift', async () => {
     const { planId, morningId, eveningId } = await library.addShiftPlan();
     const shiftPricesPaise = { [morningId]: 500_00, [eveningId]: 600_00 };
     await library.acceptMutation({

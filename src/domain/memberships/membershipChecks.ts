@@ -2,7 +2,7 @@ import { addDaysToDate, getLaterDate, hasPeriodOverlap } from '../common/dates';
 import { LIMITS } from '../common/limits';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
-import { countBilledDays, findStrayPause } from '../pauses/pausedDays';
+import { countBilledDays, findOutOfRangePause } from '../pauses/pausedDays';
 import type { Plan } from '../plans/records';
 import { hasSameShifts, joinShiftNames } from '../plans/shifts';
 import type { Seat } from '../seats/records';
@@ -45,9 +45,9 @@ export async function checkMembership(
   const dayCount = countBilledDays(membership);
   if (dayCount < 1 || dayCount > LIMITS.membershipDays)
     return rejectWith({ code: 'invalidPeriod' });
-  const strayPause = findStrayPause(membership);
-  if (strayPause) {
-    const { startDate, endDate } = strayPause;
+  const outOfRangePause = findOutOfRangePause(membership);
+  if (outOfRangePause) {
+    const { startDate, endDate } = outOfRangePause;
     return rejectWith({ code: 'pauseOutsidePeriod', startDate, endDate });
   }
 

@@ -77,6 +77,6 @@ export function findPauseOn(
 }
 
 /** A pause that starts before `membership`, or that does not end before its last day. */
-export function findStrayPause({ startDate, endDate, pauses = [] }: PausablePeriod) {
+export function findOutOfRangePause({ startDate, endDate, pauses = [] }: PausablePeriod) {
   return pauses.find((pause) => pause.startDate < startDate || pause.endDate >= endDate);
 }

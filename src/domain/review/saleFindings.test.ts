@@ -140,7 +140,7 @@ describe('an edit of a membership', () => {
     expect(await reviewEdit({ endDate: '2027-02-01' })).toEqual([]);
   });
 
-  test('to a shorter plan that is dearer by the day has the price of all its days', async () => {
+  test('to a shorter plan that is more expensive by the day has the price of all its days', async () => {
     const planId = await library.addPlan({ unitCount: 10, pricePaise: 500_00 });
 
     expect(await reviewEdit({ planId })).toMatchObject([
@@ -148,7 +148,7 @@ describe('an edit of a membership', () => {
     ]);
   });
 
-  test('to a dearer plan on the same invoice has both prices', async () => {
+  test('to a more expensive plan on the same invoice has both prices', async () => {
     const planId = await library.addPlan({ pricePaise: 1_200_00 });
 
     expect(await reviewEdit({ planId })).toMatchObject([

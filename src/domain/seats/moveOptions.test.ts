@@ -30,7 +30,7 @@ test('a seat that is booked only between a membership and its renewal is offered
   expect(listFreeLabels(library, membershipId)).toEqual(['S1', 'S2']);
 });
 
-test("a shift without a price on the student's plan counts as dearer", async () => {
+test("a shift without a price on the student's plan counts as more expensive", async () => {
   const library = await createLibraryFixture();
   const { planId, morningId } = await library.addShiftPlan();
   await library.addShift({ name: 'Night', startTime: '22:00', endTime: '06:00' });
@@ -40,7 +40,7 @@ test("a shift without a price on the student's plan counts as dearer", async () 
     library.today,
     library.getRecord('memberships', membershipId),
   );
-  expect(shifts.map(({ isDearer }) => isDearer)).toEqual([false, true]);
+  expect(shifts.map(({ isHigherPriced }) => isHigherPriced)).toEqual([false, true]);
 });
 
 test('a move needs the new seat until the end of the last renewal', async () => {

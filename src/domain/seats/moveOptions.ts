@@ -4,7 +4,7 @@ import type { SeatedMembership } from '../memberships/records';
 import { hasSameShifts } from '../plans/shifts';
 import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
-import { isDearerShift, listMovableMemberships, relocateMembership } from './relocation';
+import { isHigherPricedShift, listMovableMemberships, relocateMembership } from './relocation';
 import type { SeatOccupant } from './relocationMutations';
 import type { SeatRequest } from './seatAvailability';
 import { getSeatMap } from './seatMap';
@@ -53,7 +53,7 @@ export function getMoveRequest(
   };
 }
 
-export function isDearerMove(
+export function isHigherPricedMove(
   view: LibraryView,
   today: LocalDate,
   membership: SeatedMembership,
@@ -62,7 +62,7 @@ export function isDearerMove(
   return listMoved(view, today, membership)
     .filter((moved) => hasSameShifts(moved.shiftIds, membership.shiftIds))
     .some((moved) =>
-      isDearerShift(view.getRecord('plans', moved.planId), moved.shiftIds, shiftIds),
+      isHigherPricedShift(view.getRecord('plans', moved.planId), moved.shiftIds, shiftIds),
     );
 }
 
@@ -70,7 +70,7 @@ export interface MoveShift {
   shiftId: string;
   /** Seats that are free in this shift today. */
   freeCount: number;
-  isDearer: boolean;
+  isHigherPriced: boolean;
 }
 
 /** The other shifts to which `membership` can move. Only a membership of one shift has any. */
@@ -83,6 +83,12 @@ export function listMoveShifts(
   return getSeatMap(view, today).shiftCounts.flatMap(({ shiftId, freeCount }) =>
     shiftId === null || membership.shiftIds.includes(shiftId)
       ? []
-      : [{ shiftId, freeCount, isDearer: isDearerMove(view, today, membership, [shiftId]) }],
+      : [
+          {
+            shiftId,
+            freeCount,
+            isHigherPriced: isHigherPricedMove(view, today, membership, [shiftId]),
+          },
+        ],
   );
 }

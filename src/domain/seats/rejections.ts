@@ -14,5 +14,5 @@ export type SeatRejection =
   | { code: 'seatInUse'; seatId: string }
   | { code: 'seatOccupied'; seatId: string; studentId: string }
   | { code: 'duplicateSeatLabel'; label: string }
-  | { code: 'dearerShiftMove'; studentId: string; shiftIds: string[] }
+  | { code: 'higherPricedShiftMove'; studentId: string; shiftIds: string[] }
   | { code: 'studentMoved'; studentId: string; lastChange?: Attribution };

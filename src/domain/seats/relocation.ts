@@ -35,8 +35,8 @@ export function relocateMembership(
   return { ...membership, seatId: target.seatId, shiftIds, seatAssignedOn: today };
 }
 
-/** A shift without a price on `plan` cannot be shown to cost the same, so it counts as dearer. */
-export function isDearerShift(
+/** A shift without a price on `plan` cannot be shown to cost the same, so it counts as more expensive. */
+export function isHigherPricedShift(
   plan: Plan | null | undefined,
   previousShiftIds: readonly string[],
   shiftIds: readonly string[],

@@ -236,7 +236,7 @@ describe('with Morning at ₹500 and Evening at ₹600', () => {
   test('a member without fees cannot move a student to Evening', async () => {
     const move = buildMove(await library.admitStudent(morning), 'S1', evening.shiftIds[0]);
     expect(await library.getRejection(move, withoutFees)).toMatchObject({
-      code: 'dearerShiftMove',
+      code: 'higherPricedShiftMove',
     });
   });
 
@@ -265,7 +265,7 @@ describe('with Morning at ₹500 and Evening at ₹600', () => {
     await library.renewMembership(first.studentId, morning);
     const exchange = buildExchange(first, await library.admitStudent(evening));
     expect(await library.getRejection(exchange, withoutFees)).toMatchObject({
-      code: 'dearerShiftMove',
+      code: 'higherPricedShiftMove',
       studentId: first.studentId,
     });
   });

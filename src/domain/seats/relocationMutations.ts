@@ -25,7 +25,7 @@ import { shiftIdsSchema } from '../plans/records';
 import { hasSameShifts } from '../plans/shifts';
 import {
   getMoveTarget,
-  isDearerShift,
+  isHigherPricedShift,
   listMovableMemberships,
   relocateMembership,
   type SeatPosition,
@@ -86,7 +86,7 @@ async function relocateOccupant(
   return { isAccepted: true, previous, relocated };
 }
 
-/** No invoice changes, so only a member with `fees` may give `memberships` a dearer shift. */
+/** No invoice changes, so only a member with `fees` may give `memberships` a more expensive shift. */
 async function checkShiftPrices(
   recordReader: RecordReader,
   member: Member,
@@ -97,9 +97,11 @@ async function checkShiftPrices(
   if (hasAccess(member, 'fees') || hasSameShifts(target.shiftIds, occupant.shiftIds)) return null;
   for (const { planId, shiftIds } of memberships) {
     if (!hasSameShifts(shiftIds, occupant.shiftIds)) continue;
-    if (isDearerShift(await recordReader.getRecord('plans', planId), shiftIds, target.shiftIds))
+    if (
+      isHigherPricedShift(await recordReader.getRecord('plans', planId), shiftIds, target.shiftIds)
+    )
       return rejectWith({
-        code: 'dearerShiftMove',
+        code: 'higherPricedShiftMove',
         studentId: occupant.studentId,
         shiftIds: target.shiftIds,
       });

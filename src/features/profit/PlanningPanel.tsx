@@ -12,7 +12,7 @@ import { formatPeriodLabel } from '../../shared/periods/periodLabel';
 
 export function PlanningPanel({ period }: { period: Period }) {
   const { view, today } = useLibrary();
-  const { admissionCount, leaverCount, endedCount, renewedCount, seatMap, forecast } =
+  const { admissionCount, departureCount, endedCount, renewedCount, seatMap, forecast } =
     useLibraryQuery(getPlanningFigures, period);
   const { shiftCounts, activeSeatCount } = seatMap;
 
@@ -23,7 +23,7 @@ export function PlanningPanel({ period }: { period: Period }) {
       trailing={formatPeriodLabel(period, today)}
     >
       <DetailRow label={t('profit:planning.admissions')} value={formatInteger(admissionCount)} />
-      <DetailRow label={t('profit:planning.leavers')} value={formatInteger(leaverCount)} />
+      <DetailRow label={t('profit:planning.leavers')} value={formatInteger(departureCount)} />
       {endedCount > 0 && (
         <DetailRow
           label={t('profit:planning.renewed')}

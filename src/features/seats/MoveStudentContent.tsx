@@ -19,7 +19,7 @@ export function MoveStudentContent({ membership, onClose }: MoveStudentContentPr
   const canBill = useAccess('fees');
   const moveStudent = useMoveStudent();
   const otherShifts = useLibraryQuery(listMoveShifts, membership);
-  const offeredShifts = otherShifts.filter(({ isDearer }) => canBill || !isDearer);
+  const offeredShifts = otherShifts.filter(({ isHigherPriced }) => canBill || !isHigherPriced);
   const withheldShifts = otherShifts.filter((shift) => !offeredShifts.includes(shift));
   const [isChoosingShift, setIsChoosingShift] = useState(otherShifts.length > 0);
   const [targetShiftIds, setTargetShiftIds] = useState(membership.shiftIds);
@@ -53,13 +53,13 @@ export function MoveStudentContent({ membership, onClose }: MoveStudentContentPr
           description={t('seats:move.sameShift')}
           onPress={() => chooseShift(membership.shiftIds)}
         />
-        {offeredShifts.map(({ shiftId, freeCount, isDearer }) => (
+        {offeredShifts.map(({ shiftId, freeCount, isHigherPriced }) => (
           <MenuRow
             key={shiftId}
             label={getShiftName(view, shiftId)}
             description={joinDetails([
               t('seats:move.freeToday', { count: freeCount }),
-              isDearer && t('seats:move.dearerShift'),
+              isHigherPriced && t('seats:move.dearerShift'),
             ])}
             onPress={() => chooseShift([shiftId])}
           />

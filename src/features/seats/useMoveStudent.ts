@@ -2,7 +2,7 @@ import { useConfirm, useSnackbar } from '../../components';
 import {
   getSeatOccupant,
   hasSameShifts,
-  isDearerMove,
+  isHigherPricedMove,
   type SeatedMembership,
   type SeatPosition,
 } from '../../domain';
@@ -53,7 +53,7 @@ export function useMoveStudent() {
     const sentences = [
       t('seats:move.confirmMessage', { position: describePosition(view, membership) }),
     ];
-    if (isDearerMove(view, today, membership, target.shiftIds))
+    if (isHigherPricedMove(view, today, membership, target.shiftIds))
       sentences.push(t('seats:move.dearerNote'));
     const isConfirmed = await requestConfirmation({
       title: t('seats:move.confirmTitle', { name, position }),

@@ -27,7 +27,7 @@ export const SEAT_DESCRIBERS: RejectionDescribers<SeatRejection> = {
       name: getOtherStudentName(view, studentId),
     }),
   duplicateSeatLabel: ({ label }) => t('seats:rejection.duplicateSeatLabel', { label }),
-  dearerShiftMove: ({ studentId, shiftIds }, { view }) =>
+  higherPricedShiftMove: ({ studentId, shiftIds }, { view }) =>
     t('seats:rejection.dearerShiftMove', {
       name: getOtherStudentName(view, studentId),
       shift: view ? getShiftNames(view, shiftIds) : t('common:unknownShift'),

@@ -25,7 +25,7 @@ function countDays({ startDate, endDate }: Period): number {
 }
 
 /** Whether `feePaise` is too little for the months of `period`, as when its start is a joining date. */
-export function isImplausiblyCheap(period: Period, feePaise: number): boolean {
+export function isFeeImplausiblyLow(period: Period, feePaise: number): boolean {
   if (feePaise === 0) return false;
   const monthCount = estimateMonthCount(countDays(period));
   return monthCount > 1 && feePaise / monthCount < MIN_MONTHLY_FEE_PAISE;
@@ -48,7 +48,7 @@ export function inferDuration(rows: readonly RegisterRow[]): Duration {
   if (stated) return stated;
 
   const periods = sampleRows.flatMap(({ startDate, endDate, feePaise }) =>
-    startDate && endDate && !isImplausiblyCheap({ startDate, endDate }, feePaise ?? 0)
+    startDate && endDate && !isFeeImplausiblyLow({ startDate, endDate }, feePaise ?? 0)
       ? [{ startDate, endDate }]
       : [],
   );
@@ -72,7 +72,9 @@ function findPeriodPrice(row: RegisterRow, duration: Duration): number[] {
   if (!startDate || !endDate) return [feePaise];
   const count = estimatePeriodCount({ startDate, endDate }, duration);
   const isWhole = count !== null && (count === 1 || feePaise % (count * 100) === 0);
-  return isWhole && !isImplausiblyCheap({ startDate, endDate }, feePaise) ? [feePaise / count] : [];
+  return isWhole && !isFeeImplausiblyLow({ startDate, endDate }, feePaise)
+    ? [feePaise / count]
+    : [];
 }
 
 function findUsualPrice(rows: readonly RegisterRow[], duration: Duration): number | undefined {

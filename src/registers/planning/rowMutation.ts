@@ -19,7 +19,7 @@ import type { RegisterRow } from '../reading/readRow';
 import { calculateRowTotal, settleAmounts, type RowAmounts } from '../reading/rowAmounts';
 import { calculateStartDate } from '../reading/rowPeriod';
 import type { ImportChoices } from './importChoices';
-import { estimatePeriodCount, isImplausiblyCheap } from './inferPlan';
+import { estimatePeriodCount, isFeeImplausiblyLow } from './inferPlan';
 
 export type RowMutation = Mutation<'importStudent' | 'importRenewal'>;
 
@@ -93,9 +93,9 @@ function checkDates({ row, membership, askQuestion }: Sale): RowProblem | null {
   const hasOneDate = (row.startDate === null) !== (row.endDate === null);
   if (hasOneDate && !row.planDuration && askQuestion('oneDate') === 'fix')
     return { code: 'missingDate', field: row.startDate ? 'endDate' : 'startDate' };
-  const isDoubtful =
-    row.planPricePaise === null && isImplausiblyCheap(membership, row.feePaise ?? 0);
-  if (isDoubtful && askQuestion('implausiblePlan') === 'fix')
+  const isAmbiguous =
+    row.planPricePaise === null && isFeeImplausiblyLow(membership, row.feePaise ?? 0);
+  if (isAmbiguous && askQuestion('implausiblePlan') === 'fix')
     return { code: 'implausiblePlan', field: 'startDate' };
   return null;
 }

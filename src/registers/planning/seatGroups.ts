@@ -17,7 +17,7 @@ export interface SeatGroup {
 }
 
 /** `12`, `s12`, `S-012` and `Seat No. 12` have one key. */
-function getLooseSeatKey(label: string): string {
+function getNormalizedSeatKey(label: string): string {
   return getNameKey(label)
     .replace(/^(seat)?(no\.?|#)?(?=s?\d)/, '')
     .replace(/^([a-z]*)0+(?=\d)/, '$1')
@@ -28,10 +28,11 @@ function getLooseSeatKey(label: string): string {
 export function createSeatFinder(view: LibraryView): (label: string) => Seat | undefined {
   const seats = view.listRecords('seats');
   const seatsByLabelKey = groupItems(seats, (seat) => getSeatLabelKey(seat.label));
-  const seatsByLooseKey = groupItems(seats, (seat) => getLooseSeatKey(seat.label));
+  const seatsByNormalizedKey = groupItems(seats, (seat) => getNormalizedSeatKey(seat.label));
   return cacheByText((label) => {
     const matches =
-      seatsByLabelKey.get(getSeatLabelKey(label)) ?? seatsByLooseKey.get(getLooseSeatKey(label));
+      seatsByLabelKey.get(getSeatLabelKey(label)) ??
+      seatsByNormalizedKey.get(getNormalizedSeatKey(label));
     return matches?.find((seat) => seat.isActive) ?? matches?.[0];
   });
 }
@@ -48,7 +49,7 @@ export function groupRowsBySeat(
   const seatedRows = rows.filter((row) => row.seat !== '');
   const rowsByKey = groupItems(
     seatedRows,
-    (row) => findSeat(row.seat)?.id ?? getLooseSeatKey(row.seat),
+    (row) => findSeat(row.seat)?.id ?? getNormalizedSeatKey(row.seat),
   );
 
   const groupsByRow = new Map<RegisterRow, SeatGroup>();

@@ -21,7 +21,7 @@ export const ONE_MONTH: Duration = { unitCount: 1, durationUnit: 'month' };
 const AVERAGE_MONTH_DAY_COUNT = 30.4;
 
 /** What a row says about its dates, and the amounts that hint at their length. */
-export interface PeriodClues {
+export interface PeriodHints {
   startDate: LocalDate | null;
   endDate: LocalDate | null;
   dueDate: LocalDate | null;
@@ -83,36 +83,36 @@ function getPaidMonthPeriod(paidMonth: LocalDate, billingDay: number): Period {
 }
 
 /** For a row with only a joining date. Returns `null` while the first period is the current one. */
-function findCurrentPeriod(joinedOn: LocalDate, clues: PeriodClues): Period | null {
-  const duration = clues.duration ?? clues.planDuration ?? ONE_MONTH;
-  const elapsedDayCount = countDaysBetween(joinedOn, clues.currentDate);
+function findCurrentPeriod(joinedOn: LocalDate, hints: PeriodHints): Period | null {
+  const duration = hints.duration ?? hints.planDuration ?? ONE_MONTH;
+  const elapsedDayCount = countDaysBetween(joinedOn, hints.currentDate);
   let count = Math.floor(elapsedDayCount / estimateDayCount(duration)) + 1;
-  while (count > 0 && addDuration(joinedOn, duration, count) > clues.currentDate) count -= 1;
-  if (clues.isExpired) count -= 1;
+  while (count > 0 && addDuration(joinedOn, duration, count) > hints.currentDate) count -= 1;
+  if (hints.isExpired) count -= 1;
   if (count <= 0) return null;
   const endDate = addDaysToDate(addDuration(joinedOn, duration, count + 1), -1);
   return { startDate: addDuration(joinedOn, duration, count), endDate };
 }
 
 /** The start of the last period between a joining date and an end date. */
-function findLastStartDate(span: Period, clues: PeriodClues, askQuestion: AskQuestion): LocalDate {
+function findLastStartDate(span: Period, hints: PeriodHints, askQuestion: AskQuestion): LocalDate {
   const dayCount = countPeriodDays(span);
-  const statedDuration = clues.duration ?? clues.planDuration;
+  const statedDuration = hints.duration ?? hints.planDuration;
   if (dayCount < estimateDayCount(statedDuration ?? ONE_MONTH) * 1.5) return span.startDate;
   const answer = askQuestion('joiningSpan');
   const monthCount = estimateMonthCount(dayCount);
-  const unitCount = answer === 'byFee' ? clues.countFeeMonths(monthCount) : 1;
+  const unitCount = answer === 'byFee' ? hints.countFeeMonths(monthCount) : 1;
   if (answer === 'byFee' && statedDuration) return calculateStartDate(span.endDate, statedDuration);
   if (answer === 'wholeSpan' || unitCount >= monthCount) return span.startDate;
   return calculateStartDate(span.endDate, { ...ONE_MONTH, unitCount });
 }
 
 /** The current period of a row. The joining date starts it only when nothing says otherwise. */
-export function resolvePeriod(clues: PeriodClues, askQuestion: AskQuestion): RowPeriod {
-  const { startDate, joinedOn, dueDate, duration, paidMonth } = clues;
-  const hasEnd = clues.endDate !== null || dueDate !== null;
-  const firstDate = startDate ?? joinedOn ?? (hasEnd ? null : clues.paidOn);
-  const endDate = clues.endDate ?? (dueDate && getEndBeforeDue(firstDate, dueDate));
+export function resolvePeriod(hints: PeriodHints, askQuestion: AskQuestion): RowPeriod {
+  const { startDate, joinedOn, dueDate, duration, paidMonth } = hints;
+  const hasEnd = hints.endDate !== null || dueDate !== null;
+  const firstDate = startDate ?? joinedOn ?? (hasEnd ? null : hints.paidOn);
+  const endDate = hints.endDate ?? (dueDate && getEndBeforeDue(firstDate, dueDate));
   const joining = { joinedOn: joinedOn ?? startDate, isPeriodAssumed: false };
 
   if (paidMonth && !endDate)
@@ -125,7 +125,7 @@ export function resolvePeriod(clues: PeriodClues, askQuestion: AskQuestion): Row
     return { ...joining, startDate: derivedDate, endDate };
   }
   if (!endDate) {
-    const current = startDate ? null : findCurrentPeriod(firstDate, clues);
+    const current = startDate ? null : findCurrentPeriod(firstDate, hints);
     if (current && askQuestion('currentPeriod') === 'coveringToday')
       return { ...joining, ...current, isPeriodAssumed: true };
     const derivedDate = duration && calculateEndDate(firstDate, duration);
@@ -133,10 +133,10 @@ export function resolvePeriod(clues: PeriodClues, askQuestion: AskQuestion): Row
   }
   // Beside a monthly fee, a lone start date that lies months back is a joining date too.
   const isMonthlyDue =
-    clues.monthlyFeePaise !== null &&
+    hints.monthlyFeePaise !== null &&
     joinedOn === null &&
-    calculateStartDate(endDate, ONE_MONTH) <= clues.currentDate;
+    calculateStartDate(endDate, ONE_MONTH) <= hints.currentDate;
   if (startDate && !isMonthlyDue) return { ...joining, startDate, endDate };
   const span = { startDate: firstDate, endDate };
-  return { ...joining, startDate: findLastStartDate(span, clues, askQuestion), endDate };
+  return { ...joining, startDate: findLastStartDate(span, hints, askQuestion), endDate };
 }

@@ -20,7 +20,7 @@ export interface SourceRow extends RowReference {
   isMonthYearMissing: boolean;
   /** What earlier month columns lack of the fee. */
   shortfallPaise: number;
-  /** Doubts about the row's layout, which end once the user has checked the row. */
+  /** Ambiguities in the row's layout, which end once the user has checked the row. */
   layoutProblems: RowProblem[];
 }
 

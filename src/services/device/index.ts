@@ -15,7 +15,7 @@ import { photos } from './photos';
 import { reportError } from './reportError';
 import { createSharingService } from './sharing';
 import { storage } from './storage';
-import { removeLeftoverFiles } from './temporaryFiles';
+import { removeStaleFiles } from './temporaryFiles';
 import { wakeLock } from './wakeLock';
 
 export type DeviceServices = Omit<
@@ -40,7 +40,7 @@ export function createRuntimeServices(logStorage: KeyValueStorage) {
 }
 
 export function createDeviceServices(): DeviceServices {
-  removeLeftoverFiles();
+  removeStaleFiles();
   return {
     ...createRuntimeServices(storage),
     storage,

@@ -4,7 +4,7 @@ import { Share } from 'react-native';
 
 import { getSafeFileName } from './fileTypes';
 import { createSharingService } from './sharing';
-import { removeLeftoverFiles } from './temporaryFiles';
+import { removeStaleFiles } from './temporaryFiles';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -60,7 +60,7 @@ test('a streamed file holds its chunks in order', async () => {
 test('a shared file is removed at the next start', async () => {
   await createSharingService().shareFile(RECEIPT);
 
-  removeLeftoverFiles();
+  removeStaleFiles();
 
   expect(getLastSharedFile().exists).toBe(false);
 });

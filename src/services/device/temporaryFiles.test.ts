@@ -1,5 +1,5 @@
 import { writeCacheFile } from '../../../test/support/writeCacheFile';
-import { removeLeftoverFiles } from './temporaryFiles';
+import { removeStaleFiles } from './temporaryFiles';
 
 test.each([
   ['shared', false],
@@ -10,7 +10,7 @@ test.each([
 ])('after start-up, a file in %s exists: %s', (directoryName, expectedExists) => {
   const file = writeCacheFile(directoryName);
 
-  removeLeftoverFiles();
+  removeStaleFiles();
 
   expect(file.exists).toBe(expectedExists);
 });

@@ -26,6 +26,6 @@ export function removeTemporaryFiles(...directoryNames: TemporaryDirectoryName[]
  * Call it at start-up. A receiving app can read a shared file after the share sheet has closed, so
  * those are removed only here. `ImagePicker` can hold a pick that `recoverPendingPhoto` needs.
  */
-export function removeLeftoverFiles(): void {
+export function removeStaleFiles(): void {
   removeTemporaryFiles('shared', 'Print', 'DocumentPicker', 'ImageManipulator');
 }

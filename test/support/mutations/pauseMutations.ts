@@ -7,7 +7,7 @@ import { buildLockerLoan, buildLockers } from '../pauseActions';
 /** One student's pause, closure, change of plan and locker, on a seat and plans of their own. */
 export function listPauseMutations({ today }: { today: string }): Mutation[] {
   const getDate = (dayCount: number) => addDaysToDate(today, dayCount);
-  const [plan, dearerPlan] = [buildPlan(), buildPlan({ pricePaise: 1_100_00 })];
+  const [plan, higherPricedPlan] = [buildPlan(), buildPlan({ pricePaise: 1_100_00 })];
   const seats = buildSeats(['Window']);
   const seatId = seats.input.seats[0].id;
   const admission = buildAdmission({
@@ -39,7 +39,7 @@ export function listPauseMutations({ today }: { today: string }): Mutation[] {
   const expectedFields = { label: 'L1', pricePaise: 100_00 };
   return [
     plan,
-    dearerPlan,
+    higherPricedPlan,
     seats,
     admission,
     {
@@ -60,7 +60,7 @@ export function listPauseMutations({ today }: { today: string }): Mutation[] {
         expectedInvoice: { amountPaise: 800_00, discountPaise: 0, paidPaise: 0 },
         newMembershipId: randomUUID(),
         changeDate: getDate(21),
-        booking: { planId: dearerPlan.input.id, shiftIds: [], seatId },
+        booking: { planId: higherPricedPlan.input.id, shiftIds: [], seatId },
         differencePaise: 150_00,
         refund: null,
       },

@@ -59,7 +59,7 @@ export function MoveStudentContent({ membership, onClose }: MoveStudentContentPr
             label={getShiftName(view, shiftId)}
             description={joinDetails([
               t('seats:move.freeToday', { count: freeCount }),
-              isHigherPriced && t('seats:move.dearerShift'),
+              isHigherPriced && t('seats:move.higherPricedShift'),
             ])}
             onPress={() => chooseShift([shiftId])}
           />
@@ -67,7 +67,7 @@ export function MoveStudentContent({ membership, onClose }: MoveStudentContentPr
       </RowGroup>
       {withheldShifts.length > 0 && (
         <Text variant="secondary">
-          {t('seats:move.dearerShiftsHidden', {
+          {t('seats:move.higherPricedShiftsHidden', {
             shifts: withheldShifts.map(({ shiftId }) => getShiftName(view, shiftId)).join(', '),
           })}
         </Text>

@@ -54,7 +54,7 @@ export function useMoveStudent() {
       t('seats:move.confirmMessage', { position: describePosition(view, membership) }),
     ];
     if (isHigherPricedMove(view, today, membership, target.shiftIds))
-      sentences.push(t('seats:move.dearerNote'));
+      sentences.push(t('seats:move.higherPricedNote'));
     const isConfirmed = await requestConfirmation({
       title: t('seats:move.confirmTitle', { name, position }),
       message: sentences.join(' '),

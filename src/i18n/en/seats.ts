@@ -31,13 +31,13 @@ export const seats = {
   'move.student': 'Move {{name}}',
   'move.freeToday_one': '{{count}} seat free today',
   'move.freeToday_other': '{{count}} seats free today',
-  'move.dearerShift': 'Costs more, or is not on their plan',
-  'move.dearerShiftsHidden':
+  'move.higherPricedShift': 'Costs more, or is not on their plan',
+  'move.higherPricedShiftsHidden':
     'A shift that costs more or is not on their plan needs the Fees permission: {{shifts}}.',
   'move.unchanged': '{{name}} already has {{position}}.',
   'move.confirmTitle': 'Move {{name}} to {{position}}?',
   'move.confirmMessage': '{{position}} is freed from today. Their dates and fees stay the same.',
-  'move.dearerNote':
+  'move.higherPricedNote':
     'The new shift costs more or is not on their plan, and nothing extra is billed.',
   'move.failed': 'Could not move {{name}}',
   'move.saved': '{{name}} moved to {{position}}',
@@ -148,7 +148,7 @@ export const seats = {
   'picker.filter': 'Seats to show',
   'picker.emptyTitle': 'No free seats',
   'picker.emptyMessage': 'Try another shift or other dates, or add seats in the Seats tab.',
-  'rejection.dearerShiftMove':
+  'rejection.higherPricedShiftMove':
     '{{shift}} costs more than {{name}} was billed for, or is not on their plan. Ask someone with the Fees permission.',
   'rejection.seatInUse': 'A student has had {{seat}}, so it can only be deactivated.',
   'rejection.lastChange': '{{name}} changed their membership on {{date}}.',

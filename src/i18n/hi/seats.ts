@@ -33,12 +33,13 @@ export const seats: Translation<'seats'> = {
   'move.student': '{{name}} की सीट बदलें',
   'move.freeToday_one': 'आज {{count}} सीट खाली',
   'move.freeToday_other': 'आज {{count}} सीटें खाली',
-  'move.dearerShift': 'महँगी है, या प्लान में नहीं',
-  'move.dearerShiftsHidden': 'महँगी या प्लान से बाहर की शिफ़्ट के लिए फ़ीस की अनुमति चाहिए: {{shifts}}।',
+  'move.higherPricedShift': 'महँगी है, या प्लान में नहीं',
+  'move.higherPricedShiftsHidden':
+    'महँगी या प्लान से बाहर की शिफ़्ट के लिए फ़ीस की अनुमति चाहिए: {{shifts}}।',
   'move.unchanged': '{{position}} पहले से {{name}} के पास है।',
   'move.confirmTitle': '{{name}} को {{position}} दें?',
   'move.confirmMessage': '{{position}} आज से खाली हो जाएगी। तारीखें और फ़ीस वही रहेंगी।',
-  'move.dearerNote': 'नई शिफ़्ट महँगी है या इनके प्लान में नहीं है, पर अलग से बिल नहीं बनेगा।',
+  'move.higherPricedNote': 'नई शिफ़्ट महँगी है या इनके प्लान में नहीं है, पर अलग से बिल नहीं बनेगा।',
   'move.failed': '{{name}} की सीट नहीं बदली',
   'move.saved': '{{name}} अब {{position}} पर',
   renewStudent: '{{name}} को रिन्यू करें',
@@ -148,7 +149,7 @@ export const seats: Translation<'seats'> = {
   'picker.filter': 'कौन-सी सीटें दिखाएँ',
   'picker.emptyTitle': 'कोई सीट खाली नहीं',
   'picker.emptyMessage': 'दूसरी शिफ़्ट या तारीखें देखें, या सीटें टैब में सीटें जोड़ें।',
-  'rejection.dearerShiftMove':
+  'rejection.higherPricedShiftMove':
     '{{name}} का बिल जिस शिफ़्ट का बना है, {{shift}} उससे महँगी है या प्लान में नहीं है। फ़ीस की अनुमति वाले किसी से कहें।',
   'rejection.seatInUse': '{{seat}} किसी विद्यार्थी के पास रही है, इसलिए इसे सिर्फ़ बंद किया जा सकता है।',
   'rejection.lastChange': '{{name}} ने {{date}} को इनकी मेंबरशिप बदली थी।',

@@ -28,7 +28,7 @@ export const SEAT_DESCRIBERS: RejectionDescribers<SeatRejection> = {
     }),
   duplicateSeatLabel: ({ label }) => t('seats:rejection.duplicateSeatLabel', { label }),
   higherPricedShiftMove: ({ studentId, shiftIds }, { view }) =>
-    t('seats:rejection.dearerShiftMove', {
+    t('seats:rejection.higherPricedShiftMove', {
       name: getOtherStudentName(view, studentId),
       shift: view ? getShiftNames(view, shiftIds) : t('common:unknownShift'),
     }),

@@ -90,6 +90,12 @@ test('a staff member without activity', async ({ page, library, captureScreen })
   await openLibrary(page, library);
   await page.goto('/activity');
   await pressButton(page, /^Staff member/);
+  // Joining is itself an entry, so only a manager from release 1.0 has none.
+  await page.route('**:runQuery*', (route) =>
+    route.request().postData()?.includes('"mutations"')
+      ? route.fulfill({ json: [] })
+      : route.fallback(),
+  );
   await page.getByRole('radio', { name: 'Deepak Yadav' }).click();
   await expect(page.getByText('No matches')).toBeVisible();
   await captureScreen(page, 'activity-no-matches');

@@ -12,7 +12,8 @@ import {
 test('a build without settings', async ({ page, captureScreen }) => {
   await page.goto('/missing-settings');
   await expect(page.getByText('FIREBASE_API_KEY')).toBeVisible();
-  await captureScreen(page, 'missing-settings', { includeNarrow: true });
+  // This screen is for whoever made the build, and is mounted before a language is chosen.
+  await captureScreen(page, 'missing-settings', { includeNarrow: true, includeHindi: false });
 });
 
 test('a render error', async ({ ownerPage: page, consoleProblems, captureScreen }) => {

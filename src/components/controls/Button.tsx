@@ -78,7 +78,7 @@ export function Button({
       <Text
         variant={compact ? 'secondaryStrong' : 'bodyStrong'}
         tone={tone}
-        align="center"
+        align={variant === 'text' && icon ? undefined : 'center'}
         style={styles.label}
       >
         {label}

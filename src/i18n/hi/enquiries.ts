@@ -31,7 +31,7 @@ export const enquiries: Translation<'enquiries'> = {
   'row.first': 'लाइन में पहले',
   'row.position': 'नंबर {{position}}',
   'row.asked': '{{date}} को पूछा',
-  'row.opening': '{{date}} को सीट खाली हो सकती है',
+  'row.opening': 'शायद {{date}} को सीट मिले',
   'row.callBackToday': 'आज कॉल करना है',
   'row.callBackLate': '{{date}} को कॉल करना था',
   'row.callBackOn': '{{date}} को कॉल करना है',

@@ -108,16 +108,16 @@ async function captureInHindi(page: Page, name: string, includeNarrow: boolean):
 
 /**
  * Writes `<name>.light.png` and `<name>.dark.png` of the current screen, and with `includeNarrow`
- * also `<name>.320.png`, with text at 1.3. An English screen is also written in Hindi, as
- * `<name>.hi.*.png`. A serious accessibility finding, a touch target under 48 dp or a truncated
+ * also `<name>.320.png`, with text at 1.3. With `includeHindi`, an English screen is also written
+ * as `<name>.hi.*.png`. A serious accessibility finding, a touch target under 48 dp or a truncated
  * amount fails the test once it has run to its end.
  */
 export async function captureScreen(
   page: Page,
   name: string,
-  { includeNarrow = false } = {},
+  { includeNarrow = false, includeHindi = true } = {},
 ): Promise<void> {
-  if ((await page.evaluate(() => window.devControls.getLanguage())) === 'en') {
+  if (includeHindi && (await page.evaluate(() => window.devControls.getLanguage())) === 'en') {
     await captureInHindi(page, `${name}.hi`, includeNarrow);
   }
   if (!IS_QUICK_CAPTURE) {

@@ -99,8 +99,9 @@ export function PlanChoice({ draft, onChange }: PlanChoiceProps) {
             ))}
             {plans.length > MAX_CHIP_COUNT && (
               <Chip
-                label={t('enrolment:plan.all')}
-                trailingIcon={ChevronDown}
+                icon={ChevronDown}
+                label=""
+                aria-label={t('enrolment:plan.all')}
                 onPress={() => setOpenSheet('list')}
               />
             )}

@@ -38,11 +38,21 @@ describe('headers', () => {
   test.each([
     ['Surname,Given name', 'Shah,Tanu'],
     ['Name,Last name', 'Tanu,Shah'],
+    ['Student first,Student last', 'Tanu,Shah'],
     ['First name,Last name,Full name', 'Tanu,Shah,Tanu Shah'],
   ])('%s give one name', async (headings, values) => {
     expect(await listValues([`${headings},Mobile`, `${values},9000080001`], 'name')).toEqual([
       'Tanu Shah',
     ]);
+  });
+
+  test.each([
+    ['Amount,Balance', [expect.stringContaining('“Amount”')]],
+    ['Amount,Paid', undefined],
+  ])('of %s, Amount is a question only when it can be what was paid', async (headings, notices) => {
+    const preview = await previewContent([`Name,Mobile,${headings}`, 'Tanu,9000080001,400,200']);
+
+    expect(preview.notices).toEqual(notices);
   });
 
   test.each([

@@ -27,6 +27,7 @@ const EXAMPLE_FIELDS: Partial<Record<QuestionCode, RegisterField[]>> = {
   extrasInPaid: [...AMOUNTS, 'registrationFee', 'lockerFee', 'deposit'],
   mixedModes: ['mode'],
   ownPrice: FEES,
+  repeatedSeat: ['seat'],
 };
 
 export function getColumnName({ heading, index }: RegisterColumn): string {

@@ -18,6 +18,7 @@ export const QUESTION_ANSWERS = {
   ownPrice: ['agreedPrice', 'planPrice'],
   oneDate: ['planLength', 'fix'],
   missingSeat: ['freeSeat', 'unreserved'],
+  repeatedSeat: ['roomSeats', 'sameSeats'],
   hiddenRow: ['leaveOut', 'include'],
 } as const;
 

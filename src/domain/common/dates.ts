@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 
 export const MINUTES_PER_DAY = 24 * 60;
@@ -46,7 +45,8 @@ export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
 }
 
 export function countDaysBetween(fromDate: LocalDate, untilDate: LocalDate): number {
-  return differenceInCalendarDays(toDate(untilDate), toDate(fromDate));
+  // `Date.parse` reads a date without a time as UTC midnight, so every day has the same length.
+  return (Date.parse(untilDate) - Date.parse(fromDate)) / DAY_MS;
 }
 
 export function countPeriodDays(period: Period): number {

@@ -4,7 +4,11 @@ const DEVANAGARI_ZERO = 0x0966;
 const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 export function normalizeSpaces(text: string): string {
-  return text.replace(INVISIBLE_MARKS, '').replace(/\s+/g, ' ').trim();
+  if (text === '') return text;
+  return text
+    .replace(INVISIBLE_MARKS, '')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .trim();
 }
 
 /** A cut through an emoji leaves half a surrogate pair, on which `encodeURIComponent` throws. */

@@ -1,6 +1,6 @@
 import type { CollectionName, LibraryView, LocalDate, Member } from '../../domain';
 import { getStudentName, t, type PlainKey } from '../../i18n';
-import type { ColumnType, SheetContent } from './xlsx/sheetXml';
+import type { ColumnFormat, SheetContent } from './xlsx/sheetXml';
 
 /** A member gets the sheet when they can read `collectionName`, and it has a row. */
 export interface SheetDefinition {
@@ -10,11 +10,7 @@ export interface SheetDefinition {
   buildSheet(view: LibraryView, today: LocalDate, member: Member): SheetContent;
 }
 
-export interface SheetColumn<Row> {
-  heading: string;
-  type: ColumnType;
-  /** In characters. */
-  width: number;
+export interface SheetColumn<Row> extends ColumnFormat {
   getValue: (row: Row) => string | number | null | undefined;
 }
 

@@ -7,6 +7,7 @@ import {
   buildExpense,
   buildManager,
   buildMember,
+  buildPayment,
   buildRefund,
   buildVoid,
   createLibraryFixture,
@@ -26,7 +27,7 @@ import {
   planRegister,
   previewRegister,
 } from '../../../test/support/registerImport';
-import { LANGUAGES } from '../../domain';
+import { buildCancellation, getStudentRecords, LANGUAGES } from '../../domain';
 import { setLanguage, t } from '../../i18n';
 import { buildLibraryWorkbook, buildSampleWorkbook } from './workbook';
 
@@ -146,6 +147,52 @@ test('an Aadhaar number in any note is masked', async () => {
   expect((await readExportedSheets(library)).Expenses).toMatchObject([
     { Note: 'Cleaner XXXX XXXX 0123' },
   ]);
+});
+
+test('a payment keeps its UPI reference, and the same digits in another column are masked', async () => {
+  const library = await createLibraryFixture();
+  const { studentId } = await library.admitStudent({ seatLabel: 'S1' });
+  const [invoice] = library.view.listStudentRecords('invoices', studentId);
+  const note = 'UPI 701012345678';
+  await library.acceptMutation(
+    buildPayment({ studentId, invoiceId: invoice.id, amountPaise: 100_00, note }),
+  );
+  await library.acceptMutation(buildExpense({ note }));
+
+  expect(await readExportedSheets(library)).toMatchObject({
+    Payments: [{ Note: 'UPI 701012345678' }],
+    Expenses: [{ Note: 'UPI XXXXXXXX5678' }],
+  });
+});
+
+describe('a student whose only membership was cancelled', () => {
+  async function createLibraryWithCancellation(startDate?: string) {
+    const library = await createLibraryFixture();
+    const { studentId } = await library.admitStudent({
+      name: 'Tanu',
+      seatLabel: 'S1',
+      ...(startDate && { startDate }),
+    });
+    const records = getStudentRecords(library.view, studentId);
+    const cancellation = buildCancellation(records, records.memberships[0], { kind: 'void' });
+    await library.acceptMutation({
+      type: 'cancelMembership',
+      input: { studentId, ...cancellation },
+    });
+    return library;
+  }
+
+  test('is in the students sheet', async () => {
+    const { Students } = await readExportedSheets(await createLibraryWithCancellation());
+
+    expect(Students).toMatchObject([{ Name: 'Tanu', Status: 'Cancelled', Fee: 0, Balance: 0 }]);
+  });
+
+  test.each([undefined, '2027-02-01'])('imports as left, with startDate %s', async (startDate) => {
+    const copy = await copyLibrary(await createLibraryWithCancellation(startDate));
+
+    expect(listStudentFacts(copy)).toMatchObject([{ name: 'Tanu', status: 'left', duePaise: 0 }]);
+  });
 });
 
 test('the round trip holds after any history', async () => {

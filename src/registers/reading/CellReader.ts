@@ -16,6 +16,8 @@ export interface ReadingContext {
   /** A date that shows `dateOrder`. */
   dateExample: DateExample | undefined;
   feeMonthCounts: ReadonlyMap<number, number>;
+  /** Two rooms have a seat with the same label. */
+  hasRepeatedSeats: boolean;
 }
 
 /** Reads one row's cells, and collects a problem for each that is invalid. */

@@ -1,6 +1,6 @@
 import { normalizeSearchText, type LocalDate } from '../../domain';
 import { mapInBatches, type BatchOptions } from '../../eventLoop/mapInBatches';
-import { createAsker, type Answers } from '../questions';
+import { createAsker, getAnswer, type Answers } from '../questions';
 import type { ReadingContext } from './CellReader';
 import { applyColumnChoices, type ColumnChoices, type RegisterColumn } from './columns';
 import type { DateOrder } from './dateCells';
@@ -9,6 +9,7 @@ import { inferFeeMonthCounts } from './feeLengths';
 import type { RowCells } from './fields';
 import { readRow, type RegisterRow, type RowReading } from './readRow';
 import type { Register, RegisterSheet } from './register';
+import { hasRepeatedSeats } from './roomHeadings';
 import { createSourceRowReader, type SourceRow } from './sheetRows';
 
 /** What the user has answered and corrected in the preview. Whatever is absent has its default. */
@@ -77,10 +78,22 @@ function markDuplicates(entries: readonly RegisterEntry[]): void {
   }
 }
 
-function readEntry(source: SourceRow, context: ReadingContext, choices: ReadingChoices) {
+function addSeatPrefix({ cells, seatPrefix }: SourceRow, { answers }: ReadingContext): RowCells {
+  if (getAnswer(answers, 'repeatedSeat') === 'sameSeats') return cells;
+  return { ...cells, seat: `${seatPrefix}-${cells.seat}` };
+}
+
+function readEntry(
+  source: SourceRow,
+  context: ReadingContext,
+  choices: ReadingChoices,
+): RegisterEntry {
   const edits = choices.editsByRowId?.[source.rowId];
-  const cells = edits ? { ...source.cells, ...edits } : source.cells;
+  const isSeatAmbiguous = context.hasRepeatedSeats && source.seatPrefix !== '';
+  const sourceCells = isSeatAmbiguous ? addSeatPrefix(source, context) : source.cells;
+  const cells = edits ? { ...sourceCells, ...edits } : sourceCells;
   const reading = readRow(cells, context, source.shortfallPaise);
+  if (isSeatAmbiguous) reading.questionCodes.push('repeatedSeat');
   if (!edits) reading.problems.unshift(...source.layoutProblems);
   const askQuestion = createAsker(context.answers, reading.questionCodes);
   if (source.isMonthYearMissing && !edits && askQuestion('missingYear') === 'fix')
@@ -116,6 +129,7 @@ export async function readRegister(
     dateOrder,
     dateExample: dateEvidence.examples[dateOrder],
     feeMonthCounts: inferFeeMonthCounts(sourceRows, dateOrder, today),
+    hasRepeatedSeats: hasRepeatedSeats(sourceRows),
   };
   const entries = await mapInBatches(sourceRows, (row) => readEntry(row, context, choices), {
     signal,

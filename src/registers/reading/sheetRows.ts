@@ -7,8 +7,9 @@ import { listFilledTexts, type GridRow } from './grid';
 import { isAadhaarHeading, parseMonthHeading } from './headings';
 import { listMonthColumns, readMonthCells } from './monthColumns';
 import type { RegisterSheet } from './register';
+import { parseRoomHeading } from './roomHeadings';
 import { cleanCell, parseAmountCell, parseMobileCell } from './valueCells';
-import { findShiftLabel, isLeftLabel, isVacancyWord } from './wordCells';
+import { findShiftLabel, isLeftLabel, isNoneWord, isVacancyWord } from './wordCells';
 
 /** A student's cells, with what the sheet around them adds. */
 export interface SourceRow extends RowReference {
@@ -16,6 +17,8 @@ export interface SourceRow extends RowReference {
   rowId: string;
   cells: RowCells;
   isHidden: boolean;
+  /** Stands for the room whose heading is above the row. Empty without a room or a seat. */
+  seatPrefix: string;
   /** The row's paid month comes from a heading without a year. */
   isMonthYearMissing: boolean;
   /** What earlier month columns lack of the fee. */
@@ -64,8 +67,10 @@ function joinCell(field: RegisterField, previousText: string | undefined, text: 
 
 /** The cells that a heading between rows, or a sheet's name, gives to the rows below it. */
 function readSectionLabel(text: string): RowCells | null {
-  const shift = findShiftLabel(text);
+  const room = parseRoomHeading(text);
+  const shift = room ? room.shift : findShiftLabel(text);
   if (shift) return { shift, status: '' };
+  if (room) return {};
   return isLeftLabel(text) ? { status: 'Left' } : null;
 }
 
@@ -86,6 +91,7 @@ export function createSourceRowReader(
   );
   const sheetCells = readSectionLabel(sheet.name) ?? {};
   let sectionCells: RowCells = Object.assign({}, ...sheet.titles.map(readSectionLabel));
+  let room = [...sheet.titles, sheet.name].map(parseRoomHeading).find(Boolean);
   const previousTexts: string[] = [];
 
   function readCells(row: GridRow, layoutProblems: RowProblem[]): RowCells {
@@ -106,7 +112,10 @@ export function createSourceRowReader(
   return function readSourceRow(row) {
     const [firstText = '', secondText] = listFilledTexts(row);
     const labelCells = secondText === undefined ? readSectionLabel(firstText) : null;
-    if (labelCells) sectionCells = { ...sectionCells, ...labelCells };
+    if (labelCells) {
+      sectionCells = { ...sectionCells, ...labelCells };
+      room = parseRoomHeading(firstText) ?? room;
+    }
     const mobileText = mobileColumn && row.cells[mobileColumn.index]?.trim();
     if (labelCells || (mobileText && mobileText === mobileColumn.heading)) return null;
 
@@ -134,6 +143,7 @@ export function createSourceRowReader(
       rowNumber: row.rowNumber,
       cells: months ? { ...cells, ...months.cells } : cells,
       isHidden: row.isHidden ?? false,
+      seatPrefix: room && cells.seat && !isNoneWord(cells.seat) ? room.seatPrefix : '',
       isMonthYearMissing: !hasMonthYears && Boolean(months?.cells.month),
       shortfallPaise: months?.shortfallPaise ?? 0,
       layoutProblems,

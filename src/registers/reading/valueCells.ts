@@ -24,8 +24,7 @@ export function cleanCell(text: string, field: RegisterField): string {
   const kind = getFieldKind(field);
   if (kind !== 'text' && kind !== 'paragraph') return value;
   if (field === 'idNumber') return getIdEnding(value);
-  const ownText = kind === 'paragraph' ? text.trim() : value;
-  return ownText.length < 12 ? ownText : maskAadhaarNumbers(ownText);
+  return maskAadhaarNumbers(kind === 'paragraph' ? text.trim() : value);
 }
 
 /** Text without a digit, such as "Aadhaar" or "Yes", is no number. */

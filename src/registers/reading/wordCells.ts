@@ -38,7 +38,7 @@ export const parseStatusCell = createListParser(
       expiring expiring_soon due_soon chalu चालू सक्रिय नियमित जारी नया जल्द_खत्म`,
     expired: 'expired lapsed khatam खत्म समाप्त',
     left: `left inactive in_active not_active discontinued closed dropped dropout cancelled quit exited
-      chhod_diya chod_diya छोड़_दिया छोड़_चुके छोड़ा बंद निष्क्रिय`,
+      ex former alumni रद्द पूर्व chhod_diya chod_diya छोड़_दिया छोड़_चुके छोड़ा बंद निष्क्रिय`,
     erased: 'erased मिटाया_गया',
     renewal: 'renewal रिन्यूअल',
   }),

@@ -1,5 +1,6 @@
-import { comparePayments, getCollectedPaise, getHeldPaise } from '../../../domain';
+import { comparePayments, getCollectedPaise, getHeldPaise, type Payment } from '../../../domain';
 import { formatVoidReason, getPaymentModeLabel, getStaffName, t } from '../../../i18n';
+import { maskPaymentNote } from '../paymentNotes';
 import {
   buildSheetContent,
   defineAmountColumn,
@@ -9,6 +10,10 @@ import {
   defineTextColumn,
   type SheetDefinition,
 } from '../sheetCells';
+
+function getNoteText({ note, isImported }: Payment): string {
+  return note || (isImported ? t('importExport:paymentNote') : '');
+}
 
 /** The Collected column sums to the library's collections: a refund is negative, a void is 0. */
 export const PAYMENTS_SHEET: SheetDefinition = {
@@ -43,11 +48,7 @@ export const PAYMENTS_SHEET: SheetDefinition = {
         (row) => getStaffName(view.library, row.recordedBy),
         20,
       ),
-      defineTextColumn(
-        t('sheets:note'),
-        (row) => row.note || (row.isImported && t('importExport:paymentNote')),
-        40,
-      ),
+      { ...defineTextColumn(t('sheets:note'), getNoteText, 40), maskText: maskPaymentNote },
     ]);
   },
 };

@@ -8,6 +8,7 @@ import {
   countPeriodDays,
   hasSameShifts,
   findAgreedPricePaise,
+  findLatestMembership,
   findStudentLocker,
   getHeldBalances,
   getPlanPricePaise,
@@ -81,12 +82,25 @@ function listRuns(view: LibraryView, current: Membership): MembershipRun[] {
   return runs;
 }
 
+function findCancelledMembership(view: LibraryView, studentId: string): Membership | null {
+  const memberships = view.listStudentRecords('memberships', studentId);
+  return findLatestMembership(memberships.filter(({ cancelledOn }) => cancelledOn));
+}
+
+/** An import reads Cancelled as left, so a cancelled membership takes no seat in another library. */
+function getStatusText({ student, status, currentMembership }: StudentSummary): string {
+  if (student.isErased) return t('registers:status.erased');
+  if (!currentMembership && status !== 'left') return t('registers:status.cancelled');
+  return t(`common:studentStatus.${status}`);
+}
+
 /** One row, and one more for each renewal with another plan, seat or shift, or after a gap. */
 function buildStudentRows(view: LibraryView, summary: StudentSummary): StudentRow[] {
-  const { student, currentMembership } = summary;
-  if (!currentMembership) return [];
+  const { student } = summary;
+  const membership = summary.currentMembership ?? findCancelledMembership(view, student.id);
+  if (!membership) return [];
   const invoices = view.listStudentRecords('invoices', student.id);
-  const rows = listRuns(view, currentMembership).map((run): StudentRow => {
+  const rows = listRuns(view, membership).map((run): StudentRow => {
     const row = {
       ...run,
       student,
@@ -102,13 +116,10 @@ function buildStudentRows(view: LibraryView, summary: StudentSummary): StudentRo
     }
     return row;
   });
-  const statusText = student.isErased
-    ? t('registers:status.erased')
-    : t(`common:studentStatus.${summary.status}`);
   const earlierDuePaise = rows.reduce((paise, row) => paise - row.duePaise, summary.duePaise);
   const held = getHeldBalances(view.listStudentRecords('payments', student.id));
   const standing = {
-    statusText,
+    statusText: getStatusText(summary),
     earlierDuePaise,
     held,
     locker: findStudentLocker(view, student.id),

@@ -7,8 +7,17 @@ export type ColumnType = 'text' | 'number' | 'amount' | 'date';
 
 type CellValue = string | number | null | undefined;
 
+export interface ColumnFormat {
+  heading: string;
+  type: ColumnType;
+  /** In characters. */
+  width: number;
+  /** Removes Aadhaar numbers from a text. Defaults to `maskAadhaarNumbers`. */
+  maskText?: (text: string) => string;
+}
+
 export interface SheetContent {
-  columns: readonly { heading: string; type: ColumnType; width: number }[];
+  columns: readonly ColumnFormat[];
   rowCount: number;
   readRows(startIndex: number, endIndex: number): CellValue[][];
 }
@@ -21,40 +30,62 @@ const NON_XML_CHARACTERS = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ufffe\uffff]
 
 export const SHEET_END_XML = '</sheetData></worksheet>';
 
+/** Text that starts with a letter is still text after an edit, and needs no text format. */
+const LEADING_LETTER = /^[a-z\u0904-\u0939]/i;
+
+/** Gives a cell's XML after its `r` attribute. */
+type CellSerializer = (value: string | number) => string;
+
+/** Compression takes time for each byte, so a cell omits the default style. */
+function serializeStyle(styleIndex: number): string {
+  return styleIndex === STYLE_INDEXES.number ? '' : ` s="${styleIndex}"`;
+}
+
 /** Builds the XML of a workbook's sheets, and of the table of strings that they share. */
 export function createSheetSerializer() {
   const stringIndexes = new Map<string, number>();
 
-  function getStringIndex(text: string): number {
-    const index = stringIndexes.get(text) ?? stringIndexes.size;
-    stringIndexes.set(text, index);
-    return index;
+  function serializeText(text: string, styleIndex: number, maskText = maskAadhaarNumbers): string {
+    const safeText = maskText(text.replace(NON_XML_CHARACTERS, ''));
+    const index = stringIndexes.get(safeText) ?? stringIndexes.size;
+    stringIndexes.set(safeText, index);
+    return `${serializeStyle(styleIndex)} t="s"><v>${index}</v></c>`;
   }
 
-  function serializeCell(
-    reference: string,
-    type: ColumnType | 'heading',
-    value: string | number,
-  ): string {
-    const start = `<c r="${reference}" s="${STYLE_INDEXES[type]}"`;
-    if (typeof value === 'number') return `${start}><v>${value}</v></c>`;
-    if (type === 'date')
-      return `${start}><v>${Date.parse(value) / DAY_MS + UNIX_EPOCH_SERIAL}</v></c>`;
-    return `${start} t="s"><v>${getStringIndex(value)}</v></c>`;
+  function serializeValue({ type, maskText }: ColumnFormat, value: string | number): string {
+    if (typeof value === 'string' && type !== 'date') {
+      const styleIndex = STYLE_INDEXES[LEADING_LETTER.test(value) ? 'number' : 'text'];
+      return serializeText(value, styleIndex, maskText);
+    }
+    const number =
+      typeof value === 'number' ? value : Date.parse(value) / DAY_MS + UNIX_EPOCH_SERIAL;
+    return `${serializeStyle(STYLE_INDEXES[type])}><v>${number}</v></c>`;
   }
 
-  function serializeRow(
-    rowNumber: number,
-    types: readonly (ColumnType | 'heading')[],
-    values: readonly CellValue[],
-  ): string {
-    const cells = types.map((type, index) => {
-      const value = values[index] ?? '';
-      return value === ''
-        ? ''
-        : serializeCell(`${getColumnLetter(index)}${rowNumber}`, type, value);
-    });
-    return `<row r="${rowNumber}">${cells.join('')}</row>`;
+  /** A column repeats the same few names, dates and amounts in thousands of rows. */
+  function createCellSerializer(column: ColumnFormat): CellSerializer {
+    const xmlByValue = new Map<string | number, string>();
+    return (value) => {
+      const cachedXml = xmlByValue.get(value);
+      if (cachedXml !== undefined) return cachedXml;
+      const xml = serializeValue(column, value);
+      xmlByValue.set(value, xml);
+      return xml;
+    };
+  }
+
+  function createRowSerializer(cellSerializers: readonly CellSerializer[]) {
+    const columns = cellSerializers.map((serializeCell, index) => ({
+      letter: getColumnLetter(index),
+      serializeCell,
+    }));
+    return function serializeRow(rowNumber: number, values: readonly CellValue[]): string {
+      const cells = columns.map(({ letter, serializeCell }, index) => {
+        const value = values[index] ?? '';
+        return value === '' ? '' : `<c r="${letter}${rowNumber}"${serializeCell(value)}`;
+      });
+      return `<row r="${rowNumber}">${cells.join('')}</row>`;
+    };
   }
 
   return {
@@ -64,26 +95,29 @@ export function createSheetSerializer() {
         ({ width }, index) =>
           `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
       );
-      const headingRow = serializeRow(
+      const serializeHeadings = createRowSerializer(
+        columns.map(() => (heading) => serializeText(String(heading), STYLE_INDEXES.heading)),
+      );
+      const headingRow = serializeHeadings(
         1,
-        columns.map(() => 'heading'),
         columns.map((column) => column.heading),
       );
       return `<worksheet ${SPREADSHEET_NAMESPACE}><sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews><cols>${widths.join('')}</cols><sheetData>${headingRow}`;
     },
 
-    serializeRows(sheet: SheetContent, startIndex: number, endIndex: number): string {
-      const types = sheet.columns.map((column) => column.type);
-      const rows = sheet.readRows(startIndex, endIndex);
-      return rows
-        .map((values, offset) => serializeRow(startIndex + offset + 2, types, values))
-        .join('');
+    /** Returns a function that gives the XML of a range of the sheet's rows. */
+    createBatchSerializer(sheet: SheetContent) {
+      const serializeRow = createRowSerializer(sheet.columns.map(createCellSerializer));
+      return (startIndex: number, endIndex: number): string =>
+        sheet
+          .readRows(startIndex, endIndex)
+          .map((values, offset) => serializeRow(startIndex + offset + 2, values))
+          .join('');
     },
 
     serializeSharedStrings(): string {
       const items = [...stringIndexes.keys()].map(
-        (text) =>
-          `<si><t xml:space="preserve">${escapeXml(maskAadhaarNumbers(text.replace(NON_XML_CHARACTERS, '')))}</t></si>`,
+        (text) => `<si><t xml:space="preserve">${escapeXml(text)}</t></si>`,
       );
       return `<sst ${SPREADSHEET_NAMESPACE} uniqueCount="${items.length}">${items.join('')}</sst>`;
     },

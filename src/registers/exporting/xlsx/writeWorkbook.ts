@@ -14,6 +14,9 @@ const BATCH_ROW_COUNT = 50;
  */
 const COMPRESSION_LEVEL = 1;
 
+/** A hash table of 64 KB for each part, in place of the 2 MB that fflate gives a stream. */
+const MEMORY_LEVEL = 3;
+
 function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
   let offset = 0;
@@ -40,7 +43,7 @@ export async function writeWorkbook(
   });
 
   function startPart(path: string, xml: string, isFinalChunk: boolean): ZipDeflate {
-    const part = new ZipDeflate(path, { level: COMPRESSION_LEVEL });
+    const part = new ZipDeflate(path, { level: COMPRESSION_LEVEL, mem: MEMORY_LEVEL });
     archive.add(part);
     part.push(strToU8(XML_DECLARATION + xml), isFinalChunk);
     return part;
@@ -59,9 +62,10 @@ export async function writeWorkbook(
       serializer.serializeSheetStart(sheet),
       false,
     );
+    const serializeBatch = serializer.createBatchSerializer(sheet);
     for (let startIndex = 0; startIndex < sheet.rowCount; startIndex += BATCH_ROW_COUNT) {
       const endIndex = Math.min(startIndex + BATCH_ROW_COUNT, sheet.rowCount);
-      part.push(strToU8(serializer.serializeRows(sheet, startIndex, endIndex)));
+      part.push(strToU8(serializeBatch(startIndex, endIndex)));
       writtenRowCount += endIndex - startIndex;
       if (!timeSlice.isElapsed) continue;
       onProgress?.(writtenRowCount, totalRowCount);

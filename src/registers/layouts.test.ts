@@ -47,10 +47,14 @@ describe('headers', () => {
   });
 
   test.each([
-    ['Amount,Balance', [expect.stringContaining('“Amount”')]],
-    ['Amount,Paid', undefined],
+    ['Amount,Balance,Fee date', [expect.stringContaining('“Amount”')]],
+    ['Amount,Paid,Fee date', undefined],
+    ['Amount,Balance,From', undefined],
   ])('of %s, Amount is a question only when it can be what was paid', async (headings, notices) => {
-    const preview = await previewContent([`Name,Mobile,${headings}`, 'Tanu,9000080001,400,200']);
+    const preview = await previewContent([
+      `Name,Mobile,${headings}`,
+      'Tanu,9000080001,400,200,04/01/2027',
+    ]);
 
     expect(preview.notices).toEqual(notices);
   });

@@ -92,9 +92,10 @@ function reconcileFields(columns: readonly RegisterColumn[]): void {
       column.isAmbiguous = !fields.includes('paid') && !fields.includes('month');
       if (column.isAmbiguous) column.field = 'paid';
     }
-    // A bare "Amount" can be the fee or what was paid, which differ only beside a balance.
+    // Beside a payment date and a balance, a bare "Amount" can be the fee or what was paid.
     if (column.isAmbiguous && column.field === 'fee')
-      column.isAmbiguous = fields.includes('balance') && !fields.includes('paid');
+      column.isAmbiguous =
+        fields.includes('paidOn') && fields.includes('balance') && !fields.includes('paid');
     if (!fields.includes('month')) continue;
     // Beside a column for each month, the fee is a month's, and Paid or Total adds those months up.
     const isSum = column.field === 'paid' || /total|कुल/i.test(column.heading);

@@ -14,9 +14,6 @@ const BATCH_ROW_COUNT = 50;
  */
 const COMPRESSION_LEVEL = 1;
 
-/** A hash table of 64 KB for each part, in place of the 2 MB that fflate gives a stream. */
-const MEMORY_LEVEL = 3;
-
 function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
   let offset = 0;
@@ -43,7 +40,7 @@ export async function writeWorkbook(
   });
 
   function startPart(path: string, xml: string, isFinalChunk: boolean): ZipDeflate {
-    const part = new ZipDeflate(path, { level: COMPRESSION_LEVEL, mem: MEMORY_LEVEL });
+    const part = new ZipDeflate(path, { level: COMPRESSION_LEVEL });
     archive.add(part);
     part.push(strToU8(XML_DECLARATION + xml), isFinalChunk);
     return part;

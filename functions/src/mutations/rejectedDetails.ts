@@ -27,9 +27,9 @@ function getRejectedDetails(mutation: Mutation): ActivityDetails {
     const { invoiceId, amountPaise, mode } = mutation.input;
     return { invoiceId, amountPaise, mode, rejectedPaymentId };
   }
-  if (mutation.type === 'addExpense') {
+  if (mutation.type === 'addExpense' || mutation.type === 'recordMonthlyBill') {
     const { amountPaise, category, mode } = mutation.input;
-    return { amountPaise, category, mode };
+    return { amountPaise, category, mode, rejectedPaymentId };
   }
   const studentId = findMutationStudentId(mutation);
   const payment = getReceivedPayment(mutation);

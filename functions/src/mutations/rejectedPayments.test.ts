@@ -5,7 +5,7 @@ import { createFakeServer } from '../../../dev/fakes/fakeServer';
 import { createEnvelope } from '../../../dev/serverCalls';
 import { LIMITS } from '../../../src/domain';
 import { sendEnvelopes, sendMutation } from '../../../test/support/functionCalls';
-import { buildExpense, buildPayment, buildRefund } from '../../../test/support/mutationBuilders';
+import { buildDeparture, buildPayment, buildRefund } from '../../../test/support/mutationBuilders';
 import { seedLibrary } from '../../../test/support/seedLibrary';
 
 const PAYMENT_ID = randomUUID();
@@ -247,10 +247,10 @@ describe('a revoked manager', () => {
     ]);
   });
 
-  test('stores nothing with an entry that holds no payment or refund', async () => {
+  test('stores nothing with an entry that holds no money', async () => {
     const documents = listLibraryDocuments();
 
-    await sendMutation(library, buildExpense(), manager);
+    await sendMutation(library, buildDeparture(ids.studentId), manager);
 
     expect(listLibraryDocuments()).toEqual(documents);
   });

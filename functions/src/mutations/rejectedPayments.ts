@@ -3,6 +3,7 @@ import {
   createRecord,
   createRecordReader,
   findMutationStudentId,
+  getMoneyCollectionName,
   getMovedMoney,
   rejectWith,
   updateRecord,
@@ -34,16 +35,17 @@ async function trackRejectedMoney(
   const money = getMovedMoney(mutation);
   if (!money) return [];
   const recordReader = createRecordReader(source);
-  const [payment, storedRecord] = await Promise.all([
-    recordReader.getRecord('payments', money.id),
+  const [isRecorded, storedRecord] = await Promise.all([
+    source.hasRecordId(getMoneyCollectionName(money), money.id),
     recordReader.getRecord('rejectedPayments', money.id),
   ]);
-  if (payment) return [];
+  if (isRecorded) return [];
   if (storedRecord) {
     // A correction can raise the amount. A lower one must not hide the difference.
     const isRaised =
       storedRecord.recordedBy === member.userId && money.amountPaise > storedRecord.amountPaise;
-    const changes = { amountPaise: money.amountPaise, rejection, resolution: null };
+    const { amountPaise, refunds } = money;
+    const changes = { amountPaise, ...(refunds && { refunds }), rejection, resolution: null };
     return isRaised ? [updateRecord('rejectedPayments', storedRecord, changes)] : [];
   }
   const student =

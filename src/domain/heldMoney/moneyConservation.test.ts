@@ -36,7 +36,8 @@ const MONEY_GENERATORS = [...BILLING_GENERATORS, ...HELD_MONEY_GENERATORS]
 function getStatedPaise(mutation: Mutation): number {
   if (mutation.type === 'correctPayment') return getCollectionAct(mutation.input).amountPaise;
   const money = getMovedMoney(mutation);
-  return money?.kind === 'refund' ? -money.amountPaise : (money?.amountPaise ?? 0);
+  if (!money || money.kind === 'expense') return 0;
+  return money.kind === 'refund' ? -money.amountPaise : money.amountPaise;
 }
 
 /** A void states that its money never changed hands. */

@@ -31,7 +31,11 @@ function getBillDetails(bill: MonthlyBillFields & { id: string }): ActivityDetai
   return { recordId: bill.id, amountPaise: bill.amountPaise, category: bill.category };
 }
 
-function checkUnsettled(bill: MonthlyBill, month: LocalDate, today: LocalDate): Rejected | null {
+export function checkUnsettled(
+  bill: MonthlyBill,
+  month: LocalDate,
+  today: LocalDate,
+): Rejected | null {
   if (month > today) return rejectWith({ code: 'futureDate' });
   if (month < bill.firstMonth) return rejectWith({ code: 'billChanged' });
   const settlement = bill.settlementsByMonth[month];
@@ -40,7 +44,7 @@ function checkUnsettled(bill: MonthlyBill, month: LocalDate, today: LocalDate): 
   return rejectWith({ code: 'billSettled', month, isSkipped: expenseId === null, settled });
 }
 
-function settleMonth(
+export function settleMonth(
   bill: MonthlyBill,
   { month, expenseId }: { month: LocalDate; expenseId: string | null },
   mutationContext: MutationContext,

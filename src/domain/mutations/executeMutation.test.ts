@@ -46,6 +46,8 @@ describe('permissions', () => {
       'importRenewal',
       'importStudent',
       'recordRejectedPayment',
+      'recordRejectedRefund',
+      'recordRejectedExpense',
       'reopenRejectedPayment',
       'setReviewed',
       'editLibrary',

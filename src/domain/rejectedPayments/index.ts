@@ -1,5 +1,6 @@
 export * from './movedMoney';
 export * from './mutations';
+export * from './payoutRecording';
 export * from './records';
 export * from './rejectedPaymentList';
 export * from './rejections';

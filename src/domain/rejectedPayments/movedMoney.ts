@@ -1,43 +1,65 @@
 import { getReceivedPayment } from '../billing/collectTarget';
+import { HELD_KINDS } from '../billing/records';
 import type { Refund } from '../billing/refunds';
 import type { Tender } from '../billing/tenders';
+import type { LocalDate } from '../common/dates';
 import { sumAmounts } from '../common/sums';
 import type { HeldSettlement } from '../heldMoney/heldSettlement';
 import type { MutationContext } from '../mutations/definition';
 import type { Mutation } from '../mutations/registry';
-import type { MovedMoney, RejectedPayment } from './records';
+import type { HandedBackMoney, MovedMoney, RefundSource, RejectedPayment } from './records';
 
-type PaidOutMoney = Omit<MovedMoney, 'kind'>;
+function createRefundMoney(paidOn: LocalDate, refund: HandedBackMoney): MovedMoney {
+  const { id, amountPaise, mode } = refund;
+  return { id, kind: 'refund', amountPaise, mode, paidOn, refunds: [refund] };
+}
 
 /** A refund that is kept as an advance hands nothing back. */
-function listRefundedMoney({ id, amountPaise, mode, paidOn }: Refund): PaidOutMoney[] {
-  return mode === 'advance' ? [] : [{ id, amountPaise, mode, paidOn }];
+function listRefundedMoney(refund: Refund, source: RefundSource): MovedMoney[] {
+  const { id, amountPaise, mode, paidOn } = refund;
+  return mode === 'advance' ? [] : [createRefundMoney(paidOn, { id, amountPaise, mode, source })];
 }
 
-function listReturnedMoney({ id, returnedPaise, mode, paidOn }: HeldSettlement): PaidOutMoney[] {
-  return returnedPaise > 0 ? [{ id, amountPaise: returnedPaise, mode, paidOn }] : [];
+function listReturnedMoney(settlement: HeldSettlement): MovedMoney[] {
+  const { id, returnedPaise: amountPaise, mode, paidOn, expectedBalances } = settlement;
+  const source = { heldKinds: HELD_KINDS.filter((kind) => expectedBalances[kind] !== undefined) };
+  return amountPaise > 0 ? [createRefundMoney(paidOn, { id, amountPaise, mode, source })] : [];
 }
 
-function listRefunds({ type, input }: Mutation): PaidOutMoney[] {
-  if (type === 'refundPayment') return listRefundedMoney(input);
+function listRefunds({ type, input }: Mutation): MovedMoney[] {
+  if (type === 'refundPayment') {
+    const { invoiceId, refundParts } = input;
+    return listRefundedMoney(input, { invoiceId, ...(refundParts && { refundParts }) });
+  }
   if (type === 'settleHeldMoney') return listReturnedMoney(input);
-  if (type === 'changePlan') return input.refund ? listRefundedMoney(input.refund) : [];
+  if (type === 'changePlan') {
+    const { refund, membershipId } = input;
+    return refund ? listRefundedMoney(refund, { membershipId }) : [];
+  }
   if (type !== 'cancelMembership' && type !== 'markStudentLeft') return [];
   const cancellations = type === 'cancelMembership' ? [input] : (input.cancellations ?? []);
-  const refunds = cancellations.flatMap(({ settlement }) =>
-    settlement?.kind === 'refund' ? listRefundedMoney(settlement) : [],
+  const refunds = cancellations.flatMap(({ settlement, membershipId }) =>
+    settlement?.kind === 'refund' ? listRefundedMoney(settlement, { membershipId }) : [],
   );
   const heldSettlement = type === 'markStudentLeft' && input.heldSettlement;
   return heldSettlement ? [...refunds, ...listReturnedMoney(heldSettlement)] : refunds;
 }
 
-/** One item for each act of paying or refund. An import only copies those of another register. */
+function getSpentMoney({ input }: Mutation<'addExpense' | 'recordMonthlyBill'>): MovedMoney {
+  const { id, amountPaise, mode, date, category, note } = input;
+  const bill = 'billId' in input && { settledBill: { billId: input.billId, month: input.month } };
+  const expense = { category, note, ...bill };
+  return { id, kind: 'expense', amountPaise, mode, paidOn: date, expense };
+}
+
+/** One item for each act of paying, refund or expense. An import only copies another register. */
 export function listMovedMoney(mutation: Mutation): MovedMoney[] {
   if (mutation.type === 'importStudent' || mutation.type === 'importRenewal') return [];
-  const payment = getReceivedPayment(mutation);
-  if (!payment || payment.amountPaise <= 0) {
-    return listRefunds(mutation).map((refund) => ({ ...refund, kind: 'refund' }));
+  if (mutation.type === 'addExpense' || mutation.type === 'recordMonthlyBill') {
+    return [getSpentMoney(mutation)];
   }
+  const payment = getReceivedPayment(mutation);
+  if (!payment || payment.amountPaise <= 0) return listRefunds(mutation);
   const { id, amountPaise, mode, paidOn, upiPaise, depositPaise } = payment;
   const parts = { ...(upiPaise && { upiPaise }), ...(depositPaise && { depositPaise }) };
   return [{ id, kind: 'payment', amountPaise, mode, paidOn, ...parts }];
@@ -46,7 +68,13 @@ export function listMovedMoney(mutation: Mutation): MovedMoney[] {
 /** The sum of `listMovedMoney` under its first id, or `null` when no money changes hands. */
 export function getMovedMoney(mutation: Mutation): MovedMoney | null {
   const items = listMovedMoney(mutation);
-  return items[0] ? { ...items[0], amountPaise: sumAmounts(items) } : null;
+  if (!items[0]) return null;
+  const refunds = items.flatMap((item) => item.refunds ?? []);
+  return { ...items[0], amountPaise: sumAmounts(items), ...(refunds.length > 0 && { refunds }) };
+}
+
+export function getMoneyCollectionName({ kind }: MovedMoney): 'expenses' | 'payments' {
+  return kind === 'expense' ? 'expenses' : 'payments';
 }
 
 export function calculateUnrecordedPaise({ amountPaise, recordedPaise }: RejectedPayment): number {
@@ -61,7 +89,7 @@ export function getNextTender(rejectedPayment: RejectedPayment, addedPaise: numb
   return cashPaise > 0 ? { mode, upiPaise: addedPaise - cashPaise } : { mode: 'upi' };
 }
 
-/** The fields that change when `addedPaise` of the money becomes a payment. */
+/** The fields that change when `addedPaise` of the money is recorded. */
 export function addRecordedAmount(
   rejectedPayment: RejectedPayment,
   addedPaise: number,

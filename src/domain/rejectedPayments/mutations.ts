@@ -3,22 +3,13 @@ import { z } from 'zod';
 import { collectionSchema } from '../billing/collection';
 import { recordCollection } from '../billing/paymentMutations';
 import { getEarlierDate } from '../common/dates';
-import { idSchema, positiveAmountPaiseSchema } from '../common/fieldSchemas';
 import { sumAmounts } from '../common/sums';
 import { acceptChanges, defineMutation, updateRecord } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
-import { addRecordedAmount, calculateUnrecordedPaise, getNextTender } from './movedMoney';
-import { REJECTED_PAYMENT_OUTCOMES, type RejectedPayment } from './records';
-
-const targetSchema = z.strictObject({
-  rejectedPaymentId: idSchema,
-  /** The amount that the user saw as not recorded. */
-  unrecordedPaise: positiveAmountPaiseSchema,
-});
-
-function rejectAsChanged({ resolution }: RejectedPayment) {
-  return rejectWith({ code: 'rejectedPaymentChanged', resolvedBy: resolution?.resolvedBy ?? null });
-}
+import { addRecordedAmount, getNextTender } from './movedMoney';
+import { recordRejectedExpense, recordRejectedRefund } from './payoutMutations';
+import { REJECTED_PAYMENT_OUTCOMES } from './records';
+import { isUnchanged, rejectAsChanged, targetSchema } from './target';
 
 /** Records rejected money as a payment or as held money, with its collector, modes and date. */
 const recordRejectedPayment = defineMutation({
@@ -38,11 +29,7 @@ const recordRejectedPayment = defineMutation({
     const rejectedPayment = await recordReader.getRecord('rejectedPayments', rejectedPaymentId);
     if (rejectedPayment?.kind !== 'payment') return rejectAsNotFound('rejectedPayments');
     const paidPaise = sumAmounts(allocations) + depositPaise + advancePaise;
-    if (
-      rejectedPayment.resolution ||
-      calculateUnrecordedPaise(rejectedPayment) !== unrecordedPaise ||
-      paidPaise > unrecordedPaise
-    ) {
+    if (!isUnchanged(rejectedPayment, unrecordedPaise) || paidPaise > unrecordedPaise) {
       return rejectAsChanged(rejectedPayment);
     }
     // Only a phone whose clock was ahead has a date after today.
@@ -81,12 +68,7 @@ const resolveRejectedPayment = defineMutation({
     // A manager's phone does not hold the record, and release 1.0 wrote none.
     if (!rejectedPayment) return acceptChanges([], details);
     if (rejectedPayment.resolution?.outcome === outcome) return acceptChanges([], details);
-    if (
-      rejectedPayment.resolution ||
-      calculateUnrecordedPaise(rejectedPayment) !== unrecordedPaise
-    ) {
-      return rejectAsChanged(rejectedPayment);
-    }
+    if (!isUnchanged(rejectedPayment, unrecordedPaise)) return rejectAsChanged(rejectedPayment);
     const resolution = { outcome, resolvedBy: member.userId, resolvedOn: today };
     return acceptChanges(
       [updateRecord('rejectedPayments', rejectedPayment, { resolution, payer: null })],
@@ -112,6 +94,8 @@ const reopenRejectedPayment = defineMutation({
 
 export const REJECTED_PAYMENT_MUTATIONS = {
   recordRejectedPayment,
+  recordRejectedRefund,
+  recordRejectedExpense,
   resolveRejectedPayment,
   reopenRejectedPayment,
 };

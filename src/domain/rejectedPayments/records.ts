@@ -1,5 +1,6 @@
-import type { Payment, PaymentFields } from '../billing/records';
+import type { HeldKind, Payment, PaymentFields, RefundPart } from '../billing/records';
 import type { LocalDate } from '../common/dates';
+import type { Expense } from '../finance/records';
 import type { Rejection } from '../mutations/rejections';
 import type { BaseRecord } from '../records';
 
@@ -14,10 +15,26 @@ export interface Resolution {
   resolvedOn: LocalDate;
 }
 
-/** The money that a mutation takes or hands back. */
-export interface MovedMoney extends Pick<Payment, 'kind'>, Omit<PaymentFields, 'note'> {
-  /** The id of its first payment, which a resend and a correction both keep. */
+/** What a refund comes out of. */
+export type RefundSource =
+  | { invoiceId: string; refundParts?: RefundPart[] }
+  | { membershipId: string }
+  | { heldKinds: HeldKind[] };
+
+export interface HandedBackMoney extends Pick<PaymentFields, 'amountPaise' | 'mode'> {
   id: string;
+  source: RefundSource;
+}
+
+/** The money that a mutation takes, hands back or spends. */
+export interface MovedMoney extends Omit<PaymentFields, 'note'> {
+  kind: Payment['kind'] | 'expense';
+  /** The id of its first payment or of its expense, which a resend and a correction both keep. */
+  id: string;
+  /** With `kind: 'expense'`. */
+  expense?: Pick<Expense, 'category' | 'note' | 'settledBill'>;
+  /** With `kind: 'refund'`. Only Mark left has more than one. */
+  refunds?: HandedBackMoney[];
   /** The part of `amountPaise` that came by UPI, beside cash. */
   upiPaise?: number;
   /** The part of `amountPaise` that was given as a deposit. */
@@ -32,7 +49,7 @@ export interface RejectedPayment
   /** From a former member's admission, which nobody can correct. Removed on resolution. */
   payer: { name: string; mobile: string } | null;
   rejection: Rejection;
-  /** The part of `amountPaise` that has since become a payment. */
+  /** The part of `amountPaise` that has since become a payment, a refund or an expense. */
   recordedPaise: number;
   /** `null` while some of the money is unaccounted for. */
   resolution: Resolution | null;

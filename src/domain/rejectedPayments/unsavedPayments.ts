@@ -15,7 +15,7 @@ import type { Mutation } from '../mutations/registry';
 import type { Rejection } from '../mutations/rejections';
 import { clipPeriods } from '../pauses/pausedDays';
 import type { LibraryView } from '../view/LibraryView';
-import { getMovedMoney } from './movedMoney';
+import { getMoneyCollectionName, getMovedMoney } from './movedMoney';
 
 /** A "Not saved" entry on the phone that made it. */
 export interface RejectedMutation {
@@ -28,8 +28,16 @@ export function findMutationStudentId({ input }: Mutation): string | undefined {
   return 'studentId' in input ? input.studentId : undefined;
 }
 
+/** Another phone recorded the same month of a monthly bill. */
+export function isDuplicateBill({ entry, rejection }: RejectedMutation): boolean {
+  return (
+    entry.type === 'recordMonthlyBill' && rejection.code === 'billSettled' && !rejection.isSkipped
+  );
+}
+
 export function isMoneyRecorded(view: LibraryView, entry: Mutation): boolean {
-  return view.getRecord('payments', getMovedMoney(entry)?.id) !== undefined;
+  const money = getMovedMoney(entry);
+  return money !== null && view.getRecord(getMoneyCollectionName(money), money.id) !== undefined;
 }
 
 /** The saved student whom `entry` is about, also when it follows their second admission. */

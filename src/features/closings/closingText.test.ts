@@ -72,7 +72,12 @@ test('of a refused split payment, only the cash is in the drawer', () => {
 
 test('a refused Mark left pays out each refund under the key that a resend gives it', () => {
   const settlement = { kind: 'refund', id: 'refund', amountPaise: 800_00, mode: 'cash' };
-  const heldSettlement = { id: 'return', returnedPaise: 300_00, mode: 'cash' };
+  const heldSettlement = {
+    id: 'return',
+    expectedBalances: { deposit: 300_00 },
+    returnedPaise: 300_00,
+    mode: 'cash',
+  };
   const input = { cancellations: [{ settlement }], heldSettlement };
 
   expect(listUnsavedCash([{ entry: { type: 'markStudentLeft', input } }])).toMatchObject([

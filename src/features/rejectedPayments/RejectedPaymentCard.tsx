@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 
 import {
@@ -14,16 +15,18 @@ import {
   Text,
 } from '../../components';
 import {
+  buildPayoutRecording,
   calculateRecordablePaise,
   calculateUnrecordedPaise,
   formatMobile,
   formatRupees,
   joinDetails,
   REJECTED_PAYMENT_OUTCOMES,
+  type RejectedPayment,
   type RejectedPaymentRow,
   type Resolution,
 } from '../../domain';
-import { useLibrary } from '../../hooks/useLibrary';
+import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import {
   formatDate,
   formatPaymentPhrase,
@@ -36,9 +39,16 @@ import { describeOthersRejection } from './describeOthersRejection';
 import { PayerSheet } from './PayerSheet';
 import { useRejectedPaymentActions } from './useRejectedPaymentActions';
 
-function MoneySummary({ row: { rejectedPayment, target } }: { row: RejectedPaymentRow }) {
+function getTitle({ rejectedPayment: { expense, payer }, target }: RejectedPaymentRow): string {
+  if (expense) return t(`common:expenseCategory.${expense.category}`);
+  if (target) return getStudentName(target.student);
+  return payer?.name ?? t('rejectedPayments:unknownPayer');
+}
+
+function MoneySummary({ row }: { row: RejectedPaymentRow }) {
+  const { rejectedPayment, target } = row;
   const { library, today } = useLibrary();
-  const { kind, payer, recordedBy, paidOn, resolution } = rejectedPayment;
+  const { kind, expense, payer, recordedBy, paidOn, resolution } = rejectedPayment;
   const student = target?.student;
   const unrecordedPaise = calculateUnrecordedPaise(rejectedPayment);
   const handledText = t(`rejectedPayments:handled.${kind}`, {
@@ -48,16 +58,15 @@ function MoneySummary({ row: { rejectedPayment, target } }: { row: RejectedPayme
   });
   return (
     <ListRow
-      title={
-        student ? getStudentName(student) : (payer?.name ?? t('rejectedPayments:unknownPayer'))
-      }
+      title={getTitle(row)}
       titleVariant="rowTitle"
       subtitle={joinDetails([
         !student && payer && formatMobile(payer.mobile),
         handledText,
+        expense?.note,
         ...listHeldPhrases(rejectedPayment),
       ])}
-      icon={IndianRupee}
+      icon={expense ? Wallet : IndianRupee}
       leading={student && <StudentAvatar student={student} />}
       trailing={resolution ? undefined : formatRupees(unrecordedPaise)}
       onPress={student && (() => router.push(`/student/${student.id}`))}
@@ -148,7 +157,24 @@ function RecordingActions({ row: { rejectedPayment, target } }: { row: RejectedP
   );
 }
 
-/** One rejected payment or refund, with the owner's ways to resolve it. */
+function PayoutAction({ rejectedPayment }: { rejectedPayment: RejectedPayment }) {
+  const { recordPayout } = useRejectedPaymentActions();
+  const recording = useLibraryQuery(buildPayoutRecording, rejectedPayment);
+
+  if (!recording) {
+    return <Text variant="secondary">{t('rejectedPayments:hint.nothingToRefund')}</Text>;
+  }
+  const amount = formatRupees(recording.input.unrecordedPaise);
+  return (
+    <Button
+      variant="primary"
+      label={t('rejectedPayments:record', { amount })}
+      onPress={() => recordPayout(rejectedPayment, recording)}
+    />
+  );
+}
+
+/** One rejected payment, refund or expense, with the owner's ways to resolve it. */
 export function RejectedPaymentCard({ row }: { row: RejectedPaymentRow }) {
   const { view, today } = useLibrary();
   const { saveOutcome } = useRejectedPaymentActions();
@@ -178,7 +204,11 @@ export function RejectedPaymentCard({ row }: { row: RejectedPaymentRow }) {
         tone="warning"
         message={describeOthersRejection(rejectedPayment.rejection, view, today)}
       />
-      {rejectedPayment.kind === 'payment' && <RecordingActions row={row} />}
+      {rejectedPayment.kind === 'payment' ? (
+        <RecordingActions row={row} />
+      ) : (
+        <PayoutAction rejectedPayment={rejectedPayment} />
+      )}
       <Button
         variant="outline"
         label={t('rejectedPayments:otherOutcome')}

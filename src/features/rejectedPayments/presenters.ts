@@ -15,6 +15,27 @@ export const REJECTED_PAYMENT_PRESENTERS: Presenters<typeof REJECTED_PAYMENT_MUT
     getActivityTitle: ({ name }) => t('rejectedPayments:recordRejectedPayment.activity', { name }),
     findCorrection: createReviewLink,
   },
+  recordRejectedRefund: {
+    icon: 'fee',
+    describeEntry: ({ unrecordedPaise }, { name }) => ({
+      title: t('rejectedPayments:recordRejectedRefund.entry', {
+        amount: formatRupees(unrecordedPaise),
+        name,
+      }),
+    }),
+    getActivityTitle: ({ name }) => t('rejectedPayments:recordRejectedRefund.activity', { name }),
+    findCorrection: createReviewLink,
+  },
+  recordRejectedExpense: {
+    icon: 'expense',
+    describeEntry: ({ unrecordedPaise }) => ({
+      title: t('rejectedPayments:recordRejectedExpense.entry', {
+        amount: formatRupees(unrecordedPaise),
+      }),
+    }),
+    getActivityTitle: () => t('rejectedPayments:recordRejectedExpense.activity'),
+    findCorrection: createReviewLink,
+  },
   resolveRejectedPayment: {
     icon: 'fee',
     describeEntry: ({ unrecordedPaise, outcome }) => ({

@@ -7,6 +7,7 @@ import {
   getCollectTarget,
   getEarlierDate,
   type Mutation,
+  type PayoutRecording,
   type RejectedPayment,
   type RejectedPaymentOutcome,
 } from '../../domain';
@@ -57,6 +58,21 @@ export function useRejectedPaymentActions() {
     await saveChange(recording, t('rejectedPayments:record.done', { amount, name }));
   }
 
+  async function recordPayout(rejectedPayment: RejectedPayment, recording: PayoutRecording) {
+    const kind = recording.type === 'recordRejectedExpense' ? 'expense' : 'refund';
+    const amount = formatRupees(recording.input.unrecordedPaise);
+    const isConfirmed = await requestConfirmation({
+      title: t(`rejectedPayments:payout.title.${kind}`, { amount }),
+      message: t(`rejectedPayments:payout.message.${kind}`, {
+        staffName: getStaffName(library, rejectedPayment.recordedBy),
+        date: formatDate(getEarlierDate(rejectedPayment.paidOn, today), today),
+      }),
+      confirmLabel: t('rejectedPayments:record', { amount }),
+    });
+    if (!isConfirmed) return;
+    await saveChange(recording, t(`rejectedPayments:payout.done.${kind}`, { amount }));
+  }
+
   function saveOutcome(
     type: 'resolveRejectedPayment' | 'reopenRejectedPayment',
     rejectedPayment: RejectedPayment,
@@ -69,5 +85,5 @@ export function useRejectedPaymentActions() {
     });
   }
 
-  return { recordPayment, saveOutcome };
+  return { recordPayment, recordPayout, saveOutcome };
 }

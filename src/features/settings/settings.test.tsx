@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { runCallable } from '../../../dev/serverCalls';
 import { renderApp, seedTestLibrary } from '../../../test/support/renderApp';
@@ -117,6 +118,21 @@ describe('Settings', () => {
     await screen.findByRole('button', { name: 'Sign in' });
     expect(screen.queryByText('Library profile saved')).not.toBeOnTheScreen();
   });
+});
+
+test('a snackbar does not outlast a library switch', async () => {
+  const library = await seedTestLibrary();
+  await seedTestLibrary({ server: library.server, owner: library.owner, name: 'South Hall' });
+  await renderApp('/libraries', { library });
+  await screen.findByText('South Hall');
+  act(() => router.push('/library-profile'));
+  await fillField('UPI ID', 'northhall@upi');
+  await pressControl('Save');
+  await screen.findByText('Library profile saved');
+
+  await act(async () => fireEvent.press(screen.getByText('South Hall')));
+
+  expect(screen.queryByText('Library profile saved')).not.toBeOnTheScreen();
 });
 
 test('a change of language on Sign in keeps what was typed', async () => {

@@ -5,6 +5,7 @@ import {
   getDependencyStatus,
   getMovedMoney,
   hasAccess,
+  isDuplicateBill,
   isDuplicateEnrolment,
   isMoneyRecorded,
   listCompetingPayments,
@@ -120,6 +121,7 @@ export function listDeskOutcomes(
 ): DeskOutcome[] {
   const money = getMovedMoney(rejectedEntry.entry);
   if (!money) return [];
+  if (isDuplicateBill(rejectedEntry)) return ['duplicate', 'returned'];
   const studentId = findSavedStudentId(view, rejectedEntry.entry, rejectedEntries);
   const competingPayments = studentId ? listCompetingPayments(view, rejectedEntry, studentId) : [];
   const savedPaise =

@@ -33,5 +33,6 @@ export const sheets = {
   takenBy: 'Taken by',
   outcome: 'Outcome',
   'kind.refund': 'Refund',
+  'kind.expense': 'Expense',
   'kind.payment': 'Payment',
 } as const;

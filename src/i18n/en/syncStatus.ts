@@ -66,6 +66,7 @@ export const syncStatus = {
   returned: 'Returned',
   'returned.payment': 'Did you give {{amount}} back?',
   'returned.refund': 'Did you get {{amount}} back?',
+  'returned.expense': 'Did you get {{amount}} back?',
   'returned.message': '“{{title}}” will be removed, and nothing is recorded. The owner sees this.',
   'returned.confirm': 'Yes, returned',
   'reason.competingPayment': '{{staffName}} already took {{payment}} on {{date}}.',

@@ -34,5 +34,6 @@ export const sheets: Translation<'sheets'> = {
   takenBy: 'किसने लिया',
   outcome: 'नतीजा',
   'kind.refund': 'वापसी',
+  'kind.expense': 'खर्च',
   'kind.payment': 'भुगतान',
 };

@@ -66,6 +66,7 @@ export const syncStatus: Translation<'syncStatus'> = {
   returned: 'लौटा दिए',
   'returned.payment': 'क्या आपने {{amount}} लौटा दिए?',
   'returned.refund': 'क्या आपको {{amount}} वापस मिल गए?',
+  'returned.expense': 'क्या आपको {{amount}} वापस मिल गए?',
   'returned.message': '“{{title}}” हट जाएगा और कुछ दर्ज नहीं होगा। यह मालिक को दिखेगा।',
   'returned.confirm': 'हाँ, लौटा दिए',
   'reason.competingPayment': '{{staffName}} ने {{date}} को {{payment}} पहले ही ले लिए हैं।',

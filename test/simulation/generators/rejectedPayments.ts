@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import {
   buildPaymentRecording,
+  buildPayoutRecording,
   calculateUnrecordedPaise,
   listRejectedPayments,
   type Mutation,
 } from '../../../src/domain';
 import type { UserContext, WeightedGenerator } from './userContext';
 
-function generateResolution({ random, view }: UserContext): Mutation | undefined {
+function generateResolution({ random, view, today }: UserContext): Mutation | undefined {
   const row = random.pickItem(listRejectedPayments(view));
   const outcome = row?.rejectedPayment.resolution?.outcome;
   if (!row || outcome === 'recorded') return undefined;
@@ -26,6 +27,8 @@ function generateResolution({ random, view }: UserContext): Mutation | undefined
     const amountPaise = target.duePaise > 0 ? undefined : input.unrecordedPaise;
     return buildPaymentRecording(rejectedPayment, target, randomUUID, amountPaise);
   }
+  const payoutRecording = buildPayoutRecording(view, today, rejectedPayment);
+  if (payoutRecording && random.pickItem([true, true, false])) return payoutRecording;
   return { type: 'resolveRejectedPayment', input: { ...input, outcome: 'writtenOff' } };
 }
 

@@ -39,5 +39,3 @@ export function listPaymentGroup(studentPayments: readonly Payment[], payment: P
     (other) => getPaymentGroupId(other) === groupId && isVoided(other) === isVoided(payment),
   );
 }
-
-export { sumAmounts } from '../common/sums';

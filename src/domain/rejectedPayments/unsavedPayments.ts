@@ -7,9 +7,10 @@ import {
   isInvoiceCancelled,
 } from '../billing/invoices';
 import { calculatePaidPaise } from '../billing/paymentAct';
-import { isVoided, listPaymentGroup, sumAmounts } from '../billing/payments';
+import { isVoided, listPaymentGroup } from '../billing/payments';
 import type { Payment } from '../billing/records';
 import { countPeriodDays, type Period } from '../common/dates';
+import { sumAmounts } from '../common/sums';
 import { isHeldKind } from '../heldMoney/heldBalances';
 import type { Mutation } from '../mutations/registry';
 import type { Rejection } from '../mutations/rejections';

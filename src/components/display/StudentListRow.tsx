@@ -1,5 +1,6 @@
 import type { Student } from '../../domain';
 import { getStudentName } from '../../i18n';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { ListRow, type ListRowProps } from './ListRow';
 import { StudentAvatar } from './StudentAvatar';
 
@@ -10,14 +11,15 @@ interface StudentListRowProps extends Omit<
   student: Student;
 }
 
-/** A `ListRow` that starts with a student's picture and name. */
+/** A `ListRow` that starts with a student's picture and name. In a narrow window, actions replace the picture. */
 export function StudentListRow({ student, ...rowProps }: StudentListRowProps) {
+  const isNarrow = useIsNarrowWindow();
   return (
     <ListRow
       {...rowProps}
       title={getStudentName(student)}
       titleVariant="rowTitle"
-      leading={<StudentAvatar student={student} />}
+      leading={isNarrow && rowProps.actions ? undefined : <StudentAvatar student={student} />}
     />
   );
 }

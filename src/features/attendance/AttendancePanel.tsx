@@ -5,7 +5,7 @@ import { getDayOfMonth, getRecentAttendance, type RecentAttendance } from '../..
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
 import { formatPeriod, formatRelativeDate, t } from '../../i18n';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 
 const DAYS_PER_ROW = 14;
 
@@ -29,6 +29,18 @@ function DayRow({ days }: Pick<RecentAttendance, 'days'>) {
   );
 }
 
+function DayLegend() {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.legend}>
+      <View style={[styles.swatch, styles.present]} />
+      <Text variant="caption">{t('attendance:panel.present')}</Text>
+      <View style={[styles.swatch, styles.absent]} />
+      <Text variant="caption">{t('attendance:panel.absent')}</Text>
+    </View>
+  );
+}
+
 /** The last four weeks. It renders nothing for a student who was in no round. */
 export function AttendancePanel({ studentId }: { studentId: string }) {
   const today = useToday();
@@ -47,7 +59,7 @@ export function AttendancePanel({ studentId }: { studentId: string }) {
             {t('attendance:actions.notSeen', { dayCount: unseenDayCount })}
           </Text>
         )}
-        {lastSeenOn && (
+        {unseenDayCount === null && lastSeenOn && (
           <Text variant="secondary">
             {t('attendance:panel.lastSeen', { date: formatRelativeDate(lastSeenOn, today) })}
           </Text>
@@ -55,7 +67,7 @@ export function AttendancePanel({ studentId }: { studentId: string }) {
       </View>
       <DayRow days={days.slice(0, DAYS_PER_ROW)} />
       <DayRow days={days.slice(DAYS_PER_ROW)} />
-      <Text variant="caption">{t('attendance:panel.legend')}</Text>
+      <DayLegend />
     </Panel>
   );
 }
@@ -63,6 +75,8 @@ export function AttendancePanel({ studentId }: { studentId: string }) {
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: 2 },
   day: { flex: 1, paddingVertical: 3, borderWidth: 1, borderColor: colors.surface },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  swatch: { width: 10, height: 10, borderWidth: 1 },
   present: { backgroundColor: colors.success, borderColor: colors.success },
   absent: { borderColor: colors.error },
 }));

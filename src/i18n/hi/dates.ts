@@ -2,7 +2,7 @@ import type { Translation } from '../catalogueTypes';
 
 export const dates: Translation<'dates'> = {
   months: 'जनवरी फ़रवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर',
-  shortMonths: 'जन फ़र मार्च अप्रैल मई जून जुलाई अग सित अक्टू नव दिस',
+  shortMonths: 'जन फ़र मार्च अप्रैल मई जून जुल अग सित अक्टू नव दिस',
   weekdays: 'रविवार सोमवार मंगलवार बुधवार गुरुवार शुक्रवार शनिवार',
   today: 'आज',
   yesterday: 'कल',

@@ -66,7 +66,8 @@ export function PlanTile({
       <Text variant="secondaryStrong" tone={tone} numberOfLines={1}>
         {label}
       </Text>
-      <Text variant="tileCaption" tone={tone} numberOfLines={1}>
+      {/* The caption abbreviates what `ariaLabel` states in full. */}
+      <Text aria-hidden variant="tileCaption" tone={tone} numberOfLines={1}>
         {caption}
       </Text>
       {(isChecked || isPendingSync) && (

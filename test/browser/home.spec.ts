@@ -96,3 +96,20 @@ for (const [action, paidPaise, amountText] of [
     expect(await getTapCount()).toBe(3);
   });
 }
+
+test('a renewal of three months takes four taps from the search', async ({ page, library }) => {
+  await library.admitStudent({ name: 'Ravi Kumar', paidPaise: 800_00 });
+  await openLibrary(page, library);
+  const getTapCount = await startTapCounter(page);
+
+  await page.getByRole('searchbox', { name: 'Find a student' }).click();
+  await page.keyboard.type('ravi');
+  await pressButton(page, 'Renew ₹800, Ravi Kumar');
+  await page.getByRole('radio', { name: '90 days' }).click();
+  await pressButton(page, 'Record ₹2,400 in cash');
+
+  await expect
+    .poll(() => library.listRecords('payments'))
+    .toContainEqual(expect.objectContaining({ amountPaise: 2_400_00 }));
+  expect(await getTapCount()).toBe(4);
+});

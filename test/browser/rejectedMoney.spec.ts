@@ -9,6 +9,8 @@ import {
   pressButton,
   test,
 } from '../support/browser';
+import { sendMutation } from '../support/functionCalls';
+import { buildExpense, buildRefund } from '../support/mutationBuilders';
 
 async function openCollectSheet(page: Page, studentId: string) {
   await page.goto(`/student/${studentId}`);
@@ -69,6 +71,46 @@ test("the owner records a revoked manager's offline ₹750 under the manager's n
   await expect
     .poll(() => library.listRecords('payments'))
     .toContainEqual(expect.objectContaining({ amountPaise: 750_00, recordedBy: manager.userId }));
+});
+
+test("the owner records a revoked manager's expense and refund", async ({ page, library }) => {
+  const { invoiceId } = await library.admitStudent({ paidPaise: 800_00 });
+  const manager = await library.addManager(['fees', 'expenses']);
+  await library.revokeManager(manager);
+  const { today } = library;
+  await sendMutation(library, buildExpense({ amountPaise: 500_00, date: today }), manager);
+  await sendMutation(
+    library,
+    buildRefund({ invoiceId, amountPaise: 200_00, paidOn: today }),
+    manager,
+  );
+  await openLibrary(page, library);
+  await pressButton(page, 'Review');
+
+  for (const name of ['Record ₹500', 'Record ₹200']) {
+    await pressButton(page, name);
+    await page.getByRole('alertdialog').getByRole('button', { name }).click();
+  }
+
+  await expect.poll(() => library.listRecords('invoices')).toMatchObject([{ paidPaise: 600_00 }]);
+  expect(await library.listRecords('expenses')).toMatchObject([
+    { amountPaise: 500_00, recordedBy: manager.userId },
+  ]);
+});
+
+test('the open page of a refused admission says that it was not saved', async ({
+  ownerPage: page,
+  library,
+}) => {
+  await expect(page.getByText('Seats today')).toBeVisible();
+  await goOffline(page);
+  await admitFromHome(page, 'Anjali Mishra', '9812340567');
+  await library.admitStudent({ name: 'Vikas Rao' });
+
+  await goOnline(page);
+
+  await expect(page.getByText('Anjali Mishra was not saved')).toBeVisible();
+  await expect(page.getByText('Student not found')).toHaveCount(0);
 });
 
 test('a refused admission is read and corrected in Hindi', async ({ ownerPage: page, library }) => {

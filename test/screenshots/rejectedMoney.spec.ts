@@ -9,7 +9,7 @@ import {
   test,
 } from '../support/browser';
 import { sendMutation } from '../support/functionCalls';
-import { buildPayment } from '../support/mutationBuilders';
+import { buildExpense, buildPayment, buildRefund } from '../support/mutationBuilders';
 
 test('a payment that another phone took first', async ({ page, library, captureScreen }) => {
   const ids = await library.admitStudent({ name: 'Anjali Mishra', paidPaise: 50_00 });
@@ -70,6 +70,27 @@ test("the owner's list of money that was not saved", async ({ page, library, cap
   await page.goto('/activity');
   await expect(page.getByText('Revoked the access of Ravi')).toBeVisible();
   await captureScreen(page, 'activity-rejected', { includeNarrow: true });
+});
+
+test('an expense and refunds that were not saved', async ({ page, library, captureScreen }) => {
+  const { today } = library;
+  const { invoiceId } = await library.admitStudent({ name: 'Anjali Mishra', paidPaise: 500_00 });
+  const manager = await library.addManager(['fees', 'expenses'], { displayName: 'Ravi' });
+  await library.revokeManager(manager);
+  for (const mutation of [
+    buildRefund({ invoiceId, amountPaise: 800_00, paidOn: today }),
+    buildRefund({ invoiceId, amountPaise: 200_00, paidOn: today }),
+    buildExpense({ amountPaise: 500_00, date: today, category: 'maintenance', note: 'Fan repair' }),
+  ]) {
+    await sendMutation(library, mutation, manager);
+  }
+  await openLibrary(page, library);
+  await pressButton(page, 'Review');
+  await expect(page.getByRole('button', { name: 'Record ₹500' })).toBeVisible();
+  await captureScreen(page, 'rejected-payouts', { includeNarrow: true });
+  await page.getByText(/^The records do not hold/).scrollIntoViewIfNeeded();
+  await pressButton(page, 'Record ₹200');
+  await captureScreen(page, 'rejected-refund-confirmation');
 });
 
 test('the open page of a rejected admission', async ({

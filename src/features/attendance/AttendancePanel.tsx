@@ -34,9 +34,9 @@ function DayLegend() {
   return (
     <View aria-hidden style={styles.legend}>
       <View style={[styles.swatch, styles.present]} />
-      <Text variant="caption">{t('attendance:panel.present')}</Text>
+      <Text variant="caption">{t('attendance:present')}</Text>
       <View style={[styles.swatch, styles.absent]} />
-      <Text variant="caption">{t('attendance:panel.absent')}</Text>
+      <Text variant="caption">{t('attendance:absent')}</Text>
     </View>
   );
 }

@@ -69,11 +69,6 @@ export function ImportExportScreen() {
         </Text>
         {hasRecords && (
           <>
-            <View>
-              {sheets.map(({ nameKey, recordCount }) => (
-                <DetailRow key={nameKey} label={t(nameKey)} value={formatInteger(recordCount)} />
-              ))}
-            </View>
             {progress && <ProgressBar label={t('importExport:export.progress')} {...progress} />}
             {error && <Banner tone="error" message={error} />}
             <Button
@@ -82,6 +77,11 @@ export function ImportExportScreen() {
               label={t('importExport:export.button')}
               onPress={handleExport}
             />
+            <View>
+              {sheets.map(({ nameKey, recordCount }) => (
+                <DetailRow key={nameKey} label={t(nameKey)} value={formatInteger(recordCount)} />
+              ))}
+            </View>
           </>
         )}
       </Panel>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Panel, PendingSyncBadge, Text } from '../../components';
+import { Badge, Panel, PendingSyncBadge, Text, useIsNarrowWindow } from '../../components';
 import { countPausedDays, joinDetails, type LocalDate, type StudentDetail } from '../../domain';
 import { formatDate, t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -16,6 +16,7 @@ export function MembershipPanel({
   detail: { summary, currentPeriod },
   today,
 }: MembershipPanelProps) {
+  const isNarrow = useIsNarrowWindow();
   const { student, status, latestMembership, pause } = summary;
   if (!currentPeriod) {
     return (
@@ -37,14 +38,25 @@ export function MembershipPanel({
     return isRenewed ? t('students:membership.renewed') : describeTimeLeft(summary, today);
   }
 
+  const progressText = (
+    <Text
+      variant="secondaryStrong"
+      tone={STATUS_TEXT_TONES[status]}
+      align="center"
+      style={styles.date}
+    >
+      {describeProgress()}
+    </Text>
+  );
+
   return (
     <Panel
       label={t('students:membership.title')}
       trailing={
-        <>
+        <View style={styles.badges}>
           {pause && <Badge label={t('pauses:paused')} tone="warning" />}
           <Badge label={t(`common:studentStatus.${status}`)} tone={STATUS_BADGE_TONES[status]} />
-        </>
+        </View>
       }
     >
       <View style={styles.seatRow}>
@@ -62,24 +74,19 @@ export function MembershipPanel({
         <Text variant="secondary" style={styles.date}>
           {formatDate(startDate, today)}
         </Text>
-        <Text
-          variant="secondaryStrong"
-          tone={STATUS_TEXT_TONES[status]}
-          align="center"
-          style={styles.date}
-        >
-          {describeProgress()}
-        </Text>
+        {!isNarrow && progressText}
         <Text variant="secondary" align="right" style={styles.date}>
           {formatDate(endDate, today)}
         </Text>
       </View>
+      {isNarrow && progressText}
       {summary.isPendingSync && <PendingSyncBadge />}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', gap: spacing.sm },
   seatRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -41,8 +41,6 @@ export const attendance: Translation<'attendance'> = {
   'panel.summary_one': '{{count}} में से {{presentCount}} दिन हाज़िर',
   'panel.summary_other': '{{count}} में से {{presentCount}} दिन हाज़िर',
   'panel.lastSeen': 'आखिरी हाज़िरी: {{date}}',
-  'panel.present': 'हाज़िर',
-  'panel.absent': 'गैरहाज़िर',
   'sheet.month': 'महीना',
   'report.days': 'हाज़िरी वाले दिन',
   present: 'हाज़िर',

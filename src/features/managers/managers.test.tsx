@@ -109,7 +109,7 @@ describe('a manager', () => {
     await pressControl('Check again');
     await pressControl('Accept the invitation to North Hall');
 
-    expect(await screen.findByText('Your work is under More')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Close the day/ })).toBeOnTheScreen();
   });
 
   test('is told to ask for an invite after a revocation', async () => {

@@ -193,12 +193,11 @@ function sortNewestFirst(invoices: Invoice[]): Invoice[] {
 }
 
 /** The start of the list: at least `count` invoices, if there are that many. */
-function listFirstInvoices(matches: readonly LedgerMatch[], count: number): Invoice[] {
-  const openInvoices = matches
-    .filter(({ duePaise }) => duePaise > 0)
-    .flatMap(({ invoices }) => invoices.filter((invoice) => hasStatus(invoice, 'open')));
+function listFirstInvoices(parts: readonly MatchedLedgers[], count: number): Invoice[] {
+  const openInvoices = parts.flatMap((part) => part.openInvoices);
   if (openInvoices.length >= count) return sortNewestFirst(openInvoices);
 
+  const matches = parts.flatMap((part) => part.matches);
   // At least `count` invoices were issued from this date on, so older ones need no sorting.
   const cutoffDate =
     matches
@@ -228,12 +227,17 @@ const matchLedgers = memoize(
       .filter((match) => match !== null);
     return {
       matches,
+      openInvoices: matches
+        .filter(({ duePaise }) => duePaise > 0)
+        .flatMap(({ invoices }) => invoices.filter((invoice) => hasStatus(invoice, 'open'))),
       invoiceCount: sumBy(matches, ({ invoices }) => invoices.length),
       paidPaise: sumBy(matches, ({ paidPaise }) => paidPaise),
       duePaise: sumBy(matches, ({ duePaise }) => duePaise),
     };
   },
 );
+
+type MatchedLedgers = ReturnType<typeof matchLedgers>;
 
 export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFilter): FeeHistory {
   const { searchText, status, mode, period } = filter;
@@ -243,9 +247,8 @@ export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFi
       ? view.listLedgerTiers()
       : [searchLedgers(view, today, searchText, numberedInvoice)];
   const parts = ledgerLists.map((ledgers) => matchLedgers(ledgers, status, mode, period));
-  const matches = parts.flatMap((part) => part.matches);
   const pinnedInvoices =
-    numberedInvoice && matches.some(({ invoices }) => invoices.includes(numberedInvoice))
+    numberedInvoice && parts.some(({ matches }) => matches.some(({ invoices }) => invoices.includes(numberedInvoice)))
       ? [numberedInvoice]
       : [];
   return {
@@ -253,7 +256,7 @@ export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFi
     totalPaidPaise: sumBy(parts, ({ paidPaise }) => paidPaise),
     totalDuePaise: sumBy(parts, ({ duePaise }) => duePaise),
     listSummaries: (count = Infinity) =>
-      Array.from(new Set([...pinnedInvoices, ...listFirstInvoices(matches, count)]))
+      Array.from(new Set([...pinnedInvoices, ...listFirstInvoices(parts, count)]))
         .slice(0, count)
         .flatMap((invoice) => summarizeInvoice(view, invoice) ?? []),
   };

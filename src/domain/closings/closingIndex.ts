@@ -2,8 +2,9 @@ import { getEarlierDate, getStartOfDayMs, type LocalDate } from '../common/dates
 import type { DrawerMovement } from '../finance/drawerMovements';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
+import { createRowCollector } from '../view/recordIndexes';
 import { getMovementCoverageKey } from './coverage';
-import { groupMovements, listMovementTiers, type DrawerEntry } from './drawerEntries';
+import { groupMovements, listExpenseMovements, listLedgerMovements, type DrawerEntry } from './drawerEntries';
 import type { Closing } from './records';
 
 export interface ClosingIndex {
@@ -56,15 +57,30 @@ export function getDrawerStartDate(view: LibraryView, today: LocalDate, userId: 
   return lastClosing?.startDate ?? getEarlierDate(view.library.closingStartDate ?? today, today);
 }
 
-/** The movements of every drawer, closed or not. */
-export function listClosableMovements(view: LibraryView, today: LocalDate): DrawerMovement[][] {
+/** When the first of all drawers starts. */
+function getClosableStartMs(view: LibraryView, today: LocalDate): number {
   const libraryStartDate = getEarlierDate(view.library.closingStartDate ?? today, today);
   const { startDate } = getClosingIndex(view);
-  return listMovementTiers(view, getEarlierDate(startDate ?? libraryStartDate, libraryStartDate));
+  return getStartOfDayMs(getEarlierDate(startDate ?? libraryStartDate, libraryStartDate));
+}
+
+const collectMovements = createRowCollector(listLedgerMovements);
+
+/** The movements of every drawer, closed or not, in lists that keep their identity until they change. */
+export function listClosableMovements(view: LibraryView, today: LocalDate): DrawerMovement[][] {
+  const startMs = getClosableStartMs(view, today);
+  return [
+    ...view.listLedgerTiers().map((ledgers) => collectMovements(ledgers, startMs)),
+    listExpenseMovements(view.listRecords('expenses'), startMs),
+  ];
 }
 
 const listUncovered = memoize((movements: DrawerMovement[], { closingsByKey }: ClosingIndex) =>
   movements.filter((movement) => !closingsByKey.has(getMovementCoverageKey(movement))),
+);
+
+const collectUncovered = createRowCollector((ledger, startMs: number, index: ClosingIndex) =>
+  listUncovered(listLedgerMovements(ledger, startMs), index),
 );
 
 /**
@@ -81,9 +97,11 @@ function isInOpeningCash(entry: DrawerEntry, { firstClosingsByUserId }: ClosingI
 /** What the next closing of each member covers, oldest first. */
 export function listUnclosedEntries(view: LibraryView, today: LocalDate): DrawerEntry[] {
   const index = getClosingIndex(view);
-  const movements = listClosableMovements(view, today).flatMap((tier) =>
-    listUncovered(tier, index),
-  );
+  const startMs = getClosableStartMs(view, today);
+  const movements = [
+    ...view.listLedgerTiers().flatMap((ledgers) => collectUncovered(ledgers, startMs, index)),
+    ...listUncovered(listExpenseMovements(view.listRecords('expenses'), startMs), index),
+  ];
   return groupMovements(movements).filter(
     (entry) =>
       entry.recordedAtMs >= getStartOfDayMs(getDrawerStartDate(view, today, entry.recordedBy)) &&

@@ -7,12 +7,13 @@ import { rejectWith, type Rejected } from '../mutations/rejections';
 import { isTombstone, type RecordChange } from '../records';
 
 /** A correction and a recorded refusal stand for money that changed hands earlier. */
+export function getOriginTimeMs(payment: Payment): number {
+  return payment.origin?.recordedAtMs ?? payment.arrivedAtMs ?? payment.recordedAtMs;
+}
+
 export function getPaymentOrigin(payment: Payment): NonNullable<Payment['origin']> {
   return (
-    payment.origin ?? {
-      groupId: getPaymentGroupId(payment),
-      recordedAtMs: payment.arrivedAtMs ?? payment.recordedAtMs,
-    }
+    payment.origin ?? { groupId: getPaymentGroupId(payment), recordedAtMs: getOriginTimeMs(payment) }
   );
 }
 

@@ -1,4 +1,3 @@
-import { getStartOfDayMs, type LocalDate } from '../common/dates';
 import {
   getExpenseMovement,
   getPaymentMovement,
@@ -6,9 +5,8 @@ import {
 } from '../finance/drawerMovements';
 import type { Expense } from '../finance/records';
 import type { Ledger } from '../view/ledger';
-import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
-import { getEntryKey, getMovementCoverageKey, getPaymentOrigin } from './coverage';
+import { getEntryKey, getMovementCoverageKey, getOriginTimeMs } from './coverage';
 
 /** One exchange of money: the parts of an act of paying with their corrections, or an expense. */
 export interface DrawerEntry {
@@ -21,31 +19,19 @@ export interface DrawerEntry {
 }
 
 function getRecordedAtMs(movement: DrawerMovement): number {
-  return (movement.kind === 'expense' ? movement : getPaymentOrigin(movement.payment)).recordedAtMs;
+  return movement.kind === 'expense' ? movement.recordedAtMs : getOriginTimeMs(movement.payment);
 }
 
-const listLedgerMovements = memoize((ledger: Ledger, startMs: number) =>
+export const listLedgerMovements = memoize((ledger: Ledger, startMs: number) =>
   ledger.payments
-    .filter((payment) => getPaymentOrigin(payment).recordedAtMs >= startMs)
-    .flatMap((payment) => getPaymentMovement(payment) ?? []),
+    .filter((payment) => getOriginTimeMs(payment) >= startMs)
+    .map(getPaymentMovement)
+    .filter((movement) => movement !== null),
 );
 
-const listTierMovements = memoize((ledgers: readonly Ledger[], startMs: number) =>
-  ledgers.flatMap((ledger) => listLedgerMovements(ledger, startMs)),
-);
-
-const listExpenseMovements = memoize((expenses: readonly Expense[], startMs: number) =>
+export const listExpenseMovements = memoize((expenses: readonly Expense[], startMs: number) =>
   expenses.filter(({ recordedAtMs }) => recordedAtMs >= startMs).map(getExpenseMovement),
 );
-
-/** What was recorded from `startDate` on, in lists that keep their identity until they change. */
-export function listMovementTiers(view: LibraryView, startDate: LocalDate): DrawerMovement[][] {
-  const startMs = getStartOfDayMs(startDate);
-  return [
-    ...view.listLedgerTiers().map((ledgers) => listTierMovements(ledgers, startMs)),
-    listExpenseMovements(view.listRecords('expenses'), startMs),
-  ];
-}
 
 /** Oldest first. */
 export function groupMovements(movements: readonly DrawerMovement[]): DrawerEntry[] {

@@ -1,10 +1,10 @@
-import { type LocalDate, type Period } from '../common/dates';
+import { getEarlierDate, type LocalDate, type Period } from '../common/dates';
 import { compareText } from '../common/text';
 import { findLatestMembership, isUnreleased } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
 import { hasShiftIdOverlap } from '../plans/shifts';
 import type { LibraryView } from '../view/LibraryView';
-import { listSeatHolds } from '../view/recordIndexes';
+import { listSeatHoldsFrom } from '../view/recordIndexes';
 import type { Seat } from './records';
 import type { SeatConflict } from './rejections';
 import { getSeatMap } from './seatMap';
@@ -50,22 +50,21 @@ function isLatestMembership(view: LibraryView, membership: Membership): boolean 
   return findLatestMembership(memberships.filter(isUnreleased)) === membership;
 }
 
-function buildSeatOption(
+export function getSeatOption(
   view: LibraryView,
+  today: LocalDate,
   seat: Seat,
   request: SeatRequest,
-  earliestRecentDate: LocalDate,
 ): SeatOption {
   const { startDate, endDate, shiftIds, studentId } = request;
   const shifts = view.listRecords('shifts');
-  const earliestDate = startDate < earliestRecentDate ? startDate : earliestRecentDate;
+  const earliestDate = getEarlierDate(startDate, getEarliestRecentDate(view.library, today));
   const claims = request.claims ?? [{ id: '', shiftIds, startDate, endDate, seatAssignedOn: null }];
   const holders: Membership[] = [];
   let recentHolder: Membership | null = null;
   let laterBooking: Membership | null = null;
 
-  for (const membership of listSeatHolds(view, seat.id)) {
-    if (membership.endDate < earliestDate) continue;
+  for (const membership of listSeatHoldsFrom(view, today, seat.id, earliestDate)) {
     if (membership.studentId === studentId) continue;
     if (!claims.some((claim) => hasShiftIdOverlap(shifts, claim.shiftIds, membership.shiftIds)))
       continue;
@@ -85,24 +84,14 @@ function buildSeatOption(
   return { seat, searchKey: getSeatSearchKey(seat), conflict, recentHolder, laterBooking };
 }
 
-export function getSeatOption(
-  view: LibraryView,
-  today: LocalDate,
-  seat: Seat,
-  request: SeatRequest,
-) {
-  return buildSeatOption(view, seat, request, getEarliestRecentDate(view.library, today));
-}
-
 export function getSeatAvailability(
   view: LibraryView,
   today: LocalDate,
   request: SeatRequest,
 ): SeatAvailability {
-  const earliestRecentDate = getEarliestRecentDate(view.library, today);
   const options = getSeatMap(view, today)
     .summaries.filter(({ seat }) => seat.isActive)
-    .map(({ seat }) => buildSeatOption(view, seat, request, earliestRecentDate));
+    .map(({ seat }) => getSeatOption(view, today, seat, request));
   const freeOptions = options.filter((option) => !option.conflict);
   return {
     options,

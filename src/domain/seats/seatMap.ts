@@ -5,7 +5,7 @@ import type { Shift } from '../plans/records';
 import { compareShifts, hasShiftIdOverlap, toShiftIds } from '../plans/shifts';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
-import { listSeatHolds } from '../view/recordIndexes';
+import { listSeatHoldsFrom } from '../view/recordIndexes';
 import type { Seat } from './records';
 import { getSeatSortKey, isHeldOn, listHeldPeriods } from './seats';
 import { listUnreservedMemberships } from './unreserved';
@@ -85,7 +85,7 @@ export const getSeatMap = memoize((view: LibraryView, today: LocalDate): SeatMap
   const summaries = view
     .listRecords('seats')
     .map((seat) => {
-      const holds = listSeatHolds(view, seat.id).filter(({ endDate }) => endDate >= today);
+      const holds = listSeatHoldsFrom(view, today, seat.id, today);
       return summarizeSeat(seat, shifts, today, ...holds);
     })
     .sort((first, second) => compareText(first.sortKey, second.sortKey));

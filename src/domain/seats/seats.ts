@@ -12,6 +12,7 @@ import type { Membership, SeatedMembership } from '../memberships/records';
 import { subtractPeriods } from '../pauses/pausedDays';
 import type { Shift } from '../plans/records';
 import { hasShiftIdOverlap } from '../plans/shifts';
+import { memoize } from '../view/memoize';
 import type { SeatConflict } from './rejections';
 
 /** The fields of a saved or proposed membership that decide when it holds its seat. */
@@ -73,6 +74,6 @@ export function getSeatSortKey(label: string): string {
 }
 
 /** A student who ended on or after this date may still renew on their seat. */
-export function getEarliestRecentDate(library: LibraryProfile, today: LocalDate): LocalDate {
-  return addDaysToDate(today, -Math.max(library.expiringDays, library.graceDays));
-}
+export const getEarliestRecentDate = memoize((library: LibraryProfile, today: LocalDate) =>
+  addDaysToDate(today, -Math.max(library.expiringDays, library.graceDays)),
+);

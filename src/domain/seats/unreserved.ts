@@ -2,14 +2,12 @@ import type { LocalDate } from '../common/dates';
 import { isUnreleased } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
 import { hasShiftIdOverlap, toShiftIds } from '../plans/shifts';
-import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';
-import { memoize } from '../view/memoize';
-import { collectRecords } from '../view/recordIndexes';
+import { createRowCollector } from '../view/recordIndexes';
 import { isHeldOn } from './seats';
 
-const collectUnreserved = memoize((openLedgers: readonly Ledger[]) =>
-  collectRecords(openLedgers, 'memberships').filter(
+const collectUnreserved = createRowCollector(({ memberships }) =>
+  memberships.filter(
     (membership) => membership.seatId === null && isUnreleased(membership),
   ),
 );

@@ -6,7 +6,7 @@ import {
 } from '../collections';
 import { isDateInPeriod, type LocalDate, type Period } from '../common/dates';
 import type { SeatedMembership } from '../memberships/records';
-import { isSeated } from '../seats/seats';
+import { getEarliestRecentDate, isSeated } from '../seats/seats';
 import type { Ledger } from './ledger';
 import type { LibraryView } from './LibraryView';
 import { memoize } from './memoize';
@@ -35,6 +35,21 @@ export function collectRecords<Name extends LedgerCollectionName>(
     const records: object[] = [];
     for (const ledger of ledgers) records.push(...ledger[collectionName]);
     return records as RecordTypes[Name][];
+  });
+}
+
+/**
+ * Returns a function that joins the rows that `selectRows` takes from each of a list of ledgers.
+ * After a save, `selectRows` runs again only for the ledgers that changed.
+ */
+export function createRowCollector<Parameters extends unknown[], Row>(
+  selectRows: (ledger: Ledger, ...parameters: Parameters) => readonly Row[],
+): (ledgers: readonly Ledger[], ...parameters: Parameters) => Row[] {
+  const listLedgerRows = memoize(selectRows);
+  return memoize((ledgers: readonly Ledger[], ...parameters: Parameters) => {
+    const rows: Row[] = [];
+    ledgers.forEach((ledger) => rows.push(...listLedgerRows(ledger, ...parameters)));
+    return rows;
   });
 }
 
@@ -107,4 +122,23 @@ export function listSeatHolds(
 ): readonly SeatedMembership[] {
   const memberships = collectRecords(view.listOpenLedgers(), 'memberships');
   return getIndex(memberships, 'seatId').get(seatId)?.filter(isSeated) ?? [];
+}
+
+const collectSeatHolds = createRowCollector(({ memberships }, firstEndDate: LocalDate) =>
+  memberships.filter(({ endDate }) => endDate >= firstEndDate).filter(isSeated),
+);
+
+/** Those of `listSeatHolds` that end on or after `date`. A recent `date` skips the past ones. */
+export function listSeatHoldsFrom(
+  view: LibraryView,
+  today: LocalDate,
+  seatId: string,
+  date: LocalDate,
+): SeatedMembership[] {
+  const recentDate = getEarliestRecentDate(view.library, today);
+  const holds =
+    date < recentDate
+      ? listSeatHolds(view, seatId)
+      : getIndex(collectSeatHolds(view.listOpenLedgers(), recentDate), 'seatId').get(seatId);
+  return holds?.filter(({ endDate }) => endDate >= date) ?? [];
 }

@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { Fragment, useState, type ComponentType } from 'react';
+import { Fragment, useDeferredValue, useState, type ComponentType } from 'react';
 
 import {
   EmptyState,
@@ -29,7 +29,11 @@ const CARD_COMPONENTS: Record<DashboardCardKey, ComponentType> = {
   followUp: FollowUpCard,
 };
 
+/** These fill a phone's screen. The others mount in a second render. */
+const FIRST_CARD_COUNT = 3;
+
 function DashboardCards() {
+  const cardLimit = useDeferredValue(Infinity, FIRST_CARD_COUNT);
   const { cards } = useDashboardCards();
   const visibleCards = cards.filter((card) => card.isVisible);
 
@@ -59,7 +63,7 @@ function DashboardCards() {
       />
     );
   }
-  return visibleCards.map(({ key }) => {
+  return visibleCards.slice(0, cardLimit).map(({ key }) => {
     const Card = CARD_COMPONENTS[key];
     return (
       <Fragment key={key}>

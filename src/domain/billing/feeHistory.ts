@@ -248,7 +248,8 @@ export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFi
       : [searchLedgers(view, today, searchText, numberedInvoice)];
   const parts = ledgerLists.map((ledgers) => matchLedgers(ledgers, status, mode, period));
   const pinnedInvoices =
-    numberedInvoice && parts.some(({ matches }) => matches.some(({ invoices }) => invoices.includes(numberedInvoice)))
+    numberedInvoice &&
+    parts.some(({ matches }) => matches.some(({ invoices }) => invoices.includes(numberedInvoice)))
       ? [numberedInvoice]
       : [];
   return {

@@ -4,7 +4,12 @@ import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
 import { createRowCollector } from '../view/recordIndexes';
 import { getMovementCoverageKey } from './coverage';
-import { groupMovements, listExpenseMovements, listLedgerMovements, type DrawerEntry } from './drawerEntries';
+import {
+  groupMovements,
+  listExpenseMovements,
+  listLedgerMovements,
+  type DrawerEntry,
+} from './drawerEntries';
 import type { Closing } from './records';
 
 export interface ClosingIndex {

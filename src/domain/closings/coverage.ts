@@ -13,7 +13,10 @@ export function getOriginTimeMs(payment: Payment): number {
 
 export function getPaymentOrigin(payment: Payment): NonNullable<Payment['origin']> {
   return (
-    payment.origin ?? { groupId: getPaymentGroupId(payment), recordedAtMs: getOriginTimeMs(payment) }
+    payment.origin ?? {
+      groupId: getPaymentGroupId(payment),
+      recordedAtMs: getOriginTimeMs(payment),
+    }
   );
 }
 

@@ -7,9 +7,7 @@ import { createRowCollector } from '../view/recordIndexes';
 import { isHeldOn } from './seats';
 
 const collectUnreserved = createRowCollector(({ memberships }) =>
-  memberships.filter(
-    (membership) => membership.seatId === null && isUnreleased(membership),
-  ),
+  memberships.filter((membership) => membership.seatId === null && isUnreleased(membership)),
 );
 
 /** The memberships without a seat that run on `date`. A `null` `shiftId` covers all shifts. */

@@ -11,7 +11,7 @@ import { describeTrendMonth, listTrendValues } from './trendSeries';
 
 const SVG_HEIGHT = 164;
 const PLOT_INSET = 8;
-const AXIS_WIDTH = 44;
+const AXIS_WIDTH = 52;
 const BAR_GAP = 1;
 /** The three bars of a month take three of its four slots. */
 const MONTH_SLOT_COUNT = 4;
@@ -129,7 +129,7 @@ export function TrendChart({ months, selectedIndex, onSelect }: TrendChartProps)
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  chart: { flexDirection: 'row', gap: spacing.xs, marginLeft: -spacing.sm },
+  chart: { flexDirection: 'row', gap: spacing.xs, marginLeft: -spacing.lg },
   axis: { width: AXIS_WIDTH },
   tick: {
     position: 'absolute',

@@ -15,6 +15,8 @@ import { formatInteger } from '../../domain';
 import { t } from '../../i18n';
 import type { Report, ReportRow } from './report';
 
+/** A third column would truncate an amount. */
+const FIGURE_COLUMN_COUNT = 2;
 const PREVIEW_ROW_COUNT = 10;
 
 function renderRow({ title, subtitle, amountText, appearance }: ReportRow, index: number) {
@@ -48,10 +50,13 @@ export function ReportPreview({ report }: { report: Report }) {
     <>
       <Panel label={title}>
         <Columns>
-          {figures.map(({ label, value }) => (
+          {figures.slice(0, FIGURE_COLUMN_COUNT).map(({ label, value }) => (
             <Figure key={label} label={label} value={value} />
           ))}
         </Columns>
+        {figures.slice(FIGURE_COLUMN_COUNT).map(({ label, value }) => (
+          <DetailRow key={label} label={label} value={value} />
+        ))}
         <Divider dashed />
         <View>
           {breakdown.map(({ label, value }) => (

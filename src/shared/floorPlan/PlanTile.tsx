@@ -66,8 +66,7 @@ export function PlanTile({
       <Text variant="secondaryStrong" tone={tone} numberOfLines={1}>
         {label}
       </Text>
-      {/* The caption abbreviates what `ariaLabel` states in full. */}
-      <Text aria-hidden variant="tileCaption" tone={tone} numberOfLines={1}>
+      <Text variant="tileCaption" tone={tone} numberOfLines={1}>
         {caption}
       </Text>
       {(isChecked || isPendingSync) && (

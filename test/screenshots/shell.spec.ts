@@ -95,7 +95,7 @@ test('crowded library', async ({ page, captureScreen }) => {
 });
 
 test('manager with one permission', async ({ page, library, captureScreen }) => {
-  await openLibrary(page, library, await library.addManager(['expenses']));
+  await openLibrary(page, library, await library.addManager(['plans']));
   await expect(page.getByText('Your work is under More')).toBeVisible();
   await captureScreen(page, 'home-no-cards');
 

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -16,6 +17,7 @@ import { useAccess, useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { t } from '../../i18n';
+import { spacing } from '../../theme';
 import { useUnreadNoticeCount } from '../notices/useNotices';
 import { describeSyncStatus } from '../syncStatus/describeSyncStatus';
 
@@ -80,6 +82,7 @@ export function HomeHeader({ searchText, isSearching, onSearch }: HomeHeaderProp
               variant="accent"
               icon={isNarrow ? undefined : UserPlus}
               label={t('home:addStudent')}
+              style={styles.button}
               onPress={() => router.push('/student/new')}
             />
           )}
@@ -88,6 +91,7 @@ export function HomeHeader({ searchText, isSearching, onSearch }: HomeHeaderProp
               variant={canAdmit ? 'onHeader' : 'accent'}
               icon={isNarrow ? undefined : IndianRupee}
               label={t('home:collectFee')}
+              style={styles.button}
               onPress={() => router.navigate('/fees?status=all')}
             />
           )}
@@ -96,3 +100,5 @@ export function HomeHeader({ searchText, isSearching, onSearch }: HomeHeaderProp
     </Header>
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.xs } });

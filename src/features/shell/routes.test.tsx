@@ -66,7 +66,7 @@ const RESTRICTED_ROUTES = [
   ['/import', /^Choose .*file/i, []],
   ['/managers', /cashier@example.com/, []],
   ['/activity', /No\. \d+/, []],
-  ['/review', 'Nothing to review', []],
+  ['/review', /^What your staff did/, []],
   ['/closure', 'Get the days', []],
   ['/library-profile', 'Fees and reminders', []],
 ];

@@ -123,7 +123,7 @@ test('empty states and templates', async ({ ownerPage: page, captureScreen }) =>
   await page.goto('/templates');
   await expect(page.getByRole('button', { name: 'Add template' })).toBeVisible();
   await captureScreen(page, 'templates-list');
-  await pressButton(page, /^Fee due \(Hindi\)/);
+  await pressButton(page, /^फ़ीस बकाया/);
   await captureScreen(page, 'templates-edit', { includeNarrow: true });
   await page.getByRole('textbox', { name: 'Message' }).fill('Hello {nme}, please pay {due} to ');
   await pressButton(page, 'Insert UPI ID');

@@ -50,3 +50,13 @@ test('deletes an expense', async () => {
   await library.acceptMutation({ type: 'deleteExpense', input: { expenseId } });
   expect(library.view.listRecords('expenses').length).toBe(0);
 });
+
+test('replaying an expense and its deletion over their own result leaves no expense', async () => {
+  const deletion = { type: 'deleteExpense', input: { expenseId } };
+  await library.acceptMutation(deletion);
+
+  await library.acceptMutation(buildExpense({ id: expenseId }));
+  await library.acceptMutation(deletion);
+
+  expect(library.view.listRecords('expenses')).toEqual([]);
+});

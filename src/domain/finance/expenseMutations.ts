@@ -93,7 +93,8 @@ export const deleteExpense = defineMutation({
     if (findOverwrittenField(expense, expectedExpense)) return rejectAsExpenseChanged(expense);
     const changes = [
       deleteRecord('expenses', expenseId),
-      createRecord('deletedExpenses', { ...expense, deleted: getAttribution(mutationContext) }),
+      // A queue whose answers were lost is replayed over a view that already has this copy.
+      updateRecord('deletedExpenses', { ...expense, deleted: getAttribution(mutationContext) }),
       ...(await reopenBillMonth(recordReader, expense)),
     ];
     return acceptChanges(changes, getExpenseDetails(expense));

@@ -61,7 +61,9 @@ export function RoundPlan({ round, draft, footer, onToggle }: RoundPlanProps) {
       label: label ?? getFirstName(name),
       caption: isNamedTwice ? name.slice(getFirstName(name).length).trim() : caption,
       appearance: isChecked ? 'present' : appearance,
-      ariaLabel: joinAriaLabel([label, name, description]),
+      ariaLabel: joinAriaLabel(
+        description ? [label ?? getFirstName(name), caption, name, description] : [label, name],
+      ),
       isChecked,
     };
   }

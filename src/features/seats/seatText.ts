@@ -68,6 +68,7 @@ export function getSeatTile(row: SeatRow, today: LocalDate, isSelected: boolean)
     appearance: isSelected ? 'selected' : appearance,
     ariaLabel: joinAriaLabel([
       label,
+      caption,
       ...listSeatStudents(row).map(({ student }) => getFirstName(student.name)),
       description,
       isPending && t('common:pendingSync'),

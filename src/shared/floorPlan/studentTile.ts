@@ -51,6 +51,7 @@ export function describeStudent(summary: StudentSummary, today: LocalDate): Stud
   }
 }
 
+/** Start with the tile's visible text, by which voice control finds it. A repeated part is dropped. */
 export function joinAriaLabel(parts: readonly (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(', ');
+  return [...new Set(parts.filter(Boolean))].join(', ');
 }

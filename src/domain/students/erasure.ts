@@ -71,6 +71,7 @@ export const PERSONAL_INPUT_FIELDS: { [Type in MutationType]?: Erasers<MutationI
   collectPayment: PAYMENT_INPUT,
   correctPayment: PAYMENT_INPUT,
   refundPayment: PAYMENT_INPUT,
+  recordRejectedRefund: { refunds: PAYMENT_INPUT, heldReturn: PAYMENT_INPUT },
   settleHeldMoney: PAYMENT_INPUT,
   editInvoice: { changes: INVOICE_INPUT },
   voidPayment: { reason: eraseVoidReason },

@@ -73,7 +73,7 @@ describe.each([
     const occupants = [];
     for (const seatLabel of ['S1', 'S2']) {
       const { studentId } = await library.admitStudent({ seatLabel });
-      occupants.push({ studentId, seatId: library.getSeatId(seatLabel), shiftId: null });
+      occupants.push({ studentId, seatId: library.getSeatId(seatLabel), shiftIds: [] });
     }
     const exchange = {
       type: 'exchangeSeats',

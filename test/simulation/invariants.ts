@@ -168,15 +168,16 @@ export function checkView(phone: SimulatedPhone, ledger: SaveLedger): string[] {
 
 /** Returns a check that the desk view gave the Home figures of the ready view that follows it. */
 export function createHomeCheck() {
-  const deskFigures = new Map<SimulatedPhone, string>();
+  const deskFigures = new Map<SimulatedPhone, { today: string; figures: string }>();
 
   return function checkHomeFigures(phone: SimulatedPhone): string[] {
     const { status, view } = phone.state.openLibrary ?? {};
-    const expectedFigures = deskFigures.get(phone);
+    const expected = deskFigures.get(phone);
     deskFigures.delete(phone);
     if (!view) return [];
-    if (status === 'ready' && !expectedFigures) return [];
-    const today = toLocalDate(phone.getNowMs());
+    if (status === 'ready' && !expected) return [];
+    // The date can change while the archive loads, and both views must be read on one date.
+    const today = status === 'ready' ? expected.today : toLocalDate(phone.getNowMs());
     const { seatMap, roster, month } = getHomeFigures(view, today);
     const { active, expiring, expired, left } = roster.summariesByStatus;
     const studentCounts = [active, expiring, expired, left].map(({ length }) => length);
@@ -186,8 +187,8 @@ export function createHomeCheck() {
       roster.totalDuePaise,
       month,
     ]);
-    if (status === 'deskReady') deskFigures.set(phone, figures);
-    return status === 'ready' && figures !== expectedFigures ? [`wrongDeskView: ${figures}`] : [];
+    if (status === 'deskReady') deskFigures.set(phone, { today, figures });
+    return status === 'ready' && figures !== expected.figures ? [`wrongDeskView: ${figures}`] : [];
   };
 }
 

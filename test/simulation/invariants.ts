@@ -105,8 +105,15 @@ function checkMoney(invoices: readonly Invoice[], payments: readonly Payment[]):
     if (paidPaise !== invoice.paidPaise) {
       violations.push(`wrongBalance: paidPaise ${invoice.paidPaise}, payments ${paidPaise}`);
     }
-    // Only an edit may leave an invoice overpaid.
-    if (paidPaise > invoice.amountPaise - invoice.discountPaise && !invoice.amountEditCount) {
+    // Only an edit, or voiding the refund of a lower plan's difference, may leave an invoice overpaid.
+    const voidedDifferencePaise = payments
+      .filter(
+        ({ invoiceId, kind, voidReason }) =>
+          invoiceId === invoice.id && kind === 'refund' && voidReason !== null,
+      )
+      .reduce((sum, refund) => sum + refund.amountPaise - refund.invoiceReductionPaise, 0);
+    const overpaidPaise = paidPaise - (invoice.amountPaise - invoice.discountPaise);
+    if (overpaidPaise > voidedDifferencePaise && !invoice.amountEditCount) {
       violations.push(`overpaidInvoice: ${invoice.id}`);
     }
   }

@@ -10,7 +10,7 @@ import { createElement } from 'react';
 import { MissingSettingsApp } from './src/MissingSettingsApp';
 import { RootApp } from './src/RootApp';
 import { createDeviceServices } from './src/services/device';
-import { logUncaughtErrors } from './src/services/device/uncaughtErrors';
+import { logUncaughtErrors } from './src/services/device/errors/uncaughtErrors';
 import {
   addAbortTimeout,
   createFirebaseClients,

@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { Modal } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import type { PickerViewProps } from '../../src/services/device/hostedDatePicker';
-import { PickerDialog } from '../../src/services/device/PickerDialog';
+import type { PickerViewProps } from '../../src/services/device/datePicker/hostedDatePicker';
+import { PickerDialog } from '../../src/services/device/datePicker/PickerDialog';
 
 export function FakePickerView({ request, onClose }: PickerViewProps) {
   const theme = useTheme();

@@ -6,7 +6,7 @@ import {
   PHOTO_DIRECTORY_NAME,
   PHOTO_JPEG_QUALITY,
   PHOTO_SIZE_PX,
-} from '../../src/services/device/photoFormat';
+} from '../../src/services/device/files/photoFormat';
 import type { PhotoService } from '../../src/services/interfaces';
 import { chooseFile } from './fakeFilePicker';
 import { encodeBase64 } from './fakeSharing';

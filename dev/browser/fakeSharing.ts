@@ -1,4 +1,4 @@
-import { FILE_TYPES, getSafeFileName } from '../../src/services/device/fileTypes';
+import { FILE_TYPES, getSafeFileName } from '../../src/services/device/files/fileTypes';
 import type { SharingService } from '../../src/services/interfaces';
 import { toSharedFile } from '../fakes/fileContents';
 

@@ -1,5 +1,5 @@
 import { type DeviceServices, createRuntimeServices } from '../../src/services/device';
-import { createHostedDatePicker } from '../../src/services/device/hostedDatePicker';
+import { createHostedDatePicker } from '../../src/services/device/datePicker/hostedDatePicker';
 import { addBrowserControls } from '../devControls';
 import { createFakeAppearance, createFakeHaptics, createFakeWakeLock } from '../fakes/fakeDevice';
 import { createFakeLocale } from '../fakes/fakeLocale';

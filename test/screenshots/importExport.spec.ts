@@ -1,6 +1,6 @@
 import { TEST_LOGINS } from '../../dev/demo/testLogins';
 import { addDaysToDate } from '../../src/domain';
-import { FILE_TYPES } from '../../src/services/device/fileTypes';
+import { FILE_TYPES } from '../../src/services/device/files/fileTypes';
 import {
   closeSheet,
   expect,

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../src/components';
 import { STUDENT_STATUSES } from '../../../src/domain';
-import { StudentsScreen } from '../../../src/features/students/StudentsScreen';
+import { StudentsScreen } from '../../../src/features/students/list/StudentsScreen';
 import { t } from '../../../src/i18n';
 
 export default function StudentsRoute() {

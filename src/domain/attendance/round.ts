@@ -10,7 +10,7 @@ import {
   compareStudentNames,
   getStudentRoster,
   type StudentSummary,
-} from '../students/studentRoster';
+} from '../students/lists/studentRoster';
 import type { LibraryView } from '../view/LibraryView';
 import { getAttendanceMonthId, getMark, PRESENT, UNMARKED, type AttendanceMark } from './records';
 

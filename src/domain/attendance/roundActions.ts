@@ -1,5 +1,5 @@
 import type { LocalDate } from '../common/dates';
-import type { StudentSummary } from '../students/studentRoster';
+import type { StudentSummary } from '../students/lists/studentRoster';
 import type { LibraryView } from '../view/LibraryView';
 import {
   countUnseenDays,

@@ -1,11 +1,15 @@
 import type { Mutation } from '../mutations/registry';
-import { buildCollection } from './collection';
-import { getExpectedInvoice } from './invoiceChanges';
-import { calculateInvoiceDue, distributeAmount, listOpenInvoices } from './invoices';
-import type { PaymentAct } from './paymentAct';
-import { allocateCorrection, type CorrectionTarget, type PaymentGroup } from './paymentGroups';
+import { buildCollection } from './collecting/collection';
+import { getExpectedInvoice } from './invoices/invoiceChanges';
+import { calculateInvoiceDue, distributeAmount, listOpenInvoices } from './invoices/invoices';
+import type { PaymentAct } from './payments/paymentAct';
+import {
+  allocateCorrection,
+  type CorrectionTarget,
+  type PaymentGroup,
+} from './payments/paymentGroups';
 import type { Invoice, PaymentFields } from './records';
-import { allocateRefund, type Refund, type RefundablePayment } from './refunds';
+import { allocateRefund, type Refund, type RefundablePayment } from './corrections/refunds';
 
 // Each function puts what the user sees into the input, as the mutation's precondition.
 

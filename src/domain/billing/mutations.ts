@@ -1,6 +1,6 @@
-import { correctPayment } from './correctPayment';
-import { editInvoice, waiveDues } from './invoiceMutations';
-import { collectPayment, refundPayment, voidPayment } from './paymentMutations';
+import { correctPayment } from './corrections/correctPayment';
+import { editInvoice, waiveDues } from './invoices/invoiceMutations';
+import { collectPayment, refundPayment, voidPayment } from './payments/paymentMutations';
 
 export const BILLING_MUTATIONS = {
   collectPayment,

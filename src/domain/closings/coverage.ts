@@ -1,4 +1,4 @@
-import { getPaymentGroupId, isVoided } from '../billing/payments';
+import { getPaymentGroupId, isVoided } from '../billing/payments/payments';
 import type { Payment } from '../billing/records';
 import { getPaymentMovement, type DrawerMovement } from '../finance/drawerMovements';
 import type { Member } from '../library/library';

@@ -7,7 +7,7 @@ import { encodeIssue } from '../common/validationIssues';
 import type { Attribution } from '../mutations/attribution';
 import { shiftIdsSchema } from '../plans/records';
 import type { BaseRecord } from '../records';
-import { maskAadhaarNumbers } from '../students/aadhaar';
+import { maskAadhaarNumbers } from '../students/privacy/aadhaar';
 
 export const enquiryFieldsSchema = z.strictObject({
   name: nameSchema.overwrite(maskAadhaarNumbers),

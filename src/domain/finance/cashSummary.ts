@@ -1,4 +1,4 @@
-import { comparePayments } from '../billing/invoices';
+import { comparePayments } from '../billing/invoices/invoices';
 import type { LocalDate } from '../common/dates';
 import { sumBy } from '../common/sums';
 import { compareTextIgnoringCase } from '../common/text';

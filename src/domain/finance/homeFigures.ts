@@ -1,6 +1,6 @@
 import { getMonthPeriod, type LocalDate } from '../common/dates';
-import { getSeatMap, type SeatMap } from '../seats/seatMap';
-import { getStudentRoster, type StudentRoster } from '../students/studentRoster';
+import { getSeatMap, type SeatMap } from '../seats/map/seatMap';
+import { getStudentRoster, type StudentRoster } from '../students/lists/studentRoster';
 import type { LibraryView } from '../view/LibraryView';
 import { calculateProfit, type ProfitSummary } from './totals';
 

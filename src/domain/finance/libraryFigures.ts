@@ -4,7 +4,7 @@ import { getMonthPeriod, type LocalDate } from '../common/dates';
 import { sumBy, sumValues } from '../common/sums';
 import { hasAccess, type Member } from '../library/library';
 import { countOpenReviews } from '../review/reviewList';
-import type { SeatMap } from '../seats/seatMap';
+import type { SeatMap } from '../seats/map/seatMap';
 import type { LibraryView } from '../view/LibraryView';
 import { getHomeFigures } from './homeFigures';
 import { getTodayCollections } from './todayFigures';

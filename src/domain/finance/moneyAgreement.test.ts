@@ -13,7 +13,7 @@ import {
   MONEY_OPERATION_TYPES,
   type Operation,
 } from '../../../test/support/randomOperations';
-import { EMPTY_FEE_FILTER, getFeeHistory } from '../billing/feeHistory';
+import { EMPTY_FEE_FILTER, getFeeHistory } from '../billing/history/feeHistory';
 import { PAYMENT_MODES } from '../billing/records';
 import { addDaysToDate, countPeriodDays, getMonthPeriod } from '../common/dates';
 import { getCashSummary } from './cashSummary';

@@ -2,8 +2,8 @@ import { addDaysToDate, isDateInPeriod, type LocalDate, type Period } from '../c
 import { sumBy } from '../common/sums';
 import { getRenewalQuote } from '../memberships/pricing/renewalQuote';
 import type { Membership } from '../memberships/records';
-import { getSeatMap, type SeatMap } from '../seats/seatMap';
-import { getStudentRoster } from '../students/studentRoster';
+import { getSeatMap, type SeatMap } from '../seats/map/seatMap';
+import { getStudentRoster } from '../students/lists/studentRoster';
 import type { LibraryView } from '../view/LibraryView';
 
 export const FORECAST_DAY_COUNT = 30;

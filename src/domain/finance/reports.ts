@@ -1,4 +1,4 @@
-import { comparePayments } from '../billing/invoices';
+import { comparePayments } from '../billing/invoices/invoices';
 import type { Payment } from '../billing/records';
 import {
   getEarlierDate,
@@ -14,7 +14,7 @@ import {
   compareStudentNames,
   listStudentSummaries,
   type StudentSummary,
-} from '../students/studentRoster';
+} from '../students/lists/studentRoster';
 import type { LibraryView } from '../view/LibraryView';
 import { listPeriodPayments, sumPayments, type CollectionTotals } from './totals';
 

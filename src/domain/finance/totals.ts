@@ -1,4 +1,4 @@
-import { getCollectedPaise } from '../billing/invoices';
+import { getCollectedPaise } from '../billing/invoices/invoices';
 import type { EntryMode, Payment } from '../billing/records';
 import type { Period } from '../common/dates';
 import type { LibraryView } from '../view/LibraryView';

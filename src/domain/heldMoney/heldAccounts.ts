@@ -1,12 +1,12 @@
-import { getCollectTarget, type CollectTarget } from '../billing/collectTarget';
-import { comparePayments } from '../billing/invoices';
+import { getCollectTarget, type CollectTarget } from '../billing/collecting/collectTarget';
+import { comparePayments } from '../billing/invoices/invoices';
 import type { Payment } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import { sumBy } from '../common/sums';
 import { compareTextIgnoringCase } from '../common/text';
 import type { Student } from '../students/records';
-import { getStudentSummary } from '../students/studentRoster';
-import { createStudentFilter } from '../students/studentSearch';
+import { getStudentSummary } from '../students/lists/studentRoster';
+import { createStudentFilter } from '../students/lists/studentSearch';
 import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';

@@ -1,5 +1,5 @@
-import type { CollectTarget } from '../billing/collectTarget';
-import { allocatePayment } from '../billing/invoices';
+import type { CollectTarget } from '../billing/collecting/collectTarget';
+import { allocatePayment } from '../billing/invoices/invoices';
 import type { HeldKind } from '../billing/records';
 import type { HeldSettlementAmounts } from './heldSettlement';
 

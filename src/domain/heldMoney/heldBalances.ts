@@ -1,4 +1,4 @@
-import { getSignedPaise } from '../billing/invoices';
+import { getSignedPaise } from '../billing/invoices/invoices';
 import { HELD_KINDS, type HeldKind, type Payment } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import { rejectWith, type Rejected } from '../mutations/rejections';

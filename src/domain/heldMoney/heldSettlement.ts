@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { checkDue, payInvoice } from '../billing/invoiceChanges';
-import { allocatePayment, sumInvoiceDues } from '../billing/invoices';
-import { rejectAsEmptyAct } from '../billing/paymentAct';
-import { checkPaymentDate } from '../billing/paymentDates';
-import { deriveId, listPaymentParts, type PaymentSource } from '../billing/paymentParts';
-import { createPayment } from '../billing/payments';
+import { checkDue, payInvoice } from '../billing/invoices/invoiceChanges';
+import { allocatePayment, sumInvoiceDues } from '../billing/invoices/invoices';
+import { rejectAsEmptyAct } from '../billing/payments/paymentAct';
+import { checkPaymentDate } from '../billing/payments/paymentDates';
+import { deriveId, listPaymentParts, type PaymentSource } from '../billing/payments/paymentParts';
+import { createPayment } from '../billing/payments/payments';
 import {
   allocationsSchema,
   HELD_KINDS,

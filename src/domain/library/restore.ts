@@ -1,5 +1,5 @@
-import { comparePayments } from '../billing/invoices';
-import { isVoided } from '../billing/payments';
+import { comparePayments } from '../billing/invoices/invoices';
+import { isVoided } from '../billing/payments/payments';
 import type { Payment } from '../billing/records';
 import type { LibraryView } from '../view/LibraryView';
 import type { Library } from './library';

@@ -5,8 +5,8 @@ import {
   compareStudentNames,
   getStudentRoster,
   type StudentSummary,
-} from '../students/studentRoster';
-import { createStudentFilter } from '../students/studentSearch';
+} from '../students/lists/studentRoster';
+import { createStudentFilter } from '../students/lists/studentSearch';
 import type { LibraryView } from '../view/LibraryView';
 import type { LockerRow } from './lockers';
 

@@ -6,7 +6,7 @@ import {
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
-import type { SettlementChoice } from '../billing/invoiceCancellation';
+import type { SettlementChoice } from '../billing/invoices/invoiceCancellation';
 import { getStudentDetail } from '../students/studentDetail';
 import { buildCancellation } from './cancellation';
 import { getStudentRecords } from './studentRecords';

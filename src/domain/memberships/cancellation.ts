@@ -5,8 +5,8 @@ import {
   cancelInvoice,
   invoiceCancellationSchema,
   type SettlementChoice,
-} from '../billing/invoiceCancellation';
-import { calculateInvoiceTotal } from '../billing/invoices';
+} from '../billing/invoices/invoiceCancellation';
+import { calculateInvoiceTotal } from '../billing/invoices/invoices';
 import type { LocalDate } from '../common/dates';
 import { idSchema } from '../common/fieldSchemas';
 import { hasAccess, type Member } from '../library/library';

@@ -5,7 +5,7 @@ import {
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
-import { getExpectedInvoice } from '../billing/invoiceChanges';
+import { getExpectedInvoice } from '../billing/invoices/invoiceChanges';
 import { getMembershipFields } from './membershipChanges';
 
 let library: LibraryFixture;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { editInvoiceAmounts } from '../billing/invoiceChanges';
-import { calculateInvoiceTotal } from '../billing/invoices';
+import { editInvoiceAmounts } from '../billing/invoices/invoiceChanges';
+import { calculateInvoiceTotal } from '../billing/invoices/invoices';
 import { expectedInvoiceSchema, type Invoice } from '../billing/records';
 import { getEarlierDate, getLaterDate } from '../common/dates';
 import { amountPaiseSchema, createChangesSchema, idSchema } from '../common/fieldSchemas';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { sumCharges } from '../billing/invoiceLines';
-import { calculateInvoiceTotal } from '../billing/invoices';
-import { getActDetails, paymentActSchema, recordPaymentAct } from '../billing/paymentAct';
+import { sumCharges } from '../billing/invoices/invoiceLines';
+import { calculateInvoiceTotal } from '../billing/invoices/invoices';
+import { getActDetails, paymentActSchema, recordPaymentAct } from '../billing/payments/paymentAct';
 import { chargesSchema, type Invoice } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import { amountPaiseSchema, idSchema } from '../common/fieldSchemas';

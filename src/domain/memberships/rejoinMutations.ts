@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { rejectAsInvoiceChanged, restoreWaivedDue } from '../billing/invoiceChanges';
+import { rejectAsInvoiceChanged, restoreWaivedDue } from '../billing/invoices/invoiceChanges';
 import { isDateInPeriod } from '../common/dates';
 import { amountPaiseSchema, idSchema, mobileSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';

@@ -7,7 +7,7 @@ import {
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
-import { calculateInvoiceDue } from '../billing/invoices';
+import { calculateInvoiceDue } from '../billing/invoices/invoices';
 import { getMembershipDraft } from './drafts/membershipDraft';
 import { isUnreleased } from './memberships';
 import { getResumablePeriods, getResumedBookings } from './resumption';

@@ -1,5 +1,5 @@
-import { calculateInvoiceTotal } from '../billing/invoices';
-import { isVoided } from '../billing/payments';
+import { calculateInvoiceTotal } from '../billing/invoices/invoices';
+import { isVoided } from '../billing/payments/payments';
 import type { Invoice } from '../billing/records';
 import {
   addDaysToDate,

@@ -1,4 +1,4 @@
-import { sumCharges } from '../billing/invoiceLines';
+import { sumCharges } from '../billing/invoices/invoiceLines';
 import type { Charge } from '../billing/records';
 import { getDayOfMonth } from '../common/dates';
 import type { RecordReader } from '../mutations/recordReader';

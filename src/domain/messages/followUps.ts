@@ -4,8 +4,8 @@ import {
   getStudentRoster,
   type StudentRoster,
   type StudentSummary,
-} from '../students/studentRoster';
-import { createStudentFilter } from '../students/studentSearch';
+} from '../students/lists/studentRoster';
+import { createStudentFilter } from '../students/lists/studentSearch';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
 import type { TemplatePurpose } from './records';

@@ -2,7 +2,7 @@ import type { LocalDate } from '../common/dates';
 import type { Language } from '../common/languages';
 import { compareTextIgnoringCase } from '../common/text';
 import { hasShiftIdOverlap } from '../plans/shifts';
-import { getStudentSummary, type StudentSummary } from '../students/studentRoster';
+import { getStudentSummary, type StudentSummary } from '../students/lists/studentRoster';
 import type { LibraryView } from '../view/LibraryView';
 import { listSeatHolds } from '../view/recordIndexes';
 import { TEMPLATE_PURPOSES, type Template, type TemplatePurpose } from './records';

@@ -6,7 +6,7 @@ import {
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
 import { buildPause, buildReturn } from '../../../test/support/pauseActions';
-import { getStudentSummary } from '../students/studentRoster';
+import { getStudentSummary } from '../students/lists/studentRoster';
 import { buildClosureRemoval, listClosures, previewClosure } from './closures';
 
 const CLOSURE = {

@@ -10,7 +10,7 @@ import { buildPause, buildReturn } from '../../../test/support/pauseActions';
 import { getResumablePeriods, getResumedBookings } from '../memberships/resumption';
 import { listFollowUps } from '../messages/followUps';
 import { getSeatAvailability } from '../seats/seatAvailability';
-import { getStudentSummary } from '../students/studentRoster';
+import { getStudentSummary } from '../students/lists/studentRoster';
 import { countBilledDays } from './pausedDays';
 import { previewPause } from './schedulePreview';
 

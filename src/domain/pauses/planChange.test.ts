@@ -6,12 +6,12 @@ import {
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
 import { buildChangeOfPlan, buildPause } from '../../../test/support/pauseActions';
-import { calculateInvoiceDue } from '../billing/invoices';
+import { calculateInvoiceDue } from '../billing/invoices/invoices';
 import { sumPayments } from '../finance/totals';
 import { buildCancellation } from '../memberships/cancellation';
 import { compareMemberships } from '../memberships/memberships';
 import { getMovedMoney } from '../rejectedPayments/movedMoney';
-import { listUnstartedPeriods } from '../students/departurePlan';
+import { listUnstartedPeriods } from '../students/departure/departurePlan';
 import { getStudentDetail } from '../students/studentDetail';
 
 let library: LibraryFixture;

@@ -4,14 +4,14 @@ import {
   checkExpectedInvoice,
   editInvoiceAmounts,
   rejectAsInvoiceChanged,
-} from '../billing/invoiceChanges';
+} from '../billing/invoices/invoiceChanges';
 import {
   calculateInvoiceOverpayment,
   calculateInvoiceTotal,
   splitInvoiceAmount,
-} from '../billing/invoices';
+} from '../billing/invoices/invoices';
 import { expectedInvoiceSchema, type Invoice } from '../billing/records';
-import { checkRefundedPayments, refundInvoice, refundSchema } from '../billing/refunds';
+import { checkRefundedPayments, refundInvoice, refundSchema } from '../billing/corrections/refunds';
 import { addDaysToDate, isDateInPeriod, type LocalDate } from '../common/dates';
 import { dateSchema, idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';

@@ -1,7 +1,11 @@
-import { getExpectedInvoice } from '../billing/invoiceChanges';
-import { calculateInvoiceOverpayment } from '../billing/invoices';
+import { getExpectedInvoice } from '../billing/invoices/invoiceChanges';
+import { calculateInvoiceOverpayment } from '../billing/invoices/invoices';
 import type { Invoice } from '../billing/records';
-import { allocateRefund, listRefundablePayments, type Refund } from '../billing/refunds';
+import {
+  allocateRefund,
+  listRefundablePayments,
+  type Refund,
+} from '../billing/corrections/refunds';
 import { addDaysToDate, isDateInPeriod, type LocalDate } from '../common/dates';
 import { calculateProratedPaise } from '../common/money';
 import {

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../common/dates';
-import { getSeatMap } from '../seats/seatMap';
+import { getSeatMap } from '../seats/map/seatMap';
 import { listUnreservedMemberships } from '../seats/unreserved';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { collectionSchema } from '../billing/collection';
-import { recordCollection } from '../billing/paymentMutations';
+import { collectionSchema } from '../billing/collecting/collection';
+import { recordCollection } from '../billing/payments/paymentMutations';
 import { getEarlierDate } from '../common/dates';
 import { sumAmounts } from '../common/sums';
 import { acceptChanges, defineMutation, updateRecord } from '../mutations/definition';

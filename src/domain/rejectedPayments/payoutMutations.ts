@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { refundPayment } from '../billing/paymentMutations';
-import { getPaymentGroupId } from '../billing/payments';
+import { refundPayment } from '../billing/payments/paymentMutations';
+import { getPaymentGroupId } from '../billing/payments/payments';
 import { expectedInvoiceSchema } from '../billing/records';
-import { refundSchema } from '../billing/refunds';
+import { refundSchema } from '../billing/corrections/refunds';
 import { getEarlierDate } from '../common/dates';
 import { idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';

@@ -1,12 +1,12 @@
-import { buildCollection } from '../billing/collection';
-import { getCollectTarget, type CollectTarget } from '../billing/collectTarget';
-import { buildPaymentAct, calculateBill, type Bill } from '../billing/paymentAct';
+import { buildCollection } from '../billing/collecting/collection';
+import { getCollectTarget, type CollectTarget } from '../billing/collecting/collectTarget';
+import { buildPaymentAct, calculateBill, type Bill } from '../billing/payments/paymentAct';
 import type { LocalDate } from '../common/dates';
 import { sumBy } from '../common/sums';
 import type { Mutation } from '../mutations/registry';
 import type { Student } from '../students/records';
-import { getStudentRoster, type StudentSummary } from '../students/studentRoster';
-import { createStudentFilter } from '../students/studentSearch';
+import { getStudentRoster, type StudentSummary } from '../students/lists/studentRoster';
+import { createStudentFilter } from '../students/lists/studentSearch';
 import type { LibraryView } from '../view/LibraryView';
 import { calculateUnrecordedPaise } from './movedMoney';
 import type { RejectedPayment } from './records';

@@ -1,13 +1,13 @@
-import { getReceivedPayment } from '../billing/collectTarget';
+import { getReceivedPayment } from '../billing/collecting/collectTarget';
 import {
   calculateInvoiceDue,
   compareInvoices,
   comparePayments,
   getCollectedPaise,
   isInvoiceCancelled,
-} from '../billing/invoices';
-import { calculatePaidPaise } from '../billing/paymentAct';
-import { isVoided, listPaymentGroup } from '../billing/payments';
+} from '../billing/invoices/invoices';
+import { calculatePaidPaise } from '../billing/payments/paymentAct';
+import { isVoided, listPaymentGroup } from '../billing/payments/payments';
 import type { Payment } from '../billing/records';
 import { countPeriodDays, type Period } from '../common/dates';
 import { sumAmounts } from '../common/sums';

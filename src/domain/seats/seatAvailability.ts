@@ -7,14 +7,14 @@ import type { LibraryView } from '../view/LibraryView';
 import { listSeatHoldsFrom } from '../view/recordIndexes';
 import type { Seat } from './records';
 import type { SeatConflict } from './rejections';
-import { getSeatMap } from './seatMap';
+import { getSeatMap } from './map/seatMap';
 import {
   findSeatConflict,
   getEarliestRecentDate,
   getSeatHoldPeriod,
   type SeatClaim,
 } from './seats';
-import { getSeatSearchKey } from './seatSearch';
+import { getSeatSearchKey } from './map/seatSearch';
 
 /** The dates and shift for which a student needs a seat. */
 export interface SeatRequest extends Period {

@@ -1,5 +1,5 @@
 import { buildDeparture, createLibraryFixture } from '../../../test/support/libraryFixture';
-import { maskMutationInput } from './inputMasking';
+import { maskMutationInput } from './privacy/inputMasking';
 import { EMPTY_DETAILS } from './optionalDetails';
 import { getExpectedStudent } from './studentChanges';
 

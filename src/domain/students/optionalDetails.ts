@@ -4,7 +4,7 @@ import { noteSchema, optionalMobileSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import { normalizeDigits, normalizeSpaces, removeLoneSurrogates } from '../common/text';
 import { encodeIssue } from '../common/validationIssues';
-import { maskAadhaarNumbers } from './aadhaar';
+import { maskAadhaarNumbers } from './privacy/aadhaar';
 
 export const ID_TYPES = ['aadhaar', 'pan', 'voterId', 'licence', 'collegeId', 'other'] as const;
 export type IdType = (typeof ID_TYPES)[number];

@@ -11,7 +11,7 @@ import type { AgreedPrice } from '../memberships/records';
 import type { Reminder } from '../messages/records';
 import type { Attribution } from '../mutations/attribution';
 import type { BaseRecord } from '../records';
-import { maskAadhaarNumbers } from './aadhaar';
+import { maskAadhaarNumbers } from './privacy/aadhaar';
 import { optionalDetailsSchema } from './optionalDetails';
 
 export const studentFieldsSchema = z.strictObject({

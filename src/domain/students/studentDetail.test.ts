@@ -4,7 +4,7 @@ import {
   buildVoid,
   createLibraryFixture,
 } from '../../../test/support/libraryFixture';
-import { planDeparture } from './departurePlan';
+import { planDeparture } from './departure/departurePlan';
 import { getStudentDetail } from './studentDetail';
 
 async function createStudent() {

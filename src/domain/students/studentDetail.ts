@@ -2,7 +2,7 @@ import {
   calculateInvoiceOverpayment,
   getInvoiceState,
   type InvoiceState,
-} from '../billing/invoices';
+} from '../billing/invoices/invoices';
 import { PAYMENT_MODES, type Invoice, type PaymentMode } from '../billing/records';
 import { getEarlierDate, type LocalDate, type Period } from '../common/dates';
 import { compareText } from '../common/text';
@@ -20,7 +20,7 @@ import { getStudentRecords, type StudentRecords } from '../memberships/studentRe
 import type { Pause } from '../pauses/records';
 import { joinShiftNames } from '../plans/shifts';
 import type { LibraryView } from '../view/LibraryView';
-import { getStudentSummary, type StudentSummary } from './studentRoster';
+import { getStudentSummary, type StudentSummary } from './lists/studentRoster';
 
 /** One membership of a student, with what a screen shows of it. */
 export interface StudentPeriod {

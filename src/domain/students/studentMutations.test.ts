@@ -6,7 +6,7 @@ import {
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
-import { calculateInvoiceDue } from '../billing/invoices';
+import { calculateInvoiceDue } from '../billing/invoices/invoices';
 
 let library: LibraryFixture;
 let studentId: string;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { sumInvoiceDues } from '../billing/invoices';
+import { sumInvoiceDues } from '../billing/invoices/invoices';
 import type { Invoice, InvoiceChange } from '../billing/records';
 import { createChangesSchema, idSchema } from '../common/fieldSchemas';
 import { compareText } from '../common/text';
@@ -14,7 +14,7 @@ import { checkMobile } from '../memberships/membershipChecks';
 import { readStudentRecords } from '../memberships/studentRecords';
 import { acceptChanges, defineMutation, deleteRecord, updateRecord } from '../mutations/definition';
 import { rejectAsNotFound, rejectWith } from '../mutations/rejections';
-import { listErasureChanges } from './erasure';
+import { listErasureChanges } from './privacy/erasure';
 import { studentFieldsSchema } from './records';
 import {
   changeStudent,

@@ -1,4 +1,4 @@
-import { calculateInvoiceTotal } from '../billing/invoices';
+import { calculateInvoiceTotal } from '../billing/invoices/invoices';
 import type { Invoice } from '../billing/records';
 import { getLaterDate, type LocalDate } from '../common/dates';
 

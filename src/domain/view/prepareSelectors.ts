@@ -1,7 +1,7 @@
-import { matchWholeLedger } from '../billing/feeHistory';
+import { matchWholeLedger } from '../billing/history/feeHistory';
 import type { LocalDate } from '../common/dates';
 import { getNameKeys } from '../common/nameSearch';
-import { getStudentRoster, getStudentSummary } from '../students/studentRoster';
+import { getStudentRoster, getStudentSummary } from '../students/lists/studentRoster';
 import type { LibraryView } from './LibraryView';
 
 const LEDGERS_PER_STEP = 500;

@@ -6,7 +6,7 @@ import { useAccess } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { PaymentDateField } from '../../shared/payments/PaymentDateField';
 import type { RejectedEntry } from '../../sync';
-import { UnrecordedAmountBanner } from '../fees/UnrecordedAmountBanner';
+import { UnrecordedAmountBanner } from '../fees/collect/UnrecordedAmountBanner';
 import { EnrolmentFooter } from './EnrolmentFooter';
 import { TenderField } from './fields/PaidFields';
 import { MembershipSection } from './MembershipSection';

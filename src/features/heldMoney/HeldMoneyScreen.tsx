@@ -15,9 +15,9 @@ import {
 import { getHeldAccount, sumHeldBalances } from '../../domain';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { getStudentName, t } from '../../i18n';
-import { CorrectPaymentSheet } from '../fees/CorrectPaymentSheet';
-import { InvoicePaymentRow } from '../fees/InvoicePaymentRow';
-import { VoidSheet } from '../fees/VoidSheet';
+import { CorrectPaymentSheet } from '../fees/corrections/CorrectPaymentSheet';
+import { InvoicePaymentRow } from '../fees/invoice/InvoicePaymentRow';
+import { VoidSheet } from '../fees/corrections/VoidSheet';
 import { HeldTotals } from './HeldTotals';
 import { SettleHeldMoneyForm } from './SettleHeldMoneyForm';
 import { TakeHeldMoneyForm } from './TakeHeldMoneyForm';

@@ -20,7 +20,7 @@ import { formatPaymentPhrase, getStudentName, t } from '../../i18n';
 import { TenderFields } from '../../shared/payments/TenderFields';
 import { positivePaymentFormSchema, type PaymentFormOutput } from '../fees/feeFormSchemas';
 import { PaymentFormFields } from '../fees/PaymentFormFields';
-import { useCollectedSnackbar } from '../fees/useCollectedSnackbar';
+import { useCollectedSnackbar } from '../fees/collect/useCollectedSnackbar';
 
 export function TakeHeldMoneyForm({ student, onSaved }: { student: Student; onSaved: () => void }) {
   const { generateId } = useServices();

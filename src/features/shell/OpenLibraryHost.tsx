@@ -6,8 +6,8 @@ import { useIsLoaded } from '../../hooks/useLibrary';
 import { useAccount } from '../../hooks/useSession';
 import { PhotoCleanup } from '../../shared/photos/PhotoCleanup';
 import { RenewSheet } from '../enrolment/renewal/RenewSheet';
-import { CollectSheet } from '../fees/CollectSheet';
-import { WaiveSheet } from '../fees/WaiveSheet';
+import { CollectSheet } from '../fees/collect/CollectSheet';
+import { WaiveSheet } from '../fees/corrections/WaiveSheet';
 import { ContactSheet } from '../messages/ContactSheet';
 import { SelectorPreloader } from './SelectorPreloader';
 

@@ -3,7 +3,7 @@ import { findEditedPlan, getInvoiceSummary, type LibraryView } from '../../domai
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
-import { RefundSheet } from '../fees/RefundSheet';
+import { RefundSheet } from '../fees/corrections/RefundSheet';
 import { PlanSheet } from '../plans/PlanSheet';
 
 interface CorrectionSheetsProps {

@@ -2,7 +2,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
 
 import type { AppearanceService } from '../interfaces';
-import { reportError } from './reportError';
+import { reportError } from './errors/reportError';
 
 export const appearance: AppearanceService = {
   setTheme(theme) {

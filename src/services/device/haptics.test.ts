@@ -1,13 +1,13 @@
 import { impactAsync } from 'expo-haptics';
 
 import { haptics } from './haptics';
-import { reportError } from './reportError';
+import { reportError } from './errors/reportError';
 
 jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),
   ImpactFeedbackStyle: { Light: 'light' },
 }));
-jest.mock('./reportError');
+jest.mock('./errors/reportError');
 
 test('a save plays a light impact', () => {
   impactAsync.mockResolvedValue(undefined);

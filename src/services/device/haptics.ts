@@ -1,7 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 import type { HapticService } from '../interfaces';
-import { reportError } from './reportError';
+import { reportError } from './errors/reportError';
 
 export const haptics: HapticService = {
   playSaveFeedback() {

@@ -4,18 +4,18 @@ import { randomUUID } from 'expo-crypto';
 import { createErrorLog } from '../errorLog';
 import type { KeyValueStorage, Services } from '../interfaces';
 import { appearance } from './appearance';
-import { createDatePickerService } from './datePicker';
-import { filePicker } from './filePicker';
+import { createDatePickerService } from './datePicker/datePicker';
+import { filePicker } from './files/filePicker';
 import { haptics } from './haptics';
 import { links } from './links';
 import { locale } from './locale';
 import { createNetworkService } from './network';
-import { pdf } from './pdf';
-import { photos } from './photos';
-import { reportError } from './reportError';
-import { createSharingService } from './sharing';
+import { pdf } from './files/pdf';
+import { photos } from './files/photos';
+import { reportError } from './errors/reportError';
+import { createSharingService } from './files/sharing';
 import { storage } from './storage';
-import { removeStaleFiles } from './temporaryFiles';
+import { removeStaleFiles } from './files/temporaryFiles';
 import { wakeLock } from './wakeLock';
 
 export type DeviceServices = Omit<

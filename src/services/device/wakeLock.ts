@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { WakeLockService } from '../interfaces';
-import { reportError } from './reportError';
+import { reportError } from './errors/reportError';
 
 let tagCount = 0;
 

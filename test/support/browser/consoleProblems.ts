@@ -1,6 +1,6 @@
 import type { BrowserContext } from '@playwright/test';
 
-import { RECOVERED_ERROR_PREFIX } from '../../../src/services/device/reportError';
+import { RECOVERED_ERROR_PREFIX } from '../../../src/services/device/errors/reportError';
 
 const IGNORED_MESSAGE_PARTS = [
   // Going offline and being refused are behaviours under test.

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../../src/components';
-import { EditInvoiceScreen } from '../../../../src/features/fees/EditInvoiceScreen';
+import { EditInvoiceScreen } from '../../../../src/features/fees/invoice/EditInvoiceScreen';
 import { t } from '../../../../src/i18n';
 
 export default function EditInvoiceRoute() {

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../../src/components';
-import { StudentDetailScreen } from '../../../../src/features/students/StudentDetailScreen';
+import { StudentDetailScreen } from '../../../../src/features/students/detail/StudentDetailScreen';
 import { t } from '../../../../src/i18n';
 
 export default function StudentDetailRoute() {

@@ -1,4 +1,4 @@
-import { DEFAULT_TENDER_CHOICE, restoreTenderChoice } from '../../billing/tenders';
+import { DEFAULT_TENDER_CHOICE, restoreTenderChoice } from '../../billing/payments/tenders';
 import { type LocalDate } from '../../common/dates';
 import { formatAmountText, formatOptionalAmountText } from '../../common/money';
 import type { Plan } from '../../plans/records';

@@ -1,8 +1,8 @@
-import { listOpenInvoices, splitInvoiceAmount } from '../../billing/invoices';
+import { listOpenInvoices, splitInvoiceAmount } from '../../billing/invoices/invoices';
 import type { Invoice } from '../../billing/records';
 import { countPeriodDays, type LocalDate, type Period } from '../../common/dates';
 import { getHeldBalances, type HeldBalances } from '../../heldMoney/heldBalances';
-import { getStudentSummary } from '../../students/studentRoster';
+import { getStudentSummary } from '../../students/lists/studentRoster';
 import type { LibraryView } from '../../view/LibraryView';
 import { getRepeatChoices } from '../drafts/enrolmentDefaults';
 import { findMembershipInvoice } from '../memberships';

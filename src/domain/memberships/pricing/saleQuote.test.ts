@@ -5,7 +5,7 @@ import {
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../../test/support/libraryFixture';
-import { getStudentSummary } from '../../students/studentRoster';
+import { getStudentSummary } from '../../students/lists/studentRoster';
 import { getRepeatChoices } from '../drafts/enrolmentDefaults';
 import { getMembershipDraft } from '../drafts/membershipDraft';
 import { getRenewalQuote, getSaleAccount, isLastFeeDifferent } from './renewalQuote';

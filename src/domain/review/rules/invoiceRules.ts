@@ -1,4 +1,8 @@
-import { calculateInvoiceTotal, isInvoiceCancelled, sumInvoiceDues } from '../../billing/invoices';
+import {
+  calculateInvoiceTotal,
+  isInvoiceCancelled,
+  sumInvoiceDues,
+} from '../../billing/invoices/invoices';
 import type { Invoice } from '../../billing/records';
 import { getHeldBalances, sumHeldBalances } from '../../heldMoney/heldBalances';
 import { readStudentRecords } from '../../memberships/studentRecords';

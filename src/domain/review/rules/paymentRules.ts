@@ -1,4 +1,4 @@
-import { isVoided } from '../../billing/payments';
+import { isVoided } from '../../billing/payments/payments';
 import type { Payment } from '../../billing/records';
 import { toLocalDate } from '../../common/dates';
 import { sumAmounts } from '../../common/sums';

@@ -1,4 +1,4 @@
-import { listInvoiceLines, type InvoiceLine } from '../../billing/invoiceLines';
+import { listInvoiceLines, type InvoiceLine } from '../../billing/invoices/invoiceLines';
 import type { Invoice } from '../../billing/records';
 import { calculateEndDate, type LocalDate } from '../../common/dates';
 import { sumAmounts } from '../../common/sums';

@@ -1,0 +1,39 @@
+import { addStoredDefaults } from '../../storedDefaults';
+import { maskAadhaarNumbers } from './aadhaar';
+import { optionalDetailsSchema } from '../optionalDetails';
+
+test.each([
+  ['234567890123', 'XXXXXXXX0123'],
+  ['Aadhaar 2345 6789 0123, father', 'Aadhaar XXXX XXXX 0123, father'],
+  ['uid:2345-6789-0123', 'uid:XXXX-XXXX-0123'],
+  ['2345 - 6789 - 0123', 'XXXX - XXXX - 0123'],
+  ['2345\n6789\n0123', 'XXXX\nXXXX\n0123'],
+  ['234 567 890 123', 'XXX XXX XX0 123'],
+  ['234567 890123', 'XXXXXX XX0123'],
+  ['२३४५ ६७८९ ०१२३', 'XXXX XXXX ०१२३'],
+  ['2345 6789 0123 9876543210', 'XXXX XXXX 0123 9876543210'],
+  ['234567890123/345678901234', 'XXXXXXXX0123/XXXXXXXX1234'],
+])('%j is masked as %j', (text, expectedText) => {
+  expect(maskAadhaarNumbers(text)).toBe(expectedText);
+});
+
+test.each(['+919876543210', '98765 43210 98765 43211', 'Paid 1500 on 12-01-2027', 'PIN 302001'])(
+  '%j is not masked',
+  (text) => {
+    expect(maskAadhaarNumbers(text)).toBe(text);
+  },
+);
+
+test('the ID field keeps the last four characters of a whole number', () => {
+  expect(optionalDetailsSchema.shape.idLastFour.parse('2345 6789 0123')).toBe('0123');
+});
+
+test('the ID field refuses fewer than four characters', () => {
+  expect(optionalDetailsSchema.shape.idLastFour.safeParse('12').success).toBe(false);
+});
+
+test('an address of release 1.0 is masked when it is read', () => {
+  expect(addStoredDefaults('students', { address: 'Kota, 2345 6789 0123' })).toEqual({
+    address: 'Kota, XXXX XXXX 0123',
+  });
+});

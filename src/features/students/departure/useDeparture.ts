@@ -1,0 +1,97 @@
+import { useState } from 'react';
+
+import {
+  buildLockerReturn,
+  getExpectedMemberships,
+  isUnreleased,
+  listUnstartedPeriods,
+  planDeparture,
+  sumAmounts,
+  type HeldMoneyChoice,
+  type MutationInput,
+  type StudentDetail,
+  type StudentPeriod,
+} from '../../../domain';
+import { useAccess } from '../../../hooks/useLibrary';
+import { useServices } from '../../../hooks/useServices';
+import { useToday } from '../../../hooks/useToday';
+import { useSettlement } from './useSettlement';
+
+interface DepartureChoices {
+  /** The unstarted renewals that are not cancelled. */
+  keptIds: readonly string[];
+  dues: 'keep' | 'waive';
+  heldMoney: HeldMoneyChoice;
+  isLockerReturned: boolean;
+}
+
+const DEFAULT_CHOICES: DepartureChoices = {
+  keptIds: [],
+  dues: 'keep',
+  heldMoney: 'return',
+  isLockerReturned: true,
+};
+
+/** The choices of the Mark left sheet, and what they settle. Without `fees`, no money moves. */
+export function useDeparture(detail: StudentDetail) {
+  const { summary, records, locker } = detail;
+  const today = useToday();
+  const hasFeeAccess = useAccess('fees');
+  const [settlementId] = useState(useServices().generateId);
+  const [choices, setChoices] = useState(DEFAULT_CHOICES);
+
+  const unstartedPeriods = listUnstartedPeriods(detail, today);
+  const cancelledPeriods = unstartedPeriods.filter(
+    ({ membership }) => !choices.keptIds.includes(membership.id),
+  );
+  const settlement = useSettlement(records, cancelledPeriods, { canKeepAsAdvance: false });
+  const plan = planDeparture(detail, cancelledPeriods, hasFeeAccess ? choices.heldMoney : 'hold');
+  const remainingDues = hasFeeAccess ? plan.remainingDues : [];
+  const waivers = choices.dues === 'waive' ? remainingDues : [];
+  const refundedPaise = settlement.kind === 'refund' ? settlement.amountPaise : 0;
+  const mode = settlement.mode === 'advance' ? 'cash' : settlement.mode;
+
+  function updateChoices(changes: Partial<DepartureChoices>) {
+    setChoices({ ...choices, ...changes });
+  }
+
+  function setCancelled({ membership: { id } }: StudentPeriod, isCancelled: boolean) {
+    const otherIds = choices.keptIds.filter((keptId) => keptId !== id);
+    updateChoices({ keptIds: isCancelled ? otherIds : [...otherIds, id] });
+  }
+
+  function buildInput(): MutationInput<'markStudentLeft'> {
+    const { heldSettlement } = plan;
+    const paidOn = refundedPaise > 0 ? settlement.paidOn : today;
+    return {
+      studentId: summary.student.id,
+      expectedMemberships: getExpectedMemberships(records.memberships.filter(isUnreleased)),
+      cancellations: settlement.buildCancellations(),
+      waivers,
+      ...(heldSettlement && {
+        heldSettlement: { ...heldSettlement, id: settlementId, mode, paidOn, note: '' },
+      }),
+      ...(locker && choices.isLockerReturned && { lockerReturn: buildLockerReturn(locker) }),
+    };
+  }
+
+  return {
+    choices,
+    updateChoices,
+    unstartedPeriods,
+    cancelledPeriods,
+    setCancelled,
+    settlement,
+    heldProposal: hasFeeAccess
+      ? planDeparture(detail, cancelledPeriods, 'return').heldSettlement
+      : null,
+    remainingDues,
+    waivedPaise: sumAmounts(waivers),
+    refundedPaise,
+    /** Refunded renewals and returned held money go back together. */
+    paidOut: { amountPaise: refundedPaise + (plan.heldSettlement?.returnedPaise ?? 0), mode },
+    buildInput,
+  } as const;
+}
+
+export type Departure = ReturnType<typeof useDeparture>;

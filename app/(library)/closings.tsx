@@ -1,5 +1,5 @@
 import { LibraryGate } from '../../src/components';
-import { CASH_PERMISSIONS } from '../../src/domain';
+import { CASH_PERMISSIONS } from '../../src/domain/closings';
 import { ClosingsScreen } from '../../src/features/closings/ClosingsScreen';
 import { t } from '../../src/i18n';
 

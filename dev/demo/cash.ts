@@ -3,18 +3,20 @@ import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../functions/src/serverContext';
 import {
   addDaysToDate,
-  calculateExpectedCash,
-  createClosing,
   deleteRecord,
   getDayOfMonth,
-  getDrawer,
   getMonthPeriod,
   getStartOfDayMs,
-  proposeHandover,
   type LibraryView,
-  type MonthlyBillFields,
   type Mutation,
 } from '../../src/domain';
+import {
+  calculateExpectedCash,
+  createClosing,
+  getDrawer,
+  proposeHandover,
+} from '../../src/domain/closings';
+import type { MonthlyBillFields } from '../../src/domain/monthlyBills';
 import type { AuthUser } from '../../src/services/interfaces';
 import { fetchLibraryView } from '../libraryView';
 import { runMutation } from '../serverCalls';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDaysToDate, type EnquiryFields, type Plan } from '../../src/domain';
+import { addDaysToDate, type Plan } from '../../src/domain';
+import type { EnquiryFields } from '../../src/domain/enquiries';
 import type { DemoLibrary } from './DemoLibrary';
 
 /** An enquiry in each state. The admitted one sits on S117, and the trial on S118. */

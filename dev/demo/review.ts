@@ -1,11 +1,6 @@
 import type { ServerContext } from '../../functions/src/serverContext';
-import {
-  addDaysToDate,
-  buildReviewMutations,
-  createLibraryCollectionQuery,
-  toLocalDate,
-  type ReviewItem,
-} from '../../src/domain';
+import { addDaysToDate, createLibraryCollectionQuery, toLocalDate } from '../../src/domain';
+import { buildReviewMutations, type ReviewItem } from '../../src/domain/review';
 import type { AuthUser } from '../../src/services/interfaces';
 import { runMutation } from '../serverCalls';
 import type { DemoLibrary } from './DemoLibrary';

@@ -1,24 +1,15 @@
-export * from './attendance';
+// The core of the domain. An optional area, such as `./lockers`, is imported from its own index,
+// so that its selectors are evaluated only with the code that uses them.
 export * from './billing';
-export * from './closings';
 export * from './collections';
 export * from './common';
-export * from './enquiries';
 export * from './finance';
-export * from './heldMoney';
 export * from './library';
-export * from './lockers';
 export * from './memberships';
 export * from './messages';
-export * from './monthlyBills';
 export * from './mutations';
-export * from './pauses';
 export * from './plans';
 export * from './records';
-export * from './registers';
-export * from './rejectedPayments';
-export * from './review';
-export * from './rooms';
 export * from './seats';
 export * from './storedDefaults';
 export * from './students';

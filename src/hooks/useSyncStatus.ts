@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { sumBy, sumUnresolvedPayments } from '../domain';
+import { sumBy } from '../domain';
+import { sumUnresolvedPayments } from '../domain/rejectedPayments';
 import type { QueueState, RejectedEntry, SyncState } from '../sync';
 import { useAccount, useSyncState } from './useSession';
 

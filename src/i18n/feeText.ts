@@ -1,7 +1,6 @@
 import {
   formatRupees,
   getVoidReasonCode,
-  isHeldKind,
   PAYMENT_MODES,
   type EntryMode,
   type Invoice,
@@ -12,6 +11,7 @@ import {
   type PaymentMode,
   type Refund,
 } from '../domain';
+import { isHeldKind } from '../domain/heldMoney';
 import { t } from './translate';
 
 export function formatReceiptNumber({ receiptNo }: Pick<Invoice, 'receiptNo'>): string {

@@ -1,11 +1,5 @@
-import {
-  formatRupees,
-  joinDetails,
-  type Finding,
-  type FindingKind,
-  type FindingValue,
-  type LocalDate,
-} from '../domain';
+import { formatRupees, joinDetails, type LocalDate } from '../domain';
+import type { Finding, FindingKind, FindingValue } from '../domain/review';
 import { formatDate, formatPeriod } from './dateFormat';
 import { getPaymentModeLabel } from './feeText';
 import { t } from './translate';

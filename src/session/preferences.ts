@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { DashboardPrefs, RoundDraft, UserProfile } from '../domain';
+import type { DashboardPrefs, UserProfile } from '../domain';
+import type { RoundDraft } from '../domain/attendance';
 import type { Services } from '../services/interfaces';
 import {
   dashboardPrefsSchema,

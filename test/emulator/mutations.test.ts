@@ -1,10 +1,7 @@
 import { createEnvelope } from '../../dev/serverCalls';
-import {
-  MUTATIONS,
-  REJECTED_PAYMENT_MUTATIONS,
-  REVIEW_MUTATIONS,
-  buildReviewMutations,
-} from '../../src/domain';
+import { MUTATIONS } from '../../src/domain';
+import { REJECTED_PAYMENT_MUTATIONS } from '../../src/domain/rejectedPayments';
+import { REVIEW_MUTATIONS, buildReviewMutations } from '../../src/domain/review';
 import { listEveryMutation } from '../support/everyMutation';
 import { getOutcome, sendEnvelopes, sendInRequests, sendMutation } from '../support/functionCalls';
 import { buildExpense, buildPayment, buildPlan, buildVoid } from '../support/mutationBuilders';

@@ -1,21 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
+import type { LibraryView, LocalDate, Mutation, Period, Refund } from '../../src/domain';
+import { buildLockerReturn, type Locker } from '../../src/domain/lockers';
 import {
-  buildLockerReturn,
   buildPlanChange,
   buildScheduleInput,
   draftPlanChange,
   previewPause,
   previewReturn,
-  type LibraryView,
-  type LocalDate,
-  type Locker,
-  type Mutation,
   type Pause,
-  type Period,
   type PlanChangeChoices,
-  type Refund,
-} from '../../src/domain';
+} from '../../src/domain/pauses';
 
 // Each builder returns the mutation that its form would save, preconditions included.
 

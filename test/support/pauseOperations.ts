@@ -3,12 +3,11 @@ import { randomUUID } from 'node:crypto';
 import {
   addDaysToDate,
   buildCancellation,
-  buildLockerReturn,
-  findStudentLocker,
   getStudentRecords,
   isUnreleased,
-  previewClosure,
 } from '../../src/domain';
+import { buildLockerReturn, findStudentLocker } from '../../src/domain/lockers';
+import { previewClosure } from '../../src/domain/pauses';
 import { buildDeparture, type LibraryFixture } from './libraryFixture';
 import {
   buildChangeOfPlan,

@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  findStudentLocker,
-  getHeldBalances,
-  getOptionalDetails,
-  LibraryView,
-  listStudentSummaries,
-} from '../../src/domain';
+import { getOptionalDetails, LibraryView, listStudentSummaries } from '../../src/domain';
+import { getHeldBalances } from '../../src/domain/heldMoney';
+import { findStudentLocker } from '../../src/domain/lockers';
 import { createImportChoices } from '../../src/registers/planning/importChoices';
 import { previewImport } from '../../src/registers/previewImport';
 import { previewRegisterFile } from '../../src/registers/previewRegisterFile';

@@ -1,4 +1,5 @@
-import { listFindings, PERMISSIONS, toDate } from '../../src/domain';
+import { PERMISSIONS, toDate } from '../../src/domain';
+import { listFindings } from '../../src/domain/review';
 import { buildManager, type LibraryFixture } from './libraryFixture';
 
 /** Applies `mutation`, by default as a manager with every permission, and lists its findings. */

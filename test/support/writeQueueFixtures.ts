@@ -5,7 +5,8 @@ import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 
 import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createFakeServer } from '../../dev/fakes/fakeServer';
-import { buildReviewMutations, PROTOCOL_VERSION } from '../../src/domain';
+import { PROTOCOL_VERSION } from '../../src/domain';
+import { buildReviewMutations } from '../../src/domain/review';
 import { createQueueEntry } from '../../src/sync/queue/createQueueEntry';
 import { serializeSegment } from '../../src/sync/queue/queueFormat';
 import { listEveryMutation } from './everyMutation';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { LibraryGate } from '../../../src/components';
-import { CASH_PERMISSIONS } from '../../../src/domain';
+import { CASH_PERMISSIONS } from '../../../src/domain/closings';
 import { ClosingScreen } from '../../../src/features/closings/ClosingScreen';
 import { t } from '../../../src/i18n';
 

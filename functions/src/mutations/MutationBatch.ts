@@ -6,7 +6,6 @@ import {
   executeMutation,
   getLibraryDocumentPath,
   getMemberPath,
-  getMovedMoney,
   isMutationType,
   LibraryDraft,
   LIMITS,
@@ -23,6 +22,7 @@ import {
   type RecordChange,
   type RecordSource,
 } from '../../../src/domain';
+import { getMovedMoney } from '../../../src/domain/rejectedPayments';
 import type { Database, Transaction } from '../database/database';
 import { stampChanges, writeChanges } from './libraryChanges';
 import { listLoggedChanges } from './loggedChanges';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakeServer } from '../../../dev/fakes/fakeServer';
 import { fetchLibraryView } from '../../../dev/libraryView';
-import { getDrawer } from '../../../src/domain';
+import { getDrawer } from '../../../src/domain/closings';
 import { LibraryFixture } from '../../../test/support/libraryFixture';
 import { buildPayment, buildVoid } from '../../../test/support/mutationBuilders';
 import { prepareClosing } from '../../../test/support/mutations/cashMutations';

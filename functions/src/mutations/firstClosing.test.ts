@@ -1,6 +1,7 @@
 import { createFakeClock } from '../../../dev/fakes/fakeClock';
 import { createFakeServer } from '../../../dev/fakes/fakeServer';
-import { getDrawer, toDate } from '../../../src/domain';
+import { toDate } from '../../../src/domain';
+import { getDrawer } from '../../../src/domain/closings';
 import { buildPayment, TEST_DATE } from '../../../test/support/mutationBuilders';
 import { prepareClosing } from '../../../test/support/mutations/cashMutations';
 import { seedLibrary } from '../../../test/support/seedLibrary';

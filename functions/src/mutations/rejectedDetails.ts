@@ -1,6 +1,4 @@
 import {
-  findMutationStudentId,
-  getMovedMoney,
   getReceivedPayment,
   isMutationType,
   MUTATIONS,
@@ -9,6 +7,7 @@ import {
   type MutationEnvelope,
   type Rejection,
 } from '../../../src/domain';
+import { findMutationStudentId, getMovedMoney } from '../../../src/domain/rejectedPayments';
 
 export function parseMutation({ type, input }: MutationEnvelope): Mutation | null {
   if (!isMutationType(type)) return null;

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakeClock } from '../../../dev/fakes/fakeClock';
 import { createFakeServer } from '../../../dev/fakes/fakeServer';
-import { buildPaymentRecording, getHeldBalances } from '../../../src/domain';
+import { getHeldBalances } from '../../../src/domain/heldMoney';
+import { buildPaymentRecording } from '../../../src/domain/rejectedPayments';
 import { sendMutation } from '../../../test/support/functionCalls';
 import { withPayment } from '../../../test/support/mutations/heldMoneyMutations';
 import { seedLibrary } from '../../../test/support/seedLibrary';

@@ -1,13 +1,8 @@
 import {
-  addRecordedAmount,
   createRecord,
   createRecordReader,
-  findMutationStudentId,
-  getMoneyCollectionName,
-  getMovedMoney,
   rejectWith,
   updateRecord,
-  type MovedMoney,
   type Mutation,
   type MutationContext,
   type MutationOutcome,
@@ -17,6 +12,13 @@ import {
   type Rejected,
   type Rejection,
 } from '../../../src/domain';
+import {
+  addRecordedAmount,
+  findMutationStudentId,
+  getMoneyCollectionName,
+  getMovedMoney,
+  type MovedMoney,
+} from '../../../src/domain/rejectedPayments';
 
 async function findPayerId(recordReader: RecordReader, mutation: Mutation, rejection: Rejection) {
   if (rejection.code === 'duplicateMobile') return rejection.studentId;

@@ -3,13 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { createFakeClock } from '../../../dev/fakes/fakeClock';
 import { createFakeServer } from '../../../dev/fakes/fakeServer';
 import { fetchLibraryView } from '../../../dev/libraryView';
-import {
-  buildPayoutRecording,
-  getDrawer,
-  getMembershipFields,
-  listMovedMoney,
-  proposeHeldSettlement,
-} from '../../../src/domain';
+import { getMembershipFields } from '../../../src/domain';
+import { getDrawer } from '../../../src/domain/closings';
+import { proposeHeldSettlement } from '../../../src/domain/heldMoney';
+import { buildPayoutRecording, listMovedMoney } from '../../../src/domain/rejectedPayments';
 import { sendMutation } from '../../../test/support/functionCalls';
 import { buildDeparture, buildExpense, buildRefund } from '../../../test/support/mutationBuilders';
 import { buildMonthlyBill, prepareClosing } from '../../../test/support/mutations/cashMutations';

@@ -1,12 +1,12 @@
 import {
   createRecord,
-  listFindings,
   type Accepted,
   type ActivityEntry,
   type MutationContext,
   type RecordChange,
   type RecordSource,
 } from '../../../src/domain';
+import { listFindings } from '../../../src/domain/review';
 
 /** The item that shows `outcome` to the owner, if any. It must not be applied to `source` yet. */
 export async function listReviewChanges(

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { buildDeparture, createLibraryFixture } from '../../../test/support/libraryFixture';
 import { buildRound } from '../../../test/support/mutations/hallMutations';
-import { ALL_DATES, getRecentAttendance, listStudentAttendance } from '../index';
+import { ALL_DATES } from '../index';
+import { getRecentAttendance, listStudentAttendance } from '.';
 
 /** Asha has S1 for the full day from 10 Jan. Today is 20 Jan. */
 async function createAttendanceLibrary() {

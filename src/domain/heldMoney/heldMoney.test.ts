@@ -16,18 +16,15 @@ import {
 import { listDrawerMovements } from '../../../test/support/listDrawerMovements';
 import { buildAdvance, buildDeposit } from '../../../test/support/mutations/heldMoneyMutations';
 import {
-  buildHeldAction,
   calculateCollections,
   getCollectionReport,
   getCollectTarget,
   getFeeHistory,
   EMPTY_FEE_FILTER,
-  getHeldOverview,
   getLastOpenDate,
-  proposeHeldSettlement,
   sumMovements,
-  type HeldAction,
 } from '../index';
+import { buildHeldAction, getHeldOverview, proposeHeldSettlement, type HeldAction } from '.';
 
 let library: LibraryFixture;
 let studentId: string;

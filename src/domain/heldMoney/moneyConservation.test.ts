@@ -10,14 +10,12 @@ import {
   ALL_DATES,
   calculateCollections,
   getCollectionAct,
-  getHeldBalances,
-  getHeldOverview,
-  getMovedMoney,
-  sumHeldBalances,
   sumMovements,
   type LibraryView,
   type Mutation,
 } from '../index';
+import { getHeldBalances, getHeldOverview, sumHeldBalances } from '.';
+import { getMovedMoney } from '../rejectedPayments';
 
 const SEED_COUNT = 40;
 const STEP_COUNT = 120;

@@ -17,7 +17,8 @@ import {
 } from '../../../test/support/libraryFixture';
 import { listHeldMoneyMutations } from '../../../test/support/mutations/heldMoneyMutations';
 import { applyAndReview } from '../../../test/support/reviewActions';
-import { createClosing, getDrawer, getMembershipFields } from '../index';
+import { getMembershipFields } from '../index';
+import { createClosing, getDrawer } from '../closings';
 
 let library;
 let ids;

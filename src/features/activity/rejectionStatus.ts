@@ -1,9 +1,5 @@
-import {
-  findActivityRecords,
-  type ActivityEntry,
-  type LibraryView,
-  type Resolution,
-} from '../../domain';
+import { findActivityRecords, type ActivityEntry, type LibraryView } from '../../domain';
+import type { Resolution } from '../../domain/rejectedPayments';
 
 export type RejectionStatus = 'notSaved' | 'sentAgain' | 'savedLater' | Resolution['outcome'];
 

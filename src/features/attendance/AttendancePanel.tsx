@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
 import { Panel, Text } from '../../components';
-import { getDayOfMonth, getRecentAttendance, type RecentAttendance } from '../../domain';
+import { getDayOfMonth } from '../../domain';
+import { getRecentAttendance, type RecentAttendance } from '../../domain/attendance';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
 import { formatPeriod, formatRelativeDate, t } from '../../i18n';

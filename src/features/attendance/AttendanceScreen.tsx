@@ -10,17 +10,17 @@ import {
   useConfirm,
   useSnackbar,
 } from '../../components';
+import { listActiveShifts } from '../../domain';
 import {
   buildRoundInput,
   countAttendees,
   getRound,
   isMarkedPresent,
-  listActiveShifts,
-  listFloors,
   listRoundActions,
   markAttendees,
   type Attendee,
-} from '../../domain';
+} from '../../domain/attendance';
+import { listFloors } from '../../domain/rooms';
 import { navigateBack } from '../../hooks/navigateBack';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';

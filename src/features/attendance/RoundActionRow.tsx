@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 
 import { Button, IconButton, StudentListRow, Text } from '../../components';
-import { formatRupees, type RoundAction } from '../../domain';
+import { formatRupees } from '../../domain';
+import type { RoundAction } from '../../domain/attendance';
 import { openCollectSheet, openContactSheet, openRenewSheet } from '../../hooks/studentSheets';
 import { useAccess } from '../../hooks/useLibrary';
 import { t } from '../../i18n';

@@ -10,7 +10,7 @@ import {
   screenListProps,
   SectionLabel,
 } from '../../components';
-import type { RoundAction } from '../../domain';
+import type { RoundAction } from '../../domain/attendance';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { RoundActionRow } from './RoundActionRow';

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Header, IconButton, Text } from '../../components';
-import { joinDetails, listFloors, type Round } from '../../domain';
+import { joinDetails } from '../../domain';
+import type { Round } from '../../domain/attendance';
+import { listFloors } from '../../domain/rooms';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { formatRelativeDate, getShiftName, t } from '../../i18n';
 import { getFloorName } from '../../shared/floorPlan/floorNames';

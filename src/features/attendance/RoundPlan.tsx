@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '../../components';
+import { getFirstName, type LocalDate } from '../../domain';
 import {
-  getFirstName,
   isMarkedPresent,
   type Attendee,
-  type LocalDate,
   type Round,
   type RoundDraft,
-} from '../../domain';
+} from '../../domain/attendance';
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
 import { FloorPlan } from '../../shared/floorPlan/FloorPlan';

@@ -6,7 +6,9 @@ import {
   SectionLabel,
   SheetContent,
 } from '../../components';
-import { listActiveShifts, listFloors, type Round } from '../../domain';
+import { listActiveShifts } from '../../domain';
+import type { Round } from '../../domain/attendance';
+import { listFloors } from '../../domain/rooms';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';

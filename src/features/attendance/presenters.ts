@@ -1,4 +1,4 @@
-import type { ATTENDANCE_MUTATIONS } from '../../domain';
+import type { ATTENDANCE_MUTATIONS } from '../../domain/attendance';
 import { formatDate, getShiftName, t } from '../../i18n';
 import type { Presenters } from '../syncStatus/presenterTypes';
 import { buildAttendanceHref } from './attendanceLink';

@@ -1,4 +1,4 @@
-import type { Round, RoundDraft } from '../../domain';
+import type { Round, RoundDraft } from '../../domain/attendance';
 import { useMember } from '../../hooks/useLibrary';
 import { useAccount, usePreferences } from '../../hooks/useSession';
 

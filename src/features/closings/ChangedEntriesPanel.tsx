@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { Badge, ListRow, Panel, RowGroup, Text } from '../../components';
-import { formatRupees, type ChangedEntry } from '../../domain';
+import { formatRupees } from '../../domain';
+import type { ChangedEntry } from '../../domain/closings';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { EntryRow } from './EntryRow';

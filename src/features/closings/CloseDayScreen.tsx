@@ -18,15 +18,13 @@ import {
   useConfirm,
   useSnackbar,
 } from '../../components';
+import { formatRupees, joinDetails, parseAmountPaise } from '../../domain';
 import {
   calculateExpectedCash,
   createClosing,
-  formatRupees,
   getDrawer,
-  joinDetails,
-  parseAmountPaise,
   type CashCount,
-} from '../../domain';
+} from '../../domain/closings';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';

@@ -3,7 +3,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
 
 import { AlertLink } from '../../components';
-import { getClosingAlerts } from '../../domain';
+import { getClosingAlerts } from '../../domain/closings';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { formatDate, getStaffName, t } from '../../i18n';
 

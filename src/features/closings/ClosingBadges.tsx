@@ -1,10 +1,6 @@
 import { Badge, PendingSyncBadge } from '../../components';
-import {
-  calculateCashDifference,
-  formatRupees,
-  isPendingSync,
-  type ClosingDetail,
-} from '../../domain';
+import { formatRupees, isPendingSync } from '../../domain';
+import { calculateCashDifference, type ClosingDetail } from '../../domain/closings';
 import { t } from '../../i18n';
 import { describeDifference } from './closingText';
 

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
 import { Avatar, ListRow } from '../../components';
-import { formatRupees, joinDetails, type ClosingDetail } from '../../domain';
+import { formatRupees, joinDetails } from '../../domain';
+import type { ClosingDetail } from '../../domain/closings';
 import { useLibrary } from '../../hooks/useLibrary';
 import { formatInstant, getStaffName, t } from '../../i18n';
 import { ClosingBadges } from './ClosingBadges';

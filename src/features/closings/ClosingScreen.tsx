@@ -15,7 +15,8 @@ import {
   Text,
   useSnackbar,
 } from '../../components';
-import { formatRupees, getClosingDetail, joinDetails, type ClosingDetail } from '../../domain';
+import { formatRupees, joinDetails } from '../../domain';
+import { getClosingDetail, type ClosingDetail } from '../../domain/closings';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useAccess, useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { formatInstant, getStaffName, t } from '../../i18n';

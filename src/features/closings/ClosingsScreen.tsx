@@ -14,14 +14,13 @@ import {
   screenListProps,
   SyncBanner,
 } from '../../components';
+import { formatRupees, joinDetails } from '../../domain';
 import {
   CASH_PERMISSIONS,
-  formatRupees,
-  joinDetails,
   listClosings,
   listOpenDrawers,
   type ClosingDetail,
-} from '../../domain';
+} from '../../domain/closings';
 import { useAccess, useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { formatDate, getStaffName, t } from '../../i18n';
 import { spacing } from '../../theme';

@@ -3,13 +3,8 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Columns, FormAmountField, Text, useIsNarrowWindow } from '../../components';
-import {
-  formatAmountText,
-  formatRupees,
-  parseAmountPaise,
-  proposeHandover,
-  type CashCount,
-} from '../../domain';
+import { formatAmountText, formatRupees, parseAmountPaise } from '../../domain';
+import { proposeHandover, type CashCount } from '../../domain/closings';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import type { ClosingFormValues } from './closingForm';

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { Panel, RowGroup } from '../../components';
-import { listDayClosings, type LocalDate } from '../../domain';
+import type { LocalDate } from '../../domain';
+import { listDayClosings } from '../../domain/closings';
 import { useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';

@@ -1,13 +1,8 @@
 import { router } from 'expo-router';
 
 import { Badge, ListRow } from '../../components';
-import {
-  formatRupees,
-  getStudentSummary,
-  joinDetails,
-  sumMovements,
-  type DrawerEntry,
-} from '../../domain';
+import { formatRupees, getStudentSummary, joinDetails, sumMovements } from '../../domain';
+import type { DrawerEntry } from '../../domain/closings';
 import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
 import { formatInstant, getPaymentModeLabel, getStudentName, t } from '../../i18n';

@@ -3,7 +3,8 @@ import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, FormAmountField, SheetContent } from '../../components';
-import { amountTextSchema, formatAmountText, formatRupees, type Closing } from '../../domain';
+import { amountTextSchema, formatAmountText, formatRupees } from '../../domain';
+import type { Closing } from '../../domain/closings';
 import { t } from '../../i18n';
 
 const handoverFormSchema = z.object({ receivedPaise: amountTextSchema });

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Divider, Figure, Panel, RowGroup, Text } from '../../components';
+import { formatRupees } from '../../domain';
 import {
   calculateExpectedCash,
-  formatRupees,
   type DrawerContents,
   type DrawerEntry,
-} from '../../domain';
+} from '../../domain/closings';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { listCashlessLines, listCashLines, type AmountLine, type CashFigures } from './closingText';

@@ -1,14 +1,8 @@
 import { z } from 'zod';
 
-import {
-  amountTextSchema,
-  calculateKeptCash,
-  encodeIssue,
-  isDuplicateBill,
-  listMovedMoney,
-  noteSchema,
-  type UnsavedCash,
-} from '../../domain';
+import { amountTextSchema, encodeIssue, noteSchema } from '../../domain';
+import { calculateKeptCash, type UnsavedCash } from '../../domain/closings';
+import { isDuplicateBill, listMovedMoney } from '../../domain/rejectedPayments';
 import { t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 

@@ -1,14 +1,13 @@
 import type { StatusTone } from '../../components';
+import { formatRupees, type Library } from '../../domain';
 import {
   calculateCashDifference,
   calculateExpectedCash,
   calculateKeptCash,
   CASH_KINDS,
-  formatRupees,
   type Closing,
   type DrawerContents,
-  type Library,
-} from '../../domain';
+} from '../../domain/closings';
 import { formatFullDate, getPaymentModeLabel, getStaffName, t } from '../../i18n';
 
 export interface AmountLine {

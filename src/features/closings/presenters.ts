@@ -1,4 +1,5 @@
-import { calculateCashDifference, formatRupees, type CLOSING_MUTATIONS } from '../../domain';
+import { formatRupees } from '../../domain';
+import { calculateCashDifference, type CLOSING_MUTATIONS } from '../../domain/closings';
 import { t } from '../../i18n';
 import { createFormCorrection, describeAmount } from '../syncStatus/presenterParts';
 import type { Presenters } from '../syncStatus/presenterTypes';

@@ -18,13 +18,13 @@ import {
   SyncBanner,
   TabStrip,
 } from '../../components';
+import type { LibraryView } from '../../domain';
 import {
   ENQUIRY_STATUSES,
   searchEnquiries,
   type EnquiryStatus,
   type EnquirySummary,
-  type LibraryView,
-} from '../../domain';
+} from '../../domain/enquiries';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';

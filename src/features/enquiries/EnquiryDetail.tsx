@@ -8,7 +8,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Button, MenuRow, Panel, RowGroup, SheetContent, Text } from '../../components';
-import { formatMobile, isCallBackDue, isEnquiryOpen, type EnquirySummary } from '../../domain';
+import { formatMobile } from '../../domain';
+import { isCallBackDue, isEnquiryOpen, type EnquirySummary } from '../../domain/enquiries';
 import { useLibrary } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';

@@ -1,4 +1,4 @@
-import type { EnquirySummary } from '../../domain';
+import type { EnquirySummary } from '../../domain/enquiries';
 import { FollowUpPanel } from '../followUp/FollowUpPanel';
 import { AdmitButton, EnquiryContactButtons } from './enquiryButtons';
 import { EnquiryRow } from './EnquiryRow';

@@ -12,15 +12,13 @@ import {
   SheetContent,
   useSnackbar,
 } from '../../components';
+import { parseMobile, pickChangedFields, type Mutation } from '../../domain';
 import {
   enquiryFieldsSchema,
   getEnquiryFields,
-  parseMobile,
-  pickChangedFields,
   type Enquiry,
   type EnquiryFields,
-  type Mutation,
-} from '../../domain';
+} from '../../domain/enquiries';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';

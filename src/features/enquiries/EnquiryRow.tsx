@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Avatar, ListRow, PendingSyncBadge, Text, useIsNarrowWindow } from '../../components';
-import { isPendingSync, type EnquirySummary } from '../../domain';
+import { isPendingSync } from '../../domain';
+import type { EnquirySummary } from '../../domain/enquiries';
 import { useLibrary } from '../../hooks/useLibrary';
 import { describeEnquiry, getEnquiryName, listEnquiryAlerts } from './enquiryText';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { BottomSheet, SheetContent, Text } from '../../components';
-import { getEnquirySummary, type EnquiryFields } from '../../domain';
+import { getEnquirySummary, type EnquiryFields } from '../../domain/enquiries';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';

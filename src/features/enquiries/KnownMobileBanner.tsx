@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
 import { Banner } from '../../components';
-import { findEnquiryByMobile, findMobileHolder, isEnquiryOpen } from '../../domain';
+import { findMobileHolder } from '../../domain';
+import { findEnquiryByMobile, isEnquiryOpen } from '../../domain/enquiries';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { formatDate, t } from '../../i18n';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Panel, Text } from '../../components';
-import { listSeatOffers, type EnquirySummary } from '../../domain';
+import { listSeatOffers, type EnquirySummary } from '../../domain/enquiries';
 import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
 import { formatDate, t } from '../../i18n';

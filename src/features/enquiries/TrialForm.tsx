@@ -10,7 +10,8 @@ import {
   SheetContent,
   useSnackbar,
 } from '../../components';
-import { addDaysToDate, LIMITS, listTrialSeats, type Enquiry } from '../../domain';
+import { addDaysToDate, LIMITS } from '../../domain';
+import { listTrialSeats, type Enquiry } from '../../domain/enquiries';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { formatDate, formatDuration, getShiftNames, t } from '../../i18n';

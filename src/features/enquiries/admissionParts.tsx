@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { Banner, Button } from '../../components';
-import { findEnquiryByMobile, parseMobile, type MembershipDraft } from '../../domain';
+import { parseMobile, type MembershipDraft } from '../../domain';
+import { findEnquiryByMobile } from '../../domain/enquiries';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { formatDate, t } from '../../i18n';
 import type { StudentValues } from '../enrolment/formSchemas';

@@ -5,7 +5,7 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '../../components';
-import type { EnquirySummary } from '../../domain';
+import type { EnquirySummary } from '../../domain/enquiries';
 import { useLibrary } from '../../hooks/useLibrary';
 import { getSeatLabel, t } from '../../i18n';
 import { useOpenDialer, useOpenWhatsApp } from '../messages/useContactActions';

@@ -1,10 +1,5 @@
-import {
-  joinDetails,
-  type Enquiry,
-  type EnquirySummary,
-  type LibraryView,
-  type LocalDate,
-} from '../../domain';
+import { joinDetails, type LibraryView, type LocalDate } from '../../domain';
+import type { Enquiry, EnquirySummary } from '../../domain/enquiries';
 import {
   formatDate,
   getSeatLabel,

@@ -1,4 +1,5 @@
-import type { ENQUIRY_MUTATIONS, LibraryView } from '../../domain';
+import type { LibraryView } from '../../domain';
+import type { ENQUIRY_MUTATIONS } from '../../domain/enquiries';
 import { formatDate, formatPeriod, getSeatLabel, t } from '../../i18n';
 import { createFormCorrection } from '../syncStatus/presenterParts';
 import type {

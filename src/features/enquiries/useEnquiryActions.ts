@@ -1,5 +1,6 @@
 import { useConfirm, useSnackbar } from '../../components';
-import { getEnquiryStatus, type Enquiry, type Mutation } from '../../domain';
+import type { Mutation } from '../../domain';
+import { getEnquiryStatus, type Enquiry } from '../../domain/enquiries';
 import type { SnackbarOptions } from '../../hooks/useFeedback';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useSaveMutation } from '../../hooks/useSave';

@@ -6,12 +6,11 @@ import { Banner } from '../../components';
 import {
   findMobileHolder,
   getAdmissionChoices,
-  getEnquiry,
-  getEnquiryChoices,
   omitEmptyDetails,
   parseMobile,
   type Mutation,
 } from '../../domain';
+import { getEnquiry, getEnquiryChoices } from '../../domain/enquiries';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';

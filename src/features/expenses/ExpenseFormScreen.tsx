@@ -24,15 +24,13 @@ import {
 import {
   getExpectedExpense,
   getExpense,
-  getMonthlyBill,
   pickChangedFields,
-  proposeBillExpense,
   type Expense,
   type ExpenseFields,
   type LocalDate,
   type Mutation,
-  type OpenBill,
 } from '../../domain';
+import { getMonthlyBill, proposeBillExpense, type OpenBill } from '../../domain/monthlyBills';
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';

@@ -11,7 +11,8 @@ import {
   Text,
   useIsNarrowWindow,
 } from '../../components';
-import { joinDetails, listEnquiryFollowUps, listFollowUps, type FollowUp } from '../../domain';
+import { joinDetails, listFollowUps, type FollowUp } from '../../domain';
+import { listEnquiryFollowUps } from '../../domain/enquiries';
 import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
 import { getStudentName, t } from '../../i18n';

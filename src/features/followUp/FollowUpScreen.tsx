@@ -21,12 +21,11 @@ import {
   isRemindedOn,
   isReminderPending,
   joinDetails,
-  listEnquiryFollowUps,
   listFollowUps,
   searchFollowUps,
-  type EnquirySummary,
   type FollowUp,
 } from '../../domain';
+import { listEnquiryFollowUps, type EnquirySummary } from '../../domain/enquiries';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { t } from '../../i18n';

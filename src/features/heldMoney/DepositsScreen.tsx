@@ -15,15 +15,13 @@ import {
   StudentListRow,
   SyncBanner,
 } from '../../components';
+import { formatRupees, HELD_KINDS, joinDetails } from '../../domain';
 import {
-  formatRupees,
   getHeldOverview,
-  HELD_KINDS,
-  joinDetails,
   searchHolders,
   sumHeldBalances,
   type Holder,
-} from '../../domain';
+} from '../../domain/heldMoney';
 import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';

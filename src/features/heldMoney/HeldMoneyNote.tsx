@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
 import { Banner } from '../../components';
-import { formatRupees, getHeldOverview, sumHeldBalances } from '../../domain';
+import { formatRupees } from '../../domain';
+import { getHeldOverview, sumHeldBalances } from '../../domain/heldMoney';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 

@@ -12,7 +12,7 @@ import {
   Screen,
   SyncBanner,
 } from '../../components';
-import { getHeldAccount, sumHeldBalances } from '../../domain';
+import { getHeldAccount, sumHeldBalances } from '../../domain/heldMoney';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { getStudentName, t } from '../../i18n';
 import { CorrectPaymentSheet } from '../fees/corrections/CorrectPaymentSheet';

@@ -1,5 +1,6 @@
 import { Columns, Figure } from '../../components';
-import { formatRupees, HELD_KINDS, type HeldBalances } from '../../domain';
+import { formatRupees, HELD_KINDS } from '../../domain';
+import type { HeldBalances } from '../../domain/heldMoney';
 import { t } from '../../i18n';
 
 /** Both balances, for a header. */

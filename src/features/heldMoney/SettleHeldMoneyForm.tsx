@@ -4,20 +4,22 @@ import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { Button, ChipGroup, SheetContent, StudentAvatar, useSnackbar } from '../../components';
 import {
-  buildHeldAction,
-  findLastTakenDate,
   formatAmountText,
   formatRupees,
-  getHeldAccount,
-  getHeldActionLimit,
   HELD_KINDS,
   joinDetails,
-  listHeldActions,
   parseAmountPaise,
-  type HeldAccount,
-  type HeldChoice,
   type PaymentMode,
 } from '../../domain';
+import {
+  buildHeldAction,
+  findLastTakenDate,
+  getHeldAccount,
+  getHeldActionLimit,
+  listHeldActions,
+  type HeldAccount,
+  type HeldChoice,
+} from '../../domain/heldMoney';
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';

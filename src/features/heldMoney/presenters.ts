@@ -1,10 +1,5 @@
-import {
-  formatRupees,
-  sumAmounts,
-  type ActivityDetails,
-  type HELD_MONEY_MUTATIONS,
-  type HeldSettlement,
-} from '../../domain';
+import { formatRupees, sumAmounts, type ActivityDetails } from '../../domain';
+import type { HELD_MONEY_MUTATIONS, HeldSettlement } from '../../domain/heldMoney';
 import { formatPaymentPhrase, t } from '../../i18n';
 import type { Detail, Presenters } from '../syncStatus/presenterTypes';
 

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Figure, Panel, PanelLink, Text } from '../../components';
-import { CASH_PERMISSIONS, formatRupees, getTodayCollections } from '../../domain';
+import { formatRupees, getTodayCollections } from '../../domain';
+import { CASH_PERMISSIONS } from '../../domain/closings';
 import { useAccess, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';

@@ -1,12 +1,12 @@
 import {
   canReadCollection,
-  CASH_PERMISSIONS,
   DASHBOARD_CARD_KEYS,
   hasAccess,
   type DashboardCardKey,
   type DashboardPrefs,
   type Member,
 } from '../../domain';
+import { CASH_PERMISSIONS } from '../../domain/closings';
 
 export type CardPreference = DashboardPrefs['cards'][number];
 

@@ -1,4 +1,4 @@
-import type { REGISTER_MUTATIONS } from '../../domain';
+import type { REGISTER_MUTATIONS } from '../../domain/registers';
 import { t } from '../../i18n';
 import { describeAdmission, describeEnrolment } from '../enrolment/presenters';
 import { createFormCorrection } from '../syncStatus/presenterParts';

@@ -11,12 +11,8 @@ import {
   Text,
   useSnackbar,
 } from '../../components';
-import {
-  amountTextSchema,
-  formatOptionalAmountText,
-  getLockerList,
-  suggestNextSeatLabel,
-} from '../../domain';
+import { amountTextSchema, formatOptionalAmountText, suggestNextSeatLabel } from '../../domain';
+import { getLockerList } from '../../domain/lockers';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';

@@ -8,13 +8,8 @@ import {
   SheetContent,
   useSnackbar,
 } from '../../components';
-import {
-  amountTextSchema,
-  formatAmountText,
-  lockerFieldsSchema,
-  pickChangedFields,
-  type Locker,
-} from '../../domain';
+import { amountTextSchema, formatAmountText, pickChangedFields } from '../../domain';
+import { lockerFieldsSchema, type Locker } from '../../domain/lockers';
 import { useFormSave } from '../../hooks/useFormSave';
 import { t } from '../../i18n';
 

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { Button, ChipGroup, EmptyState, SheetContent, Text } from '../../components';
-import { formatRupees, getLockerList, type Student } from '../../domain';
+import { formatRupees, type Student } from '../../domain';
+import { getLockerList } from '../../domain/lockers';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { useLockerActions } from './useLockerActions';

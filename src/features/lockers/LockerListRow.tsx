@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
 import { Badge, ListRow, PendingSyncBadge, Text } from '../../components';
-import { isPendingSync, joinDetails, type LockerRow } from '../../domain';
+import { isPendingSync, joinDetails } from '../../domain';
+import type { LockerRow } from '../../domain/lockers';
 import { useToday } from '../../hooks/useToday';
 import { formatDate, getStudentName, t } from '../../i18n';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';

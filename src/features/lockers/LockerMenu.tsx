@@ -7,7 +7,7 @@ import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 
 import { ActionSheet, BottomSheet, type SheetAction } from '../../components';
-import type { LockerRow } from '../../domain';
+import type { LockerRow } from '../../domain/lockers';
 import { useAccess } from '../../hooks/useLibrary';
 import { getStudentName, t } from '../../i18n';
 import { EditLockerForm } from './EditLockerForm';

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { StudentListRow } from '../../components';
-import { joinDetails, listLockerCandidates, type Locker, type Student } from '../../domain';
+import { joinDetails, type Student } from '../../domain';
+import { listLockerCandidates, type Locker } from '../../domain/lockers';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { StudentPickerContent } from '../../shared/students/StudentPickerContent';

@@ -16,7 +16,8 @@ import {
   SearchField,
   SyncBanner,
 } from '../../components';
-import { formatRupees, getLockerList, searchLockers, type LockerRow } from '../../domain';
+import { formatRupees } from '../../domain';
+import { getLockerList, searchLockers, type LockerRow } from '../../domain/lockers';
 import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';

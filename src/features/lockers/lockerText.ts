@@ -1,4 +1,5 @@
-import { formatRupees, type Locker } from '../../domain';
+import { formatRupees } from '../../domain';
+import type { Locker } from '../../domain/lockers';
 import { t } from '../../i18n';
 
 /** ₹100 a month */

@@ -1,12 +1,7 @@
 import { z } from 'zod';
 
-import {
-  getSeatLabelKey,
-  LIMITS,
-  parseSeatLabels,
-  type Locker,
-  type SeatLabelProblem,
-} from '../../domain';
+import { getSeatLabelKey, LIMITS, parseSeatLabels, type SeatLabelProblem } from '../../domain';
+import type { Locker } from '../../domain/lockers';
 import { describeLimit, t } from '../../i18n';
 
 function describeProblem(problem: SeatLabelProblem): string {

@@ -1,4 +1,5 @@
-import { formatRupees, type LibraryView, type LOCKER_MUTATIONS } from '../../domain';
+import { formatRupees, type LibraryView } from '../../domain';
+import type { LOCKER_MUTATIONS } from '../../domain/lockers';
 import { t } from '../../i18n';
 import type { Correction, Presenters } from '../syncStatus/presenterTypes';
 

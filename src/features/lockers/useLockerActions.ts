@@ -1,5 +1,6 @@
 import { useConfirm, useSnackbar } from '../../components';
-import { buildLockerReturn, type Locker, type Mutation, type Student } from '../../domain';
+import type { Mutation, Student } from '../../domain';
+import { buildLockerReturn, type Locker } from '../../domain/lockers';
 import { useSaveMutation } from '../../hooks/useSave';
 import { getStudentName, t } from '../../i18n';
 

@@ -18,7 +18,8 @@ import {
   useConfirm,
   useSnackbar,
 } from '../../components';
-import { getMonthlyBill, getMonthPeriod, type MonthlyBill, type Mutation } from '../../domain';
+import { getMonthPeriod, type Mutation } from '../../domain';
+import { getMonthlyBill, type MonthlyBill } from '../../domain/monthlyBills';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';

@@ -1,5 +1,6 @@
 import { Text } from '../../components';
-import { formatRupees, sumBillsToCome, type Period } from '../../domain';
+import { formatRupees, type Period } from '../../domain';
+import { sumBillsToCome } from '../../domain/monthlyBills';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import type { Tone } from '../../theme';

@@ -12,13 +12,8 @@ import {
   Screen,
   SyncBanner,
 } from '../../components';
-import {
-  formatRupees,
-  isPendingSync,
-  joinDetails,
-  listMonthlyBills,
-  sumAmounts,
-} from '../../domain';
+import { formatRupees, isPendingSync, joinDetails, sumAmounts } from '../../domain';
+import { listMonthlyBills } from '../../domain/monthlyBills';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { getPaymentModeLabel, t } from '../../i18n';
 import { CATEGORY_ICONS } from '../expenses/ExpenseRow';

@@ -14,13 +14,8 @@ import {
   Text,
   useIsNarrowWindow,
 } from '../../components';
-import {
-  formatRupees,
-  listOpenBills,
-  sumAmounts,
-  type LocalDate,
-  type OpenBill,
-} from '../../domain';
+import { formatRupees, sumAmounts, type LocalDate } from '../../domain';
+import { listOpenBills, type OpenBill } from '../../domain/monthlyBills';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
 import { formatDate, formatMonth, formatPaymentPhrase, getPaymentModeLabel, t } from '../../i18n';

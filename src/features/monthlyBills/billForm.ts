@@ -1,18 +1,20 @@
 import type { z } from 'zod';
 
 import {
-  billMonthSchema,
   createCountTextSchema,
   formatAmountText,
   getMonthPeriod,
-  monthlyBillFieldsSchema,
   pickChangedFields,
   positiveAmountTextSchema,
   type LocalDate,
-  type MonthlyBill,
-  type MonthlyBillFields,
   type Mutation,
 } from '../../domain';
+import {
+  billMonthSchema,
+  monthlyBillFieldsSchema,
+  type MonthlyBill,
+  type MonthlyBillFields,
+} from '../../domain/monthlyBills';
 
 export const billFormSchema = monthlyBillFieldsSchema.extend({
   amountPaise: positiveAmountTextSchema,

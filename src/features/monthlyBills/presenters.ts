@@ -1,4 +1,5 @@
-import type { LibraryView, MONTHLY_BILL_MUTATIONS } from '../../domain';
+import type { LibraryView } from '../../domain';
+import type { MONTHLY_BILL_MUTATIONS } from '../../domain/monthlyBills';
 import { formatMonth, t } from '../../i18n';
 import { FINANCE_PRESENTERS } from '../expenses/presenters';
 import { describeAmount, describeRenaming } from '../syncStatus/presenterParts';

@@ -1,5 +1,6 @@
 import { useSnackbar } from '../../components';
-import { getExpectedExpense, proposeBillExpense, type Mutation, type OpenBill } from '../../domain';
+import { getExpectedExpense, type Mutation } from '../../domain';
+import { proposeBillExpense, type OpenBill } from '../../domain/monthlyBills';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';

@@ -32,19 +32,18 @@ import {
 } from '../../components';
 import {
   calculateProfit,
-  CASH_PERMISSIONS,
   countCatalogueRecords,
-  countOpenReviews,
   formatRupees,
-  getHeldOverview,
   getMonthPeriod,
   hasAccess,
-  hasUsedEnquiries,
-  sumHeldBalances,
   type AccessRequirement,
   type LibraryView,
   type LocalDate,
 } from '../../domain';
+import { CASH_PERMISSIONS } from '../../domain/closings';
+import { hasUsedEnquiries } from '../../domain/enquiries';
+import { getHeldOverview, sumHeldBalances } from '../../domain/heldMoney';
+import { countOpenReviews } from '../../domain/review';
 import { useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';

@@ -2,7 +2,8 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
 
 import { SectionLabel, SelectField } from '../../components';
-import type { MembershipDraft, PlanChangeChoices } from '../../domain';
+import type { MembershipDraft } from '../../domain';
+import type { PlanChangeChoices } from '../../domain/pauses';
 import { t } from '../../i18n';
 import { useChoiceErrorText } from '../enrolment/draftErrors';
 import { PlanChoice } from '../enrolment/fields/PlanChoice';

@@ -12,17 +12,19 @@ import {
 } from '../../components';
 import {
   amountTextSchema,
-  buildPlanChange,
-  calculateCreditPaise,
-  draftPlanChange,
   formatAmountText,
   formatRupees,
   getLaterDate,
-  type PlanChangeChoices,
-  type PlanChangeDraft,
   type Refund,
   type StudentSummary,
 } from '../../domain';
+import {
+  buildPlanChange,
+  calculateCreditPaise,
+  draftPlanChange,
+  type PlanChangeChoices,
+  type PlanChangeDraft,
+} from '../../domain/pauses';
 import { openCollectSheet } from '../../hooks/studentSheets';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';

@@ -10,7 +10,7 @@ import {
   StudentListRow,
   Text,
 } from '../../components';
-import type { ClosurePreview } from '../../domain';
+import type { ClosurePreview } from '../../domain/pauses';
 import { useLibrary } from '../../hooks/useLibrary';
 import { describeRejection, t } from '../../i18n';
 

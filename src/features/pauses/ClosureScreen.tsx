@@ -19,17 +19,15 @@ import {
   useConfirm,
   useSnackbar,
 } from '../../components';
+import { dateSchema, joinDetails, type Period } from '../../domain';
 import {
   buildClosureRemoval,
-  dateSchema,
-  joinDetails,
   listClosures,
   pauseReasonSchema,
   previewClosure,
   type Closure,
-  type Period,
   type RecordedClosure,
-} from '../../domain';
+} from '../../domain/pauses';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';

@@ -1,14 +1,8 @@
 import { useState } from 'react';
 
 import { Button, DateField, SheetContent, Text, useSnackbar } from '../../components';
-import {
-  buildScheduleInput,
-  isDateInPeriod,
-  joinDetails,
-  previewReturn,
-  type Pause,
-  type Student,
-} from '../../domain';
+import { isDateInPeriod, joinDetails, type Student } from '../../domain';
+import { buildScheduleInput, previewReturn, type Pause } from '../../domain/pauses';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';

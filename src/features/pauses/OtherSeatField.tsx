@@ -2,7 +2,8 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
 
 import { Banner, Chip, ChipRow, SelectField, Text } from '../../components';
-import { getSeatAvailability, type SeatObstacle, type SeatRequest } from '../../domain';
+import { getSeatAvailability, type SeatRequest } from '../../domain';
+import type { SeatObstacle } from '../../domain/pauses';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { describeRejection, getSeatLabel, t } from '../../i18n';
 import { SeatPickerSheet } from '../enrolment/fields/SeatPicker';

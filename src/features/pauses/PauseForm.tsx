@@ -14,14 +14,12 @@ import {
 } from '../../components';
 import {
   addDaysToDate,
-  buildScheduleInput,
   countPeriodDays,
   getLaterDate,
-  pauseReasonSchema,
-  previewPause,
   type LocalDate,
   type StudentSummary,
 } from '../../domain';
+import { buildScheduleInput, pauseReasonSchema, previewPause } from '../../domain/pauses';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BottomSheet, Button, IconButton, ListRow, Panel, RowGroup } from '../../components';
-import { isDateInPeriod, joinDetails, type Pause, type StudentDetail } from '../../domain';
+import { isDateInPeriod, joinDetails, type StudentDetail } from '../../domain';
+import type { Pause } from '../../domain/pauses';
 import { useAccess } from '../../hooks/useLibrary';
 import { useToday } from '../../hooks/useToday';
 import { formatPeriod, t } from '../../i18n';

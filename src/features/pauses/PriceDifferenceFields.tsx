@@ -1,5 +1,6 @@
 import { ChipGroup, DetailRow, Panel, TextField } from '../../components';
-import { formatRupees, type PlanChangeDraft } from '../../domain';
+import { formatRupees } from '../../domain';
+import type { PlanChangeDraft } from '../../domain/pauses';
 import { t } from '../../i18n';
 
 export interface PriceDifference {

@@ -1,5 +1,6 @@
 import { Banner } from '../../components';
-import type { Rejected, SchedulePreview } from '../../domain';
+import type { Rejected } from '../../domain';
+import type { SchedulePreview } from '../../domain/pauses';
 import { useLibrary } from '../../hooks/useLibrary';
 import { describeRejection } from '../../i18n';
 import { OtherSeatField } from './OtherSeatField';

@@ -1,5 +1,5 @@
 import { DetailRow, Panel } from '../../components';
-import type { SchedulePreview } from '../../domain';
+import type { SchedulePreview } from '../../domain/pauses';
 import { useToday } from '../../hooks/useToday';
 import { formatDate, formatPeriod, t } from '../../i18n';
 import { describeDayChange } from './pauseText';

@@ -1,4 +1,5 @@
-import { formatRupees, type PAUSE_MUTATIONS } from '../../domain';
+import { formatRupees } from '../../domain';
+import type { PAUSE_MUTATIONS } from '../../domain/pauses';
 import { formatDate, formatPaymentPhrase, formatPeriod, t } from '../../i18n';
 import { findStudentLink } from '../students/presenters';
 import { describeSeat } from '../syncStatus/presenterParts';

@@ -8,7 +8,8 @@ import {
   StudentListRow,
   Text,
 } from '../../components';
-import { formatMobile, formatRupees, joinDetails, searchPayers } from '../../domain';
+import { formatMobile, formatRupees, joinDetails } from '../../domain';
+import { searchPayers } from '../../domain/rejectedPayments';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 

@@ -14,18 +14,16 @@ import {
   StudentAvatar,
   Text,
 } from '../../components';
+import { formatMobile, formatRupees, joinDetails } from '../../domain';
 import {
   buildPayoutRecording,
   calculateRecordablePaise,
   calculateUnrecordedPaise,
-  formatMobile,
-  formatRupees,
-  joinDetails,
   REJECTED_PAYMENT_OUTCOMES,
   type RejectedPayment,
   type RejectedPaymentRow,
   type Resolution,
-} from '../../domain';
+} from '../../domain/rejectedPayments';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import {
   formatDate,

@@ -1,4 +1,5 @@
-import { formatRupees, sumAmounts, type REJECTED_PAYMENT_MUTATIONS } from '../../domain';
+import { formatRupees, sumAmounts } from '../../domain';
+import type { REJECTED_PAYMENT_MUTATIONS } from '../../domain/rejectedPayments';
 import { t } from '../../i18n';
 import { createReviewLink } from '../review/presenters';
 import type { Presenters } from '../syncStatus/presenterTypes';

@@ -1,16 +1,13 @@
 import { useConfirm, useSnackbar } from '../../components';
+import { formatRupees, getCollectTarget, getEarlierDate, type Mutation } from '../../domain';
 import {
   buildPaymentRecording,
   calculateRecordablePaise,
   calculateUnrecordedPaise,
-  formatRupees,
-  getCollectTarget,
-  getEarlierDate,
-  type Mutation,
   type PayoutRecording,
   type RejectedPayment,
   type RejectedPaymentOutcome,
-} from '../../domain';
+} from '../../domain/rejectedPayments';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';

@@ -14,7 +14,8 @@ import {
   SyncBanner,
   TabStrip,
 } from '../../components';
-import { canReadCollection, formatInteger, hasAttendance } from '../../domain';
+import { canReadCollection, formatInteger } from '../../domain';
+import { hasAttendance } from '../../domain/attendance';
 import { useAccess, useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { PeriodFilterChip } from '../../shared/periods/PeriodFilterChip';

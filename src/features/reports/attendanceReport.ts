@@ -1,17 +1,19 @@
 import {
-  ABSENT,
   ALL_DATES,
   formatInteger,
   getDayOfMonth,
-  getMonthStart,
-  listStudentAttendance,
-  PRESENT,
   sumBy,
   type LibraryView,
   type LocalDate,
   type Period,
-  type StudentAttendance,
 } from '../../domain';
+import {
+  ABSENT,
+  getMonthStart,
+  listStudentAttendance,
+  PRESENT,
+  type StudentAttendance,
+} from '../../domain/attendance';
 import { t } from '../../i18n';
 import type { Report, ReportColumn, ReportRow } from './report';
 

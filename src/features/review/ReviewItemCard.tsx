@@ -12,7 +12,8 @@ import {
   StudentAvatar,
   Text,
 } from '../../components';
-import { isPendingSync, joinDetails, toLocalDate, type ReviewItemRow } from '../../domain';
+import { isPendingSync, joinDetails, toLocalDate } from '../../domain';
+import type { ReviewItemRow } from '../../domain/review';
 import { useLibrary } from '../../hooks/useLibrary';
 import {
   describeFinding,

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 
 import { AlertLink } from '../../components';
-import { countOpenReviews } from '../../domain';
+import { countOpenReviews } from '../../domain/review';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 

@@ -15,7 +15,7 @@ import {
   useConfirm,
   useSnackbar,
 } from '../../components';
-import { buildReviewMutations, getReviewList, type ReviewRow } from '../../domain';
+import { buildReviewMutations, getReviewList, type ReviewRow } from '../../domain/review';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useSyncState } from '../../hooks/useSession';

@@ -1,4 +1,4 @@
-import type { Finding, FindingKind, ReviewItemRow } from '../../domain';
+import type { Finding, FindingKind, ReviewItemRow } from '../../domain/review';
 
 /** The kinds whose record is not on a student's page. */
 const RECORD_LINKS: Partial<Record<FindingKind, (recordId: string) => string>> = {

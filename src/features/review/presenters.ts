@@ -1,4 +1,4 @@
-import type { REVIEW_MUTATIONS } from '../../domain';
+import type { REVIEW_MUTATIONS } from '../../domain/review';
 import { t } from '../../i18n';
 import type { Correction, Presenters } from '../syncStatus/presenterTypes';
 

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ChipGroup, Text } from '../../components';
+import { LIMITS } from '../../domain';
 import {
-  LIMITS,
   listDraftCells,
   swapCells,
   toggleAisle,
   toggleGap,
   type RoomDraft,
-} from '../../domain';
+} from '../../domain/rooms';
 import { t } from '../../i18n';
 import { FloorPlan } from '../../shared/floorPlan/FloorPlan';
 import type { TileContent } from '../../shared/floorPlan/PlanTile';

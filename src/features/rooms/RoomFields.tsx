@@ -1,7 +1,7 @@
 import type { Control } from 'react-hook-form';
 
 import { ChipGroup, Columns, FormTextField, Panel, SectionLabel, Text } from '../../components';
-import { listAisleColumns, NUMBERINGS, type RoomDraft } from '../../domain';
+import { listAisleColumns, NUMBERINGS, type RoomDraft } from '../../domain/rooms';
 import { t } from '../../i18n';
 import type { RoomFormInput, RoomFormValues } from './roomFormSchema';
 import { RoomPreview } from './RoomPreview';

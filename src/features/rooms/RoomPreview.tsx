@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { listDraftCells, listNumberedIndexes, type RoomDraft } from '../../domain';
+import { listDraftCells, listNumberedIndexes, type RoomDraft } from '../../domain/rooms';
 import { spacing, useColors } from '../../theme';
 
 const MAX_HEIGHT = 170;

@@ -14,7 +14,7 @@ import {
   useConfirm,
   useSnackbar,
 } from '../../components';
-import { buildRoomInput, getSeatsByLabelKey, listRooms, type Room } from '../../domain';
+import { buildRoomInput, getSeatsByLabelKey, listRooms, type Room } from '../../domain/rooms';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';

@@ -1,4 +1,4 @@
-import { listRoomSeatIds, type ROOM_MUTATIONS } from '../../domain';
+import { listRoomSeatIds, type ROOM_MUTATIONS } from '../../domain/rooms';
 import { t } from '../../i18n';
 import { createSeatsLink } from '../seats/presenters';
 import type { Presenters } from '../syncStatus/presenterTypes';

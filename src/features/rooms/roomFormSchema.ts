@@ -1,12 +1,7 @@
 import { z } from 'zod';
 
-import {
-  columnCountSchema,
-  createCountTextSchema,
-  nameSchema,
-  parseSeatLabels,
-  rowCountSchema,
-} from '../../domain';
+import { createCountTextSchema, nameSchema, parseSeatLabels } from '../../domain';
+import { columnCountSchema, rowCountSchema } from '../../domain/rooms';
 import { describeLabelProblem } from '../seats/newSeatsSchema';
 
 /** An empty field gives `null`: the room then takes the seats that have no room. */

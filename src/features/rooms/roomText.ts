@@ -1,10 +1,5 @@
-import {
-  getSeatLabelKey,
-  joinDetails,
-  listDraftCells,
-  type RoomDraft,
-  type Seat,
-} from '../../domain';
+import { getSeatLabelKey, joinDetails, type Seat } from '../../domain';
+import { listDraftCells, type RoomDraft } from '../../domain/rooms';
 import { t } from '../../i18n';
 
 export function listPlacedLabels(draft: RoomDraft): readonly string[] {

@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
+import type { LibraryView } from '../../domain';
 import {
   createRoomDraft,
   listRooms,
   resizeDraft,
-  type LibraryView,
   type Room,
   type RoomDraft,
-} from '../../domain';
+} from '../../domain/rooms';
 import { t } from '../../i18n';
 import { roomFormSchema } from './roomFormSchema';
 

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider, getListKey, screenListProps } from '../../components';
-import type { Room, SeatRow } from '../../domain';
+import type { SeatRow } from '../../domain';
+import type { Room } from '../../domain/rooms';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { useToday } from '../../hooks/useToday';
 import { FloorPlan } from '../../shared/floorPlan/FloorPlan';

@@ -1,6 +1,7 @@
 import type { Dispatch } from 'react';
 
-import { filterSeatRows, listSeatRows, type Floor, type Shift } from '../../domain';
+import { filterSeatRows, listSeatRows, type Shift } from '../../domain';
+import type { Floor } from '../../domain/rooms';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { usePreferences } from '../../hooks/useSession';
 import { SeatCollection } from './SeatCollection';

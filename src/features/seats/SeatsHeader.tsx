@@ -12,7 +12,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type Dispatch } from 'react';
 
 import { ActionSheet, Header, IconButton, OptionSheet, SearchField } from '../../components';
-import { LIMITS, listFloors, type Floor } from '../../domain';
+import { LIMITS } from '../../domain';
+import { listFloors, type Floor } from '../../domain/rooms';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useAccount, usePreferences } from '../../hooks/useSession';
 import { t } from '../../i18n';

@@ -4,7 +4,8 @@ import { useDeferredValue, useReducer, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Screen, useAndroidBack } from '../../components';
-import { getFloor, getSetupProgress, listActiveShifts, SEAT_STATUS_FILTERS } from '../../domain';
+import { getSetupProgress, listActiveShifts, SEAT_STATUS_FILTERS } from '../../domain';
+import { getFloor } from '../../domain/rooms';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { useRunningShiftId } from '../../shared/floorPlan/useRunningShiftId';

@@ -1,5 +1,6 @@
 import { Button, useConfirm, useSnackbar, type ConfirmOptions } from '../../components';
-import { formatRupees, type MovedMoney } from '../../domain';
+import { formatRupees } from '../../domain';
+import type { MovedMoney } from '../../domain/rejectedPayments';
 import { useSaveMutation } from '../../hooks/useSave';
 import { t } from '../../i18n';
 import type { DeskOutcome } from './corrections';

@@ -10,7 +10,7 @@ import {
   Text,
   useConfirm,
 } from '../../components';
-import { getMovedMoney } from '../../domain';
+import { getMovedMoney } from '../../domain/rejectedPayments';
 import { openCollectSheet } from '../../hooks/studentSheets';
 import { useToday } from '../../hooks/useToday';
 import { describeRejectedEntry, t } from '../../i18n';

@@ -3,7 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 
 import { Banner, Icon, ListRow } from '../../components';
-import { formatRupees, sumUnresolvedPayments, type LibraryView } from '../../domain';
+import { formatRupees, type LibraryView } from '../../domain';
+import { sumUnresolvedPayments } from '../../domain/rejectedPayments';
 import { useSyncState } from '../../hooks/useSession';
 import { findOtherFailedLibraryId } from '../../hooks/useSyncStatus';
 import { t } from '../../i18n';

@@ -1,22 +1,24 @@
 import {
-  findSavedStudentId,
   formatRupees,
   getCollectTarget,
+  hasAccess,
+  MUTATIONS,
+  sumAmounts,
+  type LibraryView,
+  type Member,
+} from '../../domain';
+import {
+  findSavedStudentId,
   getDependencyStatus,
   getMovedMoney,
-  hasAccess,
   isDuplicateBill,
   isDuplicateEnrolment,
   isMoneyRecorded,
   listCompetingPayments,
   listCompetingRefunds,
-  MUTATIONS,
-  sumAmounts,
   sumHandedOver,
-  type LibraryView,
-  type Member,
   type MovedMoney,
-} from '../../domain';
+} from '../../domain/rejectedPayments';
 import { t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import { getPresenter } from './presenters';

@@ -1,4 +1,4 @@
-import type { ClosingRejection } from '../../domain';
+import type { ClosingRejection } from '../../domain/closings';
 import { t } from '../translate';
 import { formatAttribution, type RejectionDescribers } from './describers';
 

@@ -1,4 +1,4 @@
-import type { EnquiryRejection } from '../../domain';
+import type { EnquiryRejection } from '../../domain/enquiries';
 import { t } from '../translate';
 import { formatAttribution, type RejectionDescribers } from './describers';
 

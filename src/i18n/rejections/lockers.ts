@@ -1,4 +1,5 @@
-import type { Attribution, LockerRejection } from '../../domain';
+import type { Attribution } from '../../domain';
+import type { LockerRejection } from '../../domain/lockers';
 import { getOtherStudentName } from '../names';
 import { t } from '../translate';
 import { formatAttribution, type RejectionContext, type RejectionDescribers } from './describers';

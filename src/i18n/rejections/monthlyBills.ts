@@ -1,4 +1,4 @@
-import type { MonthlyBillRejection } from '../../domain';
+import type { MonthlyBillRejection } from '../../domain/monthlyBills';
 import { formatMonthName } from '../dateFormat';
 import { t } from '../translate';
 import { formatAttribution, type RejectionDescribers } from './describers';

@@ -1,4 +1,5 @@
-import { LIMITS, type PauseRejection } from '../../domain';
+import { LIMITS } from '../../domain';
+import type { PauseRejection } from '../../domain/pauses';
 import { formatPeriod } from '../dateFormat';
 import { t } from '../translate';
 import type { RejectionDescribers } from './describers';

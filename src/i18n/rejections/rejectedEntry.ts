@@ -1,11 +1,10 @@
+import type { LibraryView, LocalDate } from '../../domain';
 import {
   findSavedStudentId,
   getDependencyStatus,
   listCompetingPayments,
-  type LibraryView,
-  type LocalDate,
   type RejectedMutation,
-} from '../../domain';
+} from '../../domain/rejectedPayments';
 import { formatDate } from '../dateFormat';
 import { formatPaymentPhrase } from '../feeText';
 import { getStaffName } from '../names';

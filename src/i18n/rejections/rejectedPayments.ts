@@ -1,4 +1,4 @@
-import type { RejectedPaymentRejection } from '../../domain';
+import type { RejectedPaymentRejection } from '../../domain/rejectedPayments';
 import { getStaffName } from '../names';
 import { t } from '../translate';
 import type { RejectionDescribers } from './describers';

@@ -1,4 +1,5 @@
-import type { LibraryView, RoomRejection } from '../../domain';
+import type { LibraryView } from '../../domain';
+import type { RoomRejection } from '../../domain/rooms';
 import { getSeatLabel } from '../names';
 import { t } from '../translate';
 import { formatAttribution, type RejectionDescribers } from './describers';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import type { RoomLayout } from '../../domain';
+import type { RoomLayout } from '../../domain/rooms';
 import { MAX_FONT_SCALE } from '../../theme';
 import {
   buildAutomaticLayout,

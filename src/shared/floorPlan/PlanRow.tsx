@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SectionLabel } from '../../components';
-import type { RoomLayout } from '../../domain';
+import type { RoomLayout } from '../../domain/rooms';
 import { spacing } from '../../theme';
 import type { PlanGeometry } from './planGeometry';
 import { PlanTile, type TileContent, type TileRole } from './PlanTile';

@@ -1,4 +1,4 @@
-import type { Floor } from '../../domain';
+import type { Floor } from '../../domain/rooms';
 import { t } from '../../i18n';
 
 export function getFloorName({ room }: Floor): string {

@@ -1,4 +1,4 @@
-import type { RoomLayout } from '../../domain';
+import type { RoomLayout } from '../../domain/rooms';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/spacing';
 
 export const TILE_GAP = spacing.xs;

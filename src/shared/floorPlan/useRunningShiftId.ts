@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { findRunningShift, type Shift } from '../../domain';
+import type { Shift } from '../../domain';
+import { findRunningShift } from '../../domain/rooms';
 import { useServices } from '../../hooks/useServices';
 
 /**

@@ -1,4 +1,4 @@
-import { getClosingIndex } from '../../../src/domain';
+import { getClosingIndex } from '../../../src/domain/closings';
 import { prepareClosing } from '../../support/mutations/cashMutations';
 import type { UserContext, WeightedGenerator } from './userContext';
 

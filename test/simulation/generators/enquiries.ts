@@ -1,4 +1,5 @@
-import { addDaysToDate, getEnquiryStatus, type Mutation } from '../../../src/domain';
+import { addDaysToDate, type Mutation } from '../../../src/domain';
+import { getEnquiryStatus } from '../../../src/domain/enquiries';
 import { buildEnquiry } from '../../support/mutations/enquiryMutations';
 import type { UserContext, WeightedGenerator } from './userContext';
 

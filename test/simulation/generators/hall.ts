@@ -1,4 +1,5 @@
-import { buildRoundInput, getRound, listRooms, markAttendees } from '../../../src/domain';
+import { buildRoundInput, getRound, markAttendees } from '../../../src/domain/attendance';
+import { listRooms } from '../../../src/domain/rooms';
 import { buildRoom } from '../../support/mutations/hallMutations';
 import type { UserContext, WeightedGenerator } from './userContext';
 

@@ -2,21 +2,23 @@ import { randomUUID } from 'node:crypto';
 
 import {
   buildCollection,
-  buildHeldAction,
   buildPaymentAct,
   calculateBill,
   createRefund,
   getCollectTarget,
   getExpectedInvoice,
-  getHeldActionLimit,
-  getHeldOverview,
   HELD_KINDS,
-  listHeldActions,
   listInvoiceCharges,
   listRefundablePayments,
   type Bill,
   type Mutation,
 } from '../../../src/domain';
+import {
+  buildHeldAction,
+  getHeldActionLimit,
+  getHeldOverview,
+  listHeldActions,
+} from '../../../src/domain/heldMoney';
 import { generateAdmission } from './students';
 import type { UserContext, WeightedGenerator } from './userContext';
 

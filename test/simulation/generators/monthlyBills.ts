@@ -1,4 +1,5 @@
-import { getMonthPeriod, listOpenBills } from '../../../src/domain';
+import { getMonthPeriod } from '../../../src/domain';
+import { listOpenBills } from '../../../src/domain/monthlyBills';
 import { buildBillRecord, buildMonthlyBill } from '../../support/mutations/cashMutations';
 import type { UserContext, WeightedGenerator } from './userContext';
 

@@ -1,4 +1,5 @@
-import { addDaysToDate, previewClosure } from '../../../src/domain';
+import { addDaysToDate } from '../../../src/domain';
+import { previewClosure } from '../../../src/domain/pauses';
 import {
   buildChangeOfPlan,
   buildLockerLoan,

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Mutation } from '../../../src/domain';
 import {
   buildPaymentRecording,
   buildPayoutRecording,
   calculateUnrecordedPaise,
   listRejectedPayments,
-  type Mutation,
-} from '../../../src/domain';
+} from '../../../src/domain/rejectedPayments';
 import type { UserContext, WeightedGenerator } from './userContext';
 
 function generateResolution({ random, view, today }: UserContext): Mutation | undefined {

@@ -1,4 +1,5 @@
-import { buildReviewMutations, type Mutation } from '../../../src/domain';
+import type { Mutation } from '../../../src/domain';
+import { buildReviewMutations } from '../../../src/domain/review';
 import type { UserContext, WeightedGenerator } from './userContext';
 
 function generateTick({ random, view }: UserContext): Mutation | undefined {

@@ -1,5 +1,4 @@
 import {
-  buildLockerReturn,
   getExpectedMemberships,
   getExpectedStudent,
   getStudentDetail,
@@ -11,6 +10,7 @@ import {
   sumInvoiceDues,
   type Mutation,
 } from '../../../src/domain';
+import { buildLockerReturn } from '../../../src/domain/lockers';
 import { buildAdmission } from '../../support/mutationBuilders';
 import { generateCancellation } from './memberships';
 import type { UserContext, WeightedGenerator } from './userContext';

@@ -16,7 +16,6 @@ import {
   planDeparture,
   toLocalDate,
   type BillingEntries,
-  type CashCount,
   type ExpenseFields,
   type MembershipChoices,
   type Mutation,
@@ -24,6 +23,7 @@ import {
   type Refund,
   type Tender,
 } from '../../../src/domain';
+import type { CashCount } from '../../../src/domain/closings';
 import { listUnsavedCash } from '../../../src/features/closings/closingForm';
 import { prepareCorrection, prepareRefund, prepareVoid } from '../../support/billingActions';
 import { LibraryFixture } from '../../support/libraryFixture';

@@ -7,15 +7,14 @@ import {
   getCollectionReport,
   getExpenseList,
   getFeeHistory,
-  getHeldOverview,
   getHomeFigures,
   getLibraryFigures,
   getProfitOverview,
   getReceipt,
   getStudentReport,
   getTodayCollections,
-  sumHeldBalances,
 } from '../../../src/domain';
+import { getHeldOverview, sumHeldBalances } from '../../../src/domain/heldMoney';
 import { t } from '../../../src/i18n';
 import type { SheetDefinition } from '../../../src/registers/exporting/sheetCells';
 import {

@@ -1,13 +1,7 @@
-import {
-  calculateExpectedCash,
-  getDrawer,
-  getSeatMap,
-  listClosings,
-  listRejectedPayments,
-  listReviewItemRows,
-  listStudentSummaries,
-  sumLibraryFigures,
-} from '../../../src/domain';
+import { getSeatMap, listStudentSummaries, sumLibraryFigures } from '../../../src/domain';
+import { calculateExpectedCash, getDrawer, listClosings } from '../../../src/domain/closings';
+import { listRejectedPayments } from '../../../src/domain/rejectedPayments';
+import { listReviewItemRows } from '../../../src/domain/review';
 import { listUnsavedCash } from '../../../src/features/closings/closingForm';
 import { buildMember } from '../../support/mutationBuilders';
 import type { Desk } from './Desk';

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  buildPaymentRecording,
-  listRejectedPayments,
-  previewClosure,
-  type Permission,
-} from '../../../src/domain';
+import type { Permission } from '../../../src/domain';
+import { previewClosure } from '../../../src/domain/pauses';
+import { buildPaymentRecording, listRejectedPayments } from '../../../src/domain/rejectedPayments';
 import { buildPlan, buildShift } from '../../support/mutationBuilders';
 import { buildBillRecord, buildMonthlyBill } from '../../support/mutations/cashMutations';
 import { buildEnquiry } from '../../support/mutations/enquiryMutations';

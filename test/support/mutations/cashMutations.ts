@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  getMonthPeriod,
+  type LibraryView,
+  type LocalDate,
+  type Mutation,
+  type MutationInput,
+} from '../../../src/domain';
+import {
   calculateExpectedCash,
   createClosing,
   getDrawer,
-  getMonthPeriod,
-  proposeBillExpense,
   type CashCount,
-  type LibraryView,
-  type LocalDate,
-  type MonthlyBillFields,
-  type Mutation,
-  type MutationInput,
   type UnsavedCash,
-} from '../../../src/domain';
+} from '../../../src/domain/closings';
+import { proposeBillExpense, type MonthlyBillFields } from '../../../src/domain/monthlyBills';
 import { TEST_DATE } from '../mutationBuilders';
 
 /** Hall rent of ₹32,000 by bank, due on the 5th from January 2027. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Mutation, MutationInput, RoomFields } from '../../../src/domain';
+import type { Mutation, MutationInput } from '../../../src/domain';
+import type { RoomFields } from '../../../src/domain/rooms';
 import { TEST_DATE } from '../mutationBuilders';
 import type { SeededLibrary } from '../seedLibrary';
 

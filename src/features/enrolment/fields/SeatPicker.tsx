@@ -12,14 +12,8 @@ import {
   TabStrip,
   Text,
 } from '../../../components';
-import {
-  findSeatFloor,
-  getFloor,
-  getSeatAvailability,
-  listFloors,
-  searchSeats,
-  type SeatRequest,
-} from '../../../domain';
+import { getSeatAvailability, searchSeats, type SeatRequest } from '../../../domain';
+import { findSeatFloor, getFloor, listFloors } from '../../../domain/rooms';
 import { useLibrary, useLibraryQuery } from '../../../hooks/useLibrary';
 import { formatPeriod, getShiftNames, t } from '../../../i18n';
 import { listFloorOptions } from '../../../shared/floorPlan/floorNames';

@@ -7,12 +7,12 @@ import { Button, PendingSyncBadge, Text } from '../../../components';
 import {
   formatRupees,
   getGroupTender,
-  getHeldPaise,
   getPaymentGroup,
   isPendingSync,
   joinDetails,
   type Payment,
 } from '../../../domain';
+import { getHeldPaise } from '../../../domain/heldMoney';
 import { useLibrary, useLibraryQuery } from '../../../hooks/useLibrary';
 import {
   formatDate,

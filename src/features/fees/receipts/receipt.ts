@@ -11,10 +11,8 @@ import {
   listGroupSources,
   listInvoiceLines,
   sumAmounts,
-  sumHeldBalances,
   sumHeldEntries,
   sumInvoiceDues,
-  type HeldBalances,
   type Invoice,
   type InvoiceReceipt,
   type Library,
@@ -22,6 +20,7 @@ import {
   type PaymentGroup,
   type Student,
 } from '../../../domain';
+import { sumHeldBalances, type HeldBalances } from '../../../domain/heldMoney';
 import {
   formatFullDate,
   formatFullPeriod,

@@ -1,12 +1,6 @@
 import { DetailRow, OptionList, Panel, SectionLabel } from '../../../components';
-import {
-  formatRupees,
-  HELD_KINDS,
-  sumAmounts,
-  type HeldBalances,
-  type HeldMoneyChoice,
-  type HeldSettlementAmounts,
-} from '../../../domain';
+import { formatRupees, HELD_KINDS, sumAmounts, type HeldMoneyChoice } from '../../../domain';
+import type { HeldBalances, HeldSettlementAmounts } from '../../../domain/heldMoney';
 import { t } from '../../../i18n';
 
 interface HeldMoneyFieldsProps {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import {
-  buildLockerReturn,
   getExpectedMemberships,
   isUnreleased,
   listUnstartedPeriods,
@@ -12,6 +11,7 @@ import {
   type StudentDetail,
   type StudentPeriod,
 } from '../../../domain';
+import { buildLockerReturn } from '../../../domain/lockers';
 import { useAccess } from '../../../hooks/useLibrary';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';

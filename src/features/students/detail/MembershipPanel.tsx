@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Panel, PendingSyncBadge, Text, useIsNarrowWindow } from '../../../components';
-import { countPausedDays, joinDetails, type LocalDate, type StudentDetail } from '../../../domain';
+import { joinDetails, type LocalDate, type StudentDetail } from '../../../domain';
+import { countPausedDays } from '../../../domain/pauses';
 import { formatDate, t } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { PeriodBar } from './PeriodBar';

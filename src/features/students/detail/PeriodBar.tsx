@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
 import {
-  clipPeriods,
   countDaysBetween,
   countPeriodDays,
   type LocalDate,
   type Membership,
   type Period,
 } from '../../../domain';
+import { clipPeriods } from '../../../domain/pauses';
 import { createThemedStyles, useColors } from '../../../theme';
 
 interface PeriodBarProps {

@@ -21,11 +21,11 @@ import {
 } from '../../../components';
 import {
   canHaveIdCard,
-  countLockers,
   formatRupees,
   getExpectedMemberships,
   type StudentDetail,
 } from '../../../domain';
+import { countLockers } from '../../../domain/lockers';
 import { useAccess, useLibraryQuery } from '../../../hooks/useLibrary';
 import { useSaveMutation } from '../../../hooks/useSave';
 import { useToday } from '../../../hooks/useToday';

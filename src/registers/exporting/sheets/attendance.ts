@@ -1,4 +1,5 @@
-import { ABSENT, compareText, PRESENT, UNMARKED } from '../../../domain';
+import { compareText } from '../../../domain';
+import { ABSENT, PRESENT, UNMARKED } from '../../../domain/attendance';
 import { getShiftName, t } from '../../../i18n';
 import {
   buildSheetContent,

@@ -5,7 +5,7 @@ import {
   CASH_KINDS,
   getClosingIndex,
   type Closing,
-} from '../../../domain';
+} from '../../../domain/closings';
 import { getStaffName, t } from '../../../i18n';
 import {
   buildSheetContent,

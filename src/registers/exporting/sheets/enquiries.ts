@@ -1,4 +1,4 @@
-import { getEnquiryStatus } from '../../../domain';
+import { getEnquiryStatus } from '../../../domain/enquiries';
 import { getShiftNames, getStudentName, t } from '../../../i18n';
 import {
   buildSheetContent,

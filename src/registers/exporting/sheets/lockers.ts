@@ -1,4 +1,4 @@
-import { listSortedLockers } from '../../../domain';
+import { listSortedLockers } from '../../../domain/lockers';
 import { getOtherStudentName, t } from '../../../i18n';
 import {
   buildSheetContent,

@@ -1,4 +1,4 @@
-import { listMonthlyBills } from '../../../domain';
+import { listMonthlyBills } from '../../../domain/monthlyBills';
 import { getPaymentModeLabel, t } from '../../../i18n';
 import {
   buildSheetContent,

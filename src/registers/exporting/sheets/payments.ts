@@ -1,4 +1,5 @@
-import { comparePayments, getCollectedPaise, getHeldPaise, type Payment } from '../../../domain';
+import { comparePayments, getCollectedPaise, type Payment } from '../../../domain';
+import { getHeldPaise } from '../../../domain/heldMoney';
 import { formatVoidReason, getPaymentModeLabel, getStaffName, t } from '../../../i18n';
 import { maskPaymentNote } from '../paymentNotes';
 import {

@@ -1,4 +1,4 @@
-import { listRejectedPayments } from '../../../domain';
+import { listRejectedPayments } from '../../../domain/rejectedPayments';
 import { getPaymentModeLabel, getStaffName, t } from '../../../i18n';
 import {
   buildSheetContent,

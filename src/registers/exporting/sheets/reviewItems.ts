@@ -1,4 +1,5 @@
-import { joinDetails, listReviewItemRows, toLocalDate } from '../../../domain';
+import { joinDetails, toLocalDate } from '../../../domain';
+import { listReviewItemRows } from '../../../domain/review';
 import { describeFinding, getStaffName, getStudentName, t } from '../../../i18n';
 import {
   buildSheetContent,

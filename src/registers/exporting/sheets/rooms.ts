@@ -1,4 +1,4 @@
-import { listRooms } from '../../../domain';
+import { listRooms } from '../../../domain/rooms';
 import { t } from '../../../i18n';
 import {
   buildSheetContent,

@@ -9,20 +9,18 @@ import {
   hasSameShifts,
   findAgreedPricePaise,
   findLatestMembership,
-  findStudentLocker,
-  getHeldBalances,
   getPlanPricePaise,
   isUnreleased,
   LIMITS,
   listStudentSummaries,
-  type HeldBalances,
   type LibraryView,
   type LocalDate,
-  type Locker,
   type Membership,
   type Student,
   type StudentSummary,
 } from '../../../domain';
+import { getHeldBalances, type HeldBalances } from '../../../domain/heldMoney';
+import { findStudentLocker, type Locker } from '../../../domain/lockers';
 import { formatDuration, getSeatLabel, getShiftNames, getStudentName, t } from '../../../i18n';
 import { getFieldLabel } from '../../problemText';
 import {

@@ -179,8 +179,14 @@ module.exports = defineConfig([
   },
   {
     files: ['src/features/**', 'src/shared/**'],
-    // A presenter looks up the names of the records that a mutation refers to.
-    ignores: [...TEST_FILES, '**/presenter*.ts', '**/*Presenters.ts'],
+    // Presenters look up the records that a mutation names, and the export lists whole collections.
+    ignores: [
+      ...TEST_FILES,
+      '**/presenter*.ts',
+      '**/*Presenters.ts',
+      '**/exportSheets{.ts,/**}',
+      '**/libraryWorkbook.ts',
+    ],
     rules: {
       'no-restricted-syntax': ['error', ...SCREEN_SYNTAX_RESTRICTIONS, VIEW_READ_RESTRICTION],
     },

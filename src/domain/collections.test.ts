@@ -10,7 +10,7 @@ import {
   PERSONAL_INPUT_FIELDS,
   type CollectionName,
 } from './index';
-import { listReadableSheets } from '../registers/exporting/workbook';
+import { listReadableSheets } from '../features/importExport/libraryWorkbook';
 import { createFakeServer } from '../../dev/fakes/fakeServer';
 import { listEveryMutation } from '../../test/support/everyMutation';
 import { buildMember } from '../../test/support/mutationBuilders';

@@ -1,12 +1,15 @@
-import type * as english from './en';
+import type { Language } from '../domain';
+import type { CATALOGUES } from './catalogues';
 
-type Catalogue = typeof english;
-type Namespace = keyof Catalogue;
+type Namespace = keyof typeof CATALOGUES;
+type Catalogue = { [Name in Namespace]: (typeof CATALOGUES)[Name]['en'] };
 
 /** Another language's texts for one namespace: exactly the keys of the English ones. */
-export type Translation<Name extends Namespace> = Record<keyof Catalogue[Name], string>;
+export type Translation<EnglishTexts> = Record<keyof EnglishTexts, string>;
 
-export type TranslatedCatalogue = { [Name in Namespace]: Translation<Name> };
+export type CompleteCatalogues = {
+  [Name in Namespace]: Record<Language, Translation<Catalogue[Name]>>;
+};
 
 type Placeholder<Text> = Text extends `${string}{{${infer Name}}}${infer Rest}`
   ? Name | Placeholder<Rest>

@@ -1,10 +1,9 @@
-import * as en from './en';
-import * as hi from './hi';
+import { CATALOGUES } from './catalogues';
 import { runInLanguage, t } from './translate';
 
-function listPlaceholders(catalogue) {
-  return Object.entries(catalogue).flatMap(([namespace, texts]) =>
-    Object.entries(texts).flatMap(([key, text]) =>
+function listPlaceholders(language) {
+  return Object.entries(CATALOGUES).flatMap(([namespace, texts]) =>
+    Object.entries(texts[language]).flatMap(([key, text]) =>
       [...new Set(text.match(/\{\{\w+\}\}/g))]
         .filter((placeholder) => placeholder !== '{{count}}')
         .map((placeholder) => `${namespace}:${key} ${placeholder}`),
@@ -13,7 +12,7 @@ function listPlaceholders(catalogue) {
 }
 
 test('each Hindi text has the placeholders of its English text', () => {
-  expect(listPlaceholders(hi).sort()).toEqual(listPlaceholders(en).sort());
+  expect(listPlaceholders('hi').sort()).toEqual(listPlaceholders('en').sort());
 });
 
 test.each([

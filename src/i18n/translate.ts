@@ -4,16 +4,19 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
 import { formatInteger, type Language } from '../domain';
-import type { PlaceholdersByKey, TranslatedCatalogue, TranslationKey } from './catalogueTypes';
-import * as en from './en';
-import * as hi from './hi';
+import { CATALOGUES } from './catalogues';
+import type { CompleteCatalogues, PlaceholdersByKey, TranslationKey } from './catalogueTypes';
 
-const resources: Record<Language, TranslatedCatalogue> = { en, hi };
+function getLanguageTexts(catalogues: CompleteCatalogues, language: Language) {
+  return Object.fromEntries(
+    Object.entries(catalogues).map(([namespace, texts]) => [namespace, texts[language]]),
+  );
+}
 
 export const i18n = createInstance();
 
 void i18n.init({
-  resources,
+  resources: { en: getLanguageTexts(CATALOGUES, 'en'), hi: getLanguageTexts(CATALOGUES, 'hi') },
   lng: 'en',
   fallbackLng: false,
   initAsync: false,

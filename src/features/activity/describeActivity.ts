@@ -16,7 +16,7 @@ import {
   listHeldPhrases,
   t,
 } from '../../i18n';
-import { getPresenter } from '../syncStatus/presenters';
+import { getPresenter } from '../presentations';
 import type { Detail } from '../syncStatus/presenterTypes';
 import { describeFieldChange } from './describeFieldChange';
 import { describeTeamActivity } from './describeTeamActivity';

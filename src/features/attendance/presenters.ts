@@ -2,8 +2,9 @@ import type { ATTENDANCE_MUTATIONS } from '../../domain/attendance';
 import { formatDate, getShiftName, t } from '../../i18n';
 import type { Presenters } from '../syncStatus/presenterTypes';
 import { buildAttendanceHref } from './attendanceLink';
+import { ATTENDANCE_SHEET } from './exportSheets';
 
-export const ATTENDANCE_PRESENTERS: Presenters<typeof ATTENDANCE_MUTATIONS> = {
+const ATTENDANCE_PRESENTERS: Presenters<typeof ATTENDANCE_MUTATIONS> = {
   recordAttendance: {
     icon: 'seat',
     describeEntry: ({ date, shiftId, presentIds }, { view, today }) => ({
@@ -24,4 +25,9 @@ export const ATTENDANCE_PRESENTERS: Presenters<typeof ATTENDANCE_MUTATIONS> = {
       href: buildAttendanceHref({ date, shiftId: shiftId ?? undefined }),
     }),
   },
+};
+
+export const ATTENDANCE_PRESENTATION = {
+  presenters: ATTENDANCE_PRESENTERS,
+  exportSheets: [ATTENDANCE_SHEET],
 };

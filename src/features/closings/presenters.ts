@@ -4,8 +4,9 @@ import { t } from '../../i18n';
 import { createFormCorrection, describeAmount } from '../syncStatus/presenterParts';
 import type { Presenters } from '../syncStatus/presenterTypes';
 import { describeDifference } from './closingText';
+import { CLOSINGS_SHEET } from './exportSheets';
 
-export const CLOSING_PRESENTERS: Presenters<typeof CLOSING_MUTATIONS> = {
+const CLOSING_PRESENTERS: Presenters<typeof CLOSING_MUTATIONS> = {
   closeDay: {
     icon: 'fee',
     describeEntry: (input) => ({
@@ -45,4 +46,9 @@ export const CLOSING_PRESENTERS: Presenters<typeof CLOSING_MUTATIONS> = {
       ),
     findCorrection: () => null,
   },
+};
+
+export const CLOSING_PRESENTATION = {
+  presenters: CLOSING_PRESENTERS,
+  exportSheets: [CLOSINGS_SHEET],
 };

@@ -52,7 +52,7 @@ function EnquirySteps(props: EnquirySheetProps & { request: EnquiryRequest }) {
   if (!summary) {
     return (
       <SheetContent title={t('enquiries:title')}>
-        <Text tone="secondary">{t('rejections:notFound.enquiries')}</Text>
+        <Text tone="secondary">{t('enquiries:rejection.notFound')}</Text>
       </SheetContent>
     );
   }

@@ -9,6 +9,7 @@ import type {
   Presenters,
 } from '../syncStatus/presenterTypes';
 import { getEnquiryName } from './enquiryText';
+import { ENQUIRIES_SHEET } from './exportSheets';
 
 type EnquiryReference = { enquiryId: string };
 
@@ -30,7 +31,7 @@ function findEnquiryLink(
   return { label: t('enquiries:open'), href: `/enquiries?enquiryId=${enquiryId}` };
 }
 
-export const ENQUIRY_PRESENTERS: Presenters<typeof ENQUIRY_MUTATIONS> = {
+const ENQUIRY_PRESENTERS: Presenters<typeof ENQUIRY_MUTATIONS> = {
   addEnquiry: {
     icon: 'student',
     describeEntry: ({ name, mobile, note }) => ({
@@ -89,4 +90,9 @@ export const ENQUIRY_PRESENTERS: Presenters<typeof ENQUIRY_MUTATIONS> = {
     getActivityTitle: () => t('enquiries:activity.delete'),
     findCorrection: findEnquiryLink,
   },
+};
+
+export const ENQUIRY_PRESENTATION = {
+  presenters: ENQUIRY_PRESENTERS,
+  exportSheets: [ENQUIRIES_SHEET],
 };

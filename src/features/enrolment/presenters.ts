@@ -9,6 +9,7 @@ import { formatDate, formatPeriod, t } from '../../i18n';
 import { describeSettlement, findStudentLink } from '../students/presenters';
 import { createFormCorrection, describePayment, describeSeat } from '../syncStatus/presenterParts';
 import type { Detail, EntryContext, Presenters } from '../syncStatus/presenterTypes';
+import { MEMBERSHIPS_SHEET } from './exportSheets';
 
 type EnrolmentParts = Pick<Enrolment, 'membership'> &
   Partial<Pick<Enrolment, 'payment' | 'agreedPrice'>>;
@@ -47,7 +48,7 @@ function describeRejoining(input: EnrolmentParts, context: EntryContext) {
   };
 }
 
-export const MEMBERSHIP_PRESENTERS: Presenters<typeof MEMBERSHIP_MUTATIONS> = {
+const MEMBERSHIP_PRESENTERS: Presenters<typeof MEMBERSHIP_MUTATIONS> = {
   admitStudent: {
     icon: 'student',
     describeEntry: describeAdmission,
@@ -119,4 +120,9 @@ export const MEMBERSHIP_PRESENTERS: Presenters<typeof MEMBERSHIP_MUTATIONS> = {
     ],
     findCorrection: findStudentLink,
   },
+};
+
+export const MEMBERSHIP_PRESENTATION = {
+  presenters: MEMBERSHIP_PRESENTERS,
+  exportSheets: [MEMBERSHIPS_SHEET],
 };

@@ -6,6 +6,7 @@ import {
   describePayment,
 } from '../syncStatus/presenterParts';
 import type { Presenters } from '../syncStatus/presenterTypes';
+import { DELETED_EXPENSES_SHEET, EXPENSES_SHEET } from './exportSheets';
 
 export const FINANCE_PRESENTERS: Presenters<typeof FINANCE_MUTATIONS> = {
   addExpense: {
@@ -42,4 +43,9 @@ export const FINANCE_PRESENTERS: Presenters<typeof FINANCE_MUTATIONS> = {
     getActivityTitle: () => t('financeMutations:deleteExpense.activity'),
     findCorrection: () => null,
   },
+};
+
+export const FINANCE_PRESENTATION = {
+  presenters: FINANCE_PRESENTERS,
+  exportSheets: [EXPENSES_SHEET, DELETED_EXPENSES_SHEET],
 };

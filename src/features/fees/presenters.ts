@@ -19,6 +19,8 @@ import {
   describePayment,
 } from '../syncStatus/presenterParts';
 import type { Correction, Detail, Presenters } from '../syncStatus/presenterTypes';
+import { INVOICES_SHEET } from './exportSheets/invoices';
+import { PAYMENTS_SHEET } from './exportSheets/payments';
 
 function describeInvoice(view: LibraryView | null, invoiceId: string | null | undefined): Detail {
   const invoice = view?.getRecord('invoices', invoiceId);
@@ -33,7 +35,7 @@ function findInvoiceLink(
   return { label: t('billingMutations:openInvoice'), href: `/invoice/${invoiceId}/edit` };
 }
 
-export const BILLING_PRESENTERS: Presenters<typeof BILLING_MUTATIONS> = {
+const BILLING_PRESENTERS: Presenters<typeof BILLING_MUTATIONS> = {
   collectPayment: {
     icon: 'fee',
     describeEntry(input, context) {
@@ -147,4 +149,9 @@ export const BILLING_PRESENTERS: Presenters<typeof BILLING_MUTATIONS> = {
         ? createSheetCorrection()
         : findInvoiceLink(view, invoiceId),
   },
+};
+
+export const BILLING_PRESENTATION = {
+  presenters: BILLING_PRESENTERS,
+  exportSheets: [INVOICES_SHEET, PAYMENTS_SHEET],
 };

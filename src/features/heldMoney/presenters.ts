@@ -20,7 +20,7 @@ export function describeHeldSettlement(settlement: HeldSettlement): Detail[] {
   return listSettledAmounts({ ...settlement, paidPaise: sumAmounts(settlement.allocations) });
 }
 
-export const HELD_MONEY_PRESENTERS: Presenters<typeof HELD_MONEY_MUTATIONS> = {
+const HELD_MONEY_PRESENTERS: Presenters<typeof HELD_MONEY_MUTATIONS> = {
   settleHeldMoney: {
     icon: 'fee',
     describeEntry: (input, { name }) => ({
@@ -35,3 +35,5 @@ export const HELD_MONEY_PRESENTERS: Presenters<typeof HELD_MONEY_MUTATIONS> = {
         : null,
   },
 };
+
+export const HELD_MONEY_PRESENTATION = { presenters: HELD_MONEY_PRESENTERS, exportSheets: [] };

@@ -17,7 +17,7 @@ import {
 import { formatInteger, hasAccess } from '../../domain';
 import { useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
-import { buildLibraryWorkbook, listSheetCounts } from '../../registers/exporting/workbook';
+import { buildLibraryWorkbook, listSheetCounts } from './libraryWorkbook';
 import { ImportProgress } from './ImportProgress';
 import { useShareWorkbook } from './useShareWorkbook';
 

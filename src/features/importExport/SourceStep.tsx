@@ -18,7 +18,7 @@ import {
 } from '../../components';
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
-import { buildSampleWorkbook } from '../../registers/exporting/workbook';
+import { buildSampleWorkbook } from '../../registers/exporting/sampleWorkbook';
 import { IMPORT_LIMIT_VALUES } from '../../registers/problemText';
 import { spacing } from '../../theme';
 import { ImportProgress } from './ImportProgress';

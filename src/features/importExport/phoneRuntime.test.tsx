@@ -2,7 +2,7 @@ import { unzipSync } from 'fflate';
 
 import { buildMember, createLibraryFixture } from '../../../test/support/libraryFixture';
 import { importRegister, previewContent } from '../../../test/support/registerImport';
-import { buildLibraryWorkbook } from '../../registers/exporting/workbook';
+import { buildLibraryWorkbook } from './libraryWorkbook';
 
 jest.mock('stream', () => {
   throw new Error('React Native has no stream module');

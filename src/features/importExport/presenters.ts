@@ -4,7 +4,7 @@ import { describeAdmission, describeEnrolment } from '../enrolment/presenters';
 import { createFormCorrection } from '../syncStatus/presenterParts';
 import type { Presenters } from '../syncStatus/presenterTypes';
 
-export const REGISTER_PRESENTERS: Presenters<typeof REGISTER_MUTATIONS> = {
+const REGISTER_PRESENTERS: Presenters<typeof REGISTER_MUTATIONS> = {
   importRenewal: {
     icon: 'student',
     describeEntry: (input, context) => ({
@@ -22,3 +22,5 @@ export const REGISTER_PRESENTERS: Presenters<typeof REGISTER_MUTATIONS> = {
     findCorrection: (_input, context) => createFormCorrection('/student/new', context),
   },
 };
+
+export const REGISTER_PRESENTATION = { presenters: REGISTER_PRESENTERS, exportSheets: [] };

@@ -3,7 +3,7 @@ import { t } from '../../i18n';
 import { getLanguageName } from '../settings/languageOptions';
 import type { Presenters } from '../syncStatus/presenterTypes';
 
-export const LIBRARY_PRESENTERS: Presenters<typeof LIBRARY_MUTATIONS> = {
+const LIBRARY_PRESENTERS: Presenters<typeof LIBRARY_MUTATIONS> = {
   editLibrary: {
     icon: 'setup',
     describeEntry: ({ changes: { studentLanguage, ...changes } }) => ({
@@ -25,3 +25,5 @@ export const LIBRARY_PRESENTERS: Presenters<typeof LIBRARY_MUTATIONS> = {
     findCorrection: () => null,
   },
 };
+
+export const LIBRARY_PRESENTATION = { presenters: LIBRARY_PRESENTERS, exportSheets: [] };

@@ -2,6 +2,7 @@ import { formatRupees, type LibraryView } from '../../domain';
 import type { LOCKER_MUTATIONS } from '../../domain/lockers';
 import { t } from '../../i18n';
 import type { Correction, Presenters } from '../syncStatus/presenterTypes';
+import { LOCKERS_SHEET } from './exportSheets';
 
 function getLabel(view: LibraryView | null, lockerId: string | undefined) {
   return view?.getRecord('lockers', lockerId)?.label;
@@ -15,7 +16,7 @@ function findLockersLink(): Correction {
   return { label: t('lockers:entry.open'), href: '/lockers' };
 }
 
-export const LOCKER_PRESENTERS: Presenters<typeof LOCKER_MUTATIONS> = {
+const LOCKER_PRESENTERS: Presenters<typeof LOCKER_MUTATIONS> = {
   addLockers: {
     icon: 'setup',
     describeEntry: ({ lockers, pricePaise }) => ({
@@ -68,3 +69,5 @@ export const LOCKER_PRESENTERS: Presenters<typeof LOCKER_MUTATIONS> = {
     findCorrection: findLockersLink,
   },
 };
+
+export const LOCKER_PRESENTATION = { presenters: LOCKER_PRESENTERS, exportSheets: [LOCKERS_SHEET] };

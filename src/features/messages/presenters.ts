@@ -7,7 +7,7 @@ function getTemplateTitle({ view, details }: ActivityContext): string {
   return view.getRecord('templates', details.recordId)?.title ?? '';
 }
 
-export const MESSAGE_PRESENTERS: Presenters<typeof MESSAGE_MUTATIONS> = {
+const MESSAGE_PRESENTERS: Presenters<typeof MESSAGE_MUTATIONS> = {
   recordReminder: {
     icon: 'student',
     describeEntry: ({ kind }, { name }) => ({
@@ -44,3 +44,5 @@ export const MESSAGE_PRESENTERS: Presenters<typeof MESSAGE_MUTATIONS> = {
     findCorrection: () => null,
   },
 };
+
+export const MESSAGE_PRESENTATION = { presenters: MESSAGE_PRESENTERS, exportSheets: [] };

@@ -4,12 +4,13 @@ import { formatMonth, t } from '../../i18n';
 import { FINANCE_PRESENTERS } from '../expenses/presenters';
 import { describeAmount, describeRenaming } from '../syncStatus/presenterParts';
 import type { Presenters } from '../syncStatus/presenterTypes';
+import { MONTHLY_BILLS_SHEET } from './exportSheets';
 
 function findBillName(view: LibraryView | null, billId: string): string | undefined {
   return view?.getRecord('monthlyBills', billId)?.name;
 }
 
-export const MONTHLY_BILL_PRESENTERS: Presenters<typeof MONTHLY_BILL_MUTATIONS> = {
+const MONTHLY_BILL_PRESENTERS: Presenters<typeof MONTHLY_BILL_MUTATIONS> = {
   addMonthlyBill: {
     icon: 'expense',
     describeEntry: ({ name, amountPaise, dueDay }) => ({
@@ -60,4 +61,9 @@ export const MONTHLY_BILL_PRESENTERS: Presenters<typeof MONTHLY_BILL_MUTATIONS> 
     getActivityTitle: () => t('monthlyBills:skip.activity'),
     findCorrection: () => null,
   },
+};
+
+export const MONTHLY_BILL_PRESENTATION = {
+  presenters: MONTHLY_BILL_PRESENTERS,
+  exportSheets: [MONTHLY_BILLS_SHEET],
 };

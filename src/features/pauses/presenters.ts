@@ -10,7 +10,7 @@ function listDayDetails({ details }: ActivityContext): Detail[] {
   return [describeDayChange(details.dayCount ?? 0)];
 }
 
-export const PAUSE_PRESENTERS: Presenters<typeof PAUSE_MUTATIONS> = {
+const PAUSE_PRESENTERS: Presenters<typeof PAUSE_MUTATIONS> = {
   pauseMembership: {
     icon: 'student',
     describeEntry: ({ pause }, { name, today }) => ({
@@ -64,3 +64,5 @@ export const PAUSE_PRESENTERS: Presenters<typeof PAUSE_MUTATIONS> = {
     }),
   },
 };
+
+export const PAUSE_PRESENTATION = { presenters: PAUSE_PRESENTERS, exportSheets: [] };

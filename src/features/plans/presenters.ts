@@ -21,7 +21,7 @@ function createPlansLink(): Correction {
   return { label: t('planMutations:openPlans'), href: '/plans' };
 }
 
-export const PLAN_PRESENTERS: Presenters<typeof PLAN_MUTATIONS> = {
+const PLAN_PRESENTERS: Presenters<typeof PLAN_MUTATIONS> = {
   addShift: {
     icon: 'setup',
     describeEntry: (input) => ({
@@ -103,3 +103,5 @@ export const PLAN_PRESENTERS: Presenters<typeof PLAN_MUTATIONS> = {
     findCorrection: createPlansLink,
   },
 };
+
+export const PLAN_PRESENTATION = { presenters: PLAN_PRESENTERS, exportSheets: [] };

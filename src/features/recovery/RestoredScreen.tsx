@@ -31,7 +31,7 @@ import {
   getOtherStudentName,
   t,
 } from '../../i18n';
-import { buildLibraryWorkbook } from '../../registers/exporting/workbook';
+import { buildLibraryWorkbook } from '../importExport/libraryWorkbook';
 import { useShareWorkbook } from '../importExport/useShareWorkbook';
 import { openLibraryPicker } from './openLibraryPicker';
 

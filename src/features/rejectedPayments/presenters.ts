@@ -3,8 +3,9 @@ import type { REJECTED_PAYMENT_MUTATIONS } from '../../domain/rejectedPayments';
 import { t } from '../../i18n';
 import { createReviewLink } from '../review/presenters';
 import type { Presenters } from '../syncStatus/presenterTypes';
+import { REJECTED_PAYMENTS_SHEET } from './exportSheets';
 
-export const REJECTED_PAYMENT_PRESENTERS: Presenters<typeof REJECTED_PAYMENT_MUTATIONS> = {
+const REJECTED_PAYMENT_PRESENTERS: Presenters<typeof REJECTED_PAYMENT_MUTATIONS> = {
   recordRejectedPayment: {
     icon: 'fee',
     describeEntry: ({ allocations, depositPaise = 0, advancePaise = 0 }, { name }) => ({
@@ -64,4 +65,9 @@ export const REJECTED_PAYMENT_PRESENTERS: Presenters<typeof REJECTED_PAYMENT_MUT
     getActivityTitle: () => t('rejectedPayments:reopenRejectedPayment.activity'),
     findCorrection: createReviewLink,
   },
+};
+
+export const REJECTED_PAYMENT_PRESENTATION = {
+  presenters: REJECTED_PAYMENT_PRESENTERS,
+  exportSheets: [REJECTED_PAYMENTS_SHEET],
 };

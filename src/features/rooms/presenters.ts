@@ -2,8 +2,9 @@ import { listRoomSeatIds, type ROOM_MUTATIONS } from '../../domain/rooms';
 import { t } from '../../i18n';
 import { createSeatsLink } from '../seats/presenters';
 import type { Presenters } from '../syncStatus/presenterTypes';
+import { ROOMS_SHEET } from './exportSheets';
 
-export const ROOM_PRESENTERS: Presenters<typeof ROOM_MUTATIONS> = {
+const ROOM_PRESENTERS: Presenters<typeof ROOM_MUTATIONS> = {
   saveRoom: {
     icon: 'seat',
     describeEntry: ({ fields }) => ({
@@ -27,3 +28,5 @@ export const ROOM_PRESENTERS: Presenters<typeof ROOM_MUTATIONS> = {
     findCorrection: createSeatsLink,
   },
 };
+
+export const ROOM_PRESENTATION = { presenters: ROOM_PRESENTERS, exportSheets: [ROOMS_SHEET] };

@@ -11,7 +11,7 @@ export function createSeatsLink(): Correction {
   return { label: t('seatMutations:openSeats'), href: '/seats' };
 }
 
-export const SEAT_PRESENTERS: Presenters<typeof SEAT_MUTATIONS> = {
+const SEAT_PRESENTERS: Presenters<typeof SEAT_MUTATIONS> = {
   addSeats: {
     icon: 'seat',
     describeEntry({ seats }) {
@@ -83,3 +83,5 @@ export const SEAT_PRESENTERS: Presenters<typeof SEAT_MUTATIONS> = {
     findCorrection: createSeatsLink,
   },
 };
+
+export const SEAT_PRESENTATION = { presenters: SEAT_PRESENTERS, exportSheets: [] };

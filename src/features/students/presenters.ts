@@ -8,6 +8,7 @@ import type {
   Detail,
   Presenters,
 } from '../syncStatus/presenterTypes';
+import { STUDENTS_SHEET } from './exportSheets';
 
 function describeWaiver(waivedPaise: number | undefined): Detail {
   return waivedPaise && t('studentMutations:waived', { amount: formatRupees(waivedPaise) });
@@ -33,7 +34,7 @@ export function findStudentLink(
   return { label: t('studentMutations:openStudent'), href: `/student/${studentId}` };
 }
 
-export const STUDENT_PRESENTERS: Presenters<typeof STUDENT_MUTATIONS> = {
+const STUDENT_PRESENTERS: Presenters<typeof STUDENT_MUTATIONS> = {
   editStudent: {
     icon: 'student',
     describeEntry: ({ changes }, { name }) => ({
@@ -92,4 +93,9 @@ export const STUDENT_PRESENTERS: Presenters<typeof STUDENT_MUTATIONS> = {
     getActivityTitle: () => t('studentMutations:eraseStudent.activity'),
     findCorrection: findStudentLink,
   },
+};
+
+export const STUDENT_PRESENTATION = {
+  presenters: STUDENT_PRESENTERS,
+  exportSheets: [STUDENTS_SHEET],
 };

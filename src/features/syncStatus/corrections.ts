@@ -21,7 +21,7 @@ import {
 } from '../../domain/rejectedPayments';
 import { t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
-import { getPresenter } from './presenters';
+import { getPresenter } from '../presentations';
 import type { Correction } from './presenterTypes';
 
 export interface OpenLibrary {

@@ -1,7 +1,7 @@
 import { joinDetails, type LibraryView, type LocalDate } from '../../domain';
 import { t } from '../../i18n';
 import type { QueueEntry } from '../../sync';
-import { getPresenter } from './presenters';
+import { getPresenter } from '../presentations';
 
 /** `view` is `null` for a library that is not open. */
 export function describeQueueEntry(

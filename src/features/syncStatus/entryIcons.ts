@@ -7,7 +7,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { IconComponent } from '../../components';
 import { isMutationType, isTeamActivityType } from '../../domain';
-import { getPresenter } from './presenters';
+import { getPresenter } from '../presentations';
 import type { EntryIconName } from './presenterTypes';
 
 const ENTRY_ICONS: Record<EntryIconName, IconComponent> = {

@@ -47,4 +47,5 @@ export const attendance = {
     'P is present in any round of the day, and A absent from all. A day without a round counts as neither.',
   'report.periodNote':
     'Counts days. A day without a round counts as neither present nor absent. Choose one month to see each day.',
+  'rejection.notFound': 'This attendance has not been saved.',
 } as const;

@@ -82,6 +82,7 @@ export const closings = {
   'confirmHandover.entry': 'Confirm a handover',
   'confirmHandover.activity': 'Confirmed a handover',
   'confirmHandover.withdrawn': 'Undid the confirmation of a handover',
+  'rejection.notFound': 'This closing has not been saved.',
   'rejection.outdated':
     'Your last closing is not the one that this phone showed. You may have closed on another phone. Check the figures and count again.',
   'rejection.entryClosed':

@@ -98,6 +98,7 @@ export const enquiries = {
   'followUp.section': 'Call-backs and trials',
   'followUp.count_one': '{{count}} enquiry',
   'followUp.count_other': '{{count}} enquiries',
+  'rejection.notFound': 'This enquiry was deleted, or has not been saved.',
   'rejection.duplicate': 'This number is already on the list, for {{name}}.',
   'rejection.changed': '{{name}} changed this enquiry on {{date}}. Check it and try again.',
   'rejection.admitted': '{{name}} admitted this visitor on {{date}}.',

@@ -1,4 +1,5 @@
 export const expenses = {
+  'rejection.notFound': 'This expense was deleted, or has not been saved.',
   'rejection.expenseChanged': 'This expense has changed. It is now {{payment}}, on {{date}}.',
   'rejection.editedBy': '{{name}} edited it on {{date}}.',
   title: 'Expenses',

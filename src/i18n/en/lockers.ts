@@ -5,6 +5,7 @@ export const lockers = {
   monthly: '{{amount}} a month',
   'sheet.holder': 'Student',
   'sheet.givenOn': 'Given on',
+  'rejection.notFound': 'This locker was deleted, or has not been saved.',
   'rejection.duplicateLabel': 'There is already a locker {{label}}.',
   'rejection.studentHasLocker': 'This student has locker {{label}}. Take it back first.',
   'rejection.taken': 'Locker {{label}} is with {{name}}.',

@@ -43,6 +43,7 @@ export const monthlyBills = {
   'skip.entry': 'Skip a monthly bill',
   'unskip.entry': 'Make a monthly bill due again',
   'skip.activity': 'Changed whether a monthly bill is due',
+  'rejection.notFound': 'This monthly bill was deleted, or has not been saved.',
   'rejection.recorded':
     '{{name}} already recorded this bill for {{month}}, on {{date}}. It counts once.',
   'rejection.skipped':

@@ -1,4 +1,5 @@
 export const plans = {
+  'rejection.notFound': 'This plan was deleted, or has not been saved.',
   'rejection.planArchived': 'This plan has been archived. Choose another plan.',
   'rejection.planInUse': 'Students have used this plan, so it can only be archived.',
   'rejection.planPriceMissing': 'This plan needs a price for the shift.',

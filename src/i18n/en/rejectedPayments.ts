@@ -42,6 +42,7 @@ export const rejectedPayments = {
   'payer.none': 'No student with a due matches.',
   'payer.more_one': '{{count}} more. Search to find them.',
   'payer.more_other': '{{count}} more. Search to find them.',
+  'rejection.notFound': 'This payment is no longer listed.',
   'rejection.resolved': '{{staffName}} has already settled this money.',
   'rejection.changed': 'This amount has changed since. The owner sees what is left of it.',
   'recordRejectedPayment.entry': 'Record {{amount}} that was not saved, for {{name}}',

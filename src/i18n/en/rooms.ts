@@ -47,6 +47,7 @@ export const rooms = {
   'delete.confirm': 'Delete room',
   'delete.saved': '{{room}} deleted',
   'delete.activity': 'Deleted a room',
+  'rejection.notFound': 'This room was deleted, or has not been saved.',
   'rejection.changed':
     '{{name}} changed this room on {{date}}. Open it again to see how it is now.',
   'rejection.seatInOtherRoom': '{{seat}} is already in {{room}}. Take it out of there first.',

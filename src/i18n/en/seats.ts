@@ -1,4 +1,5 @@
 export const seats = {
+  'rejection.notFound': 'This seat was deleted, or has not been saved.',
   'rejection.seatTaken': '{{seat}} is taken by {{name}}, {{period}}.',
   'rejection.seatConflict': '{{seat}} is taken by {{name}} for {{shift}}, {{period}}.',
   'rejection.seatInactive': '{{seat}} is not in use. Choose another seat.',

@@ -1,4 +1,5 @@
 export const students = {
+  'rejection.notFound': 'This student was deleted, or has not been saved.',
   'rejection.studentLeft': 'This student has been marked as left.',
   'rejection.studentNotLeft': 'This student is not marked as left.',
   'rejection.studentErased': 'This student’s details have been erased. Add them as a new student.',

@@ -35,6 +35,7 @@ export const templates = {
   'purpose.expired': 'Expired',
   'purpose.paymentReceived': 'Payment received',
   'purpose.other': 'Other',
+  'rejection.notFound': 'This template was deleted, or has not been saved.',
   'rejection.changed': 'This template was changed on another phone first.',
   'rejection.changedBy': '{{name}} changed this template first.',
 } as const;

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { activity as english } from '../en/activity';
 
-export const activity: Translation<'activity'> = {
+export const activity: Translation<typeof english> = {
   unknownChange: 'एक बदलाव किया',
   deletedStudent: 'हटाए गए विद्यार्थी',
   amountChange: '{{previousAmount}} से {{amount}}',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { attendance as english } from '../en/attendance';
 
-export const attendance: Translation<'attendance'> = {
+export const attendance: Translation<typeof english> = {
   title: 'हाज़िरी',
   activity: 'हाज़िरी ली',
   open: 'हाज़िरी खोलें',
@@ -49,4 +50,5 @@ export const attendance: Translation<'attendance'> = {
     'P यानी दिन की किसी भी हाज़िरी में मौजूद, A यानी सब में गैरहाज़िर। जिस दिन हाज़िरी नहीं ली, वह नहीं गिना जाता।',
   'report.periodNote':
     'गिनती दिनों की है। जिस दिन हाज़िरी नहीं ली, वह नहीं गिना जाता। हर दिन देखने के लिए एक महीना चुनें।',
+  'rejection.notFound': 'यह हाज़िरी सेव नहीं हुई।',
 };

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { auth as english } from '../en/auth';
 
-export const auth: Translation<'auth'> = {
+export const auth: Translation<typeof english> = {
   email: 'ईमेल',
   passwordRequired: 'अपना पासवर्ड डालें।',
   passwordTooShort: 'कम से कम {{minimum}} अक्षर रखें।',

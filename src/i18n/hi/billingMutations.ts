@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { billingMutations as english } from '../en/billingMutations';
 
-export const billingMutations: Translation<'billingMutations'> = {
+export const billingMutations: Translation<typeof english> = {
   'collectPayment.entry': '{{name}} से {{amount}} लेना',
   'collectPayment.activity': '{{name}} से फ़ीस ली',
   'editInvoice.entry': '{{name}} का बिल बदलना',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { cashSummary as english } from '../en/cashSummary';
 
-export const cashSummary: Translation<'cashSummary'> = {
+export const cashSummary: Translation<typeof english> = {
   title: 'दिन का कैश',
   day: 'दिन',
   cashToExpect: 'नकद होना चाहिए',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { closings as english } from '../en/closings';
 
-export const closings: Translation<'closings'> = {
+export const closings: Translation<typeof english> = {
   title: 'दिन का हिसाब',
   cash: 'नकद',
   entryCount_one: '{{count}} एंट्री',
@@ -81,6 +82,7 @@ export const closings: Translation<'closings'> = {
   'confirmHandover.entry': 'नकद मिलने की पुष्टि',
   'confirmHandover.activity': 'नकद मिलने की पुष्टि की',
   'confirmHandover.withdrawn': 'नकद मिलने की पुष्टि वापस ली',
+  'rejection.notFound': 'यह हिसाब सेव नहीं हुआ।',
   'rejection.outdated':
     'आपका पिछला हिसाब वह नहीं है जो इस फ़ोन पर दिखा था। शायद आपने दूसरे फ़ोन पर हिसाब किया। आँकड़े देखकर फिर से गिनें।',
   'rejection.entryClosed':

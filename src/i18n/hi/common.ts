@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { common as english } from '../en/common';
 
-export const common: Translation<'common'> = {
+export const common: Translation<typeof english> = {
   add: 'जोड़ें',
   cancel: 'रहने दें',
   change: 'बदलें',

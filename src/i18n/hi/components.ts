@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { components as english } from '../en/components';
 
-export const components: Translation<'components'> = {
+export const components: Translation<typeof english> = {
   back: 'वापस',
   goBack: 'वापस जाएँ',
   choose: 'चुनें',

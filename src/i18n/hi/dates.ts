@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { dates as english } from '../en/dates';
 
-export const dates: Translation<'dates'> = {
+export const dates: Translation<typeof english> = {
   months: 'जनवरी फ़रवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर',
   shortMonths: 'जन फ़र मार्च अप्रैल मई जून जुल अग सित अक्टू नव दिस',
   weekdays: 'रविवार सोमवार मंगलवार बुधवार गुरुवार शुक्रवार शनिवार',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { enquiries as english } from '../en/enquiries';
 
-export const enquiries: Translation<'enquiries'> = {
+export const enquiries: Translation<typeof english> = {
   title: 'पूछताछ',
   searchPlaceholder: 'नाम या मोबाइल',
   add: 'पूछताछ जोड़ें',
@@ -99,6 +100,7 @@ export const enquiries: Translation<'enquiries'> = {
   'followUp.section': 'कॉल और ट्रायल',
   'followUp.count_one': '{{count}} पूछताछ',
   'followUp.count_other': '{{count}} पूछताछ',
+  'rejection.notFound': 'यह पूछताछ हटा दी गई है, या सेव नहीं हुई।',
   'rejection.duplicate': 'यह नंबर पहले से सूची में है ({{name}})।',
   'rejection.changed': '{{name}} ने {{date}} को यह पूछताछ बदल दी थी। देखकर फिर कोशिश करें।',
   'rejection.admitted': '{{name}} ने {{date}} को इनका दाखिला कर दिया था।',

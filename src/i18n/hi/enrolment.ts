@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { enrolment as english } from '../en/enrolment';
 
-export const enrolment: Translation<'enrolment'> = {
+export const enrolment: Translation<typeof english> = {
   'rejection.invalidPeriod': 'आखिरी तारीख शुरू की तारीख से पहले या 3 साल से आगे नहीं हो सकती।',
   'rejection.membershipReleased': 'विद्यार्थी के छोड़ने पर यह मेंबरशिप खत्म हो गई, इसलिए बदली नहीं जा सकती।',
   'rejection.noPaidDays': 'इन दिनों की फ़ीस जमा नहीं है। नई मेंबरशिप शुरू करें।',

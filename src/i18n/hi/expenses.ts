@@ -1,6 +1,8 @@
 import type { Translation } from '../catalogueTypes';
+import type { expenses as english } from '../en/expenses';
 
-export const expenses: Translation<'expenses'> = {
+export const expenses: Translation<typeof english> = {
+  'rejection.notFound': 'यह खर्च हटा दिया गया है, या सेव नहीं हुआ।',
   'rejection.expenseChanged': 'यह खर्च बदल गया है। अब यह {{date}} को {{payment}} है।',
   'rejection.editedBy': '{{name}} ने इसे {{date}} को बदला।',
   title: 'खर्च',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { fees as english } from '../en/fees';
 
-export const fees: Translation<'fees'> = {
+export const fees: Translation<typeof english> = {
   'rejection.nothingDue': 'इस बिल पर कुछ बकाया नहीं है।',
   'rejection.discountAboveAmount': 'छूट फ़ीस से ज़्यादा नहीं हो सकती।',
   'rejection.alreadyVoided': 'यह एंट्री पहले ही रद्द हो चुकी है।',

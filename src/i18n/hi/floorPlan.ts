@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { floorPlan as english } from '../en/floorPlan';
 
-export const floorPlan: Translation<'floorPlan'> = {
+export const floorPlan: Translation<typeof english> = {
   paid: 'फ़ीस जमा',
   owes: 'बकाया',
   owesAmount: '{{amount}} बकाया',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { followUp as english } from '../en/followUp';
 
-export const followUp: Translation<'followUp'> = {
+export const followUp: Translation<typeof english> = {
   title: 'आज याद दिलाएँ',
   none: 'आज किसी को याद नहीं दिलाना है।',
   seeAll: 'सब देखें और याद दिलाएँ',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { heldMoney as english } from '../en/heldMoney';
 
-export const heldMoney: Translation<'heldMoney'> = {
+export const heldMoney: Translation<typeof english> = {
   'settle.entry': '{{name}} की सिक्योरिटी या एडवांस का हिसाब',
   'settle.activity': '{{name}} की सिक्योरिटी या एडवांस का हिसाब किया',
   'settled.applied': '{{amount}} बकाया में लगाए',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { home as english } from '../en/home';
 
-export const home: Translation<'home'> = {
+export const home: Translation<typeof english> = {
   'customise.moveUp': '{{card}} ऊपर करें',
   'customise.moveDown': '{{card}} नीचे करें',
   switchLibrary: '{{library}}, लाइब्रेरी बदलें',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { importExport as english } from '../en/importExport';
 
-export const importExport: Translation<'importExport'> = {
+export const importExport: Translation<typeof english> = {
   title: 'इम्पोर्ट और एक्सपोर्ट',
   'import.label': 'इम्पोर्ट',
   'import.heading': 'अपना रजिस्टर यहाँ लाएँ',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { libraries as english } from '../en/libraries';
 
-export const libraries: Translation<'libraries'> = {
+export const libraries: Translation<typeof english> = {
   'rejection.receiptsAlreadyIssued': 'रसीदें कट चुकी हैं, इसलिए नंबर अब नहीं बदल सकते।',
   'rejection.alreadyMember': 'यह व्यक्ति पहले से इस लाइब्रेरी में काम करता है।',
   'rejection.managerNotFound': 'यह मैनेजर अब लाइब्रेरी में नहीं है।',

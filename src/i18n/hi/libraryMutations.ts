@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { libraryMutations as english } from '../en/libraryMutations';
 
-export const libraryMutations: Translation<'libraryMutations'> = {
+export const libraryMutations: Translation<typeof english> = {
   'editLibrary.entry': 'लाइब्रेरी की प्रोफ़ाइल बदलना',
   'editLibrary.activity': 'लाइब्रेरी की प्रोफ़ाइल बदली',
   'setFirstReceiptNo.entry': 'रसीदें नं. {{receiptNo}} से शुरू करना',

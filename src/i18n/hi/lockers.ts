@@ -1,12 +1,14 @@
 import type { Translation } from '../catalogueTypes';
+import type { lockers as english } from '../en/lockers';
 
-export const lockers: Translation<'lockers'> = {
+export const lockers: Translation<typeof english> = {
   title: 'लॉकर',
   locker: 'लॉकर',
   price: 'महीने का किराया',
   monthly: '{{amount}} महीना',
   'sheet.holder': 'विद्यार्थी',
   'sheet.givenOn': 'देने की तारीख',
+  'rejection.notFound': 'यह लॉकर हटा दिया गया है, या सेव नहीं हुआ है।',
   'rejection.duplicateLabel': 'लॉकर {{label}} पहले से है।',
   'rejection.studentHasLocker': 'इस विद्यार्थी के पास लॉकर {{label}} है। पहले उसे वापस लें।',
   'rejection.taken': 'लॉकर {{label}} {{name}} के पास है।',

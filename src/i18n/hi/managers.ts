@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { managers as english } from '../en/managers';
 
-export const managers: Translation<'managers'> = {
+export const managers: Translation<typeof english> = {
   permissionsTitle: 'ये क्या कर सकते हैं',
   'invite.saved': 'न्योता सेव हो गया',
   'invite.editTitle': 'न्योता बदलें',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { membershipMutations as english } from '../en/membershipMutations';
 
-export const membershipMutations: Translation<'membershipMutations'> = {
+export const membershipMutations: Translation<typeof english> = {
   'admitStudent.entry': '{{name}} का दाखिला',
   'admitStudent.activity': '{{name}} का दाखिला किया',
   'renewMembership.entry': '{{name}} को रिन्यू करना',

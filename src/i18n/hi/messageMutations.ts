@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { messageMutations as english } from '../en/messageMutations';
 
-export const messageMutations: Translation<'messageMutations'> = {
+export const messageMutations: Translation<typeof english> = {
   'recordReminder.entry': '{{name}} के लिए रिमाइंडर खोला',
   'addTemplate.entry': 'टेम्पलेट {{title}} जोड़ना',
   'addTemplate.activity': 'टेम्पलेट {{title}} जोड़ा',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { messages as english } from '../en/messages';
 
-export const messages: Translation<'messages'> = {
+export const messages: Translation<typeof english> = {
   callStudent: '{{name}} को कॉल करें',
   whatsAppStudent: '{{name}} को WhatsApp करें',
   chooseNumber: 'किस नंबर पर कॉल करें?',

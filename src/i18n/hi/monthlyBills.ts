@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { monthlyBills as english } from '../en/monthlyBills';
 
-export const monthlyBills: Translation<'monthlyBills'> = {
+export const monthlyBills: Translation<typeof english> = {
   title: 'महीने के बिल',
   add: 'महीने का बिल जोड़ें',
   total: 'हर महीने {{amount}}',
@@ -44,6 +45,7 @@ export const monthlyBills: Translation<'monthlyBills'> = {
   'skip.entry': 'महीने का बिल छोड़ना',
   'unskip.entry': 'महीने का बिल फिर से बाकी करना',
   'skip.activity': 'महीने का बिल छोड़ा या फिर बाकी किया',
+  'rejection.notFound': 'महीने का यह बिल हटा दिया गया है, या सेव नहीं हुआ।',
   'rejection.recorded':
     '{{name}} ने {{month}} का यह बिल {{date}} को दर्ज कर दिया है। यह एक ही बार गिना जाएगा।',
   'rejection.skipped':

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { more as english } from '../en/more';
 
-export const more: Translation<'more'> = {
+export const more: Translation<typeof english> = {
   title: 'और',
   'section.money': 'हिसाब',
   'section.library': 'लाइब्रेरी',

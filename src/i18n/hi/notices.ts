@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { notices as english } from '../en/notices';
 
-export const notices: Translation<'notices'> = {
+export const notices: Translation<typeof english> = {
   read: 'पढ़ें',
   loadFailed: 'सूचनाएँ लोड नहीं हो पाईं',
   emptyTitle: 'अभी कोई सूचना नहीं',

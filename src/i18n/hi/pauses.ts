@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { pauses as english } from '../en/pauses';
 
-export const pauses: Translation<'pauses'> = {
+export const pauses: Translation<typeof english> = {
   paused: 'छुट्टी पर',
   seatKept: 'सीट रखी है',
   seatReleased: 'सीट छोड़ी है',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { periods as english } from '../en/periods';
 
-export const periods: Translation<'periods'> = {
+export const periods: Translation<typeof english> = {
   earlierMonths: 'पहले के महीने',
   laterMonths: 'बाद के महीने',
   month: 'महीना',

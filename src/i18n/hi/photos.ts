@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { photos as english } from '../en/photos';
 
-export const photos: Translation<'photos'> = {
+export const photos: Translation<typeof english> = {
   change: 'फ़ोटो बदलें',
   add: 'फ़ोटो लगाएँ',
   title: 'विद्यार्थी की फ़ोटो',

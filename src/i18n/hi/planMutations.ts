@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { planMutations as english } from '../en/planMutations';
 
-export const planMutations: Translation<'planMutations'> = {
+export const planMutations: Translation<typeof english> = {
   'addShift.entry': 'शिफ़्ट {{name}} जोड़ना',
   'addShift.activity': 'शिफ़्ट {{name}} जोड़ी',
   'editShift.entry': 'शिफ़्ट बदलना',

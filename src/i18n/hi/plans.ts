@@ -1,6 +1,8 @@
 import type { Translation } from '../catalogueTypes';
+import type { plans as english } from '../en/plans';
 
-export const plans: Translation<'plans'> = {
+export const plans: Translation<typeof english> = {
+  'rejection.notFound': 'यह प्लान हटा दिया गया है, या सेव नहीं हुआ।',
   'rejection.planArchived': 'यह प्लान बंद कर दिया गया है। दूसरा प्लान चुनें।',
   'rejection.planInUse': 'यह प्लान इस्तेमाल हो चुका है, इसलिए इसे सिर्फ़ बंद किया जा सकता है।',
   'rejection.planPriceMissing': 'इस प्लान में इस शिफ़्ट की फ़ीस नहीं है।',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { profit as english } from '../en/profit';
 
-export const profit: Translation<'profit'> = {
+export const profit: Translation<typeof english> = {
   loss: 'घाटा',
   profit: 'मुनाफ़ा',
   breakEven: 'न मुनाफ़ा, न घाटा',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { recovery as english } from '../en/recovery';
 
-export const recovery: Translation<'recovery'> = {
+export const recovery: Translation<typeof english> = {
   switchLibrary: 'दूसरी लाइब्रेरी खोलें',
   'update.title': 'यह लाइब्रेरी खोलने के लिए ऐप अपडेट करें',
   'update.message':

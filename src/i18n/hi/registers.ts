@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { registers as english } from '../en/registers';
 
-export const registers: Translation<'registers'> = {
+export const registers: Translation<typeof english> = {
   'field.name': 'नाम',
   'field.mobile': 'मोबाइल',
   'field.seat': 'सीट',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { rejectedPayments as english } from '../en/rejectedPayments';
 
-export const rejectedPayments: Translation<'rejectedPayments'> = {
+export const rejectedPayments: Translation<typeof english> = {
   title: 'सेव न हुए पैसे',
   unresolvedAmount: '{{amount}} आपके हिसाब में दर्ज नहीं हैं',
   unknownPayer: 'विद्यार्थी, जो सेव नहीं हुआ',
@@ -44,6 +45,7 @@ export const rejectedPayments: Translation<'rejectedPayments'> = {
   'payer.none': 'बकाया वाला ऐसा कोई विद्यार्थी नहीं मिला।',
   'payer.more_one': '{{count}} और। खोजकर ढूँढें।',
   'payer.more_other': '{{count}} और। खोजकर ढूँढें।',
+  'rejection.notFound': 'यह भुगतान अब सूची में नहीं है।',
   'rejection.resolved': '{{staffName}} ने यह रकम पहले ही निपटा दी है।',
   'rejection.changed': 'यह रकम इस बीच बदल गई है। बची हुई रकम मालिक को दिखती है।',
   'recordRejectedPayment.entry': 'सेव न हुए {{amount}} {{name}} के नाम दर्ज करना',

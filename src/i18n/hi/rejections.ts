@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { rejections as english } from '../en/rejections';
 
-export const rejections: Translation<'rejections'> = {
+export const rejections: Translation<typeof english> = {
   unknown: 'सर्वर ने यह बदलाव नहीं लिया।',
   anotherStudent: 'दूसरे विद्यार्थी',
   theSeat: 'यह सीट',
@@ -14,17 +15,9 @@ export const rejections: Translation<'rejections'> = {
   'limit.managerCount': 'एक लाइब्रेरी में न्योते मिलाकर {{limit}} मैनेजर तक हो सकते हैं।',
   'limit.ownedLibraryCount': 'आप {{limit}} लाइब्रेरी तक बना सकते हैं।',
   'notFound.shifts': 'यह शिफ़्ट हटा दी गई है, या सेव नहीं हुई।',
-  'notFound.seats': 'यह सीट हटा दी गई है, या सेव नहीं हुई।',
-  'notFound.rooms': 'यह कमरा हटा दिया गया है, या सेव नहीं हुआ।',
-  'notFound.attendance': 'यह हाज़िरी सेव नहीं हुई।',
-  'notFound.plans': 'यह प्लान हटा दिया गया है, या सेव नहीं हुआ।',
-  'notFound.enquiries': 'यह पूछताछ हटा दी गई है, या सेव नहीं हुई।',
-  'notFound.templates': 'यह टेम्पलेट हटा दिया गया है, या सेव नहीं हुआ।',
-  'notFound.students': 'यह विद्यार्थी हटा दिया गया है, या सेव नहीं हुआ।',
   'notFound.memberships': 'यह मेंबरशिप हटा दी गई है, या सेव नहीं हुई।',
   'notFound.invoices': 'यह बिल हटा दिया गया है, या सेव नहीं हुआ।',
   'notFound.payments': 'यह भुगतान हटा दिया गया है, या सेव नहीं हुआ।',
-  'notFound.expenses': 'यह खर्च हटा दिया गया है, या सेव नहीं हुआ।',
   unknownMutationType: 'सर्वर इस बदलाव को नहीं पहचानता। Baithak अपडेट करके फिर कोशिश करें।',
   serverDefect: 'Baithak की एक गड़बड़ी से यह बदलाव दर्ज नहीं हुआ। इसे बाद में फिर भेजें।',
   libraryDeleted: 'यह लाइब्रेरी हटा दी गई है।',
@@ -36,12 +29,8 @@ export const rejections: Translation<'rejections'> = {
   clockWrong:
     'इस फ़ोन की तारीख ({{date}}) गलत लग रही है। फ़ोन की सेटिंग में अपने-आप तारीख और समय चालू करके फिर कोशिश करें। तारीख सही हो तो एक बार इंटरनेट से जुड़ें।',
   clockAhead: 'इस फ़ोन में तारीख {{date}} थी, जो आगे की है। फ़ोन की घड़ी ठीक करके इसे फिर भेजें।',
-  'notFound.rejectedPayments': 'यह भुगतान अब सूची में नहीं है।',
   'notFound.reviewItems': 'यह एंट्री अब सूची में नहीं है।',
   'limit.lockerCount': 'एक लाइब्रेरी में {{limit}} तक लॉकर हो सकते हैं।',
-  'notFound.lockers': 'यह लॉकर हटा दिया गया है, या सेव नहीं हुआ है।',
   'limit.monthlyBillCount': 'एक लाइब्रेरी में महीने के {{limit}} बिल तक हो सकते हैं। पहले एक हटाएँ।',
-  'notFound.monthlyBills': 'महीने का यह बिल हटा दिया गया है, या सेव नहीं हुआ।',
   'notFound.deletedExpenses': 'यह खर्च अब सूची में नहीं है।',
-  'notFound.closings': 'यह हिसाब सेव नहीं हुआ।',
 };

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { reports as english } from '../en/reports';
 
-export const reports: Translation<'reports'> = {
+export const reports: Translation<typeof english> = {
   'preview.count': '{{rowCount}} में से {{shownCount}}',
   'preview.moreRows_one': 'PDF में {{count}} लाइन और है।',
   'preview.moreRows_other': 'PDF में {{count}} लाइनें और हैं।',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { review as english } from '../en/review';
 
-export const review: Translation<'review'> = {
+export const review: Translation<typeof english> = {
   title: 'जाँचना है',
   subtitle: 'स्टाफ़ के वे काम जिनसे आमदनी घटी या खिसकी',
   open: 'जाँच की सूची खोलें',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { rooms as english } from '../en/rooms';
 
-export const rooms: Translation<'rooms'> = {
+export const rooms: Translation<typeof english> = {
   otherSeats: 'बाकी सीटें',
   'sheet.name': 'कमरे',
   'sheet.row': 'लाइन',
@@ -49,6 +50,7 @@ export const rooms: Translation<'rooms'> = {
   'delete.confirm': 'कमरा हटाएँ',
   'delete.saved': '{{room}} हटाया गया',
   'delete.activity': 'कमरा हटाया',
+  'rejection.notFound': 'यह कमरा हटा दिया गया है, या सेव नहीं हुआ।',
   'rejection.changed':
     '{{name}} ने {{date}} को यह कमरा बदला था। अभी का नक्शा देखने के लिए इसे दोबारा खोलें।',
   'rejection.seatInOtherRoom': '{{seat}} पहले से {{room}} में है। पहले उसे वहाँ से हटाएँ।',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { seatMutations as english } from '../en/seatMutations';
 
-export const seatMutations: Translation<'seatMutations'> = {
+export const seatMutations: Translation<typeof english> = {
   'addSeats.entry_one': '{{count}} सीट जोड़ना',
   'addSeats.entry_other': '{{count}} सीटें जोड़ना',
   'addSeats.activity': 'सीटें जोड़ीं',

@@ -1,6 +1,8 @@
 import type { Translation } from '../catalogueTypes';
+import type { seats as english } from '../en/seats';
 
-export const seats: Translation<'seats'> = {
+export const seats: Translation<typeof english> = {
+  'rejection.notFound': 'यह सीट हटा दी गई है, या सेव नहीं हुई।',
   'rejection.seatTaken': '{{seat}} {{name}} के पास है, {{period}}।',
   'rejection.seatConflict': '{{seat}} {{name}} के पास है: {{shift}}, {{period}}।',
   'rejection.seatInactive': '{{seat}} बंद है। दूसरी सीट चुनें।',

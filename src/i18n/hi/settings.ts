@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { settings as english } from '../en/settings';
 
-export const settings: Translation<'settings'> = {
+export const settings: Translation<typeof english> = {
   languageName: 'हिन्दी',
   language: 'भाषा',
   sameAsPhone: 'फ़ोन जैसी',

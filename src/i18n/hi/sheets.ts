@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { sheets as english } from '../en/sheets';
 
-export const sheets: Translation<'sheets'> = {
+export const sheets: Translation<typeof english> = {
   'name.students': 'विद्यार्थी',
   'name.memberships': 'मेंबरशिप',
   'name.invoices': 'बिल',

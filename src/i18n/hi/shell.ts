@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { shell as english } from '../en/shell';
 
-export const shell: Translation<'shell'> = {
+export const shell: Translation<typeof english> = {
   appName: 'Baithak',
   'tab.home': 'होम',
   'tab.students': 'विद्यार्थी',

@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { studentDetails as english } from '../en/studentDetails';
 
-export const studentDetails: Translation<'studentDetails'> = {
+export const studentDetails: Translation<typeof english> = {
   title: 'जानकारी',
   more: 'पता, अभिभावक, परीक्षा, ID, नोट',
   guardian: 'अभिभावक',

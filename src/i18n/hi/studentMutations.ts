@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { studentMutations as english } from '../en/studentMutations';
 
-export const studentMutations: Translation<'studentMutations'> = {
+export const studentMutations: Translation<typeof english> = {
   'editStudent.entry': '{{name}} की जानकारी बदलना',
   'editStudent.activity': '{{name}} की जानकारी बदली',
   'markStudentLeft.entry': '{{name}} को “छोड़ दिया” करना',

@@ -1,6 +1,8 @@
 import type { Translation } from '../catalogueTypes';
+import type { students as english } from '../en/students';
 
-export const students: Translation<'students'> = {
+export const students: Translation<typeof english> = {
+  'rejection.notFound': 'यह विद्यार्थी हटा दिया गया है, या सेव नहीं हुआ।',
   'rejection.studentLeft': 'यह विद्यार्थी छोड़ चुका है।',
   'rejection.studentNotLeft': 'इस विद्यार्थी ने लाइब्रेरी नहीं छोड़ी है।',
   'rejection.studentErased': 'इस विद्यार्थी की जानकारी मिटा दी गई है। नया दाखिला करें।',

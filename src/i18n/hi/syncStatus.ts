@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { syncStatus as english } from '../en/syncStatus';
 
-export const syncStatus: Translation<'syncStatus'> = {
+export const syncStatus: Translation<typeof english> = {
   'entry.unnamedStudent': 'एक विद्यार्थी',
   'entry.amount': 'रकम {{amount}}',
   'entry.payment': '{{date}} को {{payment}}',

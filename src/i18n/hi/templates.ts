@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { templates as english } from '../en/templates';
 
-export const templates: Translation<'templates'> = {
+export const templates: Translation<typeof english> = {
   title: 'टेम्पलेट',
   readyCount_one: 'WhatsApp के लिए {{count}} मैसेज तैयार',
   readyCount_other: 'WhatsApp के लिए {{count}} मैसेज तैयार',
@@ -36,6 +37,7 @@ export const templates: Translation<'templates'> = {
   'purpose.expired': 'मेंबरशिप खत्म',
   'purpose.paymentReceived': 'भुगतान मिला',
   'purpose.other': 'अन्य',
+  'rejection.notFound': 'यह टेम्पलेट हटा दिया गया है, या सेव नहीं हुआ।',
   'rejection.changed': 'यह टेम्पलेट पहले दूसरे फ़ोन पर बदला जा चुका है।',
   'rejection.changedBy': '{{name}} ने यह टेम्पलेट पहले ही बदल दिया।',
 };

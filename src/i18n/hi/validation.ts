@@ -1,6 +1,7 @@
 import type { Translation } from '../catalogueTypes';
+import type { validation as english } from '../en/validation';
 
-export const validation: Translation<'validation'> = {
+export const validation: Translation<typeof english> = {
   invalid: 'इसे जाँचकर फिर से भरें।',
   tooLong: '{{maximum}} या उससे कम अक्षर लिखें।',
   outOfRange: '{{minimum}} से {{maximum}} तक की संख्या लिखें।',

@@ -15,13 +15,11 @@ import {
   getTodayCollections,
 } from '../../../src/domain';
 import { getHeldOverview, sumHeldBalances } from '../../../src/domain/heldMoney';
+import { EXPENSES_SHEET } from '../../../src/features/expenses/exportSheets';
+import { INVOICES_SHEET } from '../../../src/features/fees/exportSheets/invoices';
+import { PAYMENTS_SHEET } from '../../../src/features/fees/exportSheets/payments';
 import { t } from '../../../src/i18n';
 import type { SheetDefinition } from '../../../src/registers/exporting/sheetCells';
-import {
-  EXPENSES_SHEET,
-  INVOICES_SHEET,
-  PAYMENTS_SHEET,
-} from '../../../src/registers/exporting/sheets';
 import { buildMember } from '../../support/mutationBuilders';
 import type { Desk } from './Desk';
 import { MARCH } from './Month';

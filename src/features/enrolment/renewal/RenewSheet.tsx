@@ -89,7 +89,7 @@ function RenewContent({ request }: { request: RenewRequest }) {
       <Text tone="secondary">
         {canRejoin
           ? t('enrolment:renew.leftMessage', { name: summary.student.name })
-          : t('rejections:notFound.students')}
+          : t('students:rejection.notFound')}
       </Text>
     </SheetContent>
   );

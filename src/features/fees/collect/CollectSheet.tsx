@@ -85,7 +85,7 @@ function CollectContent({ request }: { request: CollectRequest }) {
     >
       {correction && <Banner tone="warning" message={correction.message} />}
       <Text tone="secondary">
-        {target ? t('fees:collect.nothingDue') : t('rejections:notFound.students')}
+        {target ? t('fees:collect.nothingDue') : t('students:rejection.notFound')}
       </Text>
     </SheetContent>
   );

@@ -1,12 +1,12 @@
-import { listSortedLockers } from '../../../domain/lockers';
-import { getOtherStudentName, t } from '../../../i18n';
+import { listSortedLockers } from '../../domain/lockers';
+import { getOtherStudentName, t } from '../../i18n';
 import {
   buildSheetContent,
   defineAmountColumn,
   defineDateColumn,
   defineTextColumn,
   type SheetDefinition,
-} from '../sheetCells';
+} from '../../registers/exporting/sheetCells';
 
 export const LOCKERS_SHEET: SheetDefinition = {
   collectionName: 'lockers',

@@ -29,7 +29,8 @@ import {
 } from '../../../test/support/registerImport';
 import { buildCancellation, getStudentRecords, LANGUAGES } from '../../domain';
 import { setLanguage, t } from '../../i18n';
-import { buildLibraryWorkbook, buildSampleWorkbook } from './workbook';
+import { buildSampleWorkbook } from '../../registers/exporting/sampleWorkbook';
+import { buildLibraryWorkbook } from './libraryWorkbook';
 
 function exportLibrary(library, member = buildMember()) {
   return buildLibraryWorkbook(library.view, library.today, member);

@@ -1,7 +1,7 @@
 import { comparePayments, getCollectedPaise, type Payment } from '../../../domain';
 import { getHeldPaise } from '../../../domain/heldMoney';
 import { formatVoidReason, getPaymentModeLabel, getStaffName, t } from '../../../i18n';
-import { maskPaymentNote } from '../paymentNotes';
+import { maskPaymentNote } from './paymentNotes';
 import {
   buildSheetContent,
   defineAmountColumn,
@@ -10,7 +10,7 @@ import {
   defineStudentColumns,
   defineTextColumn,
   type SheetDefinition,
-} from '../sheetCells';
+} from '../../../registers/exporting/sheetCells';
 
 function getNoteText({ note, isImported }: Payment): string {
   return note || (isImported ? t('importExport:paymentNote') : '');

@@ -1,11 +1,11 @@
-import { getEnquiryStatus } from '../../../domain/enquiries';
-import { getShiftNames, getStudentName, t } from '../../../i18n';
+import { getEnquiryStatus } from '../../domain/enquiries';
+import { getShiftNames, getStudentName, t } from '../../i18n';
 import {
   buildSheetContent,
   defineDateColumn,
   defineTextColumn,
   type SheetDefinition,
-} from '../sheetCells';
+} from '../../registers/exporting/sheetCells';
 
 export const ENQUIRIES_SHEET: SheetDefinition = {
   collectionName: 'enquiries',

@@ -1,12 +1,12 @@
-import { listRejectedPayments } from '../../../domain/rejectedPayments';
-import { getPaymentModeLabel, getStaffName, t } from '../../../i18n';
+import { listRejectedPayments } from '../../domain/rejectedPayments';
+import { getPaymentModeLabel, getStaffName, t } from '../../i18n';
 import {
   buildSheetContent,
   defineAmountColumn,
   defineDateColumn,
   defineTextColumn,
   type SheetDefinition,
-} from '../sheetCells';
+} from '../../registers/exporting/sheetCells';
 
 export const REJECTED_PAYMENTS_SHEET: SheetDefinition = {
   collectionName: 'rejectedPayments',

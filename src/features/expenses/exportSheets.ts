@@ -1,5 +1,5 @@
-import { compareText, type Expense, type LibraryView } from '../../../domain';
-import { getPaymentModeLabel, getStaffName, t } from '../../../i18n';
+import { compareText, type Expense, type LibraryView } from '../../domain';
+import { getPaymentModeLabel, getStaffName, t } from '../../i18n';
 import {
   buildSheetContent,
   defineAmountColumn,
@@ -7,7 +7,7 @@ import {
   defineTextColumn,
   type SheetColumn,
   type SheetDefinition,
-} from '../sheetCells';
+} from '../../registers/exporting/sheetCells';
 
 function compareExpenses(first: Expense, second: Expense): number {
   return compareText(first.date, second.date) || first.recordedAtMs - second.recordedAtMs;

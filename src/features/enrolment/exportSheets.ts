@@ -1,12 +1,12 @@
-import { compareText, joinDetails, type Membership } from '../../../domain';
-import { formatFullPeriod, getShiftNames, t } from '../../../i18n';
+import { compareText, joinDetails, type Membership } from '../../domain';
+import { formatFullPeriod, getShiftNames, t } from '../../i18n';
 import {
   buildSheetContent,
   defineDateColumn,
   defineStudentColumns,
   defineTextColumn,
   type SheetDefinition,
-} from '../sheetCells';
+} from '../../registers/exporting/sheetCells';
 
 function describePauses({ pauses = [] }: Membership): string {
   return pauses.map((pause) => joinDetails([formatFullPeriod(pause), pause.reason])).join('; ');

@@ -17,7 +17,7 @@ import {
   defineStudentColumns,
   defineTextColumn,
   type SheetDefinition,
-} from '../sheetCells';
+} from '../../../registers/exporting/sheetCells';
 
 function describeLines(invoice: Invoice): string {
   return joinDetails(

@@ -5,8 +5,8 @@ import {
   CASH_KINDS,
   getClosingIndex,
   type Closing,
-} from '../../../domain/closings';
-import { getStaffName, t } from '../../../i18n';
+} from '../../domain/closings';
+import { getStaffName, t } from '../../i18n';
 import {
   buildSheetContent,
   defineAmountColumn,
@@ -14,7 +14,7 @@ import {
   defineOptionalAmountColumn,
   defineTextColumn,
   type SheetDefinition,
-} from '../sheetCells';
+} from '../../registers/exporting/sheetCells';
 
 export const CLOSINGS_SHEET: SheetDefinition = {
   collectionName: 'closings',

@@ -1,4 +1,4 @@
-import { maskAadhaarNumbers } from '../../domain';
+import { maskAadhaarNumbers } from '../../../domain';
 
 /** A UPI reference is twelve digits without a separator. */
 const REFERENCE_PATTERN = /(?<![\d०-९])(\d{12})(?![\d०-९])/;

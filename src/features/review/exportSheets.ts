@@ -1,12 +1,12 @@
-import { joinDetails, toLocalDate } from '../../../domain';
-import { listReviewItemRows } from '../../../domain/review';
-import { describeFinding, getStaffName, getStudentName, t } from '../../../i18n';
+import { joinDetails, toLocalDate } from '../../domain';
+import { listReviewItemRows } from '../../domain/review';
+import { describeFinding, getStaffName, getStudentName, t } from '../../i18n';
 import {
   buildSheetContent,
   defineDateColumn,
   defineTextColumn,
   type SheetDefinition,
-} from '../sheetCells';
+} from '../../registers/exporting/sheetCells';
 
 export const REVIEW_ITEMS_SHEET: SheetDefinition = {
   collectionName: 'reviewItems',

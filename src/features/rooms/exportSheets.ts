@@ -1,11 +1,11 @@
-import { listRooms } from '../../../domain/rooms';
-import { t } from '../../../i18n';
+import { listRooms } from '../../domain/rooms';
+import { t } from '../../i18n';
 import {
   buildSheetContent,
   defineNumberColumn,
   defineTextColumn,
   type SheetDefinition,
-} from '../sheetCells';
+} from '../../registers/exporting/sheetCells';
 
 export const ROOMS_SHEET: SheetDefinition = {
   collectionName: 'rooms',

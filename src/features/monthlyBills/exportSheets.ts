@@ -1,12 +1,12 @@
-import { listMonthlyBills } from '../../../domain/monthlyBills';
-import { getPaymentModeLabel, t } from '../../../i18n';
+import { listMonthlyBills } from '../../domain/monthlyBills';
+import { getPaymentModeLabel, t } from '../../i18n';
 import {
   buildSheetContent,
   defineAmountColumn,
   defineNumberColumn,
   defineTextColumn,
   type SheetDefinition,
-} from '../sheetCells';
+} from '../../registers/exporting/sheetCells';
 
 export const MONTHLY_BILLS_SHEET: SheetDefinition = {
   collectionName: 'monthlyBills',

@@ -18,11 +18,11 @@ import {
   type Membership,
   type Student,
   type StudentSummary,
-} from '../../../domain';
-import { getHeldBalances, type HeldBalances } from '../../../domain/heldMoney';
-import { findStudentLocker, type Locker } from '../../../domain/lockers';
-import { formatDuration, getSeatLabel, getShiftNames, getStudentName, t } from '../../../i18n';
-import { getFieldLabel } from '../../problemText';
+} from '../../domain';
+import { getHeldBalances, type HeldBalances } from '../../domain/heldMoney';
+import { findStudentLocker, type Locker } from '../../domain/lockers';
+import { formatDuration, getSeatLabel, getShiftNames, getStudentName, t } from '../../i18n';
+import { getFieldLabel } from '../../registers/problemText';
 import {
   buildSheetContent,
   defineAmountColumn,
@@ -31,7 +31,7 @@ import {
   defineTextColumn,
   type SheetColumn,
   type SheetDefinition,
-} from '../sheetCells';
+} from '../../registers/exporting/sheetCells';
 
 /** Memberships that follow one another without a gap, with one plan, seat and shifts. */
 interface MembershipRun {

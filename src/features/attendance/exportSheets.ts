@@ -1,6 +1,6 @@
-import { compareText } from '../../../domain';
-import { ABSENT, PRESENT, UNMARKED } from '../../../domain/attendance';
-import { getShiftName, t } from '../../../i18n';
+import { compareText } from '../../domain';
+import { ABSENT, PRESENT, UNMARKED } from '../../domain/attendance';
+import { getShiftName, t } from '../../i18n';
 import {
   buildSheetContent,
   defineDateColumn,
@@ -8,7 +8,7 @@ import {
   defineStudentColumns,
   defineTextColumn,
   type SheetDefinition,
-} from '../sheetCells';
+} from '../../registers/exporting/sheetCells';
 
 const DAY_COLUMNS = Array.from({ length: 31 }, (_, index) =>
   defineTextColumn<{ marks: string }>(

@@ -57,8 +57,8 @@ export function findOverwrittenField<Fields extends object>(
   changes: NoInfer<Partial<Fields>> = {},
 ): keyof Fields | undefined {
   const fieldNames = Object.keys(expected) as (keyof Fields)[];
-  return fieldNames.find(
-    (name) =>
-      !isSameValue(current[name], expected[name]) && !isSameValue(current[name], changes[name]),
-  );
+  return fieldNames.find((name) => {
+    const isBeingSaved = changes[name] !== undefined && isSameValue(current[name], changes[name]);
+    return !isBeingSaved && !isSameValue(current[name], expected[name]);
+  });
 }

@@ -13,6 +13,7 @@ export type BillingRejection =
   | { code: 'paymentDateTooEarly'; earliestDate: LocalDate }
   | { code: 'paymentShared' }
   | { code: 'heldMoneyChanged'; balances: Record<HeldKind, number>; changed?: Attribution }
+  | { code: 'heldMoneyUsedEarly'; kind: HeldKind; date: LocalDate }
   | { code: 'refundAbovePaid'; paidPaise: number }
   | { code: 'refundBeforePayment'; paidOn: LocalDate }
   | { code: 'refundedPaymentMissing' }

@@ -36,6 +36,21 @@ export function sumHeldBalances({ deposit, advance }: HeldBalances): number {
   return deposit + advance;
 }
 
+function getBalanceOn(payments: readonly Payment[], kind: HeldKind, date: LocalDate): number {
+  return getHeldBalances(payments.filter(({ paidOn }) => paidOn <= date))[kind];
+}
+
+function listHeldDates(payments: readonly Payment[]): LocalDate[] {
+  const heldEntries = payments.filter((payment) => getHeldKind(payment) !== null);
+  return [...new Set(heldEntries.map(({ paidOn }) => paidOn))].sort();
+}
+
+/** What a payment of `paidOn` can use: the advance held on that day, which no later entry needs. */
+export function calculateUsableAdvance(payments: readonly Payment[], paidOn: LocalDate): number {
+  const dates = [paidOn, ...listHeldDates(payments).filter((date) => date > paidOn)];
+  return Math.max(0, Math.min(...dates.map((date) => getBalanceOn(payments, 'advance', date))));
+}
+
 /** Held money cannot be settled on a day before this one. */
 export function findLastTakenDate(
   payments: readonly Payment[],
@@ -62,7 +77,7 @@ export function rejectAsHeldMoneyChanged(studentPayments: readonly Payment[]): R
 }
 
 /** `studentPayments` with the payments among `changes` added or replaced. */
-function applyPaymentChanges(
+export function applyPaymentChanges(
   studentPayments: readonly Payment[],
   changes: readonly RecordChange[],
 ): Payment[] {
@@ -74,11 +89,17 @@ function applyPaymentChanges(
   return [...paymentsById.values()];
 }
 
-/** Rejects `changes` when they would take a deposit or an advance below 0. */
+/** Rejects `changes` when they would take a deposit or an advance below 0, now or on any earlier day. */
 export function checkHeldBalances(
   studentPayments: readonly Payment[],
   changes: readonly RecordChange[],
 ): Rejected | null {
-  const { deposit, advance } = getHeldBalances(applyPaymentChanges(studentPayments, changes));
-  return deposit < 0 || advance < 0 ? rejectAsHeldMoneyChanged(studentPayments) : null;
+  const payments = applyPaymentChanges(studentPayments, changes);
+  const { deposit, advance } = getHeldBalances(payments);
+  if (deposit < 0 || advance < 0) return rejectAsHeldMoneyChanged(studentPayments);
+  for (const date of listHeldDates(payments)) {
+    const kind = HELD_KINDS.find((candidate) => getBalanceOn(payments, candidate, date) < 0);
+    if (kind) return rejectWith({ code: 'heldMoneyUsedEarly', kind, date });
+  }
+  return null;
 }

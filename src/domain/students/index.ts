@@ -10,6 +10,7 @@ export * from './mutations';
 export * from './optionalDetails';
 export * from './photoPaths';
 export * from './privacy/aadhaar';
+export * from './privacy/aadhaarChecksum';
 export * from './privacy/erasure';
 export * from './privacy/inputMasking';
 export * from './records';

@@ -32,7 +32,8 @@ test('a voided payment is not paid, and still counts as a payment', async () => 
 test('the waivers list each open invoice, oldest first', async () => {
   const { library, studentId, invoiceId, getDetail } = await createStudent();
   const renewal = await library.renewMembership(studentId);
-  expect(planDeparture(getDetail(), [], 'hold').remainingDues).toMatchObject([
+  const choice = { cancelledPeriods: [], settlementKind: 'refund', heldMoney: 'hold' } as const;
+  expect(planDeparture(getDetail(), choice).remainingDues).toMatchObject([
     { invoiceId, amountPaise: 300_00 },
     { invoiceId: renewal.invoiceId, amountPaise: 800_00 },
   ]);

@@ -18,7 +18,7 @@ interface EnrolmentFooterProps {
 
 /** States what a save will record. */
 function BillingSummary({ billing }: { billing: BillingDraft }) {
-  const { toCollectPaise, paidPaise, duePaise, isValid } = billing;
+  const { toCollectPaise, paidPaise, duePaise, untakenDepositPaise, isValid } = billing;
   const { mode } = billing.tender;
   if (!isValid) {
     return (
@@ -42,6 +42,11 @@ function BillingSummary({ billing }: { billing: BillingDraft }) {
           ? t('enrolment:footer.willBeDue', { amount: formatRupees(duePaise) })
           : t('enrolment:footer.nothingDue')}
       </Text>
+      {untakenDepositPaise > 0 && (
+        <Text variant="caption" tone="secondary">
+          {t('enrolment:footer.depositNotTaken', { amount: formatRupees(untakenDepositPaise) })}
+        </Text>
+      )}
     </View>
   );
 }

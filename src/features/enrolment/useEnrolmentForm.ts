@@ -29,6 +29,7 @@ import {
   type MembershipFields,
   type Mutation,
 } from '../../domain';
+import { calculateUsableAdvance } from '../../domain/heldMoney';
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
@@ -101,6 +102,7 @@ function useBilling(
   { studentId, isFirstAdmission, isRenewal }: EnrolmentFormOptions,
 ) {
   const hasFeeAccess = useAccess('fees');
+  const { today } = useLibrary();
   const { snapshot: account, refreshSnapshot } = useQuerySnapshot(getSaleAccount, studentId);
   const billing = calculateBillingDraft(hasFeeAccess ? entries : DEFAULT_BILLING_ENTRIES, {
     feePaise: quote?.feePaise ?? 0,
@@ -109,7 +111,7 @@ function useBilling(
     // A deposit is proposed on joining. A renewal takes one only when it is typed.
     depositPaise: isRenewal ? 0 : Math.max(0, (plan?.depositPaise ?? 0) - account.held.deposit),
     openInvoices: isRenewal ? account.openInvoices : [],
-    heldAdvancePaise: account.held.advance,
+    heldAdvancePaise: calculateUsableAdvance(account.payments, entries.paidOn ?? today),
   });
   const canKeepPrice = hasFeeAccess && quote !== null && !billing.errors.feeText;
   const priceOffer = canKeepPrice

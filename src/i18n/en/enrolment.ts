@@ -74,6 +74,7 @@ export const enrolment = {
   'footer.nothingPaid': 'Nothing paid',
   'footer.willBeDue': '{{amount}} will be due',
   'footer.nothingDue': 'Nothing will be due',
+  'footer.depositNotTaken': '{{amount}} deposit not taken',
   'footer.saveUnpaid': 'Save unpaid',
   'footer.record': 'Record {{payment}}',
   'renew.title': 'Renew',

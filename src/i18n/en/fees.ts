@@ -209,6 +209,10 @@ export const fees = {
   'held.keptAsAdvance': 'Kept as advance',
   'rejection.heldMoneyChanged':
     'The library now holds {{deposit}} as a deposit and {{advance}} as an advance for this student, so this cannot be saved.',
+  'rejection.usedEarly.advance':
+    'This would use an advance on {{date}}, before it was taken. Check the dates.',
+  'rejection.usedEarly.deposit':
+    'This would use a deposit on {{date}}, before it was taken. Check the dates.',
   'rejection.heldMoneyChangedBy': '{{name}} last changed it on {{date}}.',
   keepAsAdvance: 'Keep as advance',
   'refund.submitAdvance': 'Keep {{amount}} as advance',

@@ -73,6 +73,7 @@ export const enrolment: Translation<typeof english> = {
   'footer.nothingPaid': 'कुछ जमा नहीं',
   'footer.willBeDue': '{{amount}} बकाया रहेगा',
   'footer.nothingDue': 'कुछ बकाया नहीं रहेगा',
+  'footer.depositNotTaken': '{{amount}} सिक्योरिटी नहीं ली',
   'footer.saveUnpaid': 'बकाया रखें',
   'footer.record': '{{payment}} दर्ज करें',
   'renew.title': 'रिन्यू',

@@ -207,6 +207,9 @@ export const fees: Translation<typeof english> = {
   'held.keptAsAdvance': 'एडवांस में रखा',
   'rejection.heldMoneyChanged':
     'इस विद्यार्थी की अभी {{deposit}} सिक्योरिटी और {{advance}} एडवांस जमा है, इसलिए यह सेव नहीं हो सकता।',
+  'rejection.usedEarly.advance': 'इससे एडवांस जमा होने से पहले ही, {{date}} को, लग जाएगा। तारीखें जाँचें।',
+  'rejection.usedEarly.deposit':
+    'इससे सिक्योरिटी जमा होने से पहले ही, {{date}} को, लग जाएगी। तारीखें जाँचें।',
   'rejection.heldMoneyChangedBy': 'आख़िरी बदलाव {{name}} ने {{date}} को किया।',
   keepAsAdvance: 'एडवांस में रखें',
   'refund.submitAdvance': '{{amount}} एडवांस में रखें',

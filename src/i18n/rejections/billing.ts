@@ -64,6 +64,8 @@ export const BILLING_DESCRIBERS: RejectionDescribers<BillingRejection> = {
     if (!changed) return message;
     return `${message} ${t('fees:rejection.heldMoneyChangedBy', formatAttribution(changed, context))}`;
   },
+  heldMoneyUsedEarly: ({ kind, date }, { today }) =>
+    t(`fees:rejection.usedEarly.${kind}`, { date: formatDate(date, today) }),
   paymentDateTooEarly: ({ earliestDate }, { today }) =>
     t('fees:rejection.paymentDateTooEarly', { date: formatDate(earliestDate, today) }),
   refundAbovePaid: ({ paidPaise }) =>

@@ -43,14 +43,20 @@ function generateDeparture(context: UserContext, studentId: string): Mutation {
   const periods = listUnstartedPeriods(detail, today).filter(() => random.nextBoolean());
   const hasFeeAccess = hasAccess(member, 'fees');
   const choice = hasFeeAccess ? random.pickItem(['return', 'keep', 'hold'] as const) : 'hold';
-  const { heldSettlement, remainingDues } = planDeparture(detail, periods, choice);
+  const cancellations = periods.map(({ membership }) => generateCancellation(context, membership));
+  const isVoided = cancellations.some(({ settlement }) => settlement?.kind === 'void');
+  const { heldSettlement, remainingDues } = planDeparture(detail, {
+    cancelledPeriods: periods,
+    settlementKind: isVoided ? 'void' : 'refund',
+    heldMoney: choice,
+  });
   const tender = { id: random.generateId(), mode: 'cash', paidOn: today, note: '' } as const;
   return {
     type: 'markStudentLeft',
     input: {
       studentId,
       expectedMemberships: getExpectedMemberships(detail.records.memberships.filter(isUnreleased)),
-      cancellations: periods.map(({ membership }) => generateCancellation(context, membership)),
+      cancellations,
       waivers: hasFeeAccess && random.nextBoolean() ? remainingDues : [],
       ...(heldSettlement && { heldSettlement: { ...heldSettlement, ...tender } }),
       ...(detail.locker && { lockerReturn: buildLockerReturn(detail.locker) }),

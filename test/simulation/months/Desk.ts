@@ -125,7 +125,11 @@ export class Desk {
   /** Held money pays the dues, and the rest is returned in cash. */
   markLeft(name: string) {
     const detail = this.getDetail(name);
-    const { heldSettlement } = planDeparture(detail, [], 'return');
+    const { heldSettlement } = planDeparture(detail, {
+      cancelledPeriods: [],
+      settlementKind: 'refund',
+      heldMoney: 'return',
+    });
     const payout = { id: randomUUID(), mode: 'cash', paidOn: this.today, note: '' } as const;
     const input = {
       studentId: this.getStudentId(name),

@@ -92,3 +92,15 @@ describe('the amount to collect for a ₹500 fee', () => {
     expect(calculateSale({}, { paidText, advancePaise: 200_00 }).isValid).toBe(expected);
   });
 });
+
+test.each([
+  ['0', 800_00, 300_00],
+  ['100', 800_00, 200_00],
+  ['500', 600_00, 0],
+])('paying ₹%s of an ₹800 fee and a ₹300 deposit', (paidText, duePaise, untakenDepositPaise) => {
+  const proposal = { feePaise: 800_00, registrationFeePaise: 0, depositPaise: 300_00 };
+  expect(calculateBillingDraft({ ...DEFAULT_BILLING_ENTRIES, paidText }, proposal)).toMatchObject({
+    duePaise,
+    untakenDepositPaise,
+  });
+});

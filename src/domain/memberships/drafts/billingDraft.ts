@@ -97,6 +97,8 @@ export interface BillingDraft {
   excessPaise: number;
   /** What stays due on the invoices of `bill`. */
   duePaise: number;
+  /** The rest of `toCollectPaise`, besides `paidPaise` and `duePaise`. */
+  untakenDepositPaise: number;
   tender: TenderChoice;
   /** In the order of the fields. */
   errors: AmountErrors;
@@ -189,6 +191,7 @@ export function calculateBillingDraft(
     excessPaise,
     // A deposit is taken first, and one that is not taken is no due.
     duePaise: Math.max(0, toCollectPaise - Math.max(paidPaise, bill.depositPaise)),
+    untakenDepositPaise: Math.max(0, bill.depositPaise - paidPaise),
     tender: entries.tender,
     errors,
     isValid: Object.keys(errors).length === 0,

@@ -1,5 +1,5 @@
 import { listOpenInvoices, splitInvoiceAmount } from '../../billing/invoices/invoices';
-import type { Invoice } from '../../billing/records';
+import type { Invoice, Payment } from '../../billing/records';
 import { countPeriodDays, type LocalDate, type Period } from '../../common/dates';
 import { getHeldBalances, type HeldBalances } from '../../heldMoney/heldBalances';
 import { getStudentSummary } from '../../students/lists/studentRoster';
@@ -32,6 +32,7 @@ export interface SaleAccount {
   /** The oldest first. */
   openInvoices: Invoice[];
   held: HeldBalances;
+  payments: readonly Payment[];
   lastFee: LastFee | null;
 }
 
@@ -46,6 +47,7 @@ export function getSaleAccount(
   return {
     openInvoices: listOpenInvoices(records.invoices),
     held: getHeldBalances(records.payments),
+    payments: records.payments,
     lastFee: invoice
       ? {
           startDate: invoice.startDate,

@@ -6,6 +6,7 @@ import {
   createLibraryFixture,
   type LibraryFixture,
 } from '../../../../test/support/libraryFixture';
+import { buildAdvance, withPayment } from '../../../../test/support/mutations/heldMoneyMutations';
 import { buildLockerLoan, buildLockers } from '../../../../test/support/pauseActions';
 import { sumPayments } from '../../finance/totals';
 import { buildLockerReturn } from '../../lockers/mutations';
@@ -32,17 +33,24 @@ function getDetail() {
   return getStudentDetail(library.view, library.today, studentId);
 }
 
-function buildSettledDeparture(choice: HeldMoneyChoice = 'return', { isWaived = false } = {}) {
+function buildSettledDeparture(
+  choice: HeldMoneyChoice = 'return',
+  { isWaived = false, kind = 'refund' as 'refund' | 'void' } = {},
+) {
   const detail = getDetail();
   const periods = listUnstartedPeriods(detail, library.today);
-  const { heldSettlement, remainingDues } = planDeparture(detail, periods, choice);
+  const { heldSettlement, remainingDues } = planDeparture(detail, {
+    cancelledPeriods: periods,
+    settlementKind: kind,
+    heldMoney: choice,
+  });
   const tender = { mode: 'cash', paidOn: library.today } as const;
   const input = {
     studentId,
     waivers: isWaived ? remainingDues : [],
     cancellations: periods.map(({ membership }) =>
       buildCancellation(detail.records, membership, {
-        kind: 'refund',
+        kind,
         id: randomUUID(),
         ...tender,
       }),
@@ -124,5 +132,24 @@ test('leaving with a ₹300 deposit and ₹500 due applies ₹300 and can waive 
   expect(library.getRecord('invoices', invoiceId)).toMatchObject({
     paidPaise: 600_00,
     waivedPaise: 200_00,
+  });
+});
+
+describe('leaving with a ₹300 deposit, and a renewal that a ₹500 advance paid', () => {
+  beforeEach(async () => {
+    await admitStudent(0);
+    await library.acceptMutation(buildAdvance(studentId, library.today, 500_00));
+    await library.acceptMutation(
+      withPayment(library.buildRenewal(studentId), { amountPaise: 0, advanceUsedPaise: 500_00 }),
+    );
+  });
+
+  test.each(['void', 'refund'] as const)('holds nothing after a %s', async (kind) => {
+    await library.acceptMutation(buildSettledDeparture('return', { kind }));
+    expect(getDetail().heldBalances).toEqual({ deposit: 0, advance: 0 });
+  });
+
+  test.each(['void', 'refund'] as const)('hands back ₹800 with a %s', (kind) => {
+    expect(getMovedMoney(buildSettledDeparture('return', { kind })).amountPaise).toBe(800_00);
   });
 });

@@ -6,6 +6,7 @@ import { idSchema, positiveAmountPaiseSchema } from '../../common/fieldSchemas';
 import { LIMITS } from '../../common/limits';
 import { sumAmounts } from '../../common/sums';
 import { encodeIssue } from '../../common/validationIssues';
+import { applyPaymentChanges } from '../../heldMoney/heldBalances';
 import { applyHeldSettlement, heldSettlementSchema } from '../../heldMoney/heldSettlement';
 import { hasAccess } from '../../library/library';
 import { applyLockerReturn, lockerReturnSchema } from '../../lockers/mutations';
@@ -136,7 +137,9 @@ export const markStudentLeft = defineMutation({
 
     const ended = endMemberships(records, input, mutationContext);
     if (!ended.isAccepted) return ended;
-    const settled = settleDues(records, input, mutationContext);
+    // Voiding a renewal gives back the advance that paid it.
+    const payments = applyPaymentChanges(records.payments, ended.changes);
+    const settled = settleDues({ ...records, payments }, input, mutationContext);
     if (!settled.isAccepted) return settled;
     const leftStudent = changeStudent(student, { leftAt: today }, 'departure', mutationContext);
     const changes = [updateRecord('students', leftStudent), ...ended.changes, ...settled.changes];

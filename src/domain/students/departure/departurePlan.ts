@@ -2,7 +2,7 @@ import { getExpectedInvoice } from '../../billing/invoices/invoiceChanges';
 import { calculateInvoiceDue, listOpenInvoices } from '../../billing/invoices/invoices';
 import type { LocalDate } from '../../common/dates';
 import { proposeHeldSettlement, type HeldSettlementAmounts } from '../../heldMoney/heldSettlement';
-import { sumHeldBalances } from '../../heldMoney/heldBalances';
+import { getHeldBalances, sumHeldBalances, type HeldBalances } from '../../heldMoney/heldBalances';
 import { findSuccessor, isUnreleased, listInvoiceMemberships } from '../../memberships/memberships';
 import type { MutationInput } from '../../mutations/registry';
 import type { StudentDetail, StudentPeriod } from '../studentDetail';
@@ -10,7 +10,16 @@ import type { StudentDetail, StudentPeriod } from '../studentDetail';
 /** What becomes of the held money that no due takes. `hold` leaves all of it untouched. */
 export type HeldMoneyChoice = 'return' | 'keep' | 'hold';
 
+export interface DepartureChoice {
+  cancelledPeriods: readonly StudentPeriod[];
+  /** What becomes of the money that was paid for `cancelledPeriods`. */
+  settlementKind: 'refund' | 'void';
+  heldMoney: HeldMoneyChoice;
+}
+
 export interface DeparturePlan {
+  /** With the held money that a void gives back. */
+  heldBalances: HeldBalances;
   /** `null` when no held money moves. */
   heldSettlement: HeldSettlementAmounts | null;
   /** The dues that remain after the cancellations and the held money, ready to be waived. */
@@ -33,17 +42,22 @@ export function listUnstartedPeriods(
 }
 
 export function planDeparture(
-  { records, heldBalances }: StudentDetail,
-  cancelledPeriods: readonly StudentPeriod[],
-  heldMoneyChoice: HeldMoneyChoice,
+  { records }: StudentDetail,
+  { cancelledPeriods, settlementKind, heldMoney }: DepartureChoice,
 ): DeparturePlan {
-  const invoices = listOpenInvoices(records.invoices).filter(
-    ({ id }) => !cancelledPeriods.some(({ invoice }) => invoice?.id === id),
+  function isCancelled(invoiceId: string | null): boolean {
+    return cancelledPeriods.some(({ invoice }) => invoice?.id === invoiceId);
+  }
+  const invoices = listOpenInvoices(records.invoices).filter(({ id }) => !isCancelled(id));
+  const heldBalances = getHeldBalances(
+    records.payments.filter(
+      ({ invoiceId }) => settlementKind !== 'void' || !isCancelled(invoiceId),
+    ),
   );
   const heldPaise = sumHeldBalances(heldBalances);
   const heldSettlement =
-    heldPaise > 0 && heldMoneyChoice !== 'hold'
-      ? proposeHeldSettlement(heldBalances, invoices, heldMoneyChoice === 'keep' ? heldPaise : 0)
+    heldPaise > 0 && heldMoney !== 'hold'
+      ? proposeHeldSettlement(heldBalances, invoices, heldMoney === 'keep' ? heldPaise : 0)
       : null;
   const dues = invoices.map((invoice) => {
     const allocation = heldSettlement?.allocations.find(
@@ -55,5 +69,6 @@ export function planDeparture(
       expectedInvoice: getExpectedInvoice(invoice),
     };
   });
-  return { heldSettlement, remainingDues: dues.filter(({ amountPaise }) => amountPaise > 0) };
+  const remainingDues = dues.filter(({ amountPaise }) => amountPaise > 0);
+  return { heldBalances, heldSettlement, remainingDues };
 }

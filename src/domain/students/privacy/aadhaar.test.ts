@@ -24,6 +24,31 @@ test.each(['+919876543210', '98765 43210 98765 43211', 'Paid 1500 on 12-01-2027'
   },
 );
 
+test.each([
+  'Paid by UPI 701012345678',
+  'UTR no. 701012345678',
+  'upi ref: 701012345678',
+  'Father, mobile 919876543210',
+  'पिता का मोबाइल नंबर 919876543210',
+])('the labelled number in %j is not masked', (text) => {
+  expect(maskAadhaarNumbers(text)).toBe(text);
+});
+
+test.each([
+  ['a valid Aadhaar number after a UPI label', 'UPI 234567890124', 'UPI XXXXXXXX0124'],
+  ['a number in groups after a UPI label', 'UPI 2345 6789 0123', 'UPI XXXX XXXX 0123'],
+  ['a number that is no mobile after a mobile label', 'mobile 234567890123', 'mobile XXXXXXXX0123'],
+  ['91 and a mobile without a label', '919876543210', 'XXXXXXXX3210'],
+  ['a number after a word that ends like a label', 'Joseph 919876543210', 'Joseph XXXXXXXX3210'],
+  [
+    'a mistyped Aadhaar number beside a reference',
+    'UPI 701012345678, ID 234567890123',
+    'UPI 701012345678, ID XXXXXXXX0123',
+  ],
+])('%s is masked', (_name, text, expectedText) => {
+  expect(maskAadhaarNumbers(text)).toBe(expectedText);
+});
+
 test('the ID field keeps the last four characters of a whole number', () => {
   expect(optionalDetailsSchema.shape.idLastFour.parse('2345 6789 0123')).toBe('0123');
 });

@@ -94,7 +94,7 @@ export function MarkLeftForm({ detail, onSaved }: { detail: StudentDetail; onSav
   // A sync must not change what the user is about to confirm.
   const [shownDetail, setShownDetail] = useState(detail);
   const departure = useDeparture(shownDetail);
-  const { summary, locker, heldBalances } = shownDetail;
+  const { summary, locker } = shownDetail;
   const { student, seatLabel, status } = summary;
   const { choices, updateChoices, settlement, unstartedPeriods, heldProposal } = departure;
 
@@ -140,7 +140,7 @@ export function MarkLeftForm({ detail, onSaved }: { detail: StudentDetail; onSav
       <SettlementFields settlement={settlement} modeOptions={listPaymentModeOptions()} />
       {heldProposal && (
         <HeldMoneyFields
-          balances={heldBalances}
+          balances={departure.heldBalances}
           proposal={heldProposal}
           value={choices.heldMoney}
           onChange={(heldMoney) => updateChoices({ heldMoney })}

@@ -45,7 +45,9 @@ export function useDeparture(detail: StudentDetail) {
     ({ membership }) => !choices.keptIds.includes(membership.id),
   );
   const settlement = useSettlement(records, cancelledPeriods, { canKeepAsAdvance: false });
-  const plan = planDeparture(detail, cancelledPeriods, hasFeeAccess ? choices.heldMoney : 'hold');
+  const cancellation = { cancelledPeriods, settlementKind: settlement.kind };
+  const heldMoney = hasFeeAccess ? choices.heldMoney : 'hold';
+  const plan = planDeparture(detail, { ...cancellation, heldMoney });
   const remainingDues = hasFeeAccess ? plan.remainingDues : [];
   const waivers = choices.dues === 'waive' ? remainingDues : [];
   const refundedPaise = settlement.kind === 'refund' ? settlement.amountPaise : 0;
@@ -82,8 +84,9 @@ export function useDeparture(detail: StudentDetail) {
     cancelledPeriods,
     setCancelled,
     settlement,
+    heldBalances: plan.heldBalances,
     heldProposal: hasFeeAccess
-      ? planDeparture(detail, cancelledPeriods, 'return').heldSettlement
+      ? planDeparture(detail, { ...cancellation, heldMoney: 'return' }).heldSettlement
       : null,
     remainingDues,
     waivedPaise: sumAmounts(waivers),

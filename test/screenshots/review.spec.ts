@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { addLibraryManager } from '../../dev/serverCalls';
 import { addDaysToDate } from '../../src/domain';
 import {
   expect,
@@ -84,13 +85,6 @@ test('Your libraries with two branches of one name', async ({
   await library.admitStudent({ paidPaise: 500_00 });
   await branch.admitStudent({ paidPaise: 700_00, discountPaise: 50_00 }, { user });
   await signIn(page, library.owner);
-  await expect(page.getByRole('button', { name: 'Show figures' })).toHaveCount(2);
-  await expect(page.getByText('Owner · Civil Lines')).toBeVisible();
-  await captureScreen(page, 'libraries-not-downloaded');
-
-  await page.getByRole('button', { name: 'Show figures' }).first().click();
-  await expect(page.getByText('Collected today (1 of 2)')).toBeVisible();
-  await pressButton(page, 'Show figures');
   await expect(page.getByRole('group', { name: 'Collected today: ₹1,200' })).toBeVisible();
   await expect(page.getByText('1 to review')).toBeVisible();
   await captureScreen(page, 'libraries-figures', { includeNarrow: true });
@@ -101,6 +95,14 @@ test('Your libraries with two branches of one name', async ({
   await page.goto('/libraries');
   await expect(page.getByRole('group', { name: 'Collected today: ₹2,000' })).toBeVisible();
   await captureScreen(page, 'libraries-open');
+
+  const managed = await seedLibrary({ name: 'South Hall' });
+  await addLibraryManager(managed.server, managed.owner, managed.libraryId, library.owner, [
+    'fees',
+  ]);
+  await page.goto('/libraries');
+  await expect(page.getByRole('button', { name: 'Show figures' })).toBeVisible();
+  await captureScreen(page, 'libraries-not-downloaded');
 });
 
 test("Net Profit's planning panel", async ({ demoPage: page, captureScreen }) => {

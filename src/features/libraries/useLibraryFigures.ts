@@ -27,7 +27,8 @@ function useOpenLibraryState(member: Member | undefined): FiguresState {
 
 /**
  * The figures of each of `members`, from the phone's copy of its library. The copies are brought up
- * to date when the screen opens. A library without one is downloaded only by `refreshFigures`.
+ * to date when the screen opens, and an owned library without one is downloaded. Any other is
+ * downloaded only by `refreshFigures`.
  */
 export function useLibraryFigures(members: readonly Member[]) {
   const { sync, userId } = useAccount();
@@ -39,6 +40,7 @@ export function useLibraryFigures(members: readonly Member[]) {
     members.find(({ libraryId }) => libraryId === openLibraryId),
   );
   const libraryIds = members.map(({ libraryId }) => libraryId);
+  const ownedIds = members.filter(({ role }) => role === 'owner').map(({ libraryId }) => libraryId);
 
   const storedQueries = useQueries({
     queries: members.map((member) => ({
@@ -55,26 +57,31 @@ export function useLibraryFigures(members: readonly Member[]) {
   });
 
   /** One library at a time bounds the memory. Resolves with whether all were updated. */
-  async function updateLibraries(ids: readonly string[], canDownload: boolean): Promise<boolean> {
+  async function updateLibraries(
+    ids: readonly string[],
+    downloadableIds: readonly string[],
+  ): Promise<boolean> {
     let areAllUpdated = true;
     for (const libraryId of ids) {
+      const canDownload = downloadableIds.includes(libraryId);
       if (!(await sync.updateStoredLibrary(libraryId, { canDownload }))) areAllUpdated = false;
       await queryClient.invalidateQueries({ queryKey: [STORED_QUERY_NAME, libraryId] });
     }
     return areAllUpdated;
   }
 
-  useQuery({
+  const updateQuery = useQuery({
     queryKey: ['storedLibraryUpdate', userId, libraryIds],
-    queryFn: () => updateLibraries(libraryIds, false),
+    queryFn: () => updateLibraries(libraryIds, ownedIds),
     enabled: isOnline && libraryIds.length > 0,
   });
 
   const states = members.map(({ libraryId }, index): FiguresState => {
     if (libraryId === openLibraryId) return openState;
     const query = storedQueries[index];
-    return { asOfMs: null, ...query?.data, isLoading: query?.isPending ?? false };
+    const isDownloading = updateQuery.isFetching && ownedIds.includes(libraryId) && !query?.data;
+    return { asOfMs: null, ...query?.data, isLoading: isDownloading || Boolean(query?.isPending) };
   });
 
-  return { states, refreshFigures: (ids = libraryIds) => updateLibraries(ids, true) };
+  return { states, refreshFigures: (ids = libraryIds) => updateLibraries(ids, ids) };
 }

@@ -7,7 +7,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import History from 'lucide-react-native/icons/history';
-import Images from 'lucide-react-native/icons/images';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
@@ -43,6 +42,7 @@ import {
 import { CASH_PERMISSIONS } from '../../domain/closings';
 import { hasUsedEnquiries } from '../../domain/enquiries';
 import { getHeldOverview, sumHeldBalances } from '../../domain/heldMoney';
+import { countLockers } from '../../domain/lockers';
 import { countOpenReviews } from '../../domain/review';
 import { useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { useSyncState } from '../../hooks/useSession';
@@ -94,6 +94,7 @@ function LibrarySections() {
   const { library } = useLibrary();
   const hasHadManagers = Object.keys(library.staffNames).length > 1;
   const openReviewCount = useLibraryQuery(countOpenReviews);
+  const hasLockers = useLibraryQuery(countLockers) > 0;
   const { expenses, netProfitPaise } = useLibraryQuery(calculateMonthProfit);
   const { planCount, templateCount } = useLibraryQuery(countCatalogueRecords);
   const heldPaise = sumHeldBalances(useLibraryQuery(getHeldOverview).totals);
@@ -123,6 +124,7 @@ function LibrarySections() {
             icon: Calculator,
             href: '/close-day',
             requirement: CASH_PERMISSIONS,
+            isHidden: !hasHadManagers,
           },
           {
             label: t('more:dailyCash'),
@@ -169,6 +171,7 @@ function LibrarySections() {
             icon: KeyRound,
             href: '/lockers',
             requirement: ['students', 'seats'],
+            isHidden: !hasLockers,
           },
           {
             label: t('managers:title'),
@@ -196,12 +199,6 @@ function LibrarySections() {
             icon: Table,
             href: '/import-export',
             requirement: 'reports',
-          },
-          {
-            label: t('photos:backup.title'),
-            icon: Images,
-            href: '/photos',
-            requirement: 'students',
           },
         ]}
       />

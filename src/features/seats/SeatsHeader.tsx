@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Grid2x2Plus from 'lucide-react-native/icons/grid-2x2-plus';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -131,6 +132,7 @@ export function SeatsHeader({
             description: t('rooms:addDescription'),
             onPress: () => router.push('/room'),
           },
+          { icon: KeyRound, label: t('lockers:title'), onPress: () => router.push('/lockers') },
         ]}
       />
     </>

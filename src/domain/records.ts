@@ -27,9 +27,9 @@ export function isPendingSync(record: BaseRecord): boolean {
 }
 
 /** Ignores the order of keys, which Firestore does not keep. */
-function isSameValue(first: unknown, second: unknown): boolean {
-  if (!first || !second || typeof first !== 'object' || typeof second !== 'object')
-    return first === second;
+export function isSameValue(first: unknown, second: unknown): boolean {
+  if (first === second) return true;
+  if (!first || !second || typeof first !== 'object' || typeof second !== 'object') return false;
   return Object.keys({ ...first, ...second }).every((key) =>
     isSameValue(Reflect.get(first, key), Reflect.get(second, key)),
   );

@@ -19,7 +19,7 @@ function fillFields<Document>(stored: Document, defaults: Partial<Document>): Do
 }
 
 /** Release 1.0 stored one `shiftId`, which was `null` for the full day. */
-function replaceShiftId<Holder extends { shiftIds: readonly string[] }>(
+export function replaceShiftId<Holder extends object>(
   stored: Holder & { shiftId?: string | null },
 ): Holder {
   if (stored.shiftId === undefined) return stored;

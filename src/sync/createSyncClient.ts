@@ -1,11 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-import { toLocalDate, type Mutation } from '../domain';
+import { canResendEntry, toLocalDate, type Mutation } from '../domain';
 import { CacheStore } from './cache/CacheStore';
-import { createEvictingStorage } from './cache/evictingStorage';
 import { createClockGuard } from './clock/clockGuard';
 import { LibrarySession } from './library/LibrarySession';
-import { canResendEntry } from './queue/canResendEntry';
 import { getQueueKeyPrefix } from './queue/queueFormat';
 import { readQueueValues } from './queue/QueueStore';
 import { createQueueWorker, type QueueWorker } from './queue/queueWorker';
@@ -27,8 +25,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
   const timers = createTimers();
   const connection = createConnection(timers, handleConnectionChange);
   const caches = new CacheStore(options);
-  const queueStorage = createEvictingStorage(storage, caches);
-  const context: SyncContext = { ...options, timers, connection, caches, queueStorage };
+  const context: SyncContext = { ...options, timers, connection, caches };
   const clockGuard = createClockGuard(context);
   const workers = new Map<string, QueueWorker>();
   let session: LibrarySession | null = null;
@@ -92,7 +89,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
         const openSession = session?.state.libraryId === libraryId ? session : null;
         await Promise.all([worker.retryNow(), openSession?.retryNow()]);
         // The first fetch can end before the server has accepted the queue.
-        await openSession?.replica?.fetchIfBehind();
+        await openSession?.replica?.fetchScheduler.fetchIfBehind();
       }),
     );
   }
@@ -187,13 +184,13 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
 
     async readStoredLibrary(libraryId) {
       await requireQueues();
-      return isStopped ? null : getWorker(libraryId).readStoredLibrary();
+      return isStopped ? null : getWorker(libraryId).closedLibrary.readLibrary();
     },
 
     async updateStoredLibrary(libraryId, { canDownload }) {
       if (isStopped || !connection.isOnline()) return false;
       try {
-        await getWorker(libraryId).updateStoredLibrary(canDownload);
+        await getWorker(libraryId).closedLibrary.updateLibrary(canDownload);
         return true;
       } catch (error) {
         reportError('updateStoredLibrary', error);
@@ -214,7 +211,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
       await Promise.all([...workers.values()].map(({ queue }) => queue.clearEntries()));
       const keys = await storage.listKeys();
       await storage.removeItems(keys.filter((key) => key.startsWith(getQueueKeyPrefix(userId))));
-      session?.replica?.replayQueue();
+      session?.replica?.publisher.replayQueue();
     },
 
     async stopSync() {

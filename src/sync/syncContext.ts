@@ -8,6 +8,4 @@ export interface SyncContext extends SyncClientOptions {
   timers: Timers;
   connection: Connection;
   caches: CacheStore;
-  /** `storage`, whose writes succeed for as long as anything else can be evicted. */
-  queueStorage: SyncClientOptions['storage'];
 }

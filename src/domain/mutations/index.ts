@@ -8,4 +8,5 @@ export * from './mutationRecords';
 export * from './protocol';
 export * from './recordReader';
 export * from './registry';
+export * from './rejectedEntries';
 export * from './rejections';

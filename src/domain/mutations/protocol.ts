@@ -9,7 +9,7 @@ import type { Rejected, Rejection } from './rejections';
 
 /**
  * The version of the mutations' inputs and of the records that they write. The server speaks only
- * this one. Raising it needs a step in `src/sync/queue/migrations`.
+ * this one. Raising it needs a step in `src/sync/queue/migrateItem.ts`.
  */
 export const PROTOCOL_VERSION = 2;
 

@@ -1,4 +1,4 @@
-function hasSameElements(first: readonly unknown[], second: readonly unknown[]): boolean {
+export function hasSameItems(first: readonly unknown[], second: readonly unknown[]): boolean {
   if (first.length !== second.length) return false;
   for (let index = 0; index < first.length; index += 1) {
     if (first[index] !== second[index]) return false;
@@ -16,7 +16,7 @@ export function memoize<Source extends object, Parameters extends unknown[], Res
   const entries = new WeakMap<Source, { parameters: Parameters; result: Result }>();
   return function getResult(source, ...parameters) {
     const entry = entries.get(source);
-    if (entry && hasSameElements(entry.parameters, parameters)) return entry.result;
+    if (entry && hasSameItems(entry.parameters, parameters)) return entry.result;
     const result = computeResult(source, ...parameters);
     entries.set(source, { parameters, result });
     return result;

@@ -10,11 +10,12 @@ import {
   Text,
   useConfirm,
 } from '../../components';
+import { canResendEntry } from '../../domain';
 import { getMovedMoney } from '../../domain/rejectedPayments';
 import { openCollectSheet } from '../../hooks/studentSheets';
 import { useToday } from '../../hooks/useToday';
 import { describeRejectedEntry, t } from '../../i18n';
-import { canResendEntry, type RejectedEntry } from '../../sync';
+import type { RejectedEntry } from '../../sync';
 import {
   findAdvanceCorrection,
   isEntrySaved,

@@ -14,20 +14,20 @@ import {
   screenListProps,
   SectionLabel,
 } from '../../components';
-import { formatInteger, joinDetails, type LibraryView } from '../../domain';
+import {
+  eraseEntryDetails,
+  findErasedStudents,
+  formatInteger,
+  joinDetails,
+  type LibraryView,
+} from '../../domain';
 import { openCollectSheet } from '../../hooks/studentSheets';
 import { useServices } from '../../hooks/useServices';
 import { useAccount, useAccountState, useSyncState } from '../../hooks/useSession';
 import { findOtherFailedLibraryId } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { describeRejection, formatInstant, t } from '../../i18n';
-import {
-  eraseEntryDetails,
-  findErasedStudents,
-  type QueueEntry,
-  type QueueState,
-  type RejectedEntry,
-} from '../../sync';
+import type { QueueEntry, QueueState, RejectedEntry } from '../../sync';
 import { spacing } from '../../theme';
 import { PayerSheet } from '../rejectedPayments/PayerSheet';
 import { CorrectionSheets } from './CorrectionSheets';

@@ -9,7 +9,7 @@ import {
   parseManifest,
   type Manifest,
 } from './cacheFormat';
-import { LibraryCache } from './LibraryCache';
+import { LibraryCache, type CacheState } from './LibraryCache';
 
 /** Opens, commits and removes caches, one operation at a time, and evicts them when storage is full. */
 export class CacheStore {
@@ -47,21 +47,16 @@ export class CacheStore {
   }
 
   /**
-   * Stores the staged view, or removes the cache when it does not fit. Resolves with a cursor
-   * that no stored cache of the library is older than, or with `null` when nothing was done.
+   * Stores `state`, or removes the cache when it does not fit. Resolves with a cursor that no stored
+   * cache of the library is older than, or with `null` when nothing was done.
    */
-  commitCache(cache: LibraryCache): Promise<number | null> {
+  commitCache(cache: LibraryCache, state: CacheState): Promise<number | null> {
     return this.lock.runExclusive(async () => {
-      const cursor = cache.stagedCursor;
-      if (!this.isOpen(cache) || cursor === null) return null;
-      if (!cache.suspension) await this.commitOrSuspend(cache);
-      if (cache.suspension) {
-        await this.removeKeys((key) => this.isLibraryKey(key, cache.libraryId));
-        cache.resetStoredView();
-      } else {
-        await cache.removeUnusedChunks();
-      }
-      return cursor;
+      if (!this.isOpen(cache)) return null;
+      if (!cache.suspension) await this.commitOrSuspend(cache, state);
+      if (cache.suspension) await this.removeKeys((key) => this.isLibraryKey(key, cache.libraryId));
+      else await cache.removeUnusedChunks();
+      return state.view.library.sequenceNumber;
     });
   }
 
@@ -69,7 +64,7 @@ export class CacheStore {
   resumeCache(cache: LibraryCache): Promise<void> {
     return this.lock.runExclusive(async () => {
       if (cache.suspension !== 'storageFull') return;
-      cache.resetStoredView();
+      cache.stored = null;
       cache.suspension = null;
     });
   }
@@ -133,12 +128,12 @@ export class CacheStore {
     }
   }
 
-  private async commitOrSuspend(cache: LibraryCache): Promise<void> {
+  private async commitOrSuspend(cache: LibraryCache, state: CacheState): Promise<void> {
     try {
-      await cache.commitChanges().catch(async () => {
+      await cache.commitState(state).catch(async () => {
         await cache.removeUnusedChunks();
         await this.removeKeys((key) => !this.isOpenCacheKey(key));
-        await cache.commitChanges();
+        await cache.commitState(state);
       });
       cache.setSuspension(null);
     } catch (error) {

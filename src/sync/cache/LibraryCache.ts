@@ -19,16 +19,16 @@ export interface CacheState extends Pick<
 }
 
 /**
- * The stored copy of one library's confirmed view. A commit compares the staged view with the
- * stored one, and writes the chunks that differ. `CacheStore` creates it and serialises its writes.
+ * The stored copy of one library's confirmed view. A commit writes the chunks that differ from
+ * those of the stored view. `CacheStore` creates it and serialises its writes.
  */
 export class LibraryCache {
   /** Set while the cache is not stored, with the reason. */
   suspension: 'storageFull' | 'purged' | null = null;
   onSuspensionChange?: () => void;
 
-  private stored: { view: LibraryView; chunks: readonly Chunk[] } | null = null;
-  private stagedState: CacheState | null = null;
+  /** The view that storage holds, and its chunks. While it is `null`, a commit writes every record. */
+  stored: { view: LibraryView; chunks: readonly Chunk[] } | null = null;
 
   constructor(
     private readonly options: Pick<SyncClientOptions, 'storage' | 'userId' | 'generateId'>,
@@ -36,11 +36,6 @@ export class LibraryCache {
     /** The manifest at the time of opening. */
     readonly manifest: Manifest | null,
   ) {}
-
-  /** The cursor of the staged view, or `null` before the first. */
-  get stagedCursor(): number | null {
-    return this.stagedState?.view.library.sequenceNumber ?? null;
-  }
 
   /** Rejects when a chunk is missing or damaged. */
   async readChunks(descriptors: readonly ChunkDescriptor[]) {
@@ -58,25 +53,9 @@ export class LibraryCache {
     });
   }
 
-  /** States that `chunks` hold `view`. Until then, a commit writes every record. */
-  setStoredView(view: LibraryView, chunks: readonly Chunk[]): void {
-    this.stored = { view, chunks };
-  }
-
-  /** Call it when the stored chunks were removed. */
-  resetStoredView(): void {
-    this.stored = null;
-  }
-
-  stageState(state: CacheState): void {
-    this.stagedState = state;
-  }
-
   /** Writes new chunks under new keys, then the manifest, which is the one commit point. */
-  async commitChanges(): Promise<void> {
-    if (!this.stagedState) return;
+  async commitState({ view, ...manifestFields }: CacheState): Promise<void> {
     const { storage, userId } = this.options;
-    const { view, ...manifestFields } = this.stagedState;
     const chunks = await this.writeChunks(view);
     const manifest: Manifest = {
       formatVersion: CACHE_FORMAT_VERSION,
@@ -85,7 +64,7 @@ export class LibraryCache {
       chunks: chunks.map(({ rowIds, ...descriptor }) => descriptor),
     };
     await storage.setItem(getManifestKey(userId, this.libraryId), JSON.stringify(manifest));
-    this.setStoredView(view, chunks);
+    this.stored = { view, chunks };
   }
 
   /** Removes replaced chunks, and those of a commit that failed or was interrupted. */

@@ -45,6 +45,6 @@ export async function loadCachedView(
     await loadChunks(archiveChunks.slice(index, index + CHUNKS_PER_READ));
   }
   const view = builder.buildWholeView();
-  cache.setStoredView(view, chunks);
+  cache.stored = { view, chunks };
   return view;
 }

@@ -1,8 +1,7 @@
-import type { Library } from '../../domain';
+import { isSameValue, type Library } from '../../domain';
 import { createRetryTask, PERSISTENT_FAILURE_COUNT, type RetryTask } from '../scheduling/retryTask';
 import type { SyncContext } from '../syncContext';
 import type { ChangeFetcher, FetchResult } from './ChangeFetcher';
-import { isJsonEqual } from './OptimisticView';
 
 interface FetchSchedulerOptions {
   fetcher: ChangeFetcher;
@@ -65,7 +64,7 @@ export class FetchScheduler {
     if (!library || this.isFetchRequired) return true;
     if (this.options.getLastAcceptedNumber() > library.sequenceNumber) return true;
     // The whole document is compared, so that a field without a new `sequenceNumber` also arrives.
-    return this.watchedLibrary !== null && !isJsonEqual(this.watchedLibrary, library);
+    return this.watchedLibrary !== null && !isSameValue(this.watchedLibrary, library);
   }
 
   private async fetchChanges(): Promise<void> {

@@ -1,5 +1,6 @@
 import {
   ArchiveRequiredError,
+  isSameValue,
   rejectWith,
   type Library,
   type Member,
@@ -11,7 +12,6 @@ import { createQueueEntry } from '../queue/createQueueEntry';
 import type { MutationQueue } from '../queue/MutationQueue';
 import type { SyncContext } from '../syncContext';
 import type { EnqueueResult, OpenLibraryState } from '../syncTypes';
-import { isJsonEqual } from './OptimisticView';
 import { Replica } from './Replica';
 import { watchDocument, type DocumentWatch } from './watchDocument';
 
@@ -104,7 +104,7 @@ export class LibrarySession {
 
   async retryNow(): Promise<void> {
     for (const watch of this.watches) watch.retryNow();
-    await this.replica?.fetchNow();
+    await this.replica?.fetchScheduler.fetchNow();
   }
 
   /** Replaces the phone's copy, which the user has had the chance to export. */
@@ -157,13 +157,13 @@ export class LibrarySession {
     if (!this.replica || !hasSameReadableCollections(member, this.replica.member)) {
       return this.startDownload(member);
     }
-    if (isJsonEqual(member, this.replica.member)) return;
+    if (isSameValue(member, this.replica.member)) return;
     this.replica.setMember(member);
     this.updateState({ member });
   }
 
   private handleLibrary(library: Library | null): void {
-    if (library) this.replica?.setWatchedLibrary(library);
+    if (library) this.replica?.fetchScheduler.setWatchedLibrary(library);
     else this.closeLibrary();
   }
 

@@ -1,4 +1,5 @@
 import {
+  isSameValue,
   listReadableCollections,
   toLocalDate,
   type CollectionName,
@@ -9,13 +10,12 @@ import { CACHE_FORMAT_VERSION, type Manifest } from '../cache/cacheFormat';
 import type { LibraryCache } from '../cache/LibraryCache';
 import { loadCachedView } from '../cache/loadCachedView';
 import type { MutationQueue } from '../queue/MutationQueue';
+import { createRetryTask, type RetryTask } from '../scheduling/retryTask';
 import type { SyncContext } from '../syncContext';
 import type { OpenLibraryState } from '../syncTypes';
 import { buildView } from './buildView';
-import { CacheWriter } from './CacheWriter';
 import { ChangeFetcher, type FetchResult } from './ChangeFetcher';
 import { FetchScheduler } from './FetchScheduler';
-import { isJsonEqual } from './OptimisticView';
 import { ViewPublisher } from './ViewPublisher';
 
 export interface ReplicaOptions {
@@ -31,14 +31,16 @@ export interface ReplicaOptions {
 
 /**
  * The phone's copy of one library, for one set of readable collections. It takes the confirmed view
- * from the cache and then from each fetch, and hands it to the publisher and the cache's writer.
+ * from the cache and then from each fetch, and hands it to the publisher and the cache.
  */
 export class Replica {
   member: Member;
   readonly publisher: ViewPublisher;
+  readonly fetchScheduler: FetchScheduler;
 
-  private readonly fetchScheduler: FetchScheduler;
-  private readonly cacheWriter: CacheWriter;
+  private readonly commitTask: RetryTask;
+  /** No stored cache is older than this cursor. */
+  private durableCursor = 0;
   private lastSyncedAtMs: number;
   /** The collections that the confirmed view holds. */
   private readableCollections: readonly CollectionName[];
@@ -74,9 +76,11 @@ export class Replica {
       onResult: (result) => this.applyFetchResult(result),
       onFailure: () => this.publishState({ isFetchFailing: true }),
     });
-    this.cacheWriter = new CacheWriter(context, cache, (cursor) =>
-      queue.removeAcceptedEntries(cursor),
-    );
+    this.commitTask = createRetryTask({
+      timers: context.timers,
+      runAttempt: () => this.commitCache(),
+      onFailure: (error) => context.reportError('writeCache', error),
+    });
     cache.onSuspensionChange = () =>
       this.publishState({ isStorageFull: cache.suspension === 'storageFull' });
   }
@@ -90,41 +94,28 @@ export class Replica {
   stopReplica(): void {
     this.isStopped = true;
     this.fetchScheduler.stopFetching();
-    this.cacheWriter.stopWriter();
+    this.commitTask.stopTask();
+    this.context.caches.closeCache(this.options.cache);
   }
 
   /** `member` must have the same readable collections as the one that it replaces. */
   setMember(member: Member): void {
     this.member = member;
-    this.storeConfirmedView();
-    this.replayQueue();
-  }
-
-  setWatchedLibrary(library: Library): void {
-    this.fetchScheduler.setWatchedLibrary(library);
-  }
-
-  replayQueue(): void {
-    if (!this.isStopped) this.publisher.replayQueue();
+    this.commitTask.requestRun();
+    this.publisher.replayQueue();
   }
 
   /** Call it when the server has answered entries of the queue. */
   handleResults(): void {
-    this.options.queue.removeAcceptedEntries(this.cacheWriter.durableCursor);
-    this.replayQueue();
+    this.options.queue.removeAcceptedEntries(this.durableCursor);
+    this.publisher.replayQueue();
     this.fetchScheduler.requestFetch();
   }
 
-  fetchNow(): Promise<void> {
-    return this.fetchScheduler.fetchNow();
-  }
-
-  fetchIfBehind(): Promise<void> {
-    return this.fetchScheduler.fetchIfBehind();
-  }
-
-  storeCacheNow(): Promise<void> {
-    return this.cacheWriter.storeNow();
+  /** Also tries again to store a cache that did not fit. */
+  async storeCacheNow(): Promise<void> {
+    await this.context.caches.resumeCache(this.options.cache);
+    await this.commitTask.runNow();
   }
 
   private publishState(changes: Partial<OpenLibraryState>): void {
@@ -140,10 +131,10 @@ export class Replica {
       });
       if (!view || this.isStopped) return;
       await this.publisher.setConfirmedView(view);
-      this.cacheWriter.durableCursor = manifest.library.sequenceNumber;
+      this.durableCursor = manifest.library.sequenceNumber;
       const isOutdated =
         manifest.formatVersion < CACHE_FORMAT_VERSION || this.member !== manifest.member;
-      if (isOutdated) this.storeConfirmedView();
+      if (isOutdated) this.commitTask.requestRun();
     } catch (error) {
       if (this.isStopped) return;
       this.context.reportError('readCache', error);
@@ -164,18 +155,23 @@ export class Replica {
     const view = this.publisher.wholeConfirmedView;
     if (!view) {
       await this.publisher.setConfirmedView(await buildView(library, changes, toLocalDate(nowMs)));
-    } else if (changes.length > 0 || !isJsonEqual(library, view.library)) {
+    } else if (changes.length > 0 || !isSameValue(library, view.library)) {
       await this.publisher.setConfirmedView(view.withChanges(changes, library));
     }
     this.lastSyncedAtMs = nowMs;
     this.readableCollections = listReadableCollections(this.member);
-    this.storeConfirmedView();
+    this.commitTask.requestRun();
     this.publishState({ isFetchFailing: false, lastSyncedAtMs: nowMs });
   }
 
-  private storeConfirmedView(): void {
+  private async commitCache(): Promise<void> {
     const view = this.publisher.wholeConfirmedView;
+    if (!view) return;
     const { member, lastSyncedAtMs, readableCollections } = this;
-    if (view) this.cacheWriter.storeState({ view, member, lastSyncedAtMs, readableCollections });
+    const state = { view, member, lastSyncedAtMs, readableCollections };
+    const cursor = await this.context.caches.commitCache(this.options.cache, state);
+    if (cursor === null || this.isStopped) return;
+    this.durableCursor = cursor;
+    this.options.queue.removeAcceptedEntries(cursor);
   }
 }

@@ -1,16 +1,17 @@
 import {
+  eraseEntryDetails,
+  findErasedStudents,
   isPendingSync,
+  isSameValue,
   type LibraryView,
   type MutationEnvelope,
   type MutationResult,
 } from '../../domain';
-import { isJsonEqual } from '../library/OptimisticView';
 import { createLock } from '../scheduling/lock';
 import { createRetryTask, type RetryTask } from '../scheduling/retryTask';
 import type { SyncContext } from '../syncContext';
 import type { QueueEntry, RejectedEntry } from '../syncTypes';
 import { createQueueEntry } from './createQueueEntry';
-import { eraseEntryDetails, findErasedStudents } from './erasedEntries';
 import type { QueueItem } from './queueFormat';
 import { QueueStore } from './QueueStore';
 
@@ -125,7 +126,7 @@ export class MutationQueue {
       // The server can still reject a pending erasure, and the details cannot be restored.
       if (isPendingSync(student)) continue;
       const erasedEntry = eraseEntryDetails(entry);
-      if (!isJsonEqual(erasedEntry, entry)) erasedEntries.set(entry, erasedEntry);
+      if (!isSameValue(erasedEntry, entry)) erasedEntries.set(entry, erasedEntry);
     }
     if (erasedEntries.size === 0) return;
     this.updateItems((item) => {

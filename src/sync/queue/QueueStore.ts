@@ -82,7 +82,7 @@ export class QueueStore {
 
   /** A value in a newer format is not damaged, and stays. */
   async removeDamagedValues(): Promise<void> {
-    await this.context.queueStorage.removeItems([...this.damagedValuesByKey.keys()]);
+    await this.context.storage.removeItems([...this.damagedValuesByKey.keys()]);
     this.damagedValuesByKey.clear();
   }
 
@@ -92,14 +92,14 @@ export class QueueStore {
 
   /** Resolves once `items` are stored. When it rejects, the caller must flush. */
   async appendItems(items: readonly QueueItem[]): Promise<void> {
-    const { queueStorage, userId, generateId } = this.context;
+    const { storage, caches, userId, generateId } = this.context;
     const segments = splitIntoSegments(items).map((segmentItems) => {
       const location = { libraryId: this.libraryId, position: this.nextPosition++ };
       return createSegment(formatSegmentKey(userId, location, generateId()), segmentItems);
     });
     const values = segments.map(({ key, items }) => [key, serializeSegment(items)] as const);
     try {
-      await queueStorage.setItems(values);
+      await caches.writeWithEviction(() => storage.setItems(values));
     } catch (error) {
       // `setItems` can fail after some of its keys, so the next flush removes them all.
       this.segments.push(...segments.map((segment) => ({ ...segment, items: [], isDirty: true })));
@@ -145,10 +145,10 @@ export class QueueStore {
   }
 
   private async writeSegment(segment: Segment): Promise<void> {
-    const { queueStorage } = this.context;
+    const { storage, caches } = this.context;
     const { key, items } = segment;
-    if (items.length === 0) await queueStorage.removeItems([key]);
-    else await queueStorage.setItem(key, serializeSegment(items));
+    if (items.length === 0) await storage.removeItems([key]);
+    else await caches.writeWithEviction(() => storage.setItem(key, serializeSegment(items)));
     segment.isDirty = segment.items !== items;
   }
 }

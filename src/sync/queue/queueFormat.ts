@@ -2,8 +2,7 @@ import { z } from 'zod';
 
 import { PROTOCOL_VERSION, type Rejection } from '../../domain';
 import type { QueueEntry } from '../syncTypes';
-import { migrateItem } from './migrations/migrateItem';
-import type { StoredItem } from './migrations/migrationTypes';
+import { migrateItem, type StoredItem } from './migrateItem';
 
 export const QUEUE_KEY_PREFIX = 'queue/';
 

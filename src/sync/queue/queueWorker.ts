@@ -1,7 +1,5 @@
+import { ClosedLibrary } from '../library/ClosedLibrary';
 import type { LibrarySession } from '../library/LibrarySession';
-import { readStoredLibrary } from '../library/readStoredLibrary';
-import { downloadStoredCache, refreshStoredCache } from '../library/refreshStoredCache';
-import { createLock } from '../scheduling/lock';
 import { createRetryTask, PERSISTENT_FAILURE_COUNT } from '../scheduling/retryTask';
 import type { SyncContext } from '../syncContext';
 import type { QueueState } from '../syncTypes';
@@ -21,15 +19,13 @@ export type QueueWorker = ReturnType<typeof createQueueWorker>;
 export function createQueueWorker(context: SyncContext, options: QueueWorkerOptions) {
   const { libraryId, getSession } = options;
   const queue = new MutationQueue(context, libraryId, publishState);
-  /** Increments whenever the library opens or closes. */
-  let sessionVersion = 0;
   let isStopped = false;
-  const cacheLock = createLock();
+  const closedLibrary = new ClosedLibrary(context, queue, () => !getSession() && !isStopped);
 
   const sender = createSender(context, queue, {
     onStatusChange: publishState,
     async onCheckpoint() {
-      await getSession()?.replica?.fetchNow();
+      await getSession()?.replica?.fetchScheduler.fetchNow();
     },
     onPause: handleResults,
   });
@@ -37,7 +33,7 @@ export function createQueueWorker(context: SyncContext, options: QueueWorkerOpti
   const cleanupTask = createRetryTask({
     timers: context.timers,
     connection: context.connection,
-    runAttempt: removeAcceptedEntries,
+    runAttempt: () => closedLibrary.removeAcceptedEntries(),
     onFailure(error, failureCount) {
       if (context.connection.isOnline() && failureCount === PERSISTENT_FAILURE_COUNT) {
         context.reportError('refreshStoredCache', error);
@@ -69,34 +65,9 @@ export function createQueueWorker(context: SyncContext, options: QueueWorkerOpti
     if (!getSession() && queue.acceptedCount > 0) cleanupTask.requestRun();
   }
 
-  /**
-   * Only the cache that was opened last may commit. So `operation` runs alone, and never while the
-   * library is open; the result is then `null`.
-   */
-  function runWhileClosed<Result>(operation: (isCancelled: () => boolean) => Promise<Result>) {
-    return cacheLock.runExclusive(async () => {
-      if (getSession() || isStopped) return null;
-      const versionAtStart = sessionVersion;
-      return operation(() => sessionVersion !== versionAtStart);
-    });
-  }
-
-  /** A stored cache without an accepted entry's records would hide it on a later, offline start. */
-  async function removeAcceptedEntries(): Promise<void> {
-    if (getSession() || queue.acceptedCount === 0) return;
-    await runWhileClosed(async (isCancelled) => {
-      const lastAcceptedNumber = queue.getLastAcceptedNumber();
-      const cursor = await refreshStoredCache(context, libraryId, isCancelled);
-      if (cursor === null || isCancelled()) return;
-      queue.removeAcceptedEntries(Math.min(cursor, lastAcceptedNumber));
-      if (cursor < lastAcceptedNumber) {
-        throw new Error(`Cursor ${cursor} is behind accepted sequenceNumber ${lastAcceptedNumber}`);
-      }
-    });
-  }
-
   return {
     queue,
+    closedLibrary,
     isDraining: sender.isDraining,
 
     /** Call it after the state of the library's session has changed. */
@@ -108,25 +79,12 @@ export function createQueueWorker(context: SyncContext, options: QueueWorkerOpti
     /** Call it after entries were loaded or added. */
     handleNewEntries(): void {
       if (queue.unsentCount > 0) sender.requestRun();
-      getSession()?.replica?.replayQueue();
+      getSession()?.replica?.publisher.replayQueue();
     },
 
     handleSessionChange(): void {
-      sessionVersion += 1;
+      closedLibrary.cancelOperation();
       handleResults();
-    },
-
-    readStoredLibrary: () =>
-      runWhileClosed((isCancelled) => readStoredLibrary(context, libraryId, queue, isCancelled)),
-
-    async updateStoredLibrary(canDownload: boolean): Promise<void> {
-      await runWhileClosed(async (isCancelled) => {
-        const cursor = await refreshStoredCache(context, libraryId, isCancelled);
-        const hasNoCache = cursor === Infinity;
-        if (canDownload && hasNoCache && !isCancelled()) {
-          await downloadStoredCache(context, libraryId, isCancelled);
-        }
-      });
     },
 
     async retryNow(): Promise<void> {
@@ -136,7 +94,7 @@ export function createQueueWorker(context: SyncContext, options: QueueWorkerOpti
 
     stopWorker(): Promise<void> {
       isStopped = true;
-      sessionVersion += 1;
+      closedLibrary.cancelOperation();
       sender.stopTask();
       cleanupTask.stopTask();
       return queue.stopQueue();

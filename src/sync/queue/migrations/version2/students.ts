@@ -1,3 +1,0 @@
-import type { AreaMigrations } from '../migrationTypes';
-
-export const STUDENT_MIGRATIONS: AreaMigrations = {};

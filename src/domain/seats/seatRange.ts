@@ -1,6 +1,6 @@
 import { LIMITS } from '../common/limits';
 import { normalizeDigits, normalizeSpaces } from '../common/text';
-import { seatLabelSchema, type Seat } from './records';
+import { seatLabelSchema } from './records';
 import { getSeatLabelKey } from './seats';
 
 export type SeatLabelProblem =
@@ -101,17 +101,20 @@ export function parseSeatLabels(text: string): ParsedSeatLabels {
     : { problem: { code: 'empty' } };
 }
 
-/** Splits `labels` into those that no seat has yet, and the seats that have the others. */
-export function separateNewLabels(labels: readonly string[], seats: readonly Seat[]) {
-  const seatsByKey = new Map(seats.map((seat) => [getSeatLabelKey(seat.label), seat]));
+/** Splits `labels` into the new ones, and the `records` (seats or lockers) that have the others. */
+export function separateNewLabels<Row extends { label: string }>(
+  labels: readonly string[],
+  records: readonly Row[],
+) {
+  const recordsByKey = new Map(records.map((record) => [getSeatLabelKey(record.label), record]));
   const newLabels: string[] = [];
-  const existingSeats: Seat[] = [];
+  const existingRecords: Row[] = [];
   for (const label of labels) {
-    const seat = seatsByKey.get(getSeatLabelKey(label));
-    if (seat) existingSeats.push(seat);
+    const record = recordsByKey.get(getSeatLabelKey(label));
+    if (record) existingRecords.push(record);
     else newLabels.push(label);
   }
-  return { newLabels, existingSeats };
+  return { newLabels, existingRecords };
 }
 
 /** Returns S21 after S20, and an empty string after a label without a number. */

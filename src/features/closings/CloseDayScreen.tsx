@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
-import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import {
@@ -28,7 +27,7 @@ import {
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
-import { useServices } from '../../hooks/useServices';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useCorrectedEntry, useRejectedEntries } from '../../hooks/useSyncStatus';
 import { formatDate, formatInstant, formatWeekdayDate, getStaffName, t } from '../../i18n';
 import { CashlessPanel, CashPanel, EntryList } from './cashPanels';
@@ -45,13 +44,12 @@ import { useShareClosing } from './useShareClosing';
 export function CloseDayScreen({ correctedMutationId }: { correctedMutationId?: string }) {
   const { library, today } = useLibrary();
   const { userId } = useMember();
-  const { generateId } = useServices();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
   const shareClosing = useShareClosing();
   const rejectedEntry = useCorrectedEntry(correctedMutationId);
   const { saveForm, saveError } = useFormSave(rejectedEntry);
-  const [closingId] = useState(() => generateId());
+  const closingId = useRecordId();
   const unsavedCash = listUnsavedCash(useRejectedEntries());
   const drawer = useLibraryQuery(getDrawer, { userId, unsavedCash });
   const { lastClosing, contents } = drawer;

@@ -20,7 +20,7 @@ import {
   type EnquiryFields,
 } from '../../domain/enquiries';
 import { useFormSave } from '../../hooks/useFormSave';
-import { useServices } from '../../hooks/useServices';
+import { useRecordId } from '../../hooks/useRecordId';
 import { t } from '../../i18n';
 import type { RejectedEntry } from '../../sync';
 import { spacing } from '../../theme';
@@ -47,10 +47,9 @@ interface EnquiryFormProps {
 
 export function EnquiryForm(props: EnquiryFormProps) {
   const { enquiry, initialFields, correctedEntry, onOpenEnquiry, onSaved, onClose } = props;
-  const { generateId } = useServices();
   const showSnackbar = useSnackbar();
   const { saveForm, saveError } = useFormSave(correctedEntry);
-  const [enquiryId] = useState(() => enquiry?.id ?? generateId());
+  const enquiryId = useRecordId(enquiry?.id);
   const [original] = useState(() =>
     getEnquiryFields(enquiry ?? { ...EMPTY_FIELDS, ...initialFields }),
   );

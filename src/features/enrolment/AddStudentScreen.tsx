@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Banner } from '../../components';
@@ -12,7 +11,7 @@ import {
 } from '../../domain';
 import { getEnquiry, getEnquiryChoices } from '../../domain/enquiries';
 import { useLibrary } from '../../hooks/useLibrary';
-import { useServices } from '../../hooks/useServices';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import { formatDate, t } from '../../i18n';
 import { usePhotoForm } from '../../shared/photos/photoForms';
@@ -64,7 +63,6 @@ function RejoinOffer({
 
 export function AddStudentScreen(parameters: FormParameters) {
   const { view, today } = useLibrary();
-  const { generateId } = useServices();
   const showEnrolmentSnackbar = useEnrolmentSnackbar();
   const href = buildFormHref('/student/new', parameters);
   const recoveredValues = usePhotoForm(href, enrolmentValuesSchema);
@@ -74,7 +72,7 @@ export function AddStudentScreen(parameters: FormParameters) {
   const importedRow = entry?.type === 'importStudent' ? entry.input : undefined;
   const correctedStudent = (entry?.type === 'admitStudent' ? entry.input : importedRow)?.student;
   const correctedEntry = correctedStudent && rejectedEntry;
-  const [studentId] = useState(() => correctedStudent?.id ?? generateId());
+  const studentId = useRecordId(correctedStudent?.id);
   const enquiryId = entry?.type === 'admitStudent' ? entry.input.enquiryId : parameters.enquiryId;
   const enquiry = getEnquiry(view, today, enquiryId);
   const newStudent = enquiry

@@ -1,22 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import {
-  Button,
   CorrectionBanner,
-  Footer,
   FormAmountField,
-  FormChipGroup,
   FormDateField,
-  FormScreen,
   FormTextField,
-  Header,
-  IconButton,
   RecordNotFoundScreen,
-  SectionLabel,
   Text,
   useConfirm,
   useSnackbar,
@@ -36,17 +28,12 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
-import { useServices } from '../../hooks/useServices';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
-import {
-  formatDate,
-  formatInstant,
-  formatMonth,
-  getStaffName,
-  listPaymentModeOptions,
-  t,
-} from '../../i18n';
+import { formatDate, formatInstant, formatMonth, getStaffName, t } from '../../i18n';
+import { RecordFormScreen } from '../../shared/forms/RecordFormScreen';
 import type { RejectedEntry } from '../../sync';
+import { CategoryAndModeFields } from './CategoryAndModeFields';
 import {
   expenseFormSchema,
   findAddedExpense,
@@ -54,7 +41,6 @@ import {
   getExpenseFormDefaults,
   type ExpenseFormValues,
 } from './expenseForm';
-import { listCategoryOptions } from './ExpenseRow';
 import { revealExpenseDate } from './useExpensePeriod';
 
 interface ExpenseFormScreenProps {
@@ -101,11 +87,10 @@ interface ExpenseFormProps {
 
 function ExpenseForm({ expense, rejectedEntry, openBill, onRejected }: ExpenseFormProps) {
   const { library, today } = useLibrary();
-  const { generateId } = useServices();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
   const entry = rejectedEntry?.entry;
-  const [newId] = useState(() => findAddedExpense(entry)?.id ?? generateId());
+  const newId = useRecordId(findAddedExpense(entry)?.id);
   // Only what the user changed since the form opened is sent.
   const [openedExpense] = useState(expense);
   const { saveForm, saveError } = useFormSave(rejectedEntry);
@@ -167,39 +152,20 @@ function ExpenseForm({ expense, rejectedEntry, openBill, onRejected }: ExpenseFo
   }
 
   return (
-    <FormScreen
-      header={
-        <Header
-          title={expense ? t('expenses:form.editTitle') : t('expenses:form.addTitle')}
-          subtitle={
-            openBill &&
-            t('monthlyBills:recordingFor', {
-              name: openBill.bill.name,
-              month: formatMonth(openBill.month),
-            })
-          }
-          hasBackButton
-          actions={
-            expense && (
-              <IconButton
-                variant="header"
-                icon={Trash2}
-                label={t('expenses:delete.action')}
-                onPress={() => deleteExpense(expense)}
-              />
-            )
-          }
-        />
+    <RecordFormScreen
+      title={expense ? t('expenses:form.editTitle') : t('expenses:form.addTitle')}
+      subtitle={
+        openBill &&
+        t('monthlyBills:recordingFor', {
+          name: openBill.bill.name,
+          month: formatMonth(openBill.month),
+        })
       }
-      footer={
-        <Footer error={saveError}>
-          <Button
-            variant="accent"
-            label={t('expenses:form.submit')}
-            onPress={handleSubmit(saveExpense)}
-          />
-        </Footer>
+      saveAction={{ label: t('expenses:form.submit'), onPress: handleSubmit(saveExpense) }}
+      deleteAction={
+        expense && { label: t('expenses:delete.action'), onPress: () => deleteExpense(expense) }
       }
+      error={saveError}
     >
       <CorrectionBanner correctedEntry={rejectedEntry} />
       <FormAmountField
@@ -210,20 +176,7 @@ function ExpenseForm({ expense, rejectedEntry, openBill, onRejected }: ExpenseFo
         autoFocus={!expense && !entry}
         returnKeyType="done"
       />
-      <SectionLabel>{t('expenses:form.category')}</SectionLabel>
-      <FormChipGroup
-        control={control}
-        name="category"
-        label={t('expenses:form.category')}
-        options={listCategoryOptions()}
-      />
-      <SectionLabel>{t('expenses:form.paidBy')}</SectionLabel>
-      <FormChipGroup
-        control={control}
-        name="mode"
-        label={t('fees:paymentMode')}
-        options={listPaymentModeOptions()}
-      />
+      <CategoryAndModeFields control={control} categoryField="category" modeField="mode" />
       <FormDateField
         control={control}
         name="date"
@@ -245,6 +198,6 @@ function ExpenseForm({ expense, rejectedEntry, openBill, onRejected }: ExpenseFo
           })}
         </Text>
       )}
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

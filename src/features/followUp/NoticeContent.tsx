@@ -12,7 +12,7 @@ import {
   type StudentSummary,
 } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
-import { useServices } from '../../hooks/useServices';
+import { useShareText } from '../../hooks/useShareText';
 import { t } from '../../i18n';
 import { NoticeRun } from './NoticeRun';
 
@@ -27,7 +27,7 @@ interface NoticeContentProps {
 
 /** The content of the notice sheet: one text, for a WhatsApp group or for each student. */
 export function NoticeContent({ summaries, onFinished, children }: NoticeContentProps) {
-  const { sharing, reportError } = useServices();
+  const shareText = useShareText();
   const { library } = useLibrary();
   const [run, setRun] = useState<{ students: Student[]; text: string } | null>(null);
   const [error, setError] = useState<string | null>(null);
@@ -43,10 +43,7 @@ export function NoticeContent({ summaries, onFinished, children }: NoticeContent
   const shareNotice = handleSubmit(async ({ body }) => {
     setError(null);
     reset({ body });
-    await sharing.shareText(addSignature(body)).catch((cause) => {
-      reportError('share notice', cause);
-      setError(t('studentDetails:notice.failed'));
-    });
+    if (!(await shareText(addSignature(body)))) setError(t('studentDetails:notice.failed'));
   });
   const startRun = handleSubmit(({ body }) => setRun({ students, text: addSignature(body) }));
 

@@ -23,7 +23,7 @@ import {
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
-import { useServices } from '../../hooks/useServices';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useToday } from '../../hooks/useToday';
 import { formatPaymentPhrase, getStudentName, listPaymentModeOptions, t } from '../../i18n';
 import { createPaymentFormSchema, type PaymentFormOutput } from '../fees/feeFormSchemas';
@@ -39,11 +39,10 @@ export function SettleHeldMoneyForm({ openedAccount, onSaved }: SettleHeldMoneyF
   const { snapshot, refreshSnapshot } = useQuerySnapshot(getHeldAccount, openedAccount.student.id);
   const account = snapshot ?? openedAccount;
   const { student, heldBalances, duePaise } = account;
-  const { generateId } = useServices();
   const today = useToday();
   const showSnackbar = useSnackbar();
   const { saveForm, saveError } = useFormSave();
-  const [id] = useState(() => generateId());
+  const id = useRecordId();
   const kinds = HELD_KINDS.filter((kind) => heldBalances[kind] > 0);
   const actions = listHeldActions(account);
   const [choice, setChoice] = useState<HeldChoice>({

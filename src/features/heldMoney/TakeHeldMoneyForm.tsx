@@ -14,7 +14,7 @@ import {
 } from '../../domain';
 import { useDateRollover } from '../../hooks/useDateRollover';
 import { useFormSave } from '../../hooks/useFormSave';
-import { useServices } from '../../hooks/useServices';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useToday } from '../../hooks/useToday';
 import { formatPaymentPhrase, getStudentName, t } from '../../i18n';
 import { TenderFields } from '../../shared/payments/TenderFields';
@@ -23,12 +23,11 @@ import { PaymentFormFields } from '../fees/PaymentFormFields';
 import { useCollectedSnackbar } from '../fees/collect/useCollectedSnackbar';
 
 export function TakeHeldMoneyForm({ student, onSaved }: { student: Student; onSaved: () => void }) {
-  const { generateId } = useServices();
   const today = useToday();
   const { saveForm, saveError } = useFormSave();
   const showCollected = useCollectedSnackbar();
   // Every submission of this form uses this id, so a second one is rejected as a duplicate.
-  const [id] = useState(() => generateId());
+  const id = useRecordId();
   const [kind, setKind] = useState<HeldKind>('deposit');
   const [tenderChoice, setTenderChoice] = useState(DEFAULT_TENDER_CHOICE);
   const form = useForm({

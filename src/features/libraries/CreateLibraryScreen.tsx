@@ -2,13 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
-import { Banner, Button, Footer, FormScreen, FormTextField, Header } from '../../components';
+import { Banner, FormTextField } from '../../components';
 import { CALLABLE_SCHEMAS, createCountTextSchema, LIMITS } from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useCallFunction } from '../../hooks/useSave';
-import { useServices } from '../../hooks/useServices';
 import { useAccount, useSyncState } from '../../hooks/useSession';
 import { getLanguage, t } from '../../i18n';
+import { RecordFormScreen } from '../../shared/forms/RecordFormScreen';
 import { useDeletedAccountSignOut } from '../auth/useDeletedAccountSignOut';
 import { useDisplayName } from '../auth/useDisplayName';
 
@@ -18,13 +19,12 @@ const formSchema = requestSchema.extend({
 });
 
 export function CreateLibraryScreen() {
-  const { generateId } = useServices();
   const account = useAccount();
   const callFunction = useCallFunction();
   const displayName = useDisplayName();
   const signOutDeletedAccount = useDeletedAccountSignOut();
   const isOnline = useSyncState((state) => state.isOnline);
-  const [libraryId] = useState(generateId);
+  const libraryId = useRecordId();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
@@ -46,13 +46,10 @@ export function CreateLibraryScreen() {
   });
 
   return (
-    <FormScreen
-      header={<Header title={t('libraries:create.title')} hasBackButton />}
-      footer={
-        <Footer error={failureMessage}>
-          <Button variant="accent" label={t('libraries:create.title')} onPress={handleCreate} />
-        </Footer>
-      }
+    <RecordFormScreen
+      title={t('libraries:create.title')}
+      saveAction={{ label: t('libraries:create.title'), onPress: handleCreate }}
+      error={failureMessage}
     >
       <FormTextField
         control={control}
@@ -79,6 +76,6 @@ export function CreateLibraryScreen() {
         tone={isOnline ? 'info' : 'offline'}
         message={isOnline ? t('libraries:create.online') : t('libraries:create.offline')}
       />
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

@@ -7,13 +7,9 @@ import { useForm, useFormState } from 'react-hook-form';
 
 import {
   BottomSheet,
-  Button,
   Divider,
-  Footer,
   FormChipGroup,
-  FormScreen,
   FormTextField,
-  Header,
   MenuRow,
   SectionLabel,
   SyncBanner,
@@ -30,6 +26,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
+import { RecordFormScreen } from '../../shared/forms/RecordFormScreen';
 import { listLanguageOptions } from '../settings/languageOptions';
 import { DeleteLibraryForm } from './DeleteLibraryForm';
 
@@ -72,13 +69,10 @@ export function LibraryProfileScreen() {
   }
 
   return (
-    <FormScreen
-      header={<Header title={t('libraries:profile.title')} hasBackButton />}
-      footer={
-        <Footer error={saveError}>
-          <Button variant="accent" label={t('common:save')} onPress={handleSave} />
-        </Footer>
-      }
+    <RecordFormScreen
+      title={t('libraries:profile.title')}
+      saveAction={{ label: t('common:save'), onPress: handleSave }}
+      error={saveError}
     >
       <SyncBanner />
       <FormTextField
@@ -152,6 +146,6 @@ export function LibraryProfileScreen() {
       <BottomSheet isOpen={isDeleteOpen} onClose={() => setIsDeleteOpen(false)}>
         <DeleteLibraryForm onExport={openExport} />
       </BottomSheet>
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

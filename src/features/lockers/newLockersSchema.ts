@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getSeatLabelKey, LIMITS, parseSeatLabels, type SeatLabelProblem } from '../../domain';
+import { LIMITS, parseSeatLabels, separateNewLabels, type SeatLabelProblem } from '../../domain';
 import type { Locker } from '../../domain/lockers';
 import { describeLimit, t } from '../../i18n';
 
@@ -13,18 +13,17 @@ function describeProblem(problem: SeatLabelProblem): string {
 
 /** Reads typed labels and ranges as the labels to add. Those of existing `lockers` are skipped. */
 export function createNewLockersSchema(lockers: readonly Pick<Locker, 'label'>[]) {
-  const existingKeys = new Set(lockers.map(({ label }) => getSeatLabelKey(label)));
   return z.string().transform((text, context) => {
     const parsed = parseSeatLabels(text);
     if ('problem' in parsed) {
       context.addIssue(describeProblem(parsed.problem));
       return z.NEVER;
     }
-    const labels = parsed.labels.filter((label) => !existingKeys.has(getSeatLabelKey(label)));
-    if (labels.length === 0) context.addIssue(t('lockers:add.allExist'));
-    if (labels.length + lockers.length > LIMITS.lockerCount) {
+    const { newLabels } = separateNewLabels(parsed.labels, lockers);
+    if (newLabels.length === 0) context.addIssue(t('lockers:add.allExist'));
+    if (newLabels.length + lockers.length > LIMITS.lockerCount) {
       context.addIssue(describeLimit('lockerCount'));
     }
-    return labels;
+    return newLabels;
   });
 }

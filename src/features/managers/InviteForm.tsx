@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { Controller, useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
 import { Button, FormTextField, SheetContent, useSnackbar } from '../../components';
 import {
@@ -13,7 +13,7 @@ import {
 import { useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { getEmailFieldProps } from '../auth/emailFieldProps';
-import { PermissionSwitches } from './PermissionSwitches';
+import { ManagerFields } from './ManagerFields';
 import { useChangeTeam, useShareInvitation } from './useTeam';
 
 /** The form's initial values. */
@@ -95,20 +95,7 @@ export function InviteForm({ invitee, invites, onClose }: InviteFormProps) {
           autoComplete="off"
         />
       )}
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('managers:name')}
-        hint={t('managers:nameHint')}
-        autoCapitalize="words"
-        autoComplete="off"
-        returnKeyType="done"
-      />
-      <Controller
-        control={control}
-        name="permissions"
-        render={({ field }) => <PermissionSwitches value={field.value} onChange={field.onChange} />}
-      />
+      <ManagerFields control={control} nameField="displayName" permissionsField="permissions" />
     </SheetContent>
   );
 }

@@ -1,16 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { Controller, useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
-import {
-  Avatar,
-  Button,
-  Columns,
-  FormTextField,
-  SheetContent,
-  useConfirm,
-  useSnackbar,
-} from '../../components';
+import { Avatar, Button, Columns, SheetContent, useConfirm, useSnackbar } from '../../components';
 import {
   CALLABLE_SCHEMAS,
   normalizePermissions,
@@ -19,7 +11,7 @@ import {
 } from '../../domain';
 import type { SaveResult } from '../../hooks/useSave';
 import { t } from '../../i18n';
-import { PermissionSwitches } from './PermissionSwitches';
+import { ManagerFields } from './ManagerFields';
 import { useChangeTeam } from './useTeam';
 
 const formSchema = CALLABLE_SCHEMAS.inviteManager.pick({ displayName: true, permissions: true });
@@ -79,20 +71,7 @@ export function ManagerForm({ manager, onClose }: { manager: Member; onClose: ()
         </Columns>
       }
     >
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('managers:name')}
-        hint={t('managers:nameHint')}
-        autoCapitalize="words"
-        autoComplete="off"
-        returnKeyType="done"
-      />
-      <Controller
-        control={control}
-        name="permissions"
-        render={({ field }) => <PermissionSwitches value={field.value} onChange={field.onChange} />}
-      />
+      <ManagerFields control={control} nameField="displayName" permissionsField="permissions" />
     </SheetContent>
   );
 }

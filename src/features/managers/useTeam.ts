@@ -5,6 +5,7 @@ import type { CallableRequest } from '../../domain';
 import { useMember } from '../../hooks/useLibrary';
 import { useCallFunction, type SaveResult } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
+import { useShareText } from '../../hooks/useShareText';
 import { t } from '../../i18n';
 
 type TeamFunctionName = 'inviteManager' | 'cancelInvite' | 'updateManager' | 'revokeManager';
@@ -31,18 +32,12 @@ export function useChangeTeam() {
 }
 
 export function useShareInvitation() {
-  const { sharing, reportError } = useServices();
+  const shareText = useShareText();
   const { libraryName, displayName } = useMember();
   const showSnackbar = useSnackbar();
 
   return async function shareInvitation(email: string): Promise<void> {
-    try {
-      await sharing.shareText(
-        t('managers:invite.shareText', { ownerName: displayName, libraryName, email }),
-      );
-    } catch (error) {
-      reportError('share invitation', error);
-      showSnackbar(t('managers:invite.shareFailed'));
-    }
+    const text = t('managers:invite.shareText', { ownerName: displayName, libraryName, email });
+    if (!(await shareText(text))) showSnackbar(t('managers:invite.shareFailed'));
   };
 }

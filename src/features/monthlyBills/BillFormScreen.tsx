@@ -1,17 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import {
-  Button,
-  Footer,
   FormAmountField,
   FormChipGroup,
-  FormScreen,
   FormTextField,
   Header,
-  IconButton,
   NotFoundState,
   Screen,
   SectionLabel,
@@ -23,10 +17,11 @@ import { getMonthlyBill, type MonthlyBill } from '../../domain/monthlyBills';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
-import { useServices } from '../../hooks/useServices';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useToday } from '../../hooks/useToday';
-import { formatMonthName, listPaymentModeOptions, t } from '../../i18n';
-import { listCategoryOptions } from '../expenses/ExpenseRow';
+import { formatMonthName, t } from '../../i18n';
+import { RecordFormScreen } from '../../shared/forms/RecordFormScreen';
+import { CategoryAndModeFields } from '../expenses/CategoryAndModeFields';
 import {
   billFormSchema,
   createBillEdit,
@@ -47,10 +42,9 @@ export function BillFormScreen({ billId }: { billId?: string }) {
 
 function BillForm({ bill }: { bill?: MonthlyBill }) {
   const today = useToday();
-  const { generateId } = useServices();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
-  const [newId] = useState(() => generateId());
+  const newId = useRecordId();
   const { saveForm, saveError } = useFormSave();
   const { control, handleSubmit } = useForm<BillFormValues, unknown, BillFormOutput>({
     resolver: zodResolver(billFormSchema),
@@ -87,32 +81,13 @@ function BillForm({ bill }: { bill?: MonthlyBill }) {
   }
 
   return (
-    <FormScreen
-      header={
-        <Header
-          title={bill ? t('monthlyBills:form.editTitle') : t('monthlyBills:form.addTitle')}
-          hasBackButton
-          actions={
-            bill && (
-              <IconButton
-                variant="header"
-                icon={Trash2}
-                label={t('monthlyBills:delete.action')}
-                onPress={() => deleteBill(bill)}
-              />
-            )
-          }
-        />
+    <RecordFormScreen
+      title={bill ? t('monthlyBills:form.editTitle') : t('monthlyBills:form.addTitle')}
+      saveAction={{ label: t('monthlyBills:form.submit'), onPress: handleSubmit(saveBill) }}
+      deleteAction={
+        bill && { label: t('monthlyBills:delete.action'), onPress: () => deleteBill(bill) }
       }
-      footer={
-        <Footer error={saveError}>
-          <Button
-            variant="accent"
-            label={t('monthlyBills:form.submit')}
-            onPress={handleSubmit(saveBill)}
-          />
-        </Footer>
-      }
+      error={saveError}
     >
       <FormTextField
         control={control}
@@ -130,20 +105,7 @@ function BillForm({ bill }: { bill?: MonthlyBill }) {
         selectTextOnFocus
         returnKeyType="done"
       />
-      <SectionLabel>{t('expenses:form.category')}</SectionLabel>
-      <FormChipGroup
-        control={control}
-        name="category"
-        label={t('expenses:form.category')}
-        options={listCategoryOptions()}
-      />
-      <SectionLabel>{t('expenses:form.paidBy')}</SectionLabel>
-      <FormChipGroup
-        control={control}
-        name="mode"
-        label={t('fees:paymentMode')}
-        options={listPaymentModeOptions()}
-      />
+      <CategoryAndModeFields control={control} categoryField="category" modeField="mode" />
       {!bill && (
         <>
           <SectionLabel>{t('monthlyBills:form.firstMonth')}</SectionLabel>
@@ -155,6 +117,6 @@ function BillForm({ bill }: { bill?: MonthlyBill }) {
           />
         </>
       )}
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

@@ -22,7 +22,7 @@ import {
 import { buildScheduleInput, pauseReasonSchema, previewPause } from '../../domain/pauses';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useAccess, useLibraryQuery } from '../../hooks/useLibrary';
-import { useServices } from '../../hooks/useServices';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useToday } from '../../hooks/useToday';
 import { formatPeriod, t } from '../../i18n';
 import { PeriodFields } from './PeriodFields';
@@ -47,7 +47,7 @@ export function PauseForm({ summary, onSaved }: { summary: StudentSummary; onSav
   const hasFeeAccess = useAccess('fees');
   const showSnackbar = useSnackbar();
   const { saveForm, saveError } = useFormSave();
-  const [id] = useState(useServices().generateId);
+  const id = useRecordId();
   const [period, setPeriod] = useState(() => getDefaultPeriod(summary, today));
   const [isSeatKept, setIsSeatKept] = useState(true);
   const [seatId, setSeatId] = useState<string | null>(null);

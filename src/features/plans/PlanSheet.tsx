@@ -28,7 +28,7 @@ import {
 } from '../../domain';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
-import { useServices } from '../../hooks/useServices';
+import { useRecordId } from '../../hooks/useRecordId';
 import { t } from '../../i18n';
 import type { QueueEntry, RejectedEntry } from '../../sync';
 import { spacing } from '../../theme';
@@ -98,13 +98,10 @@ function getInitialValues(
 function PlanForm({ plan, correctedEntry, onClose, onSaved }: Omit<PlanSheetProps, 'isOpen'>) {
   const activePlans = useLibraryQuery(listActivePlans);
   const shifts = useLibraryQuery(listAllShifts);
-  const { generateId } = useServices();
   const entry = correctedEntry?.entry;
   const initialFields = getInitialFields(plan, entry);
   // Later "Not saved" entries can refer to the corrected plan's id.
-  const [planId] = useState(() =>
-    entry?.type === 'addPlan' ? entry.input.id : (plan?.id ?? generateId()),
-  );
+  const planId = useRecordId(entry?.type === 'addPlan' ? entry.input.id : plan?.id);
   const [initialValues] = useState(() => getInitialValues(activePlans, shifts, initialFields));
   // `plan` follows the view, while the form shows the values that it opened with.
   const [openedPlan] = useState(plan);

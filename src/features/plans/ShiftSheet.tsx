@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -25,7 +24,7 @@ import {
 } from '../../domain';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibraryQuery } from '../../hooks/useLibrary';
-import { useServices } from '../../hooks/useServices';
+import { useRecordId } from '../../hooks/useRecordId';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { listUnusedPresets } from './shiftHours';
@@ -59,9 +58,8 @@ function createShiftFormSchema(otherShifts: readonly Shift[]) {
 }
 
 function ShiftForm({ shift, onClose }: Omit<ShiftSheetProps, 'isOpen'>) {
-  const { generateId } = useServices();
   const showSnackbar = useSnackbar();
-  const [shiftId] = useState(() => shift?.id ?? generateId());
+  const shiftId = useRecordId(shift?.id);
   const { saveForm, saveError } = useFormSave();
   const otherShifts = useLibraryQuery(listActiveShifts).filter(({ id }) => id !== shiftId);
   const presets = shift ? [] : listUnusedPresets(otherShifts);

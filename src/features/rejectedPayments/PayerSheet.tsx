@@ -1,19 +1,11 @@
 import { useState } from 'react';
 
-import {
-  BottomSheet,
-  RowGroup,
-  SearchField,
-  SheetContent,
-  StudentListRow,
-  Text,
-} from '../../components';
+import { BottomSheet, StudentListRow } from '../../components';
 import { formatMobile, formatRupees, joinDetails } from '../../domain';
 import { searchPayers } from '../../domain/rejectedPayments';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
-
-const VISIBLE_PAYER_COUNT = 8;
+import { StudentPickerContent } from '../../shared/students/StudentPickerContent';
 
 interface PayerSheetProps {
   isOpen: boolean;
@@ -42,34 +34,29 @@ function PayerList({
 }: Pick<PayerSheetProps, 'initialSearchText' | 'onSelect'>) {
   const [searchText, setSearchText] = useState(initialSearchText);
   const payers = useLibraryQuery(searchPayers, searchText);
-  const hiddenCount = payers.length - VISIBLE_PAYER_COUNT;
 
   return (
-    <SheetContent
+    <StudentPickerContent
       title={t('rejectedPayments:payer.title')}
       subtitle={t('rejectedPayments:payer.subtitle')}
-    >
-      <SearchField
-        variant="surface"
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={t('rejectedPayments:payer.search')}
-      />
-      <RowGroup>
-        {payers.slice(0, VISIBLE_PAYER_COUNT).map(({ student, seatLabel, duePaise }) => (
-          <StudentListRow
-            key={student.id}
-            student={student}
-            subtitle={joinDetails([seatLabel, formatMobile(student.mobile)])}
-            trailing={formatRupees(duePaise)}
-            onPress={() => onSelect(student.id)}
-          />
-        ))}
-      </RowGroup>
-      {payers.length === 0 && <Text tone="secondary">{t('rejectedPayments:payer.none')}</Text>}
-      {hiddenCount > 0 && (
-        <Text variant="secondary">{t('rejectedPayments:payer.more', { count: hiddenCount })}</Text>
+      search={{
+        placeholder: t('rejectedPayments:payer.search'),
+        value: searchText,
+        onChangeText: setSearchText,
+      }}
+      summaries={payers}
+      renderStudent={({ student, seatLabel, duePaise }) => (
+        <StudentListRow
+          student={student}
+          subtitle={joinDetails([seatLabel, formatMobile(student.mobile)])}
+          trailing={formatRupees(duePaise)}
+          onPress={() => onSelect(student.id)}
+        />
       )}
-    </SheetContent>
+      emptyText={{
+        title: t('rejectedPayments:payer.emptyTitle'),
+        message: t('rejectedPayments:payer.emptyMessage'),
+      }}
+    />
   );
 }

@@ -18,6 +18,7 @@ import { buildRoomInput, getSeatsByLabelKey, listRooms, type Room } from '../../
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { RoomArranger } from './RoomArranger';
@@ -31,7 +32,7 @@ function RoomEditor({ room }: { room: Room | undefined }) {
   const showSnackbar = useSnackbar();
   const requestConfirmation = useConfirm();
   const { control, handleSubmit, draft, setDraft, addRow, isDirty } = useRoomForm(view, room);
-  const [roomId] = useState(() => room?.id ?? generateId());
+  const roomId = useRecordId(room?.id);
   const [isArranging, setIsArranging] = useState(false);
   const leaveScreen = useDiscardGuard(isDirty);
   const { saveForm, saveError } = useFormSave();

@@ -65,8 +65,8 @@ export function AddSeatsContent({ onClose }: { onClose: () => void }) {
       {preview && (
         <Panel label={t('seats:add.preview')}>
           <Text variant="rowTitle">{abbreviateLabels(preview.newLabels)}</Text>
-          {preview.existingSeats.length > 0 && (
-            <Text variant="secondary">{describeExistingSeats(preview.existingSeats)}</Text>
+          {preview.existingRecords.length > 0 && (
+            <Text variant="secondary">{describeExistingSeats(preview.existingRecords)}</Text>
           )}
         </Panel>
       )}

@@ -51,7 +51,7 @@ export function createNewSeatsSchema(seats: readonly Seat[]) {
     if ('problem' in parsed) return rejectText(describeLabelProblem(parsed.problem));
     const result = separateNewLabels(parsed.labels, seats);
     if (result.newLabels.length === 0)
-      return rejectText(describeExistingSeats(result.existingSeats));
+      return rejectText(describeExistingSeats(result.existingRecords));
     if (result.newLabels.length > remainingCount) {
       const advice =
         remainingCount > 0

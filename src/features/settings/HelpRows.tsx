@@ -4,11 +4,13 @@ import { Platform } from 'react-native';
 
 import { MenuRow, RowGroup, useSnackbar } from '../../components';
 import { useServices } from '../../hooks/useServices';
+import { useShareText } from '../../hooks/useShareText';
 import { t } from '../../i18n';
 import { useOpenPrivacyPolicy } from '../auth/useOpenPrivacyPolicy';
 
 export function HelpRows() {
-  const { appVersion, errorLog, sharing, reportError } = useServices();
+  const { appVersion, errorLog } = useServices();
+  const shareText = useShareText();
   const openPrivacyPolicy = useOpenPrivacyPolicy();
   const showSnackbar = useSnackbar();
 
@@ -16,10 +18,8 @@ export function HelpRows() {
     const lines = await errorLog.listLines();
     if (lines.length === 0) return showSnackbar(t('settings:errorLog.empty'));
     const heading = `Baithak ${appVersion} ${Platform.OS} ${Platform.Version}`;
-    await sharing.shareText([heading, ...lines].join('\n')).catch((error: unknown) => {
-      reportError('share error log', error);
-      showSnackbar(t('settings:errorLog.failed'));
-    });
+    const isShared = await shareText([heading, ...lines].join('\n'));
+    if (!isShared) showSnackbar(t('settings:errorLog.failed'));
   }
 
   return (

@@ -3,22 +3,20 @@ import { useState } from 'react';
 import { Banner, Button, Columns, Panel, useConfirm } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { useAccount } from '../../hooks/useSession';
+import { useShareText } from '../../hooks/useShareText';
 import { t } from '../../i18n';
 
 export function DamagedValuesPanel({ libraryId }: { libraryId: string }) {
-  const { sharing, reportError } = useServices();
+  const { reportError } = useServices();
+  const shareText = useShareText();
   const { sync } = useAccount();
   const requestConfirmation = useConfirm();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
   async function shareValues() {
     setFailureMessage(null);
-    try {
-      await sharing.shareText(sync.listDamagedValues(libraryId).join('\n\n'));
-    } catch (error) {
-      reportError('share damaged values', error);
-      setFailureMessage(t('syncStatus:damaged.shareFailed'));
-    }
+    const isShared = await shareText(sync.listDamagedValues(libraryId).join('\n\n'));
+    if (!isShared) setFailureMessage(t('syncStatus:damaged.shareFailed'));
   }
 
   async function removeValues() {

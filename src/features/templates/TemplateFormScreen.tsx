@@ -1,17 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import {
-  Button,
   CorrectionBanner,
-  Footer,
   FormChipGroup,
-  FormScreen,
   FormTextField,
-  Header,
-  IconButton,
   RecordNotFoundScreen,
   SectionLabel,
   useConfirm,
@@ -28,10 +21,11 @@ import {
 } from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSave } from '../../hooks/useFormSave';
-import { useLibraryQuery } from '../../hooks/useLibrary';
-import { useServices } from '../../hooks/useServices';
+import { useQuerySnapshot } from '../../hooks/useQuerySnapshot';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import { t } from '../../i18n';
+import { RecordFormScreen } from '../../shared/forms/RecordFormScreen';
 import type { QueueEntry, RejectedEntry } from '../../sync';
 import { describeUnknownPlaceholders, TemplateBodyEditor } from './TemplateBodyEditor';
 
@@ -49,8 +43,8 @@ export function TemplateFormScreen({ templateId, correctedMutationId }: Template
   const rejectedEntry = useCorrectedEntry(correctedMutationId);
   const entry = rejectedEntry?.entry;
   const editedId = entry?.type === 'editTemplate' ? entry.input.templateId : templateId;
-  // Kept from the opening, so that a deletion on another phone does not discard what was typed.
-  const [template] = useState(useLibraryQuery(getTemplate, editedId));
+  // A snapshot, so that a deletion on another phone does not discard what was typed.
+  const { snapshot: template } = useQuerySnapshot(getTemplate, editedId);
 
   if (editedId && !template && !rejectedEntry) {
     return <RecordNotFoundScreen title={t('templates:edit')} recordName="Template" />;
@@ -77,11 +71,10 @@ interface TemplateFormProps {
 }
 
 function TemplateForm({ template, rejectedEntry }: TemplateFormProps) {
-  const { generateId } = useServices();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
   const entry = rejectedEntry?.entry;
-  const [newId] = useState(() => (entry?.type === 'addTemplate' ? entry.input.id : generateId()));
+  const newId = useRecordId(entry?.type === 'addTemplate' ? entry.input.id : undefined);
   const { saveForm, saveError } = useFormSave(rejectedEntry);
   const form = useForm({
     resolver: zodResolver(templateFormSchema),
@@ -126,28 +119,13 @@ function TemplateForm({ template, rejectedEntry }: TemplateFormProps) {
   }
 
   return (
-    <FormScreen
-      header={
-        <Header
-          title={t(template ? 'templates:edit' : 'templates:add')}
-          hasBackButton
-          actions={
-            template && (
-              <IconButton
-                variant="header"
-                icon={Trash2}
-                label={t('templates:delete')}
-                onPress={() => deleteTemplate(template)}
-              />
-            )
-          }
-        />
+    <RecordFormScreen
+      title={t(template ? 'templates:edit' : 'templates:add')}
+      saveAction={{ label: t('templates:save'), onPress: handleSave }}
+      deleteAction={
+        template && { label: t('templates:delete'), onPress: () => deleteTemplate(template) }
       }
-      footer={
-        <Footer error={saveError}>
-          <Button variant="accent" label={t('templates:save')} onPress={handleSave} />
-        </Footer>
-      }
+      error={saveError}
     >
       <CorrectionBanner correctedEntry={rejectedEntry} />
       <FormTextField control={form.control} name="title" label={t('templates:field.title')} />
@@ -162,6 +140,6 @@ function TemplateForm({ template, rejectedEntry }: TemplateFormProps) {
           label: t(`templates:purpose.${value}`),
         }))}
       />
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

@@ -20,8 +20,8 @@ import {
 } from '../../../domain';
 import { closeStudentSheets } from '../../../hooks/studentSheets';
 import { useDateRollover } from '../../../hooks/useDateRollover';
+import { useRecordId } from '../../../hooks/useRecordId';
 import { useSaveMutation } from '../../../hooks/useSave';
-import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
 import { formatPaymentPhrase, getStudentName, listHeldPhrases, t } from '../../../i18n';
 import { TenderFields } from '../../../shared/payments/TenderFields';
@@ -67,13 +67,12 @@ function getSubmitLabel(act: PaymentAct | null): string {
 export function CollectForm({ target, correction, onRejected, onWaive }: CollectFormProps) {
   const { student, invoices, duePaise, heldBalances } = target;
   const receivedPayment = correction?.payment;
-  const { generateId } = useServices();
   const today = useToday();
   const saveMutation = useSaveMutation();
   const showCollected = useCollectedSnackbar();
   const [saveError, setSaveError] = useState<string | null>(null);
   // Every submission of this form uses this id, so a second one is rejected as a duplicate.
-  const [id] = useState(() => receivedPayment?.id ?? generateId());
+  const id = useRecordId(receivedPayment?.id);
   const [tenderChoice, setTenderChoice] = useState(
     receivedPayment ? restoreTenderChoice(receivedPayment) : DEFAULT_TENDER_CHOICE,
   );

@@ -29,7 +29,7 @@ import {
 import { useDateRollover } from '../../../hooks/useDateRollover';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useQuerySnapshot } from '../../../hooks/useQuerySnapshot';
-import { useServices } from '../../../hooks/useServices';
+import { useRecordId } from '../../../hooks/useRecordId';
 import { useToday } from '../../../hooks/useToday';
 import {
   formatPaymentPhrase,
@@ -82,13 +82,12 @@ interface RefundFormProps {
 function RefundForm({ summary, correctedEntry, onSaved }: RefundFormProps) {
   const { snapshot, refreshSnapshot } = useQuerySnapshot(getInvoiceSummary, summary.invoice.id);
   const { invoice, student, payments } = snapshot ?? summary;
-  const { generateId } = useServices();
   const today = useToday();
   const showSnackbar = useSnackbar();
   const entry = correctedEntry?.entry;
   const rejectedRefund = entry?.type === 'refundPayment' ? entry.input : undefined;
   // A correction keeps the id, so that the server can never hold both refunds.
-  const [refundId] = useState(() => rejectedRefund?.id ?? generateId());
+  const refundId = useRecordId(rejectedRefund?.id);
   const { saveForm, saveError } = useFormSave(correctedEntry);
   const overpaidPaise = calculateInvoiceOverpayment(invoice);
 

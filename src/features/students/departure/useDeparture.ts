@@ -13,7 +13,7 @@ import {
 } from '../../../domain';
 import { buildLockerReturn } from '../../../domain/lockers';
 import { useAccess } from '../../../hooks/useLibrary';
-import { useServices } from '../../../hooks/useServices';
+import { useRecordId } from '../../../hooks/useRecordId';
 import { useToday } from '../../../hooks/useToday';
 import { useSettlement } from './useSettlement';
 
@@ -37,7 +37,7 @@ export function useDeparture(detail: StudentDetail) {
   const { summary, records, locker } = detail;
   const today = useToday();
   const hasFeeAccess = useAccess('fees');
-  const [settlementId] = useState(useServices().generateId);
+  const settlementId = useRecordId();
   const [choices, setChoices] = useState(DEFAULT_CHOICES);
 
   const unstartedPeriods = listUnstartedPeriods(detail, today);

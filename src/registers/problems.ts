@@ -16,6 +16,7 @@ export type CellProblemCode =
   | 'lostLetters'
   | 'notDuration'
   | 'notPeriod'
+  | 'notPauses'
   | 'notMonth'
   | 'notStatus'
   | 'notMode'

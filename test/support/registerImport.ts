@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getOptionalDetails, LibraryView, listStudentSummaries } from '../../src/domain';
+import { getOptionalDetails, compareText, isUnreleased, LibraryView, type Membership, listStudentSummaries } from '../../src/domain';
 import { getHeldBalances } from '../../src/domain/heldMoney';
 import { findStudentLocker } from '../../src/domain/lockers';
 import { createImportChoices } from '../../src/registers/planning/importChoices';
@@ -65,6 +65,16 @@ export async function importRegister(
   return plan;
 }
 
+/** The pauses of `current` and of its renewals, without their ids. */
+function listCurrentPauses(view: LibraryView, current: Membership | null) {
+  if (!current) return [];
+  return view
+    .listStudentRecords('memberships', current.studentId)
+    .filter((other) => other === current || (isUnreleased(other) && other.startDate > current.endDate))
+    .flatMap(({ pauses = [] }) => pauses.map(({ id: _id, ...pause }) => pause))
+    .sort((first, second) => compareText(first.startDate + first.kind, second.startDate + second.kind));
+}
+
 /** What the Students tab shows of each student, without ids and in a fixed order. */
 export function listStudentFacts({ view, today }: LibraryFixture) {
   return listStudentSummaries(view, today)
@@ -76,6 +86,7 @@ export function listStudentFacts({ view, today }: LibraryFixture) {
       shiftNames: currentMembership?.shiftIds.map((id) => getShiftName(view, id)).sort(),
       startDate: currentMembership?.startDate,
       endDate: latestMembership?.endDate,
+      pauses: listCurrentPauses(view, currentMembership),
       duePaise,
       joinedOn: student.joinedOn,
       leftAt: student.leftAt,

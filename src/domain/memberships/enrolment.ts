@@ -50,6 +50,7 @@ export interface EnrolmentOptions {
   issuedOn?: LocalDate;
   seatAssignedOn?: LocalDate | null;
   releasedOn?: LocalDate | null;
+  pauses?: Membership['pauses'];
   isImported?: true;
 }
 
@@ -85,10 +86,10 @@ export async function enrolStudent(
   options: EnrolmentOptions,
 ): Promise<MutationOutcome> {
   const { invoice, payment } = enrolment;
-  const { studentId, seatAssignedOn = null, releasedOn = null } = options;
+  const { studentId, seatAssignedOn = null, releasedOn = null, pauses } = options;
   const membership = changeMembership(
     buildMembership(enrolment.membership, studentId),
-    { seatAssignedOn, releasedOn },
+    { seatAssignedOn, releasedOn, ...(pauses && { pauses }) },
     'sale',
     mutationContext,
   );

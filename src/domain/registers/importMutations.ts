@@ -1,5 +1,8 @@
-import type { LocalDate } from '../common/dates';
+import { z } from 'zod';
+
+import { countPeriodDays, type LocalDate } from '../common/dates';
 import { dateSchema, idSchema, optionalMobileSchema } from '../common/fieldSchemas';
+import { LIMITS } from '../common/limits';
 import { normalizeSearchText } from '../common/text';
 import { encodeIssue } from '../common/validationIssues';
 import { enrolmentSchema, enrolStudent } from '../memberships/enrolment';
@@ -9,6 +12,7 @@ import { getAgreedPriceFields } from '../memberships/pricing/agreedPrice';
 import { acceptChanges, defineMutation } from '../mutations/definition';
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectWith, type Rejected } from '../mutations/rejections';
+import { pauseReasonSchema } from '../pauses/pauseMutations';
 import type { Student } from '../students/records';
 
 /** Left students can share a mobile number, so `checkMobile` would let one be imported twice. */
@@ -28,7 +32,26 @@ async function checkLeftStudent(
   return isDuplicate ? rejectWith({ code: 'alreadyExists' }) : null;
 }
 
+const importedPauseSchema = z
+  .strictObject({
+    id: idSchema,
+    kind: z.enum(['pause', 'closure']),
+    startDate: dateSchema,
+    endDate: dateSchema,
+    isSeatKept: z.boolean(),
+    /** An erased student's pause has none. */
+    reason: z.literal('').or(pauseReasonSchema),
+  })
+  .refine(
+    (pause) => pause.startDate <= pause.endDate && countPeriodDays(pause) <= LIMITS.pauseDays,
+    { path: ['endDate'], message: encodeIssue('dateOutOfRange') },
+  );
+
+const MAX_PAUSE_COUNT = 100;
+
 const importedEnrolmentSchema = enrolmentSchema.extend({
+  /** The membership's `endDate` already includes their days. The earliest is first. */
+  pauses: z.array(importedPauseSchema).max(MAX_PAUSE_COUNT).optional(),
   issuedOn: dateSchema,
   seatAssignedOn: dateSchema.nullable(),
 });
@@ -38,10 +61,7 @@ function checkPastDates(dates: readonly (LocalDate | null)[], today: LocalDate):
   return hasFutureDate ? rejectWith({ code: 'futureDate' }) : null;
 }
 
-/** One row of a register: an admission with the dates that the register gives. */
-export const importStudent = defineMutation({
-  permission: 'owner',
-  inputSchema: importedEnrolmentSchema
+const importedStudentSchema = importedEnrolmentSchema
     .extend({
       /** An empty `mobile` marks a left student whose details were erased. */
       student: newStudentSchema.extend({ mobile: optionalMobileSchema }),
@@ -52,7 +72,13 @@ export const importStudent = defineMutation({
     .refine(({ student, leftAt }) => student.mobile !== '' || leftAt !== null, {
       path: ['student', 'mobile'],
       message: encodeIssue('mobile'),
-    }),
+    });
+
+/** One row of a register: an admission with the dates that the register gives. */
+export const importStudent = defineMutation({
+  permission: 'owner',
+  // An import parses thousands of inputs. Compiling waits for the first, to keep it out of a start.
+  inputSchema: z.lazy(() => z.compile(importedStudentSchema)),
   async applyMutation(recordReader, input, mutationContext) {
     const { student, membership, issuedOn, seatAssignedOn, leftAt } = input;
     const dateRejection = checkPastDates([issuedOn, seatAssignedOn, leftAt], mutationContext.today);
@@ -69,6 +95,7 @@ export const importStudent = defineMutation({
         issuedOn,
         seatAssignedOn,
         releasedOn: leftAt,
+        pauses: input.pauses,
         isImported: true,
       }),
     ]);
@@ -96,6 +123,7 @@ export const importRenewal = defineMutation({
       applyRenewal(recordReader, input, mutationContext, {
         issuedOn,
         seatAssignedOn,
+        pauses: input.pauses,
         isImported: true,
       })
     );

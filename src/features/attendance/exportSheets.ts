@@ -1,28 +1,33 @@
 import { compareText } from '../../domain';
-import { ABSENT, PRESENT, UNMARKED } from '../../domain/attendance';
+import { ABSENT, PRESENT } from '../../domain/attendance';
 import { getShiftName, t } from '../../i18n';
 import {
   buildSheetContent,
   defineDateColumn,
   defineNumberColumn,
-  defineStudentColumns,
+  defineStudentColumn,
   defineTextColumn,
   type SheetDefinition,
 } from '../../registers/exporting/sheetCells';
-
-const DAY_COLUMNS = Array.from({ length: 31 }, (_, index) =>
-  defineTextColumn<{ marks: string }>(
-    String(index + 1),
-    (row) => row.marks[index]?.replace(UNMARKED, ''),
-    4,
-  ),
-);
 
 function countMarks(marks: string, mark: string): number {
   return marks.split(mark).length - 1;
 }
 
-/** One row for each student, month and shift, with a column for each day. */
+/** The days of the month that have `mark`: `1–5, 8`. */
+function formatMarkedDays(marks: string, mark: string): string {
+  const ranges: string[] = [];
+  let startIndex = marks.indexOf(mark);
+  while (startIndex >= 0) {
+    let endIndex = startIndex + 1;
+    while (marks[endIndex] === mark) endIndex += 1;
+    ranges.push(endIndex === startIndex + 1 ? `${endIndex}` : `${startIndex + 1}–${endIndex}`);
+    startIndex = marks.indexOf(mark, endIndex);
+  }
+  return ranges.join(', ');
+}
+
+/** One row for each student, month and shift. */
 export const ATTENDANCE_SHEET: SheetDefinition = {
   collectionName: 'attendance',
   nameKey: 'attendance:title',
@@ -39,12 +44,13 @@ export const ATTENDANCE_SHEET: SheetDefinition = {
       )
       .filter(({ studentId }) => view.getRecord('students', studentId)?.isErased === false);
     return buildSheetContent(rows, [
-      ...defineStudentColumns(view),
+      defineStudentColumn(view),
       defineDateColumn(t('attendance:sheet.month'), (row) => row.month),
       defineTextColumn(t('sheets:shift'), (row) => getShiftName(view, row.shiftId)),
       defineNumberColumn(t('attendance:present'), (row) => countMarks(row.marks, PRESENT)),
       defineNumberColumn(t('attendance:absent'), (row) => countMarks(row.marks, ABSENT)),
-      ...DAY_COLUMNS,
+      defineTextColumn(t('attendance:sheet.presentOn'), (row) => formatMarkedDays(row.marks, PRESENT), 36),
+      defineTextColumn(t('attendance:sheet.absentOn'), (row) => formatMarkedDays(row.marks, ABSENT), 24),
     ]);
   },
 };

@@ -1,16 +1,13 @@
-import { compareText, joinDetails, type Membership } from '../../domain';
-import { formatFullPeriod, getShiftNames, t } from '../../i18n';
+import { compareText } from '../../domain';
+import { getShiftNames, t } from '../../i18n';
+import { formatPauses } from '../../registers/exporting/pauseText';
 import {
   buildSheetContent,
   defineDateColumn,
-  defineStudentColumns,
+  defineStudentColumn,
   defineTextColumn,
   type SheetDefinition,
 } from '../../registers/exporting/sheetCells';
-
-function describePauses({ pauses = [] }: Membership): string {
-  return pauses.map((pause) => joinDetails([formatFullPeriod(pause), pause.reason])).join('; ');
-}
 
 export const MEMBERSHIPS_SHEET: SheetDefinition = {
   collectionName: 'memberships',
@@ -20,14 +17,14 @@ export const MEMBERSHIPS_SHEET: SheetDefinition = {
       compareText(first.startDate, second.startDate),
     );
     return buildSheetContent(rows, [
-      ...defineStudentColumns(view),
+      defineStudentColumn(view),
       defineTextColumn(t('sheets:plan'), (row) => view.getRecord('plans', row.planId)?.name, 20),
       defineTextColumn(t('sheets:seat'), (row) => view.getRecord('seats', row.seatId)?.label, 8),
       defineTextColumn(t('sheets:shift'), (row) => getShiftNames(view, row.shiftIds)),
       defineDateColumn(t('sheets:startDate'), (row) => row.startDate),
       defineDateColumn(t('sheets:endDate'), (row) => row.endDate),
       defineDateColumn(t('sheets:leftOn'), (row) => row.releasedOn),
-      defineTextColumn(t('pauses:panel.title'), describePauses, 40),
+      defineTextColumn(t('pauses:panel.title'), (row) => formatPauses([row]), 40),
     ]);
   },
 };

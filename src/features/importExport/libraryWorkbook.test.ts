@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
@@ -13,8 +15,12 @@ import {
   createLibraryFixture,
 } from '../../../test/support/libraryFixture';
 import { buildClosing } from '../../../test/support/mutations/cashMutations';
+import { buildPause } from '../../../test/support/pauseActions';
 import {
-  applyOperation,
+  buildPauseOperation,
+  RESCHEDULING_TYPES,
+} from '../../../test/support/pauseOperations';
+import {
   createContendedLibrary,
   createOperationsArbitrary,
   MONEY_OPERATION_TYPES,
@@ -27,7 +33,8 @@ import {
   planRegister,
   previewRegister,
 } from '../../../test/support/registerImport';
-import { buildCancellation, getStudentRecords, LANGUAGES } from '../../domain';
+import { addDaysToDate, buildCancellation, getStudentRecords, LANGUAGES } from '../../domain';
+import { listClosures, previewClosure } from '../../domain/pauses';
 import { setLanguage, t } from '../../i18n';
 import { buildSampleWorkbook } from '../../registers/exporting/sampleWorkbook';
 import { buildLibraryWorkbook } from './libraryWorkbook';
@@ -141,6 +148,57 @@ test.each(LANGUAGES)(
   },
 );
 
+test.each(LANGUAGES)('an export in %s carries a pause, and the seat that it frees', async (language) => {
+  const library = await createLibraryFixture();
+  const { studentId } = await library.admitStudent({ name: 'Asha', seatLabel: 'S1' });
+  const pause = { startDate: '2027-01-10', endDate: '2027-01-19', isSeatKept: false, reason: 'Exam · SSC' };
+  await library.acceptMutation(buildPause(library, studentId, pause));
+  await library.admitStudent({ name: 'Aarav', seatLabel: 'S1', endDate: '2027-01-19' });
+
+  setLanguage(language);
+  const copy = await copyLibrary(library).finally(() => setLanguage('en'));
+
+  expect(listStudentFacts(copy)).toMatchObject([
+    { name: 'Aarav', seatLabel: 'S1', pauses: [] },
+    { name: 'Asha', endDate: '2027-02-18', pauses: [{ ...pause, kind: 'pause' }] },
+  ]);
+});
+
+test('a closure arrives as one closure for all its students', async () => {
+  const library = await createLibraryFixture();
+  await library.admitStudent({ seatLabel: 'S1' });
+  await library.admitStudent({ seatLabel: 'S2', startDate: '2027-01-16' });
+  const closure = { id: randomUUID(), startDate: '2027-01-15', endDate: '2027-01-17', reason: 'Holi' };
+  for (const mutation of previewClosure(library.view, library.today, closure).mutations)
+    await library.acceptMutation(mutation);
+
+  const copy = await copyLibrary(library);
+
+  expect(listClosures(copy.view, copy.today)).toMatchObject([{ closure: { startDate: '2027-01-15', reason: 'Holi' }, studentIds: { length: 2 } }]);
+});
+
+test('students who share a name are told apart by their mobiles', async () => {
+  const library = await createLibraryFixture();
+  await library.admitStudent({ name: 'Asha', mobile: '9000060001', seatLabel: 'S1' });
+  await library.admitStudent({ name: 'Asha', mobile: '9000060002', seatLabel: 'S2' });
+  await library.admitStudent({ name: 'Om', seatLabel: 'S3' });
+
+  const { Memberships } = await readExportedSheets(library);
+
+  expect(Memberships.map((row) => row.Student).sort()).toEqual(['Asha · 9000060001', 'Asha · 9000060002', 'Om']);
+});
+
+test('attendance lists the days of each mark', async () => {
+  const library = await createLibraryFixture();
+  const { studentId } = await library.admitStudent();
+  const record = { id: 'sheet', month: '2027-01-01', shiftId: null, marksByStudentId: { [studentId]: 'PPPA-P-AA' } };
+  library.view = library.view.withChanges([{ collectionName: 'attendance', record }]);
+
+  expect((await readExportedSheets(library)).Attendance).toMatchObject([
+    { Present: 4, Absent: 3, 'Present on': '1–3, 6', 'Absent on': '4, 8–9' },
+  ]);
+});
+
 test('an Aadhaar number in any note is masked', async () => {
   const library = await createLibraryFixture();
   await library.acceptMutation(buildExpense({ note: 'Cleaner 2345 6789 0123' }));
@@ -198,16 +256,20 @@ describe('a student whose only membership was cancelled', () => {
 
 test('the round trip holds after any history', async () => {
   const property = fc.asyncProperty(
-    createOperationsArbitrary([...SEAT_OPERATION_TYPES, ...MONEY_OPERATION_TYPES]),
+    createOperationsArbitrary([...SEAT_OPERATION_TYPES, ...MONEY_OPERATION_TYPES, ...RESCHEDULING_TYPES]),
     async (operations) => {
       const library = await createContendedLibrary();
-      for (const operation of operations) await applyOperation(library, operation);
+      for (const operation of operations) {
+        library.today = addDaysToDate(library.today, operation.elapsedDayCount);
+        const mutation = buildPauseOperation(library, operation, library.today);
+        if (mutation) await library.applyMutation(mutation);
+      }
       fc.pre(library.view.listRecords('students').length > 0);
 
       expect(listStudentFacts(await copyLibrary(library))).toEqual(listStudentFacts(library));
     },
   );
-  await fc.assert(property, { seed: 1, numRuns: 60 });
+  await fc.assert(property, { seed: 1, numRuns: 400 });
 });
 
 test.each([

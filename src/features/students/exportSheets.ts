@@ -22,6 +22,7 @@ import {
 import { getHeldBalances, type HeldBalances } from '../../domain/heldMoney';
 import { findStudentLocker, type Locker } from '../../domain/lockers';
 import { formatDuration, getSeatLabel, getShiftNames, getStudentName, t } from '../../i18n';
+import { formatPauses } from '../../registers/exporting/pauseText';
 import { getFieldLabel } from '../../registers/problemText';
 import {
   buildSheetContent,
@@ -37,7 +38,7 @@ import {
 interface MembershipRun {
   first: Membership;
   endDate: LocalDate;
-  membershipIds: string[];
+  memberships: Membership[];
 }
 
 interface StudentRow extends MembershipRun {
@@ -72,9 +73,9 @@ function listRuns(view: LibraryView, current: Membership): MembershipRun[] {
     const run = runs.at(-1);
     if (run && continuesRun(run, membership)) {
       run.endDate = membership.endDate;
-      run.membershipIds.push(membership.id);
+      run.memberships.push(membership);
     } else {
-      runs.push({ first: membership, endDate: membership.endDate, membershipIds: [membership.id] });
+      runs.push({ first: membership, endDate: membership.endDate, memberships: [membership] });
     }
   }
   return runs;
@@ -108,7 +109,7 @@ function buildStudentRows(view: LibraryView, summary: StudentSummary): StudentRo
       earlierDuePaise: 0,
     };
     for (const invoice of invoices) {
-      if (!run.membershipIds.some((id) => id === invoice.membershipId)) continue;
+      if (!run.memberships.some(({ id }) => id === invoice.membershipId)) continue;
       row.feePaise += calculateInvoiceTotal(invoice);
       row.duePaise += calculateInvoiceDue(invoice);
     }
@@ -151,6 +152,7 @@ function defineMembershipColumns(view: LibraryView): SheetColumn<StudentRow>[] {
     defineTextColumn(getFieldLabel('duration'), formatPlanLength),
     defineDateColumn(getFieldLabel('startDate'), (row) => row.first.startDate),
     defineDateColumn(getFieldLabel('endDate'), (row) => row.endDate),
+    defineTextColumn(getFieldLabel('pauses'), (row) => formatPauses(row.memberships), 24),
   ];
 }
 

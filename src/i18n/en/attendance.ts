@@ -40,6 +40,8 @@ export const attendance = {
   'panel.summary_other': 'Present {{presentCount}} of {{count}} days',
   'panel.lastSeen': 'Last seen: {{date}}',
   'sheet.month': 'Month',
+  'sheet.presentOn': 'Present on',
+  'sheet.absentOn': 'Absent on',
   'report.days': 'Days with a round',
   present: 'Present',
   absent: 'Absent',

@@ -13,6 +13,7 @@ export const registers = {
   'field.period': 'From and to',
   'field.joinedOn': 'Joined on',
   'field.leftOn': 'Left on',
+  'field.pauses': 'Pauses',
   'field.fee': 'Fee',
   'field.monthlyFee': 'Monthly fee',
   'field.discount': 'Discount',
@@ -89,6 +90,8 @@ export const registers = {
   'cell.notDuration': '{{field}} “{{text}}” is not a length. Write it like 3 months or 30 days.',
   'cell.notPeriod':
     '{{field}} “{{text}}” is not two dates. Clear it, and choose the start and end dates.',
+  'cell.notPauses':
+    '{{field}} “{{text}}” cannot be read. Clear it, and pause the student after the import.',
   'cell.notMonth': '{{field}} “{{text}}” is not a month. Write it like Jan 2027.',
   'cell.notStatus': '{{field}} “{{text}}” is not Active, Expired or Left.',
   'cell.notMode': '{{field}} “{{text}}” is not Cash, UPI, Card, Bank or Other.',

@@ -43,6 +43,8 @@ export const attendance: Translation<typeof english> = {
   'panel.summary_other': '{{count}} में से {{presentCount}} दिन हाज़िर',
   'panel.lastSeen': 'आखिरी हाज़िरी: {{date}}',
   'sheet.month': 'महीना',
+  'sheet.presentOn': 'हाज़िरी की तारीखें',
+  'sheet.absentOn': 'गैरहाज़िरी की तारीखें',
   'report.days': 'हाज़िरी वाले दिन',
   present: 'हाज़िर',
   absent: 'गैरहाज़िर',

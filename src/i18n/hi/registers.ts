@@ -15,6 +15,7 @@ export const registers: Translation<typeof english> = {
   'field.period': 'कब से कब तक',
   'field.joinedOn': 'दाखिला तारीख',
   'field.leftOn': 'छोड़ने की तारीख',
+  'field.pauses': 'छुट्टियाँ',
   'field.fee': 'फ़ीस',
   'field.monthlyFee': 'मासिक फ़ीस',
   'field.discount': 'छूट',
@@ -86,6 +87,8 @@ export const registers: Translation<typeof english> = {
     'फ़ाइल सेव करते समय {{field}} “{{text}}” के अक्षर बिगड़ गए। इसे दोबारा लिखें, या रजिस्टर .xlsx में सेव करें।',
   'cell.notDuration': '{{field}} “{{text}}” समझ नहीं आई। 3 महीने या 30 दिन की तरह लिखें।',
   'cell.notPeriod': '{{field}} “{{text}}” में दो तारीखें नहीं हैं। इसे मिटाकर शुरू और आखिरी तारीख चुनें।',
+  'cell.notPauses':
+    '{{field}} “{{text}}” समझ नहीं आईं। इसे मिटा दें, और इम्पोर्ट के बाद छुट्टी दर्ज करें।',
   'cell.notMonth': '{{field}} “{{text}}” महीना नहीं है। जनवरी 2027 की तरह लिखें।',
   'cell.notStatus': '{{field}} “{{text}}” समझ नहीं आई। चालू, खत्म या छोड़ दिया लिखें।',
   'cell.notMode': '{{field}} “{{text}}” समझ नहीं आया। नकद, UPI, कार्ड, बैंक या अन्य लिखें।',

@@ -3,7 +3,6 @@ import {
   createRecordReader,
   findAgreedPricePaise,
   LibraryDraft,
-  type Enrolment,
   type LibraryView,
   type Mutation,
   type MutationContext,
@@ -17,6 +16,7 @@ import {
   type AskQuestion,
   type QuestionCode,
 } from '../questions';
+import type { RowPause } from '../reading/pauseCells';
 import type { RegisterEntry } from '../reading/readRegister';
 import type { RegisterRow } from '../reading/readRow';
 import { createFreeSeatFinder } from './freeSeats';
@@ -25,10 +25,10 @@ import { groupRowsByPlan, type PlanGroup } from './planGroups';
 import {
   buildImportMutation,
   buildRowEnrolment,
-  getIssuedOn,
   getRowPeriod,
   getSeatAssignedOn,
   isLeftRow,
+  type ImportedEnrolment,
   type RowContext,
   type RowMutation,
 } from './rowMutation';
@@ -77,6 +77,7 @@ export class RowPlanner {
   private readonly planGroups: Map<RegisterRow, PlanGroup>;
   private readonly setupFailuresById = new Map<string | null, RowProblem>();
   private readonly rowsByStudentId = new Map<string, RowReference>();
+  private readonly closureIdsByKey = new Map<string, string>();
   private findFreeSeat?: Awaited<ReturnType<typeof createFreeSeatFinder>>;
 
   constructor(
@@ -140,6 +141,14 @@ export class RowPlanner {
     return this.shiftGroups.get(row)?.find(({ target }) => target.kind === 'undecided');
   }
 
+  /** A closure has one id on every student, also on one who started during it. */
+  private getPauseId({ kind, endDate, reason }: RowPause): string {
+    if (kind === 'pause') return this.context.generateId();
+    const id = this.closureIdsByKey.get(endDate + reason) ?? this.context.generateId();
+    this.closureIdsByKey.set(endDate + reason, id);
+    return id;
+  }
+
   private async enrolRow(
     row: RegisterRow,
     reference: RowReference,
@@ -170,7 +179,8 @@ export class RowPlanner {
       if (setupFailure) return setupFailure;
     }
 
-    const enrolment = buildRowEnrolment({ row, membership, plan, askQuestion }, this.context);
+    const pauses = row.pauses?.map((pause) => ({ ...pause, id: this.getPauseId(pause) }));
+    const enrolment = buildRowEnrolment({ row, membership, pauses, plan, askQuestion }, this.context);
     if ('code' in enrolment) return enrolment;
     const mutation =
       row.status === 'renewal'
@@ -181,7 +191,7 @@ export class RowPlanner {
     return { mutation, seatLabel: seat?.label ?? null, shiftNames, planName: plan.name };
   }
 
-  private async applyAdmission(row: RegisterRow, enrolment: Enrolment, reference: RowReference) {
+  private async applyAdmission(row: RegisterRow, enrolment: ImportedEnrolment, reference: RowReference) {
     const hasLocker = row.locker !== '' && !isLeftRow(row);
     const locker = hasLocker ? await this.lockers.findFreeLocker(row) : null;
     if (locker && typeof locker !== 'string') return this.buildProblem(locker);
@@ -196,20 +206,17 @@ export class RowPlanner {
 
   private async applyRenewal(
     row: RegisterRow,
-    enrolment: Enrolment,
+    enrolment: ImportedEnrolment,
   ): Promise<RowMutation | RowProblem> {
     const holders = await createRecordReader(this.draft).listStudentsByMobile(row.mobile);
     const student = holders.find(({ leftAt }) => leftAt === null);
     if (!student) return { code: 'renewalWithoutStudent', field: 'mobile' };
-    const { today } = this.context;
     const { agreedPrice, membership } = enrolment;
     const expectedPaise = findAgreedPricePaise(student.agreedPrice, membership);
     const input = {
       ...enrolment,
       ...(agreedPrice && { agreedPrice: { ...agreedPrice, expectedPaise } }),
       studentId: student.id,
-      issuedOn: getIssuedOn(enrolment, today),
-      seatAssignedOn: getSeatAssignedOn(membership, today),
     };
     const mutation = { type: 'importRenewal', input } as const;
     return (await this.applyMutation(mutation)) ?? mutation;

@@ -10,6 +10,7 @@ import {
   type Enrolment,
   type LocalDate,
   type Mutation,
+  type MutationInput,
   type Period,
   type PlanFields,
 } from '../../domain';
@@ -22,6 +23,9 @@ import type { ImportChoices } from './importChoices';
 import { estimatePeriodCount, isFeeImplausiblyLow } from './inferPlan';
 
 export type RowMutation = Mutation<'importStudent' | 'importRenewal'>;
+
+/** What the inputs of an admission and of a renewal share. */
+export type ImportedEnrolment = Omit<MutationInput<'importRenewal'>, 'studentId'>;
 
 export interface RowContext {
   today: LocalDate;
@@ -60,6 +64,7 @@ export function getSeatAssignedOn({ startDate }: Period, today: LocalDate): Loca
 interface Sale {
   row: RegisterRow;
   membership: Enrolment['membership'];
+  pauses: ImportedEnrolment['pauses'];
   plan: PlanFields;
   askQuestion: AskQuestion;
 }
@@ -103,8 +108,8 @@ function checkDates({ row, membership, askQuestion }: Sale): RowProblem | null {
 export function buildRowEnrolment(
   sale: Sale,
   { today, choices, generateId }: RowContext,
-): Enrolment | RowProblem {
-  const { row, membership, askQuestion } = sale;
+): ImportedEnrolment | RowProblem {
+  const { row, membership, pauses, askQuestion } = sale;
   const completed = checkDates(sale) ?? completeAmounts(sale);
   if ('code' in completed) return completed;
   // The library already has a renewing student's earlier dues and held money.
@@ -120,8 +125,13 @@ export function buildRowEnrolment(
   const amountPaise = paidPaise + depositPaise + advancePaise;
   const pricePaise = findAgreedPrice(sale);
   const lockerCharge = { kind: 'locker' as const, name: row.locker, amountPaise: lockerFeePaise };
+  const paidOn = getEarlierDate(row.paidOn ?? membership.startDate, today);
   return {
     membership,
+    // An invoice is issued when its period starts, or earlier when it was paid earlier.
+    issuedOn: getEarlierDate(membership.startDate, amountPaise === 0 ? today : paidOn),
+    seatAssignedOn: getSeatAssignedOn(membership, today),
+    ...(pauses && { pauses }),
     ...(pricePaise !== null && { agreedPrice: { pricePaise, expectedPaise: null } }),
     invoice: {
       id: generateId(),
@@ -138,7 +148,7 @@ export function buildRowEnrolment(
             id: generateId(),
             amountPaise,
             mode: row.mode ?? choices.defaultMode,
-            paidOn: getEarlierDate(row.paidOn ?? membership.startDate, today),
+            paidOn,
             note: '',
             ...(depositPaise > 0 && { depositPaise }),
             ...(advancePaise > 0 && { advancePaise }),
@@ -146,14 +156,9 @@ export function buildRowEnrolment(
   };
 }
 
-/** An invoice is issued when its period starts, or earlier when it was paid earlier. */
-export function getIssuedOn({ membership, payment }: Enrolment, today: LocalDate): LocalDate {
-  return getEarlierDate(membership.startDate, payment?.paidOn ?? today);
-}
-
 export function buildImportMutation(
   row: RegisterRow,
-  enrolment: Enrolment,
+  enrolment: ImportedEnrolment,
   { today, generateId }: RowContext,
 ): Mutation<'importStudent'> {
   const { mobile, altMobile, address } = row;
@@ -167,8 +172,6 @@ export function buildImportMutation(
       ...enrolment,
       student: { id: generateId(), name, mobile, altMobile, address, photoPath: null, ...details },
       ...(row.joinedOn && { joinedOn: row.joinedOn }),
-      issuedOn: getIssuedOn(enrolment, today),
-      seatAssignedOn: getSeatAssignedOn(membership, today),
       leftAt: isLeftRow(row) ? leftAt : null,
     },
   };

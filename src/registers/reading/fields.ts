@@ -13,6 +13,7 @@ const FIELD_KINDS = {
   period: 'text',
   joinedOn: 'date',
   leftOn: 'date',
+  pauses: 'paragraph',
   fee: 'amount',
   monthlyFee: 'amount',
   discount: 'amount',

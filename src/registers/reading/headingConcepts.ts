@@ -47,6 +47,7 @@ const WORDS_BY_CONCEPT = {
   next: 'next agli अगली अगला',
   join: `join joined joining admission adm admitted registration registered reg enrolment enrollment
     enrolled dakhila pravesh प्रवेश दाखिला एडमिशन जॉइनिंग ज्वाइनिंग पंजीकरण रजिस्ट्रेशन`,
+  pause: 'pauses छुट्टियां',
   leave: 'left leaving leave exit छोड़ने छोड़ा',
   fee: 'fee fees rent charge charges shulk kiraya फीस शुल्क किराया',
   price: 'price rate cost कीमत दाम रेट',

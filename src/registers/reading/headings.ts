@@ -84,6 +84,7 @@ const RULES: readonly HeadingRule[] = [
   defineRule('joinedOn', ['join'], [], DATES),
   defineRule('leftOn', ['leave'], ['date'], DATES),
   defineRule('leftOn', ['leave', 'date']),
+  defineRule('pauses', ['pause']),
   defineRule('paidOn', ['paid', 'date'], ['fee', 'last']),
   defineRule('paidOn', ['payment', 'date'], ['fee', 'last']),
   defineRule('paidOn', ['fee', 'date'], ['deposit', 'last']),

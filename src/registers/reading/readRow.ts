@@ -16,6 +16,7 @@ import { createAsker, type QuestionCode } from '../questions';
 import { CellReader, type ReadingContext } from './CellReader';
 import { isYearMissing, parseMonthCell } from './dateCells';
 import type { RowCells } from './fields';
+import { parsePausesCell, type RowPause } from './pauseCells';
 import { fillBlankAmounts, settleAmounts, type RowAmounts } from './rowAmounts';
 import { estimateDayCount, estimateMonthCount, resolvePeriod, type RowPeriod } from './rowPeriod';
 import { findDuration, listShiftHours, parseDurationCell, removeZeroFraction } from './valueCells';
@@ -51,6 +52,7 @@ export interface RegisterRow extends RowPeriod, RowAmounts, OptionalDetails {
   locker: string;
   lockerPricePaise: number;
   leftOn: LocalDate | null;
+  pauses: RowPause[] | null;
   paidOn: LocalDate | null;
   mode: PaymentMode | null;
   status: RowStatus;
@@ -249,6 +251,7 @@ export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise
     locker: readLocker(reader),
     lockerPricePaise: given.lockerFeePaise,
     leftOn,
+    pauses: reader.readValue('pauses', (text) => parsePausesCell(text, context.dateOrder, context.today), 'notPauses'),
     paidOn,
     mode: readMode(reader),
     status,

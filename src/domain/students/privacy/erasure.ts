@@ -54,8 +54,8 @@ const RETURN_INPUT = { mobile: clearText, expectedStudent: clearFields };
 /** The parts of each input that hold what `listErasureChanges` removes from the records. */
 export const PERSONAL_INPUT_FIELDS: { [Type in MutationType]?: Erasers<MutationInput<Type>> } = {
   admitStudent: ADMISSION_INPUT,
-  importRenewal: ENROLMENT_INPUT,
-  importStudent: ADMISSION_INPUT,
+  importRenewal: { ...ENROLMENT_INPUT, pauses: { reason: clearText } },
+  importStudent: { ...ADMISSION_INPUT, pauses: { reason: clearText } },
   editStudent: { changes: clearFields, expectedStudent: clearFields },
   addEnquiry: { name: clearText, mobile: clearText, note: clearText },
   editEnquiry: { changes: clearFields, expectedEnquiry: clearFields },

@@ -8,20 +8,23 @@ import {
   type Invoice,
   type LibraryView,
 } from '../../../domain';
-import { getInvoiceLineLabel, getInvoiceStateLabel, t } from '../../../i18n';
+import { getInvoiceLineLabel, getInvoiceStateLabel, getStudentName, t } from '../../../i18n';
 import {
   buildSheetContent,
   defineAmountColumn,
   defineDateColumn,
   defineNumberColumn,
-  defineStudentColumns,
+  defineOptionalAmountColumn,
   defineTextColumn,
   type SheetDefinition,
 } from '../../../registers/exporting/sheetCells';
 
+/** Empty when the fee is the only line, since the Amount column has it. */
 function describeLines(invoice: Invoice): string {
+  const lines = listInvoiceLines(invoice);
+  if (lines.every(({ kind }) => kind === 'fee')) return '';
   return joinDetails(
-    listInvoiceLines(invoice).map(
+    lines.map(
       (line) => `${getInvoiceLineLabel(line)} ${formatRupees(line.amountPaise)}`,
     ),
   );
@@ -38,20 +41,25 @@ export const INVOICES_SHEET: SheetDefinition = {
   collectionName: 'invoices',
   nameKey: 'sheets:name.invoices',
   buildSheet(view) {
+    function findName({ studentId }: Invoice): string | undefined {
+      const student = view.getRecord('students', studentId);
+      return student && getStudentName(student);
+    }
     const rows = [...view.listRecords('invoices')].sort(compareInvoices);
     return buildSheetContent(rows, [
       defineNumberColumn(t('sheets:receiptNo'), (row) => row.receiptNo),
       defineDateColumn(t('sheets:issuedOn'), (row) => row.issuedOn),
-      ...defineStudentColumns(view),
+      defineTextColumn(t('sheets:student'), findName, 26),
+      defineTextColumn(t('sheets:mobile'), (row) => view.getRecord('students', row.studentId)?.mobile),
       defineTextColumn(t('sheets:plan'), (row) => row.planName, 20),
       defineTextColumn(t('sheets:seat'), (row) => row.seatLabel, 8),
       defineTextColumn(t('sheets:shift'), (row) => row.shiftName ?? t('common:fullDay')),
       defineDateColumn(t('sheets:startDate'), (row) => row.startDate),
       defineDateColumn(t('sheets:endDate'), (row) => row.endDate),
       defineAmountColumn(t('sheets:amount'), (row) => row.amountPaise),
-      defineAmountColumn(t('sheets:discount'), (row) => row.discountPaise),
+      defineOptionalAmountColumn(t('sheets:discount'), (row) => row.discountPaise || null),
       defineAmountColumn(t('sheets:paid'), (row) => row.paidPaise),
-      defineAmountColumn(t('sheets:due'), calculateInvoiceDue),
+      defineOptionalAmountColumn(t('sheets:due'), (row) => calculateInvoiceDue(row) || null),
       defineTextColumn(t('sheets:status'), (row) => describeState(view, row), 10),
       defineTextColumn(t('fees:invoiceLines'), describeLines, 40),
     ]);

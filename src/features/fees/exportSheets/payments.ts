@@ -7,7 +7,8 @@ import {
   defineAmountColumn,
   defineDateColumn,
   defineNumberColumn,
-  defineStudentColumns,
+  defineOptionalAmountColumn,
+  defineStudentColumn,
   defineTextColumn,
   type SheetDefinition,
 } from '../../../registers/exporting/sheetCells';
@@ -28,7 +29,7 @@ export const PAYMENTS_SHEET: SheetDefinition = {
         t('sheets:receiptNo'),
         (row) => view.getRecord('invoices', row.invoiceId)?.receiptNo,
       ),
-      ...defineStudentColumns(view),
+      defineStudentColumn(view),
       defineTextColumn(
         t('sheets:type'),
         (row) =>
@@ -38,7 +39,7 @@ export const PAYMENTS_SHEET: SheetDefinition = {
       defineTextColumn(t('sheets:mode'), (row) => getPaymentModeLabel(row.mode), 13),
       defineAmountColumn(t('sheets:amount'), (row) => row.amountPaise),
       defineAmountColumn(t('sheets:collected'), getCollectedPaise),
-      defineAmountColumn(t('heldMoney:report.heldChange'), getHeldPaise),
+      defineOptionalAmountColumn(t('heldMoney:report.heldChange'), (row) => getHeldPaise(row) || null),
       defineTextColumn(
         t('sheets:voidReason'),
         (row) => row.voidReason && formatVoidReason(row.voidReason),

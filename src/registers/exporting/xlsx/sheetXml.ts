@@ -36,7 +36,7 @@ const LEADING_LETTER = /^[a-z\u0904-\u0939]/i;
 /** Gives a cell's XML after its `r` attribute. */
 type CellSerializer = (value: string | number) => string;
 
-/** Compression takes time for each byte, so a cell omits the default style. */
+/** Writing takes time for each byte, so a cell omits the default style. */
 function serializeStyle(styleIndex: number): string {
   return styleIndex === STYLE_INDEXES.number ? '' : ` s="${styleIndex}"`;
 }
@@ -59,7 +59,8 @@ export function createSheetSerializer() {
     }
     const number =
       typeof value === 'number' ? value : Date.parse(value) / DAY_MS + UNIX_EPOCH_SERIAL;
-    return `${serializeStyle(STYLE_INDEXES[type])}><v>${number}</v></c>`;
+    const isWholeAmount = type === 'amount' && Number.isInteger(number);
+    return `${serializeStyle(STYLE_INDEXES[isWholeAmount ? 'number' : type])}><v>${number}</v></c>`;
   }
 
   /** A column repeats the same few names, dates and amounts in thousands of rows. */
@@ -76,15 +77,18 @@ export function createSheetSerializer() {
 
   function createRowSerializer(cellSerializers: readonly CellSerializer[]) {
     const columns = cellSerializers.map((serializeCell, index) => ({
-      letter: getColumnLetter(index),
+      cellStart: `<c r="${getColumnLetter(index)}`,
       serializeCell,
     }));
     return function serializeRow(rowNumber: number, values: readonly CellValue[]): string {
-      const cells = columns.map(({ letter, serializeCell }, index) => {
+      // `r` is optional in the standard, but several readers cannot place a cell without it.
+      const referenceEnd = `${rowNumber}"`;
+      let xml = `<row r="${referenceEnd}>`;
+      columns.forEach(({ cellStart, serializeCell }, index) => {
         const value = values[index] ?? '';
-        return value === '' ? '' : `<c r="${letter}${rowNumber}"${serializeCell(value)}`;
+        if (value !== '') xml += cellStart + referenceEnd + serializeCell(value);
       });
-      return `<row r="${rowNumber}">${cells.join('')}</row>`;
+      return `${xml}</row>`;
     };
   }
 
@@ -115,11 +119,15 @@ export function createSheetSerializer() {
           .join('');
     },
 
-    serializeSharedStrings(): string {
-      const items = [...stringIndexes.keys()].map(
-        (text) => `<si><t xml:space="preserve">${escapeXml(text)}</t></si>`,
-      );
-      return `<sst ${SPREADSHEET_NAMESPACE} uniqueCount="${items.length}">${items.join('')}</sst>`;
-    },
+    /** The texts of the cells so far, by the index that the cells hold. */
+    listSharedStrings: (): string[] => [...stringIndexes.keys()],
   };
+}
+
+export function serializeStrings(texts: readonly string[]): string {
+  const items = texts.map((text) => {
+    const attribute = /^\s|\s$|\n/.test(text) ? ' xml:space="preserve"' : '';
+    return `<si><t${attribute}>${escapeXml(text)}</t></si>`;
+  });
+  return items.join('');
 }

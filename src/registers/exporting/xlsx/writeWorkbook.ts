@@ -1,27 +1,23 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { strToU8 } from 'fflate';
 
-import { sumBy } from '../../../domain';
-import type { BatchOptions } from '../../../eventLoop/mapInBatches';
-import { TimeSlice } from '../../../eventLoop/yielding';
-import { buildPackageParts, getSheetPath, XML_DECLARATION } from './packageParts';
-import { createSheetSerializer, SHEET_END_XML, type SheetContent } from './sheetXml';
+import { LIMITS, sumBy } from '../../../domain';
+import { mapInBatches, type BatchOptions } from '../../../eventLoop/mapInBatches';
+import { buildPackageParts, getSheetPath, SPREADSHEET_NAMESPACE, XML_DECLARATION } from './packageParts';
+import { createSheetSerializer, serializeStrings, SHEET_END_XML, type SheetContent } from './sheetXml';
+import { writeArchive, type ArchivePart } from './writeArchive';
 
-const BATCH_ROW_COUNT = 50;
+const BATCH_ROW_COUNT = 100;
+const BATCH_STRING_COUNT = 1000;
 
-/**
- * The fastest level. Without a JIT, compression is most of an export's time, but without it a usual
- * library's file would be several times larger, and too large to import.
- */
-const COMPRESSION_LEVEL = 1;
+/** Building the XML is about this much of the time, and writing the archive is the rest. */
+const XML_TIME_SHARE = 0.4;
 
-function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
+function listBatchStarts(itemCount: number, batchSize: number): number[] {
+  return Array.from({ length: Math.ceil(itemCount / batchSize) }, (_, index) => index * batchSize);
+}
+
+function createPart(path: string, startXml: string, body: Uint8Array[], endXml: string) {
+  return { path, chunks: [strToU8(XML_DECLARATION + startXml), ...body, strToU8(endXml)] };
 }
 
 /**
@@ -33,45 +29,42 @@ export async function writeWorkbook(
   sheets: readonly (SheetContent & { name: string })[],
   onProgress?: BatchOptions['onProgress'],
 ): Promise<Uint8Array> {
-  const chunks: Uint8Array[] = [];
-  const archive = new Zip((error, chunk) => {
-    if (error) throw error;
-    chunks.push(chunk);
-  });
-
-  function startPart(path: string, xml: string, isFinalChunk: boolean): ZipDeflate {
-    const part = new ZipDeflate(path, { level: COMPRESSION_LEVEL });
-    archive.add(part);
-    part.push(strToU8(XML_DECLARATION + xml), isFinalChunk);
-    return part;
-  }
-
-  for (const [path, xml] of Object.entries(buildPackageParts(sheets.map((sheet) => sheet.name))))
-    startPart(path, xml, true);
-
-  const serializer = createSheetSerializer();
   const totalRowCount = sumBy(sheets, (sheet) => sheet.rowCount);
-  let writtenRowCount = 0;
-  const timeSlice = new TimeSlice();
-  for (const [sheetIndex, sheet] of sheets.entries()) {
-    const part = startPart(
-      `xl/${getSheetPath(sheetIndex)}`,
-      serializer.serializeSheetStart(sheet),
-      false,
-    );
-    const serializeBatch = serializer.createBatchSerializer(sheet);
-    for (let startIndex = 0; startIndex < sheet.rowCount; startIndex += BATCH_ROW_COUNT) {
-      const endIndex = Math.min(startIndex + BATCH_ROW_COUNT, sheet.rowCount);
-      part.push(strToU8(serializeBatch(startIndex, endIndex)));
-      writtenRowCount += endIndex - startIndex;
-      if (!timeSlice.isElapsed) continue;
-      onProgress?.(writtenRowCount, totalRowCount);
-      await timeSlice.yieldThread();
-    }
-    part.push(strToU8(SHEET_END_XML), true);
+  let builtRowCount = 0;
+
+  function reportProgress(writtenShare: number): void {
+    const writtenRowCount = writtenShare * totalRowCount;
+    const rowCount = builtRowCount * XML_TIME_SHARE + writtenRowCount * (1 - XML_TIME_SHARE);
+    onProgress?.(Math.round(rowCount), totalRowCount);
   }
 
-  startPart('xl/sharedStrings.xml', serializer.serializeSharedStrings(), true);
-  archive.end();
-  return concatenateBytes(chunks);
+  const packageParts = buildPackageParts(sheets.map((sheet) => sheet.name));
+  const parts: ArchivePart[] = Object.entries(packageParts).map(([path, xml]) =>
+    createPart(path, xml, [], ''),
+  );
+  const serializer = createSheetSerializer();
+  for (const [sheetIndex, sheet] of sheets.entries()) {
+    const startXml = serializer.serializeSheetStart(sheet);
+    const serializeBatch = serializer.createBatchSerializer(sheet);
+    const body = await mapInBatches(
+      listBatchStarts(sheet.rowCount, BATCH_ROW_COUNT),
+      (startIndex) => {
+        const endIndex = Math.min(startIndex + BATCH_ROW_COUNT, sheet.rowCount);
+        builtRowCount += endIndex - startIndex;
+        return strToU8(serializeBatch(startIndex, endIndex));
+      },
+      { onProgress: () => reportProgress(0) },
+    );
+    parts.push(createPart(`xl/${getSheetPath(sheetIndex)}`, startXml, body, SHEET_END_XML));
+  }
+
+  const texts = serializer.listSharedStrings();
+  const stringsBody = await mapInBatches(
+    listBatchStarts(texts.length, BATCH_STRING_COUNT),
+    (startIndex) => strToU8(serializeStrings(texts.slice(startIndex, startIndex + BATCH_STRING_COUNT))),
+  );
+  const stringsStartXml = `<sst ${SPREADSHEET_NAMESPACE} uniqueCount="${texts.length}">`;
+  parts.push(createPart('xl/sharedStrings.xml', stringsStartXml, stringsBody, '</sst>'));
+  // An export that is within the import's limit can move to another library as it is.
+  return writeArchive(parts, LIMITS.importByteCount, reportProgress);
 }

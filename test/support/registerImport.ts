@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { getOptionalDetails, compareText, isUnreleased, LibraryView, type Membership, listStudentSummaries } from '../../src/domain';
+import {
+  getOptionalDetails,
+  compareText,
+  isUnreleased,
+  LibraryView,
+  type Membership,
+  listStudentSummaries,
+} from '../../src/domain';
 import { getHeldBalances } from '../../src/domain/heldMoney';
 import { findStudentLocker } from '../../src/domain/lockers';
 import { createImportChoices } from '../../src/registers/planning/importChoices';
@@ -70,9 +77,13 @@ function listCurrentPauses(view: LibraryView, current: Membership | null) {
   if (!current) return [];
   return view
     .listStudentRecords('memberships', current.studentId)
-    .filter((other) => other === current || (isUnreleased(other) && other.startDate > current.endDate))
+    .filter(
+      (other) => other === current || (isUnreleased(other) && other.startDate > current.endDate),
+    )
     .flatMap(({ pauses = [] }) => pauses.map(({ id: _id, ...pause }) => pause))
-    .sort((first, second) => compareText(first.startDate + first.kind, second.startDate + second.kind));
+    .sort((first, second) =>
+      compareText(first.startDate + first.kind, second.startDate + second.kind),
+    );
 }
 
 /** What the Students tab shows of each student, without ids and in a fixed order. */

@@ -62,17 +62,17 @@ function checkPastDates(dates: readonly (LocalDate | null)[], today: LocalDate):
 }
 
 const importedStudentSchema = importedEnrolmentSchema
-    .extend({
-      /** An empty `mobile` marks a left student whose details were erased. */
-      student: newStudentSchema.extend({ mobile: optionalMobileSchema }),
-      /** Defaults to the membership's `startDate`. */
-      joinedOn: dateSchema.optional(),
-      leftAt: dateSchema.nullable(),
-    })
-    .refine(({ student, leftAt }) => student.mobile !== '' || leftAt !== null, {
-      path: ['student', 'mobile'],
-      message: encodeIssue('mobile'),
-    });
+  .extend({
+    /** An empty `mobile` marks a left student whose details were erased. */
+    student: newStudentSchema.extend({ mobile: optionalMobileSchema }),
+    /** Defaults to the membership's `startDate`. */
+    joinedOn: dateSchema.optional(),
+    leftAt: dateSchema.nullable(),
+  })
+  .refine(({ student, leftAt }) => student.mobile !== '' || leftAt !== null, {
+    path: ['student', 'mobile'],
+    message: encodeIssue('mobile'),
+  });
 
 /** One row of a register: an admission with the dates that the register gives. */
 export const importStudent = defineMutation({

@@ -49,8 +49,16 @@ export const ATTENDANCE_SHEET: SheetDefinition = {
       defineTextColumn(t('sheets:shift'), (row) => getShiftName(view, row.shiftId)),
       defineNumberColumn(t('attendance:present'), (row) => countMarks(row.marks, PRESENT)),
       defineNumberColumn(t('attendance:absent'), (row) => countMarks(row.marks, ABSENT)),
-      defineTextColumn(t('attendance:sheet.presentOn'), (row) => formatMarkedDays(row.marks, PRESENT), 36),
-      defineTextColumn(t('attendance:sheet.absentOn'), (row) => formatMarkedDays(row.marks, ABSENT), 24),
+      defineTextColumn(
+        t('attendance:sheet.presentOn'),
+        (row) => formatMarkedDays(row.marks, PRESENT),
+        36,
+      ),
+      defineTextColumn(
+        t('attendance:sheet.absentOn'),
+        (row) => formatMarkedDays(row.marks, ABSENT),
+        24,
+      ),
     ]);
   },
 };

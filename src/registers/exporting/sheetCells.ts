@@ -1,4 +1,10 @@
-import { joinDetails, type CollectionName, type LibraryView, type LocalDate, type Member } from '../../domain';
+import {
+  joinDetails,
+  type CollectionName,
+  type LibraryView,
+  type LocalDate,
+  type Member,
+} from '../../domain';
 import { getStudentName, t, type PlainKey } from '../../i18n';
 import { groupItems } from '../planning/grouping';
 import type { ColumnFormat, SheetContent } from './xlsx/sheetXml';

@@ -180,7 +180,10 @@ export class RowPlanner {
     }
 
     const pauses = row.pauses?.map((pause) => ({ ...pause, id: this.getPauseId(pause) }));
-    const enrolment = buildRowEnrolment({ row, membership, pauses, plan, askQuestion }, this.context);
+    const enrolment = buildRowEnrolment(
+      { row, membership, pauses, plan, askQuestion },
+      this.context,
+    );
     if ('code' in enrolment) return enrolment;
     const mutation =
       row.status === 'renewal'
@@ -191,7 +194,11 @@ export class RowPlanner {
     return { mutation, seatLabel: seat?.label ?? null, shiftNames, planName: plan.name };
   }
 
-  private async applyAdmission(row: RegisterRow, enrolment: ImportedEnrolment, reference: RowReference) {
+  private async applyAdmission(
+    row: RegisterRow,
+    enrolment: ImportedEnrolment,
+    reference: RowReference,
+  ) {
     const hasLocker = row.locker !== '' && !isLeftRow(row);
     const locker = hasLocker ? await this.lockers.findFreeLocker(row) : null;
     if (locker && typeof locker !== 'string') return this.buildProblem(locker);

@@ -251,7 +251,11 @@ export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise
     locker: readLocker(reader),
     lockerPricePaise: given.lockerFeePaise,
     leftOn,
-    pauses: reader.readValue('pauses', (text) => parsePausesCell(text, context.dateOrder, context.today), 'notPauses'),
+    pauses: reader.readValue(
+      'pauses',
+      (text) => parsePausesCell(text, context.dateOrder, context.today),
+      'notPauses',
+    ),
     paidOn,
     mode: readMode(reader),
     status,

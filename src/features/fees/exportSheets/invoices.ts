@@ -24,9 +24,7 @@ function describeLines(invoice: Invoice): string {
   const lines = listInvoiceLines(invoice);
   if (lines.every(({ kind }) => kind === 'fee')) return '';
   return joinDetails(
-    lines.map(
-      (line) => `${getInvoiceLineLabel(line)} ${formatRupees(line.amountPaise)}`,
-    ),
+    lines.map((line) => `${getInvoiceLineLabel(line)} ${formatRupees(line.amountPaise)}`),
   );
 }
 
@@ -50,7 +48,10 @@ export const INVOICES_SHEET: SheetDefinition = {
       defineNumberColumn(t('sheets:receiptNo'), (row) => row.receiptNo),
       defineDateColumn(t('sheets:issuedOn'), (row) => row.issuedOn),
       defineTextColumn(t('sheets:student'), findName, 26),
-      defineTextColumn(t('sheets:mobile'), (row) => view.getRecord('students', row.studentId)?.mobile),
+      defineTextColumn(
+        t('sheets:mobile'),
+        (row) => view.getRecord('students', row.studentId)?.mobile,
+      ),
       defineTextColumn(t('sheets:plan'), (row) => row.planName, 20),
       defineTextColumn(t('sheets:seat'), (row) => row.seatLabel, 8),
       defineTextColumn(t('sheets:shift'), (row) => row.shiftName ?? t('common:fullDay')),

@@ -39,7 +39,10 @@ export const PAYMENTS_SHEET: SheetDefinition = {
       defineTextColumn(t('sheets:mode'), (row) => getPaymentModeLabel(row.mode), 13),
       defineAmountColumn(t('sheets:amount'), (row) => row.amountPaise),
       defineAmountColumn(t('sheets:collected'), getCollectedPaise),
-      defineOptionalAmountColumn(t('heldMoney:report.heldChange'), (row) => getHeldPaise(row) || null),
+      defineOptionalAmountColumn(
+        t('heldMoney:report.heldChange'),
+        (row) => getHeldPaise(row) || null,
+      ),
       defineTextColumn(
         t('sheets:voidReason'),
         (row) => row.voidReason && formatVoidReason(row.voidReason),

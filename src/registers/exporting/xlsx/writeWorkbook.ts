@@ -2,8 +2,18 @@ import { strToU8 } from 'fflate';
 
 import { LIMITS, sumBy } from '../../../domain';
 import { mapInBatches, type BatchOptions } from '../../../eventLoop/mapInBatches';
-import { buildPackageParts, getSheetPath, SPREADSHEET_NAMESPACE, XML_DECLARATION } from './packageParts';
-import { createSheetSerializer, serializeStrings, SHEET_END_XML, type SheetContent } from './sheetXml';
+import {
+  buildPackageParts,
+  getSheetPath,
+  SPREADSHEET_NAMESPACE,
+  XML_DECLARATION,
+} from './packageParts';
+import {
+  createSheetSerializer,
+  serializeStrings,
+  SHEET_END_XML,
+  type SheetContent,
+} from './sheetXml';
 import { writeArchive, type ArchivePart } from './writeArchive';
 
 const BATCH_ROW_COUNT = 100;
@@ -61,7 +71,8 @@ export async function writeWorkbook(
   const texts = serializer.listSharedStrings();
   const stringsBody = await mapInBatches(
     listBatchStarts(texts.length, BATCH_STRING_COUNT),
-    (startIndex) => strToU8(serializeStrings(texts.slice(startIndex, startIndex + BATCH_STRING_COUNT))),
+    (startIndex) =>
+      strToU8(serializeStrings(texts.slice(startIndex, startIndex + BATCH_STRING_COUNT))),
   );
   const stringsStartXml = `<sst ${SPREADSHEET_NAMESPACE} uniqueCount="${texts.length}">`;
   parts.push(createPart('xl/sharedStrings.xml', stringsStartXml, stringsBody, '</sst>'));

@@ -112,7 +112,7 @@ export const USER_ACTIONS = [
   saveManyMutations,
 ];
 
-/** Things that happen to a phone, whatever its user is doing. */
+/** Device and network events, independent of the user's actions. */
 export const PHONE_EVENTS: Record<string, (phone: SimulatedPhone) => unknown> = {
   switchLibrary,
   restartApp: (phone) => phone.restartApp(),

@@ -10,7 +10,7 @@ interface ColumnsProps {
   align?: 'stretch' | 'center';
 }
 
-/** Lays its children out side by side in equal widths. */
+/** Lays its children out in a row, in equal widths. */
 export function Columns({ children, gap = spacing.sm, align = 'stretch' }: ColumnsProps) {
   return (
     <View style={[styles.row, { gap, alignItems: align }]}>

@@ -6,7 +6,7 @@ import type { Membership } from './records';
 import type { MembershipRejection } from './rejections';
 
 // What a member without `fees` may save. Their phone has no invoices, so the stored membership
-// stands for what its invoice buys.
+// represents what its invoice buys.
 
 type Booking = PeriodSeries &
   Pick<Membership, 'shiftIds' | 'endDate' | 'pauses' | 'billedRate'> & { plan: Plan };

@@ -78,7 +78,7 @@ export const rejoinStudent = defineMutation({
 });
 
 const resumedMembershipSchema = newMembershipSchema.extend({
-  /** The waived due that the user saw come back. Absent for a member who cannot read invoices. */
+  /** The waived due that the user saw restored. Absent for a member who cannot read invoices. */
   restoredDuePaise: amountPaiseSchema.optional(),
 });
 

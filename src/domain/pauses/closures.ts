@@ -11,7 +11,7 @@ import type { SeatObstacle } from './scheduleSeats';
 export type Closure = MutationInput<'addClosureDays'>['closure'];
 
 export interface ClosurePreview {
-  /** One for each student whom nothing stands in the way of. */
+  /** One for each student who has no conflict. */
   mutations: Mutation<'addClosureDays'>[];
   conflicts: { student: Student; obstacle: SeatObstacle }[];
   /** The students who already have these days. */

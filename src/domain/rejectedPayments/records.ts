@@ -26,7 +26,7 @@ export interface HandedBackMoney extends Pick<PaymentFields, 'amountPaise' | 'mo
   source: RefundSource;
 }
 
-/** The money that a mutation takes, hands back or spends. */
+/** The money that a mutation receives, refunds or spends. */
 export interface MovedMoney extends Omit<PaymentFields, 'note'> {
   kind: Payment['kind'] | 'expense';
   /** The id of its first payment or of its expense, which a resend and a correction both keep. */

@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, IconButton } from '../../components';
+import { Button } from '../../components';
 import type { EnquirySummary } from '../../domain/enquiries';
 import { useLibrary } from '../../hooks/useLibrary';
 import { getSeatLabel, t } from '../../i18n';
+import { CallAndWhatsAppButtons } from '../messages/CallAndWhatsAppButtons';
 import { useOpenDialer, useOpenWhatsApp } from '../messages/useContactActions';
 import { buildEnquiryMessage } from './enquiryText';
 
@@ -19,21 +17,11 @@ export function EnquiryContactButtons({ summary }: { summary: EnquirySummary }) 
   const { name, mobile } = summary.enquiry;
   if (mobile === '') return null;
   return (
-    <View style={styles.row}>
-      <IconButton
-        variant="tinted"
-        icon={Phone}
-        label={t('messages:callStudent', { name })}
-        onPress={() => openDialer(mobile)}
-      />
-      <IconButton
-        variant="tinted"
-        tone="success"
-        icon={MessageCircle}
-        label={t('messages:whatsAppStudent', { name })}
-        onPress={() => openWhatsApp(mobile, buildEnquiryMessage(view, summary))}
-      />
-    </View>
+    <CallAndWhatsAppButtons
+      name={name}
+      onCall={() => openDialer(mobile)}
+      onWhatsApp={() => openWhatsApp(mobile, buildEnquiryMessage(view, summary))}
+    />
   );
 }
 
@@ -69,7 +57,3 @@ export function AdmitButton({ summary, onNavigate, ...buttonProps }: AdmitButton
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-});

@@ -8,16 +8,13 @@ import {
   Header,
   Panel,
   RecordNotFoundScreen,
-  RowGroup,
   Screen,
   SyncBanner,
 } from '../../components';
 import { getHeldAccount, sumHeldBalances } from '../../domain/heldMoney';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { getStudentName, t } from '../../i18n';
-import { CorrectPaymentSheet } from '../fees/corrections/CorrectPaymentSheet';
-import { InvoicePaymentRow } from '../fees/invoice/InvoicePaymentRow';
-import { VoidSheet } from '../fees/corrections/VoidSheet';
+import { PaymentList } from '../fees/invoice/PaymentList';
 import { HeldTotals } from './HeldTotals';
 import { SettleHeldMoneyForm } from './SettleHeldMoneyForm';
 import { TakeHeldMoneyForm } from './TakeHeldMoneyForm';
@@ -26,8 +23,6 @@ import { TakeHeldMoneyForm } from './TakeHeldMoneyForm';
 export function HeldMoneyScreen({ studentId }: { studentId: string }) {
   const account = useLibraryQuery(getHeldAccount, studentId);
   const [openForm, setOpenForm] = useState<'take' | 'settle' | null>(null);
-  const [voidedPaymentId, setVoidedPaymentId] = useState<string | null>(null);
-  const [correctedPaymentId, setCorrectedPaymentId] = useState<string | null>(null);
   const title = t('heldMoney:title');
   if (!account) return <RecordNotFoundScreen title={title} recordName="Student" />;
 
@@ -73,17 +68,7 @@ export function HeldMoneyScreen({ studentId }: { studentId: string }) {
         />
       ) : (
         <Panel label={t('heldMoney:entries')}>
-          <RowGroup>
-            {entries.map((payment) => (
-              <InvoicePaymentRow
-                key={payment.id}
-                payment={payment}
-                list="heldMoney"
-                onCorrect={() => setCorrectedPaymentId(payment.id)}
-                onVoid={() => setVoidedPaymentId(payment.id)}
-              />
-            ))}
-          </RowGroup>
+          <PaymentList payments={entries} list="heldMoney" />
         </Panel>
       )}
       <BottomSheet isOpen={openForm === 'take'} onClose={closeForm}>
@@ -92,11 +77,6 @@ export function HeldMoneyScreen({ studentId }: { studentId: string }) {
       <BottomSheet isOpen={openForm === 'settle'} onClose={closeForm}>
         <SettleHeldMoneyForm openedAccount={account} onSaved={closeForm} />
       </BottomSheet>
-      <VoidSheet paymentId={voidedPaymentId} onClose={() => setVoidedPaymentId(null)} />
-      <CorrectPaymentSheet
-        paymentId={correctedPaymentId}
-        onClose={() => setCorrectedPaymentId(null)}
-      />
     </Screen>
   );
 }

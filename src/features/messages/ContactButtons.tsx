@@ -1,11 +1,6 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Phone from 'lucide-react-native/icons/phone';
-import { StyleSheet, View } from 'react-native';
-
-import { IconButton } from '../../components';
 import type { Student, TemplatePurpose } from '../../domain';
 import { openContactSheet } from '../../hooks/studentSheets';
-import { t } from '../../i18n';
+import { CallAndWhatsAppButtons } from './CallAndWhatsAppButtons';
 
 interface ContactButtonsProps {
   student: Pick<Student, 'id' | 'name' | 'mobile'>;
@@ -17,24 +12,10 @@ interface ContactButtonsProps {
 export function ContactButtons({ student, purpose }: ContactButtonsProps) {
   if (student.mobile === '') return null;
   return (
-    <View style={styles.row}>
-      <IconButton
-        variant="tinted"
-        icon={Phone}
-        label={t('messages:callStudent', { name: student.name })}
-        onPress={() => openContactSheet({ studentId: student.id, channel: 'call' })}
-      />
-      <IconButton
-        variant="tinted"
-        tone="success"
-        icon={MessageCircle}
-        label={t('messages:whatsAppStudent', { name: student.name })}
-        onPress={() => openContactSheet({ studentId: student.id, channel: 'whatsapp', purpose })}
-      />
-    </View>
+    <CallAndWhatsAppButtons
+      name={student.name}
+      onCall={() => openContactSheet({ studentId: student.id, channel: 'call' })}
+      onWhatsApp={() => openContactSheet({ studentId: student.id, channel: 'whatsapp', purpose })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-});

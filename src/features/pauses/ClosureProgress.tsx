@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { Banner, Panel, ProgressBar } from '../../components';
 import type { MutationType } from '../../domain';
-import { useMember } from '../../hooks/useLibrary';
+import { useEntryCounts } from '../../hooks/useEntryCounts';
 import { useSyncState } from '../../hooks/useSession';
 import { t } from '../../i18n';
 
@@ -16,13 +16,8 @@ interface ClosureProgressProps {
 
 /** Follows the save and then the queue, and renders nothing once every student has synced. */
 export function ClosureProgress({ totalCount, queuedCount }: ClosureProgressProps) {
-  const { libraryId } = useMember();
-  const queue = useSyncState((state) => state.queues[libraryId]);
+  const { unsentCount, rejectedCount } = useEntryCounts(BATCH_TYPES);
   const isOnline = useSyncState((state) => state.isOnline);
-  const unsentEntries = queue?.pendingEntries.slice(queue.acceptedCount ?? 0) ?? [];
-  const unsentCount = unsentEntries.filter(({ type }) => BATCH_TYPES.includes(type)).length;
-  const rejectedCount =
-    queue?.rejectedEntries.filter(({ entry }) => BATCH_TYPES.includes(entry.type)).length ?? 0;
   const batchSize = Math.max(totalCount, unsentCount);
   const syncLabel = t(isOnline ? 'pauses:closure.syncing' : 'pauses:closure.offline');
   return (

@@ -15,7 +15,7 @@ interface OtherSeatFieldProps {
   onChange: (seatId: string) => void;
 }
 
-/** Names the booking in the way, and offers the seats that are free for the new dates. */
+/** Names the conflicting booking, and offers the seats that are free for the new dates. */
 export function OtherSeatField({ obstacle, request, seatId, onChange }: OtherSeatFieldProps) {
   const { view, today } = useLibrary();
   const { freeCount, suggestedSeatId } = useLibraryQuery(getSeatAvailability, request);

@@ -93,6 +93,28 @@ describe('Net profit', () => {
     expect(await screen.findByTestId('trend-values')).toHaveTextContent(/Income₹800/);
   });
 
+  test('the planning panel shows the month so far and the next 30 days', async () => {
+    const library = await seedTestLibrary();
+    // Two periods end on 3 January, and one of them is renewed. The library has five seats.
+    const { studentId } = await library.admitStudent({ startDate: '2026-12-05' });
+    await library.renewMembership(studentId, { startDate: '2027-01-04' });
+    await library.admitStudent({ seatLabel: 'S2', startDate: '2026-12-05' });
+    await library.admitStudent({ seatLabel: 'S3', startDate: '2027-01-10' });
+
+    await renderApp('/profit', { library });
+
+    const expectedRows = [
+      ['Planning', 'January 2027'],
+      ['New admissions', '1'],
+      ['Students who left', '0'],
+      ['Renewed', '50% · 1 of 2'],
+      ['Seats today', 'Full day', '40% full'],
+      ['Next 30 days', 'Renewals to expect', '2'],
+      ['If all renew', '₹1,600'],
+    ];
+    expect(await screen.findByTestId('planning')).toHaveTextContent(expectedRows.flat().join(''));
+  });
+
   async function renderChart() {
     const library = await seedTestLibrary({ mutations: [buildExpense({ date: '2026-11-05' })] });
     await renderApp('/profit', { library });

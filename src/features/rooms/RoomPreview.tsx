@@ -10,7 +10,7 @@ const MAX_CELL_SIZE = 28;
 const AISLE_WIDTH = 0.5;
 const SEAT_SIZE = 0.82;
 
-/** The whole room at a glance, as four paths whatever its size. A line follows the numbering. */
+/** The whole room as four SVG paths, at any size. A line follows the numbering. */
 export function RoomPreview({ draft }: { draft: RoomDraft }) {
   const colors = useColors();
   const { rowCount, columnCount, aisleColumns } = draft;

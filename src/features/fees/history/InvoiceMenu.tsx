@@ -48,7 +48,7 @@ interface InvoiceMenuProps {
   onClose: () => void;
 }
 
-/** The actions that an invoice's row has no room for. */
+/** The overflow menu of an invoice's row. */
 export function InvoiceMenu({ summary, isOpen, onClose }: InvoiceMenuProps) {
   const today = useToday();
   return (

@@ -1,14 +1,11 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
 
-import { Button, Columns, Panel, RowGroup, Text } from '../../../components';
+import { Button, Columns, Panel, Text } from '../../../components';
 import { listMatchingPayments, type InvoiceSummary } from '../../../domain';
 import { openCollectSheet, openWaiveSheet } from '../../../hooks/studentSheets';
 import { t } from '../../../i18n';
-import { CorrectPaymentSheet } from '../corrections/CorrectPaymentSheet';
-import { InvoicePaymentRow } from './InvoicePaymentRow';
-import { VoidSheet } from '../corrections/VoidSheet';
+import { PaymentList } from './PaymentList';
 
 interface InvoicePaymentsProps {
   summary: InvoiceSummary;
@@ -20,25 +17,13 @@ interface InvoicePaymentsProps {
 /** An invoice's payments and refunds, with the actions that add, correct or void one. */
 export function InvoicePayments({ summary, hasUnsavedEdit, onRefund }: InvoicePaymentsProps) {
   const { invoice, duePaise } = summary;
-  const [voidedPaymentId, setVoidedPaymentId] = useState<string | null>(null);
-  const [correctedPaymentId, setCorrectedPaymentId] = useState<string | null>(null);
   const payments = listMatchingPayments(summary.payments);
   const request = { studentId: invoice.studentId, invoiceId: invoice.id };
 
   return (
     <Panel label={t('fees:payments')}>
       {payments.length === 0 && <Text tone="secondary">{t('fees:nothingPaid')}</Text>}
-      <RowGroup>
-        {payments.map((payment) => (
-          <InvoicePaymentRow
-            key={payment.id}
-            payment={payment}
-            list="invoice"
-            onCorrect={() => setCorrectedPaymentId(payment.id)}
-            onVoid={() => setVoidedPaymentId(payment.id)}
-          />
-        ))}
-      </RowGroup>
+      <PaymentList payments={payments} list="invoice" />
       {duePaise > 0 && (
         <Columns>
           <Button
@@ -68,11 +53,6 @@ export function InvoicePayments({ summary, hasUnsavedEdit, onRefund }: InvoicePa
         />
       )}
       {hasUnsavedEdit && <Text variant="secondary">{t('fees:edit.saveFirst')}</Text>}
-      <VoidSheet paymentId={voidedPaymentId} onClose={() => setVoidedPaymentId(null)} />
-      <CorrectPaymentSheet
-        paymentId={correctedPaymentId}
-        onClose={() => setCorrectedPaymentId(null)}
-      />
     </Panel>
   );
 }

@@ -120,6 +120,8 @@ service cloud.firestore {
           && hasAnyPermission(['finance_view']);
         allow read: if collectionName == 'closings'
           && isActiveMember() && isUser(resource.data.closedBy);
+        allow read: if collectionName == 'rejectedPayments'
+          && isActiveMember() && isUser(resource.data.recordedBy);
       }
     }
   }

@@ -4,6 +4,7 @@ import type { Language } from '../../src/domain';
 import { i18n } from '../../src/i18n';
 
 const MAX_RECORDED_TEXT_COUNT = 20_000;
+const SEPARATOR_PATTERN = /\n+| · |(?<=[.?।]) /g;
 
 /**
  * Lets screenshot specs show another language without a remount. The returned function sets the
@@ -21,9 +22,21 @@ export function createLanguagePreview() {
   }
   i18n.t = translateAndRecord as typeof i18n.t;
 
+  /** Translates the longest recorded prefix of a text that was joined from several, then the rest. */
+  function translateJoinedText(text: string): string {
+    const separators = [...text.matchAll(SEPARATOR_PATTERN)];
+    const separator =
+      separators.findLast(({ index }) => callsByText.has(text.slice(0, index))) ?? separators[0];
+    if (!separator) return text;
+    const { index, 0: separatorText } = separator;
+    const parts = [text.slice(0, index), text.slice(index + separatorText.length)];
+    return parts.map(translateText).join(separatorText);
+  }
+
   function translateText(text: string): string {
     const call = callsByText.get(text);
-    if (!call || call.options.lng === i18n.language) return text;
+    if (!call) return translateJoinedText(text);
+    if (call.options.lng === i18n.language) return text;
     const values = Object.entries(call.options.replace ?? {}).map(([name, value]) => [
       name,
       typeof value === 'string' && value !== text ? translateText(value) : value,

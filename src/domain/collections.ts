@@ -146,7 +146,12 @@ export const COLLECTIONS = {
     getLastDeskDate: () => NEVER,
     personalFields: {},
   },
-  rejectedPayments: { readers: 'owner', tier: 'desk', personalFields: { payer: () => null } },
+  rejectedPayments: {
+    readers: 'owner',
+    authorField: 'recordedBy',
+    tier: 'desk',
+    personalFields: { payer: () => null },
+  },
   reviewItems: {
     readers: 'owner',
     tier: 'dated',

@@ -54,7 +54,10 @@ function getSyncStatus(state: SyncState): SyncStatus {
     isUpdateRequired: queue?.sendStatus === 'updateRequired',
     failedLibraryId: findOtherFailedLibraryId(queues, openLibrary?.libraryId),
     otherPendingCount: sumBy(otherQueues, ({ pendingEntries }) => pendingEntries.length),
-    unresolvedPaise: openLibrary?.view ? sumUnresolvedPayments(openLibrary.view) : 0,
+    unresolvedPaise:
+      openLibrary?.view && openLibrary.member
+        ? sumUnresolvedPayments(openLibrary.view, openLibrary.member)
+        : 0,
   };
 }
 

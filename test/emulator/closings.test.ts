@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   collection,
   doc,
@@ -9,7 +11,8 @@ import {
 } from 'firebase/firestore';
 
 import { fetchLibraryView } from '../../dev/libraryView';
-import { buildVoid } from '../support/mutationBuilders';
+import { sendMutation } from '../support/functionCalls';
+import { buildPayment, buildVoid } from '../support/mutationBuilders';
 import { buildClosing, prepareClosing } from '../support/mutations/cashMutations';
 import { seedLibrary } from '../support/seedLibrary';
 import { server } from './support/emulators';
@@ -69,6 +72,33 @@ test("a manager cannot list a colleague's closings", async () => {
 
 test('a revoked manager cannot list their own closings', async () => {
   expect(await isAllowed(fetchClosingsOf('revoked', 'revoked'))).toBe(false);
+});
+
+describe("a manager's rejected payment", () => {
+  function fetchRejectedPaymentsOf(role: string, authorRole: string) {
+    const path = `libraries/${library.libraryId}/rejectedPayments`;
+    const filters = [
+      where('recordedBy', '==', accounts[authorRole].userId),
+      where('sequenceNumber', '>', 0),
+    ];
+    return getDocsFromServer(query(collection(getFirestoreAs(accounts[role]), path), ...filters));
+  }
+
+  test('is listed by its collector', async () => {
+    const ids = { studentId: randomUUID(), invoiceId: randomUUID() };
+    const payment = buildPayment({ ...ids, amountPaise: 500_00, paidOn: library.today });
+    await sendMutation(library, payment, accounts.author);
+
+    expect((await fetchRejectedPaymentsOf('author', 'author')).size).toBe(1);
+  });
+
+  test.each([
+    ['colleague', 'author'],
+    ['accountant', 'author'],
+    ['revoked', 'revoked'],
+  ])('is not listed by the %s for the %s', async (role, authorRole) => {
+    expect(await isAllowed(fetchRejectedPaymentsOf(role, authorRole))).toBe(false);
+  });
 });
 
 test.each(['author', 'owner'])('its %s cannot write a closing', async (role) => {

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { fetchLibraryView } from '../../dev/libraryView';
 import { addDaysToDate, getMonthPeriod } from '../../src/domain';
 import { closeSheet, expect, openLibrary, pressButton, test } from '../support/browser';
-import { buildExpense, buildRefund, buildVoid } from '../support/mutationBuilders';
+import { sendMutation } from '../support/functionCalls';
+import { buildExpense, buildPayment, buildRefund, buildVoid } from '../support/mutationBuilders';
 import { buildClosing, buildMonthlyBill, prepareClosing } from '../support/mutations/cashMutations';
 import { buildDeposit } from '../support/mutations/heldMoneyMutations';
 import type { SeededLibrary } from '../support/seedLibrary';
@@ -51,6 +54,24 @@ test('a cashier closes the day', async ({ page, library, captureScreen }) => {
   await page.getByRole('textbox', { name: 'Counted' }).fill('1900');
   await page.getByRole('textbox', { name: 'Note' }).fill('Change given twice');
   await captureScreen(page, 'closing-form', { includeNarrow: true });
+});
+
+test('a cashier settles refused cash', async ({ page, library, captureScreen }) => {
+  const user = await library.addManager(['fees'], { displayName: 'Deepak Yadav' });
+  const { studentId, invoiceId } = await library.admitStudent({ name: 'Ravi Kumar' });
+  const payment = { id: randomUUID(), studentId, invoiceId, paidOn: library.today };
+  await sendMutation(library, buildPayment({ ...payment, amountPaise: 1_000_00 }), user);
+  await sendMutation(library, buildPayment({ ...payment, amountPaise: 800_00 }), user);
+  await openLibrary(page, library, user);
+  await pressButton(page, 'Close the day');
+  await expect(page.getByTestId('cash-panel')).toContainText('₹1,000');
+  await captureScreen(page, 'closing-unsettled', { includeNarrow: true });
+
+  await pressButton(page, 'Settle without recording');
+  await captureScreen(page, 'closing-settle');
+  await page.getByText('The money was returned').click();
+  await expect(page.getByTestId('unsettled-cash')).toBeHidden();
+  await expect(page.getByTestId('cash-panel')).not.toContainText('₹1,000');
 });
 
 test('the owner follows the closings', async ({ page, library, captureScreen }) => {

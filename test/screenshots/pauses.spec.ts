@@ -115,6 +115,8 @@ test('lockers', async ({ page, library, captureScreen }) => {
   await pressButton(page, 'Give to a student');
   await captureScreen(page, 'lockers-choose-student');
   await pressButton(page, /Priya Sharma/);
+  await captureScreen(page, 'lockers-give-chosen');
+  await pressButton(page, 'Give locker L2');
   await expect(page.getByText('Locker L2 given to Priya Sharma')).toBeVisible();
   await captureScreen(page, 'lockers-list', { includeNarrow: true });
 

@@ -4,6 +4,7 @@ import {
   addDaysToDate,
   canReadCollection,
   COLLECTION_NAMES,
+  getCollection,
   getHomeFigures,
   toLocalDate,
   type Invoice,
@@ -230,8 +231,10 @@ export async function checkConvergence(phone: SimulatedPhone, library: SeededLib
     differences.push('member');
   }
   for (const name of COLLECTION_NAMES) {
+    const { authorField } = getCollection(name);
     const expectedRecords = (await library.listRecords(name)).filter(
-      (record) => canReadCollection(member, name) || record.closedBy === member.userId,
+      (record) =>
+        canReadCollection(member, name) || (authorField && record[authorField] === member.userId),
     );
     if (toSortedJson(view.listRecords(name)) !== toSortedJson(expectedRecords)) {
       differences.push(name);

@@ -10,6 +10,7 @@ import { getCoverageKey } from './coverage';
 import { listOpenDrawers, type OpenDrawer } from './drawer';
 import { groupMovements, type DrawerEntry } from './drawerEntries';
 import type { Closing } from './records';
+import { isReversalKey } from './unsavedCash';
 
 /** An entry whose cash in the records differs from what its closing expected. */
 export interface ChangedEntry {
@@ -48,7 +49,8 @@ function createDetailReader(view: LibraryView, today: LocalDate, member: Member)
   const tiers = listClosableMovements(view, today).map((movements) => indexEntries(movements));
 
   return function getDetail(closing: Closing): ClosingDetail {
-    const compared = closing.entries.map(({ key, cashPaise }): ChangedEntry => {
+    const closedEntries = closing.entries.filter(({ key }) => !isReversalKey(key));
+    const compared = closedEntries.map(({ key, cashPaise }): ChangedEntry => {
       const coverageKey = getCoverageKey(closing.closedBy, key);
       const isCoveredHere = closingsByKey.get(coverageKey) === closing;
       const entry = isCoveredHere

@@ -6,7 +6,6 @@ import { sumCash, sumMovements } from '../finance/drawerMovements';
 import type { Mutation } from '../mutations/registry';
 import type { LibraryView } from '../view/LibraryView';
 import { getClosingIndex, getDrawerStartDate, listUnclosedEntries } from './closingIndex';
-import { getCoverageKey } from './coverage';
 import type { DrawerEntry } from './drawerEntries';
 import {
   calculateKeptCash,
@@ -16,13 +15,7 @@ import {
   type Closing,
   type DrawerContents,
 } from './records';
-
-/** The cash of a "Not saved" entry on this phone. It is in the drawer, and in no record. */
-export interface UnsavedCash {
-  key: string;
-  cashPaise: number;
-  recordedOn: LocalDate;
-}
+import { listUncountedCash, type UnsavedCash } from './unsavedCash';
 
 /** What a member's next closing covers. */
 export interface Drawer {
@@ -56,10 +49,13 @@ function buildContents(entries: DrawerEntry[], unsavedCash: UnsavedCash[]): Draw
     return sumCash(movements.filter((movement) => movement.kind === kind));
   }
   const kindEntries = CASH_KINDS.map((kind) => [kind, sumKind(kind)]);
+  // A payment that is partly recorded has an entry and unsaved cash under one key.
+  const cashByKey = new Map(entries.map((entry) => [entry.key, sumCash(entry.movements)]));
+  for (const { key, cashPaise } of unsavedCash) {
+    cashByKey.set(key, (cashByKey.get(key) ?? 0) + cashPaise);
+  }
   return {
-    entries: entries
-      .map((entry) => ({ key: entry.key, cashPaise: sumCash(entry.movements) }))
-      .concat(unsavedCash.map(({ key, cashPaise }) => ({ key, cashPaise }))),
+    entries: Array.from(cashByKey, ([key, cashPaise]) => ({ key, cashPaise })),
     cashByKind: Object.fromEntries(kindEntries) as Record<CashKind, number>,
     cashlessTotals: listCashlessTotals(entries),
   };
@@ -70,19 +66,14 @@ export function getDrawer(
   today: LocalDate,
   { userId, unsavedCash = [] }: { userId: string; unsavedCash?: readonly UnsavedCash[] },
 ): Drawer {
-  const { lastClosingsByUserId, closingsByKey } = getClosingIndex(view);
+  const { lastClosingsByUserId } = getClosingIndex(view);
   const lastClosing = lastClosingsByUserId.get(userId) ?? null;
   const ownEntries = listUnclosedEntries(view, today).filter(
     ({ recordedBy }) => recordedBy === userId,
   );
   const startDate = getDrawerStartDate(view, today, userId);
-  const ownKeys = new Set(ownEntries.map(({ key }) => key));
-  const uncountedCash = [...new Map(unsavedCash.map((cash) => [cash.key, cash])).values()].filter(
-    ({ key, recordedOn }) =>
-      recordedOn >= startDate &&
-      !ownKeys.has(key) &&
-      !closingsByKey.has(getCoverageKey(userId, key)),
-  );
+  const scope = { userId, startDate, entries: ownEntries, localCash: unsavedCash };
+  const uncountedCash = listUncountedCash(view, scope);
   const entries = ownEntries.slice(0, LIMITS.closingEntryCount - uncountedCash.length);
   return {
     lastClosing,

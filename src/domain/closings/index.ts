@@ -6,3 +6,4 @@ export * from './drawerEntries';
 export * from './mutations';
 export * from './records';
 export * from './rejections';
+export * from './unsavedCash';

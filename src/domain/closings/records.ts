@@ -8,7 +8,7 @@ import { sumBy } from '../common/sums';
 import type { Attribution } from '../mutations/attribution';
 import type { BaseRecord } from '../records';
 
-/** The lines of a closing, in display order. `unsaved` is money that the server has refused. */
+/** The lines of a closing, in display order. `unsaved` is refused money, and its reversals. */
 export const CASH_KINDS = [
   'payment',
   'deposit',

@@ -51,7 +51,7 @@ export function getLibraryFigures(
     monthPaise: hasMonth ? month.collections.totalPaise : null,
     duePaise: hasAccess(member, 'fees') ? roster.totalDuePaise : null,
     occupancy: canReadCollection(member, 'memberships') ? calculateOccupancy(seatMap) : null,
-    reviewCount: countOpenReviews(view),
+    reviewCount: countOpenReviews(view, today, member),
     unclosedSince: hasToday ? findUnclosedDate(view, today) : null,
   };
 }

@@ -1,3 +1,4 @@
+export * from './lockerRent';
 export * from './lockers';
 export * from './lockerSearch';
 export * from './mutations';

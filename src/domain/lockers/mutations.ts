@@ -22,6 +22,7 @@ import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/reject
 import { findOverwrittenField } from '../records';
 import { getSeatLabelKey } from '../seats/seats';
 import { rejectStudentChange } from '../students/studentChanges';
+import { chargeLockerRents, lockerRentsSchema } from './lockerRent';
 import { lockerFieldsSchema, type Locker } from './records';
 
 function getRejectionFields({ label, lastChange }: Locker) {
@@ -113,8 +114,13 @@ const deleteLocker = defineMutation({
 
 const giveLocker = defineMutation({
   permission: 'students',
-  inputSchema: z.strictObject({ lockerId: idSchema, studentId: idSchema }),
-  async applyMutation(recordReader, { lockerId, studentId }, mutationContext) {
+  inputSchema: z.strictObject({
+    lockerId: idSchema,
+    studentId: idSchema,
+    /** Absent when the rent starts with the next renewal. */
+    rents: lockerRentsSchema.optional(),
+  }),
+  async applyMutation(recordReader, { lockerId, studentId, rents }, mutationContext) {
     const [locker, student, [heldLocker]] = await Promise.all([
       recordReader.getRecord('lockers', lockerId),
       recordReader.getRecord('students', studentId),
@@ -126,7 +132,18 @@ const giveLocker = defineMutation({
     if (heldLocker) return rejectWith({ code: 'studentHasLocker', label: heldLocker.label });
     const holder = { studentId, givenOn: mutationContext.today };
     const change = updateLocker(locker, holder, mutationContext);
-    return checkFree(locker) ?? acceptChanges([change], { studentId, recordId: lockerId });
+    const details = { studentId, recordId: lockerId };
+    const rejected = checkFree(locker);
+    if (rejected || !rents) return rejected ?? acceptChanges([change], details);
+
+    const [memberships, invoices] = await Promise.all([
+      recordReader.listStudentRecords('memberships', studentId),
+      recordReader.listStudentRecords('invoices', studentId),
+    ]);
+    const records = { memberships, invoices };
+    const charged = chargeLockerRents(records, { locker, rents }, mutationContext);
+    if (!charged.isAccepted) return charged;
+    return acceptChanges([change, ...charged.changes], { ...details, ...charged.details });
   },
 });
 

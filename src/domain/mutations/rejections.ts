@@ -26,6 +26,7 @@ export type CountLimitName =
   | 'attendanceStudentCount'
   | 'shiftCount'
   | 'lockerCount'
+  | 'invoiceLineCount'
   | 'planCount'
   | 'templateCount'
   | 'monthlyBillCount'

@@ -65,7 +65,7 @@ const resolveRejectedPayment = defineMutation({
       return rejectWith({ code: 'permissionDenied', requirement: 'owner' });
     }
     const details = { rejectedPaymentId, amountPaise: unrecordedPaise, outcome };
-    // A manager's phone does not hold the record, and release 1.0 wrote none.
+    // The record may not have reached this phone yet, and release 1.0 wrote none.
     if (!rejectedPayment) return acceptChanges([], details);
     if (rejectedPayment.resolution?.outcome === outcome) return acceptChanges([], details);
     if (!isUnchanged(rejectedPayment, unrecordedPaise)) return rejectAsChanged(rejectedPayment);

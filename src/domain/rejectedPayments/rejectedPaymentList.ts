@@ -3,6 +3,7 @@ import { getCollectTarget, type CollectTarget } from '../billing/collecting/coll
 import { buildPaymentAct, calculateBill, type Bill } from '../billing/payments/paymentAct';
 import type { LocalDate } from '../common/dates';
 import { sumBy } from '../common/sums';
+import type { Member } from '../library/library';
 import type { Mutation } from '../mutations/registry';
 import type { Student } from '../students/records';
 import { getStudentRoster, type StudentSummary } from '../students/lists/studentRoster';
@@ -38,7 +39,9 @@ function findPayer(view: LibraryView, { studentId, payer }: RejectedPayment): St
   return view.listRecords('students').find(({ mobile }) => mobile === payer.mobile);
 }
 
-export function sumUnresolvedPayments(view: LibraryView): number {
+/** What waits for the owner, so it is 0 for a manager, whose phone holds only their own. */
+export function sumUnresolvedPayments(view: LibraryView, member: Member): number {
+  if (member.role !== 'owner') return 0;
   const unresolved = view
     .listRecords('rejectedPayments')
     .filter(({ resolution }) => resolution === null);

@@ -23,6 +23,7 @@ export type FindingKind =
   | 'newPlan'
   | 'lengthenedPlan'
   | 'loweredLockerPrice'
+  | 'unbilledLocker'
   | 'unbilledUpgrade'
   | 'addedDays'
   | 'pause'

@@ -1,3 +1,5 @@
+import type { LocalDate } from '../common/dates';
+import type { Member } from '../library/library';
 import type { Mutation } from '../mutations/registry';
 import {
   listRejectedPayments,
@@ -44,8 +46,9 @@ export function getReviewList(view: LibraryView): Record<'open' | 'reviewed', Re
   };
 }
 
-/** It needs no archived record. It is 0 on a manager's phone, which holds neither collection. */
-export function countOpenReviews(view: LibraryView): number {
+/** It needs no archived record. It is 0 for a manager. */
+export function countOpenReviews(view: LibraryView, _today: LocalDate, member: Member): number {
+  if (member.role !== 'owner') return 0;
   return (
     view.listRecords('reviewItems').filter(({ reviewedOn }) => !reviewedOn).length +
     view.listRecords('rejectedPayments').filter(({ resolution }) => !resolution).length

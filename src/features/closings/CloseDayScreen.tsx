@@ -39,6 +39,7 @@ import {
 } from './closingForm';
 import { describeDifference, getHandoverLabel } from './closingText';
 import { CountFields } from './CountFields';
+import { UnsettledCashPanel } from './UnsettledCashPanel';
 import { useShareClosing } from './useShareClosing';
 
 export function CloseDayScreen({ correctedMutationId }: { correctedMutationId?: string }) {
@@ -127,6 +128,7 @@ export function CloseDayScreen({ correctedMutationId }: { correctedMutationId?: 
         <Banner tone="warning" message={t('closings:deferred', { count: drawer.deferredCount })} />
       )}
       <CashPanel figures={figures} />
+      <UnsettledCashPanel />
       <CountFields
         form={form}
         openingPaise={openingPaise}

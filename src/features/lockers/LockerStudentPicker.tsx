@@ -6,19 +6,17 @@ import { listLockerCandidates, type Locker } from '../../domain/lockers';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { StudentPickerContent } from '../../shared/students/StudentPickerContent';
+import { GiveLockerForm } from './GiveLockerForm';
 import { describeLockerPrice } from './lockerText';
-import { useLockerActions } from './useLockerActions';
 
 export function LockerStudentPicker({ locker, onSaved }: { locker: Locker; onSaved: () => void }) {
   const [searchText, setSearchText] = useState('');
   const summaries = useLibraryQuery(listLockerCandidates, searchText);
-  const { giveLocker } = useLockerActions();
+  const [chosenStudent, setChosenStudent] = useState<Student | null>(null);
 
-  function chooseStudent(student: Student) {
-    onSaved();
-    void giveLocker(locker, student);
+  if (chosenStudent) {
+    return <GiveLockerForm student={chosenStudent} chosenLocker={locker} onSaved={onSaved} />;
   }
-
   return (
     <StudentPickerContent
       title={t('lockers:give.whoGets', { label: locker.label })}
@@ -33,7 +31,7 @@ export function LockerStudentPicker({ locker, onSaved }: { locker: Locker; onSav
         <StudentListRow
           student={student}
           subtitle={joinDetails([seatLabel, shiftName])}
-          onPress={() => chooseStudent(student)}
+          onPress={() => setChosenStudent(student)}
         />
       )}
       emptyText={{ title: t('lockers:give.nobody'), message: t('lockers:give.nobodyMessage') }}

@@ -1,4 +1,4 @@
-import { formatRupees, type LibraryView } from '../../domain';
+import { formatRupees, sumAmounts, type LibraryView } from '../../domain';
 import type { LOCKER_MUTATIONS } from '../../domain/lockers';
 import { t } from '../../i18n';
 import type { Correction, Presenters } from '../syncStatus/presenterTypes';
@@ -50,12 +50,15 @@ const LOCKER_PRESENTERS: Presenters<typeof LOCKER_MUTATIONS> = {
   },
   giveLocker: {
     icon: 'student',
-    describeEntry: ({ lockerId }, { name, view }) => ({
+    describeEntry: ({ lockerId, rents }, { name, view }) => ({
       title: t('lockers:entry.give', { name }),
-      details: [getLabel(view, lockerId)],
+      details: [getLabel(view, lockerId), rents && formatRupees(sumAmounts(rents))],
     }),
     getActivityTitle: ({ name }) => t('lockers:activity.give', { name }),
-    listActivityDetails: ({ details, view }) => [getLabel(view, details.recordId)],
+    listActivityDetails: ({ details: { recordId, amountPaise }, view }) => [
+      getLabel(view, recordId),
+      amountPaise && formatRupees(amountPaise),
+    ],
     findCorrection: findLockersLink,
   },
   returnLocker: {

@@ -1,6 +1,6 @@
 import { useConfirm, useSnackbar } from '../../components';
 import type { Mutation, Student } from '../../domain';
-import { buildLockerReturn, type Locker } from '../../domain/lockers';
+import { buildLockerReturn, type Locker, type LockerRents } from '../../domain/lockers';
 import { useSaveMutation } from '../../hooks/useSave';
 import { getStudentName, t } from '../../i18n';
 
@@ -15,8 +15,12 @@ export function useLockerActions() {
     showSnackbar(result.isAccepted ? savedMessage : result.message);
   }
 
-  function giveLocker({ id: lockerId, label }: Locker, { id: studentId, name }: Student) {
-    const input = { lockerId, studentId };
+  function giveLocker(
+    { id: lockerId, label }: Locker,
+    { id: studentId, name }: Student,
+    rents: LockerRents,
+  ) {
+    const input = { lockerId, studentId, ...(rents.length > 0 && { rents }) };
     return saveAction({ type: 'giveLocker', input }, t('lockers:give.saved', { label, name }));
   }
 

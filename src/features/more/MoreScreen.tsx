@@ -93,7 +93,7 @@ function calculateMonthProfit(view: LibraryView, today: LocalDate) {
 function LibrarySections() {
   const { library } = useLibrary();
   const hasHadManagers = Object.keys(library.staffNames).length > 1;
-  const openReviewCount = useLibraryQuery(countOpenReviews);
+  const openReviewCount = useLibraryQuery(countOpenReviews, useMember());
   const hasLockers = useLibraryQuery(countLockers) > 0;
   const { expenses, netProfitPaise } = useLibraryQuery(calculateMonthProfit);
   const { planCount, templateCount } = useLibraryQuery(countCatalogueRecords);

@@ -43,7 +43,7 @@ function getTitle({ rejectedPayment: { expense, payer }, target }: RejectedPayme
   return payer?.name ?? t('rejectedPayments:unknownPayer');
 }
 
-function MoneySummary({ row }: { row: RejectedPaymentRow }) {
+export function MoneySummary({ row }: { row: RejectedPaymentRow }) {
   const { rejectedPayment, target } = row;
   const { library, today } = useLibrary();
   const { kind, expense, payer, recordedBy, paidOn, resolution } = rejectedPayment;

@@ -52,8 +52,7 @@ const REJECTED_PAYMENT_PRESENTERS: Presenters<typeof REJECTED_PAYMENT_MUTATIONS>
       outcome && t(`rejectedPayments:outcome.${outcome}`),
     ],
     // Only the owner can open the list.
-    findCorrection: ({ rejectedPaymentId }, { view }) =>
-      view.getRecord('rejectedPayments', rejectedPaymentId) ? createReviewLink() : null,
+    findCorrection: (_input, { member }) => (member.role === 'owner' ? createReviewLink() : null),
   },
   reopenRejectedPayment: {
     icon: 'fee',

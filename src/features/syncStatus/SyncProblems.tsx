@@ -3,16 +3,15 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 
 import { Banner, Icon, ListRow } from '../../components';
-import { formatRupees, type LibraryView } from '../../domain';
+import { formatRupees, type LibraryView, type Member } from '../../domain';
 import { sumUnresolvedPayments } from '../../domain/rejectedPayments';
 import { useSyncState } from '../../hooks/useSession';
 import { findOtherFailedLibraryId } from '../../hooks/useSyncStatus';
 import { t } from '../../i18n';
 import { DamagedValuesPanel } from './DamagedValuesPanel';
 
-/** Only the owner's view holds rejected payments. */
-function RejectedPaymentsRow({ view }: { view: LibraryView }) {
-  const unresolvedPaise = sumUnresolvedPayments(view);
+function RejectedPaymentsRow({ view, member }: { view: LibraryView; member: Member }) {
+  const unresolvedPaise = sumUnresolvedPayments(view, member);
   if (unresolvedPaise === 0) return null;
   return (
     <ListRow
@@ -57,7 +56,9 @@ export function SyncProblems({ libraryId }: { libraryId: string }) {
         />
       )}
       {queue?.unreadableValueCount ? <DamagedValuesPanel libraryId={libraryId} /> : null}
-      {library?.view && <RejectedPaymentsRow view={library.view} />}
+      {library?.view && library.member && (
+        <RejectedPaymentsRow view={library.view} member={library.member} />
+      )}
     </>
   );
 }

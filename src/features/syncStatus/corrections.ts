@@ -44,7 +44,7 @@ function findFormCorrection(
   { view, member }: OpenLibrary,
 ): Correction | null {
   if (!hasAccess(member, MUTATIONS[entry.type].permission)) return null;
-  return getPresenter(entry.type).findCorrection(entry.input, { entry, rejection, view });
+  return getPresenter(entry.type).findCorrection(entry.input, { entry, rejection, view, member });
 }
 
 /** What rejected money can pay without becoming an advance: the student's dues, and its deposit. */

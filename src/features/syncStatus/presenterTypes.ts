@@ -1,6 +1,7 @@
 import type {
   ActivityDetails,
   LibraryView,
+  Member,
   LocalDate,
   MutationInput,
   MutationType,
@@ -35,6 +36,7 @@ export interface CorrectionContext {
   entry: QueueEntry;
   rejection: Rejection;
   view: LibraryView;
+  member: Member;
 }
 
 /** Where the user can change a rejected entry and save it again, or remove its cause. */

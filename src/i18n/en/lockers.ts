@@ -50,7 +50,11 @@ export const lockers = {
   'give.action': 'Give to a student',
   'give.whoGets': 'Who gets locker {{label}}?',
   'give.confirm': 'Give locker {{label}}',
-  'give.charge': '{{amount}} a month is added from the next renewal.',
+  'give.charge': 'Each renewal adds {{amount}} a month.',
+  'give.rent': 'Add {{amount}} to the due',
+  'give.rentHint': 'Rent until the membership ends',
+  'give.rentWithoutFees':
+    'Rent until the membership ends is added to the fee, unless it is already billed.',
   'give.saved': 'Locker {{label}} given to {{name}}',
   'give.noneFree': 'No locker is free',
   'give.noneFreeMessage': 'Take one back, or add more under More, Lockers.',

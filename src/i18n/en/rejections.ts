@@ -30,6 +30,7 @@ export const rejections = {
   clockAhead:
     'This phone’s date was set to {{date}}, which is in the future. Correct the phone’s clock and send this again.',
   'notFound.reviewItems': 'This entry is no longer listed.',
+  'limit.invoiceLineCount': 'An invoice can have up to {{limit}} lines.',
   'limit.lockerCount': 'A library can have up to {{limit}} lockers.',
   'limit.monthlyBillCount': 'A library can have up to {{limit}} monthly bills. Delete one first.',
   'notFound.deletedExpenses': 'This expense is no longer listed.',

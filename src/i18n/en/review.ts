@@ -42,6 +42,7 @@ export const review = {
   'title.newPlan': 'Plan added',
   'title.lengthenedPlan': 'Plan made longer',
   'title.unsettledErasure': 'Details erased with money due or held',
+  'title.unbilledLocker': 'Locker given, not billed',
   'title.unbilledUpgrade': 'Dearer plan, not billed',
   'title.addedDays': 'Days added or moved',
   'title.pause': 'Pause given',

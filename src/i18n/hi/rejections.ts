@@ -30,6 +30,7 @@ export const rejections: Translation<typeof english> = {
     'इस फ़ोन की तारीख ({{date}}) गलत लग रही है। फ़ोन की सेटिंग में अपने-आप तारीख और समय चालू करके फिर कोशिश करें। तारीख सही हो तो एक बार इंटरनेट से जुड़ें।',
   clockAhead: 'इस फ़ोन में तारीख {{date}} थी, जो आगे की है। फ़ोन की घड़ी ठीक करके इसे फिर भेजें।',
   'notFound.reviewItems': 'यह एंट्री अब सूची में नहीं है।',
+  'limit.invoiceLineCount': 'एक बिल में {{limit}} लाइनें तक हो सकती हैं।',
   'limit.lockerCount': 'एक लाइब्रेरी में {{limit}} तक लॉकर हो सकते हैं।',
   'limit.monthlyBillCount': 'एक लाइब्रेरी में महीने के {{limit}} बिल तक हो सकते हैं। पहले एक हटाएँ।',
   'notFound.deletedExpenses': 'यह खर्च अब सूची में नहीं है।',

@@ -44,6 +44,7 @@ export const review: Translation<typeof english> = {
   'title.newPlan': 'नया प्लान जोड़ा',
   'title.lengthenedPlan': 'प्लान के दिन बढ़ाए',
   'title.unsettledErasure': 'हिसाब बाकी रहते जानकारी मिटाई',
+  'title.unbilledLocker': 'लॉकर दिया, बिल में नहीं जोड़ा',
   'title.unbilledUpgrade': 'महँगा प्लान, बिल नहीं बढ़ा',
   'title.addedDays': 'दिन बढ़ाए या खिसकाए',
   'title.pause': 'छुट्टी दी',

@@ -1,8 +1,8 @@
 import { addDaysToDate } from '../../../src/domain';
+import { getLockerRents } from '../../../src/domain/lockers';
 import { previewClosure } from '../../../src/domain/pauses';
 import {
   buildChangeOfPlan,
-  buildLockerLoan,
   buildLockerRelease,
   buildPause,
   buildReturn,
@@ -58,7 +58,7 @@ function generatePlanChange(context: UserContext) {
 }
 
 function generateLockerChange(context: UserContext) {
-  const { random, view } = context;
+  const { random, view, today } = context;
   const locker = random.pickItem(view.listRecords('lockers'));
   const membership = pickMembership(context);
   if (!locker) {
@@ -66,7 +66,10 @@ function generateLockerChange(context: UserContext) {
     return { type: 'addLockers', input: { lockers, pricePaise: 100_00 } };
   }
   if (locker.studentId) return buildLockerRelease(locker);
-  return membership && buildLockerLoan(locker.id, membership.studentId);
+  if (!membership) return undefined;
+  const { studentId } = membership;
+  const rents = getLockerRents(view, today, { studentId, locker });
+  return { type: 'giveLocker', input: { lockerId: locker.id, studentId, rents } };
 }
 
 export const PAUSE_GENERATORS: WeightedGenerator[] = [

@@ -43,6 +43,7 @@ function generateDeparture(context: UserContext, studentId: string): Mutation {
   const periods = listUnstartedPeriods(detail, today).filter(() => random.nextBoolean());
   const hasFeeAccess = hasAccess(member, 'fees');
   const choice = hasFeeAccess ? random.pickItem(['return', 'keep', 'hold'] as const) : 'hold';
+  const tender = { id: random.generateId(), mode: 'cash', paidOn: today, note: '' } as const;
   const cancellations = periods.map(({ membership }) => generateCancellation(context, membership));
   const isVoided = cancellations.some(({ settlement }) => settlement?.kind === 'void');
   const { heldSettlement, remainingDues } = planDeparture(detail, {
@@ -50,7 +51,6 @@ function generateDeparture(context: UserContext, studentId: string): Mutation {
     settlementKind: isVoided ? 'void' : 'refund',
     heldMoney: choice,
   });
-  const tender = { id: random.generateId(), mode: 'cash', paidOn: today, note: '' } as const;
   return {
     type: 'markStudentLeft',
     input: {

@@ -77,6 +77,7 @@ describe('the north branch', () => {
     const { owner } = await runNorthMonth();
 
     expect(listFindingKinds(owner)).toEqual([
+      ['unbilledLocker'],
       ['feeBelowPlan', 'agreedPrice'],
       ['shortClosing'],
       ['shortClosing'],

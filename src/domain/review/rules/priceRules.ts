@@ -1,7 +1,8 @@
 import { listInvoiceLines, type InvoiceLine } from '../../billing/invoices/invoiceLines';
 import type { Invoice } from '../../billing/records';
 import { calculateEndDate, type LocalDate } from '../../common/dates';
-import { sumAmounts } from '../../common/sums';
+import { sumAmounts, sumBy } from '../../common/sums';
+import { listLockerRents } from '../../lockers/lockerRent';
 import { findAgreedPricePaise, quoteSale } from '../../memberships/pricing/saleQuote';
 import { readSaleTerms } from '../../memberships/saleChecks';
 import { getPlanPricePaise, listPlanPricesPaise } from '../../plans/plans';
@@ -97,10 +98,31 @@ function findLoweredLockerPrices(diff: MutationDiff): Finding[] {
     );
 }
 
+/** Otherwise a manager could take a locker back, renew without its charge and give it again. */
+async function findUnbilledLockers(diff: MutationDiff): Promise<Finding[]> {
+  const locker = diff
+    .listUpdated('lockers')
+    .find(({ previous, next }) => next.studentId !== previous.studentId)?.next;
+  if (!locker?.studentId) return [];
+  const { recordReader, context } = diff;
+  const [memberships, invoices, plans] = await Promise.all([
+    recordReader.listStudentRecords('memberships', locker.studentId),
+    recordReader.listStudentRecords('invoices', locker.studentId),
+    recordReader.listAll('plans'),
+  ]);
+  const rents = listLockerRents({ memberships, invoices }, { locker, plans, today: context.today });
+  const billedPaise = sumBy(
+    diff.listUpdated('invoices'),
+    ({ previous, next }) => next.amountPaise - previous.amountPaise,
+  );
+  return findDecrease('unbilledLocker', locker, sumAmounts(rents), billedPaise);
+}
+
 export const PRICE_RULES: ReviewRule[] = [
   findLowFees,
   findLowAgreedPrices,
   findLoweredPlanPrices,
   findNewOffers,
   findLoweredLockerPrices,
+  findUnbilledLockers,
 ];

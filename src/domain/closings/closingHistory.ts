@@ -1,6 +1,7 @@
 import { canReadCollection } from '../collections';
 import { addDaysToDate, type LocalDate } from '../common/dates';
-import { sumCash, type DrawerMovement } from '../finance/drawerMovements';
+import { joinLists } from '../common/lists';
+import { sumCash } from '../finance/drawerMovements';
 import type { DeletedExpense } from '../finance/records';
 import type { Member } from '../library/library';
 import type { LibraryView } from '../view/LibraryView';
@@ -36,26 +37,26 @@ function isAwaitingConfirmation(view: LibraryView, closing: Closing): boolean {
   return handedOverPaise > 0 && confirmation === null && closedBy !== view.library.ownerId;
 }
 
-/** All movements of an entry are in one tier, since they belong to one student. */
-const indexEntries = memoize(
-  (movements: DrawerMovement[]) =>
-    new Map(groupMovements(movements).map((entry) => [entry.coverageKey, entry])),
-);
+/** All movements of an entry are in one list, since they belong to one student. */
+const listEntries = memoize(groupMovements);
+
+const indexEntries = memoize((view: LibraryView, today: LocalDate) => {
+  const entries = listClosableMovements(view, today).map((movements) => listEntries(movements));
+  return new Map(joinLists(entries).map((entry) => [entry.coverageKey, entry]));
+});
 
 function createDetailReader(view: LibraryView, today: LocalDate, member: Member) {
   // To a member who cannot read an entry, it would look as if it was never saved.
   const isComparable = CASH_COLLECTIONS.every((name) => canReadCollection(member, name));
   const { closingsByKey } = getClosingIndex(view);
-  const tiers = listClosableMovements(view, today).map((movements) => indexEntries(movements));
+  const entriesByKey = indexEntries(view, today);
 
   return function getDetail(closing: Closing): ClosingDetail {
     const closedEntries = closing.entries.filter(({ key }) => !isReversalKey(key));
     const compared = closedEntries.map(({ key, cashPaise }): ChangedEntry => {
       const coverageKey = getCoverageKey(closing.closedBy, key);
       const isCoveredHere = closingsByKey.get(coverageKey) === closing;
-      const entry = isCoveredHere
-        ? tiers.find((tier) => tier.has(coverageKey))?.get(coverageKey)
-        : undefined;
+      const entry = isCoveredHere ? entriesByKey.get(coverageKey) : undefined;
       return {
         key,
         closedCashPaise: cashPaise,

@@ -1,13 +1,15 @@
+import type { Payment } from '../billing/records';
 import { getEarlierDate, getStartOfDayMs, type LocalDate } from '../common/dates';
+import { joinLists } from '../common/lists';
 import type { DrawerMovement } from '../finance/drawerMovements';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
-import { createRowCollector } from '../view/recordIndexes';
-import { getMovementCoverageKey } from './coverage';
+import { getCoverageKey, getMovementCoverageKey, getOriginGroupId } from './coverage';
 import {
   groupMovements,
   listExpenseMovements,
-  listLedgerMovements,
+  listPaymentMovements,
+  listPaymentsSince,
   type DrawerEntry,
 } from './drawerEntries';
 import type { Closing } from './records';
@@ -69,23 +71,23 @@ function getClosableStartMs(view: LibraryView, today: LocalDate): number {
   return getStartOfDayMs(getEarlierDate(startDate ?? libraryStartDate, libraryStartDate));
 }
 
-const collectMovements = createRowCollector(listLedgerMovements);
-
 /** The movements of every drawer, closed or not, in lists that keep their identity until they change. */
 export function listClosableMovements(view: LibraryView, today: LocalDate): DrawerMovement[][] {
   const startMs = getClosableStartMs(view, today);
   return [
-    ...view.listLedgerTiers().map((ledgers) => collectMovements(ledgers, startMs)),
+    ...view.listLedgerGroups().map((group) => listPaymentMovements(listPaymentsSince(group, startMs))),
     listExpenseMovements(view.listRecords('expenses'), startMs),
   ];
 }
 
-const listUncovered = memoize((movements: DrawerMovement[], { closingsByKey }: ClosingIndex) =>
-  movements.filter((movement) => !closingsByKey.has(getMovementCoverageKey(movement))),
+const listUncoveredPayments = memoize((payments: Payment[], { closingsByKey }: ClosingIndex) =>
+  payments.filter(
+    (payment) => !closingsByKey.has(getCoverageKey(payment.recordedBy, getOriginGroupId(payment))),
+  ),
 );
 
-const collectUncovered = createRowCollector((ledger, startMs: number, index: ClosingIndex) =>
-  listUncovered(listLedgerMovements(ledger, startMs), index),
+const listUncoveredMovements = memoize((movements: DrawerMovement[], index: ClosingIndex) =>
+  movements.filter((movement) => !index.closingsByKey.has(getMovementCoverageKey(movement))),
 );
 
 /**
@@ -103,10 +105,12 @@ function isInOpeningCash(entry: DrawerEntry, { firstClosingsByUserId }: ClosingI
 export function listUnclosedEntries(view: LibraryView, today: LocalDate): DrawerEntry[] {
   const index = getClosingIndex(view);
   const startMs = getClosableStartMs(view, today);
-  const movements = [
-    ...view.listLedgerTiers().flatMap((ledgers) => collectUncovered(ledgers, startMs, index)),
-    ...listUncovered(listExpenseMovements(view.listRecords('expenses'), startMs), index),
-  ];
+  const payments = view
+    .listLedgerGroups()
+    .map((group) => listUncoveredPayments(listPaymentsSince(group, startMs), index));
+  const movements = listPaymentMovements(joinLists(payments)).concat(
+    listUncoveredMovements(listExpenseMovements(view.listRecords('expenses'), startMs), index),
+  );
   return groupMovements(movements).filter(
     (entry) =>
       entry.recordedAtMs >= getStartOfDayMs(getDrawerStartDate(view, today, entry.recordedBy)) &&

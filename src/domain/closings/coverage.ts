@@ -11,18 +11,17 @@ export function getOriginTimeMs(payment: Payment): number {
   return payment.origin?.recordedAtMs ?? payment.arrivedAtMs ?? payment.recordedAtMs;
 }
 
+export function getOriginGroupId(payment: Payment): string {
+  return payment.origin?.groupId ?? getPaymentGroupId(payment);
+}
+
 export function getPaymentOrigin(payment: Payment): NonNullable<Payment['origin']> {
-  return (
-    payment.origin ?? {
-      groupId: getPaymentGroupId(payment),
-      recordedAtMs: getOriginTimeMs(payment),
-    }
-  );
+  return { groupId: getOriginGroupId(payment), recordedAtMs: getOriginTimeMs(payment) };
 }
 
 /** Shared by all records of one exchange of money, so that no closing counts it a second time. */
 export function getEntryKey(movement: DrawerMovement): string {
-  return movement.kind === 'expense' ? movement.id : getPaymentOrigin(movement.payment).groupId;
+  return movement.kind === 'expense' ? movement.id : getOriginGroupId(movement.payment);
 }
 
 /** With `userId` in the key, a closing covers only its author's entries. */

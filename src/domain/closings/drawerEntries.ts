@@ -1,3 +1,4 @@
+import type { Payment } from '../billing/records';
 import {
   getExpenseMovement,
   getPaymentMovement,
@@ -6,6 +7,7 @@ import {
 import type { Expense } from '../finance/records';
 import type { Ledger } from '../view/ledger';
 import { memoize } from '../view/memoize';
+import { collectRecords } from '../view/recordIndexes';
 import { getEntryKey, getMovementCoverageKey, getOriginTimeMs } from './coverage';
 
 /** One exchange of money: the parts of an act of paying with their corrections, or an expense. */
@@ -22,11 +24,12 @@ function getRecordedAtMs(movement: DrawerMovement): number {
   return movement.kind === 'expense' ? movement.recordedAtMs : getOriginTimeMs(movement.payment);
 }
 
-export const listLedgerMovements = memoize((ledger: Ledger, startMs: number) =>
-  ledger.payments
-    .filter((payment) => getOriginTimeMs(payment) >= startMs)
-    .map(getPaymentMovement)
-    .filter((movement) => movement !== null),
+export const listPaymentsSince = memoize((ledgers: readonly Ledger[], startMs: number) =>
+  collectRecords(ledgers, 'payments').filter((payment) => getOriginTimeMs(payment) >= startMs),
+);
+
+export const listPaymentMovements = memoize((payments: readonly Payment[]) =>
+  payments.map(getPaymentMovement).filter((movement) => movement !== null),
 );
 
 export const listExpenseMovements = memoize((expenses: readonly Expense[], startMs: number) =>

@@ -1,7 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
-import { endOfMonth } from 'date-fns/endOfMonth';
-
 export const MINUTES_PER_DAY = 24 * 60;
 export const DAY_MS = MINUTES_PER_DAY * 60_000;
 
@@ -19,11 +15,37 @@ export interface Duration {
   durationUnit: 'day' | 'month';
 }
 
+function joinDateParts(year: number, monthIndex: number, day: number): LocalDate {
+  return `${year}-${String(monthIndex + 1).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
+}
+
 export function toLocalDate(instant: Date | number): LocalDate {
   const date = new Date(instant);
-  const month = String(date.getMonth() + 1).padStart(2, '0');
-  const day = String(date.getDate()).padStart(2, '0');
-  return `${date.getFullYear()}-${month}-${day}`;
+  return joinDateParts(date.getFullYear(), date.getMonth(), date.getDate());
+}
+
+// A library has a few thousand distinct dates, and a lookup costs a tenth of a conversion.
+const dayNumbersByDate = new Map<LocalDate, number>();
+const datesByDayNumber = new Map<number, LocalDate>();
+
+/** `Date.parse` reads a date without a time as UTC midnight, so every day has the same length. */
+function toDayNumber(date: LocalDate): number {
+  let dayNumber = dayNumbersByDate.get(date);
+  if (dayNumber === undefined) {
+    dayNumber = Date.parse(date) / DAY_MS;
+    dayNumbersByDate.set(date, dayNumber);
+  }
+  return dayNumber;
+}
+
+function fromDayNumber(dayNumber: number): LocalDate {
+  let date = datesByDayNumber.get(dayNumber);
+  if (date === undefined) {
+    const instant = new Date(dayNumber * DAY_MS);
+    date = joinDateParts(instant.getUTCFullYear(), instant.getUTCMonth(), instant.getUTCDate());
+    datesByDayNumber.set(dayNumber, date);
+  }
+  return date;
 }
 
 /** Returns local noon, which exists on every date, including daylight-saving transitions. */
@@ -41,12 +63,11 @@ export function getStartOfDayMs(date: LocalDate): number {
 }
 
 export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(toDate(date), dayCount));
+  return fromDayNumber(toDayNumber(date) + dayCount);
 }
 
 export function countDaysBetween(fromDate: LocalDate, untilDate: LocalDate): number {
-  // `Date.parse` reads a date without a time as UTC midnight, so every day has the same length.
-  return (Date.parse(untilDate) - Date.parse(fromDate)) / DAY_MS;
+  return toDayNumber(untilDate) - toDayNumber(fromDate);
 }
 
 export function countPeriodDays(period: Period): number {
@@ -83,8 +104,12 @@ export function calculateEndDate(
 
 /** Returns the calendar month that is `monthOffset` months after the month of `date`. */
 export function getMonthPeriod(date: LocalDate, monthOffset = 0): Period {
-  const firstDay = addMonths(toDate(`${date.slice(0, 7)}-01`), monthOffset);
-  return { startDate: toLocalDate(firstDay), endDate: toLocalDate(endOfMonth(firstDay)) };
+  const year = Number(date.slice(0, 4));
+  const monthIndex = Number(date.slice(5, 7)) - 1 + monthOffset;
+  return {
+    startDate: fromDayNumber(Date.UTC(year, monthIndex, 1) / DAY_MS),
+    endDate: fromDayNumber(Date.UTC(year, monthIndex + 1, 0) / DAY_MS),
+  };
 }
 
 export function isDateInPeriod(date: LocalDate, period: Period): boolean {

@@ -2,6 +2,7 @@ export * from './dates';
 export * from './fieldSchemas';
 export * from './languages';
 export * from './limits';
+export * from './lists';
 export * from './mobile';
 export * from './money';
 export * from './nameSearch';

@@ -1,7 +1,5 @@
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  let sum = 0;
-  for (const item of items) sum += getValue(item);
-  return sum;
+  return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
 export function sumValues(values: readonly number[]): number {

@@ -30,6 +30,14 @@ export function compareText(first: string, second: string): number {
   return first < second ? -1 : 1;
 }
 
+/** Returns a sorted copy, and computes each key once. */
+export function sortByText<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({ item, key: getKey(item) }))
+    .sort((first, second) => compareText(first.key, second.key))
+    .map(({ item }) => item);
+}
+
 /** Formats a whole number with Indian digit grouping: 1,23,456. */
 export function formatInteger(value: number): string {
   return String(value).replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');

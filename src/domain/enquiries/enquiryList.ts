@@ -4,7 +4,6 @@ import { createNameMatcher } from '../common/nameSearch';
 import { compareText, normalizeSearchText } from '../common/text';
 import { getAdmissionChoices } from '../memberships/drafts/enrolmentDefaults';
 import type { Student } from '../students/records';
-import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
 import { getIndex } from '../view/recordIndexes';
@@ -20,23 +19,15 @@ export interface EnquirySummary extends Partial<SeatMatch> {
   currentStudent?: Student;
 }
 
-const indexCurrentStudents = memoize((openLedgers: readonly Ledger[]) => {
-  const studentsByMobile = new Map<string, Student>();
-  for (const { student } of openLedgers) {
-    if (student.leftAt === null) studentsByMobile.set(student.mobile, student);
-  }
-  return studentsByMobile;
-});
-
 /** In order of asking. */
 const summarizeOpenEnquiries = memoize((view: LibraryView, today: LocalDate) => {
   const enquiries = listOpenEnquiries(view);
   if (enquiries.length === 0) return [];
-  const studentsByMobile = indexCurrentStudents(view.listOpenLedgers());
+  const studentsByMobile = getIndex(view.listRecords('students'), 'mobile');
   const matchSeat = createSeatMatcher(view, today);
   return enquiries.map((enquiry): EnquirySummary => {
     const status = getEnquiryStatus(enquiry);
-    const currentStudent = studentsByMobile.get(enquiry.mobile);
+    const currentStudent = studentsByMobile.get(enquiry.mobile)?.find(({ leftAt }) => leftAt === null);
     if (currentStudent) return { enquiry, status, currentStudent };
     if (status === 'waiting') return { enquiry, status, ...matchSeat(enquiry) };
     return { enquiry, status, isTrialSeatTaken: isTrialSeatTaken(view, today, enquiry) };

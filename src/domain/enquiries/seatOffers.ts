@@ -2,9 +2,10 @@ import { addDaysToDate, getEarlierDate, type LocalDate } from '../common/dates';
 import type { Shift } from '../plans/records';
 import { hasShiftIdOverlap } from '../plans/shifts';
 import type { Seat } from '../seats/records';
-import { getSeatOption } from '../seats/seatAvailability';
+import { findRecentHolder } from '../seats/seatAvailability';
 import { getSeatMap, type SeatSummary } from '../seats/map/seatMap';
-import { findSeatConflict } from '../seats/seats';
+import { listSeatHoldsFrom } from '../seats/seatHolds';
+import { findSeatConflict, getEarliestRecentDate } from '../seats/seats';
 import { getStudentSummary } from '../students/lists/studentRoster';
 import { findLastDate } from '../view/deskDates';
 import type { LibraryView } from '../view/LibraryView';
@@ -77,14 +78,17 @@ function* iterateOffers(
 ): Generator<SeatOffer, void> {
   const shifts = view.listRecords('shifts');
   const trialsBySeatId = listTrialsBySeat(view, today);
-  const request = { shiftIds, studentId: '', startDate: today, endDate: today };
+  const recentDate = getEarliestRecentDate(view.library, today);
   const laterOffers: SeatOffer[] = [];
   for (const seat of freeSeats) {
     const isLent = trialsBySeatId
       .get(seat.id)
       ?.some((other) => other.id !== id && hasShiftIdOverlap(shifts, other.shiftIds, shiftIds));
     if (isLent) continue;
-    const { recentHolder } = getSeatOption(view, today, seat, request);
+    const endedHolds = listSeatHoldsFrom(view, today, seat.id, recentDate).filter(
+      (hold) => hold.endDate < today && hasShiftIdOverlap(shifts, shiftIds, hold.shiftIds),
+    );
+    const recentHolder = findRecentHolder(view, endedHolds, today);
     if (!recentHolder) yield { seat, recentEndDate: null };
     else if (!getStudentSummary(view, today, recentHolder.studentId)?.lateDays)
       laterOffers.push({ seat, recentEndDate: recentHolder.endDate });

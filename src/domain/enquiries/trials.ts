@@ -3,7 +3,7 @@ import { compareText } from '../common/text';
 import { findSeatConflict } from '../seats/seats';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
-import { listSeatHolds } from '../view/recordIndexes';
+import { listSeatHolds } from '../seats/seatHolds';
 import { isEnquiryOpen, type Enquiry } from './records';
 
 const sortOpenEnquiries = memoize((enquiries: readonly Enquiry[]) =>

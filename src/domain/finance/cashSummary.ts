@@ -8,7 +8,7 @@ import { listRecordsBy } from '../view/recordIndexes';
 import { getPaymentMovement, sumCash, type DrawerMovement } from './drawerMovements';
 import type { Expense } from './records';
 import { createPaymentRow, type PaymentRow } from './reports';
-import { sumExpenses, sumPayments, type CollectionTotals } from './totals';
+import { listPeriodPayments, sumExpenses, sumPayments, type CollectionTotals } from './totals';
 
 export interface StaffCashSummary {
   userId: string;
@@ -35,7 +35,7 @@ export interface CashSummary {
 }
 
 function summarizeStaff(view: LibraryView, date: LocalDate, userId: string): StaffCashSummary {
-  const payments = listRecordsBy(view, 'payments', 'paidOn', date)
+  const payments = listPeriodPayments(view, { startDate: date, endDate: date })
     .filter(({ recordedBy, voidReason }) => recordedBy === userId && voidReason === null)
     .sort(comparePayments);
   const cashExpenses = listRecordsBy(view, 'expenses', 'date', date)
@@ -62,7 +62,7 @@ function summarizeStaff(view: LibraryView, date: LocalDate, userId: string): Sta
 
 export function getCashSummary(view: LibraryView, _today: LocalDate, date: LocalDate): CashSummary {
   const records = [
-    ...listRecordsBy(view, 'payments', 'paidOn', date),
+    ...listPeriodPayments(view, { startDate: date, endDate: date }),
     ...listRecordsBy(view, 'expenses', 'date', date),
   ];
   const userIds = new Set(records.map(({ recordedBy }) => recordedBy));

@@ -79,7 +79,7 @@ export function getOffDateEntries(
   date: LocalDate,
 ): OffDateEntries {
   const payments = view
-    .listLedgerTiers()
+    .listLedgerGroups()
     .flatMap((ledgers) => listOffDatePayments(ledgers, date))
     .sort((first, second) => first.payment.recordedAtMs - second.payment.recordedAtMs);
   const deletions = view

@@ -1,10 +1,13 @@
 import { addDaysToDate, isDateInPeriod, type LocalDate, type Period } from '../common/dates';
+import { joinLists } from '../common/lists';
 import { sumBy } from '../common/sums';
 import { getRenewalQuote } from '../memberships/pricing/renewalQuote';
 import type { Membership } from '../memberships/records';
 import { getSeatMap, type SeatMap } from '../seats/map/seatMap';
 import { getStudentRoster } from '../students/lists/studentRoster';
+import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';
+import { memoize } from '../view/memoize';
 
 export const FORECAST_DAY_COUNT = 30;
 
@@ -26,19 +29,24 @@ function getContinuedId(membership: Membership): string | undefined {
   return membership.resumedFromId ?? membership.changedFromId;
 }
 
-/** One flag for each sale that ended in `period`. A sale can consist of several memberships. */
-function listRenewalFlags(memberships: readonly Membership[], period: Period): boolean[] {
+/** When each sale ends, and whether it was renewed. A sale can consist of several memberships. */
+function listSaleEnds({ memberships }: Ledger) {
   const sold = memberships.filter(({ cancelledOn }) => !cancelledOn);
+  const continuedIds = sold.map(getContinuedId);
   return sold
-    .filter(({ endDate }) => isDateInPeriod(endDate, period))
-    .filter(({ id }) => !sold.some((other) => getContinuedId(other) === id))
-    .map((ended) => {
-      const lastRenewalDate = addDaysToDate(ended.endDate, RENEWAL_DAY_COUNT);
-      return sold.some(
-        ({ startDate, endDate }) => endDate > ended.endDate && startDate <= lastRenewalDate,
+    .filter(({ id }) => !continuedIds.includes(id))
+    .map(({ endDate }) => {
+      const lastRenewalDate = addDaysToDate(endDate, RENEWAL_DAY_COUNT);
+      const isRenewed = sold.some(
+        (other) => other.endDate > endDate && other.startDate <= lastRenewalDate,
       );
+      return { endDate, isRenewed };
     });
 }
+
+export const collectSaleEnds = memoize((ledgers: readonly Ledger[]) =>
+  joinLists(ledgers.map(listSaleEnds)),
+);
 
 function forecastRenewals(view: LibraryView, today: LocalDate): PlanningFigures['forecast'] {
   const { active, expiring } = getStudentRoster(view, today).summariesByStatus;
@@ -63,16 +71,15 @@ export function getPlanningFigures(
 ): PlanningFigures {
   const students = view.listRecords('students');
   const lastEndDate = period.endDate < today ? period.endDate : addDaysToDate(today, -1);
-  const endedPeriod = { startDate: period.startDate, endDate: lastEndDate };
-  const renewalFlags = view
-    .listLedgers()
-    .flatMap(({ memberships }) => listRenewalFlags(memberships, endedPeriod));
+  const saleEnds = joinLists(view.listLedgerGroups().map((group) => collectSaleEnds(group))).filter(
+    ({ endDate }) => endDate >= period.startDate && endDate <= lastEndDate,
+  );
   return {
     admissionCount: students.filter(({ joinedOn }) => isDateInPeriod(joinedOn, period)).length,
     departureCount: students.filter(({ leftAt }) => leftAt && isDateInPeriod(leftAt, period))
       .length,
-    endedCount: renewalFlags.length,
-    renewedCount: renewalFlags.filter(Boolean).length,
+    endedCount: saleEnds.length,
+    renewedCount: saleEnds.filter(({ isRenewed }) => isRenewed).length,
     seatMap: getSeatMap(view, today),
     forecast: forecastRenewals(view, today),
   };

@@ -1,8 +1,11 @@
 import { getCollectedPaise } from '../billing/invoices/invoices';
 import type { EntryMode, Payment } from '../billing/records';
-import type { Period } from '../common/dates';
+import { isDateInPeriod, type LocalDate, type Period } from '../common/dates';
+import { groupItems, joinLists } from '../common/lists';
+import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';
-import { listRecordsInPeriod } from '../view/recordIndexes';
+import { memoize } from '../view/memoize';
+import { collectRecords } from '../view/recordIndexes';
 import type { Expense, ExpenseCategory } from './records';
 
 export interface CollectionTotals {
@@ -26,11 +29,11 @@ export interface ProfitSummary {
 export function sumPayments(payments: readonly Payment[]): CollectionTotals {
   const paiseByMode = { cash: 0, upi: 0, card: 0, bank: 0, other: 0, deposit: 0, advance: 0 };
   let totalPaise = 0;
-  for (const payment of payments) {
+  payments.forEach((payment) => {
     const collectedPaise = getCollectedPaise(payment);
     paiseByMode[payment.mode] += collectedPaise;
     totalPaise += collectedPaise;
-  }
+  });
   return { totalPaise, paiseByMode };
 }
 
@@ -54,12 +57,29 @@ export function sumExpenses(expenses: readonly Expense[]): ExpenseTotals {
 
 /** In no particular order. */
 export function listPeriodExpenses(view: LibraryView, period: Period): Expense[] {
-  return listRecordsInPeriod(view, 'expenses', 'date', period);
+  return view.listRecords('expenses').filter(({ date }) => isDateInPeriod(date, period));
 }
 
+function getMonthKey(date: LocalDate): string {
+  return date.slice(0, 7);
+}
+
+export const groupPaymentsByMonth = memoize((ledgers: readonly Ledger[]) =>
+  groupItems(collectRecords(ledgers, 'payments'), ({ paidOn }) => getMonthKey(paidOn)),
+);
+
 /** In no particular order, voided entries included. */
-export function listPeriodPayments(view: LibraryView, period: Period): Payment[] {
-  return listRecordsInPeriod(view, 'payments', 'paidOn', period);
+export function listPeriodPayments(view: LibraryView, { startDate, endDate }: Period): Payment[] {
+  const firstMonth = getMonthKey(startDate);
+  const lastMonth = getMonthKey(endDate);
+  const isArchiveSkipped = firstMonth >= getMonthKey(view.contents.archivedOn);
+  const monthLists: Payment[][] = [];
+  for (const ledgers of isArchiveSkipped ? view.listOpenLedgerGroups() : view.listLedgerGroups()) {
+    groupPaymentsByMonth(ledgers).forEach((payments, month) => {
+      if (month >= firstMonth && month <= lastMonth) monthLists.push(payments);
+    });
+  }
+  return joinLists(monthLists).filter(({ paidOn }) => paidOn >= startDate && paidOn <= endDate);
 }
 
 export function calculateCollections(view: LibraryView, period: Period): CollectionTotals {

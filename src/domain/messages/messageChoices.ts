@@ -4,7 +4,7 @@ import { compareTextIgnoringCase } from '../common/text';
 import { hasShiftIdOverlap } from '../plans/shifts';
 import { getStudentSummary, type StudentSummary } from '../students/lists/studentRoster';
 import type { LibraryView } from '../view/LibraryView';
-import { listSeatHolds } from '../view/recordIndexes';
+import { listSeatHolds } from '../seats/seatHolds';
 import { TEMPLATE_PURPOSES, type Template, type TemplatePurpose } from './records';
 import {
   getTemplateLanguage,

@@ -33,13 +33,14 @@ export function clipPeriods<Part extends Period>(parts: readonly Part[], period:
 export function subtractPeriods(period: Period, gaps: readonly Period[]): Period[] {
   const parts: Period[] = [];
   let { startDate } = period;
-  for (const gap of clipPeriods(gaps, period)) {
+  for (const gap of gaps.length > 0 ? clipPeriods(gaps, period) : gaps) {
     if (gap.startDate > startDate) {
       parts.push({ startDate, endDate: addDaysToDate(gap.startDate, -1) });
     }
     startDate = getLaterDate(startDate, addDaysToDate(gap.endDate, 1));
   }
-  return startDate <= period.endDate ? [...parts, { startDate, endDate: period.endDate }] : parts;
+  if (startDate <= period.endDate) parts.push({ startDate, endDate: period.endDate });
+  return parts;
 }
 
 export function countBilledDays(membership: PausablePeriod): number {

@@ -5,7 +5,7 @@ import type { MutationInput } from '../mutations/registry';
 import type { Rejected, Rejection } from '../mutations/rejections';
 import type { SeatRequest } from '../seats/seatAvailability';
 import type { LibraryView } from '../view/LibraryView';
-import { listSeatHolds } from '../view/recordIndexes';
+import { listSeatHolds } from '../seats/seatHolds';
 import type { Pause } from './records';
 import { countAddedDays, schedulePause, scheduleReturn, type Schedule } from './schedule';
 import {

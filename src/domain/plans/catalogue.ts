@@ -32,6 +32,6 @@ export function listActivePlans(view: LibraryView): Plan[] {
 export function getSetupProgress(view: LibraryView): { hasPlan: boolean; hasStudent: boolean } {
   return {
     hasPlan: listActivePlans(view).length > 0,
-    hasStudent: view.listLedgerTiers().some((ledgers) => ledgers.length > 0),
+    hasStudent: view.listRecords('students').length > 0,
   };
 }

@@ -25,6 +25,7 @@ export function hasShiftIdOverlap(
   if (firstShiftIds.length === 0 || secondShiftIds.length === 0) return true;
   return firstShiftIds.some((firstId) =>
     secondShiftIds.some((secondId) => {
+      if (firstId === secondId) return true;
       const first = shifts.find(({ id }) => id === firstId);
       const second = shifts.find(({ id }) => id === secondId);
       return !first || !second || hasShiftOverlap(first, second);
@@ -53,8 +54,8 @@ export function joinShiftNames(
   shifts: readonly Shift[],
   shiftIds: readonly string[],
 ): string | null {
-  const names = shiftIds.flatMap((shiftId) => shifts.find(({ id }) => id === shiftId)?.name ?? []);
-  return names.join(' + ') || null;
+  const names = shiftIds.map((shiftId) => shifts.find(({ id }) => id === shiftId)?.name);
+  return names.filter(Boolean).join(' + ') || null;
 }
 
 export function compareShifts(first: Shift, second: Shift): number {

@@ -11,6 +11,7 @@ export * from './mutations';
 export * from './records';
 export * from './rejections';
 export * from './seatAvailability';
+export * from './seatHolds';
 export * from './seatRange';
 export * from './seats';
 export * from './unreserved';

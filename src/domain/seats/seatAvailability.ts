@@ -4,7 +4,7 @@ import { findLatestMembership, isUnreleased } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
 import { hasShiftIdOverlap } from '../plans/shifts';
 import type { LibraryView } from '../view/LibraryView';
-import { listSeatHoldsFrom } from '../view/recordIndexes';
+import { listSeatHoldsFrom } from './seatHolds';
 import type { Seat } from './records';
 import type { SeatConflict } from './rejections';
 import { getSeatMap } from './map/seatMap';
@@ -50,6 +50,20 @@ function isLatestMembership(view: LibraryView, membership: Membership): boolean 
   return findLatestMembership(memberships.filter(isUnreleased)) === membership;
 }
 
+/** Of `holds`, the last to end before `date` whose student has not renewed. */
+export function findRecentHolder(
+  view: LibraryView,
+  holds: readonly Membership[],
+  date: LocalDate,
+): Membership | null {
+  let recentHolder: Membership | null = null;
+  for (const hold of holds) {
+    const isMoreRecent = !recentHolder || hold.endDate > recentHolder.endDate;
+    if (hold.endDate < date && isMoreRecent && isLatestMembership(view, hold)) recentHolder = hold;
+  }
+  return recentHolder;
+}
+
 export function getSeatOption(
   view: LibraryView,
   today: LocalDate,
@@ -60,28 +74,23 @@ export function getSeatOption(
   const shifts = view.listRecords('shifts');
   const earliestDate = getEarlierDate(startDate, getEarliestRecentDate(view.library, today));
   const claims = request.claims ?? [{ id: '', shiftIds, startDate, endDate, seatAssignedOn: null }];
-  const holders: Membership[] = [];
-  let recentHolder: Membership | null = null;
-  let laterBooking: Membership | null = null;
-
-  for (const membership of listSeatHoldsFrom(view, today, seat.id, earliestDate)) {
-    if (membership.studentId === studentId) continue;
-    if (!claims.some((claim) => hasShiftIdOverlap(shifts, claim.shiftIds, membership.shiftIds)))
-      continue;
-    if (membership.endDate < startDate) {
-      const isMoreRecent = !recentHolder || membership.endDate > recentHolder.endDate;
-      if (isMoreRecent && isLatestMembership(view, membership)) recentHolder = membership;
-    } else if (getSeatHoldPeriod(membership).startDate <= endDate) {
-      holders.push(membership);
-    } else if (!laterBooking || membership.startDate < laterBooking.startDate) {
-      laterBooking = membership;
-    }
-  }
-
-  holders.sort((first, second) => compareText(first.startDate, second.startDate));
-  const conflict =
-    claims.map((claim) => findSeatConflict(claim, holders, shifts)).find(Boolean) ?? null;
-  return { seat, searchKey: getSeatSearchKey(seat), conflict, recentHolder, laterBooking };
+  const holds = listSeatHoldsFrom(view, today, seat.id, earliestDate)
+    .filter((hold) => hold.studentId !== studentId)
+    .filter((hold) =>
+      claims.some((claim) => hasShiftIdOverlap(shifts, claim.shiftIds, hold.shiftIds)),
+    );
+  const unendedHolds = holds
+    .filter((hold) => hold.endDate >= startDate)
+    .sort((first, second) => compareText(first.startDate, second.startDate));
+  const isLater = (hold: Membership) => getSeatHoldPeriod(hold).startDate > endDate;
+  const holders = unendedHolds.filter((hold) => !isLater(hold));
+  return {
+    seat,
+    searchKey: getSeatSearchKey(seat),
+    conflict: claims.map((claim) => findSeatConflict(claim, holders, shifts)).find(Boolean) ?? null,
+    recentHolder: findRecentHolder(view, holds, startDate),
+    laterBooking: unendedHolds.find(isLater) ?? null,
+  };
 }
 
 export function getSeatAvailability(

@@ -1,13 +1,18 @@
 import type { LocalDate } from '../common/dates';
+import { joinLists } from '../common/lists';
 import { isUnreleased } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
 import { hasShiftIdOverlap, toShiftIds } from '../plans/shifts';
+import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';
-import { createRowCollector } from '../view/recordIndexes';
+import { memoize } from '../view/memoize';
+import { collectRecords } from '../view/recordIndexes';
 import { isHeldOn } from './seats';
 
-const collectUnreserved = createRowCollector(({ memberships }) =>
-  memberships.filter((membership) => membership.seatId === null && isUnreleased(membership)),
+const collectUnreserved = memoize((ledgers: readonly Ledger[], date: LocalDate) =>
+  collectRecords(ledgers, 'memberships')
+    .filter(({ seatId, endDate }) => seatId === null && endDate >= date)
+    .filter((membership) => isUnreleased(membership) && isHeldOn(membership, date)),
 );
 
 /** The memberships without a seat that run on `date`. A `null` `shiftId` covers all shifts. */
@@ -17,9 +22,8 @@ export function listUnreservedMemberships(
   shiftId: string | null = null,
 ): Membership[] {
   const shifts = view.listRecords('shifts');
-  return collectUnreserved(view.listOpenLedgers()).filter(
-    (membership) =>
-      isHeldOn(membership, date) &&
-      hasShiftIdOverlap(shifts, membership.shiftIds, toShiftIds(shiftId)),
+  const lists = view.listOpenLedgerGroups().map((ledgers) => collectUnreserved(ledgers, date));
+  return joinLists(lists).filter(({ shiftIds }) =>
+    hasShiftIdOverlap(shifts, shiftIds, toShiftIds(shiftId)),
   );
 }

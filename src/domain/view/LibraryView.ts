@@ -6,6 +6,7 @@ import {
   type RecordTypes,
   type TableName,
 } from '../collections';
+import { joinLists } from '../common/lists';
 import type { Library } from '../library/library';
 import { matchesFilter, type RecordFilter, type RecordSource } from '../mutations/recordReader';
 import type { RecordChange } from '../records';
@@ -20,6 +21,20 @@ const listValues = memoize((map: ReadonlyMap<string, object>) => Array.from(map.
 const joinLedgers = memoize((open: readonly Ledger[], archived: readonly Ledger[]) =>
   open.concat(archived),
 );
+
+const LEDGERS_PER_GROUP = 64;
+
+/** Each ledger is a parameter of its own, so that the memo compares them one by one. */
+const createGroup = memoize((first: Ledger, ...others: Ledger[]) => [first, ...others]);
+
+const splitIntoGroups = memoize((ledgers: readonly Ledger[]) => {
+  const groups: (readonly Ledger[])[] = [];
+  for (let index = 0; index < ledgers.length; index += LEDGERS_PER_GROUP) {
+    const group = ledgers.slice(index, index + LEDGERS_PER_GROUP) as [Ledger, ...Ledger[]];
+    groups.push(createGroup(...group));
+  }
+  return groups;
+});
 
 /** A mutator used a record that can be in the archive. Run it again once that has loaded. */
 export class ArchiveRequiredError extends Error {}
@@ -64,9 +79,16 @@ export class LibraryView implements RecordSource {
     return listValues(this.contents.archivedLedgers) as Ledger[];
   }
 
-  /** A selector that is memoised for each tier does not pass over the archive after a save. */
-  listLedgerTiers(): (readonly Ledger[])[] {
-    return [this.listOpenLedgers(), this.listArchivedLedgers()];
+  /**
+   * A save replaces one group and keeps the others. A selector that is memoised for each group
+   * therefore passes over few ledgers after it, however large the library is.
+   */
+  listOpenLedgerGroups(): readonly (readonly Ledger[])[] {
+    return splitIntoGroups(this.listOpenLedgers());
+  }
+
+  listLedgerGroups(): readonly (readonly Ledger[])[] {
+    return this.listOpenLedgerGroups().concat(splitIntoGroups(this.listArchivedLedgers()));
   }
 
   listLedgers(): readonly Ledger[] {
@@ -79,12 +101,11 @@ export class LibraryView implements RecordSource {
   ): RecordTypes[Name] | undefined {
     if (!id) return undefined;
     const { tables, studentIds } = this.contents;
-    const record = isLedgerCollection(collectionName)
-      ? this.listStudentRecords(collectionName, studentIds[collectionName].get(id) ?? '').find(
-          (candidate) => candidate.id === id,
-        )
-      : tables[collectionName as TableName].get(id);
-    return record as RecordTypes[Name] | undefined;
+    if (!isLedgerCollection(collectionName)) {
+      return tables[collectionName as TableName].get(id) as RecordTypes[Name] | undefined;
+    }
+    const studentId = studentIds.findStudentId(collectionName, id) ?? '';
+    return this.listStudentRecords(collectionName, studentId).find((record) => record.id === id);
   }
 
   listRecords<Name extends CollectionName>(collectionName: Name): readonly RecordTypes[Name][] {
@@ -128,10 +149,14 @@ export class LibraryView implements RecordSource {
     if (!filter?.isArchiveSkipped && COLLECTIONS[collectionName].tier !== 'desk') {
       this.requireArchive(collectionName);
     }
-    const records = isOpenOnly
-      ? collectRecords(this.listOpenLedgers(), collectionName)
-      : this.listRecords(collectionName);
-    return filter ? (getIndex(records, filter.field).get(filter.value) ?? NO_RECORDS) : records;
+    const lists = isOpenOnly
+      ? this.listOpenLedgerGroups().map((ledgers) => collectRecords(ledgers, collectionName))
+      : [this.listRecords(collectionName)];
+    return joinLists<object>(
+      lists.map((records) =>
+        filter ? (getIndex<object>(records, filter.field).get(filter.value) ?? NO_RECORDS) : records,
+      ),
+    );
   }
 
   private requireArchive(collectionName: CollectionName): void {

@@ -19,13 +19,13 @@ export interface Ledger extends LedgerRecords {
   readonly student: Student;
 }
 
-const NO_RECORDS: LedgerRecords = Object.assign(
-  {},
+const EMPTY_LEDGER: LedgerRecords = Object.assign(
+  { student: null },
   ...LEDGER_COLLECTION_NAMES.map((name) => ({ [name]: [] })),
 );
 
 export function createLedger(student: Student, records?: Partial<LedgerRecords>): Ledger {
-  return { ...NO_RECORDS, ...records, student };
+  return { ...EMPTY_LEDGER, ...records, student };
 }
 
 export function listLedgerRecords<Name extends LedgerCollectionName>(

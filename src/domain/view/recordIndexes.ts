@@ -4,10 +4,8 @@ import {
   type LedgerCollectionName,
   type RecordTypes,
 } from '../collections';
-import { isDateInPeriod, type LocalDate, type Period } from '../common/dates';
-import type { SeatedMembership } from '../memberships/records';
-import { getEarliestRecentDate, isSeated } from '../seats/seats';
-import type { Ledger } from './ledger';
+import { joinLists } from '../common/lists';
+import { listLedgerRecords, type Ledger } from './ledger';
 import type { LibraryView } from './LibraryView';
 import { memoize } from './memoize';
 
@@ -31,26 +29,9 @@ export function collectRecords<Name extends LedgerCollectionName>(
   ledgers: readonly Ledger[],
   collectionName: Name,
 ): readonly RecordTypes[Name][] {
-  return deriveOnce(ledgers, collectionName, () => {
-    const records: object[] = [];
-    for (const ledger of ledgers) records.push(...ledger[collectionName]);
-    return records as RecordTypes[Name][];
-  });
-}
-
-/**
- * Returns a function that joins the rows that `selectRows` takes from each of a list of ledgers.
- * After a save, `selectRows` runs again only for the ledgers that changed.
- */
-export function createRowCollector<Parameters extends unknown[], Row>(
-  selectRows: (ledger: Ledger, ...parameters: Parameters) => readonly Row[],
-): (ledgers: readonly Ledger[], ...parameters: Parameters) => Row[] {
-  const listLedgerRows = memoize(selectRows);
-  return memoize((ledgers: readonly Ledger[], ...parameters: Parameters) => {
-    const rows: Row[] = [];
-    ledgers.forEach((ledger) => rows.push(...listLedgerRows(ledger, ...parameters)));
-    return rows;
-  });
+  return deriveOnce(ledgers, collectionName, () =>
+    joinLists(ledgers.map((ledger) => listLedgerRecords(ledger, collectionName))),
+  );
 }
 
 /** Groups `records` by the value of `field`, or by each item of an array, once for each list. */
@@ -74,15 +55,6 @@ export function getIndex<Row extends object>(
   });
 }
 
-/** The collection's records apart from those of archived ledgers, which a save rarely changes. */
-function listRecordLists<Name extends CollectionName>(view: LibraryView, name: Name) {
-  type Records = readonly RecordTypes[Name][];
-  const lists = isLedgerCollection(name)
-    ? view.listLedgerTiers().map((ledgers) => collectRecords(ledgers, name))
-    : [view.listRecords(name), []];
-  return lists as [open: Records, archived: Records];
-}
-
 /** In no particular order. */
 export function listRecordsBy<Name extends CollectionName>(
   view: LibraryView,
@@ -90,55 +62,11 @@ export function listRecordsBy<Name extends CollectionName>(
   field: IndexedField<RecordTypes[Name]>,
   value: string,
 ): readonly RecordTypes[Name][] {
-  return listRecordLists(view, collectionName).flatMap(
-    (records) => getIndex(records, field).get(value) ?? [],
-  );
-}
-
-/** The records whose `dateField` lies in `period`, in no particular order. */
-export function listRecordsInPeriod<Name extends CollectionName>(
-  view: LibraryView,
-  collectionName: Name,
-  dateField: IndexedField<RecordTypes[Name]>,
-  period: Period,
-): RecordTypes[Name][] {
-  const { startDate, endDate } = period;
-  const [open, archived] = listRecordLists(view, collectionName);
-  // A save replaces the open list, and one pass over it costs less than a new index.
-  const records = open.filter((record) => {
-    const date = record[dateField] as LocalDate;
-    return date >= startDate && date <= endDate;
-  });
-  getIndex(archived, dateField).forEach((dayRecords, date) => {
-    if (isDateInPeriod(date as LocalDate, period)) records.push(...dayRecords);
-  });
-  return records;
-}
-
-/** The seat's unreleased memberships, past ones included. The archive holds none. */
-export function listSeatHolds(
-  view: LibraryView,
-  seatId: string | null,
-): readonly SeatedMembership[] {
-  const memberships = collectRecords(view.listOpenLedgers(), 'memberships');
-  return getIndex(memberships, 'seatId').get(seatId)?.filter(isSeated) ?? [];
-}
-
-const collectSeatHolds = createRowCollector(({ memberships }, firstEndDate: LocalDate) =>
-  memberships.filter(({ endDate }) => endDate >= firstEndDate).filter(isSeated),
-);
-
-/** Those of `listSeatHolds` that end on or after `date`. A recent `date` skips the past ones. */
-export function listSeatHoldsFrom(
-  view: LibraryView,
-  today: LocalDate,
-  seatId: string,
-  date: LocalDate,
-): SeatedMembership[] {
-  const recentDate = getEarliestRecentDate(view.library, today);
-  const holds =
-    date < recentDate
-      ? listSeatHolds(view, seatId)
-      : getIndex(collectSeatHolds(view.listOpenLedgers(), recentDate), 'seatId').get(seatId);
-  return holds?.filter(({ endDate }) => endDate >= date) ?? [];
+  // The archive has an index of its own, which a save rarely replaces.
+  const lists = isLedgerCollection(collectionName)
+    ? [view.listOpenLedgers(), view.listArchivedLedgers()].map((ledgers) =>
+        collectRecords(ledgers, collectionName),
+      )
+    : [view.listRecords(collectionName)];
+  return joinLists(lists.map((records) => getIndex(records, field).get(value) ?? []));
 }

@@ -1,13 +1,15 @@
 import {
   isLedgerCollection,
-  LEDGER_COLLECTION_NAMES,
   TABLE_NAMES,
   type LedgerCollectionName,
   type RecordTypes,
   type TableName,
 } from '../collections';
+import type { LocalDate } from '../common/dates';
 import { isTombstone, type RecordChange } from '../records';
+import { NEVER } from './deskDates';
 import { applyLedgerChange, createLedger, type Ledger } from './ledger';
+import { StudentIdIndex } from './StudentIdIndex';
 
 export type Tables = { readonly [Name in TableName]: ReadonlyMap<string, RecordTypes[Name]> };
 
@@ -21,24 +23,19 @@ export interface ViewContents {
   /** Until the archive has loaded, these hold their student and no other record. */
   archivedLedgers: LedgerMap;
   isArchiveLoaded: boolean;
-  /**
-   * The student id of each ledger record, by its id. A record never moves to another student, so
-   * entries are only added, and all versions of a view share these maps.
-   */
-  studentIds: Record<LedgerCollectionName, Map<string, string>>;
-}
-
-function createMaps<Maps>(names: readonly string[]): Maps {
-  return Object.fromEntries(names.map((name) => [name, new Map()])) as Maps;
+  /** No archived ledger has a payment in the month of this date, or later. */
+  archivedOn: LocalDate;
+  studentIds: StudentIdIndex;
 }
 
 export function createEmptyContents(): ViewContents {
   return {
-    tables: createMaps(TABLE_NAMES),
+    tables: Object.fromEntries(TABLE_NAMES.map((name) => [name, new Map()])) as unknown as Tables,
     openLedgers: new Map(),
     archivedLedgers: new Map(),
     isArchiveLoaded: true,
-    studentIds: createMaps(LEDGER_COLLECTION_NAMES),
+    archivedOn: NEVER,
+    studentIds: new StudentIdIndex(),
   };
 }
 
@@ -70,10 +67,10 @@ function buildChangedLedgers(contents: ViewContents, changes: readonly RecordCha
     ledgers.set(record.id, isTombstone(record) ? undefined : createLedger(record, previous));
   }
   for (const change of changes.filter(isLedgerChange)) {
-    const { record } = change;
-    const studentIds = contents.studentIds[change.collectionName];
-    if (!isTombstone(record)) studentIds.set(record.id, record.studentId);
-    const studentId = studentIds.get(record.id) ?? '';
+    const { collectionName, record } = change;
+    const { studentIds } = contents;
+    if (!isTombstone(record)) studentIds.setStudentId(collectionName, record.id, record.studentId);
+    const studentId = studentIds.findStudentId(collectionName, record.id) ?? '';
     const ledger = ledgers.has(studentId)
       ? ledgers.get(studentId)
       : findLedger(contents, studentId);

@@ -1,4 +1,4 @@
-import { ViewBuilder, type LibraryView, type LocalDate, type TableName } from '../../domain';
+import { ViewBuilder, type LibraryView, type LocalDate, type StoredLedger, type TableName } from '../../domain';
 import { yieldToEventLoop } from '../../eventLoop/yielding';
 import { CACHE_FORMAT_VERSION, type ChunkDescriptor, type Manifest } from './cacheFormat';
 import type { Chunk } from './chunks';
@@ -28,14 +28,14 @@ export async function loadCachedView(
   async function loadChunks(descriptors: readonly ChunkDescriptor[]): Promise<void> {
     for (const { descriptor, rows } of await cache.readChunks(descriptors)) {
       const { collectionName } = descriptor;
-      if (collectionName === 'ledgers') builder.addLedgers(rows);
+      if (collectionName === 'ledgers') builder.addLedgers(rows as StoredLedger[]);
       else builder.addRecords(collectionName as TableName, rows as never);
       chunks.push({ ...descriptor, rowIds: rows.map(({ id }) => id) });
     }
   }
 
   await loadChunks(manifest.chunks.filter(({ lastDeskDate }) => lastDeskDate >= today));
-  const deskView = builder.buildDeskView();
+  const deskView = builder.buildDeskView(today);
   const archiveChunks = manifest.chunks.filter(({ lastDeskDate }) => lastDeskDate < today);
   if (archiveChunks.length > 0) await onDeskView?.(deskView);
 

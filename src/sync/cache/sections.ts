@@ -37,7 +37,7 @@ const LEDGER_SECTION: Section<Ledger> = {
   listIds: (view) => view.listLedgers().map(({ student }) => student.id),
   getRow: (view, id) => view.getLedger(id),
   getLastDeskDate: getLastOpenDate,
-  toStoredRow: ({ student, ...records }): StoredLedger => ({ id: student.id, ...records }),
+  toStoredRow: ({ student, ...records }): StoredLedger => ({ id: student.id, records }),
 };
 
 /** In the order of loading: a ledger needs its student. */

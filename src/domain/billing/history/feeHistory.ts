@@ -244,7 +244,7 @@ export function getFeeHistory(view: LibraryView, today: LocalDate, filter: FeeFi
   const numberedInvoice = findNumberedInvoice(view, searchText);
   const ledgerLists =
     normalizeSearchText(searchText) === ''
-      ? view.listLedgerTiers()
+      ? view.listLedgerGroups()
       : [searchLedgers(view, today, searchText, numberedInvoice)];
   const parts = ledgerLists.map((ledgers) => matchLedgers(ledgers, status, mode, period));
   const pinnedInvoices =

@@ -1,11 +1,11 @@
 import type { LocalDate } from '../../common/dates';
-import { compareText } from '../../common/text';
+import { compareText, sortByText } from '../../common/text';
 import type { Membership, SeatedMembership } from '../../memberships/records';
 import type { Shift } from '../../plans/records';
 import { compareShifts, hasShiftIdOverlap, toShiftIds } from '../../plans/shifts';
 import type { LibraryView } from '../../view/LibraryView';
 import { memoize } from '../../view/memoize';
-import { listSeatHoldsFrom } from '../../view/recordIndexes';
+import { listSeatHoldsFrom } from '../seatHolds';
 import type { Seat } from '../records';
 import { getSeatSortKey, isHeldOn, listHeldPeriods } from '../seats';
 import { listUnreservedMemberships } from '../unreserved';
@@ -13,7 +13,6 @@ import { listUnreservedMemberships } from '../unreserved';
 /** The object is replaced only when the seat or one of its memberships changes. */
 export interface SeatSummary {
   seat: Seat;
-  sortKey: string;
   /** The memberships that hold the seat today, the earliest shift first. */
   occupants: readonly SeatedMembership[];
   /** The memberships that start after today, the earliest first. */
@@ -60,12 +59,11 @@ const summarizeSeat = memoize(
     today: LocalDate,
     ...holds: SeatedMembership[]
   ): SeatSummary => {
-    const isLater = (hold: Membership) =>
-      !isHeldOn(hold, today) && listHeldPeriods(hold).some(({ startDate }) => startDate > today);
     const occupants = holds.filter((hold) => isHeldOn(hold, today));
+    const isLater = (hold: SeatedMembership) =>
+      !occupants.includes(hold) && listHeldPeriods(hold).some(({ startDate }) => startDate > today);
     return {
       seat,
-      sortKey: getSeatSortKey(seat.label),
       occupants: occupants.sort((first, second) => compareHours(shifts, first, second)),
       laterBookings: holds
         .filter(isLater)
@@ -80,15 +78,15 @@ const summarizeSeat = memoize(
   },
 );
 
+const sortSeats = memoize((seats: readonly Seat[]) =>
+  sortByText(seats, ({ label }) => getSeatSortKey(label)),
+);
+
 export const getSeatMap = memoize((view: LibraryView, today: LocalDate): SeatMap => {
   const shifts = view.listRecords('shifts');
-  const summaries = view
-    .listRecords('seats')
-    .map((seat) => {
-      const holds = listSeatHoldsFrom(view, today, seat.id, today);
-      return summarizeSeat(seat, shifts, today, ...holds);
-    })
-    .sort((first, second) => compareText(first.sortKey, second.sortKey));
+  const summaries = sortSeats(view.listRecords('seats')).map((seat) =>
+    summarizeSeat(seat, shifts, today, ...listSeatHoldsFrom(view, today, seat.id, today)),
+  );
   const activeSummaries = summaries.filter(({ seat }) => seat.isActive);
   return {
     summaries,

@@ -4,7 +4,7 @@ import type { MembershipFields } from '../../memberships/records';
 import { hasSameShifts, hasShiftIdOverlap, toShiftIds } from '../../plans/shifts';
 import { getStudentRoster } from '../../students/lists/studentRoster';
 import type { LibraryView } from '../../view/LibraryView';
-import { listSeatHolds } from '../../view/recordIndexes';
+import { listSeatHolds } from '../seatHolds';
 import { getSeatMap } from './seatMap';
 import { isHeldOn } from '../seats';
 import { listUnreservedMemberships } from '../unreserved';

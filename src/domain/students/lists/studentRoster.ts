@@ -83,7 +83,7 @@ const createContext = memoize(
   }),
 );
 
-function getContext(view: LibraryView, today: LocalDate): RosterContext {
+const getContext = memoize((view: LibraryView, today: LocalDate): RosterContext => {
   const { expiringDays, graceDays } = view.library;
   return createContext(
     view.listRecords('seats'),
@@ -93,7 +93,7 @@ function getContext(view: LibraryView, today: LocalDate): RosterContext {
     expiringDays,
     graceDays,
   );
-}
+});
 
 const summarizeLedger = memoize((ledger: Ledger, context: RosterContext): StudentSummary => {
   const { student, memberships: allMemberships, invoices } = ledger;
@@ -135,11 +135,13 @@ export function compareStudentNames(first: StudentSummary, second: StudentSummar
 }
 
 function compareEarliestFirst(first: StudentSummary, second: StudentSummary): number {
-  return compareText(first.dateKey, second.dateKey) || compareStudentNames(first, second);
+  if (first.dateKey === second.dateKey) return compareStudentNames(first, second);
+  return first.dateKey < second.dateKey ? -1 : 1;
 }
 
 function compareLatestFirst(first: StudentSummary, second: StudentSummary): number {
-  return compareText(second.dateKey, first.dateKey) || compareStudentNames(first, second);
+  if (first.dateKey === second.dateKey) return compareStudentNames(first, second);
+  return first.dateKey > second.dateKey ? -1 : 1;
 }
 
 export function compareStudentDues(first: StudentSummary, second: StudentSummary): number {

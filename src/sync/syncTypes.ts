@@ -20,6 +20,8 @@ export type QueueEntry = Mutation & {
   studentName: string | null;
   /** Whose name that is, so that an erasure finds the entry. It is never sent. */
   studentId?: string;
+  /** `input` has passed its schema, so a replay need not check it again. It is never sent. */
+  isInputParsed?: true;
 };
 
 /** An entry that the server rejected. The Sync screen lists it under "Not saved". */

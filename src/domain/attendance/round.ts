@@ -89,7 +89,7 @@ export function getRound(view: LibraryView, today: LocalDate, request: RoundRequ
   const floor = getFloor(view, request.floorId);
   const shifts = view.listRecords('shifts');
   const attendees: Attendee[] = [];
-  for (const summary of getStudentRoster(view, today).openSummariesById.values()) {
+  for (const summary of getStudentRoster(view, today).openSummaries) {
     const membership = summary.status !== 'left' && findRoundMembership(view, summary, date);
     if (!membership || !hasShiftIdOverlap(shifts, toShiftIds(shiftId), membership.shiftIds))
       continue;

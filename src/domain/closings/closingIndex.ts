@@ -75,7 +75,9 @@ function getClosableStartMs(view: LibraryView, today: LocalDate): number {
 export function listClosableMovements(view: LibraryView, today: LocalDate): DrawerMovement[][] {
   const startMs = getClosableStartMs(view, today);
   return [
-    ...view.listLedgerGroups().map((group) => listPaymentMovements(listPaymentsSince(group, startMs))),
+    ...view
+      .listLedgerGroups()
+      .map((group) => listPaymentMovements(listPaymentsSince(group, startMs))),
     listExpenseMovements(view.listRecords('expenses'), startMs),
   ];
 }

@@ -3,11 +3,12 @@ export function joinLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
   return ([] as Item[]).concat(...lists);
 }
 
+/** Groups and their items keep the order of `items`. */
 export function groupItems<Item, Key>(
   items: readonly Item[],
   getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
+): Map<Key, [Item, ...Item[]]> {
+  const groups = new Map<Key, [Item, ...Item[]]>();
   items.forEach((item) => {
     const key = getKey(item);
     const group = groups.get(key);

@@ -1,9 +1,11 @@
 import { addDaysToDate, type LocalDate } from '../common/dates';
+import { joinLists } from '../common/lists';
 import { getMobileSearchDigits } from '../common/mobile';
 import { createNameMatcher } from '../common/nameSearch';
 import { compareText, normalizeSearchText } from '../common/text';
 import { getAdmissionChoices } from '../memberships/drafts/enrolmentDefaults';
 import type { Student } from '../students/records';
+import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
 import { getIndex } from '../view/recordIndexes';
@@ -19,15 +21,28 @@ export interface EnquirySummary extends Partial<SeatMatch> {
   currentStudent?: Student;
 }
 
+/** The students who have not left and have the number of one of `enquiries`. */
+const listEnquiredStudents = memoize(
+  (ledgers: readonly Ledger[], enquiries: readonly Enquiry[]) => {
+    const enquiriesByMobile = getIndex(enquiries, 'mobile');
+    return ledgers
+      .map(({ student }) => student)
+      .filter(({ leftAt, mobile }) => leftAt === null && enquiriesByMobile.has(mobile));
+  },
+);
+
 /** In order of asking. */
 const summarizeOpenEnquiries = memoize((view: LibraryView, today: LocalDate) => {
   const enquiries = listOpenEnquiries(view);
   if (enquiries.length === 0) return [];
-  const studentsByMobile = getIndex(view.listRecords('students'), 'mobile');
+  const students = view
+    .listOpenLedgerGroups()
+    .map((group) => listEnquiredStudents(group, enquiries));
+  const studentsByMobile = new Map(joinLists(students).map((student) => [student.mobile, student]));
   const matchSeat = createSeatMatcher(view, today);
   return enquiries.map((enquiry): EnquirySummary => {
     const status = getEnquiryStatus(enquiry);
-    const currentStudent = studentsByMobile.get(enquiry.mobile)?.find(({ leftAt }) => leftAt === null);
+    const currentStudent = studentsByMobile.get(enquiry.mobile);
     if (currentStudent) return { enquiry, status, currentStudent };
     if (status === 'waiting') return { enquiry, status, ...matchSeat(enquiry) };
     return { enquiry, status, isTrialSeatTaken: isTrialSeatTaken(view, today, enquiry) };

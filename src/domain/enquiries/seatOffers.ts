@@ -1,4 +1,5 @@
 import { addDaysToDate, getEarlierDate, type LocalDate } from '../common/dates';
+import type { Membership } from '../memberships/records';
 import type { Shift } from '../plans/records';
 import { hasShiftIdOverlap } from '../plans/shifts';
 import type { Seat } from '../seats/records';
@@ -36,12 +37,12 @@ function findLastBookedDate(
   today: LocalDate,
   endDate: LocalDate,
 ): LocalDate | null {
-  const holders = [...summary.occupants, ...summary.laterBookings].filter((holder) =>
-    hasShiftIdOverlap(shifts, shiftIds, holder.shiftIds),
-  );
+  const isInShifts = (hold: Membership) => hasShiftIdOverlap(shifts, shiftIds, hold.shiftIds);
+  const occupants = summary.occupants.filter(isInShifts);
+  const laterBookings = summary.laterBookings.filter(isInShifts);
   const claim = { id: '', shiftIds, startDate: today, endDate, seatAssignedOn: null };
-  if (!findSeatConflict(claim, holders, shifts)) return null;
-  return findLastDate(holders.map((holder) => holder.endDate));
+  if (occupants.length === 0 && !findSeatConflict(claim, laterBookings, shifts)) return null;
+  return findLastDate(occupants.concat(laterBookings).map((hold) => hold.endDate));
 }
 
 /** The unbooked seats for `dayCount` days from today, and the first date on which another is. */

@@ -5,6 +5,7 @@ import { getRenewalQuote } from '../memberships/pricing/renewalQuote';
 import type { Membership } from '../memberships/records';
 import { getSeatMap, type SeatMap } from '../seats/map/seatMap';
 import { getStudentRoster } from '../students/lists/studentRoster';
+import { createPeriodIndex } from '../view/groups';
 import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
@@ -44,11 +45,12 @@ function listSaleEnds({ memberships }: Ledger) {
     });
 }
 
-export const collectSaleEnds = memoize((ledgers: readonly Ledger[]) =>
-  joinLists(ledgers.map(listSaleEnds)),
+export const saleEndIndex = createPeriodIndex(
+  (ledgers: readonly Ledger[]) => joinLists(ledgers.map(listSaleEnds)),
+  ({ endDate }) => endDate,
 );
 
-function forecastRenewals(view: LibraryView, today: LocalDate): PlanningFigures['forecast'] {
+const forecastRenewals = memoize((view: LibraryView, today: LocalDate) => {
   const { active, expiring } = getStudentRoster(view, today).summariesByStatus;
   const period = { startDate: today, endDate: addDaysToDate(today, FORECAST_DAY_COUNT - 1) };
   const quotes = [...expiring, ...active]
@@ -61,7 +63,7 @@ function forecastRenewals(view: LibraryView, today: LocalDate): PlanningFigures[
     renewalCount: quotes.length,
     totalPaise: sumBy(quotes, (quote) => quote?.totalPaise ?? 0),
   };
-}
+});
 
 /** The counts cover `period`. The seats and the forecast start from today, whatever `period` is. */
 export function getPlanningFigures(
@@ -71,9 +73,8 @@ export function getPlanningFigures(
 ): PlanningFigures {
   const students = view.listRecords('students');
   const lastEndDate = period.endDate < today ? period.endDate : addDaysToDate(today, -1);
-  const saleEnds = joinLists(view.listLedgerGroups().map((group) => collectSaleEnds(group))).filter(
-    ({ endDate }) => endDate >= period.startDate && endDate <= lastEndDate,
-  );
+  const endedPeriod = { startDate: period.startDate, endDate: lastEndDate };
+  const saleEnds = saleEndIndex.listPeriodRows(view.listLedgerGroups(), endedPeriod);
   return {
     admissionCount: students.filter(({ joinedOn }) => isDateInPeriod(joinedOn, period)).length,
     departureCount: students.filter(({ leftAt }) => leftAt && isDateInPeriod(leftAt, period))

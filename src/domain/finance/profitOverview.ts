@@ -1,5 +1,6 @@
 import { getMonthPeriod, type LocalDate, type Period } from '../common/dates';
 import type { LibraryView } from '../view/LibraryView';
+import { memoize } from '../view/memoize';
 import { calculateProfit, type ProfitSummary } from './totals';
 
 const TREND_MONTH_OFFSETS = [-5, -4, -3, -2, -1, 0];
@@ -27,15 +28,14 @@ function calculateTrendMonth(view: LibraryView, period: Period): TrendMonth {
   };
 }
 
+const listTrendMonths = memoize((view: LibraryView, today: LocalDate) =>
+  TREND_MONTH_OFFSETS.map((offset) => calculateTrendMonth(view, getMonthPeriod(today, offset))),
+);
+
 export function getProfitOverview(
   view: LibraryView,
   today: LocalDate,
   period: Period,
 ): ProfitOverview {
-  return {
-    ...calculateProfit(view, period),
-    trend: TREND_MONTH_OFFSETS.map((monthOffset) =>
-      calculateTrendMonth(view, getMonthPeriod(today, monthOffset)),
-    ),
-  };
+  return { ...calculateProfit(view, period), trend: listTrendMonths(view, today) };
 }

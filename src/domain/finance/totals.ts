@@ -1,10 +1,9 @@
 import { getCollectedPaise } from '../billing/invoices/invoices';
 import type { EntryMode, Payment } from '../billing/records';
-import { isDateInPeriod, type LocalDate, type Period } from '../common/dates';
-import { groupItems, joinLists } from '../common/lists';
+import type { Period } from '../common/dates';
+import { createPeriodIndex, getMonthKey } from '../view/groups';
 import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';
-import { memoize } from '../view/memoize';
 import { collectRecords } from '../view/recordIndexes';
 import type { Expense, ExpenseCategory } from './records';
 
@@ -55,31 +54,26 @@ export function sumExpenses(expenses: readonly Expense[]): ExpenseTotals {
   return { totalPaise, paiseByCategory };
 }
 
-/** In no particular order. */
-export function listPeriodExpenses(view: LibraryView, period: Period): Expense[] {
-  return view.listRecords('expenses').filter(({ date }) => isDateInPeriod(date, period));
-}
-
-function getMonthKey(date: LocalDate): string {
-  return date.slice(0, 7);
-}
-
-export const groupPaymentsByMonth = memoize((ledgers: readonly Ledger[]) =>
-  groupItems(collectRecords(ledgers, 'payments'), ({ paidOn }) => getMonthKey(paidOn)),
+const expenseIndex = createPeriodIndex(
+  (expenses: readonly Expense[]) => expenses,
+  ({ date }) => date,
 );
 
+export const paymentIndex = createPeriodIndex(
+  (ledgers: readonly Ledger[]) => collectRecords(ledgers, 'payments'),
+  ({ paidOn }) => paidOn,
+);
+
+/** In no particular order. */
+export function listPeriodExpenses(view: LibraryView, period: Period): Expense[] {
+  return expenseIndex.listPeriodRows([view.listRecords('expenses')], period);
+}
+
 /** In no particular order, voided entries included. */
-export function listPeriodPayments(view: LibraryView, { startDate, endDate }: Period): Payment[] {
-  const firstMonth = getMonthKey(startDate);
-  const lastMonth = getMonthKey(endDate);
-  const isArchiveSkipped = firstMonth >= getMonthKey(view.contents.archivedOn);
-  const monthLists: Payment[][] = [];
-  for (const ledgers of isArchiveSkipped ? view.listOpenLedgerGroups() : view.listLedgerGroups()) {
-    groupPaymentsByMonth(ledgers).forEach((payments, month) => {
-      if (month >= firstMonth && month <= lastMonth) monthLists.push(payments);
-    });
-  }
-  return joinLists(monthLists).filter(({ paidOn }) => paidOn >= startDate && paidOn <= endDate);
+export function listPeriodPayments(view: LibraryView, period: Period): Payment[] {
+  const isAfterArchive = getMonthKey(period.startDate) >= getMonthKey(view.contents.archivedOn);
+  const groups = isAfterArchive ? view.listOpenLedgerGroups() : view.listLedgerGroups();
+  return paymentIndex.listPeriodRows(groups, period);
 }
 
 export function calculateCollections(view: LibraryView, period: Period): CollectionTotals {

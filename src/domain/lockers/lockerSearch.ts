@@ -31,8 +31,8 @@ export function listLockerCandidates(
   searchText: string,
 ): readonly StudentSummary[] {
   const holderIds = new Set(view.listRecords('lockers').map(({ studentId }) => studentId));
-  const summaries = [...getStudentRoster(view, today).openSummariesById.values()]
-    .filter(({ student }) => student.leftAt === null && !holderIds.has(student.id))
+  const summaries = getStudentRoster(view, today)
+    .openSummaries.filter(({ student }) => student.leftAt === null && !holderIds.has(student.id))
     .sort(compareStudentNames);
   return createStudentFilter(view, searchText)(summaries);
 }

@@ -1,17 +1,17 @@
 import type { Duration, LocalDate } from '../common/dates';
 import { sumBy } from '../common/sums';
-import { compareText } from '../common/text';
+import { sortByText } from '../common/text';
 import { getSeatSortKey } from '../seats/seats';
 import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
-import { listRecordsBy } from '../view/recordIndexes';
+import { getIndex } from '../view/recordIndexes';
 import type { Locker } from './records';
 
 const DAYS_PER_MONTH = 30;
 
 export function findStudentLocker(view: LibraryView, studentId: string): Locker | null {
-  return listRecordsBy(view, 'lockers', 'studentId', studentId)[0] ?? null;
+  return getIndex(view.listRecords('lockers'), 'studentId').get(studentId)?.[0] ?? null;
 }
 
 /** For one period of a plan. A plan in days pays its share of 30 days, to the nearest rupee. */
@@ -25,10 +25,7 @@ export function calculateLockerChargePaise(
 }
 
 const sortLockers = memoize((lockers: readonly Locker[]) =>
-  lockers
-    .map((locker) => ({ locker, sortKey: getSeatSortKey(locker.label) }))
-    .sort((first, second) => compareText(first.sortKey, second.sortKey))
-    .map(({ locker }) => locker),
+  sortByText(lockers, ({ label }) => getSeatSortKey(label)),
 );
 
 export function listSortedLockers(view: LibraryView): Locker[] {

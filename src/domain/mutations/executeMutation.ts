@@ -25,11 +25,20 @@ async function checkRecordIds(
   return usedFlags.includes(true) ? rejectWith({ code: 'alreadyExists' }) : null;
 }
 
-/** Checks the permission and the input, and runs the mutator. It writes nothing. */
+/** The input as its mutator receives it, or `null` when it is invalid. */
+export function parseMutationInput({ type, input }: { type: string; input?: unknown }): unknown {
+  return isMutationType(type) ? (MUTATIONS[type].inputSchema.safeParse(input).data ?? null) : null;
+}
+
+/**
+ * Checks the permission and the input, and runs the mutator. It writes nothing. `isInputParsed`
+ * states that the input is a result of `parseMutationInput`, which the server never assumes.
+ */
 export async function executeMutation(
   source: RecordSource,
   mutation: { type: string; input?: unknown },
   mutationContext: MutationContext,
+  isInputParsed = false,
 ): Promise<MutationOutcome> {
   if (mutationContext.member.status !== 'active') return rejectWith({ code: 'notMember' });
   if (!isMutationType(mutation.type)) return rejectWith({ code: 'unknownMutationType' });
@@ -37,11 +46,12 @@ export async function executeMutation(
   if (!hasAccess(mutationContext.member, definition.permission)) {
     return rejectWith({ code: 'permissionDenied', requirement: definition.permission });
   }
-  const parsed = definition.inputSchema.safeParse(mutation.input);
-  if (!parsed.success) return rejectAsInvalid(parsed.error);
+  const parsed = isInputParsed ? null : definition.inputSchema.safeParse(mutation.input);
+  if (parsed?.error) return rejectAsInvalid(parsed.error);
+  const input = parsed ? parsed.data : mutation.input;
 
   const recordReader = createRecordReader(source);
-  const outcome = await definition.applyMutation(recordReader, parsed.data, mutationContext);
+  const outcome = await definition.applyMutation(recordReader, input, mutationContext);
   if (!outcome.isAccepted) return outcome;
   return (
     (await checkRecordIds(source, outcome.changes)) ??

@@ -54,7 +54,7 @@ export function searchPayers(
   today: LocalDate,
   searchText: string,
 ): readonly StudentSummary[] {
-  const summaries = [...getStudentRoster(view, today).openSummariesById.values()];
+  const summaries = getStudentRoster(view, today).openSummaries;
   return createStudentFilter(view, searchText)(summaries.filter(({ duePaise }) => duePaise > 0));
 }
 

@@ -1,4 +1,4 @@
-import { compareText } from '../common/text';
+import { sortByText } from '../common/text';
 import type { Seat } from '../seats/records';
 import { getSeatSortKey } from '../seats/seats';
 import type { LibraryView } from '../view/LibraryView';
@@ -25,10 +25,7 @@ const buildFloors = memoize((seats: readonly Seat[], rooms: readonly Room[]) => 
   const floorsBySeatId = new Map<string, Floor & { seats: Seat[] }>(
     floors.flatMap((floor) => listRoomSeatIds(floor.room).map((seatId) => [seatId, floor])),
   );
-  const sortedSeats = seats
-    .map((seat) => ({ seat, sortKey: getSeatSortKey(seat.label) }))
-    .sort((first, second) => compareText(first.sortKey, second.sortKey));
-  for (const { seat } of sortedSeats) {
+  for (const seat of sortByText(seats, ({ label }) => getSeatSortKey(label))) {
     const floor = floorsBySeatId.get(seat.id) ?? automaticFloor;
     floor.seats.push(seat);
     floorsBySeatId.set(seat.id, floor);

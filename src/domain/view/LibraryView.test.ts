@@ -31,7 +31,7 @@ const propertyOptions = { seed: 20270110, numRuns: 25 };
 
 function runQueries(view: LibraryView, today: string) {
   const { roster, ...figures } = getHomeFigures(view, today);
-  const { openSummariesById, summariesByStatus, ...rosterTotals } = roster;
+  const { openSummaries, summariesByStatus, ...rosterTotals } = roster;
   return {
     ...figures,
     ...rosterTotals,

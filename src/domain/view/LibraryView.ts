@@ -10,6 +10,7 @@ import { joinLists } from '../common/lists';
 import type { Library } from '../library/library';
 import { matchesFilter, type RecordFilter, type RecordSource } from '../mutations/recordReader';
 import type { RecordChange } from '../records';
+import { splitIntoGroups } from './groups';
 import { listLedgerRecords, type Ledger } from './ledger';
 import { memoize } from './memoize';
 import { collectRecords, getIndex } from './recordIndexes';
@@ -22,19 +23,8 @@ const joinLedgers = memoize((open: readonly Ledger[], archived: readonly Ledger[
   open.concat(archived),
 );
 
-const LEDGERS_PER_GROUP = 64;
-
-/** Each ledger is a parameter of its own, so that the memo compares them one by one. */
-const createGroup = memoize((first: Ledger, ...others: Ledger[]) => [first, ...others]);
-
-const splitIntoGroups = memoize((ledgers: readonly Ledger[]) => {
-  const groups: (readonly Ledger[])[] = [];
-  for (let index = 0; index < ledgers.length; index += LEDGERS_PER_GROUP) {
-    const group = ledgers.slice(index, index + LEDGERS_PER_GROUP) as [Ledger, ...Ledger[]];
-    groups.push(createGroup(...group));
-  }
-  return groups;
-});
+/** A save replaces one group of open ledgers or of a table, and rarely one of the archive. */
+const GROUP_SIZES = { openLedgers: 64, archivedLedgers: 256, table: 1024 };
 
 /** A mutator used a record that can be in the archive. Run it again once that has loaded. */
 export class ArchiveRequiredError extends Error {}
@@ -79,16 +69,13 @@ export class LibraryView implements RecordSource {
     return listValues(this.contents.archivedLedgers) as Ledger[];
   }
 
-  /**
-   * A save replaces one group and keeps the others. A selector that is memoised for each group
-   * therefore passes over few ledgers after it, however large the library is.
-   */
   listOpenLedgerGroups(): readonly (readonly Ledger[])[] {
-    return splitIntoGroups(this.listOpenLedgers());
+    return splitIntoGroups(this.listOpenLedgers(), GROUP_SIZES.openLedgers);
   }
 
   listLedgerGroups(): readonly (readonly Ledger[])[] {
-    return this.listOpenLedgerGroups().concat(splitIntoGroups(this.listArchivedLedgers()));
+    const archived = splitIntoGroups(this.listArchivedLedgers(), GROUP_SIZES.archivedLedgers);
+    return this.listOpenLedgerGroups().concat(archived);
   }
 
   listLedgers(): readonly Ledger[] {
@@ -145,17 +132,18 @@ export class LibraryView implements RecordSource {
       if (!this.isLedgerLoaded(filter.value)) this.requireArchive(collectionName);
       return this.listStudentRecords(collectionName, filter.value);
     }
-    const isOpenOnly = isLedger && filter?.isArchiveSkipped;
     if (!filter?.isArchiveSkipped && COLLECTIONS[collectionName].tier !== 'desk') {
       this.requireArchive(collectionName);
     }
-    const lists = isOpenOnly
-      ? this.listOpenLedgerGroups().map((ledgers) => collectRecords(ledgers, collectionName))
-      : [this.listRecords(collectionName)];
-    return joinLists<object>(
-      lists.map((records) =>
-        filter ? (getIndex<object>(records, filter.field).get(filter.value) ?? NO_RECORDS) : records,
-      ),
+    if (!filter) return this.listRecords(collectionName);
+    const ledgerGroups = filter.isArchiveSkipped
+      ? this.listOpenLedgerGroups()
+      : this.listLedgerGroups();
+    const groups: (readonly object[])[] = isLedger
+      ? ledgerGroups.map((ledgers) => collectRecords(ledgers, collectionName))
+      : splitIntoGroups(this.listRecords(collectionName), GROUP_SIZES.table);
+    return joinLists(
+      groups.map((records) => getIndex(records, filter.field).get(filter.value) ?? NO_RECORDS),
     );
   }
 

@@ -1,4 +1,10 @@
-import { ViewBuilder, type LibraryView, type LocalDate, type StoredLedger, type TableName } from '../../domain';
+import {
+  ViewBuilder,
+  type LibraryView,
+  type LocalDate,
+  type StoredLedger,
+  type TableName,
+} from '../../domain';
 import { yieldToEventLoop } from '../../eventLoop/yielding';
 import { CACHE_FORMAT_VERSION, type ChunkDescriptor, type Manifest } from './cacheFormat';
 import type { Chunk } from './chunks';

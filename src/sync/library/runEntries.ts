@@ -22,7 +22,7 @@ function createEntryRunner(draft: LibraryDraft, member: Member) {
   const readableNames = new Set(listReadableCollections(member));
   return async function runEntry(entry: QueueEntry): Promise<MutationOutcome> {
     const mutationContext = { member, today: entry.localDate, createdAtMs: entry.createdAtMs };
-    const outcome = await executeMutation(draft, entry, mutationContext);
+    const outcome = await executeMutation(draft, entry, mutationContext, entry.isInputParsed);
     if (!outcome.isAccepted) return outcome;
     const changes = outcome.changes.filter((change) => readableNames.has(change.collectionName));
     draft.applyChanges(changes, outcome.libraryChanges);

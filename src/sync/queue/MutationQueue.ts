@@ -62,10 +62,15 @@ export class MutationQueue {
       .listItems()
       .filter(({ entry, rejection }) => !rejection && !this.acceptedNumbers.has(entry.mutationId))
       .slice(0, maxCount)
-      .map(({ entry: { studentName, studentId, ...envelope }, replacedMutationId }) => ({
-        ...envelope,
-        ...(replacedMutationId && { replacedMutationId }),
-      }));
+      .map(
+        ({
+          entry: { studentName, studentId, isInputParsed, ...envelope },
+          replacedMutationId,
+        }) => ({
+          ...envelope,
+          ...(replacedMutationId && { replacedMutationId }),
+        }),
+      );
   }
 
   /** The pending entries whose changes the records at `cursor` are not known to hold. */

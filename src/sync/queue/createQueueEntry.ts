@@ -1,6 +1,7 @@
 import {
   maskMutationInput,
   mutationEnvelopeSchema,
+  parseMutationInput,
   PROTOCOL_VERSION,
   toLocalDate,
   type Mutation,
@@ -21,5 +22,7 @@ export function createQueueEntry(
     localDate: toLocalDate(createdAtMs),
     createdAtMs,
   });
-  return { ...envelope, studentName: null } as QueueEntry;
+  const input = parseMutationInput(envelope);
+  const parsedFields = input === null ? {} : { input, isInputParsed: true };
+  return { ...envelope, ...parsedFields, studentName: null } as QueueEntry;
 }

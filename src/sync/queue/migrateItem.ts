@@ -33,7 +33,7 @@ function migrateToVersion2(item: StoredItem): StoredItem {
 
 /**
  * The step at index 0 takes version 1 to version 2, and so on. A step is pure, because it can run
- * again at each start, and keeps the `mutationId`.
+ * again at each start. It keeps the `mutationId`, and removes `isInputParsed` where it is stored.
  */
 export const MIGRATION_STEPS = [migrateToVersion2];
 

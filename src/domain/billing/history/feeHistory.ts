@@ -1,4 +1,5 @@
 import { isDateInPeriod, type LocalDate, type Period } from '../../common/dates';
+import { joinLists } from '../../common/lists';
 import { sumBy } from '../../common/sums';
 import { normalizeSearchText } from '../../common/text';
 import type { Student } from '../../students/records';
@@ -13,6 +14,8 @@ import {
   comparePayments,
   getCollectedPaise,
   getInvoiceStatus,
+  listOpenInvoices,
+  sumInvoiceDues,
   type InvoiceStatus,
 } from '../invoices/invoices';
 import type { Invoice, Payment, PaymentMode } from '../records';
@@ -99,66 +102,61 @@ export function listMatchingPayments(
   return payments.filter((payment) => isMatchingPayment(payment, filter)).sort(comparePayments);
 }
 
-function hasStatus(invoice: Invoice, status: NonNullable<FeeFilter['status']>): boolean {
-  return status === 'open'
-    ? calculateInvoiceDue(invoice) > 0
-    : getInvoiceStatus(invoice) === status;
-}
-
 /** The invoices of one student that pass a filter. */
 interface LedgerMatch {
   invoices: readonly Invoice[];
+  openInvoices: readonly Invoice[];
   paidPaise: number;
-  duePaise: number;
   lastIssuedOn: LocalDate;
 }
 
-/** Without `paidPaise`, all that was paid on the invoices counts. */
-function createMatch(invoices: readonly Invoice[], paidPaise?: number): LedgerMatch | null {
-  if (invoices.length === 0) return null;
-  const match = { invoices, paidPaise: 0, duePaise: 0, lastIssuedOn: '' };
-  invoices.forEach((invoice) => {
-    match.paidPaise += invoice.paidPaise;
-    match.duePaise += calculateInvoiceDue(invoice);
-    if (invoice.issuedOn > match.lastIssuedOn) match.lastIssuedOn = invoice.issuedOn;
-  });
-  match.paidPaise = paidPaise ?? match.paidPaise;
-  return match;
+function findLastIssueDate(invoices: readonly Invoice[]): LocalDate {
+  return invoices.reduce((date, { issuedOn }) => (issuedOn > date ? issuedOn : date), '');
 }
 
-/** Has a memo of its own, which outlasts any filter. */
+function createMatch(invoices: readonly Invoice[]): LedgerMatch {
+  return {
+    invoices,
+    openInvoices: listOpenInvoices(invoices),
+    paidPaise: sumBy(invoices, ({ paidPaise }) => paidPaise),
+    lastIssuedOn: findLastIssueDate(invoices),
+  };
+}
+
+const NO_MATCH = createMatch([]);
+
 export const matchWholeLedger = memoize((ledger: Ledger) => createMatch(ledger.invoices));
+
+function filterByStatus(match: LedgerMatch, status: FeeFilter['status']): LedgerMatch {
+  if (!status) return match;
+  if (match.openInvoices.length === 0) return status === 'paid' ? match : NO_MATCH;
+  if (status === 'open') return createMatch(match.openInvoices);
+  return createMatch(match.invoices.filter((invoice) => getInvoiceStatus(invoice) === status));
+}
 
 /**
  * A mode or period lists the invoices that have a matching payment which is not voided. A period
  * alone also lists the invoices that were issued in it, so that its unpaid ones appear.
  */
-const filterLedger = memoize(
-  (
-    ledger: Ledger,
-    status: FeeFilter['status'],
-    mode: PaymentMode | null,
-    period: Period | null,
-  ) => {
-    const invoices = status
-      ? ledger.invoices.filter((invoice) => hasStatus(invoice, status))
-      : ledger.invoices;
-    if (!mode && !period) return createMatch(invoices);
-    const filter = { mode, period };
-    const payments = ledger.payments.filter(
-      (payment) =>
-        isMatchingPayment(payment, filter) &&
-        payment.voidReason === null &&
-        (!status || invoices.some(({ id }) => id === payment.invoiceId)),
-    );
-    if (mode && payments.length === 0) return null;
-    const paidInvoiceIds = payments.map(({ invoiceId }) => invoiceId);
-    const isListed = ({ id, issuedOn }: Invoice) =>
-      paidInvoiceIds.includes(id) || (!mode && period !== null && isDateInPeriod(issuedOn, period));
-    const paidPaise = sumBy(payments, getCollectedPaise);
-    return createMatch(invoices.filter(isListed), paidPaise);
-  },
-);
+function filterByPayments(match: LedgerMatch, ledger: Ledger, filter: PaymentFilter): LedgerMatch {
+  const { mode, period } = filter;
+  if ((!mode && !period) || match.invoices.length === 0) return match;
+  const isWhole = match.invoices === ledger.invoices;
+  const paidInvoiceIds: (string | null)[] = [];
+  let paidPaise = 0;
+  ledger.payments.forEach((payment) => {
+    if (payment.voidReason !== null || !isMatchingPayment(payment, filter)) return;
+    if (!isWhole && !match.invoices.some(({ id }) => id === payment.invoiceId)) return;
+    paidInvoiceIds.push(payment.invoiceId);
+    paidPaise += getCollectedPaise(payment);
+  });
+  if (mode && paidInvoiceIds.length === 0) return NO_MATCH;
+  const isListed = ({ id, issuedOn }: Invoice) =>
+    (!mode && period !== null && isDateInPeriod(issuedOn, period)) || paidInvoiceIds.includes(id);
+  const invoices = match.invoices.filter(isListed);
+  const openInvoices = match.openInvoices.filter(isListed);
+  return { invoices, openInvoices, paidPaise, lastIssuedOn: findLastIssueDate(invoices) };
+}
 
 /** A bare number can also be part of a mobile; with a prefix, such as `No. 12`, it cannot. */
 const RECEIPT_NUMBER_PATTERN = /^(?:receipt|रसीद)? ?(?:no\.?|नं\.?|#)? ?(\d{1,8})$/;
@@ -194,10 +192,10 @@ function sortNewestFirst(invoices: Invoice[]): Invoice[] {
 
 /** The start of the list: at least `count` invoices, if there are that many. */
 function listFirstInvoices(parts: readonly MatchedLedgers[], count: number): Invoice[] {
-  const openInvoices = parts.flatMap((part) => part.openInvoices);
+  const openInvoices = joinLists(parts.map((part) => part.openInvoices));
   if (openInvoices.length >= count) return sortNewestFirst(openInvoices);
 
-  const matches = parts.flatMap((part) => part.matches);
+  const matches = joinLists(parts.map((part) => part.matches));
   // At least `count` invoices were issued from this date on, so older ones need no sorting.
   const cutoffDate =
     matches
@@ -206,9 +204,8 @@ function listFirstInvoices(parts: readonly MatchedLedgers[], count: number): Inv
       .at(-count) ?? '';
   const paidInvoices = matches
     .filter(({ lastIssuedOn }) => lastIssuedOn >= cutoffDate)
-    .flatMap(({ invoices }) =>
-      invoices.filter((invoice) => invoice.issuedOn >= cutoffDate && !hasStatus(invoice, 'open')),
-    );
+    .flatMap(({ invoices }) => invoices.filter(({ issuedOn }) => issuedOn >= cutoffDate))
+    .filter((invoice) => getInvoiceStatus(invoice) === 'paid');
   return sortNewestFirst(openInvoices).concat(sortNewestFirst(paidInvoices));
 }
 
@@ -219,20 +216,19 @@ const matchLedgers = memoize(
     mode: PaymentMode | null,
     period: Period | null,
   ) => {
-    const isFiltered = status !== null || mode !== null || period !== null;
+    const filter = { mode, period };
     const matches = ledgers
       .map((ledger) =>
-        isFiltered ? filterLedger(ledger, status, mode, period) : matchWholeLedger(ledger),
+        filterByPayments(filterByStatus(matchWholeLedger(ledger), status), ledger, filter),
       )
-      .filter((match) => match !== null);
+      .filter(({ invoices }) => invoices.length > 0);
+    const openInvoices = joinLists(matches.map((match) => match.openInvoices));
     return {
       matches,
-      openInvoices: matches
-        .filter(({ duePaise }) => duePaise > 0)
-        .flatMap(({ invoices }) => invoices.filter((invoice) => hasStatus(invoice, 'open'))),
+      openInvoices,
       invoiceCount: sumBy(matches, ({ invoices }) => invoices.length),
       paidPaise: sumBy(matches, ({ paidPaise }) => paidPaise),
-      duePaise: sumBy(matches, ({ duePaise }) => duePaise),
+      duePaise: sumInvoiceDues(openInvoices),
     };
   },
 );

@@ -14,6 +14,7 @@ import {
   type SeatRequest,
 } from '../../seats/seatAvailability';
 import type { LibraryView } from '../../view/LibraryView';
+import { memoize } from '../../view/memoize';
 import { getNewSeatClaim } from '../membershipChecks';
 import { isUnreleased } from '../memberships';
 import type { SaleQuote } from '../pricing/saleQuote';
@@ -79,12 +80,12 @@ export interface MembershipDraft {
 }
 
 /** The active plans, by the number of students on each today. */
-export function listPlansByUse(view: LibraryView, today: LocalDate): Plan[] {
+export const listPlansByUse = memoize((view: LibraryView, today: LocalDate): readonly Plan[] => {
   const useCounts = countStudentsBySetupId(view, today);
   return listActivePlans(view).sort(
     (first, second) => (useCounts.get(second.id) ?? 0) - (useCounts.get(first.id) ?? 0),
   );
-}
+});
 
 /** Returns the first of `plans` that is sold for `shiftIds`. */
 export function findPlanForShifts(
@@ -137,7 +138,7 @@ export function getMembershipDraft(
   const { studentId, choices, previous, seatAssignedOn, isReleased = false } = request;
   const errors: MembershipDraft['errors'] = {};
 
-  const plans = listPlansByUse(view, today);
+  const plans = [...listPlansByUse(view, today)];
   const previousPlan = view.getRecord('plans', previous?.planId);
   if (previousPlan?.isArchived) plans.unshift(previousPlan);
   const plan = plans.find(({ id }) => choices.planId === null || id === choices.planId) ?? null;

@@ -46,14 +46,12 @@ export function findAgreedPricePaise(
   return isMatch ? agreedPrice.pricePaise : null;
 }
 
-function quoteLocker(terms: SaleTerms, endDate: LocalDate): Charge | null {
-  const { locker, plan } = terms;
+function quoteLocker(
+  { locker, plan }: SaleTerms,
+  calculateSalePaise: (periodPaise: number) => number,
+): Charge | null {
   if (!locker) return null;
-  const amountPaise = calculateSeriesPaise(
-    terms,
-    endDate,
-    calculateLockerChargePaise(locker, plan),
-  );
+  const amountPaise = calculateSalePaise(calculateLockerChargePaise(locker, plan));
   return amountPaise > 0 ? { kind: 'locker', name: locker.label, amountPaise } : null;
 }
 
@@ -68,12 +66,15 @@ export function quoteSale(
   const planPricePaise = getPlanPricePaise(plan, shiftIds);
   const agreedPricePaise = findAgreedPricePaise(terms.agreedPrice, { planId: plan.id, shiftIds });
   const pricePaise = agreedPricePaise ?? planPricePaise ?? 0;
-  const feePaise = calculateSeriesPaise(terms, endDate, pricePaise);
-  const lockerCharge = quoteLocker(terms, endDate);
+  const periodCount = 'endDate' in length ? findPeriodCount(terms, endDate) : length.periodCount;
+  const calculateSalePaise = (periodPaise: number) =>
+    periodCount ? periodCount * periodPaise : calculateSeriesPaise(terms, endDate, periodPaise);
+  const feePaise = calculateSalePaise(pricePaise);
+  const lockerCharge = quoteLocker(terms, calculateSalePaise);
   return {
     startDate,
     endDate,
-    periodCount: findPeriodCount(terms, endDate),
+    periodCount,
     planPricePaise,
     agreedPricePaise,
     pricePaise,

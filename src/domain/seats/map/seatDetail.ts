@@ -45,9 +45,9 @@ export function getSeatDetail(
     .map(({ shiftId }) => shiftId);
   return {
     seat: summary.seat,
-    occupants: listSeatHolders(view, roster, summary.occupants),
-    laterBookings: listSeatHolders(view, roster, summary.laterBookings),
-    recentHolders: listSeatHolders(view, roster, recentMemberships),
+    occupants: listSeatHolders(view, today, summary.occupants),
+    laterBookings: listSeatHolders(view, today, summary.laterBookings),
+    recentHolders: listSeatHolders(view, today, recentMemberships),
     trials: listTrialsBySeat(view, today).get(seatId) ?? [],
     freeShiftIds: summary.seat.isActive ? [...fullDay, ...freeShiftIds] : [],
     canDelete: summary.occupants.length === 0 && !isUsedByMembership(view, today, seatId),

@@ -5,6 +5,7 @@ import type { Shift } from '../../plans/records';
 import { hasShiftIdOverlap, toShiftIds } from '../../plans/shifts';
 import {
   getStudentRoster,
+  getStudentSummary,
   type StudentRoster,
   type StudentSummary,
 } from '../../students/lists/studentRoster';
@@ -48,12 +49,12 @@ export interface SeatRow {
 
 export function listSeatHolders(
   view: LibraryView,
-  roster: StudentRoster,
+  today: LocalDate,
   memberships: readonly SeatedMembership[],
 ): SeatHolder[] {
   const holders: SeatHolder[] = [];
   for (const membership of memberships) {
-    const studentSummary = roster.openSummariesById.get(membership.studentId);
+    const studentSummary = getStudentSummary(view, today, membership.studentId);
     if (studentSummary)
       holders.push({
         membership,
@@ -115,7 +116,7 @@ export function listSeatRows(
     return {
       summary,
       occupancy: getOccupancy(summary, occupants.length, shiftId),
-      holders: listSeatHolders(view, roster, occupants),
+      holders: listSeatHolders(view, today, occupants),
       lateStudents: listLateStudents(summary),
       trial: trialsBySeatId.get(summary.seat.id)?.find(isInShift),
       nextBooking: summary.laterBookings.find(isInShift),

@@ -54,8 +54,8 @@ export function listFacetOptions(
   view: LibraryView,
   today: LocalDate,
 ): Record<StudentFacet, FacetOption[]> {
-  const { openSummariesById } = getStudentRoster(view, today);
-  const memberships = Array.from(openSummariesById.values()).flatMap(
+  const { openSummaries } = getStudentRoster(view, today);
+  const memberships = openSummaries.flatMap(
     ({ status, currentMembership }) => (status !== 'left' && currentMembership) || [],
   );
   const planIds = new Set(memberships.map(({ planId }) => planId));

@@ -1,5 +1,6 @@
 import { sumInvoiceDues } from '../../billing/invoices/invoices';
 import type { LocalDate, Period } from '../../common/dates';
+import { joinLists } from '../../common/lists';
 import { sumBy } from '../../common/sums';
 import { compareText } from '../../common/text';
 import {
@@ -48,7 +49,7 @@ export interface StudentSummary {
 
 export interface StudentRoster {
   /** Every student who has not left, and those others whose ledger is open. */
-  openSummariesById: ReadonlyMap<string, StudentSummary>;
+  openSummaries: readonly StudentSummary[];
   countsByStatus: Record<StudentStatus, number>;
   /** Active and expiring students by the earliest date first; the others by the latest first. */
   summariesByStatus: Record<StudentStatus, readonly StudentSummary[]>;
@@ -148,17 +149,21 @@ export function compareStudentDues(first: StudentSummary, second: StudentSummary
   return second.duePaise - first.duePaise || compareStudentNames(first, second);
 }
 
-const summarizeArchive = memoize((ledgers: readonly Ledger[], context: RosterContext) =>
-  ledgers.map((ledger) => summarizeLedger(ledger, context)).sort(compareLatestFirst),
+const summarizeLedgers = memoize((ledgers: readonly Ledger[], context: RosterContext) =>
+  ledgers.map((ledger) => summarizeLedger(ledger, context)),
+);
+
+const sortLatestFirst = memoize((summaries: readonly StudentSummary[]) =>
+  [...summaries].sort(compareLatestFirst),
 );
 
 const buildRoster = memoize(
   (
-    openLedgers: readonly Ledger[],
+    openGroups: readonly (readonly Ledger[])[],
     archivedLedgers: readonly Ledger[],
     context: RosterContext,
   ): StudentRoster => {
-    const summaries = openLedgers.map((ledger) => summarizeLedger(ledger, context));
+    const summaries = joinLists(openGroups.map((ledgers) => summarizeLedgers(ledgers, context)));
     const listByStatus = (status: StudentStatus) =>
       summaries.filter((summary) => summary.status === status);
     const active = listByStatus('active').sort(compareEarliestFirst);
@@ -168,7 +173,7 @@ const buildRoster = memoize(
     const debtors = summaries.filter(({ duePaise }) => duePaise > 0).sort(compareStudentDues);
     let left: StudentSummary[] | undefined;
     return {
-      openSummariesById: new Map(summaries.map((summary) => [summary.student.id, summary])),
+      openSummaries: summaries,
       countsByStatus: {
         active: active.length,
         expiring: expiring.length,
@@ -182,7 +187,7 @@ const buildRoster = memoize(
         // The one list that grows with the archive is built only for a screen that reads it.
         get left() {
           left ??= openLeft
-            .concat(summarizeArchive(archivedLedgers, context))
+            .concat(sortLatestFirst(summarizeLedgers(archivedLedgers, context)))
             .sort(compareLatestFirst);
           return left;
         },
@@ -194,14 +199,17 @@ const buildRoster = memoize(
 );
 
 export function getStudentRoster(view: LibraryView, today: LocalDate): StudentRoster {
-  return buildRoster(view.listOpenLedgers(), view.listArchivedLedgers(), getContext(view, today));
+  return buildRoster(
+    view.listOpenLedgerGroups(),
+    view.listArchivedLedgers(),
+    getContext(view, today),
+  );
 }
 
 /** Every student, in no particular order. */
 export function listStudentSummaries(view: LibraryView, today: LocalDate): StudentSummary[] {
-  const { openSummariesById } = getStudentRoster(view, today);
-  const archived = summarizeArchive(view.listArchivedLedgers(), getContext(view, today));
-  return Array.from(openSummariesById.values()).concat(archived);
+  const archived = summarizeLedgers(view.listArchivedLedgers(), getContext(view, today));
+  return getStudentRoster(view, today).openSummaries.concat(sortLatestFirst(archived));
 }
 
 export function getStudentSummary(

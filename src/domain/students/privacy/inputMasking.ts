@@ -28,7 +28,7 @@ export function maskStudentFields<Fields extends Partial<StudentFields>>(fields:
   return eraseFields(fields, STUDENT_MASKS as Erasers<Fields>);
 }
 
-/** The queue stores an input as it was given, and not as its schema parses it. */
+/** For the parts of an input that its schema does not mask, and for an input that fails it. */
 export function maskMutationInput({ type, input }: Mutation): Mutation['input'] {
   const masks = INPUT_MASKS[type] as Erasers<Mutation['input']> | undefined;
   return masks ? eraseFields(input, masks) : input;

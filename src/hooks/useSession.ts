@@ -39,6 +39,10 @@ export function useSyncState<Value>(select: (state: SyncState) => Value): Value 
   return useStore(useAccount().sync.store, select);
 }
 
+export function useIsOnline(): boolean {
+  return useSyncState((state) => state.isOnline);
+}
+
 export function usePreferences<Value>(select: (state: PreferencesState) => Value): Value {
   return useStore(useAccount().preferences.store, select);
 }

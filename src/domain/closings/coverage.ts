@@ -6,7 +6,7 @@ import type { RecordReader } from '../mutations/recordReader';
 import { rejectWith, type Rejected } from '../mutations/rejections';
 import { isTombstone, type RecordChange } from '../records';
 
-/** A correction and a recorded refusal stand for money that changed hands earlier. */
+/** A correction and a recorded refusal represent money that moved earlier. */
 export function getOriginTimeMs(payment: Payment): number {
   return payment.origin?.recordedAtMs ?? payment.arrivedAtMs ?? payment.recordedAtMs;
 }

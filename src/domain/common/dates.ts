@@ -1,3 +1,5 @@
+import { compareText } from './text';
+
 export const MINUTES_PER_DAY = 24 * 60;
 export const DAY_MS = MINUTES_PER_DAY * 60_000;
 
@@ -120,4 +122,8 @@ export function isDateInPeriod(date: LocalDate, period: Period): boolean {
 export function hasPeriodOverlap(first: Period, second: Period): boolean {
   const latestStart = getLaterDate(first.startDate, second.startDate);
   return latestStart <= first.endDate && latestStart <= second.endDate;
+}
+
+export function compareStartDates(first: Period, second: Period): number {
+  return compareText(first.startDate, second.startDate);
 }

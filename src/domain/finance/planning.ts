@@ -1,8 +1,8 @@
 import { addDaysToDate, isDateInPeriod, type LocalDate, type Period } from '../common/dates';
 import { joinLists } from '../common/lists';
 import { sumBy } from '../common/sums';
+import { getContinuedId } from '../memberships/memberships';
 import { getRenewalQuote } from '../memberships/pricing/renewalQuote';
-import type { Membership } from '../memberships/records';
 import { getSeatMap, type SeatMap } from '../seats/map/seatMap';
 import { getStudentRoster } from '../students/lists/studentRoster';
 import { createPeriodIndex } from '../view/groups';
@@ -24,10 +24,6 @@ export interface PlanningFigures {
   seatMap: SeatMap;
   /** One period each, for the students whose last membership ends within `FORECAST_DAY_COUNT`. */
   forecast: { renewalCount: number; totalPaise: number };
-}
-
-function getContinuedId(membership: Membership): string | undefined {
-  return membership.resumedFromId ?? membership.changedFromId;
 }
 
 /** When each sale ends, and whether it was renewed. A sale can consist of several memberships. */

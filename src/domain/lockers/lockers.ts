@@ -1,7 +1,6 @@
 import type { Duration, LocalDate } from '../common/dates';
 import { sumBy } from '../common/sums';
-import { sortByText } from '../common/text';
-import { getSeatSortKey } from '../seats/seats';
+import { sortByLabel } from '../seats/seats';
 import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
@@ -24,9 +23,7 @@ export function calculateLockerChargePaise(
   return Math.round((pricePaise * unitCount) / DAYS_PER_MONTH / 100) * 100;
 }
 
-const sortLockers = memoize((lockers: readonly Locker[]) =>
-  sortByText(lockers, ({ label }) => getSeatSortKey(label)),
-);
+const sortLockers = memoize((lockers: readonly Locker[]) => sortByLabel(lockers));
 
 export function listSortedLockers(view: LibraryView): Locker[] {
   return sortLockers(view.listRecords('lockers'));

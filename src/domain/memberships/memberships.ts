@@ -85,12 +85,17 @@ export function getRenewalStartDate(
   return isLate ? nextDate : getLaterDate(nextDate, today);
 }
 
+/** The membership that `membership` continues after a rejoin or a change of plan. */
+export function getContinuedId(membership: Membership): string | undefined {
+  return membership.resumedFromId ?? membership.changedFromId;
+}
+
 /** `membership`, then each one that it was resumed or split from. The last one has the invoice. */
 export function listResumptionChain(
   studentMemberships: readonly Membership[],
   membership: Membership,
 ): Membership[] {
-  const sourceId = membership.resumedFromId ?? membership.changedFromId;
+  const sourceId = getContinuedId(membership);
   const source = studentMemberships.find(({ id }) => id === sourceId);
   return source ? [membership, ...listResumptionChain(studentMemberships, source)] : [membership];
 }
@@ -108,7 +113,7 @@ export function findSuccessor(
   studentMemberships: readonly Membership[],
   { id }: Membership,
 ): Membership | undefined {
-  return studentMemberships.find((other) => (other.resumedFromId ?? other.changedFromId) === id);
+  return studentMemberships.find((other) => getContinuedId(other) === id);
 }
 
 /** Every membership whose days the invoice of `membership` bills, itself included. */

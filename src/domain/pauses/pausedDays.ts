@@ -1,5 +1,6 @@
 import {
   addDaysToDate,
+  compareStartDates,
   countPeriodDays,
   getEarlierDate,
   getLaterDate,
@@ -9,7 +10,6 @@ import {
   type Period,
 } from '../common/dates';
 import { sumBy } from '../common/sums';
-import { compareText } from '../common/text';
 import type { Pause } from './records';
 
 /** A membership, saved or proposed. */
@@ -26,7 +26,7 @@ export function clipPeriods<Part extends Period>(parts: readonly Part[], period:
       startDate: getLaterDate(part.startDate, period.startDate),
       endDate: getEarlierDate(part.endDate, period.endDate),
     }))
-    .sort((first, second) => compareText(first.startDate, second.startDate));
+    .sort(compareStartDates);
 }
 
 /** The parts of `period` that none of `gaps` covers, the earliest first. `gaps` can overlap. */

@@ -20,7 +20,7 @@ export interface SchedulePreview {
   isAccepted: true;
   schedule: Schedule;
   addedDayCount: number;
-  /** What stands in the way on the seats that the student has. */
+  /** The conflict on the seats that the student has. */
   obstacle: SeatObstacle | null;
   /** The days for which another seat must be free; `null` without an `obstacle`. */
   seatRequest: SeatRequest | null;

@@ -1,6 +1,5 @@
-import { sortByText } from '../common/text';
 import type { Seat } from '../seats/records';
-import { getSeatSortKey } from '../seats/seats';
+import { sortByLabel } from '../seats/seats';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
 import type { Room } from './records';
@@ -25,7 +24,7 @@ const buildFloors = memoize((seats: readonly Seat[], rooms: readonly Room[]) => 
   const floorsBySeatId = new Map<string, Floor & { seats: Seat[] }>(
     floors.flatMap((floor) => listRoomSeatIds(floor.room).map((seatId) => [seatId, floor])),
   );
-  for (const seat of sortByText(seats, ({ label }) => getSeatSortKey(label))) {
+  for (const seat of sortByLabel(seats)) {
     const floor = floorsBySeatId.get(seat.id) ?? automaticFloor;
     floor.seats.push(seat);
     floorsBySeatId.set(seat.id, floor);

@@ -1,5 +1,4 @@
-import { getEarlierDate, type LocalDate, type Period } from '../common/dates';
-import { compareText } from '../common/text';
+import { compareStartDates, getEarlierDate, type LocalDate, type Period } from '../common/dates';
 import { findLatestMembership, isUnreleased } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
 import { hasShiftIdOverlap } from '../plans/shifts';
@@ -79,9 +78,7 @@ export function getSeatOption(
     .filter((hold) =>
       claims.some((claim) => hasShiftIdOverlap(shifts, claim.shiftIds, hold.shiftIds)),
     );
-  const unendedHolds = holds
-    .filter((hold) => hold.endDate >= startDate)
-    .sort((first, second) => compareText(first.startDate, second.startDate));
+  const unendedHolds = holds.filter((hold) => hold.endDate >= startDate).sort(compareStartDates);
   const isLater = (hold: Membership) => getSeatHoldPeriod(hold).startDate > endDate;
   const holders = unendedHolds.filter((hold) => !isLater(hold));
   return {

@@ -6,7 +6,7 @@ import {
   type LocalDate,
   type Period,
 } from '../common/dates';
-import { normalizeSearchText } from '../common/text';
+import { normalizeSearchText, sortByText } from '../common/text';
 import type { LibraryProfile } from '../library/profile';
 import type { Membership, SeatedMembership } from '../memberships/records';
 import { subtractPeriods } from '../pauses/pausedDays';
@@ -71,6 +71,11 @@ export function getSeatLabelKey(label: string): string {
 /** Sorts S2 before S10. */
 export function getSeatSortKey(label: string): string {
   return getSeatLabelKey(label).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+}
+
+/** Returns seats or lockers in the natural order of their labels. */
+export function sortByLabel<Row extends { label: string }>(records: readonly Row[]): Row[] {
+  return sortByText(records, ({ label }) => getSeatSortKey(label));
 }
 
 /** A student who ended on or after this date may still renew on their seat. */

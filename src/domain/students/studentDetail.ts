@@ -4,7 +4,7 @@ import {
   type InvoiceState,
 } from '../billing/invoices/invoices';
 import { PAYMENT_MODES, type Invoice, type PaymentMode } from '../billing/records';
-import { getEarlierDate, type LocalDate, type Period } from '../common/dates';
+import { compareStartDates, getEarlierDate, type LocalDate, type Period } from '../common/dates';
 import { compareText } from '../common/text';
 import { sumPayments } from '../finance/totals';
 import { getHeldBalances, type HeldBalances } from '../heldMoney/heldBalances';
@@ -107,7 +107,7 @@ export function getStudentDetail(
     pauses: records.memberships
       .filter((membership) => isUnreleased(membership) && membership.endDate >= today)
       .flatMap(({ pauses = [] }) => pauses)
-      .sort((first, second) => compareText(first.startDate, second.startDate)),
+      .sort(compareStartDates),
     heldBalances: getHeldBalances(records.payments),
     overpaidInvoices: records.invoices.filter(
       (invoice) => calculateInvoiceOverpayment(invoice) > 0,

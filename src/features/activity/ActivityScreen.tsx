@@ -19,7 +19,7 @@ import {
 import type { ActivityEntry } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useServices } from '../../hooks/useServices';
-import { useSyncState } from '../../hooks/useSession';
+import { useIsOnline } from '../../hooks/useSession';
 import { getStaffName, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { ActivityRow } from './ActivityRow';
@@ -40,7 +40,7 @@ function useActivityPages(libraryId: string, userId: string | null) {
 
 export function ActivityScreen() {
   const { library } = useLibrary();
-  const isOnline = useSyncState((state) => state.isOnline);
+  const isOnline = useIsOnline();
   const [staffId, setStaffId] = useState(ALL_STAFF);
   const query = useActivityPages(library.id, staffId || null);
   const entries = query.data?.pages.flat() ?? [];

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { Banner, Panel, ProgressBar, Text } from '../../components';
-import { useSyncState } from '../../hooks/useSession';
+import { useIsOnline } from '../../hooks/useSession';
 import { useWakeLock } from '../../hooks/useWakeLock';
 import { t } from '../../i18n';
 import { useImportProgress } from './useImportProgress';
@@ -9,7 +9,7 @@ import { useImportProgress } from './useImportProgress';
 /** Follows the queue, and renders nothing once every imported student has synced. */
 export function ImportProgress() {
   const { totalCount, unsentCount, rejectedCount } = useImportProgress();
-  const isOnline = useSyncState((state) => state.isOnline);
+  const isOnline = useIsOnline();
   useWakeLock(isOnline && unsentCount > 0);
   return (
     <>

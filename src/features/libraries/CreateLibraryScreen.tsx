@@ -7,7 +7,7 @@ import { CALLABLE_SCHEMAS, createCountTextSchema, LIMITS } from '../../domain';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRecordId } from '../../hooks/useRecordId';
 import { useCallFunction } from '../../hooks/useSave';
-import { useAccount, useSyncState } from '../../hooks/useSession';
+import { useAccount, useIsOnline } from '../../hooks/useSession';
 import { getLanguage, t } from '../../i18n';
 import { RecordFormScreen } from '../../shared/forms/RecordFormScreen';
 import { useDeletedAccountSignOut } from '../auth/useDeletedAccountSignOut';
@@ -23,7 +23,7 @@ export function CreateLibraryScreen() {
   const callFunction = useCallFunction();
   const displayName = useDisplayName();
   const signOutDeletedAccount = useDeletedAccountSignOut();
-  const isOnline = useSyncState((state) => state.isOnline);
+  const isOnline = useIsOnline();
   const libraryId = useRecordId();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({

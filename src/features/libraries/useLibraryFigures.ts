@@ -1,7 +1,7 @@
 import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { getLibraryFigures, toLocalDate, type LibraryFigures, type Member } from '../../domain';
-import { useAccount, useSyncState } from '../../hooks/useSession';
+import { useAccount, useIsOnline, useSyncState } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 
 const STORED_QUERY_NAME = 'storedFigures';
@@ -34,7 +34,7 @@ export function useLibraryFigures(members: readonly Member[]) {
   const { sync, userId } = useAccount();
   const queryClient = useQueryClient();
   const today = useToday();
-  const isOnline = useSyncState((state) => state.isOnline);
+  const isOnline = useIsOnline();
   const openLibraryId = useSyncState((state) => state.openLibrary?.libraryId);
   const openState = useOpenLibraryState(
     members.find(({ libraryId }) => libraryId === openLibraryId),

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../../hooks/useServices';
-import { useAccount, useSyncState, useUser } from '../../hooks/useSession';
+import { useAccount, useIsOnline, useUser } from '../../hooks/useSession';
 import { useDeletedAccountSignOut } from '../auth/useDeletedAccountSignOut';
 
 export const INVITES_QUERY_NAME = 'invites';
@@ -11,7 +11,7 @@ export function useLibraryRefresh() {
   const { backend } = useServices();
   const account = useAccount();
   const { userId, isEmailVerified } = useUser();
-  const isOnline = useSyncState((state) => state.isOnline);
+  const isOnline = useIsOnline();
   const signOutDeletedAccount = useDeletedAccountSignOut();
 
   const membersQuery = useQuery({

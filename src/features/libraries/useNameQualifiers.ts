@@ -2,14 +2,14 @@ import { useQueries } from '@tanstack/react-query';
 
 import type { Member } from '../../domain';
 import { useServices } from '../../hooks/useServices';
-import { useSyncState } from '../../hooks/useSession';
+import { useIsOnline } from '../../hooks/useSession';
 import { findNameQualifier } from './libraryNames';
 import type { FiguresState } from './useLibraryFigures';
 
 /** It fetches the address only of a library that shares its name and has no copy on the phone. */
 export function useNameQualifiers(members: readonly Member[], states: readonly FiguresState[]) {
   const { backend } = useServices();
-  const isOnline = useSyncState((state) => state.isOnline);
+  const isOnline = useIsOnline();
   const storedLibraries = members.map((member, index) => ({
     member,
     address: states[index]?.figures?.address,

@@ -16,7 +16,7 @@ import {
 } from '../../components';
 import { compareText, type Member } from '../../domain';
 import { useMember } from '../../hooks/useLibrary';
-import { useSyncState } from '../../hooks/useSession';
+import { useIsOnline } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { InviteForm, NEW_INVITEE, type Invitee } from './InviteForm';
 import { ManagerForm } from './ManagerForm';
@@ -25,7 +25,7 @@ import { useTeam } from './useTeam';
 
 export function ManagersScreen() {
   const { libraryName } = useMember();
-  const isOnline = useSyncState((state) => state.isOnline);
+  const isOnline = useIsOnline();
   const { data: team, isError, refetch } = useTeam();
   const [invitee, setInvitee] = useState<Invitee | null>(null);
   const [editedManager, setEditedManager] = useState<Member | null>(null);

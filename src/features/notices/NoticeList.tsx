@@ -4,7 +4,7 @@ import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
 import { Badge, Banner, EmptyState, ErrorState, Panel, Skeleton, Text } from '../../components';
 import { toLocalDate } from '../../domain';
-import { useAccount, usePreferences, useSyncState } from '../../hooks/useSession';
+import { useAccount, useIsOnline, usePreferences } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { formatRelativeDate, t } from '../../i18n';
 import { spacing, useColors } from '../../theme';
@@ -14,7 +14,7 @@ export function NoticeList() {
   const colors = useColors();
   const today = useToday();
   const { preferences } = useAccount();
-  const isOnline = useSyncState((state) => state.isOnline);
+  const isOnline = useIsOnline();
   const notices = useNotices();
   const { isSuccess, isError, isRefetching, refetch } = useQuery({
     queryKey: ['noticeRefresh'],

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Banner, Panel, ProgressBar } from '../../components';
 import type { MutationType } from '../../domain';
 import { useEntryCounts } from '../../hooks/useEntryCounts';
-import { useSyncState } from '../../hooks/useSession';
+import { useIsOnline } from '../../hooks/useSession';
 import { t } from '../../i18n';
 
 const BATCH_TYPES: readonly MutationType[] = ['addClosureDays', 'endPause'];
@@ -17,7 +17,7 @@ interface ClosureProgressProps {
 /** Follows the save and then the queue, and renders nothing once every student has synced. */
 export function ClosureProgress({ totalCount, queuedCount }: ClosureProgressProps) {
   const { unsentCount, rejectedCount } = useEntryCounts(BATCH_TYPES);
-  const isOnline = useSyncState((state) => state.isOnline);
+  const isOnline = useIsOnline();
   const batchSize = Math.max(totalCount, unsentCount);
   const syncLabel = t(isOnline ? 'pauses:closure.syncing' : 'pauses:closure.offline');
   return (

@@ -18,7 +18,7 @@ import {
 import { buildReviewMutations, getReviewList, type ReviewRow } from '../../domain/review';
 import { useLibraryQuery } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
-import { useSyncState } from '../../hooks/useSession';
+import { useIsOnline } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { RejectedPaymentCard } from '../rejectedPayments/RejectedPaymentCard';
@@ -31,7 +31,7 @@ function getRowId(row: ReviewRow): string {
 export function ReviewScreen() {
   const rowsByTab = useLibraryQuery(getReviewList);
   const [tab, setTab] = useState<keyof typeof rowsByTab>('open');
-  const isOnline = useSyncState((state) => state.isOnline);
+  const isOnline = useIsOnline();
   const saveMutation = useSaveMutation();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();

@@ -3,13 +3,13 @@ import {
   calculateInvoiceDue,
   calculateInvoiceTotal,
   canReadCollection,
+  compareStartDates,
   compareStudentNames,
-  compareText,
   countPeriodDays,
-  hasSameShifts,
   findAgreedPricePaise,
   findLatestMembership,
   getPlanPricePaise,
+  hasSameShifts,
   isUnreleased,
   LIMITS,
   listStudentSummaries,
@@ -67,7 +67,7 @@ function listRuns(view: LibraryView, current: Membership): MembershipRun[] {
   const renewals = view
     .listStudentRecords('memberships', current.studentId)
     .filter((other) => isUnreleased(other) && other.startDate > current.endDate)
-    .sort((first, second) => compareText(first.startDate, second.startDate));
+    .sort(compareStartDates);
   const runs: MembershipRun[] = [];
   for (const membership of [current, ...renewals]) {
     const run = runs.at(-1);

@@ -1,9 +1,8 @@
 import {
-  compareText,
   createRecordReader,
   findSeatConflict,
   getSeatHoldPeriod,
-  getSeatSortKey,
+  sortByLabel,
   type LibraryDraft,
   type Seat,
   type SeatClaim,
@@ -13,11 +12,7 @@ import {
 export async function createFreeSeatFinder(draft: LibraryDraft) {
   const recordReader = createRecordReader(draft);
   const shifts = await recordReader.listAll('shifts');
-  const seats = (await recordReader.listAll('seats'))
-    .filter((seat) => seat.isActive)
-    .map((seat) => ({ seat, sortKey: getSeatSortKey(seat.label) }))
-    .sort((first, second) => compareText(first.sortKey, second.sortKey))
-    .map(({ seat }) => seat);
+  const seats = sortByLabel(await recordReader.listAll('seats')).filter((seat) => seat.isActive);
   /** A search resumes where the last one for its shift ended, so that all rows cost one pass. */
   const startIndexesByShiftId = new Map<string, number>();
 

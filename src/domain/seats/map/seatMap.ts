@@ -1,5 +1,5 @@
 import type { LocalDate } from '../../common/dates';
-import { compareText, sortByText } from '../../common/text';
+import { compareText } from '../../common/text';
 import type { Membership, SeatedMembership } from '../../memberships/records';
 import type { Shift } from '../../plans/records';
 import { compareShifts, hasShiftIdOverlap, toShiftIds } from '../../plans/shifts';
@@ -7,7 +7,7 @@ import type { LibraryView } from '../../view/LibraryView';
 import { memoize } from '../../view/memoize';
 import { listSeatHoldsFrom } from '../seatHolds';
 import type { Seat } from '../records';
-import { getSeatSortKey, isHeldOn, listHeldPeriods } from '../seats';
+import { isHeldOn, listHeldPeriods, sortByLabel } from '../seats';
 import { listUnreservedMemberships } from '../unreserved';
 
 /** The object is replaced only when the seat or one of its memberships changes. */
@@ -78,9 +78,7 @@ const summarizeSeat = memoize(
   },
 );
 
-const sortSeats = memoize((seats: readonly Seat[]) =>
-  sortByText(seats, ({ label }) => getSeatSortKey(label)),
-);
+const sortSeats = memoize((seats: readonly Seat[]) => sortByLabel(seats));
 
 export const getSeatMap = memoize((view: LibraryView, today: LocalDate): SeatMap => {
   const shifts = view.listRecords('shifts');

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../../common/dates';
-import { compareText } from '../../common/text';
+import { compareStartDates } from '../../common/dates';
 import type { Membership, SeatedMembership } from '../../memberships/records';
 import { getPlanPricePaise } from '../../plans/plans';
 import type { Plan } from '../../plans/records';
@@ -21,7 +21,7 @@ export function listMovableMemberships(
   return studentMemberships
     .filter(isSeated)
     .filter((membership) => membership.endDate >= today && membership.seatId === seatId)
-    .sort((first, second) => compareText(first.startDate, second.startDate));
+    .sort(compareStartDates);
 }
 
 /** A renewal in a shift other than that of `origin` keeps its shift. */

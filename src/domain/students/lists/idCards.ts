@@ -1,5 +1,4 @@
-import { addDaysToDate, type LocalDate } from '../../common/dates';
-import { compareText } from '../../common/text';
+import { addDaysToDate, compareStartDates, type LocalDate } from '../../common/dates';
 import { isUnreleased } from '../../memberships/memberships';
 import type { Membership } from '../../memberships/records';
 import { hasSameShifts } from '../../plans/shifts';
@@ -21,7 +20,7 @@ function findLastValidDate(view: LibraryView, current: Membership): LocalDate {
       ({ seatId, shiftIds }) =>
         seatId === current.seatId && hasSameShifts(shiftIds, current.shiftIds),
     )
-    .sort((first, second) => compareText(first.startDate, second.startDate))
+    .sort(compareStartDates)
     .reduce(
       (lastDate, { startDate, endDate }) =>
         startDate === addDaysToDate(lastDate, 1) ? endDate : lastDate,

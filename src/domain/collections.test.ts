@@ -2,6 +2,11 @@ import { readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
+import { createFakeServer } from '../../dev/fakes/fakeServer';
+import { listEveryMutation } from '../../test/support/everyMutation';
+import { buildMember } from '../../test/support/mutationBuilders';
+import { seedLibrary } from '../../test/support/seedLibrary';
+import { listReadableSheets } from '../features/importExport/libraryWorkbook';
 import {
   COLLECTION_NAMES,
   COLLECTIONS,
@@ -10,11 +15,6 @@ import {
   PERSONAL_INPUT_FIELDS,
   type CollectionName,
 } from './index';
-import { listReadableSheets } from '../features/importExport/libraryWorkbook';
-import { createFakeServer } from '../../dev/fakes/fakeServer';
-import { listEveryMutation } from '../../test/support/everyMutation';
-import { buildMember } from '../../test/support/mutationBuilders';
-import { seedLibrary } from '../../test/support/seedLibrary';
 
 // What a new collection needs outside its row in `COLLECTIONS`, and the compiler cannot ask for.
 

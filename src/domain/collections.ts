@@ -1,6 +1,6 @@
 import type { AttendanceMonth } from './attendance/records';
-import type { Invoice, Payment } from './billing/records';
 import { eraseVoidReason } from './billing/corrections/voidReasons';
+import type { Invoice, Payment } from './billing/records';
 import type { Closing } from './closings/records';
 import { getMonthPeriod, type LocalDate } from './common/dates';
 import { clearText, clearValue, type Erasers } from './common/erasers';

@@ -1,9 +1,9 @@
 import { COLLECTION_NAMES, type RecordTypes } from './collections';
 import type { Library, Member } from './library/library';
-import { maskStudentFields } from './students/privacy/inputMasking';
 import type { ActivityEntry } from './mutations/protocol';
 import { PLAN_DEFAULTS } from './plans/records';
 import { toShiftIds } from './plans/shifts';
+import { maskStudentFields } from './students/privacy/inputMasking';
 
 interface DocumentTypes extends RecordTypes {
   libraries: Library;

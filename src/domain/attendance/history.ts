@@ -7,8 +7,8 @@ import {
   type Period,
 } from '../common/dates';
 import { compareText } from '../common/text';
-import type { Student } from '../students/records';
 import { getStudentSummary } from '../students/lists/studentRoster';
+import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
 import { ABSENT, getMonthStart, PRESENT, UNMARKED, type AttendanceMonth } from './records';
 

@@ -1,5 +1,6 @@
 import type { Mutation } from '../mutations/registry';
 import { buildCollection } from './collecting/collection';
+import { allocateRefund, type Refund, type RefundablePayment } from './corrections/refunds';
 import { getExpectedInvoice } from './invoices/invoiceChanges';
 import { calculateInvoiceDue, distributeAmount, listOpenInvoices } from './invoices/invoices';
 import type { PaymentAct } from './payments/paymentAct';
@@ -9,7 +10,6 @@ import {
   type PaymentGroup,
 } from './payments/paymentGroups';
 import type { Invoice, PaymentFields } from './records';
-import { allocateRefund, type Refund, type RefundablePayment } from './corrections/refunds';
 
 // Each function puts what the user sees into the input, as the mutation's precondition.
 

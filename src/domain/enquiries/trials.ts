@@ -1,9 +1,9 @@
 import { isDateInPeriod, type LocalDate } from '../common/dates';
 import { compareText } from '../common/text';
+import { listSeatHolds } from '../seats/seatHolds';
 import { findSeatConflict } from '../seats/seats';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
-import { listSeatHolds } from '../seats/seatHolds';
 import { isEnquiryOpen, type Enquiry } from './records';
 
 const sortOpenEnquiries = memoize((enquiries: readonly Enquiry[]) =>

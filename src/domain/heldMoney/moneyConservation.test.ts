@@ -14,8 +14,8 @@ import {
   type LibraryView,
   type Mutation,
 } from '../index';
-import { getHeldBalances, getHeldOverview, sumHeldBalances } from '.';
 import { getMovedMoney } from '../rejectedPayments';
+import { getHeldBalances, getHeldOverview, sumHeldBalances } from '.';
 
 const SEED_COUNT = 40;
 const STEP_COUNT = 120;

@@ -1,7 +1,7 @@
 import { buildManager, createLibraryFixture } from '../../../test/support/libraryFixture';
 import { toggleShift } from '../plans/shifts';
-import { getSeatOccupant } from '../seats/moves/moveOptions';
 import { getSeatMap } from '../seats/map/seatMap';
+import { getSeatOccupant } from '../seats/moves/moveOptions';
 import { getMembershipDraft } from './drafts/membershipDraft';
 
 /** One student holds S1 in the Morning and the Evening. */

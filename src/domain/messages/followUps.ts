@@ -1,11 +1,11 @@
 import { addDaysToDate, type LocalDate } from '../common/dates';
-import type { Student } from '../students/records';
 import {
   getStudentRoster,
   type StudentRoster,
   type StudentSummary,
 } from '../students/lists/studentRoster';
 import { createStudentFilter } from '../students/lists/studentSearch';
+import type { Student } from '../students/records';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
 import type { TemplatePurpose } from './records';

@@ -2,9 +2,9 @@ import type { LocalDate } from '../common/dates';
 import type { Language } from '../common/languages';
 import { compareTextIgnoringCase } from '../common/text';
 import { hasShiftIdOverlap } from '../plans/shifts';
+import { listSeatHolds } from '../seats/seatHolds';
 import { getStudentSummary, type StudentSummary } from '../students/lists/studentRoster';
 import type { LibraryView } from '../view/LibraryView';
-import { listSeatHolds } from '../seats/seatHolds';
 import { TEMPLATE_PURPOSES, type Template, type TemplatePurpose } from './records';
 import {
   getTemplateLanguage,

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import type { LocalDate } from '../common/dates';
 import { createCountSchema, dateSchema, nameSchema } from '../common/fieldSchemas';
 import { encodeIssue } from '../common/validationIssues';
-import type { LocalDate } from '../common/dates';
 import { expenseFieldsSchema } from '../finance/records';
 import type { Attribution } from '../mutations/attribution';
 import type { BaseRecord } from '../records';

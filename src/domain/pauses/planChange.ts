@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { checkRefundedPayments, refundInvoice, refundSchema } from '../billing/corrections/refunds';
 import {
   checkExpectedInvoice,
   editInvoiceAmounts,
@@ -11,7 +12,6 @@ import {
   splitInvoiceAmount,
 } from '../billing/invoices/invoices';
 import { expectedInvoiceSchema, type Invoice } from '../billing/records';
-import { checkRefundedPayments, refundInvoice, refundSchema } from '../billing/corrections/refunds';
 import { addDaysToDate, isDateInPeriod, type LocalDate } from '../common/dates';
 import { dateSchema, idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';

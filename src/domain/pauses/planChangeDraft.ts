@@ -1,11 +1,11 @@
-import { getExpectedInvoice } from '../billing/invoices/invoiceChanges';
-import { calculateInvoiceOverpayment } from '../billing/invoices/invoices';
-import type { Invoice } from '../billing/records';
 import {
   allocateRefund,
   listRefundablePayments,
   type Refund,
 } from '../billing/corrections/refunds';
+import { getExpectedInvoice } from '../billing/invoices/invoiceChanges';
+import { calculateInvoiceOverpayment } from '../billing/invoices/invoices';
+import type { Invoice } from '../billing/records';
 import { addDaysToDate, isDateInPeriod, type LocalDate } from '../common/dates';
 import { calculateProratedPaise } from '../common/money';
 import {

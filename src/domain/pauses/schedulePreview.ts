@@ -4,8 +4,8 @@ import type { Membership } from '../memberships/records';
 import type { MutationInput } from '../mutations/registry';
 import type { Rejected, Rejection } from '../mutations/rejections';
 import type { SeatRequest } from '../seats/seatAvailability';
-import type { LibraryView } from '../view/LibraryView';
 import { listSeatHolds } from '../seats/seatHolds';
+import type { LibraryView } from '../view/LibraryView';
 import type { Pause } from './records';
 import { countAddedDays, schedulePause, scheduleReturn, type Schedule } from './schedule';
 import {

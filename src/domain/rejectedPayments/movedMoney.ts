@@ -1,7 +1,7 @@
 import { getReceivedPayment } from '../billing/collecting/collectTarget';
-import { HELD_KINDS } from '../billing/records';
 import type { Refund } from '../billing/corrections/refunds';
 import type { Tender } from '../billing/payments/tenders';
+import { HELD_KINDS } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import { sumAmounts } from '../common/sums';
 import type { HeldSettlement } from '../heldMoney/heldSettlement';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { refundSchema } from '../billing/corrections/refunds';
 import { refundPayment } from '../billing/payments/paymentMutations';
 import { getPaymentGroupId } from '../billing/payments/payments';
 import { expectedInvoiceSchema } from '../billing/records';
-import { refundSchema } from '../billing/corrections/refunds';
 import { getEarlierDate } from '../common/dates';
 import { idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';

@@ -1,5 +1,5 @@
-import { getExpectedInvoice } from '../billing/invoices/invoiceChanges';
 import { listRefundablePayments } from '../billing/corrections/refunds';
+import { getExpectedInvoice } from '../billing/invoices/invoiceChanges';
 import { getEarlierDate, type LocalDate } from '../common/dates';
 import { sumAmounts, sumValues } from '../common/sums';
 import { getHeldBalances } from '../heldMoney/heldBalances';

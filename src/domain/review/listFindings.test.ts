@@ -17,8 +17,8 @@ import {
 } from '../../../test/support/libraryFixture';
 import { listHeldMoneyMutations } from '../../../test/support/mutations/heldMoneyMutations';
 import { applyAndReview } from '../../../test/support/reviewActions';
-import { getMembershipFields } from '../index';
 import { createClosing, getDrawer } from '../closings';
+import { getMembershipFields } from '../index';
 
 let library;
 let ids;

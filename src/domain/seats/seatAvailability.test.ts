@@ -1,7 +1,7 @@
 import { buildDeparture, createLibraryFixture } from '../../../test/support/libraryFixture';
 import { toShiftIds } from '../plans/shifts';
-import { getSeatAvailability } from './seatAvailability';
 import { searchSeats } from './map/seatSearch';
+import { getSeatAvailability } from './seatAvailability';
 
 async function createSeatFixture(seatCount = 3) {
   const library = await createLibraryFixture({ seatCount });

@@ -3,17 +3,17 @@ import { findLatestMembership, isUnreleased } from '../memberships/memberships';
 import type { Membership } from '../memberships/records';
 import { hasShiftIdOverlap } from '../plans/shifts';
 import type { LibraryView } from '../view/LibraryView';
-import { listSeatHoldsFrom } from './seatHolds';
+import { getSeatMap } from './map/seatMap';
+import { getSeatSearchKey } from './map/seatSearch';
 import type { Seat } from './records';
 import type { SeatConflict } from './rejections';
-import { getSeatMap } from './map/seatMap';
+import { listSeatHoldsFrom } from './seatHolds';
 import {
   findSeatConflict,
   getEarliestRecentDate,
   getSeatHoldPeriod,
   type SeatClaim,
 } from './seats';
-import { getSeatSearchKey } from './map/seatSearch';
 
 /** The dates and shift for which a student needs a seat. */
 export interface SeatRequest extends Period {

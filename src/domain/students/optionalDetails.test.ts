@@ -1,6 +1,6 @@
 import { buildDeparture, createLibraryFixture } from '../../../test/support/libraryFixture';
-import { maskMutationInput } from './privacy/inputMasking';
 import { EMPTY_DETAILS } from './optionalDetails';
+import { maskMutationInput } from './privacy/inputMasking';
 import { getExpectedStudent } from './studentChanges';
 
 const DETAILS = {

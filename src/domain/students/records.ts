@@ -11,8 +11,8 @@ import type { AgreedPrice } from '../memberships/records';
 import type { Reminder } from '../messages/records';
 import type { Attribution } from '../mutations/attribution';
 import type { BaseRecord } from '../records';
-import { maskAadhaarNumbers } from './privacy/aadhaar';
 import { optionalDetailsSchema } from './optionalDetails';
+import { maskAadhaarNumbers } from './privacy/aadhaar';
 
 export const studentFieldsSchema = z.strictObject({
   name: nameSchema.overwrite(maskAadhaarNumbers),

@@ -18,9 +18,9 @@ import { useRecordId } from '../../hooks/useRecordId';
 import { useToday } from '../../hooks/useToday';
 import { formatPaymentPhrase, getStudentName, t } from '../../i18n';
 import { TenderFields } from '../../shared/payments/TenderFields';
+import { useCollectedSnackbar } from '../fees/collect/useCollectedSnackbar';
 import { positivePaymentFormSchema, type PaymentFormOutput } from '../fees/feeFormSchemas';
 import { PaymentFormFields } from '../fees/PaymentFormFields';
-import { useCollectedSnackbar } from '../fees/collect/useCollectedSnackbar';
 
 export function TakeHeldMoneyForm({ student, onSaved }: { student: Student; onSaved: () => void }) {
   const today = useToday();

@@ -17,8 +17,8 @@ import {
 import { formatInteger, hasAccess } from '../../domain';
 import { useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
-import { buildLibraryWorkbook, listSheetCounts } from './libraryWorkbook';
 import { ImportProgress } from './ImportProgress';
+import { buildLibraryWorkbook, listSheetCounts } from './libraryWorkbook';
 import { useShareWorkbook } from './useShareWorkbook';
 
 function ImportPanel({ isMainAction }: { isMainAction: boolean }) {

@@ -22,8 +22,8 @@ import { formatPeriodLabel } from '../../shared/periods/periodLabel';
 import { PeriodSheet } from '../../shared/periods/PeriodSheet';
 import { spacing } from '../../theme';
 import { BreakdownBars } from '../expenses/BreakdownBars';
-import { BillsToComeLine } from '../monthlyBills/BillsToComeLine';
 import { HeldMoneyNote } from '../heldMoney/HeldMoneyNote';
+import { BillsToComeLine } from '../monthlyBills/BillsToComeLine';
 import { PlanningPanel } from './PlanningPanel';
 import { TrendPanel } from './TrendPanel';
 

@@ -4,8 +4,8 @@ import { Badge, PendingSyncBadge, Pressable, Text } from '../../components';
 import { joinDetails, listSeatStudents, type SeatRow } from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import { getShiftNames, t } from '../../i18n';
-import { spacing } from '../../theme';
 import { TILE_TONES, useTileStyles } from '../../shared/floorPlan/tileStyles';
+import { spacing } from '../../theme';
 import { describeEndDate } from '../students/studentStatusText';
 import {
   describeAvailability,

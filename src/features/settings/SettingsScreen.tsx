@@ -33,9 +33,9 @@ import { spacing } from '../../theme';
 import { useDisplayName } from '../auth/useDisplayName';
 import { DeleteAccountForm } from './DeleteAccountForm';
 import { HelpRows } from './HelpRows';
+import { listLanguageOptions } from './languageOptions';
 import { LeaveLibraryRow } from './LeaveLibraryRow';
 import { NameForm } from './NameForm';
-import { listLanguageOptions } from './languageOptions';
 
 function listThemeOptions(): Option<ThemePreference>[] {
   return [

@@ -1,8 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { createTestServer, renderApp, seedTestLibrary } from '../../../test/support/renderApp';
 import { buildRenewal } from '../../../test/support/libraryFixture';
+import { createTestServer, renderApp, seedTestLibrary } from '../../../test/support/renderApp';
 
 async function submitSignIn(email, password) {
   await userEvent.paste(await screen.findByLabelText('Email'), email);

@@ -23,7 +23,6 @@ import { getHeldBalances, type HeldBalances } from '../../domain/heldMoney';
 import { findStudentLocker, type Locker } from '../../domain/lockers';
 import { formatDuration, getSeatLabel, getShiftNames, getStudentName, t } from '../../i18n';
 import { formatPauses } from '../../registers/exporting/pauseText';
-import { getFieldLabel } from '../../registers/problemText';
 import {
   buildSheetContent,
   defineAmountColumn,
@@ -33,6 +32,7 @@ import {
   type SheetColumn,
   type SheetDefinition,
 } from '../../registers/exporting/sheetCells';
+import { getFieldLabel } from '../../registers/problemText';
 
 /** Memberships that follow one another without a gap, with one plan, seat and shifts. */
 interface MembershipRun {

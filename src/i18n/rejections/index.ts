@@ -1,8 +1,8 @@
 import type { LibraryView, LocalDate, Rejection } from '../../domain';
 import { t } from '../translate';
-import type { RejectionContext, RejectionDescribers } from './describers';
 import { BILLING_DESCRIBERS } from './billing';
 import { CLOSING_DESCRIBERS } from './closings';
+import type { RejectionContext, RejectionDescribers } from './describers';
 import { ENQUIRY_DESCRIBERS } from './enquiries';
 import { FINANCE_DESCRIBERS } from './finance';
 import { GENERAL_DESCRIBERS } from './general';

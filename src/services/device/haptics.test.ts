@@ -1,7 +1,7 @@
 import { impactAsync } from 'expo-haptics';
 
-import { haptics } from './haptics';
 import { reportError } from './errors/reportError';
+import { haptics } from './haptics';
 
 jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),

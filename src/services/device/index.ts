@@ -5,17 +5,17 @@ import { createErrorLog } from '../errorLog';
 import type { KeyValueStorage, Services } from '../interfaces';
 import { appearance } from './appearance';
 import { createDatePickerService } from './datePicker/datePicker';
+import { reportError } from './errors/reportError';
 import { filePicker } from './files/filePicker';
+import { pdf } from './files/pdf';
+import { photos } from './files/photos';
+import { createSharingService } from './files/sharing';
+import { removeStaleFiles } from './files/temporaryFiles';
 import { haptics } from './haptics';
 import { links } from './links';
 import { locale } from './locale';
 import { createNetworkService } from './network';
-import { pdf } from './files/pdf';
-import { photos } from './files/photos';
-import { reportError } from './errors/reportError';
-import { createSharingService } from './files/sharing';
 import { storage } from './storage';
-import { removeStaleFiles } from './files/temporaryFiles';
 import { wakeLock } from './wakeLock';
 
 export type DeviceServices = Omit<

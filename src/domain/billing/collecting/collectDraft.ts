@@ -1,5 +1,5 @@
-import type { CollectTarget } from './collectTarget';
 import { calculateBill, type Bill, type PaymentAct } from '../payments/paymentAct';
+import type { CollectTarget } from './collectTarget';
 
 export interface CollectChoices {
   isAdvanceUsed: boolean;

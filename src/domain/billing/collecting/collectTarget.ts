@@ -2,10 +2,10 @@ import { getHeldBalances, type HeldBalances } from '../../heldMoney/heldBalances
 import type { Mutation } from '../../mutations/registry';
 import type { Student } from '../../students/records';
 import type { LibraryView } from '../../view/LibraryView';
-import { getCollectionAct } from './collection';
 import { listOpenInvoices, sumInvoiceDues } from '../invoices/invoices';
 import type { PaymentAct } from '../payments/paymentAct';
 import type { Invoice } from '../records';
+import { getCollectionAct } from './collection';
 
 /** The invoices that one collection can pay. */
 export interface CollectTarget {

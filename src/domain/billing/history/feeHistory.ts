@@ -2,9 +2,9 @@ import { isDateInPeriod, type LocalDate, type Period } from '../../common/dates'
 import { joinLists } from '../../common/lists';
 import { sumBy } from '../../common/sums';
 import { normalizeSearchText } from '../../common/text';
-import type { Student } from '../../students/records';
 import { listStudentSummaries } from '../../students/lists/studentRoster';
 import { createStudentFilter } from '../../students/lists/studentSearch';
+import type { Student } from '../../students/records';
 import type { Ledger } from '../../view/ledger';
 import type { LibraryView } from '../../view/LibraryView';
 import { memoize } from '../../view/memoize';

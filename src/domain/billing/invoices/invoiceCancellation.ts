@@ -7,16 +7,6 @@ import { updateRecord, type MutationContext } from '../../mutations/definition';
 import { rejectWith, type Rejected } from '../../mutations/rejections';
 import type { RecordChange } from '../../records';
 import {
-  changeInvoice,
-  checkExpectedInvoice,
-  checkNotCancelled,
-  getExpectedInvoice,
-  pickLastChange,
-  rejectAsInvoiceChanged,
-} from './invoiceChanges';
-import { isVoided, listPaymentGroup } from '../payments/payments';
-import { expectedInvoiceSchema, type Invoice, type Payment } from '../records';
-import {
   allocateRefund,
   checkRefundedPayments,
   listRefundablePayments,
@@ -26,6 +16,16 @@ import {
 } from '../corrections/refunds';
 import { VOID_REASON_CODES } from '../corrections/voidReasons';
 import { voidEntries } from '../corrections/voids';
+import { isVoided, listPaymentGroup } from '../payments/payments';
+import { expectedInvoiceSchema, type Invoice, type Payment } from '../records';
+import {
+  changeInvoice,
+  checkExpectedInvoice,
+  checkNotCancelled,
+  getExpectedInvoice,
+  pickLastChange,
+  rejectAsInvoiceChanged,
+} from './invoiceChanges';
 
 /** What becomes of the money that was paid on an invoice. */
 const settlementSchema = z.discriminatedUnion('kind', [

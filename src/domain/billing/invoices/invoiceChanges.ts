@@ -3,13 +3,13 @@ import { getAttribution } from '../../mutations/attribution';
 import type { MutationContext } from '../../mutations/definition';
 import { rejectWith, type Rejected } from '../../mutations/rejections';
 import { findOverwrittenField } from '../../records';
+import type { ExpectedInvoice, Invoice, InvoiceChange } from '../records';
 import {
   calculateInvoiceDue,
   calculateInvoiceTotal,
   isInvoiceCancelled,
   type InvoiceAmounts,
 } from './invoices';
-import type { ExpectedInvoice, Invoice, InvoiceChange } from '../records';
 
 /** `invoice` is the changed record, which the mutator stores with `updateRecord`. */
 export type InvoiceOutcome = { isAccepted: true; invoice: Invoice } | Rejected;

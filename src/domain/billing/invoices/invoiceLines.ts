@@ -1,6 +1,6 @@
 import { sumAmounts } from '../../common/sums';
-import { distributeAmount, splitInvoiceAmount } from './invoices';
 import type { Charge, Invoice } from '../records';
+import { distributeAmount, splitInvoiceAmount } from './invoices';
 
 export interface InvoiceLine {
   kind: 'fee' | 'registration' | 'earlierDue' | 'keptMoney' | Charge['kind'];

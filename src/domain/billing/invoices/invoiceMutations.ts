@@ -11,9 +11,9 @@ import { sumAmounts } from '../../common/sums';
 import { acceptChanges, defineMutation, updateRecord } from '../../mutations/definition';
 import { rejectAsNotFound } from '../../mutations/rejections';
 import type { RecordChange } from '../../records';
+import { chargesSchema, expectedInvoiceSchema } from '../records';
 import { editInvoiceAmounts, waiveInvoiceDue } from './invoiceChanges';
 import { calculateInvoiceTotal } from './invoices';
-import { chargesSchema, expectedInvoiceSchema } from '../records';
 
 export const editInvoice = defineMutation({
   permission: 'fees',

@@ -10,9 +10,6 @@ import { rejectAsNotFound, rejectWith, type Rejected } from '../../mutations/rej
 import type { RecordChange } from '../../records';
 import { checkDue, payInvoice } from '../invoices/invoiceChanges';
 import { allocatePayment, sumInvoiceDues } from '../invoices/invoices';
-import { checkPaymentDate } from './paymentDates';
-import { deriveId, listPaymentParts } from './paymentParts';
-import { createPayment } from './payments';
 import {
   allocationsSchema,
   paymentFieldsSchema,
@@ -20,6 +17,9 @@ import {
   type Payment,
   type PaymentFields,
 } from '../records';
+import { checkPaymentDate } from './paymentDates';
+import { deriveId, listPaymentParts } from './paymentParts';
+import { createPayment } from './payments';
 import { listTenders } from './tenders';
 
 /**

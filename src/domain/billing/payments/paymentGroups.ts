@@ -10,10 +10,10 @@ import {
   listOpenInvoices,
   type Allocation,
 } from '../invoices/invoices';
-import type { PaymentAct } from './paymentAct';
-import { listPaymentGroup } from './payments';
-import type { PaymentSource } from './paymentParts';
 import { HELD_KINDS, PAYMENT_MODES, type HeldKind, type Invoice, type Payment } from '../records';
+import type { PaymentAct } from './paymentAct';
+import type { PaymentSource } from './paymentParts';
+import { listPaymentGroup } from './payments';
 import type { Tender } from './tenders';
 
 /** What one act of paying put on one invoice. */

@@ -13,8 +13,11 @@ import {
 import type { RecordReader } from '../../mutations/recordReader';
 import { rejectAsNotFound } from '../../mutations/rejections';
 import { collectionSchema, getCollectionAct, type Collection } from '../collecting/collection';
+import { checkRefundedPayments, refundInvoice, refundSchema } from '../corrections/refunds';
+import { listInvoiceChanges, voidGroup } from '../corrections/voids';
 import { checkExpectedInvoice, rejectAsInvoiceChanged } from '../invoices/invoiceChanges';
 import { getSignedPaise } from '../invoices/invoices';
+import { expectedInvoiceSchema, voidReasonSchema } from '../records';
 import {
   getActDetails,
   recordPaymentAct,
@@ -22,9 +25,6 @@ import {
   type PaymentActOptions,
 } from './paymentAct';
 import { listPaymentGroup } from './payments';
-import { expectedInvoiceSchema, voidReasonSchema } from '../records';
-import { checkRefundedPayments, refundInvoice, refundSchema } from '../corrections/refunds';
-import { listInvoiceChanges, voidGroup } from '../corrections/voids';
 
 export async function recordCollection(
   recordReader: RecordReader,

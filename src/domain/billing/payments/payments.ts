@@ -1,7 +1,7 @@
 import { createRecord, type MutationContext } from '../../mutations/definition';
 import type { RecordChange } from '../../records';
-import { pickLateArrival } from './paymentDates';
 import type { Payment, PaymentFields } from '../records';
+import { pickLateArrival } from './paymentDates';
 
 type NewPayment = Pick<Payment, keyof PaymentFields | 'id' | 'invoiceId' | 'studentId'> &
   Partial<Payment>;

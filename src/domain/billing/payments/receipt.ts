@@ -9,8 +9,8 @@ import {
   type InvoiceSummary,
 } from '../history/feeHistory';
 import { getInvoiceState, type InvoiceState } from '../invoices/invoices';
-import { listPaymentGroup } from './payments';
 import type { Payment } from '../records';
+import { listPaymentGroup } from './payments';
 
 export interface ReceiptEntry {
   payment: Payment;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { formatAmountText, parseAmountPaise } from '../../common/money';
-import type { PaymentSource } from './paymentParts';
 import { PAYMENT_MODES, type PaymentMode } from '../records';
+import type { PaymentSource } from './paymentParts';
 
 /** How money is handed over. With `upiPaise`, the mode is cash, and covers the rest. */
 export interface Tender {

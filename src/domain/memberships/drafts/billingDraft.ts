@@ -3,12 +3,12 @@ import { z } from 'zod';
 import { sumCharges } from '../../billing/invoices/invoiceLines';
 import { sumInvoiceDues } from '../../billing/invoices/invoices';
 import { calculateBill, type Bill } from '../../billing/payments/paymentAct';
-import type { Charge, Invoice } from '../../billing/records';
 import {
   DEFAULT_TENDER_CHOICE,
   tenderChoiceSchema,
   type TenderChoice,
 } from '../../billing/payments/tenders';
+import type { Charge, Invoice } from '../../billing/records';
 import { LIMITS } from '../../common/limits';
 import { parseAmountPaise } from '../../common/money';
 

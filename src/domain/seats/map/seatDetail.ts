@@ -6,9 +6,9 @@ import { getStudentRoster, type StudentSummary } from '../../students/lists/stud
 import { createStudentFilter } from '../../students/lists/studentSearch';
 import type { LibraryView } from '../../view/LibraryView';
 import type { Seat } from '../records';
+import { getEarliestRecentDate } from '../seats';
 import { getSeatMap } from './seatMap';
 import { listSeatHolders, type SeatHolder } from './seatRows';
-import { getEarliestRecentDate } from '../seats';
 
 export interface SeatDetail {
   seat: Seat;

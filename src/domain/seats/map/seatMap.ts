@@ -5,8 +5,8 @@ import type { Shift } from '../../plans/records';
 import { compareShifts, hasShiftIdOverlap, toShiftIds } from '../../plans/shifts';
 import type { LibraryView } from '../../view/LibraryView';
 import { memoize } from '../../view/memoize';
-import { listSeatHoldsFrom } from '../seatHolds';
 import type { Seat } from '../records';
+import { listSeatHoldsFrom } from '../seatHolds';
 import { isHeldOn, listHeldPeriods, sortByLabel } from '../seats';
 import { listUnreservedMemberships } from '../unreserved';
 

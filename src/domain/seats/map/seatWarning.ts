@@ -5,9 +5,9 @@ import { hasSameShifts, hasShiftIdOverlap, toShiftIds } from '../../plans/shifts
 import { getStudentRoster } from '../../students/lists/studentRoster';
 import type { LibraryView } from '../../view/LibraryView';
 import { listSeatHolds } from '../seatHolds';
-import { getSeatMap } from './seatMap';
 import { isHeldOn } from '../seats';
 import { listUnreservedMemberships } from '../unreserved';
+import { getSeatMap } from './seatMap';
 
 /** A sale or a move. */
 export type SeatBooking = Omit<MembershipFields, 'planId'> & { studentId: string };

@@ -1,8 +1,8 @@
 import { createLibraryFixture } from '../../../../test/support/libraryFixture';
 import { toShiftIds } from '../../plans/shifts';
+import { getSeatAvailability } from '../seatAvailability';
 import { getMoveRequest, listMoveShifts } from './moveOptions';
 import { getMoveTarget } from './relocation';
-import { getSeatAvailability } from '../seatAvailability';
 
 function listFreeLabels({ view, today }, membershipId: string) {
   const membership = view.getRecord('memberships', membershipId);

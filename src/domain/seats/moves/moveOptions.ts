@@ -4,10 +4,10 @@ import type { SeatedMembership } from '../../memberships/records';
 import { hasSameShifts } from '../../plans/shifts';
 import type { Student } from '../../students/records';
 import type { LibraryView } from '../../view/LibraryView';
+import { getSeatMap } from '../map/seatMap';
+import type { SeatRequest } from '../seatAvailability';
 import { isHigherPricedShift, listMovableMemberships, relocateMembership } from './relocation';
 import type { SeatOccupant } from './relocationMutations';
-import type { SeatRequest } from '../seatAvailability';
-import { getSeatMap } from '../map/seatMap';
 
 function listMoved(view: LibraryView, today: LocalDate, { studentId, seatId }: SeatedMembership) {
   return listMovableMemberships(view.listStudentRecords('memberships', studentId), seatId, today);

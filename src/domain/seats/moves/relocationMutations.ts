@@ -23,6 +23,7 @@ import type { RecordReader } from '../../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../../mutations/rejections';
 import { shiftIdsSchema } from '../../plans/records';
 import { hasSameShifts } from '../../plans/shifts';
+import { findSeatConflict } from '../seats';
 import {
   getMoveTarget,
   isHigherPricedShift,
@@ -30,7 +31,6 @@ import {
   relocateMembership,
   type SeatPosition,
 } from './relocation';
-import { findSeatConflict } from '../seats';
 
 const seatPositionSchema = z.strictObject({ seatId: idSchema, shiftIds: shiftIdsSchema });
 

@@ -12,8 +12,8 @@ import { sumPayments } from '../../finance/totals';
 import { buildLockerReturn } from '../../lockers/mutations';
 import { buildCancellation } from '../../memberships/cancellation';
 import { getMovedMoney } from '../../rejectedPayments/movedMoney';
-import { listUnstartedPeriods, planDeparture, type HeldMoneyChoice } from './departurePlan';
 import { getStudentDetail } from '../studentDetail';
+import { listUnstartedPeriods, planDeparture, type HeldMoneyChoice } from './departurePlan';
 
 let library: LibraryFixture;
 let studentId: string;

@@ -1,8 +1,8 @@
 import { getExpectedInvoice } from '../../billing/invoices/invoiceChanges';
 import { calculateInvoiceDue, listOpenInvoices } from '../../billing/invoices/invoices';
 import type { LocalDate } from '../../common/dates';
-import { proposeHeldSettlement, type HeldSettlementAmounts } from '../../heldMoney/heldSettlement';
 import { getHeldBalances, sumHeldBalances, type HeldBalances } from '../../heldMoney/heldBalances';
+import { proposeHeldSettlement, type HeldSettlementAmounts } from '../../heldMoney/heldSettlement';
 import { findSuccessor, isUnreleased, listInvoiceMemberships } from '../../memberships/memberships';
 import type { MutationInput } from '../../mutations/registry';
 import type { StudentDetail, StudentPeriod } from '../studentDetail';

@@ -1,6 +1,6 @@
 import { addStoredDefaults } from '../../storedDefaults';
-import { maskAadhaarNumbers } from './aadhaar';
 import { optionalDetailsSchema } from '../optionalDetails';
+import { maskAadhaarNumbers } from './aadhaar';
 
 test.each([
   ['234567890123', 'XXXXXXXX0123'],

@@ -1,8 +1,8 @@
 import { eraseFields, type Erasers } from '../../common/erasers';
 import type { Mutation, MutationInput, MutationType } from '../../mutations/registry';
-import { maskAadhaarNumbers } from './aadhaar';
 import { getIdLastFour } from '../optionalDetails';
 import type { StudentFields } from '../records';
+import { maskAadhaarNumbers } from './aadhaar';
 
 const STUDENT_MASKS = {
   name: maskAadhaarNumbers,

@@ -1,7 +1,6 @@
 import { comparePayments, getCollectedPaise, type Payment } from '../../../domain';
 import { getHeldPaise } from '../../../domain/heldMoney';
 import { formatVoidReason, getPaymentModeLabel, getStaffName, t } from '../../../i18n';
-import { maskPaymentNote } from './paymentNotes';
 import {
   buildSheetContent,
   defineAmountColumn,
@@ -12,6 +11,7 @@ import {
   defineTextColumn,
   type SheetDefinition,
 } from '../../../registers/exporting/sheetCells';
+import { maskPaymentNote } from './paymentNotes';
 
 function getNoteText({ note, isImported }: Payment): string {
   return note || (isImported ? t('importExport:paymentNote') : '');

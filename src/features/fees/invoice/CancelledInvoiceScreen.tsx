@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { Header, Panel, Screen, SyncBanner, Text } from '../../../components';
 import type { InvoiceSummary } from '../../../domain';
 import { t } from '../../../i18n';
+import { RefundSheet } from '../corrections/RefundSheet';
 import { InvoiceStudentRow } from '../history/InvoiceStudentRow';
+import { InvoiceStatusBadge } from '../InvoiceStatusBadge';
 import { InvoiceFigures } from './InvoiceFigures';
 import { InvoicePayments } from './InvoicePayments';
-import { InvoiceStatusBadge } from '../InvoiceStatusBadge';
-import { RefundSheet } from '../corrections/RefundSheet';
 
 /** The amounts of a cancelled invoice are final. Its entries can still be voided. */
 export function CancelledInvoiceScreen({ summary }: { summary: InvoiceSummary }) {

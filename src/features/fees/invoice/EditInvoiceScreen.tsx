@@ -32,15 +32,15 @@ import { useLibraryQuery } from '../../../hooks/useLibrary';
 import { useCorrectedEntry } from '../../../hooks/useSyncStatus';
 import { t } from '../../../i18n';
 import type { RejectedEntry } from '../../../sync';
-import { CancelledInvoiceScreen } from './CancelledInvoiceScreen';
+import { RefundSheet } from '../corrections/RefundSheet';
 import { formatInvoiceFormValues, invoiceFormSchema, pickInvoiceChanges } from '../feeFormSchemas';
 import { InvoiceStudentRow } from '../history/InvoiceStudentRow';
+import { openReceipt } from '../invoiceNavigation';
+import { InvoiceStatusBadge } from '../InvoiceStatusBadge';
+import { CancelledInvoiceScreen } from './CancelledInvoiceScreen';
 import { InvoiceChargeFields } from './InvoiceChargeFields';
 import { InvoiceFigures } from './InvoiceFigures';
-import { openReceipt } from '../invoiceNavigation';
 import { InvoicePayments } from './InvoicePayments';
-import { InvoiceStatusBadge } from '../InvoiceStatusBadge';
-import { RefundSheet } from '../corrections/RefundSheet';
 
 interface EditInvoiceScreenProps {
   invoiceId: string;

@@ -21,8 +21,8 @@ import { useFormSave } from '../../../hooks/useFormSave';
 import { useAccess } from '../../../hooks/useLibrary';
 import { useToday } from '../../../hooks/useToday';
 import { formatPaymentPhrase, formatPeriod, listPaymentModeOptions, t } from '../../../i18n';
-import { HeldMoneyFields } from './HeldMoneyFields';
 import { describeBooking, describePaidAmount } from '../periodText';
+import { HeldMoneyFields } from './HeldMoneyFields';
 import { SettlementFields } from './SettlementFields';
 import { useDeparture, type Departure } from './useDeparture';
 

@@ -5,8 +5,8 @@ import { joinDetails, type LocalDate, type StudentDetail } from '../../../domain
 import { countPausedDays } from '../../../domain/pauses';
 import { formatDate, t } from '../../../i18n';
 import { spacing } from '../../../theme';
-import { PeriodBar } from './PeriodBar';
 import { describeTimeLeft, STATUS_BADGE_TONES, STATUS_TEXT_TONES } from '../studentStatusText';
+import { PeriodBar } from './PeriodBar';
 
 interface MembershipPanelProps {
   detail: StudentDetail;

@@ -50,9 +50,9 @@ describe('any input gives rows or a reason', () => {
     ' s="1"',
   ];
   const HEADINGS =
-    'Name|Mobile|Seat|From|To|DOJ|Due date|Monthly fee|Fee|Paid|Due|Deposit|Oct|Jan|Months|Period|Status|Aadhaar|';
+    'Name|Mobile|Seat|From|To|DOJ|Due date|Monthly fee|Fee|Paid|Due|Deposit|Oct|Jan|Months|Period|Status|Aadhaar|Pauses|Paid upto|Jan date|Hall|Morning|Cash|Name|Mobile|';
   const VALUES =
-    'Tanu|9000080001|9000080002|600|0|1+|-5|13/01/27|01/13/27|31-Feb|29 Feb|2099-12-31|2027-01-02T99:99Z|46390|Partial|Morning shift|-do-|999|1 to 2|';
+    'Tanu|9000080001|9000080002|600|0|1+|-5|13/01/27|01/13/27|31-Feb|29 Feb|2099-12-31|2027-01-02T99:99Z|46390|Partial|Morning shift|-do-|999|1 to 2|Jan-27|Left|Name|Mobile|';
 
   async function expectOutcome(content: string[] | Uint8Array) {
     const { rows, errors } = await previewContent(content);

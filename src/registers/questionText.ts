@@ -18,6 +18,8 @@ const EXAMPLE_FIELDS: Partial<Record<QuestionCode, RegisterField[]>> = {
   joiningSpan: [...FEES, 'period'],
   newerPeriod: ['period'],
   missingYear: ['period'],
+  swappedDates: ['period'],
+  futureStart: ['period'],
   distantDate: DATES,
   implausiblePlan: [...FEES, 'period'],
   oneDate: DATES,

@@ -4,6 +4,8 @@ export const QUESTION_ANSWERS = {
   joiningSpan: ['byFee', 'lastMonth', 'wholeSpan'],
   newerPeriod: ['leaveOut', 'renew'],
   missingYear: ['nearestYear', 'fix'],
+  swappedDates: ['swap', 'keep'],
+  futureStart: ['keep', 'fix'],
   distantDate: ['fix', 'keep'],
   implausiblePlan: ['keep', 'fix'],
   unpaidMonths: ['absent', 'earlierDue'],
@@ -17,9 +19,11 @@ export const QUESTION_ANSWERS = {
   missingFee: ['planPrice', 'fix'],
   ownPrice: ['agreedPrice', 'planPrice'],
   oneDate: ['planLength', 'fix'],
-  missingSeat: ['freeSeat', 'unreserved'],
+  missingSeat: ['freeSeat', 'unreserved', 'rowAbove'],
+  missingShift: ['blankShift', 'rowAbove'],
   repeatedSeat: ['roomSeats', 'sameSeats'],
   hiddenRow: ['leaveOut', 'include'],
+  struckRow: ['leaveOut', 'include'],
 } as const;
 
 export type QuestionCode = keyof typeof QUESTION_ANSWERS;

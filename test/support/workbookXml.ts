@@ -11,13 +11,15 @@ export interface SheetFixture {
   rows?: (Cell[] | string)[];
   merges?: string[];
   hiddenRowNumbers?: number[];
+  hiddenColumnNumber?: number;
   /** Further content of `sheetData`. */
   rowsXml?: string;
 }
 
-const STYLE_INDEXES = { date: 1, month: 2, percent: 3 };
+const STYLE_INDEXES = { date: 1, month: 2, percent: 3, struck: 4 };
 const STYLES_XML = `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="mmm\\-yy"/></numFmts>
-<cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/><xf numFmtId="9"/></cellXfs></styleSheet>`;
+<fonts><font/><font><strike/></font></fonts>
+<cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/><xf numFmtId="9"/><xf fontId="1"/></cellXfs></styleSheet>`;
 
 function buildCellXml(cell: Cell, reference: string): string {
   if (cell === null || cell === '') return '';
@@ -31,6 +33,7 @@ function buildSheetXml({
   rows = [],
   merges = [],
   hiddenRowNumbers = [],
+  hiddenColumnNumber = 0,
   rowsXml = '',
 }: SheetFixture) {
   const rowElements = rows.map((row, index) => {
@@ -41,7 +44,10 @@ function buildSheetXml({
     return `<row r="${index + 1}"${hidden}>${cells.join('')}</row>`;
   });
   const mergeElements = merges.map((range) => `<mergeCell ref="${range}"/>`);
-  return `<worksheet><sheetData>${rowElements.join('')}${rowsXml}</sheetData><mergeCells>${mergeElements.join('')}</mergeCells></worksheet>`;
+  const columnsXml = hiddenColumnNumber
+    ? `<cols><col min="${hiddenColumnNumber}" max="${hiddenColumnNumber}" hidden="1"/></cols>`
+    : '';
+  return `<worksheet>${columnsXml}<sheetData>${rowElements.join('')}${rowsXml}</sheetData><mergeCells>${mergeElements.join('')}</mergeCells></worksheet>`;
 }
 
 /** The XML of a workbook by path, with what spreadsheet libraries do not write. */

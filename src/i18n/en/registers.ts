@@ -3,6 +3,7 @@ export const registers = {
   'field.name': 'Name',
   'field.mobile': 'Mobile',
   'field.seat': 'Seat',
+  'field.room': 'Room',
   'field.shift': 'Shift',
   'field.shiftHours': 'Shift hours',
   'field.plan': 'Plan',
@@ -96,6 +97,7 @@ export const registers = {
   'cell.notStatus': '{{field}} “{{text}}” is not Active, Expired or Left.',
   'cell.notMode': '{{field}} “{{text}}” is not Cash, UPI, Card, Bank or Other.',
   'cell.notLocker': '{{field}} “{{text}}” does not say which locker. Type its number.',
+  'cell.severalLabels': '{{field}} “{{text}}” names more than one. Keep one.',
   'cell.missingYear': '{{field}} “{{text}}” has no year.',
   'cell.guessedYear': '{{field}} “{{text}}” has a guessed year. Check it, and save the row.',
   'cell.distantDate': '{{field}} “{{text}}” is years away from today. Check its year.',
@@ -115,6 +117,7 @@ export const registers = {
   'problem.missingFee': 'The fee is missing.',
   'problem.missingDate': 'The start or end date is missing.',
   'problem.implausiblePlan': 'The fee is too small for so many months. Check the dates.',
+  'problem.futureStart': 'It starts weeks from now. Check the day and month.',
   'problem.extraCells':
     'This row has more values than there are headings, so some may be in the wrong column. Look for a comma inside a name or an amount.',
   'problem.paidAboveFee': 'The paid amount is more than the fee.',
@@ -194,8 +197,23 @@ export const registers = {
     '{{count}} rows are in rooms that repeat seat numbers. Are they different seats?',
   'question.hiddenRow_one': '{{count}} row is hidden in the file. Import it?',
   'question.hiddenRow_other': '{{count}} rows are hidden in the file. Import them?',
+  'question.swappedDates_one':
+    'In {{count}} row, the spreadsheet seems to have swapped day and month. Swap them back?',
+  'question.swappedDates_other':
+    'In {{count}} rows, the spreadsheet seems to have swapped day and month. Swap them back?',
+  'question.futureStart_one': '{{count}} row starts weeks from now. Is its date right?',
+  'question.futureStart_other': '{{count}} rows start weeks from now. Are their dates right?',
+  'question.missingShift_one':
+    '{{count}} row has no shift, and a row above it has one. Which is it in?',
+  'question.missingShift_other':
+    '{{count}} rows have no shift, and a row above them has one. Which are they in?',
+  'question.struckRow_one': '{{count}} row is struck through. Import it?',
+  'question.struckRow_other': '{{count}} rows are struck through. Import them?',
   'dateOrder.dayFirst': 'Day first',
   'dateOrder.monthFirst': 'Month first',
+  'answer.swap': 'Swap back',
+  'answer.rowAbove': 'As in the row above',
+  'answer.blankShift': 'Full day',
   'answer.roomSeats': 'Different seats',
   'answer.sameSeats': 'The same seats',
   'answer.coveringToday': 'The one running now',

@@ -52,15 +52,16 @@ export function inferDuration(rows: readonly RegisterRow[]): Duration {
       ? [{ startDate, endDate }]
       : [],
   );
-  const dayCount = findMostFrequent(periods.map(countPeriodDays));
+  const dayCount = findMostFrequent(periods.map(countDays));
   if (dayCount === undefined || dayCount > LIMITS.durationDays) return ONE_MONTH;
   const months = { ...ONE_MONTH, unitCount: estimateMonthCount(dayCount) };
   // Many registers end a month on the day that it started: 5 January to 5 February.
-  const monthlyPeriods = periods.filter(
+  const usualPeriods = periods.filter((period) => Math.abs(countDays(period) - dayCount) <= 4);
+  const monthlyPeriods = usualPeriods.filter(
     ({ startDate, endDate }) =>
       endDate === calculateEndDate(startDate, months) || endDate.slice(8) === startDate.slice(8),
   );
-  const isMonthly = monthlyPeriods.length * 2 > periods.length;
+  const isMonthly = monthlyPeriods.length * 2 > usualPeriods.length;
   return isMonthly ? months : { unitCount: dayCount, durationUnit: 'day' };
 }
 

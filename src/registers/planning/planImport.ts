@@ -57,7 +57,7 @@ function classifyEntry(
     return {
       state: 'skipped',
       entry,
-      questionCodes: questionCodes.filter((code) => code === 'hiddenRow'),
+      questionCodes: questionCodes.filter((code) => code === 'hiddenRow' || code === 'struckRow'),
     };
   if (!student) {
     if (problems.length > 0) return { state: 'problem', entry, questionCodes, problems };

@@ -94,12 +94,21 @@ function findAgreedPrice({ row, membership, plan, askQuestion }: Sale): number |
   return askQuestion('ownPrice') === 'agreedPrice' ? ownPaise : null;
 }
 
-function checkDates({ row, membership, askQuestion }: Sale): RowProblem | null {
+/** Whether the row's fee is at most half of what the plan charges for so many periods. */
+function isFeeFarBelowPlan({ row: { feePaise }, membership, plan }: Sale): boolean {
+  const count = estimatePeriodCount(membership, plan) ?? 1;
+  if (!feePaise || count === 1) return false;
+  return feePaise * 2 <= count * (getPlanPricePaise(plan, membership.shiftIds) ?? 0);
+}
+
+function checkDates(sale: Sale): RowProblem | null {
+  const { row, membership, askQuestion } = sale;
   const hasOneDate = (row.startDate === null) !== (row.endDate === null);
   if (hasOneDate && !row.planDuration && askQuestion('oneDate') === 'fix')
     return { code: 'missingDate', field: row.startDate ? 'endDate' : 'startDate' };
   const isAmbiguous =
-    row.planPricePaise === null && isFeeImplausiblyLow(membership, row.feePaise ?? 0);
+    row.planPricePaise === null &&
+    (isFeeImplausiblyLow(membership, row.feePaise ?? 0) || isFeeFarBelowPlan(sale));
   if (isAmbiguous && askQuestion('implausiblePlan') === 'fix')
     return { code: 'implausiblePlan', field: 'startDate' };
   return null;

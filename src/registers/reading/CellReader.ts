@@ -11,6 +11,8 @@ import { isRoundedNumber, parseAmountCell, parseMobileCell } from './valueCells'
 /** What the whole register contributes to the reading of each row. */
 export interface ReadingContext {
   today: LocalDate;
+  /** A later start is likelier a date with its day and month swapped. */
+  lastUsualStartDate: LocalDate;
   answers: Answers;
   dateOrder: DateOrder;
   /** A date that shows `dateOrder`. */
@@ -18,6 +20,7 @@ export interface ReadingContext {
   feeMonthCounts: ReadonlyMap<number, number>;
   /** Two rooms have a seat with the same label. */
   hasRepeatedSeats: boolean;
+  hasSwappedDates: boolean;
 }
 
 /** Reads one row's cells, and collects a problem for each that is invalid. */

@@ -1,13 +1,15 @@
-import { isDateText, splitPeriodCell } from './dateCells';
+import { isDateText, isMonthText, splitPeriodCell } from './dateCells';
 import { FIELD_SEPARATORS, type RegisterField } from './fields';
 import type { GridRow } from './grid';
 import {
   isConsequentialColumn,
+  parseMonthHeading,
   recognizeHeading,
   type ContentKind,
   type HeadingMatch,
 } from './headings';
 import { cleanCell, parseAmountCell } from './valueCells';
+import { parseMark } from './wordCells';
 import { splitWords } from './words';
 
 export interface RegisterColumn {
@@ -32,6 +34,9 @@ export type ColumnChoices = Readonly<Record<string, RegisterField | null>>;
 
 const SAMPLE_COUNT = 20;
 
+/** Ranks a hidden column after every visible one. */
+const HIDDEN_RANK_OFFSET = 1000;
+
 function listSampleTexts(rows: readonly GridRow[], index: number, heading: string): string[] {
   const texts: string[] = [];
   for (const { cells } of rows) {
@@ -45,13 +50,15 @@ function listSampleTexts(rows: readonly GridRow[], index: number, heading: strin
 function getCellKind(text: string): ContentKind {
   // Date serial numbers from 2020 to 2033 are likelier than fees of ₹44,000 to ₹48,999.
   if (parseAmountCell(text) !== null) return /^4[4-8]\d{3}$/.test(text) ? 'date' : 'amount';
+  if (isMonthText(text)) return 'month';
   if (isDateText(text)) return 'date';
+  if (parseMark(text) !== 'none') return 'mark';
   return splitPeriodCell(text) ? 'period' : 'text';
 }
 
 function findContentKind(texts: readonly string[]): ContentKind | undefined {
   const kinds = texts.map(getCellKind);
-  return (['date', 'period', 'amount', 'text'] as const).find(
+  return (['month', 'date', 'period', 'amount', 'mark', 'text'] as const).find(
     (kind) =>
       kinds.includes(kind) && kinds.filter((other) => other === kind).length * 2 >= kinds.length,
   );
@@ -74,7 +81,9 @@ function assignFields(columns: RegisterColumn[], matches: readonly (HeadingMatch
     if (!match) continue;
     const isSecondMobile = match.field === 'mobile' && takenFields.has('mobile');
     const field = isSecondMobile ? 'altMobile' : match.field;
-    if (takenFields.has(field) && !match.isPart) continue;
+    // Instalments and ticks for each shift only repeat a column that has the whole.
+    const isRepeat = !match.isPart || field === 'paid' || field === 'shift';
+    if (takenFields.has(field) && isRepeat) continue;
     column.field = field;
     if (!match.isPart) takenFields.add(field);
   }
@@ -83,20 +92,20 @@ function assignFields(columns: RegisterColumn[], matches: readonly (HeadingMatch
 /** Adjusts the fields whose meaning depends on the other columns. */
 function reconcileFields(columns: readonly RegisterColumn[]): void {
   const fields = columns.map(({ field }) => field);
+  const hasMonthColumns = columns.some(({ heading }) => parseMonthHeading(heading));
   for (const column of columns) {
-    if (column.field === 'shiftHours' && !fields.includes('shift')) column.field = 'shift';
     // "Renewal date" is the next one, unless the end date is given. "Deposit" often means paid.
     const needsStart = fields.includes('endDate') && !fields.includes('startDate');
     if (column.isAmbiguous && column.field === 'dueDate' && needsStart) column.field = 'startDate';
     if (column.isAmbiguous && column.field === 'deposit') {
-      column.isAmbiguous = !fields.includes('paid') && !fields.includes('month');
+      column.isAmbiguous = !fields.includes('paid') && !hasMonthColumns;
       if (column.isAmbiguous) column.field = 'paid';
     }
     // Beside a payment date and a balance, a bare "Amount" can be the fee or what was paid.
     if (column.isAmbiguous && column.field === 'fee')
       column.isAmbiguous =
         fields.includes('paidOn') && fields.includes('balance') && !fields.includes('paid');
-    if (!fields.includes('month')) continue;
+    if (!hasMonthColumns) continue;
     // Beside a column for each month, the fee is a month's, and Paid or Total adds those months up.
     const isSum = column.field === 'paid' || /total|कुल/i.test(column.heading);
     if (isSum && (column.field === 'paid' || column.field === 'fee')) column.field = null;
@@ -107,6 +116,7 @@ function reconcileFields(columns: readonly RegisterColumn[]): void {
 export function recognizeColumns(
   headings: readonly string[],
   rows: readonly GridRow[],
+  hiddenIndexes: readonly number[] = [],
 ): RegisterColumn[] {
   const keys = new Set<string>();
   const matches: (HeadingMatch | null)[] = [];
@@ -123,7 +133,7 @@ export function recognizeColumns(
       index,
       heading,
       field: null,
-      rank: match?.rank ?? 0,
+      rank: (match?.rank ?? 0) + (hiddenIndexes.includes(index) ? HIDDEN_RANK_OFFSET : 0),
       isAmbiguous: match?.isAmbiguous ?? false,
       sampleText: texts[0] ?? '',
       isConsequential: !isSerialNumbers(texts) && isConsequentialColumn(heading, content),
@@ -131,6 +141,11 @@ export function recognizeColumns(
   });
   assignFields(columns, matches);
   reconcileFields(columns);
+  for (const column of columns) {
+    // A hidden column can be out of date. Past months are hidden only to save space.
+    if (hiddenIndexes.includes(column.index) && column.field !== 'month')
+      column.isAmbiguous ||= column.isConsequential;
+  }
   return columns;
 }
 

@@ -52,7 +52,7 @@ function splitDateText(text: string): string[] {
     .replace(TIME_SUFFIX, '')
     .replace(/(\d)(st|nd|rd|th)\b( of)?/, '$1')
     .replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1 $2 $3');
-  return dateText.match(/\d+|[^\d\s,./\\'’|\u2010-\u2015-]+/g) ?? [];
+  return dateText.match(/\d+|[^\d\s,.॰/\\'’|\u2010-\u2015-]+/g) ?? [];
 }
 
 function parseYear(text: string): number {
@@ -134,4 +134,9 @@ export function parseMonthCell(text: string): { month: number; year: number | nu
   const month = Number(MONTH_NUMBERS.get(name));
   const year = yearText === undefined ? null : parseYear(yearText);
   return otherTokens.length > 0 || Number.isNaN(month + (year ?? 0)) ? null : { month, year };
+}
+
+/** Whether `text` is a month rather than a day: `Jan-27` is one, and `Jan 27` is the 27th. */
+export function isMonthText(text: string): boolean {
+  return parseMonthCell(text) !== null && /^\D+$|[-'’][23]\d$|\D20\d\d$|^20\d\d-\d\d$/.test(text);
 }

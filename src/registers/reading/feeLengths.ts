@@ -26,8 +26,11 @@ export function inferFeeMonthCounts(
   const divisorsByFee = new Map<number, number>();
   const monthlyFees: number[] = [];
   for (const { cells } of rows) {
-    if (cells.startDate || !cells.joinedOn) continue;
-    const startDate = parseDateCell(cells.joinedOn, dateOrder, today);
+    const joiningText = cells.startDate
+      ? !cells.joinedOn && cells.dueDate && cells.startDate
+      : cells.joinedOn;
+    if (!joiningText) continue;
+    const startDate = parseDateCell(joiningText, dateOrder, today);
     const endDate = parseDateCell(cells.endDate || cells.dueDate || '', dateOrder, today);
     const feePaise = parseAmountCell(cells.fee || cells.paid || '');
     if (!startDate || !endDate || !feePaise) continue;

@@ -3,6 +3,7 @@ const FIELD_KINDS = {
   name: 'text',
   mobile: 'mobile',
   seat: 'text',
+  room: 'text',
   shift: 'text',
   shiftHours: 'text',
   plan: 'text',
@@ -52,7 +53,10 @@ export function getFieldKind(field: RegisterField) {
 /** The fields that several columns can share, and what joins their cells. */
 export const FIELD_SEPARATORS: Partial<Record<RegisterField, string>> = {
   name: ' ',
+  shift: ' + ',
+  shiftHours: ' - ',
   paid: '+',
+  mode: '+',
   status: ' / ',
   address: ', ',
   notes: '\n',

@@ -6,6 +6,8 @@ export interface GridRow {
   /** Sparse: a blank cell can be absent. */
   cells: (string | undefined)[];
   isHidden?: boolean;
+  /** Most of its cells are struck through. */
+  isStruck?: boolean;
   /** The columns whose text comes from a merged cell that starts in a row above. */
   inheritedIndexes?: number[];
 }
@@ -15,6 +17,8 @@ export interface Grid {
   /** Empty for a CSV file. */
   name: string;
   isHidden: boolean;
+  /** Of the hidden columns. */
+  hiddenIndexes?: number[];
   /** Reading stops one row past `MAX_GRID_ROW_COUNT`. */
   rows: GridRow[];
 }

@@ -16,7 +16,7 @@ function createHeader(bodyIndex: number, headings: string[]): Header {
   return { bodyIndex, headings, fieldCount: fields.size };
 }
 
-function listTexts(row: GridRow | undefined): string[] {
+export function listTexts(row: GridRow | undefined): string[] {
   return Array.from(row?.cells ?? [], (text) => text?.trim() ?? '');
 }
 
@@ -59,7 +59,10 @@ export function findHeader(rows: readonly GridRow[]): Header {
     const joined = createHeader(index + 1, joinHeaderRows(listTexts(upperRow), header.headings));
     const fieldGain = joined.fieldCount - best.fieldCount;
     const headingGain = countRecognized(joined.headings) - countRecognized(best.headings);
-    if ((fieldGain || headingGain) > 0) best = joined;
+    // Headings that repeat, such as Date and Amount for each month, need the row above.
+    const distinctGain =
+      best === header && new Set(joined.headings).size - new Set(header.headings).size;
+    if ((fieldGain || headingGain) > 0 || (distinctGain && headingGain >= 0)) best = joined;
   });
   if (best.fieldCount >= 2) return best;
 

@@ -3,7 +3,7 @@ import { buildWordIndex, splitWords } from './words';
 /** The English, Hindi and Hinglish words of headings. No display label is read from here. */
 const WORDS_BY_CONCEPT = {
   filler: `the of in s for rs inr rupees details detail info current allotted allocated assigned
-    own self personal primary is ka ki ke kab का की के कब में रु रुपये गई गया हुई किया विवरण`,
+    your you are which what select choose enter own self personal primary is ka ki ke kab का की के कब में रु रुपये गई गया हुई किया विवरण`,
   student: `student students stud member members candidate applicant customer user client aspirant
     vidyarthi chhatra chatra विद्यार्थी छात्र छात्रा स्टूडेंट सदस्य अभ्यर्थी`,
   number: 'no nos num number numbers नं नंबर संख्या सं क्रमांक',
@@ -40,13 +40,13 @@ const WORDS_BY_CONCEPT = {
   valid: 'valid validity वैधता वैध वैलिडिटी',
   date: 'date dt dated on at tarikh tareekh tithi dinank तारीख तिथि दिनांक डेट',
   start: 'start starts starting started from begin shuru se शुरू शुरुआत आरंभ प्रारंभ से',
-  end: `end ends ending to till until upto up expiry expire expires expired expiration exp khatam
+  end: `end ends ending to till until upto up out expiry expire expires expired expiration exp khatam
     samapti tak समाप्ति समाप्त खत्म तक एक्सपायरी`,
   renewal: 'renewal renew रिन्यू रिन्यूअल नवीनीकरण',
   renewed: 'renewed',
   next: 'next agli अगली अगला',
   join: `join joined joining admission adm admitted registration registered reg enrolment enrollment
-    enrolled dakhila pravesh प्रवेश दाखिला एडमिशन जॉइनिंग ज्वाइनिंग पंजीकरण रजिस्ट्रेशन`,
+    enrolled aane dakhila pravesh आने प्रवेश दाखिला एडमिशन जॉइनिंग ज्वाइनिंग पंजीकरण रजिस्ट्रेशन`,
   pause: 'pauses छुट्टियां',
   leave: 'left leaving leave exit छोड़ने छोड़ा',
   fee: 'fee fees rent charge charges shulk kiraya फीस शुल्क किराया',
@@ -57,6 +57,8 @@ const WORDS_BY_CONCEPT = {
   agreed: 'agreed special तय',
   discount: 'discount disc concession chhut छूट डिस्काउंट',
   paid: 'paid received recd rcvd collected deposited submitted jama जमा प्राप्त',
+  instalment: 'instalment',
+  channel: 'cash online upi gpay phonepe paytm नकद नगद ऑनलाइन',
   payment: 'payment payments pay bhugtan भुगतान पेमेंट',
   due: `due dues balance bal pending remaining outstanding unpaid baki baaki bakaya shesh
     बाकी बकाया शेष देय बैलेंस`,
@@ -84,6 +86,10 @@ const ABBREVIATIONS: [RegExp, string][] = [
   [/\bd\.? ?o\.? ?b\b/gi, 'birth date'],
   [/\b[sdwc]\/o\b/gi, 'guardian'],
   [/\bm\.? ?no\b/gi, 'mobile'],
+  [
+    /(\d(st|nd|rd|th)? ?|(first|second|third|पहली|दूसरी|तीसरी) )?(instal+ments?|kist|किस्त|किश्त)[ -]*\d?/gi,
+    'instalment',
+  ],
   [/\barrears?\b/gi, 'earlier due'],
 ];
 

@@ -39,17 +39,12 @@ test.each(Object.entries(HEADINGS_BY_FIELD))('%s is found by its words', (field,
   expect(headings.filter((heading) => recognizeHeading(heading)?.field !== field)).toEqual([]);
 });
 
-test.each([
-  'S.No',
-  'Student ID',
-  'ID Card No',
-  'Late fee',
-  'Date of birth',
-  'School name',
-  'Advance',
-])('%s is no field', (heading) => {
-  expect(recognizeHeading(heading)).toBeNull();
-});
+test.each(['S.No', 'Student ID', 'ID Card No', 'Late fee', 'Date of birth', 'School name'])(
+  '%s is no field',
+  (heading) => {
+    expect(recognizeHeading(heading)).toBeNull();
+  },
+);
 
 test.each(LANGUAGES)('the label of each field in %s is a heading of that field', (language) => {
   const fields = REGISTER_FIELDS.filter((field) => field !== 'month' && field !== 'period');
@@ -65,7 +60,7 @@ test.each([
   ['Validity', '04/02/2027', 'endDate'],
   ['Validity', '3 months', 'duration'],
   ['Validity', '5 Jan to 4 Feb', 'period'],
-  ['Timing', '6 am - 2 pm', 'shift'],
+  ['Timing', '6 am - 2 pm', 'shiftHours'],
 ])('“%s” above %s is %s', (heading, text, field) => {
   expect(recognizeColumns([heading], [{ rowNumber: 2, cells: [text] }])).toMatchObject([{ field }]);
 });

@@ -5,7 +5,7 @@ import { findShiftLabel } from './wordCells';
 import { cacheByText } from './words';
 
 /** What most cells of a column are. It decides a heading such as "Due" or "Validity". */
-export type ContentKind = 'date' | 'period' | 'amount' | 'text';
+export type ContentKind = 'date' | 'month' | 'period' | 'amount' | 'mark' | 'text';
 
 interface HeadingRule {
   field: RegisterField;
@@ -33,6 +33,8 @@ const MONEY: Concept[] = ['fee', 'amount', 'total'];
 const TERM: Concept[] = ['date', 'valid', 'plan', 'duration', 'fee', 'monthly'];
 const DATES = { content: 'date' } as const;
 const PERIODS = { content: 'period' } as const;
+const MONTHS = { content: 'month' } as const;
+const AMOUNTS = { content: 'amount' } as const;
 const AMBIGUOUS = { isAmbiguous: true };
 const PART = { isPart: true };
 
@@ -62,17 +64,22 @@ const RULES: readonly HeadingRule[] = [
   defineRule('idNumber', ['id', 'four'], ['last', 'number']),
   defineRule('idNumber', ['id', 'proof'], ['number']),
   defineRule('seat', ['seat'], ['number', 'name', 'id']),
+  defineRule('room', ['room'], ['name', 'number', 'type']),
   defineRule('shift', ['shift'], ['name', 'number', 'type']),
   defineRule('shiftHours', ['time'], ['shift']),
+  defineRule('shiftHours', ['time', 'start'], ['shift'], PART),
+  defineRule('shiftHours', ['time', 'end'], ['shift'], PART),
   defineRule('locker', ['locker'], ['number']),
 
   defineRule('period', ['valid'], [...TERM, 'start', 'end'], PERIODS),
   defineRule('period', [], [...TERM, 'start', 'end'], PERIODS),
+  defineRule('month', ['paid'], ['last', 'end', 'fee', 'monthly'], MONTHS),
+  defineRule('month', ['end'], TERM, { ...MONTHS, ...AMBIGUOUS }),
   defineRule('startDate', ['start'], TERM),
   defineRule('startDate', ['last', 'renewal'], ['date']),
   defineRule('endDate', ['end'], [...TERM, 'paid']),
   defineRule('endDate', ['last', 'date'], TERM),
-  defineRule('duration', ['valid'], TERM, { content: 'amount' }),
+  defineRule('duration', ['valid'], TERM, AMOUNTS),
   defineRule('duration', ['valid'], TERM, { content: 'text' }),
   defineRule('endDate', ['valid'], TERM),
   defineRule('dueDate', ['due', 'date'], [...TERM, 'next', 'payment', 'renewal']),
@@ -94,8 +101,8 @@ const RULES: readonly HeadingRule[] = [
   defineRule('plan', ['plan'], ['name', 'type', 'fee'], { content: 'text' }),
   defineRule('plan', ['plan'], ['name', 'type']),
   defineRule('duration', ['duration'], ['plan', 'number', 'total', 'monthly']),
-
   defineRule('status', ['status'], ['plan', 'fee', 'payment', 'paid', 'due'], PART),
+  defineRule('status', ['active'], ['status'], PART),
   defineRule('mode', ['mode'], ['payment', 'paid', 'fee']),
   defineRule('mode', ['payment', 'type']),
   defineRule('lockerFee', ['locker'], [...MONEY, 'price', 'monthly']),
@@ -108,10 +115,15 @@ const RULES: readonly HeadingRule[] = [
   defineRule('discount', ['discount'], MONEY),
   defineRule('earlierDue', ['earlier', 'due'], [...MONEY, 'monthly']),
   defineRule('balance', ['due'], [...MONEY, 'payment']),
+  defineRule('paid', ['last', 'paid'], MONEY, AMOUNTS),
+  defineRule('paid', ['last', 'payment'], MONEY, AMOUNTS),
   defineRule('paid', ['paid'], [...MONEY, 'payment']),
   defineRule('paid', ['fee', 'deposit'], MONEY),
   defineRule('paid', ['payment'], ['amount']),
-  defineRule('monthlyFee', ['monthly'], ['fee', 'amount', 'price'], { content: 'amount' }),
+  defineRule('paid', ['instalment'], ['amount', 'paid'], { ...AMOUNTS, ...PART }),
+  defineRule('paid', ['channel'], ['amount', 'paid', 'payment', 'mode'], { ...AMOUNTS, ...PART }),
+  defineRule('paid', ['advance'], ['amount', 'paid', 'fee'], { ...PART, ...AMBIGUOUS }),
+  defineRule('monthlyFee', ['monthly'], ['fee', 'amount', 'price'], AMOUNTS),
   defineRule('monthlyFee', ['monthly', 'fee'], ['amount']),
   defineRule('fee', ['fee'], [...MONEY, 'plan', 'seat', 'agreed']),
   defineRule('fee', ['amount'], [], AMBIGUOUS),
@@ -134,8 +146,9 @@ const getConcepts = cacheByText(listConcepts);
 export function recognizeHeading(heading: string, content?: ContentKind): HeadingMatch | null {
   const concepts = getConcepts(heading);
   if (concepts.includes('unknown')) {
-    const isMonth = parseMonthHeading(heading) !== null;
-    return isMonth ? { field: 'month', rank: 0, isPart: true } : null;
+    if (parseMonthHeading(heading)) return { field: 'month', rank: 0, isPart: true };
+    const isShift = content === 'mark' && findShiftLabel(heading) !== null;
+    return isShift ? { field: 'shift', rank: RULES.length, isPart: true } : null;
   }
   if (concepts.length === 0) return null;
   const rank = RULES.findIndex(
@@ -153,9 +166,11 @@ export function recognizeHeading(heading: string, content?: ContentKind): Headin
   return rule ? { ...rule, rank } : null;
 }
 
-/** Reads `Oct`, `Fee Oct-26` or `अक्टूबर 2026`. */
+/** Reads `Oct`, `Fee Oct-26`, `Oct date` or `अक्टूबर 2026`. */
 export const parseMonthHeading = cacheByText((heading) =>
-  parseMonthCell(heading.replace(/\b(fees?|paid|payment|amount|amt)\b|राशि|फ़?ीस|जमा/gi, '')),
+  parseMonthCell(
+    heading.replace(/\b(fees?|paid|payment|amount|amt|date)\b|राशि|तारीख|दिनांक|फ़?ीस|जमा/gi, ''),
+  ),
 );
 
 const MONEY_OR_SEAT_CONCEPTS: readonly Concept[] = [
@@ -169,6 +184,7 @@ const MONEY_OR_SEAT_CONCEPTS: readonly Concept[] = [
   'seat',
   'room',
   'shift',
+  'time',
   'locker',
   'monthly',
   'status',
@@ -183,9 +199,5 @@ export function isConsequentialColumn(heading: string, content: ContentKind | un
   if (concepts.some((concept) => MONEY_OR_SEAT_CONCEPTS.includes(concept))) return true;
   if (findShiftLabel(heading) !== null) return true;
   const isIdentifier = concepts.some((concept) => IDENTIFYING_CONCEPTS.includes(concept));
-  return content !== 'text' && !isIdentifier;
-}
-
-export function isAadhaarHeading(heading: string): boolean {
-  return getConcepts(heading).includes('aadhaar');
+  return content !== 'text' && content !== 'mark' && !isIdentifier;
 }

@@ -5,19 +5,21 @@ import type { RowCells } from './fields';
 import type { GridRow } from './grid';
 import { parseMonthHeading } from './headings';
 import { cleanCell, parseAmountCell } from './valueCells';
-import { parsePaymentWord } from './wordCells';
+import { isLeftLabel, parsePaymentWord } from './wordCells';
 
 /** `monthIndex` counts months from January of the year 0. */
 export interface MonthColumn {
   index: number;
   monthIndex: number;
+  /** Of a second column for the month, with the date of payment. */
+  dateIndex?: number;
 }
 
 /** A date in a month's cell says when it was paid in full. Returns '' for an unpaid month. */
 function readPaidText({ cells }: GridRow, { index }: MonthColumn): string {
   const text = cleanCell(cells[index] ?? '', 'paid');
   const amountPaise = parseAmountCell(text);
-  if (amountPaise === 0 || parsePaymentWord(text) === 'unpaid') return '';
+  if (amountPaise === 0 || parsePaymentWord(text) === 'unpaid' || isLeftLabel(text)) return '';
   return amountPaise === null && isDateText(text) ? 'paid' : text;
 }
 
@@ -32,7 +34,7 @@ export function listMonthColumns(
 ): MonthColumn[] {
   const monthColumns: MonthColumn[] = [];
   let hasYears = false;
-  for (const { index, field, heading } of columns) {
+  for (const { index, field, heading, sampleText } of columns) {
     const parsed = field === 'month' ? parseMonthHeading(heading) : null;
     if (!parsed) continue;
     const previousIndex = monthColumns.at(-1)?.monthIndex ?? 0;
@@ -40,7 +42,10 @@ export function listMonthColumns(
     hasYears ||= parsed.year !== null;
     const monthIndex =
       parsed.year === null ? previousIndex + stepCount : parsed.year * 12 + parsed.month - 1;
-    monthColumns.push({ index, monthIndex });
+    const previous = monthColumns.at(-1);
+    if (previous?.monthIndex !== monthIndex) monthColumns.push({ index, monthIndex });
+    else if (isDateText(sampleText)) previous.dateIndex = index;
+    else Object.assign(previous, { index, dateIndex: previous.index });
   }
   if (monthColumns.length === 0 || hasYears)
     return monthColumns.sort((first, second) => first.monthIndex - second.monthIndex);
@@ -56,9 +61,9 @@ export function listMonthColumns(
   const yearOffset =
     findNearestYear((usualIndex % 12) + 1, 15, nearDate) - Math.floor(usualIndex / 12);
   const monthOffset = yearOffset * 12;
-  return monthColumns.map(({ index, monthIndex }) => ({
-    index,
-    monthIndex: monthIndex + monthOffset,
+  return monthColumns.map((column) => ({
+    ...column,
+    monthIndex: column.monthIndex + monthOffset,
   }));
 }
 
@@ -70,8 +75,13 @@ export function readMonthCells(
 ): { cells: RowCells; shortfallPaise: number } {
   const texts = monthColumns.map((column) => readPaidText(row, column));
   const lastIndex = texts.findLastIndex((text) => text !== '');
-  const monthIndex = monthColumns[lastIndex]?.monthIndex;
-  if (monthIndex === undefined) return { cells: { month: '', paid: '' }, shortfallPaise: 0 };
+  const laterColumns = monthColumns.slice(lastIndex + 1);
+  const hasLeft = laterColumns.some(({ index }) => isLeftLabel(row.cells[index] ?? ''));
+  const cells: RowCells = { month: '', paid: '', ...(hasLeft && { status: 'Left' }) };
+  const { monthIndex, dateIndex } = monthColumns[lastIndex] ?? {};
+  if (monthIndex === undefined) return { cells, shortfallPaise: 0 };
+  const dateText = dateIndex === undefined ? '' : cleanCell(row.cells[dateIndex] ?? '', 'paidOn');
+  if (isDateText(dateText)) cells.paidOn = dateText;
 
   const paid = texts[lastIndex] ?? '';
   const monthlyFee = monthlyFeeText || (parseAmountCell(paid) === null ? '' : paid);
@@ -80,5 +90,8 @@ export function readMonthCells(
     .slice(texts.findIndex(Boolean), lastIndex)
     .reduce((sum, text) => sum + feePaise - (text ? (parseAmountCell(text) ?? feePaise) : 0), 0);
   const month = `${Math.floor(monthIndex / 12)}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
-  return { cells: { month, paid, monthlyFee }, shortfallPaise: Math.max(0, shortfallPaise) };
+  return {
+    cells: { ...cells, month, paid, monthlyFee },
+    shortfallPaise: Math.max(0, shortfallPaise),
+  };
 }

@@ -1,10 +1,23 @@
-import { normalizeSearchText, type LocalDate } from '../../domain';
+import { addDaysToDate, normalizeSearchText, type LocalDate } from '../../domain';
 import { mapInBatches, type BatchOptions } from '../../eventLoop/mapInBatches';
-import { createAsker, getAnswer, type Answers } from '../questions';
+import type { RowReference } from '../problems';
+import {
+  createAsker,
+  getAnswer,
+  type Answers,
+  type AskQuestion,
+  type QuestionCode,
+} from '../questions';
 import type { ReadingContext } from './CellReader';
 import { applyColumnChoices, type ColumnChoices, type RegisterColumn } from './columns';
 import type { DateOrder } from './dateCells';
-import { findDateOrder, type DateOrderEvidence } from './dateOrder';
+import {
+  findDateOrder,
+  hasSwappedDates,
+  MAX_LEAD_DAY_COUNT,
+  swapDateCells,
+  type DateOrderEvidence,
+} from './dateOrder';
 import { inferFeeMonthCounts } from './feeLengths';
 import type { RowCells } from './fields';
 import { readRow, type RegisterRow, type RowReading } from './readRow';
@@ -22,7 +35,10 @@ export interface ReadingChoices {
   isSkippedByRowId?: Readonly<Record<string, boolean>>;
 }
 
-export interface RegisterEntry extends SourceRow, RowReading {
+export interface RegisterEntry extends RowReference, RowReading {
+  rowId: string;
+  cells: RowCells;
+  questionCodes: QuestionCode[];
   isSkipped: boolean;
 }
 
@@ -55,6 +71,10 @@ function getDuplicateKey({ status, mobile, name, joinedOn }: RegisterRow): strin
   return status === 'left' ? `${mobile} ${normalizeSearchText(name)} ${joinedOn}` : null;
 }
 
+function getLastStatedDate({ isPeriodAssumed, joinedOn, startDate, endDate }: RegisterRow): string {
+  return (isPeriodAssumed ? joinedOn : (endDate ?? startDate)) ?? '';
+}
+
 /** Of rows with one mobile, the one that ends last is the student's present membership. */
 function markDuplicates(entries: readonly RegisterEntry[]): void {
   const keptEntries = new Map<string, RegisterEntry>();
@@ -63,7 +83,7 @@ function markDuplicates(entries: readonly RegisterEntry[]): void {
     const key = entry.isSkipped || entry.problems.length > 0 ? null : getDuplicateKey(entry.row);
     if (key === null) continue;
     const kept = keptEntries.get(key);
-    const isLater = !kept || (entry.row.endDate ?? '') > (kept.row.endDate ?? '');
+    const isLater = !kept || getLastStatedDate(entry.row) > getLastStatedDate(kept.row);
     if (isLater) keptEntries.set(key, entry);
     if (kept) duplicates.push({ key, entry: isLater ? kept : entry });
   }
@@ -78,9 +98,26 @@ function markDuplicates(entries: readonly RegisterEntry[]): void {
   }
 }
 
-function addSeatPrefix({ cells, seatPrefix }: SourceRow, { answers }: ReadingContext): RowCells {
-  if (getAnswer(answers, 'repeatedSeat') === 'sameSeats') return cells;
-  return { ...cells, seat: `${seatPrefix}-${cells.seat}` };
+/** The row's cells under the answers about the register's layout. */
+function resolveLayout(
+  source: SourceRow,
+  context: ReadingContext,
+  askQuestion: AskQuestion,
+): RowCells {
+  const { cellsAbove, seatPrefix } = source;
+  let { cells } = source;
+  if (context.hasRepeatedSeats && seatPrefix && askQuestion('repeatedSeat') === 'roomSeats')
+    cells = { ...cells, seat: `${seatPrefix}-${cells.seat}` };
+  if (!cells.seat && cellsAbove.seat && getAnswer(context.answers, 'missingSeat') === 'rowAbove') {
+    askQuestion('missingSeat');
+    cells = { ...cells, seat: cellsAbove.seat };
+  }
+  if (!cells.shift && cellsAbove.shift && askQuestion('missingShift') === 'rowAbove')
+    cells = { ...cells, shift: cellsAbove.shift };
+  const swappedCells = context.hasSwappedDates && swapDateCells(cells);
+  return swappedCells && askQuestion('swappedDates') === 'swap'
+    ? { ...cells, ...swappedCells }
+    : cells;
 }
 
 function readEntry(
@@ -88,19 +125,20 @@ function readEntry(
   context: ReadingContext,
   choices: ReadingChoices,
 ): RegisterEntry {
-  const edits = choices.editsByRowId?.[source.rowId];
-  const isSeatAmbiguous = context.hasRepeatedSeats && source.seatPrefix !== '';
-  const sourceCells = isSeatAmbiguous ? addSeatPrefix(source, context) : source.cells;
+  const { rowId, sheetName, rowNumber } = source;
+  const edits = choices.editsByRowId?.[rowId];
+  const questionCodes: QuestionCode[] = [];
+  const askQuestion = createAsker(context.answers, questionCodes);
+  const sourceCells = resolveLayout(source, context, askQuestion);
   const cells = edits ? { ...sourceCells, ...edits } : sourceCells;
-  const reading = readRow(cells, context, source.shortfallPaise);
-  if (isSeatAmbiguous) reading.questionCodes.push('repeatedSeat');
-  if (!edits) reading.problems.unshift(...source.layoutProblems);
-  const askQuestion = createAsker(context.answers, reading.questionCodes);
+  const { row, problems } = readRow(cells, context, askQuestion, source.shortfallPaise);
+  if (!edits) problems.unshift(...source.layoutProblems);
   if (source.isMonthYearMissing && !edits && askQuestion('missingYear') === 'fix')
-    reading.problems.push({ code: 'guessedYear', field: 'month', text: cells.month ?? '' });
-  const isLeftOut = source.isHidden && askQuestion('hiddenRow') === 'leaveOut';
-  const isSkipped = choices.isSkippedByRowId?.[source.rowId] ?? isLeftOut;
-  return { ...source, ...reading, cells, isSkipped };
+    problems.push({ code: 'guessedYear', field: 'month', text: cells.month ?? '' });
+  const isLeftOut =
+    source.exclusionCode !== null && askQuestion(source.exclusionCode) === 'leaveOut';
+  const isSkipped = choices.isSkippedByRowId?.[rowId] ?? isLeftOut;
+  return { rowId, sheetName, rowNumber, cells, row, problems, questionCodes, isSkipped };
 }
 
 /** Reads every student of `register`, without any check against a library. */
@@ -125,11 +163,13 @@ export async function readRegister(
   const dateOrder = choices.dateOrder ?? dateEvidence.likelyOrder;
   const context: ReadingContext = {
     today,
+    lastUsualStartDate: addDaysToDate(today, MAX_LEAD_DAY_COUNT),
     answers: choices.answers ?? {},
     dateOrder,
     dateExample: dateEvidence.examples[dateOrder],
     feeMonthCounts: inferFeeMonthCounts(sourceRows, dateOrder, today),
     hasRepeatedSeats: hasRepeatedSeats(sourceRows),
+    hasSwappedDates: hasSwappedDates(sourceRows, today),
   };
   const entries = await mapInBatches(sourceRows, (row) => readEntry(row, context, choices), {
     signal,

@@ -1,4 +1,5 @@
 import {
+  addDaysToDate,
   addressSchema,
   countPeriodDays,
   nameSchema,
@@ -12,9 +13,9 @@ import {
   type ShiftHours,
 } from '../../domain';
 import type { RowProblem } from '../problems';
-import { createAsker, type QuestionCode } from '../questions';
+import { createAsker } from '../questions';
 import { CellReader, type ReadingContext } from './CellReader';
-import { isYearMissing, parseMonthCell } from './dateCells';
+import { findNearestYear, isYearMissing, parseMonthCell } from './dateCells';
 import type { RowCells } from './fields';
 import { parsePausesCell, type RowPause } from './pauseCells';
 import { fillBlankAmounts, settleAmounts, type RowAmounts } from './rowAmounts';
@@ -62,7 +63,6 @@ export interface RegisterRow extends RowPeriod, RowAmounts, OptionalDetails {
 export interface RowReading {
   row: RegisterRow;
   problems: RowProblem[];
-  questionCodes: QuestionCode[];
 }
 
 const HALF_YEAR_DAY_COUNT = 182;
@@ -112,9 +112,14 @@ function readDates(reader: CellReader, hasLeft: boolean) {
   return dates;
 }
 
-function parsePaidMonth(text: string): LocalDate | null {
-  const { year, month } = parseMonthCell(text) ?? {};
-  return year ? `${year}-${String(month).padStart(2, '0')}-01` : null;
+function readPaidMonth(reader: CellReader): LocalDate | null {
+  const parts = reader.readValue('month', parseMonthCell, 'notMonth');
+  if (!parts) return null;
+  if (!parts.year && reader.askQuestion('missingYear') === 'fix')
+    return reader.refuseCell('month', 'missingYear');
+  const year =
+    parts.year ?? findNearestYear(parts.month, 15, addDaysToDate(reader.context.today, -60));
+  return `${year}-${String(parts.month).padStart(2, '0')}-01`;
 }
 
 /** The words of the status, and a word in place of the paid amount or the balance. */
@@ -125,7 +130,7 @@ function readWords(reader: CellReader) {
   const isCleared = /^(no|paid|clear|cleared|no dues)$/i.test(balance);
   const statusWord = (['partial', 'unpaid', 'paid'] as const).find((word) => words.includes(word));
   const paymentWord: PaymentWord | undefined = paidWord ?? statusWord;
-  return { words, paymentWord, hasPaidWord: paidWord !== null, isCleared };
+  return { words, paymentWord, paidWord, isCleared };
 }
 
 function readMode(reader: CellReader): PaymentMode | null {
@@ -134,12 +139,14 @@ function readMode(reader: CellReader): PaymentMode | null {
 }
 
 function readLabel(reader: CellReader, field: 'seat' | 'locker'): string {
+  if (/\d ?([,&+]|and) ?[a-z-]*\d/i.test(reader.cells[field] ?? ''))
+    reader.refuseCell(field, 'severalLabels');
   return removeZeroFraction(normalizeDigits(reader.readText(field, seatLabelSchema)));
 }
 
 function readLocker(reader: CellReader): string {
   const { locker = '' } = reader.cells;
-  if (locker === '' || locker === '0' || isNoneWord(locker)) return '';
+  if (locker === '' || isNoneWord(locker)) return '';
   const word = parsePaymentWord(locker);
   if (word === 'paid') reader.refuseCell('locker', 'notLocker');
   return word ? '' : readLabel(reader, 'locker');
@@ -168,12 +175,15 @@ function readPerson(reader: CellReader, isErased: boolean) {
 }
 
 /** `shortfallPaise` is what the row's earlier month columns lack of the fee. */
-export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise = 0): RowReading {
-  const questionCodes: QuestionCode[] = [];
-  const askQuestion = createAsker(context.answers, questionCodes);
+export function readRow(
+  cells: RowCells,
+  context: ReadingContext,
+  askQuestion = createAsker(context.answers, []),
+  shortfallPaise = 0,
+): RowReading {
   const reader = new CellReader(cells, context, askQuestion);
   const { problems } = reader;
-  const { words, paymentWord, hasPaidWord, isCleared } = readWords(reader);
+  const { words, paymentWord, paidWord, isCleared } = readWords(reader);
   const leftOn = reader.readDate('leftOn', context.today, PAST_DAY_OFFSET);
   const statedStatus = (['erased', 'left', 'renewal'] as const).find((word) =>
     words.includes(word),
@@ -187,7 +197,7 @@ export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise
     feePaise: reader.readAmount('fee'),
     discountPaise: reader.readAmount('discount') ?? 0,
     earlierDuePaise: (reader.readAmount('earlierDue') ?? 0) + (isShortfallDue ? shortfallPaise : 0),
-    paidPaise: hasPaidWord ? null : reader.readAmount('paid'),
+    paidPaise: paidWord ? null : reader.readAmount('paid'),
     balancePaise: isCleared ? 0 : reader.readAmount('balance'),
     registrationFeePaise: reader.readAmount('registrationFee') ?? 0,
     lockerFeePaise: reader.readAmount('lockerFee') ?? 0,
@@ -212,10 +222,11 @@ export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise
   const planDuration = duration ?? findDuration(cells.plan ?? '');
   const period = resolvePeriod(
     {
-      paidMonth: reader.readValue('month', parsePaidMonth, 'notMonth'),
+      paidMonth: readPaidMonth(reader),
       duration,
       planDuration,
-      currentDate: leftOn ?? paidOn ?? context.today,
+      // Nothing says that a student who has left stayed past their first period.
+      currentDate: leftOn ?? paidOn ?? (status === 'left' ? dates.joinedOn : null) ?? context.today,
       isExpired: words.includes('expired') && !leftOn && !paidOn,
       monthlyFeePaise,
       countFeeMonths,
@@ -226,6 +237,10 @@ export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise
   const { startDate, endDate } = period;
   if (startDate && endDate && endDate < startDate)
     problems.push({ code: 'endsBeforeStart', field: 'endDate', period: { startDate, endDate } });
+  // An export has a plan's price, and its dates need no check.
+  const isAhead = startDate && startDate > context.lastUsualStartDate && !('planPrice' in cells);
+  if (isAhead && problems.length === 0 && askQuestion('futureStart') === 'fix')
+    problems.push({ code: 'futureStart', field: 'startDate' });
   if (monthlyFeePaise !== null && given.feePaise === null) {
     const planDayCount = planDuration ? estimateDayCount(planDuration) : 0;
     const dayCount = startDate && endDate ? countPeriodDays({ startDate, endDate }) : planDayCount;
@@ -233,7 +248,7 @@ export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise
   }
 
   const columns = { hasPaidColumn: 'paid' in cells, hasBalanceColumn: 'balance' in cells };
-  const filled = fillBlankAmounts(given, { paymentWord, ...columns }, askQuestion);
+  const filled = fillBlankAmounts(given, { paymentWord, paidWord, ...columns }, askQuestion);
   const settled =
     problems.length > 0 || filled.problem ? filled : settleAmounts(filled.amounts, askQuestion);
   if (settled.problem) problems.push(settled.problem);
@@ -263,5 +278,5 @@ export function readRow(cells: RowCells, context: ReadingContext, shortfallPaise
     ...period,
     ...settled.amounts,
   };
-  return { row, problems, questionCodes };
+  return { row, problems };
 }

@@ -5,11 +5,12 @@ import { getFieldKind, type RegisterField } from './fields';
 import {
   HEADER_SEARCH_ROW_COUNT,
   listFilledTexts,
+  MAX_SHEET_COUNT,
   type FileFailure,
   type Grid,
   type GridRow,
 } from './grid';
-import { findHeader } from './header';
+import { listTables, type Table } from './tables';
 import { parseMobileCell } from './valueCells';
 import { findShiftLabel, isLeftLabel } from './wordCells';
 
@@ -34,8 +35,7 @@ export function refuseFile(failure: FileFailure): RegisterResult {
   return { isRead: false, failure };
 }
 
-function buildSheet(grid: Grid): RegisterSheet {
-  const { bodyIndex, headings } = findHeader(grid.rows);
+function buildSheet({ bodyIndex, headings, ...grid }: Table): RegisterSheet {
   const rows = grid.rows.slice(bodyIndex);
   // A workbook can have values under no heading. In a CSV file they come from a stray comma.
   const measuredRows = grid.name === '' && bodyIndex > 0 ? [] : rows;
@@ -47,6 +47,7 @@ function buildSheet(grid: Grid): RegisterSheet {
     columns: recognizeColumns(
       Array.from({ length: width }, (_item, index) => headings[index] ?? ''),
       rows,
+      grid.hiddenIndexes,
     ),
     titles: titleRows.filter((texts) => texts.length === 1).flat(),
     rows,
@@ -133,7 +134,9 @@ function hasMobiles(sheet: RegisterSheet): boolean {
 }
 
 export function buildRegister(grids: readonly Grid[]): RegisterResult {
-  const sheets = grids.map(buildSheet).filter(({ rows }) => rows.length > 0);
+  const tables = grids.flatMap(listTables);
+  if (tables.length > MAX_SHEET_COUNT) return refuseFile({ code: 'tooManySheets' });
+  const sheets = tables.map(buildSheet).filter(({ rows }) => rows.length > 0);
   const candidates = sheets.filter(
     (sheet) => !findMissingField(sheet.columns) || hasMobiles(sheet),
   );

@@ -21,6 +21,11 @@ export function parseRoomHeading(text: string): RoomHeading | null {
   return { seatPrefix: /^\d+$/.test(name) ? roomText.charAt(0) + name : name, shift };
 }
 
+/** Reads a cell of a column of rooms, which can leave out the word: `2`, `AC` or `Hall B`. */
+export function getRoomPrefix(text: string): string {
+  return parseRoomHeading(text)?.seatPrefix ?? (/^\d+$/.test(text) ? `R${text}` : text);
+}
+
 /** Whether two rooms have a seat with the same label. */
 export function hasRepeatedSeats(rows: readonly SourceRow[]): boolean {
   const prefixesBySeat = new Map<string, string>();

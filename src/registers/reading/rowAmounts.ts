@@ -33,15 +33,28 @@ export function calculateRowTotal(amounts: RowAmounts, feePaise: number): number
 /** Gives a meaning to blank amounts, from the row's words and from which columns it has. */
 export function fillBlankAmounts(
   amounts: RowAmounts,
-  row: { paymentWord: PaymentWord | undefined; hasPaidColumn: boolean; hasBalanceColumn: boolean },
+  row: {
+    paymentWord: PaymentWord | undefined;
+    paidWord: PaymentWord | null;
+    hasPaidColumn: boolean;
+    hasBalanceColumn: boolean;
+  },
   askQuestion: AskQuestion,
 ): SettledAmounts {
-  const { paymentWord, hasPaidColumn, hasBalanceColumn } = row;
+  const { paymentWord, paidWord, hasPaidColumn, hasBalanceColumn } = row;
   if (paymentWord === 'partial' && !amounts.paidPaise && !amounts.balancePaise) {
     const unpaid = { ...amounts, paidPaise: 0, balancePaise: null };
     if (askQuestion('partialPayment') === 'due') return { amounts: unpaid };
     return { amounts: unpaid, problem: { code: 'partialWithoutAmount', field: 'paid' } };
   }
+  // Where a word contradicts a zero, the row does not say what was paid.
+  const isContradicted =
+    (paymentWord === 'paid' &&
+      amounts.paidPaise === 0 &&
+      !amounts.balancePaise &&
+      amounts.feePaise) ||
+    (paidWord === 'unpaid' && amounts.balancePaise === 0);
+  if (isContradicted) return { amounts: { ...amounts, paidPaise: null, balancePaise: null } };
   if (amounts.paidPaise !== null || amounts.balancePaise !== null) return { amounts };
   if (paymentWord === 'unpaid' || (!paymentWord && hasPaidColumn))
     return { amounts: { ...amounts, paidPaise: 0 } };

@@ -131,9 +131,9 @@ export function resolvePeriod(hints: PeriodHints, askQuestion: AskQuestion): Row
     const derivedDate = duration && calculateEndDate(firstDate, duration);
     return { ...joining, startDate: firstDate, endDate: derivedDate };
   }
-  // Beside a monthly fee, a lone start date that lies months back is a joining date too.
+  // Beside a monthly fee or a due date, a lone start date that lies months back is a joining date too.
   const isMonthlyDue =
-    hints.monthlyFeePaise !== null &&
+    (hints.monthlyFeePaise !== null || dueDate !== null) &&
     joinedOn === null &&
     calculateStartDate(endDate, ONE_MONTH) <= hints.currentDate;
   if (startDate && !isMonthlyDue) return { ...joining, startDate, endDate };

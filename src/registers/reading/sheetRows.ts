@@ -4,10 +4,11 @@ import type { RegisterColumn } from './columns';
 import { splitPeriodCell } from './dateCells';
 import { FIELD_SEPARATORS, type RegisterField, type RowCells } from './fields';
 import { listFilledTexts, type GridRow } from './grid';
-import { isAadhaarHeading, parseMonthHeading } from './headings';
+import { createColumnReader } from './headingCells';
+import { parseMonthHeading } from './headings';
 import { listMonthColumns, readMonthCells } from './monthColumns';
 import type { RegisterSheet } from './register';
-import { parseRoomHeading } from './roomHeadings';
+import { getRoomPrefix, parseRoomHeading } from './roomHeadings';
 import { cleanCell, parseAmountCell, parseMobileCell } from './valueCells';
 import { findShiftLabel, isLeftLabel, isNoneWord, isVacancyWord } from './wordCells';
 
@@ -16,7 +17,10 @@ export interface SourceRow extends RowReference {
   /** Unique within the register. */
   rowId: string;
   cells: RowCells;
-  isHidden: boolean;
+  /** The question to ask of a row that the sheet sets apart. */
+  exclusionCode: 'hiddenRow' | 'struckRow' | null;
+  /** For a blank seat or shift, the last one above it: a merged cell is blank in a CSV file. */
+  cellsAbove: Pick<RowCells, 'seat' | 'shift'>;
   /** Stands for the room whose heading is above the row. Empty without a room or a seat. */
   seatPrefix: string;
   /** The row's paid month comes from a heading without a year. */
@@ -36,6 +40,7 @@ const UNSHARED_FIELDS: readonly RegisterField[] = ['paid', 'balance', 'earlierDu
 /** A row with only these describes a seat. */
 const SEAT_FIELDS = [
   'seat',
+  'room',
   'shift',
   'shiftHours',
   'plan',
@@ -65,6 +70,24 @@ function joinCell(field: RegisterField, previousText: string | undefined, text: 
   return isRepeated ? previousText : previousText + FIELD_SEPARATORS[field] + text;
 }
 
+function addCells(cells: RowCells, addedCells: RowCells): void {
+  for (const [field, text] of Object.entries(addedCells) as [RegisterField, string][])
+    cells[field] = joinCell(field, cells[field], text);
+}
+
+/** Moves what one cell says about another field: hours as the shift, two dates, `Asha (left)`. */
+function spreadCells(cells: RowCells): RowCells {
+  if (cells.shiftHours !== undefined && cells.shift === undefined) {
+    cells.shift = cells.shiftHours;
+    delete cells.shiftHours;
+  }
+  const [, name, remark] = /^(.+?) ?\((.+)\)$/.exec(cells.name ?? '') ?? [];
+  if (remark && !cells.status && isLeftLabel(remark))
+    Object.assign(cells, { name, status: 'Left' });
+  const [startDate, endDate] = (cells.period && splitPeriodCell(cells.period)) || [];
+  return startDate ? { ...cells, period: '', startDate, endDate } : cells;
+}
+
 /** The cells that a heading between rows, or a sheet's name, gives to the rows below it. */
 function readSectionLabel(text: string): RowCells | null {
   const room = parseRoomHeading(text);
@@ -83,16 +106,19 @@ export function createSourceRowReader(
   const monthColumns = listMonthColumns(columns, sheet.rows, today);
   const hasMonthYears = columns.some(({ heading }) => parseMonthHeading(heading)?.year);
   const usedColumns = columns
-    .flatMap(({ field, ...column }) => (field && field !== 'month' ? [{ ...column, field }] : []))
+    .filter(({ field, heading }) => field !== 'month' || !parseMonthHeading(heading))
+    .flatMap(({ field, ...column }) => (field ? [{ ...column, field }] : []))
     .sort((first, second) => first.rank - second.rank);
   const mobileColumn = usedColumns.find(({ field }) => field === 'mobile');
-  const isAadhaar = usedColumns.some(
-    ({ field, heading }) => field === 'idNumber' && isAadhaarHeading(heading),
+  const fields = usedColumns.map(({ field }) => field);
+  const columnReaders = new Map(
+    usedColumns.map((column) => [column.index, createColumnReader(column, fields)]),
   );
   const sheetCells = readSectionLabel(sheet.name) ?? {};
   let sectionCells: RowCells = Object.assign({}, ...sheet.titles.map(readSectionLabel));
   let room = [...sheet.titles, sheet.name].map(parseRoomHeading).find(Boolean);
   const previousTexts: string[] = [];
+  let lastCells: SourceRow['cellsAbove'] = {};
 
   function readCells(row: GridRow, layoutProblems: RowProblem[]): RowCells {
     const cells: RowCells = {};
@@ -101,7 +127,9 @@ export function createSourceRowReader(
       const isDitto = ownText.length <= 6 && DITTO_MARK.test(ownText.trim());
       const text = cleanCell(isDitto ? (previousTexts[index] ?? '') : ownText, field);
       previousTexts[index] = text;
-      cells[field] = joinCell(field, cells[field], text);
+      const readColumn = columnReaders.get(index);
+      if (readColumn) addCells(cells, readColumn(text));
+      else cells[field] = joinCell(field, cells[field], text);
       const isShared = row.inheritedIndexes?.includes(index) && UNSHARED_FIELDS.includes(field);
       if (isShared && parseAmountCell(text))
         layoutProblems.push({ code: 'sharedAmount', field, text });
@@ -115,12 +143,15 @@ export function createSourceRowReader(
     if (labelCells) {
       sectionCells = { ...sectionCells, ...labelCells };
       room = parseRoomHeading(firstText) ?? room;
+      lastCells = {};
     }
     const mobileText = mobileColumn && row.cells[mobileColumn.index]?.trim();
     if (labelCells || (mobileText && mobileText === mobileColumn.heading)) return null;
 
     const layoutProblems: RowProblem[] = [];
-    let cells = readCells(row, layoutProblems);
+    const cells = spreadCells(readCells(row, layoutProblems));
+    const cellsAbove = lastCells;
+    lastCells = { seat: cells.seat || cellsAbove.seat, shift: cells.shift || cellsAbove.shift };
     if (!isStudentRow(cells, row)) return null;
     if (
       row.cells.length > columns.length &&
@@ -132,9 +163,7 @@ export function createSourceRowReader(
       const text = sectionCells[field] || sheetCells[field];
       if (text) cells[field] ||= text;
     }
-    if (isAadhaar && cells.idNumber) cells.idType ||= 'Aadhaar';
-    const [startDate, endDate] = (cells.period && splitPeriodCell(cells.period)) || [];
-    if (startDate) cells = { ...cells, period: '', startDate, endDate };
+    const seatPrefix = cells.room ? getRoomPrefix(cells.room) : room?.seatPrefix;
     const months =
       monthColumns.length > 0 ? readMonthCells(row, monthColumns, cells.monthlyFee) : null;
     return {
@@ -142,8 +171,9 @@ export function createSourceRowReader(
       sheetName: isSheetNamed ? sheet.name : '',
       rowNumber: row.rowNumber,
       cells: months ? { ...cells, ...months.cells } : cells,
-      isHidden: row.isHidden ?? false,
-      seatPrefix: room && cells.seat && !isNoneWord(cells.seat) ? room.seatPrefix : '',
+      exclusionCode: (row.isHidden && 'hiddenRow') || (row.isStruck && 'struckRow') || null,
+      cellsAbove,
+      seatPrefix: seatPrefix && cells.seat && !isNoneWord(cells.seat) ? seatPrefix : '',
       isMonthYearMissing: !hasMonthYears && Boolean(months?.cells.month),
       shortfallPaise: months?.shortfallPaise ?? 0,
       layoutProblems,

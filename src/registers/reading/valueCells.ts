@@ -70,22 +70,26 @@ export const parseAmountCell = cacheByText((text): number | null => {
   return sumPaise <= LIMITS.amountPaise ? sumPaise : null;
 });
 
-const MONTH_COUNT_WORDS: [RegExp, number][] = [
-  [/quarter|तिमाही|त्रैमासिक/, 3],
-  [/half ?-?year|छमाही|अर्धवार्षिक/, 6],
-  [/year|annual|साल|वार्षिक/, 12],
-  [/month|मासिक|महीन/, 1],
+const DURATION_WORDS: [RegExp, Duration][] = [
+  [/quarter|तिमाही|त्रैमासिक/, { unitCount: 3, durationUnit: 'month' }],
+  [/half ?-?year|छमाही|अर्धवार्षिक/, { unitCount: 6, durationUnit: 'month' }],
+  [/year|\byrs?\b|annual|साल|वार्षिक|वर्ष/, { unitCount: 12, durationUnit: 'month' }],
+  [/week|हफ्त|सप्ताह/, { unitCount: 7, durationUnit: 'day' }],
+  [/month|मासिक|महीन/, { unitCount: 1, durationUnit: 'month' }],
 ];
+
+const COUNTED_DURATION =
+  /([1-9]\d{0,3}(?:\.5)?)[ -]?(?:(day|din|दिन)|(week|हफ्त|सप्ताह)|(year|yr|साल|वर्ष)|m\b|mo|mah|माह|मही)/;
 
 /** Finds a length such as `30 days`, `3 महीने` or `Quarterly` anywhere in `text`. */
 export const findDuration = cacheByText((text): Duration | null => {
   const words = foldText(text);
-  const [, dayText] = /([1-9]\d{0,3})[ -]?(day|din|दिन)/.exec(words) ?? [];
-  if (dayText) return { unitCount: Number(dayText), durationUnit: 'day' };
-  if (/week|हफ्त/.test(words)) return { unitCount: 7, durationUnit: 'day' };
-  const [, monthText] = /([1-9]\d?)[ -]?(m\b|mo|mah|माह|मही)/.exec(words) ?? [];
-  const unitCount = Number(monthText ?? MONTH_COUNT_WORDS.find(([word]) => word.test(words))?.[1]);
-  return unitCount ? { unitCount, durationUnit: 'month' } : null;
+  const [, countText, day, week, year] = COUNTED_DURATION.exec(words) ?? [];
+  if (!countText) return DURATION_WORDS.find(([word]) => word.test(words))?.[1] ?? null;
+  const count = Number(countText) * (year ? 12 : 1);
+  if (!day && !week && Number.isInteger(count)) return { unitCount: count, durationUnit: 'month' };
+  const unitDayCount = week ? 7 : 30;
+  return { unitCount: Math.round(day ? count : count * unitDayCount), durationUnit: 'day' };
 });
 
 /** A bare number counts months up to 12, and days above that. */

@@ -2,9 +2,15 @@ import type { IdType, PaymentMode } from '../../domain';
 import { listShiftHours } from './valueCells';
 import { buildWordIndex, cacheByText, foldText, splitWords } from './words';
 
+/** `Fee due` and `बाकी है` are read as `due` and `बाकी`. */
+const FILLER_WORDS = /^(fees?|payment|membership|फीस) | (hai|है)$/g;
+
 function createWordParser<Meaning extends string>(wordsByMeaning: Record<Meaning, string>) {
   const meaningsByWord = buildWordIndex(wordsByMeaning);
-  return cacheByText((text) => meaningsByWord.get(foldText(text).replace(/[_-]/g, ' ')) ?? null);
+  return cacheByText((text) => {
+    const phrase = foldText(text).replace(/[_-]/g, ' ').replace(FILLER_WORDS, '');
+    return meaningsByWord.get(phrase) ?? null;
+  });
 }
 
 /** Reads a cell of several values, such as `Cash+UPI`. Returns `null` when one is unknown. */
@@ -30,6 +36,13 @@ export const parsePaymentWord = createWordParser({
   unpaid: `${PAYMENT_WORDS.unpaid} no n false x ✗ ✘ × ❌ nahi नहीं`,
 });
 
+/** Reads a tick, a cross, or a word or digit for one. */
+export function parseMark(text: string): 'yes' | 'no' | 'none' {
+  const word = parsePaymentWord(text);
+  if (word === 'paid' || text === '1') return 'yes';
+  return word === 'unpaid' || text === '0' ? 'no' : 'none';
+}
+
 /** `renewal` is a later membership of the student in another row. */
 export const parseStatusCell = createListParser(
   createWordParser({
@@ -38,7 +51,8 @@ export const parseStatusCell = createListParser(
       expiring expiring_soon due_soon chalu चालू सक्रिय नियमित जारी नया जल्द_खत्म`,
     expired: 'expired lapsed khatam खत्म समाप्त',
     left: `left inactive in_active not_active discontinued closed dropped dropout cancelled quit exited
-      ex former alumni रद्द पूर्व chhod_diya chod_diya छोड़_दिया छोड़_चुके छोड़ा बंद निष्क्रिय`,
+      ex former alumni रद्द पूर्व chhod_diya chod_diya छोड़_दिया छोड़_दी छोड़_गया छोड़_गई
+      छोड़_चुके छोड़ा बंद निष्क्रिय`,
     erased: 'erased मिटाया_गया',
     renewal: 'renewal रिन्यूअल',
   }),
@@ -65,29 +79,30 @@ export const parseIdTypeCell = createWordParser<IdType>({
 });
 
 const parseAbsenceWord = createWordParser({
-  noSeat: `unallocated unassigned unreserved unallotted not_allocated not_assigned not_allotted
-    not_reserved no_seat no nil floating float flexible flexi general open any waiting
-    बिना_तय_सीट बिना_सीट कोई_नहीं नहीं अनारक्षित`,
+  noSeat: `unallocated unassigned unreserved unallotted unfixed 0 nil tbd pending floating float
+    flexible flexi general open any waiting अनारक्षित`,
   noStudent: 'vacant empty free available khali खाली रिक्त',
 });
 
+const NEGATION = /^\D*(\b(no|not|without)\b|नहीं|बिना)\D*$/;
+
 /** Whether a seat or locker cell says that the student has none. */
-export function isNoneWord(text: string): boolean {
-  return parseAbsenceWord(text) === 'noSeat';
-}
+export const isNoneWord = cacheByText(
+  (text) => parseAbsenceWord(text) === 'noSeat' || NEGATION.test(foldText(text)),
+);
 
 export function isVacancyWord(text: string): boolean {
   return parseAbsenceWord(text) === 'noStudent';
 }
 
 const SHIFT_WORDS = buildWordIndex({
-  morning: 'morning morn mor subah सुबह प्रातः मॉर्निंग',
+  morning: 'morning morn mor subah सुबह प्रातः प्रातःकाल प्रातःकालीन मॉर्निंग',
   afternoon: 'afternoon noon dopahar दोपहर',
-  evening: 'evening eve sham shaam शाम सायं इवनिंग',
-  night: 'night raat रात रात्रि नाइट',
-  fullDay: 'full fullday fulltime whole all pura poora पूरा पूरे फुल',
+  evening: 'evening eve sham shaam शाम सायं सायंकाल सायंकालीन संध्या इवनिंग',
+  night: 'night raat रात रात्रि रात्रिकालीन नाइट',
+  fullDay: 'full fullday fulltime whole all pura poora पूरा पूरे फुल पूर्णकालिक',
   shift: 'shift batch slot pali शिफ्ट पाली बैच',
-  filler: 'day time din students student list ki दिन डे टाइम की विद्यार्थी छात्र',
+  filler: 'day time din students student list ki दिन डे समय टाइम की विद्यार्थी छात्र',
 });
 
 /** One key for the spellings and translations of a shift: `MORNING SHIFT` and `सुबह` are `morning`. */
@@ -124,7 +139,7 @@ export function findShiftLabel(text: string): string | null {
 }
 
 /** Whether a sheet's name or a heading between rows says that its students have left. */
-export function isLeftLabel(text: string): boolean {
+export const isLeftLabel = cacheByText((text): boolean => {
   const words = splitWords(text).filter((word) => SHIFT_WORDS.get(word) !== 'filler');
   return parseStatusCell(words.join(' '))?.[0] === 'left';
-}
+});

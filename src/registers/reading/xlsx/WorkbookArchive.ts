@@ -18,6 +18,10 @@ export class WorkbookTooLargeError extends Error {}
 
 export type Attributes = Record<string, string | undefined>;
 
+export function isTrueAttribute(value: string | undefined): boolean {
+  return value === '1' || value === 'true';
+}
+
 /** Element names come without their namespace prefix, and text with its entities decoded. */
 export interface XmlListener {
   onOpen?(name: string, getAttributes: () => Attributes): void;

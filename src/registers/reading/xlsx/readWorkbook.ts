@@ -1,14 +1,14 @@
 import { decode } from 'saxen';
 
 import { MAX_SHEET_COUNT, type FileFailure, type Grid } from '../grid';
-import { readNumberKinds } from './numberFormats';
+import { readCellStyles } from './cellStyles';
+import { createTextCollector, readWorksheet, type WorkbookContext } from './readWorksheet';
 import {
-  createTextCollector,
   isTrueAttribute,
-  readWorksheet,
-  type WorkbookContext,
-} from './readWorksheet';
-import { WorkbookArchive, WorkbookTooLargeError, type Attributes } from './WorkbookArchive';
+  WorkbookArchive,
+  WorkbookTooLargeError,
+  type Attributes,
+} from './WorkbookArchive';
 
 /** The attributes of each element of the part that has one of `names`. */
 async function listElements(archive: WorkbookArchive, path: string, names: readonly string[]) {
@@ -59,7 +59,7 @@ async function readGrids(archive: WorkbookArchive): Promise<Grid[] | FileFailure
   const context: WorkbookContext = {
     archive,
     sharedStrings: stringsPath ? await readSharedStrings(archive, stringsPath) : [],
-    numberKinds: stylesPath ? await readNumberKinds(archive, stylesPath) : [],
+    cellStyles: stylesPath ? await readCellStyles(archive, stylesPath) : [],
     dateSystem: isSystem1904 ? 'system1904' : 'system1900',
   };
 
@@ -70,8 +70,8 @@ async function readGrids(archive: WorkbookArchive): Promise<Grid[] | FileFailure
     const relationship = relationships.find((candidate) => candidate.id === id);
     if (!relationship) return { code: 'damaged' };
     if (relationship.type !== 'worksheet') continue;
-    const rows = await readWorksheet(relationship.path, context);
-    grids.push({ name: decode(name.slice(0, 100)), isHidden: state !== 'visible', rows });
+    const content = await readWorksheet(relationship.path, context);
+    grids.push({ name: decode(name.slice(0, 100)), isHidden: state !== 'visible', ...content });
   }
   return grids;
 }

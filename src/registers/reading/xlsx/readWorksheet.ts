@@ -1,17 +1,19 @@
-import { MAX_CELL_LENGTH, MAX_COLUMN_COUNT, MAX_GRID_ROW_COUNT, type GridRow } from '../grid';
-import { formatNumberCell, type DateSystem, type NumberKind } from './numberFormats';
-import type { Attributes, WorkbookArchive } from './WorkbookArchive';
+import {
+  MAX_CELL_LENGTH,
+  MAX_COLUMN_COUNT,
+  MAX_GRID_ROW_COUNT,
+  type Grid,
+  type GridRow,
+} from '../grid';
+import { formatNumberCell, type CellStyle, type DateSystem } from './cellStyles';
+import { isTrueAttribute, type Attributes, type WorkbookArchive } from './WorkbookArchive';
 
 /** What the sheets of one workbook share. */
 export interface WorkbookContext {
   archive: WorkbookArchive;
   sharedStrings: readonly string[];
-  numberKinds: readonly NumberKind[];
+  cellStyles: readonly CellStyle[];
   dateSystem: DateSystem;
-}
-
-export function isTrueAttribute(value: string | undefined): boolean {
-  return value === '1' || value === 'true';
 }
 
 /** Collects the text of a cell or a shared string, without its phonetic guide. */
@@ -53,7 +55,8 @@ function formatCell(text: string, { t: type, s: style }: Attributes, context: Wo
   if (type === 's') return context.sharedStrings[Number(text)] ?? '';
   if (type === 'b') return text === '1' ? 'TRUE' : 'FALSE';
   if (type !== undefined && type !== 'n') return text;
-  return formatNumberCell(text, context.numberKinds[Number(style)] ?? 'plain', context.dateSystem);
+  const numberKind = context.cellStyles[Number(style)]?.numberKind ?? 'plain';
+  return formatNumberCell(text, numberKind, context.dateSystem);
 }
 
 function writeCell(archive: WorkbookArchive, row: GridRow, columnIndex: number, text: string) {
@@ -77,7 +80,10 @@ function fillMergedRange(archive: WorkbookArchive, rows: Map<number, GridRow>, r
   }
 }
 
-export async function readWorksheet(path: string, context: WorkbookContext): Promise<GridRow[]> {
+export async function readWorksheet(
+  path: string,
+  context: WorkbookContext,
+): Promise<Pick<Grid, 'rows' | 'hiddenIndexes'>> {
   const { archive } = context;
   const rowsByNumber = new Map<number, GridRow>();
   const collector = createTextCollector();
@@ -85,6 +91,9 @@ export async function readWorksheet(path: string, context: WorkbookContext): Pro
   let columnIndex = -1;
   let cellAttributes: Attributes = {};
   let hasNumberFormula = false;
+  /** The row's cells that are struck through, less its others. */
+  let struckSurplus = 0;
+  const hiddenIndexes = new Set<number>();
 
   function isDone(): boolean {
     return rowsByNumber.size > MAX_GRID_ROW_COUNT;
@@ -98,6 +107,8 @@ export async function readWorksheet(path: string, context: WorkbookContext): Pro
     if (!isInRange || shownText.trim() === '' || isDone()) return;
     if (row.cells.length === 0) rowsByNumber.set(row.rowNumber, row);
     writeCell(archive, row, columnIndex, shownText);
+    struckSurplus += context.cellStyles[Number(cellAttributes.s)]?.isStruck ? 1 : -1;
+    row.isStruck = struckSurplus > 0;
   }
 
   await archive.parsePart(path, {
@@ -116,6 +127,13 @@ export async function readWorksheet(path: string, context: WorkbookContext): Pro
         const rowNumber = Number(numberText) || row.rowNumber + 1;
         row = { rowNumber, cells: [], isHidden: isTrueAttribute(hidden) };
         columnIndex = -1;
+        struckSurplus = 0;
+      } else if (name === 'col') {
+        const { min, max, hidden } = getAttributes();
+        const endIndex = isTrueAttribute(hidden) ? Math.min(Number(max), MAX_COLUMN_COUNT) : 0;
+        archive.spendBudget('cellCount', endIndex > 0 ? endIndex : 1);
+        for (let index = Math.max(Number(min) - 1, 0); index < endIndex; index += 1)
+          hiddenIndexes.add(index);
       } else if (name === 'mergeCell') {
         fillMergedRange(archive, rowsByNumber, getAttributes().ref ?? '');
       }
@@ -126,5 +144,5 @@ export async function readWorksheet(path: string, context: WorkbookContext): Pro
       if (name === 'c') finishCell();
     },
   });
-  return [...rowsByNumber.values()];
+  return { rows: [...rowsByNumber.values()], hiddenIndexes: [...hiddenIndexes] };
 }

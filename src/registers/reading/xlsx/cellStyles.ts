@@ -1,10 +1,15 @@
 import { decode } from 'saxen';
 
 import { DAY_MS } from '../../../domain';
-import type { WorkbookArchive } from './WorkbookArchive';
+import { isTrueAttribute, type WorkbookArchive } from './WorkbookArchive';
 
 /** What a cell's format makes its number mean. */
-export type NumberKind = 'plain' | 'date' | 'time' | 'percent';
+export type NumberKind = 'plain' | 'date' | 'month' | 'time' | 'percent';
+
+export interface CellStyle {
+  numberKind: NumberKind;
+  isStruck: boolean;
+}
 
 /** Serial numbers of 1 January 1970, in the two date systems of Excel. */
 const UNIX_EPOCH_SERIALS = { system1900: 25569, system1904: 24107 };
@@ -17,6 +22,7 @@ const SIGNIFICANT_DIGIT_COUNT = 15;
 
 /** The built-in formats of ECMA-376, section 18.8.30. */
 function getBuiltInKind(formatId: number): NumberKind {
+  if (formatId === 17) return 'month';
   if (formatId === 9 || formatId === 10) return 'percent';
   if ([18, 19, 20, 21, 45, 46, 47].includes(formatId)) return 'time';
   const isLocalDate = (formatId >= 27 && formatId <= 36) || (formatId >= 50 && formatId <= 58);
@@ -25,34 +31,38 @@ function getBuiltInKind(formatId: number): NumberKind {
 
 function getCustomKind(formatCode: string): NumberKind {
   const symbols = formatCode.slice(0, 255).replace(/"[^"]*"|\[[^\]]*\]|[\\_*]./g, '');
-  if (/[dy]|mmm/i.test(symbols)) return 'date';
+  if (/d/i.test(symbols)) return 'date';
+  if (/y|mmm/i.test(symbols)) return 'month';
   if (/h/i.test(symbols)) return 'time';
   return symbols.includes('%') ? 'percent' : 'plain';
 }
 
-/** The kind of each cell style, by the index that cells refer to. */
-export async function readNumberKinds(
-  archive: WorkbookArchive,
-  path: string,
-): Promise<NumberKind[]> {
+/** Each cell style, by the index that cells refer to. */
+export async function readCellStyles(archive: WorkbookArchive, path: string): Promise<CellStyle[]> {
   const customKinds = new Map<number, NumberKind>();
-  const kinds: NumberKind[] = [];
-  let isInCellStyles = false;
+  const struckFontIndexes = new Set<number>();
+  const styles: CellStyle[] = [];
+  let fontIndex = -1;
+  let listName = '';
   await archive.parsePart(path, {
     onOpen(name, getAttributes) {
-      if (name === 'cellXfs') isInCellStyles = true;
-      if (name !== 'numFmt' && !(name === 'xf' && isInCellStyles)) return;
+      if (['numFmts', 'fonts', 'cellXfs'].includes(name)) listName = name;
+      if (listName === '') return;
       archive.spendBudget('cellCount', 1);
-      const { numFmtId, formatCode = '' } = getAttributes();
+      const { numFmtId, formatCode = '', fontId, val: value = '1' } = getAttributes();
       const formatId = Number(numFmtId);
+      if (name === 'font') fontIndex += 1;
+      if (name === 'strike' && isTrueAttribute(value)) struckFontIndexes.add(fontIndex);
       if (name === 'numFmt') customKinds.set(formatId, getCustomKind(decode(formatCode)));
-      else kinds.push(customKinds.get(formatId) ?? getBuiltInKind(formatId));
+      if (name !== 'xf') return;
+      const numberKind = customKinds.get(formatId) ?? getBuiltInKind(formatId);
+      styles.push({ numberKind, isStruck: struckFontIndexes.has(Number(fontId)) });
     },
     onClose(name) {
-      if (name === 'cellXfs') isInCellStyles = false;
+      if (name === listName) listName = '';
     },
   });
-  return kinds;
+  return styles;
 }
 
 export type DateSystem = keyof typeof UNIX_EPOCH_SERIALS;
@@ -62,10 +72,13 @@ export function formatNumberCell(text: string, kind: NumberKind, dateSystem: Dat
   if (text === '' || Number.isNaN(value)) return text;
   if (kind === 'percent') return `${Math.round(value * 100)}%`;
   // A whole column is often formatted as dates, with an amount or a mobile in it.
-  const isInstant = kind === 'time' || (kind === 'date' && value >= 10_000);
+  const isInstant = kind === 'time' || (kind !== 'plain' && value >= 10_000);
   if (!isInstant || value < 0 || value > MAX_DATE_SERIAL)
     return String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
   const instantMs = Math.round((value - UNIX_EPOCH_SERIALS[dateSystem]) * DAY_MS);
   const isoText = new Date(instantMs).toISOString();
-  return kind === 'date' ? isoText.slice(0, 10) : isoText.slice(11, 16);
+  if (kind === 'time') return isoText.slice(11, 16);
+  // A typed Jan-27 is stored as the first of the month.
+  const dateText = isoText.slice(0, 10);
+  return kind === 'month' ? dateText.replace(/-01$/, '') : dateText;
 }

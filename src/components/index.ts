@@ -82,3 +82,4 @@ export {
 } from './states/stateMessages';
 export { LibraryGate, LibraryLoadingState } from './states/LibraryGate';
 export { SyncBanner } from './states/SyncBanner';
+export { useFloatingButton } from './overlays/snackbarClearance';

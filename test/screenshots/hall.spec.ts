@@ -2,10 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { createSeededRandom } from '../../dev/demo/random';
 import { drawStudentName } from '../../dev/demo/studentNames';
+import { fetchLibraryView } from '../../dev/libraryView';
 import { addDaysToDate } from '../../src/domain';
 import { closeSheet, expect, openLibrary, pressButton, test } from '../support/browser';
-import { buildShift } from '../support/mutationBuilders';
+import { buildPlan, buildShift } from '../support/mutationBuilders';
+import { buildEnquiry } from '../support/mutations/enquiryMutations';
 import { buildRoom, buildRound } from '../support/mutations/hallMutations';
+import { buildPause } from '../support/pauseActions';
 
 const FREE_SEAT_NUMBERS = [4, 18, 19, 35, 45];
 const LATE_SEAT_NUMBERS = [23, 49];
@@ -87,6 +90,56 @@ test('floor plan and attendance', async ({ page, seedLibrary, captureScreen }) =
   await page.goto('/reports?kind=attendance');
   await expect(page.getByText('Days with a round')).toBeVisible();
   await captureScreen(page, 'hall-report');
+});
+
+test('paused, trial and unreserved tiles', async ({ page, seedLibrary, captureScreen }) => {
+  const plan = buildPlan({ name: 'Any free seat', isUnreserved: true });
+  const library = await seedLibrary({ seatCount: 6, mutations: [plan] });
+  const { today } = library;
+  const period = { startDate: today, endDate: addDaysToDate(today, 2) };
+  for (const [name, seatLabel, isSeatKept] of [
+    ['Priya Sharma', 'S1', true],
+    ['Ravi Kumar', 'S2', false],
+  ] as const) {
+    const startDate = addDaysToDate(today, -5);
+    const { studentId } = await library.admitStudent({
+      name,
+      seatLabel,
+      startDate,
+      paidPaise: 800_00,
+    });
+    const view = await fetchLibraryView(library.server, library.libraryId);
+    await library.runMutations([buildPause({ view, today }, studentId, { ...period, isSeatKept })]);
+  }
+  const enquiry = buildEnquiry();
+  const trial = { ...period, seatId: library.getSeatId('S3') };
+  await library.runMutations([
+    enquiry,
+    { type: 'setEnquiryTrial', input: { enquiryId: enquiry.input.id, trial, expectedTrial: null } },
+    library.buildAdmission({ name: 'Sana Ansari', seatLabel: 'S4', paidPaise: 800_00 }),
+    ...['Imran Khan', 'मीरा जोशी', 'Kabir Singh', 'Neha Rao'].map((name) =>
+      library.buildAdmission({ name, planId: plan.input.id, seatId: null, paidPaise: 800_00 }),
+    ),
+  ]);
+  await openLibrary(page, library);
+  await page.getByRole('tab', { name: 'Seats' }).click();
+  await expect(page.getByRole('button', { name: /^S1,/ })).toBeVisible();
+  await captureScreen(page, 'hall-tiles', { includeNarrow: true });
+  await pressButton(page, 'Attendance');
+  await expect(page.getByText('Without a seat')).toBeVisible();
+  await captureScreen(page, 'hall-round-unreserved', { includeNarrow: true });
+  await pressButton(page, 'All present');
+  await pressButton(page, 'Save attendance');
+  await page.goBack();
+  await captureScreen(page, 'hall-snackbar', { includeHindi: false });
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await pressButton(page, 'Add Student');
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Tarun Jain');
+  await page.getByRole('textbox', { name: 'Mobile', exact: true }).fill('9123400099');
+  await pressButton(page, 'Save unpaid');
+  await expect(page.getByText('More students than seats')).toBeVisible();
+  await captureScreen(page, 'hall-overbooked', { includeNarrow: true });
 });
 
 test('setting up a room', async ({ page, seedLibrary, captureScreen }) => {

@@ -1,7 +1,18 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
 import type { Page } from '@playwright/test';
 
 import { addDaysToDate, getMonthPeriod } from '../../src/domain';
-import { expect, goOffline, openLibrary, pressButton, test } from '../support/browser';
+import {
+  expect,
+  goOffline,
+  openLibrary,
+  pressButton,
+  test,
+  waitForSharedFile,
+} from '../support/browser';
+import { OUTPUT_DIRECTORY } from '../support/browser/captureScreen';
 import { buildExpense, buildRefund } from '../support/mutationBuilders';
 
 async function openRoute(page: Page, href: string, expectedText: string | RegExp) {
@@ -40,6 +51,19 @@ test('reports', async ({ demoPage: page, captureScreen }) => {
   await expect(page.getByText('Making the PDF')).toBeVisible();
   await captureScreen(page, 'money-report-progress');
 });
+
+for (const language of ['en', 'hi'] as const) {
+  test(`the student list as a PDF, ${language}`, async ({ demoPage: page }) => {
+    await openRoute(page, '/reports', 'Student list');
+    await page.evaluate((code) => window.devControls.setLanguage(code), language);
+    await pressButton(page, /PDF/);
+    const { bytes } = await waitForSharedFile(page);
+
+    expect(bytes.subarray(0, 5).toString()).toBe('%PDF-');
+    mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+    writeFileSync(path.join(OUTPUT_DIRECTORY, `report-students.${language}.pdf`), bytes);
+  });
+}
 
 test('empty money screens', async ({ ownerPage: page, captureScreen }) => {
   await openRoute(page, '/profit', 'No trend yet');

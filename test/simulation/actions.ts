@@ -9,6 +9,7 @@ import {
   generateFullRefund,
   generateInvoiceEdit,
 } from './generators/contestedInvoice';
+import { generateRenewalOrDeparture } from './generators/contestedStudent';
 import { generateExpense } from './generators/finance';
 import { generateAdmission } from './generators/students';
 import type { Generator, UserContext } from './generators/userContext';
@@ -109,6 +110,7 @@ export const USER_ACTIONS = [
   ...Array(12).fill(saveMutation),
   ...Array(3).fill(resolveRejection),
   ...Array(2).fill(saveInvoiceChanges),
+  (phone: SimulatedPhone) => saveMutation(phone, generateRenewalOrDeparture),
   saveManyMutations,
 ];
 

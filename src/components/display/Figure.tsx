@@ -11,13 +11,15 @@ interface FigureProps {
   label?: string;
   /** Use `onHeader` or `onHeaderAccent` inside a header; the label follows. */
   tone?: Tone;
-  size?: 'regular' | 'large';
+  /** `wide` is `regular` for a figure that can take its whole row. */
+  size?: keyof typeof sizes;
   onPress?: () => void;
 }
 
 /** A figure is sized to fit one of `columnCount` columns of the screen. */
 const sizes = {
   regular: { variant: 'heading', columnCount: 2 },
+  wide: { variant: 'heading', columnCount: 1 },
   large: { variant: 'mainFigure', columnCount: 1 },
 } as const;
 

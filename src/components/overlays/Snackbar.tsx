@@ -7,9 +7,8 @@ import { type SnackbarOptions } from '../../hooks/useFeedback';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
+import { useSnackbarClearance } from './snackbarClearance';
 
-// The height of a footer, which is taller than the tab bar.
-const BOTTOM_BAR_CLEARANCE = 74;
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
@@ -18,6 +17,7 @@ export function Snackbar({
   actions = [],
   onDismiss,
 }: SnackbarOptions & { onDismiss: () => void }) {
+  const clearance = useSnackbarClearance();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
 
   // iOS has no live regions.
@@ -30,7 +30,7 @@ export function Snackbar({
       visible
       duration={actions.length > 0 ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
       onDismiss={onDismiss}
-      wrapperStyle={{ bottom: BOTTOM_BAR_CLEARANCE + keyboardHeight }}
+      wrapperStyle={{ bottom: clearance + keyboardHeight }}
       contentStyle={styles.content}
       style={styles.snackbar}
     >

@@ -19,7 +19,7 @@ export function ClosingRow({ detail }: { detail: ClosingDetail }) {
       leading={<Avatar id={closedBy} name={name} />}
       subtitle={joinDetails([
         formatInstant(closedAtMs, today),
-        t('closings:list.handed', { amount: formatRupees(handedOverPaise) }),
+        handedOverPaise > 0 && t('closings:list.handed', { amount: formatRupees(handedOverPaise) }),
       ])}
       onPress={() => router.push(`/closing/${id}`)}
     >

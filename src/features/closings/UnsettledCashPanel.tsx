@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, OptionSheet, Panel, Text, useSnackbar } from '../../components';
+import { Button, ListRow, OptionSheet, Panel, Text, useSnackbar } from '../../components';
 import { formatRupees, getCollectTarget } from '../../domain';
 import { listUnsettledCash } from '../../domain/closings';
 import {
@@ -11,13 +11,13 @@ import {
 import { useLibrary, useLibraryQuery, useMember } from '../../hooks/useLibrary';
 import { useSaveMutation } from '../../hooks/useSave';
 import { useRejectedEntries } from '../../hooks/useSyncStatus';
-import { t } from '../../i18n';
-import { MoneySummary } from '../rejectedPayments/RejectedPaymentCard';
+import { formatDate, t } from '../../i18n';
+import { getMoneyTitle } from '../rejectedPayments/RejectedPaymentCard';
 
 const DESK_OUTCOMES = ['returned', 'duplicate'] as const;
 
 function UnsettledCashRow({ rejectedPayment }: { rejectedPayment: RejectedPayment }) {
-  const { view } = useLibrary();
+  const { view, today } = useLibrary();
   const saveMutation = useSaveMutation();
   const showSnackbar = useSnackbar();
   const rejectedEntries = useRejectedEntries();
@@ -39,7 +39,13 @@ function UnsettledCashRow({ rejectedPayment }: { rejectedPayment: RejectedPaymen
 
   return (
     <>
-      <MoneySummary row={{ rejectedPayment, target }} />
+      <ListRow
+        title={getMoneyTitle({ rejectedPayment, target })}
+        subtitle={formatDate(rejectedPayment.paidOn, today)}
+        trailing={formatRupees(
+          rejectedPayment.kind === 'payment' ? unrecordedPaise : -unrecordedPaise,
+        )}
+      />
       <Button
         compact
         variant="outline"

@@ -24,6 +24,7 @@ function TodayFigures({ isOwnOnly }: { isOwnOnly: boolean }) {
   return (
     <View style={styles.figures}>
       <Figure
+        size="wide"
         value={formatRupees(collections.totalPaise)}
         label={isOwnOnly ? t('home:today.collectedByYou') : t('home:today.collected')}
         onPress={() => router.push(isOwnOnly ? '/close-day' : '/cash-summary')}

@@ -37,13 +37,16 @@ import { describeOthersRejection } from './describeOthersRejection';
 import { PayerSheet } from './PayerSheet';
 import { useRejectedPaymentActions } from './useRejectedPaymentActions';
 
-function getTitle({ rejectedPayment: { expense, payer }, target }: RejectedPaymentRow): string {
+export function getMoneyTitle({
+  rejectedPayment: { expense, payer },
+  target,
+}: RejectedPaymentRow): string {
   if (expense) return t(`common:expenseCategory.${expense.category}`);
   if (target) return getStudentName(target.student);
   return payer?.name ?? t('rejectedPayments:unknownPayer');
 }
 
-export function MoneySummary({ row }: { row: RejectedPaymentRow }) {
+function MoneySummary({ row }: { row: RejectedPaymentRow }) {
   const { rejectedPayment, target } = row;
   const { library, today } = useLibrary();
   const { kind, expense, payer, recordedBy, paidOn, resolution } = rejectedPayment;
@@ -56,7 +59,7 @@ export function MoneySummary({ row }: { row: RejectedPaymentRow }) {
   });
   return (
     <ListRow
-      title={getTitle(row)}
+      title={getMoneyTitle(row)}
       titleVariant="rowTitle"
       subtitle={joinDetails([
         !student && payer && formatMobile(payer.mobile),

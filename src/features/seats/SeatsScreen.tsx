@@ -3,7 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useDeferredValue, useReducer, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Screen, useAndroidBack } from '../../components';
+import { Button, Screen, useAndroidBack, useFloatingButton } from '../../components';
 import { getSetupProgress, listActiveShifts, SEAT_STATUS_FILTERS } from '../../domain';
 import { getFloor } from '../../domain/rooms';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
@@ -41,6 +41,8 @@ export function SeatsScreen({ link, onLinkChange }: SeatsScreenProps) {
   const status = SEAT_STATUS_FILTERS.find((value) => value === link.status) ?? 'all';
   const { hasStudent } = useLibraryQuery(getSetupProgress);
 
+  const hasAttendanceButton = hasStudent && !exchange && searchText === null;
+  useFloatingButton(hasAttendanceButton && isFocused);
   useAndroidBack(searchText !== null && isFocused, () => setSearchText(null));
   useAndroidBack(exchange !== null && isFocused, () => dispatch({ type: 'endExchange' }));
 
@@ -78,7 +80,7 @@ export function SeatsScreen({ link, onLinkChange }: SeatsScreenProps) {
         onFilterChange={changeFilter}
         onSearchTextChange={setSearchText}
       />
-      {hasStudent && !exchange && searchText === null && (
+      {hasAttendanceButton && (
         <Button
           icon={ListChecks}
           label={t('attendance:title')}

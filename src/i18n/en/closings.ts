@@ -50,8 +50,7 @@ export const closings = {
   'detail.count': 'Count',
   'detail.difference': 'Difference',
   'changed.title': 'Changed since',
-  'changed.explanation':
-    'The closing stays as it was counted. These entries now show another amount of cash.',
+  'changed.explanation': 'The closing stays as it was counted.',
   'changed.amounts': '{{closed}} at closing, {{current}} now',
   'changed.badge': 'Entries changed',
   share: 'Share on WhatsApp',

@@ -52,7 +52,7 @@ export const closings: Translation<typeof english> = {
   'detail.count': 'गिनती',
   'detail.difference': 'फ़र्क',
   'changed.title': 'बाद में बदला',
-  'changed.explanation': 'हिसाब वैसा ही रहेगा जैसा गिना गया था। इन एंट्री में अब नकद की रकम अलग है।',
+  'changed.explanation': 'हिसाब वैसा ही रहेगा जैसा गिना गया था।',
   'changed.amounts': 'हिसाब में {{closed}}, अब {{current}}',
   'changed.badge': 'एंट्री बदलीं',
   share: 'WhatsApp पर भेजें',

@@ -12,6 +12,7 @@ import {
   isUnreleased,
   quoteSale,
   type Membership,
+  type Membership,
   type SettlementChoice,
 } from '../../../src/domain';
 import { buildEnrolment, buildRenewal } from '../../support/mutationBuilders';
@@ -22,9 +23,8 @@ export function pickMembership({ random, view }: UserContext) {
 }
 
 /** Sells one to three periods at the quoted price, and now and then agrees another price. */
-function generateRenewal(context: UserContext) {
+export function generateRenewalOf(context: UserContext, membership: Membership | undefined) {
   const { random, view, member } = context;
-  const membership = pickMembership(context);
   const plan = view.getRecord('plans', membership?.planId);
   if (!plan) return undefined;
   const { studentId, planId, seatId, shiftIds } = membership;
@@ -114,7 +114,7 @@ function generateReturn({ random, view, member, today }: UserContext) {
 }
 
 export const MEMBERSHIP_GENERATORS: WeightedGenerator[] = [
-  [2, generateRenewal],
+  [2, (context) => generateRenewalOf(context, pickMembership(context))],
   [1, generateMembershipEdit],
   [1, generateMembershipCancellation],
   [2, generateReturn],

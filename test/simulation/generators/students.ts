@@ -37,7 +37,7 @@ export function generateAdmission({ random, view, member, today }: UserContext):
   });
 }
 
-function generateDeparture(context: UserContext, studentId: string): Mutation {
+export function generateDeparture(context: UserContext, studentId: string): Mutation {
   const { random, view, member, today } = context;
   const detail = getStudentDetail(view, today, studentId);
   const periods = listUnstartedPeriods(detail, today).filter(() => random.nextBoolean());

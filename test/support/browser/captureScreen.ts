@@ -11,7 +11,7 @@ import { findSmallTouchTargets, findTruncatedAmounts } from './layoutProblems';
 import { scaleText } from './scaleText';
 import { showInLanguage } from './showInLanguage';
 
-const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
+export const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 /** Set `BAITHAK_QUICK_CAPTURE=1` for English light, Hindi dark and Hindi narrow only, without axe. */
 const IS_QUICK_CAPTURE = process.env.BAITHAK_QUICK_CAPTURE === '1';
 const NARROW_VIEWPORT = { width: 320, height: 640 };

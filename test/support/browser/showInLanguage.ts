@@ -31,6 +31,8 @@ function invalidateTexts(language: Language): void {
     const keys = Array.isArray(value)
       ? Object.keys(value).filter((index) => typeof container[index] === 'object')
       : ['options', 'actions', 'title', 'message', 'label', 'confirmLabel', 'cancelLabel'];
+    // The state of a form holds a message for each field with an error.
+    for (const error of Object.values(container.errors ?? {})) translateState(error, 1);
     // A record's title is the user's own text.
     if ('id' in container) return value;
     for (const key of keys.filter((name) => name in container)) {

@@ -6,6 +6,7 @@ const SEPARATORS = /[\s()[\].\u2010-\u2015\u2212-]/g;
 const LABEL_PREFIX = /^[^\d+]*:/;
 
 export function parseMobile(mobileText: string): string | null {
+  if (/^[1-9]\d{9}$/.test(mobileText)) return mobileText;
   const numberText = normalizeSearchText(mobileText)
     .replace(LABEL_PREFIX, '')
     .replace(SEPARATORS, '');

@@ -3,8 +3,10 @@ const DEVANAGARI_ZERO = 0x0966;
 /** Zero-width spaces and direction marks, which Contacts and spreadsheets add around values. */
 const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
+const PLAIN_WORDS = /^[!-~]+(?: [!-~]+)*$/;
+
 export function normalizeSpaces(text: string): string {
-  if (text === '') return text;
+  if (text === '' || PLAIN_WORDS.test(text)) return text;
   return text
     .replace(INVISIBLE_MARKS, '')
     .replace(/\s{2,}|[^\S ]/g, ' ')

@@ -1,12 +1,12 @@
 import {
   joinDetails,
+  groupItems,
   type CollectionName,
   type LibraryView,
   type LocalDate,
   type Member,
 } from '../../domain';
 import { getStudentName, t, type PlainKey } from '../../i18n';
-import { groupItems } from '../planning/grouping';
 import type { ColumnFormat, SheetContent } from './xlsx/sheetXml';
 
 /** A member gets the sheet when they can read `collectionName`, and it has a row. */

@@ -5,13 +5,13 @@ import {
   isUnreleased,
   listRecordsBy,
   normalizeSearchText,
+  groupItems,
   type LibraryView,
   type Membership,
   type Student,
 } from '../../domain';
 import type { RegisterEntry } from '../reading/readRegister';
 import type { RegisterRow } from '../reading/readRow';
-import { groupItems } from './grouping';
 import { createSeatFinder } from './seatGroups';
 
 /** A register often starts a period on the day on which the last one ended. */

@@ -2,38 +2,29 @@ import {
   calculateEndDate,
   countPeriodDays,
   LIMITS,
+  groupItems,
   type Duration,
   type Period,
 } from '../../domain';
 import type { RegisterRow } from '../reading/readRow';
 import { estimateDayCount, estimateMonthCount, ONE_MONTH } from '../reading/rowPeriod';
-import { cacheByText } from '../reading/words';
-import { findMostFrequent, groupItems } from './grouping';
+import { findMostFrequent } from './grouping';
 
 const SAMPLE_ROW_COUNT = 50;
 
 /** No library sells a month for less. */
 const MIN_MONTHLY_FEE_PAISE = 200_00;
 
-/** Thousands of rows share a few periods, and date arithmetic is slow without a JIT. */
-const countDaysByText = cacheByText((text) =>
-  countPeriodDays({ startDate: text.slice(0, 10), endDate: text.slice(10) }),
-);
-
-function countDays({ startDate, endDate }: Period): number {
-  return countDaysByText(startDate + endDate);
-}
-
 /** Whether `feePaise` is too little for the months of `period`, as when its start is a joining date. */
 export function isFeeImplausiblyLow(period: Period, feePaise: number): boolean {
   if (feePaise === 0) return false;
-  const monthCount = estimateMonthCount(countDays(period));
+  const monthCount = estimateMonthCount(countPeriodDays(period));
   return monthCount > 1 && feePaise / monthCount < MIN_MONTHLY_FEE_PAISE;
 }
 
 /** How many periods of `duration` make up `period`, give or take a few days; else `null`. */
 export function estimatePeriodCount(period: Period, duration: Duration): number | null {
-  const dayCount = countDays(period);
+  const dayCount = countPeriodDays(period);
   const count = Math.round(dayCount / estimateDayCount(duration));
   const isNear = Math.abs(dayCount - count * estimateDayCount(duration)) <= 2 + count;
   return count > 0 && isNear ? count : null;
@@ -52,11 +43,13 @@ export function inferDuration(rows: readonly RegisterRow[]): Duration {
       ? [{ startDate, endDate }]
       : [],
   );
-  const dayCount = findMostFrequent(periods.map(countDays));
+  const dayCount = findMostFrequent(periods.map(countPeriodDays));
   if (dayCount === undefined || dayCount > LIMITS.durationDays) return ONE_MONTH;
   const months = { ...ONE_MONTH, unitCount: estimateMonthCount(dayCount) };
   // Many registers end a month on the day that it started: 5 January to 5 February.
-  const usualPeriods = periods.filter((period) => Math.abs(countDays(period) - dayCount) <= 4);
+  const usualPeriods = periods.filter(
+    (period) => Math.abs(countPeriodDays(period) - dayCount) <= 4,
+  );
   const monthlyPeriods = usualPeriods.filter(
     ({ startDate, endDate }) =>
       endDate === calculateEndDate(startDate, months) || endDate.slice(8) === startDate.slice(8),

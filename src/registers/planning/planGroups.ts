@@ -1,5 +1,6 @@
 import {
   listActivePlans,
+  groupItems,
   type Duration,
   type LibraryView,
   type MutationInput,
@@ -8,7 +9,7 @@ import {
 import { formatDuration, t } from '../../i18n';
 import type { RegisterRow } from '../reading/readRow';
 import { estimateDayCount } from '../reading/rowPeriod';
-import { getNameKey, groupItems } from './grouping';
+import { getNameKey } from './grouping';
 import type { ImportChoices } from './importChoices';
 import { inferDuration, inferPrices } from './inferPlan';
 

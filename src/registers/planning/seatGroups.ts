@@ -1,7 +1,7 @@
-import { getSeatLabelKey, type LibraryView, type Seat } from '../../domain';
+import { getSeatLabelKey, groupItems, type LibraryView, type Seat } from '../../domain';
 import type { RegisterRow } from '../reading/readRow';
 import { cacheByText } from '../reading/words';
-import { getNameKey, groupItems } from './grouping';
+import { getNameKey } from './grouping';
 import type { ImportChoices } from './importChoices';
 
 /** The rows that name one seat. */

@@ -2,6 +2,7 @@ import {
   compareText,
   listActiveShifts,
   SHIFT_PRESETS,
+  groupItems,
   type LibraryView,
   type MutationInput,
   type Shift,
@@ -10,7 +11,6 @@ import {
 import type { RegisterRow } from '../reading/readRow';
 import { listShiftHours } from '../reading/valueCells';
 import { getShiftKey } from '../reading/wordCells';
-import { groupItems } from './grouping';
 import type { ImportChoices } from './importChoices';
 
 export type ShiftInput = MutationInput<'addShift'>;
@@ -129,7 +129,9 @@ export function groupRowsByShift(
   }
 
   const groupsByRow = new Map<RegisterRow, ShiftGroup[]>();
-  const rowsByCells = groupItems(rows, (row) => row.shift + JSON.stringify(row.shiftHours));
+  const rowsByCells = groupItems(rows, (row) =>
+    row.shiftHours.length === 0 ? row.shift : row.shift + JSON.stringify(row.shiftHours),
+  );
   for (const sameRows of rowsByCells.values()) {
     const groups = listNamedShifts(sameRows[0], shifts).map((named) =>
       addToGroup(named, sameRows.length),

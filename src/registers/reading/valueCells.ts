@@ -46,9 +46,8 @@ export function isRoundedNumber(text: string): boolean {
 
 /** Reads one mobile number, or two in one cell. Returns `null` when any of them is invalid. */
 export function parseMobileCell(text: string): string[] | null {
-  if (/^[1-9]\d{9}$/.test(text)) return [text];
   // A column that is formatted as money groups the digits: 9,00,00,40,001.00.
-  const mobile = parseMobile(removeZeroFraction(text.replace(/,/g, '')));
+  const mobile = parseMobile(text) ?? parseMobile(removeZeroFraction(text.replace(/,/g, '')));
   if (mobile) return [mobile];
   const mobiles = text.split(/[/,;&]| or |(?<=\d{10}) /).map(parseMobile);
   return mobiles.length === 2 && mobiles.every((other) => other !== null) ? mobiles : null;

@@ -53,8 +53,6 @@ export const INVOICES_SHEET: SheetDefinition = {
         (row) => view.getRecord('students', row.studentId)?.mobile,
       ),
       defineTextColumn(t('sheets:plan'), (row) => row.planName, 20),
-      defineTextColumn(t('sheets:seat'), (row) => row.seatLabel, 8),
-      defineTextColumn(t('sheets:shift'), (row) => row.shiftName ?? t('common:fullDay')),
       defineDateColumn(t('sheets:startDate'), (row) => row.startDate),
       defineDateColumn(t('sheets:endDate'), (row) => row.endDate),
       defineAmountColumn(t('sheets:amount'), (row) => row.amountPaise),

@@ -16,7 +16,7 @@ import {
 } from './sheetXml';
 import { writeArchive, type ArchivePart } from './writeArchive';
 
-const BATCH_ROW_COUNT = 100;
+const BATCH_ROW_COUNT = 200;
 const BATCH_STRING_COUNT = 1000;
 
 /** Building the XML is about this much of the time, and writing the archive is the rest. */

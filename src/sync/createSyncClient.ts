@@ -41,18 +41,19 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     if (store.getState().areQueuesLoaded) return;
     const valuesByLibraryId = await readQueueValues(context);
     if (isStopped) return;
-    for (const [libraryId, valuesByKey] of valuesByLibraryId) {
+    for (const [libraryId, storedValues] of valuesByLibraryId) {
       const worker = getWorker(libraryId);
-      worker.queue.loadValues(valuesByKey);
+      worker.queue.loadValues(storedValues);
       worker.handleNewEntries();
     }
     void session?.startSession();
     store.setState({ areQueuesLoaded: true });
   }
 
-  async function requireQueues() {
+  async function loadWorker(libraryId: string): Promise<QueueWorker> {
     if (!store.getState().areQueuesLoaded) await loadTask.runNow();
     if (!store.getState().areQueuesLoaded) throw new Error('The stored queues cannot be read');
+    return getWorker(libraryId);
   }
 
   function getWorker(libraryId: string): QueueWorker {
@@ -151,10 +152,9 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     enqueueMutations: (mutations, onProgress) => enqueueMutations(mutations, undefined, onProgress),
 
     async resendRejectedEntries(libraryId, mutationIds) {
-      await requireQueues();
+      const worker = await loadWorker(libraryId);
       const clockRejected = await clockGuard.checkNow();
       if (clockRejected) return clockRejected;
-      const worker = getWorker(libraryId);
       const today = toLocalDate(options.clock.getNowMs());
       const selectedIds = new Set(mutationIds);
       await worker.queue.resendRejectedEntries(
@@ -167,13 +167,13 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     listDamagedValues: (libraryId) => workers.get(libraryId)?.queue.store.listDamagedValues() ?? [],
 
     async removeDamagedValues(libraryId) {
-      await requireQueues();
-      await getWorker(libraryId).queue.removeDamagedValues();
+      const worker = await loadWorker(libraryId);
+      await worker.queue.removeDamagedValues();
     },
 
     async discardRejectedEntries(libraryId, mutationIds) {
-      await requireQueues();
-      await getWorker(libraryId).queue.discardRejectedEntries(mutationIds);
+      const worker = await loadWorker(libraryId);
+      await worker.queue.discardRejectedEntries(mutationIds);
     },
 
     downloadRestoredLibrary() {
@@ -183,8 +183,8 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     },
 
     async readStoredLibrary(libraryId) {
-      await requireQueues();
-      return isStopped ? null : getWorker(libraryId).closedLibrary.readLibrary();
+      const worker = await loadWorker(libraryId);
+      return isStopped ? null : worker.closedLibrary.readLibrary();
     },
 
     async updateStoredLibrary(libraryId, { canDownload }) {

@@ -48,14 +48,14 @@ const indexEntries = memoize((view: LibraryView, today: LocalDate) => {
 function createDetailReader(view: LibraryView, today: LocalDate, member: Member) {
   // To a member who cannot read an entry, it would look as if it was never saved.
   const isComparable = CASH_COLLECTIONS.every((name) => canReadCollection(member, name));
-  const { closingsByKey } = getClosingIndex(view);
+  const { findCoveringClosing } = getClosingIndex(view);
   const entriesByKey = indexEntries(view, today);
 
   return function getDetail(closing: Closing): ClosingDetail {
     const closedEntries = closing.entries.filter(({ key }) => !isReversalKey(key));
     const compared = closedEntries.map(({ key, cashPaise }): ChangedEntry => {
       const coverageKey = getCoverageKey(closing.closedBy, key);
-      const isCoveredHere = closingsByKey.get(coverageKey) === closing;
+      const isCoveredHere = findCoveringClosing(closing.closedBy, key) === closing;
       const entry = isCoveredHere ? entriesByKey.get(coverageKey) : undefined;
       return {
         key,

@@ -4,7 +4,7 @@ import { joinLists } from '../common/lists';
 import type { DrawerMovement } from '../finance/drawerMovements';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
-import { getCoverageKey, getMovementCoverageKey, getOriginGroupId } from './coverage';
+import { getOriginGroupId } from './coverage';
 import {
   groupMovements,
   listExpenseMovements,
@@ -17,8 +17,8 @@ import type { Closing } from './records';
 export interface ClosingIndex {
   /** Newest first. */
   closings: readonly Closing[];
-  /** The first closing that names each coverage key. */
-  closingsByKey: ReadonlyMap<string, Closing>;
+  /** The first closing of `userId` that names `entryKey`. */
+  findCoveringClosing(userId: string, entryKey: string): Closing | undefined;
   /** The start of each member's chain. */
   firstClosingsByUserId: ReadonlyMap<string, Closing>;
   /** The end of each member's chain. */
@@ -33,7 +33,7 @@ function compareNewestFirst(first: Closing, second: Closing): number {
 
 const buildIndex = memoize((records: readonly Closing[]): ClosingIndex => {
   const successors = new Map(records.map((closing) => [closing.previousClosingId, closing]));
-  const closingsByKey = new Map<string, Closing>();
+  const coverageByUserId = new Map<string, Map<string, Closing>>();
   const firstClosingsByUserId = new Map<string, Closing>();
   const lastClosingsByUserId = new Map<string, Closing>();
   let startDate: LocalDate | null = null;
@@ -41,16 +41,23 @@ const buildIndex = memoize((records: readonly Closing[]): ClosingIndex => {
   for (const first of records.filter(({ previousClosingId }) => previousClosingId === null)) {
     startDate = getEarlierDate(startDate ?? first.startDate, first.startDate);
     firstClosingsByUserId.set(first.closedBy, first);
+    const closingsByKey = coverageByUserId.get(first.closedBy) ?? new Map<string, Closing>();
+    coverageByUserId.set(first.closedBy, closingsByKey);
     let closing: Closing | undefined = first;
     for (; closing; closing = successors.get(closing.id)) {
       lastClosingsByUserId.set(closing.closedBy, closing);
-      for (const key of closing.coverageKeys) {
+      for (const { key } of closing.entries) {
         if (!closingsByKey.has(key)) closingsByKey.set(key, closing);
       }
     }
   }
-  const closings = [...records].sort(compareNewestFirst);
-  return { closings, closingsByKey, firstClosingsByUserId, lastClosingsByUserId, startDate };
+  return {
+    closings: [...records].sort(compareNewestFirst),
+    findCoveringClosing: (userId, entryKey) => coverageByUserId.get(userId)?.get(entryKey),
+    firstClosingsByUserId,
+    lastClosingsByUserId,
+    startDate,
+  };
 });
 
 /** It needs the archive. */
@@ -82,14 +89,14 @@ export function listClosableMovements(view: LibraryView, today: LocalDate): Draw
   ];
 }
 
-const listUncoveredPayments = memoize((payments: Payment[], { closingsByKey }: ClosingIndex) =>
+const listUncoveredPayments = memoize((payments: Payment[], index: ClosingIndex) =>
   payments.filter(
-    (payment) => !closingsByKey.has(getCoverageKey(payment.recordedBy, getOriginGroupId(payment))),
+    (payment) => !index.findCoveringClosing(payment.recordedBy, getOriginGroupId(payment)),
   ),
 );
 
-const listUncoveredMovements = memoize((movements: DrawerMovement[], index: ClosingIndex) =>
-  movements.filter((movement) => !index.closingsByKey.has(getMovementCoverageKey(movement))),
+const listUncoveredExpenses = memoize((movements: DrawerMovement[], index: ClosingIndex) =>
+  movements.filter(({ recordedBy, id }) => !index.findCoveringClosing(recordedBy, id)),
 );
 
 /**
@@ -111,7 +118,7 @@ export function listUnclosedEntries(view: LibraryView, today: LocalDate): Drawer
     .listLedgerGroups()
     .map((group) => listUncoveredPayments(listPaymentsSince(group, startMs), index));
   const movements = listPaymentMovements(joinLists(payments)).concat(
-    listUncoveredMovements(listExpenseMovements(view.listRecords('expenses'), startMs), index),
+    listUncoveredExpenses(listExpenseMovements(view.listRecords('expenses'), startMs), index),
   );
   return groupMovements(movements).filter(
     (entry) =>

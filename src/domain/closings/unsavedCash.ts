@@ -3,7 +3,6 @@ import { sumCash } from '../finance/drawerMovements';
 import type { RejectedPayment } from '../rejectedPayments/records';
 import type { LibraryView } from '../view/LibraryView';
 import { getClosingIndex } from './closingIndex';
-import { getCoverageKey } from './coverage';
 import type { DrawerEntry } from './drawerEntries';
 import type { Closing } from './records';
 
@@ -98,11 +97,11 @@ function isRedone(view: LibraryView, cash: RejectedCash, entry: DrawerEntry): bo
  * that was entered anew after the closing moved only once, so its reversal cancels that entry.
  */
 function listReversals(view: LibraryView, rejectedCash: RejectedCash[], scope: DrawerScope) {
-  const { closingsByKey } = getClosingIndex(view);
+  const { findCoveringClosing } = getClosingIndex(view);
   const unmatchedEntries = new Set(scope.entries);
   return rejectedCash.flatMap((cash): UnsavedCash[] => {
     const { resolution, recordedBy } = cash.rejectedPayment;
-    const closing = closingsByKey.get(getCoverageKey(recordedBy, cash.key));
+    const closing = findCoveringClosing(recordedBy, cash.key);
     if (!resolution || !closing) return [];
     const { outcome, resolvedBy, resolvedOn } = resolution;
     const key = `${cash.key}${REVERSAL_MARKER}${resolvedOn}`;
@@ -134,9 +133,9 @@ export function listUncountedCash(view: LibraryView, scope: DrawerScope): Unsave
     ),
     ...listReversals(view, rejectedCash, scope),
   ];
-  const { closingsByKey } = getClosingIndex(view);
+  const { findCoveringClosing } = getClosingIndex(view);
   return [...new Map(unsavedCash.map((cash) => [cash.key, cash])).values()].filter(
     ({ key, cashPaise, recordedOn }) =>
-      cashPaise !== 0 && recordedOn >= startDate && !closingsByKey.has(getCoverageKey(userId, key)),
+      cashPaise !== 0 && recordedOn >= startDate && !findCoveringClosing(userId, key),
   );
 }

@@ -14,8 +14,10 @@ interface ChangeIndex {
 
 function addToIndex(index: ChangeIndex, path: string, change: RecordChange): void {
   if (change.collectionName !== index.collectionName) return;
-  for (const value of [Reflect.get(change.record, index.field) as unknown].flat())
+  const fieldValue: unknown = Reflect.get(change.record, index.field);
+  for (const value of Array.isArray(fieldValue) ? fieldValue : [fieldValue]) {
     index.pathsByValue.set(value, (index.pathsByValue.get(value) ?? new Set<string>()).add(path));
+  }
 }
 
 /**

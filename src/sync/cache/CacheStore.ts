@@ -34,7 +34,7 @@ export class CacheStore {
     this.lock
       .runExclusive(() => {
         this.openCaches.set(libraryId, cache);
-        return this.removeKeys((key) => this.isLibraryKey(key, libraryId));
+        return this.removeKeys((key) => this.isKeyOf(key, [libraryId]));
       })
       .catch((error: unknown) => this.options.reportError('removeCache', error));
     return cache;
@@ -54,7 +54,7 @@ export class CacheStore {
     return this.lock.runExclusive(async () => {
       if (!this.isOpen(cache)) return null;
       if (!cache.suspension) await this.commitOrSuspend(cache, state);
-      if (cache.suspension) await this.removeKeys((key) => this.isLibraryKey(key, cache.libraryId));
+      if (cache.suspension) await this.removeKeys((key) => this.isKeyOf(key, [cache.libraryId]));
       else await cache.removeUnusedChunks();
       return state.view.library.sequenceNumber;
     });
@@ -76,7 +76,7 @@ export class CacheStore {
     } catch {
       await this.lock.runExclusive(async () => {
         try {
-          await this.removeKeys((key) => !this.isOpenCacheKey(key));
+          await this.removeClosedCaches();
           await writeValue();
         } catch {
           for (const cache of this.openCaches.values()) {
@@ -90,14 +90,13 @@ export class CacheStore {
   }
 
   removeCache(libraryId: string): Promise<void> {
-    return this.purgeKeys((key) => this.isLibraryKey(key, libraryId));
+    return this.purgeKeys((key) => this.isKeyOf(key, [libraryId]));
   }
 
   removeCachesExcept(keptLibraryIds: readonly string[]): Promise<void> {
+    const userPrefix = getUserCachePrefix(this.options.userId);
     return this.purgeKeys(
-      (key) =>
-        key.startsWith(getUserCachePrefix(this.options.userId)) &&
-        !keptLibraryIds.some((libraryId) => this.isLibraryKey(key, libraryId)),
+      (key) => key.startsWith(userPrefix) && !this.isKeyOf(key, keptLibraryIds),
     );
   }
 
@@ -109,12 +108,12 @@ export class CacheStore {
     return this.openCaches.get(cache.libraryId) === cache;
   }
 
-  private isLibraryKey(key: string, libraryId: string): boolean {
-    return key.startsWith(getLibraryCachePrefix(this.options.userId, libraryId));
+  private isKeyOf(key: string, libraryIds: readonly string[]): boolean {
+    return libraryIds.some((id) => key.startsWith(getLibraryCachePrefix(this.options.userId, id)));
   }
 
-  private isOpenCacheKey(key: string): boolean {
-    return [...this.openCaches.keys()].some((libraryId) => this.isLibraryKey(key, libraryId));
+  private removeClosedCaches(): Promise<void> {
+    return this.removeKeys((key) => !this.isKeyOf(key, [...this.openCaches.keys()]));
   }
 
   private async readManifest(libraryId: string): Promise<Manifest | null> {
@@ -132,7 +131,7 @@ export class CacheStore {
     try {
       await cache.commitState(state).catch(async () => {
         await cache.removeUnusedChunks();
-        await this.removeKeys((key) => !this.isOpenCacheKey(key));
+        await this.removeClosedCaches();
         await cache.commitState(state);
       });
       cache.setSuspension(null);

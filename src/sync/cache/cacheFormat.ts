@@ -58,9 +58,8 @@ const manifestSchema = z.object({
   library: z.object({ sequenceNumber: z.int() }),
   member: z.object({ permissions: z.array(z.string()) }),
   readableCollections: z.array(z.string()),
-  chunks: z.array(
-    z.object({ id: z.string(), collectionName: z.enum([...COLLECTION_NAMES, 'ledgers']) }),
-  ),
+  // A damaged descriptor fails when its chunk is read.
+  chunks: z.array(z.unknown()),
 });
 
 /** Throws when `value` is damaged, is newer than this release, or holds what its member may not read. */

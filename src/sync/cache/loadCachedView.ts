@@ -1,10 +1,4 @@
-import {
-  ViewBuilder,
-  type LibraryView,
-  type LocalDate,
-  type StoredLedger,
-  type TableName,
-} from '../../domain';
+import { ViewBuilder, type LibraryView, type LocalDate, type TableName } from '../../domain';
 import { yieldToEventLoop } from '../../eventLoop/yielding';
 import { CACHE_FORMAT_VERSION, type ChunkDescriptor, type Manifest } from './cacheFormat';
 import type { Chunk } from './chunks';
@@ -12,7 +6,7 @@ import type { LibraryCache } from './LibraryCache';
 import { migrateCache } from './migrateCache';
 
 /** Parsing this many takes about a frame. */
-const CHUNKS_PER_READ = 6;
+const CHUNKS_PER_READ = 8;
 
 interface LoadOptions {
   today: LocalDate;
@@ -34,7 +28,7 @@ export async function loadCachedView(
   async function loadChunks(descriptors: readonly ChunkDescriptor[]): Promise<void> {
     for (const { descriptor, rows } of await cache.readChunks(descriptors)) {
       const { collectionName } = descriptor;
-      if (collectionName === 'ledgers') builder.addLedgers(rows as StoredLedger[]);
+      if (collectionName === 'ledgers') builder.addLedgers(rows as never);
       else builder.addRecords(collectionName as TableName, rows as never);
       chunks.push({ ...descriptor, rowIds: rows.map(({ id }) => id) });
     }
@@ -50,6 +44,8 @@ export async function loadCachedView(
     if (isCancelled()) return null;
     await loadChunks(archiveChunks.slice(index, index + CHUNKS_PER_READ));
   }
+  // The screens run their first queries on the archive in the task that publishes it.
+  if (archiveChunks.length > 0) await yieldToEventLoop();
   const view = builder.buildWholeView();
   cache.stored = { view, chunks };
   return view;

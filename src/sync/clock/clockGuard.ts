@@ -12,16 +12,8 @@ const RECHECK_TIMEOUT_MS = 5000;
 
 const readingSchema = z.object({ serverTimeMs: z.number(), deviceTimeMs: z.number() });
 
-export interface ClockGuard {
-  /** Resolves with `null` when the clock may date a new entry. Only a refusal waits for the server. */
-  checkNow(): Promise<Rejected | null>;
-  /** Reads the server's time in the background, unless the last reading is recent. */
-  refreshReading(): void;
-  stopGuard(): void;
-}
-
 /** Keeps the server's last known time, and compares the phone's clock with it. */
-export function createClockGuard(context: SyncContext): ClockGuard {
+export function createClockGuard(context: SyncContext) {
   const { backend, storage, clock, connection, timers, reportError } = context;
   let reading: ClockReading | null = null;
   const loading = loadReading().catch((error: unknown) => reportError('readClock', error));
@@ -49,6 +41,7 @@ export function createClockGuard(context: SyncContext): ClockGuard {
       .catch((error: unknown) => reportError('writeClock', error));
   }
 
+  /** Reads the server's time in the background, unless the last reading is recent. */
   function refreshReading() {
     if (connection.isOnline()) fetchTask.requestRun();
   }
@@ -56,7 +49,8 @@ export function createClockGuard(context: SyncContext): ClockGuard {
   return {
     refreshReading,
     stopGuard: fetchTask.stopTask,
-    async checkNow() {
+    /** Resolves with `null` when the clock may date an entry. Only a refusal waits for the server. */
+    async checkNow(): Promise<Rejected | null> {
       await loading;
       if (checkClock(clock.getNowMs(), reading) && connection.isOnline()) {
         await Promise.allSettled([timers.applyTimeout(fetchTask.runNow(), RECHECK_TIMEOUT_MS)]);

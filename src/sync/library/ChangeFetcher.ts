@@ -44,8 +44,7 @@ interface ChangeFetcherOptions {
 /** Reads the records past a cursor. After a failure it resumes at the last page that arrived. */
 export class ChangeFetcher {
   private readonly collections: CollectionProgress[];
-  private cursor: number;
-  /** The library at the cursor. */
+  /** Its `sequenceNumber` is the cursor. */
   private confirmedLibrary: Library | null;
   private totalCount: number | null = null;
   private isStopped = false;
@@ -55,13 +54,14 @@ export class ChangeFetcher {
     private readonly options: ChangeFetcherOptions,
   ) {
     const { cached } = options;
-    this.cursor = cached?.library.sequenceNumber ?? 0;
     this.confirmedLibrary = cached?.library ?? null;
     this.collections = listReadableCollections(options.member).map((collectionName) => ({
       collectionName,
       authorFilter: getAuthorFilter(options.member, collectionName),
       position: {
-        sequenceNumber: cached?.readableCollections.includes(collectionName) ? this.cursor : 0,
+        sequenceNumber: cached?.readableCollections.includes(collectionName)
+          ? cached.library.sequenceNumber
+          : 0,
       },
       changesById: new Map(),
     }));
@@ -69,17 +69,15 @@ export class ChangeFetcher {
 
   /** A `knownLibrary` that is past the cursor saves the first read of the library. */
   async fetchChanges(knownLibrary: Library | null = null): Promise<FetchResult> {
-    let library = knownLibrary;
-    if (
-      library &&
-      library.sequenceNumber > this.cursor &&
-      !findFetchBlock(library, this.confirmedLibrary)
-    ) {
-      await this.fetchCollections(library);
+    const { backend } = this.context;
+    const cursor = this.confirmedLibrary?.sequenceNumber ?? 0;
+    const isAhead = knownLibrary && knownLibrary.sequenceNumber > cursor;
+    if (isAhead && !findFetchBlock(knownLibrary, this.confirmedLibrary)) {
+      await this.fetchCollections(knownLibrary);
     }
     // Collections are read at different times. They agree once the library shows none behind.
     for (;;) {
-      library = await this.fetchLibrary();
+      const library = await this.sendRequest(() => backend.fetchLibrary(this.options.libraryId));
       if (!library) return { status: 'libraryDeleted' };
       const fetchBlock = findFetchBlock(library, this.confirmedLibrary);
       if (fetchBlock) return { status: 'blocked', fetchBlock };
@@ -95,10 +93,6 @@ export class ChangeFetcher {
   private sendRequest<Response>(startRequest: () => Promise<Response>): Promise<Response> {
     if (this.isStopped) return Promise.reject(new Error('The fetcher has stopped'));
     return this.context.connection.sendRequest(startRequest);
-  }
-
-  private fetchLibrary(): Promise<Library | null> {
-    return this.sendRequest(() => this.context.backend.fetchLibrary(this.options.libraryId));
   }
 
   private listOutdatedCollections(library: Library): CollectionProgress[] {
@@ -150,7 +144,12 @@ export class ChangeFetcher {
   }
 
   private async countRecords(library: Library): Promise<void> {
-    if (this.cursor > 0 || this.totalCount !== null || !this.options.onProgress) return;
+    if (
+      this.confirmedLibrary?.sequenceNumber ||
+      this.totalCount !== null ||
+      !this.options.onProgress
+    )
+      return;
     const { backend } = this.context;
     const counts = await Promise.all(
       this.collections
@@ -177,7 +176,6 @@ export class ChangeFetcher {
     }
     const changes = this.collections.flatMap(({ changesById }) => [...changesById.values()]);
     for (const { changesById } of this.collections) changesById.clear();
-    this.cursor = sequenceNumber;
     this.confirmedLibrary = library;
     this.totalCount = null;
     return { status: 'fetched', library, changes };

@@ -1,11 +1,4 @@
-import {
-  isSameValue,
-  listReadableCollections,
-  toLocalDate,
-  type CollectionName,
-  type Library,
-  type Member,
-} from '../../domain';
+import { isSameValue, listReadableCollections, toLocalDate, type Member } from '../../domain';
 import { CACHE_FORMAT_VERSION, type Manifest } from '../cache/cacheFormat';
 import type { LibraryCache } from '../cache/LibraryCache';
 import { loadCachedView } from '../cache/loadCachedView';
@@ -15,7 +8,7 @@ import type { SyncContext } from '../syncContext';
 import type { OpenLibraryState } from '../syncTypes';
 import { buildView } from './buildView';
 import { ChangeFetcher, type FetchResult } from './ChangeFetcher';
-import { FetchScheduler } from './FetchScheduler';
+import { createFetchScheduler } from './fetchScheduler';
 import { ViewPublisher } from './ViewPublisher';
 
 export interface ReplicaOptions {
@@ -36,14 +29,13 @@ export interface ReplicaOptions {
 export class Replica {
   member: Member;
   readonly publisher: ViewPublisher;
-  readonly fetchScheduler: FetchScheduler;
+  readonly fetchScheduler: ReturnType<typeof createFetchScheduler>;
 
   private readonly commitTask: RetryTask;
   /** No stored cache is older than this cursor. */
   private durableCursor = 0;
-  private lastSyncedAtMs: number;
-  /** The collections that the confirmed view holds. */
-  private readableCollections: readonly CollectionName[];
+  /** The fetch that the confirmed view comes from. */
+  private lastFetch: Pick<Manifest, 'lastSyncedAtMs' | 'readableCollections'> | null;
   private isStopped = false;
 
   constructor(
@@ -53,15 +45,14 @@ export class Replica {
     const { cache, member, queue } = options;
     const { libraryId, manifest } = cache;
     this.member = member;
-    this.lastSyncedAtMs = manifest?.lastSyncedAtMs ?? 0;
-    this.readableCollections = manifest?.readableCollections ?? [];
+    this.lastFetch = manifest;
     this.publisher = new ViewPublisher({
       queue,
       reportError: context.reportError,
       getMember: () => this.member,
       publishState: (changes) => this.publishState(changes),
     });
-    this.fetchScheduler = new FetchScheduler(context, {
+    this.fetchScheduler = createFetchScheduler(context, {
       fetcher: new ChangeFetcher(context, {
         libraryId,
         member,
@@ -158,17 +149,17 @@ export class Replica {
     } else if (changes.length > 0 || !isSameValue(library, view.library)) {
       await this.publisher.setConfirmedView(view.withChanges(changes, library));
     }
-    this.lastSyncedAtMs = nowMs;
-    this.readableCollections = listReadableCollections(this.member);
+    const readableCollections = listReadableCollections(this.member);
+    this.lastFetch = { lastSyncedAtMs: nowMs, readableCollections };
     this.commitTask.requestRun();
     this.publishState({ isFetchFailing: false, lastSyncedAtMs: nowMs });
   }
 
   private async commitCache(): Promise<void> {
     const view = this.publisher.wholeConfirmedView;
-    if (!view) return;
-    const { member, lastSyncedAtMs, readableCollections } = this;
-    const state = { view, member, lastSyncedAtMs, readableCollections };
+    if (!view || !this.lastFetch) return;
+    const { lastSyncedAtMs, readableCollections } = this.lastFetch;
+    const state = { view, member: this.member, lastSyncedAtMs, readableCollections };
     const cursor = await this.context.caches.commitCache(this.options.cache, state);
     if (cursor === null || this.isStopped) return;
     this.durableCursor = cursor;

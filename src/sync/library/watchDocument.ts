@@ -2,20 +2,14 @@ import type { DocumentListener, Unsubscribe } from '../../services/interfaces';
 import { getRetryDelayMs } from '../scheduling/retryTask';
 import type { CancelTimer, Timers } from '../scheduling/timers';
 
-export interface DocumentWatch {
-  /** Attaches a failed listener again without waiting for its backoff. */
-  retryNow(): void;
-  /** Replaces the listener, which then reads the document afresh. */
-  restartWatch(): void;
-  stopWatch(): void;
-}
+export type DocumentWatch = ReturnType<typeof watchDocument>;
 
 /** A failed listener delivers nothing more, so it is attached again with backoff. */
 export function watchDocument<Document>(
   timers: Timers,
   attachListener: (listener: DocumentListener<Document>) => Unsubscribe,
   listener: DocumentListener<Document>,
-): DocumentWatch {
+) {
   let unsubscribe: Unsubscribe | null = null;
   let cancelRetry: CancelTimer | null = null;
   let failureCount = 0;
@@ -46,9 +40,11 @@ export function watchDocument<Document>(
 
   startListening();
   return {
+    /** Attaches a failed listener again without waiting for its backoff. */
     retryNow() {
       if (cancelRetry) startListening();
     },
+    /** Replaces the listener, which then reads the document afresh. */
     restartWatch: startListening,
     stopWatch() {
       isStopped = true;

@@ -17,8 +17,7 @@ async function enqueueExpenses(phone: SyncPhone, length: number, onProgress?) {
 }
 
 function storeQueueValue(phone: SyncPhone, value: string) {
-  const location = { libraryId: phone.library.libraryId, position: 0 };
-  const key = formatSegmentKey(phone.user.userId, location, 'id');
+  const key = formatSegmentKey(phone.user.userId, phone.library.libraryId, 0, 'id');
   phone.storage.values.set(key, value);
   return key;
 }

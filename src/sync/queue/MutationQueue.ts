@@ -13,7 +13,7 @@ import type { SyncContext } from '../syncContext';
 import type { QueueEntry, RejectedEntry } from '../syncTypes';
 import { createQueueEntry } from './createQueueEntry';
 import type { QueueItem } from './queueFormat';
-import { QueueStore } from './QueueStore';
+import { QueueStore, type StoredValue } from './QueueStore';
 
 /** One user's unconfirmed mutations for one library. */
 export class MutationQueue {
@@ -52,9 +52,7 @@ export class MutationQueue {
 
   /** Returns 0 when no entry is accepted. */
   getLastAcceptedNumber(): number {
-    let lastNumber = 0;
-    for (const number of this.acceptedNumbers.values()) lastNumber = Math.max(lastNumber, number);
-    return lastNumber;
+    return [...this.acceptedNumbers.values()].reduce((last, number) => Math.max(last, number), 0);
   }
 
   listUnsentEnvelopes(maxCount: number): MutationEnvelope[] {
@@ -78,8 +76,8 @@ export class MutationQueue {
     return this.pendingEntries.filter((entry) => !this.isAcceptedBy(entry, cursor));
   }
 
-  loadValues(valuesByKey: ReadonlyMap<string, string>): void {
-    this.store.loadValues(valuesByKey);
+  loadValues(storedValues: readonly StoredValue[]): void {
+    this.store.loadValues(storedValues);
     this.removeReplacedItems(this.store.listItems());
   }
 
@@ -126,18 +124,12 @@ export class MutationQueue {
 
   /** Removes from the "Not saved" entries the details of the students who are erased in `view`. */
   eraseStudentDetails(view: LibraryView): void {
-    const erasedEntries = new Map<QueueEntry, QueueEntry>();
     for (const [entry, student] of findErasedStudents(view, this.rejectedEntries)) {
-      // The server can still reject a pending erasure, and the details cannot be restored.
-      if (isPendingSync(student)) continue;
       const erasedEntry = eraseEntryDetails(entry);
-      if (!isSameValue(erasedEntry, entry)) erasedEntries.set(entry, erasedEntry);
+      // The server can still reject a pending erasure, and the details cannot be restored.
+      if (isPendingSync(student) || isSameValue(erasedEntry, entry)) continue;
+      this.updateItems((item) => (item.entry === entry ? { ...item, entry: erasedEntry } : item));
     }
-    if (erasedEntries.size === 0) return;
-    this.updateItems((item) => {
-      const entry = erasedEntries.get(item.entry);
-      return entry ? { ...item, entry } : item;
-    });
   }
 
   /** Returns how many of `results` belong to an unsent entry. */

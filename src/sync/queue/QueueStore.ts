@@ -1,9 +1,11 @@
+import { groupItems } from '../../domain';
 import type { KeyValueStorage } from '../../services/interfaces';
 import { createLock } from '../scheduling/lock';
 import type { SyncContext } from '../syncContext';
 import {
   formatSegmentKey,
   getQueueKeyPrefix,
+  NewerFormatError,
   parseSegment,
   parseSegmentKey,
   QUEUE_KEY_PREFIX,
@@ -11,6 +13,8 @@ import {
   splitIntoSegments,
   type QueueItem,
 } from './queueFormat';
+
+export type StoredValue = { key: string; value: string | null | undefined };
 
 interface Segment {
   key: string;
@@ -36,15 +40,8 @@ export async function readQueueValues({ storage, userId }: SyncContext) {
     .filter((key) => key.startsWith(getQueueKeyPrefix(userId)))
     .sort((first, second) => parseSegmentKey(first).position - parseSegmentKey(second).position);
   const values = keys.length > 0 ? await storage.getItems(keys) : [];
-  const valuesByLibraryId = new Map<string, Map<string, string>>();
-  keys.forEach((key, index) => {
-    const value = values[index];
-    if (typeof value !== 'string') return;
-    const { libraryId } = parseSegmentKey(key);
-    const valuesByKey = valuesByLibraryId.get(libraryId) ?? new Map<string, string>();
-    valuesByLibraryId.set(libraryId, valuesByKey.set(key, value));
-  });
-  return valuesByLibraryId;
+  const storedValues = keys.map((key, index) => ({ key, value: values[index] }));
+  return groupItems(storedValues, ({ key }) => parseSegmentKey(key).libraryId);
 }
 
 /** The stored items of one queue. Each save adds its own segment and touches no other. */
@@ -62,16 +59,16 @@ export class QueueStore {
   ) {}
 
   /** An unreadable value is reported, and stays in storage as it is. */
-  loadValues(valuesByKey: ReadonlyMap<string, string>): void {
-    for (const [key, value] of valuesByKey) {
+  loadValues(storedValues: readonly StoredValue[]): void {
+    for (const { key, value } of storedValues) {
+      if (typeof value !== 'string') continue;
       this.nextPosition = parseSegmentKey(key).position + 1;
-      const parsed = parseSegment(value);
-      if (parsed.isReadable) {
-        this.segments.push(createSegment(key, parsed.items));
-      } else {
-        if (parsed.isNewerFormat) this.hasNewerFormat = true;
+      try {
+        this.segments.push(createSegment(key, parseSegment(value)));
+      } catch (error) {
+        if (error instanceof NewerFormatError) this.hasNewerFormat = true;
         else this.damagedValuesByKey.set(key, value);
-        this.context.reportError('readQueue', parsed.error);
+        this.context.reportError('readQueue', error);
       }
     }
   }
@@ -94,8 +91,8 @@ export class QueueStore {
   async appendItems(items: readonly QueueItem[]): Promise<void> {
     const { storage, caches, userId, generateId } = this.context;
     const segments = splitIntoSegments(items).map((segmentItems) => {
-      const location = { libraryId: this.libraryId, position: this.nextPosition++ };
-      return createSegment(formatSegmentKey(userId, location, generateId()), segmentItems);
+      const key = formatSegmentKey(userId, this.libraryId, this.nextPosition++, generateId());
+      return createSegment(key, segmentItems);
     });
     const values = segments.map(({ key, items }) => [key, serializeSegment(items)] as const);
     try {
@@ -120,13 +117,16 @@ export class QueueStore {
 
   flushUpdates(): Promise<void> {
     return this.flushLock.runExclusive(async () => {
+      const isDirty = (segment: Segment) => segment.isDirty;
       const errors: unknown[] = [];
-      for (const segment of this.segments.filter(({ isDirty }) => isDirty)) {
+      for (const segment of this.segments.filter(isDirty)) {
         // A replacement must stay stored until the older item that it supersedes is removed.
-        if (segment.hasReplacement && this.hasDirtySegmentBefore(segment)) continue;
+        if (segment.hasReplacement && this.segments.find(isDirty) !== segment) continue;
         await this.writeSegment(segment).catch((error: unknown) => errors.push(error));
       }
-      this.segments = this.segments.filter(({ items, isDirty }) => isDirty || items.length > 0);
+      this.segments = this.segments.filter(
+        (segment) => segment.isDirty || segment.items.length > 0,
+      );
       if (errors.length > 0) throw errors[0];
     });
   }
@@ -138,10 +138,6 @@ export class QueueStore {
       this.damagedValuesByKey.clear();
       this.hasNewerFormat = false;
     });
-  }
-
-  private hasDirtySegmentBefore(segment: Segment): boolean {
-    return this.segments.find(({ isDirty }) => isDirty) !== segment;
   }
 
   private async writeSegment(segment: Segment): Promise<void> {

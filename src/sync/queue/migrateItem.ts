@@ -2,7 +2,12 @@ import { replaceShiftId } from '../../domain';
 
 /** An item as an earlier release stored it. Its `input` and `rejection` have that release's shape. */
 export interface StoredItem {
-  entry: { protocolVersion: number; type: string; input: Record<string, object> };
+  entry: {
+    mutationId: string;
+    protocolVersion: number;
+    type: string;
+    input: Record<string, object>;
+  };
   rejection?: { code: string };
 }
 

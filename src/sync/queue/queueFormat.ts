@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { PROTOCOL_VERSION, type Rejection } from '../../domain';
 import type { QueueEntry } from '../syncTypes';
 import { migrateItem, type StoredItem } from './migrateItem';
@@ -22,18 +20,15 @@ export function getQueueKeyPrefix(userId: string): string {
   return `${QUEUE_KEY_PREFIX}${userId}/`;
 }
 
-export interface SegmentLocation {
-  libraryId: string;
-  /** Orders the segments of one queue. */
-  position: number;
+/**
+ * `position` orders the segments of one queue. The key ends in an `id`, so that a new segment can
+ * never overwrite a stored one.
+ */
+export function formatSegmentKey(userId: string, libraryId: string, position: number, id: string) {
+  return `${getQueueKeyPrefix(userId)}${libraryId}/${position}/${id}`;
 }
 
-/** The key ends in an id, so that a new segment can never overwrite a stored one. */
-export function formatSegmentKey(userId: string, location: SegmentLocation, id: string): string {
-  return `${getQueueKeyPrefix(userId)}${location.libraryId}/${location.position}/${id}`;
-}
-
-export function parseSegmentKey(key: string): SegmentLocation {
+export function parseSegmentKey(key: string): { libraryId: string; position: number } {
   const [, , libraryId = '', position] = key.split('/');
   return { libraryId, position: Number(position) || 0 };
 }
@@ -45,46 +40,40 @@ export function serializeSegment(items: readonly QueueItem[]): string {
 export function splitIntoSegments(items: readonly QueueItem[]): QueueItem[][] {
   const segments: QueueItem[][] = [];
   let segment: QueueItem[] = [];
-  let segmentLength = 0;
+  let segmentLength = Infinity;
   for (const item of items) {
-    if (segment.length === 0) segments.push(segment);
-    segment.push(item);
-    segmentLength += JSON.stringify(item).length;
     if (segment.length >= MAX_SEGMENT_ITEM_COUNT || segmentLength >= MAX_SEGMENT_LENGTH) {
       segment = [];
       segmentLength = 0;
+      segments.push(segment);
     }
+    segment.push(item);
+    segmentLength += JSON.stringify(item).length;
   }
   return segments;
 }
 
-// The server validates an entry's type and input, so a stored entry opens whatever they hold.
-const segmentSchema = z.object({
-  formatVersion: z.int().min(1).max(QUEUE_FORMAT_VERSION),
-  items: z.array(
-    z.object({
-      entry: z.object({ mutationId: z.string(), type: z.string() }),
-      rejection: z.object({ code: z.string() }).optional(),
-    }),
-  ),
-});
+/** The server validates an entry's type and input, so a stored entry opens whatever they hold. */
+function isWellFormed({ entry, rejection }: StoredItem): boolean {
+  const texts = [entry.mutationId, entry.type, rejection === undefined ? '' : rejection.code];
+  return texts.every((text) => typeof text === 'string');
+}
 
-const newerSegmentSchema = z.object({ formatVersion: z.number().gt(QUEUE_FORMAT_VERSION) });
+export class NewerFormatError extends Error {}
 
-export type ParsedSegment =
-  | { isReadable: true; items: QueueItem[] }
-  | { isReadable: false; isNewerFormat: boolean; error: unknown };
-
-/** A value of an earlier release is migrated in memory, and stored anew when an item changes. */
-export function parseSegment(value: string): ParsedSegment {
-  let json: unknown;
-  try {
-    json = JSON.parse(value);
-    const { formatVersion } = segmentSchema.parse(json);
-    const storedItems = (json as { items: StoredItem[] }).items;
-    const items = storedItems.map((item) => migrateItem(item, formatVersion));
-    return { isReadable: true, items: items as QueueItem[] };
-  } catch (error) {
-    return { isReadable: false, isNewerFormat: newerSegmentSchema.safeParse(json).success, error };
+/**
+ * A value of an earlier release is migrated in memory, and stored anew when an item changes. Throws
+ * a `NewerFormatError` for one of a later release, and any other error for a damaged one.
+ */
+export function parseSegment(value: string): QueueItem[] {
+  const { formatVersion, items } = JSON.parse(value) as {
+    formatVersion: number;
+    items: StoredItem[];
+  };
+  const description = `A queue value of formatVersion ${formatVersion}`;
+  if (formatVersion > QUEUE_FORMAT_VERSION) throw new NewerFormatError(`${description} is too new`);
+  if (!Number.isInteger(formatVersion) || formatVersion < 1 || !items.every(isWellFormed)) {
+    throw new Error(`${description} is damaged`);
   }
+  return items.map((item) => migrateItem(item, formatVersion) as QueueItem);
 }

@@ -1,6 +1,6 @@
 import { ClosedLibrary } from '../library/ClosedLibrary';
 import type { LibrarySession } from '../library/LibrarySession';
-import { createRetryTask, PERSISTENT_FAILURE_COUNT } from '../scheduling/retryTask';
+import { createRetryTask } from '../scheduling/retryTask';
 import type { SyncContext } from '../syncContext';
 import type { QueueState } from '../syncTypes';
 import { MutationQueue } from './MutationQueue';
@@ -34,11 +34,7 @@ export function createQueueWorker(context: SyncContext, options: QueueWorkerOpti
     timers: context.timers,
     connection: context.connection,
     runAttempt: () => closedLibrary.removeAcceptedEntries(),
-    onFailure(error, failureCount) {
-      if (context.connection.isOnline() && failureCount === PERSISTENT_FAILURE_COUNT) {
-        context.reportError('refreshStoredCache', error);
-      }
-    },
+    onPersistentFailure: (error) => context.reportError('refreshStoredCache', error),
   });
 
   function publishState(): void {

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../domain';
-import { createRetryTask, PERSISTENT_FAILURE_COUNT, type RetryTask } from '../scheduling/retryTask';
+import { createRetryTask, PERSISTENT_FAILURE_COUNT } from '../scheduling/retryTask';
 import type { SyncContext } from '../syncContext';
 import type { QueueState } from '../syncTypes';
 import type { MutationQueue } from './MutationQueue';
@@ -24,20 +24,15 @@ interface SenderCallbacks {
   onPause(): void;
 }
 
-export interface Sender extends RetryTask {
-  getStatus(): QueueState['sendStatus'];
-  /** True while more than one full batch remains to be sent. */
-  isDraining(): boolean;
-}
-
 /** Sends one queue in order. An entry stays unsent until the server returns its result. */
 export function createSender(
   context: SyncContext,
   queue: MutationQueue,
   callbacks: SenderCallbacks,
-): Sender {
+) {
   const { backend, connection, timers, userId, reportError } = context;
   let status: QueueState['sendStatus'] = 'idle';
+  /** True while more than one full batch remains to be sent. */
   let isDraining = false;
   // A slow network or server can time out on every full batch. A failure therefore halves the
   // size, and each answered request adds one entry back.

@@ -3,16 +3,10 @@ import type { Timers } from './timers';
 /** Ends a call that outlives the backend's own timeout, so that nothing can stall the queue. */
 const REQUEST_TIMEOUT_MS = 75_000;
 
-export interface Connection {
-  isOnline(): boolean;
-  setReportedOnline(isOnline: boolean): void;
-  /** Sends one request with a timeout. */
-  sendRequest<Response>(startRequest: () => Promise<Response>): Promise<Response>;
-  closeConnection(): void;
-}
+export type Connection = ReturnType<typeof createConnection>;
 
 /** The system can report no connection when there is one, so a response also counts as online. */
-export function createConnection(timers: Timers, onChange: () => void): Connection {
+export function createConnection(timers: Timers, onChange: () => void) {
   let report = { isOnline: false };
   let hasResponse = false;
   let isClosed = false;
@@ -30,8 +24,9 @@ export function createConnection(timers: Timers, onChange: () => void): Connecti
 
   return {
     isOnline,
-    setReportedOnline: (isReportedOnline) => updateState({ isOnline: isReportedOnline }, false),
-    async sendRequest(startRequest) {
+    setReportedOnline: (isOnline: boolean) => updateState({ isOnline }, false),
+    /** Sends one request with a timeout. */
+    async sendRequest<Response>(startRequest: () => Promise<Response>): Promise<Response> {
       if (isClosed) throw new Error('The sync client has stopped');
       const reportAtStart = report;
       let isSuccessful = false;

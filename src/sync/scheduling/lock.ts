@@ -1,13 +1,8 @@
-export interface Lock {
-  /** Runs `operation` after every operation that was passed earlier has settled. */
-  runExclusive<Result>(operation: () => Promise<Result>): Promise<Result>;
-  waitUntilIdle(): Promise<unknown>;
-}
-
-export function createLock(): Lock {
+export function createLock() {
   let lastOperation: Promise<unknown> = Promise.resolve();
   return {
-    runExclusive(operation) {
+    /** Runs `operation` after every operation that was passed earlier has settled. */
+    runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
       const result = lastOperation.then(operation);
       lastOperation = Promise.allSettled([result]).then(() => undefined);
       return result;

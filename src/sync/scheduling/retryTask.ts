@@ -17,6 +17,7 @@ interface RetryTaskOptions {
   connection?: Connection;
   runAttempt(): Promise<void>;
   onFailure?(error: unknown, failureCount: number): void;
+  onPersistentFailure?(error: unknown): void;
 }
 
 export interface RetryTask {
@@ -28,7 +29,7 @@ export interface RetryTask {
 
 /** Runs one attempt at a time, and repeats a failed one with backoff and without limit. */
 export function createRetryTask(options: RetryTaskOptions): RetryTask {
-  const { timers, connection, runAttempt, onFailure } = options;
+  const { timers, connection, runAttempt, onFailure, onPersistentFailure } = options;
   let currentRun: Promise<void> | null = null;
   let cancelRetry: CancelTimer | null = null;
   let isRunRequested = false;
@@ -65,6 +66,7 @@ export function createRetryTask(options: RetryTaskOptions): RetryTask {
       }
       scheduleRetry();
       onFailure?.(error, failureCount);
+      if (failureCount === PERSISTENT_FAILURE_COUNT && !isOffline()) onPersistentFailure?.(error);
     } finally {
       currentRun = null;
     }

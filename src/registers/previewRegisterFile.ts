@@ -8,7 +8,7 @@ import type { FileFailure } from './reading/grid';
 import { readRegister, type RegisterEntry } from './reading/readRegister';
 import { readRegisterFile } from './reading/readRegisterFile';
 
-export interface FilePreview {
+interface FilePreview {
   rows: Record<string, unknown>[];
   /** `rowNumber` is `null` for an error of the whole file. */
   errors: { rowNumber: number | null; sheetName?: string; reason: string }[];

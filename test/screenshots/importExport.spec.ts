@@ -106,6 +106,60 @@ test('questions about a register', async ({ page, library, captureScreen }) => {
   await captureScreen(page, 'import-ready-terms', { includeNarrow: true });
 });
 
+/** Two registers that ask most questions between them. */
+function buildAmbiguousRegisters(today) {
+  const getDate = (dayOffset) => addDaysToDate(today, dayOffset);
+  const period = `${getDate(-5)},${getDate(24)}`;
+  const year = Number(today.slice(0, 4));
+  const struckCells = [9000010006, 6].map((value) => ({ value, format: 'struck' as const }));
+  return {
+    seats: {
+      hiddenRowNumbers: [7],
+      rows: [
+        'Name,Mobile,Seat,Shift,From,To,Fee,Paid,Mode',
+        'Hall A',
+        `Kavya Rao,9000010001,1,Morning,${period},500,500,Cash+UPI`,
+        `Dev Patel,9000010002,,,${period},,0`,
+        'Hall B',
+        `सुनीता देवी,9000010003,1,Morning,${getDate(90)},,500,500`,
+        `Farah Sheikh,9000010005,5,Morning,${period},500,500`,
+        ['Joseph Mathew', ...struckCells],
+      ],
+    },
+    amounts: {
+      rows: [
+        'Name,Mobile,Seat,Joined on,Start,End,Fee,Paid,Balance,Status',
+        `Kavya Rao,9000010001,1,,${period},800,900`,
+        `Dev Patel,9000010002,2,,${period},800,300,100`,
+        `सुनीता देवी,9000010003,3,,${period},800,,,Partial`,
+        `Farah Sheikh,9000010004,4,,${getDate(-5)},${year + 45}-02-04,800,800`,
+        `Joseph Mathew,9000010005,5,${getDate(-100)},,${getDate(20)},800,800`,
+        `Harpreet Singh,9000010006,6,,${getDate(-340)},${getDate(20)},800,800`,
+        'Om Joshi,9000010007,7,,12/25,,800,800',
+      ],
+    },
+  };
+}
+
+for (const topic of ['seats', 'amounts']) {
+  test(`questions about ${topic}`, async ({ page, library, captureScreen }) => {
+    const buffer = Buffer.from(buildWorkbook(buildAmbiguousRegisters(library.today)[topic]));
+    await openLibrary(page, library);
+    await page.goto('/import');
+    const file = { name: 'Register.xlsx', mimeType: FILE_TYPES.xlsx.mimeType, buffer };
+    await pickFile(page.getByRole('button', { name: 'Choose a file' }), file);
+    await expect(page.getByRole('button', { name: /^Import \d/ })).toBeEnabled();
+
+    const questions = await page.getByRole('radiogroup', { name: /\?/ }).all();
+    for (const [index, question] of questions.entries()) {
+      if (index % 3 !== 1) continue;
+      await question.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      await captureScreen(page, `import-questions-${topic}-${(index + 2) / 3}`);
+    }
+    expect(questions.length).toBeGreaterThanOrEqual(8);
+  });
+}
+
 test('a long register', async ({ ownerPage: page, captureScreen }) => {
   const rows = Array.from({ length: 5000 }, (_, index) => `Student ${index},${9000010000 + index}`);
   await page.goto('/import');

@@ -13,10 +13,10 @@ import { getNameKey } from './grouping';
 import type { ImportChoices } from './importChoices';
 import { inferDuration, inferPrices } from './inferPlan';
 
-export type PlanInput = MutationInput<'addPlan'>;
+type PlanInput = MutationInput<'addPlan'>;
 
 /** A plan is for the full day or for shifts, and with or without a seat. */
-export type PlanKind = Required<Pick<PlanFields, 'type' | 'isUnreserved'>>;
+type PlanKind = Required<Pick<PlanFields, 'type' | 'isUnreserved'>>;
 
 /** The rows of one kind that name one plan. */
 export interface PlanGroup extends PlanKind {
@@ -31,7 +31,7 @@ export interface PlanGroup extends PlanKind {
   plan: PlanInput | null;
 }
 
-export interface RowSeating {
+interface RowSeating {
   getShiftIds: (row: RegisterRow) => string[];
   isUnreserved: (row: RegisterRow) => boolean;
 }

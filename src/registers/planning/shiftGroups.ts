@@ -13,9 +13,9 @@ import { listShiftHours } from '../reading/valueCells';
 import { getShiftKey } from '../reading/wordCells';
 import type { ImportChoices } from './importChoices';
 
-export type ShiftInput = MutationInput<'addShift'>;
+type ShiftInput = MutationInput<'addShift'>;
 
-export type ShiftTarget =
+type ShiftTarget =
   | { kind: 'fullDay' }
   | { kind: 'existing' | 'new'; shift: ShiftInput }
   /** The name gives no hours, so the user must choose. */

@@ -20,6 +20,10 @@ export function listTexts(row: GridRow | undefined): string[] {
   return Array.from(row?.cells ?? [], (text) => text?.trim() ?? '');
 }
 
+export function isSameHeading(text: string | undefined, heading: string | undefined): boolean {
+  return text?.length === heading?.length && text?.toLowerCase() === heading?.toLowerCase();
+}
+
 function hasMobile(row: GridRow): boolean {
   return listFilledTexts(row).some((text) => parseMobileCell(text.trim()) !== null);
 }

@@ -5,10 +5,10 @@ import { parseAmountCell } from './valueCells';
 import { findShiftLabel, parseMark, parseModeCell } from './wordCells';
 import { splitWords } from './words';
 
-export type UsedColumn = RegisterColumn & { field: RegisterField };
+type UsedColumn = RegisterColumn & { field: RegisterField };
 
 /** Returns the cells that one text gives. */
-export type ColumnReader = (text: string) => RowCells;
+type ColumnReader = (text: string) => RowCells;
 
 /**
  * Some headings hold part of their column's meaning: a tick under "Morning" is that shift, and an

@@ -8,7 +8,7 @@ import { cleanCell, parseAmountCell } from './valueCells';
 import { isLeftLabel, parsePaymentWord } from './wordCells';
 
 /** `monthIndex` counts months from January of the year 0. */
-export interface MonthColumn {
+interface MonthColumn {
   index: number;
   monthIndex: number;
   /** Of a second column for the month, with the date of payment. */

@@ -31,7 +31,7 @@ import {
 } from './wordCells';
 
 /** `renewal` is a later membership of the student in another row. */
-export type RowStatus = 'enrolled' | 'left' | 'erased' | 'renewal';
+type RowStatus = 'enrolled' | 'left' | 'erased' | 'renewal';
 
 export interface RegisterRow extends RowPeriod, RowAmounts, OptionalDetails {
   name: string;

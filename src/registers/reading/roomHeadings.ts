@@ -5,7 +5,7 @@ const ROOM_WORD = '(?:hall|room|floor|कमरा|हॉल)';
 const NUMBERED_ROOM = new RegExp(`${ROOM_WORD}(?: no\\.?| नं\\.?)?[ -]*(\\d\\d?|[a-z])\\b`, 'i');
 const NAMED_ROOM = new RegExp(`((?:non[ -])?[^\\s(]+) ${ROOM_WORD}`, 'i');
 
-export interface RoomHeading {
+interface RoomHeading {
   /** `B` for Hall B, `AC` for AC Hall, and `R2` for Room 2. */
   seatPrefix: string;
   shift: string | null;

@@ -19,7 +19,7 @@ export interface RowAmounts {
   overpaidPaise: number;
 }
 
-export type SettledAmounts = { amounts: RowAmounts; problem?: RowProblem };
+type SettledAmounts = { amounts: RowAmounts; problem?: RowProblem };
 
 const EXTRA_NAMES = ['registrationFeePaise', 'lockerFeePaise', 'depositPaise'] as const;
 

@@ -21,7 +21,7 @@ export const ONE_MONTH: Duration = { unitCount: 1, durationUnit: 'month' };
 const AVERAGE_MONTH_DAY_COUNT = 30.4;
 
 /** What a row says about its dates, and the amounts that hint at their length. */
-export interface PeriodHints {
+interface PeriodHints {
   startDate: LocalDate | null;
   endDate: LocalDate | null;
   dueDate: LocalDate | null;

@@ -4,12 +4,13 @@ import type { RegisterColumn } from './columns';
 import { splitPeriodCell } from './dateCells';
 import { FIELD_SEPARATORS, type RegisterField, type RowCells } from './fields';
 import { listFilledTexts, type GridRow } from './grid';
+import { isSameHeading } from './header';
 import { createColumnReader } from './headingCells';
 import { parseMonthHeading } from './headings';
 import { listMonthColumns, readMonthCells } from './monthColumns';
 import type { RegisterSheet } from './register';
 import { getRoomPrefix, parseRoomHeading } from './roomHeadings';
-import { cleanCell, parseAmountCell, parseMobileCell } from './valueCells';
+import { cleanCell, listShiftHours, parseAmountCell, parseMobileCell } from './valueCells';
 import { findShiftLabel, isLeftLabel, isNoneWord, isVacancyWord } from './wordCells';
 
 /** A student's cells, with what the sheet around them adds. */
@@ -88,6 +89,15 @@ function spreadCells(cells: RowCells): RowCells {
   return startDate ? { ...cells, period: '', startDate, endDate } : cells;
 }
 
+/** The text of a row that can be a heading between rows: one cell, or one and its hours. */
+function findLabelText(row: GridRow): string {
+  const texts = listFilledTexts(row);
+  const [label = '', hoursText = ''] = texts;
+  if (texts.length === 1) return label;
+  const hasHours = texts.length === 2 && listShiftHours(hoursText).length > 0;
+  return hasHours && findShiftLabel(label) ? texts.join(' ') : '';
+}
+
 /** The cells that a heading between rows, or a sheet's name, gives to the rows below it. */
 function readSectionLabel(text: string): RowCells | null {
   const room = parseRoomHeading(text);
@@ -138,15 +148,15 @@ export function createSourceRowReader(
   }
 
   return function readSourceRow(row) {
-    const [firstText = '', secondText] = listFilledTexts(row);
-    const labelCells = secondText === undefined ? readSectionLabel(firstText) : null;
+    const labelText = findLabelText(row);
+    const labelCells = labelText === '' ? null : readSectionLabel(labelText);
     if (labelCells) {
       sectionCells = { ...sectionCells, ...labelCells };
-      room = parseRoomHeading(firstText) ?? room;
+      room = parseRoomHeading(labelText) ?? room;
       lastCells = {};
     }
     const mobileText = mobileColumn && row.cells[mobileColumn.index]?.trim();
-    if (labelCells || (mobileText && mobileText === mobileColumn.heading)) return null;
+    if (labelCells || (mobileText && isSameHeading(mobileText, mobileColumn.heading))) return null;
 
     const layoutProblems: RowProblem[] = [];
     const cells = spreadCells(readCells(row, layoutProblems));

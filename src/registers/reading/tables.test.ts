@@ -51,3 +51,15 @@ test('a sheet’s name gives its shift to each of its tables', async () => {
 
   expect(rows).toMatchObject([{ shift: 'Night' }, { name: 'Omar', shift: 'Night' }]);
 });
+
+test('a header that is repeated in capitals is no student', async () => {
+  const preview = await previewContent(['Name,Mobile', 'Tanu,9000080001', 'NAME,MOBILE']);
+
+  expect(preview).toMatchObject({ rows: [{ name: 'Tanu' }], errors: [] });
+});
+
+test('a shift and its hours in two cells head the rows below', async () => {
+  const { rows } = await previewContent(['Name,Mobile', 'Morning,6 am - 2 pm', 'Tanu,9000080001']);
+
+  expect(rows).toMatchObject([{ name: 'Tanu', shift: 'Morning 06:00-14:00' }]);
+});

@@ -1,5 +1,5 @@
 import { listFilledTexts, MAX_GRID_ROW_COUNT, type Grid, type GridRow } from './grid';
-import { findHeader, listTexts, type Header } from './header';
+import { findHeader, isSameHeading, listTexts, type Header } from './header';
 import { recognizeHeading } from './headings';
 
 export type Table = Grid & Header;
@@ -27,11 +27,17 @@ function splitStacked(table: Table): Table[] {
   const studentHeadings = findStudentHeadings(headings) ?? [];
   const candidateIndexes = [...rows.keys()]
     .slice(bodyIndex)
-    .filter((index) => studentHeadings.some((heading) => rows[index]?.cells.includes(heading)));
+    .filter((index) =>
+      studentHeadings.some((heading) =>
+        rows[index]?.cells.some((text) => isSameHeading(text, heading)),
+      ),
+    );
   const startIndexes = [0];
   for (const index of candidateIndexes.slice(0, MAX_STACKED_COUNT)) {
     const texts = listTexts(rows[index]);
-    const isRepeat = texts.every((text, other) => text === '' || text === headings[other]);
+    const isRepeat = texts.every(
+      (text, other) => text === '' || isSameHeading(text, headings[other]),
+    );
     if (isRepeat || !findStudentHeadings(texts)) continue;
     const hasTitle = listFilledTexts(rows[index - 1] ?? { cells: [] }).length === 1;
     startIndexes.push(hasTitle ? index - 1 : index);

@@ -3,7 +3,7 @@ import { getColumnLetter } from '../../reading/grid';
 import { escapeXml, SPREADSHEET_NAMESPACE, STYLE_INDEXES } from './packageParts';
 
 /** A `date` value is `YYYY-MM-DD`. No type is a formula. */
-export type ColumnType = 'text' | 'number' | 'amount' | 'date';
+type ColumnType = 'text' | 'number' | 'amount' | 'date';
 
 type CellValue = string | number | null | undefined;
 

@@ -23,7 +23,7 @@ export function isTrueAttribute(value: string | undefined): boolean {
 }
 
 /** Element names come without their namespace prefix, and text with its entities decoded. */
-export interface XmlListener {
+interface XmlListener {
   onOpen?(name: string, getAttributes: () => Attributes): void;
   onClose?(name: string): void;
   onText?(text: string): void;

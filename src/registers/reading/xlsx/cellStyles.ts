@@ -4,7 +4,7 @@ import { DAY_MS } from '../../../domain';
 import { isTrueAttribute, type WorkbookArchive } from './WorkbookArchive';
 
 /** What a cell's format makes its number mean. */
-export type NumberKind = 'plain' | 'date' | 'month' | 'time' | 'percent';
+type NumberKind = 'plain' | 'date' | 'month' | 'time' | 'percent';
 
 export interface CellStyle {
   numberKind: NumberKind;

@@ -41,7 +41,8 @@ export { Footer } from './layout/Footer';
 export { FormScreen } from './layout/FormScreen';
 export { Header } from './layout/Header';
 export { navigateBack } from '../hooks/navigateBack';
-export { Screen, bodyContentStyle, getListKey, screenListProps } from './layout/Screen';
+export { Screen, bodyContentStyle } from './layout/Screen';
+export { ScreenList } from './layout/ScreenList';
 export { TabBar, type TabBarItem } from './layout/TabBar';
 export { useIsNarrowWindow } from './layout/useIsNarrowWindow';
 

@@ -1,3 +1,5 @@
+import { createContext, useContext } from 'react';
+
 import {
   hasAccess,
   type AccessRequirement,
@@ -7,8 +9,11 @@ import {
   type Member,
 } from '../domain';
 import { useRetainedValue } from './useRetainedValue';
-import { useAccountState, useSyncState } from './useSession';
+import { useAccountState } from './useSession';
 import { useToday } from './useToday';
+
+/** `null` until the open library's desk is ready. */
+export const LibraryViewContext = createContext<LibraryView | null>(null);
 
 /** The user's member record in the open library. It is known before the library has loaded. */
 export function useMember(): Member {
@@ -37,9 +42,8 @@ function hasScopeLoaded(view: LibraryView, scope: DataScope): boolean {
 }
 
 export function useIsLoaded(scope: DataScope): boolean {
-  return useSyncState(({ openLibrary }) =>
-    openLibrary?.view ? hasScopeLoaded(openLibrary.view, scope) : false,
-  );
+  const view = useContext(LibraryViewContext);
+  return view !== null && hasScopeLoaded(view, scope);
 }
 
 export interface LibrarySnapshot {
@@ -50,10 +54,7 @@ export interface LibrarySnapshot {
 
 /** The open library, for components inside a `LibraryGate`. It re-renders on every change. */
 export function useLibrary(): LibrarySnapshot {
-  const view = useRetainedValue(
-    useSyncState((state) => state.openLibrary?.view ?? null),
-    'view',
-  );
+  const view = useRetainedValue(useContext(LibraryViewContext), 'view');
   const today = useToday();
   return { view, library: view.library, today };
 }

@@ -63,23 +63,3 @@ const styles = StyleSheet.create({
 });
 
 export const bodyContentStyle = styles.bodyContent;
-
-/** Spread onto the `FlashList` of a screen that is not `scrollable`. */
-export const screenListProps = {
-  contentContainerStyle: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
-  keyboardShouldPersistTaps: 'handled',
-  keyboardDismissMode: 'on-drag',
-  // Rows that are mounted beyond the screen delay its first paint.
-  drawDistance: 200,
-  // FlashList anchors the first visible row by default, which hides rows inserted above it.
-  maintainVisibleContentPosition: { disabled: true },
-} as const;
-
-/**
- * The `key` of a `FlashList` that can become empty while its screen is hidden. FlashList measures
- * hidden rows as 0 high, and its height estimate can round below 0, after which a list that was
- * empty never renders a row. Remounting discards the estimate.
- */
-export function getListKey(rows: readonly unknown[]): string {
-  return rows.length === 0 ? 'empty' : 'filled';
-}

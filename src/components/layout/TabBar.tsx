@@ -15,6 +15,26 @@ export interface TabBarItem {
   onPress: () => void;
 }
 
+function TabButton({ icon, label, isActive, onPress }: TabBarItem) {
+  const styles = useStyles();
+  const tone = isActive ? 'onHeaderAccent' : 'onHeaderSecondary';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isActive}
+      onPress={() => onPress()}
+      style={styles.item}
+    >
+      {isActive && <View style={styles.indicator} />}
+      <Icon icon={icon} tone={tone} size={22} />
+      <Text variant="captionStrong" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
 export function TabBar({ items }: { items: readonly TabBarItem[] }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -27,30 +47,9 @@ export function TabBar({ items }: { items: readonly TabBarItem[] }) {
       onLayout={({ nativeEvent }) => setTabBarHeight?.(nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      {items.map(({ icon, label, isActive, onPress }) => {
-        const tone = isActive ? 'onHeaderAccent' : 'onHeaderSecondary';
-        return (
-          <Pressable
-            key={label}
-            role="tab"
-            aria-label={label}
-            aria-selected={isActive}
-            onPress={() => onPress()}
-            style={styles.item}
-          >
-            {isActive && <View style={styles.indicator} />}
-            <Icon icon={icon} tone={tone} size={22} />
-            <Text
-              variant="captionStrong"
-              tone={tone}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
-            >
-              {label}
-            </Text>
-          </Pressable>
-        );
-      })}
+      {items.map((item) => (
+        <TabButton key={item.label} {...item} />
+      ))}
     </View>
   );
 }

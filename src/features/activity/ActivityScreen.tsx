@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +12,7 @@ import {
   Header,
   NoMatchesState,
   Screen,
-  screenListProps,
+  ScreenList,
   Skeleton,
 } from '../../components';
 import type { ActivityEntry } from '../../domain';
@@ -86,8 +85,7 @@ export function ActivityScreen() {
         <Header title={t('activity:title')} subtitle={t('activity:subtitle')} hasBackButton />
       }
     >
-      <FlashList
-        {...screenListProps}
+      <ScreenList
         data={entries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <ActivityRow entry={item} entries={entries} />}

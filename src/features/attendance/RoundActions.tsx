@@ -1,15 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Divider,
-  EmptyState,
-  getListKey,
-  Panel,
-  RowGroup,
-  screenListProps,
-  SectionLabel,
-} from '../../components';
+import { Divider, EmptyState, Panel, RowGroup, ScreenList, SectionLabel } from '../../components';
 import type { RoundAction } from '../../domain/attendance';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -45,9 +36,7 @@ export function RoundActionList({ actions }: { actions: readonly RoundAction[] }
     </View>
   );
   return (
-    <FlashList
-      {...screenListProps}
-      key={getListKey(actions)}
+    <ScreenList
       data={actions}
       keyExtractor={({ summary }) => summary.student.id}
       renderItem={({ item }) => <RoundActionRow action={item} />}

@@ -1,17 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import {
   Divider,
   EmptyState,
-  getListKey,
   Header,
   ListRow,
   Panel,
   RowGroup,
   Screen,
-  screenListProps,
+  ScreenList,
   SyncBanner,
 } from '../../components';
 import { formatRupees, joinDetails } from '../../domain';
@@ -62,9 +60,7 @@ export function ClosingsScreen() {
   const closeAction = { label: t('closings:title'), onPress: () => router.navigate('/close-day') };
   return (
     <Screen scrollable={false} header={<Header title={t('closings:list.title')} hasBackButton />}>
-      <FlashList
-        key={getListKey(details)}
-        {...screenListProps}
+      <ScreenList
         data={details}
         keyExtractor={({ closing }) => closing.id}
         renderItem={renderClosing}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +7,10 @@ import {
   Divider,
   EmptyState,
   Footer,
-  getListKey,
   Header,
   NoMatchesState,
   Screen,
-  screenListProps,
+  ScreenList,
   SearchField,
   SectionLabel,
   SyncBanner,
@@ -145,9 +143,7 @@ export function EnquiriesScreen({ enquiryId, correctedMutationId }: EnquiriesScr
         onChange={selectTab}
       />
       <SyncBanner />
-      <FlashList
-        {...screenListProps}
-        key={getListKey(summaries)}
+      <ScreenList
         ref={listRef}
         data={summaries}
         keyExtractor={({ enquiry }) => enquiry.id}

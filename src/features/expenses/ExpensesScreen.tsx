@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,12 +8,11 @@ import {
   Divider,
   EmptyState,
   Footer,
-  getListKey,
   Header,
   IconButton,
   Panel,
   Screen,
-  screenListProps,
+  ScreenList,
   SyncBanner,
   Text,
 } from '../../components';
@@ -72,10 +70,9 @@ export function ExpensesScreen() {
         </Footer>
       }
     >
-      <FlashList
+      <ScreenList
         // The key resets the scroll position when the period changes.
-        key={`${period.startDate} ${period.endDate} ${getListKey(expenses)}`}
-        {...screenListProps}
+        key={`${period.startDate} ${period.endDate}`}
         data={expenses}
         keyExtractor={({ id }) => id}
         renderItem={renderExpense}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +7,10 @@ import {
   Button,
   EmptyState,
   Footer,
-  getListKey,
   Header,
   NoMatchesState,
   Screen,
-  screenListProps,
+  ScreenList,
   SearchField,
   SectionLabel,
   SyncBanner,
@@ -130,9 +128,7 @@ export function FollowUpScreen() {
       }
     >
       <SyncBanner />
-      <FlashList
-        {...screenListProps}
-        key={getListKey(matches)}
+      <ScreenList
         ref={listRef}
         data={matches}
         keyExtractor={(item) => ('enquiry' in item ? item.enquiry : item.summary.student).id}

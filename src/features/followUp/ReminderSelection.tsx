@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
@@ -10,7 +9,7 @@ import {
   Divider,
   Icon,
   Pressable,
-  screenListProps,
+  ScreenList,
   SheetContent,
   Text,
 } from '../../components';
@@ -86,8 +85,7 @@ export function ReminderSelection({ candidates, onStart }: ReminderSelectionProp
         </Columns>
       }
     >
-      <FlashList
-        {...screenListProps}
+      <ScreenList
         data={candidates}
         keyExtractor={({ summary }) => summary.student.id}
         renderItem={renderRow}

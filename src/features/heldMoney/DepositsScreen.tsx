@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,11 +5,10 @@ import {
   Badge,
   Divider,
   EmptyState,
-  getListKey,
   Header,
   NoMatchesState,
   Screen,
-  screenListProps,
+  ScreenList,
   SearchField,
   StudentListRow,
   SyncBanner,
@@ -84,9 +82,7 @@ export function DepositsScreen() {
       <View style={styles.banner}>
         <SyncBanner />
       </View>
-      <FlashList
-        {...screenListProps}
-        key={getListKey(matches)}
+      <ScreenList
         data={matches}
         keyExtractor={({ student }) => student.id}
         renderItem={({ item }) => <HolderRow {...item} />}

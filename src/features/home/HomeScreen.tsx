@@ -9,7 +9,7 @@ import {
   useAndroidBack,
 } from '../../components';
 import type { DashboardCardKey } from '../../domain';
-import { useSyncState } from '../../hooks/useSession';
+import { useIsLoaded } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
 import { FirstSeatOfferCard } from '../enquiries/SeatOfferCard';
 import { FollowUpCard } from '../followUp/FollowUpCard';
@@ -76,7 +76,7 @@ function DashboardCards() {
 
 /** Home renders as soon as the desk is ready, before the archive has loaded. */
 export function HomeScreen() {
-  const hasView = useSyncState((state) => Boolean(state.openLibrary?.view));
+  const hasView = useIsLoaded('desk');
   const [searchText, setSearchText] = useState('');
   const isSearching = hasView && searchText.trim() !== '';
   const clearSearch = () => setSearchText('');

@@ -1,14 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
   Columns,
-  getListKey,
   NoMatchesState,
   Panel,
-  screenListProps,
+  ScreenList,
   StudentListRow,
   Text,
 } from '../../components';
@@ -89,9 +87,7 @@ interface StudentResultsProps {
 export function StudentResults({ searchText, onClear }: StudentResultsProps) {
   const summaries = useLibraryQuery(findStudents, searchText);
   return (
-    <FlashList
-      key={getListKey(summaries)}
-      {...screenListProps}
+    <ScreenList
       data={summaries}
       keyExtractor={({ student }) => student.id}
       renderItem={renderResult}

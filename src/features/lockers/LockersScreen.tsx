@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +11,7 @@ import {
   IconButton,
   NoMatchesState,
   Screen,
-  screenListProps,
+  ScreenList,
   SearchField,
   SyncBanner,
 } from '../../components';
@@ -67,8 +66,7 @@ export function LockersScreen() {
 
   return (
     <Screen header={header} scrollable={false}>
-      <FlashList
-        {...screenListProps}
+      <ScreenList
         data={searchLockers(rows, searchText)}
         keyExtractor={({ locker }) => locker.id}
         renderItem={({ item: row }) => (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import {
   Banner,
   EmptyState,
-  getListKey,
   Header,
   IconButton,
   Screen,
-  screenListProps,
+  ScreenList,
   TabStrip,
   useConfirm,
   useSnackbar,
@@ -114,9 +112,8 @@ export function ReviewScreen() {
         value={tab}
         onChange={setTab}
       />
-      <FlashList
-        {...screenListProps}
-        key={`${tab}-${getListKey(rows)}`}
+      <ScreenList
+        key={tab}
         data={rows}
         keyExtractor={getRowId}
         getItemType={(row) => ('item' in row ? 'item' : 'money')}

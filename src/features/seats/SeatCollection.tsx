@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider, getListKey, screenListProps } from '../../components';
+import { Divider, ScreenList } from '../../components';
 import type { SeatRow } from '../../domain';
 import type { Room } from '../../domain/rooms';
 import { useScrollReset } from '../../hooks/useScrollReset';
@@ -65,9 +64,7 @@ export function SeatCollection({
     );
   }
   return (
-    <FlashList
-      {...screenListProps}
-      key={getListKey(rows)}
+    <ScreenList
       ref={listRef}
       data={rows}
       keyExtractor={(row) => row.summary.seat.id}

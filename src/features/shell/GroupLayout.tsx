@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 
-import { renderScreenLayout } from './LanguageBoundary';
 import { STACK_OPTIONS } from './navigationOptions';
+import { renderScreenLayout } from './renderScreenLayout';
 
 export function GroupLayout({ firstRouteName }: { firstRouteName: string }) {
   return (

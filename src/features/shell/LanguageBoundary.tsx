@@ -6,13 +6,3 @@ import { useLanguage } from '../../hooks/useLanguage';
 export function LanguageBoundary({ children }: { children: ReactNode }) {
   return <Fragment key={useLanguage()}>{children}</Fragment>;
 }
-
-/** A navigator's `screenLayout`. A route group is a nested navigator, which must keep its history. */
-export function renderScreenLayout(screen: { route: { name: string }; children: ReactNode }) {
-  const isRouteGroup = screen.route.name.startsWith('(');
-  return isRouteGroup ? (
-    <>{screen.children}</>
-  ) : (
-    <LanguageBoundary>{screen.children}</LanguageBoundary>
-  );
-}

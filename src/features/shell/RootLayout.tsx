@@ -19,6 +19,7 @@ import { NAVIGATION_THEMES } from './navigationOptions';
 import { RootNavigator } from './RootNavigator';
 import { ServerQueryProvider } from './ServerQueryProvider';
 import { useAppColorScheme } from './useAppColorScheme';
+import { LibraryViewProvider } from './viewProviders';
 
 // The splash screen stays until the stored theme is known, so the wrong theme never flashes.
 SplashScreen.preventAutoHideAsync();
@@ -52,11 +53,13 @@ export function RootLayout() {
           <TodayContext value={today}>
             <ThemeProvider colorScheme={colorScheme}>
               <ServerQueryProvider>
-                <FeedbackProvider>
-                  <NavigationThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
-                    <RootNavigator />
-                  </NavigationThemeProvider>
-                </FeedbackProvider>
+                <LibraryViewProvider>
+                  <FeedbackProvider>
+                    <NavigationThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
+                      <RootNavigator />
+                    </NavigationThemeProvider>
+                  </FeedbackProvider>
+                </LibraryViewProvider>
               </ServerQueryProvider>
               <services.datePicker.Host />
             </ThemeProvider>

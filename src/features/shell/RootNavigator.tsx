@@ -8,9 +8,10 @@ import { RevokedPhotoCleanup } from '../../shared/photos/RevokedPhotoCleanup';
 import { useAccountSnackbars } from '../libraries/useAccountSnackbars';
 import { NoticeListener } from '../notices/NoticeListener';
 import { takeLandingHref } from './landingRoute';
-import { LanguageBoundary, renderScreenLayout } from './LanguageBoundary';
+import { LanguageBoundary } from './LanguageBoundary';
 import { STACK_OPTIONS } from './navigationOptions';
 import { OpenLibraryHost } from './OpenLibraryHost';
+import { renderScreenLayout } from './renderScreenLayout';
 
 const signedOutAccount = createStore(() => EMPTY_ACCOUNT_STATE);
 

@@ -9,7 +9,8 @@ import { TabBar } from '../../components';
 import { hasAccess } from '../../domain';
 import { useMember } from '../../hooks/useLibrary';
 import { t } from '../../i18n';
-import { LanguageBoundary, renderScreenLayout } from './LanguageBoundary';
+import { LanguageBoundary } from './LanguageBoundary';
+import { renderScreenLayout } from './renderScreenLayout';
 
 const TABS = [
   { routeName: 'index', labelKey: 'shell:tab.home', icon: House, requirement: 'member' },

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +10,7 @@ import {
   Header,
   ListRow,
   Screen,
-  screenListProps,
+  ScreenList,
   SectionLabel,
 } from '../../components';
 import {
@@ -181,8 +180,7 @@ export function SyncScreen({ requestedLibraryId }: { requestedLibraryId?: string
         </Footer>
       }
     >
-      <FlashList
-        {...screenListProps}
+      <ScreenList
         data={queue ? listSyncRows(queue, view) : []}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}

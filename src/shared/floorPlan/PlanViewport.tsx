@@ -45,6 +45,14 @@ export function PlanViewport({
   const endIndex = firstVisibleIndex + visibleCount + overscanCount;
   // A row that leaves at one edge passes its key, and so its views, to the one that enters.
   const keyCount = Math.max(visibleCount, INITIAL_ROW_COUNT) + 2 * OVERSCAN_ROW_COUNT;
+  // In the order of their keys, since a changed order would move the native views.
+  const mountedRows = rows
+    .slice(firstIndex, endIndex)
+    .map((row, position) => {
+      const rowIndex = firstIndex + position;
+      return { key: rowIndex % keyCount, row, top: rowIndex * rowHeight };
+    })
+    .sort((first, second) => first.key - second.key);
   const offset = Math.min(horizontal.step * COLUMN_STEP_WIDTH, contentWidth - windowWidth);
 
   function handleLayout(height: number) {
@@ -70,12 +78,12 @@ export function PlanViewport({
           style={styles.fill}
         >
           <View style={{ height: rows.length * rowHeight }}>
-            {rows.slice(firstIndex, endIndex).map((row, position) => (
+            {mountedRows.map(({ key, row, top }) => (
               <PlanRow
-                key={(firstIndex + position) % keyCount}
+                key={key}
                 {...tileHandlers}
                 row={row}
-                top={(firstIndex + position) * rowHeight}
+                top={top}
                 height={rowHeight}
                 minLeft={offset - COLUMN_STEP_WIDTH}
                 maxLeft={offset + windowWidth + COLUMN_STEP_WIDTH}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +5,7 @@ import {
   Divider,
   EmptyState,
   NoMatchesState,
-  screenListProps,
+  ScreenList,
   SearchField,
   SheetContent,
 } from '../../components';
@@ -38,8 +37,7 @@ export function StudentPickerContent({
       <View style={styles.search}>
         <SearchField variant="surface" {...search} />
       </View>
-      <FlashList
-        {...screenListProps}
+      <ScreenList
         data={summaries}
         keyExtractor={({ student }) => student.id}
         renderItem={({ item }) => renderStudent(item)}

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
-import { getListKey, screenListProps } from '../../../components';
+import { ScreenList } from '../../../components';
 import type { FeeFilter, FeeHistory, InvoiceSummary } from '../../../domain';
 import { useListPaging } from '../../../hooks/useListPaging';
 import { useScrollReset } from '../../../hooks/useScrollReset';
@@ -50,10 +49,8 @@ export function InvoiceList({ history, filter, onFilterChange }: InvoiceListProp
 
   return (
     <>
-      <FlashList
-        {...screenListProps}
+      <ScreenList
         {...pagingProps}
-        key={getListKey(summaries)}
         ref={listRef}
         data={summaries}
         keyExtractor={({ invoice }) => invoice.id}

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
-import { BottomSheet, Divider, EmptyState, screenListProps } from '../../../components';
+import { BottomSheet, Divider, EmptyState, ScreenList } from '../../../components';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
 import type { PlannedRow } from '../../../registers/planning/planImport';
@@ -28,8 +27,7 @@ export function PreviewRowList({ tab, rows, context, onRowChange }: PreviewRowLi
 
   return (
     <>
-      <FlashList
-        {...screenListProps}
+      <ScreenList
         data={rows}
         keyExtractor={(row) => row.entry.rowId}
         getItemType={(row) => row.state}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
 import {
@@ -6,7 +5,7 @@ import {
   Columns,
   Divider,
   MenuRow,
-  screenListProps,
+  ScreenList,
   SheetContent,
   TextField,
 } from '../../../components';
@@ -85,8 +84,7 @@ export function SeatChoiceForm({ groups, onChoose }: SeatChoiceFormProps) {
       subtitle={t('importExport:seats.subtitle')}
       scrollable={false}
     >
-      <FlashList
-        {...screenListProps}
+      <ScreenList
         data={groups}
         keyExtractor={(group) => group.key}
         renderItem={({ item }) => (

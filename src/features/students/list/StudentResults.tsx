@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,9 +5,8 @@ import {
   Chip,
   ChipRow,
   Divider,
-  getListKey,
   NoMatchesState,
-  screenListProps,
+  ScreenList,
   SyncBanner,
   TabStrip,
 } from '../../../components';
@@ -101,10 +99,8 @@ export function StudentResults({ search, hasStudents, onChange }: StudentResults
       />
       <SyncBanner />
       <FilterChips search={search} onChange={onChange} />
-      <FlashList
-        {...screenListProps}
+      <ScreenList
         {...pagingProps}
-        key={getListKey(summaries)}
         ref={listRef}
         data={summaries.slice(0, rowLimit)}
         keyExtractor={getStudentKey}

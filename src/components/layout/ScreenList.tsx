@@ -1,0 +1,39 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useState, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
+
+/** Rows that are mounted beyond the screen delay its first paint, so most wait for a scroll. */
+const INITIAL_DRAW_DISTANCE = 40;
+const SCROLLED_DRAW_DISTANCE = 200;
+/** FlashList anchors the first visible row by default, which hides rows inserted above it. */
+const NO_ANCHORING = { disabled: true };
+
+interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll' | 'drawDistance'> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** The list of a sheet, or of a `Screen` that is not `scrollable`. */
+export function ScreenList<Item>(listProps: ScreenListProps<Item>) {
+  const [hasScrolled, setHasScrolled] = useState(false);
+  // FlashList measures the rows of a hidden screen as 0 high, and its height estimate can round
+  // below 0, after which a list that was empty never renders a row. A remount discards the estimate.
+  const listKey = listProps.data?.length ? 'filled' : 'empty';
+  return (
+    <FlashList
+      key={listKey}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={NO_ANCHORING}
+      drawDistance={hasScrolled ? SCROLLED_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+      onScroll={() => setHasScrolled(true)}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+});

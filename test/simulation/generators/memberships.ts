@@ -12,7 +12,6 @@ import {
   isUnreleased,
   quoteSale,
   type Membership,
-  type Membership,
   type SettlementChoice,
 } from '../../../src/domain';
 import { buildEnrolment, buildRenewal } from '../../support/mutationBuilders';

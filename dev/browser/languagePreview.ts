@@ -27,10 +27,20 @@ export function createLanguagePreview() {
     const separators = [...text.matchAll(SEPARATOR_PATTERN)];
     const separator =
       separators.findLast(({ index }) => callsByText.has(text.slice(0, index))) ?? separators[0];
-    if (!separator) return text;
+    if (!separator) return translateDates(text);
     const { index, 0: separatorText } = separator;
     const parts = [text.slice(0, index), text.slice(index + separatorText.length)];
     return parts.map(translateText).join(separatorText);
+  }
+
+  /** A date is put together from a list of month names, so no call has produced it. */
+  function translateDates(text: string): string {
+    const listMonths = (lng: string) => translateKey('dates:shortMonths', { lng }).split(' ');
+    const sourceMonths = listMonths(i18n.language === 'hi' ? 'en' : 'hi');
+    return text.replace(
+      /(?<=\d )[^\s,.।]+/g,
+      (word) => listMonths(i18n.language)[sourceMonths.indexOf(word)] ?? word,
+    );
   }
 
   function translateText(text: string): string {

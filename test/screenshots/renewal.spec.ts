@@ -137,6 +137,11 @@ test('Add student in several shifts', async ({ page, seedLibrary, captureScreen 
   await fillStudent(page, 'Anjali Mishra', '9812340567');
   await captureScreen(page, 'enrolment-add-shifts', { includeNarrow: true });
 
+  await page.getByRole('textbox', { name: 'Paid now' }).fill('0');
+  await expect(page.getByText('₹300 deposit not taken')).toBeVisible();
+  await captureScreen(page, 'enrolment-add-no-deposit', { includeNarrow: true });
+  await page.getByRole('textbox', { name: 'Paid now' }).clear();
+
   await pressButton(page, 'Several shifts');
   await page.getByRole('checkbox', { name: 'Evening' }).click();
   await pressButton(page, /^Length/);

@@ -1,3 +1,4 @@
+import { addLibraryManager } from '../../dev/serverCalls';
 import { randomUUID } from 'node:crypto';
 
 import {
@@ -110,7 +111,9 @@ test('library that has not been downloaded, offline', async ({
   seedLibrary,
   captureScreen,
 }) => {
-  await seedLibrary({ owner: library.owner, name: 'South Hall' });
+  // The list of libraries downloads those that the user owns, and no other.
+  const { owner, server, libraryId } = await seedLibrary({ name: 'South Hall' });
+  await addLibraryManager(server, owner, libraryId, library.owner, ['students']);
   await openLibrary(page, library);
   await goOffline(page);
   await page.getByRole('button', { name: /switch library/ }).click();

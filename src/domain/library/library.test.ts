@@ -16,10 +16,10 @@ test.each([
   ['plans', []],
   ['templates', []],
 ] as const)(
-  'a manager with %s reads the catalogue, closings and %j',
+  'a manager with %s reads the catalogue, their own closings and rejected payments, and %j',
   (permission, expectedNames) => {
     expect(new Set(listReadableCollections(buildManager([permission])))).toEqual(
-      new Set([...CATALOGUE, 'closings', ...expectedNames]),
+      new Set([...CATALOGUE, 'closings', 'rejectedPayments', ...expectedNames]),
     );
   },
 );

@@ -46,8 +46,7 @@ export const attendance = {
   present: 'Present',
   absent: 'Absent',
   'report.monthNote':
-    'P is present in any round of the day, and A absent from all. A day without a round counts as neither.',
-  'report.periodNote':
-    'Counts days. A day without a round counts as neither present nor absent. Choose one month to see each day.',
+    'Present (P) in any round of a day, or absent (A) from all. Days without a round do not count.',
+  'report.periodNote': 'Days without a round do not count. Choose one month to see each day.',
   'rejection.notFound': 'This attendance has not been saved.',
 } as const;

@@ -61,8 +61,7 @@ export const libraries = {
   'picker.offline': 'Offline · showing what this phone has',
   'picker.loadFailed': 'Could not load your libraries',
   'picker.askMessage': 'They can invite {{email}} from Managers in their Baithak app.',
-  'picker.askUnverifiedMessage':
-    'They can invite {{email}} from Managers in their Baithak app. Already invited? Verify your email below.',
+  'picker.askUnverifiedMessage': 'They can invite {{email}} from Managers in their Baithak app.',
   'create.seatCountHint':
     '1 to {{maximum}}. They are named S1, S2 and so on; you can rename or add seats later.',
   'delete.title': 'Delete {{libraryName}}',

@@ -61,8 +61,7 @@ export const libraries: Translation<typeof english> = {
   'picker.offline': 'ऑफ़लाइन · जो इस फ़ोन में है, वही दिख रहा है',
   'picker.loadFailed': 'आपकी लाइब्रेरी लोड नहीं हो पाईं',
   'picker.askMessage': 'वे अपने Baithak ऐप में “मैनेजर” से {{email}} को न्योता भेज सकते हैं।',
-  'picker.askUnverifiedMessage':
-    'वे अपने Baithak ऐप में “मैनेजर” से {{email}} को न्योता भेज सकते हैं। न्योता मिल चुका है? नीचे अपना ईमेल वेरिफ़ाई करें।',
+  'picker.askUnverifiedMessage': 'वे अपने Baithak ऐप में “मैनेजर” से {{email}} को न्योता भेज सकते हैं।',
   'create.seatCountHint':
     '1 से {{maximum}} तक। नाम S1, S2… होंगे; बाद में नाम बदल सकते हैं और सीटें जोड़ सकते हैं।',
   'delete.title': '{{libraryName}} हटाएँ',

@@ -1,5 +1,5 @@
-import { joinDetails } from '../domain';
-import { formatFullPeriod, t } from '../i18n';
+import { dateSchema, joinDetails } from '../domain';
+import { formatFullDate, formatFullPeriod, t } from '../i18n';
 import type { Question } from './listQuestions';
 import { formatRowReference, getFieldLabel, shortenText } from './problemText';
 import type { Answer, QuestionCode } from './questions';
@@ -40,12 +40,19 @@ export function getAnswerLabel(answer: Answer): string {
   return t(`registers:answer.${answer}`);
 }
 
+/** A spreadsheet's date cell arrives as `YYYY-MM-DD`, which its owner never saw. */
+function describeCell(field: RegisterField, text: string | null | undefined): string {
+  if (!text) return '';
+  const isDate = dateSchema.safeParse(text).success;
+  return `${getFieldLabel(field)} ${isDate ? formatFullDate(text) : shortenText(text)}`;
+}
+
 function describeExample(code: QuestionCode, entry: RegisterEntry): string {
   const { startDate, endDate } = entry.row;
   const details = (EXAMPLE_FIELDS[code] ?? []).map((field) => {
-    if (field === 'period') return startDate && endDate && formatFullPeriod({ startDate, endDate });
-    const text = entry.cells[field];
-    return text && `${getFieldLabel(field)} ${shortenText(text)}`;
+    if (field !== 'period') return describeCell(field, entry.cells[field]);
+    if (startDate && endDate) return formatFullPeriod({ startDate, endDate });
+    return describeCell('startDate', startDate) || describeCell('endDate', endDate);
   });
   return joinDetails([formatRowReference(entry), shortenText(entry.cells.name ?? ''), ...details]);
 }

@@ -127,10 +127,15 @@ function includeSheet(sheet: RegisterSheet): RegisterSheet {
   return { ...sheet, isIncludedByDefault: true };
 }
 
+/** A list of days, such as `1–5, 7, 9, 10–14, 19`, can have ten digits too. */
+function isMobileText(text: string): boolean {
+  return /\d{3}/.test(text) && parseMobileCell(text) !== null;
+}
+
 function hasMobiles(sheet: RegisterSheet): boolean {
   return sheet.rows
     .slice(0, HEADER_SEARCH_ROW_COUNT)
-    .some((row) => listFilledTexts(row).some((text) => parseMobileCell(text) !== null));
+    .some((row) => listFilledTexts(row).some(isMobileText));
 }
 
 export function buildRegister(grids: readonly Grid[]): RegisterResult {

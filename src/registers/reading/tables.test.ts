@@ -63,3 +63,10 @@ test('a shift and its hours in two cells head the rows below', async () => {
 
   expect(rows).toMatchObject([{ name: 'Tanu', shift: 'Morning 06:00-14:00' }]);
 });
+
+test('a sheet that lists days is not offered as students', async () => {
+  const students = { rows: ['Name,Mobile', 'Tanu,9000080001'] };
+  const attendance = { rows: ['Student,Present on', ['Tanu', '1–5, 7, 9, 10–14, 19']] };
+
+  expect((await previewContent(buildWorkbook(students, attendance))).notices).toBeUndefined();
+});

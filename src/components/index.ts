@@ -1,4 +1,4 @@
-export { Button, type ButtonAction, type ButtonProps, type ButtonVariant } from './controls/Button';
+export { Button, type ButtonAction } from './controls/Button';
 export { Chip } from './controls/Chip';
 export { ChipGroup, ChipRow } from './controls/ChipGroup';
 export { FilterChip } from './controls/FilterChip';
@@ -43,19 +43,17 @@ export { Header } from './layout/Header';
 export { navigateBack } from '../hooks/navigateBack';
 export { Screen, bodyContentStyle } from './layout/Screen';
 export { ScreenList } from './layout/ScreenList';
-export { TabBar, type TabBarItem } from './layout/TabBar';
+export { TabBar } from './layout/TabBar';
 export { useIsNarrowWindow } from './layout/useIsNarrowWindow';
 
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export { BottomSheet } from './overlays/BottomSheet';
-export { Dialog } from './overlays/Dialog';
 export {
   getDiscardConfirmation,
   useConfirm,
   useSnackbar,
   type ConfirmOptions,
   type SnackbarAction,
-  type SnackbarOptions,
 } from '../hooks/useFeedback';
 export { FeedbackProvider } from './overlays/FeedbackProvider';
 export { OptionList, OptionSheet } from './overlays/OptionSheet';
@@ -66,21 +64,15 @@ export { Columns } from './primitives/Columns';
 export { Divider } from './primitives/Divider';
 export { DoubleTapShield } from './primitives/DoubleTapShield';
 export { Icon, type IconComponent } from './primitives/Icon';
-export { Pressable, type PressableProps } from './primitives/Pressable';
-export { Text, type TextProps } from './primitives/Text';
+export { Pressable } from './primitives/Pressable';
+export { Text } from './primitives/Text';
 
 export { CorrectionBanner } from './states/CorrectionBanner';
 export { EmptyState } from './states/EmptyState';
 export { Illustration } from './states/Illustration';
-export type { IllustrationName } from './states/illustrations';
 export { RecordNotFoundScreen } from './states/RecordNotFoundScreen';
 export { Skeleton } from './states/Skeleton';
-export {
-  ErrorState,
-  NoMatchesState,
-  NotFoundState,
-  NotPermittedState,
-} from './states/stateMessages';
+export { ErrorState, NoMatchesState, NotFoundState } from './states/stateMessages';
 export { LibraryGate, LibraryLoadingState } from './states/LibraryGate';
 export { SyncBanner } from './states/SyncBanner';
 export { useFloatingButton } from './overlays/snackbarClearance';

@@ -1,4 +1,4 @@
-export type { PlainKey, TranslationKey } from './catalogueTypes';
+export type { PlainKey } from './catalogueTypes';
 export * from './breakdownText';
 export * from './dateFormat';
 export * from './feeText';

@@ -5,5 +5,5 @@ export { getDevanagariStyle, hasDevanagari } from './devanagari';
 export { devanagariFontAssets, fontAssets } from './fontAssets';
 export { MIN_TOUCH_SIZE, spacing } from './spacing';
 export { createThemedStyles, ThemeProvider, useColors } from './ThemeProvider';
-export { devanagariFamilies, fontFamilies, MAX_FONT_SCALE, textVariants } from './typography';
+export { devanagariFamilies, MAX_FONT_SCALE, textVariants } from './typography';
 export type { TextVariant } from './typography';

@@ -63,7 +63,7 @@ export function findRecentHolder(
   return recentHolder;
 }
 
-export function getSeatOption(
+function getSeatOption(
   view: LibraryView,
   today: LocalDate,
   seat: Seat,

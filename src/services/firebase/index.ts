@@ -6,7 +6,7 @@ import { createFirebaseTransport } from './firebaseTransport';
 import { createPushService } from './push';
 import { createSubscriptionService } from './subscriptions';
 
-export { createFirebaseClients, type FirebaseClients, type FirebaseSettings } from './clients';
+export { createFirebaseClients, type FirebaseClients } from './clients';
 export { addAbortTimeout } from './requestTimeouts';
 
 export function createFirebaseServices(

@@ -2,6 +2,7 @@ import type { Payment } from '../billing/records';
 import { getEarlierDate, getStartOfDayMs, type LocalDate } from '../common/dates';
 import { joinLists } from '../common/lists';
 import type { DrawerMovement } from '../finance/drawerMovements';
+import type { Member } from '../library/library';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
 import { getOriginGroupId } from './coverage';
@@ -63,6 +64,19 @@ const buildIndex = memoize((records: readonly Closing[]): ClosingIndex => {
 /** It needs the archive. */
 export function getClosingIndex(view: LibraryView): ClosingIndex {
   return buildIndex(view.listRecords('closings'));
+}
+
+/**
+ * The closing that keeps `member` from voiding or correcting `payment`, if the phone has it. The
+ * mutators check every other case.
+ */
+export function findLockingClosing(
+  view: LibraryView,
+  _today: LocalDate,
+  { payment, member }: { payment: Payment; member: Member },
+): Closing | undefined {
+  if (member.role === 'owner' || !view.isArchiveLoaded) return undefined;
+  return getClosingIndex(view).findCoveringClosing(payment.recordedBy, getOriginGroupId(payment));
 }
 
 /** Drawers start on the day of the library's first closing, so years of older entries stay out. */

@@ -18,6 +18,7 @@ import {
 } from '../../../test/support/libraryFixture';
 import { prepareClosing } from '../../../test/support/mutations/cashMutations';
 import { listClosings } from './closingHistory';
+import { findLockingClosing } from './closingIndex';
 
 let library: LibraryFixture;
 
@@ -64,6 +65,17 @@ describe('a covered entry', () => {
       expect(getExpectedPaise(library)).toBe(680_00);
     },
   );
+
+  test.each([
+    ['a manager', asCashier.member, '2027-01-10'],
+    ['the owner', buildMember(), undefined],
+  ])('names its locking closing, if any, to %s', (_name, member, expectedDate) => {
+    const payment = library.getRecord('payments', paymentId);
+
+    const closing = findLockingClosing(library.view, library.today, { payment, member });
+
+    expect(closing?.date).toBe(expectedDate);
+  });
 
   test('shows on its closing as changed once the owner has voided it', async () => {
     await library.acceptMutation(prepareVoid(library, paymentId));

@@ -58,7 +58,7 @@ function EnquirySteps(props: EnquirySheetProps & { request: EnquiryRequest }) {
   }
   const { enquiry } = summary;
   if (request.step === 'edit') return <EnquiryForm {...formProps} enquiry={enquiry} />;
-  if (request.step === 'trial') return <TrialForm enquiry={enquiry} onSaved={onClose} />;
+  if (request.step === 'trial') return <TrialForm summary={summary} onSaved={onClose} />;
   return (
     <EnquiryDetail
       summary={summary}

@@ -11,7 +11,7 @@ import {
   useSnackbar,
 } from '../../components';
 import { addDaysToDate, LIMITS } from '../../domain';
-import { listTrialSeats, type Enquiry } from '../../domain/enquiries';
+import { listTrialSeats, type EnquirySummary } from '../../domain/enquiries';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
 import { formatDate, formatDuration, getShiftNames, t } from '../../i18n';
@@ -25,13 +25,19 @@ function listDayOptions() {
   }));
 }
 
-export function TrialForm({ enquiry, onSaved }: { enquiry: Enquiry; onSaved: () => void }) {
+interface TrialFormProps {
+  summary: EnquirySummary;
+  onSaved: () => void;
+}
+
+export function TrialForm({ summary, onSaved }: TrialFormProps) {
+  const { enquiry, offer } = summary;
   const { view, today } = useLibrary();
   const showSnackbar = useSnackbar();
   const { saveForm, saveError } = useFormSave();
   const [expectedTrial] = useState(enquiry.trial);
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
-  const [chosenSeatId, setChosenSeatId] = useState(enquiry.trial?.seatId);
+  const [chosenSeatId, setChosenSeatId] = useState(enquiry.trial?.seatId ?? offer?.seat.id);
   const [isSeatListOpen, setIsSeatListOpen] = useState(false);
   const seats = useLibraryQuery(listTrialSeats, { enquiry, dayCount });
   const seat = seats.find(({ id }) => id === chosenSeatId) ?? seats[0];

@@ -33,8 +33,9 @@ export function HomeHeader({ searchText, isSearching, onSearch }: HomeHeaderProp
   const libraryName =
     useSyncState((state) => state.openLibrary?.view?.library.name) ?? member.libraryName;
   const syncStatus = useSyncStatus();
-  // `SyncBanner` reports every other state but the one in which all is well.
-  const hasUnsyncedChanges = syncStatus.pendingCount + syncStatus.otherPendingCount > 0;
+  const { isOnline, isFailing, pendingCount, otherPendingCount } = syncStatus;
+  // While the server is out of reach, `SyncBanner` has the count.
+  const isSyncing = isOnline && !isFailing && pendingCount + otherPendingCount > 0;
   const unreadCount = useUnreadNoticeCount();
   const isNarrow = useIsNarrowWindow();
   const canAdmit = useAccess('students');
@@ -46,7 +47,7 @@ export function HomeHeader({ searchText, isSearching, onSearch }: HomeHeaderProp
       title={libraryName}
       titlePressLabel={t('home:switchLibrary', { library: libraryName })}
       onTitlePress={() => router.push('/libraries')}
-      subtitle={hasUnsyncedChanges ? describeSyncStatus(syncStatus) : undefined}
+      subtitle={isSyncing ? describeSyncStatus(syncStatus) : undefined}
       actions={
         <>
           <IconButton

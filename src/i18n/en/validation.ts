@@ -8,7 +8,7 @@ export const validation = {
   messageRequired: 'Write the message.',
   seatLabelRequired: 'Enter a seat label.',
   categoryRequired: 'Choose a category.',
-  reasonRequired: 'Say why this entry is wrong.',
+  reasonRequired: 'Enter a reason.',
   timeRequired: 'Choose a time.',
   dateRequired: 'Choose a date.',
   dateOutOfRange: 'Choose a date from 2000 to 2099.',

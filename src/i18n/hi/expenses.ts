@@ -10,7 +10,7 @@ export const expenses: Translation<typeof english> = {
   addAnother: 'एक और जोड़ें',
   spentIn: '{{period}} का खर्च',
   'empty.title': 'कोई खर्च नहीं',
-  'empty.message': '{{period}} में कुछ दर्ज नहीं है। असली मुनाफ़ा देखने के लिए किराया, बिल और तनख़्वाह जोड़ें।',
+  'empty.message': '{{period}} में कुछ दर्ज नहीं है। असली मुनाफ़ा देखने के लिए किराया, बिल और सैलरी जोड़ें।',
   'form.addTitle': 'नया खर्च',
   'form.editTitle': 'खर्च बदलें',
   'form.category': 'किस चीज़ का खर्च',

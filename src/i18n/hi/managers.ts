@@ -54,7 +54,7 @@ export const managers: Translation<typeof english> = {
   'permissionDescription.students': 'हर विद्यार्थी की जानकारी देखें। दाखिला, बदलाव, रिन्यू और छोड़ना',
   'permissionDescription.fees':
     'हर विद्यार्थी, बकाया, भुगतान और हर महीने की कुल फ़ीस देखें। फ़ीस लेना, छूट, माफ़, रद्द और वापसी',
-  'permissionDescription.expenses': 'तनख्वाह समेत हर खर्च देखें, जोड़ें, बदलें और हटाएँ',
+  'permissionDescription.expenses': 'सैलरी समेत हर खर्च देखें, जोड़ें, बदलें और हटाएँ',
   'permissionDescription.finance_view':
     'कुल फ़ीस, खर्च, मुनाफ़ा और रोज़ किसने दिया, यह देखें। रिपोर्ट के साथ हर विद्यार्थी का बकाया भी',
   'permissionDescription.seats':

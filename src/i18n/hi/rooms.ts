@@ -11,7 +11,7 @@ export const rooms: Translation<typeof english> = {
   chooseLabel: '{{room}}, कमरा चुनें',
   add: 'कमरा बनाएँ',
   addDescription: 'आपके हॉल जैसी लाइनें, कॉलम और रास्ते',
-  edit: 'कमरा बदलें',
+  edit: 'कमरे का नक्शा बदलें',
   defaultName: 'मेन हॉल',
   notFound: 'कमरा नहीं मिला',
   'field.name': 'कमरे का नाम',

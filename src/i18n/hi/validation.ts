@@ -11,7 +11,7 @@ export const validation: Translation<typeof english> = {
   messageRequired: 'मैसेज लिखें।',
   seatLabelRequired: 'सीट का नंबर लिखें।',
   categoryRequired: 'खर्च का प्रकार चुनें।',
-  reasonRequired: 'लिखें कि यह एंट्री गलत क्यों है।',
+  reasonRequired: 'कारण लिखें।',
   timeRequired: 'समय चुनें।',
   dateRequired: 'तारीख चुनें।',
   dateOutOfRange: '2000 से 2099 के बीच की तारीख चुनें।',

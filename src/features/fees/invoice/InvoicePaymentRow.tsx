@@ -12,8 +12,9 @@ import {
   joinDetails,
   type Payment,
 } from '../../../domain';
+import { findLockingClosing } from '../../../domain/closings';
 import { getHeldPaise } from '../../../domain/heldMoney';
-import { useLibrary, useLibraryQuery } from '../../../hooks/useLibrary';
+import { useLibrary, useLibraryQuery, useMember } from '../../../hooks/useLibrary';
 import {
   formatDate,
   formatPaymentAmount,
@@ -37,6 +38,8 @@ interface InvoicePaymentRowProps {
 export function InvoicePaymentRow({ payment, list, onCorrect, onVoid }: InvoicePaymentRowProps) {
   const { library, today } = useLibrary();
   const group = useLibraryQuery(getPaymentGroup, payment.id);
+  const member = useMember();
+  const lockingClosing = useLibraryQuery(findLockingClosing, { payment, member });
   const { voidReason, voided, correctedBy } = payment;
   const isVoided = voidReason !== null;
   const isHeldList = list === 'heldMoney';
@@ -84,9 +87,17 @@ export function InvoicePaymentRow({ payment, list, onCorrect, onVoid }: InvoiceP
             })}
           </Text>
         )}
+        {lockingClosing && !isVoided && (
+          <Text variant="secondary">
+            {t('closings:rejection.entryClosed', {
+              name: getStaffName(library, lockingClosing.closedBy),
+              date: formatDate(lockingClosing.date, today),
+            })}
+          </Text>
+        )}
         {isPendingSync(payment) && <PendingSyncBadge />}
       </View>
-      {!isVoided && (
+      {!isVoided && (isHeldList || !lockingClosing) && (
         <View style={styles.actions}>
           {isHeldList && (
             <Button
@@ -98,7 +109,7 @@ export function InvoicePaymentRow({ payment, list, onCorrect, onVoid }: InvoiceP
               onPress={() => openPaymentReceipt(payment.id)}
             />
           )}
-          {payment.kind === 'payment' && group && getGroupTender(group) && (
+          {!lockingClosing && payment.kind === 'payment' && group && getGroupTender(group) && (
             <Button
               compact
               variant="text"
@@ -108,14 +119,16 @@ export function InvoicePaymentRow({ payment, list, onCorrect, onVoid }: InvoiceP
               onPress={onCorrect}
             />
           )}
-          <Button
-            compact
-            variant="text"
-            icon={Ban}
-            label={t('fees:void')}
-            aria-label={t('fees:void.actionLabel', { entry, date })}
-            onPress={onVoid}
-          />
+          {!lockingClosing && (
+            <Button
+              compact
+              variant="text"
+              icon={Ban}
+              label={t('fees:void')}
+              aria-label={t('fees:void.actionLabel', { entry, date })}
+              onPress={onVoid}
+            />
+          )}
         </View>
       )}
     </View>

@@ -54,7 +54,7 @@ test('a search, a named charge and a split payment', async ({ page, library, cap
   await library.admitStudent({ name: 'Ravina Das', seatLabel: 'S2', paidPaise: 800_00 });
   await openLibrary(page, library);
   await page.getByRole('tab', { name: 'Fees' }).click();
-  await page.getByPlaceholder('Name, mobile or receipt no.').fill('ravi');
+  await page.getByPlaceholder('Name, mobile or receipt').fill('ravi');
   await expect(page.getByTestId('matching-students')).toBeVisible();
   await captureScreen(page, 'fees-search', { includeNarrow: true });
 

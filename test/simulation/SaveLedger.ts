@@ -1,4 +1,10 @@
-import type { LocalDate, Member, Mutation, MutationEnvelope } from '../../src/domain';
+import {
+  parseMutationInput,
+  type LocalDate,
+  type Member,
+  type Mutation,
+  type MutationEnvelope,
+} from '../../src/domain';
 import type { Effect } from './effects';
 
 export interface Save {
@@ -18,8 +24,9 @@ export interface Save {
   sequenceNumber: number;
 }
 
+/** The queue stores and sends a valid input as its schema parses it. */
 function getSaveKey({ type, input }: { type: string; input?: unknown }): string {
-  return JSON.stringify([type, input]);
+  return JSON.stringify([type, parseMutationInput({ type, input }) ?? input]);
 }
 
 /** What the users did and what the server committed. Each save has a distinct input. */

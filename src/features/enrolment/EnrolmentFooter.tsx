@@ -32,11 +32,16 @@ function BillingSummary({ billing }: { billing: BillingDraft }) {
       <Text variant="amount">
         {t('enrolment:footer.total', { amount: formatRupees(toCollectPaise) })}
       </Text>
-      <Text variant="caption" tone={paidPaise > 0 ? 'success' : 'secondary'}>
-        {paidPaise > 0
-          ? t(`enrolment:footer.paid.${mode}`, { amount: formatRupees(paidPaise) })
-          : t('enrolment:footer.nothingPaid')}
-      </Text>
+      {paidPaise > 0 && (
+        <Text variant="caption" tone="success">
+          {t(`enrolment:footer.paid.${mode}`, { amount: formatRupees(paidPaise) })}
+        </Text>
+      )}
+      {paidPaise === 0 && untakenDepositPaise === 0 && (
+        <Text variant="caption" tone="secondary">
+          {t('enrolment:footer.nothingPaid')}
+        </Text>
+      )}
       <Text variant="caption" tone={duePaise > 0 ? 'error' : 'secondary'}>
         {duePaise > 0
           ? t('enrolment:footer.willBeDue', { amount: formatRupees(duePaise) })

@@ -67,7 +67,7 @@ const RESTRICTED_ROUTES = [
   ['/managers', /cashier@example.com/, []],
   ['/activity', /No\. \d+/, []],
   ['/review', /^What your staff did/, []],
-  ['/closure', 'Get the days', []],
+  ['/closure', 'To extend', []],
   ['/library-profile', 'Fees and reminders', []],
 ];
 

@@ -19,7 +19,7 @@ export const cashSummary = {
     'Fees, refunds and cash expenses appear here under the person who recorded them.',
   'empty.dayBefore': 'See the day before',
   'offDate.title': 'Voids and other dates',
-  'offDate.explanation': 'Done on this day or dated on it, and not in its totals.',
+  'offDate.explanation': 'Not in this day’s totals.',
   'offDate.dated': 'Dated {{date}}',
   'offDate.entered': 'Entered by {{name}}',
   'offDate.corrected': 'Corrected by {{name}}',

@@ -74,7 +74,7 @@ export const fees = {
   'history.title': 'Fee history',
   'history.totalPaid': 'Total paid',
   'history.totalDue': 'Total due',
-  'history.search': 'Name, mobile or receipt no.',
+  'history.search': 'Name, mobile or receipt',
   'history.emptyTitle': 'No fees yet',
   'history.emptyMessage':
     'Each admission and renewal gets an invoice here, with its payments and receipt.',
@@ -139,7 +139,7 @@ export const fees = {
   'void.saved.payment': '{{amount}} payment voided',
   'void.saved.refund': '{{amount}} refund voided',
   'void.explanation.payment':
-    'It stays on the invoice, struck through, and leaves every total. This cannot be undone. For a wrong amount, mode or date, use Correct payment. If you gave the money back, record a refund.',
+    'It leaves every total, for good. To fix a detail, use Correct payment. If you gave the money back, use Refund.',
   'void.explanation.refund':
     'It stays on the invoice, struck through, and leaves every total. This cannot be undone.',
   'void.allParts': 'This payment went to {{invoiceCount}} invoices. All {{amount}} will be voided.',

@@ -21,7 +21,7 @@ export const cashSummary: Translation<typeof english> = {
   'empty.message': 'फ़ीस, वापसी और नकद खर्च यहाँ दर्ज करने वाले के नाम के नीचे दिखेंगे।',
   'empty.dayBefore': 'पिछला दिन देखें',
   'offDate.title': 'रद्द और दूसरी तारीख की एंट्री',
-  'offDate.explanation': 'ये इसी दिन की गईं या इसी तारीख की हैं, पर इस दिन के जोड़ में नहीं हैं।',
+  'offDate.explanation': 'ये इस दिन के जोड़ में नहीं हैं।',
   'offDate.dated': 'तारीख {{date}}',
   'offDate.entered': '{{name}} ने दर्ज किया',
   'offDate.corrected': '{{name}} ने सुधारा',

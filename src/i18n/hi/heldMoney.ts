@@ -42,6 +42,6 @@ export const heldMoney: Translation<typeof english> = {
   'settle.hint.apply': 'पहले सबसे पुराना बकाया चुकेगा, और यह आमदनी में गिना जाएगा। नकद नहीं बदलेगा।',
   'settle.hint.return': 'आप इसे लौटा रहे हैं। आमदनी नहीं बदलेगी।',
   'settle.hint.keep': 'यह विद्यार्थी को वापस नहीं मिलेगा। यह अलग रसीद के साथ आमदनी में गिना जाएगा।',
-  'report.heldChange': 'जमा रकम में बदलाव',
+  'report.heldChange': 'सिक्योरिटी, एडवांस में बदलाव',
   heldInAll: 'कुल जमा',
 };

@@ -44,7 +44,7 @@ export const registers: Translation<typeof english> = {
   'field.notes': 'नोट',
   'status.cancelled': 'रद्द',
   'status.erased': 'मिटाया गया',
-  'status.renewal': 'रिन्यूअल',
+  'status.renewal': 'रिन्यू',
   sampleStudent: 'विद्यार्थी {{number}}',
 
   row: 'लाइन {{rowNumber}}',
@@ -120,7 +120,7 @@ export const registers: Translation<typeof english> = {
   'problem.futureLeaving': 'छोड़ने की तारीख आज के बाद की है।',
   'problem.noPlan': 'फ़ीस नहीं लिखी है। सारांश में प्लान चुनें।',
   'problem.noFreeSeat': 'सीट नहीं लिखी है, और कोई खाली नहीं है। नई सीट लिखें।',
-  'problem.renewalWithoutStudent': 'यह रिन्यूअल है, और विद्यार्थी की अपनी लाइन तैयार नहीं है।',
+  'problem.renewalWithoutStudent': 'यह रिन्यू है, और विद्यार्थी की अपनी लाइन तैयार नहीं है।',
 
   'question.sheet': 'शीट “{{name}}” इम्पोर्ट करें?',
   'question.column': 'कॉलम “{{name}}” में क्या है?',
@@ -132,9 +132,9 @@ export const registers: Translation<typeof english> = {
   'question.joiningSpan_one': '{{count}} लाइन दाखिले से कई महीने तक की है। फ़ीस किन तारीखों की है?',
   'question.joiningSpan_other': '{{count}} लाइनें दाखिले से कई महीने तक की हैं। फ़ीस किन तारीखों की है?',
   'question.newerPeriod_one':
-    '{{count}} विद्यार्थी पहले से लाइब्रेरी में है, और यहाँ उसकी नई अवधि है। इसे रिन्यूअल में जोड़ें?',
+    '{{count}} विद्यार्थी पहले से लाइब्रेरी में है, और यहाँ उसकी नई अवधि है। इसे रिन्यू में जोड़ें?',
   'question.newerPeriod_other':
-    '{{count}} विद्यार्थी पहले से लाइब्रेरी में हैं, और यहाँ उनकी नई अवधि है। इन्हें रिन्यूअल में जोड़ें?',
+    '{{count}} विद्यार्थी पहले से लाइब्रेरी में हैं, और यहाँ उनकी नई अवधि है। इन्हें रिन्यू में जोड़ें?',
   'question.missingYear_one': '{{count}} लाइन की तारीख में साल नहीं है। कौन-सा साल लें?',
   'question.missingYear_other': '{{count}} लाइनों की तारीख में साल नहीं है। कौन-सा साल लें?',
   'question.distantDate_one': '{{count}} लाइन की तारीख कई साल दूर की है। क्या यह सही है?',

@@ -9,6 +9,8 @@ const INITIAL_DRAW_DISTANCE = 40;
 const SCROLLED_DRAW_DISTANCE = 200;
 /** FlashList anchors the first visible row by default, which hides rows inserted above it. */
 const NO_ANCHORING = { disabled: true };
+/** The default of 2 mounts and measures the first screenful in four passes. */
+const FIRST_SCREEN_BATCH = { initialDrawBatchSize: 10 };
 
 interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll' | 'drawDistance'> {
   ref?: Ref<FlashListRef<Item>>;
@@ -27,6 +29,7 @@ export function ScreenList<Item>(listProps: ScreenListProps<Item>) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_ANCHORING}
+      overrideProps={FIRST_SCREEN_BATCH}
       drawDistance={hasScrolled ? SCROLLED_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
       onScroll={() => setHasScrolled(true)}
       {...listProps}

@@ -1,68 +1,88 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Snackbar as PaperSnackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type SnackbarOptions } from '../../hooks/useFeedback';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
 import { useSnackbarClearance } from './snackbarClearance';
+import { useOverlayProgress } from './useOverlayProgress';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
+/** Legible from its first frame, whereas Paper's snackbar fades in after a second render. */
 export function Snackbar({
   message,
   actions = [],
   onDismiss,
 }: SnackbarOptions & { onDismiss: () => void }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const clearance = useSnackbarClearance();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const progress = useOverlayProgress(true);
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.lg, 0] });
+  const durationMs = actions.length > 0 ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+  const handleTimeout = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => handleTimeout(), durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [durationMs]);
 
   // iOS has no live regions.
   useEffect(() => {
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
+  const bottom = insets.bottom + clearance + keyboardHeight;
   return (
-    <PaperSnackbar
-      visible
-      duration={actions.length > 0 ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
-      onDismiss={onDismiss}
-      wrapperStyle={{ bottom: clearance + keyboardHeight }}
-      contentStyle={styles.content}
-      style={styles.snackbar}
+    <Animated.View
+      aria-live="polite"
+      style={[styles.snackbar, { bottom, transform: [{ translateY }] }]}
     >
-      <View style={styles.row}>
-        <Text role="status" variant="bodyMedium" tone="onHeader" style={styles.message}>
-          {message}
-        </Text>
-        <View style={styles.actions}>
-          {actions.map(({ label, onPress }) => (
-            <Pressable
-              key={label}
-              onPress={() => {
-                onDismiss();
-                onPress();
-              }}
-              style={styles.action}
-            >
-              <Text variant="bodyStrong" tone="onHeaderAccent">
-                {label}
-              </Text>
-            </Pressable>
-          ))}
-        </View>
+      <Text role="status" variant="bodyMedium" tone="onHeader" style={styles.message}>
+        {message}
+      </Text>
+      <View style={styles.actions}>
+        {actions.map(({ label, onPress }) => (
+          <Pressable
+            key={label}
+            onPress={() => {
+              onDismiss();
+              onPress();
+            }}
+            style={styles.action}
+          >
+            <Text variant="bodyStrong" tone="onHeaderAccent">
+              {label}
+            </Text>
+          </Pressable>
+        ))}
       </View>
-    </PaperSnackbar>
+    </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({
-  snackbar: { marginHorizontal: spacing.md },
-  content: { marginVertical: 0, marginRight: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+const useStyles = createThemedStyles((colors) => ({
+  snackbar: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    marginBottom: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    backgroundColor: colors.headerField,
+    borderBottomWidth: 2,
+    borderColor: colors.accent,
+  },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: 14 },
   actions: { flexDirection: 'row' },
   action: {
@@ -71,4 +91,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
   },
-});
+}));

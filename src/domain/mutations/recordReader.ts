@@ -25,8 +25,8 @@ export interface RecordSource {
     collectionName: Name,
     id: string,
   ): Promise<StoredRecord<Name> | null>;
-  /** Whether a new record cannot have `id`. */
-  hasRecordId(collectionName: CollectionName, id: string): Promise<boolean>;
+  /** Whether a new record, which belongs to `studentId` if to anyone, cannot have `id`. */
+  hasRecordId(collectionName: CollectionName, id: string, studentId?: string): Promise<boolean>;
   /** Without a `filter`, resolves with the whole collection. */
   queryRecords<Name extends CollectionName>(
     collectionName: Name,

@@ -66,9 +66,9 @@ export class LibraryDraft implements RecordSource {
       : this.base.readRecord(collectionName, id);
   }
 
-  async hasRecordId(collectionName: CollectionName, id: string) {
+  async hasRecordId(collectionName: CollectionName, id: string, studentId?: string) {
     const isChanged = this.changesByPath.has(`${collectionName}/${id}`);
-    return isChanged || this.base.hasRecordId(collectionName, id);
+    return isChanged || this.base.hasRecordId(collectionName, id, studentId);
   }
 
   async queryRecords<Name extends CollectionName>(collectionName: Name, filter?: RecordFilter) {

@@ -14,7 +14,7 @@ import { splitIntoGroups } from './groups';
 import { listLedgerRecords, type Ledger } from './ledger';
 import { memoize } from './memoize';
 import { collectRecords, getIndex } from './recordIndexes';
-import { applyChanges, createEmptyContents, findLedger, type ViewContents } from './viewContents';
+import { applyChanges, createEmptyContents, findLedger, findStudentId, type ViewContents } from './viewContents';
 
 const NO_RECORDS: readonly never[] = [];
 
@@ -87,11 +87,11 @@ export class LibraryView implements RecordSource {
     id: string | null | undefined,
   ): RecordTypes[Name] | undefined {
     if (!id) return undefined;
-    const { tables, studentIds } = this.contents;
+    const { tables } = this.contents;
     if (!isLedgerCollection(collectionName)) {
       return tables[collectionName as TableName].get(id) as RecordTypes[Name] | undefined;
     }
-    const studentId = studentIds.findStudentId(collectionName, id) ?? '';
+    const studentId = findStudentId(this.contents, collectionName, id) ?? '';
     return this.listStudentRecords(collectionName, studentId).find((record) => record.id === id);
   }
 
@@ -116,9 +116,11 @@ export class LibraryView implements RecordSource {
     return record;
   }
 
-  /** The server also checks the archive and the deleted records. */
-  async hasRecordId(collectionName: CollectionName, id: string) {
-    return this.getRecord(collectionName, id) !== undefined;
+  /** The server also checks the deleted records, and the other students of the archive. */
+  async hasRecordId(collectionName: CollectionName, id: string, studentId = '') {
+    if (!isLedgerCollection(collectionName)) return this.getRecord(collectionName, id) !== undefined;
+    const ownerId = this.contents.openIds.getStudentIds(collectionName).get(id) ?? studentId;
+    return this.listStudentRecords(collectionName, ownerId).some((record) => record.id === id);
   }
 
   async queryRecords<Name extends CollectionName>(collectionName: Name, filter?: RecordFilter) {

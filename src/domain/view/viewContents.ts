@@ -25,7 +25,12 @@ export interface ViewContents {
   isArchiveLoaded: boolean;
   /** No archived ledger has a payment in the month of this date, or later. */
   archivedOn: LocalDate;
-  studentIds: StudentIdIndex;
+  /**
+   * Of the ledgers as they were loaded. A record never moves to another student, so changes only add
+   * entries to `openIds`, and all later versions of the view share both.
+   */
+  openIds: StudentIdIndex;
+  archivedIds: StudentIdIndex;
 }
 
 export function createEmptyContents(): ViewContents {
@@ -35,12 +40,18 @@ export function createEmptyContents(): ViewContents {
     archivedLedgers: new Map(),
     isArchiveLoaded: true,
     archivedOn: NEVER,
-    studentIds: new StudentIdIndex(),
+    openIds: new StudentIdIndex(),
+    archivedIds: new StudentIdIndex(),
   };
 }
 
 export function findLedger(contents: ViewContents, studentId: string): Ledger | undefined {
   return contents.openLedgers.get(studentId) ?? contents.archivedLedgers.get(studentId);
+}
+
+export function findStudentId(contents: ViewContents, name: LedgerCollectionName, id: string) {
+  const { openIds, archivedIds } = contents;
+  return openIds.getStudentIds(name).get(id) ?? archivedIds.getStudentIds(name).get(id);
 }
 
 function isLedgerChange(change: RecordChange): change is RecordChange<LedgerCollectionName> {
@@ -68,9 +79,10 @@ function buildChangedLedgers(contents: ViewContents, changes: readonly RecordCha
   }
   for (const change of changes.filter(isLedgerChange)) {
     const { collectionName, record } = change;
-    const { studentIds } = contents;
-    if (!isTombstone(record)) studentIds.setStudentId(collectionName, record.id, record.studentId);
-    const studentId = studentIds.findStudentId(collectionName, record.id) ?? '';
+    if (!isTombstone(record)) {
+      contents.openIds.getStudentIds(collectionName).set(record.id, record.studentId);
+    }
+    const studentId = findStudentId(contents, collectionName, record.id) ?? '';
     const ledger = ledgers.has(studentId)
       ? ledgers.get(studentId)
       : findLedger(contents, studentId);

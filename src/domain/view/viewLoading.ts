@@ -3,6 +3,7 @@ import type { LocalDate } from '../common/dates';
 import type { Library } from '../library/library';
 import { createLedger, getLastOpenDate, type Ledger, type LedgerRecords } from './ledger';
 import { LibraryView } from './LibraryView';
+import { StudentIdIndex } from './StudentIdIndex';
 import { createEmptyContents } from './viewContents';
 
 /** A ledger without its student, who is stored with the other students. `id` is the student's. */
@@ -31,16 +32,12 @@ export class ViewBuilder {
 
   /** Add the students first. Throws for a ledger that has none. */
   addLedgers(storedLedgers: readonly StoredLedger[]): void {
-    const { tables, studentIds, isArchiveLoaded } = this.contents;
+    const { tables } = this.contents;
     storedLedgers.forEach(({ id, records }) => {
       const student = tables.students.get(id);
       if (!student) throw new Error(`The ledger with id ${id} has no student`);
-      const ledger = createLedger(student, records);
-      this.loadedLedgers.set(id, ledger);
-      studentIds.addLedger(ledger);
+      this.loadedLedgers.set(id, createLedger(student, records));
     });
-    // The archive is indexed as it loads, since all of it at once would be one long task.
-    if (!isArchiveLoaded) studentIds.indexPendingLedgers();
   }
 
   /** The ledgers that were added so far are those that are open on `today`. */
@@ -53,13 +50,16 @@ export class ViewBuilder {
       if (!openLedgers.has(id)) archivedLedgers.set(id, createLedger(student));
     });
     const tiers = { openLedgers, archivedLedgers, archivedOn: today };
-    this.contents = { ...this.contents, ...tiers, isArchiveLoaded: false };
+    const openIds = new StudentIdIndex(openLedgers);
+    this.contents = { ...this.contents, ...tiers, openIds, isArchiveLoaded: false };
     return new LibraryView(this.library, this.contents);
   }
 
   /** Call it after `buildDeskView` and the rows of the archive. */
   buildWholeView(): LibraryView {
-    const archive = { archivedLedgers: this.loadedLedgers, isArchiveLoaded: true };
+    const archivedLedgers = this.loadedLedgers;
+    const archivedIds = new StudentIdIndex(archivedLedgers);
+    const archive = { archivedLedgers, archivedIds, isArchiveLoaded: true };
     return new LibraryView(this.library, { ...this.contents, ...archive });
   }
 }

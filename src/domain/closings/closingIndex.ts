@@ -3,6 +3,7 @@ import { getEarlierDate, getStartOfDayMs, type LocalDate } from '../common/dates
 import { joinLists } from '../common/lists';
 import type { DrawerMovement } from '../finance/drawerMovements';
 import type { Member } from '../library/library';
+import type { Ledger } from '../view/ledger';
 import type { LibraryView } from '../view/LibraryView';
 import { memoize } from '../view/memoize';
 import { getOriginGroupId } from './coverage';
@@ -86,11 +87,11 @@ export function getDrawerStartDate(view: LibraryView, today: LocalDate, userId: 
 }
 
 /** When the first of all drawers starts. */
-function getClosableStartMs(view: LibraryView, today: LocalDate): number {
+const getClosableStartMs = memoize((view: LibraryView, today: LocalDate) => {
   const libraryStartDate = getEarlierDate(view.library.closingStartDate ?? today, today);
   const { startDate } = getClosingIndex(view);
   return getStartOfDayMs(getEarlierDate(startDate ?? libraryStartDate, libraryStartDate));
-}
+});
 
 /** The movements of every drawer, closed or not, in lists that keep their identity until they change. */
 export function listClosableMovements(view: LibraryView, today: LocalDate): DrawerMovement[][] {
@@ -124,13 +125,17 @@ function isInOpeningCash(entry: DrawerEntry, { firstClosingsByUserId }: ClosingI
   return entry.movements.some(({ recordedAtMs }) => recordedAtMs < startMs);
 }
 
+/** The payments of `ledgers` that are recent enough for a drawer, and that no closing covers. */
+export function listUnclosedPayments(view: LibraryView, today: LocalDate, ledgers: readonly Ledger[]) {
+  const payments = listPaymentsSince(ledgers, getClosableStartMs(view, today));
+  return listUncoveredPayments(payments, getClosingIndex(view));
+}
+
 /** What the next closing of each member covers, oldest first. */
 export function listUnclosedEntries(view: LibraryView, today: LocalDate): DrawerEntry[] {
   const index = getClosingIndex(view);
   const startMs = getClosableStartMs(view, today);
-  const payments = view
-    .listLedgerGroups()
-    .map((group) => listUncoveredPayments(listPaymentsSince(group, startMs), index));
+  const payments = view.listLedgerGroups().map((group) => listUnclosedPayments(view, today, group));
   const movements = listPaymentMovements(joinLists(payments)).concat(
     listUncoveredExpenses(listExpenseMovements(view.listRecords('expenses'), startMs), index),
   );

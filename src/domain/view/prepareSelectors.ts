@@ -1,10 +1,22 @@
 import { matchWholeLedger } from '../billing/history/feeHistory';
+import { listUnclosedPayments } from '../closings/closingIndex';
 import type { LocalDate } from '../common/dates';
 import { getNameKeys } from '../common/nameSearch';
 import { saleEndIndex } from '../finance/planning';
 import { paymentIndex } from '../finance/totals';
 import { getStudentRoster, getStudentSummary } from '../students/lists/studentRoster';
 import type { LibraryView } from './LibraryView';
+
+const HOME_GROUPS_PER_STEP = 12;
+
+/** Like `prepareSelectors`, for what Home reads of the archive as soon as that is published. */
+export function* prepareHomeSelectors(view: LibraryView, today: LocalDate): Generator<void> {
+  if (view.library.closingStartDate === undefined) return;
+  for (const [index, ledgers] of view.listLedgerGroups().entries()) {
+    listUnclosedPayments(view, today, ledgers);
+    if ((index + 1) % HOME_GROUPS_PER_STEP === 0) yield;
+  }
+}
 
 /**
  * Fills the memos that grow with the archive, so that the first search, Fee History or Net Profit

@@ -6,7 +6,7 @@ import type { LibraryCache } from './LibraryCache';
 import { migrateCache } from './migrateCache';
 
 /** Parsing this many takes about a frame. */
-const CHUNKS_PER_READ = 8;
+const CHUNKS_PER_READ = 12;
 
 interface LoadOptions {
   today: LocalDate;
@@ -44,8 +44,6 @@ export async function loadCachedView(
     if (isCancelled()) return null;
     await loadChunks(archiveChunks.slice(index, index + CHUNKS_PER_READ));
   }
-  // The screens run their first queries on the archive in the task that publishes it.
-  if (archiveChunks.length > 0) await yieldToEventLoop();
   const view = builder.buildWholeView();
   cache.stored = { view, chunks };
   return view;

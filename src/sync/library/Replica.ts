@@ -1,4 +1,5 @@
-import { isSameValue, listReadableCollections, toLocalDate, type Member } from '../../domain';
+import { isSameValue, listReadableCollections, prepareHomeSelectors, toLocalDate, type Member } from '../../domain';
+import { yieldToEventLoop } from '../../eventLoop/yielding';
 import { CACHE_FORMAT_VERSION, type Manifest } from '../cache/cacheFormat';
 import type { LibraryCache } from '../cache/LibraryCache';
 import { loadCachedView } from '../cache/loadCachedView';
@@ -114,13 +115,15 @@ export class Replica {
   }
 
   private async loadCache(manifest: Manifest): Promise<void> {
+    const today = toLocalDate(this.context.clock.getNowMs());
     try {
       const view = await loadCachedView(this.options.cache, manifest, {
-        today: toLocalDate(this.context.clock.getNowMs()),
+        today,
         isCancelled: () => this.isStopped,
         onDeskView: (deskView) => this.publisher.setConfirmedView(deskView),
       });
       if (!view || this.isStopped) return;
+      for (const _step of prepareHomeSelectors(view, today)) await yieldToEventLoop();
       await this.publisher.setConfirmedView(view);
       this.durableCursor = manifest.library.sequenceNumber;
       const isOutdated =

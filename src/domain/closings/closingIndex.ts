@@ -126,7 +126,11 @@ function isInOpeningCash(entry: DrawerEntry, { firstClosingsByUserId }: ClosingI
 }
 
 /** The payments of `ledgers` that are recent enough for a drawer, and that no closing covers. */
-export function listUnclosedPayments(view: LibraryView, today: LocalDate, ledgers: readonly Ledger[]) {
+export function listUnclosedPayments(
+  view: LibraryView,
+  today: LocalDate,
+  ledgers: readonly Ledger[],
+) {
   const payments = listPaymentsSince(ledgers, getClosableStartMs(view, today));
   return listUncoveredPayments(payments, getClosingIndex(view));
 }

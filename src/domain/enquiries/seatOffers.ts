@@ -1,4 +1,5 @@
 import { addDaysToDate, getEarlierDate, type LocalDate } from '../common/dates';
+import { joinLists } from '../common/lists';
 import type { Membership } from '../memberships/records';
 import type { Shift } from '../plans/records';
 import { hasShiftIdOverlap } from '../plans/shifts';
@@ -8,14 +9,16 @@ import { findRecentHolder } from '../seats/seatAvailability';
 import { listSeatHoldsFrom } from '../seats/seatHolds';
 import { findSeatConflict, getEarliestRecentDate } from '../seats/seats';
 import { getStudentSummary } from '../students/lists/studentRoster';
-import { findLastDate } from '../view/deskDates';
+import { ALWAYS, findLastDate } from '../view/deskDates';
+import { splitIntoGroups } from '../view/groups';
 import type { LibraryView } from '../view/LibraryView';
-import { memoize } from '../view/memoize';
+import { deriveOnce, memoize } from '../view/memoize';
 import type { Enquiry } from './records';
 import { listTrialsBySeat } from './trials';
 
 /** An offered seat is free for a whole month from today. */
 const OFFER_DAY_COUNT = 31;
+const SEATS_PER_GROUP = 32;
 
 export interface SeatOffer {
   seat: Seat;
@@ -25,9 +28,6 @@ export interface SeatOffer {
 
 /** Equal for two enquiries that wait in the same line. */
 export const getLineKey = memoize(({ shiftIds }: Enquiry) => [...shiftIds].sort().join('+'));
-
-/** Home matches seats after every save, and a save replaces the summaries of few seats. */
-const getBookingCache = memoize((_summary: SeatSummary) => new Map<string, LocalDate | null>());
 
 /** The seat's last booked date in the shifts of `enquiry`, or `null` if it is free until `endDate`. */
 function findLastBookedDate(
@@ -49,22 +49,32 @@ function findLastBookedDate(
 function scanSeats(view: LibraryView, today: LocalDate, enquiry: Enquiry, dayCount: number) {
   const shifts = view.listRecords('shifts');
   const endDate = addDaysToDate(today, dayCount - 1);
-  const cacheKey = `${getLineKey(enquiry)}/${dayCount}`;
   const areShiftsSold = enquiry.shiftIds.every(
     (id) => view.getRecord('shifts', id)?.isArchived === false,
   );
-  const freeSeats: Seat[] = [];
-  let firstEndDate: LocalDate | undefined;
-  for (const summary of areShiftsSold ? getSeatMap(view, today).summaries : []) {
-    if (!summary.seat.isActive) continue;
-    const cache = getBookingCache(summary);
-    if (!cache.has(cacheKey))
-      cache.set(cacheKey, findLastBookedDate(summary, shifts, enquiry, today, endDate));
-    const lastDate = cache.get(cacheKey);
-    if (lastDate) firstEndDate = getEarlierDate(lastDate, firstEndDate ?? lastDate);
-    else freeSeats.push(summary.seat);
+
+  function scanGroup(summaries: readonly SeatSummary[]) {
+    const freeSeats: Seat[] = [];
+    let firstEndDate = ALWAYS;
+    for (const summary of summaries.filter(({ seat }) => seat.isActive)) {
+      const lastDate = findLastBookedDate(summary, shifts, enquiry, today, endDate);
+      if (lastDate) firstEndDate = getEarlierDate(lastDate, firstEndDate);
+      else freeSeats.push(summary.seat);
+    }
+    return { freeSeats, firstEndDate };
   }
-  return { freeSeats, openingDate: firstEndDate && addDaysToDate(firstEndDate, 1) };
+
+  // Home matches seats after every save, and a save replaces the summaries of few seats.
+  const scanName = `${getLineKey(enquiry)}/${dayCount}`;
+  const summaries = areShiftsSold ? getSeatMap(view, today).summaries : [];
+  const scans = splitIntoGroups(summaries, SEATS_PER_GROUP).map((group) =>
+    deriveOnce(group, scanName, () => scanGroup(group)),
+  );
+  const firstEndDate = scans.map((scan) => scan.firstEndDate).reduce(getEarlierDate, ALWAYS);
+  return {
+    freeSeats: joinLists(scans.map(({ freeSeats }) => freeSeats)),
+    openingDate: firstEndDate === ALWAYS ? undefined : addDaysToDate(firstEndDate, 1),
+  };
 }
 
 /**

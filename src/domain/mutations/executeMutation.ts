@@ -20,7 +20,13 @@ async function checkRecordIds(
   const usedFlags = await Promise.all(
     changes
       .filter((change) => change.isNew)
-      .map(({ collectionName, record }) => source.hasRecordId(collectionName, record.id, Reflect.get(record, 'studentId') ?? undefined)),
+      .map(({ collectionName, record }) =>
+        source.hasRecordId(
+          collectionName,
+          record.id,
+          Reflect.get(record, 'studentId') ?? undefined,
+        ),
+      ),
   );
   return usedFlags.includes(true) ? rejectWith({ code: 'alreadyExists' }) : null;
 }

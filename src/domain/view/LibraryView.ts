@@ -14,7 +14,13 @@ import { splitIntoGroups } from './groups';
 import { listLedgerRecords, type Ledger } from './ledger';
 import { memoize } from './memoize';
 import { collectRecords, getIndex } from './recordIndexes';
-import { applyChanges, createEmptyContents, findLedger, findStudentId, type ViewContents } from './viewContents';
+import {
+  applyChanges,
+  createEmptyContents,
+  findLedger,
+  findStudentId,
+  type ViewContents,
+} from './viewContents';
 
 const NO_RECORDS: readonly never[] = [];
 
@@ -118,7 +124,8 @@ export class LibraryView implements RecordSource {
 
   /** The server also checks the deleted records, and the other students of the archive. */
   async hasRecordId(collectionName: CollectionName, id: string, studentId = '') {
-    if (!isLedgerCollection(collectionName)) return this.getRecord(collectionName, id) !== undefined;
+    if (!isLedgerCollection(collectionName))
+      return this.getRecord(collectionName, id) !== undefined;
     const ownerId = this.contents.openIds.getStudentIds(collectionName).get(id) ?? studentId;
     return this.listStudentRecords(collectionName, ownerId).some((record) => record.id === id);
   }

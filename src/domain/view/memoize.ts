@@ -22,3 +22,12 @@ export function memoize<Source extends object, Parameters extends unknown[], Res
     return result;
   };
 }
+
+const valuesBySource = new WeakMap<object, Map<string, unknown>>();
+
+/** Like `memoize`, but keeps one value for each `name`, for a `source` that is asked several things. */
+export function deriveOnce<Value>(source: object, name: string, computeValue: () => Value): Value {
+  const values = valuesBySource.get(source) ?? new Map<string, unknown>();
+  if (!values.has(name)) valuesBySource.set(source, values.set(name, computeValue()));
+  return values.get(name) as Value;
+}

@@ -1,5 +1,6 @@
 import { matchWholeLedger } from '../billing/history/feeHistory';
 import { listUnclosedPayments } from '../closings/closingIndex';
+import { LEDGER_COLLECTION_NAMES } from '../collections';
 import type { LocalDate } from '../common/dates';
 import { getNameKeys } from '../common/nameSearch';
 import { saleEndIndex } from '../finance/planning';
@@ -19,10 +20,11 @@ export function* prepareHomeSelectors(view: LibraryView, today: LocalDate): Gene
 }
 
 /**
- * Fills the memos that grow with the archive, so that the first search, Fee History or Net Profit
- * does not have to. It yields between steps. Skipping it changes no result.
+ * Fills the memos that grow with the history, so that the first save, search, Fee History or Net
+ * Profit does not have to. It yields between steps. Skipping it changes no result.
  */
 export function* prepareSelectors(view: LibraryView, today: LocalDate): Generator<void> {
+  for (const name of LEDGER_COLLECTION_NAMES) view.contents.openIds.getStudentIds(name);
   for (const ledgers of view.listLedgerGroups()) {
     for (const ledger of ledgers) {
       getStudentSummary(view, today, ledger.student.id);

@@ -7,22 +7,13 @@ import {
 import { joinLists } from '../common/lists';
 import { listLedgerRecords, type Ledger } from './ledger';
 import type { LibraryView } from './LibraryView';
-import { memoize } from './memoize';
+import { deriveOnce } from './memoize';
 
 /** The keys of `Row` that an index can group by. */
 type IndexedField<Row> = {
   [Key in keyof Row]-?: Row[Key] extends string | null | undefined ? Key : never;
 }[keyof Row] &
   string;
-
-/** What has been derived from one list so far, by name. */
-const getDerivedValues = memoize((_list: readonly object[]) => new Map<string, unknown>());
-
-function deriveOnce<Value>(list: readonly object[], name: string, computeValue: () => Value) {
-  const values = getDerivedValues(list);
-  if (!values.has(name)) values.set(name, computeValue());
-  return values.get(name) as Value;
-}
 
 /** The records of one collection across `ledgers`. */
 export function collectRecords<Name extends LedgerCollectionName>(

@@ -8,6 +8,7 @@ import {
 } from '../../../test/support/SyncPhone';
 import {
   getHomeFigures,
+  listPeriodPayments,
   listRecordsBy,
   STUDENT_STATUSES,
   toDate,
@@ -82,6 +83,22 @@ test('a ledger joins the archive after the month in which its student left', asy
   phone.clock.setNowMs(toDate('2027-02-01').getTime());
 
   expect(await listStartStatuses(phone)).toEqual(['loading', 'deskReady', 'ready']);
+});
+
+test("the collections of an earlier month include the archive's payments", async () => {
+  const { readyView } = await loadViews(await startPhoneWithHistory());
+
+  const period = { startDate: '2026-01-10', endDate: '2026-01-10' };
+
+  expect(listPeriodPayments(readyView, period)).toHaveLength(2);
+});
+
+test("a new record cannot have the id of one in its student's archived ledger", async () => {
+  const phone = await startPhoneWithHistory();
+  await loadViews(phone);
+  const { id, studentId } = findArchivedPayment(phone);
+
+  expect(await phone.view.hasRecordId('payments', id, studentId)).toBe(true);
 });
 
 function findArchivedPayment(phone: SyncPhone) {

@@ -1,4 +1,10 @@
-import { isSameValue, listReadableCollections, prepareHomeSelectors, toLocalDate, type Member } from '../../domain';
+import {
+  isSameValue,
+  listReadableCollections,
+  prepareHomeSelectors,
+  toLocalDate,
+  type Member,
+} from '../../domain';
 import { yieldToEventLoop } from '../../eventLoop/yielding';
 import { CACHE_FORMAT_VERSION, type Manifest } from '../cache/cacheFormat';
 import type { LibraryCache } from '../cache/LibraryCache';

@@ -22,6 +22,27 @@ function storeQueueValue(phone: SyncPhone, value: string) {
   return key;
 }
 
+test('a replay after a restart uses the input as its schema parsed it', async () => {
+  const phone = await startOfflinePhone(await seedSyncLibrary());
+  await phone.client.enqueueMutation(buildExpense({ note: '  Tube light ' }));
+
+  await phone.restartApp();
+
+  expect(phone.view.listRecords('expenses')).toMatchObject([{ note: 'Tube light' }]);
+});
+
+test('a replay hides a stored entry whose input is not parsed and is invalid', async () => {
+  const phone = await startOfflinePhone(await seedSyncLibrary());
+  const envelope = { mutationId: 'id', localDate: '2027-01-10', createdAtMs: 0 };
+  const entry = { ...envelope, ...buildExpense({ amountPaise: -1 }) };
+  storeQueueValue(phone, JSON.stringify({ formatVersion: 2, items: [{ entry }] }));
+
+  await phone.restartApp();
+
+  expect(phone.queue.pendingEntries).toHaveLength(1);
+  expect(phone.view.listRecords('expenses')).toEqual([]);
+});
+
 test('a save that cannot be stored fails and changes nothing', async () => {
   const phone = await startOfflinePhone(await seedSyncLibrary());
   phone.storage.maxByteCount = 0;

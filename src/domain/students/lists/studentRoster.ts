@@ -130,9 +130,8 @@ const summarizeLedger = memoize((ledger: Ledger, context: RosterContext): Studen
 });
 
 export function compareStudentNames(first: StudentSummary, second: StudentSummary): number {
-  return (
-    compareText(first.nameKey, second.nameKey) || compareText(first.student.id, second.student.id)
-  );
+  if (first.nameKey === second.nameKey) return compareText(first.student.id, second.student.id);
+  return first.nameKey < second.nameKey ? -1 : 1;
 }
 
 function compareEarliestFirst(first: StudentSummary, second: StudentSummary): number {

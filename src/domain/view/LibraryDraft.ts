@@ -5,19 +5,39 @@ import { executeMutation } from '../mutations/executeMutation';
 import { matchesFilter, type RecordFilter, type RecordSource } from '../mutations/recordReader';
 import type { RecordChange, StoredRecord } from '../records';
 
-/** The paths of the changed records of one collection, by the value that `field` has or had. */
-interface ChangeIndex {
-  collectionName: CollectionName;
-  field: string;
-  pathsByValue: Map<unknown, Set<string>>;
+/** Holds the last change of one record. */
+interface ChangeSlot {
+  change: RecordChange;
 }
 
-function addToIndex(index: ChangeIndex, path: string, change: RecordChange): void {
-  if (change.collectionName !== index.collectionName) return;
-  const fieldValue: unknown = Reflect.get(change.record, index.field);
-  for (const value of Array.isArray(fieldValue) ? fieldValue : [fieldValue]) {
-    index.pathsByValue.set(value, (index.pathsByValue.get(value) ?? new Set<string>()).add(path));
-  }
+/** Changed records, by the value that one field has or had. */
+type ChangeIndex = Map<unknown, Set<ChangeSlot>>;
+
+/** The changed records of one collection. */
+interface ChangeTable {
+  slotsById: Map<string, ChangeSlot>;
+  indexesByField: Map<string, ChangeIndex>;
+}
+
+function addToIndex(index: ChangeIndex, field: string, slot: ChangeSlot): void {
+  const fieldValue: unknown = Reflect.get(slot.change.record, field);
+  for (const value of Array.isArray(fieldValue) ? fieldValue : [fieldValue])
+    index.set(value, (index.get(value) ?? new Set<ChangeSlot>()).add(slot));
+}
+
+function getIndex({ slotsById, indexesByField }: ChangeTable, field: string): ChangeIndex {
+  const builtIndex = indexesByField.get(field);
+  if (builtIndex) return builtIndex;
+  const index: ChangeIndex = new Map();
+  slotsById.forEach((slot) => addToIndex(index, field, slot));
+  indexesByField.set(field, index);
+  return index;
+}
+
+function listChangedRecords(table: ChangeTable, filter?: RecordFilter) {
+  const slots = filter ? getIndex(table, filter.field).get(filter.value) : table.slotsById.values();
+  const records = slots ? Array.from(slots, ({ change }) => change.record) : [];
+  return filter ? records.filter((record) => matchesFilter(record, filter)) : records;
 }
 
 /**
@@ -27,8 +47,8 @@ function addToIndex(index: ChangeIndex, path: string, change: RecordChange): voi
 export class LibraryDraft implements RecordSource {
   library: Library;
 
-  private readonly changesByPath = new Map<string, RecordChange>();
-  private readonly indexes = new Map<string, ChangeIndex>();
+  private readonly slots: ChangeSlot[] = [];
+  private readonly tables = new Map<CollectionName, ChangeTable>();
 
   constructor(private readonly base: RecordSource) {
     this.library = base.library;
@@ -36,9 +56,15 @@ export class LibraryDraft implements RecordSource {
 
   applyChanges(changes: readonly RecordChange[], libraryChanges: LibraryChanges = {}): void {
     for (const change of changes) {
-      const path = `${change.collectionName}/${change.record.id}`;
-      this.changesByPath.set(path, change);
-      this.indexes.forEach((index) => addToIndex(index, path, change));
+      const table = this.tables.get(change.collectionName) ?? this.addTable(change.collectionName);
+      const knownSlot = table.slotsById.get(change.record.id);
+      const slot = knownSlot ?? { change };
+      slot.change = change;
+      if (!knownSlot) {
+        table.slotsById.set(change.record.id, slot);
+        this.slots.push(slot);
+      }
+      table.indexesByField.forEach((index, field) => addToIndex(index, field, slot));
     }
     if (Object.keys(libraryChanges).length > 0)
       this.library = { ...this.library, ...libraryChanges };
@@ -54,54 +80,38 @@ export class LibraryDraft implements RecordSource {
     return outcome;
   }
 
-  /** The last change of each record. */
+  /** The last change of each record, in the order of their first changes. */
   listChanges(): RecordChange[] {
-    return [...this.changesByPath.values()];
+    return this.slots.map(({ change }) => change);
   }
 
   async readRecord<Name extends CollectionName>(collectionName: Name, id: string) {
-    const change = this.changesByPath.get(`${collectionName}/${id}`);
+    const change = this.tables.get(collectionName)?.slotsById.get(id)?.change;
     return change
       ? (change.record as StoredRecord<Name>)
       : this.base.readRecord(collectionName, id);
   }
 
   async hasRecordId(collectionName: CollectionName, id: string, studentId?: string) {
-    const isChanged = this.changesByPath.has(`${collectionName}/${id}`);
+    const isChanged = this.tables.get(collectionName)?.slotsById.has(id);
     return isChanged || this.base.hasRecordId(collectionName, id, studentId);
   }
 
   async queryRecords<Name extends CollectionName>(collectionName: Name, filter?: RecordFilter) {
+    const table = this.tables.get(collectionName);
+    if (!table) return this.base.queryRecords(collectionName, filter);
     // Any change can hide one of the base's records, so the limit rises by their count.
     const baseFilter = filter?.limit
-      ? { ...filter, limit: filter.limit + this.changesByPath.size }
+      ? { ...filter, limit: filter.limit + table.slotsById.size }
       : filter;
     const baseRecords = await this.base.queryRecords(collectionName, baseFilter);
-    const unchanged = baseRecords.filter(
-      ({ id }) => !this.changesByPath.has(`${collectionName}/${id}`),
-    );
-    return unchanged.concat(
-      this.listChangedRecords(collectionName, filter) as StoredRecord<Name>[],
-    );
+    const unchanged = baseRecords.filter(({ id }) => !table.slotsById.has(id));
+    return unchanged.concat(listChangedRecords(table, filter) as StoredRecord<Name>[]);
   }
 
-  private listChangedRecords(collectionName: CollectionName, filter?: RecordFilter) {
-    // Every record lacks the field '', so that index holds the whole collection under `undefined`.
-    const paths = this.getIndex(collectionName, filter?.field ?? '').pathsByValue.get(
-      filter?.value,
-    );
-    return Array.from(paths ?? [], (path) => this.changesByPath.get(path)?.record).filter(
-      (record) => record && (!filter || matchesFilter(record, filter)),
-    );
-  }
-
-  private getIndex(collectionName: CollectionName, field: string): ChangeIndex {
-    const key = `${collectionName}/${field}`;
-    const builtIndex = this.indexes.get(key);
-    if (builtIndex) return builtIndex;
-    const index: ChangeIndex = { collectionName, field, pathsByValue: new Map() };
-    this.changesByPath.forEach((change, path) => addToIndex(index, path, change));
-    this.indexes.set(key, index);
-    return index;
+  private addTable(collectionName: CollectionName): ChangeTable {
+    const table: ChangeTable = { slotsById: new Map(), indexesByField: new Map() };
+    this.tables.set(collectionName, table);
+    return table;
   }
 }

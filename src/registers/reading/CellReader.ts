@@ -1,12 +1,13 @@
 import type { z } from 'zod';
 
-import { addDaysToDate, type LocalDate } from '../../domain';
+import { addDaysToDate, memoize, type LocalDate } from '../../domain';
 import type { CellProblemCode, RowProblem } from '../problems';
 import type { Answers, AskQuestion } from '../questions';
 import { getNumericDateOrder, isYearMissing, parseDateCell, type DateOrder } from './dateCells';
 import type { DateExample } from './dateOrder';
 import type { RegisterField, RowCells } from './fields';
 import { isRoundedNumber, parseAmountCell, parseMobileCell } from './valueCells';
+import { cacheByText } from './words';
 
 /** What the whole register contributes to the reading of each row. */
 export interface ReadingContext {
@@ -22,6 +23,10 @@ export interface ReadingContext {
   hasRepeatedSeats: boolean;
   hasSwappedDates: boolean;
 }
+
+const getCachedParser = memoize((schema: z.ZodType<string>) =>
+  cacheByText((text) => schema.safeParse(text)),
+);
 
 /** Reads one row's cells, and collects a problem for each that is invalid. */
 export class CellReader {
@@ -51,7 +56,7 @@ export class CellReader {
   readText(field: RegisterField, schema: z.ZodType<string>): string {
     const text = this.cells[field];
     if (!text) return '';
-    const { data, error } = schema.safeParse(text);
+    const { data, error } = getCachedParser(schema)(text);
     if (error)
       this.problems.push({
         code: 'invalidText',

@@ -27,3 +27,14 @@ test('Collect uses an advance, and asks for the rest', async ({ page, library })
 
   await expect.poll(() => library.listRecords('invoices')).toMatchObject([{ paidPaise: 800_00 }]);
 });
+
+test('Home names the advance that paid part of today’s fees', async ({ page, library }) => {
+  const { studentId } = await library.admitStudent({ name: 'Asha' });
+  await library.runMutations([buildAdvance(studentId, library.today, 200_00)]);
+  await openLibrary(page, library);
+
+  await pressButton(page, 'Collect from Asha');
+  await pressButton(page, 'Record ₹600 in cash');
+
+  await expect(page.getByTestId('today-card')).toContainText('₹200 from the advance');
+});

@@ -7,6 +7,7 @@ import {
   TEST_DATE,
   type LibraryFixture,
 } from '../../../test/support/libraryFixture';
+import { buildDeposit } from '../../../test/support/mutations/heldMoneyMutations';
 import { getCashSummary } from './cashSummary';
 
 const asManager = { member: buildManager(['students', 'fees', 'expenses']) };
@@ -28,6 +29,17 @@ test('expects the cash collected, less cash refunds and cash expenses', async ()
       cashExpensePaise: 250_00,
       cashBalancePaise: 450_00,
     },
+  ]);
+});
+
+test('lists a deposit by UPI beside the fees by UPI', async () => {
+  const library = await createLibraryFixture();
+  const { studentId } = await library.admitStudent({ paidPaise: 800_00, mode: 'upi' });
+  await library.acceptMutation(buildDeposit(studentId, library.today, 300_00, { mode: 'upi' }));
+
+  expect(summarizeDay(library).staff[0].cashlessAmounts).toEqual([
+    { mode: 'upi', isHeld: false, amountPaise: 800_00 },
+    { mode: 'upi', isHeld: true, amountPaise: 300_00 },
   ]);
 });
 

@@ -1,14 +1,22 @@
 import { comparePayments } from '../billing/invoices/invoices';
+import { HELD_KINDS, PAYMENT_MODES, type EntryMode } from '../billing/records';
 import type { LocalDate } from '../common/dates';
 import { sumBy } from '../common/sums';
 import { compareTextIgnoringCase } from '../common/text';
 import { isPendingSync } from '../records';
 import type { LibraryView } from '../view/LibraryView';
 import { listRecordsBy } from '../view/recordIndexes';
-import { getPaymentMovement, sumCash, type DrawerMovement } from './drawerMovements';
+import { getPaymentMovement, sumCash, sumMovements, type DrawerMovement } from './drawerMovements';
 import type { Expense } from './records';
 import { createPaymentRow, type PaymentRow } from './reports';
 import { listPeriodPayments, sumExpenses, sumPayments, type CollectionTotals } from './totals';
+
+export interface CashlessAmount {
+  mode: EntryMode;
+  /** Deposits and advances taken, less those returned. Otherwise fees less refunds. */
+  isHeld: boolean;
+  amountPaise: number;
+}
 
 export interface StaffCashSummary {
   userId: string;
@@ -24,6 +32,8 @@ export interface StaffCashSummary {
   cashExpensePaise: number;
   /** Negative when more cash was paid out than received. */
   cashBalancePaise: number;
+  /** Without amounts of 0. */
+  cashlessAmounts: CashlessAmount[];
   isPendingSync: boolean;
 }
 
@@ -32,6 +42,25 @@ export interface CashSummary {
   staff: StaffCashSummary[];
   collectedPaise: number;
   cashBalancePaise: number;
+}
+
+const HELD_MOVEMENT_KINDS: DrawerMovement['kind'][] = [...HELD_KINDS, 'heldReturn'];
+
+function listCashlessAmounts(
+  { paiseByMode }: CollectionTotals,
+  movements: DrawerMovement[],
+): CashlessAmount[] {
+  const heldMovements = movements.filter(({ kind }) => HELD_MOVEMENT_KINDS.includes(kind));
+  return [...PAYMENT_MODES, ...HELD_KINDS]
+    .filter((mode) => mode !== 'cash')
+    .flatMap((mode) => {
+      const heldPaise = sumMovements(heldMovements.filter((movement) => movement.mode === mode));
+      return [
+        { mode, isHeld: false, amountPaise: paiseByMode[mode] },
+        { mode, isHeld: true, amountPaise: heldPaise },
+      ];
+    })
+    .filter(({ amountPaise }) => amountPaise !== 0);
 }
 
 function summarizeStaff(view: LibraryView, date: LocalDate, userId: string): StaffCashSummary {
@@ -53,9 +82,10 @@ function summarizeStaff(view: LibraryView, date: LocalDate, userId: string): Sta
     collections,
     cashReceivedPaise: sumKinds('payment'),
     cashRefundPaise: Math.abs(sumKinds('refund')),
-    cashHeldPaise: sumKinds('deposit', 'advance', 'heldReturn'),
+    cashHeldPaise: sumKinds(...HELD_MOVEMENT_KINDS),
     cashExpensePaise,
     cashBalancePaise: sumCash(movements) - cashExpensePaise,
+    cashlessAmounts: listCashlessAmounts(collections, movements),
     isPendingSync: payments.some(isPendingSync) || cashExpenses.some(isPendingSync),
   };
 }

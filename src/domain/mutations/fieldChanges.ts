@@ -98,5 +98,7 @@ export function listFieldChanges(
   if (previous && next) {
     return listChangedFields(previous, next, getCollection(collectionName).personalFields);
   }
+  // A closing's `startDate` is that of its author's first one, and its `date` is the entry's own.
+  if (collectionName === 'closings') return [];
   return next ? listDates(next, 'next') : listDates(previous ?? {}, 'previous');
 }

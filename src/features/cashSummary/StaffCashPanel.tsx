@@ -13,7 +13,12 @@ import {
   PendingSyncBadge,
   RowGroup,
 } from '../../components';
-import { formatRupees, joinDetails, PAYMENT_MODES, type StaffCashSummary } from '../../domain';
+import {
+  formatRupees,
+  joinDetails,
+  type CashlessAmount,
+  type StaffCashSummary,
+} from '../../domain';
 import { useLibrary } from '../../hooks/useLibrary';
 import {
   formatPaymentAmount,
@@ -25,7 +30,10 @@ import {
 } from '../../i18n';
 import { spacing } from '../../theme';
 
-const CASHLESS_MODES = PAYMENT_MODES.filter((mode) => mode !== 'cash');
+function getCashlessLabel({ mode, isHeld }: CashlessAmount): string {
+  const modeLabel = getPaymentModeLabel(mode);
+  return isHeld ? t('cashSummary:cashlessHeld', { mode: modeLabel }) : modeLabel;
+}
 
 export function StaffCashPanel({ summary }: { summary: StaffCashSummary }) {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -35,7 +43,6 @@ export function StaffCashPanel({ summary }: { summary: StaffCashSummary }) {
   const toggleLabel = t(isExpanded ? 'cashSummary:hideEntries' : 'cashSummary:showEntries', {
     count: entryCount,
   });
-  const cashlessModes = CASHLESS_MODES.filter((mode) => collections.paiseByMode[mode] !== 0);
 
   return (
     <Panel testID="staff-cash" style={styles.panel}>
@@ -66,12 +73,12 @@ export function StaffCashPanel({ summary }: { summary: StaffCashSummary }) {
         tone={cashBalancePaise < 0 ? 'error' : 'success'}
         value={formatRupees(Math.abs(cashBalancePaise))}
       />
-      {cashlessModes.length > 0 && <Divider dashed />}
-      {cashlessModes.map((mode) => (
+      {summary.cashlessAmounts.length > 0 && <Divider dashed />}
+      {summary.cashlessAmounts.map((amount) => (
         <DetailRow
-          key={mode}
-          label={getPaymentModeLabel(mode)}
-          value={formatRupees(collections.paiseByMode[mode])}
+          key={getCashlessLabel(amount)}
+          label={getCashlessLabel(amount)}
+          value={formatRupees(amount.amountPaise)}
         />
       ))}
       <Divider />

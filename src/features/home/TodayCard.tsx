@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Figure, Panel, PanelLink, Text } from '../../components';
-import { formatRupees, getTodayCollections } from '../../domain';
+import { formatRupees, getTodayCollections, HELD_KINDS } from '../../domain';
 import { CASH_PERMISSIONS } from '../../domain/closings';
 import { useAccess, useLibraryQuery, useMember } from '../../hooks/useLibrary';
-import { t } from '../../i18n';
+import { formatPaymentPhrase, t } from '../../i18n';
 import { spacing } from '../../theme';
 import { ClosingAlertLines } from '../closings/ClosingAlertLines';
 import { ReviewLine } from '../review/ReviewLine';
@@ -14,12 +14,16 @@ import { ReviewLine } from '../review/ReviewLine';
 function TodayFigures({ isOwnOnly }: { isOwnOnly: boolean }) {
   const { userId } = useMember();
   const collections = useLibraryQuery(getTodayCollections, isOwnOnly ? userId : null);
-  const { cash, upi } = collections.paiseByMode;
-  const otherPaise = collections.totalPaise - cash - upi;
+  const { paiseByMode } = collections;
+  const { cash, upi, card, bank, other } = paiseByMode;
+  const otherPaise = card + bank + other;
   const modeLines = [
     t('home:today.cash', { amount: formatRupees(cash) }),
     t('home:today.upi', { amount: formatRupees(upi) }),
     ...(otherPaise === 0 ? [] : [t('home:today.other', { amount: formatRupees(otherPaise) })]),
+    ...HELD_KINDS.filter((mode) => paiseByMode[mode] !== 0).map((mode) =>
+      formatPaymentPhrase({ mode, amountPaise: paiseByMode[mode] }),
+    ),
   ];
   return (
     <View style={styles.figures}>

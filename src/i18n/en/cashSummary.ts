@@ -28,5 +28,6 @@ export const cashSummary = {
   'offDate.arrived': 'Synced late by {{name}}',
   'offDate.deleted': 'Deleted by {{name}}',
   'offDate.removedOn': 'Removed {{date}}',
+  cashlessHeld: '{{mode}}: deposits and advances',
   cashHeld: 'Deposits and advances',
 } as const;

@@ -26,7 +26,7 @@ export const activity: Translation<typeof english> = {
   enteredOn: 'एंट्री {{date}} की',
   'status.savedLater': 'अस्वीकार, फिर सेव हुआ',
   'status.sentAgain': 'अस्वीकार, फिर भेजा',
-  'change.edited': '{{field}}: {{previous}} से {{next}}',
+  'change.edited': '{{field}}: {{previous}} → {{next}}',
   'change.value': '{{field}}: {{value}}',
   'change.private': '{{field}} में बदलाव',
   'value.none': 'कुछ नहीं',

@@ -30,5 +30,6 @@ export const cashSummary: Translation<typeof english> = {
   'offDate.arrived': '{{name}} ने देर से सिंक किया',
   'offDate.deleted': '{{name}} ने हटाया',
   'offDate.removedOn': '{{date}} को हटा',
+  cashlessHeld: '{{mode}}: सिक्योरिटी और एडवांस',
   cashHeld: 'सिक्योरिटी और एडवांस',
 };

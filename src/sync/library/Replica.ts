@@ -129,7 +129,8 @@ export class Replica {
         onDeskView: (deskView) => this.publisher.setConfirmedView(deskView),
       });
       if (!view || this.isStopped) return;
-      for (const _step of prepareHomeSelectors(view, today)) await yieldToEventLoop();
+      const steps = prepareHomeSelectors(view, today);
+      while (!steps.next().done) await yieldToEventLoop();
       await this.publisher.setConfirmedView(view);
       this.durableCursor = manifest.library.sequenceNumber;
       const isOutdated =

@@ -97,9 +97,8 @@ test('Your libraries with two branches of one name', async ({
   await captureScreen(page, 'libraries-open');
 
   const managed = await seedLibrary({ name: 'South Hall' });
-  await addLibraryManager(managed.server, managed.owner, managed.libraryId, library.owner, [
-    'fees',
-  ]);
+  const manager = { ...library.owner, displayName: 'Sunita Verma' };
+  await addLibraryManager(managed.server, managed.owner, managed.libraryId, manager, ['fees']);
   await page.goto('/libraries');
   await expect(page.getByRole('button', { name: 'Show figures' })).toBeVisible();
   await captureScreen(page, 'libraries-not-downloaded');

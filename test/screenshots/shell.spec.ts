@@ -113,7 +113,8 @@ test('library that has not been downloaded, offline', async ({
 }) => {
   // The list of libraries downloads those that the user owns, and no other.
   const { owner, server, libraryId } = await seedLibrary({ name: 'South Hall' });
-  await addLibraryManager(server, owner, libraryId, library.owner, ['students']);
+  const manager = { ...library.owner, displayName: 'Sunita Verma' };
+  await addLibraryManager(server, owner, libraryId, manager, ['students']);
   await openLibrary(page, library);
   await goOffline(page);
   await page.getByRole('button', { name: /switch library/ }).click();

@@ -83,7 +83,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 2,
     borderColor: colors.accent,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: 14 },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 140,
+    paddingVertical: 14,
+    paddingRight: spacing.xs,
+  },
   actions: { flexDirection: 'row' },
   action: {
     minHeight: MIN_TOUCH_SIZE,

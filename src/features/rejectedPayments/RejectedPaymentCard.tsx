@@ -69,7 +69,6 @@ function MoneySummary({ row }: { row: RejectedPaymentRow }) {
       ])}
       icon={expense ? Wallet : IndianRupee}
       leading={student && <StudentAvatar student={student} />}
-      trailing={resolution ? undefined : formatRupees(unrecordedPaise)}
       onPress={student && (() => router.push(`/student/${student.id}`))}
     >
       {rejectedPayment.recordedPaise > 0 && unrecordedPaise > 0 && (
@@ -198,8 +197,9 @@ export function RejectedPaymentCard({ row }: { row: RejectedPaymentRow }) {
       </Panel>
     );
   }
+  const amount = formatRupees(calculateUnrecordedPaise(rejectedPayment));
   return (
-    <Panel label={t('rejectedPayments:title')}>
+    <Panel label={t('rejectedPayments:title')} trailing={<Text variant="amount">{amount}</Text>}>
       <MoneySummary row={row} />
       <Banner
         tone="warning"
@@ -222,9 +222,7 @@ export function RejectedPaymentCard({ row }: { row: RejectedPaymentRow }) {
         subtitle={
           rejectedPayment.payer
             ? t('rejectedPayments:payerRemoval', { name: rejectedPayment.payer.name })
-            : t('rejectedPayments:unresolvedAmount', {
-                amount: formatRupees(calculateUnrecordedPaise(rejectedPayment)),
-              })
+            : t('rejectedPayments:unresolvedAmount', { amount })
         }
         options={REJECTED_PAYMENT_OUTCOMES.map((value) => ({
           value,

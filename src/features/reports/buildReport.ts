@@ -50,6 +50,11 @@ function translateColumns(definitions: readonly ColumnDefinition[]): ReportColum
   return definitions.map(({ titleKey, ...column }) => ({ ...column, title: t(titleKey) }));
 }
 
+/** The amount is in the last column. */
+function listTotalCells(columnCount: number, totalText: string): string[] {
+  return [t('reports:total'), ...Array<string>(columnCount - 2).fill(''), totalText];
+}
+
 function formatBreakdown(items: readonly LabelledAmount[]): LabelledValue[] {
   return items.map(({ label, amountPaise }) => ({ label, value: formatRupees(amountPaise) }));
 }
@@ -124,7 +129,7 @@ function buildStudentReport(
     })),
     columns: translateColumns(canReadDues ? [...STUDENT_COLUMNS, DUE_COLUMN] : STUDENT_COLUMNS),
     rowFormatters: summaries.map((summary) => () => formatStudentRow(summary, canReadDues)),
-    totalCells: canReadDues ? [t('reports:total'), '', '', '', '', '', dueFigure.value] : null,
+    totalCells: canReadDues ? listTotalCells(STUDENT_COLUMNS.length + 1, dueFigure.value) : null,
     note: t(period ? 'reports:students.periodNote' : 'reports:students.allNote'),
   };
 }
@@ -186,7 +191,7 @@ function buildCollectionReport(
     breakdown: formatBreakdown(listModeBreakdown(collections)),
     columns: translateColumns(COLLECTION_COLUMNS),
     rowFormatters: payments.map((payment) => () => formatCollectionRow(view, payment)),
-    totalCells: [t('reports:total'), '', '', '', '', totalText],
+    totalCells: listTotalCells(COLLECTION_COLUMNS.length, totalText),
     note: t('reports:fees.note'),
   };
 }
@@ -232,7 +237,7 @@ function buildExpenseReport(
     breakdown: formatBreakdown(listCategoryBreakdown(totals)),
     columns: translateColumns(EXPENSE_COLUMNS),
     rowFormatters: expenses.map((expense) => () => formatExpenseRow(library, expense)).reverse(),
-    totalCells: [t('reports:total'), '', '', '', '', totalText],
+    totalCells: listTotalCells(EXPENSE_COLUMNS.length, totalText),
     note: t('reports:expenses.note'),
   };
 }

@@ -154,3 +154,11 @@ test('a link with invalid parameters opens the student list for the current mont
   const link = { kind: 'salaries', period: '2027-01-09_2027-01-02' };
   expect(parseReportLink(link, '2027-01-10')).toEqual({ kind: 'students', period: JANUARY });
 });
+
+test.each(['students', 'fees', 'expenses'] as const)(
+  'the total of the %s report is in its last column',
+  async (kind) => {
+    const { columns, totalCells } = createReport(await createLibraryFixture(), { kind });
+    expect(totalCells[columns.length - 1]).toBe('₹0');
+  },
+);

@@ -66,7 +66,7 @@ const RESTRICTED_ROUTES = [
   ['/import', /^Choose .*file/i, []],
   ['/managers', /cashier@example.com/, []],
   ['/activity', /No\. \d+/, []],
-  ['/review', /^What your staff did/, []],
+  ['/review', 'Staff changes to your income', []],
   ['/closure', 'To extend', []],
   ['/library-profile', 'Fees and reminders', []],
 ];

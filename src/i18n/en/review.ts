@@ -1,6 +1,6 @@
 export const review = {
   title: 'To review',
-  subtitle: 'What your staff did that lowers or moves income',
+  subtitle: 'Staff changes to your income',
   open: 'Open To review',
   count_one: '{{count}} to review',
   count_other: '{{count}} to review',
@@ -55,8 +55,8 @@ export const review = {
   'entry.tick_other': 'Tick off {{count}} entries',
   'entry.untick_one': 'Untick {{count}} entry',
   'entry.untick_other': 'Untick {{count}} entries',
-  activity_one: 'Changed the tick of {{count}} entry to review',
-  activity_other: 'Changed the tick of {{count}} entries to review',
+  activity_one: 'Updated {{count}} entry in To review',
+  activity_other: 'Updated {{count}} entries in To review',
   'sheet.staff': 'Done by',
   'sheet.change': 'Change',
   'title.loweredLockerPrice': 'Locker price lowered',

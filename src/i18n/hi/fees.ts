@@ -221,7 +221,7 @@ export const fees: Translation<typeof english> = {
   'void.wholePayment': 'इससे पूरे {{amount}} रद्द होंगे, इसके हर हिस्से के साथ।',
   'history.paidOfTotal': '{{total}} में से {{paid}}',
   'history.amountDue': '{{amount}} बकाया',
-  'history.renew': 'रिन्यू {{amount}}',
+  'history.renew': '{{amount}} रिन्यू',
   'history.collect': '{{amount}} लें',
   'history.openStudent': 'विद्यार्थी खोलें',
   'charge.add': 'कोई और शुल्क जोड़ें',

@@ -3,7 +3,7 @@ import type { review as english } from '../en/review';
 
 export const review: Translation<typeof english> = {
   title: 'जाँचना है',
-  subtitle: 'स्टाफ़ के वे काम जिनसे आमदनी घटी या खिसकी',
+  subtitle: 'आमदनी में स्टाफ़ के बदलाव',
   open: 'जाँच की सूची खोलें',
   count_one: '{{count}} एंट्री जाँचनी है',
   count_other: '{{count}} एंट्री जाँचनी हैं',

@@ -24,7 +24,8 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
   const tabOffsetsRef = useRef(new Map<Value, number>());
 
   useEffect(() => {
-    scrollToTab(scrollRef.current, tabOffsetsRef.current.get(value) ?? 0);
+    const offset = tabOffsetsRef.current.get(value);
+    if (offset !== undefined) scrollToTab(scrollRef.current, offset);
   }, [value]);
 
   function handleTabLayout(tabValue: Value, offset: number) {

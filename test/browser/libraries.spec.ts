@@ -21,7 +21,8 @@ test('a library that the user only manages is downloaded on request', async ({
   seedLibrary,
 }) => {
   const managed = await seedLibrary({ name: 'South Hall' });
-  await addLibraryManager(managed.server, managed.owner, managed.libraryId, library.owner, [
+  const manager = { ...library.owner, displayName: 'Sunita Verma' };
+  await addLibraryManager(managed.server, managed.owner, managed.libraryId, manager, [
     'finance_view',
   ]);
   await managed.admitStudent({ paidPaise: 700_00 });

@@ -98,6 +98,27 @@ test("the owner records a revoked manager's expense and refund", async ({ page, 
   ]);
 });
 
+test("the owner admits a revoked manager's student without typing their details again", async ({
+  page,
+  library,
+}) => {
+  const manager = await library.addManager(['students', 'fees']);
+  await library.revokeManager(manager);
+  const admission = library.buildAdmission({
+    name: 'मीरा',
+    mobile: '9812340567',
+    paidPaise: 500_00,
+  });
+  await sendMutation(library, admission, manager);
+  await openLibrary(page, library);
+  await pressButton(page, 'Review');
+
+  await pressButton(page, 'Add student');
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('मीरा');
+  await expect(page.getByRole('textbox', { name: 'Mobile' })).toHaveValue('9812340567');
+});
+
 test('the open page of a refused admission says that it was not saved', async ({
   ownerPage: page,
   library,

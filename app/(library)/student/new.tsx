@@ -9,6 +9,8 @@ export default function AddStudentRoute() {
     seatId?: string;
     shiftId?: string;
     enquiryId?: string;
+    name?: string;
+    mobile?: string;
     correct?: string;
   }>();
   return (

@@ -75,9 +75,8 @@ export function AddStudentScreen(parameters: FormParameters) {
   const studentId = useRecordId(correctedStudent?.id);
   const enquiryId = entry?.type === 'admitStudent' ? entry.input.enquiryId : parameters.enquiryId;
   const enquiry = getEnquiry(view, today, enquiryId);
-  const newStudent = enquiry
-    ? { ...EMPTY_STUDENT, name: enquiry.name, mobile: enquiry.mobile }
-    : EMPTY_STUDENT;
+  const { name = '', mobile = '' } = enquiry ?? parameters;
+  const newStudent = { ...EMPTY_STUDENT, name, mobile };
 
   const state = useEnrolmentForm({
     studentId,

@@ -9,6 +9,9 @@ export interface FormParameters {
   startDate?: string;
   /** The enquiry to admit. */
   enquiryId?: string;
+  /** Of a new student whose money was taken before they were saved. */
+  name?: string;
+  mobile?: string;
   /** The `mutationId` of the "Not saved" entry to correct. */
   correct?: string;
 }
@@ -24,6 +27,8 @@ export function buildFormHref(
     periodCount,
     startDate,
     enquiryId,
+    name,
+    mobile,
     correct,
   }: SeatPreset & Omit<FormParameters, 'shiftId'>,
 ): string {
@@ -33,10 +38,12 @@ export function buildFormHref(
     periodCount,
     startDate,
     enquiryId,
+    name,
+    mobile,
     correct,
   };
   const query = Object.entries(parameters)
-    .flatMap(([name, value]) => (value ? [`${name}=${encodeURIComponent(value)}`] : []))
+    .flatMap(([key, value]) => (value ? [`${key}=${encodeURIComponent(value)}`] : []))
     .join('&');
   return query ? `${pathname}?${query}` : pathname;
 }

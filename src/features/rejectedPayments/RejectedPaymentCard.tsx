@@ -33,6 +33,7 @@ import {
   listHeldPhrases,
   t,
 } from '../../i18n';
+import { buildFormHref } from '../enrolment/formRoutes';
 import { describeOthersRejection } from './describeOthersRejection';
 import { PayerSheet } from './PayerSheet';
 import { useRejectedPaymentActions } from './useRejectedPaymentActions';
@@ -140,7 +141,7 @@ function RecordingActions({ row: { rejectedPayment, target } }: { row: RejectedP
         <Button
           variant="primary"
           label={t('rejectedPayments:addStudent')}
-          onPress={() => router.push('/student/new')}
+          onPress={() => router.push(buildFormHref('/student/new', rejectedPayment.payer ?? {}))}
         />
         <Button
           variant="outline"

@@ -34,7 +34,7 @@ export const attendance: Translation<typeof english> = {
   'actions.late_one': 'हाज़िर, {{count}} दिन की देरी',
   'actions.late_other': 'हाज़िर, {{count}} दिन की देरी',
   'actions.owing': 'हाज़िर, {{amount}} बकाया',
-  'actions.notSeen': '{{dayCount}} दिन से नहीं आए',
+  'actions.notSeen': '{{dayCount}} दिन से नहीं दिखे',
   'actions.renew': 'रिन्यू',
   'actions.collect': 'फ़ीस लें',
   'actions.collectFrom': '{{name}} से फ़ीस लें',

@@ -55,7 +55,7 @@ export interface EnrolmentOptions {
 }
 
 export function buildMembership(fields: Enrolment['membership'], studentId: string): Membership {
-  return { ...fields, studentId, sequenceNumber: null, seatAssignedOn: null, releasedOn: null };
+  return { studentId, ...fields, sequenceNumber: null, seatAssignedOn: null, releasedOn: null };
 }
 
 /** Without the `fees` permission, the invoice is issued unpaid at the quoted price. */

@@ -26,7 +26,7 @@ export function createStudent(
   dates: Pick<Student, 'joinedOn' | 'leftAt'>,
   isErased = false,
 ): RecordChange {
-  return createRecord('students', { ...fields, ...dates, isErased, lastReminder: null });
+  return createRecord('students', { isErased, lastReminder: null, ...fields, ...dates });
 }
 
 export const admitStudent = defineMutation({

@@ -173,7 +173,7 @@ export class RowPlanner {
       seat = await this.findFreeSeat?.({ ...claim, seatAssignedOn });
       if (!seat) return { code: 'noFreeSeat', field: 'seat' };
     }
-    const membership = { ...claim, planId: plan.id, seatId: seat?.id ?? null };
+    const membership = { planId: plan.id, seatId: seat?.id ?? null, ...claim };
     for (const id of [membership.seatId, ...shiftIds, plan.id]) {
       const setupFailure = this.setupFailuresById.get(id);
       if (setupFailure) return setupFailure;

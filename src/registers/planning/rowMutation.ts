@@ -178,8 +178,8 @@ export function buildImportMutation(
   return {
     type: 'importStudent',
     input: {
-      ...enrolment,
       student: { id: generateId(), name, mobile, altMobile, address, photoPath: null, ...details },
+      ...enrolment,
       ...(row.joinedOn && { joinedOn: row.joinedOn }),
       leftAt: isLeftRow(row) ? leftAt : null,
     },

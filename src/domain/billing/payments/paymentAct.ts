@@ -135,12 +135,12 @@ export function listActEntries(
   ]
     .filter(({ amountPaise }) => amountPaise > 0)
     .map((destination, index) => ({
-      ...destination,
       id: duePaymentIds[index] ?? deriveId(groupId, index),
+      ...destination,
     }));
   const advance = { mode: 'advance' as const, amountPaise: act.advanceUsedPaise ?? 0 };
   return listPaymentParts([advance, ...listTenders(act)], destinations).map((part) =>
-    createPayment({ ...part, ...entryFields, studentId, groupId, paidOn, note }, mutationContext),
+    createPayment({ studentId, groupId, paidOn, note, ...part, ...entryFields }, mutationContext),
   );
 }
 

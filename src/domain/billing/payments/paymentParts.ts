@@ -31,7 +31,7 @@ export function listPaymentParts<
     distributeAmount(capacities, destination.amountPaise).forEach((share, index) => {
       remainingPaise.set(share.mode, (remainingPaise.get(share.mode) ?? 0) - share.amountPaise);
       const id = deriveId(destination.id, index * SOURCE_ID_OFFSET);
-      parts.push({ ...destination, ...share, id });
+      parts.push({ mode: share.mode, ...destination, amountPaise: share.amountPaise, id });
     });
   }
   return parts;

@@ -124,7 +124,7 @@ function LibrarySections() {
             icon: Calculator,
             href: '/close-day',
             requirement: CASH_PERMISSIONS,
-            isHidden: !hasHadManagers,
+            isHidden: !hasHadManagers && library.closingStartDate === undefined,
           },
           {
             label: t('more:dailyCash'),

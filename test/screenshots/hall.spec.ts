@@ -137,7 +137,7 @@ test('paused, trial and unreserved tiles', async ({ page, seedLibrary, captureSc
   await pressButton(page, 'Add Student');
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Tarun Jain');
   await page.getByRole('textbox', { name: 'Mobile', exact: true }).fill('9123400099');
-  await pressButton(page, 'Save unpaid');
+  await pressButton(page, 'Save student');
   await expect(page.getByText('More students than seats')).toBeVisible();
   await captureScreen(page, 'hall-overbooked', { includeNarrow: true });
 });

@@ -10,7 +10,7 @@ export const activity = {
   'paid.other': '{{amount}} paid by another mode',
   refund: 'Refund of {{payment}}',
   title: 'Activity',
-  subtitle: 'Who changed what, and when it reached the server',
+  subtitle: 'Who changed what',
   allStaff: 'All staff',
   staffFilter: 'Staff member',
   showAllStaff: 'Show all staff',

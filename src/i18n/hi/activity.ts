@@ -13,7 +13,7 @@ export const activity: Translation<typeof english> = {
   'paid.other': '{{amount}} अन्य तरीके से जमा',
   refund: 'वापसी: {{payment}}',
   title: 'गतिविधि',
-  subtitle: 'किसने क्या बदला, और वह सर्वर पर कब पहुँचा',
+  subtitle: 'किसने क्या बदला',
   allStaff: 'पूरा स्टाफ़',
   staffFilter: 'स्टाफ़',
   showAllStaff: 'पूरा स्टाफ़ दिखाएँ',

@@ -23,6 +23,16 @@ interface Hook {
 function invalidateTexts(language: Language): void {
   const translateText = window.devControls.previewLanguage(language);
 
+  // A form's errors are nested like its values. `ref` is the field's element.
+  function translateFormErrors(errors: unknown): void {
+    if (typeof errors !== 'object' || errors === null) return;
+    const container = errors as Record<string, unknown>;
+    for (const [key, value] of Object.entries(container)) {
+      if (key === 'message' && typeof value === 'string') container[key] = translateText(value);
+      else if (key !== 'ref') translateFormErrors(value);
+    }
+  }
+
   // The options of a dialog or a snackbar, and the error of a save, are text in a component's state.
   function translateState(value: unknown, depth: number): unknown {
     if (typeof value === 'string') return translateText(value);
@@ -31,8 +41,7 @@ function invalidateTexts(language: Language): void {
     const keys = Array.isArray(value)
       ? Object.keys(value).filter((index) => typeof container[index] === 'object')
       : ['options', 'actions', 'title', 'message', 'label', 'confirmLabel', 'cancelLabel'];
-    // The state of a form holds a message for each field with an error.
-    for (const error of Object.values(container.errors ?? {})) translateState(error, 1);
+    translateFormErrors(container.errors);
     // A record's title is the user's own text.
     if ('id' in container) return value;
     for (const key of keys.filter((name) => name in container)) {

@@ -40,7 +40,7 @@ export class LibraryCache {
   /** Rejects when a chunk is missing or damaged. */
   async readChunks(descriptors: readonly ChunkDescriptor[]) {
     const keys = descriptors.map(({ id }) => this.getChunkKey(id));
-    const values = keys.length > 0 ? await this.options.storage.getItems(keys) : [];
+    const values = await this.options.storage.getItems(keys);
     return descriptors.map((descriptor, index) => {
       const value = values[index];
       if (value?.length !== descriptor.length) {

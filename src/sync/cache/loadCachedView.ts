@@ -5,8 +5,8 @@ import type { Chunk } from './chunks';
 import type { LibraryCache } from './LibraryCache';
 import { migrateCache } from './migrateCache';
 
-/** Parsing this many takes about a frame. */
-const CHUNKS_PER_READ = 12;
+/** Parsing this many takes about a frame, and their text is freed before the next are read. */
+const CHUNKS_PER_READ = 8;
 
 interface LoadOptions {
   today: LocalDate;
@@ -25,25 +25,26 @@ export async function loadCachedView(
   const builder = new ViewBuilder(manifest.library);
   const chunks: Chunk[] = [];
 
-  async function loadChunks(descriptors: readonly ChunkDescriptor[]): Promise<void> {
-    for (const { descriptor, rows } of await cache.readChunks(descriptors)) {
-      const { collectionName } = descriptor;
-      if (collectionName === 'ledgers') builder.addLedgers(rows as never);
-      else builder.addRecords(collectionName as TableName, rows as never);
-      chunks.push({ ...descriptor, rowIds: rows.map(({ id }) => id) });
+  async function loadChunks(descriptors: ChunkDescriptor[], beforeRead?: () => Promise<void>) {
+    for (let index = 0; index < descriptors.length && !isCancelled(); index += CHUNKS_PER_READ) {
+      await beforeRead?.();
+      const batch = descriptors.slice(index, index + CHUNKS_PER_READ);
+      for (const { descriptor, rows } of await cache.readChunks(batch)) {
+        const { collectionName } = descriptor;
+        if (collectionName === 'ledgers') builder.addLedgers(rows as never);
+        else builder.addRecords(collectionName as TableName, rows as never);
+        chunks.push({ ...descriptor, rowIds: rows.map(({ id }) => id) });
+      }
     }
   }
 
   await loadChunks(manifest.chunks.filter(({ lastDeskDate }) => lastDeskDate >= today));
+  if (isCancelled()) return null;
   const deskView = builder.buildDeskView(today);
   const archiveChunks = manifest.chunks.filter(({ lastDeskDate }) => lastDeskDate < today);
   if (archiveChunks.length > 0) await onDeskView?.(deskView);
-
-  for (let index = 0; index < archiveChunks.length; index += CHUNKS_PER_READ) {
-    await yieldToEventLoop();
-    if (isCancelled()) return null;
-    await loadChunks(archiveChunks.slice(index, index + CHUNKS_PER_READ));
-  }
+  await loadChunks(archiveChunks, yieldToEventLoop);
+  if (isCancelled()) return null;
   const view = builder.buildWholeView();
   cache.stored = { view, chunks };
   return view;

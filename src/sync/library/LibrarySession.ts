@@ -142,7 +142,8 @@ export class LibrarySession {
     this.watches = [
       memberWatch,
       watchDocument<Library>(timers, (listener) => backend.watchLibrary(libraryId, listener), {
-        onChange: (library) => this.handleLibrary(library),
+        onChange: (library) =>
+          library ? this.replica?.fetchScheduler.setWatchedLibrary(library) : this.closeLibrary(),
         onError: () => {
           this.handleWatchError();
           // Deleting a library denies this listener, and the member listener can miss the deletion.
@@ -160,11 +161,6 @@ export class LibrarySession {
     if (isSameValue(member, this.replica.member)) return;
     this.replica.setMember(member);
     this.updateState({ member });
-  }
-
-  private handleLibrary(library: Library | null): void {
-    if (library) this.replica?.fetchScheduler.setWatchedLibrary(library);
-    else this.closeLibrary();
   }
 
   /** With a replica, its own fetch tells whether the server can be read. */

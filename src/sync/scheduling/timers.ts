@@ -1,13 +1,8 @@
 export type CancelTimer = () => void;
 
-export interface Timers {
-  startTimer(delayMs: number, callback: () => void): CancelTimer;
-  /** Rejects when `promise` is still pending after `timeoutMs`, or when the timers stop. */
-  applyTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result>;
-  stopTimers(): void;
-}
+export type Timers = ReturnType<typeof createTimers>;
 
-export function createTimers(): Timers {
+export function createTimers() {
   const stopCallbacks = new Set<() => void>();
 
   function startTimer(delayMs: number, callback: () => void, onStop?: () => void): CancelTimer {
@@ -29,7 +24,8 @@ export function createTimers(): Timers {
 
   return {
     startTimer,
-    applyTimeout(promise, timeoutMs) {
+    /** Rejects when `promise` is still pending after `timeoutMs`, or when the timers stop. */
+    applyTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
       return new Promise((resolve, reject) => {
         const cancelTimer = startTimer(
           timeoutMs,

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type Ref } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { spacing } from '../../theme';
 
 /** Rows that are mounted beyond the screen delay its first paint, so most wait for a scroll. */
@@ -13,18 +14,27 @@ const NO_ANCHORING = { disabled: true };
 const FIRST_SCREEN_BATCH = { initialDrawBatchSize: 10 };
 
 interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll' | 'drawDistance'> {
-  ref?: Ref<FlashListRef<Item>>;
+  /** The list returns to its top when this changes. */
+  resetKey?: unknown;
 }
 
 /** The list of a sheet, or of a `Screen` that is not `scrollable`. */
-export function ScreenList<Item>(listProps: ScreenListProps<Item>) {
+export function ScreenList<Item>({ resetKey, onEndReached, ...listProps }: ScreenListProps<Item>) {
+  const listRef = useScrollReset<Item>(resetKey);
   const [hasScrolled, setHasScrolled] = useState(false);
   // FlashList measures the rows of a hidden screen as 0 high, and its height estimate can round
   // below 0, after which a list that was empty never renders a row. A remount discards the estimate.
   const listKey = listProps.data?.length ? 'filled' : 'empty';
+
+  // A hidden list is always at its end, and would request one page after another.
+  function handleEndReached() {
+    if (listRef.current?.getWindowSize().height) onEndReached?.();
+  }
+
   return (
     <FlashList
       key={listKey}
+      ref={listRef}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -32,6 +42,7 @@ export function ScreenList<Item>(listProps: ScreenListProps<Item>) {
       overrideProps={FIRST_SCREEN_BATCH}
       drawDistance={hasScrolled ? SCROLLED_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
       onScroll={() => setHasScrolled(true)}
+      onEndReached={handleEndReached}
       {...listProps}
     />
   );

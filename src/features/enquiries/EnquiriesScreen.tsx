@@ -24,7 +24,6 @@ import {
   type EnquirySummary,
 } from '../../domain/enquiries';
 import { useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
-import { useScrollReset } from '../../hooks/useScrollReset';
 import { useCorrectedEntry } from '../../hooks/useSyncStatus';
 import { getShiftNames, t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -72,7 +71,6 @@ export function EnquiriesScreen({ enquiryId, correctedMutationId }: EnquiriesScr
   const matchingStatus = [chosenStatus, ...ENQUIRY_STATUSES].find((tab) => matches[tab].length > 0);
   const status = isSearching ? (matchingStatus ?? chosenStatus) : chosenStatus;
   const summaries = matches[status];
-  const listRef = useScrollReset<EnquirySummary>(`${status}/${listSearchText}`);
 
   function selectTab(selectedStatus: EnquiryStatus) {
     if (matches[selectedStatus].length === 0) setSearchText('');
@@ -144,7 +142,7 @@ export function EnquiriesScreen({ enquiryId, correctedMutationId }: EnquiriesScr
       />
       <SyncBanner />
       <ScreenList
-        ref={listRef}
+        resetKey={`${status}/${listSearchText}`}
         data={summaries}
         keyExtractor={({ enquiry }) => enquiry.id}
         renderItem={renderRow}

@@ -25,7 +25,6 @@ import {
 } from '../../domain';
 import { listEnquiryFollowUps, type EnquirySummary } from '../../domain/enquiries';
 import { useAccess, useLibrary, useLibraryQuery } from '../../hooks/useLibrary';
-import { useScrollReset } from '../../hooks/useScrollReset';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { EnquiryFollowUpRow } from '../enquiries/EnquiryFollowUpRow';
@@ -47,7 +46,6 @@ export function FollowUpScreen() {
   const followUps = useLibraryQuery(listFollowUps, canSeeDues);
   const [isReminding, setIsReminding] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const listRef = useScrollReset<FollowUpItem>(searchText);
   const [enquiryRequest, setEnquiryRequest] = useState<EnquiryRequest | null>(null);
   const enquiryCount = useLibraryQuery(listEnquiryFollowUps, '').length;
   const hasItems = followUps.length + enquiryCount > 0;
@@ -129,7 +127,7 @@ export function FollowUpScreen() {
     >
       <SyncBanner />
       <ScreenList
-        ref={listRef}
+        resetKey={searchText}
         data={matches}
         keyExtractor={(item) => ('enquiry' in item ? item.enquiry : item.summary.student).id}
         renderItem={renderRow}

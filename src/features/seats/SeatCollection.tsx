@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Divider, ScreenList } from '../../components';
 import type { SeatRow } from '../../domain';
 import type { Room } from '../../domain/rooms';
-import { useScrollReset } from '../../hooks/useScrollReset';
 import { useToday } from '../../hooks/useToday';
 import { FloorPlan } from '../../shared/floorPlan/FloorPlan';
 import { MIN_TOUCH_SIZE } from '../../theme';
@@ -41,7 +40,6 @@ export function SeatCollection({
   onPressSeat,
 }: SeatCollectionProps) {
   const today = useToday();
-  const listRef = useScrollReset<SeatRow>(filterKey);
   const isDisabled = (row: SeatRow) => isExchanging && row.holders.length === 0;
 
   if (isGrid) {
@@ -65,7 +63,7 @@ export function SeatCollection({
   }
   return (
     <ScreenList
-      ref={listRef}
+      resetKey={filterKey}
       data={rows}
       keyExtractor={(row) => row.summary.seat.id}
       renderItem={({ item: row }) => (

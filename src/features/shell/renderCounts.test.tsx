@@ -9,6 +9,7 @@ import { fillField, pressControl } from '../../../test/support/screenActions';
 import { trackRenders } from '../../../test/support/trackRenders';
 import { closeStudentSheets } from '../../hooks/studentSheets';
 import * as scrollResetModule from '../../hooks/useScrollReset';
+import * as scrollStepModule from '../../shared/floorPlan/useScrollStep';
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -22,7 +23,7 @@ async function renderLibrary(url: string) {
   return renderApp(url, { library });
 }
 
-/** Each list calls `useScrollReset` once in every render. */
+/** A list calls `useScrollReset` once in every render. */
 function spyOnListRenders(onRender = () => {}) {
   const { useScrollReset } = scrollResetModule;
   return jest
@@ -33,21 +34,35 @@ function spyOnListRenders(onRender = () => {}) {
     });
 }
 
+/** A floor plan calls `useScrollStep` once for each axis in every render. */
+function spyOnPlanRenders(onRender = () => {}) {
+  const { useScrollStep } = scrollStepModule;
+  return jest
+    .spyOn(scrollStepModule, 'useScrollStep')
+    .mockImplementation(function useObservedScrollStep(axis, ...parameters) {
+      if (axis === 'y') onRender();
+      return useScrollStep(axis, ...parameters);
+    });
+}
+
 test.each([
-  ['/students', 'Search'],
-  ['/seats', 'Search seats'],
-  ['/fees', 'Search'],
-])('a keystroke on %s shows first, and then renders the list once', async (url, fieldLabel) => {
-  await renderLibrary(url);
-  if (url === '/seats') await pressControl('Find a seat');
-  const searchField = await screen.findByLabelText(fieldLabel);
-  const shownTexts: string[] = [];
-  spyOnListRenders(() => shownTexts.push(searchField.props.value));
+  ['/students', 'Search', spyOnListRenders],
+  ['/seats', 'Search seats', spyOnPlanRenders],
+  ['/fees', 'Search', spyOnListRenders],
+])(
+  'a keystroke on %s shows first, and then renders the list once',
+  async (url, fieldLabel, spyOnRenders) => {
+    await renderLibrary(url);
+    if (url === '/seats') await pressControl('Find a seat');
+    const searchField = await screen.findByLabelText(fieldLabel);
+    const shownTexts: string[] = [];
+    spyOnRenders(() => shownTexts.push(searchField.props.value));
 
-  await fillField(fieldLabel, 's');
+    await fillField(fieldLabel, 's');
 
-  expect(shownTexts).toEqual(['s']);
-});
+    expect(shownTexts).toEqual(['s']);
+  },
+);
 
 test('a save does not render the list of a hidden tab', async () => {
   await renderLibrary('/students');
@@ -97,12 +112,12 @@ test('a row that renders with another name does not render its icons', async () 
 test('opening a seat renders nothing in the seat map', async () => {
   await renderLibrary('/seats');
   await screen.findByLabelText(/^S1, /);
-  const listSpy = spyOnListRenders();
+  const planSpy = spyOnPlanRenders();
 
   await pressControl(/^S1, /);
   await screen.findByText('Seat S1');
 
-  expect(listSpy).not.toHaveBeenCalled();
+  expect(planSpy).not.toHaveBeenCalled();
 });
 
 test('choosing a seat filter does not render the tab bar', async () => {

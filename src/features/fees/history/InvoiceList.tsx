@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { ScreenList } from '../../../components';
 import type { FeeFilter, FeeHistory, InvoiceSummary } from '../../../domain';
 import { useListPaging } from '../../../hooks/useListPaging';
-import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useToday } from '../../../hooks/useToday';
 import { RefundSheet } from '../corrections/RefundSheet';
 import { InvoiceMenu } from './InvoiceMenu';
@@ -19,7 +18,6 @@ interface InvoiceListProps {
 
 export function InvoiceList({ history, filter, onFilterChange }: InvoiceListProps) {
   const today = useToday();
-  const listRef = useScrollReset<InvoiceSummary>(filter);
   const { rowLimit, pagingProps } = useListPaging(history.invoiceCount, filter);
   const [refundedSummary, setRefundedSummary] = useState<InvoiceSummary | null>(null);
   // Outlasts `isMenuOpen`, so that the menu keeps its content while it closes.
@@ -51,7 +49,7 @@ export function InvoiceList({ history, filter, onFilterChange }: InvoiceListProp
     <>
       <ScreenList
         {...pagingProps}
-        ref={listRef}
+        resetKey={filter}
         data={summaries}
         keyExtractor={({ invoice }) => invoice.id}
         renderItem={renderRow}

@@ -21,7 +21,6 @@ import {
 } from '../../../domain';
 import { useAccess } from '../../../hooks/useLibrary';
 import { useListPaging } from '../../../hooks/useListPaging';
-import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
@@ -45,7 +44,6 @@ export function StudentResults({ search, hasStudents, onChange }: StudentResults
   const canSeeDues = useAccess('fees');
   const { searchText, hasDuesOnly } = search;
   const { summaries, matchCounts, status, pinTab } = useStudentMatches(search);
-  const listRef = useScrollReset<StudentSummary>(search);
   const { rowLimit, pagingProps } = useListPaging(summaries.length, search);
 
   const isFiltered = isSearchFiltered(search);
@@ -101,7 +99,7 @@ export function StudentResults({ search, hasStudents, onChange }: StudentResults
       <FilterChips search={search} onChange={onChange} />
       <ScreenList
         {...pagingProps}
-        ref={listRef}
+        resetKey={search}
         data={summaries.slice(0, rowLimit)}
         keyExtractor={getStudentKey}
         renderItem={renderRow}

@@ -40,6 +40,9 @@ async function chooseRegister(page, text, name = 'Register 2027.csv') {
 async function suspendAtProgressBar(page, startWork, progressLabel) {
   const timers = await page.evaluateHandle((label) => {
     const { setTimeout } = window;
+    // A fast clock makes short work yield too.
+    const getTime = performance.now.bind(performance);
+    performance.now = () => getTime() * 50;
     const hasProgressBar = () =>
       document.querySelector(`[role=progressbar][aria-label^="${label}"]`);
     const isResolver = (callback) => String(callback).includes('[native code]');
@@ -54,7 +57,10 @@ async function suspendAtProgressBar(page, startWork, progressLabel) {
   await startWork();
   await expect(page.getByRole('progressbar', { name: progressLabel })).toBeVisible();
   await page.waitForTimeout(SUSPEND_DELAY_MS);
-  await timers.evaluate((originals) => void Object.assign(window, originals));
+  await timers.evaluate((originals) => {
+    Object.assign(window, originals);
+    Reflect.deleteProperty(performance, 'now');
+  });
 }
 
 test('import and export', async ({ page, captureScreen }) => {

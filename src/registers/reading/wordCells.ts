@@ -54,7 +54,7 @@ export const parseStatusCell = createListParser(
       ex former alumni रद्द पूर्व chhod_diya chod_diya छोड़_दिया छोड़_दी छोड़_गया छोड़_गई
       छोड़_चुके छोड़ा बंद निष्क्रिय`,
     erased: 'erased मिटाया_गया',
-    renewal: 'renewal रिन्यूअल',
+    renewal: 'renewal रिन्यू रिन्यूअल',
   }),
 );
 

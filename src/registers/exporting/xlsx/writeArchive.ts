@@ -2,6 +2,7 @@ import { Zip, ZipDeflate } from 'fflate';
 
 import { sumBy } from '../../../domain';
 import { mapInBatches } from '../../../eventLoop/mapInBatches';
+import { TimeSlice } from '../../../eventLoop/yielding';
 
 export interface ArchivePart {
   path: string;
@@ -56,6 +57,7 @@ export async function writeArchive(
   });
   const totalByteCount = sumBy(parts, countBytes);
   const targetByteCount = maxByteCount * (1 - OVERHEAD_SHARE);
+  const timeSlice = new TimeSlice();
   let writtenByteCount = 0;
 
   async function writePart({ path, chunks }: ArchivePart, level: 0 | 1): Promise<void> {
@@ -67,7 +69,7 @@ export async function writeArchive(
         file.push(chunk);
         writtenByteCount += chunk.length;
       },
-      { onProgress: () => onProgress?.(writtenByteCount / totalByteCount) },
+      { timeSlice, onProgress: () => onProgress?.(writtenByteCount / totalByteCount) },
     );
     file.push(new Uint8Array(), true);
   }

@@ -37,3 +37,15 @@ test('rows keep their order across batches', async () => {
 
   expect(await writeAndReadColumn(defineNumberColumn, numbers)).toEqual(numbers);
 });
+
+test('sheets that each take less than a time slice still report progress together', async () => {
+  let nowMs = 0;
+  const clock = jest.spyOn(performance, 'now').mockImplementation(() => nowMs);
+  const slowColumn = defineNumberColumn('Value', () => (nowMs += 30));
+  const sheets = ['A', 'B'].map((name) => ({ name, ...buildSheetContent([0], [slowColumn]) }));
+  const onProgress = jest.fn();
+
+  await writeWorkbook(sheets, onProgress).finally(() => clock.mockRestore());
+
+  expect(onProgress).toHaveBeenCalledTimes(1);
+});

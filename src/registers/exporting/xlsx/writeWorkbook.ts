@@ -2,6 +2,7 @@ import { strToU8 } from 'fflate';
 
 import { LIMITS, sumBy } from '../../../domain';
 import { mapInBatches, type BatchOptions } from '../../../eventLoop/mapInBatches';
+import { TimeSlice } from '../../../eventLoop/yielding';
 import {
   buildPackageParts,
   getSheetPath,
@@ -48,6 +49,7 @@ export async function writeWorkbook(
     onProgress?.(Math.round(rowCount), totalRowCount);
   }
 
+  const batchOptions = { timeSlice: new TimeSlice(), onProgress: () => reportProgress(0) };
   const packageParts = buildPackageParts(sheets.map((sheet) => sheet.name));
   const parts: ArchivePart[] = Object.entries(packageParts).map(([path, xml]) =>
     createPart(path, xml, [], ''),
@@ -63,7 +65,7 @@ export async function writeWorkbook(
         builtRowCount += endIndex - startIndex;
         return strToU8(serializeBatch(startIndex, endIndex));
       },
-      { onProgress: () => reportProgress(0) },
+      batchOptions,
     );
     parts.push(createPart(`xl/${getSheetPath(sheetIndex)}`, startXml, body, SHEET_END_XML));
   }
@@ -73,6 +75,7 @@ export async function writeWorkbook(
     listBatchStarts(texts.length, BATCH_STRING_COUNT),
     (startIndex) =>
       strToU8(serializeStrings(texts.slice(startIndex, startIndex + BATCH_STRING_COUNT))),
+    batchOptions,
   );
   const stringsStartXml = `<sst ${SPREADSHEET_NAMESPACE} uniqueCount="${texts.length}">`;
   parts.push(createPart('xl/sharedStrings.xml', stringsStartXml, stringsBody, '</sst>'));

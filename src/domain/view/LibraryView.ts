@@ -25,6 +25,9 @@ import {
 const NO_RECORDS: readonly never[] = [];
 
 const listValues = memoize((map: ReadonlyMap<string, object>) => Array.from(map.values()));
+const getIndexLists = memoize(
+  (_view: LibraryView) => new Map<string, ReadonlyMap<unknown, readonly object[]>[]>(),
+);
 const joinLedgers = memoize((open: readonly Ledger[], archived: readonly Ledger[]) =>
   open.concat(archived),
 );
@@ -145,15 +148,26 @@ export class LibraryView implements RecordSource {
       this.requireArchive(collectionName);
     }
     if (!filter) return this.listRecords(collectionName);
-    const ledgerGroups = filter.isArchiveSkipped
-      ? this.listOpenLedgerGroups()
-      : this.listLedgerGroups();
-    const groups: (readonly object[])[] = isLedger
+    const lists: (readonly object[])[] = [];
+    for (const index of this.listIndexes(collectionName, filter)) {
+      const records = index.get(filter.value);
+      if (records) lists.push(records);
+    }
+    return joinLists(lists);
+  }
+
+  /** One for each group of records. An import makes thousands of queries on one view. */
+  private listIndexes(collectionName: CollectionName, { field, isArchiveSkipped }: RecordFilter) {
+    const key = `${collectionName} ${field} ${isArchiveSkipped}`;
+    const listedIndexes = getIndexLists(this).get(key);
+    if (listedIndexes) return listedIndexes;
+    const ledgerGroups = isArchiveSkipped ? this.listOpenLedgerGroups() : this.listLedgerGroups();
+    const groups: (readonly object[])[] = isLedgerCollection(collectionName)
       ? ledgerGroups.map((ledgers) => collectRecords(ledgers, collectionName))
       : splitIntoGroups(this.listRecords(collectionName), GROUP_SIZES.table);
-    return joinLists(
-      groups.map((records) => getIndex(records, filter.field).get(filter.value) ?? NO_RECORDS),
-    );
+    const indexes = groups.map((records) => getIndex(records, field));
+    getIndexLists(this).set(key, indexes);
+    return indexes;
   }
 
   private requireArchive(collectionName: CollectionName): void {

@@ -38,11 +38,12 @@ export function createStudentFinder(view: LibraryView, entries: readonly Registe
   }
 
   function findByMobile(row: RegisterRow): Student | undefined {
-    const holders = listMobileHolders(row).filter((student) => hasSameName(student, row));
+    const mobileHolders = listMobileHolders(row);
+    const holders = mobileHolders.filter((student) => hasSameName(student, row));
     return (
       holders.find(({ leftAt }) => leftAt === null) ??
       holders[0] ??
-      listMobileHolders(row).find(({ leftAt, joinedOn }) => leftAt && joinedOn === row.joinedOn)
+      mobileHolders.find(({ leftAt, joinedOn }) => leftAt && joinedOn === row.joinedOn)
     );
   }
 

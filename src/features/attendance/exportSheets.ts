@@ -5,7 +5,7 @@ import {
   buildSheetContent,
   defineDateColumn,
   defineNumberColumn,
-  defineStudentColumn,
+  defineStudentColumns,
   defineTextColumn,
   type SheetDefinition,
 } from '../../registers/exporting/sheetCells';
@@ -44,7 +44,7 @@ export const ATTENDANCE_SHEET: SheetDefinition = {
       )
       .filter(({ studentId }) => view.getRecord('students', studentId)?.isErased === false);
     return buildSheetContent(rows, [
-      defineStudentColumn(view),
+      ...defineStudentColumns(view),
       defineDateColumn(t('attendance:sheet.month'), (row) => row.month),
       defineTextColumn(t('sheets:shift'), (row) => getShiftName(view, row.shiftId)),
       defineNumberColumn(t('attendance:present'), (row) => countMarks(row.marks, PRESENT)),

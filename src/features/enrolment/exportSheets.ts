@@ -4,7 +4,7 @@ import { formatPauses } from '../../registers/exporting/pauseText';
 import {
   buildSheetContent,
   defineDateColumn,
-  defineStudentColumn,
+  defineStudentColumns,
   defineTextColumn,
   type SheetDefinition,
 } from '../../registers/exporting/sheetCells';
@@ -17,7 +17,7 @@ export const MEMBERSHIPS_SHEET: SheetDefinition = {
       compareText(first.startDate, second.startDate),
     );
     return buildSheetContent(rows, [
-      defineStudentColumn(view),
+      ...defineStudentColumns(view),
       defineTextColumn(t('sheets:plan'), (row) => view.getRecord('plans', row.planId)?.name, 20),
       defineTextColumn(t('sheets:seat'), (row) => view.getRecord('seats', row.seatId)?.label, 8),
       defineTextColumn(t('sheets:shift'), (row) => getShiftNames(view, row.shiftIds)),

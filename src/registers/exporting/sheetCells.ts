@@ -1,11 +1,4 @@
-import {
-  joinDetails,
-  groupItems,
-  type CollectionName,
-  type LibraryView,
-  type LocalDate,
-  type Member,
-} from '../../domain';
+import type { CollectionName, LibraryView, LocalDate, Member } from '../../domain';
 import { getStudentName, t, type PlainKey } from '../../i18n';
 import type { ColumnFormat, SheetContent } from './xlsx/sheetXml';
 
@@ -65,14 +58,18 @@ export const defineOptionalAmountColumn: DefineColumn<number> = (heading, getPai
   },
 });
 
-/** Each student's name, with the mobile where another student has the same name. */
-export function defineStudentColumn(view: LibraryView): SheetColumn<{ studentId: string }> {
-  const labelsById = new Map<string, string>();
-  for (const [name, students] of groupItems(view.listRecords('students'), getStudentName)) {
-    for (const { id, mobile } of students)
-      labelsById.set(id, joinDetails([name, students.length > 1 && mobile]));
+export function defineStudentColumns(view: LibraryView): SheetColumn<{ studentId: string }>[] {
+  function findName({ studentId }: { studentId: string }): string | undefined {
+    const student = view.getRecord('students', studentId);
+    return student && getStudentName(student);
   }
-  return defineTextColumn(t('sheets:student'), (row) => labelsById.get(row.studentId), 30);
+  return [
+    defineTextColumn(t('sheets:student'), findName, 26),
+    defineTextColumn(
+      t('sheets:mobile'),
+      (row) => view.getRecord('students', row.studentId)?.mobile,
+    ),
+  ];
 }
 
 export function buildSheetContent<Row>(

@@ -8,13 +8,14 @@ import {
   type Invoice,
   type LibraryView,
 } from '../../../domain';
-import { getInvoiceLineLabel, getInvoiceStateLabel, getStudentName, t } from '../../../i18n';
+import { getInvoiceLineLabel, getInvoiceStateLabel, t } from '../../../i18n';
 import {
   buildSheetContent,
   defineAmountColumn,
   defineDateColumn,
   defineNumberColumn,
   defineOptionalAmountColumn,
+  defineStudentColumns,
   defineTextColumn,
   type SheetDefinition,
 } from '../../../registers/exporting/sheetCells';
@@ -39,20 +40,14 @@ export const INVOICES_SHEET: SheetDefinition = {
   collectionName: 'invoices',
   nameKey: 'sheets:name.invoices',
   buildSheet(view) {
-    function findName({ studentId }: Invoice): string | undefined {
-      const student = view.getRecord('students', studentId);
-      return student && getStudentName(student);
-    }
     const rows = [...view.listRecords('invoices')].sort(compareInvoices);
     return buildSheetContent(rows, [
       defineNumberColumn(t('sheets:receiptNo'), (row) => row.receiptNo),
       defineDateColumn(t('sheets:issuedOn'), (row) => row.issuedOn),
-      defineTextColumn(t('sheets:student'), findName, 26),
-      defineTextColumn(
-        t('sheets:mobile'),
-        (row) => view.getRecord('students', row.studentId)?.mobile,
-      ),
+      ...defineStudentColumns(view),
       defineTextColumn(t('sheets:plan'), (row) => row.planName, 20),
+      defineTextColumn(t('sheets:seat'), (row) => row.seatLabel, 8),
+      defineTextColumn(t('sheets:shift'), (row) => row.shiftName ?? t('common:fullDay')),
       defineDateColumn(t('sheets:startDate'), (row) => row.startDate),
       defineDateColumn(t('sheets:endDate'), (row) => row.endDate),
       defineAmountColumn(t('sheets:amount'), (row) => row.amountPaise),

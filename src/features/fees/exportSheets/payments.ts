@@ -7,7 +7,7 @@ import {
   defineDateColumn,
   defineNumberColumn,
   defineOptionalAmountColumn,
-  defineStudentColumn,
+  defineStudentColumns,
   defineTextColumn,
   type SheetDefinition,
 } from '../../../registers/exporting/sheetCells';
@@ -29,7 +29,7 @@ export const PAYMENTS_SHEET: SheetDefinition = {
         t('sheets:receiptNo'),
         (row) => view.getRecord('invoices', row.invoiceId)?.receiptNo,
       ),
-      defineStudentColumn(view),
+      ...defineStudentColumns(view),
       defineTextColumn(
         t('sheets:type'),
         (row) =>

@@ -62,6 +62,18 @@ test('a month with a date and an amount column gives both', async () => {
   expect(rows).toMatchObject([{ feePaise: 600_00, paidPaise: 400_00, paidOn: '2027-01-05' }]);
 });
 
+test.each([
+  ['Jan Amount,Jan Date', '400,'],
+  ['Jan Amount,Jan Date', '400,5'],
+  ['Jan Date,Jan Amount', '5,400'],
+  ['Jan Fee,Jan Paid', '600,400'],
+  ['Jan Paid,Jan Fee', '400,600'],
+])('of the columns %s above %s, the payment is ₹400', async (headings, values) => {
+  const { rows } = await previewRow(`Fee,${headings}`, `600,${values}`);
+
+  expect(rows).toMatchObject([{ feePaise: 600_00, paidPaise: 400_00 }]);
+});
+
 test('a column of rooms tells their repeated seats apart', async () => {
   const { rows } = await previewContent([
     'Name,Mobile,Hall,Seat',

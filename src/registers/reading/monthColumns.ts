@@ -1,8 +1,9 @@
-import { addDaysToDate, type LocalDate } from '../../domain';
+import { addDaysToDate, groupItems, type LocalDate } from '../../domain';
 import type { RegisterColumn } from './columns';
 import { findNearestYear, isDateText } from './dateCells';
 import type { RowCells } from './fields';
 import type { GridRow } from './grid';
+import { listConcepts } from './headingConcepts';
 import { parseMonthHeading } from './headings';
 import { cleanCell, parseAmountCell } from './valueCells';
 import { isLeftLabel, parsePaymentWord } from './wordCells';
@@ -23,6 +24,21 @@ function readPaidText({ cells }: GridRow, { index }: MonthColumn): string {
   return amountPaise === null && isDateText(text) ? 'paid' : text;
 }
 
+function isDateColumn({ heading, sampleText }: RegisterColumn): boolean {
+  return listConcepts(heading).includes('date') || isDateText(sampleText);
+}
+
+/** Of one month's columns, "Jan Paid" has the payment before "Jan Fee", and both before "Jan Date". */
+function selectMonthIndexes(columns: [RegisterColumn, ...RegisterColumn[]]) {
+  const amountColumns = columns.filter((column) => !isDateColumn(column));
+  const paidColumn =
+    amountColumns.find(({ heading }) => listConcepts(heading).includes('paid')) ??
+    amountColumns.at(-1) ??
+    columns[0];
+  const dateColumn = columns.find((column) => column !== paidColumn && isDateColumn(column));
+  return { index: paidColumn.index, dateIndex: dateColumn?.index };
+}
+
 /**
  * Headings without a year run forwards from left to right, in the years that bring the usual last
  * payment nearest to `today`.
@@ -32,21 +48,22 @@ export function listMonthColumns(
   rows: readonly GridRow[],
   today: LocalDate,
 ): MonthColumn[] {
-  const monthColumns: MonthColumn[] = [];
+  const datedColumns: (RegisterColumn & { monthIndex: number })[] = [];
   let hasYears = false;
-  for (const { index, field, heading, sampleText } of columns) {
-    const parsed = field === 'month' ? parseMonthHeading(heading) : null;
+  for (const column of columns) {
+    const parsed = column.field === 'month' ? parseMonthHeading(column.heading) : null;
     if (!parsed) continue;
-    const previousIndex = monthColumns.at(-1)?.monthIndex ?? 0;
+    const previousIndex = datedColumns.at(-1)?.monthIndex ?? 0;
     const stepCount = (((parsed.month - 1 - previousIndex) % 12) + 12) % 12;
     hasYears ||= parsed.year !== null;
     const monthIndex =
       parsed.year === null ? previousIndex + stepCount : parsed.year * 12 + parsed.month - 1;
-    const previous = monthColumns.at(-1);
-    if (previous?.monthIndex !== monthIndex) monthColumns.push({ index, monthIndex });
-    else if (isDateText(sampleText)) previous.dateIndex = index;
-    else Object.assign(previous, { index, dateIndex: previous.index });
+    datedColumns.push({ ...column, monthIndex });
   }
+  const monthColumns = Array.from(
+    groupItems(datedColumns, ({ monthIndex }) => monthIndex),
+    ([monthIndex, group]): MonthColumn => ({ monthIndex, ...selectMonthIndexes(group) }),
+  );
   if (monthColumns.length === 0 || hasYears)
     return monthColumns.sort((first, second) => first.monthIndex - second.monthIndex);
 

@@ -72,7 +72,17 @@ test('a cache of many chunks holds the same records as the server after edits', 
   }
 });
 
+function damageDescriptor(fields: object) {
+  return (values: Map<string, string>, keys: string[]) => {
+    const manifest = JSON.parse(values.get(keys.at(-1)));
+    Object.assign(manifest.chunks[0], fields);
+    values.set(keys.at(-1), JSON.stringify(manifest));
+  };
+}
+
 test.each([
+  ['a descriptor without its lastDeskDate', damageDescriptor({ lastDeskDate: undefined })],
+  ['a descriptor of an unknown collection', damageDescriptor({ collectionName: 'seets' })],
   ['a missing chunk', (values, [chunkKey]) => values.delete(chunkKey)],
   ['a chunk with other JSON', (values, [chunkKey]) => values.set(chunkKey, '[]')],
   ['a damaged manifest', (values, keys) => values.set(keys.at(-1), '{"formatVersion":1')],

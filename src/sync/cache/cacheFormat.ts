@@ -58,7 +58,7 @@ const manifestSchema = z.object({
   library: z.object({ sequenceNumber: z.int() }),
   member: z.object({ permissions: z.array(z.string()) }),
   readableCollections: z.array(z.string()),
-  // A damaged descriptor fails when its chunk is read.
+  // A wrong `id`, `collectionName` or `length` fails when the chunk is read.
   chunks: z.array(z.unknown()),
 });
 
@@ -66,6 +66,10 @@ const manifestSchema = z.object({
 export function parseManifest(value: string): Manifest {
   const manifest = JSON.parse(value) as Manifest;
   manifestSchema.parse(manifest);
+  // A load selects the chunks by this date, and would skip one without it.
+  if (manifest.formatVersion > 1 && manifest.chunks.some((chunk) => !chunk.lastDeskDate)) {
+    throw new Error('A chunk descriptor of the cache has no lastDeskDate');
+  }
   const member = addStoredDefaults('members', manifest.member);
   const readableNames = listReadableCollections(member);
   const deniedName = manifest.readableCollections.find((name) => !readableNames.includes(name));

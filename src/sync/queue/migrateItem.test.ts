@@ -25,6 +25,12 @@ test('a migrated entry keeps its id and dates, and gets the current protocolVers
   });
 });
 
+test('a migrated input is no longer marked as parsed', () => {
+  const { entry } = migrateItem({ entry: { ...ITEM.entry, isInputParsed: true } }, 1);
+
+  expect(entry).not.toHaveProperty('isInputParsed');
+});
+
 test('an item of the current version is left as it is', () => {
   expect(migrateItem(ITEM, PROTOCOL_VERSION)).toBe(ITEM);
 });

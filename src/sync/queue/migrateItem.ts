@@ -7,6 +7,7 @@ export interface StoredItem {
     protocolVersion: number;
     type: string;
     input: Record<string, object>;
+    isInputParsed?: true;
   };
   rejection?: { code: string };
 }
@@ -38,14 +39,18 @@ function migrateToVersion2(item: StoredItem): StoredItem {
 
 /**
  * The step at index 0 takes version 1 to version 2, and so on. A step is pure, because it can run
- * again at each start. It keeps the `mutationId`, and removes `isInputParsed` where it is stored.
+ * again at each start. It keeps the `mutationId`.
  */
 export const MIGRATION_STEPS = [migrateToVersion2];
 
 /** Brings an item that was stored in `formatVersion` to the current version. */
 export function migrateItem(item: StoredItem, formatVersion: number): StoredItem {
-  return MIGRATION_STEPS.slice(formatVersion - 1).reduce(
-    (migratedItem, migrateStep) => migrateStep(migratedItem),
-    item,
-  );
+  const steps = MIGRATION_STEPS.slice(formatVersion - 1);
+  if (steps.length === 0) return item;
+  // An earlier release's schema parsed the input, so a replay must parse it again.
+  const { isInputParsed, ...entry } = item.entry;
+  return steps.reduce<StoredItem>((migrated, migrateStep) => migrateStep(migrated), {
+    ...item,
+    entry,
+  });
 }

@@ -46,9 +46,11 @@ function isOtherNumber(number: string, precedingText: string): boolean {
 /** Replaces the first eight digits of each Aadhaar number with X. The length of `text` stays. */
 export function maskAadhaarNumbers(text: string): string {
   if (text.length < DIGIT_COUNT) return text;
-  return text.replace(AADHAAR_PATTERN, (number, index: number) =>
+  const maskedText = text.replace(AADHAAR_PATTERN, (number, index: number) =>
     isOtherNumber(number, text.slice(0, index))
       ? number
       : number.replace(DIGIT_BEFORE_LAST_FOUR, 'X'),
   );
+  // The last four digits can start another match, and the server must find none that the phone left.
+  return maskedText === text ? text : maskAadhaarNumbers(maskedText);
 }

@@ -85,6 +85,20 @@ export function ActivityScreen() {
         <Header title={t('activity:title')} subtitle={t('activity:subtitle')} hasBackButton />
       }
     >
+      {/* The list remounts when it fills, which would close the filter's sheet. */}
+      <View style={styles.filter}>
+        <ChipRow>
+          <FilterChip
+            label={t('activity:staffFilter')}
+            options={staffOptions}
+            value={staffId}
+            onChange={setStaffId}
+          />
+        </ChipRow>
+        {entries.length > 0 && (query.isRefetchError || !isOnline) && (
+          <Banner tone="offline" message={t('activity:offline')} />
+        )}
+      </View>
       <ScreenList
         data={entries}
         keyExtractor={(entry) => entry.id}
@@ -93,21 +107,6 @@ export function ActivityScreen() {
         refreshing={query.isRefetching}
         onRefresh={() => query.refetch()}
         onEndReached={loadNextPage}
-        ListHeaderComponent={
-          <View style={styles.filter}>
-            <ChipRow>
-              <FilterChip
-                label={t('activity:staffFilter')}
-                options={staffOptions}
-                value={staffId}
-                onChange={setStaffId}
-              />
-            </ChipRow>
-            {entries.length > 0 && (query.isRefetchError || !isOnline) && (
-              <Banner tone="offline" message={t('activity:offline')} />
-            )}
-          </View>
-        }
         ListEmptyComponent={renderEmptyState()}
         ListFooterComponent={
           <>
@@ -126,4 +125,6 @@ export function ActivityScreen() {
   );
 }
 
-const styles = StyleSheet.create({ filter: { gap: spacing.sm, paddingTop: spacing.lg } });
+const styles = StyleSheet.create({
+  filter: { gap: spacing.sm, paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
+});

@@ -1,8 +1,11 @@
 import { toLocalDate, type LocalDate } from '../common/dates';
-import { sumCash } from '../finance/drawerMovements';
+import { sumAmounts, sumBy } from '../common/sums';
+import { getPaymentMovement, sumCash } from '../finance/drawerMovements';
+import { isPendingSync } from '../records';
 import type { RejectedPayment } from '../rejectedPayments/records';
 import type { LibraryView } from '../view/LibraryView';
 import { getClosingIndex } from './closingIndex';
+import { getOriginGroupId } from './coverage';
 import type { DrawerEntry } from './drawerEntries';
 import type { Closing } from './records';
 
@@ -36,11 +39,40 @@ export function isReversalKey(key: string): boolean {
   return key.includes(REVERSAL_MARKER);
 }
 
+/** The money that a pending save moves in the act of paying or refunding whose first payment has `id`. */
+function sumPendingPayments(view: LibraryView, id: string): number {
+  const first = view.getRecord('payments', id);
+  // The owner's recording has an `origin`, and raises `recordedPaise` on the phone too.
+  if (!first || first.origin || !isPendingSync(first)) return 0;
+  return sumAmounts(
+    view
+      .listStudentRecords('payments', first.studentId)
+      .filter((payment) => getOriginGroupId(payment) === getOriginGroupId(first))
+      .filter((payment) => getPaymentMovement(payment) !== null),
+  );
+}
+
+/** What a pending resend or correction records. Only the server adds it to `recordedPaise`. */
+function getResentPaise(view: LibraryView, rejectedPayment: RejectedPayment): number {
+  const { id, kind, refunds, resolution } = rejectedPayment;
+  if (resolution) return 0;
+  if (kind !== 'expense') {
+    return sumBy(refunds ?? [rejectedPayment], (exchange: { id: string }) =>
+      sumPendingPayments(view, exchange.id),
+    );
+  }
+  const expense = view.getRecord('expenses', id);
+  return expense && isPendingSync(expense) ? expense.amountPaise : 0;
+}
+
 /** Of a split payment, the cash is recorded first. */
-function listRejectedCash(rejectedPayment: RejectedPayment): RejectedCash[] {
+function listRejectedCash(view: LibraryView, rejectedPayment: RejectedPayment): RejectedCash[] {
   const { kind, refunds, upiPaise = 0, recordedAtMs } = rejectedPayment;
   const applySign = (amountPaise: number) => (kind === 'payment' ? amountPaise : 0 - amountPaise);
-  let remainingPaise = rejectedPayment.recordedPaise;
+  let remainingPaise = Math.max(
+    rejectedPayment.recordedPaise,
+    getResentPaise(view, rejectedPayment),
+  );
   return (refunds ?? [rejectedPayment]).map(({ id, amountPaise, mode }) => {
     const wholeCashPaise = mode === 'cash' ? amountPaise - upiPaise : 0;
     const recordedPaise = Math.min(remainingPaise, wholeCashPaise);
@@ -60,7 +92,7 @@ function isUnsettled({ resolution, rejection }: RejectedPayment): boolean {
   return resolution === null && (rejection.code !== 'billSettled' || rejection.isSkipped);
 }
 
-/** The rejected cash that `userId` took or paid out, and that nobody has recorded or settled. */
+/** The rejected cash that `userId` took or paid out, and that nobody has resent, recorded or settled. */
 export function listUnsettledCash(
   view: LibraryView,
   _today: LocalDate,
@@ -69,7 +101,8 @@ export function listUnsettledCash(
   return view
     .listRecords('rejectedPayments')
     .filter((record) => record.recordedBy === userId && isUnsettled(record))
-    .filter((record) => listRejectedCash(record).some(({ cashPaise }) => cashPaise !== 0));
+    .filter((record) => getResentPaise(view, record) === 0)
+    .filter((record) => listRejectedCash(view, record).some(({ cashPaise }) => cashPaise !== 0));
 }
 
 /** How much of the unrecorded cash `closing` expected. */
@@ -123,7 +156,9 @@ function listReversals(view: LibraryView, rejectedCash: RejectedCash[], scope: D
 /** The unsaved cash that the member's next closing counts, one item for each key. */
 export function listUncountedCash(view: LibraryView, scope: DrawerScope): UnsavedCash[] {
   const { userId, startDate, entries, localCash } = scope;
-  const rejectedCash = view.listRecords('rejectedPayments').flatMap(listRejectedCash);
+  const rejectedCash = view
+    .listRecords('rejectedPayments')
+    .flatMap((record) => listRejectedCash(view, record));
   const storedKeys = new Set([...entries, ...rejectedCash].map(({ key }) => key));
   const unsavedCash = [
     ...localCash.filter(({ key }) => !storedKeys.has(key)),

@@ -74,8 +74,8 @@ function runQueries(view: LibraryView, today: string) {
 }
 
 /** Random operations choose among the newest records, so this changes a ledger of the first group. */
-function payOldestDue(library: LibraryFixture) {
-  const { id, studentId } = library.view.listRecords('invoices')[0];
+function payEarlierInvoice(library: LibraryFixture, index: number) {
+  const { id, studentId } = library.view.listRecords('invoices')[index];
   const payment = { invoiceId: id, studentId, amountPaise: 1_00, paidOn: library.today };
   return library.applyMutation(buildPayment(payment), asCashier);
 }
@@ -87,7 +87,7 @@ test('selectors that are memoised by group equal fresh ones after saves and chan
     expect(library.view.listLedgerGroups()).toHaveLength(3);
     for (const [index, operation] of operations.slice(0, 25).entries()) {
       await applyOperation(library, operation);
-      if (index % 5 === 0) await payOldestDue(library);
+      if (index % 3 === 0) await payEarlierInvoice(library, index);
       const { view, today } = library;
       expect(runQueries(view, today)).toEqual(runQueries(copyView(view), today));
     }

@@ -30,12 +30,13 @@ export class ViewBuilder {
     records.forEach((record) => table.set(record.id, record));
   }
 
-  /** Add the students first. Throws for a ledger that has none. */
+  /** Add the students first. Throws for a ledger without its student or its `records`. */
   addLedgers(storedLedgers: readonly StoredLedger[]): void {
     const { tables } = this.contents;
     storedLedgers.forEach(({ id, records }) => {
       const student = tables.students.get(id);
       if (!student) throw new Error(`The ledger with id ${id} has no student`);
+      if (!records) throw new Error(`The ledger with id ${id} has no records`);
       this.loadedLedgers.set(id, createLedger(student, records));
     });
   }

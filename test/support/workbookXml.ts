@@ -37,11 +37,11 @@ function buildSheetXml({
   rowsXml = '',
 }: SheetFixture) {
   const rowElements = rows.map((row, index) => {
-    const cells = (typeof row === 'string' ? row.split(',') : row).map((cell, columnIndex) =>
+    const cellElements = (typeof row === 'string' ? row.split(',') : row).map((cell, columnIndex) =>
       buildCellXml(cell, `${getColumnLetter(columnIndex)}${index + 1}`),
     );
     const hidden = hiddenRowNumbers.includes(index + 1) ? ' hidden="1"' : '';
-    return `<row r="${index + 1}"${hidden}>${cells.join('')}</row>`;
+    return `<row r="${index + 1}"${hidden}>${cellElements.join('')}</row>`;
   });
   const mergeElements = merges.map((range) => `<mergeCell ref="${range}"/>`);
   const columnsXml = hiddenColumnNumber

@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { ScreenList } from './ScreenList';
@@ -31,4 +31,15 @@ test('a hidden list, which measures 0, requests no page', () => {
   jest.spyOn(measureLayout, 'measureItemLayout').mockReturnValue(emptyLayout);
 
   expect(renderShortList()).not.toHaveBeenCalled();
+});
+
+test('a late layout event of a removed row is ignored', () => {
+  const renderItem = ({ item }) => <Text>{item}</Text>;
+  render(<ScreenList data={['Asha', 'Ravi']} renderItem={renderItem} />);
+  const layoutViews = screen.root.findAll(({ type, props }) => type === 'View' && props.onLayout);
+  const { onLayout } = layoutViews.at(-1).props;
+
+  screen.rerender(<ScreenList data={['Asha']} renderItem={renderItem} />);
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 60 } } })).not.toThrow();
 });

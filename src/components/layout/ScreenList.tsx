@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlashList, useFlashListContext, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ComponentProps } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { spacing } from '../../theme';
@@ -12,6 +12,21 @@ const SCROLLED_DRAW_DISTANCE = 200;
 const NO_ANCHORING = { disabled: true };
 /** The default of 2 mounts and measures the first screenful in four passes. */
 const FIRST_SCREEN_BATCH = { initialDrawBatchSize: 10 };
+
+/** FlashList throws on a layout event that arrives after shorter data has removed its row. */
+function ListCell({
+  index,
+  onLayout,
+  ...viewProps
+}: ComponentProps<typeof View> & { index: number }) {
+  const listContext = useFlashListContext();
+
+  function handleLayout(event: LayoutChangeEvent) {
+    if (listContext?.getRef()?.getLayout(index)) onLayout?.(event);
+  }
+
+  return <View {...viewProps} onLayout={handleLayout} />;
+}
 
 interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll' | 'drawDistance'> {
   /** The list returns to its top when this changes. */
@@ -39,6 +54,7 @@ export function ScreenList<Item>({ resetKey, onEndReached, ...listProps }: Scree
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_ANCHORING}
+      CellRendererComponent={ListCell}
       overrideProps={FIRST_SCREEN_BATCH}
       drawDistance={hasScrolled ? SCROLLED_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
       onScroll={() => setHasScrolled(true)}

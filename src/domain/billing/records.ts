@@ -6,13 +6,13 @@ import {
   createParagraphSchema,
   dateSchema,
   idSchema,
-  noteSchema,
   positiveAmountPaiseSchema,
 } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import { encodeIssue } from '../common/validationIssues';
 import type { Attribution } from '../mutations/attribution';
 import type { BaseRecord } from '../records';
+import { paymentNoteSchema } from '../students/privacy/paymentNotes';
 
 export const PAYMENT_MODES = ['cash', 'upi', 'card', 'bank', 'other'] as const;
 
@@ -30,10 +30,10 @@ export const paymentFieldsSchema = z.strictObject({
   amountPaise: positiveAmountPaiseSchema,
   mode: z.enum(PAYMENT_MODES),
   paidOn: dateSchema,
-  note: noteSchema,
+  note: paymentNoteSchema,
 });
 
-export const voidReasonSchema = noteSchema.min(1, encodeIssue('reasonRequired'));
+export const voidReasonSchema = paymentNoteSchema.min(1, encodeIssue('reasonRequired'));
 
 export type PaymentFields = z.infer<typeof paymentFieldsSchema>;
 

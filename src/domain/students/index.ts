@@ -13,6 +13,7 @@ export * from './privacy/aadhaar';
 export * from './privacy/aadhaarChecksum';
 export * from './privacy/erasure';
 export * from './privacy/inputMasking';
+export * from './privacy/paymentNotes';
 export * from './records';
 export * from './rejections';
 export * from './studentChanges';

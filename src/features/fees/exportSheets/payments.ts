@@ -1,4 +1,4 @@
-import { comparePayments, getCollectedPaise, type Payment } from '../../../domain';
+import { comparePayments, getCollectedPaise, maskPaymentNote, type Payment } from '../../../domain';
 import { getHeldPaise } from '../../../domain/heldMoney';
 import { formatVoidReason, getPaymentModeLabel, getStaffName, t } from '../../../i18n';
 import {
@@ -11,7 +11,6 @@ import {
   defineTextColumn,
   type SheetDefinition,
 } from '../../../registers/exporting/sheetCells';
-import { maskPaymentNote } from './paymentNotes';
 
 function getNoteText({ note, isImported }: Payment): string {
   return note || (isImported ? t('importExport:paymentNote') : '');

@@ -1,3 +1,4 @@
+import { paymentFieldsSchema } from '../../billing';
 import { maskPaymentNote } from './paymentNotes';
 
 test.each(['701012345678', 'UPI ref 701012345678, from father', 'UTR:101012345678'])(
@@ -22,4 +23,10 @@ test.each([
   ['आधार 234567890123', 'आधार XXXXXXXX0123'],
 ])('the grouped or labelled number in %j is masked despite its checksum', (note, expectedNote) => {
   expect(maskPaymentNote(note)).toBe(expectedNote);
+});
+
+test("a payment's note is masked before it is stored", () => {
+  const payment = { amountPaise: 500_00, mode: 'upi', paidOn: '2027-01-10', note: '999941057058' };
+
+  expect(paymentFieldsSchema.parse(payment).note).toBe('XXXXXXXX7058');
 });

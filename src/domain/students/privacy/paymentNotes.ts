@@ -1,4 +1,6 @@
-import { isValidAadhaarNumber, maskAadhaarNumbers } from '../../../domain';
+import { noteSchema } from '../../common/fieldSchemas';
+import { maskAadhaarNumbers } from './aadhaar';
+import { isValidAadhaarNumber } from './aadhaarChecksum';
 
 /** A UPI reference is twelve digits without a separator. */
 const REFERENCE_PATTERN = /(?<![\d०-९])(\d{12})(?![\d०-९])/;
@@ -17,3 +19,6 @@ export function maskPaymentNote(note: string): string {
     )
     .join('');
 }
+
+/** The note of a payment, or the reason for its void. */
+export const paymentNoteSchema = noteSchema.overwrite(maskPaymentNote);

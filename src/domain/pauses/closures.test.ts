@@ -113,3 +113,23 @@ describe('taking a closure back', () => {
     });
   });
 });
+
+test('a closure is refused when another pause would make it add fewer days than its user saw', async () => {
+  const seenPause = buildPause(library, studentId, {
+    startDate: '2027-01-12',
+    endDate: '2027-01-14',
+  });
+  const otherPause = buildPause(library, studentId, {
+    startDate: '2027-01-20',
+    endDate: '2027-01-22',
+  });
+  const sharedView = library.view;
+  await library.acceptMutation(seenPause);
+  const [closure] = getPreview().mutations;
+  library.view = sharedView;
+  await library.acceptMutation(otherPause);
+
+  const outcome = await library.applyMutation(closure);
+
+  expect(outcome).toMatchObject({ rejection: { code: 'membershipChanged' } });
+});

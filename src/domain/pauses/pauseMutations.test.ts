@@ -48,6 +48,17 @@ describe('a pause', () => {
     expect(getMembership().endDate).toBe('2027-01-24');
   });
 
+  test('that is entered late cannot add past days on which another student had the seat', async () => {
+    library.today = '2027-01-20';
+    const seatLabel = library.getRecord('seats', getMembership().seatId).label;
+    await library.admitStudent({ seatLabel, startDate: '2027-01-20', endDate: '2027-02-18' });
+    library.today = '2027-03-01';
+
+    const outcome = await library.applyMutation(buildPause(library, studentId, TEN_DAYS));
+
+    expect(outcome).toMatchObject({ rejection: { code: 'seatConflict' } });
+  });
+
   test('moves later renewals by its days', async () => {
     const renewal = await library.renewMembership(studentId, { startDate: '2027-01-15' });
     await pauseStudent();

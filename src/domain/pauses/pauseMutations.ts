@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { LocalDate } from '../common/dates';
 import { createLineSchema, dateSchema, idSchema } from '../common/fieldSchemas';
 import { LIMITS } from '../common/limits';
 import { hasAccess } from '../library/library';
@@ -20,7 +21,13 @@ import {
 import type { RecordReader } from '../mutations/recordReader';
 import { rejectAsNotFound, rejectWith, type Rejected } from '../mutations/rejections';
 import type { Pause } from './records';
-import { countAddedDays, schedulePause, scheduleReturn, type Schedule } from './schedule';
+import {
+  countAddedDays,
+  getFirstClaimedDate,
+  schedulePause,
+  scheduleReturn,
+  type Schedule,
+} from './schedule';
 import {
   applySeatChange,
   findSeatObstacle,
@@ -41,6 +48,8 @@ const scheduleInputSchema = z.strictObject({
   studentId: idSchema,
   /** The memberships that the user saw move. */
   expectedMemberships: expectedMembershipsSchema,
+  /** By how many days the user saw the last end date move. */
+  expectedDayCount: z.int().optional(),
   seatChange: seatChangeSchema.optional(),
 });
 
@@ -49,12 +58,12 @@ type ScheduleInput = z.infer<typeof scheduleInputSchema>;
 async function checkSeats(
   recordReader: RecordReader,
   memberships: readonly Membership[],
-  { today }: MutationContext,
+  fromDate: LocalDate,
 ): Promise<Rejected | null> {
-  for (const claim of listRemainingClaims(memberships, today)) {
+  for (const claim of listRemainingClaims(memberships, fromDate)) {
     const [seat, seatMemberships, shifts] = await Promise.all([
       recordReader.getRecord('seats', claim.seatId),
-      recordReader.listSeatMemberships(claim.seatId, today),
+      recordReader.listSeatMemberships(claim.seatId, fromDate),
       recordReader.listAll('shifts'),
     ]);
     if (!seat) return rejectAsNotFound('seats');
@@ -67,7 +76,7 @@ async function checkSeats(
 /** Invoices keep the dates that they were issued with, as they do after a Move. */
 async function applySchedule(
   recordReader: RecordReader,
-  { studentId, expectedMemberships, seatChange }: ScheduleInput,
+  { studentId, expectedMemberships, expectedDayCount, seatChange }: ScheduleInput,
   createSchedule: (studentMemberships: Membership[]) => Schedule | Rejected,
   mutationContext: MutationContext,
 ): Promise<MutationOutcome> {
@@ -85,7 +94,9 @@ async function applySchedule(
   const { previous } = schedule;
   const conflict = checkExpectedMemberships(previous, expectedMemberships, memberships);
   if (conflict) return conflict;
-  if (seatChange && !previous.some(({ seatId }) => seatId === seatChange.fromSeatId)) {
+  const dayCount = countAddedDays(schedule);
+  const hasMoved = seatChange && !previous.some(({ seatId }) => seatId === seatChange.fromSeatId);
+  if (hasMoved || dayCount !== (expectedDayCount ?? dayCount)) {
     return rejectMembershipChange('membershipChanged', previous[0]);
   }
 
@@ -93,9 +104,10 @@ async function applySchedule(
   const changes = rescheduled.map((membership) =>
     updateRecord('memberships', changeMembership(membership, {}, 'pause', mutationContext)),
   );
+  const fromDate = getFirstClaimedDate(schedule, mutationContext.today);
   return (
-    (await checkSeats(recordReader, rescheduled, mutationContext)) ??
-    acceptChanges(changes, { studentId, dayCount: countAddedDays(schedule) })
+    (await checkSeats(recordReader, rescheduled, fromDate)) ??
+    acceptChanges(changes, { studentId, dayCount })
   );
 }
 

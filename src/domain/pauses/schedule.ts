@@ -2,6 +2,7 @@ import {
   addDaysToDate,
   countDaysBetween,
   countPeriodDays,
+  getEarlierDate,
   hasPeriodOverlap,
   isDateInPeriod,
   type LocalDate,
@@ -114,4 +115,9 @@ export function scheduleReturn(
 export function countAddedDays({ previous, rescheduled }: Schedule): number {
   const [before, after] = [previous.at(-1), rescheduled.at(-1)];
   return before && after ? countDaysBetween(before.endDate, after.endDate) : 0;
+}
+
+/** The first day whose seat must be checked: today, or an earlier day that the schedule adds. */
+export function getFirstClaimedDate({ previous: [first] }: Schedule, today: LocalDate): LocalDate {
+  return first ? getEarlierDate(today, addDaysToDate(first.endDate, 1)) : today;
 }

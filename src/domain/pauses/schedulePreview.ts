@@ -7,7 +7,13 @@ import type { SeatRequest } from '../seats/seatAvailability';
 import { listSeatHolds } from '../seats/seatHolds';
 import type { LibraryView } from '../view/LibraryView';
 import type { Pause } from './records';
-import { countAddedDays, schedulePause, scheduleReturn, type Schedule } from './schedule';
+import {
+  countAddedDays,
+  getFirstClaimedDate,
+  schedulePause,
+  scheduleReturn,
+  type Schedule,
+} from './schedule';
 import {
   applySeatChange,
   findSeatObstacle,
@@ -29,9 +35,10 @@ export interface SchedulePreview {
 function findScheduleObstacle(
   view: LibraryView,
   today: LocalDate,
-  memberships: readonly Membership[],
+  schedule: Schedule,
 ): SeatObstacle | null {
-  for (const claim of listRemainingClaims(memberships, today)) {
+  const fromDate = getFirstClaimedDate(schedule, today);
+  for (const claim of listRemainingClaims(schedule.rescheduled, fromDate)) {
     const seat = view.getRecord('seats', claim.seatId);
     const holds = listSeatHolds(view, claim.seatId);
     const obstacle = seat && findSeatObstacle(claim, seat, holds, view.listRecords('shifts'));
@@ -60,7 +67,7 @@ function previewSchedule(
   schedule: Schedule | Rejected,
 ): SchedulePreview | { isAccepted: false; rejection: Rejection } {
   if (!schedule.isAccepted) return schedule;
-  const obstacle = findScheduleObstacle(view, today, schedule.rescheduled);
+  const obstacle = findScheduleObstacle(view, today, schedule);
   return {
     isAccepted: true,
     schedule,
@@ -90,13 +97,14 @@ export function previewReturn(
 
 /** The part of an input that states what the user saw. `seatId` counts only with an obstacle. */
 export function buildScheduleInput(
-  { schedule, obstacle }: SchedulePreview,
+  { schedule, addedDayCount, obstacle }: SchedulePreview,
   seatId: string | null = null,
 ) {
   const seatChange: SeatChange | null =
     obstacle && seatId ? { fromSeatId: obstacle.seatId, toSeatId: seatId } : null;
   return {
     expectedMemberships: getExpectedMemberships(schedule.previous),
+    expectedDayCount: addedDayCount,
     ...(seatChange && { seatChange }),
   };
 }

@@ -27,14 +27,14 @@ export function applySeatChange(
   );
 }
 
-/** The days from `today` on for which `memberships` need a seat. */
+/** The days from `fromDate` on for which `memberships` need a seat. */
 export function listRemainingClaims(
   memberships: readonly Membership[],
-  today: LocalDate,
+  fromDate: LocalDate,
 ): SeatedMembership[] {
   return memberships
     .filter(isSeated)
-    .map((claim) => ({ ...claim, startDate: getLaterDate(claim.startDate, today) }))
+    .map((claim) => ({ ...claim, startDate: getLaterDate(claim.startDate, fromDate) }))
     .filter((claim) => listHeldPeriods(claim).length > 0);
 }
 

@@ -22,6 +22,10 @@ export function ScheduleOutcome({ preview, seatId, onSeatChange }: ScheduleOutco
     return <Banner tone="error" message={describeRejection(preview.rejection, view, today)} />;
   }
   const { obstacle, seatRequest } = preview;
+  // Another seat cannot settle a conflict on days that have all passed.
+  if (obstacle && !seatRequest) {
+    return <Banner tone="error" message={describeRejection(obstacle, view, today)} />;
+  }
   return (
     <>
       {obstacle && seatRequest && (
